@@ -1,0 +1,78 @@
+import expo from 'eslint-config-expo/flat.js'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import typescript from 'typescript-eslint'
+
+const tests = ['**/*.test.*', 'test/**', 'bench/**']
+const notOnHermes = 'Hermes does not have it.'
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results']),
+  expo,
+  { files: ['**/*.{ts,tsx}'], rules: Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)) },
+  {
+    settings: { react: { version: '19.2' } },
+    // TypeScript and dependency-cruiser check imports, much faster.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-unresolved',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      // A schema and its type share a name.
+      '@typescript-eslint/no-redeclare': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['{app,contract}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'no-restricted-globals': ['error', ...['crypto', 'WebAssembly'].map((name) => ({ name, message: notOnHermes }))],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: notOnHermes },
+        { object: 'Object', property: 'groupBy', message: notOnHermes },
+        { object: 'Map', property: 'groupBy', message: notOnHermes },
+        { object: 'Array', property: 'fromAsync', message: notOnHermes },
+        ...['Segmenter', 'ListFormat', 'RelativeTimeFormat', 'PluralRules', 'DisplayNames', 'Locale'].map(
+          (property) => ({ object: 'Intl', property, message: notOnHermes }),
+        ),
+      ],
+    },
+  },
+  {
+    files: ['app/{features,host,kit}/**/*.tsx'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Text', 'Pressable', 'Button', 'Alert'],
+          message: 'Use the one in app/ui.',
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours come from app/ui/theme.' },
+      ],
+    },
+  },
+)
