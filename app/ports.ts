@@ -1,0 +1,158 @@
+import type { AppleCredential, Referral } from '@va/contract/account'
+import type { Day } from '@va/contract/day'
+import type { ComponentType } from '@va/contract/kit'
+import type { Pin } from '@va/contract/kit/map'
+import type { FunctionComponent } from 'react'
+
+export type Unsubscribe = () => void
+
+/** `denied` can be asked again; `blocked` only changes in the system's settings; `unavailable` never does. */
+export type Permission = 'granted' | 'undetermined' | 'denied' | 'blocked' | 'unavailable'
+
+export type Guarded = {
+  permission: () => Promise<Permission>
+  requestPermission: () => Promise<Permission>
+}
+
+export type SqlValue = string | number | null
+
+export type SqlConnection = {
+  /** Runs one statement. Each row is its values in column order. */
+  query: (sql: string, params?: SqlValue[]) => Promise<SqlValue[][]>
+}
+
+/** A flat folder. Store names, never URIs: a phone moves the app's folder between launches. */
+export type Files = {
+  write: (name: string, bytes: Uint8Array) => Promise<void>
+  read: (name: string) => Promise<Uint8Array | undefined>
+  /** An address that `Image` can show during this launch. */
+  uri: (name: string) => Promise<string | undefined>
+  list: () => Promise<string[]>
+  remove: (name: string) => Promise<void>
+}
+
+export type AccountStorage = {
+  sql: SqlConnection
+  files: Files
+  close: () => Promise<void>
+  /** Closes, then removes the database and the folder. */
+  erase: () => Promise<void>
+}
+
+/** A few small values that belong to the install and not to an account, the session among them. */
+export type SecureStore = {
+  get: (key: string) => Promise<string | undefined>
+  set: (key: string, value: string) => Promise<void>
+  remove: (key: string) => Promise<void>
+}
+
+export type SpeechEvent =
+  /** The utterance so far. After `isFinal`, or after a pause on some systems, the text starts afresh. */
+  | { type: 'text'; text: string; isFinal: boolean }
+  | { type: 'end'; reason: 'stopped' | 'interrupted' | 'not_allowed' | 'failed' }
+
+export type Speech = Guarded & {
+  /** Whether this language is recognised without audio leaving the device. */
+  isOnDevice: (language: string) => Promise<boolean>
+  listen: (
+    options: { language: string; onDevice: boolean },
+    onEvent: (event: SpeechEvent) => void,
+  ) => { stop: () => void }
+}
+
+/** As the system gives it: an all-day event starts at UTC midnight on Android, and at local midnight on iOS. */
+export type DeviceEvent = { title: string; start: Date; end: Date; allDay: boolean; location?: string }
+
+export type Calendar = Guarded & { events: (from: Date, to: Date) => Promise<DeviceEvent[]> }
+
+export type Camera = {
+  /** The photo is an upright JPEG within `limits.photoSide`, with no metadata. */
+  photo: (source: 'camera' | 'library') => Promise<Uint8Array | 'cancelled' | 'denied'>
+}
+
+/** `permission` is `unavailable` where the system has no tracking prompt, and the app asks by itself. */
+export type Tracking = Guarded
+
+export type AppleSignIn = {
+  Button: FunctionComponent<{ onPress: () => void; dark: boolean }>
+  signIn: (nonce: string) => Promise<AppleCredential | 'cancelled'>
+}
+
+export type AnalyticsEvent =
+  | { name: 'question_sent' }
+  | { name: 'screen_rendered'; types: ComponentType[] }
+  | { name: 'turn_cancelled' }
+  | { name: 'spec_invalid' }
+
+export type Analytics = {
+  /** Off at launch. Turning it off empties the queue. */
+  setEnabled: (enabled: boolean) => void
+  track: (event: AnalyticsEvent) => void
+}
+
+export type MapProps = {
+  pins: Pin[]
+  selected?: number
+  onSelect: (index: number) => void
+  dark: boolean
+  colors: { pin: string; selected: string; onPin: string }
+}
+
+export type DatePickerProps = { value: Day; onChange: (day: Day) => void; label: string; dark: boolean; color: string }
+
+export type PickedFile = { name: string; size: number; read: () => Promise<Uint8Array> }
+
+export type Documents = {
+  pick: (kind: 'csv' | 'backup') => Promise<PickedFile | undefined>
+  /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
+  save: (file: { name: string; mediaType: string; bytes: Uint8Array }) => Promise<void>
+}
+
+export type Links = {
+  /** Calls back with the link that launched the app, and with each later one. */
+  onOpened: (listener: (url: string) => void) => Unsubscribe
+  open: (url: string) => Promise<void>
+  openPlace: (pin: Pin) => Promise<void>
+  /** Absent in a browser, which cannot open its own settings. */
+  openSystemSettings?: () => Promise<void>
+}
+
+export type Network = {
+  relayUrl: string
+  fetch: (url: string, init?: RequestInit) => Promise<Response>
+  /** Calls back at once, and at each change. */
+  watch: (listener: (isOnline: boolean) => void) => Unsubscribe
+}
+
+export type Region = { locale: string; timeZone: string; groupMark?: string; currency?: string; temperature: 'C' | 'F' }
+
+/** All that the app needs from a device. An entry point hands it to `App`. */
+export type Ports = {
+  /** Each sign-in identity has storage of its own, which only one browser tab can hold. */
+  openStorage: (authProviderId: string) => Promise<AccountStorage | 'open_elsewhere'>
+  secureStore: SecureStore
+  network: Network
+  now: () => Date
+  region: () => Region
+  newId: () => string
+
+  speech: Speech
+  calendar: Calendar
+  camera: Camera
+  tracking: Tracking
+  appleSignIn?: AppleSignIn
+  analytics: Analytics
+  referral: (install: Referral) => Promise<void>
+
+  /** A map with tiles that fills its parent. Absent where there is no key or tile address. */
+  Map?: FunctionComponent<MapProps>
+  /** A compact control that opens the system's date picker. */
+  DatePicker: FunctionComponent<DatePickerProps>
+  documents: Documents
+  links: Links
+  copyText: (text: string) => Promise<void>
+  /** Absent in a browser with no share sheet. */
+  shareText?: (text: string) => Promise<void>
+  haptic: (kind: 'select' | 'success' | 'warning') => void
+  keepAwake: () => Unsubscribe
+}

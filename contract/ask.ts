@@ -1,0 +1,111 @@
+import { type } from 'arktype'
+import { countCharacters } from './characters'
+import { Day } from './day'
+import { limits } from './limits'
+
+const upTo = (most: number): type<string> =>
+  type('string').narrow(
+    (text, context) => countCharacters(text) <= most || context.mustBe(`at most ${most} characters`),
+  )
+
+export const RecordKind = type("'spending' | 'plan' | 'note'")
+export type RecordKind = typeof RecordKind.infer
+
+/** Lets the model tell "not shared" from "none". */
+const SourceStatus = type("'off' | 'not_connected' | 'empty' | 'included'")
+export type SourceStatus = typeof SourceStatus.infer
+
+const DecimalAmount = type(/^\d{1,15}(\.\d{1,2})?$/).as<string>()
+
+const SharedRecord = type({
+  kind: RecordKind,
+  title: upTo(limits.recordTitleCharacters),
+  date: Day,
+  'amount?': DecimalAmount,
+  'currency?': 'string == 3',
+  'category?': upTo(limits.recordCategoryCharacters),
+  'body?': upTo(limits.recordBodyCharacters),
+})
+export type SharedRecord = typeof SharedRecord.infer
+
+/** An exact sum of spending in one currency. Without `month` it covers all time; without `category`, all categories. */
+const SharedTotal = type({
+  currency: 'string == 3',
+  amount: DecimalAmount,
+  count: 'number.integer >= 0',
+  'month?': 'string == 7',
+  'category?': upTo(limits.recordCategoryCharacters),
+})
+export type SharedTotal = typeof SharedTotal.infer
+
+const SharedRecords = type({
+  status: SourceStatus,
+  'items?': SharedRecord.array().atMostLength(limits.sharedRecords),
+  'totals?': SharedTotal.array().atMostLength(limits.sharedTotals),
+  'omitted?': 'number.integer >= 0',
+})
+export type SharedRecords = typeof SharedRecords.infer
+
+const SharedEvent = type({
+  title: 'string <= 1000',
+  start: 'string <= 40',
+  end: 'string <= 40',
+  'allDay?': 'boolean',
+  'location?': 'string <= 1000',
+})
+export type SharedEvent = typeof SharedEvent.infer
+
+const Question = upTo(limits.questionCharacters)
+
+const EarlierTurn = type({
+  question: Question,
+  /** A ScreenSpec. The relay reads it with `parseScreen`, since an app may know types that the relay does not. */
+  'screen?': 'unknown',
+  'fromButton?': 'boolean',
+  /** The model could read records, events or a photo when it wrote this screen. */
+  'private?': 'boolean',
+})
+export type EarlierTurn = typeof EarlierTurn.infer
+
+export const AskRequest = type({
+  question: Question,
+  /** A model wrote the question, so a link in it is not one that the user typed. */
+  'fromButton?': 'boolean',
+  now: type(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/)
+    .as<string>()
+    .narrow((text) => !Number.isNaN(Date.parse(text))),
+  timeZone: '0 < string <= 64',
+  locale: '0 < string <= 64',
+  'homeTown?': 'string <= 200',
+  'temperature?': "'C' | 'F'",
+  'history?': EarlierTurn.array().atMostLength(limits.historyTurns),
+  'records?': SharedRecords,
+  'calendar?': { status: SourceStatus, 'events?': SharedEvent.array().atMostLength(limits.sharedEvents) },
+  'photo?': {
+    mediaType: "'image/jpeg' | 'image/png' | 'image/webp' | 'image/gif'",
+    base64: type('string > 0')
+      .atMostLength(limits.photoBase64Bytes)
+      .narrow((text) => !/[^A-Za-z0-9+/=]/.test(text)),
+  },
+})
+  .onDeepUndeclaredKey('delete')
+  .narrow(
+    ({ question, photo }, context) =>
+      question.trim() !== '' || photo !== undefined || context.mustBe('a question or a photo'),
+  )
+export type AskRequest = typeof AskRequest.infer
+
+/** Why the relay turned a request down before any stream began, and the status that says so. */
+export const refusalStatus = {
+  bad_request: 400,
+  unauthorized: 401,
+  too_large: 413,
+  rate_limited: 429,
+  unavailable: 503,
+} as const
+export type RefusalCode = keyof typeof refusalStatus
+
+/** Which limit a `rate_limited` refusal met. It travels in this header, beside `Retry-After`. */
+export const limitHeader = 'x-limit'
+export const LimitName = type("'asks_per_minute' | 'asks_per_day' | 'asks_at_once' | 'sign_in'")
+export type LimitName = typeof LimitName.infer

@@ -1,0 +1,30 @@
+import { type } from 'arktype'
+import { addDays } from 'date-fns/addDays'
+import { endOfMonth } from 'date-fns/endOfMonth'
+import { isExists } from 'date-fns/isExists'
+import { lightFormat } from 'date-fns/lightFormat'
+import { parseISO } from 'date-fns/parseISO'
+
+/** A local calendar day, `YYYY-MM-DD`. It never passes through UTC. */
+export type Day = string
+export type DayRange = { from: Day; to: Day }
+
+export function isDay(text: string): boolean {
+  const parts = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text)
+  return parts !== null && isExists(Number(parts[1]), Number(parts[2]) - 1, Number(parts[3]))
+}
+
+export const Day = type('string').narrow((text, context) => isDay(text) || context.mustBe('a day, YYYY-MM-DD'))
+
+export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd')
+
+/** Local midnight at the start of the day. */
+export const startOf = (day: Day): Date => parseISO(day)
+
+export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(startOf(day), days))
+
+/** The first and last day of a `YYYY-MM` month. */
+export const monthRange = (month: string): DayRange => ({
+  from: `${month}-01`,
+  to: dayOf(endOfMonth(startOf(`${month}-01`))),
+})

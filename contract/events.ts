@@ -1,0 +1,28 @@
+import { type } from 'arktype'
+import { Working } from './working'
+
+const ProviderRole = type("'primary' | 'alternate'")
+export type ProviderRole = typeof ProviderRole.infer
+
+const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting'")
+export type Step = typeof Step.infer
+
+const StreamError = type(
+  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'refused' | 'timeout' | 'internal'",
+)
+export type StreamError = typeof StreamError.infer
+
+/** One `data:` line of the answer stream. */
+export const AskEvent = type.or(
+  { type: "'start'", provider: ProviderRole },
+  { type: "'status'", step: Step },
+  { type: "'title'", title: 'string' },
+  // `text` continues what came before at that index. The `component` event replaces it.
+  { type: "'draft'", index: 'number.integer >= 0', text: 'string' },
+  // The receiver reads `component` with `parseComponent`, so that a type it lacks costs only that component.
+  { type: "'component'", index: 'number.integer >= 0', component: 'unknown' },
+  { type: "'working'", working: Working },
+  { type: "'done'", dropped: 'number.integer >= 0', 'raw?': 'string' },
+  { type: "'error'", error: StreamError },
+)
+export type AskEvent = typeof AskEvent.infer

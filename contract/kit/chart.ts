@@ -1,0 +1,70 @@
+import { type } from 'arktype'
+import { limits } from '../limits'
+import { formatAmount, toAmount } from '../money'
+import { defineComponent } from './defineComponent'
+import { Cell, Figure, joinLines, nameTuples, unlessEmpty } from './fields'
+import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
+
+const Point = type({ '+': 'delete', label: Cell, value: Figure })
+
+const Props = type({
+  '+': 'delete',
+  kind: "'bar' | 'line' | 'pie'",
+  series: Point.array()
+    .atMostLength(limits.rows)
+    .default(() => []),
+  'title?': Cell,
+  'unit?': 'string',
+  'spending?': SpendingQuery,
+}).narrow(({ series, spending }) => spending !== undefined || series.length > 0)
+
+const figures = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 })
+
+/** A value in full, with its unit. In a chart of spending, the unit is the currency. */
+export function formatChartValue(
+  value: number,
+  { unit, spending }: Pick<typeof Props.infer, 'unit' | 'spending'>,
+): string {
+  const hundredths = Math.round(value * 100)
+  if (spending && unit && Number.isSafeInteger(hundredths)) return formatAmount(toAmount(hundredths), unit)
+  return `${figures.format(value)}${unit && unit !== '%' ? ' ' : ''}${unit ?? ''}`
+}
+
+export const chart = defineComponent({
+  description: 'bar compares, line shows a trend, pie shows shares.',
+  usage: [
+    {
+      chart: 'bar',
+      title: 'Oat is lightest',
+      unit: 'kcal',
+      series: [
+        ['Oat', 45],
+        ['Cow', 64],
+      ],
+    },
+    { chart: 'pie', spending: '2027-03', by: 'category' },
+  ],
+  props: Props,
+  expand: (kind, { series, ...rest }) => ({
+    ...expandSpending(rest),
+    kind,
+    series: nameTuples(series, 'label', 'value'),
+  }),
+  shorten: ({ kind, series, spending, ...rest }) => [
+    kind,
+    { ...rest, ...shortenSpending(spending), series: unlessEmpty(series.map(({ label, value }) => [label, value])) },
+  ],
+  unfilled: filledFromSpending('series', 'unit'),
+  example: {
+    kind: 'bar',
+    title: 'Cost over three years',
+    unit: 'EUR',
+    series: [
+      { label: 'E-bike', value: 2400 },
+      { label: 'E-scooter', value: 920 },
+      { label: 'Transit pass', value: 2088 },
+    ],
+  },
+  toText: (props) =>
+    joinLines(props.title, ...props.series.map(({ label, value }) => `${label}: ${formatChartValue(value, props)}`)),
+})

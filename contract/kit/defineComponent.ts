@@ -1,0 +1,20 @@
+import type { ArkErrors } from 'arktype'
+import type { Fields } from './fields'
+
+/** All that app and relay know of a component type. Its shorthand is `{"<type>": head, ...rest}`. */
+export type Definition<Props> = {
+  /** For the prompt: when to choose this type, and what its options mean. */
+  description: string
+  /** For the prompt: shorthand to imitate. A test proves that each one is valid. */
+  usage: Fields[]
+  props: (written: unknown) => Props | ArkErrors
+  /** Shorthand to long form. Anything unexpected passes through, for `props` to refuse. */
+  expand: (head: unknown, rest: Fields) => Fields
+  shorten: (props: NoInfer<Props>) => [head: unknown, rest?: Fields]
+  /** Removes the values that the device or the relay fills in, and that a model therefore may not type. */
+  unfilled?: (props: Fields) => Fields
+  example: NoInfer<Props>
+  toText: (props: NoInfer<Props>) => string
+}
+
+export const defineComponent = <Props>(definition: Definition<Props>): Definition<Props> => definition

@@ -1,0 +1,24 @@
+import { agenda } from './agenda'
+import { button } from './button'
+import { card } from './card'
+import { carousel } from './carousel'
+import { chart } from './chart'
+import { comparison } from './comparison'
+import type { Definition } from './defineComponent'
+import { list } from './list'
+import { map } from './map'
+import { recipe } from './recipe'
+import { table } from './table'
+import { text } from './text'
+import { weather } from './weather'
+
+const kit = { text, card, chart, table, map, comparison, recipe, carousel, weather, agenda, list, button }
+
+export type ComponentType = keyof typeof kit
+export type PropsOf<T extends ComponentType> = (typeof kit)[T]['example']
+
+const definitions: { [T in ComponentType]: Definition<PropsOf<T>> } = kit
+
+export const componentTypes = Object.keys(kit) as ComponentType[]
+export const isComponentType = (name: string): name is ComponentType => Object.hasOwn(kit, name)
+export const definitionOf = <T extends ComponentType>(type: T): Definition<PropsOf<T>> => definitions[type]

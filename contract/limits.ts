@@ -1,0 +1,26 @@
+/** Sizes that app and relay both enforce. Characters are Unicode code points. */
+export const limits = {
+  questionCharacters: 4000,
+  threadTitleCharacters: 60,
+  historyTurns: 6,
+  turnMs: 60_000,
+  requestBytes: 8 * 1024 * 1024,
+
+  sharedRecords: 20,
+  sharedTotals: 600,
+  sharedEvents: 500,
+  calendarDaysAhead: 7,
+  photoSide: 1568,
+  photoBase64Bytes: 5 * 1024 * 1024,
+
+  recordTitleCharacters: 120,
+  recordCategoryCharacters: 120,
+  recordBodyCharacters: 20_000,
+
+  replyCharacters: 256 * 1024,
+  nesting: 32,
+  components: 40,
+  /** Rows, points, pins or items in one component. */
+  rows: 5000,
+  columns: 40,
+} as const

@@ -1,0 +1,21 @@
+import { type } from 'arktype'
+
+const Source = type({ title: 'string', url: 'string' })
+
+const Step = type.or(
+  { tool: "'search'", query: 'string', results: 'number', 'failure?': 'string' },
+  { tool: "'run_code'", code: 'string', output: 'string', 'failure?': 'string' },
+  { tool: "'forecast'", place: 'string', 'failure?': 'string' },
+)
+
+/** What the relay really did for an answer. `code` and `codeOutput` join all runs; `steps` has each call alone. */
+export const Working = type({
+  sources: Source.array(),
+  'code?': 'string',
+  'codeOutput?': 'string',
+  'steps?': Step.array(),
+})
+
+export type Working = typeof Working.infer
+export type WorkingStep = typeof Step.infer
+export type Source = typeof Source.infer

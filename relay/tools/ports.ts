@@ -1,0 +1,30 @@
+import type { Credit } from '@va/contract/about'
+import type { ForecastDay } from '@va/contract/kit/weather'
+
+export type SearchResult = { title: string; url: string; snippet: string; published?: string }
+
+export type Search = {
+  /** Shown on the consent sheet. */
+  name: string
+  find: (query: string, options: { locale: string; signal: AbortSignal }) => Promise<SearchResult[]>
+}
+
+/** `place` is the name that the service resolved; `days` start at that place's today. */
+export type PlaceForecast = { place: string; days: ForecastDay[] }
+
+export type Forecast = {
+  credit: Credit
+  /** Gives nothing for a place that it does not know, and rejects when the service fails. */
+  lookUp: (place: string, options: { locale: string; signal: AbortSignal }) => Promise<PlaceForecast | undefined>
+}
+
+/** `output` is what the code printed; `value` is its last value, as JSON data. */
+export type CodeResult = { output: string; value?: unknown; failure?: string }
+
+export type RunCode = (
+  code: string,
+  options: { globals: Record<string, unknown>; signal: AbortSignal },
+) => Promise<CodeResult>
+
+/** A tool that is not configured is not offered to the model. */
+export type ToolPorts = { search?: Search; forecast?: Forecast; runCode?: RunCode }
