@@ -1,8 +1,9 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { propertyRuns } from '../test/support/propertyRuns'
 import { describeAmountProblem, formatAmount, parseAmount, parseCurrency, plainAmount, toAmount } from './money'
 
-const seeded = { seed: 4217, numRuns: 500 }
+const runs = propertyRuns(500)
 const amounts = fc.integer({ min: 1, max: 100_000_000 }).map(toAmount)
 
 test.each([
@@ -67,7 +68,7 @@ test('every amount survives being written and read', () => {
     fc.property(amounts, fc.constantFrom('EUR', 'JPY', 'KWD'), (amount, currency) => {
       expect(parseAmount(plainAmount(amount, currency), { currency })).toEqual({ amount })
     }),
-    seeded,
+    runs,
   )
 })
 
@@ -77,6 +78,6 @@ test("every locale's own spelling reads back exactly", () => {
     fc.property(amounts, locales, (amount, locale) => {
       expect(parseAmount((amount / 100).toLocaleString(locale, { minimumFractionDigits: 2 }))).toEqual({ amount })
     }),
-    seeded,
+    runs,
   )
 })

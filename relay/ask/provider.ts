@@ -1,0 +1,44 @@
+import type { AskRequest } from '@va/contract/ask'
+
+export type ToolSpec = { name: string; description: string; parameters: { type: 'object'; [keyword: string]: unknown } }
+
+/** `arguments` is JSON as the model wrote it, so it may not be valid. */
+export type ToolCall = { id: string; name: string; arguments: string }
+export type ToolResult = { id: string; content: string; failed: boolean }
+
+export type Message =
+  | { role: 'user'; text: string; photo?: AskRequest['photo'] }
+  | { role: 'assistant'; text: string; toolCalls?: ToolCall[]; native?: unknown }
+  | { role: 'tool'; results: ToolResult[] }
+
+export type ModelRequest = {
+  system: string
+  messages: Message[]
+  tools: ToolSpec[]
+  /** Tools stay listed after they are used up, since earlier messages refer to them and the cache covers them. */
+  mayCallTools: boolean
+}
+
+/** `input` includes `cached`. */
+export type Tokens = { input: number; cached: number; output: number }
+
+export type ModelReply = {
+  /** `unavailable` is worth trying another provider for; `failed` is a fault in the request or the settings. */
+  stop: 'finished' | 'tool_calls' | 'cut_off' | 'refused' | 'unavailable' | 'failed'
+  toolCalls?: ToolCall[]
+  /** The reply in the provider's own form, such as signed thinking, to be handed back to it unchanged. */
+  native?: unknown
+  tokens?: Tokens
+  /** The HTTP status of a failure, for the operator. A provider's error text may quote the question. */
+  status?: number
+}
+
+export type Provider = {
+  /** Shown on the consent sheet. */
+  name: string
+  /** Streams one reply through `onText`. Failures are replies too; only an abort rejects. */
+  complete: (
+    request: ModelRequest,
+    options: { signal: AbortSignal; onText: (text: string) => void },
+  ) => Promise<ModelReply>
+}
