@@ -18,12 +18,21 @@ export type Forecast = {
   lookUp: (place: string, options: { locale: string; signal: AbortSignal }) => Promise<PlaceForecast | undefined>
 }
 
-/** `output` is what the code printed; `value` is its last value, as JSON data. */
-export type CodeResult = { output: string; value?: unknown; failure?: string }
+export type CodeResult = {
+  /** What the code printed. */
+  output: string
+  /** Its last value, as JSON data. */
+  value?: unknown
+  /** What it threw, or the limit that stopped it. */
+  failure?: string
+  /** The names of the globals that it read. */
+  read?: string[]
+}
 
+/** Rejects only when `signal` aborts. Dates in the code are local to `timeZone`, by default UTC. */
 export type RunCode = (
   code: string,
-  options: { globals: Record<string, unknown>; signal: AbortSignal },
+  options: { globals: Record<string, unknown>; timeZone?: string; signal: AbortSignal },
 ) => Promise<CodeResult>
 
 /** A tool that is not configured is not offered to the model. */

@@ -1,0 +1,69 @@
+import { About, type Credit } from '@va/contract/about'
+import type { CarouselItem } from '@va/contract/kit/carousel'
+import { type, type ArkErrors } from 'arktype'
+import { existsSync } from 'node:fs'
+import { readdir, readFile } from 'node:fs/promises'
+import { resolve } from 'node:path'
+import { bundledFilmsDir } from './bundledFilmsDir'
+import { datasetFiles, FilmRecord, type PosterCredit } from './dataset'
+import { indexFilms, type Film } from './indexFilms'
+
+export type Poster = { title: string; credit?: PosterCredit | null }
+
+export type Films = {
+  credit: Credit
+  /** Adds the dataset's facts to each film that it knows, and keeps only the title and year of the others. */
+  resolve: (items: CarouselItem[]) => CarouselItem[]
+  postersDir: string
+  /** The image files that exist and that a film names, by file name. */
+  posters: ReadonlyMap<string, Poster>
+}
+
+const unnamed: Credit = { name: 'Custom film dataset', text: 'Film data supplied by whoever runs this relay.' }
+
+/** Rejects, with a message for the operator, if the folder does not hold a valid dataset. */
+export async function loadFilms(dir: string = bundledFilmsDir): Promise<Films> {
+  const records = await readJson(resolve(dir, datasetFiles.films), FilmRecord.array())
+  const creditFile = resolve(dir, datasetFiles.credit)
+  const credit = existsSync(creditFile) ? await readJson(creditFile, About.get('films')) : unnamed
+  const postersDir = resolve(dir, datasetFiles.posters)
+  const images = await listImages(postersDir)
+
+  const posters = new Map<string, Poster>()
+  const films: Film[] = []
+  for (const { id, title, release_date, poster_path, vote_average, original_title, poster_credit } of records) {
+    const item: CarouselItem = { title, externalId: String(id) }
+    if (release_date) item.year = Number.parseInt(release_date, 10)
+    // Film databases write 0 for a film that nobody has rated.
+    if (vote_average) item.rating = vote_average
+    const file = poster_path?.replace(/^\//, '')
+    if (file && images.has(file)) {
+      item.posterUrl = `/posters/${file}`
+      posters.set(file, { title, credit: poster_credit })
+    }
+    films.push({ item, originalTitle: original_title })
+  }
+
+  const find = indexFilms(films)
+  const resolveItem = ({ title, year }: CarouselItem): CarouselItem => ({
+    ...(find(title, year) ?? { title, ...(year !== undefined && { year }) }),
+  })
+  return { credit, resolve: (items) => items.map(resolveItem), postersDir, posters }
+}
+
+/** Leaves out links, which could lead anywhere, and SVG, which can hold scripts. */
+async function listImages(dir: string): Promise<Set<string>> {
+  const entries = existsSync(dir) ? await readdir(dir, { withFileTypes: true }) : []
+  const images = entries.filter((entry) => entry.isFile() && /^\w[\w.-]*\.(jpe?g|png|webp|gif)$/i.test(entry.name))
+  return new Set(images.map(({ name }) => name))
+}
+
+async function readJson<Data>(file: string, parse: (json: unknown) => Data | ArkErrors): Promise<Data> {
+  try {
+    const data = parse(JSON.parse(new TextDecoder().decode(await readFile(file))))
+    if (data instanceof type.errors) throw new Error(data.summary.split('\n', 1)[0])
+    return data
+  } catch (cause) {
+    throw new Error(`The film dataset cannot be used. ${file}: ${cause instanceof Error ? cause.message : cause}`)
+  }
+}

@@ -1,0 +1,17 @@
+import type { FastifyInstance } from 'fastify'
+import { readFile } from 'node:fs/promises'
+import { extname, join } from 'node:path'
+import type { Films } from './loadFilms'
+
+export async function posterRoutes(app: FastifyInstance, { films }: { films: Films }): Promise<void> {
+  app.get<{ Params: { file: string } }>('/posters/:file', async ({ params: { file } }, reply) => {
+    // A name is only ever compared with the dataset's list, so no path can lead out of the folder.
+    const image = films.posters.has(file) && (await readFile(join(films.postersDir, file)).catch(() => undefined))
+    if (!image) return reply.code(404).send({ error: 'not_found' })
+    return reply
+      .type(`image/${extname(file).slice(1).toLowerCase().replace('jpg', 'jpeg')}`)
+      .header('cache-control', 'public, max-age=86400')
+      .header('cross-origin-resource-policy', 'cross-origin')
+      .send(image)
+  })
+}

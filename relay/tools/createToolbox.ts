@@ -1,0 +1,101 @@
+import type { AskRequest } from '@va/contract/ask'
+import type { Step } from '@va/contract/events'
+import type { Working } from '@va/contract/working'
+import { type } from 'arktype'
+import { compute, type Computed } from './compute'
+import { lookUpForecast, type ForecastAnswer, type ForecastOutcome } from './lookUpForecast'
+import type { Forecast, RunCode, ToolPorts } from './ports'
+import { searchWeb } from './searchWeb'
+import { isToolName, specOf, toolDefinitions, type Outcome, type ToolName, type ToolSpec } from './toolDefinitions'
+import { toolLimits } from './toolLimits'
+import { workingOf } from './workingOf'
+
+export type ToolResult = { content: string; failed: boolean }
+
+/** The tools of one turn, and the record of what they did. Nothing here throws or rejects. */
+export type Toolbox = {
+  specs: ToolSpec[]
+  stepOf: (name: string) => Step
+  call: (name: string, argumentsJson: string) => Promise<ToolResult>
+  /** The calls that have finished, in the order in which they were made. */
+  working: () => Working
+  /** The look-up behind a weather component. A place is looked up once a turn, whoever asks. */
+  forecastFor: (place: string) => Promise<ForecastAnswer>
+  /** A field of the last run's value, such as `schedule` or `loan.years`. An empty path is the whole value. */
+  resultField: (path: string) => Computed | undefined
+}
+
+export function createToolbox(
+  { search, runCode, forecast }: ToolPorts,
+  { locale, timeZone, records }: Pick<AskRequest, 'locale' | 'timeZone' | 'records'>,
+  signal: AbortSignal,
+): Toolbox {
+  const outcomes: (Outcome | undefined)[] = []
+  const forecasts = new Map<string, Promise<ForecastOutcome>>()
+  let lastRun: Computed | undefined
+  let runs: Promise<unknown> = Promise.resolve()
+  let calls = 0
+
+  async function record<Result extends Outcome>(work: Promise<Result>): Promise<Result> {
+    const position = outcomes.push(undefined) - 1
+    return (outcomes[position] = await work)
+  }
+
+  function lookUpOnce(service: Forecast, place: string): Promise<ForecastOutcome> {
+    const key = place.trim().toLowerCase()
+    const lookUp = forecasts.get(key) ?? record(lookUpForecast(service, place.trim(), { locale, signal }))
+    forecasts.set(key, lookUp)
+    return lookUp
+  }
+
+  // One run at a time, so that a turn never holds more than one of the workers that all users share.
+  function runInOrder(run: RunCode, code: string): Promise<Outcome> {
+    const outcome = record(runs.then(async () => (lastRun = await compute(run, code, { records, timeZone, signal }))))
+    runs = outcome
+    return outcome
+  }
+
+  const tools: Record<ToolName, ((argument: string) => Promise<Outcome>) | undefined> = {
+    search: search && ((query) => record(searchWeb(search, query.trim(), { locale, signal }))),
+    run_code: runCode && ((code) => runInOrder(runCode, code)),
+    forecast: forecast && ((place) => lookUpOnce(forecast, place)),
+  }
+  const offered = Object.keys(tools).filter((name): name is ToolName => isToolName(name) && tools[name] !== undefined)
+
+  async function call(name: string, argumentsJson: string): Promise<ToolResult> {
+    if (!isToolName(name) || !tools[name]) return refuse(`Unknown tool. Available: ${offered.join(', ') || 'none'}.`)
+    const { argument, longest } = toolDefinitions[name]
+    const text = fieldOf(parseJson(argumentsJson), argument)
+    if (typeof text !== 'string' || text.trim() === '' || text.length > longest)
+      return refuse(`Invalid arguments. Send {"${argument}":"..."} with 1 to ${longest} characters.`)
+    if (++calls > toolLimits.callsPerTurn) return refuse('Too many tool calls. Answer with what you have.')
+    const { content, step } = await tools[name](text)
+    return { content, failed: step.failure !== undefined }
+  }
+
+  return {
+    specs: offered.map(specOf),
+    stepOf: (name) => (isToolName(name) && tools[name] ? toolDefinitions[name].step : 'thinking'),
+    call,
+    working: () => workingOf(outcomes.filter((outcome) => outcome !== undefined)),
+    forecastFor: async (place) =>
+      forecast
+        ? (await lookUpOnce(forecast, place.slice(0, toolLimits.placeCharacters))).answer
+        : { failure: 'No forecast service is set up.' },
+    resultField: (path) => {
+      const value = path
+        .replace(/^@/, '')
+        .split(/[.[\]]/)
+        .filter(Boolean)
+        .reduce(fieldOf, lastRun?.value)
+      return value === undefined ? undefined : { value, ...(lastRun?.coverage && { coverage: lastRun.coverage }) }
+    },
+  }
+}
+
+const parseJson = type('string.json.parse')
+
+const refuse = (content: string): ToolResult => ({ content, failed: true })
+
+const fieldOf = (value: unknown, key: string): unknown =>
+  typeof value === 'object' && value !== null && Object.hasOwn(value, key) ? Reflect.get(value, key) : undefined

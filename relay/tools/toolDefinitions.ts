@@ -1,0 +1,61 @@
+import type { Step } from '@va/contract/events'
+import type { Source, WorkingStep } from '@va/contract/working'
+import { toolLimits } from './toolLimits'
+
+export type ToolName = WorkingStep['tool']
+
+/** One finished call: `content` is for the model, the rest is for Working. */
+export type Outcome = { content: string; step: WorkingStep; sources?: Source[] }
+
+type Definition = { description: string; argument: string; longest: number; step: Step }
+
+/** Every tool takes one string. Nothing here may vary by user, or the provider's prompt cache would miss. */
+export const toolDefinitions: Record<ToolName, Definition> = {
+  search: {
+    description: 'Search the web for recent, local or uncertain facts. Keep private data out of the query.',
+    argument: 'query',
+    longest: toolLimits.queryCharacters,
+    step: 'searching',
+  },
+  run_code: {
+    description:
+      'Run JavaScript (1 s; no Intl, imports, network or state between runs). Returns what it prints and its last value. Globals `records` and `totals` are the shared arrays, with `amount` as a number.',
+    argument: 'code',
+    longest: toolLimits.codeCharacters,
+    step: 'running_code',
+  },
+  forecast: {
+    description: 'Read the 16-day forecast for "Town, Region or country", to reason about it. Not needed to show it.',
+    argument: 'place',
+    longest: toolLimits.placeCharacters,
+    step: 'forecasting',
+  },
+}
+
+export const isToolName = (name: string): name is ToolName => Object.hasOwn(toolDefinitions, name)
+
+export type ToolSpec = {
+  name: ToolName
+  description: string
+  /** A JSON Schema. */
+  parameters: {
+    type: 'object'
+    properties: Record<string, { type: 'string' }>
+    required: string[]
+    additionalProperties: false
+  }
+}
+
+export function specOf(name: ToolName): ToolSpec {
+  const { description, argument } = toolDefinitions[name]
+  return {
+    name,
+    description,
+    parameters: {
+      type: 'object',
+      properties: { [argument]: { type: 'string' } },
+      required: [argument],
+      additionalProperties: false,
+    },
+  }
+}

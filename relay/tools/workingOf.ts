@@ -1,0 +1,17 @@
+import { joinLines } from '@va/contract/kit/fields'
+import type { Working } from '@va/contract/working'
+import { uniqueByUrl } from './searchWeb'
+import type { Outcome } from './toolDefinitions'
+
+export function workingOf(outcomes: Outcome[]): Working {
+  const steps = outcomes.map(({ step }) => step)
+  const runs = steps.filter((step) => step.tool === 'run_code')
+  return {
+    sources: uniqueByUrl(outcomes.flatMap(({ sources = [] }) => sources)),
+    ...(runs.length > 0 && {
+      code: runs.map(({ code }) => code).join('\n\n'),
+      codeOutput: runs.map(({ output, failure }) => joinLines(output, failure)).join('\n\n'),
+    }),
+    steps,
+  }
+}
