@@ -1,0 +1,7 @@
+import type { SecureStore } from '../../ports'
+
+export const secureStore: SecureStore = {
+  get: async (key) => localStorage.getItem(key) ?? undefined,
+  set: async (key, value) => localStorage.setItem(key, value),
+  remove: async (key) => localStorage.removeItem(key),
+}

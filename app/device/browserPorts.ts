@@ -1,0 +1,28 @@
+import type { Guarded, Ports } from '../ports'
+import { camera } from './browser/camera'
+import { DatePicker } from './browser/DatePicker'
+import { documents } from './browser/documents'
+import { links } from './browser/links'
+import { openStorage } from './browser/openStorage'
+import { secureStore } from './browser/secureStore'
+import { shareText } from './browser/shareText'
+import { speech } from './browser/speech'
+import { commonPorts } from './commonPorts'
+
+const unavailable: Guarded = { permission: async () => 'unavailable', requestPermission: async () => 'unavailable' }
+
+export const browserPorts: Ports = {
+  ...commonPorts(location.origin),
+  openStorage,
+  secureStore,
+  speech,
+  calendar: { ...unavailable, events: () => Promise.reject(new Error('A browser has no calendar')) },
+  camera,
+  tracking: unavailable,
+  DatePicker,
+  documents,
+  links: links(),
+  shareText: 'share' in navigator ? shareText : undefined,
+  // A browser offers only a buzz, too coarse for a tap's feedback.
+  haptic() {},
+}
