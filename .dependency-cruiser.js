@@ -38,7 +38,12 @@ export default {
     ),
 
     only('relay-keeps-to-its-side', 'relay/', 'contract/'),
-    only('relay-features-are-independent', 'relay/(?:auth|films|referral|tools|limits)/', 'contract/', 'relay/http/'),
+    only(
+      'relay-features-are-independent',
+      'relay/(?:auth|films|referral|tools|limits)/',
+      'contract/',
+      'relay/(http|database)/',
+    ),
     only('ask-uses-tools-and-films', 'relay/ask/', 'contract/', 'relay/(http|tools|films)/'),
     never('only-entry-points-choose-adapters', { path: '^relay/createRelay' }, { path: '^relay/adapters/' }),
   ],

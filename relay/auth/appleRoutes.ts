@@ -1,0 +1,45 @@
+import { AppleCredential } from '@va/contract/account'
+import type { FastifyInstance } from 'fastify'
+import { randomBytes } from 'node:crypto'
+import { after, now, type Database } from '../database/database'
+import { parseBody } from '../http/parseBody'
+import { refusal } from '../http/refusal'
+import type { Keys } from './deriveKeys'
+import type { Apple, SignInLimits } from './ports'
+import { startSession } from './sessions'
+
+type Options = { db: Database; keys: Keys; count: SignInLimits; apple?: Apple }
+
+export async function appleRoutes(app: FastifyInstance, { db, keys, count, apple }: Options): Promise<void> {
+  app.post('/v1/auth/apple/nonce', async (request) => {
+    if (!apple) throw refusal('unavailable')
+    await count.attempt(request)
+    const nonce = randomBytes(32).toString('base64url')
+    await db
+      .insertInto('apple_nonces')
+      .values({ nonce_hash: keys.hash(nonce), expires_at: after('10 minutes') })
+      .execute()
+    return { nonce }
+  })
+
+  app.post('/v1/auth/apple', async (request) => {
+    if (!apple) throw refusal('unavailable')
+    const { identityToken, nonce, authorizationCode } = parseBody(AppleCredential, request)
+    await count.attempt(request)
+
+    const identity = await apple.verify(identityToken)
+    if (!identity || identity.nonce !== nonce) throw refusal('unauthorized')
+    const { numDeletedRows } = await db
+      .deleteFrom('apple_nonces')
+      .where('nonce_hash', '=', keys.hash(nonce))
+      .where('expires_at', '>', now)
+      .executeTakeFirstOrThrow()
+    if (!numDeletedRows) throw refusal('unauthorized')
+
+    // The refresh token serves only to revoke access later, so the user gets in without one.
+    const refreshToken = authorizationCode
+      ? await apple.exchange(authorizationCode).catch((err) => void request.log.warn({ err }, 'Apple gave no token'))
+      : undefined
+    return startSession({ db, keys }, `apple:${identity.sub}`, refreshToken)
+  })
+}

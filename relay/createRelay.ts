@@ -1,0 +1,90 @@
+import type { About } from '@va/contract/about'
+import type { FastifyInstance } from 'fastify'
+import type { Pool } from 'pg'
+import type { AnswerObserver } from './ask/observer'
+import type { Provider } from './ask/provider'
+import { accountRoutes } from './auth/accountRoutes'
+import { appleRoutes } from './auth/appleRoutes'
+import { deriveKeys } from './auth/deriveKeys'
+import { emailRoutes } from './auth/emailRoutes'
+import type { Apple, SendMail } from './auth/ports'
+import { identifyByToken } from './auth/sessions'
+import { database } from './database/database'
+import { keepPurging } from './database/keepPurging'
+import type { Films } from './films/loadFilms'
+import { posterRoutes } from './films/posterRoutes'
+import { healthRoutes } from './healthRoutes'
+import { createServer, type ServerOptions } from './http/createServer'
+import { webAppRoutes } from './http/webAppRoutes'
+import type { Limits } from './limits/defaultLimits'
+import { hourlyLimits } from './limits/hourlyLimits'
+import { limitAsks } from './limits/limitAsks'
+import type { Metrics } from './metrics'
+import { referralRoutes } from './referral/referralRoutes'
+import type { ToolPorts } from './tools/ports'
+
+export type RelayPorts = ToolPorts & {
+  postgres: Pool
+  mail: SendMail
+  apple?: Apple
+  primary: Provider
+  alternate?: Provider
+  films: Films
+  metrics?: Metrics
+}
+
+export type RelayOptions = RelayPorts &
+  ServerOptions &
+  Pick<About, 'privacyUrl' | 'notice' | 'suggestions'> & {
+    sessionSecret: string
+    limits: Limits
+    /** The folder of the built web app. */
+    webRoot?: string
+  }
+
+/** The whole relay, ready to listen. Its database must be migrated. */
+export async function createRelay(options: RelayOptions): Promise<FastifyInstance> {
+  const { postgres, mail, apple, primary, alternate, search, forecast, runCode, films, metrics } = options
+  const { publicUrl, sessionSecret, limits, webRoot } = options
+  const app = await createServer(options, metrics?.request)
+  const db = database(postgres)
+  const keys = deriveKeys(sessionSecret)
+  const identify = identifyByToken(keys)
+  const count = hourlyLimits(postgres, limits, keys.hash)
+  const about = describeRelay(options)
+  const observer: AnswerObserver = (facts) => {
+    app.log[facts.providerStatus ? 'warn' : 'info'](facts, 'answer')
+    metrics?.answer(facts)
+  }
+
+  app.register(async (api) => {
+    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'))
+    api.get('/v1/about', async () => about)
+    api.register(healthRoutes, { db })
+    api.register(emailRoutes, { db, keys, count, mail, publicUrl })
+    api.register(appleRoutes, { db, keys, count, apple })
+    api.register(accountRoutes, { db, keys, identify, apple })
+    api.register(referralRoutes, { db, count: count.referral })
+    api.register(async (signedIn) => {
+      limitAsks(signedIn, { db, identify, limits })
+    })
+  })
+  app.register(posterRoutes, { films })
+  if (webRoot) app.register(webAppRoutes, { root: webRoot })
+  keepPurging(app, db)
+  return app
+}
+
+function describeRelay(options: RelayOptions): About {
+  const { primary, alternate, search, forecast, films, apple, publicUrl, privacyUrl, notice, suggestions } = options
+  return {
+    providers: { primary: primary.name, alternate: alternate?.name },
+    search: search?.name,
+    forecast: forecast?.credit,
+    films: { ...films.credit, url: films.credit.url && new URL(films.credit.url, publicUrl).href },
+    appleSignIn: apple !== undefined,
+    privacyUrl,
+    notice,
+    suggestions,
+  }
+}

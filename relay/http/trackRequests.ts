@@ -1,0 +1,44 @@
+import { limits } from '@va/contract/limits'
+import type { FastifyInstance } from 'fastify'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { refusal } from './refusal'
+import { whenClosed } from './whenClosed'
+
+export type RequestFacts = { method: string; route: string; status: number; durationMs: number }
+
+/** What nginx logs for a client that left before any answer. */
+const clientLeft = 499
+
+/** Reports each request when it ends. Closing the app refuses new ones and waits for those in progress. */
+export function trackRequests(app: FastifyInstance, onEnd?: (facts: RequestFacts) => void): void {
+  const inProgress = new Set<Promise<void>>()
+  let isDraining = false
+
+  app.addHook('onRequest', async (request, reply) => {
+    const began = performance.now()
+    reply.header('x-request-id', request.id)
+    const ended = whenClosed(reply).then(() => {
+      inProgress.delete(ended)
+      const facts = {
+        method: request.method,
+        // The route's pattern, never the address, which is the client's to fill.
+        route: request.routeOptions.url ?? 'none',
+        status: reply.raw.headersSent ? reply.statusCode : clientLeft,
+        durationMs: Math.round(performance.now() - began),
+      }
+      request.log.info(facts, 'request')
+      onEnd?.(facts)
+    })
+    inProgress.add(ended)
+  })
+
+  // Later than the hooks that add headers, so that a browser may read the refusal.
+  app.addHook('preParsing', async () => {
+    if (isDraining) throw refusal('unavailable', { retryAfterSeconds: 1 })
+  })
+
+  app.addHook('preClose', async () => {
+    isDraining = true
+    await Promise.race([Promise.all(inProgress), sleep(limits.turnMs + 5000, undefined, { ref: false })])
+  })
+}

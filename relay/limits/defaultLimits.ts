@@ -1,0 +1,16 @@
+/** A client is one network address, which a whole office or a mobile carrier's users may share. */
+export const defaultLimits = {
+  asksPerMinute: 30,
+  asksPerDay: 500,
+  asksAtOnce: 10,
+
+  // Each of these is for one hour.
+  mailsPerAddress: 10,
+  mailsPerClient: 1000,
+  attemptsPerAddress: 50,
+  attemptsPerClient: 3000,
+  referralsPerClient: 1000,
+
+  bodyMemoryMb: 64,
+}
+export type Limits = typeof defaultLimits

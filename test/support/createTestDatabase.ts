@@ -1,0 +1,23 @@
+import { randomBytes } from 'node:crypto'
+import { existsSync, readFileSync } from 'node:fs'
+import { parseEnv } from 'node:util'
+import { localDatabaseUrl, onServer, withDatabaseName } from '../../dev/relay/localPostgres'
+
+const envFile = new URL('../../.env', import.meta.url)
+
+/** The one setting of the user's that tests read. It names the server: its own database is never written to. */
+const serverUrl = () =>
+  process.env.DATABASE_URL ||
+  (existsSync(envFile) && (parseEnv(readFileSync(envFile, 'utf8')) as NodeJS.Dict<string>).DATABASE_URL) ||
+  localDatabaseUrl()
+
+/** A new, empty database. */
+export async function createTestDatabase() {
+  const server = serverUrl()
+  const name = `visual_assistant_test_${randomBytes(6).toString('hex')}`
+  await onServer(server, `create database ${name} template template0`)
+  return {
+    url: withDatabaseName(server, name),
+    drop: () => onServer(server, `drop database if exists ${name} with (force)`),
+  }
+}
