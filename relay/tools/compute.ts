@@ -11,7 +11,7 @@ export type Computed = { value: unknown; coverage?: Coverage }
 export async function compute(
   runCode: RunCode,
   code: string,
-  { records, timeZone, signal }: Pick<AskRequest, 'records' | 'timeZone'> & { signal: AbortSignal },
+  { records, signal }: Pick<AskRequest, 'records'> & { signal: AbortSignal },
 ): Promise<Outcome & Computed> {
   const { items = [], totals = [], omitted = 0 } = records?.status === 'included' ? records : {}
   const globals = { records: items.map(withNumericAmount), totals: totals.map(withNumericAmount) }
@@ -20,7 +20,7 @@ export async function compute(
     value,
     failure,
     read,
-  } = await runCode(code, { globals, timeZone, signal }).catch((): CodeResult => ({
+  } = await runCode(code, { globals, signal }).catch((): CodeResult => ({
     output: '',
     failure: 'The code could not be run.',
   }))

@@ -27,7 +27,7 @@ export type Toolbox = {
 
 export function createToolbox(
   { search, runCode, forecast }: ToolPorts,
-  { locale, timeZone, records }: Pick<AskRequest, 'locale' | 'timeZone' | 'records'>,
+  { locale, records }: Pick<AskRequest, 'locale' | 'records'>,
   signal: AbortSignal,
 ): Toolbox {
   const outcomes: (Outcome | undefined)[] = []
@@ -50,7 +50,7 @@ export function createToolbox(
 
   // One run at a time, so that a turn never holds more than one of the workers that all users share.
   function runInOrder(run: RunCode, code: string): Promise<Outcome> {
-    const outcome = record(runs.then(async () => (lastRun = await compute(run, code, { records, timeZone, signal }))))
+    const outcome = record(runs.then(async () => (lastRun = await compute(run, code, { records, signal }))))
     runs = outcome
     return outcome
   }

@@ -29,10 +29,10 @@ export type CodeResult = {
   read?: string[]
 }
 
-/** Rejects only when `signal` aborts. Dates in the code are local to `timeZone`, by default UTC. */
+/** Rejects only when `signal` aborts. */
 export type RunCode = (
   code: string,
-  options: { globals: Record<string, unknown>; timeZone?: string; signal: AbortSignal },
+  options: { globals: Record<string, unknown>; signal: AbortSignal },
 ) => Promise<CodeResult>
 
 /** A tool that is not configured is not offered to the model. */

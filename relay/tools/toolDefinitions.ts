@@ -19,7 +19,7 @@ export const toolDefinitions: Record<ToolName, Definition> = {
   },
   run_code: {
     description:
-      'Run JavaScript (1 s; no Intl, imports, network or state between runs). Returns what it prints and its last value. Globals `records` and `totals` are the shared arrays, with `amount` as a number.',
+      'Run JavaScript (1 s; UTC; no Intl, imports, network or state between runs). Returns what it prints and its last value. Globals `records` and `totals` are the shared arrays, with `amount` as a number.',
     argument: 'code',
     longest: toolLimits.codeCharacters,
     step: 'running_code',

@@ -1,0 +1,90 @@
+import { Day } from '@va/contract/day'
+import { validItems } from '@va/contract/kit/fields'
+import type { ForecastDay } from '@va/contract/kit/weather'
+import { type } from 'arktype'
+import type { Forecast } from '../../tools/ports'
+import { endpoint } from '../endpoint'
+import { fetchJson } from '../fetchJson'
+import { languageOf } from '../languageOf'
+import { locate, Location, nameOf } from './locate'
+import { sharedCache } from './sharedCache'
+import { weatherSummary } from './weatherSummary'
+
+const Places = type({ 'results?': validItems(Location) })
+
+const Series = type('(number | null)[]')
+const Weather = type({
+  daily: {
+    time: Day.array(),
+    temperature_2m_max: Series,
+    temperature_2m_min: Series,
+    'weather_code?': Series,
+    'precipitation_probability_max?': Series,
+  },
+})
+
+const forecastDays = 16
+const quarterHour = 15 * 60 * 1000
+const day = 24 * 60 * 60 * 1000
+
+type Settings = { forecastUrl: string; geocodingUrl: string; apiKey?: string; timeoutMs?: number }
+
+export function openMeteoForecast({ forecastUrl, geocodingUrl, apiKey, timeoutMs = 5000 }: Settings): Forecast {
+  const cachedLocation = sharedCache<Location | undefined>({ max: 10_000, ttl: day })
+  const cachedDays = sharedCache<ForecastDay[]>({ max: 2000, ttl: quarterHour })
+
+  async function geocode(name: string, language: string, signal: AbortSignal): Promise<Location[]> {
+    const url = endpoint(geocodingUrl, '/v1/search', { name, language, count: '100', apikey: apiKey })
+    return (await fetchJson(url, Places, { signal, timeoutMs })).results ?? []
+  }
+
+  async function fetchDays({ latitude, longitude }: Location, signal: AbortSignal): Promise<ForecastDay[]> {
+    const url = endpoint(forecastUrl, '/v1/forecast', {
+      latitude: String(latitude),
+      longitude: String(longitude),
+      daily: 'weather_code,temperature_2m_max,temperature_2m_min,precipitation_probability_max',
+      timezone: 'auto',
+      forecast_days: String(forecastDays),
+      apikey: apiKey,
+    })
+    return daysOf(await fetchJson(url, Weather, { signal, timeoutMs }))
+  }
+
+  return {
+    credit: {
+      name: 'Open-Meteo',
+      text: 'Weather data by Open-Meteo.com and place names by GeoNames, both under CC BY 4.0.',
+      url: 'https://open-meteo.com/',
+    },
+    async lookUp(place, { locale, signal }) {
+      const language = languageOf(locale)
+      const location = await cachedLocation(`${language} ${place.toLowerCase()}`, signal, (shared) =>
+        locate(place, (name) => geocode(name, language, shared)),
+      )
+      if (!location) return undefined
+      // Midnight falls on a quarter hour in every time zone, so a cached forecast never starts with yesterday.
+      const key = `${location.latitude} ${location.longitude} ${Math.floor(Date.now() / quarterHour)}`
+      return { place: nameOf(location), days: await cachedDays(key, signal, (shared) => fetchDays(location, shared)) }
+    },
+  }
+}
+
+/** The service writes null where its models end. A day with no temperatures is left out, never shown as 0°. */
+const daysOf = ({ daily }: typeof Weather.infer): ForecastDay[] =>
+  daily.time.slice(0, forecastDays).flatMap((date, i) => {
+    const [highC, lowC, code, rainChance] = [
+      daily.temperature_2m_max,
+      daily.temperature_2m_min,
+      daily.weather_code,
+      daily.precipitation_probability_max,
+    ].map((series) => series?.[i] ?? undefined)
+    if (highC === undefined || lowC === undefined) return []
+    return {
+      date,
+      highC,
+      lowC,
+      summary: weatherSummary(code),
+      ...(code !== undefined && { code }),
+      ...(rainChance !== undefined && { rainChance }),
+    }
+  })
