@@ -1,0 +1,67 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IconButton } from './Button'
+import { FormScroll } from './keyboard'
+import { Text } from './Text'
+import { size, space, themedStyles } from './theme'
+
+type Props = PropsWithChildren<{
+  title?: string
+  /** With it, the page has a small title beside a back button; without it, a large one. */
+  onBack?: () => void
+  actions?: ReactNode
+}>
+
+/** A screen's ground and header, clear of the status bar. Its content scrolls by itself, or inside `PageScroll`. */
+export function Page({ title, onBack, actions, children }: Props): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  return (
+    <View
+      role="main"
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      {title !== undefined && (
+        <View style={[layout.column, styles.header, onBack && styles.compact]}>
+          {onBack && <IconButton label="Go back" icon={ChevronLeft} onPress={onBack} />}
+          <Text
+            heading={1}
+            variant={onBack ? 'headline' : 'title'}
+            numberOfLines={onBack ? 1 : undefined}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
+      )}
+      {children}
+    </View>
+  )
+}
+
+/** One scrolling column of groups or fields that stays usable with the keyboard open. */
+export function PageScroll({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  return (
+    <FormScroll contentContainerStyle={[layout.column, styles.content, { paddingBottom: insets.bottom + space.xxl }]}>
+      {children}
+    </FormScroll>
+  )
+}
+
+export const layout = StyleSheet.create({
+  /** The one column, with its gutters. */
+  column: { width: '100%', maxWidth: size.column + 2 * space.l, alignSelf: 'center', paddingHorizontal: space.l },
+})
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  header: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.m },
+  compact: { minHeight: 52, paddingVertical: space.xs, paddingHorizontal: space.xs },
+  title: { flex: 1 },
+  content: { flexGrow: 1, gap: space.xl, paddingTop: space.s },
+}))

@@ -1,0 +1,67 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import { StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native'
+import { MotionPressable, transition, useReduceMotion } from './motion'
+
+export type PressProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
+  /** What a screen reader says. It starts with the visible words, so that voice control finds it. */
+  label: string
+  onPress?: () => void
+  style?: StyleProp<ViewStyle>
+  children?: ReactNode
+  ref?: Ref<View>
+}
+
+type KeyEvent = { key: string; preventDefault: () => void }
+
+/** Anything that can be pressed. */
+export function Press({
+  label,
+  role = 'button',
+  style,
+  disabled,
+  onPress,
+  onPressIn,
+  onPressOut,
+  ...rest
+}: PressProps): ReactElement {
+  const [isPressed, setPressed] = useState(false)
+  const isStill = useReduceMotion()
+  // A browser presses only buttons with the space bar.
+  const onKeyDown = (event: KeyEvent): void => {
+    if (event.key !== ' ' || disabled) return
+    event.preventDefault()
+    onPress?.()
+  }
+  return (
+    <MotionPressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress && (() => onPress())}
+      onPressIn={(event) => {
+        setPressed(true)
+        onPressIn?.(event)
+      }}
+      onPressOut={(event) => {
+        setPressed(false)
+        onPressOut?.(event)
+      }}
+      style={[
+        styles.resting,
+        style,
+        isPressed && styles.dimmed,
+        isPressed && !isStill && styles.shrunk,
+        disabled && styles.disabled,
+      ]}
+      {...(role !== 'button' && role !== 'link' && { onKeyDown })}
+      {...rest}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  resting: transition(100, 'opacity', 'transform'),
+  dimmed: { opacity: 0.7 },
+  shrunk: { transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.4 },
+})

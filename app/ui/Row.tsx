@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Press, type PressProps } from './Press'
+import { Text } from './Text'
+import { space, type Tone } from './theme'
+
+type Props = Partial<Omit<PressProps, 'children'>> & {
+  title: string
+  detail?: string
+  tone?: Tone
+  /** The most lines that the title and the detail may each take. */
+  lines?: number
+  leading?: ReactNode
+  trailing?: ReactNode
+}
+
+/** A line in a list or a flush card. With `onPress`, all of it can be pressed. */
+export function Row({ title, detail, tone, lines, leading, trailing, label, style, ...press }: Props): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.words}>
+        <Text tone={tone} numberOfLines={lines}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="footnote" tone="muted" numberOfLines={lines}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  )
+  if (!press.onPress) return <View style={[styles.row, style]}>{content}</View>
+  return (
+    <Press label={label ?? (detail ? `${title}, ${detail}` : title)} style={[styles.row, style]} {...press}>
+      {content}
+    </Press>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    outlineOffset: -2,
+  },
+  words: { flex: 1, gap: 2 },
+})

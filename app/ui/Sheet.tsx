@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x'
+import type { PropsWithChildren, ReactElement } from 'react'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Appear } from './Appear'
+import { IconButton } from './Button'
+import { Text } from './Text'
+import { floating, radius, space, themedStyles } from './theme'
+import { useIsWide } from './useIsWide'
+
+type Props = PropsWithChildren<{ title: string; onClose: () => void }>
+
+/** A dialog at the bottom of a phone, open while it is mounted. It covers toasts, so show a failure inside it. */
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const isWide = useIsWide()
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <View
+        style={[
+          styles.stage,
+          isWide && styles.centred,
+          { paddingTop: insets.top + space.l, paddingBottom: Math.max(insets.bottom, space.s) },
+        ]}
+      >
+        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <Appear style={styles.sheet} onAccessibilityEscape={onClose}>
+          <View style={styles.head}>
+            <Text heading={2} variant="section" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon={X} kind="quiet" onPress={onClose} />
+          </View>
+          <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+        </Appear>
+      </View>
+    </Modal>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: space.s,
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 480,
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderRadius: radius.sheet,
+    ...floating(colors),
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: space.m,
+    paddingStart: space.xl,
+    paddingEnd: space.m,
+  },
+  title: { flex: 1, paddingTop: 10 },
+  body: { gap: space.m, padding: space.xl, paddingTop: space.s },
+}))

@@ -1,0 +1,20 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import type { ScrollViewProps } from 'react-native'
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { space } from './theme'
+
+export { KeyboardProvider } from 'react-native-keyboard-controller'
+
+/** Fills its parent, and shrinks so that its bottom edge stays above the keyboard. */
+export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  )
+}
+
+/** Scrolls the focused field, with the error under it, clear of the keyboard. */
+export function FormScroll(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={space.xxxl} keyboardShouldPersistTaps="handled" {...props} />
+}

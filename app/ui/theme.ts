@@ -1,0 +1,80 @@
+import { StyleSheet, useColorScheme } from 'react-native'
+
+const light = {
+  page: '#F5F5F2',
+  card: '#FFFFFF',
+  fill: '#ECECE8',
+  /** A control that sits on `fill`, such as the chosen segment. */
+  raised: '#FFFFFF',
+  text: '#16171A',
+  muted: '#5C6068',
+  accent: '#1D5FD6',
+  onAccent: '#FFFFFF',
+  accentTint: '#E3EBF9',
+  danger: '#BE2A2A',
+  dangerTint: '#FAE8E6',
+  success: '#17733F',
+  outline: '#81858D',
+  hairline: '#E0E0DC',
+  thumb: '#FFFFFF',
+  scrim: 'rgba(14, 15, 18, 0.4)',
+  shadow: 'rgba(14, 15, 18, 0.12)',
+  /** Blue, orange, green, rose, purple, and grey for "Other". Their uneven lightness keeps them apart for everyone. */
+  chart: ['#1D5FD6', '#D56803', '#36A27B', '#8A1131', '#602E66', '#686A6F'] as ChartColors,
+}
+
+const dark: Colors = {
+  page: '#0E0F12',
+  card: '#1B1C20',
+  fill: '#282A30',
+  raised: '#44474F',
+  text: '#F3F3F1',
+  muted: '#A4A8B1',
+  accent: '#6EA8FF',
+  onAccent: '#0E0F12',
+  accentTint: '#1C2A42',
+  danger: '#FF8A80',
+  dangerTint: '#3A2022',
+  success: '#5BCF8E',
+  outline: '#787C86',
+  hairline: '#31333A',
+  thumb: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.64)',
+  shadow: 'rgba(0, 0, 0, 0.5)',
+  chart: ['#6EA8FF', '#FFC88A', '#00856F', '#ED689A', '#855BC0', '#C8CFDC'],
+}
+
+type ChartColors = [string, string, string, string, string, string]
+export type Colors = typeof light
+export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'success'
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, xxxl: 48 } as const
+export const radius = { thumbnail: 8, control: 12, card: 20, sheet: 28, pill: 999 } as const
+export const size = { target: 44, button: 48, column: 640, wideWindow: 900 } as const
+
+export const typeScale = {
+  display: { size: 34, line: 41, weight: '700' },
+  title: { size: 28, line: 34, weight: '700' },
+  section: { size: 20, line: 25, weight: '600' },
+  headline: { size: 17, line: 22, weight: '600' },
+  body: { size: 17, line: 22, weight: '400' },
+  secondary: { size: 15, line: 20, weight: '400' },
+  footnote: { size: 13, line: 18, weight: '400' },
+  axis: { size: 12, line: 16, weight: '400' },
+} as const
+export type TextVariant = keyof typeof typeScale
+
+export const useIsDark = (): boolean => useColorScheme() === 'dark'
+export const useColors = (): Colors => (useIsDark() ? dark : light)
+
+export const floating = (colors: Colors): { boxShadow: string } => ({ boxShadow: `0 4px 20px ${colors.shadow}` })
+
+/** Builds a style sheet once for each scheme, and gives the hook that picks one. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) }
+  return function useStyles() {
+    return useIsDark() ? sheets.dark : sheets.light
+  }
+}
