@@ -1,0 +1,40 @@
+import type { Database } from './database'
+import { openPreference, type Preference } from './preference'
+
+const nothingShared = {
+  shareQuestions: false,
+  shareRecords: false,
+  shareCalendar: false,
+  sharePhotos: false,
+  analytics: false,
+  trackingGranted: false,
+}
+
+export type Choices = typeof nothingShared
+
+/** `updatedAt` is absent until the user has saved the consent sheet. */
+export type ConsentSettings = Choices & { userId: string; updatedAt?: string }
+
+export type ConsentStore = Omit<Preference<ConsentSettings>, 'update'> & {
+  /** If the write fails, a withdrawal still holds until the app closes, and a grant is taken back. */
+  choose: (choices: Partial<Choices>) => Promise<void>
+}
+
+export async function openConsent(database: Database, userId: string, now: () => Date): Promise<ConsentStore> {
+  const { update, ...store } = await openPreference<ConsentSettings>(database, 'consent', { ...nothingShared, userId })
+  return {
+    ...store,
+    async choose(choices) {
+      const before = store.getState()
+      try {
+        await update({ ...choices, userId, updatedAt: now().toISOString() })
+      } catch (error) {
+        const ungranted = (Object.keys(choices) as (keyof Choices)[])
+          .filter((name) => !before[name])
+          .map((name) => [name, false])
+        await update({ ...Object.fromEntries(ungranted), updatedAt: before.updatedAt }).catch(() => {})
+        throw error
+      }
+    },
+  }
+}

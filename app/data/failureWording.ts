@@ -1,0 +1,25 @@
+import type { StreamError } from '@va/contract/events'
+import type { RelayFailure } from './relayClient'
+
+/** `interrupted` is a stream that stopped, or a turn found in flight at launch. */
+export type FailureCode = RelayFailure | StreamError | 'interrupted'
+
+export const failureWording: Record<FailureCode, string> = {
+  network: "Couldn't reach the server. Check your connection and try again.",
+  interrupted: 'The answer was interrupted before it finished.',
+  timeout: 'No answer arrived within a minute.',
+  unauthorized: 'Your session has ended. Sign in again to continue.',
+  bad_request: "The server couldn't read that request. Updating the app may help.",
+  too_large: 'That was too large to send. Try it without the photo, or in a new conversation.',
+  rate_limited: 'Too many requests. Wait a little and try again.',
+  asks_per_minute: 'Too many questions in one minute. Wait a moment and try again.',
+  asks_per_day: "You've reached today's limit of questions. Try again tomorrow.",
+  asks_at_once: 'Too many answers are being written at once. Wait for one to finish.',
+  sign_in: 'Too many sign-in attempts. Wait a while and try again.',
+  unavailable: 'The server is unavailable right now. Try again in a moment.',
+  internal: 'Something went wrong on the server. Try again in a moment.',
+  providers_unavailable: 'The AI providers are unavailable right now. Try again in a moment.',
+  provider_error: "The AI provider couldn't answer this. If it keeps happening, tell whoever runs your server.",
+  reply_cut_off: 'The answer was too long and was cut off. Try asking for less at once.',
+  refused: 'The model declined to answer this.',
+}

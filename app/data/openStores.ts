@@ -1,0 +1,39 @@
+import type { About } from '@va/contract/about'
+import type { User } from '@va/contract/account'
+import type { AccountStorage, Files, Ports } from '../ports'
+import { openConsent, type ConsentStore } from './consent'
+import { openDatabase, type Database } from './database'
+import { openPreference, type Preference } from './preference'
+
+export type Settings = {
+  /** Absent means the region's own unit. */
+  temperature?: 'C' | 'F'
+  homeTown: string
+  /** The user pressed Connect. Reading events also takes the system's permission. */
+  calendarConnected: boolean
+}
+
+/** Everything that one account keeps on this device. */
+export type Stores = {
+  database: Database
+  files: Files
+  consent: ConsentStore
+  settings: Preference<Settings>
+  /** What the relay last said of itself, so that consent and credits read the same offline. */
+  relayInfo: Preference<{ about?: About }>
+}
+
+export async function openStores(
+  { sql, files }: AccountStorage,
+  user: User,
+  ports: Pick<Ports, 'now' | 'newId'>,
+): Promise<Stores> {
+  const database = await openDatabase(sql)
+  return {
+    database,
+    files,
+    consent: await openConsent(database, user.id, ports.now),
+    settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
+    relayInfo: await openPreference(database, 'relayInfo', {}),
+  }
+}

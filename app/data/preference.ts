@@ -1,0 +1,50 @@
+import { eq } from 'drizzle-orm'
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { Database } from './database'
+
+const preferences = sqliteTable('preferences', {
+  key: text().primaryKey(),
+  value: text({ mode: 'json' }).$type<object>().notNull(),
+})
+
+/** A small object that lives in memory and survives restarts. In a component, read it with zustand's `useStore`. */
+export type Preference<Value> = Omit<StoreApi<Value>, 'setState'> & {
+  /** Takes effect at once, and rejects if it could not also be stored. */
+  update: (change: Partial<Value>) => Promise<void>
+}
+
+export async function openPreference<Value extends object>(
+  database: Database,
+  key: string,
+  initial: Value,
+): Promise<Preference<Value>> {
+  const [stored] = await database.read((db) => db.select().from(preferences).where(eq(preferences.key, key)))
+  const { setState, ...store } = createStore<Value>(() => ({ ...initial, ...stored?.value }))
+  // Changes made while a write waits its turn share that write, so typing never builds a backlog.
+  let waiting: Promise<void> | undefined
+
+  function persist(): Promise<void> {
+    const write = database
+      .write([], async (db) => {
+        waiting = undefined
+        const value = store.getState()
+        await db
+          .insert(preferences)
+          .values({ key, value })
+          .onConflictDoUpdate({ target: preferences.key, set: { value } })
+      })
+      .finally(() => {
+        if (waiting === write) waiting = undefined
+      })
+    return write
+  }
+
+  return {
+    ...store,
+    update(change) {
+      setState(change)
+      return (waiting ??= persist())
+    },
+  }
+}
