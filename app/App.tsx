@@ -1,0 +1,69 @@
+import { QueryClientProvider, useQuery } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import { useState, type ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { InstallContext, useSession } from './context'
+import { createQueryClient } from './data/createQueryClient'
+import { createRelayClient } from './data/relayClient'
+import { openSession } from './data/session'
+import { SignInLinks } from './features/signIn/SignInLinks'
+import { SignInScreen } from './features/signIn/SignInScreen'
+import type { Ports } from './ports'
+import { SignedInApp } from './SignedInApp'
+import { KeyboardProvider } from './ui/keyboard'
+import { Page } from './ui/Page'
+import { StoppedPage } from './ui/StoppedPage'
+import { ToastHost } from './ui/toast'
+
+export function App({ ports }: { ports: Ports }): ReactElement {
+  const [queryClient] = useState(createQueryClient)
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <StoppedPage
+                title="Something went wrong"
+                hint="Your records and saved screens are safe."
+                onRetry={resetErrorBoundary}
+              />
+            )}
+          >
+            <Launch ports={ports} />
+          </ErrorBoundary>
+          <ToastHost />
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  )
+}
+
+function Launch({ ports }: { ports: Ports }): ReactElement {
+  const { data: install } = useQuery({
+    queryKey: ['install'],
+    queryFn: async () => ({
+      ports,
+      relay: createRelayClient(ports.network),
+      session: await openSession(ports.secureStore),
+    }),
+    throwOnError: true,
+  })
+  if (!install) return <Page />
+  return (
+    <InstallContext value={install}>
+      <SignInLinks>
+        <CurrentAccount />
+      </SignInLinks>
+    </InstallContext>
+  )
+}
+
+function CurrentAccount(): ReactElement {
+  const user = useStore(useSession(), ({ current }) => current?.user)
+  // The key discards every screen and cache of one account before the next one's are made.
+  return user ? <SignedInApp key={user.authProviderId} user={user} /> : <SignInScreen />
+}

@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAbout, useStores } from '../../context'
+import type { Choices } from '../../data/consent'
+import { Button } from '../../ui/Button'
+import { Group } from '../../ui/Group'
+import { Notice } from '../../ui/Notice'
+import { layout, Page, PageScroll } from '../../ui/Page'
+import { Text } from '../../ui/Text'
+import { space } from '../../ui/theme'
+import { ChoiceToggle, describeRecipients, sharingChoices } from './SharingChoices'
+
+type Props = { onSaved: () => void; onBack?: () => void }
+
+export function ConsentScreen({ onSaved, onBack }: Props): ReactElement {
+  const { consent } = useStores()
+  const about = useAbout()
+  const insets = useSafeAreaInsets()
+  const [choices, setChoices] = useState<Choices>(consent.getState)
+  const save = useMutation({ mutationFn: consent.choose, onSuccess: () => onSaved() })
+  const change = (changed: Partial<Choices>): void => setChoices({ ...choices, ...changed })
+
+  return (
+    <Page title="Choose what to share" onBack={onBack}>
+      <PageScroll>
+        <Text variant="secondary" tone="muted">
+          {describeRecipients(about)}
+        </Text>
+        <Group>
+          {sharingChoices.map((name) => (
+            <ChoiceToggle key={name} name={name} choices={choices} onChange={change} />
+          ))}
+        </Group>
+        <Group footer="You can change any of this later in Settings.">
+          <ChoiceToggle name="analytics" choices={choices} onChange={change} />
+        </Group>
+      </PageScroll>
+      <View style={[layout.column, styles.footer, { paddingBottom: insets.bottom + space.l }]}>
+        {save.isError && (
+          <Notice tone="danger" text="Couldn't save your choices. Free some space on this device and try again." />
+        )}
+        <Button label="Save" busy={save.isPending} onPress={() => save.mutate(choices)} />
+      </View>
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({ footer: { gap: space.s, paddingTop: space.m } })

@@ -1,0 +1,64 @@
+import type { About } from '@va/contract/about'
+import { limits } from '@va/contract/limits'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
+import Image from 'lucide-react-native/icons/image'
+import MessageSquareText from 'lucide-react-native/icons/message-square-text'
+import Wallet from 'lucide-react-native/icons/wallet'
+import type { ReactElement } from 'react'
+import type { Choices } from '../../data/consent'
+import { Icon } from '../../ui/Icon'
+import { Toggle } from '../../ui/Toggle'
+
+const wording = {
+  shareQuestions: {
+    icon: MessageSquareText,
+    label: 'Questions and conversation',
+    detail: `Needed to ask. Includes the last ${limits.historyTurns} turns, your local time and language.`,
+  },
+  shareRecords: {
+    icon: Wallet,
+    label: 'Saved records',
+    detail: `Up to ${limits.sharedRecords} that fit the question, and your spending totals. Charts work without this.`,
+  },
+  shareCalendar: {
+    icon: CalendarDays,
+    label: 'Calendar events',
+    detail: `Today and the next ${limits.calendarDaysAhead} days. Your agenda shows without this.`,
+  },
+  sharePhotos: { icon: Image, label: 'Photos', detail: 'Only one that you attach, with its location removed.' },
+  analytics: {
+    icon: ChartNoAxesColumn,
+    label: 'Analytics',
+    detail: 'Anonymous counts of use, sent to PostHog. Never what you ask or keep.',
+  },
+}
+
+export const sharingChoices = ['shareQuestions', 'shareRecords', 'shareCalendar', 'sharePhotos'] as const
+
+type Props = { name: keyof typeof wording; choices: Choices; onChange: (change: Partial<Choices>) => void }
+
+export function ChoiceToggle({ name, choices, onChange }: Props): ReactElement {
+  const { icon, ...words } = wording[name]
+  return (
+    <Toggle
+      {...words}
+      leading={<Icon of={icon} tone="muted" />}
+      value={choices[name]}
+      onChange={(value) => onChange({ [name]: value })}
+    />
+  )
+}
+
+/** Who receives what is shared, by name. */
+export function describeRecipients(about: About | undefined): string {
+  if (!about) return 'What you allow goes through our server to its AI provider. Go online to see which one.'
+  const { providers, search, forecast } = about
+  return [
+    `What you allow goes through our server, which keeps none of it, to ${providers.primary}${providers.alternate ? `, or to ${providers.alternate} when that is unavailable` : ''}.`,
+    search && `The model writes search queries from what it reads, and they go to ${search}.`,
+    forecast && `Place names for forecasts go to ${forecast.name}.`,
+  ]
+    .filter(Boolean)
+    .join(' ')
+}

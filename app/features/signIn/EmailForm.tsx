@@ -1,0 +1,105 @@
+import { useMutation } from '@tanstack/react-query'
+import { Email, signInCodeDigits } from '@va/contract/account'
+import { type } from 'arktype'
+import MailCheck from 'lucide-react-native/icons/mail-check'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useAbout, usePorts } from '../../context'
+import { Button } from '../../ui/Button'
+import { Field } from '../../ui/Field'
+import { Notice } from '../../ui/Notice'
+import { space } from '../../ui/theme'
+import type { UnusedLink } from './SignInLinks'
+import { useSignIn } from './useSignIn'
+
+type Problems = { email?: string; code?: string }
+type Props = { knownEmail?: string; link?: UnusedLink }
+
+export function EmailForm({ knownEmail, link }: Props): ReactElement {
+  const { links } = usePorts()
+  const signIn = useSignIn()
+  const shortcut = useAbout()?.notice?.link
+  const [email, setEmail] = useState(link?.email ?? knownEmail ?? '')
+  const [code, setCode] = useState(link?.code ?? '')
+  const [sentTo, setSentTo] = useState<string>()
+  const [problems, setProblems] = useState<Problems>({ code: link?.problem })
+
+  async function attempt(step: 'send' | 'redeem'): Promise<Problems> {
+    const address = Email(email)
+    if (address instanceof type.errors) return { email: 'Enter an address such as name@example.com.' }
+    if (step === 'send') {
+      const problem = await signIn.sendLink(address)
+      if (!problem) setSentTo(address)
+      return { email: problem }
+    }
+    const digits = code.replace(/\D/g, '')
+    return {
+      code:
+        digits.length === signInCodeDigits
+          ? await signIn.withCode(address, digits)
+          : `Enter the ${signInCodeDigits} digits from the message.`,
+    }
+  }
+  const {
+    mutate,
+    isPending,
+    variables: step,
+  } = useMutation({ mutationFn: attempt, onMutate: () => setProblems({}), onSuccess: setProblems })
+  const wantsCode = sentTo !== undefined || link !== undefined
+  const send = (
+    <Button
+      label="Send link"
+      kind={wantsCode ? 'plain' : 'filled'}
+      busy={isPending && step === 'send'}
+      onPress={() => mutate('send')}
+    />
+  )
+
+  return (
+    <View style={styles.form}>
+      <Field
+        label="Email"
+        value={email}
+        error={problems.email}
+        hint={link && !link.email ? 'Enter the address that this link was sent to.' : undefined}
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={setEmail}
+        onSubmitEditing={() => mutate(code ? 'redeem' : 'send')}
+      />
+      {sentTo !== undefined && (
+        <Notice icon={MailCheck} text={`We sent a link to ${sentTo}. Open it on this device, or type its code below.`}>
+          {shortcut && <Button label={shortcut.label} onPress={() => void links.open(shortcut.url)} />}
+        </Notice>
+      )}
+      {wantsCode && (
+        <>
+          <Field
+            label="Code"
+            value={code}
+            error={problems.code}
+            autoFocus={!link}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            enterKeyHint="go"
+            onChangeText={setCode}
+            onSubmitEditing={() => mutate('redeem')}
+          />
+          <Button
+            label="Sign in"
+            kind={shortcut ? 'tinted' : 'filled'}
+            busy={isPending && step === 'redeem'}
+            onPress={() => mutate('redeem')}
+          />
+        </>
+      )}
+      {send}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ form: { gap: space.m } })

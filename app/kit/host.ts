@@ -1,0 +1,46 @@
+import type { ComponentType, PropsOf } from '@va/contract/kit'
+import type { Pin } from '@va/contract/kit/map'
+import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
+import type { KitComponent } from '@va/contract/screen'
+import type { Ports, Unsubscribe } from '../ports'
+
+/** What the user did to a screen (ticks, servings, sort order, inputs), by component id. */
+export type ViewState = {
+  get: (id: string) => unknown
+  set: (id: string, state: unknown) => void
+  subscribe: (listener: () => void) => Unsubscribe
+}
+
+/** All that a view may reach. It keeps its identity while a screen streams, so nothing is drawn twice. */
+export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
+  locale: string
+  temperature: 'C' | 'F'
+  viewState: ViewState
+
+  /** Sends a question that a button holds. */
+  ask: (question: string) => void
+  /** Puts words in the ask bar for the user to finish. */
+  draft: (question: string) => void
+  openUrl: (url: string) => void
+  openPlace: (pin: Pin) => void
+  saveRecord: (payload: string) => void
+  /** Lists the records behind a total, or behind the series with these labels. */
+  showRecords: (selection: { title: string; query: SpendingQuery; labels?: string[] }) => void
+  /** Fills the component again with one of the user's own categories, after its query matched nothing. */
+  chooseCategory: (id: string, category: string) => void
+  /** Asks for the calendar and then fills the screen's agendas. It resolves `unavailable` where that needs the phone app. */
+  connectCalendar: () => Promise<'connected' | 'denied' | 'unavailable'>
+  canConnectCalendar: boolean
+
+  /** The address of a poster: on the relay, or a saved screen's own copy. */
+  posterUri: (posterUrl: string) => string | undefined
+  /** Absent offline, on a saved screen, and without a key or tile address. The view then draws its pin plot. */
+  Map?: Ports['Map']
+}
+
+export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'origin' | 'coverage'> & {
+  props: PropsOf<T>
+  host: Host
+  /** It has just streamed in, and may animate. It does not change while the view is mounted. */
+  isNew: boolean
+}

@@ -1,0 +1,23 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { RecordKind } from '@va/contract/ask'
+import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
+
+export type TabRoutes = { Home: undefined; Saved: undefined; Records: undefined; Settings: undefined }
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  Answer: { threadId: string }
+  SavedScreen: { id: string }
+  /** Edits `id`, or starts a record of `kind`, or from the payload of a `saveRecord` button. */
+  RecordEditor: { id?: string; kind?: RecordKind; draft?: string } | undefined
+  /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
+  RecordsBehind: { title: string; query: SpendingQuery; labels?: string[] }
+  Consent: undefined
+  SignIn: undefined
+  Credits: undefined
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+export const useNavigator = (): NativeStackNavigationProp<Routes> => useNavigation()
