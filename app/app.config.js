@@ -1,4 +1,19 @@
-require('./build/publicSettings')
+const settings = require('./build/publicSettings')
+
+const id = settings.EXPO_PUBLIC_APP_ID || 'app.visualassistant.mobile'
+const mapsKey = settings.EXPO_PUBLIC_GOOGLE_MAPS_KEY
+const projectId = settings.EXPO_PUBLIC_EAS_PROJECT_ID
+
+const relayUrl = settings.EXPO_PUBLIC_RELAY_URL
+const isRelease = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE)
+if (relayUrl ? !/^https?:\/\//.test(relayUrl) || !URL.canParse(relayUrl) : isRelease) {
+  throw new Error("Set EXPO_PUBLIC_RELAY_URL to the relay's address, such as https://assistant.example.com")
+}
+const relay = relayUrl ? new URL(relayUrl) : undefined
+/** Both systems verify a link's host over HTTPS before they let it open an app. */
+const linkHosts = relay?.protocol === 'https:' ? [relay.hostname] : []
+
+const microphone = 'Visual Assistant listens only while you dictate a question.'
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -8,6 +23,89 @@ module.exports = {
   scheme: 'visualassistant',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon/icon.png',
   experiments: { reactCompiler: true },
+  extra: { hasGoogleMapsKey: Boolean(mapsKey), ...(projectId && { eas: { projectId } }) },
+
+  ios: {
+    bundleIdentifier: id,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
+
+  android: {
+    package: id,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon/foreground.png',
+      monochromeImage: './assets/icon/foreground.png',
+      backgroundColor: '#1D5FD6',
+    },
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: ['/sign-in', '/'].map((path) => ({ scheme: 'https', host, path })),
+    })),
+    // The template and the libraries ask for these. The app uses none.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.gms.permission.AD_ID',
+    ],
+  },
+
   web: { output: 'single', lang: 'en', description: 'Ask anything. The answer comes back as a screen.' },
+
+  plugins: [
+    'expo-apple-authentication',
+    // Before Android 10 the camera would need access to all of the phone's storage.
+    ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: relay?.protocol === 'http:' } }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Visual Assistant reads your events to answer questions about your day. It never changes them.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Visual Assistant uses the camera when you take a photo to ask about.',
+        photosPermission: 'Visual Assistant sees only the photo that you choose to ask about.',
+        microphonePermission: microphone,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: microphone,
+        speechRecognitionPermission:
+          'Visual Assistant turns what you say into text, on this device where your language allows.',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icon/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#F5F5F2',
+        dark: { backgroundColor: '#0E0F12' },
+      },
+    ],
+    [
+      'expo-tracking-transparency',
+      {
+        userTrackingPermission: 'This lets us credit the creator whose link brought you here. Nothing else is tracked.',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+  ],
 }

@@ -51,13 +51,14 @@ export type SpeechEvent =
   | { type: 'text'; text: string; isFinal: boolean }
   | { type: 'end'; reason: 'stopped' | 'interrupted' | 'not_allowed' | 'failed' }
 
+/** `onDevice` means that no audio leaves the device. */
+export type Recognizer = { language: string; onDevice: boolean }
+
 export type Speech = Guarded & {
-  /** Whether this language is recognised without audio leaving the device. */
-  isOnDevice: (language: string) => Promise<boolean>
-  listen: (
-    options: { language: string; onDevice: boolean },
-    onEvent: (event: SpeechEvent) => void,
-  ) => { stop: () => void }
+  /** The language closest to this locale that can be recognised. */
+  recognizerFor: (locale: string) => Promise<Recognizer>
+  /** The last words may still arrive after `stop`. `end` is always the last event. */
+  listen: (recognizer: Recognizer, onEvent: (event: SpeechEvent) => void) => { stop: () => void }
 }
 
 /** As the system gives it: an all-day event starts at UTC midnight on Android, and at local midnight on iOS. */
@@ -66,7 +67,7 @@ export type DeviceEvent = { title: string; start: Date; end: Date; allDay: boole
 export type Calendar = Guarded & { events: (from: Date, to: Date) => Promise<DeviceEvent[]> }
 
 export type Camera = {
-  /** The photo is an upright JPEG within `limits.photoSide`, with no metadata. */
+  /** The photo is an upright JPEG within `limits.photoSide`, with no metadata. An unreadable file rejects. */
   photo: (source: 'camera' | 'library') => Promise<Uint8Array | 'cancelled' | 'denied'>
 }
 

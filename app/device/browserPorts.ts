@@ -1,4 +1,4 @@
-import type { Guarded, Ports } from '../ports'
+import type { Ports } from '../ports'
 import { camera } from './browser/camera'
 import { DatePicker } from './browser/DatePicker'
 import { documents } from './browser/documents'
@@ -7,9 +7,9 @@ import { openStorage } from './browser/openStorage'
 import { secureStore } from './browser/secureStore'
 import { shareText } from './browser/shareText'
 import { speech } from './browser/speech'
+import { tileMap } from './browser/tileMap'
 import { commonPorts } from './commonPorts'
-
-const unavailable: Guarded = { permission: async () => 'unavailable', requestPermission: async () => 'unavailable' }
+import { unavailable } from './unavailable'
 
 export const browserPorts: Ports = {
   ...commonPorts(location.origin),
@@ -19,6 +19,7 @@ export const browserPorts: Ports = {
   calendar: { ...unavailable, events: () => Promise.reject(new Error('A browser has no calendar')) },
   camera,
   tracking: unavailable,
+  Map: tileMap({ url: process.env.EXPO_PUBLIC_TILE_URL, credit: process.env.EXPO_PUBLIC_TILE_CREDIT }),
   DatePicker,
   documents,
   links: links(),

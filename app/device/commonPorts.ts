@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 import type { Ports } from '../ports'
+import { analytics } from './analytics'
 import { keepAwake } from './keepAwake'
 import { network } from './network'
 import { referral } from './referral'
@@ -16,7 +17,7 @@ export function commonPorts(relayUrl: string): Pick<Ports, Common> {
     now: () => new Date(),
     region,
     newId: randomUUID,
-    analytics: { setEnabled() {}, track() {} },
+    analytics: analytics({ key: process.env.EXPO_PUBLIC_POSTHOG_KEY, host: process.env.EXPO_PUBLIC_POSTHOG_HOST }),
     referral: referral(relay),
     async copyText(text) {
       if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text')

@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule as recognizer, type ExpoSpeechRecognitionErrorCode } from 'expo-speech-recognition'
+import { Platform } from 'react-native'
 import type { Speech, SpeechEvent } from '../ports'
 
 type Reason = Extract<SpeechEvent, { type: 'end' }>['reason']
@@ -12,6 +13,12 @@ const reasons: Partial<Record<ExpoSpeechRecognitionErrorCode, Reason>> = {
 }
 
 export const listen: Speech['listen'] = ({ language, onDevice }, onEvent) => {
+  // iOS starts in the background. A stop that overtakes the start is lost, and would leave the microphone on.
+  let canStop = Platform.OS !== 'ios'
+  let wantsStop = false
+  const stopIfDue = (): void => {
+    if (canStop && wantsStop && isLive()) recognizer.stop()
+  }
   const end = (reason: Reason): void => {
     for (const subscription of subscriptions.splice(0)) subscription.remove()
     onEvent({ type: 'end', reason })
@@ -19,6 +26,10 @@ export const listen: Speech['listen'] = ({ language, onDevice }, onEvent) => {
   // In a browser the library goes on calling listeners that were removed.
   const isLive = (): boolean => subscriptions.length > 0
   const subscriptions = [
+    recognizer.addListener('start', () => {
+      canStop = true
+      stopIfDue()
+    }),
     recognizer.addListener('result', ({ results: [best], isFinal }) => {
       if (best && isLive()) onEvent({ type: 'text', text: best.transcript, isFinal })
     }),
@@ -34,5 +45,10 @@ export const listen: Speech['listen'] = ({ language, onDevice }, onEvent) => {
     requiresOnDeviceRecognition: onDevice,
     iosTaskHint: 'dictation',
   })
-  return { stop: () => isLive() && recognizer.stop() }
+  return {
+    stop() {
+      wantsStop = true
+      stopIfDue()
+    },
+  }
 }

@@ -17,6 +17,6 @@ export const speech: Speech = {
     // The browser asks by itself when listening starts, and a refusal ends it with `not_allowed`.
     return current === 'undetermined' ? 'granted' : current
   },
-  isOnDevice: async () => false,
+  recognizerFor: async (language) => ({ language, onDevice: false }),
   listen,
 }

@@ -1,0 +1,22 @@
+import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition'
+import type { Speech } from '../../ports'
+import { listen } from '../listen'
+import { closestLocale } from './closestLocale'
+import { toPermission } from './toPermission'
+
+export const speech: Speech = {
+  permission: async () =>
+    recognizer.isRecognitionAvailable() || recognizer.supportsOnDeviceRecognition()
+      ? toPermission(await recognizer.getPermissionsAsync())
+      : 'unavailable',
+  requestPermission: () => recognizer.requestPermissionsAsync().then(toPermission),
+  async recognizerFor(locale) {
+    // Some Android speech services fail to list their languages, and recognise them all the same.
+    const { locales, installedLocales } = await recognizer
+      .getSupportedLocales({})
+      .catch(() => ({ locales: [], installedLocales: [] }))
+    const installed = recognizer.supportsOnDeviceRecognition() ? closestLocale(locale, installedLocales) : undefined
+    return { language: installed ?? closestLocale(locale, locales) ?? locale, onDevice: installed !== undefined }
+  },
+  listen,
+}

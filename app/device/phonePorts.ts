@@ -1,0 +1,39 @@
+import { Platform, Share } from 'react-native'
+import type { Ports } from '../ports'
+import { commonPorts } from './commonPorts'
+import { appleSignIn } from './phone/appleSignIn'
+import { calendar } from './phone/calendar'
+import { camera } from './phone/camera'
+import { DatePicker } from './phone/DatePicker'
+import { documents } from './phone/documents'
+import { haptic } from './phone/haptic'
+import { links } from './phone/links'
+import { hasMaps, NativeMap } from './phone/NativeMap'
+import { openStorage } from './phone/openStorage'
+import { secureStore } from './phone/secureStore'
+import { speech } from './phone/speech'
+import { tracking } from './phone/tracking'
+import { unavailable } from './unavailable'
+
+const isIos = Platform.OS === 'ios'
+
+export function phonePorts(relayUrl: string | undefined): Ports {
+  if (!relayUrl) throw new Error("The app was built without EXPO_PUBLIC_RELAY_URL, the relay's address")
+  return {
+    ...commonPorts(relayUrl),
+    openStorage,
+    secureStore,
+    speech,
+    calendar,
+    camera,
+    // On Android the library answers "granted" without asking anyone.
+    tracking: isIos ? tracking : unavailable,
+    appleSignIn: isIos ? appleSignIn : undefined,
+    Map: hasMaps() ? NativeMap : undefined,
+    DatePicker,
+    documents,
+    links,
+    shareText: async (message) => void (await Share.share({ message })),
+    haptic,
+  }
+}

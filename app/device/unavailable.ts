@@ -1,0 +1,6 @@
+import type { Guarded } from '../ports'
+
+export const unavailable: Guarded = {
+  permission: async () => 'unavailable',
+  requestPermission: async () => 'unavailable',
+}
