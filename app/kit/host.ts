@@ -2,20 +2,23 @@ import type { ComponentType, PropsOf } from '@va/contract/kit'
 import type { Pin } from '@va/contract/kit/map'
 import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
 import type { KitComponent } from '@va/contract/screen'
-import type { Ports, Unsubscribe } from '../ports'
+import type { FunctionComponent } from 'react'
+import type { Ports } from '../ports'
+import type { KeyedState } from './keyedState'
 
 /** What the user did to a screen (ticks, servings, sort order, inputs), by component id. */
-export type ViewState = {
-  get: (id: string) => unknown
-  set: (id: string, state: unknown) => void
-  subscribe: (listener: () => void) => Unsubscribe
-}
+export type ViewState = KeyedState<unknown>
+
+/** `endsAt` is in milliseconds since the epoch, so a timer runs on while the app is closed. */
+export type Timer = { label: string; endsAt: number }
 
 /** All that a view may reach. It keeps its identity while a screen streams, so nothing is drawn twice. */
 export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
   locale: string
   temperature: 'C' | 'F'
   viewState: ViewState
+  /** This screen's kitchen timers. The host tells the user when one ends, wherever they are. */
+  timers: KeyedState<Timer>
 
   /** Sends a question that a button holds. */
   ask: (question: string) => void
@@ -43,4 +46,14 @@ export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'orig
   host: Host
   /** It has just streamed in, and may animate. It does not change while the view is mounted. */
   isNew: boolean
+}
+
+/** A component and all that decides how it reads at this moment. */
+export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew'> & {
+  host: Pick<Host, 'locale' | 'temperature' | 'now' | 'viewState'>
+}
+
+export type KitView<T extends ComponentType> = FunctionComponent<ViewProps<T>> & {
+  /** What is shared or copied, where the view shows more than its definition's `toText` can know. */
+  toText?: (shown: Shown<T>) => string
 }

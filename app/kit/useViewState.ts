@@ -2,14 +2,20 @@ import { useSyncExternalStore } from 'react'
 import type { Host } from './host'
 
 type Shape<State> = { allows: (stored: unknown) => stored is State }
+type StateHost = Pick<Host, 'viewState'>
+
+const fitted = <State>(stored: unknown, shape: Shape<State>): Partial<State> => (shape.allows(stored) ? stored : {})
+
+export const readViewState = <State extends object>(host: StateHost, id: string, shape: Shape<State>): Partial<State> =>
+  fitted(host.viewState.get(id), shape)
 
 /** Like `useState`, but stored beside the screen. Every key is optional, and state of another shape is ignored. */
 export function useViewState<State extends object>(
-  { viewState }: Host,
+  host: StateHost,
   id: string,
   shape: Shape<State>,
 ): [Partial<State>, (change: Partial<State>) => void] {
-  const read = (stored: unknown): Partial<State> => (shape.allows(stored) ? stored : {})
+  const { viewState } = host
   const stored = useSyncExternalStore(viewState.subscribe, () => viewState.get(id))
-  return [read(stored), (change) => viewState.set(id, { ...read(viewState.get(id)), ...change })]
+  return [fitted(stored, shape), (change) => viewState.set(id, { ...readViewState(host, id, shape), ...change })]
 }

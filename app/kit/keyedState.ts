@@ -1,0 +1,28 @@
+import { createStore } from 'zustand/vanilla'
+import type { Unsubscribe } from '../ports'
+
+/** Values by key, outside React, so that a change redraws only the view that reads that key. */
+export type KeyedState<Value> = {
+  get: (key: string) => Value | undefined
+  /** `undefined` removes the key. */
+  set: (key: string, value: Value | undefined) => void
+  subscribe: (listener: () => void) => Unsubscribe
+}
+
+export function createKeyedState<Value>(
+  initial: Record<string, Value> = {},
+): KeyedState<Value> & { values: () => Record<string, Value> } {
+  // A Map, because the keys are ids that a model wrote, and "constructor" is a possible id.
+  const store = createStore(() => new Map(Object.entries(initial)))
+  return {
+    get: (key) => store.getState().get(key),
+    set(key, value) {
+      const next = new Map(store.getState())
+      if (value === undefined) next.delete(key)
+      else next.set(key, value)
+      store.setState(next, true)
+    },
+    subscribe: store.subscribe,
+    values: () => Object.fromEntries(store.getState()),
+  }
+}
