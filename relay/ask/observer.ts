@@ -1,5 +1,5 @@
 import type { ProviderRole, StreamError } from '@va/contract/events'
-import type { Tokens } from './provider'
+import type { ModelReply, Tokens } from './provider'
 
 /** What metrics and logs may know of an answer: figures and codes, never content. */
 export type AnswerFacts = {
@@ -20,3 +20,21 @@ export type AnswerFacts = {
 }
 
 export type AnswerObserver = (facts: AnswerFacts) => void
+
+export const noFactsYet = (): AnswerFacts => ({
+  outcome: 'cancelled',
+  provider: 'primary',
+  durationMs: 0,
+  modelCalls: 0,
+  tokens: { input: 0, cached: 0, output: 0 },
+  components: 0,
+  dropped: 0,
+  toolCalls: 0,
+  failedToolCalls: 0,
+})
+
+export function countReply(facts: AnswerFacts, { tokens, status }: ModelReply): void {
+  facts.modelCalls += 1
+  if (status) facts.providerStatus = status
+  for (const kind of ['input', 'cached', 'output'] as const) facts.tokens[kind] += tokens?.[kind] ?? 0
+}

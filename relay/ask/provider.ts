@@ -1,6 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
-
-export type ToolSpec = { name: string; description: string; parameters: { type: 'object'; [keyword: string]: unknown } }
+import type { ToolSpec } from '../tools/toolDefinitions'
 
 /** `arguments` is JSON as the model wrote it, so it may not be valid. */
 export type ToolCall = { id: string; name: string; arguments: string }
@@ -33,12 +32,12 @@ export type ModelReply = {
   status?: number
 }
 
+/** `onText` is also called with no text, to show that a model which is still thinking is there. */
+export type ReplyListener = { signal: AbortSignal; onText: (text: string) => void }
+
 export type Provider = {
   /** Shown on the consent sheet. */
   name: string
   /** Streams one reply through `onText`. Failures are replies too; only an abort rejects. */
-  complete: (
-    request: ModelRequest,
-    options: { signal: AbortSignal; onText: (text: string) => void },
-  ) => Promise<ModelReply>
+  complete: (request: ModelRequest, listener: ReplyListener) => Promise<ModelReply>
 }

@@ -1,0 +1,18 @@
+export const askLimits = {
+  /** How long the primary may stay silent before the alternate is asked. */
+  firstByteMs: 15_000,
+  /** No round of tools starts later than this, which leaves time to write the screen. */
+  toolsUntilMs: 35_000,
+  toolRounds: 4,
+  callsPerRound: 8,
+  /** Thinking counts towards it. */
+  outputTokens: 16_000,
+
+  titleCharacters: 200,
+  idCharacters: 64,
+  /** What the model is shown of one earlier screen: what it wrote, and again what was filled in. */
+  earlierScreenCharacters: 16_000,
+
+  heartbeatMs: 10_000,
+  unreadBytes: 4 * 1024 * 1024,
+} as const

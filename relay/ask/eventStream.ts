@@ -1,0 +1,59 @@
+import type { OutgoingHttpHeaders, ServerResponse } from 'node:http'
+import type { AskEvent } from '@va/contract/events'
+import { askLimits } from './askLimits'
+
+export type EventStream = {
+  /** Aborted when the client goes away, or is cut off, before the end. */
+  signal: AbortSignal
+  send: (event: AskEvent) => void
+  end: () => void
+}
+
+/** Server-sent events on a raw response. */
+export function eventStream(response: ServerResponse, headers: OutgoingHttpHeaders): EventStream {
+  const gone = new AbortController()
+  let queued = ''
+  let stalled = false
+
+  function flush(): void {
+    if (queued === '' || response.destroyed) return
+    if (response.writableLength > askLimits.unreadBytes) response.destroy()
+    else response.write(queued)
+    queued = ''
+  }
+
+  // It outlives `end`, since a client that reads nothing would otherwise hold the last bytes for ever.
+  const heartbeat = setInterval(() => {
+    if (stalled && response.writableLength > 0) return response.destroy()
+    stalled = response.writableLength > 0
+    if (!stalled && !response.writableEnded) response.write(':\n\n')
+  }, askLimits.heartbeatMs)
+
+  function close(): void {
+    clearInterval(heartbeat)
+    if (!response.writableEnded) gone.abort()
+  }
+
+  response.on('drain', () => (stalled = false)).on('close', close)
+  // The client may have left while its session and limits were being checked.
+  if (response.destroyed) close()
+  response.writeHead(200, {
+    ...headers,
+    'content-type': 'text/event-stream; charset=utf-8',
+    'cache-control': 'no-store, no-transform',
+    'x-accel-buffering': 'no',
+  })
+
+  return {
+    signal: gone.signal,
+    // All that one provider chunk causes leaves in one write.
+    send: (event) => {
+      if (queued === '') process.nextTick(flush)
+      queued += `data: ${JSON.stringify(event)}\n\n`
+    },
+    end: () => {
+      response.end(queued)
+      queued = ''
+    },
+  }
+}

@@ -1,0 +1,56 @@
+import { unescape } from 'node:querystring'
+import type { AskRequest, EarlierTurn } from '@va/contract/ask'
+import { parseLink } from '@va/contract/link'
+import { parseScreen } from '@va/contract/screen'
+import type { Working } from '@va/contract/working'
+import { holdsDeviceValues } from '../prompt/holdsDeviceValues'
+
+/**
+ * A link is the one way for a misled model to carry private data to a stranger. So a model that has read any may
+ * offer only a link that it had no hand in: one that the user typed, or a source of this turn.
+ */
+export function mayOpen(url: string, request: AskRequest, { sources, steps = [] }: Working): boolean {
+  const secrets = privateData(request)
+  if (secrets.length === 0) return true
+
+  const href = parseLink(url)?.href
+  const isSame = (other: string): boolean => parseLink(other)?.href === href
+  const typed = [...(request.history ?? []), request]
+    .flatMap(({ question, fromButton }) => (fromButton ? [] : question))
+    .join('\n')
+  if (linksIn(typed).some(isSame)) return true
+
+  const queries = steps.flatMap((step) => (step.tool === 'search' ? step.query : [])).join(' ')
+  const typedWords = wordsOf(typed)
+  const modelWords = [...wordsOf(queries)].filter((word) => !typedWords.has(word))
+  return sources.some((source) => isSame(source.url)) && !echoes(url, modelWords, wordsOf(JSON.stringify(secrets)))
+}
+
+function privateData({ records, calendar, photo, history = [] }: AskRequest): unknown[] {
+  const shared = [...(records?.items ?? []), ...(records?.totals ?? []), ...(calendar?.events ?? [])]
+  return [...shared.map((each) => Object.values(each)), ...history.filter(isPrivate), ...(photo ? [''] : [])]
+}
+
+const isPrivate = (turn: EarlierTurn): boolean =>
+  turn.private === true || (parseScreen(turn.screen)?.components.some(holdsDeviceValues) ?? false)
+
+/** Each link, with and without each of the marks that may belong to the sentence around it. */
+const linksIn = (text: string): string[] =>
+  (text.match(/https:\/\/[^\s<>"]+/gi) ?? []).flatMap((link) => {
+    const marks = /\p{P}*$/u.exec(link.slice(-4))?.[0].length ?? 0
+    return Array.from({ length: marks + 1 }, (_, cut) => link.slice(0, link.length - cut))
+  })
+
+const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().match(/[\p{L}\p{N}]{3,}/gu))
+
+const looksEncoded = (word: string): boolean => word.length >= 20 || /\d\p{L}.*\d|\p{L}\d.*\p{L}|\d{5}/u.test(word)
+
+/**
+ * Some sites answer any search with a page whose address repeats the query. An honest address shares ordinary
+ * words with its query too, so outside the parameters only private or encoded words count.
+ */
+function echoes(url: string, modelWords: string[], secretWords: Set<string>): boolean {
+  const address = unescape(url).toLowerCase()
+  const parameters = address.replace(/^[^?#]*/, '')
+  return modelWords.some((word) => (secretWords.has(word) || looksEncoded(word) ? address : parameters).includes(word))
+}

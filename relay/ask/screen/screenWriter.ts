@@ -1,0 +1,114 @@
+import { truncate } from '@va/contract/characters'
+import type { AskEvent } from '@va/contract/events'
+import type { Fields } from '@va/contract/kit/fields'
+import { limits } from '@va/contract/limits'
+import type { KitComponent } from '@va/contract/screen'
+import { askLimits } from '../askLimits'
+import { replySplitter } from '../reply/replySplitter'
+import type { BuildComponent } from './componentBuilder'
+
+export type ScreenOutput = {
+  emit: (event: AskEvent) => void
+  /** Has the app discard all that it was shown. */
+  restart: () => void
+}
+
+export type ScreenWriter = {
+  write: (text: string) => void
+  /** Waits for the components that are still being filled. */
+  finish: () => Promise<{ components: number; dropped: number }>
+  /** Sends nothing more, and says whether anything had been sent. */
+  abandon: () => boolean
+}
+
+type Slot = { index: number; trimmed: boolean; component?: KitComponent }
+
+/** Turns the text of one model call into `title`, `draft` and `component` events. */
+export function screenWriter(build: BuildComponent, output: ScreenOutput): ScreenWriter {
+  const slots = new Set<Slot>()
+  const ids = new Set<string>()
+  const fills: Promise<void>[] = []
+  let title: string | undefined
+  let last: Slot | undefined
+  let index = 0
+  let drafted = false
+  let dropped = 0
+  let sent = false
+
+  function emit(event: AskEvent): void {
+    sent = true
+    output.emit(event)
+  }
+
+  function show(slot: Slot, component: KitComponent | undefined): void {
+    slot.component = component
+    if (component && slots.has(slot)) emit({ type: 'component', index: slot.index, component })
+  }
+
+  function onComponent(written: Fields): void {
+    const id = unusedId(written.id, ids)
+    const built = ids.size < limits.components ? build(written, id) : undefined
+    if (!built) return onLost()
+    const slot = { index: index++, trimmed: built.trimmed }
+    ids.add(id)
+    slots.add(slot)
+    last = slot
+    drafted = false
+    if (built.trimmed) dropped += 1
+    if (built.component instanceof Promise) fills.push(built.component.then((filled) => show(slot, filled)))
+    else show(slot, built.component)
+  }
+
+  function onLost(): void {
+    // The app appends drafts by index, so one that came to nothing keeps its index to itself.
+    if (drafted) index += 1
+    drafted = false
+    last = undefined
+    dropped += 1
+  }
+
+  function onRetract(): void {
+    if (!last) return
+    slots.delete(last)
+    if (!last.trimmed) dropped += 1
+    output.restart()
+    if (title) emit({ type: 'title', title })
+    for (const slot of slots) show(slot, slot.component)
+  }
+
+  const splitter = replySplitter({
+    onComponent,
+    onLost,
+    onRetract,
+    onTitle: (text) => {
+      title = truncate(text.trim(), askLimits.titleCharacters)
+      if (title) emit({ type: 'title', title })
+    },
+    onDraft: (text) => {
+      if (index >= limits.components) return
+      drafted = true
+      emit({ type: 'draft', index, text })
+    },
+  })
+
+  return {
+    write: splitter.write,
+    finish: async () => {
+      splitter.finish()
+      await Promise.all(fills)
+      return { components: slots.size, dropped }
+    },
+    abandon: () => {
+      slots.clear()
+      return sent
+    },
+  }
+}
+
+function unusedId(written: unknown, used: Set<string>): string {
+  const id = typeof written === 'string' || typeof written === 'number' ? String(written) : ''
+  if (id.trim() !== '' && id.length <= askLimits.idCharacters && !used.has(id) && !(id in Object.prototype)) return id
+  let number = used.size + 1
+  while (used.has(`c${number}`)) number += 1
+  return `c${number}`
+}
