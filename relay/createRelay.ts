@@ -1,6 +1,7 @@
 import type { About } from '@va/contract/about'
 import type { FastifyInstance } from 'fastify'
 import type { Pool } from 'pg'
+import { askRoutes } from './ask/askRoutes'
 import type { AnswerObserver } from './ask/observer'
 import type { Provider } from './ask/provider'
 import { accountRoutes } from './auth/accountRoutes'
@@ -67,6 +68,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     api.register(referralRoutes, { db, count: count.referral })
     api.register(async (signedIn) => {
       limitAsks(signedIn, { db, identify, limits })
+      signedIn.register(askRoutes, { primary, alternate, search, forecast, runCode, films, observer })
     })
   })
   app.register(posterRoutes, { films })
