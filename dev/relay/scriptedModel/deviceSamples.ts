@@ -1,0 +1,58 @@
+import { shiftDay } from '@va/contract/day'
+import type { Sample } from './sample'
+
+/** The device fills these in from the user's own data, of which a script knows nothing and so says nothing. */
+export const deviceSamples: Sample[] = [
+  {
+    question: 'Chart my spending by category',
+    title: 'Spending by category',
+    ui: () => [{ chart: 'pie', spending: 'all', by: 'category' }, { button: 'What did I spend this month?' }],
+  },
+  {
+    question: "What's my day look like?",
+    title: 'Your day',
+    ui: (today) => [{ agenda: 'calendar', when: today }, { button: 'Show my week' }],
+  },
+  {
+    question: 'I just spent 12.50 EUR on lunch',
+    title: 'Log lunch',
+    ui: (today) => [
+      { card: 'Lunch', value: '12.50 EUR', body: 'Eating out, today. It is not saved yet.' },
+      {
+        button: 'Save lunch',
+        save: 'spending',
+        title: 'Lunch',
+        amount: '12.50',
+        currency: 'EUR',
+        category: 'Eating out',
+        date: today,
+      },
+    ],
+  },
+  {
+    question: 'What did I spend this month?',
+    title: 'This month',
+    ui: (today) => [
+      { card: 'Spent so far', spending: today.slice(0, 7) },
+      { chart: 'bar', title: 'Week by week', spending: today.slice(0, 7), by: 'week' },
+      { table: [], title: 'Largest purchases', spending: today.slice(0, 7), sort: 'largest', top: 5 },
+      { button: 'Chart my spending by category' },
+    ],
+  },
+  {
+    question: 'Show my week',
+    title: 'Your week',
+    ui: (today) => [
+      { agenda: 'calendar', when: `${today}..${shiftDay(today, 6)}` },
+      { button: 'Show my plans and notes' },
+    ],
+  },
+  {
+    question: 'Show my plans and notes',
+    title: 'Plans and notes',
+    ui: (today) => [
+      { list: 'plans', title: 'Coming up', when: `${today}..` },
+      { list: 'notes', title: 'Notes' },
+    ],
+  },
+]

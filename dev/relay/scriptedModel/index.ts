@@ -1,0 +1,56 @@
+import { setTimeout } from 'node:timers/promises'
+import type { Provider } from '../../../relay/ask/provider'
+import { deviceSamples } from './deviceSamples'
+import { knowledgeSamples } from './knowledgeSamples'
+import type { Sample } from './sample'
+import { toolSamples } from './toolSamples'
+
+const samples = [...toolSamples, ...knowledgeSamples, ...deviceSamples]
+
+export const sampleQuestions = samples.map(({ question }) => question)
+
+const notScripted: Omit<Sample, 'question'> = {
+  title: 'No model is connected',
+  ui: () => [
+    { text: 'These answers are scripted, and this is not one of the sample questions.' },
+    {
+      title: 'Connect a real model',
+      list: [
+        'Copy .env.example to .env.',
+        'Set PRIMARY_API (anthropic or openai), PRIMARY_MODEL and PRIMARY_API_KEY.',
+        'For Ollama or llama.cpp, set PRIMARY_BASE_URL in place of the key.',
+        'Restart npm run dev.',
+      ],
+      ordered: true,
+    },
+    ...sampleQuestions.slice(0, 2).map((question) => ({ button: question })),
+  ],
+}
+
+const keyOf = (question: string): string => question.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
+
+/** About what a hosted model does: most of a second to begin, then 80 tokens a second. */
+const lifelike = { firstMs: 700, chunkMs: 40 }
+
+/** Plays back fixed replies to the sample questions. */
+export const scriptedModel = ({ firstMs, chunkMs } = lifelike): Provider => ({
+  name: 'Scripted samples (no AI model)',
+  async complete({ messages, tools }, { signal, onText }) {
+    const asked = messages.findLast((message) => message.role === 'user')?.text ?? ''
+    const [, today = '', question = ''] = /"now":"(.{10}).*?<\/context>(.*)/s.exec(asked) ?? []
+    const { tool, title, ui } = samples.find((sample) => keyOf(sample.question) === keyOf(question)) ?? notScripted
+
+    await setTimeout(firstMs, undefined, { signal })
+    if (tool && messages.at(-1)?.role === 'user' && tools.some(({ name }) => name === tool.name))
+      return {
+        stop: 'tool_calls',
+        toolCalls: [{ id: 'call', name: tool.name, arguments: JSON.stringify(tool.arguments) }],
+      }
+
+    for (const [chunk] of JSON.stringify({ title, ui: ui(today) }).matchAll(/.{1,12}/gsu)) {
+      onText(chunk)
+      await setTimeout(chunkMs, undefined, { signal })
+    }
+    return { stop: 'finished' }
+  },
+})

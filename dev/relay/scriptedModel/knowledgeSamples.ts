@@ -1,0 +1,107 @@
+import { shiftDay, startOf, type Day } from '@va/contract/day'
+import type { Sample } from './sample'
+
+const nextSaturday = (today: Day): Day => shiftDay(today, 6 - startOf(today).getDay() || 7)
+
+export const knowledgeSamples: Sample[] = [
+  {
+    question: 'Plan a Saturday on foot in Porto',
+    title: 'A Saturday in Porto',
+    ui: (today) => [
+      { text: 'A walk of about 4 km that ends across the river.' },
+      {
+        map: [
+          ['Bolhão Market', 41.1496, -8.6072],
+          ['Clérigos Tower', 41.1457, -8.6146],
+          ['São Bento Station', 41.1456, -8.6105],
+          ['Ribeira', 41.1407, -8.613],
+          ['Jardim do Morro', 41.1373, -8.6093],
+        ],
+      },
+      {
+        agenda: [
+          nextSaturday(today),
+          '09:30-10:30 Breakfast at Bolhão Market',
+          '11:00-12:00 Climb Clérigos Tower',
+          '12:15-12:45 Tile panels at São Bento',
+          '13:15-15:30 Long lunch in Ribeira',
+          '17:45-19:00 The view from Jardim do Morro',
+        ],
+      },
+      {
+        button: 'Keep as a plan',
+        save: 'plan',
+        title: 'A day on foot in Porto',
+        date: nextSaturday(today),
+        body: 'Bolhão Market, Clérigos Tower, São Bento, Ribeira, Jardim do Morro.',
+      },
+      { button: 'Open the area map', url: 'https://www.openstreetmap.org/#map=15/41.144/-8.611' },
+    ],
+  },
+  {
+    question: 'How do I make shakshuka for two?',
+    title: 'Shakshuka for two',
+    ui: () => [
+      {
+        card: 'One pan',
+        value: '30 minutes',
+        body: 'Eggs poached in a smoky tomato and pepper sauce. Serve with bread.',
+      },
+      {
+        recipe: [
+          '2 tbsp olive oil',
+          '1 onion, sliced',
+          '1 red pepper, sliced',
+          '2 garlic cloves, crushed',
+          '1 tsp ground cumin',
+          '1 tsp smoked paprika',
+          '400 g tinned tomatoes',
+          '4 eggs',
+          '50 g feta',
+        ],
+        steps: [
+          'Warm the oil in a wide pan over medium heat.',
+          'Cook the onion and pepper for 8 minutes, until soft.',
+          'Stir in the garlic, cumin and paprika and cook for 1 minute.',
+          'Add the tomatoes and a pinch of salt. Simmer for 10 minutes.',
+          'Make a hollow for each egg and crack it in.',
+          'Cover and cook for 6 minutes, until the whites are set.',
+          'Scatter with feta and serve.',
+        ],
+        servings: 2,
+      },
+      { text: 'The sauce keeps for three days in the fridge. Add the eggs when you reheat it.' },
+      { button: 'A film for afterwards', ask: 'Suggest a few gentle mystery films for tonight' },
+    ],
+  },
+  {
+    question: 'E-bike or e-scooter for an 8 km commute?',
+    title: 'E-bike or e-scooter',
+    ui: () => [
+      {
+        card: 'Choose the e-bike',
+        body: 'It is faster, steadier and usable all year. The scooter wins only if you must carry it.',
+      },
+      {
+        comparison: ['E-bike', 'E-scooter'],
+        rows: [
+          ['Price', '1,400 to 2,500 EUR', '400 to 900 EUR'],
+          ['8 km trip', '22 minutes', '27 minutes'],
+          ['Weight', '20 to 26 kg', '13 to 19 kg'],
+          ['Range', '60 to 100 km', '25 to 45 km'],
+          ['In the rain', 'Stable with mudguards', 'Small wheels slip'],
+        ],
+      },
+      {
+        chart: 'bar',
+        title: 'Rough cost over three years',
+        unit: 'EUR',
+        series: [
+          ['E-bike', 2400],
+          ['Transit pass', 2100],
+          ['E-scooter', 900],
+        ],
+      },
+    ],
+  },
+]
