@@ -7,10 +7,14 @@ import { resolve } from 'node:path'
 import { bundledFilmsDir } from './bundledFilmsDir'
 import { datasetFiles, FilmRecord, type PosterCredit } from './dataset'
 import { indexFilms, type Film } from './indexFilms'
+import { titleKey } from './titleKey'
+
+export const posterCreditsPath = '/posters/credits'
 
 export type Poster = { title: string; credit?: PosterCredit | null }
 
 export type Films = {
+  /** Where posters need credit, its `url` is `posterCreditsPath` on the relay. */
   credit: Credit
   /** Adds the dataset's facts to each film that it knows, and keeps only the title and year of the others. */
   resolve: (items: CarouselItem[]) => CarouselItem[]
@@ -39,16 +43,25 @@ export async function loadFilms(dir: string = bundledFilmsDir): Promise<Films> {
     const file = poster_path?.replace(/^\//, '')
     if (file && images.has(file)) {
       item.posterUrl = `/posters/${file}`
-      posters.set(file, { title, credit: poster_credit })
+      posters.set(file, { title: item.year ? `${title} (${item.year})` : title, credit: poster_credit })
     }
     films.push({ item, originalTitle: original_title })
   }
 
   const find = indexFilms(films)
-  const resolveItem = ({ title, year }: CarouselItem): CarouselItem => ({
-    ...(find(title, year) ?? { title, ...(year !== undefined && { year }) }),
-  })
-  return { credit, resolve: (items) => items.map(resolveItem), postersDir, posters }
+  function resolveItem({ title, year }: CarouselItem): CarouselItem {
+    const film = find(title, year)
+    if (!film) return year === undefined ? { title } : { title, year }
+    // A film named by its original title keeps that name, since it is in the reader's language.
+    return { ...film, title: titleKey(film.title) === titleKey(title) ? film.title : title }
+  }
+  const creditsPosters = [...posters.values()].some((poster) => poster.credit)
+  return {
+    credit: creditsPosters ? { ...credit, url: posterCreditsPath } : credit,
+    resolve: (items) => items.map(resolveItem),
+    postersDir,
+    posters,
+  }
 }
 
 /** Leaves out links, which could lead anywhere, and SVG, which can hold scripts. */

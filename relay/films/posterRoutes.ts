@@ -1,9 +1,13 @@
 import type { FastifyInstance } from 'fastify'
 import { readFile } from 'node:fs/promises'
 import { extname, join } from 'node:path'
-import type { Films } from './loadFilms'
+import { creditsPage } from './creditsPage'
+import { posterCreditsPath, type Films } from './loadFilms'
 
 export async function posterRoutes(app: FastifyInstance, { films }: { films: Films }): Promise<void> {
+  const credits = Buffer.from(creditsPage(films))
+  app.get(posterCreditsPath, (_, reply) => reply.type('text/html; charset=utf-8').send(credits))
+
   app.get<{ Params: { file: string } }>('/posters/:file', async ({ params: { file } }, reply) => {
     // A name is only ever compared with the dataset's list, so no path can lead out of the folder.
     const image = films.posters.has(file) && (await readFile(join(films.postersDir, file)).catch(() => undefined))

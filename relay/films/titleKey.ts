@@ -14,7 +14,7 @@ const plainLetters: Record<string, string> = {
 }
 
 /**
- * What is left of a title without its accents, case, punctuation, spaces and leading "The". Matching is exact on this
+ * What is left of a title without its accents, case, punctuation and spaces. Matching is exact on this
  * key and never fuzzy, because the title nearest to an unknown sequel is the film before it.
  */
 export function titleKey(title: string): string {
@@ -25,7 +25,6 @@ export function titleKey(title: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđðıþ]/g, (letter) => plainLetters[letter] ?? letter)
     .replaceAll('&', ' and ')
-    .replace(/^\s*the\s+|, the\s*$/, '')
     .replace(/\b[ivx]{2,4}\b/g, (numeral) => numerals[numeral] ?? numeral)
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, '')
   return key || title.trim()
