@@ -55,6 +55,8 @@ export type SpeechEvent =
 export type Recognizer = { language: string; onDevice: boolean }
 
 export type Speech = Guarded & {
+  /** Calls back whenever the permission may have changed. */
+  watchPermission: (listener: () => void) => Unsubscribe
   /** The language closest to this locale that can be recognised. */
   recognizerFor: (locale: string) => Promise<Recognizer>
   /** The last words may still arrive after `stop`. `end` is always the last event. */

@@ -2,7 +2,7 @@ const { existsSync, readFileSync } = require('node:fs')
 const { join } = require('node:path')
 const { parseEnv } = require('node:util')
 
-const file = join(__dirname, '../../.env')
+const file = join(module.path, '../../.env')
 const onlyPublic = (settings) => Object.entries(settings).filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
 
 // Expo looks for `.env` only beside the app. Ours is at the root and also holds the relay's secrets, which stay out.

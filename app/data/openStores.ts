@@ -1,6 +1,6 @@
 import type { About } from '@va/contract/about'
 import type { User } from '@va/contract/account'
-import type { AccountStorage, Files, Ports } from '../ports'
+import type { AccountStorage, Files, Permission, Ports } from '../ports'
 import { openConsent, type ConsentStore } from './consent'
 import { openDatabase, type Database } from './database'
 import { openPreference, type Preference } from './preference'
@@ -13,12 +13,20 @@ export type Settings = {
   calendarConnected: boolean
 }
 
+export type Microphone = {
+  /** As last seen. A phone restarts the app when it is revoked, and only this tells that it was. */
+  permission: Permission
+  /** The user has read that their speech is recognised on a server. */
+  acceptsServer: boolean
+}
+
 /** Everything that one account keeps on this device. */
 export type Stores = {
   database: Database
   files: Files
   consent: ConsentStore
   settings: Preference<Settings>
+  microphone: Preference<Microphone>
   /** What the relay last said of itself, so that consent and credits read the same offline. */
   relayInfo: Preference<{ about?: About }>
 }
@@ -34,6 +42,10 @@ export async function openStores(
     files,
     consent: await openConsent(database, user.id, ports.now),
     settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
+    microphone: await openPreference<Microphone>(database, 'microphone', {
+      permission: 'undetermined',
+      acceptsServer: false,
+    }),
     relayInfo: await openPreference(database, 'relayInfo', {}),
   }
 }

@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition'
+import { AppState } from 'react-native'
 import type { Speech } from '../../ports'
 import { listen } from '../listen'
 import { closestLocale } from './closestLocale'
@@ -10,6 +11,10 @@ export const speech: Speech = {
       ? toPermission(await recognizer.getPermissionsAsync())
       : 'unavailable',
   requestPermission: () => recognizer.requestPermissionsAsync().then(toPermission),
+  watchPermission(listener) {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener())
+    return () => subscription.remove()
+  },
   async recognizerFor(locale) {
     // Some Android speech services fail to list their languages, and recognise them all the same.
     const { locales, installedLocales } = await recognizer

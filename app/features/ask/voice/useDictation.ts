@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { AppState } from 'react-native'
+import { usePorts } from '../../../context'
+import { toast } from '../../../ui/toast'
+import { dictate, type Dictation, type Ending } from './dictate'
+import type { MicrophoneAccess } from './useMicrophoneAccess'
+
+type Options = {
+  text: string
+  onChangeText: (text: string) => void
+  access: MicrophoneAccess
+  isAllowed: boolean
+  onNeedsNotice: () => void
+}
+
+const problems: Partial<Record<Ending, string>> = {
+  nothing_heard: "Didn't hear anything. Hold the mic while you speak.",
+  interrupted: 'Dictation was interrupted. Your words so far are kept.',
+  failed: "Dictation isn't working right now. You can still type.",
+}
+
+export function useDictation({ text, onChangeText, access, isAllowed, onNeedsNotice }: Options): {
+  isListening: boolean
+  start: () => void
+  stop: () => void
+} {
+  const { speech, region, haptic } = usePorts()
+  const [isListening, setListening] = useState(false)
+  const field = useRef(text)
+  /** One press. It has a dictation once the checks are through, unless it was released first. */
+  const latest = useRef<{ isReleased?: boolean; dictation?: Dictation }>({})
+
+  function stop(): void {
+    latest.current.isReleased = true
+    latest.current.dictation?.stop()
+    setListening(false)
+  }
+
+  function onEnd(ending: Ending): void {
+    latest.current = {}
+    setListening(false)
+    const problem = problems[ending]
+    if (problem) toast.failed(problem)
+    if (ending === 'not_allowed') access.markRefused()
+  }
+
+  async function begin(): Promise<void> {
+    // There is one recogniser, and it is still finishing the last words.
+    if (latest.current.dictation) return
+    const press: typeof latest.current = {}
+    latest.current.isReleased = true
+    latest.current = press
+
+    const recognizer = await speech.recognizerFor(region().locale)
+    if (!recognizer.onDevice && !access.acceptsServer) return onNeedsNotice()
+    if (!(await access.request()) || press.isReleased) return
+    haptic('select')
+    setListening(true)
+    press.dictation = dictate(speech, recognizer, { typed: field.current, onText: onChangeText, onEnd })
+  }
+
+  useEffect(() => {
+    field.current = text
+    latest.current.dictation?.fieldChanged(text)
+  }, [text])
+
+  const leave = useEffectEvent(stop)
+  useEffect(() => {
+    if (!isAllowed) return
+    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && leave())
+    return () => {
+      subscription.remove()
+      leave()
+    }
+  }, [isAllowed])
+
+  return { isListening, start: () => void begin().catch(() => onEnd('failed')), stop }
+}

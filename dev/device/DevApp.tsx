@@ -1,0 +1,57 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { App } from '../../app/App'
+import type { Ports } from '../../app/ports'
+import { Icon } from '../../app/ui/Icon'
+import { Press } from '../../app/ui/Press'
+import { Text } from '../../app/ui/Text'
+import { space, themedStyles } from '../../app/ui/theme'
+import { PhonePanel } from './PhonePanel'
+import { simulatedPhone } from './simulatedPhone'
+import { typedSpeech } from './typedSpeech'
+import { withStandIns } from './withStandIns'
+
+/** The app under a strip that opens the simulated phone's settings. The panel takes its own room, and covers nothing. */
+export function DevApp({ real }: { real: Ports }): ReactElement {
+  const styles = useStyles()
+  const [isOpen, setOpen] = useState(false)
+  const [phone] = useState(simulatedPhone)
+  const [speech] = useState(() => typedSpeech(phone))
+  const [ports] = useState<Ports>(() => ({
+    ...withStandIns(real, phone),
+    speech,
+    links: { ...real.links, openSystemSettings: async () => setOpen(true) },
+  }))
+  const isListening = useStore(speech.script, (script) => script.isListening)
+
+  return (
+    <View style={styles.fill}>
+      <View role="complementary" aria-label="Development" style={styles.panel}>
+        <Press label="Simulated phone" aria-expanded={isOpen} style={styles.strip} onPress={() => setOpen(!isOpen)}>
+          <Text variant="axis" tone="muted">
+            Simulated phone{isListening && ' · recording'}
+          </Text>
+          <Icon of={isOpen ? ChevronUp : ChevronDown} size={14} tone="muted" />
+        </Press>
+        {isOpen && <PhonePanel phone={phone} speech={speech} />}
+      </View>
+      <App ports={ports} />
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  panel: { maxHeight: '45%', backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.hairline },
+  strip: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    outlineOffset: -2,
+  },
+}))
