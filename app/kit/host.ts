@@ -46,10 +46,12 @@ export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'orig
   host: Host
   /** It has just streamed in, and may animate. It does not change while the view is mounted. */
   isNew: boolean
+  /** No component of its type comes before it on the screen. */
+  isFirst: boolean
 }
 
 /** A component and all that decides how it reads at this moment. */
-export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew'> & {
+export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew' | 'isFirst'> & {
   host: Pick<Host, 'locale' | 'temperature' | 'now' | 'viewState'>
 }
 

@@ -1,0 +1,30 @@
+import type { ComponentType } from '@va/contract/kit'
+import type { KitComponent } from '@va/contract/screen'
+import { createElement, memo, useState, type ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { Appear } from '../ui/Appear'
+import { Notice } from '../ui/Notice'
+import { views } from '.'
+import type { Host, ViewProps } from './host'
+
+type Props<T extends ComponentType> = { component: KitComponent<T>; host: Host; isNew: boolean; isFirst: boolean }
+
+function Guarded<T extends ComponentType>({ component, host, isNew: isNewNow, isFirst }: Props<T>): ReactElement {
+  const [isNew] = useState(isNewNow)
+  const { type, id, props, origin, coverage } = component
+  return (
+    // A text takes the place of its own draft, so an entrance would make the words blink.
+    <Appear still={!isNew || type === 'text'} testID={`kit-${type}`}>
+      <ErrorBoundary resetKeys={[component]} fallback={<Notice text="This part of the answer could not be shown." />}>
+        {createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, host, isNew, isFirst })}
+      </ErrorBoundary>
+    </Appear>
+  )
+}
+
+/** One component in its own error boundary. The end of the stream changes `isNew`, which must not draw it again. */
+export const ComponentView = memo(
+  Guarded,
+  (before, after) =>
+    before.component === after.component && before.host === after.host && before.isFirst === after.isFirst,
+)

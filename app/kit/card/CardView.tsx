@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '../../ui/Card'
+import { Text } from '../../ui/Text'
+import { space } from '../../ui/theme'
+import type { ViewProps } from '../host'
+import { BigFigure } from '../parts/BigFigure'
+import { HeaderPhoto } from '../parts/HeaderPhoto'
+import { OriginMark } from '../parts/OriginMark'
+import { RecordsGap } from '../parts/RecordsGap'
+import { recordsOpener } from '../parts/recordsOpener'
+import { RecordsTotal } from '../parts/RecordsTotal'
+
+export function CardView(view: ViewProps<'card'>): ReactElement {
+  const { id, props, origin, coverage, host } = view
+  const { title, value, body, image, spending } = props
+  if (spending && (coverage?.gap || !value))
+    return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
+
+  const openRecords = recordsOpener(view)
+  return (
+    <Card flush>
+      <HeaderPhoto image={image} />
+      <View style={styles.content}>
+        <View style={styles.idea}>
+          <Text heading={3} variant={value ? 'headline' : 'section'} selectable>
+            {title}
+          </Text>
+          {value && openRecords ? <RecordsTotal total={value} onPress={() => openRecords(title)} /> : null}
+          {value && !openRecords ? <BigFigure text={value} /> : null}
+          {body ? (
+            <Text variant={value ? 'secondary' : 'body'} tone="muted" selectable>
+              {body}
+            </Text>
+          ) : null}
+        </View>
+        <OriginMark origin={origin} coverage={coverage} host={host} />
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ content: { padding: space.l, gap: space.m }, idea: { gap: space.xs } })

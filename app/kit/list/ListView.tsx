@@ -1,0 +1,82 @@
+import { joinLines } from '@va/contract/kit/fields'
+import { type } from 'arktype'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '../../ui/Card'
+import { space } from '../../ui/theme'
+import type { Shown, ViewProps } from '../host'
+import { CardTitle } from '../parts/CardTitle'
+import { OriginMark } from '../parts/OriginMark'
+import { RecordsGap } from '../parts/RecordsGap'
+import { ShowAll } from '../parts/ShowAll'
+import { TickRow } from '../parts/TickRow'
+import { useFold } from '../parts/useFold'
+import { readViewState, useViewState } from '../useViewState'
+
+const State = type({ 'ticked?': 'string[]' })
+
+type Item = { text: string; name: string }
+
+/** A tick belongs to an item's words, not its place, because a list of plans can be filled again. */
+function named(items: string[]): Item[] {
+  const repeats = new Map<string, number>()
+  return items.map((text) => {
+    const repeat = (repeats.get(text) ?? 0) + 1
+    repeats.set(text, repeat)
+    return { text, name: `${repeat} ${text}` }
+  })
+}
+
+export function ListView({ id, props, origin, coverage, host }: ViewProps<'list'>): ReactElement {
+  const { title, ordered, records } = props
+  const items = named(props.items)
+  const [state] = useViewState(host, id, State)
+  const fold = useFold(items.length)
+  if (records && items.length === 0)
+    return <RecordsGap id={id} title={title} query={records} coverage={coverage} host={host} />
+
+  const ticked = new Set(state.ticked)
+  const toggle = (name: string): void => {
+    const names = new Set(readViewState(host, id, State).ticked)
+    if (!names.delete(name)) names.add(name)
+    host.haptic('select')
+    host.viewState.set(id, { ticked: [...names] })
+  }
+
+  return (
+    <Card>
+      <CardTitle title={title} />
+      <View style={styles.rows}>
+        {items.slice(0, fold.shown).map(({ text, name }, i) => (
+          <ListRow
+            key={name}
+            name={name}
+            text={text}
+            number={ordered ? i + 1 : undefined}
+            ticked={ticked.has(name)}
+            onToggle={toggle}
+          />
+        ))}
+        <ShowAll fold={fold} />
+      </View>
+      <OriginMark origin={origin} coverage={coverage} host={host} />
+    </Card>
+  )
+}
+
+type RowProps = Item & { number?: number; ticked: boolean; onToggle: (name: string) => void }
+
+/** A component of its own, so that one tick draws one row. */
+function ListRow({ name, text, number, ticked, onToggle }: RowProps): ReactElement {
+  return <TickRow text={text} number={number} ticked={ticked} onToggle={() => onToggle(name)} />
+}
+
+ListView.toText = ({ id, props: { title, items, ordered }, host }: Shown<'list'>): string => {
+  const ticked = new Set(readViewState(host, id, State).ticked)
+  const lines = named(items).map(
+    ({ text, name }, i) => `${ordered ? `${i + 1}.` : '•'} ${text}${ticked.has(name) ? ' ✓' : ''}`,
+  )
+  return joinLines(title, ...lines)
+}
+
+const styles = StyleSheet.create({ rows: { marginVertical: -space.s } })

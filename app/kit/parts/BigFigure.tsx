@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Text } from '../../ui/Text'
+import { useTextScale } from '../../ui/textScale'
+import type { TextVariant } from '../../ui/theme'
+
+/** A figure must not break across lines, so a longer one steps down in size. */
+function variantFor(characters: number): TextVariant {
+  if (characters <= 13) return 'display'
+  return characters <= 17 ? 'title' : 'section'
+}
+
+/** The value that a component leads with. A unit after a number is set quieter than the number. */
+export function BigFigure({ text }: { text: string }): ReactElement {
+  const variant = variantFor(text.length * useTextScale())
+  const [, figure = text, unit] = /^([^\p{L}\s]*\d)( [^\d\s]+)$/u.exec(text) ?? []
+  return (
+    <Text variant={variant} tabular style={styles.figure}>
+      {figure}
+      {unit && (
+        <Text variant={variant === 'section' ? 'secondary' : 'section'} strong tone="muted">
+          {unit}
+        </Text>
+      )}
+    </Text>
+  )
+}
+
+const styles = StyleSheet.create({ figure: { flexShrink: 1 } })

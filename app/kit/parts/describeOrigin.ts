@@ -1,0 +1,29 @@
+import type { Coverage, KitComponent, Origin } from '@va/contract/screen'
+import { formatCount } from './formatCount'
+import { formatPeriod } from './formatPeriod'
+
+type Part = string | false | undefined
+
+const wording: Record<Origin, (coverage: Coverage, period?: string) => Part[]> = {
+  records: (coverage, period) => ['From your records', counted(coverage, 'entry', 'entries'), period],
+  calendar: (coverage, period) => ['From your calendar', counted(coverage, 'event'), period],
+  code: (coverage) => ['Computed by code', counted(coverage, 'record')],
+  forecast: ({ credit }) => [credit ? 'Forecast' : 'From the forecast service', credit?.name],
+  films: ({ credit }) => (credit ? ['Film data', credit.name] : []),
+}
+
+function counted({ count, of }: Coverage, one: string, many?: string): Part {
+  if (count === undefined) return undefined
+  return of === undefined || of === count
+    ? formatCount(count, one, many)
+    : `${formatCount(count)} of ${formatCount(of, one, many)}`
+}
+
+/** Where a filled component's figures came from and what they cover. Without `now`, dates always have their year. */
+export function describeOrigin(
+  { origin, coverage = {} }: Pick<KitComponent, 'origin' | 'coverage'>,
+  now?: Date,
+): string {
+  if (!origin || coverage.gap === 'not_connected') return ''
+  return wording[origin](coverage, formatPeriod(coverage, now)).filter(Boolean).join(' · ')
+}

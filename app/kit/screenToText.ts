@@ -1,0 +1,18 @@
+import { definitionOf, type ComponentType } from '@va/contract/kit'
+import { joinLines } from '@va/contract/kit/fields'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen'
+import { views } from '.'
+import type { Shown } from './host'
+import { describeOrigin } from './parts/describeOrigin'
+
+function seenText<T extends ComponentType>(
+  { type, id, props, origin, coverage }: KitComponent<T>,
+  host: Shown<ComponentType>['host'],
+): string {
+  const text = views[type].toText?.({ id, props, origin, coverage, host }) ?? definitionOf(type).toText(props)
+  return joinLines(text, describeOrigin({ origin, coverage }))
+}
+
+/** The screen as the user sees it now, for sharing and copying. */
+export const screenToText = ({ title, components }: ScreenSpec, host: Shown<ComponentType>['host']): string =>
+  [title, ...components.map((component) => seenText(component, host))].filter(Boolean).join('\n\n')

@@ -1,0 +1,81 @@
+import { componentTypes } from '@va/contract/kit'
+import { useState, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { createStore, useStore, type StoreApi } from 'zustand'
+import { screenToText } from '../../app/kit/screenToText'
+import { ScreenView } from '../../app/kit/ScreenView'
+import { Button } from '../../app/ui/Button'
+import { Chip } from '../../app/ui/Chip'
+import { layout, Page } from '../../app/ui/Page'
+import { Text } from '../../app/ui/Text'
+import { space } from '../../app/ui/theme'
+import { galleryHost } from './galleryHost'
+import { galleryScreens } from './galleryScreens'
+
+/** Every component type with its samples. `?type=chart` shows one type, and `&sample=Example` one sample of it. */
+export function Gallery(): ReactElement {
+  const [lastAction] = useState(() => createStore(() => ''))
+  const [host] = useState(() => galleryHost((action) => lastAction.setState(action)))
+  const query = new URLSearchParams(location.search)
+  const isShown = (key: string, value: string): boolean => (query.get(key) ?? value) === value
+
+  return (
+    <SafeAreaProvider>
+      <Page title="Gallery">
+        <ScrollView testID="gallery" contentContainerStyle={[layout.column, styles.types]}>
+          <View role="navigation" style={styles.chips}>
+            {componentTypes.map((type) => (
+              <Chip
+                key={type}
+                role="link"
+                label={type}
+                active={type === query.get('type')}
+                onPress={() => location.assign(type === query.get('type') ? '?' : `?type=${type}`)}
+              />
+            ))}
+          </View>
+          {componentTypes
+            .filter((type) => isShown('type', type))
+            .flatMap((type) =>
+              galleryScreens(type)
+                .filter(({ name }) => isShown('sample', name))
+                .map(({ name, screen }) => (
+                  <View key={`${type}/${name}`} testID={`${type}/${name}`}>
+                    <View style={styles.caption}>
+                      <Text heading={2} variant="footnote" strong tone="muted" style={styles.name}>
+                        {type} · {name}
+                      </Text>
+                      <Button
+                        small
+                        kind="quiet"
+                        label="As text"
+                        onPress={() => lastAction.setState(screenToText(screen, host))}
+                      />
+                    </View>
+                    <ScreenView screen={screen} host={host} isNew={false} />
+                  </View>
+                )),
+            )}
+        </ScrollView>
+        <LastAction store={lastAction} />
+      </Page>
+    </SafeAreaProvider>
+  )
+}
+
+function LastAction({ store }: { store: StoreApi<string> }): ReactElement {
+  return (
+    <Text testID="last-action" variant="footnote" tone="muted" numberOfLines={6} style={[layout.column, styles.action]}>
+      {useStore(store) || 'What a component asks of the app shows here.'}
+    </Text>
+  )
+}
+
+const styles = StyleSheet.create({
+  types: { gap: space.m, paddingBottom: space.xxl },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  caption: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+  action: { paddingVertical: space.s },
+})

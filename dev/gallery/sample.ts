@@ -1,0 +1,11 @@
+import type { ComponentType } from '@va/contract/kit'
+import type { KitComponent } from '@va/contract/screen'
+
+/** Variants of one type, by the name that the gallery shows above each. All of them are model-written. */
+export type Samples<T extends ComponentType> = Record<string, Pick<KitComponent<T>, 'props' | 'origin' | 'coverage'>>
+
+export const times = <Item>(count: number, make: (index: number) => Item): Item[] =>
+  Array.from({ length: count }, (_, index) => make(index))
+
+export const longLabel = 'A label that runs on for much longer than anyone planned, and then a little further still'
+export const longWord = 'Donaudampfschifffahrtselektrizitätenhauptbetriebswerkbauunterbeamtengesellschaft'

@@ -1,0 +1,5 @@
+import type { ComponentType } from '@va/contract/kit'
+import type { Samples } from '../sample'
+
+/** A type that is not listed here still shows, with its definition's example. */
+export const samples: { [T in ComponentType]?: Samples<T> } = {}
