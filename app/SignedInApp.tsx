@@ -5,6 +5,7 @@ import { AccountContext, usePorts, type Account } from './context'
 import { createQueryClient } from './data/createQueryClient'
 import { useOpenAccount } from './data/useOpenAccount'
 import { ConsentScreen } from './features/settings/ConsentScreen'
+import { TimerAlerts } from './host/TimerAlerts'
 import { Navigation } from './navigation'
 import { Page } from './ui/Page'
 import { StoppedPage } from './ui/StoppedPage'
@@ -52,6 +53,7 @@ function OpenAccount({ account }: { account: Account }): ReactElement {
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>
         {hasChosen ? <Navigation /> : <ConsentScreen onSaved={() => setChosen(true)} />}
+        <TimerAlerts />
       </QueryClientProvider>
     </AccountContext>
   )

@@ -4,6 +4,8 @@ import type { AccountStorage, Files, Permission, Ports } from '../ports'
 import { openConsent, type ConsentStore } from './consent'
 import { openDatabase, type Database } from './database'
 import { openPreference, type Preference } from './preference'
+import { createSavedStore, type SavedStore } from './saved/createSavedStore'
+import { openTimers, type TimerStore } from './timers'
 
 export type Settings = {
   /** Absent means the region's own unit. */
@@ -24,6 +26,8 @@ export type Microphone = {
 export type Stores = {
   database: Database
   files: Files
+  saved: SavedStore
+  timers: TimerStore
   consent: ConsentStore
   settings: Preference<Settings>
   microphone: Preference<Microphone>
@@ -40,6 +44,8 @@ export async function openStores(
   return {
     database,
     files,
+    saved: createSavedStore(database, files, ports),
+    timers: await openTimers(database),
     consent: await openConsent(database, user.id, ports.now),
     settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
     microphone: await openPreference<Microphone>(database, 'microphone', {

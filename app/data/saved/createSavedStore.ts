@@ -1,0 +1,119 @@
+import { Mutex } from 'async-mutex'
+import { desc, eq, sql } from 'drizzle-orm'
+import type { Files, Ports } from '../../ports'
+import type { Database, Db } from '../database'
+import type { Posters } from './downloadPosters'
+import { savedScreens, type SavedScreen } from './savedScreens'
+
+export type ScreenToSave = Pick<SavedScreen, 'turnId' | 'screen' | 'viewState'> &
+  Partial<Pick<SavedScreen, 'working' | 'reads'>> & { posters?: Posters }
+
+export type SavedSummary = Pick<SavedScreen, 'id' | 'title' | 'savedAt' | 'screen' | 'posters'>
+
+export const savedPageSize = 24
+
+export type SavedStore = {
+  /** A turn has one copy: saving it again replaces that copy. Gives its id. */
+  save: (screen: ScreenToSave) => Promise<string>
+  has: (turnId: string) => Promise<boolean>
+  get: (id: string) => Promise<SavedScreen | undefined>
+  /** Newest first. */
+  page: (after?: Pick<SavedScreen, 'id' | 'savedAt'>) => Promise<SavedSummary[]>
+  count: () => Promise<number>
+  /** Addresses by `posterUrl`, good for this launch only. */
+  posterUris: (saved: Pick<SavedScreen, 'posters'>) => Promise<Record<string, string | undefined>>
+  setViewState: (id: string, viewState: SavedScreen['viewState']) => Promise<void>
+  /** Deletes it for good. What `restore` needs stays in memory only. */
+  remove: (id: string) => Promise<{ restore: () => Promise<void> }>
+  /** `alongside` runs in the same transaction, so that records and saved screens go together or not at all. */
+  deleteAll: (alongside?: (db: Db) => PromiseLike<unknown>) => Promise<void>
+}
+
+const posterPrefix = (id?: string): string => (id ? `poster-${id}-` : 'poster-')
+
+export function createSavedStore(database: Database, files: Files, ports: Pick<Ports, 'now' | 'newId'>): SavedStore {
+  // A change spans the folder and the database, so the database's own queue is not enough.
+  const changes = new Mutex()
+  const { id, turnId, title, savedAt, screen, posters } = savedScreens
+
+  const get = async (key: string): Promise<SavedScreen | undefined> =>
+    (await database.read((db) => db.select().from(savedScreens).where(eq(id, key))))[0]
+
+  async function removeFiles(prefix: string): Promise<void> {
+    const names = await files.list()
+    await Promise.all(names.filter((name) => name.startsWith(prefix)).map((name) => files.remove(name)))
+  }
+
+  // Files first, so that no row ever names a poster that is not there.
+  async function insert(row: Omit<typeof savedScreens.$inferInsert, 'posters'>, images: Posters): Promise<void> {
+    const names: SavedScreen['posters'] = {}
+    let replaced: { id: string } | undefined
+    try {
+      for (const [url, bytes] of images) {
+        names[url] = posterPrefix(row.id) + url.slice(url.lastIndexOf('/') + 1)
+        await files.write(names[url], bytes)
+      }
+      replaced = await database.write(['saved'], async (db) => {
+        const [earlier] = await db.delete(savedScreens).where(eq(turnId, row.turnId)).returning({ id })
+        await db.insert(savedScreens).values({ ...row, posters: names })
+        return earlier
+      })
+    } catch (error) {
+      await removeFiles(posterPrefix(row.id))
+      throw error
+    }
+    if (replaced) await removeFiles(posterPrefix(replaced.id))
+  }
+
+  async function remove(key: string): Promise<{ restore: () => Promise<void> }> {
+    const row = await get(key)
+    const images: Posters = new Map()
+    for (const [url, name] of Object.entries(row?.posters ?? {})) {
+      const bytes = await files.read(name)
+      if (bytes) images.set(url, bytes)
+    }
+    await database.write(['saved'], (db) => db.delete(savedScreens).where(eq(id, key)))
+    await removeFiles(posterPrefix(key))
+    // Undo must not wait for this. If the disk is too full for it, the next deletion scrubs again.
+    database.scrub().catch(() => {})
+    return { restore: () => changes.runExclusive(async () => row && insert(row, images)) }
+  }
+
+  return {
+    get,
+    save: ({ posters: images = new Map(), ...copy }) =>
+      changes.runExclusive(async () => {
+        const row = { ...copy, id: ports.newId(), title: copy.screen.title, savedAt: ports.now().toISOString() }
+        await insert(row, images)
+        return row.id
+      }),
+    has: async (turn) => (await database.read((db) => db.$count(savedScreens, eq(turnId, turn)))) > 0,
+    page: (after) =>
+      database.read((db) =>
+        db
+          .select({ id, title, savedAt, screen, posters })
+          .from(savedScreens)
+          .where(after && sql`(${savedAt}, ${id}) < (${after.savedAt}, ${after.id})`)
+          .orderBy(desc(savedAt), desc(id))
+          .limit(savedPageSize),
+      ),
+    count: () => database.read((db) => db.$count(savedScreens)),
+    posterUris: async (saved) =>
+      Object.fromEntries(
+        await Promise.all(Object.entries(saved.posters).map(async ([url, name]) => [url, await files.uri(name)])),
+      ),
+    async setViewState(key, viewState) {
+      await database.write([], (db) => db.update(savedScreens).set({ viewState }).where(eq(id, key)))
+    },
+    remove: (key) => changes.runExclusive(() => remove(key)),
+    deleteAll: (alongside) =>
+      changes.runExclusive(async () => {
+        await database.write(['saved', 'records'], async (db) => {
+          await db.delete(savedScreens)
+          await alongside?.(db)
+        })
+        await removeFiles(posterPrefix())
+        await database.scrub()
+      }),
+  }
+}

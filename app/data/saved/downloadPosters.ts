@@ -1,0 +1,30 @@
+import type { ScreenSpec } from '@va/contract/screen'
+import type { RelayClient } from '../relayClient'
+
+/** Image bytes by `posterUrl`. */
+export type Posters = Map<string, Uint8Array>
+
+const patienceMs = 8000
+
+/** The screen's posters, and how many of them could not be had in time. */
+export async function downloadPosters(
+  { components }: ScreenSpec,
+  relay: Pick<RelayClient, 'send'>,
+): Promise<{ posters: Posters; missing: number }> {
+  const films = components.flatMap((component) => (component.type === 'carousel' ? component.props.items : []))
+  const urls = new Set(films.flatMap((film) => film.posterUrl ?? []))
+  const posters: Posters = new Map()
+  const deadline = new AbortController()
+  const timer = setTimeout(() => deadline.abort(), patienceMs)
+
+  async function download(url: string): Promise<void> {
+    const sent = await relay.send(url, { signal: deadline.signal })
+    // A Wi-Fi portal answers with a page.
+    if (sent.failure || !sent.value.headers.get('content-type')?.startsWith('image/')) return
+    posters.set(url, new Uint8Array(await sent.value.arrayBuffer()))
+  }
+
+  await Promise.allSettled([...urls].map(download))
+  clearTimeout(timer)
+  return { posters, missing: urls.size - posters.size }
+}

@@ -1,0 +1,60 @@
+import type { ScreenSpec } from '@va/contract/screen'
+import { useLayoutEffect, useMemo, useRef } from 'react'
+import { useIsOnline, usePorts, useStores, useTemperatureUnit } from '../context'
+import type { Host, ViewState } from '../kit/host'
+import { useNavigator } from '../routes'
+import { toast } from '../ui/toast'
+import { openLink } from './openLink'
+import { screenTimers } from './screenTimers'
+
+export type Hosting = {
+  /** The turn's id. Timers are kept under it, so a saved copy shows the same ones. */
+  id: string
+  screen: ScreenSpec
+  viewState: ViewState
+  onAsk: (question: string) => void
+  onDraft: (question: string) => void
+  /** The whole screen, after the user connected the calendar or chose a category. */
+  onRefilled: (screen: ScreenSpec) => void
+  /** A saved screen's own posters, by `posterUrl`. With them, nothing on the screen touches the network. */
+  savedPosters?: Record<string, string | undefined>
+}
+
+export function useHost(hosting: Hosting): Host {
+  const { id, viewState, savedPosters } = hosting
+  const ports = usePorts()
+  const stores = useStores()
+  const navigator = useNavigator()
+  const temperature = useTemperatureUnit()
+  const Map = useIsOnline() && !savedPosters ? ports.Map : undefined
+
+  // A new host redraws every component, so what changes as a screen streams is read only when it is needed.
+  const latest = useRef({ ...hosting, navigator })
+  useLayoutEffect(() => {
+    latest.current = { ...hosting, navigator }
+  })
+
+  return useMemo(
+    () => ({
+      now: ports.now,
+      haptic: ports.haptic,
+      keepAwake: ports.keepAwake,
+      locale: ports.region().locale,
+      temperature,
+      viewState,
+      timers: screenTimers(stores.timers, id),
+      ask: (question) => latest.current.onAsk(question),
+      draft: (question) => latest.current.onDraft(question),
+      openUrl: (url) => openLink(ports.links, url),
+      openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
+      saveRecord: (draft) => latest.current.navigator.navigate('RecordEditor', { draft }),
+      showRecords: (selection) => latest.current.navigator.navigate('RecordsBehind', selection),
+      chooseCategory: () => {},
+      connectCalendar: async () => 'unavailable',
+      canConnectCalendar: false,
+      posterUri: (url) => (savedPosters ? savedPosters[url] : ports.network.relayUrl + url),
+      Map,
+    }),
+    [id, ports, stores, temperature, viewState, savedPosters, Map],
+  )
+}
