@@ -6,6 +6,7 @@ import type { AnswerObserver } from './ask/observer'
 import type { Provider } from './ask/provider'
 import { accountRoutes } from './auth/accountRoutes'
 import { appleRoutes } from './auth/appleRoutes'
+import { appLinkRoutes, type PhoneApp } from './auth/appLinkRoutes'
 import { deriveKeys } from './auth/deriveKeys'
 import { emailRoutes } from './auth/emailRoutes'
 import type { Apple, SendMail } from './auth/ports'
@@ -16,13 +17,15 @@ import type { Films } from './films/loadFilms'
 import { posterRoutes } from './films/posterRoutes'
 import { healthRoutes } from './healthRoutes'
 import { createServer, type ServerOptions } from './http/createServer'
+import type { RequestFacts } from './http/trackRequests'
 import { webAppRoutes } from './http/webAppRoutes'
 import type { Limits } from './limits/defaultLimits'
 import { hourlyLimits } from './limits/hourlyLimits'
 import { limitAsks } from './limits/limitAsks'
-import type { Metrics } from './metrics'
 import { referralRoutes } from './referral/referralRoutes'
 import type { ToolPorts } from './tools/ports'
+
+export type Metrics = { request: (facts: RequestFacts) => void; answer: AnswerObserver }
 
 export type RelayPorts = ToolPorts & {
   postgres: Pool
@@ -41,12 +44,15 @@ export type RelayOptions = RelayPorts &
     limits: Limits
     /** The folder of the built web app. */
     webRoot?: string
+    phoneApp?: PhoneApp
+    /** Runs last of all, when nothing uses the ports any more. */
+    onClosed?: () => Promise<void>
   }
 
 /** The whole relay, ready to listen. Its database must be migrated. */
 export async function createRelay(options: RelayOptions): Promise<FastifyInstance> {
   const { postgres, mail, apple, primary, alternate, search, forecast, runCode, films, metrics } = options
-  const { publicUrl, sessionSecret, limits, webRoot } = options
+  const { publicUrl, sessionSecret, limits, webRoot, phoneApp, onClosed } = options
   const app = await createServer(options, metrics?.request)
   const db = database(postgres)
   const keys = deriveKeys(sessionSecret)
@@ -58,6 +64,8 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     metrics?.answer(facts)
   }
 
+  // Close hooks run in reverse order.
+  if (onClosed) app.addHook('onClose', onClosed)
   app.register(async (api) => {
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'))
     api.get('/v1/about', async () => about)
@@ -72,6 +80,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     })
   })
   app.register(posterRoutes, { films })
+  if (phoneApp) app.register(appLinkRoutes, phoneApp)
   if (webRoot) app.register(webAppRoutes, { root: webRoot })
   keepPurging(app, db)
   return app

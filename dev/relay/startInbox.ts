@@ -16,7 +16,7 @@ export type Inbox = {
 }
 
 /** A real SMTP server on loopback that keeps what it receives in memory. */
-export async function startInbox(port = 0): Promise<Inbox> {
+export async function startInbox(onMail?: (mail: ReceivedMail) => void): Promise<Inbox> {
   const mails: ReceivedMail[] = []
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -25,15 +25,18 @@ export async function startInbox(port = 0): Promise<Inbox> {
     onData(stream, { envelope }, accept) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const link = /^https?:\S+/m.exec(text)?.[0] ?? ''
-        for (const { address } of envelope.rcptTo)
-          mails.push({ to: address, subject, text, html: html || '', link, code: codeInLink(link) ?? '' })
+        for (const { address } of envelope.rcptTo) {
+          const mail = { to: address, subject, text, html: html || '', link, code: codeInLink(link) ?? '' }
+          mails.push(mail)
+          onMail?.(mail)
+        }
         accept()
       }, accept)
     },
   })
   // A sender that hangs up in mid-mail is no fault of the inbox.
   smtp.on('error', () => {})
-  const server = smtp.listen(port, '127.0.0.1')
+  const server = smtp.listen(0, '127.0.0.1')
   await once(server, 'listening')
 
   return {

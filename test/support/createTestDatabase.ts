@@ -1,15 +1,9 @@
 import { randomBytes } from 'node:crypto'
-import { existsSync, readFileSync } from 'node:fs'
-import { parseEnv } from 'node:util'
 import { localDatabaseUrl, onServer, withDatabaseName } from '../../dev/relay/localPostgres'
-
-const envFile = new URL('../../.env', import.meta.url)
+import { readEnvironment } from '../../relay/settings/readEnvironment'
 
 /** The one setting of the user's that tests read. It names the server: its own database is never written to. */
-const serverUrl = () =>
-  process.env.DATABASE_URL ||
-  (existsSync(envFile) && (parseEnv(readFileSync(envFile, 'utf8')) as NodeJS.Dict<string>).DATABASE_URL) ||
-  localDatabaseUrl()
+const serverUrl = () => readEnvironment(new URL('../../.env', import.meta.url)).DATABASE_URL ?? localDatabaseUrl()
 
 /** A new, empty database. */
 export async function createTestDatabase() {

@@ -37,7 +37,7 @@ function withEvents(response: Response) {
 type Call = { body?: unknown; token?: string; headers?: Record<string, string>; signal?: AbortSignal }
 
 /** Uses a relay over HTTP, as the app does. */
-export function relayClient(url: string, inbox: Inbox) {
+export function relayClient<Mails extends Pick<Inbox, 'latest'>>(url: string, inbox: Mails) {
   const call = (method: string, path: string, { body, token, headers, signal }: Call = {}) =>
     fetch(url + path, {
       method,

@@ -1,0 +1,55 @@
+import { type } from 'arktype'
+import { errors, jwtVerify, SignJWT } from 'jose'
+import { createPrivateKey } from 'node:crypto'
+import type { Apple } from '../auth/ports'
+import { appleKeys } from './appleKeys'
+
+const issuer = 'https://appleid.apple.com'
+const Tokens = type({ refresh_token: 'string' })
+
+/** `key` is the text of the `.p8` file that Apple issued as `keyId`. */
+type Settings = { appId: string; teamId: string; keyId: string; key: string; url?: string }
+
+export function appleService({ appId, teamId, keyId, key, url = issuer }: Settings): Apple {
+  const publicKeys = appleKeys(new URL('/auth/keys', url))
+  const privateKey = createPrivateKey(key)
+
+  async function post(path: string, fields: Record<string, string>): Promise<string> {
+    const secret = await new SignJWT({ iss: teamId, sub: appId, aud: issuer })
+      .setProtectedHeader({ alg: 'ES256', kid: keyId })
+      .setIssuedAt()
+      .setExpirationTime('5 minutes')
+      .sign(privateKey)
+    const response = await fetch(new URL(path, url), {
+      method: 'POST',
+      body: new URLSearchParams({ client_id: appId, client_secret: secret, ...fields }),
+      redirect: 'error',
+      signal: AbortSignal.timeout(5000),
+    })
+    const text = await response.text()
+    if (!response.ok) throw Object.assign(new Error('Apple refused the request'), { status: response.status })
+    return text
+  }
+
+  return {
+    async verify(identityToken) {
+      try {
+        const { payload } = await jwtVerify<{ sub: string; nonce: unknown }>(identityToken, publicKeys, {
+          issuer,
+          audience: appId,
+          algorithms: ['RS256', 'ES256'],
+          requiredClaims: ['sub', 'exp'],
+        })
+        return payload
+      } catch (error) {
+        if (error instanceof errors.JOSEError) return undefined
+        throw error
+      }
+    },
+    async exchange(code) {
+      const reply = await post('/auth/token', { grant_type: 'authorization_code', code })
+      return Tokens.assert(JSON.parse(reply)).refresh_token
+    },
+    revoke: async (token) => void (await post('/auth/revoke', { token, token_type_hint: 'refresh_token' })),
+  }
+}

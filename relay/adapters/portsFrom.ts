@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs'
+import type { Provider } from '../ask/provider'
+import type { Apple } from '../auth/ports'
+import type { RelayPorts } from '../createRelay'
+import { loadFilms } from '../films/loadFilms'
+import type { Settings } from '../settings/settings'
+import type { Forecast, Search } from '../tools/ports'
+import { anthropicProvider } from './anthropicProvider'
+import { appleService } from './appleService'
+import { openMeteoForecast } from './forecast/openMeteoForecast'
+import { openaiProvider } from './openaiProvider'
+import { postgresPool } from './postgresPool'
+import { createSandbox } from './sandbox/createSandbox'
+import { searxngSearch } from './search/searxngSearch'
+import { tavilySearch } from './search/tavilySearch'
+import { smtpMail } from './smtpMail'
+
+const providers = { anthropic: anthropicProvider, openai: openaiProvider }
+
+function alternateFrom(settings: Settings): Provider | undefined {
+  const {
+    ALTERNATE_API: api,
+    ALTERNATE_MODEL: model,
+    ALTERNATE_API_KEY: apiKey,
+    ALTERNATE_BASE_URL: baseUrl,
+  } = settings
+  return api && model ? providers[api]({ model, apiKey, baseUrl }) : undefined
+}
+
+function searchFrom({ SEARCH_API: api, SEARCH_URL: url, SEARCH_API_KEY: apiKey }: Settings): Search | undefined {
+  if (api === 'searxng' && url) return searxngSearch({ url })
+  return api === 'tavily' && apiKey ? tavilySearch({ apiKey, url }) : undefined
+}
+
+function forecastFrom(settings: Settings): Forecast | undefined {
+  const { FORECAST_URL: forecastUrl, GEOCODING_URL: geocodingUrl, FORECAST_API_KEY: apiKey } = settings
+  return forecastUrl && geocodingUrl ? openMeteoForecast({ forecastUrl, geocodingUrl, apiKey }) : undefined
+}
+
+function appleFrom(settings: Settings): Apple | undefined {
+  const { EXPO_PUBLIC_APP_ID: appId, APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_KEY_FILE: file } = settings
+  return teamId && keyId && file ? appleService({ appId, teamId, keyId, key: readFileSync(file, 'utf8') }) : undefined
+}
+
+/** The real adapter for each service that the settings name. None connects before it is used. */
+export async function portsFrom(settings: Settings): Promise<{ ports: RelayPorts; close: () => Promise<void> }> {
+  const { PRIMARY_API: api, PRIMARY_MODEL: model, PRIMARY_API_KEY: apiKey, PRIMARY_BASE_URL: baseUrl } = settings
+  const postgres = postgresPool(settings.DATABASE_URL, { connections: settings.DATABASE_CONNECTIONS })
+  const sandbox = createSandbox()
+  return {
+    ports: {
+      postgres,
+      mail: smtpMail({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+      apple: appleFrom(settings),
+      primary: providers[api]({ model, apiKey, baseUrl }),
+      alternate: alternateFrom(settings),
+      search: searchFrom(settings),
+      forecast: forecastFrom(settings),
+      runCode: sandbox.runCode,
+      films: await loadFilms(settings.FILMS_DIR),
+    },
+    close: async () => void (await Promise.all([postgres.end(), sandbox.close()])),
+  }
+}

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs'
+import { openRelay } from './openRelay'
+import { parseSettings } from './settings/parseSettings'
+import { readEnvironment } from './settings/readEnvironment'
+
+const builtWebApp = 'app/dist'
+
+try {
+  const settings = parseSettings(readEnvironment())
+  const webRoot = settings.WEB_DIR ?? (existsSync(builtWebApp) ? builtWebApp : undefined)
+  const app = await openRelay(settings, { webRoot })
+  if (!webRoot) app.log.warn(`There is no ${builtWebApp}, so only the API is served`)
+
+  // Node would print the error whole, request and all. One stray rejection is no reason to cut every other answer.
+  process.on('unhandledRejection', (err) => app.log.error({ err }, 'unhandled rejection'))
+  process.on('uncaughtException', (err) => {
+    app.log.fatal({ err }, 'uncaught exception')
+    process.exit(1)
+  })
+  const toldToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve))
+
+  // The default queue of 511 drops connections when many clients arrive at once, as they do after a restart.
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 })
+  await toldToStop
+  app.log.info('Finishing the answers in progress')
+  await app.close()
+  process.exit(0)
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error)
+  process.exit(1)
+}

@@ -1,0 +1,29 @@
+import { type } from 'arktype'
+import { isIPv6 } from 'node:net'
+import { isLoopback } from '../http/isLoopback'
+import { missingCompanions } from './missingCompanions'
+import { Settings } from './settings'
+
+const urlHost = (host: string): string => (isIPv6(host) ? `[${host}]` : host)
+
+/** Throws one error that names every fault. It quotes no value, since any may be a secret. */
+export function parseSettings(given: Record<string, string>): Settings {
+  const settings = Settings(given)
+  const faults = missingCompanions(given)
+
+  const listening = `http://${urlHost(given.HOST ?? 'localhost')}`
+  if (!given.PUBLIC_URL && URL.canParse(listening) && !isLoopback(listening))
+    faults.push('PUBLIC_URL is missing (HOST is not loopback)')
+
+  if (settings instanceof type.errors || faults.length > 0) {
+    const own = (settings instanceof type.errors ? settings.issues : []).map(({ path, expected }) => {
+      const name = String(path[0])
+      return name in given ? `${name} must be ${expected}` : `${name} is missing`
+    })
+    const lines = [...own, ...faults].sort().map((fault) => `  ${fault}`)
+    throw new Error(['Mend these settings, in the environment or .env (see .env.example):', ...lines].join('\n'))
+  }
+
+  const ownUrl = `${settings.TLS_CERT_FILE ? 'https' : 'http'}://${urlHost(settings.HOST)}:${settings.PORT}`
+  return { ...settings, PUBLIC_URL: new URL(settings.PUBLIC_URL ?? ownUrl).origin }
+}
