@@ -10,6 +10,7 @@ export const FilmRecord = type({
   id: 'number | string > 0',
   title: 'string > 0',
   'release_date?': type(/^(\d{4}(-\d\d(-\d\d)?)?)?$/)
+    .describe('YYYY-MM-DD or YYYY')
     .as<string>()
     .or('null'),
   'poster_path?': 'string | null',

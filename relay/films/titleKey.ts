@@ -1,4 +1,18 @@
-const numerals: Record<string, string> = { ii: '2', iii: '3', iv: '4', vi: '6', vii: '7', viii: '8', ix: '9' }
+const spellings = new Map(
+  Object.entries({
+    vol: 'volume',
+    one: '1',
+    two: '2',
+    three: '3',
+    ii: '2',
+    iii: '3',
+    iv: '4',
+    vi: '6',
+    vii: '7',
+    viii: '8',
+    ix: '9',
+  }),
+)
 
 /** Letters that Unicode does not take apart into a base and an accent. */
 const plainLetters: Record<string, string> = {
@@ -25,7 +39,7 @@ export function titleKey(title: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđðıþ]/g, (letter) => plainLetters[letter] ?? letter)
     .replaceAll('&', ' and ')
-    .replace(/\b[ivx]{2,4}\b/g, (numeral) => numerals[numeral] ?? numeral)
+    .replace(/\p{L}+/gu, (word) => spellings.get(word) ?? word)
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, '')
   return key || title.trim()
 }

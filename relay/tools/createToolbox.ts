@@ -41,10 +41,13 @@ export function createToolbox(
     return (outcomes[position] = await work)
   }
 
-  function lookUpOnce(service: Forecast, place: string): Promise<ForecastOutcome> {
+  async function lookUpOnce(service: Forecast, place: string): Promise<ForecastOutcome> {
     const key = place.trim().toLowerCase()
     const lookUp = forecasts.get(key) ?? record(lookUpForecast(service, place.trim(), { locale, signal }))
     forecasts.set(key, lookUp)
+    const { answer } = await lookUp
+    // Having read a forecast, a model names the place as the service did.
+    if ('place' in answer) forecasts.set(answer.place.toLowerCase(), lookUp)
     return lookUp
   }
 
