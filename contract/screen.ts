@@ -19,7 +19,7 @@ const Coverage = type({
   /** The exact sum of the records, in hundredths. */
   'total?': 'number.integer',
   /** Why there is nothing to show. */
-  'gap?': "'no_records' | 'no_match' | 'not_connected' | 'outside_window'",
+  'gap?': "'no_records' | 'no_match' | 'not_connected' | 'outside_window' | 'unreadable'",
   /** The user's own categories, offered after `no_match`. */
   'categories?': 'string[]',
   /** The service whose data this is, to be named beside it. */

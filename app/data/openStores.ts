@@ -4,6 +4,7 @@ import type { AccountStorage, Files, Permission, Ports } from '../ports'
 import { openConsent, type ConsentStore } from './consent'
 import { openDatabase, type Database } from './database'
 import { openPreference, type Preference } from './preference'
+import { recordStore, type RecordStore } from './records/recordStore'
 import { createSavedStore, type SavedStore } from './saved/createSavedStore'
 import { openTimers, type TimerStore } from './timers'
 
@@ -29,6 +30,7 @@ export type Stores = {
   saved: SavedStore
   timers: TimerStore
   consent: ConsentStore
+  records: RecordStore
   settings: Preference<Settings>
   microphone: Preference<Microphone>
   /** What the relay last said of itself, so that consent and credits read the same offline. */
@@ -47,6 +49,7 @@ export async function openStores(
     saved: createSavedStore(database, files, ports),
     timers: await openTimers(database),
     consent: await openConsent(database, user.id, ports.now),
+    records: recordStore(database, ports.now),
     settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
     microphone: await openPreference<Microphone>(database, 'microphone', {
       permission: 'undetermined',

@@ -1,0 +1,22 @@
+import type { AskRequest } from '@va/contract/ask'
+import { dayOf, shiftDay, type Day, type DayRange } from '@va/contract/day'
+import { limits } from '@va/contract/limits'
+import { isCalendarConnected, type CalendarSources } from './connectCalendar'
+import { eventsIn } from './eventsIn'
+
+export const calendarWindow = (from: Day): DayRange => ({ from, to: shiftDay(from, limits.calendarDaysAhead) })
+
+/** The snapshot for a request, from today through seven days ahead. Consent is the caller's to check. */
+export async function readCalendar(sources: CalendarSources): Promise<NonNullable<AskRequest['calendar']>> {
+  const { calendar, now } = sources.ports
+  try {
+    if (!(await isCalendarConnected(sources))) return { status: 'not_connected' }
+    const events = await eventsIn(calendar, calendarWindow(dayOf(now())))
+    return events.length > 0
+      ? { status: 'included', events: events.slice(0, limits.sharedEvents) }
+      : { status: 'empty' }
+  } catch {
+    // A calendar that cannot be read must neither stop the question nor pass for a free week.
+    return { status: 'not_connected' }
+  }
+}

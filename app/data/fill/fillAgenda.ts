@@ -1,0 +1,24 @@
+import { dayOf } from '@va/contract/day'
+import type { Period } from '@va/contract/kit/period'
+import { limits } from '@va/contract/limits'
+import type { KitComponent } from '@va/contract/screen'
+import { isCalendarConnected, type CalendarSources } from '../calendar/connectCalendar'
+import { eventsIn } from '../calendar/eventsIn'
+import { calendarWindow } from '../calendar/readCalendar'
+
+type Agenda = KitComponent<'agenda'>
+
+export async function fillAgenda(agenda: Agenda, period: Period, sources: CalendarSources): Promise<Agenda> {
+  const today = dayOf(sources.ports.now())
+  const from = period.from ?? (period.to && period.to < today ? period.to : today)
+  const range = { from, to: period.to ?? calendarWindow(from).to }
+  if (!(await isCalendarConnected(sources))) return { ...agenda, coverage: { ...range, gap: 'not_connected' } }
+
+  const events = await eventsIn(sources.ports.calendar, range)
+  const items = events.slice(0, limits.rows)
+  return {
+    ...agenda,
+    props: { ...agenda.props, items },
+    coverage: { ...range, count: items.length, ...(items.length < events.length && { of: events.length }) },
+  }
+}

@@ -1,0 +1,70 @@
+import { getTableColumns, gt, sql, type SQL } from 'drizzle-orm'
+import type { Db } from '../database'
+import { records, toColumns, toUserRecord, type RecordRow } from './tables'
+import type { UserRecord } from './userRecord'
+
+// These take `db`, so that they can be one step of a larger transaction.
+
+const batch = 2000
+
+const { seq: _seq, ...written } = getTableColumns(records)
+const keys = Object.keys(written) as (keyof typeof written)[]
+const names = keys.map((key) => written[key].name)
+const columns = sql.raw(names.join())
+const values = sql.raw(names.map((_, i) => `value ->> ${i}`).join())
+const changes = sql.raw(
+  names
+    .filter((name) => name !== 'id' && name !== 'import_key')
+    .map((name) => `${name} = excluded.${name}`)
+    .join(),
+)
+
+function toTuple(record: UserRecord): unknown[] {
+  const { id, createdAt, updatedAt, importKey = null } = record
+  const row: Omit<RecordRow, 'seq'> = Object.assign(toColumns(record), { id, createdAt, updatedAt, importKey })
+  return keys.map((key) => row[key])
+}
+
+/**
+ * Stores many records, and says how many were added or changed.
+ * Of two with one id the newer stays, and one whose `importKey` is taken is skipped.
+ */
+export async function putRecords(db: Db, list: UserRecord[]): Promise<number> {
+  let stored = 0
+  for (let start = 0; start < list.length; start += batch) {
+    const json = JSON.stringify(list.slice(start, start + batch).map(toTuple))
+    await db.run(sql`
+      INSERT INTO records (${columns}) SELECT ${values} FROM json_each(${json}) WHERE true
+      ON CONFLICT (id) DO UPDATE SET ${changes} WHERE excluded.updated_at > updated_at
+      ON CONFLICT DO NOTHING`)
+    stored += (await db.get<[number]>(sql`SELECT changes()`))[0]
+  }
+  return stored
+}
+
+/** Hands over every record in the order of entry, a batch at a time. */
+export async function eachRecordBatch(db: Db, take: (list: UserRecord[]) => void | Promise<void>): Promise<void> {
+  for (let after: number | undefined = 0; after !== undefined;) {
+    const rows: RecordRow[] = await db
+      .select()
+      .from(records)
+      .where(gt(records.seq, after))
+      .orderBy(records.seq)
+      .limit(batch)
+    if (rows.length > 0) await take(rows.map(toUserRecord))
+    after = rows[batch - 1]?.seq
+  }
+}
+
+/** The search index only marks words as deleted until its parts are merged. */
+export async function dropDeletedWords(db: Db): Promise<void> {
+  await db.run(sql`INSERT INTO record_words (record_words) VALUES ('optimize')`)
+}
+
+/** Deletes the records with these ids, or all of them. Scrub the database once the transaction is over. */
+export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
+  const chosen: SQL | undefined =
+    ids === 'all' ? undefined : sql`id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`
+  await db.delete(records).where(chosen)
+  await dropDeletedWords(db)
+}

@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm'
+import type { Db } from '../database'
+import { matching, type RecordFilter } from './recordFilter'
+import { records, toUserRecord } from './tables'
+import type { UserRecord } from './userRecord'
+
+const orders = {
+  latest: sql`date DESC, seq DESC`,
+  earliest: sql`date, seq`,
+  largest: sql`amount DESC, date DESC, seq DESC`,
+}
+
+export type RecordOrder = keyof typeof orders
+export type Slice = { order?: RecordOrder; limit: number; offset?: number }
+
+export async function listRecords(
+  db: Db,
+  filter: RecordFilter,
+  { order = 'latest', limit, offset = 0 }: Slice,
+): Promise<UserRecord[]> {
+  const chosen = sql`SELECT seq FROM records INDEXED BY records_by_date WHERE ${matching(filter)}
+    ORDER BY ${orders[order]} LIMIT ${limit} OFFSET ${offset}`
+  const rows = await db
+    .select()
+    .from(records)
+    .where(sql`seq IN (${chosen})`)
+    .orderBy(orders[order])
+  return rows.map(toUserRecord)
+}
+
+export async function countRecords(db: Db, filter?: RecordFilter): Promise<number> {
+  const where = filter && sql`WHERE ${matching(filter)}`
+  const [count] = await db.get<[number]>(sql`SELECT count(*) FROM records ${where}`)
+  return count
+}

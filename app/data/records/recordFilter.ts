@@ -1,0 +1,46 @@
+import type { RecordKind } from '@va/contract/ask'
+import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
+import { sql, type SQL } from 'drizzle-orm'
+import { categoryKey } from './categoryKey'
+import { formsOf, startingWith, wordsOf } from './words'
+
+export type Grouping = NonNullable<SpendingQuery['by']>
+
+export type RecordFilter = Pick<SpendingQuery, 'from' | 'to' | 'category' | 'match' | 'currency'> & {
+  kind: RecordKind
+  /** Words that are still being typed. */
+  search?: string
+  /** Only the records in these groups of a chart. */
+  groups?: { by: Grouping; labels: string[] }
+}
+
+export const groupKeys: Record<Grouping, SQL> = {
+  category: sql`category_key`,
+  day: sql`date`,
+  week: sql`date(date, '-6 days', 'weekday 1')`,
+  month: sql`substr(date, 1, 7)`,
+}
+
+function hasWords(text: string, toQuery: (word: string) => string): SQL {
+  const words = wordsOf(text)
+  if (words.length === 0) return sql`instr(title, ${text.trim()})`
+  // The plus keeps SQLite on the covering index, where it would otherwise fetch each hit from the table.
+  return sql`+seq IN (SELECT rowid FROM record_words(${words.map(toQuery).join(' AND ')}))`
+}
+
+function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
+  const keys = by === 'category' ? labels.map((label) => categoryKey(label)) : labels
+  return sql`+${groupKeys[by]} IN (SELECT value FROM json_each(${JSON.stringify(keys)}))`
+}
+
+export function matching({ kind, from, to, currency, category, match, search, groups }: RecordFilter): SQL {
+  const conditions = [sql`kind = ${kind}`]
+  if (from) conditions.push(sql`date >= ${from}`)
+  if (to) conditions.push(sql`date <= ${to}`)
+  if (currency) conditions.push(sql`currency = ${currency}`)
+  if (category?.trim()) conditions.push(sql`category_key = ${categoryKey(category)}`)
+  if (match?.trim()) conditions.push(hasWords(match, formsOf))
+  if (search?.trim()) conditions.push(hasWords(search, startingWith))
+  if (groups) conditions.push(inGroups(groups))
+  return sql.join(conditions, sql` AND `)
+}

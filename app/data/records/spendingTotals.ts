@@ -1,0 +1,35 @@
+import type { Amount } from '@va/contract/money'
+import { sql, type SQL } from 'drizzle-orm'
+import type { Db } from '../database'
+import { uncategorised } from './categoryKey'
+
+// Triggers keep `spending_totals` exact, so nothing here takes longer as records are added.
+
+export type CurrencyTotal = { currency: string; amount: Amount; count: number }
+
+/** A category as the user first wrote it. */
+export const spellingOf = (key: SQL): SQL =>
+  sql`(SELECT coalesce(nullif(trim(category), ''), ${uncategorised}) FROM records AS spelt INDEXED BY records_by_category
+    WHERE spelt.kind = 'spending' AND spelt.category_key = ${key} LIMIT 1)`
+
+/** The spending of a `YYYY-MM` month, the most used currency first. */
+export async function monthTotals(db: Db, month: string): Promise<CurrencyTotal[]> {
+  const rows = await db.values<[string, Amount, number]>(sql`
+    SELECT currency, sum(amount), sum(count) FROM spending_totals WHERE month = ${month}
+    GROUP BY currency ORDER BY 3 DESC, 1`)
+  return rows.map(([currency, amount, count]) => ({ currency, amount, count }))
+}
+
+/** The user's categories, the most used first. */
+export async function knownCategories(db: Db, limit: number): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    SELECT ${spellingOf(sql`used.category_key`)}
+    FROM (SELECT category_key, sum(count) AS uses FROM spending_totals GROUP BY 1 ORDER BY 2 DESC, 1 LIMIT ${limit}) AS used
+    ORDER BY uses DESC, category_key`)
+  return rows.map(([category]) => category)
+}
+
+export async function countSpending(db: Db): Promise<number> {
+  const [count] = await db.get<[number]>(sql`SELECT coalesce(sum(count), 0) FROM spending_totals`)
+  return count
+}

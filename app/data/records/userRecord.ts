@@ -1,0 +1,48 @@
+import { RecordKind } from '@va/contract/ask'
+import { countCharacters } from '@va/contract/characters'
+import { Day } from '@va/contract/day'
+import { limits } from '@va/contract/limits'
+import { largestAmount, parseCurrency, toAmount } from '@va/contract/money'
+import { type } from 'arktype'
+
+const upTo = (most: number): type<string> =>
+  type('string').narrow((text, context) => {
+    const count = countCharacters(text)
+    return count <= most || context.reject({ message: `Use at most ${most} characters. This has ${count}.` })
+  })
+
+const Title = upTo(limits.recordTitleCharacters).narrow(
+  (text, context) => text.trim() !== '' || context.reject({ message: 'Enter a title.' }),
+)
+
+const Currency = type('string').narrow(
+  (code, context) => parseCurrency(code) === code || context.reject({ message: 'Enter a currency code, such as EUR.' }),
+)
+
+const Instant = type('string')
+  .narrow((text) => !Number.isNaN(Date.parse(text)))
+  .pipe((text) => new Date(text).toISOString())
+
+/** The rule of each field by itself. */
+export const EachField = type({
+  '+': 'delete',
+  kind: RecordKind,
+  title: Title,
+  'amount?': type('number.integer > 0').atMost(largestAmount).pipe(toAmount),
+  'currency?': Currency,
+  'category?': upTo(limits.recordCategoryCharacters),
+  date: Day,
+  'body?': upTo(limits.recordBodyCharacters),
+})
+export type RecordFields = typeof EachField.infer
+
+export const UserRecord = EachField.merge({
+  id: '0 < string <= 200',
+  createdAt: Instant,
+  updatedAt: Instant,
+  /** Identifies the row of a file that the record came from. No two records share one. */
+  'importKey?': 'string',
+})
+  .onUndeclaredKey('delete')
+  .narrow(({ kind, amount, currency }) => (amount ? currency !== undefined : kind !== 'spending' && !currency))
+export type UserRecord = typeof UserRecord.infer
