@@ -1,6 +1,16 @@
 import type { Fields } from '@va/contract/kit/fields'
 import { draftWords } from './draftWords'
-import { awaitsText, extend, isWord, openElement, parseElement, type Element } from './element'
+import {
+  awaitsText,
+  extend,
+  isEnvelope,
+  isFirstHalf,
+  isWord,
+  openElement,
+  openFragment,
+  parseElement,
+  type Element,
+} from './element'
 import { jsonTokenizer } from './jsonTokenizer'
 
 export type ListListener = {
@@ -19,31 +29,36 @@ export type ComponentList = {
   finish: () => string | undefined
 }
 
+/** What has been seen since the last element. */
+type Gap = {
+  /** That element, if it was whole. */
+  after?: Element
+  /** What stray text here costs. It is due only if the list goes on, since the same text may just be its end. */
+  cost?: () => void
+  closers: number
+}
+
+const gapAfter = (after?: Element): Gap => ({ after, closers: 0 })
 const isCloser = (token: string): boolean => token === '}' || token === ']'
-const isValue = (token: string): boolean => /^(["\d-]|(null|true|false)$)/.test(token)
+const isValue = (token: string): boolean => /^("|[-.]?\d|(null|true|false)$)/.test(token)
 
 /**
  * Reads what follows `"ui":`. It never trusts the list's own brackets, only those inside each component, so that a
  * slip stays where it happened.
  */
 export function componentList({ onDraft, onComponent, onLost, onRetract }: ListListener): ComponentList {
-  /** `recovering` skips what remains of a damaged component; `after` is among the keys that follow the list. */
-  let phase: 'reading' | 'recovering' | 'after' | 'ended' = 'reading'
+  /** `recovering` skips what remains of a damaged component; `past` is among the keys that follow the list. */
+  let phase: 'reading' | 'recovering' | 'past' | 'ended' = 'reading'
   let element: Element | undefined
+  let gap = gapAfter()
   let draft: ((piece: string) => string) | undefined
-  /** The last whole object, until something shows that it really ended there. */
-  let last: Element | undefined
-  /** What came after `last` is harmless if the reply ends here, and part of `last` if the list goes on. */
-  let doubt = false
-  /** The open element is the second half of a component that an extra `{` split. */
-  let remainder = false
   let title: string | undefined
   let previous = ''
   let beforePrevious = ''
 
   function take(token: string): boolean {
-    const isOutside = !element || element.headless
-    if (isOutside && beforePrevious === '"title"' && previous === ':' && !(phase === 'after' && title)) title = token
+    const isTitle = previous === ':' && beforePrevious === '"title"' && !element?.named
+    if (isTitle && !(phase === 'past' && title)) title = token
     if (element) within(element, token)
     else if (phase === 'reading') between(token)
     else if (phase === 'recovering' && token === '{' && previous === ',' && isCloser(beforePrevious))
@@ -55,67 +70,61 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
   }
 
   function between(token: string): void {
-    const followsLast = last !== undefined && previous === '}' && !doubt && closers === 0
-    if (doubt && ',]'.includes(token)) retract()
-    if (token === '{') {
-      if (previous === '}' && closers > 1) phase = 'ended'
+    if (token === ',' || token === ']') {
+      gap.cost?.()
+      gap.cost = undefined
+    } else if (token === '{') {
+      if (previous === '}' && gap.closers > 1) phase = 'ended'
       else element = openElement()
     } else if (token === ':' && previous.startsWith('"')) {
-      if (listClosed) phase = 'after'
-      else within((element = openElement(previous)), token)
-    } else if (isWord(token) && (previous === '' || (isCloser(previous) && closers > 0))) {
+      element = openFragment(previous)
+      within(element, token)
+    } else if (token.startsWith('"') && previous === ',' && beforePrevious === ']') {
+      phase = 'past'
+    } else if (isWord(token) && (previous === '' || (isCloser(previous) && gap.closers > 0))) {
       phase = 'ended'
-    } else if (followsLast && (token === '}' ? last?.fragile : /^[\d.eE+-]/.test(token))) {
-      doubt = true
-    } else if (',]'.includes(token) && isValue(previous) && beforePrevious !== '}') {
-      last = undefined
-      onLost()
+    } else if (isValue(token)) {
+      gap.cost = previous === '}' ? retract : onLost
+    } else if (token === '}' && previous === '}' && gap.closers === 0 && gap.after?.fragile) {
+      gap.cost = retract
     }
-    if (isCloser(token)) closers += 1
-    if (token === ']') listClosed = true
+    if (isCloser(token)) gap.closers += 1
   }
-  /** The list's own closing brackets since the last element. */
-  let closers = 0
-  let listClosed = false
 
   function within(current: Element, token: string): void {
     const state = extend(current, token, previous)
     if (state === 'open') return
-    settle(current, state === 'closed' ? parseElement(current) : undefined)
-    const wasEmpty = current.source === '{'
-    if (token === '{' && (previous === ',' || wasEmpty)) {
-      element = openElement()
-      remainder = !current.named && !wasEmpty && justDamaged
+    element = undefined
+    const startsAnother = token === '{' && previous === ','
+    if (startsAnother && phase === 'reading' && isFirstHalf(current)) {
+      // An extra `{` has split a component before it named its type, and the second half would look whole.
+      settle(current, undefined)
+      gap.after = current
+      element = openFragment()
+    } else if (isEnvelope(current)) {
+      gap.cost = current.headless ? retract : current.source === '{}' ? onLost : undefined
+      if (state === 'broken' && phase === 'reading') between(token)
+    } else {
+      settle(current, state === 'closed' ? parseElement(current) : undefined)
+      if (startsAnother) element = openElement()
     }
   }
-  let justDamaged = false
 
   function settle(current: Element, written: Fields | undefined): void {
-    const wasRemainder = remainder
-    element = undefined
-    remainder = listClosed = justDamaged = false
-    closers = 0
-    if (wasRemainder || (phase === 'recovering' && !current.named)) return
-    if (!written && !current.source.includes('"')) return
-
-    if (current.headless && !current.named) {
-      if (/^\{"(title|version)"/.test(current.source) && written) doubt = true
-      else if (last) retract()
-      else onLost()
-    } else if (written && current.named && !current.headless) {
-      title = undefined
-      onComponent(written)
-    } else if (!(current.headless && last && !last.named)) onLost()
-
-    if (!current.headless || current.named) [last, doubt] = [written && !current.headless ? current : undefined, false]
-    justDamaged = !written
-    phase = written ? 'reading' : 'recovering'
+    const { named, headless } = current
+    if (phase === 'recovering' && !named) return
+    if (written && named && !headless) onComponent(written)
+    else if (headless && gap.after && !(named && gap.after.named)) retract()
+    else onLost()
+    if (named) title = undefined
+    gap = gapAfter(written && !headless ? current : undefined)
+    phase = written && (named || !headless) ? 'reading' : 'recovering'
   }
 
+  /** The stray text was the end of the last element. One that named no type is already counted as lost. */
   function retract(): void {
-    if (last?.named) onRetract()
-    last = undefined
-    doubt = false
+    if (gap.after?.named) onRetract()
+    gap.after = undefined
   }
 
   const tokenizer = jsonTokenizer(take, (piece) => {
@@ -130,7 +139,7 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
       return phase === 'ended' ? rest : undefined
     },
     finish: () => {
-      if (element) settle(element, undefined)
+      if (element && !isEnvelope(element)) settle(element, undefined)
       return title
     },
   }

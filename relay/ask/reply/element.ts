@@ -12,18 +12,20 @@ export type Element = {
   named: boolean
   /** A key follows an inner object, so an extra `}` could have moved that key out of its place. */
   fragile: boolean
-  /** It began at a key, with no `{`. */
+  /** It has no `{` of its own: a component that lost it, or the second half of one. */
   headless: boolean
 }
 
-export const openElement = (firstKey = ''): Element => ({
-  source: `{${firstKey}`,
+export const openElement = (): Element => ({
+  source: '{',
   owed: ['}'],
   tooDeep: false,
   named: false,
   fragile: false,
-  headless: firstKey !== '',
+  headless: false,
 })
+
+export const openFragment = (key = ''): Element => ({ ...openElement(), source: `{${key}`, headless: true })
 
 export const isWord = (token: string): boolean => !'{}[]:,"'.includes(token.charAt(0))
 
@@ -53,6 +55,18 @@ export function parseElement({ source, tooDeep }: Element): Fields | undefined {
     return undefined
   }
 }
+
+/** It is sound up to the comma at which it stands, but has not named its type. */
+export const isFirstHalf = (element: Element): boolean =>
+  !element.named &&
+  !element.headless &&
+  element.source !== '{,' &&
+  parseElement({ ...element, source: element.source.slice(0, -1) + element.owed.toReversed().join('') }) !== undefined
+
+const envelopeOnly = /^\{,?(?:"(?:title|version)":(?:"(?:[^"\\]|\\.)*"|\d+ ),?){0,2}\}?$/
+
+/** It holds nothing, or only keys of the screen itself. */
+export const isEnvelope = ({ named, source }: Element): boolean => !named && envelopeOnly.test(source)
 
 const textOpening = /^\{(?:"id":[^,]+,)?(?:"type":"text",(?:"id":[^,]+,)?(?:"props":\{)?)?"text":$/
 
