@@ -11,6 +11,8 @@
     <meta name="theme-color" content="#0E0F12" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       html,
       body,

@@ -30,14 +30,12 @@ export function LeafletMap({ pins, selected, onSelect, dark, colors, tiles }: Pr
     const { longitude } = pinFrame(pins)
     const places = pins.map(({ lat, lng }) => Leaflet.latLng(lat, lng + 360 * Math.round((longitude - lng) / 360)))
     const fit = (): Leaflet.Map =>
-      map
-        .invalidateSize()
-        .fitBounds(Leaflet.latLngBounds(places), {
-          paddingTopLeft: [80, 28],
-          paddingBottomRight: [28, 40],
-          maxZoom: 15,
-          animate: false,
-        })
+      map.invalidateSize().fitBounds(Leaflet.latLngBounds(places), {
+        paddingTopLeft: [80, 28],
+        paddingBottomRight: [28, 40],
+        maxZoom: 15,
+        animate: false,
+      })
     fit()
 
     const markers = places.map((place, index) => {

@@ -1,0 +1,33 @@
+import { execFileSync } from 'node:child_process'
+import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { createRequire } from 'node:module'
+import { join, resolve } from 'node:path'
+import { parseArgs, promisify } from 'node:util'
+import { brotliCompress, gzip } from 'node:zlib'
+import { writeServiceWorker } from './writeServiceWorker.mjs'
+
+const { values } = parseArgs({
+  options: { 'output-dir': { type: 'string', default: 'dist' }, uncompressed: { type: 'boolean' } },
+})
+const folder = resolve(values['output-dir'])
+
+const filesLike = async (pattern) =>
+  (await readdir(folder, { recursive: true })).filter((name) => pattern.test(name)).map((name) => join(folder, name))
+
+async function compress(file) {
+  const bytes = await readFile(file)
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }))
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes))
+}
+
+const expo = createRequire(import.meta.url).resolve('expo/bin/cli')
+execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], { stdio: 'inherit' })
+
+// SQLite's worker looks beside itself first, and would fail there twice at every start.
+const [sqlite] = await filesLike(/sqlite3\.\w+\.wasm$/)
+await rename(sqlite, join(folder, '_expo/static/js/web/sqlite3.wasm'))
+// sqlite-wasm names a second worker, which nothing starts.
+for (const unused of await filesLike(/sqlite3-worker1-|^metadata\.json$/)) await rm(unused)
+
+await writeServiceWorker(folder)
+if (!values.uncompressed) await Promise.all((await filesLike(/\.(css|html|js|svg|wasm)$/)).map(compress))
