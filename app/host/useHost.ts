@@ -1,10 +1,13 @@
 import type { ScreenSpec } from '@va/contract/screen'
-import { useLayoutEffect, useMemo, useRef } from 'react'
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react'
+import { AppState } from 'react-native'
 import { useIsOnline, usePorts, useStores, useTemperatureUnit } from '../context'
+import { connectCalendar } from '../data/calendar/connectCalendar'
 import type { Host, ViewState } from '../kit/host'
 import { useNavigator } from '../routes'
 import { toast } from '../ui/toast'
 import { openLink } from './openLink'
+import { fillWaitingAgendas, fillWithCategory } from './refill'
 import { screenTimers } from './screenTimers'
 
 export type Hosting = {
@@ -34,6 +37,16 @@ export function useHost(hosting: Hosting): Host {
     latest.current = { ...hosting, navigator }
   })
 
+  const hasPressedConnect = useRef(false)
+  // Connect may have led to the system's settings, and coming back from them completes it.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active' && hasPressedConnect.current)
+        void fillWaitingAgendas(() => latest.current, { stores, ports })
+    })
+    return () => subscription.remove()
+  }, [stores, ports])
+
   return useMemo(
     () => ({
       now: ports.now,
@@ -49,9 +62,18 @@ export function useHost(hosting: Hosting): Host {
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
       saveRecord: (draft) => latest.current.navigator.navigate('RecordEditor', { draft }),
       showRecords: (selection) => latest.current.navigator.navigate('RecordsBehind', selection),
-      chooseCategory: () => {},
-      connectCalendar: async () => 'unavailable',
-      canConnectCalendar: false,
+      chooseCategory: (component, category) =>
+        void fillWithCategory(() => latest.current, { stores, ports }, component, category),
+      async connectCalendar() {
+        hasPressedConnect.current = true
+        const outcome = await connectCalendar({ stores, ports }).catch(() => {
+          toast.failed("Couldn't save the calendar connection. Free some space on this device and try again.")
+          return 'denied' as const
+        })
+        await fillWaitingAgendas(() => latest.current, { stores, ports })
+        return outcome
+      },
+      canConnectCalendar: async () => (await ports.calendar.permission()) !== 'unavailable',
       posterUri: (url) => (savedPosters ? savedPosters[url] : ports.network.relayUrl + url),
       Map,
     }),

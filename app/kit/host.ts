@@ -33,7 +33,7 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
   chooseCategory: (id: string, category: string) => void
   /** Asks for the calendar and then fills the screen's agendas. It resolves `unavailable` where that needs the phone app. */
   connectCalendar: () => Promise<'connected' | 'denied' | 'unavailable'>
-  canConnectCalendar: boolean
+  canConnectCalendar: () => Promise<boolean>
 
   /** The address of a poster: on the relay, or a saved screen's own copy. */
   posterUri: (posterUrl: string) => string | undefined

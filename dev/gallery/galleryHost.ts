@@ -26,7 +26,7 @@ export function galleryHost(report: (action: string) => void): Host {
       report('connectCalendar')
       return 'denied'
     },
-    canConnectCalendar: true,
+    canConnectCalendar: async () => true,
     posterUri: (posterUrl) => posterUrl,
   }
 }
