@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex'
-import { desc, eq, sql } from 'drizzle-orm'
+import { desc, eq, or, sql } from 'drizzle-orm'
 import type { Files, Ports } from '../../ports'
 import type { Database, Db } from '../database'
 import type { Posters } from './downloadPosters'
@@ -9,6 +9,9 @@ export type ScreenToSave = Pick<SavedScreen, 'turnId' | 'screen' | 'viewState'> 
   Partial<Pick<SavedScreen, 'working' | 'reads'>> & { posters?: Posters }
 
 export type SavedSummary = Pick<SavedScreen, 'id' | 'title' | 'savedAt' | 'screen' | 'posters'>
+
+/** A saved screen with the bytes of its posters, complete in itself. */
+export type SavedCopy = Omit<SavedScreen, 'posters'> & { posters: Posters }
 
 export const savedPageSize = 24
 
@@ -23,8 +26,11 @@ export type SavedStore = {
   /** Addresses by `posterUrl`, good for this launch only. */
   posterUris: (saved: Pick<SavedScreen, 'posters'>) => Promise<Record<string, string | undefined>>
   setViewState: (id: string, viewState: SavedScreen['viewState']) => Promise<void>
-  /** Deletes it for good. What `restore` needs stays in memory only. */
-  remove: (id: string) => Promise<{ restore: () => Promise<void> }>
+  copyOf: (id: string) => Promise<SavedCopy | undefined>
+  /** Deletes it for good. The copy that undoing needs stays in memory only. */
+  remove: (id: string) => Promise<SavedCopy | undefined>
+  /** Puts a copy back, unless it or another copy of its turn is there. Tells whether it did. */
+  restore: (copy: SavedCopy) => Promise<boolean>
   /** `alongside` runs in the same transaction, so that records and saved screens go together or not at all. */
   deleteAll: (alongside?: (db: Db) => PromiseLike<unknown>) => Promise<void>
 }
@@ -65,22 +71,34 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
     if (replaced) await removeFiles(posterPrefix(replaced.id))
   }
 
-  async function remove(key: string): Promise<{ restore: () => Promise<void> }> {
+  async function copyOf(key: string): Promise<SavedCopy | undefined> {
     const row = await get(key)
     const images: Posters = new Map()
     for (const [url, name] of Object.entries(row?.posters ?? {})) {
       const bytes = await files.read(name)
       if (bytes) images.set(url, bytes)
     }
+    return row && { ...row, posters: images }
+  }
+
+  async function remove(key: string): Promise<SavedCopy | undefined> {
+    const copy = await copyOf(key)
     await database.write(['saved'], (db) => db.delete(savedScreens).where(eq(id, key)))
     await removeFiles(posterPrefix(key))
     // Undo must not wait for this. If the disk is too full for it, the next deletion scrubs again.
     database.scrub().catch(() => {})
-    return { restore: () => changes.runExclusive(async () => row && insert(row, images)) }
+    return copy
+  }
+
+  async function restore({ posters: images, ...row }: SavedCopy): Promise<boolean> {
+    const rivals = await database.read((db) => db.$count(savedScreens, or(eq(id, row.id), eq(turnId, row.turnId))))
+    if (rivals === 0) await insert(row, images)
+    return rivals === 0
   }
 
   return {
     get,
+    copyOf,
     save: ({ posters: images = new Map(), ...copy }) =>
       changes.runExclusive(async () => {
         const row = { ...copy, id: ports.newId(), title: copy.screen.title, savedAt: ports.now().toISOString() }
@@ -106,6 +124,7 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
       await database.write([], (db) => db.update(savedScreens).set({ viewState }).where(eq(id, key)))
     },
     remove: (key) => changes.runExclusive(() => remove(key)),
+    restore: (copy) => changes.runExclusive(() => restore(copy)),
     deleteAll: (alongside) =>
       changes.runExclusive(async () => {
         await database.write(['saved', 'records'], async (db) => {
