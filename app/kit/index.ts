@@ -1,10 +1,12 @@
 import type { ComponentType } from '@va/contract/kit'
+import { AgendaView } from './agenda/AgendaView'
 import { asText } from './asText'
 import { ButtonView } from './button/ButtonView'
 import { CardView } from './card/CardView'
 import type { KitView } from './host'
 import { ListView } from './list/ListView'
 import { TextView } from './text/TextView'
+import { WeatherView } from './weather/WeatherView'
 
 export const views: { [T in ComponentType]: KitView<T> } = {
   text: TextView,
@@ -17,6 +19,6 @@ export const views: { [T in ComponentType]: KitView<T> } = {
   map: asText('map'),
   recipe: asText('recipe'),
   carousel: asText('carousel'),
-  weather: asText('weather'),
-  agenda: asText('agenda'),
+  weather: WeatherView,
+  agenda: AgendaView,
 }

@@ -21,6 +21,14 @@ const light = {
   shadow: 'rgba(14, 15, 18, 0.12)',
   /** Blue, orange, green, rose, purple, and grey for "Other". Their uneven lightness keeps them apart for everyone. */
   chart: ['#1D5FD6', '#D56803', '#36A27B', '#8A1131', '#602E66', '#686A6F'] as ChartColors,
+  /** From freezing to hot. */
+  warmth: ['#1D5FD6', '#1598BD', '#36A27B', '#BD8B00', '#D56803', '#BE2A2A'],
+  land: '#F0F0E7',
+  water: '#CFE2F3',
+  border: '#C4C8C0',
+  /** Grounds for a film that has no poster. */
+  covers: ['#1F3A5F', '#6B2437', '#1F4D43', '#7A3E14', '#43306B', '#2E3440'],
+  onCover: '#FBF5E9',
 }
 
 const dark: Colors = {
@@ -42,6 +50,12 @@ const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.64)',
   shadow: 'rgba(0, 0, 0, 0.5)',
   chart: ['#6EA8FF', '#FFC88A', '#00856F', '#ED689A', '#855BC0', '#C8CFDC'],
+  warmth: ['#6EA8FF', '#5CD0E0', '#5BCF8E', '#F2D45C', '#FFA24D', '#FF8A80'],
+  land: '#2A2D32',
+  water: '#142133',
+  border: '#484C55',
+  covers: ['#27476F', '#7A2C41', '#25594E', '#844517', '#4F3A7C', '#3B4252'],
+  onCover: '#FBF5E9',
 }
 
 type ChartColors = [string, string, string, string, string, string]

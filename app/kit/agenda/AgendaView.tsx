@@ -1,0 +1,79 @@
+import { type } from 'arktype'
+import { Fragment, type ReactElement } from 'react'
+import { Card, Divider } from '../../ui/Card'
+import { Notice } from '../../ui/Notice'
+import type { Shown, ViewProps } from '../host'
+import { nameDay } from '../parts/nameDay'
+import { OriginMark } from '../parts/OriginMark'
+import { ShowAll } from '../parts/ShowAll'
+import { toggled } from '../parts/toggled'
+import { useFold } from '../parts/useFold'
+import { readViewState, useViewState } from '../useViewState'
+import { agendaDays, type AgendaDay } from './agendaDays'
+import { CalendarGap, describeCalendarGap } from './CalendarGap'
+import { DaySection } from './DaySection'
+import { clockFor, daySlots } from './daySlots'
+
+/** The days that the user opened or folded. */
+const State = type({ 'flipped?': 'string[]' })
+
+const eventsAtFirst = 8
+const noEvents = 'Nothing is scheduled on these days.'
+
+/** The first day with events starts open, and so do later ones while they fit on a screen. */
+function countOpen(days: AgendaDay[]): number {
+  let seen = 0
+  const firstFolded = days.findIndex(({ events }) => {
+    seen += events.length
+    return seen > events.length && seen > eventsAtFirst
+  })
+  return firstFolded < 0 ? days.length : firstFolded
+}
+
+const isUnread = ({ props, coverage }: Pick<Shown<'agenda'>, 'props' | 'coverage'>): boolean =>
+  props.items.length === 0 && (!coverage || coverage.gap !== undefined)
+
+export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'agenda'>): ReactElement {
+  const [{ flipped = [] }] = useViewState(host, id, State)
+  const days = agendaDays(props.items, coverage)
+  const open = countOpen(days)
+  const clock = clockFor(host.locale)
+  const fold = useFold(days.length)
+  if (isUnread({ props, coverage })) return <CalendarGap gap={coverage?.gap} host={host} />
+
+  const flip = (day: string): void =>
+    host.viewState.set(id, { flipped: toggled(readViewState(host, id, State).flipped, day) })
+  return (
+    <Card>
+      {days.length === 0 && <Notice text={noEvents} />}
+      {days.slice(0, fold.shown).map((agendaDay, i) => (
+        <Fragment key={agendaDay.day}>
+          {i > 0 && <Divider />}
+          <DaySection
+            agendaDay={agendaDay}
+            clock={clock}
+            host={host}
+            isOpen={days.length === 1 || i < open !== flipped.includes(agendaDay.day)}
+            onToggle={days.length > 1 ? flip : undefined}
+          />
+        </Fragment>
+      ))}
+      <ShowAll fold={fold} />
+      <OriginMark origin={origin} coverage={coverage} host={host} />
+    </Card>
+  )
+}
+
+AgendaView.toText = ({ props, coverage, host }: Shown<'agenda'>): string => {
+  if (isUnread({ props, coverage })) return describeCalendarGap(coverage?.gap)
+  const clock = clockFor(host.locale)
+  const lines = agendaDays(props.items, coverage)
+    .filter(({ events }) => events.length > 0)
+    .flatMap((agendaDay) => [
+      nameDay(agendaDay.day),
+      ...daySlots(agendaDay, clock).map(
+        ({ when, title, location }) => `• ${when}: ${title}${location ? ` (${location})` : ''}`,
+      ),
+    ])
+  return lines.join('\n') || noEvents
+}

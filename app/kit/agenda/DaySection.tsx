@@ -1,0 +1,78 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Icon } from '../../ui/Icon'
+import { Press } from '../../ui/Press'
+import { Text } from '../../ui/Text'
+import { size, space } from '../../ui/theme'
+import type { Host } from '../host'
+import { formatCount } from '../parts/formatCount'
+import { nameDay, nearDay } from '../parts/nameDay'
+import { ShowAll } from '../parts/ShowAll'
+import { useFold } from '../parts/useFold'
+import type { AgendaDay } from './agendaDays'
+import { daySlots, type Clock } from './daySlots'
+import { EventRow } from './EventRow'
+
+type Props = { agendaDay: AgendaDay; clock: Clock; host: Host; isOpen: boolean; onToggle?: (day: string) => void }
+
+export function DaySection({ agendaDay, clock, host, isOpen, onToggle }: Props): ReactElement {
+  const { day } = agendaDay
+  const now = host.now()
+  const slots = daySlots(agendaDay, clock, now)
+  const fold = useFold(slots.length, 12)
+  const name = nameDay(day, now)
+  const clashes = slots.filter(({ clash }) => clash).length
+  const summary = [
+    nearDay(day, now),
+    slots.length > 0 ? formatCount(slots.length, 'event') : 'Nothing scheduled',
+    clashes > 0 && formatCount(clashes, 'clash', 'clashes'),
+  ]
+    .filter(Boolean)
+    .join(' · ')
+  // A twelve-hour clock needs room for its AM and PM.
+  const timeWidth = clock.format(0).length > 5 ? 76 : 54
+
+  const heading = (
+    <View style={styles.words}>
+      <Text heading={3} variant="headline">
+        {name}
+      </Text>
+      <Text variant="footnote" tone="muted">
+        {summary}
+      </Text>
+    </View>
+  )
+  return (
+    <View>
+      {onToggle && slots.length > 0 ? (
+        <Press label={`${name}, ${summary}`} aria-expanded={isOpen} style={styles.head} onPress={() => onToggle(day)}>
+          {heading}
+          <Icon of={isOpen ? ChevronUp : ChevronDown} tone="muted" />
+        </Press>
+      ) : (
+        <View style={styles.head}>{heading}</View>
+      )}
+      {isOpen && slots.length > 0 && (
+        <View style={styles.events}>
+          {slots.slice(0, fold.shown).map((slot, i) => (
+            <EventRow
+              key={i}
+              slot={slot}
+              timeWidth={timeWidth}
+              onPress={() => host.draft(`About “${slot.title}” on ${name}: `)}
+            />
+          ))}
+          <ShowAll fold={fold} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  words: { flex: 1, gap: 2 },
+  events: { gap: 6, paddingTop: space.m, paddingBottom: space.xs },
+})

@@ -1,0 +1,66 @@
+import { startOf } from '@va/contract/day'
+import type { ForecastDay } from '@va/contract/kit/weather'
+import { format } from 'date-fns/format'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Press } from '../../ui/Press'
+import { Text } from '../../ui/Text'
+import { scalable, useTextScale } from '../../ui/textScale'
+import { space, themedStyles } from '../../ui/theme'
+import { degrees, type Unit } from './degrees'
+import { describeDay, describeRain } from './describeDay'
+import { RangeBar, type Range } from './RangeBar'
+import { WeatherSymbol } from './WeatherSymbol'
+
+type Props = { day: ForecastDay; scale: Range; unit: Unit; isOpen: boolean; onToggle: (date: string) => void }
+
+const notableRainChance = 30
+
+export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElement {
+  const styles = useStyles()
+  const isStacked = useTextScale() > 1.2
+  const { date, lowC, highC, summary, rainChance = 0 } = day
+  return (
+    <Press label={describeDay(day, unit)} aria-expanded={isOpen} style={styles.day} onPress={() => onToggle(date)}>
+      <View style={!isStacked && styles.line}>
+        <View style={styles.line}>
+          <Text tabular style={styles.name}>
+            <Text strong>{format(startOf(date), 'EEE')}</Text> <Text tone="muted">{Number(date.slice(8))}</Text>
+          </Text>
+          <View style={styles.sky}>
+            <WeatherSymbol day={day} size={22} />
+            {rainChance >= notableRainChance && (
+              <Text variant="axis" tone="accent" tabular>
+                {Math.round(rainChance)}%
+              </Text>
+            )}
+          </View>
+        </View>
+        <View style={[styles.line, !isStacked && styles.range]}>
+          <Text tone="muted" tabular style={styles.degrees}>
+            {degrees(lowC, unit)}
+          </Text>
+          <RangeBar day={day} scale={scale} />
+          <Text strong tabular style={styles.degrees}>
+            {degrees(highC, unit)}
+          </Text>
+        </View>
+      </View>
+      {isOpen && (
+        <Text variant="secondary" tone="muted" style={styles.summary}>
+          {[format(startOf(date), 'd MMMM'), summary, describeRain(day)].filter(Boolean).join(' · ')}
+        </Text>
+      )}
+    </Press>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  day: { paddingVertical: 5, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
+  line: { minHeight: 40, flexDirection: 'row', alignItems: 'center' },
+  name: { minWidth: scalable(74) },
+  sky: { minWidth: scalable(34), alignItems: 'center' },
+  range: { flex: 1 },
+  degrees: { minWidth: scalable(48), textAlign: 'center' },
+  summary: { paddingBottom: space.s },
+}))

@@ -1,0 +1,91 @@
+import { joinLines } from '@va/contract/kit/fields'
+import { type } from 'arktype'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '../../ui/Card'
+import { Notice } from '../../ui/Notice'
+import { Segmented } from '../../ui/Segmented'
+import { Text } from '../../ui/Text'
+import { scalable } from '../../ui/textScale'
+import { space } from '../../ui/theme'
+import type { Shown, ViewProps } from '../host'
+import { CardTitle } from '../parts/CardTitle'
+import { nameDay, nearDay } from '../parts/nameDay'
+import { OriginMark } from '../parts/OriginMark'
+import { ShowAll } from '../parts/ShowAll'
+import { toggled } from '../parts/toggled'
+import { useFold } from '../parts/useFold'
+import { readViewState, useViewState } from '../useViewState'
+import { DayRow } from './DayRow'
+import { describeDay } from './describeDay'
+import { WeatherHeadline } from './WeatherHeadline'
+
+const State = type({ 'unit?': "'C' | 'F'", 'opened?': 'string[]' })
+
+const units = [
+  { value: 'C', label: '°C' },
+  { value: 'F', label: '°F' },
+] as const
+
+const noForecast = (place: string): string => `No forecast is available for ${place}.`
+
+export function WeatherView({
+  id,
+  props: { place, days },
+  origin,
+  coverage,
+  host,
+}: ViewProps<'weather'>): ReactElement {
+  const [state, update] = useViewState(host, id, State)
+  const fold = useFold(days.length, 10)
+  const [first] = days
+  if (!first) return <Notice icon={CloudOff} text={noForecast(place)} />
+
+  const unit = state.unit ?? host.temperature
+  const scale = { lowC: Math.min(...days.map(({ lowC }) => lowC)), highC: Math.max(...days.map(({ highC }) => highC)) }
+  const toggle = (date: string): void => update({ opened: toggled(readViewState(host, id, State).opened, date) })
+  return (
+    <Card>
+      <View style={styles.head}>
+        <View style={styles.place}>
+          <CardTitle title={place} />
+          <Text variant="footnote" tone="muted">
+            {[nearDay(first.date, host.now()), nameDay(first.date, host.now())].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <Segmented label="Temperature unit" options={units} value={unit} onChange={(next) => update({ unit: next })} />
+      </View>
+      <WeatherHeadline day={first} unit={unit} />
+      {days.length > 1 && (
+        <View style={styles.days}>
+          {days.slice(0, fold.shown).map((day, i) => (
+            <DayRow
+              key={i}
+              day={day}
+              scale={scale}
+              unit={unit}
+              isOpen={state.opened?.includes(day.date) ?? false}
+              onToggle={toggle}
+            />
+          ))}
+          <ShowAll fold={fold} />
+        </View>
+      )}
+      <OriginMark origin={origin} coverage={coverage} host={host} />
+    </Card>
+  )
+}
+
+WeatherView.toText = ({ id, props: { place, days }, host }: Shown<'weather'>): string => {
+  const { unit = host.temperature } = readViewState(host, id, State)
+  return days.length > 0
+    ? joinLines(`Weather in ${place}`, ...days.map((day) => describeDay(day, unit)))
+    : noForecast(place)
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.s },
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(140), gap: 2 },
+  days: { marginBottom: -space.s },
+})
