@@ -9,8 +9,8 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   Answer: { threadId: string }
   SavedScreen: { id: string }
-  /** Edits `id`, or starts a record of `kind`, or from the payload of a `saveRecord` button. */
-  RecordEditor: { id?: string; kind?: RecordKind; draft?: string } | undefined
+  /** Edits `id`, or starts a record of `kind`, or from the payload of a `saveRecord` button. Records shows `month`. */
+  RecordEditor: { id?: string; kind?: RecordKind; draft?: string; month?: string } | undefined
   /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
   RecordsBehind: { title: string; query: SpendingQuery; labels?: string[] }
   Consent: undefined

@@ -20,7 +20,7 @@ function show(text: string, props: Details): void {
 
 export const toast = {
   done: (text: string, action?: Action): void => show(text, { action }),
-  failed: (text: string): void => show(text, { isFailure: true }),
+  failed: (text: string, action?: Action): void => show(text, { isFailure: true, action }),
 }
 
 function ToastCard({ text1, props: { isFailure, action }, isVisible, hide }: ToastConfigParams<Details>): ReactElement {

@@ -5,28 +5,13 @@ import { toAmount } from '@va/contract/money'
 import type { Db } from '../database'
 import { listRecords } from '../records/listRecords'
 import type { CurrencyTotal } from '../records/spendingTotals'
-import { sumSpending, type SpendingGroup } from '../records/sumSpending'
+import { perCurrency, sumSpending, totalOf, type SpendingGroup } from '../records/sumSpending'
 import type { UserRecord } from '../records/userRecord'
 import { arrangeGroups, type Line } from './arrangeGroups'
 import { namedDays, spanOf } from './periods'
 
 /** What a query shows in one currency. `amount` and `count` cover its lines, out of `of` records that match. */
 export type Selection = CurrencyTotal & DayRange & { of: number; lines: (Line & { record?: UserRecord })[] }
-
-export const totalOf = (lines: Omit<Line, 'label'>[]): Omit<Line, 'label'> => ({
-  amount: toAmount(lines.reduce((sum, { amount }) => sum + amount, 0)),
-  count: lines.reduce((sum, { count }) => sum + count, 0),
-})
-
-/** Keeps currencies apart, the most used first. */
-export function perCurrency(all: SpendingGroup[]): (CurrencyTotal & { groups: SpendingGroup[] })[] {
-  return [...new Set(all.map(({ currency }) => currency))]
-    .map((currency) => {
-      const groups = all.filter((group) => group.currency === currency)
-      return { currency, groups, ...totalOf(groups) }
-    })
-    .sort((a, b) => b.count - a.count || a.currency.localeCompare(b.currency))
-}
 
 /** Runs a query over all records. Without `by`, its lines are the `top` single records or, with no `top`, categories. */
 export async function selectSpending(db: Db, query: SpendingQuery, today: Day): Promise<Selection[]> {

@@ -1,3 +1,4 @@
+import { shiftDay, type Day } from '@va/contract/day'
 import { sql } from 'drizzle-orm'
 import type { Db } from '../database'
 import { matching, type RecordFilter } from './recordFilter'
@@ -26,6 +27,17 @@ export async function listRecords(
     .where(sql`seq IN (${chosen})`)
     .orderBy(orders[order])
   return rows.map(toUserRecord)
+}
+
+/** The order in which people look for records: the latest first, but for plans what is still to come, and then the past. */
+export async function browseRecords(db: Db, filter: RecordFilter, slice: Slice, today: Day): Promise<UserRecord[]> {
+  if (filter.kind !== 'plan') return listRecords(db, filter, slice)
+  const upcoming = { ...filter, from: today }
+  const ahead = await listRecords(db, upcoming, { ...slice, order: 'earliest' })
+  if (ahead.length === slice.limit) return ahead
+  const offset = Math.max(0, (slice.offset ?? 0) - (await countRecords(db, upcoming)))
+  const past = { ...filter, to: shiftDay(today, -1) }
+  return [...ahead, ...(await listRecords(db, past, { limit: slice.limit - ahead.length, offset }))]
 }
 
 export async function countRecords(db: Db, filter?: RecordFilter): Promise<number> {

@@ -12,6 +12,7 @@ export type RecordFilter = Pick<SpendingQuery, 'from' | 'to' | 'category' | 'mat
   search?: string
   /** Only the records in these groups of a chart. */
   groups?: { by: Grouping; labels: string[] }
+  ids?: string[]
 }
 
 export const groupKeys: Record<Grouping, SQL> = {
@@ -20,6 +21,9 @@ export const groupKeys: Record<Grouping, SQL> = {
   week: sql`date(date, '-6 days', 'weekday 1')`,
   month: sql`substr(date, 1, 7)`,
 }
+
+/** A list for `IN` as one parameter, however long it is. */
+export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`
 
 function hasWords(text: string, toQuery: (word: string) => string): SQL {
   const words = wordsOf(text)
@@ -30,10 +34,10 @@ function hasWords(text: string, toQuery: (word: string) => string): SQL {
 
 function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
   const keys = by === 'category' ? labels.map((label) => categoryKey(label)) : labels
-  return sql`+${groupKeys[by]} IN (SELECT value FROM json_each(${JSON.stringify(keys)}))`
+  return sql`+${groupKeys[by]} IN ${among(keys)}`
 }
 
-export function matching({ kind, from, to, currency, category, match, search, groups }: RecordFilter): SQL {
+export function matching({ kind, from, to, currency, category, match, search, groups, ids }: RecordFilter): SQL {
   const conditions = [sql`kind = ${kind}`]
   if (from) conditions.push(sql`date >= ${from}`)
   if (to) conditions.push(sql`date <= ${to}`)
@@ -42,5 +46,6 @@ export function matching({ kind, from, to, currency, category, match, search, gr
   if (match?.trim()) conditions.push(hasWords(match, formsOf))
   if (search?.trim()) conditions.push(hasWords(search, startingWith))
   if (groups) conditions.push(inGroups(groups))
+  if (ids) conditions.push(sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`)
   return sql.join(conditions, sql` AND `)
 }

@@ -3,42 +3,58 @@ import { desc, eq, isNotNull } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database, Db } from '../database'
 import { deleteRecords, dropDeletedWords } from './bulkRecords'
-import { countRecords, listRecords, type Slice } from './listRecords'
+import { browseRecords, countRecords, listRecords, type Slice } from './listRecords'
 import { pickContext, type ContextQuestion, type PickedContext } from './pickContext'
 import type { RecordFilter } from './recordFilter'
 import { anyDeleted, type RecordsRead } from './recordsRead'
-import { knownCategories, monthTotals, type CurrencyTotal } from './spendingTotals'
+import { knownCategories, monthTotals, spendingMonths, type CurrencyTotal } from './spendingTotals'
+import { perCurrency, sumSpending } from './sumSpending'
 import { records, toColumns, toUserRecord, type RecordRow } from './tables'
 import type { RecordFields, UserRecord } from './userRecord'
 
 export type RecordStore = {
   get: (id: string) => Promise<UserRecord | undefined>
   list: (filter: RecordFilter, slice: Slice) => Promise<UserRecord[]>
+  browse: (filter: RecordFilter, slice: Slice) => Promise<UserRecord[]>
   count: (filter?: RecordFilter) => Promise<number>
   monthTotals: (month: string) => Promise<CurrencyTotal[]>
+  totals: (filter: Omit<RecordFilter, 'kind'>) => Promise<CurrencyTotal[]>
+  months: () => Promise<string[]>
   categories: () => Promise<string[]>
   /** The currencies of the latest entries, the last used first. */
   currencies: () => Promise<string[]>
   /** Adds the record or replaces its fields, so saving twice stores one copy. */
   save: (id: string, fields: RecordFields) => Promise<void>
-  /** Deletes at once. Only memory holds what `undo` puts back. Scrub the database when the offer ends. */
-  remove: (id: string) => Promise<{ undo: () => Promise<void> }>
+  /** Deletes at once. Only memory holds what `undo` puts back. Gives nothing if the record was gone already. */
+  remove: (id: string) => Promise<{ undo: () => Promise<void> } | undefined>
   deleteAll: () => Promise<void>
   pickContext: (question: ContextQuestion) => Promise<PickedContext>
   anyDeleted: (read: RecordsRead) => Promise<boolean>
 }
 
 const offered = 500
+const scrubAfterMs = 10_000
 
 const rowOf = async (db: Db, id: string): Promise<RecordRow | undefined> =>
   (await db.select().from(records).where(eq(records.id, id)))[0]
 
 export function recordStore({ read, write, scrub }: Database, now: Ports['now']): RecordStore {
+  // Scrubbing rewrites the whole file, so deletions in a row share one, and neither the list nor Undo waits for it.
+  let pending: ReturnType<typeof setTimeout> | undefined
+  function scrubSoon(): void {
+    clearTimeout(pending)
+    // SQLite has overwritten the record itself already. Only stray copies wait for the next scrub if this one fails.
+    pending = setTimeout(() => scrub().catch(() => {}), scrubAfterMs)
+  }
+
   return {
     get: (id) => read((db) => rowOf(db, id)).then((row) => row && toUserRecord(row)),
     list: (filter, slice) => read((db) => listRecords(db, filter, slice)),
+    browse: (filter, slice) => read((db) => browseRecords(db, filter, slice, dayOf(now()))),
     count: (filter) => read((db) => countRecords(db, filter)),
     monthTotals: (month) => read((db) => monthTotals(db, month)),
+    totals: (filter) => read((db) => sumSpending(db, filter, 'category')).then(perCurrency),
+    months: () => read(spendingMonths),
     categories: () => read((db) => knownCategories(db, offered)),
     async currencies() {
       const { currency, seq } = records
@@ -54,15 +70,18 @@ export function recordStore({ read, write, scrub }: Database, now: Ports['now'])
         if (edited.length > 0) await dropDeletedWords(db)
         else await db.insert(records).values({ ...content, id, createdAt: content.updatedAt })
       }),
-    remove: (id) =>
-      write(['records'], async (db) => {
-        const row = await rowOf(db, id)
+    async remove(id) {
+      const row = await write(['records'], async (db) => {
+        const found = await rowOf(db, id)
         await deleteRecords(db, [id])
-        const putBack = async (later: Db): Promise<void> => {
-          if (row) await later.insert(records).values(row).onConflictDoNothing()
-        }
-        return { undo: () => write(['records'], putBack) }
-      }),
+        return found
+      })
+      if (!row) return undefined
+      scrubSoon()
+      return {
+        undo: () => write(['records'], async (db) => void (await db.insert(records).values(row).onConflictDoNothing())),
+      }
+    },
     async deleteAll() {
       await write(['records'], (db) => deleteRecords(db, 'all'))
       await scrub()

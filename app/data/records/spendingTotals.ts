@@ -20,6 +20,11 @@ export async function monthTotals(db: Db, month: string): Promise<CurrencyTotal[
   return rows.map(([currency, amount, count]) => ({ currency, amount, count }))
 }
 
+/** The months that have any spending, the latest first. */
+export async function spendingMonths(db: Db): Promise<string[]> {
+  return (await db.values<[string]>(sql`SELECT DISTINCT month FROM spending_totals ORDER BY 1 DESC`)).flat()
+}
+
 /** The user's categories, the most used first. */
 export async function knownCategories(db: Db, limit: number): Promise<string[]> {
   const rows = await db.values<[string]>(sql`

@@ -1,9 +1,9 @@
 import type { Day } from '@va/contract/day'
-import type { Amount } from '@va/contract/money'
+import { toAmount, type Amount } from '@va/contract/money'
 import { sql } from 'drizzle-orm'
 import type { Db } from '../database'
 import { groupKeys, matching, type Grouping, type RecordFilter } from './recordFilter'
-import { spellingOf } from './spendingTotals'
+import { spellingOf, type CurrencyTotal } from './spendingTotals'
 
 /** The spending of one category or period in one currency, with its first and last day. */
 export type SpendingGroup = { label: string; currency: string; amount: Amount; count: number; from: Day; to: Day }
@@ -26,4 +26,21 @@ export async function sumSpending(db: Db, filter: Omit<RecordFilter, 'kind'>, by
       'label', label, 'currency', currency, 'amount', amount, 'count', count, 'from', first, 'to', last))
     FROM (${groups})`)
   return JSON.parse(json)
+}
+
+type Tally = { amount: Amount; count: number }
+
+export const totalOf = (lines: Tally[]): Tally => ({
+  amount: toAmount(lines.reduce((sum, { amount }) => sum + amount, 0)),
+  count: lines.reduce((sum, { count }) => sum + count, 0),
+})
+
+/** Keeps currencies apart, the most used first. */
+export function perCurrency(all: SpendingGroup[]): (CurrencyTotal & { groups: SpendingGroup[] })[] {
+  return [...new Set(all.map(({ currency }) => currency))]
+    .map((currency) => {
+      const groups = all.filter((group) => group.currency === currency)
+      return { currency, groups, ...totalOf(groups) }
+    })
+    .sort((a, b) => b.count - a.count || a.currency.localeCompare(b.currency))
 }

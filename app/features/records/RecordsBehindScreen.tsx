@@ -1,6 +1,55 @@
+import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'
-import { Page } from '../../ui/Page'
+import { StyleSheet } from 'react-native'
+import { useStores } from '../../context'
+import { recordsBehind } from '../../data/fill/recordsBehind'
+import { useStored } from '../../data/useStored'
+import type { ScreenProps } from '../../routes'
+import { Card } from '../../ui/Card'
+import { EmptyState } from '../../ui/EmptyState'
+import { Page, PageScroll } from '../../ui/Page'
+import { space } from '../../ui/theme'
+import { RecordList } from './list/RecordList'
+import { Totals } from './list/Totals'
+import { Unreadable } from './Unreadable'
+import { useToday } from './useToday'
 
-export function RecordsBehindScreen(): ReactElement {
-  return <Page title="Records" />
+export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsBehind'>): ReactElement {
+  const { title, query, labels } = route.params
+  const { database, records } = useStores()
+  const today = useToday()
+  const { data, isError, refetch } = useStored(['records', 'behind', query, labels, today], async () => {
+    const filter = await database.read((db) => recordsBehind(db, query, labels, today))
+    return { filter, totals: await records.totals(filter) }
+  })
+  const order = query.sort ?? (query.top && !query.by ? 'largest' : 'latest')
+  return (
+    <Page title={title} onBack={navigation.goBack}>
+      {isError && (
+        <PageScroll>
+          <Unreadable onRetry={refetch} />
+        </PageScroll>
+      )}
+      {data && (
+        <RecordList
+          today={today}
+          source={{ key: [data.filter, order], read: (slice) => records.list(data.filter, { ...slice, order }) }}
+          header={
+            <Card style={styles.totals}>
+              <Totals label="Total" totals={data.totals} />
+            </Card>
+          }
+          empty={
+            <EmptyState
+              icon={SearchX}
+              title="These records are no longer here"
+              hint="They were changed or deleted after this answer was made."
+            />
+          }
+        />
+      )}
+    </Page>
+  )
 }
+
+const styles = StyleSheet.create({ totals: { marginTop: space.s, marginBottom: space.m } })

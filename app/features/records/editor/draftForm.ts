@@ -1,0 +1,38 @@
+import { RecordKind } from '@va/contract/ask'
+import { truncate } from '@va/contract/characters'
+import { isFields } from '@va/contract/kit/fields'
+import { limits } from '@va/contract/limits'
+import { type } from 'arktype'
+import type { FieldName, RecordForm } from './recordForm'
+
+const Json = type('string.json.parse')
+const unit = /^(?:\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u
+
+/** The first line is the title. Whatever does not fit there is kept whole in the body. */
+function titled(text: string, body: string): Pick<RecordForm, 'title' | 'body'> {
+  const title = truncate((text || body).split('\n', 1).join().trim(), limits.recordTitleCharacters)
+  return { title, body: title === text ? body : `${text}\n${body}`.trim() }
+}
+
+/** Fills a blank form from a `saveRecord` payload. Nothing is judged here: the editor shows what is wrong. */
+export function draftForm(payload: string, blank: RecordForm): RecordForm {
+  const draft = Json(payload)
+  const textOf = (name: FieldName | 'kind'): string => {
+    const value = isFields(draft) ? draft[name] : undefined
+    return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : ''
+  }
+  const named = textOf('kind').toLowerCase().replace(/s$/, '')
+  const amount = textOf('amount')
+  if (!named && !amount && !textOf('title') && !textOf('body'))
+    return { ...blank, kind: 'note', ...titled(payload.trim(), '') }
+
+  const currency = textOf('currency') || unit.exec(amount)?.[0] || blank.currency
+  return {
+    kind: RecordKind.allows(named) ? named : amount ? 'spending' : 'note',
+    ...titled(textOf('title'), textOf('body')),
+    amount: amount.replace(unit, '').trim(),
+    currency: currency === '€' ? 'EUR' : currency.toUpperCase(),
+    category: textOf('category'),
+    date: textOf('date').replace(/[T ]\d\d:\d\d.*/, '') || blank.date,
+  }
+}

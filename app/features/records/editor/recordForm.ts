@@ -1,0 +1,56 @@
+import type { RecordKind } from '@va/contract/ask'
+import { describeAmountProblem, parseAmount, plainAmount } from '@va/contract/money'
+import { type } from 'arktype'
+import { EachField, type RecordFields } from '../../../data/records/userRecord'
+import { typedDay, type DateHabits } from './typedDay'
+
+export const fieldNames = ['title', 'amount', 'currency', 'category', 'date', 'body'] as const
+export type FieldName = (typeof fieldNames)[number]
+
+/** A record as the text in the editor's fields. */
+export type RecordForm = Record<FieldName, string> & { kind: RecordKind }
+export type FormReading = { fields: RecordFields } | { errors: Partial<Record<FieldName, string>> }
+
+/** How this user writes numbers and dates. */
+export type Habits = DateHabits & { groupMark?: string }
+
+export function toForm({
+  kind,
+  title,
+  amount,
+  currency = '',
+  category = '',
+  date,
+  body = '',
+}: RecordFields): RecordForm {
+  return { kind, title, amount: amount ? plainAmount(amount, currency) : '', currency, category, date, body }
+}
+
+/** A model's draft follows nobody's locale, so the user's habits apply only to what they typed themselves. */
+export const habitsFor = (form: RecordForm, initial: RecordForm, { today, locale, groupMark }: Habits): Habits => ({
+  today,
+  ...(form.date !== initial.date && { locale }),
+  ...(form.amount !== initial.amount && { groupMark }),
+})
+
+/** The record that a form describes, or what is wrong with each field. */
+export function readForm(form: RecordForm, habits: Habits): FormReading {
+  const currency = form.currency.trim().toUpperCase()
+  const hasMoney = form.kind === 'spending' || form.amount.trim() !== ''
+  const money = hasMoney ? parseAmount(form.amount, { currency, groupMark: habits.groupMark }) : undefined
+  const date = typedDay(form.date, habits)
+  const fields = EachField({
+    kind: form.kind,
+    title: form.title.trim(),
+    date: date.day,
+    ...(money && { ...money, currency }),
+    ...(form.category.trim() && { category: form.category.trim() }),
+    ...(form.body.trim() && { body: form.body.trim() }),
+  })
+  const unread = {
+    ...(money && 'problem' in money && { amount: describeAmountProblem(money.problem, form.amount) }),
+    ...(date.problem && { date: date.problem }),
+  }
+  if (!(fields instanceof type.errors)) return unread.amount ? { errors: unread } : { fields }
+  return { errors: { ...Object.fromEntries(fields.issues.map(({ path, message }) => [path[0], message])), ...unread } }
+}

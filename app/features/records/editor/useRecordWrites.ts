@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query'
+import { usePorts, useStores } from '../../../context'
+import type { RecordFields } from '../../../data/records/userRecord'
+import { toast } from '../../../ui/toast'
+import { kinds } from '../kinds'
+import { formatMonth, monthOf } from '../months'
+
+type RecordWrites = { save: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
+
+/** Saves or deletes one record, and says how that went. Spending outside `shownMonth` says where it can be found. */
+export function useRecordWrites(id: string, shownMonth: string, onDone: () => void): RecordWrites {
+  const { records } = useStores()
+  const { haptic } = usePorts()
+
+  const saving = useMutation({
+    mutationFn: (fields: RecordFields) => records.save(id, fields),
+    onError: () => toast.failed("Couldn't save — your entry is kept in the form."),
+    onSuccess(_, { kind, date }) {
+      const isElsewhere = kind === 'spending' && monthOf(date) !== shownMonth
+      toast.done(`${kinds[kind].saved}${isElsewhere ? ` in ${formatMonth(monthOf(date))}` : ''}`)
+      haptic('success')
+      onDone()
+    },
+  })
+
+  const removing = useMutation({
+    mutationFn: () => records.remove(id),
+    onError: () => toast.failed("Couldn't delete. Free some space on this device and try again."),
+    onSuccess(removed) {
+      if (removed) offerUndo('Record deleted', removed.undo)
+      onDone()
+    },
+  })
+
+  return { save: saving.mutate, remove: removing.mutate, isBusy: saving.isPending || removing.isPending }
+}
+
+/** Only memory holds the record now, so an undo that fails is offered again. */
+function offerUndo(text: string, undo: () => Promise<void>, show = toast.done): void {
+  const onPress = (): void =>
+    void undo().catch(() => offerUndo("Couldn't put the record back. Free some space first.", undo, toast.failed))
+  show(text, { label: 'Undo', onPress })
+}

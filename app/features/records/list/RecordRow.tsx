@@ -1,0 +1,74 @@
+import { truncate } from '@va/contract/characters'
+import { startOf, type Day } from '@va/contract/day'
+import { formatAmount } from '@va/contract/money'
+import { format } from 'date-fns/format'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { UserRecord } from '../../../data/records/userRecord'
+import { useNavigator } from '../../../routes'
+import { Press } from '../../../ui/Press'
+import { Text } from '../../../ui/Text'
+import { useTextScale } from '../../../ui/textScale'
+import { space } from '../../../ui/theme'
+
+const previewCharacters = 140
+
+export function RecordRow({ record, today }: { record: UserRecord; today: Day }): ReactElement {
+  const { id, kind, title, amount, currency, category, date, body } = record
+  const navigator = useNavigator()
+  const scale = useTextScale()
+  const moment = startOf(date)
+  const money = amount && currency ? formatAmount(amount, currency) : undefined
+  const detail = truncate([category, body].filter(Boolean).join(' · '), previewCharacters).replace(/\s+/g, ' ')
+  return (
+    <Press
+      label={[title, money, category, format(moment, 'd MMMM y')].filter(Boolean).join(', ')}
+      style={styles.row}
+      onPress={() => navigator.navigate('RecordEditor', { id })}
+    >
+      <View style={[styles.day, { minWidth: 32 * scale }]}>
+        <Text variant="headline" tabular>
+          {moment.getDate()}
+        </Text>
+        <Text variant="axis" tone="muted">
+          {format(moment, 'MMM')}
+        </Text>
+        {date.slice(0, 4) !== today.slice(0, 4) && (
+          <Text variant="axis" tone="muted">
+            {moment.getFullYear()}
+          </Text>
+        )}
+      </View>
+      <View style={styles.content}>
+        <View style={[styles.words, { flexBasis: 88 * scale }]}>
+          <Text numberOfLines={2}>{title}</Text>
+          {detail !== '' && (
+            <Text variant="footnote" tone="muted" numberOfLines={kind === 'spending' ? 1 : 2}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        {money && (
+          <Text variant="secondary" strong tabular>
+            {money}
+          </Text>
+        )}
+      </View>
+    </Press>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    outlineOffset: -2,
+  },
+  day: { alignItems: 'center' },
+  // The amount drops under the title where the two do not fit side by side.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+})

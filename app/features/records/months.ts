@@ -1,0 +1,11 @@
+import { dayOf, startOf, type Day } from '@va/contract/day'
+import { addMonths } from 'date-fns/addMonths'
+import { format } from 'date-fns/format'
+
+// A month is `YYYY-MM`.
+
+export const monthOf = (day: Day): string => day.slice(0, 7)
+
+export const shiftMonth = (month: string, by: number): string => monthOf(dayOf(addMonths(startOf(`${month}-01`), by)))
+
+export const formatMonth = (month: string): string => format(startOf(`${month}-01`), 'MMMM y')
