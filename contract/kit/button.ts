@@ -15,7 +15,8 @@ function shortenDraft(payload: string): Fields {
 }
 
 export const button = defineComponent({
-  description: 'Asks a follow-up (the label itself if there is no `ask`), opens a link, or drafts a record.',
+  description:
+    'Sends its label as the user\'s next question (or "ask", if the label is too short for that), opens a link, or drafts a record.',
   usage: [
     { button: 'Make it vegan' },
     { button: 'Timetable', url: 'https://www.cp.pt/' },

@@ -22,7 +22,7 @@ function fromName(name: unknown): unknown {
 }
 
 export const carousel = defineComponent({
-  description: 'Films. Posters and ratings are added for you.',
+  description: 'Films only, by their usual English title. Posters and ratings are added for you.',
   usage: [{ carousel: ['Alien (1979)'] }],
   props: type({ '+': 'delete', items: validItems(Film) }).narrow(({ items }) => items.length > 0),
   expand: (names) => ({ items: nameTuples(mapItems(names, fromName), 'title', 'year') }),

@@ -31,7 +31,7 @@ export function formatChartValue(
 }
 
 export const chart = defineComponent({
-  description: 'bar compares, line shows a trend, pie shows shares.',
+  description: 'bar compares, line shows a trend, pie shows shares. One series of plain numbers; use a table for more.',
   usage: [
     {
       chart: 'bar',

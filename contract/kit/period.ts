@@ -15,6 +15,9 @@ export function expandPeriod(written: unknown): Fields {
   return { ...(first && { from: rangeOf(first).from }), ...(last && { to: rangeOf(last).to }) }
 }
 
+/** The period of a component, as `when` or as in the long form. Ignoring either would show data for other days. */
+export const periodOf = ({ when, from, to }: Fields): Fields => ({ from, to, ...expandPeriod(when) })
+
 export function shortenPeriod({ from, to }: Period): string | undefined {
   if (!from && !to) return undefined
   const whole = [4, 7, 10]

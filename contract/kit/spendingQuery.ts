@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { isFields, omit, type Fields } from './fields'
-import { expandPeriod, isInOrder, periodProps, shortenPeriod } from './period'
+import { expandPeriod, isInOrder, periodOf, periodProps, shortenPeriod } from './period'
 
 /** Which of the user's spending a component shows. The device runs it over all records. */
 export const SpendingQuery = type({
@@ -20,7 +20,7 @@ export function expandSpending(written: Fields): Fields {
   const { spending, by, category, match, currency, sort, top, ...rest } = written
   if (spending === undefined || spending === null) return written
   const named = isFields(spending) ? spending : expandPeriod(spending)
-  return { ...rest, spending: { by, category, match, currency, sort, top, ...named } }
+  return { ...rest, spending: { by, category, match, currency, sort, top, ...periodOf(rest), ...named } }
 }
 
 export function shortenSpending(query: SpendingQuery | undefined): Fields {

@@ -7,7 +7,7 @@ import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } fr
 const Row = type('(string | number | null)[] > 0').pipe((cells) => cells.map((cell) => String(cell ?? '')))
 
 export const table = defineComponent({
-  description: 'Several things with the same few attributes. Optional: title.',
+  description: 'Several things with the same 2-4 attributes, one cell for each column. Optional: title.',
   usage: [
     { table: ['Cut', 'Minutes'], rows: [['Wing', '25']] },
     { table: [], spending: '2027-03', sort: 'largest', top: 5 },

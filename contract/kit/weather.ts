@@ -2,7 +2,7 @@ import { type } from 'arktype'
 import { Day } from '../day'
 import { defineComponent } from './defineComponent'
 import { joinLines, nameTuples, unlessEmpty, validItems, Words } from './fields'
-import { expandPeriod, isInOrder, periodProps, shortenPeriod } from './period'
+import { isInOrder, periodOf, periodProps, shortenPeriod } from './period'
 
 const Celsius = type('-273 <= number <= 1000')
 
@@ -20,14 +20,13 @@ const ForecastDay = type({
 export type ForecastDay = typeof ForecastDay.infer
 
 export const weather = defineComponent({
-  description: "A town's forecast, filled in for you: 7 days, or `when`, up to 16 days ahead.",
+  description: `A town's forecast, filled in for you: 7 days, or "when", up to 16 days ahead. Only if you have no forecast tool, search and add "days":[[date,high °C,low °C,summary]].`,
   usage: [{ weather: 'Porto, Portugal' }],
   props: type({ '+': 'delete', place: Words, days: validItems(ForecastDay).default(() => []), ...periodProps }).narrow(
     isInOrder,
   ),
-  expand: (place, { when, days, ...rest }) => ({
-    ...rest,
-    ...expandPeriod(when),
+  expand: (place, { days, ...rest }) => ({
+    ...periodOf(rest),
     place,
     days: nameTuples(days, 'date', 'highC', 'lowC', 'summary'),
   }),

@@ -27,8 +27,11 @@ export function fillFromCode(written: WrittenComponent, toolbox: Toolbox): Fille
 
   const path = type === 'card' ? reference.replace(/[\s%].*/s, '') : reference
   const field = toolbox.resultField(path)
-  // Where no code ran, a card's "@name" is someone's handle.
-  if (!field) return toolbox.working().code === undefined ? written : undefined
+  if (!field) {
+    // Where no code ran, a card's bare "@name" is someone's handle. "@value" imitates an earlier screen.
+    const isHandle = toolbox.working().code === undefined && path === reference && path !== `@${fill.prop}`
+    return isHandle ? written : undefined
+  }
 
   const { value, ...coverage } = field
   const shaped = fill.shape(value, props, reference.slice(path.length))
