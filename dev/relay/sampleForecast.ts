@@ -1,4 +1,4 @@
-import { dayOf, shiftDay } from '@va/contract/day'
+import { dayOf, shiftDay, type Day } from '@va/contract/day'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import { createHash } from 'node:crypto'
 import { setTimeout } from 'node:timers/promises'
@@ -26,7 +26,7 @@ const spell = [
 ] satisfies [code: number, warmerBy: number, rainChance: number][]
 
 /** Makes up a forecast for any place, the same each time. */
-export const sampleForecast = (): Forecast => ({
+export const sampleForecast = (today?: Day): Forecast => ({
   credit: { name: 'Sample forecast (made up)', text: 'Made-up weather for development. It is not a real forecast.' },
   async lookUp(place, { signal }) {
     // Long enough to see the rest of the screen arrive first.
@@ -35,7 +35,14 @@ export const sampleForecast = (): Forecast => ({
     const days = spell.map(([code, warmerBy, rainChance], i): ForecastDay => {
       const highC = usualHigh + warmerBy
       const lowC = highC - 9 + Math.round(rainChance / 20)
-      return { date: shiftDay(dayOf(new Date()), i), highC, lowC, summary: weatherSummary(code), code, rainChance }
+      return {
+        date: shiftDay(today ?? dayOf(new Date()), i),
+        highC,
+        lowC,
+        summary: weatherSummary(code),
+        code,
+        rainChance,
+      }
     })
     return { place, days }
   },

@@ -12,7 +12,7 @@ const inboxNotice = 'Sign-in mail stays on this computer.'
 const inboxLink = { label: 'Open the link from the local inbox', url: '/inbox/newest' }
 
 /** Fills the place of the model that production requires. It is never called: the scripted one replaces it. */
-const noModel = { PRIMARY_API: 'openai', PRIMARY_MODEL: 'none', PRIMARY_API_KEY: 'none' }
+export const noModel = { PRIMARY_API: 'openai', PRIMARY_MODEL: 'none', PRIMARY_API_KEY: 'none' }
 
 export type DevRelay = { url: string; isScripted: boolean; close: () => Promise<void> }
 

@@ -1,5 +1,7 @@
 import type { AskEvent } from '@va/contract/events'
+import type { KitComponent } from '@va/contract/screen'
 import { answer } from '../../relay/ask/answer'
+import type { AnswerPorts } from '../../relay/ask/converse'
 
 export const plainRequest = {
   question: 'What is new?',
@@ -14,14 +16,18 @@ export function screenOf(events: AskEvent[]) {
   const components = kept.filter((event) => event.type === 'component').sort((a, b) => a.index - b.index)
   return {
     title: kept.findLast((event) => event.type === 'title')?.title,
-    components: components.map(({ component }) => component),
+    components: components.map(({ component }) => component as KitComponent),
     working: kept.findLast((event) => event.type === 'working')?.working,
     last: kept.at(-1),
   }
 }
 
 /** Runs `answer` with no server in front. `events` grows while it runs. */
-export function runAnswer(ports, request = {}, signal = new AbortController().signal) {
+export function runAnswer(
+  ports: Pick<AnswerPorts, 'primary'> & Partial<AnswerPorts>,
+  request = {},
+  signal = new AbortController().signal,
+) {
   const events: AskEvent[] = []
   const faults: unknown[] = []
   const finished = answer(
