@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import { AnswerScreen } from './features/ask/AnswerScreen'
+import { AskProvider } from './features/ask/AskProvider'
 import { HomeScreen } from './features/ask/HomeScreen'
 import { RecordEditorScreen } from './features/records/RecordEditorScreen'
 import { RecordsBehindScreen } from './features/records/RecordsBehindScreen'
@@ -47,21 +48,25 @@ export function Navigation(): ReactElement {
       theme={{ ...DefaultTheme, dark: useIsDark(), colors }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
-        <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
-        <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
-        <Stack.Screen name="Credits" component={CreditsScreen} />
-        {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
-        <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-          <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
-          <Stack.Screen name="Consent">
-            {({ navigation }) => <ConsentScreen onBack={navigation.goBack} onSaved={navigation.goBack} />}
-          </Stack.Screen>
-          <Stack.Screen name="SignIn">{({ navigation }) => <SignInScreen onClose={navigation.goBack} />}</Stack.Screen>
-        </Stack.Group>
-      </Stack.Navigator>
+      <AskProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
+          <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
+          <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+            <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+            <Stack.Screen name="Consent">
+              {({ navigation }) => <ConsentScreen onBack={navigation.goBack} onSaved={navigation.goBack} />}
+            </Stack.Screen>
+            <Stack.Screen name="SignIn">
+              {({ navigation }) => <SignInScreen onClose={navigation.goBack} />}
+            </Stack.Screen>
+          </Stack.Group>
+        </Stack.Navigator>
+      </AskProvider>
     </NavigationContainer>
   )
 }

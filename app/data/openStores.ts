@@ -6,6 +6,7 @@ import { openDatabase, type Database } from './database'
 import { openPreference, type Preference } from './preference'
 import { recordStore, type RecordStore } from './records/recordStore'
 import { createSavedStore, type SavedStore } from './saved/createSavedStore'
+import { openThreads, type ThreadStore } from './threads/openThreads'
 import { openTimers, type TimerStore } from './timers'
 
 export type Settings = {
@@ -28,6 +29,7 @@ export type Stores = {
   database: Database
   files: Files
   saved: SavedStore
+  threads: ThreadStore
   timers: TimerStore
   consent: ConsentStore
   records: RecordStore
@@ -47,6 +49,7 @@ export async function openStores(
     database,
     files,
     saved: createSavedStore(database, files, ports),
+    threads: await openThreads(database, files, ports.newId),
     timers: await openTimers(database),
     consent: await openConsent(database, user.id, ports.now),
     records: recordStore(database, ports.now),

@@ -27,11 +27,11 @@ export const createThreads = [
     reads TEXT NOT NULL,
     sent TEXT NOT NULL,
     view_state TEXT NOT NULL,
-    filling TEXT,
+    filling TEXT NOT NULL,
     working TEXT,
     screen TEXT
   ) STRICT`,
   'CREATE INDEX turns_of_thread ON turns (thread_id)',
-  'CREATE INDEX turns_by_state ON turns (state)',
+  "CREATE INDEX turns_in_flight ON turns (id) WHERE state IN ('sending', 'streaming')",
   'CREATE INDEX turns_with_photo ON turns (photo) WHERE photo IS NOT NULL',
 ]

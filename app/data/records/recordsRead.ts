@@ -2,15 +2,29 @@ import { sql } from 'drizzle-orm'
 import type { Db } from '../database'
 import { countSpending } from './spendingTotals'
 
-/** Which records a model could read, without any of their content. Totals covered `count` records, up to a `seq`. */
-export type RecordsRead = { ids: string[]; summed?: { upTo: number; count: number } }
+/** There were `count` records of some kinds, up to a `seq`. If there are fewer now, one of them was deleted. */
+export type Census = { upTo: number; count: number }
 
-export async function allSpendingSoFar(db: Db): Promise<NonNullable<RecordsRead['summed']>> {
-  const [upTo] = await db.get<[number]>(sql`SELECT coalesce(max(seq), 0) FROM records`)
-  return { upTo, count: await countSpending(db) }
+/** Which records were read, without any of their content: these ones, all spending, or all plans and notes. */
+export type RecordsRead = { ids: string[]; summed?: Census; listed?: Census }
+
+const lastSeq = async (db: Db): Promise<number> =>
+  (await db.get<[number]>(sql`SELECT coalesce(max(seq), 0) FROM records`))[0]
+
+const countPlansAndNotes = async (db: Db, upTo: number): Promise<number> =>
+  (await db.get<[number]>(sql`SELECT count(*) FROM records WHERE kind IN ('plan', 'note') AND +seq <= ${upTo}`))[0]
+
+export async function allSpendingSoFar(db: Db): Promise<Census> {
+  return { upTo: await lastSeq(db), count: await countSpending(db) }
 }
 
-export async function anyDeleted(db: Db, { ids, summed }: RecordsRead): Promise<boolean> {
+export async function allPlansAndNotesSoFar(db: Db): Promise<Census> {
+  const upTo = await lastSeq(db)
+  return { upTo, count: await countPlansAndNotes(db, upTo) }
+}
+
+export async function anyDeleted(db: Db, { ids, summed, listed }: RecordsRead): Promise<boolean> {
+  if (listed && (await countPlansAndNotes(db, listed.upTo)) !== listed.count) return true
   const [missing] = await db.get<[number]>(sql`
     SELECT count(*) FROM json_each(${JSON.stringify(ids)}) WHERE value NOT IN (SELECT id FROM records)`)
   if (missing > 0 || !summed) return missing > 0

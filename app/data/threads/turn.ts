@@ -5,7 +5,7 @@ import type { ProviderRole } from '@va/contract/events'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen'
 import type { Working } from '@va/contract/working'
 import type { FailureCode } from '../failureWording'
-import type { Reads, RecordsRead } from './reads'
+import type { Reads } from './reads'
 
 export type TurnState = 'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'
 
@@ -21,8 +21,8 @@ export type Sent = {
   providers?: About['providers']
 }
 
-/** How the device filled a screen: the components as the model named them, and which records there were. */
-export type Filling = { queries: KitComponent[]; records: RecordsRead }
+/** A component as the model named it, and what the device read to fill in its values. */
+export type Filling = { query: KitComponent; reads: Reads }
 
 export type Turn = {
   id: string
@@ -36,7 +36,7 @@ export type Turn = {
   sent: Sent
   state: TurnState
   screen: ScreenSpec | null
-  filling: Filling | null
+  filling: Filling[]
   /** How many parts of the reply could not be shown. */
   dropped: number
   working: Working | null
@@ -45,6 +45,9 @@ export type Turn = {
   provider: ProviderRole | null
   createdAt: string
 }
+
+/** Positions order all turns, in a way that a change of the clock cannot upset. */
+export type StoredTurn = Turn & { position: number }
 
 /** The saved screen whose button started a thread. The model reads it as the turn before the first. */
 export type Opening = { screen: ScreenSpec; reads: Reads }

@@ -1,6 +1,60 @@
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { View, type TextInput } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSession } from '../../context'
+import { isInFlight } from '../../data/threads/turn'
+import type { ScreenProps } from '../../routes'
+import { EmptyState } from '../../ui/EmptyState'
+import { AboveKeyboard } from '../../ui/keyboard'
 import { Page } from '../../ui/Page'
+import { Announcer } from './answer/Announcer'
+import { StepBar } from './answer/StepBar'
+import { TurnList } from './answer/TurnList'
+import { useThread } from './answer/useThread'
+import { useAsk } from './askContext'
+import { AskBar } from './bar/AskBar'
+import { Unreadable } from './Unreadable'
 
-export function AnswerScreen(): ReactElement {
-  return <Page title="Answer" />
+export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): ReactElement {
+  const { threadId } = route.params
+  const { turns, isPending, isError, readEarlier, readAgain } = useThread(threadId)
+  const { offer } = useAsk()
+  const session = useSession()
+  const isFocused = useIsFocused()
+  const insets = useSafeAreaInsets()
+  const inFlight = turns.find(isInFlight)
+  const field = useRef<TextInput>(null)
+
+  useEffect(() => {
+    if (!isFocused) return
+    return session.subscribe(({ isExpired }, before) => isExpired && !before.isExpired && navigation.navigate('SignIn'))
+  }, [isFocused, session, navigation])
+
+  function draft(words: string): void {
+    offer(threadId, words)
+    field.current?.focus()
+  }
+
+  return (
+    <Page title="Answer" onBack={navigation.goBack}>
+      {isError && <Unreadable what="this conversation" onRetry={readAgain} />}
+      {isPending || isError ? null : turns.length === 0 ? (
+        <EmptyState
+          icon={MessageSquareOff}
+          title="This conversation isn't here"
+          hint="It was deleted, or it belongs to another account or device. Go back to start a new one."
+        />
+      ) : (
+        <AboveKeyboard>
+          <TurnList turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
+          {inFlight && <StepBar turnId={inFlight.id} />}
+          <AskBar threadId={threadId} isAnswering={inFlight !== undefined} fieldRef={field} />
+        </AboveKeyboard>
+      )}
+      <View style={{ height: insets.bottom }} />
+      <Announcer threadId={threadId} />
+    </Page>
+  )
 }

@@ -1,0 +1,46 @@
+import { and, desc, eq, exists, lt, sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/sqlite-core'
+import type { Db } from '../database'
+import { fold } from '../records/words'
+import type { Glance } from './indexTurn'
+import { threads, turns } from './tables'
+import type { TurnState } from './turn'
+
+/** A thread with the state of its newest turn. */
+export type ThreadSummary = {
+  id: string
+  title: string
+  updatedAt: string
+  position: number
+  turnId: string
+  state: TurnState
+  glance: Glance | null
+}
+
+export type ThreadQuery = { search?: string; before?: number }
+/** `next` is the `before` of the following page. */
+export type ThreadPage = { threads: ThreadSummary[]; next?: number }
+
+const pageSize = 30
+const searched = alias(turns, 'searched')
+
+/** Newest first. A search finds the threads that hold every word, in any question or answer. */
+export async function listThreads(db: Db, { search = '', before }: ThreadQuery): Promise<ThreadPage> {
+  const hasEachWord = (fold(search).match(/\S+/g) ?? []).map((word) =>
+    exists(
+      db
+        .select({ position: searched.position })
+        .from(searched)
+        .where(and(eq(searched.threadId, threads.id), sql`instr(${searched.words}, ${word})`)),
+    ),
+  )
+  const { id, title, updatedAt, lastPosition: position } = threads
+  const page = await db
+    .select({ id, title, updatedAt, position, turnId: turns.id, state: turns.state, glance: turns.glance })
+    .from(threads)
+    .innerJoin(turns, eq(turns.position, position))
+    .where(and(eq(threads.isHidden, false), before === undefined ? undefined : lt(position, before), ...hasEachWord))
+    .orderBy(desc(position))
+    .limit(pageSize)
+  return { threads: page, next: page[pageSize - 1]?.position }
+}

@@ -1,0 +1,65 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { AppState, Keyboard } from 'react-native'
+import { usePorts, useRelay, useSession, useStores } from '../../context'
+import { homePlace } from '../../data/threads/openDrafts'
+import { AskingContext, type Asking } from '../../host/asking'
+import { useNavigator } from '../../routes'
+import { toast } from '../../ui/toast'
+import { AskContext } from './askContext'
+import { draftOffers } from './bar/draftOffers'
+import { PhotoConsentSheet } from './bar/PhotoConsentSheet'
+import type { Question } from './request/question'
+import { createLiveTurns } from './turn/createLiveTurns'
+import { createSender, type NotSent } from './turn/createSender'
+
+const problems: Partial<Record<NotSent, string>> = {
+  not_stored: "Couldn't save your question, so it wasn't sent. Free some space on this device and try again.",
+  withheld:
+    "Not sent: this question was written from data that you've deleted or no longer share. Type your own instead.",
+  photo_missing: 'That photo is no longer on this device. Attach it again.',
+  too_long: 'That question is too long to send.',
+}
+
+/** Keeps turns running whichever screen is in front, and lets any screen ask. */
+export function AskProvider({ children }: PropsWithChildren): ReactElement {
+  const sources = { stores: useStores(), ports: usePorts(), relay: useRelay(), session: useSession() }
+  const { haptic } = sources.ports
+  const navigator = useNavigator()
+  const [live] = useState(() => createLiveTurns(sources))
+  const [sender] = useState(() => createSender(live, sources))
+  const [offer] = useState(() => draftOffers(sources.stores.threads.drafts))
+  const [withPhoto, setWithPhoto] = useState<Question>()
+
+  useEffect(() => live.watch(), [live])
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && live.wake())
+    return () => subscription.remove()
+  }, [live])
+
+  async function send(question: Question): Promise<void> {
+    const result = await sender(question)
+    if (result === 'photo_not_allowed') return setWithPhoto(question)
+    if (result === 'no_consent') return navigator.navigate('Consent')
+    if (result === 'signed_out') return navigator.navigate('SignIn')
+    if (typeof result === 'string') return void (problems[result] && toast.failed(problems[result]))
+    haptic('select')
+    if (Keyboard.isVisible()) Keyboard.dismiss()
+    if (!question.threadId) navigator.navigate('Answer', { threadId: result.threadId })
+  }
+
+  const asking: Asking = {
+    ask: (text, { screen, reads = {} } = {}) =>
+      void send({ text, photo: null, buttonReads: reads, opening: screen && { screen, reads } }),
+    draft(text) {
+      offer(homePlace, text)
+      navigator.navigate('Tabs', { screen: 'Home' }, { pop: true })
+    },
+  }
+
+  return (
+    <AskContext value={{ live, send, offer }}>
+      <AskingContext value={asking}>{children}</AskingContext>
+      {withPhoto && <PhotoConsentSheet question={withPhoto} onClose={() => setWithPhoto(undefined)} />}
+    </AskContext>
+  )
+}

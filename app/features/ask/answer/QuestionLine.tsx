@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { Turn } from '../../../data/threads/turn'
+import { Button } from '../../../ui/Button'
+import { Text } from '../../../ui/Text'
+import { space } from '../../../ui/theme'
+import { Thumbnail } from '../Thumbnail'
+
+const foldedLines = 3
+
+export function QuestionLine({ question, photo }: Pick<Turn, 'question' | 'photo'>): ReactElement {
+  const [isOpen, setOpen] = useState(false)
+  const isLong = question.length > 320 || question.split('\n').length > 2 * foldedLines
+  return (
+    <View style={styles.line}>
+      {photo && <Thumbnail photo={photo} />}
+      <View style={styles.words}>
+        <Text selectable variant="secondary" tone="muted" numberOfLines={isLong && !isOpen ? foldedLines : undefined}>
+          {question}
+        </Text>
+        {isLong && (
+          <Button
+            small
+            kind="plain"
+            label={isOpen ? 'Fold' : 'Read all'}
+            aria-expanded={isOpen}
+            style={styles.fold}
+            onPress={() => setOpen(!isOpen)}
+          />
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.m },
+  words: { flex: 1, justifyContent: 'center' },
+  fold: { alignSelf: 'flex-start', marginStart: -space.m },
+})

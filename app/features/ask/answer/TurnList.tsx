@@ -1,0 +1,54 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import type { StoredTurn } from '../../../data/threads/turn'
+import { useReduceMotion } from '../../../ui/motion'
+import { TurnView } from './TurnView'
+
+type Props = { turns: StoredTurn[]; onReadEarlier: () => void; onDraft: (words: string) => void }
+
+/** The newest question starts at the top of the window, so that its answer grows downwards and nothing scrolls. */
+export function TurnList({ turns, onReadEarlier, onDraft }: Props): ReactElement {
+  const list = useRef<LegendListRef>(null)
+  const isStill = useReduceMotion()
+  const last = turns.length - 1
+  const [openedAt] = useState(last)
+  const newestId = turns[last]?.id
+  const shownId = useRef(newestId)
+
+  useEffect(() => {
+    if (shownId.current === newestId) return
+    shownId.current = newestId
+    void list.current?.scrollToIndex({ index: last, viewPosition: 0, animated: !isStill })
+  }, [newestId, last, isStill])
+
+  return (
+    <LegendList
+      ref={list}
+      data={turns}
+      extraData={newestId}
+      keyExtractor={({ id }) => id}
+      estimatedItemSize={600}
+      drawDistance={1500}
+      recycleItems={false}
+      initialScrollIndex={openedAt > 0 ? { index: openedAt, viewPosition: 0 } : undefined}
+      anchoredEndSpace={{ anchorIndex: last }}
+      maintainVisibleContentPosition
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={styles.list}
+      onStartReached={onReadEarlier}
+      renderItem={({ item, index }) => (
+        <TurnView
+          turn={item}
+          wasRetried={turns
+            .slice(index + 1)
+            .some(({ question, photo }) => question === item.question && photo === item.photo)}
+          onDraft={onDraft}
+        />
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } })

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { usePorts, useStores } from '../../../context'
+import type { Turn } from '../../../data/threads/turn'
+import { useStored } from '../../../data/useStored'
+import { Text } from '../../../ui/Text'
+import { space } from '../../../ui/theme'
+import { describeSent } from './describeSent'
+
+export function WhatWasSent({ turn }: { turn: Turn }): ReactElement {
+  const { records } = useStores()
+  const { now } = usePorts()
+  // The turn keeps only ids, so a deleted record leaves no title behind.
+  const { data: titles } = useStored(['records', 'sent', turn.id], async () =>
+    (await Promise.all(turn.sent.records.ids.map(records.get))).flatMap((record) => record?.title ?? []),
+  )
+  return (
+    <View style={styles.list}>
+      <Text heading={turn.screen?.title ? 3 : 2} variant="secondary" strong>
+        What was sent
+      </Text>
+      {titles &&
+        describeSent(turn, titles, now()).map(([name, account]) => (
+          <View key={name} accessible style={styles.line}>
+            <Text variant="footnote" tone="muted" style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="footnote" style={styles.account}>
+              {account}
+            </Text>
+          </View>
+        ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.s },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  name: { minWidth: 88 },
+  account: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+})

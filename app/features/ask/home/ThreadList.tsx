@@ -1,0 +1,62 @@
+import { LegendList } from '@legendapp/list/react-native'
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useDeferredValue, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStores } from '../../../context'
+import type { ThreadSummary } from '../../../data/threads/listThreads'
+import { EmptyState } from '../../../ui/EmptyState'
+import { layout } from '../../../ui/Page'
+import { SearchField } from '../../../ui/SearchField'
+import { space } from '../../../ui/theme'
+import { Unreadable } from '../Unreadable'
+import { Invitation } from './Invitation'
+import { SuggestionStrip } from './SuggestionStrip'
+import { ThreadRow } from './ThreadRow'
+import { ThreadSheet } from './ThreadSheet'
+
+export function ThreadList(): ReactElement {
+  const store = useStores().threads
+  const [typed, setTyped] = useState('')
+  const [chosen, choose] = useState<ThreadSummary>()
+  const search = useDeferredValue(typed.trim())
+  const { data, isError, isPlaceholderData, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: ['threads', 'list', search],
+    queryFn: ({ pageParam }) => store.list({ search, before: pageParam }),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: ({ next }) => next,
+    placeholderData: keepPreviousData,
+  })
+  const threads = data?.pages.flatMap((page) => page.threads)
+
+  if (isError) return <Unreadable what="your conversations" onRetry={refetch} />
+  if (!threads) return <View style={styles.list} />
+  if (threads.length === 0 && !typed && !search && !isPlaceholderData) return <Invitation />
+  return (
+    <>
+      <View style={[layout.column, styles.search]}>
+        <SearchField label="Search conversations" value={typed} onChangeText={setTyped} />
+      </View>
+      <LegendList
+        data={threads}
+        extraData={threads}
+        keyExtractor={({ id }) => id}
+        estimatedItemSize={68}
+        recycleItems
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.list}
+        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+        ListHeaderComponent={search ? null : <SuggestionStrip />}
+        ListFooterComponent={<View style={styles.end} />}
+        ListEmptyComponent={<EmptyState icon={SearchX} title="Nothing found" hint="Try other words, or fewer." />}
+        renderItem={({ item, index }) => (
+          <ThreadRow thread={item} isFirst={index === 0} isLast={index === threads.length - 1} onOptions={choose} />
+        )}
+      />
+      {chosen && <ThreadSheet thread={chosen} onClose={() => choose(undefined)} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, search: { paddingBottom: space.m }, end: { height: space.l } })

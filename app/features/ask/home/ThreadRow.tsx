@@ -1,0 +1,81 @@
+import { isSameDay } from 'date-fns/isSameDay'
+import { isSameYear } from 'date-fns/isSameYear'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CircleSlash from 'lucide-react-native/icons/circle-slash'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useStore } from 'zustand'
+import { usePorts } from '../../../context'
+import type { ThreadSummary } from '../../../data/threads/listThreads'
+import { isInFlight } from '../../../data/threads/turn'
+import { useNavigator } from '../../../routes'
+import { IconButton } from '../../../ui/Button'
+import { Divider } from '../../../ui/Card'
+import { layout } from '../../../ui/Page'
+import { Row } from '../../../ui/Row'
+import { radius, space, themedStyles } from '../../../ui/theme'
+import { useAsk } from '../askContext'
+import { Badge } from './Badge'
+import { glyphOf } from './glyphOf'
+
+type Props = { thread: ThreadSummary; isFirst: boolean; isLast: boolean; onOptions: (thread: ThreadSummary) => void }
+
+const answering = { words: 'Answering…', icon: Hourglass, tone: 'muted' } as const
+const unanswered = {
+  sending: answering,
+  streaming: answering,
+  cancelled: { words: 'Stopped', icon: CircleSlash, tone: 'muted' },
+  failed: { words: 'Failed', icon: CircleAlert, tone: 'danger' },
+} as const
+
+function formatMoment(moment: Date, now: Date, locale: string): string {
+  if (isSameDay(moment, now)) return moment.toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' })
+  const year = isSameYear(moment, now) ? undefined : 'numeric'
+  return moment.toLocaleDateString(locale, { day: 'numeric', month: 'short', year })
+}
+
+export function ThreadRow({ thread, isFirst, isLast, onOptions }: Props): ReactElement {
+  const styles = useStyles()
+  const navigator = useNavigator()
+  const { now, region } = usePorts()
+  const liveState = useStore(useAsk().live, (live) => live[thread.turnId]?.turn.state)
+  const state = liveState ?? (isInFlight(thread) ? 'failed' : thread.state)
+  const { words, ...badge } =
+    state === 'done' ? { words: thread.glance?.title, icon: glyphOf(thread.glance?.shape) } : unanswered[state]
+  const when = formatMoment(new Date(thread.updatedAt), now(), region().locale)
+  return (
+    <View style={layout.column}>
+      <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+        {!isFirst && <Divider inset={64} />}
+        <View style={styles.line}>
+          <Row
+            title={thread.title}
+            detail={words ? `${when} · ${words}` : when}
+            lines={2}
+            leading={<Badge {...badge} />}
+            style={styles.row}
+            onPress={() => navigator.navigate('Answer', { threadId: thread.id })}
+            onLongPress={() => onOptions(thread)}
+          />
+          <IconButton
+            label="Options"
+            accessibilityHint={thread.title}
+            icon={Ellipsis}
+            kind="quiet"
+            onPress={() => onOptions(thread)}
+          />
+        </View>
+      </View>
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { backgroundColor: colors.card, borderCurve: 'continuous' },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  line: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
+  row: { flex: 1, paddingEnd: 0 },
+}))

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query'
+import { countCharacters } from '@va/contract/characters'
+import { limits } from '@va/contract/limits'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState, type ReactElement } from 'react'
+import { useStores } from '../../../context'
+import type { ThreadSummary } from '../../../data/threads/listThreads'
+import { Button } from '../../../ui/Button'
+import { Field } from '../../../ui/Field'
+import { Notice } from '../../../ui/Notice'
+import { Sheet } from '../../../ui/Sheet'
+import { toast } from '../../../ui/toast'
+
+type Props = { thread: ThreadSummary; onClose: () => void }
+
+/** A little longer than the toast that offers Undo. */
+const undoMs = 10_000
+const most = limits.threadTitleCharacters
+
+function offerUndo(text: string, undo: () => Promise<unknown>): void {
+  const onPress = (): void => void undo().catch(() => toast.failed("Couldn't undo that. This device is out of space."))
+  toast.done(text, { label: 'Undo', onPress })
+}
+
+export function ThreadSheet({ thread: { id, title }, onClose }: Props): ReactElement {
+  const { threads } = useStores()
+  const [name, setName] = useState(title)
+  const error = countCharacters(name.trim()) > most ? `Use at most ${most} characters.` : undefined
+  const canRename = !error && name.trim() !== '' && name.trim() !== title
+  const { mutate, isPending, isError } = useMutation({
+    mutationFn: (change: () => Promise<void>) => change(),
+    onSuccess: onClose,
+  })
+
+  async function rename(): Promise<void> {
+    await threads.rename(id, name)
+    offerUndo('Conversation renamed', () => threads.rename(id, title))
+  }
+
+  async function remove(): Promise<void> {
+    await threads.hide(id)
+    // If this fails or the app closes first, the next launch finishes the job.
+    const purge = setTimeout(() => threads.purge(id).catch(() => {}), undoMs)
+    offerUndo('Conversation deleted', () => {
+      clearTimeout(purge)
+      return threads.unhide(id)
+    })
+  }
+
+  return (
+    <Sheet title="Conversation" onClose={onClose}>
+      <Field
+        label="Name"
+        value={name}
+        error={error}
+        enterKeyHint="done"
+        onChangeText={setName}
+        onSubmitEditing={() => canRename && mutate(rename)}
+      />
+      {isError && <Notice tone="danger" text="Couldn't save that. Free some space on this device and try again." />}
+      <Button kind="tinted" label="Rename" disabled={!canRename || isPending} onPress={() => mutate(rename)} />
+      <Button kind="danger" icon={Trash} label="Delete" disabled={isPending} onPress={() => mutate(remove)} />
+    </Sheet>
+  )
+}

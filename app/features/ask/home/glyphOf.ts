@@ -1,0 +1,26 @@
+import type { ComponentType } from '@va/contract/kit'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import ChartPie from 'lucide-react-native/icons/chart-pie'
+import ChefHat from 'lucide-react-native/icons/chef-hat'
+import Clapperboard from 'lucide-react-native/icons/clapperboard'
+import CloudSun from 'lucide-react-native/icons/cloud-sun'
+import Columns2 from 'lucide-react-native/icons/columns-2'
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import Table from 'lucide-react-native/icons/table'
+import type { Glyph } from '../../../ui/Icon'
+
+const glyphs: Partial<Record<ComponentType, Glyph>> = {
+  agenda: CalendarDays,
+  carousel: Clapperboard,
+  chart: ChartPie,
+  comparison: Columns2,
+  list: ListChecks,
+  map: MapPin,
+  recipe: ChefHat,
+  table: Table,
+  weather: CloudSun,
+}
+
+export const glyphOf = (shape: ComponentType = 'text'): Glyph => glyphs[shape] ?? LayoutDashboard

@@ -1,0 +1,101 @@
+import type { AskRequest } from '@va/contract/ask'
+import type { ScreenSpec } from '@va/contract/screen'
+import { createActor, toPromise, type Actor } from 'xstate'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import { isConsented } from '../../../data/threads/reads'
+import type { StoredTurn } from '../../../data/threads/turn'
+import type { Unsubscribe } from '../../../ports'
+import { answerFromRelay } from './answerFromRelay'
+import type { AskSources } from './askSources'
+import { conclude } from './conclude'
+import { endSession } from './endSession'
+import type { Progress } from './progress'
+import { refilled } from './refilled'
+import { turnMachine } from './turnMachine'
+
+/** It has `progress` for as long as it is in flight. */
+export type LiveTurn = { turn: StoredTurn; progress?: Progress; isUnsaved?: boolean }
+
+/** The turns that are in flight or have changed since their thread was opened, by id. They outlive navigation. */
+export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
+  of: (threadId: string) => LiveTurn[]
+  start: (turn: StoredTurn, body: AskRequest) => void
+  cancel: (turnId: string) => void
+  ended: (turnId: string) => Promise<unknown>
+  /** Tells the turns that the app is in front again. */
+  wake: () => void
+  /** Shows a turn's outcome at once, and marks it if it cannot also be stored. */
+  keep: (turn: StoredTurn) => Promise<void>
+  refill: (turn: StoredTurn, screen: ScreenSpec) => Promise<void>
+  /** Lets go of the thread's turns that the database holds just as well. */
+  release: (threadId: string) => void
+  /** Cancels turns as their consent or their thread goes, and all of them at the end. */
+  watch: () => Unsubscribe
+}
+
+export function createLiveTurns(sources: AskSources): LiveTurns {
+  const { stores, ports, session } = sources
+  const { setState, ...store } = createStore<Record<string, LiveTurn>>(() => ({}))
+  const actors = new Map<string, Actor<typeof turnMachine>>()
+  const all = (): LiveTurn[] => Object.values(store.getState())
+  const cancel = (turnId: string): void => actors.get(turnId)?.send({ type: 'cancel' })
+  const cancelIf = (test: (turn: StoredTurn) => boolean): void =>
+    all().forEach(({ turn }) => test(turn) && cancel(turn.id))
+  const forgetIf = (test: (live: LiveTurn) => boolean): void =>
+    setState(Object.fromEntries(Object.entries(store.getState()).filter(([, live]) => !test(live))), true)
+  const isWithdrawn = ({ reads }: StoredTurn): boolean => !isConsented(reads, stores.consent.getState())
+
+  async function keep(turn: StoredTurn): Promise<void> {
+    setState({ [turn.id]: { turn } })
+    await stores.threads.saveOutcome(turn).catch(() => setState({ [turn.id]: { turn, isUnsaved: true } }))
+  }
+
+  function start(turn: StoredTurn, body: AskRequest): void {
+    // Consent can go while the request is being built and stored.
+    if (isWithdrawn(turn)) return void keep({ ...turn, state: 'cancelled' })
+    const token = session.getState().current?.token ?? ''
+    const answering = answerFromRelay(body, token, sources)
+    const actor = createActor(turnMachine, { input: { answering, sentAt: new Date(turn.createdAt), now: ports.now } })
+    const streaming: StoredTurn = { ...turn, state: 'streaming' }
+    actors.set(turn.id, actor)
+    actor.subscribe((snapshot) => {
+      const { progress, ending } = snapshot.context
+      if (!ending)
+        return setState({ [turn.id]: { turn: snapshot.matches({ inFlight: 'sending' }) ? turn : streaming, progress } })
+      actors.delete(turn.id)
+      const { outcome, events } = conclude(progress, ending)
+      void keep({ ...turn, ...outcome })
+      for (const event of events) ports.analytics.track(event)
+      if (outcome.errorCode === 'unauthorized') endSession(turn, token, sources)
+    })
+    ports.analytics.track({ name: 'question_sent' })
+    actor.start()
+  }
+
+  return {
+    ...store,
+    start,
+    cancel,
+    keep,
+    of: (threadId) => all().filter(({ turn }) => turn.threadId === threadId),
+    async ended(turnId) {
+      const actor = actors.get(turnId)
+      return actor && toPromise(actor)
+    },
+    wake: () => actors.forEach((actor) => actor.send({ type: 'wake' })),
+    refill: async (turn, screen) => keep(await refilled(turn, screen, sources)),
+    release: (threadId) =>
+      forgetIf(({ turn, progress, isUnsaved }) => turn.threadId === threadId && !progress && !isUnsaved),
+    watch() {
+      const stops = [
+        stores.consent.subscribe(() => cancelIf(isWithdrawn)),
+        stores.threads.onRemoved((ids) => {
+          cancelIf(({ threadId }) => ids.has(threadId))
+          forgetIf(({ turn }) => ids.has(turn.threadId))
+        }),
+        () => cancelIf(() => true),
+      ]
+      return () => stops.forEach((stop) => stop())
+    },
+  }
+}
