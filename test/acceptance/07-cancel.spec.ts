@@ -9,7 +9,7 @@ test('Check 7: Cancel', async ({ page, app, model, alternate }) => {
   await expect(app.screen.getByText('Cancelled')).toBeVisible()
   await model.aborted
 
-  model.script({ chunks: ['{"title":"A day out","ui":[{"card":"Belém"},{"text":"Start at'], hang: true })
+  model.script({ chunks: ['{"title":"A day out","ui":[{"card":"Belém"},{"text":"Start at the'], hang: true })
   await app.button('Retry').click()
   await expect(app.screen.getByText('Start at')).toBeVisible()
   await app.button('Cancel').click()
