@@ -1,10 +1,12 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
+import { Platform } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { InstallContext, useSession } from './context'
+import { createAttribution } from './data/attribution'
 import { createQueryClient } from './data/createQueryClient'
 import { createRelayClient } from './data/relayClient'
 import { openSession } from './data/session'
@@ -49,9 +51,11 @@ function Launch({ ports }: { ports: Ports }): ReactElement {
       ports,
       relay: createRelayClient(ports.network),
       session: await openSession(ports.secureStore),
+      attribution: createAttribution(ports, Platform.select({ ios: 'ios', android: 'android', default: 'web' })),
     }),
     throwOnError: true,
   })
+  useEffect(() => install && ports.links.onOpened(install.attribution.notice), [install, ports])
   if (!install) return <Page />
   return (
     <InstallContext value={install}>

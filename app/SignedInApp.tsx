@@ -5,6 +5,7 @@ import { AccountContext, usePorts, type Account } from './context'
 import { createQueryClient } from './data/createQueryClient'
 import { useOpenAccount } from './data/useOpenAccount'
 import { ConsentScreen } from './features/settings/ConsentScreen'
+import { useMeasurement } from './features/settings/useMeasurement'
 import { TimerAlerts } from './host/TimerAlerts'
 import { Navigation } from './navigation'
 import { Page } from './ui/Page'
@@ -40,6 +41,7 @@ function OpenAccount({ account }: { account: Account }): ReactElement {
   const { database, consent } = account.stores
   const [queryClient] = useState(createQueryClient)
   const [hasChosen, setChosen] = useState(consent.getState().updatedAt !== undefined)
+  useMeasurement(consent)
   useEffect(
     () =>
       database.onChange(async (topic) => {

@@ -2,12 +2,13 @@ import { useQuery } from '@tanstack/react-query'
 import type { About } from '@va/contract/about'
 import { createContext, use, useEffect, useState, type Context } from 'react'
 import { useStore } from 'zustand'
+import type { Attribution } from './data/attribution'
 import type { Stores } from './data/openStores'
 import type { RelayClient } from './data/relayClient'
 import type { SessionStore } from './data/session'
 import type { Ports } from './ports'
 
-export type Install = { ports: Ports; relay: RelayClient; session: SessionStore }
+export type Install = { ports: Ports; relay: RelayClient; session: SessionStore; attribution: Attribution }
 
 export type Account = {
   stores: Stores

@@ -76,7 +76,7 @@ export const AskRequest = type({
     .narrow((text) => !Number.isNaN(Date.parse(text))),
   timeZone: '0 < string <= 64',
   locale: '0 < string <= 64',
-  'homeTown?': 'string <= 200',
+  'homeTown?': `string <= ${limits.homeTownCharacters}`,
   'temperature?': "'C' | 'F'",
   'history?': EarlierTurn.array().atMostLength(limits.historyTurns),
   'records?': SharedRecords,

@@ -2,6 +2,7 @@
 export const limits = {
   questionCharacters: 4000,
   threadTitleCharacters: 60,
+  homeTownCharacters: 200,
   historyTurns: 6,
   turnMs: 60_000,
   requestBytes: 8 * 1024 * 1024,

@@ -1,6 +1,58 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
-import { Page } from '../../ui/Page'
+import { useStore } from 'zustand'
+import { useAbout, useStores } from '../../context'
+import type { Choices } from '../../data/consent'
+import { useNavigator } from '../../routes'
+import { Group } from '../../ui/Group'
+import { Icon } from '../../ui/Icon'
+import { Page, PageScroll } from '../../ui/Page'
+import { Row } from '../../ui/Row'
+import { AccountGroup } from './AccountGroup'
+import { CalendarRow } from './CalendarRow'
+import { DeleteGroup } from './DeleteGroup'
+import { LinkRow } from './LinkRow'
+import { reportUnsaved } from './reportUnsaved'
+import { ChoiceToggle, describeRecipients, sharingChoices } from './SharingChoices'
+import { TrackingRow } from './TrackingRow'
+import { WeatherGroup } from './WeatherGroup'
 
 export function SettingsScreen(): ReactElement {
-  return <Page title="Settings" />
+  const { consent } = useStores()
+  const navigator = useNavigator()
+  const about = useAbout()
+  const choices = useStore(consent)
+  const choose = (change: Partial<Choices>): void => void consent.choose(change).catch(reportUnsaved)
+
+  return (
+    <Page title="Settings">
+      <PageScroll>
+        <Group title="What the AI may read" footer={describeRecipients(about)}>
+          {sharingChoices.map((name) => (
+            <ChoiceToggle key={name} name={name} choices={choices} onChange={choose} />
+          ))}
+        </Group>
+        <Group title="Calendar">
+          <CalendarRow />
+        </Group>
+        <WeatherGroup />
+        <Group title="Measurement">
+          <ChoiceToggle name="analytics" choices={choices} onChange={choose} />
+          <TrackingRow />
+        </Group>
+        <DeleteGroup />
+        <AccountGroup />
+        <Group title="About">
+          <Row
+            label="Credits"
+            title="Credits"
+            detail={`Film data${about ? `: ${about.films.name}` : ''}. Stock photography.`}
+            trailing={<Icon of={ChevronRight} tone="muted" size={18} />}
+            onPress={() => navigator.navigate('Credits')}
+          />
+          {about?.privacyUrl && <LinkRow title="Privacy policy" url={about.privacyUrl} />}
+        </Group>
+      </PageScroll>
+    </Page>
+  )
 }
