@@ -35,6 +35,17 @@ const grouped = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*$|^[1-9]\d?(?:,\d{2})+,\d
 const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/
 const longestNumeral = 40
 
+/** The mark in `1,234` or `1.234`, which may group thousands or start the decimals. */
+export const loneMarkOf = (written: string): string | undefined => loneMark.exec(written)?.[1]
+
+/** The digits before and after the decimal mark of an unsigned numeral. A lone mark counts as grouping. */
+export function splitNumeral(written: string): [whole: string, fraction: string] | undefined {
+  const decimal = grouped.test(written) ? null : /^(.*)([.,])(\d*)$/.exec(written)
+  const [, whole = written, decimalMark, fraction = ''] = decimal ?? []
+  const isWhole = ungrouped.test(whole) || (grouped.test(whole) && !(decimalMark && whole.includes(decimalMark)))
+  return isWhole ? [whole.replace(/\D/g, ''), fraction] : undefined
+}
+
 /** Builds an amount from the written digits, so that no float and no rounding is involved. */
 export function parseAmount(text: string, { currency, groupMark }: Notation = {}): AmountReading {
   const written = toAsciiNumeral(text)
@@ -42,23 +53,22 @@ export function parseAmount(text: string, { currency, groupMark }: Notation = {}
   if (written.length > longestNumeral || !/\d/.test(written)) return { problem: 'not_a_number' }
   if (/^[-−–] ?[\d.,]/.test(written)) return { problem: 'not_positive' }
 
-  const mark = loneMark.exec(written)?.[1]
+  const mark = loneMarkOf(written)
   const hasThirdDecimal = (decimalsByCurrency.get(currency ?? '') ?? 2) > 2
   if (mark && (mark !== groupMark || hasThirdDecimal)) return { problem: 'ambiguous' }
 
-  const decimal = grouped.test(written) ? null : /^(.*)([.,])(\d*)$/.exec(written)
-  const [, whole = written, decimalMark, fraction = ''] = decimal ?? []
-  const isWhole = ungrouped.test(whole) || (grouped.test(whole) && !(decimalMark && whole.includes(decimalMark)))
-  if (!isWhole) return { problem: 'not_a_number' }
+  const digits = splitNumeral(written)
+  if (!digits) return { problem: 'not_a_number' }
+  const [whole, fraction] = digits
   if (fraction.length > 2) return { problem: 'too_precise' }
 
-  const hundredths = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'))
+  const hundredths = Number(whole + fraction.padEnd(2, '0'))
   if (hundredths === 0) return { problem: 'not_positive' }
   return hundredths > largestAmount ? { problem: 'too_large' } : { amount: toAmount(hundredths) }
 }
 
 /** Phone keypads also type full-width, Arabic and Persian digits, narrow spaces and curly apostrophes. */
-const toAsciiNumeral = (text: string): string =>
+export const toAsciiNumeral = (text: string): string =>
   text
     .normalize('NFKC')
     .trim()
