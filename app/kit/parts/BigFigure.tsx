@@ -10,10 +10,16 @@ function variantFor(characters: number): TextVariant {
   return characters <= 17 ? 'title' : 'section'
 }
 
+/** `12.50 EUR` as its number and its unit, which keeps the space. Any other text stays whole. */
+export function splitUnit(text: string): [figure: string, unit?: string] {
+  const [, figure = text, unit] = /^([^\p{L}\s]*\d)( [^\d\s]+)$/u.exec(text) ?? []
+  return [figure, unit]
+}
+
 /** The value that a component leads with. A unit after a number is set quieter than the number. */
 export function BigFigure({ text }: { text: string }): ReactElement {
   const variant = variantFor(text.length * useTextScale())
-  const [, figure = text, unit] = /^([^\p{L}\s]*\d)( [^\d\s]+)$/u.exec(text) ?? []
+  const [figure, unit] = splitUnit(text)
   return (
     <Text variant={variant} tabular style={styles.figure}>
       {figure}

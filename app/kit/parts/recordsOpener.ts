@@ -1,3 +1,4 @@
+import type { Coverage } from '@va/contract/screen'
 import type { ViewProps } from '../host'
 
 export type OpenRecords = (title: string, labels?: string[]) => void
@@ -14,3 +15,6 @@ export function recordsOpener({
   const query = { ...props.spending, ...(coverage?.currency && { currency: coverage.currency }) }
   return (title, labels) => host.showRecords({ title, query, labels })
 }
+
+/** A total of only the `top` records of a query must not pass for the total of all. */
+export const totalNameOf = (coverage?: Coverage): string => (coverage?.of ? 'Total of these' : 'Total')

@@ -1,0 +1,70 @@
+import { joinLines } from '@va/contract/kit/fields'
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '../../ui/Card'
+import { Notice } from '../../ui/Notice'
+import { Text } from '../../ui/Text'
+import { useTextScale } from '../../ui/textScale'
+import { space } from '../../ui/theme'
+import type { Shown, ViewProps } from '../host'
+import { CardTitle } from '../parts/CardTitle'
+import { OriginMark } from '../parts/OriginMark'
+import { RecordsGap } from '../parts/RecordsGap'
+import { recordsOpener } from '../parts/recordsOpener'
+import { useContentWidth } from '../parts/useContentWidth'
+import { BarRows } from './BarRows'
+import { Donut } from './Donut'
+import { Plot } from './Plot'
+import { axisCharacter, plotFrame } from './plotFrame'
+import { readChart, speak } from './readChart'
+import { shapeOf } from './shapeOf'
+import { slicesOf } from './slicesOf'
+import { takeawayOf } from './takeawayOf'
+
+export function ChartView(view: ViewProps<'chart'>): ReactElement {
+  const { id, props, origin, coverage, host, isNew } = view
+  const { title, series, spending } = props
+  const [width, onLayout] = useContentWidth()
+  const textScale = useTextScale()
+  if (spending && series.length === 0)
+    return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
+
+  const chart = readChart(props, coverage)
+  const shape = shapeOf(props, chart, width / (axisCharacter * textScale))
+  const takeaway = takeawayOf(chart, view)
+  const heading = title?.trim() || (spending?.by && `Spending by ${spending.by}`)
+  const drawing = { chart, name: heading ?? 'Values', width, host, isNew, openRecords: recordsOpener(view) }
+
+  return (
+    <Card>
+      {heading ? (
+        <View style={styles.heading}>
+          <CardTitle title={heading} />
+          {takeaway ? (
+            <Text variant="secondary" tone="muted">
+              {takeaway}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+      <View style={styles.drawing} onLayout={onLayout}>
+        {shape === 'empty' && <Notice icon={ChartNoAxesColumn} text="Nothing to chart: every value is zero." />}
+        {shape === 'donut' && <Donut {...drawing} slices={slicesOf(series)} />}
+        {shape === 'rows' && <BarRows {...drawing} />}
+        {(shape === 'line' || shape === 'columns' || shape === 'histogram') && (
+          <Plot {...drawing} shape={shape} frame={plotFrame(series, shape, width, textScale)} />
+        )}
+      </View>
+      <OriginMark origin={origin} coverage={coverage} host={host} />
+    </Card>
+  )
+}
+
+ChartView.toText = ({ props, coverage }: Shown<'chart'>): string => {
+  const chart = readChart(props, coverage)
+  const total = coverage?.total === undefined ? undefined : `${chart.totalName}: ${chart.format(chart.total)}`
+  return joinLines(props.title, ...props.series.map((point) => speak(chart, point)), total)
+}
+
+const styles = StyleSheet.create({ heading: { gap: 2 }, drawing: { gap: space.s } })

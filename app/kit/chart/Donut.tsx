@@ -1,0 +1,103 @@
+import { arc, pie } from 'd3-shape'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+import { useTextScale } from '../../ui/textScale'
+import { space, useColors } from '../../ui/theme'
+import { Readout } from '../parts/Readout'
+import { DonutCentre, fitsInCentre } from './DonutCentre'
+import type { DrawingProps } from './drawing'
+import { Grow } from './Grow'
+import { Legend } from './Legend'
+import { speak } from './readChart'
+import { Scrubber } from './Scrubber'
+import type { Slice } from './slicesOf'
+import { useSelection } from './useSelection'
+
+const outerRadius = 108
+const innerRadius = 80
+const diameter = 2 * outerRadius
+
+const anglesOf = pie<number>().sortValues(null).padAngle(0.022)
+const outline = arc().cornerRadius(4)
+
+export function Donut({
+  chart,
+  name,
+  slices,
+  host,
+  isNew,
+  openRecords,
+}: DrawingProps & { slices: Slice[] }): ReactElement {
+  const colors = useColors()
+  const [selected, select] = useSelection(host, slices.length)
+  const isCentred = fitsInCentre(chart.format(chart.total), useTextScale())
+  const angles = anglesOf(slices.map(({ value }) => value / chart.total).filter((share) => share > 0))
+  const slice = selected === undefined ? undefined : slices[selected]
+
+  const indexAt = (x: number, y: number): number | undefined => {
+    const angle = Math.PI - Math.atan2(x - outerRadius, y - outerRadius)
+    const isInHole = Math.hypot(x - outerRadius, y - outerRadius) < innerRadius - space.l
+    return isInHole ? undefined : angles.find(({ endAngle }) => angle <= endAngle)?.index
+  }
+  const open = (index: number | undefined): void => {
+    const chosen = index === undefined ? undefined : slices[index]
+    const labels = chosen?.parts.map(({ label }) => label)
+    openRecords?.(chosen ? chart.nameOf(chosen) : name, labels)
+    select(undefined)
+  }
+  const readout = {
+    caption: slice ? chart.nameOf(slice) : chart.totalName,
+    figure: chart.format(slice?.value ?? chart.total),
+    onOpenRecords: openRecords && (() => open(selected)),
+  }
+  const spoken = slice ?? slices[0]
+
+  return (
+    <>
+      {!isCentred && <Readout {...readout} />}
+      <View style={styles.donut}>
+        <Grow aria-hidden way="round" isNew={isNew} style={StyleSheet.absoluteFill}>
+          <Svg width={diameter} height={diameter} viewBox={`${-outerRadius} ${-outerRadius} ${diameter} ${diameter}`}>
+            {angles.map((angle, i) => (
+              <Path
+                key={i}
+                d={outline({ ...angle, innerRadius, outerRadius }) ?? ''}
+                fill={colors.chart[i]}
+                opacity={slice && i !== selected ? 0.3 : 1}
+              />
+            ))}
+          </Svg>
+        </Grow>
+        <Scrubber
+          label={`${name}, pie chart`}
+          count={slices.length}
+          selected={selected}
+          resting={0}
+          spoken={spoken ? speak(chart, spoken) : ''}
+          indexAt={indexAt}
+          onSelect={select}
+          onOpen={openRecords && open}
+        />
+        {isCentred && <DonutCentre {...readout} />}
+      </View>
+      <Legend
+        chart={chart}
+        slices={slices}
+        selected={selected}
+        onPress={openRecords ? open : (index) => select(index === selected ? undefined : index)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  donut: {
+    width: diameter,
+    height: diameter,
+    marginVertical: space.xs,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+})

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Press } from '../../ui/Press'
+import { Text } from '../../ui/Text'
+import { scalable, useTextScale } from '../../ui/textScale'
+import { radius, size, space, themedStyles, useColors } from '../../ui/theme'
+import { directionOf, isRightToLeft } from '../parts/directionOf'
+import { ShowAll } from '../parts/ShowAll'
+import { useFold } from '../parts/useFold'
+import { ValueLine } from '../parts/ValueLine'
+import { speak, type Chart } from './readChart'
+import type { Slice } from './slicesOf'
+import { formatShare } from './takeawayOf'
+
+type Props = { chart: Chart; slices: Slice[]; selected?: number; onPress: (index: number) => void }
+
+/** Each slice with its value and share. What went into "Other" unfolds below it. */
+export function Legend({ chart, slices, selected, onPress }: Props): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  const others = slices.find(({ parts }) => parts.length > 1)?.parts ?? []
+  const fold = useFold(others.length, 0)
+  const showsShares = useTextScale() < 1.4 && !chart.format(0).endsWith('%')
+  return (
+    <View style={styles.legend}>
+      {slices.map((slice, i) => (
+        <Press
+          key={i}
+          label={`${speak(chart, slice)}, ${formatShare(slice.value, chart.total)} of the total`}
+          style={[styles.row, directionOf(slice.label), i === selected && styles.selected]}
+          onPress={() => onPress(i)}
+        >
+          <View style={[styles.dot, { backgroundColor: colors.chart[i] }]} />
+          <ValueLine name={chart.nameOf(slice)} figure={chart.format(slice.value)} />
+          {showsShares && (
+            <Text
+              variant="footnote"
+              tone="muted"
+              tabular
+              style={[styles.share, { textAlign: isRightToLeft(slice.label) ? 'left' : 'right' }]}
+            >
+              {formatShare(slice.value, chart.total)}
+            </Text>
+          )}
+        </Press>
+      ))}
+      {others.slice(0, fold.shown).map((point, i) => (
+        <View key={i} style={styles.other}>
+          <ValueLine name={chart.nameOf(point)} figure={chart.format(point.value)} tone="muted" />
+        </View>
+      ))}
+      <ShowAll fold={fold} />
+    </View>
+  )
+}
+
+const dot = 10
+
+const useStyles = themedStyles((colors) => ({
+  legend: { marginBottom: -space.s },
+  row: {
+    minHeight: size.target,
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.s,
+    marginHorizontal: -space.s,
+    borderRadius: radius.control,
+  },
+  selected: { backgroundColor: colors.fill },
+  dot: { width: dot, height: dot, borderRadius: radius.pill },
+  share: { minWidth: scalable(32), flexShrink: 0 },
+  other: { paddingVertical: 6, paddingLeft: dot + space.s },
+}))

@@ -1,0 +1,49 @@
+import { isDay, startOf } from '@va/contract/day'
+import type { PropsOf } from '@va/contract/kit'
+import { formatChartValue } from '@va/contract/kit/chart'
+import type { Coverage } from '@va/contract/screen'
+import { format } from 'date-fns/format'
+import { totalNameOf } from '../parts/recordsOpener'
+
+export type Point = PropsOf<'chart'>['series'][number]
+
+/** A chart's values and its wording. Labels are worded on demand, since few of thousands are ever shown. */
+export type Chart = {
+  series: Point[]
+  total: number
+  totalName: string
+  nameOf: (point: Point) => string
+  axisNameOf: (point: Point) => string
+  format: (value: number) => string
+}
+
+const periodNames = {
+  day: { full: 'EEE d MMM y', short: 'd MMM', withYear: 'd MMM y' },
+  week: { full: "'Week of' d MMM y", short: 'd MMM', withYear: 'd MMM y' },
+  month: { full: 'MMMM y', short: 'MMM', withYear: 'MMM y' },
+}
+
+function nameIn(pattern: string | undefined, { label }: Point): string {
+  const day = `${label}-01`.slice(0, 10)
+  return pattern && isDay(day) ? format(startOf(day), pattern) : label
+}
+
+/** Fourteen digits leave out the noise that adding floats makes. */
+export const sumOf = (points: Point[]): number =>
+  Number(points.reduce((sum, { value }) => sum + value, 0).toPrecision(14))
+
+export function readChart(props: PropsOf<'chart'>, coverage?: Coverage): Chart {
+  const { series, spending } = props
+  const patterns = spending?.by && spending.by !== 'category' ? periodNames[spending.by] : undefined
+  const isOneYear = series[0]?.label.slice(0, 4) === series.at(-1)?.label.slice(0, 4)
+  return {
+    series,
+    total: spending && coverage?.total !== undefined ? coverage.total / 100 : sumOf(series),
+    totalName: totalNameOf(coverage),
+    nameOf: (point) => nameIn(patterns?.full, point),
+    axisNameOf: (point) => nameIn(isOneYear || series.length <= 12 ? patterns?.short : patterns?.withYear, point),
+    format: (value) => formatChartValue(value, props),
+  }
+}
+
+export const speak = (chart: Chart, point: Point): string => `${chart.nameOf(point)}: ${chart.format(point.value)}`

@@ -1,0 +1,12 @@
+import { loneMarkOf, splitNumeral, toAsciiNumeral } from '@va/contract/money'
+
+export type DecimalMark = '.' | ','
+
+/** A number as people write it, with either decimal mark. `decimalMark` settles only `1,234` and `1.234`. */
+export function readNumber(text: string, decimalMark: DecimalMark): number | undefined {
+  const [, minus, digits = ''] = /^(?:([-−–])|\+)? ?(.*)$/s.exec(toAsciiNumeral(text)) ?? []
+  const parts = loneMarkOf(digits) === decimalMark ? digits.split(decimalMark) : splitNumeral(digits)
+  const value = Number(parts?.join('.'))
+  if (!Number.isFinite(value)) return undefined
+  return minus ? 0 - value : value
+}

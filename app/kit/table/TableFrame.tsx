@@ -1,0 +1,51 @@
+import { useId, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
+import { space, useColors } from '../../ui/theme'
+import { SidewaysScroll } from './sideways'
+import { useTableStyles, type Grid } from './tableStyles'
+
+type Props = PropsWithChildren<Grid & { label?: string; width: number }>
+
+/** Scrolls a wide table sideways. A fade shows that more columns follow, and a rule that some have passed. */
+export function TableFrame({ label, columns, isMirrored, width, children }: Props): ReactElement {
+  const { mirrored } = useTableStyles()
+  const { card, hairline } = useColors()
+  const fade = useId()
+  const [offset, setOffset] = useState(0)
+  const fullWidth = Math.max(
+    width,
+    columns.reduce((sum, { box }) => sum + box.minWidth, 0),
+  )
+  return (
+    <View style={[styles.frame, isMirrored && mirrored]}>
+      <SidewaysScroll onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}>
+        <View role="table" aria-label={label} style={{ width: fullWidth }}>
+          {children}
+        </View>
+      </SidewaysScroll>
+      {offset > 0 && (
+        <View style={[styles.edge, { left: columns[0]?.box.minWidth, width: 1, backgroundColor: hairline }]} />
+      )}
+      {fullWidth - width - offset > space.s && (
+        <View aria-hidden style={[styles.edge, styles.end]}>
+          <Svg width="100%" height="100%">
+            <Defs>
+              <LinearGradient id={fade}>
+                <Stop offset="0" stopColor={card} stopOpacity={0} />
+                <Stop offset="1" stopColor={card} />
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${fade})`} />
+          </Svg>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { marginHorizontal: -space.l },
+  edge: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  end: { right: 0, width: space.xl },
+})

@@ -1,0 +1,84 @@
+import { definitionOf } from '@va/contract/kit'
+import { formatAmount, toAmount } from '@va/contract/money'
+import { type } from 'arktype'
+import { useMemo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '../../ui/Card'
+import { useTextScale } from '../../ui/textScale'
+import { space } from '../../ui/theme'
+import type { Shown, ViewProps } from '../host'
+import { CardTitle } from '../parts/CardTitle'
+import { isRightToLeft } from '../parts/directionOf'
+import { OriginMark } from '../parts/OriginMark'
+import { Readout } from '../parts/Readout'
+import { RecordsGap } from '../parts/RecordsGap'
+import { recordsOpener, totalNameOf } from '../parts/recordsOpener'
+import { ShowAll } from '../parts/ShowAll'
+import { useContentWidth } from '../parts/useContentWidth'
+import { useFold } from '../parts/useFold'
+import { readViewState, useViewState } from '../useViewState'
+import { layOutColumns } from './layOutColumns'
+import { sortRows, type Sort } from './sortRows'
+import { TableFrame } from './TableFrame'
+import { TableHeader } from './TableHeader'
+import { TableRow } from './TableRow'
+
+const State = type({ 'sort?': type({ column: 'number.integer', descending: 'boolean' }).or('undefined') })
+
+/** Up, then down, then back to the order that it came in. */
+function nextSort(sort: Sort | undefined, column: number): Sort | undefined {
+  if (sort?.column !== column) return { column, descending: false }
+  return sort.descending ? undefined : { column, descending: true }
+}
+
+export function TableView(view: ViewProps<'table'>): ReactElement {
+  const { id, props, origin, coverage, host } = view
+  const { title, spending } = props
+  const [{ sort }, change] = useViewState(host, id, State)
+  const [contentWidth, onLayout] = useContentWidth()
+  const width = contentWidth + 2 * space.l
+  const textScale = useTextScale()
+  const fold = useFold(props.rows.length)
+  const rows = useMemo(() => (sort ? sortRows(props.rows, sort, host.locale) : props.rows), [props, sort, host])
+  const columns = useMemo(() => layOutColumns(props.columns, props.rows, width, textScale), [props, width, textScale])
+  if (spending && rows.length === 0)
+    return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
+
+  const openRecords = recordsOpener(view)
+  const grid = { columns, isMirrored: isRightToLeft(props.columns.join('')) }
+  const onSort = (column: number): void => {
+    host.haptic('select')
+    fold.restart()
+    change({ sort: nextSort(sort, column) })
+  }
+
+  return (
+    <Card>
+      <CardTitle title={title} />
+      {openRecords && coverage?.currency && coverage.total !== undefined ? (
+        <Readout
+          caption={totalNameOf(coverage)}
+          figure={formatAmount(toAmount(coverage.total), coverage.currency)}
+          onOpenRecords={() => openRecords(title ?? 'Spending')}
+        />
+      ) : null}
+      <View style={styles.table} onLayout={onLayout}>
+        <TableFrame {...grid} label={title} width={width}>
+          <TableHeader {...grid} sort={sort} onSort={onSort} />
+          {rows.slice(0, fold.shown).map((cells, i) => (
+            <TableRow key={i} {...grid} cells={cells} />
+          ))}
+        </TableFrame>
+        <ShowAll fold={fold} />
+      </View>
+      <OriginMark origin={origin} coverage={coverage} host={host} />
+    </Card>
+  )
+}
+
+TableView.toText = ({ id, props, host }: Shown<'table'>): string => {
+  const { sort } = readViewState(host, id, State)
+  return definitionOf('table').toText({ ...props, rows: sort ? sortRows(props.rows, sort, host.locale) : props.rows })
+}
+
+const styles = StyleSheet.create({ table: { marginVertical: -space.s } })
