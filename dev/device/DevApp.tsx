@@ -30,12 +30,20 @@ export function DevApp({ real }: { real: Ports }): ReactElement {
   return (
     <View style={styles.fill}>
       <View role="complementary" aria-label="Development" style={styles.panel}>
-        <Press label="Simulated phone" aria-expanded={isOpen} style={styles.strip} onPress={() => setOpen(!isOpen)}>
-          <Text variant="axis" tone="muted">
-            Simulated phone{isListening && ' · recording'}
-          </Text>
-          <Icon of={isOpen ? ChevronUp : ChevronDown} size={14} tone="muted" />
-        </Press>
+        <View style={styles.strips}>
+          <Press label="Simulated phone" aria-expanded={isOpen} style={styles.strip} onPress={() => setOpen(!isOpen)}>
+            <Text variant="axis" tone="muted">
+              Simulated phone{isListening && ' · recording'}
+            </Text>
+            <Icon of={isOpen ? ChevronUp : ChevronDown} size={14} tone="muted" />
+          </Press>
+
+          <Press role="link" label="Gallery" style={styles.strip} onPress={() => location.assign('/gallery')}>
+            <Text variant="axis" tone="accent">
+              Gallery
+            </Text>
+          </Press>
+        </View>
         {isOpen && <PhonePanel phone={phone} speech={speech} />}
       </View>
       <App ports={ports} />
@@ -46,6 +54,7 @@ export function DevApp({ real }: { real: Ports }): ReactElement {
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   panel: { maxHeight: '45%', backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.hairline },
+  strips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xl },
   strip: {
     minHeight: 24,
     flexDirection: 'row',

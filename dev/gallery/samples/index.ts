@@ -2,6 +2,23 @@ import type { ComponentType } from '@va/contract/kit'
 import type { Samples } from '../sample'
 import { agenda } from './agenda'
 import { weather } from './weather'
+import { button } from './button'
+import { card } from './card'
+import { chart } from './chart'
+import { comparison } from './comparison'
+import { list } from './list'
+import { table } from './table'
+import { text } from './text'
 
 /** A type that is not listed here still shows, with its definition's example. */
-export const samples: { [T in ComponentType]?: Samples<T> } = { weather, agenda }
+export const samples: { [T in ComponentType]?: Samples<T> } = {
+  button,
+  card,
+  chart,
+  comparison,
+  list,
+  table,
+  text,
+  weather,
+  agenda,
+}

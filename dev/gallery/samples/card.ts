@@ -1,0 +1,18 @@
+import { longLabel, longWord, type Samples } from '../sample'
+
+export const card: Samples<'card'> = {
+  'One item': { props: { title: 'Choose the e-bike' } },
+  'No image': { props: { title: 'Monthly payment', value: '351.35 EUR', body: 'Over five years.', image: 'missing' } },
+  'From records': {
+    props: { title: 'Coffee', value: '1,204.50 EUR', spending: { match: 'coffee' } },
+    origin: 'records',
+    coverage: { count: 312, from: '2027-01-01', to: '2027-03-31', currency: 'EUR', total: 120450 },
+  },
+  'No match': {
+    props: { title: 'Sailing', spending: { category: 'Sailing' } },
+    origin: 'records',
+    coverage: { gap: 'no_match', categories: ['Groceries', 'Eating out', 'Bills', longLabel] },
+  },
+  'Long labels': { props: { title: longLabel, value: '1,234,567,890,123.45 EUR', body: longWord } },
+  'Right to left': { props: { title: 'برج خليفة', value: '828 متراً', body: 'أطول مبنى في العالم.' } },
+}

@@ -1,0 +1,93 @@
+import { shiftDay } from '@va/contract/day'
+import type { PropsOf } from '@va/contract/kit'
+import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
+import { limits } from '@va/contract/limits'
+import { longLabel, longWord, times, type Samples } from '../sample'
+
+type Props = PropsOf<'chart'>
+
+const series = (values: Record<string, number>): Props['series'] =>
+  Object.entries(values).map(([label, value]) => ({ label, value }))
+
+const march = { from: '2027-03-01', to: '2027-03-31' }
+const categories = series({
+  Groceries: 212.15,
+  'Eating out': 97.5,
+  Bills: 92.34,
+  Transport: 76.4,
+  Fun: 24,
+  Health: 14.9,
+  Gifts: 12.5,
+})
+const days = times(31, (i) => ({
+  label: shiftDay(march.from, i),
+  value: i % 5 === 3 ? 0 : ((i * 3701) % 8900) / 100 + 4,
+}))
+const prices = times(limits.rows, (i) => ({
+  label: `Day ${i + 1}`,
+  value: Math.round(900 + i / 6 + 140 * Math.sin(i / 310) + 45 * Math.sin(i / 47) + 12 * Math.sin(i / 5)),
+}))
+const lengthy = series({ [longLabel]: 1_250_000_000, [longWord]: 480_000_000.25, Short: 3 })
+const arabic = series({ الإيجار: 3200, الطعام: 1450, المواصلات: 600 })
+
+const spent = (kind: Props['kind'], by: SpendingQuery['by'], series: Props['series']): Samples<'chart'>[string] => ({
+  props: { kind, series, unit: 'EUR', spending: { ...march, by } },
+  origin: 'records',
+  coverage: {
+    ...march,
+    count: 48,
+    currency: 'EUR',
+    total: series.reduce((sum, { value }) => sum + Math.round(value * 100), 0),
+  },
+})
+
+export const chart: Samples<'chart'> = {
+  'Spending as a pie': spent('pie', 'category', categories),
+  'Spending as bars': spent('bar', 'category', categories),
+  'Spending by day': spent('bar', 'day', days),
+  Line: {
+    props: {
+      kind: 'line',
+      title: 'Savings pass 20,000 in year five',
+      unit: 'EUR',
+      series: series({
+        Start: 2000,
+        'Year 1': 5780,
+        'Year 2': 8350,
+        'Year 3': 13895,
+        'Year 4': 16074,
+        'Year 5': 22640,
+      }),
+    },
+  },
+  Pie: {
+    props: {
+      kind: 'pie',
+      title: 'Air is mostly nitrogen',
+      unit: '%',
+      series: series({ Nitrogen: 78.08, Oxygen: 20.95, Argon: 0.93, 'Carbon dioxide': 0.04 }),
+    },
+  },
+  'Negative pie': {
+    props: { kind: 'pie', title: 'Profit by shop', series: series({ North: 42, South: -18, Web: 27 }) },
+  },
+  'Negative rows': {
+    props: { kind: 'bar', unit: '%', series: series({ 'Consumer electronics': 12.5, 'Printed newspapers': -8 }) },
+  },
+  Zeros: { props: { kind: 'bar', title: 'Rainy days', series: series({ June: 0, July: 0 }) } },
+  'One item': { props: { kind: 'pie', unit: 'h', series: series({ Sleep: 8 }) } },
+  'Many items': { props: { kind: 'line', title: 'Share price', unit: 'USD', series: prices } },
+  'Many bars': { props: { kind: 'bar', title: 'Visitors', series: prices.slice(0, 365) } },
+  'Long labels': { props: { kind: 'bar', title: longLabel, unit: 'kilowatt-hours', series: lengthy } },
+  'Long labels on a pie': { props: { kind: 'pie', unit: 'EUR', series: lengthy } },
+  'Long labels on a line': { props: { kind: 'line', series: lengthy } },
+  'Right to left': {
+    props: {
+      kind: 'bar',
+      title: 'المصروفات الشهرية',
+      unit: 'AED',
+      series: [...arabic, ...series({ 'الكهرباء والماء والإنترنت': 540 })],
+    },
+  },
+  'Right to left pie': { props: { kind: 'pie', title: 'المصروفات الشهرية', series: arabic } },
+}
