@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from './Appear'
 import { IconButton } from './Button'
+import { AboveKeyboard } from './keyboard'
 import { Text } from './Text'
 import { floating, radius, space, themedStyles } from './theme'
 import { useIsWide } from './useIsWide'
@@ -17,24 +18,26 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const isWide = useIsWide()
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <View
-        style={[
-          styles.stage,
-          isWide && styles.centred,
-          { paddingTop: insets.top + space.l, paddingBottom: Math.max(insets.bottom, space.s) },
-        ]}
-      >
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-        <Appear style={styles.sheet} onAccessibilityEscape={onClose}>
-          <View style={styles.head}>
-            <Text heading={2} variant="section" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton label="Close" icon={X} kind="quiet" onPress={onClose} />
-          </View>
-          <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
-        </Appear>
-      </View>
+      <AboveKeyboard>
+        <View
+          style={[
+            styles.stage,
+            isWide && styles.centred,
+            { paddingTop: insets.top + space.l, paddingBottom: Math.max(insets.bottom, space.s) },
+          ]}
+        >
+          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <Appear style={styles.sheet} onAccessibilityEscape={onClose}>
+            <View style={styles.head}>
+              <Text heading={2} variant="section" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon={X} kind="quiet" onPress={onClose} />
+            </View>
+            <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+          </Appear>
+        </View>
+      </AboveKeyboard>
     </Modal>
   )
 }

@@ -8,14 +8,14 @@ import { isInFlight } from '../../data/threads/turn'
 import type { ScreenProps } from '../../routes'
 import { EmptyState } from '../../ui/EmptyState'
 import { AboveKeyboard } from '../../ui/keyboard'
-import { Page } from '../../ui/Page'
+import { Page, PageScroll } from '../../ui/Page'
 import { Announcer } from './answer/Announcer'
 import { StepBar } from './answer/StepBar'
 import { TurnList } from './answer/TurnList'
 import { useThread } from './answer/useThread'
 import { useAsk } from './askContext'
 import { AskBar } from './bar/AskBar'
-import { Unreadable } from './Unreadable'
+import { Unreadable } from '../../ui/Unreadable'
 
 export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): ReactElement {
   const { threadId } = route.params
@@ -39,7 +39,11 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
 
   return (
     <Page title="Answer" onBack={navigation.goBack}>
-      {isError && <Unreadable what="this conversation" onRetry={readAgain} />}
+      {isError && (
+        <PageScroll>
+          <Unreadable what="this conversation" onRetry={readAgain} />
+        </PageScroll>
+      )}
       {isPending || isError ? null : turns.length === 0 ? (
         <EmptyState
           icon={MessageSquareOff}

@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/EmptyState'
 import { Page, PageScroll } from '../../ui/Page'
 import { EditorForm } from './editor/EditorForm'
 import { startEditing } from './editor/startEditing'
-import { Unreadable } from './Unreadable'
+import { Unreadable } from '../../ui/Unreadable'
 
 export function RecordEditorScreen({ route, navigation }: ScreenProps<'RecordEditor'>): ReactElement {
   const { records } = useStores()
@@ -21,7 +21,7 @@ export function RecordEditorScreen({ route, navigation }: ScreenProps<'RecordEdi
   return (
     <Page title="Record" onBack={navigation.goBack}>
       <PageScroll>
-        {isError && <Unreadable onRetry={refetch} />}
+        {isError && <Unreadable what="your records" onRetry={refetch} />}
         {data && <EmptyState icon={SearchX} title="This record is no longer here" hint="Go back to see the others." />}
       </PageScroll>
     </Page>

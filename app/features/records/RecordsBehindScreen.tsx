@@ -11,7 +11,7 @@ import { Page, PageScroll } from '../../ui/Page'
 import { space } from '../../ui/theme'
 import { RecordList } from './list/RecordList'
 import { Totals } from './list/Totals'
-import { Unreadable } from './Unreadable'
+import { Unreadable } from '../../ui/Unreadable'
 import { useToday } from './useToday'
 
 export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsBehind'>): ReactElement {
@@ -27,7 +27,7 @@ export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsB
     <Page title={title} onBack={navigation.goBack}>
       {isError && (
         <PageScroll>
-          <Unreadable onRetry={refetch} />
+          <Unreadable what="your records" onRetry={refetch} />
         </PageScroll>
       )}
       {data && (

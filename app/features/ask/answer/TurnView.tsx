@@ -1,3 +1,4 @@
+import type { KitComponent } from '@va/contract/screen'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -27,6 +28,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft }: Props): ReactEle
   const progress = current?.progress
   const viewState = useStoredViewState(`turn/${id}`, turn.viewState, (values) => threads.saveViewState(id, values))
   const screen = progress ? screenSoFar(progress) : turn.screen
+  const isFresh = (component: KitComponent): boolean => !screen?.components.includes(component)
 
   return (
     <View testID="turn" style={[layout.column, styles.turn]}>
@@ -41,7 +43,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft }: Props): ReactEle
           placeholders={progress && new Map(afterGaps(progress).map((next) => [next, <SkeletonCard key={next} />]))}
           onAsk={(text) => send({ text, photo: null, threadId, buttonReads: reads })}
           onDraft={onDraft}
-          onRefilled={(filled) => void live.refill(turn, filled)}
+          onRefilled={({ components }) => live.refill(turn, components.filter(isFresh))}
         >
           {progress && <Skeleton hasTitle={screen.title !== ''} hasContent={screen.components.length > 0} />}
         </HostedScreen>

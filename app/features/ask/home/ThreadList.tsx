@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native'
 import { useStores } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
 import { EmptyState } from '../../../ui/EmptyState'
-import { layout } from '../../../ui/Page'
+import { layout, PageScroll } from '../../../ui/Page'
 import { SearchField } from '../../../ui/SearchField'
 import { space } from '../../../ui/theme'
-import { Unreadable } from '../Unreadable'
+import { Unreadable } from '../../../ui/Unreadable'
 import { Invitation } from './Invitation'
 import { SuggestionStrip } from './SuggestionStrip'
 import { ThreadRow } from './ThreadRow'
@@ -29,7 +29,12 @@ export function ThreadList(): ReactElement {
   })
   const threads = data?.pages.flatMap((page) => page.threads)
 
-  if (isError) return <Unreadable what="your conversations" onRetry={refetch} />
+  if (isError)
+    return (
+      <PageScroll>
+        <Unreadable what="your conversations" onRetry={refetch} />
+      </PageScroll>
+    )
   if (!threads) return <View style={styles.list} />
   if (threads.length === 0 && !typed && !search && !isPlaceholderData) return <Invitation />
   return (

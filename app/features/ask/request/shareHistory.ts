@@ -7,6 +7,7 @@ import type { Stores } from '../../../data/openStores'
 import { isPrivate, joinReads, type Reads } from '../../../data/threads/reads'
 import type { Conversation } from '../../../data/threads/readThread'
 import type { Filling, Opening, Sent, Turn } from '../../../data/threads/turn'
+import { inSlot } from '../turn/progress'
 import { mayShare } from './mayShare'
 
 type Earlier = Pick<Turn, 'question' | 'buttonReads' | 'reads' | 'screen'> & {
@@ -29,7 +30,7 @@ async function shareScreen(
     const { query, reads } = filling.find((each) => each.query.id === component.id) ?? {}
     if (!deviceSourceOf(component)) components.push(component)
     else if (reads && (await mayShare(reads, stores))) {
-      components.push(...screen.components.filter(({ id }) => id === component.id || id.startsWith(`${component.id}:`)))
+      components.push(...inSlot(component.id, screen.components))
       filled.push(reads)
     } else if (query) components.push(query)
   }

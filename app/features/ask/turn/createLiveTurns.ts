@@ -1,5 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
-import type { ScreenSpec } from '@va/contract/screen'
+import type { KitComponent } from '@va/contract/screen'
 import { createActor, toPromise, type Actor } from 'xstate'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { isConsented } from '../../../data/threads/reads'
@@ -26,7 +26,7 @@ export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
   wake: () => void
   /** Shows a turn's outcome at once, and marks it if it cannot also be stored. */
   keep: (turn: StoredTurn) => Promise<void>
-  refill: (turn: StoredTurn, screen: ScreenSpec) => Promise<void>
+  refill: (turn: StoredTurn, fresh: KitComponent[]) => Promise<void>
   /** Lets go of the thread's turns that the database holds just as well. */
   release: (threadId: string) => void
   /** Cancels turns as their consent or their thread goes, and all of them at the end. */
@@ -48,6 +48,11 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
   async function keep(turn: StoredTurn): Promise<void> {
     setState({ [turn.id]: { turn } })
     await stores.threads.saveOutcome(turn).catch(() => setState({ [turn.id]: { turn, isUnsaved: true } }))
+  }
+
+  async function ended(turnId: string): Promise<unknown> {
+    const actor = actors.get(turnId)
+    return actor && toPromise(actor)
   }
 
   function start(turn: StoredTurn, body: AskRequest): void {
@@ -78,12 +83,14 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
     cancel,
     keep,
     of: (threadId) => all().filter(({ turn }) => turn.threadId === threadId),
-    async ended(turnId) {
-      const actor = actors.get(turnId)
-      return actor && toPromise(actor)
-    },
+    ended,
     wake: () => actors.forEach((actor) => actor.send({ type: 'wake' })),
-    refill: async (turn, screen) => keep(await refilled(turn, screen, sources)),
+    async refill(shown, fresh) {
+      // Connect can be pressed while the rest of the answer is still arriving.
+      await ended(shown.id)
+      const { screen, ...turn } = store.getState()[shown.id]?.turn ?? shown
+      if (screen) await keep({ ...turn, screen, ...(await refilled({ ...turn, screen }, fresh, sources)) })
+    },
     release: (threadId) =>
       forgetIf(({ turn, progress, isUnsaved }) => turn.threadId === threadId && !progress && !isUnsaved),
     watch() {

@@ -35,6 +35,10 @@ export const noProgress: Progress = { provider: null, step: 'sending', title: ''
 /** A draft and the component that replaces it share an id, so the text is not drawn twice. */
 export const slotId = (index: number): string => `c${index}`
 
+/** The component with this id, and those that filling added to it for further currencies. */
+export const inSlot = (id: string, components: KitComponent[]): KitComponent[] =>
+  components.filter((each) => each.id.split(':')[0] === id)
+
 export function advance(progress: Progress, event: ProgressEvent): Progress {
   switch (event.type) {
     case 'start':

@@ -1,14 +1,20 @@
-import type { ScreenSpec } from '@va/contract/screen'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen'
 import type { FillSources } from '../../../data/fill/fillComponent'
-import type { Filling, StoredTurn } from '../../../data/threads/turn'
+import type { Filling, Turn } from '../../../data/threads/turn'
 import { readsToFill } from './fillSlot'
+import { inSlot } from './progress'
 
-/** The turn with a screen that was filled again. Its queries stay the model's, since a chosen category is private. */
-export async function refilled(turn: StoredTurn, screen: ScreenSpec, sources: FillSources): Promise<StoredTurn> {
-  const changed = screen.components.filter((each) => !turn.screen?.components.includes(each)).map(({ id }) => id)
+/** Puts in components that were filled again. The queries stay the model's, since a chosen category is private. */
+export async function refilled(
+  { screen, filling }: { screen: ScreenSpec; filling: Filling[] },
+  fresh: KitComponent[],
+  sources: FillSources,
+): Promise<Partial<Turn>> {
+  const isFresh = (id: string): boolean => fresh.some((each) => each.id === id)
   const renew = async ({ query, reads }: Filling): Promise<Filling> => ({
     query,
-    reads: changed.includes(query.id) ? await readsToFill(query, sources).catch(() => reads) : reads,
+    reads: isFresh(query.id) ? await readsToFill(query, sources).catch(() => reads) : reads,
   })
-  return { ...turn, screen, filling: await Promise.all(turn.filling.map(renew)) }
+  const components = screen.components.flatMap((each) => (isFresh(each.id) ? inSlot(each.id, fresh) : each))
+  return { screen: { ...screen, components }, filling: await Promise.all(filling.map(renew)) }
 }

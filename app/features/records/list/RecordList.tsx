@@ -8,7 +8,7 @@ import { Divider } from '../../../ui/Card'
 import { layout } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
 import { radius, space, themedStyles } from '../../../ui/theme'
-import { Unreadable } from '../Unreadable'
+import { Unreadable } from '../../../ui/Unreadable'
 import { RecordRow } from './RecordRow'
 import { useRecordPages, type RecordSource } from './useRecordPages'
 
@@ -43,7 +43,7 @@ export function RecordList({ source, today, header, empty }: Props): ReactElemen
       ListHeaderComponent={<View style={layout.column}>{header}</View>}
       ListFooterComponent={
         <View style={[layout.column, { paddingBottom: insets.bottom + space.xl }]}>
-          {state === 'failed' && <Unreadable onRetry={retry} />}
+          {state === 'failed' && <Unreadable what="your records" onRetry={retry} />}
           {state === 'read' && records.length === 0 && empty}
         </View>
       }
