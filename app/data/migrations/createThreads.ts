@@ -6,6 +6,7 @@ export const createThreads = [
     updated_at TEXT NOT NULL,
     last_position INTEGER NOT NULL,
     is_hidden INTEGER NOT NULL,
+    name_words TEXT,
     opening TEXT
   ) STRICT`,
   'CREATE INDEX threads_newest_first ON threads (is_hidden, last_position)',

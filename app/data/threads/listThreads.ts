@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, lt, sql } from 'drizzle-orm'
+import { and, desc, eq, exists, lt, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../database'
 import { fold } from '../records/words'
@@ -24,14 +24,17 @@ export type ThreadPage = { threads: ThreadSummary[]; next?: number }
 const pageSize = 30
 const searched = alias(turns, 'searched')
 
-/** Newest first. A search finds the threads that hold every word, in any question or answer. */
+/** Newest first. A search finds the threads that hold every word, in their name or any question or answer. */
 export async function listThreads(db: Db, { search = '', before }: ThreadQuery): Promise<ThreadPage> {
   const hasEachWord = (fold(search).match(/\S+/g) ?? []).map((word) =>
-    exists(
-      db
-        .select({ position: searched.position })
-        .from(searched)
-        .where(and(eq(searched.threadId, threads.id), sql`instr(${searched.words}, ${word})`)),
+    or(
+      sql`instr(${threads.nameWords}, ${word})`,
+      exists(
+        db
+          .select({ position: searched.position })
+          .from(searched)
+          .where(and(eq(searched.threadId, threads.id), sql`instr(${searched.words}, ${word})`)),
+      ),
     ),
   )
   const { id, title, updatedAt, lastPosition: position } = threads

@@ -1,6 +1,7 @@
 import { and, count, eq, type SQL } from 'drizzle-orm'
 import type { Files, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../database'
+import { fold } from '../records/words'
 import { listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
 import { openDrafts, type Drafts } from './openDrafts'
 import { readConversation, readTurns, type Conversation, type TurnPage } from './readThread'
@@ -79,7 +80,7 @@ export async function openThreads(database: Database, files: Files, newId: () =>
       await write((db) =>
         db
           .update(threads)
-          .set({ title: threadTitle(title) })
+          .set({ title: threadTitle(title), nameWords: fold(title) })
           .where(eq(threads.id, threadId)),
       )
     },

@@ -18,6 +18,8 @@ export const threads = sqliteTable('threads', {
   lastPosition: integer('last_position').notNull(),
   /** Deleted, but Undo can still bring it back. */
   isHidden: integer('is_hidden', { mode: 'boolean' }).notNull(),
+  /** What a search reads of a name that the user gave it. */
+  nameWords: text('name_words'),
   opening: text(json).$type<Opening>(),
 })
 

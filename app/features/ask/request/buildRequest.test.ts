@@ -1,0 +1,167 @@
+import { AskRequest } from '@va/contract/ask'
+import { toAmount } from '@va/contract/money'
+import { expect, test } from 'vitest'
+import { component, openAsking, start } from '../../../../test/support/openAsking'
+import { fillComponent } from '../../../data/fill/fillComponent'
+import { fromElsewhere } from '../../../data/threads/reads'
+import { askedAgain } from './question'
+
+type Asking = Awaited<ReturnType<typeof openAsking>>
+
+const spent = (category: string, currency = 'EUR') =>
+  ({ kind: 'spending', title: category, category, amount: toAmount(1000), currency, date: '2027-03-10' }) as const
+const quoting = [component(0, 'text', { text: 'It says MARKER.' })]
+const byCategory = [component(0, 'chart', { kind: 'bar', spending: { by: 'category' } })]
+
+async function withEverySource() {
+  const app = await openAsking()
+  await app.stores.records.save('secret', spent('MARKER'))
+  await app.stores.settings.update({ calendarConnected: true })
+  app.device.events.push({ title: 'MARKER', start: app.device.now, end: app.device.now, allDay: false })
+  await app.stores.files.write('photo-1.jpg', Buffer.from('pixels'))
+  return app
+}
+
+test('a source that is off is named as off, and nothing of it is sent', async () => {
+  const { body, reads } = await (await withEverySource()).ask('How much did I spend on marker?')
+  expect(body).toMatchObject({ records: { status: 'off' }, calendar: { status: 'off' }, locale: 'en-GB' })
+  expect(JSON.stringify(body)).not.toContain('MARKER')
+  expect(reads).toEqual({})
+})
+
+test('a spending question carries 20 records and exact totals, and its follow-up does too', async () => {
+  const app = await openAsking({ shareRecords: true, shareCalendar: true })
+  await app.stores.settings.update({ homeTown: ' Graz ' })
+  expect((await app.ask('How much did I spend?')).body.records).toEqual({ status: 'empty' })
+  for (let i = 0; i < 30; i++) await app.stores.records.save(`r${i}`, spent('Food'))
+  expect((await app.ask('Why is the sky blue?')).body.records).toMatchObject({ items: [] })
+
+  const { threadId } = await app.ask('How much did I spend?')
+  const { body, sent } = await app.ask('And before that?', { threadId })
+  expect(AskRequest.allows(body)).toBe(true)
+  expect(body).toMatchObject({ homeTown: 'Graz', records: { omitted: 10 }, calendar: { status: 'not_connected' } })
+  expect(body.records?.items).toHaveLength(20)
+  expect(body.records?.totals).toContainEqual({ currency: 'EUR', amount: '300.00', count: 30 })
+  expect(JSON.stringify(sent)).not.toContain('Food')
+})
+
+test('history is the last six finished turns', async () => {
+  const app = await openAsking()
+  const { threadId } = await app.ask('1')
+  for (const question of '234567') await app.ask(question, { threadId })
+  app.live.cancel((await app.begin('cancelled', { threadId })).turn.id)
+  const { body } = await app.ask('8', { threadId })
+  expect(body.history?.map(({ question }) => question)).toEqual([...'234567'])
+})
+
+const withdrawals = [
+  ['shareRecords', 'is turned off', (app: Asking) => app.stores.consent.choose({ shareRecords: false })],
+  ['shareCalendar', 'is turned off', (app: Asking) => app.stores.consent.choose({ shareCalendar: false })],
+  ['sharePhotos', 'is turned off', (app: Asking) => app.stores.consent.choose({ sharePhotos: false })],
+  ['shareRecords', 'stays on and the record is deleted', (app: Asking) => app.stores.records.remove('secret')],
+] as const
+
+test.each(withdrawals)('once %s %s, all that was written from it is withheld', async (toggle, _, withdraw) => {
+  const app = await withEverySource()
+  const { threadId } = await app.ask('Before sharing')
+  await app.stores.consent.choose({ [toggle]: true })
+  const first = await app.ask('About marker', { threadId, photo: toggle === 'sharePhotos' ? 'photo-1.jpg' : null })
+  // From here on, the model reads it only by way of earlier turns.
+  app.device.events.length = 0
+  const pressed = await app.ask('More on MARKER', { threadId, buttonReads: first.reads }, quoting)
+  const typed = await app.ask('Go on', { threadId }, quoting)
+  expect(typed.body.history?.at(-1)).toMatchObject({ question: 'More on MARKER', fromButton: true, private: true })
+
+  await withdraw(app)
+  const { body, reads } = await app.ask('Again', { threadId })
+  expect(body.history).toEqual([
+    { question: 'Before sharing', screen: expect.anything() },
+    { question: 'About marker' },
+    { question: 'Go on' },
+  ])
+  expect(JSON.stringify(body)).not.toContain('MARKER')
+  expect(reads).toEqual({})
+  expect(await app.send('', askedAgain(pressed))).toBe('withheld')
+})
+
+test('a source is remembered after the turn that read it has left the last six', async () => {
+  const app = await withEverySource()
+  await app.stores.consent.choose({ shareRecords: true })
+  const { threadId } = await app.ask('About marker')
+  for (let i = 0; i < 8; i++) await app.ask('Go on', { threadId }, quoting)
+  await app.stores.records.deleteAll()
+  expect(JSON.stringify((await app.ask('Again', { threadId })).body)).not.toContain('MARKER')
+})
+
+test.each([
+  ['shareRecords', byCategory],
+  ['shareRecords', [component(0, 'list', { records: { kind: 'note' } })]],
+  ['shareCalendar', [component(0, 'agenda', { calendar: {} })]],
+])('values that the device filled in go only while %s is on and their records exist', async (toggle, reply) => {
+  const app = await withEverySource()
+  await app.stores.records.save('yen', spent('MARKER', 'JPY'))
+  await app.stores.records.save('note', { kind: 'note', title: 'MARKER', date: '2027-03-10' })
+  const { threadId, screen } = await app.ask('Show it', {}, reply)
+  const history = async () => JSON.stringify((await app.ask('Go on', { threadId })).body.history)
+  expect(JSON.stringify(screen)).toContain('MARKER')
+
+  const withheld = await history()
+  expect(withheld).not.toMatch(/MARKER|JPY|coverage/)
+  expect(JSON.parse(withheld)[0].screen.components).toMatchObject([{ props: reply[0]!.component.props }])
+  await app.stores.consent.choose({ [toggle]: true })
+  expect(JSON.parse(await history())[0].screen).toEqual(screen)
+
+  await app.stores.consent.choose({ shareCalendar: false })
+  for (const id of ['secret', 'note']) await app.stores.records.remove(id)
+  await app.stores.records.save('other', spent('Other'))
+  expect(await history()).not.toContain('MARKER')
+})
+
+test('a category that the user chose stays out of the query, also from a saved screen', async () => {
+  const app = await withEverySource()
+  const turn = await app.ask('Pets?', {}, [component(0, 'card', { title: 'Pets', spending: { category: 'Pets' } })])
+  const chosen = { type: 'card', id: 'c0', props: { title: 'MARKER', spending: { category: 'MARKER' } } } as const
+  await app.live.refill(turn, await fillComponent(chosen, app))
+  const screen = (await app.stores.threads.turns(turn.threadId)).turns[0]!.screen!
+  expect(screen.components).toMatchObject([{ props: { value: '10.00 EUR' } }])
+
+  await app.ask('Go on', { threadId: turn.threadId })
+  await app.ask('Go on', { buttonReads: {}, opening: { screen, reads: {} } })
+  expect(JSON.stringify(app.calls.map(({ body }) => body))).not.toContain('MARKER')
+})
+
+test('totals that were read on another device count as deleted', async () => {
+  const app = await withEverySource()
+  await app.stores.consent.choose({ shareRecords: true })
+  const { reads } = await app.ask('How much did I spend?')
+  expect(await app.send('More', { buttonReads: fromElsewhere(reads) })).toBe('withheld')
+})
+
+test('withdrawing cancels only the live turns that used the source, even one that is still being stored', async () => {
+  const app = await withEverySource()
+  await app.stores.consent.choose({ shareRecords: true })
+  const [using, other] = [await app.begin('About marker'), await app.begin('Why is the sky blue?')]
+  using.emit(start)
+  app.stores.database.onChange(() => void app.stores.consent.choose({ shareRecords: false }))
+
+  const late = await app.begin('About marker again')
+  expect([using.signal.aborted, other.signal.aborted, app.calls.length]).toEqual([true, false, 2])
+  expect([await using.stored(), await late.stored()]).toMatchObject([{ state: 'cancelled' }, { state: 'cancelled' }])
+  void app.stores.consent.choose({ shareQuestions: false })
+  expect(other.signal.aborted).toBe(true)
+})
+
+test('what the gate refuses is neither stored nor sent', async () => {
+  const app = await withEverySource()
+  expect(await app.send(' \n')).toBe('blank')
+  expect(await app.send('😀'.repeat(4001))).toBe('too_long')
+  expect(await app.send('', { photo: 'photo-1.jpg' })).toBe('photo_not_allowed')
+  await app.stores.consent.choose({ shareQuestions: false, sharePhotos: true })
+  expect(await app.send('Hello')).toBe('no_consent')
+  await app.stores.consent.choose({ shareQuestions: true })
+  expect(await app.send('', { photo: 'photo-gone.jpg' })).toBe('photo_missing')
+  expect([app.calls.length, await app.stores.threads.count()]).toEqual([0, 0])
+
+  expect(AskRequest.allows((await app.ask('😀'.repeat(4000))).body)).toBe(true)
+  expect((await app.ask('', { photo: 'photo-1.jpg' })).body.photo?.base64).toBe(btoa('pixels'))
+})

@@ -1,0 +1,87 @@
+import type { AskRequest } from '@va/contract/ask'
+import { randomUUID } from 'node:crypto'
+import type { Choices } from '../../app/data/consent'
+import { openStores } from '../../app/data/openStores'
+import { createRelayClient } from '../../app/data/relayClient'
+import { openSession } from '../../app/data/session'
+import type { Question } from '../../app/features/ask/request/question'
+import { createLiveTurns } from '../../app/features/ask/turn/createLiveTurns'
+import { createSender } from '../../app/features/ask/turn/createSender'
+import type { AccountStorage, AnalyticsEvent, DeviceEvent } from '../../app/ports'
+import { memoryStorage } from './memoryStorage'
+
+const user = { id: 'user', authProviderId: 'email:user', createdAt: '2027-01-01T00:00:00.000Z' }
+
+export const start = { type: 'start', provider: 'primary' }
+export const done = { type: 'done', dropped: 0 }
+export const component = (index: number, type: string, props: object) => ({
+  type: 'component',
+  index,
+  component: { type, id: `from-relay-${index}`, props },
+})
+
+/** An event stream that stays open, and deaf to any abort, until the test closes it. */
+function heldStream() {
+  let controller: ReadableStreamDefaultController
+  const body = new ReadableStream({ start: (opened) => void (controller = opened) })
+  return {
+    response: new Response(body, { headers: { 'content-type': 'text/event-stream' } }),
+    emit: (...events: object[]) =>
+      controller.enqueue(Buffer.from(events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join(''))),
+    close: () => controller.close(),
+  }
+}
+
+/** The app's asking without its screens, on real SQLite. The test plays the relay, so it can send what ours never would. */
+export async function openAsking(choices: Partial<Choices> = {}, reopened?: AccountStorage) {
+  const storage = reopened ?? (await memoryStorage())
+  const device = { now: new Date(2027, 2, 15, 10), events: [] as DeviceEvent[], tracked: [] as AnalyticsEvent[] }
+  const granted = async () => 'granted' as const
+  const ports = {
+    now: () => device.now,
+    newId: randomUUID,
+    region: () => ({ locale: 'en-GB', timeZone: 'Europe/Berlin', temperature: 'C' as const }),
+    analytics: { setEnabled() {}, track: (event: AnalyticsEvent) => void device.tracked.push(event) },
+    calendar: { permission: granted, requestPermission: granted, events: async () => device.events },
+  }
+  const calls: (ReturnType<typeof heldStream> & { body: AskRequest; signal: AbortSignal })[] = []
+  const refusals: Response[] = []
+  const relay = createRelayClient({
+    relayUrl: '',
+    async fetch(_, init) {
+      calls.push({ ...heldStream(), body: JSON.parse(init!.body as string), signal: init!.signal! })
+      return refusals.shift() ?? calls.at(-1)!.response
+    },
+  })
+  const session = await openSession({
+    get: async () => JSON.stringify({ token: 'token', user }),
+    async set() {},
+    async remove() {},
+  })
+  const stores = await openStores(storage, user, ports)
+  if (!reopened) await stores.consent.choose({ shareQuestions: true, ...choices })
+  const sources = { stores, ports, relay, session }
+  const live = createLiveTurns(sources)
+  const sender = createSender(live, sources)
+  const send = (text: string, more?: Partial<Question>) => sender({ text, photo: null, ...more })
+
+  /** Sends, and leaves the answer to the test. */
+  async function begin(text: string, more?: Partial<Question>) {
+    const turn = await send(text, more)
+    if (typeof turn === 'string') throw new Error(`Not sent: ${turn}`)
+    const stored = async () => {
+      await live.ended(turn.id)
+      return (await stores.threads.turns(turn.threadId)).turns.find(({ id }) => id === turn.id)!
+    }
+    return { ...calls.at(-1)!, turn, stored, shown: () => live.getState()[turn.id]! }
+  }
+
+  /** Gives the finished turn as it was stored, with the body of its request. */
+  async function ask(text: string, more?: Partial<Question>, events = [component(0, 'text', { text: 'Fine.' })]) {
+    const { emit, stored, body } = await begin(text, more)
+    emit(start, ...events, done)
+    return { ...(await stored()), body }
+  }
+
+  return { ...sources, storage, device, calls, refusals, live, send, begin, ask, stop: live.watch() }
+}
