@@ -1,8 +1,6 @@
 import { execFileSync } from 'node:child_process'
+import { expoEnvironment } from '../../support/expoEnvironment'
 import { webRoots } from './webRoots'
-
-const withoutSettings = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'))
-const env = { ...Object.fromEntries(withoutSettings), EXPO_NO_DOTENV: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 
 const commands = {
   app: ['run', 'build', '--workspace', 'app', '--', '--uncompressed'],
@@ -20,7 +18,7 @@ const wanted = process.argv.slice(2)
 for (const [name, command] of Object.entries(commands)) {
   if (wanted.length > 0 && !wanted.includes(name)) continue
   execFileSync('npm', [...command, '--output-dir', webRoots[name]], {
-    env: { ...env, ...(name === 'dev' && services) },
+    env: expoEnvironment(name === 'dev' ? services : {}),
     stdio: ['ignore', 'pipe', 'inherit'],
     encoding: 'utf8',
   })
