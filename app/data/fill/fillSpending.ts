@@ -1,6 +1,6 @@
 import { shiftDay, type Day } from '@va/contract/day'
 import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
-import { formatAmount } from '@va/contract/money'
+import { formatAmount, toAmount } from '@va/contract/money'
 import type { Coverage, KitComponent } from '@va/contract/screen'
 import type { Db } from '../database'
 import { uncategorised } from '../records/categoryKey'
@@ -32,9 +32,18 @@ function valuesOf({ type }: Spending, { by, top }: SpendingQuery, { currency, am
     columns: by ? [headings[by], 'Entries', 'Amount'] : ['Title', 'Amount', 'Date', 'Category'],
     rows: lines.map(({ label, count, record, ...line }) => {
       const shown = formatAmount(line.amount, currency)
-      return record ? [label, shown, record.date, record.category ?? uncategorised] : [label, String(count), shown]
+      if (by) return [label, String(count), shown]
+      return [label, shown, record?.date ?? '', record ? (record.category ?? uncategorised) : '']
     }),
   }
+}
+
+/** Records past the last row share one, so that the rows still add up to everything that was asked for. */
+function withRemainder(selection: Selection): Selection {
+  const { lines, whole, amount, count } = selection
+  if (count === whole.count) return selection
+  const rest = { amount: toAmount(whole.amount - amount), count: whole.count - count }
+  return { ...selection, ...whole, lines: [...lines, { label: `${rest.count.toLocaleString('en-US')} more`, ...rest }] }
 }
 
 async function gapOf(db: Db, query: SpendingQuery): Promise<Coverage> {
@@ -48,16 +57,16 @@ export async function fillSpending(db: Db, component: Spending, named: SpendingQ
   const spending = withGrouping(component, named, today)
   const listsAll = component.type === 'table' && !spending.by && !spending.top
   const query: SpendingQuery = listsAll ? { sort: 'latest', ...spending, top: listedRecords } : spending
-  const selections = await selectSpending(db, query, today)
+  const selections = (await selectSpending(db, query, today)).map((each) => (listsAll ? withRemainder(each) : each))
   if (selections.length === 0) return [{ ...component, coverage: await gapOf(db, spending) }]
 
   return selections.map((selection, i) => {
-    const { currency, amount, count, of, from, to } = selection
+    const { currency, amount, count, whole, from, to } = selection
     return {
       ...component,
       id: i === 0 ? component.id : `${component.id}:${currency}`,
       props: { ...component.props, spending, ...valuesOf(component, spending, selection) },
-      coverage: { count, ...(count < of && { of }), from, to, currency, total: amount },
+      coverage: { count, ...(count < whole.count && { of: whole.count }), from, to, currency, total: amount },
     } as Spending
   })
 }

@@ -5,13 +5,13 @@ import { toAmount } from '@va/contract/money'
 import type { Db } from '../database'
 import { listRecords } from '../records/listRecords'
 import type { CurrencyTotal } from '../records/spendingTotals'
-import { perCurrency, sumSpending, totalOf, type SpendingGroup } from '../records/sumSpending'
+import { perCurrency, sumSpending, totalOf, type SpendingGroup, type Tally } from '../records/sumSpending'
 import type { UserRecord } from '../records/userRecord'
 import { arrangeGroups, type Line } from './arrangeGroups'
 import { namedDays, spanOf } from './periods'
 
-/** What a query shows in one currency. `amount` and `count` cover its lines, out of `of` records that match. */
-export type Selection = CurrencyTotal & DayRange & { of: number; lines: (Line & { record?: UserRecord })[] }
+/** What a query shows in one currency. `amount` and `count` cover its lines, and `whole` all the records that match. */
+export type Selection = CurrencyTotal & DayRange & { whole: Tally; lines: (Line & { record?: UserRecord })[] }
 
 /** Runs a query over all records. Without `by`, its lines are the `top` single records or, with no `top`, categories. */
 export async function selectSpending(db: Db, query: SpendingQuery, today: Day): Promise<Selection[]> {
@@ -25,9 +25,9 @@ export async function selectSpending(db: Db, query: SpendingQuery, today: Day): 
   }
 
   const selections: Selection[] = []
-  for (const { currency, groups, count } of perCurrency(await sumSpending(db, query, by ?? 'category'))) {
+  for (const { currency, groups, ...whole } of perCurrency(await sumSpending(db, query, by ?? 'category'))) {
     const lines = await linesOf(currency, groups)
-    selections.push({ currency, lines, ...totalOf(lines), of: count, ...spanOf(groups), ...namedDays(query) })
+    selections.push({ currency, lines, ...totalOf(lines), whole, ...spanOf(groups), ...namedDays(query) })
   }
   return selections
 }

@@ -1,5 +1,6 @@
 import { getTableColumns, gt, sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../database'
+import { among } from './recordFilter'
 import { records, toColumns, toUserRecord, type RecordRow } from './tables'
 import type { UserRecord } from './userRecord'
 
@@ -63,8 +64,7 @@ export async function dropDeletedWords(db: Db): Promise<void> {
 
 /** Deletes the records with these ids, or all of them. Scrub the database once the transaction is over. */
 export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
-  const chosen: SQL | undefined =
-    ids === 'all' ? undefined : sql`id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`
+  const chosen: SQL | undefined = ids === 'all' ? undefined : sql`id IN ${among(ids)}`
   await db.delete(records).where(chosen)
   await dropDeletedWords(db)
 }

@@ -3,9 +3,11 @@ import { wordsOf } from './words'
 // The patterns read folded words with one space around each: no case, accents, apostrophes or punctuation.
 const few = (most: number): string => `(?:\\S+ ){0,${most}}`
 const outgoings =
-  'spend|spending|spendings|expenses?|expenditures?|outgoings|purchases?|transactions?|budgets?|finances|payments|receipts|subscriptions'
-const period =
-  '(?:this|last|past|per|each|by) (?:\\S+ )?(?:days?|weeks?|months?|quarter|year|category)|today|yesterday|so far|lately|recently'
+  'spend|spending|spendings|expenses?|expenditures?|outgoings|purchases?|transactions?|budgets?|finances|payments|receipts|subscriptions|charges'
+const month = 'january|february|march|april|may|june|july|august|september|october|november|december'
+const period = `(?:(?:in|over|for) the )?(?:this|last|past|per|each|by) (?:\\S+ )?(?:days?|weeks?|months?|quarter|year|category)|today|yesterday|so far|lately|recently|in (?:${month})`
+/** A request that names nobody is about the asker. */
+const request = `^ (?:(?:please|i|want|to|see|can|you|what|whats|is|was|were|are|show|give|list|draw|make|a|pie|bar|line|chart|graph|plot|table|of|compare|summari[sz]e|break|down|breakdown|me|the|all|and|total|recent|latest|this|last|weeks|months|years|top|\\d+|biggest|largest|monthly|weekly|daily|${month}) )*`
 
 /** Each ties money to the asker. A price, a country's budget or someone else's spending fits none. */
 const ownSpending = {
@@ -19,7 +21,10 @@ const ownSpending = {
     ` much (?:did|was|were) (?:my|our) `,
     ` (?:my|our) money ${few(1)}(?:go|goes|going|gone|went) `,
     ` (?:am i|are we) ${few(2)}(?:over|under|within|on) budget `,
-    `^ (?:(?:please|show|list|chart|graph|plot|compare|summari[sz]e|me|the|all|total|recent|latest|last|top|\\d+|biggest|largest|monthly|weekly|daily) )*(?:spending|expenses|purchases|transactions) (?:$|breakdown|summary|chart|report|trend|over time|for |on |from )`,
+    `${request}(?:spending|expenses?|purchases?|transactions?) (?:$|breakdown|summary|chart|report|trend|over time|for |on |from |i |ive |${period})`,
+    `${request}(?:\\S+ )?(?:spending|expenses|costs) by (?:day|week|month|category) `,
+    `^ how much (?:money )?(?:went )?on ${few(3)}(?:${period}) `,
+    ' many (?:purchases|transactions|expenses) (?:do|did|have) (?:i|we) ',
     `^ (?:how much |total )?${few(1)}(?:spent|spend|spending|expenses|purchases|transactions) (?:on \\S+ )?(?:${period}) `,
     `^ (?:whats |what is )?(?:the |my )?total (?:for )?(?:${period}) `,
   ],
@@ -67,11 +72,12 @@ const ownSpending = {
   ko: ['얼마나? ?(?:썼|쓴|지출)', '(?:^| 내| 나의| 제|달) 지출'],
 }
 
-/** Time is spent too, and advice on what to spend needs no records. */
+/** Time is spent too, wages are paid, and advice on what to spend needs no records. */
 const otherSenses = [
   ` (?:spend|spent|spending) (?:(?:a|an|the|my|our|some|more|less|too|so|much|all|few|lot|of|free|\\d+|one|two|three|four|five) )*(?:time|hours?|minutes?|days|nights?|weeks|weekend|evening|afternoon|holidays?|vacation|summer|christmas) `,
   ` (?:much time|how long|many (?:hours|minutes|days|nights|weeks)) ${few(5)}spen[dt]`,
   ' (?:where|how) (?:should|can|could) (?:i|we) spend ',
+  ' (?:get|got|getting|be|am i) paid | spending limit | (?:apr|interest rate) ',
   ' (?:cuanto tiempo|quanto tempo|сколько времени) |[时時][间間]|多久',
 ]
 

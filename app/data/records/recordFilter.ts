@@ -2,7 +2,7 @@ import type { RecordKind } from '@va/contract/ask'
 import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
 import { sql, type SQL } from 'drizzle-orm'
 import { categoryKey } from './categoryKey'
-import { formsOf, startingWith, wordsOf } from './words'
+import { formsAndCompoundsOf, startingWith, wordsOf } from './words'
 
 export type Grouping = NonNullable<SpendingQuery['by']>
 
@@ -43,7 +43,7 @@ export function matching({ kind, from, to, currency, category, match, search, gr
   if (to) conditions.push(sql`date <= ${to}`)
   if (currency) conditions.push(sql`currency = ${currency}`)
   if (category?.trim()) conditions.push(sql`category_key = ${categoryKey(category)}`)
-  if (match?.trim()) conditions.push(hasWords(match, formsOf))
+  if (match?.trim()) conditions.push(hasWords(match, formsAndCompoundsOf))
   if (search?.trim()) conditions.push(hasWords(search, startingWith))
   if (groups) conditions.push(inGroups(groups))
   if (ids) conditions.push(sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`)

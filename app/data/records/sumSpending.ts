@@ -28,7 +28,7 @@ export async function sumSpending(db: Db, filter: Omit<RecordFilter, 'kind'>, by
   return JSON.parse(json)
 }
 
-type Tally = { amount: Amount; count: number }
+export type Tally = { amount: Amount; count: number }
 
 export const totalOf = (lines: Tally[]): Tally => ({
   amount: toAmount(lines.reduce((sum, { amount }) => sum + amount, 0)),

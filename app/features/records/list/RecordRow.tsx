@@ -17,28 +17,15 @@ export function RecordRow({ record, today }: { record: UserRecord; today: Day })
   const { id, kind, title, amount, currency, category, date, body } = record
   const navigator = useNavigator()
   const scale = useTextScale()
-  const moment = startOf(date)
+  const day = format(startOf(date), date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y')
   const money = amount && currency ? formatAmount(amount, currency) : undefined
   const detail = truncate([category, body].filter(Boolean).join(' · '), previewCharacters).replace(/\s+/g, ' ')
   return (
     <Press
-      label={[title, money, category, format(moment, 'd MMMM y')].filter(Boolean).join(', ')}
+      label={[title, detail, money, day].filter(Boolean).join(', ')}
       style={styles.row}
       onPress={() => navigator.navigate('RecordEditor', { id })}
     >
-      <View style={[styles.day, { minWidth: 32 * scale }]}>
-        <Text variant="headline" tabular>
-          {moment.getDate()}
-        </Text>
-        <Text variant="axis" tone="muted">
-          {format(moment, 'MMM')}
-        </Text>
-        {date.slice(0, 4) !== today.slice(0, 4) && (
-          <Text variant="axis" tone="muted">
-            {moment.getFullYear()}
-          </Text>
-        )}
-      </View>
       <View style={styles.content}>
         <View style={[styles.words, { flexBasis: 88 * scale }]}>
           <Text numberOfLines={2}>{title}</Text>
@@ -54,13 +41,21 @@ export function RecordRow({ record, today }: { record: UserRecord; today: Day })
           </Text>
         )}
       </View>
+      <View style={[styles.day, { minWidth: 32 * scale }]}>
+        {day.split(' ').map((part, i) => (
+          <Text key={i} variant={i === 0 ? 'headline' : 'axis'} tone={i === 0 ? 'text' : 'muted'} tabular>
+            {part}
+          </Text>
+        ))}
+      </View>
     </Press>
   )
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
+    // The day is drawn first and read last.
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: space.m,
     paddingHorizontal: space.l,
