@@ -121,10 +121,11 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
     phase = written && (named || !headless) ? 'reading' : 'recovering'
   }
 
-  /** The stray text was the end of the last element. One that named no type is already counted as lost. */
+  /** The stray text was the end of the last element. One that is not `named` is already counted as lost. */
   function retract(): void {
-    if (gap.after?.named) onRetract()
-    gap.after = undefined
+    if (!gap.after?.named) return
+    onRetract()
+    gap.after.named = false
   }
 
   const tokenizer = jsonTokenizer(take, (piece) => {

@@ -163,6 +163,12 @@ test.each([
   ['an empty object', '{"ui":[{},{"text":"a"}]}', ['a'], 1],
   ['an unescaped quote', '{"ui":[{"text":"a 5" nail"},{"text":"b"}]}', ['b'], 1],
   ['a space in a number', '{"ui":[{"chart":"bar","series":[["A",1 200]]},{"text":"b"}]}', ['b'], 1],
+  [
+    'a brace in a number',
+    '{"ui":[{"value":1}2.5,"card":"a"},{"text":"b"},{"card":"a","value":1}2,"body":"c"}]}',
+    ['b'],
+    2,
+  ],
   ['a missing comma between components', '{"ui":[{"text":"a"}{"text":"b"},]}', ['a', 'b'], 0],
   ['a stop in mid-component', '{"ui":[{"text":"a"},{"recipe":["1 egg"],"steps":["Boil."', ['a'], 1],
   ['brackets in text', '{"ui":[{"text":"}],{\\"text\\":\\"\\\\"}]}', ['}],{"text":"\\'], 0],
