@@ -12,14 +12,18 @@ const reasons: Partial<Record<ExpoSpeechRecognitionErrorCode, Reason>> = {
   'not-allowed': 'not_allowed',
 }
 
+/** How long a stopped recogniser may take over its last words. Some Android services never finish. */
+const lastWordsMs = 3000
+
 export const listen: Speech['listen'] = ({ language, onDevice }, onEvent) => {
   // iOS starts in the background. A stop that overtakes the start is lost, and would leave the microphone on.
   let canStop = Platform.OS !== 'ios'
-  let wantsStop = false
+  let deadline: ReturnType<typeof setTimeout> | undefined
   const stopIfDue = (): void => {
-    if (canStop && wantsStop && isLive()) recognizer.stop()
+    if (canStop && deadline !== undefined && isLive()) recognizer.stop()
   }
   const end = (reason: Reason): void => {
+    clearTimeout(deadline)
     for (const subscription of subscriptions.splice(0)) subscription.remove()
     onEvent({ type: 'end', reason })
   }
@@ -42,12 +46,14 @@ export const listen: Speech['listen'] = ({ language, onDevice }, onEvent) => {
     interimResults: true,
     maxAlternatives: 1,
     addsPunctuation: true,
-    requiresOnDeviceRecognition: onDevice,
+    // iOS takes this as a wish, and uses its server for a language that it does not hold.
+    requiresOnDeviceRecognition: onDevice || Platform.OS === 'ios',
     iosTaskHint: 'dictation',
   })
   return {
     stop() {
-      wantsStop = true
+      if (!isLive() || deadline !== undefined) return
+      deadline = setTimeout(() => recognizer.abort(), lastWordsMs)
       stopIfDue()
     },
   }

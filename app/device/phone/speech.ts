@@ -1,5 +1,5 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import type { Speech } from '../../ports'
 import { listen } from '../listen'
 import { closestLocale } from './closestLocale'
@@ -20,7 +20,9 @@ export const speech: Speech = {
     const { locales, installedLocales } = await recognizer
       .getSupportedLocales({})
       .catch(() => ({ locales: [], installedLocales: [] }))
-    const installed = recognizer.supportsOnDeviceRecognition() ? closestLocale(locale, installedLocales) : undefined
+    // iOS lists every language as installed, and vouches only for the phone's own.
+    const held = Platform.OS === 'ios' ? installedLocales.filter((tag) => tag === locale) : installedLocales
+    const installed = recognizer.supportsOnDeviceRecognition() ? closestLocale(locale, held) : undefined
     return { language: installed ?? closestLocale(locale, locales) ?? locale, onDevice: installed !== undefined }
   },
   listen,
