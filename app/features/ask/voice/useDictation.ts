@@ -28,7 +28,7 @@ export function useDictation({ text, onChangeText, access, isAllowed, onNeedsNot
   const [isListening, setListening] = useState(false)
   const field = useRef(text)
   /** One press. It has a dictation once the checks are through, unless it was released first. */
-  const latest = useRef<{ isReleased?: boolean; dictation?: Dictation }>({})
+  const latest = useRef<{ isReleased?: boolean; isCutShort?: boolean; dictation?: Dictation }>({})
 
   function stop(): void {
     latest.current.isReleased = true
@@ -37,9 +37,10 @@ export function useDictation({ text, onChangeText, access, isAllowed, onNeedsNot
   }
 
   function onEnd(ending: Ending): void {
+    // Silence is no news after a revocation, and would replace its toast.
+    const problem = latest.current.isCutShort ? undefined : problems[ending]
     latest.current = {}
     setListening(false)
-    const problem = problems[ending]
     if (problem) toast.failed(problem)
     if (ending === 'not_allowed') access.markRefused()
   }
@@ -64,7 +65,10 @@ export function useDictation({ text, onChangeText, access, isAllowed, onNeedsNot
     latest.current.dictation?.fieldChanged(text)
   }, [text])
 
-  const leave = useEffectEvent(stop)
+  const leave = useEffectEvent(() => {
+    latest.current.isCutShort = true
+    stop()
+  })
   useEffect(() => {
     if (!isAllowed) return
     const subscription = AppState.addEventListener('change', (state) => state !== 'active' && leave())

@@ -28,17 +28,19 @@ export function useMicrophoneAccess(): MicrophoneAccess {
     remember({ permission })
   }
 
-  const refresh = useEffectEvent(async () => {
+  const refresh = useEffectEvent(async (when: 'launch' | 'change') => {
     const permission = await speech.permission()
     const before = microphone.getState().permission
     // A browser can refuse to listen and still say that it has never asked.
     if (permission === before || (before === 'denied' && permission === 'undetermined')) return
     if (before === 'granted' && isOff(permission)) turnOff(permission)
+    // A browser's "Reset permission" revokes it too, though it may be asked for again.
+    else if (before === 'granted' && permission === 'undetermined' && when === 'change') turnOff('denied')
     else remember({ permission })
   })
   useEffect(() => {
-    void refresh()
-    return speech.watchPermission(() => void refresh())
+    void refresh('launch')
+    return speech.watchPermission(() => void refresh('change'))
   }, [speech])
 
   return {
