@@ -21,7 +21,7 @@ export const createThreads = [
     created_at TEXT NOT NULL,
     photo TEXT,
     dropped INTEGER NOT NULL,
-    glance TEXT,
+    shape TEXT,
     question TEXT NOT NULL,
     words TEXT NOT NULL,
     button_reads TEXT,

@@ -1,8 +1,8 @@
+import type { ComponentType } from '@va/contract/kit'
 import { and, desc, eq, exists, lt, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../database'
 import { fold } from '../records/words'
-import type { Glance } from './indexTurn'
 import { threads, turns } from './tables'
 import type { TurnState } from './turn'
 
@@ -14,7 +14,7 @@ export type ThreadSummary = {
   position: number
   turnId: string
   state: TurnState
-  glance: Glance | null
+  shape: ComponentType | null
 }
 
 export type ThreadQuery = { search?: string; before?: number }
@@ -39,7 +39,7 @@ export async function listThreads(db: Db, { search = '', before }: ThreadQuery):
   )
   const { id, title, updatedAt, lastPosition: position } = threads
   const page = await db
-    .select({ id, title, updatedAt, position, turnId: turns.id, state: turns.state, glance: turns.glance })
+    .select({ id, title, updatedAt, position, turnId: turns.id, state: turns.state, shape: turns.shape })
     .from(threads)
     .innerJoin(turns, eq(turns.position, position))
     .where(and(eq(threads.isHidden, false), before === undefined ? undefined : lt(position, before), ...hasEachWord))

@@ -17,7 +17,7 @@ export type Conversation = {
 export type TurnPage = { turns: StoredTurn[]; earlier?: number }
 
 const pageSize = 10
-const { glance, words, ...turnColumns } = getTableColumns(turns)
+const { shape, words, ...turnColumns } = getTableColumns(turns)
 
 async function newestTurns(db: Db, threadId: string, where: SQL | undefined, most: number): Promise<StoredTurn[]> {
   const rows = await db

@@ -1,9 +1,9 @@
 import type { ProviderRole } from '@va/contract/events'
+import type { ComponentType } from '@va/contract/kit'
 import type { ScreenSpec } from '@va/contract/screen'
 import type { Working } from '@va/contract/working'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { FailureCode } from '../failureWording'
-import type { Glance } from './indexTurn'
 import type { Reads } from './reads'
 import type { Filling, Opening, Sent, Turn, TurnState } from './turn'
 
@@ -33,7 +33,7 @@ export const turns = sqliteTable('turns', {
   createdAt: text('created_at').notNull(),
   photo: text(),
   dropped: integer().notNull(),
-  glance: text(json).$type<Glance>(),
+  shape: text().$type<ComponentType>(),
   question: text().notNull(),
   words: text().notNull(),
   buttonReads: text('button_reads', json).$type<Reads>(),

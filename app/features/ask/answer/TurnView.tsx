@@ -37,7 +37,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft }: Props): ReactEle
         <HostedScreen
           id={id}
           screen={screen}
-          working={(progress ?? turn).working}
+          working={screen.title || screen.components.length > 0 ? (progress ?? turn).working : null}
           viewState={viewState}
           isNew={progress !== undefined}
           placeholders={progress && new Map(afterGaps(progress).map((next) => [next, <SkeletonCard key={next} />]))}

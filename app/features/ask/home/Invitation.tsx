@@ -17,11 +17,11 @@ import { RelayNotice } from './RelayNotice'
 type Suggestion = { text: string; shape?: ComponentType }
 
 const ownSuggestions: Suggestion[] = [
-  { text: 'Three walks with a view in Edinburgh', shape: 'map' },
-  { text: 'Dinner from chickpeas and spinach', shape: 'recipe' },
+  { text: 'Best viewpoints in Edinburgh', shape: 'map' },
+  { text: 'A quick chickpea dinner', shape: 'recipe' },
   { text: 'Heat pump or gas boiler?', shape: 'comparison' },
   { text: 'Where did my money go lately?', shape: 'chart' },
-  { text: 'Clever heist films for the weekend', shape: 'carousel' },
+  { text: 'Five clever heist films', shape: 'carousel' },
 ]
 
 /** Home before the first question. */

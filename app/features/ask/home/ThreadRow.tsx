@@ -43,7 +43,7 @@ export function ThreadRow({ thread, isFirst, isLast, onOptions }: Props): ReactE
   const liveState = useStore(useAsk().live, (live) => live[thread.turnId]?.turn.state)
   const state = liveState ?? (isInFlight(thread) ? 'failed' : thread.state)
   const { words, ...badge } =
-    state === 'done' ? { words: thread.glance?.title, icon: glyphOf(thread.glance?.shape) } : unanswered[state]
+    state === 'done' ? { words: undefined, icon: glyphOf(thread.shape ?? 'text') } : unanswered[state]
   const when = formatMoment(new Date(thread.updatedAt), now(), region().locale)
   return (
     <View style={layout.column}>

@@ -23,4 +23,4 @@ const glyphs: Partial<Record<ComponentType, Glyph>> = {
   weather: CloudSun,
 }
 
-export const glyphOf = (shape: ComponentType = 'text'): Glyph => glyphs[shape] ?? LayoutDashboard
+export const glyphOf = (shape: ComponentType): Glyph => glyphs[shape] ?? LayoutDashboard
