@@ -1,0 +1,93 @@
+import { currencyMarkIn } from '../cells/currencySigns'
+import { isNonZero } from '../cells/readFigure'
+import { ranked, shareOf } from '../tally'
+import { balanceSteps } from './balanceSteps'
+import { means, type Column } from './profileColumns'
+
+export type MoneyColumns = {
+  /** The one signed column, or the debit column of a pair. */
+  amount?: Column
+  credit?: Column
+  balance?: Column
+  /** Columns that could as well be the amount. */
+  rivals: Column[]
+}
+
+const used = (column: Column): number => shareOf(column.figures, isNonZero)
+const negatives = (column: Column): number => shareOf(column.figures.filter(isNonZero), ({ sign }) => sign === '-')
+const isDebit = (column: Column): boolean => means(column, 'debit') && !means(column, 'credit')
+const isCredit = (column: Column): boolean => means(column, 'credit') && !means(column, 'debit')
+
+function isBalance(column: Column, numeric: Column[]): boolean {
+  if (means(column, 'balance')) return true
+  const others = numeric.filter((other) => other !== column).map(({ figures }) => figures)
+  const proofs = balanceSteps(column.figures, others).filter(Boolean).length
+  // A step or two can match by chance, which must not outweigh a heading.
+  const needed = means(column, 'amount', 'debit', 'credit') ? 3 : 1
+  return proofs >= Math.max(needed, (column.figures.filter(Boolean).length - 1) / 2)
+}
+
+/** How much a column looks like the money that moved. Account numbers, rates and fees come out below zero. */
+function likeness(column: Column): number {
+  const figures = column.figures.filter(isNonZero)
+  const isNamed = means(column, 'amount', 'debit', 'credit')
+  const isCounter = figures.length > 2 && figures.every(({ digits }, i) => Number(digits) - i === Number(figures[0]?.digits))
+  return (
+    2 * Math.ceil(shareOf(figures, ({ digits, unit }) => unit || /[.,]\d\d?$/.test(digits))) +
+    Math.ceil(negatives(column)) -
+    6 * shareOf(figures, ({ digits }) => /^0\d+$|^\d{8,}$/.test(digits)) +
+    (isNamed ? 3 : isCounter ? -3 : 0.5) +
+    (currencyMarkIn(column.heading) ? 1 : 0) -
+    (means(column, 'foreign') ? 3 : 0) -
+    (means(column, 'extra') ? 4 : 0) -
+    (means(column, 'identifier', 'date') && !means(column, 'amount') ? 4 : 0)
+  )
+}
+
+/** The other half of a debit and credit pair: each row fills one of the two. */
+function partnerOf(column: Column, candidates: Column[]): Column | undefined {
+  const others = candidates.filter((other) => other !== column)
+  const takesTurns = (other: Column): boolean =>
+    used(other) > 0 && !other.figures.some((figure, row) => isNonZero(figure) && isNonZero(column.figures[row]))
+  const opposite = isDebit(column) ? others.find(isCredit) : isCredit(column) ? others.find(isDebit) : undefined
+  return opposite ?? others.find((other) => likeness(other) > 0 && takesTurns(other))
+}
+
+/** How sure it is that this half of a pair is the money that went out. */
+function debitLikeness(column: Column, other: Column, balance?: Column): number {
+  if (isDebit(column) || isCredit(other)) return 3
+  const isFirst = column.index < other.index
+  const lowersBalance = balance && balanceSteps(balance.figures, [column.figures]).includes('fell')
+  // On a card statement it is the credits that are negative and lower the balance, but they come second.
+  if (negatives(column) > 0.5 || lowersBalance) return isFirst ? 2 : 1.5
+  return used(column) + (isFirst ? 0.1 : 0)
+}
+
+export function chooseMoney(columns: Column[], chosen?: Column): MoneyColumns {
+  const numeric = columns.filter(({ holds }) => holds === 'figures')
+  const balances = numeric.filter((column) => column !== chosen && isBalance(column, numeric))
+  const [balance] = balances
+  const unused = columns.filter((column) => column.holds === 'nothing' && (isDebit(column) || isCredit(column)))
+  const score = (column: Column): number => (used(column) > 0 ? likeness(column) + used(column) : 0.1)
+  const candidates = ranked([...numeric, ...unused], score).filter(
+    (column) => !balances.includes(column) && score(column) > 0,
+  )
+  if (chosen) return { amount: chosen, credit: partnerOf(chosen, candidates), balance, rivals: [] }
+
+  const [best] = candidates
+  if (!best) return { balance, rivals: [] }
+  // An amount without a sign says less than the debit and credit columns beside it.
+  const lead = (negatives(best) === 0 && candidates.some(isCredit) && candidates.find(isDebit)) || best
+  const partner = partnerOf(lead, candidates)
+  if (partner) {
+    const isSwapped = debitLikeness(partner, lead, balance) > debitLikeness(lead, partner, balance)
+    const [amount, credit] = isSwapped ? [partner, lead] : [lead, partner]
+    return { amount, credit, balance, rivals: debitLikeness(amount, credit, balance) < 2 ? [credit] : [] }
+  }
+  const differs = (column: Column): boolean =>
+    column.figures.some((figure, row) => figure && figure.digits !== best.figures[row]?.digits)
+  const rivals = candidates.filter((column) => score(best) - score(column) < 1 && used(column) > 0.9 && differs(column))
+  // With no heading and no arithmetic to tell them apart, the balance is the one that comes later.
+  const earlier = best.heading ? undefined : candidates.find((column) => column.index < best.index && score(column) > 3.4)
+  return earlier && differs(earlier) ? { amount: earlier, balance, rivals: [best] } : { amount: best, balance, rivals }
+}

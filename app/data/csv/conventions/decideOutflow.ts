@@ -1,0 +1,65 @@
+import type { Sign } from '../cells/readFigure'
+import { directionOf, namesIncome, namesRepayment } from '../cells/rowWords'
+import type { ChosenColumns } from '../columns/chooseColumns'
+import { means } from '../columns/profileColumns'
+import type { Entry } from '../readEntries'
+import { tally } from '../tally'
+import type { Decision } from './decision'
+
+/** Spending is the rows whose amount has this sign and, where the sign is not enough, one of these marks. */
+export type Outflow = { sign: Sign; marks?: string[] }
+
+export const isOutflow = ({ figure, mark }: Entry, { sign, marks }: Outflow): boolean =>
+  figure?.sign === sign && (marks?.includes(mark) ?? true)
+
+const signsOf = (entries: Entry[]): [Sign, number][] => tally(entries.map(({ figure }) => figure?.sign ?? ''))
+const usualSign = (entries: Entry[]): Sign | undefined => signsOf(entries)[0]?.[0]
+const searchedTitles = 500
+
+/** `entries` are the rows with a date and an amount. */
+export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decision<Outflow> {
+  const counts = new Map(signsOf(entries))
+  const [commonest = ''] = counts.keys()
+  if (columns.credit) return { guess: { sign: commonest } }
+  if (entries.some(({ figure }) => figure?.isSpelled)) return { guess: { sign: counts.has('-') ? '-' : '' } }
+
+  const byMarks = decideByMarks(entries, counts.size === 1 ? commonest : undefined)
+  if (byMarks) return byMarks
+  const isDebitColumn = columns.amount && means(columns.amount, 'debit') && !means(columns.amount, 'credit')
+  if (isDebitColumn && commonest === '') return { guess: { sign: '' } }
+
+  const some = entries.slice(0, searchedTitles)
+  const repayment = usualSign(some.filter(({ title }) => namesRepayment(title)))
+  const income = usualSign(some.filter(({ title }) => namesIncome(title)))
+  const positive = { sign: (counts.has('') || !counts.has('+') ? '' : '+') as Sign }
+  const negative = { sign: '-' as Sign }
+  if (!counts.has('-')) return positive.sign === '' ? { guess: positive } : { guess: negative, options: [negative, positive] }
+  if (counts.size === 1 && !repayment) return { guess: negative }
+
+  // An account has more payments than income, and a card more purchases than repayments.
+  const lead = 2 * (counts.get('-') ?? 0) - entries.length
+  if (repayment === '-' && lead >= 0 && income !== positive.sign) return { guess: positive }
+  if (repayment !== '-' && income !== '-' && (lead > 0 || (lead === 0 && income !== undefined))) return { guess: negative }
+  const isCard = (repayment ?? income) === '-' || (lead < 0 && income === undefined && !columns.balance)
+  return { guess: isCard && lead <= 1 ? positive : negative, options: [negative, positive] }
+}
+
+/** Reads a column that says "Debit" or "Credit". `onlySign` is the sign of every amount, if they have but one. */
+function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | undefined {
+  const all = tally(entries.map(({ mark }) => mark)).map(([mark]) => mark)
+  const marked = (direction?: 'out' | 'in'): string[] => all.filter((mark) => directionOf(mark) === direction)
+  const [out, into, unknown] = [marked('out'), marked('in'), marked(undefined)]
+  const signOf = (marks: Set<string>): Sign | undefined => usualSign(entries.filter(({ mark }) => marks.has(mark)))
+  const [outSign, inSign] = [signOf(new Set(out)), signOf(new Set(into))]
+
+  const sign = onlySign ?? (outSign === inSign ? outSign : undefined)
+  if (sign === undefined) return outSign !== undefined && inSign !== undefined ? { guess: { sign: outSign } } : undefined
+  if (sign === '-') return undefined
+  const only = (marks: string[]): Outflow => ({ sign, marks })
+  const open = (...options: [Outflow, ...Outflow[]]): Decision<Outflow> => ({ guess: options[0], options })
+
+  if (unknown.length === 0) return { guess: only(out) }
+  if (out.length > 0) return open(only([...out, ...unknown]), only(out))
+  if (into.length > 0) return unknown.some(Boolean) ? open(only(unknown), { sign }) : { guess: only(unknown) }
+  return all.length > 1 && all.length <= 8 ? open({ sign }, ...all.map((mark) => only([mark]))) : undefined
+}

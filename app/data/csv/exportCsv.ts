@@ -1,0 +1,30 @@
+import { plainAmount } from '@va/contract/money'
+import Papa from 'papaparse'
+import type { Database } from '../database'
+import { eachRecordBatch } from '../records/bulkRecords'
+import type { UserRecord } from '../records/userRecord'
+import { likeAFormula } from './cells/formulaGuard'
+import { exportHeadings } from './exportHeadings'
+
+const fields = Object.keys(exportHeadings) as (keyof UserRecord)[]
+
+/** Where a spreadsheet splits at these, the rest of the text would be a cell of its own, and could be a formula. */
+const hasOtherDelimiter = (cell: string): boolean => /[;\t]/.test(cell)
+
+function toCells(record: UserRecord): string[] {
+  const written = { ...record, amount: record.amount && plainAmount(record.amount, record.currency ?? '') }
+  return fields.map((field) => written[field] ?? '')
+}
+
+/** Every record, as UTF-8 with the byte order mark that Excel needs to see that. */
+export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array; count: number }> {
+  const parts = [Papa.BYTE_ORDER_MARK + Papa.unparse([Object.values(exportHeadings)])]
+  let count = 0
+  await database.read((db) =>
+    eachRecordBatch(db, (records) => {
+      parts.push(Papa.unparse(records.map(toCells), { escapeFormulae: likeAFormula, quotes: hasOtherDelimiter }))
+      count += records.length
+    }),
+  )
+  return { bytes: new TextEncoder().encode(`${parts.join('\r\n')}\r\n`), count }
+}

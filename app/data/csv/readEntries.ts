@@ -1,0 +1,48 @@
+import { inSlices } from '../inSlices'
+import { readBareDate, readDate, withoutTime, type DateReadings } from './cells/readDate'
+import { readFigure, type Figure } from './cells/readFigure'
+import { balanceSteps } from './columns/balanceSteps'
+import type { ChosenColumns } from './columns/chooseColumns'
+import { cellAt, type SheetRow } from './sheet/sheetRow'
+import { shareOf } from './tally'
+
+/** A row's cells, read as far as they can be without knowing the file's conventions. */
+export type Entry = {
+  row: SheetRow
+  dates: DateReadings
+  figure?: Figure
+  /** A currency's code or sign, from the amount or from its own column. */
+  unit: string
+  /** What the row says of its direction, such as "debit", in lower case. */
+  mark: string
+  title: string
+}
+
+const stepMarks = { fell: 'money out', rose: 'money in', unknown: 'no change of balance to go by' }
+
+export async function readEntries(rows: SheetRow[], columns: ChosenColumns): Promise<Entry[]> {
+  const { date, amount, currency, direction, title, balance } = columns
+  const read = shareOf(date?.cells ?? [], (cell) => /^\d+([.,]\d+)?$/.test(cell)) > 0.5 ? readBareDate : readDate
+  const days = new Map<string, DateReadings>()
+  const entries: Entry[] = []
+
+  await inSlices(rows, (row) => {
+    const written = withoutTime(cellAt(row, date?.index))
+    const dates = days.get(written) ?? read(written)
+    days.set(written, dates)
+    const figure = readFigure(cellAt(row, amount?.index))
+    const ownCode = figure && /^[A-Z]{3}$/i.test(figure.unit) ? figure.unit : ''
+    const unit = ownCode || cellAt(row, currency?.index) || (figure?.unit ?? '')
+    const mark = cellAt(row, direction?.index).toLowerCase()
+    entries.push({ row, dates, figure, unit, mark, title: cellAt(row, title?.index) })
+  })
+
+  if (direction && direction === balance) {
+    const steps = balanceSteps(
+      entries.map(({ mark }) => readFigure(mark)),
+      [entries.map(({ figure }) => figure)],
+    )
+    entries.forEach((entry, i) => (entry.mark = stepMarks[steps[i] ?? 'unknown']))
+  }
+  return entries
+}
