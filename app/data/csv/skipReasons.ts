@@ -15,3 +15,5 @@ export const skipWording = {
 } as const
 
 export type SkipReason = keyof typeof skipWording
+
+export const skipReasons = Object.keys(skipWording) as SkipReason[]

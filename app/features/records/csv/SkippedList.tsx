@@ -1,0 +1,59 @@
+import { LegendList } from '@legendapp/list/react-native'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import type { Preview } from '../../../data/csv/previewImport'
+import { tidy, type SheetRow } from '../../../data/csv/sheet/sheetRow'
+import { skipReasons, skipWording, type SkipReason } from '../../../data/csv/skipReasons'
+import { Divider } from '../../../ui/Card'
+import { layout } from '../../../ui/Page'
+import { Row } from '../../../ui/Row'
+import { radius, space, themedStyles } from '../../../ui/theme'
+
+type Line = { reason: SkipReason; row: SheetRow; isFirst: boolean; isLast: boolean }
+
+/** The list lays out all that it is given, so it is given more only as the user scrolls. */
+const firstLines = 200
+const shownCharacters = 240
+
+/** Every row that will be left out, the faults first. */
+export function SkippedList({ skipped, header }: Pick<Preview, 'skipped'> & { header: ReactElement }): ReactElement {
+  const styles = useStyles()
+  const [most, setMost] = useState(firstLines)
+  const lines = skipReasons
+    .flatMap((reason) => skipped[reason]?.slice(0, most).map((row) => ({ reason, row })) ?? [])
+    .slice(0, most)
+    .map((line, i, all) => ({ ...line, isFirst: i === 0, isLast: i === all.length - 1 }))
+  return (
+    <LegendList
+      data={lines}
+      keyExtractor={({ row }) => String(row.number)}
+      renderItem={({ item }) => <SkippedLine {...item} />}
+      estimatedItemSize={72}
+      recycleItems
+      onEndReached={() => setMost(Math.max(most, 2 * lines.length))}
+      onEndReachedThreshold={2}
+      style={styles.list}
+      ListHeaderComponent={<View style={layout.column}>{header}</View>}
+    />
+  )
+}
+
+function SkippedLine({ reason, row, isFirst, isLast }: Line): ReactElement {
+  const styles = useStyles()
+  const content = row.cells.map(tidy).filter(Boolean).join(' · ').replace(/\s+/g, ' ')
+  return (
+    <View style={layout.column}>
+      <View style={[styles.card, isFirst && styles.top, isLast && styles.bottom]}>
+        {!isFirst && <Divider inset={space.l} />}
+        <Row title={`Row ${row.number}: ${skipWording[reason]}`} detail={content.slice(0, shownCharacters)} lines={4} />
+      </View>
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { flex: 1 },
+  card: { backgroundColor: colors.card },
+  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: space.xl },
+}))

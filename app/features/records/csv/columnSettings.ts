@@ -1,0 +1,40 @@
+import { roles, type Role } from '../../../data/csv/columns/chooseColumns'
+import type { Column } from '../../../data/csv/columns/profileColumns'
+import type { Preview } from '../../../data/csv/previewImport'
+import type { ImportSetting, Option } from './importSetting'
+
+const roleNames: Record<Role, string> = {
+  date: 'Date',
+  title: 'Title',
+  amount: 'Amount',
+  credit: 'Money in',
+  direction: 'Debit or credit',
+  currency: 'Currency',
+  category: 'Category',
+  note: 'Note',
+}
+
+const settlesSign: Role[] = ['amount', 'credit', 'direction']
+
+export function columnSettings(all: Column[], { columns, amountOptions }: Preview): ImportSetting[] {
+  return roles.map((role) => {
+    const option = (column?: Column): Option => ({
+      label: column ? column.heading.slice(0, 60) || `Column ${column.index + 1}` : 'None',
+      detail: column && [...new Set(column.cells)].filter(Boolean).slice(0, 3).join(' · ').slice(0, 120),
+      isChosen: column === columns[role],
+      change: (choices) => ({
+        ...choices,
+        outflow: settlesSign.includes(role) ? undefined : choices.outflow,
+        columns: { ...choices.columns, [role]: column?.index ?? null },
+      }),
+    })
+    const offered = all.filter((column) => column.heading || column.holds !== 'nothing')
+    const isRequired = role === 'date' || role === 'amount'
+    const asked = role === 'amount' ? amountOptions : undefined
+    return {
+      name: roleNames[role],
+      options: [...offered, ...(isRequired ? [] : [undefined])].map(option),
+      question: asked && { text: 'Which column is the money that you spent?', options: asked.map(option) },
+    }
+  })
+}
