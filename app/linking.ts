@@ -13,6 +13,7 @@ export const linking: LinkingOptions<Routes> = {
       Answer: 'thread/:threadId',
       SavedScreen: 'saved/:id',
       RecordEditor: 'record/:id?',
+      Import: 'import',
       Consent: 'consent',
       Credits: 'credits',
     },

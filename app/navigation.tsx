@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { AnswerScreen } from './features/ask/AnswerScreen'
 import { AskProvider } from './features/ask/AskProvider'
 import { HomeScreen } from './features/ask/HomeScreen'
+import { ImportScreen } from './features/records/csv/ImportScreen'
 import { RecordEditorScreen } from './features/records/RecordEditorScreen'
 import { RecordsBehindScreen } from './features/records/RecordsBehindScreen'
 import { RecordsScreen } from './features/records/RecordsScreen'
@@ -54,6 +55,7 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
           <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
           <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

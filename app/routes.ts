@@ -13,6 +13,7 @@ export type Routes = {
   RecordEditor: { id?: string; kind?: RecordKind; draft?: string; month?: string } | undefined
   /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
   RecordsBehind: { title: string; query: SpendingQuery; labels?: string[] }
+  Import: undefined
   Consent: undefined
   SignIn: undefined
   Credits: undefined

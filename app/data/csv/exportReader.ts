@@ -17,7 +17,7 @@ export function exportReader({ sheet, columns, conventions, now }: Reading, plac
     const date = entry.dates[conventions.dateOrder]
     if (!date) return 'bad_date'
     if (entry.figure?.sign === '-') return 'income'
-    const money = text(columns.amount?.index).trim() ? readMoney(entry, conventions) : {}
+    const money = text(columns.amount?.index).trim() ? readMoney(entry, conventions) : undefined
     if (typeof money === 'string') return money
 
     const fields = {

@@ -7,7 +7,7 @@ import type { UserRecord } from '../records/userRecord'
 import { chooseColumns, type ChosenColumns, type ColumnChoices } from './columns/chooseColumns'
 import { chooseMoney } from './columns/chooseMoney'
 import type { Column } from './columns/profileColumns'
-import { decideConventions, type Conventions, type Decisions } from './conventions/decideConventions'
+import { decideConventions, type Conventions, type Decisions, type Examples } from './conventions/decideConventions'
 import { findExportColumns } from './exportHeadings'
 import { exportReader } from './exportReader'
 import { findStored } from './findStored'
@@ -25,6 +25,7 @@ export type Preview = {
   /** The columns to ask about, where several could be the amount. */
   amountOptions?: Column[]
   decisions: Decisions
+  examples: Examples
   conventions: Conventions
   records: UserRecord[]
   /** The spending among the records. */
@@ -36,7 +37,11 @@ export type Preview = {
 type Context = { stores: Pick<Stores, 'database' | 'records'>; ports: Pick<Ports, 'now' | 'region'> }
 
 /** Works out all that an import would do, and stores nothing. */
-export async function previewImport(sheet: Sheet, choices: ImportChoices, { stores, ports }: Context): Promise<Preview> {
+export async function previewImport(
+  sheet: Sheet,
+  choices: ImportChoices,
+  { stores, ports }: Context,
+): Promise<Preview> {
   const own = findExportColumns(sheet.columns)
   const { date, title, amount, currency, category, body: note } = own ?? {}
   const fixed = own && { date, title, amount, currency, category, note, credit: null, direction: null }
@@ -46,7 +51,8 @@ export async function previewImport(sheet: Sheet, choices: ImportChoices, { stor
 
   const { locale, currency: local } = ports.region()
   const currencies = [...new Set([...(await stores.records.currencies()), ...(local ? [local] : [])])]
-  const decisions = await decideConventions(entries, sheet, columns, { today: dayOf(ports.now()), locale, currencies })
+  const reader = { today: dayOf(ports.now()), locale, currencies }
+  const { decisions, examples } = await decideConventions(entries, sheet, columns, reader)
   const conventions = {
     dateOrder: choices.dateOrder ?? decisions.dateOrder.guess,
     outflow: choices.outflow ?? decisions.outflow.guess,
@@ -70,7 +76,7 @@ export async function previewImport(sheet: Sheet, choices: ImportChoices, { stor
   const records: UserRecord[] = []
   await inSlices(found, ([record, row]) => (stored.has(record) ? skip('duplicate', row) : records.push(record)))
   const amountOptions = money.amount && money.rivals.length > 0 ? [money.amount, ...money.rivals] : undefined
-  return { columns, amountOptions, decisions, conventions, records, skipped, ...(await summarise(records)) }
+  return { columns, amountOptions, decisions, examples, conventions, records, skipped, ...(await summarise(records)) }
 }
 
 async function summarise(records: UserRecord[]): Promise<Pick<Preview, 'totals' | 'period'>> {

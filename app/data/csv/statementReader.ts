@@ -35,7 +35,10 @@ export function statementReader({ sheet, columns, conventions, now }: Reading): 
   function isMisaligned(row: SheetRow): boolean {
     if (row.cells.length <= sheet.width) return false
     const joined = `${cell(row, 'amount')},${cellAt(row, (columns.amount?.index ?? 0) + 1)}`
-    return /^\D*[\d.]+,\d{2,3}(\.\d+)?\D{0,4}$/.test(joined) || row.cells.slice(sheet.usualWidth).some((extra) => extra.trim())
+    return (
+      /^\D*[\d.]+,\d{2,3}(\.\d+)?\D{0,4}$/.test(joined) ||
+      row.cells.slice(sheet.usualWidth).some((extra) => extra.trim())
+    )
   }
 
   function whyNotSpending(entry: Entry): SkipReason | undefined {

@@ -20,7 +20,13 @@ export async function storeImport(
     }
     return stored
   })
-  return { count, undo: undoing(database, records.map(({ id }) => id)) }
+  return {
+    count,
+    undo: undoing(
+      database,
+      records.map(({ id }) => id),
+    ),
+  }
 }
 
 // Made apart from the import, so that the offer to undo keeps only ids in memory.

@@ -11,6 +11,7 @@ import { Page } from '../../ui/Page'
 import { SearchField } from '../../ui/SearchField'
 import { Segmented } from '../../ui/Segmented'
 import { space } from '../../ui/theme'
+import { CsvButtons } from './csv/CsvButtons'
 import { kinds } from './kinds'
 import { MonthCard } from './list/MonthCard'
 import { NoRecords } from './list/NoRecords'
@@ -53,6 +54,7 @@ export function RecordsScreen(): ReactElement {
             <SearchField label="Search records" value={typed} onChangeText={setTyped} />
             {isByMonth && <MonthCard month={month} thisMonth={thisMonth} onChange={setMonth} />}
             {kind === 'spending' && !isByMonth && <SearchTotals search={search} />}
+            {search === '' && <CsvButtons />}
           </View>
         }
         empty={<NoRecords kind={kind} isSearch={search !== ''} month={month} onMonth={setMonth} />}

@@ -18,7 +18,8 @@ const filled = (column: Column): number => shareOf(column.cells, Boolean)
 function chooseDate(columns: Column[]): Column | undefined {
   const dated = columns.filter(({ holds }) => holds === 'dates')
   const day = (column: Column, row: number): string => column.dates[row]?.dayFirst ?? ''
-  const isEarliest = (column: Column, row: number): boolean => dated.every((other) => day(column, row) <= day(other, row))
+  const isEarliest = (column: Column, row: number): boolean =>
+    dated.every((other) => day(column, row) <= day(other, row))
   return ranked(
     dated,
     (column) =>

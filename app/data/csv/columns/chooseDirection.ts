@@ -21,7 +21,9 @@ function likeness(column: Column): number {
 function mayBeFlag(column: Column): boolean {
   const marks = marksOf(column)
   const isUnexplained = column.meanings.length === 0 || means(column, 'type')
-  return isUnexplained && column.cells.length > 2 && marks.length === 2 && marks.every((mark) => /^\D{1,12}$/.test(mark))
+  return (
+    isUnexplained && column.cells.length > 2 && marks.length === 2 && marks.every((mark) => /^\D{1,12}$/.test(mark))
+  )
 }
 
 /** The column that tells money out from money in: one of words or, for amounts with no sign, the balance. */

@@ -31,7 +31,8 @@ function isBalance(column: Column, numeric: Column[]): boolean {
 function likeness(column: Column): number {
   const figures = column.figures.filter(isNonZero)
   const isNamed = means(column, 'amount', 'debit', 'credit')
-  const isCounter = figures.length > 2 && figures.every(({ digits }, i) => Number(digits) - i === Number(figures[0]?.digits))
+  const isCounter =
+    figures.length > 2 && figures.every(({ digits }, i) => Number(digits) - i === Number(figures[0]?.digits))
   return (
     2 * Math.ceil(shareOf(figures, ({ digits, unit }) => unit || /[.,]\d\d?$/.test(digits))) +
     Math.ceil(negatives(column)) -
@@ -88,6 +89,8 @@ export function chooseMoney(columns: Column[], chosen?: Column): MoneyColumns {
     column.figures.some((figure, row) => figure && figure.digits !== best.figures[row]?.digits)
   const rivals = candidates.filter((column) => score(best) - score(column) < 1 && used(column) > 0.9 && differs(column))
   // With no heading and no arithmetic to tell them apart, the balance is the one that comes later.
-  const earlier = best.heading ? undefined : candidates.find((column) => column.index < best.index && score(column) > 3.4)
+  const earlier = best.heading
+    ? undefined
+    : candidates.find((column) => column.index < best.index && score(column) > 3.4)
   return earlier && differs(earlier) ? { amount: earlier, balance, rivals: [best] } : { amount: best, balance, rivals }
 }

@@ -14,10 +14,10 @@ import type { Decision } from './decision'
 
 export type Conventions = { dateOrder: DateOrder; outflow: Outflow; decimalMark: DecimalMark; currency: string }
 
-export type Decisions = { [Name in keyof Conventions]: Decision<Conventions[Name]> } & {
-  /** Cells of the file whose meaning depends on the answers. */
-  examples: { date?: DateReadings & { written: string }; amount?: string }
-}
+export type Decisions = { [Name in keyof Conventions]: Decision<Conventions[Name]> }
+
+/** Cells of the file whose meaning depends on the answers. */
+export type Examples = { date?: DateReadings & { written: string }; amount?: string }
 
 /** `currencies` are the user's own, the likeliest first. */
 export type Reader = { today: Day; locale: string; currencies: string[] }
@@ -28,7 +28,7 @@ export async function decideConventions(
   sheet: Sheet,
   columns: ChosenColumns,
   reader: Reader,
-): Promise<Decisions> {
+): Promise<{ decisions: Decisions; examples: Examples }> {
   const dated = entries.filter(({ dates }) => isDate(dates))
   const others = sheet.columns.filter(({ holds }) => holds === 'dates').flatMap(({ dates }) => dates)
   const dateOrder = decideDateOrder([...new Set(dated.map(({ dates }) => dates))], { ...reader, others })
@@ -46,10 +46,7 @@ export async function decideConventions(
   const decimalMark = decideDecimalMark(numerals, currencyOf(lone?.unit ?? '', currency.guess) ?? currency.guess)
 
   return {
-    dateOrder,
-    outflow,
-    currency,
-    decimalMark: lone ? decimalMark : { guess: decimalMark.guess },
+    decisions: { dateOrder, outflow, currency, decimalMark: lone ? decimalMark : { guess: decimalMark.guess } },
     examples: {
       date: doubted && { ...doubted.dates, written: cellAt(doubted.row, columns.date?.index) },
       amount: lone?.figure?.digits,

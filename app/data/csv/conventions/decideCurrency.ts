@@ -25,7 +25,9 @@ export function decideCurrency(entries: Entry[], { columns, titleRows, usual }: 
     const codes = marks.map((mark) => currenciesOf(mark ?? '')).filter(({ length }) => length === 1)
     return [...new Set(codes.flat())]
   }
-  const headed = [columns.amount, columns.credit, columns.balance].map((column) => currencyMarkIn(column?.heading ?? ''))
+  const headed = [columns.amount, columns.credit, columns.balance].map((column) =>
+    currencyMarkIn(column?.heading ?? ''),
+  )
   const shared = [...units, ...headed].map((mark) => currenciesOf(mark ?? '')).find(({ length }) => length > 1)
   if (!shared && !units.includes('')) return { guess: certain(units)[0] ?? usual[0] ?? 'USD' }
 

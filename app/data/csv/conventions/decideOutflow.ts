@@ -33,13 +33,15 @@ export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decisio
   const income = usualSign(some.filter(({ title }) => namesIncome(title)))
   const positive = { sign: (counts.has('') || !counts.has('+') ? '' : '+') as Sign }
   const negative = { sign: '-' as Sign }
-  if (!counts.has('-')) return positive.sign === '' ? { guess: positive } : { guess: negative, options: [negative, positive] }
+  if (!counts.has('-'))
+    return positive.sign === '' ? { guess: positive } : { guess: negative, options: [negative, positive] }
   if (counts.size === 1 && !repayment) return { guess: negative }
 
   // An account has more payments than income, and a card more purchases than repayments.
   const lead = 2 * (counts.get('-') ?? 0) - entries.length
   if (repayment === '-' && lead >= 0 && income !== positive.sign) return { guess: positive }
-  if (repayment !== '-' && income !== '-' && (lead > 0 || (lead === 0 && income !== undefined))) return { guess: negative }
+  if (repayment !== '-' && income !== '-' && (lead > 0 || (lead === 0 && income !== undefined)))
+    return { guess: negative }
   const isCard = (repayment ?? income) === '-' || (lead < 0 && income === undefined && !columns.balance)
   return { guess: isCard && lead <= 1 ? positive : negative, options: [negative, positive] }
 }
@@ -53,7 +55,8 @@ function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | u
   const [outSign, inSign] = [signOf(new Set(out)), signOf(new Set(into))]
 
   const sign = onlySign ?? (outSign === inSign ? outSign : undefined)
-  if (sign === undefined) return outSign !== undefined && inSign !== undefined ? { guess: { sign: outSign } } : undefined
+  if (sign === undefined)
+    return outSign !== undefined && inSign !== undefined ? { guess: { sign: outSign } } : undefined
   if (sign === '-') return undefined
   const only = (marks: string[]): Outflow => ({ sign, marks })
   const open = (...options: [Outflow, ...Outflow[]]): Decision<Outflow> => ({ guess: options[0], options })

@@ -46,7 +46,8 @@ export async function readSheet(file: PickedFile): Promise<Sheet> {
   const header = findHeader(all)
   const rows = all.slice(header + 1)
   if (rows.length === 0) throw new RefusedFile('This file has no rows to import. Export a period with some spending.')
-  const [commonest = csvLimits.columns] = tally(rows.slice(0, 100).flatMap(({ cells }) => (shapeOf(cells) ? cells.length : [])))[0] ?? []
+  const [commonest = csvLimits.columns] =
+    tally(rows.slice(0, 100).flatMap(({ cells }) => (shapeOf(cells) ? cells.length : [])))[0] ?? []
   const width = all[header]?.cells.length ?? commonest
   return {
     width,

@@ -29,7 +29,11 @@ export function ImportScreen(): ReactElement {
         <FilePreview key={chosen.id} {...chosen} choose={choose} onImported={leave} />
       ) : (
         <PageScroll>
-          <EmptyState icon={FileSpreadsheet} title="No file chosen" hint="Take a CSV file from a bank, card or expense app.">
+          <EmptyState
+            icon={FileSpreadsheet}
+            title="No file chosen"
+            hint="Take a CSV file from a bank, card or expense app."
+          >
             {choose}
           </EmptyState>
         </PageScroll>

@@ -11,7 +11,14 @@ const signNames = { '-': 'Negative amounts', '': 'Positive amounts', '+': 'Amoun
 const markNames = { '.': 'Decimal point', ',': 'Decimal comma' }
 
 const describeOutflow = ({ sign, marks }: Outflow): string =>
-  marks ? `Rows marked ${marks.slice(0, 12).map((mark) => (mark ? `“${mark}”` : 'with nothing')).join(', ') || 'as spending'}` : signNames[sign]
+  marks
+    ? `Rows marked ${
+        marks
+          .slice(0, 12)
+          .map((mark) => (mark ? `“${mark}”` : 'with nothing'))
+          .join(', ') || 'as spending'
+      }`
+    : signNames[sign]
 
 type Wording<Value> = {
   name: string

@@ -17,7 +17,8 @@ export function useImportSession(): Session & Actions {
   const navigator = useNavigator()
   const client = useQueryClient()
   const { data } = useQuery<Session>({ queryKey, queryFn: skipToken, gcTime: Infinity, structuralSharing: false })
-  const update = (change: Session): void => void client.setQueryData<Session>(queryKey, (old) => ({ ...old, ...change }))
+  const update = (change: Session): void =>
+    void client.setQueryData<Session>(queryKey, (old) => ({ ...old, ...change }))
 
   async function chooseFile(): Promise<void> {
     const file = await documents.pick('csv').catch(() => toast.failed("Couldn't open that file."))
