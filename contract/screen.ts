@@ -60,12 +60,10 @@ export function parseComponent(value: unknown): ParsedComponent | undefined {
   return { component: { ...envelope, props } as KitComponent, trimmed: hasFewerItems(props, written) }
 }
 
-/** Reads a whole screen from storage or a request, keeping the components that are valid. */
-export function parseScreen(value: unknown): ScreenSpec | undefined {
+/** Reads a whole screen, keeping the valid ones of its first `most` components. Filling adds one for each further currency. */
+export function parseScreen(value: unknown, most: number = limits.components): ScreenSpec | undefined {
   if (!isFields(value) || typeof value.title !== 'string' || !Array.isArray(value.components)) return undefined
-  const components = value.components
-    .slice(0, limits.components)
-    .flatMap((each) => parseComponent(each)?.component ?? [])
+  const components = value.components.slice(0, most).flatMap((each) => parseComponent(each)?.component ?? [])
   return { version: 1, title: value.title, components }
 }
 

@@ -1,30 +1,18 @@
-import { dayOf, startOf, type DayRange } from '@va/contract/day'
+import type { DayRange } from '@va/contract/day'
 import type { Period } from '@va/contract/kit/period'
-import { addDays } from 'date-fns/addDays'
-import { addMonths } from 'date-fns/addMonths'
-import { addWeeks } from 'date-fns/addWeeks'
-import { startOfISOWeek } from 'date-fns/startOfISOWeek'
+import { utcDay, utcMonday, utcMonth } from 'd3-time'
 
 export type TimeUnit = 'day' | 'week' | 'month'
 
-const units: Record<TimeUnit, { add: (moment: Date, count: number) => Date; labelOf: (moment: Date) => string }> = {
-  day: { add: addDays, labelOf: dayOf },
-  week: { add: addWeeks, labelOf: (moment) => dayOf(startOfISOWeek(moment)) },
-  month: { add: addMonths, labelOf: (moment) => dayOf(moment).slice(0, 7) },
-}
+// Days go in and come out as text, so UTC is only a calendar without clock changes here.
+const intervals = { day: utcDay, week: utcMonday, month: utcMonth }
 
 /** The labels of the days, weeks or months that a range touches, in order: at most the last `most`. */
 export function periodsIn({ from, to }: DayRange, unit: TimeUnit, most: number): string[] {
-  const { add, labelOf } = units[unit]
-  const first = labelOf(startOf(from))
-  const end = startOf(to)
-  const labels: string[] = []
-  while (labels.length < most) {
-    const label = labelOf(add(end, -labels.length))
-    if (label < first) break
-    labels.push(label)
-  }
-  return labels.reverse()
+  const { floor, offset, range } = intervals[unit]
+  const end = offset(floor(new Date(to)))
+  const start = new Date(Math.max(+floor(new Date(from)), +offset(end, -most)))
+  return range(start, end).map((each) => each.toISOString().slice(0, unit === 'month' ? 7 : 10))
 }
 
 /** From the first day of any of the ranges, of which there is at least one, to the last. */

@@ -36,6 +36,8 @@ export const createRecords = [
   'CREATE INDEX records_by_category ON records (kind, category_key, currency, seq, date, amount)',
   `CREATE VIRTUAL TABLE record_words
     USING fts5(words, content = records, content_rowid = seq, tokenize = ascii, columnsize = 0)`,
+  // Otherwise the index would keep a deleted word, with a mark that says so.
+  "INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 1)",
   `CREATE TABLE spending_totals (
     month TEXT NOT NULL,
     currency TEXT NOT NULL,

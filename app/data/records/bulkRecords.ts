@@ -1,4 +1,4 @@
-import { getTableColumns, gt, sql, type SQL } from 'drizzle-orm'
+import { getTableColumns, gt, sql } from 'drizzle-orm'
 import type { Db } from '../database'
 import { among } from './recordFilter'
 import { records, toColumns, toUserRecord, type RecordRow } from './tables'
@@ -57,14 +57,11 @@ export async function eachRecordBatch(db: Db, take: (list: UserRecord[]) => void
   }
 }
 
-/** The search index only marks words as deleted until its parts are merged. */
-export async function dropDeletedWords(db: Db): Promise<void> {
-  await db.run(sql`INSERT INTO record_words (record_words) VALUES ('optimize')`)
-}
-
 /** Deletes the records with these ids, or all of them. Scrub the database once the transaction is over. */
 export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
-  const chosen: SQL | undefined = ids === 'all' ? undefined : sql`id IN ${among(ids)}`
-  await db.delete(records).where(chosen)
-  await dropDeletedWords(db)
+  // Building the search index anew is far quicker than erasing the words of many records one by one.
+  await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 0)`)
+  await db.delete(records).where(ids === 'all' ? undefined : sql`id IN ${among(ids)}`)
+  await db.run(sql`INSERT INTO record_words (record_words) VALUES ('rebuild')`)
+  await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 1)`)
 }

@@ -1,15 +1,15 @@
 import { dayOf } from '@va/contract/day'
 import { desc, eq, isNotNull } from 'drizzle-orm'
 import type { Ports } from '../../ports'
-import type { Database, Db } from '../database'
-import { deleteRecords, dropDeletedWords } from './bulkRecords'
+import type { Database } from '../database'
+import { deleteRecords } from './bulkRecords'
 import { browseRecords, countRecords, listRecords, type Slice } from './listRecords'
 import { pickContext, type ContextQuestion, type PickedContext } from './pickContext'
 import type { RecordFilter } from './recordFilter'
 import { anyDeleted, type RecordsRead } from './recordsRead'
 import { knownCategories, monthTotals, spendingMonths, type CurrencyTotal } from './spendingTotals'
 import { perCurrency, sumSpending } from './sumSpending'
-import { records, toColumns, toUserRecord, type RecordRow } from './tables'
+import { records, toColumns, toUserRecord } from './tables'
 import type { RecordFields, UserRecord } from './userRecord'
 
 export type RecordStore = {
@@ -35,9 +35,6 @@ export type RecordStore = {
 const offered = 500
 const scrubAfterMs = 10_000
 
-const rowOf = async (db: Db, id: string): Promise<RecordRow | undefined> =>
-  (await db.select().from(records).where(eq(records.id, id)))[0]
-
 export function recordStore({ read, write, scrub }: Database, now: Ports['now']): RecordStore {
   // Scrubbing rewrites the whole file, so deletions in a row share one, and neither the list nor Undo waits for it.
   let pending: ReturnType<typeof setTimeout> | undefined
@@ -48,7 +45,8 @@ export function recordStore({ read, write, scrub }: Database, now: Ports['now'])
   }
 
   return {
-    get: (id) => read((db) => rowOf(db, id)).then((row) => row && toUserRecord(row)),
+    get: (id) =>
+      read((db) => db.select().from(records).where(eq(records.id, id))).then(([row]) => row && toUserRecord(row)),
     list: (filter, slice) => read((db) => listRecords(db, filter, slice)),
     browse: (filter, slice) => read((db) => browseRecords(db, filter, slice, dayOf(now()))),
     count: (filter) => read((db) => countRecords(db, filter)),
@@ -67,15 +65,10 @@ export function recordStore({ read, write, scrub }: Database, now: Ports['now'])
       write(['records'], async (db) => {
         const content = { ...toColumns(fields), updatedAt: now().toISOString() }
         const edited = await db.update(records).set(content).where(eq(records.id, id)).returning({ id: records.id })
-        if (edited.length > 0) await dropDeletedWords(db)
-        else await db.insert(records).values({ ...content, id, createdAt: content.updatedAt })
+        if (edited.length === 0) await db.insert(records).values({ ...content, id, createdAt: content.updatedAt })
       }),
     async remove(id) {
-      const row = await write(['records'], async (db) => {
-        const found = await rowOf(db, id)
-        await deleteRecords(db, [id])
-        return found
-      })
+      const [row] = await write(['records'], (db) => db.delete(records).where(eq(records.id, id)).returning())
       if (!row) return undefined
       scrubSoon()
       return {

@@ -27,7 +27,7 @@ async function newestTurns(db: Db, threadId: string, where: SQL | undefined, mos
     .where(and(eq(turns.threadId, threadId), eq(threads.isHidden, false), where))
     .orderBy(desc(turns.position))
     .limit(most)
-  return rows.reverse().map((row) => ({ ...row, screen: parseScreen(row.screen) ?? null }))
+  return rows.reverse().map((row) => ({ ...row, screen: parseScreen(row.screen, Infinity) ?? null }))
 }
 
 /** The last turns before a position. There are none once the thread is deleted. */

@@ -2,6 +2,7 @@ import { RecordKind } from '@va/contract/ask'
 import { truncate } from '@va/contract/characters'
 import { isFields } from '@va/contract/kit/fields'
 import { limits } from '@va/contract/limits'
+import { parseAmount, plainAmount } from '@va/contract/money'
 import { type } from 'arktype'
 import type { FieldName, RecordForm } from './recordForm'
 
@@ -12,6 +13,13 @@ const unit = /^(?:\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u
 function titled(text: string, body: string): Pick<RecordForm, 'title' | 'body'> {
   const title = truncate((text || body).split('\n', 1).join().trim(), limits.recordTitleCharacters)
   return { title, body: title === text ? body : `${text}\n${body}`.trim() }
+}
+
+/** An amount is shown as it will be stored, or else as it was written. Of the signs, only € names one currency. */
+function priced(written: string, named: string): Pick<RecordForm, 'amount' | 'currency'> {
+  const currency = named === '€' ? 'EUR' : named.toUpperCase()
+  const reading = parseAmount(written, { currency })
+  return { amount: 'amount' in reading ? plainAmount(reading.amount, currency) : written, currency }
 }
 
 /** Fills a blank form from a `saveRecord` payload. Nothing is judged here: the editor shows what is wrong. */
@@ -26,12 +34,10 @@ export function draftForm(payload: string, blank: RecordForm): RecordForm {
   if (!named && !amount && !textOf('title') && !textOf('body'))
     return { ...blank, kind: 'note', ...titled(payload.trim(), '') }
 
-  const currency = textOf('currency') || unit.exec(amount)?.[0] || blank.currency
   return {
     kind: RecordKind.allows(named) ? named : amount ? 'spending' : 'note',
     ...titled(textOf('title'), textOf('body')),
-    amount: amount.replace(unit, '').trim(),
-    currency: currency === '€' ? 'EUR' : currency.toUpperCase(),
+    ...priced(amount.replace(unit, '').trim(), textOf('currency') || unit.exec(amount)?.[0] || blank.currency),
     category: textOf('category'),
     date: textOf('date').replace(/[T ]\d\d:\d\d.*/, '') || blank.date,
   }

@@ -1,0 +1,30 @@
+import { parseComponent } from '@va/contract/screen'
+import { randomUUID } from 'node:crypto'
+import { fillComponent } from '../../app/data/fill/fillComponent'
+import { openStores } from '../../app/data/openStores'
+import { putRecords } from '../../app/data/records/bulkRecords'
+import { UserRecord } from '../../app/data/records/userRecord'
+import type { Calendar } from '../../app/ports'
+import { memoryStorage } from './memoryStorage'
+
+export const today = '2027-03-27'
+const now = () => new Date(`${today}T12:00`)
+
+/** An account on real SQLite. A record is 10.00 EUR spent today, unless it says otherwise. */
+export async function openRecords(list: Record<string, unknown>[] = [], calendar = {} as Calendar) {
+  const storage = await memoryStorage()
+  const createdAt = now().toISOString()
+  const ports = { now, newId: randomUUID, calendar }
+  const stores = await openStores(storage, { id: 'user', authProviderId: 'email:user', createdAt }, ports)
+  const whole = list.map((record, i) =>
+    UserRecord.assert({
+      ...{ id: `r${i}`, title: 'Something', date: today, createdAt, updatedAt: createdAt },
+      ...(!record.kind && { kind: 'spending', amount: 1000, currency: 'EUR' }),
+      ...record,
+    }),
+  )
+  await stores.database.write([], (db) => putRecords(db, whole))
+  const fill = (type: string, props: object) =>
+    fillComponent(parseComponent({ type, id: 'c', props })!.component, { stores, ports })
+  return { sql: storage.sql, stores, ports, records: stores.records, fill }
+}
