@@ -1,12 +1,14 @@
 import type { ComponentType } from '@va/contract/kit'
 import { AgendaView } from './agenda/AgendaView'
-import { asText } from './asText'
 import { ButtonView } from './button/ButtonView'
 import { CardView } from './card/CardView'
+import { CarouselView } from './carousel/CarouselView'
 import { ChartView } from './chart/ChartView'
 import { ComparisonView } from './comparison/ComparisonView'
 import type { KitView } from './host'
 import { ListView } from './list/ListView'
+import { MapView } from './map/MapView'
+import { RecipeView } from './recipe/RecipeView'
 import { TableView } from './table/TableView'
 import { TextView } from './text/TextView'
 import { WeatherView } from './weather/WeatherView'
@@ -19,9 +21,9 @@ export const views: { [T in ComponentType]: KitView<T> } = {
   comparison: ComparisonView,
   list: ListView,
   button: ButtonView,
-  map: asText('map'),
-  recipe: asText('recipe'),
-  carousel: asText('carousel'),
+  map: MapView,
+  recipe: RecipeView,
+  carousel: CarouselView,
   weather: WeatherView,
   agenda: AgendaView,
 }

@@ -13,7 +13,7 @@ const Film = type({
 })
 export type CarouselItem = typeof Film.infer
 
-const nameOf = ({ title, year }: CarouselItem): string => (year === undefined ? title : `${title} (${year})`)
+export const filmName = ({ title, year }: CarouselItem): string => (year === undefined ? title : `${title} (${year})`)
 
 function fromName(name: unknown): unknown {
   if (typeof name !== 'string') return name
@@ -26,7 +26,7 @@ export const carousel = defineComponent({
   usage: [{ carousel: ['Alien (1979)'] }],
   props: type({ '+': 'delete', items: validItems(Film) }).narrow(({ items }) => items.length > 0),
   expand: (names) => ({ items: nameTuples(mapItems(names, fromName), 'title', 'year') }),
-  shorten: ({ items }) => [items.map(nameOf)],
+  shorten: ({ items }) => [items.map(filmName)],
   unfilled: ({ items }) => ({
     items: mapItems(items, (item) => (isFields(item) ? { title: item.title, year: item.year } : item)),
   }),
@@ -38,5 +38,7 @@ export const carousel = defineComponent({
     ],
   },
   toText: ({ items }) =>
-    joinLines(...items.map((item) => `• ${nameOf(item)}${item.rating === undefined ? '' : `, rated ${item.rating}`}`)),
+    joinLines(
+      ...items.map((item) => `• ${filmName(item)}${item.rating === undefined ? '' : `, rated ${item.rating}`}`),
+    ),
 })

@@ -79,7 +79,7 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: space.s, borderRadius: radius.control },
-  stacked: { flexDirection: 'column', gap: space.xs },
+  stacked: { flexDirection: 'column', gap: space.xs, paddingVertical: space.s },
   times: { paddingTop: space.m },
   block: {
     minHeight: size.target,

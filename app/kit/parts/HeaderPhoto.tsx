@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text'
 import { radius, space, themedStyles } from '../../ui/theme'
 import { photoFiles } from './photoFiles'
 
-const isPhotoKey = (key: string): key is PhotoKey => Object.hasOwn(photoSubjects, key)
+export const isPhotoKey = (key: string): key is PhotoKey => Object.hasOwn(photoSubjects, key)
 
 /** A bundled photo with its credit, for the top of a flush card. An unknown key or a failed load leaves no gap. */
 export function HeaderPhoto({ image = '' }: { image?: string }): ReactElement | null {

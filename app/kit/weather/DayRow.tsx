@@ -18,7 +18,10 @@ const notableRainChance = 30
 
 export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElement {
   const styles = useStyles()
-  const isStacked = useTextScale() > 1.2
+  const textScale = useTextScale()
+  const isStacked = textScale > 1.2
+  const characters = Math.max(degrees(scale.lowC, unit).length, degrees(scale.highC, unit).length)
+  const column = [styles.degrees, { minWidth: scalable(characters * 11) }]
   const { date, lowC, highC, summary, rainChance = 0 } = day
   return (
     <Press label={describeDay(day, unit)} aria-expanded={isOpen} style={styles.day} onPress={() => onToggle(date)}>
@@ -28,7 +31,7 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
             <Text strong>{format(startOf(date), 'EEE')}</Text> <Text tone="muted">{Number(date.slice(8))}</Text>
           </Text>
           <View style={styles.sky}>
-            <WeatherSymbol day={day} size={22} />
+            <WeatherSymbol day={day} size={22 * textScale} />
             {rainChance >= notableRainChance && (
               <Text variant="axis" tone="accent" tabular>
                 {Math.round(rainChance)}%
@@ -36,12 +39,12 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
             )}
           </View>
         </View>
-        <View style={[styles.line, !isStacked && styles.range]}>
-          <Text tone="muted" tabular style={styles.degrees}>
+        <View style={[styles.line, styles.range, !isStacked && styles.fill]}>
+          <Text tone="muted" tabular style={column}>
             {degrees(lowC, unit)}
           </Text>
           <RangeBar day={day} scale={scale} />
-          <Text strong tabular style={styles.degrees}>
+          <Text strong tabular style={column}>
             {degrees(highC, unit)}
           </Text>
         </View>
@@ -58,9 +61,10 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
 const useStyles = themedStyles((colors) => ({
   day: { paddingVertical: 5, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   line: { minHeight: 40, flexDirection: 'row', alignItems: 'center' },
-  name: { minWidth: scalable(74) },
+  name: { minWidth: scalable(72) },
   sky: { minWidth: scalable(34), alignItems: 'center' },
-  range: { flex: 1 },
-  degrees: { minWidth: scalable(48), textAlign: 'center' },
+  range: { gap: space.s },
+  fill: { flex: 1 },
+  degrees: { textAlign: 'right' },
   summary: { paddingBottom: space.s },
 }))

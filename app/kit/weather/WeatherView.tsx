@@ -58,7 +58,7 @@ export function WeatherView({
       </View>
       <WeatherHeadline day={first} unit={unit} />
       {days.length > 1 && (
-        <View style={styles.days}>
+        <View style={!origin && styles.last}>
           {days.slice(0, fold.shown).map((day, i) => (
             <DayRow
               key={i}
@@ -87,5 +87,5 @@ WeatherView.toText = ({ id, props: { place, days }, host }: Shown<'weather'>): s
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.s },
   place: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(140), gap: 2 },
-  days: { marginBottom: -space.s },
+  last: { marginBottom: -space.s },
 })

@@ -1,6 +1,9 @@
 import type { ComponentType } from '@va/contract/kit'
 import type { Samples } from '../sample'
 import { agenda } from './agenda'
+import { carousel } from './carousel'
+import { map } from './map'
+import { recipe } from './recipe'
 import { weather } from './weather'
 import { button } from './button'
 import { card } from './card'
@@ -12,6 +15,9 @@ import { text } from './text'
 
 /** A type that is not listed here still shows, with its definition's example. */
 export const samples: { [T in ComponentType]?: Samples<T> } = {
+  carousel,
+  recipe,
+  map,
   button,
   card,
   chart,

@@ -1,0 +1,71 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { agendaDays } from './agendaDays'
+import { clockFor, daySlots } from './daySlots'
+
+beforeEach(() => void vi.stubEnv('TZ', 'America/Chicago'))
+afterEach(() => void vi.unstubAllEnvs())
+
+const read = (items, coverage?) =>
+  Object.fromEntries(
+    agendaDays(items, coverage).map((each) => [
+      each.day,
+      daySlots(each, clockFor('en-GB')).flatMap(({ gap, when, title, clash }) =>
+        [gap, `${when} ${title}`, clash].filter(Boolean),
+      ),
+    ]),
+  )
+const on = (day: string, from: string, to: string, title: string) => ({
+  start: `${day}T${from}`,
+  end: `${day}T${to}`,
+  title,
+})
+
+test('time inside a long event is never called free, and events that only touch do not clash', () => {
+  const day = '2027-04-02'
+  const items = [
+    on(day, '14:00', '14:30', 'Call'),
+    on(day, '09:00', '17:00', 'Workshop'),
+    on(day, '10:00', '11:00', 'Dentist'),
+    on(day, '17:00', '18:00', 'Drinks'),
+    on(day, '19:30', '20:00', 'Train'),
+    { start: `${day}T00:00:00Z`, end: `${day}T00:00:00Z`, allDay: true, title: 'Holiday' },
+  ]
+  expect(read(items)).toEqual({
+    [day]: [
+      'All day Holiday',
+      '09:00 to 17:00 Workshop',
+      '10:00 to 11:00 Dentist',
+      'Overlaps Workshop by 1 h',
+      '14:00 to 14:30 Call',
+      'Overlaps Workshop by 30 min',
+      '17:00 to 18:00 Drinks',
+      'Free for 1 h 30 min',
+      '19:30 to 20:00 Train',
+    ],
+  })
+})
+
+test('an event shows on each local day that it touches', () => {
+  const items = [
+    { start: '2027-04-02T02:00:00Z', end: '2027-04-03T07:00', title: 'Ferry' },
+    { start: '2027-04-03T22:00', end: '2027-04-04T00:00', title: 'Party' },
+  ]
+  expect(read(items)).toEqual({
+    '2027-04-01': ['From 21:00 Ferry'],
+    '2027-04-02': ['All day Ferry'],
+    '2027-04-03': ['Until 07:00 Ferry', 'Free for 15 h', '22:00 to 00:00 Party'],
+  })
+})
+
+test('a gap across a clock change has its real length', () => {
+  const day = '2027-03-14'
+  expect(read([on(day, '00:30', '01:00', 'Film'), on(day, '04:00', '05:00', 'Taxi')])[day]).toContain('Free for 2 h')
+})
+
+test('only days that were read in full are listed as free, and none outside the window is listed', () => {
+  const window = { from: '2027-04-02', to: '2027-04-03' }
+  const trip = [{ start: '2026-01-01', end: '2027-04-02', allDay: true, title: 'Trip' }]
+  expect(read(trip, window)).toEqual({ '2027-04-02': ['All day Trip'], '2027-04-03': [] })
+  expect(read(trip, { ...window, count: 1, of: 2 })).toEqual({ '2027-04-02': ['All day Trip'] })
+  expect(agendaDays([{ start: '1900-01-01', end: '9999-12-31', title: 'Ages' }])).toHaveLength(31)
+})

@@ -1,0 +1,99 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useRef, useState, type ReactElement } from 'react'
+import { Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { IconButton } from '../../ui/Button'
+import { Card } from '../../ui/Card'
+import { useReduceMotion } from '../../ui/motion'
+import { Text } from '../../ui/Text'
+import { useTextScale } from '../../ui/textScale'
+import { space } from '../../ui/theme'
+import type { ViewProps } from '../host'
+import { formatCount } from '../parts/formatCount'
+import { OriginMark } from '../parts/OriginMark'
+import { useContentWidth } from '../parts/useContentWidth'
+import { FilmTile } from './FilmTile'
+
+const narrowestStride = 140
+/** How much of the next film shows. */
+const peek = 0.4
+
+export function CarouselView({ props: { items }, origin, coverage, host }: ViewProps<'carousel'>): ReactElement {
+  const scroller = useRef<ScrollView>(null)
+  const isStill = useReduceMotion()
+  const textScale = useTextScale()
+  const [contentWidth, onLayout] = useContentWidth()
+  const [{ first, furthest }, setPosition] = useState({ first: 0, furthest: 0 })
+
+  const width = contentWidth + 2 * space.l
+  const perPage = Math.max(1, Math.floor(width / (narrowestStride * textScale) - peek))
+  const stride = Math.floor(Math.min(width / (perPage + peek), 1.25 * narrowestStride * textScale))
+  const last = items.length - perPage
+  const roomBeside =
+    items.length === 1 && contentWidth - stride >= narrowestStride * textScale ? contentWidth - stride : 0
+  const hasCaption = roomBeside > 0 || items.some(({ posterUrl, rating }) => posterUrl || rating !== undefined)
+
+  function follow(offset: number): void {
+    const isAtEnd = offset > 0 && offset + width >= items.length * stride
+    const next = isAtEnd ? last : Math.round(offset / stride)
+    if (next !== first) setPosition({ first: next, furthest: Math.max(furthest, next) })
+  }
+  const turn = (pages: number): void =>
+    scroller.current?.scrollTo({ x: (first + pages * perPage) * stride, animated: !isStill })
+
+  const credit = <OriginMark origin={origin} coverage={coverage} host={host} />
+  return (
+    <Card>
+      <View onLayout={onLayout}>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          // A browser snaps to each child with this, and ignores the interval.
+          pagingEnabled={Platform.OS === 'web'}
+          snapToInterval={stride}
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          style={styles.scroller}
+          contentContainerStyle={styles.row}
+          onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+        >
+          {items.slice(0, furthest + 3 * perPage + 6).map((film, i) => (
+            <View key={i} style={styles.stop}>
+              <FilmTile
+                film={film}
+                place={i}
+                width={stride - space.l}
+                host={host}
+                hasCaption={hasCaption}
+                roomBeside={roomBeside}
+              />
+            </View>
+          ))}
+        </ScrollView>
+      </View>
+      {last > 0 && Platform.OS === 'web' ? (
+        <View style={styles.arrows}>
+          <View style={styles.count}>
+            <Text variant="footnote" tone="muted">
+              {formatCount(items.length, 'film')}
+            </Text>
+            {credit}
+          </View>
+          <IconButton label="Previous films" icon={ChevronLeft} disabled={first <= 0} onPress={() => turn(-1)} />
+          <IconButton label="More films" icon={ChevronRight} disabled={first >= last} onPress={() => turn(1)} />
+        </View>
+      ) : (
+        credit
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -space.l, marginVertical: -space.xs },
+  row: { paddingEnd: space.l, paddingVertical: space.xs },
+  stop: { paddingStart: space.l },
+  arrows: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.xs, marginEnd: -space.s },
+  count: { flex: 1 },
+})

@@ -1,0 +1,75 @@
+import { joinLines } from '@va/contract/kit/fields'
+import { type } from 'arktype'
+import type { ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { StyleSheet, View } from 'react-native'
+import { Card } from '../../ui/Card'
+import { space, useColors, useIsDark } from '../../ui/theme'
+import type { Shown, ViewProps } from '../host'
+import { ShowAll } from '../parts/ShowAll'
+import { useContentWidth } from '../parts/useContentWidth'
+import { useFold } from '../parts/useFold'
+import { useViewState } from '../useViewState'
+import { PinPlot } from './PinPlot'
+import { PlaceRow } from './PlaceRow'
+
+const State = type({ 'selected?': 'number.integer >= 0' })
+
+export function MapView({ id, props: { pins }, host }: ViewProps<'map'>): ReactElement {
+  const { accent, text, onAccent } = useColors()
+  const isDark = useIsDark()
+  const [state, update] = useViewState(host, id, State)
+  const [contentWidth, onLayout] = useContentWidth()
+  const fold = useFold(pins.length)
+
+  const width = contentWidth + 2 * space.l
+  const height = Math.round(Math.min(340, Math.max(240, width * 0.7)))
+  const selected = state.selected !== undefined && state.selected < pins.length ? state.selected : undefined
+  const select = (index: number): void => {
+    host.haptic('select')
+    update({ selected: index })
+  }
+
+  const plot = (
+    <PinPlot pins={pins} selected={selected} onSelect={select} width={width} height={height} locale={host.locale} />
+  )
+  return (
+    <Card flush>
+      <View style={[styles.map, { height }]}>
+        {host.Map ? (
+          <ErrorBoundary fallback={plot}>
+            <host.Map
+              pins={pins}
+              selected={selected}
+              onSelect={select}
+              dark={isDark}
+              colors={{ pin: accent, selected: text, onPin: onAccent }}
+            />
+          </ErrorBoundary>
+        ) : (
+          plot
+        )}
+      </View>
+      <View style={styles.places}>
+        {pins.map(
+          (pin, i) =>
+            (i < fold.shown || i === selected) && (
+              <PlaceRow key={i} pin={pin} index={i} isSelected={i === selected} host={host} onSelect={select} />
+            ),
+        )}
+        <View style={styles.inset} onLayout={onLayout}>
+          <ShowAll fold={fold} />
+        </View>
+      </View>
+    </Card>
+  )
+}
+
+MapView.toText = ({ props }: Shown<'map'>): string =>
+  joinLines(...props.pins.map(({ label, lat, lng }, i) => `${i + 1}. ${label} (${lat}, ${lng})`))
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+  places: { padding: space.s },
+  inset: { marginHorizontal: space.s },
+})

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+import type { MapProps } from '../../ports'
+import { Text } from '../../ui/Text'
+import { space, themedStyles, useColors } from '../../ui/theme'
+import { dotsPath } from './dotsPath'
+import { Ground } from './Ground'
+import { pinNames } from './pinNames'
+import { PlotPin } from './PlotPin'
+import { plotView, type Size } from './plotView'
+import { scaleBar } from './scaleBar'
+import { spreadPins } from './spreadPins'
+
+type Props = Pick<MapProps, 'pins' | 'selected' | 'onSelect'> & Size & { locale: string }
+
+/** More numbers would hide the map, so later pins are dots until their row is chosen. */
+const mostNumbered = 20
+/** On a wider map, no one bar is true at both top and bottom. */
+const widestWithScale = 60
+
+/** A map that needs no tiles, and so no network. */
+export function PinPlot({ pins, selected, onSelect, width, height, locale }: Props): ReactElement {
+  const styles = useStyles()
+  const { accent } = useColors()
+  const view = plotView(pins, { width, height }, space.xxxl)
+  const bar = scaleBar(view.metresPerPixel, locale)
+  const spots = spreadPins(view.points.slice(0, mostNumbered), view)
+  const leaders = spots.map((spot, i) => `M${view.points[i]}L${spot}`).join('')
+  const numbered = [...spots.keys(), ...(selected !== undefined && selected >= mostNumbered ? [selected] : [])]
+
+  return (
+    <>
+      <View aria-hidden>
+        <Svg width={width} height={height}>
+          <Ground view={view} cell={bar.pixels / 2} inset={space.m} />
+          <Path d={leaders} stroke={accent} strokeWidth={1.5} />
+          <Path d={dotsPath(view.points)} stroke={accent} strokeWidth={6} strokeLinecap="round" />
+        </Svg>
+        {pins.length <= mostNumbered &&
+          pinNames(pins, spots, view).map(({ text, box }, i) => (
+            <Text key={i} strong numberOfLines={1} allowFontScaling={false} style={[styles.name, box]}>
+              {text}
+            </Text>
+          ))}
+        {view.span <= widestWithScale && (
+          <View style={styles.scale}>
+            <View style={[styles.bar, { width: bar.pixels }]} />
+            <Text variant="axis" tone="muted">
+              {bar.label}
+            </Text>
+          </View>
+        )}
+      </View>
+      {numbered.map((i) => (
+        <PlotPin
+          key={i}
+          index={i}
+          label={pins[i]?.label ?? ''}
+          at={spots[i] ?? view.points[i] ?? [0, 0]}
+          isSelected={i === selected}
+          onSelect={onSelect}
+        />
+      ))}
+    </>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  name: { position: 'absolute', fontSize: 12, lineHeight: 16, textAlign: 'center' },
+  scale: { position: 'absolute', left: space.m, bottom: 6, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },
+}))

@@ -1,0 +1,126 @@
+import { definitionOf } from '@va/contract/kit'
+import { type } from 'arktype'
+import ChefHat from 'lucide-react-native/icons/chef-hat'
+import ListOrdered from 'lucide-react-native/icons/list-ordered'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '../../ui/Button'
+import { Card, Divider } from '../../ui/Card'
+import { Text } from '../../ui/Text'
+import { space } from '../../ui/theme'
+import type { Shown, ViewProps } from '../host'
+import { CardTitle } from '../parts/CardTitle'
+import { formatCount } from '../parts/formatCount'
+import { HeaderPhoto } from '../parts/HeaderPhoto'
+import { toggled } from '../parts/toggled'
+import { readViewState, useViewState } from '../useViewState'
+import { AllSteps } from './AllSteps'
+import { CookMode } from './CookMode'
+import { Ingredients } from './Ingredients'
+import { decimalMarkOf, scaleLine, type Scaling } from './scaleLine'
+import { Servings } from './Servings'
+
+/** `step` is set while cook mode is on. */
+const State = type({ 'servings?': 'number > 0', 'ticked?': 'number[]', 'step?': 'number.integer >= 0 | undefined' })
+
+function scalingOf(
+  { servings = 1, ingredients }: Shown<'recipe'>['props'],
+  locale: string,
+  wanted = servings,
+): Scaling {
+  return { factor: wanted / servings, decimalMark: decimalMarkOf(ingredients, locale) }
+}
+
+export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactElement {
+  const { title, image, ingredients, steps } = props
+  const [{ servings, ticked, step }, update] = useViewState(host, id, State)
+  const scaling = scalingOf(props, host.locale, servings)
+  const isCooking = step !== undefined && step < steps.length
+
+  const tick = (index: number): void => {
+    host.haptic('select')
+    update({ ticked: toggled(readViewState(host, id, State).ticked, index) })
+  }
+  return (
+    <Card flush>
+      <HeaderPhoto image={image} />
+      <View style={styles.content}>
+        <View style={styles.title}>
+          {title ? (
+            <Text heading={3} variant="section" selectable>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" tone="muted">
+            {formatCount(ingredients.length, 'ingredient')} · {formatCount(steps.length, 'step')}
+          </Text>
+        </View>
+        <Divider />
+        <View style={styles.section}>
+          <View style={styles.greedy}>
+            <CardTitle title="Ingredients" />
+          </View>
+          <Servings
+            count={servings ?? props.servings ?? 1}
+            inBatches={!props.servings}
+            onChange={(count) => update({ servings: count })}
+          />
+        </View>
+        <Ingredients lines={ingredients} ticked={ticked} scaling={scaling} onToggle={tick} />
+        {scaling.factor !== 1 && (
+          <Text variant="footnote" tone="muted">
+            Amounts in bold are scaled. Times, temperatures and pan sizes are not.
+          </Text>
+        )}
+        <Divider />
+        <View style={styles.section}>
+          <CardTitle title="Steps" />
+          <Button
+            small
+            kind="tinted"
+            label={isCooking ? 'All steps' : 'Cook mode'}
+            icon={isCooking ? ListOrdered : ChefHat}
+            onPress={() => update({ step: isCooking ? undefined : 0 })}
+          />
+        </View>
+        {isCooking ? (
+          <CookMode
+            steps={steps}
+            index={step}
+            recipeId={id}
+            scaling={scaling}
+            host={host}
+            onGo={(next) => update({ step: next })}
+          />
+        ) : (
+          <AllSteps steps={steps} recipeId={id} scaling={scaling} host={host} />
+        )}
+      </View>
+    </Card>
+  )
+}
+
+RecipeView.toText = ({ id, props, host }: Shown<'recipe'>): string => {
+  const { servings = props.servings } = readViewState(host, id, State)
+  const scaling = scalingOf(props, host.locale, servings)
+  return definitionOf('recipe').toText({
+    title: props.title,
+    servings: props.servings && servings,
+    ingredients: props.ingredients.map((line) => scaleLine(line, 'ingredient', scaling).join('')),
+    steps: props.steps.map((line) => scaleLine(line, 'step', scaling).join('')),
+  })
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.l, gap: space.m },
+  title: { gap: 2 },
+  // The stepper beside it stretches only once it has a line to itself.
+  greedy: { flexGrow: 1000 },
+  section: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.s,
+  },
+})

@@ -1,0 +1,79 @@
+import { startsWithTimeUnit } from './findTimes'
+import { numberPattern, rangePattern, readNumber } from './numbers'
+import { units } from './units'
+
+export type LineKind = 'ingredient' | 'step'
+
+/** A number, or the two ends of a range and what joins them. */
+export type Quantity = {
+  start: number
+  end: number
+  from: string
+  joint?: string
+  to?: string
+  before: string
+  after: string
+}
+
+const quantity = new RegExp(
+  String.raw`(?<![\p{Nd}\p{Ll}\p{Lu}#]|\p{Nd}[.,/])(${numberPattern})(?:(${rangePattern})(${numberPattern}))?`,
+  'gu',
+)
+/** How many characters on either side can decide what a number is. */
+const reach = 48
+
+const vessel = /\b(?:pans?|tins?|dish(?:es)?|trays?|skillets?|springform|mou?lds?|ramekins?|\w+form|moule|molde)\b/i
+const vesselSize =
+  /^[\s-]?\S+ (?:(?!(?:of|in|into|to|the|a|on|onto|over) )[a-z-]+ ){0,2}(?:\w*pan|tin|can|jar|dish|pot|bowl|mou?ld|ramekin|measure|oven)(?:e?s)?\b/i
+const pack =
+  /^ ?(?:[x×](?!\p{L})|\(?\d)|^ (?:\w+ )?(?:can|tin|jar|pack(?:et|age)?|box|bag|bottle|carton|block|sachet|dose|lata|boîte)(?:e?s|n)?\b/iu
+const eachAfter = /^(?:(?! and | then )[^,.;)])*\b(?:each|per|apiece|at a time)\b/i
+const eachBefore = /(?:\b(?:each|every|per|je)\b|à)[^,.;]*$/i
+const introducesCount = /(?:\b(?:of|from|plus|and|or|von|de|di)|[+:,–]|さじ|カップ) ?$/i
+const isAside = /\((?:about|approx\.?|around|roughly|ca\.|~)? ?$/i
+const isOpening = /^[^\p{L}\p{Nd}]*(?:about|approx\.?|approximately|around|roughly|up to|scant|ca\.|etwa|environ)? ?$/iu
+
+function candidates(line: string): Quantity[] {
+  return [...line.matchAll(quantity)]
+    .map(({ 0: whole, 1: from = '', 2: joint, 3: to, index: start }) => {
+      const end = start + whole.length
+      const before = line.slice(Math.max(0, start - reach), start)
+      return { start, end, from, joint, to, before, after: line.slice(end, end + reach) }
+    })
+    .filter(({ from, to = from }) => [from, to].every((end) => readNumber(end) > 0 && readNumber(end) < Infinity))
+    .filter(({ after }) => !units.fixed.test(after) && !startsWithTimeUnit(after))
+}
+
+const isMeasure = ({ after }: Quantity): boolean => units.measure.test(after)
+const isPerPiece = ({ before, after }: Quantity): boolean => eachAfter.test(after) || eachBefore.test(before)
+const isSize = ({ before, after }: Quantity): boolean =>
+  units.length.test(after) || /^-\p{L}/u.test(after) || /\d ?[x×] ?$/.test(before)
+
+/** An ingredient that has a size where its amount would be, such as "9-inch pie crust". Equipment is not one. */
+export function isOneSizedThing(line: string): boolean {
+  const [first] = candidates(line)
+  if (!first || !isOpening.test(first.before) || !isSize(first)) return false
+  return !(vessel.test(line) && (units.length.test(first.after) || !/^-\S+ tin\b/.test(first.after)))
+}
+
+/** The numbers in a line that grow with the servings. */
+export function findQuantities(line: string, kind: LineKind): Quantity[] {
+  const amounts = candidates(line).filter((each) => !isSize(each))
+  if (kind === 'step')
+    return amounts.filter((each) => isMeasure(each) && !isPerPiece(each) && !vesselSize.test(each.after))
+
+  const endsLine = ({ after }: Quantity): boolean => /^[^\p{Ll}\p{Lu}\s]{0,3}$/u.test(after)
+  const isAmount = (each: Quantity): boolean =>
+    isMeasure(each) || introducesCount.test(each.before) || isAside.test(each.before)
+  const first = amounts.find(
+    (each) =>
+      isOpening.test(each.before) || isAmount(each) || (endsLine(each) && !/\b(?:type?|no\.) ?$/i.test(each.before)),
+  )
+  if (!first || (/^[x×]\d+ /.test(first.after) && !units.measure.test(first.after.replace(/^.\d+/, '')))) return []
+  // In "2 tins (400 g)" there are more tins, and each holds what it did.
+  const packSizeEnd =
+    !isMeasure(first) && pack.test(first.after) ? first.end + line.slice(first.end).search(/ (?:or|plus|and) |$/) : 0
+  return amounts.filter(
+    (each) => each === first || (each.start >= Math.max(first.end, packSizeEnd) && isAmount(each) && !isPerPiece(each)),
+  )
+}

@@ -1,0 +1,48 @@
+import { numberPattern, rangePattern, readNumber } from './numbers'
+
+const { raw } = String
+const unitsBySeconds = {
+  3600: 'hours?|hrs?|h|stunden?|std|heures?|horas?|or[ae]|uur|час(?:а|ов)?|時間|小时|ساع(?:ة|ات)',
+  60: 'minut(?:es?|en|os?|i)|mins?|минут[уы]?|мин|分|دقيقة|دقائق|דקות',
+  1: 'seconde?s?|secondi|secs?|s|sekunden?|segundos?|секунд[уы]?|秒|ثانية|ثوان',
+}
+const spelled: Record<string, number> = {
+  ...{ 'half an': 0.5, 'half a': 0.5, 'quarter of an': 0.25, an: 1, a: 1, one: 1, two: 2, three: 3, four: 4, five: 5 },
+  ...{ six: 6, seven: 7, eight: 8, nine: 9, ten: 10, twelve: 12, fifteen: 15, twenty: 20, thirty: 30, forty: 40 },
+  ...{ 'twenty-five': 25, 'forty-five': 45 },
+}
+
+const notLetter = raw`(?![\p{Ll}\p{Lu}])`
+const word = raw`(?<![\p{L}-])(?:${Object.keys(spelled).join('|')})(?= (?:hour|minute|seconds|to |or |and a half))`
+const unit = raw`(?:${Object.values(unitsBySeconds)
+  .map((names) => `(${names})`)
+  .join('|')})${notLetter}`
+const half = '( and a half)?'
+const time = new RegExp(
+  raw`(?<![\p{Nd}/])(${numberPattern}|${word})(?:${rangePattern}(?:${numberPattern}|[a-z]{3,7}))?${half}(?: more)?[\s-]?${unit}(?:(?<=h) ?([0-5]\d)(?!\d| ?min))?${half}`,
+  'giu',
+)
+const timeUnit = new RegExp(raw`^[\s-]?${unit}`, 'iu')
+const range = new RegExp(`^${rangePattern}$`)
+const longestSeconds = 72 * 3600
+
+export const startsWithTimeUnit = (text: string): boolean => timeUnit.test(text)
+
+/** The lengths of time that a step names, in seconds. A range gives its shorter end, which is when to check. */
+export function findTimes(step: string): number[] {
+  const times: { seconds: number; unit: number; end: number; isUpperEnd: boolean }[] = []
+  for (const match of step.matchAll(time)) {
+    const [whole, count = '', halfBefore, inSeconds, inMinutes, , bareMinutes = 0, halfAfter] = match
+    const unit = inSeconds ? 1 : inMinutes ? 60 : 3600
+    const amount = (spelled[count.toLowerCase()] ?? readNumber(count)) + (halfBefore || halfAfter ? 0.5 : 0)
+    const found = { seconds: amount * unit + Number(bareMinutes) * 60, unit, end: match.index + whole.length }
+
+    const last = times.at(-1)
+    const between = step.slice(last?.end, match.index)
+    if (last && last.unit > unit && /^,? ?(?:and |und |et |y |e )?$/.test(between))
+      Object.assign(last, found, { seconds: last.seconds + found.seconds })
+    else times.push({ ...found, isUpperEnd: last !== undefined && range.test(between) })
+  }
+  const lengths = times.filter(({ isUpperEnd }) => !isUpperEnd).map(({ seconds }) => Math.round(seconds))
+  return [...new Set(lengths)].filter((seconds) => seconds > 0 && seconds <= longestSeconds)
+}

@@ -1,0 +1,35 @@
+import { formatQuantity } from 'format-quantity'
+import { numericQuantity } from 'numeric-quantity'
+
+const { raw } = String
+const vulgar = '[¼-¾⅐-⅞]'
+const mixed = raw`(?:\p{Nd}{1,4}(?:\s|-| and |(?=${vulgar})))?(?:${vulgar}|\p{Nd}{1,2}[/⁄]\p{Nd}{1,2})`
+// "2 400 g tins" are two numbers, so a plain space groups thousands only where they cannot be.
+const spaced = raw`\d{1,3}(?:[\u00A0\u202F]\d{3}| 0\d\d(?= ?(?:g|ml)\b)| \d{3}(?= ?(?:g|ml) d[e'’]))`
+const decimal = raw`\p{Nd}{1,9}(?:[.,]\p{Nd}{1,6})?|\.\d{1,6}`
+
+/** The source of a pattern for a number as recipes write it. It has no groups, and needs the `u` flag. */
+export const numberPattern = raw`(?:${mixed}|${spaced}|${decimal})(?!\p{Nd})`
+
+/** What stands between the two ends of a range. */
+export const rangePattern = raw`(?: ?[-–—~〜～] ?| (?:to|or|bis|à|a|ou|o) )`
+
+/** Nobody weighs thousandths of a gram, so before such a unit a mark and three digits are thousands. */
+export function readNumber(written: string, isSmallUnit = false): number {
+  const grouping = isSmallUnit ? /^([1-9]\d{0,2})[\s.,](\d{3})$/ : /^([1-9]\d{0,2})\s(\d{3})$/
+  const plain = written.replace(grouping, '$1$2').replace(',', '.')
+  return numericQuantity(plain.replace(/ and |[\s-]/, ' '), { round: false })
+}
+
+export type Notation = { fractions: 'none' | 'slash' | 'vulgar'; decimalMark: string }
+
+const kitchenDenominators = [3, 8]
+
+/** A fraction where spoons and cups have one, and otherwise three significant digits or the nearest whole. */
+export function writeNumber(value: number, { fractions, decimalMark }: Notation): string {
+  const isKitchenFraction = kitchenDenominators.some(
+    (parts) => Math.abs(1 - Math.round(value * parts) / parts / value) < 1e-6,
+  )
+  const fraction = fractions !== 'none' && isKitchenFraction && formatQuantity(value, fractions === 'vulgar')
+  return fraction || String(value >= 100 ? Math.round(value) : Number(value.toPrecision(3))).replace('.', decimalMark)
+}

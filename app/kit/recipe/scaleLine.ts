@@ -1,0 +1,46 @@
+import { findQuantities, isOneSizedThing, type LineKind, type Quantity } from './findQuantities'
+import { readNumber, writeNumber, type Notation } from './numbers'
+import { units } from './units'
+
+export type Scaling = { factor: number; decimalMark: string }
+
+/** Words and quantities in turn: every odd part is a quantity. */
+export type ScaledLine = string[]
+
+const countable =
+  'cup|teaspoon|tablespoon|ounce|pound|pint|litre|liter|stick|clove|slice|sprig|stalk|can|tin|jar|egg|yolk|white|' +
+  'onion|shallot|carrot|lemon|lime|orange|apple|banana|avocado|fillet|breast|thigh'
+const noun = new RegExp(
+  String.raw`^((?: (?:large|medium|small|ripe|red|garlic|chicken|egg))* )(?:(${countable})s?|(tomato|potato|pinch|bunch)(?:es)?)\b(?! (?:onion|wedge|slice|half|halves)s?\b(?<!(?:cup|spoon)s? \w+))`,
+)
+
+/** "1 eggs" reads as a mistake, so the commonest English nouns follow their number. */
+const agree = (words: string, count: number): string =>
+  words.replace(noun, (_, lead: string, plain?: string, withEs?: string) =>
+    count > 1 ? `${lead}${plain ? `${plain}s` : `${withEs}es`}` : `${lead}${plain ?? withEs}`,
+  )
+
+function fractionsFor({ from, to = '', after }: Quantity): Notation['fractions'] {
+  if (/[.,]/.test(from + to) || units.metric.test(after)) return 'none'
+  return (from + to).includes('/') ? 'slash' : 'vulgar'
+}
+
+export function scaleLine(line: string, kind: LineKind, { factor, decimalMark }: Scaling): ScaledLine {
+  if (kind === 'ingredient' && isOneSizedThing(line))
+    return factor === 1 ? [line] : ['', `${writeNumber(factor, { fractions: 'vulgar', decimalMark })} ×`, ` ${line}`]
+
+  const quantities = findQuantities(line, kind)
+  const parts = quantities.flatMap((quantity, i) => {
+    const { start, end, from, joint, to, after } = quantity
+    const words = line.slice(end, quantities[i + 1]?.start)
+    if (factor === 1) return [line.slice(start, end), words]
+    const values = (to ? [from, to] : [from]).map((written) => readNumber(written, units.small.test(after)) * factor)
+    const notation = { fractions: fractionsFor(quantity), decimalMark }
+    return [values.map((value) => writeNumber(value, notation)).join(joint), agree(words, Math.max(...values))]
+  })
+  return [line.slice(0, quantities[0]?.start), ...parts]
+}
+
+/** The mark that the recipe itself uses, or else the reader's. */
+export const decimalMarkOf = (lines: string[], locale: string): string =>
+  /\d([.,])\d{1,2}(?!\d)/.exec([...lines, (1.5).toLocaleString(locale)].join('\n'))?.[1] ?? '.'
