@@ -1,6 +1,66 @@
+import { LegendList } from '@legendapp/list/react-native'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import Bookmark from 'lucide-react-native/icons/bookmark'
 import type { ReactElement } from 'react'
-import { Page } from '../../ui/Page'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useStores } from '../../context'
+import { savedPageSize, type SavedSummary } from '../../data/saved/createSavedStore'
+import { EmptyState } from '../../ui/EmptyState'
+import { layout, Page } from '../../ui/Page'
+import { useTextScale } from '../../ui/textScale'
+import { size, space } from '../../ui/theme'
+import { Unreadable } from '../../ui/Unreadable'
+import { SavedTile, tileMargin } from './SavedTile'
+
+const narrowestTile = 160
 
 export function SavedGridScreen(): ReactElement {
-  return <Page title="Saved" />
+  const { saved } = useStores()
+  const room = Math.min(useWindowDimensions().width, size.column - 1)
+  const columns = Math.max(1, Math.floor(room / (narrowestTile * useTextScale())))
+  const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: ['saved', 'pages'],
+    queryFn: ({ pageParam }) => saved.page(pageParam),
+    initialPageParam: undefined as SavedSummary | undefined,
+    getNextPageParam: (page) => page[savedPageSize - 1],
+  })
+  const screens = data?.pages.flat() ?? []
+
+  return (
+    <Page title="Saved">
+      <View style={[layout.column, styles.grid]}>
+        {isError && <Unreadable what="your saved screens" onRetry={refetch} />}
+        {data && screens.length === 0 && (
+          <ScrollView>
+            <EmptyState
+              icon={Bookmark}
+              title="Saved screens appear here."
+              hint="Keep an answer with the bookmark under it. It reopens just as you left it, with or without a connection."
+            />
+          </ScrollView>
+        )}
+        {screens.length > 0 && (
+          <LegendList
+            key={columns}
+            data={screens}
+            numColumns={columns}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <SavedTile saved={item} />}
+            estimatedItemSize={212}
+            recycleItems={false}
+            onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+            onEndReachedThreshold={1}
+            style={styles.list}
+            contentContainerStyle={styles.content}
+          />
+        )}
+      </View>
+    </Page>
+  )
 }
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, paddingHorizontal: space.l - tileMargin },
+  list: { flex: 1 },
+  content: { paddingBottom: space.xl },
+})

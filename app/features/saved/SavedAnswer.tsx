@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ScreenSpec } from '@va/contract/screen'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import Undo from 'lucide-react-native/icons/undo-2'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { usePorts, useStores } from '../../context'
+import { deviceSourceOf } from '../../data/fill/fillComponent'
+import { fillScreen } from '../../data/fill/fillScreen'
+import type { SavedScreen } from '../../data/saved/savedScreens'
+import { useAsking } from '../../host/asking'
+import { HostedScreen } from '../../host/HostedScreen'
+import { ShareButtons } from '../../host/ShareButtons'
+import { ShowWorking } from '../../host/ShowWorking'
+import { useStoredViewState } from '../../host/useStoredViewState'
+import { Chip } from '../../ui/Chip'
+import { Text } from '../../ui/Text'
+import { space } from '../../ui/theme'
+
+type Props = { saved: SavedScreen; posters: Record<string, string | undefined> }
+
+export function SavedAnswer({ saved, posters }: Props): ReactElement {
+  const stores = useStores()
+  const ports = usePorts()
+  const asking = useAsking()
+  const viewState = useStoredViewState(`saved/${saved.id}`, saved.viewState, (values) =>
+    stores.saved.setViewState(saved.id, values),
+  )
+  // Figures filled in afresh are only ever held here, so the saved copy stays as it was.
+  const [current, setCurrent] = useState<ScreenSpec>()
+  const refill = useMutation({ mutationFn: async () => setCurrent(await fillScreen(saved.screen, { stores, ports })) })
+  const screen = current ?? saved.screen
+
+  return (
+    <HostedScreen
+      id={saved.turnId}
+      screen={screen}
+      working={saved.working}
+      viewState={viewState}
+      savedPosters={posters}
+      isNew={false}
+      onAsk={(question) => asking.ask(question, { screen: saved.screen, reads: saved.reads ?? undefined })}
+      onDraft={asking.draft}
+      onRefilled={setCurrent}
+      underTitle={
+        saved.screen.components.some(deviceSourceOf) && (
+          <View style={styles.figures}>
+            <Chip
+              label={current ? 'Show saved figures' : 'Show current figures'}
+              icon={current ? Undo : RefreshCw}
+              active={current !== undefined}
+              aria-busy={refill.isPending}
+              onPress={() => (current ? setCurrent(undefined) : refill.mutate())}
+            />
+            <Text aria-live="polite" variant="footnote" tone="muted">
+              {current && 'As of now. Your saved copy is unchanged.'}
+            </Text>
+          </View>
+        )
+      }
+    >
+      <View>
+        <View style={styles.share}>
+          <ShareButtons screen={screen} viewState={viewState} />
+        </View>
+        <ShowWorking working={saved.working} />
+      </View>
+    </HostedScreen>
+  )
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  share: { flexDirection: 'row', marginStart: -space.m },
+})

@@ -1,0 +1,68 @@
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { SavedSummary } from '../../data/saved/createSavedStore'
+import { useNavigator } from '../../routes'
+import { Card } from '../../ui/Card'
+import { Icon } from '../../ui/Icon'
+import { Press } from '../../ui/Press'
+import { Text } from '../../ui/Text'
+import { scalable } from '../../ui/textScale'
+import { radius, size, space, typeScale } from '../../ui/theme'
+import { Preview } from './preview/Preview'
+import { savedDate } from './savedDate'
+import { SwipeToDelete } from './SwipeToDelete'
+import { useDeleteSaved } from './useDeleteSaved'
+
+export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
+  const navigator = useNavigator()
+  const remove = useDeleteSaved(saved.id)
+  const title = saved.title.trim() || 'Untitled'
+  const date = savedDate(saved.savedAt)
+  return (
+    <View style={styles.cell}>
+      <SwipeToDelete onDelete={remove}>
+        <Card flush>
+          <Press
+            label={`${title}, ${date}`}
+            style={styles.tile}
+            onPress={() => navigator.navigate('SavedScreen', { id: saved.id })}
+          >
+            <Preview saved={saved} />
+            <View style={styles.words}>
+              <Text variant="secondary" strong numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              <Text variant="footnote" tone="muted">
+                {date}
+              </Text>
+            </View>
+          </Press>
+          <Press label={`Delete ${title}`} style={styles.remove} onPress={remove}>
+            <Icon of={Trash} size={17} tone="muted" />
+          </Press>
+        </Card>
+      </SwipeToDelete>
+    </View>
+  )
+}
+
+export const tileMargin = space.m / 2
+
+const styles = StyleSheet.create({
+  cell: { padding: tileMargin },
+  tile: { borderRadius: radius.card, outlineOffset: -2 },
+  words: { gap: space.xs, paddingTop: 6, paddingBottom: 13, paddingHorizontal: space.m },
+  title: { minHeight: scalable(2 * typeScale.secondary.line) },
+  remove: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    outlineOffset: -4,
+  },
+})

@@ -1,0 +1,91 @@
+import type { ComponentType } from '@va/contract/kit'
+import { componentToText, type KitComponent } from '@va/contract/screen'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import ChefHat from 'lucide-react-native/icons/chef-hat'
+import Columns from 'lucide-react-native/icons/columns-2'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import StickyNote from 'lucide-react-native/icons/sticky-note'
+import Table from 'lucide-react-native/icons/table'
+import type { ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { Image, View } from 'react-native'
+import { useTemperatureUnit } from '../../../context'
+import type { SavedSummary } from '../../../data/saved/createSavedStore'
+import { isPhotoKey } from '../../../kit/parts/HeaderPhoto'
+import { photoFiles } from '../../../kit/parts/photoFiles'
+import { degrees } from '../../../kit/weather/degrees'
+import { WeatherSymbol } from '../../../kit/weather/WeatherSymbol'
+import { Icon, type Glyph } from '../../../ui/Icon'
+import { radius, space, themedStyles } from '../../../ui/theme'
+import { ChartPreview } from './ChartPreview'
+import { FilmsPreview } from './FilmsPreview'
+import { MapPreview } from './MapPreview'
+import { sheet } from './sheet'
+import { WordsPreview } from './WordsPreview'
+
+/** These say least about what a screen looks like, the last of them least of all. */
+const plainTypes: ComponentType[] = ['table', 'card', 'list', 'text', 'button']
+const plainness = ({ type, coverage }: KitComponent): number =>
+  coverage?.gap ? plainTypes.length : plainTypes.indexOf(type)
+
+const glyphs: { [T in ComponentType]?: Glyph } = {
+  agenda: CalendarDays,
+  recipe: ChefHat,
+  comparison: Columns,
+  list: ListChecks,
+  table: Table,
+}
+
+/** A hint of a screen's most telling component. */
+export function Preview({ saved }: { saved: SavedSummary }): ReactElement {
+  const styles = useStyles()
+  const [lead] = [...saved.screen.components].sort((a, b) => plainness(a) - plainness(b))
+  return (
+    <View aria-hidden style={styles.preview}>
+      <ErrorBoundary fallback={null}>{lead && <Sketch component={lead} saved={saved} />}</ErrorBoundary>
+    </View>
+  )
+}
+
+function linesOf(component: KitComponent): string[] {
+  const { type, props } = component
+  if (type === 'recipe') return props.ingredients
+  if (type === 'list') return props.items
+  return type === 'agenda' ? props.items.map(({ title }) => title) : componentToText(component).split('\n', 3)
+}
+
+function Sketch({ component, saved }: { component: KitComponent; saved: SavedSummary }): ReactElement {
+  const styles = useStyles()
+  const unit = useTemperatureUnit()
+  const { type, props } = component
+  const symbol = <Icon of={glyphs[type] ?? StickyNote} tone="accent" size={22} />
+
+  if ('image' in props && props.image && isPhotoKey(props.image))
+    return <Image source={photoFiles[props.image]} style={styles.photo} />
+  if (type === 'chart' && props.series.length > 0) return <ChartPreview {...props} />
+  if (type === 'map') return <MapPreview {...props} />
+  if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />
+  if (type === 'card' && props.value) return <WordsPreview symbol={symbol} figure={props.value} lines={[props.title]} />
+  if (type === 'weather' && props.days[0]) {
+    const [day] = props.days
+    return (
+      <WordsPreview
+        symbol={<WeatherSymbol day={day} size={28} />}
+        figure={degrees(day.highC, unit)}
+        lines={[props.place]}
+      />
+    )
+  }
+  return <WordsPreview symbol={symbol} lines={linesOf(component)} />
+}
+
+const useStyles = themedStyles((colors) => ({
+  preview: {
+    height: sheet.height,
+    margin: space.xs,
+    borderRadius: radius.card - space.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.accentTint,
+  },
+  photo: { width: '100%', height: '100%' },
+}))

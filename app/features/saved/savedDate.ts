@@ -1,0 +1,3 @@
+import { format } from 'date-fns/format'
+
+export const savedDate = (savedAt: string): string => format(savedAt, 'd MMM y')
