@@ -59,6 +59,6 @@ const useStyles = themedStyles((colors) => ({
   },
   numbered: { borderColor: colors.fill, backgroundColor: colors.fill },
   ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   struck: { textDecorationLine: 'line-through' },
 }))
