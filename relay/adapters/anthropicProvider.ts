@@ -2,6 +2,7 @@ import Anthropic from '@anthropic-ai/sdk'
 import { askLimits } from '../ask/askLimits'
 import type { Message, ModelRequest, Provider } from '../ask/provider'
 import { anthropicReader } from './model/anthropicReader'
+import { bodyOf } from './model/leanFetch'
 import { clientOptions, providerName, type ModelSettings } from './model/modelSettings'
 import { parseArguments } from './model/parseArguments'
 import { streamReply } from './model/streamReply'
@@ -15,7 +16,7 @@ export function anthropicProvider(settings: ModelSettings): Provider {
     name: providerName(settings, vendor),
     complete: (request, listener) => {
       const call = client.messages.create(toParams(settings.model, request), { signal: listener.signal })
-      return streamReply(call.asResponse(), anthropicReader, listener)
+      return streamReply(call.asResponse().then(bodyOf), anthropicReader, listener)
     },
   }
 }

@@ -1,6 +1,7 @@
 import OpenAI from 'openai'
 import { askLimits } from '../ask/askLimits'
 import type { Message, ModelRequest, Provider } from '../ask/provider'
+import { bodyOf } from './model/leanFetch'
 import { clientOptions, providerName, type ModelSettings } from './model/modelSettings'
 import { openaiReader } from './model/openaiReader'
 import { parseArguments } from './model/parseArguments'
@@ -20,7 +21,7 @@ export function openaiProvider(settings: ModelSettings): Provider {
     name: providerName(settings, vendor),
     complete: (request, listener) => {
       const call = client.chat.completions.create(toParams(settings.model, request), { signal: listener.signal })
-      return streamReply(call.asResponse(), openaiReader, listener)
+      return streamReply(call.asResponse().then(bodyOf), openaiReader, listener)
     },
   }
 }

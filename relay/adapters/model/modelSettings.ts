@@ -1,3 +1,5 @@
+import { leanFetch } from './leanFetch'
+
 export type ModelSettings = { model: string; apiKey?: string; baseUrl?: string }
 export type Vendor = { name: string; baseUrl: string }
 
@@ -13,7 +15,7 @@ type ClientOptions = {
   defaultHeaders: Record<string, string | null>
   maxRetries: 0
   logLevel: 'off'
-  fetchOptions: { redirect: 'error' }
+  fetch: typeof fetch
 }
 
 /** Everything is spelled out, because the SDKs fill any gap from variables that were set for other programs. */
@@ -25,6 +27,5 @@ export const clientOptions = ({ apiKey, baseUrl }: ModelSettings, vendor: Vendor
   maxRetries: 0,
   // Their logs quote requests and replies.
   logLevel: 'off',
-  // A redirect would take the question to someone whom the consent sheet does not name.
-  fetchOptions: { redirect: 'error' },
+  fetch: leanFetch,
 })

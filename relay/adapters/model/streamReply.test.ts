@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream'
 import { describe, expect, test } from 'vitest'
 import { fakeProvider } from '../../../test/support/fakeProvider'
 import { runAnswer } from '../../../test/support/runAnswer'
@@ -43,7 +44,8 @@ const apis = [
 ]
 
 const reading = (reader, chunks) => ({
-  complete: (_, listener) => streamReply(Promise.resolve(new Response(ReadableStream.from(chunks))), reader, listener),
+  complete: (_, listener) =>
+    streamReply(Promise.resolve(Readable.from(chunks, { objectMode: false })), reader, listener),
 })
 
 describe.each(apis)('$provider.name', ({ provider, reader, text, end, overload }) => {

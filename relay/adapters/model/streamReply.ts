@@ -1,12 +1,13 @@
 import { createParser } from 'eventsource-parser'
+import { addAbortSignal, finished, type Readable } from 'node:stream'
 import type { ModelReply, ReplyListener } from '../../ask/provider'
 
 /** Takes the data of each event, and gives the reply at the API's terminal event. */
 export type ReplyReader = (onText: ReplyListener['onText']) => (data: string) => ModelReply | undefined
 
 /** Room for thinking, tool calls and their framing. Text has a limit of its own, so it earns its framing back. */
-const mostBytes = 8 * 1024 * 1024
-const framingBytes = 512
+const mostCharacters = 8 * 1024 * 1024
+const framingCharacters = 512
 const lingerMs = 1000
 
 const unavailableStatuses = new Set([429, 500, 502, 503, 504, 529])
@@ -19,44 +20,50 @@ export const failureOf = (status: number | undefined): ModelReply => ({
 
 /** Reads the raw response, since the SDKs' own streams buffer without limit and end silently when cut. */
 export async function streamReply(
-  response: Promise<Response>,
+  body: Promise<Readable>,
   reader: ReplyReader,
   { signal, onText }: ReplyListener,
 ): Promise<ModelReply> {
-  let body: ReadableStreamDefaultReader<Uint8Array> | undefined
-  let reply: ModelReply | undefined
-  let room = mostBytes
-
-  const take = reader((text) => {
-    if (text !== '') room += framingBytes
-    onText(text)
-  })
-  const parser = createParser({ onEvent: ({ data }) => (reply ??= data === '' ? undefined : take(data)) })
-  const decoder = new TextDecoder()
-
   try {
-    body = (await response).body?.getReader()
-    while (body && !reply) {
-      const { value } = await body.read()
-      if (!value) break
-      room -= value.length
-      if (room < 0) return { stop: 'cut_off' }
-      parser.feed(decoder.decode(value, { stream: true }))
-    }
-    return reply ?? failureOf(undefined)
+    // An SDK stops passing the signal on once its response has been collected.
+    return await readReply(addAbortSignal(signal, await body), reader, onText)
   } catch (error) {
     signal.throwIfAborted()
     if (error instanceof SyntaxError) return { stop: 'failed' }
     return failureOf((error as { status?: number }).status)
-  } finally {
-    if (body) void release(body)
   }
 }
 
-/** A response that is read to its end leaves its connection open for the next call. */
-async function release(body: ReadableStreamDefaultReader<Uint8Array>): Promise<void> {
-  const cancel = (): Promise<void> => body.cancel().catch(() => undefined)
-  const timer = setTimeout(cancel, lingerMs)
-  await body.read().then(cancel, cancel)
-  clearTimeout(timer)
-}
+const readReply = (body: Readable, reader: ReplyReader, onText: ReplyListener['onText']): Promise<ModelReply> =>
+  new Promise((resolve, reject) => {
+    let reply: ModelReply | undefined
+    let lingering: NodeJS.Timeout | undefined
+    let room = mostCharacters
+
+    const take = reader((text) => {
+      if (text !== '') room += framingCharacters
+      onText(text)
+    })
+    const parser = createParser({ onEvent: ({ data }) => (reply ??= data === '' ? undefined : take(data)) })
+
+    function onData(text: string): void {
+      try {
+        room -= text.length
+        if (room < 0) reply = { stop: 'cut_off' }
+        else parser.feed(text)
+        if (!reply) return
+        resolve(reply)
+      } catch (error) {
+        reject(error)
+      }
+      // A response that is read to its end leaves its connection open for the next call.
+      const hangUp = (): void => void body.destroy()
+      body.off('data', onData).on('data', hangUp)
+      lingering = setTimeout(hangUp, lingerMs)
+    }
+
+    finished(body.setEncoding('utf8').on('data', onData), () => {
+      clearTimeout(lingering)
+      if (!reply) reject(new Error('The stream ended early'))
+    })
+  })
