@@ -1,6 +1,6 @@
 import { definitionOf, isComponentType, type ComponentType } from './kit'
 import { isFields, type Fields } from './kit/fields'
-import type { KitComponent, ScreenSpec } from './screen'
+import { parseComponent, unfilled, type KitComponent, type ScreenSpec } from './screen'
 
 export type WrittenComponent = { type: ComponentType; props: Fields }
 
@@ -32,6 +32,21 @@ export function shortenComponent({ type, props }: Pick<KitComponent, 'type' | 'p
   return { [type]: head, ...rest }
 }
 
+const inKeyOrder = (_: string, value: unknown): unknown =>
+  isFields(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value
+
+function meaningOf(written: Fields): string {
+  const expanded = expandComponent(JSON.parse(JSON.stringify(written)))
+  return JSON.stringify(parseComponent({ ...expanded, id: '' }), inKeyOrder)
+}
+
+/** What the shorthand cannot say, such as a film whose title ends in a year, stays in the long form. */
+function shortenExactly(component: KitComponent): Fields {
+  const { type, props } = unfilled(component) ?? component
+  const short = shortenComponent({ type, props })
+  return meaningOf(short) === meaningOf({ type, props }) ? short : { type, props }
+}
+
 /** The reply that a model would write for this screen. */
 export const toShorthand = ({ title, components }: ScreenSpec): string =>
-  JSON.stringify({ title, ui: components.map(shortenComponent) })
+  JSON.stringify({ title, ui: components.map(shortenExactly) })
