@@ -75,11 +75,9 @@ export function unfilled({ type, id, props }: KitComponent): KitComponent | unde
 /** The component in words: what a screen reader says, and what is shared or copied. */
 export const componentToText = ({ type, props }: KitComponent): string => definitionOf(type).toText(props)
 
-const deepestProp = 4
-
 /** Models write `null` for a prop that they mean to leave out. */
 function withoutNulls(value: unknown, depth = 0): unknown {
-  if (depth > deepestProp) return undefined
+  if (depth > limits.nesting) return undefined
   if (Array.isArray(value)) return value.map((item) => withoutNulls(item, depth + 1))
   if (!isFields(value)) return value
   const present = Object.entries(value).filter(([, field]) => field !== null && field !== undefined)
