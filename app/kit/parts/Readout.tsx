@@ -7,13 +7,19 @@ import { BigFigure } from './BigFigure'
 import { directionOf } from './directionOf'
 import { RecordsTotal } from './RecordsTotal'
 
-type Props = { caption: string; figure: string; onOpenRecords?: () => void }
+type Props = {
+  caption: string
+  figure: string
+  /** The caption never changes, so it may take more than one line. */
+  wraps?: boolean
+  onOpenRecords?: () => void
+}
 
 /** A named figure that changes in place. It holds its height, so what the user is touching below it stays still. */
-export function Readout({ caption, figure, onOpenRecords }: Props): ReactElement {
+export function Readout({ caption, figure, wraps, onOpenRecords }: Props): ReactElement {
   return (
     <View>
-      <Text variant="secondary" tone="muted" numberOfLines={1}>
+      <Text variant="secondary" tone="muted" numberOfLines={wraps ? undefined : 1}>
         {caption}
       </Text>
       <View style={[styles.figure, directionOf(caption)]}>
