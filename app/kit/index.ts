@@ -1,6 +1,7 @@
 import type { ComponentType } from '@va/contract/kit'
 import { AgendaView } from './agenda/AgendaView'
 import { ButtonView } from './button/ButtonView'
+import { CalculatorView } from './calculator/CalculatorView'
 import { CardView } from './card/CardView'
 import { CarouselView } from './carousel/CarouselView'
 import { ChartView } from './chart/ChartView'
@@ -16,6 +17,7 @@ import { WeatherView } from './weather/WeatherView'
 export const views: { [T in ComponentType]: KitView<T> } = {
   text: TextView,
   card: CardView,
+  calculator: CalculatorView,
   chart: ChartView,
   table: TableView,
   comparison: ComparisonView,

@@ -1,5 +1,6 @@
 import { agenda } from './agenda'
 import { button } from './button'
+import { calculator } from './calculator'
 import { card } from './card'
 import { carousel } from './carousel'
 import { chart } from './chart'
@@ -12,7 +13,7 @@ import { table } from './table'
 import { text } from './text'
 import { weather } from './weather'
 
-const kit = { text, card, chart, table, map, comparison, recipe, carousel, weather, agenda, list, button }
+const kit = { text, card, chart, table, map, comparison, recipe, carousel, weather, agenda, list, button, calculator }
 
 export type ComponentType = keyof typeof kit
 export type PropsOf<T extends ComponentType> = (typeof kit)[T]['example']

@@ -1,0 +1,77 @@
+import { calculate, describeCalculation, formatResult, type CalculatorInput } from '@va/contract/kit/calculator'
+import { type } from 'arktype'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { IconButton } from '../../ui/Button'
+import { Card, Divider } from '../../ui/Card'
+import { space } from '../../ui/theme'
+import type { Shown, ViewProps } from '../host'
+import { CardTitle } from '../parts/CardTitle'
+import { directionOf } from '../parts/directionOf'
+import { Readout } from '../parts/Readout'
+import { ValueLine } from '../parts/ValueLine'
+import { readViewState, useViewState } from '../useViewState'
+import { InputControl } from './InputControl'
+import { decimalMarkOf, readEntry, type Entry } from './readEntry'
+
+const State = type({ 'entries?': '(string | number | null)[]' })
+
+export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): ReactElement {
+  const { title, inputs, outputs } = props
+  const [{ entries = [] }, change] = useViewState(host, id, State)
+  const mark = decimalMarkOf(host.locale)
+  const results = calculate(
+    props,
+    inputs.map((input, i) => readEntry(input, entries[i], mark)[0]),
+  )
+  const [main, ...others] = outputs.map(({ label, unit }, i) => ({
+    name: label,
+    figure: formatResult(results?.[i] ?? NaN, unit),
+  }))
+
+  const enter = (changed: CalculatorInput, entry: Entry): void => {
+    const before = readViewState(host, id, State).entries
+    host.viewState.set(id, { entries: inputs.map((input, i) => (input === changed ? entry : (before?.[i] ?? null))) })
+  }
+
+  return (
+    <Card>
+      <CardTitle title={title} />
+      <View style={styles.results}>
+        <View style={[styles.main, directionOf(main?.name ?? '')]}>
+          <View aria-live="polite" style={styles.readout}>
+            {main && <Readout caption={main.name} figure={main.figure} wraps />}
+          </View>
+          <IconButton
+            label="Reset"
+            icon={RotateCcw}
+            kind={entries.length > 0 ? 'tinted' : 'quiet'}
+            disabled={entries.length === 0}
+            onPress={() => change({ entries: [] })}
+          />
+        </View>
+        {others.map((result, i) => (
+          <ValueLine key={i} {...result} tone="muted" />
+        ))}
+      </View>
+      <Divider />
+      {inputs.map((input, i) => (
+        <InputControl key={input.name} input={input} entry={entries[i]} mark={mark} onEnter={enter} />
+      ))}
+    </Card>
+  )
+}
+
+CalculatorView.toText = ({ id, props, host }: Shown<'calculator'>): string => {
+  const { entries } = readViewState(host, id, State)
+  const read = props.inputs.map((input, i) => readEntry(input, entries?.[i], decimalMarkOf(host.locale)))
+  const [values, shown] = [read.map(([value]) => value), read.map(([, words]) => words)]
+  return describeCalculation(props, shown, calculate(props, values))
+}
+
+const styles = StyleSheet.create({
+  results: { gap: space.s, paddingBottom: space.xs },
+  main: { alignItems: 'flex-end', gap: space.s },
+  readout: { flex: 1 },
+})

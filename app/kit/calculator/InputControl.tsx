@@ -1,0 +1,61 @@
+import type { CalculatorInput } from '@va/contract/kit/calculator'
+import { memo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Segmented } from '../../ui/Segmented'
+import { Text } from '../../ui/Text'
+import { space } from '../../ui/theme'
+import { directionOf } from '../parts/directionOf'
+import type { DecimalMark } from '../parts/readNumber'
+import { NumberInput } from './NumberInput'
+import { chosenIndex, readEntry, stepOf, type Entry } from './readEntry'
+import { Slider } from './Slider'
+
+type Props = {
+  input: CalculatorInput
+  entry?: Entry
+  mark: DecimalMark
+  onEnter: (input: CalculatorInput, entry: Entry) => void
+}
+
+export const InputControl = memo(function InputControl({ input, entry, mark, onEnter }: Props): ReactElement {
+  const { label, options, min, max } = input
+  const onChange = (next: Entry): void => onEnter(input, next)
+  const caption = (
+    <Text aria-hidden variant="secondary" strong tone="muted" style={styles.caption}>
+      {label}
+    </Text>
+  )
+
+  if (options) {
+    const choices = options.map((option, i) => ({ label: option.label, value: i }))
+    return (
+      <View style={styles.choice}>
+        {caption}
+        <Segmented label={label} options={choices} value={chosenIndex(input, entry)} onChange={onChange} />
+      </View>
+    )
+  }
+  if (min === undefined || max === undefined)
+    return <NumberInput input={input} entry={entry} mark={mark} onChange={onChange} />
+
+  const [value, shown] = readEntry(input, entry, mark)
+  return (
+    <View style={styles.slider}>
+      <View style={[styles.line, directionOf(label)]}>
+        {caption}
+        <Text aria-hidden strong tabular style={styles.value}>
+          {shown}
+        </Text>
+      </View>
+      <Slider label={label} value={value} spoken={shown} min={min} max={max} step={stepOf(input)} onChange={onChange} />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  choice: { gap: 6 },
+  slider: { marginTop: space.xs, marginBottom: -space.s },
+  line: { alignItems: 'flex-end', justifyContent: 'space-between', gap: space.m },
+  caption: { flexShrink: 1 },
+  value: { maxWidth: '60%', flexShrink: 0 },
+})

@@ -1,0 +1,21 @@
+import type { CSSProperties, ReactElement } from 'react'
+import { useColors } from '../../ui/theme'
+import './Slider.css'
+import type { SliderProps } from './sliderProps'
+
+/** The browser's own slider, because the library's web build cannot be worked with a keyboard. */
+export function Slider({ label, spoken, onChange, ...range }: SliderProps): ReactElement {
+  const { accent, hairline, card } = useColors()
+  const filled = (range.value - range.min) / (range.max - range.min)
+  return (
+    <input
+      type="range"
+      className="slider"
+      aria-label={label}
+      aria-valuetext={spoken}
+      style={{ '--accent': accent, '--track': hairline, '--card': card, '--filled': filled } as CSSProperties}
+      onChange={({ target }) => onChange(target.valueAsNumber)}
+      {...range}
+    />
+  )
+}

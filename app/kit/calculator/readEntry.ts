@@ -1,0 +1,27 @@
+import { formatInput, type CalculatorInput } from '@va/contract/kit/calculator'
+import { readNumber, type DecimalMark } from '../parts/readNumber'
+
+/** What the user gave an input: typed text, a slider's value, or the index of a choice. `null` until they do. */
+export type Entry = string | number | null
+
+export const decimalMarkOf = (locale: string): DecimalMark => ((1.5).toLocaleString(locale).includes(',') ? ',' : '.')
+
+export const chosenIndex = ({ options = [], value }: CalculatorInput, entry?: Entry): number =>
+  typeof entry === 'number' && options[entry] ? entry : options.findIndex((option) => option.value === value)
+
+/** An input's value, which is NaN while its text is no number, and that value in words. */
+export function readEntry(input: CalculatorInput, entry: Entry | undefined, mark: DecimalMark): [number, string] {
+  const option = input.options?.[chosenIndex(input, entry)]
+  if (option) return [option.value, option.label]
+  const value = typeof entry === 'string' ? (readNumber(entry, mark) ?? NaN) : (entry ?? input.value)
+  return [value, formatInput(value, input)]
+}
+
+/** Without a step of its own, a slider moves by a power of ten that meets its start and both of its ends. */
+export function stepOf({ value, min = 0, max = 0, step }: CalculatorInput): number {
+  if (step) return step
+  const coarsest = Math.max(0, Math.floor(Math.log10((max - min) / 40)))
+  const sizes = Array.from({ length: 12 }, (_, i) => Number(`1e${coarsest - i}`))
+  const meets = (size: number): boolean => [value, min, max].every((x) => Number((x / size).toPrecision(12)) % 1 === 0)
+  return sizes.find(meets) ?? (max - min) / 100
+}

@@ -1,0 +1,10 @@
+export type SliderProps = {
+  label: string
+  value: number
+  /** The value with its unit, for a screen reader. */
+  spoken: string
+  min: number
+  max: number
+  step: number
+  onChange: (value: number) => void
+}

@@ -1,0 +1,129 @@
+import jsep from 'jsep'
+
+/** Gives NaN where there is no answer: a division by zero, the root of a negative, a missing value. */
+export type Formula = (values: ReadonlyMap<string, number>) => number
+
+const longestFormula = 400
+const deepestFormula = 48
+
+/** Fifteen digits are all that a float holds. Without the noise beyond them, `ceil(0.1 * 3 * 10)` is 3. */
+const clean = (x: number): number => Number(x.toPrecision(15))
+
+/** Halves go away from zero, as on a till. */
+export const round = (x: number, places = 0): number =>
+  (Math.sign(x) * Math.round(clean(Math.abs(x) * 10 ** places))) / 10 ** places
+
+const subtract = (a: number, b: number): number => (clean(a) === clean(b) ? 0 : a - b)
+
+const operators = new Map<string, (a: number, b: number) => number>([
+  ['+', (a, b) => subtract(a, -b)],
+  ['-', subtract],
+  ['*', (a, b) => a * b],
+  ['/', (a, b) => a / b],
+  ['%', (a, b) => subtract(a, b * Math.trunc(clean(a / b)))],
+  ['**', (a, b) => a ** b],
+  ['<', (a, b) => Number(subtract(a, b) < 0)],
+  ['<=', (a, b) => Number(subtract(a, b) <= 0)],
+  ['>', (a, b) => Number(subtract(a, b) > 0)],
+  ['>=', (a, b) => Number(subtract(a, b) >= 0)],
+  ['==', (a, b) => Number(subtract(a, b) === 0)],
+  ['!=', (a, b) => Number(subtract(a, b) !== 0)],
+])
+
+type MathFunction = [apply: (...values: number[]) => number, fewest: number, most: number]
+
+const functions = new Map<string, MathFunction>([
+  ['min', [Math.min, 1, Infinity]],
+  ['max', [Math.max, 1, Infinity]],
+  ['round', [round, 1, 2]],
+  ['floor', [(x) => Math.floor(clean(x)), 1, 1]],
+  ['ceil', [(x) => Math.ceil(clean(x)), 1, 1]],
+  ['pow', [Math.pow, 2, 2]],
+  ['ln', [Math.log, 1, 1]],
+  ...(['abs', 'sqrt', 'exp', 'log', 'log10', 'sin', 'cos', 'tan'] as const).map((name): [string, MathFunction] => [
+    name,
+    [Math[name], 1, 1],
+  ]),
+])
+
+function refuse(): never {
+  throw new SyntaxError('Not a formula')
+}
+
+/** A step with no answer leaves the whole with none: `1 / (1 / 0)` is not zero. */
+const applying =
+  (apply: (...values: number[]) => number, operands: Formula[]): Formula =>
+  (values) => {
+    const numbers = operands.map((operand) => operand(values))
+    const result = numbers.every(Number.isFinite) ? apply(...numbers) : NaN
+    return Number.isFinite(result) ? result : NaN
+  }
+
+const choosing =
+  (test: Formula, ifTrue: Formula, ifFalse: Formula): Formula =>
+  (values) => {
+    const condition = test(values)
+    return Number.isNaN(condition) ? NaN : (condition ? ifTrue : ifFalse)(values)
+  }
+
+const either =
+  (first: Formula, second: Formula): Formula =>
+  (values) => {
+    const value = first(values)
+    return value === 0 ? second(values) : value
+  }
+
+function compile(expression: jsep.Expression, names: ReadonlySet<string>, depth: number): Formula {
+  if (depth > deepestFormula) refuse()
+  const inner = (child: jsep.Expression): Formula => compile(child, names, depth + 1)
+  const node = expression as jsep.CoreExpression
+
+  switch (node.type) {
+    case 'Literal': {
+      const { value } = node
+      return typeof value === 'number' && Number.isFinite(value) ? () => value : refuse()
+    }
+    case 'Identifier':
+      if (names.has(node.name)) return (values) => values.get(node.name) ?? NaN
+      return node.name.toLowerCase() === 'pi' ? () => Math.PI : refuse()
+    case 'UnaryExpression':
+      return node.operator === '-' ? applying((x) => -x, [inner(node.argument)]) : refuse()
+    case 'ConditionalExpression':
+      return choosing(inner(node.test), inner(node.consequent), inner(node.alternate))
+    case 'BinaryExpression': {
+      const base = node.left as jsep.CoreExpression
+      // jsep reads -x**2 as (-x)**2, where mathematics means -(x**2).
+      if (node.operator === '**' && base.type === 'UnaryExpression')
+        return inner({ ...base, argument: { ...node, left: base.argument } })
+      // "10% - 5" is a percentage, and must not pass for a remainder.
+      if (node.operator === '%' && node.right.type === 'UnaryExpression') refuse()
+      const [left, right] = [inner(node.left), inner(node.right)]
+      if (node.operator === '&&') return choosing(left, right, () => 0)
+      if (node.operator === '||') return either(left, right)
+      return applying(operators.get(node.operator) ?? refuse(), [left, right])
+    }
+    case 'CallExpression': {
+      const [apply, fewest, most] = functions.get(String(node.callee.name)) ?? refuse()
+      const { length } = node.arguments
+      return length >= fewest && length <= most ? applying(apply, node.arguments.map(inner)) : refuse()
+    }
+    default:
+      return refuse()
+  }
+}
+
+/** Reads arithmetic over `names`, or gives nothing for anything else. A formula is a tree of closures, never code. */
+export function parseFormula(text: string, names: ReadonlySet<string>): Formula | undefined {
+  if (text.length > longestFormula) return undefined
+  const spelled = text
+    .replaceAll('Math.', '')
+    .replaceAll('^', '**')
+    .replace(/([=!]=)=/g, '$1')
+    // jsep keeps no trace of brackets, so this is what tells (-x)**2 from -x**2.
+    .replace(/\(\s*-/g, '(0-')
+  try {
+    return compile(jsep(spelled), names, 0)
+  } catch {
+    return undefined
+  }
+}

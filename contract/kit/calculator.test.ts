@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest'
+import { componentToText, parseComponent } from '../screen'
+import { expandComponent } from '../shorthand'
+import { formatResult } from './calculator'
+
+const read = (calculator, ...out) => parseComponent({ id: 'c1', ...expandComponent({ calculator, out }) })?.component
+const bill = ['b', 'Bill', 90, 'EUR']
+
+test('outputs use inputs of each kind, and each other in any order', () => {
+  const inputs = [bill, ['n', 'People', 4, 1, 12], ['t', 'Service', [['Good', 0.1]]]]
+  const outputs = [
+    ['each', 'Each', 'all/n', '$'],
+    ['tip', 'Tip', 'b*t', 'EUR'],
+    ['all', 'Total', 'b+tip', null],
+  ]
+  const component = read(inputs, ...outputs)
+  expect(component.props.inputs[1]).toEqual({ name: 'n', label: 'People', value: 4, min: 1, max: 12 })
+  expect(componentToText(component)).toBe(
+    'Each: $24.75\nTip: 9.00 EUR\nTotal: 99\nBill: 90 EUR\nPeople: 4\nService: Good',
+  )
+})
+
+test.each([
+  ['one bad formula', [bill], ['x', 'X', 'b'], ['y', 'Y', 'b +']],
+  ['an unknown name', [bill], ['x', 'X', 'c']],
+  ['a circle', [bill], ['x', 'X', 'y'], ['y', 'Y', 'x']],
+  ['an output named as an input', [bill], ['b', 'X', 'b*2']],
+  ['two inputs of one name', [bill, bill], ['x', 'X', 'b']],
+  ['a slider that starts beyond its end', [['n', 'N', 20, '', 1, 12]], ['x', 'X', 'n']],
+  ['a choice of nothing', [['n', 'N', {}]], ['x', 'X', 'n']],
+])('a calculator with %s is dropped', (_, inputs, ...outputs) => expect(read(inputs, ...outputs)).toBeUndefined())
+
+test.each([
+  [1234.565, 'EUR', '1,234.57 EUR'],
+  [-0.001, 'EUR', '0.00 EUR'],
+  [1200.5, 'JPY', '1,201 JPY'],
+  [-5, '£', '-£5.00'],
+  [1.5, 'cup', '1.5 cup'],
+  [1.609344, 'km', '1.609 km'],
+  [1 / 3000, '', '0.0003333'],
+  [12345.678, '%', '12,345.68%'],
+  [-0, '', '0'],
+  [2e20, 'EUR', '2e+20 EUR'],
+  [NaN, 'EUR', '–'],
+])('%d %s shows as %s', (value, unit, shown) => expect(formatResult(value, unit)).toBe(shown))

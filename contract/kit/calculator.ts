@@ -1,0 +1,157 @@
+import { type } from 'arktype'
+import { parseFormula, round } from '../formula'
+import { formatAmount, parseCurrency, plainAmount, toAmount } from '../money'
+import { formatChartValue } from './chart'
+import { defineComponent } from './defineComponent'
+import { Cell, Figure, isFields, joinLines, mapItems, nameTuples, Words } from './fields'
+
+const Name = type('string <= 40').narrow((name) => /^[\p{L}_][\p{L}\d_]*$/u.test(name))
+const named = { '+': 'delete', name: Name, label: Words, 'unit?': 'string <= 40' } as const
+
+/** A choice if it has `options`, a slider if it has `min` and `max`, and otherwise a number to type. */
+const Input = type({
+  ...named,
+  value: Figure,
+  'min?': Figure,
+  'max?': Figure,
+  'step?': Figure.moreThan(0),
+  'options?': type({ '+': 'delete', label: Words, value: Figure }).array().atMostLength(24),
+}).narrow(({ value, min = -Infinity, max = Infinity, options }) =>
+  options ? options.some((option) => option.value === value) : min < max && min <= value && value <= max,
+)
+export type CalculatorInput = typeof Input.infer
+
+const Parts = type({
+  '+': 'delete',
+  'title?': Cell,
+  inputs: Input.array().atLeastLength(1).atMostLength(16),
+  outputs: type({ ...named, formula: Cell })
+    .array()
+    .atLeastLength(1)
+    .atMostLength(16),
+})
+type Parts = typeof Parts.infer
+
+/**
+ * Each output for these inputs, or nothing if a formula is bad, a name is used twice or outputs form a circle.
+ * The main result is written first, so an output may use those after it as well as those before.
+ */
+export function calculate(
+  { inputs, outputs }: Parts,
+  entered = inputs.map(({ value }) => value),
+): number[] | undefined {
+  const values = new Map(inputs.map(({ name }, i) => [name, entered[i] ?? NaN]))
+  for (let known = 0; known < values.size;) {
+    known = values.size
+    for (const { name, formula } of outputs) {
+      const compute = values.has(name) ? undefined : parseFormula(formula, new Set(values.keys()))
+      if (compute) values.set(name, compute(values))
+    }
+  }
+  return values.size === inputs.length + outputs.length ? outputs.map(({ name }) => values.get(name) ?? NaN) : undefined
+}
+
+/** Money to its smallest coin. Other results keep two decimals or four digits, whichever says more. */
+export function formatResult(value: number, unit = ''): string {
+  if (!Number.isFinite(value)) return '–'
+  const size = Math.abs(value)
+  if (size >= 1e13 || (size > 0 && size < 1e-7)) return `${Number(value.toPrecision(4)).toExponential()} ${unit}`.trim()
+
+  const inCoins = (currency: string): string => {
+    const places = plainAmount(toAmount(0), currency).includes('.') ? 2 : 0
+    return formatAmount(toAmount(round(round(value, places) * 100)), currency)
+  }
+  // The case matters: "cup" is a measure, and "CUP" a peso.
+  if (parseCurrency(unit) === unit) return inCoins(unit)
+  if (/^[$€£]$/.test(unit)) return inCoins('USD').replace(/(\d.*) USD/, (_, digits) => unit + digits)
+  const places = size === 0 ? 0 : Math.max(2, 3 - Math.floor(Math.log10(size)))
+  return formatChartValue(round(value, places) || 0, { unit })
+}
+
+/** An input is shown as it is, since rounding it would misstate what the results come from. */
+export const formatInput = (value: number, { unit }: CalculatorInput): string =>
+  Number.isFinite(value) ? formatChartValue(value, { unit }) : '–'
+
+function toInput(written: unknown): unknown {
+  if (!Array.isArray(written)) return written
+  const [name, label, value, ...rest]: unknown[] = written
+  const [unit, min, max, step] = typeof rest[0] === 'number' ? [undefined, ...rest] : rest
+  const pairs = isFields(value) ? Object.entries(value) : value
+  if (!Array.isArray(pairs)) return { name, label, value, unit: unit || undefined, min, max, step }
+  return { name, label, value: pairs[0]?.[1], options: nameTuples(pairs, 'label', 'value') }
+}
+
+function toOutput(written: unknown): unknown {
+  if (!Array.isArray(written)) return written
+  const [name, label, formula, unit]: unknown[] = written
+  return { name, label, formula, unit: unit || undefined }
+}
+
+const withoutEmptyEnd = (row: unknown[]): unknown[] => row.slice(0, row.findLastIndex((cell) => cell !== undefined) + 1)
+
+function fromInput({ name, label, value, unit, min, max, step, options }: CalculatorInput): unknown {
+  if (options) return [name, label, Object.fromEntries(options.map((option) => [option.label, option.value]))]
+  return withoutEmptyEnd([name, label, value, unit ?? (min === undefined ? undefined : ''), min, max, step])
+}
+
+/** The results and what they come from. `shown` has each input in words. */
+export function describeCalculation(props: Parts, shown: string[], results: number[] = []): string {
+  return joinLines(
+    props.title,
+    ...props.outputs.map(({ label, unit }, i) => `${label}: ${formatResult(results[i] ?? NaN, unit)}`),
+    ...props.inputs.map(({ label }, i) => `${label}: ${shown[i]}`),
+  )
+}
+
+export const calculator = defineComponent({
+  description:
+    'Live what-ifs: bills, loans, conversions. Input: [name,label,value,unit], plus min,max,step for a slider, or choices. out: main result first; formulas use any names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln.',
+  usage: [
+    {
+      calculator: [
+        ['b', 'Bill', 84, 'EUR'],
+        ['n', 'People', 2, '', 1, 12, 1],
+        ['t', 'Tip', { '10%': 0.1, None: 0 }],
+      ],
+      out: [['each', 'Each', 'b*(1+t)/n', 'EUR']],
+    },
+  ],
+  props: Parts.narrow((parts) => calculate(parts) !== undefined),
+  expand: (inputs, { out, outputs = out, ...rest }) => ({
+    ...rest,
+    inputs: mapItems(inputs, toInput),
+    outputs: mapItems(outputs, toOutput),
+  }),
+  shorten: ({ inputs, outputs, ...rest }) => [
+    inputs.map(fromInput),
+    { ...rest, out: outputs.map(({ name, label, formula, unit }) => withoutEmptyEnd([name, label, formula, unit])) },
+  ],
+  example: {
+    title: 'Split the bill',
+    inputs: [
+      { name: 'bill', label: 'Bill', value: 84, unit: 'EUR' },
+      { name: 'people', label: 'People', value: 4, min: 1, max: 12 },
+      {
+        name: 'rate',
+        label: 'Service',
+        value: 0.1,
+        options: [
+          { label: '10%', value: 0.1 },
+          { label: '15%', value: 0.15 },
+          { label: 'None', value: 0 },
+        ],
+      },
+    ],
+    outputs: [
+      { name: 'each', label: 'Each pays', formula: 'total / people', unit: 'EUR' },
+      { name: 'tip', label: 'Tip', formula: 'bill * rate', unit: 'EUR' },
+      { name: 'total', label: 'Total', formula: 'bill + tip', unit: 'EUR' },
+    ],
+  },
+  toText: (props) => {
+    const shown = props.inputs.map(
+      (input) => input.options?.find(({ value }) => value === input.value)?.label ?? formatInput(input.value, input),
+    )
+    return describeCalculation(props, shown, calculate(props))
+  },
+})
