@@ -39,6 +39,23 @@ export const knowledgeSamples: Sample[] = [
     ],
   },
   {
+    question: 'Split an 84 EUR bill between four, with a tip',
+    title: 'Split the bill',
+    ui: () => [
+      {
+        calculator: [
+          ['bill', 'Bill', 84, 'EUR'],
+          ['people', 'People', 4, '', 1, 12, 1],
+          ['rate', 'Tip', { '10%': 0.1, '15%': 0.15, None: 0 }],
+        ],
+        out: [
+          ['each', 'Each pays', 'total/people', 'EUR'],
+          ['total', 'Total with tip', 'bill*(1+rate)', 'EUR'],
+        ],
+      },
+    ],
+  },
+  {
     question: 'How do I make shakshuka for two?',
     title: 'Shakshuka for two',
     ui: () => [
