@@ -6,10 +6,10 @@ export const defaultLimits = {
 
   // Each of these is for one hour.
   mailsPerAddress: 10,
-  mailsPerClient: 1000,
+  mailsPerClient: 5000,
   attemptsPerAddress: 50,
-  attemptsPerClient: 3000,
-  referralsPerClient: 1000,
+  attemptsPerClient: 15_000,
+  referralsPerClient: 5000,
 
   bodyMemoryMb: 64,
 }
