@@ -59,10 +59,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
   const identify = identifyByToken(keys)
   const count = hourlyLimits(postgres, limits, keys.hash)
   const about = describeRelay(options)
-  const observer: AnswerObserver = (facts) => {
-    app.log[facts.providerStatus ? 'warn' : 'info'](facts, 'answer')
-    metrics?.answer(facts)
-  }
+  const observer = metrics?.answer
 
   // Close hooks run in reverse order.
   if (onClosed) app.addHook('onClose', onClosed)

@@ -1,7 +1,10 @@
 import type { OutgoingHttpHeaders } from 'node:http'
 import { AskRequest } from '@va/contract/ask'
+import { limits } from '@va/contract/limits'
+import { type } from 'arktype'
 import type { FastifyPluginAsync } from 'fastify'
 import { parseBody } from '../http/parseBody'
+import { refusal } from '../http/refusal'
 import { answer } from './answer'
 import type { AnswerPorts } from './converse'
 import { eventStream } from './eventStream'
@@ -9,8 +12,11 @@ import type { AnswerObserver } from './observer'
 
 export type AskOptions = AnswerPorts & { observer?: AnswerObserver }
 
+const WithOversizedPhoto = type({ photo: { base64: type('string').moreThanLength(limits.photoBase64Bytes) } })
+
 export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { observer, ...ports }) => {
   app.post('/v1/ask', async (request, reply) => {
+    if (WithOversizedPhoto.allows(request.body)) throw refusal('too_large')
     const asked = parseBody(AskRequest, request)
     reply.hijack()
     const stream = eventStream(reply.raw, reply.getHeaders() as OutgoingHttpHeaders)
@@ -20,6 +26,7 @@ export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { observer,
       onFault: (err) => request.log.error({ err }, 'An answer failed inside the relay'),
     })
     stream.end()
+    request.log[facts.providerStatus ? 'warn' : 'info'](facts, 'answer')
     observer?.(facts)
   })
 }

@@ -69,7 +69,8 @@ test('a bad, deep or oversized body gets a plain refusal and costs no ask', asyn
   } as RequestInit)
 
   expect([undeclared.status, await undeclared.json()]).toEqual([413, { error: 'too_large' }])
-  expect(await send(askBody(photoOf(2 * sizes.requestBytes)))).toEqual({ error: 'too_large' })
+  for (const size of [2 * sizes.requestBytes, sizes.photoBase64Bytes + 4])
+    expect(await send(askBody(photoOf(size)))).toEqual({ error: 'too_large' })
   for (const body of ['', '{"question":', 'null', '{"__proto__":{}}', deep])
     expect(await send(body)).toEqual({ error: 'bad_request' })
   await eventually(() => relay.sql('select day_count, leases from ask_usage')).toEqual([{ day_count: 0, leases: [] }])
