@@ -1,0 +1,93 @@
+import { eq, sql } from 'drizzle-orm'
+import type { Db } from '../database'
+import { batchesOf } from '../batchesOf'
+import { fold } from '../records/words'
+import { indexTurn } from '../threads/indexTurn'
+import { threads, turns } from '../threads/tables'
+import { isInFlight, type Turn } from '../threads/turn'
+import type { BackupItems } from './backupItems'
+
+const batch = 50
+
+type Dated = Pick<Turn, 'id' | 'createdAt'>
+
+/** Adds the threads and turns that the device lacks, and gives how many threads that changed. */
+export async function mergeThreads(db: Db, backup: BackupItems): Promise<number> {
+  const changed = await putThreads(db, backup.threads)
+  const { id, createdAt, position, state } = turns
+  const isUntouched = sql<boolean>`${turns.viewState} = '{}'`.mapWith(Boolean)
+  const local = await db.select({ id, createdAt, position, state, isUntouched }).from(turns).orderBy(position)
+  const localById = new Map(local.map((turn) => [turn.id, turn]))
+
+  const newerThreads = new Set(changed)
+  for (const turn of backup.turns) {
+    const own = localById.get(turn.id)
+    if (!own || isInFlight(own) || turn.state !== 'done') continue
+    // A turn has no time of change. It is newer if it got further, or its thread did.
+    const hasMoreState = own.isUntouched && Object.keys(turn.viewState).length > 0
+    if (own.state === 'done' && !hasMoreState && !newerThreads.has(turn.threadId)) continue
+    const { threadId, ...copy } = turn
+    const change = own.state === 'done' ? { viewState: turn.viewState } : { ...copy, ...indexTurn(turn) }
+    await db.update(turns).set(change).where(eq(id, turn.id))
+    changed.add(threadId)
+  }
+
+  const missing = backup.turns.filter((turn) => !localById.has(turn.id))
+  const firstFree = (local.at(-1)?.position ?? 0) + 1
+  const positions = new Map(interleave(local, missing).map((turn, i) => [turn.id, firstFree + i]))
+  await db.run(sql`
+    UPDATE turns SET position = moved.value ->> 1
+    FROM json_each(${JSON.stringify([...positions])}) AS moved WHERE turns.id = moved.value ->> 0`)
+  for (const some of batchesOf(missing, batch)) {
+    const rows = some.map((turn) => ({ ...settled(turn), ...indexTurn(turn), position: positions.get(turn.id) }))
+    await db.insert(turns).values(rows)
+    for (const { threadId } of some) changed.add(threadId)
+  }
+  await db.run(sql`UPDATE threads SET last_position = (SELECT max(position) FROM turns WHERE thread_id = threads.id)`)
+  return changed.size
+}
+
+/** An answer that was being written when the backup was made will never arrive here. */
+const settled = (turn: Turn): Turn => (isInFlight(turn) ? { ...turn, state: 'failed', errorCode: 'interrupted' } : turn)
+
+async function putThreads(db: Db, list: BackupItems['threads']): Promise<Set<string>> {
+  const changed = new Set<string>()
+  for (const some of batchesOf(list, 4 * batch)) {
+    const rows = some.map(({ isRenamed, ...thread }) => ({
+      ...thread,
+      nameWords: isRenamed ? fold(thread.title) : null,
+      isHidden: false,
+      lastPosition: 0,
+    }))
+    const stored = await db
+      .insert(threads)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: threads.id,
+        set: {
+          title: sql`excluded.title`,
+          nameWords: sql`excluded.name_words`,
+          updatedAt: sql`max(updated_at, excluded.updated_at)`,
+          isHidden: false,
+        },
+        setWhere: sql`is_hidden OR (excluded.updated_at, excluded.name_words NOTNULL) > (updated_at, name_words NOTNULL)`,
+      })
+      .returning({ id: threads.id })
+    for (const { id } of stored) changed.add(id)
+  }
+  return changed
+}
+
+/** Joins two lists by time, each keeping its own order, and gives all from the first added turn on. */
+function interleave(local: Dated[], added: Dated[]): Dated[] {
+  const waiting = [...local].reverse()
+  const joined: Dated[] = []
+  for (const turn of added) {
+    for (let next = waiting.at(-1); next && next.createdAt <= turn.createdAt; next = waiting.at(-1)) {
+      if (joined.length > 0) joined.push(next)
+      waiting.pop()
+    }
+    joined.push(turn)
+  }
+  return joined.length > 0 ? joined.concat(waiting.reverse()) : []
+}

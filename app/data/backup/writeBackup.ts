@@ -1,0 +1,54 @@
+import { and, eq, gt, notInArray } from 'drizzle-orm'
+import type { Db } from '../database'
+import type { Stores } from '../openStores'
+import { eachRecordBatch } from '../records/bulkRecords'
+import { savedScreens } from '../saved/savedScreens'
+import { threads, turns } from '../threads/tables'
+import type { BackupItems, Folder } from './backupItems'
+import { zipWriter } from './zipWriter'
+
+const screensInPart = 100
+const threadsInPart = 2000
+
+/** Hands over page after page, each read from where the last one ended. */
+async function eachPage<Row>(read: (last?: Row) => PromiseLike<Row[]>, take: (rows: Row[]) => unknown): Promise<void> {
+  for (let rows = await read(); rows.length > 0; rows = await read(rows.at(-1))) await take(rows)
+}
+
+/** One zip of an account's records, conversations and saved screens. Its session, consent and settings stay out. */
+export async function writeBackup({ database, files }: Pick<Stores, 'database' | 'files'>, now: Date): Promise<Uint8Array> {
+  const zip = zipWriter()
+  const added = new Set<string>()
+  let parts = 0
+
+  async function add<Name extends Folder>(folder: Name, items: BackupItems[Name], images: string[] = []): Promise<void> {
+    zip.addJson(`${folder}/${String(++parts).padStart(5, '0')}.json`, items)
+    for (const name of images) {
+      // A retried turn shares its photo with the first try.
+      const bytes = added.has(name) ? undefined : await files.read(name)
+      if (bytes) zip.addImage(`files/${name}`, bytes)
+      added.add(name)
+    }
+  }
+
+  async function addAll(db: Db): Promise<void> {
+    const isShown = eq(threads.isHidden, false)
+    const hidden = db.select({ id: threads.id }).from(threads).where(eq(threads.isHidden, true))
+    await eachRecordBatch(db, (records) => add('records', records))
+    await eachPage<typeof threads.$inferSelect>(
+      (last) => db.select().from(threads).where(and(isShown, last && gt(threads.id, last.id))).orderBy(threads.id).limit(threadsInPart),
+      (rows) => add('threads', rows.map(({ lastPosition, isHidden, nameWords, ...rest }) => ({ ...rest, isRenamed: nameWords !== null }))),
+    )
+    await eachPage<typeof turns.$inferSelect>(
+      (last) => db.select().from(turns).where(and(notInArray(turns.threadId, hidden), last && gt(turns.position, last.position))).orderBy(turns.position).limit(screensInPart),
+      (rows) => add('turns', rows.map(({ position, glance, words, ...turn }) => turn), rows.flatMap(({ photo }) => photo ?? [])),
+    )
+    await eachPage<typeof savedScreens.$inferSelect>(
+      (last) => db.select().from(savedScreens).where(last && gt(savedScreens.id, last.id)).orderBy(savedScreens.id).limit(screensInPart),
+      (rows) => add('saved', rows, rows.flatMap(({ posters }) => Object.values(posters))),
+    )
+  }
+
+  await database.read(addAll)
+  return zip.finish(now.toISOString())
+}
