@@ -12,7 +12,7 @@ export const RecordKind = type("'spending' | 'plan' | 'note'")
 export type RecordKind = typeof RecordKind.infer
 
 /** Lets the model tell "not shared" from "none". */
-const SourceStatus = type("'off' | 'not_connected' | 'empty' | 'included'")
+export const SourceStatus = type("'off' | 'not_connected' | 'empty' | 'included'")
 export type SourceStatus = typeof SourceStatus.infer
 
 const DecimalAmount = type(/^\d{1,15}(\.\d{1,2})?$/).as<string>()

@@ -1,7 +1,7 @@
 import { type } from 'arktype'
 import { Working } from './working'
 
-const ProviderRole = type("'primary' | 'alternate'")
+export const ProviderRole = type("'primary' | 'alternate'")
 export type ProviderRole = typeof ProviderRole.infer
 
 const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting'")

@@ -28,13 +28,11 @@ const Reads = type({
 }).pipe(fromElsewhere)
 
 // A filled screen has a copy of a component for each currency, so it can have more than a reply may.
-const Screen = type({ title: 'string', components: 'unknown[] <= 1000' }).pipe(
-  ({ title, components }): ScreenSpec => ({
-    version: 1,
-    title,
-    components: components.flatMap((each) => parseComponent(each)?.component ?? []),
-  }),
-)
+const Screen = type({ title: 'string', components: 'unknown[] <= 1000' }).pipe(({ title, components }): ScreenSpec => ({
+  version: 1,
+  title,
+  components: components.flatMap((each) => parseComponent(each)?.component ?? []),
+}))
 
 const Fillings = type({ query: 'unknown', reads: Reads })
   .array()

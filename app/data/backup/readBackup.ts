@@ -54,7 +54,10 @@ async function readItems(zip: Uint8Array, checksums: Manifest['checksums']): Pro
   const threadIds = new Set(items.threads.map(({ id }) => id))
   const asked = new Set(items.turns.map(({ threadId }) => threadId))
   const areLinked = asked.size === threadIds.size && [...asked].every((id) => threadIds.has(id))
-  const keys = [...Object.values(items).map((list) => list.map(({ id }) => id)), items.saved.map(({ turnId }) => turnId)]
+  const keys = [
+    ...Object.values(items).map((list) => list.map(({ id }) => id)),
+    items.saved.map(({ turnId }) => turnId),
+  ]
   if (awaited.size > 0 || !areLinked || keys.some((list) => new Set(list).size < list.length))
     throw new Error('The parts do not fit together')
   return items

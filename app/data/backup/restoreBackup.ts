@@ -17,11 +17,17 @@ const folder = 'files/'
 async function imagesInUse(db: Db): Promise<Set<string>> {
   const asked = await db.select({ photo: turns.photo }).from(turns).where(isNotNull(turns.photo))
   const saved = await db.select({ posters: savedScreens.posters }).from(savedScreens)
-  return new Set([...asked.flatMap(({ photo }) => photo ?? []), ...saved.flatMap(({ posters }) => Object.values(posters))])
+  return new Set([
+    ...asked.flatMap(({ photo }) => photo ?? []),
+    ...saved.flatMap(({ posters }) => Object.values(posters)),
+  ])
 }
 
 /** Merges a backup into the account, all of it or nothing. */
-export async function restoreBackup({ database, files }: Pick<Stores, 'database' | 'files'>, backup: Backup): Promise<Restored> {
+export async function restoreBackup(
+  { database, files }: Pick<Stores, 'database' | 'files'>,
+  backup: Backup,
+): Promise<Restored> {
   const written: string[] = []
   const remove = (names: string[]): Promise<unknown> => Promise.allSettled(names.map((name) => files.remove(name)))
   try {

@@ -20,5 +20,6 @@ export function* unpack(zip: Uint8Array, isWanted: (name: string) => boolean): G
       return false
     },
   })
-  for (const group of groups.values()) yield* Object.entries(unzipSync(zip, { filter: ({ name }) => group.delete(name) }))
+  for (const group of groups.values())
+    yield* Object.entries(unzipSync(zip, { filter: ({ name }) => group.delete(name) }))
 }

@@ -16,12 +16,19 @@ async function eachPage<Row>(read: (last?: Row) => PromiseLike<Row[]>, take: (ro
 }
 
 /** One zip of an account's records, conversations and saved screens. Its session, consent and settings stay out. */
-export async function writeBackup({ database, files }: Pick<Stores, 'database' | 'files'>, now: Date): Promise<Uint8Array> {
+export async function writeBackup(
+  { database, files }: Pick<Stores, 'database' | 'files'>,
+  now: Date,
+): Promise<Uint8Array> {
   const zip = zipWriter()
   const added = new Set<string>()
   let parts = 0
 
-  async function add<Name extends Folder>(folder: Name, items: BackupItems[Name], images: string[] = []): Promise<void> {
+  async function add<Name extends Folder>(
+    folder: Name,
+    items: BackupItems[Name],
+    images: string[] = [],
+  ): Promise<void> {
     zip.addJson(`${folder}/${String(++parts).padStart(5, '0')}.json`, items)
     for (const name of images) {
       // A retried turn shares its photo with the first try.
@@ -36,16 +43,48 @@ export async function writeBackup({ database, files }: Pick<Stores, 'database' |
     const hidden = db.select({ id: threads.id }).from(threads).where(eq(threads.isHidden, true))
     await eachRecordBatch(db, (records) => add('records', records))
     await eachPage<typeof threads.$inferSelect>(
-      (last) => db.select().from(threads).where(and(isShown, last && gt(threads.id, last.id))).orderBy(threads.id).limit(threadsInPart),
-      (rows) => add('threads', rows.map(({ lastPosition, isHidden, nameWords, ...rest }) => ({ ...rest, isRenamed: nameWords !== null }))),
+      (last) =>
+        db
+          .select()
+          .from(threads)
+          .where(and(isShown, last && gt(threads.id, last.id)))
+          .orderBy(threads.id)
+          .limit(threadsInPart),
+      (rows) =>
+        add(
+          'threads',
+          rows.map(({ lastPosition, isHidden, nameWords, ...rest }) => ({ ...rest, isRenamed: nameWords !== null })),
+        ),
     )
     await eachPage<typeof turns.$inferSelect>(
-      (last) => db.select().from(turns).where(and(notInArray(turns.threadId, hidden), last && gt(turns.position, last.position))).orderBy(turns.position).limit(screensInPart),
-      (rows) => add('turns', rows.map(({ position, glance, words, ...turn }) => turn), rows.flatMap(({ photo }) => photo ?? [])),
+      (last) =>
+        db
+          .select()
+          .from(turns)
+          .where(and(notInArray(turns.threadId, hidden), last && gt(turns.position, last.position)))
+          .orderBy(turns.position)
+          .limit(screensInPart),
+      (rows) =>
+        add(
+          'turns',
+          rows.map(({ position, shape, words, ...turn }) => turn),
+          rows.flatMap(({ photo }) => photo ?? []),
+        ),
     )
     await eachPage<typeof savedScreens.$inferSelect>(
-      (last) => db.select().from(savedScreens).where(last && gt(savedScreens.id, last.id)).orderBy(savedScreens.id).limit(screensInPart),
-      (rows) => add('saved', rows, rows.flatMap(({ posters }) => Object.values(posters))),
+      (last) =>
+        db
+          .select()
+          .from(savedScreens)
+          .where(last && gt(savedScreens.id, last.id))
+          .orderBy(savedScreens.id)
+          .limit(screensInPart),
+      (rows) =>
+        add(
+          'saved',
+          rows,
+          rows.flatMap(({ posters }) => Object.values(posters)),
+        ),
     )
   }
 

@@ -1,3 +1,4 @@
+import { batchesOf } from '../batchesOf'
 import type { Database } from '../database'
 import { deleteRecords, putRecords } from '../records/bulkRecords'
 import type { UserRecord } from '../records/userRecord'
@@ -14,9 +15,9 @@ export async function storeImport(
 ): Promise<Imported> {
   const count = await database.write(['records'], async (db) => {
     let stored = 0
-    for (let start = 0; start < records.length; start += batch) {
-      onProgress?.(start / records.length)
-      stored += await putRecords(db, records.slice(start, start + batch))
+    for (const [done, some] of batchesOf(records, batch).entries()) {
+      onProgress?.((done * batch) / records.length)
+      stored += await putRecords(db, some)
     }
     return stored
   })

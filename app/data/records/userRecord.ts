@@ -19,7 +19,7 @@ const Currency = type('string').narrow(
   (code, context) => parseCurrency(code) === code || context.reject({ message: 'Enter a currency code, such as EUR.' }),
 )
 
-const Instant = type('string')
+export const Instant = type('string')
   .narrow((text) => !Number.isNaN(Date.parse(text)))
   .pipe((text) => new Date(text).toISOString())
 

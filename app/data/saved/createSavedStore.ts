@@ -35,7 +35,7 @@ export type SavedStore = {
   deleteAll: (alongside?: (db: Db) => PromiseLike<unknown>) => Promise<void>
 }
 
-const posterPrefix = (id?: string): string => (id ? `poster-${id}-` : 'poster-')
+export const posterPrefix = (id?: string): string => (id ? `poster-${id}-` : 'poster-')
 
 export function createSavedStore(database: Database, files: Files, ports: Pick<Ports, 'now' | 'newId'>): SavedStore {
   // A change spans the folder and the database, so the database's own queue is not enough.

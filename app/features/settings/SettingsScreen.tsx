@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon'
 import { Page, PageScroll } from '../../ui/Page'
 import { Row } from '../../ui/Row'
 import { AccountGroup } from './AccountGroup'
+import { BackupRows } from './backup/BackupRows'
 import { CalendarRow } from './CalendarRow'
 import { DeleteGroup } from './DeleteGroup'
 import { LinkRow } from './LinkRow'
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
           <ChoiceToggle name="analytics" choices={choices} onChange={choose} />
           <TrackingRow />
         </Group>
+        <BackupRows />
         <DeleteGroup />
         <AccountGroup />
         <Group title="About">

@@ -45,7 +45,7 @@ const bySign = new Map(
 
 /** The currencies that a code or a sign may stand for, the likeliest first. */
 export function currenciesOf(mark: string): string[] {
-  const written = mark.toUpperCase().replace(/[.\s]/g, '')
+  const written = mark.normalize('NFKC').toUpperCase().replace(/[.\s]/g, '')
   const code = parseCurrency(written.replace(/[$£€¥]/, ''))
   return code ? [code] : (bySign.get(written) ?? [])
 }

@@ -10,9 +10,9 @@ export type DateReadings = Partial<Record<DateOrder, Day>>
 export const isDate = (readings: DateReadings): boolean => dateOrders.some((order) => readings[order])
 
 const longestDate = 80
-const timeAfter = /(?:T|[\s,_-]+(?:(?:at|à|um|kl\.?) )?)\d{1,2}[:h]\d\d.*?( \d{4})?$/i
+const timeAfter = /(?:T|[\s,_-]+(?:(?:at|à|um|kl\.?) )?)\d{1,2}[:h]\d\d(?::\d\d,\d{3})?[^,;|\t]*?( \d{4})?$/i
 const dottedTime = /(?<=\d[./-]\d+[./-]\d+\.?),? \d{1,2}\.\d\d(?:\.\d\d)?$/
-const compactTime = /(?<=^(?:19|20)\d{6})T?\d{6}(?:\D.*)?$/
+const compactTime = /(?<=^(?:19|20)\d{6})T?\d{6}(?:[.[Z+-][^,;|\t]*)?$/
 
 /** The day stays as the bank wrote it, whatever zone follows the time. */
 export const withoutTime = (cell: string): string =>
@@ -23,7 +23,7 @@ export const withoutTime = (cell: string): string =>
     .replace(dottedTime, '')
     .replace(compactTime, '')
 
-const likeADate = /^\D{0,24}\d{1,4}(?:\D{1,20}\d{1,4}){1,2}\D{0,12}$|^(?:19|20)\d{6}$/
+const likeADate = /^[^\d;|\t]{0,24}\d{1,4}(?:[^\d;|\t]{1,20}\d{1,4}){1,2}[^\d;|\t]{0,12}$|^(?:19|20)\d{6}$/
 
 export function readDate(text: string): DateReadings {
   if (!likeADate.test(text)) return {}

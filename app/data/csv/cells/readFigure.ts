@@ -18,9 +18,18 @@ const parts = /^(\D*?)((?:\d[\d.,' ]*)?\d|(?<!\p{L})[.,]\d+)(?:[.,][-–]{1,2})?
 const minus = /[-−–—‐△▲]|\(.*\)/
 const side = /(?<![A-Z])(?:(CR?|H|CREDIT)|D[RB]?|S|DEBIT)\.?(?![A-Z$])/i
 
+const scientific = /(?<=^[-+]?)(\d)([.,])(\d+)e([-+]?\d\d?)$/i
+
+/** `1.25E+03` as `1250.00`, by moving the mark. */
+function inFull(_: string, first: string, mark: string, rest: string, exponent: string): string {
+  const places = Math.max(0, Number(exponent)) + 1
+  const digits = ('0'.repeat(Math.max(0, -Number(exponent))) + first + rest).padEnd(places + 2, '0')
+  return digits.slice(0, places) + mark + digits.slice(places).replace(/(?<=\d\d)0+$/, '')
+}
+
 export function readFigure(cell: string): Figure | undefined {
   if (cell.length > longestFigure) return undefined
-  const [, before = '', digits, after = ''] = parts.exec(toAsciiNumeral(cell)) ?? []
+  const [, before = '', digits, after = ''] = parts.exec(toAsciiNumeral(cell).replace(scientific, inFull)) ?? []
   if (digits === undefined) return undefined
   const around = `${before} ${after}`
   const spelled = side.exec(around)

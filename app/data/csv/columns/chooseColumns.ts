@@ -72,7 +72,7 @@ export function chooseColumns(all: Column[], choices: ColumnChoices = {}): Chose
   choose('credit', () => money.credit)
   choose('currency', (free) => chooseCurrency(free, all, chosen.amount))
   choose('category', (free) => free.find((column) => means(column, 'category') && !/group/i.test(column.heading)))
-  choose('direction', (free) => (chosen.credit ? undefined : chooseDirection(free, chosen.amount, chosen.balance)))
+  choose('direction', (free) => (chosen.credit ? undefined : chooseDirection(free, chosen)))
   choose('title', (free) => ranked(free, titleLikeness).find((column) => titleLikeness(column) > 0.5))
   choose('note', (free) => {
     const notes = free.filter((column) => means(column, 'description', 'note') && !means(column, 'identifier'))

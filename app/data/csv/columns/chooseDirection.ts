@@ -10,7 +10,12 @@ const marksOf = (column: Column): string[] => [...new Set(column.cells.map((cell
 function likeness(column: Column): number {
   const marks = marksOf(column)
   const isNamed = means(column, 'type') || (means(column, 'debit') && means(column, 'credit'))
-  if (marks.length > mostMarks || means(column, 'status') || /card|method|account/i.test(column.heading)) return 0
+  if (
+    marks.length > mostMarks ||
+    means(column, 'status') ||
+    /card|method|mode|account|paid (with|by)/i.test(column.heading)
+  )
+    return 0
   const known = marks.filter((mark) => mark.length <= 24 && !/\d/.test(mark) && directionOf(mark))
   const share = known.length / marks.length
   const needed = isNamed ? 0.01 : means(column, 'payee', 'description', 'note', 'category') ? 1 : 0.5
@@ -26,10 +31,15 @@ function mayBeFlag(column: Column): boolean {
   )
 }
 
-/** The column that tells money out from money in: one of words or, for amounts with no sign, the balance. */
-export function chooseDirection(free: Column[], amount?: Column, balance?: Column): Column | undefined {
+/** The column that tells money out from money in: one of words or, for amounts with no sign, the balance or the category. */
+export function chooseDirection(
+  free: Column[],
+  { amount, balance, category }: Partial<Record<'amount' | 'balance' | 'category', Column>>,
+): Column | undefined {
   const worded = ranked(free, likeness).find(likeness)
   if (!amount || amount.figures.some((figure) => figure?.sign) || (worded && likeness(worded) > 2)) return worded
   const steps = balance ? balanceSteps(balance.figures, [amount.figures]) : []
-  return steps.includes('fell') && steps.includes('rose') ? balance : (worded ?? free.find(mayBeFlag))
+  if (steps.includes('fell') && steps.includes('rose')) return balance
+  const hasIncome = category && marksOf(category).some((mark) => directionOf(mark) === 'in')
+  return worded ?? (hasIncome ? category : free.find(mayBeFlag))
 }

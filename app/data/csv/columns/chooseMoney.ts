@@ -38,6 +38,7 @@ function likeness(column: Column): number {
     Math.ceil(negatives(column)) -
     6 * shareOf(figures, ({ digits }) => /^0\d+$|^\d{8,}$/.test(digits)) +
     (isNamed ? 3 : isCounter ? -3 : 0.5) +
+    (means(column, 'amount') ? 0.5 : 0) +
     (currencyMarkIn(column.heading) ? 1 : 0) -
     (means(column, 'foreign') ? 3 : 0) -
     (means(column, 'extra') ? 4 : 0) -
@@ -68,7 +69,14 @@ export function chooseMoney(columns: Column[], chosen?: Column): MoneyColumns {
   const numeric = columns.filter(({ holds }) => holds === 'figures')
   const balances = numeric.filter((column) => column !== chosen && isBalance(column, numeric))
   const [balance] = balances
-  const unused = columns.filter((column) => column.holds === 'nothing' && (isDebit(column) || isCredit(column)))
+  // Half of a pair may be empty or unreadable, which must not turn the other half into the spending.
+  const unused = columns.filter(
+    (column) =>
+      !numeric.includes(column) &&
+      (isDebit(column) || isCredit(column)) &&
+      !means(column, 'date', 'identifier', 'type', 'category', 'description') &&
+      column.cells.includes(''),
+  )
   const score = (column: Column): number => (used(column) > 0 ? likeness(column) + used(column) : 0.1)
   const candidates = ranked([...numeric, ...unused], score).filter(
     (column) => !balances.includes(column) && score(column) > 0,

@@ -15,6 +15,7 @@ export const isOutflow = ({ figure, mark }: Entry, { sign, marks }: Outflow): bo
 const signsOf = (entries: Entry[]): [Sign, number][] => tally(entries.map(({ figure }) => figure?.sign ?? ''))
 const usualSign = (entries: Entry[]): Sign | undefined => signsOf(entries)[0]?.[0]
 const searchedTitles = 500
+const mostMarks = 200
 
 /** `entries` are the rows with a date and an amount. */
 export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decision<Outflow> {
@@ -33,13 +34,14 @@ export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decisio
   const income = usualSign(some.filter(({ title }) => namesIncome(title)))
   const positive = { sign: (counts.has('') || !counts.has('+') ? '' : '+') as Sign }
   const negative = { sign: '-' as Sign }
-  if (!counts.has('-'))
-    return positive.sign === '' ? { guess: positive } : { guess: negative, options: [negative, positive] }
+  const mayBeAllIncome = positive.sign === '+' || (columns.amount && means(columns.amount, 'credit'))
+  if (!counts.has('-')) return mayBeAllIncome ? { guess: negative, options: [negative, positive] } : { guess: positive }
   if (counts.size === 1 && !repayment) return { guess: negative }
 
   // An account has more payments than income, and a card more purchases than repayments.
   const lead = 2 * (counts.get('-') ?? 0) - entries.length
-  if (repayment === '-' && lead >= 0 && income !== positive.sign) return { guess: positive }
+  if (lead > 2 && lead >= entries.length / 2) return { guess: negative }
+  if (repayment === '-' && lead <= 0 && income !== positive.sign) return { guess: positive }
   if (repayment !== '-' && income !== '-' && (lead > 0 || (lead === 0 && income !== undefined)))
     return { guess: negative }
   const isCard = (repayment ?? income) === '-' || (lead < 0 && income === undefined && !columns.balance)
@@ -49,6 +51,7 @@ export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decisio
 /** Reads a column that says "Debit" or "Credit". `onlySign` is the sign of every amount, if they have but one. */
 function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | undefined {
   const all = tally(entries.map(({ mark }) => mark)).map(([mark]) => mark)
+  if (all.length > mostMarks) return undefined
   const marked = (direction?: 'out' | 'in'): string[] => all.filter((mark) => directionOf(mark) === direction)
   const [out, into, unknown] = [marked('out'), marked('in'), marked(undefined)]
   const signOf = (marks: Set<string>): Sign | undefined => usualSign(entries.filter(({ mark }) => marks.has(mark)))
@@ -61,7 +64,7 @@ function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | u
   const only = (marks: string[]): Outflow => ({ sign, marks })
   const open = (...options: [Outflow, ...Outflow[]]): Decision<Outflow> => ({ guess: options[0], options })
 
-  if (unknown.length === 0) return { guess: only(out) }
+  if (unknown.length === 0) return out.length === 0 && into.length > 0 ? open(only([]), { sign }) : { guess: only(out) }
   if (out.length > 0) return open(only([...out, ...unknown]), only(out))
   if (into.length > 0) return unknown.some(Boolean) ? open(only(unknown), { sign }) : { guess: only(unknown) }
   return all.length > 1 && all.length <= 8 ? open({ sign }, ...all.map((mark) => only([mark]))) : undefined

@@ -18,8 +18,10 @@ export function chooseDialect(text: string): Dialect {
   const declared = /^"?sep=(.)/i.exec(sample)?.slice(1) ?? []
   const [delimiter = ','] = ranked([...declared, ...delimiters], (delimiter) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline, preview: sampleRows })
+    // A stray quote can hide every row from the parser.
     const lines = sample.split(newline, sampleRows).map((line) => line.split(delimiter))
-    return [...data, ...lines].filter(shapeOf).length + Math.min(data[0]?.length ?? 0, 99) / 100
+    const found = Math.max(data.filter(shapeOf).length, lines.filter(shapeOf).length)
+    return found || Math.min(data[0]?.length ?? 0, 99) / 100
   })
   return { delimiter, newline }
 }

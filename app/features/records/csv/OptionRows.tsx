@@ -28,4 +28,4 @@ export function OptionRows({ label, options, onChange }: Props): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ row: { minHeight: size.target, paddingHorizontal: 0, paddingVertical: space.xs } })
+const styles = StyleSheet.create({ row: { minHeight: size.target, paddingHorizontal: 0, paddingVertical: space.s } })

@@ -41,7 +41,9 @@ export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose: () 
     <Sheet title={reading.isError ? "Can't use this file" : 'Restore this backup?'} onClose={close}>
       {backup && <Text>{describe(backup)}</Text>}
       {backup && (
-        <Text tone="muted">Nothing on this device is deleted. Where both have the same thing, the newer copy stays.</Text>
+        <Text tone="muted">
+          Nothing on this device is deleted. Where both have the same thing, the newer copy stays.
+        </Text>
       )}
       {error && <Notice tone="danger" text={error instanceof RefusedFile ? error.message : failure} />}
       {!reading.isError && (

@@ -1,0 +1,87 @@
+import { chooseFile } from './support/chooseFile'
+import { downloadFrom } from './support/downloadFrom'
+import { expectAccessible } from './support/expectAccessible'
+import { monthTotal } from './support/monthTotal'
+import { expect, test } from './support/test'
+
+const statement = Buffer.from(
+  `Kontoauszug
+Datum;Empfänger;Verwendungszweck;Betrag;Saldo
+03/01/2026;Bäckerei Müller;Frühstück;-3,50;996,50
+03/01/2026;Bäckerei Müller;Frühstück;-3,50;993,00
+03/02/2026;Werk AG;Gehalt;2.000,00;2.993,00
+offen;Buchladen;Bücher;-20,00;
+03/05/2026;Hausverwaltung;=Miete;-1.250,00;1.743,00
+`,
+  'latin1',
+)
+
+test('a statement is previewed, imported offline, undone, imported once more, and exported', async ({
+  page,
+  app,
+  context,
+}) => {
+  const summary = page.getByRole('group', { name: 'Summary' })
+  const choose = (name: string) => page.getByRole('radio', { name }).click()
+  await app.start()
+  await app.goTo('Records')
+  await context.setOffline(true)
+
+  await chooseFile(app.button('Import CSV'), 'bank.csv', statement)
+  await expect(summary).toContainText('1 Mar to 5 Mar 2026')
+  await expect(page.getByRole('radiogroup')).toHaveCount(2)
+  await choose('Day first')
+  await choose('EUR')
+  await expect(summary).toContainText(/3 Jan to 3 May 2026\s*1,257.00 EUR\s*3 spending records/)
+  await expectAccessible(page)
+  await app.button('Default currency: EUR').scrollIntoViewIfNeeded()
+  await expect(page.getByText('Row 6: Unreadable date')).toBeVisible()
+  await expect(page.getByText('Row 5: Income or refund')).toBeVisible()
+  await app.button('Import 3 records').click()
+  await app.button(/^Go to \w+ 2026/).click()
+  await expect(monthTotal(page, '1,250.00 EUR')).toBeVisible()
+  await app.button('Undo').click()
+  await expect(page.getByText('No spending yet')).toBeVisible()
+
+  await chooseFile(app.button('Import CSV'), 'bank.csv', statement)
+  await choose('EUR')
+  await app.button('Title: Empfänger').click()
+  await choose('Verwendungszweck')
+  await app.button('Import 3 records').click()
+  await expect(page.getByText('Imported 3 records')).toBeVisible()
+
+  const exported = await downloadFrom(app.button('Export CSV'))
+  expect(exported.bytes.toString()).toContain(`spending,2026-03-01,Frühstück,3.50,EUR`)
+  expect(exported.bytes.toString()).toContain(`spending,2026-03-05,"'=Miete",1250.00,EUR`)
+  for (const again of [statement, exported.bytes]) {
+    await chooseFile(app.button('Import CSV'), 'again.csv', again)
+    await expect(summary).toContainText(/Already imported\s*3/)
+    await expect(app.button('Nothing to import')).toBeDisabled()
+    await app.button('Go back').click()
+  }
+})
+
+test('a workbook is refused, and an import onto a full disk stores nothing until there is room', async ({
+  page,
+  app,
+  context,
+  relay,
+}) => {
+  await app.start()
+  await app.goTo('Records')
+  await chooseFile(app.button('Import CSV'), 'bank.xlsx', 'PK\x03\x04')
+  await expect(page.getByRole('alert')).toContainText('This is not a CSV file')
+  await chooseFile(
+    app.button('Choose a file'),
+    'bank.csv',
+    `Date,Title,Amount\n${'2026-03-14,Tea,-€1.00\n'.repeat(500)}`,
+  )
+
+  const devTools = await context.newCDPSession(page)
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: relay.url, quotaSize: 1 })
+  await app.button('Import 500 records').click()
+  await expect(page.getByRole('alert')).toContainText('nothing was stored')
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: relay.url })
+  await app.button('Import 500 records').click()
+  await expect(page.getByText('Imported 500 records')).toBeVisible()
+})
