@@ -2,7 +2,7 @@ import { componentTypes, definitionOf } from '@va/contract/kit'
 import CRC32 from 'crc-32'
 import fc from 'fast-check'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
-import { randomUUID } from 'node:crypto'
+import { randomBytes, randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { anyRecords, anyText } from '../../../test/support/anyRecords'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
@@ -179,8 +179,8 @@ test.each([
 
 test('sizes past the limits are refused before anything is read or unpacked', async () => {
   await expect(readBackup({ name: 'big', size: 2 ** 30 + 1, read: () => expect.unreachable() })).rejects.toThrow('1 GB')
-  const swollen = Buffer.from(sample)
-  swollen.writeUInt32LE(2 ** 31, swollen.lastIndexOf('PK\x01\x02') + 24)
+  const swollen = Buffer.from(zipSync({ 'manifest.json': randomBytes(100_000) }))
+  swollen.writeUInt32LE(65 * 2 ** 20, swollen.lastIndexOf('PK\x01\x02') + 24)
   await expect(readBackup(pickedFile(swollen))).rejects.toMatchObject({ cause: expect.any(RangeError) })
 })
 
