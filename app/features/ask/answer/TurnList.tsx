@@ -31,6 +31,7 @@ export function TurnList({ turns, onReadEarlier, onDraft }: Props): ReactElement
       estimatedItemSize={600}
       drawDistance={1500}
       recycleItems={false}
+      showImmediately={openedAt === 0}
       initialScrollIndex={openedAt > 0 ? { index: openedAt, viewPosition: 0 } : undefined}
       anchoredEndSpace={{ anchorIndex: last }}
       maintainVisibleContentPosition

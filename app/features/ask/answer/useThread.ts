@@ -39,7 +39,8 @@ export function useThread(threadId: string): Thread {
   const byId = new Map([...stored, ...changed].map((turn) => [turn.id, turn]))
   return {
     turns: [...byId.values()].filter(({ position }) => position >= readFrom).sort((a, b) => a.position - b.position),
-    isPending,
+    // A thread takes the id of its first turn. If that is live, there is nothing to wait for.
+    isPending: isPending && !byId.has(threadId),
     isError: isError && !data,
     readEarlier: () => void fetchNextPage({ cancelRefetch: false }),
     readAgain: () => void refetch(),

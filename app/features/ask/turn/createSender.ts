@@ -44,7 +44,8 @@ export function createSender(live: LiveTurns, sources: AskSources): Sender {
     if (session.getState().isExpired) return 'signed_out'
 
     const { body, reads, sent } = built
-    const asked = { id: ports.newId(), threadId, question: body.question, photo, buttonReads, reads, sent, createdAt }
+    const id = question.threadId ? ports.newId() : threadId
+    const asked = { id, threadId, question: body.question, photo, buttonReads, reads, sent, createdAt }
     const turn = await threads.add({ ...asked, ...unanswered }, opening)
     live.start(turn, body)
     const draft = threads.drafts.at(place)
