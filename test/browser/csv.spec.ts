@@ -1,6 +1,7 @@
 import { chooseFile } from './support/chooseFile'
 import { downloadFrom } from './support/downloadFrom'
 import { expectAccessible } from './support/expectAccessible'
+import { limitDisk } from './support/limitDisk'
 import { monthTotal } from './support/monthTotal'
 import { expect, test } from './support/test'
 
@@ -64,9 +65,8 @@ test('a statement is previewed, imported offline, undone, imported once more, an
 test('a workbook is refused, and an import onto a full disk stores nothing until there is room', async ({
   page,
   app,
-  context,
-  relay,
 }) => {
+  const disk = await limitDisk(page)
   await app.start()
   await app.goTo('Records')
   await chooseFile(app.button('Import CSV'), 'bank.xlsx', 'PK\x03\x04')
@@ -77,11 +77,10 @@ test('a workbook is refused, and an import onto a full disk stores nothing until
     `Date,Title,Amount\n${'2026-03-14,Tea,-€1.00\n'.repeat(500)}`,
   )
 
-  const devTools = await context.newCDPSession(page)
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: relay.url, quotaSize: 1 })
+  await disk.fill()
   await app.button('Import 500 records').click()
   await expect(page.getByRole('alert')).toContainText('nothing was stored')
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: relay.url })
+  await disk.free()
   await app.button('Import 500 records').click()
   await expect(page.getByText('Imported 500 records')).toBeVisible()
 })

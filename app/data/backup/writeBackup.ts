@@ -1,4 +1,5 @@
 import { and, eq, gt, notInArray } from 'drizzle-orm'
+import { batchesOf } from '../batchesOf'
 import type { Db } from '../database'
 import type { Stores } from '../openStores'
 import { eachRecordBatch } from '../records/bulkRecords'
@@ -7,6 +8,7 @@ import { threads, turns } from '../threads/tables'
 import type { BackupItems, Folder } from './backupItems'
 import { zipWriter } from './zipWriter'
 
+const recordsInPart = 500
 const screensInPart = 100
 const threadsInPart = 2000
 
@@ -41,7 +43,9 @@ export async function writeBackup(
   async function addAll(db: Db): Promise<void> {
     const isShown = eq(threads.isHidden, false)
     const hidden = db.select({ id: threads.id }).from(threads).where(eq(threads.isHidden, true))
-    await eachRecordBatch(db, (records) => add('records', records))
+    await eachRecordBatch(db, async (records) => {
+      for (const some of batchesOf(records, recordsInPart)) await add('records', some)
+    })
     await eachPage<typeof threads.$inferSelect>(
       (last) =>
         db

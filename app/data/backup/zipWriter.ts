@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32'
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
+import { joinBytes } from '../joinBytes'
 import { RefusedFile } from '../RefusedFile'
 import { backupFormat, backupLimits, manifestName, type Manifest } from './backupFormat'
 
@@ -37,13 +38,7 @@ export function zipWriter(): ZipWriter {
     finish(createdAt) {
       addJson(manifestName, { ...backupFormat, createdAt, checksums: Object.fromEntries(checksums) } satisfies Manifest)
       zip.end()
-      const whole = new Uint8Array(chunks.reduce((size, { length }) => size + length, 0))
-      let offset = 0
-      for (const chunk of chunks) {
-        whole.set(chunk, offset)
-        offset += chunk.length
-      }
-      return whole
+      return joinBytes(chunks)
     },
   }
 }

@@ -1,6 +1,7 @@
 import { plainAmount } from '@va/contract/money'
 import Papa from 'papaparse'
 import type { Database } from '../database'
+import { joinBytes } from '../joinBytes'
 import { eachRecordBatch } from '../records/bulkRecords'
 import type { UserRecord } from '../records/userRecord'
 import { likeAFormula } from './cells/formulaGuard'
@@ -18,13 +19,16 @@ function toCells(record: UserRecord): string[] {
 
 /** Every record, as UTF-8 with the byte order mark that Excel needs to see that. */
 export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array; count: number }> {
-  const parts = [Papa.BYTE_ORDER_MARK + Papa.unparse([Object.values(exportHeadings)])]
+  const encoder = new TextEncoder()
+  const encode = (rows: string[][]): Uint8Array =>
+    encoder.encode(`${Papa.unparse(rows, { escapeFormulae: likeAFormula, quotes: hasOtherDelimiter })}\r\n`)
+  const parts = [encoder.encode(Papa.BYTE_ORDER_MARK), encode([Object.values(exportHeadings)])]
   let count = 0
   await database.read((db) =>
     eachRecordBatch(db, (records) => {
-      parts.push(Papa.unparse(records.map(toCells), { escapeFormulae: likeAFormula, quotes: hasOtherDelimiter }))
+      parts.push(encode(records.map(toCells)))
       count += records.length
     }),
   )
-  return { bytes: new TextEncoder().encode(`${parts.join('\r\n')}\r\n`), count }
+  return { bytes: joinBytes(parts), count }
 }
