@@ -1,0 +1,94 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { componentTypes, definitionOf } from '@va/contract/kit'
+import { Directory, File, Paths } from 'expo-file-system'
+import { DeviceEventEmitter, Image, Platform } from 'react-native'
+import type { TestRelay } from '../support/startRelay'
+import { control, fill, press, restart, shown, start } from './support/driveNativeApp'
+import { imagePicker, recognizer } from './support/fakeLibraries'
+import { phone } from './support/phone'
+
+const model = outside.fakeProvider()
+let relay: TestRelay
+
+beforeAll(async () => {
+  relay = await outside.startRelay({ primary: model, forecast: outside.sampleForecast() })
+})
+afterAll(() => relay.close())
+beforeEach(() => start(relay))
+
+test('a question is answered with every component type, and each tab opens', async () => {
+  const components = componentTypes.map((type) => ({ type, id: type, props: definitionOf(type).example }))
+  model.script({ reply: { version: 1, title: 'The whole kit', components } })
+  await fill('Question', 'Show me everything')
+  await press('Send')
+  await control('Save screen')
+
+  expect(componentTypes.filter((type) => !screen.queryByTestId(`kit-${type}`))).toEqual([])
+  expect(screen.queryAllByText(/could not be shown/)).toEqual([])
+  // With no key, Google's map would crash Android.
+  const nativeMaps = screen.UNSAFE_root.findAll(({ type }) => String(type) === 'NativeMap')
+  expect(nativeMaps.length).toBe(Platform.OS === 'ios' ? 1 : 0)
+  expect(within(screen.getByTestId('kit-map')).getByText('Belém Tower')).toBeOnTheScreen()
+
+  await press('Save screen')
+  await (Platform.OS === 'ios' ? press('Go back') : act(async () => DeviceEventEmitter.emit('hardwareBackPress')))
+  await press('Saved')
+  await control(/^The whole kit/)
+  for (const label of ['Records', 'Add record']) await press(label)
+  await fill('Title', 'Coffee')
+  await fill('Amount', '3,20')
+  await press('Save')
+  await shown(() => screen.getAllByText(/3\.20/))
+  await press('Settings')
+  await control('Sign out')
+})
+
+test('Connect asks the system for the calendar, and fills the agenda on the device', async () => {
+  const now = new Date().toISOString()
+  phone.events = [
+    { title: 'Dentist', startDate: now, endDate: new Date(Date.now() + 3_600_000).toISOString(), allDay: false },
+  ]
+  model.script({ reply: { title: 'Your day', ui: [{ agenda: 'calendar' }] } })
+  await fill('Question', "What's my day look like?")
+  await press('Send')
+  await control('Save screen')
+  await press('Connect')
+  expect(await shown(() => screen.getAllByText(/Dentist/))).not.toEqual([])
+  expect(phone.permissions.calendar).toBe('granted')
+})
+
+test('revoking the mic restarts the app: the words are back, a toast says why, and the mic is disabled', async () => {
+  recognizer.stop.mockImplementationOnce(() => phone.emitter.emit('end'))
+  fireEvent(await control('Hold to talk'), 'pressIn')
+  await shown(() => expect(recognizer.start).toHaveBeenCalled())
+  phone.emitter.emit('start')
+  await act(async () => phone.emitter.emit('result', { results: [{ transcript: 'plan three days' }], isFinal: false }))
+
+  await restart(relay, () => (phone.permissions.microphone = 'blocked'))
+  await shown(() => screen.getByText('Microphone access is off'))
+  expect(await control('Question')).toHaveDisplayValue('plan three days')
+  expect(await control('Hold to talk')).toBeDisabled()
+})
+
+test('a draft outlives a kill under the open camera, and its photo a move of the documents folder', async () => {
+  await fill('Question', 'What is this plant?')
+  for (const label of ['Attach photo', 'Choose photo']) await press(label)
+  await control('Your photo')
+  const cameraClosed = outside.gate()
+  imagePicker.launchCameraAsync.mockReturnValueOnce(cameraClosed.then(() => ({ canceled: true })))
+  for (const label of ['Attach photo', 'Take photo']) await press(label)
+  await shown(() => expect(imagePicker.launchCameraAsync).toHaveBeenCalled())
+
+  await restart(relay, async () => {
+    const moved = new Directory(Paths.bundle, 'moved')
+    const [folder] = Paths.document.list() as Directory[]
+    const sameFolder = new Directory(moved, folder.name)
+    sameFolder.create({ intermediates: true })
+    for (const file of folder.list()) await file.move(sameFolder)
+    jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved)
+  })
+  expect(await control('Question')).toHaveDisplayValue('What is this plant?')
+  const { uri } = await shown(() => screen.getByLabelText('Your photo').findByType(Image).props.source)
+  expect([uri, await new File(uri).text()]).toEqual([expect.stringContaining('/moved/'), 'jpeg 1176x1568'])
+  cameraClosed.open()
+})

@@ -1,0 +1,43 @@
+import { phone as mockPhone } from './phone'
+
+const mockLibraries = () => jest.requireActual<typeof import('./fakeLibraries')>('./fakeLibraries')
+
+jest.mock('@op-engineering/op-sqlite', () => mockLibraries().sqlite)
+jest.mock('@react-native-community/datetimepicker', () => mockLibraries().datePicker)
+jest.mock('expo-apple-authentication', () => mockLibraries().apple)
+jest.mock('expo-calendar', () => mockLibraries().calendar)
+jest.mock('expo-crypto', () => mockLibraries().crypto)
+jest.mock('expo-document-picker', () => mockLibraries().documentPicker)
+jest.mock('expo-image-manipulator', () => mockLibraries().imageManipulator)
+jest.mock('expo-image-picker', () => mockLibraries().imagePicker)
+jest.mock('expo-network', () => mockLibraries().network)
+jest.mock('expo-secure-store', () => mockLibraries().secureStore)
+jest.mock('expo-sharing', () => mockLibraries().sharing)
+jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: mockLibraries().recognizer }))
+jest.mock('expo-tracking-transparency', () => mockLibraries().tracking)
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: mockPhone } },
+}))
+jest.mock('expo/fetch', () => mockLibraries().streamingFetch)
+jest.mock('react-native-maps', () => mockLibraries().maps)
+
+// These libraries ship their own.
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
+
+// Node has these, and Hermes does not.
+Reflect.deleteProperty(Array.prototype, 'toSorted')
+for (const name of ['Buffer', 'crypto', 'WebAssembly', 'CompressionStream']) Reflect.deleteProperty(globalThis, name)
+for (const name of ['Segmenter', 'ListFormat', 'RelativeTimeFormat', 'PluralRules', 'DisplayNames', 'Locale'])
+  Reflect.deleteProperty(Intl, name)
+
+beforeEach(() => {
+  mockPhone.reset()
+  jest.clearAllMocks()
+})
