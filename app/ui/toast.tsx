@@ -13,14 +13,16 @@ import { floating, radius, space, themedStyles } from './theme'
 type Action = { label: string; onPress: () => void }
 type Details = { isFailure?: boolean; action?: Action }
 
-function show(text: string, props: Details): void {
+function show(text: string, props: Details, position?: 'top'): void {
   announce(text)
-  Toast.show({ text1: text, props, visibilityTime: props.action || props.isFailure ? 8000 : 3500 })
+  Toast.show({ text1: text, props, position, visibilityTime: props.action || props.isFailure ? 8000 : 3500 })
 }
 
 export const toast = {
   done: (text: string, action?: Action): void => show(text, { action }),
   failed: (text: string, action?: Action): void => show(text, { isFailure: true, action }),
+  /** For when the ask bar may be tall with words that the user needs to see. */
+  failedAtTop: (text: string): void => show(text, { isFailure: true }, 'top'),
 }
 
 function ToastCard({ text1, props: { isFailure, action }, isVisible, hide }: ToastConfigParams<Details>): ReactElement {
@@ -52,7 +54,14 @@ const clearance = 140
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets()
-  return <Toast config={config} position="bottom" bottomOffset={insets.bottom + clearance} />
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      topOffset={insets.top + space.xxl}
+      bottomOffset={insets.bottom + clearance}
+    />
+  )
 }
 
 const useStyles = themedStyles((colors) => ({

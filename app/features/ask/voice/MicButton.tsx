@@ -48,7 +48,7 @@ export function MicButton({ text, onChangeText, disabled = false }: Props): Reac
           accessibilityHint={isListening ? undefined : 'Or double-tap to start, and again to stop'}
           {...{ 'aria-pressed': isListening }}
           icon={showsStop ? Square : isUsable ? Mic : MicOff}
-          kind={isListening ? 'filled' : 'quiet'}
+          kind={isListening ? 'danger' : 'quiet'}
           disabled={disabled || !isUsable}
           style={!isUsable && styles.untouchable}
           {...hold}
@@ -66,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     inset: -12,
     borderRadius: radius.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.danger,
     opacity: 0.2,
     pointerEvents: 'none',
   },

@@ -41,7 +41,7 @@ export function useDictation({ text, onChangeText, access, isAllowed, onNeedsNot
     const problem = latest.current.isCutShort ? undefined : problems[ending]
     latest.current = {}
     setListening(false)
-    if (problem) toast.failed(problem)
+    if (problem) toast.failedAtTop(problem)
     if (ending === 'not_allowed') access.markRefused()
   }
 

@@ -24,7 +24,7 @@ export function useMicrophoneAccess(): MicrophoneAccess {
   const remember = (change: Partial<Microphone>): void => void microphone.update(change).catch(() => {})
 
   function turnOff(permission: Permission): void {
-    toast.failed('Microphone access is off')
+    toast.failedAtTop('Microphone access is off')
     remember({ permission })
   }
 
