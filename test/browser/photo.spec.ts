@@ -1,5 +1,5 @@
-import type { FileChooser } from '@playwright/test'
-import { fileURLToPath } from 'node:url'
+import { readFileSync } from 'node:fs'
+import { chooseFile } from './support/chooseFile'
 import { expectAccessible } from './support/expectAccessible'
 import { simulatePhone } from './support/simulatePhone'
 import { expect, test } from './support/test'
@@ -7,7 +7,7 @@ import { expect, test } from './support/test'
 test.use({ build: 'dev' })
 
 /** 2000 by 1000, red beside blue. Its EXIF turns the red to the top, and holds a latitude and the maker SECRETCAM. */
-const sideways = fileURLToPath(new URL('fixtures/sideways.jpg', import.meta.url))
+const sideways = readFileSync(new URL('fixtures/sideways.jpg', import.meta.url))
 
 async function describePicture(base64: string) {
   const image = await createImageBitmap(await (await fetch(`data:image/jpeg;base64,${base64}`)).blob())
@@ -23,10 +23,6 @@ test('a receipt goes upright, shrunk and bare, with no words, and comes back as 
   model,
 }) => {
   const thumbnail = page.getByRole('img', { name: 'Your photo' })
-  async function choose(source: string, file: Parameters<FileChooser['setFiles']>[0]) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.button(source).click()])
-    await chooser.setFiles(file)
-  }
   await app.start('Photos')
 
   await simulatePhone(page, { 'Camera permission': 'Denied' })
@@ -38,9 +34,9 @@ test('a receipt goes upright, shrunk and bare, with no words, and comes back as 
   await simulatePhone(page, { 'Camera permission': 'Granted' })
 
   await app.button('Attach photo').click()
-  await choose('Choose photo', { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') })
+  await chooseFile(app.button('Choose photo'), 'notes.jpg', 'not a picture')
   await expect(page.getByRole('dialog')).toContainText("Couldn't read that as a photo")
-  await choose('Choose photo', sideways)
+  await chooseFile(app.button('Choose photo'), 'receipt.jpg', sideways)
   await app.button('Remove photo').click()
   await expect(thumbnail).toBeHidden()
   await expect(app.button('Send')).toBeDisabled()
@@ -48,7 +44,7 @@ test('a receipt goes upright, shrunk and bare, with no words, and comes back as 
   const receipt = { save: 'spending', title: 'Bakery', amount: '7,40', currency: 'EUR' }
   model.script({ reply: { title: 'Your receipt', ui: [{ button: 'Log it', ...receipt }] } })
   await app.button('Attach photo').click()
-  await choose('Take photo', sideways)
+  await chooseFile(app.button('Take photo'), 'receipt.jpg', sideways)
   await app.button('Send').click()
   await app.button('Save screen').waitFor()
   await expect(thumbnail).toBeVisible()
