@@ -47,6 +47,11 @@ test('an answer builds itself in place, and a thread outlasts failures and resta
     await expect(app.screen.getByText('interrupted before it finished')).toBeInViewport()
     await app.button('Retry').click()
     await expect(app.screen.getByText('At six.')).toBeInViewport()
+    await app.goTo('Home')
+    await app.button(/^When is high tide/).click()
+    await expect(app.screen.getByText('At six.')).toBeInViewport()
+    await app.button('Earlier').click()
+    await expect(app.screen.getByText('interrupted before it finished')).toBeInViewport()
   })
 
   await test.step('a first question that gets a 500', async () => {

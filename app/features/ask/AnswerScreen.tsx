@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { View, type TextInput } from 'react-native'
@@ -6,12 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSession } from '../../context'
 import { isInFlight } from '../../data/threads/turn'
 import type { ScreenProps } from '../../routes'
+import { Button } from '../../ui/Button'
 import { EmptyState } from '../../ui/EmptyState'
 import { AboveKeyboard } from '../../ui/keyboard'
 import { Page, PageScroll } from '../../ui/Page'
 import { Announcer } from './answer/Announcer'
 import { StepBar } from './answer/StepBar'
-import { TurnList } from './answer/TurnList'
+import { TurnList, type TurnListHandle } from './answer/TurnList'
 import { useThread } from './answer/useThread'
 import { useAsk } from './askContext'
 import { AskBar } from './bar/AskBar'
@@ -25,6 +27,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
   const inFlight = turns.find(isInFlight)
+  const list = useRef<TurnListHandle>(null)
   const field = useRef<TextInput>(null)
 
   useEffect(() => {
@@ -38,7 +41,15 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
   }
 
   return (
-    <Page title="Answer" onBack={navigation.goBack}>
+    <Page
+      title="Answer"
+      onBack={navigation.goBack}
+      actions={
+        turns.length > 1 && (
+          <Button small kind="plain" icon={ChevronUp} label="Earlier" onPress={() => list.current?.showEarlier()} />
+        )
+      }
+    >
       {isError && (
         <PageScroll>
           <Unreadable what="this conversation" onRetry={readAgain} />
@@ -52,7 +63,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
         />
       ) : (
         <AboveKeyboard>
-          <TurnList turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
+          <TurnList ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
           {inFlight && <StepBar turnId={inFlight.id} />}
           <AskBar threadId={threadId} isAnswering={inFlight !== undefined} fieldRef={field} />
         </AboveKeyboard>

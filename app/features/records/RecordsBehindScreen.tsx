@@ -12,7 +12,7 @@ import { space } from '../../ui/theme'
 import { RecordList } from './list/RecordList'
 import { Totals } from './list/Totals'
 import { Unreadable } from '../../ui/Unreadable'
-import { useToday } from './useToday'
+import { useToday } from '../../host/useToday'
 
 export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsBehind'>): ReactElement {
   const { title, query, labels } = route.params

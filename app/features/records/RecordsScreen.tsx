@@ -18,7 +18,7 @@ import { NoRecords } from './list/NoRecords'
 import { RecordList } from './list/RecordList'
 import { SearchTotals } from './list/SearchTotals'
 import { monthOf } from './months'
-import { useToday } from './useToday'
+import { useToday } from '../../host/useToday'
 
 const tabs = (Object.keys(kinds) as RecordKind[]).map((value) => ({ value, label: kinds[value].tab }))
 

@@ -1,14 +1,22 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
 import { StyleSheet } from 'react-native'
 import type { StoredTurn } from '../../../data/threads/turn'
 import { useReduceMotion } from '../../../ui/motion'
+import { space } from '../../../ui/theme'
 import { TurnView } from './TurnView'
 
-type Props = { turns: StoredTurn[]; onReadEarlier: () => void; onDraft: (words: string) => void }
+export type TurnListHandle = { showEarlier: () => void }
+
+type Props = {
+  ref: Ref<TurnListHandle>
+  turns: StoredTurn[]
+  onReadEarlier: () => void
+  onDraft: (words: string) => void
+}
 
 /** The newest question starts at the top of the window, so that its answer grows downwards and nothing scrolls. */
-export function TurnList({ turns, onReadEarlier, onDraft }: Props): ReactElement {
+export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactElement {
   const list = useRef<LegendListRef>(null)
   const isStill = useReduceMotion()
   const last = turns.length - 1
@@ -21,6 +29,18 @@ export function TurnList({ turns, onReadEarlier, onDraft }: Props): ReactElement
     shownId.current = newestId
     void list.current?.scrollToIndex({ index: last, viewPosition: 0, animated: !isStill })
   }, [newestId, last, isStill])
+
+  useImperativeHandle(ref, () => ({
+    showEarlier() {
+      if (!list.current) return
+      const { scroll, positionAtIndex } = list.current.getState()
+      const index = Math.max(
+        0,
+        turns.findLastIndex((_, i) => positionAtIndex(i) < scroll - space.s),
+      )
+      void list.current.scrollToIndex({ index, viewPosition: 0, animated: !isStill })
+    },
+  }))
 
   return (
     <LegendList

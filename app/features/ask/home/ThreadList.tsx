@@ -5,6 +5,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStores } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
+import { useToday } from '../../../host/useToday'
 import { EmptyState } from '../../../ui/EmptyState'
 import { layout, PageScroll } from '../../../ui/Page'
 import { SearchField } from '../../../ui/SearchField'
@@ -17,6 +18,7 @@ import { ThreadSheet } from './ThreadSheet'
 
 export function ThreadList(): ReactElement {
   const store = useStores().threads
+  const today = useToday()
   const [typed, setTyped] = useState('')
   const [chosen, choose] = useState<ThreadSummary>()
   const search = useDeferredValue(typed.trim())
@@ -44,7 +46,7 @@ export function ThreadList(): ReactElement {
       </View>
       <LegendList
         data={threads}
-        extraData={threads}
+        extraData={[threads, today]}
         keyExtractor={({ id }) => id}
         estimatedItemSize={68}
         recycleItems
@@ -56,7 +58,13 @@ export function ThreadList(): ReactElement {
         ListFooterComponent={<View style={styles.end} />}
         ListEmptyComponent={<EmptyState icon={SearchX} title="Nothing found" hint="Try other words, or fewer." />}
         renderItem={({ item, index }) => (
-          <ThreadRow thread={item} isFirst={index === 0} isLast={index === threads.length - 1} onOptions={choose} />
+          <ThreadRow
+            thread={item}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === threads.length - 1}
+            onOptions={choose}
+          />
         )}
       />
       {chosen && <ThreadSheet thread={chosen} onClose={() => choose(undefined)} />}

@@ -1,5 +1,4 @@
-import { isSameDay } from 'date-fns/isSameDay'
-import { isSameYear } from 'date-fns/isSameYear'
+import type { Day } from '@va/contract/day'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleSlash from 'lucide-react-native/icons/circle-slash'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
@@ -18,9 +17,16 @@ import { Row } from '../../../ui/Row'
 import { radius, space, themedStyles } from '../../../ui/theme'
 import { useAsk } from '../askContext'
 import { Badge } from './Badge'
+import { formatMoment } from './formatMoment'
 import { glyphOf } from './glyphOf'
 
-type Props = { thread: ThreadSummary; isFirst: boolean; isLast: boolean; onOptions: (thread: ThreadSummary) => void }
+type Props = {
+  thread: ThreadSummary
+  today: Day
+  isFirst: boolean
+  isLast: boolean
+  onOptions: (thread: ThreadSummary) => void
+}
 
 const answering = { words: 'Answering…', icon: Hourglass, tone: 'muted' } as const
 const unanswered = {
@@ -30,21 +36,15 @@ const unanswered = {
   failed: { words: 'Failed', icon: CircleAlert, tone: 'danger' },
 } as const
 
-function formatMoment(moment: Date, now: Date, locale: string): string {
-  if (isSameDay(moment, now)) return moment.toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' })
-  const year = isSameYear(moment, now) ? undefined : 'numeric'
-  return moment.toLocaleDateString(locale, { day: 'numeric', month: 'short', year })
-}
-
-export function ThreadRow({ thread, isFirst, isLast, onOptions }: Props): ReactElement {
+export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props): ReactElement {
   const styles = useStyles()
   const navigator = useNavigator()
-  const { now, region } = usePorts()
+  const { region } = usePorts()
   const liveState = useStore(useAsk().live, (live) => live[thread.turnId]?.turn.state)
   const state = liveState ?? (isInFlight(thread) ? 'failed' : thread.state)
   const { words, ...badge } =
     state === 'done' ? { words: undefined, icon: glyphOf(thread.shape ?? 'text') } : unanswered[state]
-  const when = formatMoment(new Date(thread.updatedAt), now(), region().locale)
+  const when = formatMoment(new Date(thread.updatedAt), today, region().locale)
   return (
     <View style={layout.column}>
       <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>

@@ -57,6 +57,11 @@ test('history is the last six finished turns', async () => {
 const withdrawals = [
   ['shareRecords', 'is turned off', (app: Asking) => app.stores.consent.choose({ shareRecords: false })],
   ['shareCalendar', 'is turned off', (app: Asking) => app.stores.consent.choose({ shareCalendar: false })],
+  [
+    'shareCalendar',
+    'stays on and it is disconnected',
+    (app: Asking) => app.stores.settings.update({ calendarConnected: false }),
+  ],
   ['sharePhotos', 'is turned off', (app: Asking) => app.stores.consent.choose({ sharePhotos: false })],
   ['shareRecords', 'stays on and the record is deleted', (app: Asking) => app.stores.records.remove('secret')],
 ] as const

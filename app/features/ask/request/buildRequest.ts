@@ -3,12 +3,11 @@ import { dayOf } from '@va/contract/day'
 import { fromByteArray } from 'base64-js'
 import { formatISO } from 'date-fns/formatISO'
 import { calendarWindow, readCalendar } from '../../../data/calendar/readCalendar'
-import type { Stores } from '../../../data/openStores'
 import { isSpendingQuestion } from '../../../data/records/isSpendingQuestion'
 import type { PickedContext } from '../../../data/records/pickContext'
 import { joinReads } from '../../../data/threads/reads'
 import type { Turn } from '../../../data/threads/turn'
-import type { Ports } from '../../../ports'
+import type { AskSources } from '../askSources'
 import { mayShare } from './mayShare'
 import { isBlank, isTooLong, type Question } from './question'
 import { shareHistory } from './shareHistory'
@@ -16,21 +15,20 @@ import { shareHistory } from './shareHistory'
 /** `withheld` is a button that a model wrote from data that is no longer shared. */
 export type Refusal = 'no_consent' | 'blank' | 'too_long' | 'withheld' | 'photo_not_allowed' | 'photo_missing'
 
-export type BuiltRequest = { body: AskRequest } & Pick<Turn, 'reads' | 'sent'>
-
-type Sources = { stores: Stores; ports: Pick<Ports, 'calendar' | 'now' | 'region'> }
+type BuiltRequest = { body: AskRequest } & Pick<Turn, 'reads' | 'sent'>
 
 const off = { status: 'off' } as const
 const longestHomeTown = 200
 
 /** The only consent gate. Whatever asks goes through it, and it reads a source only if it may send it. */
-export async function buildRequest(question: Question, { stores, ports }: Sources): Promise<BuiltRequest | Refusal> {
+export async function buildRequest(question: Question, sources: AskSources): Promise<BuiltRequest | Refusal> {
+  const { stores, ports } = sources
   const { threadId, buttonReads, opening = null } = question
   const consent = stores.consent.getState()
   if (!consent.shareQuestions) return 'no_consent'
   if (isBlank(question)) return 'blank'
   if (isTooLong(question)) return 'too_long'
-  if (buttonReads && !(await mayShare(buttonReads, stores))) return 'withheld'
+  if (buttonReads && !(await mayShare(buttonReads, sources))) return 'withheld'
   if (question.photo && !consent.sharePhotos) return 'photo_not_allowed'
   const photo = question.photo ? await stores.files.read(question.photo) : undefined
   if (question.photo && !photo) return 'photo_missing'
@@ -40,13 +38,11 @@ export async function buildRequest(question: Question, { stores, ports }: Source
     ? await stores.threads.conversation(threadId)
     : { opening, finished: [], isAboutSpending: opening?.reads.records?.summed !== undefined }
   const isAboutSpending = conversation.isAboutSpending || isSpendingQuestion(text)
-  const history = await shareHistory(conversation, stores)
+  const history = await shareHistory(conversation, sources)
   const { shared: records, ...picked }: PickedContext = consent.shareRecords
     ? await stores.records.pickContext({ question: text, isSpending: isAboutSpending })
     : { shared: off, ids: [] }
-  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar
-    ? await readCalendar({ stores, ports })
-    : off
+  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar ? await readCalendar(sources) : off
 
   const now = ports.now()
   const { locale, timeZone, temperature } = ports.region()

@@ -1,6 +1,11 @@
-import type { Stores } from '../../../data/openStores'
+import { isCalendarConnected } from '../../../data/calendar/connectCalendar'
 import { isConsented, type Reads } from '../../../data/threads/reads'
+import type { AskSources } from '../askSources'
 
-/** Whether something made from these sources may still leave: each is shared, and none of the records is deleted. */
-export const mayShare = async (reads: Reads, { consent, records }: Stores): Promise<boolean> =>
-  isConsented(reads, consent.getState()) && !(reads.records && (await records.anyDeleted(reads.records)))
+/** Whether something made from these sources may still leave: each is shared and connected, and no record is deleted. */
+export async function mayShare(reads: Reads, sources: AskSources): Promise<boolean> {
+  const { consent, records } = sources.stores
+  if (!isConsented(reads, consent.getState())) return false
+  if (reads.calendar && !(await isCalendarConnected(sources).catch(() => false))) return false
+  return !reads.records || !(await records.anyDeleted(reads.records))
+}

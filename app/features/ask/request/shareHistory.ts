@@ -3,10 +3,10 @@ import { limits } from '@va/contract/limits'
 import { unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen'
 import { deviceSourceOf } from '../../../data/fill/fillComponent'
 import { withoutCurrencyCopies } from '../../../data/fill/fillScreen'
-import type { Stores } from '../../../data/openStores'
 import { isPrivate, joinReads, type Reads } from '../../../data/threads/reads'
 import type { Conversation } from '../../../data/threads/readThread'
 import type { Filling, Opening, Sent, Turn } from '../../../data/threads/turn'
+import type { AskSources } from '../askSources'
 import { inSlot } from '../turn/progress'
 import { mayShare } from './mayShare'
 
@@ -22,14 +22,14 @@ type Shared = { turn: EarlierTurn; reads: Reads; filled?: Reads }
 async function shareScreen(
   screen: ScreenSpec,
   filling: Earlier['filling'],
-  stores: Stores,
+  sources: AskSources,
 ): Promise<{ screen: ScreenSpec; filled: Reads }> {
   const components: KitComponent[] = []
   const filled: Reads[] = []
   for (const component of screen.components) {
     const { query, reads } = filling.find((each) => each.query.id === component.id) ?? {}
     if (!deviceSourceOf(component)) components.push(component)
-    else if (reads && (await mayShare(reads, stores))) {
+    else if (reads && (await mayShare(reads, sources))) {
       components.push(...inSlot(component.id, screen.components))
       filled.push(reads)
     } else if (query) components.push(query)
@@ -37,14 +37,14 @@ async function shareScreen(
   return { screen: { ...screen, components }, filled: joinReads(filled) }
 }
 
-async function shareTurn(earlier: Earlier, stores: Stores): Promise<Shared[]> {
+async function shareTurn(earlier: Earlier, sources: AskSources): Promise<Shared[]> {
   const { question, buttonReads } = earlier
-  if (buttonReads && !(await mayShare(buttonReads, stores))) return []
+  if (buttonReads && !(await mayShare(buttonReads, sources))) return []
   const asked = { question, ...(buttonReads && { fromButton: true }) }
-  if (!earlier.screen || !(await mayShare(earlier.reads, stores)))
+  if (!earlier.screen || !(await mayShare(earlier.reads, sources)))
     return question ? [{ turn: asked, reads: buttonReads ?? {} }] : []
 
-  const { screen, filled } = await shareScreen(earlier.screen, earlier.filling, stores)
+  const { screen, filled } = await shareScreen(earlier.screen, earlier.filling, sources)
   const reads = joinReads([earlier.reads, filled])
   return [{ turn: { ...asked, screen, ...(isPrivate(reads) && { private: true }) }, reads, filled }]
 }
@@ -61,10 +61,10 @@ function fromOpening({ screen, reads }: Opening): Earlier {
 /** What may still be sent of a thread's last turns. */
 export async function shareHistory(
   { opening, finished }: Conversation,
-  stores: Stores,
+  sources: AskSources,
 ): Promise<{ shared: EarlierTurn[]; reads: Reads; sent: Sent['history'] }> {
   const earlier = [...(opening ? [fromOpening(opening)] : []), ...finished].slice(-limits.historyTurns)
-  const all = (await Promise.all(earlier.map((each) => shareTurn(each, stores)))).flat()
+  const all = (await Promise.all(earlier.map((each) => shareTurn(each, sources)))).flat()
   return {
     shared: all.map(({ turn }) => turn),
     reads: joinReads(all.map(({ reads }) => reads)),

@@ -1,6 +1,6 @@
 import type { Turn } from '../../../data/threads/turn'
 import { isBlank } from '../request/question'
-import type { AskSources } from './askSources'
+import type { AskSources } from '../askSources'
 
 /** After the relay's 401: asks for sign-in, and puts what the user typed back in the ask bar. */
 export function endSession(turn: Turn, token: string, { session, stores }: AskSources): void {
