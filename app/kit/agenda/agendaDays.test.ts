@@ -33,14 +33,14 @@ test('time inside a long event is never called free, and events that only touch 
   expect(read(items)).toEqual({
     [day]: [
       'All day Holiday',
-      '09:00 to 17:00 Workshop',
-      '10:00 to 11:00 Dentist',
+      '09:00 – 17:00 Workshop',
+      '10:00 – 11:00 Dentist',
       'Overlaps Workshop by 1 h',
-      '14:00 to 14:30 Call',
+      '14:00 – 14:30 Call',
       'Overlaps Workshop by 30 min',
-      '17:00 to 18:00 Drinks',
+      '17:00 – 18:00 Drinks',
       'Free for 1 h 30 min',
-      '19:30 to 20:00 Train',
+      '19:30 – 20:00 Train',
     ],
   })
 })
@@ -51,9 +51,9 @@ test('an event shows on each local day that it touches', () => {
     { start: '2027-04-03T22:00', end: '2027-04-04T00:00', title: 'Party' },
   ]
   expect(read(items)).toEqual({
-    '2027-04-01': ['From 21:00 Ferry'],
+    '2027-04-01': ['21:00 onward Ferry'],
     '2027-04-02': ['All day Ferry'],
-    '2027-04-03': ['Until 07:00 Ferry', 'Free for 15 h', '22:00 to 00:00 Party'],
+    '2027-04-03': ['Until 07:00 Ferry', 'Free for 15 h', '22:00 – 00:00 Party'],
   })
 })
 

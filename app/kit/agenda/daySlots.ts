@@ -35,9 +35,9 @@ export function daySlots({ day, events }: AgendaDay, clock: Clock, now?: Date): 
     if (allDay || (start <= dayStart && end >= dayEnd)) return { times: ['All day'], when: 'All day', isAllDay: true }
     const [from, to] = [clock.format(start), clock.format(end)]
     if (start < dayStart) return { times: ['Until', to], when: `Until ${to}`, isAllDay: false }
-    if (end > dayEnd) return { times: [from, 'onward'], when: `From ${from}`, isAllDay: false }
+    if (end > dayEnd) return { times: [from, 'onward'], when: `${from} onward`, isAllDay: false }
     if (end === start) return { times: [from], when: from, isAllDay: false }
-    return { times: [from, to], when: `${from} to ${to}`, isAllDay: false }
+    return { times: [from, to], when: `${from} – ${to}`, isAllDay: false }
   }
 
   let busy: { until: number; slot: Slot } | undefined

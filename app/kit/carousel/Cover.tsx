@@ -1,5 +1,5 @@
 import type { CarouselItem } from '@va/contract/kit/carousel'
-import { useState, type PropsWithChildren, type ReactElement } from 'react'
+import type { PropsWithChildren, ReactElement } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { radius, useColors } from '../../ui/theme'
@@ -19,18 +19,17 @@ const motifs = [
 const hashOf = (text: string): number =>
   [...text].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 9973, 7)
 
-type Props = PropsWithChildren<{ film: CarouselItem; place: number; uri?: string; width: number }>
+type Props = PropsWithChildren<{ film: CarouselItem; place: number; uri?: string; width: number; onError?: () => void }>
 
-/** A film's poster or, where there is none or it fails to load, a drawn cover with the children on it. */
-export function Cover({ film, place, uri, width, children }: Props): ReactElement {
+/** A film's poster or, where there is none, a drawn cover with the children on it. */
+export function Cover({ film, place, uri, width, onError, children }: Props): ReactElement {
   const { covers, onCover } = useColors()
-  const [failed, setFailed] = useState<string>()
   const frame = { width, height: Math.round(width * 1.5) }
   return (
     // The colour goes by place, so that neighbours never share one.
     <View style={[styles.cover, frame, { backgroundColor: covers[place % covers.length] }]}>
-      {uri && uri !== failed ? (
-        <Image source={{ uri }} style={frame} onError={() => setFailed(uri)} />
+      {uri ? (
+        <Image source={{ uri }} style={frame} onError={onError} />
       ) : (
         <>
           <Svg {...frame} viewBox="0 0 100 150" style={styles.art}>

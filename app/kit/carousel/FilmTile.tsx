@@ -1,5 +1,5 @@
 import { filmName, type CarouselItem } from '@va/contract/kit/carousel'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { Platform, View } from 'react-native'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
@@ -25,6 +25,9 @@ const letterWidth = 0.6
 export function FilmTile({ film, place, width, host, hasCaption, roomBeside }: Props): ReactElement {
   const styles = useStyles()
   const { title, year, rating, posterUrl } = film
+  const [hasFailed, setFailed] = useState(false)
+  const poster = posterUrl && !hasFailed ? host.posterUri(posterUrl) : undefined
+  const isTypeset = !poster && roomBeside === 0
   const room = (width - 2 * space.m) / useTextScale() / letterWidth
   const longestLine = Math.max(title.length / 3.5, ...title.split(/[\s-]/, 40).map((word) => word.length))
   const variant = (['title', 'section', 'headline', 'secondary'] as const).find(
@@ -35,28 +38,32 @@ export function FilmTile({ film, place, width, host, hasCaption, roomBeside }: P
 
   return (
     <Press
-      label={score ? `${filmName(film)}, rated ${score} out of 10` : filmName(film)}
+      label={score ? `${filmName(film)}, ${score} out of 10` : filmName(film)}
       accessibilityHint="Starts a question about this film"
       style={[styles.tile, roomBeside ? styles.sideBySide : { width }]}
       onPress={() => host.draft(`Tell me more about ${filmName(film)}`)}
     >
-      <Cover film={film} place={place} width={width} uri={posterUrl && host.posterUri(posterUrl)}>
-        <View style={styles.typeset}>
-          <Text variant={variant ?? 'footnote'} numberOfLines={5} style={styles.title}>
-            {title}
-          </Text>
-          {year !== undefined && !hasCaption && (
-            <Text variant="axis" tabular style={styles.year}>
-              {year}
+      <Cover film={film} place={place} width={width} uri={poster} onError={() => setFailed(true)}>
+        {isTypeset && (
+          <View style={styles.typeset}>
+            <Text variant={variant ?? 'footnote'} numberOfLines={5} style={styles.title}>
+              {title}
             </Text>
-          )}
-        </View>
+            {year !== undefined && !hasCaption && (
+              <Text variant="axis" tabular style={styles.year}>
+                {year}
+              </Text>
+            )}
+          </View>
+        )}
       </Cover>
       {hasCaption && (
         <View style={{ width: roomBeside || width }}>
-          <Text variant={roomBeside ? 'section' : 'secondary'} strong numberOfLines={roomBeside ? 6 : 2}>
-            {title}
-          </Text>
+          {!isTypeset && (
+            <Text variant={roomBeside ? 'section' : 'secondary'} strong numberOfLines={roomBeside ? 6 : 2}>
+              {title}
+            </Text>
+          )}
           <Text variant="footnote" tone="muted" tabular>
             {facts}
           </Text>

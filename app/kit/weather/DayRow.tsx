@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text'
 import { scalable, useTextScale } from '../../ui/textScale'
 import { space, themedStyles } from '../../ui/theme'
 import { degrees, type Unit } from './degrees'
-import { describeDay, describeRain } from './describeDay'
+import { describeRain } from './describeDay'
 import { RangeBar, type Range } from './RangeBar'
 import { WeatherSymbol } from './WeatherSymbol'
 
@@ -23,8 +23,16 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
   const characters = Math.max(degrees(scale.lowC, unit).length, degrees(scale.highC, unit).length)
   const column = [styles.degrees, { minWidth: scalable(characters * 11) }]
   const { date, lowC, highC, summary, rainChance = 0 } = day
+  const chance = rainChance >= notableRainChance && `${Math.round(rainChance)}%`
+  const detail = [format(startOf(date), 'd MMMM'), summary, describeRain(day)].filter(Boolean).join(' · ')
+  const spoken = [format(startOf(date), 'EEE d'), chance, `${degrees(lowC, unit)} – ${degrees(highC, unit)}`, detail]
   return (
-    <Press label={describeDay(day, unit)} aria-expanded={isOpen} style={styles.day} onPress={() => onToggle(date)}>
+    <Press
+      label={spoken.filter(Boolean).join(', ')}
+      aria-expanded={isOpen}
+      style={styles.day}
+      onPress={() => onToggle(date)}
+    >
       <View style={!isStacked && styles.line}>
         <View style={styles.line}>
           <Text tabular style={styles.name}>
@@ -32,9 +40,9 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
           </Text>
           <View style={styles.sky}>
             <WeatherSymbol day={day} size={22 * textScale} />
-            {rainChance >= notableRainChance && (
+            {chance && (
               <Text variant="axis" tone="accent" tabular>
-                {Math.round(rainChance)}%
+                {chance}
               </Text>
             )}
           </View>
@@ -51,7 +59,7 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
       </View>
       {isOpen && (
         <Text variant="secondary" tone="muted" style={styles.summary}>
-          {[format(startOf(date), 'd MMMM'), summary, describeRain(day)].filter(Boolean).join(' · ')}
+          {detail}
         </Text>
       )}
     </Press>

@@ -5,8 +5,8 @@ import { degrees, type Unit } from './degrees'
 export const describeRain = ({ rainChance, summary }: ForecastDay): string | undefined =>
   rainChance ? `${Math.round(rainChance)}% chance of ${/snow/i.test(summary) ? 'snow' : 'rain'}` : undefined
 
-/** A day in one line, as it is spoken and shared. */
-export function describeDay(day: ForecastDay, unit: Unit, now?: Date): string {
+/** A day in one line, for sharing. */
+export function describeDay(day: ForecastDay, unit: Unit): string {
   const range = `${degrees(day.lowC, unit)} to ${degrees(day.highC, unit)}${unit}`
-  return `${nameDay(day.date, now)}: ${[day.summary, range, describeRain(day)].filter(Boolean).join(', ')}`
+  return `${nameDay(day.date)}: ${[day.summary, range, describeRain(day)].filter(Boolean).join(', ')}`
 }
