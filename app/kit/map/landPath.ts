@@ -9,19 +9,30 @@ type Polygon = number[][][]
 /** Closer in than this, the atlas's coast is wrong enough to put pins in the sea. */
 export const showsLand = ({ metresPerPixel }: PlotView): boolean => metresPerPixel >= 600
 
-const coarseFromSpan = 30
+const coarseFromMetresPerPixel = 7000
+const countriesAtOnce = 50
 
 /** Each atlas is a chunk of its own, which only a map at its scale loads. */
-async function polygonsFor({ span }: PlotView): Promise<Polygon[]> {
-  const file = await (span >= coarseFromSpan
+async function atlasFor({ metresPerPixel }: PlotView): Promise<Atlas> {
+  const file = await (metresPerPixel >= coarseFromMetresPerPixel
     ? import('world-atlas/countries-110m.json')
     : import('world-atlas/countries-50m.json'))
-  const atlas = file.default as unknown as Atlas
-  const countries = feature(atlas, atlas.objects.countries)
-  return countries.features.flatMap(({ geometry }) => {
-    if (geometry.type === 'Polygon') return [geometry.coordinates]
-    return geometry.type === 'MultiPolygon' ? geometry.coordinates : []
-  })
+  return file.default as unknown as Atlas
+}
+
+/** Decodes a few countries at a time, so that a tap never waits for all of them. */
+async function polygonsIn(atlas: Atlas, isWanted: (polygon: Polygon) => boolean): Promise<Polygon[]> {
+  const waiting = [...atlas.objects.countries.geometries]
+  const polygons: Polygon[] = []
+  while (waiting.length > 0) {
+    await new Promise((resume) => setTimeout(resume))
+    const some: GeometryCollection = { type: 'GeometryCollection', geometries: waiting.splice(0, countriesAtOnce) }
+    for (const { geometry } of feature(atlas, some).features) {
+      if (geometry.type === 'Polygon' && isWanted(geometry.coordinates)) polygons.push(geometry.coordinates)
+      if (geometry.type === 'MultiPolygon') polygons.push(...geometry.coordinates.filter(isWanted))
+    }
+  }
+  return polygons
 }
 
 /** The countries in view, as an SVG path. */
@@ -41,6 +52,6 @@ export async function landPath(view: PlotView): Promise<string> {
     )
   }
 
-  const coordinates = (await polygonsFor(view)).filter(isNear)
+  const coordinates = await polygonsIn(await atlasFor(view), isNear)
   return geoPath(projection).digits(1)({ type: 'MultiPolygon', coordinates }) ?? ''
 }

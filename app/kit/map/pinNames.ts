@@ -3,10 +3,10 @@ import type { Pin } from '@va/contract/kit/map'
 import type { Point, Size } from './plotView'
 
 type Box = { left: number; top: number } & Size
-export type PinName = { text: string; box: Box }
+export type PinName = { text: string; box: Box & { textAlign: 'left' | 'center' | 'right' } }
 
 const pinRadius = 15
-const fromPin = 19
+const fromPin = 21
 const lineHeight = 16
 const letterWidth = 7.5
 const scaleBarHeight = 12
@@ -14,7 +14,7 @@ const scaleBarHeight = 12
 const overlap = (a: Box, b: Box): boolean =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height
 
-/** Names under or over their pins. One that would cover something is left to the list. */
+/** Names next to their pins. One that would cover something is left to the list. */
 export function pinNames(pins: Pin[], spots: Point[], plot: Size): PinName[] {
   const taken = spots.map(([x, y]): Box => ({
     left: x - pinRadius,
@@ -23,18 +23,29 @@ export function pinNames(pins: Pin[], spots: Point[], plot: Size): PinName[] {
     height: 2 * pinRadius,
   }))
   const isFree = (box: Box): boolean =>
-    box.top >= 0 && box.top + lineHeight <= plot.height - scaleBarHeight && !taken.some((other) => overlap(box, other))
+    Math.min(
+      box.left,
+      box.top,
+      plot.width - box.left - box.width,
+      plot.height - scaleBarHeight - box.top - box.height,
+    ) >= 0 && !taken.some((other) => overlap(box, other))
 
-  return spots.flatMap(([x, y], i) => {
+  return spots.flatMap(([x, y], i): PinName | [] => {
     const text = truncate(pins[i]?.label ?? '', 22)
     // An ideograph is as wide as two letters.
     const width = (text.replace(/[\u2E80-\uD7FF]/g, '__').length + 1) * letterWidth
-    const left = Math.max(0, Math.min(plot.width - width, x - width / 2))
-    const box = [y + fromPin, y - fromPin - lineHeight]
-      .map((top) => ({ left, top, width, height: lineHeight }))
+    const centred = Math.max(0, Math.min(plot.width - width, x - width / 2))
+    const box = [
+      { left: x + fromPin, top: y - lineHeight / 2 },
+      { left: x - fromPin - width, top: y - lineHeight / 2 },
+      { left: centred, top: y + fromPin },
+      { left: centred, top: y - fromPin - lineHeight },
+    ]
+      .map((corner) => ({ ...corner, width, height: lineHeight }))
       .find(isFree)
     if (!box) return []
     taken.push(box)
-    return { text, box }
+    const beside = box.left > x ? 'left' : 'right'
+    return { text, box: { ...box, textAlign: box.left === centred ? 'center' : beside } }
   })
 }
