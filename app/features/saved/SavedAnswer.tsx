@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ScreenSpec } from '@va/contract/screen'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import Trash from 'lucide-react-native/icons/trash'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -13,15 +14,22 @@ import { HostedScreen } from '../../host/HostedScreen'
 import { ShareButtons } from '../../host/ShareButtons'
 import { ShowWorking } from '../../host/ShowWorking'
 import { useStoredViewState } from '../../host/useStoredViewState'
+import { useNavigator } from '../../routes'
+import { IconButton } from '../../ui/Button'
 import { Chip } from '../../ui/Chip'
+import { Page, PageScroll } from '../../ui/Page'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
+import { savedDate } from './savedDate'
+import { useDeleteSaved } from './useDeleteSaved'
 
 type Props = { saved: SavedScreen; posters: Record<string, string | undefined> }
 
 export function SavedAnswer({ saved, posters }: Props): ReactElement {
   const stores = useStores()
   const ports = usePorts()
+  const navigator = useNavigator()
+  const remove = useDeleteSaved(saved.id)
   const asking = useAsking()
   const viewState = useStoredViewState(`saved/${saved.id}`, saved.viewState, (values) =>
     stores.saved.setViewState(saved.id, values),
@@ -31,45 +39,57 @@ export function SavedAnswer({ saved, posters }: Props): ReactElement {
   const refill = useMutation({ mutationFn: async () => setCurrent(await fillScreen(saved.screen, { stores, ports })) })
   const screen = current ?? saved.screen
 
+  const removeAndLeave = async (): Promise<void> => {
+    if ((await remove()) && navigator.isFocused()) navigator.goBack()
+  }
+
   return (
-    <HostedScreen
-      id={saved.turnId}
-      screen={screen}
-      working={saved.working}
-      viewState={viewState}
-      savedPosters={posters}
-      isNew={false}
-      onAsk={(question) => asking.ask(question, { screen: saved.screen, reads: saved.reads ?? undefined })}
-      onDraft={asking.draft}
-      onRefilled={setCurrent}
-      underTitle={
-        saved.screen.components.some(deviceSourceOf) && (
-          <View style={styles.figures}>
-            <Chip
-              label={current ? 'Show saved figures' : 'Show current figures'}
-              icon={current ? Undo : RefreshCw}
-              active={current !== undefined}
-              aria-busy={refill.isPending}
-              onPress={() => (current ? setCurrent(undefined) : refill.mutate())}
-            />
-            <Text aria-live="polite" variant="footnote" tone="muted">
-              {current && 'As of now. Your saved copy is unchanged.'}
-            </Text>
-          </View>
-        )
+    <Page
+      title={`Saved ${savedDate(saved.savedAt)}`}
+      onBack={navigator.goBack}
+      actions={
+        <View style={styles.actions}>
+          <ShareButtons screen={screen} viewState={viewState} />
+          <IconButton label="Delete" icon={Trash} kind="quiet" onPress={removeAndLeave} />
+        </View>
       }
     >
-      <View>
-        <View style={styles.share}>
-          <ShareButtons screen={screen} viewState={viewState} />
-        </View>
-        <ShowWorking working={saved.working} />
-      </View>
-    </HostedScreen>
+      <PageScroll>
+        <HostedScreen
+          id={saved.turnId}
+          screen={screen}
+          working={saved.working}
+          viewState={viewState}
+          savedPosters={posters}
+          isNew={false}
+          onAsk={(question) => asking.ask(question, { screen: saved.screen, reads: saved.reads ?? undefined })}
+          onDraft={asking.draft}
+          onRefilled={setCurrent}
+          underTitle={
+            saved.screen.components.some(deviceSourceOf) && (
+              <View style={styles.figures}>
+                <Chip
+                  label={current ? 'Show saved figures' : 'Show current figures'}
+                  icon={current ? Undo : RefreshCw}
+                  active={current !== undefined}
+                  aria-busy={refill.isPending}
+                  onPress={() => (current ? setCurrent(undefined) : refill.mutate())}
+                />
+                <Text aria-live="polite" variant="footnote" tone="muted">
+                  {current && 'As of now. Your saved copy is unchanged.'}
+                </Text>
+              </View>
+            )
+          }
+        >
+          <ShowWorking working={saved.working} />
+        </HostedScreen>
+      </PageScroll>
+    </Page>
   )
 }
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  share: { flexDirection: 'row', marginStart: -space.m },
+  actions: { flexDirection: 'row' },
 })

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SavedSummary } from '../../data/saved/createSavedStore'
 import { useNavigator } from '../../routes'
@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, size, space, typeScale } from '../../ui/theme'
 import { Preview } from './preview/Preview'
+import { sheet } from './preview/sheet'
 import { savedDate } from './savedDate'
 import { SwipeToDelete } from './SwipeToDelete'
 import { useDeleteSaved } from './useDeleteSaved'
@@ -17,6 +18,7 @@ import { useDeleteSaved } from './useDeleteSaved'
 export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
   const navigator = useNavigator()
   const remove = useDeleteSaved(saved.id)
+  const [isPressed, setPressed] = useState(false)
   const title = saved.title.trim() || 'Untitled'
   const date = savedDate(saved.savedAt)
   return (
@@ -26,9 +28,10 @@ export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
           <Press
             label={`${title}, ${date}`}
             style={styles.tile}
+            onPressIn={() => setPressed(true)}
+            onPressOut={() => setPressed(false)}
             onPress={() => navigator.navigate('SavedScreen', { id: saved.id })}
           >
-            <Preview saved={saved} />
             <View style={styles.words}>
               <Text variant="secondary" strong numberOfLines={2} style={styles.title}>
                 {title}
@@ -38,6 +41,9 @@ export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
               </Text>
             </View>
           </Press>
+          <View style={[styles.preview, isPressed && styles.pressed]}>
+            <Preview saved={saved} />
+          </View>
           <Press label={`Delete ${title}`} style={styles.remove} onPress={remove}>
             <Icon of={Trash} size={17} tone="muted" />
           </Press>
@@ -51,7 +57,10 @@ export const tileMargin = space.m / 2
 
 const styles = StyleSheet.create({
   cell: { padding: tileMargin },
-  tile: { borderRadius: radius.card, outlineOffset: -2 },
+  // It lies over the button and not inside it, where its words would have to be part of the button's name.
+  preview: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  pressed: { opacity: 0.7 },
+  tile: { paddingTop: sheet.height + 2 * space.xs, borderRadius: radius.card, outlineOffset: -2 },
   words: { gap: space.xs, paddingTop: 6, paddingBottom: 13, paddingHorizontal: space.m },
   title: { minHeight: scalable(2 * typeScale.secondary.line) },
   remove: {
