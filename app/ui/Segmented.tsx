@@ -27,7 +27,7 @@ export function Segmented<Value>({ label, options, value, onChange, tabs }: Prop
             style={[styles.segment, isChosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >
-            <Text variant="secondary" strong tone={isChosen ? 'text' : 'muted'}>
+            <Text variant="secondary" strong tone={isChosen ? 'text' : 'muted'} style={styles.label}>
               {option.label}
             </Text>
           </Press>
@@ -51,5 +51,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.fill,
   },
+  label: { maxWidth: '100%' },
   chosen: { backgroundColor: colors.raised },
 }))

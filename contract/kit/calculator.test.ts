@@ -7,7 +7,7 @@ const read = (calculator, ...out) => parseComponent({ id: 'c1', ...expandCompone
 const bill = ['b', 'Bill', 90, 'EUR']
 
 test('outputs use inputs of each kind, and each other in any order', () => {
-  const inputs = [bill, ['n', 'People', 4, 1, 12], ['t', 'Service', [['Good', 0.1]]]]
+  const inputs = [bill, ['n', 'People', 4, 1, 12], ['t', 'Service', { Good: 0.1 }]]
   const outputs = [
     ['each', 'Each', 'all/n', '$'],
     ['tip', 'Tip', 'b*t', 'EUR'],
@@ -16,7 +16,7 @@ test('outputs use inputs of each kind, and each other in any order', () => {
   const component = read(inputs, ...outputs)
   expect(component.props.inputs[1]).toEqual({ name: 'n', label: 'People', value: 4, min: 1, max: 12 })
   expect(componentToText(component)).toBe(
-    'Each: $24.75\nTip: 9.00 EUR\nTotal: 99\nBill: 90 EUR\nPeople: 4\nService: Good',
+    'Each: $24.75\nTip: 9.00 EUR\nTotal: 99\nBill: 90.00 EUR\nPeople: 4\nService: Good',
   )
 })
 

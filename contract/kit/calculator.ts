@@ -90,7 +90,7 @@ function toOutput(written: unknown): unknown {
 const withoutEmptyEnd = (row: unknown[]): unknown[] => row.slice(0, row.findLastIndex((cell) => cell !== undefined) + 1)
 
 function fromInput({ name, label, value, unit, min, max, step, options }: CalculatorInput): unknown {
-  if (options) return [name, label, Object.fromEntries(options.map((option) => [option.label, option.value]))]
+  if (options) return [name, label, options.map((option) => [option.label, option.value])]
   return withoutEmptyEnd([name, label, value, unit ?? (min === undefined ? undefined : ''), min, max, step])
 }
 
@@ -105,13 +105,20 @@ export function describeCalculation(props: Parts, shown: string[], results: numb
 
 export const calculator = defineComponent({
   description:
-    'For figures that the user may want to vary (bills, loans, conversions); it needs no run_code. Input: [name,label,value,unit], plus min,max,step for a slider; or choices (the default first; no label a bare number). out: [name,label,formula,unit], main result first. Names are unique. Formulas use those names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln.',
+    'For figures that the user may want to vary (bills, loans, conversions); it needs no run_code. Input: [name,label,value,unit], plus min,max,step for a slider; or choices (the default first). out: [name,label,formula,unit], main result first. Names are unique. Formulas use those names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln.',
   usage: [
     {
       calculator: [
         ['b', 'Bill', 84, 'EUR'],
         ['n', 'People', 2, '', 1, 12, 1],
-        ['t', 'Tip', { '10%': 0.1, None: 0 }],
+        [
+          't',
+          'Tip',
+          [
+            ['10%', 0.1],
+            ['None', 0],
+          ],
+        ],
       ],
       out: [['each', 'Each', 'b*(1+t)/n', 'EUR']],
     },

@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { limits } from '../limits'
-import { formatAmount, toAmount } from '../money'
+import { formatAmount, parseCurrency, toAmount } from '../money'
 import { defineComponent } from './defineComponent'
 import { Cell, Figure, joinLines, nameTuples, unlessEmpty } from './fields'
 import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
@@ -20,13 +20,11 @@ const Props = type({
 
 const figures = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 })
 
-/** A value in full, with its unit. In a chart of spending, the unit is the currency. */
-export function formatChartValue(
-  value: number,
-  { unit, spending }: Pick<typeof Props.infer, 'unit' | 'spending'>,
-): string {
+/** A value in full, with its unit. Money is written as it is everywhere else, unless that would round it. */
+export function formatChartValue(value: number, { unit }: { unit?: string }): string {
   const hundredths = Math.round(value * 100)
-  if (spending && unit && Number.isSafeInteger(hundredths)) return formatAmount(toAmount(hundredths), unit)
+  const isExact = Number.isSafeInteger(hundredths) && hundredths / 100 === value
+  if (unit && parseCurrency(unit) === unit && isExact) return formatAmount(toAmount(hundredths), unit)
   return `${figures.format(value)}${unit && unit !== '%' ? ' ' : ''}${unit ?? ''}`
 }
 

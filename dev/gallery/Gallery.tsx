@@ -12,6 +12,7 @@ import { Text } from '../../app/ui/Text'
 import { space } from '../../app/ui/theme'
 import { galleryHost } from './galleryHost'
 import { galleryScreens } from './galleryScreens'
+import { PastedScreen } from './PastedScreen'
 
 /** Every component type with its samples. `?type=chart` shows one type, and `&sample=Example` one sample of it. */
 export function Gallery(): ReactElement {
@@ -25,7 +26,7 @@ export function Gallery(): ReactElement {
       <Page title="Gallery">
         <ScrollView testID="gallery" contentContainerStyle={[layout.column, styles.types]}>
           <View role="navigation" style={styles.chips}>
-            {componentTypes.map((type) => (
+            {[...componentTypes, 'paste'].map((type) => (
               <Chip
                 key={type}
                 role="link"
@@ -35,6 +36,7 @@ export function Gallery(): ReactElement {
               />
             ))}
           </View>
+          {query.get('type') === 'paste' && <PastedScreen host={host} />}
           {componentTypes
             .filter((type) => isShown('type', type))
             .flatMap((type) =>

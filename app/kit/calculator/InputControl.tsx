@@ -6,6 +6,7 @@ import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import { directionOf } from '../parts/directionOf'
 import type { DecimalMark } from '../parts/readNumber'
+import { useIsLargeText } from '../parts/useIsLargeText'
 import { NumberInput } from './NumberInput'
 import { chosenIndex, readEntry, stepOf, type Entry } from './readEntry'
 import { Slider } from './Slider'
@@ -19,6 +20,7 @@ type Props = {
 
 export const InputControl = memo(function InputControl({ input, entry, mark, onEnter }: Props): ReactElement {
   const { label, options, min, max } = input
+  const isLargeText = useIsLargeText()
   const onChange = (next: Entry): void => onEnter(input, next)
   const caption = (
     <Text aria-hidden variant="secondary" strong tone="muted" style={styles.caption}>
@@ -41,9 +43,9 @@ export const InputControl = memo(function InputControl({ input, entry, mark, onE
   const [value, shown] = readEntry(input, entry, mark)
   return (
     <View style={styles.slider}>
-      <View style={[styles.line, directionOf(label)]}>
+      <View style={!isLargeText && [styles.line, directionOf(label)]}>
         {caption}
-        <Text aria-hidden strong tabular style={styles.value}>
+        <Text aria-hidden strong tabular style={!isLargeText && styles.value}>
           {shown}
         </Text>
       </View>
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
   choice: { gap: 6 },
   slider: { marginTop: space.xs, marginBottom: -space.s },
   line: { alignItems: 'flex-end', justifyContent: 'space-between', gap: space.m },
-  caption: { flexShrink: 1 },
-  value: { maxWidth: '60%', flexShrink: 0 },
+  caption: { flexShrink: 1, minWidth: 0 },
+  value: { maxWidth: 160, flexShrink: 0 },
 })

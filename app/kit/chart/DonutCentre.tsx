@@ -24,6 +24,7 @@ export function DonutCentre({ caption, figure, onOpenRecords }: ComponentProps<t
         </Text>
         {unit && (
           <Text variant="footnote" strong tone="muted" style={styles.text}>
+            {/* The second space balances the unit's own. */}
             {unit}{' '}
           </Text>
         )}

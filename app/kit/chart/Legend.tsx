@@ -2,11 +2,12 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
-import { scalable, useTextScale } from '../../ui/textScale'
+import { scalable } from '../../ui/textScale'
 import { radius, size, space, themedStyles, useColors } from '../../ui/theme'
 import { directionOf, isRightToLeft } from '../parts/directionOf'
 import { ShowAll } from '../parts/ShowAll'
 import { useFold } from '../parts/useFold'
+import { useIsLargeText } from '../parts/useIsLargeText'
 import { ValueLine } from '../parts/ValueLine'
 import { speak, type Chart } from './readChart'
 import type { Slice } from './slicesOf'
@@ -20,7 +21,7 @@ export function Legend({ chart, slices, selected, onPress }: Props): ReactElemen
   const colors = useColors()
   const others = slices.find(({ parts }) => parts.length > 1)?.parts ?? []
   const fold = useFold(others.length, 0)
-  const showsShares = useTextScale() < 1.4 && !chart.format(0).endsWith('%')
+  const showsShares = !useIsLargeText() && !chart.format(0).endsWith('%')
   return (
     <View style={styles.legend}>
       {slices.map((slice, i) => (
@@ -67,7 +68,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
   },
   selected: { backgroundColor: colors.fill },
-  dot: { width: dot, height: dot, borderRadius: radius.pill },
+  dot: { width: scalable(dot), height: scalable(dot), borderRadius: radius.pill },
   share: { minWidth: scalable(32), flexShrink: 0 },
   other: { paddingVertical: 6, paddingLeft: dot + space.s },
 }))

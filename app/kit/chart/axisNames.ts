@@ -1,28 +1,41 @@
+import type { TextStyle } from 'react-native'
+import { space } from '../../ui/theme'
 import { axisCharacter, type Frame } from './plotFrame'
 import type { Chart } from './readChart'
 
-export type AxisName = { name: string; left: number; width: number; textAlign: 'left' | 'center' | 'right' }
+type AxisName = TextStyle & { name: string }
 
 const sampled = 12
+const roundStrides = [1, 2, 3, 4, 5, 6, 7, 10, 14, 20, 25, 50, 100, 150, 250, 500, 1000, 1500, 2000]
 
-/** As many evenly spaced labels as fit under a plot. One that would stick out is held to the plot's edge. */
-export function axisNames({ series, axisNameOf }: Chart, { width, band, x }: Frame, textScale: number): AxisName[] {
-  const widthOf = (name: string): number => Math.min(name.length * axisCharacter * textScale, width / 2 - 4)
-  const widest = Math.max(...series.slice(-sampled).map((point) => widthOf(axisNameOf(point))))
+/** As many evenly spaced labels as fit under a plot, or else its first and last. */
+export function axisNames({ series, axisNameOf }: Chart, frame: Frame, textScale: number): AxisName[] {
+  const { width, fullWidth, band, x } = frame
+  const widthOf = (name: string): number => name.length * axisCharacter * textScale
+  const sample = [...series.slice(0, sampled), ...series.slice(-1)].map(axisNameOf)
+  const widest = Math.max(...sample.map(widthOf), axisCharacter)
+  // A label at either end is held inside the plot, which pushes it towards its neighbour.
   const overhang = Math.max(0, (widest - band) / 2)
-  const needed = overhang > 0 ? Math.ceil(Math.max(widest + overhang + 8, width / 7) / band) : 1
-  const last = series.length - 1
-  const stride = Math.min(last, Math.max(needed, Math.ceil(series.length / 31)))
+  const spacing = overhang > 0 ? Math.max(widest + overhang + space.s, width / 7) : band
+  const stride = roundStrides.find((each) => each * band >= spacing && (each === 1 || 2 * each < series.length))
+  if (!stride)
+    return [
+      { name: sample[0] ?? '', left: 0, width: width / 2, textAlign: 'left' },
+      {
+        name: sample.at(-1) ?? '',
+        left: width / 2,
+        minWidth: width / 2,
+        maxWidth: fullWidth - width / 2,
+        textAlign: 'right',
+      },
+    ]
 
-  return series.flatMap((point, i): AxisName[] => {
+  const box = widest + space.s
+  return series.flatMap((point, i): AxisName | [] => {
     if (i % stride !== 0) return []
     const name = axisNameOf(point)
-    const room = stride * band
-    const half = widthOf(name) / 2
-    const atEdge = Math.min(width / 2 - 4, Math.max(widest, band))
-    if (x(i) < half) return [{ name, left: 0, width: atEdge + 4, textAlign: 'left' }]
-    if (x(i) > width - half) return [{ name, left: width - atEdge - 4, width: atEdge + 4, textAlign: 'right' }]
-    const box = Math.min(room, Math.max(widest + 8, band))
-    return [{ name, left: x(i) - box / 2, width: box, textAlign: 'center' }]
+    if (x(i) < widthOf(name) / 2) return { name, left: 0, width: box, textAlign: 'left' }
+    if (x(i) > width - widthOf(name) / 2) return { name, left: width - box, width: box, textAlign: 'right' }
+    return { name, left: x(i) - box / 2, width: box, textAlign: 'center' }
   })
 }

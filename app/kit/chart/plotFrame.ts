@@ -8,6 +8,7 @@ export type PlotShape = 'line' | 'columns' | 'histogram'
 export type Frame = {
   /** Without the axis labels, which stand to its right. */
   width: number
+  fullWidth: number
   height: number
   /** The width that each value has to itself. */
   band: number
@@ -60,5 +61,5 @@ export function plotFrame(series: Point[], shape: PlotShape, fullWidth: number, 
   const width = Math.max(fullWidth - axis, fullWidth / 2)
   const band = width / series.length
   const indexAt = (x: number): number => Math.max(0, Math.min(series.length - 1, Math.floor(x / band)))
-  return { width, height, band, x: (index) => (index + 0.5) * band, y, indexAt, gridlines }
+  return { width, fullWidth, height, band, x: (index) => (index + 0.5) * band, y, indexAt, gridlines }
 }

@@ -22,5 +22,5 @@ export function takeawayOf(chart: Chart, { props, coverage }: Pick<Shown<'chart'
   if (coverage?.of) return `Largest of these: ${name}`
   return props.spending.by === 'category'
     ? `Largest share: ${name}, ${formatShare(largest.value, total)}${each}`
-    : `Highest: ${name}, ${format(largest.value)}${each}`
+    : `Highest: ${format(largest.value)}, ${name}`
 }

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, Divider } from '../../ui/Card'
 import { Text } from '../../ui/Text'
-import { useTextScale } from '../../ui/textScale'
 import { space } from '../../ui/theme'
 import { Toggle } from '../../ui/Toggle'
 import type { ViewProps } from '../host'
 import { isRightToLeft } from '../parts/directionOf'
 import { ShowAll } from '../parts/ShowAll'
 import { useFold } from '../parts/useFold'
+import { useIsLargeText } from '../parts/useIsLargeText'
 import { useViewState } from '../useViewState'
 import { ComparisonHeader, ComparisonRow, isSame } from './ComparisonRow'
 
@@ -24,7 +24,7 @@ export function ComparisonView({ id, props, host }: ViewProps<'comparison'>): Re
   const fold = useFold(rows.length, 12)
   const layout = {
     titles: { left: props.left.title, right: props.right.title },
-    isStacked: useTextScale() >= 1.4,
+    isStacked: useIsLargeText(),
     isRightToLeft: isRightToLeft(all[0]?.key ?? ''),
   }
 

@@ -10,6 +10,7 @@ import { OriginMark } from '../parts/OriginMark'
 import { RecordsGap } from '../parts/RecordsGap'
 import { ShowAll } from '../parts/ShowAll'
 import { TickRow } from '../parts/TickRow'
+import { toggled } from '../parts/toggled'
 import { useFold } from '../parts/useFold'
 import { readViewState, useViewState } from '../useViewState'
 
@@ -30,17 +31,15 @@ function named(items: string[]): Item[] {
 export function ListView({ id, props, origin, coverage, host }: ViewProps<'list'>): ReactElement {
   const { title, ordered, records } = props
   const items = named(props.items)
-  const [state] = useViewState(host, id, State)
+  const [state, change] = useViewState(host, id, State)
   const fold = useFold(items.length)
   if (records && items.length === 0)
     return <RecordsGap id={id} title={title} query={records} coverage={coverage} host={host} />
 
   const ticked = new Set(state.ticked)
   const toggle = (name: string): void => {
-    const names = new Set(readViewState(host, id, State).ticked)
-    if (!names.delete(name)) names.add(name)
     host.haptic('select')
-    host.viewState.set(id, { ticked: [...names] })
+    change({ ticked: toggled(readViewState(host, id, State).ticked, name) })
   }
 
   return (

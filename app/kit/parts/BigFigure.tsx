@@ -7,7 +7,8 @@ import type { TextVariant } from '../../ui/theme'
 /** A figure must not break across lines, so a longer one steps down in size. */
 function variantFor(characters: number): TextVariant {
   if (characters <= 13) return 'display'
-  return characters <= 17 ? 'title' : 'section'
+  if (characters <= 17) return 'title'
+  return characters <= 22 ? 'section' : 'headline'
 }
 
 /** `12.50 EUR` as its number and its unit, which keeps the space. Any other text stays whole. */
@@ -24,7 +25,7 @@ export function BigFigure({ text }: { text: string }): ReactElement {
     <Text variant={variant} tabular style={styles.figure}>
       {figure}
       {unit && (
-        <Text variant={variant === 'section' ? 'secondary' : 'section'} strong tone="muted">
+        <Text variant={variant === 'display' || variant === 'title' ? 'section' : 'footnote'} strong tone="muted">
           {unit}
         </Text>
       )}
@@ -32,4 +33,4 @@ export function BigFigure({ text }: { text: string }): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ figure: { flexShrink: 1 } })
+const styles = StyleSheet.create({ figure: { flexShrink: 1, minWidth: 0 } })

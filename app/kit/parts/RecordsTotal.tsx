@@ -20,7 +20,6 @@ const styles = StyleSheet.create({
   total: {
     minHeight: size.target,
     maxWidth: '100%',
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

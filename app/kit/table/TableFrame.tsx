@@ -1,7 +1,9 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useId, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
-import { space, useColors } from '../../ui/theme'
+import { Icon } from '../../ui/Icon'
+import { size, space, useColors } from '../../ui/theme'
 import { SidewaysScroll } from './sideways'
 import { useTableStyles, type Grid } from './tableStyles'
 
@@ -15,7 +17,7 @@ export function TableFrame({ label, columns, isMirrored, width, children }: Prop
   const [offset, setOffset] = useState(0)
   const fullWidth = Math.max(
     width,
-    columns.reduce((sum, { box }) => sum + box.minWidth, 0),
+    columns.reduce((sum, { box }) => sum + box.width, 0),
   )
   return (
     <View style={[styles.frame, isMirrored && mirrored]}>
@@ -24,8 +26,8 @@ export function TableFrame({ label, columns, isMirrored, width, children }: Prop
           {children}
         </View>
       </SidewaysScroll>
-      {offset > 0 && (
-        <View style={[styles.edge, { left: columns[0]?.box.minWidth, width: 1, backgroundColor: hairline }]} />
+      {offset > 0 && columns[0]?.isPinned && (
+        <View style={[styles.edge, { left: columns[0]?.box.width, width: 1, backgroundColor: hairline }]} />
       )}
       {fullWidth - width - offset > space.s && (
         <View aria-hidden style={[styles.edge, styles.end]}>
@@ -38,6 +40,9 @@ export function TableFrame({ label, columns, isMirrored, width, children }: Prop
             </Defs>
             <Rect width="100%" height="100%" fill={`url(#${fade})`} />
           </Svg>
+          <View style={[styles.hint, { backgroundColor: card }]}>
+            <Icon of={ChevronRight} size={14} tone="muted" />
+          </View>
         </View>
       )}
     </View>
@@ -47,5 +52,6 @@ export function TableFrame({ label, columns, isMirrored, width, children }: Prop
 const styles = StyleSheet.create({
   frame: { marginHorizontal: -space.l },
   edge: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  hint: { position: 'absolute', top: 0, right: 0, height: size.target, justifyContent: 'center' },
   end: { right: 0, width: space.xl },
 })

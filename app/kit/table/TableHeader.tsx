@@ -16,8 +16,8 @@ export function TableHeader({ columns, isMirrored, sort, onSort }: Props): React
   const direction = sort?.descending ? 'descending' : 'ascending'
   return (
     <View role="row" style={styles.row}>
-      {columns.map(({ title, isNumeric, box }, i) => {
-        const Cell = i === 0 ? Pinned : View
+      {columns.map(({ title, isNumeric, isPinned, box }, i) => {
+        const Cell = isPinned ? Pinned : View
         const isSorted = sort?.column === i
         const { paddingLeft, paddingRight } = box
         const wholeCell = { marginLeft: -paddingLeft, marginRight: -paddingRight, paddingLeft, paddingRight }
@@ -26,7 +26,7 @@ export function TableHeader({ columns, isMirrored, sort, onSort }: Props): React
             key={i}
             role="columnheader"
             aria-sort={isSorted ? direction : undefined}
-            style={[styles.cell, i === 0 && styles.pinned, box]}
+            style={[isPinned && styles.pinned, box]}
           >
             <Press
               label={title.trim() || `Column ${i + 1}`}

@@ -12,20 +12,15 @@ export const TableRow = memo(function TableRow({
   const styles = useTableStyles()
   return (
     <View role="row" style={[styles.row, styles.ruled]}>
-      {columns.map(({ isNumeric, box }, i) => {
+      {columns.map(({ isNumeric, isPinned, box }, i) => {
         const text = [styles.text, isNumeric || isMirrored ? styles.right : styles.left, isMirrored && styles.mirrored]
-        return i === 0 ? (
-          <Pinned key={i} role="cell" style={[styles.cell, styles.pinned, box]}>
-            <Text variant="secondary" strong style={text}>
+        const Cell = isPinned ? Pinned : View
+        return (
+          <Cell key={i} role="cell" style={[isPinned && styles.pinned, box]}>
+            <Text variant="secondary" strong={i === 0} tabular={isNumeric} style={text}>
               {cells[i]}
             </Text>
-          </Pinned>
-        ) : (
-          <View key={i} role="cell" style={[styles.cell, box]}>
-            <Text variant="secondary" tabular={isNumeric} style={text}>
-              {cells[i]}
-            </Text>
-          </View>
+          </Cell>
         )
       })}
     </View>

@@ -1,4 +1,4 @@
-import { space } from '../../ui/theme'
+import { size, space } from '../../ui/theme'
 import { isQuantity } from './readQuantities'
 import { isBlank } from './sortRows'
 
@@ -6,42 +6,69 @@ export type Column = {
   title: string
   /** Its cells are figures, which line up on the right. */
   isNumeric: boolean
-  box: { flexBasis: number; minWidth: number; paddingLeft: number; paddingRight: number }
+  /** It stays in view while the others scroll. */
+  isPinned: boolean
+  box: { width: number; paddingLeft: number; paddingRight: number }
 }
 
-const sampled = 50
-const narrowestProse = 104
+/** The width of a column's text when it wraps as far as is pleasant, and when it does not wrap. */
+type Needs = { isFigures: boolean; least: number; whole: number }
+
+const sampled = 24
+const narrowestProse = 96
 const widestProse = 240
 const sortMark = 14
 
 /** About how wide a cell's text is. Measuring thousands of cells would take longer than drawing them. */
 const widthOf = (text: string): number =>
-  text.length * 9.6 -
-  (text.match(/[ .,:;'ijlIft]/g)?.length ?? 0) * 4.2 +
+  text.length * 9.8 -
+  (text.match(/[ .,:;'ijlIft]/g)?.length ?? 0) * 4.4 +
   (text.match(/[mwMW%\u2e80-\uffef]/g)?.length ?? 0) * 5
 
 const widestWord = (text: string): number => Math.max(...text.slice(0, 200).split(' ').map(widthOf))
+const sum = (widths: number[]): number => widths.reduce((a, b) => a + b, 0)
 
-/** Figures never wrap. Words wrap before the table scrolls, and the fixed first column leaves room for the rest. */
+function needsOf(title: string, rows: string[][], column: number): Needs {
+  let longest = ''
+  for (const { [column]: cell = '' } of rows) if (cell.length > longest.length) longest = cell
+  const sample = [longest, ...rows.slice(0, sampled).map((row) => row[column] ?? '')].filter((cell) => !isBlank(cell))
+  const isFigures = longest.length <= 20 && sample.filter(isQuantity).length > sample.length * 0.7
+  const whole = Math.min(widestProse, Math.max(0, ...sample.slice(0, 9).map((cell) => widthOf(cell.slice(0, 40)))))
+  const wrapped = isFigures ? whole : Math.min(whole, Math.max(narrowestProse, whole * 0.6, widestWord(longest)))
+  const least = Math.min(widestProse, Math.max(wrapped, widestWord(title) * 0.82 + sortMark))
+  return { isFigures, least, whole: Math.max(least, whole) }
+}
+
+/**
+ * Words wrap if that makes the table fit, and figures never do. A table that scrolls anyway wraps only its first
+ * column, which stays in view and must leave room for the rest.
+ */
 export function layOutColumns(titles: string[], rows: string[][], width: number, textScale: number): Column[] {
-  return titles.map((title, i) => {
-    const longest = rows.reduce((most, { [i]: cell = '' }) => (cell.length > most.length ? cell : most), '')
-    const sample = [longest, ...rows.slice(0, sampled).map((row) => row[i] ?? '')].filter((cell) => !isBlank(cell))
-    const isFigures =
-      sample.length > 0 && longest.length <= 20 && sample.filter(isQuantity).length >= sample.length * 0.7
-    const whole = Math.min(widestProse, Math.max(0, ...sample.slice(0, 9).map((cell) => widthOf(cell.slice(0, 40)))))
-    const wrapped = Math.max(narrowestProse, whole * 0.6, widestWord(longest))
-    const heading = widestWord(title) * 0.85 + sortMark
-    const least = Math.min(widestProse, Math.max(heading, isFigures ? whole : Math.min(whole, wrapped)))
-
-    const paddingLeft = i === 0 ? space.l : space.xs + 2
-    const paddingRight = i === titles.length - 1 ? space.l : space.xs + 2
-    const padded = (text: number): number => Math.ceil(text * textScale) + paddingLeft + paddingRight
-    const minWidth = Math.min(Math.max(44, padded(least)), i === 0 ? width * 0.45 : Infinity)
-    return {
-      title,
-      isNumeric: i > 0 && isFigures && !/^\d{4}-\d\d-\d\d/.test(longest),
-      box: { flexBasis: Math.max(minWidth, padded(whole)), minWidth, paddingLeft, paddingRight },
-    }
+  const columns = titles.map((title, i) => {
+    const { isFigures, least, whole } = needsOf(title, rows, i)
+    const paddingLeft = i === 0 ? space.l : isFigures ? space.xs : space.s
+    const paddingRight = i === titles.length - 1 ? space.l : space.s
+    const padded = (text: number): number => Math.max(size.target, text * textScale + paddingLeft + paddingRight)
+    const narrow = i === 0 ? Math.min(padded(least), width * Math.min(1, 0.45 * textScale)) : padded(least)
+    return { title, isNumeric: i > 0 && isFigures, paddingLeft, paddingRight, narrow, wide: padded(whole) }
   })
+  const narrowest = sum(columns.map(({ narrow }) => narrow))
+  const widest = sum(columns.map(({ wide }) => wide))
+
+  const first = columns[0]?.narrow ?? 0
+  // With very large text, a fixed column would leave no room to read the others.
+  const pinned = first <= width * 0.55 ? first : 0
+
+  const widthFor = (narrow: number, wide: number, isFirst: boolean, isNumeric: boolean): number => {
+    if (widest <= width) return wide + (width - widest) / columns.length
+    if (narrowest <= width) return narrow + ((wide - narrow) * (width - narrowest)) / (widest - narrowest)
+    if (isFirst) return narrow
+    return isNumeric ? wide : Math.min(wide, width - pinned)
+  }
+  return columns.map(({ title, isNumeric, narrow, wide, ...padding }, i) => ({
+    title,
+    isNumeric,
+    isPinned: i === 0 && pinned > 0,
+    box: { width: Math.floor(widthFor(narrow, wide, i === 0, isNumeric)), ...padding },
+  }))
 }

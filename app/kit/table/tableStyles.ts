@@ -12,7 +12,6 @@ export type Grid = {
 export const useTableStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
-  cell: { flexGrow: 1, flexShrink: 1 },
   pinned: { backgroundColor: colors.card },
   text: { paddingVertical: 11 },
   left: { textAlign: 'left' },
@@ -27,5 +26,5 @@ export const useTableStyles = themedStyles((colors) => ({
     outlineOffset: -2,
   },
   reversed: { flexDirection: 'row-reverse' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 }))

@@ -72,12 +72,22 @@ export const chart: Samples<'chart'> = {
     props: { kind: 'pie', title: 'Profit by shop', series: series({ North: 42, South: -18, Web: 27 }) },
   },
   'Negative rows': {
-    props: { kind: 'bar', unit: '%', series: series({ 'Consumer electronics': 12.5, 'Printed newspapers': -8 }) },
+    props: {
+      kind: 'bar',
+      unit: '%',
+      series: series({ 'Phones and consumer electronics': 12.5, 'Printed newspapers': -8 }),
+    },
   },
   Zeros: { props: { kind: 'bar', title: 'Rainy days', series: series({ June: 0, July: 0 }) } },
   'One item': { props: { kind: 'pie', unit: 'h', series: series({ Sleep: 8 }) } },
   'Many items': { props: { kind: 'line', title: 'Share price', unit: 'USD', series: prices } },
-  'Many bars': { props: { kind: 'bar', title: 'Visitors', series: prices.slice(0, 365) } },
+  'Many bars': {
+    props: {
+      kind: 'bar',
+      title: 'Visitors',
+      series: times(120, (i) => ({ label: `Day ${i + 1}`, value: 200 + 4 * i + ((i * 97) % 260) })),
+    },
+  },
   'Long labels': { props: { kind: 'bar', title: longLabel, unit: 'kilowatt-hours', series: lengthy } },
   'Long labels on a pie': { props: { kind: 'pie', unit: 'EUR', series: lengthy } },
   'Long labels on a line': { props: { kind: 'line', series: lengthy } },
