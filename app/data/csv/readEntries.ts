@@ -1,6 +1,7 @@
 import { inSlices } from '../inSlices'
+import { currencyMarkIn } from './cells/currencySigns'
 import { readBareDate, readDate, withoutTime, type DateReadings } from './cells/readDate'
-import { readFigure, type Figure } from './cells/readFigure'
+import { readFigure, roughValue, type Figure } from './cells/readFigure'
 import { balanceSteps } from './columns/balanceSteps'
 import type { ChosenColumns } from './columns/chooseColumns'
 import { cellAt, type SheetRow } from './sheet/sheetRow'
@@ -21,16 +22,26 @@ export type Entry = {
 const stepMarks = { fell: 'money out', rose: 'money in', unknown: 'no change of balance to go by' }
 
 export async function readEntries(rows: SheetRow[], columns: ChosenColumns): Promise<Entry[]> {
-  const { date, amount, currency, direction, title, balance } = columns
+  const { date, amount, second, currency, direction, title, balance } = columns
   const read = shareOf(date?.cells ?? [], (cell) => /^\d+([.,]\d+)?$/.test(cell)) > 0.5 ? readBareDate : readDate
   const days = new Map<string, DateReadings>()
   const entries: Entry[] = []
+
+  const isInCents = /(?<![a-z])(cents|pence)\b/i.test(amount?.heading ?? '')
+  const secondUnit = currencyMarkIn(second?.heading ?? '')
+  function figureOf(row: SheetRow): Figure | undefined {
+    const own = cellAt(row, amount?.index)
+    if (second && !own) return readFigure(`${cellAt(row, second.index)} ${secondUnit}`)
+    return readFigure(
+      isInCents ? own.replace(/(?<=^[-+]?)\d+$/, (cents) => cents.padStart(3, '0').replace(/..$/, '.$&')) : own,
+    )
+  }
 
   await inSlices(rows, (row) => {
     const written = withoutTime(cellAt(row, date?.index))
     const dates = days.get(written) ?? read(written)
     days.set(written, dates)
-    const figure = readFigure(cellAt(row, amount?.index))
+    const figure = figureOf(row)
     const ownCode = figure && /^[A-Z]{3}$/i.test(figure.unit) ? figure.unit : ''
     const unit = ownCode || cellAt(row, currency?.index) || (figure?.unit ?? '')
     const mark = cellAt(row, direction?.index).toLowerCase()
@@ -39,8 +50,8 @@ export async function readEntries(rows: SheetRow[], columns: ChosenColumns): Pro
 
   if (direction && direction === balance) {
     const steps = balanceSteps(
-      entries.map(({ mark }) => readFigure(mark)),
-      [entries.map(({ figure }) => figure)],
+      entries.map(({ mark }) => roughValue(readFigure(mark))),
+      [entries.map(({ figure }) => roughValue(figure))],
     )
     entries.forEach((entry, i) => (entry.mark = stepMarks[steps[i] ?? 'unknown']))
   }

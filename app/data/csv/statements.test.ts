@@ -211,6 +211,34 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
     'Date,Title,Category,Amount\n2026-03-02,Tea,Food,€3\n2026-03-03,Acme,Income,€900\n2026-03-04,Bus,Travel,€2',
     { found: '2 for 5.00 EUR', asks: 'outflow' },
   ],
+  'amounts that by chance differ by the balance': [
+    '14/03/2026,-€5.00,Shop,+945.00\n13/03/2026,-€50.00,Gas,+950.00\n12/03/2026,+€900.00,Ann,+1000.00',
+    { found: '2 for 55.00 EUR' },
+  ],
+  'whole amounts beside a balance that does not add up': [
+    '2026-03-14,Tea,5,€945.10\n2026-03-19,Bus,50,€700.25',
+    { asks: 'amount' },
+  ],
+  'a column for each currency': [
+    'Date,Description,CAD$,USD$\n3/14/2026,Tea,-5.00,\n3/15/2026,Jam,-2.00,\n3/16/2026,Book,,-50.00',
+    { found: '2 for 7.00 CAD, 1 for 50.00 USD' },
+  ],
+  'amounts in cents': [
+    'date,description,amount_cents,currency\n2026-03-14,Lunch,1250,EUR\n2026-03-15,Bag,5,EUR',
+    { found: '2 for 12.55 EUR' },
+  ],
+  'an opening balance named outside the title column': [
+    'Tag;Empfänger;Vorgang;Umsatz €;\n14.03.2026;Markt;Karte;5,00;S\n13.03.2026;Werk;Lohn;900,00;H\n01.03.2026;;Anfangssaldo;100,00;S',
+    { found: '1 for 5.00 EUR' },
+  ],
+  'unquoted commas after the amount, and before it': [
+    'Date,Payee,Amount EUR,Memo\n2026-03-14,Gas,5.00,March, estimated\n2026-03-15,Pier, 39,8.00,Lunch\n2026-03-16,Tea,1.00,\n2026-03-17,Tea,1.00,\n2026-03-18,Tea,1.00,',
+    { found: '4 for 8.00 EUR', skips: 'misaligned 3' },
+  ],
+  'whole lines in quotes': [
+    '"Date,Name,Amount"\n"2026-03-14,""Bus, red"",-£5.00"',
+    { found: '1 for 5.00 GBP', first: '2026-03-14 Bus, red' },
+  ],
   'only income': ['Date,Details,Debit,Credit,Currency\n2026-03-02,Pay,,900.00,EUR', { found: '', skips: 'income 2' }],
   'unreadable debits beside readable credits': [
     'Date,Details,Debit,Credit,Currency\n2026-03-02,Pay,,900.00,EUR\n2026-03-03,Rent,#####,,EUR',

@@ -53,3 +53,6 @@ export function currenciesOf(mark: string): string[] {
 /** The code or sign in a heading such as `Amount (EUR)`, `Betrag in €` or `amount_usd`. */
 export const currencyMarkIn = (heading: string): string | undefined =>
   heading.split(/[\s()[\]（）_:/,-]+/).findLast((word) => !/^(r|all)$/i.test(word) && currenciesOf(word).length > 0)
+
+export const hasSharedSign = (code: string): boolean =>
+  Object.keys(signsOf).some((codes) => codes !== code && codes.includes(code))

@@ -45,7 +45,9 @@ export const isBlank = (cell: string): boolean => /^[-–—]*$|^(n\/?a|null)$/i
 export const isNonZero = (figure?: Figure): figure is Figure => figure !== undefined && /[1-9]/.test(figure.digits)
 
 /** Hundredths, near enough to tell columns apart. No record's amount comes from here. */
-export function roughValue({ digits, sign }: Figure): number {
+export function roughValue(figure?: Figure): number {
+  if (!figure) return Number.NaN
+  const { digits, sign } = figure
   const [, whole = digits, fraction = ''] = /^(.*)[.,](\d{1,2}|\d{4,})$/.exec(digits) ?? []
   return Math.round(Number(`${whole.replace(/\D/g, '')}.${fraction}0`) * 100) * (sign === '-' ? -1 : 1)
 }

@@ -10,7 +10,7 @@ export type Role = (typeof roles)[number]
 
 /** The user's own choices, by index. `null` is "no column". */
 export type ColumnChoices = Partial<Record<Role, number | null>>
-export type ChosenColumns = Partial<Record<Role | 'balance' | 'status', Column>>
+export type ChosenColumns = Partial<Record<Role | 'second' | 'balance' | 'status', Column>>
 
 const filled = (column: Column): number => shareOf(column.cells, Boolean)
 
@@ -52,14 +52,18 @@ function titleLikeness(column: Column): number {
   const variety = new Set(column.cells.filter(Boolean)).size / column.cells.length
   const length = Math.min(1, column.cells.join('').length / column.cells.length / 30)
   const named = means(column, 'payee') ? 4.5 : means(column, 'description') ? 3 : means(column, 'note') ? 1 : 0
-  const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date') ? 3.5 : 0
+  const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
   return 2 * wordy + variety + length + named * filled(column) - against
 }
 
 /** Gives each role the user's choice, or else the column that fits it best. */
 export function chooseColumns(all: Column[], choices: ColumnChoices = {}): ChosenColumns {
   const money = chooseMoney(all, all[choices.amount ?? -1])
-  const chosen: ChosenColumns = { balance: money.balance, status: all.find((column) => means(column, 'status')) }
+  const chosen: ChosenColumns = {
+    second: money.second,
+    balance: money.balance,
+    status: all.find((column) => means(column, 'status')),
+  }
   const texts = all.filter((column) => column.holds === 'text')
   const choose = (role: Role, guess: (free: Column[]) => Column | undefined): void => {
     const taken = [...Object.values(choices), ...Object.values(chosen).map((column) => column?.index)]

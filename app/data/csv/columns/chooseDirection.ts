@@ -38,7 +38,7 @@ export function chooseDirection(
 ): Column | undefined {
   const worded = ranked(free, likeness).find(likeness)
   if (!amount || amount.figures.some((figure) => figure?.sign) || (worded && likeness(worded) > 2)) return worded
-  const steps = balance ? balanceSteps(balance.figures, [amount.figures]) : []
+  const steps = balance ? balanceSteps(balance.values, [amount.values]) : []
   if (steps.includes('fell') && steps.includes('rose')) return balance
   const hasIncome = category && marksOf(category).some((mark) => directionOf(mark) === 'in')
   return worded ?? (hasIncome ? category : free.find(mayBeFlag))

@@ -2,12 +2,15 @@ import { currencyMarkIn } from '../cells/currencySigns'
 import { isNonZero } from '../cells/readFigure'
 import { ranked, shareOf } from '../tally'
 import { balanceSteps } from './balanceSteps'
+import { isBalance } from './isBalance'
 import { means, type Column } from './profileColumns'
 
 export type MoneyColumns = {
   /** The one signed column, or the debit column of a pair. */
   amount?: Column
   credit?: Column
+  /** Holds the amounts that are in a second currency, in a file with a column for each. */
+  second?: Column
   balance?: Column
   /** Columns that could as well be the amount. */
   rivals: Column[]
@@ -17,15 +20,6 @@ const used = (column: Column): number => shareOf(column.figures, isNonZero)
 const negatives = (column: Column): number => shareOf(column.figures.filter(isNonZero), ({ sign }) => sign === '-')
 const isDebit = (column: Column): boolean => means(column, 'debit') && !means(column, 'credit')
 const isCredit = (column: Column): boolean => means(column, 'credit') && !means(column, 'debit')
-
-function isBalance(column: Column, numeric: Column[]): boolean {
-  if (means(column, 'balance')) return true
-  const others = numeric.filter((other) => other !== column).map(({ figures }) => figures)
-  const proofs = balanceSteps(column.figures, others).filter(Boolean).length
-  // A step or two can match by chance, which must not outweigh a heading.
-  const needed = means(column, 'amount', 'debit', 'credit') ? 3 : 1
-  return proofs >= Math.max(needed, (column.figures.filter(Boolean).length - 1) / 2)
-}
 
 /** How much a column looks like the money that moved. Account numbers, rates and fees come out below zero. */
 function likeness(column: Column): number {
@@ -59,7 +53,7 @@ function partnerOf(column: Column, candidates: Column[]): Column | undefined {
 function debitLikeness(column: Column, other: Column, balance?: Column): number {
   if (isDebit(column) || isCredit(other)) return 3
   const isFirst = column.index < other.index
-  const lowersBalance = balance && balanceSteps(balance.figures, [column.figures]).includes('fell')
+  const lowersBalance = balance && balanceSteps(balance.values, [column.values]).includes('fell')
   // On a card statement it is the credits that are negative and lower the balance, but they come second.
   if (negatives(column) > 0.5 || lowersBalance) return isFirst ? 2 : 1.5
   return used(column) + (isFirst ? 0.1 : 0)
@@ -88,17 +82,24 @@ export function chooseMoney(columns: Column[], chosen?: Column): MoneyColumns {
   // An amount without a sign says less than the debit and credit columns beside it.
   const lead = (negatives(best) === 0 && candidates.some(isCredit) && candidates.find(isDebit)) || best
   const partner = partnerOf(lead, candidates)
+  const [own, other] = [lead, partner].map((column) => currencyMarkIn(column?.heading ?? ''))
+  if (own && other && own !== other) return { amount: lead, second: partner, balance, rivals: [] }
   if (partner) {
     const isSwapped = debitLikeness(partner, lead, balance) > debitLikeness(lead, partner, balance)
     const [amount, credit] = isSwapped ? [partner, lead] : [lead, partner]
     return { amount, credit, balance, rivals: debitLikeness(amount, credit, balance) < 2 ? [credit] : [] }
   }
-  const differs = (column: Column): boolean =>
-    column.figures.some((figure, row) => figure && figure.digits !== best.figures[row]?.digits)
-  const rivals = candidates.filter((column) => score(best) - score(column) < 1 && used(column) > 0.9 && differs(column))
+  return { ...amongRivals(best, candidates), balance }
+}
+
+function amongRivals(best: Column, candidates: Column[]): MoneyColumns {
+  const others = candidates.filter(
+    (column) =>
+      used(column) > 0.9 && column.figures.some((figure, row) => figure?.digits !== best.figures[row]?.digits),
+  )
   // With no heading and no arithmetic to tell them apart, the balance is the one that comes later.
-  const earlier = best.heading
-    ? undefined
-    : candidates.find((column) => column.index < best.index && score(column) > 3.4)
-  return earlier && differs(earlier) ? { amount: earlier, balance, rivals: [best] } : { amount: best, balance, rivals }
+  const earlier = means(best, 'amount', 'debit') ? undefined : others.find(({ index }) => index < best.index)
+  if (earlier && likeness(earlier) >= 2.5) return { amount: earlier, rivals: [best] }
+  if (earlier && negatives(best) === 0 && new Set(earlier.cells).size > 1) return { amount: best, rivals: [earlier] }
+  return { amount: best, rivals: others.filter((column) => likeness(best) - likeness(column) < 1) }
 }

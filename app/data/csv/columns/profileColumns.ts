@@ -1,6 +1,6 @@
 import { inSlices } from '../../inSlices'
 import { isDate, readBareDate, readDate, withoutTime, type DateReadings } from '../cells/readDate'
-import { isBlank, readFigure, type Figure } from '../cells/readFigure'
+import { isBlank, readFigure, roughValue, type Figure } from '../cells/readFigure'
 import { shapeOf } from '../sheet/shapeOf'
 import { cellAt, type SheetRow } from '../sheet/sheetRow'
 import { shareOf } from '../tally'
@@ -15,6 +15,7 @@ export type Column = {
   cells: string[]
   dates: DateReadings[]
   figures: (Figure | undefined)[]
+  values: number[]
 }
 
 export const means = (column: Column, ...meanings: Meaning[]): boolean =>
@@ -48,7 +49,7 @@ export async function profileColumns(rows: SheetRow[], header?: SheetRow): Promi
     if (half === 0) holds = 'nothing'
     else if (shareOf(dates, isDate) >= half) holds = 'dates'
     else if (shareOf(figures, Boolean) >= half) holds = 'figures'
-    columns.push({ index, heading, meanings, holds, cells, dates, figures })
+    columns.push({ index, heading, meanings, holds, cells, dates, figures, values: figures.map(roughValue) })
   })
   return columns
 }

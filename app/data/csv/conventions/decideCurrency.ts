@@ -1,4 +1,4 @@
-import { currenciesOf, currencyMarkIn } from '../cells/currencySigns'
+import { currenciesOf, currencyMarkIn, hasSharedSign } from '../cells/currencySigns'
 import type { ChosenColumns } from '../columns/chooseColumns'
 import type { Entry } from '../readEntries'
 import type { SheetRow } from '../sheet/sheetRow'
@@ -15,7 +15,9 @@ type Clues = {
 /** A row's currency: the one it names, or the file's where it names none or only a sign that several share. */
 export function currencyOf(unit: string, fileCurrency: string): string | undefined {
   const named = unit ? currenciesOf(unit) : [fileCurrency]
-  return named.length > 1 ? fileCurrency : named[0]
+  if (named.length < 2) return named[0]
+  // In a file of both dollars and kronor, the answer for one sign says nothing of the other.
+  return named.includes(fileCurrency) || !hasSharedSign(fileCurrency) ? fileCurrency : undefined
 }
 
 /** The currency of the rows that do not settle their own. */
@@ -28,7 +30,13 @@ export function decideCurrency(entries: Entry[], { columns, titleRows, usual }: 
   const headed = [columns.amount, columns.credit, columns.balance].map((column) =>
     currencyMarkIn(column?.heading ?? ''),
   )
-  const shared = [...units, ...headed].map((mark) => currenciesOf(mark ?? '')).find(({ length }) => length > 1)
+  const [first, ...more] = [...units, ...headed]
+    .map((mark) => currenciesOf(mark ?? ''))
+    .filter(({ length }) => length > 1)
+  const shared = first?.filter((code) =>
+    more.every((codes) => codes.includes(code) || !codes.some((other) => first.includes(other))),
+  )
+  if (shared?.[0] && shared.length === 1) return { guess: shared[0] }
   if (!shared && !units.includes('')) return { guess: certain(units)[0] ?? usual[0] ?? 'USD' }
 
   const titleMarks = titleRows.flatMap(({ cells }) => cells.join(' ').match(/\b(?!ALL|TOP|BOB)[A-Z]{3}\b|[€£]/g) ?? [])

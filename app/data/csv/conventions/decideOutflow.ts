@@ -21,7 +21,7 @@ const mostMarks = 200
 export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decision<Outflow> {
   const counts = new Map(signsOf(entries))
   const [commonest = ''] = counts.keys()
-  if (columns.credit) return { guess: { sign: commonest } }
+  if (columns.credit) return { guess: { sign: counts.get('') === counts.get(commonest) ? '' : commonest } }
   if (entries.some(({ figure }) => figure?.isSpelled)) return { guess: { sign: counts.has('-') ? '-' : '' } }
 
   const byMarks = decideByMarks(entries, counts.size === 1 ? commonest : undefined)
@@ -58,8 +58,9 @@ function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | u
   const [outSign, inSign] = [signOf(new Set(out)), signOf(new Set(into))]
 
   const sign = onlySign ?? (outSign === inSign ? outSign : undefined)
-  if (sign === undefined)
-    return outSign !== undefined && inSign !== undefined ? { guess: { sign: outSign } } : undefined
+  const isBorneOut =
+    outSign !== undefined && (inSign !== undefined || (outSign === usualSign(entries) && unknown.length <= 2))
+  if (sign === undefined) return isBorneOut ? { guess: { sign: outSign } } : undefined
   if (sign === '-') return undefined
   const only = (marks: string[]): Outflow => ({ sign, marks })
   const open = (...options: [Outflow, ...Outflow[]]): Decision<Outflow> => ({ guess: options[0], options })

@@ -19,7 +19,7 @@ export function chooseDialect(text: string): Dialect {
   const [delimiter = ','] = ranked([...declared, ...delimiters], (delimiter) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline, preview: sampleRows })
     // A stray quote can hide every row from the parser.
-    const lines = sample.split(newline, sampleRows).map((line) => line.split(delimiter))
+    const lines = sample.split(newline, sampleRows).map((line) => line.replaceAll('"', '').split(delimiter))
     const found = Math.max(data.filter(shapeOf).length, lines.filter(shapeOf).length)
     return found || Math.min(data[0]?.length ?? 0, 99) / 100
   })

@@ -19,13 +19,18 @@ export function* splitRows(text: string, dialect: Dialect): Generator<string[]> 
       // A quoted cell may go on in the next piece.
       const isCut = done > 0 && end < text.length && errors.some(({ code }) => code === 'MissingQuotes')
       if (isCut || meta.cursor === done) break
-      if (errors.length === 0) yield data
+      if (errors.length === 0) yield unwrapped(data, dialect)
       else yield* lineByLine(piece.slice(done, meta.cursor), dialect)
       done = meta.cursor
     }
     start += done || piece.length
   }
 }
+
+/** A spreadsheet that expects another delimiter takes each line for one cell, and saves it again in quotes. */
+const unwrapped = (cells: string[], dialect: Dialect): string[] =>
+  (cells.length === 1 && cells[0]?.includes(dialect.delimiter) && Papa.parse<string[]>(cells[0], dialect).data[0]) ||
+  cells
 
 /** A stray quote would otherwise swallow the rows after it. */
 const lineByLine = (lines: string, dialect: Dialect): string[][] =>

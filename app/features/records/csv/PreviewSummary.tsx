@@ -42,7 +42,7 @@ export function PreviewSummary({ name, preview }: { name: string; preview: Previ
       {missing.length > 0 && (
         <Notice
           tone="danger"
-          text={`No ${missing.join(' or ')} column was found. Choose it below, or check that this is a CSV file of transactions.`}
+          text={`No ${missing.join(' or ')} column was found. Choose it below, or check that each row has an amount and a date with its year.`}
         />
       )}
       {skippedCount > 0 && <Divider />}
