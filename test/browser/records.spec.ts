@@ -35,6 +35,10 @@ test('spending is logged, found, edited, deleted and brought back', async ({ app
     await app.button('Previous month').click()
     await expect(monthTotal(page, '0')).toBeVisible()
     await app.button('Go to January 2027').click()
+    await app.button('January 2027, choose a month').click()
+    await expect(app.button('Mar 2027')).toBeVisible()
+    await expectAccessible(page)
+    await app.button('Jan 2027').click()
   })
 
   await test.step('typed text is not discarded without a question', async () => {

@@ -19,7 +19,7 @@ export async function listRecords(
   filter: RecordFilter,
   { order = 'latest', limit, offset = 0 }: Slice,
 ): Promise<UserRecord[]> {
-  const chosen = sql`SELECT seq FROM records INDEXED BY records_by_date WHERE ${matching(filter)}
+  const chosen = sql`SELECT seq FROM records INDEXED BY records_by_date WHERE ${await matching(db, filter)}
     ORDER BY ${orders[order]} LIMIT ${limit} OFFSET ${offset}`
   const rows = await db
     .select()
@@ -41,7 +41,7 @@ export async function browseRecords(db: Db, filter: RecordFilter, slice: Slice, 
 }
 
 export async function countRecords(db: Db, filter?: RecordFilter): Promise<number> {
-  const where = filter && sql`WHERE ${matching(filter)}`
+  const where = filter && sql`WHERE ${await matching(db, filter)}`
   const [count] = await db.get<[number]>(sql`SELECT count(*) FROM records ${where}`)
   return count
 }

@@ -1,6 +1,7 @@
 import type { RecordKind } from '@va/contract/ask'
 import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
 import { sql, type SQL } from 'drizzle-orm'
+import type { Db } from '../database'
 import { categoryKey } from './categoryKey'
 import { formsAndCompoundsOf, startingWith, wordsOf } from './words'
 
@@ -25,11 +26,16 @@ export const groupKeys: Record<Grouping, SQL> = {
 /** A list for `IN` as one parameter, however long it is. */
 export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`
 
-function hasWords(text: string, toQuery: (word: string) => string): SQL {
+async function hasWords(db: Db, text: string, toQuery: (word: string) => string): Promise<SQL> {
   const words = wordsOf(text)
   if (words.length === 0) return sql`instr(title, ${text.trim()})`
-  // The plus keeps SQLite on the covering index, where it would otherwise fetch each hit from the table.
-  return sql`+seq IN (SELECT rowid FROM record_words(${words.map(toQuery).join(' AND ')}))`
+  const [hits] = await db.get<[string]>(
+    sql`SELECT json_group_array(rowid) FROM (SELECT rowid FROM record_words(${words.map(toQuery).join(' AND ')}) ORDER BY rowid)`,
+  )
+  // A byte for each record says whether it matched. With a common word, `IN` takes several times as long.
+  let marks = ''
+  for (const seq of JSON.parse(hits) as number[]) marks += '1'.padStart(seq - marks.length, '0')
+  return sql`substr(CAST(${marks} AS BLOB), seq, 1) = CAST('1' AS BLOB)`
 }
 
 function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
@@ -37,14 +43,15 @@ function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
   return sql`+${groupKeys[by]} IN ${among(keys)}`
 }
 
-export function matching({ kind, from, to, currency, category, match, search, groups, ids }: RecordFilter): SQL {
+export async function matching(db: Db, filter: RecordFilter): Promise<SQL> {
+  const { kind, from, to, currency, category, match, search, groups, ids } = filter
   const conditions = [sql`kind = ${kind}`]
   if (from) conditions.push(sql`date >= ${from}`)
   if (to) conditions.push(sql`date <= ${to}`)
   if (currency) conditions.push(sql`currency = ${currency}`)
   if (category?.trim()) conditions.push(sql`category_key = ${categoryKey(category)}`)
-  if (match?.trim()) conditions.push(hasWords(match, formsAndCompoundsOf))
-  if (search?.trim()) conditions.push(hasWords(search, startingWith))
+  if (match?.trim()) conditions.push(await hasWords(db, match, formsAndCompoundsOf))
+  if (search?.trim()) conditions.push(await hasWords(db, search, startingWith))
   if (groups) conditions.push(inGroups(groups))
   if (ids) conditions.push(sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`)
   return sql.join(conditions, sql` AND `)

@@ -1,9 +1,11 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { openRecords, today } from '../../../test/support/openRecords'
-import { putRecords } from './bulkRecords'
+import { deleteRecords, putRecords } from './bulkRecords'
 
 const lunch = { kind: 'spending', title: 'Lunch', amount: 1250, currency: 'EUR', date: today }
+
+const deleteAll = (stores) => stores.saved.deleteAll((db) => deleteRecords(db, 'all'))
 
 async function fileOf(sql) {
   return Buffer.concat((await sql.query('SELECT data FROM sqlite_dbpage')).flat()).toString('latin1')
@@ -65,7 +67,7 @@ test('deleting works on a full disk', async () => {
   await sql.query('PRAGMA max_page_count = 1')
   await records.remove('made-up-7')
   expect(await records.count()).toBe(299)
-  await records.deleteAll()
+  await deleteAll(stores)
   expect(await records.count()).toBe(0)
   expect(await records.months()).toEqual([])
 })
@@ -76,7 +78,7 @@ test('replaced and deleted text is gone from the file, its search index and its 
   const secrets = ['xylophonic', 'quagmires', 'zeppelins']
   const marked = secrets.map((word) => ({ title: word, category: word, body: word }))
   const { records, sql, stores } = await openRecords([...marked, ...madeUpSpending(500, today, 60)])
-  const erasures = [() => records.save('r0', lunch), () => records.remove('r1'), records.deleteAll]
+  const erasures = [() => records.save('r0', lunch), () => records.remove('r1'), () => deleteAll(stores)]
   for (const [i, erase] of erasures.entries()) {
     const secret = secrets[i].slice(1)
     expect((await fileOf(sql)).includes(secret)).toBe(true)

@@ -2,7 +2,6 @@ import { dayOf } from '@va/contract/day'
 import { desc, eq, isNotNull } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database } from '../database'
-import { deleteRecords } from './bulkRecords'
 import { browseRecords, countRecords, listRecords, type Slice } from './listRecords'
 import { pickContext, type ContextQuestion, type PickedContext } from './pickContext'
 import type { RecordFilter } from './recordFilter'
@@ -27,7 +26,6 @@ export type RecordStore = {
   save: (id: string, fields: RecordFields) => Promise<void>
   /** Deletes at once. Only memory holds what `undo` puts back. Gives nothing if the record was gone already. */
   remove: (id: string) => Promise<{ undo: () => Promise<void> } | undefined>
-  deleteAll: () => Promise<void>
   pickContext: (question: ContextQuestion) => Promise<PickedContext>
   anyDeleted: (read: RecordsRead) => Promise<boolean>
 }
@@ -74,10 +72,6 @@ export function recordStore({ read, write, scrub }: Database, now: Ports['now'])
       return {
         undo: () => write(['records'], async (db) => void (await db.insert(records).values(row).onConflictDoNothing())),
       }
-    },
-    async deleteAll() {
-      await write(['records'], (db) => deleteRecords(db, 'all'))
-      await scrub()
     },
     pickContext: (question) => read((db) => pickContext(db, question, dayOf(now()))),
     anyDeleted: (recordsRead) => read((db) => anyDeleted(db, recordsRead)),

@@ -20,9 +20,10 @@ function groupsOf(where: SQL, by: Grouping): SQL {
 }
 
 export async function sumSpending(db: Db, filter: Omit<RecordFilter, 'kind'>, by: Grouping): Promise<SpendingGroup[]> {
+  const where = await matching(db, { ...filter, kind: 'spending' })
   // Years of days cross from the database much faster as one text than as rows.
   const [json] = await db.get<[string]>(sql`
-    WITH summed (label, currency, amount, count, first, last) AS (${groupsOf(matching({ ...filter, kind: 'spending' }), by)})
+    WITH summed (label, currency, amount, count, first, last) AS (${groupsOf(where, by)})
     SELECT json_group_array(json_array(label, currency, amount, count, first, last)) FROM summed`)
   const rows: [string, string, Amount, number, Day, Day][] = JSON.parse(json)
   return rows.map(([label, currency, amount, count, from, to]) => ({ label, currency, amount, count, from, to }))

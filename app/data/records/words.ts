@@ -57,5 +57,6 @@ const shortestStem = 4
 export function formsAndCompoundsOf(text: string): string {
   const singular = singularOf(text)
   const isStem = singular.length >= shortestStem && !/^\d+$/.test(text)
-  return isStem ? anyOf([formsOf(text), startingWith(singular)]) : formsOf(text)
+  if (!isStem) return formsOf(text)
+  return /(?:ie|y)$/.test(singular) ? anyOf([formsOf(text), startingWith(singular)]) : startingWith(singular)
 }

@@ -8,4 +8,4 @@ export const monthOf = (day: Day): string => day.slice(0, 7)
 
 export const shiftMonth = (month: string, by: number): string => monthOf(dayOf(addMonths(startOf(`${month}-01`), by)))
 
-export const formatMonth = (month: string): string => format(startOf(`${month}-01`), 'MMMM y')
+export const formatMonth = (month: string, pattern = 'MMMM y'): string => format(startOf(`${month}-01`), pattern)

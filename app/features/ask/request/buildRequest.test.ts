@@ -5,6 +5,7 @@ import { component, openAsking, start } from '../../../../test/support/openAskin
 import { fillComponent } from '../../../data/fill/fillComponent'
 import { fromElsewhere } from '../../../data/threads/reads'
 import { askedAgain } from './question'
+import { deleteRecords } from '../../../data/records/bulkRecords'
 
 type Asking = Awaited<ReturnType<typeof openAsking>>
 
@@ -94,7 +95,7 @@ test('a source is remembered after the turn that read it has left the last six',
   await app.stores.consent.choose({ shareRecords: true })
   const { threadId } = await app.ask('About marker')
   for (let i = 0; i < 8; i++) await app.ask('Go on', { threadId }, quoting)
-  await app.stores.records.deleteAll()
+  await app.stores.saved.deleteAll((db) => deleteRecords(db, 'all'))
   expect(JSON.stringify((await app.ask('Again', { threadId })).body)).not.toContain('MARKER')
 })
 

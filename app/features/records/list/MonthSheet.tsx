@@ -30,8 +30,8 @@ export function MonthSheet({ month, thisMonth, onChoose, onClose }: Props): Reac
               .map((each) => (
                 <Chip
                   key={each}
-                  label={formatMonth(each)}
-                  text={formatMonth(each).slice(0, 3)}
+                  label={formatMonth(each, 'MMM y')}
+                  text={formatMonth(each, 'MMM')}
                   active={each === month}
                   style={styles.chip}
                   onPress={() => choose(each)}
