@@ -1,5 +1,5 @@
 import { startsWithTimeUnit } from './findTimes'
-import { numberPattern, rangePattern, readNumber } from './numbers'
+import { digit, letter, numberPattern, rangePattern, readNumber } from './numbers'
 import { units } from './units'
 
 export type LineKind = 'ingredient' | 'step'
@@ -16,8 +16,8 @@ export type Quantity = {
 }
 
 const quantity = new RegExp(
-  String.raw`(?<![\p{Nd}\p{Ll}\p{Lu}#]|\p{Nd}[.,/])(${numberPattern})(?:(${rangePattern})(${numberPattern}))?`,
-  'gu',
+  String.raw`(?<!${digit}[.,/]?|#|${letter}(?<! x))(${numberPattern})(?:(${rangePattern})(${numberPattern}))?`,
+  'gi',
 )
 /** How many characters on either side can decide what a number is. */
 const reach = 48
@@ -26,12 +26,15 @@ const vessel = /\b(?:pans?|tins?|dish(?:es)?|trays?|skillets?|springform|mou?lds
 const vesselSize =
   /^[\s-]?\S+ (?:(?!(?:of|in|into|to|the|a|on|onto|over) )[a-z-]+ ){0,2}(?:\w*pan|tin|can|jar|dish|pot|bowl|mou?ld|ramekin|measure|oven)(?:e?s)?\b/i
 const pack =
-  /^ ?(?:[x×](?!\p{L})|\(?\d)|^ (?:\w+ )?(?:can|tin|jar|pack(?:et|age)?|box|bag|bottle|carton|block|sachet|dose|lata|boîte)(?:e?s|n)?\b/iu
+  /^ ?(?:[x×](?![a-z])|\(?\d)|^ (?:\w+ )?(?:can|tin|jar|pack(?:et|age)?|box|bag|bottle|carton|block|sachet|dose|lata|boîte)(?:e?s|n)?\b/i
+const sizedPack = /^ ?\S+ (?:can|tin|jar|pack(?:et|age)?|box|bag|bottle|carton|block)\b/i
+const spelledAmount =
+  /^(?:(?:zest|juice)[a-z ]{0,12} of )?(?:an?|one|two|three|four|five|six|eight|ten|half) (?!little|few|bit)/i
 const eachAfter = /^(?:(?! and | then )[^,.;)])*\b(?:each|per|apiece|at a time)\b/i
 const eachBefore = /(?:\b(?:each|every|per|je)\b|à)[^,.;]*$/i
 const introducesCount = /(?:\b(?:of|from|plus|and|or|von|de|di)|[+:,–]|さじ|カップ) ?$/i
 const isAside = /\((?:about|approx\.?|around|roughly|ca\.|~)? ?$/i
-const isOpening = /^[^\p{L}\p{Nd}]*(?:about|approx\.?|approximately|around|roughly|up to|scant|ca\.|etwa|environ)? ?$/iu
+const isOpening = /^[\s•*~≈-]*(?:about|approx\.?|approximately|around|roughly|up to|scant|ca\.|etwa|environ)? ?$/i
 
 function candidates(line: string): Quantity[] {
   return [...line.matchAll(quantity)]
@@ -49,11 +52,12 @@ const isPerPiece = ({ before, after }: Quantity): boolean => eachAfter.test(afte
 const isSize = ({ before, after }: Quantity): boolean =>
   units.length.test(after) || /^-\p{L}/u.test(after) || /\d ?[x×] ?$/.test(before)
 
-/** An ingredient that has a size where its amount would be, such as "9-inch pie crust". Equipment is not one. */
-export function isOneSizedThing(line: string): boolean {
+/** An ingredient with no number to change, such as "9-inch pie crust" or "Half a lemon". Equipment is not one. */
+export function isCountedWhole(line: string): boolean {
+  if (spelledAmount.test(line)) return !vessel.test(line) || /\btins? of\b/i.test(line)
   const [first] = candidates(line)
-  if (!first || !isOpening.test(first.before) || !isSize(first)) return false
-  return !(vessel.test(line) && (units.length.test(first.after) || !/^-\S+ tin\b/.test(first.after)))
+  if (!first || !isOpening.test(first.before)) return false
+  return (isMeasure(first) && sizedPack.test(first.after)) || (isSize(first) && !vessel.test(line))
 }
 
 /** The numbers in a line that grow with the servings. */
@@ -69,7 +73,9 @@ export function findQuantities(line: string, kind: LineKind): Quantity[] {
     (each) =>
       isOpening.test(each.before) || isAmount(each) || (endsLine(each) && !/\b(?:type?|no\.) ?$/i.test(each.before)),
   )
-  if (!first || (/^[x×]\d+ /.test(first.after) && !units.measure.test(first.after.replace(/^.\d+/, '')))) return []
+  // "9x13 dish" and "900 g loaf tin" are equipment.
+  if (!first || (/^[x×]\d+ (?!g|ml|oz)/.test(first.after) && vessel.test(line))) return []
+  if (isMeasure(first) && vesselSize.exec(first.after)?.[0] === first.after) return []
   // In "2 tins (400 g)" there are more tins, and each holds what it did.
   const packSizeEnd =
     !isMeasure(first) && pack.test(first.after) ? first.end + line.slice(first.end).search(/ (?:or|plus|and) |$/) : 0

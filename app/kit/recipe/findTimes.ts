@@ -1,4 +1,4 @@
-import { numberPattern, rangePattern, readNumber } from './numbers'
+import { digit, letter, numberPattern, rangePattern, readNumber } from './numbers'
 
 const { raw } = String
 const unitsBySeconds = {
@@ -12,17 +12,16 @@ const spelled: Record<string, number> = {
   ...{ 'twenty-five': 25, 'forty-five': 45 },
 }
 
-const notLetter = raw`(?![\p{Ll}\p{Lu}])`
-const word = raw`(?<![\p{L}-])(?:${Object.keys(spelled).join('|')})(?= (?:hour|minute|seconds|to |or |and a half))`
+const word = raw`(?<!${letter}|-)(?:${Object.keys(spelled).join('|')})(?= (?:hour|minute|seconds|to |or |and a half))`
 const unit = raw`(?:${Object.values(unitsBySeconds)
   .map((names) => `(${names})`)
-  .join('|')})${notLetter}`
+  .join('|')})(?!${letter})`
 const half = '( and a half)?'
 const time = new RegExp(
-  raw`(?<![\p{Nd}/])(${numberPattern}|${word})(?:${rangePattern}(?:${numberPattern}|[a-z]{3,7}))?${half}(?: more)?[\s-]?${unit}(?:(?<=h) ?([0-5]\d)(?!\d| ?min))?${half}`,
-  'giu',
+  raw`(?<!${digit}|/)(${numberPattern}|${word})(?:${rangePattern}(?:${numberPattern}|[a-z]{3,7}))?${half}(?: more)?[\s-]?${unit}(?:(?<=h) ?([0-5]\d)(?!\d| ?min))?${half}`,
+  'gi',
 )
-const timeUnit = new RegExp(raw`^[\s-]?${unit}`, 'iu')
+const timeUnit = new RegExp(raw`^[\s-]?${unit}`, 'i')
 const range = new RegExp(`^${rangePattern}$`)
 const longestSeconds = 72 * 3600
 

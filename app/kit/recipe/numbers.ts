@@ -2,14 +2,20 @@ import { formatQuantity } from 'format-quantity'
 import { numericQuantity } from 'numeric-quantity'
 
 const { raw } = String
+
+// Unicode properties would cover more scripts, but the patterns built from them take tens of milliseconds to compile.
+export const digit = '[0-9٠-٩۰-۹०-९０-９]'
+/** Of the scripts that put spaces between words. */
+export const letter = '[a-zà-öø-žа-я]'
+
 const vulgar = '[¼-¾⅐-⅞]'
-const mixed = raw`(?:\p{Nd}{1,4}(?:\s|-| and |(?=${vulgar})))?(?:${vulgar}|\p{Nd}{1,2}[/⁄]\p{Nd}{1,2})`
+const mixed = raw`(?:${digit}{1,4}(?:\s|-| and |(?=${vulgar})))?(?:${vulgar}|${digit}{1,2}[/⁄]${digit}{1,2})`
 // "2 400 g tins" are two numbers, so a plain space groups thousands only where they cannot be.
 const spaced = raw`\d{1,3}(?:[\u00A0\u202F]\d{3}| 0\d\d(?= ?(?:g|ml)\b)| \d{3}(?= ?(?:g|ml) d[e'’]))`
-const decimal = raw`\p{Nd}{1,9}(?:[.,]\p{Nd}{1,6})?|\.\d{1,6}`
+const decimal = raw`${digit}{1,9}(?:[.,]${digit}{1,6})?|\.\d{1,6}`
 
-/** The source of a pattern for a number as recipes write it. It has no groups, and needs the `u` flag. */
-export const numberPattern = raw`(?:${mixed}|${spaced}|${decimal})(?!\p{Nd})`
+/** The source of a pattern for a number as recipes write it. It has no groups. */
+export const numberPattern = raw`(?:${mixed}|${spaced}|${decimal})(?!${digit})`
 
 /** What stands between the two ends of a range. */
 export const rangePattern = raw`(?: ?[-–—~〜～] ?| (?:to|or|bis|à|a|ou|o) )`

@@ -1,4 +1,4 @@
-import { findQuantities, isOneSizedThing, type LineKind, type Quantity } from './findQuantities'
+import { findQuantities, isCountedWhole, type LineKind, type Quantity } from './findQuantities'
 import { readNumber, writeNumber, type Notation } from './numbers'
 import { units } from './units'
 
@@ -7,11 +7,12 @@ export type Scaling = { factor: number; decimalMark: string }
 /** Words and quantities in turn: every odd part is a quantity. */
 export type ScaledLine = string[]
 
-const countable =
-  'cup|teaspoon|tablespoon|ounce|pound|pint|litre|liter|stick|clove|slice|sprig|stalk|can|tin|jar|egg|yolk|white|' +
-  'onion|shallot|carrot|lemon|lime|orange|apple|banana|avocado|fillet|breast|thigh'
+const portions = 'cup|teaspoon|tablespoon|ounce|pound|pint|litre|liter|stick|clove|slice|sprig|stalk|can|tin|jar'
+const foods = 'egg|yolk|white|onion|shallot|carrot|pepper|lemon|lime|orange|apple|banana|avocado|fillet|breast|thigh'
+// The lime in "1 lime leaf" is not what is counted.
+const endsPhrase = String.raw`(?=(?:e?s)?(?:$|[,)]| \(| (?:plus|or|and) ))`
 const noun = new RegExp(
-  String.raw`^((?: (?:large|medium|small|ripe|red|garlic|chicken|egg))* )(?:(${countable})s?|(tomato|potato|pinch|bunch)(?:es)?)\b(?! (?:onion|wedge|slice|half|halves)s?\b(?<!(?:cup|spoon)s? \w+))`,
+  String.raw`^((?: (?:large|medium|small|ripe|red|green|white|bell|garlic|chicken|egg))* )(?:(${portions}|(?:${foods})${endsPhrase})s?|(pinch|bunch|(?:tomato|potato)${endsPhrase})(?:es)?)\b`,
 )
 
 /** "1 eggs" reads as a mistake, so the commonest English nouns follow their number. */
@@ -26,7 +27,7 @@ function fractionsFor({ from, to = '', after }: Quantity): Notation['fractions']
 }
 
 export function scaleLine(line: string, kind: LineKind, { factor, decimalMark }: Scaling): ScaledLine {
-  if (kind === 'ingredient' && isOneSizedThing(line))
+  if (kind === 'ingredient' && isCountedWhole(line))
     return factor === 1 ? [line] : ['', `${writeNumber(factor, { fractions: 'vulgar', decimalMark })} ×`, ` ${line}`]
 
   const quantities = findQuantities(line, kind)

@@ -1,5 +1,7 @@
+import { letter } from './numbers'
+
 const startsWith = (words: string): RegExp =>
-  new RegExp(String.raw`^[\s-]?(?:heap(?:ed|ing) |level |scant |more )?(?:${words})(?![\p{Ll}\p{Lu}])`, 'iu')
+  new RegExp(String.raw`^[\s-]?(?:heap(?:ed|ing) |level |scant |more )?(?:${words})(?!${letter})`, 'i')
 
 const small = 'gr?|gramm?e?s?|gramos?|mg|ml|millilit(?:re|er)s?|г|мл|克|毫升|غرام|جرام|مل'
 const metric = `${small}|kg|kilo(?:gram)?s?|[cd]?l|lit(?:re|er|ro)s?|кг|л`
@@ -16,5 +18,5 @@ export const units = {
   ),
   /** Heat, strength and names, none of which grows with the servings. */
   fixed:
-    /^[\s-]?(?:[°º℃℉%]|(?:degrees?|grad(?:os)?|percent|spice|proof|st|nd|rd|th|k?cal|F|days?|months?|years?)(?!\p{L}))/u,
+    /^[\s-]?(?:[°º℃℉%]|(?:degrees?|grad(?:os)?|percent|spice|proof|st|nd|rd|th|k?cal|F|days?|months?|years?)(?![a-zA-Zà-ž]))/,
 }
