@@ -9,6 +9,7 @@ export function screenTimers(store: TimerStore, screenId: string): Host['timers'
     subscribe: store.subscribe,
     get: (name) => store.getState().timers.find(({ key }) => key === keyOf(name)),
     set(name, timer) {
+      if (timer) toast.done('Timer started. It can alert you only while the app is open.')
       const others = store.getState().timers.filter(({ key }) => key !== keyOf(name))
       store
         .update({ timers: timer ? [...others, { ...timer, key: keyOf(name) }] : others })
