@@ -1,5 +1,6 @@
 import { sampleForecast } from '../../dev/relay/sampleForecast'
 import { expectAccessible } from './support/expectAccessible'
+import { simulatePhone } from './support/simulatePhone'
 import { expect, test } from './support/test'
 
 const days = [
@@ -72,4 +73,21 @@ test('a map, a forecast, an agenda and a carousel respond with no model call, an
   await expect(app.screen.getByText('16 March · Showers · 80% chance of rain')).toBeVisible()
   await expect(app.screen.getByText('Talk 8')).toBeVisible()
   expect(app.asks).toHaveLength(1)
+})
+
+test.describe(() => {
+  test.use({ build: 'dev' })
+
+  test("after a hard denial, coming back from the system's settings fills the agenda", async ({ page, app, model }) => {
+    model.script({ reply: { title: 'Your week', ui: [{ agenda: 'calendar' }] } })
+    await app.start()
+    await simulatePhone(page, { 'Calendar permission': 'Denied' })
+    await app.ask('Am I busy?')
+    await app.button('Connect').click()
+    await expect(page.getByRole('alert')).toContainText('Calendar access is off')
+
+    await simulatePhone(page, { 'Calendar permission': 'Granted' })
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+    await expect(app.screen.getByText('Team stand-up')).toBeVisible()
+  })
 })
