@@ -1,10 +1,9 @@
 import { truncate } from '@va/contract/characters'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Button } from '../../ui/Button'
+import { MoreButton } from '../../ui/MoreButton'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
-import { space } from '../../ui/theme'
 import type { ViewProps } from '../host'
 
 /** The fold is at a fixed length, so words that are still being written stop there and nothing is taken back. */
@@ -19,21 +18,11 @@ export function TextView({ props: { text } }: ViewProps<'text'>): ReactElement {
       <Text selectable style={styles.prose}>
         {isOpen ? whole : opening}
       </Text>
-      {opening !== whole && (
-        <Button
-          small
-          kind="plain"
-          label={isOpen ? 'Less' : 'More'}
-          aria-expanded={isOpen}
-          style={styles.more}
-          onPress={() => setOpen(!isOpen)}
-        />
-      )}
+      {opening !== whole && <MoreButton isOpen={isOpen} onChange={setOpen} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   prose: { lineHeight: scalable(24) },
-  more: { alignSelf: 'flex-start', marginStart: -space.m },
 })

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Turn } from '../../../data/threads/turn'
-import { Button } from '../../../ui/Button'
+import { MoreButton } from '../../../ui/MoreButton'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { Thumbnail } from '../Thumbnail'
@@ -18,16 +18,7 @@ export function QuestionLine({ question, photo }: Pick<Turn, 'question' | 'photo
         <Text selectable variant="secondary" tone="muted" numberOfLines={isLong && !isOpen ? foldedLines : undefined}>
           {question}
         </Text>
-        {isLong && (
-          <Button
-            small
-            kind="plain"
-            label={isOpen ? 'Fold' : 'Read all'}
-            aria-expanded={isOpen}
-            style={styles.fold}
-            onPress={() => setOpen(!isOpen)}
-          />
-        )}
+        {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
       </View>
     </View>
   )
@@ -36,5 +27,4 @@ export function QuestionLine({ question, photo }: Pick<Turn, 'question' | 'photo
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1, justifyContent: 'center' },
-  fold: { alignSelf: 'flex-start', marginStart: -space.m },
 })

@@ -13,18 +13,17 @@ export function SuggestionStrip(): ReactElement | null {
   const { notice, suggestions } = useAbout() ?? {}
   if (!notice && !suggestions) return null
   return (
-    <View style={[layout.column, styles.strip]}>
-      <RelayNotice />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {suggestions?.map((text) => (
-          <Chip key={text} label={text} onPress={() => send({ text, photo: null })} />
-        ))}
-      </ScrollView>
+    // In a browser the list's header is no flex box, so the column needs one to be centred in.
+    <View>
+      {' '}
+      <View style={[layout.column, styles.strip]}>
+        <RelayNotice />
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+          {suggestions?.map((text) => (
+            <Chip key={text} label={text} onPress={() => send({ text, photo: null })} />
+          ))}
+        </ScrollView>
+      </View>
     </View>
   )
 }

@@ -14,7 +14,7 @@ import { refilled } from './refilled'
 import { turnMachine } from './turnMachine'
 
 /** It has `progress` for as long as it is in flight. */
-export type LiveTurn = { turn: StoredTurn; progress?: Progress; isUnsaved?: boolean }
+type LiveTurn = { turn: StoredTurn; progress?: Progress; isUnsaved?: boolean }
 
 /** The turns that are in flight or have changed since their thread was opened, by id. They outlive navigation. */
 export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
