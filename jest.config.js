@@ -6,7 +6,7 @@ const project = (platform) => ({
   roots: ['test/native'],
   cacheDirectory: '<rootDir>/.cache/jest',
   testEnvironment: '<rootDir>/test/native/support/environment.cjs',
-  setupFilesAfterEnv: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/support/mockNativeCode.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/mockNativeCode.ts'],
   transform: {
     [`/node_modules/(?!${needsBabel}).*\\.m?[jt]sx?$`]: '<rootDir>/test/native/support/quickTransform.cjs',
     '\\.[jt]sx?$': [
