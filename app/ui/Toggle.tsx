@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Row } from './Row'
+import { ExplainedRow } from './ExplainedRow'
 import { SwitchMark } from './SwitchMark'
 
 type Props = { label: string; detail?: string; leading?: ReactNode; value: boolean; onChange: (value: boolean) => void }
@@ -7,11 +7,9 @@ type Props = { label: string; detail?: string; leading?: ReactNode; value: boole
 /** A row that is one large switch. */
 export function Toggle({ label, detail, leading, value, onChange }: Props): ReactElement {
   return (
-    <Row
+    <ExplainedRow
       role="switch"
       aria-checked={value}
-      accessibilityHint={detail}
-      label={label}
       title={label}
       detail={detail}
       leading={leading}

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { expectAccessible } from './support/expectAccessible'
 import { expect, test } from './support/test'
 
 /** The names of the browser's stored files that hold this text. */
@@ -86,15 +87,21 @@ test('deleted conversations leave the files, and an account goes from the relay 
 test('a creator is credited once, and only after tracking is allowed', async ({ page, app, relay }) => {
   const calls: string[] = []
   page.on('request', (request) => request.url().endsWith('/v1/referral') && calls.push(request.url()))
+  await page.setViewportSize({ width: 320, height: 640 })
   await page.goto('/?ref=slow-cooking')
+  await app.field('Email').waitFor()
+  await expectAccessible(page)
   await app.signIn()
+  await app.toggle('Photos').waitFor()
+  await expectAccessible(page)
   await app.consent(['Questions and conversation'])
   await app.goTo('Settings')
+  await expectAccessible(page)
   const tracking = page.getByRole('switch', { name: 'Tracking' })
 
   await tracking.click()
   await app.button('Not now').click()
-  await expect(tracking).toContainText('Not allowed')
+  await expect(tracking).toHaveAccessibleDescription(/^Not allowed/)
   expect(calls).toEqual([])
 
   await tracking.click()
@@ -109,6 +116,7 @@ test('a creator is credited once, and only after tracking is allowed', async ({ 
   await app.button('Credits').click()
   await expect(app.screen.getByText('Starter film list')).toBeVisible()
   await expect(app.screen.getByText(/Romain Guy/).first()).toBeVisible()
+  await expectAccessible(page)
   expect(calls).toHaveLength(1)
 })
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
+import { ExplainedRow } from '../../ui/ExplainedRow'
 import { Icon, type Glyph } from '../../ui/Icon'
-import { Row } from '../../ui/Row'
 
 type Props = { icon: Glyph; title: string; detail?: string; isDestructive?: boolean; onPress?: () => void }
 
@@ -8,9 +8,7 @@ type Props = { icon: Glyph; title: string; detail?: string; isDestructive?: bool
 export function ActionRow({ icon, title, detail, isDestructive, onPress }: Props): ReactElement {
   const tone = isDestructive ? 'danger' : 'accent'
   return (
-    <Row
-      label={title}
-      accessibilityHint={detail}
+    <ExplainedRow
       title={title}
       detail={detail}
       tone={onPress && tone}
