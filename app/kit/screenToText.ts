@@ -10,7 +10,7 @@ function seenText<T extends ComponentType>(
   host: Shown<ComponentType>['host'],
 ): string {
   const text = views[type].toText?.({ id, props, origin, coverage, host }) ?? definitionOf(type).toText(props)
-  return joinLines(text, describeOrigin({ origin, coverage }))
+  return joinLines(text, describeOrigin({ origin, coverage, props }))
 }
 
 /** The screen as the user sees it now, for sharing and copying. */

@@ -15,6 +15,9 @@ export const SpendingQuery = type({
 }).narrow(isInOrder)
 export type SpendingQuery = typeof SpendingQuery.infer
 
+/** A `match` of `red wine|beer` finds the records that hold all the words of any one of its parts. */
+export const alternativesOf = (match = ''): string[] => match.split('|').flatMap((words) => words.trim() || [])
+
 /** In the shorthand, `spending` is the period and the rest of the query sits flat beside it. */
 export function expandSpending(written: Fields): Fields {
   const { spending, by, category, match, currency, sort, top, ...rest } = written

@@ -54,6 +54,14 @@ test("what matches nothing shows no zero, and offers the user's own categories",
   expect(await fill('table', { spending: { to: '2020-01-01' } })).toMatchObject([{ coverage: { gap: 'no_records' } }])
 })
 
+test('a record that matches any of the alternatives counts, and counts once', async () => {
+  const titles = ['Beer', 'Red wine and beer', 'Wine rack', 'Red scarf', 'C&A']
+  const { fill } = await openRecords(titles.map((title) => ({ title })))
+  expect(await fill('card', { title: 'Drinks', spending: { match: 'beers | red wine||&' } })).toMatchObject([
+    { props: { value: '30.00 EUR' } },
+  ])
+})
+
 test('a word matches its plural and the compounds that it starts', async () => {
   const titles = ['UBEREATS 4411', 'Uber', 'Tuber', 'Grocery run', 'Groceries']
   const { fill } = await openRecords(titles.map((title) => ({ title })))

@@ -1,5 +1,5 @@
 import type { RecordKind } from '@va/contract/ask'
-import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
+import { alternativesOf, type SpendingQuery } from '@va/contract/kit/spendingQuery'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../database'
 import { categoryKey } from './categoryKey'
@@ -26,16 +26,22 @@ export const groupKeys: Record<Grouping, SQL> = {
 /** A list for `IN` as one parameter, however long it is. */
 export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`
 
-async function hasWords(db: Db, text: string, toQuery: (word: string) => string): Promise<SQL> {
-  const words = wordsOf(text)
-  if (words.length === 0) return sql`instr(title, ${text.trim()})`
+async function foundBy(db: Db, indexQuery: string): Promise<SQL> {
   const [hits] = await db.get<[string]>(
-    sql`SELECT json_group_array(rowid) FROM (SELECT rowid FROM record_words(${words.map(toQuery).join(' AND ')}) ORDER BY rowid)`,
+    sql`SELECT json_group_array(rowid) FROM (SELECT rowid FROM record_words(${indexQuery}) ORDER BY rowid)`,
   )
   // A byte for each record says whether it matched. With a common word, `IN` takes several times as long.
   let marks = ''
   for (const seq of JSON.parse(hits) as number[]) marks += '1'.padStart(seq - marks.length, '0')
   return sql`substr(CAST(${marks} AS BLOB), seq, 1) = CAST('1' AS BLOB)`
+}
+
+/** The records that hold all the words of one of these texts. Punctuation is not in the index. */
+async function holdsAny(db: Db, texts: string[], toQuery: (word: string) => string): Promise<SQL> {
+  const queries = texts.map((text) => wordsOf(text).map(toQuery).join(' AND '))
+  const conditions = texts.filter((_, i) => !queries[i]).map((text) => sql`instr(title, ${text})`)
+  if (queries.some(Boolean)) conditions.push(await foundBy(db, queries.filter(Boolean).join(' OR ')))
+  return sql`(${sql.join(conditions, sql` OR `)})`
 }
 
 function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
@@ -45,13 +51,14 @@ function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
 
 export async function matching(db: Db, filter: RecordFilter): Promise<SQL> {
   const { kind, from, to, currency, category, match, search, groups, ids } = filter
+  const sought = alternativesOf(match)
   const conditions = [sql`kind = ${kind}`]
   if (from) conditions.push(sql`date >= ${from}`)
   if (to) conditions.push(sql`date <= ${to}`)
   if (currency) conditions.push(sql`currency = ${currency}`)
   if (category?.trim()) conditions.push(sql`category_key = ${categoryKey(category)}`)
-  if (match?.trim()) conditions.push(await hasWords(db, match, formsAndCompoundsOf))
-  if (search?.trim()) conditions.push(await hasWords(db, search, startingWith))
+  if (sought.length > 0) conditions.push(await holdsAny(db, sought, formsAndCompoundsOf))
+  if (search?.trim()) conditions.push(await holdsAny(db, [search.trim()], startingWith))
   if (groups) conditions.push(inGroups(groups))
   if (ids) conditions.push(sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`)
   return sql.join(conditions, sql` AND `)

@@ -34,7 +34,7 @@ export function CardView(view: ViewProps<'card'>): ReactElement {
             </Text>
           ) : null}
         </View>
-        <OriginMark origin={origin} coverage={coverage} host={host} />
+        <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
       </View>
     </Card>
   )

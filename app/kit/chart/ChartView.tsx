@@ -56,7 +56,7 @@ export function ChartView(view: ViewProps<'chart'>): ReactElement {
           <Plot {...drawing} shape={shape} frame={plotFrame(series, shape, width, textScale)} />
         )}
       </View>
-      <OriginMark origin={origin} coverage={coverage} host={host} />
+      <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
     </Card>
   )
 }

@@ -58,7 +58,7 @@ export function ListView({ id, props, origin, coverage, host }: ViewProps<'list'
         ))}
         <ShowAll fold={fold} />
       </View>
-      <OriginMark origin={origin} coverage={coverage} host={host} />
+      <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
     </Card>
   )
 }

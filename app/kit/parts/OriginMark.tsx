@@ -1,5 +1,5 @@
 import { parseLink } from '@va/contract/link'
-import type { KitComponent, Origin } from '@va/contract/screen'
+import type { Origin } from '@va/contract/screen'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import Clapperboard from 'lucide-react-native/icons/clapperboard'
@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { size, space, typeScale } from '../../ui/theme'
 import type { Host } from '../host'
-import { describeOrigin } from './describeOrigin'
+import { describeOrigin, type Filled } from './describeOrigin'
 
 const icons: Record<Origin, Glyph> = {
   records: ShieldCheck,
@@ -24,11 +24,9 @@ const icons: Record<Origin, Glyph> = {
   films: Clapperboard,
 }
 
-type Props = Pick<KitComponent, 'origin' | 'coverage'> & { host: Host }
-
 /** The last line of a filled component. It draws nothing for what a model typed. */
-export function OriginMark({ origin, coverage, host }: Props): ReactElement | null {
-  const words = describeOrigin({ origin, coverage }, host.now())
+export function OriginMark({ origin, coverage, props, host }: Filled & { host: Host }): ReactElement | null {
+  const words = describeOrigin({ origin, coverage, props }, host.now())
   if (!origin || !words) return null
   const link = parseLink(coverage?.credit?.url ?? '')
   const line = (

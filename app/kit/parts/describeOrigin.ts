@@ -1,6 +1,11 @@
 import type { Coverage, KitComponent, Origin } from '@va/contract/screen'
+import { describeFilter, type Filter } from './describeFilter'
 import { formatCount } from './formatCount'
 import { formatPeriod } from './formatPeriod'
+
+export type Filled = Pick<KitComponent, 'origin' | 'coverage'> & {
+  props?: object & { spending?: Filter; records?: Filter }
+}
 
 type Part = string | false | undefined
 
@@ -20,10 +25,8 @@ function counted({ count, of }: Coverage, one: string, many?: string): Part {
 }
 
 /** Where a filled component's figures came from and what they cover. Without `now`, dates always have their year. */
-export function describeOrigin(
-  { origin, coverage = {} }: Pick<KitComponent, 'origin' | 'coverage'>,
-  now?: Date,
-): string {
+export function describeOrigin({ origin, coverage = {}, props }: Filled, now?: Date): string {
   if (!origin || coverage.gap === 'not_connected') return ''
-  return wording[origin](coverage, formatPeriod(coverage, now)).filter(Boolean).join(' · ')
+  const filter = describeFilter(props?.spending ?? props?.records)
+  return [...wording[origin](coverage, formatPeriod(coverage, now)), filter].filter(Boolean).join(' · ')
 }

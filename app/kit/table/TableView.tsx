@@ -71,7 +71,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
         </TableFrame>
         <ShowAll fold={fold} />
       </View>
-      <OriginMark origin={origin} coverage={coverage} host={host} />
+      <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
     </Card>
   )
 }

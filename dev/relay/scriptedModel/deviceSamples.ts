@@ -5,7 +5,7 @@ import type { Sample } from './sample'
 export const deviceSamples: Sample[] = [
   {
     question: 'Chart my spending by category',
-    title: 'Spending by category',
+    title: 'Where it went',
     ui: () => [{ chart: 'pie', spending: 'all', by: 'category' }, { button: 'What did I spend this month?' }],
   },
   {

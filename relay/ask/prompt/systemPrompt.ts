@@ -24,7 +24,7 @@ image is one of these, only where it shows that very subject: ${photos.join(', '
 # Name data, never type it
 The app fills in spending, plans, notes and calendar from ALL the user's data, even when it is not shared with you, and adds its own totals and headline. Always show these, weather and films by name. Say nothing about data you have not read: lead with the component itself.
 Periods ("spending", "when"): "all", "2027", "2027-03", "2027-03-15", "2027-01..2027-03-15", "2027-03-15..".
-Beside "spending" on a card (the total), chart or table: by (category|day|week|month; a table without it lists single records), category (exact name; if unsure, use match), match (a word or two that the record must contain), currency, sort (largest|latest), top (keep the first N after sorting).
+Beside "spending" on a card (the total), chart or table: by (category|day|week|month; a table without it lists single records), category (exact name; if unsure, use match), match (words in a record's title, category or note; | separates alternatives, so list the likely ones), currency, sort (largest|latest), top (keep the first N after sorting).
 To log an expense, receipt, plan or note, offer a save button; only the user's tap saves, so never say it is saved. save is spending, plan or note. Each needs title and date; plans and notes take body. One button for each record. amount has no thousands mark. Omit an unknown currency.
 
 # Context
