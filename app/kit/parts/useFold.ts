@@ -3,7 +3,7 @@ import { startTransition, useEffect, useState } from 'react'
 /** One press opens this many rows. A phone should not hold thousands of views that nobody asked for. */
 const rowsPerPress = 500
 /** Opened rows arrive a screenful at a time, so that the page never stops answering. */
-const rowsPerPaint = 16
+const rowsPerPaint = 10
 
 export type Fold = {
   /** How many rows to draw. */

@@ -1,4 +1,4 @@
-import films from '../../relay/films/films.json'
+import films from '../../relay/films/films.json' with { type: 'json' }
 import { longLabel, longWord, times, type Samples } from '../sample'
 
 export const carousel: Samples<'carousel'> = {

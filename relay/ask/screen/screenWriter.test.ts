@@ -110,9 +110,8 @@ test('both forms give the same screen in any key order, fenced, indented or amon
     expect(plain).toMatchObject({ title: document.title, dropped: 0 })
     expect(plain.components).toHaveLength((document.ui ?? document.components).length)
     expect(fenced).toEqual(plain)
-    // A record's draft and a calculator's choices keep the order of their keys.
-    const unordered = ({ components }) =>
-      components.filter(({ props }) => props.action !== 'saveRecord' && !props.inputs)
+    // A record's draft keeps the order of its keys.
+    const unordered = ({ components }) => components.filter(({ props }) => props.action !== 'saveRecord')
     expect([backwards.title, unordered(backwards)]).toEqual([plain.title, unordered(plain)])
   }
 })

@@ -1,0 +1,76 @@
+import { componentTypes, definitionOf } from '@va/contract/kit'
+import { shortenComponent } from '@va/contract/shorthand'
+import { gate } from '../support/fakeProvider'
+import { expect, test } from './support/test'
+
+const written = (type) => JSON.stringify(shortenComponent({ type, props: definitionOf(type).example }))
+
+test('a screen is drawn once as it streams, answers on the spot, and remembers', async ({ page, app, model }) => {
+  // This relay has no forecast service to vouch for a forecast.
+  const types = componentTypes.filter((type) => type !== 'weather' && type !== 'text')
+  const [start, more, end] = [gate(), gate(), gate()]
+  model.script({
+    chunks: [
+      start,
+      `{"title":"All of it","ui":[${types.map(written)},`,
+      more,
+      '{"text":"Last words are on their way',
+      end,
+      '."}]}',
+    ],
+  })
+  await app.start()
+  await app.ask('Show me everything')
+  // A control that arrives under the pointer is drawn again for its hover.
+  await page.mouse.move(0, 0)
+  start.open()
+  for (const type of types) await page.getByTestId(`kit-${type}`).waitFor()
+  await page
+    .getByTestId('kit-calculator')
+    .evaluate((view) => Promise.all(view.getAnimations().map(({ finished }) => finished)))
+
+  // React gives an element a new props object whenever it draws it again, even where nothing looks different.
+  const redrawn = await page.evaluateHandle(() => {
+    const propsOf = (element) => Object.entries(element).find(([key]) => key.startsWith('__reactProps'))[1]
+    const drawn = [...document.querySelectorAll('[data-testid^=kit-] *')].map((element) => [element, propsOf(element)])
+    return () =>
+      drawn
+        .filter(([element, props]) => !element.isConnected || propsOf(element) !== props)
+        .map(([element]) => element.outerHTML.slice(0, 200))
+  })
+  more.open()
+  await page.getByText('Last words').waitFor()
+  end.open()
+  await app.button('Save screen').waitFor()
+  expect(await redrawn.evaluate((list) => list())).toEqual([])
+
+  const calculator = page.getByTestId('kit-calculator')
+  await expect(calculator).toContainText('Each pays23.10 EUR')
+  await app.field('Bill').fill('12abc')
+  await expect(calculator.getByRole('alert')).toHaveText('Enter a number, such as 12.5.')
+  await expect(calculator).toContainText('Each pays–')
+  await app.button('Reset').click()
+  await expect(app.field('Bill')).toHaveValue('84')
+
+  await app.field('Bill').fill('1.200,50')
+  await page.getByRole('slider', { name: 'People' }).press('ArrowRight')
+  await page.getByRole('radio', { name: 'None' }).click()
+  await page.getByRole('checkbox', { name: 'Sunglasses' }).press('Space')
+  await page.getByRole('switch', { name: 'Differences only' }).click()
+  await app.button('Interest').click()
+
+  const expectChanges = async () => {
+    await expect(calculator).toContainText('Each pays240.10 EUR')
+    await expect(app.field('Bill')).toHaveValue('1.200,50')
+    await expect(page.getByRole('checkbox', { name: 'Sunglasses' })).toBeChecked()
+    await expect(page.getByTestId('kit-comparison').getByRole('rowheader')).toHaveText(['8 km trip', 'Weight'])
+    await expect(page.getByTestId('kit-table').getByRole('cell').first()).toHaveText('3')
+  }
+  await expectChanges()
+  // Writes are made in order, so once the screen is saved the changes are stored too.
+  await app.button('Save screen').click()
+  await page.getByText('Screen saved').waitFor()
+  await page.reload()
+  await expectChanges()
+  expect(model.requests).toHaveLength(1)
+})
