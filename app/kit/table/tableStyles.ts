@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { size, themedStyles } from '../../ui/theme'
+import { size, space, themedStyles } from '../../ui/theme'
 import type { Column } from './layOutColumns'
 
 /** What the header and every row share. */
@@ -26,5 +26,5 @@ export const useTableStyles = themedStyles((colors) => ({
     outlineOffset: -2,
   },
   reversed: { flexDirection: 'row-reverse' },
-  title: { flexShrink: 1, minWidth: 0 },
+  title: { flexShrink: 1, minWidth: 0, paddingVertical: space.xs },
 }))
