@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import ipaddr from 'ipaddr.js'
-import { existsSync } from 'node:fs'
+import { existsSync, readFileSync, statSync } from 'node:fs'
 import { isLoopback } from '../http/isLoopback'
 
 export const text = (expected: string, isValid: (text: string) => boolean): type<string> =>
@@ -12,6 +12,10 @@ const isWhole = (least: number, most: number) => (value: string) =>
 export const Count = text('a whole number above 0', isWhole(1, Number.MAX_SAFE_INTEGER)).pipe(Number)
 export const Port = text('a port from 0 to 65535', isWhole(0, 65_535)).pipe(Number)
 export const Path = text('a path that exists', existsSync)
+export const PemFile = text(
+  'the path of a PEM file',
+  (path) => existsSync(path) && statSync(path).isFile() && readFileSync(path).includes('-----BEGIN '),
+)
 
 const isHttpsUnless = (isExempt: (url: string) => boolean) => (url: string) =>
   URL.canParse(url) && (url.startsWith('https://') || (url.startsWith('http://') && isExempt(url)))

@@ -34,6 +34,15 @@ test('a local model needs no key, and the relay keeps to loopback by default', (
   expect(optionsFrom(settings)).toMatchObject({ limits: defaultLimits, trustProxy: undefined })
 })
 
+test.each([
+  [{ PUBLIC_URL: 'http://localhost:9000/' }, 9000],
+  [{ PUBLIC_URL: 'http://localhost:9000', PORT: '9001' }, 9001],
+  [{ PUBLIC_URL: 'http://localhost:9000', TRUST_PROXY: 'loopback' }, 8080],
+  [{ PUBLIC_URL: 'https://example.com:8443' }, 8080],
+])('with %j the relay listens on %i', (given, port) => {
+  expect(parseSettings({ ...required, ...given }).PORT).toBe(port)
+})
+
 test('one message names every fault and quotes no value', () => {
   const given = { SESSION_SECRET: 'hunter2', SMTP_URL: 'hunter2', PRIMARY_API: 'hunter2', PORT: 'hunter2' }
   expect(complaintAbout(given).split('\n  ').slice(1)).toEqual([
@@ -88,4 +97,9 @@ test('the environment wins over the file, and a blank value is not set', () => {
 test.each(['.env.example', 'docs/settings.md'])('%s lists every setting', (file) => {
   const words = readFileSync(file, 'utf8').split(/\W+/)
   expect(Settings.props.map(({ key }) => key).filter((name) => !words.includes(name))).toEqual([])
+})
+
+test('a key file that holds no key is named', () => {
+  const apple = { APPLE_TEAM_ID: 'TEAM', APPLE_KEY_ID: 'KEY', APPLE_KEY_FILE: 'package.json' }
+  expect(faultsIn({ ...required, ...apple })).toEqual(['APPLE_KEY_FILE'])
 })

@@ -4,6 +4,8 @@ import { isLoopback } from '../http/isLoopback'
 import { missingCompanions } from './missingCompanions'
 import { Settings } from './settings'
 
+const usualPort = 8080
+
 const urlHost = (host: string): string => (isIPv6(host) ? `[${host}]` : host)
 
 /** Throws one error that names every fault. It quotes no value, since any may be a secret. */
@@ -24,6 +26,11 @@ export function parseSettings(given: Record<string, string>): Settings {
     throw new Error(['Mend these settings, in the environment or .env (see .env.example):', ...lines].join('\n'))
   }
 
-  const ownUrl = `${settings.TLS_CERT_FILE ? 'https' : 'http'}://${urlHost(settings.HOST)}:${settings.PORT}`
-  return { ...settings, PUBLIC_URL: new URL(settings.PUBLIC_URL ?? ownUrl).origin }
+  const protocol = settings.TLS_CERT_FILE ? 'https:' : 'http:'
+  const reached = settings.PUBLIC_URL === undefined ? undefined : new URL(settings.PUBLIC_URL)
+  // With no proxy in front, users reach the relay's own port.
+  const reachedPort = reached?.protocol === protocol && !settings.TRUST_PROXY && reached.port
+  const PORT = settings.PORT ?? Number(reachedPort || usualPort)
+  const PUBLIC_URL = (reached ?? new URL(`${protocol}//${urlHost(settings.HOST)}:${PORT}`)).origin
+  return { ...settings, PORT, PUBLIC_URL }
 }

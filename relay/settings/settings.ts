@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { defaultLimits as usual } from '../limits/defaultLimits'
-import { Count, Fingerprints, Networks, Path, Port, PublicUrl, ServiceUrl, text } from './kinds'
+import { Count, Fingerprints, Networks, Path, PemFile, Port, PublicUrl, ServiceUrl, text } from './kinds'
 
 const ModelApi = type("'anthropic' | 'openai'")
 const WebUrl = text('an http: or https: address', (url) => /^https?:\/\//.test(url) && URL.canParse(url))
@@ -14,11 +14,11 @@ export const Settings = type({
   HOST: text('a host name or an IP address', (host) => /^([\w.-]+|[\da-f]*:[\da-f]*:[\da-f:.]*)$/i.test(host)).default(
     '127.0.0.1',
   ),
-  PORT: Port.default('8080'),
+  'PORT?': Port,
   'PUBLIC_URL?': PublicUrl,
   'TRUST_PROXY?': Networks,
-  'TLS_CERT_FILE?': Path,
-  'TLS_KEY_FILE?': Path,
+  'TLS_CERT_FILE?': PemFile,
+  'TLS_KEY_FILE?': PemFile,
   'WEB_DIR?': Path,
   'PRIVACY_URL?': WebUrl,
 
@@ -54,7 +54,7 @@ export const Settings = type({
 
   'APPLE_TEAM_ID?': 'string',
   'APPLE_KEY_ID?': 'string',
-  'APPLE_KEY_FILE?': Path,
+  'APPLE_KEY_FILE?': PemFile,
   'ANDROID_FINGERPRINTS?': Fingerprints,
 
   LOG_LEVEL: "'silent' | 'error' | 'warn' | 'info' | 'debug' = 'info'",
@@ -68,4 +68,4 @@ export const Settings = type({
   'EXPO_PUBLIC_POSTHOG_HOST?': WebUrl,
 }).onUndeclaredKey('delete')
 
-export type Settings = typeof Settings.infer & { PUBLIC_URL: string }
+export type Settings = typeof Settings.infer & { PORT: number; PUBLIC_URL: string }
