@@ -1,5 +1,6 @@
 import { componentList, type ComponentList, type ListListener } from './componentList'
 import { unquote } from './unquote'
+import { withoutThinking } from './withoutThinking'
 
 export type SplitListener = ListListener & { onTitle: (title: string) => void }
 export type ReplySplitter = { write: (text: string) => void; finish: () => void }
@@ -10,6 +11,7 @@ const titleField = /"title"\s*:\s*("(?:[^"\\]|\\.)*")[\s{}[\]]{0,16},/g
 
 /** Finds the title and the component list in a streaming reply, whatever prose or fence is around them. */
 export function replySplitter(listener: SplitListener): ReplySplitter {
+  const answerIn = withoutThinking()
   let head = ''
   let recent = ''
   let list: ComponentList | undefined
@@ -49,7 +51,8 @@ export function replySplitter(listener: SplitListener): ReplySplitter {
     list = undefined
   }
 
-  function write(text: string): void {
+  function write(piece: string): void {
+    let text = answerIn(piece)
     // A list that held nothing was only prose that mentioned one, so the search goes on after it.
     while (text !== '' && (list || !hasComponent)) {
       if (!list) text = seekList(text)

@@ -228,3 +228,11 @@ describe('drafts', () => {
     ])
   })
 })
+
+test.each(['think', 'thinking'])('a screen drafted inside <%s> is never shown, however it is chunked', async (tag) => {
+  const reply = `\n<${tag}>{"title":"No","ui":[{"text":"Draft"}]} is wrong.</${tag}>{"title":"Yes","ui":[{"text":"Final"}]}`
+  for (const chunks of [reply, [...reply]]) {
+    const screen = await read(chunks)
+    expect([screen.title, ...textsOf(screen)]).toEqual(['Yes', ['Final'], 0])
+  }
+})
