@@ -21,7 +21,12 @@ export function indexFilms(films: Film[]): (title: string, year?: number) => Car
     const within = (years: number): CarouselItem[] =>
       namesakes.filter((film) => film.year !== undefined && Math.abs(film.year - year) <= years)
     // A premiere and a general release often fall in different years.
-    return only(within(within(0).length > 0 ? 0 : 1))
+    if (within(1).length > 0) return only(within(within(0).length > 0 ? 0 : 1))
+
+    // "The Batman" is not "Batman", so a missing or extra article needs the very year.
+    const bare = title.replace(/^the\s|, the$/i, '')
+    const others = [bare, `The ${bare}`].flatMap((other) => byTitle.get(titleKey(other)) ?? [])
+    return only(others.filter((film) => film.year === year))
   }
 }
 
