@@ -33,5 +33,9 @@ export type AppleCredential = typeof AppleCredential.infer
 export const CreatorCode = type(/^[\w-]{1,64}$/)
 
 /** `installId` is random, so that a repeated call is recorded once. An install that no creator referred has no code. */
-export const Referral = type({ installId: 'string.uuid', platform: "'ios' | 'android' | 'web'", 'code?': CreatorCode })
+export const Referral = type({
+  'installId?': type(/^[\w-]{1,64}$/),
+  'platform?': "'ios' | 'android' | 'web'",
+  'code?': CreatorCode,
+})
 export type Referral = typeof Referral.infer

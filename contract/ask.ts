@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { countCharacters } from './characters'
-import { Day } from './day'
+import { Day, isDay } from './day'
 import { limits } from './limits'
 
 const upTo = (most: number): type<string> =>
@@ -29,22 +29,21 @@ const SharedRecord = type({
 export type SharedRecord = typeof SharedRecord.infer
 
 /** An exact sum of spending in one currency. Without `month` it covers all time; without `category`, all categories. */
-const SharedTotal = type({
-  currency: 'string == 3',
-  amount: DecimalAmount,
-  count: 'number.integer >= 0',
-  'month?': 'string == 7',
-  'category?': upTo(limits.recordCategoryCharacters),
-})
-export type SharedTotal = typeof SharedTotal.infer
+export type SharedTotal = { currency: string; amount: string; count: number; month?: string; category?: string }
+
+/** Only the model and its code read totals, so another client may give them any shape. */
+const Totals = type('object').narrow(
+  (totals) =>
+    Object.keys(totals).length <= limits.sharedTotals && JSON.stringify(totals).length <= limits.totalsCharacters,
+)
 
 const SharedRecords = type({
   status: SourceStatus,
   'items?': SharedRecord.array().atMostLength(limits.sharedRecords),
-  'totals?': SharedTotal.array().atMostLength(limits.sharedTotals),
+  'totals?': Totals,
   'omitted?': 'number.integer >= 0',
 })
-export type SharedRecords = typeof SharedRecords.infer
+export type SharedRecords = typeof SharedRecords.infer & { totals?: SharedTotal[] }
 
 const SharedEvent = type({
   title: 'string <= 1000',
@@ -73,7 +72,7 @@ export const AskRequest = type({
   'fromButton?': 'boolean',
   now: type(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/)
     .as<string>()
-    .narrow((text) => !Number.isNaN(Date.parse(text))),
+    .narrow((text) => isDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text))),
   timeZone: '0 < string <= 64',
   locale: '0 < string <= 64',
   'homeTown?': `string <= ${limits.homeTownCharacters}`,

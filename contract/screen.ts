@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { definitionOf, isComponentType, type ComponentType, type PropsOf } from './kit'
-import { isFields, type Fields } from './kit/fields'
+import { isFields, withoutNulls, type Fields } from './kit/fields'
 import { limits } from './limits'
 
 const Origin = type("'records' | 'calendar' | 'code' | 'forecast' | 'films'")
@@ -74,15 +74,6 @@ export function unfilled({ type, id, props }: KitComponent): KitComponent | unde
 
 /** The component in words: what a screen reader says, and what is shared or copied. */
 export const componentToText = ({ type, props }: KitComponent): string => definitionOf(type).toText(props)
-
-/** Models write `null` for a prop that they mean to leave out. */
-function withoutNulls(value: unknown, depth = 0): unknown {
-  if (depth > limits.nesting) return undefined
-  if (Array.isArray(value)) return value.map((item) => withoutNulls(item, depth + 1))
-  if (!isFields(value)) return value
-  const present = Object.entries(value).filter(([, field]) => field !== null && field !== undefined)
-  return Object.fromEntries(present.map(([key, field]) => [key, withoutNulls(field, depth + 1)]))
-}
 
 const hasFewerItems = (kept: Fields, written: Fields): boolean =>
   Object.entries(kept).some(([key, items]) => {

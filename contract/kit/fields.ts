@@ -43,3 +43,12 @@ export const validItems = <Item>(parse: (item: unknown) => Item | ArkErrors): Ty
       .map((item) => parse(item))
       .filter((item): item is Item => !(item instanceof type.errors)),
   ) as never
+
+/** Models and clients write `null` for a field that they mean to leave out. */
+export function withoutNulls(value: unknown, depth = 0): unknown {
+  if (depth > limits.nesting) return undefined
+  if (Array.isArray(value)) return value.map((item) => withoutNulls(item, depth + 1))
+  if (!isFields(value)) return value
+  const present = Object.entries(value).filter(([, field]) => field !== null && field !== undefined)
+  return Object.fromEntries(present.map(([key, field]) => [key, withoutNulls(field, depth + 1)]))
+}

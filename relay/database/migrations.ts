@@ -24,8 +24,8 @@ export const migrations: Record<string, string> = {
 
   '002_referrals': `
     create table referrals (
-      install_id uuid primary key,
-      platform text not null,
+      install_id text primary key,
+      platform text,
       code text,
       created_at timestamptz not null default now()
     );`,

@@ -6,6 +6,6 @@ export type Tables = {
   sessions: { id: Generated<string>; user_id: string; expires_at: Date }
   sign_in_codes: { email_hash: string; code_hash: string; attempts: number; expires_at: Date }
   apple_nonces: { nonce_hash: string; expires_at: Date }
-  referrals: { install_id: string; platform: string; code: string | null; created_at: Generated<Date> }
+  referrals: { install_id: string; platform: string | null; code: string | null; created_at: Generated<Date> }
   rate_limits: { key: string; points: number; expire: number }
 }

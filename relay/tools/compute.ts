@@ -1,6 +1,7 @@
 import type { AskRequest } from '@va/contract/ask'
-import { joinLines } from '@va/contract/kit/fields'
+import { isFields, joinLines, mapItems } from '@va/contract/kit/fields'
 import type { Coverage } from '@va/contract/screen'
+import { type } from 'arktype'
 import type { CodeResult, RunCode } from './ports'
 import type { Outcome } from './toolDefinitions'
 import { toolLimits } from './toolLimits'
@@ -14,7 +15,7 @@ export async function compute(
   { records, signal }: Pick<AskRequest, 'records'> & { signal: AbortSignal },
 ): Promise<Outcome & Computed> {
   const { items = [], totals = [], omitted = 0 } = records?.status === 'included' ? records : {}
-  const globals = { records: items.map(withNumericAmount), totals: totals.map(withNumericAmount) }
+  const globals = { records: items.map(withNumericAmount), totals: mapItems(totals, withNumericAmount) }
   const {
     output: printed,
     value,
@@ -28,27 +29,37 @@ export async function compute(
   const coverage =
     omitted > 0 && read?.includes('records') ? { count: items.length, of: items.length + omitted } : undefined
   const mark = coverage && `Computed from only ${coverage.count} of ${coverage.of} records.`
-  const output = fit(joinLines(printed, typeof value === 'string' ? value : JSON.stringify(value)), mark)
+  // Working shows a failure after the output, within the same limit.
+  const room = toolLimits.outputBytes - (failure ? Buffer.byteLength(failure) + 1 : 0)
+  const output = fit(joinLines(printed, typeof value === 'string' ? value : JSON.stringify(value)), mark, room)
   return {
     content:
       joinLines(output, failure && `The code failed. ${failure}`) || 'The code printed nothing and had no last value.',
     step: { tool: 'run_code', code, output, ...(failure && { failure }) },
-    value,
+    value: failure ? undefined : asData(value, printed),
     coverage,
   }
 }
 
+const JsonObject = type('string.json.parse').to('object')
+
+/** An object that was printed or stringified looks the same to the model as a last value, so it names its fields too. */
+function asData(value: unknown, printed: string): unknown {
+  const parsed = JsonObject(value ?? printed)
+  return parsed instanceof type.errors ? value : parsed
+}
+
 /** Adding amounts that are strings would join their digits, and nothing would complain. */
-const withNumericAmount = <Item extends { amount?: string }>(item: Item): object =>
-  item.amount === undefined ? item : { ...item, amount: Number(item.amount) }
+const withNumericAmount = (item: unknown): unknown =>
+  isFields(item) && typeof item.amount === 'string' ? { ...item, amount: Number(item.amount) } : item
 
 const cutNotice = '[Output truncated]'
 
-/** Cuts `text`, between characters, so that it fits the limit with `mark` after it. */
-function fit(text: string, mark: string | undefined): string {
+/** Cuts `text`, between characters, so that it fits in `room` bytes with `mark` after it. */
+function fit(text: string, mark: string | undefined, room: number): string {
   const whole = joinLines(text, mark)
-  if (Buffer.byteLength(whole) <= toolLimits.outputBytes) return whole
+  if (Buffer.byteLength(whole) <= room) return whole
   const ending = `\n${joinLines(cutNotice, mark)}`
-  const { read } = new TextEncoder().encodeInto(text, new Uint8Array(toolLimits.outputBytes - ending.length))
+  const { read } = new TextEncoder().encodeInto(text, new Uint8Array(room - ending.length))
   return text.slice(0, read) + ending
 }

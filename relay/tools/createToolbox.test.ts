@@ -205,3 +205,12 @@ describe('forecast', () => {
     expect(toolbox.working().steps).toEqual([{ tool: 'forecast', place: 'Porto', failure }])
   })
 })
+
+test('a flood and the failure that ended it are 16 KB together', async () => {
+  const runCode = async () => ({ output: 'x'.repeat(20_000), failure: 'Stopped.' })
+  const toolbox = createToolbox({ runCode }, { locale: 'en' }, new AbortController().signal)
+  await toolbox.call('run_code', '{"code":"flood()"}')
+
+  expect(toolbox.working().codeOutput).toHaveLength(16 * 1024)
+  expect(toolbox.working().codeOutput).toMatch(/truncated]\nStopped\.$/)
+})

@@ -77,6 +77,17 @@ test('a bad, deep or oversized body gets a plain refusal and costs no ask', asyn
   expect(outcome(await relay.askAs(token, photoOf(sizes.photoBase64Bytes)))).toBe(200)
 })
 
+test('a client may send null for an optional field and shape its totals freely, but not name a day that never was', async () => {
+  const relay = await start()
+  const items = [{ kind: 'note', title: 'Gate', date: '2027-03-01', amount: null, category: null }]
+  const sharing = (totals: object) => ({ photo: null, records: { status: 'included', items, totals } })
+
+  for (const totals of [{ EUR: '9.00' }, [{ currency: 'EUR', total: '9.00' }]])
+    expect((await (await relay.ask(sharing(totals))).events()).at(-1)).toMatchObject({ type: 'done' })
+  expect(outcome(await relay.ask(sharing(['x'.repeat(sizes.totalsCharacters)])))).toBe(400)
+  expect(outcome(await relay.ask({ now: '2027-02-31T10:00:00Z' }))).toBe(400)
+})
+
 test('a stranger’s body and an oversized one are refused before a byte of them is sent', async () => {
   const relay = await start()
   async function announce(path: string, bytes: number, token = '') {

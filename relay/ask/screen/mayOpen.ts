@@ -1,5 +1,6 @@
 import { unescape } from 'node:querystring'
 import type { AskRequest, EarlierTurn } from '@va/contract/ask'
+import { isFields, mapItems, omit } from '@va/contract/kit/fields'
 import { parseLink } from '@va/contract/link'
 import { parseScreen } from '@va/contract/screen'
 import type { Working } from '@va/contract/working'
@@ -23,13 +24,22 @@ export function mayOpen(url: string, request: AskRequest, { sources, steps = [] 
   const queries = steps.flatMap((step) => (step.tool === 'search' ? step.query : [])).join(' ')
   const typedWords = wordsOf(typed)
   const modelWords = [...wordsOf(queries)].filter((word) => !typedWords.has(word))
-  return sources.some((source) => isSame(source.url)) && !echoes(url, modelWords, wordsOf(JSON.stringify(secrets)))
+  return (
+    sources.some((source) => isSame(source.url)) &&
+    !echoes(url, modelWords, wordsOf(JSON.stringify(ownValues(secrets))))
+  )
 }
 
 function privateData({ records, calendar, photo, history = [] }: AskRequest): unknown[] {
-  const shared = [...(records?.items ?? []), ...(records?.totals ?? []), ...(calendar?.events ?? [])]
-  return [...shared.map((each) => Object.values(each)), ...history.filter(isPrivate), ...(photo ? [''] : [])]
+  const shared = [...(records?.items ?? []), ...Object.entries(records?.totals ?? {}), ...(calendar?.events ?? [])]
+  return [...shared, ...history.filter(isPrivate), ...(photo ? [''] : [])]
 }
+
+/** Everyone's data says "spending", "EUR" and "2027", and so do many honest addresses. */
+const commonFields = ['kind', 'type', 'id', 'currency', 'date', 'month', 'start', 'end', 'from', 'to']
+
+const ownValues = (value: unknown): unknown =>
+  mapItems(isFields(value) ? Object.values(omit(value, ...commonFields)) : value, ownValues)
 
 const isPrivate = (turn: EarlierTurn): boolean =>
   turn.private === true || (parseScreen(turn.screen)?.components.some(holdsDeviceValues) ?? false)
