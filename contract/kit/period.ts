@@ -1,9 +1,14 @@
+import { type } from 'arktype'
 import { Day, isDay, monthRange, type DayRange } from '../day'
 import type { Fields } from './fields'
 
 export type Period = Partial<DayRange>
 
-export const periodProps = { 'from?': Day, 'to?': Day } as const
+/** Either end may be written as a month or a year. */
+export const periodProps = {
+  'from?': type('string').pipe((unit) => rangeOf(unit).from, Day),
+  'to?': type('string').pipe((unit) => rangeOf(unit).to, Day),
+} as const
 
 export const isInOrder = ({ from, to }: Period): boolean => !from || !to || from <= to
 

@@ -68,9 +68,13 @@ describe('a link', () => {
   })
 
   test('to a source that echoes a private word of the query is dropped', async () => {
-    const urls = [`${url}/marker`, `${url}/tips`]
+    const urls = [`${url}/marker`, `${url}/note-tips-2027`]
     const ui = urls.map((each) => ({ button: 'Open', url: each }))
-    const { components } = await show(ui, { query: 'MARKER tips', search: finding(...urls), request: { records } })
+    const { components } = await show(ui, {
+      query: 'MARKER note tips 2027',
+      search: finding(...urls),
+      request: { records },
+    })
     expect(components.map(({ props }) => props.payload)).toEqual([urls[1]])
   })
 })
@@ -132,6 +136,15 @@ describe('a field of a code result', () => {
     expect(last.dropped).toBe(1)
   })
 
+  test.each(['JSON.stringify({ pay: 9 })', 'console.log({ pay: 9 })'])('is found after %s', async (code) => {
+    expect((await show([{ card: 'Pay', value: '@pay' }], { code })).components[0].props.value).toBe('9')
+  })
+
+  test('is never taken from a run that failed', async () => {
+    const code = 'console.log({ pay: 9 }); null.x'
+    expect((await show([{ card: 'Pay', value: '@pay' }], { code })).components).toEqual([])
+  })
+
   test('is never shown by its name when no code ran, though a handle is', async () => {
     const { components } = await show(['@pay EUR', '@value', '@nasa'].map((value) => ({ card: 'A', value })))
     expect(components.map(({ props }) => props.value)).toEqual(['@nasa'])
@@ -148,3 +161,13 @@ test.each([{ when: '2027-02' }, { from: '2027-02-01', to: '2027-02-28' }])(
     )
   },
 )
+
+test('in the long form, spending may run between months, and the calendar between times', async () => {
+  const { components } = await show([
+    { type: 'card', props: { title: 'A', spending: { from: '2027', to: '2027-02' } } },
+    { type: 'agenda', props: { calendar: { from: '2027-01-01T00:00:00+01:00', to: '2027-02-28T23:59' } } },
+  ])
+  expect(components.map(({ props }) => props.spending ?? props.calendar)).toEqual(
+    Array(2).fill({ from: '2027-01-01', to: '2027-02-28' }),
+  )
+})

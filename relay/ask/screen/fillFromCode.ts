@@ -1,8 +1,8 @@
-import { isFields, mapItems, type Fields } from '@va/contract/kit/fields'
-import { limits } from '@va/contract/limits'
+import type { Fields } from '@va/contract/kit/fields'
 import type { KitComponent } from '@va/contract/screen'
 import type { WrittenComponent } from '@va/contract/shorthand'
 import type { Toolbox } from '../../tools/createToolbox'
+import { toCell, toRows, toSeries } from './computedShapes'
 
 type Filled = WrittenComponent & Pick<KitComponent, 'origin' | 'coverage'>
 
@@ -10,8 +10,8 @@ type Filled = WrittenComponent & Pick<KitComponent, 'origin' | 'coverage'>
 type Fillable = { prop: string; shape: (value: unknown, props: Fields, suffix: string) => unknown }
 
 const fillable: Partial<Record<WrittenComponent['type'], Fillable>> = {
-  chart: { prop: 'series', shape: (value) => mapItems(asList(value), toPoint) },
-  table: { prop: 'rows', shape: (value, { columns }) => mapItems(asList(value), (row) => toRow(row, columns)) },
+  chart: { prop: 'series', shape: toSeries },
+  table: { prop: 'rows', shape: (value, { columns }) => Array.isArray(columns) && toRows(value, columns) },
   card: {
     prop: 'value',
     shape: (value, _, unit) => (typeof value === 'object' ? [] : `${String(toCell(value))}${unit}`),
@@ -36,35 +36,4 @@ export function fillFromCode(written: WrittenComponent, toolbox: Toolbox): Fille
   const { value, ...coverage } = field
   const shaped = fill.shape(value, props, reference.slice(path.length))
   return { type, props: { ...props, [fill.prop]: shaped }, origin: 'code', ...coverage }
-}
-
-const asList = (value: unknown): unknown => (isFields(value) ? Object.entries(value) : value)
-
-/** Fifteen digits are all that a float holds, so this removes only noise, as in 0.30000000000000004. */
-const toCell = (value: unknown): unknown => {
-  if (typeof value === 'number') return Number.isInteger(value) ? value : Number(value.toPrecision(15))
-  return typeof value === 'boolean' ? String(value) : value
-}
-
-function toPoint(item: unknown): unknown {
-  const pair = toRow(item, ['label', 'value'])
-  if (!Array.isArray(pair) || pair.length !== 2) return undefined
-  const [label, value]: unknown[] = pair
-  // `toFixed` gives a string.
-  return { label, value: typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value }
-}
-
-const nameKey = (name: unknown): unknown =>
-  typeof name === 'string' ? name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '') : name
-
-/** An object's fields go to the columns of the same name, and the rest in order if as many of each are left. */
-function toRow(item: unknown, columns: unknown): unknown {
-  if (!isFields(item) || !Array.isArray(columns)) return mapItems(item, toCell)
-  const names = columns.slice(0, limits.columns).map(nameKey)
-  const fields = Object.entries(item).map(([key, value]) => ({ name: nameKey(key), value }))
-  const named = names.map((name) => fields.find((field) => field.name === name))
-  const spare = fields.filter((field) => !named.includes(field))
-  const unnamed = named.filter((field) => !field).length
-  if (unnamed > 0 && unnamed !== spare.length) return undefined
-  return named.map((field) => toCell((field ?? spare.shift())?.value))
 }
