@@ -166,6 +166,7 @@ test('a backup holds no session, consent or deleted conversation, and an unfinis
 
 test.each([
   ['a later version', rewritten('"version":1,"createdAt"', '"version":2,"madeAt"'), 'newer version'],
+  ['a changed date', rewritten('"version":1,"createdAt":"20', '"version":1,"createdAt":"54'), 'damaged'],
   ['a file that is cut short', sample.slice(0, -40), 'damaged'],
   ['another zip', zipSync({ 'letter.txt': strToU8('Hello') }), 'damaged'],
   ['a missing photo', zipSync(unzipSync(sample, { filter: ({ name }) => !name.includes('photo') })), 'damaged'],

@@ -10,6 +10,7 @@ export const Manifest = type({
   format: type.unit(backupFormat.format),
   version: 'number.integer > 0',
   createdAt: 'string.date',
+  createdAtChecksum: 'number',
   /** The CRC-32 of every other file. A zip has its own, but fflate does not check them. */
   checksums: 'Record<string, number>',
 })

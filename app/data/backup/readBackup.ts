@@ -22,7 +22,8 @@ export async function readBackup(file: PickedFile): Promise<Backup> {
   if (file.size > backupLimits.megabytes * 2 ** 20) throw new RefusedFile(refusals.tooLarge)
   const zip = await file.read()
   try {
-    const { createdAt, checksums } = readManifest(zip)
+    const { createdAt, createdAtChecksum, checksums } = readManifest(zip)
+    if (CRC32.str(createdAt) !== createdAtChecksum) throw new Error('The date is not as written')
     return { ...(await readItems(zip, checksums)), createdAt, zip }
   } catch (cause) {
     throw cause instanceof RefusedFile ? cause : new RefusedFile(refusals.damaged, { cause })

@@ -36,7 +36,12 @@ export function zipWriter(): ZipWriter {
     addJson,
     addImage: (name, bytes) => add(new ZipPassThrough(name), bytes),
     finish(createdAt) {
-      addJson(manifestName, { ...backupFormat, createdAt, checksums: Object.fromEntries(checksums) } satisfies Manifest)
+      addJson(manifestName, {
+        ...backupFormat,
+        createdAt,
+        createdAtChecksum: CRC32.str(createdAt),
+        checksums: Object.fromEntries(checksums),
+      } satisfies Manifest)
       zip.end()
       return joinBytes(chunks)
     },
