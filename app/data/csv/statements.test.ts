@@ -270,6 +270,10 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
     'Date, Title, Amount\n2026-03-02, "Ann, Ben", "-1,50 €"',
     { found: '1 for 1.50 EUR', first: '2026-03-02 Ann, Ben' },
   ],
+  'spaces after the commas, except before quotes': [
+    'Date, Account, Title, Amount\n2026-03-02, 12345, Tea,"-1,50 €"',
+    { found: '1 for 1.50 EUR' },
+  ],
   'mixed line ends': [
     'Date,Title,Cost\r\n2026-03-02,Tea,"€1"\r\n2026-03-03,Bus,€2\n2026-03-04,Jam,€3',
     { found: '3 for 6.00 EUR' },
