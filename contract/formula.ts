@@ -13,7 +13,13 @@ const clean = (x: number): number => Number(x.toPrecision(15))
 export const round = (x: number, places = 0): number =>
   (Math.sign(x) * Math.round(clean(Math.abs(x) * 10 ** places))) / 10 ** places
 
-const subtract = (a: number, b: number): number => (clean(a) === clean(b) ? 0 : a - b)
+/** A difference inherits the noise of its larger term, which would make `floor((10.1 - 10) * 10)` zero. */
+function subtract(a: number, b: number): number {
+  if (clean(a) === clean(b)) return 0
+  const larger = Math.max(Math.abs(a), Math.abs(b))
+  const tidy = round(a - b, 12 - Math.floor(Math.log10(larger)))
+  return Math.abs(tidy - (a - b)) <= larger * Number.EPSILON ? tidy : a - b
+}
 
 const operators = new Map<string, (a: number, b: number) => number>([
   ['+', (a, b) => subtract(a, -b)],
