@@ -1,7 +1,7 @@
 import { type } from 'arktype'
 import { parseFormula, round } from '../formula'
-import { formatAmount, parseCurrency, plainAmount, toAmount } from '../money'
-import { formatChartValue } from './chart'
+import { parseCurrency, plainAmount, toAmount } from '../money'
+import { formatChartValue, isCurrencySign } from './chart'
 import { defineComponent } from './defineComponent'
 import { Cell, Figure, isFields, joinLines, mapItems, nameTuples, Words } from './fields'
 
@@ -54,18 +54,14 @@ export function calculate(
 /** Money to its smallest coin. Other results keep two decimals or four digits, whichever says more. */
 export function formatResult(value: number, unit = ''): string {
   if (!Number.isFinite(value)) return '–'
-  const size = Math.abs(value)
-  if (size >= 1e13 || (size > 0 && size < 1e-7)) return `${Number(value.toPrecision(4)).toExponential()} ${unit}`.trim()
-
-  const inCoins = (currency: string): string => {
-    const places = plainAmount(toAmount(0), currency).includes('.') ? 2 : 0
-    return formatAmount(toAmount(round(round(value, places) * 100)), currency)
-  }
   // The case matters: "cup" is a measure, and "CUP" a peso.
-  if (parseCurrency(unit) === unit) return inCoins(unit)
-  if (/^[$€£]$/.test(unit)) return inCoins('USD').replace(/(\d.*) USD/, (_, digits) => unit + digits)
-  const places = size === 0 ? 0 : Math.max(2, 3 - Math.floor(Math.log10(size)))
-  return formatChartValue(round(value, places) || 0, { unit })
+  const isCurrency = parseCurrency(unit) === unit
+  const places = isCurrency && !plainAmount(toAmount(0), unit).includes('.') ? 0 : 2
+  const size = Math.abs(value)
+  if (size < 1e15 && (isCurrency || isCurrencySign(unit) || size >= 10))
+    return formatChartValue(round(value, places) || 0, { unit })
+  const [digits, exponent] = value.toExponential().split('e')
+  return formatChartValue(Number(`${round(Number(digits), 3)}e${exponent}`), { unit })
 }
 
 /** An input is shown as it is, since rounding it would misstate what the results come from. */

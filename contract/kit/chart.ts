@@ -20,12 +20,29 @@ const Props = type({
 
 const figures = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 })
 
-/** A value in full, with its unit. Money is written as it is everywhere else, unless that would round it. */
-export function formatChartValue(value: number, { unit }: { unit?: string }): string {
+export const isCurrencySign = (unit: string): boolean => /^[$€£₹¥₩]$/.test(unit)
+
+/** Nobody can count twenty zeros, so such a number is written as `5.97 × 10²⁴`. */
+function formatNumber(value: number): string {
+  const [digits, exponent = ''] = value.toExponential().split(/e\+?/)
+  if (Number(exponent) < 15 && Number(exponent) > -8) return figures.format(value)
+  return `${digits} × 10${[...exponent].map((digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)] ?? '⁻').join('')}`
+}
+
+/**
+ * A value in full, with its unit. Money is written as it is everywhere else, unless that would round it.
+ * `inHundredths` gives any other value two decimals too.
+ */
+export function formatChartValue(value: number, { unit = '' }: { unit?: string }, inHundredths = false): string {
   const hundredths = Math.round(value * 100)
   const isExact = Number.isSafeInteger(hundredths) && hundredths / 100 === value
-  if (unit && parseCurrency(unit) === unit && isExact) return formatAmount(toAmount(hundredths), unit)
-  return `${figures.format(value)}${unit && unit !== '%' ? ' ' : ''}${unit ?? ''}`
+  if (isExact && parseCurrency(unit) === unit) return formatAmount(toAmount(hundredths), unit)
+  const number =
+    isExact && (inHundredths || isCurrencySign(unit))
+      ? formatAmount(toAmount(hundredths), /[¥₩]/.test(unit) ? 'JPY' : 'USD').replace(/ .*/, '')
+      : formatNumber(value)
+  if (isCurrencySign(unit)) return number.replace(/\d/, (digit) => unit + digit)
+  return `${number}${unit && unit !== '%' ? ' ' : ''}${unit}`
 }
 
 export const chart = defineComponent({

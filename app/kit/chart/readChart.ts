@@ -36,13 +36,15 @@ export function readChart(props: PropsOf<'chart'>, coverage?: Coverage): Chart {
   const { series, spending } = props
   const patterns = spending?.by && spending.by !== 'category' ? periodNames[spending.by] : undefined
   const isOneYear = series[0]?.label.slice(0, 4) === series.at(-1)?.label.slice(0, 4)
+  // Beside 388.42 and 341.07, 402.9 looks like a slip.
+  const inHundredths = series.filter(({ value }) => /\.\d\d$/.test(String(value))).length * 2 > series.length
   return {
     series,
     total: spending && coverage?.total !== undefined ? coverage.total / 100 : sumOf(series),
     totalName: totalNameOf(coverage),
     nameOf: (point) => nameIn(patterns?.full, point),
     axisNameOf: (point) => nameIn(isOneYear || series.length <= 12 ? patterns?.short : patterns?.withYear, point),
-    format: (value) => formatChartValue(value, props),
+    format: (value) => formatChartValue(value, props, inHundredths),
   }
 }
 
