@@ -16,7 +16,7 @@ export type Quantity = {
 }
 
 const quantity = new RegExp(
-  String.raw`(?<!${digit}[.,/]?|#|${letter}(?<! x))(${numberPattern})(?:(${rangePattern})(${numberPattern}))?`,
+  String.raw`(?<!${digit}[.,/:]?|#|${letter}(?<! x))(${numberPattern})(?:(${rangePattern})(${numberPattern}))?`,
   'gi',
 )
 /** How many characters on either side can decide what a number is. */
@@ -26,12 +26,16 @@ const vessel = /\b(?:pans?|tins?|dish(?:es)?|trays?|skillets?|springform|mou?lds
 const vesselSize =
   /^[\s-]?\S+ (?:(?!(?:of|in|into|to|the|a|on|onto|over) )[a-z-]+ ){0,2}(?:\w*pan|tin|can|jar|dish|pot|bowl|mou?ld|ramekin|measure|oven)(?:e?s)?\b/i
 const pack =
-  /^ ?(?:[x×](?![a-z])|\(?\d)|^ (?:\w+ )?(?:can|tin|jar|pack(?:et|age)?|box|bag|bottle|carton|block|sachet|dose|lata|boîte)(?:e?s|n)?\b/i
+  /^ ?(?:[x×](?![a-z])|\(?\d)|^ (?:\w+ )?(?:can|tin|jar|pack(?:et|age)?|box|bag|bottle|carton|block|sachet|envelope|tub|pot|bar|dose|becher|pck|päckchen|lata|boîte)(?:e?s|n)?\b/i
 const sizedPack = /^ ?\S+ (?:can|tin|jar|pack(?:et|age)?|box|bag|bottle|carton|block)\b/i
 const spelledAmount =
   /^(?:(?:zest|juice)[a-z ]{0,12} of )?(?:an?|one|two|three|four|five|six|eight|ten|half) (?!little|few|bit)/i
 const eachAfter = /^(?:(?! and | then )[^,.;)])*\b(?:each|per|apiece|at a time)\b/i
 const eachBefore = /(?:\b(?:each|every|per|je)\b|à)[^,.;]*$/i
+const pieces = '(?:balls?|portions?|pieces?|patt(?:y|ies)|scoops?|mounds?)'
+const pieceAfter = new RegExp(String.raw`^ ?\S+ (?:${pieces}|(?:of )?(?:the )?(?:batter|dough|mixture|filling))\b`, 'i')
+const pieceBefore = new RegExp(String.raw`\b${pieces},? (?:of |weighing |\()?(?:about )?$`, 'i')
+const heatBefore = /\b(?:oven|ofen|fan|umluft|gas|mark|thermostat|stufe|at|bei|to):? $/i
 const introducesCount = /(?:\b(?:of|from|plus|and|or|von|de|di)|[+:,–]|さじ|カップ) ?$/i
 const isAside = /\((?:about|approx\.?|around|roughly|ca\.|~)? ?$/i
 const isOpening = /^[\s•*~≈-]*(?:about|approx\.?|approximately|around|roughly|up to|scant|ca\.|etwa|environ)? ?$/i
@@ -45,9 +49,14 @@ function candidates(line: string): Quantity[] {
     })
     .filter(({ from, to = from }) => [from, to].every((end) => readNumber(end) > 0 && readNumber(end) < Infinity))
     .filter(({ after }) => !units.fixed.test(after) && !startsWithTimeUnit(after))
+    .filter((each) => !isHeat(each))
 }
 
 const isMeasure = ({ after }: Quantity): boolean => units.measure.test(after)
+/** "2 C flour" is cups, and "180C" is not. */
+const isHeat = (each: Quantity): boolean =>
+  (/^ ?C\b/.test(each.after) && readNumber(each.from) >= 20) ||
+  (heatBefore.test(each.before) && !isMeasure(each) && !units.food.test(each.after) && !isOpening.test(each.before))
 const isPerPiece = ({ before, after }: Quantity): boolean => eachAfter.test(after) || eachBefore.test(before)
 const isSize = ({ before, after }: Quantity): boolean =>
   units.length.test(after) || /^-\p{L}/u.test(after) || /\d ?[x×] ?$/.test(before)
@@ -64,9 +73,11 @@ export function isCountedWhole(line: string): boolean {
 export function findQuantities(line: string, kind: LineKind): Quantity[] {
   const amounts = candidates(line).filter((each) => !isSize(each))
   if (kind === 'step')
-    return amounts.filter((each) => isMeasure(each) && !isPerPiece(each) && !vesselSize.test(each.after))
+    return amounts
+      .filter((each) => (isMeasure(each) && !vesselSize.test(each.after)) || units.food.test(each.after))
+      .filter((each) => !isPerPiece(each) && !pieceAfter.test(each.after) && !pieceBefore.test(each.before))
 
-  const endsLine = ({ after }: Quantity): boolean => /^[^\p{Ll}\p{Lu}\s]{0,3}$/u.test(after)
+  const endsLine = ({ after }: Quantity): boolean => /^ ?(?:[^\p{Ll}\p{Lu}\s]{0,3}|large|medium|small)$/u.test(after)
   const isAmount = (each: Quantity): boolean =>
     isMeasure(each) || introducesCount.test(each.before) || isAside.test(each.before)
   const first = amounts.find(

@@ -17,7 +17,12 @@ test.each([
   ['10分煮る', [10]],
   ['اتركه ٢٠ دقيقة', [20]],
   ['Add a second layer, 2 hot peppers, 3 minced cloves and 4 slices.', []],
-  ['Leave for thirty-five minutes or 9999 hours.', []],
+  ['Boil for 6:30 minutes, or 2 min 30.', [6.5, 2.5]],
+  ['Bake 1h 5m, then forty five minutes.', [65, 45]],
+  ['Cook for between 8 and 10 minutes, then 3 additional minutes.', [8, 3]],
+  ['Rest for three quarters of an hour.', [45]],
+  ['3分の1を1時間半煮込む', [90]],
+  ['Leave for thirty-two minutes, sixty five minutes or 9999 hours.', []],
 ])('"%s" offers timers of %j minutes', (step, minutes) => {
   expect(findTimes(step).map((seconds) => seconds / 60)).toEqual(minutes)
 })

@@ -9,7 +9,7 @@ export const digit = '[0-9٠-٩۰-۹०-९０-９]'
 export const letter = '[a-zà-öø-žа-я]'
 
 const vulgar = '[¼-¾⅐-⅞]'
-const mixed = raw`(?:${digit}{1,4}(?:\s|-| and |(?=${vulgar})))?(?:${vulgar}|${digit}{1,2}[/⁄]${digit}{1,2})`
+const mixed = raw`(?:${digit}{1,4}(?:\s|-| and |と|(?=${vulgar})))?(?:${vulgar}|${digit}{1,2}[/⁄]${digit}{1,2})`
 // "2 400 g tins" are two numbers, so a plain space groups thousands only where they cannot be.
 const spaced = raw`\d{1,3}(?:[\u00A0\u202F]\d{3}| 0\d\d(?= ?(?:g|ml)\b)| \d{3}(?= ?(?:g|ml) d[e'’]))`
 const decimal = raw`${digit}{1,9}(?:[.,]${digit}{1,6})?|\.\d{1,6}`
@@ -24,7 +24,7 @@ export const rangePattern = raw`(?: ?[-–—~〜～] ?| (?:to|or|bis|à|a|ou|o)
 export function readNumber(written: string, isSmallUnit = false): number {
   const grouping = isSmallUnit ? /^([1-9]\d{0,2})[\s.,](\d{3})$/ : /^([1-9]\d{0,2})\s(\d{3})$/
   const plain = written.replace(grouping, '$1$2').replace(',', '.')
-  return numericQuantity(plain.replace(/ and |[\s-]/, ' '), { round: false })
+  return numericQuantity(plain.replace(/ and |[\sと-]/, ' '), { round: false })
 }
 
 export type Notation = { fractions: 'none' | 'slash' | 'vulgar'; decimalMark: string }

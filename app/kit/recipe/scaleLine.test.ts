@@ -61,6 +61,11 @@ test.each([
   ['500 g 00 flour', 2, '1000 g 00 flour'],
   ['500 g Mehl Type 405', 2, '1000 g Mehl Type 405'],
   ['1 tsp Chinese 5 spice', 2, '2 tsp Chinese 5 spice'],
+  ['砂糖 大さじ1と1/2', 2, '砂糖 大さじ3'],
+  ['鸡蛋 3 个', 2, '鸡蛋 6 个'],
+  ['Eggs 3 large', 2, 'Eggs 6 large'],
+  ['Up to 3 leeks', 2, 'Up to 6 leeks'],
+  ['1 Becher Sahne (200 g)', 2, '2 Becher Sahne (200 g)'],
   ['卵 2個', 2, '卵 4個'],
   ['醤油 大さじ2', 2, '醤油 大さじ4'],
   ['٢ كوب أرز', 2, '4 كوب أرز'],
@@ -82,6 +87,9 @@ test.each([
   '5-spice powder',
   'Mehl Type 405',
   'Vitamin B12',
+  'Oven: 180C',
+  'Gas mark 4',
+  'Water, 2:1 to rice',
   '1/0 cup',
 ])('the ingredient "%s" stays as it is', (line) => {
   expect(scale(line, 2)).toBe(line)
@@ -92,7 +100,12 @@ test('a step scales its measures, and nothing else', () => {
     'Add 400 ml of the stock and 3 tsp salt; simmer for 20 minutes.',
   )
   expect(scale('Heat 2 tbsp oil in a pan.', 2, 'step')).toBe('Heat 4 tbsp oil in a pan.')
+  expect(scale('Add 2 eggs and 100 g sugar.', 2, 'step')).toBe('Add 4 eggs and 200 g sugar.')
   for (const step of [
+    'Divide into 12 balls of 50 g.',
+    'Drop 2 tbsp portions on the tray.',
+    'Pour 60 ml of the batter into the pan.',
+    'Crack 1 egg into each hollow.',
     'Bake at 180 °C (350F, gas 4) for 20 minutes.',
     'Line a 20 cm tin or a 900 g loaf tin.',
     'Butter a 2 litre baking dish.',

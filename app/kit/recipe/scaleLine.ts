@@ -1,6 +1,6 @@
 import { findQuantities, isCountedWhole, type LineKind, type Quantity } from './findQuantities'
 import { readNumber, writeNumber, type Notation } from './numbers'
-import { units } from './units'
+import { foodKinds, foods, units } from './units'
 
 export type Scaling = { factor: number; decimalMark: string }
 
@@ -8,11 +8,10 @@ export type Scaling = { factor: number; decimalMark: string }
 export type ScaledLine = string[]
 
 const portions = 'cup|teaspoon|tablespoon|ounce|pound|pint|litre|liter|stick|clove|slice|sprig|stalk|can|tin|jar'
-const foods = 'egg|yolk|white|onion|shallot|carrot|pepper|lemon|lime|orange|apple|banana|avocado|fillet|breast|thigh'
 // The lime in "1 lime leaf" is not what is counted.
 const endsPhrase = String.raw`(?=(?:e?s)?(?:$|[,)]| \(| (?:plus|or|and) ))`
 const noun = new RegExp(
-  String.raw`^((?: (?:large|medium|small|ripe|red|green|white|bell|garlic|chicken|egg))* )(?:(${portions}|(?:${foods})${endsPhrase})s?|(pinch|bunch|(?:tomato|potato)${endsPhrase})(?:es)?)\b`,
+  String.raw`^((?: (?:${foodKinds}))* )(?:(${portions}|(?:${foods})${endsPhrase})s?|(pinch|bunch|(?:tomato|potato)${endsPhrase})(?:es)?)\b`,
 )
 
 /** "1 eggs" reads as a mistake, so the commonest English nouns follow their number. */
