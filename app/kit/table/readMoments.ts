@@ -43,7 +43,11 @@ function secondsOf(cell: string): number | undefined {
 /** A number for each cell that holds a date, a time or both, which grows with time. */
 export function readMoments(cells: string[], locale: string): (number | undefined)[] {
   const readDigits = digitsReader(cells, locale)
+  // Beside 1:05:30, 59:10 is minutes and seconds.
+  const hasHours = cells.some((cell) => /^\d\d?:\d\d:\d\d/.test(cell))
   return cells.map((cell) => {
+    if (hasHours && /^\d\d?:\d\d(\.\d+)?$/.test(cell))
+      return secondsOf(cell.replace(/^\d+/, (minutes) => `0:${minutes.padStart(2, '0')}`))
     const date = readIso(cell) ?? readDigits(cell) ?? readWords(cell)
     if (!date) return /^\d\d?(:| ?[ap]m)/i.test(cell) ? secondsOf(cell) : undefined
     return date.reduce((sum, part) => sum * 100 + part) * 100_000 + (secondsOf(cell) ?? 0)
