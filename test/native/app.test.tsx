@@ -11,7 +11,7 @@ const model = outside.fakeProvider()
 let relay: TestRelay
 
 beforeAll(async () => {
-  relay = await outside.startRelay({ primary: model, forecast: outside.sampleForecast() })
+  relay = await outside.startRelay({ primary: model, forecast: outside.sampleForecast(), suggestions: ['Try me'] })
 })
 afterAll(() => relay.close())
 beforeEach(() => start(relay))

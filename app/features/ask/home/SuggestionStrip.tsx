@@ -15,7 +15,6 @@ export function SuggestionStrip(): ReactElement | null {
   return (
     // In a browser the list's header is no flex box, so the column needs one to be centred in.
     <View>
-      {' '}
       <View style={[layout.column, styles.strip]}>
         <RelayNotice />
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
