@@ -1,5 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
-import { StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native'
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import {
+  StyleSheet,
+  type NativeTouchEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native'
 import { MotionPressable, transition, useReduceMotion } from './motion'
 
 export type PressProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
@@ -12,6 +19,9 @@ export type PressProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> 
 }
 
 type KeyEvent = { key: string; preventDefault: () => void }
+type PressEvent = { timeStamp?: number; nativeEvent?: NativeTouchEvent & { detail?: number } }
+
+const slowestDoubleClickMs = 1000
 
 /** Anything that can be pressed. */
 export function Press({
@@ -26,6 +36,14 @@ export function Press({
 }: PressProps): ReactElement {
   const [isPressed, setPressed] = useState(false)
   const isStill = useReduceMotion()
+  const pressedAt = useRef(-Infinity)
+  // When a click changes the screen, the second half of a double click lands on whatever is there now.
+  const press = ({ nativeEvent, timeStamp = 0 }: PressEvent = {}): void => {
+    const clicks = nativeEvent?.detail ?? 1
+    if (clicks > 1 && timeStamp - pressedAt.current > slowestDoubleClickMs) return
+    pressedAt.current = timeStamp
+    onPress?.()
+  }
   // A browser presses only buttons with the space bar.
   const onKeyDown = (event: KeyEvent): void => {
     if (event.key !== ' ' || disabled) return
@@ -37,7 +55,7 @@ export function Press({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && press}
       onPressIn={(event) => {
         setPressed(true)
         onPressIn?.(event)

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import type { PropsWithChildren, ReactElement } from 'react'
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from './Appear'
@@ -36,10 +36,23 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             </View>
             <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
           </Appear>
+          <DoubleTapGuard />
         </View>
       </AboveKeyboard>
     </Modal>
   )
+}
+
+const doubleTapMs = 400
+
+/** Takes the second tap of the double tap that opened the sheet, which could otherwise confirm a deletion. */
+function DoubleTapGuard(): ReactElement | null {
+  const [isOver, setOver] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setOver(true), doubleTapMs)
+    return () => clearTimeout(timer)
+  }, [])
+  return isOver ? null : <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expectAccessible } from './support/expectAccessible'
+import { doubleClick } from './support/doubleClick'
 import { expect, test } from './support/test'
 
 /** The names of the browser's stored files that hold this text. */
@@ -61,7 +62,7 @@ test('deleted conversations leave the files, and an account goes from the relay 
   await app.goTo('Settings')
   expect(await filesHolding(page, 'quokkas')).not.toEqual([])
 
-  await app.button('Delete conversations').click()
+  await doubleClick(app.button('Delete conversations'), app.button('Delete'))
   await expect(page.getByRole('dialog')).toContainText('1 conversation,')
   await app.button('Delete').click()
   await expect(page.getByText('Conversations deleted')).toBeVisible()
