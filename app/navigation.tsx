@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import type { ReactElement } from 'react'
+import type { PropsWithChildren, ReactElement } from 'react'
 import { AnswerScreen } from './features/ask/AnswerScreen'
 import { AskProvider } from './features/ask/AskProvider'
 import { HomeScreen } from './features/ask/HomeScreen'
@@ -18,17 +18,21 @@ import { SignInScreen } from './features/signIn/SignInScreen'
 import { linking } from './linking'
 import type { Routes, TabRoutes } from './routes'
 import { TabBar } from './TabBar'
+import { InFront } from './ui/InFront'
 import { useColors, useIsDark } from './ui/theme'
 import { useIsWide } from './ui/useIsWide'
 
 const Stack = createNativeStackNavigator<Routes>()
 const Tab = createBottomTabNavigator<TabRoutes>()
 
+const screenLayout = ({ children }: PropsWithChildren): ReactElement => <InFront>{children}</InFront>
+
 function Tabs(): ReactElement {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom'
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false, tabBarPosition }}
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -50,7 +54,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <AskProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
           <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />

@@ -5,6 +5,9 @@ import { space } from './theme'
 
 export { KeyboardProvider } from 'react-native-keyboard-controller'
 
+/** Whether there are real keys, so that focusing a field covers nothing. */
+export const hasKeys = (): boolean => false
+
 /** Fills its parent, and shrinks so that its bottom edge stays above the keyboard. */
 export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
   return (

@@ -5,6 +5,8 @@ import { View } from 'react-native'
 export { Fragment as KeyboardProvider } from 'react'
 export { ScrollView as FormScroll } from 'react-native'
 
+export const hasKeys = (): boolean => matchMedia('(pointer: fine)').matches
+
 export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
   return <View style={{ flex: 1 }}>{children}</View>
 }

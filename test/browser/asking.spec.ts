@@ -20,6 +20,7 @@ test('an answer builds itself in place, and a thread outlasts failures and resta
     await app.button('Send').dblclick()
     const text = page.getByTestId('kit-text')
     await expect(text).toHaveText('High water')
+    await expect(page.getByLabel('Question')).toBeFocused()
     const drawn = (await text.elementHandle())!
     const { y } = (await drawn.boundingBox())!
     words.open()

@@ -12,7 +12,7 @@ export function driveApp(page: Page, relay: Pick<TestRelay, 'url' | 'inbox'>) {
   const field = (name: string) => page.getByRole('textbox', { name, exact: true })
   const toggle = (name: Choice) => page.getByRole('switch', { name, exact: true })
   const tab = (name: string) => page.getByRole('tab', { name, exact: true })
-  /** The screen in front. Those behind it stay in the document. */
+  /** The screen in front, without its sheets and toasts. */
   const screen = page.getByRole('main')
 
   /** The body of every ask that has left the browser. */

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import { useStores } from '../../../context'
 import { emptyDraft, homePlace } from '../../../data/threads/openDrafts'
 import { IconButton } from '../../../ui/Button'
+import { hasKeys } from '../../../ui/keyboard'
 import { layout } from '../../../ui/Page'
 import { useTextScale } from '../../../ui/textScale'
 import { floating, radius, size, space, themedStyles } from '../../../ui/theme'
@@ -67,6 +68,8 @@ export function AskBar({ threadId, isAnswering, fieldRef }: Props): ReactElement
         )}
         <QuestionField
           ref={fieldRef}
+          // Whoever has just asked from Home can go on typing.
+          autoFocus={isAnswering && hasKeys()}
           value={draft.text}
           placeholder={placeholder}
           style={isStacked ? styles.above : styles.beside}
