@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from './Appear'
@@ -16,6 +17,9 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const isWide = useIsWide()
+  const screen = use(NavigationContext)
+  // A browser's Back and Forward change the screen under a sheet.
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <AboveKeyboard>

@@ -66,6 +66,12 @@ test('deleted conversations leave the files, and an account goes from the relay 
   await app.goTo('Settings')
   expect(await filesHolding(page, 'quokkas')).not.toEqual([])
 
+  await app.button('Delete account').click()
+  await page.goBack()
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await page.goForward()
+  await expect(app.button('Delete account')).toBeInViewport()
+
   await doubleClick(app.button('Delete conversations'), app.button('Delete'))
   await expect(page.getByRole('dialog')).toContainText('1 conversation,')
   await app.button('Delete').click()

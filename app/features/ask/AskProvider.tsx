@@ -31,6 +31,7 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   const [withPhoto, setWithPhoto] = useState<Question>()
 
   useEffect(() => live.watch(), [live])
+  useEffect(() => navigator.addListener('state', () => setWithPhoto(undefined)), [navigator])
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && live.wake())
     return () => subscription.remove()
