@@ -113,6 +113,8 @@ test('a long question with a photo outlasts the prompt, a 401 and a restart', as
   await attach()
   await app.ask(question)
   await app.button('Allow').click()
+  await app.field('Email').waitFor()
+  await expect(page).toHaveURL(/thread/)
   await app.signIn(email)
   await expect(app.field('Question')).toHaveValue(question)
   await expect(page).toHaveURL(/thread/)
