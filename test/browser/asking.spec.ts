@@ -16,6 +16,8 @@ test('an answer builds itself in place, and a thread outlasts failures and resta
   await expect(app.screen.getByText('Ask anything — the answer comes back as a screen.')).toBeVisible()
 
   await test.step('streaming', async () => {
+    await app.field('Question').fill('まんちょう')
+    await app.field('Question').dispatchEvent('keydown', { key: 'Enter', keyCode: 229 })
     await app.field('Question').fill('When is high tide?')
     await app.button('Send').dblclick()
     const text = page.getByTestId('kit-text')

@@ -4,7 +4,10 @@ import { textStyles } from '../../../ui/Text'
 import { size, space, themedStyles, useColors } from '../../../ui/theme'
 
 type Props = TextInputProps & { onSubmit: () => void; ref?: Ref<TextInput> }
-type Key = { key: string; shiftKey?: boolean; isComposing?: boolean }
+type Key = { key: string; shiftKey?: boolean; isComposing?: boolean; keyCode?: number }
+
+/** Safari ends a composition before it reports the Enter that ended it, which then has only this code to show. */
+const inputMethodKey = 229
 
 /** Grows with its text. In a browser, Enter sends and Shift+Enter starts a line. */
 export function QuestionField({ onSubmit, style, ...input }: Props): ReactElement {
@@ -12,8 +15,8 @@ export function QuestionField({ onSubmit, style, ...input }: Props): ReactElemen
   const colors = useColors()
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing }: Key = event.nativeEvent
-    if (Platform.OS !== 'web' || key !== 'Enter' || shiftKey || isComposing) return
+    const { key, shiftKey, isComposing, keyCode }: Key = event.nativeEvent
+    if (Platform.OS !== 'web' || key !== 'Enter' || shiftKey || isComposing || keyCode === inputMethodKey) return
     event.preventDefault()
     onSubmit()
   }
