@@ -23,6 +23,7 @@ export type RelayClient = {
 }
 
 const patienceMs = 20_000
+const portalStatus = 511
 const Refusal = type({ error: type.enumerated(...(Object.keys(refusalStatus) as RefusalCode[])) })
 
 export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' | 'fetch'>): RelayClient {
@@ -81,5 +82,5 @@ async function failureOf(response: Response): Promise<RelayFailure> {
   if (Refusal.allows(body) && refusalStatus[body.error] === response.status)
     return LimitName.allows(limit) ? limit : body.error
   if (response.status === refusalStatus.too_large) return 'too_large'
-  return response.status >= 500 ? 'internal' : 'network'
+  return response.status >= 500 && response.status !== portalStatus ? 'internal' : 'network'
 }

@@ -81,6 +81,7 @@ test.each([
 test.each([
   ['network', new Response('<h1>Hotel Wi-Fi</h1>', { headers: { 'content-type': 'text/html' } })],
   ['network', new Response('A proxy wants a password', { status: 401 })],
+  ['network', new Response('Log in to the Wi-Fi', { status: 511 })],
   ['too_large', new Response('<h1>413</h1>', { status: 413 })],
   ['asks_per_day', Response.json({ error: 'rate_limited' }, { status: 429, headers: { 'x-limit': 'asks_per_day' } })],
   ['unauthorized', Response.json({ error: 'unauthorized' }, { status: 401 })],
