@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off'
 import { useEffect, useRef, type ReactElement } from 'react'
-import { View, type TextInput } from 'react-native'
+import { StyleSheet, View, type TextInput } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSession } from '../../context'
 import { isInFlight } from '../../data/threads/turn'
@@ -63,8 +63,10 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
         />
       ) : (
         <AboveKeyboard>
-          <TurnList ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
-          {inFlight && <StepBar turnId={inFlight.id} />}
+          <View style={styles.turns}>
+            <TurnList ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
+            {inFlight && <StepBar turnId={inFlight.id} />}
+          </View>
           <AskBar threadId={threadId} isAnswering={inFlight !== undefined} fieldRef={field} />
         </AboveKeyboard>
       )}
@@ -73,3 +75,5 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
     </Page>
   )
 }
+
+const styles = StyleSheet.create({ turns: { flex: 1 } })

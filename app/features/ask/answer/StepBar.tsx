@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '../../../ui/Button'
 import { layout } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
-import { space, useColors } from '../../../ui/theme'
+import { space, themedStyles, useColors } from '../../../ui/theme'
 import { useAsk } from '../askContext'
 import type { Progress } from '../turn/progress'
 
@@ -21,6 +21,7 @@ const describe = ({ step, title, slots }: Progress): string =>
 
 /** What is happening, and Cancel. It sits on the ask bar, where a growing answer cannot push it away. */
 export function StepBar({ turnId }: { turnId: string }): ReactElement | null {
+  const styles = useStyles()
   const colors = useColors()
   const { live } = useAsk()
   const step = useStore(live, (all) => {
@@ -39,8 +40,16 @@ export function StepBar({ turnId }: { turnId: string }): ReactElement | null {
   )
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+const useStyles = themedStyles((colors) => ({
+  // It lies over the list, whose content would shift if the list grew as the answer ended.
+  bar: {
+    position: 'absolute',
+    bottom: 0,
+    backgroundColor: colors.page,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
   spinner: { marginStart: space.m },
   step: { flex: 1 },
-})
+}))
