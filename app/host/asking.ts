@@ -1,6 +1,7 @@
 import type { ScreenSpec } from '@va/contract/screen'
 import { createContext } from 'react'
 import { useProvided } from '../context'
+import type { Offer } from '../data/threads/openDrafts'
 import type { Reads } from '../data/threads/reads'
 
 /** The screen that a button is on, and what the model could read when it wrote it. */
@@ -11,7 +12,7 @@ export type Asking = {
   /** Starts a thread with a question that a model wrote, if consent still allows. */
   ask: (question: string, from?: AskedFrom) => void
   /** Puts words in Home's ask bar, for the user to finish. */
-  draft: (text: string) => void
+  draft: (offer: Offer) => void
 }
 
 export const AskingContext = createContext<Asking | undefined>(undefined)

@@ -3,9 +3,13 @@ import { isNotNull } from 'drizzle-orm'
 import type { Files } from '../../ports'
 import type { Database } from '../database'
 import { openPreference, type Preference } from '../preference'
+import type { Reads } from './reads'
 import { turns } from './tables'
 
-export type Draft = { text: string; photo: string | null }
+/** Words that a tap put in the ask bar, and the private sources that they may have come from. */
+export type Offer = { words: string; reads?: Reads }
+
+export type Draft = { text: string; photo: string | null; offer?: Offer }
 export const emptyDraft: Draft = { text: '', photo: null }
 
 /** The place of Home's draft. Any other place is a thread's id. */

@@ -4,7 +4,8 @@ import MessageSquareOff from 'lucide-react-native/icons/message-square-off'
 import { useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useSession } from '../../context'
+import { useSession, useStores } from '../../context'
+import type { Offer } from '../../data/threads/openDrafts'
 import { isInFlight } from '../../data/threads/turn'
 import type { ScreenProps } from '../../routes'
 import { Button } from '../../ui/Button'
@@ -15,14 +16,14 @@ import { Announcer } from './answer/Announcer'
 import { StepBar } from './answer/StepBar'
 import { TurnList, type TurnListHandle } from './answer/TurnList'
 import { useThread } from './answer/useThread'
-import { useAsk } from './askContext'
+import { addOffer } from './bar/addOffer'
 import { AskBar } from './bar/AskBar'
 import { Unreadable } from '../../ui/Unreadable'
 
 export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): ReactElement {
   const { threadId } = route.params
   const { turns, isPending, isError, readEarlier, readAgain } = useThread(threadId)
-  const { offer } = useAsk()
+  const { drafts } = useStores().threads
   const session = useSession()
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
@@ -35,8 +36,8 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
     return session.subscribe(({ isExpired }, before) => isExpired && !before.isExpired && navigation.navigate('SignIn'))
   }, [isFocused, session, navigation])
 
-  function draft(words: string): void {
-    offer(threadId, words)
+  function draft(offer: Offer): void {
+    addOffer(drafts, threadId, offer)
     field.current?.focus()
   }
 

@@ -6,7 +6,7 @@ import { AskingContext, type Asking } from '../../host/asking'
 import { useNavigator } from '../../routes'
 import { toast } from '../../ui/toast'
 import { AskContext } from './askContext'
-import { draftOffers } from './bar/draftOffers'
+import { addOffer } from './bar/addOffer'
 import { PhotoConsentSheet } from './bar/PhotoConsentSheet'
 import type { Question } from './request/question'
 import { createLiveTurns } from './turn/createLiveTurns'
@@ -27,7 +27,6 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   const navigator = useNavigator()
   const [live] = useState(() => createLiveTurns(sources))
   const [sender] = useState(() => createSender(live, sources))
-  const [offer] = useState(() => draftOffers(sources.stores.threads.drafts))
   const [withPhoto, setWithPhoto] = useState<Question>()
 
   useEffect(() => live.watch(), [live])
@@ -51,14 +50,14 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   const asking: Asking = {
     ask: (text, { screen, reads = {} } = {}) =>
       void send({ text, photo: null, buttonReads: reads, opening: screen && { screen, reads } }),
-    draft(text) {
-      offer(homePlace, text)
+    draft(offer) {
+      addOffer(sources.stores.threads.drafts, homePlace, offer)
       navigator.navigate('Tabs', { screen: 'Home' }, { pop: true })
     },
   }
 
   return (
-    <AskContext value={{ live, send, offer }}>
+    <AskContext value={{ live, send }}>
       <AskingContext value={asking}>{children}</AskingContext>
       {withPhoto && <PhotoConsentSheet question={withPhoto} onClose={() => setWithPhoto(undefined)} />}
     </AskContext>

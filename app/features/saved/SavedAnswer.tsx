@@ -11,6 +11,7 @@ import { fillScreen } from '../../data/fill/fillScreen'
 import type { SavedScreen } from '../../data/saved/savedScreens'
 import { useAsking } from '../../host/asking'
 import { HostedScreen } from '../../host/HostedScreen'
+import { offerFrom } from '../../host/offerFrom'
 import { ShareButtons } from '../../host/ShareButtons'
 import { ShowWorking } from '../../host/ShowWorking'
 import { useStoredViewState } from '../../host/useStoredViewState'
@@ -63,7 +64,7 @@ export function SavedAnswer({ saved, posters }: Props): ReactElement {
           savedPosters={posters}
           isNew={false}
           onAsk={(question) => asking.ask(question, { screen: saved.screen, reads: saved.reads ?? undefined })}
-          onDraft={asking.draft}
+          onDraft={(words) => asking.draft(offerFrom(screen, saved.reads, words))}
           onRefilled={setCurrent}
           underTitle={
             saved.screen.components.some(deviceSourceOf) && (

@@ -2,6 +2,7 @@ import type { ScreenSpec } from '@va/contract/screen'
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { Offer } from '../../../data/threads/openDrafts'
 import type { StoredTurn } from '../../../data/threads/turn'
 import { SaveScreenButton } from '../../../host/SaveScreenButton'
 import { ShareButtons } from '../../../host/ShareButtons'
@@ -16,11 +17,10 @@ type Props = {
   screen: ScreenSpec
   viewState: StoredViewState
   isUnsaved?: boolean
-  onDraft: (words: string) => void
+  onDraft: (offer: Offer) => void
 }
 
-// It quotes nothing, since the model's words may hold private data and would then pass for the user's own.
-const followUp = 'Tell me more about '
+const followUp: Offer = { words: 'Tell me more about ' }
 
 export function AnswerFooter({ turn, screen, viewState, isUnsaved, onDraft }: Props): ReactElement {
   const { live } = useAsk()

@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
 import { StyleSheet } from 'react-native'
+import type { Offer } from '../../../data/threads/openDrafts'
 import type { StoredTurn } from '../../../data/threads/turn'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
@@ -12,7 +13,7 @@ type Props = {
   ref: Ref<TurnListHandle>
   turns: StoredTurn[]
   onReadEarlier: () => void
-  onDraft: (words: string) => void
+  onDraft: (offer: Offer) => void
 }
 
 /** The newest question starts at the top of the window, so that its answer grows downwards and nothing scrolls. */

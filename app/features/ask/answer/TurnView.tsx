@@ -3,8 +3,10 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useStores } from '../../../context'
+import type { Offer } from '../../../data/threads/openDrafts'
 import type { StoredTurn } from '../../../data/threads/turn'
 import { HostedScreen } from '../../../host/HostedScreen'
+import { offerFrom } from '../../../host/offerFrom'
 import { ShowWorking } from '../../../host/ShowWorking'
 import { useStoredViewState } from '../../../host/useStoredViewState'
 import { layout } from '../../../ui/Page'
@@ -17,7 +19,7 @@ import { QuestionLine } from './QuestionLine'
 import { Skeleton, SkeletonCard } from './Skeleton'
 import { WhatWasSent } from './WhatWasSent'
 
-type Props = { turn: StoredTurn; wasRetried: boolean; onDraft: (words: string) => void }
+type Props = { turn: StoredTurn; wasRetried: boolean; onDraft: (offer: Offer) => void }
 
 export function TurnView({ turn: listed, wasRetried, onDraft }: Props): ReactElement {
   const { id, threadId, reads } = listed
@@ -42,7 +44,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft }: Props): ReactEle
           isNew={progress !== undefined}
           placeholders={progress && new Map(afterGaps(progress).map((next) => [next, <SkeletonCard key={next} />]))}
           onAsk={(text) => send({ text, photo: null, threadId, buttonReads: reads })}
-          onDraft={onDraft}
+          onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
           onRefilled={({ components }) => live.refill(turn, components.filter(isFresh))}
         >
           {progress && <Skeleton hasTitle={screen.title !== ''} hasContent={screen.components.length > 0} />}

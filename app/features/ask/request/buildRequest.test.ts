@@ -90,6 +90,19 @@ test.each(withdrawals)('once %s %s, all that was written from it is withheld', a
   expect(await app.send('', askedAgain(pressed))).toBe('withheld')
 })
 
+test('words that a tap offered are withheld with their source, unless the user sent them without it', async () => {
+  const app = await withEverySource()
+  const offer = { words: 'About “MARKER”: ', reads: { calendar: true } } as const
+  await app.stores.consent.choose({ shareCalendar: true })
+  const { threadId } = await app.ask('About “MARKER”: where?', { offer })
+  await app.ask('Typed over it', { threadId, offer })
+
+  await app.stores.consent.choose({ shareCalendar: false })
+  await app.ask('About “MARKER”: knowingly', { threadId, offer })
+  const { body } = await app.ask('Again', { threadId })
+  expect(body.history?.map(({ question }) => question)).toEqual(['Typed over it', 'About “MARKER”: knowingly'])
+})
+
 test('a source is remembered after the turn that read it has left the last six', async () => {
   const app = await withEverySource()
   await app.stores.consent.choose({ shareRecords: true })

@@ -5,7 +5,7 @@ import { formatISO } from 'date-fns/formatISO'
 import { calendarWindow, readCalendar } from '../../../data/calendar/readCalendar'
 import { isSpendingQuestion } from '../../../data/records/isSpendingQuestion'
 import type { PickedContext } from '../../../data/records/pickContext'
-import { joinReads } from '../../../data/threads/reads'
+import { isPrivate, joinReads, type Reads } from '../../../data/threads/reads'
 import type { Turn } from '../../../data/threads/turn'
 import type { AskSources } from '../askSources'
 import { mayShare } from './mayShare'
@@ -15,15 +15,25 @@ import { shareHistory } from './shareHistory'
 /** `withheld` is a button that a model wrote from data that is no longer shared. */
 export type Refusal = 'no_consent' | 'blank' | 'too_long' | 'withheld' | 'photo_not_allowed' | 'photo_missing'
 
-type BuiltRequest = { body: AskRequest } & Pick<Turn, 'reads' | 'sent'>
+type BuiltRequest = { body: AskRequest } & Pick<Turn, 'buttonReads' | 'reads' | 'sent'>
 
 const off = { status: 'off' } as const
 const longestHomeTown = 200
 
+/**
+ * Offered words stay tied to their source, so that withdrawing it later covers them.
+ * If it is not shared as the user reads them and presses Send, they are the user's own.
+ */
+async function readsOfOffer({ text, offer }: Question, sources: AskSources): Promise<Reads | null> {
+  const reads = offer && text.includes(offer.words.trim()) ? offer.reads : undefined
+  return reads && isPrivate(reads) && (await mayShare(reads, sources)) ? reads : null
+}
+
 /** The only consent gate. Whatever asks goes through it, and it reads a source only if it may send it. */
 export async function buildRequest(question: Question, sources: AskSources): Promise<BuiltRequest | Refusal> {
   const { stores, ports } = sources
-  const { threadId, buttonReads, opening = null } = question
+  const { threadId, opening = null } = question
+  const buttonReads = question.buttonReads ?? (await readsOfOffer(question, sources))
   const consent = stores.consent.getState()
   if (!consent.shareQuestions) return 'no_consent'
   if (isBlank(question)) return 'blank'
@@ -64,6 +74,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       calendar,
       ...(photo && { photo: { mediaType: 'image/jpeg', base64: fromByteArray(photo) } }),
     },
+    buttonReads,
     reads: joinReads([
       history.reads,
       buttonReads ?? {},

@@ -36,14 +36,14 @@ export function createSender(live: LiveTurns, sources: AskSources): Sender {
   }
 
   async function send(question: Question, place: string): Promise<StoredTurn | NotSent> {
-    const { threadId = ports.newId(), photo, buttonReads = null, opening } = question
+    const { threadId = ports.newId(), photo, opening } = question
     if (!(await isNext(question, threadId))) return 'repeated'
     const createdAt = ports.now().toISOString()
     const built = await buildRequest(question, sources)
     if (typeof built === 'string') return built
     if (session.getState().isExpired) return 'signed_out'
 
-    const { body, reads, sent } = built
+    const { body, buttonReads, reads, sent } = built
     const id = question.threadId ? ports.newId() : threadId
     const asked = { id, threadId, question: body.question, photo, buttonReads, reads, sent, createdAt }
     const turn = await threads.add({ ...asked, ...unanswered }, opening)
