@@ -12,7 +12,9 @@ export function WhatWasSent({ turn }: { turn: Turn }): ReactElement {
   const { now } = usePorts()
   // The turn keeps only ids, so a deleted record leaves no title behind.
   const { data: titles } = useStored(['records', 'sent', turn.id], async () =>
-    (await Promise.all(turn.sent.records.ids.map(records.get))).flatMap((record) => record?.title ?? []),
+    (await Promise.all(turn.sent.records.ids.map(records.get))).flatMap((record) =>
+      record ? `${record.title}${record.updatedAt > turn.createdAt ? ' (edited since)' : ''}` : [],
+    ),
   )
   return (
     <View style={styles.list}>
