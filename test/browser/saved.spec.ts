@@ -58,6 +58,7 @@ test('a saved screen shows current figures and keeps its own, asks, and is swipe
   await expect(empty).toBeVisible()
   await app.button('Undo').click()
   await swipe(40)
-  await app.button('Delete What I eat').press('Enter')
+  await expect(app.button('Delete')).toHaveAccessibleDescription('What I eat')
+  await app.button('Delete').press('Enter')
   await expect(empty).toBeVisible()
 })

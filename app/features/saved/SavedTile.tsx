@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash'
-import { useState, type ReactElement } from 'react'
+import { useId, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SavedSummary } from '../../data/saved/createSavedStore'
 import { useNavigator } from '../../routes'
@@ -19,6 +19,7 @@ export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
   const navigator = useNavigator()
   const remove = useDeleteSaved(saved.id)
   const [isPressed, setPressed] = useState(false)
+  const titleId = useId()
   const title = saved.title.trim() || 'Untitled'
   const date = savedDate(saved.savedAt)
   return (
@@ -33,7 +34,7 @@ export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
             onPress={() => navigator.navigate('SavedScreen', { id: saved.id })}
           >
             <View style={styles.words}>
-              <Text variant="secondary" strong numberOfLines={2} style={styles.title}>
+              <Text id={titleId} variant="secondary" strong numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
               <Text variant="footnote" tone="muted">
@@ -44,7 +45,13 @@ export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
           <View style={[styles.preview, isPressed && styles.pressed]}>
             <Preview saved={saved} />
           </View>
-          <Press label={`Delete ${title}`} style={styles.remove} onPress={remove}>
+          <Press
+            label="Delete"
+            accessibilityHint={title}
+            aria-describedby={titleId}
+            style={styles.remove}
+            onPress={remove}
+          >
             <Icon of={Trash} size={17} tone="muted" />
           </Press>
         </Card>
