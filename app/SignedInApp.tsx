@@ -20,7 +20,7 @@ export function SignedInApp({ user }: { user: User }): ReactElement {
       return (
         <StoppedPage
           title="Already open in another tab"
-          hint="Your data can be open in only one tab at a time. Close that one, then try again."
+          hint="Your data can be open in only one tab at a time. Carry on there, or close that one and try again."
           onRetry={retry}
         />
       )

@@ -44,6 +44,8 @@ export type SecureStore = {
   get: (key: string) => Promise<string | undefined>
   set: (key: string, value: string) => Promise<void>
   remove: (key: string) => Promise<void>
+  /** Tells of a change that another browser tab made, for as long as the page lives. */
+  onChange?: (listener: () => void) => void
 }
 
 export type SpeechEvent =

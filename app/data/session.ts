@@ -28,6 +28,13 @@ export async function openSession(secureStore: SecureStore): Promise<SessionStor
     current: stored instanceof type.errors ? undefined : stored,
     isExpired: false,
   }))
+  // A sign-in link opens in a new tab, while the account's data stays open in this one.
+  secureStore.onChange?.(async () => {
+    const renewed = Stored(await secureStore.get(key))
+    const { current } = store.getState()
+    if (renewed instanceof type.errors || renewed.user.authProviderId !== current?.user.authProviderId) return
+    if (renewed.token !== current.token) setState({ current: renewed, isExpired: false })
+  })
   return {
     ...store,
     async begin(session) {
