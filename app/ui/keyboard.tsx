@@ -8,6 +8,9 @@ export { KeyboardProvider } from 'react-native-keyboard-controller'
 /** Whether there are real keys, so that focusing a field covers nothing. */
 export const hasKeys = (): boolean => false
 
+/** For a list above a field: a tap on a row counts at once, and dragging puts the keyboard away. */
+export const listKeyboardProps = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const
+
 /** Fills its parent, and shrinks so that its bottom edge stays above the keyboard. */
 export function AboveKeyboard({ children }: PropsWithChildren): ReactElement {
   return (

@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, ty
 import { StyleSheet } from 'react-native'
 import type { Offer } from '../../../data/threads/openDrafts'
 import type { StoredTurn } from '../../../data/threads/turn'
+import { listKeyboardProps } from '../../../ui/keyboard'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
 import { TurnView } from './TurnView'
@@ -56,8 +57,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
       initialScrollIndex={openedAt > 0 ? { index: openedAt, viewPosition: 0 } : undefined}
       anchoredEndSpace={{ anchorIndex: last }}
       maintainVisibleContentPosition
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...listKeyboardProps}
       style={styles.list}
       onStartReached={onReadEarlier}
       renderItem={({ item, index }) => (

@@ -7,6 +7,7 @@ import { useStores } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
 import { useToday } from '../../../host/useToday'
 import { EmptyState } from '../../../ui/EmptyState'
+import { listKeyboardProps } from '../../../ui/keyboard'
 import { layout, PageScroll } from '../../../ui/Page'
 import { SearchField } from '../../../ui/SearchField'
 import { space } from '../../../ui/theme'
@@ -50,8 +51,7 @@ export function ThreadList(): ReactElement {
         keyExtractor={({ id }) => id}
         estimatedItemSize={68}
         recycleItems
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...listKeyboardProps}
         style={styles.list}
         onEndReached={() => fetchNextPage({ cancelRefetch: false })}
         ListHeaderComponent={search ? null : <SuggestionStrip />}

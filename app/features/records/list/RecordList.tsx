@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { UserRecord } from '../../../data/records/userRecord'
 import { Divider } from '../../../ui/Card'
+import { listKeyboardProps } from '../../../ui/keyboard'
 import { layout } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
 import { radius, space, themedStyles } from '../../../ui/theme'
@@ -35,8 +36,7 @@ export function RecordList({ source, today, header, empty }: Props): ReactElemen
       renderItem={({ item }) => <ListLine {...item} />}
       estimatedItemSize={66}
       recycleItems
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...listKeyboardProps}
       onEndReached={readMore}
       onEndReachedThreshold={2}
       style={{ flex: 1 }}
