@@ -49,7 +49,7 @@ export function AskBar({ threadId, isAnswering, fieldRef }: Props): ReactElement
   const attach = (photo: Uint8Array): void =>
     void drafts
       .attach(place, photo)
-      .catch(() => toast.failed("Couldn't save the photo. Free some space on this device."))
+      .catch(() => toast.failedAtTop("Couldn't save the photo. Free some space on this device."))
 
   return (
     <View style={[layout.column, styles.bar]}>

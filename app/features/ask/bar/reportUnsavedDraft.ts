@@ -1,3 +1,4 @@
 import { toast } from '../../../ui/toast'
 
-export const reportUnsavedDraft = (): void => toast.failed("Couldn't save your draft. It stays until the app closes.")
+export const reportUnsavedDraft = (): void =>
+  toast.failedAtTop("Couldn't save your draft. It stays until the app closes.")
