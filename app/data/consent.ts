@@ -16,7 +16,7 @@ export type Choices = typeof nothingShared
 export type ConsentSettings = Choices & { userId: string; updatedAt?: string }
 
 export type ConsentStore = Omit<Preference<ConsentSettings>, 'update'> & {
-  /** If the write fails, a withdrawal still holds until the app closes, and a grant is taken back. */
+  /** If the write fails, a grant is taken back. A withdrawal holds, and is stored once writing works again. */
   choose: (choices: Partial<Choices>) => Promise<void>
 }
 
@@ -33,6 +33,7 @@ export async function openConsent(database: Database, userId: string, now: () =>
           .filter((name) => !before[name])
           .map((name) => [name, false])
         await update({ ...Object.fromEntries(ungranted), updatedAt: before.updatedAt }).catch(() => {})
+        const stop = database.onChange(() => void update({}).then(stop, () => {}))
         throw error
       }
     },

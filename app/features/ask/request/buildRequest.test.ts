@@ -170,6 +170,17 @@ test('withdrawing cancels only the live turns that used the source, even one tha
   expect(other.signal.aborted).toBe(true)
 })
 
+test('a withdrawal that could not be stored is stored once there is room', async () => {
+  const app = await openAsking({ shareRecords: true })
+  await app.storage.sql.query('PRAGMA query_only = ON')
+  await expect(app.stores.consent.choose({ shareRecords: false })).rejects.toThrow()
+  await app.storage.sql.query('PRAGMA query_only = OFF')
+  await app.ask('Anything')
+
+  const restarted = await openAsking({}, app.storage)
+  expect((await restarted.ask('What did I spend?')).body.records).toEqual({ status: 'off' })
+})
+
 test('what the gate refuses is neither stored nor sent', async () => {
   const app = await withEverySource()
   expect(await app.send(' \n')).toBe('blank')
