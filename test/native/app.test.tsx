@@ -41,6 +41,9 @@ test('a question is answered with every component type, and each tab opens', asy
   await shown(() => screen.getAllByText(/3\.20/))
   await press('Settings')
   await control('Sign out')
+  // A phone refuses text outside a Text, and the test renderer does not.
+  const views = screen.UNSAFE_root.findAll(({ type }) => String(type) === 'View')
+  expect(views.flatMap(({ children }) => children.filter((child) => typeof child === 'string'))).toEqual([])
 })
 
 test('Connect asks the system for the calendar, and fills the agenda on the device', async () => {
