@@ -5,7 +5,7 @@ test.use({ build: 'dev' })
 
 const tile = '<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" style="background:#dfe8d8"/>'
 
-test('with a tile address a map has streets and pins that select, and offline it is the pin plot', async ({
+test('with a tile address a map has streets and pins that select, and offline or with no tiles it is the pin plot', async ({
   page,
   app,
   model,
@@ -38,4 +38,9 @@ test('with a tile address a map has streets and pins that select, and offline it
   await page.context().setOffline(true)
   await expect(streets).toBeHidden()
   await expect(page.getByTestId('kit-map').getByText('Ribeira').first()).toBeVisible()
+
+  await page.route('/tiles/**', (route) => route.fulfill({ status: 503 }))
+  await page.context().setOffline(false)
+  await Promise.all([page.waitForResponse((response) => response.status() === 503), page.reload()])
+  await expect(page.getByTestId('kit-map').getByText(/^[\d,]+ (ft|mi|k?m)$/)).toBeVisible()
 })

@@ -1,6 +1,7 @@
 import * as Leaflet from 'leaflet'
 import 'leaflet/dist/leaflet.css'
 import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from 'react'
+import { useErrorBoundary } from 'react-error-boundary'
 import type { MapProps } from '../../ports'
 import { pinFrame } from '../pinFrame'
 import './LeafletMap.css'
@@ -14,6 +15,7 @@ export function LeafletMap({ pins, selected, onSelect, dark, colors, tiles }: Pr
   const container = useRef<HTMLDivElement>(null)
   const drawn = useRef<{ map: Leaflet.Map; markers: Leaflet.Marker[] }>(undefined)
   const select = useEffectEvent(onSelect)
+  const giveUp = useEffectEvent(useErrorBoundary().showBoundary)
 
   useEffect(() => {
     if (!container.current) return
@@ -22,10 +24,19 @@ export function LeafletMap({ pins, selected, onSelect, dark, colors, tiles }: Pr
       scrollWheelZoom: false,
       dragging: !Leaflet.Browser.mobile,
       zoomAnimation: false,
+      zoomSnap: 0.5,
     })
     map.attributionControl.setPrefix(false)
     // OpenStreetMap's servers refuse a request that does not name its site.
-    Leaflet.tileLayer(tiles.url, { attribution: asText(tiles.credit).outerHTML, referrerPolicy: 'origin' }).addTo(map)
+    const streets = Leaflet.tileLayer(tiles.url, {
+      attribution: asText(tiles.credit).outerHTML,
+      referrerPolicy: 'origin',
+    }).addTo(map)
+    // Pins on a blank sheet say less than the pin plot, which takes the place of a map that fails.
+    let hasTile = false
+    streets
+      .once('tileload', () => (hasTile = true))
+      .once('load', () => hasTile || giveUp(new Error('No map tile loaded')))
 
     const { longitude } = pinFrame(pins)
     const places = pins.map(({ lat, lng }) => Leaflet.latLng(lat, lng + 360 * Math.round((longitude - lng) / 360)))
@@ -50,6 +61,7 @@ export function LeafletMap({ pins, selected, onSelect, dark, colors, tiles }: Pr
     resizes.observe(container.current)
     return () => {
       resizes.disconnect()
+      streets.off('load')
       map.remove()
     }
   }, [pins, tiles])

@@ -19,11 +19,13 @@ const mostNumbered = 20
 /** On a wider map, no one bar is true at both top and bottom. */
 const widestWithScale = 60
 
+const halo = 46
+
 /** A map that needs no tiles, and so no network. */
 export function PinPlot({ pins, selected, onSelect, width, height, locale }: Props): ReactElement {
   const styles = useStyles()
   const { accent } = useColors()
-  const view = plotView(pins, { width, height }, space.xxxl)
+  const view = plotView(pins, { width, height }, 40)
   const bar = scaleBar(view.metresPerPixel, locale)
   const spots = spreadPins(view.points.slice(0, mostNumbered), view)
   const leaders = spots.map((spot, i) => `M${view.points[i]}L${spot}`).join('')
@@ -34,6 +36,7 @@ export function PinPlot({ pins, selected, onSelect, width, height, locale }: Pro
       <View aria-hidden>
         <Svg width={width} height={height}>
           <Ground view={view} cell={bar.pixels / 2} inset={space.m} />
+          <Path d={dotsPath(spots)} stroke={accent} strokeOpacity={0.12} strokeWidth={halo} strokeLinecap="round" />
           <Path d={leaders} stroke={accent} strokeWidth={1.5} />
           <Path d={dotsPath(view.points)} stroke={accent} strokeWidth={6} strokeLinecap="round" />
         </Svg>
