@@ -7,6 +7,7 @@ import { useTableStyles, type Grid } from './tableStyles'
 export const TableRow = memo(function TableRow({
   cells,
   columns,
+  variant,
   isMirrored,
 }: Grid & { cells: string[] }): ReactElement {
   const styles = useTableStyles()
@@ -17,7 +18,7 @@ export const TableRow = memo(function TableRow({
         const Cell = isPinned ? Pinned : View
         return (
           <Cell key={i} role="cell" style={[isPinned && styles.pinned, box]}>
-            <Text variant="secondary" strong={i === 0} tabular={isNumeric} style={text}>
+            <Text variant={variant} strong={i === 0} tabular={isNumeric} style={text}>
               {cells[i]}
             </Text>
           </Cell>

@@ -40,12 +40,12 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   const textScale = useTextScale()
   const fold = useFold(props.rows.length)
   const rows = useMemo(() => (sort ? sortRows(props.rows, sort, host.locale) : props.rows), [props, sort, host])
-  const columns = useMemo(() => layOutColumns(props.columns, props.rows, width, textScale), [props, width, textScale])
+  const layout = useMemo(() => layOutColumns(props.columns, props.rows, width, textScale), [props, width, textScale])
   if (spending && rows.length === 0)
     return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
 
   const openRecords = recordsOpener(view)
-  const grid = { columns, isMirrored: isRightToLeft(props.columns.join('')) }
+  const grid = { ...layout, isMirrored: isRightToLeft(props.columns.join('')) }
   const onSort = (column: number): void => {
     host.haptic('select')
     fold.restart()

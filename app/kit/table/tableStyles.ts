@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native'
 import { size, space, themedStyles } from '../../ui/theme'
-import type { Column } from './layOutColumns'
+import type { Layout } from './layOutColumns'
 
 /** What the header and every row share. */
-export type Grid = {
-  columns: Column[]
+export type Grid = Layout & {
   /** A right-to-left table is drawn mirrored, and each text mirrored back, so that it scrolls from the right. */
   isMirrored: boolean
 }
