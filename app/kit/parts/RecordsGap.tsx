@@ -6,12 +6,12 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '../../ui/Card'
 import { Chip } from '../../ui/Chip'
-import { Notice } from '../../ui/Notice'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import type { Host } from '../host'
 import { CardTitle } from './CardTitle'
 import { describeGap } from './describeGap'
+import { EmptyNote } from './EmptyNote'
 import { ShowAll } from './ShowAll'
 import { useFold } from './useFold'
 
@@ -24,7 +24,7 @@ export function RecordsGap({ id, title, query, coverage, host }: Props): ReactEl
   return (
     <Card>
       <CardTitle title={title} />
-      <Notice icon={SearchX} text={describeGap(query, coverage, host.now())} />
+      <EmptyNote icon={SearchX} text={describeGap(query, coverage, host.now())} />
       {categories.length > 0 && (
         <View>
           <Text variant="footnote" tone="muted">
