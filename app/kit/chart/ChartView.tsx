@@ -3,12 +3,12 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '../../ui/Card'
-import { Notice } from '../../ui/Notice'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
 import { space } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { CardTitle } from '../parts/CardTitle'
+import { EmptyNote } from '../parts/EmptyNote'
 import { OriginMark } from '../parts/OriginMark'
 import { RecordsGap } from '../parts/RecordsGap'
 import { recordsOpener } from '../parts/recordsOpener'
@@ -33,15 +33,17 @@ export function ChartView(view: ViewProps<'chart'>): ReactElement {
   const chart = readChart(props, coverage)
   const shape = shapeOf(props, chart, width / (axisCharacter * textScale))
   const takeaway = takeawayOf(chart, view)
-  const heading = title?.trim() || (spending?.by && `Spending by ${spending.by}`)
-  const drawing = { chart, name: heading ?? 'Values', width, host, isNew, openRecords: recordsOpener(view) }
+  const name = title?.trim() || (spending?.by && `Spending by ${spending.by}`)
+  // The screen's title has nearly always said what the chart is of.
+  const heading = title?.trim() || takeaway || name
+  const drawing = { chart, name: name ?? 'Values', width, host, isNew, openRecords: recordsOpener(view) }
 
   return (
     <Card>
       {heading ? (
         <View style={styles.heading}>
           <CardTitle title={heading} />
-          {takeaway ? (
+          {takeaway && takeaway !== heading ? (
             <Text variant="secondary" tone="muted">
               {takeaway}
             </Text>
@@ -49,7 +51,7 @@ export function ChartView(view: ViewProps<'chart'>): ReactElement {
         </View>
       ) : null}
       <View style={styles.drawing} onLayout={onLayout}>
-        {shape === 'empty' && <Notice icon={ChartNoAxesColumn} text="Nothing to chart: every value is zero." />}
+        {shape === 'empty' && <EmptyNote icon={ChartNoAxesColumn} text="Nothing to chart: every value is zero." />}
         {shape === 'donut' && <Donut {...drawing} slices={slicesOf(series)} />}
         {shape === 'rows' && <BarRows {...drawing} />}
         {(shape === 'line' || shape === 'columns' || shape === 'histogram') && (

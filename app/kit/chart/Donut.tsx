@@ -31,7 +31,10 @@ export function Donut({
 }: DrawingProps & { slices: Slice[] }): ReactElement {
   const colors = useColors()
   const [selected, select] = useSelection(host, slices.length)
-  const isCentred = fitsInCentre(chart.format(chart.total), useTextScale())
+  const textScale = useTextScale()
+  const isCentred = [{ value: chart.total }, ...slices].every(({ value }) =>
+    fitsInCentre(chart.format(value), textScale),
+  )
   const angles = anglesOf(slices.map(({ value }) => value / chart.total).filter((share) => share > 0))
   const slice = selected === undefined ? undefined : slices[selected]
 
@@ -46,12 +49,14 @@ export function Donut({
     openRecords?.(chosen ? chart.nameOf(chosen) : name, labels)
     select(undefined)
   }
+  const spoken = slice ?? slices[0]
+  // "Total 100%" says nothing, so percentages lead with the largest.
+  const named = chart.isInPercent ? spoken : slice
   const readout = {
-    caption: slice ? chart.nameOf(slice) : chart.totalName,
-    figure: chart.format(slice?.value ?? chart.total),
+    caption: named ? chart.nameOf(named) : chart.totalName,
+    figure: chart.format(named?.value ?? chart.total),
     onOpenRecords: openRecords && (() => open(selected)),
   }
-  const spoken = slice ?? slices[0]
 
   return (
     <>

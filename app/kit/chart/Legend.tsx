@@ -21,7 +21,7 @@ export function Legend({ chart, slices, selected, onPress }: Props): ReactElemen
   const colors = useColors()
   const others = slices.find(({ parts }) => parts.length > 1)?.parts ?? []
   const fold = useFold(others.length, 0)
-  const showsShares = !useIsLargeText() && !chart.format(0).endsWith('%')
+  const showsShares = !useIsLargeText() && !chart.isInPercent
   return (
     <View style={styles.legend}>
       {slices.map((slice, i) => (

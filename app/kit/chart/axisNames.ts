@@ -10,14 +10,17 @@ const roundStrides = [1, 2, 3, 4, 5, 6, 7, 10, 14, 20, 25, 50, 100, 150, 250, 50
 
 /** As many evenly spaced labels as fit under a plot, or else its first and last. */
 export function axisNames({ series, axisNameOf }: Chart, frame: Frame, textScale: number): AxisName[] {
-  const { width, fullWidth, band, x } = frame
+  const { width, fullWidth, band, isUneven, x } = frame
   const widthOf = (name: string): number => name.length * axisCharacter * textScale
   const sample = [...series.slice(0, sampled), ...series.slice(-1)].map(axisNameOf)
   const widest = Math.max(...sample.map(widthOf), axisCharacter)
   // A label at either end is held inside the plot, which pushes it towards its neighbour.
   const overhang = Math.max(0, (widest - band) / 2)
-  const spacing = overhang > 0 ? Math.max(widest + overhang + space.s, width / 7) : band
-  const stride = roundStrides.find((each) => each * band >= spacing && (each === 1 || 2 * each < series.length))
+  const isCrowded = widest * (frame.gridlines.length > 0 ? 1.2 : 1) > band
+  const spacing = isCrowded ? Math.max(widest + overhang + space.s, width / 7) : band
+  const stride = isUneven
+    ? 1
+    : roundStrides.find((each) => each * band >= spacing && (each === 1 || 2 * each < series.length))
   if (!stride)
     return [
       { name: sample[0] ?? '', left: 0, width: width / 2, textAlign: 'left' },
@@ -31,8 +34,10 @@ export function axisNames({ series, axisNameOf }: Chart, frame: Frame, textScale
     ]
 
   const box = widest + space.s
+  let free = -Infinity
   return series.flatMap((point, i): AxisName | [] => {
-    if (i % stride !== 0) return []
+    if (isUneven ? x(i) < free : i % stride !== 0) return []
+    free = x(i) + box + overhang
     const name = axisNameOf(point)
     if (x(i) < widthOf(name) / 2) return { name, left: 0, width: box, textAlign: 'left' }
     if (x(i) > width - widthOf(name) / 2) return { name, left: width - box, width: box, textAlign: 'right' }

@@ -1,6 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale'
 import { space, typeScale } from '../../ui/theme'
 import type { Point } from './readChart'
+import { unevenPlaces } from './unevenPlaces'
 
 export type PlotShape = 'line' | 'columns' | 'histogram'
 
@@ -12,6 +13,8 @@ export type Frame = {
   height: number
   /** The width that each value has to itself. */
   band: number
+  /** Its values do not stand at equal steps. */
+  isUneven: boolean
   x: (index: number) => number
   y: (value: number) => number
   indexAt: (x: number) => number
@@ -60,6 +63,11 @@ export function plotFrame(series: Point[], shape: PlotShape, fullWidth: number, 
   const axis = Math.max(0, ...gridlines.map(({ label }) => (label.length + 0.5) * axisCharacter * textScale + space.s))
   const width = Math.max(fullWidth - axis, fullWidth / 2)
   const band = width / series.length
-  const indexAt = (x: number): number => Math.max(0, Math.min(series.length - 1, Math.floor(x / band)))
-  return { width, fullWidth, height, band, x: (index) => (index + 0.5) * band, y, indexAt, gridlines }
+  const places = shape === 'line' ? unevenPlaces(series) : undefined
+  const x = (index: number): number => ((places?.[index] ?? index) + 0.5) * band
+  const indexAt = (at: number): number =>
+    places
+      ? places.filter((_, i) => i > 0 && (x(i - 1) + x(i)) / 2 < at).length
+      : Math.max(0, Math.min(series.length - 1, Math.floor(at / band)))
+  return { width, fullWidth, height, band, isUneven: places !== undefined, x, y, indexAt, gridlines }
 }

@@ -1,5 +1,6 @@
 import { isDay, startOf } from '@va/contract/day'
 import type { PropsOf } from '@va/contract/kit'
+import { formatResult } from '@va/contract/kit/calculator'
 import { formatChartValue } from '@va/contract/kit/chart'
 import type { Coverage } from '@va/contract/screen'
 import { format } from 'date-fns/format'
@@ -12,6 +13,7 @@ export type Chart = {
   series: Point[]
   total: number
   totalName: string
+  isInPercent: boolean
   nameOf: (point: Point) => string
   axisNameOf: (point: Point) => string
   format: (value: number) => string
@@ -32,19 +34,24 @@ function nameIn(pattern: string | undefined, { label }: Point): string {
 export const sumOf = (points: Point[]): number =>
   Number(points.reduce((sum, { value }) => sum + value, 0).toPrecision(14))
 
+/** What a division in code leaves, such as 33.333333333333336. A value that someone wrote down is shown in full. */
+const isUnrounded = (value: number): boolean => /\.\d{5}/.test(String(value)) && Number(value.toPrecision(12)) !== value
+
 export function readChart(props: PropsOf<'chart'>, coverage?: Coverage): Chart {
   const { series, spending } = props
   const patterns = spending?.by && spending.by !== 'category' ? periodNames[spending.by] : undefined
   const isOneYear = series[0]?.label.slice(0, 4) === series.at(-1)?.label.slice(0, 4)
-  // Beside 388.42 and 341.07, 402.9 looks like a slip.
-  const inHundredths = series.filter(({ value }) => /\.\d\d$/.test(String(value))).length * 2 > series.length
+  // Beside 388.42, 402.9 looks like a slip.
+  const inHundredths = Math.max(...series.map(({ value }) => String(value).split('.')[1]?.length ?? 0)) === 2
   return {
     series,
     total: spending && coverage?.total !== undefined ? coverage.total / 100 : sumOf(series),
     totalName: totalNameOf(coverage),
+    isInPercent: props.unit?.includes('%') ?? false,
     nameOf: (point) => nameIn(patterns?.full, point),
     axisNameOf: (point) => nameIn(isOneYear || series.length <= 12 ? patterns?.short : patterns?.withYear, point),
-    format: (value) => formatChartValue(value, props, inHundredths),
+    format: (value) =>
+      isUnrounded(value) ? formatResult(value, props.unit) : formatChartValue(value, props, inHundredths),
   }
 }
 

@@ -78,6 +78,14 @@ export const chart: Samples<'chart'> = {
       series: series({ 'Phones and consumer electronics': 12.5, 'Printed newspapers': -8 }),
     },
   },
+  'Uneven years': {
+    props: {
+      kind: 'line',
+      title: 'World population',
+      unit: 'billion',
+      series: series({ 1800: 1, 1900: 1.65, 1950: 2.5, 1975: 4.1, 2000: 6.2, 2025: 8.2 }),
+    },
+  },
   Zeros: { props: { kind: 'bar', title: 'Rainy days', series: series({ June: 0, July: 0 }) } },
   'One item': { props: { kind: 'pie', unit: 'h', series: series({ Sleep: 8 }) } },
   'Many items': { props: { kind: 'line', title: 'Share price', unit: 'USD', series: prices } },
