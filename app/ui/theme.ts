@@ -23,6 +23,8 @@ const light = {
   chart: ['#1D5FD6', '#D56803', '#36A27B', '#8A1131', '#602E66', '#686A6F'] as ChartColors,
   /** From freezing to hot. */
   warmth: ['#1D5FD6', '#1598BD', '#36A27B', '#BD8B00', '#D56803', '#BE2A2A'],
+  /** Behind a forecast's first day. */
+  sky: { sun: '#CFE6FD', wet: '#D8DFEC', grey: '#E1EAF3' },
   land: '#F0F0E7',
   water: '#CFE2F3',
   border: '#C4C8C0',
@@ -51,6 +53,7 @@ const dark: Colors = {
   shadow: 'rgba(0, 0, 0, 0.5)',
   chart: ['#6EA8FF', '#FFC88A', '#00856F', '#ED689A', '#855BC0', '#C8CFDC'],
   warmth: ['#6EA8FF', '#5CD0E0', '#5BCF8E', '#F2D45C', '#FFA24D', '#FF8A80'],
+  sky: { sun: '#123A63', wet: '#232B42', grey: '#283444' },
   land: '#2A2D32',
   water: '#142133',
   border: '#484C55',

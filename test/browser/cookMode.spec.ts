@@ -66,6 +66,7 @@ test('servings, ticks, the step and a timer outlast a follow-up, a restart and s
   await app.button(/^Leek rice/).click()
   await expectAsLeft()
   await app.button('Finish').click()
+  await expect(app.button('Cook mode')).toBeFocused()
   await expect(awake).toHaveCount(0)
   await app.button('Copy as text').click()
   await expect(page.getByText('Copied')).toBeVisible()

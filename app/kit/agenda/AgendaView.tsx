@@ -1,8 +1,9 @@
 import { type } from 'arktype'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import { Fragment, type ReactElement } from 'react'
 import { Card, Divider } from '../../ui/Card'
-import { Notice } from '../../ui/Notice'
 import type { Shown, ViewProps } from '../host'
+import { EmptyNote } from '../parts/EmptyNote'
 import { nameDay } from '../parts/nameDay'
 import { OriginMark } from '../parts/OriginMark'
 import { ShowAll } from '../parts/ShowAll'
@@ -45,7 +46,7 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
     host.viewState.set(id, { flipped: toggled(readViewState(host, id, State).flipped, day) })
   return (
     <Card>
-      {days.length === 0 && <Notice text={noEvents} />}
+      {days.length === 0 && <EmptyNote icon={CalendarCheck} text={noEvents} />}
       {days.slice(0, fold.shown).map((agendaDay, i) => (
         <Fragment key={agendaDay.day}>
           {i > 0 && <Divider />}

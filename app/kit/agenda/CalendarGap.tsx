@@ -5,6 +5,7 @@ import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
 import { Notice } from '../../ui/Notice'
 import type { Host } from '../host'
+import { EmptyNote } from '../parts/EmptyNote'
 
 /** Never "free": what was not read is unknown. */
 export function describeCalendarGap(gap: Coverage['gap']): string {
@@ -20,7 +21,15 @@ const refusals = {
 
 /** Stands in for an agenda whose calendar was not read. */
 export function CalendarGap({ gap, host }: { gap: Coverage['gap']; host: Host }): ReactElement {
-  return <Card>{gap === 'not_connected' ? <Connect host={host} /> : <Notice text={describeCalendarGap(gap)} />}</Card>
+  return (
+    <Card>
+      {gap === 'not_connected' ? (
+        <Connect host={host} />
+      ) : (
+        <EmptyNote icon={CalendarOff} text={describeCalendarGap(gap)} />
+      )}
+    </Card>
+  )
 }
 
 function Connect({ host }: { host: Host }): ReactElement {
@@ -34,7 +43,7 @@ function Connect({ host }: { host: Host }): ReactElement {
   const next = canConnect ? 'Once it is, your events show here.' : 'Connecting it needs the phone app.'
   return (
     <>
-      <Notice icon={CalendarOff} text={`${describeCalendarGap('not_connected')} ${next}`} />
+      <EmptyNote icon={CalendarOff} text={`${describeCalendarGap('not_connected')} ${next}`} />
       <Button
         label="Connect"
         kind={canConnect ? 'filled' : 'tinted'}

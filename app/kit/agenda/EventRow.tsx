@@ -5,7 +5,7 @@ import { Icon } from '../../ui/Icon'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable, useTextScale } from '../../ui/textScale'
-import { radius, size, space, themedStyles } from '../../ui/theme'
+import { radius, size, space, themedStyles, typeScale } from '../../ui/theme'
 import type { Slot } from './daySlots'
 
 type Props = { slot: Slot; timeWidth: number; onPress: () => void }
@@ -19,8 +19,7 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
   return (
     <>
       {gap && (
-        <View style={styles.gap}>
-          {!isStacked && <View style={column} />}
+        <View style={[styles.gap, !isStacked && [styles.inset, { marginLeft: column.width }]]}>
           <Text variant="footnote" tone="muted" style={styles.shrink}>
             {gap}
           </Text>
@@ -38,8 +37,8 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
             {when}
           </Text>
         ) : (
-          <View style={[styles.times, column]}>
-            <Text variant="secondary" tabular>
+          <View style={column}>
+            <Text variant="secondary" tabular style={styles.start}>
               {times[0]}
             </Text>
             {times[1] && (
@@ -67,7 +66,7 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
             <View style={styles.clash}>
               <Icon of={TriangleAlert} size={14} tone="danger" />
               <Text variant="footnote" tone="danger" numberOfLines={3} style={styles.fill}>
-                {clash}
+                {clash.replace(/(\d) (?=h\b|min$)/g, '$1\u00A0')}
               </Text>
             </View>
           )}
@@ -77,23 +76,25 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
   )
 }
 
+const edge = 3
+
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: space.s, borderRadius: radius.control },
-  stacked: { flexDirection: 'column', gap: space.xs, paddingVertical: space.s },
-  times: { paddingTop: space.m },
-  block: {
+  row: {
     minHeight: size.target,
-    gap: 2,
-    paddingVertical: 11,
-    paddingHorizontal: space.m,
-    borderRadius: radius.control,
-    backgroundColor: colors.accentTint,
+    flexDirection: 'row',
+    gap: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.thumbnail,
   },
-  allDay: { backgroundColor: colors.fill },
-  clashing: { backgroundColor: colors.dangerTint },
+  stacked: { flexDirection: 'column', gap: space.xs, paddingVertical: space.s },
+  start: { lineHeight: scalable(typeScale.body.line) },
+  block: { paddingLeft: space.m, borderLeftWidth: edge, borderColor: colors.accent },
+  allDay: { borderColor: colors.outline },
+  clashing: { borderColor: colors.danger },
+  inset: { paddingLeft: space.s + edge + space.m },
   clash: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  gap: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: 2 },
+  gap: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   rule: { flex: 1, height: 1, backgroundColor: colors.hairline },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
 }))

@@ -2,10 +2,10 @@ import { calculate, describeCalculation, formatResult, type CalculatorInput } fr
 import { type } from 'arktype'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { IconButton } from '../../ui/Button'
-import { Card, Divider } from '../../ui/Card'
-import { space } from '../../ui/theme'
+import { Card } from '../../ui/Card'
+import { space, themedStyles } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { CardTitle } from '../parts/CardTitle'
 import { directionOf } from '../parts/directionOf'
@@ -18,6 +18,7 @@ import { decimalMarkOf, readEntry, type Entry } from './readEntry'
 const State = type({ 'entries?': '(string | number | null)[]' })
 
 export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): ReactElement {
+  const styles = useStyles()
   const { title, inputs, outputs } = props
   const [{ entries = [] }, change] = useViewState(host, id, State)
   const mark = decimalMarkOf(host.locale)
@@ -37,8 +38,8 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
 
   return (
     <Card>
-      <CardTitle title={title} />
       <View style={styles.results}>
+        <CardTitle title={title} />
         <View style={[styles.main, directionOf(main?.name ?? '')]}>
           <View aria-live="polite" style={styles.readout}>
             {main && <Readout caption={main.name} figure={main.figure} wraps />}
@@ -46,7 +47,7 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
           <IconButton
             label="Reset"
             icon={RotateCcw}
-            kind={entries.length > 0 ? 'tinted' : 'quiet'}
+            kind={entries.length > 0 ? 'plain' : 'quiet'}
             disabled={entries.length === 0}
             onPress={() => change({ entries: [] })}
           />
@@ -55,7 +56,6 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
           <ValueLine key={i} {...result} tone="muted" />
         ))}
       </View>
-      <Divider />
       {inputs.map((input, i) => (
         <InputControl key={input.name} input={input} entry={entries[i]} mark={mark} onEnter={enter} />
       ))}
@@ -70,8 +70,14 @@ CalculatorView.toText = ({ id, props, host }: Shown<'calculator'>): string => {
   return describeCalculation(props, shown, calculate(props, values))
 }
 
-const styles = StyleSheet.create({
-  results: { gap: space.s, paddingBottom: space.xs },
+const useStyles = themedStyles((colors) => ({
+  results: {
+    gap: space.s,
+    margin: -space.l,
+    marginBottom: space.xs,
+    padding: space.l,
+    backgroundColor: colors.accentTint,
+  },
   main: { alignItems: 'flex-end', gap: space.s },
   readout: { flex: 1 },
-})
+}))

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   slider: { marginTop: space.xs, marginBottom: -space.s },
   line: { alignItems: 'flex-end', justifyContent: 'space-between', gap: space.m },
   caption: { flexShrink: 1, minWidth: 0 },
-  value: { maxWidth: 160, flexShrink: 0 },
+  value: { maxWidth: '60%', flexShrink: 0 },
 })

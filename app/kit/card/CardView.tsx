@@ -29,7 +29,7 @@ export function CardView(view: ViewProps<'card'>): ReactElement {
           {value && openRecords ? <RecordsTotal total={value} onPress={() => openRecords(title)} /> : null}
           {value && !openRecords ? <BigFigure text={value} /> : null}
           {body ? (
-            <Text variant={value ? 'secondary' : 'body'} tone="muted" selectable>
+            <Text variant={value ? 'secondary' : 'body'} tone={value ? 'muted' : 'text'} selectable>
               {body}
             </Text>
           ) : null}

@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   reversed: { flexDirection: 'row-reverse' },
   whole: { width: '100%' },
-  half: { width: '48%' },
+  half: { width: '47%' },
   left: { textAlign: 'left' },
   right: { textAlign: 'right' },
 }))

@@ -2,7 +2,7 @@ import { definitionOf } from '@va/contract/kit'
 import { type } from 'arktype'
 import ChefHat from 'lucide-react-native/icons/chef-hat'
 import ListOrdered from 'lucide-react-native/icons/list-ordered'
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '../../ui/Button'
 import { Card, Divider } from '../../ui/Card'
@@ -35,8 +35,14 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
   const { title, image, ingredients, steps } = props
   const [{ servings, ticked, step }, update] = useViewState(host, id, State)
   const scaling = scalingOf(props, host.locale, servings)
+  const modeButton = useRef<View>(null)
   const isCooking = step !== undefined && step < steps.length
 
+  const go = (next?: number): void => {
+    // Finish is about to go, and would take the keyboard's place in the page with it.
+    if (next === undefined) modeButton.current?.focus()
+    update({ step: next })
+  }
   const tick = (index: number): void => {
     host.haptic('select')
     update({ ticked: toggled(readViewState(host, id, State).ticked, index) })
@@ -45,20 +51,14 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
     <Card flush>
       <HeaderPhoto image={image} />
       <View style={styles.content}>
-        <View style={styles.title}>
-          {title ? (
-            <Text heading={3} variant="section" selectable>
-              {title}
-            </Text>
-          ) : null}
-          <Text variant="secondary" tone="muted">
-            {formatCount(ingredients.length, 'ingredient')} · {formatCount(steps.length, 'step')}
+        {title ? (
+          <Text heading={3} variant="section" selectable>
+            {title}
           </Text>
-        </View>
-        <Divider />
+        ) : null}
         <View style={styles.section}>
           <View style={styles.greedy}>
-            <CardTitle title="Ingredients" />
+            <CardTitle title={formatCount(ingredients.length, 'ingredient')} />
           </View>
           <Servings
             count={servings ?? props.servings ?? 1}
@@ -74,8 +74,9 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
         )}
         <Divider />
         <View style={styles.section}>
-          <CardTitle title="Steps" />
+          <CardTitle title={formatCount(steps.length, 'step')} />
           <Button
+            ref={modeButton}
             small
             kind="tinted"
             label={isCooking ? 'All steps' : 'Cook mode'}
@@ -84,14 +85,7 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
           />
         </View>
         {isCooking ? (
-          <CookMode
-            steps={steps}
-            index={step}
-            recipeId={id}
-            scaling={scaling}
-            host={host}
-            onGo={(next) => update({ step: next })}
-          />
+          <CookMode steps={steps} index={step} recipeId={id} scaling={scaling} host={host} onGo={go} />
         ) : (
           <AllSteps steps={steps} recipeId={id} scaling={scaling} host={host} />
         )}
@@ -113,7 +107,6 @@ RecipeView.toText = ({ id, props, host }: Shown<'recipe'>): string => {
 
 const styles = StyleSheet.create({
   content: { padding: space.l, gap: space.m },
-  title: { gap: 2 },
   // The stepper beside it stretches only once it has a line to itself.
   greedy: { flexGrow: 1000 },
   section: {

@@ -18,15 +18,23 @@ export function WeatherHeadline({ day, unit }: { day: ForecastDay; unit: Unit })
         <WeatherSymbol day={day} size={64} />
       </View>
       {day.summary ? <Text variant="section">{day.summary}</Text> : null}
-      <Text variant="secondary" tone="muted" tabular>
-        {[range, describeRain(day)].filter(Boolean).join(' · ')}
-      </Text>
+      <View style={styles.facts}>
+        {[range, describeRain(day)].map(
+          (fact) =>
+            fact && (
+              <Text key={fact} variant="secondary" tone="muted">
+                {fact}
+              </Text>
+            ),
+        )}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   headline: { gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.l },
   picture: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingEnd: space.m },
   // Already twice the display size, so it does not grow with the text setting.
   high: { fontSize: 68, lineHeight: 76, fontWeight: '300', letterSpacing: -2 },

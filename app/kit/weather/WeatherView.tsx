@@ -4,13 +4,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '../../ui/Card'
-import { Notice } from '../../ui/Notice'
 import { Segmented } from '../../ui/Segmented'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
-import { space } from '../../ui/theme'
+import { space, useColors } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { CardTitle } from '../parts/CardTitle'
+import { EmptyNote } from '../parts/EmptyNote'
 import { nameDay, nearDay } from '../parts/nameDay'
 import { OriginMark } from '../parts/OriginMark'
 import { ShowAll } from '../parts/ShowAll'
@@ -19,6 +19,7 @@ import { useFold } from '../parts/useFold'
 import { readViewState, useViewState } from '../useViewState'
 import { DayRow } from './DayRow'
 import { describeDay } from './describeDay'
+import { skyOf } from './skyOf'
 import { WeatherHeadline } from './WeatherHeadline'
 
 const State = type({ 'unit?': "'C' | 'F'", 'opened?': 'string[]' })
@@ -37,26 +38,45 @@ export function WeatherView({
   coverage,
   host,
 }: ViewProps<'weather'>): ReactElement {
+  const { sky } = useColors()
   const [state, update] = useViewState(host, id, State)
   const fold = useFold(days.length, 10)
   const [first] = days
-  if (!first) return <Notice icon={CloudOff} text={noForecast(place)} />
+  if (!first)
+    return (
+      <Card>
+        <EmptyNote icon={CloudOff} text={noForecast(place)} />
+      </Card>
+    )
 
   const unit = state.unit ?? host.temperature
   const scale = { lowC: Math.min(...days.map(({ lowC }) => lowC)), highC: Math.max(...days.map(({ highC }) => highC)) }
   const toggle = (date: string): void => update({ opened: toggled(readViewState(host, id, State).opened, date) })
   return (
     <Card>
-      <View style={styles.head}>
-        <View style={styles.place}>
-          <CardTitle title={place} />
-          <Text variant="footnote" tone="muted">
-            {[nearDay(first.date, host.now()), nameDay(first.date, host.now())].filter(Boolean).join(' · ')}
-          </Text>
+      <View
+        style={[
+          styles.today,
+          days.length === 1 && (origin ? styles.aboveMark : styles.alone),
+          { backgroundColor: sky[skyOf(first).tint] },
+        ]}
+      >
+        <View style={styles.head}>
+          <View style={styles.place}>
+            <CardTitle title={place} />
+            <Text variant="footnote" tone="muted">
+              {[nearDay(first.date, host.now()), nameDay(first.date, host.now())].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          <Segmented
+            label="Temperature unit"
+            options={units}
+            value={unit}
+            onChange={(next) => update({ unit: next })}
+          />
         </View>
-        <Segmented label="Temperature unit" options={units} value={unit} onChange={(next) => update({ unit: next })} />
+        <WeatherHeadline day={first} unit={unit} />
       </View>
-      <WeatherHeadline day={first} unit={unit} />
       {days.length > 1 && (
         <View style={!origin && styles.last}>
           {days.slice(0, fold.shown).map((day, i) => (
@@ -85,6 +105,10 @@ WeatherView.toText = ({ id, props: { place, days }, host }: Shown<'weather'>): s
 }
 
 const styles = StyleSheet.create({
+  // It covers the first row's rule.
+  today: { zIndex: 1, gap: space.s, margin: -space.l, marginBottom: -space.m - 1, padding: space.l },
+  aboveMark: { marginBottom: space.xs },
+  alone: { marginBottom: -space.l },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.s },
   place: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(140), gap: 2 },
   last: { marginBottom: -space.s },
