@@ -13,7 +13,8 @@ type Props = { slot: Slot; timeWidth: number; onPress: () => void }
 export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
   const styles = useStyles()
   const isStacked = useTextScale() > 1.3
-  const { title, location, period, times, when, gap, clash } = slot
+  const { title, location, period, times, when, gap } = slot
+  const clash = slot.clash?.replace(/ (?=\S+$)/, '\u00A0')
   const detail = [location, period].filter(Boolean).join(' · ')
   const column = { width: scalable(timeWidth) }
   return (
@@ -66,7 +67,7 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
             <View style={styles.clash}>
               <Icon of={TriangleAlert} size={14} tone="danger" />
               <Text variant="footnote" tone="danger" numberOfLines={3} style={styles.fill}>
-                {clash.replace(/(\d) (?=h\b|min$)/g, '$1\u00A0')}
+                {clash}
               </Text>
             </View>
           )}
