@@ -101,6 +101,7 @@ test('text stays as written and folds, a card leads to its records, and a button
   await page.goto('/gallery?type=card')
   await button(page.getByTestId('card/From records'), '1,204.50 EUR, show records').click()
   await expect(action).toHaveText('showRecords {"title":"Coffee","query":{"match":"coffee","currency":"EUR"}}')
+  await expect(page.getByTestId('card/Many words sought')).toContainText('“brewery”, “prosecco” or “pint”')
   await button(page.getByTestId('card/No match'), 'Bills').click()
   await expect(action).toHaveText('chooseCategory "card/No match" "Bills"')
   await expect(page.getByTestId('kit-card').first().getByRole('button')).toHaveCount(0)

@@ -2,10 +2,10 @@ import { alternativesOf, type SpendingQuery } from '@va/contract/kit/spendingQue
 
 export type Filter = Pick<SpendingQuery, 'category' | 'match'>
 
-/** What a query narrows the records to: `in “Food” matching “beer” or “wine”`. */
+/** What a query narrows the records to: `in “Food” matching “beer”, “cider” or “wine”`. */
 export function describeFilter({ category, match }: Filter = {}): string {
   const sought = alternativesOf(match).map((words) => `“${words}”`)
-  return [category && `in “${category}”`, sought.length > 0 && `matching ${sought.join(' or ')}`]
-    .filter(Boolean)
-    .join(' ')
+  const last = sought.pop()
+  const list = sought.length > 0 ? `${sought.join(', ')} or ${last}` : last
+  return [category && `in “${category}”`, list && `matching ${list}`].filter(Boolean).join(' ')
 }

@@ -8,6 +8,15 @@ export const card: Samples<'card'> = {
     origin: 'records',
     coverage: { count: 312, from: '2027-01-01', to: '2027-03-31', currency: 'EUR', total: 120450 },
   },
+  'Many words sought': {
+    props: {
+      title: 'Drinks out',
+      value: '312.40 EUR',
+      spending: { match: 'beer|wine|cider|pub|bar|cocktail|gin|whisky|vodka|rum|brewery|prosecco|pint' },
+    },
+    origin: 'records',
+    coverage: { count: 21, currency: 'EUR', from: '2027-01-01', to: '2027-03-31' },
+  },
   'No match': {
     props: { title: 'Sailing', spending: { category: 'Sailing' } },
     origin: 'records',
