@@ -1,6 +1,3 @@
-/** The libraries that hold Flow or rely on Expo's Babel preset. */
-const needsBabel = 'react-native/|@react-native|@?expo'
-
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['test/native'],
@@ -8,11 +5,12 @@ const project = (platform) => ({
   testEnvironment: '<rootDir>/test/native/support/environment.cjs',
   setupFilesAfterEnv: ['<rootDir>/test/native/support/mockNativeCode.ts'],
   transform: {
-    [`/node_modules/(?!${needsBabel}).*\\.m?[jt]sx?$`]: '<rootDir>/test/native/support/quickTransform.cjs',
-    '\\.[jt]sx?$': [
+    // React Native is written in Flow, and the tests need their `jest.mock` calls hoisted.
+    '/(node_modules/@?react-native|test/native)/.*\\.[jt]sx?$': [
       'babel-jest',
       { configFile: './app/babel.config.js', caller: { name: 'metro', bundler: 'jest', platform } },
     ],
+    '\\.m?[jt]sx?$': ['<rootDir>/test/native/support/quickTransform.cjs', { platform }],
   },
   transformIgnorePatterns: ['/Renderer/implementations/'],
 })
