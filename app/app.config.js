@@ -63,6 +63,7 @@ module.exports = {
   web: { output: 'single', lang: 'en', description: 'Ask anything. The answer comes back as a screen.' },
 
   plugins: [
+    './build/withLeftToRightLayout',
     'expo-apple-authentication',
     // Before Android 10 the camera would need access to all of the phone's storage.
     ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: relay?.protocol === 'http:' } }],

@@ -66,6 +66,7 @@ async function checkAndroid(project: string) {
 
   const application = Manifest.getMainApplicationOrThrow(own).$
   assert.equal(application['android:allowBackup'], 'false')
+  assert.equal(application['android:supportsRtl'], 'false')
   assert.equal(application['android:usesCleartextTraffic'], 'false')
   const links = Manifest.getMainActivityOrThrow(own)['intent-filter']!.find(({ $ }) => $?.['android:autoVerify'])
   assert.deepEqual(
