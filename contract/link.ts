@@ -4,5 +4,7 @@ const longestLink = 4000
 export function parseLink(text: string): URL | undefined {
   if (text.length > longestLink || !/^https:\/\/[^\s\\]+$/i.test(text) || !URL.canParse(text)) return undefined
   const url = new URL(text)
-  return url.username || url.password ? undefined : url
+  // Node and browsers spell a look-alike such as аррӏе.com as xn--…, but a phone's `URL` leaves it as it is.
+  const mayDeceive = /[^!-~]/.test(url.host)
+  return url.username || url.password || mayDeceive ? undefined : url
 }

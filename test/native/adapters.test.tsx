@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { parseLink } from '@va/contract/link'
 import { Paths } from 'expo-file-system'
 import * as Haptics from 'expo-haptics'
 import { Linking, Platform, Share } from 'react-native'
@@ -197,6 +198,11 @@ test('links come in from the launch, and a place goes out to the maps app', asyn
   expect(Linking.openURL).toHaveBeenCalledWith(
     isIos ? `https://maps.apple.com/?ll=38.7,-9.2&q=${name}` : `geo:38.7,-9.2?q=38.7,-9.2(${name})`,
   )
+})
+
+test("a look-alike host is refused, since a phone's URL does not spell it out", () => {
+  expect(parseLink('https://аррӏе.com/')).toBeUndefined()
+  expect(parseLink('https://xn--mnchen-3ya.de/straße')?.href).toBe('https://xn--mnchen-3ya.de/stra%C3%9Fe')
 })
 
 test('a network with no internet still counts, since the relay may be on it', async () => {
