@@ -4,6 +4,7 @@ import typescript from 'typescript-eslint'
 
 const tests = ['**/*.test.*', 'test/**', 'bench/**']
 const notOnHermes = 'Hermes does not have it.'
+const notText = 'JSXElement[openingElement.name.name!=Text]'
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results']),
@@ -72,6 +73,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours come from app/ui/theme.' },
+        {
+          selector: `${notText} > JSXText[value=/\\S/], ${notText} > JSXExpressionContainer > Literal`,
+          message: 'A phone draws words and spaces only inside Text.',
+        },
       ],
     },
   },
