@@ -25,7 +25,7 @@ const readWords: Reader = (cell) => {
 /** A number over 12 shows which comes first, the day or the month. Without one, the user's own order holds. */
 function digitsReader(cells: string[], locale: string): Reader {
   const exceeds = (part: number): boolean => cells.some((cell) => Number(inDigits.exec(cell)?.[part]) > 12)
-  const isMonthFirst = exceeds(3) || (locale.endsWith('-US') && !exceeds(1))
+  const isMonthFirst = exceeds(3) || (/-US\b/.test(locale) && !exceeds(1))
   return (cell) => {
     const match = inDigits.exec(cell)
     return match ? (isMonthFirst ? [4, 1, 3] : [4, 3, 1]).map((part) => Number(match[part])) : undefined

@@ -44,6 +44,7 @@ test.each([
 
 test('dates that can be read both ways follow the locale', () => {
   expect(sorted(['1/2/27', '2/1/27'], false, 'en-US')).toEqual(['1/2/27', '2/1/27'])
+  expect(sorted(['1/2/27', '2/1/27'], false, 'en-US-u-mu-celsius')).toEqual(['1/2/27', '2/1/27'])
   expect(sorted(['1/2/27', '2/1/27'])).toEqual(['2/1/27', '1/2/27'])
 })
 
