@@ -87,7 +87,6 @@ test.describe(() => {
     await expect(page.getByRole('alert')).toContainText('Calendar access is off')
 
     await simulatePhone(page, { 'Calendar permission': 'Granted' })
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
     await expect(app.screen.getByText('Team stand-up')).toBeVisible()
   })
 })
