@@ -54,7 +54,11 @@ export function Navigation(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <AskProvider>
-        <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+        {/* iOS 26 would go back on a swipe anywhere, and so on a drag along a chart. The edge still does. */}
+        <Stack.Navigator
+          screenLayout={screenLayout}
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        >
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
           <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
