@@ -1,7 +1,7 @@
 import { useEffect, useId, type ReactElement, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { announce } from './announce'
-import { Text, textStyles } from './Text'
+import { oneLineInput, Text, textStyles } from './Text'
 import { radius, size, space, themedStyles, useColors } from './theme'
 
 type Props = TextInputProps & {
@@ -33,7 +33,7 @@ export function Field({ label, error, hint, trailing, style, ...input }: Props):
           accessibilityHint={note}
           placeholderTextColor={colors.muted}
           style={[
-            textStyles.body,
+            input.multiline ? textStyles.body : oneLineInput,
             styles.input,
             input.multiline && styles.tall,
             error !== undefined && styles.invalid,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { TextInput, View } from 'react-native'
 import { IconButton } from './Button'
 import { Icon } from './Icon'
-import { textStyles } from './Text'
+import { oneLineInput } from './Text'
 import { radius, size, space, themedStyles, useColors } from './theme'
 
 type Props = { label: string; value: string; onChangeText: (text: string) => void; autoFocus?: boolean }
@@ -22,7 +22,7 @@ export function SearchField({ label, ...input }: Props): ReactElement {
         enterKeyHint="search"
         autoCorrect={false}
         maxLength={200}
-        style={[textStyles.body, styles.input]}
+        style={[oneLineInput, styles.input]}
         {...input}
       />
       <View style={styles.lens}>

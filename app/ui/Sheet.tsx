@@ -21,7 +21,14 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   // A browser's Back and Forward change the screen under a sheet.
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <AboveKeyboard>
         <View
           style={[
@@ -38,7 +45,9 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
               </Text>
               <IconButton label="Close" icon={X} kind="quiet" onPress={onClose} />
             </View>
-            <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
           </Appear>
           <DoubleTapGuard />
         </View>

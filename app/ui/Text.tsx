@@ -48,6 +48,9 @@ export const textStyles = StyleSheet.create(
   ) as Record<TextVariant, TextStyle>,
 )
 
+/** With a line height, iOS sets a one-line input's text too low, and hides the end of a long one. */
+export const oneLineInput: TextStyle = { ...textStyles.body, lineHeight: undefined }
+
 const useTones = themedStyles((colors) => ({
   text: { color: colors.text },
   muted: { color: colors.muted },

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { Keyboard, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { announce } from './announce'
@@ -13,7 +13,11 @@ import { floating, radius, space, themedStyles } from './theme'
 type Action = { label: string; onPress: () => void }
 type Details = { isFailure?: boolean; action?: Action }
 
-function show(text: string, props: Details, position?: 'top'): void {
+/** The library lifts a toast over the keyboard only on iOS. */
+const isBottomCovered = (): boolean => Platform.OS === 'android' && Keyboard.isVisible()
+
+function show(text: string, props: Details, atTop = isBottomCovered()): void {
+  const position = atTop ? 'top' : 'bottom'
   announce(text)
   Toast.show({ text1: text, props, position, visibilityTime: props.action || props.isFailure ? 8000 : 3500 })
 }
@@ -22,7 +26,7 @@ export const toast = {
   done: (text: string, action?: Action): void => show(text, { action }),
   failed: (text: string, action?: Action): void => show(text, { isFailure: true, action }),
   /** For when the ask bar may be tall with words that the user needs to see. */
-  failedAtTop: (text: string): void => show(text, { isFailure: true }, 'top'),
+  failedAtTop: (text: string): void => show(text, { isFailure: true }, true),
 }
 
 function ToastCard({ text1, props: { isFailure, action }, isVisible, hide }: ToastConfigParams<Details>): ReactElement {

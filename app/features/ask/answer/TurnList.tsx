@@ -7,6 +7,7 @@ import { listKeyboardProps } from '../../../ui/keyboard'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
 import { TurnView } from './TurnView'
+import { useTypingInView } from './useTypingInView'
 
 export type TurnListHandle = { showEarlier: () => void }
 
@@ -25,6 +26,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
   const [openedAt] = useState(last)
   const newestId = turns[last]?.id
   const shownId = useRef(newestId)
+  useTypingInView(list)
 
   useEffect(() => {
     if (shownId.current === newestId) return
