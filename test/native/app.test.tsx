@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { componentTypes, definitionOf } from '@va/contract/kit'
 import { Directory, File, Paths } from 'expo-file-system'
-import { DeviceEventEmitter, Image, Platform } from 'react-native'
+import { DeviceEventEmitter, Image, Platform, ScrollView, TextInput } from 'react-native'
 import type { TestRelay } from '../support/startRelay'
 import { control, fill, press, restart, shown, start } from './support/driveNativeApp'
 import { imagePicker, recognizer } from './support/fakeLibraries'
@@ -30,6 +30,13 @@ test('a question is answered with every component type, and each tab opens', asy
   expect(nativeMaps.length).toBe(Platform.OS === 'ios' ? 1 : 0)
   expect(within(screen.getByTestId('kit-map')).getByText('Belém Tower')).toBeOnTheScreen()
 
+  const endingAt = (bottom: number) => ({ contains: () => true, getBoundingClientRect: () => ({ bottom }) }) as never
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(endingAt(500))
+  jest.mocked(ScrollView.prototype.getNativeScrollRef).mockReturnValueOnce(endingAt(300))
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }))
+  // A field in the answer, and the room for its error, come up into what the keyboard leaves of the list.
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 232 })
+
   await press('Save screen')
   await (Platform.OS === 'ios' ? press('Go back') : act(async () => DeviceEventEmitter.emit('hardwareBackPress')))
   await press('Saved')
@@ -39,6 +46,9 @@ test('a question is answered with every component type, and each tab opens', asy
   await fill('Amount', '3,20')
   await press('Save')
   await shown(() => screen.getAllByText(/3\.20/))
+  // Android's keyboard would cover a toast at the bottom.
+  expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle(Platform.OS === 'ios' ? { bottom: 0 } : { top: 0 })
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide'))
   await press('Settings')
   await control('Sign out')
   // A phone refuses text outside a Text, and the test renderer does not.
@@ -58,6 +68,18 @@ test('Connect asks the system for the calendar, and fills the agenda on the devi
   await press('Connect')
   expect(await shown(() => screen.getAllByText(/Dentist/))).not.toEqual([])
   expect(phone.permissions.calendar).toBe('granted')
+})
+
+test('a quick tap does not leave the mic on', async () => {
+  recognizer.stop.mockImplementationOnce(() => phone.emitter.emit('end'))
+  const mic = await control('Hold to talk')
+  fireEvent(mic, 'pressIn')
+  await shown(() => expect(recognizer.start).toHaveBeenCalled())
+  phone.emitter.emit('start')
+  // React Native holds `pressOut` back until a press has lasted 130 ms.
+  for (const event of ['press', 'pressOut']) fireEvent(mic, event)
+  expect(recognizer.stop).toHaveBeenCalled()
+  await shown(() => screen.getByText(/Hold the mic while you speak/))
 })
 
 test('revoking the mic restarts the app: the words are back, a toast says why, and the mic is disabled', async () => {

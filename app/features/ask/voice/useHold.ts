@@ -31,7 +31,9 @@ export function useHold({ onHold, onRelease, onToggle }: Handlers): Partial<Pres
       })
     },
     onPress() {
-      if (!wasHeld.current) onToggle()
+      // After a quick tap, a phone reports the press before it reports that the finger has lifted.
+      if (wasHeld.current) onRelease()
+      else onToggle()
       wasHeld.current = false
     },
     onAccessibilityTap: onToggle,
