@@ -11,14 +11,18 @@ import { radius, size, space } from '../ui/theme'
 import { SourceList } from './SourceList'
 import { WorkingStepView } from './WorkingStepView'
 
-type Props = PropsWithChildren<{ working?: Working | null }>
+type Props = PropsWithChildren<{ working?: Working | null; onOpen?: () => void }>
 
 /** A disclosure of what the relay did for an answer. Its children follow inside it, and mount only once it is open. */
-export function ShowWorking({ working, children }: Props): ReactElement {
+export function ShowWorking({ working, onOpen, children }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false)
+  const toggle = (): void => {
+    setOpen(!isOpen)
+    if (!isOpen) onOpen?.()
+  }
   return (
     <View>
-      <Press label="Show working" aria-expanded={isOpen} style={styles.toggle} onPress={() => setOpen(!isOpen)}>
+      <Press label="Show working" aria-expanded={isOpen} style={styles.toggle} onPress={toggle}>
         <Text variant="secondary" strong tone="muted">
           Show working
         </Text>

@@ -36,6 +36,7 @@ test('an answer builds itself in place, and a thread outlasts failures and resta
     expect(await drawn.boundingBox()).toMatchObject({ y })
     expect(app.asks).toHaveLength(1)
     await app.button('Show working').click()
+    await expect(app.screen.getByText('What was sent')).toBeInViewport()
     await expectAccessible(page)
   })
 

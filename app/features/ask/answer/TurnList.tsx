@@ -46,6 +46,19 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
     },
   }))
 
+  // The working opens at the end of its turn, mostly out of sight. The list can scroll there only once it has grown.
+  const onGrown = useRef<() => void>(undefined)
+  function revealEnd(index: number): void {
+    if (!list.current) return
+    const { scroll, scrollLength, positionAtIndex, sizeAtIndex } = list.current.getState()
+    const offset = positionAtIndex(index) + sizeAtIndex(index) - scrollLength / 2
+    if (offset <= scroll) return
+    onGrown.current = () => {
+      onGrown.current = undefined
+      requestAnimationFrame(() => void list.current?.scrollToOffset({ offset, animated: !isStill }))
+    }
+  }
+
   return (
     <LegendList
       ref={list}
@@ -62,6 +75,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
       {...listKeyboardProps}
       style={styles.list}
       onStartReached={onReadEarlier}
+      onItemSizeChanged={() => onGrown.current?.()}
       renderItem={({ item, index }) => (
         <TurnView
           turn={item}
@@ -69,6 +83,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
             .slice(index + 1)
             .some(({ question, photo }) => question === item.question && photo === item.photo)}
           onDraft={onDraft}
+          onShowWorking={() => revealEnd(index)}
         />
       )}
     />

@@ -19,9 +19,9 @@ import { QuestionLine } from './QuestionLine'
 import { Skeleton, SkeletonCard } from './Skeleton'
 import { WhatWasSent } from './WhatWasSent'
 
-type Props = { turn: StoredTurn; wasRetried: boolean; onDraft: (offer: Offer) => void }
+type Props = { turn: StoredTurn; wasRetried: boolean; onDraft: (offer: Offer) => void; onShowWorking: () => void }
 
-export function TurnView({ turn: listed, wasRetried, onDraft }: Props): ReactElement {
+export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: Props): ReactElement {
   const { id, threadId, reads } = listed
   const { live, send } = useAsk()
   const { threads } = useStores()
@@ -64,7 +64,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft }: Props): ReactEle
             />
           )}
           {!(wasRetried && !turn.screen) && (
-            <ShowWorking working={turn.working}>
+            <ShowWorking working={turn.working} onOpen={onShowWorking}>
               <WhatWasSent turn={turn} />
             </ShowWorking>
           )}
