@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { App } from '../../app/App'
@@ -26,8 +26,6 @@ export function DevApp({ real }: { real: Ports }): ReactElement {
     links: { ...real.links, openSystemSettings: async () => setOpen(true) },
   }))
   const isListening = useStore(speech.script, (script) => script.isListening)
-  // On a phone, the user comes back to the app after changing a setting.
-  useEffect(() => phone.subscribe(() => document.dispatchEvent(new Event('visibilitychange'))), [phone])
 
   return (
     <View style={styles.fill}>

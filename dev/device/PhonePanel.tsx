@@ -52,7 +52,11 @@ export function PhonePanel({
           label={`${name} permission`}
           options={permissions}
           value={state[name]}
-          onChange={(permission) => phone.setState({ [name]: permission })}
+          onChange={(permission) => {
+            phone.setState({ [name]: permission })
+            // On a phone, the user comes back to the app after changing a permission.
+            document.dispatchEvent(new Event('visibilitychange'))
+          }}
         />
       ))}
       <View style={styles.cell}>
