@@ -11,8 +11,8 @@ const allowed: Record<AnalyticsEvent['name'], true> = {
 }
 const keptProperties = ['types', '$lib', '$lib_version', '$geoip_disable', '$process_person_profile']
 
-/** What the client takes for a delivery, so that it lets go of the batch. */
-const dropped = { status: 200, text: async () => '', json: async () => ({}) }
+/** The client hears this at once, so that it lets go of a batch whether the service takes it, refuses or hangs. */
+const delivered = { status: 200, text: async () => '', json: async () => ({}) }
 
 /** Queues events in memory, under a random id that lasts for this launch. */
 export function postHogSender({ key, host, optOut }: Options): (event: AnalyticsEvent) => void {
@@ -36,8 +36,10 @@ export function postHogSender({ key, host, optOut }: Options): (event: Analytics
   })
 
   // No option stops the client from loading remote configuration, or from keeping a batch that it could not send.
-  client.fetch = async (url, request) =>
-    url.endsWith('/batch/') && !optOut.aborted ? fetch(url, request).catch(() => dropped) : dropped
+  client.fetch = async (url, request) => {
+    if (url.endsWith('/batch/') && !optOut.aborted) fetch(url, { ...request, signal: optOut }).catch(() => {})
+    return delivered
+  }
   optOut.addEventListener('abort', () => void client.shutdown())
 
   return ({ name, ...properties }) => client.capture(name, properties)

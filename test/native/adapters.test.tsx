@@ -229,11 +229,14 @@ test('region, sharing and haptics reach the system', async () => {
   expect(isIos ? Haptics.selectionAsync : Haptics.performAndroidHapticsAsync).toHaveBeenCalled()
 })
 
-test('PostHog queues only the newest hundred events, and tries each once', async () => {
+test.each([
+  ['refuses', () => Promise.reject(new TypeError('Network request failed'))],
+  ['hangs', () => new Promise<never>(() => {})],
+])('analytics queue only the newest hundred events, and try each once if PostHog %s', async (_, answer) => {
   const sent: string[] = []
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (_url, request) => {
     sent.push(...JSON.parse(String(request?.body)).batch.map(({ event = '' }) => event))
-    throw new TypeError('Network request failed')
+    return answer()
   })
   const optOut = new AbortController()
   const track = postHogSender({ key: 'phc_test', host: relayUrl, optOut: optOut.signal })
