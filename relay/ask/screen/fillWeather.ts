@@ -15,7 +15,6 @@ export async function fillWeather(weather: KitComponent<'weather'>, toolbox: Too
   }
   if (typed.length > 0 && toolbox.working().sources.length > 0) return weather
 
-  const reason =
-    'days' in found ? `The forecast covers only ${found.days[0]?.date} to ${found.days.at(-1)?.date}.` : found.failure
+  const reason = 'days' in found ? `The forecast covers only the next ${found.days.length} days.` : found.failure
   return { type: 'text', id: weather.id, props: { text: `No forecast is available for ${place}. ${reason}` } }
 }
