@@ -101,7 +101,7 @@ export function describeCalculation(props: Parts, shown: string[], results: numb
 
 export const calculator = defineComponent({
   description:
-    'For figures that the user may want to vary (bills, loans, conversions); it needs no run_code. Input: [name,label,value,unit], plus min,max,step for a slider; or choices (the default first). out: [name,label,formula,unit], main result first. Names are unique. Formulas use those names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln.',
+    'For figures that the user may want to vary (bills, loans, conversions); it needs no run_code. Input: [name,label,value,unit], plus min,max,step for a slider; or choices (the default first). out: [name,label,formula,unit], main result first. Names are unique. Formulas use input and out names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln. Guard a zero rate with ?:.',
   usage: [
     {
       calculator: [
