@@ -23,7 +23,7 @@ const shots = [
 const relay = await startRelay({ primary: scriptedModel(), forecast: sampleForecast(), webRoot: webRoots.app })
 const browser = await chromium.launch(installed)
 try {
-  const phone = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, locale: 'en-GB' }
+  const phone = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, hasTouch: true, locale: 'en-GB' }
   const page = await browser.newPage({ ...phone, reducedMotion: 'reduce' })
   const app = driveApp(page, relay)
   await app.start()
