@@ -10,7 +10,7 @@ const isMissingDatabase = (error: unknown): boolean => error instanceof pg.Datab
 export function localDatabaseUrl(): string {
   const socket = socketFolders.find((folder) => existsSync(`${folder}/.s.PGSQL.5432`))
   const user = encodeURIComponent(userInfo().username)
-  return `postgres://${user}@localhost/visual_assistant_dev${socket ? `?host=${socket}` : ''}`
+  return `postgres://${user}@localhost/visual_assistant_${user}${socket ? `?host=${socket}` : ''}`
 }
 
 // `URL` refuses `postgres://user@/name?host=...`, which PostgreSQL accepts.
