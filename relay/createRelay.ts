@@ -1,8 +1,8 @@
 import type { About } from '@va/contract/about'
 import type { FastifyInstance } from 'fastify'
 import type { Pool } from 'pg'
+import type { AnswerObserver } from './ask/answerFacts'
 import { askRoutes } from './ask/askRoutes'
-import type { AnswerObserver } from './ask/observer'
 import type { Provider } from './ask/provider'
 import { accountRoutes } from './auth/accountRoutes'
 import { appleRoutes } from './auth/appleRoutes'
@@ -19,9 +19,9 @@ import { healthRoutes } from './healthRoutes'
 import { createServer, type ServerOptions } from './http/createServer'
 import type { RequestFacts } from './http/trackRequests'
 import { webAppRoutes } from './http/webAppRoutes'
+import { admitAsks } from './limits/admitAsks'
 import type { Limits } from './limits/defaultLimits'
 import { hourlyLimits } from './limits/hourlyLimits'
-import { limitAsks } from './limits/limitAsks'
 import { referralRoutes } from './referral/referralRoutes'
 import type { ToolPorts } from './tools/ports'
 
@@ -72,7 +72,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     api.register(accountRoutes, { db, keys, identify, apple })
     api.register(referralRoutes, { db, count: count.referral })
     api.register(async (signedIn) => {
-      limitAsks(signedIn, { db, identify, limits })
+      admitAsks(signedIn, { db, identify, limits })
       signedIn.register(askRoutes, { primary, alternate, search, forecast, runCode, films, observer })
     })
   })

@@ -1,8 +1,8 @@
 import type { AskRequest } from '@va/contract/ask'
 import type { AskEvent } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
+import { noFactsYet, type AnswerFacts } from './answerFacts'
 import { converse, type AnswerPorts, type FinalEvent } from './converse'
-import { noFactsYet, type AnswerFacts } from './observer'
 
 export type AnswerListener = {
   /** Aborted when the user cancels. */

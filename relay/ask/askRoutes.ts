@@ -6,9 +6,9 @@ import type { FastifyPluginAsync } from 'fastify'
 import { parseBody } from '../http/parseBody'
 import { refusal } from '../http/refusal'
 import { answer } from './answer'
+import type { AnswerObserver } from './answerFacts'
 import type { AnswerPorts } from './converse'
 import { eventStream } from './eventStream'
-import type { AnswerObserver } from './observer'
 
 export type AskOptions = AnswerPorts & { observer?: AnswerObserver }
 

@@ -3,6 +3,7 @@ import type { Search, SearchResult } from './ports'
 import { describeFailure } from './serviceFailure'
 import type { Outcome } from './toolDefinitions'
 import { toolLimits } from './toolLimits'
+import { uniqueByUrl } from './uniqueByUrl'
 
 export async function searchWeb(
   search: Search,
@@ -25,12 +26,6 @@ export async function searchWeb(
       step: { tool: 'search', query, results: 0, failure },
     }
   }
-}
-
-/** Keeps the first of each address. */
-export const uniqueByUrl = <Item extends { url: string }>(items: Item[]): Item[] => {
-  const seen = new Set<string>()
-  return items.filter(({ url }) => !seen.has(url) && seen.add(url))
 }
 
 function isWebAddress(text: string): boolean {

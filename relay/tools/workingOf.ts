@@ -1,7 +1,7 @@
 import { joinLines } from '@va/contract/kit/fields'
 import type { Working } from '@va/contract/working'
-import { uniqueByUrl } from './searchWeb'
 import type { Outcome } from './toolDefinitions'
+import { uniqueByUrl } from './uniqueByUrl'
 
 export function workingOf(outcomes: Outcome[]): Working {
   const steps = outcomes.map(({ step }) => step)

@@ -3,7 +3,7 @@ import type { Fields } from '@va/contract/kit/fields'
 import { componentToText, unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen'
 import { shortenComponent } from '@va/contract/shorthand'
 import { askLimits } from '../askLimits'
-import { holdsDeviceValues } from './holdsDeviceValues'
+import { holdsDeviceValues } from '../holdsDeviceValues'
 
 /**
  * Parts an earlier screen into what the model wrote and what was filled in. Models imitate their own turns, so

@@ -4,7 +4,7 @@ import { isFields, mapItems, omit } from '@va/contract/kit/fields'
 import { parseLink } from '@va/contract/link'
 import { parseScreen } from '@va/contract/screen'
 import type { Working } from '@va/contract/working'
-import { holdsDeviceValues } from '../prompt/holdsDeviceValues'
+import { holdsDeviceValues } from '../holdsDeviceValues'
 
 /**
  * A link is the one way for a misled model to carry private data to a stranger. So a model that has read any may

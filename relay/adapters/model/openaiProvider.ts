@@ -1,11 +1,11 @@
 import OpenAI from 'openai'
-import { askLimits } from '../ask/askLimits'
-import type { Message, ModelRequest, Provider } from '../ask/provider'
-import { bodyOf } from './model/leanFetch'
-import { clientOptions, providerName, type ModelSettings } from './model/modelSettings'
-import { openaiReader } from './model/openaiReader'
-import { parseArguments } from './model/parseArguments'
-import { streamReply } from './model/streamReply'
+import { askLimits } from '../../ask/askLimits'
+import type { Message, ModelRequest, Provider } from '../../ask/provider'
+import { bodyOf } from './leanFetch'
+import { clientOptions, providerName, type ModelSettings } from './modelSettings'
+import { openaiReader } from './openaiReader'
+import { parseArguments } from './parseArguments'
+import { streamReply } from './streamReply'
 
 const vendor = { name: 'OpenAI', baseUrl: 'https://api.openai.com/v1' }
 

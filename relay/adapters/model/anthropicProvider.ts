@@ -1,11 +1,11 @@
 import Anthropic from '@anthropic-ai/sdk'
-import { askLimits } from '../ask/askLimits'
-import type { Message, ModelRequest, Provider } from '../ask/provider'
-import { anthropicReader } from './model/anthropicReader'
-import { bodyOf } from './model/leanFetch'
-import { clientOptions, providerName, type ModelSettings } from './model/modelSettings'
-import { parseArguments } from './model/parseArguments'
-import { streamReply } from './model/streamReply'
+import { askLimits } from '../../ask/askLimits'
+import type { Message, ModelRequest, Provider } from '../../ask/provider'
+import { anthropicReader } from './anthropicReader'
+import { bodyOf } from './leanFetch'
+import { clientOptions, providerName, type ModelSettings } from './modelSettings'
+import { parseArguments } from './parseArguments'
+import { streamReply } from './streamReply'
 
 const vendor = { name: 'Anthropic', baseUrl: 'https://api.anthropic.com' }
 

@@ -10,7 +10,7 @@ import type { Limits } from './defaultLimits'
 type Options = { db: Database; identify: Identify; limits: Limits }
 
 /** Admits a request to the routes of `scope` before any of its body is read. */
-export function limitAsks(scope: FastifyInstance, { db, identify, limits }: Options): void {
+export function admitAsks(scope: FastifyInstance, { db, identify, limits }: Options): void {
   const metered = bodyBudget(limits.bodyMemoryMb * 1024 * 1024)
   const outstanding = new Set<Promise<unknown>>()
 

@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util'
 import { unfilled, type KitComponent } from '@va/contract/screen'
+import { isDeepStrictEqual } from 'node:util'
 
 /** The component shows the user's records or events, whether or not the client marked it so. */
 export const holdsDeviceValues = (component: KitComponent): boolean =>

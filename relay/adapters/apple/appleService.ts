@@ -1,7 +1,7 @@
 import { type } from 'arktype'
 import { errors, jwtVerify, SignJWT } from 'jose'
 import { createPrivateKey } from 'node:crypto'
-import type { Apple } from '../auth/ports'
+import type { Apple } from '../../auth/ports'
 import { appleKeys } from './appleKeys'
 
 const issuer = 'https://appleid.apple.com'
