@@ -42,7 +42,7 @@ export default {
       'relay-features-are-independent',
       'relay/(?:auth|films|referral|tools|limits)/',
       'contract/',
-      'relay/(http|database)/',
+      'relay/(http/|database/|messageOf)',
     ),
     only('ask-uses-tools-and-films', 'relay/ask/', 'contract/', 'relay/(http|tools|films)/'),
     never('only-entry-points-choose-adapters', { path: '^relay/createRelay' }, { path: '^relay/adapters/' }),

@@ -13,6 +13,7 @@ export const Email = type('string <= 320').pipe(
 )
 
 export const signInCodeDigits = 8
+export const signInCodeMinutes = 10
 
 /** A sign-in link is `PUBLIC_URL/sign-in#code=12345678`. A fragment never reaches a server or a mail scanner's log. */
 export const signInLink = (publicUrl: string, code: string): string =>

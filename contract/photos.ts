@@ -20,3 +20,5 @@ export const photoSubjects = {
 } as const
 
 export type PhotoKey = keyof typeof photoSubjects
+
+export const isPhotoKey = (key: string): key is PhotoKey => Object.hasOwn(photoSubjects, key)

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs'
+import { messageOf } from './messageOf'
 import { openRelay } from './openRelay'
 import { parseSettings } from './settings/parseSettings'
 import { readEnvironment } from './settings/readEnvironment'
@@ -26,6 +27,6 @@ try {
   await app.close()
   process.exit(0)
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error)
+  console.error(messageOf(error))
   process.exit(1)
 }

@@ -1,4 +1,4 @@
-import { signInCodeDigits } from '@va/contract/account'
+import { signInCodeDigits, signInCodeMinutes } from '@va/contract/account'
 import { sql } from 'kysely'
 import { randomInt } from 'node:crypto'
 import { after, now, type Database } from '../database/database'
@@ -6,7 +6,6 @@ import type { Keys } from './deriveKeys'
 
 type Store = { db: Database; keys: Keys }
 
-export const codeMinutes = 10
 const attemptsPerCode = 5
 
 /** An address has one code at a time: a new one replaces the last. */
@@ -16,7 +15,7 @@ export async function issueCode({ db, keys }: Store, email: string): Promise<str
     email_hash: keys.hash(email),
     code_hash: keys.hash(`${email} ${code}`),
     attempts: 0,
-    expires_at: after(`${codeMinutes} minutes`),
+    expires_at: after(`${signInCodeMinutes} minutes`),
   }
   await db
     .insertInto('sign_in_codes')

@@ -1,13 +1,12 @@
-import { signInLink } from '@va/contract/account'
+import { signInCodeMinutes, signInLink } from '@va/contract/account'
 import escapeHtml from 'escape-html'
 import type { Mail } from './ports'
-import { codeMinutes } from './signInCodes'
 
 const subject = 'Sign in to Visual Assistant'
 const openLink = 'Open this link on the device where you asked for it.'
 const typeCode = 'Or type this code in the app:'
 // One line over 76 characters would have the plain text encoded, and its link broken for whoever reads it raw.
-const smallPrint = `It works once, for ${codeMinutes} minutes. Never share it.\nIf you did not ask to sign in, ignore this mail.`
+const smallPrint = `It works once, for ${signInCodeMinutes} minutes. Never share it.\nIf you did not ask to sign in, ignore this mail.`
 
 export function signInMail(to: string, publicUrl: string, code: string): Mail {
   const link = signInLink(publicUrl, code)

@@ -4,6 +4,7 @@ import { type, type ArkErrors } from 'arktype'
 import { existsSync } from 'node:fs'
 import { readdir, readFile } from 'node:fs/promises'
 import { resolve } from 'node:path'
+import { messageOf } from '../messageOf'
 import { bundledFilmsDir } from './bundledFilmsDir'
 import { datasetFiles, FilmRecord, type PosterCredit } from './dataset'
 import { indexFilms, type Film } from './indexFilms'
@@ -77,6 +78,6 @@ async function readJson<Data>(file: string, parse: (json: unknown) => Data | Ark
     if (data instanceof type.errors) throw new Error(data.summary.split('\n', 1)[0])
     return data
   } catch (cause) {
-    throw new Error(`The film dataset cannot be used. ${file}: ${cause instanceof Error ? cause.message : cause}`)
+    throw new Error(`The film dataset cannot be used. ${file}: ${messageOf(cause)}`)
   }
 }

@@ -3,6 +3,7 @@ import type { ForecastDay } from '@va/contract/kit/weather'
 import type { Forecast, PlaceForecast } from './ports'
 import { describeFailure } from './serviceFailure'
 import type { Outcome } from './toolDefinitions'
+import { weekdayOf } from './weekdayOf'
 
 /** `failure` is a sentence for the user. */
 export type ForecastAnswer = (PlaceForecast & { coverage: Coverage }) | { failure: string }
@@ -33,9 +34,6 @@ export async function lookUpForecast(
   }
 }
 
-// Models are poor at working out weekdays.
-const weekday = new Intl.DateTimeFormat('en', { weekday: 'short', timeZone: 'UTC' })
-
 const columns = 'day|low °C|high °C|chance of rain %|summary'
 const toRow = ({ date, lowC, highC, rainChance, summary }: ForecastDay): string =>
-  [`${weekday.format(new Date(date))} ${date}`, lowC, highC, rainChance ?? 'unknown', summary].join('|')
+  [`${weekdayOf(date, 'short')} ${date}`, lowC, highC, rainChance ?? 'unknown', summary].join('|')

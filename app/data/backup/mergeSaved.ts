@@ -1,5 +1,5 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { eq } from 'drizzle-orm'
-import { batchesOf } from '../batchesOf'
 import type { Db } from '../database'
 import { savedScreens, type SavedScreen } from '../saved/savedScreens'
 

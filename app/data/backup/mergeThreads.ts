@@ -1,6 +1,6 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { eq, sql } from 'drizzle-orm'
 import type { Db } from '../database'
-import { batchesOf } from '../batchesOf'
 import { fold } from '../records/words'
 import { indexTurn } from '../threads/indexTurn'
 import { threads, turns } from '../threads/tables'

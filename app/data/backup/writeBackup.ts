@@ -1,5 +1,5 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { and, eq, gt, notInArray } from 'drizzle-orm'
-import { batchesOf } from '../batchesOf'
 import type { Db } from '../database'
 import type { Stores } from '../openStores'
 import { eachRecordBatch } from '../records/bulkRecords'

@@ -1,10 +1,9 @@
 import type { AskRequest } from '@va/contract/ask'
-import { dayOf, shiftDay, type Day, type DayRange } from '@va/contract/day'
+import { calendarWindow } from '@va/contract/calendarWindow'
+import { dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { isCalendarConnected, type CalendarSources } from './connectCalendar'
 import { eventsIn } from './eventsIn'
-
-export const calendarWindow = (from: Day): DayRange => ({ from, to: shiftDay(from, limits.calendarDaysAhead) })
 
 /** The snapshot for a request, from today through seven days ahead. Consent is the caller's to check. */
 export async function readCalendar(sources: CalendarSources): Promise<NonNullable<AskRequest['calendar']>> {

@@ -1,5 +1,5 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { sql } from 'drizzle-orm'
-import { batchesOf } from '../batchesOf'
 import type { Db } from '../database'
 import type { UserRecord } from '../records/userRecord'
 

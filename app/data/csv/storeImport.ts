@@ -1,4 +1,4 @@
-import { batchesOf } from '../batchesOf'
+import { batchesOf } from '@va/contract/batchesOf'
 import type { Database } from '../database'
 import { deleteRecords, putRecords } from '../records/bulkRecords'
 import type { UserRecord } from '../records/userRecord'

@@ -1,10 +1,10 @@
+import { calendarWindow } from '@va/contract/calendarWindow'
 import { dayOf } from '@va/contract/day'
 import type { Period } from '@va/contract/kit/period'
 import { limits } from '@va/contract/limits'
 import type { KitComponent } from '@va/contract/screen'
 import { isCalendarConnected, type CalendarSources } from '../calendar/connectCalendar'
 import { eventsIn } from '../calendar/eventsIn'
-import { calendarWindow } from '../calendar/readCalendar'
 
 type Agenda = KitComponent<'agenda'>
 

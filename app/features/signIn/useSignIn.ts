@@ -1,4 +1,4 @@
-import type { Session } from '@va/contract/account'
+import { signInCodeMinutes, type Session } from '@va/contract/account'
 import { usePorts, useRelay, useSession } from '../../context'
 import { failureWording } from '../../data/failureWording'
 import type { Outcome } from '../../data/relayClient'
@@ -16,7 +16,7 @@ type SignIn = {
 }
 
 const awaitedKey = 'awaitedEmail'
-const wrongCode = 'That code is wrong, used or older than 10 minutes. Check it, or ask for a new one.'
+const wrongCode = `That code is wrong, used or older than ${signInCodeMinutes} minutes. Check it, or ask for a new one.`
 const appleFailed = "Apple couldn't sign you in. Try again, or use your email."
 const notStored = "Couldn't save to this device. Free some space and try again."
 

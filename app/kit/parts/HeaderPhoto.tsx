@@ -1,12 +1,10 @@
-import { photoSubjects, type PhotoKey } from '@va/contract/photos'
+import { isPhotoKey, photoSubjects } from '@va/contract/photos'
 import { useState, type ReactElement } from 'react'
 import { Image, View } from 'react-native'
 import credits from '../../assets/photos/credits.json'
 import { Text } from '../../ui/Text'
 import { radius, space, themedStyles } from '../../ui/theme'
 import { photoFiles } from './photoFiles'
-
-export const isPhotoKey = (key: string): key is PhotoKey => Object.hasOwn(photoSubjects, key)
 
 /** A bundled photo with its credit, for the top of a flush card. An unknown key or a failed load leaves no gap. */
 export function HeaderPhoto({ image = '' }: { image?: string }): ReactElement | null {

@@ -1,9 +1,10 @@
 import type { AskRequest } from '@va/contract/ask'
-import { shiftDay } from '@va/contract/day'
+import { calendarWindow } from '@va/contract/calendarWindow'
 import { unlessEmpty, type Fields } from '@va/contract/kit/fields'
-import { limits } from '@va/contract/limits'
 import { parseScreen } from '@va/contract/screen'
+import { jsonInTag } from '../../tools/jsonInTag'
 import type { ToolSpec } from '../../tools/toolDefinitions'
+import { weekdayOf } from '../../tools/weekdayOf'
 import type { Message, ModelRequest } from '../provider'
 import { recallScreen } from './recallScreen'
 import { systemPrompt } from './systemPrompt'
@@ -30,29 +31,25 @@ export function modelRequestFor(request: AskRequest, tools: ToolSpec[]): ModelRe
   return { system: systemPrompt, messages, tools, mayCallTools: true }
 }
 
-// Models are poor at working out weekdays.
-const weekday = new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' })
-
 function contextOf({ now, timeZone, locale, homeTown, temperature, records, calendar }: AskRequest): Fields {
   const today = now.slice(0, 10)
   const isCalendarRead = calendar?.status === 'included' || calendar?.status === 'empty'
   return {
     now,
-    weekday: weekday.format(new Date(today)),
+    weekday: weekdayOf(today, 'long'),
     timeZone,
     locale,
     temperature,
     homeTown: homeTown?.trim() || undefined,
     records: records?.status === 'included' ? records : { status: records?.status ?? 'off' },
     calendar: isCalendarRead
-      ? { ...calendar, window: `${today}..${shiftDay(today, limits.calendarDaysAhead)}` }
+      ? { ...calendar, window: `${today}..${calendarWindow(today).to}` }
       : { status: calendar?.status ?? 'off' },
   }
 }
 
-/** With "<" escaped, a record cannot close the tag and go on in the user's voice. */
 function withContext(context: Fields, question: string): string {
-  const data = JSON.stringify(context).replaceAll('<', '\\u003c')
+  const data = jsonInTag(context)
   const asked = question.trim() === '' ? '(A photo, with no question.)' : question
   return data === '{}' ? asked : `<context>${data}</context>\n${asked}`
 }

@@ -1,6 +1,6 @@
 import type { AskRequest } from '@va/contract/ask'
 import { omit, type Fields } from '@va/contract/kit/fields'
-import { photoSubjects } from '@va/contract/photos'
+import { isPhotoKey } from '@va/contract/photos'
 import { parseComponent, type KitComponent } from '@va/contract/screen'
 import { expandComponent } from '@va/contract/shorthand'
 import type { Films } from '../../films/loadFilms'
@@ -42,6 +42,6 @@ export const componentBuilder =
   }
 
 const withKnownImage = (props: Fields): Fields =>
-  props.image === undefined || (typeof props.image === 'string' && Object.hasOwn(photoSubjects, props.image))
+  props.image === undefined || (typeof props.image === 'string' && isPhotoKey(props.image))
     ? props
     : omit(props, 'image')

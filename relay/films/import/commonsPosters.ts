@@ -1,3 +1,4 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { type } from 'arktype'
 import { compile } from 'html-to-text'
 import { createHash } from 'node:crypto'
@@ -5,7 +6,6 @@ import { existsSync } from 'node:fs'
 import { rename, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { PosterCredit } from '../dataset'
-import { inBatches } from './inBatches'
 import type { Client } from './politeClient'
 
 const Field = type({ value: 'string | number' })
@@ -46,7 +46,7 @@ export async function commonsPosters(files: string[], options: Options): Promise
   const { client, commonsUrl, report } = options
   const saved = new Map<string, SavedPoster>()
   let done = 0
-  for (const batch of inBatches(files, 20)) {
+  for (const batch of batchesOf(files, 20)) {
     const form = { ...imageInfoQuery, titles: batch.join('|') }
     const reply = await client(commonsUrl, async (response) => Pages.assert(await response.json()), form)
     if (!reply) throw new Error(`There is no MediaWiki API at ${commonsUrl}.`)

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path'
 import { parseArgs } from 'node:util'
+import { messageOf } from '../../messageOf'
 import { importFilms } from './importFilms'
 
 const usage = `Builds a film dataset from Wikidata and Wikimedia Commons.
@@ -39,6 +40,6 @@ async function main(): Promise<void> {
 }
 
 await main().catch((error: unknown) => {
-  console.error(`${error instanceof Error ? error.message : error}\nNo dataset was changed.`)
+  console.error(`${messageOf(error)}\nNo dataset was changed.`)
   process.exitCode = 1
 })

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises'
+import { messageOf } from '../../messageOf'
 
 const attempts = 6
 const shortestPauseMs = 500
@@ -33,7 +34,7 @@ export function politeClient({ contact, report, wait = setTimeout }: ClientOptio
         await wait(Math.max(shortestPauseMs, Date.now() - began))
         return result
       } catch (error) {
-        const problem = `${host} failed (${error instanceof Error ? error.message.split('\n', 1)[0] : error})`
+        const problem = `${host} failed (${messageOf(error).split('\n', 1)[0]})`
         if (attempt === attempts || isRefusal(response)) throw new Error(`${problem}.`)
         const pauseMs = retryAfterMs(response) ?? 2500 * 2 ** attempt
         report(`${problem}. Trying again in ${Math.ceil(pauseMs / 1000)} s.`)

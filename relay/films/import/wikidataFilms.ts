@@ -1,6 +1,6 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { type } from 'arktype'
 import { filmOf, Row, type WikidataFilm } from './filmOf'
-import { inBatches } from './inBatches'
 import type { Client } from './politeClient'
 
 const Results = type({ results: { bindings: Row.array() } })
@@ -39,14 +39,14 @@ export async function wikidataFilms({ client, sparqlUrl, minSitelinks, report }:
   const selectIds = async (query: string): Promise<string[]> => (await select(query)).flatMap((row) => idOf(row) ?? [])
 
   const ids = new Set<string>()
-  for (const kinds of inBatches(await selectIds(kindsQuery), 100)) {
+  for (const kinds of batchesOf(await selectIds(kindsQuery), 100)) {
     for (const id of await selectIds(filmsQuery(kinds, minSitelinks))) ids.add(id)
     report(`Finding films: ${ids.size} so far`)
   }
 
   const films: WikidataFilm[] = []
   let done = 0
-  for (const batch of inBatches([...ids], 400)) {
+  for (const batch of batchesOf([...ids], 400)) {
     const rowsByFilm = new Map<string | undefined, Row[]>(batch.map((id) => [id, []]))
     for (const row of await select(factsQuery(batch))) rowsByFilm.get(idOf(row))?.push(row)
     films.push(...batch.flatMap((id) => filmOf(id, rowsByFilm.get(id) ?? []) ?? []))

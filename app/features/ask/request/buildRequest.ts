@@ -1,8 +1,10 @@
 import type { AskRequest } from '@va/contract/ask'
+import { calendarWindow } from '@va/contract/calendarWindow'
 import { dayOf } from '@va/contract/day'
+import { limits } from '@va/contract/limits'
 import { fromByteArray } from 'base64-js'
 import { formatISO } from 'date-fns/formatISO'
-import { calendarWindow, readCalendar } from '../../../data/calendar/readCalendar'
+import { readCalendar } from '../../../data/calendar/readCalendar'
 import { isSpendingQuestion } from '../../../data/records/isSpendingQuestion'
 import type { PickedContext } from '../../../data/records/pickContext'
 import { isPrivate, joinReads, type Reads } from '../../../data/threads/reads'
@@ -18,7 +20,6 @@ export type Refusal = 'no_consent' | 'blank' | 'too_long' | 'withheld' | 'photo_
 type BuiltRequest = { body: AskRequest } & Pick<Turn, 'buttonReads' | 'reads' | 'sent'>
 
 const off = { status: 'off' } as const
-const longestHomeTown = 200
 
 /**
  * Offered words stay tied to their source, so that withdrawing it later covers them.
@@ -57,7 +58,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   const now = ports.now()
   const { locale, timeZone, temperature } = ports.region()
   const settings = stores.settings.getState()
-  const homeTown = settings.homeTown.trim().slice(0, longestHomeTown)
+  const homeTown = settings.homeTown.trim().slice(0, limits.homeTownCharacters)
   const totals = records.totals?.length ?? 0
   const events = calendar.events?.length ?? 0
   return {

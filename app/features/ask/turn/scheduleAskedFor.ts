@@ -1,5 +1,5 @@
+import { calendarWindow } from '@va/contract/calendarWindow'
 import { shiftDay, type Day, type DayRange } from '@va/contract/day'
-import { calendarWindow } from '../../../data/calendar/readCalendar'
 import { wordsOf } from '../../../data/records/words'
 
 const mine = 'my (?:day|morning|afternoon|evening|week|schedule|calendar|agenda|diary|meetings|appointments)'
