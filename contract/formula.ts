@@ -1,4 +1,5 @@
 import jsep from 'jsep'
+import { round, withoutNoise } from './round'
 
 /** Gives NaN where there is no answer: a division by zero, the root of a negative, a missing value. */
 export type Formula = (values: ReadonlyMap<string, number>) => number
@@ -6,16 +7,9 @@ export type Formula = (values: ReadonlyMap<string, number>) => number
 const longestFormula = 400
 const deepestFormula = 48
 
-/** Fifteen digits are all that a float holds. Without the noise beyond them, `ceil(0.1 * 3 * 10)` is 3. */
-const clean = (x: number): number => Number(x.toPrecision(15))
-
-/** Halves go away from zero, as on a till. */
-export const round = (x: number, places = 0): number =>
-  (Math.sign(x) * Math.round(clean(Math.abs(x) * 10 ** places))) / 10 ** places
-
 /** A difference inherits the noise of its larger term, which would make `floor((10.1 - 10) * 10)` zero. */
 function subtract(a: number, b: number): number {
-  if (clean(a) === clean(b)) return 0
+  if (withoutNoise(a) === withoutNoise(b)) return 0
   const larger = Math.max(Math.abs(a), Math.abs(b))
   const tidy = round(a - b, 12 - Math.floor(Math.log10(larger)))
   return Math.abs(tidy - (a - b)) <= larger * Number.EPSILON ? tidy : a - b
@@ -26,7 +20,7 @@ const operators = new Map<string, (a: number, b: number) => number>([
   ['-', subtract],
   ['*', (a, b) => a * b],
   ['/', (a, b) => a / b],
-  ['%', (a, b) => subtract(a, b * Math.trunc(clean(a / b)))],
+  ['%', (a, b) => subtract(a, b * Math.trunc(withoutNoise(a / b)))],
   ['**', (a, b) => a ** b],
   ['<', (a, b) => Number(subtract(a, b) < 0)],
   ['<=', (a, b) => Number(subtract(a, b) <= 0)],
@@ -42,8 +36,8 @@ const functions = new Map<string, MathFunction>([
   ['min', [Math.min, 1, Infinity]],
   ['max', [Math.max, 1, Infinity]],
   ['round', [round, 1, 2]],
-  ['floor', [(x) => Math.floor(clean(x)), 1, 1]],
-  ['ceil', [(x) => Math.ceil(clean(x)), 1, 1]],
+  ['floor', [(x) => Math.floor(withoutNoise(x)), 1, 1]],
+  ['ceil', [(x) => Math.ceil(withoutNoise(x)), 1, 1]],
   ['pow', [Math.pow, 2, 2]],
   ['ln', [Math.log, 1, 1]],
   ...(['abs', 'sqrt', 'exp', 'log', 'log10', 'sin', 'cos', 'tan'] as const).map((name): [string, MathFunction] => [

@@ -14,6 +14,8 @@ const decimalsByCurrency = new Map<string, number>(Object.values(iso4217).map(({
 
 export const currencies: readonly string[] = [...decimalsByCurrency.keys()]
 
+export const decimalsOf = (currency = ''): number => decimalsByCurrency.get(currency) ?? 2
+
 /** The ISO 4217 code that the text spells, in any letter case. */
 export function parseCurrency(text: string): string | undefined {
   const code = text.trim().toUpperCase()
@@ -54,7 +56,7 @@ export function parseAmount(text: string, { currency, groupMark }: Notation = {}
   if (/^[-−–] ?[\d.,]/.test(written)) return { problem: 'not_positive' }
 
   const mark = loneMarkOf(written)
-  const hasThirdDecimal = (decimalsByCurrency.get(currency ?? '') ?? 2) > 2
+  const hasThirdDecimal = decimalsOf(currency) > 2
   if (mark && (mark !== groupMark || hasThirdDecimal)) return { problem: 'ambiguous' }
 
   const digits = splitNumeral(written)
@@ -94,7 +96,7 @@ export function plainAmount(amount: Amount, currency: string): string {
   const digits = String(Math.abs(amount)).padStart(3, '0')
   const whole = `${amount < 0 ? '-' : ''}${digits.slice(0, -2)}`
   const fraction = digits.slice(-2)
-  return decimalsByCurrency.get(currency) === 0 && fraction === '00' ? whole : `${whole}.${fraction}`
+  return decimalsOf(currency) === 0 && fraction === '00' ? whole : `${whole}.${fraction}`
 }
 
 /** `1,234.50 EUR`, the same in every locale. */

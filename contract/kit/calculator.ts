@@ -1,9 +1,9 @@
 import { type } from 'arktype'
-import { parseFormula, round } from '../formula'
-import { parseCurrency, plainAmount, toAmount } from '../money'
-import { formatChartValue, isCurrencySign } from './chart'
+import { parseFormula } from '../formula'
+import { round } from '../round'
 import { defineComponent } from './defineComponent'
 import { Cell, Figure, isFields, joinLines, mapItems, nameTuples, Words } from './fields'
+import { formatValue, formatResult } from './formatValue'
 
 const Name = type('string <= 40').narrow((name) => /^[\p{L}_][\p{L}\d_]*$/u.test(name))
 const named = { '+': 'delete', name: Name, label: Words, 'unit?': 'string <= 40' } as const
@@ -51,22 +51,9 @@ export function calculate(
   return values.size === inputs.length + outputs.length ? outputs.map(({ name }) => values.get(name) ?? NaN) : undefined
 }
 
-/** Money to its smallest coin. Other results keep two decimals or four digits, whichever says more. */
-export function formatResult(value: number, unit = ''): string {
-  if (!Number.isFinite(value)) return '–'
-  // The case matters: "cup" is a measure, and "CUP" a peso.
-  const isCurrency = parseCurrency(unit) === unit
-  const places = isCurrency && !plainAmount(toAmount(0), unit).includes('.') ? 0 : 2
-  const size = Math.abs(value)
-  if (size < 1e15 && (isCurrency || isCurrencySign(unit) || size >= 10))
-    return formatChartValue(round(value, places) || 0, { unit })
-  const [digits, exponent] = value.toExponential().split('e')
-  return formatChartValue(Number(`${round(Number(digits), 3)}e${exponent}`), { unit })
-}
-
 /** An input is shown as it is, since rounding it would misstate what the results come from. */
 export const formatInput = (value: number, { unit }: CalculatorInput): string =>
-  Number.isFinite(value) ? formatChartValue(value, { unit }) : '–'
+  Number.isFinite(value) ? formatValue(value, { unit }) : '–'
 
 function toInput(written: unknown): unknown {
   if (!Array.isArray(written)) return written

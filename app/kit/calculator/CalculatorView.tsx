@@ -1,4 +1,5 @@
-import { calculate, describeCalculation, formatResult, type CalculatorInput } from '@va/contract/kit/calculator'
+import { calculate, describeCalculation, type CalculatorInput } from '@va/contract/kit/calculator'
+import { formatResult } from '@va/contract/kit/formatValue'
 import { type } from 'arktype'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import type { ReactElement } from 'react'

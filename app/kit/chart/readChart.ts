@@ -1,7 +1,6 @@
 import { isDay, startOf } from '@va/contract/day'
 import type { PropsOf } from '@va/contract/kit'
-import { formatResult } from '@va/contract/kit/calculator'
-import { formatChartValue } from '@va/contract/kit/chart'
+import { formatValue, formatResult } from '@va/contract/kit/formatValue'
 import type { Coverage } from '@va/contract/screen'
 import { format } from 'date-fns/format'
 import { totalNameOf } from '../parts/recordsOpener'
@@ -50,8 +49,7 @@ export function readChart(props: PropsOf<'chart'>, coverage?: Coverage): Chart {
     isInPercent: props.unit?.includes('%') ?? false,
     nameOf: (point) => nameIn(patterns?.full, point),
     axisNameOf: (point) => nameIn(isOneYear || series.length <= 12 ? patterns?.short : patterns?.withYear, point),
-    format: (value) =>
-      isUnrounded(value) ? formatResult(value, props.unit) : formatChartValue(value, props, inHundredths),
+    format: (value) => (isUnrounded(value) ? formatResult(value, props.unit) : formatValue(value, props, inHundredths)),
   }
 }
 

@@ -1,9 +1,9 @@
 import { isFields, mapItems, type Fields } from '@va/contract/kit/fields'
 import { limits } from '@va/contract/limits'
+import { withoutNoise } from '@va/contract/round'
 
-/** Fifteen digits are all that a float holds, so this removes only noise, as in 0.30000000000000004. */
-export const toCell = (value: unknown): unknown => {
-  if (typeof value === 'number') return Number.isInteger(value) ? value : Number(value.toPrecision(15))
+export function toCell(value: unknown): unknown {
+  if (typeof value === 'number') return Number.isInteger(value) ? value : withoutNoise(value)
   return typeof value === 'boolean' ? String(value) : value
 }
 
@@ -17,7 +17,7 @@ export function toRows(value: unknown, columns: unknown[]): unknown {
 /** Takes a list of pairs or of objects with two fields, or an object whose keys are the labels. */
 export const toSeries = (value: unknown): unknown => mapItems(isFields(value) ? Object.entries(value) : value, toPoint)
 
-// `toFixed` gives a string.
+/** Code often rounds with `toFixed`, which gives a string. */
 const toFigure = (cell: unknown): unknown =>
   typeof cell === 'string' && /^-?\d+(\.\d+)?$/.test(cell) ? Number(cell) : cell
 
