@@ -29,7 +29,8 @@ async function download(url: URL, init: RequestInit): Promise<Buffer | ServiceFa
   const response = await fetch(url, { ...init, redirect: 'manual' })
   if (!response.ok) {
     await response.body?.cancel()
-    return response.status === 429 ? 'rate_limited' : response.status < 500 ? 'refused' : 'unavailable'
+    if (response.status === 429) return 'rate_limited'
+    return response.status < 500 ? 'refused' : 'unavailable'
   }
   const chunks: Uint8Array[] = []
   let bytes = 0

@@ -22,7 +22,7 @@ export function eventStream(response: ServerResponse, headers: OutgoingHttpHeade
     queued = ''
   }
 
-  // It outlives `end`, since a client that reads nothing would otherwise hold the last bytes for ever.
+  // This also cuts off a client that has read nothing for a whole beat, which is why it keeps running after `end`.
   const heartbeat = setInterval(() => {
     if (stalled && response.writableLength > 0) return response.destroy()
     stalled = response.writableLength > 0

@@ -20,8 +20,9 @@ export function indexFilms(films: Film[]): (title: string, year?: number) => Car
     if (year === undefined) return only(namesakes)
     const within = (years: number): CarouselItem[] =>
       namesakes.filter((film) => film.year !== undefined && Math.abs(film.year - year) <= years)
+    if (within(0).length > 0) return only(within(0))
     // A premiere and a general release often fall in different years.
-    if (within(1).length > 0) return only(within(within(0).length > 0 ? 0 : 1))
+    if (within(1).length > 0) return only(within(1))
 
     // "The Batman" is not "Batman", so a missing or extra article needs the very year.
     const bare = title.replace(/^the\s|, the$/i, '')

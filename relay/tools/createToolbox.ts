@@ -10,13 +10,13 @@ import { isToolName, specOf, toolDefinitions, type Outcome, type ToolName, type 
 import { toolLimits } from './toolLimits'
 import { workingOf } from './workingOf'
 
-export type ToolResult = { content: string; failed: boolean }
+export type CallResult = { content: string; failed: boolean }
 
 /** The tools of one turn, and the record of what they did. Nothing here throws or rejects. */
 export type Toolbox = {
   specs: ToolSpec[]
   stepOf: (name: string) => Step
-  call: (name: string, argumentsJson: string) => Promise<ToolResult>
+  call: (name: string, argumentsJson: string) => Promise<CallResult>
   /** The calls that have finished, in the order in which they were made. */
   working: () => Working
   /** The look-up behind a weather component. A place is looked up once a turn, whoever asks. */
@@ -36,9 +36,13 @@ export function createToolbox(
   let runs: Promise<unknown> = Promise.resolve()
   let calls = 0
 
+  /** Keeps the call's place in the order, however long it takes. */
   async function record<Result extends Outcome>(work: Promise<Result>): Promise<Result> {
-    const position = outcomes.push(undefined) - 1
-    return (outcomes[position] = await work)
+    const position = outcomes.length
+    outcomes.push(undefined)
+    const outcome = await work
+    outcomes[position] = outcome
+    return outcome
   }
 
   async function lookUpOnce(service: Forecast, place: string): Promise<ForecastOutcome> {
@@ -65,7 +69,7 @@ export function createToolbox(
   }
   const offered = Object.keys(tools).filter((name): name is ToolName => isToolName(name) && tools[name] !== undefined)
 
-  async function call(name: string, argumentsJson: string): Promise<ToolResult> {
+  async function call(name: string, argumentsJson: string): Promise<CallResult> {
     if (!isToolName(name) || !tools[name]) return refuse(`Unknown tool. Available: ${offered.join(', ') || 'none'}.`)
     const { argument, longest } = toolDefinitions[name]
     const text = fieldOf(parseJson(argumentsJson), argument)
@@ -98,7 +102,7 @@ export function createToolbox(
 
 const parseJson = type('string.json.parse')
 
-const refuse = (content: string): ToolResult => ({ content, failed: true })
+const refuse = (content: string): CallResult => ({ content, failed: true })
 
 const fieldOf = (value: unknown, key: string): unknown =>
   typeof value === 'object' && value !== null && Object.hasOwn(value, key) ? Reflect.get(value, key) : undefined

@@ -5,7 +5,7 @@ import type { ModelReply, ReplyListener } from '../../ask/provider'
 /** Takes the data of each event, and gives the reply at the API's terminal event. */
 export type ReplyReader = (onText: ReplyListener['onText']) => (data: string) => ModelReply | undefined
 
-/** Room for thinking, tool calls and their framing. Text has a limit of its own, so it earns its framing back. */
+/** Bounds thinking and tool calls. Text has a limit of its own, so each piece of it adds room for its event. */
 const mostCharacters = 8 * 1024 * 1024
 const framingCharacters = 512
 const lingerMs = 1000
@@ -25,7 +25,7 @@ export async function streamReply(
   { signal, onText }: ReplyListener,
 ): Promise<ModelReply> {
   try {
-    // An SDK stops passing the signal on once its response has been collected.
+    // An SDK stops passing the signal on once its response has been garbage-collected.
     return await readReply(addAbortSignal(signal, await body), reader, onText)
   } catch (error) {
     signal.throwIfAborted()

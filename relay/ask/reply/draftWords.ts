@@ -21,12 +21,15 @@ export function draftWords(): (piece: string) => string {
       text = unquote(`"${whole}"`) ?? ''
     }
     let ready = ''
-    text.split(wordBreak).forEach((part, i) => {
+    for (const part of text.split(wordBreak)) {
       held += part
       if (/\p{N}/u.test(part)) endsInFigure = true
       else if (/\p{L}/u.test(part)) endsInFigure = false
-      else if (i % 2 === 1 && !endsInFigure) [ready, held] = [ready + held, '']
-    })
+      else if (wordBreak.test(part) && !endsInFigure) {
+        ready += held
+        held = ''
+      }
+    }
     return ready
   }
 }

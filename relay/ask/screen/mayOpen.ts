@@ -12,7 +12,7 @@ import { holdsDeviceValues } from '../holdsDeviceValues'
  */
 export function mayOpen(url: string, request: AskRequest, { sources, steps = [] }: Working): boolean {
   const secrets = privateData(request)
-  if (secrets.length === 0) return true
+  if (secrets.length === 0 && !request.photo) return true
 
   const href = parseLink(url)?.href
   const isSame = (other: string): boolean => parseLink(other)?.href === href
@@ -30,9 +30,9 @@ export function mayOpen(url: string, request: AskRequest, { sources, steps = [] 
   )
 }
 
-function privateData({ records, calendar, photo, history = [] }: AskRequest): unknown[] {
+function privateData({ records, calendar, history = [] }: AskRequest): unknown[] {
   const shared = [...(records?.items ?? []), ...Object.entries(records?.totals ?? {}), ...(calendar?.events ?? [])]
-  return [...shared, ...history.filter(isPrivate), ...(photo ? [''] : [])]
+  return [...shared, ...history.filter(isPrivate)]
 }
 
 /** Everyone's data says "spending", "EUR" and "2027", and so do many honest addresses. */

@@ -54,7 +54,8 @@ export async function commonsPosters(files: string[], options: Options): Promise
       const poster = ImageInfo.allows(info) && (await save(info, options))
       if (poster) saved.set(title, poster)
     }
-    report(`Fetching posters: ${(done += batch.length)} of ${files.length}`)
+    done += batch.length
+    report(`Fetching posters: ${done} of ${files.length}`)
   }
   return saved
 }

@@ -50,7 +50,8 @@ export async function wikidataFilms({ client, sparqlUrl, minSitelinks, report }:
     const rowsByFilm = new Map<string | undefined, Row[]>(batch.map((id) => [id, []]))
     for (const row of await select(factsQuery(batch))) rowsByFilm.get(idOf(row))?.push(row)
     films.push(...batch.flatMap((id) => filmOf(id, rowsByFilm.get(id) ?? []) ?? []))
-    report(`Reading films: ${(done += batch.length)} of ${ids.size}`)
+    done += batch.length
+    report(`Reading films: ${done} of ${ids.size}`)
   }
   return films
 }
