@@ -2,18 +2,19 @@ import { limitHeader } from '@va/contract/ask'
 import { afterAll, expect, test } from 'vitest'
 import { onServer } from '../../dev/relay/localPostgres'
 import { startInbox } from '../../dev/relay/startInbox'
+import { buildRelay } from '../support/buildRelay'
 import { createTestDatabase } from '../support/createTestDatabase'
 import { eventually } from '../support/eventually'
 import { heldModelServer } from '../support/heldModelServer'
 import { newEmail, relayClient } from '../support/relayClient'
-import { buildRelay, spawnRelay } from '../support/spawnRelay'
+import { spawnServer } from '../support/spawnServer'
 
 const build = buildRelay()
 const [database, inbox, model] = await Promise.all([createTestDatabase(), startInbox(), heldModelServer()])
 const running: { stop: () => Promise<unknown> }[] = []
 
 async function start() {
-  const relay = await spawnRelay(build.file, {
+  const relay = await spawnServer(build.file, {
     DATABASE_URL: database.url,
     SESSION_SECRET: 'a secret of more than thirty-two characters',
     SMTP_URL: inbox.smtpUrl,
@@ -43,7 +44,7 @@ const outcome = (response: Response) => response.headers.get(limitHeader) ?? res
 const onBoth = (call: (relay: typeof one) => Promise<Response>) => Promise.all([one, two, one, two].map(call))
 
 test('with no settings the relay exits, naming what it lacks', async () => {
-  await expect(spawnRelay(build.file, {})).rejects.toThrow(/^Exit 1: .*DATABASE_URL.*PRIMARY_API.*SESSION_SECRET/s)
+  await expect(spawnServer(build.file, {})).rejects.toThrow(/^Exit 1: .*DATABASE_URL.*PRIMARY_API.*SESSION_SECRET/s)
 })
 
 test('a code redeemed on two relays at once works once', async () => {

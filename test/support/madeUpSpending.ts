@@ -25,8 +25,14 @@ export function madeUpSpending(count: number, last: Day, days: number) {
     const { title, category } = things[below(things.length)]!
     const currency = currencies[below(currencies.length)]!
     return {
-      ...{ id: `made-up-${i}`, kind: 'spending' as const, createdAt: at, updatedAt: at },
-      ...{ title: `${title} ${100 + below(900)}`, category, currency, date: dates[below(days)]! },
+      id: `made-up-${i}`,
+      kind: 'spending' as const,
+      createdAt: at,
+      updatedAt: at,
+      title: `${title} ${100 + below(900)}`,
+      category,
+      currency,
+      date: dates[below(days)]!,
       amount: toAmount((1 + below(9999)) * (currency === 'JPY' ? 100 : 1)),
     } satisfies UserRecord
   })

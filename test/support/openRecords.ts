@@ -18,7 +18,11 @@ export async function openRecords(list: Record<string, unknown>[] = [], calendar
   const stores = await openStores(storage, { id: 'user', authProviderId: 'email:user', createdAt }, ports)
   const whole = list.map((record, i) =>
     UserRecord.assert({
-      ...{ id: `r${i}`, title: 'Something', date: today, createdAt, updatedAt: createdAt },
+      id: `r${i}`,
+      title: 'Something',
+      date: today,
+      createdAt,
+      updatedAt: createdAt,
       ...(!record.kind && { kind: 'spending', amount: 1000, currency: 'EUR' }),
       ...record,
     }),

@@ -3,16 +3,11 @@ import type { AskEvent } from '@va/contract/events'
 import { EventSourceParserStream } from 'eventsource-parser/stream'
 import { randomUUID } from 'node:crypto'
 import type { Inbox } from '../../dev/relay/startInbox'
+import { plainRequest } from './plainRequest'
 
 export const newEmail = () => `${randomUUID()}@example.com`
 
-export const askBody = (fields: object = {}) => ({
-  question: 'What is new?',
-  now: '2027-03-15T10:00:00+01:00',
-  timeZone: 'Europe/Berlin',
-  locale: 'en-GB',
-  ...fields,
-})
+export const askBody = (fields: object = {}) => ({ ...plainRequest, ...fields })
 
 /** A response to an ask, with ways to read its events. */
 function withEvents(response: Response) {

@@ -2,13 +2,7 @@ import type { AskEvent } from '@va/contract/events'
 import type { KitComponent } from '@va/contract/screen'
 import { answer } from '../../relay/ask/answer'
 import type { AnswerPorts } from '../../relay/ask/converse'
-
-export const plainRequest = {
-  question: 'What is new?',
-  now: '2027-03-15T10:00:00+01:00',
-  timeZone: 'Europe/Berlin',
-  locale: 'en-GB',
-}
+import { plainRequest } from './plainRequest'
 
 /** What an app shows once it has taken these events in. */
 export function screenOf(events: AskEvent[]) {

@@ -6,8 +6,10 @@ import { readCalendar } from './readCalendar'
 afterEach(() => void vi.unstubAllEnvs())
 
 const event = (title: string, start: string, end: string, allDay = false) => ({
-  ...{ title, allDay },
-  ...{ start: new Date(start), end: new Date(end) },
+  title,
+  allDay,
+  start: new Date(start),
+  end: new Date(end),
 })
 
 async function openCalendar(timeZone: string, events, permission = 'granted') {

@@ -124,13 +124,16 @@ test('any query agrees with a plain sum, and with the records behind each figure
   const day = fc.constantFrom('2026-12-01', '2027-01-31', '2027-03-01', ...all.slice(0, 9).map(({ date }) => date))
   const queries = fc.record(
     {
-      ...{ from: day, to: day, by: fc.constantFrom('category', 'day', 'week', 'month') },
+      from: day,
+      to: day,
+      by: fc.constantFrom('category', 'day', 'week', 'month'),
       ...{
         category: fc.constantFrom('gifts', 'EATING OUT'),
         match: fc.constant('coffee'),
         currency: fc.constant('USD'),
       },
-      ...{ sort: fc.constantFrom('largest', 'latest'), top: fc.integer({ min: 1, max: 5 }) },
+      sort: fc.constantFrom('largest', 'latest'),
+      top: fc.integer({ min: 1, max: 5 }),
     },
     { requiredKeys: [] },
   )

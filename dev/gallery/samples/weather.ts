@@ -7,7 +7,11 @@ type Line = [lowC: number, highC: number, summary: string, code?: number, rainCh
 const days = (...lines: Line[]): ForecastDay[] =>
   lines.map(([lowC, highC, summary, code, rainChance], i) => ({
     date: shiftDay('2027-03-15', i),
-    ...{ lowC, highC, summary, code, rainChance },
+    lowC,
+    highC,
+    summary,
+    code,
+    rainChance,
   }))
 
 export const weather: Samples<'weather'> = {

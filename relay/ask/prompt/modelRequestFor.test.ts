@@ -1,6 +1,6 @@
 import { countTokens } from 'gpt-tokenizer/encoding/o200k_base'
 import { expect, test } from 'vitest'
-import { plainRequest } from '../../../test/support/runAnswer'
+import { plainRequest } from '../../../test/support/plainRequest'
 import { specOf, toolDefinitions } from '../../tools/toolDefinitions'
 import { modelRequestFor } from './modelRequestFor'
 

@@ -43,7 +43,15 @@ export function driveApp(page: Page, relay: Pick<TestRelay, 'url' | 'inbox'>) {
   }
 
   return {
-    ...{ button, field, toggle, tab, screen, asks, signIn, consent, goTo },
+    button,
+    field,
+    toggle,
+    tab,
+    screen,
+    asks,
+    signIn,
+    consent,
+    goTo,
     /** A fresh install, signed in and at Home, with questions and `more` allowed. Gives the address. */
     async start(...more: Choice[]) {
       await page.goto(relay.url)

@@ -37,7 +37,9 @@ export async function scriptSpeech(page: Page) {
   await allow()
 
   return {
-    ...{ mic, allow, recording },
+    mic,
+    allow,
+    recording,
     say: (words: string) => page.evaluate(`recording.say(${JSON.stringify(words)})`),
     fail: (error: string) => page.evaluate(`recording.fail(${JSON.stringify(error)})`),
     async acceptNotice() {

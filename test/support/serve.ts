@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net'
 
 export type Served = { url: string; close: () => void }
 
+/** An HTTP server on a free port of loopback. */
 export async function serve(listener: RequestListener): Promise<Served> {
   // Node's own 5 s would close a connection just as a busy client reuses it.
   const server = createServer({ keepAliveTimeout: 120_000 }, listener)
