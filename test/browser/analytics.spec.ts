@@ -1,8 +1,6 @@
-import { once } from 'node:events'
-import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
 import { text } from 'node:stream/consumers'
 import { createGunzip } from 'node:zlib'
+import { serve } from '../support/serve'
 import { expect, test as base } from './support/test'
 
 type PostHog = { requests: { url?: string; headers: object; body: string }[]; isReachable: boolean; missed: number }
@@ -10,28 +8,26 @@ type PostHog = { requests: { url?: string; headers: object; body: string }[]; is
 const test = base.extend<{ postHog: PostHog }>({
   async postHog({ page }, provide) {
     const postHog: PostHog = { requests: [], isReachable: true, missed: 0 }
-    const server = createServer(async (request, response) => {
+    const server = await serve(async (request, response) => {
       const { url, headers } = request
       const body = await text(headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request)
       postHog.requests.push({ url, headers, body })
       response.end('{}')
     })
-    await once(server.listen(0, '127.0.0.1'), 'listening')
     // The build cannot know this port, so it sends to a path of its own origin.
-    const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`
     await page.route('/posthog/**', async (route) => {
       if (postHog.isReachable)
         return route.continue({
           url: route
             .request()
             .url()
-            .replace(/.*\/posthog/, origin),
+            .replace(/.*\/posthog/, server.url),
         })
       await route.abort('connectionrefused')
       postHog.missed++
     })
     await provide(postHog)
-    server.close().closeAllConnections()
+    server.close()
   },
 })
 
