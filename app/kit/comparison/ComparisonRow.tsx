@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Text } from '../../ui/Text'
 import { space, themedStyles } from '../../ui/theme'
 
-export const sides = ['left', 'right'] as const
+const sides = ['left', 'right'] as const
 
 export const isSame = ({ left, right }: AlignedRow): boolean =>
   left?.trim().toLowerCase() === right?.trim().toLowerCase()
