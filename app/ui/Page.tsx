@@ -54,8 +54,8 @@ export function PageScroll({ children }: PropsWithChildren): ReactElement {
 }
 
 export const layout = StyleSheet.create({
-  /** The one column, with its gutters. */
-  column: { width: '100%', maxWidth: size.column + 2 * space.l, alignSelf: 'center', paddingHorizontal: space.l },
+  /** The one column, with its gutters. Margins centre it also in a list's header, which in a browser is no flex box. */
+  column: { width: '100%', maxWidth: size.column + 2 * space.l, marginHorizontal: 'auto', paddingHorizontal: space.l },
 })
 
 const useStyles = themedStyles((colors) => ({

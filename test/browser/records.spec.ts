@@ -61,6 +61,12 @@ test('spending is logged, found, edited, deleted and brought back', async ({ app
   await expect(monthTotal(page, '0')).toBeVisible()
   await app.button('Undo').click()
   await expect(monthTotal(page, '4.80 EUR')).toBeVisible()
+
+  await test.step('on a wide screen, the rows stand under what heads the list', async () => {
+    await page.setViewportSize({ width: 1280, height: 800 })
+    const left = async (name) => (await app.button(name).boundingBox())!.x
+    await expect(async () => expect(await left('Import CSV')).toBe(await left(/^Café Olé/))).toPass()
+  })
 })
 
 test('a drafted record is one tap from saved, and a full disk keeps it in the form', async ({ app, page, model }) => {
