@@ -160,4 +160,6 @@ export type Ports = {
   shareText?: (text: string) => Promise<void>
   haptic: (kind: 'select' | 'success' | 'warning') => void
   keepAwake: () => Unsubscribe
+  /** Has a browser ask before it reloads or closes the page. */
+  guardPage?: () => Unsubscribe
 }

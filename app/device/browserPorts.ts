@@ -2,6 +2,7 @@ import type { Ports } from '../ports'
 import { camera } from './browser/camera'
 import { DatePicker } from './browser/DatePicker'
 import { documents } from './browser/documents'
+import { guardPage } from './browser/guardPage'
 import { links } from './browser/links'
 import { openStorage } from './browser/openStorage'
 import { secureStore } from './browser/secureStore'
@@ -22,6 +23,7 @@ export const browserPorts: Ports = {
   Map: tileMap({ url: process.env.EXPO_PUBLIC_TILE_URL, credit: process.env.EXPO_PUBLIC_TILE_CREDIT }),
   DatePicker,
   documents,
+  guardPage,
   links: links(),
   shareText: 'share' in navigator ? shareText : undefined,
   // A browser offers only a buzz, too coarse for a tap's feedback.

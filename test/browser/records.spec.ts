@@ -46,6 +46,8 @@ test('spending is logged, found, edited, deleted and brought back', async ({ app
     await app.field('Amount').fill('99')
     await page.goBack()
     await app.button('Keep editing').click()
+    const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss())
+    await Promise.all([asked, page.evaluate(() => location.reload())])
     await expect(app.field('Amount')).toHaveValue('99')
     await app.button('Go back').click()
     await app.button('Discard').click()

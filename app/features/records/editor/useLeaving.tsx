@@ -1,5 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native'
 import { useEffect, useState, type ReactNode } from 'react'
+import { usePorts } from '../../../context'
 import { useNavigator } from '../../../routes'
 import { Button } from '../../../ui/Button'
 import { Sheet } from '../../../ui/Sheet'
@@ -11,12 +12,15 @@ type Leaving = {
   question: ReactNode
 }
 
-/** Asks before a button, a swipe or the system's Back discards what was typed. */
+/** Asks before a button, a swipe, the system's Back or a reload discards what was typed. */
 export function useLeaving(hasChanges: boolean): Leaving {
+  const { guardPage } = usePorts()
   const navigator = useNavigator()
   const [isFinished, setFinished] = useState(false)
   const [held, hold] = useState<NavigationAction>()
-  usePreventRemove(hasChanges && !isFinished, ({ data }) => hold(data.action))
+  const isUnsaved = hasChanges && !isFinished
+  usePreventRemove(isUnsaved, ({ data }) => hold(data.action))
+  useEffect(() => (isUnsaved ? guardPage?.() : undefined), [isUnsaved, guardPage])
   useEffect(() => {
     if (isFinished) navigator.goBack()
   }, [isFinished, navigator])
