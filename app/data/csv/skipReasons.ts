@@ -10,6 +10,7 @@ export const skipWording = {
   duplicate: 'Already imported',
   income: 'Income or refund',
   failed: 'Declined or cancelled',
+  held: 'Held or scheduled, not paid',
   no_amount: 'No amount',
   summary: 'Heading or summary',
 } as const

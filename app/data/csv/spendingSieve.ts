@@ -1,12 +1,14 @@
 import { isDate } from './cells/readDate'
 import { isBlank, isNonZero, readFigure, roughValue } from './cells/readFigure'
-import { namesBalance, namesFailure, namesTotal } from './cells/rowWords'
+import { namesBalance, namesFailure, namesHold, namesTotal } from './cells/rowWords'
 import type { ChosenColumns } from './columns/chooseColumns'
+import { means } from './columns/profileColumns'
 import { isOutflow, type Outflow } from './conventions/decideOutflow'
 import type { Entry } from './readEntries'
 import type { Sheet } from './sheet/readSheet'
 import { cellAt, type SheetRow } from './sheet/sheetRow'
 import type { SkipReason } from './skipReasons'
+import { shareOf } from './tally'
 
 /** An unquoted delimiter cuts `1,234.56` in two, or pushes the amount to the right. */
 function isMisaligned(row: SheetRow, amount: number, { width, usualWidth }: Sheet): boolean {
@@ -25,6 +27,10 @@ export function spendingSieve(
   outflow: Outflow,
 ): (entry: Entry) => SkipReason | undefined {
   const { date, amount, credit, status } = columns
+  // Some cards call every purchase an authorisation.
+  const holds = sheet.columns.find(
+    (column) => means(column, 'type') && column.cells.some(namesHold) && shareOf(column.cells, namesHold) <= 0.5,
+  )
   const before = { rows: 0, spent: 0, net: 0 }
 
   return (entry) => {
@@ -39,6 +45,7 @@ export function spendingSieve(
     if (!figure && !isBlank(cellAt(row, amount?.index))) return 'bad_amount'
     if (!isNonZero(figure)) return isCredited ? 'income' : 'no_amount'
     if (status && namesFailure(cellAt(row, status.index))) return 'failed'
+    if (/^scheduled/i.test(cellAt(row, status?.index)) || (holds && namesHold(cellAt(row, holds.index)))) return 'held'
 
     // "Total" is also a petrol station, so a total has to add up.
     const value = roughValue(figure)

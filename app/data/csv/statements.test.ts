@@ -259,6 +259,15 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
     'Date;Item;Cost\n2026-03-02;Sofa;1.250 €',
     { found: '1 for 1,250.00 EUR', asks: 'decimalMark' },
   ],
+  'a wallet that lists the hold beside the payment, and a bill that is not yet due': [
+    `Date,Name,Type,Status,Currency,Gross
+     2026-03-17,Books,General Authorization,Pending,USD,-25.99
+     2026-03-18,Books,Express Checkout Payment,Completed,USD,-25.99
+     2026-03-18,Books,General Authorization,Completed,USD,-25.99
+     2026-03-19,Gym,Pre-authorized debit,Completed,USD,-10.00
+     2026-04-15,Insurer,Bill payment,Scheduled,USD,-120.00`,
+    { found: '2 for 35.99 USD', skips: 'held 2,4,6' },
+  ],
   'stray quotes': [
     `Date,Title,Amount (GBP)
      2026-03-02,"Joe's" diner,-5.00

@@ -36,6 +36,10 @@ export const namesFailure = anyOf(`declined, denied, failed, rejected, reverted,
   storniert, fehlgeschlagen, refusé*, annul*, échoué*, rechazad*, anulad*, recusad*, rifiutat*, geweigerd,
   odrzucon*, отклон*`)
 
+/** Money that is set aside or due later. The payment itself has a row of its own. */
+export const namesHold = anyOf(`general authori*, ^authorization$, ^authorisation$, account hold, payment hold,
+  temporary hold, allgemeine autorisierung, einbehaltung, autorisation standard, autorización general`)
+
 export const namesBalance = anyOf(`opening balance, closing balance, beginning balance, starting balance, ^balance$,
   ending balance, previous balance, brought forward, carried forward, balance forward, ^saldo$, anfangssaldo,
   endsaldo, schlusssaldo, kontostand, beginsaldo, eindsaldo, ancien solde, nouveau solde, solde au, solde initial,
