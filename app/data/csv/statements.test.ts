@@ -268,6 +268,16 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
      2026-04-15,Insurer,Bill payment,Scheduled,USD,-120.00`,
     { found: '2 for 35.99 USD', skips: 'held 2,4,6' },
   ],
+  'a second account whose table has other columns': [
+    `Datum;Valuta;Text;Umsatz in EUR;Saldo
+     02.03.2026;02.03.2026;Markt;-20,00;80,00
+     03.03.2026;03.03.2026;Kiosk;-30,00;50,00
+
+     Kreditkarte
+     Datum;Text;Umsatz in EUR;Saldo;Referenz
+     04.03.2026;Musik;-12,50;-412,50;A1`,
+    { found: '3 for 62.50 EUR', skips: 'summary 5,6' },
+  ],
   'stray quotes': [
     `Date,Title,Amount (GBP)
      2026-03-02,"Joe's" diner,-5.00

@@ -5,6 +5,7 @@ import { RefusedFile } from '../../RefusedFile'
 import { profileColumns, type Column } from '../columns/profileColumns'
 import { csvLimits } from '../csvLimits'
 import { tally } from '../tally'
+import { alignTables } from './alignTables'
 import { chooseDialect } from './chooseDialect'
 import { decodeText } from './decodeText'
 import { findHeader } from './findHeader'
@@ -46,6 +47,7 @@ export async function readSheet(file: PickedFile): Promise<Sheet> {
   const header = findHeader(all)
   const rows = all.slice(header + 1)
   if (rows.length === 0) throw new RefusedFile('This file has no rows to import. Export a period with some spending.')
+  if (all[header]) await inSlices(rows, alignTables(all[header]))
   const [commonest = csvLimits.columns] =
     tally(rows.slice(0, 100).flatMap(({ cells }) => (shapeOf(cells) ? cells.length : [])))[0] ?? []
   const width = all[header]?.cells.length ?? commonest
