@@ -47,7 +47,7 @@ export async function previewImport(
   const fixed = own && { date, title, amount, currency, category, note, credit: null, direction: null }
   const columns = chooseColumns(sheet.columns, { ...fixed, ...choices.columns })
   const money = chooseMoney(sheet.columns, sheet.columns[amount ?? -1])
-  const entries = await readEntries(sheet.rows, columns)
+  const entries = await readEntries(sheet, columns)
 
   const { locale, currency: local } = ports.region()
   const currencies = [...new Set([...(await stores.records.currencies()), ...(local ? [local] : [])])]

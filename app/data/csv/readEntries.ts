@@ -2,9 +2,11 @@ import { inSlices } from '../inSlices'
 import { currencyMarkIn } from './cells/currencySigns'
 import { readBareDate, readDate, withoutTime, type DateReadings } from './cells/readDate'
 import { readFigure, roughValue, type Figure } from './cells/readFigure'
+import { sectionMark } from './cells/rowWords'
 import { balanceSteps } from './columns/balanceSteps'
 import type { ChosenColumns } from './columns/chooseColumns'
-import { cellAt, type SheetRow } from './sheet/sheetRow'
+import type { Sheet } from './sheet/readSheet'
+import { cellAt, tidy, type SheetRow } from './sheet/sheetRow'
 import { shareOf } from './tally'
 
 /** A row's cells, read as far as they can be without knowing the file's conventions. */
@@ -21,7 +23,13 @@ export type Entry = {
 
 const stepMarks = { fell: 'money out', rose: 'money in', unknown: 'no change of balance to go by' }
 
-export async function readEntries(rows: SheetRow[], columns: ChosenColumns): Promise<Entry[]> {
+/** The mark of the section that a row is in, given that of the row before it. */
+function sectionAt(before: string, { cells }: SheetRow): string {
+  const [only, more] = cells.map(tidy).filter(Boolean)
+  return only && !more && !/\d/.test(only) ? sectionMark(only) : before
+}
+
+export async function readEntries({ rows, titleRows }: Sheet, columns: ChosenColumns): Promise<Entry[]> {
   const { date, amount, second, currency, direction, title, balance } = columns
   const read = shareOf(date?.cells ?? [], (cell) => /^\d+([.,]\d+)?$/.test(cell)) > 0.5 ? readBareDate : readDate
   const days = new Map<string, DateReadings>()
@@ -37,6 +45,7 @@ export async function readEntries(rows: SheetRow[], columns: ChosenColumns): Pro
     )
   }
 
+  let section = titleRows.reduce(sectionAt, '')
   await inSlices(rows, (row) => {
     const written = withoutTime(cellAt(row, date?.index))
     const dates = days.get(written) ?? read(written)
@@ -44,7 +53,8 @@ export async function readEntries(rows: SheetRow[], columns: ChosenColumns): Pro
     const figure = figureOf(row)
     const ownCode = figure && /^[A-Z]{3}$/i.test(figure.unit) ? figure.unit : ''
     const unit = ownCode || cellAt(row, currency?.index) || (figure?.unit ?? '')
-    const mark = cellAt(row, direction?.index).toLowerCase()
+    if (!figure) section = sectionAt(section, row)
+    const mark = direction ? cellAt(row, direction.index).toLowerCase() : section
     entries.push({ row, dates, figure, unit, mark, title: cellAt(row, title?.index) })
   })
 

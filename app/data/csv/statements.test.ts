@@ -278,6 +278,24 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
      04.03.2026;Musik;-12,50;-412,50;A1`,
     { found: '3 for 62.50 EUR', skips: 'summary 5,6' },
   ],
+  'a list with no signs and a salary in it': [
+    'Date,Item,Amount\n2026-03-14,Rent,£900\n2026-03-15,Salary,£2500\n2026-03-15,Food,£52.10',
+    { found: '2 for 952.10 GBP', asks: 'outflow', skips: 'income 3' },
+  ],
+  'income and expenses under titles of their own': [
+    `Income
+     Date,Item,Amount
+     2026-03-13,Acme,£2500
+     Expenses
+     Date,Item,Amount
+     2026-03-14,Rent,£1000
+     2026-03-15,Food,£50`,
+    { found: '2 for 1,050.00 GBP', skips: 'summary 1,4,5; income 3' },
+  ],
+  'a balance that only rises, as that of savings or of a card': [
+    'Date,Item,Amount,Balance\n2026-01-14,Interest,£1.20,£1001.20\n2026-02-14,From Ann,£100.00,£1101.20',
+    { asks: 'outflow' },
+  ],
   'stray quotes': [
     `Date,Title,Amount (GBP)
      2026-03-02,"Joe's" diner,-5.00

@@ -22,15 +22,22 @@ export function directionOf(mark: string): 'out' | 'in' | undefined {
   return marksInflow(mark) ? 'in' : undefined
 }
 
+const headsInflow = anyOf(`^income$, ^earnings$, ^deposits, ^credits$, ^money in$, ^payments and credits$, ^einnahmen$,
+  ^revenus$, ^recettes$, ^ingresos$, ^entrate$, ^receitas$, ^inkomsten$, ^доходы$, ^収入$, ^收入$`)
+
+/** What a title on a row of its own says of the rows under it. */
+export const sectionMark = (title: string): string => (headsInflow(title) ? 'money in' : '')
+
 /** What a card statement calls the holder's own payment. Its sign is the sign of money coming in. */
 export const namesRepayment = anyOf(`thank you, payment received, pagamento recebido, pago recibido, paiement reçu,
   zahlung erhalten, betaling ontvangen, su pago`)
 
-const namesEarnings = anyOf(`salary, payroll, paycheck, wages, deposit, *gehalt*, lohn*, *gutschrift, salaire,
-  nómina, salario, stipendio, salaris, lön, løn, lønn, palkka, wynagrodzenie, mzda, maaş, зарплата,
-  statement credit, ^payment$`)
+export const namesWages = anyOf(`salary, payroll, paycheck, wages, ^income$, *gehalt*, lohn*, salaire, nómina, salario,
+  stipendio, salaris, ^lön, løn, lønn, palkka, wynagrodzenie, mzda, maaş, зарплата, 給与, 給料, 工资, 급여`)
 
-export const namesIncome = (title: string): boolean => namesEarnings(title) || namesRefund(title)
+const namesCredit = anyOf('deposit, *gutschrift, statement credit, ^payment$')
+
+export const namesIncome = (title: string): boolean => namesWages(title) || namesCredit(title) || namesRefund(title)
 
 export const namesFailure = anyOf(`declined, denied, failed, rejected, reverted, cancel*, void*, abgelehnt,
   storniert, fehlgeschlagen, refusé*, annul*, échoué*, rechazad*, anulad*, recusad*, rifiutat*, geweigerd,

@@ -1,5 +1,6 @@
 import type { Sign } from '../cells/readFigure'
-import { directionOf, namesIncome, namesRepayment } from '../cells/rowWords'
+import { directionOf, namesIncome, namesRepayment, namesWages } from '../cells/rowWords'
+import { balanceSteps } from '../columns/balanceSteps'
 import type { ChosenColumns } from '../columns/chooseColumns'
 import { means } from '../columns/profileColumns'
 import type { Entry } from '../readEntries'
@@ -7,13 +8,15 @@ import { tally } from '../tally'
 import type { Decision } from './decision'
 
 /** Spending is the rows whose amount has this sign and, where the sign is not enough, one of these marks. */
-export type Outflow = { sign: Sign; marks?: string[] }
+export type Outflow = { sign: Sign; marks?: string[]; withoutWages?: true }
 
-export const isOutflow = ({ figure, mark }: Entry, { sign, marks }: Outflow): boolean =>
-  figure?.sign === sign && (marks?.includes(mark) ?? true)
+export const isOutflow = ({ figure, mark, title }: Entry, { sign, marks, withoutWages }: Outflow): boolean =>
+  figure?.sign === sign && (marks?.includes(mark) ?? true) && !(withoutWages && namesWages(title))
 
 const signsOf = (entries: Entry[]): [Sign, number][] => tally(entries.map(({ figure }) => figure?.sign ?? ''))
 const usualSign = (entries: Entry[]): Sign | undefined => signsOf(entries)[0]?.[0]
+const open = (...options: [Outflow, ...Outflow[]]): Decision<Outflow> => ({ guess: options[0], options })
+const negative: Outflow = { sign: '-' }
 const searchedTitles = 500
 const mostMarks = 200
 
@@ -33,9 +36,7 @@ export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decisio
   const repayment = usualSign(some.filter(({ title }) => namesRepayment(title)))
   const income = usualSign(some.filter(({ title }) => namesIncome(title)))
   const positive = { sign: (counts.has('') || !counts.has('+') ? '' : '+') as Sign }
-  const negative = { sign: '-' as Sign }
-  const mayBeAllIncome = positive.sign === '+' || (columns.amount && means(columns.amount, 'credit'))
-  if (!counts.has('-')) return mayBeAllIncome ? { guess: negative, options: [negative, positive] } : { guess: positive }
+  if (!counts.has('-')) return decideUnsigned(some, columns, positive)
   if (counts.size === 1 && !repayment) return { guess: negative }
 
   // An account has more payments than income, and a card more purchases than repayments.
@@ -46,6 +47,15 @@ export function decideOutflow(entries: Entry[], columns: ChosenColumns): Decisio
     return { guess: negative }
   const isCard = (repayment ?? income) === '-' || (lead < 0 && income === undefined && !columns.balance)
   return { guess: isCard && lead <= 1 ? positive : negative, options: [negative, positive] }
+}
+
+/** A list without a single minus is all spending, unless something in it points to income. */
+function decideUnsigned(entries: Entry[], { amount, balance }: ChosenColumns, all: Outflow): Decision<Outflow> {
+  if (all.sign === '+' || (amount && means(amount, 'credit'))) return open(negative, all)
+  // Deposits raise the balance of savings, and purchases that of a card.
+  const isAccount = amount && balance && means(balance, 'balance') && !/total|cumul/i.test(balance.heading)
+  if (isAccount && balanceSteps(balance.values, [amount.values]).includes('rose')) return open(all, negative)
+  return entries.some(({ title }) => namesWages(title)) ? open({ ...all, withoutWages: true }, all) : { guess: all }
 }
 
 /** Reads a column that says "Debit" or "Credit". `onlySign` is the sign of every amount, if they have but one. */
@@ -63,7 +73,6 @@ function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | u
   if (sign === undefined) return isBorneOut ? { guess: { sign: outSign } } : undefined
   if (sign === '-') return undefined
   const only = (marks: string[]): Outflow => ({ sign, marks })
-  const open = (...options: [Outflow, ...Outflow[]]): Decision<Outflow> => ({ guess: options[0], options })
 
   if (unknown.length === 0) return out.length === 0 && into.length > 0 ? open(only([]), { sign }) : { guess: only(out) }
   if (out.length > 0) return open(only([...out, ...unknown]), only(out))

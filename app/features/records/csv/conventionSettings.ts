@@ -10,7 +10,7 @@ const orderNames = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst
 const signNames = { '-': 'Negative amounts', '': 'Positive amounts', '+': 'Amounts with a plus sign' }
 const markNames = { '.': 'Decimal point', ',': 'Decimal comma' }
 
-const describeOutflow = ({ sign, marks }: Outflow): string =>
+const describeOutflow = ({ sign, marks, withoutWages }: Outflow): string =>
   marks
     ? `Rows marked ${
         marks
@@ -18,7 +18,7 @@ const describeOutflow = ({ sign, marks }: Outflow): string =>
           .map((mark) => (mark ? `“${mark}”` : 'with nothing'))
           .join(', ') || 'as spending'
       }`
-    : signNames[sign]
+    : `${signNames[sign]}${withoutWages ? ', except salary' : ''}`
 
 type Wording<Value> = {
   name: string
