@@ -296,6 +296,22 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
     'Date,Item,Amount,Balance\n2026-01-14,Interest,£1.20,£1001.20\n2026-02-14,From Ann,£100.00,£1101.20',
     { asks: 'outflow' },
   ],
+  'descriptions that repeat the type column': [
+    `Description,Date,Type,Amount (USD)
+     Withdrawal from Phones,2026-03-20,Debit,90
+     Deposit from Acme,2026-03-15,Credit,1000`,
+    { found: '1 for 90.00 USD', first: '2026-03-20 Withdrawal from Phones' },
+  ],
+  'an expense app with a wallet, a converted amount and a short word for expenses': [
+    `Date,Wallet,Income/Expense,Amount,Currency,Converted amount,Currency,Note
+     2026-03-14,Cash,Exp.,4.5,EUR,3.9,GBP,Lunch
+     2026-03-15,Cash,Income,200,EUR,172,GBP,`,
+    { found: '1 for 4.50 EUR', first: '2026-03-14 Lunch' },
+  ],
+  'a budget and a price per litre beside the cost': [
+    'Date,Budget,Price per litre,Cost\n2026-03-14,£60.00,£1.45,£58.73',
+    { found: '1 for 58.73 GBP' },
+  ],
   'stray quotes': [
     `Date,Title,Amount (GBP)
      2026-03-02,"Joe's" diner,-5.00

@@ -1,6 +1,6 @@
 import { anyOf } from './anyOf'
 
-const marksOutflow = anyOf(`^d$, ^dr$, ^db$, ^s$, ^af$, ^out$, ^ut$, dbit, debit*, debet*, soll, *lastschrift,
+const marksOutflow = anyOf(`^d$, ^dr$, ^db$, ^s$, ^af$, ^out$, ^ut$, ^exp$, dbit, debit*, debet*, soll, *lastschrift,
   belastung, ausgabe*, ausgang, expense*, outflow, outgoing, money out, paid out, spend*, spent, withdraw*,
   purchase*, ^sale$, charge*, fee, pos, atm, check, cheque, card payment, dépense*, achat*, sortie, gasto*, cargo,
   compra*, egreso*, despesa*, saída, uscit*, spesa, addebito, uitgave*, utgift*, udgift*, uttag, meno, wydatek,

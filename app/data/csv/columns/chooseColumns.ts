@@ -48,7 +48,10 @@ function chooseCurrency(free: Column[], all: Column[], amount?: Column): Column 
 
 /** Words that differ from row to row make a better title than codes, or than the holder's name on every row. */
 function titleLikeness(column: Column): number {
-  const wordy = shareOf(column.cells, (cell) => /\p{L}{2}/u.test(cell) && !/^\S*[\d_]\S*$/.test(cell.slice(0, 80)))
+  const wordy = shareOf(
+    column.cells,
+    (cell) => /\p{L}{2}/u.test(cell) && !/^\S*[\d_]\S*$|^[A-Z]{2,3}$/.test(cell.slice(0, 80)),
+  )
   const variety = new Set(column.cells.filter(Boolean)).size / column.cells.length
   const length = Math.min(1, column.cells.join('').length / column.cells.length / 30)
   const named = means(column, 'payee') ? 4.5 : means(column, 'description') ? 3 : means(column, 'note') ? 1 : 0

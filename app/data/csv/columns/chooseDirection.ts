@@ -19,7 +19,7 @@ function likeness(column: Column): number {
   const known = marks.filter((mark) => mark.length <= 24 && !/\d/.test(mark) && directionOf(mark))
   const share = known.length / marks.length
   const needed = isNamed ? 0.01 : means(column, 'payee', 'description', 'note', 'category') ? 1 : 0.5
-  return share >= needed ? new Set(known.map(directionOf)).size + share : 0
+  return share >= needed ? new Set(known.map(directionOf)).size + (isNamed ? share : 0.9 * share) : 0
 }
 
 /** Two short words, which may be "debit" and "credit" in a language that the word lists lack. */
