@@ -378,7 +378,8 @@ test('of 300 rows, two with bad dates are listed, and the last row settles the o
 
 test('a file that is empty, a workbook or too large is refused with the cause', async () => {
   await expect(read('Date,Title,Amount\n')).rejects.toThrow('no rows')
-  await expect(read('PK\x03\x04workbook')).rejects.toThrow('not a CSV file')
+  for (const other of ['PK\x03\x04workbook', 'OFXHEADER:100', '\uFEFF<?xml ?>', Buffer.from([255, 216, 255, 224])])
+    await expect(read(other)).rejects.toThrow('not a CSV file')
   await expect(read('a,b\n'.repeat(250_002))).rejects.toThrow('at most 250,000 rows')
   await expect(read(','.repeat(600_000))).rejects.toThrow('too long')
   await expect(readSheet({ name: 'big', size: 65 * 2 ** 20, read: () => expect.unreachable() })).rejects.toThrow(

@@ -28,13 +28,14 @@ export type Sheet = {
 
 const tooLarge = `A file can have at most ${csvLimits.rows.toLocaleString('en-US')} rows and ${csvLimits.megabytes} MB. Export a shorter period, and import the parts one by one.`
 const notText = 'This is not a CSV file. In your bank or spreadsheet, export or save it as CSV, then choose that file.'
+/** How a workbook, a PDF, a picture, a web page, and a bank's XML, OFX and QIF files begin. */
+const otherFormat =
+  /^(PK\x03\x04|\xD0\xCF\x11\xE0|%PDF|\xFF\xD8\xFF|\x89PNG|(\xEF\xBB\xBF)?\s*(<(\?xml|!doctype|html|table|ofx)|OFXHEADER|!Type:))/i
 
 export async function readSheet(file: PickedFile): Promise<Sheet> {
   if (file.size > csvLimits.megabytes * 2 ** 20) throw new RefusedFile(tooLarge)
   const bytes = await file.read()
-  // A workbook, old or new, or a PDF.
-  if (/^(PK\x03\x04|\xD0\xCF\x11\xE0|%PDF)/.test(String.fromCharCode(...bytes.subarray(0, 4))))
-    throw new RefusedFile(notText)
+  if (otherFormat.test(String.fromCharCode(...bytes.subarray(0, 32)))) throw new RefusedFile(notText)
   const text = decodeText(bytes)
 
   const all: SheetRow[] = []
