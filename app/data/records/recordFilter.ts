@@ -1,5 +1,6 @@
 import type { RecordKind } from '@va/contract/ask'
 import { alternativesOf, type SpendingQuery } from '@va/contract/kit/spendingQuery'
+import { parseAmount } from '@va/contract/money'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../database'
 import { categoryKey } from './categoryKey'
@@ -9,7 +10,7 @@ export type Grouping = NonNullable<SpendingQuery['by']>
 
 export type RecordFilter = Pick<SpendingQuery, 'from' | 'to' | 'category' | 'match' | 'currency'> & {
   kind: RecordKind
-  /** Words that are still being typed. */
+  /** Words that are still being typed, or an amount. */
   search?: string
   /** Only the records in these groups of a chart. */
   groups?: { by: Grouping; labels: string[] }
@@ -44,6 +45,13 @@ async function holdsAny(db: Db, texts: string[], toQuery: (word: string) => stri
   return sql`(${sql.join(conditions, sql` OR `)})`
 }
 
+async function searchedFor(db: Db, search: string): Promise<SQL> {
+  const byWords = await holdsAny(db, [search], startingWith)
+  // Lists group thousands with commas in every locale.
+  const reading = parseAmount(search, { groupMark: ',' })
+  return 'amount' in reading ? sql`(${byWords} OR amount = ${reading.amount})` : byWords
+}
+
 function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
   const keys = by === 'category' ? labels.map((label) => categoryKey(label)) : labels
   return sql`+${groupKeys[by]} IN ${among(keys)}`
@@ -58,7 +66,7 @@ export async function matching(db: Db, filter: RecordFilter): Promise<SQL> {
   if (currency) conditions.push(sql`currency = ${currency}`)
   if (category?.trim()) conditions.push(sql`category_key = ${categoryKey(category)}`)
   if (sought.length > 0) conditions.push(await holdsAny(db, sought, formsAndCompoundsOf))
-  if (search?.trim()) conditions.push(await holdsAny(db, [search.trim()], startingWith))
+  if (search?.trim()) conditions.push(await searchedFor(db, search.trim()))
   if (groups) conditions.push(inGroups(groups))
   if (ids) conditions.push(sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`)
   return sql.join(conditions, sql` AND `)

@@ -72,6 +72,19 @@ test('deleting works on a full disk', async () => {
   expect(await records.months()).toEqual([])
 })
 
+test('a search finds an amount as well as a word', async () => {
+  const { records } = await openRecords([
+    { title: 'Lamp', amount: 4599 },
+    { title: 'Bus 1200' },
+    { title: 'Rent', amount: 120_000 },
+  ])
+  const found = async (search) =>
+    (await records.list({ kind: 'spending', search }, { limit: 9 })).map(({ title }) => title)
+  expect(await found('45,99')).toEqual(['Lamp'])
+  expect(await found('1,200.00')).toEqual(['Rent'])
+  expect(await found('1200')).toEqual(['Rent', 'Bus 1200'])
+})
+
 test('replaced and deleted text is gone from the file, its search index and its totals', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
   onTestFinished(() => void vi.useRealTimers())
