@@ -30,6 +30,7 @@ test.each(['', '0', '-5', '1e3', '12abc', '1,2,3', '1000000,01', '1.005'])('"%s"
 test('the locale settles only what the user typed', () => {
   expect(typed({ amount: '4,375', date: '3/4/27' }).fields).toMatchObject({ amount: 437_500, date: '2027-04-03' })
   expect(typed({ date: '3/4' }, { ...british, locale: 'en-US' }).fields.date).toBe('2027-03-04')
+  expect(typed({ date: '27/3/4' }, { ...british, locale: 'ja-JP' }).fields.date).toBe('2027-03-04')
   expect(typed({ amount: '4,375', currency: 'kwd' }).errors.amount).toContain('4375 or 4.375')
   expect(drafted({ kind: 'spending', title: 'Sofa', amount: '4,375', date: '3/4/27' }).errors).toEqual({
     amount: expect.stringContaining('4375 or 4.375'),

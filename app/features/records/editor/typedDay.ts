@@ -11,16 +11,18 @@ const nearDays = new Map([
   ['tomorrow', 1],
 ])
 
-function putsMonthFirst(locale: string): boolean {
-  const written = new Date(2000, 10, 25).toLocaleDateString(locale)
-  return written.indexOf('11') < written.indexOf('25')
-}
+const sampleIn = (locale: string): string => new Date(2000, 10, 25).toLocaleDateString(locale)
+const putsMonthFirst = (locale: string): boolean => /11.*25/.test(sampleIn(locale))
+
+/** Where dates begin with the year, so does `27/3/4`. */
+const withCentury = (text: string, locale?: string): string =>
+  locale && sampleIn(locale).startsWith('2000') ? text.trim().replace(/^\d\d([./-])\d\d?\1\d\d?\.?$/, '20$&') : text
 
 export function typedDay(text: string, { today, locale }: DateHabits): { day?: Day; problem?: string } {
   const offset = nearDays.get(text.trim().toLowerCase())
   if (offset !== undefined) return { day: shiftDay(today, offset) }
 
-  const { dayFirst, monthFirst } = readDay(text, today.slice(0, 4))
+  const { dayFirst, monthFirst } = readDay(withCentury(text, locale), today.slice(0, 4))
   if (dayFirst && monthFirst && dayFirst !== monthFirst) {
     if (locale) return { day: putsMonthFirst(locale) ? monthFirst : dayFirst }
     const readings = [dayFirst, monthFirst].map((day) => formatPeriod({ from: day, to: day }))
