@@ -15,8 +15,11 @@ import { toast } from '../../../ui/toast'
 
 const failure = "Couldn't restore, so nothing was changed. Free some space on this device and try again."
 
-const inWords = ({ records, threads, saved }: Restored): string =>
-  `${formatCount(records, 'record')}, ${formatCount(threads, 'conversation')} and ${formatCount(saved, 'saved screen')}`
+function inWords({ records, threads, saved }: Restored): string {
+  const counts = Object.entries({ record: records, conversation: threads, 'saved screen': saved })
+  const parts = counts.flatMap(([name, count]) => (count > 0 ? formatCount(count, name) : []))
+  return [parts.slice(0, -1).join(', '), parts.at(-1) ?? 'nothing in it'].filter(Boolean).join(' and ')
+}
 
 const describe = ({ createdAt, records, threads, saved }: Backup): string =>
   `Made on ${format(new Date(createdAt), 'd MMMM y')}, with ${inWords({ records: records.length, threads: threads.length, saved: saved.length })}.`
