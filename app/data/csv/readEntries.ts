@@ -2,7 +2,7 @@ import { inSlices } from '../inSlices'
 import { currencyMarkIn } from './cells/currencySigns'
 import { readBareDate, readDate, withoutTime, type DateReadings } from './cells/readDate'
 import { readFigure, roughValue, type Figure } from './cells/readFigure'
-import { sectionMark } from './cells/rowWords'
+import { headsInflow } from './cells/rowWords'
 import { balanceSteps } from './columns/balanceSteps'
 import type { ChosenColumns } from './columns/chooseColumns'
 import type { Sheet } from './sheet/readSheet'
@@ -23,10 +23,11 @@ export type Entry = {
 
 const stepMarks = { fell: 'money out', rose: 'money in', unknown: 'no change of balance to go by' }
 
-/** The mark of the section that a row is in, given that of the row before it. */
+/** From a file's first table of income on, a title on a row of its own marks the rows under it. */
 function sectionAt(before: string, { cells }: SheetRow): string {
   const [only, more] = cells.map(tidy).filter(Boolean)
-  return only && !more && !/\d/.test(only) ? sectionMark(only) : before
+  if (!only || more) return before
+  return headsInflow(only.replace(/\d/g, '')) ? 'money in' : before && only.toLowerCase()
 }
 
 export async function readEntries({ rows, titleRows }: Sheet, columns: ChosenColumns): Promise<Entry[]> {

@@ -283,10 +283,10 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
     { found: '2 for 952.10 GBP', asks: 'outflow', skips: 'income 3' },
   ],
   'income and expenses under titles of their own': [
-    `Income
+    `Income 2026
      Date,Item,Amount
      2026-03-13,Acme,£2500
-     Expenses
+     Expenses 2026
      Date,Item,Amount
      2026-03-14,Rent,£1000
      2026-03-15,Food,£50`,

@@ -22,11 +22,10 @@ export function directionOf(mark: string): 'out' | 'in' | undefined {
   return marksInflow(mark) ? 'in' : undefined
 }
 
-const headsInflow = anyOf(`^income$, ^earnings$, ^deposits, ^credits$, ^money in$, ^payments and credits$, ^einnahmen$,
+/** The title of a table of money that came in. */
+export const headsInflow =
+  anyOf(`^income$, ^earnings$, ^deposits, ^credits$, ^money in$, ^payments and credits$, ^einnahmen$,
   ^revenus$, ^recettes$, ^ingresos$, ^entrate$, ^receitas$, ^inkomsten$, ^доходы$, ^収入$, ^收入$`)
-
-/** What a title on a row of its own says of the rows under it. */
-export const sectionMark = (title: string): string => (headsInflow(title) ? 'money in' : '')
 
 /** What a card statement calls the holder's own payment. Its sign is the sign of money coming in. */
 export const namesRepayment = anyOf(`thank you, payment received, pagamento recebido, pago recibido, paiement reçu,
