@@ -312,6 +312,10 @@ const files: Record<string, [string | Uint8Array, Partial<Awaited<ReturnType<typ
     'Date,Budget,Price per litre,Cost\n2026-03-14,£60.00,£1.45,£58.73',
     { found: '1 for 58.73 GBP' },
   ],
+  'a column for each person': [
+    'Date,What,Ann,Ben\n2026-03-14,Food,£45.50,£5.00\n2026-03-15,Fuel,,£20.00\n2026-03-16,Pub,£10.00,',
+    { asks: 'amount' },
+  ],
   'stray quotes': [
     `Date,Title,Amount (GBP)
      2026-03-02,"Joe's" diner,-5.00

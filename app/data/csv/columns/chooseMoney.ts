@@ -93,9 +93,12 @@ export function chooseMoney(columns: Column[], chosen?: Column): MoneyColumns {
 }
 
 function amongRivals(best: Column, candidates: Column[]): MoneyColumns {
+  // A home-made sheet may have a column for each person or category, and fill few of them.
+  const isPeer = (column: Column): boolean => [best, column].every(({ heading, meanings }) => heading && !meanings[0])
   const others = candidates.filter(
     (column) =>
-      used(column) > 0.9 && column.figures.some((figure, row) => figure?.digits !== best.figures[row]?.digits),
+      (used(column) > 0.9 || isPeer(column)) &&
+      column.figures.some((figure, row) => figure?.digits !== best.figures[row]?.digits),
   )
   // With no heading and no arithmetic to tell them apart, the balance is the one that comes later.
   const earlier = means(best, 'amount', 'debit') ? undefined : others.find(({ index }) => index < best.index)

@@ -26,7 +26,7 @@ const words = {
     *gebühr*, *kurs, mwst, frais, taux, tva, iva, cambio, koers, kosten op, poplatek, prowizja, комиссия, кэшбэк`),
   identifier: anyOf(`id, no, nr, num, number, *nummer*, numéro, ref, code, iban, bic, card, check, cheque, chq, zip,
     account*, *konto*, compte, cuenta, *rekening*, číslo, účtu, *számla*, method, member, *holder, *houder, address,
-    wallet`),
+    wallet, author, who, tags`),
   currency: anyOf(`currency, ccy, *währung*, *waehrung*, devise, moneda, moeda, divisa, valuta, munt*, waluta, měna,
     deviza*, para birimi, валюта, 通貨, 币种`),
   payee: anyOf(`payee, merchant*, vendor, counterparty, counter party, partner*, beneficia*, title, ^name$, store,
