@@ -1,10 +1,10 @@
 import { RecordKind } from '@va/contract/ask'
 import { truncate } from '@va/contract/characters'
-import { isFields } from '@va/contract/kit/fields'
+import { isFields, omit } from '@va/contract/kit/fields'
 import { limits } from '@va/contract/limits'
 import { parseAmount, plainAmount } from '@va/contract/money'
 import { type } from 'arktype'
-import type { FieldName, RecordForm } from './recordForm'
+import { fieldNames, type RecordForm } from './recordForm'
 
 const Json = type('string.json.parse')
 const unit = /^(?:\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u
@@ -25,18 +25,26 @@ function priced(written: string, named: string): Pick<RecordForm, 'amount' | 'cu
 /** Fills a blank form from a `saveRecord` payload. Nothing is judged here: the editor shows what is wrong. */
 export function draftForm(payload: string, blank: RecordForm): RecordForm {
   const draft = Json(payload)
-  const textOf = (name: FieldName | 'kind'): string => {
-    const value = isFields(draft) ? draft[name] : undefined
-    return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : ''
-  }
+  const fields = isFields(draft) ? draft : {}
+  const textOf = (name: string): string =>
+    [fields[name]]
+      .flat()
+      .filter((value) => typeof value === 'string' || typeof value === 'number')
+      .join('\n')
+      .trim()
   const named = textOf('kind').toLowerCase().replace(/s$/, '')
   const amount = textOf('amount')
   if (!named && !amount && !textOf('title') && !textOf('body'))
     return { ...blank, kind: 'note', ...titled(payload.trim(), '') }
 
+  const kind = RecordKind.allows(named) ? named : amount ? 'spending' : 'note'
+  // What a record has no field for, such as a plan's time or place, goes into its details.
+  const time = kind === 'plan' && /[T ](?!00:00)(\d\d:\d\d)/.exec(textOf('date'))?.[1]
+  const others = Object.keys(omit(fields, 'id', 'type', 'kind', ...fieldNames)).filter(textOf)
+  const details = [time, textOf('body'), ...others.map((name) => `${name}: ${textOf(name)}`)]
   return {
-    kind: RecordKind.allows(named) ? named : amount ? 'spending' : 'note',
-    ...titled(textOf('title'), textOf('body')),
+    kind,
+    ...titled(textOf('title'), details.filter(Boolean).join('\n')),
     ...priced(amount.replace(unit, '').trim(), textOf('currency') || unit.exec(amount)?.[0] || blank.currency),
     category: textOf('category'),
     date: textOf('date').replace(/[T ]\d\d:\d\d.*/, '') || blank.date,
