@@ -6,6 +6,7 @@ import type { Stores } from '../openStores'
 import type { UserRecord } from '../records/userRecord'
 import { chooseColumns, type ChosenColumns, type ColumnChoices } from './columns/chooseColumns'
 import { chooseMoney } from './columns/chooseMoney'
+import { findFees } from './columns/findFees'
 import type { Column } from './columns/profileColumns'
 import { decideConventions, type Conventions, type Decisions, type Examples } from './conventions/decideConventions'
 import { findExportColumns } from './exportHeadings'
@@ -24,6 +25,8 @@ export type Preview = {
   columns: ChosenColumns
   /** The columns to ask about, where several could be the amount. */
   amountOptions?: Column[]
+  /** A column of fees to ask about, since some banks charge them on top of the amount and others within it. */
+  fees?: Column
   decisions: Decisions
   examples: Examples
   conventions: Conventions
@@ -76,7 +79,18 @@ export async function previewImport(
   const records: UserRecord[] = []
   await inSlices(found, ([record, row]) => (stored.has(record) ? skip('duplicate', row) : records.push(record)))
   const amountOptions = money.amount && money.rivals.length > 0 ? [money.amount, ...money.rivals] : undefined
-  return { columns, amountOptions, decisions, examples, conventions, records, skipped, ...(await summarise(records)) }
+  const fees = findFees(sheet.columns, columns)
+  return {
+    columns,
+    amountOptions,
+    fees,
+    decisions,
+    examples,
+    conventions,
+    records,
+    skipped,
+    ...(await summarise(records)),
+  }
 }
 
 async function summarise(records: UserRecord[]): Promise<Pick<Preview, 'totals' | 'period'>> {

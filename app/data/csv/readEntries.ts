@@ -14,6 +14,7 @@ export type Entry = {
   row: SheetRow
   dates: DateReadings
   figure?: Figure
+  fee?: Figure
   /** A currency's code or sign, from the amount or from its own column. */
   unit: string
   /** What the row says of its direction, such as "debit", in lower case. */
@@ -56,7 +57,8 @@ export async function readEntries({ rows, titleRows }: Sheet, columns: ChosenCol
     const unit = ownCode || cellAt(row, currency?.index) || (figure?.unit ?? '')
     if (!figure) section = sectionAt(section, row)
     const mark = direction ? cellAt(row, direction.index).toLowerCase() : section
-    entries.push({ row, dates, figure, unit, mark, title: cellAt(row, title?.index) })
+    const fee = columns.fee && readFigure(cellAt(row, columns.fee.index))
+    entries.push({ row, dates, figure, fee, unit, mark, title: cellAt(row, title?.index) })
   })
 
   if (direction && direction === balance) {

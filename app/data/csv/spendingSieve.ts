@@ -43,9 +43,11 @@ export function spendingSieve(
     if (title ? namesBalance(title) : row.cells.some(namesBalance)) return 'summary'
     if (amount && isMisaligned(row, amount.index, sheet)) return 'misaligned'
     if (!figure && !isBlank(cellAt(row, amount?.index))) return 'bad_amount'
-    if (!isNonZero(figure)) return isCredited ? 'income' : 'no_amount'
+    const isFeeAlone = !isNonZero(figure) && !isCredited && isNonZero(entry.fee)
+    if (!isNonZero(figure) && !isFeeAlone) return isCredited ? 'income' : 'no_amount'
     if (status && namesFailure(cellAt(row, status.index))) return 'failed'
     if (/^scheduled/i.test(cellAt(row, status?.index)) || (holds && namesHold(cellAt(row, holds.index)))) return 'held'
+    if (isFeeAlone) return undefined
 
     // "Total" is also a petrol station, so a total has to add up.
     const value = roughValue(figure)

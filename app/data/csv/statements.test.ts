@@ -11,7 +11,7 @@ const account = await openAsking()
 
 async function read(content: string | Uint8Array, choices: ImportChoices = {}) {
   const file = pickedFile(typeof content === 'string' ? content.replace(/\n +/g, '\n') : content)
-  const { totals, records, skipped, decisions, amountOptions } = await previewImport(
+  const { totals, records, skipped, decisions, amountOptions, fees } = await previewImport(
     await readSheet(file),
     choices,
     account,
@@ -19,7 +19,7 @@ async function read(content: string | Uint8Array, choices: ImportChoices = {}) {
   return {
     found: totals.map(({ count, amount, currency }) => `${count} for ${formatAmount(amount, currency)}`).join(', '),
     first: records[0] && `${records[0].date} ${records[0].title}`,
-    asks: Object.entries({ ...decisions, amount: { options: amountOptions } })
+    asks: Object.entries({ ...decisions, amount: { options: amountOptions }, fee: { options: fees } })
       .flatMap(([name, { options }]) => (options ? name : []))
       .join(),
     skips: Object.entries(skipped)
@@ -365,6 +365,13 @@ test('an answer or a chosen column replaces the guess', async () => {
       columns: { title: 2 },
     }),
   ).toMatchObject({ found: '1 for 1.25 KWD', first: '2026-04-03 Dates' })
+})
+
+test('fees in a column of their own are asked about, and then count, also with no amount beside them', async () => {
+  const file =
+    'Date,Title,Amount,Fee\n2026-03-02,Plan,£0.00,7.99\n2026-03-03,Cash,-£200.00,4.00\n2026-03-04,Tea,-£3.00,0'
+  expect(await read(file)).toMatchObject({ found: '2 for 203.00 GBP', asks: 'fee' })
+  expect(await read(file, { columns: { fee: 3 } })).toMatchObject({ found: '3 for 214.99 GBP' })
 })
 
 test('of 300 rows, two with bad dates are listed, and the last row settles the order of day and month', async () => {

@@ -5,7 +5,7 @@ import { chooseDirection } from './chooseDirection'
 import { chooseMoney } from './chooseMoney'
 import { means, type Column } from './profileColumns'
 
-export const roles = ['date', 'title', 'amount', 'credit', 'direction', 'currency', 'category', 'note'] as const
+export const roles = ['date', 'title', 'amount', 'fee', 'credit', 'direction', 'currency', 'category', 'note'] as const
 export type Role = (typeof roles)[number]
 
 /** The user's own choices, by index. `null` is "no column". */
@@ -76,6 +76,7 @@ export function chooseColumns(all: Column[], choices: ColumnChoices = {}): Chose
 
   choose('date', () => chooseDate(all))
   choose('amount', () => money.amount)
+  choose('fee', () => undefined)
   choose('credit', () => money.credit)
   choose('currency', (free) => chooseCurrency(free, all, chosen.amount))
   choose('category', (free) => free.find((column) => means(column, 'category') && !/group/i.test(column.heading)))

@@ -35,7 +35,7 @@ function likeness(column: Column): number {
     (means(column, 'amount') ? 0.5 : 0) +
     (currencyMarkIn(column.heading) ? 1 : 0) -
     (means(column, 'foreign') ? 3 : 0) -
-    (means(column, 'extra') ? 4 : 0) -
+    (means(column, 'extra', 'fee') ? 4 : 0) -
     (means(column, 'identifier', 'date') && !means(column, 'amount') ? 4 : 0)
   )
 }

@@ -7,6 +7,7 @@ const roleNames: Record<Role, string> = {
   date: 'Date',
   title: 'Title',
   amount: 'Amount',
+  fee: 'Fee on top',
   credit: 'Money in',
   direction: 'Debit or credit',
   currency: 'Currency',
@@ -16,7 +17,11 @@ const roleNames: Record<Role, string> = {
 
 const settlesSign: Role[] = ['amount', 'credit', 'direction']
 
-export function columnSettings(all: Column[], { columns, amountOptions }: Preview): ImportSetting[] {
+export function columnSettings(all: Column[], { columns, amountOptions, fees }: Preview): ImportSetting[] {
+  const questions: Partial<Record<Role, { text: string; among: (Column | undefined)[] }>> = {
+    amount: amountOptions && { text: 'Which column is the money that you spent?', among: amountOptions },
+    fee: fees && { text: 'Which fees did you pay on top?', among: [undefined, fees] },
+  }
   return roles.map((role) => {
     const option = (column?: Column): Option => ({
       label: column ? column.heading.slice(0, 60) || `Column ${column.index + 1}` : 'None',
@@ -30,11 +35,11 @@ export function columnSettings(all: Column[], { columns, amountOptions }: Previe
     })
     const offered = all.filter((column) => column.heading || column.holds !== 'nothing')
     const isRequired = role === 'date' || role === 'amount'
-    const asked = role === 'amount' ? amountOptions : undefined
+    const asked = questions[role]
     return {
       name: roleNames[role],
       options: [...offered, ...(isRequired ? [] : [undefined])].map(option),
-      question: asked && { text: 'Which column is the money that you spent?', options: asked.map(option) },
+      question: asked && { text: asked.text, options: asked.among.map(option) },
     }
   })
 }
