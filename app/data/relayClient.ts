@@ -3,6 +3,7 @@ import { AppleNonce, Session, type AppleCredential } from '@va/contract/account'
 import { limitHeader, LimitName, refusalStatus, type RefusalCode } from '@va/contract/ask'
 import { type, type ArkErrors } from 'arktype'
 import type { Network } from '../ports'
+import { withDeadline } from './withDeadline'
 
 /** A limit's name stands in for `rate_limited` where the relay gives it. */
 export type RelayFailure = RefusalCode | LimitName | 'network' | 'internal'
@@ -43,33 +44,30 @@ export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' 
   }
 
   // A Wi-Fi portal answers anything with 200, so success is the exact status and shape that the relay gives.
-  async function expect<Value>(
+  function exchange<Value>(
     status: number,
     parse: (json: unknown) => Value | ArkErrors,
     path: string,
     call?: Call,
   ): Promise<Outcome<Value>> {
-    const deadline = new AbortController()
-    const timer = setTimeout(() => deadline.abort(), patienceMs)
-    try {
-      const sent = await send(path, { ...call, signal: deadline.signal })
+    return withDeadline(patienceMs, async (signal) => {
+      const sent = await send(path, { ...call, signal })
       if (sent.failure) return sent
       const value = parse(await jsonOf(sent.value))
       return sent.value.status !== status || value instanceof type.errors ? { failure: 'network' } : { value }
-    } finally {
-      clearTimeout(timer)
-    }
+    })
   }
 
   return {
     send,
-    about: () => expect<About>(200, About, '/v1/about'),
-    sendSignInLink: (email) => expect(202, type.unknown, '/v1/auth/email', { body: { email } }),
-    signInWithCode: (email, code) => expect<Session>(200, Session, '/v1/auth/email/verify', { body: { email, code } }),
-    appleNonce: () => expect<{ nonce: string }>(200, AppleNonce, '/v1/auth/apple/nonce', { body: {} }),
-    signInWithApple: (credential) => expect<Session>(200, Session, '/v1/auth/apple', { body: credential }),
-    signOut: (token) => expect(204, type.unknown, '/v1/session', { method: 'DELETE', token }),
-    deleteAccount: (token) => expect(204, type.unknown, '/v1/account', { method: 'DELETE', token }),
+    about: () => exchange<About>(200, About, '/v1/about'),
+    sendSignInLink: (email) => exchange(202, type.unknown, '/v1/auth/email', { body: { email } }),
+    signInWithCode: (email, code) =>
+      exchange<Session>(200, Session, '/v1/auth/email/verify', { body: { email, code } }),
+    appleNonce: () => exchange<{ nonce: string }>(200, AppleNonce, '/v1/auth/apple/nonce', { body: {} }),
+    signInWithApple: (credential) => exchange<Session>(200, Session, '/v1/auth/apple', { body: credential }),
+    signOut: (token) => exchange(204, type.unknown, '/v1/session', { method: 'DELETE', token }),
+    deleteAccount: (token) => exchange(204, type.unknown, '/v1/account', { method: 'DELETE', token }),
   }
 }
 

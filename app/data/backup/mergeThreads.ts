@@ -4,7 +4,7 @@ import type { Db } from '../database'
 import { fold } from '../records/words'
 import { indexTurn } from '../threads/indexTurn'
 import { threads, turns } from '../threads/tables'
-import { isInFlight, type Turn } from '../threads/turn'
+import { atRest, isInFlight, type Turn } from '../threads/turn'
 import type { BackupItems } from './backupItems'
 
 const batch = 50
@@ -39,16 +39,13 @@ export async function mergeThreads(db: Db, backup: BackupItems): Promise<number>
     UPDATE turns SET position = moved.value ->> 1
     FROM json_each(${JSON.stringify([...positions])}) AS moved WHERE turns.id = moved.value ->> 0`)
   for (const some of batchesOf(missing, batch)) {
-    const rows = some.map((turn) => ({ ...settled(turn), ...indexTurn(turn), position: positions.get(turn.id) }))
+    const rows = some.map((turn) => ({ ...atRest(turn), ...indexTurn(turn), position: positions.get(turn.id) }))
     await db.insert(turns).values(rows)
     for (const { threadId } of some) changed.add(threadId)
   }
   await db.run(sql`UPDATE threads SET last_position = (SELECT max(position) FROM turns WHERE thread_id = threads.id)`)
   return changed.size
 }
-
-/** An answer that was being written when the backup was made will never arrive here. */
-const settled = (turn: Turn): Turn => (isInFlight(turn) ? { ...turn, state: 'failed', errorCode: 'interrupted' } : turn)
 
 async function putThreads(db: Db, list: BackupItems['threads']): Promise<Set<string>> {
   const changed = new Set<string>()

@@ -1,9 +1,8 @@
-import { isNotNull } from 'drizzle-orm'
 import type { Db } from '../database'
 import type { Stores } from '../openStores'
 import { putRecords } from '../records/bulkRecords'
 import { savedScreens } from '../saved/savedScreens'
-import { turns } from '../threads/tables'
+import { photosOfTurns } from '../threads/photosOfTurns'
 import { mergeSaved } from './mergeSaved'
 import { mergeThreads } from './mergeThreads'
 import type { Backup } from './readBackup'
@@ -15,12 +14,8 @@ export type Restored = { records: number; threads: number; saved: number }
 const folder = 'files/'
 
 async function imagesInUse(db: Db): Promise<Set<string>> {
-  const asked = await db.select({ photo: turns.photo }).from(turns).where(isNotNull(turns.photo))
   const saved = await db.select({ posters: savedScreens.posters }).from(savedScreens)
-  return new Set([
-    ...asked.flatMap(({ photo }) => photo ?? []),
-    ...saved.flatMap(({ posters }) => Object.values(posters)),
-  ])
+  return new Set([...(await photosOfTurns(db)), ...saved.flatMap(({ posters }) => Object.values(posters))])
 }
 
 /** Merges a backup into the account, all of it or nothing. */

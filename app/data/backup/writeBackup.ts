@@ -1,6 +1,7 @@
 import { batchesOf } from '@va/contract/batchesOf'
 import { and, eq, gt, notInArray } from 'drizzle-orm'
 import type { Db } from '../database'
+import { eachPage } from '../eachPage'
 import type { Stores } from '../openStores'
 import { eachRecordBatch } from '../records/bulkRecords'
 import { savedScreens } from '../saved/savedScreens'
@@ -11,11 +12,6 @@ import { zipWriter } from './zipWriter'
 const recordsInPart = 500
 const screensInPart = 100
 const threadsInPart = 2000
-
-/** Hands over page after page, each read from where the last one ended. */
-async function eachPage<Row>(read: (last?: Row) => PromiseLike<Row[]>, take: (rows: Row[]) => unknown): Promise<void> {
-  for (let rows = await read(); rows.length > 0; rows = await read(rows.at(-1))) await take(rows)
-}
 
 /** One zip of an account's records, conversations and saved screens. Its session, consent and settings stay out. */
 export async function writeBackup(

@@ -1,5 +1,7 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { getTableColumns, gt, sql } from 'drizzle-orm'
 import type { Db } from '../database'
+import { eachPage } from '../eachPage'
 import { among } from './recordFilter'
 import { records, toColumns, toUserRecord, type RecordRow } from './tables'
 import type { UserRecord } from './userRecord'
@@ -32,8 +34,8 @@ function toTuple(record: UserRecord): unknown[] {
  */
 export async function putRecords(db: Db, list: UserRecord[]): Promise<number> {
   let stored = 0
-  for (let start = 0; start < list.length; start += batch) {
-    const json = JSON.stringify(list.slice(start, start + batch).map(toTuple))
+  for (const some of batchesOf(list, batch)) {
+    const json = JSON.stringify(some.map(toTuple))
     await db.run(sql`
       INSERT INTO records (${columns}) SELECT ${values} FROM json_each(${json}) WHERE true
       ON CONFLICT (id) DO UPDATE SET ${changes} WHERE excluded.updated_at > updated_at
@@ -45,16 +47,16 @@ export async function putRecords(db: Db, list: UserRecord[]): Promise<number> {
 
 /** Hands over every record in the order of entry, a batch at a time. */
 export async function eachRecordBatch(db: Db, take: (list: UserRecord[]) => void | Promise<void>): Promise<void> {
-  for (let after: number | undefined = 0; after !== undefined;) {
-    const rows: RecordRow[] = await db
-      .select()
-      .from(records)
-      .where(gt(records.seq, after))
-      .orderBy(records.seq)
-      .limit(batch)
-    if (rows.length > 0) await take(rows.map(toUserRecord))
-    after = rows[batch - 1]?.seq
-  }
+  await eachPage<RecordRow>(
+    (last) =>
+      db
+        .select()
+        .from(records)
+        .where(last && gt(records.seq, last.seq))
+        .orderBy(records.seq)
+        .limit(batch),
+    (rows) => take(rows.map(toUserRecord)),
+  )
 }
 
 /** Deletes the records with these ids, or all of them. Scrub the database once the transaction is over. */

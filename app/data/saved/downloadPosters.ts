@@ -1,5 +1,6 @@
 import type { ScreenSpec } from '@va/contract/screen'
 import type { RelayClient } from '../relayClient'
+import { withDeadline } from '../withDeadline'
 
 /** Image bytes by `posterUrl`. */
 export type Posters = Map<string, Uint8Array>
@@ -14,17 +15,14 @@ export async function downloadPosters(
   const films = components.flatMap((component) => (component.type === 'carousel' ? component.props.items : []))
   const urls = new Set(films.flatMap((film) => film.posterUrl ?? []))
   const posters: Posters = new Map()
-  const deadline = new AbortController()
-  const timer = setTimeout(() => deadline.abort(), patienceMs)
 
-  async function download(url: string): Promise<void> {
-    const sent = await relay.send(url, { signal: deadline.signal })
+  async function download(url: string, signal: AbortSignal): Promise<void> {
+    const sent = await relay.send(url, { signal })
     // A Wi-Fi portal answers with a page.
     if (sent.failure || !sent.value.headers.get('content-type')?.startsWith('image/')) return
     posters.set(url, new Uint8Array(await sent.value.arrayBuffer()))
   }
 
-  await Promise.allSettled([...urls].map(download))
-  clearTimeout(timer)
+  await withDeadline(patienceMs, (signal) => Promise.allSettled([...urls].map((url) => download(url, signal))))
   return { posters, missing: urls.size - posters.size }
 }

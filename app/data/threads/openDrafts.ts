@@ -1,10 +1,9 @@
 import { Mutex } from 'async-mutex'
-import { isNotNull } from 'drizzle-orm'
 import type { Files } from '../../ports'
 import type { Database } from '../database'
 import { openPreference, type Preference } from '../preference'
+import { photosOfTurns } from './photosOfTurns'
 import type { Reads } from './reads'
-import { turns } from './tables'
 
 /** Words that a tap put in the ask bar, and the private sources that they may have come from. */
 export type Offer = { words: string; reads?: Reads }
@@ -44,11 +43,8 @@ export async function openDrafts(database: Database, files: Files, newId: () => 
   const sweepPhotos = (): Promise<void> =>
     folder.runExclusive(async () => {
       // Drafts are read first, because Send moves a photo from a draft to a turn.
-      const drafted = Object.values(store.getState())
-      const asked = await database.read((db) =>
-        db.select({ photo: turns.photo }).from(turns).where(isNotNull(turns.photo)),
-      )
-      const held = new Set([...drafted, ...asked].map((holder) => holder?.photo))
+      const drafted = Object.values(store.getState()).map((draft) => draft?.photo)
+      const held = new Set([...drafted, ...(await database.read(photosOfTurns))])
       for (const name of await files.list())
         if (name.startsWith(photoPrefix) && !held.has(name)) await files.remove(name)
     })

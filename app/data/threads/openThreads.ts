@@ -1,4 +1,4 @@
-import { and, count, eq, type SQL } from 'drizzle-orm'
+import { and, eq, type SQL } from 'drizzle-orm'
 import type { Files, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../database'
 import { fold } from '../records/words'
@@ -62,12 +62,7 @@ export async function openThreads(database: Database, files: Files, newId: () =>
 
   return {
     drafts,
-    async count() {
-      const [row] = await database.read((db) =>
-        db.select({ all: count() }).from(threads).where(eq(threads.isHidden, false)),
-      )
-      return row?.all ?? 0
-    },
+    count: () => database.read((db) => db.$count(threads, eq(threads.isHidden, false))),
     list: (query = {}) => database.read((db) => listThreads(db, query)),
     turns: (threadId, before) => database.read((db) => readTurns(db, threadId, before)),
     conversation: (threadId) => database.read((db) => readConversation(db, threadId)),

@@ -53,3 +53,8 @@ export type StoredTurn = Turn & { position: number }
 export type Opening = { screen: ScreenSpec; reads: Reads }
 
 export const isInFlight = ({ state }: Pick<Turn, 'state'>): boolean => state === 'sending' || state === 'streaming'
+
+export const interruption = { state: 'failed', errorCode: 'interrupted' } satisfies Partial<Turn>
+
+/** For a turn whose answer can no longer arrive: if it was in flight, it has failed. */
+export const atRest = <Kept extends Turn>(turn: Kept): Kept => (isInFlight(turn) ? { ...turn, ...interruption } : turn)

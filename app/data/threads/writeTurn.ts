@@ -4,7 +4,7 @@ import { eq, max, sql } from 'drizzle-orm'
 import type { Db } from '../database'
 import { indexTurn } from './indexTurn'
 import { threads, turns } from './tables'
-import type { Opening, Turn } from './turn'
+import { interruption, type Opening, type Turn } from './turn'
 
 export const threadTitle = (question: string): string =>
   truncate(question.trim().replace(/\s+/g, ' '), limits.threadTitleCharacters) || 'Photo'
@@ -31,9 +31,9 @@ export async function saveOutcome(db: Db, turn: Turn): Promise<void> {
     .where(eq(turns.id, turn.id))
 }
 
-// Written out, since SQLite uses a partial index only for its very condition.
+// The condition has no bound values, because SQLite would then not use the partial index `turns_in_flight`.
 export const failTurnsInFlight = (db: Db): PromiseLike<unknown> =>
   db
     .update(turns)
-    .set({ state: 'failed', errorCode: 'interrupted' })
+    .set(interruption)
     .where(sql`state IN ('sending', 'streaming')`)

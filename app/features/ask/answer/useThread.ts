@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { useStores } from '../../../context'
-import { isInFlight, type StoredTurn } from '../../../data/threads/turn'
+import { atRest, type StoredTurn } from '../../../data/threads/turn'
 import { useAsk } from '../askContext'
 
 type Thread = {
@@ -13,10 +13,6 @@ type Thread = {
   readEarlier: () => void
   readAgain: () => void
 }
-
-/** Only a live turn can be in flight. Any other was cut short, and the disk was too full to note that. */
-const atRest = (turn: StoredTurn): StoredTurn =>
-  isInFlight(turn) ? { ...turn, state: 'failed', errorCode: 'interrupted' } : turn
 
 /** A thread's last turns, oldest first. Each is read once: whatever changes after that comes from the live turns. */
 export function useThread(threadId: string): Thread {
@@ -34,6 +30,7 @@ export function useThread(threadId: string): Thread {
   })
   useEffect(() => () => live.release(threadId), [live, threadId])
 
+  // Only a live turn can be in flight. Any other was cut short, and the disk was too full to note that.
   const stored = data?.pages.flatMap((page) => page.turns.map(atRest)) ?? []
   const readFrom = data?.pages.at(-1)?.earlier ?? 0
   const byId = new Map([...stored, ...changed].map((turn) => [turn.id, turn]))
