@@ -7,6 +7,7 @@ import type { ScreenToSave } from '../data/saved/createSavedStore'
 import { downloadPosters } from '../data/saved/downloadPosters'
 import { useStored } from '../data/useStored'
 import { Button } from '../ui/Button'
+import { storageFailure } from '../ui/storageFailure'
 import { toast } from '../ui/toast'
 import type { StoredViewState } from './useStoredViewState'
 
@@ -25,7 +26,7 @@ export function SaveScreenButton({ viewState, ...turn }: Props): ReactElement {
       if (missing > 0) toast.done('Screen saved, but some posters are missing. Save it again when you are online.')
       else toast.done(isSaved ? 'Screen saved over its earlier copy' : 'Screen saved')
     },
-    onError: () => toast.failed("Couldn't save this screen. Free some space on this device and try again."),
+    onError: () => toast.failed(storageFailure('save this screen')),
   })
   return (
     <Button

@@ -2,13 +2,14 @@ import type { Source } from '@va/contract/working'
 import Globe from 'lucide-react-native/icons/globe'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { formatCount } from '../kit/parts/formatCount'
 import { Chip } from '../ui/Chip'
 import { Sheet } from '../ui/Sheet'
 import { SourceList } from './SourceList'
 
 export function SourceCount({ sources }: { sources: Source[] }): ReactElement {
   const [isOpen, setOpen] = useState(false)
-  const label = sources.length === 1 ? '1 source' : `${sources.length} sources`
+  const label = formatCount(sources.length, 'source')
   return (
     <>
       <Chip label={label} icon={Globe} style={styles.chip} onPress={() => setOpen(true)} />

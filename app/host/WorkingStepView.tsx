@@ -4,6 +4,7 @@ import Code from 'lucide-react-native/icons/code'
 import Search from 'lucide-react-native/icons/search'
 import { useState, type ReactElement } from 'react'
 import { Platform, View } from 'react-native'
+import { formatCount } from '../kit/parts/formatCount'
 import { Button } from '../ui/Button'
 import { Icon, type Glyph } from '../ui/Icon'
 import { Text } from '../ui/Text'
@@ -33,7 +34,7 @@ export function WorkingStepView({ step }: { step: WorkingStep }): ReactElement {
           ) : (
             step.tool === 'search' && (
               <Text variant="footnote" tone="muted">
-                {step.results === 1 ? '1 result' : `${step.results || 'No'} results`}
+                {step.results > 0 ? formatCount(step.results, 'result') : 'No results'}
               </Text>
             )
           )}

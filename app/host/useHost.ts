@@ -5,6 +5,7 @@ import { useIsOnline, usePorts, useStores, useTemperatureUnit } from '../context
 import { connectCalendar } from '../data/calendar/connectCalendar'
 import type { Host, ViewState } from '../kit/host'
 import { useNavigator } from '../routes'
+import { storageFailure } from '../ui/storageFailure'
 import { toast } from '../ui/toast'
 import { openLink } from './openLink'
 import { fillWaitingAgendas, fillWithCategory } from './refill'
@@ -67,7 +68,7 @@ export function useHost(hosting: Hosting): Host {
       async connectCalendar() {
         hasPressedConnect.current = true
         const outcome = await connectCalendar({ stores, ports }).catch(() => {
-          toast.failed("Couldn't save the calendar connection. Free some space on this device and try again.")
+          toast.failed(storageFailure('save the calendar connection'))
           return 'denied' as const
         })
         await fillWaitingAgendas(() => latest.current, { stores, ports })

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Button } from './Button'
 import { Notice } from './Notice'
 import { Sheet } from './Sheet'
+import { storageFailure } from './storageFailure'
 import { Text } from './Text'
 
 type Props = {
@@ -28,12 +29,7 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Text tone="muted">{message}</Text>
-      {error && (
-        <Notice
-          tone="danger"
-          text={describeFailure?.(error) ?? "Couldn't delete. Free some space on this device and try again."}
-        />
-      )}
+      {error && <Notice tone="danger" text={describeFailure?.(error) ?? storageFailure('delete')} />}
       <Button kind="danger" label={confirmLabel} busy={isPending} onPress={mutate} />
       <Button kind="plain" label="Cancel" onPress={onClose} />
     </Sheet>

@@ -4,6 +4,7 @@ import { usePorts, useRelay, useSession, useStores } from '../../context'
 import { homePlace } from '../../data/threads/openDrafts'
 import { AskingContext, type Asking } from '../../host/asking'
 import { useNavigator } from '../../routes'
+import { storageFailure } from '../../ui/storageFailure'
 import { toast } from '../../ui/toast'
 import { AskContext } from './askContext'
 import { addOffer } from './bar/addOffer'
@@ -13,7 +14,7 @@ import { createLiveTurns } from './turn/createLiveTurns'
 import { createSender, type NotSent } from './turn/createSender'
 
 const problems: Partial<Record<NotSent, string>> = {
-  not_stored: "Couldn't save your question, so it wasn't sent. Free some space on this device and try again.",
+  not_stored: storageFailure("save your question, so it wasn't sent"),
   withheld:
     "Not sent: this question was written from data that you've deleted or no longer share. Type your own instead.",
   photo_missing: 'That photo is no longer on this device. Attach it again.',

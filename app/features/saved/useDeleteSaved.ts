@@ -1,5 +1,6 @@
 import { usePorts, useStores } from '../../context'
 import type { SavedCopy, SavedStore } from '../../data/saved/createSavedStore'
+import { storageFailure } from '../../ui/storageFailure'
 import { toast } from '../../ui/toast'
 
 /** The copy exists nowhere else, so a failure offers another try. */
@@ -24,7 +25,7 @@ export function useDeleteSaved(id: string): () => Promise<boolean> {
         return true
       },
       () => {
-        toast.failed("Couldn't delete this screen. Free some space on this device and try again.")
+        toast.failed(storageFailure('delete this screen'))
         return false
       },
     )

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button'
 import { Group } from '../../ui/Group'
 import { Notice } from '../../ui/Notice'
 import { layout, Page, PageScroll } from '../../ui/Page'
+import { storageFailure } from '../../ui/storageFailure'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import { ChoiceToggle, describeRecipients, sharingChoices } from './SharingChoices'
@@ -38,9 +39,7 @@ export function ConsentScreen({ onSaved, onBack }: Props): ReactElement {
         </Group>
       </PageScroll>
       <View style={[layout.column, styles.footer, { paddingBottom: insets.bottom + space.l }]}>
-        {save.isError && (
-          <Notice tone="danger" text="Couldn't save your choices. Free some space on this device and try again." />
-        )}
+        {save.isError && <Notice tone="danger" text={storageFailure('save your choices')} />}
         <Button label="Save" busy={save.isPending} onPress={() => save.mutate(choices)} />
       </View>
     </Page>

@@ -3,17 +3,13 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useStores, useTemperatureUnit } from '../../context'
+import { unitOptions } from '../../kit/weather/degrees'
 import { Field } from '../../ui/Field'
 import { Group } from '../../ui/Group'
 import { Segmented } from '../../ui/Segmented'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import { reportUnsaved } from './reportUnsaved'
-
-const units = [
-  { value: 'C', label: '°C' },
-  { value: 'F', label: '°F' },
-] as const
 
 export function WeatherGroup(): ReactElement {
   const { settings } = useStores()
@@ -24,7 +20,7 @@ export function WeatherGroup(): ReactElement {
         <Text>Units</Text>
         <Segmented
           label="Units"
-          options={units}
+          options={unitOptions}
           value={useTemperatureUnit()}
           onChange={(temperature) => settings.update({ temperature }).catch(reportUnsaved)}
         />

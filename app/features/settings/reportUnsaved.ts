@@ -1,4 +1,4 @@
+import { storageFailure } from '../../ui/storageFailure'
 import { toast } from '../../ui/toast'
 
-export const reportUnsaved = (): void =>
-  toast.failed("Couldn't save that setting. Free some space on this device and try again.")
+export const reportUnsaved = (): void => toast.failed(storageFailure('save that setting'))

@@ -3,6 +3,7 @@ import { usePorts, useRelay, useSession } from '../../context'
 import { failureWording } from '../../data/failureWording'
 import type { Outcome } from '../../data/relayClient'
 import type { AppleSignIn } from '../../ports'
+import { storageFailure } from '../../ui/storageFailure'
 
 /** What went wrong, in the user's words, or nothing. */
 type Problem = Promise<string | undefined>
@@ -18,7 +19,7 @@ type SignIn = {
 const awaitedKey = 'awaitedEmail'
 const wrongCode = `That code is wrong, used or older than ${signInCodeMinutes} minutes. Check it, or ask for a new one.`
 const appleFailed = "Apple couldn't sign you in. Try again, or use your email."
-const notStored = "Couldn't save to this device. Free some space and try again."
+const notStored = storageFailure('save your sign-in')
 
 export function useSignIn(): SignIn {
   const { secureStore } = usePorts()

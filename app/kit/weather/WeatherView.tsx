@@ -18,16 +18,12 @@ import { toggled } from '../parts/toggled'
 import { useFold } from '../parts/useFold'
 import { readViewState, useViewState } from '../useViewState'
 import { DayRow } from './DayRow'
+import { unitOptions } from './degrees'
 import { describeDay } from './describeDay'
 import { skyOf } from './skyOf'
 import { WeatherHeadline } from './WeatherHeadline'
 
 const State = type({ 'unit?': "'C' | 'F'", 'opened?': 'string[]' })
-
-const units = [
-  { value: 'C', label: '°C' },
-  { value: 'F', label: '°F' },
-] as const
 
 const noForecast = (place: string): string => `No forecast is available for ${place}.`
 
@@ -70,7 +66,7 @@ export function WeatherView({
           </View>
           <Segmented
             label="Temperature unit"
-            options={units}
+            options={unitOptions}
             value={unit}
             onChange={(next) => update({ unit: next })}
           />

@@ -7,6 +7,7 @@ import type { StoredTurn } from '../../../data/threads/turn'
 import { SaveScreenButton } from '../../../host/SaveScreenButton'
 import { ShareButtons } from '../../../host/ShareButtons'
 import type { StoredViewState } from '../../../host/useStoredViewState'
+import { formatCount } from '../../../kit/parts/formatCount'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { space } from '../../../ui/theme'
@@ -27,9 +28,7 @@ export function AnswerFooter({ turn, screen, viewState, isUnsaved, onDraft }: Pr
   const { id, dropped, working, reads } = turn
   return (
     <View style={styles.footer}>
-      {dropped > 0 && (
-        <Notice text={`${dropped} ${dropped === 1 ? 'part' : 'parts'} of this answer could not be shown.`} />
-      )}
+      {dropped > 0 && <Notice text={`${formatCount(dropped, 'part')} of this answer could not be shown.`} />}
       {isUnsaved && (
         <Notice tone="danger" text="Unsaved: this answer will be gone when the app closes. Free some space to keep it.">
           <Button small label="Keep it" onPress={() => void live.keep(turn)} />

@@ -8,6 +8,7 @@ import { emptyDraft, homePlace } from '../../../data/threads/openDrafts'
 import { IconButton } from '../../../ui/Button'
 import { hasKeys } from '../../../ui/keyboard'
 import { layout } from '../../../ui/Page'
+import { storageFailure } from '../../../ui/storageFailure'
 import { useTextScale } from '../../../ui/textScale'
 import { floating, radius, size, space, themedStyles } from '../../../ui/theme'
 import { toast } from '../../../ui/toast'
@@ -47,9 +48,7 @@ export function AskBar({ threadId, isAnswering, fieldRef }: Props): ReactElement
   const write = (text: string): void => void drafts.change(place, { text }).catch(reportUnsavedDraft)
   const submit = (): void => void (canSend && send({ ...drafts.at(place), threadId }))
   const attach = (photo: Uint8Array): void =>
-    void drafts
-      .attach(place, photo)
-      .catch(() => toast.failedAtTop("Couldn't save the photo. Free some space on this device."))
+    void drafts.attach(place, photo).catch(() => toast.failedAtTop(storageFailure('save the photo')))
 
   return (
     <View style={[layout.column, styles.bar]}>

@@ -2,6 +2,7 @@ import { countCharacters } from '@va/contract/characters'
 import { limits } from '@va/contract/limits'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { formatCount } from '../../../kit/parts/formatCount'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 
@@ -21,7 +22,7 @@ export function LengthCounter({ text }: { text: string }): ReactElement | null {
       style={styles.counter}
     >
       {isOver && 'Too long: '}
-      {count.toLocaleString('en')} / {most.toLocaleString('en')}
+      {formatCount(count)} / {formatCount(most)}
     </Text>
   )
 }

@@ -5,6 +5,7 @@ import { homePlace } from '../../../data/threads/openDrafts'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
+import { storageFailure } from '../../../ui/storageFailure'
 import { Text } from '../../../ui/Text'
 import { useAsk } from '../askContext'
 import { isBlank, type Question } from '../request/question'
@@ -39,7 +40,7 @@ export function PhotoConsentSheet({ question, onClose }: Props): ReactElement {
         {providers?.alternate && `, or to ${providers.alternate} if that is unavailable`}. If you allow it, later photos
         go too, until you turn that off in Settings.
       </Text>
-      {allow.isError && <Notice tone="danger" text="Couldn't save your choice. Free some space and try again." />}
+      {allow.isError && <Notice tone="danger" text={storageFailure('save your choice')} />}
       <Button label="Allow" busy={allow.isPending} onPress={allow.mutate} />
       <Button kind="tinted" label="Send without" disabled={isBlank(wordsAlone)} onPress={sendWithout} />
       <Button kind="plain" label="Cancel" onPress={onClose} />

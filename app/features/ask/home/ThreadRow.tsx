@@ -9,6 +9,7 @@ import { useStore } from 'zustand'
 import { usePorts } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
 import { isInFlight } from '../../../data/threads/turn'
+import { glyphOf } from '../../../kit/glyphOf'
 import { useNavigator } from '../../../routes'
 import { IconButton } from '../../../ui/Button'
 import { Divider } from '../../../ui/Card'
@@ -18,7 +19,6 @@ import { radius, space, themedStyles } from '../../../ui/theme'
 import { useAsk } from '../askContext'
 import { Badge } from './Badge'
 import { formatMoment } from './formatMoment'
-import { glyphOf } from './glyphOf'
 
 type Props = {
   thread: ThreadSummary

@@ -9,6 +9,7 @@ import { Button } from '../../../ui/Button'
 import { Field } from '../../../ui/Field'
 import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
+import { storageFailure } from '../../../ui/storageFailure'
 import { toast } from '../../../ui/toast'
 
 type Props = { thread: ThreadSummary; onClose: () => void }
@@ -57,7 +58,7 @@ export function ThreadSheet({ thread: { id, title }, onClose }: Props): ReactEle
         onChangeText={setName}
         onSubmitEditing={() => canRename && mutate(rename)}
       />
-      {isError && <Notice tone="danger" text="Couldn't save that. Free some space on this device and try again." />}
+      {isError && <Notice tone="danger" text={storageFailure('save that')} />}
       <Button kind="tinted" label="Rename" disabled={!canRename || isPending} onPress={() => mutate(rename)} />
       <Button kind="danger" icon={Trash} label="Delete" disabled={isPending} onPress={() => mutate(remove)} />
     </Sheet>

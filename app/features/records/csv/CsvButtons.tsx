@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { usePorts, useStores } from '../../../context'
 import { exportCsv } from '../../../data/csv/exportCsv'
 import { Button } from '../../../ui/Button'
+import { storageFailure } from '../../../ui/storageFailure'
 import { space } from '../../../ui/theme'
 import { toast } from '../../../ui/toast'
 import { LastImport } from './LastImport'
@@ -22,7 +23,7 @@ export function CsvButtons(): ReactElement {
       if (count === 0) return toast.failed('There are no records to export yet.')
       await documents.save({ name: `records-${dayOf(now())}.csv`, mediaType: 'text/csv', bytes })
     },
-    onError: () => toast.failed("Couldn't export. Free some space on this device and try again."),
+    onError: () => toast.failed(storageFailure('export')),
   })
   return (
     <>

@@ -11,6 +11,7 @@ import { Button } from '../../../ui/Button'
 import { Divider } from '../../../ui/Card'
 import { Notice } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
+import { storageFailure } from '../../../ui/storageFailure'
 import { radius, space, themedStyles } from '../../../ui/theme'
 import { toast } from '../../../ui/toast'
 import { useNavigator } from '../../../routes'
@@ -18,7 +19,7 @@ import { useImportSession } from './useImportSession'
 
 type Props = { preview: Preview; isStale: boolean; onImported: () => void }
 
-const failure = "Couldn't import, so nothing was stored. Free some space on this device and try again."
+const failure = storageFailure('import, so nothing was stored')
 
 export function ImportBar({ preview: { records, period }, isStale, onImported }: Props): ReactElement {
   const styles = useStyles()

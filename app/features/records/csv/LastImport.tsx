@@ -10,6 +10,7 @@ import { Button } from '../../../ui/Button'
 import { Card, Divider } from '../../../ui/Card'
 import { Icon } from '../../../ui/Icon'
 import { Row } from '../../../ui/Row'
+import { storageFailure } from '../../../ui/storageFailure'
 import { toast } from '../../../ui/toast'
 import { useImportSession } from './useImportSession'
 
@@ -25,7 +26,7 @@ export function LastImport(): ReactElement | null {
       dismiss()
       toast.done('Import undone')
     },
-    onError: () => toast.failed("Couldn't undo. Free some space on this device and try again."),
+    onError: () => toast.failed(storageFailure('undo')),
   })
   if (!last || left === 0) return null
   return (

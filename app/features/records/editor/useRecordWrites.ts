@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { usePorts, useStores } from '../../../context'
 import type { RecordFields } from '../../../data/records/userRecord'
+import { storageFailure } from '../../../ui/storageFailure'
 import { toast } from '../../../ui/toast'
 import { kinds } from '../kinds'
 import { formatMonth, monthOf } from '../months'
@@ -25,7 +26,7 @@ export function useRecordWrites(id: string, shownMonth: string, onDone: () => vo
 
   const removing = useMutation({
     mutationFn: () => records.remove(id),
-    onError: () => toast.failed("Couldn't delete. Free some space on this device and try again."),
+    onError: () => toast.failed(storageFailure('delete')),
     onSuccess(removed) {
       if (removed) offerUndo('Record deleted', removed.undo)
       onDone()

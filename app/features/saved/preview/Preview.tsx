@@ -1,21 +1,17 @@
 import type { ComponentType } from '@va/contract/kit'
 import { isPhotoKey } from '@va/contract/photos'
 import { componentToText, type KitComponent } from '@va/contract/screen'
-import CalendarDays from 'lucide-react-native/icons/calendar-days'
-import ChefHat from 'lucide-react-native/icons/chef-hat'
-import Columns from 'lucide-react-native/icons/columns-2'
-import ListChecks from 'lucide-react-native/icons/list-checks'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
-import Table from 'lucide-react-native/icons/table'
 import type { ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { Image, View } from 'react-native'
 import { useTemperatureUnit } from '../../../context'
 import type { SavedSummary } from '../../../data/saved/createSavedStore'
+import { glyphOf } from '../../../kit/glyphOf'
 import { photoFiles } from '../../../kit/parts/photoFiles'
 import { degrees } from '../../../kit/weather/degrees'
 import { WeatherSymbol } from '../../../kit/weather/WeatherSymbol'
-import { Icon, type Glyph } from '../../../ui/Icon'
+import { Icon } from '../../../ui/Icon'
 import { radius, space, themedStyles } from '../../../ui/theme'
 import { ChartPreview } from './ChartPreview'
 import { FilmsPreview } from './FilmsPreview'
@@ -27,14 +23,6 @@ import { WordsPreview } from './WordsPreview'
 const plainTypes: ComponentType[] = ['table', 'card', 'list', 'text', 'button']
 const plainness = ({ type, coverage }: KitComponent): number =>
   coverage?.gap ? plainTypes.length : plainTypes.indexOf(type)
-
-const glyphs: { [T in ComponentType]?: Glyph } = {
-  agenda: CalendarDays,
-  recipe: ChefHat,
-  comparison: Columns,
-  list: ListChecks,
-  table: Table,
-}
 
 /** A hint of a screen's most telling component. */
 export function Preview({ saved }: { saved: SavedSummary }): ReactElement {
@@ -58,7 +46,7 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedSum
   const styles = useStyles()
   const unit = useTemperatureUnit()
   const { type, props } = component
-  const symbol = <Icon of={glyphs[type] ?? StickyNote} tone="accent" size={22} />
+  const symbol = <Icon of={glyphOf(type, StickyNote)} tone="accent" size={22} />
 
   if ('image' in props && props.image && isPhotoKey(props.image))
     return <Image source={photoFiles[props.image]} style={styles.photo} />

@@ -8,13 +8,14 @@ import { writeBackup } from '../../../data/backup/writeBackup'
 import { RefusedFile } from '../../../data/RefusedFile'
 import type { PickedFile } from '../../../ports'
 import { Group } from '../../../ui/Group'
+import { storageFailure } from '../../../ui/storageFailure'
 import { toast } from '../../../ui/toast'
 import { ActionRow } from '../ActionRow'
 import { RestoreSheet } from './RestoreSheet'
 
 const footer =
   'All that you keep lives on this device only. A backup is one file of it, with no sign-in or consent. It is not encrypted, so keep it somewhere private.'
-const failure = "Couldn't make the backup. Free some space on this device and try again."
+const failure = storageFailure('make the backup')
 
 export function BackupRows(): ReactElement {
   const { documents, now } = usePorts()

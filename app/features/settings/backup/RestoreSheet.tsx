@@ -10,10 +10,11 @@ import type { PickedFile } from '../../../ports'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
+import { storageFailure } from '../../../ui/storageFailure'
 import { Text } from '../../../ui/Text'
 import { toast } from '../../../ui/toast'
 
-const failure = "Couldn't restore, so nothing was changed. Free some space on this device and try again."
+const failure = storageFailure('restore, so nothing was changed')
 
 function inWords({ records, threads, saved }: Restored): string {
   const counts = Object.entries({ record: records, conversation: threads, 'saved screen': saved })

@@ -9,7 +9,7 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Table from 'lucide-react-native/icons/table'
-import type { Glyph } from '../../../ui/Icon'
+import type { Glyph } from '../ui/Icon'
 
 const glyphs: Partial<Record<ComponentType, Glyph>> = {
   agenda: CalendarDays,
@@ -23,4 +23,5 @@ const glyphs: Partial<Record<ComponentType, Glyph>> = {
   weather: CloudSun,
 }
 
-export const glyphOf = (shape: ComponentType): Glyph => glyphs[shape] ?? LayoutDashboard
+/** The symbol that stands for a component type where its screen is listed. */
+export const glyphOf = (type: ComponentType, otherwise: Glyph = LayoutDashboard): Glyph => glyphs[type] ?? otherwise
