@@ -22,6 +22,11 @@ export type ConsentStore = Omit<Preference<ConsentSettings>, 'update'> & {
 
 export async function openConsent(database: Database, userId: string, now: () => Date): Promise<ConsentStore> {
   const { update, ...store } = await openPreference<ConsentSettings>(database, 'consent', { ...nothingShared, userId })
+
+  function storeAfterNextWrite(): void {
+    const stop = database.onChange(() => void update({}).then(stop, () => {}))
+  }
+
   return {
     ...store,
     async choose(choices) {
@@ -33,7 +38,7 @@ export async function openConsent(database: Database, userId: string, now: () =>
           .filter((name) => !before[name])
           .map((name) => [name, false])
         await update({ ...Object.fromEntries(ungranted), updatedAt: before.updatedAt }).catch(() => {})
-        const stop = database.onChange(() => void update({}).then(stop, () => {}))
+        storeAfterNextWrite()
         throw error
       }
     },

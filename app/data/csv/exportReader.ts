@@ -9,7 +9,11 @@ import { rowId, type Reading, type RowReader } from './statementReader'
 export function exportReader({ sheet, columns, conventions, now }: Reading, places: ExportColumns): RowReader {
   const seen = new Set<string>()
   /** A row that was copied in a spreadsheet is a new record. */
-  const once = (key: string): string => (seen.size < seen.add(key).size ? key : '')
+  function once(key: string): string {
+    if (seen.has(key)) return ''
+    seen.add(key)
+    return key
+  }
 
   return (entry) => {
     const text = (column = -1): string => unguard(entry.row.cells[column] ?? '')

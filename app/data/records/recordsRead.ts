@@ -27,7 +27,8 @@ export async function anyDeleted(db: Db, { ids, summed, listed }: RecordsRead): 
   if (listed && (await countPlansAndNotes(db, listed.upTo)) !== listed.count) return true
   const [missing] = await db.get<[number]>(sql`
     SELECT count(*) FROM json_each(${JSON.stringify(ids)}) WHERE value NOT IN (SELECT id FROM records)`)
-  if (missing > 0 || !summed) return missing > 0
+  if (missing > 0) return true
+  if (!summed) return false
   const [addedSince] = await db.get<[number]>(sql`
     SELECT count(*) FROM records NOT INDEXED WHERE seq > ${summed.upTo} AND kind = 'spending'`)
   return (await countSpending(db)) - addedSince !== summed.count

@@ -31,8 +31,9 @@ export function joinReads(all: Reads[]): Reads {
   }
 }
 
+/** No record has a `seq` of 0, so one always seems to be missing. */
+const neverMet: Census = { upTo: 0, count: 1 }
+
 /** A census of another database cannot be checked against this one, so its records count as deleted. */
 export const fromElsewhere = (reads: Reads): Reads =>
-  reads.records?.summed || reads.records?.listed
-    ? { ...reads, records: { ids: [], listed: { upTo: 0, count: 1 } } }
-    : reads
+  reads.records?.summed || reads.records?.listed ? { ...reads, records: { ids: [], listed: neverMet } } : reads

@@ -42,7 +42,10 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
     if (result === 'photo_not_allowed') return setWithPhoto(question)
     if (result === 'no_consent') return navigator.navigate('Consent')
     if (result === 'signed_out') return navigator.navigate('SignIn')
-    if (typeof result === 'string') return void (problems[result] && toast.failedAtTop(problems[result]))
+    if (typeof result === 'string') {
+      if (problems[result]) toast.failedAtTop(problems[result])
+      return
+    }
     haptic('select')
     if (Keyboard.isVisible()) Keyboard.dismiss()
     if (!question.threadId) navigator.navigate('Answer', { threadId: result.threadId })

@@ -9,8 +9,8 @@ import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, size, space, typeScale } from '../../ui/theme'
+import { canvas } from './preview/canvas'
 import { Preview } from './preview/Preview'
-import { sheet } from './preview/sheet'
 import { savedDate } from './savedDate'
 import { SwipeToDelete } from './SwipeToDelete'
 import { useDeleteSaved } from './useDeleteSaved'
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   // It lies over the button and not inside it, where its words would have to be part of the button's name.
   preview: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   pressed: { opacity: 0.7 },
-  tile: { paddingTop: sheet.height + 2 * space.xs, borderRadius: radius.card, outlineOffset: -2 },
+  tile: { paddingTop: canvas.height + 2 * space.xs, borderRadius: radius.card, outlineOffset: -2 },
   words: { gap: space.xs, paddingTop: 6, paddingBottom: 13, paddingHorizontal: space.m },
   title: { minHeight: scalable(2 * typeScale.secondary.line) },
   remove: {

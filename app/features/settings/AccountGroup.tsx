@@ -9,8 +9,8 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet'
 import { Group } from '../../ui/Group'
 import { toast } from '../../ui/toast'
 import { ActionRow } from './ActionRow'
-import { ConfirmedRow } from './ConfirmedRow'
-import { DeleteAccount } from './DeleteAccount'
+import { ConfirmedRow } from './deleting/ConfirmedRow'
+import { DeleteAccount } from './deleting/DeleteAccount'
 
 const signOutFailed = "Couldn't sign out. Try again."
 

@@ -11,7 +11,8 @@ import { layout, Page, PageScroll } from '../../ui/Page'
 import { storageFailure } from '../../ui/storageFailure'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
-import { ChoiceToggle, describeRecipients, sharingChoices } from './SharingChoices'
+import { ChoiceToggle, sharingChoices } from './consent/ChoiceToggle'
+import { describeRecipients } from './consent/describeRecipients'
 
 type Props = { onSaved: () => void; onBack?: () => void }
 

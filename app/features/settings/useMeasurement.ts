@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { InstallContext, useProvided } from '../../context'
 import type { ConsentStore } from '../../data/consent'
-import { mayTrack } from './mayTrack'
+import { mayTrack } from './consent/mayTrack'
 
 /** Runs analytics and attribution for as long as this account's stored choices allow them. */
 export function useMeasurement(consent: ConsentStore): void {

@@ -46,7 +46,9 @@ export function AskBar({ threadId, isAnswering, fieldRef }: Props): ReactElement
   const isStacked = (draft.text || placeholder).length * characterWidth > room || draft.text.includes('\n')
 
   const write = (text: string): void => void drafts.change(place, { text }).catch(reportUnsavedDraft)
-  const submit = (): void => void (canSend && send({ ...drafts.at(place), threadId }))
+  const submit = (): void => {
+    if (canSend) send({ ...drafts.at(place), threadId })
+  }
   const attach = (photo: Uint8Array): void =>
     void drafts.attach(place, photo).catch(() => toast.failedAtTop(storageFailure('save the photo')))
 

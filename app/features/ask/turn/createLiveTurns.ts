@@ -8,7 +8,7 @@ import type { Unsubscribe } from '../../../ports'
 import { answerFromRelay } from './answerFromRelay'
 import type { AskSources } from '../askSources'
 import { conclude } from './conclude'
-import { endSession } from './endSession'
+import { expireSession } from './expireSession'
 import type { Progress } from './progress'
 import { refilled } from './refilled'
 import { turnMachine } from './turnMachine'
@@ -39,8 +39,9 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
   const actors = new Map<string, Actor<typeof turnMachine>>()
   const all = (): LiveTurn[] => Object.values(store.getState())
   const cancel = (turnId: string): void => actors.get(turnId)?.send({ type: 'cancel' })
-  const cancelIf = (test: (turn: StoredTurn) => boolean): void =>
-    all().forEach(({ turn }) => test(turn) && cancel(turn.id))
+  const cancelIf = (test: (turn: StoredTurn) => boolean): void => {
+    for (const { turn } of all()) if (test(turn)) cancel(turn.id)
+  }
   const forgetIf = (test: (live: LiveTurn) => boolean): void =>
     setState(Object.fromEntries(Object.entries(store.getState()).filter(([, live]) => !test(live))), true)
   const isWithdrawn = ({ reads }: StoredTurn): boolean => !isConsented(reads, stores.consent.getState())
@@ -71,7 +72,7 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
       const { outcome, events } = conclude(progress, ending)
       void keep({ ...turn, ...outcome })
       for (const event of events) ports.analytics.track(event)
-      if (outcome.errorCode === 'unauthorized') endSession(turn, token, sources)
+      if (outcome.errorCode === 'unauthorized') expireSession(turn, token, sources)
     })
     ports.analytics.track({ name: 'question_sent' })
     actor.start()

@@ -26,8 +26,11 @@ export function createSender(live: LiveTurns, sources: AskSources): Sender {
   const { threads } = sources.stores
   const busyPlaces = new Set<string>()
 
-  /** A button can be pressed while its own answer is still arriving. The question then waits, to build on it. */
-  async function isNext({ text }: Question, threadId: string): Promise<boolean> {
+  /**
+   * A button can be pressed while its own answer is still arriving. The question then waits, to build on it.
+   * Gives false if that answer is to the same question, or is cancelled meanwhile.
+   */
+  async function waitForThread({ text }: Question, threadId: string): Promise<boolean> {
     const ahead = live.of(threadId).find(({ progress }) => progress)?.turn
     if (ahead?.question === text.trim()) return false
     if (ahead) await live.ended(ahead.id)
@@ -37,7 +40,7 @@ export function createSender(live: LiveTurns, sources: AskSources): Sender {
 
   async function send(question: Question, place: string): Promise<StoredTurn | NotSent> {
     const { threadId = ports.newId(), photo, opening } = question
-    if (!(await isNext(question, threadId))) return 'repeated'
+    if (!(await waitForThread(question, threadId))) return 'repeated'
     const createdAt = ports.now().toISOString()
     const built = await buildRequest(question, sources)
     if (typeof built === 'string') return built

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import Svg, { G, Path, Rect } from 'react-native-svg'
 import { slicesOf } from '../../../kit/chart/slicesOf'
 import { useColors } from '../../../ui/theme'
-import { sheet, sheetProps } from './sheet'
+import { canvas, canvasProps } from './canvas'
 
 const margin = 20
 const mostMarks = 31
@@ -15,8 +15,8 @@ export function ChartPreview({ kind, series }: PropsOf<'chart'>): ReactElement {
   if (kind === 'pie' && series.every(({ value }) => value >= 0)) {
     const angles = pie<number>().sortValues(null).padAngle(0.05)(slicesOf(series).map(({ value }) => value))
     return (
-      <Svg {...sheetProps}>
-        <G transform={`translate(${sheet.width / 2} ${sheet.height / 2})`}>
+      <Svg {...canvasProps}>
+        <G transform={`translate(${canvas.width / 2} ${canvas.height / 2})`}>
           {angles.map((angle, i) => (
             <Path
               key={i}
@@ -30,11 +30,11 @@ export function ChartPreview({ kind, series }: PropsOf<'chart'>): ReactElement {
   }
 
   const values = series.filter((_, i) => i % Math.ceil(series.length / mostMarks) === 0).map(({ value }) => value)
-  const x = scaleBand([...values.keys()], [margin, sheet.width - margin]).padding(0.25)
-  const y = scaleLinear([Math.min(0, ...values), Math.max(0, ...values)], [sheet.height - margin, margin])
+  const x = scaleBand([...values.keys()], [margin, canvas.width - margin]).padding(0.25)
+  const y = scaleLinear([Math.min(0, ...values), Math.max(0, ...values)], [canvas.height - margin, margin])
   const points = values.map((value, i): [number, number] => [x(i) ?? 0, y(value)])
   return (
-    <Svg {...sheetProps}>
+    <Svg {...canvasProps}>
       {kind === 'line' && values.length > 1 ? (
         <Path
           d={line().x(([left]) => left + x.bandwidth() / 2)(points) ?? ''}

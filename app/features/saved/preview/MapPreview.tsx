@@ -5,14 +5,14 @@ import { dotsPath } from '../../../kit/map/dotsPath'
 import { Ground } from '../../../kit/map/Ground'
 import { plotView } from '../../../kit/map/plotView'
 import { space, useColors } from '../../../ui/theme'
-import { sheet, sheetProps } from './sheet'
+import { canvas, canvasProps } from './canvas'
 
 export function MapPreview({ pins }: PropsOf<'map'>): ReactElement {
   const { accent, onAccent } = useColors()
-  const view = plotView(pins, sheet, space.xl + space.xs)
+  const view = plotView(pins, canvas, space.xl + space.xs)
   const dots = dotsPath(view.points)
   return (
-    <Svg {...sheetProps} preserveAspectRatio="xMidYMid slice">
+    <Svg {...canvasProps} preserveAspectRatio="xMidYMid slice">
       <Ground view={view} cell={space.xl} inset={space.s} />
       <Path d={dots} stroke={onAccent} strokeWidth={13} strokeLinecap="round" />
       <Path d={dots} stroke={accent} strokeWidth={9} strokeLinecap="round" />

@@ -13,10 +13,10 @@ import { degrees } from '../../../kit/weather/degrees'
 import { WeatherSymbol } from '../../../kit/weather/WeatherSymbol'
 import { Icon } from '../../../ui/Icon'
 import { radius, space, themedStyles } from '../../../ui/theme'
+import { canvas } from './canvas'
 import { ChartPreview } from './ChartPreview'
 import { FilmsPreview } from './FilmsPreview'
 import { MapPreview } from './MapPreview'
-import { sheet } from './sheet'
 import { WordsPreview } from './WordsPreview'
 
 /** These say least about what a screen looks like, the last of them least of all. */
@@ -69,7 +69,7 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedSum
 
 const useStyles = themedStyles((colors) => ({
   preview: {
-    height: sheet.height,
+    height: canvas.height,
     margin: space.xs,
     borderRadius: radius.card - space.xs,
     overflow: 'hidden',

@@ -1,6 +1,6 @@
-import { useStores } from '../../context'
-import { useStored } from '../../data/useStored'
-import { formatCount } from '../../kit/parts/formatCount'
+import { useStores } from '../../../context'
+import { useStored } from '../../../data/useStored'
+import { formatCount } from '../../../kit/parts/formatCount'
 
 type Counts = Record<'records' | 'saved' | 'threads', string>
 

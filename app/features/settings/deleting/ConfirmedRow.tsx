@@ -1,6 +1,6 @@
 import { useState, type ComponentType, type ReactElement } from 'react'
-import type { Glyph } from '../../ui/Icon'
-import { ActionRow } from './ActionRow'
+import type { Glyph } from '../../../ui/Icon'
+import { ActionRow } from '../ActionRow'
 
 export type ConfirmProps = { onClose: () => void }
 type Props = { icon: Glyph; title: string; Confirm: ComponentType<ConfirmProps> }

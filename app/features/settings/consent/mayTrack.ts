@@ -1,4 +1,4 @@
-import type { Permission } from '../../ports'
+import type { Permission } from '../../../ports'
 
 /** It takes the user's own yes and, where the system has a say, the system's too. */
 export const mayTrack = (trackingGranted: boolean, permission?: Permission): boolean =>

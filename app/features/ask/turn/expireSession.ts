@@ -1,9 +1,9 @@
 import type { Turn } from '../../../data/threads/turn'
-import { isBlank } from '../request/question'
 import type { AskSources } from '../askSources'
+import { isBlank } from '../request/question'
 
 /** After the relay's 401: asks for sign-in, and puts what the user typed back in the ask bar. */
-export function endSession(turn: Turn, token: string, { session, stores }: AskSources): void {
+export function expireSession(turn: Turn, token: string, { session, stores }: AskSources): void {
   const { threadId, question, photo, buttonReads } = turn
   const { drafts } = stores.threads
   session.expire(token)

@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react'
-import { AccountContext, useProvided, useRelay, useSession } from '../../context'
-import { failureWording } from '../../data/failureWording'
-import { ConfirmSheet } from '../../ui/ConfirmSheet'
-import { toast } from '../../ui/toast'
+import { AccountContext, useProvided, useRelay, useSession } from '../../../context'
+import { failureWording } from '../../../data/failureWording'
+import { ConfirmSheet } from '../../../ui/ConfirmSheet'
+import { toast } from '../../../ui/toast'
 import type { ConfirmProps } from './ConfirmedRow'
 import { useKeptCounts } from './useKeptCounts'
 
