@@ -83,4 +83,11 @@ test('a workbook is refused, and an import onto a full disk stores nothing until
   await disk.free()
   await app.button('Import 500 records').click()
   await expect(page.getByText('Imported 500 records')).toBeVisible()
+
+  // The list changes behind the editor, and must still draw only the rows near the window.
+  await app.button('Go to March 2026').click()
+  await app.button(/^Tea/).first().click()
+  await app.button('Delete').click()
+  await expect(monthTotal(page, '499.00 EUR')).toBeVisible()
+  expect(await app.button(/^Tea/).count()).toBeLessThan(50)
 })

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import type { ReactElement } from 'react'
@@ -6,6 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStores } from '../../context'
 import { savedPageSize, type SavedSummary } from '../../data/saved/createSavedStore'
 import { EmptyState } from '../../ui/EmptyState'
+import { List } from '../../ui/List'
 import { layout, Page } from '../../ui/Page'
 import { useTextScale } from '../../ui/textScale'
 import { size, space } from '../../ui/theme'
@@ -40,17 +40,17 @@ export function SavedGridScreen(): ReactElement {
           </ScrollView>
         )}
         {screens.length > 0 && (
-          <LegendList
+          <List
             key={columns}
             data={screens}
             numColumns={columns}
             keyExtractor={({ id }) => id}
+            itemsAreEqual={(before, after) => before.id === after.id}
             renderItem={({ item }) => <SavedTile saved={item} />}
             estimatedItemSize={212}
             recycleItems={false}
             onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
             onEndReachedThreshold={1}
-            style={styles.list}
             contentContainerStyle={styles.content}
           />
         )}
@@ -61,6 +61,5 @@ export function SavedGridScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flex: 1, paddingHorizontal: space.l - tileMargin },
-  list: { flex: 1 },
   content: { paddingBottom: space.xl },
 })

@@ -1,9 +1,8 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native'
+import type { LegendListRef } from '@legendapp/list/react-native'
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
-import { StyleSheet } from 'react-native'
 import type { Offer } from '../../../data/threads/openDrafts'
 import type { StoredTurn } from '../../../data/threads/turn'
-import { listKeyboardProps } from '../../../ui/keyboard'
+import { List } from '../../../ui/List'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
 import { TurnView } from './TurnView'
@@ -60,7 +59,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
   }
 
   return (
-    <LegendList
+    <List
       ref={list}
       data={turns}
       extraData={newestId}
@@ -72,8 +71,6 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
       initialScrollIndex={openedAt > 0 ? { index: openedAt, viewPosition: 0 } : undefined}
       anchoredEndSpace={{ anchorIndex: last }}
       maintainVisibleContentPosition
-      {...listKeyboardProps}
-      style={styles.list}
       onStartReached={onReadEarlier}
       onItemSizeChanged={() => onGrown.current?.()}
       renderItem={({ item, index }) => (
@@ -89,5 +86,3 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
     />
   )
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } })

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native'
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useDeferredValue, useState, type ReactElement } from 'react'
@@ -7,7 +6,7 @@ import { useStores } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
 import { useToday } from '../../../host/useToday'
 import { EmptyState } from '../../../ui/EmptyState'
-import { listKeyboardProps } from '../../../ui/keyboard'
+import { List } from '../../../ui/List'
 import { layout, PageScroll } from '../../../ui/Page'
 import { SearchField } from '../../../ui/SearchField'
 import { space } from '../../../ui/theme'
@@ -45,14 +44,12 @@ export function ThreadList(): ReactElement {
       <View style={[layout.column, styles.search]}>
         <SearchField label="Search conversations" value={typed} onChangeText={setTyped} />
       </View>
-      <LegendList
+      <List
         data={threads}
         extraData={[threads, today]}
         keyExtractor={({ id }) => id}
         estimatedItemSize={68}
         recycleItems
-        {...listKeyboardProps}
-        style={styles.list}
         onEndReached={() => fetchNextPage({ cancelRefetch: false })}
         ListHeaderComponent={search ? null : <SuggestionStrip />}
         ListFooterComponent={<View style={styles.end} />}

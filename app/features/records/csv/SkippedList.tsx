@@ -1,10 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Preview } from '../../../data/csv/previewImport'
 import { tidy, type SheetRow } from '../../../data/csv/sheet/sheetRow'
 import { skipReasons, skipWording, type SkipReason } from '../../../data/csv/skipReasons'
 import { Divider } from '../../../ui/Card'
+import { List } from '../../../ui/List'
 import { layout } from '../../../ui/Page'
 import { Row } from '../../../ui/Row'
 import { radius, space, themedStyles } from '../../../ui/theme'
@@ -24,7 +24,7 @@ export function SkippedList({ skipped, header }: Pick<Preview, 'skipped'> & { he
     .slice(0, most)
     .map((line, i, all) => ({ ...line, isFirst: i === 0, isLast: i === all.length - 1 }))
   return (
-    <LegendList
+    <List
       data={lines}
       keyExtractor={({ row }) => String(row.number)}
       renderItem={({ item }) => <SkippedLine {...item} />}
@@ -32,7 +32,6 @@ export function SkippedList({ skipped, header }: Pick<Preview, 'skipped'> & { he
       recycleItems
       onEndReached={() => setMost(Math.max(most, 2 * lines.length))}
       onEndReachedThreshold={2}
-      style={styles.list}
       ListHeaderComponent={<View style={layout.column}>{header}</View>}
     />
   )
@@ -52,7 +51,6 @@ function SkippedLine({ reason, row, isFirst, isLast }: Line): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { flex: 1 },
   card: { backgroundColor: colors.card },
   top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: space.xl },

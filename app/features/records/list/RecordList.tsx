@@ -1,11 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native'
 import type { Day } from '@va/contract/day'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { UserRecord } from '../../../data/records/userRecord'
 import { Divider } from '../../../ui/Card'
-import { listKeyboardProps } from '../../../ui/keyboard'
+import { List } from '../../../ui/List'
 import { layout } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
 import { radius, space, themedStyles } from '../../../ui/theme'
@@ -30,16 +29,14 @@ export function RecordList({ source, today, header, empty }: Props): ReactElemen
     closesCard: sectionOf(record, today) !== sectionOf(records[i + 1], today),
   }))
   return (
-    <LegendList
+    <List
       data={lines}
       keyExtractor={({ record }) => record.id}
       renderItem={({ item }) => <ListLine {...item} />}
       estimatedItemSize={66}
       recycleItems
-      {...listKeyboardProps}
       onEndReached={readMore}
       onEndReachedThreshold={2}
-      style={{ flex: 1 }}
       ListHeaderComponent={<View style={layout.column}>{header}</View>}
       ListFooterComponent={
         <View style={[layout.column, { paddingBottom: insets.bottom + space.xl }]}>
