@@ -5,7 +5,7 @@ import { analytics } from './analytics'
 import { keepAwake } from './keepAwake'
 import { network } from './network'
 import { referral } from './referral'
-import { region } from './region'
+import { watchRegion } from './watchRegion'
 
 type Common = 'network' | 'now' | 'region' | 'newId' | 'analytics' | 'referral' | 'copyText' | 'keepAwake'
 
@@ -15,7 +15,7 @@ export function commonPorts(relayUrl: string): Pick<Ports, Common> {
   return {
     network: relay,
     now: () => new Date(),
-    region,
+    region: watchRegion(),
     newId: randomUUID,
     analytics: analytics({ key: process.env.EXPO_PUBLIC_POSTHOG_KEY, host: process.env.EXPO_PUBLIC_POSTHOG_HOST }),
     referral: referral(relay),
