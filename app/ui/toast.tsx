@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
-import { Keyboard, Platform, View } from 'react-native'
+import { Easing, Keyboard, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { announce } from './announce'
@@ -61,6 +61,8 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={config}
+      // The default spring draws for a second, on the JavaScript thread in a browser and on Android.
+      animationConfig={{ type: 'timing', duration: 200, easing: Easing.out(Easing.cubic) }}
       position="bottom"
       topOffset={insets.top + space.xxl}
       bottomOffset={insets.bottom + clearance}
