@@ -42,7 +42,11 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
   })
   const date = useWatch({ control, name: 'date' })
   const leaving = useLeaving(useFormState({ control }).isDirty)
-  const writes = useRecordWrites(id, month ?? monthOf(source === 'stored' ? initial.date : today), leaving.finish)
+  const { store, remove, isBusy } = useRecordWrites(
+    id,
+    month ?? monthOf(source === 'stored' ? initial.date : today),
+    leaving.finish,
+  )
   useEffect(() => {
     if (source === 'draft') void trigger()
   }, [source, trigger])
@@ -50,7 +54,7 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
   const save = (): void =>
     void handleSubmit((form) => {
       const reading = read(form)
-      if ('fields' in reading) writes.save(reading.fields)
+      if ('fields' in reading) store(reading.fields)
     })()
 
   const { kind } = initial
@@ -64,7 +68,7 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
     <Page
       title={`${source === 'stored' ? 'Edit' : 'New'} ${wording.one}`}
       onBack={navigator.goBack}
-      actions={<Button small label="Save" disabled={writes.isBusy} style={styles.save} onPress={save} />}
+      actions={<Button small label="Save" disabled={isBusy} style={styles.save} onPress={save} />}
     >
       <PageScroll>
         <View style={styles.fields}>
@@ -103,9 +107,7 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
           />
           {kind !== 'note' && body}
         </View>
-        {source === 'stored' && (
-          <Button kind="danger" label="Delete" icon={Trash} disabled={writes.isBusy} onPress={writes.remove} />
-        )}
+        {source === 'stored' && <Button kind="danger" label="Delete" icon={Trash} disabled={isBusy} onPress={remove} />}
       </PageScroll>
       {leaving.question}
     </Page>

@@ -6,7 +6,7 @@ import { toast } from '../../../ui/toast'
 import { kinds } from '../kinds'
 import { formatMonth, monthOf } from '../months'
 
-type RecordWrites = { save: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
+type RecordWrites = { store: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
 
 /** Saves or deletes one record, and says how that went. Spending outside `shownMonth` says where it can be found. */
 export function useRecordWrites(id: string, shownMonth: string, onDone: () => void): RecordWrites {
@@ -33,7 +33,7 @@ export function useRecordWrites(id: string, shownMonth: string, onDone: () => vo
     },
   })
 
-  return { save: saving.mutate, remove: removing.mutate, isBusy: saving.isPending || removing.isPending }
+  return { store: saving.mutate, remove: removing.mutate, isBusy: saving.isPending || removing.isPending }
 }
 
 /** Only memory holds the record now, so an undo that fails is offered again. */
