@@ -1,10 +1,11 @@
-import { QueryClientProvider, useQuery } from '@tanstack/react-query'
+import { QueryClientProvider, usePrefetchQuery, useQuery } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { Platform } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
+import { accountScreens } from './accountScreens'
 import { InstallContext, useSession } from './context'
 import { createAttribution } from './data/attribution'
 import { createQueryClient } from './data/createQueryClient'
@@ -68,6 +69,7 @@ function Launch({ ports }: { ports: Ports }): ReactElement {
 
 function CurrentAccount(): ReactElement {
   const user = useStore(useSession(), ({ current }) => current?.user)
+  usePrefetchQuery(accountScreens)
   // The key discards every screen and cache of one account before the next one's are made.
   return user ? <SignedInApp key={user.authProviderId} user={user} /> : <SignInScreen />
 }

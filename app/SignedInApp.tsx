@@ -1,18 +1,15 @@
-import { QueryClientProvider } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import type { User } from '@va/contract/account'
-import { useEffect, useState, type ReactElement } from 'react'
-import { AccountContext, usePorts, type Account } from './context'
-import { createQueryClient } from './data/createQueryClient'
+import type { ReactElement } from 'react'
+import { accountScreens } from './accountScreens'
+import { usePorts } from './context'
 import { useOpenAccount } from './data/useOpenAccount'
-import { ConsentScreen } from './features/settings/ConsentScreen'
-import { useMeasurement } from './features/settings/useMeasurement'
-import { TimerAlerts } from './host/TimerAlerts'
-import { Navigation } from './navigation'
 import { Page } from './ui/Page'
 import { StoppedPage } from './ui/StoppedPage'
 
 export function SignedInApp({ user }: { user: User }): ReactElement {
   const { account, retry } = useOpenAccount(usePorts(), user)
+  const OpenAccount = useQuery({ ...accountScreens, throwOnError: true }).data?.OpenAccount
   switch (account) {
     case 'opening':
       return <Page />
@@ -33,30 +30,6 @@ export function SignedInApp({ user }: { user: User }): ReactElement {
         />
       )
     default:
-      return <OpenAccount account={account} />
+      return OpenAccount ? <OpenAccount account={account} /> : <Page />
   }
-}
-
-function OpenAccount({ account }: { account: Account }): ReactElement {
-  const { database, consent } = account.stores
-  const [queryClient] = useState(createQueryClient)
-  const [hasChosen, setChosen] = useState(consent.getState().updatedAt !== undefined)
-  useMeasurement(consent)
-  useEffect(
-    () =>
-      database.onChange(async (topic) => {
-        // A first read that is still under way would otherwise be kept, though it began before the write.
-        await queryClient.cancelQueries({ queryKey: [topic] })
-        await queryClient.invalidateQueries({ queryKey: [topic] })
-      }),
-    [database, queryClient],
-  )
-  return (
-    <AccountContext value={account}>
-      <QueryClientProvider client={queryClient}>
-        {hasChosen ? <Navigation /> : <ConsentScreen onSaved={() => setChosen(true)} />}
-        <TimerAlerts />
-      </QueryClientProvider>
-    </AccountContext>
-  )
 }
