@@ -17,6 +17,7 @@ import type { Ports } from './ports'
 import { SignedInApp } from './SignedInApp'
 import { KeyboardProvider } from './ui/keyboard'
 import { Page } from './ui/Page'
+import { SchemeProvider } from './ui/SchemeProvider'
 import { StoppedPage } from './ui/StoppedPage'
 import { ToastHost } from './ui/toast'
 
@@ -24,23 +25,25 @@ export function App({ ports }: { ports: Ports }): ReactElement {
   const [queryClient] = useState(createQueryClient)
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <StatusBar style="auto" />
-          <ErrorBoundary
-            fallbackRender={({ resetErrorBoundary }) => (
-              <StoppedPage
-                title="Something went wrong"
-                hint="Your records and saved screens are safe."
-                onRetry={resetErrorBoundary}
-              />
-            )}
-          >
-            <Launch ports={ports} />
-          </ErrorBoundary>
-          <ToastHost />
-        </QueryClientProvider>
-      </KeyboardProvider>
+      <SchemeProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="auto" />
+            <ErrorBoundary
+              fallbackRender={({ resetErrorBoundary }) => (
+                <StoppedPage
+                  title="Something went wrong"
+                  hint="Your records and saved screens are safe."
+                  onRetry={resetErrorBoundary}
+                />
+              )}
+            >
+              <Launch ports={ports} />
+            </ErrorBoundary>
+            <ToastHost />
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SchemeProvider>
     </SafeAreaProvider>
   )
 }

@@ -1,7 +1,10 @@
 import '../app/device/browser/withoutEval'
 import { registerRootComponent } from 'expo'
 import { browserPorts } from '../app/device/browserPorts'
+import { SchemeProvider } from '../app/ui/SchemeProvider'
 import { DevApp } from './device/DevApp'
 import { Gallery } from './gallery/Gallery'
 
-registerRootComponent(() => (location.pathname === '/gallery' ? <Gallery /> : <DevApp real={browserPorts} />))
+registerRootComponent(() => (
+  <SchemeProvider>{location.pathname === '/gallery' ? <Gallery /> : <DevApp real={browserPorts} />}</SchemeProvider>
+))

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react'
 import type { ViewStyle } from 'react-native'
+import { create } from 'zustand'
 
 // A browser animates CSS by itself, so it loads no animation library.
 export { Pressable as MotionPressable, View as MotionView } from 'react-native'
@@ -17,9 +17,5 @@ export const animation = (milliseconds: number, from: ViewStyle, to: ViewStyle, 
 
 const preference = matchMedia('(prefers-reduced-motion: reduce)')
 
-function subscribe(listener: () => void): () => void {
-  preference.addEventListener('change', listener)
-  return () => preference.removeEventListener('change', listener)
-}
-
-export const useReduceMotion = (): boolean => useSyncExternalStore(subscribe, () => preference.matches)
+export const useReduceMotion = create<boolean>(() => preference.matches)
+preference.addEventListener('change', ({ matches }) => useReduceMotion.setState(matches))

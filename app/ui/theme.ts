@@ -1,4 +1,6 @@
-import { StyleSheet, useColorScheme } from 'react-native'
+import { use } from 'react'
+import { StyleSheet } from 'react-native'
+import { IsDarkContext } from './SchemeProvider'
 
 const light = {
   page: '#F5F5F2',
@@ -81,7 +83,7 @@ export const typeScale = {
 } as const
 export type TextVariant = keyof typeof typeScale
 
-export const useIsDark = (): boolean => useColorScheme() === 'dark'
+export const useIsDark = (): boolean => use(IsDarkContext)
 export const useColors = (): Colors => (useIsDark() ? dark : light)
 
 export const floating = (colors: Colors): { boxShadow: string } => ({ boxShadow: `0 4px 20px ${colors.shadow}` })

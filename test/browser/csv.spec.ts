@@ -87,7 +87,10 @@ test('a workbook is refused, and an import onto a full disk stores nothing until
   // The list changes behind the editor, and must still draw only the rows near the window.
   await app.button('Go to March 2026').click()
   await app.button(/^Tea/).first().click()
+  await page.emulateMedia({ colorScheme: 'dark' })
   await app.button('Delete').click()
   await expect(monthTotal(page, '499.00 EUR')).toBeVisible()
   expect(await app.button(/^Tea/).count()).toBeLessThan(50)
+  await expect(app.screen).toHaveCSS('background-color', 'rgb(14, 15, 18)')
+  await expect(page.getByText('Tea', { exact: true }).first()).toHaveCSS('color', 'rgb(243, 243, 241)')
 })
