@@ -17,7 +17,6 @@ const shownCharacters = 240
 
 /** Every row that will be left out, the faults first. */
 export function SkippedList({ skipped, header }: Pick<Preview, 'skipped'> & { header: ReactElement }): ReactElement {
-  const styles = useStyles()
   const [most, setMost] = useState(firstLines)
   const lines = skipReasons
     .flatMap((reason) => skipped[reason]?.slice(0, most).map((row) => ({ reason, row })) ?? [])
