@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
-  // The tests read no `.env` but for DATABASE_URL, which their own database helper looks up.
+  // The tests read no `.env` but for DATABASE_URL, which `createTestDatabase` looks up.
   envDir: false,
   test: {
     include: ['{app,bench,contract,dev,relay,test}/**/*.test.ts'],
