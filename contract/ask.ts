@@ -1,12 +1,7 @@
 import { type } from 'arktype'
-import { countCharacters } from './characters'
 import { Day, isDay } from './day'
 import { limits } from './limits'
-
-const upTo = (most: number): type<string> =>
-  type('string').narrow(
-    (text, context) => countCharacters(text) <= most || context.mustBe(`at most ${most} characters`),
-  )
+import { textUpTo } from './textUpTo'
 
 export const RecordKind = type("'spending' | 'plan' | 'note'")
 export type RecordKind = typeof RecordKind.infer
@@ -19,12 +14,12 @@ const DecimalAmount = type(/^\d{1,15}(\.\d{1,2})?$/).as<string>()
 
 const SharedRecord = type({
   kind: RecordKind,
-  title: upTo(limits.recordTitleCharacters),
+  title: textUpTo(limits.recordTitleCharacters),
   date: Day,
   'amount?': DecimalAmount,
   'currency?': 'string == 3',
-  'category?': upTo(limits.recordCategoryCharacters),
-  'body?': upTo(limits.recordBodyCharacters),
+  'category?': textUpTo(limits.recordCategoryCharacters),
+  'body?': textUpTo(limits.recordBodyCharacters),
 })
 export type SharedRecord = typeof SharedRecord.infer
 
@@ -54,7 +49,7 @@ const SharedEvent = type({
 })
 export type SharedEvent = typeof SharedEvent.infer
 
-const Question = upTo(limits.questionCharacters)
+const Question = textUpTo(limits.questionCharacters)
 
 const EarlierTurn = type({
   question: Question,

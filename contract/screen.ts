@@ -1,6 +1,6 @@
 import { type } from 'arktype'
+import { isFields, withoutNulls, type Fields } from './json'
 import { definitionOf, isComponentType, type ComponentType, type PropsOf } from './kit'
-import { isFields, withoutNulls, type Fields } from './kit/fields'
 import { limits } from './limits'
 
 const Origin = type("'records' | 'calendar' | 'code' | 'forecast' | 'films'")

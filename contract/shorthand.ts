@@ -1,5 +1,5 @@
+import { isFields, type Fields } from './json'
 import { definitionOf, isComponentType, type ComponentType } from './kit'
-import { isFields, type Fields } from './kit/fields'
 import { parseComponent, unfilled, type KitComponent, type ScreenSpec } from './screen'
 
 export type WrittenComponent = { type: ComponentType; props: Fields }

@@ -1,5 +1,5 @@
+import { joinLines } from '@va/contract/joinLines'
 import { definitionOf, type ComponentType } from '@va/contract/kit'
-import { joinLines } from '@va/contract/kit/fields'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen'
 import { views } from '.'
 import type { Shown } from './host'

@@ -1,7 +1,9 @@
 import { type } from 'arktype'
 import { isDay, shiftDay, type Day } from '../day'
+import { joinLines } from '../joinLines'
+import { omit } from '../json'
 import { defineComponent } from './defineComponent'
-import { Cell, joinLines, omit, unlessEmpty, validItems } from './fields'
+import { Cell, unlessEmpty, validItems } from './fields'
 import { isInOrder, periodOf, shortenPeriod } from './period'
 
 const timeOfDay = /^(T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)?)?$/

@@ -1,9 +1,10 @@
 import { type } from 'arktype'
 import { countCharacters } from '../characters'
+import { isFields, type Fields } from '../json'
 import { limits } from '../limits'
 import { parseLink } from '../link'
 import { defineComponent } from './defineComponent'
-import { isFields, Words, type Fields } from './fields'
+import { Words } from './fields'
 
 const Draft = type('string.json.parse').to({ kind: 'string' })
 

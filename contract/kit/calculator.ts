@@ -1,8 +1,10 @@
 import { type } from 'arktype'
 import { parseFormula } from '../formula'
+import { joinLines } from '../joinLines'
+import { isFields, mapItems } from '../json'
 import { round } from '../round'
 import { defineComponent } from './defineComponent'
-import { Cell, Figure, isFields, joinLines, mapItems, nameTuples, Words } from './fields'
+import { Cell, Figure, nameTuples, Words } from './fields'
 import { formatValue, formatResult } from './formatValue'
 
 const Name = type('string <= 40').narrow((name) => /^[\p{L}_][\p{L}\d_]*$/u.test(name))

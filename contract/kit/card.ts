@@ -1,6 +1,7 @@
 import { type } from 'arktype'
+import { joinLines } from '../joinLines'
 import { defineComponent } from './defineComponent'
-import { Cell, joinLines, Words } from './fields'
+import { Cell, Words } from './fields'
 import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
 
 export const card = defineComponent({

@@ -1,6 +1,8 @@
 import { type } from 'arktype'
+import { joinLines } from '../joinLines'
+import { isFields, mapItems } from '../json'
 import { defineComponent } from './defineComponent'
-import { isFields, joinLines, mapItems, nameTuples, validItems, Words } from './fields'
+import { nameTuples, validItems, Words } from './fields'
 
 const Film = type({
   '+': 'delete',

@@ -1,7 +1,8 @@
 import { type } from 'arktype'
+import { joinLines } from '../joinLines'
 import { limits } from '../limits'
 import { defineComponent } from './defineComponent'
-import { Cell, Figure, joinLines, nameTuples, unlessEmpty } from './fields'
+import { Cell, Figure, nameTuples, unlessEmpty } from './fields'
 import { formatValue } from './formatValue'
 import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
 

@@ -1,7 +1,9 @@
 import { type } from 'arktype'
+import { joinLines } from '../joinLines'
+import type { Fields } from '../json'
 import { limits } from '../limits'
 import { defineComponent } from './defineComponent'
-import { Cell, joinLines, Words, type Fields } from './fields'
+import { Cell, Words } from './fields'
 
 const Side = type({
   '+': 'delete',

@@ -1,5 +1,5 @@
 import type { ArkErrors } from 'arktype'
-import type { Fields } from './fields'
+import type { Fields } from '../json'
 
 /** All that app and relay know of a component type. Its shorthand is `{"<type>": head, ...rest}`. */
 export type Definition<Props> = {

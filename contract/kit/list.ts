@@ -1,6 +1,8 @@
 import { type } from 'arktype'
+import { joinLines } from '../joinLines'
+import { omit } from '../json'
 import { defineComponent } from './defineComponent'
-import { Cell, joinLines, omit, unlessEmpty, validItems, Words } from './fields'
+import { Cell, unlessEmpty, validItems, Words } from './fields'
 import { isInOrder, periodOf, periodProps, shortenPeriod } from './period'
 
 /** Which of the user's plans or notes a list shows. The device runs it over all records. */

@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { Day, isDay, monthRange, type DayRange } from '../day'
-import type { Fields } from './fields'
+import type { Fields } from '../json'
 
 export type Period = Partial<DayRange>
 

@@ -1,7 +1,8 @@
 import { type } from 'arktype'
+import { joinLines } from '../joinLines'
 import { limits } from '../limits'
 import { defineComponent } from './defineComponent'
-import { Cell, joinLines, Words } from './fields'
+import { Cell, Words } from './fields'
 
 // A recipe with a line missing is a wrong recipe, so one bad line costs all of it.
 const Lines = Words.array().atLeastLength(1).atMostLength(limits.rows)

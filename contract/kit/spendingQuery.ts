@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { isFields, omit, type Fields } from './fields'
+import { isFields, omit, type Fields } from '../json'
 import { expandPeriod, isInOrder, periodOf, periodProps, shortenPeriod } from './period'
 
 /** Which of the user's spending a component shows. The device runs it over all records. */

@@ -1,7 +1,8 @@
 import { type } from 'arktype'
+import { joinLines } from '../joinLines'
 import { limits } from '../limits'
 import { defineComponent } from './defineComponent'
-import { Cell, joinLines, unlessEmpty, validItems } from './fields'
+import { Cell, unlessEmpty, validItems } from './fields'
 import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
 
 const Row = type('(string | number | null)[] > 0').pipe((cells) => cells.map((cell) => String(cell ?? '')))

@@ -1,7 +1,8 @@
 import { type } from 'arktype'
 import { Day } from '../day'
+import { joinLines } from '../joinLines'
 import { defineComponent } from './defineComponent'
-import { joinLines, nameTuples, unlessEmpty, validItems, Words } from './fields'
+import { nameTuples, unlessEmpty, validItems, Words } from './fields'
 import { isInOrder, periodOf, periodProps, shortenPeriod } from './period'
 
 const Celsius = type('-273 <= number <= 1000')

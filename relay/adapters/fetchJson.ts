@@ -1,8 +1,8 @@
+import { parseJson } from '@va/contract/json'
 import { type, type ArkErrors } from 'arktype'
 import { serviceFailure, type ServiceFailure } from '../tools/serviceFailure'
 
 const largestReplyBytes = 2 * 1024 * 1024
-const parseJson = type('string.json.parse')
 
 type Options = RequestInit & { signal: AbortSignal; timeoutMs: number }
 
@@ -18,8 +18,7 @@ export async function fetchJson<Reply>(
   )
   signal.throwIfAborted()
   if (typeof body === 'string') throw serviceFailure(body)
-  const json = parseJson(new TextDecoder().decode(body))
-  const reply = json instanceof type.errors ? json : parse(json)
+  const reply = parse(parseJson(new TextDecoder().decode(body)))
   if (reply instanceof type.errors) throw serviceFailure('malformed')
   return reply
 }

@@ -1,4 +1,4 @@
-import { withoutNulls } from '@va/contract/kit/fields'
+import { withoutNulls } from '@va/contract/json'
 import { type, type ArkErrors } from 'arktype'
 import type { FastifyRequest } from 'fastify'
 import { refusal } from './refusal'

@@ -1,5 +1,6 @@
 import type { AskRequest } from '@va/contract/ask'
-import { isFields, joinLines, mapItems } from '@va/contract/kit/fields'
+import { joinLines } from '@va/contract/joinLines'
+import { isFields, mapItems } from '@va/contract/json'
 import type { Coverage } from '@va/contract/screen'
 import { type } from 'arktype'
 import type { CodeResult, RunCode } from './ports'

@@ -1,7 +1,7 @@
 import type { AskRequest } from '@va/contract/ask'
 import type { Step } from '@va/contract/events'
+import { parseJson } from '@va/contract/json'
 import type { Working } from '@va/contract/working'
-import { type } from 'arktype'
 import { compute, type Computed } from './compute'
 import { lookUpForecast, type ForecastAnswer, type ForecastOutcome } from './lookUpForecast'
 import type { Forecast, RunCode, ToolPorts } from './ports'
@@ -99,8 +99,6 @@ export function createToolbox(
     },
   }
 }
-
-const parseJson = type('string.json.parse')
 
 const refuse = (content: string): CallResult => ({ content, failed: true })
 

@@ -1,6 +1,6 @@
 import { truncate } from '@va/contract/characters'
 import { startOf } from '@va/contract/day'
-import { joinLines } from '@va/contract/kit/fields'
+import { joinLines } from '@va/contract/joinLines'
 import type { RecordsQuery } from '@va/contract/kit/list'
 import type { KitComponent } from '@va/contract/screen'
 import type { Db } from '../database'

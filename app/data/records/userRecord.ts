@@ -1,17 +1,11 @@
 import { RecordKind } from '@va/contract/ask'
-import { countCharacters } from '@va/contract/characters'
 import { Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { largestAmount, parseCurrency, toAmount } from '@va/contract/money'
+import { textUpTo } from '@va/contract/textUpTo'
 import { type } from 'arktype'
 
-const upTo = (most: number): type<string> =>
-  type('string').narrow((text, context) => {
-    const count = countCharacters(text)
-    return count <= most || context.reject({ message: `Use at most ${most} characters. This has ${count}.` })
-  })
-
-const Title = upTo(limits.recordTitleCharacters).narrow(
+const Title = textUpTo(limits.recordTitleCharacters).narrow(
   (text, context) => text.trim() !== '' || context.reject({ message: 'Enter a title.' }),
 )
 
@@ -30,9 +24,9 @@ export const EachField = type({
   title: Title,
   'amount?': type('number.integer > 0').atMost(largestAmount).pipe(toAmount),
   'currency?': Currency,
-  'category?': upTo(limits.recordCategoryCharacters),
+  'category?': textUpTo(limits.recordCategoryCharacters),
   date: Day,
-  'body?': upTo(limits.recordBodyCharacters),
+  'body?': textUpTo(limits.recordBodyCharacters),
 })
 export type RecordFields = typeof EachField.infer
 

@@ -1,4 +1,4 @@
-import { joinLines } from '@va/contract/kit/fields'
+import { joinLines } from '@va/contract/joinLines'
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'

@@ -1,4 +1,4 @@
-import { joinLines } from '@va/contract/kit/fields'
+import { joinLines } from '@va/contract/joinLines'
 import { type } from 'arktype'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactElement } from 'react'

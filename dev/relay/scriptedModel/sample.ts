@@ -1,5 +1,5 @@
 import type { Day } from '@va/contract/day'
-import type { Fields } from '@va/contract/kit/fields'
+import type { Fields } from '@va/contract/json'
 
 /** A question and its model-written reply, in the shorthand that a real model writes. */
 export type Sample = {

@@ -1,6 +1,7 @@
 import type { AskRequest } from '@va/contract/ask'
 import { calendarWindow } from '@va/contract/calendarWindow'
-import { unlessEmpty, type Fields } from '@va/contract/kit/fields'
+import type { Fields } from '@va/contract/json'
+import { unlessEmpty } from '@va/contract/kit/fields'
 import { parseScreen } from '@va/contract/screen'
 import { jsonInTag } from '../../tools/jsonInTag'
 import type { ToolSpec } from '../../tools/toolDefinitions'

@@ -1,5 +1,5 @@
 import { truncate } from '@va/contract/characters'
-import type { Fields } from '@va/contract/kit/fields'
+import type { Fields } from '@va/contract/json'
 import { componentToText, unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen'
 import { shortenComponent } from '@va/contract/shorthand'
 import { askLimits } from '../askLimits'

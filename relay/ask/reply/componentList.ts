@@ -1,4 +1,4 @@
-import type { Fields } from '@va/contract/kit/fields'
+import type { Fields } from '@va/contract/json'
 import { draftWords } from './draftWords'
 import {
   awaitsText,

@@ -1,5 +1,5 @@
+import { parseJson, type Fields } from '@va/contract/json'
 import { isComponentType } from '@va/contract/kit'
-import type { Fields } from '@va/contract/kit/fields'
 import { limits } from '@va/contract/limits'
 
 /** One object of the component list, while it is being read. */
@@ -48,13 +48,8 @@ export function extend(element: Element, token: string, previous: string): 'open
   return owed.length > 0 ? 'open' : 'closed'
 }
 
-export function parseElement({ source, tooDeep }: Element): Fields | undefined {
-  try {
-    return tooDeep ? undefined : (JSON.parse(source) as Fields)
-  } catch {
-    return undefined
-  }
-}
+export const parseElement = ({ source, tooDeep }: Element): Fields | undefined =>
+  tooDeep ? undefined : (parseJson(source) as Fields | undefined)
 
 /** It is sound up to the comma at which it stands, but has not named its type. */
 export const isFirstHalf = (element: Element): boolean =>

@@ -1,9 +1,7 @@
+import { parseJson } from '@va/contract/json'
+
 /** The text of a JSON string, or nothing if it is not one. */
 export function unquote(quoted: string): string | undefined {
-  try {
-    const text: unknown = JSON.parse(quoted)
-    return typeof text === 'string' ? text : undefined
-  } catch {
-    return undefined
-  }
+  const text = parseJson(quoted)
+  return typeof text === 'string' ? text : undefined
 }

@@ -1,5 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
-import { omit, type Fields } from '@va/contract/kit/fields'
+import { omit, type Fields } from '@va/contract/json'
 import { isPhotoKey } from '@va/contract/photos'
 import { parseComponent, type KitComponent } from '@va/contract/screen'
 import { expandComponent } from '@va/contract/shorthand'

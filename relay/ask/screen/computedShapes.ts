@@ -1,4 +1,4 @@
-import { isFields, mapItems, type Fields } from '@va/contract/kit/fields'
+import { isFields, mapItems, type Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { withoutNoise } from '@va/contract/round'
 

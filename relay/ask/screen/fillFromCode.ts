@@ -1,4 +1,4 @@
-import type { Fields } from '@va/contract/kit/fields'
+import type { Fields } from '@va/contract/json'
 import type { KitComponent } from '@va/contract/screen'
 import type { WrittenComponent } from '@va/contract/shorthand'
 import type { Toolbox } from '../../tools/createToolbox'

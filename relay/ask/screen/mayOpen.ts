@@ -1,6 +1,6 @@
+import { isFields, mapItems, omit } from '@va/contract/json'
 import { unescape } from 'node:querystring'
 import type { AskRequest, EarlierTurn } from '@va/contract/ask'
-import { isFields, mapItems, omit } from '@va/contract/kit/fields'
 import { parseLink } from '@va/contract/link'
 import { parseScreen } from '@va/contract/screen'
 import type { Working } from '@va/contract/working'

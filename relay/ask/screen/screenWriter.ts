@@ -1,6 +1,6 @@
 import { truncate } from '@va/contract/characters'
 import type { AskEvent } from '@va/contract/events'
-import type { Fields } from '@va/contract/kit/fields'
+import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import type { KitComponent } from '@va/contract/screen'
 import { askLimits } from '../askLimits'

@@ -1,12 +1,10 @@
 import { RecordKind } from '@va/contract/ask'
 import { truncate } from '@va/contract/characters'
-import { isFields, omit } from '@va/contract/kit/fields'
+import { isFields, omit, parseJson } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { parseAmount, plainAmount } from '@va/contract/money'
-import { type } from 'arktype'
 import { fieldNames, type RecordForm } from './recordForm'
 
-const Json = type('string.json.parse')
 const unit = /^(?:\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u
 
 /** The first line is the title. Whatever does not fit there is kept whole in the body. */
@@ -24,7 +22,7 @@ function priced(written: string, named: string): Pick<RecordForm, 'amount' | 'cu
 
 /** Fills a blank form from a `saveRecord` payload. Nothing is judged here: the editor shows what is wrong. */
 export function draftForm(payload: string, blank: RecordForm): RecordForm {
-  const draft = Json(payload)
+  const draft = parseJson(payload)
   const fields = isFields(draft) ? draft : {}
   const textOf = (name: string): string =>
     [fields[name]]

@@ -1,0 +1,32 @@
+import { limits } from './limits'
+
+/** Gives nothing for text that is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return undefined
+  }
+}
+
+/** A JSON object whose content has not been checked. */
+export type Fields = Record<string, unknown>
+
+export const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value)
+
+export const omit = (fields: Fields, ...keys: string[]): Fields =>
+  Object.fromEntries(Object.entries(fields).filter(([key]) => !keys.includes(key)))
+
+/** Maps a list, and leaves anything else for validation to refuse. */
+export const mapItems = (list: unknown, expand: (item: unknown) => unknown): unknown =>
+  Array.isArray(list) ? list.map(expand) : list
+
+/** Models and clients write `null` for a field that they mean to leave out. */
+export function withoutNulls(value: unknown, depth = 0): unknown {
+  if (depth > limits.nesting) return undefined
+  if (Array.isArray(value)) return value.map((item) => withoutNulls(item, depth + 1))
+  if (!isFields(value)) return value
+  const present = Object.entries(value).filter(([, field]) => field !== null && field !== undefined)
+  return Object.fromEntries(present.map(([key, field]) => [key, withoutNulls(field, depth + 1)]))
+}
