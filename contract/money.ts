@@ -25,6 +25,8 @@ export function parseCurrency(text: string): string | undefined {
 export type AmountProblem = 'empty' | 'not_a_number' | 'not_positive' | 'too_precise' | 'too_large' | 'ambiguous'
 export type AmountReading = { amount: Amount } | { problem: AmountProblem }
 
+export type DecimalMark = '.' | ','
+
 type Notation = {
   currency?: string
   /** The mark that the writer is known to group thousands with. Without it, `1,234` is ambiguous. */

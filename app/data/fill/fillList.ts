@@ -1,5 +1,5 @@
 import { truncate } from '@va/contract/characters'
-import { startOf } from '@va/contract/day'
+import { formatDay } from '@va/contract/formatDay'
 import { joinLines } from '@va/contract/joinLines'
 import type { RecordsQuery } from '@va/contract/kit/list'
 import type { KitComponent } from '@va/contract/screen'
@@ -13,10 +13,8 @@ type List = KitComponent<'list'>
 const mostItems = 200
 const longestBody = 1000
 
-const dates = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' })
-
 const describe = ({ title, date, body }: UserRecord): string =>
-  joinLines(`${title} · ${dates.format(startOf(date))}`, body && truncate(body, longestBody))
+  joinLines(`${title} · ${formatDay(date)}`, body && truncate(body, longestBody))
 
 /** Plans read in the order they happen, notes from the newest. */
 export async function fillList(db: Db, list: List, query: RecordsQuery): Promise<List> {

@@ -1,6 +1,6 @@
 import { dayOf, startOf, type Day } from '@va/contract/day'
+import { formatDay } from '@va/contract/formatDay'
 import { addMonths } from 'date-fns/addMonths'
-import { format } from 'date-fns/format'
 
 // A month is `YYYY-MM`.
 
@@ -8,4 +8,4 @@ export const monthOf = (day: Day): string => day.slice(0, 7)
 
 export const shiftMonth = (month: string, by: number): string => monthOf(dayOf(addMonths(startOf(`${month}-01`), by)))
 
-export const formatMonth = (month: string, pattern = 'MMMM y'): string => format(startOf(`${month}-01`), pattern)
+export const formatMonth = (month: string, pattern = 'MMMM y'): string => formatDay(`${month}-01`, pattern)

@@ -54,7 +54,7 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
             agendaDay={agendaDay}
             clock={clock}
             host={host}
-            isOpen={days.length === 1 || i < open !== flipped.includes(agendaDay.day)}
+            isOpen={days.length === 1 || (flipped.includes(agendaDay.day) ? i >= open : i < open)}
             onToggle={days.length > 1 ? flip : undefined}
           />
         </Fragment>

@@ -1,5 +1,5 @@
 import { shiftDay, startOf } from '@va/contract/day'
-import { formatLength } from '../parts/formatLength'
+import { formatDuration } from '../parts/formatDuration'
 import { formatPeriod } from '../parts/formatPeriod'
 import type { AgendaDay, AgendaEvent } from './agendaDays'
 
@@ -24,7 +24,7 @@ export const clockFor = (locale: string): Clock => new Intl.DateTimeFormat(local
 
 const minute = 60_000
 const shortestGap = 15 * minute
-const lengthOf = (milliseconds: number): string => formatLength(Math.round(milliseconds / minute) * 60)
+const lengthOf = (milliseconds: number): string => formatDuration(Math.round(milliseconds / minute) * 60)
 
 /** A day's events in order, all-day ones first, with the gaps and clashes between the others. */
 export function daySlots({ day, events }: AgendaDay, clock: Clock, now?: Date): Slot[] {

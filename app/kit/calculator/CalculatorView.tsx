@@ -9,12 +9,13 @@ import { Card } from '../../ui/Card'
 import { space, themedStyles } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { CardTitle } from '../parts/CardTitle'
+import { decimalMarkOf } from '../parts/decimalMarkOf'
 import { directionOf } from '../parts/directionOf'
 import { Readout } from '../parts/Readout'
 import { ValueLine } from '../parts/ValueLine'
 import { readViewState, useViewState } from '../useViewState'
 import { InputControl } from './InputControl'
-import { decimalMarkOf, readEntry, type Entry } from './readEntry'
+import { readEntry, type Entry } from './readEntry'
 
 const State = type({ 'entries?': '(string | number | null)[]' })
 

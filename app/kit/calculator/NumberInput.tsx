@@ -1,12 +1,12 @@
 import type { CalculatorInput } from '@va/contract/kit/calculator'
-import { loneMarkOf } from '@va/contract/money'
+import { loneMarkOf, type DecimalMark } from '@va/contract/money'
 import Diff from 'lucide-react-native/icons/diff'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '../../ui/Button'
 import { Field } from '../../ui/Field'
 import { Text } from '../../ui/Text'
-import { readNumber, type DecimalMark } from '../parts/readNumber'
+import { readNumber } from '../parts/readNumber'
 import type { Entry } from './readEntry'
 
 type Props = { input: CalculatorInput; entry?: Entry; mark: DecimalMark; onChange: (text: string) => void }

@@ -1,10 +1,9 @@
 import { formatInput, type CalculatorInput } from '@va/contract/kit/calculator'
-import { readNumber, type DecimalMark } from '../parts/readNumber'
+import type { DecimalMark } from '@va/contract/money'
+import { readNumber } from '../parts/readNumber'
 
 /** What the user gave an input: typed text, a slider's value, or the index of a choice. `null` until they do. */
 export type Entry = string | number | null
-
-export const decimalMarkOf = (locale: string): DecimalMark => ((1.5).toLocaleString(locale).includes(',') ? ',' : '.')
 
 export const chosenIndex = ({ options = [], value }: CalculatorInput, entry?: Entry): number =>
   typeof entry === 'number' && options[entry] ? entry : options.findIndex((option) => option.value === value)

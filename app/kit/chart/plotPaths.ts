@@ -1,3 +1,4 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { area, line } from 'd3-shape'
 import type { Frame } from './plotFrame'
 import type { Point } from './readChart'
@@ -12,12 +13,11 @@ function visiblePositions(series: Point[], { x, y, band }: Frame): Position[] {
   const all = series.map(({ value }, i): Position => [x(i), y(value)])
   const perPixel = Math.floor(1 / band)
   if (perPixel < 3) return all
-  return Array.from({ length: Math.ceil(all.length / perPixel) }, (_, pixel) => {
-    const shared = all.slice(pixel * perPixel, (pixel + 1) * perPixel)
+  return batchesOf(all, perPixel).flatMap((shared) => {
     const high = shared.reduce((a, b) => (b[1] < a[1] ? b : a))
     const low = shared.reduce((a, b) => (b[1] > a[1] ? b : a))
     return high[0] < low[0] ? [high, low] : [low, high]
-  }).flat()
+  })
 }
 
 export function linePaths(series: Point[], frame: Frame): { stroke: string; under: string } {

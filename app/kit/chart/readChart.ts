@@ -1,8 +1,8 @@
-import { isDay, startOf } from '@va/contract/day'
+import { isDay } from '@va/contract/day'
+import { formatDay } from '@va/contract/formatDay'
 import type { PropsOf } from '@va/contract/kit'
 import { formatValue, formatResult } from '@va/contract/kit/formatValue'
 import type { Coverage } from '@va/contract/screen'
-import { format } from 'date-fns/format'
 import { totalNameOf } from '../parts/recordsOpener'
 
 export type Point = PropsOf<'chart'>['series'][number]
@@ -26,7 +26,7 @@ const periodNames = {
 
 function nameIn(pattern: string | undefined, { label }: Point): string {
   const day = `${label}-01`.slice(0, 10)
-  return pattern && isDay(day) ? format(startOf(day), pattern) : label
+  return pattern && isDay(day) ? formatDay(day, pattern) : label
 }
 
 /** Fourteen digits leave out the noise that adding floats makes. */

@@ -1,3 +1,4 @@
+import { batchesOf } from '@va/contract/batchesOf'
 import { geoPath } from 'd3-geo'
 import { feature } from 'topojson-client'
 import type { GeometryCollection, Topology } from 'topojson-specification'
@@ -22,11 +23,10 @@ async function atlasFor({ metresPerPixel }: PlotView): Promise<Atlas> {
 
 /** Decodes a few countries at a time, so that a tap never waits for all of them. */
 async function polygonsIn(atlas: Atlas, isWanted: (polygon: Polygon) => boolean): Promise<Polygon[]> {
-  const waiting = [...atlas.objects.countries.geometries]
   const polygons: Polygon[] = []
-  while (waiting.length > 0) {
+  for (const geometries of batchesOf(atlas.objects.countries.geometries, countriesAtOnce)) {
     await new Promise((resume) => setTimeout(resume))
-    const some: GeometryCollection = { type: 'GeometryCollection', geometries: waiting.splice(0, countriesAtOnce) }
+    const some: GeometryCollection = { type: 'GeometryCollection', geometries }
     for (const { geometry } of feature(atlas, some).features) {
       if (geometry.type === 'Polygon' && isWanted(geometry.coordinates)) polygons.push(geometry.coordinates)
       if (geometry.type === 'MultiPolygon') polygons.push(...geometry.coordinates.filter(isWanted))

@@ -1,9 +1,9 @@
-import { dayOf, shiftDay, startOf, type Day } from '@va/contract/day'
-import { format } from 'date-fns/format'
+import { dayOf, shiftDay, type Day } from '@va/contract/day'
+import { formatDay } from '@va/contract/formatDay'
 
 /** `Monday 15 March`, with the year unless it is that of `now`. */
 export const nameDay = (day: Day, now?: Date): string =>
-  format(startOf(day), Number(day.slice(0, 4)) === now?.getFullYear() ? 'EEEE d MMMM' : 'EEEE d MMMM y')
+  formatDay(day, Number(day.slice(0, 4)) === now?.getFullYear() ? 'EEEE d MMMM' : 'EEEE d MMMM y')
 
 /** It goes beside the date and never in its place, because a screen may be saved and read weeks later. */
 export function nearDay(day: Day, now: Date): 'Today' | 'Tomorrow' | undefined {

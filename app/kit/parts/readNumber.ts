@@ -1,6 +1,4 @@
-import { loneMarkOf, splitNumeral, toAsciiNumeral } from '@va/contract/money'
-
-export type DecimalMark = '.' | ','
+import { loneMarkOf, splitNumeral, toAsciiNumeral, type DecimalMark } from '@va/contract/money'
 
 /** A number as people write it, with either decimal mark. `decimalMark` settles only `1,234` and `1.234`. */
 export function readNumber(text: string, decimalMark: DecimalMark): number | undefined {

@@ -17,7 +17,7 @@ import { readViewState, useViewState } from '../useViewState'
 import { AllSteps } from './AllSteps'
 import { CookMode } from './CookMode'
 import { Ingredients } from './Ingredients'
-import { decimalMarkOf, scaleLine, type Scaling } from './scaleLine'
+import { recipeDecimalMark, scaleLine, type Scaling } from './scaleLine'
 import { Servings } from './Servings'
 
 /** `step` is set while cook mode is on. */
@@ -28,7 +28,7 @@ function scalingOf(
   locale: string,
   wanted = servings,
 ): Scaling {
-  return { factor: wanted / servings, decimalMark: decimalMarkOf(ingredients, locale) }
+  return { factor: wanted / servings, decimalMark: recipeDecimalMark(ingredients, locale) }
 }
 
 export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactElement {

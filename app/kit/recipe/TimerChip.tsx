@@ -4,7 +4,7 @@ import Timer from 'lucide-react-native/icons/timer'
 import { useSyncExternalStore, type ReactElement } from 'react'
 import { Chip } from '../../ui/Chip'
 import type { Host } from '../host'
-import { formatLength } from '../parts/formatLength'
+import { formatDuration } from '../parts/formatDuration'
 
 type Props = {
   recipeId: string
@@ -33,7 +33,7 @@ export function TimerChip({ recipeId, step, seconds, host, isAway }: Props): Rea
   const left = useSyncExternalStore(endsAt ? everyMoment : never, () =>
     endsAt ? Math.max(0, Math.ceil((endsAt - host.now().getTime()) / 1000)) : seconds,
   )
-  const length = formatLength(seconds)
+  const length = formatDuration(seconds)
   const name = `${length} timer for step ${step + 1}`
 
   if (!endsAt) {

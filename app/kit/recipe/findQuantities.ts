@@ -1,5 +1,5 @@
 import { startsWithTimeUnit } from './findTimes'
-import { digit, letter, numberPattern, rangePattern, readNumber } from './numbers'
+import { digit, letter, numberPattern, rangePattern, readRecipeNumber } from './numbers'
 import { units } from './units'
 
 export type LineKind = 'ingredient' | 'step'
@@ -47,7 +47,9 @@ function candidates(line: string): Quantity[] {
       const before = line.slice(Math.max(0, start - reach), start)
       return { start, end, from, joint, to, before, after: line.slice(end, end + reach) }
     })
-    .filter(({ from, to = from }) => [from, to].every((end) => readNumber(end) > 0 && readNumber(end) < Infinity))
+    .filter(({ from, to = from }) =>
+      [from, to].every((end) => readRecipeNumber(end) > 0 && readRecipeNumber(end) < Infinity),
+    )
     .filter(({ after }) => !units.fixed.test(after) && !startsWithTimeUnit(after))
     .filter((each) => !isHeat(each))
 }
@@ -55,7 +57,7 @@ function candidates(line: string): Quantity[] {
 const isMeasure = ({ after }: Quantity): boolean => units.measure.test(after)
 /** "2 C flour" is cups, and "180C" is not. */
 const isHeat = (each: Quantity): boolean =>
-  (/^ ?C\b/.test(each.after) && readNumber(each.from) >= 20) ||
+  (/^ ?C\b/.test(each.after) && readRecipeNumber(each.from) >= 20) ||
   (heatBefore.test(each.before) && !isMeasure(each) && !units.food.test(each.after) && !isOpening.test(each.before))
 const isPerPiece = ({ before, after }: Quantity): boolean => eachAfter.test(after) || eachBefore.test(before)
 const isSize = ({ before, after }: Quantity): boolean =>

@@ -1,19 +1,19 @@
-import { digit, letter, numberPattern, rangePattern, readNumber } from './numbers'
+import { digit, letter, numberPattern, rangePattern, readRecipeNumber } from './numbers'
 
 const { raw } = String
-const unitsBySeconds = {
-  3600: 'hours?|hrs?|h|stunden?|std|heures?|horas?|or[ae]|uur|час(?:а|ов)?|時間|小时|ساع(?:ة|ات)',
-  60: 'minut(?:e[snr]?|os?|i|y)?|mins?|dakika|минут[уы]?|мин|分(?!の\\d|之)|분|دقيقة|دقائق|דקות',
-  1: 'seconde?s?|secondi|secs?|s|sekunden?|segundos?|секунд[уы]?|秒|ثانية|ثوان',
+const unitNames = {
+  seconds: 'seconde?s?|secondi|secs?|s|sekunden?|segundos?|секунд[уы]?|秒|ثانية|ثوان',
+  minutes: 'minut(?:e[snr]?|os?|i|y)?|mins?|dakika|минут[уы]?|мин|分(?!の\\d|之)|분|دقيقة|دقائق|דקות',
+  hours: 'hours?|hrs?|h|stunden?|std|heures?|horas?|or[ae]|uur|час(?:а|ов)?|時間|小时|ساع(?:ة|ات)',
 }
-const spelled: Record<string, number> = {
-  ...{ 'half an': 0.5, 'half a': 0.5, 'quarter of an': 0.25, an: 1, a: 1, one: 1, two: 2, three: 3, four: 4, five: 5 },
-  ...{ six: 6, seven: 7, eight: 8, nine: 9, ten: 10, twelve: 12, fifteen: 15, twenty: 20, thirty: 30, forty: 40 },
-  ...{ fifty: 50, ninety: 90, 'twenty-five': 25, 'thirty-five': 35, 'forty-five': 45, 'three quarters of an': 0.75 },
-}
+const fractions = { 'half an': 0.5, 'half a': 0.5, 'quarter of an': 0.25, 'three quarters of an': 0.75 }
+const ones = { an: 1, a: 1, one: 1, two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, eight: 8, nine: 9 }
+const tens = { ten: 10, twenty: 20, thirty: 30, forty: 40, fifty: 50, ninety: 90 }
+const others = { twelve: 12, fifteen: 15, 'twenty-five': 25, 'thirty-five': 35, 'forty-five': 45 }
+const spelled: Record<string, number> = { ...fractions, ...ones, ...tens, ...others }
 
 const word = raw`(?<!${letter}|-)(?:${Object.keys(spelled).join('|')})(?= (?:hour|minute|seconds|to |or |and a half))`
-const unit = raw`(?:${Object.values(unitsBySeconds)
+const unit = raw`(?:${Object.values(unitNames)
   .map((names) => `(${names})`)
   .join('|')})(?!${letter})`
 const half = '( and a half| y media| et demie|半)?'
@@ -44,7 +44,7 @@ export function findTimes(written: string): number[] {
   for (const match of step.matchAll(time)) {
     const [whole, count = '', halfBefore, inSeconds, inMinutes, , bareMinutes = 0, halfAfter] = match
     const unit = inSeconds ? 1 : inMinutes ? 60 : 3600
-    const amount = (spelled[count.toLowerCase()] ?? readNumber(count)) + (halfBefore || halfAfter ? 0.5 : 0)
+    const amount = (spelled[count.toLowerCase()] ?? readRecipeNumber(count)) + (halfBefore || halfAfter ? 0.5 : 0)
     const found = { seconds: amount * unit + Number(bareMinutes) * 60, unit, end: match.index + whole.length }
 
     const last = times.at(-1)

@@ -21,7 +21,7 @@ export const numberPattern = raw`(?:${mixed}|${spaced}|${decimal})(?!${digit})`
 export const rangePattern = raw`(?: ?[-–—~〜～] ?| (?:to|or|bis|à|a|ou|o) )`
 
 /** Nobody weighs thousandths of a gram, so before such a unit a mark and three digits are thousands. */
-export function readNumber(written: string, isSmallUnit = false): number {
+export function readRecipeNumber(written: string, isSmallUnit = false): number {
   const grouping = isSmallUnit ? /^([1-9]\d{0,2})[\s.,](\d{3})$/ : /^([1-9]\d{0,2})\s(\d{3})$/
   const plain = written.replace(grouping, '$1$2').replace(',', '.')
   return numericQuantity(plain.replace(/ and |[\sと-]/, ' '), { round: false })
@@ -32,7 +32,7 @@ export type Notation = { fractions: 'none' | 'slash' | 'vulgar'; decimalMark: st
 const kitchenDenominators = [3, 8]
 
 /** A fraction where spoons and cups have one, and otherwise three significant digits or the nearest whole. */
-export function writeNumber(value: number, { fractions, decimalMark }: Notation): string {
+export function writeRecipeNumber(value: number, { fractions, decimalMark }: Notation): string {
   const isKitchenFraction = kitchenDenominators.some(
     (parts) => Math.abs(1 - Math.round(value * parts) / parts / value) < 1e-6,
   )

@@ -1,10 +1,10 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { propertyRuns } from '../../../test/support/propertyRuns'
-import { decimalMarkOf, scaleLine } from './scaleLine'
+import { recipeDecimalMark, scaleLine } from './scaleLine'
 
 const scale = (line: string, factor: number, kind: 'ingredient' | 'step' = 'ingredient') =>
-  scaleLine(line, kind, { factor, decimalMark: decimalMarkOf([line], 'en-GB') }).join('')
+  scaleLine(line, kind, { factor, decimalMark: recipeDecimalMark([line], 'en-GB') }).join('')
 
 test.each([
   ['400 ml double cream', 1.5, '600 ml double cream'],
@@ -118,8 +118,8 @@ test('a step scales its measures, and nothing else', () => {
 })
 
 test("the decimal mark is the recipe's own, or else the reader's", () => {
-  expect(decimalMarkOf(['1.5 l water'], 'de-DE')).toBe('.')
-  expect(decimalMarkOf(['1.000 g Mehl'], 'de-DE')).toBe(',')
+  expect(recipeDecimalMark(['1.5 l water'], 'de-DE')).toBe('.')
+  expect(recipeDecimalMark(['1.000 g Mehl'], 'de-DE')).toBe(',')
 })
 
 const fractions = {

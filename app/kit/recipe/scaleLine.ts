@@ -1,5 +1,6 @@
+import { decimalMarkOf } from '../parts/decimalMarkOf'
 import { findQuantities, isCountedWhole, type LineKind, type Quantity } from './findQuantities'
-import { readNumber, writeNumber, type Notation } from './numbers'
+import { readRecipeNumber, writeRecipeNumber, type Notation } from './numbers'
 import { foodKinds, foods, units } from './units'
 
 export type Scaling = { factor: number; decimalMark: string }
@@ -27,20 +28,24 @@ function fractionsFor({ from, to = '', after }: Quantity): Notation['fractions']
 
 export function scaleLine(line: string, kind: LineKind, { factor, decimalMark }: Scaling): ScaledLine {
   if (kind === 'ingredient' && isCountedWhole(line))
-    return factor === 1 ? [line] : ['', `${writeNumber(factor, { fractions: 'vulgar', decimalMark })} ×`, ` ${line}`]
+    return factor === 1
+      ? [line]
+      : ['', `${writeRecipeNumber(factor, { fractions: 'vulgar', decimalMark })} ×`, ` ${line}`]
 
   const quantities = findQuantities(line, kind)
   const parts = quantities.flatMap((quantity, i) => {
     const { start, end, from, joint, to, after } = quantity
     const words = line.slice(end, quantities[i + 1]?.start)
     if (factor === 1) return [line.slice(start, end), words]
-    const values = (to ? [from, to] : [from]).map((written) => readNumber(written, units.small.test(after)) * factor)
+    const values = (to ? [from, to] : [from]).map(
+      (written) => readRecipeNumber(written, units.small.test(after)) * factor,
+    )
     const notation = { fractions: fractionsFor(quantity), decimalMark }
-    return [values.map((value) => writeNumber(value, notation)).join(joint), agree(words, Math.max(...values))]
+    return [values.map((value) => writeRecipeNumber(value, notation)).join(joint), agree(words, Math.max(...values))]
   })
   return [line.slice(0, quantities[0]?.start), ...parts]
 }
 
 /** The mark that the recipe itself uses, or else the reader's. */
-export const decimalMarkOf = (lines: string[], locale: string): string =>
-  /\d([.,])\d{1,2}(?!\d)/.exec([...lines, (1.5).toLocaleString(locale)].join('\n'))?.[1] ?? '.'
+export const recipeDecimalMark = (lines: string[], locale: string): string =>
+  /\d([.,])\d{1,2}(?!\d)/.exec(lines.join('\n'))?.[1] ?? decimalMarkOf(locale)

@@ -1,6 +1,6 @@
-import { loneMarkOf } from '@va/contract/money'
+import { loneMarkOf, type DecimalMark } from '@va/contract/money'
 import { numericQuantity } from 'numeric-quantity'
-import { readNumber, type DecimalMark } from '../parts/readNumber'
+import { readNumber } from '../parts/readNumber'
 
 const numeral = String.raw`(?:\d{1,3}(?:[ \u00a0\u202f'’]\d{3}(?!\d))+|\.?\d+)(?:[.,]\d+)*`
 /** What may stand before a number: a word of doubt, a sign, a bracket or a currency. */
@@ -48,14 +48,14 @@ const multiples = sizesOf({
 export const isQuantity = (cell: string): boolean => cell.length <= longestQuantity && quantity.test(cell)
 
 /** Any number in the column that can be read only one way says how to read `1,234`. */
-function decimalMarkOf(numerals: string[]): DecimalMark {
+function columnDecimalMark(numerals: string[]): DecimalMark {
   return numerals.some((each) => /,\d{1,2}$|^0,|\.\d{3}[.,]/.test(each) && !loneMarkOf(each)) ? ',' : '.'
 }
 
 /** The size of each cell of a column of amounts, measures or durations. A range counts as its first number. */
 export function readQuantities(cells: string[]): (number | undefined)[] {
   const found = cells.map((cell) => quantity.exec(cell.slice(0, longestQuantity)))
-  const mark = decimalMarkOf(found.map((match) => match?.[3] ?? ''))
+  const mark = columnDecimalMark(found.map((match) => match?.[3] ?? ''))
   // "m" is minutes beside hours, millions beside thousands or billions, and otherwise metres.
   const units = new Set(found.map((match) => match?.[5] ?? ''))
   const isDuration = [...units].some((unit) => !/^m$/i.test(unit) && seconds.has(unit.toLowerCase()))

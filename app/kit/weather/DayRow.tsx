@@ -1,6 +1,5 @@
-import { startOf } from '@va/contract/day'
+import { formatDay } from '@va/contract/formatDay'
 import type { ForecastDay } from '@va/contract/kit/weather'
-import { format } from 'date-fns/format'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Press } from '../../ui/Press'
@@ -24,8 +23,8 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
   const column = [styles.degrees, { minWidth: scalable(characters * 11) }]
   const { date, lowC, highC, summary, rainChance = 0 } = day
   const chance = rainChance >= notableRainChance && `${Math.round(rainChance)}%`
-  const detail = [format(startOf(date), 'd MMMM'), summary, describeRain(day)].filter(Boolean).join(' · ')
-  const spoken = [format(startOf(date), 'EEE d'), chance, `${degrees(lowC, unit)} – ${degrees(highC, unit)}`, detail]
+  const detail = [formatDay(date, 'd MMMM'), summary, describeRain(day)].filter(Boolean).join(' · ')
+  const spoken = [formatDay(date, 'EEE d'), chance, `${degrees(lowC, unit)} – ${degrees(highC, unit)}`, detail]
   return (
     <Press
       label={spoken.filter(Boolean).join(', ')}
@@ -36,7 +35,7 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
       <View style={!isStacked && styles.line}>
         <View style={styles.line}>
           <Text tabular style={styles.name}>
-            <Text strong>{format(startOf(date), 'EEE')}</Text> <Text tone="muted">{Number(date.slice(8))}</Text>
+            <Text strong>{formatDay(date, 'EEE')}</Text> <Text tone="muted">{Number(date.slice(8))}</Text>
           </Text>
           <View style={styles.sky}>
             <WeatherSymbol day={day} size={22 * textScale} />

@@ -1,13 +1,11 @@
-import { parseAmount, plainAmount, toAmount, type AmountReading } from '@va/contract/money'
+import { decimalsOf, loneMarkOf, parseAmount, type AmountReading, type DecimalMark } from '@va/contract/money'
 import { tally } from '../tally'
 import type { Decision } from './decision'
-
-export type DecimalMark = '.' | ','
 
 const otherMark = (mark: string): DecimalMark => (mark === '.' ? ',' : '.')
 
 /** `1,234` or `1.234`: a thousand and more, or one and a bit. */
-export const isAmbiguous = (digits: string): boolean => /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)
+export const isAmbiguous = (digits: string): boolean => loneMarkOf(digits) !== undefined
 
 function markShownBy(digits: string): DecimalMark | undefined {
   const last = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','))
@@ -21,10 +19,9 @@ export function decideDecimalMark(numerals: string[], currency: string): Decisio
   const [shown, contrary] = tally(numerals.map(markShownBy)).flatMap(([mark]) => mark ?? [])
   const lone = numerals.find(isAmbiguous)?.at(-4)
   if (!lone || (shown && !contrary)) return { guess: shown ?? '.' }
-  const hasDecimals = plainAmount(toAmount(100), currency).includes('.')
-  if (!hasDecimals) return { guess: otherMark(lone) }
-  const hasThirdDecimal = 'problem' in parseAmount('1,000', { currency, groupMark: ',' })
-  const guess = shown ?? otherMark(hasThirdDecimal ? otherMark(lone) : lone)
+  if (decimalsOf(currency) === 0) return { guess: otherMark(lone) }
+  const groupMark = decimalsOf(currency) > 2 ? otherMark(lone) : lone
+  const guess = shown ?? otherMark(groupMark)
   return { guess, options: [guess, otherMark(guess)] }
 }
 

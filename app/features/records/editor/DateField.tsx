@@ -1,5 +1,5 @@
-import { shiftDay, startOf, type Day } from '@va/contract/day'
-import { format } from 'date-fns/format'
+import { shiftDay, type Day } from '@va/contract/day'
+import { formatDay } from '@va/contract/formatDay'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { usePorts } from '../../../context'
@@ -29,7 +29,7 @@ export function DateField({ control, day, today, looksAhead, onChoose, onSubmit 
         name="date"
         label="Date"
         control={control}
-        hint={day ? format(startOf(day), 'EEEE d MMMM y') : `Such as ${today}`}
+        hint={day ? formatDay(day, 'EEEE d MMMM y') : `Such as ${today}`}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"

@@ -1,15 +1,15 @@
 import { currencies } from '@va/contract/money'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useTextScale } from '../../../ui/textScale'
 import { space } from '../../../ui/theme'
+import { useIsLargeText } from '../../../ui/useIsLargeText'
 import { FormField, type FormControl } from './FormField'
 import { Suggestions } from './Suggestions'
 
 type Props = { control: FormControl; usual: string[]; onSubmit: () => void }
 
 export function MoneyFields({ control, usual, onSubmit }: Props): ReactElement {
-  const fitsOneLine = useTextScale() < 1.4
+  const fitsOneLine = !useIsLargeText()
   const shared = { control, enterKeyHint: 'done', onSubmitEditing: onSubmit } as const
   return (
     <View style={styles.group}>

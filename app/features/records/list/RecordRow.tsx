@@ -1,7 +1,7 @@
 import { truncate } from '@va/contract/characters'
-import { startOf, type Day } from '@va/contract/day'
+import type { Day } from '@va/contract/day'
+import { formatDay } from '@va/contract/formatDay'
 import { formatAmount } from '@va/contract/money'
-import { format } from 'date-fns/format'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { UserRecord } from '../../../data/records/userRecord'
@@ -17,7 +17,7 @@ export function RecordRow({ record, today }: { record: UserRecord; today: Day })
   const { id, kind, title, amount, currency, category, date, body } = record
   const navigator = useNavigator()
   const scale = useTextScale()
-  const day = format(startOf(date), date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y')
+  const day = formatDay(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y')
   const money = amount && currency ? formatAmount(amount, currency) : undefined
   const detail = truncate([category, body].filter(Boolean).join(' · '), previewCharacters).replace(/\s+/g, ' ')
   return (
