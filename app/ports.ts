@@ -48,10 +48,11 @@ export type SecureStore = {
   onChange?: (listener: () => void) => void
 }
 
+export type SpeechEnd = 'stopped' | 'interrupted' | 'not_allowed' | 'failed'
+
 export type SpeechEvent =
   /** The utterance so far. After `isFinal`, or after a pause on some systems, the text starts afresh. */
-  | { type: 'text'; text: string; isFinal: boolean }
-  | { type: 'end'; reason: 'stopped' | 'interrupted' | 'not_allowed' | 'failed' }
+  { type: 'text'; text: string; isFinal: boolean } | { type: 'end'; reason: SpeechEnd }
 
 /** `onDevice` means that no audio leaves the device. */
 export type Recognizer = { language: string; onDevice: boolean }

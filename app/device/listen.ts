@@ -1,10 +1,8 @@
 import { ExpoSpeechRecognitionModule as recognizer, type ExpoSpeechRecognitionErrorCode } from 'expo-speech-recognition'
 import { Platform } from 'react-native'
-import type { Speech, SpeechEvent } from '../ports'
+import type { Speech, SpeechEnd } from '../ports'
 
-type Reason = Extract<SpeechEvent, { type: 'end' }>['reason']
-
-const reasons: Partial<Record<ExpoSpeechRecognitionErrorCode, Reason>> = {
+const reasons: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechEnd>> = {
   aborted: 'stopped',
   'no-speech': 'stopped',
   'speech-timeout': 'stopped',
@@ -22,7 +20,7 @@ export const listen: Speech['listen'] = ({ language, onDevice }, onEvent) => {
   const stopIfDue = (): void => {
     if (canStop && deadline !== undefined && isLive()) recognizer.stop()
   }
-  const end = (reason: Reason): void => {
+  const end = (reason: SpeechEnd): void => {
     clearTimeout(deadline)
     for (const subscription of subscriptions.splice(0)) subscription.remove()
     onEvent({ type: 'end', reason })

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { Speech, SpeechEvent } from '../../app/ports'
+import type { Speech, SpeechEnd } from '../../app/ports'
 import { guard, type SimulatedPhone } from './simulatedPhone'
 
 type Script = {
@@ -40,7 +40,7 @@ export function typedSpeech(phone: SimulatedPhone): TypedSpeech {
       else if (ending === 'revoke') phone.setState({ Microphone: 'blocked' })
     }, wordMs)
 
-    function end(reason: Extract<SpeechEvent, { type: 'end' }>['reason']): void {
+    function end(reason: SpeechEnd): void {
       if (!script.getState().isListening) return
       clearInterval(timer)
       unwatch()

@@ -1,10 +1,10 @@
-import { limitHeader } from '@va/contract/ask'
 import { limits as sizes } from '@va/contract/limits'
 import { once } from 'node:events'
 import { request } from 'node:http'
 import { expect, onTestFinished, test } from 'vitest'
 import { eventually } from '../support/eventually'
 import { fakeProvider } from '../support/fakeProvider'
+import { outcome } from '../support/outcome'
 import { askBody, newEmail } from '../support/relayClient'
 import { startRelay, type RelayOverrides, type TestRelay } from '../support/startRelay'
 
@@ -14,7 +14,6 @@ async function start(overrides?: RelayOverrides) {
   return relay
 }
 
-const outcome = (response: Response) => response.headers.get(limitHeader) ?? response.status
 const wait = (response: Response) => Number(response.headers.get('retry-after'))
 const photoOf = (bytes: number) => ({ photo: { mediaType: 'image/jpeg', base64: 'A'.repeat(bytes) } })
 

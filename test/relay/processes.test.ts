@@ -1,4 +1,3 @@
-import { limitHeader } from '@va/contract/ask'
 import { afterAll, expect, test } from 'vitest'
 import { onServer } from '../../dev/relay/localPostgres'
 import { startInbox } from '../../dev/relay/startInbox'
@@ -6,6 +5,7 @@ import { buildRelay } from '../support/buildRelay'
 import { createTestDatabase } from '../support/createTestDatabase'
 import { eventually } from '../support/eventually'
 import { heldModelServer } from '../support/heldModelServer'
+import { outcome } from '../support/outcome'
 import { newEmail, relayClient } from '../support/relayClient'
 import { spawnServer } from '../support/spawnServer'
 
@@ -40,7 +40,7 @@ afterAll(async () => {
 })
 
 const hold = { question: 'HOLD' }
-const outcome = (response: Response) => response.headers.get(limitHeader) ?? response.status
+
 const onBoth = (call: (relay: typeof one) => Promise<Response>) => Promise.all([one, two, one, two].map(call))
 
 test('with no settings the relay exits, naming what it lacks', async () => {

@@ -1,9 +1,10 @@
 import { inArray, sql } from 'drizzle-orm'
 import type { Db } from '../database'
+import { isUnspaced, wordsOf } from '../words'
+import { formsOf } from './searchIndex'
 import { stopCharacters, stopWords } from './stopWords'
 import { records, toUserRecord } from './tables'
 import type { UserRecord } from './userRecord'
-import { formsOf, isUnspaced, wordsOf } from './words'
 
 const mostKeywords = 48
 const hitsPerKeyword = 2000

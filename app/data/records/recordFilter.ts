@@ -3,8 +3,9 @@ import { alternativesOf, type SpendingQuery } from '@va/contract/kit/spendingQue
 import { parseAmount } from '@va/contract/money'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../database'
+import { wordsOf } from '../words'
 import { categoryKey } from './categoryKey'
-import { formsAndCompoundsOf, startingWith, wordsOf } from './words'
+import { formsAndCompoundsOf, startingWith } from './searchIndex'
 
 export type Grouping = NonNullable<SpendingQuery['by']>
 

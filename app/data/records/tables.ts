@@ -2,8 +2,8 @@ import type { RecordKind } from '@va/contract/ask'
 import type { Amount } from '@va/contract/money'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { categoryKey } from './categoryKey'
+import { indexedWords } from './searchIndex'
 import type { RecordFields, UserRecord } from './userRecord'
-import { indexedWords } from './words'
 
 export const records = sqliteTable('records', {
   /** The order of entry. A number is never used twice. */

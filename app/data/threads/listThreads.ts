@@ -2,7 +2,7 @@ import type { ComponentType } from '@va/contract/kit'
 import { and, desc, eq, exists, lt, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../database'
-import { fold } from '../records/words'
+import { fold } from '../words'
 import { threads, turns } from './tables'
 import type { TurnState } from './turn'
 

@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm'
 import type { Files, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../database'
-import { fold } from '../records/words'
+import { fold } from '../words'
 import { listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
 import { openDrafts, type Drafts } from './openDrafts'
 import { readConversation, readTurns, type Conversation, type TurnPage } from './readThread'

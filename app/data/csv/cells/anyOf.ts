@@ -1,4 +1,4 @@
-import { fold } from '../../records/words'
+import { fold } from '../../words'
 
 const longestLabel = 160
 

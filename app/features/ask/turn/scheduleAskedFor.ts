@@ -1,6 +1,6 @@
 import { calendarWindow } from '@va/contract/calendarWindow'
 import { shiftDay, type Day, type DayRange } from '@va/contract/day'
-import { wordsOf } from '../../../data/records/words'
+import { wordsOf } from '../../../data/words'
 
 const mine = 'my (?:day|morning|afternoon|evening|week|schedule|calendar|agenda|diary|meetings|appointments)'
 const when =

@@ -1,7 +1,7 @@
-import type { Recognizer, Speech, SpeechEvent } from '../../../ports'
+import type { Recognizer, Speech, SpeechEnd } from '../../../ports'
 import { hear, textOf, type Transcript } from './transcript'
 
-export type Ending = Extract<SpeechEvent, { type: 'end' }>['reason'] | 'nothing_heard'
+export type Ending = SpeechEnd | 'nothing_heard'
 
 export type Dictation = {
   /** The last words may still arrive. */
