@@ -52,6 +52,7 @@ export function readDay(text: string, thisYear?: string): DayReadings {
   if (month)
     return plainly(isYearFirst ? toDay(first, String(month), second) : toDay(second ?? thisYear, String(month), first))
   if (isYearFirst) return plainly(toDay(first, second, third))
+  if (/[月월]/.test(written) && !third) return plainly(toDay(thisYear, first, second))
   const dayFirst = toDay(third ?? thisYear, second, first)
   // No country writes month.day.year.
   if (dayFirst && written.includes('.')) return plainly(dayFirst)

@@ -99,7 +99,7 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
           )}
           <DateField
             control={control}
-            day={typedDay(date, habitsOf({ ...initial, date })).day}
+            day={typedDay(date, kind, habitsOf({ ...initial, date })).day}
             today={today}
             looksAhead={kind === 'plan'}
             onChoose={(day) => setValue('date', day, { shouldDirty: true, shouldValidate: true })}

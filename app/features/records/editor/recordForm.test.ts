@@ -38,6 +38,17 @@ test('the locale settles only what the user typed', () => {
   })
 })
 
+test('a date with no year lies behind for spending and ahead for a plan', () => {
+  expect(typed({ date: '28 Dec' }).fields.date).toBe('2026-12-28')
+  expect(typed({ date: '28 Dec 2027' }).fields.date).toBe('2027-12-28')
+  expect(typed({ kind: 'plan', date: '3 Jan' }, { ...british, today: '2027-12-20' }).fields.date).toBe('2028-01-03')
+})
+
+test('what a Japanese keyboard types is read in any locale', () => {
+  const { fields } = typed({ amount: '１２００', currency: 'ｊｐｙ', date: '３月４日' })
+  expect(fields).toMatchObject({ amount: 120_000, currency: 'JPY', date: '2027-03-04' })
+})
+
 test('every wrong field is named at once', () => {
   expect(typed({ title: '🍜'.repeat(121), amount: 'x', currency: 'EURO', date: '2027-02-30' }).errors).toEqual({
     title: 'Use at most 120 characters. This has 121.',

@@ -35,10 +35,10 @@ export const habitsFor = (form: RecordForm, initial: RecordForm, { today, locale
 
 /** The record that a form describes, or what is wrong with each field. */
 export function readForm(form: RecordForm, habits: Habits): FormReading {
-  const currency = form.currency.trim().toUpperCase()
+  const currency = form.currency.normalize('NFKC').trim().toUpperCase()
   const hasMoney = form.kind === 'spending' || form.amount.trim() !== ''
   const money = hasMoney ? parseAmount(form.amount, { currency, groupMark: habits.groupMark }) : undefined
-  const date = typedDay(form.date, habits)
+  const date = typedDay(form.date, form.kind, habits)
   const fields = EachField({
     kind: form.kind,
     title: form.title.trim(),

@@ -1,3 +1,4 @@
+import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
 import { readDay } from '../../../data/records/readDay'
 import { formatPeriod } from '../../../kit/parts/formatPeriod'
@@ -18,16 +19,28 @@ const putsMonthFirst = (locale: string): boolean => /11.*25/.test(sampleIn(local
 const withCentury = (text: string, locale?: string): string =>
   locale && sampleIn(locale).startsWith('2000') ? text.trim().replace(/^\d\d([./-])\d\d?\1\d\d?\.?$/, '20$&') : text
 
-export function typedDay(text: string, { today, locale }: DateHabits): { day?: Day; problem?: string } {
+type DayReading = { day?: Day; problem?: string }
+
+const leewayDays = 90
+
+/** With no year, "28 Dec" in January is last year's spending, and "3 Jan" in December is next year's plan. */
+export function typedDay(text: string, kind: RecordKind, { today, locale }: DateHabits): DayReading {
   const offset = nearDays.get(text.trim().toLowerCase())
   if (offset !== undefined) return { day: shiftDay(today, offset) }
 
-  const { dayFirst, monthFirst } = readDay(withCentury(text, locale), today.slice(0, 4))
+  const year = Number(today.slice(0, 4))
+  const { day = today } = dayIn(year, text, locale)
+  const step = kind === 'plan' ? Number(day < shiftDay(today, -leewayDays)) : -Number(day > shiftDay(today, leewayDays))
+  const reading = dayIn(year + step, text, locale)
+  return reading.day ? reading : { problem: reading.problem ?? `Enter a date, such as ${today}.` }
+}
+
+function dayIn(year: number, text: string, locale?: string): DayReading {
+  const { dayFirst, monthFirst } = readDay(withCentury(text, locale), String(year))
   if (dayFirst && monthFirst && dayFirst !== monthFirst) {
     if (locale) return { day: putsMonthFirst(locale) ? monthFirst : dayFirst }
     const readings = [dayFirst, monthFirst].map((day) => formatPeriod({ from: day, to: day }))
     return { problem: `This could mean ${readings.join(' or ')}. Write the month's name.` }
   }
-  const day = dayFirst ?? monthFirst
-  return day ? { day } : { problem: `Enter a date, such as ${today}.` }
+  return { day: dayFirst ?? monthFirst }
 }
