@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import typescript from 'typescript-eslint'
 
-const tests = ['**/*.test.*', 'test/**', 'bench/**']
+const tests = ['**/*.test.*', 'test/**']
 const notOnHermes = 'Hermes does not have it.'
 const notText = 'JSXElement[openingElement.name.name!=Text]'
 
