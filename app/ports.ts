@@ -111,7 +111,7 @@ export type PickedFile = { name: string; size: number; read: () => Promise<Uint8
 export type Documents = {
   pick: (kind: 'csv' | 'backup') => Promise<PickedFile | undefined>
   /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
-  save: (file: { name: string; mediaType: string; bytes: Uint8Array }) => Promise<void>
+  save: (file: { name: string; mediaType: string; bytes: Uint8Array<ArrayBuffer> }) => Promise<void>
 }
 
 export type Links = {

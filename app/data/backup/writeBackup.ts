@@ -17,7 +17,7 @@ const threadsInPart = 2000
 export async function writeBackup(
   { database, files }: Pick<Stores, 'database' | 'files'>,
   now: Date,
-): Promise<Uint8Array> {
+): Promise<Uint8Array<ArrayBuffer>> {
   const zip = zipWriter()
   const added = new Set<string>()
   let parts = 0

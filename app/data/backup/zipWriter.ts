@@ -7,7 +7,7 @@ import { backupFormat, backupLimits, manifestName, type Manifest } from './backu
 type ZipWriter = {
   addJson: (name: string, value: unknown) => void
   addImage: (name: string, bytes: Uint8Array) => void
-  finish: (createdAt: string) => Uint8Array
+  finish: (createdAt: string) => Uint8Array<ArrayBuffer>
 }
 
 export function zipWriter(): ZipWriter {

@@ -18,7 +18,7 @@ function toCells(record: UserRecord): string[] {
 }
 
 /** Every record, as UTF-8 with the byte order mark that Excel needs to see that. */
-export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array; count: number }> {
+export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array<ArrayBuffer>; count: number }> {
   const encoder = new TextEncoder()
   const encode = (rows: string[][]): Uint8Array =>
     encoder.encode(`${Papa.unparse(rows, { escapeFormulae: likeAFormula, quotes: hasOtherDelimiter })}\r\n`)

@@ -10,7 +10,7 @@ export const documents: Documents = {
     return file && { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) }
   },
   async save({ name, mediaType, bytes }) {
-    const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mediaType }))
+    const href = URL.createObjectURL(new Blob([bytes], { type: mediaType }))
     Object.assign(document.createElement('a'), { href, download: name }).click()
     setTimeout(() => URL.revokeObjectURL(href), downloadStartMs)
   },
