@@ -1,9 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStores } from '../../context'
-import { savedPageSize, type SavedSummary } from '../../data/saved/createSavedStore'
+import { savedPageSize } from '../../data/saved/createSavedStore'
+import { useStoredPages } from '../../data/useStoredPages'
 import { EmptyState } from '../../ui/EmptyState'
 import { List } from '../../ui/List'
 import { layout, Page } from '../../ui/Page'
@@ -18,19 +18,17 @@ export function SavedGridScreen(): ReactElement {
   const { saved } = useStores()
   const room = Math.min(useWindowDimensions().width, size.column - 1)
   const columns = Math.max(1, Math.floor(room / (narrowestTile * useTextScale())))
-  const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['saved', 'pages'],
-    queryFn: ({ pageParam }) => saved.page(pageParam),
-    initialPageParam: undefined as SavedSummary | undefined,
-    getNextPageParam: (page) => page[savedPageSize - 1],
+  const { pages, isError, readMore, retry } = useStoredPages(['saved', 'pages'], {
+    read: saved.page,
+    next: (page) => page[savedPageSize - 1],
   })
-  const screens = data?.pages.flat() ?? []
+  const screens = pages?.flat() ?? []
 
   return (
     <Page title="Saved">
       <View style={[layout.column, styles.grid]}>
-        {isError && <Unreadable what="your saved screens" onRetry={refetch} />}
-        {data && screens.length === 0 && (
+        {isError && <Unreadable what="your saved screens" onRetry={retry} />}
+        {pages && screens.length === 0 && (
           <ScrollView>
             <EmptyState
               icon={Bookmark}
@@ -49,7 +47,7 @@ export function SavedGridScreen(): ReactElement {
             renderItem={({ item }) => <SavedTile saved={item} />}
             estimatedItemSize={212}
             recycleItems={false}
-            onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+            onEndReached={readMore}
             onEndReachedThreshold={1}
             contentContainerStyle={styles.content}
           />

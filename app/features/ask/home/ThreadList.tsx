@@ -1,9 +1,9 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStores } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
+import { useStoredPages } from '../../../data/useStoredPages'
 import { useToday } from '../../../host/useToday'
 import { EmptyState } from '../../../ui/EmptyState'
 import { List } from '../../../ui/List'
@@ -22,23 +22,20 @@ export function ThreadList(): ReactElement {
   const [typed, setTyped] = useState('')
   const [chosen, choose] = useState<ThreadSummary>()
   const search = useDeferredValue(typed.trim())
-  const { data, isError, isPlaceholderData, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['threads', 'list', search],
-    queryFn: ({ pageParam }) => store.list({ search, before: pageParam }),
-    initialPageParam: undefined as number | undefined,
-    getNextPageParam: ({ next }) => next,
-    placeholderData: keepPreviousData,
+  const { pages, isError, isStale, readMore, retry } = useStoredPages(['threads', 'list', search], {
+    read: (before?: number) => store.list({ search, before }),
+    next: (page) => page.next,
   })
-  const threads = data?.pages.flatMap((page) => page.threads)
+  const threads = pages?.flatMap((page) => page.threads)
 
   if (isError)
     return (
       <PageScroll>
-        <Unreadable what="your conversations" onRetry={refetch} />
+        <Unreadable what="your conversations" onRetry={retry} />
       </PageScroll>
     )
   if (!threads) return <View style={styles.list} />
-  if (threads.length === 0 && !typed && !search && !isPlaceholderData) return <Invitation />
+  if (threads.length === 0 && !typed && !search && !isStale) return <Invitation />
   return (
     <>
       <View style={[layout.column, styles.search]}>
@@ -50,7 +47,7 @@ export function ThreadList(): ReactElement {
         keyExtractor={({ id }) => id}
         estimatedItemSize={68}
         recycleItems
-        onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+        onEndReached={readMore}
         ListHeaderComponent={search ? null : <SuggestionStrip />}
         ListFooterComponent={<View style={styles.end} />}
         ListEmptyComponent={<EmptyState icon={SearchX} title="Nothing found" hint="Try other words, or fewer." />}

@@ -4,7 +4,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { usePorts } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
@@ -12,10 +12,10 @@ import { isInFlight } from '../../../data/threads/turn'
 import { glyphOf } from '../../../kit/glyphOf'
 import { useNavigator } from '../../../routes'
 import { IconButton } from '../../../ui/Button'
-import { Divider } from '../../../ui/Card'
+import { CardSlice } from '../../../ui/CardSlice'
 import { layout } from '../../../ui/Page'
 import { Row } from '../../../ui/Row'
-import { radius, space, themedStyles } from '../../../ui/theme'
+import { space } from '../../../ui/theme'
 import { useAsk } from '../askContext'
 import { Badge } from './Badge'
 import { formatMoment } from './formatMoment'
@@ -37,7 +37,6 @@ const unanswered = {
 } as const
 
 export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props): ReactElement {
-  const styles = useStyles()
   const navigator = useNavigator()
   const { region } = usePorts()
   const liveState = useStore(useAsk().live, (live) => live[thread.turnId]?.turn.state)
@@ -47,8 +46,7 @@ export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props):
   const when = formatMoment(new Date(thread.updatedAt), today, region().locale)
   return (
     <View style={layout.column}>
-      <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
-        {!isFirst && <Divider inset={64} />}
+      <CardSlice isFirst={isFirst} isLast={isLast} dividerInset={64}>
         <View style={styles.line}>
           <Row
             title={thread.title}
@@ -67,15 +65,12 @@ export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props):
             onPress={() => onOptions(thread)}
           />
         </View>
-      </View>
+      </CardSlice>
     </View>
   )
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: { backgroundColor: colors.card, borderCurve: 'continuous' },
-  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
   row: { flex: 1, paddingEnd: 0 },
-}))
+})

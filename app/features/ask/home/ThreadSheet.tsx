@@ -8,20 +8,15 @@ import type { ThreadSummary } from '../../../data/threads/listThreads'
 import { Button } from '../../../ui/Button'
 import { Field } from '../../../ui/Field'
 import { Notice } from '../../../ui/Notice'
+import { offerUndo } from '../../../ui/offerUndo'
 import { Sheet } from '../../../ui/Sheet'
 import { storageFailure } from '../../../ui/storageFailure'
-import { toast } from '../../../ui/toast'
 
 type Props = { thread: ThreadSummary; onClose: () => void }
 
 /** A little longer than the toast that offers Undo. */
 const undoMs = 10_000
 const most = limits.threadTitleCharacters
-
-function offerUndo(text: string, undo: () => Promise<unknown>): void {
-  const onPress = (): void => void undo().catch(() => toast.failed("Couldn't undo that. This device is out of space."))
-  toast.done(text, { label: 'Undo', onPress })
-}
 
 export function ThreadSheet({ thread: { id, title }, onClose }: Props): ReactElement {
   const { threads } = useStores()

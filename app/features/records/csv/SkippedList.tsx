@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { Preview } from '../../../data/csv/previewImport'
 import { tidy, type SheetRow } from '../../../data/csv/sheet/sheetRow'
 import { skipReasons, skipWording, type SkipReason } from '../../../data/csv/skipReasons'
-import { Divider } from '../../../ui/Card'
+import { CardSlice } from '../../../ui/CardSlice'
 import { List } from '../../../ui/List'
 import { layout } from '../../../ui/Page'
 import { Row } from '../../../ui/Row'
-import { radius, space, themedStyles } from '../../../ui/theme'
+import { space } from '../../../ui/theme'
 
 type Line = { reason: SkipReason; row: SheetRow; isFirst: boolean; isLast: boolean }
 
@@ -37,20 +37,14 @@ export function SkippedList({ skipped, header }: Pick<Preview, 'skipped'> & { he
 }
 
 function SkippedLine({ reason, row, isFirst, isLast }: Line): ReactElement {
-  const styles = useStyles()
   const content = row.cells.map(tidy).filter(Boolean).join(' · ').replace(/\s+/g, ' ')
   return (
     <View style={layout.column}>
-      <View style={[styles.card, isFirst && styles.top, isLast && styles.bottom]}>
-        {!isFirst && <Divider inset={space.l} />}
+      <CardSlice isFirst={isFirst} isLast={isLast} style={isLast && styles.last}>
         <Row title={`Row ${row.number}: ${skipWording[reason]}`} detail={content.slice(0, shownCharacters)} lines={4} />
-      </View>
+      </CardSlice>
     </View>
   )
 }
 
-const useStyles = themedStyles((colors) => ({
-  card: { backgroundColor: colors.card },
-  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: space.xl },
-}))
+const styles = StyleSheet.create({ last: { marginBottom: space.xl } })

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { usePorts, useStores } from '../../../context'
 import type { RecordFields } from '../../../data/records/userRecord'
+import { offerUndo } from '../../../ui/offerUndo'
 import { storageFailure } from '../../../ui/storageFailure'
 import { toast } from '../../../ui/toast'
 import { kinds } from '../kinds'
@@ -34,11 +35,4 @@ export function useRecordWrites(id: string, shownMonth: string, onDone: () => vo
   })
 
   return { store: saving.mutate, remove: removing.mutate, isBusy: saving.isPending || removing.isPending }
-}
-
-/** Only memory holds the record now, so an undo that fails is offered again. */
-function offerUndo(text: string, undo: () => Promise<void>, show = toast.done): void {
-  const onPress = (): void =>
-    void undo().catch(() => offerUndo("Couldn't put the record back. Free some space first.", undo, toast.failed))
-  show(text, { label: 'Undo', onPress })
 }

@@ -1,19 +1,24 @@
 import type { Day } from '@va/contract/day'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { Slice } from '../../../data/records/listRecords'
 import type { UserRecord } from '../../../data/records/userRecord'
-import { Divider } from '../../../ui/Card'
+import { useStoredPages } from '../../../data/useStoredPages'
+import { CardSlice } from '../../../ui/CardSlice'
 import { List } from '../../../ui/List'
 import { layout } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
-import { radius, space, themedStyles } from '../../../ui/theme'
+import { space } from '../../../ui/theme'
 import { Unreadable } from '../../../ui/Unreadable'
 import { RecordRow } from './RecordRow'
-import { useRecordPages, type RecordSource } from './useRecordPages'
 
+/** `key` holds everything that `read` depends on. */
+type RecordSource = { key: unknown; read: (slice: Slice) => Promise<UserRecord[]> }
 type Props = { source: RecordSource; today: Day; header: ReactElement; empty: ReactElement }
 type Line = { record: UserRecord; today: Day; opensCard: boolean; closesCard: boolean }
+
+const limit = 100
 
 const sectionOf = (record: UserRecord | undefined, today: Day): string | undefined =>
   record && (record.kind !== 'plan' ? '' : record.date < today ? 'Past' : 'Upcoming')
@@ -21,7 +26,11 @@ const sectionOf = (record: UserRecord | undefined, today: Day): string | undefin
 /** Reads a page at a time and draws only the rows in view, so its cost does not grow with the records. */
 export function RecordList({ source, today, header, empty }: Props): ReactElement {
   const insets = useSafeAreaInsets()
-  const { records, state, readMore, retry } = useRecordPages(source)
+  const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', source.key], {
+    read: (offset?: number) => source.read({ limit, offset }),
+    next: (page, all) => (page.length < limit ? undefined : all.length * limit),
+  })
+  const records = pages?.flat() ?? []
   const lines = records.map((record, i) => ({
     record,
     today,
@@ -40,8 +49,8 @@ export function RecordList({ source, today, header, empty }: Props): ReactElemen
       ListHeaderComponent={<View style={layout.column}>{header}</View>}
       ListFooterComponent={
         <View style={[layout.column, { paddingBottom: insets.bottom + space.xl }]}>
-          {state === 'failed' && <Unreadable what="your records" onRetry={retry} />}
-          {state === 'read' && records.length === 0 && empty}
+          {isError && <Unreadable what="your records" onRetry={retry} />}
+          {pages && !isError && !isStale && records.length === 0 && empty}
         </View>
       }
     />
@@ -49,7 +58,6 @@ export function RecordList({ source, today, header, empty }: Props): ReactElemen
 }
 
 function ListLine({ record, today, opensCard, closesCard }: Line): ReactElement {
-  const styles = useStyles()
   const heading = opensCard && sectionOf(record, today)
   return (
     <View style={layout.column}>
@@ -58,17 +66,14 @@ function ListLine({ record, today, opensCard, closesCard }: Line): ReactElement 
           {heading}
         </Text>
       ) : null}
-      <View style={[styles.card, opensCard && styles.top, closesCard && styles.bottom]}>
-        {!opensCard && <Divider inset={space.l} />}
+      <CardSlice isFirst={opensCard} isLast={closesCard} style={closesCard && styles.last}>
         <RecordRow record={record} today={today} />
-      </View>
+      </CardSlice>
     </View>
   )
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.l, paddingBottom: space.s },
-  card: { backgroundColor: colors.card },
-  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, marginBottom: space.l },
-}))
+  last: { marginBottom: space.l },
+})
