@@ -30,6 +30,8 @@ export default defineConfig(
     rules: {
       // A schema and its type share a name.
       '@typescript-eslint/no-redeclare': 'off',
+      // Playwright reads a fixture's needs from this pattern, even where it has none.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
   },

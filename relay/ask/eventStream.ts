@@ -1,5 +1,5 @@
-import type { OutgoingHttpHeaders, ServerResponse } from 'node:http'
 import type { AskEvent } from '@va/contract/events'
+import type { OutgoingHttpHeaders, ServerResponse } from 'node:http'
 import { askLimits } from './askLimits'
 
 export type EventStream = {

@@ -1,5 +1,5 @@
-import type { Coverage } from '@va/contract/screen'
 import type { ForecastDay } from '@va/contract/kit/weather'
+import type { Coverage } from '@va/contract/screen'
 import type { Forecast, PlaceForecast } from './ports'
 import { describeFailure } from './serviceFailure'
 import type { Outcome } from './toolDefinitions'

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
-import { expectAccessible } from './support/expectAccessible'
 import { doubleClick } from './support/doubleClick'
+import { expectAccessible } from './support/expectAccessible'
 import { expect, test } from './support/test'
 
 /** The names of the browser's stored files that hold this text. */

@@ -1,8 +1,8 @@
 import { largestAmount, toAmount, type Amount } from '@va/contract/money'
 import { isNonZero } from './cells/readFigure'
+import type { Conventions } from './conventions/decideConventions'
 import { currencyOf } from './conventions/decideCurrency'
 import { readAmount } from './conventions/decideDecimalMark'
-import type { Conventions } from './conventions/decideConventions'
 import type { Entry } from './readEntries'
 import type { SkipReason } from './skipReasons'
 

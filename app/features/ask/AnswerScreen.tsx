@@ -12,13 +12,13 @@ import { Button } from '../../ui/Button'
 import { EmptyState } from '../../ui/EmptyState'
 import { AboveKeyboard } from '../../ui/keyboard'
 import { Page, PageScroll } from '../../ui/Page'
+import { Unreadable } from '../../ui/Unreadable'
 import { Announcer } from './answer/Announcer'
 import { StepBar } from './answer/StepBar'
 import { TurnList, type TurnListHandle } from './answer/TurnList'
 import { useThread } from './answer/useThread'
 import { addOffer } from './bar/addOffer'
 import { AskBar } from './bar/AskBar'
-import { Unreadable } from '../../ui/Unreadable'
 
 export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): ReactElement {
   const { threadId } = route.params

@@ -5,9 +5,9 @@ import { usePorts, useStores } from '../../context'
 import type { ScreenProps } from '../../routes'
 import { EmptyState } from '../../ui/EmptyState'
 import { Page, PageScroll } from '../../ui/Page'
+import { Unreadable } from '../../ui/Unreadable'
 import { EditorForm } from './editor/EditorForm'
 import { startEditing } from './editor/startEditing'
-import { Unreadable } from '../../ui/Unreadable'
 
 export function RecordEditorScreen({ route, navigation }: ScreenProps<'RecordEditor'>): ReactElement {
   const { records } = useStores()

@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native'
 import { useStores } from '../../context'
 import { recordsBehind } from '../../data/fill/recordsBehind'
 import { useStored } from '../../data/useStored'
+import { useToday } from '../../host/useToday'
 import type { ScreenProps } from '../../routes'
 import { Card } from '../../ui/Card'
 import { EmptyState } from '../../ui/EmptyState'
 import { Page, PageScroll } from '../../ui/Page'
 import { space } from '../../ui/theme'
+import { Unreadable } from '../../ui/Unreadable'
 import { RecordList } from './list/RecordList'
 import { Totals } from './list/Totals'
-import { Unreadable } from '../../ui/Unreadable'
-import { useToday } from '../../host/useToday'
 
 export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsBehind'>): ReactElement {
   const { title, query, labels } = route.params

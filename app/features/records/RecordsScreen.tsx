@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStores } from '../../context'
 import type { RecordFilter } from '../../data/records/recordFilter'
+import { useToday } from '../../host/useToday'
 import { useNavigator } from '../../routes'
 import { IconButton } from '../../ui/Button'
 import { Page } from '../../ui/Page'
@@ -18,7 +19,6 @@ import { NoRecords } from './list/NoRecords'
 import { RecordList } from './list/RecordList'
 import { SearchTotals } from './list/SearchTotals'
 import { monthOf } from './months'
-import { useToday } from '../../host/useToday'
 
 const tabs = (Object.keys(kinds) as RecordKind[]).map((value) => ({ value, label: kinds[value].tab }))
 

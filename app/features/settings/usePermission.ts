@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query'
 import { useFocusEffect } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
 import { useCallback } from 'react'
 import { AppState } from 'react-native'
 import { usePorts } from '../../context'

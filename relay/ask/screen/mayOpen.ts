@@ -1,9 +1,9 @@
-import { isFields, mapItems, omit } from '@va/contract/json'
-import { unescape } from 'node:querystring'
 import type { AskRequest, EarlierTurn } from '@va/contract/ask'
+import { isFields, mapItems, omit } from '@va/contract/json'
 import { parseLink } from '@va/contract/link'
 import { parseScreen } from '@va/contract/screen'
 import type { Working } from '@va/contract/working'
+import { unescape } from 'node:querystring'
 import { holdsDeviceValues } from '../holdsDeviceValues'
 
 /**

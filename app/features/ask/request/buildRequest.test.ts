@@ -3,9 +3,9 @@ import { toAmount } from '@va/contract/money'
 import { expect, test } from 'vitest'
 import { component, openAsking, start } from '../../../../test/support/openAsking'
 import { fillComponent } from '../../../data/fill/fillComponent'
+import { deleteRecords } from '../../../data/records/bulkRecords'
 import { fromElsewhere } from '../../../data/threads/reads'
 import { askedAgain } from './question'
-import { deleteRecords } from '../../../data/records/bulkRecords'
 
 type Asking = Awaited<ReturnType<typeof openAsking>>
 
