@@ -7,7 +7,7 @@ const notOnHermes = 'Hermes does not have it.'
 const notText = 'JSXElement[openingElement.name.name!=Text]'
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'test-results']),
   expo,
   { files: ['**/*.{ts,tsx}'], rules: Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)) },
   {
