@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test'
+import { availableParallelism } from 'node:os'
 import { chromium } from './test/support/chromium'
 
 export default defineConfig({
@@ -6,7 +7,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
