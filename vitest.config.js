@@ -5,6 +5,9 @@ export default defineConfig({
   envDir: false,
   test: {
     include: ['{app,bench,contract,dev,relay,test}/**/*.test.ts'],
+    // No test mocks a module, and loading them all again for each file would take most of the time.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

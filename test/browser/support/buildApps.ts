@@ -4,7 +4,7 @@ import { webRoots } from './webRoots'
 
 const commands = {
   app: ['run', 'build', '--workspace', 'app', '--', '--uncompressed'],
-  dev: ['exec', '--workspace', 'dev', '--', 'expo', 'export', '--platform', 'web'],
+  dev: ['exec', '--workspace', 'dev', '--', 'expo', 'export', '--platform', 'web', '--no-minify'],
 }
 
 /** The dev build has PostHog and map tiles on the page's own origin, where a test that wants them routes them. */
