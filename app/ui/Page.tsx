@@ -61,7 +61,7 @@ export const layout = StyleSheet.create({
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   header: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.m },
-  compact: { minHeight: 52, paddingVertical: space.xs, paddingHorizontal: space.xs },
+  compact: { minHeight: 60, paddingVertical: space.s, paddingHorizontal: space.xs },
   title: { flex: 1 },
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.s },
 }))
