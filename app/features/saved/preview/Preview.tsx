@@ -1,5 +1,5 @@
 import type { ComponentType } from '@va/contract/kit'
-import { isPhotoKey } from '@va/contract/photos'
+import { isPhotoKey, type PhotoKey } from '@va/contract/photos'
 import { componentToText, type KitComponent } from '@va/contract/screen'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import type { ReactElement } from 'react'
@@ -21,8 +21,14 @@ import { WordsPreview } from './WordsPreview'
 
 /** These say least about what a screen looks like, the last of them least of all. */
 const plainTypes: ComponentType[] = ['table', 'card', 'list', 'text', 'button']
-const plainness = ({ type, coverage }: KitComponent): number =>
-  coverage?.gap ? plainTypes.length : plainTypes.indexOf(type)
+
+const photoOf = ({ props }: KitComponent): PhotoKey | undefined =>
+  'image' in props && props.image && isPhotoKey(props.image) ? props.image : undefined
+
+function plainness(component: KitComponent): number {
+  if (component.coverage?.gap) return plainTypes.length
+  return photoOf(component) ? -1 : plainTypes.indexOf(component.type)
+}
 
 /** A hint of a screen's most telling component. */
 export function Preview({ saved }: { saved: SavedSummary }): ReactElement {
@@ -39,6 +45,8 @@ function linesOf(component: KitComponent): string[] {
   const { type, props } = component
   if (type === 'recipe') return props.ingredients
   if (type === 'list') return props.items
+  if (type === 'table') return props.rows.map(([first = '']) => first)
+  if (type === 'comparison') return props.left.rows.map(({ key }) => key)
   return type === 'agenda' ? props.items.map(({ title }) => title) : componentToText(component).split('\n', 3)
 }
 
@@ -46,10 +54,10 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedSum
   const styles = useStyles()
   const unit = useTemperatureUnit()
   const { type, props } = component
+  const photo = photoOf(component)
   const symbol = <Icon of={glyphOf(type, StickyNote)} tone="accent" size={22} />
 
-  if ('image' in props && props.image && isPhotoKey(props.image))
-    return <Image source={photoFiles[props.image]} style={styles.photo} />
+  if (photo) return <Image source={photoFiles[photo]} style={styles.photo} />
   if (type === 'chart' && props.series.length > 0) return <ChartPreview {...props} />
   if (type === 'map') return <MapPreview {...props} />
   if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />
