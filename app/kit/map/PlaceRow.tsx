@@ -20,6 +20,7 @@ export function PlaceRow({ pin, index, isSelected, host, onSelect }: Props): Rea
         title={name}
         label={`${index + 1}. ${name}`}
         aria-pressed={isSelected}
+        accessibilityState={{ selected: isSelected }}
         leading={<NumberBadge number={index + 1} active={isSelected} />}
         style={[styles.row, directionOf(name)]}
         onPress={() => onSelect(index)}

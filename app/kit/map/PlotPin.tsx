@@ -13,6 +13,7 @@ export function PlotPin({ index, label, at: [left, top], isSelected, onSelect }:
     <Press
       label={`Pin ${index + 1}, ${label}`}
       aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       // The rows below do the same from a keyboard.
       tabIndex={-1}
       style={[styles.target, { left, top }, isSelected && styles.inFront]}
