@@ -108,7 +108,7 @@ RecipeView.toText = ({ id, props, host }: Shown<'recipe'>): string => {
 const styles = StyleSheet.create({
   content: { padding: space.l, gap: space.m },
   // The stepper beside it stretches only once it has a line to itself.
-  greedy: { flexGrow: 1000 },
+  greedy: { flexGrow: 1000, flexShrink: 1 },
   section: {
     flexDirection: 'row',
     flexWrap: 'wrap',
