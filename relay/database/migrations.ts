@@ -36,9 +36,9 @@ export const migrations: Record<string, string> = {
     create unlogged table ask_usage (
       user_id uuid primary key references users on delete cascade,
       minute_count integer not null default 0,
-      minute_ends timestamptz not null default now(),
+      minute_ends timestamptz not null default '-infinity',
       day_count integer not null default 0,
-      day_ends timestamptz not null default now(),
+      day_ends timestamptz not null default '-infinity',
       leases timestamptz[] not null default '{}'
     );`,
 }
