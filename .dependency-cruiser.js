@@ -9,7 +9,7 @@ const only = (name, from, ...allowed) => ({
 })
 const never = (name, from, to) => ({ name, severity: 'error', from, to })
 
-const belowFeatures = ['contract/', 'app/(ui|kit|data|assets)/', 'app/(context|routes|ports)\\.ts']
+const belowFeatures = ['contract/', 'app/(ui|kit|format|data|assets)/', 'app/ports\\.ts']
 const deviceLibraries =
   'node_modules/(expo-(?!status-bar)|@op-engineering|react-native-maps|leaflet|posthog|@react-native-community/datetimepicker)'
 
@@ -21,9 +21,10 @@ export default {
     never('no-node-in-the-app', { path: '^(app|contract)/.*\\.tsx?$' }, { dependencyTypes: ['core'] }),
 
     only('app-keeps-to-its-side', 'app/', 'contract/'),
-    only('ui-stands-alone', 'app/ui/'),
-    only('kit-needs-no-stores', 'app/kit/', 'contract/', 'app/(ui|assets)/', 'app/ports\\.ts'),
-    only('data-and-device-know-only-ports', 'app/data/|app/device/', 'contract/', 'app/ports\\.ts'),
+    only('format-is-pure', 'app/format/', 'contract/'),
+    only('ui-stands-alone', 'app/ui/', 'app/format/'),
+    only('kit-needs-no-stores', 'app/kit/', 'contract/', 'app/(ui|format|assets)/', 'app/ports\\.ts'),
+    only('data-and-device-know-only-ports', 'app/data/|app/device/', 'contract/', 'app/format/', 'app/ports\\.ts'),
     only('host-knows-no-feature', 'app/host/', ...belowFeatures),
     only('features-are-independent', 'app/features/[^/]+/', 'app/host/', ...belowFeatures),
     never(

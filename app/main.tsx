@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo'
-import { App } from './App'
 import { phonePorts } from './device/phonePorts'
+import { App } from './shell/App'
 
 const ports = phonePorts(process.env.EXPO_PUBLIC_RELAY_URL)
 

@@ -1,6 +1,6 @@
 import './device/browser/withoutEval'
 import { registerRootComponent } from 'expo'
-import { App } from './App'
+import { App } from './shell/App'
 import { browserPorts } from './device/browserPorts'
 import { prepareOfflineStart } from './device/browser/prepareOfflineStart'
 

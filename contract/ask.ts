@@ -1,7 +1,7 @@
 import { type } from 'arktype'
 import { Day, isDay } from './day'
 import { limits } from './limits'
-import { textUpTo } from './textUpTo'
+import { textUpTo } from './text'
 
 export const RecordKind = type("'spending' | 'plan' | 'note'")
 export type RecordKind = typeof RecordKind.infer

@@ -1,9 +1,11 @@
 import { type } from 'arktype'
 import { addDays } from 'date-fns/addDays'
 import { endOfMonth } from 'date-fns/endOfMonth'
+import { format } from 'date-fns/format'
 import { isExists } from 'date-fns/isExists'
 import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
+import { limits } from './limits'
 
 /** A local calendar day, `YYYY-MM-DD`. It never passes through UTC. */
 export type Day = string
@@ -28,3 +30,9 @@ export const monthRange = (month: string): DayRange => ({
   from: `${month}-01`,
   to: dayOf(endOfMonth(startOf(`${month}-01`))),
 })
+
+/** A day in English, by a date-fns pattern. */
+export const formatDay = (day: Day, pattern = 'd MMM y'): string => format(startOf(day), pattern)
+
+/** The days whose events go with a question. */
+export const calendarWindow = (from: Day): DayRange => ({ from, to: shiftDay(from, limits.calendarDaysAhead) })

@@ -1,5 +1,5 @@
 import jsep from 'jsep'
-import { round, withoutNoise } from './round'
+import { round, withoutNoise } from './numbers'
 
 /** Gives NaN where there is no answer: a division by zero, the root of a negative, a missing value. */
 export type Formula = (values: ReadonlyMap<string, number>) => number

@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo'
 import Constants from 'expo-constants'
-import { App } from '../app/App'
 import { phonePorts } from '../app/device/phonePorts'
 import type { Ports } from '../app/ports'
+import { App } from '../app/shell/App'
 
 /** The development relay runs on the computer that serves this bundle. */
 const besideMetro = `http://${Constants.expoConfig?.hostUri?.replace(/:\d+$/, '')}:3000`

@@ -1,12 +1,12 @@
-import type { ScreenSpec } from '@va/contract/screen'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import Copy from 'lucide-react-native/icons/copy'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactElement } from 'react'
-import { usePorts, useTemperatureUnit } from '../context'
 import type { ViewState } from '../kit/host'
 import { screenToText } from '../kit/screenToText'
 import { IconButton } from '../ui/Button'
 import { toast } from '../ui/toast'
+import { usePorts, useTemperatureUnit } from './context'
 
 export function ShareButtons({ screen, viewState }: { screen: ScreenSpec; viewState: ViewState }): ReactElement {
   const { copyText, shareText, region, now } = usePorts()

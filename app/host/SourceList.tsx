@@ -3,10 +3,10 @@ import type { Source } from '@va/contract/working'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { usePorts } from '../context'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { space } from '../ui/theme'
+import { usePorts } from './context'
 import { openLink } from './openLink'
 
 export function SourceList({ sources }: { sources: Source[] }): ReactElement {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
-import { usePorts, useStores } from '../context'
 import { toast } from '../ui/toast'
+import { usePorts, useStores } from './context'
 
 const keptAfterEndMs = 60 * 60 * 1000
 

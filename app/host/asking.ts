@@ -1,8 +1,8 @@
-import type { ScreenSpec } from '@va/contract/screen'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import { createContext } from 'react'
-import { useProvided } from '../context'
 import type { Offer } from '../data/threads/openDrafts'
 import type { Reads } from '../data/threads/reads'
+import { useProvided } from './context'
 
 /** The screen that a button is on, and what the model could read when it wrote it. */
 export type AskedFrom = { screen?: ScreenSpec; reads?: Reads }

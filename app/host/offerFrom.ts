@@ -1,4 +1,4 @@
-import type { ScreenSpec } from '@va/contract/screen'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import { deviceSourceOf } from '../data/fill/fillComponent'
 import type { Offer } from '../data/threads/openDrafts'
 import type { Reads } from '../data/threads/reads'

@@ -1,4 +1,4 @@
-import type { KitComponent, ScreenSpec } from '@va/contract/screen'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import { isCalendarConnected } from '../data/calendar/connectCalendar'
 import { fillComponent, type FillSources } from '../data/fill/fillComponent'
 

@@ -1,4 +1,4 @@
-import type { TimerStore } from '../data/timers'
+import type { TimerStore } from '../data/screens/timers'
 import type { Host } from '../kit/host'
 import { toast } from '../ui/toast'
 

@@ -1,14 +1,13 @@
-import type { ScreenSpec } from '@va/contract/screen'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import { useEffect, useLayoutEffect, useMemo, useRef } from 'react'
 import { AppState } from 'react-native'
-import { useIsOnline, usePorts, useStores, useTemperatureUnit } from '../context'
 import { connectCalendar } from '../data/calendar/connectCalendar'
 import type { Host, ViewState } from '../kit/host'
-import { useNavigator } from '../routes'
-import { storageFailure } from '../ui/storageFailure'
-import { toast } from '../ui/toast'
+import { storageFailure, toast } from '../ui/toast'
+import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
 import { openLink } from './openLink'
 import { fillWaitingAgendas, fillWithCategory } from './refill'
+import { useNavigator } from './routes'
 import { screenTimers } from './screenTimers'
 
 export type Hosting = {

@@ -1,7 +1,7 @@
 import { dayOf, type Day } from '@va/contract/day'
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
-import { usePorts } from '../context'
+import { usePorts } from './context'
 
 const checkEveryMs = 30_000
 

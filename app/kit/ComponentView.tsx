@@ -1,10 +1,10 @@
 import type { ComponentType } from '@va/contract/kit'
-import type { KitComponent } from '@va/contract/screen'
+import type { KitComponent } from '@va/contract/screen/spec'
 import { createElement, memo, useState, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
+import { views } from '.'
 import { Appear } from '../ui/Appear'
 import { Notice } from '../ui/Notice'
-import { views } from '.'
 import type { Host, ViewProps } from './host'
 
 type Props<T extends ComponentType> = { component: KitComponent<T>; host: Host; isNew: boolean; isFirst: boolean }

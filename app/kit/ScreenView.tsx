@@ -1,4 +1,4 @@
-import type { ScreenSpec } from '@va/contract/screen'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../ui/Text'

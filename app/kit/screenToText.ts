@@ -1,9 +1,9 @@
-import { joinLines } from '@va/contract/joinLines'
 import { definitionOf, type ComponentType } from '@va/contract/kit'
-import type { KitComponent, ScreenSpec } from '@va/contract/screen'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import { joinLines } from '@va/contract/text'
 import { views } from '.'
 import type { Shown } from './host'
-import { describeOrigin } from './parts/describeOrigin'
+import { describeOrigin } from './results/describeOrigin'
 
 function seenText<T extends ComponentType>(
   { type, id, props, origin, coverage }: KitComponent<T>,

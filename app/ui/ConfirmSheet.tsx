@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { Button } from './Button'
 import { Notice } from './Notice'
 import { Sheet } from './Sheet'
-import { storageFailure } from './storageFailure'
 import { Text } from './Text'
+import { storageFailure } from './toast'
 
 type Props = {
   title: string

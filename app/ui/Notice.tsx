@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info'
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { announce } from './announce'
+import { Button } from './Button'
 import { Icon, type Glyph } from './Icon'
 import { Text } from './Text'
 import { radius, space, themedStyles } from './theme'
@@ -26,6 +27,14 @@ export function Notice({ text, tone = 'muted', icon, children }: Props): ReactEl
       </View>
       {children}
     </View>
+  )
+}
+
+export function Unreadable({ what, onRetry }: { what: string; onRetry: () => void }): ReactElement {
+  return (
+    <Notice tone="danger" text={`Couldn't read ${what}. Nothing has been changed.`}>
+      <Button small kind="tinted" label="Try again" onPress={onRetry} />
+    </Notice>
   )
 }
 

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from './Appear'
 import { IconButton } from './Button'
 import { AboveKeyboard } from './keyboard'
+import { useIsWide } from './layout'
 import { Text } from './Text'
 import { floating, radius, space, themedStyles } from './theme'
-import { useIsWide } from './useIsWide'
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void }>
 

@@ -10,6 +10,10 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 import { floating, radius, space, themedStyles } from './theme'
 
+/** Words a failed write, such as `storageFailure('save this screen')`. A full disk is the cause that a user can mend. */
+export const storageFailure = (action: string): string =>
+  `Couldn't ${action}. Free some space on this device and try again.`
+
 type Action = { label: string; onPress: () => void }
 type Details = { isFailure?: boolean; action?: Action }
 
@@ -68,6 +72,13 @@ export function ToastHost(): ReactElement {
       bottomOffset={insets.bottom + clearance}
     />
   )
+}
+
+/** Says what was done, with Undo. Only memory may hold what it puts back, so a failure offers another try. */
+export function offerUndo(text: string, undo: () => Promise<unknown>): void {
+  const onPress = (): void =>
+    void undo().catch(() => toast.failed(storageFailure('undo that'), { label: 'Try again', onPress }))
+  toast.done(text, { label: 'Undo', onPress })
 }
 
 const useStyles = themedStyles((colors) => ({

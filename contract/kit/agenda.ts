@@ -1,10 +1,10 @@
 import { type } from 'arktype'
 import { isDay, shiftDay, type Day } from '../day'
-import { joinLines } from '../joinLines'
 import { omit } from '../json'
+import { isInOrder, periodOf, shortenPeriod } from '../query/period'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, unlessEmpty, validItems } from './fields'
-import { isInOrder, periodOf, shortenPeriod } from './period'
 
 const timeOfDay = /^(T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)?)?$/
 

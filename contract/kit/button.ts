@@ -1,8 +1,8 @@
 import { type } from 'arktype'
-import { countCharacters } from '../characters'
 import { isFields, type Fields } from '../json'
 import { limits } from '../limits'
 import { parseLink } from '../link'
+import { countCharacters } from '../text'
 import { defineComponent } from './defineComponent'
 import { Words } from './fields'
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
-import { componentToText, parseComponent } from '../screen'
-import { expandComponent } from '../shorthand'
-import { formatResult } from './formatValue'
+import { formatResult } from '../numbers'
+import { expandComponent } from '../screen/shorthand'
+import { componentToText, parseComponent } from '../screen/spec'
 
 const read = (calculator, ...out) => parseComponent({ id: 'c1', ...expandComponent({ calculator, out }) })?.component
 const bill = ['b', 'Bill', 90, 'EUR']

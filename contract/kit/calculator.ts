@@ -1,10 +1,10 @@
 import { type } from 'arktype'
 import { parseFormula } from '../formula'
-import { joinLines } from '../joinLines'
 import { isFields, mapItems } from '../json'
+import { formatValue, formatResult } from '../numbers'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, Figure, nameTuples, Words } from './fields'
-import { formatValue, formatResult } from './formatValue'
 
 const Name = type('string <= 40').narrow((name) => /^[\p{L}_][\p{L}\d_]*$/u.test(name))
 const named = { '+': 'delete', name: Name, label: Words, 'unit?': 'string <= 40' } as const

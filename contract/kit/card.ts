@@ -1,8 +1,8 @@
 import { type } from 'arktype'
-import { joinLines } from '../joinLines'
+import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, Words } from './fields'
-import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
 
 export const card = defineComponent({
   description: 'One verdict or figure. Optional: value (short, shown large), body, image.',

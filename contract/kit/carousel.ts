@@ -1,6 +1,6 @@
 import { type } from 'arktype'
-import { joinLines } from '../joinLines'
 import { isFields, mapItems } from '../json'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { nameTuples, validItems, Words } from './fields'
 

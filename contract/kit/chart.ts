@@ -1,10 +1,10 @@
 import { type } from 'arktype'
-import { joinLines } from '../joinLines'
 import { limits } from '../limits'
+import { formatValue } from '../numbers'
+import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, Figure, nameTuples, unlessEmpty } from './fields'
-import { formatValue } from './formatValue'
-import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
 
 const Point = type({ '+': 'delete', label: Cell, value: Figure })
 

@@ -1,7 +1,7 @@
 import { type } from 'arktype'
-import { joinLines } from '../joinLines'
 import type { Fields } from '../json'
 import { limits } from '../limits'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, Words } from './fields'
 

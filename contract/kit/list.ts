@@ -1,9 +1,9 @@
 import { type } from 'arktype'
-import { joinLines } from '../joinLines'
 import { omit } from '../json'
+import { isInOrder, periodOf, periodProps, shortenPeriod } from '../query/period'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, unlessEmpty, validItems, Words } from './fields'
-import { isInOrder, periodOf, periodProps, shortenPeriod } from './period'
 
 /** Which of the user's plans or notes a list shows. The device runs it over all records. */
 const RecordsQuery = type({ '+': 'delete', kind: "'plan' | 'note'", ...periodProps, 'match?': 'string <= 500' }).narrow(

@@ -1,6 +1,6 @@
 import { type } from 'arktype'
-import { joinLines } from '../joinLines'
 import { limits } from '../limits'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, Words } from './fields'
 

@@ -1,9 +1,9 @@
 import { type } from 'arktype'
-import { joinLines } from '../joinLines'
 import { limits } from '../limits'
+import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, unlessEmpty, validItems } from './fields'
-import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from './spendingQuery'
 
 const Row = type('(string | number | null)[] > 0').pipe((cells) => cells.map((cell) => String(cell ?? '')))
 

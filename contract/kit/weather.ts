@@ -1,9 +1,9 @@
 import { type } from 'arktype'
 import { Day } from '../day'
-import { joinLines } from '../joinLines'
+import { isInOrder, periodOf, periodProps, shortenPeriod } from '../query/period'
+import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { nameTuples, unlessEmpty, validItems, Words } from './fields'
-import { isInOrder, periodOf, periodProps, shortenPeriod } from './period'
 
 const Celsius = type('-273 <= number <= 1000')
 

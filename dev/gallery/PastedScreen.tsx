@@ -1,5 +1,5 @@
 import { parseJson } from '@va/contract/json'
-import { parseScreen, type ScreenSpec } from '@va/contract/screen'
+import { parseScreen, type ScreenSpec } from '@va/contract/screen/spec'
 import { useRef, useState, type ReactElement } from 'react'
 import type { Host } from '../../app/kit/host'
 import { ScreenView } from '../../app/kit/ScreenView'

@@ -1,5 +1,5 @@
 import { definitionOf, type ComponentType } from '@va/contract/kit'
-import { parseComponent, type ScreenSpec } from '@va/contract/screen'
+import { parseComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import { samples } from './samples'
 
 export type GalleryScreen = { name: string; screen: ScreenSpec }

@@ -1,4 +1,4 @@
-import { unfilled, type KitComponent } from '@va/contract/screen'
+import { unfilled, type KitComponent } from '@va/contract/screen/spec'
 import { isDeepStrictEqual } from 'node:util'
 
 /** The component shows the user's records or events, whether or not the client marked it so. */

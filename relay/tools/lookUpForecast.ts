@@ -1,5 +1,5 @@
 import type { ForecastDay } from '@va/contract/kit/weather'
-import type { Coverage } from '@va/contract/screen'
+import type { Coverage } from '@va/contract/screen/spec'
 import type { Forecast, PlaceForecast } from './ports'
 import { describeFailure } from './serviceFailure'
 import type { Outcome } from './toolDefinitions'

@@ -1,4 +1,4 @@
-import { truncate } from '@va/contract/characters'
+import { truncate } from '@va/contract/text'
 import { jsonInTag } from './jsonInTag'
 import type { Search, SearchResult } from './ports'
 import { describeFailure } from './serviceFailure'

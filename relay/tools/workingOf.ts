@@ -1,4 +1,4 @@
-import { joinLines } from '@va/contract/joinLines'
+import { joinLines } from '@va/contract/text'
 import type { Working } from '@va/contract/working'
 import type { Outcome } from './toolDefinitions'
 import { uniqueByUrl } from './uniqueByUrl'

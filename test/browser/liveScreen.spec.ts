@@ -1,5 +1,5 @@
 import { componentTypes, definitionOf } from '@va/contract/kit'
-import { shortenComponent } from '@va/contract/shorthand'
+import { shortenComponent } from '@va/contract/screen/shorthand'
 import { gate } from '../support/fakeProvider'
 import { expect, test } from './support/test'
 

@@ -1,5 +1,5 @@
 import type { ComponentType } from '@va/contract/kit'
-import { parseComponent, type KitComponent } from '@va/contract/screen'
+import { parseComponent, type KitComponent } from '@va/contract/screen/spec'
 import fc from 'fast-check'
 import { galleryScreens } from '../../dev/gallery/galleryScreens'
 

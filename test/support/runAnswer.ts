@@ -1,5 +1,5 @@
 import type { AskEvent } from '@va/contract/events'
-import type { KitComponent } from '@va/contract/screen'
+import type { KitComponent } from '@va/contract/screen/spec'
 import { answer } from '../../relay/ask/answer'
 import type { AnswerPorts } from '../../relay/ask/converse'
 import { plainRequest } from './plainRequest'

@@ -1,6 +1,6 @@
-import { batchesOf } from '@va/contract/batchesOf'
+import { batchesOf } from '@va/contract/lists'
 import { eq } from 'drizzle-orm'
-import type { Db } from '../database'
+import type { Db } from '../db/database'
 import { savedScreens, type SavedScreen } from '../saved/savedScreens'
 
 /** A turn has one saved copy, and the one saved later stays. Gives how many were stored. */

@@ -1,10 +1,10 @@
-import { batchesOf } from '@va/contract/batchesOf'
+import { batchesOf } from '@va/contract/lists'
 import { eq, sql } from 'drizzle-orm'
-import type { Db } from '../database'
+import { fold } from '../../format/words'
+import type { Db } from '../db/database'
 import { indexTurn } from '../threads/indexTurn'
 import { threads, turns } from '../threads/tables'
 import { atRest, isInFlight, type Turn } from '../threads/turn'
-import { fold } from '../words'
 import type { BackupItems } from './backupItems'
 
 const batch = 50

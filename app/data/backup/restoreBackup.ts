@@ -1,5 +1,5 @@
-import type { Db } from '../database'
-import type { Stores } from '../openStores'
+import type { Stores } from '../account/openStores'
+import type { Db } from '../db/database'
 import { putRecords } from '../records/bulkRecords'
 import { savedScreens } from '../saved/savedScreens'
 import { photosOfTurns } from '../threads/photosOfTurns'

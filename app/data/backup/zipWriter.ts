@@ -1,7 +1,6 @@
 import CRC32 from 'crc-32'
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
-import { joinBytes } from '../joinBytes'
-import { RefusedFile } from '../RefusedFile'
+import { joinBytes, RefusedFile } from '../files/files'
 import { backupFormat, backupLimits, manifestName, type Manifest } from './backupFormat'
 
 type ZipWriter = {

@@ -1,5 +1,5 @@
 import type { Ports } from '../../ports'
-import type { Stores } from '../openStores'
+import type { Stores } from '../account/openStores'
 
 export type CalendarSources = { stores: Pick<Stores, 'settings'>; ports: Pick<Ports, 'calendar' | 'now'> }
 

@@ -1,6 +1,6 @@
-import { truncate } from '@va/contract/characters'
 import { dayOf, shiftDay, startOf, type Day, type DayRange } from '@va/contract/day'
 import type { AgendaItem } from '@va/contract/kit/agenda'
+import { truncate } from '@va/contract/text'
 import { formatISO } from 'date-fns/formatISO'
 import type { Calendar, DeviceEvent } from '../../ports'
 

@@ -1,7 +1,7 @@
 import type { Day } from '@va/contract/day'
-import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
 import { limits } from '@va/contract/limits'
 import { toAmount } from '@va/contract/money'
+import type { SpendingQuery } from '@va/contract/query/query'
 import type { SpendingGroup } from '../records/sumSpending'
 import { periodsIn, spanOf, type TimeUnit } from './periods'
 

@@ -1,8 +1,7 @@
-import { calendarWindow } from '@va/contract/calendarWindow'
-import { dayOf } from '@va/contract/day'
-import type { Period } from '@va/contract/kit/period'
+import { calendarWindow, dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
-import type { KitComponent } from '@va/contract/screen'
+import type { Period } from '@va/contract/query/period'
+import type { KitComponent } from '@va/contract/screen/spec'
 import { isCalendarConnected, type CalendarSources } from '../calendar/connectCalendar'
 import { eventsIn } from '../calendar/eventsIn'
 

@@ -1,4 +1,4 @@
-import { parseScreen } from '@va/contract/screen'
+import { parseScreen } from '@va/contract/screen/spec'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'

@@ -1,4 +1,4 @@
-import type { KitComponent, ScreenSpec } from '@va/contract/screen'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import { fillComponent, type FillSources } from './fillComponent'
 
 /** The components that the model named, without those that filling added for further currencies. */

@@ -1,5 +1,5 @@
 import type { DayRange } from '@va/contract/day'
-import type { Period } from '@va/contract/kit/period'
+import type { Period } from '@va/contract/query/period'
 import { utcDay, utcMonday, utcMonth } from 'd3-time'
 
 export type TimeUnit = 'day' | 'week' | 'month'

@@ -1,6 +1,6 @@
 import type { Day } from '@va/contract/day'
-import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
-import type { Db } from '../database'
+import type { SpendingQuery } from '@va/contract/query/query'
+import type { Db } from '../db/database'
 import type { RecordFilter } from '../records/recordFilter'
 import { selectSpending } from './selectSpending'
 

@@ -1,4 +1,4 @@
-import { wordsOf } from '../words'
+import { wordsOf } from '../../format/words'
 
 // The patterns read folded words with one space around each: no case, accents, apostrophes or punctuation.
 const few = (most: number): string => `(?:\\S+ ){0,${most}}`

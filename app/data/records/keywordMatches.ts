@@ -1,6 +1,6 @@
 import { inArray, sql } from 'drizzle-orm'
-import type { Db } from '../database'
-import { isUnspaced, wordsOf } from '../words'
+import { isUnspaced, wordsOf } from '../../format/words'
+import type { Db } from '../db/database'
 import { formsOf } from './searchIndex'
 import { stopCharacters, stopWords } from './stopWords'
 import { records, toUserRecord } from './tables'

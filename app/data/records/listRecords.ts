@@ -1,6 +1,6 @@
 import { shiftDay, type Day } from '@va/contract/day'
 import { sql } from 'drizzle-orm'
-import type { Db } from '../database'
+import type { Db } from '../db/database'
 import { matching, type RecordFilter } from './recordFilter'
 import { records, toUserRecord } from './tables'
 import type { UserRecord } from './userRecord'

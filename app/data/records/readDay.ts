@@ -1,5 +1,5 @@
 import { isDay, type Day } from '@va/contract/day'
-import { fold } from '../words'
+import { fold } from '../../format/words'
 
 /** What a written date means to those who put the day first, and the month first. The two agree if it is plain. */
 export type DayReadings = { dayFirst?: Day; monthFirst?: Day }

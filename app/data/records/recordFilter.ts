@@ -1,9 +1,9 @@
 import type { RecordKind } from '@va/contract/ask'
-import { alternativesOf, type SpendingQuery } from '@va/contract/kit/spendingQuery'
 import { parseAmount } from '@va/contract/money'
+import { alternativesOf, type SpendingQuery } from '@va/contract/query/query'
 import { sql, type SQL } from 'drizzle-orm'
-import type { Db } from '../database'
-import { wordsOf } from '../words'
+import { wordsOf } from '../../format/words'
+import type { Db } from '../db/database'
 import { categoryKey } from './categoryKey'
 import { formsAndCompoundsOf, startingWith } from './searchIndex'
 

@@ -1,7 +1,7 @@
 import { dayOf } from '@va/contract/day'
 import { desc, eq, isNotNull } from 'drizzle-orm'
 import type { Ports } from '../../ports'
-import type { Database } from '../database'
+import type { Database } from '../db/database'
 import { browseRecords, countRecords, listRecords, type Slice } from './listRecords'
 import { pickContext, type ContextQuestion, type PickedContext } from './pickContext'
 import type { RecordFilter } from './recordFilter'

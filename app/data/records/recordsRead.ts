@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import type { Db } from '../database'
+import type { Db } from '../db/database'
 import { countSpending } from './spendingTotals'
 
 /** There were `count` records of some kinds, up to a `seq`. If there are fewer now, one of them was deleted. */

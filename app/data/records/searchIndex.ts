@@ -1,4 +1,4 @@
-import { isUnspaced, spaced, wordsOf } from '../words'
+import { isUnspaced, spaced, wordsOf } from '../../format/words'
 
 /** What the search index holds of a text. Scripts without spaces go in a character at a time. */
 export const indexedWords = (text: string): string => spaced(wordsOf(text).join(' '))

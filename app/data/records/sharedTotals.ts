@@ -2,7 +2,7 @@ import type { SharedTotal } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import { plainAmount, type Amount } from '@va/contract/money'
 import { sql, type SQL } from 'drizzle-orm'
-import type { Db } from '../database'
+import type { Db } from '../db/database'
 import { spellingOf } from './spendingTotals'
 
 type Row = [month: string | null, category: string | null, currency: string, amount: Amount, count: number]

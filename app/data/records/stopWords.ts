@@ -1,4 +1,4 @@
-import { wordsOf } from '../words'
+import { wordsOf } from '../../format/words'
 
 const lists = {
   en: `a about above after again all also am an and any anything are as at be because been before being best between both

@@ -1,7 +1,7 @@
 import type { Day } from '@va/contract/day'
 import { toAmount, type Amount } from '@va/contract/money'
 import { sql, type SQL } from 'drizzle-orm'
-import type { Db } from '../database'
+import type { Db } from '../db/database'
 import { groupKeys, matching, type Grouping, type RecordFilter } from './recordFilter'
 import { spellingOf, type CurrencyTotal } from './spendingTotals'
 

@@ -2,7 +2,7 @@ import { RecordKind } from '@va/contract/ask'
 import { Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { largestAmount, parseCurrency, toAmount } from '@va/contract/money'
-import { textUpTo } from '@va/contract/textUpTo'
+import { textUpTo } from '@va/contract/text'
 import { type } from 'arktype'
 
 const Title = textUpTo(limits.recordTitleCharacters).narrow(

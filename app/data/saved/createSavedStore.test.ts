@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { galleryScreens } from '../../../dev/gallery/galleryScreens'
 import { memoryStorage } from '../../../test/support/memoryStorage'
-import { openDatabase } from '../database'
-import { openTimers } from '../timers'
+import { openDatabase } from '../db/database'
+import { openTimers } from '../screens/timers'
 import { createSavedStore, savedPageSize } from './createSavedStore'
 
 const ports = { now: () => new Date('2027-03-15T09:41:00Z'), newId: randomUUID }

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 import { desc, eq, or, sql } from 'drizzle-orm'
 import type { Files, Ports } from '../../ports'
-import type { Database, Db } from '../database'
+import type { Database, Db } from '../db/database'
 import type { Posters } from './downloadPosters'
 import { savedScreens, type SavedScreen } from './savedScreens'
 

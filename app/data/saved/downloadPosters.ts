@@ -1,6 +1,5 @@
-import type { ScreenSpec } from '@va/contract/screen'
-import type { RelayClient } from '../relayClient'
-import { withDeadline } from '../withDeadline'
+import type { ScreenSpec } from '@va/contract/screen/spec'
+import { withDeadline, type RelayClient } from '../relay/relayClient'
 
 /** Image bytes by `posterUrl`. */
 export type Posters = Map<string, Uint8Array>

@@ -1,4 +1,4 @@
-import type { ScreenSpec } from '@va/contract/screen'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Reads } from '../threads/reads'

@@ -1,6 +1,6 @@
 import type { ComponentType } from '@va/contract/kit'
-import { componentToText } from '@va/contract/screen'
-import { fold } from '../words'
+import { componentToText } from '@va/contract/screen/spec'
+import { fold } from '../../format/words'
 import type { Turn } from './turn'
 
 const searchedCharacters = 20_000

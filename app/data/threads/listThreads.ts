@@ -1,8 +1,8 @@
 import type { ComponentType } from '@va/contract/kit'
 import { and, desc, eq, exists, lt, or, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
-import type { Db } from '../database'
-import { fold } from '../words'
+import { fold } from '../../format/words'
+import type { Db } from '../db/database'
 import { threads, turns } from './tables'
 import type { TurnState } from './turn'
 

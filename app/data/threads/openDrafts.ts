@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 import type { Files } from '../../ports'
-import type { Database } from '../database'
-import { openPreference, type Preference } from '../preference'
+import type { Database } from '../db/database'
+import { openPreference, type Preference } from '../db/preference'
 import { photosOfTurns } from './photosOfTurns'
 import type { Reads } from './reads'
 

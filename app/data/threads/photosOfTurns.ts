@@ -1,5 +1,5 @@
 import { isNotNull } from 'drizzle-orm'
-import type { Db } from '../database'
+import type { Db } from '../db/database'
 import { turns } from './tables'
 
 /** The file name of every photo that was asked about. */

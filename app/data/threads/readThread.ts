@@ -1,7 +1,7 @@
 import { limits } from '@va/contract/limits'
-import { parseScreen } from '@va/contract/screen'
+import { parseScreen } from '@va/contract/screen/spec'
 import { and, desc, eq, getTableColumns, lt, type SQL } from 'drizzle-orm'
-import type { Db } from '../database'
+import type { Db } from '../db/database'
 import { threads, turns } from './tables'
 import type { Opening, StoredTurn } from './turn'
 

@@ -1,9 +1,9 @@
 import type { ProviderRole } from '@va/contract/events'
 import type { ComponentType } from '@va/contract/kit'
-import type { ScreenSpec } from '@va/contract/screen'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import type { FailureCode } from '../failureWording'
+import type { FailureCode } from '../relay/failureWording'
 import type { Reads } from './reads'
 import type { Filling, Opening, Sent, Turn, TurnState } from './turn'
 

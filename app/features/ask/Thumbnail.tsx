@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { Image, View } from 'react-native'
-import { useStores } from '../../context'
+import { useStores } from '../../host/context'
 import { radius, themedStyles } from '../../ui/theme'
 
 export function Thumbnail({ photo }: { photo: string }): ReactElement {

@@ -1,5 +1,5 @@
 import { createContext } from 'react'
-import { useProvided } from '../../context'
+import { useProvided } from '../../host/context'
 import type { Question } from './request/question'
 import type { LiveTurns } from './turn/createLiveTurns'
 

@@ -1,6 +1,6 @@
-import type { Stores } from '../../data/openStores'
-import type { RelayClient } from '../../data/relayClient'
-import type { SessionStore } from '../../data/session'
+import type { Stores } from '../../data/account/openStores'
+import type { SessionStore } from '../../data/account/session'
+import type { RelayClient } from '../../data/relay/relayClient'
 import type { Ports } from '../../ports'
 
 /** All that asking needs. */

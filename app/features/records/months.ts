@@ -1,5 +1,4 @@
-import { dayOf, startOf, type Day } from '@va/contract/day'
-import { formatDay } from '@va/contract/formatDay'
+import { dayOf, formatDay, startOf, type Day } from '@va/contract/day'
 import { addMonths } from 'date-fns/addMonths'
 
 // A month is `YYYY-MM`.

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
 import BookmarkX from 'lucide-react-native/icons/bookmark-x'
 import type { ReactElement } from 'react'
-import { useStores } from '../../context'
-import type { ScreenProps } from '../../routes'
+import { useStores } from '../../host/context'
+import type { ScreenProps } from '../../host/routes'
 import { EmptyState } from '../../ui/EmptyState'
+import { Unreadable } from '../../ui/Notice'
 import { Page, PageScroll } from '../../ui/Page'
-import { Unreadable } from '../../ui/Unreadable'
 import { SavedAnswer } from './SavedAnswer'
 
 export function SavedAnswerScreen({ route, navigation }: ScreenProps<'SavedScreen'>): ReactElement {

@@ -1,15 +1,15 @@
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { useStores } from '../../context'
+import { useStoredPages } from '../../data/db/useStored'
 import { savedPageSize } from '../../data/saved/createSavedStore'
-import { useStoredPages } from '../../data/useStoredPages'
+import { useStores } from '../../host/context'
 import { EmptyState } from '../../ui/EmptyState'
 import { List } from '../../ui/List'
+import { Unreadable } from '../../ui/Notice'
 import { layout, Page } from '../../ui/Page'
 import { useTextScale } from '../../ui/textScale'
 import { size, space } from '../../ui/theme'
-import { Unreadable } from '../../ui/Unreadable'
 import { SavedTile, tileMargin } from './SavedTile'
 
 const narrowestTile = 160

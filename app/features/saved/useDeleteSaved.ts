@@ -1,7 +1,5 @@
-import { usePorts, useStores } from '../../context'
-import { offerUndo } from '../../ui/offerUndo'
-import { storageFailure } from '../../ui/storageFailure'
-import { toast } from '../../ui/toast'
+import { usePorts, useStores } from '../../host/context'
+import { offerUndo, storageFailure, toast } from '../../ui/toast'
 
 /** Deletes a saved screen, offers to undo that, and tells whether it is gone. */
 export function useDeleteSaved(id: string): () => Promise<boolean> {

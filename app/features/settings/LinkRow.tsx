@@ -1,6 +1,6 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import type { ReactElement, ReactNode } from 'react'
-import { usePorts } from '../../context'
+import { usePorts } from '../../host/context'
 import { Icon } from '../../ui/Icon'
 import { Row } from '../../ui/Row'
 import { toast } from '../../ui/toast'

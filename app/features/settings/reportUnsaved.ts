@@ -1,4 +1,3 @@
-import { storageFailure } from '../../ui/storageFailure'
-import { toast } from '../../ui/toast'
+import { storageFailure, toast } from '../../ui/toast'
 
 export const reportUnsaved = (): void => toast.failed(storageFailure('save that setting'))

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
-import { InstallContext, useProvided } from '../../context'
-import type { ConsentStore } from '../../data/consent'
+import type { ConsentStore } from '../../data/sharing/consent'
+import { InstallContext, useProvided } from '../../host/context'
 import { mayTrack } from './consent/mayTrack'
 
 /** Runs analytics and attribution for as long as this account's stored choices allow them. */

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useCallback } from 'react'
 import { AppState } from 'react-native'
-import { usePorts } from '../../context'
+import { usePorts } from '../../host/context'
 import type { Permission } from '../../ports'
 
 /** Read again whenever the user comes back, since they may have been to the system's settings. */

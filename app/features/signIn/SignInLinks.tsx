@@ -1,6 +1,6 @@
 import { codeInLink } from '@va/contract/account'
 import { createContext, useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement } from 'react'
-import { usePorts, useSession } from '../../context'
+import { usePorts, useSession } from '../../host/context'
 import { useSignIn } from './useSignIn'
 
 /** A link that did not sign the user in by itself, for the form to finish or explain. */

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { use, useEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useAbout, usePorts, useSession } from '../../context'
+import { useAbout, usePorts, useSession } from '../../host/context'
 import { Notice } from '../../ui/Notice'
 import { Page, PageScroll } from '../../ui/Page'
 import { Text } from '../../ui/Text'

@@ -1,9 +1,9 @@
 import { signInCodeMinutes, type Session } from '@va/contract/account'
-import { usePorts, useRelay, useSession } from '../../context'
-import { failureWording } from '../../data/failureWording'
-import type { Outcome } from '../../data/relayClient'
+import { failureWording } from '../../data/relay/failureWording'
+import type { Outcome } from '../../data/relay/relayClient'
+import { usePorts, useRelay, useSession } from '../../host/context'
 import type { AppleSignIn } from '../../ports'
-import { storageFailure } from '../../ui/storageFailure'
+import { storageFailure } from '../../ui/toast'
 
 /** What went wrong, in the user's words, or nothing. */
 type Problem = Promise<string | undefined>

@@ -1,11 +1,10 @@
-import type { Coverage } from '@va/contract/screen'
+import type { Coverage } from '@va/contract/screen/spec'
 import CalendarOff from 'lucide-react-native/icons/calendar-off'
 import { useActionState, useEffect, useState, startTransition, type ReactElement } from 'react'
 import { Button } from '../../ui/Button'
-import { Card } from '../../ui/Card'
+import { Card, EmptyNote } from '../../ui/Card'
 import { Notice } from '../../ui/Notice'
 import type { Host } from '../host'
-import { EmptyNote } from '../parts/EmptyNote'
 
 /** Never "free": what was not read is unknown. */
 export function describeCalendarGap(gap: Coverage['gap']): string {

@@ -1,6 +1,6 @@
 import { dayOf, isDay, shiftDay, type Day } from '@va/contract/day'
 import type { AgendaItem } from '@va/contract/kit/agenda'
-import type { Coverage } from '@va/contract/screen'
+import type { Coverage } from '@va/contract/screen/spec'
 import { parseISO } from 'date-fns/parseISO'
 
 /** An item in local time, with the first and last day that it touches. */

@@ -1,6 +1,5 @@
 import { shiftDay, startOf } from '@va/contract/day'
-import { formatDuration } from '../parts/formatDuration'
-import { formatPeriod } from '../parts/formatPeriod'
+import { formatDuration, formatPeriod } from '../../format/time'
 import type { AgendaDay, AgendaEvent } from './agendaDays'
 
 /** An event as it reads on one day. */

@@ -5,11 +5,11 @@ import SquarePen from 'lucide-react-native/icons/square-pen'
 import { useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Icon } from '../../ui/Icon'
+import { directionOf } from '../../ui/layout'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { radius, size, space, themedStyles } from '../../ui/theme'
 import type { ViewProps } from '../host'
-import { directionOf } from '../parts/directionOf'
 
 const icons = { ask: CornerDownRight, openUrl: ArrowUpRight, saveRecord: SquarePen }
 const doubleTapMs = 600

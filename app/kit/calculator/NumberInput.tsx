@@ -3,10 +3,10 @@ import { loneMarkOf, type DecimalMark } from '@va/contract/money'
 import Diff from 'lucide-react-native/icons/diff'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { readNumber } from '../../format/numbers'
 import { IconButton } from '../../ui/Button'
 import { Field } from '../../ui/Field'
 import { Text } from '../../ui/Text'
-import { readNumber } from '../parts/readNumber'
 import type { Entry } from './readEntry'
 
 type Props = { input: CalculatorInput; entry?: Entry; mark: DecimalMark; onChange: (text: string) => void }

@@ -1,6 +1,6 @@
 import { formatInput, type CalculatorInput } from '@va/contract/kit/calculator'
 import type { DecimalMark } from '@va/contract/money'
-import { readNumber } from '../parts/readNumber'
+import { readNumber } from '../../format/numbers'
 
 /** What the user gave an input: typed text, a slider's value, or the index of a choice. `null` until they do. */
 export type Entry = string | number | null

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '../../ui/Card'
+import { BigFigure } from '../../ui/Figures'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import type { ViewProps } from '../host'
-import { BigFigure } from '../parts/BigFigure'
-import { HeaderPhoto } from '../parts/HeaderPhoto'
-import { OriginMark } from '../parts/OriginMark'
-import { RecordsGap } from '../parts/RecordsGap'
-import { recordsOpener } from '../parts/recordsOpener'
-import { RecordsTotal } from '../parts/RecordsTotal'
+import { HeaderPhoto } from '../photos/HeaderPhoto'
+import { OriginMark } from '../results/OriginMark'
+import { recordsOpener, RecordsTotal } from '../results/Readout'
+import { RecordsGap } from '../results/RecordsGap'
 
 export function CardView(view: ViewProps<'card'>): ReactElement {
   const { id, props, origin, coverage, host } = view

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { splitUnit } from '../../ui/Figures'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
-import { splitUnit } from '../parts/BigFigure'
-import type { Readout } from '../parts/Readout'
+import type { Readout } from '../results/Readout'
 
 export const fitsInCentre = (figure: string, textScale: number): boolean =>
   textScale < 1.4 && splitUnit(figure).every((part = '') => part.length * textScale <= 11)

@@ -1,5 +1,5 @@
 import type { Host } from '../host'
-import type { OpenRecords } from '../parts/recordsOpener'
+import type { OpenRecords } from '../results/Readout'
 import type { Chart } from './readChart'
 
 /** What each way of drawing a chart is given. */

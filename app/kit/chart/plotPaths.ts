@@ -1,4 +1,4 @@
-import { batchesOf } from '@va/contract/batchesOf'
+import { batchesOf } from '@va/contract/lists'
 import { area, line } from 'd3-shape'
 import type { Frame } from './plotFrame'
 import type { Point } from './readChart'

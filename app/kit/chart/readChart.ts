@@ -1,9 +1,8 @@
-import { isDay } from '@va/contract/day'
-import { formatDay } from '@va/contract/formatDay'
+import { formatDay, isDay } from '@va/contract/day'
 import type { PropsOf } from '@va/contract/kit'
-import { formatValue, formatResult } from '@va/contract/kit/formatValue'
-import type { Coverage } from '@va/contract/screen'
-import { totalNameOf } from '../parts/recordsOpener'
+import { formatValue, formatResult } from '@va/contract/numbers'
+import type { Coverage } from '@va/contract/screen/spec'
+import { totalNameOf } from '../results/Readout'
 
 export type Point = PropsOf<'chart'>['series'][number]
 

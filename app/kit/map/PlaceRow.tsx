@@ -3,11 +3,11 @@ import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { IconButton } from '../../ui/Button'
+import { NumberBadge } from '../../ui/Figures'
+import { directionOf } from '../../ui/layout'
 import { Row } from '../../ui/Row'
 import { radius, size, space, themedStyles } from '../../ui/theme'
 import type { Host } from '../host'
-import { directionOf } from '../parts/directionOf'
-import { NumberBadge } from '../parts/NumberBadge'
 
 type Props = { pin: Pin; index: number; isSelected: boolean; host: Host; onSelect: (index: number) => void }
 

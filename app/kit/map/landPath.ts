@@ -1,4 +1,4 @@
-import { batchesOf } from '@va/contract/batchesOf'
+import { batchesOf } from '@va/contract/lists'
 import { geoPath } from 'd3-geo'
 import { feature } from 'topojson-client'
 import type { GeometryCollection, Topology } from 'topojson-specification'

@@ -1,5 +1,5 @@
-import { truncate } from '@va/contract/characters'
 import type { Pin } from '@va/contract/kit/map'
+import { truncate } from '@va/contract/text'
 import type { Point, Size } from './plotView'
 
 type Box = { left: number; top: number } & Size

@@ -1,4 +1,4 @@
-import { formatCount } from '../parts/formatCount'
+import { formatCount } from '../../format/numbers'
 
 const longestPixels = 96
 

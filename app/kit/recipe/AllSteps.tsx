@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { NumberBadge } from '../../ui/Figures'
+import { directionOf } from '../../ui/layout'
+import { ShowAll, useFold } from '../../ui/ShowAll'
 import { space } from '../../ui/theme'
-import { directionOf } from '../parts/directionOf'
-import { NumberBadge } from '../parts/NumberBadge'
-import { ShowAll } from '../parts/ShowAll'
-import { useFold } from '../parts/useFold'
 import { Step, type Cooking } from './Step'
 
 export function AllSteps({ steps, ...cooking }: Cooking & { steps: string[] }): ReactElement {

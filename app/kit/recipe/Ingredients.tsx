@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { ShowAll } from '../parts/ShowAll'
-import { TickRow } from '../parts/TickRow'
-import { useFold } from '../parts/useFold'
+import { ShowAll, useFold } from '../../ui/ShowAll'
+import { TickRow } from '../../ui/TickRow'
 import { Emphasised } from './Emphasised'
 import { scaleLine, type Scaling } from './scaleLine'
 

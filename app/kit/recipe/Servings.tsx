@@ -2,11 +2,11 @@ import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
+import { formatCount } from '../../format/numbers'
 import { announce } from '../../ui/announce'
 import { IconButton } from '../../ui/Button'
 import { Text } from '../../ui/Text'
 import { radius, themedStyles } from '../../ui/theme'
-import { formatCount } from '../parts/formatCount'
 
 /** A recipe that does not say how many it serves is scaled in batches. */
 type Props = { count: number; inBatches: boolean; onChange: (count: number) => void }

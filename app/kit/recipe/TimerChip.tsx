@@ -2,9 +2,9 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Timer from 'lucide-react-native/icons/timer'
 import { useSyncExternalStore, type ReactElement } from 'react'
+import { formatDuration } from '../../format/time'
 import { Chip } from '../../ui/Chip'
 import type { Host } from '../host'
-import { formatDuration } from '../parts/formatDuration'
 
 type Props = {
   recipeId: string

@@ -1,4 +1,4 @@
-import { decimalMarkOf } from '../parts/decimalMarkOf'
+import { decimalMarkOf } from '../../format/numbers'
 import { findQuantities, isCountedWhole, type LineKind, type Quantity } from './findQuantities'
 import { readRecipeNumber, writeRecipeNumber, type Notation } from './numbers'
 import { foodKinds, foods, units } from './units'

@@ -1,6 +1,6 @@
 import { loneMarkOf, type DecimalMark } from '@va/contract/money'
 import { numericQuantity } from 'numeric-quantity'
-import { readNumber } from '../parts/readNumber'
+import { readNumber } from '../../format/numbers'
 
 const numeral = String.raw`(?:\d{1,3}(?:[ \u00a0\u202f'’]\d{3}(?!\d))+|\.?\d+)(?:[.,]\d+)*`
 /** What may stand before a number: a word of doubt, a sign, a bracket or a currency. */

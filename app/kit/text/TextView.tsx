@@ -1,4 +1,4 @@
-import { truncate } from '@va/contract/characters'
+import { truncate } from '@va/contract/text'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { MoreButton } from '../../ui/MoreButton'

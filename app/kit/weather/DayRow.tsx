@@ -1,4 +1,4 @@
-import { formatDay } from '@va/contract/formatDay'
+import { formatDay } from '@va/contract/day'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'

@@ -1,5 +1,5 @@
 import type { ForecastDay } from '@va/contract/kit/weather'
-import { nameDay } from '../parts/nameDay'
+import { nameDay } from '../../format/time'
 import { degrees, type Unit } from './degrees'
 
 export const describeRain = ({ rainChance, summary }: ForecastDay): string | undefined =>

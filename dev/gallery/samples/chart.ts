@@ -1,7 +1,7 @@
 import { shiftDay } from '@va/contract/day'
 import type { PropsOf } from '@va/contract/kit'
-import type { SpendingQuery } from '@va/contract/kit/spendingQuery'
 import { limits } from '@va/contract/limits'
+import type { SpendingQuery } from '@va/contract/query/query'
 import { longLabel, longWord, times, type Samples } from '../sample'
 
 type Props = PropsOf<'chart'>

@@ -1,7 +1,7 @@
-import { truncate } from '@va/contract/characters'
 import type { Fields } from '@va/contract/json'
-import { componentToText, unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen'
-import { shortenComponent } from '@va/contract/shorthand'
+import { shortenComponent } from '@va/contract/screen/shorthand'
+import { componentToText, unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
+import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
 import { holdsDeviceValues } from '../holdsDeviceValues'
 

@@ -1,6 +1,6 @@
 import { isFields, mapItems, type Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
-import { withoutNoise } from '@va/contract/round'
+import { withoutNoise } from '@va/contract/numbers'
 
 export function toCell(value: unknown): unknown {
   if (typeof value === 'number') return Number.isInteger(value) ? value : withoutNoise(value)

@@ -1,6 +1,6 @@
 import type { Fields } from '@va/contract/json'
-import type { KitComponent } from '@va/contract/screen'
-import type { WrittenComponent } from '@va/contract/shorthand'
+import type { WrittenComponent } from '@va/contract/screen/shorthand'
+import type { KitComponent } from '@va/contract/screen/spec'
 import type { Toolbox } from '../../tools/createToolbox'
 import { toCell, toRows, toSeries } from './computedShapes'
 

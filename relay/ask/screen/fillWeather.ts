@@ -1,4 +1,4 @@
-import type { KitComponent } from '@va/contract/screen'
+import type { KitComponent } from '@va/contract/screen/spec'
 import type { Toolbox } from '../../tools/createToolbox'
 
 const usualDays = 7

@@ -1,7 +1,7 @@
 import type { AskRequest, EarlierTurn } from '@va/contract/ask'
 import { isFields, mapItems, omit } from '@va/contract/json'
 import { parseLink } from '@va/contract/link'
-import { parseScreen } from '@va/contract/screen'
+import { parseScreen } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import { unescape } from 'node:querystring'
 import { holdsDeviceValues } from '../holdsDeviceValues'

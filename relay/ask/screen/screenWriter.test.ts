@@ -1,6 +1,6 @@
 import { componentTypes, definitionOf } from '@va/contract/kit'
-import { parseComponent, parseScreen } from '@va/contract/screen'
-import { toShorthand } from '@va/contract/shorthand'
+import { toShorthand } from '@va/contract/screen/shorthand'
+import { parseComponent, parseScreen } from '@va/contract/screen/spec'
 import fc from 'fast-check'
 import { readdirSync, readFileSync } from 'node:fs'
 import { isDeepStrictEqual } from 'node:util'

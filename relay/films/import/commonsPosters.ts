@@ -1,4 +1,4 @@
-import { batchesOf } from '@va/contract/batchesOf'
+import { batchesOf } from '@va/contract/lists'
 import { type } from 'arktype'
 import { compile } from 'html-to-text'
 import { createHash } from 'node:crypto'

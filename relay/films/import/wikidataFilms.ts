@@ -1,4 +1,4 @@
-import { batchesOf } from '@va/contract/batchesOf'
+import { batchesOf } from '@va/contract/lists'
 import { type } from 'arktype'
 import { filmOf, Row, type WikidataFilm } from './filmOf'
 import type { Client } from './politeClient'

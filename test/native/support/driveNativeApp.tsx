@@ -1,8 +1,8 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { signInLink } from '@va/contract/account'
 import { Linking } from 'react-native'
-import { App } from '../../../app/App'
 import { phonePorts } from '../../../app/device/phonePorts'
+import { App } from '../../../app/shell/App'
 import type { TestRelay } from '../../support/startRelay'
 
 configure({ asyncUtilTimeout: 30_000 })

@@ -1,6 +1,6 @@
 import type { Sent, Turn } from '../../../data/threads/turn'
-import { formatCount } from '../../../kit/parts/formatCount'
-import { formatPeriod } from '../../../kit/parts/formatPeriod'
+import { formatCount } from '../../../format/numbers'
+import { formatPeriod } from '../../../format/time'
 
 const sentences = (...all: (string | false)[]): string => all.filter(Boolean).join(' ')
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
-import { useStores } from '../../../context'
+import { useStoredPages } from '../../../data/db/useStored'
 import { atRest, type StoredTurn } from '../../../data/threads/turn'
-import { useStoredPages } from '../../../data/useStoredPages'
+import { useStores } from '../../../host/context'
 import { useAsk } from '../askContext'
 
 type Thread = {

@@ -1,8 +1,8 @@
-import { countCharacters } from '@va/contract/characters'
 import { limits } from '@va/contract/limits'
+import { countCharacters } from '@va/contract/text'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { formatCount } from '../../../kit/parts/formatCount'
+import { formatCount } from '../../../format/numbers'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 

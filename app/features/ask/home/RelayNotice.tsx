@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { useAbout } from '../../../context'
+import { useAbout } from '../../../host/context'
 import { Notice } from '../../../ui/Notice'
 
 /** A line from whoever runs the relay, such as that its answers are scripted. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { useAbout } from '../../../context'
+import { useAbout } from '../../../host/context'
 import { Chip } from '../../../ui/Chip'
 import { layout } from '../../../ui/Page'
 import { space } from '../../../ui/theme'

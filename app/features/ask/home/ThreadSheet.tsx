@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query'
-import { countCharacters } from '@va/contract/characters'
 import { limits } from '@va/contract/limits'
+import { countCharacters } from '@va/contract/text'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
-import { useStores } from '../../../context'
 import type { ThreadSummary } from '../../../data/threads/listThreads'
+import { useStores } from '../../../host/context'
 import { Button } from '../../../ui/Button'
 import { Field } from '../../../ui/Field'
 import { Notice } from '../../../ui/Notice'
-import { offerUndo } from '../../../ui/offerUndo'
 import { Sheet } from '../../../ui/Sheet'
-import { storageFailure } from '../../../ui/storageFailure'
+import { offerUndo, storageFailure } from '../../../ui/toast'
 
 type Props = { thread: ThreadSummary; onClose: () => void }
 

@@ -1,6 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
-import { calendarWindow } from '@va/contract/calendarWindow'
-import { dayOf } from '@va/contract/day'
+import { calendarWindow, dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { fromByteArray } from 'base64-js'
 import { formatISO } from 'date-fns/formatISO'

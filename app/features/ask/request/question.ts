@@ -1,5 +1,5 @@
-import { countCharacters } from '@va/contract/characters'
 import { limits } from '@va/contract/limits'
+import { countCharacters } from '@va/contract/text'
 import type { Draft } from '../../../data/threads/openDrafts'
 import type { Reads } from '../../../data/threads/reads'
 import type { Opening, Turn } from '../../../data/threads/turn'

@@ -1,6 +1,6 @@
 import type { EarlierTurn } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
-import { unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen'
+import { unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import { deviceSourceOf } from '../../../data/fill/fillComponent'
 import { withoutCurrencyCopies } from '../../../data/fill/fillScreen'
 import { isPrivate, joinReads, type Reads } from '../../../data/threads/reads'

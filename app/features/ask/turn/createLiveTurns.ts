@@ -1,5 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
-import type { KitComponent } from '@va/contract/screen'
+import type { KitComponent } from '@va/contract/screen/spec'
 import { createActor, toPromise, type Actor } from 'xstate'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { isConsented } from '../../../data/threads/reads'

@@ -1,4 +1,4 @@
-import { parseComponent, unfilled, type KitComponent } from '@va/contract/screen'
+import { parseComponent, unfilled, type KitComponent } from '@va/contract/screen/spec'
 import { deviceSourceOf, fillComponent, type FillSources } from '../../../data/fill/fillComponent'
 import { allPlansAndNotesSoFar, allSpendingSoFar } from '../../../data/records/recordsRead'
 import type { Reads } from '../../../data/threads/reads'

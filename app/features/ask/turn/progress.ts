@@ -1,6 +1,6 @@
 import type { AskEvent, ProviderRole, Step } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
-import type { KitComponent, ScreenSpec } from '@va/contract/screen'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import type { Filling } from '../../../data/threads/turn'
 

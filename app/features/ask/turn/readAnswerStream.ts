@@ -2,8 +2,8 @@ import type { AskRequest } from '@va/contract/ask'
 import { AskEvent } from '@va/contract/events'
 import { type } from 'arktype'
 import { createParser } from 'eventsource-parser'
-import type { FailureCode } from '../../../data/failureWording'
-import type { RelayClient } from '../../../data/relayClient'
+import type { FailureCode } from '../../../data/relay/failureWording'
+import type { RelayClient } from '../../../data/relay/relayClient'
 
 const EventLine = type('string.json.parse').to(AskEvent)
 

@@ -1,4 +1,4 @@
-import type { KitComponent, ScreenSpec } from '@va/contract/screen'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import type { FillSources } from '../../../data/fill/fillComponent'
 import type { Filling, Turn } from '../../../data/threads/turn'
 import { readsToFill } from './fillSlot'

@@ -1,6 +1,5 @@
-import { calendarWindow } from '@va/contract/calendarWindow'
-import { shiftDay, type Day, type DayRange } from '@va/contract/day'
-import { wordsOf } from '../../../data/words'
+import { calendarWindow, shiftDay, type Day, type DayRange } from '@va/contract/day'
+import { wordsOf } from '../../../format/words'
 
 const mine = 'my (?:day|morning|afternoon|evening|week|schedule|calendar|agenda|diary|meetings|appointments)'
 const when =

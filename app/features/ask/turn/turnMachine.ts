@@ -1,6 +1,6 @@
 import { limits } from '@va/contract/limits'
 import { assign, fromCallback, setup, type EventObject } from 'xstate'
-import type { FailureCode } from '../../../data/failureWording'
+import type { FailureCode } from '../../../data/relay/failureWording'
 import { advance, noProgress, type Progress, type ProgressEvent, type Slot } from './progress'
 
 export type Ending =

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
-import { usePorts } from '../../../context'
+import { usePorts } from '../../../host/context'
 import { Button } from '../../../ui/Button'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
-import { usePorts } from '../../../context'
+import { usePorts } from '../../../host/context'
 import { toast } from '../../../ui/toast'
 import { dictate, type Dictation, type Ending } from './dictate'
 import type { MicrophoneAccess } from './useMicrophoneAccess'

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import { useStore } from 'zustand'
-import { usePorts, useStores } from '../../../context'
-import type { Microphone } from '../../../data/openStores'
+import type { Microphone } from '../../../data/account/openStores'
+import { usePorts, useStores } from '../../../host/context'
 import type { Permission } from '../../../ports'
 import { toast } from '../../../ui/toast'
 

@@ -1,8 +1,8 @@
 import { currencies } from '@va/contract/money'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useIsLargeText } from '../../../ui/layout'
 import { space } from '../../../ui/theme'
-import { useIsLargeText } from '../../../ui/useIsLargeText'
 import { FormField, type FormControl } from './FormField'
 import { Suggestions } from './Suggestions'
 

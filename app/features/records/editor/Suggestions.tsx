@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { ScrollView, StyleSheet } from 'react-native'
-import { fold } from '../../../data/words'
+import { fold } from '../../../format/words'
 import { Chip } from '../../../ui/Chip'
 import { size, space } from '../../../ui/theme'
 import type { FormControl } from './FormField'

@@ -1,8 +1,8 @@
 import { RecordKind } from '@va/contract/ask'
-import { truncate } from '@va/contract/characters'
 import { isFields, omit, parseJson } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { parseAmount, plainAmount } from '@va/contract/money'
+import { truncate } from '@va/contract/text'
 import { fieldNames, type RecordForm } from './recordForm'
 
 const unit = /^(?:\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u

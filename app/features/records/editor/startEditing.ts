@@ -1,8 +1,8 @@
 import { dayOf } from '@va/contract/day'
 import { uncategorised } from '../../../data/records/categoryKey'
 import type { RecordStore } from '../../../data/records/recordStore'
+import type { Routes } from '../../../host/routes'
 import type { Ports } from '../../../ports'
-import type { Routes } from '../../../routes'
 import { draftForm } from './draftForm'
 import { toForm, type RecordForm } from './recordForm'
 

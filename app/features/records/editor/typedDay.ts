@@ -1,7 +1,7 @@
 import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
 import { readDay } from '../../../data/records/readDay'
-import { formatPeriod } from '../../../kit/parts/formatPeriod'
+import { formatPeriod } from '../../../format/time'
 
 /** Without a locale, `3/4/2027` is ambiguous. */
 export type DateHabits = { today: Day; locale?: string }

@@ -1,9 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
-import { usePorts, useStores } from '../../../context'
 import type { RecordFields } from '../../../data/records/userRecord'
-import { offerUndo } from '../../../ui/offerUndo'
-import { storageFailure } from '../../../ui/storageFailure'
-import { toast } from '../../../ui/toast'
+import { usePorts, useStores } from '../../../host/context'
+import { offerUndo, storageFailure, toast } from '../../../ui/toast'
 import { kinds } from '../kinds'
 import { formatMonth, monthOf } from '../months'
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { useStores } from '../../../context'
-import { useStored } from '../../../data/useStored'
+import { useStored } from '../../../data/db/useStored'
+import { useStores } from '../../../host/context'
 import { Card } from '../../../ui/Card'
 import { Totals } from './Totals'
 

@@ -1,5 +1,5 @@
-import { useStores } from '../../../context'
-import { useStored } from '../../../data/useStored'
+import { useStored } from '../../../data/db/useStored'
+import { useStores } from '../../../host/context'
 
 /** The months that have any spending, the latest first. */
 export function useSpendingMonths(): string[] | undefined {

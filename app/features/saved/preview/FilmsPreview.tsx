@@ -1,9 +1,9 @@
 import type { PropsOf } from '@va/contract/kit'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useStores } from '../../../context'
+import { useStored } from '../../../data/db/useStored'
 import type { SavedSummary } from '../../../data/saved/createSavedStore'
-import { useStored } from '../../../data/useStored'
+import { useStores } from '../../../host/context'
 import { Cover } from '../../../kit/carousel/Cover'
 
 /** The first three covers, fanned out. */

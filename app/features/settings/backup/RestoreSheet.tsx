@@ -1,18 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { format } from 'date-fns/format'
 import { useId, type ReactElement } from 'react'
-import { useStores } from '../../../context'
 import { readBackup, type Backup } from '../../../data/backup/readBackup'
 import { restoreBackup, type Restored } from '../../../data/backup/restoreBackup'
-import { RefusedFile } from '../../../data/RefusedFile'
-import { formatCount } from '../../../kit/parts/formatCount'
+import { RefusedFile } from '../../../data/files/files'
+import { formatCount } from '../../../format/numbers'
+import { useStores } from '../../../host/context'
 import type { PickedFile } from '../../../ports'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
-import { storageFailure } from '../../../ui/storageFailure'
 import { Text } from '../../../ui/Text'
-import { toast } from '../../../ui/toast'
+import { storageFailure, toast } from '../../../ui/toast'
 
 const failure = storageFailure('restore, so nothing was changed')
 

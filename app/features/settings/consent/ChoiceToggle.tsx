@@ -5,7 +5,7 @@ import Image from 'lucide-react-native/icons/image'
 import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
-import type { Choices } from '../../../data/consent'
+import type { Choices } from '../../../data/sharing/consent'
 import { Icon } from '../../../ui/Icon'
 import { Toggle } from '../../../ui/Toggle'
 

@@ -1,7 +1,7 @@
 import Footprints from 'lucide-react-native/icons/footprints'
 import { useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { usePorts, useStores } from '../../../context'
+import { usePorts, useStores } from '../../../host/context'
 import { Button } from '../../../ui/Button'
 import { Icon } from '../../../ui/Icon'
 import { Sheet } from '../../../ui/Sheet'

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react'
-import { AccountContext, useProvided, useRelay, useSession } from '../../../context'
-import { failureWording } from '../../../data/failureWording'
+import { failureWording } from '../../../data/relay/failureWording'
+import { AccountContext, useProvided, useRelay, useSession } from '../../../host/context'
 import { ConfirmSheet } from '../../../ui/ConfirmSheet'
 import { toast } from '../../../ui/toast'
 import type { ConfirmProps } from './ConfirmedRow'

@@ -1,6 +1,6 @@
-import { useStores } from '../../../context'
-import { useStored } from '../../../data/useStored'
-import { formatCount } from '../../../kit/parts/formatCount'
+import { useStored } from '../../../data/db/useStored'
+import { formatCount } from '../../../format/numbers'
+import { useStores } from '../../../host/context'
 
 type Counts = Record<'records' | 'saved' | 'threads', string>
 

@@ -1,0 +1,63 @@
+import type { About } from '@va/contract/about'
+import type { User } from '@va/contract/account'
+import type { AccountStorage, Files, Permission, Ports } from '../../ports'
+import { openDatabase, type Database } from '../db/database'
+import { openPreference, type Preference } from '../db/preference'
+import { recordStore, type RecordStore } from '../records/recordStore'
+import { createSavedStore, type SavedStore } from '../saved/createSavedStore'
+import { openTimers, type TimerStore } from '../screens/timers'
+import { openConsent, type ConsentStore } from '../sharing/consent'
+import { openThreads, type ThreadStore } from '../threads/openThreads'
+
+export type Settings = {
+  /** Absent means the region's own unit. */
+  temperature?: 'C' | 'F'
+  homeTown: string
+  /** The user pressed Connect. Reading events also takes the system's permission. */
+  calendarConnected: boolean
+}
+
+export type Microphone = {
+  /** As last seen. A phone restarts the app when it is revoked, and only this tells that it was. */
+  permission: Permission
+  /** The user has read that their speech is recognised on a server. */
+  acceptsServer: boolean
+}
+
+/** Everything that one account keeps on this device. */
+export type Stores = {
+  database: Database
+  files: Files
+  saved: SavedStore
+  threads: ThreadStore
+  timers: TimerStore
+  consent: ConsentStore
+  records: RecordStore
+  settings: Preference<Settings>
+  microphone: Preference<Microphone>
+  /** What the relay last said of itself, so that consent and credits read the same offline. */
+  relayInfo: Preference<{ about?: About }>
+}
+
+export async function openStores(
+  { sql, files }: AccountStorage,
+  user: User,
+  ports: Pick<Ports, 'now' | 'newId'>,
+): Promise<Stores> {
+  const database = await openDatabase(sql)
+  return {
+    database,
+    files,
+    saved: createSavedStore(database, files, ports),
+    threads: await openThreads(database, files, ports.newId),
+    timers: await openTimers(database),
+    consent: await openConsent(database, user.id, ports.now),
+    records: recordStore(database, ports.now),
+    settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
+    microphone: await openPreference<Microphone>(database, 'microphone', {
+      permission: 'undetermined',
+      acceptsServer: false,
+    }),
+    relayInfo: await openPreference(database, 'relayInfo', {}),
+  }
+}

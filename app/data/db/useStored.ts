@@ -1,0 +1,56 @@
+import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { Topic } from './database'
+
+/**
+ * Reads from a store, and reads again after each write to the topic that starts the key.
+ * Any other query whose key starts with a topic, such as an infinite one, is refreshed the same way.
+ */
+export function useStored<Result>(key: [Topic, ...unknown[]], read: () => Promise<Result>): UseQueryResult<Result> {
+  return useQuery({ queryKey: key, queryFn: read, placeholderData: keepPreviousData })
+}
+
+type Paging<Page, Cursor> = {
+  /** With no cursor, it reads the first page. */
+  read: (cursor?: Cursor) => Promise<Page>
+  /** Where the page after this one starts, if there is one. */
+  next: (page: Page, pages: Page[]) => Cursor | undefined
+}
+
+type StoredPages<Page> = {
+  /** Absent until the first has been read. */
+  pages?: Page[]
+  /** The pages are still those of the key before. */
+  isStale: boolean
+  isError: boolean
+  readMore: () => void
+  retry: () => void
+}
+
+/** Like `useStored`, for a list that is read a page at a time. */
+export function useStoredPages<Page, Cursor>(key: unknown[], { read, next }: Paging<Page, Cursor>): StoredPages<Page> {
+  const { data, isError, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: key,
+    queryFn: ({ pageParam }) => read(pageParam as Cursor | undefined),
+    initialPageParam: undefined as Cursor | undefined,
+    getNextPageParam: next,
+    placeholderData: keepPreviousData,
+  })
+  return {
+    pages: data?.pages,
+    isStale: isPlaceholderData,
+    isError,
+    readMore() {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false })
+    },
+    retry: () => void refetch(),
+  }
+}
+
+/** Queries here read the device, so they run offline too and go stale only when a write says so. */
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  })

@@ -1,0 +1,183 @@
+import { dayOf } from '@va/contract/day'
+import { format } from 'date-fns/format'
+import fc from 'fast-check'
+import Papa from 'papaparse'
+import { expect, test } from 'vitest'
+import { anyRecords } from '../../../test/support/anyRecords'
+import { madeUpSpending } from '../../../test/support/madeUpSpending'
+import { openAsking } from '../../../test/support/openAsking'
+import { pickedFile } from '../../../test/support/pickedFile'
+import { propertyRuns } from '../../../test/support/propertyRuns'
+import { RefusedFile } from '../files/files'
+import { eachRecordBatch, putRecords } from '../records/bulkRecords'
+import { UserRecord } from '../records/userRecord'
+import { exportCsv } from './exportCsv'
+import { previewImport, type ImportChoices } from './previewImport'
+import { readSheet } from './sheet/readSheet'
+import { storeImport } from './storeImport'
+
+async function openDevice(records: UserRecord[] = []) {
+  const account = await openAsking()
+  const { database } = account.stores
+  await database.write([], (db) => putRecords(db, records))
+  const preview = async (content: string | Uint8Array, choices: ImportChoices = {}) =>
+    previewImport(await readSheet(pickedFile(content)), choices, account)
+  return {
+    ...account.storage,
+    preview,
+    take: async (...file: Parameters<typeof preview>) => storeImport(database, (await preview(...file)).records),
+    exported: async () => (await exportCsv(database)).bytes,
+    async all() {
+      const all: UserRecord[] = []
+      await database.read((db) => eachRecordBatch(db, (batch) => void all.push(...batch)))
+      return all
+    },
+  }
+}
+
+const empty = await openDevice()
+const csv = (...rows: string[]) => ['Date,Title,Amount (EUR)', ...rows].join('\n')
+const coffee = '2026-03-14,Coffee,-3.50'
+
+test('a file again, or its overlap with another, adds nothing, while identical rows of one file all count', async () => {
+  const device = await openDevice()
+  const march = csv('2026-03-01,Rent,-900.00', coffee, coffee)
+  expect((await device.take(march)).count).toBe(3)
+  expect((await device.preview(march)).skipped.duplicate).toHaveLength(3)
+  expect((await device.take(march, { columns: { title: null } })).count).toBe(0)
+
+  const overlap = await device.take(
+    `Datum;Text;Betrag\n${'14.03.2026; COFFEE ;-3,5 €\n'.repeat(3)}15.03.2026;Tee;-2,00 €`,
+  )
+  expect(overlap.count).toBe(2)
+  await overlap.undo()
+  expect((await device.all()).map(({ title }) => title)).toEqual(['Rent', 'Coffee', 'Coffee'])
+})
+
+test('a disk that fills part of the way through an import keeps none of it', async () => {
+  const device = await openDevice(madeUpSpending(3, '2026-03-01', 9))
+  const before = await device.all()
+  const [[pageBytes]] = await device.sql.query('PRAGMA page_size')
+  await device.sql.query(`PRAGMA max_page_count = ${2 ** 20 / Number(pageBytes)}`)
+  await expect(device.take(csv(...Array(6000).fill(coffee)))).rejects.toThrow()
+  expect(await device.all()).toEqual(before)
+  expect((await device.take(csv(...Array(2000).fill(coffee)))).count).toBe(2000)
+})
+
+test('an export imports back unchanged, once, and a spreadsheet finds no formula in it', () =>
+  fc.assert(
+    fc.asyncProperty(anyRecords, async (records) => {
+      const [first, second] = [await openDevice(records), await openDevice()]
+      const bytes = await first.exported()
+      const cells = Papa.parse<string[]>(new TextDecoder().decode(bytes), {
+        delimiter: ',',
+        newline: '\r\n',
+      }).data.flat()
+      expect(cells.filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([])
+      await second.take(bytes)
+      expect(await second.all()).toEqual(records)
+      expect((await first.preview(bytes)).records).toEqual([])
+      await Promise.all([first.close(), second.close()])
+    }),
+    propertyRuns(40),
+  ))
+
+test('long notes with line breaks survive being parsed in pieces', async () => {
+  const records = madeUpSpending(60, '2026-03-01', 9).map((record) => ({ ...record, body: 'a "line",\n'.repeat(1500) }))
+  expect((await empty.preview(await (await openDevice(records)).exported())).records).toEqual(records)
+})
+
+const movement = fc.record({
+  day: fc.integer({ min: 0, max: 400 }).map((days) => new Date(2026, 0, 1 + days, 12)),
+  title: fc.constantFrom('Café Nero', 'Smith, Jones; Co', 'The "Bell" Inn', '7-Eleven 2041', 'Bäckerei'),
+  cents: fc.oneof(
+    fc.integer({ min: 1, max: 500_000 }),
+    fc.integer({ min: 1, max: 5000 }).map((whole) => whole * 100),
+  ),
+})
+const style = fc.record({
+  delimiter: fc.constantFrom(',', ';', '\t', '|'),
+  newline: fc.constantFrom('\n', '\r\n', '\r'),
+  quotes: fc.boolean(),
+  dates: fc.constantFrom(
+    'yyyy-MM-dd',
+    'dd/MM/yyyy',
+    'M/d/yyyy',
+    'dd.MM.yy',
+    'd MMM yy',
+    'MMMM d, yyyy',
+    'yyyyMMdd',
+    'MM/dd/yy h:mm a',
+  ),
+  locale: fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH'),
+  minimumFractionDigits: fc.constantFrom(0, 2),
+  negative: fc.constantFrom('-#', '(#)', '#-', '-€#', '-# EUR', '# DR'),
+  layout: fc.constantFrom('signed', 'pair', 'flag'),
+  above: fc.constantFrom([], [['Statement'], ['Period', '2026-01-01'], []]),
+  header: fc.constantFrom('known', 'unknown', 'none'),
+  hasBalance: fc.boolean(),
+})
+
+test('however a statement is saved, it is read exactly, or the doubt is put as a question', () =>
+  fc.assert(
+    fc.asyncProperty(fc.array(movement, { minLength: 3, maxLength: 12 }), style, async (movements, style) => {
+      const { locale, minimumFractionDigits, layout } = style
+      const plain = (cents: number) => (cents / 100).toLocaleString(locale, { minimumFractionDigits })
+      let balance = 9_000_000
+      const rows = movements.map(({ day, title, cents }, i) => {
+        const isIncome = i === 1
+        const money = {
+          signed: [isIncome ? plain(cents) : style.negative.replace('#', plain(cents))],
+          pair: isIncome ? ['', plain(cents)] : [plain(cents), ''],
+          flag: [plain(cents), isIncome ? 'Credit' : 'Debit'],
+        }[layout]
+        balance += isIncome ? cents : -cents
+        return [format(day, style.dates), title, ...money, ...(style.hasBalance ? [plain(balance)] : [])]
+      })
+      const names = { signed: ['AMOUNT'], pair: ['Paid out', 'Paid in'], flag: [' amount ', 'Type'] }[layout]
+      const known = ['Date', 'Details', ...names, ...(style.hasBalance ? ['Balance'] : [])]
+      const header = { known: [known], unknown: [known.map((_, i) => `Safu ${'abcde'[i]}`)], none: [] }[style.header]
+      const text = Papa.unparse([...style.above, ...header, ...rows], { ...style, header: false })
+
+      const { decisions, amountOptions } = await empty.preview(text)
+      const { records } = await empty.preview(text, {
+        dateOrder: decisions.dateOrder.options && (style.dates.startsWith('M') ? 'monthFirst' : 'dayFirst'),
+        decimalMark: decisions.decimalMark.options && (plain(50).includes(',') ? ',' : '.'),
+        columns: amountOptions && { amount: 2 },
+      })
+      expect(
+        records.map(({ date, title, amount }) => [date, title, amount]),
+        text,
+      ).toEqual(movements.filter((_, i) => i !== 1).map(({ day, title, cents }) => [dayOf(day), title, cents]))
+    }),
+    propertyRuns(100),
+  ))
+
+const scraps = fc.constantFrom(
+  ...',;\t"\n\r-+()€'.split(''),
+  ',',
+  '\n',
+  '2026-03-14',
+  '1/2/26',
+  '3.50',
+  '1,250',
+  'Kind,Date,Title,Amount\n',
+  'note',
+  'CR',
+)
+
+test('any text is refused with a reason, or each of its rows is either a valid record or listed as skipped', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.oneof(scraps, scraps, fc.string({ unit: 'binary', maxLength: 3 })), { size: 'medium' }),
+      async (parts) => {
+        const text = parts.join('')
+        const sheet = await readSheet(pickedFile(text)).catch((error) => void expect(error).toBeInstanceOf(RefusedFile))
+        if (!sheet) return
+        const { records, skipped } = await empty.preview(text)
+        expect(records.length + Object.values(skipped).flat().length).toBe(sheet.rows.length + sheet.titleRows.length)
+        for (const record of records) UserRecord.assert(JSON.parse(JSON.stringify(record)))
+      },
+    ),
+    propertyRuns(100),
+  ))

@@ -1,7 +1,0 @@
-import { createPreferences } from './createPreferences'
-import { createRecords } from './createRecords'
-import { createSavedScreens } from './createSavedScreens'
-import { createThreads } from './createThreads'
-
-/** Append only: a database's `user_version` counts how many of these it has run. Each is a list of single statements. */
-export const migrations: string[][] = [createPreferences, createRecords, createThreads, createSavedScreens]

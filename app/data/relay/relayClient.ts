@@ -1,0 +1,93 @@
+import { About } from '@va/contract/about'
+import { AppleNonce, Session, type AppleCredential } from '@va/contract/account'
+import { limitHeader, LimitName, refusalStatus, type RefusalCode } from '@va/contract/ask'
+import { type, type ArkErrors } from 'arktype'
+import type { Network } from '../../ports'
+
+/** Aborts the signal when the time is up, and leaves no timer behind. */
+export async function withDeadline<Result>(
+  milliseconds: number,
+  work: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const deadline = new AbortController()
+  const timer = setTimeout(() => deadline.abort(), milliseconds)
+  return work(deadline.signal).finally(() => clearTimeout(timer))
+}
+
+/** A limit's name stands in for `rate_limited` where the relay gives it. */
+export type RelayFailure = RefusalCode | LimitName | 'network' | 'internal'
+export type Outcome<Value> = { value: Value; failure?: undefined } | { failure: RelayFailure }
+
+type Call = { method?: 'GET' | 'POST' | 'DELETE'; token?: string; body?: object; signal?: AbortSignal }
+
+export type RelayClient = {
+  /** One request, with no time limit of its own. The value is a response with a success status. */
+  send: (path: string, call?: Call) => Promise<Outcome<Response>>
+  about: () => Promise<Outcome<About>>
+  sendSignInLink: (email: string) => Promise<Outcome<unknown>>
+  signInWithCode: (email: string, code: string) => Promise<Outcome<Session>>
+  appleNonce: () => Promise<Outcome<{ nonce: string }>>
+  signInWithApple: (credential: AppleCredential) => Promise<Outcome<Session>>
+  signOut: (token: string) => Promise<Outcome<unknown>>
+  deleteAccount: (token: string) => Promise<Outcome<unknown>>
+}
+
+const patienceMs = 20_000
+const portalStatus = 511
+const Refusal = type({ error: type.enumerated(...(Object.keys(refusalStatus) as RefusalCode[])) })
+
+export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' | 'fetch'>): RelayClient {
+  async function send(
+    path: string,
+    { token, body, signal, method = body ? 'POST' : 'GET' }: Call = {},
+  ): Promise<Outcome<Response>> {
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    }
+    const response = await fetch(relayUrl + path, { method, headers, signal, body: JSON.stringify(body) }).catch(
+      () => undefined,
+    )
+    if (!response) return { failure: 'network' }
+    return response.ok ? { value: response } : { failure: await failureOf(response) }
+  }
+
+  // A Wi-Fi portal answers anything with 200, so success is the exact status and shape that the relay gives.
+  function exchange<Value>(
+    status: number,
+    parse: (json: unknown) => Value | ArkErrors,
+    path: string,
+    call?: Call,
+  ): Promise<Outcome<Value>> {
+    return withDeadline(patienceMs, async (signal) => {
+      const sent = await send(path, { ...call, signal })
+      if (sent.failure) return sent
+      const value = parse(await jsonOf(sent.value))
+      return sent.value.status !== status || value instanceof type.errors ? { failure: 'network' } : { value }
+    })
+  }
+
+  return {
+    send,
+    about: () => exchange<About>(200, About, '/v1/about'),
+    sendSignInLink: (email) => exchange(202, type.unknown, '/v1/auth/email', { body: { email } }),
+    signInWithCode: (email, code) =>
+      exchange<Session>(200, Session, '/v1/auth/email/verify', { body: { email, code } }),
+    appleNonce: () => exchange<{ nonce: string }>(200, AppleNonce, '/v1/auth/apple/nonce', { body: {} }),
+    signInWithApple: (credential) => exchange<Session>(200, Session, '/v1/auth/apple', { body: credential }),
+    signOut: (token) => exchange(204, type.unknown, '/v1/session', { method: 'DELETE', token }),
+    deleteAccount: (token) => exchange(204, type.unknown, '/v1/account', { method: 'DELETE', token }),
+  }
+}
+
+const jsonOf = (response: Response): Promise<unknown> => response.json().catch(() => undefined)
+
+/** Only the relay's own words count: a proxy's 401 must never ask the user to sign in. */
+async function failureOf(response: Response): Promise<RelayFailure> {
+  const body = await jsonOf(response)
+  const limit = response.headers.get(limitHeader)
+  if (Refusal.allows(body) && refusalStatus[body.error] === response.status)
+    return LimitName.allows(limit) ? limit : body.error
+  if (response.status === refusalStatus.too_large) return 'too_large'
+  return response.status >= 500 && response.status !== portalStatus ? 'internal' : 'network'
+}

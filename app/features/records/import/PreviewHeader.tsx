@@ -1,0 +1,103 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { Preview } from '../../../data/import/previewImport'
+import type { Sheet as FileSheet } from '../../../data/import/sheet/readSheet'
+import { Button } from '../../../ui/Button'
+import { Card } from '../../../ui/Card'
+import { Group } from '../../../ui/Group'
+import { Icon } from '../../../ui/Icon'
+import { Press } from '../../../ui/Press'
+import { Sheet } from '../../../ui/Sheet'
+import { Text } from '../../../ui/Text'
+import { size, space } from '../../../ui/theme'
+import { columnSettings } from './columnSettings'
+import { conventionSettings } from './conventionSettings'
+import type { Change, ImportSetting } from './importSetting'
+import { OptionRows } from './OptionRows'
+import { PreviewSummary } from './PreviewSummary'
+
+type Props = { name: string; sheet: FileSheet; preview: Preview; onChange: (change: Change) => void }
+
+export function PreviewHeader({ name, sheet, preview, onChange }: Props): ReactElement {
+  const [openName, open] = useState<string>()
+  const columns = columnSettings(sheet.columns, preview)
+  const conventions = conventionSettings(preview)
+  const settings = [...columns, ...conventions]
+  const opened = settings.find((setting) => setting.name === openName)
+  const toRow = (setting: ImportSetting): ReactElement => (
+    <SettingRow key={setting.name} setting={setting} onPress={() => open(setting.name)} />
+  )
+
+  function choose(change: Change): void {
+    open(undefined)
+    onChange(change)
+  }
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.cards}>
+        <PreviewSummary name={name} preview={preview} />
+        {settings.map(
+          ({ name: key, options, question }) =>
+            question && (
+              <Card key={key} style={styles.question}>
+                <Text heading={2} variant="headline">
+                  {question.text}
+                </Text>
+                <OptionRows label={question.text} options={question.options} onChange={choose} />
+                {options.length > question.options.length + 2 && (
+                  <Button small kind="tinted" label="More choices" onPress={() => open(key)} />
+                )}
+              </Card>
+            ),
+        )}
+      </View>
+      <Group title="Columns">{columns.map(toRow)}</Group>
+      <Group title="Read as">{conventions.map(toRow)}</Group>
+      {Object.keys(preview.skipped).length > 0 && (
+        <Text heading={2} variant="secondary" strong tone="muted" style={styles.heading}>
+          Skipped rows
+        </Text>
+      )}
+      {opened && (
+        <Sheet title={opened.name} onClose={() => open(undefined)}>
+          <OptionRows label={opened.name} options={opened.options} onChange={choose} />
+        </Sheet>
+      )}
+    </View>
+  )
+}
+
+function SettingRow({ setting, onPress }: { setting: ImportSetting; onPress: () => void }): ReactElement {
+  const value = setting.options.find(({ isChosen }) => isChosen)?.label ?? 'None'
+  return (
+    <Press label={`${setting.name}: ${value}`} style={styles.row} onPress={onPress}>
+      <View style={styles.words}>
+        <Text>{setting.name}</Text>
+        <Text tone="muted" numberOfLines={2}>
+          {value}
+        </Text>
+      </View>
+      <Icon of={ChevronRight} tone="muted" size={18} />
+    </Press>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xl, paddingVertical: space.s },
+  cards: { gap: space.m },
+  question: { gap: space.s },
+  heading: { paddingHorizontal: space.l },
+  row: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    outlineOffset: -2,
+  },
+  // The value drops under the name where the two do not fit side by side.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.m },
+})

@@ -1,0 +1,31 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
+import type { DayRange } from '@va/contract/day'
+import type { Imported } from '../../../data/import/storeImport'
+import { usePorts } from '../../../host/context'
+import { useNavigator } from '../../../host/routes'
+import type { PickedFile } from '../../../ports'
+import { toast } from '../../../ui/toast'
+
+type Session = { chosen?: { id: string; file: PickedFile }; last?: Imported & { period?: DayRange } }
+type Actions = { update: (change: Session) => void; chooseFile: () => Promise<void> }
+
+const queryKey = ['importSession']
+
+/** What Records and the preview hand each other. It stays in memory, since a route can carry only plain values. */
+export function useImportSession(): Session & Actions {
+  const { documents, newId } = usePorts()
+  const navigator = useNavigator()
+  const client = useQueryClient()
+  const { data } = useQuery<Session>({ queryKey, queryFn: skipToken, gcTime: Infinity, structuralSharing: false })
+  const update = (change: Session): void =>
+    void client.setQueryData<Session>(queryKey, (old) => ({ ...old, ...change }))
+
+  async function chooseFile(): Promise<void> {
+    const file = await documents.pick('csv').catch(() => toast.failed("Couldn't open that file."))
+    if (!file) return
+    update({ chosen: { id: newId(), file } })
+    navigator.navigate('Import')
+  }
+
+  return { ...data, update, chooseFile }
+}

@@ -1,0 +1,33 @@
+import { dayOf, formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
+import type { Period } from '@va/contract/query/period'
+
+/** `Monday 15 March`, with the year unless it is that of `now`. */
+export const nameDay = (day: Day, now?: Date): string =>
+  formatDay(day, Number(day.slice(0, 4)) === now?.getFullYear() ? 'EEEE d MMMM' : 'EEEE d MMMM y')
+
+/** It goes beside the date and never in its place, because a screen may be saved and read weeks later. */
+export function nearDay(day: Day, now: Date): 'Today' | 'Tomorrow' | undefined {
+  if (day === dayOf(now)) return 'Today'
+  return day === shiftDay(dayOf(now), 1) ? 'Tomorrow' : undefined
+}
+
+const formatEnd = (day: string, withYear: boolean): string =>
+  isDay(day) ? formatDay(day, withYear ? 'd MMM y' : 'd MMM') : day
+
+/** `1 Jan to 31 Mar`. The year is left out only where all of the period lies in the year of `now`. */
+export function formatPeriod({ from, to }: Period, now?: Date): string | undefined {
+  const withYear = [from, to].some((day) => day && Number(day.slice(0, 4)) !== now?.getFullYear())
+  if (!from) return to && `up to ${formatEnd(to, withYear)}`
+  if (!to) return `from ${formatEnd(from, withYear)}`
+  if (from === to) return formatEnd(from, withYear)
+  return `${formatEnd(from, from.slice(0, 4) !== to.slice(0, 4))} to ${formatEnd(to, withYear)}`
+}
+
+/** A length of time: `1 h 30 min`, `45 s`. */
+export function formatDuration(seconds: number): string {
+  const parts = { h: Math.floor(seconds / 3600), min: Math.floor(seconds / 60) % 60, s: Math.round(seconds % 60) }
+  return Object.entries(parts)
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => `${count} ${unit}`)
+    .join(' ')
+}

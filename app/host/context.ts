@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query'
+import type { About } from '@va/contract/about'
+import { createContext, use, useEffect, useState, type Context } from 'react'
+import { useStore } from 'zustand'
+import type { Attribution } from '../data/account/attribution'
+import type { Stores } from '../data/account/openStores'
+import type { SessionStore } from '../data/account/session'
+import type { RelayClient } from '../data/relay/relayClient'
+import type { Ports } from '../ports'
+
+export type Install = { ports: Ports; relay: RelayClient; session: SessionStore; attribution: Attribution }
+
+export type Account = {
+  stores: Stores
+  /** Removes all that this account keeps on the device. */
+  erase: () => Promise<void>
+}
+
+export const InstallContext = createContext<Install | undefined>(undefined)
+export const AccountContext = createContext<Account | undefined>(undefined)
+
+export function useProvided<Value>(context: Context<Value | undefined>): Value {
+  const value = use(context)
+  if (value === undefined) throw new Error('This component is drawn outside the provider that it needs')
+  return value
+}
+
+export const usePorts = (): Ports => useProvided(InstallContext).ports
+export const useRelay = (): RelayClient => useProvided(InstallContext).relay
+export const useSession = (): SessionStore => useProvided(InstallContext).session
+export const useStores = (): Stores => useProvided(AccountContext).stores
+
+export function useIsOnline(): boolean {
+  const { network } = usePorts()
+  const [isOnline, setOnline] = useState(true)
+  useEffect(() => network.watch(setOnline), [network])
+  return isOnline
+}
+
+export function useTemperatureUnit(): 'C' | 'F' {
+  const { region } = usePorts()
+  return useStore(useStores().settings, (settings) => settings.temperature) ?? region().temperature
+}
+
+/** The relay's providers and credits: as it gives them now, or as it last did. */
+export function useAbout(): About | undefined {
+  const relay = useRelay()
+  const remembered = use(AccountContext)?.stores.relayInfo
+  const { data } = useQuery({
+    queryKey: ['about'],
+    retry: true,
+    gcTime: Infinity,
+    async queryFn() {
+      const outcome = await relay.about()
+      if (outcome.failure) throw new Error(outcome.failure)
+      // Only a copy for reading offline is at stake.
+      remembered?.update({ about: outcome.value }).catch(() => {})
+      return outcome.value
+    },
+  })
+  return data ?? remembered?.getState().about
+}

@@ -1,0 +1,24 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { RecordKind } from '@va/contract/ask'
+import type { SpendingQuery } from '@va/contract/query/query'
+
+export type TabRoutes = { Home: undefined; Saved: undefined; Records: undefined; Settings: undefined }
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  Answer: { threadId: string }
+  SavedScreen: { id: string }
+  /** Edits `id`, or starts a record of `kind`, or from the payload of a `saveRecord` button. Records shows `month`. */
+  RecordEditor: { id?: string; kind?: RecordKind; draft?: string; month?: string } | undefined
+  /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
+  RecordsBehind: { title: string; query: SpendingQuery; labels?: string[] }
+  Import: undefined
+  Consent: undefined
+  SignIn: undefined
+  Credits: undefined
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+export const useNavigator = (): NativeStackNavigationProp<Routes> => useNavigation()

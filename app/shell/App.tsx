@@ -1,0 +1,77 @@
+import { QueryClientProvider, usePrefetchQuery, useQuery } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState, type ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { Platform } from 'react-native'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { createAttribution } from '../data/account/attribution'
+import { openSession } from '../data/account/session'
+import { createQueryClient } from '../data/db/useStored'
+import { createRelayClient } from '../data/relay/relayClient'
+import { SignInLinks } from '../features/signIn/SignInLinks'
+import { SignInScreen } from '../features/signIn/SignInScreen'
+import { InstallContext, useSession } from '../host/context'
+import type { Ports } from '../ports'
+import { KeyboardProvider } from '../ui/keyboard'
+import { Page } from '../ui/Page'
+import { SchemeProvider } from '../ui/SchemeProvider'
+import { StoppedPage } from '../ui/StoppedPage'
+import { ToastHost } from '../ui/toast'
+import { accountScreens, SignedInApp } from './SignedInApp'
+
+export function App({ ports }: { ports: Ports }): ReactElement {
+  const [queryClient] = useState(createQueryClient)
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SchemeProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="auto" />
+            <ErrorBoundary
+              fallbackRender={({ resetErrorBoundary }) => (
+                <StoppedPage
+                  title="Something went wrong"
+                  hint="Your records and saved screens are safe."
+                  onRetry={resetErrorBoundary}
+                />
+              )}
+            >
+              <Launch ports={ports} />
+            </ErrorBoundary>
+            <ToastHost />
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SchemeProvider>
+    </SafeAreaProvider>
+  )
+}
+
+function Launch({ ports }: { ports: Ports }): ReactElement {
+  const { data: install } = useQuery({
+    queryKey: ['install'],
+    queryFn: async () => ({
+      ports,
+      relay: createRelayClient(ports.network),
+      session: await openSession(ports.secureStore),
+      attribution: createAttribution(ports, Platform.select({ ios: 'ios', android: 'android', default: 'web' })),
+    }),
+    throwOnError: true,
+  })
+  useEffect(() => install && ports.links.onOpened(install.attribution.notice), [install, ports])
+  if (!install) return <Page />
+  return (
+    <InstallContext value={install}>
+      <SignInLinks>
+        <CurrentAccount />
+      </SignInLinks>
+    </InstallContext>
+  )
+}
+
+function CurrentAccount(): ReactElement {
+  const user = useStore(useSession(), ({ current }) => current?.user)
+  usePrefetchQuery(accountScreens)
+  // The key discards every screen and cache of one account before the next one's are made.
+  return user ? <SignedInApp key={user.authProviderId} user={user} /> : <SignInScreen />
+}

@@ -1,0 +1,32 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useEffect, useState, type ReactElement } from 'react'
+import { createQueryClient } from '../data/db/useStored'
+import { ConsentScreen } from '../features/settings/ConsentScreen'
+import { useMeasurement } from '../features/settings/useMeasurement'
+import { AccountContext, type Account } from '../host/context'
+import { TimerAlerts } from '../host/TimerAlerts'
+import { Navigation } from './navigation'
+
+export function OpenAccount({ account }: { account: Account }): ReactElement {
+  const { database, consent } = account.stores
+  const [queryClient] = useState(createQueryClient)
+  const [hasChosen, setChosen] = useState(consent.getState().updatedAt !== undefined)
+  useMeasurement(consent)
+  useEffect(
+    () =>
+      database.onChange(async (topic) => {
+        // A first read that is still under way would otherwise be kept, though it began before the write.
+        await queryClient.cancelQueries({ queryKey: [topic] })
+        await queryClient.invalidateQueries({ queryKey: [topic] })
+      }),
+    [database, queryClient],
+  )
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queryClient}>
+        {hasChosen ? <Navigation /> : <ConsentScreen onSaved={() => setChosen(true)} />}
+        <TimerAlerts />
+      </QueryClientProvider>
+    </AccountContext>
+  )
+}

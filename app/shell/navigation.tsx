@@ -1,0 +1,108 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { DefaultTheme, getPathFromState, NavigationContainer, type LinkingOptions } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { PropsWithChildren, ReactElement } from 'react'
+import { Platform } from 'react-native'
+import { AnswerScreen } from '../features/ask/AnswerScreen'
+import { AskProvider } from '../features/ask/AskProvider'
+import { HomeScreen } from '../features/ask/HomeScreen'
+import { ImportScreen } from '../features/records/import/ImportScreen'
+import { RecordEditorScreen } from '../features/records/RecordEditorScreen'
+import { RecordsBehindScreen } from '../features/records/RecordsBehindScreen'
+import { RecordsScreen } from '../features/records/RecordsScreen'
+import { SavedAnswerScreen } from '../features/saved/SavedAnswerScreen'
+import { SavedGridScreen } from '../features/saved/SavedGridScreen'
+import { ConsentScreen } from '../features/settings/ConsentScreen'
+import { CreditsScreen } from '../features/settings/CreditsScreen'
+import { SettingsScreen } from '../features/settings/SettingsScreen'
+import { SignInScreen } from '../features/signIn/SignInScreen'
+import type { Routes, TabRoutes } from '../host/routes'
+import { InFront } from '../ui/InFront'
+import { useIsWide } from '../ui/layout'
+import { useColors, useIsDark } from '../ui/theme'
+import { TabBar } from './TabBar'
+
+/** These cannot be reopened from an address, so they keep that of the screen under them. */
+const passing: string[] = ['SignIn', 'RecordsBehind'] satisfies (keyof Routes)[]
+
+/** Browser addresses. On a phone the only links are for sign-in and referral, which their features read. */
+const linking: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Saved: 'saved', Records: 'records', Settings: 'settings' } },
+      Answer: 'thread/:threadId',
+      SavedScreen: 'saved/:id',
+      RecordEditor: 'record/:id?',
+      Import: 'import',
+      Consent: 'consent',
+      Credits: 'credits',
+    },
+  },
+  getPathFromState(state, config) {
+    const index = state.routes.findLastIndex(({ name }) => !passing.includes(name))
+    // An address stays in the browser's history and reaches the relay on a reload, so it holds ids and nothing else.
+    return getPathFromState({ ...state, index }, config).replace(/\?.*/, '')
+  },
+}
+
+const Stack = createNativeStackNavigator<Routes>()
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+const screenLayout = ({ children }: PropsWithChildren): ReactElement => <InFront>{children}</InFront>
+
+function Tabs(): ReactElement {
+  const tabBarPosition = useIsWide() ? 'left' : 'bottom'
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Saved" component={SavedGridScreen} />
+      <Tab.Screen name="Records" component={RecordsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  )
+}
+
+export function Navigation(): ReactElement {
+  const { accent, page, text, hairline, danger } = useColors()
+  const colors = { primary: accent, background: page, card: page, text, border: hairline, notification: danger }
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, dark: useIsDark(), colors }}
+      documentTitle={{ enabled: false }}
+    >
+      <AskProvider>
+        {/* iOS 26 would go back on a swipe anywhere, and so on a drag along a chart. The edge still does. */}
+        <Stack.Navigator
+          screenLayout={screenLayout}
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
+          <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
+          <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+            <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+            <Stack.Screen name="Consent">
+              {({ navigation }) => <ConsentScreen onBack={navigation.goBack} onSaved={navigation.goBack} />}
+            </Stack.Screen>
+            <Stack.Screen name="SignIn">
+              {({ navigation }) => <SignInScreen onClose={navigation.goBack} />}
+            </Stack.Screen>
+          </Stack.Group>
+        </Stack.Navigator>
+      </AskProvider>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,48 @@
+import { decimalsOf, formatAmount, parseCurrency, toAmount } from './money'
+
+/** Fifteen digits are all that a float holds. Without the noise beyond them, `ceil(0.1 * 3 * 10)` is 3. */
+export const withoutNoise = (x: number): number => Number(x.toPrecision(15))
+
+/** Halves go away from zero, as on a till. */
+export const round = (x: number, places = 0): number =>
+  (Math.sign(x) * Math.round(withoutNoise(Math.abs(x) * 10 ** places))) / 10 ** places
+
+const figures = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 })
+
+const isCurrencySign = (unit: string): boolean => /^[$€£₹¥₩]$/.test(unit)
+
+/** Nobody can count twenty zeros, so such a number is written as `5.97 × 10²⁴`. */
+function formatNumber(value: number): string {
+  const [digits, exponent = ''] = value.toExponential().split(/e\+?/)
+  if (Number(exponent) < 15 && Number(exponent) > -8) return figures.format(value)
+  return `${digits} × 10${[...exponent].map((digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)] ?? '⁻').join('')}`
+}
+
+/**
+ * A value in full, with its unit. Money is written as it is everywhere else, unless that would round it.
+ * `inHundredths` gives any other value two decimals too.
+ */
+export function formatValue(value: number, { unit = '' }: { unit?: string }, inHundredths = false): string {
+  const hundredths = Math.round(value * 100)
+  const isExact = Number.isSafeInteger(hundredths) && hundredths / 100 === value
+  if (isExact && parseCurrency(unit) === unit) return formatAmount(toAmount(hundredths), unit)
+  const number =
+    isExact && (inHundredths || isCurrencySign(unit))
+      ? formatAmount(toAmount(hundredths), /[¥₩]/.test(unit) ? 'JPY' : 'USD').replace(/ .*/, '')
+      : formatNumber(value)
+  if (isCurrencySign(unit)) return number.replace(/\d/, (digit) => unit + digit)
+  return `${number}${unit && unit !== '%' ? ' ' : ''}${unit}`
+}
+
+/** Money to its smallest coin. Other results keep two decimals or four digits, whichever says more. */
+export function formatResult(value: number, unit = ''): string {
+  if (!Number.isFinite(value)) return '–'
+  // The case matters: "cup" is a measure, and "CUP" a peso.
+  const isCurrency = parseCurrency(unit) === unit
+  const places = isCurrency && decimalsOf(unit) === 0 ? 0 : 2
+  const size = Math.abs(value)
+  if (size < 1e15 && (isCurrency || isCurrencySign(unit) || size >= 10))
+    return formatValue(round(value, places) || 0, { unit })
+  const [digits, exponent] = value.toExponential().split('e')
+  return formatValue(Number(`${round(Number(digits), 3)}e${exponent}`), { unit })
+}

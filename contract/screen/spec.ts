@@ -1,0 +1,82 @@
+import { type } from 'arktype'
+import { isFields, withoutNulls, type Fields } from '../json'
+import { definitionOf, isComponentType, type ComponentType, type PropsOf } from '../kit'
+import { limits } from '../limits'
+
+const Origin = type("'records' | 'calendar' | 'code' | 'forecast' | 'films'")
+export type Origin = typeof Origin.infer
+
+/** What a filled component's figures cover. */
+const Coverage = type({
+  '+': 'delete',
+  /** How many records or events are behind the figures. */
+  'count?': 'number',
+  /** How many there are in all, where the figures cover only `count` of them. */
+  'of?': 'number',
+  'from?': 'string',
+  'to?': 'string',
+  'currency?': 'string',
+  /** The exact sum of the records, in hundredths. */
+  'total?': 'number.integer',
+  /** Why there is nothing to show. */
+  'gap?': "'no_records' | 'no_match' | 'not_connected' | 'outside_window' | 'unreadable'",
+  /** The user's own categories, offered after `no_match`. */
+  'categories?': 'string[]',
+  /** The service whose data this is, to be named beside it. */
+  'credit?': { name: 'string', 'url?': 'string' },
+})
+export type Coverage = typeof Coverage.infer
+
+/** `origin` and `coverage` sit outside `props`, where a model cannot reach them. */
+const Envelope = type({
+  '+': 'delete',
+  type: 'string',
+  id: 'string',
+  props: 'unknown',
+  'origin?': Origin,
+  'coverage?': Coverage,
+})
+
+export type KitComponent<T extends ComponentType = ComponentType> = {
+  [K in T]: { type: K; id: string; props: PropsOf<K>; origin?: Origin; coverage?: Coverage }
+}[T]
+
+export type ScreenSpec = { version: 1; title: string; components: KitComponent[] }
+
+export type ParsedComponent = {
+  component: KitComponent
+  /** Some rows, pins or items were not valid and were left out. */
+  trimmed: boolean
+}
+
+/** Validates one long-form component, or gives nothing if it cannot be shown. */
+export function parseComponent(value: unknown): ParsedComponent | undefined {
+  const envelope = Envelope(value)
+  if (envelope instanceof type.errors || !isComponentType(envelope.type)) return undefined
+  const written = withoutNulls(envelope.props)
+  if (!isFields(written)) return undefined
+  const props = definitionOf(envelope.type).props(written)
+  if (props instanceof type.errors) return undefined
+  return { component: { ...envelope, props } as KitComponent, trimmed: hasFewerItems(props, written) }
+}
+
+/** Reads a whole screen, keeping the valid ones of its first `most` components. Filling adds one for each further currency. */
+export function parseScreen(value: unknown, most: number = limits.components): ScreenSpec | undefined {
+  if (!isFields(value) || typeof value.title !== 'string' || !Array.isArray(value.components)) return undefined
+  const components = value.components.slice(0, most).flatMap((each) => parseComponent(each)?.component ?? [])
+  return { version: 1, title: value.title, components }
+}
+
+/** The component as the model named it: its query, without the values and marks that were filled in. */
+export function unfilled({ type, id, props }: KitComponent): KitComponent | undefined {
+  return parseComponent({ type, id, props: definitionOf(type).unfilled?.(props) ?? props })?.component
+}
+
+/** The component in words: what a screen reader says, and what is shared or copied. */
+export const componentToText = ({ type, props }: KitComponent): string => definitionOf(type).toText(props)
+
+const hasFewerItems = (kept: Fields, written: Fields): boolean =>
+  Object.entries(kept).some(([key, items]) => {
+    const before = written[key]
+    return Array.isArray(items) && Array.isArray(before) && items.length < before.length
+  })

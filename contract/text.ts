@@ -1,0 +1,28 @@
+import { type } from 'arktype'
+import { splitGraphemes } from 'unicode-segmenter/grapheme'
+
+/** The length that limits refer to: an emoji or a rare ideograph counts once, not twice. */
+export const countCharacters = (text: string): number => text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, '_').length
+
+/** Shortens text to `most` characters, ellipsis included, without splitting an accent or an emoji. */
+export function truncate(text: string, most: number): string {
+  if (countCharacters(text) <= most) return text
+  let kept = ''
+  let room = most - 1
+  for (const grapheme of splitGraphemes(text)) {
+    room -= countCharacters(grapheme)
+    if (room < 0) break
+    kept += grapheme
+  }
+  return `${kept.trimEnd()}…`
+}
+
+/** A schema for text of at most this many characters, with a message for the user. */
+export const textUpTo = (most: number): type<string> =>
+  type('string').narrow((text, context) => {
+    const count = countCharacters(text)
+    return count <= most || context.reject({ message: `Use at most ${most} characters. This has ${count}.` })
+  })
+
+/** Leaves out the lines that are absent or empty. */
+export const joinLines = (...lines: (string | undefined)[]): string => lines.filter(Boolean).join('\n')
