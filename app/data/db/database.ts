@@ -46,9 +46,9 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
   await query('PRAGMA secure_delete = ON')
   const version = Number((await query('PRAGMA user_version'))[0]?.[0])
   if (version > migrations.length) throw new Error('A newer version of the app wrote this database.')
-  for (const [done, statements] of migrations.slice(version).entries()) {
+  for (const [done, steps] of migrations.slice(version).entries()) {
     await inTransaction(async () => {
-      for (const statement of statements) await query(statement)
+      for (const step of steps) await (typeof step === 'string' ? query(step) : step(query))
       await query(`PRAGMA user_version = ${version + done + 1}`)
     })
   }

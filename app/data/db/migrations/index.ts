@@ -1,4 +1,8 @@
+import type { SqlConnection } from '../../../ports'
 import { createPreferences, createRecords, createSavedScreens, createThreads } from './createTables'
 
-/** Append only: a database's `user_version` counts how many of these it has run. Each is a list of single statements. */
-export const migrations: string[][] = [createPreferences, createRecords, createThreads, createSavedScreens]
+/** Its steps share one transaction. Each is a single statement, or code for what SQL cannot do. */
+type Migration = (string | ((query: SqlConnection['query']) => Promise<void>))[]
+
+/** Append only: a database's `user_version` counts how many of these it has run. */
+export const migrations: Migration[] = [createPreferences, createRecords, createThreads, createSavedScreens]
