@@ -72,6 +72,8 @@ export const AskRequest = type({
   locale: '0 < string <= 64',
   'homeTown?': `string <= ${limits.homeTownCharacters}`,
   'temperature?': "'C' | 'F'",
+  /** The client's abilities. A relay ignores those that it does not know. */
+  'can?': '(string <= 64)[] <= 64',
   'history?': EarlierTurn.array().atMostLength(limits.historyTurns),
   'records?': SharedRecords,
   'calendar?': { status: SourceStatus, 'events?': SharedEvent.array().atMostLength(limits.sharedEvents) },
@@ -88,6 +90,16 @@ export const AskRequest = type({
       question.trim() !== '' || photo !== undefined || context.mustBe('a question or a photo'),
   )
 export type AskRequest = typeof AskRequest.infer
+
+/**
+ * What a client may say that it can do. The relay uses none of these with a client that did not name it.
+ * `queries`: it reads queries strictly, relative periods included. `read_records`: it answers that tool's calls.
+ */
+export const abilities = ['queries', 'read_records'] as const
+export type Ability = (typeof abilities)[number]
+
+export const clientCan = ({ can }: Pick<AskRequest, 'can'>, ability: Ability): boolean =>
+  can?.includes(ability) ?? false
 
 /** Why the relay turned a request down before any stream began, and the status that says so. */
 export const refusalStatus = {

@@ -1,4 +1,4 @@
-import type { AskRequest } from '@va/contract/ask'
+import { abilities, type AskRequest } from '@va/contract/ask'
 import { calendarWindow, dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { fromByteArray } from 'base64-js'
@@ -69,6 +69,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       locale,
       temperature: settings.temperature ?? temperature,
       ...(homeTown && { homeTown }),
+      can: [...abilities],
       history: history.shared,
       records,
       calendar,
