@@ -1,7 +1,7 @@
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import { createContext } from 'react'
+import type { Reads } from '../data/sharing/reads'
 import type { Offer } from '../data/threads/openDrafts'
-import type { Reads } from '../data/threads/reads'
 import { useProvided } from './context'
 
 /** The screen that a button is on, and what the model could read when it wrote it. */

@@ -8,7 +8,7 @@ import { type } from 'arktype'
 import { Instant, UserRecord } from '../records/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../saved/createSavedStore'
-import { fromElsewhere } from '../threads/reads'
+import { fromElsewhere } from '../sharing/reads'
 import type { Filling } from '../threads/turn'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.

@@ -1,7 +1,7 @@
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import type { Reads } from '../threads/reads'
+import type { Reads } from '../sharing/reads'
 
 export const savedScreens = sqliteTable('saved_screens', {
   id: text().primaryKey(),

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex'
 import type { Files } from '../../ports'
 import type { Database } from '../db/database'
 import { openPreference, type Preference } from '../db/preference'
+import type { Reads } from '../sharing/reads'
 import { photosOfTurns } from './photosOfTurns'
-import type { Reads } from './reads'
 
 /** Words that a tap put in the ask bar, and the private sources that they may have come from. */
 export type Offer = { words: string; reads?: Reads }

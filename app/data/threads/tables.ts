@@ -4,7 +4,7 @@ import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { FailureCode } from '../relay/failureWording'
-import type { Reads } from './reads'
+import type { Reads } from '../sharing/reads'
 import type { Filling, Opening, Sent, Turn, TurnState } from './turn'
 
 const json = { mode: 'json' } as const

@@ -5,7 +5,7 @@ import type { ProviderRole } from '@va/contract/events'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import type { FailureCode } from '../relay/failureWording'
-import type { Reads } from './reads'
+import type { Reads } from '../sharing/reads'
 
 export type TurnState = 'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'
 

@@ -1,6 +1,6 @@
 import { createContext } from 'react'
+import type { Question } from '../../data/sharing/question'
 import { useProvided } from '../../host/context'
-import type { Question } from './request/question'
 import type { LiveTurns } from './turn/createLiveTurns'
 
 type Ask = {

@@ -3,11 +3,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { failureWording } from '../../../data/relay/failureWording'
+import { askedAgain } from '../../../data/sharing/question'
 import type { Turn } from '../../../data/threads/turn'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { useAsk } from '../askContext'
-import { askedAgain } from '../request/question'
 
 export function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): ReactElement {
   const { send } = useAsk()

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
+import { isBlank, type Question } from '../../../data/sharing/question'
 import { homePlace } from '../../../data/threads/openDrafts'
 import { useAbout, useStores } from '../../../host/context'
 import { Button } from '../../../ui/Button'
@@ -8,7 +9,6 @@ import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { storageFailure } from '../../../ui/toast'
 import { useAsk } from '../askContext'
-import { isBlank, type Question } from '../request/question'
 import { reportUnsavedDraft } from './reportUnsavedDraft'
 
 type Props = { question: Question; onClose: () => void }

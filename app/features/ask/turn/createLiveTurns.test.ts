@@ -2,7 +2,7 @@ import { afterEach, expect, test, vi } from 'vitest'
 import { eventually } from '../../../../test/support/eventually'
 import { memoryStorage } from '../../../../test/support/memoryStorage'
 import { component, done, openAsking, start } from '../../../../test/support/openAsking'
-import { askedAgain } from '../request/question'
+import { askedAgain } from '../../../data/sharing/question'
 
 const words = (index: number, text: string) => component(index, 'text', { text })
 const texts = (...all: string[]) => ({ components: all.map((text) => ({ props: { text } })) })

@@ -1,8 +1,8 @@
+import { buildRequest, type Refusal } from '../../../data/sharing/buildRequest'
+import type { Question } from '../../../data/sharing/question'
 import { homePlace } from '../../../data/threads/openDrafts'
 import type { StoredTurn, Turn } from '../../../data/threads/turn'
 import type { AskSources } from '../askSources'
-import { buildRequest, type Refusal } from '../request/buildRequest'
-import type { Question } from '../request/question'
 import type { LiveTurns } from './createLiveTurns'
 
 /** `repeated` is a second tap, or a button of an answer that was then cancelled. */

@@ -1,6 +1,6 @@
+import { isBlank } from '../../../data/sharing/question'
 import type { Turn } from '../../../data/threads/turn'
 import type { AskSources } from '../askSources'
-import { isBlank } from '../request/question'
 
 /** After the relay's 401: asks for sign-in, and puts what the user typed back in the ask bar. */
 export function expireSession(turn: Turn, token: string, { session, stores }: AskSources): void {

@@ -1,7 +1,7 @@
 import { parseComponent, unfilled, type KitComponent } from '@va/contract/screen/spec'
 import { deviceSourceOf, fillComponent, type FillSources } from '../../../data/fill/fillComponent'
-import { allPlansAndNotesSoFar, allSpendingSoFar } from '../../../data/records/recordsRead'
-import type { Reads } from '../../../data/threads/reads'
+import type { Reads } from '../../../data/sharing/reads'
+import { allPlansAndNotesSoFar, allSpendingSoFar } from '../../../data/sharing/recordsRead'
 import { slotId, type Slot } from './progress'
 
 /** What filling this query reads at this moment. */

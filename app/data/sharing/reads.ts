@@ -1,5 +1,5 @@
-import type { Census, RecordsRead } from '../records/recordsRead'
-import type { Choices } from '../sharing/consent'
+import type { Choices } from './consent'
+import type { Census, RecordsRead } from './recordsRead'
 
 /** The private sources that a model could read when it wrote something, also by way of earlier turns. */
 export type Reads = { records?: RecordsRead; calendar?: true; photos?: true }

@@ -1,11 +1,11 @@
 import { AskRequest } from '@va/contract/ask'
 import { toAmount } from '@va/contract/money'
 import { expect, test } from 'vitest'
-import { component, openAsking, start } from '../../../../test/support/openAsking'
-import { fillComponent } from '../../../data/fill/fillComponent'
-import { deleteRecords } from '../../../data/records/bulkRecords'
-import { fromElsewhere } from '../../../data/threads/reads'
+import { component, openAsking, start } from '../../../test/support/openAsking'
+import { fillComponent } from '../fill/fillComponent'
+import { deleteRecords } from '../records/bulkRecords'
 import { askedAgain } from './question'
+import { fromElsewhere } from './reads'
 
 type Asking = Awaited<ReturnType<typeof openAsking>>
 

@@ -1,8 +1,8 @@
 import { limits } from '@va/contract/limits'
 import { countCharacters } from '@va/contract/text'
-import type { Draft } from '../../../data/threads/openDrafts'
-import type { Reads } from '../../../data/threads/reads'
-import type { Opening, Turn } from '../../../data/threads/turn'
+import type { Draft } from '../threads/openDrafts'
+import type { Opening, Turn } from '../threads/turn'
+import type { Reads } from './reads'
 
 /** Something to ask, in a thread or else at the start of a new one. */
 export type Question = Draft & { threadId?: string; buttonReads?: Reads | null; opening?: Opening }

@@ -1,6 +1,6 @@
-import { isCalendarConnected } from '../../../data/calendar/connectCalendar'
-import { isConsented, type Reads } from '../../../data/threads/reads'
-import type { AskSources } from '../askSources'
+import type { AskSources } from '../../features/ask/askSources'
+import { isCalendarConnected } from '../calendar/connectCalendar'
+import { isConsented, type Reads } from './reads'
 
 /** Whether something made from these sources may still leave: each is shared and connected, and no record is deleted. */
 export async function mayShare(reads: Reads, sources: AskSources): Promise<boolean> {

@@ -1,14 +1,14 @@
 import type { EarlierTurn } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import { unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
-import { deviceSourceOf } from '../../../data/fill/fillComponent'
-import { withoutCurrencyCopies } from '../../../data/fill/fillScreen'
-import { isPrivate, joinReads, type Reads } from '../../../data/threads/reads'
-import type { Conversation } from '../../../data/threads/readThread'
-import type { Filling, Opening, Sent, Turn } from '../../../data/threads/turn'
-import type { AskSources } from '../askSources'
-import { inSlot } from '../turn/progress'
+import type { AskSources } from '../../features/ask/askSources'
+import { inSlot } from '../../features/ask/turn/progress'
+import { deviceSourceOf } from '../fill/fillComponent'
+import { withoutCurrencyCopies } from '../fill/fillScreen'
+import type { Conversation } from '../threads/readThread'
+import type { Filling, Opening, Sent, Turn } from '../threads/turn'
 import { mayShare } from './mayShare'
+import { isPrivate, joinReads, type Reads } from './reads'
 
 type Earlier = Pick<Turn, 'question' | 'buttonReads' | 'reads' | 'screen'> & {
   /** With no `reads`, the values never go. */
