@@ -1,16 +1,11 @@
 import type { Ports } from '../ports'
-import { camera } from './browser/camera'
 import { DatePicker } from './browser/DatePicker'
-import { documents } from './browser/documents'
-import { guardPage } from './browser/guardPage'
-import { links } from './browser/links'
-import { openStorage } from './browser/openStorage'
-import { secureStore } from './browser/secureStore'
-import { shareText } from './browser/shareText'
+import { guardPage, links, shareText } from './browser/page'
+import { camera, documents } from './browser/pickers'
 import { speech } from './browser/speech'
+import { openStorage, secureStore } from './browser/storage'
 import { tileMap } from './browser/tileMap'
-import { commonPorts } from './commonPorts'
-import { unavailable } from './unavailable'
+import { commonPorts, unavailable } from './commonPorts'
 
 export const browserPorts: Ports = {
   ...commonPorts(location.origin),

@@ -16,9 +16,8 @@ import type { Ports } from '../ports'
 import { KeyboardProvider } from '../ui/keyboard'
 import { Page } from '../ui/Page'
 import { SchemeProvider } from '../ui/SchemeProvider'
-import { StoppedPage } from '../ui/StoppedPage'
 import { ToastHost } from '../ui/toast'
-import { accountScreens, SignedInApp } from './SignedInApp'
+import { accountScreens, SignedInApp, StoppedPage } from './SignedInApp'
 
 export function App({ ports }: { ports: Ports }): ReactElement {
   const [queryClient] = useState(createQueryClient)

@@ -1,11 +1,28 @@
 import { queryOptions, useQuery } from '@tanstack/react-query'
 import type { User } from '@va/contract/account'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { openStores, type Stores } from '../data/account/openStores'
 import { usePorts } from '../host/context'
 import type { Ports } from '../ports'
-import { Page } from '../ui/Page'
-import { StoppedPage } from '../ui/StoppedPage'
+import { Button } from '../ui/Button'
+import { EmptyState } from '../ui/EmptyState'
+import { Page, PageScroll } from '../ui/Page'
+
+type Props = { title: string; hint: string; onRetry: () => void }
+
+/** Stands in for the whole app when it cannot go on. */
+export function StoppedPage({ title, hint, onRetry }: Props): ReactElement {
+  return (
+    <Page title="Visual Assistant">
+      <PageScroll>
+        <EmptyState icon={CircleAlert} title={title} hint={hint}>
+          <Button label="Try again" onPress={onRetry} />
+        </EmptyState>
+      </PageScroll>
+    </Page>
+  )
+}
 
 type OpenAccount = { stores: Stores; erase: () => Promise<void>; close: () => Promise<void> }
 type Opened = OpenAccount | 'open_elsewhere' | 'failed'

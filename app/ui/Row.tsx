@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useId, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Press, type PressProps } from './Press'
 import { Text } from './Text'
@@ -40,6 +40,20 @@ export function Row({ title, detail, tone, lines, leading, trailing, label, styl
   )
 }
 
+/** A control that is named by its title alone. The detail explains it from below, and is no part of it. */
+export function ExplainedRow({ detail, ...row }: ComponentProps<typeof Row>): ReactElement {
+  const id = useId()
+  if (!detail) return <Row {...row} />
+  return (
+    <View>
+      <Row {...row} {...{ 'aria-describedby': id }} style={styles.control} />
+      <Text id={id} variant="footnote" tone="muted" style={[styles.detail, row.leading ? styles.indented : null]}>
+        {detail}
+      </Text>
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 52,
@@ -51,4 +65,7 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   words: { flex: 1, gap: 2 },
+  control: { minHeight: 44, paddingTop: 10, paddingBottom: space.xs },
+  detail: { paddingHorizontal: space.l, paddingBottom: space.m },
+  indented: { paddingStart: space.l + 20 + space.m },
 })

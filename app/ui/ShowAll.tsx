@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { startTransition, useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatCount } from '../format/numbers'
+import { Button } from './Button'
 import { Icon } from './Icon'
 import { Press } from './Press'
 import { Text } from './Text'
@@ -70,7 +71,24 @@ export function ShowAll({ fold: { next, opened, total, toggle } }: { fold: Fold 
   )
 }
 
+type Props = { isOpen: boolean; onChange: (isOpen: boolean) => void }
+
+/** Unfolds the text above it, with which its own words line up. */
+export function MoreButton({ isOpen, onChange }: Props): ReactElement {
+  return (
+    <Button
+      small
+      kind="plain"
+      label={isOpen ? 'Less' : 'More'}
+      aria-expanded={isOpen}
+      style={styles.more}
+      onPress={() => onChange(!isOpen)}
+    />
+  )
+}
+
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   button: { flexGrow: 1, minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  more: { alignSelf: 'flex-start', marginStart: -space.m },
 })

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ExplainedRow } from './ExplainedRow'
+import { ExplainedRow } from './Row'
 import { SwitchMark } from './SwitchMark'
 
 type Props = { label: string; detail?: string; leading?: ReactNode; value: boolean; onChange: (value: boolean) => void }

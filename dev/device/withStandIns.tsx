@@ -1,6 +1,25 @@
-import type { Ports } from '../../app/ports'
-import { sampleEvents } from './sampleEvents'
+import { dayOf, shiftDay } from '@va/contract/day'
+import type { Ports, DeviceEvent } from '../../app/ports'
 import { guard, record, type SimulatedPhone } from './simulatedPhone'
+
+/** A model-written week around today, with an all-day event, a clash, a night train and a trip of several days. */
+function sampleEvents(now: Date): DeviceEvent[] {
+  const at = (days: number, time = '00:00'): Date => new Date(`${shiftDay(dayOf(now), days)}T${time}`)
+  const events = [
+    { title: 'Book club', start: at(-1, '19:00'), end: at(-1, '21:00') },
+    { title: 'Recycling day', start: at(0), end: at(1), allDay: true },
+    { title: 'Team stand-up', start: at(0, '09:00'), end: at(0, '09:30') },
+    { title: 'Design review', start: at(0, '11:00'), end: at(0, '12:30'), location: 'Room 4' },
+    { title: 'Dentist', start: at(0, '12:00'), end: at(0, '12:45'), location: 'High Street' },
+    { title: 'Climbing', start: at(0, '18:30'), end: at(0, '20:00') },
+    { title: 'Budget planning', start: at(1, '10:00'), end: at(1, '11:00') },
+    { title: 'Night train to Vienna', start: at(2, '21:40'), end: at(3, '07:00'), location: 'Central station' },
+    { title: 'Vienna trip', start: at(3), end: at(6), allDay: true },
+    { title: 'Haircut', start: at(7, '16:00'), end: at(7, '16:30') },
+    { title: 'Car service', start: at(10, '08:00'), end: at(10, '09:00') },
+  ]
+  return events.map((event) => ({ allDay: false, ...event }))
+}
 
 /** Gives a browser what only a phone has. */
 export const withStandIns = (real: Ports, phone: SimulatedPhone): Ports => ({

@@ -1,4 +1,4 @@
-import { isDomError } from './isDomError'
+import { isDomError } from './page'
 
 const attempts = 10
 const pauseMs = 150

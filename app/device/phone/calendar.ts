@@ -7,7 +7,7 @@ import {
   requestCalendarPermissions,
 } from 'expo-calendar'
 import type { Calendar } from '../../ports'
-import { toPermission } from './toPermission'
+import { toPermission } from './system'
 
 /** The zeros of Arabic, Persian, Devanagari, Bengali, Tibetan, Burmese and Ol Chiki. */
 const zeros = [0x660, 0x6f0, 0x966, 0x9e6, 0xf20, 0x1040, 0x1c50]

@@ -8,9 +8,8 @@ import { useNavigator } from '../../host/routes'
 import { ConfirmSheet } from '../../ui/ConfirmSheet'
 import { Group } from '../../ui/Group'
 import { toast } from '../../ui/toast'
-import { ActionRow } from './ActionRow'
-import { ConfirmedRow } from './deleting/ConfirmedRow'
-import { DeleteAccount } from './deleting/DeleteAccount'
+import { DeleteAccount } from './deleting'
+import { ActionRow, ConfirmedRow } from './rows'
 
 const signOutFailed = "Couldn't sign out. Try again."
 

@@ -5,9 +5,7 @@ import { useStore } from 'zustand'
 import { connectCalendar } from '../../data/calendar/connectCalendar'
 import { usePorts, useStores } from '../../host/context'
 import { toast } from '../../ui/toast'
-import { ActionRow } from './ActionRow'
-import { reportUnsaved } from './reportUnsaved'
-import { usePermission } from './usePermission'
+import { ActionRow, reportUnsaved, usePermission } from './rows'
 
 export function CalendarRow(): ReactElement {
   const ports = usePorts()

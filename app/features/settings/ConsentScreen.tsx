@@ -11,8 +11,7 @@ import { layout, Page, PageScroll } from '../../ui/Page'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import { storageFailure } from '../../ui/toast'
-import { ChoiceToggle, sharingChoices } from './consent/ChoiceToggle'
-import { describeRecipients } from './consent/describeRecipients'
+import { ChoiceToggle, describeRecipients, sharingChoices } from './consent/ChoiceToggle'
 
 type Props = { onSaved: () => void; onBack?: () => void }
 

@@ -9,7 +9,7 @@ import { photoFiles } from '../../kit/photos/HeaderPhoto'
 import { Group } from '../../ui/Group'
 import { Page, PageScroll } from '../../ui/Page'
 import { radius } from '../../ui/theme'
-import { LinkRow } from './LinkRow'
+import { LinkRow } from './rows'
 
 const licences: Record<string, { name: string; url: string }> = {
   'CC-BY-4.0': { name: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' },

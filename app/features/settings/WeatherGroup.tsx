@@ -9,7 +9,7 @@ import { Group } from '../../ui/Group'
 import { Segmented } from '../../ui/Segmented'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
-import { reportUnsaved } from './reportUnsaved'
+import { reportUnsaved } from './rows'
 
 export function WeatherGroup(): ReactElement {
   const { settings } = useStores()

@@ -1,7 +1,7 @@
 import { truncate } from '@va/contract/text'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { MoreButton } from '../../ui/MoreButton'
+import { MoreButton } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import type { ViewProps } from '../host'

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Turn } from '../../../data/threads/turn'
-import { MoreButton } from '../../../ui/MoreButton'
+import { MoreButton } from '../../../ui/ShowAll'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { Thumbnail } from '../Thumbnail'

@@ -2,15 +2,58 @@ import { useIsFocused } from '@react-navigation/native'
 import Mic from 'lucide-react-native/icons/mic'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import Square from 'lucide-react-native/icons/square'
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { IconButton } from '../../../ui/Button'
 import { animation, MotionView, useReduceMotion } from '../../../ui/motion'
+import type { PressProps } from '../../../ui/Press'
 import { radius, themedStyles } from '../../../ui/theme'
 import { MicOffSheet, ServerNoticeSheet } from './MicSheets'
 import { useDictation } from './useDictation'
-import { useHold } from './useHold'
 import { useMicrophoneAccess } from './useMicrophoneAccess'
+
+type Handlers = { onHold: () => void; onRelease: () => void; onToggle: () => void }
+
+/** A touch browser sends its click a moment after the finger lifts. */
+const clickLagMs = 300
+
+/** A finger or a key holds the button. A screen reader cannot: its press takes no time, and toggles instead. */
+function useHold({ onHold, onRelease, onToggle }: Handlers): Partial<PressProps> {
+  const wasHeld = useRef(false)
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined)
+
+  function after(milliseconds: number, action: () => void): void {
+    clearTimeout(timer.current)
+    timer.current = setTimeout(action, milliseconds)
+  }
+
+  return {
+    onPressIn() {
+      wasHeld.current = false
+      after(0, () => {
+        wasHeld.current = true
+        onHold()
+      })
+    },
+    onPressOut() {
+      if (wasHeld.current) onRelease()
+      after(clickLagMs, () => {
+        wasHeld.current = false
+      })
+    },
+    onPress() {
+      // After a quick tap, a phone reports the press before it reports that the finger has lifted.
+      if (wasHeld.current) onRelease()
+      else onToggle()
+      wasHeld.current = false
+    },
+    onAccessibilityTap: onToggle,
+    // A thumb that drifts, a list that scrolls and a browser's long-press menu must not end the hold.
+    pressRetentionOffset: 200,
+    cancelable: false,
+    onLongPress() {},
+  }
+}
 
 type Props = { text: string; onChangeText: (text: string) => void; disabled?: boolean }
 

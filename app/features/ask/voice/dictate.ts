@@ -1,5 +1,43 @@
 import type { Recognizer, Speech, SpeechEnd } from '../../../ports'
-import { hear, textOf, type Transcript } from './transcript'
+
+/** `settled` is what was typed, and the utterances that have ended. The recogniser may still revise `current`. */
+export type Transcript = { settled: string; current: string }
+
+export type Heard = { text: string; isFinal: boolean; afterPause: boolean }
+
+/** Thai, Lao, Japanese and Chinese, which put no space between words. */
+const unspaced = /[\u0E00-\u0EFF\u3000-\u30FF\u3400-\u9FFF\uFF00-\uFFEF]/
+
+/** The first word or two of a guess are often replaced whole. */
+const firstGuessLength = 8
+
+export function textOf({ settled, current }: Transcript): string {
+  const seam = settled.slice(-1) + current.slice(0, 1)
+  return seam.length < 2 || /\s/.test(seam) || unspaced.test(seam) ? settled + current : `${settled} ${current}`
+}
+
+/** The share of `before`'s pairs of letters that `after` still has. */
+function shareKept(before: string, after: string): number {
+  const pairs = Array.from({ length: Math.max(1, before.length - 1) }, (_, i) => before.slice(i, i + 2))
+  return pairs.filter((pair) => after.includes(pair)).length / pairs.length
+}
+
+/** After a pause some systems start afresh without saying so. That has to be told from a revision of the same words. */
+function startsAfresh(current: string, { text, isFinal, afterPause }: Heard): boolean {
+  const [before, after] = [current.toLowerCase(), text.toLowerCase()]
+  if (shareKept(before, after) >= 0.5) return false
+  // A final result always comes after a pause, so there the pause says nothing.
+  if (afterPause && !isFinal) return true
+  const mayBeSameNumber = /^\W?\d/.test(after)
+  return before.length > firstGuessLength && !before.startsWith(after) && !mayBeSameNumber
+}
+
+export function hear(transcript: Transcript, heard: Heard): Transcript {
+  const text = heard.text.trim()
+  if (!text) return transcript
+  const settled = startsAfresh(transcript.current, { ...heard, text }) ? textOf(transcript) : transcript.settled
+  return heard.isFinal ? { settled: textOf({ settled, current: text }), current: '' } : { settled, current: text }
+}
 
 export type Ending = SpeechEnd | 'nothing_heard'
 

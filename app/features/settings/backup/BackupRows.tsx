@@ -9,7 +9,7 @@ import { usePorts, useStores } from '../../../host/context'
 import type { PickedFile } from '../../../ports'
 import { Group } from '../../../ui/Group'
 import { storageFailure, toast } from '../../../ui/toast'
-import { ActionRow } from '../ActionRow'
+import { ActionRow } from '../rows'
 import { RestoreSheet } from './RestoreSheet'
 
 const footer =

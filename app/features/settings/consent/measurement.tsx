@@ -1,15 +1,19 @@
 import Footprints from 'lucide-react-native/icons/footprints'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { usePorts, useStores } from '../../../host/context'
+import type { ConsentStore } from '../../../data/sharing/consent'
+import { InstallContext, usePorts, useProvided, useStores } from '../../../host/context'
+import type { Permission } from '../../../ports'
 import { Button } from '../../../ui/Button'
 import { Icon } from '../../../ui/Icon'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { Toggle } from '../../../ui/Toggle'
-import { reportUnsaved } from '../reportUnsaved'
-import { usePermission } from '../usePermission'
-import { mayTrack } from './mayTrack'
+import { reportUnsaved, usePermission } from '../rows'
+
+/** It takes the user's own yes and, where the system has a say, the system's too. */
+const mayTrack = (trackingGranted: boolean, permission?: Permission): boolean =>
+  trackingGranted && (permission === 'granted' || permission === 'unavailable')
 
 const purpose = 'Credits the creator whose link brought you here.'
 
@@ -54,4 +58,22 @@ export function TrackingRow(): ReactElement {
       )}
     </>
   )
+}
+
+/** Runs analytics and attribution for as long as this account's stored choices allow them. */
+export function useMeasurement(consent: ConsentStore): void {
+  const { ports, attribution } = useProvided(InstallContext)
+  const { analytics, tracking } = ports
+  const wantsAnalytics = useStore(consent, (choices) => choices.analytics)
+  const trackingGranted = useStore(consent, (choices) => choices.trackingGranted)
+
+  useEffect(() => {
+    analytics.setEnabled(wantsAnalytics)
+    return () => analytics.setEnabled(false)
+  }, [analytics, wantsAnalytics])
+
+  useEffect(() => {
+    if (!trackingGranted) return
+    void tracking.permission().then((system) => (mayTrack(trackingGranted, system) ? attribution.report() : undefined))
+  }, [attribution, tracking, trackingGranted])
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { hear, textOf } from './transcript'
+import { hear, textOf } from './dictate'
 
 // A result that starts with "…" follows a pause, and one that ends with "$" is final.
 test.each([

@@ -1,9 +1,9 @@
 import { openAsync } from '@op-engineering/op-sqlite'
 import { Directory, File, Paths } from 'expo-file-system'
-import type { Files, Ports } from '../../ports'
-import { sqlConnection } from '../sqlConnection'
-import { storageName } from '../storageName'
-import { temporaryCopies } from './temporaryCopies'
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
+import type { Files, Ports, SecureStore } from '../../ports'
+import { sqlConnection, storageName } from '../sqlConnection'
+import { temporaryCopies } from './pickers'
 
 function folderFiles(folder: Directory): Files {
   const existing = (name: string): File | undefined => [new File(folder, name)].find((file) => file.exists)
@@ -36,4 +36,16 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
       temporaryCopies.removeAll()
     },
   }
+}
+
+/** A session stays out of backups, and can be read when iOS starts the app early behind the lock screen. */
+const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
+/** The library throws on any other character. */
+const escape = (key: string): string => key.replace(/[^a-z\d.-]/gi, (character) => `_${character.charCodeAt(0)}_`)
+
+export const secureStore: SecureStore = {
+  get: async (key) => (await getItemAsync(escape(key), options)) ?? undefined,
+  set: (key, value) => setItemAsync(escape(key), value, options),
+  remove: (key) => deleteItemAsync(escape(key), options),
 }

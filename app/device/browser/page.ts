@@ -1,5 +1,8 @@
 import { codeInLink } from '@va/contract/account'
-import type { Links } from '../../ports'
+import type { Links, Unsubscribe } from '../../ports'
+
+export const isDomError = (error: unknown, name: string): boolean =>
+  error instanceof DOMException && error.name === name
 
 async function open(url: string): Promise<void> {
   if (new URL(url, location.href).origin === location.origin) location.assign(url)
@@ -25,5 +28,25 @@ export function links(): Links {
     },
     open,
     openPlace: ({ lat, lng }) => open(`https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=16/${lat}/${lng}`),
+  }
+}
+
+export function guardPage(): Unsubscribe {
+  const ask = (event: BeforeUnloadEvent): void => event.preventDefault()
+  addEventListener('beforeunload', ask)
+  return () => removeEventListener('beforeunload', ask)
+}
+
+/** Stores the built app for a start with no network. Where a browser refuses, the app still works online. */
+export function prepareOfflineStart(): void {
+  addEventListener('load', () => void navigator.serviceWorker?.register('/sw.js').catch(console.warn))
+}
+
+export async function shareText(text: string): Promise<void> {
+  try {
+    await navigator.share({ text })
+  } catch (error) {
+    // Closing the sheet is no failure.
+    if (!isDomError(error, 'AbortError')) throw error
   }
 }

@@ -1,0 +1,103 @@
+import MessageSquareX from 'lucide-react-native/icons/message-square-x'
+import Trash from 'lucide-react-native/icons/trash'
+import { useRef, type ReactElement } from 'react'
+import { useStored } from '../../data/db/useStored'
+import { deleteRecords } from '../../data/records/bulkRecords'
+import { failureWording } from '../../data/relay/failureWording'
+import { formatCount } from '../../format/numbers'
+import { AccountContext, useProvided, useRelay, useSession, useStores } from '../../host/context'
+import { ConfirmSheet } from '../../ui/ConfirmSheet'
+import { Group } from '../../ui/Group'
+import { toast } from '../../ui/toast'
+import { ConfirmedRow, type ConfirmProps } from './rows'
+
+type Counts = Record<'records' | 'saved' | 'threads', string>
+
+/** What this account keeps, in words: `5 records`, or `all records` until they are counted. */
+function useKeptCounts(): Counts {
+  const stores = useStores()
+  const describe = ({ data }: { data?: number }, noun: string): string =>
+    data === undefined ? `all ${noun}s` : formatCount(data, noun)
+  return {
+    records: describe(
+      useStored(['records', 'count'], () => stores.records.count()),
+      'record',
+    ),
+    saved: describe(
+      useStored(['saved', 'count'], () => stores.saved.count()),
+      'saved screen',
+    ),
+    threads: describe(
+      useStored(['threads', 'count'], () => stores.threads.count()),
+      'conversation',
+    ),
+  }
+}
+
+export function DeleteGroup(): ReactElement {
+  return (
+    <Group>
+      <ConfirmedRow icon={Trash} title="Delete all local records" Confirm={DeleteRecords} />
+      <ConfirmedRow icon={MessageSquareX} title="Delete conversations" Confirm={DeleteConversations} />
+    </Group>
+  )
+}
+
+function DeleteRecords({ onClose }: ConfirmProps): ReactElement {
+  const { saved } = useStores()
+  const kept = useKeptCounts()
+  return (
+    <ConfirmSheet
+      title="Delete your records?"
+      message={`This removes ${kept.records} and ${kept.saved} from this device, for good. Figures already shown in conversations stay until you delete those.`}
+      onConfirm={() => saved.deleteAll((db) => deleteRecords(db, 'all')).then(() => toast.done('Records deleted'))}
+      onClose={onClose}
+    />
+  )
+}
+
+function DeleteConversations({ onClose }: ConfirmProps): ReactElement {
+  const { threads } = useStores()
+  const kept = useKeptCounts()
+  return (
+    <ConfirmSheet
+      title="Delete your conversations?"
+      message={`This removes ${kept.threads}, with any photos, from this device, for good. Saved screens and records stay.`}
+      onConfirm={() => threads.deleteAll().then(() => toast.done('Conversations deleted'))}
+      onClose={onClose}
+    />
+  )
+}
+
+export function DeleteAccount({ onClose }: ConfirmProps): ReactElement {
+  const { erase } = useProvided(AccountContext)
+  const relay = useRelay()
+  const session = useSession()
+  const kept = useKeptCounts()
+  // The relay would refuse a second try, since the first one ended the session.
+  const isGoneFromRelay = useRef(false)
+
+  async function deleteAccount(): Promise<void> {
+    const token = session.getState().current?.token ?? ''
+    const failure = isGoneFromRelay.current ? undefined : (await relay.deleteAccount(token)).failure
+    if (failure === 'unauthorized') session.expire(token)
+    if (failure) throw new Error(`Nothing was deleted. ${failureWording[failure]}`)
+    isGoneFromRelay.current = true
+    await erase()
+      .then(session.end)
+      .catch(() =>
+        Promise.reject(new Error('Your account is deleted, but its data is still on this device. Try again.')),
+      )
+    toast.done('Account deleted')
+  }
+
+  return (
+    <ConfirmSheet
+      title="Delete your account?"
+      message={`This signs you out everywhere, and removes ${kept.records}, ${kept.saved} and ${kept.threads} from this device, for good.`}
+      onConfirm={deleteAccount}
+      describeFailure={({ message }) => message}
+      onClose={onClose}
+    />
+  )
+}
