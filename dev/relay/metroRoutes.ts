@@ -2,7 +2,7 @@ import proxy from '@fastify/http-proxy'
 import type { FastifyInstance, FastifyReply } from 'fastify'
 import { createReadStream } from 'node:fs'
 import { createRequire } from 'node:module'
-import { sendNotFound } from '../../relay/http/sendNotFound'
+import { sendNotFound } from '../../relay/http/refusal'
 import { sendPage } from './sendPage'
 import { thisComputerOnly } from './thisComputerOnly'
 

@@ -1,6 +1,6 @@
 import { parseJson } from '@va/contract/json'
 import { type, type ArkErrors } from 'arktype'
-import { serviceFailure, type ServiceFailure } from '../tools/serviceFailure'
+import { serviceFailure, type ServiceFailure } from '../tools/ports'
 
 const largestReplyBytes = 2 * 1024 * 1024
 

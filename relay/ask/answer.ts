@@ -1,8 +1,92 @@
 import type { AskRequest } from '@va/contract/ask'
-import type { AskEvent } from '@va/contract/events'
+import type { AskEvent, StreamError } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
-import { noFactsYet, type AnswerFacts } from './answerFacts'
-import { converse, type AnswerPorts, type FinalEvent } from './converse'
+import type { Films } from '../films/loadFilms'
+import type { ToolPorts } from '../tools/ports'
+import { createToolbox } from '../tools/toolbox'
+import { countReply, noFactsYet, type AnswerFacts } from './answerFacts'
+import { askLimits } from './askLimits'
+import { callModel } from './callModel'
+import { modelRequestFor } from './modelRequest'
+import type { Message, ModelReply, Provider } from './provider'
+import { componentBuilder } from './screen/componentBuilder'
+import { screenWriter } from './screen/screenWriter'
+import { turnTools } from './turnTools'
+
+export type AnswerPorts = ToolPorts & { primary: Provider; alternate?: Provider; films: Pick<Films, 'resolve'> }
+export type FinalEvent = Extract<AskEvent, { type: 'done' | 'error' }>
+
+type Turn = { signal: AbortSignal; emit: (event: AskEvent) => void; facts: AnswerFacts }
+
+const errorFor: Record<ModelReply['stop'], StreamError> = {
+  unavailable: 'providers_unavailable',
+  cut_off: 'reply_cut_off',
+  refused: 'refused',
+  failed: 'provider_error',
+  // It finished without a word.
+  finished: 'provider_error',
+  // It went on calling tools after it was told to stop.
+  tool_calls: 'provider_error',
+}
+
+/** Calls the model, and the tools that it asks for, until it has written a screen. */
+async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit, facts }: Turn): Promise<FinalEvent> {
+  const tools = turnTools(createToolbox(ports, request, signal), emit)
+  const build = componentBuilder(request, tools, ports.films)
+  let { primary: provider, alternate } = ports
+  let toldToStop = false
+
+  function restart(): void {
+    emit({ type: 'start', provider: facts.provider })
+    tools.showWorking()
+  }
+
+  restart()
+  const opening = modelRequestFor(request, tools.specs)
+  let { messages } = opening
+  for (;;) {
+    emit({ type: 'status', step: 'thinking' })
+    const screen = screenWriter(build, { emit, restart })
+    const reply = await callModel(
+      provider,
+      { ...opening, messages, mayCallTools: tools.mayRun() },
+      // With nobody else to ask, a slow model, such as a local one, gets the whole turn.
+      { signal, onText: screen.write, firstByteMs: alternate && askLimits.firstByteMs },
+    )
+    signal.throwIfAborted()
+    countReply(facts, reply)
+    const { stop, text, toolCalls = [], native } = reply
+
+    if (stop === 'finished' && text.trim() !== '') {
+      const { components, dropped } = await screen.finish()
+      Object.assign(facts, { components, dropped })
+      return { type: 'done', dropped, ...(components === 0 && { raw: text }) }
+    }
+
+    const wasShown = screen.abandon()
+    if (stop === 'unavailable' && alternate) {
+      // The alternate takes over the tool results, so the Working still says what the answer rests on.
+      messages = messages.map(withoutNative)
+      provider = alternate
+      alternate = undefined
+      facts.provider = 'alternate'
+      restart()
+    } else if (stop === 'tool_calls' && !toldToStop) {
+      if (wasShown) restart()
+      toldToStop = !tools.mayRun()
+      const results = await tools.runRound(toolCalls)
+      facts.toolCalls += results.length
+      facts.failedToolCalls += results.filter(({ failed }) => failed).length
+      messages = [...messages, { role: 'assistant', text, toolCalls, native }, { role: 'tool', results }]
+    } else {
+      const bothFailed = stop === 'failed' && facts.provider === 'alternate'
+      return { type: 'error', error: errorFor[bothFailed ? 'unavailable' : stop] }
+    }
+  }
+}
+
+const withoutNative = (message: Message): Message =>
+  message.role === 'assistant' ? { ...message, native: undefined } : message
 
 export type AnswerListener = {
   /** Aborted when the user cancels. */

@@ -3,11 +3,10 @@ import { limits } from '@va/contract/limits'
 import { type } from 'arktype'
 import type { FastifyPluginAsync } from 'fastify'
 import type { OutgoingHttpHeaders } from 'node:http'
-import { parseBody } from '../http/parseBody'
+import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
-import { answer } from './answer'
+import { answer, type AnswerPorts } from './answer'
 import type { AnswerObserver } from './answerFacts'
-import type { AnswerPorts } from './converse'
 import { eventStream } from './eventStream'
 
 export type AskOptions = AnswerPorts & { observer?: AnswerObserver }

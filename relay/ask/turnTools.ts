@@ -1,5 +1,5 @@
 import type { AskEvent } from '@va/contract/events'
-import type { Toolbox } from '../tools/createToolbox'
+import type { Toolbox } from '../tools/toolbox'
 import { askLimits } from './askLimits'
 import type { ToolCall, ToolResult } from './provider'
 

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify'
 import { readFile } from 'node:fs/promises'
 import { extname, join } from 'node:path'
-import { sendNotFound } from '../http/sendNotFound'
+import { sendNotFound } from '../http/refusal'
 import { creditsPage } from './creditsPage'
 import { posterCreditsPath, type Films } from './loadFilms'
 

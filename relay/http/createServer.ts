@@ -3,13 +3,59 @@ import helmet from '@fastify/helmet'
 import { limitHeader } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import Fastify, { LogController, type FastifyInstance } from 'fastify'
+import type { FastifyError, FastifyServerOptions } from 'fastify'
 import { randomUUID } from 'node:crypto'
-import { acceptJson } from './acceptJson'
-import { contentPolicy, type OutsideOrigins } from './contentPolicy'
-import { logOptions, type Log } from './logOptions'
-import { sendRefusal } from './refusal'
-import { sendNotFound } from './sendNotFound'
+import { acceptJson } from './jsonBody'
+import { sendNotFound, sendRefusal } from './refusal'
 import { trackRequests, type RequestFacts } from './trackRequests'
+
+export type Log = { level: string; stream?: { write: (line: string) => void } }
+
+const label = (value: unknown): string | undefined =>
+  ['string', 'number'].includes(typeof value) && /^\w{1,48}$/.test(String(value)) ? String(value) : undefined
+
+/** By allow-list: an error's message and other properties may quote a question, an address or a key. */
+function describeError(error: FastifyError & { status?: unknown; responseCode?: unknown }): {
+  type: string
+  message: string
+  stack: string
+} {
+  if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' }
+  const { code, status, responseCode, cause, message, stack = '' } = error
+  const causes = cause instanceof Error && 'code' in cause ? [cause.code] : []
+  return {
+    type: error.constructor.name,
+    message: [code, status, responseCode, ...causes].flatMap((value) => label(value) ?? []).join(' '),
+    stack: (stack.replace(message, '').match(/^ {4}at .*$/gm) ?? []).join('\n'),
+  }
+}
+
+const logOptions = (log?: Log): FastifyServerOptions['logger'] =>
+  log && { ...log, serializers: { err: describeError, req: ({ method }) => ({ method }) } }
+
+/** The outside services that the web app was built to reach. */
+export type OutsideOrigins = { tiles?: string; analytics?: string }
+
+const orNone = (origin?: string): string[] => (origin ? [origin] : [])
+
+/** The web app may run only its own scripts, and send data only to the relay and to `outside`. */
+const contentPolicy = (outside: OutsideOrigins): Record<string, string[]> => ({
+  'default-src': ["'none'"],
+  // SQLite is WebAssembly, in a worker.
+  'script-src': ["'self'", "'wasm-unsafe-eval'"],
+  'worker-src': ["'self'"],
+  // react-native-web writes its style sheet at run time.
+  'style-src': ["'self'", "'unsafe-inline'"],
+  // Photos and saved posters come out of browser storage.
+  'img-src': ["'self'", 'blob:', 'data:', ...orNone(outside.tiles)],
+  'connect-src': ["'self'", 'blob:', 'data:', ...orNone(outside.analytics)],
+  'font-src': ["'self'"],
+  'manifest-src': ["'self'"],
+  'base-uri': ["'none'"],
+  'form-action': ["'none'"],
+  'frame-ancestors': ["'none'"],
+  'object-src': ["'none'"],
+})
 
 export type ServerOptions = {
   publicUrl: string

@@ -27,3 +27,6 @@ export function sendRefusal(error: Failure, request: FastifyRequest, reply: Fast
   reply.removeHeader('connection')
   reply.code(refusalStatus[code]).send({ error: code })
 }
+
+export const sendNotFound = (_request: FastifyRequest, reply: FastifyReply): FastifyReply =>
+  reply.code(404).send({ error: 'not_found' })

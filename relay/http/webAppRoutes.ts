@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 import { basename, resolve } from 'node:path'
-import { sendNotFound } from './sendNotFound'
+import { sendNotFound } from './refusal'
 
 const hasContentHash = (path: string): boolean => /[.-][0-9a-f]{16,}[.@]/.test(basename(path))
 const isScreenAddress = (url: string): boolean => /^\/(?!v1\/|posters\/|metrics\b)[^.?]*(\?|$)/.test(url)

@@ -2,7 +2,7 @@ import { Referral } from '@va/contract/account'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { randomUUID } from 'node:crypto'
 import type { Database } from '../database/database'
-import { parseBody } from '../http/parseBody'
+import { parseBody } from '../http/jsonBody'
 
 type Options = { db: Database; count: (request: FastifyRequest) => Promise<void> }
 

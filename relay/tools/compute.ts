@@ -4,8 +4,7 @@ import type { Coverage } from '@va/contract/screen/spec'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import type { CodeResult, RunCode } from './ports'
-import type { Outcome } from './toolDefinitions'
-import { toolLimits } from './toolLimits'
+import { toolLimits, type Outcome } from './toolDefinitions'
 
 /** `coverage` is present when the value was worked out from only some of the user's records. */
 export type Computed = { value: unknown; coverage?: Coverage }

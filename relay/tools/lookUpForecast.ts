@@ -1,9 +1,16 @@
+import type { Day } from '@va/contract/day'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import type { Coverage } from '@va/contract/screen/spec'
-import type { Forecast, PlaceForecast } from './ports'
-import { describeFailure } from './serviceFailure'
+import { describeFailure, type Forecast, type PlaceForecast } from './ports'
 import type { Outcome } from './toolDefinitions'
-import { weekdayOf } from './weekdayOf'
+
+const formats = {
+  long: new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' }),
+  short: new Intl.DateTimeFormat('en', { weekday: 'short', timeZone: 'UTC' }),
+}
+
+/** Models are poor at working out weekdays, so they are told. */
+export const weekdayOf = (day: Day, width: keyof typeof formats): string => formats[width].format(new Date(day))
 
 /** `failure` is a sentence for the user. */
 export type ForecastAnswer = (PlaceForecast & { coverage: Coverage }) | { failure: string }

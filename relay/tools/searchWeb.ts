@@ -1,10 +1,12 @@
 import { truncate } from '@va/contract/text'
-import { jsonInTag } from './jsonInTag'
-import type { Search, SearchResult } from './ports'
-import { describeFailure } from './serviceFailure'
-import type { Outcome } from './toolDefinitions'
-import { toolLimits } from './toolLimits'
-import { uniqueByUrl } from './uniqueByUrl'
+import { describeFailure, type Search, type SearchResult } from './ports'
+import { jsonInTag, toolLimits, type Outcome } from './toolDefinitions'
+
+/** Keeps the first of each address. */
+export const uniqueByUrl = <Item extends { url: string }>(items: Item[]): Item[] => {
+  const seen = new Set<string>()
+  return items.filter(({ url }) => !seen.has(url) && seen.add(url))
+}
 
 export async function searchWeb(
   search: Search,

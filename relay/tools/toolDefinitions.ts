@@ -1,6 +1,18 @@
 import type { Step } from '@va/contract/events'
 import type { Source, WorkingStep } from '@va/contract/working'
-import { toolLimits } from './toolLimits'
+
+export const toolLimits = {
+  callsPerTurn: 20,
+  queryCharacters: 400,
+  placeCharacters: 200,
+  codeCharacters: 32_000,
+  /** What one run of code may print, its last value included. */
+  outputBytes: 16 * 1024,
+  searchResults: 6,
+  titleCharacters: 200,
+  snippetCharacters: 700,
+  urlCharacters: 2000,
+} as const
 
 export type ToolName = WorkingStep['tool']
 
@@ -59,3 +71,6 @@ export function specOf(name: ToolName): ToolSpec {
     },
   }
 }
+
+/** JSON for a model to read inside a tag. With "<" escaped, the data cannot close the tag and go on in another's voice. */
+export const jsonInTag = (data: object): string => JSON.stringify(data).replaceAll('<', '\\u003c')

@@ -1,7 +1,6 @@
 import type { AskEvent } from '@va/contract/events'
 import type { KitComponent } from '@va/contract/screen/spec'
-import { answer } from '../../relay/ask/answer'
-import type { AnswerPorts } from '../../relay/ask/converse'
+import { answer, type AnswerPorts } from '../../relay/ask/answer'
 import { plainRequest } from './plainRequest'
 
 /** What an app shows once it has taken these events in. */

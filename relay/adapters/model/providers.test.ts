@@ -5,7 +5,7 @@ import { gate } from '../../../test/support/fakeProvider'
 import { runAnswer } from '../../../test/support/runAnswer'
 import { startService } from '../../../test/support/startService'
 import { askLimits } from '../../ask/askLimits'
-import { systemPrompt } from '../../ask/prompt/systemPrompt'
+import { systemPrompt } from '../../ask/systemPrompt'
 import { anthropicProvider } from './anthropicProvider'
 import { openaiProvider } from './openaiProvider'
 

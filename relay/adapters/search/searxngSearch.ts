@@ -1,7 +1,6 @@
 import { validItems } from '@va/contract/kit/fields'
 import { type } from 'arktype'
-import type { Search } from '../../tools/ports'
-import { serviceFailure } from '../../tools/serviceFailure'
+import { serviceFailure, type Search } from '../../tools/ports'
 import { endpoint } from '../endpoint'
 import { fetchJson } from '../fetchJson'
 import { languageOf } from '../languageOf'

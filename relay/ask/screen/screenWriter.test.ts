@@ -8,7 +8,7 @@ import { describe, expect, test } from 'vitest'
 import { plainRequest } from '../../../test/support/plainRequest'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { screenOf } from '../../../test/support/runAnswer'
-import { createToolbox } from '../../tools/createToolbox'
+import { createToolbox } from '../../tools/toolbox'
 import { componentBuilder } from './componentBuilder'
 import { screenWriter } from './screenWriter'
 

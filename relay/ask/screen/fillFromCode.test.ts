@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { toRows, toSeries } from './computedShapes'
+import { toRows, toSeries } from './fillFromCode'
 
 const columns = ['Year', 'Interest', 'Balance (EUR)']
 

@@ -1,4 +1,8 @@
+import { withoutNulls } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
+import { type, type ArkErrors } from 'arktype'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
+import { refusal } from './refusal'
 
 /** An ask wraps the screens of its history, which may be nested up to the limit themselves. */
 const deepest = limits.nesting + 8
@@ -22,4 +26,22 @@ export function isModestJson(bytes: Uint8Array): boolean {
     else if (byte === comma && ++values > mostValues) return false
   }
   return true
+}
+
+/** JSON is the only kind of body, which also means that no other site's form can post to the relay. */
+export function acceptJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    // Many clients name a type on every request, a DELETE included.
+    if (bytes.length === 0) done(null)
+    else if (isModestJson(bytes)) parse(request, bytes.toString(), done)
+    else done(refusal('bad_request'))
+  })
+}
+
+export function parseBody<Body>(schema: (data: unknown) => Body | ArkErrors, request: FastifyRequest): Body {
+  const body = schema(withoutNulls(request.body ?? {}))
+  if (body instanceof type.errors) throw refusal('bad_request')
+  return body
 }

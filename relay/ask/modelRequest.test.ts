@@ -1,8 +1,8 @@
 import { countTokens } from 'gpt-tokenizer/encoding/o200k_base'
 import { expect, test } from 'vitest'
-import { plainRequest } from '../../../test/support/plainRequest'
-import { specOf, toolDefinitions } from '../../tools/toolDefinitions'
-import { modelRequestFor } from './modelRequestFor'
+import { plainRequest } from '../../test/support/plainRequest'
+import { specOf, toolDefinitions } from '../tools/toolDefinitions'
+import { modelRequestFor } from './modelRequest'
 
 const tools = Object.keys(toolDefinitions).map(specOf)
 const requestWith = (fields = {}) => modelRequestFor({ ...plainRequest, ...fields }, tools)

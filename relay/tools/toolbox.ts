@@ -1,14 +1,34 @@
 import type { AskRequest } from '@va/contract/ask'
 import type { Step } from '@va/contract/events'
 import { parseJson } from '@va/contract/json'
+import { joinLines } from '@va/contract/text'
 import type { Working } from '@va/contract/working'
 import { compute, type Computed } from './compute'
 import { lookUpForecast, type ForecastAnswer, type ForecastOutcome } from './lookUpForecast'
 import type { Forecast, RunCode, ToolPorts } from './ports'
-import { searchWeb } from './searchWeb'
-import { isToolName, specOf, toolDefinitions, type Outcome, type ToolName, type ToolSpec } from './toolDefinitions'
-import { toolLimits } from './toolLimits'
-import { workingOf } from './workingOf'
+import { searchWeb, uniqueByUrl } from './searchWeb'
+import {
+  isToolName,
+  specOf,
+  toolDefinitions,
+  toolLimits,
+  type Outcome,
+  type ToolName,
+  type ToolSpec,
+} from './toolDefinitions'
+
+function workingOf(outcomes: Outcome[]): Working {
+  const steps = outcomes.map(({ step }) => step)
+  const runs = steps.filter((step) => step.tool === 'run_code')
+  return {
+    sources: uniqueByUrl(outcomes.flatMap(({ sources = [] }) => sources)),
+    ...(runs.length > 0 && {
+      code: runs.map(({ code }) => code).join('\n\n'),
+      codeOutput: runs.map(({ output, failure }) => joinLines(output, failure)).join('\n\n'),
+    }),
+    steps,
+  }
+}
 
 export type CallResult = { content: string; failed: boolean }
 

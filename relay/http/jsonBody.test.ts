@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { propertyRuns } from '../../test/support/propertyRuns'
-import { isModestJson } from './isModestJson'
+import { isModestJson } from './jsonBody'
 
 const accepts = (json: string) => isModestJson(Buffer.from(json))
 const depthOf = (value: unknown): number =>

@@ -3,9 +3,8 @@ import fc from 'fast-check'
 import { afterAll, describe, expect, test, vi } from 'vitest'
 import { propertyRuns } from '../../test/support/propertyRuns'
 import { createSandbox } from '../adapters/sandbox/createSandbox'
-import { createToolbox } from './createToolbox'
-import type { ToolPorts } from './ports'
-import { serviceFailure } from './serviceFailure'
+import { serviceFailure, type ToolPorts } from './ports'
+import { createToolbox } from './toolbox'
 
 const { runCode, close } = createSandbox({ runMs: 25_000 })
 afterAll(close)

@@ -2,13 +2,42 @@ import type { AskRequest } from '@va/contract/ask'
 import { calendarWindow } from '@va/contract/day'
 import type { Fields } from '@va/contract/json'
 import { unlessEmpty } from '@va/contract/kit/fields'
-import { parseScreen } from '@va/contract/screen/spec'
-import { jsonInTag } from '../../tools/jsonInTag'
-import type { ToolSpec } from '../../tools/toolDefinitions'
-import { weekdayOf } from '../../tools/weekdayOf'
-import type { Message, ModelRequest } from '../provider'
-import { recallScreen } from './recallScreen'
+import { shortenComponent } from '@va/contract/screen/shorthand'
+import { componentToText, parseScreen, unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
+import { truncate } from '@va/contract/text'
+import { weekdayOf } from '../tools/lookUpForecast'
+import { jsonInTag, type ToolSpec } from '../tools/toolDefinitions'
+import { askLimits } from './askLimits'
+import { holdsDeviceValues } from './holdsDeviceValues'
+import type { Message, ModelRequest } from './provider'
 import { systemPrompt } from './systemPrompt'
+
+/**
+ * Parts an earlier screen into what the model wrote and what was filled in. Models imitate their own turns, so
+ * filled values left in `reply` would teach them to type forecasts and totals.
+ */
+function recallScreen({ title, components }: ScreenSpec): { reply: string; filled: string[] } {
+  let room = askLimits.earlierScreenCharacters
+  const ui = components.map(asNamed).filter((written) => {
+    const { length } = JSON.stringify(written)
+    if (length > room) return false
+    room -= length
+    return true
+  })
+  const filled = components.filter((each) => holdsDeviceValues(each) || (each.origin && each.origin !== 'films'))
+  const share = Math.floor(askLimits.earlierScreenCharacters / filled.length)
+  return {
+    reply: JSON.stringify({ title: truncate(title, askLimits.titleCharacters), ui }),
+    filled: filled.map((component) => truncate(componentToText(component), share)),
+  }
+}
+
+function asNamed(component: KitComponent): Fields {
+  const written = shortenComponent(unfilled(component) ?? component)
+  if (component.type === 'weather') return { ...written, days: undefined }
+  const computed = component.origin === 'code' && ['series', 'rows', 'value'].find((prop) => written[prop])
+  return computed ? { ...written, [computed]: `@${computed}` } : written
+}
 
 /** All that a model sees before it answers or calls a tool. */
 export function modelRequestFor(request: AskRequest, tools: ToolSpec[]): ModelRequest {
