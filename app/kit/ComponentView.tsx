@@ -1,6 +1,7 @@
 import type { ComponentType } from '@va/contract/kit'
+import { withResult, type Result } from '@va/contract/screen/results'
 import type { KitComponent } from '@va/contract/screen/spec'
-import { createElement, memo, useState, type ReactElement } from 'react'
+import { createElement, memo, useMemo, useState, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { views } from '.'
 import { Appear } from '../ui/Appear'
@@ -22,9 +23,12 @@ function Guarded<T extends ComponentType>({ component, host, isNew: isNewNow, is
   )
 }
 
+function Filled({ component, result, ...rest }: Props<ComponentType> & { result?: Result }): ReactElement[] {
+  const parts = useMemo(() => withResult(component, result), [component, result])
+  return parts.map((part) => <Guarded key={part.id} component={part} {...rest} />)
+}
+
 /** One component in its own error boundary. The end of the stream changes `isNew`, which must not draw it again. */
-export const ComponentView = memo(
-  Guarded,
-  (before, after) =>
-    before.component === after.component && before.host === after.host && before.isFirst === after.isFirst,
+export const ComponentView = memo(Filled, (before, after) =>
+  (['component', 'result', 'host', 'isFirst'] as const).every((key) => before[key] === after[key]),
 )

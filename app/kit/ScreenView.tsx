@@ -1,3 +1,4 @@
+import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -8,6 +9,7 @@ import type { Host } from './host'
 
 export type ScreenViewProps = PropsWithChildren<{
   screen: ScreenSpec
+  results?: Results
   host: Host
   /** The screen is streaming in, so what arrives may animate. */
   isNew: boolean
@@ -17,7 +19,15 @@ export type ScreenViewProps = PropsWithChildren<{
 }>
 
 /** Draws streaming, finished and saved screens alike. Its children follow the last component. */
-export function ScreenView({ screen, host, isNew, underTitle, placeholders, children }: ScreenViewProps): ReactElement {
+export function ScreenView({
+  screen,
+  results,
+  host,
+  isNew,
+  underTitle,
+  placeholders,
+  children,
+}: ScreenViewProps): ReactElement {
   const { title, components } = screen
   return (
     <View style={styles.screen}>
@@ -36,6 +46,7 @@ export function ScreenView({ screen, host, isNew, underTitle, placeholders, chil
           {placeholders?.get(component.id)}
           <ComponentView
             component={component}
+            result={results?.[component.id]}
             host={host}
             isNew={isNew}
             isFirst={components.find(({ type }) => type === component.type) === component}

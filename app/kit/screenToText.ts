@@ -1,4 +1,5 @@
 import { definitionOf, type ComponentType } from '@va/contract/kit'
+import { withResult, type Results } from '@va/contract/screen/results'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import { joinLines } from '@va/contract/text'
 import { views } from '.'
@@ -14,5 +15,14 @@ function seenText<T extends ComponentType>(
 }
 
 /** The screen as the user sees it now, for sharing and copying. */
-export const screenToText = ({ title, components }: ScreenSpec, host: Shown<ComponentType>['host']): string =>
-  [title, ...components.map((component) => seenText(component, host))].filter(Boolean).join('\n\n')
+export const screenToText = (
+  { title, components }: ScreenSpec,
+  host: Shown<ComponentType>['host'],
+  results: Results = {},
+): string =>
+  [
+    title,
+    ...components.flatMap((each) => withResult(each, results[each.id])).map((component) => seenText(component, host)),
+  ]
+    .filter(Boolean)
+    .join('\n\n')

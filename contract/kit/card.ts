@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
+import { filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, Words } from './fields'
@@ -18,7 +18,7 @@ export const card = defineComponent({
     'image?': 'string',
     'spending?': SpendingQuery,
   }),
-  expand: (title, rest) => ({ ...expandSpending(rest), title }),
+  expand: (title, rest) => ({ ...rest, title }),
   shorten: ({ title, spending, ...rest }) => [title, { ...rest, ...shortenSpending(spending) }],
   unfilled: filledFromSpending('value'),
   example: { title: 'Eiffel Tower', value: '330 m', body: 'The height with its antennas.', image: 'place-paris' },

@@ -1,7 +1,7 @@
 import { type } from 'arktype'
 import { limits } from '../limits'
 import { formatValue } from '../numbers'
-import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
+import { filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, Figure, nameTuples, unlessEmpty } from './fields'
@@ -34,11 +34,7 @@ export const chart = defineComponent({
     { chart: 'pie', spending: '2027-03', by: 'category' },
   ],
   props: Props,
-  expand: (kind, { series, ...rest }) => ({
-    ...expandSpending(rest),
-    kind,
-    series: nameTuples(series, 'label', 'value'),
-  }),
+  expand: (kind, { series, ...rest }) => ({ ...rest, kind, series: nameTuples(series, 'label', 'value') }),
   shorten: ({ kind, series, spending, ...rest }) => [
     kind,
     { ...rest, ...shortenSpending(spending), series: unlessEmpty(series.map(({ label, value }) => [label, value])) },

@@ -1,15 +1,10 @@
 import { type } from 'arktype'
 import { omit } from '../json'
-import { isInOrder, periodOf, periodProps, shortenPeriod } from '../query/period'
+import { periodOf, shortenPeriod, withoutPeriod } from '../query/period'
+import { RecordsQuery } from '../query/query'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, unlessEmpty, validItems, Words } from './fields'
-
-/** Which of the user's plans or notes a list shows. The device runs it over all records. */
-const RecordsQuery = type({ '+': 'delete', kind: "'plan' | 'note'", ...periodProps, 'match?': 'string <= 500' }).narrow(
-  isInOrder,
-)
-export type RecordsQuery = typeof RecordsQuery.infer
 
 export const list = defineComponent({
   description:
@@ -24,7 +19,7 @@ export const list = defineComponent({
   }).narrow(({ items, records }) => records !== undefined || items.length > 0),
   expand: (head, { match, ...rest }) =>
     head === 'plans' || head === 'notes'
-      ? { ...rest, records: { kind: head.slice(0, -1), match, ...periodOf(rest) } }
+      ? { ...withoutPeriod(rest), records: { kind: head.slice(0, -1), match, ...periodOf(rest) } }
       : { ...rest, items: head },
   shorten: ({ items, records, ...rest }) =>
     records

@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { limits } from '../limits'
-import { expandSpending, filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
+import { filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { Cell, unlessEmpty, validItems } from './fields'
@@ -30,7 +30,7 @@ export const table = defineComponent({
         .map((row) => props.columns.map((_, i) => row[i] ?? '')),
     }))
     .narrow(({ rows, spending }) => spending !== undefined || rows.length > 0),
-  expand: (columns, rest) => ({ ...expandSpending(rest), columns }),
+  expand: (columns, rest) => ({ ...rest, columns }),
   shorten: ({ columns, rows, spending, ...rest }) => [
     columns,
     { ...rest, ...shortenSpending(spending), rows: unlessEmpty(rows) },

@@ -1,5 +1,6 @@
 import { isFields, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType } from '../kit'
+import { queryOf } from '../query/query'
 import { parseComponent, unfilled, type KitComponent, type ScreenSpec } from './spec'
 
 export type WrittenComponent = { type: ComponentType; props: Fields }
@@ -17,7 +18,10 @@ export function expandComponent(written: unknown): WrittenComponent | undefined 
 }
 
 function fromLongForm({ type, props, ...rest }: Fields): WrittenComponent | undefined {
-  return typeof type === 'string' && isComponentType(type) ? { type, props: isFields(props) ? props : rest } : undefined
+  if (typeof type !== 'string' || !isComponentType(type)) return undefined
+  if (!isFields(props)) return { type, props: rest }
+  // A key that strayed outside `props` still stands beside the query.
+  return { type, props: queryOf({ props }) ? { ...rest, ...props } : props }
 }
 
 function fromShorthand(written: Fields): WrittenComponent | undefined {

@@ -2,12 +2,13 @@ import { type } from 'arktype'
 import { isFields, withoutNulls, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType, type PropsOf } from '../kit'
 import { limits } from '../limits'
+import { expandSpending, queryOf } from '../query/query'
 
 const Origin = type("'records' | 'calendar' | 'code' | 'forecast' | 'films'")
 export type Origin = typeof Origin.infer
 
 /** What a filled component's figures cover. */
-const Coverage = type({
+export const Coverage = type({
   '+': 'delete',
   /** How many records or events are behind the figures. */
   'count?': 'number',
@@ -18,6 +19,19 @@ const Coverage = type({
   'currency?': 'string',
   /** The exact sum of the records, in hundredths. */
   'total?': 'number.integer',
+  /** With `per`: the average in hundredths, and how many days, weeks, months or records it is over. */
+  'average?': { amount: 'number.integer', over: 'number' },
+  /** With `vs`: the other period, its total or average, and its figure for each line. `isCut` where it stops at today's point. */
+  'vs?': {
+    'from?': 'string',
+    'to?': 'string',
+    isCut: 'boolean',
+    amount: 'number.integer',
+    count: 'number',
+    lines: 'number[]',
+  },
+  /** The parts of `except` that name no category or payee. */
+  'unknown?': 'string[]',
   /** Why there is nothing to show. */
   'gap?': "'no_records' | 'no_match' | 'not_connected' | 'outside_window' | 'unreadable'",
   /** The user's own categories, offered after `no_match`. */
@@ -53,10 +67,12 @@ export type ParsedComponent = {
 export function parseComponent(value: unknown): ParsedComponent | undefined {
   const envelope = Envelope(value)
   if (envelope instanceof type.errors || !isComponentType(envelope.type)) return undefined
-  const written = withoutNulls(envelope.props)
-  if (!isFields(written)) return undefined
+  const present = withoutNulls(envelope.props)
+  if (!isFields(present)) return undefined
+  const written = expandSpending(present)
   const props = definitionOf(envelope.type).props(written)
   if (props instanceof type.errors) return undefined
+  if (queryOf({ props }) && hasUnknownKey(props, written)) return undefined
   return { component: { ...envelope, props } as KitComponent, trimmed: hasFewerItems(props, written) }
 }
 
@@ -74,6 +90,13 @@ export function unfilled({ type, id, props }: KitComponent): KitComponent | unde
 
 /** The component in words: what a screen reader says, and what is shared or copied. */
 export const componentToText = ({ type, props }: KitComponent): string => definitionOf(type).toText(props)
+
+/** Keys that say nothing about which data is meant. */
+const harmlessKeys = ['id', 'title', 'origin', 'coverage']
+
+/** Beside a query, a key such as `exclude` may change what was meant, so ignoring it would give a wrong figure. */
+const hasUnknownKey = (kept: Fields, written: Fields): boolean =>
+  Object.keys(written).some((key) => !Object.hasOwn(kept, key) && !harmlessKeys.includes(key))
 
 const hasFewerItems = (kept: Fields, written: Fields): boolean =>
   Object.entries(kept).some(([key, items]) => {

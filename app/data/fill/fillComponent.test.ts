@@ -149,7 +149,7 @@ test('any query agrees with a plain sum, and with the records behind each figure
         .filter((each) => each.date >= from && each.date <= to && each.currency === (currency ?? each.currency))
         .filter((each) => !category || each.category.toLowerCase() === category.toLowerCase())
         .filter((each) => !match || each.title.startsWith('Coffee'))
-      const filled = await fill(type, { kind: 'bar', title: 'Spending', spending: { ...query } })
+      const filled = await fill(type, { ...(type === 'chart' && { kind: 'bar' }), title: 'Spending', spending: { ...query } })
       const shown = filled.filter(({ coverage }) => !coverage.gap)
       expect(shown).toHaveLength(new Set(wanted.map((each) => each.currency)).size)
 

@@ -1,5 +1,5 @@
 import { formatDay } from '@va/contract/day'
-import type { RecordsQuery } from '@va/contract/kit/list'
+import type { RecordsQuery } from '@va/contract/query/query'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { joinLines, truncate } from '@va/contract/text'
 import type { Db } from '../db/database'

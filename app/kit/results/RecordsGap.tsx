@@ -1,5 +1,4 @@
-import type { RecordsQuery } from '@va/contract/kit/list'
-import type { SpendingQuery } from '@va/contract/query/query'
+import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'

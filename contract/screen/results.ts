@@ -1,0 +1,61 @@
+import { type } from 'arktype'
+import { AgendaItem } from '../kit/agenda'
+import { SpendingQuery } from '../query/query'
+import { Coverage, type KitComponent } from './spec'
+
+/** The props that the device fills in. */
+const Values = type({
+  '+': 'delete',
+  /** The query as it ran, with its days fixed and its grouping chosen. */
+  'spending?': SpendingQuery,
+  'value?': 'string',
+  'unit?': 'string',
+  'series?': type({ label: 'string', value: 'number' }).array(),
+  'columns?': 'string[]',
+  'rows?': 'string[][]',
+  'items?': type('string').or(AgendaItem).array(),
+})
+
+const Part = type({ values: Values, coverage: Coverage })
+export type ResultPart = typeof Part.infer
+
+/** What one component's query gave. It never leaves the device. */
+export const Result = type({
+  '+': 'delete',
+  origin: "'records' | 'calendar'",
+  /** When it was read, as an ISO instant. */
+  at: 'string',
+  /** The state of the records that it was read from. While that lasts, it cannot be outdated. */
+  'revision?': 'number',
+  /** One for each currency, the most used first, because currencies are never added together. */
+  parts: Part.array().atLeastLength(1),
+})
+export type Result = typeof Result.infer
+
+/** By component id. A component with no query has none. */
+export type Results = Record<string, Result>
+
+/** What to draw for a component: itself with each part's values. Further currencies keep their state under `id:CODE`. */
+export function withResult(component: KitComponent, result?: Result): KitComponent[] {
+  if (!result) return [component]
+  return result.parts.map(({ values, coverage }, i) => {
+    const id = i === 0 ? component.id : `${component.id}:${coverage.currency}`
+    return {
+      ...component,
+      id,
+      props: { ...component.props, ...values },
+      origin: result.origin,
+      coverage,
+    } as KitComponent
+  })
+}
+
+/** The reverse of `withResult`: the result in a filled component and its copies for further currencies. */
+export const resultIn = (filled: KitComponent[], at: string): Result => ({
+  origin: filled[0]?.type === 'agenda' ? 'calendar' : 'records',
+  at,
+  parts: filled.map(({ props, coverage }) => ({
+    values: Values.assert(props),
+    coverage: coverage ?? { gap: 'unreadable' },
+  })),
+})
