@@ -1,11 +1,16 @@
 import { useQuery } from '@tanstack/react-query'
 import type { About } from '@va/contract/about'
-import { createContext, use, useEffect, useState, type Context } from 'react'
+import { dayOf, type Day } from '@va/contract/day'
+import type { ScreenSpec } from '@va/contract/screen/spec'
+import { createContext, use, useEffect, useState, useSyncExternalStore, type Context } from 'react'
+import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 import type { Attribution } from '../data/account/attribution'
 import type { Stores } from '../data/account/openStores'
 import type { SessionStore } from '../data/account/session'
 import type { RelayClient } from '../data/relay/relayClient'
+import type { Reads } from '../data/sharing/reads'
+import type { Offer } from '../data/turns/drafts'
 import type { Ports } from '../ports'
 
 export type Install = { ports: Ports; relay: RelayClient; session: SessionStore; attribution: Attribution }
@@ -59,4 +64,36 @@ export function useAbout(): About | undefined {
     },
   })
   return data ?? remembered?.getState().about
+}
+
+/** The screen that a button is on, and what the model could read when it wrote it. */
+export type AskedFrom = { screen?: ScreenSpec; reads?: Reads }
+
+/** How a screen outside any thread asks. The ask feature provides it. */
+export type Asking = {
+  /** Starts a thread with a question that a model wrote, if consent still allows. */
+  ask: (question: string, from?: AskedFrom) => void
+  /** Puts words in Home's ask bar, for the user to finish. */
+  draft: (offer: Offer) => void
+}
+
+export const AskingContext = createContext<Asking | undefined>(undefined)
+
+export const useAsking = (): Asking => useProvided(AskingContext)
+
+const checkEveryMs = 30_000
+
+function subscribe(check: () => void): () => void {
+  const timer = setInterval(check, checkEveryMs)
+  const waking = AppState.addEventListener('change', check)
+  return () => {
+    clearInterval(timer)
+    waking.remove()
+  }
+}
+
+/** The local day, for a screen that may stay open past midnight. */
+export function useToday(): Day {
+  const { now } = usePorts()
+  return useSyncExternalStore(subscribe, () => dayOf(now()))
 }

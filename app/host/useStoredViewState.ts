@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
-import { createKeyedState } from '../kit/keyedState'
+import { createKeyedState } from '../kit/viewState'
 import { toast } from '../ui/toast'
 
 export type ViewValues = Record<string, unknown>

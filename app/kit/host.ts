@@ -4,10 +4,7 @@ import type { SpendingQuery } from '@va/contract/query/query'
 import type { KitComponent } from '@va/contract/screen/spec'
 import type { FunctionComponent } from 'react'
 import type { Ports } from '../ports'
-import type { KeyedState } from './keyedState'
-
-/** What the user did to a screen (ticks, servings, sort order, inputs), by component id. */
-export type ViewState = KeyedState<unknown>
+import type { KeyedState, ViewState } from './viewState'
 
 /** `endsAt` is in milliseconds since the epoch, so a timer runs on while the app is closed. */
 export type Timer = { label: string; endsAt: number }

@@ -4,7 +4,7 @@ import { createQueryClient } from '../data/db/useStored'
 import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
-import { TimerAlerts } from '../host/TimerAlerts'
+import { TimerAlerts } from '../host/timers'
 import { Navigation } from './navigation'
 
 export function OpenAccount({ account }: { account: Account }): ReactElement {

@@ -1,18 +1,70 @@
+import { parseJson } from '@va/contract/json'
 import { componentTypes } from '@va/contract/kit'
-import { useState, type ReactElement } from 'react'
+import { parseScreen, type ScreenSpec } from '@va/contract/screen/spec'
+import { useRef, useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { createStore, useStore, type StoreApi } from 'zustand'
+import type { Host } from '../../app/kit/host'
 import { screenToText } from '../../app/kit/screenToText'
 import { ScreenView } from '../../app/kit/ScreenView'
+import { createKeyedState } from '../../app/kit/viewState'
 import { Button } from '../../app/ui/Button'
 import { Chip } from '../../app/ui/Chip'
+import { Field } from '../../app/ui/Field'
 import { layout, Page } from '../../app/ui/Page'
 import { Text } from '../../app/ui/Text'
 import { space } from '../../app/ui/theme'
-import { galleryHost } from './galleryHost'
-import { galleryScreens } from './galleryScreens'
-import { PastedScreen } from './PastedScreen'
+import { galleryScreens } from './samples'
+
+/** A host on a fixed day that does nothing but report what a view asked of it. */
+function galleryHost(report: (action: string) => void): Host {
+  const reporting =
+    (name: string) =>
+    (...values: unknown[]): void =>
+      report(`${name} ${values.map((value) => JSON.stringify(value)).join(' ')}`)
+  return {
+    now: () => new Date(2027, 2, 15, 9, 41),
+    locale: 'en-GB',
+    temperature: 'C',
+    viewState: createKeyedState(),
+    timers: createKeyedState(),
+    haptic: () => {},
+    keepAwake: () => () => {},
+    ask: reporting('ask'),
+    draft: reporting('draft'),
+    openUrl: reporting('openUrl'),
+    openPlace: reporting('openPlace'),
+    saveRecord: reporting('saveRecord'),
+    showRecords: reporting('showRecords'),
+    chooseCategory: reporting('chooseCategory'),
+    async connectCalendar() {
+      report('connectCalendar')
+      return 'denied'
+    },
+    canConnectCalendar: async () => true,
+    posterUri: (posterUrl) => posterUrl,
+  }
+}
+
+/** Draws any ScreenSpec, validated as an answer would be. */
+function PastedScreen({ host }: { host: Host }): ReactElement {
+  const text = useRef('')
+  const [screen, setScreen] = useState<ScreenSpec | null>()
+  return (
+    <>
+      <Field
+        label="ScreenSpec"
+        multiline
+        spellCheck={false}
+        error={screen === null ? 'Paste JSON with a title and components.' : undefined}
+        onChangeText={(typed) => (text.current = typed)}
+      />
+      <Button kind="tinted" label="Draw" onPress={() => setScreen(parseScreen(parseJson(text.current)) ?? null)} />
+      {screen && <ScreenView key={screen.title} screen={screen} host={host} isNew />}
+    </>
+  )
+}
 
 /** Every component type with its samples. `?type=chart` shows one type, and `&sample=Example` one sample of it. */
 export function Gallery(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ComponentType } from '@va/contract/kit'
 import { parseComponent, type KitComponent } from '@va/contract/screen/spec'
 import fc from 'fast-check'
-import { galleryScreens } from '../../dev/gallery/galleryScreens'
+import { galleryScreens } from '../../dev/gallery/samples'
 
 const extremes = fc.constantFrom(0, -1, 5e-324, 1e-9, 1e100, -1e100, 90, -90, 180, -180)
 const oddWords = fc.constantFrom(

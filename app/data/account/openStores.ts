@@ -4,10 +4,12 @@ import type { AccountStorage, Files, Permission, Ports } from '../../ports'
 import { openDatabase, type Database } from '../db/database'
 import { openPreference, type Preference } from '../db/preference'
 import { recordStore, type RecordStore } from '../records/recordStore'
-import { createSavedStore, type SavedStore } from '../saved/createSavedStore'
+import type { RelayClient } from '../relay/relayClient'
+import { createSavedStore, type SavedStore } from '../screens/savedStore'
 import { openTimers, type TimerStore } from '../screens/timers'
 import { openConsent, type ConsentStore } from '../sharing/consent'
-import { openThreads, type ThreadStore } from '../threads/openThreads'
+import { openThreads, type ThreadStore } from '../turns/threadStore'
+import type { SessionStore } from './session'
 
 export type Settings = {
   /** Absent means the region's own unit. */
@@ -60,4 +62,12 @@ export async function openStores(
     }),
     relayInfo: await openPreference(database, 'relayInfo', {}),
   }
+}
+
+/** All that asking needs. */
+export type AskSources = {
+  stores: Stores
+  ports: Pick<Ports, 'analytics' | 'calendar' | 'newId' | 'now' | 'region'>
+  relay: RelayClient
+  session: SessionStore
 }

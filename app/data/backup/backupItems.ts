@@ -7,9 +7,9 @@ import { Working } from '@va/contract/working'
 import { type } from 'arktype'
 import { Instant, UserRecord } from '../records/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
-import { posterPrefix } from '../saved/createSavedStore'
+import { posterPrefix } from '../screens/savedStore'
 import { fromElsewhere } from '../sharing/reads'
-import type { Filling } from '../threads/turn'
+import type { Filling } from '../turns/turn'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
 

@@ -2,9 +2,8 @@ import { batchesOf } from '@va/contract/lists'
 import { eq, sql } from 'drizzle-orm'
 import { fold } from '../../format/words'
 import type { Db } from '../db/database'
-import { indexTurn } from '../threads/indexTurn'
-import { threads, turns } from '../threads/tables'
-import { atRest, isInFlight, type Turn } from '../threads/turn'
+import { indexTurn } from '../turns/threadStore'
+import { atRest, isInFlight, threads, turns, type Turn } from '../turns/turn'
 import type { BackupItems } from './backupItems'
 
 const batch = 50

@@ -2,9 +2,8 @@ import CRC32 from 'crc-32'
 import { strFromU8 } from 'fflate'
 import type { PickedFile } from '../../ports'
 import { inSlices, pause, RefusedFile } from '../files/files'
-import { backupFormat, backupLimits, Manifest, manifestName } from './backupFormat'
+import { backupFormat, backupLimits, Manifest, manifestName, unpack } from './archive'
 import { backupItems, type BackupItems, type Folder } from './backupItems'
-import { unpack } from './unpack'
 
 /** A backup that has been checked from end to end. Its images stay in `zip` until they are needed. */
 export type Backup = BackupItems & { createdAt: string; zip: Uint8Array }

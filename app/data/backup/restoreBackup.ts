@@ -1,12 +1,31 @@
+import { batchesOf } from '@va/contract/lists'
+import { eq } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import type { Db } from '../db/database'
 import { putRecords } from '../records/bulkRecords'
-import { savedScreens } from '../saved/savedScreens'
-import { photosOfTurns } from '../threads/photosOfTurns'
-import { mergeSaved } from './mergeSaved'
+import { savedScreens, type SavedScreen } from '../screens/savedStore'
+import { photosOfTurns } from '../turns/drafts'
+import { unpack } from './archive'
 import { mergeThreads } from './mergeThreads'
 import type { Backup } from './readBackup'
-import { unpack } from './unpack'
+
+/** A turn has one saved copy, and the one saved later stays. Gives how many were stored. */
+async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
+  const { id, turnId, savedAt, viewState } = savedScreens
+  const local = await db.select({ id, turnId, savedAt, viewState }).from(savedScreens)
+  const byTurn = new Map(local.map((own) => [own.turnId, own]))
+  const hasState = (saved: Pick<SavedScreen, 'viewState'>): boolean => Object.keys(saved.viewState).length > 0
+
+  const newer: SavedScreen[] = []
+  for (const saved of list) {
+    const own = byTurn.get(saved.turnId)
+    const isNewer = !own || saved.savedAt > own.savedAt || (saved.id === own.id && hasState(saved) && !hasState(own))
+    if (isNewer) newer.push(saved)
+    if (isNewer && own) await db.delete(savedScreens).where(eq(id, own.id))
+  }
+  for (const some of batchesOf(newer, 50)) await db.insert(savedScreens).values(some)
+  return newer.length
+}
 
 /** How many of each were added or brought up to date. */
 export type Restored = { records: number; threads: number; saved: number }

@@ -3,10 +3,10 @@ import { and, eq, gt, notInArray } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import { eachPage, type Db } from '../db/database'
 import { eachRecordBatch } from '../records/bulkRecords'
-import { savedScreens } from '../saved/savedScreens'
-import { threads, turns } from '../threads/tables'
+import { savedScreens } from '../screens/savedStore'
+import { threads, turns } from '../turns/turn'
+import { zipWriter } from './archive'
 import type { BackupItems, Folder } from './backupItems'
-import { zipWriter } from './zipWriter'
 
 const recordsInPart = 500
 const screensInPart = 100

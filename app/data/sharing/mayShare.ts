@@ -1,4 +1,4 @@
-import type { AskSources } from '../../features/ask/askSources'
+import type { AskSources } from '../account/openStores'
 import { isCalendarConnected } from '../calendar/connectCalendar'
 import { isConsented, type Reads } from './reads'
 

@@ -1,7 +1,7 @@
 import { limits } from '@va/contract/limits'
 import { countCharacters } from '@va/contract/text'
-import type { Draft } from '../threads/openDrafts'
-import type { Opening, Turn } from '../threads/turn'
+import type { Draft } from '../turns/drafts'
+import type { Opening, Turn } from '../turns/turn'
 import type { Reads } from './reads'
 
 /** Something to ask, in a thread or else at the start of a new one. */

@@ -1,16 +1,13 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { AppState, Keyboard } from 'react-native'
 import type { Question } from '../../data/sharing/question'
-import { homePlace } from '../../data/threads/openDrafts'
-import { AskingContext, type Asking } from '../../host/asking'
-import { usePorts, useRelay, useSession, useStores } from '../../host/context'
+import { homePlace } from '../../data/turns/drafts'
+import { createLiveTurns, createSender, type NotSent } from '../../data/turns/liveTurns'
+import { AskingContext, usePorts, useRelay, useSession, useStores, type Asking } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { storageFailure, toast } from '../../ui/toast'
-import { AskContext } from './askContext'
-import { addOffer } from './bar/addOffer'
-import { PhotoConsentSheet } from './bar/PhotoConsentSheet'
-import { createLiveTurns } from './turn/createLiveTurns'
-import { createSender, type NotSent } from './turn/createSender'
+import { addOffer, AskContext } from './askContext'
+import { PhotoConsentSheet } from './photo/PhotoConsentSheet'
 
 const problems: Partial<Record<NotSent, string>> = {
   not_stored: storageFailure("save your question, so it wasn't sent"),

@@ -1,7 +1,9 @@
 import { createContext } from 'react'
 import type { Question } from '../../data/sharing/question'
+import type { Drafts, Offer } from '../../data/turns/drafts'
+import type { LiveTurns } from '../../data/turns/liveTurns'
 import { useProvided } from '../../host/context'
-import type { LiveTurns } from './turn/createLiveTurns'
+import { toast } from '../../ui/toast'
 
 type Ask = {
   live: LiveTurns
@@ -12,3 +14,13 @@ type Ask = {
 export const AskContext = createContext<Ask | undefined>(undefined)
 
 export const useAsk = (): Ask => useProvided(AskContext)
+
+export const reportUnsavedDraft = (): void =>
+  toast.failedAtTop("Couldn't save your draft. It stays until the app closes.")
+
+/** Puts words in an ask bar for the user to finish. They replace the offer before, and never what the user wrote. */
+export function addOffer(drafts: Drafts, place: string, offer: Offer): void {
+  const { text, offer: before } = drafts.at(place)
+  const own = text.replace(before?.words.trim() ?? '', '').trim()
+  drafts.change(place, { text: own ? `${own}\n${offer.words}` : offer.words, offer }).catch(reportUnsavedDraft)
+}

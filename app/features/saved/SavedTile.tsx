@@ -1,7 +1,9 @@
+import { format } from 'date-fns/format'
 import Trash from 'lucide-react-native/icons/trash'
 import { useId, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { SavedSummary } from '../../data/saved/createSavedStore'
+import type { SavedSummary } from '../../data/screens/savedStore'
+import { usePorts, useStores } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { Card } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
@@ -9,11 +11,30 @@ import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, size, space, typeScale } from '../../ui/theme'
-import { canvas } from './preview/canvas'
-import { Preview } from './preview/Preview'
-import { savedDate } from './savedDate'
+import { offerUndo, storageFailure, toast } from '../../ui/toast'
+import { Preview } from './Preview'
+import { canvas } from './sketches'
 import { SwipeToDelete } from './SwipeToDelete'
-import { useDeleteSaved } from './useDeleteSaved'
+
+/** Deletes a saved screen, offers to undo that, and tells whether it is gone. */
+export function useDeleteSaved(id: string): () => Promise<boolean> {
+  const { saved } = useStores()
+  const { haptic } = usePorts()
+  return () =>
+    saved.remove(id).then(
+      (copy) => {
+        haptic('select')
+        if (copy) offerUndo('Screen deleted', () => saved.restore(copy))
+        return true
+      },
+      () => {
+        toast.failed(storageFailure('delete this screen'))
+        return false
+      },
+    )
+}
+
+export const savedDate = (savedAt: string): string => format(savedAt, 'd MMM y')
 
 export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
   const navigator = useNavigator()

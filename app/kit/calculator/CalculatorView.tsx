@@ -12,7 +12,7 @@ import { directionOf } from '../../ui/layout'
 import { space, themedStyles } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { Readout } from '../results/Readout'
-import { readViewState, useViewState } from '../useViewState'
+import { readViewState, useViewState } from '../viewState'
 import { InputControl } from './InputControl'
 import { readEntry, type Entry } from './readEntry'
 

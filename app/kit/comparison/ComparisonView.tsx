@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import { Toggle } from '../../ui/Toggle'
 import type { ViewProps } from '../host'
-import { useViewState } from '../useViewState'
+import { useViewState } from '../viewState'
 import { ComparisonHeader, ComparisonRow, isSame } from './ComparisonRow'
 
 const State = type({ 'differencesOnly?': 'boolean' })

@@ -10,7 +10,7 @@ import { TickRow } from '../../ui/TickRow'
 import type { Shown, ViewProps } from '../host'
 import { OriginMark } from '../results/OriginMark'
 import { RecordsGap } from '../results/RecordsGap'
-import { readViewState, useViewState } from '../useViewState'
+import { readViewState, useViewState } from '../viewState'
 
 const State = type({ 'ticked?': 'string[]' })
 

@@ -8,7 +8,7 @@ import { useContentWidth } from '../../ui/layout'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import { space, useColors, useIsDark } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
-import { useViewState } from '../useViewState'
+import { useViewState } from '../viewState'
 import { PinPlot } from './PinPlot'
 import { PlaceRow } from './PlaceRow'
 

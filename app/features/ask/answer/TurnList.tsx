@@ -1,12 +1,28 @@
 import type { LegendListRef } from '@legendapp/list/react-native'
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react'
-import type { Offer } from '../../../data/threads/openDrafts'
-import type { StoredTurn } from '../../../data/threads/turn'
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref, type RefObject } from 'react'
+import { Keyboard, TextInput, type ScrollView } from 'react-native'
+import type { Offer } from '../../../data/turns/drafts'
+import type { StoredTurn } from '../../../data/turns/turn'
 import { List } from '../../../ui/List'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
 import { TurnView } from './TurnView'
-import { useTypingInView } from './useTypingInView'
+
+/** The keyboard shortens the list, and iOS would leave a calculator's field out of sight below its end. */
+function useTypingInView(list: RefObject<LegendListRef | null>): void {
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const field = TextInput.State.currentlyFocusedInput()
+      if (!list.current || !field) return
+      const scroller = list.current.getNativeScrollRef() as ScrollView
+      const frame = scroller.getNativeScrollRef()
+      if (!frame?.contains(field)) return
+      const hidden = field.getBoundingClientRect().bottom + space.xxl - frame.getBoundingClientRect().bottom
+      if (hidden > 0) scroller.scrollTo({ y: list.current.getState().scroll + hidden })
+    })
+    return () => subscription.remove()
+  }, [list])
+}
 
 export type TurnListHandle = { showEarlier: () => void }
 

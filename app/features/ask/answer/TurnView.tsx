@@ -1,27 +1,110 @@
-import type { KitComponent } from '@va/contract/screen/spec'
-import type { ReactElement } from 'react'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import CircleSlash from 'lucide-react-native/icons/circle-slash'
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import type { Offer } from '../../../data/threads/openDrafts'
-import type { StoredTurn } from '../../../data/threads/turn'
+import { failureWording } from '../../../data/relay/failureWording'
+import { askedAgain } from '../../../data/sharing/question'
+import type { Offer } from '../../../data/turns/drafts'
+import type { StoredTurn, Turn } from '../../../data/turns/turn'
+import { afterGaps, screenSoFar } from '../../../data/turns/turnMachine'
+import { formatCount } from '../../../format/numbers'
 import { useStores } from '../../../host/context'
-import { HostedScreen } from '../../../host/HostedScreen'
-import { offerFrom } from '../../../host/offerFrom'
+import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
+import { SaveScreenButton, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
-import { useStoredViewState } from '../../../host/useStoredViewState'
+import { useStoredViewState, type StoredViewState } from '../../../host/useStoredViewState'
+import { Button } from '../../../ui/Button'
+import { Notice } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
+import { MoreButton } from '../../../ui/ShowAll'
+import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { useAsk } from '../askContext'
-import { afterGaps, screenSoFar } from '../turn/progress'
-import { AnswerFooter } from './AnswerFooter'
-import { NoAnswer } from './NoAnswer'
-import { QuestionLine } from './QuestionLine'
-import { Skeleton, SkeletonCard } from './Skeleton'
+import { Thumbnail } from '../photo/Thumbnail'
+import { Skeleton, SkeletonCard } from './Waiting'
 import { WhatWasSent } from './WhatWasSent'
 
-type Props = { turn: StoredTurn; wasRetried: boolean; onDraft: (offer: Offer) => void; onShowWorking: () => void }
+const foldedLines = 3
 
-export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: Props): ReactElement {
+function QuestionLine({ question, photo }: Pick<Turn, 'question' | 'photo'>): ReactElement {
+  const [isOpen, setOpen] = useState(false)
+  const isLong = question.length > 320 || question.split('\n').length > 2 * foldedLines
+  return (
+    <View style={styles.line}>
+      {photo && <Thumbnail photo={photo} />}
+      <View style={styles.words}>
+        <Text selectable variant="secondary" tone="muted" numberOfLines={isLong && !isOpen ? foldedLines : undefined}>
+          {question}
+        </Text>
+        {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
+      </View>
+    </View>
+  )
+}
+
+function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): ReactElement {
+  const { send } = useAsk()
+  const retry = !wasRetried && (
+    <Button small icon={RotateCw} label="Retry" style={styles.retry} onPress={() => send(askedAgain(turn))} />
+  )
+  if (turn.state === 'cancelled')
+    return (
+      <Notice icon={CircleSlash} text="Cancelled">
+        {retry}
+      </Notice>
+    )
+  return (
+    <Notice tone={wasRetried ? 'muted' : 'danger'} text={failureWording[turn.errorCode ?? 'interrupted']}>
+      {retry}
+    </Notice>
+  )
+}
+
+type AnswerFooterProps = {
+  turn: StoredTurn
+  screen: ScreenSpec
+  viewState: StoredViewState
+  isUnsaved?: boolean
+  onDraft: (offer: Offer) => void
+}
+
+const followUp: Offer = { words: 'Tell me more about ' }
+
+function AnswerFooter({ turn, screen, viewState, isUnsaved, onDraft }: AnswerFooterProps): ReactElement {
+  const { live } = useAsk()
+  const { id, dropped, working, reads } = turn
+  return (
+    <View style={styles.footer}>
+      {dropped > 0 && <Notice text={`${formatCount(dropped, 'part')} of this answer could not be shown.`} />}
+      {isUnsaved && (
+        <Notice tone="danger" text="Unsaved: this answer will be gone when the app closes. Free some space to keep it.">
+          <Button small label="Keep it" onPress={() => void live.keep(turn)} />
+        </Notice>
+      )}
+      <View style={styles.actions}>
+        <View style={styles.group}>
+          <SaveScreenButton turnId={id} screen={screen} working={working} reads={reads} viewState={viewState} />
+          <Button small kind="plain" icon={CornerDownRight} label="Follow-up" onPress={() => onDraft(followUp)} />
+        </View>
+        <View style={styles.group}>
+          <ShareButtons screen={screen} viewState={viewState} />
+        </View>
+      </View>
+    </View>
+  )
+}
+
+type TurnViewProps = {
+  turn: StoredTurn
+  wasRetried: boolean
+  onDraft: (offer: Offer) => void
+  onShowWorking: () => void
+}
+
+export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnViewProps): ReactElement {
   const { id, threadId, reads } = listed
   const { live, send } = useAsk()
   const { threads } = useStores()
@@ -74,4 +157,12 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: P
   )
 }
 
-const styles = StyleSheet.create({ turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.xl } })
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.m },
+  words: { flex: 1, justifyContent: 'center' },
+  retry: { alignSelf: 'flex-start', marginStart: 28 },
+  footer: { gap: space.s, paddingTop: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -space.m },
+  group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
+  turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.xl },
+})

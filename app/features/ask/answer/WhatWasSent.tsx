@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStored } from '../../../data/db/useStored'
-import type { Turn } from '../../../data/threads/turn'
+import type { Turn } from '../../../data/turns/turn'
 import { usePorts, useStores } from '../../../host/context'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'

@@ -1,4 +1,4 @@
-import type { Sent, Turn } from '../../../data/threads/turn'
+import type { Sent, Turn } from '../../../data/turns/turn'
 import { formatCount } from '../../../format/numbers'
 import { formatPeriod } from '../../../format/time'
 

@@ -1,32 +1,117 @@
+import { limits } from '@va/contract/limits'
+import { countCharacters } from '@va/contract/text'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import LogIn from 'lucide-react-native/icons/log-in'
+import ShieldOff from 'lucide-react-native/icons/shield-off'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import { useState, type ReactElement, type Ref } from 'react'
-import { useWindowDimensions, View, type TextInput } from 'react-native'
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native'
 import { useStore } from 'zustand'
 import { isBlank, isTooLong } from '../../../data/sharing/question'
-import { emptyDraft, homePlace } from '../../../data/threads/openDrafts'
-import { useStores } from '../../../host/context'
-import { IconButton } from '../../../ui/Button'
+import { emptyDraft, homePlace } from '../../../data/turns/drafts'
+import { formatCount } from '../../../format/numbers'
+import { useIsOnline, useSession, useStores } from '../../../host/context'
+import { useNavigator } from '../../../host/routes'
+import { Button, IconButton } from '../../../ui/Button'
 import { hasKeys } from '../../../ui/keyboard'
+import { Notice } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
+import { Text, textStyles } from '../../../ui/Text'
 import { useTextScale } from '../../../ui/textScale'
-import { floating, radius, size, space, themedStyles } from '../../../ui/theme'
+import { floating, radius, size, space, themedStyles, useColors } from '../../../ui/theme'
 import { storageFailure, toast } from '../../../ui/toast'
-import { useAsk } from '../askContext'
+import { reportUnsavedDraft, useAsk } from '../askContext'
 import { PhotoButton } from '../photo/PhotoButton'
-import { Thumbnail } from '../Thumbnail'
+import { Thumbnail } from '../photo/Thumbnail'
 import { MicButton } from '../voice/MicButton'
-import { BarNotices } from './BarNotices'
-import { LengthCounter } from './LengthCounter'
-import { QuestionField } from './QuestionField'
-import { reportUnsavedDraft } from './reportUnsavedDraft'
 
-type Props = { threadId?: string; isAnswering?: boolean; fieldRef?: Ref<TextInput> }
+type QuestionFieldProps = TextInputProps & { onSubmit: () => void; ref?: Ref<TextInput> }
+type Key = { key: string; shiftKey?: boolean; isComposing?: boolean; keyCode?: number }
+
+/** Safari ends a composition before it reports the Enter that ended it, which then has only this code to show. */
+const inputMethodKey = 229
+
+/** Grows with its text. In a browser, Enter sends and Shift+Enter starts a line. */
+function QuestionField({ onSubmit, style, ...input }: QuestionFieldProps): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing, keyCode }: Key = event.nativeEvent
+    if (Platform.OS !== 'web' || key !== 'Enter' || shiftKey || isComposing || keyCode === inputMethodKey) return
+    event.preventDefault()
+    onSubmit()
+  }
+
+  return (
+    <TextInput
+      multiline
+      aria-label="Question"
+      placeholderTextColor={colors.muted}
+      style={[textStyles.body, styles.input, style]}
+      onKeyPress={onKeyPress}
+      {...input}
+    />
+  )
+}
+
+const most = limits.questionCharacters
+
+/** Appears as a question nears its limit. */
+function LengthCounter({ text }: { text: string }): ReactElement | null {
+  const count = countCharacters(text)
+  if (count < most * 0.9) return null
+  const isOver = count > most
+  return (
+    <Text
+      role={isOver ? 'alert' : undefined}
+      variant="footnote"
+      tabular
+      tone={isOver ? 'danger' : 'muted'}
+      style={styles.counter}
+    >
+      {isOver && 'Too long: '}
+      {formatCount(count)} / {formatCount(most)}
+    </Text>
+  )
+}
+
+/** What stands in the way of asking, and what to do about it. */
+function BarNotices({ hasConsent }: { hasConsent: boolean }): ReactElement {
+  const navigator = useNavigator()
+  const isOnline = useIsOnline()
+  const isExpired = useStore(useSession(), (session) => session.isExpired)
+  return (
+    <>
+      {!isOnline && <Notice icon={WifiOff} text="Offline — saved screens and records still work." />}
+      {!hasConsent && (
+        <Notice icon={ShieldOff} text="Asking is off, so nothing you type leaves this device.">
+          <Button small label="Review consent" onPress={() => navigator.navigate('Consent')} />
+        </Notice>
+      )}
+      {hasConsent && isOnline && isExpired && (
+        <Button small kind="tinted" icon={LogIn} label="Sign in again" onPress={() => navigator.navigate('SignIn')} />
+      )}
+    </>
+  )
+}
+
+type AskBarProps = { threadId?: string; isAnswering?: boolean; fieldRef?: Ref<TextInput> }
 
 const buttonsAndGutters = 200
 const characterWidth = 9
 
-export function AskBar({ threadId, isAnswering, fieldRef }: Props): ReactElement {
+export function AskBar({ threadId, isAnswering, fieldRef }: AskBarProps): ReactElement {
   const styles = useStyles()
   const { send } = useAsk()
   const {
@@ -87,7 +172,21 @@ export function AskBar({ threadId, isAnswering, fieldRef }: Props): ReactElement
   )
 }
 
+const styles = StyleSheet.create({ counter: { flex: 1, alignSelf: 'center', paddingStart: space.m } })
+
 const useStyles = themedStyles((colors) => ({
+  input: {
+    minWidth: 0,
+    minHeight: size.target,
+    maxHeight: 154,
+    paddingVertical: 11,
+    paddingHorizontal: space.m,
+    color: colors.text,
+    // The pill around it shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    ...(Platform.select({ web: { fieldSizing: 'content' } }) as TextStyle),
+  },
   bar: { gap: space.s, paddingTop: space.xs, paddingBottom: space.m },
   pill: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { Day } from '@va/contract/day'
+import { dayOf, shiftDay, type Day } from '@va/contract/day'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleSlash from 'lucide-react-native/icons/circle-slash'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
@@ -6,19 +6,35 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import type { ThreadSummary } from '../../../data/threads/listThreads'
-import { isInFlight } from '../../../data/threads/turn'
+import type { ThreadSummary } from '../../../data/turns/listThreads'
+import { isInFlight } from '../../../data/turns/turn'
 import { usePorts } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import { glyphOf } from '../../../kit/glyphOf'
 import { IconButton } from '../../../ui/Button'
 import { CardSlice } from '../../../ui/Card'
+import { Icon, type Glyph } from '../../../ui/Icon'
 import { layout } from '../../../ui/Page'
 import { Row } from '../../../ui/Row'
-import { space } from '../../../ui/theme'
+import { radius, space, themedStyles } from '../../../ui/theme'
 import { useAsk } from '../askContext'
-import { Badge } from './Badge'
-import { formatMoment } from './formatMoment'
+
+function formatMoment(moment: Date, today: Day, locale: string): string {
+  const day = dayOf(moment)
+  if (day === today) return moment.toLocaleTimeString(locale, { timeStyle: 'short' })
+  if (day === shiftDay(today, -1)) return 'Yesterday'
+  const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric'
+  return moment.toLocaleDateString(locale, { day: 'numeric', month: 'short', year })
+}
+
+export function Badge({ icon, tone = 'accent' }: { icon: Glyph; tone?: 'accent' | 'danger' | 'muted' }): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={[styles.badge, styles[tone]]}>
+      <Icon of={icon} tone={tone} />
+    </View>
+  )
+}
 
 type Props = {
   thread: ThreadSummary
@@ -74,3 +90,10 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
   row: { flex: 1, paddingEnd: 0 },
 })
+
+const useStyles = themedStyles((colors) => ({
+  badge: { padding: space.s, borderRadius: radius.control },
+  accent: { backgroundColor: colors.accentTint },
+  danger: { backgroundColor: colors.dangerTint },
+  muted: { backgroundColor: colors.fill },
+}))

@@ -1,11 +1,71 @@
+import { useMutation } from '@tanstack/react-query'
 import Camera from 'lucide-react-native/icons/camera'
+import Images from 'lucide-react-native/icons/images'
 import { useState, type ReactElement } from 'react'
-import { IconButton } from '../../../ui/Button'
-import { PhotoSheet } from './PhotoSheet'
+import { usePorts } from '../../../host/context'
+import { Button, IconButton } from '../../../ui/Button'
+import { Notice } from '../../../ui/Notice'
+import { Sheet } from '../../../ui/Sheet'
+import { Text } from '../../../ui/Text'
 
-type Props = { onPhoto: (jpeg: Uint8Array) => void; disabled?: boolean }
+type PhotoSheetProps = { onPhoto: (jpeg: Uint8Array) => void; onClose: () => void }
 
-export function PhotoButton({ onPhoto, disabled }: Props): ReactElement {
+const sources = [
+  { source: 'camera', label: 'Take photo', icon: Camera },
+  { source: 'library', label: 'Choose photo', icon: Images },
+] as const
+
+/** It stays open under the picker, because iOS cannot present one from a sheet that is closing. */
+function PhotoSheet({ onPhoto, onClose }: PhotoSheetProps): ReactElement {
+  const { camera, links } = usePorts()
+  const { openSystemSettings } = links
+  const { mutate, variables, data, isPending, isError } = useMutation({
+    mutationFn: camera.photo,
+    onSuccess(photo) {
+      if (photo === 'denied') return
+      if (photo !== 'cancelled') onPhoto(photo)
+      onClose()
+    },
+  })
+
+  if (data === 'denied') {
+    const setting = variables === 'camera' ? 'Camera' : 'Photos'
+    return (
+      <Sheet title={`${setting} access is off`} onClose={onClose}>
+        <Text role="alert" tone="muted">
+          To attach a photo, open system settings, find Visual Assistant and allow {setting}. Your question is kept.
+        </Text>
+        {openSystemSettings && (
+          <Button label="Open settings" onPress={() => void openSystemSettings().finally(onClose)} />
+        )}
+        <Button kind="plain" label="Not now" onPress={onClose} />
+      </Sheet>
+    )
+  }
+
+  return (
+    <Sheet title="Ask about a photo" onClose={onClose}>
+      {isError && <Notice tone="danger" text="Couldn't read that as a photo. Try again, or choose a JPEG or PNG." />}
+      {sources.map(({ source, ...button }) => (
+        <Button
+          key={source}
+          kind="tinted"
+          {...button}
+          disabled={isPending}
+          busy={isPending && variables === source}
+          onPress={() => mutate(source)}
+        />
+      ))}
+      <Text variant="footnote" tone="muted">
+        Location and camera details are removed from the photo.
+      </Text>
+    </Sheet>
+  )
+}
+
+type PhotoButtonProps = { onPhoto: (jpeg: Uint8Array) => void; disabled?: boolean }
+
+export function PhotoButton({ onPhoto, disabled }: PhotoButtonProps): ReactElement {
   const [isOpen, setOpen] = useState(false)
   return (
     <>

@@ -1,0 +1,182 @@
+import type { ScreenSpec } from '@va/contract/screen/spec'
+import type { Working } from '@va/contract/working'
+import { Mutex } from 'async-mutex'
+import { desc, eq, or, sql } from 'drizzle-orm'
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import type { Files, Ports } from '../../ports'
+import type { Database, Db } from '../db/database'
+import { withDeadline, type RelayClient } from '../relay/relayClient'
+import type { Reads } from '../sharing/reads'
+
+export const savedScreens = sqliteTable('saved_screens', {
+  id: text().primaryKey(),
+  turnId: text('turn_id').notNull(),
+  savedAt: text('saved_at').notNull(),
+  title: text().notNull(),
+  viewState: text('view_state', { mode: 'json' }).$type<Record<string, unknown>>().notNull(),
+  /** File names by `posterUrl`. */
+  posters: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
+  /** What the model could read when it wrote the screen, for the consent gate. */
+  reads: text({ mode: 'json' }).$type<Reads>(),
+  screen: text({ mode: 'json' }).$type<ScreenSpec>().notNull(),
+  working: text({ mode: 'json' }).$type<Working>(),
+})
+
+export type SavedScreen = typeof savedScreens.$inferSelect
+
+/** Image bytes by `posterUrl`. */
+export type Posters = Map<string, Uint8Array>
+
+const patienceMs = 8000
+
+/** The screen's posters, and how many of them could not be had in time. */
+export async function downloadPosters(
+  { components }: ScreenSpec,
+  relay: Pick<RelayClient, 'send'>,
+): Promise<{ posters: Posters; missing: number }> {
+  const films = components.flatMap((component) => (component.type === 'carousel' ? component.props.items : []))
+  const urls = new Set(films.flatMap((film) => film.posterUrl ?? []))
+  const posters: Posters = new Map()
+
+  async function download(url: string, signal: AbortSignal): Promise<void> {
+    const sent = await relay.send(url, { signal })
+    // A Wi-Fi portal answers with a page.
+    if (sent.failure || !sent.value.headers.get('content-type')?.startsWith('image/')) return
+    posters.set(url, new Uint8Array(await sent.value.arrayBuffer()))
+  }
+
+  await withDeadline(patienceMs, (signal) => Promise.allSettled([...urls].map((url) => download(url, signal))))
+  return { posters, missing: urls.size - posters.size }
+}
+
+export type ScreenToSave = Pick<SavedScreen, 'turnId' | 'screen' | 'viewState'> &
+  Partial<Pick<SavedScreen, 'working' | 'reads'>> & { posters?: Posters }
+
+export type SavedSummary = Pick<SavedScreen, 'id' | 'title' | 'savedAt' | 'screen' | 'posters'>
+
+/** A saved screen with the bytes of its posters, complete in itself. */
+export type SavedCopy = Omit<SavedScreen, 'posters'> & { posters: Posters }
+
+export const savedPageSize = 24
+
+export type SavedStore = {
+  /** A turn has one copy: saving it again replaces that copy. Gives its id. */
+  save: (screen: ScreenToSave) => Promise<string>
+  has: (turnId: string) => Promise<boolean>
+  get: (id: string) => Promise<SavedScreen | undefined>
+  /** Newest first. */
+  page: (after?: Pick<SavedScreen, 'id' | 'savedAt'>) => Promise<SavedSummary[]>
+  count: () => Promise<number>
+  /** Addresses by `posterUrl`, good for this launch only. */
+  posterUris: (saved: Pick<SavedScreen, 'posters'>) => Promise<Record<string, string | undefined>>
+  setViewState: (id: string, viewState: SavedScreen['viewState']) => Promise<void>
+  copyOf: (id: string) => Promise<SavedCopy | undefined>
+  /** Deletes it for good. The copy that undoing needs stays in memory only. */
+  remove: (id: string) => Promise<SavedCopy | undefined>
+  /** Puts a copy back, unless it or another copy of its turn is there. Tells whether it did. */
+  restore: (copy: SavedCopy) => Promise<boolean>
+  /** `alongside` runs in the same transaction, so that records and saved screens go together or not at all. */
+  deleteAll: (alongside?: (db: Db) => PromiseLike<unknown>) => Promise<void>
+}
+
+export const posterPrefix = (id?: string): string => (id ? `poster-${id}-` : 'poster-')
+
+export function createSavedStore(database: Database, files: Files, ports: Pick<Ports, 'now' | 'newId'>): SavedStore {
+  // A change spans the folder and the database, so the database's own queue is not enough.
+  const changes = new Mutex()
+  const { id, turnId, title, savedAt, screen, posters } = savedScreens
+
+  const get = async (key: string): Promise<SavedScreen | undefined> =>
+    (await database.read((db) => db.select().from(savedScreens).where(eq(id, key))))[0]
+
+  async function removeFiles(prefix: string): Promise<void> {
+    const names = await files.list()
+    await Promise.all(names.filter((name) => name.startsWith(prefix)).map((name) => files.remove(name)))
+  }
+
+  // Files first, so that no row ever names a poster that is not there.
+  async function insert(row: Omit<typeof savedScreens.$inferInsert, 'posters'>, images: Posters): Promise<void> {
+    const names: SavedScreen['posters'] = {}
+    let replaced: { id: string } | undefined
+    try {
+      for (const [url, bytes] of images) {
+        names[url] = posterPrefix(row.id) + url.slice(url.lastIndexOf('/') + 1)
+        await files.write(names[url], bytes)
+      }
+      replaced = await database.write(['saved'], async (db) => {
+        const [earlier] = await db.delete(savedScreens).where(eq(turnId, row.turnId)).returning({ id })
+        await db.insert(savedScreens).values({ ...row, posters: names })
+        return earlier
+      })
+    } catch (error) {
+      await removeFiles(posterPrefix(row.id))
+      throw error
+    }
+    if (replaced) await removeFiles(posterPrefix(replaced.id))
+  }
+
+  async function copyOf(key: string): Promise<SavedCopy | undefined> {
+    const row = await get(key)
+    const images: Posters = new Map()
+    for (const [url, name] of Object.entries(row?.posters ?? {})) {
+      const bytes = await files.read(name)
+      if (bytes) images.set(url, bytes)
+    }
+    return row && { ...row, posters: images }
+  }
+
+  async function remove(key: string): Promise<SavedCopy | undefined> {
+    const copy = await copyOf(key)
+    await database.write(['saved'], (db) => db.delete(savedScreens).where(eq(id, key)))
+    await removeFiles(posterPrefix(key))
+    // Undo must not wait for this. If the disk is too full for it, the next deletion scrubs again.
+    database.scrub().catch(() => {})
+    return copy
+  }
+
+  async function restore({ posters: images, ...row }: SavedCopy): Promise<boolean> {
+    const rivals = await database.read((db) => db.$count(savedScreens, or(eq(id, row.id), eq(turnId, row.turnId))))
+    if (rivals === 0) await insert(row, images)
+    return rivals === 0
+  }
+
+  return {
+    get,
+    copyOf,
+    save: ({ posters: images = new Map(), ...copy }) =>
+      changes.runExclusive(async () => {
+        const row = { ...copy, id: ports.newId(), title: copy.screen.title, savedAt: ports.now().toISOString() }
+        await insert(row, images)
+        return row.id
+      }),
+    has: async (turn) => (await database.read((db) => db.$count(savedScreens, eq(turnId, turn)))) > 0,
+    page: (after) =>
+      database.read((db) =>
+        db
+          .select({ id, title, savedAt, screen, posters })
+          .from(savedScreens)
+          .where(after && sql`(${savedAt}, ${id}) < (${after.savedAt}, ${after.id})`)
+          .orderBy(desc(savedAt), desc(id))
+          .limit(savedPageSize),
+      ),
+    count: () => database.read((db) => db.$count(savedScreens)),
+    posterUris: async (saved) =>
+      Object.fromEntries(
+        await Promise.all(Object.entries(saved.posters).map(async ([url, name]) => [url, await files.uri(name)])),
+      ),
+    async setViewState(key, viewState) {
+      await database.write([], (db) => db.update(savedScreens).set({ viewState }).where(eq(id, key)))
+    },
+    remove: (key) => changes.runExclusive(() => remove(key)),
+    restore: (copy) => changes.runExclusive(() => restore(copy)),
+    deleteAll: (alongside) =>
+      changes.runExclusive(async () => {
+        await database.write(['saved', 'records'], async (db) => {
+          await db.delete(savedScreens)
+          await alongside?.(db)
+        })
+        await removeFiles(posterPrefix())
+        await database.scrub()
+      }),
+  }
+}

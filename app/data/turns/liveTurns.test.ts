@@ -1,0 +1,205 @@
+import { afterEach, expect, test, vi } from 'vitest'
+import { eventually } from '../../../test/support/eventually'
+import { memoryStorage } from '../../../test/support/memoryStorage'
+import { component, done, openAsking, start } from '../../../test/support/openAsking'
+import { askedAgain } from '../sharing/question'
+
+const words = (index: number, text: string) => component(index, 'text', { text })
+const texts = (...all: string[]) => ({ components: all.map((text) => ({ props: { text } })) })
+
+afterEach(() => void vi.useRealTimers())
+
+test('a turn goes from sending through streaming to done, and keeps what it has drawn', async () => {
+  const app = await openAsking()
+  const { emit, shown, stored, turn } = await app.begin('Hello')
+  expect((await app.stores.threads.turns(turn.threadId)).turns).toMatchObject([{ state: 'sending' }])
+
+  emit(start, { type: 'from_a_newer_relay' }, words(1, 'Second'), { type: 'draft', index: 2, text: 'Lost ' })
+  await eventually(() => shown().progress?.slots.length).toBe(2)
+  expect(shown().turn.state).toBe('streaming')
+  const drawn = shown().progress?.slots[0]?.shown[0]
+  emit(words(0, 'First'), component(3, 'hologram', {}), { ...done, dropped: 1 })
+
+  expect(await stored()).toMatchObject({ state: 'done', dropped: 2, screen: texts('First', 'Second') })
+  expect(shown().turn.screen?.components[1]).toBe(drawn)
+  expect(app.device.tracked).toEqual([{ name: 'question_sent' }, { name: 'screen_rendered', types: ['text'] }])
+})
+
+test('a second start discards everything before it', async () => {
+  const { emit, stored } = await (await openAsking()).begin('Hello')
+  emit(start, { type: 'title', title: 'Old' }, words(0, 'Old'), words(1, 'Old'))
+  emit({ ...start, provider: 'alternate' }, words(0, 'New'), done)
+  expect(await stored()).toMatchObject({ provider: 'alternate', screen: { title: '', ...texts('New') } })
+})
+
+test('the app checks components itself', async () => {
+  const { screen, dropped } = await (
+    await openAsking()
+  ).ask('Hello', {}, [
+    component(0, 'table', { columns: ['What', 'Cost'], rows: [['Taxi', 12.5], null, ['Tea', '3']] }),
+    component(1, 'button', { label: 'Open', action: 'openUrl', payload: 'javascript:void(0)' }),
+    component(2, 'button', { label: 'Open', action: 'openUrl', payload: 'intent://x' }),
+  ])
+  expect(screen?.components).toMatchObject([
+    {
+      props: {
+        rows: [
+          ['Taxi', '12.5'],
+          ['Tea', '3'],
+        ],
+      },
+    },
+  ])
+  expect(dropped).toBe(3)
+})
+
+test.each([
+  [[{ ...done, dropped: 1, raw: '{"ui":[' }], '{"ui":['],
+  [[component(0, 'hologram', { says: 'Hi' }), done], '"says":"Hi"'],
+  [[{ ...done, raw: ' ' }], 'empty answer'],
+])('a reply with nothing valid becomes text', async (events, text) => {
+  const app = await openAsking()
+  const { emit, stored } = await app.begin('Hello')
+  emit(start, ...events)
+  expect(await stored()).toMatchObject({ state: 'done', dropped: 0, screen: texts(expect.stringContaining(text)) })
+  expect(app.device.tracked).toContainEqual({ name: 'spec_invalid' })
+})
+
+test.each([
+  [[], 'interrupted'],
+  [[{ type: 'error', error: 'reply_cut_off' }], 'reply_cut_off'],
+])('half an answer is never kept, and Retry is a new turn', async (ending, errorCode) => {
+  const app = await openAsking()
+  const { emit, close, stored, turn } = await app.begin('Hello')
+  emit(start, words(0, 'Half'), ...ending)
+  close()
+  expect(await stored()).toMatchObject({ state: 'failed', errorCode, screen: null })
+  expect((await app.ask('', askedAgain(turn))).body).toMatchObject({ question: 'Hello', history: [] })
+  expect((await app.stores.threads.turns(turn.threadId)).turns).toMatchObject([{ state: 'failed' }, { state: 'done' }])
+})
+
+test.each([
+  ['network', new Response('<h1>Hotel Wi-Fi</h1>', { headers: { 'content-type': 'text/html' } })],
+  ['network', new Response('A proxy wants a password', { status: 401 })],
+  ['network', new Response('Log in to the Wi-Fi', { status: 511 })],
+  ['too_large', new Response('<h1>413</h1>', { status: 413 })],
+  ['asks_per_day', Response.json({ error: 'rate_limited' }, { status: 429, headers: { 'x-limit': 'asks_per_day' } })],
+  ['unauthorized', Response.json({ error: 'unauthorized' }, { status: 401 })],
+])('a refusal fails as %s', async (errorCode, response) => {
+  const app = await openAsking()
+  app.refusals.push(response)
+  expect(await (await app.begin('Hello')).stored()).toMatchObject({ state: 'failed', errorCode })
+  expect(app.session.getState().isExpired).toBe(errorCode === 'unauthorized')
+})
+
+test('Cancel does not wait for a read that never settles, and nothing appears later', async () => {
+  const app = await openAsking()
+  const { emit, shown, stored, signal, turn } = await app.begin('Hello')
+  emit(start, words(0, 'Half'))
+  await eventually(() => shown().progress?.slots.length).toBe(1)
+  app.live.cancel(turn.id)
+  expect([shown().turn.state, signal.aborted]).toEqual(['cancelled', true])
+
+  emit(words(1, 'Late'), done)
+  expect(await app.ask('Next', { threadId: turn.threadId })).toMatchObject({ state: 'done' })
+  expect(await stored()).toMatchObject({ state: 'cancelled', screen: null })
+  expect(app.device.tracked).toContainEqual({ name: 'turn_cancelled' })
+})
+
+test('the minute runs from Send, however lively the stream and while timers are stopped', async () => {
+  const app = await openAsking()
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  const lively = await app.begin('Hello')
+  await vi.advanceTimersByTimeAsync(59_000)
+  lively.emit(start, words(0, 'Slow'))
+  await vi.advanceTimersByTimeAsync(999)
+  expect(lively.signal.aborted).toBe(false)
+  await vi.advanceTimersByTimeAsync(1)
+  expect(await lively.stored()).toMatchObject({ state: 'failed', errorCode: 'timeout' })
+
+  const left = await app.begin('Hello')
+  app.live.wake()
+  expect(left.signal.aborted).toBe(false)
+  app.device.now = new Date(+app.device.now + 90_000)
+  app.live.wake()
+  expect(await left.stored()).toMatchObject({ state: 'failed', errorCode: 'timeout' })
+})
+
+test('a double tap stores one turn, and a button pressed early waits for its answer', async () => {
+  const app = await openAsking()
+  const [{ turn, emit }, second] = await Promise.all([app.begin('Hello'), app.send('Hello')])
+  expect([second, await app.send('', askedAgain(turn))]).toEqual(['repeated', 'repeated'])
+
+  const early = app.ask('More', { threadId: turn.threadId, buttonReads: {} })
+  emit(start, words(0, 'Hi'), done)
+  expect((await early).body.history).toMatchObject([{ screen: texts('Hi') }])
+  expect(app.calls).toHaveLength(2)
+})
+
+test('a plain schedule question gets one agenda, whether or not the model wrote it', async () => {
+  const app = await openAsking()
+  const agenda = { type: 'agenda', coverage: { gap: 'not_connected', from: '2027-03-16' } }
+  const added = await app.ask('Am I free tomorrow?')
+  expect(added.screen?.components).toMatchObject([{ type: 'text' }, agenda])
+  const written = await app.ask('Am I free tomorrow?', {}, [
+    component(0, 'agenda', { calendar: { from: '2027-03-16' } }),
+  ])
+  expect(written.screen?.components).toMatchObject([agenda])
+})
+
+test('deleting a thread or closing the account stops its turn', async () => {
+  const app = await openAsking()
+  const [deleted, other] = [await app.begin('One'), await app.begin('Two')]
+  await app.stores.threads.hide(deleted.turn.threadId)
+  expect([deleted.signal.aborted, other.signal.aborted]).toEqual([true, false])
+  app.stop()
+  expect(await other.stored()).toMatchObject({ state: 'cancelled' })
+})
+
+test('on a full disk a question is kept and not sent, and an answer stays, marked unsaved', async () => {
+  const app = await openAsking()
+  const { drafts } = app.stores.threads
+  const long = '語'.repeat(4000)
+  const { emit, shown, stored } = await app.begin('Hello')
+  await app.storage.sql.query('PRAGMA max_page_count = 1')
+
+  await expect(drafts.change('home', { text: long })).rejects.toThrow()
+  expect(await app.send(long)).toBe('not_stored')
+  expect([drafts.at('home').text, app.calls.length, await app.stores.threads.count()]).toEqual([long, 1, 1])
+  await expect(app.stores.threads.saveViewState(shown().turn.id, { long })).rejects.toThrow()
+  emit(start, words(0, long), done)
+  await eventually(shown).toMatchObject({ isUnsaved: true, turn: { state: 'done', screen: texts(long) } })
+
+  await app.storage.sql.query('PRAGMA max_page_count = 100000')
+  const { body } = await app.ask('Go on', { threadId: shown().turn.threadId })
+  expect([await stored(), ...body.history!]).toMatchObject([{ screen: texts(long) }, { screen: texts(long) }])
+})
+
+test('killed before any one statement of a turn, the app keeps the question and leaves nothing in flight', async () => {
+  const outcomes = new Set<string>()
+  for (let survived = 0; !outcomes.has('done'); survived++) {
+    const storage = await memoryStorage()
+    let left = Infinity
+    const query: typeof storage.sql.query = (...args) =>
+      left-- > 0 ? storage.sql.query(...args) : Promise.reject(new Error('Killed'))
+    const app = await openAsking({}, { ...storage, sql: { query } })
+    await app.stores.consent.choose({ shareQuestions: true, sharePhotos: true })
+    await app.stores.threads.drafts.attach('home', Buffer.from('pixels'))
+    await app.stores.threads.drafts.change('home', { text: 'Hello' })
+    const draft = app.stores.threads.drafts.at('home')
+
+    left = survived
+    await app.ask('', draft).catch(() => {})
+    // SQLite does this itself when it opens a database after a crash.
+    await storage.sql.query('ROLLBACK').catch(() => {})
+
+    const { threads } = (await openAsking({}, storage)).stores
+    const [thread] = (await threads.list()).threads
+    if (thread)
+      expect((await threads.turns(thread.id)).turns).toMatchObject([{ question: 'Hello', photo: draft.photo }])
+    else expect([threads.drafts.at('home'), app.calls]).toEqual([draft, []])
+    expect(await storage.files.list()).toEqual([draft.photo])
+    outcomes.add(thread?.state ?? 'draft')
+  }
+  expect([...outcomes]).toEqual(['draft', 'failed', 'done'])
+})

@@ -1,0 +1,184 @@
+import type { ComponentType } from '@va/contract/kit'
+import { limits } from '@va/contract/limits'
+import { componentToText, parseScreen } from '@va/contract/screen/spec'
+import { truncate } from '@va/contract/text'
+import { and, desc, eq, getTableColumns, lt, max, sql, type SQL } from 'drizzle-orm'
+import { fold } from '../../format/words'
+import type { Files, Unsubscribe } from '../../ports'
+import type { Database, Db } from '../db/database'
+import { openDrafts, type Drafts } from './drafts'
+import { listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
+import { interruption, threads, turns, type Opening, type StoredTurn, type Turn } from './turn'
+
+/** What a follow-up builds on. */
+export type Conversation = {
+  opening: Opening | null
+  /** The last finished turns, oldest first. */
+  finished: StoredTurn[]
+  isAboutSpending: boolean
+}
+
+/** Oldest first. `earlier` is the `before` of the page that comes before it. */
+export type TurnPage = { turns: StoredTurn[]; earlier?: number }
+
+const pageSize = 10
+const { shape, words, ...turnColumns } = getTableColumns(turns)
+
+async function newestTurns(db: Db, threadId: string, where: SQL | undefined, most: number): Promise<StoredTurn[]> {
+  const rows = await db
+    .select(turnColumns)
+    .from(turns)
+    .innerJoin(threads, eq(threads.id, turns.threadId))
+    .where(and(eq(turns.threadId, threadId), eq(threads.isHidden, false), where))
+    .orderBy(desc(turns.position))
+    .limit(most)
+  return rows.reverse().map((row) => ({ ...row, screen: parseScreen(row.screen, Infinity) ?? null }))
+}
+
+/** The last turns before a position. There are none once the thread is deleted. */
+async function readTurns(db: Db, threadId: string, before?: number): Promise<TurnPage> {
+  const page = await newestTurns(db, threadId, before ? lt(turns.position, before) : undefined, pageSize)
+  return { turns: page, earlier: page.length === pageSize ? page[0]?.position : undefined }
+}
+
+async function readConversation(db: Db, threadId: string): Promise<Conversation> {
+  const [thread] = await db
+    .select({ opening: threads.opening, sent: turns.sent })
+    .from(threads)
+    .innerJoin(turns, eq(turns.position, threads.lastPosition))
+    .where(eq(threads.id, threadId))
+  return {
+    opening: thread?.opening ?? null,
+    finished: await newestTurns(db, threadId, eq(turns.state, 'done'), limits.historyTurns),
+    isAboutSpending: thread?.sent.isAboutSpending ?? false,
+  }
+}
+
+const searchedCharacters = 20_000
+const supporting: ComponentType[] = ['text', 'button', 'card']
+
+/** What is kept beside a turn, so that listing and searching never parse a screen. */
+export function indexTurn({ question, screen }: Pick<Turn, 'question' | 'screen'>): {
+  shape: ComponentType | null
+  words: string
+} {
+  const { title = '', components = [] } = screen ?? {}
+  const answer = components.map(componentToText).join('\n').slice(0, searchedCharacters)
+  return {
+    shape: components.find(({ type }) => !supporting.includes(type))?.type ?? null,
+    words: fold([question, title, answer].join('\n')),
+  }
+}
+
+const threadTitle = (question: string): string =>
+  truncate(question.trim().replace(/\s+/g, ' '), limits.threadTitleCharacters) || 'Photo'
+
+/** Adds a turn to its thread, and starts the thread if this is its first. Gives its position. */
+export async function addTurn(db: Db, turn: Turn, opening: Opening | null): Promise<number> {
+  const [newest] = await db.select({ position: max(turns.position) }).from(turns)
+  const position = (newest?.position ?? 0) + 1
+  const { threadId: id, question, createdAt } = turn
+  const latest = { updatedAt: createdAt, lastPosition: position }
+  await db
+    .insert(threads)
+    .values({ id, title: threadTitle(question), createdAt, isHidden: false, opening, ...latest })
+    .onConflictDoUpdate({ target: threads.id, set: latest })
+  await db.insert(turns).values({ ...turn, ...indexTurn(turn), position })
+  return position
+}
+
+export async function saveOutcome(db: Db, turn: Turn): Promise<void> {
+  const { state, screen, filling, dropped, working, errorCode, provider } = turn
+  await db
+    .update(turns)
+    .set({ state, screen, filling, dropped, working, errorCode, provider, ...indexTurn(turn) })
+    .where(eq(turns.id, turn.id))
+}
+
+// The condition has no bound values, because SQLite would then not use the partial index `turns_in_flight`.
+const failTurnsInFlight = (db: Db): PromiseLike<unknown> =>
+  db
+    .update(turns)
+    .set(interruption)
+    .where(sql`state IN ('sending', 'streaming')`)
+
+export type ThreadStore = {
+  drafts: Drafts
+  count: () => Promise<number>
+  list: (query?: ThreadQuery) => Promise<ThreadPage>
+  turns: (threadId: string, before?: number) => Promise<TurnPage>
+  conversation: (threadId: string) => Promise<Conversation>
+
+  add: (turn: Turn, opening?: Opening | null) => Promise<StoredTurn>
+  saveOutcome: (turn: Turn) => Promise<void>
+  saveViewState: (turnId: string, viewState: Turn['viewState']) => Promise<void>
+  rename: (threadId: string, title: string) => Promise<void>
+
+  /** Deletes a thread as far as the user can see. `purge`, or the next launch, makes that final. */
+  hide: (threadId: string) => Promise<boolean>
+  /** Gives false if it is too late. */
+  unhide: (threadId: string) => Promise<boolean>
+  purge: (threadId: string) => Promise<void>
+  deleteAll: () => Promise<void>
+  /** Tells of threads that were hidden or deleted, so that their live turns can stop. */
+  onRemoved: (listener: (threadIds: Set<string>) => void) => Unsubscribe
+}
+
+export async function openThreads(database: Database, files: Files, newId: () => string): Promise<ThreadStore> {
+  const drafts = await openDrafts(database, files, newId)
+  const listeners = new Set<(threadIds: Set<string>) => void>()
+  const tellRemoved = (ids: string[]): void => listeners.forEach((listener) => listener(new Set(ids)))
+  const write = <Result>(work: (db: Db) => PromiseLike<Result>): Promise<Result> => database.write(['threads'], work)
+  const isHidden = eq(threads.isHidden, true)
+
+  async function setHidden(id: string, isHidden: boolean): Promise<boolean> {
+    const found = await write((db) =>
+      db.update(threads).set({ isHidden }).where(eq(threads.id, id)).returning({ id: threads.id }),
+    )
+    if (isHidden) tellRemoved([id])
+    return found.length > 0
+  }
+
+  async function erase(where?: SQL): Promise<void> {
+    const erased = await write((db) => db.delete(threads).where(where).returning({ id: threads.id }))
+    if (where && erased.length === 0) return
+    const ids = erased.map(({ id }) => id)
+    tellRemoved(ids)
+    await drafts.clear(ids)
+    await drafts.sweepPhotos()
+    await database.scrub()
+  }
+
+  // A full disk must not keep the account from opening. What is left undone is done at the next launch.
+  await write(failTurnsInFlight).catch(() => {})
+  await erase(isHidden).catch(() => {})
+
+  return {
+    drafts,
+    count: () => database.read((db) => db.$count(threads, eq(threads.isHidden, false))),
+    list: (query = {}) => database.read((db) => listThreads(db, query)),
+    turns: (threadId, before) => database.read((db) => readTurns(db, threadId, before)),
+    conversation: (threadId) => database.read((db) => readConversation(db, threadId)),
+    add: async (turn, opening = null) => ({ ...turn, position: await write((db) => addTurn(db, turn, opening)) }),
+    saveOutcome: (turn) => write((db) => saveOutcome(db, turn)),
+    async saveViewState(turnId, viewState) {
+      await database.write([], (db) => db.update(turns).set({ viewState }).where(eq(turns.id, turnId)))
+    },
+    async rename(threadId, title) {
+      await write((db) =>
+        db
+          .update(threads)
+          .set({ title: threadTitle(title), nameWords: fold(title) })
+          .where(eq(threads.id, threadId)),
+      )
+    },
+    hide: (threadId) => setHidden(threadId, true),
+    unhide: (threadId) => setHidden(threadId, false),
+    purge: (threadId) => erase(and(isHidden, eq(threads.id, threadId))),
+    deleteAll: () => erase(),
+    onRemoved(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+  }
+}

@@ -1,0 +1,100 @@
+import type { About } from '@va/contract/about'
+import type { SourceStatus } from '@va/contract/ask'
+import type { DayRange } from '@va/contract/day'
+import type { ProviderRole } from '@va/contract/events'
+import type { ComponentType } from '@va/contract/kit'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import type { Working } from '@va/contract/working'
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import type { FailureCode } from '../relay/failureWording'
+import type { Reads } from '../sharing/reads'
+
+export type TurnState = 'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'
+
+/** An account of one request. It holds counts and ids, and no copy of a record or an event. */
+export type Sent = {
+  records: { status: SourceStatus; ids: string[]; totals: number; omitted: number }
+  calendar: { status: SourceStatus; events: number } & DayRange
+  history: { questions: number; screens: number; withFigures: number; withEvents: number }
+  hasPhoto: boolean
+  hasHomeTown: boolean
+  isAboutSpending: boolean
+  /** As the relay named them at the time. */
+  providers?: About['providers']
+}
+
+/** A component as the model named it, and what the device read to fill in its values. */
+export type Filling = { query: KitComponent; reads: Reads }
+
+export type Turn = {
+  id: string
+  threadId: string
+  question: string
+  /** A file in the account's folder. */
+  photo: string | null
+  /** Set when a button wrote the question: what the model could read when it wrote that button. */
+  buttonReads: Reads | null
+  reads: Reads
+  sent: Sent
+  state: TurnState
+  screen: ScreenSpec | null
+  filling: Filling[]
+  /** How many parts of the reply could not be shown. */
+  dropped: number
+  working: Working | null
+  viewState: Record<string, unknown>
+  errorCode: FailureCode | null
+  provider: ProviderRole | null
+  createdAt: string
+}
+
+/** Positions order all turns, in a way that a change of the clock cannot upset. */
+export type StoredTurn = Turn & { position: number }
+
+/** The saved screen whose button started a thread. The model reads it as the turn before the first. */
+export type Opening = { screen: ScreenSpec; reads: Reads }
+
+export const isInFlight = ({ state }: Pick<Turn, 'state'>): boolean => state === 'sending' || state === 'streaming'
+
+export const interruption = { state: 'failed', errorCode: 'interrupted' } satisfies Partial<Turn>
+
+/** For a turn whose answer can no longer arrive: if it was in flight, it has failed. */
+export const atRest = <Kept extends Turn>(turn: Kept): Kept => (isInFlight(turn) ? { ...turn, ...interruption } : turn)
+
+const json = { mode: 'json' } as const
+
+export const threads = sqliteTable('threads', {
+  id: text().primaryKey(),
+  title: text().notNull(),
+  createdAt: text('created_at').notNull(),
+  updatedAt: text('updated_at').notNull(),
+  /** Its newest turn. Threads are ordered by this, which a change of the clock cannot upset. */
+  lastPosition: integer('last_position').notNull(),
+  /** Deleted, but Undo can still bring it back. */
+  isHidden: integer('is_hidden', { mode: 'boolean' }).notNull(),
+  /** What a search reads of a name that the user gave it. */
+  nameWords: text('name_words'),
+  opening: text(json).$type<Opening>(),
+})
+
+export const turns = sqliteTable('turns', {
+  position: integer().primaryKey(),
+  id: text().notNull(),
+  threadId: text('thread_id').notNull(),
+  state: text().$type<TurnState>().notNull(),
+  errorCode: text('error_code').$type<FailureCode>(),
+  provider: text().$type<ProviderRole>(),
+  createdAt: text('created_at').notNull(),
+  photo: text(),
+  dropped: integer().notNull(),
+  shape: text().$type<ComponentType>(),
+  question: text().notNull(),
+  words: text().notNull(),
+  buttonReads: text('button_reads', json).$type<Reads>(),
+  reads: text(json).$type<Reads>().notNull(),
+  sent: text(json).$type<Sent>().notNull(),
+  viewState: text('view_state', json).$type<Turn['viewState']>().notNull(),
+  filling: text(json).$type<Filling[]>().notNull(),
+  working: text(json).$type<Working>(),
+  screen: text(json).$type<ScreenSpec>(),
+})

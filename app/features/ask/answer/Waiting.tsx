@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react'
+import { ActivityIndicator, View, type DimensionValue } from 'react-native'
+import { useStore } from 'zustand'
+import type { Progress } from '../../../data/turns/turnMachine'
+import { Button } from '../../../ui/Button'
+import { Card } from '../../../ui/Card'
+import { animation, MotionView, useReduceMotion } from '../../../ui/motion'
+import { layout } from '../../../ui/Page'
+import { Text } from '../../../ui/Text'
+import { radius, space, themedStyles, useColors } from '../../../ui/theme'
+import { useAsk } from '../askContext'
+
+const steps: Record<Progress['step'], string> = {
+  sending: 'Sending',
+  thinking: 'Thinking',
+  searching: 'Searching',
+  running_code: 'Running code',
+  forecasting: 'Checking the forecast',
+}
+
+const describe = ({ step, title, slots }: Progress): string =>
+  step === 'thinking' && (title || slots.length > 0) ? 'Building your screen' : steps[step]
+
+/** What is happening, and Cancel. It sits on the ask bar, where a growing answer cannot push it away. */
+export function StepBar({ turnId }: { turnId: string }): ReactElement | null {
+  const styles = useStyles()
+  const colors = useColors()
+  const { live } = useAsk()
+  const step = useStore(live, (all) => {
+    const progress = all[turnId]?.progress
+    return progress && describe(progress)
+  })
+  if (!step) return null
+  return (
+    <View style={[layout.column, styles.bar]}>
+      <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
+      <Text aria-live="polite" variant="secondary" tone="muted" style={styles.step}>
+        {step}
+      </Text>
+      <Button small kind="plain" label="Cancel" onPress={() => live.cancel(turnId)} />
+    </View>
+  )
+}
+
+function Bone({ width, height = 14 }: { width: DimensionValue; height?: number }): ReactElement {
+  const styles = useStyles()
+  const isStill = useReduceMotion()
+  return <MotionView style={[styles.bone, !isStill && styles.pulsing, { width, height }]} />
+}
+
+export function SkeletonCard({ isTall }: { isTall?: boolean }): ReactElement {
+  return (
+    <Card aria-hidden testID="skeleton">
+      <Bone width="45%" />
+      <Bone width="100%" height={isTall ? 120 : undefined} />
+      <Bone width="70%" />
+    </Card>
+  )
+}
+
+/** Stands for the part of an answer that has not arrived. */
+export function Skeleton({ hasTitle, hasContent }: { hasTitle: boolean; hasContent: boolean }): ReactElement {
+  const styles = useStyles()
+  return (
+    <View aria-hidden style={styles.skeleton}>
+      {!hasTitle && !hasContent && <Bone width="62%" height={34} />}
+      {!hasContent && <SkeletonCard isTall />}
+      <SkeletonCard />
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  // It lies over the list, whose content would shift if the list grew as the answer ended.
+  bar: {
+    position: 'absolute',
+    bottom: 0,
+    backgroundColor: colors.page,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  spinner: { marginStart: space.m },
+  step: { flex: 1 },
+  skeleton: { gap: space.m },
+  bone: { borderRadius: radius.thumbnail, backgroundColor: colors.hairline, opacity: 0.7 },
+  pulsing: animation(900, { opacity: 0.8 }, { opacity: 0.35 }, true),
+}))

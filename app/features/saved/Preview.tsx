@@ -1,0 +1,83 @@
+import type { ComponentType } from '@va/contract/kit'
+import { isPhotoKey, type PhotoKey } from '@va/contract/photos'
+import { componentToText, type KitComponent } from '@va/contract/screen/spec'
+import StickyNote from 'lucide-react-native/icons/sticky-note'
+import type { ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { Image, View } from 'react-native'
+import type { SavedSummary } from '../../data/screens/savedStore'
+import { useTemperatureUnit } from '../../host/context'
+import { glyphOf } from '../../kit/glyphOf'
+import { photoFiles } from '../../kit/photos/HeaderPhoto'
+import { degrees } from '../../kit/weather/degrees'
+import { WeatherSymbol } from '../../kit/weather/WeatherSymbol'
+import { Icon } from '../../ui/Icon'
+import { radius, space, themedStyles } from '../../ui/theme'
+import { canvas, ChartPreview, FilmsPreview, MapPreview, WordsPreview } from './sketches'
+
+/** These say least about what a screen looks like, the last of them least of all. */
+const plainTypes: ComponentType[] = ['table', 'card', 'list', 'text', 'button']
+
+const photoOf = ({ props }: KitComponent): PhotoKey | undefined =>
+  'image' in props && props.image && isPhotoKey(props.image) ? props.image : undefined
+
+function plainness(component: KitComponent): number {
+  if (component.coverage?.gap) return plainTypes.length
+  return photoOf(component) ? -1 : plainTypes.indexOf(component.type)
+}
+
+/** A hint of a screen's most telling component. */
+export function Preview({ saved }: { saved: SavedSummary }): ReactElement {
+  const styles = useStyles()
+  const [lead] = [...saved.screen.components].sort((a, b) => plainness(a) - plainness(b))
+  return (
+    <View aria-hidden style={styles.preview}>
+      <ErrorBoundary fallback={null}>{lead && <Sketch component={lead} saved={saved} />}</ErrorBoundary>
+    </View>
+  )
+}
+
+function linesOf(component: KitComponent): string[] {
+  const { type, props } = component
+  if (type === 'recipe') return props.ingredients
+  if (type === 'list') return props.items
+  if (type === 'table') return props.rows.map(([first = '']) => first)
+  if (type === 'comparison') return props.left.rows.map(({ key }) => key)
+  return type === 'agenda' ? props.items.map(({ title }) => title) : componentToText(component).split('\n', 3)
+}
+
+function Sketch({ component, saved }: { component: KitComponent; saved: SavedSummary }): ReactElement {
+  const styles = useStyles()
+  const unit = useTemperatureUnit()
+  const { type, props } = component
+  const photo = photoOf(component)
+  const symbol = <Icon of={glyphOf(type, StickyNote)} tone="accent" size={22} />
+
+  if (photo) return <Image source={photoFiles[photo]} style={styles.photo} />
+  if (type === 'chart' && props.series.length > 0) return <ChartPreview {...props} />
+  if (type === 'map') return <MapPreview {...props} />
+  if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />
+  if (type === 'card' && props.value) return <WordsPreview symbol={symbol} figure={props.value} lines={[props.title]} />
+  if (type === 'weather' && props.days[0]) {
+    const [day] = props.days
+    return (
+      <WordsPreview
+        symbol={<WeatherSymbol day={day} size={28} />}
+        figure={degrees(day.highC, unit)}
+        lines={[props.place]}
+      />
+    )
+  }
+  return <WordsPreview symbol={symbol} lines={linesOf(component)} />
+}
+
+const useStyles = themedStyles((colors) => ({
+  preview: {
+    height: canvas.height,
+    margin: space.xs,
+    borderRadius: radius.card - space.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.accentTint,
+  },
+  photo: { width: '100%', height: '100%' },
+}))
