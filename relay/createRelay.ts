@@ -1,21 +1,19 @@
 import type { About } from '@va/contract/about'
 import type { FastifyInstance } from 'fastify'
+import { sql } from 'kysely'
 import type { Pool } from 'pg'
 import type { AnswerObserver } from './ask/answerFacts'
 import { askRoutes } from './ask/askRoutes'
 import type { Provider } from './ask/provider'
-import { accountRoutes } from './auth/accountRoutes'
 import { appleRoutes } from './auth/appleRoutes'
 import { appLinkRoutes, type PhoneApp } from './auth/appLinkRoutes'
 import { deriveKeys } from './auth/deriveKeys'
 import { emailRoutes } from './auth/emailRoutes'
 import type { Apple, SendMail } from './auth/ports'
-import { identifyByToken } from './auth/sessions'
-import { database } from './database/database'
-import { keepPurging } from './database/keepPurging'
+import { accountRoutes, identifyByToken } from './auth/sessions'
+import { database, keepPurging, type Database } from './database/database'
 import type { Films } from './films/loadFilms'
 import { posterRoutes } from './films/posterRoutes'
-import { healthRoutes } from './healthRoutes'
 import { createServer, type ServerOptions } from './http/createServer'
 import type { RequestFacts } from './http/trackRequests'
 import { webAppRoutes } from './http/webAppRoutes'
@@ -24,6 +22,17 @@ import type { Limits } from './limits/defaultLimits'
 import { hourlyLimits } from './limits/hourlyLimits'
 import { referralRoutes } from './referral/referralRoutes'
 import type { ToolPorts } from './tools/ports'
+
+/** A probe every few seconds would drown the log. */
+const quiet = { logLevel: 'warn' } as const
+
+async function healthRoutes(app: FastifyInstance, { db }: { db: Database }): Promise<void> {
+  app.get('/healthz', quiet, async () => ({ status: 'ok' }))
+  app.get('/readyz', quiet, async () => {
+    await sql`select`.execute(db)
+    return { status: 'ok' }
+  })
+}
 
 export type Metrics = { request: (facts: RequestFacts) => void; answer: AnswerObserver }
 

@@ -1,9 +1,41 @@
+import { setTimeout } from 'node:timers/promises'
+import { fileURLToPath } from 'node:url'
 import type { RelayOptions } from '../../relay/createRelay'
+import { loadFilms, type Films } from '../../relay/films/loadFilms'
 import type { Settings } from '../../relay/settings/settings'
-import { sampleFilms } from './sampleFilms'
+import type { Search } from '../../relay/tools/ports'
 import { sampleForecast } from './sampleForecast'
-import { sampleSearch } from './sampleSearch'
 import { sampleQuestions, scriptedModel } from './scriptedModel'
+
+const pages = [
+  { site: 'example.com', kind: 'An overview' },
+  { site: 'example.org', kind: 'A practical guide' },
+  { site: 'example.net', kind: 'Questions and answers' },
+]
+
+/** Makes up three results for any query, at addresses reserved for examples. */
+export const sampleSearch = (): Search => ({
+  name: 'Sample search (made-up results)',
+  async find(query, { signal }) {
+    // Long enough to see the "searching" step.
+    await setTimeout(400, undefined, { signal })
+    return pages.map(({ site, kind }) => ({
+      title: `${kind}: ${query} (sample)`,
+      url: `https://${site}/sample/${encodeURIComponent(query.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '-'))}`,
+      snippet: 'A made-up result from the sample search service. No page was read.',
+    }))
+  },
+})
+
+/** Six fictional films with posters and ratings, and the bundled list for every other title. */
+export async function sampleFilms(): Promise<Films> {
+  const fictional = await loadFilms(fileURLToPath(new URL('films', import.meta.url)))
+  const bundled = await loadFilms()
+  return {
+    ...fictional,
+    resolve: (items) => fictional.resolve(items).flatMap((item) => (item.externalId ? item : bundled.resolve([item]))),
+  }
+}
 
 /** The scripted model and the made-up facts come as one set, with no alternate, so that no real model reads them. */
 export async function scriptedAnswers(settings: Settings): Promise<Partial<RelayOptions>> {

@@ -1,11 +1,23 @@
+import { randomBytes } from 'node:crypto'
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { openRelay } from '../../relay/openRelay'
 import { parseSettings } from '../../relay/settings/parseSettings'
 import { inboxRoutes } from './inboxRoutes'
-import { keptSecret } from './keptSecret'
 import { ensureDatabase, localDatabaseUrl } from './localPostgres'
 import { metroRoutes } from './metroRoutes'
 import { scriptedAnswers } from './scriptedAnswers'
 import { startInbox, type ReceivedMail } from './startInbox'
+
+const file = new URL('../../.cache/dev-session-secret', import.meta.url)
+
+/** Made once for this checkout, so that sessions survive a restart and nobody else can sign one. */
+function keptSecret(): string {
+  if (!existsSync(file)) {
+    mkdirSync(new URL('.', file), { recursive: true })
+    writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 })
+  }
+  return readFileSync(file, 'utf8')
+}
 
 const scriptedNotice = 'Answers are scripted samples: no AI model is connected.'
 const inboxNotice = 'Sign-in mail stays on this computer.'

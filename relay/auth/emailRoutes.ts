@@ -1,14 +1,48 @@
-import { EmailRequest, EmailVerification } from '@va/contract/account'
+import { EmailRequest, EmailVerification, signInCodeMinutes, signInLink } from '@va/contract/account'
+import escapeHtml from 'escape-html'
 import type { FastifyInstance } from 'fastify'
 import { createHash } from 'node:crypto'
 import type { Database } from '../database/database'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
 import type { Keys } from './deriveKeys'
-import type { SendMail, SignInLimits } from './ports'
+import type { SendMail, SignInLimits, Mail } from './ports'
 import { startSession } from './sessions'
 import { issueCode, redeemCode } from './signInCodes'
-import { signInMail } from './signInMail'
+
+const subject = 'Sign in to Visual Assistant'
+const openLink = 'Open this link on the device where you asked for it.'
+const typeCode = 'Or type this code in the app:'
+// One line over 76 characters would have the plain text encoded, and its link broken for whoever reads it raw.
+const smallPrint = `It works once, for ${signInCodeMinutes} minutes. Never share it.\nIf you did not ask to sign in, ignore this mail.`
+
+function signInMail(to: string, publicUrl: string, code: string): Mail {
+  const link = signInLink(publicUrl, code)
+  return {
+    to,
+    subject,
+    text: `${[subject, openLink, link, `${typeCode} ${code}`, smallPrint].join('\n\n')}\n`,
+    html: `<!doctype html>
+<html lang="en">
+  <head>
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <meta name="color-scheme" content="light dark">
+    <title>${subject}</title>
+  </head>
+  <body>
+    <div style="max-width: 420px; margin: 0 auto; padding: 32px 20px; font: 16px/1.5 system-ui, Helvetica, sans-serif">
+      <h1 style="margin: 0 0 8px; font-size: 24px">${subject}</h1>
+      <p style="margin: 0 0 24px">${openLink}</p>
+      <a href="${escapeHtml(link)}" style="display: inline-block; padding: 12px 32px; border-radius: 12px;
+        background: #1d5fd6; color: #fff; font-weight: 600; text-decoration: none">Sign in</a>
+      <p style="margin: 32px 0 0">${typeCode}</p>
+      <p style="margin: 0 0 32px; font: 600 32px/1.5 ui-monospace, Menlo, monospace; letter-spacing: 4px">${code}</p>
+      <p style="margin: 0; font-size: 14px">${smallPrint}</p>
+    </div>
+  </body>
+</html>`,
+  }
+}
 
 type Options = { db: Database; keys: Keys; count: SignInLimits; mail: SendMail; publicUrl: string }
 

@@ -1,6 +1,16 @@
-import { Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely'
+import type { FastifyInstance } from 'fastify'
+import { Kysely, PostgresDialect, sql, type Generated, type RawBuilder } from 'kysely'
 import type { Pool } from 'pg'
-import type { Tables } from './tables'
+
+/** All that the relay stores. No column holds a question, an answer, an e-mail address or a client's address. */
+export type Tables = {
+  users: { id: Generated<string>; auth_provider_id: string; apple_token: string | null; created_at: Generated<Date> }
+  sessions: { id: Generated<string>; user_id: string; expires_at: Date }
+  sign_in_codes: { email_hash: string; code_hash: string; attempts: number; expires_at: Date }
+  apple_nonces: { nonce_hash: string; expires_at: Date }
+  referrals: { install_id: string; platform: string | null; code: string | null; created_at: Generated<Date> }
+  rate_limits: { key: string; points: number; expire: number }
+}
 
 export type Database = Kysely<Tables>
 
@@ -9,3 +19,19 @@ export const database = (pool: Pool): Database => new Kysely({ dialect: new Post
 /** Expiry goes by PostgreSQL's clock, which every relay shares. */
 export const now = sql<Date>`now()`
 export const after = (interval: string): RawBuilder<Date> => sql`now() + ${interval}::interval`
+
+const everyMs = 5 * 60_000
+
+async function purge(db: Database): Promise<void> {
+  for (const table of ['sessions', 'sign_in_codes', 'apple_nonces'] as const)
+    await db.deleteFrom(table).where('expires_at', '<=', now).execute()
+  await db.deleteFrom('rate_limits').where('expire', '<=', Date.now()).execute()
+}
+
+/** Deletes expired rows at start-up and then regularly. It is safe for every relay to do so. */
+export function keepPurging(app: FastifyInstance, db: Database): void {
+  const run = (): Promise<void> => purge(db).catch((err: unknown) => app.log.warn({ err }, 'purge failed'))
+  const timer = setInterval(run, everyMs).unref()
+  app.addHook('onReady', run)
+  app.addHook('onClose', async () => clearInterval(timer))
+}

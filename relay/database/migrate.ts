@@ -1,7 +1,51 @@
 import { Migrator, sql, type Migration } from 'kysely'
 import type { Pool } from 'pg'
 import { database } from './database'
-import { migrations } from './migrations'
+
+/** Append-only: a database remembers by name which of these it has run. */
+export const migrations: Record<string, string> = {
+  '001_accounts': `
+    create table users (
+      id uuid primary key default gen_random_uuid(),
+      auth_provider_id text not null unique,
+      apple_token text,
+      created_at timestamptz not null default now()
+    );
+    create table sessions (
+      id uuid primary key default gen_random_uuid(),
+      user_id uuid not null references users on delete cascade,
+      expires_at timestamptz not null
+    );
+    create index on sessions (user_id);
+    create index on sessions (expires_at);
+    create table sign_in_codes (
+      email_hash text primary key,
+      code_hash text not null,
+      attempts integer not null,
+      expires_at timestamptz not null
+    );
+    create table apple_nonces (nonce_hash text primary key, expires_at timestamptz not null);`,
+
+  '002_referrals': `
+    create table referrals (
+      install_id text primary key,
+      platform text,
+      code text,
+      created_at timestamptz not null default now()
+    );`,
+
+  // Unlogged, so that no question waits for a disk. If PostgreSQL crashes, the counts start again from zero.
+  '003_limits': `
+    create unlogged table rate_limits (key varchar(255) primary key, points integer not null default 0, expire bigint);
+    create unlogged table ask_usage (
+      user_id uuid primary key references users on delete cascade,
+      minute_count integer not null default 0,
+      minute_ends timestamptz not null default '-infinity',
+      day_count integer not null default 0,
+      day_ends timestamptz not null default '-infinity',
+      leases timestamptz[] not null default '{}'
+    );`,
+}
 
 const toMigration = (script: string): Migration => ({ up: async (db) => void (await sql.raw(script).execute(db)) })
 

@@ -1,10 +1,16 @@
 import type { LimitName } from '@va/contract/ask'
 import type { FastifyRequest } from 'fastify'
+import ipaddr from 'ipaddr.js'
 import type { Pool } from 'pg'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import { refusal } from '../http/refusal'
-import { clientOf } from './clientOf'
 import type { Limits } from './defaultLimits'
+
+/** An IPv6 subscriber holds a whole /64 and can pick any address in it, so that block is one client. */
+function clientOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return 'unknown'
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.')
+}
 
 type Undo = () => Promise<void>
 

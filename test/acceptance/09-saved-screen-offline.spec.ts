@@ -1,6 +1,5 @@
-import { sampleFilms } from '../../dev/relay/sampleFilms'
 import { sampleForecast } from '../../dev/relay/sampleForecast'
-import { sampleSearch } from '../../dev/relay/sampleSearch'
+import { sampleFilms, sampleSearch } from '../../dev/relay/scriptedAnswers'
 import { expect, test } from '../browser/support/test'
 
 test.use({

@@ -1,6 +1,5 @@
-import { sampleFilms } from '../../dev/relay/sampleFilms'
 import { sampleForecast } from '../../dev/relay/sampleForecast'
-import { sampleSearch } from '../../dev/relay/sampleSearch'
+import { sampleFilms, sampleSearch } from '../../dev/relay/scriptedAnswers'
 import { createSandbox } from '../../relay/adapters/sandbox/createSandbox'
 import { expect, test } from './support/test'
 

@@ -1,6 +1,6 @@
 import { componentTypes, definitionOf } from '@va/contract/kit'
 import { afterAll, describe, expect, test } from 'vitest'
-import { sampleFilms } from '../../../dev/relay/sampleFilms'
+import { sampleFilms } from '../../../dev/relay/scriptedAnswers'
 import { eventually } from '../../../test/support/eventually'
 import { fakeProvider, gate } from '../../../test/support/fakeProvider'
 import { runAnswer } from '../../../test/support/runAnswer'
