@@ -65,8 +65,15 @@ module.exports = {
   plugins: [
     './build/withLeftToRightLayout',
     'expo-apple-authentication',
-    // Before Android 10 the camera would need access to all of the phone's storage.
-    ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: relay?.protocol === 'http:' } }],
+    [
+      'expo-build-properties',
+      {
+        // Built with the iOS 27 SDK, an app without the scene life cycle crashes at launch.
+        ios: { enableSceneSupport: true },
+        // Before Android 10 the camera would need access to all of the phone's storage.
+        android: { minSdkVersion: 29, usesCleartextTraffic: relay?.protocol === 'http:' },
+      },
+    ],
     [
       'expo-calendar',
       {

@@ -166,6 +166,20 @@ test('a native map frames its pins and reports a tap, and Android has one only w
   expect(onSelect).toHaveBeenCalledWith(1)
 })
 
+test('selecting a pin never reorders the markers on Android, where the library would double one and lose another', () => {
+  phone.hasGoogleMapsKey = true
+  const Map = phonePorts(relayUrl).Map!
+  const pins = ['Tower', 'Castle', 'Market'].map((label, lat) => ({ lat, lng: 0, label }))
+  const props = { pins, onSelect() {}, dark: false, colors: { pin: 'blue', selected: 'red', onPin: 'white' } }
+  render(<Map {...props} />)
+  const markers = screen.getAllByLabelText(/^Pin/)
+
+  screen.rerender(<Map {...props} selected={0} />)
+  const after = screen.getAllByLabelText(/^Pin/)
+  expect(after.map((marker) => markers.indexOf(marker))).toEqual([0, 1, 2])
+  expect(after.map(({ props }) => props.zIndex)).toEqual([isIos ? 1 : 0, 0, 0])
+})
+
 test('the date picker gives the local day', () => {
   const onChange = jest.fn()
   const justAfterMidnight = new Date(2027, 3, 1, 0, 30)

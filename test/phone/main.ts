@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { checkBundles } from './checkBundles'
-import { checkPermissions } from './checkPermissions'
+import { checkProjects } from './checkProjects'
 
 const folder = mkdtempSync(join(tmpdir(), 'visual-assistant-'))
 try {
-  await checkPermissions(join(folder, 'prebuild'))
+  await checkProjects(join(folder, 'prebuild'))
   checkBundles(join(folder, 'export'))
 } finally {
   rmSync(folder, { recursive: true })

@@ -37,7 +37,8 @@ export function NativeMap({ pins, selected, onSelect, dark, colors }: MapProps):
           key={index}
           coordinate={{ latitude: lat, longitude: lng }}
           anchor={{ x: 0.5, y: 0.5 }}
-          zIndex={index === selected ? 1 : 0}
+          // A new `zIndex` reorders the markers, and on Android the library then overwrites one with another.
+          zIndex={Platform.OS === 'ios' && index === selected ? 1 : 0}
           accessibilityLabel={`Pin ${index + 1}, ${label}`}
           onPress={() => onSelect(index)}
         >

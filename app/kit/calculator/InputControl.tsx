@@ -48,7 +48,16 @@ export const InputControl = memo(function InputControl({ input, entry, mark, onE
           {shown}
         </Text>
       </View>
-      <Slider label={label} value={value} spoken={shown} min={min} max={max} step={stepOf(input)} onChange={onChange} />
+      <Slider
+        label={label}
+        value={value}
+        start={input.value}
+        spoken={shown}
+        min={min}
+        max={max}
+        step={stepOf(input)}
+        onChange={onChange}
+      />
     </View>
   )
 })

@@ -4,9 +4,9 @@ import './Slider.css'
 import type { SliderProps } from './sliderProps'
 
 /** The browser's own slider, because the library's web build cannot be worked with a keyboard. */
-export function Slider({ label, spoken, onChange, ...range }: SliderProps): ReactElement {
+export function Slider({ label, value, spoken, min, max, step, onChange }: SliderProps): ReactElement {
   const { accent, hairline, card } = useColors()
-  const filled = (range.value - range.min) / (range.max - range.min)
+  const filled = (value - min) / (max - min)
   return (
     <input
       type="range"
@@ -15,7 +15,7 @@ export function Slider({ label, spoken, onChange, ...range }: SliderProps): Reac
       aria-valuetext={spoken}
       style={{ '--accent': accent, '--track': hairline, '--card': card, '--filled': filled } as CSSProperties}
       onChange={({ target }) => onChange(target.valueAsNumber)}
-      {...range}
+      {...{ value, min, max, step }}
     />
   )
 }

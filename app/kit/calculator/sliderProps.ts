@@ -1,6 +1,8 @@
 export type SliderProps = {
   label: string
   value: number
+  /** The value before the user moved it. */
+  start: number
   /** The value with its unit, for a screen reader. */
   spoken: string
   min: number

@@ -1,20 +1,33 @@
 import type { Recognizer, Speech, SpeechEnd } from '../../../ports'
 
-/** `settled` is what was typed, and the utterances that have ended. The recogniser may still revise `current`. */
-export type Transcript = { settled: string; current: string }
+type Transcript = {
+  /** What was typed, and the utterances that have ended. */
+  settled: string
+  /** An utterance that seems to have ended, though the recogniser has not said so. */
+  paused?: string
+  /** The recogniser may still revise this. */
+  current: string
+}
 
 export type Heard = { text: string; isFinal: boolean; afterPause: boolean }
 
 /** Thai, Lao, Japanese and Chinese, which put no space between words. */
 const unspaced = /[\u0E00-\u0EFF\u3000-\u30FF\u3400-\u9FFF\uFF00-\uFFEF]/
 
-/** The first word or two of a guess are often replaced whole. */
-const firstGuessLength = 8
+/** A short first word is often replaced whole: "eye", then "I spent". */
+const firstGuess = /^\S{1,8}$/
 
-export function textOf({ settled, current }: Transcript): string {
-  const seam = settled.slice(-1) + current.slice(0, 1)
-  return seam.length < 2 || /\s/.test(seam) || unspaced.test(seam) ? settled + current : `${settled} ${current}`
+/** Words that a recogniser may rewrite as figures: "one hundred and five", or the "for" that begins "forty". */
+const numberWord =
+  /^(\d+|a|and|point|oh|zero|one|won|two|too?|three|for|five|ate|ten|eleven|twelve|(twen|thir|fou?r|fif|six|seven|eight?|nine)(teen|ty)?|hundred|thousand|[mb]illion|percent|(dollar|euro|pound|cent)s?)$/
+
+function joined(left: string, right: string): string {
+  const seam = left.slice(-1) + right.slice(0, 1)
+  return seam.length < 2 || /\s/.test(seam) || unspaced.test(seam) ? left + right : `${left} ${right}`
 }
+
+export const textOf = ({ settled, paused = '', current }: Transcript): string =>
+  joined(joined(settled, paused), current)
 
 /** The share of `before`'s pairs of letters that `after` still has. */
 function shareKept(before: string, after: string): number {
@@ -22,21 +35,33 @@ function shareKept(before: string, after: string): number {
   return pairs.filter((pair) => after.includes(pair)).length / pairs.length
 }
 
-/** After a pause some systems start afresh without saying so. That has to be told from a revision of the same words. */
-function startsAfresh(current: string, { text, isFinal, afterPause }: Heard): boolean {
-  const [before, after] = [current.toLowerCase(), text.toLowerCase()]
-  if (shareKept(before, after) >= 0.5) return false
+/**
+ * Tells a new utterance from a revision of the last one. The library marks an utterance's end on Android and from
+ * iOS 18, but earlier iPhones start afresh in silence, and in a browser it leaves out words that have not changed.
+ * In doubt both are kept: a doubled word is easier to mend than a lost one.
+ */
+function startsAfresh(before: string, after: string, { isFinal, afterPause }: Heard): boolean {
+  if (!before || shareKept(before, after) > 0.5) return false
+  if (/^\W?\d/.test(after) && /[^\d\s.,:$€£%]/.test(before))
+    return !before.split(/[\s-]+/).every((word) => numberWord.test(word))
   // A final result always comes after a pause, so there the pause says nothing.
-  if (afterPause && !isFinal) return true
-  const mayBeSameNumber = /^\W?\d/.test(after)
-  return before.length > firstGuessLength && !before.startsWith(after) && !mayBeSameNumber
+  return (afterPause && !isFinal) || !firstGuess.test(before)
 }
 
 export function hear(transcript: Transcript, heard: Heard): Transcript {
   const text = heard.text.trim()
   if (!text) return transcript
-  const settled = startsAfresh(transcript.current, { ...heard, text }) ? textOf(transcript) : transcript.settled
-  return heard.isFinal ? { settled: textOf({ settled, current: text }), current: '' } : { settled, current: text }
+  const { settled, paused = '', current } = transcript
+  let next = { settled, paused, current: text }
+  // Words that come back had only been held back.
+  if (paused && text.toLowerCase().startsWith(paused.toLowerCase())) next.paused = ''
+  // Chrome ends the first words of a guess by themselves, and sends the rest again.
+  else if (
+    !(heard.isFinal && current.startsWith(text)) &&
+    startsAfresh(current.toLowerCase(), text.toLowerCase(), heard)
+  )
+    next = { settled: joined(settled, paused), paused: current, current: text }
+  return heard.isFinal ? { settled: textOf(next), current: '' } : next
 }
 
 export type Ending = SpeechEnd | 'nothing_heard'
@@ -50,7 +75,8 @@ export type Dictation = {
 
 type Options = { typed: string; onText: (text: string) => void; onEnd: (ending: Ending) => void }
 
-const pauseMs = 1000
+/** While someone speaks, results come more often than this. */
+const pauseMs = 600
 
 /** Listens once, and streams what is said after what was typed. */
 export function dictate(speech: Speech, recognizer: Recognizer, { typed, onText, onEnd }: Options): Dictation {

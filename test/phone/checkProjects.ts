@@ -22,8 +22,8 @@ const allowed = {
   android: ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'READ_CALENDAR', 'RECORD_AUDIO', 'WRITE_CALENDAR'],
 }
 
-/** Generates the native projects in a copy of the app, and checks what they ask of the user. */
-export async function checkPermissions(folder: string) {
+/** Generates the native projects in a copy of the app, and checks how they launch and what they ask of the user. */
+export async function checkProjects(folder: string) {
   const copy = join(folder, 'app')
   const generated = ['ios', 'android', 'dist', '.expo']
   cpSync(appFolder, copy, { recursive: true, filter: (path) => !generated.includes(relative(appFolder, path)) })
@@ -41,6 +41,10 @@ function checkIos(project: string) {
   for (const [, name, text] of prompts) assert.doesNotMatch(text, /PRODUCT_NAME/, `${name} has its library's wording`)
   assert.match(info, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/)
   assert.doesNotMatch(info, /UIBackgroundModes/)
+
+  // Without a scene, and an app delegate that can start React Native in it, iOS 27 ends the app at launch.
+  assert.match(info, /<key>UIApplicationSceneManifest<\/key>[^]*<string>EXExpoAppSceneDelegate<\/string>/)
+  assert.match(readFileSync(join(project, 'AppDelegate.swift'), 'utf8'), /ExpoReactNativeFactoryProvider/)
 
   const entitlements = readFileSync(join(project, 'VisualAssistant.entitlements'), 'utf8')
   assert.deepEqual(entitlements.match(/(?<=<(key|string)>)[^<]+/g), [
