@@ -1,5 +1,5 @@
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
-import { isCalendarConnected } from '../data/calendar/connectCalendar'
+import { isCalendarConnected } from '../data/calendar/calendar'
 import { fillComponent, type FillSources } from '../data/fill/fillComponent'
 
 /** A function, because more of the screen may stream in while a part of it is being filled. */

@@ -1,7 +1,7 @@
 import { shiftDay } from '@va/contract/day'
 import { largestAmount } from '@va/contract/money'
 import fc from 'fast-check'
-import { UserRecord } from '../../app/data/records/userRecord'
+import { UserRecord } from '../../app/data/ledger/userRecord'
 
 const awkward = fc.constantFrom(...'=+-@\'",; \t\r\n'.split(''), '2026-03-14', '3.50', 'Total', 'EUR', '茶', '👩‍🔬')
 

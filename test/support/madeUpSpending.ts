@@ -1,6 +1,6 @@
 import { shiftDay, type Day } from '@va/contract/day'
 import { toAmount } from '@va/contract/money'
-import type { UserRecord } from '../../app/data/records/userRecord'
+import type { UserRecord } from '../../app/data/ledger/userRecord'
 
 const titles = {
   Groceries: ['Corner market', 'Bakery', 'Greengrocer'],

@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest'
 import { openRecords } from '../../../test/support/openRecords'
-import { connectCalendar } from './connectCalendar'
+import { connectCalendar } from './calendar'
 import { readCalendar } from './readCalendar'
 
 afterEach(() => void vi.unstubAllEnvs())

@@ -1,8 +1,7 @@
 import type { AskRequest } from '@va/contract/ask'
 import { calendarWindow, dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
-import { isCalendarConnected, type CalendarSources } from './connectCalendar'
-import { eventsIn } from './eventsIn'
+import { eventsIn, isCalendarConnected, type CalendarSources } from './calendar'
 
 /** The snapshot for a request, from today through seven days ahead. Consent is the caller's to check. */
 export async function readCalendar(sources: CalendarSources): Promise<NonNullable<AskRequest['calendar']>> {

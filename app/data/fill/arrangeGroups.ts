@@ -2,8 +2,8 @@ import type { Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { toAmount } from '@va/contract/money'
 import type { SpendingQuery } from '@va/contract/query/query'
-import type { SpendingGroup } from '../records/sumSpending'
-import { periodsIn, spanOf, type TimeUnit } from './periods'
+import { periodsIn, spanOf, type TimeUnit } from '../query/periods'
+import type { SpendingGroup } from '../query/select'
 
 /** A bar, slice or row. */
 export type Line = Pick<SpendingGroup, 'label' | 'amount' | 'count'>

@@ -2,8 +2,7 @@ import { calendarWindow, dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import type { Period } from '@va/contract/query/period'
 import type { KitComponent } from '@va/contract/screen/spec'
-import { isCalendarConnected, type CalendarSources } from '../calendar/connectCalendar'
-import { eventsIn } from '../calendar/eventsIn'
+import { eventsIn, isCalendarConnected, type CalendarSources } from '../calendar/calendar'
 
 type Agenda = KitComponent<'agenda'>
 

@@ -1,7 +1,7 @@
 import { dayOf } from '@va/contract/day'
 import { unfilled, type KitComponent } from '@va/contract/screen/spec'
 import type { Stores } from '../account/openStores'
-import type { CalendarSources } from '../calendar/connectCalendar'
+import type { CalendarSources } from '../calendar/calendar'
 import { fillAgenda } from './fillAgenda'
 import { fillList } from './fillList'
 import { fillSpending } from './fillSpending'

@@ -3,9 +3,9 @@ import type { RecordsQuery } from '@va/contract/query/query'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { joinLines, truncate } from '@va/contract/text'
 import type { Db } from '../db/database'
-import { countRecords, listRecords } from '../records/listRecords'
-import type { UserRecord } from '../records/userRecord'
-import { namedDays, spanOf } from './periods'
+import type { UserRecord } from '../ledger/userRecord'
+import { namedDays, spanOf } from '../query/periods'
+import { countRecords, listRecords } from '../query/select'
 
 type List = KitComponent<'list'>
 

@@ -1,7 +1,7 @@
 import type { Day } from '@va/contract/day'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Db } from '../db/database'
-import type { RecordFilter } from '../records/recordFilter'
+import type { RecordFilter } from '../query/select'
 import { selectSpending } from './selectSpending'
 
 /** Selects exactly the records that a query's figures add up, or those of the lines with these labels. */

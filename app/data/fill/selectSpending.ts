@@ -3,12 +3,11 @@ import { limits } from '@va/contract/limits'
 import { toAmount } from '@va/contract/money'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Db } from '../db/database'
-import { listRecords } from '../records/listRecords'
-import type { CurrencyTotal } from '../records/spendingTotals'
-import { perCurrency, sumSpending, totalOf, type SpendingGroup, type Tally } from '../records/sumSpending'
-import type { UserRecord } from '../records/userRecord'
+import type { CurrencyTotal } from '../ledger/spendingTotals'
+import type { UserRecord } from '../ledger/userRecord'
+import { namedDays, spanOf } from '../query/periods'
+import { listRecords, perCurrency, sumSpending, totalOf, type SpendingGroup, type Tally } from '../query/select'
 import { arrangeGroups, type Line } from './arrangeGroups'
-import { namedDays, spanOf } from './periods'
 
 /** What a query shows in one currency. `amount` and `count` cover its lines, and `whole` all the records that match. */
 export type Selection = CurrencyTotal & DayRange & { whole: Tally; lines: (Line & { record?: UserRecord })[] }

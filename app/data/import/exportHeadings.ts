@@ -1,4 +1,4 @@
-import type { UserRecord } from '../records/userRecord'
+import type { UserRecord } from '../ledger/userRecord'
 import type { Column } from './columns/profileColumns'
 
 export const exportHeadings = {

@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { UserRecord } from '../records/userRecord'
+import { UserRecord } from '../ledger/userRecord'
 import { unguard } from './cells/formulaGuard'
 import type { ExportColumns } from './exportHeadings'
 import { readMoney } from './readMoney'

@@ -1,7 +1,7 @@
 import { batchesOf } from '@va/contract/lists'
 import { sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import type { UserRecord } from '../records/userRecord'
+import type { UserRecord } from '../ledger/userRecord'
 
 const batch = 5000
 

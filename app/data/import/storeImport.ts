@@ -1,7 +1,7 @@
 import { batchesOf } from '@va/contract/lists'
 import type { Database } from '../db/database'
-import { deleteRecords, putRecords } from '../records/bulkRecords'
-import type { UserRecord } from '../records/userRecord'
+import { deleteRecords, putRecords } from '../ledger/records'
+import type { UserRecord } from '../ledger/userRecord'
 
 export type Imported = { count: number; undo: () => Promise<void> }
 

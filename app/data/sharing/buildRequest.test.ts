@@ -3,7 +3,7 @@ import { toAmount } from '@va/contract/money'
 import { expect, test } from 'vitest'
 import { component, openAsking, start } from '../../../test/support/openAsking'
 import { fillComponent } from '../fill/fillComponent'
-import { deleteRecords } from '../records/bulkRecords'
+import { deleteRecords } from '../ledger/records'
 import { askedAgain } from './question'
 import { fromElsewhere } from './reads'
 

@@ -1,9 +1,9 @@
 import { inArray, sql } from 'drizzle-orm'
 import { isUnspaced, wordsOf } from '../../format/words'
 import type { Db } from '../db/database'
-import { formsOf } from '../records/searchIndex'
-import { records, toUserRecord } from '../records/tables'
-import type { UserRecord } from '../records/userRecord'
+import { records, toUserRecord } from '../ledger/records'
+import { formsOf } from '../ledger/searchIndex'
+import type { UserRecord } from '../ledger/userRecord'
 
 const lists = {
   en: `a about above after again all also am an and any anything are as at be because been before being best between both

@@ -1,5 +1,5 @@
 import type { AskSources } from '../account/openStores'
-import { isCalendarConnected } from '../calendar/connectCalendar'
+import { isCalendarConnected } from '../calendar/calendar'
 import { isConsented, type Reads } from './reads'
 
 /** Whether something made from these sources may still leave: each is shared and connected, and no record is deleted. */

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { countSpending } from '../records/spendingTotals'
+import { countSpending } from '../ledger/spendingTotals'
 
 /** There were `count` records of some kinds, up to a `seq`. If there are fewer now, one of them was deleted. */
 export type Census = { upTo: number; count: number }

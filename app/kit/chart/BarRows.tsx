@@ -7,9 +7,8 @@ import { Press } from '../../ui/Press'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import { size, space, useColors } from '../../ui/theme'
 import { Readout } from '../results/Readout'
-import type { DrawingProps } from './drawing'
 import { Grow } from './Grow'
-import { speak, type Point } from './readChart'
+import { speak, type DrawingProps, type Point } from './readChart'
 
 const thickness = 10
 

@@ -1,18 +1,50 @@
 import { arc, pie } from 'd3-shape'
-import type { ReactElement } from 'react'
+import type { ReactElement, ComponentProps } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
+import { splitUnit } from '../../ui/Figures'
+import { Press } from '../../ui/Press'
+import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
 import { space, useColors } from '../../ui/theme'
 import { Readout } from '../results/Readout'
-import { DonutCentre, fitsInCentre } from './DonutCentre'
-import type { DrawingProps } from './drawing'
 import { Grow } from './Grow'
 import { Legend } from './Legend'
-import { speak } from './readChart'
-import { Scrubber } from './Scrubber'
-import type { Slice } from './slicesOf'
-import { useSelection } from './useSelection'
+import { speak, type DrawingProps, type Slice } from './readChart'
+import { Scrubber, useSelection } from './Scrubber'
+
+const fitsInCentre = (figure: string, textScale: number): boolean =>
+  textScale < 1.4 && splitUnit(figure).every((part = '') => part.length * textScale <= 11)
+
+/** The readout, set to fit the hole of a donut. */
+function DonutCentre({ caption, figure, onOpenRecords }: ComponentProps<typeof Readout>): ReactElement {
+  const [number, unit] = splitUnit(figure)
+  const isShort = number.length * useTextScale() <= 8
+  const content = (
+    <>
+      <Text variant="footnote" tone="muted" numberOfLines={1} style={[styles.text, styles.caption]}>
+        {caption}
+      </Text>
+      <View>
+        <Text variant={isShort ? 'title' : 'section'} style={styles.text}>
+          {number}
+        </Text>
+        {unit && (
+          <Text variant="footnote" strong tone="muted" style={styles.text}>
+            {/* The second space balances the unit's own. */}
+            {unit}{' '}
+          </Text>
+        )}
+      </View>
+    </>
+  )
+  if (!onOpenRecords) return <View style={[styles.centre, styles.passive]}>{content}</View>
+  return (
+    <Press label={`${figure}, show records`} style={styles.centre} onPress={onOpenRecords}>
+      {content}
+    </Press>
+  )
+}
 
 const outerRadius = 108
 const innerRadius = 80
@@ -97,6 +129,10 @@ export function Donut({
 }
 
 const styles = StyleSheet.create({
+  centre: { maxWidth: 148, alignItems: 'center' },
+  passive: { pointerEvents: 'none' },
+  text: { textAlign: 'center' },
+  caption: { maxWidth: 116 },
   donut: {
     width: diameter,
     height: diameter,

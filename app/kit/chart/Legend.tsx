@@ -7,9 +7,7 @@ import { ShowAll, useFold } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, size, space, themedStyles, useColors } from '../../ui/theme'
-import { speak, type Chart } from './readChart'
-import type { Slice } from './slicesOf'
-import { formatShare } from './takeawayOf'
+import { formatShare, speak, type Chart, type Slice } from './readChart'
 
 type Props = { chart: Chart; slices: Slice[]; selected?: number; onPress: (index: number) => void }
 

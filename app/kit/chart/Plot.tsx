@@ -4,15 +4,12 @@ import Svg from 'react-native-svg'
 import { useTextScale } from '../../ui/textScale'
 import { space, typeScale } from '../../ui/theme'
 import { Readout } from '../results/Readout'
-import type { DrawingProps } from './drawing'
 import { Grow } from './Grow'
 import { PlotAxes } from './PlotAxes'
 import type { Frame, PlotShape } from './plotFrame'
 import { BarMarks, LineMarks } from './PlotMarks'
-import { speak, type Chart } from './readChart'
-import { Scrubber } from './Scrubber'
-import { largestOf } from './takeawayOf'
-import { useSelection } from './useSelection'
+import { largestOf, speak, type Chart, type DrawingProps } from './readChart'
+import { Scrubber, useSelection } from './Scrubber'
 
 type Props = DrawingProps & { shape: PlotShape; frame: Frame }
 

@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native'
 import { radius } from '../../ui/theme'
+import type { Host } from '../host'
 
 type Props = {
   label: string
@@ -81,6 +82,17 @@ export function Scrubber({ label, count, selected, resting, spoken, indexAt, onS
       {...{ onKeyDown }}
     />
   )
+}
+
+/** The index of the value that the user is pointing at. Each new one is felt as a tick. */
+export function useSelection(host: Host, count: number): [number | undefined, (index: number | undefined) => void] {
+  const [selected, setSelected] = useState<number>()
+  const select = (index: number | undefined): void => {
+    if (index !== selected && index !== undefined) host.haptic('select')
+    setSelected(index)
+  }
+  // A chart that is filled again may have fewer values.
+  return [selected !== undefined && selected < count ? selected : undefined, select]
 }
 
 // A browser keeps the up-and-down drags, to scroll the page.

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { unevenPlaces } from './plotFrame'
 import { readChart } from './readChart'
 
 test.each([
@@ -10,4 +11,15 @@ test.each([
 ])('%j in "%s" read as %s', (values, unit, shown) => {
   const { format } = readChart({ kind: 'bar', unit, series: values.map((value) => ({ label: '', value })) })
   expect(values.map(format).join('|')).toBe(shown)
+})
+
+test.each([
+  ['1800|1950|2000', [0, 1.5, 2]],
+  ['Year 0|Year 5|Year 20', [0, 0.5, 2]],
+  ['2000|2010|2020', undefined],
+  ['Week 51|Week 52|Week 1', undefined],
+  ['28 Dec|4 Jan|11 Jan', undefined],
+  ['a|a|a', undefined],
+])('a line over %s has its points at %j', (labels, places) => {
+  expect(unevenPlaces(labels.split('|').map((label) => ({ label, value: 1 })))).toEqual(places)
 })

@@ -53,3 +53,7 @@ function extent(values: number[]): { middle: number; length: number } {
   const [least, most] = [Math.min(...values), Math.max(...values)]
   return { middle: (least + most) / 2, length: most - least }
 }
+
+/** One path for any number of dots, when it is stroked with round caps. */
+export const dotsPath = (points: Point[]): string =>
+  points.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join('')

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
-import { degrees, type Unit } from './degrees'
-import { describeRain } from './describeDay'
+import { degrees, describeRain, type Unit } from './describeDay'
 import { WeatherSymbol } from './WeatherSymbol'
 
 export function WeatherHeadline({ day, unit }: { day: ForecastDay; unit: Unit }): ReactElement {

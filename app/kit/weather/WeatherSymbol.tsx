@@ -1,8 +1,37 @@
 import type { ForecastDay } from '@va/contract/kit/weather'
+import Cloud from 'lucide-react-native/icons/cloud'
+import CloudDrizzle from 'lucide-react-native/icons/cloud-drizzle'
+import CloudFog from 'lucide-react-native/icons/cloud-fog'
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning'
+import CloudRain from 'lucide-react-native/icons/cloud-rain'
+import CloudSun from 'lucide-react-native/icons/cloud-sun'
+import Snowflake from 'lucide-react-native/icons/snowflake'
+import Sun from 'lucide-react-native/icons/sun'
+import Thermometer from 'lucide-react-native/icons/thermometer'
+import Wind from 'lucide-react-native/icons/wind'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
+import type { Glyph } from '../../ui/Icon'
 import { useColors } from '../../ui/theme'
-import { skyOf } from './skyOf'
+
+type Sky = { Drawing: Glyph; tint: 'sun' | 'wet' | 'grey'; codes?: number[]; words?: RegExp }
+
+/** By WMO code, or by the words of a day that has none. The worst weather comes first. */
+const skies: Sky[] = [
+  { Drawing: CloudLightning, tint: 'wet', codes: [95, 96, 97, 99], words: /thunder|\bstorm/i },
+  { Drawing: Snowflake, tint: 'wet', codes: [71, 73, 75, 77, 85, 86], words: /snow|sleet|blizzard|flurr/i },
+  { Drawing: CloudRain, tint: 'wet', codes: [61, 63, 65, 66, 67, 80, 81, 82], words: /(?<!no )rain|shower/i },
+  { Drawing: CloudDrizzle, tint: 'wet', codes: [51, 53, 55, 56, 57], words: /drizzl/i },
+  { Drawing: CloudFog, tint: 'grey', codes: [45, 48], words: /fog|mist|haz[ey]/i },
+  { Drawing: CloudSun, tint: 'grey', codes: [2], words: /partly|intervals|spells|sun.{1,20}cloud/i },
+  { Drawing: Cloud, tint: 'grey', codes: [3], words: /cloud(?!less)|overcast/i },
+  { Drawing: Sun, tint: 'sun', codes: [0, 1], words: /sun|clear|fair|cloudless/i },
+  { Drawing: Wind, tint: 'grey', words: /wind|breez|gale/i },
+]
+const unknown: Sky = { Drawing: Thermometer, tint: 'grey' }
+
+export const skyOf = ({ code = -1, summary }: ForecastDay): Sky =>
+  skies.find(({ codes }) => codes?.includes(code)) ?? skies.find(({ words }) => words?.test(summary)) ?? unknown
 
 export function WeatherSymbol({ day, size }: { day: ForecastDay; size: number }): ReactElement {
   const { chart, muted } = useColors()

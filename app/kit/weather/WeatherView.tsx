@@ -15,10 +15,9 @@ import type { Shown, ViewProps } from '../host'
 import { OriginMark } from '../results/OriginMark'
 import { readViewState, useViewState } from '../viewState'
 import { DayRow } from './DayRow'
-import { unitOptions } from './degrees'
-import { describeDay } from './describeDay'
-import { skyOf } from './skyOf'
+import { describeDay, unitOptions } from './describeDay'
 import { WeatherHeadline } from './WeatherHeadline'
+import { skyOf } from './WeatherSymbol'
 
 const State = type({ 'unit?': "'C' | 'F'", 'opened?': 'string[]' })
 

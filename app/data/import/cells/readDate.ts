@@ -1,5 +1,5 @@
 import { shiftDay, dayOf, type Day } from '@va/contract/day'
-import { readDay } from '../../records/readDay'
+import { readDay } from '../../ledger/readDay'
 
 export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const
 export type DateOrder = (typeof dateOrders)[number]

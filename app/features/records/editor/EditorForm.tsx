@@ -1,24 +1,87 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
 import { dayOf } from '@va/contract/day'
 import Trash from 'lucide-react-native/icons/trash'
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { useForm, useFormState, useWatch, type Resolver } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
-import { usePorts } from '../../../host/context'
+import type { RecordFields } from '../../../data/ledger/userRecord'
+import { usePorts, useStores } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import { Button } from '../../../ui/Button'
 import { Page, PageScroll } from '../../../ui/Page'
+import { Sheet } from '../../../ui/Sheet'
+import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
+import { offerUndo, storageFailure, toast } from '../../../ui/toast'
 import { kinds } from '../kinds'
-import { monthOf } from '../months'
-import { DateField } from './DateField'
-import { FormField } from './FormField'
-import { MoneyFields } from './MoneyFields'
+import { formatMonth, monthOf } from '../months'
+import { DateField, FormField, MoneyFields, Suggestions } from './fields'
 import { habitsFor, readForm, type FormReading, type Habits, type RecordForm } from './recordForm'
 import type { EditorStart } from './startEditing'
-import { Suggestions } from './Suggestions'
 import { typedDay } from './typedDay'
-import { useLeaving } from './useLeaving'
-import { useRecordWrites } from './useRecordWrites'
+
+type RecordWrites = { store: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
+
+/** Saves or deletes one record, and says how that went. Spending outside `shownMonth` says where it can be found. */
+function useRecordWrites(id: string, shownMonth: string, onDone: () => void): RecordWrites {
+  const { records } = useStores()
+  const { haptic } = usePorts()
+
+  const saving = useMutation({
+    mutationFn: (fields: RecordFields) => records.save(id, fields),
+    onError: () => toast.failed("Couldn't save — your entry is kept in the form."),
+    onSuccess(_, { kind, date }) {
+      const isElsewhere = kind === 'spending' && monthOf(date) !== shownMonth
+      toast.done(`${kinds[kind].saved}${isElsewhere ? ` in ${formatMonth(monthOf(date))}` : ''}`)
+      haptic('success')
+      onDone()
+    },
+  })
+
+  const removing = useMutation({
+    mutationFn: () => records.remove(id),
+    onError: () => toast.failed(storageFailure('delete')),
+    onSuccess(removed) {
+      if (removed) offerUndo('Record deleted', removed.undo)
+      onDone()
+    },
+  })
+
+  return { store: saving.mutate, remove: removing.mutate, isBusy: saving.isPending || removing.isPending }
+}
+
+type Leaving = {
+  /** Closes the editor with no question, once, however often it is called. */
+  finish: () => void
+  question: ReactNode
+}
+
+/** Asks before a button, a swipe, the system's Back or a reload discards what was typed. */
+function useLeaving(hasChanges: boolean): Leaving {
+  const { guardPage } = usePorts()
+  const navigator = useNavigator()
+  const [isFinished, setFinished] = useState(false)
+  const [held, hold] = useState<NavigationAction>()
+  const isUnsaved = hasChanges && !isFinished
+  usePreventRemove(isUnsaved, ({ data }) => hold(data.action))
+  useEffect(() => (isUnsaved ? guardPage?.() : undefined), [isUnsaved, guardPage])
+  useEffect(() => {
+    if (isFinished) navigator.goBack()
+  }, [isFinished, navigator])
+
+  const stay = (): void => hold(undefined)
+  return {
+    finish: () => setFinished(true),
+    question: held && (
+      <Sheet title="Leave without saving?" onClose={stay}>
+        <Text tone="muted">What you typed here will be lost.</Text>
+        <Button kind="danger" label="Discard" onPress={() => navigator.dispatch(held)} />
+        <Button kind="plain" label="Keep editing" onPress={stay} />
+      </Sheet>
+    ),
+  }
+}
 
 const resolverOf =
   (read: (form: RecordForm) => FormReading): Resolver<RecordForm> =>

@@ -1,6 +1,6 @@
 import { dayOf } from '@va/contract/day'
-import { uncategorised } from '../../../data/records/categoryKey'
-import type { RecordStore } from '../../../data/records/recordStore'
+import type { RecordStore } from '../../../data/ledger/recordStore'
+import { uncategorised } from '../../../data/ledger/userRecord'
 import type { Routes } from '../../../host/routes'
 import type { Ports } from '../../../ports'
 import { draftForm } from './draftForm'

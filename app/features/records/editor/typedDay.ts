@@ -1,6 +1,6 @@
 import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
-import { readDay } from '../../../data/records/readDay'
+import { readDay } from '../../../data/ledger/readDay'
 import { formatPeriod } from '../../../format/time'
 
 /** Without a locale, `3/4/2027` is ambiguous. */

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStored } from '../../../data/db/useStored'
+import { useStores } from '../../../host/context'
 import { Chip } from '../../../ui/Chip'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { formatMonth } from '../months'
-import { useSpendingMonths } from './useSpendingMonths'
+
+/** The months that have any spending, the latest first. */
+export function useSpendingMonths(): string[] | undefined {
+  const { records } = useStores()
+  return useStored(['records', 'months'], records.months).data
+}
 
 type Props = { month: string; thisMonth: string; onChoose: (month: string) => void; onClose: () => void }
 

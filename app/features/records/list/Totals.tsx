@@ -1,7 +1,7 @@
 import { formatAmount } from '@va/contract/money'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { CurrencyTotal } from '../../../data/records/spendingTotals'
+import type { CurrencyTotal } from '../../../data/ledger/spendingTotals'
 import { formatCount } from '../../../format/numbers'
 import { BigFigure } from '../../../ui/Figures'
 import { Text } from '../../../ui/Text'

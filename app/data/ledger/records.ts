@@ -1,9 +1,49 @@
+import type { RecordKind } from '@va/contract/ask'
 import { batchesOf } from '@va/contract/lists'
-import { getTableColumns, gt, sql } from 'drizzle-orm'
+import type { Amount } from '@va/contract/money'
+import { getTableColumns, gt, sql, type SQL } from 'drizzle-orm'
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { eachPage, type Db } from '../db/database'
-import { among } from './recordFilter'
-import { records, toColumns, toUserRecord, type RecordRow } from './tables'
-import type { UserRecord } from './userRecord'
+import { indexedWords } from './searchIndex'
+import { categoryKey, type RecordFields, type UserRecord } from './userRecord'
+
+export const records = sqliteTable('records', {
+  /** The order of entry. A number is never used twice. */
+  seq: integer().primaryKey({ autoIncrement: true }),
+  id: text().notNull(),
+  kind: text().$type<RecordKind>().notNull(),
+  title: text().notNull(),
+  amount: integer().$type<Amount>(),
+  currency: text(),
+  category: text(),
+  date: text().notNull(),
+  createdAt: text('created_at').notNull(),
+  updatedAt: text('updated_at').notNull(),
+  importKey: text('import_key'),
+  categoryKey: text('category_key').notNull(),
+  words: text().notNull(),
+  body: text(),
+})
+
+export type RecordRow = typeof records.$inferSelect
+type Content = Omit<RecordRow, 'seq' | 'id' | 'createdAt' | 'updatedAt' | 'importKey'>
+
+/** SQLite folds only ASCII, so the columns that compare text are worked out here. */
+export const toColumns = ({ kind, title, amount, currency, category, date, body }: RecordFields): Content => ({
+  kind,
+  title,
+  amount: amount ?? null,
+  currency: currency ?? null,
+  category: category ?? null,
+  date,
+  body: body ?? null,
+  categoryKey: categoryKey(category),
+  words: indexedWords(`${title} ${category ?? ''} ${body ?? ''}`),
+})
+
+export function toUserRecord({ seq, categoryKey, words, ...row }: RecordRow): UserRecord {
+  return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)) as UserRecord
+}
 
 // These take `db`, so that they can be one step of a larger transaction.
 
@@ -66,3 +106,6 @@ export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void
   await db.run(sql`INSERT INTO record_words (record_words) VALUES ('rebuild')`)
   await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 1)`)
 }
+
+/** A list for `IN` as one parameter, however long it is. */
+export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`

@@ -2,13 +2,19 @@ import { dayOf } from '@va/contract/day'
 import { desc, eq, isNotNull } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database } from '../db/database'
+import {
+  browseRecords,
+  countRecords,
+  listRecords,
+  perCurrency,
+  sumSpending,
+  type RecordFilter,
+  type Slice,
+} from '../query/select'
 import { pickContext, type ContextQuestion, type PickedContext } from '../sharing/pickRecords'
 import { anyDeleted, type RecordsRead } from '../sharing/recordsRead'
-import { browseRecords, countRecords, listRecords, type Slice } from './listRecords'
-import type { RecordFilter } from './recordFilter'
+import { records, toColumns, toUserRecord } from './records'
 import { knownCategories, monthTotals, spendingMonths, type CurrencyTotal } from './spendingTotals'
-import { perCurrency, sumSpending } from './sumSpending'
-import { records, toColumns, toUserRecord } from './tables'
 import type { RecordFields, UserRecord } from './userRecord'
 
 export type RecordStore = {

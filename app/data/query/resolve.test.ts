@@ -4,8 +4,8 @@ import { expect, test } from 'vitest'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { openRecords, today } from '../../../test/support/openRecords'
 import { propertyRuns } from '../../../test/support/propertyRuns'
-import { fillScreen } from './fillScreen'
-import { recordsBehind } from './recordsBehind'
+import { fillScreen } from '../fill/fillScreen'
+import { recordsBehind } from '../fill/recordsBehind'
 
 const many = (count: number, record = {}) => Array.from({ length: count }, () => record)
 const points = (...pairs) => pairs.map(([label, value]) => ({ label, value }))
@@ -149,7 +149,11 @@ test('any query agrees with a plain sum, and with the records behind each figure
         .filter((each) => each.date >= from && each.date <= to && each.currency === (currency ?? each.currency))
         .filter((each) => !category || each.category.toLowerCase() === category.toLowerCase())
         .filter((each) => !match || each.title.startsWith('Coffee'))
-      const filled = await fill(type, { ...(type === 'chart' && { kind: 'bar' }), title: 'Spending', spending: { ...query } })
+      const filled = await fill(type, {
+        ...(type === 'chart' && { kind: 'bar' }),
+        title: 'Spending',
+        spending: { ...query },
+      })
       const shown = filled.filter(({ coverage }) => !coverage.gap)
       expect(shown).toHaveLength(new Set(wanted.map((each) => each.currency)).size)
 

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { openRecords, today } from '../../../test/support/openRecords'
-import { deleteRecords, putRecords } from './bulkRecords'
+import { deleteRecords, putRecords } from './records'
 
 const lunch = { kind: 'spending', title: 'Lunch', amount: 1250, currency: 'EUR', date: today }
 
