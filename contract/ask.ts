@@ -23,9 +23,6 @@ const SharedRecord = type({
 })
 export type SharedRecord = typeof SharedRecord.infer
 
-/** An exact sum of spending in one currency. Without `month` it covers all time; without `category`, all categories. */
-export type SharedTotal = { currency: string; amount: string; count: number; month?: string; category?: string }
-
 /** Only the model and its code read totals, so another client may give them any shape. */
 const Totals = type('object').narrow(
   (totals) =>
@@ -37,8 +34,13 @@ const SharedRecords = type({
   'items?': SharedRecord.array().atMostLength(limits.sharedRecords),
   'totals?': Totals,
   'omitted?': 'number.integer >= 0',
+  /** What the model must know to read the rest rightly, such as that some totals were left out. */
+  'note?': 'string <= 4000',
 })
-export type SharedRecords = typeof SharedRecords.infer & { totals?: SharedTotal[] }
+export type SharedRecords = typeof SharedRecords.infer
+
+/** A device's answer to the `read_records` event with this id. */
+export const RecordsAnswer = type({ id: 'string <= 200', records: SharedRecords }).onDeepUndeclaredKey('delete')
 
 const SharedEvent = type({
   title: 'string <= 1000',

@@ -4,7 +4,7 @@ import { Working } from './working'
 export const ProviderRole = type("'primary' | 'alternate'")
 export type ProviderRole = typeof ProviderRole.infer
 
-const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting'")
+const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting' | 'reading_records'")
 export type Step = typeof Step.infer
 
 const StreamError = type(
@@ -22,6 +22,8 @@ export const AskEvent = type.or(
   // The receiver reads `component` with `parseComponent`, so that a type it lacks costs only that component.
   { type: "'component'", index: 'number.integer >= 0', component: 'unknown' },
   { type: "'working'", working: Working },
+  // The device answers with a `RecordsAnswer`. It checks `query` itself, so that it can decline one that it cannot run.
+  { type: "'read_records'", id: 'string', query: 'unknown' },
   { type: "'done'", dropped: 'number.integer >= 0', 'raw?': 'string' },
   { type: "'error'", error: StreamError },
 )

@@ -10,6 +10,7 @@ export const limits = {
   sharedRecords: 20,
   sharedTotals: 600,
   totalsCharacters: 512 * 1024,
+  recordsAnswerBytes: 512 * 1024,
   sharedEvents: 500,
   calendarDaysAhead: 7,
   photoSide: 1568,

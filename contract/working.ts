@@ -6,6 +6,7 @@ const Step = type.or(
   { tool: "'search'", query: 'string', results: 'number', 'failure?': 'string' },
   { tool: "'run_code'", code: 'string', output: 'string', 'failure?': 'string' },
   { tool: "'forecast'", place: 'string', 'failure?': 'string' },
+  { tool: "'read_records'", query: 'string', records: 'number', totals: 'number', 'failure?': 'string' },
 )
 
 /** What the relay really did for an answer. `code` and `codeOutput` join all runs; `steps` has each call alone. */

@@ -21,6 +21,7 @@ import { admitAsks } from './limits/admitAsks'
 import type { Limits } from './limits/defaultLimits'
 import { hourlyLimits } from './limits/hourlyLimits'
 import { referralRoutes } from './referral/referralRoutes'
+import { deviceAnswers } from './tools/deviceAnswers'
 import type { ToolPorts } from './tools/ports'
 
 /** A probe every few seconds would drown the log. */
@@ -80,9 +81,10 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     api.register(appleRoutes, { db, keys, count, apple })
     api.register(accountRoutes, { db, keys, identify, apple })
     api.register(referralRoutes, { db, count: count.referral })
+    const device = deviceAnswers(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {
       admitAsks(signedIn, { db, identify, limits })
-      signedIn.register(askRoutes, { primary, alternate, search, forecast, runCode, films, observer })
+      signedIn.register(askRoutes, { primary, alternate, search, forecast, runCode, device, films, observer })
     })
   })
   app.register(posterRoutes, { films })

@@ -1,9 +1,12 @@
+import { isFields, omit, parseJson } from '@va/contract/json'
+import { alternativesOf } from '@va/contract/query/query'
 import type { Working, WorkingStep } from '@va/contract/working'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import CloudSun from 'lucide-react-native/icons/cloud-sun'
 import Code from 'lucide-react-native/icons/code'
 import Search from 'lucide-react-native/icons/search'
+import Wallet from 'lucide-react-native/icons/wallet'
 import { useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { formatCount } from '../format/numbers'
@@ -15,14 +18,44 @@ import { Text } from '../ui/Text'
 import { radius, size, space, themedStyles } from '../ui/theme'
 import { SourceList } from './Sources'
 
-const glyphs: Record<WorkingStep['tool'], Glyph> = { search: Search, run_code: Code, forecast: CloudSun }
+const glyphs: Record<WorkingStep['tool'], Glyph> = {
+  search: Search,
+  run_code: Code,
+  forecast: CloudSun,
+  read_records: Wallet,
+}
 
 function describe(step: WorkingStep): string {
   if (step.tool === 'search') return `Searched for “${step.query}”`
+  if (step.tool === 'read_records') return `Asked for your records: ${describeQuery(step.query)}`
   return step.tool === 'forecast' ? `Looked up the forecast for ${step.place}` : 'Ran code'
 }
 
+/** The shorthand reads well without its punctuation: "spending last month, by category". */
+function describeQuery(written: string): string {
+  const query = parseJson(written)
+  if (!isFields(query)) return written
+  const terms = Object.entries(omit(query, 'card', 'chart', 'table', 'title')).map(([key, value]) => {
+    const words = ['spending', 'when', 'vs'].includes(key) ? describePeriod(String(value)) : String(value)
+    if (key === 'match') return `matching “${alternativesOf(words).join('” or “')}”`
+    return key === 'list' || key === 'when' ? words : `${key} ${words}`
+  })
+  return terms.join(', ')
+}
+
+const describePeriod = (period: string): string =>
+  period === 'all' ? 'of all time' : /^[a-z]/.test(period) ? period.replaceAll('-', ' ') : period
+
+function describeResult(step: WorkingStep): string | undefined {
+  if (step.tool === 'search') return step.results > 0 ? formatCount(step.results, 'result') : 'No results'
+  if (step.tool !== 'read_records') return undefined
+  const { totals, records } = step
+  const read = [totals > 0 && formatCount(totals, 'total'), records > 0 && formatCount(records, 'record')]
+  return `Got ${read.filter(Boolean).join(' and ') || 'none'}`
+}
+
 function WorkingStepView({ step }: { step: WorkingStep }): ReactElement {
+  const result = step.failure ? `Failed: ${step.failure}` : describeResult(step)
   const styles = useStyles()
   return (
     <View style={styles.step}>
@@ -32,16 +65,10 @@ function WorkingStepView({ step }: { step: WorkingStep }): ReactElement {
           <Text variant="secondary" selectable>
             {describe(step)}
           </Text>
-          {step.failure ? (
-            <Text variant="footnote" tone="danger">
-              Failed: {step.failure}
+          {result && (
+            <Text variant="footnote" tone={step.failure ? 'danger' : 'muted'}>
+              {result}
             </Text>
-          ) : (
-            step.tool === 'search' && (
-              <Text variant="footnote" tone="muted">
-                {step.results > 0 ? formatCount(step.results, 'result') : 'No results'}
-              </Text>
-            )
           )}
         </View>
       </View>

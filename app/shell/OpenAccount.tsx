@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactElement } from 'react'
 import { createQueryClient } from '../data/db/useStored'
+import { hasAgreed } from '../data/sharing/consent'
 import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
@@ -10,7 +11,7 @@ import { Navigation } from './navigation'
 export function OpenAccount({ account }: { account: Account }): ReactElement {
   const { database, consent } = account.stores
   const [queryClient] = useState(createQueryClient)
-  const [hasChosen, setChosen] = useState(consent.getState().updatedAt !== undefined)
+  const [hasChosen, setChosen] = useState(hasAgreed(consent.getState()))
   useMeasurement(consent)
   useEffect(
     () =>

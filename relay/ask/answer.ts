@@ -3,15 +3,52 @@ import type { AskEvent, StreamError } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
 import type { Films } from '../films/loadFilms'
 import type { ToolPorts } from '../tools/ports'
-import { createToolbox } from '../tools/toolbox'
+import { createToolbox, type Toolbox } from '../tools/toolbox'
 import { countReply, noFactsYet, type AnswerFacts } from './answerFacts'
 import { askLimits } from './askLimits'
 import { callModel } from './callModel'
 import { modelRequestFor } from './modelRequest'
-import type { Message, ModelReply, Provider } from './provider'
+import type { Message, ModelReply, Provider, ToolCall, ToolResult } from './provider'
 import { componentBuilder } from './screen/componentBuilder'
 import { screenWriter } from './screen/screenWriter'
-import { turnTools } from './turnTools'
+
+/** A toolbox that keeps to the turn's budget, and tells the app what it is doing. */
+export type TurnTools = Toolbox & {
+  mayRun: () => boolean
+  /** Runs the calls of one round side by side. Every call gets a result, as both APIs demand. */
+  runRound: (calls: ToolCall[]) => Promise<ToolResult[]>
+  showWorking: () => void
+}
+
+const overBudget = { content: 'Not run: no more tool calls are allowed. Answer now with what you have.', failed: true }
+
+function turnTools(toolbox: Toolbox, emit: (event: AskEvent) => void): TurnTools {
+  const deadline = performance.now() + askLimits.toolsUntilMs
+  let rounds = 0
+
+  const mayRun = (): boolean => rounds < askLimits.toolRounds && performance.now() < deadline
+
+  function showWorking(): void {
+    const working = toolbox.working()
+    if (working.steps?.length) emit({ type: 'working', working })
+  }
+
+  async function runRound(calls: ToolCall[]): Promise<ToolResult[]> {
+    const allowed = calls.slice(0, mayRun() ? askLimits.callsPerRound : 0)
+    rounds += 1
+    for (const step of new Set(allowed.map(({ name }) => toolbox.stepOf(name)))) emit({ type: 'status', step })
+    return Promise.all(
+      calls.map(async ({ id, name, arguments: written }, i) => ({
+        id,
+        ...(i < allowed.length ? await toolbox.call(name, written).finally(showWorking) : overBudget),
+      })),
+    )
+  }
+
+  const forecastFor: Toolbox['forecastFor'] = (place) => toolbox.forecastFor(place).finally(showWorking)
+
+  return { ...toolbox, forecastFor, mayRun, runRound, showWorking }
+}
 
 export type AnswerPorts = ToolPorts & { primary: Provider; alternate?: Provider; films: Pick<Films, 'resolve'> }
 export type FinalEvent = Extract<AskEvent, { type: 'done' | 'error' }>
@@ -31,7 +68,7 @@ const errorFor: Record<ModelReply['stop'], StreamError> = {
 
 /** Calls the model, and the tools that it asks for, until it has written a screen. */
 async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit, facts }: Turn): Promise<FinalEvent> {
-  const tools = turnTools(createToolbox(ports, request, signal), emit)
+  const tools = turnTools(createToolbox(ports, request, signal, emit), emit)
   const build = componentBuilder(request, tools, ports.films)
   let { primary: provider, alternate } = ports
   let toldToStop = false

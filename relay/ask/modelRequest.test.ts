@@ -33,16 +33,24 @@ test('the context has the local weekday and the calendar window, and no record c
   })
 })
 
-test('an earlier screen comes back as the model named it, with what was filled in kept apart', () => {
+test('an earlier screen comes back as the model named it, and nothing that a device filled in goes on', () => {
   const card = { type: 'card', id: 'a', origin: 'records', props: { title: 'Spent', value: '9.00 EUR', spending: {} } }
-  const history = [{ question: 'Spent?', screen: { title: 'T', components: [card] } }, { question: 'Withheld' }]
+  const copy = { ...card, id: 'a:JPY', coverage: { currency: 'JPY' } }
+  const computed = { type: 'card', id: 'b', origin: 'code', props: { title: 'Pay', value: '7' } }
+  const history = [
+    { question: 'Spent?', screen: { title: 'T', components: [card, copy, computed] } },
+    { question: 'Withheld' },
+  ]
   const request = requestWith({ history })
   expect(request.messages.slice(0, -1)).toEqual([
     { role: 'user', text: 'Spent?' },
-    { role: 'assistant', text: '{"title":"T","ui":[{"card":"Spent","spending":"all"}]}' },
+    {
+      role: 'assistant',
+      text: '{"title":"T","ui":[{"card":"Spent","spending":"all"},{"card":"Pay","value":"@value"}]}',
+    },
   ])
   expect(contextOf(request)).toMatchObject({
-    filledIntoLastScreen: ['Spent: 9.00 EUR'],
+    filledIntoLastScreen: ['Pay: 7'],
     earlierQuestions: ['Withheld'],
   })
 })

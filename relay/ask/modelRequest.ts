@@ -2,21 +2,29 @@ import type { AskRequest } from '@va/contract/ask'
 import { calendarWindow } from '@va/contract/day'
 import type { Fields } from '@va/contract/json'
 import { unlessEmpty } from '@va/contract/kit/fields'
+import { queryOf } from '@va/contract/query/query'
 import { shortenComponent } from '@va/contract/screen/shorthand'
 import { componentToText, parseScreen, unfilled, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
+import { isDeepStrictEqual } from 'node:util'
 import { weekdayOf } from '../tools/lookUpForecast'
 import { jsonInTag, type ToolSpec } from '../tools/toolDefinitions'
 import { askLimits } from './askLimits'
-import { holdsDeviceValues } from './holdsDeviceValues'
 import type { Message, ModelRequest } from './provider'
 import { systemPrompt } from './systemPrompt'
+
+/** The component shows the user's records or events, whether or not the client marked it so. */
+export const holdsDeviceValues = (component: KitComponent): boolean =>
+  component.origin === 'records' ||
+  component.origin === 'calendar' ||
+  (component.type !== 'carousel' && !isDeepStrictEqual(component.props, unfilled(component)?.props))
 
 /**
  * Parts an earlier screen into what the model wrote and what was filled in. Models imitate their own turns, so
  * filled values left in `reply` would teach them to type forecasts and totals.
  */
-function recallScreen({ title, components }: ScreenSpec): { reply: string; filled: string[] } {
+function recallScreen(screen: ScreenSpec): { reply: string; filled: string[] } {
+  const components = screen.components.flatMap(withoutDeviceValues)
   let room = askLimits.earlierScreenCharacters
   const ui = components.map(asNamed).filter((written) => {
     const { length } = JSON.stringify(written)
@@ -24,12 +32,20 @@ function recallScreen({ title, components }: ScreenSpec): { reply: string; fille
     room -= length
     return true
   })
-  const filled = components.filter((each) => holdsDeviceValues(each) || (each.origin && each.origin !== 'films'))
+  const filled = components.filter(({ origin }) => origin && origin !== 'films')
   const share = Math.floor(askLimits.earlierScreenCharacters / filled.length)
   return {
-    reply: JSON.stringify({ title: truncate(title, askLimits.titleCharacters), ui }),
+    reply: JSON.stringify({ title: truncate(screen.title, askLimits.titleCharacters), ui }),
     filled: filled.map((component) => truncate(componentToText(component), share)),
   }
+}
+
+/** A client may send what its device filled in, with a copy for each further currency. Only the query goes on. */
+function withoutDeviceValues(component: KitComponent): KitComponent[] {
+  if (!holdsDeviceValues(component)) return [component]
+  const isCopy = component.id.endsWith(`:${component.coverage?.currency}`)
+  const named = queryOf(component) && !isCopy && unfilled(component)
+  return named ? [named] : []
 }
 
 function asNamed(component: KitComponent): Fields {

@@ -8,6 +8,7 @@ export type Tables = {
   sessions: { id: Generated<string>; user_id: string; expires_at: Date }
   sign_in_codes: { email_hash: string; code_hash: string; attempts: number; expires_at: Date }
   apple_nonces: { nonce_hash: string; expires_at: Date }
+  device_answers: { id_hash: string; sealed: string; expires_at: Date }
   referrals: { install_id: string; platform: string | null; code: string | null; created_at: Generated<Date> }
   rate_limits: { key: string; points: number; expire: number }
 }
@@ -23,7 +24,7 @@ export const after = (interval: string): RawBuilder<Date> => sql`now() + ${inter
 const everyMs = 5 * 60_000
 
 async function purge(db: Database): Promise<void> {
-  for (const table of ['sessions', 'sign_in_codes', 'apple_nonces'] as const)
+  for (const table of ['sessions', 'sign_in_codes', 'apple_nonces', 'device_answers'] as const)
     await db.deleteFrom(table).where('expires_at', '<=', now).execute()
   await db.deleteFrom('rate_limits').where('expire', '<=', Date.now()).execute()
 }

@@ -45,6 +45,10 @@ export const migrations: Record<string, string> = {
       day_ends timestamptz not null default '-infinity',
       leases timestamptz[] not null default '{}'
     );`,
+
+  // Unlogged, so that no row reaches the write-ahead log, a replica or their archives.
+  '005_device_answers': `
+    create unlogged table device_answers (id_hash text primary key, sealed text not null, expires_at timestamptz not null);`,
 }
 
 const toMigration = (script: string): Migration => ({ up: async (db) => void (await sql.raw(script).execute(db)) })

@@ -47,8 +47,9 @@ export function trackRequests(app: FastifyInstance, onEnd?: (facts: RequestFacts
   })
 
   // Later than the hooks that add headers, so that a browser may read the refusal.
-  app.addHook('preParsing', async () => {
-    if (isDraining) throw refusal('unavailable', { retryAfterSeconds: 1 })
+  app.addHook('preParsing', async ({ routeOptions }) => {
+    if (isDraining && !('finishesAnAnswer' in routeOptions.config))
+      throw refusal('unavailable', { retryAfterSeconds: 1 })
   })
 
   app.addHook('preClose', async () => {

@@ -1,4 +1,5 @@
 import type { Credit } from '@va/contract/about'
+import type { SharedRecords } from '@va/contract/ask'
 import type { ForecastDay } from '@va/contract/kit/weather'
 
 export type SearchResult = { title: string; url: string; snippet: string; published?: string }
@@ -35,8 +36,13 @@ export type RunCode = (
   options: { globals: Record<string, unknown>; signal: AbortSignal },
 ) => Promise<CodeResult>
 
+export type DeviceAnswers = {
+  /** Gives a call its id. `answer` is nothing if the device stays silent for too long, or `signal` aborts. */
+  expect: (signal: AbortSignal) => { id: string; answer: Promise<SharedRecords | undefined> }
+}
+
 /** A tool that is not configured is not offered to the model. */
-export type ToolPorts = { search?: Search; forecast?: Forecast; runCode?: RunCode }
+export type ToolPorts = { search?: Search; forecast?: Forecast; runCode?: RunCode; device?: DeviceAnswers }
 
 const wording = {
   timeout: 'took too long to answer',

@@ -8,6 +8,7 @@ export const toolLimits = {
   codeCharacters: 32_000,
   /** What one run of code may print, its last value included. */
   outputBytes: 16 * 1024,
+  deviceAnswerMs: 10_000,
   searchResults: 6,
   titleCharacters: 200,
   snippetCharacters: 700,
@@ -16,8 +17,8 @@ export const toolLimits = {
 
 export type ToolName = WorkingStep['tool']
 
-/** One finished call: `content` is for the model, the rest is for Working. */
-export type Outcome = { content: string; step: WorkingStep; sources?: Source[] }
+/** One finished call: `content` is for the model, `shared` is the private data in it, and the rest is for Working. */
+export type Outcome = { content: string; step: WorkingStep; sources?: Source[]; shared?: object }
 
 type Definition = { description: string; argument: string; longest: number; step: Step }
 
@@ -41,6 +42,13 @@ export const toolDefinitions: Record<ToolName, Definition> = {
     argument: 'place',
     longest: toolLimits.placeCharacters,
     step: 'forecasting',
+  },
+  read_records: {
+    description:
+      'Read the user’s records, to reason about them. query is JSON, as beside a component: {"spending":"last-month","by":"category"} gives totals; sort or top without by, single records; {"list":"notes","match":"wifi"}, notes or plans. A turn gets 20 single records at most.',
+    argument: 'query',
+    longest: 2000,
+    step: 'reading_records',
   },
 }
 

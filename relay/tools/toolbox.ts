@@ -1,11 +1,12 @@
-import type { AskRequest } from '@va/contract/ask'
-import type { Step } from '@va/contract/events'
-import { parseJson } from '@va/contract/json'
+import { clientCan, type AskRequest } from '@va/contract/ask'
+import type { AskEvent, Step } from '@va/contract/events'
+import { isFields, parseJson } from '@va/contract/json'
 import { joinLines } from '@va/contract/text'
 import type { Working } from '@va/contract/working'
 import { compute, type Computed } from './compute'
 import { lookUpForecast, type ForecastAnswer, type ForecastOutcome } from './lookUpForecast'
 import type { Forecast, RunCode, ToolPorts } from './ports'
+import { recordReader } from './readRecords'
 import { searchWeb, uniqueByUrl } from './searchWeb'
 import {
   isToolName,
@@ -39,6 +40,8 @@ export type Toolbox = {
   call: (name: string, argumentsJson: string) => Promise<CallResult>
   /** The calls that have finished, in the order in which they were made. */
   working: () => Working
+  /** The private data that those calls gave the model. */
+  shared: () => object[]
   /** The look-up behind a weather component. A place is looked up once a turn, whoever asks. */
   forecastFor: (place: string) => Promise<ForecastAnswer>
   /** A field of the last run's value, such as `schedule` or `loan.years`. An empty path is the whole value. */
@@ -46,9 +49,10 @@ export type Toolbox = {
 }
 
 export function createToolbox(
-  { search, runCode, forecast }: ToolPorts,
-  { locale, records }: Pick<AskRequest, 'locale' | 'records'>,
+  { search, runCode, forecast, device }: ToolPorts,
+  { locale, records, can }: Pick<AskRequest, 'locale' | 'records' | 'can'>,
   signal: AbortSignal,
+  emit: (event: AskEvent) => void = () => {},
 ): Toolbox {
   const outcomes: (Outcome | undefined)[] = []
   const forecasts = new Map<string, Promise<ForecastOutcome>>()
@@ -82,17 +86,24 @@ export function createToolbox(
     return outcome
   }
 
+  const mayRead = records?.status === 'included' && clientCan({ can }, 'read_records')
+  const readRecords = mayRead && device ? recordReader(device, { signal, emit }) : undefined
+
   const tools: Record<ToolName, ((argument: string) => Promise<Outcome>) | undefined> = {
     search: search && ((query) => record(searchWeb(search, query.trim(), { locale, signal }))),
     run_code: runCode && ((code) => runInOrder(runCode, code)),
     forecast: forecast && ((place) => lookUpOnce(forecast, place)),
+    read_records: readRecords && ((query) => record(readRecords(query))),
   }
   const offered = Object.keys(tools).filter((name): name is ToolName => isToolName(name) && tools[name] !== undefined)
 
   async function call(name: string, argumentsJson: string): Promise<CallResult> {
     if (!isToolName(name) || !tools[name]) return refuse(`Unknown tool. Available: ${offered.join(', ') || 'none'}.`)
     const { argument, longest } = toolDefinitions[name]
-    const text = fieldOf(parseJson(argumentsJson), argument)
+    const written = parseJson(argumentsJson)
+    const given = fieldOf(written, argument)
+    // Models also write a query as an object, or in place of the arguments.
+    const text = name === 'read_records' && isFields(given ?? written) ? JSON.stringify(given ?? written) : given
     if (typeof text !== 'string' || text.trim() === '' || text.length > longest)
       return refuse(`Invalid arguments. Send {"${argument}":"..."} with 1 to ${longest} characters.`)
     if (++calls > toolLimits.callsPerTurn) return refuse('Too many tool calls. Answer with what you have.')
@@ -105,6 +116,7 @@ export function createToolbox(
     stepOf: (name) => (isToolName(name) && tools[name] ? toolDefinitions[name].step : 'thinking'),
     call,
     working: () => workingOf(outcomes.filter((outcome) => outcome !== undefined)),
+    shared: () => outcomes.flatMap((outcome) => outcome?.shared ?? []),
     forecastFor: async (place) =>
       forecast
         ? (await lookUpOnce(forecast, place.slice(0, toolLimits.placeCharacters))).answer

@@ -58,7 +58,7 @@ export async function openAsking(choices: Partial<Choices> = {}, reopened?: Acco
     async remove() {},
   })
   const stores = await openStores(storage, user, ports)
-  if (!reopened) await stores.consent.choose({ shareQuestions: true, ...choices })
+  if (!reopened) await stores.consent.agree({ shareQuestions: true, ...choices })
   const sources = { stores, ports, relay, session }
   const live = createLiveTurns(sources)
   const sender = createSender(live, sources)

@@ -45,6 +45,7 @@ export async function startRelay(overrides: RelayOverrides = {}) {
     logs,
     databaseUrl: database.url,
     sql: async (text: string, values?: unknown[]) => (await postgres.query(text, values)).rows,
+    drain: () => app.close(),
     async close() {
       // Answers that a test left hanging are cut, not waited for.
       app.server.closeAllConnections()

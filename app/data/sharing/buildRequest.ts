@@ -7,6 +7,7 @@ import type { AskSources } from '../account/openStores'
 import { readCalendar } from '../calendar/readCalendar'
 import type { Turn } from '../turns/turn'
 import { isSpendingQuestion } from './isSpendingQuestion'
+import { hasAgreed } from './consent'
 import { mayShare } from './mayShare'
 import type { PickedContext } from './pickRecords'
 import { isBlank, isTooLong, type Question } from './question'
@@ -35,7 +36,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   const { threadId, opening = null } = question
   const buttonReads = question.buttonReads ?? (await readsOfOffer(question, sources))
   const consent = stores.consent.getState()
-  if (!consent.shareQuestions) return 'no_consent'
+  if (!consent.shareQuestions || !hasAgreed(consent)) return 'no_consent'
   if (isBlank(question)) return 'blank'
   if (isTooLong(question)) return 'too_long'
   if (buttonReads && !(await mayShare(buttonReads, sources))) return 'withheld'
@@ -58,7 +59,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   const { locale, timeZone, temperature } = ports.region()
   const settings = stores.settings.getState()
   const homeTown = settings.homeTown.trim().slice(0, limits.homeTownCharacters)
-  const totals = records.totals?.length ?? 0
+  const totals = Object.keys(records.totals ?? {}).length
   const events = calendar.events?.length ?? 0
   return {
     body: {

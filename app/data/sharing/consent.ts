@@ -12,35 +12,57 @@ const nothingShared = {
 
 export type Choices = typeof nothingShared
 
+/**
+ * What each version of the consent sheet's words added to the one before. Append a line when a switch comes to cover
+ * more, or the relay to keep more: whoever saved earlier words then sees the sheet again before they can ask.
+ */
+const changesOfWords = [
+  'While Saved records is on, the AI can also ask for the totals and records that it needs for any question.',
+]
+
+const wordsVersion = 1 + changesOfWords.length
+
 /** `updatedAt` is absent until the user has saved the consent sheet. */
-export type ConsentSettings = Choices & { userId: string; updatedAt?: string }
+export type ConsentSettings = Choices & { userId: string; updatedAt?: string; wordsVersion: number }
+
+export const hasAgreed = (consent: ConsentSettings): boolean => consent.wordsVersion >= wordsVersion
+
+export const changesSinceAgreed = (consent: ConsentSettings): string[] =>
+  consent.updatedAt ? changesOfWords.slice(consent.wordsVersion - 1) : []
 
 export type ConsentStore = Omit<Preference<ConsentSettings>, 'update'> & {
   /** If the write fails, a grant is taken back. A withdrawal holds, and is stored once writing works again. */
   choose: (choices: Partial<Choices>) => Promise<void>
+  /** The same, from the consent sheet with today's words. */
+  agree: (choices: Partial<Choices>) => Promise<void>
 }
 
 export async function openConsent(database: Database, userId: string, now: () => Date): Promise<ConsentStore> {
-  const { update, ...store } = await openPreference<ConsentSettings>(database, 'consent', { ...nothingShared, userId })
+  const initial = { ...nothingShared, userId, wordsVersion: 1 }
+  const { update, ...store } = await openPreference<ConsentSettings>(database, 'consent', initial)
 
   function storeAfterNextWrite(): void {
     const stop = database.onChange(() => void update({}).then(stop, () => {}))
   }
 
+  async function save(choices: Partial<Choices>, version: number): Promise<void> {
+    const before = store.getState()
+    try {
+      await update({ ...choices, userId, updatedAt: now().toISOString(), wordsVersion: version })
+    } catch (error) {
+      const ungranted = (Object.keys(choices) as (keyof Choices)[])
+        .filter((name) => !before[name])
+        .map((name) => [name, false])
+      const { updatedAt, wordsVersion } = before
+      await update({ ...Object.fromEntries(ungranted), updatedAt, wordsVersion }).catch(() => {})
+      storeAfterNextWrite()
+      throw error
+    }
+  }
+
   return {
     ...store,
-    async choose(choices) {
-      const before = store.getState()
-      try {
-        await update({ ...choices, userId, updatedAt: now().toISOString() })
-      } catch (error) {
-        const ungranted = (Object.keys(choices) as (keyof Choices)[])
-          .filter((name) => !before[name])
-          .map((name) => [name, false])
-        await update({ ...Object.fromEntries(ungranted), updatedAt: before.updatedAt }).catch(() => {})
-        storeAfterNextWrite()
-        throw error
-      }
-    },
+    choose: (choices) => save(choices, store.getState().wordsVersion),
+    agree: (choices) => save(choices, wordsVersion),
   }
 }

@@ -1,4 +1,4 @@
-import type { SharedRecord, SharedRecords, SharedTotal } from '@va/contract/ask'
+import type { SharedRecord, SharedRecords } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { plainAmount, type Amount } from '@va/contract/money'
@@ -10,6 +10,7 @@ import { countRecords, listRecords } from '../query/select'
 import { keywordMatches } from './keywordMatches'
 import { allSpendingSoFar, type RecordsRead } from './recordsRead'
 
+type SharedTotal = { currency: string; amount: string; count: number; month?: string; category?: string }
 type Row = [month: string | null, category: string | null, currency: string, amount: Amount, count: number]
 
 const all = sql`NULL`

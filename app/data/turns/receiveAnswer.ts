@@ -87,7 +87,7 @@ export function answerFromRelay(
     return fillSlot(index, { type: 'agenda', id: '', props: { calendar } }, sources)
   }
 
-  async function translate(event: AskEvent): Promise<TurnEvent> {
+  async function translate(event: Exclude<AskEvent, { type: 'read_records' }>): Promise<TurnEvent> {
     if (event.type === 'error') return event
     if (event.type === 'done') return { ...event, agenda: await missingAgenda() }
     if (event.type === 'start') slots = []
@@ -99,7 +99,7 @@ export function answerFromRelay(
 
   return async (tell, signal) => {
     const error = await readAnswerStream(sources.relay, { body, token, signal }, async (events) => {
-      for (const event of events) if (!signal.aborted) tell(await translate(event))
+      for (const event of events) if (!signal.aborted && event.type !== 'read_records') tell(await translate(event))
     })
     tell({ type: 'error', error })
   }

@@ -31,7 +31,7 @@ export type Progress = {
 }
 
 export type ProgressEvent =
-  Exclude<AskEvent, { type: 'component' | 'done' | 'error' }> | { type: 'component'; slot: Slot }
+  Exclude<AskEvent, { type: 'component' | 'read_records' | 'done' | 'error' }> | { type: 'component'; slot: Slot }
 
 const noProgress: Progress = { provider: null, step: 'sending', title: '', slots: [], working: null }
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import type { Choices } from '../../data/sharing/consent'
+import { changesSinceAgreed, type Choices } from '../../data/sharing/consent'
 import { useAbout, useStores } from '../../host/context'
 import { Button } from '../../ui/Button'
 import { Group } from '../../ui/Group'
@@ -20,12 +20,16 @@ export function ConsentScreen({ onSaved, onBack }: Props): ReactElement {
   const about = useAbout()
   const insets = useSafeAreaInsets()
   const [choices, setChoices] = useState<Choices>(consent.getState)
-  const save = useMutation({ mutationFn: consent.choose, onSuccess: () => onSaved() })
+  const [changes] = useState(changesSinceAgreed(consent.getState()))
+  const save = useMutation({ mutationFn: consent.agree, onSuccess: () => onSaved() })
   const change = (changed: Partial<Choices>): void => setChoices({ ...choices, ...changed })
 
   return (
     <Page title="Choose what to share" onBack={onBack}>
       <PageScroll>
+        {changes.length > 0 && (
+          <Notice text={`New in this update: ${changes.join(' ')} Your choices are as you left them.`} />
+        )}
         <Text variant="secondary" tone="muted">
           {describeRecipients(about)}
         </Text>

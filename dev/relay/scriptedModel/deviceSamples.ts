@@ -40,6 +40,17 @@ export const deviceSamples: Sample[] = [
     ],
   },
   {
+    question: 'Can I afford a laptop?',
+    tool: { name: 'read_records', arguments: { query: '{"spending":"last-6-months","by":"month"}' } },
+    title: 'Room for a laptop',
+    ui: () => [
+      { chart: 'bar', title: 'What you spend each month', spending: 'last-6-months', by: 'month' },
+      {
+        text: 'With Saved records on, a model reads these totals before it advises you. Show working lists what it got.',
+      },
+    ],
+  },
+  {
     question: 'Show my week',
     title: 'Your week',
     ui: (today) => [

@@ -51,7 +51,7 @@ export const componentBuilder =
       }
       case 'button': {
         const { action, payload } = component.props
-        return action !== 'openUrl' || mayOpen(payload, request, toolbox.working()) ? parsed : undefined
+        return action !== 'openUrl' || mayOpen(payload, request, toolbox) ? parsed : undefined
       }
       default:
         return parsed

@@ -2,16 +2,16 @@ import type { AskRequest, EarlierTurn } from '@va/contract/ask'
 import { isFields, mapItems, omit } from '@va/contract/json'
 import { parseLink } from '@va/contract/link'
 import { parseScreen } from '@va/contract/screen/spec'
-import type { Working } from '@va/contract/working'
 import { unescape } from 'node:querystring'
-import { holdsDeviceValues } from '../holdsDeviceValues'
+import type { Toolbox } from '../../tools/toolbox'
+import { holdsDeviceValues } from '../modelRequest'
 
 /**
  * A link is the one way for a misled model to carry private data to a stranger. So a model that has read any may
  * offer only a link that it had no hand in: one that the user typed, or a source of this turn.
  */
-export function mayOpen(url: string, request: AskRequest, { sources, steps = [] }: Working): boolean {
-  const secrets = privateData(request)
+export function mayOpen(url: string, request: AskRequest, toolbox: Toolbox): boolean {
+  const secrets = [...privateData(request), ...toolbox.shared()]
   if (secrets.length === 0 && !request.photo) return true
 
   const href = parseLink(url)?.href
@@ -21,6 +21,7 @@ export function mayOpen(url: string, request: AskRequest, { sources, steps = [] 
     .join('\n')
   if (linksIn(typed).some(isSame)) return true
 
+  const { sources, steps = [] } = toolbox.working()
   const queries = steps.flatMap((step) => (step.tool === 'search' ? step.query : [])).join(' ')
   const typedWords = wordsOf(typed)
   const modelWords = [...wordsOf(queries)].filter((word) => !typedWords.has(word))
@@ -36,7 +37,7 @@ function privateData({ records, calendar, history = [] }: AskRequest): unknown[]
 }
 
 /** Everyone's data says "spending", "EUR" and "2027", and so do many honest addresses. */
-const commonFields = ['kind', 'type', 'id', 'currency', 'date', 'month', 'start', 'end', 'from', 'to']
+const commonFields = ['status', 'note', 'kind', 'type', 'id', 'currency', 'date', 'month', 'start', 'end', 'from', 'to']
 
 const ownValues = (value: unknown): unknown =>
   mapItems(isFields(value) ? Object.values(omit(value, ...commonFields)) : value, ownValues)

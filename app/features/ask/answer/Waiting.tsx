@@ -16,6 +16,7 @@ const steps: Record<Progress['step'], string> = {
   searching: 'Searching',
   running_code: 'Running code',
   forecasting: 'Checking the forecast',
+  reading_records: 'Reading your records',
 }
 
 const describe = ({ step, title, slots }: Progress): string =>

@@ -19,7 +19,7 @@ const wording = {
   shareRecords: {
     icon: Wallet,
     label: 'Saved records',
-    detail: `Up to ${limits.sharedRecords} that fit the question, and your spending totals. Charts work without this.`,
+    detail: `Up to ${limits.sharedRecords} that fit the question or that the AI asks for, and your spending totals. Charts work without this.`,
   },
   shareCalendar: {
     icon: CalendarDays,
