@@ -1,4 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
+import { isFields, parseJson, type Fields } from '@va/contract/json'
 import type { ToolSpec } from '../tools/toolDefinitions'
 
 /** `arguments` is JSON as the model wrote it, so it may not be valid. */
@@ -21,6 +22,9 @@ export type ModelRequest = {
 /** `input` includes `cached`. */
 export type Tokens = { input: number; cached: number; output: number }
 
+/** The identifiers in a provider's error, which are safe to log. */
+export type ProviderError = { type?: string; code?: string; param?: string }
+
 export type ModelReply = {
   /** `unavailable` is worth trying another provider for; `failed` is a fault in the request or the settings. */
   stop: 'finished' | 'tool_calls' | 'cut_off' | 'refused' | 'unavailable' | 'failed'
@@ -28,8 +32,11 @@ export type ModelReply = {
   /** The reply in the provider's own form, such as signed thinking, to be handed back to it unchanged. */
   native?: unknown
   tokens?: Tokens
-  /** The HTTP status of a failure, for the operator. A provider's error text may quote the question. */
+  /** The HTTP status of a refusal. A reply that came after one keeps it, for the log. */
   status?: number
+  error?: ProviderError
+  /** The provider's own words may quote the question, so they never go into the log or a response. */
+  errorText?: string
 }
 
 /** `onText` is also called with no text, to show that a model which is still thinking is there. */
@@ -40,4 +47,10 @@ export type Provider = {
   name: string
   /** Streams one reply through `onText`. Failures are replies too; only an abort rejects. */
   complete: (request: ModelRequest, listener: ReplyListener) => Promise<ModelReply>
+}
+
+/** Servers refuse a conversation that holds broken arguments, even though their own model wrote them. */
+export function parseArguments(written: string): Fields {
+  const value = parseJson(written)
+  return isFields(value) ? value : {}
 }
