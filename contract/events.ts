@@ -24,7 +24,7 @@ export const AskEvent = type.or(
   { type: "'working'", working: Working },
   // The device answers with a `RecordsAnswer`. It checks `query` itself, so that it can decline one that it cannot run.
   { type: "'read_records'", id: 'string', query: 'unknown' },
-  { type: "'done'", dropped: 'number.integer >= 0', 'raw?': 'string' },
+  { type: "'done'", dropped: 'number.integer >= 0', 'raw?': 'string', 'unfinished?': 'boolean' },
   { type: "'error'", error: StreamError },
 )
 export type AskEvent = typeof AskEvent.infer

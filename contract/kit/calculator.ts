@@ -15,7 +15,7 @@ const Input = type({
   value: Figure,
   'min?': Figure,
   'max?': Figure,
-  'step?': Figure.moreThan(0),
+  'step?': Figure.narrow((step) => step > 0),
   'options?': type({ '+': 'delete', label: Words, value: Figure }).array().atMostLength(24),
 }).narrow(({ value, min = -Infinity, max = Infinity, options }) =>
   options ? options.some((option) => option.value === value) : min < max && min <= value && value <= max,
@@ -59,7 +59,7 @@ export const formatInput = (value: number, { unit }: CalculatorInput): string =>
 function toInput(written: unknown): unknown {
   if (!Array.isArray(written)) return written
   const [name, label, value, ...rest]: unknown[] = written
-  const [unit, min, max, step] = typeof rest[0] === 'number' ? [undefined, ...rest] : rest
+  const [unit, min, max, step] = !(Figure(rest[0]) instanceof type.errors) ? [undefined, ...rest] : rest
   const pairs = isFields(value) ? Object.entries(value) : value
   if (!Array.isArray(pairs)) return { name, label, value, unit: unit || undefined, min, max, step }
   return { name, label, value: pairs[0]?.[1], options: nameTuples(pairs, 'label', 'value') }

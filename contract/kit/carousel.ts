@@ -2,12 +2,12 @@ import { type } from 'arktype'
 import { isFields, mapItems } from '../json'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
-import { nameTuples, validItems, Words } from './fields'
+import { nameTuples, validItems, Words, quotable } from './fields'
 
 const Film = type({
   '+': 'delete',
   title: Words,
-  'year?': 'number.integer',
+  'year?': quotable(type('number.integer')),
   // A path on the relay: the app loads a remote image from nowhere else.
   'posterUrl?': type(/^\/posters\/\w[\w.-]*$/).as<string>(),
   'rating?': '0 <= number <= 10',

@@ -18,8 +18,22 @@ export const Cell = type('string | number').pipe((cell) => String(cell))
 
 export const Words = Cell.narrow((text) => text.trim() !== '')
 
+const plainNumber = /^-?(0|[1-9]\d{0,14})(\.\d+)?$/
+/** "1.200" is twelve hundred in much of the world. */
+const mayBeThousands = /^-?[1-9]\d{0,2}\.\d{3}$/
+
+/** A number that may be written in quotes, as long as it has only one reading that the range allows. */
+export function quotable(range: Type<number>): Type<(In: number | string) => Out<number>> {
+  const isClear = (text: string): boolean =>
+    plainNumber.test(text) && !(mayBeThousands.test(text) && range.allows(Number(text.replace('.', ''))))
+  return type('number | string').pipe(
+    (value) => (typeof value === 'string' && isClear(value) ? Number(value) : value),
+    range,
+  ) as never
+}
+
 /** Large enough for any real figure, and small enough that sums and scales stay finite. */
-export const Figure = type('number').atLeast(-1e100).atMost(1e100)
+export const Figure = quotable(type('number').atLeast(-1e100).atMost(1e100))
 
 /** A list whose items stand alone, so that one bad item costs only itself. */
 export const validItems = <Item>(parse: (item: unknown) => Item | ArkErrors): Type<(In: unknown[]) => Out<Item[]>> =>

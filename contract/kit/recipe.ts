@@ -2,7 +2,7 @@ import { type } from 'arktype'
 import { limits } from '../limits'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
-import { Cell, Words } from './fields'
+import { Cell, Words, quotable } from './fields'
 
 // A recipe with a line missing is a wrong recipe, so one bad line costs all of it.
 const Lines = Words.array().atLeastLength(1).atMostLength(limits.rows)
@@ -15,7 +15,7 @@ export const recipe = defineComponent({
     ingredients: Lines,
     steps: Lines,
     'title?': Cell,
-    'servings?': '0 < number <= 10000',
+    'servings?': quotable(type('0 < number <= 10000')),
     'image?': 'string',
   }),
   expand: (ingredients, rest) => ({ ...rest, ingredients }),

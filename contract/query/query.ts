@@ -1,6 +1,7 @@
 import { type } from 'arktype'
 import type { Day } from '../day'
 import { isFields, omit, type Fields } from '../json'
+import { quotable } from '../kit/fields'
 import {
   daysOf,
   expandPeriod,
@@ -14,6 +15,7 @@ import {
 } from './period'
 
 const Terms = type('string <= 500')
+const Bound = quotable(type('0 <= number <= 1000000000000'))
 
 /** The keys that every app knows. An old one removes any other without a word: see `forAnyApp`. */
 const firstKeys = {
@@ -23,14 +25,14 @@ const firstKeys = {
   'match?': Terms,
   'currency?': type('string == 3').pipe((code) => code.toUpperCase()),
   'sort?': "'largest' | 'latest'",
-  'top?': 'number.integer >= 1',
+  'top?': quotable(type('number.integer >= 1')),
 } as const
 
 const laterKeys = {
   'except?': Terms,
   /** In the currency's main unit, inclusive, for each record. */
-  'min?': '0 <= number <= 1000000000000',
-  'max?': '0 <= number <= 1000000000000',
+  'min?': Bound,
+  'max?': Bound,
   'per?': "'day' | 'week' | 'month' | 'record'",
   'vs?': WrittenPeriod,
 } as const

@@ -17,14 +17,18 @@ import { smtpMail } from './smtpMail'
 
 const providers = { anthropic: anthropicProvider, openai: openaiProvider }
 
-function alternateFrom(settings: Settings): Provider | undefined {
-  const {
-    ALTERNATE_API: api,
-    ALTERNATE_MODEL: model,
-    ALTERNATE_API_KEY: apiKey,
-    ALTERNATE_BASE_URL: baseUrl,
-  } = settings
-  return api && model ? providers[api]({ model, apiKey, baseUrl }) : undefined
+function providerFrom(
+  settings: Settings,
+  role: 'PRIMARY' | 'ALTERNATE',
+  api: Settings['PRIMARY_API'],
+  model: string,
+): Provider {
+  return providers[api]({
+    model,
+    apiKey: settings[`${role}_API_KEY`],
+    baseUrl: settings[`${role}_BASE_URL`],
+    effort: settings[`${role}_REASONING_EFFORT`],
+  })
 }
 
 function searchFrom({ SEARCH_API: api, SEARCH_URL: url, SEARCH_API_KEY: apiKey }: Settings): Search | undefined {
@@ -44,7 +48,7 @@ function appleFrom(settings: Settings): Apple | undefined {
 
 /** The real adapter for each service that the settings name. None connects before it is used. */
 export async function portsFrom(settings: Settings): Promise<{ ports: RelayPorts; close: () => Promise<void> }> {
-  const { PRIMARY_API: api, PRIMARY_MODEL: model, PRIMARY_API_KEY: apiKey, PRIMARY_BASE_URL: baseUrl } = settings
+  const { PRIMARY_API, PRIMARY_MODEL, ALTERNATE_API, ALTERNATE_MODEL } = settings
   const postgres = postgresPool(settings.DATABASE_URL, { connections: settings.DATABASE_CONNECTIONS })
   const sandbox = createSandbox()
   return {
@@ -52,8 +56,11 @@ export async function portsFrom(settings: Settings): Promise<{ ports: RelayPorts
       postgres,
       mail: smtpMail({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
       apple: appleFrom(settings),
-      primary: providers[api]({ model, apiKey, baseUrl }),
-      alternate: alternateFrom(settings),
+      primary: providerFrom(settings, 'PRIMARY', PRIMARY_API, PRIMARY_MODEL),
+      alternate:
+        ALTERNATE_API && ALTERNATE_MODEL
+          ? providerFrom(settings, 'ALTERNATE', ALTERNATE_API, ALTERNATE_MODEL)
+          : undefined,
       search: searchFrom(settings),
       forecast: forecastFrom(settings),
       runCode: sandbox.runCode,

@@ -95,9 +95,10 @@ async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit,
     const { stop, text, toolCalls = [], native } = reply
 
     if (stop === 'finished' && text.trim() !== '') {
-      const { components, dropped } = await screen.finish()
+      const { components, dropped, unfinished, answer: raw } = await screen.finish()
       Object.assign(facts, { components, dropped })
-      return { type: 'done', dropped, ...(components === 0 && { raw: text }) }
+      if (components === 0) return { type: 'done', dropped, raw, ...(unfinished && { unfinished }) }
+      return unfinished ? { type: 'error', error: 'reply_cut_off' } : { type: 'done', dropped }
     }
 
     const wasShown = screen.abandon()

@@ -8,6 +8,7 @@ export type AnswerFacts = {
   provider: ProviderRole
   /** The HTTP status with which a provider last failed. */
   providerStatus?: number
+  providerError?: ModelReply['error']
   durationMs: number
   firstComponentMs?: number
   lastComponentMs?: number
@@ -33,8 +34,9 @@ export const noFactsYet = (): AnswerFacts => ({
   failedToolCalls: 0,
 })
 
-export function countReply(facts: AnswerFacts, { tokens, status }: ModelReply): void {
+export function countReply(facts: AnswerFacts, { tokens, status, error }: ModelReply): void {
   facts.modelCalls += 1
   if (status) facts.providerStatus = status
+  if (error) facts.providerError = error
   for (const kind of ['input', 'cached', 'output'] as const) facts.tokens[kind] += tokens?.[kind] ?? 0
 }

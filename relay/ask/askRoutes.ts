@@ -25,7 +25,7 @@ export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { observer,
       onFault: (err) => request.log.error({ err }, 'An answer failed inside the relay'),
     })
     stream.end()
-    request.log[facts.providerStatus ? 'warn' : 'info'](facts, 'answer')
+    request.log[facts.providerStatus || facts.providerError ? 'warn' : 'info'](facts, 'answer')
     observer?.(facts)
   })
 }

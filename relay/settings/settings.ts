@@ -3,6 +3,7 @@ import { defaultLimits as usual } from '../limits/defaultLimits'
 import { Count, Fingerprints, Networks, Path, PemFile, Port, PublicUrl, ServiceUrl, text } from './kinds'
 
 const ModelApi = type("'anthropic' | 'openai'")
+const Effort = type("'none' | 'minimal' | 'low' | 'medium' | 'high' | 'xhigh' | 'max'")
 const WebUrl = text('an http: or https: address', (url) => /^https?:\/\//.test(url) && URL.canParse(url))
 
 /** Every setting that the relay reads. `.env.example` and `docs/settings.md` describe each. */
@@ -29,10 +30,12 @@ export const Settings = type({
   PRIMARY_MODEL: 'string',
   'PRIMARY_API_KEY?': 'string',
   'PRIMARY_BASE_URL?': ServiceUrl,
+  'PRIMARY_REASONING_EFFORT?': Effort,
   'ALTERNATE_API?': ModelApi,
   'ALTERNATE_MODEL?': 'string',
   'ALTERNATE_API_KEY?': 'string',
   'ALTERNATE_BASE_URL?': ServiceUrl,
+  'ALTERNATE_REASONING_EFFORT?': Effort,
 
   'SEARCH_API?': "'searxng' | 'tavily'",
   'SEARCH_URL?': ServiceUrl,

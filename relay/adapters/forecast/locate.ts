@@ -13,9 +13,13 @@ export const Location = type({
 })
 export type Location = typeof Location.infer
 
-/** Finds "Town" or "Town, Area, …". `geocode` gives the places of a name, best known first. */
+/**
+ * Finds "Town" or "Town, Area, …". `geocode` gives the places of a name, best known first. `homeCountry` settles an
+ * area with two readings: "CA" is California to an American, and Canada to a Canadian.
+ */
 export async function locate(
   place: string,
+  homeCountry: string | undefined,
   geocode: (name: string) => Promise<Location[]>,
 ): Promise<Location | undefined> {
   const [town, ...areas] = place
@@ -23,8 +27,9 @@ export async function locate(
     .map((part) => part.trim())
     .filter(Boolean)
   if (!town) return undefined
-  const match = (await geocode(town)).find((location) => areas.every((area) => liesIn(location, area)))
-  if (match || areas.length === 0) return match
+  const matches = (await geocode(town)).filter((location) => areas.every((area) => liesIn(location, area)))
+  if (areas.length === 0) return matches[0]
+  if (matches.length > 0) return matches.find(({ country_code }) => country_code === homeCountry) ?? matches[0]
   // The service can narrow by one area itself, which reaches small towns and other spellings of a region.
   return (await geocode(`${town}, ${areas[0]}`))[0]
 }

@@ -13,6 +13,8 @@ const places = [
   ['London', 'England', 'United Kingdom', 'GB'],
   ['Porto', 'Porto', 'Portugal', 'PT'],
   ['Florenz', 'Toskana', 'Italien', 'IT'],
+  ['Windsor', 'Ontario', 'Canada', 'CA'],
+  ['Windsor', 'California', 'United States', 'US'],
 ].map(([name, admin1, country, country_code], i) => ({
   name,
   admin1,
@@ -44,7 +46,7 @@ async function start() {
   const forecast = openMeteoForecast({ forecastUrl: url, geocodingUrl: url, apiKey: 'key', timeoutMs: 20_000 })
   const lookUp = (place: string, signal = new AbortController().signal) =>
     forecast.lookUp(place, { locale: 'en-GB', signal })
-  return { lookUp, requests, state }
+  return { forecast, lookUp, requests, state }
 }
 
 test('asks for 16 local days, keeps zeros, and leaves out what the service does not know', async () => {
@@ -109,4 +111,14 @@ test('keeps a forecast for a while but not past midnight, and never a failure', 
   state.failing = false
   expect((await lookUp('Porto'))?.days).toHaveLength(2)
   expect(requests.slice(2).map(({ url }) => url.pathname)).toEqual(['/v1/forecast', '/v1/forecast'])
+})
+
+test('an area with two readings is read as the user would read it, and a bare name is not', async () => {
+  const { forecast } = await start()
+  const find = async (place, locale) =>
+    (await forecast.lookUp(place, { locale, signal: new AbortController().signal })).place
+  expect(await find('Windsor, CA', 'en-US')).toBe('Windsor, California, United States')
+  expect(await find('Windsor, CA', 'en-CA')).toBe('Windsor, Ontario, Canada')
+  expect(await find('Windsor, ON, CA', 'en-US')).toBe('Windsor, Ontario, Canada')
+  expect(await find('Windsor', 'en-US')).toBe('Windsor, Ontario, Canada')
 })

@@ -58,8 +58,9 @@ export function openMeteoForecast({ forecastUrl, geocodingUrl, apiKey, timeoutMs
     },
     async lookUp(place, { locale, signal }) {
       const language = languageOf(locale)
-      const location = await cachedLocation(`${language} ${place.toLowerCase()}`, signal, (shared) =>
-        locate(place, (name) => geocode(name, language, shared)),
+      const country = /[-_]([A-Z]{2})\b/.exec(locale)?.[1]
+      const location = await cachedLocation(`${language} ${country} ${place.toLowerCase()}`, signal, (shared) =>
+        locate(place, country, (name) => geocode(name, language, shared)),
       )
       if (!location) return undefined
       // Midnight falls on a quarter hour in every time zone, so a cached forecast never starts with yesterday.

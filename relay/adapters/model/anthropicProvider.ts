@@ -1,6 +1,13 @@
 import type Anthropic from '@anthropic-ai/sdk'
 import { askLimits } from '../../ask/askLimits'
-import { parseArguments, type Message, type ModelReply, type ModelRequest, type Provider, type ToolCall } from '../../ask/provider'
+import {
+  parseArguments,
+  type Message,
+  type ModelReply,
+  type ModelRequest,
+  type Provider,
+  type ToolCall,
+} from '../../ask/provider'
 import { endpoint } from '../endpoint'
 import { providerName, streamReply, type ModelSettings, type ReplyReader } from './streamReply'
 
@@ -15,7 +22,10 @@ export function anthropicProvider(settings: ModelSettings): Provider {
   return {
     name: providerName(settings, vendor),
     complete: (request, listener) =>
-      streamReply({ url, apiKey: settings.apiKey, headers, body: toParams(settings, request), reader: anthropicReader }, listener),
+      streamReply(
+        { url, apiKey: settings.apiKey, headers, body: toParams(settings, request), reader: anthropicReader },
+        listener,
+      ),
   }
 }
 

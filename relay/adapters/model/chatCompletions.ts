@@ -2,7 +2,14 @@ import { isFields, omit, parseJson, type Fields } from '@va/contract/json'
 import { createHash, randomUUID } from 'node:crypto'
 import type OpenAI from 'openai'
 import { askLimits } from '../../ask/askLimits'
-import { parseArguments, type Message, type ModelReply, type ModelRequest, type Tokens, type ToolCall } from '../../ask/provider'
+import {
+  parseArguments,
+  type Message,
+  type ModelReply,
+  type ModelRequest,
+  type Tokens,
+  type ToolCall,
+} from '../../ask/provider'
 import { endpoint } from '../endpoint'
 import type { Dialect } from './dialect'
 import { failureOf, type ModelCall, type ReplyReader } from './streamReply'
@@ -45,7 +52,11 @@ const portableId = (id: string): string => createHash('sha256').update(id).diges
 /** Gemini wants each call signed, and documents this value for one that another model made. */
 const unsigned = { extra_content: { google: { thought_signature: 'skip_thought_signature_validator' } } }
 
-function toMessages(message: Message, before: Message | undefined, dialect: Dialect): OpenAI.ChatCompletionMessageParam[] {
+function toMessages(
+  message: Message,
+  before: Message | undefined,
+  dialect: Dialect,
+): OpenAI.ChatCompletionMessageParam[] {
   switch (message.role) {
     case 'user': {
       const { text, photo } = message
@@ -130,7 +141,11 @@ export function chatReader(onText: (text: string) => void, onOutgrowsOllama?: ()
     if (usage) {
       const { prompt_tokens: input = 0, completion_tokens: written = 0, total_tokens: total = 0 } = usage
       // Gemini counts its thinking in the total alone.
-      tokens = { input, cached: usage.prompt_tokens_details?.cached_tokens ?? 0, output: Math.max(written, total - input) }
+      tokens = {
+        input,
+        cached: usage.prompt_tokens_details?.cached_tokens ?? 0,
+        output: Math.max(written, total - input),
+      }
       if (chunk.system_fingerprint === 'fp_ollama' && input + written > ollamaSafeTokens) onOutgrowsOllama?.()
     }
     const choice = chunk.choices?.[0]
@@ -155,7 +170,8 @@ const reasoningField = /reason|think|thought|signature/
 function extendOpaque(message: Fields, delta: Fields): void {
   for (const [name, value] of Object.entries(delta)) {
     const before = message[name]
-    if (Array.isArray(value) && value.length > 0) message[name] = value.reduce(appendDetail, Array.isArray(before) ? before : [])
+    if (Array.isArray(value) && value.length > 0)
+      message[name] = value.reduce(appendDetail, Array.isArray(before) ? before : [])
     else if (isFields(value)) message[name] = { ...(isFields(before) && before), ...value }
     else if (typeof value === 'string' && reasoningField.test(name)) message[name] = `${before ?? ''}${value}`
   }
@@ -164,7 +180,8 @@ function extendOpaque(message: Fields, delta: Fields): void {
 /** OpenRouter streams one passage of reasoning as many items, and its signature holds only for the whole. */
 function appendDetail(details: unknown[], next: unknown): unknown[] {
   const last = details.at(-1)
-  const goesOn = isFields(last) && isFields(next) && last.type === next.type && last.index === next.index && !last.signature
+  const goesOn =
+    isFields(last) && isFields(next) && last.type === next.type && last.index === next.index && !last.signature
   const field = goesOn && /^reasoning\.(text|summary)$/.exec(String(next.type))?.[1]
   if (goesOn && field) Object.assign(last, next, { [field]: `${last[field] ?? ''}${next[field] ?? ''}` })
   else details.push(next)

@@ -52,7 +52,11 @@ export function dialectFor({ model, baseUrl = openai.baseUrl, effort: chosen }: 
 }
 
 /** The dialect to try after a refusal that names something we can do without. An operator's effort is never changed. */
-export function adapt(sent: Dialect, { status = 0, errorText = '', error }: ModelReply, chosen?: Effort): Dialect | undefined {
+export function adapt(
+  sent: Dialect,
+  { status = 0, errorText = '', error }: ModelReply,
+  chosen?: Effort,
+): Dialect | undefined {
   const names = (word: string): boolean => new RegExp(String.raw`\b(${word})\b`).test(errorText)
 
   const lacksRoute = [404, 405, 501].includes(status) && !names('model|model_not_found')
@@ -64,11 +68,13 @@ export function adapt(sent: Dialect, { status = 0, errorText = '', error }: Mode
     if (!sent.effort && names('none')) return { ...sent, effort: 'none' }
     if (!sent.isChatOnly) return { ...sent, api: 'responses' }
   }
-  if (sent.effort && !chosen && names('reasoning.effort')) return { ...sent, effort: sent.effort === 'none' ? 'low' : undefined }
+  if (sent.effort && !chosen && names('reasoning.effort'))
+    return { ...sent, effort: sent.effort === 'none' ? 'low' : undefined }
   if (sent.jsonMode && names('response_format|json_object|json mode')) return { ...sent, jsonMode: false }
   if (sent.api !== 'chat') return undefined
 
-  if (sent.declinesStorage && names('store')) return { ...sent, declinesStorage: false }
+  if (sent.declinesStorage && names('store') && (error?.param === 'store' || unknownField.test(errorText)))
+    return { ...sent, declinesStorage: false }
   if (sent.asksForUsage && names('stream_options')) return { ...sent, asksForUsage: false }
   if (sent.limitField && names(sent.limitField)) {
     // A server that finds the limit too large, as vLLM does, has a lower one of its own.

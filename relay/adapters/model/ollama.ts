@@ -17,7 +17,10 @@ export function ollamaCall(baseUrl: string, { model, effort = 'none' }: Dialect,
     stream: true,
     think: effort !== 'none' && effort,
     options: { num_ctx: contextFor(request), num_predict: askLimits.outputTokens },
-    messages: [{ role: 'system', content: system }, ...messages.flatMap((message, i) => toMessages(message, messages[i - 1]))],
+    messages: [
+      { role: 'system', content: system },
+      ...messages.flatMap((message, i) => toMessages(message, messages[i - 1])),
+    ],
     // It has no `tool_choice`.
     ...(mayCallTools && { tools: tools.map((tool) => ({ type: 'function', function: tool })) }),
   }
@@ -51,13 +54,22 @@ function toMessages(message: Message, before?: Message): Fields[] {
     }
     case 'tool': {
       const calls = before?.role === 'assistant' ? before.toolCalls : []
-      return message.results.map(({ id, content }, i) => ({ role: 'tool', content, tool_call_id: id, tool_name: calls?.[i]?.name }))
+      return message.results.map(({ id, content }, i) => ({
+        role: 'tool',
+        content,
+        tool_call_id: id,
+        tool_name: calls?.[i]?.name,
+      }))
     }
   }
 }
 
 type Line = {
-  message?: { content?: string; thinking?: string; tool_calls?: { id?: string; function: { name: string; arguments?: Fields } }[] }
+  message?: {
+    content?: string
+    thinking?: string
+    tool_calls?: { id?: string; function: { name: string; arguments?: Fields } }[]
+  }
   done?: boolean
   done_reason?: string
   prompt_eval_count?: number
@@ -82,7 +94,9 @@ const ollamaReader: ReplyReader = (onText) => {
 
     const tokens = { input: prompt_eval_count, cached: 0, output: eval_count }
     if (done_reason === 'length') return { stop: 'cut_off', tokens }
-    return toolCalls.length > 0 ? { stop: 'tool_calls', tokens, toolCalls, native: { thinking } } : { stop: 'finished', tokens }
+    return toolCalls.length > 0
+      ? { stop: 'tool_calls', tokens, toolCalls, native: { thinking } }
+      : { stop: 'finished', tokens }
   }
 
   return { take }

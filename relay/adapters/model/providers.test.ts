@@ -15,8 +15,8 @@ beforeEach(() => void mock.reset())
 afterAll(() => mock.stop())
 
 const providers = {
-  anthropic: (model, url = mock.url) => anthropicProvider({ model, apiKey: 'key', baseUrl: url }),
-  openai: (model, url = mock.url) => openaiProvider({ model, apiKey: 'key', baseUrl: `${url}/v1` }),
+  anthropic: (model, url = mock.url, effort?) => anthropicProvider({ model, effort, apiKey: 'key', baseUrl: url }),
+  openai: (model, url = mock.url, effort?) => openaiProvider({ model, effort, apiKey: 'key', baseUrl: `${url}/v1` }),
 }
 const says = (...texts) => ({ content: JSON.stringify({ title: 'T', ui: texts.map((text) => ({ text })) }) })
 const searches = (...queries) => ({
@@ -44,26 +44,50 @@ test('Anthropic gets a cache mark after the prompt, the photo first, and its own
 })
 
 test.each([
-  ['llama', undefined, 1],
-  ['gpt-6-luna', 'none', 1],
-  ['gpt-6.2-sol', 'low', undefined],
-])(
-  'Chat Completions for %s gets JSON mode, the photo, and only settings that it takes',
-  async (model, effort, tools) => {
+  ['llama', undefined, undefined],
+  ['gpt-oss:20b', undefined, undefined],
+  ['gpt-4o', undefined, undefined],
+  ['gpt-6-luna', 'none', 'json_object'],
+  ['gpt-5-2025-08-07', 'low', 'json_object'],
+  ['openai/gpt-5.5', 'none', undefined],
+  ['openai/gpt-6.2-sol', 'low', undefined],
+])('Chat Completions for %s gets tools, the photo, the effort %s and the format %s', async (model, effort, format) => {
+  mock.on({}, says('ok'))
+  await runAnswer({ primary: providers.openai(model), search }, { photo })
+  const [body] = sent()
+  expect(body.messages).toMatchObject([
+    { role: 'system', content: expect.stringContaining('JSON') },
+    { content: [{ image_url: { url: 'data:image/jpeg;base64,AAAA' } }, { type: 'text' }] },
+  ])
+  expect([body.reasoning_effort, body.response_format?.type, body.tools.length]).toEqual([effort, format, 1])
+})
+
+test.each(['gpt-6.3-astra', 'gpt-6.1-sol', 'gpt-5.1-codex'])(
+  '%s calls tools through the Responses API',
+  async (model) => {
+    mock.on({ hasToolResult: false }, searches('a'))
     mock.on({}, says('ok'))
-    await runAnswer({ primary: providers.openai(model), search }, { photo })
-    const [body] = sent()
-    expect(body).toMatchObject({
-      response_format: { type: 'json_object' },
+    const answer = await runAnswer({ primary: providers.openai(model), search }, { photo })
+    expect([textsOf(answer), answer.working.steps.length]).toEqual([['ok'], 1])
+    expect(mock.getRequests().map(({ path }) => path)).toEqual(['/v1/responses', '/v1/responses'])
+    expect(sent()[0]).toMatchObject({
       store: false,
-      messages: [
-        { role: 'system', content: expect.stringContaining('JSON') },
-        { content: [{ image_url: { url: 'data:image/jpeg;base64,AAAA' } }, { type: 'text' }] },
-      ],
+      reasoning: { effort: 'low' },
+      input: [{ role: 'system' }, { content: [{ image_url: 'data:image/jpeg;base64,AAAA' }, { type: 'input_text' }] }],
     })
-    expect([body.reasoning_effort, body.tools?.length]).toEqual([effort, tools])
   },
 )
+
+test.each([
+  ['anthropic', 'claude-sonnet-5-6', { output_config: { effort: 'high' } }],
+  ['openai', 'qwen3', { reasoning_effort: 'high' }],
+  ['openai', 'openai/gpt-5.5', { reasoning_effort: 'high' }],
+  ['openai', 'gpt-6-luna', { reasoning: { effort: 'high' }, tools: [{ name: 'search' }] }],
+])('an operator’s effort reaches %s’s %s', async (api, model, body) => {
+  mock.on({}, says('ok'))
+  await runAnswer({ primary: providers[api](model, mock.url, 'high'), search })
+  expect(sent()).toMatchObject([body])
+})
 
 describe.each([
   ['anthropic', 'openai'],

@@ -39,7 +39,11 @@ function toItems(message: Message): InputItem[] {
     case 'user': {
       const { text, photo } = message
       if (!photo) return [{ role: 'user', content: text }]
-      const image = { type: 'input_image', image_url: `data:${photo.mediaType};base64,${photo.base64}`, detail: 'auto' } as const
+      const image = {
+        type: 'input_image',
+        image_url: `data:${photo.mediaType};base64,${photo.base64}`,
+        detail: 'auto',
+      } as const
       return [{ role: 'user', content: [image, { type: 'input_text', text }] }]
     }
     case 'assistant': {
@@ -69,7 +73,9 @@ export const responsesReader: ReplyReader = (onText) => {
     const toolCalls = responses.flatMap((item): ToolCall[] =>
       item.type === 'function_call' ? [{ id: item.call_id, name: item.name, arguments: item.arguments }] : [],
     )
-    return toolCalls.length > 0 ? { stop: 'tool_calls', tokens, toolCalls, native: { responses } } : { stop: 'finished', tokens }
+    return toolCalls.length > 0
+      ? { stop: 'tool_calls', tokens, toolCalls, native: { responses } }
+      : { stop: 'finished', tokens }
   }
 
   function take(data: string): ModelReply | undefined {

@@ -3,11 +3,11 @@ import { describe, expect, test } from 'vitest'
 import { fakeProvider } from '../../../test/support/fakeProvider'
 import { runAnswer } from '../../../test/support/runAnswer'
 import { startService } from '../../../test/support/startService'
-import { anthropicProvider } from './anthropicProvider'
-import { anthropicReader } from './anthropicReader'
+import { anthropicProvider, anthropicReader } from './anthropicProvider'
+import { chatReader } from './chatCompletions'
 import { openaiProvider } from './openaiProvider'
-import { openaiReader } from './openaiReader'
-import { streamReply } from './streamReply'
+import { responsesReader } from './responses'
+import { readReply } from './streamReply'
 
 const framed = (events) =>
   events.map((event) => `data: ${event === '[DONE]' ? event : JSON.stringify(event)}\n\n`).join('')
@@ -16,6 +16,7 @@ const pieces = ['{"ui":[{"text":"é😀"},', '{"text":"b"}]}']
 
 const apis = [
   {
+    model: 'claude',
     provider: anthropicProvider,
     reader: anthropicReader,
     text: [
@@ -31,8 +32,10 @@ const apis = [
     overload: { type: 'error', error: { type: 'overloaded_error' } },
   },
   {
+    model: 'llama',
     provider: openaiProvider,
-    reader: openaiReader,
+    reader: chatReader,
+    optionalEnd: 2,
     text: [{ choices: [] }, ...pieces.map((content) => chunk({ content }))],
     end: [
       chunk({}, 'stop'),
@@ -41,14 +44,27 @@ const apis = [
     ],
     overload: { error: { code: 'server_is_overloaded' } },
   },
+  {
+    model: 'gpt-6-astra',
+    provider: openaiProvider,
+    reader: responsesReader,
+    text: pieces.map((delta) => ({ type: 'response.output_text.delta', delta })),
+    end: [
+      {
+        type: 'response.completed',
+        response: { usage: { input_tokens: 95, output_tokens: 7, input_tokens_details: { cached_tokens: 90 } } },
+      },
+    ],
+    overload: { type: 'response.failed', response: { error: { code: 'server_error' } } },
+  },
 ]
 
 const reading = (reader, chunks) => ({
-  complete: (_, listener) =>
-    streamReply(Promise.resolve(Readable.from(chunks, { objectMode: false })), reader, listener),
+  complete: (_, { onText }) =>
+    readReply(Readable.from(chunks, { objectMode: false }), reader, onText).catch(() => ({ stop: 'unavailable' })),
 })
 
-describe.each(apis)('$provider.name', ({ provider, reader, text, end, overload }) => {
+describe.each(apis)('$reader.name', ({ model, provider, reader, text, end, optionalEnd = 0, overload }) => {
   const bytes = Buffer.from(framed([...text, ...end]))
 
   test('a stream that arrives a byte at a time is whole', async () => {
@@ -62,8 +78,9 @@ describe.each(apis)('$provider.name', ({ provider, reader, text, end, overload }
     })
   })
 
-  test('a stream cut at any byte never ends as done', async () => {
-    for (let length = 0; length < bytes.length; length++) {
+  test('a stream cut at any byte before the model stops never ends as done', async () => {
+    const needed = Buffer.byteLength(framed([...text, ...end.slice(0, end.length - optionalEnd)]))
+    for (let length = 0; length < needed; length++) {
       const { last } = await runAnswer({ primary: reading(reader, [bytes.subarray(0, length)]) })
       expect(last, `${length} bytes`).toEqual({ type: 'error', error: 'providers_unavailable' })
     }
@@ -73,7 +90,7 @@ describe.each(apis)('$provider.name', ({ provider, reader, text, end, overload }
     const service = await startService((_, response) => response.end(framed([...text, overload])))
     const alternate = fakeProvider({ reply: { ui: [{ card: 'Alternate' }] } })
     const { events, components } = await runAnswer({
-      primary: provider({ model: 'm', baseUrl: service.url }),
+      primary: provider({ model, baseUrl: service.url }),
       alternate,
     })
     const order = events.flatMap((event) => event.provider ?? event.component?.type ?? [])
@@ -92,11 +109,23 @@ test.each([
     { toolCalls: [{ arguments: '1' }, { arguments: '2' }] },
   ],
   [
+    'calls that share an index and have no id',
+    [call('', '{"a":1}'), call('', '{"a":2}')],
+    { toolCalls: [{ arguments: '{"a":1}' }, { arguments: '{"a":2}' }] },
+  ],
+  [
     'a call with no id',
     [call(undefined, '1')],
     { stop: 'tool_calls', toolCalls: [{ id: expect.stringMatching(/./) }] },
   ],
 ])('Chat Completions may end %s with "stop"', async (_, events, reply) => {
-  const { complete } = reading(openaiReader, [Buffer.from(framed([...events, chunk({}, 'stop'), '[DONE]']))])
+  const { complete } = reading(chatReader, [Buffer.from(framed([...events, chunk({}, 'stop'), '[DONE]']))])
   expect(await complete({}, { signal: new AbortController().signal, onText: () => {} })).toMatchObject(reply)
+})
+
+test.each(['end', 'write'])('a whole reply with no [DONE] is the answer, after response.%s', async (method) => {
+  const events = [...pieces.map((content) => chunk({ content })), chunk({}, 'stop')]
+  const service = await startService((_, response) => void response[method](framed(events)))
+  const { components, last } = await runAnswer({ primary: openaiProvider({ model: 'm', baseUrl: service.url }) })
+  expect([components.length, last]).toEqual([2, { type: 'done', dropped: 0 }])
 })

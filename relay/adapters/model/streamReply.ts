@@ -161,7 +161,9 @@ function identifiersIn(errorText: string, apiKey?: string): ProviderError {
   const found = { type: type ?? status, code: code ?? fault, param: param ?? [loc].flat().slice(1).join('.') }
   return Object.fromEntries(
     Object.entries(found)
-      .map(([name, value]) => [name, typeof value === 'string' || typeof value === 'number' ? String(value) : ''] as const)
+      .map(
+        ([name, value]) => [name, typeof value === 'string' || typeof value === 'number' ? String(value) : ''] as const,
+      )
       .filter(([, value]) => identifier.test(value) && value !== apiKey),
   )
 }

@@ -1,5 +1,5 @@
 import type { Fields } from '@va/contract/json'
-import { draftWords } from './draftWords'
+import { draftWords } from './strings'
 import {
   awaitsText,
   extend,
@@ -25,8 +25,8 @@ export type ListListener = {
 export type ComponentList = {
   /** Gives back the text after the list, once prose has ended it. */
   write: (text: string) => string | undefined
-  /** Gives the quoted title, if one came after the list. */
-  finish: () => string | undefined
+  /** Gives the quoted title, if one came after the list, and whether the reply stopped before the list did. */
+  finish: () => { title?: string; unfinished: boolean }
 }
 
 /** What has been seen since the last element. */
@@ -36,6 +36,8 @@ type Gap = {
   /** What stray text here costs. It is due only if the list goes on, since the same text may just be its end. */
   cost?: () => void
   closers: number
+  /** Keys of the screen itself followed, and closed it. */
+  isEnd?: boolean
 }
 
 const gapAfter = (after?: Element): Gap => ({ after, closers: 0 })
@@ -104,6 +106,7 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
     } else if (isEnvelope(current)) {
       gap.cost = current.headless ? retract : current.source === '{}' ? onLost : undefined
       if (state === 'broken' && phase === 'reading') between(token)
+      else if (current.headless) gap.isEnd = true
     } else {
       settle(current, state === 'closed' ? parseElement(current) : undefined)
       if (startsAnother) element = openElement()
@@ -140,8 +143,9 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
       return phase === 'ended' ? rest : undefined
     },
     finish: () => {
+      const unfinished = Boolean(element?.named) || (phase === 'reading' && gap.closers === 0 && !gap.isEnd)
       if (element && !isEnvelope(element)) settle(element, undefined)
-      return title
+      return { title, unfinished }
     },
   }
 }

@@ -1,6 +1,7 @@
 import { parseJson, type Fields } from '@va/contract/json'
 import { isComponentType } from '@va/contract/kit'
 import { limits } from '@va/contract/limits'
+import { repairString } from './strings'
 
 /** One object of the component list, while it is being read. */
 export type Element = {
@@ -10,6 +11,10 @@ export type Element = {
   tooDeep: boolean
   /** It has said which type of component it is. */
   named: boolean
+  /** What its strings are, if not prose. */
+  strings?: 'tex' | 'code'
+  /** The last key, in its quotes. */
+  key?: string
   /** A key follows an inner object, so an extra `}` could have moved that key out of its place. */
   fragile: boolean
   /** It has no `{` of its own: a component that lost it, or the second half of one. */
@@ -38,15 +43,25 @@ export function extend(element: Element, token: string, previous: string): 'open
     if (owed.push(token === '{' ? '}' : ']') > limits.nesting) element.tooDeep = true
   } else if (token === '}' || token === ']') {
     if (owed.pop() !== token) return 'broken'
+    if (previous === ',' && !/[{[,],$/.test(element.source.slice(-2))) element.source = element.source.slice(0, -1)
   } else if (token === ':') {
     element.named ||= previous === '"type"' || (owed.length === 1 && isComponentType(previous.slice(1, -1)))
   } else if (token === ',') {
     element.fragile ||= inObject && previous === '}'
   }
+  const name = token === ':' ? previous : previous === ':' && element.key === '"type"' && token
+  if (name === '"math"') element.strings ??= 'tex'
+  if (name === '"code"') element.strings ??= 'code'
+  if (token === ':') element.key = previous
+  if (token.startsWith('"')) element.source += repairString(token, kindOfNextString(element, previous))
   // Without the space, `1 234` would join into a number that nobody wrote.
-  element.source += isWord(token) ? `${token} ` : token
+  else element.source += isWord(token) ? `${token} ` : token
   return owed.length > 0 ? 'open' : 'closed'
 }
+
+/** A step of a `math` component is a pair: the reason in words, and then the formula. */
+const kindOfNextString = ({ strings, owed }: Element, previous: string): Element['strings'] =>
+  previous === '[' && owed.at(-2) === ']' ? undefined : strings
 
 export const parseElement = ({ source, tooDeep }: Element): Fields | undefined =>
   tooDeep ? undefined : (parseJson(source) as Fields | undefined)

@@ -4,7 +4,7 @@ import { limits } from '@va/contract/limits'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
-import { replySplitter } from '../reply/replySplitter'
+import { replySplitter, type ReplySplitter } from '../reply/replySplitter'
 import type { BuildComponent } from './componentBuilder'
 
 export type ScreenOutput = {
@@ -16,7 +16,7 @@ export type ScreenOutput = {
 export type ScreenWriter = {
   write: (text: string) => void
   /** Waits for the components that are still being filled. */
-  finish: () => Promise<{ components: number; dropped: number }>
+  finish: () => Promise<{ components: number; dropped: number } & ReturnType<ReplySplitter['finish']>>
   /** Sends nothing more, and says whether anything had been sent. */
   abandon: () => boolean
 }
@@ -76,7 +76,18 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     for (const slot of slots) show(slot, slot.component)
   }
 
+  function onDiscard(): void {
+    slots.clear()
+    ids.clear()
+    title = last = undefined
+    index = dropped = 0
+    drafted = false
+    if (sent) output.restart()
+    sent = false
+  }
+
   const splitter = replySplitter({
+    onDiscard,
     onComponent,
     onLost,
     onRetract,
@@ -94,9 +105,9 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   return {
     write: splitter.write,
     finish: async () => {
-      splitter.finish()
+      const ending = splitter.finish()
       await Promise.all(fills)
-      return { components: slots.size, dropped }
+      return { components: slots.size, dropped, ...ending }
     },
     abandon: () => {
       slots.clear()

@@ -1,0 +1,95 @@
+import { parseJson } from '@va/contract/json'
+
+/** The text of a JSON string, or nothing if it is not one. */
+export function unquote(quoted: string): string | undefined {
+  const text = parseJson(repairString(quoted))
+  return typeof text === 'string' ? text : undefined
+}
+
+/**
+ * Escapes what a model left bare in a JSON string: a line break or a tab, and a backslash inside TeX, where JSON would
+ * read `\frac` as a form feed and "rac". In prose a formula has marks around it, and code has none.
+ */
+export function repairString(quoted: string, kind: 'prose' | 'tex' | 'code' = 'prose'): string {
+  if (kind === 'tex') quoted = escapeTex(quoted)
+  if (kind === 'prose' && quoted.includes('\\')) quoted = quoted.replace(formula, escapeTex)
+  return quoted.replace(/[\n\r\t]/g, (bare) => JSON.stringify(bare).slice(1, -1))
+}
+
+/** `$x$`, `$ x $`, `$$x$$`, `\(x\)` and `\[x\]`, but not what lies between two prices, as in `$5 or $6` and `5$/6$`. */
+const formula =
+  /\$\$[^$]+\$\$|(?<![\dA-Z\\])\$(?:(?! )(?:\\\$|[^$])+(?<! )| [^$]+ )\$(?!\d)|\\{1,2}\(.{1,500}?\\\)|\\{1,2}\[.{1,500}?\\\]/gs
+
+/** The commands that JSON would read as a line break, a return or a tab. Any other `\n`, `\r` or `\t` is one. */
+const lookAlikes = new RegExp(
+  `^(${[
+    'nabla natural ncong ne nearrow neg neq newline nexists n[gl]eq?(slant)? ngtr ni nless nmid nolimits nonumber norm',
+    'not notin nparallel nprec nsim nsu[bp]set(eq)? nsucc nu nwarrow n([lL]eft|[lL]eftright|[rR]ight)arrow',
+    'rangle rank rarr rbrace rbrack rceil ref rfloor rho right((left)?(squig)?(arrow|harpoon)[a-z]*)? rm root rtimes r[vV]ert',
+    'tag tanh? tau tbinom text(bf|it|rm|sf|tt|color|degree|normal|style)? tfrac therefore theta thinspace tilde times tiny',
+    'to top triangle(down|left|q|right)? twoheadrightarrow',
+  ]
+    .join(' ')
+    .replaceAll(' ', '|')})$`,
+)
+
+/** Whether a backslash before these letters, or this sign, is TeX's and not JSON's. */
+function isCommand(name: string): boolean {
+  if (/^[nrt]/.test(name)) return lookAlikes.test(name)
+  return !/^(["\\/bf]|u[\da-fA-F]{4})$/.test(name)
+}
+
+/** A backslash with what it introduces. `\ne.g.` is a line break before "e.g.". */
+const escapeOrCommand = /\\(u[\da-fA-F]{4}|n(?=e\.g|i\.e)|[a-zA-Z]+|.)/gs
+
+const hasCommand = (text: string): boolean =>
+  [...text.matchAll(escapeOrCommand)].some(([, name = '']) => isCommand(name))
+
+function escapeTex(tex: string): string {
+  if (!hasCommand(tex)) return tex
+  // Whoever wrote a command with one backslash also wrote the end of a row with two.
+  return tex
+    .replace(/(?<!\\)\\\\(?=[\s\d])/g, '$&$&')
+    .replace(escapeOrCommand, (written, name: string) => (isCommand(name) ? `\\${written}` : written))
+}
+
+const wholeEscapes = /^(?:[^\\]+|\\u.{4}|\\[^u])*/s
+// Chinese and Japanese have no spaces, so they are shown a clause at a time.
+const wordBreak = /([\s、。，！？；：])/
+
+/**
+ * Takes the pieces of an open JSON string, and gives the whole words that each piece completes. A figure waits for
+ * the word after it, since "1" may go on as "1 200" or "1 million". The words stop at TeX with a lone backslash, which
+ * can be read only when the string is whole.
+ */
+export function draftWords(): (piece: string) => string {
+  let halfEscape = ''
+  let held = ''
+  let endsInFigure = false
+  let mayBeTex = false
+  let hasStopped = false
+
+  return (piece) => {
+    let text = halfEscape + piece
+    mayBeTex ||= text.includes('$')
+    if (!hasStopped && text.includes('\\')) {
+      const whole = wholeEscapes.exec(mayBeTex ? text.replace(/\\[a-z]{1,20}$/i, '') : text)?.[0] ?? ''
+      const unescaped = unquote(`"${whole}"`)
+      halfEscape = text.slice(whole.length)
+      hasStopped = unescaped === undefined || (mayBeTex && hasCommand(whole))
+      text = unescaped ?? ''
+    }
+    if (hasStopped) return ''
+    let ready = ''
+    for (const part of text.split(wordBreak)) {
+      held += part
+      if (/\p{N}/u.test(part)) endsInFigure = true
+      else if (/\p{L}/u.test(part)) endsInFigure = false
+      else if (wordBreak.test(part) && !endsInFigure) {
+        ready += held
+        held = ''
+      }
+    }
+    return ready
+  }
+}
