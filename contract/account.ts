@@ -13,9 +13,11 @@ export const Email = type('string <= 320').pipe(
 )
 
 export const signInCodeDigits = 8
+/** A link holds the code and then more digits. Nobody can guess that many, so no limit on guessing applies to it. */
+export const signInLinkDigits = 32
 export const signInCodeMinutes = 10
 
-/** A sign-in link is `PUBLIC_URL/sign-in#code=12345678`. A fragment never reaches a server or a mail scanner's log. */
+/** A sign-in link is `PUBLIC_URL/sign-in#code=DIGITS`. A fragment never reaches a server or a mail scanner's log. */
 export const signInLink = (publicUrl: string, code: string): string =>
   `${publicUrl.replace(/\/$/, '')}/sign-in#code=${code}`
 export const codeInLink = (link: string): string | undefined => /sign-in\/?#code=(\d+)$/.exec(link)?.[1]

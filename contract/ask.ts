@@ -115,5 +115,14 @@ export type RefusalCode = keyof typeof refusalStatus
 
 /** Which limit a `rate_limited` refusal met. It travels in this header, beside `Retry-After`. */
 export const limitHeader = 'x-limit'
-export const LimitName = type("'asks_per_minute' | 'asks_per_day' | 'asks_at_once' | 'sign_in'")
+export const LimitName = type(
+  "'asks_per_minute' | 'asks_per_day' | 'asks_at_once' | 'tokens_per_day' | 'token_share' | 'sign_in'",
+)
 export type LimitName = typeof LimitName.infer
+
+/** Says more than a refusal's code, where the user can do something about it. It travels in this header. */
+export const reasonHeader = 'x-reason'
+export const Reason = type(
+  "'not_invited' | 'address_rejected' | 'already_mailed' | 'too_many_guesses' | 'account_deleted'",
+)
+export type Reason = typeof Reason.infer

@@ -8,7 +8,7 @@ const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting' | '
 export type Step = typeof Step.infer
 
 const StreamError = type(
-  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'refused' | 'timeout' | 'internal'",
+  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'refused' | 'over_budget' | 'timeout' | 'internal'",
 )
 export type StreamError = typeof StreamError.infer
 

@@ -10,7 +10,7 @@ import { appLinkRoutes, type PhoneApp } from './auth/appLinkRoutes'
 import { deriveKeys } from './auth/deriveKeys'
 import { emailRoutes } from './auth/emailRoutes'
 import type { Apple, SendMail } from './auth/ports'
-import { accountRoutes, identifyByToken } from './auth/sessions'
+import { accountRoutes, identifyByToken, type SignUp } from './auth/sessions'
 import { database, keepPurging, type Database } from './database/database'
 import type { Films } from './films/loadFilms'
 import { posterRoutes } from './films/posterRoutes'
@@ -51,6 +51,7 @@ export type RelayOptions = RelayPorts &
   ServerOptions &
   Pick<About, 'privacyUrl' | 'notice' | 'suggestions'> & {
     sessionSecret: string
+    signUp: SignUp
     limits: Limits
     /** The folder of the built web app. */
     webRoot?: string
@@ -62,7 +63,7 @@ export type RelayOptions = RelayPorts &
 /** The whole relay, ready to listen. Its database must be migrated. */
 export async function createRelay(options: RelayOptions): Promise<FastifyInstance> {
   const { postgres, mail, apple, primary, alternate, search, forecast, runCode, films, metrics } = options
-  const { publicUrl, sessionSecret, limits, webRoot, phoneApp, onClosed } = options
+  const { publicUrl, sessionSecret, signUp, limits, webRoot, phoneApp, onClosed } = options
   const app = await createServer(options, metrics?.request)
   const db = database(postgres)
   const keys = deriveKeys(sessionSecret)
@@ -77,14 +78,15 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'))
     api.get('/v1/about', async () => about)
     api.register(healthRoutes, { db })
-    api.register(emailRoutes, { db, keys, count, mail, publicUrl })
-    api.register(appleRoutes, { db, keys, count, apple })
+    api.register(emailRoutes, { db, keys, signUp, count, mail, publicUrl })
+    api.register(appleRoutes, { db, keys, signUp, count, apple })
     api.register(accountRoutes, { db, keys, identify, apple })
     api.register(referralRoutes, { db, count: count.referral })
     const device = deviceAnswers(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {
-      admitAsks(signedIn, { db, identify, limits })
-      signedIn.register(askRoutes, { primary, alternate, search, forecast, runCode, device, films, observer })
+      const ports = { primary, alternate, search, forecast, runCode, device, films }
+      const allow = admitAsks(signedIn, { db, identify, hash: keys.hash, limits, ports })
+      signedIn.register(askRoutes, { allow, observer })
     })
   })
   app.register(posterRoutes, { films })

@@ -17,6 +17,8 @@ export function optionsFrom(settings: Settings): Omit<RelayOptions, keyof RelayP
   return {
     publicUrl: settings.PUBLIC_URL,
     sessionSecret: settings.SESSION_SECRET,
+    // Only a relay on loopback starts without it.
+    signUp: settings.SIGN_UP ?? 'anyone',
     tls: cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : undefined,
     trustProxy: settings.TRUST_PROXY,
     privacyUrl: settings.PRIVACY_URL,
@@ -34,6 +36,7 @@ export function optionsFrom(settings: Settings): Omit<RelayOptions, keyof RelayP
       asksPerMinute: settings.ASKS_PER_MINUTE,
       asksPerDay: settings.ASKS_PER_DAY,
       asksAtOnce: settings.ASKS_AT_ONCE,
+      tokensPerDay: settings.TOKENS_PER_DAY,
       mailsPerAddress: settings.MAILS_PER_ADDRESS,
       mailsPerClient: settings.MAILS_PER_CLIENT,
       attemptsPerAddress: settings.ATTEMPTS_PER_ADDRESS,

@@ -1,4 +1,4 @@
-import { signInLink } from '@va/contract/account'
+import { codeInLink, signInLink } from '@va/contract/account'
 import escapeHtml from 'escape-html'
 import type { FastifyInstance } from 'fastify'
 import { sendPage } from './sendPage'
@@ -6,7 +6,7 @@ import type { Inbox, ReceivedMail } from './startInbox'
 import { thisComputerOnly } from './thisComputerOnly'
 
 /** With no host, so that it stays on the origin where the app remembers who asked: localhost or 127.0.0.1. */
-const linkOf = ({ code }: ReceivedMail): string => signInLink('', code)
+const linkOf = ({ link }: ReceivedMail): string => signInLink('', codeInLink(link) ?? '')
 
 const card = (mail: ReceivedMail): string => `
   <article>
@@ -23,7 +23,6 @@ export async function inboxRoutes(app: FastifyInstance, { inbox }: { inbox: Inbo
   })
 
   app.get('/inbox', (_request, reply) => {
-    // A newer mail replaces an address's code.
     const current = inbox.mails.filter((mail) => inbox.mails.findLast(({ to }) => to === mail.to) === mail).reverse()
     const empty = '<article><p>No mail yet. Enter any address in the app and choose Send link.</p></article>'
     return sendPage(reply, {

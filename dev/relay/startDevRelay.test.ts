@@ -1,4 +1,3 @@
-import { signInLink } from '@va/contract/account'
 import Fastify from 'fastify'
 import getPort from 'get-port'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
@@ -35,7 +34,7 @@ test('with nothing configured answers are scripted, signing in is one click, and
 
   expect(relay.about.notice.text).toContain('scripted')
   const click = await fetch(new URL(relay.about.notice.link.url, relay.url), { redirect: 'manual' })
-  expect(click.headers.get('location')).toBe(signInLink('', relay.inbox.latest(email).code))
+  expect(click.headers.get('location')).toBe(`/sign-in${new URL(relay.inbox.latest(email).link).hash}`)
   expect(await (await relay.call('GET', '/inbox')).text()).toContain('o&#39;hara&amp;co@example.com')
   expect((await relay.call('GET', '/inbox', { headers: { 'x-forwarded-for': '192.0.2.1' } })).status).toBe(403)
 

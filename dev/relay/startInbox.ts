@@ -1,4 +1,4 @@
-import { codeInLink } from '@va/contract/account'
+import { codeInLink, signInCodeDigits } from '@va/contract/account'
 import { simpleParser } from 'mailparser'
 import { once } from 'node:events'
 import type { AddressInfo } from 'node:net'
@@ -26,7 +26,14 @@ export async function startInbox(onMail?: (mail: ReceivedMail) => void): Promise
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const link = /^https?:\S+/m.exec(text)?.[0] ?? ''
         for (const { address } of envelope.rcptTo) {
-          const mail = { to: address, subject, text, html: html || '', link, code: codeInLink(link) ?? '' }
+          const mail = {
+            to: address,
+            subject,
+            text,
+            html: html || '',
+            link,
+            code: codeInLink(link)?.slice(0, signInCodeDigits) ?? '',
+          }
           mails.push(mail)
           onMail?.(mail)
         }

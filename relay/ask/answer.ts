@@ -59,6 +59,7 @@ const errorFor: Record<ModelReply['stop'], StreamError> = {
   unavailable: 'providers_unavailable',
   cut_off: 'reply_cut_off',
   refused: 'refused',
+  over_budget: 'over_budget',
   failed: 'provider_error',
   // It finished without a word.
   finished: 'provider_error',

@@ -1,7 +1,7 @@
 import { AskRequest } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import { type } from 'arktype'
-import type { FastifyPluginAsync } from 'fastify'
+import type { FastifyPluginAsync, FastifyRequest } from 'fastify'
 import type { OutgoingHttpHeaders } from 'node:http'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
@@ -9,14 +9,18 @@ import { answer, type AnswerPorts } from './answer'
 import type { AnswerObserver } from './answerFacts'
 import { eventStream } from './eventStream'
 
-export type AskOptions = AnswerPorts & { observer?: AnswerObserver }
+/** The ports as one turn may use them. `settle` ends its spending, and never rejects. */
+export type Allowance = { ports: AnswerPorts; settle: () => void }
+
+type AskOptions = { allow: (request: FastifyRequest) => Promise<Allowance>; observer?: AnswerObserver }
 
 const WithOversizedPhoto = type({ photo: { base64: type('string').moreThanLength(limits.photoBase64Bytes) } })
 
-export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { observer, ...ports }) => {
+export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { allow, observer }) => {
   app.post('/v1/ask', async (request, reply) => {
     if (WithOversizedPhoto.allows(request.body)) throw refusal('too_large')
     const asked = parseBody(AskRequest, request)
+    const { ports, settle } = await allow(request)
     reply.hijack()
     const stream = eventStream(reply.raw, reply.getHeaders() as OutgoingHttpHeaders)
     const facts = await answer(asked, ports, {
@@ -24,6 +28,7 @@ export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { observer,
       onEvent: stream.send,
       onFault: (err) => request.log.error({ err }, 'An answer failed inside the relay'),
     })
+    settle()
     stream.end()
     request.log[facts.providerStatus || facts.providerError ? 'warn' : 'info'](facts, 'answer')
     observer?.(facts)

@@ -27,7 +27,7 @@ export type ProviderError = { type?: string; code?: string; param?: string }
 
 export type ModelReply = {
   /** `unavailable` is worth trying another provider for; `failed` is a fault in the request or the settings. */
-  stop: 'finished' | 'tool_calls' | 'cut_off' | 'refused' | 'unavailable' | 'failed'
+  stop: 'finished' | 'tool_calls' | 'cut_off' | 'refused' | 'unavailable' | 'failed' | 'over_budget'
   toolCalls?: ToolCall[]
   /** The reply in the provider's own form, such as signed thinking, to be handed back to it unchanged. */
   native?: unknown

@@ -1,16 +1,18 @@
 import { AppleCredential } from '@va/contract/account'
 import type { FastifyInstance } from 'fastify'
 import { randomBytes } from 'node:crypto'
-import { after, now, type Database } from '../database/database'
+import { after, now } from '../database/database'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
-import type { Keys } from './deriveKeys'
-import type { Apple, SignInLimits } from './ports'
-import { startSession } from './sessions'
+import type { HourlyLimits } from '../limits/hourlyLimits'
+import type { Apple } from './ports'
+import { startSession, type Accounts } from './sessions'
 
-type Options = { db: Database; keys: Keys; count: SignInLimits; apple?: Apple }
+type Options = Accounts & { count: HourlyLimits; apple?: Apple }
 
-export async function appleRoutes(app: FastifyInstance, { db, keys, count, apple }: Options): Promise<void> {
+export async function appleRoutes(app: FastifyInstance, options: Options): Promise<void> {
+  const { db, keys, count, apple } = options
+
   app.post('/v1/auth/apple/nonce', async (request) => {
     if (!apple) throw refusal('unavailable')
     await count.attempt(request)
@@ -40,6 +42,10 @@ export async function appleRoutes(app: FastifyInstance, { db, keys, count, apple
     const refreshToken = authorizationCode
       ? await apple.exchange(authorizationCode).catch((err) => void request.log.warn({ err }, 'Apple gave no token'))
       : undefined
-    return startSession({ db, keys }, `apple:${identity.sub}`, refreshToken)
+    return startSession(options, {
+      authProviderId: `apple:${identity.sub}`,
+      email: identity.verifiedEmail,
+      refreshToken,
+    })
   })
 }

@@ -1,14 +1,13 @@
-import { EmailRequest, EmailVerification, signInCodeMinutes, signInLink } from '@va/contract/account'
+import { EmailRequest, EmailVerification, signInCodeMinutes, signInLink, signInLinkDigits } from '@va/contract/account'
 import escapeHtml from 'escape-html'
 import type { FastifyInstance } from 'fastify'
 import { createHash } from 'node:crypto'
-import type { Database } from '../database/database'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
-import type { Keys } from './deriveKeys'
-import type { SendMail, SignInLimits, Mail } from './ports'
-import { startSession } from './sessions'
-import { issueCode, redeemCode } from './signInCodes'
+import { clientOf, tooOften, type HourlyLimits } from '../limits/hourlyLimits'
+import type { Mail, SendMail } from './ports'
+import { startSession, type Accounts } from './sessions'
+import { issueCode, redeemCode, redeemLink, renewCodes, type Secrets } from './signInCodes'
 
 const subject = 'Sign in to Visual Assistant'
 const openLink = 'Open this link on the device where you asked for it.'
@@ -16,8 +15,8 @@ const typeCode = 'Or type this code in the app:'
 // One line over 76 characters would have the plain text encoded, and its link broken for whoever reads it raw.
 const smallPrint = `It works once, for ${signInCodeMinutes} minutes. Never share it.\nIf you did not ask to sign in, ignore this mail.`
 
-function signInMail(to: string, publicUrl: string, code: string): Mail {
-  const link = signInLink(publicUrl, code)
+function signInMail(to: string, publicUrl: string, { code, linkCode }: Secrets): Mail {
+  const link = signInLink(publicUrl, linkCode)
   return {
     to,
     subject,
@@ -44,7 +43,7 @@ function signInMail(to: string, publicUrl: string, code: string): Mail {
   }
 }
 
-type Options = { db: Database; keys: Keys; count: SignInLimits; mail: SendMail; publicUrl: string }
+type Options = Accounts & { count: HourlyLimits; mail: SendMail; publicUrl: string }
 
 /** A device names an account's storage after this, so it depends on nothing but the address: no row and no secret. */
 const identityOf = (email: string): string => `email:${createHash('sha256').update(email.normalize()).digest('hex')}`
@@ -52,25 +51,37 @@ const identityOf = (email: string): string => `email:${createHash('sha256').upda
 export async function emailRoutes(app: FastifyInstance, options: Options): Promise<void> {
   const { count, mail, publicUrl } = options
 
-  // This route never looks at accounts, so neither its answer nor its timing says who has one.
+  // This route looks neither at accounts nor at who may sign up, so its answer and its timing show neither.
   app.post('/v1/auth/email', async (request, reply) => {
     const { email } = parseBody(EmailRequest, request)
-    const uncount = await count.mail(request, email)
-    const code = await issueCode(options, email)
+    const use = await count.mail(request, email)
+    if (!use.undo) throw tooOften(use, (await renewCodes(options, email)) ? 'already_mailed' : undefined)
+
+    let issued
     try {
-      await mail(signInMail(email, publicUrl, code))
+      issued = await issueCode(options, email)
+      if ((await mail(signInMail(email, publicUrl, issued))) === 'rejected')
+        throw refusal('bad_request', { reason: 'address_rejected' })
     } catch (error) {
-      // Retrying through a mail outage must not lock anyone out once it is over.
-      await uncount()
+      // Retrying through a mail outage must neither lock anyone out nor pile up codes to guess at.
+      await issued?.revoke()
+      await use.undo()
       throw error
     }
     return reply.code(202).send({})
   })
 
   app.post('/v1/auth/email/verify', async (request) => {
-    const { email, code } = parseBody(EmailVerification, request)
-    await count.attempt(request, email)
-    if (!(await redeemCode(options, email, code))) throw refusal('unauthorized')
-    return startSession(options, identityOf(email))
+    const { email, code: typed } = parseBody(EmailVerification, request)
+    const code = typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, '')
+    if (code.length === signInLinkDigits) {
+      // No count stands in a link's way, since a stranger could use any count up.
+      if (!(await redeemLink(options, email, code))) throw refusal('unauthorized')
+    } else {
+      await count.guess(request, email)
+      const verdict = await redeemCode(options, { email, code, client: clientOf(request.ip) })
+      if (verdict !== 'right') throw refusal('unauthorized', verdict === 'locked' ? { reason: 'too_many_guesses' } : {})
+    }
+    return startSession(options, { authProviderId: identityOf(email), email })
   })
 }

@@ -10,16 +10,34 @@ import type { Apple } from './ports'
 const sessionLife = '90 days'
 const alg = 'HS256'
 
-/** Signs an identity in, and makes its account the first time. */
+/** Who may make an account: anyone, or these addresses and `@domains`, in lower case. */
+export type SignUp = 'anyone' | string[]
+export type Accounts = { db: Database; keys: Keys; signUp: SignUp }
+
+/** Someone who has proved who they are, and that `email` is theirs. `refreshToken` is Apple's. */
+type Identity = { authProviderId: string; email?: string; refreshToken?: string }
+
+function maySignUp(signUp: SignUp, email = ''): boolean {
+  const address = email.normalize().toLowerCase()
+  return (
+    signUp === 'anyone' || signUp.some((entry) => (entry.startsWith('@') ? address.endsWith(entry) : address === entry))
+  )
+}
+
+/** Signs an identity in, and makes its account the first time if it may have one. */
 export async function startSession(
-  { db, keys }: { db: Database; keys: Keys },
-  authProviderId: string,
-  appleRefreshToken?: string,
+  { db, keys, signUp }: Accounts,
+  { authProviderId, email, refreshToken }: Identity,
 ): Promise<Session> {
-  const row = {
-    auth_provider_id: authProviderId,
-    apple_token: appleRefreshToken && (await keys.encrypt(appleRefreshToken)),
+  if (!maySignUp(signUp, email)) {
+    const known = await db
+      .selectFrom('users')
+      .select('id')
+      .where('auth_provider_id', '=', authProviderId)
+      .executeTakeFirst()
+    if (!known) throw refusal('unauthorized', { reason: 'not_invited' })
   }
+  const row = { auth_provider_id: authProviderId, apple_token: refreshToken && (await keys.encrypt(refreshToken)) }
   const user = await db
     .insertInto('users')
     .values(row)
@@ -55,6 +73,19 @@ export const identifyByToken =
 type Options = { db: Database; keys: Keys; identify: Identify; apple?: Apple }
 
 export async function accountRoutes(app: FastifyInstance, { db, keys, identify, apple }: Options): Promise<void> {
+  /** Lets a device that never heard the answer to its deletion tell that from a session that merely ended. */
+  async function sessionEnded(userId: string): Promise<Error> {
+    const user = await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst()
+    return refusal('unauthorized', user ? {} : { reason: 'account_deleted' })
+  }
+
+  app.get('/v1/session', async (request, reply) => {
+    const { userId, sessionId } = await identify(request)
+    const session = await db.selectFrom('sessions').select('id').where('id', '=', sessionId).executeTakeFirst()
+    if (!session) throw await sessionEnded(userId)
+    return reply.code(204).send()
+  })
+
   app.delete('/v1/session', async (request, reply) => {
     const { sessionId } = await identify(request)
     const { numDeletedRows } = await db.deleteFrom('sessions').where('id', '=', sessionId).executeTakeFirstOrThrow()
@@ -63,13 +94,13 @@ export async function accountRoutes(app: FastifyInstance, { db, keys, identify, 
   })
 
   app.delete('/v1/account', async (request, reply) => {
-    const { sessionId } = await identify(request)
+    const { userId, sessionId } = await identify(request)
     const deleted = await db
       .deleteFrom('users')
       .where('id', '=', db.selectFrom('sessions').select('user_id').where('id', '=', sessionId))
       .returning('apple_token')
       .executeTakeFirst()
-    if (!deleted) throw refusal('unauthorized')
+    if (!deleted) throw await sessionEnded(userId)
 
     // The account goes whether or not Apple answers; the user can also end the link in their Apple settings.
     if (apple && deleted.apple_token)

@@ -1,41 +1,95 @@
-import { signInCodeDigits, signInCodeMinutes } from '@va/contract/account'
+import { signInCodeDigits, signInCodeMinutes, signInLinkDigits } from '@va/contract/account'
 import { sql } from 'kysely'
 import { randomInt } from 'node:crypto'
-import { after, now, type Database } from '../database/database'
+import { after, anHourAgo, now, type Database } from '../database/database'
 import type { Keys } from './deriveKeys'
 
 type Store = { db: Database; keys: Keys }
 
-const attemptsPerCode = 5
+/** What one mail holds. Using either uses up both. */
+export type Secrets = { code: string; linkCode: string }
 
-/** An address has one code at a time: a new one replaces the last. */
-export async function issueCode({ db, keys }: Store, email: string): Promise<string> {
-  const code = String(randomInt(10 ** signInCodeDigits)).padStart(signInCodeDigits, '0')
+const codeLife = `${signInCodeMinutes} minutes`
+const guessesPerClient = 5
+/** One stranger's guesses leave the owner all of theirs. */
+const guessesPerCode = 2 * guessesPerClient
+
+/** Earlier codes stay good, or anyone could void one by asking for another mail. */
+export async function issueCode(
+  { db, keys }: Store,
+  email: string,
+): Promise<Secrets & { revoke: () => Promise<unknown> }> {
+  const linkCode = Array.from({ length: signInLinkDigits }, () => randomInt(10)).join('')
+  const code = linkCode.slice(0, signInCodeDigits)
   const row = {
+    link_hash: keys.hash(`${email} ${linkCode}`),
     email_hash: keys.hash(email),
     code_hash: keys.hash(`${email} ${code}`),
-    attempts: 0,
-    expires_at: after(`${signInCodeMinutes} minutes`),
+    expires_at: after(codeLife),
   }
-  await db
-    .insertInto('sign_in_codes')
-    .values(row)
-    .onConflict((conflict) => conflict.column('email_hash').doUpdateSet(row))
-    .execute()
-  return code
+  await db.insertInto('sign_in_mails').values(row).execute()
+  return {
+    code,
+    linkCode,
+    revoke: () => db.deleteFrom('sign_in_mails').where('link_hash', '=', row.link_hash).execute(),
+  }
 }
 
-/** One statement, so that racing requests get no extra guess and no second use: the right code spends every attempt. */
-export async function redeemCode({ db, keys }: Store, email: string, typed: string): Promise<boolean> {
-  const code = typed.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, '')
-  const isRight = sql<boolean>`code_hash = ${keys.hash(`${email} ${code}`)}`
-  const row = await db
-    .updateTable('sign_in_codes')
-    .set({ attempts: sql`case when ${isRight} then ${attemptsPerCode} else attempts + 1 end` })
-    .where('email_hash', '=', keys.hash(email))
-    .where('attempts', '<', attemptsPerCode)
+/** When an address may get no more mail this hour, the unused mails of that hour serve in place of a new one. */
+export async function renewCodes({ db, keys }: Store, email: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('sign_in_mails')
+    .set({ expires_at: after(codeLife) })
+    .where('link_hash', 'in', (query) =>
+      query
+        .selectFrom('sign_in_mails')
+        .select('link_hash')
+        .where('email_hash', '=', keys.hash(email))
+        .where('is_used', '=', false)
+        .where('sent_at', '>', anHourAgo)
+        // Rows are always locked in this order, so that racing requests cannot deadlock.
+        .orderBy('link_hash')
+        .forUpdate(),
+    )
+    .executeTakeFirstOrThrow()
+  return numUpdatedRows > 0
+}
+
+export async function redeemLink({ db, keys }: Store, email: string, linkCode: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('sign_in_mails')
+    .set({ is_used: true })
+    .where('link_hash', '=', keys.hash(`${email} ${linkCode}`))
+    .where('is_used', '=', false)
     .where('expires_at', '>', now)
-    .returning(isRight.as('isRight'))
-    .executeTakeFirst()
-  return row?.isRight ?? false
+    .executeTakeFirstOrThrow()
+  return numUpdatedRows > 0
+}
+
+/**
+ * One statement, so that racing requests get no extra guess and no second use. A code that has had its guesses is not
+ * compared at all, so `locked` says nothing of whether this one was right.
+ */
+export async function redeemCode(
+  { db, keys }: Store,
+  { email, code, client }: Record<'email' | 'code' | 'client', string>,
+): Promise<'right' | 'wrong' | 'locked'> {
+  const guesser = keys.hash(`${email} from ${client}`)
+  const { rows } = await sql<{ is_right: boolean | null }>`
+    with live as (
+      select link_hash, guessers from sign_in_mails
+      where email_hash = ${keys.hash(email)} and not is_used and expires_at > now()
+      order by link_hash for update
+    ), tried as (
+      update sign_in_mails mail
+      set is_used = code_hash = ${keys.hash(`${email} ${code}`)}, guessers = live.guessers || ${guesser}::text
+      from live
+      where mail.link_hash = live.link_hash
+        and cardinality(live.guessers) < ${guessesPerCode}
+        and cardinality(array_positions(live.guessers, ${guesser}::text)) < ${guessesPerClient}
+      returning mail.link_hash, is_used
+    )
+    select is_used as is_right from live left join tried using (link_hash)`.execute(db)
+  if (rows.some(({ is_right }) => is_right)) return 'right'
+  return rows.length > 0 && rows.every(({ is_right }) => is_right === null) ? 'locked' : 'wrong'
 }

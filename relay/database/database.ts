@@ -6,7 +6,17 @@ import type { Pool } from 'pg'
 export type Tables = {
   users: { id: Generated<string>; auth_provider_id: string; apple_token: string | null; created_at: Generated<Date> }
   sessions: { id: Generated<string>; user_id: string; expires_at: Date }
-  sign_in_codes: { email_hash: string; code_hash: string; attempts: number; expires_at: Date }
+  sign_in_mails: {
+    link_hash: string
+    email_hash: string
+    code_hash: string
+    /** A keyed hash of the client, for each code that was tried against this one. */
+    guessers: Generated<string[]>
+    is_used: Generated<boolean>
+    sent_at: Generated<Date>
+    expires_at: Date
+  }
+  token_usage: { spender: string; expires_at: Date; tokens: Generated<string> }
   apple_nonces: { nonce_hash: string; expires_at: Date }
   device_answers: { id_hash: string; sealed: string; expires_at: Date }
   referrals: { install_id: string; platform: string | null; code: string | null; created_at: Generated<Date> }
@@ -19,13 +29,15 @@ export const database = (pool: Pool): Database => new Kysely({ dialect: new Post
 
 /** Expiry goes by PostgreSQL's clock, which every relay shares. */
 export const now = sql<Date>`now()`
+export const anHourAgo = sql<Date>`now() - interval '1 hour'`
 export const after = (interval: string): RawBuilder<Date> => sql`now() + ${interval}::interval`
 
 const everyMs = 5 * 60_000
 
 async function purge(db: Database): Promise<void> {
-  for (const table of ['sessions', 'sign_in_codes', 'apple_nonces', 'device_answers'] as const)
+  for (const table of ['sessions', 'apple_nonces', 'token_usage', 'device_answers'] as const)
     await db.deleteFrom(table).where('expires_at', '<=', now).execute()
+  await db.deleteFrom('sign_in_mails').where('expires_at', '<=', now).where('sent_at', '<=', anHourAgo).execute()
   await db.deleteFrom('rate_limits').where('expire', '<=', Date.now()).execute()
 }
 

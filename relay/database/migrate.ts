@@ -46,6 +46,28 @@ export const migrations: Record<string, string> = {
       leases timestamptz[] not null default '{}'
     );`,
 
+  // `sign_in_codes` stays, since relays of the release before still write to it during an upgrade.
+  '004_strangers': `
+    create table sign_in_mails (
+      link_hash text primary key,
+      email_hash text not null,
+      code_hash text not null,
+      guessers text[] not null default '{}',
+      is_used boolean not null default false,
+      sent_at timestamptz not null default now(),
+      expires_at timestamptz not null
+    );
+    create index on sign_in_mails (email_hash);
+    insert into sign_in_mails (link_hash, email_hash, code_hash, expires_at)
+      select code_hash, email_hash, code_hash, expires_at from sign_in_codes where attempts < 5 and expires_at > now();
+    delete from sign_in_codes;
+    create table token_usage (
+      spender text not null,
+      expires_at timestamptz not null,
+      tokens bigint not null default 0,
+      primary key (spender, expires_at)
+    );`,
+
   // Unlogged, so that no row reaches the write-ahead log, a replica or their archives.
   '005_device_answers': `
     create unlogged table device_answers (id_hash text primary key, sealed text not null, expires_at timestamptz not null);`,

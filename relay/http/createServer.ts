@@ -1,6 +1,6 @@
 import cors from '@fastify/cors'
 import helmet from '@fastify/helmet'
-import { limitHeader } from '@va/contract/ask'
+import { limitHeader, reasonHeader } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import Fastify, { LogController, type FastifyError, type FastifyInstance, type FastifyServerOptions } from 'fastify'
 import { randomUUID } from 'node:crypto'
@@ -103,7 +103,7 @@ export async function createServer(
     origin: [origin],
     methods: ['GET', 'POST', 'DELETE'],
     allowedHeaders: ['authorization', 'content-type'],
-    exposedHeaders: [limitHeader, 'retry-after', 'x-request-id'],
+    exposedHeaders: [limitHeader, reasonHeader, 'retry-after', 'x-request-id'],
   })
   return app
 }

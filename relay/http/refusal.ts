@@ -1,7 +1,14 @@
-import { limitHeader, refusalStatus, type LimitName, type RefusalCode } from '@va/contract/ask'
+import {
+  limitHeader,
+  reasonHeader,
+  refusalStatus,
+  type LimitName,
+  type Reason,
+  type RefusalCode,
+} from '@va/contract/ask'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 
-type Details = { retryAfterSeconds?: number; limit?: LimitName }
+type Details = { retryAfterSeconds?: number; limit?: LimitName; reason?: Reason }
 type Failure = Error & Details & { refusal?: RefusalCode; code?: unknown; statusCode?: number; expose?: boolean }
 
 /** Throw it from a hook or a route to turn the request down. */
@@ -23,6 +30,7 @@ export function sendRefusal(error: Failure, request: FastifyRequest, reply: Fast
   if (error.retryAfterSeconds !== undefined)
     reply.header('retry-after', Math.max(1, Math.ceil(error.retryAfterSeconds)))
   if (error.limit) reply.header(limitHeader, error.limit)
+  if (error.refusal && error.reason) reply.header(reasonHeader, error.reason)
   // Fastify would hang up on a body that it refuses, and a client still sending it would never see why.
   reply.removeHeader('connection')
   reply.code(refusalStatus[code]).send({ error: code })

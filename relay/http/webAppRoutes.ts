@@ -1,16 +1,19 @@
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 import { basename, resolve } from 'node:path'
-import { sendNotFound } from './refusal'
 
 const hasContentHash = (path: string): boolean => /[.-][0-9a-f]{16,}[.@]/.test(basename(path))
 const isScreenAddress = (url: string): boolean => /^\/(?!v1\/|posters\/|metrics\b)[^.?]*(\?|$)/.test(url)
 
-/** Serves the built web app. Every screen's address gives its one page, so that a reload works anywhere. */
+/**
+ * Serves the built web app. Every screen's address gives its one page, so that a reload works anywhere. Files are looked
+ * up as they are asked for, since the build may be replaced while the relay runs.
+ */
 export async function webAppRoutes(app: FastifyInstance, { root }: { root: string }): Promise<void> {
   await app.register(fastifyStatic, {
     root: resolve(root),
-    wildcard: false,
+    serve: false,
+    dotfiles: 'ignore',
     index: false,
     preCompressed: true,
     cacheControl: false,
@@ -19,7 +22,7 @@ export async function webAppRoutes(app: FastifyInstance, { root }: { root: strin
     },
   })
   app.addHook('onRequest', async (_request, reply) => void reply.header('vary', 'accept-encoding'))
-  app.get('/*', (request, reply) =>
-    isScreenAddress(request.url) ? reply.sendFile('index.html') : sendNotFound(request, reply),
+  app.get<{ Params: { '*': string } }>('/*', ({ url, params }, reply) =>
+    reply.sendFile(isScreenAddress(url) ? 'index.html' : params['*']),
   )
 }

@@ -1,12 +1,18 @@
 import { limits as sizes } from '@va/contract/limits'
-import type { FastifyInstance } from 'fastify'
+import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { Transform, type Readable } from 'node:stream'
+import { setTimeout as sleep } from 'node:timers/promises'
+import PQueue from 'p-queue'
+import type { AnswerPorts } from '../ask/answer'
+import type { Allowance } from '../ask/askRoutes'
 import type { Database } from '../database/database'
 import type { Identify } from '../http/caller'
 import { whenClosed } from '../http/trackRequests'
 import { refusal } from '../http/refusal'
-import { returnLease, takeLease } from './askLeases'
+import type { RunCode } from '../tools/ports'
+import { returnLease, takeLease, type Lease } from './askLeases'
 import type { Limits } from './defaultLimits'
+import { openBudget } from './tokenBudget'
 
 type Upload = { account: string; declaredBytes: number; closed: Promise<void> }
 
@@ -53,28 +59,87 @@ function bodyBudget(totalBytes: number): (body: Readable, upload: Upload) => Rea
   }
 }
 
-type Options = { db: Database; identify: Identify; limits: Limits }
+/** An account's runs wait in a line of its own, so that it holds one place among the workers that all accounts share. */
+function takingTurns(runCode: RunCode): (account: string) => RunCode {
+  const lines = new Map<string, PQueue>()
+  return (account) => (code, options) => {
+    const line = lines.get(account) ?? new PQueue({ concurrency: 1 }).once('idle', () => lines.delete(account))
+    lines.set(account, line)
+    return line.add(() => runCode(code, options), { signal: options.signal, throwOnTimeout: true })
+  }
+}
 
-/** Admits a request to the routes of `scope` before any of its body is read. */
-export function admitAsks(scope: FastifyInstance, { db, identify, limits }: Options): void {
+type Options = { db: Database; identify: Identify; hash: (text: string) => string; limits: Limits; ports: AnswerPorts }
+
+const retryMs = 1000
+
+/**
+ * Admits a request to the routes of `scope` before any of its body is read. Gives the function with which a route gets
+ * that request's ports, and which refuses it if the day's tokens are spent.
+ */
+export function admitAsks(
+  scope: FastifyInstance,
+  { db, identify, hash, limits, ports }: Options,
+): (request: FastifyRequest) => Promise<Allowance> {
   const metered = bodyBudget(limits.bodyMemoryMb * 1024 * 1024)
-  const outstanding = new Set<Promise<unknown>>()
+  const runCodeFor = ports.runCode && takingTurns(ports.runCode)
+  const unreturned = new Set<Lease>()
+  const writes = new Set<Promise<unknown>>()
+  let isClosing = false
 
+  /** Repeats a write until PostgreSQL is back, so that an outage leaves no account paying for asks that have ended. */
+  async function insist(write: (isRetry: boolean) => Promise<unknown>): Promise<void> {
+    for (let isRetry = false; !(isRetry && isClosing); isRetry = true) {
+      const writing = write(isRetry)
+      writes.add(writing)
+      try {
+        return void (await writing)
+      } catch (err) {
+        if (!isRetry) scope.log.warn({ err }, 'usage not yet recorded')
+      } finally {
+        writes.delete(writing)
+      }
+      await sleep(retryMs, undefined, { ref: false })
+    }
+  }
+
+  scope.decorateRequest('lease', null)
   scope.addHook('onRoute', (route) => {
     route.bodyLimit = sizes.requestBytes
   })
 
   scope.addHook('preParsing', async (request, reply, body) => {
-    const lease = await takeLease(db, limits, await identify(request))
+    const caller = await identify(request)
+    const ended = [...unreturned].filter(({ userId }) => userId === caller.userId).map(({ lapses }) => lapses)
+    const lease = await takeLease(db, limits, { ...caller, ended })
+    request.setDecorator('lease', lease)
     const closed = whenClosed(reply)
-    const returned: Promise<unknown> = closed
-      // A refused body reached no model, so it costs the user none of their asks.
-      .then(() => returnLease(db, lease, { uncount: reply.statusCode >= 400 }))
-      .catch((err: unknown) => request.log.warn({ err }, 'lease left to lapse'))
-      .finally(() => outstanding.delete(returned))
-    outstanding.add(returned)
+    void closed.then(async () => {
+      unreturned.add(lease)
+      // A refused ask reached no model, so it is not counted. A write that seemed to fail may have uncounted it.
+      await insist((isRetry) => returnLease(db, lease, { uncount: reply.statusCode >= 400 && !isRetry }))
+      unreturned.delete(lease)
+    })
     return metered(body, { account: lease.userId, declaredBytes: Number(request.headers['content-length']), closed })
   })
 
-  scope.addHook('onClose', async () => void (await Promise.all(outstanding)))
+  scope.addHook('onClose', async () => {
+    isClosing = true
+    await Promise.allSettled(writes)
+  })
+
+  return async (request) => {
+    // By identity, so that deleting an account and making it again gives no new share.
+    const spender = hash(request.getDecorator<Lease>('lease').identity)
+    const { meter, settle } = await openBudget({ db, spender, ceiling: limits.tokensPerDay })
+    return {
+      ports: {
+        ...ports,
+        primary: meter(ports.primary),
+        alternate: ports.alternate && meter(ports.alternate),
+        runCode: runCodeFor?.(spender),
+      },
+      settle: () => void insist(settle),
+    }
+  }
 }

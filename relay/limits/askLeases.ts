@@ -7,15 +7,24 @@ import { refusal } from '../http/refusal'
 import type { Limits } from './defaultLimits'
 
 /** One of an account's asks in progress. It is known by when it lapses, so a relay that crashes holds none for long. */
-export type Lease = { userId: string; lapses: string }
+export type Lease = { userId: string; identity: string; lapses: string }
 
-type Verdict = { lapses: string; met: Exclude<LimitName, 'sign_in'> | null; minute_left: number; day_left: number }
+/** `ended` names the account's leases that this relay knows to be over, though PostgreSQL may not have heard. */
+type Asker = Caller & { ended: string[] }
+
+type Verdict = {
+  identity: string
+  lapses: string
+  met: Extract<LimitName, `asks_${string}`> | null
+  minute_left: number
+  day_left: number
+}
 
 const leaseSeconds = sizes.turnMs / 1000 + 15
 const usualAnswerSeconds = 5
 
 /** Checks the session and the three limits, counts the ask and takes a lease: one round trip, under one row lock. */
-async function judge(db: Database, limits: Limits, { sessionId }: Caller): Promise<Verdict | undefined> {
+async function judge(db: Database, limits: Limits, { sessionId, ended }: Asker): Promise<Verdict | undefined> {
   const { rows } = await sql<Verdict>`
     with locked as (
       select ask_usage.* from ask_usage join sessions using (user_id)
@@ -27,7 +36,7 @@ async function judge(db: Database, limits: Limits, { sessionId }: Caller): Promi
         case when minute_ends > now() then minute_ends else now() + interval '1 minute' end as minute_ends,
         case when day_ends > now() then day_count else 0 end as day_count,
         case when day_ends > now() then day_ends else now() + interval '24 hours' end as day_ends,
-        array(select lease from unnest(leases) lease where lease > now()) as leases,
+        array(select lease from unnest(leases) lease where lease > now() and lease <> all(${ended}::timestamptz[])) as leases,
         clock_timestamp() + make_interval(secs => ${leaseSeconds}) as lapses
       from locked
     ), verdict as (
@@ -43,14 +52,14 @@ async function judge(db: Database, limits: Limits, { sessionId }: Caller): Promi
         leases = verdict.leases || verdict.lapses
       from verdict where ask_usage.user_id = verdict.user_id and met is null
     )
-    select met, lapses::text,
+    select met, lapses::text, (select auth_provider_id from users where id = user_id) as identity,
       extract(epoch from minute_ends - now())::float as minute_left,
       extract(epoch from day_ends - now())::float as day_left
     from verdict`.execute(db)
   return rows[0]
 }
 
-async function judgeFirstAsk(db: Database, limits: Limits, caller: Caller): Promise<Verdict | undefined> {
+async function judgeFirstAsk(db: Database, limits: Limits, caller: Asker): Promise<Verdict | undefined> {
   await sql`
     insert into ask_usage (user_id) select user_id from sessions where id = ${caller.sessionId}
     on conflict do nothing`.execute(db)
@@ -58,13 +67,13 @@ async function judgeFirstAsk(db: Database, limits: Limits, caller: Caller): Prom
 }
 
 /** Refuses a caller whose session has ended, or who has met a limit. A refused ask counts towards nothing. */
-export async function takeLease(db: Database, limits: Limits, caller: Caller): Promise<Lease> {
+export async function takeLease(db: Database, limits: Limits, caller: Asker): Promise<Lease> {
   const verdict = (await judge(db, limits, caller)) ?? (await judgeFirstAsk(db, limits, caller))
   if (!verdict) throw refusal('unauthorized')
-  const { met, lapses, minute_left, day_left } = verdict
+  const { met, identity, lapses, minute_left, day_left } = verdict
   const wait = { asks_per_day: day_left, asks_per_minute: minute_left, asks_at_once: usualAnswerSeconds }
   if (met) throw refusal('rate_limited', { limit: met, retryAfterSeconds: wait[met] })
-  return { userId: caller.userId, lapses }
+  return { userId: caller.userId, identity, lapses }
 }
 
 export async function returnLease(db: Database, lease: Lease, { uncount }: { uncount: boolean }): Promise<void> {

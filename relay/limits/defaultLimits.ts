@@ -3,6 +3,7 @@ export const defaultLimits = {
   asksPerMinute: 30,
   asksPerDay: 500,
   asksAtOnce: 10,
+  tokensPerDay: 10_000_000,
 
   // Each of these is for one hour.
   mailsPerAddress: 10,

@@ -1,64 +1,98 @@
-import type { LimitName } from '@va/contract/ask'
+import type { Reason } from '@va/contract/ask'
 import type { FastifyRequest } from 'fastify'
 import ipaddr from 'ipaddr.js'
-import type { Pool } from 'pg'
+import type { Pool, QueryConfig } from 'pg'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import { refusal } from '../http/refusal'
 import type { Limits } from './defaultLimits'
 
+type Refused = { retryAfterSeconds: number; undo?: undefined }
+type Use = { undo: () => Promise<unknown> } | Refused
+
+/** Each counts one use, and throws a refusal past a limit. */
+export type HourlyLimits = {
+  /** The address's limit is given back, not thrown, since its owner must still get in. */
+  mail: (request: FastifyRequest, email: string) => Promise<Use>
+  guess: (request: FastifyRequest, email: string) => Promise<void>
+  attempt: (request: FastifyRequest) => Promise<void>
+  referral: (request: FastifyRequest) => Promise<void>
+}
+
 /** An IPv6 subscriber holds a whole /64 and can pick any address in it, so that block is one client. */
-function clientOf(ip: string): string {
+export function clientOf(ip: string): string {
   if (!ipaddr.isValid(ip)) return 'unknown'
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.')
 }
 
-type Undo = () => Promise<void>
-
-type HourlyLimits = {
-  mail: (request: FastifyRequest, email: string) => Promise<Undo>
-  attempt: (request: FastifyRequest, email?: string) => Promise<void>
-  referral: (request: FastifyRequest) => Promise<void>
-}
+export const tooOften = ({ retryAfterSeconds }: Refused, reason?: Reason): Error =>
+  refusal('rate_limited', { limit: 'sign_in', retryAfterSeconds, reason })
 
 /** Limits on the routes that need no sign-in. Counts are stored under a `hash` of whom they count. */
 export function hourlyLimits(pool: Pool, limits: Limits, hash: (text: string) => string): HourlyLimits {
-  function counter(name: keyof Limits, limit?: LimitName): (subject: string) => Promise<Undo> {
+  function counter(name: keyof Limits, points = limits[name]): (subject: string) => Promise<Use> {
     const limiter = new RateLimiterPostgres({
-      storeClient: pool,
+      // The library names its statements, and a name does not outlive a transaction behind PgBouncer.
+      storeClient: { query: ({ text, values }: QueryConfig) => pool.query(text, values) },
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
       clearExpiredByTimeout: false,
       keyPrefix: name,
-      points: limits[name],
+      points,
       duration: 3600,
     })
     return async (subject) => {
       const key = hash(subject)
-      await limiter.consume(key).catch((outcome: unknown) => {
+      const undo = (): Promise<unknown> => limiter.reward(key)
+      try {
+        await limiter.consume(key)
+        return { undo }
+      } catch (outcome) {
         if (!(outcome instanceof RateLimiterRes)) throw outcome
-        throw refusal('rate_limited', { limit, retryAfterSeconds: outcome.msBeforeNext / 1000 })
-      })
-      return async () => void (await limiter.reward(key))
+        await undo()
+        return { retryAfterSeconds: outcome.msBeforeNext / 1000 }
+      }
     }
   }
 
-  const mailsFrom = counter('mailsPerClient', 'sign_in')
-  const mailsTo = counter('mailsPerAddress', 'sign_in')
-  const attemptsFrom = counter('attemptsPerClient', 'sign_in')
-  const attemptsOn = counter('attemptsPerAddress', 'sign_in')
+  /** All clients together get twice what one does, so that one stranger leaves the owner a whole allowance. */
+  function addressCounter(name: keyof Limits): (client: string, email: string) => Promise<Use> {
+    const byClient = counter(name)
+    const byAll = counter(name, 2 * limits[name])
+    return async (client, email) => {
+      const own = await byClient(`${email} by ${client}`)
+      if (!own.undo) return own
+      const all = await byAll(email)
+      if (all.undo) return { undo: () => Promise.all([own.undo(), all.undo()]) }
+      await own.undo()
+      return all
+    }
+  }
+
+  const mailsFrom = counter('mailsPerClient')
+  const mailsTo = addressCounter('mailsPerAddress')
+  const attemptsFrom = counter('attemptsPerClient')
+  const attemptsOn = addressCounter('attemptsPerAddress')
   const referralsFrom = counter('referralsPerClient')
+
+  function demand(use: Use, reason?: Reason): void {
+    if (!use.undo) throw tooOften(use, reason)
+  }
 
   // The client comes first, so that one who is over the limit cannot use up anyone else's.
   return {
     async mail({ ip }, email) {
-      await mailsFrom(clientOf(ip))
-      return mailsTo(email)
+      demand(await mailsFrom(clientOf(ip)))
+      return mailsTo(clientOf(ip), email)
     },
-    async attempt({ ip }, email) {
-      await attemptsFrom(clientOf(ip))
-      if (email) await attemptsOn(email)
+    async guess({ ip }, email) {
+      demand(await attemptsFrom(clientOf(ip)), 'too_many_guesses')
+      demand(await attemptsOn(clientOf(ip), email), 'too_many_guesses')
     },
-    referral: async ({ ip }) => void (await referralsFrom(clientOf(ip))),
+    attempt: async ({ ip }) => demand(await attemptsFrom(clientOf(ip))),
+    async referral({ ip }) {
+      const use = await referralsFrom(clientOf(ip))
+      if (!use.undo) throw refusal('rate_limited', use)
+    },
   }
 }

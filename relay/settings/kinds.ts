@@ -1,3 +1,4 @@
+import { Email } from '@va/contract/account'
 import { type } from 'arktype'
 import ipaddr from 'ipaddr.js'
 import { existsSync, readFileSync, statSync } from 'node:fs'
@@ -46,3 +47,14 @@ export const Networks = text('addresses, CIDR ranges, "loopback" or "uniquelocal
 export const Fingerprints = text('SHA-256 fingerprints such as 14:6D:…:E5, separated by commas', (list) =>
   items(list).every((item) => /^[\da-f]{2}(:[\da-f]{2}){31}$/i.test(item)),
 ).pipe((list) => items(list.toUpperCase()))
+
+const entries = (list: string): string[] => items(list.normalize().toLowerCase()).filter(Boolean)
+const isAnyone = (list: string): boolean => list.toLowerCase() === 'anyone'
+/** `*@example.org` is a valid address, but whoever writes it means a pattern, and it would admit nobody. */
+const isAddressOrDomain = (entry: string): boolean =>
+  !entry.includes('*') && !(Email(entry.replace(/^@/, 'name@')) instanceof type.errors)
+
+export const SignUp = text(
+  'addresses and @domains separated by commas, or "anyone"',
+  (list) => isAnyone(list) || (entries(list).length > 0 && entries(list).every(isAddressOrDomain)),
+).pipe((list) => (isAnyone(list) ? ('anyone' as const) : entries(list)))

@@ -38,7 +38,7 @@ test.each([
   [{ PUBLIC_URL: 'http://localhost:9000/' }, 9000],
   [{ PUBLIC_URL: 'http://localhost:9000', PORT: '9001' }, 9001],
   [{ PUBLIC_URL: 'http://localhost:9000', TRUST_PROXY: 'loopback' }, 8080],
-  [{ PUBLIC_URL: 'https://example.com:8443' }, 8080],
+  [{ PUBLIC_URL: 'https://example.com:8443', SIGN_UP: 'anyone' }, 8080],
 ])('with %j the relay listens on %i', (given, port) => {
   expect(parseSettings({ ...required, ...given }).PORT).toBe(port)
 })
@@ -58,7 +58,12 @@ test('one message names every fault and quotes no value', () => {
 })
 
 test.each<[Record<string, string>, string[]]>([
-  [{ PUBLIC_URL: 'https://assistant.example.com/' }, []],
+  [{ PUBLIC_URL: 'https://assistant.example.com/' }, ['SIGN_UP']],
+  [{ PUBLIC_URL: 'https://assistant.example.com/', SIGN_UP: 'Ana@example.com , @example.org,' }, []],
+  [{ SIGN_UP: 'example.org' }, ['SIGN_UP']],
+  [{ SIGN_UP: '*@example.org' }, ['SIGN_UP']],
+  [{ SIGN_UP: 'anyone, ana@example.com' }, ['SIGN_UP']],
+  [{ TOKENS_PER_DAY: '10M' }, ['TOKENS_PER_DAY']],
   [{ PUBLIC_URL: 'http://assistant.example.com' }, ['PUBLIC_URL']],
   [{ PUBLIC_URL: 'http://127.0.0.1.example.com' }, ['PUBLIC_URL']],
   [{ PUBLIC_URL: 'https://example.com/assistant' }, ['PUBLIC_URL']],

@@ -1,6 +1,7 @@
 import { type } from 'arktype'
 import { isIPv6 } from 'node:net'
 import { isLoopback } from '../http/isLoopback'
+import { PublicUrl } from './kinds'
 import { missingCompanions } from './missingCompanions'
 import { Settings } from './settings'
 
@@ -16,6 +17,8 @@ export function parseSettings(given: Record<string, string>): Settings {
   const listening = `http://${urlHost(given.HOST ?? 'localhost')}`
   if (!given.PUBLIC_URL && URL.canParse(listening) && !isLoopback(listening))
     faults.push('PUBLIC_URL is missing (HOST is not loopback)')
+  if (!given.SIGN_UP && given.PUBLIC_URL && PublicUrl.allows(given.PUBLIC_URL) && !isLoopback(given.PUBLIC_URL))
+    faults.push('SIGN_UP is missing (a public relay must say who may make an account: addresses, @domains or "anyone")')
 
   if (settings instanceof type.errors || faults.length > 0) {
     const own = (settings instanceof type.errors ? settings.issues : []).map(({ path, expected }) => {

@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { defaultLimits as usual } from '../limits/defaultLimits'
-import { Count, Fingerprints, Networks, Path, PemFile, Port, PublicUrl, ServiceUrl, text } from './kinds'
+import { Count, Fingerprints, Networks, Path, PemFile, Port, PublicUrl, ServiceUrl, SignUp, text } from './kinds'
 
 const ModelApi = type("'anthropic' | 'openai'")
 const Effort = type("'none' | 'minimal' | 'low' | 'medium' | 'high' | 'xhigh' | 'max'")
@@ -23,6 +23,7 @@ export const Settings = type({
   'WEB_DIR?': Path,
   'PRIVACY_URL?': WebUrl,
 
+  'SIGN_UP?': SignUp,
   SMTP_URL: text('an smtp:// or smtps:// address', (url) => /^smtps?:\/\/./.test(url) && URL.canParse(url)),
   MAIL_FROM: text('an e-mail address', (from) => /^.+@.+$/.test(from)),
 
@@ -48,6 +49,7 @@ export const Settings = type({
   ASKS_PER_MINUTE: Count.default(`${usual.asksPerMinute}`),
   ASKS_PER_DAY: Count.default(`${usual.asksPerDay}`),
   ASKS_AT_ONCE: Count.default(`${usual.asksAtOnce}`),
+  TOKENS_PER_DAY: Count.default(`${usual.tokensPerDay}`),
   MAILS_PER_ADDRESS: Count.default(`${usual.mailsPerAddress}`),
   MAILS_PER_CLIENT: Count.default(`${usual.mailsPerClient}`),
   ATTEMPTS_PER_ADDRESS: Count.default(`${usual.attemptsPerAddress}`),

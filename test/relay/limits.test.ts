@@ -117,14 +117,18 @@ test('photos in flight share a budget that no one account can use up, and plain 
   await eventually(async () => outcome(await relay.askAs(cy.token, photo))).toBe(200)
 })
 
-test('mails and attempts are limited for an address, from whatever client', async () => {
+test('mails and attempts for an address are limited for each client, and to twice that for all', async () => {
   const relay = await start({ trustProxy: ['loopback'], limits: { mailsPerAddress: 1, attemptsPerAddress: 1 } })
   const email = newEmail()
-  const guess = async () => outcome(await relay.call('POST', '/v1/auth/email/verify', { body: { email, code: '0' } }))
+  const outcomes = []
 
-  expect(await mailFrom(relay, '192.0.2.1', email)).toBe(202)
-  expect(await mailFrom(relay, '192.0.2.2', email.toUpperCase())).toBe('sign_in')
-  expect([await guess(), await guess()]).toEqual([401, 'sign_in'])
+  for (const client of ['192.0.2.1', '192.0.2.1', '192.0.2.2', '192.0.2.3']) {
+    const guess = { body: { email, code: '0' }, headers: { 'x-forwarded-for': client } }
+    const mailed = await mailFrom(relay, client, email.toUpperCase())
+    outcomes.push(`${mailed} ${outcome(await relay.call('POST', '/v1/auth/email/verify', guess))}`)
+  }
+
+  expect(outcomes).toEqual(['202 401', 'sign_in sign_in', '202 401', 'sign_in sign_in'])
 })
 
 test('behind a trusted proxy each client has its own count, which it cannot dodge', async () => {

@@ -1,4 +1,4 @@
-import { signInLink } from '@va/contract/account'
+import { codeInLink, signInLink } from '@va/contract/account'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { newEmail } from '../support/relayClient'
 import { startRelay } from '../support/startRelay'
@@ -20,7 +20,7 @@ async function mailed() {
 test('a link that a mail scanner opened first still signs in, once', async () => {
   const { email, code, link, html } = await mailed()
   expect(code).toMatch(/^\d{8}$/)
-  expect(link).toBe(signInLink(relay.url, code))
+  expect(link).toBe(signInLink(relay.url, codeInLink(link)!))
   expect(html).toContain(`href="${link}"`)
 
   await fetch(link)
@@ -29,7 +29,8 @@ test('a link that a mail scanner opened first still signs in, once', async () =>
   const { token } = await response.json()
 
   expect((await (await relay.askAs(token)).events()).at(-1)).toMatchObject({ type: 'done' })
-  expect(await (await verify(email, code)).json()).toEqual({ error: 'unauthorized' })
+  for (const used of [code, codeInLink(link)!])
+    expect(await (await verify(email, used)).json()).toEqual({ error: 'unauthorized' })
 })
 
 test('an address and a code work as people type them', async () => {
@@ -52,12 +53,13 @@ test.each(['', 'ada', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@e
 )
 
 test.each([
-  [4, 200],
-  [5, 401],
-])('after %i wrong codes at once the right one gets %i', async (guesses, status) => {
+  [4, 200, null],
+  [5, 401, 'too_many_guesses'],
+])('after %i wrong codes at once the right one gets %i', async (guesses, status, reason) => {
   const { email, code } = await mailed()
   await Promise.all(Array.from({ length: guesses }, () => verify(email, wrong(code))))
-  expect((await verify(email, code)).status).toBe(status)
+  const response = await verify(email, code)
+  expect([response.status, response.headers.get('x-reason')]).toEqual([status, reason])
 })
 
 test.each([
@@ -65,16 +67,16 @@ test.each([
   ['10 minutes', 401],
 ])('a code that is %s old gets %i', async (age, status) => {
   const { email, code } = await mailed()
-  await relay.sql('update sign_in_codes set expires_at = expires_at - $1::interval', [age])
+  await relay.sql('update sign_in_mails set expires_at = expires_at - $1::interval', [age])
   expect((await verify(email, code)).status).toBe(status)
 })
 
-test('a code works only for its own address, and only until a newer one is sent', async () => {
+test('a code works only for its own address, and outlives a newer mail', async () => {
   const [first, other] = [await mailed(), await mailed()]
   expect((await verify(other.email, first.code)).status).toBe(401)
 
   await requestMail(first.email)
-  expect((await verify(first.email, first.code)).status).toBe(401)
+  expect((await verify(first.email, first.code)).status).toBe(200)
   expect((await verify(first.email, relay.inbox.latest(first.email).code)).status).toBe(200)
 })
 
@@ -113,7 +115,9 @@ test('signing out ends that session alone', async () => {
 
   expect((await relay.call('DELETE', '/v1/session', phone)).status).toBe(204)
 
-  expect((await relay.call('DELETE', '/v1/account', phone)).status).toBe(401)
+  const refused = await relay.call('DELETE', '/v1/account', phone)
+  expect([refused.status, refused.headers.get('x-reason')]).toEqual([401, null])
+  expect(await statuses([phone, laptop].map((each) => relay.call('GET', '/v1/session', each)))).toEqual([401, 204])
   expect(await statuses([relay.askAs(phone.token), relay.askAs(laptop.token)])).toEqual([401, 200])
 })
 

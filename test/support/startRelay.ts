@@ -33,6 +33,7 @@ export async function startRelay(overrides: RelayOverrides = {}) {
     primary: fakeProvider({ reply: { title: 'Hello', ui: [{ text: 'Hello there.' }] } }),
     publicUrl: url,
     sessionSecret: 'a secret of more than thirty-two characters',
+    signUp: 'anyone',
     log: { level: 'info', stream: { write: (line) => void logs.push(line) } },
     ...overrides,
     films,

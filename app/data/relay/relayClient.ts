@@ -1,6 +1,6 @@
 import { About } from '@va/contract/about'
 import { AppleNonce, Session, type AppleCredential } from '@va/contract/account'
-import { limitHeader, LimitName, refusalStatus, type RefusalCode } from '@va/contract/ask'
+import { limitHeader, LimitName, Reason, reasonHeader, refusalStatus, type RefusalCode } from '@va/contract/ask'
 import { type, type ArkErrors } from 'arktype'
 import type { Network } from '../../ports'
 
@@ -14,8 +14,8 @@ export async function withDeadline<Result>(
   return work(deadline.signal).finally(() => clearTimeout(timer))
 }
 
-/** A limit's name stands in for `rate_limited` where the relay gives it. */
-export type RelayFailure = RefusalCode | LimitName | 'network' | 'internal'
+/** A reason, or a limit's name, stands in for the refusal's code where the relay gives it. */
+export type RelayFailure = RefusalCode | LimitName | Reason | 'network' | 'internal'
 export type Outcome<Value> = { value: Value; failure?: undefined } | { failure: RelayFailure }
 
 type Call = { method?: 'GET' | 'POST' | 'DELETE'; token?: string; body?: object; signal?: AbortSignal }
@@ -28,6 +28,7 @@ export type RelayClient = {
   signInWithCode: (email: string, code: string) => Promise<Outcome<Session>>
   appleNonce: () => Promise<Outcome<{ nonce: string }>>
   signInWithApple: (credential: AppleCredential) => Promise<Outcome<Session>>
+  checkSession: (token: string) => Promise<Outcome<unknown>>
   signOut: (token: string) => Promise<Outcome<unknown>>
   deleteAccount: (token: string) => Promise<Outcome<unknown>>
 }
@@ -75,6 +76,7 @@ export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' 
       exchange<Session>(200, Session, '/v1/auth/email/verify', { body: { email, code } }),
     appleNonce: () => exchange<{ nonce: string }>(200, AppleNonce, '/v1/auth/apple/nonce', { body: {} }),
     signInWithApple: (credential) => exchange<Session>(200, Session, '/v1/auth/apple', { body: credential }),
+    checkSession: (token) => exchange(204, type.unknown, '/v1/session', { token }),
     signOut: (token) => exchange(204, type.unknown, '/v1/session', { method: 'DELETE', token }),
     deleteAccount: (token) => exchange(204, type.unknown, '/v1/account', { method: 'DELETE', token }),
   }
@@ -85,9 +87,12 @@ const jsonOf = (response: Response): Promise<unknown> => response.json().catch((
 /** Only the relay's own words count: a proxy's 401 must never ask the user to sign in. */
 async function failureOf(response: Response): Promise<RelayFailure> {
   const body = await jsonOf(response)
+  const reason = response.headers.get(reasonHeader)
   const limit = response.headers.get(limitHeader)
-  if (Refusal.allows(body) && refusalStatus[body.error] === response.status)
+  if (Refusal.allows(body) && refusalStatus[body.error] === response.status) {
+    if (Reason.allows(reason)) return reason
     return LimitName.allows(limit) ? limit : body.error
+  }
   if (response.status === refusalStatus.too_large) return 'too_large'
   return response.status >= 500 && response.status !== portalStatus ? 'internal' : 'network'
 }

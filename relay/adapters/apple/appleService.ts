@@ -34,13 +34,19 @@ export function appleService({ appId, teamId, keyId, key, url = issuer }: Settin
   return {
     async verify(identityToken) {
       try {
-        const { payload } = await jwtVerify<{ sub: string; nonce: unknown }>(identityToken, publicKeys, {
-          issuer,
-          audience: appId,
-          algorithms: ['RS256', 'ES256'],
-          requiredClaims: ['sub', 'exp'],
-        })
-        return payload
+        const { payload } = await jwtVerify<{ sub: string; nonce: unknown; email?: string }>(
+          identityToken,
+          publicKeys,
+          {
+            issuer,
+            audience: appId,
+            algorithms: ['RS256', 'ES256'],
+            requiredClaims: ['sub', 'exp'],
+          },
+        )
+        const { sub, nonce, email, email_verified } = payload
+        // Apple sends this claim as a boolean or as a string.
+        return { sub, nonce, verifiedEmail: String(email_verified) === 'true' ? email : undefined }
       } catch (error) {
         if (error instanceof errors.JOSEError) return undefined
         throw error

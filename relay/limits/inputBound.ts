@@ -1,0 +1,115 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises'
+import type { Message, ModelRequest } from '../ask/provider'
+
+/** In tokens. A call holds a document of 100 pages within a context of 128,000, and a turn sends it three times. */
+export const inputLimits = { perCall: 100_000, perTurn: 300_000 } as const
+
+export const cutMark = '\n[Truncated: part of this was cut, because it was too long. Say so if it matters.]\n'
+const cutMarkTokens = 30
+
+/** Providers scale a photo down until it costs about this at most. */
+const photoTokens = 3000
+/** An ordinary question is smaller, and is estimated: the tokenizer's time and memory are spent only on large ones. */
+const smallBytes = 32 * 1024
+
+/** A little high for prose and JSON. */
+export const estimateTokens = (text: string): number => Math.ceil(Buffer.byteLength(text) / 3)
+
+/** Text is counted and cut in slices, since the tokenizer blocks, and for a time that grows faster than a word's length. */
+const slices = /.{1,400}/gsu
+type Slice = { text: string; tokens: number }
+
+const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0)
+const tokensIn = (counted: Slice[]): number => sum(counted.map(({ tokens }) => tokens))
+
+async function countSlices(whole: string, signal: AbortSignal): Promise<Slice[]> {
+  const { countTokens, setMergeCacheSize } = await import('gpt-tokenizer/encoding/o200k_base')
+  // Its cache would keep users' words in memory after their answer.
+  setMergeCacheSize(0)
+  const counted: Slice[] = []
+  for (const [text] of whole.matchAll(slices)) {
+    counted.push({ text, tokens: countTokens(text, { disallowedSpecial: new Set() }) })
+    if (counted.length % 10 === 0) await letOthersRun(undefined, { signal })
+  }
+  return counted
+}
+
+/** Keeps both ends: a message opens with its context and closes with the question. */
+function cutMiddle(counted: Slice[], room: number): Slice[] {
+  if (tokensIn(counted) <= room) return counted
+  const fitting = (from: Slice[], left: number): Slice[] => from.filter(({ tokens }) => (left -= tokens) >= 0)
+  const tail = fitting([...counted].reverse(), (room - cutMarkTokens) / 2).reverse()
+  const head = fitting(counted, room - cutMarkTokens - tokensIn(tail))
+  return [...head, { text: cutMark, tokens: cutMarkTokens }, ...tail]
+}
+
+/** The greatest size to which the largest can be cut so that all fit. Whatever is smaller stays whole. */
+function levelFor(sizes: number[], room: number): number {
+  for (const [index, size] of [...sizes].sort((a, b) => a - b).entries()) {
+    const level = room / (sizes.length - index)
+    if (size > level) return level
+    room -= size
+  }
+  return Infinity
+}
+
+const textsOf = (message: Message): string[] =>
+  message.role === 'tool' ? message.results.map(({ content }) => content) : [message.text]
+
+const withTexts = (message: Message, change: (text: string) => string): Message =>
+  message.role === 'tool'
+    ? { ...message, results: message.results.map((result) => ({ ...result, content: change(result.content) })) }
+    : { ...message, text: change(message.text) }
+
+type Fitted = { request: ModelRequest; tokens: number }
+
+/**
+ * Cuts the requests of one turn to `room` tokens. It gives nothing if what cannot be cut, which is the prompt and the
+ * model's own tool calls, leaves no room.
+ */
+export function inputFitter(): (
+  request: ModelRequest,
+  room: number,
+  signal: AbortSignal,
+) => Promise<Fitted | undefined> {
+  const counts = new Map<string, Slice[]>()
+  const slicesOf = (text: string): Slice[] => counts.get(text) ?? []
+  const sizeOf = (text: string): number => tokensIn(slicesOf(text))
+
+  return async (request, room, signal) => {
+    const { system, tools, messages } = request
+    const uncut = [
+      system,
+      JSON.stringify(tools),
+      JSON.stringify(messages.map((each) => 'toolCalls' in each && each.toolCalls)),
+    ]
+    const photos = photoTokens * messages.filter((each) => each.role === 'user' && each.photo).length
+    const texts = [...uncut, ...messages.flatMap(textsOf)]
+    // No token is shorter than a byte.
+    if (sum(texts.map((text) => Buffer.byteLength(text))) <= Math.min(smallBytes, room - photos))
+      return { request, tokens: photos + sum(texts.map(estimateTokens)) }
+
+    for (const text of texts) if (!counts.has(text)) counts.set(text, await countSlices(text, signal))
+    let tokens = photos + sum(uncut.map(sizeOf))
+    const free = room - tokens
+
+    // The question, with what is attached to it, may take three quarters before history and tools' results get any.
+    const question = messages.findLast(({ role }) => role === 'user')
+    const others = messages
+      .filter((each) => each !== question)
+      .flatMap(textsOf)
+      .map(sizeOf)
+    const asked = question ? sum(textsOf(question).map(sizeOf)) : 0
+    const forQuestion = Math.min(asked, Math.max(0.75 * free, free - sum(others)))
+    const forEachOther = levelFor(others, free - forQuestion)
+
+    const cut = messages.map((message) =>
+      withTexts(message, (text) => {
+        const kept = cutMiddle(slicesOf(text), message === question ? forQuestion : forEachOther)
+        tokens += tokensIn(kept)
+        return kept.map((slice) => slice.text).join('')
+      }),
+    )
+    return tokens <= room ? { request: { ...request, messages: cut }, tokens } : undefined
+  }
+}
