@@ -1,0 +1,80 @@
+import type { ByCategory } from '../bankRow'
+
+/** Banks' and budgeting apps' categories that plainly mean one of ours. "Home" and "General" do not. Model-written. */
+export const bankCategories: ByCategory = {
+  Groceries: `
+    grocery, supermarket, supermarkets, food & groceries, lebensmittel, supermarkt, lebensmittel & supermärkte
+    alimentation, supermarché, supermercado, supermercados, alimentación, mercado, alimentari, supermercato
+    boodschappen, livsmedel, dagligvarer, matvarer, artykuły spożywcze, potraviny, 食料品, 食費`,
+  'Eating out': `
+    dining, dining out, restaurant, restaurants, food & drink, food & dining, fast food, takeaway, takeaways
+    alcohol & bars, bars & restaurants, restaurants & bars, restaurants & cafes, restaurants & dining, pubs & bars
+    eating out & takeaway, gastronomie, essen gehen, restaurante, restaurantes, bares e restaurantes, ristoranti
+    uit eten, horeca, restaurang, restauracje, restaurace, 外食, 餐饮美食, 餐饮`,
+  Coffee: `coffee shops, coffee shop, cafe, cafes, kaffee, カフェ`,
+  Transport: `
+    transportation, auto & transport, transport & car, public transport, public transportation, gas & fuel, gasoline
+    fuel, petrol, automotive, parking, taxi, taxis, ride share, tolls, auto payment, vehicle & transport
+    transport & auto, mobilität, verkehr, tanken, transports, auto & transports, carburant, transporte, transportes
+    gasolina, trasporti, vervoer, paliwo, doprava, 交通費, 交通出行, 交通`,
+  Travel: `
+    holiday, holidays, vacation, travel & holidays, air travel, airfare, airline, airlines, flights, hotel, hotels
+    lodging, accommodation, other travel, car rental, reisen, urlaub, reisen & urlaub, voyages, vacances
+    voyages & vacances, viajes, viaggi, viagem, viagens, vakantie, reizen, resor, podróże, cestování, 旅行, 酒店旅游`,
+  Housing: `
+    rent, mortgage, mortgage & rent, rent & mortgage, miete, wohnen, logement, loyer, vivienda, alquiler, hipoteca
+    affitto, mutuo, moradia, aluguel, habitação, wonen, huur, boende, bolig, asuminen, czynsz, bydlení, 住宅, 家賃
+    住房物业`,
+  Bills: `
+    utilities, bills & utilities, bills & services, household & utilities, insurance, auto insurance, home insurance
+    health insurance, life insurance, internet, phone, mobile phone, phone/cable, television, electricity, water
+    council tax, versicherung, versicherungen, haushalt & nebenkosten, strom, energie, assurance, assurances, factures
+    seguros, suministros, bollette, utenze, assicurazioni, verzekeringen, försäkring, rachunki, 水道・光熱費, 通信費
+    保険, 充值缴费, 保险`,
+  Subscriptions: `
+    subscription, streaming, gym, dues & subscriptions, memberships, abos, abonnements, suscripciones, abbonamenti
+    assinaturas, abonnementen, prenumerationer, subskrypcje`,
+  Shopping: `
+    merchandise, general merchandise, clothing, clothes, department stores, electronics, electronics & software, books
+    media & electronics, sporting goods, furnishings, internet purchase, medien & elektronik, kleidung, elektronik
+    vêtements, achats & shopping, compras, ropa, abbigliamento, vestuário, eletrônicos, kleding, winkelen, kläder
+    odzież, 日用品, 衣服, 服饰装扮, 日用百货, 数码电器, 购物`,
+  Health: `
+    healthcare, health & wellness, health & medical, health & beauty, healthcare & drug stores, medical
+    medical services, pharmacy, pharmacies, doctor, dentist, eyecare, gesundheit, gesundheit & drogerien, santé, salud
+    farmacia, salute, saúde, gezondheid, hälsa, helse, terveys, zdrowie, zdraví, 健康・医療, 医療費, 医疗健康`,
+  Leisure: `
+    entertainment, leisure & entertainment, recreation, hobbies, movies & dvds, amusement, freizeit, unterhaltung
+    freizeit & unterhaltung, loisirs, loisirs & sorties, ocio, tempo libero, svago, lazer, vrije tijd, nöje, fritid
+    rozrywka, zábava, 趣味・娯楽, 文化休闲, 娱乐`,
+  Education: `
+    tuition, childcare, babysitter & daycare, school, student loan, bildung, kinderbetreuung, scolarité, educación
+    istruzione, educação, onderwijs, kinderopvang, utbildning, edukacja, vzdělání, 教養・教育, 教育培训`,
+  Giving: `
+    charity, donations, charitable giving, gifts & donations, spenden, dons, donaciones, doações, goede doelen
+    公益捐赠`,
+  Fees: `
+    fee, bank fee, bank fees, bank charges, fees & charges, fees & adjustments, fee/interest charge, atm fee, late fee
+    service fee, finance charge, gebühren, bankgebühren, frais bancaires, comisiones, commissioni, tarifas, bankkosten
+    手数料`,
+  Cash: `
+    atm, cash & atm, cash withdrawal, cash withdrawals, bargeld, geldautomat, retraits, efectivo, prelievi, saque
+    contant`,
+}
+
+/** Merchant category codes (ISO 18245), singly or as ranges. */
+export const merchantCodes: ByCategory = {
+  Groceries: `5300, 5411, 5422, 5441, 5451, 5462, 5499, 5921`,
+  'Eating out': `5811-5814`,
+  Transport: `4011, 4111, 4112, 4121, 4131, 4784, 4789, 5532, 5533, 5541, 5542, 5552, 7523, 7531-7549`,
+  Travel: `3000-3999, 4411, 4511, 4582, 4722, 7011, 7012, 7033, 7512`,
+  Housing: `6513`,
+  Bills: `4814, 4900, 5960, 6300`,
+  Subscriptions: `4899, 5815, 5817, 5818, 5968, 7997`,
+  Shopping: `5200-5261, 5309-5399, 5611-5699, 5712-5735, 5931-5949, 5970, 5977, 5992, 5995`,
+  Health: `4119, 5912, 5975, 5976, 7230, 8011-8099`,
+  Leisure: `5816, 7832, 7841, 7911-7996, 7998, 7999`,
+  Education: `8211-8299, 8351`,
+  Giving: `8398, 8661`,
+  Cash: `6010, 6011`,
+}

@@ -1,0 +1,84 @@
+// What banks write around a name. Model-written.
+
+/** Before the name, in any number. */
+export const leadIns = `
+  # English
+  dd, d/d, so, s/o, sto, bgc, fpi, fpo, bp to, tfr, deb, vis, pos, vdp, vdc, vda, bacs, chaps, ach, eft, eftpos, bpay
+  visa, mastercard, maestro, debit, direct debit, direct credit, direct deposit, standing order, card payment, payment
+  card purchase, card transaction, card no, debit card, dbt crd, checkcard, check card, chkcard, purchase, contactless
+  recurring, authorized on, faster payment, faster payments, faster payments receipt, bill payment, bill pay, billpay
+  online payment, online bill payment, online banking payment, mobile payment, automatic payment, electronic payment
+  transfer to, transfer from, bank transfer, online transfer, online banking transfer, internet transfer
+  fast transfer, internet banking, bank giro credit, bank credit, ach credit, ach withdrawal, ach deposit
+  electronic withdrawal, preauthorized, pre-auth, pad to, point of sale, interac, retail purchase, e-transfer, e-tfr
+  osko, payid, payto, zelle, apple pay, google pay, refund, reversal, purchase return, pending, pin purchase
+  mobile purchase, ecom, nach, ecs, upi, neft, imps, atw, nwd, thank, thank you, send, sent money, received money, bil
+  onl, sq, tst, sp, sumup, zettle, izettle
+  # German
+  sepa, lastschrift, basislastschrift, folgelastschrift, erstlastschrift, sepa-lastschrift, sepa-basislastschrift
+  überweisung, sepa-überweisung, online-überweisung, echtzeitüberweisung, dauerauftrag, sepa-dauerauftrag, gutschrift
+  sepa-gutschrift, kartenzahlung, kartenumsatz, girocard, debitkarte, karte, ec, elv, einkauf, zahlung, belastung, lsv
+  twint, ebill, e-banking, auftrag, kauf/dienstleistung, kauf dienstleistung, bezahlung, erstattung, rückerstattung
+  # French
+  cb, carte, paiement, paiement par carte, psc, achat, facture carte, prlv, prélèvement, prelevement europeen, vir
+  virt, virement, permanent, perm, inst, instantané, émis, reçu, merci, en faveur, domiciliation, avoir, remboursement
+  echeance
+  # Spanish, Portuguese and Italian
+  compra, compras, pago, pago movil, tarjeta, tarj, recibo, adeudo, domiciliado, cargo, transferencia, transf, trf
+  bizum, emitida, recibida, periodica, inmediata, enviado, enviada, recebido, recebida, devolucion, pix, ted
+  pagamento, pagto, pgto, fatura, pag, boleto, débito, débito automático, deb aut, deb automatico, débito direto
+  cartão, estorno, mb way, addebito, addebito diretto, sdd, core, bonifico, disposizione, istantaneo, carta
+  operazione, acquisto, tramite, rimborso, storno, pagopa
+  # Dutch
+  bea, gea, betaalpas, betaalautomaat, betaling, incasso, algemeen doorlopend, ideal betaling, sepa ideal, overboeking
+  overschrijving, europese domiciliering, domiciliering, bancontact, nr, ontvangen, tikkie
+  # Nordic, Polish and Czech
+  kortköp, köp, overførsel, autogiro, swish, betalning, överföring, bg, pg, varekjøp, avtalegiro, efaktura, nettgiro
+  vipps, dankort, dankort-nota, visa/dankort, dk-nota, nota, betalingsservice, bs, mobilepay, korttiosto, tilisiirto
+  e-lasku, płatność, kartą, zakup, przy użyciu karty, transakcja, przelew, wychodzący, przychodzący, zlecenie stałe
+  blik, platba, kartou, nákup, trvalý příkaz, inkaso, odchozí, příchozí, úhrada
+  # Japanese and Chinese
+  振込, 振替, 口座振替, 自動引落, デビット, visaデビット, 消费, 快捷支付`
+
+/** Between a lead-in and the name. At the very start they belong to it: "De Bijenkorf". */
+export const connectives = `
+  to, from, at, on, by, via, sent, received, card, ref, an, von, vom, bei, mit, du, de, a, vers, par, en, em, con, com
+  no, para, p/, pelo, por, da, di, del, ore, naar, van, till, från, til, fra, do, eur, usd, gbp, chf, nok, sek, dkk
+  pln`
+
+/** Before a star, with the shop after it. */
+export const processors = `
+  sq, squ, sumup, zettle, izettle, iz, ztl, paypal, pp, dojo, tst, sp, stripe, paddle, paddle.net, dri, fs, fsp, 2co
+  clv, ccv, bck, mol, mollie, msp, adyen, pay.nl, nya, nyx, smp, zlr, lsp, ls, sumup.com, crv, curve, klarna, afterpay
+  clearpay, zip, gc, gocardless, wpy, wl, py, py2, in, int, bt, ckc, cko, spo, par, ezi, eb, dd, ic, mp, mercadopago
+  pag, pagseguro, pg, ebn, ebanx, dl, dlo, ec, ton, stone, cielo, picpay, payu, raz, rzp, razorpay, ptm, paytm, vipps
+  mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi`
+
+export const legalForms = `
+  ltd, limited, plc, llp, llc, inc, incorporated, corp, corporation, pty, pvt, private limited, pte, dac, ulc, gmbh
+  ggmbh, mbh, ag, kg, kgaa, ohg, gbr, ug, e.v., eg, e.k., se, sa, sas, sasu, sarl, eurl, sca, et cie, sl, slu, sau
+  srl, srls, snc, lda, ltda, eireli, unipessoal, bv, nv, vof, bvba, vzw, ab, as, asa, aps, oy, oyj, sp z o o, sp zoo
+  sro`
+
+/** The name ends before any of these. */
+export const trailers = `
+  ref, reference, mandate, ppd, ccd, web id, ach, purchase, pos, debit, direct debit, dd, direct dep, dir dep, payroll
+  salary, wages, autopay, auto pay, payment, payments, pymt, pmt, epay, epayment, billpay, bill pay, web pmts, conf
+  card ending, value date, invoice, inv, refund, rent, ctax, orig, commbank app, fpi, fpo, bgc, sto, gbp, eur, usd
+  chf, sek, nok, dkk, pln, sagt danke, dankt, danke, fil, filiale, iban, bic, eref, mref, svwz, mandat, mandatsref
+  kundennr, kd-nr, nr, rechnung, miete, gehalt, lohn, abschlag, beitrag, kartenzahlung, lastschrift, dauerauftrag
+  motif, ech, mdt, rum, facture, carte, cb, loyer, salaire, concepto, tarjeta, tarj, recibo, alquiler, nomina, causale
+  carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur
+  tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember`
+
+/** After a chain's name, these say only which part of it was paid. */
+export const branchWords = `
+  store, stores, shop, online, com, co, net, retail, group, direct, directory, express, local, extra, city, market
+  markt, super, supermarket, mobile, telecom, wireless, internet, energy, energie, energia, app, bill, billing
+  subscription, membership, digital, services, fibre, fibra, broadband, top up, auto top up, vám děkuje
+  uk, gb, us, usa, ireland, canada, australia, deutschland, france, españa, espagne, italia, polska, brasil, sverige`
+
+/** Lower case within a name, and never its last word. */
+export const smallWords = `
+  and, of, the, for, on, at, to, from, by, und, am, im, von, der, de, du, des, et, del, di, da, do, dos, das, van, en
+  y`

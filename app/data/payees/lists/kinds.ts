@@ -1,0 +1,105 @@
+/** How banks word refunds, income, fees, cash and purchases. Model-written. */
+export const kindWording = {
+  refund: `
+    refund*, rfnd, return, returned, returns, reversal, reversed, rev, chargeback, credit voucher, merchant credit
+    statement credit, credit adjustment, dispute, rebate, unpaid, medicare benefit, mcare benefits, *erstattung*
+    retoure*, storno*, rückzahlung, rückbuchung, rücklastschrift, rückgabe, rücküberweisung, rückvergütung
+    rücksendung, guthaben, rembours*, remb, rbt, cpam, avoir, annulation, rétrocession, devolución, reembolso
+    anulación, abono compra, rimborso, reso, estorno, devolução, terugbetaling, terugboeking, restitutie, retour*
+    återbetalning, återköp, retur, tilbakebetaling, tilbagebetaling, refusjon, refusion, palautus, zwrot, vratka
+    vrácení, visszatérítés, iade, 返金, 返品, 取消, 退款, 退货, 환불`,
+
+  income: `
+    # Work
+    salary, sal, payroll, wages, wage, paycheck, paycheque, net pay, stipend, pension, expenses, expense reimbursement
+    payout, *gehalt*, lohn*, bezüge, besoldung, salär, *rente, honorar, reisekosten*, spesen*, salaire, paie, retraite
+    note de frais, nómina, sueldo, salario, ordenado, vencimento, proventos, stipendio, emolumenti, pensione
+    tredicesima, salaris, loon, vakantiegeld, pensioen, lön, lønn, lønoverførsel, feriepenge*, palkka, eläke
+    wynagrodzenie, pensja, emerytura, mzda, výplata, důchod, fizetés, maaş, 給与, 給料, 賞与, 年金, キュウヨ, ショウヨ
+    工资, 薪资, 奖金, 급여
+    # The state
+    hmrc, dwp, child benefit, universal credit, tax credit, tax refund, tax ref, irs treas, soc sec, social security
+    unemployment, canada child, ccb, cra, gst credit, centrelink, ato, itd, kindergeld, familienkasse, elterngeld
+    familienbeihilfe, bundesagentur, finanzamt, finanzkasse, steuererstattung, steuerrückerstattung, caf, allocation*
+    france travail, dgfip, aeat, agencia tributaria, hacienda, prestación, inps, assegno unico, inss, restituição
+    reembolso irs, abono de família, belastingdienst, *toeslag, kinderbijslag, groeipakket, barnbidrag
+    försäkringskassan, skatteverket, skatteåterbäring, barnetrygd, skatteetaten, udbetaling danmark, overskydende skat
+    kela, lapsilisä, veronpalautus, zus, zwrot podatku, 児童手当, 国税還付, 退税
+    # Capital and rewards
+    dividend*, dywidenda, ausschüttung, cashback, cash reward, cash rewards, reward, rewards, rendimento*, 配当, 收益
+    分红`,
+
+  /** Income when it comes in, a fee when it goes out. */
+  interest: `
+    interest, int pd, *zinsen, zins, zinsgutschrift, intérêts, intereses, interessi, juros, creditrente, debetrente
+    *ränta, renter, korko, odsetki, úrok, úroky, 利息, 利子`,
+
+  /** The bank's own fee, even beside the name of a shop. */
+  bankFee: `
+    transaction fee, trans fee, txn fee, purchase fee, purch fee, conversion fee, exchange fee, fx fee, overseas fee
+    international fee, foreign fee, non-sterling fee, transfer fee, atm fee, advance fee, overdraft fee
+    overdraft interest, interest charge, interest charged, purchase interest, finance charge, bank charge
+    bank charges, bank fee, account fee, card fee, markup fee, atm charges, sms charges, sms alert, pos chg
+    stamp duty, kontoführung*, kontogebühr*, kartengebühr, auslandseinsatz*, fremdwährungsgebühr, fremdwährungsentgelt
+    entgeltabschluss, entgeltabrechnung, rechnungsabschluss, frais bancaires, tenue de compte, cotisation carte
+    cotis carte, cotisation cb, agios, commission d'intervention, imposta di bollo, canone conto, canone mensile conto
+    canone carta, iof, anuidade, imposto do selo, imposto de selo, manutenção de conta, pacote de serviços
+    cesta de serviços, *betaalpakket, oranjepakket, basispakket, kortavgift, cotisation offre
+    cotisation mensuelle offre, prowadzenie rachunku, vedení účtu`,
+
+  /** The bank's fee, unless the row is for something else, such as a school. */
+  fee: `
+    fee, fees, surcharge, *gebühr, *gebühren, frais, comisión, comisiones, commissione, commissioni, comissão, tarifa
+    årsavgift, uttagsavgift, *gebyr*, palvelumaksu*, prowizja, poplatek, 手数料, テスウリョウ, 年会費, 手续费, 年费
+    수수료`,
+
+  /** The same, but also written in the small print of a withdrawal. */
+  charge: `
+    charges, chg, chgs, chrg, service charge, monthly charge, overdraft, commission, *entgelt, *entgelte, abschluss
+    kosten, spese tenuta, opłata za kartę, opłata za prowadzenie`,
+
+  cash: `
+    cash withdrawal, atm withdrawal, atm cash, atm wdl, cash wdl, cash advance, cash machine, cashpoint, cash at
+    cash lnk, notemachine, cardtronics, abm withdrawal, bargeld*, barauszahlung, barabhebung, barbehebung
+    geldautomat*, auszahlung ga, ga nr, automat 000, bezug bancomat, bancomat bezug, retrait, cajero
+    retirada efectivo, retirada de efectivo, disposición efectivo, reintegro, prelievo, prelevamento, saque
+    levantamento, geldopname, geldmaat, opname, kontantuttag, uttag bankomat, minibank, kontantuttak, hævning
+    pengeautomat, käteisnosto, automaattinosto, bankomatu, bankomacie, wypłata gotówki, výběr hotovosti, 現金引出
+    引き出し, 引出, 取现, 取款`,
+
+  /** Some banks also write these on a purchase by card. */
+  cashMachine: `atm, atmd, abm, atw, nwd, lnk, cpt, gaa, gea, dab, bankomat, bancomat, withdrawal at`,
+
+  /** Cash, unless the row is for something else. */
+  withdrawal: `bezug, uttag, uttak, nosto, výběr`,
+
+  purchase: `
+    purchase, pos, card payment, card transaction, contactless, checkcard, debit card, visa debit, eftpos
+    point of sale, kartenzahlung, kartenumsatz, girocard, einkauf, cb, achat, paiement par carte, paiement carte
+    compra, acquisto, pagobancomat, pagamento bancomat, bea, betaalautomaat, kortköp, varekjøp, korttiosto
+    płatność kartą, zakup, platba kartou, 消费`,
+
+  /** How wages come when nothing calls them so. */
+  directCredit: `
+    bgc, bacs, bank giro credit, direct credit, direct deposit, direct dep, dir dep, ach credit, ppd, neft`,
+}
+
+/** What a type cell says when it holds nothing else. The short ones are OFX's. */
+export const typeCells = {
+  ownTransfer: `exchange, conversion, internal transfer, sparplan, übertrag, traspaso`,
+  income: `income, div, directdep`,
+  interest: `int`,
+  fee: `srvchg`,
+  purchase: `sale, deb`,
+}
+
+/** The same for the bank's own category. */
+export const categoryCells = {
+  creditCard: `credit card payment, credit card payments`,
+  savings: `savings, investments, savings & investments, sparen, sparen & investieren, épargne, ahorro, 投资理财`,
+  ownTransfer: `internal transfer, internal transfers, umbuchung, 信用借还`,
+  bankTransfer: `transfer, transfers`,
+  income: `income, salary, paycheck, interest income, gehalt, einnahmen`,
+  refund: `refund, refunds, 退款`,
+  withdrawal: `cash, atm`,
+}

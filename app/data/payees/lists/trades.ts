@@ -1,0 +1,135 @@
+import type { ByCategory } from '../bankRow'
+
+/** Words that name a trade. Model-written. */
+export const trades: ByCategory = {
+  Groceries: `
+    grocer*, greengrocer*, supermar*, supermerc*, superstore, hypermar*, hipermerc*, ipermerc*, minimar*, minimerc*
+    s/mkt, food market, food store, food mart, food co-op, foodhall, farmers market, farm shop, convenience, butcher*
+    fishmonger*, bakery, bakehouse, off licence, liquor*, bottle shop, lebensmittel*, *bäcker*, backstube, backhaus
+    metzger*, fleischer*, getränke*, biomarkt, bioladen, hofladen, wochenmarkt, boulang*, boucherie, fromagerie
+    épicerie, poissonnerie, primeur*, dépanneur, alimenta*, panader*, carnicer*, fruter*, pescader*, panificio
+    panetteria, macelleria, ortofrutta, padaria, panificadora, mercearia, açougue, talho, hortifruti, sacolão, atacad*
+    *bakkerij, slagerij, slijterij, *bageri*, *bakeri, livs, leipomo, piekarnia, spożywcz*, delikatesy, potraviny
+    pekárna, pekařství, kirana, general store, general stores, provision store, dairy, vegetable*, スーパー, 青果
+    精肉, ベーカリー, 生協, 超市, 便利店, 生鲜, 菜市场, 水果, 买菜, 마트, 편의점`,
+
+  'Eating out': `
+    restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
+    ramen, noodle*, taco, tacos, taqueria, burrito*, kebab*, kebap*, döner*, falafel, shawarma, curry, tandoori
+    biryani, pho, dumpling*, grill, grille, bbq, steakhouse, diner, eatery, takeaway, fish bar, fish & chips, chippy
+    pub, tavern*, taproom, brewery, brewing, wine bar, cocktail*, canteen, food truck, gelat*, ice cream, *imbiss
+    gasthaus, gasthof, gaststätte, wirtshaus, brauhaus, biergarten, kneipe, kantine, mensa, eiscafé, heuriger, beisl
+    crêperie, traiteur, bouchon, taberna, tapas, cervecer*, cervejaria, mesón, asador, tasca, marisqu*, helader*
+    churrasc*, lanchonete, lanches, boteco, hamburgue*, eetcafé, snackbar, frituur, krog, ravintola, pierogarnia
+    bar mleczny, hospoda, hostinec, pivnice, dhaba, étterem, lokanta, 食堂, 居酒屋, レストラン, ラーメン, 寿司, 焼肉
+    うどん, そば, 餐厅, 餐饮, 饭店, 火锅, 小吃, 面馆, 烧烤, 外卖, 식당`,
+
+  Coffee: `
+    coffee*, *coffee, coffe, cafe, caffe, espresso*, roaster*, roasting, barista, tea room, tea house, kaffee*
+    *rösterei, cafeteria, koffie*, kaffe*, kafé, kahvila, kawiarnia, kavárna, kahve*, chai, コーヒー, 珈琲, カフェ
+    喫茶, 咖啡, 奶茶, 커피, 카페`,
+
+  Transport: `
+    taxi*, cab, cabs, minicab*, transit, railway*, rail, trains, bus, buses, tram, toll, tolls, tollway, turnpike
+    car wash, service station, auto repair, auto service, auto parts, automotive, motors, mot, tyre*, tire, tires, dmv
+    rego, metro rail, metro card, petroleum, *verkehrs*, parkhaus, parkplatz, parkschein, parken, tiefgarage, autohaus
+    *autowerkstatt, kfz, reifen*, waschstrasse, fahrkarte*, vignette, péage, autoroute*, stationnement
+    station service, aparcamiento, peaje, autopista*, estación de servicio, autobus*, metro de, parcheggi*, pedaggi*
+    autostrad*, benzin*, autofficina, estacionamento, pedágio, portagem, portagens, posto, autoposto, parkeer*
+    parkeren, tankstation, *parkering*, bensin*, bompeng*, pysäköinti, taksi, stacja paliw, paliw*, čerpací, jízdn*
+    parkovné, dopravní podnik, fastag, タクシー, 鉄道, 電鉄, 地下鉄, 交通, 高速, 定期券, 地铁, 公交, 出行, 打车, 铁路
+    单车, 택시, 주유소`,
+
+  Travel: `
+    hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
+    airline*, airways, air lines, cruise*, ferries, travel agency, holidays, cottages, reisebüro, *reisen
+    jugendherberge, voyages, gîte, gîtes, viajes, parador, albergo, agriturismo, viaggi, pousada, viagens
+    linhas aéreas, vakantiepark, reizen, nocleg*, penzion, ホテル, 旅館, 航空, トラベル, 旅行, 酒店, 民宿, 机票, 호텔`,
+
+  Housing: `
+    letting, lettings, estate agent, estate agents, real estate, realty, property management, property mgmt
+    property mgt, prop mgmt, ppty, properties, property group, apartments, apts, apartment homes, residential, housing
+    tenancy, homeowners, *hausverwaltung*, immobilien*, wohnungsbau*, wohnungsgen*, wohnungsges*, wohnbau*
+    *baugenossenschaft, vermiet*, liegenschaft*, wohnen, immobilier*, syndic, gérance, inmobiliaria, fincas
+    immobiliare, imobiliária, imóveis, senhorio, woningcorporatie, woningstichting, woonstichting, vastgoed*
+    *bostäder, bostads*, fastighet*, borettslag*, sameie*, boligselskab*, boligforening*, ejerforening*, asunto oy
+    mieszkaniow*, bytové družstvo, svj, 不動産, フドウサン, 公寓`,
+
+  Bills: `
+    energy, electric, gas & electric, power & light, gas company, gas co, hydro, water, waterworks, waste, sanitation
+    telecom*, wireless, cable, fiber, fibre, mutual ins, ins co, life ins, council, stadtwerk*, *energie*
+    *wasserwerk*, wasserbetrieb*, wasserversorg*, elektrizität*, bkk, eau, eaux, gaz, energia, aguas, agua, fibra
+    telefon*, luce, acqua, acquedotto, rifiuti, saneamento, energi, elnät, fjärrvärme, fjernvarme, *forsyning*
+    a-kassa, a-kasse, *sähkö*, wodociąg*, vodárn*, plyn*, sipo, bijli, vidyut, dth, lpg, 瓦斯, util, hmrc, irs
+    finanzamt, steueramt, dgfip, impôt, impôts, belastingdienst, f24`,
+
+  Subscriptions: `
+    gym, gyms, *fitness*, health club, crossfit, salle de sport, gimnasio, palestra, ginásio, sportschool
+    treningssenter, kuntosali, siłownia, フィットネス, 健身, 会员`,
+
+  Shopping: `
+    clothing, apparel, fashion*, shoes, footwear, jewel*, furniture, hardware, electronics, bookshop, bookstore, books
+    toys, florist*, garden centre, garden center, plant nursery, department store, stationer*, pet supplies, pet shop
+    outfitters, thrift, charity shop, *baumarkt, buchhandlung, möbel*, kaufhaus, drogerie*, schuh*, spielwaren
+    blumen*, librairie, fleuriste, bricolage, chaussures, jardinerie, libreria, ferreter*, papeler*, zapater*
+    ferramenta, abbigliamento, livraria, papelaria, calçados, boekhandel, bouwmarkt, tuincentrum, bokhandel
+    księgarnia, knihkupectví, 書店, 百貨店, 百货, 商城, 旗舰店, 服饰`,
+
+  Health: `
+    pharm*, chemist, drugstore, drug mart, drugs, dental, dentist*, dds, orthodont*, medical, clinic*, doctor*
+    physician*, physio*, pediatric*, paediatric*, dermatolog*, chiropract*, osteopat*, optometr*, optical, optician
+    eye care, urgent care, therapy, healthcare, psycholog*, patholog*, radiolog*, diagnostic*, veterinar*, vet, vets
+    barber*, hairdress*, hair, *arzt*, *praxis, *klinik*, *krankenhaus, optik*, friseur*, coiff*, médecin, docteur
+    dentaire, kiné, kinésith*, laboratoire, clinique, opticien, fisioterap*, optica, medico, medica, peluquer*, ottica
+    *ambulatorio, parrucch*, drogaria, odonto*, laboratorio, *apotheek, tandarts*, huisarts*, fysio*, kapper, kapsalon
+    apotek*, tandläk*, *tandvård*, vårdcentral*, frisör*, tannlege*, legesenter, legekontor, tandlæge*, *apteekki
+    hammas*, apteka, przychodnia, stomatolog*, lékárna, zubní, eczane, medicals, medicos, 薬局, ドラッグ, 病院, 医院
+    歯科, クリニック, 内科, 眼科, 药房, 药店, 诊所, 口腔, 약국, 병원`,
+
+  Leisure: `
+    cinema*, cine, cines, theatre*, theater*, *theater, concert*, bowling, golf, climbing, boulder gym, swim*, leisure
+    tennis, padel, escape room, soft play, karaoke, zoo, aquarium, theme park, box office, lottery, lotto
+    football club, kino*, *kino, konzert*, schwimmbad, freibad, hallenbad, bäder*, therme, tierpark, sportverein
+    turnverein, boulderhalle, kletter*, musée, piscine, teatro, museo, museu, piscina, loteria*, bioscoop, zwembad
+    simhall, teatr, basen, divadlo, 映画, シネマ, カラオケ, 美術館, 水族館, 温泉, 电影, 影城, 景区, 游戏`,
+
+  Education: `
+    nursery, nurseries, primary school, high school, elementary, school district, learning center, learning centre
+    learning experience, tutor*, lessons, *schule, nachhilfe, vhs, école, scolaire, lycée, conservatoire, colegio
+    escuela, autoescuela, ampa, scuola, escola, faculdade, basisschool, *skolan, *skole, szkoła, škola, vidyalaya
+    coaching, 学校, 学習塾, 学園, 教育, 培训, 학원`,
+
+  Giving: `charity, charitable, food bank, hospice, fundrais*, hilfswerk, 基金会, 公益, 慈善`,
+}
+
+/** Words that tell only when nothing else does: the "Museum Cafe" is a cafe. Model-written. */
+export const hints: ByCategory = {
+  Groceries: `market, mart, foods, produce, fruit, fruits, meats, wines, milk, markt, marché, mercado, mercato`,
+  'Eating out': `
+    tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, sandwich*, cantina, cucina, lunch, dinner
+    pâtisserie, pasticceria, pastelaria, pasteleria, konditor*, cukiernia`,
+  Transport: `transport, transports, transportes, trasporti, metro, garage, ferry`,
+  Travel: `travel, travels, tours, inn, lodge, suites, flight, flights, duty free`,
+  Housing: `
+    property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt
+    ysi, web pmts, comunidad, wonen, kiinteistö*, amortering, mieszkanie`,
+  Bills: `
+    power, internet, mobile phone, ins, borough, rates, gemeente, wasser, abschlag, luz, móvil, recharge, ガス`,
+  Subscriptions: `
+    subscription, subscr, membership, paddle.net, abo, abonnement, suscripción, assinatura, prenumeration`,
+  Shopping: `store, shop, boutique, outlet, gifts, flowers, sports, cycles, tienda, loja, lojas, negozio`,
+  Health: `
+    hospital*, health, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde`,
+  Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques`,
+  Education: `
+    school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
+    大学`,
+  Giving: `church, parish, mosque, synagogue, kirchengemeinde, paroisse, parroquia, igreja, fundacja`,
+}
+
+/** These hold a telling word and say nothing. */
+export const misleading = `
+  hamburger, oldenburger, magdeburger, freiburger, augsburger, salzburger, limburger, duisburger, regensburger
+  imposto de renda, pag seguro, porto seguro bank, internet banking, internet transfer, internet bill
+  internet payment, internet withdrawal, internet deposit, money market, metro bank, assurance vie, national insurance
+  försäkringskassan, store card, toll free, pago móvil, annual membership, pagamento internet, przelew internet`

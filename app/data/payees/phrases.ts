@@ -1,0 +1,124 @@
+import { isUnspaced, wordsOf } from '../../format/words'
+
+/** `start` and `end` count the characters of the words joined without spaces. */
+export type Match<Meaning> = { meaning: Meaning; start: number; end: number }
+type Stem<Meaning> = { letters: string; opensWord: boolean; endsWord: boolean; meaning: Meaning }
+
+const longestPhrase = 6
+const headLength = 5
+const beyondAscii = /[^ -~]/
+const plainLetters: Record<string, string> = { ø: 'o', æ: 'ae', œ: 'oe', ł: 'l', đ: 'd' }
+const spelledOut: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' }
+// Japanese banks write small kana large, and a long vowel as any dash: ｺ-ﾋ- for コーヒー.
+const smallKana = /[ァィゥェォッャュョ]/g
+const kanaDash = /([ァ-ヺ])[-ー−‐―・]/g
+// "TESCO2041" and "xx8812", but not a reference such as "K7EE2PQ".
+const gluedNumber = /\b([a-z]{4,}|xx)(\d+)\b/g
+// "PadariaSaoJose"
+const gluedWord = /([a-z]{3})([A-Z][a-z]{2})/g
+
+/** A text's words, the same whichever way a bank spells them. */
+export function bankWords(text: string): string[] {
+  const lower = text.replace(gluedWord, '$1 $2').toLowerCase().replaceAll('&', ' and ').replace(gluedNumber, '$1 $2')
+  if (!beyondAscii.test(lower) && !lower.includes("'")) return lower.match(/[a-z\d]+/g) ?? []
+  return wordsOf(
+    lower
+      .normalize('NFKC')
+      .replace(/[øæœłđ]/g, (letter) => plainLetters[letter] ?? letter)
+      .replace(smallKana, (kana) => String.fromCharCode(kana.charCodeAt(0) + 1))
+      .replace(kanaDash, '$1'),
+  )
+}
+
+/** Spaces do not count, because banks write both "PURE GYM" and "PUREGYM". */
+export const keyOf = (text: string): string =>
+  beyondAscii.test(text) || text.includes('&') ? bankWords(text).join('') : text.toLowerCase().replace(/[^a-z\d]+/g, '')
+
+/** "Bäckerei" is found as BACKEREI and as BAECKEREI. */
+export function keysOf(phrase: string): string[] {
+  const lower = phrase.toLowerCase()
+  const spelled = lower.replace(/[äöüøå]/g, (letter) => spelledOut[letter] ?? letter)
+  return spelled === lower ? [keyOf(lower)] : [keyOf(lower), keyOf(spelled)]
+}
+
+/** A list has its phrases between commas or on lines of their own. A line that starts with # is a heading. */
+export const phrasesIn = (list: string): string[] =>
+  list
+    .replace(/^\s*#.*/gm, '')
+    .split(/[,\n]/)
+    .map((phrase) => phrase.trim())
+    .filter(Boolean)
+
+/** Each phrase of several lists, with the name of its list. */
+export const labelled = <Label extends string>(lists: Partial<Record<Label, string>>): [string, Label][] =>
+  (Object.entries(lists) as [Label, string][]).flatMap(([label, list]) =>
+    phrasesIn(list).map((phrase): [string, Label] => [phrase, label]),
+  )
+
+export function addTo<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
+  const values = map.get(key)
+  if (values) values.push(value)
+  else map.set(key, [value])
+}
+
+/** Two characters as one number, which spares a string for each letter that is read. */
+const openingOf = (text: string, at: number): number => (text.charCodeAt(at) << 14) ^ text.charCodeAt(at + 1)
+
+/**
+ * Finds phrases among words, in a time that does not grow with the lists. A phrase matches whole words, unless a star
+ * lets it be part of a compound: `*miete` finds "Kaltmiete". A word of a script without spaces is found anywhere.
+ */
+export function phraseFinder<Meaning>(phrases: [string, Meaning][]): (words: string[]) => Match<Meaning>[] {
+  const whole = new Map<string, Meaning[]>()
+  const stems = new Map<number, Stem<Meaning>[]>()
+  for (const [phrase, meaning] of phrases) {
+    const isAnywhere = !/[a-z\d ]/i.test(phrase) && isUnspaced(phrase)
+    const opensWord = !isAnywhere && !phrase.startsWith('*')
+    const endsWord = !isAnywhere && !phrase.endsWith('*')
+    for (const letters of keysOf(phrase)) {
+      if (opensWord && endsWord) addTo(whole, letters, meaning)
+      else addTo(stems, openingOf(letters, 0), { letters, opensWord, endsWord, meaning })
+    }
+  }
+
+  const addStems = (word: string, start: number, matches: Match<Meaning>[]): void => {
+    for (let at = 0; at < word.length - 1; at++) {
+      stems.get(openingOf(word, at))?.forEach(({ letters, opensWord, endsWord, meaning }) => {
+        const end = at + letters.length
+        if ((opensWord && at > 0) || (endsWord && end !== word.length) || !word.startsWith(letters, at)) return
+        matches.push({ meaning, start: start + at, end: start + end })
+      })
+    }
+  }
+
+  const heads = new Set([...whole.keys()].map((key) => key.slice(0, headLength)))
+
+  return (words) => {
+    const matches: Match<Meaning>[] = []
+    let start = 0
+    words.forEach((word, index) => {
+      let joined = ''
+      for (let last = index; last < words.length && last < index + longestPhrase; last++) {
+        joined += words[last]
+        if (joined.length >= headLength && !heads.has(joined.slice(0, headLength))) break
+        whole.get(joined)?.forEach((meaning) => matches.push({ meaning, start, end: start + joined.length }))
+      }
+      addStems(word, start, matches)
+      start += word.length
+    })
+    return matches
+  }
+}
+
+/** Leaves out a match that is part of a longer one, as "rent" is of "rent a car". */
+export const longestOnly = <Meaning>(matches: Match<Meaning>[]): Match<Meaning>[] =>
+  matches.filter(
+    ({ start, end }) =>
+      !matches.some((other) => other.start <= start && other.end >= end && other.end - other.start > end - start),
+  )
+
+/** Finds what a text means when it is one of the phrases and nothing else. */
+export function exactFinder<Meaning>(phrases: [string, Meaning][]): (text: string) => Meaning | undefined {
+  const meanings = new Map(phrases.flatMap(([phrase, meaning]) => keysOf(phrase).map((key) => [key, meaning] as const)))
+  return (text) => meanings.get(keyOf(text))
+}
