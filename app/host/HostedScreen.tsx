@@ -1,9 +1,10 @@
+import { queryOf } from '@va/contract/query/query'
+import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
-import { useEffect, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react'
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { AppState } from 'react-native'
-import { connectCalendar } from '../data/calendar/calendar'
-import { deviceSourceOf } from '../data/fill/fillComponent'
+import { connectCalendar, isCalendarConnected } from '../data/calendar/calendar'
 import type { Reads } from '../data/sharing/reads'
 import type { Offer } from '../data/turns/drafts'
 import type { Host } from '../kit/host'
@@ -11,23 +12,26 @@ import { ScreenView, type ScreenViewProps } from '../kit/ScreenView'
 import type { ViewState } from '../kit/viewState'
 import { storageFailure, toast } from '../ui/toast'
 import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
-import { fillWaitingAgendas, fillWithCategory } from './refill'
 import { useNavigator } from './routes'
 import { openLink, SourceCount } from './Sources'
 import { screenTimers } from './timers'
 
-export type Hosting = {
+type Hosting = {
   /** The turn's id. Timers are kept under it, so a saved copy shows the same ones. */
   id: string
   screen: ScreenSpec
+  results: Results
   viewState: ViewState
   onAsk: (question: string) => void
   onDraft: (question: string) => void
-  /** The whole screen, after the user connected the calendar or chose a category. */
-  onRefilled: (screen: ScreenSpec) => void
+  /** These components need resolving again: the calendar was connected, or the user chose a category. */
+  onResolve: (ids: string[], category?: string) => void
   /** A saved screen's own posters, by `posterUrl`. With them, nothing on the screen touches the network. */
   savedPosters?: Record<string, string | undefined>
 }
+
+const unconnectedAgendas = (results: Results): string[] =>
+  Object.keys(results).filter((id) => results[id]?.parts[0]?.coverage.gap === 'not_connected')
 
 function useHost(hosting: Hosting): Host {
   const { id, viewState, savedPosters } = hosting
@@ -43,15 +47,25 @@ function useHost(hosting: Hosting): Host {
     latest.current = { ...hosting, navigator }
   })
 
-  const hasPressedConnect = useRef(false)
-  // Connect may have led to the system's settings, and coming back from them completes it.
+  // A saved screen never changes by itself, so it waits for the calendar only once its own Connect is pressed.
+  const [hasPressedConnect, setHasPressedConnect] = useState(false)
+  const awaitsCalendar = unconnectedAgendas(hosting.results).length > 0 && (!savedPosters || hasPressedConnect)
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && hasPressedConnect.current)
-        void fillWaitingAgendas(() => latest.current, { stores, ports })
-    })
-    return () => subscription.remove()
-  }, [stores, ports])
+    if (!awaitsCalendar) return undefined
+    async function check(): Promise<void> {
+      if (!(await isCalendarConnected({ stores, ports }).catch(() => false))) return
+      setHasPressedConnect(false)
+      latest.current.onResolve(unconnectedAgendas(latest.current.results))
+    }
+    void check()
+    // It may be connected here, in Settings, or in the system's settings while the app is away.
+    const unsubscribe = stores.settings.subscribe(check)
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && check())
+    return () => {
+      unsubscribe()
+      appState.remove()
+    }
+  }, [awaitsCalendar, stores, ports])
 
   return useMemo(
     () => ({
@@ -68,16 +82,13 @@ function useHost(hosting: Hosting): Host {
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
       saveRecord: (draft) => latest.current.navigator.navigate('RecordEditor', { draft }),
       showRecords: (selection) => latest.current.navigator.navigate('RecordsBehind', selection),
-      chooseCategory: (component, category) =>
-        void fillWithCategory(() => latest.current, { stores, ports }, component, category),
-      async connectCalendar() {
-        hasPressedConnect.current = true
-        const outcome = await connectCalendar({ stores, ports }).catch(() => {
+      chooseCategory: (component, category) => latest.current.onResolve([component], category),
+      connectCalendar() {
+        setHasPressedConnect(true)
+        return connectCalendar({ stores, ports }).catch(() => {
           toast.failed(storageFailure('save the calendar connection'))
           return 'denied' as const
         })
-        await fillWaitingAgendas(() => latest.current, { stores, ports })
-        return outcome
       },
       canConnectCalendar: async () => (await ports.calendar.permission()) !== 'unavailable',
       posterUri: (url) => (savedPosters ? savedPosters[url] : ports.network.relayUrl + url),
@@ -89,13 +100,14 @@ function useHost(hosting: Hosting): Host {
 
 type Props = Hosting & Omit<ScreenViewProps, 'host'> & { working?: Working | null }
 
-/** A screen whose components can act: ask, open, remember and refill. */
+/** A screen whose components can act: ask, open, remember and resolve again. */
 export function HostedScreen({ working, isNew, underTitle, placeholders, children, ...hosting }: Props): ReactElement {
   const host = useHost(hosting)
   const sources = working?.sources ?? []
   return (
     <ScreenView
       screen={hosting.screen}
+      results={hosting.results}
       host={host}
       isNew={isNew}
       placeholders={placeholders}
@@ -115,6 +127,6 @@ export function HostedScreen({ working, isNew, underTitle, placeholders, childre
 
 /** Words from a screen may hold whatever its model could read, or an event that the device filled in. */
 export function offerFrom({ components }: ScreenSpec, reads: Reads | null, words: string): Offer {
-  const hasEvents = components.some((component) => deviceSourceOf(component) === 'calendar')
+  const hasEvents = components.some((component) => queryOf(component)?.source === 'calendar')
   return { words, reads: { ...reads, ...(hasEvents && { calendar: true }) } }
 }

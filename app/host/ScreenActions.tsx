@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
@@ -10,9 +11,9 @@ import { downloadPosters, type ScreenToSave } from '../data/screens/savedStore'
 import { screenToText } from '../kit/screenToText'
 import type { ViewState } from '../kit/viewState'
 import { Button, IconButton } from '../ui/Button'
-import { storageFailure, toast } from '../ui/toast'
+import { offerUndo, storageFailure, toast } from '../ui/toast'
 import { usePorts, useRelay, useStores, useTemperatureUnit } from './context'
-import type { StoredViewState } from './useStoredViewState'
+import type { StoredViewState } from './useScreen'
 
 type Props = Omit<ScreenToSave, 'viewState' | 'posters'> & { viewState: StoredViewState }
 
@@ -20,14 +21,18 @@ export function SaveScreenButton({ viewState, ...turn }: Props): ReactElement {
   const { saved } = useStores()
   const { haptic } = usePorts()
   const relay = useRelay()
-  const { data: isSaved } = useStored(['saved', 'has', turn.turnId], () => saved.has(turn.turnId))
+  const { data: savedId } = useStored(['saved', 'ofTurn', turn.turnId], () => saved.idOfTurn(turn.turnId))
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       const { posters, missing } = await downloadPosters(turn.screen, relay)
+      const earlier = savedId && (await saved.copyOf(savedId))
       await saved.save({ ...turn, posters, viewState: viewState.values() })
       haptic('success')
-      if (missing > 0) toast.done('Screen saved, but some posters are missing. Save it again when you are online.')
-      else toast.done(isSaved ? 'Screen saved over its earlier copy' : 'Screen saved')
+      const done = earlier ? 'Screen saved over its earlier copy' : 'Screen saved'
+      const text = missing > 0 ? `${done}, but some posters are missing. Save it again when you are online.` : done
+      // The earlier copy may have ticks of its own.
+      if (earlier) offerUndo(text, () => saved.revertTo(earlier))
+      else toast.done(text)
     },
     onError: () => toast.failed(storageFailure('save this screen')),
   })
@@ -36,18 +41,20 @@ export function SaveScreenButton({ viewState, ...turn }: Props): ReactElement {
       small
       kind="plain"
       label="Save screen"
-      accessibilityHint={isSaved ? 'Replaces the copy that is already saved' : undefined}
-      icon={isSaved ? BookmarkCheck : Bookmark}
+      accessibilityHint={savedId ? 'Replaces the copy that is already saved' : undefined}
+      icon={savedId ? BookmarkCheck : Bookmark}
       busy={isPending}
       onPress={mutate}
     />
   )
 }
 
-export function ShareButtons({ screen, viewState }: { screen: ScreenSpec; viewState: ViewState }): ReactElement {
+type Shared = { screen: ScreenSpec; results: Results; viewState: ViewState }
+
+export function ShareButtons({ screen, results, viewState }: Shared): ReactElement {
   const { copyText, shareText, region, now } = usePorts()
   const temperature = useTemperatureUnit()
-  const text = (): string => screenToText(screen, { locale: region().locale, temperature, now, viewState })
+  const text = (): string => screenToText(screen, { locale: region().locale, temperature, now, viewState }, results)
   const copy = (): Promise<void> =>
     copyText(text()).then(
       () => toast.done('Copied'),

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
-import type { TimerStore } from '../data/screens/timers'
+import type { TimerStore } from '../data/screens/screens'
 import type { Host } from '../kit/host'
 import { toast } from '../ui/toast'
 import { usePorts, useStores } from './context'

@@ -6,7 +6,7 @@ import { views } from '.'
 import type { Shown } from './host'
 import { describeOrigin } from './results/describeOrigin'
 
-function seenText<T extends ComponentType>(
+export function seenText<T extends ComponentType>(
   { type, id, props, origin, coverage }: KitComponent<T>,
   host: Shown<ComponentType>['host'],
 ): string {

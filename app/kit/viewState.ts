@@ -51,3 +51,7 @@ export function useViewState<State extends object>(
   const stored = useSyncExternalStore(viewState.subscribe, () => viewState.get(id))
   return [inShape(stored, shape), (change) => viewState.set(id, { ...readViewState(host, id, shape), ...change })]
 }
+
+/** Where the item that state names is at present, if it is still there. */
+export const indexOfKey = (keys: string[], key = ''): number | undefined =>
+  keys.includes(key) ? keys.indexOf(key) : undefined

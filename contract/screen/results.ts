@@ -25,6 +25,8 @@ export const Result = type({
   origin: "'records' | 'calendar'",
   /** When it was read, as an ISO instant. */
   at: 'string',
+  /** The category that the user picked after the query matched nothing. */
+  'category?': 'string',
   /** The state of the records that it was read from. While that lasts, it cannot be outdated. */
   'revision?': 'number',
   /** One for each currency, the most used first, because currencies are never added together. */
@@ -38,12 +40,14 @@ export type Results = Record<string, Result>
 /** What to draw for a component: itself with each part's values. Further currencies keep their state under `id:CODE`. */
 export function withResult(component: KitComponent, result?: Result): KitComponent[] {
   if (!result) return [component]
+  // The model's title named what was not found, and would mislabel the chosen category's figures.
+  const named = result.category ? { title: result.category } : {}
   return result.parts.map(({ values, coverage }, i) => {
     const id = i === 0 ? component.id : `${component.id}:${coverage.currency}`
     return {
       ...component,
       id,
-      props: { ...component.props, ...values },
+      props: { ...component.props, ...values, ...named },
       origin: result.origin,
       coverage,
     } as KitComponent

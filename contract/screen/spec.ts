@@ -76,11 +76,24 @@ export function parseComponent(value: unknown): ParsedComponent | undefined {
   return { component: { ...envelope, props } as KitComponent, trimmed: hasFewerItems(props, written) }
 }
 
-/** Reads a whole screen, keeping the valid ones of its first `most` components. Filling adds one for each further currency. */
-export function parseScreen(value: unknown, most: number = limits.components): ScreenSpec | undefined {
+/** Reads a whole screen, keeping its valid components. */
+export function parseScreen(value: unknown): ScreenSpec | undefined {
   if (!isFields(value) || typeof value.title !== 'string' || !Array.isArray(value.components)) return undefined
-  const components = value.components.slice(0, most).flatMap((each) => parseComponent(each)?.component ?? [])
+  const components = value.components
+    .slice(0, limits.components)
+    .flatMap((each) => parseComponent(each)?.component ?? [])
   return { version: 1, title: value.title, components }
+}
+
+const longestId = 64
+
+/** The id that a component keeps for good: the one that it was given if that will do as a key, or else a new one. */
+export function unusedId(given: unknown, used: Set<string>): string {
+  const id = typeof given === 'string' || typeof given === 'number' ? String(given) : ''
+  if (id.trim() !== '' && id.length <= longestId && !used.has(id) && !(id in Object.prototype)) return id
+  let number = used.size + 1
+  while (used.has(`c${number}`)) number += 1
+  return `c${number}`
 }
 
 /** The component as the model named it: its query, without the values and marks that were filled in. */

@@ -9,7 +9,6 @@ export const askLimits = {
   outputTokens: 16_000,
 
   titleCharacters: 200,
-  idCharacters: 64,
   /** What the model is shown of one earlier screen: what it wrote, and again what was filled in. */
   earlierScreenCharacters: 16_000,
 

@@ -27,7 +27,7 @@ test('a backup brings everything but consent to another device, and a bad file b
   const app = driveApp(page, relay)
   await app.start()
   await app.goTo('Settings')
-  const newer = zipSync({ 'manifest.json': strToU8('{"format":"visual-assistant-backup","version":2}') })
+  const newer = zipSync({ 'manifest.json': strToU8('{"format":"visual-assistant-backup","version":99}') })
   for (const [bad, message] of [
     [bytes.with(9000, bytes[9000]! ^ 1), 'damaged'],
     [newer, 'A newer version'],

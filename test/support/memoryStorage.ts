@@ -3,9 +3,23 @@ import type { AccountStorage, SqlValue } from '../../app/ports'
 
 const sqlite = initSqlite()
 
-/** An account's storage on the SQLite build that the browser runs, with everything in memory. */
-export async function memoryStorage(): Promise<AccountStorage> {
-  const database = new (await sqlite).oo1.DB(':memory:')
+/** An account's storage in memory, on the SQLite build that the browser runs: empty, or a copy of a database file. */
+export async function memoryStorage(file?: Uint8Array): Promise<AccountStorage> {
+  const { oo1, capi, wasm } = await sqlite
+  const database = new oo1.DB(':memory:')
+  if (file) {
+    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE
+    database.checkRc(
+      capi.sqlite3_deserialize(
+        database,
+        'main',
+        wasm.allocFromTypedArray(Uint8Array.from(file)),
+        file.length,
+        file.length,
+        flags,
+      ),
+    )
+  }
   const files = new Map<string, Uint8Array>()
 
   return {

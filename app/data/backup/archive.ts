@@ -3,7 +3,7 @@ import CRC32 from 'crc-32'
 import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
 import { joinBytes, RefusedFile } from '../files/files'
 
-export const backupFormat = { format: 'visual-assistant-backup', version: 1 } as const
+export const backupFormat = { format: 'visual-assistant-backup', version: 2 } as const
 export const manifestName = 'manifest.json'
 
 /** `megabytes` bounds the file and all that it unpacks to, and `partMegabytes` each thing in it. */

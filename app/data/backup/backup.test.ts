@@ -11,7 +11,8 @@ import { pickedFile } from '../../../test/support/pickedFile'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { RefusedFile } from '../files/files'
 import { putRecords, records } from '../ledger/records'
-import { savedScreens } from '../screens/savedStore'
+import { readSaved } from '../screens/savedStore'
+import { saveViewState, screens } from '../screens/screens'
 import { fromElsewhere } from '../sharing/reads'
 import { threads, turns } from '../turns/turn'
 import { readBackup } from './readBackup'
@@ -49,9 +50,10 @@ async function openDevice(list = madeUpSpending(0, '2027-03-01', 9)) {
         answer.map(([type, props], i) => component(i, type, props)),
       )
       const viewState = { c0: { ticked: [text] } }
-      await stores.threads.saveViewState(turn.id, viewState)
+      await database.write([], (db) => saveViewState(db, turn.id, viewState))
       const posters = new Map([['/posters/1.jpg', image]])
-      await stores.saved.save({ turnId: turn.id, screen: turn.screen!, reads: turn.reads, viewState, posters })
+      const { results, reads } = turn
+      await stores.saved.save({ turnId: turn.id, screen: turn.screen!, results, reads, viewState, posters })
       return turn
     },
     async contents() {
@@ -59,8 +61,10 @@ async function openDevice(list = madeUpSpending(0, '2027-03-01', 9)) {
         records: await db.select().from(records).orderBy(records.seq),
         threads: await db.select().from(threads).orderBy(threads.lastPosition),
         turns: await db.select().from(turns).orderBy(turns.position),
-        saved: await db.select().from(savedScreens).orderBy(savedScreens.id),
+        saved: await readSaved(db, undefined, 100),
+        screens: await db.select().from(screens).orderBy(screens.id),
       }))
+      for (const { results } of rows.screens) for (const result of Object.values(results)) delete result.revision
       const images = await Promise.all((await files.list()).sort().map(async (name) => [name, await files.read(name)]))
       const comparable = JSON.stringify(rows, (key, value) => (key === 'reads' && value ? fromElsewhere(value) : value))
       return { ...(JSON.parse(comparable) as typeof rows), images }
@@ -164,8 +168,8 @@ test('a backup holds no session, consent or deleted conversation, and an unfinis
 })
 
 test.each([
-  ['a later version', rewritten('"version":1,"createdAt"', '"version":2,"madeAt"'), 'newer version'],
-  ['a changed date', rewritten('"version":1,"createdAt":"20', '"version":1,"createdAt":"54'), 'damaged'],
+  ['a later version', rewritten('"version":2,"createdAt"', '"version":99,"madeAt"'), 'newer version'],
+  ['a changed date', rewritten('"version":2,"createdAt":"20', '"version":2,"createdAt":"54'), 'damaged'],
   ['a file that is cut short', sample.slice(0, -40), 'damaged'],
   ['another zip', zipSync({ 'letter.txt': strToU8('Hello') }), 'damaged'],
   ['a missing photo', zipSync(unzipSync(sample, { filter: ({ name }) => !name.includes('photo') })), 'damaged'],

@@ -2,14 +2,16 @@ import { About } from '@va/contract/about'
 import { SourceStatus } from '@va/contract/ask'
 import { Day } from '@va/contract/day'
 import { ProviderRole } from '@va/contract/events'
+import { isFields } from '@va/contract/json'
+import { Result } from '@va/contract/screen/results'
 import { parseComponent, type ScreenSpec } from '@va/contract/screen/spec'
+import { upgradeScreen } from '@va/contract/screen/upgrade'
 import { Working } from '@va/contract/working'
 import { type } from 'arktype'
 import { Instant, UserRecord } from '../ledger/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
 import { fromElsewhere } from '../sharing/reads'
-import type { Filling } from '../turns/turn'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
 
@@ -27,21 +29,20 @@ const Reads = type({
   'photos?': 'true',
 }).pipe(fromElsewhere)
 
-// A filled screen has a copy of a component for each currency, so it can have more than a reply may.
+// In version 1 a component has a copy for each currency, so a screen can have more than a reply may.
 const Screen = type({ title: 'string', components: 'unknown[] <= 1000' }).pipe(({ title, components }): ScreenSpec => ({
   version: 1,
   title,
-  components: components.flatMap((each) => parseComponent(each)?.component ?? []),
+  components: components
+    .flatMap((each) => parseComponent(each)?.component ?? [])
+    .filter(({ id }) => !(id in Object.prototype)),
 }))
 
-const Fillings = type({ query: 'unknown', reads: Reads })
-  .array()
-  .pipe((all): Filling[] =>
-    all.flatMap(({ query, reads }) => {
-      const parsed = parseComponent(query)
-      return parsed ? { query: parsed.component, reads } : []
-    }),
-  )
+// A revision counts the changes to one database, and says nothing of this one's records.
+const Results = type.Record(
+  'string',
+  Result.pipe(({ revision, ...result }): Result => result),
+)
 
 const Thread = type({
   '+': 'delete',
@@ -72,7 +73,7 @@ const Turn = type({
   },
   state: "'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'",
   screen: Screen.or('null'),
-  filling: Fillings,
+  results: Results,
   dropped: Count,
   working: Working.or('null'),
   viewState: ViewState,
@@ -91,8 +92,29 @@ const Saved = type({
   posters: type.Record('string', PosterName),
   reads: Reads.or('null'),
   screen: Screen,
+  results: Results,
   working: Working.or('null'),
 }).narrow(({ id, posters }) => Object.values(posters).every((name) => name.startsWith(posterPrefix(id))))
+
+const FilledScreen = type({
+  screen: Screen,
+  'viewState?': ViewState,
+  'filling?': type({ query: 'unknown' })
+    .array()
+    .pipe((all) => all.flatMap(({ query }) => parseComponent(query)?.component ?? []).map((query) => ({ query }))),
+})
+
+/** An item of a version 1 backup, with any screen in it split into spec, results and state. */
+export function fromVersion1(folder: Folder, item: unknown): unknown {
+  if (folder === 'records' || !isFields(item)) return item
+  const at = String(item.savedAt ?? item.createdAt)
+  if (isFields(item.opening))
+    return {
+      ...item,
+      opening: { ...item.opening, screen: upgradeScreen(FilledScreen.assert(item.opening), at).screen },
+    }
+  return { ...item, ...(item.screen ? upgradeScreen(FilledScreen.assert(item), at) : { results: {} }) }
+}
 
 /** The folders of a backup that hold lists in JSON, and the rule for an item of each. */
 export const backupItems = { records: UserRecord, threads: Thread, turns: Turn, saved: Saved }

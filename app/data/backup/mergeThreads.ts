@@ -2,8 +2,9 @@ import { batchesOf } from '@va/contract/lists'
 import { eq, sql } from 'drizzle-orm'
 import { fold } from '../../format/words'
 import type { Db } from '../db/database'
+import { putScreens, saveViewState, screens } from '../screens/screens'
 import { indexTurn } from '../turns/threadStore'
-import { atRest, isInFlight, threads, turns, type Turn } from '../turns/turn'
+import { failIfInFlight, isInFlight, threads, turns, type Turn } from '../turns/turn'
 import type { BackupItems } from './backupItems'
 
 const batch = 50
@@ -14,8 +15,12 @@ type Dated = Pick<Turn, 'id' | 'createdAt'>
 export async function mergeThreads(db: Db, backup: BackupItems): Promise<number> {
   const changed = await putThreads(db, backup.threads)
   const { id, createdAt, position, state } = turns
-  const isUntouched = sql<boolean>`${turns.viewState} = '{}'`.mapWith(Boolean)
-  const local = await db.select({ id, createdAt, position, state, isUntouched }).from(turns).orderBy(position)
+  const isUntouched = sql<boolean>`${screens.viewState} = '{}'`.mapWith(Boolean)
+  const local = await db
+    .select({ id, createdAt, position, state, isUntouched })
+    .from(turns)
+    .innerJoin(screens, eq(screens.id, id))
+    .orderBy(position)
   const localById = new Map(local.map((turn) => [turn.id, turn]))
 
   const newerThreads = new Set(changed)
@@ -25,9 +30,15 @@ export async function mergeThreads(db: Db, backup: BackupItems): Promise<number>
     // A turn has no time of change. It is newer if it got further, or its thread did.
     const hasMoreState = own.isUntouched && Object.keys(turn.viewState).length > 0
     if (own.state === 'done' && !hasMoreState && !newerThreads.has(turn.threadId)) continue
-    const { threadId, ...copy } = turn
-    const change = own.state === 'done' ? { viewState: turn.viewState } : { ...copy, ...indexTurn(turn) }
-    await db.update(turns).set(change).where(eq(id, turn.id))
+    const { threadId, screen, results, viewState, ...copy } = turn
+    if (own.state === 'done') await saveViewState(db, turn.id, turn.viewState)
+    else {
+      await db
+        .update(turns)
+        .set({ ...copy, ...indexTurn(turn) })
+        .where(eq(id, turn.id))
+      await putScreens(db, [turn])
+    }
     changed.add(threadId)
   }
 
@@ -38,8 +49,9 @@ export async function mergeThreads(db: Db, backup: BackupItems): Promise<number>
     UPDATE turns SET position = moved.value ->> 1
     FROM json_each(${JSON.stringify([...positions])}) AS moved WHERE turns.id = moved.value ->> 0`)
   for (const some of batchesOf(missing, batch)) {
-    const rows = some.map((turn) => ({ ...atRest(turn), ...indexTurn(turn), position: positions.get(turn.id) }))
+    const rows = some.map((turn) => ({ ...failIfInFlight(turn), ...indexTurn(turn), position: positions.get(turn.id) }))
     await db.insert(turns).values(rows)
+    await putScreens(db, some)
     for (const { threadId } of some) changed.add(threadId)
   }
   await db.run(sql`UPDATE threads SET last_position = (SELECT max(position) FROM turns WHERE thread_id = threads.id)`)

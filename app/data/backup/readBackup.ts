@@ -3,7 +3,7 @@ import { strFromU8 } from 'fflate'
 import type { PickedFile } from '../../ports'
 import { inSlices, pause, RefusedFile } from '../files/files'
 import { backupFormat, backupLimits, Manifest, manifestName, unpack } from './archive'
-import { backupItems, type BackupItems, type Folder } from './backupItems'
+import { backupItems, fromVersion1, type BackupItems, type Folder } from './backupItems'
 
 /** A backup that has been checked from end to end. Its images stay in `zip` until they are needed. */
 export type Backup = BackupItems & { createdAt: string; zip: Uint8Array }
@@ -20,9 +20,10 @@ export async function readBackup(file: PickedFile): Promise<Backup> {
   if (file.size > backupLimits.megabytes * 2 ** 20) throw new RefusedFile(refusals.tooLarge)
   const zip = await file.read()
   try {
-    const { createdAt, createdAtChecksum, checksums } = readManifest(zip)
+    const manifest = readManifest(zip)
+    const { createdAt, createdAtChecksum } = manifest
     if (CRC32.str(createdAt) !== createdAtChecksum) throw new Error('The date is not as written')
-    return { ...(await readItems(zip, checksums)), createdAt, zip }
+    return { ...(await readItems(zip, manifest)), createdAt, zip }
   } catch (cause) {
     throw cause instanceof RefusedFile ? cause : new RefusedFile(refusals.damaged, { cause })
   }
@@ -37,7 +38,7 @@ function readManifest(zip: Uint8Array): Manifest {
   return Manifest.assert(manifest)
 }
 
-async function readItems(zip: Uint8Array, checksums: Manifest['checksums']): Promise<BackupItems> {
+async function readItems(zip: Uint8Array, { version, checksums }: Manifest): Promise<BackupItems> {
   const items: BackupItems = { records: [], threads: [], turns: [], saved: [] }
   const awaited = new Set(Object.keys(checksums))
   for (const [name, bytes] of unpack(zip, (name) => name !== manifestName && !name.endsWith('/'))) {
@@ -45,7 +46,9 @@ async function readItems(zip: Uint8Array, checksums: Manifest['checksums']): Pro
     const [folder = ''] = name.split('/')
     if (isFolder(folder)) {
       const list: unknown[] = items[folder]
-      await inSlices<unknown>(JSON.parse(strFromU8(bytes)), (item) => list.push(backupItems[folder].assert(item)))
+      await inSlices<unknown>(JSON.parse(strFromU8(bytes)), (item) =>
+        list.push(backupItems[folder].assert(version === 1 ? fromVersion1(folder, item) : item)),
+      )
     }
     await pause()
   }
@@ -55,6 +58,7 @@ async function readItems(zip: Uint8Array, checksums: Manifest['checksums']): Pro
   const areLinked = asked.size === threadIds.size && [...asked].every((id) => threadIds.has(id))
   const keys = [
     ...Object.values(items).map((list) => list.map(({ id }) => id)),
+    [...items.turns, ...items.saved].map(({ id }) => id),
     items.saved.map(({ turnId }) => turnId),
   ]
   if (awaited.size > 0 || !areLinked || keys.some((list) => new Set(list).size < list.length))

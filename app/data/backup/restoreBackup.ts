@@ -4,6 +4,7 @@ import type { Stores } from '../account/openStores'
 import type { Db } from '../db/database'
 import { putRecords } from '../ledger/records'
 import { savedScreens, type SavedScreen } from '../screens/savedStore'
+import { putScreens, screens } from '../screens/screens'
 import { photosOfTurns } from '../turns/drafts'
 import { unpack } from './archive'
 import { mergeThreads } from './mergeThreads'
@@ -11,8 +12,11 @@ import type { Backup } from './readBackup'
 
 /** A turn has one saved copy, and the one saved later stays. Gives how many were stored. */
 async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
-  const { id, turnId, savedAt, viewState } = savedScreens
-  const local = await db.select({ id, turnId, savedAt, viewState }).from(savedScreens)
+  const { id, turnId, savedAt } = savedScreens
+  const local = await db
+    .select({ id, turnId, savedAt, viewState: screens.viewState })
+    .from(savedScreens)
+    .innerJoin(screens, eq(screens.id, id))
   const byTurn = new Map(local.map((own) => [own.turnId, own]))
   const hasState = (saved: Pick<SavedScreen, 'viewState'>): boolean => Object.keys(saved.viewState).length > 0
 
@@ -23,7 +27,10 @@ async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
     if (isNewer) newer.push(saved)
     if (isNewer && own) await db.delete(savedScreens).where(eq(id, own.id))
   }
-  for (const some of batchesOf(newer, 50)) await db.insert(savedScreens).values(some)
+  for (const some of batchesOf(newer, 50)) {
+    await db.insert(savedScreens).values(some)
+    await putScreens(db, some)
+  }
   return newer.length
 }
 

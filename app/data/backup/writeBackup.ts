@@ -1,9 +1,10 @@
 import { batchesOf } from '@va/contract/lists'
-import { and, eq, gt, notInArray } from 'drizzle-orm'
+import { and, eq, getTableColumns, gt, notInArray } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import { eachPage, type Db } from '../db/database'
 import { eachRecordBatch } from '../ledger/records'
-import { savedScreens } from '../screens/savedStore'
+import { readSaved, savedBefore, type SavedScreen } from '../screens/savedStore'
+import { screenColumns, screens } from '../screens/screens'
 import { threads, turns } from '../turns/turn'
 import { zipWriter } from './archive'
 import type { BackupItems, Folder } from './backupItems'
@@ -55,11 +56,12 @@ export async function writeBackup(
           rows.map(({ lastPosition, isHidden, nameWords, ...rest }) => ({ ...rest, isRenamed: nameWords !== null })),
         ),
     )
-    await eachPage<typeof turns.$inferSelect>(
+    await eachPage<typeof turns.$inferSelect & typeof screens.$inferSelect>(
       (last) =>
         db
-          .select()
+          .select({ ...getTableColumns(turns), ...screenColumns })
           .from(turns)
+          .innerJoin(screens, eq(screens.id, turns.id))
           .where(and(notInArray(turns.threadId, hidden), last && gt(turns.position, last.position)))
           .orderBy(turns.position)
           .limit(screensInPart),
@@ -70,14 +72,8 @@ export async function writeBackup(
           rows.flatMap(({ photo }) => photo ?? []),
         ),
     )
-    await eachPage<typeof savedScreens.$inferSelect>(
-      (last) =>
-        db
-          .select()
-          .from(savedScreens)
-          .where(last && gt(savedScreens.id, last.id))
-          .orderBy(savedScreens.id)
-          .limit(screensInPart),
+    await eachPage<SavedScreen>(
+      (last) => readSaved(db, savedBefore(last), screensInPart),
       (rows) =>
         add(
           'saved',

@@ -1,28 +1,43 @@
 import type { ScreenSpec } from '@va/contract/screen/spec'
+import type { StoredScreen } from '@va/contract/screen/stored'
 import type { Working } from '@va/contract/working'
 import { Mutex } from 'async-mutex'
-import { desc, eq, or, sql } from 'drizzle-orm'
+import { desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Files, Ports } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { withDeadline, type RelayClient } from '../relay/relayClient'
 import type { Reads } from '../sharing/reads'
+import { putScreens, screenColumns, screens } from './screens'
 
 export const savedScreens = sqliteTable('saved_screens', {
   id: text().primaryKey(),
   turnId: text('turn_id').notNull(),
   savedAt: text('saved_at').notNull(),
   title: text().notNull(),
-  viewState: text('view_state', { mode: 'json' }).$type<Record<string, unknown>>().notNull(),
   /** File names by `posterUrl`. */
   posters: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
   /** What the model could read when it wrote the screen, for the consent gate. */
   reads: text({ mode: 'json' }).$type<Reads>(),
-  screen: text({ mode: 'json' }).$type<ScreenSpec>().notNull(),
   working: text({ mode: 'json' }).$type<Working>(),
 })
 
-export type SavedScreen = typeof savedScreens.$inferSelect
+export type SavedScreen = typeof savedScreens.$inferSelect & StoredScreen
+
+/** Newest first. */
+export async function readSaved(db: Db, where: SQL | undefined, most: number): Promise<SavedScreen[]> {
+  const rows = await db
+    .select({ ...getTableColumns(savedScreens), ...screenColumns })
+    .from(savedScreens)
+    .innerJoin(screens, eq(screens.id, savedScreens.id))
+    .where(where)
+    .orderBy(desc(savedScreens.savedAt), desc(savedScreens.id))
+    .limit(most)
+  return rows.flatMap(({ screen, ...row }) => (screen ? { ...row, screen } : []))
+}
+
+export const savedBefore = (last?: Pick<SavedScreen, 'id' | 'savedAt'>): SQL | undefined =>
+  last && sql`(${savedScreens.savedAt}, ${savedScreens.id}) < (${last.savedAt}, ${last.id})`
 
 /** Image bytes by `posterUrl`. */
 export type Posters = Map<string, Uint8Array>
@@ -50,9 +65,7 @@ export async function downloadPosters(
 }
 
 export type ScreenToSave = Pick<SavedScreen, 'turnId' | 'screen' | 'viewState'> &
-  Partial<Pick<SavedScreen, 'working' | 'reads'>> & { posters?: Posters }
-
-export type SavedSummary = Pick<SavedScreen, 'id' | 'title' | 'savedAt' | 'screen' | 'posters'>
+  Partial<Pick<SavedScreen, 'results' | 'working' | 'reads'>> & { posters?: Posters }
 
 /** A saved screen with the bytes of its posters, complete in itself. */
 export type SavedCopy = Omit<SavedScreen, 'posters'> & { posters: Posters }
@@ -62,19 +75,21 @@ export const savedPageSize = 24
 export type SavedStore = {
   /** A turn has one copy: saving it again replaces that copy. Gives its id. */
   save: (screen: ScreenToSave) => Promise<string>
-  has: (turnId: string) => Promise<boolean>
+  /** The id of the turn's copy, if it has one. */
+  idOfTurn: (turnId: string) => Promise<string | null>
   get: (id: string) => Promise<SavedScreen | undefined>
   /** Newest first. */
-  page: (after?: Pick<SavedScreen, 'id' | 'savedAt'>) => Promise<SavedSummary[]>
+  page: (after?: Pick<SavedScreen, 'id' | 'savedAt'>) => Promise<SavedScreen[]>
   count: () => Promise<number>
   /** Addresses by `posterUrl`, good for this launch only. */
   posterUris: (saved: Pick<SavedScreen, 'posters'>) => Promise<Record<string, string | undefined>>
-  setViewState: (id: string, viewState: SavedScreen['viewState']) => Promise<void>
   copyOf: (id: string) => Promise<SavedCopy | undefined>
   /** Deletes it for good. The copy that undoing needs stays in memory only. */
   remove: (id: string) => Promise<SavedCopy | undefined>
   /** Puts a copy back, unless it or another copy of its turn is there. Tells whether it did. */
   restore: (copy: SavedCopy) => Promise<boolean>
+  /** Puts a copy back in place of the one that was saved over it. */
+  revertTo: (copy: SavedCopy) => Promise<void>
   /** `alongside` runs in the same transaction, so that records and saved screens go together or not at all. */
   deleteAll: (alongside?: (db: Db) => PromiseLike<unknown>) => Promise<void>
 }
@@ -84,10 +99,10 @@ export const posterPrefix = (id?: string): string => (id ? `poster-${id}-` : 'po
 export function createSavedStore(database: Database, files: Files, ports: Pick<Ports, 'now' | 'newId'>): SavedStore {
   // A change spans the folder and the database, so the database's own queue is not enough.
   const changes = new Mutex()
-  const { id, turnId, title, savedAt, screen, posters } = savedScreens
+  const { id, turnId } = savedScreens
 
   const get = async (key: string): Promise<SavedScreen | undefined> =>
-    (await database.read((db) => db.select().from(savedScreens).where(eq(id, key))))[0]
+    (await database.read((db) => readSaved(db, eq(id, key), 1)))[0]
 
   async function removeFiles(prefix: string): Promise<void> {
     const names = await files.list()
@@ -95,7 +110,7 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
   }
 
   // Files first, so that no row ever names a poster that is not there.
-  async function insert(row: Omit<typeof savedScreens.$inferInsert, 'posters'>, images: Posters): Promise<void> {
+  async function insert({ posters: images, ...row }: SavedCopy): Promise<void> {
     const names: SavedScreen['posters'] = {}
     let replaced: { id: string } | undefined
     try {
@@ -106,6 +121,7 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
       replaced = await database.write(['saved'], async (db) => {
         const [earlier] = await db.delete(savedScreens).where(eq(turnId, row.turnId)).returning({ id })
         await db.insert(savedScreens).values({ ...row, posters: names })
+        await putScreens(db, [row])
         return earlier
       })
     } catch (error) {
@@ -134,41 +150,32 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
     return copy
   }
 
-  async function restore({ posters: images, ...row }: SavedCopy): Promise<boolean> {
-    const rivals = await database.read((db) => db.$count(savedScreens, or(eq(id, row.id), eq(turnId, row.turnId))))
-    if (rivals === 0) await insert(row, images)
+  async function restore(copy: SavedCopy): Promise<boolean> {
+    const rivals = await database.read((db) => db.$count(savedScreens, or(eq(id, copy.id), eq(turnId, copy.turnId))))
+    if (rivals === 0) await insert(copy)
     return rivals === 0
   }
 
   return {
     get,
     copyOf,
-    save: ({ posters: images = new Map(), ...copy }) =>
+    save: ({ posters = new Map(), results = {}, working = null, reads = null, ...rest }) =>
       changes.runExclusive(async () => {
-        const row = { ...copy, id: ports.newId(), title: copy.screen.title, savedAt: ports.now().toISOString() }
-        await insert(row, images)
-        return row.id
+        const made = { id: ports.newId(), title: rest.screen.title, savedAt: ports.now().toISOString() }
+        await insert({ ...rest, ...made, posters, results, working, reads })
+        return made.id
       }),
-    has: async (turn) => (await database.read((db) => db.$count(savedScreens, eq(turnId, turn)))) > 0,
-    page: (after) =>
-      database.read((db) =>
-        db
-          .select({ id, title, savedAt, screen, posters })
-          .from(savedScreens)
-          .where(after && sql`(${savedAt}, ${id}) < (${after.savedAt}, ${after.id})`)
-          .orderBy(desc(savedAt), desc(id))
-          .limit(savedPageSize),
-      ),
+    idOfTurn: async (turn) =>
+      (await database.read((db) => db.select({ id }).from(savedScreens).where(eq(turnId, turn))))[0]?.id ?? null,
+    page: (after) => database.read((db) => readSaved(db, savedBefore(after), savedPageSize)),
     count: () => database.read((db) => db.$count(savedScreens)),
     posterUris: async (saved) =>
       Object.fromEntries(
         await Promise.all(Object.entries(saved.posters).map(async ([url, name]) => [url, await files.uri(name)])),
       ),
-    async setViewState(key, viewState) {
-      await database.write([], (db) => db.update(savedScreens).set({ viewState }).where(eq(id, key)))
-    },
     remove: (key) => changes.runExclusive(() => remove(key)),
     restore: (copy) => changes.runExclusive(() => restore(copy)),
+    revertTo: (copy) => changes.runExclusive(() => insert(copy)),
     deleteAll: (alongside) =>
       changes.runExclusive(async () => {
         await database.write(['saved', 'records'], async (db) => {

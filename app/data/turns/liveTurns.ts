@@ -1,5 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
-import type { KitComponent } from '@va/contract/screen/spec'
+import type { Results } from '@va/contract/screen/results'
 import { createActor, toPromise, type Actor } from 'xstate'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Unsubscribe } from '../../ports'
@@ -9,7 +9,6 @@ import { isBlank, type Question } from '../sharing/question'
 import { isConsented } from '../sharing/reads'
 import { homePlace } from './drafts'
 import { answerFromRelay } from './receiveAnswer'
-import { refilled } from './refilled'
 import type { StoredTurn, Turn } from './turn'
 import { conclude, turnMachine, type Progress } from './turnMachine'
 
@@ -35,7 +34,8 @@ export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
   wake: () => void
   /** Shows a turn's outcome at once, and marks it if it cannot also be stored. */
   keep: (turn: StoredTurn) => Promise<void>
-  refill: (turn: StoredTurn, fresh: KitComponent[]) => Promise<void>
+  /** Replaces some of an answer's results. The others stay as they were answered. */
+  updateResults: (turn: StoredTurn, fresh: Results) => Promise<void>
   /** Lets go of the thread's turns that the database holds just as well. */
   release: (threadId: string) => void
   /** Cancels turns as their consent or their thread goes, and all of them at the end. */
@@ -95,11 +95,11 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
     of: (threadId) => all().filter(({ turn }) => turn.threadId === threadId),
     ended,
     wake: () => actors.forEach((actor) => actor.send({ type: 'wake' })),
-    async refill(shown, fresh) {
+    async updateResults(shown, fresh) {
       // Connect can be pressed while the rest of the answer is still arriving.
       await ended(shown.id)
-      const { screen, ...turn } = store.getState()[shown.id]?.turn ?? shown
-      if (screen) await keep({ ...turn, screen, ...(await refilled({ ...turn, screen }, fresh, sources)) })
+      const turn = store.getState()[shown.id]?.turn ?? shown
+      if (turn.screen) await keep({ ...turn, results: { ...turn.results, ...fresh } })
     },
     release: (threadId) =>
       forgetIf(({ turn, progress, isUnsaved }) => turn.threadId === threadId && !progress && !isUnsaved),
@@ -124,7 +124,7 @@ export type Sender = (question: Question) => Promise<StoredTurn | NotSent>
 const unanswered = {
   state: 'sending',
   screen: null,
-  filling: [],
+  results: {},
   dropped: 0,
   working: null,
   viewState: {},

@@ -1,14 +1,15 @@
 import type { AskRequest } from '@va/contract/ask'
 import { calendarWindow, dayOf, shiftDay, type Day, type DayRange } from '@va/contract/day'
 import { AskEvent } from '@va/contract/events'
+import { queryOf } from '@va/contract/query/query'
+import { parseComponent, unfilled, unusedId } from '@va/contract/screen/spec'
 import { type } from 'arktype'
 import { createParser } from 'eventsource-parser'
 import { wordsOf } from '../../format/words'
-import type { FillSources } from '../fill/fillComponent'
+import { resolve, type Sources } from '../query/resolve'
 import type { FailureCode } from '../relay/failureWording'
 import type { RelayClient } from '../relay/relayClient'
-import { fillSlot } from './fillSlot'
-import type { Slot, Answering, TurnEvent } from './turnMachine'
+import { idsIn, type Answering, type Slot, type TurnEvent } from './turnMachine'
 
 const EventLine = type('string.json.parse').to(AskEvent)
 
@@ -70,21 +71,31 @@ export function scheduleAskedFor(question: string, today: Day): DayRange | undef
   return /day|tonight|morning|afternoon|evening/.test(words) ? { from: today, to: today } : calendarWindow(today)
 }
 
-/** Streams one answer, and fills its components on the device as they arrive. */
-export function answerFromRelay(
-  body: AskRequest,
-  token: string,
-  sources: FillSources & { relay: RelayClient },
-): Answering {
+/** Streams one answer, and resolves each query on the device as it arrives. */
+export function answerFromRelay(body: AskRequest, token: string, sources: Sources & { relay: RelayClient }): Answering {
+  const today = dayOf(new Date(body.now))
   let slots: Slot[] = []
 
+  /** Validates a component again, since app and relay versions drift. Values that came beside a query are discarded. */
+  async function receive(index: number, arrived: unknown): Promise<Slot> {
+    const parsed = parseComponent(arrived)
+    const written = parsed && (queryOf(parsed.component) ? unfilled(parsed.component) : parsed.component)
+    if (!parsed || !written) return { index, isDamaged: true, raw: JSON.stringify(arrived) }
+    const id = unusedId(written.id, idsIn(slots.filter((slot) => slot.index !== index)))
+    const component = { ...written, id }
+    const { [id]: result } = await resolve({ components: [component] }, sources, today)
+    return { index, component, result, isDamaged: parsed.trimmed && !result }
+  }
+
   async function missingAgenda(): Promise<Slot | undefined> {
-    const calendar = scheduleAskedFor(body.question, dayOf(sources.ports.now()))
+    const calendar = scheduleAskedFor(body.question, today)
     const couldRead = body.calendar?.status === 'included'
-    const hasOne = slots.some(({ shown: [first] }) => first?.type === 'agenda' && (first.props.calendar || couldRead))
+    const hasOne = slots.some(
+      ({ component }) => component?.type === 'agenda' && (component.props.calendar || couldRead),
+    )
     if (!calendar || hasOne) return undefined
     const index = Math.max(0, ...slots.map((slot) => slot.index)) + 1
-    return fillSlot(index, { type: 'agenda', id: '', props: { calendar } }, sources)
+    return receive(index, { type: 'agenda', id: '', props: { calendar } })
   }
 
   async function translate(event: Exclude<AskEvent, { type: 'read_records' }>): Promise<TurnEvent> {
@@ -92,7 +103,7 @@ export function answerFromRelay(
     if (event.type === 'done') return { ...event, agenda: await missingAgenda() }
     if (event.type === 'start') slots = []
     if (event.type !== 'component') return { type: 'progress', event }
-    const slot = await fillSlot(event.index, event.component, sources)
+    const slot = await receive(event.index, event.component)
     slots.push(slot)
     return { type: 'progress', event: { type: 'component', slot } }
   }

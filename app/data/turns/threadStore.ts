@@ -1,11 +1,13 @@
 import type { ComponentType } from '@va/contract/kit'
 import { limits } from '@va/contract/limits'
 import { componentToText, parseScreen } from '@va/contract/screen/spec'
+import { withResults } from '@va/contract/screen/stored'
 import { truncate } from '@va/contract/text'
 import { and, desc, eq, getTableColumns, lt, max, sql, type SQL } from 'drizzle-orm'
 import { fold } from '../../format/words'
 import type { Files, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../db/database'
+import { putScreens, screenColumns, screens } from '../screens/screens'
 import { openDrafts, type Drafts } from './drafts'
 import { listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
 import { interruption, threads, turns, type Opening, type StoredTurn, type Turn } from './turn'
@@ -26,13 +28,14 @@ const { shape, words, ...turnColumns } = getTableColumns(turns)
 
 async function newestTurns(db: Db, threadId: string, where: SQL | undefined, most: number): Promise<StoredTurn[]> {
   const rows = await db
-    .select(turnColumns)
+    .select({ ...turnColumns, ...screenColumns })
     .from(turns)
+    .innerJoin(screens, eq(screens.id, turns.id))
     .innerJoin(threads, eq(threads.id, turns.threadId))
     .where(and(eq(turns.threadId, threadId), eq(threads.isHidden, false), where))
     .orderBy(desc(turns.position))
     .limit(most)
-  return rows.reverse().map((row) => ({ ...row, screen: parseScreen(row.screen, Infinity) ?? null }))
+  return rows.reverse().map((row) => ({ ...row, screen: parseScreen(row.screen) ?? null }))
 }
 
 /** The last turns before a position. There are none once the thread is deleted. */
@@ -58,15 +61,15 @@ const searchedCharacters = 20_000
 const supporting: ComponentType[] = ['text', 'button', 'card']
 
 /** What is kept beside a turn, so that listing and searching never parse a screen. */
-export function indexTurn({ question, screen }: Pick<Turn, 'question' | 'screen'>): {
+export function indexTurn({ question, screen, results }: Turn): {
   shape: ComponentType | null
   words: string
 } {
-  const { title = '', components = [] } = screen ?? {}
+  const components = screen ? withResults(screen, results) : []
   const answer = components.map(componentToText).join('\n').slice(0, searchedCharacters)
   return {
     shape: components.find(({ type }) => !supporting.includes(type))?.type ?? null,
-    words: fold([question, title, answer].join('\n')),
+    words: fold([question, screen?.title, answer].join('\n')),
   }
 }
 
@@ -84,15 +87,18 @@ export async function addTurn(db: Db, turn: Turn, opening: Opening | null): Prom
     .values({ id, title: threadTitle(question), createdAt, isHidden: false, opening, ...latest })
     .onConflictDoUpdate({ target: threads.id, set: latest })
   await db.insert(turns).values({ ...turn, ...indexTurn(turn), position })
+  await putScreens(db, [turn])
   return position
 }
 
 export async function saveOutcome(db: Db, turn: Turn): Promise<void> {
-  const { state, screen, filling, dropped, working, errorCode, provider } = turn
+  const { state, screen, results, dropped, working, errorCode, provider } = turn
   await db
     .update(turns)
-    .set({ state, screen, filling, dropped, working, errorCode, provider, ...indexTurn(turn) })
+    .set({ state, dropped, working, errorCode, provider, ...indexTurn(turn) })
     .where(eq(turns.id, turn.id))
+  // The state is left alone, since the user may have ticked something while the answer arrived.
+  await db.update(screens).set({ screen, results }).where(eq(screens.id, turn.id))
 }
 
 // The condition has no bound values, because SQLite would then not use the partial index `turns_in_flight`.
@@ -111,7 +117,6 @@ export type ThreadStore = {
 
   add: (turn: Turn, opening?: Opening | null) => Promise<StoredTurn>
   saveOutcome: (turn: Turn) => Promise<void>
-  saveViewState: (turnId: string, viewState: Turn['viewState']) => Promise<void>
   rename: (threadId: string, title: string) => Promise<void>
 
   /** Deletes a thread as far as the user can see. `purge`, or the next launch, makes that final. */
@@ -161,9 +166,6 @@ export async function openThreads(database: Database, files: Files, newId: () =>
     conversation: (threadId) => database.read((db) => readConversation(db, threadId)),
     add: async (turn, opening = null) => ({ ...turn, position: await write((db) => addTurn(db, turn, opening)) }),
     saveOutcome: (turn) => write((db) => saveOutcome(db, turn)),
-    async saveViewState(turnId, viewState) {
-      await database.write([], (db) => db.update(turns).set({ viewState }).where(eq(turns.id, turnId)))
-    },
     async rename(threadId, title) {
       await write((db) =>
         db

@@ -3,7 +3,9 @@ import type { SourceStatus } from '@va/contract/ask'
 import type { DayRange } from '@va/contract/day'
 import type { ProviderRole } from '@va/contract/events'
 import type { ComponentType } from '@va/contract/kit'
-import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import type { Results } from '@va/contract/screen/results'
+import type { ScreenSpec } from '@va/contract/screen/spec'
+import type { ScreenState } from '@va/contract/screen/stored'
 import type { Working } from '@va/contract/working'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { FailureCode } from '../relay/failureWording'
@@ -23,9 +25,6 @@ export type Sent = {
   providers?: About['providers']
 }
 
-/** A component as the model named it, and what the device read to fill in its values. */
-export type Filling = { query: KitComponent; reads: Reads }
-
 export type Turn = {
   id: string
   threadId: string
@@ -38,11 +37,11 @@ export type Turn = {
   sent: Sent
   state: TurnState
   screen: ScreenSpec | null
-  filling: Filling[]
+  results: Results
+  viewState: ScreenState
   /** How many parts of the reply could not be shown. */
   dropped: number
   working: Working | null
-  viewState: Record<string, unknown>
   errorCode: FailureCode | null
   provider: ProviderRole | null
   createdAt: string
@@ -59,7 +58,8 @@ export const isInFlight = ({ state }: Pick<Turn, 'state'>): boolean => state ===
 export const interruption = { state: 'failed', errorCode: 'interrupted' } satisfies Partial<Turn>
 
 /** For a turn whose answer can no longer arrive: if it was in flight, it has failed. */
-export const atRest = <Kept extends Turn>(turn: Kept): Kept => (isInFlight(turn) ? { ...turn, ...interruption } : turn)
+export const failIfInFlight = <Kept extends Turn>(turn: Kept): Kept =>
+  isInFlight(turn) ? { ...turn, ...interruption } : turn
 
 const json = { mode: 'json' } as const
 
@@ -93,8 +93,5 @@ export const turns = sqliteTable('turns', {
   buttonReads: text('button_reads', json).$type<Reads>(),
   reads: text(json).$type<Reads>().notNull(),
   sent: text(json).$type<Sent>().notNull(),
-  viewState: text('view_state', json).$type<Turn['viewState']>().notNull(),
-  filling: text(json).$type<Filling[]>().notNull(),
   working: text(json).$type<Working>(),
-  screen: text(json).$type<ScreenSpec>(),
 })

@@ -1,18 +1,19 @@
 import type { AskEvent, ProviderRole, Step } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
-import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import type { Result, Results } from '@va/contract/screen/results'
+import { unusedId, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import type { Working } from '@va/contract/working'
 import { assign, fromCallback, setup, type EventObject } from 'xstate'
 import type { AnalyticsEvent } from '../../ports'
 import type { FailureCode } from '../relay/failureWording'
-import type { Filling, Turn } from './turn'
+import type { Turn } from './turn'
 
 /** One place on the screen, as the relay numbers them. */
 export type Slot = {
   index: number
-  /** One component, or one for each currency, or none if it could not be read. */
-  shown: KitComponent[]
-  filling?: Filling
+  /** Absent while it is a draft, and if it could not be read. */
+  component?: KitComponent
+  result?: Result
   /** The words so far of a text that is still being written. */
   draft?: string
   /** Some or all of it could not be shown. */
@@ -35,13 +36,6 @@ export type ProgressEvent =
 
 const noProgress: Progress = { provider: null, step: 'sending', title: '', slots: [], working: null }
 
-/** A draft and the component that replaces it share an id, so the text is not drawn twice. */
-export const slotId = (index: number): string => `c${index}`
-
-/** The component with this id, and those that filling added to it for further currencies. */
-export const inSlot = (id: string, components: KitComponent[]): KitComponent[] =>
-  components.filter((each) => each.id.split(':')[0] === id)
-
 function advance(progress: Progress, event: ProgressEvent): Progress {
   switch (event.type) {
     case 'start':
@@ -58,8 +52,7 @@ function advance(progress: Progress, event: ProgressEvent): Progress {
       const { index } = event
       const before = progress.slots.find((slot) => slot.index === index)
       if (before && before.draft === undefined) return progress
-      const text = (before?.draft ?? '') + event.text
-      return withSlot(progress, { index, draft: text, shown: [{ type: 'text', id: slotId(index), props: { text } }] })
+      return withSlot(progress, { index, draft: (before?.draft ?? '') + event.text })
     }
   }
 }
@@ -69,15 +62,33 @@ function withSlot(progress: Progress, slot: Slot): Progress {
   return { ...progress, slots: [...others, slot].sort((a, b) => a.index - b.index) }
 }
 
-export const screenSoFar = ({ title, slots }: Pick<Progress, 'title' | 'slots'>): ScreenSpec => ({
-  version: 1,
-  title,
-  components: slots.flatMap(({ shown }) => shown).slice(0, limits.components),
-})
+export const idsIn = (slots: Slot[]): Set<string> => new Set(slots.flatMap(({ component }) => component?.id ?? []))
+
+export function screenSoFar({ title, slots }: Pick<Progress, 'title' | 'slots'>): {
+  screen: ScreenSpec
+  results: Results
+} {
+  const ids = idsIn(slots)
+  const components: KitComponent[] = []
+  const results: Results = {}
+  for (const { index, component, result, draft } of slots) {
+    if (components.length === limits.components) break
+    if (component) components.push(component)
+    if (component && result) results[component.id] = result
+    if (draft === undefined) continue
+    // A draft takes the id that its component is likely to get, so that the text is not drawn twice.
+    const id = unusedId(`c${index + 1}`, ids)
+    ids.add(id)
+    components.push({ type: 'text', id, props: { text: draft } })
+  }
+  return { screen: { version: 1, title, components }, results }
+}
 
 /** The ids of the components that overtook the one before them. */
 export const afterGaps = ({ slots }: Progress): string[] =>
-  slots.flatMap(({ index, shown }, i) => (shown[0] && index > (slots[i - 1]?.index ?? -1) + 1 ? [shown[0].id] : []))
+  slots.flatMap(({ index, component }, i) =>
+    component && index > (slots[i - 1]?.index ?? -1) + 1 ? [component.id] : [],
+  )
 
 export type Ending =
   | { type: 'done'; dropped: number; raw?: string; agenda?: Slot }
@@ -140,7 +151,7 @@ type Conclusion = { outcome: Partial<Turn>; events: AnalyticsEvent[] }
 
 function asText(raw: string): Slot {
   const text = raw.trim() || 'The model sent an empty answer. Try asking in other words.'
-  return { index: 0, shown: [{ type: 'text', id: slotId(0), props: { text } }] }
+  return { index: 0, component: { type: 'text', id: 'text', props: { text } } }
 }
 
 /** What a turn keeps of its answer. Only a finished one keeps any of the screen. */
@@ -151,16 +162,15 @@ export function conclude({ provider, working, title, slots }: Progress, ending: 
     return { outcome: { state: 'failed', errorCode: ending.error, provider, working }, events: [] }
 
   const whole = slots.filter(({ draft }) => draft === undefined)
-  const isInvalid = whole.every(({ shown }) => shown.length === 0)
+  const isInvalid = whole.every(({ component }) => !component)
   const answered = isInvalid ? [asText(ending.raw ?? whole.map(({ raw }) => raw).join('\n'))] : whole
   const kept = ending.agenda ? [...answered, ending.agenda] : answered
-  const screen = screenSoFar({ title, slots: kept })
-  const beyondLimit = Math.max(0, kept.flatMap(({ shown }) => shown).length - limits.components)
+  const { screen, results } = screenSoFar({ title, slots: kept })
+  const beyondLimit = idsIn(kept).size - screen.components.length
   const dropped = isInvalid ? 0 : ending.dropped + whole.filter(({ isDamaged }) => isDamaged).length + beyondLimit
-  const filling = kept.flatMap((slot) => slot.filling ?? [])
   const types = [...new Set(screen.components.map(({ type }) => type))]
   return {
-    outcome: { state: 'done', provider, working, screen, dropped, filling },
+    outcome: { state: 'done', provider, working, screen, results, dropped },
     events: [...(isInvalid ? [{ name: 'spec_invalid' } as const] : []), { name: 'screen_rendered', types }],
   }
 }

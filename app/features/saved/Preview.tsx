@@ -1,14 +1,17 @@
 import type { ComponentType } from '@va/contract/kit'
 import { isPhotoKey, type PhotoKey } from '@va/contract/photos'
-import { componentToText, type KitComponent } from '@va/contract/screen/spec'
+import type { KitComponent } from '@va/contract/screen/spec'
+import { withResults } from '@va/contract/screen/stored'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import type { ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { Image, View } from 'react-native'
-import type { SavedSummary } from '../../data/screens/savedStore'
-import { useTemperatureUnit } from '../../host/context'
+import type { SavedScreen } from '../../data/screens/savedStore'
+import { usePorts, useTemperatureUnit } from '../../host/context'
 import { glyphOf } from '../../kit/glyphOf'
 import { photoFiles } from '../../kit/photos/HeaderPhoto'
+import { seenText } from '../../kit/screenToText'
+import { createKeyedState } from '../../kit/viewState'
 import { degrees } from '../../kit/weather/describeDay'
 import { WeatherSymbol } from '../../kit/weather/WeatherSymbol'
 import { Icon } from '../../ui/Icon'
@@ -27,9 +30,9 @@ function plainness(component: KitComponent): number {
 }
 
 /** A hint of a screen's most telling component. */
-export function Preview({ saved }: { saved: SavedSummary }): ReactElement {
+export function Preview({ saved }: { saved: SavedScreen }): ReactElement {
   const styles = useStyles()
-  const [lead] = [...saved.screen.components].sort((a, b) => plainness(a) - plainness(b))
+  const [lead] = withResults(saved.screen, saved.results).sort((a, b) => plainness(a) - plainness(b))
   return (
     <View aria-hidden style={styles.preview}>
       <ErrorBoundary fallback={null}>{lead && <Sketch component={lead} saved={saved} />}</ErrorBoundary>
@@ -37,18 +40,18 @@ export function Preview({ saved }: { saved: SavedSummary }): ReactElement {
   )
 }
 
-function linesOf(component: KitComponent): string[] {
-  const { type, props } = component
+function itemsOf({ type, props }: KitComponent): string[] | undefined {
   if (type === 'recipe') return props.ingredients
   if (type === 'list') return props.items
   if (type === 'table') return props.rows.map(([first = '']) => first)
   if (type === 'comparison') return props.left.rows.map(({ key }) => key)
-  return type === 'agenda' ? props.items.map(({ title }) => title) : componentToText(component).split('\n', 3)
+  return type === 'agenda' ? props.items.map(({ title }) => title) : undefined
 }
 
-function Sketch({ component, saved }: { component: KitComponent; saved: SavedSummary }): ReactElement {
+function Sketch({ component, saved }: { component: KitComponent; saved: SavedScreen }): ReactElement {
   const styles = useStyles()
   const unit = useTemperatureUnit()
+  const { region, now } = usePorts()
   const { type, props } = component
   const photo = photoOf(component)
   const symbol = <Icon of={glyphOf(type, StickyNote)} tone="accent" size={22} />
@@ -68,7 +71,8 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedSum
       />
     )
   }
-  return <WordsPreview symbol={symbol} lines={linesOf(component)} />
+  const host = { locale: region().locale, temperature: unit, now, viewState: createKeyedState(saved.viewState) }
+  return <WordsPreview symbol={symbol} lines={itemsOf(component) ?? seenText(component, host).split('\n', 3)} />
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,20 +1,18 @@
-import { useMutation, useQuery } from '@tanstack/react-query'
-import type { ScreenSpec } from '@va/contract/screen/spec'
+import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 import BookmarkX from 'lucide-react-native/icons/bookmark-x'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Trash from 'lucide-react-native/icons/trash'
 import Undo from 'lucide-react-native/icons/undo-2'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { deviceSourceOf } from '../../data/fill/fillComponent'
-import { fillScreen } from '../../data/fill/fillScreen'
+import { resolve } from '../../data/query/resolve'
 import type { SavedScreen } from '../../data/screens/savedStore'
-import { useAsking, usePorts, useStores } from '../../host/context'
+import { useAsking, usePorts, useStores, useToday } from '../../host/context'
 import { HostedScreen, offerFrom } from '../../host/HostedScreen'
 import { useNavigator, type ScreenProps } from '../../host/routes'
 import { ShareButtons } from '../../host/ScreenActions'
 import { ShowWorking } from '../../host/ShowWorking'
-import { useStoredViewState } from '../../host/useStoredViewState'
+import { useOutdated, useStoredViewState } from '../../host/useScreen'
 import { IconButton } from '../../ui/Button'
 import { Chip } from '../../ui/Chip'
 import { EmptyState } from '../../ui/EmptyState'
@@ -32,13 +30,25 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
   const navigator = useNavigator()
   const remove = useDeleteSaved(saved.id)
   const asking = useAsking()
-  const viewState = useStoredViewState(`saved/${saved.id}`, saved.viewState, (values) =>
-    stores.saved.setViewState(saved.id, values),
-  )
-  // Figures filled in afresh are only ever held here, so the saved copy stays as it was.
-  const [current, setCurrent] = useState<ScreenSpec>()
-  const refill = useMutation({ mutationFn: async () => setCurrent(await fillScreen(saved.screen, { stores, ports })) })
-  const screen = current ?? saved.screen
+  const queries = useQueryClient()
+  const today = useToday()
+  const { screen } = saved
+  const viewState = useStoredViewState(saved.id, saved.viewState)
+  const isOutdated = useOutdated(saved.id, screen, saved.results).length > 0
+  // Its tile shows its state too.
+  useEffect(() => () => void queries.invalidateQueries({ queryKey: ['saved', 'pages'] }), [queries])
+
+  // Set while current figures show. They follow every change to the records, and are never stored.
+  const [chosen, setChosen] = useState<Record<string, { category: string }>>()
+  const { data, isFetching } = useQuery({
+    queryKey: ['records', 'current', saved.id, today, chosen],
+    queryFn: chosen ? () => resolve(screen, { stores, ports }, today, { ...saved.results, ...chosen }) : skipToken,
+    placeholderData: keepPreviousData,
+  })
+  const current = chosen && data
+  const results = current ?? saved.results
+  const showCurrent = ([id]: string[], category?: string): void =>
+    setChosen({ ...chosen, ...(id && category && { [id]: { category } }) })
 
   const removeAndLeave = async (): Promise<void> => {
     if ((await remove()) && navigator.isFocused()) navigator.goBack()
@@ -50,7 +60,7 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
       onBack={navigator.goBack}
       actions={
         <View style={styles.actions}>
-          <ShareButtons screen={screen} viewState={viewState} />
+          <ShareButtons screen={screen} results={results} viewState={viewState} />
           <IconButton label="Delete" icon={Trash} kind="quiet" onPress={removeAndLeave} />
         </View>
       }
@@ -59,25 +69,28 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
         <HostedScreen
           id={saved.turnId}
           screen={screen}
+          results={results}
           working={saved.working}
           viewState={viewState}
           savedPosters={posters}
           isNew={false}
-          onAsk={(question) => asking.ask(question, { screen: saved.screen, reads: saved.reads ?? undefined })}
+          onAsk={(question) => asking.ask(question, { screen, reads: saved.reads ?? undefined })}
           onDraft={(words) => asking.draft(offerFrom(screen, saved.reads, words))}
-          onRefilled={setCurrent}
+          onResolve={showCurrent}
           underTitle={
-            saved.screen.components.some(deviceSourceOf) && (
+            Object.keys(results).length > 0 && (
               <View style={styles.figures}>
                 <Chip
                   label={current ? 'Show saved figures' : 'Show current figures'}
                   icon={current ? Undo : RefreshCw}
                   active={current !== undefined}
-                  aria-busy={refill.isPending}
-                  onPress={() => (current ? setCurrent(undefined) : refill.mutate())}
+                  aria-busy={isFetching}
+                  onPress={() => setChosen(chosen ? undefined : {})}
                 />
                 <Text aria-live="polite" variant="footnote" tone="muted">
-                  {current && 'As of now. Your saved copy is unchanged.'}
+                  {current
+                    ? 'As of now. Your saved copy is unchanged.'
+                    : isOutdated && 'Your records have changed since.'}
                 </Text>
               </View>
             )

@@ -43,7 +43,6 @@ export function SavedGridScreen(): ReactElement {
             data={screens}
             numColumns={columns}
             keyExtractor={({ id }) => id}
-            itemsAreEqual={(before, after) => before.id === after.id}
             renderItem={({ item }) => <SavedTile saved={item} />}
             estimatedItemSize={212}
             recycleItems={false}

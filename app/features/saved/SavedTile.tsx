@@ -2,7 +2,7 @@ import { format } from 'date-fns/format'
 import Trash from 'lucide-react-native/icons/trash'
 import { useId, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { SavedSummary } from '../../data/screens/savedStore'
+import type { SavedScreen } from '../../data/screens/savedStore'
 import { usePorts, useStores } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { Card } from '../../ui/Card'
@@ -36,7 +36,7 @@ export function useDeleteSaved(id: string): () => Promise<boolean> {
 
 export const savedDate = (savedAt: string): string => format(savedAt, 'd MMM y')
 
-export function SavedTile({ saved }: { saved: SavedSummary }): ReactElement {
+export function SavedTile({ saved }: { saved: SavedScreen }): ReactElement {
   const navigator = useNavigator()
   const remove = useDeleteSaved(saved.id)
   const [isPressed, setPressed] = useState(false)

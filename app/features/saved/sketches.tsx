@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { G, Path, Rect } from 'react-native-svg'
 import { useStored } from '../../data/db/useStored'
-import type { SavedSummary } from '../../data/screens/savedStore'
+import type { SavedScreen } from '../../data/screens/savedStore'
 import { useStores } from '../../host/context'
 import { Cover } from '../../kit/carousel/Cover'
 import { slicesOf } from '../../kit/chart/readChart'
@@ -75,7 +75,7 @@ export function ChartPreview({ kind, series }: PropsOf<'chart'>): ReactElement {
 }
 
 /** The first three covers, fanned out. */
-export function FilmsPreview({ items, saved }: PropsOf<'carousel'> & { saved: SavedSummary }): ReactElement {
+export function FilmsPreview({ items, saved }: PropsOf<'carousel'> & { saved: SavedScreen }): ReactElement {
   const store = useStores().saved
   const { data: uris } = useStored(['saved', 'posters', saved.id], () => store.posterUris(saved))
   const films = items.slice(0, 3)

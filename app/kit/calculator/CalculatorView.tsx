@@ -16,16 +16,21 @@ import { readViewState, useViewState } from '../viewState'
 import { InputControl } from './InputControl'
 import { readEntry, type Entry } from './readEntry'
 
-const State = type({ 'entries?': '(string | number | null)[]' })
+const State = type({ 'entries?': 'Record<string, string | number>' })
+
+/** A model names the inputs, and "constructor" is a possible name. */
+const entryOf = (entries: Record<string, Entry>, { name }: CalculatorInput): Entry | undefined =>
+  Object.hasOwn(entries, name) ? entries[name] : undefined
 
 export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): ReactElement {
   const styles = useStyles()
   const { title, inputs, outputs } = props
-  const [{ entries = [] }, change] = useViewState(host, id, State)
+  const [{ entries = {} }, change] = useViewState(host, id, State)
+  const isChanged = inputs.some((input) => entryOf(entries, input) !== undefined)
   const mark = decimalMarkOf(host.locale)
   const results = calculate(
     props,
-    inputs.map((input, i) => readEntry(input, entries[i], mark)[0]),
+    inputs.map((input) => readEntry(input, entryOf(entries, input), mark)[0]),
   )
   const [main, ...others] = outputs.map(({ label, unit }, i) => ({
     name: label,
@@ -34,7 +39,7 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
 
   const enter = (changed: CalculatorInput, entry: Entry): void => {
     const before = readViewState(host, id, State).entries
-    host.viewState.set(id, { entries: inputs.map((input, i) => (input === changed ? entry : (before?.[i] ?? null))) })
+    host.viewState.set(id, { entries: { ...before, [changed.name]: entry } })
   }
 
   return (
@@ -48,25 +53,25 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
           <IconButton
             label="Reset"
             icon={RotateCcw}
-            kind={entries.length > 0 ? 'plain' : 'quiet'}
-            disabled={entries.length === 0}
-            onPress={() => change({ entries: [] })}
+            kind={isChanged ? 'plain' : 'quiet'}
+            disabled={!isChanged}
+            onPress={() => change({ entries: {} })}
           />
         </View>
         {others.map((result, i) => (
           <ValueLine key={i} {...result} tone="muted" />
         ))}
       </View>
-      {inputs.map((input, i) => (
-        <InputControl key={input.name} input={input} entry={entries[i]} mark={mark} onEnter={enter} />
+      {inputs.map((input) => (
+        <InputControl key={input.name} input={input} entry={entryOf(entries, input)} mark={mark} onEnter={enter} />
       ))}
     </Card>
   )
 }
 
 CalculatorView.toText = ({ id, props, host }: Shown<'calculator'>): string => {
-  const { entries } = readViewState(host, id, State)
-  const read = props.inputs.map((input, i) => readEntry(input, entries?.[i], decimalMarkOf(host.locale)))
+  const { entries = {} } = readViewState(host, id, State)
+  const read = props.inputs.map((input) => readEntry(input, entryOf(entries, input), decimalMarkOf(host.locale)))
   const [values, shown] = [read.map(([value]) => value), read.map(([, words]) => words)]
   return describeCalculation(props, shown, calculate(props, values))
 }

@@ -1,5 +1,6 @@
 import type { CalculatorInput } from '@va/contract/kit/calculator'
 import type { DecimalMark } from '@va/contract/money'
+import { labelKeys } from '@va/contract/screen/stored'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { directionOf, useIsLargeText } from '../../ui/layout'
@@ -32,7 +33,12 @@ export const InputControl = memo(function InputControl({ input, entry, mark, onE
     return (
       <View style={styles.choice}>
         {caption}
-        <Segmented label={label} options={choices} value={chosenIndex(input, entry)} onChange={onChange} />
+        <Segmented
+          label={label}
+          options={choices}
+          value={chosenIndex(input, entry)}
+          onChange={(i) => onChange(labelKeys(options)[i] ?? '')}
+        />
       </View>
     )
   }

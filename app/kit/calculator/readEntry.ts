@@ -1,12 +1,14 @@
 import { formatInput, type CalculatorInput } from '@va/contract/kit/calculator'
 import type { DecimalMark } from '@va/contract/money'
+import { labelKeys } from '@va/contract/screen/stored'
 import { readNumber } from '../../format/numbers'
+import { indexOfKey } from '../viewState'
 
-/** What the user gave an input: typed text, a slider's value, or the index of a choice. `null` until they do. */
-export type Entry = string | number | null
+/** What the user gave an input: typed text, a slider's value, or the key of a choice. */
+export type Entry = string | number
 
 export const chosenIndex = ({ options = [], value }: CalculatorInput, entry?: Entry): number =>
-  typeof entry === 'number' && options[entry] ? entry : options.findIndex((option) => option.value === value)
+  indexOfKey(labelKeys(options), String(entry)) ?? options.findIndex((option) => option.value === value)
 
 /** An input's value, which is NaN while its text is no number, and that value in words. */
 export function readEntry(input: CalculatorInput, entry: Entry | undefined, mark: DecimalMark): [number, string] {

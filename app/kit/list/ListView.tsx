@@ -1,4 +1,5 @@
 import { toggled } from '@va/contract/lists'
+import { itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import type { ReactElement } from 'react'
@@ -16,15 +17,7 @@ const State = type({ 'ticked?': 'string[]' })
 
 type Item = { text: string; name: string }
 
-/** A tick belongs to an item's words, not its place, because a list of plans can be filled again. */
-function named(items: string[]): Item[] {
-  const repeats = new Map<string, number>()
-  return items.map((text) => {
-    const repeat = (repeats.get(text) ?? 0) + 1
-    repeats.set(text, repeat)
-    return { text, name: `${repeat} ${text}` }
-  })
-}
+const named = (items: string[]): Item[] => itemKeys(items).map((name, i) => ({ name, text: items[i] ?? '' }))
 
 export function ListView({ id, props, origin, coverage, host }: ViewProps<'list'>): ReactElement {
   const { title, ordered, records } = props

@@ -1,3 +1,4 @@
+import { labelKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import type { ReactElement } from 'react'
@@ -8,11 +9,11 @@ import { useContentWidth } from '../../ui/layout'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import { space, useColors, useIsDark } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
-import { useViewState } from '../viewState'
+import { indexOfKey, useViewState } from '../viewState'
 import { PinPlot } from './PinPlot'
 import { PlaceRow } from './PlaceRow'
 
-const State = type({ 'selected?': 'number.integer >= 0' })
+const State = type({ 'selected?': 'string' })
 
 export function MapView({ id, props: { pins }, host }: ViewProps<'map'>): ReactElement {
   const { accent, text, onAccent } = useColors()
@@ -23,10 +24,11 @@ export function MapView({ id, props: { pins }, host }: ViewProps<'map'>): ReactE
 
   const width = contentWidth + 2 * space.l
   const height = Math.round(Math.min(340, Math.max(240, width * 0.7)))
-  const selected = state.selected !== undefined && state.selected < pins.length ? state.selected : undefined
+  const keys = labelKeys(pins)
+  const selected = indexOfKey(keys, state.selected)
   const select = (index: number): void => {
     host.haptic('select')
-    update({ selected: index })
+    update({ selected: keys[index] })
   }
 
   const plot = (

@@ -1,3 +1,4 @@
+import { itemKeys } from '@va/contract/screen/stored'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { ShowAll, useFold } from '../../ui/ShowAll'
@@ -5,7 +6,7 @@ import { TickRow } from '../../ui/TickRow'
 import { Emphasised } from './Emphasised'
 import { scaleLine, type Scaling } from './scaleLine'
 
-type Shared = { scaling: Scaling; onToggle: (index: number) => void }
+type Shared = { scaling: Scaling; onToggle: (key: string) => void }
 
 /** A hidden ingredient spoils a dish, so only a list longer than any real one folds. */
 const unfolded = 40
@@ -14,25 +15,31 @@ export function Ingredients({
   lines,
   ticked,
   ...shared
-}: Shared & { lines: string[]; ticked?: number[] }): ReactElement {
+}: Shared & { lines: string[]; ticked?: string[] }): ReactElement {
   const fold = useFold(lines.length, unfolded)
   return (
     <View>
-      {lines.slice(0, fold.shown).map((text, i) => (
-        <Ingredient key={i} index={i} text={text} isTicked={ticked?.includes(i) ?? false} {...shared} />
+      {itemKeys(lines.slice(0, fold.shown)).map((key, i) => (
+        <Ingredient
+          key={key}
+          itemKey={key}
+          text={lines[i] ?? ''}
+          isTicked={ticked?.includes(key) ?? false}
+          {...shared}
+        />
       ))}
       <ShowAll fold={fold} />
     </View>
   )
 }
 
-type RowProps = Shared & { index: number; text: string; isTicked: boolean }
+type RowProps = Shared & { itemKey: string; text: string; isTicked: boolean }
 
-function Ingredient({ index, text, isTicked, scaling, onToggle }: RowProps): ReactElement {
+function Ingredient({ itemKey, text, isTicked, scaling, onToggle }: RowProps): ReactElement {
   const line = scaleLine(text, 'ingredient', scaling)
   const tone = scaling.factor === 1 ? 'text' : 'accent'
   return (
-    <TickRow text={line.join('')} ticked={isTicked} onToggle={() => onToggle(index)}>
+    <TickRow text={line.join('')} ticked={isTicked} onToggle={() => onToggle(itemKey)}>
       <Emphasised line={line} tone={isTicked ? 'muted' : tone} />
     </TickRow>
   )

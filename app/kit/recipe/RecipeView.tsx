@@ -1,5 +1,6 @@
 import { definitionOf } from '@va/contract/kit'
 import { toggled } from '@va/contract/lists'
+import { itemKeys } from '@va/contract/screen/stored'
 import { type } from 'arktype'
 import ChefHat from 'lucide-react-native/icons/chef-hat'
 import ListOrdered from 'lucide-react-native/icons/list-ordered'
@@ -12,7 +13,7 @@ import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { HeaderPhoto } from '../photos/HeaderPhoto'
-import { readViewState, useViewState } from '../viewState'
+import { indexOfKey, readViewState, useViewState } from '../viewState'
 import { AllSteps } from './AllSteps'
 import { CookMode } from './CookMode'
 import { Ingredients } from './Ingredients'
@@ -20,7 +21,7 @@ import { recipeDecimalMark, scaleLine, type Scaling } from './scaleLine'
 import { Servings } from './Servings'
 
 /** `step` is set while cook mode is on. */
-const State = type({ 'servings?': 'number > 0', 'ticked?': 'number[]', 'step?': 'number.integer >= 0 | undefined' })
+const State = type({ 'servings?': 'number > 0', 'ticked?': 'string[]', 'step?': 'string | undefined' })
 
 function scalingOf(
   { servings = 1, ingredients }: Shown<'recipe'>['props'],
@@ -32,19 +33,21 @@ function scalingOf(
 
 export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactElement {
   const { title, image, ingredients, steps } = props
-  const [{ servings, ticked, step }, update] = useViewState(host, id, State)
+  const [{ servings, ticked, step: stepKey }, update] = useViewState(host, id, State)
+  const stepKeys = itemKeys(steps)
+  const step = indexOfKey(stepKeys, stepKey)
   const scaling = scalingOf(props, host.locale, servings)
   const modeButton = useRef<View>(null)
-  const isCooking = step !== undefined && step < steps.length
+  const isCooking = step !== undefined
 
   const go = (next?: number): void => {
     // Finish is about to go, and would take the keyboard's place in the page with it.
     if (next === undefined) modeButton.current?.focus()
-    update({ step: next })
+    update({ step: stepKeys[next ?? -1] })
   }
-  const tick = (index: number): void => {
+  const tick = (key: string): void => {
     host.haptic('select')
-    update({ ticked: toggled(readViewState(host, id, State).ticked, index) })
+    update({ ticked: toggled(readViewState(host, id, State).ticked, key) })
   }
   return (
     <Card flush>
@@ -80,7 +83,7 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
             kind="tinted"
             label={isCooking ? 'All steps' : 'Cook mode'}
             icon={isCooking ? ListOrdered : ChefHat}
-            onPress={() => update({ step: isCooking ? undefined : 0 })}
+            onPress={() => update({ step: isCooking ? undefined : stepKeys[0] })}
           />
         </View>
         {isCooking ? (

@@ -1,5 +1,6 @@
 import { definitionOf } from '@va/contract/kit'
 import { formatAmount, toAmount } from '@va/contract/money'
+import { itemKeys } from '@va/contract/screen/stored'
 import { type } from 'arktype'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -12,17 +13,24 @@ import type { Shown, ViewProps } from '../host'
 import { OriginMark } from '../results/OriginMark'
 import { Readout, recordsOpener, totalNameOf } from '../results/Readout'
 import { RecordsGap } from '../results/RecordsGap'
-import { readViewState, useViewState } from '../viewState'
+import { indexOfKey, readViewState, useViewState } from '../viewState'
 import { layOutColumns } from './layOutColumns'
 import { sortRows, type Sort } from './sortRows'
 import { TableFrame } from './TableFrame'
 import { TableHeader } from './TableHeader'
 import { TableRow } from './TableRow'
 
-const State = type({ 'sort?': type({ column: 'number.integer', descending: 'boolean' }).or('undefined') })
+const State = type({ 'sort?': type({ column: 'string', descending: 'boolean' }).or('undefined') })
+
+type StoredSort = (typeof State.infer)['sort']
+
+function sortOf(stored: StoredSort, columns: string[]): Sort | undefined {
+  const column = indexOfKey(itemKeys(columns), stored?.column)
+  return stored && column !== undefined ? { ...stored, column } : undefined
+}
 
 /** Up, then down, then back to the order that it came in. */
-function nextSort(sort: Sort | undefined, column: number): Sort | undefined {
+function nextSort(sort: StoredSort, column = ''): StoredSort {
   if (sort?.column !== column) return { column, descending: false }
   return sort.descending ? undefined : { column, descending: true }
 }
@@ -30,7 +38,8 @@ function nextSort(sort: Sort | undefined, column: number): Sort | undefined {
 export function TableView(view: ViewProps<'table'>): ReactElement {
   const { id, props, origin, coverage, host } = view
   const { title, spending } = props
-  const [{ sort }, change] = useViewState(host, id, State)
+  const [state, change] = useViewState(host, id, State)
+  const sort = useMemo(() => sortOf(state.sort, props.columns), [state.sort, props])
   const [contentWidth, onLayout] = useContentWidth()
   const width = contentWidth + 2 * space.l
   const textScale = useTextScale()
@@ -45,7 +54,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   const onSort = (column: number): void => {
     host.haptic('select')
     fold.restart()
-    change({ sort: nextSort(sort, column) })
+    change({ sort: nextSort(state.sort, itemKeys(props.columns)[column]) })
   }
 
   return (
@@ -73,7 +82,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
 }
 
 TableView.toText = ({ id, props, host }: Shown<'table'>): string => {
-  const { sort } = readViewState(host, id, State)
+  const sort = sortOf(readViewState(host, id, State).sort, props.columns)
   return definitionOf('table').toText({ ...props, rows: sort ? sortRows(props.rows, sort, host.locale) : props.rows })
 }
 

@@ -1,7 +1,7 @@
 import type { AskEvent } from '@va/contract/events'
 import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
-import type { KitComponent } from '@va/contract/screen/spec'
+import { unusedId, type KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
 import { replySplitter, type ReplySplitter } from '../reply/replySplitter'
@@ -114,12 +114,4 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
       return sent
     },
   }
-}
-
-function unusedId(written: unknown, used: Set<string>): string {
-  const id = typeof written === 'string' || typeof written === 'number' ? String(written) : ''
-  if (id.trim() !== '' && id.length <= askLimits.idCharacters && !used.has(id) && !(id in Object.prototype)) return id
-  let number = used.size + 1
-  while (used.has(`c${number}`)) number += 1
-  return `c${number}`
 }

@@ -1,8 +1,15 @@
 import type { SqlConnection } from '../../../ports'
 import { createPreferences, createRecords, createSavedScreens, createThreads } from './createTables'
+import { splitScreens } from './splitScreens'
 
 /** Its steps share one transaction. Each is a single statement, or code for what SQL cannot do. */
 type Migration = (string | ((query: SqlConnection['query']) => Promise<void>))[]
 
 /** Append only: a database's `user_version` counts how many of these it has run. */
-export const migrations: Migration[] = [createPreferences, createRecords, createThreads, createSavedScreens]
+export const migrations: Migration[] = [
+  createPreferences,
+  createRecords,
+  createThreads,
+  createSavedScreens,
+  splitScreens,
+]

@@ -8,7 +8,7 @@ import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { useStoredPages } from '../../../data/db/useStored'
 import type { Offer } from '../../../data/turns/drafts'
-import { atRest, isInFlight, type StoredTurn } from '../../../data/turns/turn'
+import { failIfInFlight, isInFlight, type StoredTurn } from '../../../data/turns/turn'
 import { useSession, useStores } from '../../../host/context'
 import type { ScreenProps } from '../../../host/routes'
 import { announce } from '../../../ui/announce'
@@ -46,7 +46,7 @@ export function useThread(threadId: string): Thread {
   useEffect(() => () => live.release(threadId), [live, threadId])
 
   // Only a live turn can be in flight. Any other was cut short, and the disk was too full to note that.
-  const stored = pages?.flatMap((page) => page.turns.map(atRest)) ?? []
+  const stored = pages?.flatMap((page) => page.turns.map(failIfInFlight)) ?? []
   const readFrom = pages?.at(-1)?.earlier ?? 0
   const byId = new Map([...stored, ...changed].map((turn) => [turn.id, turn]))
   return {

@@ -1,21 +1,24 @@
-import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import { dayOf } from '@va/contract/day'
+import type { ScreenSpec } from '@va/contract/screen/spec'
 import CircleSlash from 'lucide-react-native/icons/circle-slash'
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+import { resolve } from '../../../data/query/resolve'
 import { failureWording } from '../../../data/relay/failureWording'
 import { askedAgain } from '../../../data/sharing/question'
 import type { Offer } from '../../../data/turns/drafts'
 import type { StoredTurn, Turn } from '../../../data/turns/turn'
 import { afterGaps, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
-import { useStores } from '../../../host/context'
+import { usePorts, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
 import { SaveScreenButton, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
-import { useStoredViewState, type StoredViewState } from '../../../host/useStoredViewState'
+import { useOutdated, useStoredViewState, type StoredViewState } from '../../../host/useScreen'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
@@ -75,7 +78,7 @@ const followUp: Offer = { words: 'Tell me more about ' }
 
 function AnswerFooter({ turn, screen, viewState, isUnsaved, onDraft }: AnswerFooterProps): ReactElement {
   const { live } = useAsk()
-  const { id, dropped, working, reads } = turn
+  const { id, results, dropped, working, reads } = turn
   return (
     <View style={styles.footer}>
       {dropped > 0 && <Notice text={`${formatCount(dropped, 'part')} of this answer could not be shown.`} />}
@@ -86,11 +89,18 @@ function AnswerFooter({ turn, screen, viewState, isUnsaved, onDraft }: AnswerFoo
       )}
       <View style={styles.actions}>
         <View style={styles.group}>
-          <SaveScreenButton turnId={id} screen={screen} working={working} reads={reads} viewState={viewState} />
+          <SaveScreenButton
+            turnId={id}
+            screen={screen}
+            results={results}
+            working={working}
+            reads={reads}
+            viewState={viewState}
+          />
           <Button small kind="plain" icon={CornerDownRight} label="Follow-up" onPress={() => onDraft(followUp)} />
         </View>
         <View style={styles.group}>
-          <ShareButtons screen={screen} viewState={viewState} />
+          <ShareButtons screen={screen} results={results} viewState={viewState} />
         </View>
       </View>
     </View>
@@ -107,13 +117,26 @@ type TurnViewProps = {
 export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnViewProps): ReactElement {
   const { id, threadId, reads } = listed
   const { live, send } = useAsk()
-  const { threads } = useStores()
+  const sources = { stores: useStores(), ports: usePorts() }
   const current = useStore(live, (all) => all[id])
   const turn = current?.turn ?? listed
   const progress = current?.progress
-  const viewState = useStoredViewState(`turn/${id}`, turn.viewState, (values) => threads.saveViewState(id, values))
-  const screen = progress ? screenSoFar(progress) : turn.screen
-  const isFresh = (component: KitComponent): boolean => !screen?.components.includes(component)
+  const viewState = useStoredViewState(id, turn.viewState)
+  const { screen, results } = progress ? screenSoFar(progress) : turn
+  const outdated = useOutdated(id, turn.screen, turn.results)
+
+  /** An answer stays about the day that it was asked on, whenever it is resolved. */
+  async function resolveAgain(ids: string[], category?: string): Promise<void> {
+    const components = screen?.components.filter((component) => ids.includes(component.id)) ?? []
+    const chosen = category ? Object.fromEntries(ids.map((each) => [each, { category }])) : results
+    await live.updateResults(turn, await resolve({ components }, sources, dayOf(new Date(turn.createdAt)), chosen))
+  }
+
+  const above = new Map(
+    progress
+      ? afterGaps(progress).map((next) => [next, <SkeletonCard key={next} />])
+      : outdated.map((next) => [next, <OutdatedMark key={next} onRefresh={() => resolveAgain(outdated)} />]),
+  )
 
   return (
     <View testID="turn" style={[layout.column, styles.turn]}>
@@ -122,13 +145,14 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
         <HostedScreen
           id={id}
           screen={screen}
+          results={results}
           working={screen.title || screen.components.length > 0 ? (progress ?? turn).working : null}
           viewState={viewState}
           isNew={progress !== undefined}
-          placeholders={progress && new Map(afterGaps(progress).map((next) => [next, <SkeletonCard key={next} />]))}
+          placeholders={above}
           onAsk={(text) => send({ text, photo: null, threadId, buttonReads: reads })}
           onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
-          onRefilled={({ components }) => live.refill(turn, components.filter(isFresh))}
+          onResolve={resolveAgain}
         >
           {progress && <Skeleton hasTitle={screen.title !== ''} hasContent={screen.components.length > 0} />}
         </HostedScreen>
@@ -157,7 +181,26 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
   )
 }
 
+function OutdatedMark({ onRefresh }: { onRefresh: () => void }): ReactElement {
+  return (
+    <View style={styles.outdated}>
+      <Text variant="footnote" strong tone="muted" style={styles.reason}>
+        Your records have changed since this answer.
+      </Text>
+      <Button small kind="plain" icon={RefreshCw} label="Refresh" onPress={onRefresh} />
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
+  outdated: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginVertical: -space.s,
+    marginEnd: -space.m,
+  },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1, justifyContent: 'center' },
   retry: { alignSelf: 'flex-start', marginStart: 28 },

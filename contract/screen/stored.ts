@@ -1,0 +1,27 @@
+import { withResult, type Results } from './results'
+import type { KitComponent, ScreenSpec } from './spec'
+
+/** What the user did to a screen (ticks, servings, sort order, inputs), by component id. */
+export type ScreenState = Record<string, unknown>
+
+/** A screen is three things: what the model wrote, what its queries gave, and what the user did. */
+export type StoredScreen = { screen: ScreenSpec; results: Results; viewState: ScreenState }
+
+/** The components as they are drawn. */
+export const withResults = ({ components }: ScreenSpec, results: Results): KitComponent[] =>
+  components.flatMap((component) => withResult(component, results[component.id]))
+
+/**
+ * State names an item by its words and not its place, so it stays with the item when others come, go or move.
+ * Repeats are numbered: `Salt, Rice, Salt` gives `1 Salt, 1 Rice, 2 Salt`.
+ */
+export function itemKeys(items: string[]): string[] {
+  const repeats = new Map<string, number>()
+  return items.map((words) => {
+    const repeat = (repeats.get(words) ?? 0) + 1
+    repeats.set(words, repeat)
+    return `${repeat} ${words}`
+  })
+}
+
+export const labelKeys = (items: { label: string }[] = []): string[] => itemKeys(items.map(({ label }) => label))
