@@ -4,6 +4,7 @@ export default {
   workspaces: {
     '.': { entry: ['bench/records/page/*.{js,ts}'] },
     app: { entry: ['main.tsx', platformFiles] },
+    relay: { entry: ['main.ts', 'check/main.ts'] },
     dev: { entry: ['main.tsx', platformFiles] },
   },
   // The peers have a package of their own, which `npm ci` does not install.

@@ -6,6 +6,9 @@ const largestReplyBytes = 2 * 1024 * 1024
 
 type Options = RequestInit & { signal: AbortSignal; timeoutMs: number }
 
+/** Facts for the operator, none of which can hold a key or a query. `route` is the last part of the path. */
+export type FetchFailure = { code: ServiceFailure; route?: string; status?: number; connection?: string }
+
 /** Calls a tool's service within limits of time and size. Rejects with a `serviceFailure`, or the signal's reason. */
 export async function fetchJson<Reply>(
   url: URL,
@@ -13,29 +16,34 @@ export async function fetchJson<Reply>(
   { signal, timeoutMs, ...init }: Options,
 ): Promise<Reply> {
   const timeout = AbortSignal.timeout(timeoutMs)
-  const body = await download(url, { ...init, signal: AbortSignal.any([signal, timeout]) }).catch((): ServiceFailure =>
-    timeout.aborted ? 'timeout' : 'unavailable',
+  const body = await download(url, { ...init, signal: AbortSignal.any([signal, timeout]) }).catch(
+    ({ cause }: { cause?: NodeJS.ErrnoException }): FetchFailure => ({
+      code: timeout.aborted ? 'timeout' : 'unavailable',
+      connection: cause?.code,
+    }),
   )
+  const failure = (facts: FetchFailure): Error =>
+    Object.assign(serviceFailure(facts.code), facts, { route: url.pathname.split('/').at(-1) })
   signal.throwIfAborted()
-  if (typeof body === 'string') throw serviceFailure(body)
+  if (!Buffer.isBuffer(body)) throw failure(body)
   const reply = parse(parseJson(new TextDecoder().decode(body)))
-  if (reply instanceof type.errors) throw serviceFailure('malformed')
+  if (reply instanceof type.errors) throw failure({ code: 'malformed' })
   return reply
 }
 
-async function download(url: URL, init: RequestInit): Promise<Buffer | ServiceFailure> {
+async function download(url: URL, init: RequestInit): Promise<Buffer | FetchFailure> {
   // A redirect would take the key and the query to a host that the operator never chose.
   const response = await fetch(url, { ...init, redirect: 'manual' })
   if (!response.ok) {
     await response.body?.cancel()
-    if (response.status === 429) return 'rate_limited'
-    return response.status < 500 ? 'refused' : 'unavailable'
+    const { status } = response
+    return { code: status === 429 ? 'rate_limited' : status < 500 ? 'refused' : 'unavailable', status }
   }
   const chunks: Uint8Array[] = []
   let bytes = 0
   for await (const chunk of response.body ?? []) {
     bytes += chunk.length
-    if (bytes > largestReplyBytes) return 'too_large'
+    if (bytes > largestReplyBytes) return { code: 'too_large' }
     chunks.push(chunk)
   }
   return Buffer.concat(chunks)
