@@ -2,7 +2,7 @@ import { dayOf, shiftDay, type Day } from '@va/contract/day'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import { createHash } from 'node:crypto'
 import { setTimeout } from 'node:timers/promises'
-import { weatherSummary } from '../../relay/adapters/forecast/weatherSummary'
+import { weatherSummary } from '../../relay/adapters/forecast/openMeteoForecast'
 import type { Forecast } from '../../relay/tools/ports'
 
 /** A spell of weather that shows most of the symbols. */

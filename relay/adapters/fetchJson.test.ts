@@ -2,6 +2,7 @@ import { inspect } from 'node:util'
 import { gzipSync } from 'node:zlib'
 import { describe, expect, test } from 'vitest'
 import { startService, type ServiceHandler } from '../../test/support/startService'
+import { endpoint } from './fetchJson'
 import { openMeteoForecast } from './forecast/openMeteoForecast'
 import { searxngSearch } from './search/searxngSearch'
 import { tavilySearch } from './search/tavilySearch'
@@ -65,4 +66,9 @@ describe.each(Object.entries(adapters))('%s', (_, call) => {
     await expect(call(service.url, cancel.signal, 60_000)).rejects.toMatchObject({ name: 'AbortError' })
     await expect.poll(() => service.requests[0]?.closed, { timeout: 20_000 }).toBe(true)
   })
+})
+
+test.each(['', '/', '/v1', '/v1/', '/v1/forecast', '/v1/forecast/'])('a server may be given ending in %j', (ending) => {
+  for (const server of ['https://example.com', 'https://example.com/weather'])
+    expect(endpoint(server + ending, '/v1/forecast', { a: '1' }).href).toBe(`${server}/v1/forecast?a=1`)
 })

@@ -1,5 +1,6 @@
 import { parseJson } from '@va/contract/json'
 import { type, type ArkErrors } from 'arktype'
+import { posix } from 'node:path'
 import { serviceFailure, type ServiceFailure } from '../tools/ports'
 
 const largestReplyBytes = 2 * 1024 * 1024
@@ -47,4 +48,17 @@ async function download(url: URL, init: RequestInit): Promise<Buffer | FetchFail
     chunks.push(chunk)
   }
   return Buffer.concat(chunks)
+}
+
+/** "pt" for "pt-BR". Services refuse a request whose language tag they cannot read. */
+export const languageOf = (locale: string): string => /^[a-z]{2,3}(?![a-z])/.exec(locale.toLowerCase())?.[0] ?? 'en'
+
+/** The address of `path` on a server. Operators paste the server's address with none, some or all of that path. */
+export function endpoint(server: string, path: string, query: Record<string, string | undefined> = {}): URL {
+  const url = new URL(server)
+  const base = url.pathname.replace(/\/$/, '')
+  const overlap = [path, posix.dirname(path)].find((part) => base.endsWith(part)) ?? ''
+  url.pathname = base + path.slice(overlap.length)
+  for (const [name, value] of Object.entries(query)) if (value) url.searchParams.set(name, value)
+  return url
 }

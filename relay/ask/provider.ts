@@ -1,5 +1,6 @@
 import type { AskRequest } from '@va/contract/ask'
 import { isFields, parseJson, type Fields } from '@va/contract/json'
+import { limits } from '@va/contract/limits'
 import type { ToolSpec } from '../tools/toolDefinitions'
 
 /** `arguments` is JSON as the model wrote it, so it may not be valid. */
@@ -53,4 +54,46 @@ export type Provider = {
 export function parseArguments(written: string): Fields {
   const value = parseJson(written)
   return isFields(value) ? value : {}
+}
+
+type Options = ReplyListener & { firstByteMs?: number }
+
+/** One model call, ended early if the provider stays silent or floods. */
+export async function callModel(
+  provider: Provider,
+  request: ModelRequest,
+  { signal, onText, firstByteMs }: Options,
+): Promise<ModelReply & { text: string }> {
+  signal.throwIfAborted()
+  const call = new AbortController()
+  const abort = (): void => call.abort()
+  let endedAs: ModelReply['stop'] | undefined
+  let text = ''
+
+  function end(stop: ModelReply['stop']): void {
+    endedAs = stop
+    abort()
+  }
+
+  const silence = firstByteMs === undefined ? undefined : setTimeout(end, firstByteMs, 'unavailable')
+  signal.addEventListener('abort', abort)
+  try {
+    const reply = await provider.complete(request, {
+      signal: call.signal,
+      onText: (piece) => {
+        clearTimeout(silence)
+        if (piece === '' || call.signal.aborted) return
+        text += piece
+        if (text.length > limits.replyCharacters) end('cut_off')
+        else onText(piece)
+      },
+    })
+    return { ...reply, stop: endedAs ?? reply.stop, text }
+  } catch (error) {
+    if (!endedAs) throw error
+    return { stop: endedAs, text }
+  } finally {
+    clearTimeout(silence)
+    signal.removeEventListener('abort', abort)
+  }
 }

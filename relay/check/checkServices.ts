@@ -115,7 +115,9 @@ async function checkMail(mail: RelayPorts['mail'], { MAIL_FROM }: Settings, mail
     const outcome = await mail({ to, subject: 'A test from Visual Assistant', text, html: text })
     if (outcome === 'sent') return { works: `The server accepted a mail to ${to}. See that it arrives.` }
     if (mailTo) return { mend: `The server has no mailbox ${to}. Name another address.` }
-    return { works: 'The sender was accepted, but has no mailbox. To try delivery: npm run check:services -- you@example.com' }
+    return {
+      works: 'The sender was accepted, but has no mailbox. To try delivery: npm run check:services -- you@example.com',
+    }
   } catch (error) {
     const { code, responseCode, message: said } = error as Error & { code?: string; responseCode?: number }
     // A refused login may be quoted in base64.

@@ -3,12 +3,14 @@ import type { CarouselItem } from '@va/contract/kit/carousel'
 import { type, type ArkErrors } from 'arktype'
 import { existsSync } from 'node:fs'
 import { readdir, readFile } from 'node:fs/promises'
-import { resolve } from 'node:path'
+import { createRequire } from 'node:module'
+import { dirname, resolve } from 'node:path'
 import { messageOf } from '../messageOf'
-import { bundledFilmsDir } from './bundledFilmsDir'
 import { datasetFiles, FilmRecord, type PosterCredit } from './dataset'
-import { indexFilms, type Film } from './indexFilms'
-import { titleKey } from './titleKey'
+import { indexFilms, titleKey, type Film } from './indexFilms'
+
+/** Resolved through the package's `imports`, so that it is the same from the source and from the bundle. */
+const bundledFilmsDir = dirname(createRequire(import.meta.url).resolve('#bundled-films'))
 
 export const posterCreditsPath = '/posters/credits'
 

@@ -1,7 +1,7 @@
 import Fastify from 'fastify'
 import { exportJWK, jwtVerify, SignJWT, type JWTPayload } from 'jose'
 import { generateKeyPairSync, randomUUID } from 'node:crypto'
-import { appleService } from '../../relay/adapters/apple/appleService'
+import { appleService } from '../../relay/adapters/appleService'
 
 const issuer = 'https://appleid.apple.com'
 const appId = 'com.example.assistant'

@@ -8,7 +8,7 @@ import {
   type Provider,
   type ToolCall,
 } from '../../ask/provider'
-import { endpoint } from '../endpoint'
+import { endpoint } from '../fetchJson'
 import { providerName, streamReply, type ModelSettings, type ReplyReader } from './streamReply'
 
 const vendor = { name: 'Anthropic', baseUrl: 'https://api.anthropic.com' }

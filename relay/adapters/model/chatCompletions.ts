@@ -10,7 +10,7 @@ import {
   type Tokens,
   type ToolCall,
 } from '../../ask/provider'
-import { endpoint } from '../endpoint'
+import { endpoint } from '../fetchJson'
 import type { Dialect } from './dialect'
 import { failureOf, type ModelCall, type ReplyReader } from './streamReply'
 

@@ -2,7 +2,7 @@ import type { Fields } from '@va/contract/json'
 import { randomUUID } from 'node:crypto'
 import { askLimits } from '../../ask/askLimits'
 import { parseArguments, type Message, type ModelReply, type ModelRequest, type ToolCall } from '../../ask/provider'
-import { endpoint } from '../endpoint'
+import { endpoint } from '../fetchJson'
 import type { Dialect } from './dialect'
 import type { ModelCall, ReplyReader } from './streamReply'
 

@@ -1,7 +1,7 @@
 import type OpenAI from 'openai'
 import { askLimits } from '../../ask/askLimits'
 import { parseArguments, type Message, type ModelReply, type ModelRequest, type ToolCall } from '../../ask/provider'
-import { endpoint } from '../endpoint'
+import { endpoint } from '../fetchJson'
 import { streamFailure } from './chatCompletions'
 import type { Dialect } from './dialect'
 import type { ModelCall, ReplyReader } from './streamReply'

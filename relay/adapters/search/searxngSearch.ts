@@ -1,9 +1,7 @@
 import { validItems } from '@va/contract/kit/fields'
 import { type } from 'arktype'
 import { serviceFailure, type Search } from '../../tools/ports'
-import { endpoint } from '../endpoint'
-import { fetchJson } from '../fetchJson'
-import { languageOf } from '../languageOf'
+import { endpoint, fetchJson, languageOf } from '../fetchJson'
 
 const Reply = type({
   results: validItems(

@@ -2,8 +2,7 @@ import { validItems } from '@va/contract/kit/fields'
 import { type } from 'arktype'
 import type { Search } from '../../tools/ports'
 import { toolLimits } from '../../tools/toolDefinitions'
-import { endpoint } from '../endpoint'
-import { fetchJson } from '../fetchJson'
+import { endpoint, fetchJson } from '../fetchJson'
 
 const Reply = type({
   results: validItems(

@@ -1,17 +1,17 @@
 import type { Fields } from '@va/contract/json'
-import { draftWords } from './strings'
 import {
   awaitsText,
   extend,
   isEnvelope,
   isFirstHalf,
   isWord,
+  jsonTokenizer,
   openElement,
   openFragment,
   parseElement,
   type Element,
 } from './element'
-import { jsonTokenizer } from './jsonTokenizer'
+import { draftWords } from './strings'
 
 export type ListListener = {
   onDraft: (words: string) => void

@@ -4,11 +4,11 @@ import { SMTPServer } from 'smtp-server'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 import { withDatabaseName } from '../../dev/relay/localPostgres'
 import { startInbox } from '../../dev/relay/startInbox'
-import { buildRelay } from '../../test/support/buildRelay'
-import { createTestDatabase } from '../../test/support/createTestDatabase'
-import { modelServers, refuse } from '../../test/support/modelServers'
-import { startService } from '../../test/support/startService'
-import { checkServices } from './checkServices'
+import { checkServices } from '../../relay/check/checkServices'
+import { buildRelay } from '../support/buildRelay'
+import { createTestDatabase } from '../support/createTestDatabase'
+import { modelServers, refuse } from '../support/modelServers'
+import { startService } from '../support/startService'
 
 let database, inbox
 beforeAll(async () => void ([database, inbox] = await Promise.all([createTestDatabase(), startInbox()])))
