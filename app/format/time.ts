@@ -1,5 +1,5 @@
 import { dayOf, formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
-import type { Period } from '@va/contract/query/period'
+import { unitAround, type Period, type TimeUnit } from '@va/contract/query/period'
 
 /** `Monday 15 March`, with the year unless it is that of `now`. */
 export const nameDay = (day: Day, now?: Date): string =>
@@ -21,6 +21,14 @@ export function formatPeriod({ from, to }: Period, now?: Date): string | undefin
   if (!to) return `from ${formatEnd(from, withYear)}`
   if (from === to) return formatEnd(from, withYear)
   return `${formatEnd(from, from.slice(0, 4) !== to.slice(0, 4))} to ${formatEnd(to, withYear)}`
+}
+
+/** `December 2026` or `2026`, for a period that is just that. */
+export function namePeriod({ from, to }: Period, month = 'MMMM y'): string | undefined {
+  const isWhole = (unit: TimeUnit, day: Day): boolean =>
+    unitAround(day, unit).from === from && unitAround(day, unit).to === to
+  if (from && isWhole('month', from)) return formatDay(from, month)
+  return from && isWhole('year', from) ? from.slice(0, 4) : undefined
 }
 
 /** A length of time: `1 h 30 min`, `45 s`. */

@@ -1,7 +1,7 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { RecordKind } from '@va/contract/ask'
-import type { SpendingQuery } from '@va/contract/query/query'
+import type { Host } from '../kit/host'
 
 export type TabRoutes = { Home: undefined; Saved: undefined; Records: undefined; Settings: undefined }
 
@@ -12,7 +12,7 @@ export type Routes = {
   /** Edits `id`, or starts a record of `kind`, or from the payload of a `saveRecord` button. Records shows `month`. */
   RecordEditor: { id?: string; kind?: RecordKind; draft?: string; month?: string } | undefined
   /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
-  RecordsBehind: { title: string; query: SpendingQuery; labels?: string[] }
+  RecordsBehind: Parameters<Host['showRecords']>[0]
   Import: undefined
   Consent: undefined
   SignIn: undefined

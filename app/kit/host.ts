@@ -1,7 +1,7 @@
 import type { ComponentType, PropsOf } from '@va/contract/kit'
 import type { Pin } from '@va/contract/kit/map'
 import type { SpendingQuery } from '@va/contract/query/query'
-import type { KitComponent } from '@va/contract/screen/spec'
+import type { Coverage, KitComponent } from '@va/contract/screen/spec'
 import type { FunctionComponent } from 'react'
 import type { Ports } from '../ports'
 import type { KeyedState, ViewState } from './viewState'
@@ -24,8 +24,8 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
   openUrl: (url: string) => void
   openPlace: (pin: Pin) => void
   saveRecord: (payload: string) => void
-  /** Lists the records behind a total, or behind the series with these labels. */
-  showRecords: (selection: { title: string; query: SpendingQuery; labels?: string[] }) => void
+  /** Lists the records behind a total, or behind the series with these labels. `counted` tells if they have changed. */
+  showRecords: (selection: { title: string; query: SpendingQuery; labels?: string[]; counted: Coverage }) => void
   /** Fills the component again with one of the user's own categories, after its query matched nothing. */
   chooseCategory: (id: string, category: string) => void
   /** Asks for the calendar and then fills the screen's agendas. It resolves `unavailable` where that needs the phone app. */

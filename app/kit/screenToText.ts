@@ -1,17 +1,29 @@
 import { definitionOf, type ComponentType } from '@va/contract/kit'
+import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
 import { withResult, type Results } from '@va/contract/screen/results'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import { joinLines } from '@va/contract/text'
 import { views } from '.'
 import type { Shown } from './host'
-import { describeOrigin } from './results/describeOrigin'
+import { compareWithOther, describeGap, describeOrigin, describeUnknown, explainAverage } from './results/wording'
 
 export function seenText<T extends ComponentType>(
   { type, id, props, origin, coverage }: KitComponent<T>,
   host: Shown<ComponentType>['host'],
 ): string {
-  const text = views[type].toText?.({ id, props, origin, coverage, host }) ?? definitionOf(type).toText(props)
-  return joinLines(text, describeOrigin({ origin, coverage, props }))
+  const { spending, records }: object & { spending?: SpendingQuery; records?: RecordsQuery } = props
+  const query = spending ?? records
+  const text =
+    query && (!coverage || coverage.gap)
+      ? joinLines('title' in props ? props.title : undefined, describeGap(query, coverage))
+      : (views[type].toText?.({ id, props, origin, coverage, host }) ?? definitionOf(type).toText(props))
+  return joinLines(
+    text,
+    compareWithOther(coverage, spending?.per)?.words,
+    explainAverage(coverage, spending?.per),
+    describeUnknown(coverage),
+    describeOrigin({ origin, coverage, props }),
+  )
 }
 
 /** The screen as the user sees it now, for sharing and copying. */

@@ -43,6 +43,8 @@ const linking: LinkingOptions<Routes> = {
   },
   getPathFromState(state, config) {
     const index = state.routes.findLastIndex(({ name }) => !passing.includes(name))
+    // The link back from a screen is worked out from the screen under it alone, which may be a passing one.
+    if (index < 0) return '/'
     // An address stays in the browser's history and reaches the relay on a reload, so it holds ids and nothing else.
     return getPathFromState({ ...state, index }, config).replace(/\?.*/, '')
   },

@@ -22,5 +22,6 @@ export const card = defineComponent({
   shorten: ({ title, spending, ...rest }) => [title, { ...rest, ...shortenSpending(spending) }],
   unfilled: filledFromSpending('value'),
   example: { title: 'Eiffel Tower', value: '330 m', body: 'The height with its antennas.', image: 'place-paris' },
-  toText: ({ title, value, body }) => joinLines(value ? `${title}: ${value}` : title, body),
+  toText: ({ title, value, body, spending }) =>
+    joinLines(value ? `${title}: ${value}${spending?.per ? ` per ${spending.per}` : ''}` : title, body),
 })

@@ -1,4 +1,5 @@
 import { type } from 'arktype'
+import { Day } from '../day'
 import { AgendaItem } from '../kit/agenda'
 import { SpendingQuery } from '../query/query'
 import { Coverage, type KitComponent } from './spec'
@@ -25,6 +26,8 @@ export const Result = type({
   origin: "'records' | 'calendar'",
   /** When it was read, as an ISO instant. */
   at: 'string',
+  /** The day that its relative periods were counted from. */
+  'today?': Day,
   /** The category that the user picked after the query matched nothing. */
   'category?': 'string',
   /** The state of the records that it was read from. While that lasts, it cannot be outdated. */

@@ -19,13 +19,15 @@ export const Coverage = type({
   'currency?': 'string',
   /** The exact sum of the records, in hundredths. */
   'total?': 'number.integer',
+  /** It changes when the records behind the figures do. */
+  'checksum?': 'number',
   /** With `per`: the average in hundredths, and how many days, weeks, months or records it is over. */
   'average?': { amount: 'number.integer', over: 'number' },
-  /** With `vs`: the other period, its total or average, and its figure for each line. `isCut` where it stops at today's point. */
+  /** With `vs`: the other period, its total or average, and its figure for each line. They stop at `upTo`. */
   'vs?': {
     'from?': 'string',
     'to?': 'string',
-    isCut: 'boolean',
+    'upTo?': 'string',
     amount: 'number.integer',
     count: 'number',
     lines: 'number[]',

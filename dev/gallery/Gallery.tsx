@@ -36,7 +36,7 @@ function galleryHost(report: (action: string) => void): Host {
     openUrl: reporting('openUrl'),
     openPlace: reporting('openPlace'),
     saveRecord: reporting('saveRecord'),
-    showRecords: reporting('showRecords'),
+    showRecords: ({ counted, ...selection }) => reporting('showRecords')(selection),
     chooseCategory: reporting('chooseCategory'),
     async connectCalendar() {
       report('connectCalendar')

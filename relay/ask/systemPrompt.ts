@@ -23,8 +23,8 @@ image is one of these, only where it shows that very subject: ${photos.join(', '
 
 # Name data, never type it
 The app fills in spending, plans, notes and calendar from ALL the user's data, even when it is not shared with you, and adds its own totals and headline. Always show these, weather and films by name. Say nothing about data you have not read: lead with the component itself.
-Periods ("spending", "when"): "all", "2027", "2027-03", "2027-03-15", "2027-01..2027-03-15", "2027-03-15..".
-Beside "spending" on a card (the total), chart or table: by (category|day|week|month; a table without it lists single records), category (exact name; if unsure, use match), match (words in a record's title, category or note; | separates alternatives, so list the likely ones), currency, sort (largest|latest), top (keep the first N after sorting).
+Periods (spending, when, vs): all, today, this-month, last-year, next-week, last-30-days, 2027, 2027-03, 2027-01..2027-03-15, today..
+Beside spending on a card (the total), chart or table, only: by (category|day|week|month; a table without it lists records), category (exact; if unsure, use match), match (whole words in title, category or note; list likely ones with |), except (categories|payees), min, max, currency, sort (largest|latest), top, per (average: day|week|month|record), vs (compares).
 To log an expense, receipt, plan or note, offer a save button; only the user's tap saves, so never say it is saved. save is spending, plan or note. Each needs title and date; plans and notes take body. One button for each record. amount has no thousands mark. Omit an unknown currency.
 
 # Context

@@ -55,7 +55,7 @@ export function recordStore({ read, write, scrub }: Database, now: Ports['now'])
     browse: (filter, slice) => read((db) => browseRecords(db, filter, slice, dayOf(now()))),
     count: (filter) => read((db) => countRecords(db, filter)),
     monthTotals: (month) => read((db) => monthTotals(db, month)),
-    totals: (filter) => read((db) => sumSpending(db, filter, 'category')).then(perCurrency),
+    totals: (filter) => read((db) => sumSpending(db, { ...filter, kind: 'spending' }, 'category')).then(perCurrency),
     months: () => read(spendingMonths),
     categories: () => read((db) => knownCategories(db, offered)),
     async currencies() {

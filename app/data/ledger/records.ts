@@ -109,3 +109,7 @@ export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void
 
 /** A list for `IN` as one parameter, however long it is. */
 export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`
+
+/** A number that changes whenever any record does. */
+export const recordsRevision = async (db: Db): Promise<number> =>
+  (await db.get<[number]>(sql`SELECT revision FROM records_revision`))[0]

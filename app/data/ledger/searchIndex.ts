@@ -1,31 +1,49 @@
 import { isUnspaced, spaced, wordsOf } from '../../format/words'
 
+/** Letters that Unicode does not part from their stroke, as banks write them. Changing these takes a migration. */
+const plainLetters: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ð: 'd', ħ: 'h', æ: 'ae', œ: 'oe', þ: 'th' }
+const stroked = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g')
+
+const asIndexed = (words: string): string => spaced(words).replace(stroked, (letter) => plainLetters[letter] ?? letter)
+
 /** What the search index holds of a text. Scripts without spaces go in a character at a time. */
-export const indexedWords = (text: string): string => spaced(wordsOf(text).join(' '))
+export const indexedWords = (text: string): string => asIndexed(wordsOf(text).join(' '))
 
 /** An index query for words that begin like this one. */
-export const startingWith = (text: string): string => `"${spaced(text)}"*`
+export const startingWith = (word: string): string => `"${asIndexed(word)}"*`
 
-const anyOf = (queries: string[]): string => `(${[...new Set(queries)].sort().join(' OR ')})`
+/** English endings, singular and plural: taxis, boxes, lunches, tomatoes, groceries, loaves, knives. */
+const endings: [singular: string, plural: string][] = [
+  ['', 's'],
+  ...['s', 'x', 'ch', 'sh', 'o'].map((end): [string, string] => [end, `${end}es`]),
+  ['y', 'ies'],
+  ['af', 'aves'],
+  ['lf', 'lves'],
+  ['rf', 'rves'],
+  ['ife', 'ives'],
+]
 
-const singularOf = (text: string): string => text.replace(/(?<=..(?:ch|sh|x|ss))es$|(?<=..[^s])s$/, '')
+/** "bus" is not the plural of "bu", nor "pass" of "pas". */
+const isPair = (singular: string, plural: string): boolean => singular.length > 2 && !plural.endsWith('ss')
 
-/** An index query for a whole word, singular or plural. "pass" is not "password". */
-export function formsOf(text: string): string {
-  if (isUnspaced(text) || /^\d+$/.test(text)) return `"${spaced(text)}"`
-  const singular = singularOf(text)
-  const stem = singular.replace(/(?<=..[^aeiou])(?:ie|y)$/, '')
-  const plural = /(?:ch|sh|x|s)$/.test(singular) ? 'es' : 's'
-  const endings = stem === singular ? ['', plural] : ['y', 'ys', 'ie', 'ies']
-  return anyOf([text, ...endings.map((ending) => stem + ending)].map((form) => `"${form}"`))
+function spellingsOf(written: string): string[] {
+  const word = asIndexed(written)
+  if (isUnspaced(word) || /^\d+$/.test(word)) return [word]
+  const swapped = (from: string, to: string): string[] =>
+    word.endsWith(from) ? [word.slice(0, word.length - from.length) + to] : []
+  const plurals = endings.flatMap(([one, many]) => swapped(one, many)).filter((each) => !each.endsWith('ss'))
+  const singulars = endings.flatMap(([one, many]) => swapped(many, one)).filter((each) => isPair(each, word))
+  return [...new Set([word, ...plurals, ...singulars])].sort()
 }
 
-const shortestStem = 4
+/** An index query for a whole word, singular or plural. "rent" is neither "Rentokil" nor "rental". */
+export const formsOf = (word: string): string => `("${spellingsOf(word).join('" OR "')}")`
 
-/** Also the words that begin with it, since banks write UBEREATS. A short one must be whole: "car" is not "card". */
-export function formsAndCompoundsOf(text: string): string {
-  const singular = singularOf(text)
-  const isStem = singular.length >= shortestStem && !/^\d+$/.test(text)
-  if (!isStem) return formsOf(text)
-  return /(?:ie|y)$/.test(singular) ? anyOf([formsOf(text), startingWith(singular)]) : startingWith(singular)
+/** The test that `formsOf` makes of the index, for a text outside it. */
+export function holdingAll(sought: string): (text: string) => boolean {
+  const wanted = wordsOf(sought).map(spellingsOf)
+  return (text) => {
+    const words = ` ${indexedWords(text)} `
+    return wanted.every((spellings) => spellings.some((each) => words.includes(` ${each} `)))
+  }
 }

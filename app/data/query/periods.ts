@@ -1,16 +1,14 @@
-import type { DayRange } from '@va/contract/day'
-import type { Period } from '@va/contract/query/period'
-import { utcDay, utcMonday, utcMonth } from 'd3-time'
-
-export type TimeUnit = 'day' | 'week' | 'month'
+import { shiftDay, type Day, type DayRange } from '@va/contract/day'
+import { unitAround, type Period, type TimeUnit } from '@va/contract/query/period'
+import { utcDay, utcMonday, utcMonth, utcYear } from 'd3-time'
 
 // Days go in and come out as text, so UTC is only a calendar without clock changes here.
-const intervals = { day: utcDay, week: utcMonday, month: utcMonth }
+const intervals = { day: utcDay, week: utcMonday, month: utcMonth, year: utcYear }
 
 const padded = (part: number, digits: number): string => String(part).padStart(digits, '0')
 
 /** The labels of the days, weeks or months that a range touches, in order: at most the last `most`. */
-export function periodsIn({ from, to }: DayRange, unit: TimeUnit, most: number): string[] {
+export function periodsIn({ from, to }: DayRange, unit: Exclude<TimeUnit, 'year'>, most: number): string[] {
   const { floor, offset, range } = intervals[unit]
   const end = offset(floor(new Date(to)))
   const start = new Date(Math.max(+floor(new Date(from)), +offset(end, -most)))
@@ -20,11 +18,47 @@ export function periodsIn({ from, to }: DayRange, unit: TimeUnit, most: number):
   })
 }
 
+/** How many days, weeks or months a range touches. */
+export const countUnits = ({ from, to }: DayRange, unit: TimeUnit): number =>
+  from > to ? 0 : intervals[unit].count(new Date(from), new Date(to)) + 1
+
+const earlier = (a: Day, b: Day = a): Day => (a < b ? a : b)
+const later = (a: Day, b: Day = a): Day => (a > b ? a : b)
+
 /** From the first day of any of the ranges, of which there is at least one, to the last. */
-export const spanOf = (ranges: DayRange[]): DayRange => ({
-  from: ranges.map(({ from }) => from).reduce((a, b) => (a < b ? a : b)),
-  to: ranges.map(({ to }) => to).reduce((a, b) => (a > b ? a : b)),
+export const spanOf = (ranges: DayRange[]): DayRange =>
+  ranges.reduce((a, b) => ({ from: earlier(a.from, b.from), to: later(a.to, b.to) }), { from: '9999-12-31', to: '' })
+
+export const overlapOf = (range: DayRange, period: Period): DayRange => ({
+  from: later(range.from, period.from),
+  to: earlier(range.to, period.to),
 })
 
-/** The ends that a query names, with no key for an open one. */
-export const namedDays = ({ from, to }: Period): Period => ({ ...(from && { from }), ...(to && { to }) })
+/** Months, quarters and years differ in length by up to three days. */
+const unevenDays = 3
+
+/**
+ * The day of the `other` period that matches today in one that is still running: 8 December for 8 January.
+ * Periods of unlike length, such as this month and last year, have no such day.
+ */
+export function samePoint({ from, to }: Period, other: Period, today: Day): Day | undefined {
+  if (!from || !other.from || !other.to || from > today || (to && to < today) || other.to >= today) return undefined
+  const otherDays = countUnits({ from: other.from, to: other.to }, 'day')
+  const startsMonths = from.endsWith('-01') && other.from.endsWith('-01')
+  // The month or year so far may be written with today as its end.
+  const isSoFar = (['week', 'month', 'year'] as const).some((unit) => {
+    const whole = unitAround(other.to ?? today, unit)
+    return (
+      to === today &&
+      from < to &&
+      from === unitAround(today, unit).from &&
+      whole.from === other.from &&
+      whole.to === other.to
+    )
+  })
+  const gap = to ? Math.abs(countUnits({ from, to }, 'day') - otherDays) : 0
+  if (!isSoFar && gap > (otherDays < 28 ? 0 : unevenDays)) return undefined
+  if (!startsMonths) return earlier(shiftDay(other.from, countUnits({ from, to: today }, 'day') - 1), other.to)
+  const month = unitAround(other.from, 'month', countUnits({ from, to: today }, 'month') - 1)
+  return earlier(earlier(month.from.slice(0, 8) + today.slice(8), month.to), other.to)
+}

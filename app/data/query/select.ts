@@ -1,18 +1,19 @@
 import type { RecordKind } from '@va/contract/ask'
-import { shiftDay, type Day } from '@va/contract/day'
+import { shiftDay, type Day, type DayRange } from '@va/contract/day'
 import { parseAmount, toAmount, type Amount } from '@va/contract/money'
 import { alternativesOf, type SpendingQuery } from '@va/contract/query/query'
 import { sql, type SQL } from 'drizzle-orm'
 import { wordsOf } from '../../format/words'
 import type { Db } from '../db/database'
 import { among, records, toUserRecord } from '../ledger/records'
-import { formsAndCompoundsOf, startingWith } from '../ledger/searchIndex'
+import { formsOf, holdingAll, startingWith } from '../ledger/searchIndex'
 import { spellingOf, type CurrencyTotal } from '../ledger/spendingTotals'
 import { categoryKey, type UserRecord } from '../ledger/userRecord'
 
 export type Grouping = NonNullable<SpendingQuery['by']>
 
-export type RecordFilter = Pick<SpendingQuery, 'from' | 'to' | 'category' | 'match' | 'currency'> & {
+/** Which records. Every key of a query that is not listed here as its shape is a filter. The period's ends are days. */
+export type RecordFilter = Omit<SpendingQuery, 'by' | 'sort' | 'top' | 'per' | 'vs'> & {
   kind: RecordKind
   /** Words that are still being typed, or an amount. */
   search?: string
@@ -28,50 +29,98 @@ const groupKeys: Record<Grouping, SQL> = {
   month: sql`substr(date, 1, 7)`,
 }
 
-async function foundBy(db: Db, indexQuery: string): Promise<SQL> {
-  const [hits] = await db.get<[string]>(
-    sql`SELECT json_group_array(rowid) FROM (SELECT rowid FROM record_words(${indexQuery}) ORDER BY rowid)`,
-  )
-  // A byte for each record says whether it matched. With a common word, `IN` takes several times as long.
-  let marks = ''
-  for (const seq of JSON.parse(hits) as number[]) marks += '1'.padStart(seq - marks.length, '0')
-  return sql`substr(CAST(${marks} AS BLOB), seq, 1) = CAST('1' AS BLOB)`
+type Compiling = { db: Db; unknown: string[] }
+type Filters = Required<RecordFilter>
+type Condition = SQL | undefined
+
+/** A key added to the query does not compile until it has its line here. */
+const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling) => Condition | Promise<Condition> } = {
+  kind: (kind) => sql`kind = ${kind}`,
+  from: (day) => sql`date >= ${day}`,
+  to: (day) => sql`date <= ${day}`,
+  currency: (code) => sql`currency = ${code}`,
+  category: (name) => (name.trim() ? sql`category_key = ${categoryKey(name)}` : undefined),
+  // Dividing gives the very float that the bound was read as, where 19.99 × 100 is not 1999.
+  min: (bound) => sql`amount / 100.0 >= ${bound}`,
+  max: (bound) => sql`amount / 100.0 <= ${bound}`,
+  match: (words, { db }) => holdsAny(db, alternativesOf(words), formsOf),
+  except: (names, at) => isNoneOf(alternativesOf(names), at),
+  search: (text, { db }) => (text.trim() ? searchedFor(db, text.trim()) : undefined),
+  groups: ({ by, labels }) =>
+    sql`+${groupKeys[by]} IN ${among(by === 'category' ? labels.map((label) => categoryKey(label)) : labels)}`,
+  ids: (ids) => sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`,
 }
+
+/** `unknown` holds the exceptions that name nothing. */
+export type Compiled = { where: SQL; unknown: string[] }
+
+/** The one place where a filter becomes SQL. `within` is one compiled before, whose words need not be looked up again. */
+export async function compile(db: Db, filter: Partial<Filters>, within?: Compiled): Promise<Compiled> {
+  const at: Compiling = { db, unknown: [] }
+  function conditionOf<Key extends keyof Filters>(key: Key): Condition | Promise<Condition> {
+    const value = filter[key]
+    return value === undefined ? undefined : conditions[key](value, at)
+  }
+  const all: Condition[] = []
+  for (const key of Object.keys(conditions)) all.push(await conditionOf(key as keyof Filters))
+  return { where: sql.join([...all, within?.where].filter(Boolean), sql` AND `), unknown: at.unknown }
+}
+
+/** A byte for each record says whether it is among these, which are in order. With many, `IN` takes several times as long. */
+function isAmong(seqs: number[]): SQL {
+  let marks = ''
+  for (const seq of seqs) marks += '1'.padStart(seq - marks.length, '0')
+  return sql`substr(CAST(${marks} AS BLOB), seq, 1) IS CAST('1' AS BLOB)`
+}
+
+/** Thousands of rows cross from the database much faster as one text. */
+const readJson = async <Row>(db: Db, query: SQL): Promise<Row[]> => JSON.parse((await db.get<[string]>(query))[0])
 
 /** The records that hold all the words of one of these texts. Punctuation is not in the index. */
-async function holdsAny(db: Db, texts: string[], toQuery: (word: string) => string): Promise<SQL> {
+async function holdsAny(db: Db, texts: string[], toQuery: (word: string) => string): Promise<Condition> {
   const queries = texts.map((text) => wordsOf(text).map(toQuery).join(' AND '))
-  const conditions = texts.filter((_, i) => !queries[i]).map((text) => sql`instr(title, ${text})`)
-  if (queries.some(Boolean)) conditions.push(await foundBy(db, queries.filter(Boolean).join(' OR ')))
-  return sql`(${sql.join(conditions, sql` OR `)})`
+  const any = texts.filter((_, i) => !queries[i]).map((text) => sql`instr(title, ${text})`)
+  const sought = queries.filter(Boolean).join(' OR ')
+  const hits = sql`SELECT json_group_array(rowid) FROM (SELECT rowid FROM record_words(${sought}) ORDER BY rowid)`
+  if (sought) any.push(isAmong(await readJson(db, hits)))
+  return any.length > 0 ? sql`(${sql.join(any, sql` OR `)})` : undefined
 }
 
-async function searchedFor(db: Db, search: string): Promise<SQL> {
+async function searchedFor(db: Db, search: string): Promise<Condition> {
   const byWords = await holdsAny(db, [search], startingWith)
   // Lists group thousands with commas in every locale.
   const reading = parseAmount(search, { groupMark: ',' })
   return 'amount' in reading ? sql`(${byWords} OR amount = ${reading.amount})` : byWords
 }
 
-function inGroups({ by, labels }: NonNullable<RecordFilter['groups']>): SQL {
-  const keys = by === 'category' ? labels.map((label) => categoryKey(label)) : labels
-  return sql`+${groupKeys[by]} IN ${among(keys)}`
+/** Leaves out categories and payees. A category's name takes only titles that are just that: Coffee spares a coffee table. */
+async function isNoneOf(names: string[], { db, unknown }: Compiling): Promise<Condition> {
+  const none: SQL[] = []
+  const paid = new Set<number>()
+  for (const name of names) {
+    const key = categoryKey(name)
+    const [isCategory] = await db.get<[number]>(
+      sql`SELECT EXISTS (SELECT 1 FROM records WHERE kind = 'spending' AND category_key = ${key})`,
+    )
+    if (isCategory) none.push(sql`category_key <> ${key}`)
+    const isPayee = isCategory ? (title: string): boolean => categoryKey(title) === key : holdingAll(name)
+    // The index also holds notes, and "cheaper than Tesco" was not paid to Tesco.
+    const mentions = await readJson<[number, string]>(
+      db,
+      sql`SELECT json_group_array(json_array(seq, title))
+        FROM record_words(${wordsOf(name).map(formsOf).join(' AND ') || '""'}) AS hit CROSS JOIN records ON seq = hit.rowid
+        WHERE kind = 'spending' AND category_key <> ${key}`,
+    )
+    const payments = mentions.filter(([, title]) => isPayee(title))
+    for (const [seq] of payments) paid.add(seq)
+    if (!isCategory && payments.length === 0) unknown.push(name)
+  }
+  if (paid.size > 0) none.push(sql`NOT ${isAmong([...paid].sort((a, b) => a - b))}`)
+  return none.length > 0 ? sql.join(none, sql` AND `) : undefined
 }
 
-async function matching(db: Db, filter: RecordFilter): Promise<SQL> {
-  const { kind, from, to, currency, category, match, search, groups, ids } = filter
-  const sought = alternativesOf(match)
-  const conditions = [sql`kind = ${kind}`]
-  if (from) conditions.push(sql`date >= ${from}`)
-  if (to) conditions.push(sql`date <= ${to}`)
-  if (currency) conditions.push(sql`currency = ${currency}`)
-  if (category?.trim()) conditions.push(sql`category_key = ${categoryKey(category)}`)
-  if (sought.length > 0) conditions.push(await holdsAny(db, sought, formsAndCompoundsOf))
-  if (search?.trim()) conditions.push(await searchedFor(db, search.trim()))
-  if (groups) conditions.push(inGroups(groups))
-  if (ids) conditions.push(sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`)
-  return sql.join(conditions, sql` AND `)
-}
+const whereOf = async (db: Db, filter: RecordFilter | Compiled): Promise<SQL> =>
+  ('where' in filter ? filter : await compile(db, filter)).where
 
 const orders = {
   latest: sql`date DESC, seq DESC`,
@@ -79,15 +128,14 @@ const orders = {
   largest: sql`amount DESC, date DESC, seq DESC`,
 }
 
-export type RecordOrder = keyof typeof orders
-export type Slice = { order?: RecordOrder; limit: number; offset?: number }
+export type Slice = { order?: keyof typeof orders; limit: number; offset?: number }
 
 export async function listRecords(
   db: Db,
-  filter: RecordFilter,
+  filter: RecordFilter | Compiled,
   { order = 'latest', limit, offset = 0 }: Slice,
 ): Promise<UserRecord[]> {
-  const chosen = sql`SELECT seq FROM records INDEXED BY records_by_date WHERE ${await matching(db, filter)}
+  const chosen = sql`SELECT seq FROM records INDEXED BY records_by_date WHERE ${await whereOf(db, filter)}
     ORDER BY ${orders[order]} LIMIT ${limit} OFFSET ${offset}`
   const rows = await db
     .select()
@@ -108,37 +156,39 @@ export async function browseRecords(db: Db, filter: RecordFilter, slice: Slice, 
   return [...ahead, ...(await listRecords(db, past, { limit: slice.limit - ahead.length, offset }))]
 }
 
-export async function countRecords(db: Db, filter?: RecordFilter): Promise<number> {
-  const where = filter && sql`WHERE ${await matching(db, filter)}`
+export async function countRecords(db: Db, filter?: RecordFilter | Compiled): Promise<number> {
+  const where = filter && sql`WHERE ${await whereOf(db, filter)}`
   const [count] = await db.get<[number]>(sql`SELECT count(*) FROM records ${where}`)
   return count
 }
 
-/** The spending of one category or period in one currency, with its first and last day. */
-export type SpendingGroup = { label: string; currency: string; amount: Amount; count: number; from: Day; to: Day }
+export type Tally = { amount: Amount; count: number }
+
+/** The spending of one category or period in one currency. `seqs` is a sum that changes when other records make it up. */
+export type SpendingGroup = Tally & DayRange & { label: string; currency: string; seqs: number }
 
 function groupsOf(where: SQL, by: Grouping): SQL {
   if (by === 'category')
-    return sql`SELECT ${spellingOf(sql`records.category_key`)}, currency, sum(amount), count(*), min(date), max(date)
+    return sql`SELECT ${spellingOf(sql`records.category_key`)}, currency, sum(amount), count(*), sum(seq), min(date), max(date)
       FROM records INDEXED BY records_by_category WHERE ${where} GROUP BY category_key, currency`
-  const days = sql`SELECT date, currency, sum(amount) AS amount, count(*) AS count, date AS first, date AS last
+  const days = sql`
+    SELECT date, currency, sum(amount) AS amount, count(*) AS count, sum(seq) AS seqs, date AS first, date AS last
     FROM records INDEXED BY records_by_date WHERE ${where} GROUP BY date, currency`
-  return by === 'day'
-    ? days
-    : sql`SELECT ${groupKeys[by]}, currency, sum(amount), sum(count), min(date), max(date) FROM (${days}) GROUP BY 1, 2`
+  if (by === 'day') return days
+  return sql`SELECT ${groupKeys[by]}, currency, sum(amount), sum(count), sum(seqs), min(date), max(date)
+    FROM (${days}) GROUP BY 1, 2`
 }
 
-export async function sumSpending(db: Db, filter: Omit<RecordFilter, 'kind'>, by: Grouping): Promise<SpendingGroup[]> {
-  const where = await matching(db, { ...filter, kind: 'spending' })
-  // Years of days cross from the database much faster as one text than as rows.
-  const [json] = await db.get<[string]>(sql`
-    WITH summed (label, currency, amount, count, first, last) AS (${groupsOf(where, by)})
-    SELECT json_group_array(json_array(label, currency, amount, count, first, last)) FROM summed`)
-  const rows: [string, string, Amount, number, Day, Day][] = JSON.parse(json)
-  return rows.map(([label, currency, amount, count, from, to]) => ({ label, currency, amount, count, from, to }))
+export async function sumSpending(db: Db, filter: RecordFilter | Compiled, by: Grouping): Promise<SpendingGroup[]> {
+  const rows = await readJson<[string, string, Amount, number, number, Day, Day]>(
+    db,
+    sql`WITH summed (label, currency, amount, count, seqs, first, last) AS (${groupsOf(await whereOf(db, filter), by)})
+      SELECT json_group_array(json_array(label, currency, amount, count, seqs, first, last)) FROM summed`,
+  )
+  return rows.map(([label, currency, amount, count, seqs, from, to]) => {
+    return { label, currency, amount, count, seqs, from, to }
+  })
 }
-
-export type Tally = { amount: Amount; count: number }
 
 export const totalOf = (lines: Tally[]): Tally => ({
   amount: toAmount(lines.reduce((sum, { amount }) => sum + amount, 0)),

@@ -2,25 +2,28 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStored } from '../../data/db/useStored'
-import { recordsBehind } from '../../data/fill/recordsBehind'
+import { recordsBehind, runQuery } from '../../data/query/runQuery'
 import { useStores, useToday } from '../../host/context'
 import type { ScreenProps } from '../../host/routes'
 import { Card } from '../../ui/Card'
 import { EmptyState } from '../../ui/EmptyState'
-import { Unreadable } from '../../ui/Notice'
+import { Notice, Unreadable } from '../../ui/Notice'
 import { Page, PageScroll } from '../../ui/Page'
 import { space } from '../../ui/theme'
 import { RecordList } from './list/RecordList'
 import { Totals } from './list/Totals'
 
 export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsBehind'>): ReactElement {
-  const { title, query, labels } = route.params
+  const { title, query, labels, counted } = route.params
   const { database, records } = useStores()
   const today = useToday()
   const { data, isError, refetch } = useStored(['records', 'behind', query, labels, today], async () => {
-    const filter = await database.read((db) => recordsBehind(db, query, labels, today))
-    return { filter, totals: await records.totals(filter) }
+    const answer = await database.read((db) => runQuery(db, { ...query, source: 'spending' }, today))
+    const filter = recordsBehind(query, answer, labels)
+    return { filter, figure: answer.totals[0], totals: await records.totals(filter) }
   })
+  const { amount, count, checksum } = data?.figure ?? {}
+  const hasChanged = counted.total !== amount || counted.count !== count || (counted.checksum ?? checksum) !== checksum
   const order = query.sort ?? (query.top && !query.by ? 'largest' : 'latest')
   return (
     <Page title={title} onBack={navigation.goBack}>
@@ -36,6 +39,9 @@ export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsB
           header={
             <Card style={styles.totals}>
               <Totals label="Total" totals={data.totals} />
+              {hasChanged && (
+                <Notice text="Your records have changed since this figure was worked out. These are the ones that match now." />
+              )}
             </Card>
           }
           empty={

@@ -7,8 +7,9 @@ import { space } from '../../ui/theme'
 import type { ViewProps } from '../host'
 import { HeaderPhoto } from '../photos/HeaderPhoto'
 import { OriginMark } from '../results/OriginMark'
-import { recordsOpener, RecordsTotal } from '../results/Readout'
+import { Headline, recordsOpener, RecordsTotal } from '../results/Readout'
 import { RecordsGap } from '../results/RecordsGap'
+import { leadOf } from '../results/wording'
 
 export function CardView(view: ViewProps<'card'>): ReactElement {
   const { id, props, origin, coverage, host } = view
@@ -25,8 +26,14 @@ export function CardView(view: ViewProps<'card'>): ReactElement {
           <Text heading={3} variant={value ? 'headline' : 'section'} selectable>
             {title}
           </Text>
+          {spending?.per && (
+            <Text variant="secondary" tone="muted">
+              {leadOf(coverage, spending.per).name}
+            </Text>
+          )}
           {value && openRecords ? <RecordsTotal total={value} onPress={() => openRecords(title)} /> : null}
           {value && !openRecords ? <BigFigure text={value} /> : null}
+          <Headline coverage={coverage} query={spending} host={host} />
           {body ? (
             <Text variant={value ? 'secondary' : 'body'} tone={value ? 'muted' : 'text'} selectable>
               {body}

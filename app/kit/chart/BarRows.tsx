@@ -5,6 +5,7 @@ import { ValueLine } from '../../ui/Figures'
 import { isRightToLeft } from '../../ui/layout'
 import { Press } from '../../ui/Press'
 import { ShowAll, useFold } from '../../ui/ShowAll'
+import { Text } from '../../ui/Text'
 import { size, space, useColors } from '../../ui/theme'
 import { Readout } from '../results/Readout'
 import { Grow } from './Grow'
@@ -14,15 +15,22 @@ const thickness = 10
 
 /** Bars that lie down, each under its whole name and value. */
 export function BarRows(drawing: DrawingProps): ReactElement {
-  const { chart, name, openRecords } = drawing
+  const { chart, name, openRecords, headline } = drawing
   const fold = useFold(chart.series.length, 12)
-  const values = chart.series.map(({ value }) => value)
+  const values = chart.series.flatMap(({ value, other = 0 }) => [value, other])
   const low = Math.min(0, ...values)
   const span = Math.max(0, ...values) - low
   return (
     <>
       {openRecords && (
-        <Readout caption={chart.totalName} figure={chart.format(chart.total)} onOpenRecords={() => openRecords(name)} />
+        <View>
+          <Readout
+            caption={chart.totalName}
+            figure={chart.format(chart.total)}
+            onOpenRecords={() => openRecords(name)}
+          />
+          {headline}
+        </View>
       )}
       <View style={styles.rows}>
         {chart.series.slice(0, fold.shown).map((point, i) => (
@@ -60,6 +68,19 @@ function BarRow({ chart, point, low, span, width, isNew, openRecords }: RowProps
           </Svg>
         </Grow>
       </View>
+      {point.other !== undefined && (
+        <View style={styles.other}>
+          <View
+            style={[
+              styles.otherBar,
+              { width: Math.max(2, (point.other / span) * width), backgroundColor: colors.outline },
+            ]}
+          />
+          <Text variant="footnote" tone="muted" tabular>
+            against {chart.format(point.other)}
+          </Text>
+        </View>
+      )}
     </>
   )
   return openRecords && point.value ? (
@@ -76,5 +97,7 @@ function BarRow({ chart, point, low, span, width, isNew, openRecords }: RowProps
 const styles = StyleSheet.create({
   rows: { marginVertical: -space.xs },
   row: { minHeight: size.target, gap: space.xs, paddingVertical: 7 },
+  other: { gap: 2, marginTop: -2 },
+  otherBar: { height: 4, borderRadius: 2 },
   mirrored: { transform: [{ scaleX: -1 }] },
 })

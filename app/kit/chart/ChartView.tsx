@@ -7,10 +7,10 @@ import { Card, CardTitle, EmptyNote } from '../../ui/Card'
 import { useContentWidth } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
-import { space } from '../../ui/theme'
+import { space, useColors } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { OriginMark } from '../results/OriginMark'
-import { recordsOpener } from '../results/Readout'
+import { Headline, recordsOpener } from '../results/Readout'
 import { RecordsGap } from '../results/RecordsGap'
 import { BarRows } from './BarRows'
 import { Donut } from './Donut'
@@ -35,16 +35,17 @@ function isSequence({ series, spending }: PropsOf<'chart'>): boolean {
 }
 
 /** `room` is how many characters of axis text fit across the chart. */
-export function shapeOf(props: PropsOf<'chart'>, { axisNameOf, format }: Chart, room: number): Shape {
+export function shapeOf(props: PropsOf<'chart'>, { axisNameOf, format, periods }: Chart, room: number): Shape {
   const { kind, series, spending } = props
   if (series.every(({ value }) => value === 0)) return 'empty'
-  if (kind === 'pie' && series.every(({ value }) => value >= 0)) return 'donut'
+  // Neither two periods nor averages are shares of one whole.
+  if (kind === 'pie' && !periods && !spending?.per && series.every(({ value }) => value >= 0)) return 'donut'
   if (series.length === 1 || spending?.by === 'category') return 'rows'
   if (kind === 'line') return spending && !isSequence(props) ? 'rows' : 'line'
 
   const fits = (text: string): boolean => (text.length + 1) * series.length <= room
   const namesFit = series.every((point) => fits(axisNameOf(point)))
-  if (namesFit && series.every(({ value }) => fits(format(value)))) return 'columns'
+  if (namesFit && !periods && series.every(({ value }) => fits(format(value)))) return 'columns'
   return series.length > mostColumns && (namesFit || isSequence(props)) ? 'histogram' : 'rows'
 }
 
@@ -56,13 +57,14 @@ export function ChartView(view: ViewProps<'chart'>): ReactElement {
   if (spending && series.length === 0)
     return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
 
-  const chart = readChart(props, coverage)
+  const chart = readChart(props, coverage, host.now())
   const shape = shapeOf(props, chart, width / (axisCharacter * textScale))
   const takeaway = takeawayOf(chart, view)
   const name = title?.trim() || (spending?.by && `Spending by ${spending.by}`)
   // The screen's title has nearly always said what the chart is of.
   const heading = title?.trim() || takeaway || name
-  const drawing = { chart, name: name ?? 'Values', width, host, isNew, openRecords: recordsOpener(view) }
+  const headline = <Headline coverage={coverage} query={spending} host={host} />
+  const drawing = { headline, chart, name: name ?? 'Values', width, host, isNew, openRecords: recordsOpener(view) }
 
   return (
     <Card>
@@ -81,18 +83,43 @@ export function ChartView(view: ViewProps<'chart'>): ReactElement {
         {shape === 'donut' && <Donut {...drawing} slices={slicesOf(series)} />}
         {shape === 'rows' && <BarRows {...drawing} />}
         {(shape === 'line' || shape === 'columns' || shape === 'histogram') && (
-          <Plot {...drawing} shape={shape} frame={plotFrame(series, shape, width, textScale)} />
+          <Plot {...drawing} shape={shape} frame={plotFrame(chart.series, shape, width, textScale)} />
         )}
       </View>
+      {chart.periods && <PeriodKey {...chart.periods} />}
       <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
     </Card>
+  )
+}
+
+/** Which colour is which period. */
+function PeriodKey({ own, other }: NonNullable<Chart['periods']>): ReactElement {
+  const { chart, outline } = useColors()
+  return (
+    <View style={styles.key}>
+      {[own, other].map((period, i) => (
+        <View key={i} style={styles.period}>
+          <View style={[styles.swatch, { backgroundColor: i === 0 ? chart[0] : outline }]} />
+          <Text variant="footnote" tone="muted" style={styles.periodName}>
+            {period}
+          </Text>
+        </View>
+      ))}
+    </View>
   )
 }
 
 ChartView.toText = ({ props, coverage }: Shown<'chart'>): string => {
   const chart = readChart(props, coverage)
   const total = coverage?.total === undefined ? undefined : `${chart.totalName}: ${chart.format(chart.total)}`
-  return joinLines(props.title, ...props.series.map((point) => speak(chart, point)), total)
+  return joinLines(props.title, ...chart.series.map((point) => speak(chart, point)), total)
 }
 
-const styles = StyleSheet.create({ heading: { gap: 2 }, drawing: { gap: space.s } })
+const styles = StyleSheet.create({
+  heading: { gap: 2 },
+  drawing: { gap: space.s },
+  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
+  period: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.s },
+  periodName: { flexShrink: 1 },
+  swatch: { width: 12, height: 6, borderRadius: 3 },
+})

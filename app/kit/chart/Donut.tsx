@@ -60,6 +60,7 @@ export function Donut({
   host,
   isNew,
   openRecords,
+  headline,
 }: DrawingProps & { slices: Slice[] }): ReactElement {
   const colors = useColors()
   const [selected, select] = useSelection(host, slices.length)
@@ -118,6 +119,7 @@ export function Donut({
         />
         {isCentred && <DonutCentre {...readout} />}
       </View>
+      {headline}
       <Legend
         chart={chart}
         slices={slices}

@@ -8,7 +8,7 @@ import { Grow } from './Grow'
 import { PlotAxes } from './PlotAxes'
 import type { Frame, PlotShape } from './plotFrame'
 import { BarMarks, LineMarks } from './PlotMarks'
-import { largestOf, speak, type Chart, type DrawingProps } from './readChart'
+import { against, largestOf, speak, type Chart, type DrawingProps } from './readChart'
 import { Scrubber, useSelection } from './Scrubber'
 
 type Props = DrawingProps & { shape: PlotShape; frame: Frame }
@@ -18,7 +18,7 @@ const bleed = space.s
 const mostSpoken = 31
 
 /** A line or upright bars, under a figure that follows the user's finger. */
-export function Plot({ chart, name, shape, frame, host, isNew, openRecords }: Props): ReactElement {
+export function Plot({ chart, name, shape, frame, host, isNew, openRecords, headline }: Props): ReactElement {
   const { series, nameOf, format } = chart
   const { width, height } = frame
   const textScale = useTextScale()
@@ -37,16 +37,21 @@ export function Plot({ chart, name, shape, frame, host, isNew, openRecords }: Pr
 
   return (
     <>
-      {openRecords && selected === undefined ? (
-        <Readout caption={chart.totalName} figure={format(chart.total)} onOpenRecords={() => openRecords(name)} />
-      ) : (
-        (openRecords || shape !== 'columns') && (
-          <Readout
-            caption={selected === undefined && !isLine ? `Highest · ${nameOf(point)}` : nameOf(point)}
-            figure={format(point.value)}
-            onOpenRecords={openRecords && point.value ? () => open(selected ?? resting) : undefined}
-          />
-        )
+      {(openRecords || shape !== 'columns') && (
+        <View>
+          {openRecords && selected === undefined ? (
+            <Readout caption={chart.totalName} figure={format(chart.total)} onOpenRecords={() => openRecords(name)} />
+          ) : (
+            <Readout
+              caption={
+                selected === undefined && !isLine ? `Highest · ${nameOf(point)}` : nameOf(point) + against(chart, point)
+              }
+              figure={format(point.value)}
+              onOpenRecords={openRecords && point.value ? () => open(selected ?? resting) : undefined}
+            />
+          )}
+          {headline}
+        </View>
       )}
       <View style={{ height: height + typeScale.axis.line * textScale }}>
         <PlotAxes chart={chart} frame={frame} />

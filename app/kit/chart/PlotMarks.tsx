@@ -50,11 +50,15 @@ type Props = { series: Point[]; frame: Frame; selected?: number }
 
 const roomForDots = 20
 
+const othersOf = (series: Point[]): Point[] | undefined =>
+  series[0]?.other === undefined ? undefined : series.map(({ label, other = 0 }) => ({ label, value: other }))
+
 export function LineMarks({ series, frame, selected }: Props): ReactElement {
   const { chart, card, outline } = useColors()
   const [color] = chart
   const fade = useId()
   const { stroke, under } = linePaths(series, frame)
+  const others = othersOf(series)
   const marked = selected ?? series.length - 1
   const x = frame.x(marked)
   return (
@@ -66,6 +70,15 @@ export function LineMarks({ series, frame, selected }: Props): ReactElement {
         </LinearGradient>
       </Defs>
       <Path d={under} fill={`url(#${fade})`} />
+      {others && (
+        <Path
+          d={linePaths(others, frame).stroke}
+          fill="none"
+          stroke={outline}
+          strokeWidth={1.5}
+          strokeDasharray="4 4"
+        />
+      )}
       <Path d={stroke} fill="none" stroke={color} strokeWidth={frame.band < 2 ? 1.5 : 2.5} strokeLinejoin="round" />
       {frame.band >= roomForDots &&
         series.map(({ value }, i) => (
@@ -77,11 +90,22 @@ export function LineMarks({ series, frame, selected }: Props): ReactElement {
   )
 }
 
-export function BarMarks({ series, frame, selected }: Props): ReactElement {
-  const [color] = useColors().chart
+/** Two periods share each band, the other one on the left. */
+const halfOf = (frame: Frame, side: -1 | 1): Frame => ({
+  ...frame,
+  band: frame.band / 2,
+  x: (index) => frame.x(index) + side * frame.band * 0.19,
+})
+
+export function BarMarks({ series, frame: whole, selected }: Props): ReactElement {
+  const { chart, outline } = useColors()
+  const [color] = chart
+  const others = othersOf(series)
+  const frame = others ? halfOf(whole, 1) : whole
   const bars = barsPath(series, frame)
   return (
     <>
+      {others && <Path d={barsPath(others, halfOf(whole, -1))} fill={outline} />}
       <Path d={bars} fill={color} opacity={selected === undefined ? 1 : 0.35} />
       {selected !== undefined && (
         <Path d={barPath([frame.x(selected), frame.y(series[selected]?.value ?? 0)], frame)} fill={color} />

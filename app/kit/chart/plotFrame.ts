@@ -1,22 +1,6 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale'
 import { space, typeScale } from '../../ui/theme'
-import type { Point } from './readChart'
-
-const mostPoints = 100
-
-/**
- * Where labels such as 1800, 1950 and 2000 belong, from 0 to the last index. At equal steps they would misstate
- * every slope. Gives nothing for labels that are not rising numbers, or that rise evenly.
- */
-export function unevenPlaces(series: Point[]): number[] | undefined {
-  if (series.length > mostPoints) return undefined
-  const wordings = new Set(series.map(({ label }) => label.replace(/\d{1,9}/, '#')))
-  const numbers = series.map(({ label }) => Number(/\d{1,9}/.exec(label)?.[0]))
-  const steps = numbers.slice(1).map((number, i) => number - (numbers[i] ?? 0))
-  if (wordings.size > 1 || new Set(steps).size < 2 || !steps.every((step) => step > 0)) return undefined
-  const [first = 0, last = 1] = [numbers[0], numbers.at(-1)]
-  return numbers.map((number) => ((number - first) / (last - first)) * steps.length)
-}
+import { unevenPlaces, type Point } from './readChart'
 
 export type PlotShape = 'line' | 'columns' | 'histogram'
 
@@ -52,7 +36,7 @@ function formatTick(value: number, largest: number): string {
 }
 
 function domainOf(series: Point[], isFromZero: boolean): [number, number] {
-  const values = series.map(({ value }) => value)
+  const values = series.flatMap(({ value, other = value }) => [value, other])
   const [low, high] = [Math.min(...values), Math.max(...values)]
   const reach = Math.max(-low, high)
   if (reach < 1e-100) return [0, 1]

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest'
-import { unevenPlaces } from './plotFrame'
-import { readChart } from './readChart'
+import { readChart, unevenPlaces } from './readChart'
 
 test.each([
   [[212.15, 97.5, 24], '', '212.15|97.50|24.00'],

@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { size, space, typeScale } from '../../ui/theme'
 import type { Host } from '../host'
-import { describeOrigin, type Filled } from './describeOrigin'
+import { describeOrigin, type Filled } from './wording'
 
 const icons: Record<Origin, Glyph> = {
   records: ShieldCheck,

@@ -1,15 +1,20 @@
+import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import TrendingDown from 'lucide-react-native/icons/trending-down'
+import TrendingUp from 'lucide-react-native/icons/trending-up'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { BigFigure } from '../../ui/Figures'
 import { Icon } from '../../ui/Icon'
 import { directionOf } from '../../ui/layout'
+import { Notice } from '../../ui/Notice'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
-import { size, space } from '../../ui/theme'
-import type { ViewProps } from '../host'
+import { size, space, typeScale } from '../../ui/theme'
+import type { Host, ViewProps } from '../host'
+import { compareWithOther, describeUnknown, explainAverage } from './wording'
 
 /** A total that opens the records behind it. */
 export function RecordsTotal({ total, onPress }: { total: string; onPress: () => void }): ReactElement {
@@ -52,14 +57,47 @@ export function recordsOpener({
   coverage,
   host,
 }: ViewProps<'card' | 'chart' | 'table'>): OpenRecords | undefined {
-  if (origin !== 'records' || !props.spending) return undefined
-  // One query fills a component for each currency, and this one stands only for its own.
-  const query = { ...props.spending, ...(coverage?.currency && { currency: coverage.currency }) }
-  return (title, labels) => host.showRecords({ title, query, labels })
+  if (origin !== 'records' || !props.spending || !coverage) return undefined
+  const { vs, per, ...terms } = props.spending
+  // Each currency is drawn apart, and stands only for its own records.
+  const query = { ...terms, ...(coverage.currency && { currency: coverage.currency }) }
+  return (title, labels) => host.showRecords({ title, query, labels, counted: coverage })
 }
 
-/** A total of only the `top` records of a query must not pass for the total of all. */
-export const totalNameOf = (coverage?: Coverage): string => (coverage?.of ? 'Total of these' : 'Total')
+type HeadlineProps = { coverage?: Coverage; query?: SpendingQuery; host: Host }
+
+/** What the device itself says of a figure: how it compares, what it is an average of, and what it could not leave out. */
+export function Headline({ coverage, query, host }: HeadlineProps): ReactElement | null {
+  const comparison = compareWithOther(coverage, query?.per, host.now())
+  const average = explainAverage(coverage, query?.per)
+  const unknown = describeUnknown(coverage)
+  if (!comparison && !average && !unknown) return null
+  const sign = comparison?.sign ?? 0
+  // Spending more is no error, so only spending less takes a colour.
+  const tone = sign < 0 ? 'success' : sign > 0 ? 'text' : 'muted'
+  return (
+    <View style={styles.headline}>
+      {comparison && (
+        <View style={styles.comparison}>
+          {sign !== 0 && (
+            <View style={styles.trend}>
+              <Icon of={sign < 0 ? TrendingDown : TrendingUp} size={18} tone={tone} />
+            </View>
+          )}
+          <Text variant="secondary" strong={sign !== 0} tone={tone} style={styles.words} selectable>
+            {comparison.words}
+          </Text>
+        </View>
+      )}
+      {average && (
+        <Text variant="secondary" tone="muted" selectable>
+          {average}
+        </Text>
+      )}
+      {unknown && <Notice text={unknown} />}
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
   total: {
@@ -69,5 +107,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
+  headline: { gap: space.xs },
+  comparison: { flexDirection: 'row', gap: 6 },
+  trend: { height: scalable(typeScale.secondary.line), justifyContent: 'center' },
+  words: { flexShrink: 1 },
   figure: { minHeight: scalable(size.target), alignItems: 'center' },
 })

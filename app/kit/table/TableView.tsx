@@ -1,6 +1,7 @@
 import { definitionOf } from '@va/contract/kit'
 import { formatAmount, toAmount } from '@va/contract/money'
 import { itemKeys } from '@va/contract/screen/stored'
+import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -11,9 +12,10 @@ import { useTextScale } from '../../ui/textScale'
 import { space } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { OriginMark } from '../results/OriginMark'
-import { Readout, recordsOpener, totalNameOf } from '../results/Readout'
+import { Headline, Readout, recordsOpener } from '../results/Readout'
 import { RecordsGap } from '../results/RecordsGap'
 import { indexOfKey, readViewState, useViewState } from '../viewState'
+import { leadOf } from '../results/wording'
 import { layOutColumns } from './layOutColumns'
 import { sortRows, type Sort } from './sortRows'
 import { TableFrame } from './TableFrame'
@@ -35,6 +37,15 @@ function nextSort(sort: StoredSort, column = ''): StoredSort {
   return sort.descending ? undefined : { column, descending: true }
 }
 
+function totalOf({
+  props,
+  coverage,
+}: Pick<Shown<'table'>, 'props' | 'coverage'>): { caption: string; figure: string } | undefined {
+  const { name, amount } = leadOf(coverage, props.spending?.per)
+  if (amount === undefined || !coverage?.currency) return undefined
+  return { caption: name, figure: formatAmount(toAmount(amount), coverage.currency) }
+}
+
 export function TableView(view: ViewProps<'table'>): ReactElement {
   const { id, props, origin, coverage, host } = view
   const { title, spending } = props
@@ -50,6 +61,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
     return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
 
   const openRecords = recordsOpener(view)
+  const lead = totalOf(view)
   const grid = { ...layout, isMirrored: isRightToLeft(props.columns.join('')) }
   const onSort = (column: number): void => {
     host.haptic('select')
@@ -60,13 +72,12 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   return (
     <Card>
       <CardTitle title={title} />
-      {openRecords && coverage?.currency && coverage.total !== undefined ? (
-        <Readout
-          caption={totalNameOf(coverage)}
-          figure={formatAmount(toAmount(coverage.total), coverage.currency)}
-          onOpenRecords={() => openRecords(title ?? 'Spending')}
-        />
-      ) : null}
+      {lead && (
+        <View>
+          <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? 'Spending'))} />
+          <Headline coverage={coverage} query={spending} host={host} />
+        </View>
+      )}
       <View style={styles.table} onLayout={onLayout}>
         <TableFrame {...grid} label={title} width={width}>
           <TableHeader {...grid} sort={sort} onSort={onSort} />
@@ -81,9 +92,14 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   )
 }
 
-TableView.toText = ({ id, props, host }: Shown<'table'>): string => {
+TableView.toText = ({ id, props, coverage, host }: Shown<'table'>): string => {
   const sort = sortOf(readViewState(host, id, State).sort, props.columns)
-  return definitionOf('table').toText({ ...props, rows: sort ? sortRows(props.rows, sort, host.locale) : props.rows })
+  const lead = totalOf({ props, coverage })
+  const text = definitionOf('table').toText({
+    ...props,
+    rows: sort ? sortRows(props.rows, sort, host.locale) : props.rows,
+  })
+  return joinLines(text, lead && `${lead.caption}: ${lead.figure}`)
 }
 
 const styles = StyleSheet.create({ table: { marginVertical: -space.s } })

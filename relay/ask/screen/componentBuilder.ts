@@ -1,6 +1,8 @@
-import type { AskRequest } from '@va/contract/ask'
+import { clientCan, type AskRequest } from '@va/contract/ask'
 import { omit, type Fields } from '@va/contract/json'
 import { isPhotoKey } from '@va/contract/photos'
+import { daysOf } from '@va/contract/query/period'
+import { forAnyApp, withDates } from '@va/contract/query/query'
 import { expandComponent } from '@va/contract/screen/shorthand'
 import { parseComponent, type KitComponent } from '@va/contract/screen/spec'
 import type { Films } from '../../films/loadFilms'
@@ -31,7 +33,7 @@ export type BuiltComponent = { component: KitComponent | Promise<KitComponent>; 
 /** Gives nothing for a component that cannot be shown. */
 export type BuildComponent = (written: Fields, id: string) => BuiltComponent | undefined
 
-/** Expands, validates and fills what the model wrote. A query for device data passes through as it is. */
+/** Expands, validates and fills what the model wrote. A query for device data is left for the device to answer. */
 export const componentBuilder =
   (request: AskRequest, toolbox: Toolbox, films: Pick<Films, 'resolve'>): BuildComponent =>
   (written, id) => {
@@ -41,9 +43,12 @@ export const componentBuilder =
     if (!parsed) return undefined
 
     const { component, trimmed } = parsed
+    const today = request.now.slice(0, 10)
     switch (component.type) {
-      case 'weather':
-        return { component: fillWeather(component, toolbox), trimmed }
+      case 'weather': {
+        const props = { ...component.props, ...daysOf(component.props, today) }
+        return { component: fillWeather({ ...component, props }, toolbox), trimmed }
+      }
       case 'carousel': {
         const items = films.resolve(component.props.items)
         const matched = items.some((item) => item.externalId !== undefined)
@@ -53,8 +58,10 @@ export const componentBuilder =
         const { action, payload } = component.props
         return action !== 'openUrl' || mayOpen(payload, request, toolbox) ? parsed : undefined
       }
-      default:
-        return parsed
+      default: {
+        const props = forAnyApp(clientCan(request, 'queries') ? component.props : withDates(component.props, today))
+        return { component: { ...component, props } as KitComponent, trimmed }
+      }
     }
   }
 

@@ -1,6 +1,7 @@
 import type { SqlConnection } from '../../../ports'
 import { createPreferences, createRecords, createSavedScreens, createThreads } from './createTables'
 import { splitScreens } from './splitScreens'
+import { prepareQueries } from './prepareQueries'
 
 /** Its steps share one transaction. Each is a single statement, or code for what SQL cannot do. */
 type Migration = (string | ((query: SqlConnection['query']) => Promise<void>))[]
@@ -12,4 +13,5 @@ export const migrations: Migration[] = [
   createThreads,
   createSavedScreens,
   splitScreens,
+  prepareQueries,
 ]
