@@ -1,7 +1,9 @@
+import { withResult } from '@va/contract/screen/results'
+import { expandComponent } from '@va/contract/screen/shorthand'
 import { parseComponent } from '@va/contract/screen/spec'
 import { randomUUID } from 'node:crypto'
 import { openStores } from '../../app/data/account/openStores'
-import { fillComponent } from '../../app/data/fill/fillComponent'
+import { resolve } from '../../app/data/query/resolve'
 import { putRecords } from '../../app/data/ledger/records'
 import { UserRecord } from '../../app/data/ledger/userRecord'
 import type { Calendar } from '../../app/ports'
@@ -28,7 +30,11 @@ export async function openRecords(list: Record<string, unknown>[] = [], calendar
     }),
   )
   await stores.database.write([], (db) => putRecords(db, whole))
-  const fill = (type: string, props: object) =>
-    fillComponent(parseComponent({ type, id: 'c', props })!.component, { stores, ports })
-  return { sql: storage.sql, stores, ports, records: stores.records, fill }
+  /** What is drawn for a component as a model writes it: one for each currency. */
+  async function show(written: object, day = today) {
+    const { component } = parseComponent({ ...expandComponent(written), id: 'c' })!
+    return withResult(component, (await resolve({ components: [component] }, { stores, ports }, day)).c)
+  }
+  const fill = (type: string, props: object) => show({ type, props })
+  return { sql: storage.sql, stores, ports, records: stores.records, fill, show }
 }

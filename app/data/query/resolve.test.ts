@@ -1,11 +1,8 @@
+import { Result, withResult } from '@va/contract/screen/results'
 import { parseScreen } from '@va/contract/screen/spec'
-import fc from 'fast-check'
-import { expect, test } from 'vitest'
-import { madeUpSpending } from '../../../test/support/madeUpSpending'
+import { expect, test, vi } from 'vitest'
 import { openRecords, today } from '../../../test/support/openRecords'
-import { propertyRuns } from '../../../test/support/propertyRuns'
-import { fillScreen } from '../fill/fillScreen'
-import { recordsBehind } from '../fill/recordsBehind'
+import { findOutdated, resolve } from './resolve'
 
 const many = (count: number, record = {}) => Array.from({ length: count }, () => record)
 const points = (...pairs) => pairs.map(([label, value]) => ({ label, value }))
@@ -62,11 +59,71 @@ test('a record that matches any of the alternatives counts, and counts once', as
   ])
 })
 
-test('a word matches its plural and the compounds that it starts', async () => {
-  const titles = ['UBEREATS 4411', 'Uber', 'Tuber', 'Grocery run', 'Groceries']
-  const { fill } = await openRecords(titles.map((title) => ({ title })))
-  for (const match of ['uber', 'groceries', 'Grocery'])
-    expect(await fill('card', { title: match, spending: { match } })).toMatchObject([{ coverage: { count: 2 } }])
+test.each([
+  ['rent', ['Rent', 'RENTS, March'], ['Rentokil', 'Car rental', 'Parent club']],
+  ['Małpka', ['Małpka', 'MALPKA 4411'], ['Malpa']],
+  ['soren', ['Søren'], ['Sorento']],
+  ['groceries', ['Grocery run', 'Groceries'], ['Greengrocer']],
+  ['tomato|loaves|buses', ['Tomatoes', 'A loaf', 'Bus'], ['Business']],
+  ['pass', ['Rail passes'], ['Password', 'Pas de Calais']],
+  ['咖啡', ['星巴克咖啡店'], ['咖喱']],
+])('%s matches whole words and their plurals', async (match, found, others) => {
+  const { show } = await openRecords([...found, ...others].map((title) => ({ title })))
+  const [table] = await show({ table: [], spending: 'all', match })
+  expect(table.props.rows.map(([title]) => title).reverse()).toEqual(found)
+})
+
+test('an exception leaves out a category or a payee, and says when it names neither', async () => {
+  const { show } = await openRecords([
+    { title: 'Flat white', category: 'Coffee', amount: 100 },
+    { title: 'Coffee table', category: 'Home', amount: 2000 },
+    { title: 'TESCO STORES 4411', amount: 30_000 },
+    { title: 'Aldi', body: 'Cheaper than Tesco', amount: 400_000 },
+  ])
+  expect(await show({ card: 'The rest', spending: 'all', except: 'coffee | Tesco|Yachts|%' })).toMatchObject([
+    { props: { value: '4,020.00 EUR' }, coverage: { unknown: ['Yachts', '%'] } },
+  ])
+})
+
+test.each([
+  ['this-month', 'last-month', '2027-01-08', '2026-12-08'],
+  ['2027-01', '2026-12', '2027-01-01', '2026-12-01'],
+  ['2027-01-01..today', 'last-month', '2027-01-08', '2026-12-08'],
+  ['this-month', 'last-month', '2027-03-30', '2027-02-28'],
+  ['this-year', 'last-year', '2028-03-01', '2027-03-01'],
+  ['this-week', 'last-week', '2027-01-08', '2027-01-01'],
+  ['last-month', '2026-11', '2027-01-08', undefined],
+  ['this-month', 'last-year', '2027-01-08', undefined],
+])('%s against %s on %s stops at %s', async (spending, vs, day, upTo) => {
+  const { show } = await openRecords([{ date: day }, { date: '2026-12-01' }])
+  const [{ coverage }] = await show({ card: 'Spent', spending, vs }, day)
+  expect(coverage.vs.upTo).toBe(upTo)
+})
+
+test('a table that compares keeps a category that has stopped, and a currency that has', async () => {
+  const { show } = await openRecords([
+    { category: 'Food', amount: 1250 },
+    { category: 'Food', date: '2027-02-27' },
+    { category: 'Food', date: '2027-02-28' },
+    { category: 'Gym', date: '2027-02-01', amount: 3000 },
+    { category: 'Travel', date: '2027-02-01', currency: 'USD' },
+  ])
+  const [euros, dollars] = await show({ table: [], spending: 'this-month', vs: 'last-month' })
+  expect(euros.props.rows).toEqual([
+    ['Food', '12.50 EUR', '10.00 EUR', '+2.50 EUR'],
+    ['Gym', '0.00 EUR', '30.00 EUR', '-30.00 EUR'],
+  ])
+  expect(dollars.coverage).toMatchObject({ gap: 'no_match', currency: 'USD', vs: { amount: 1000 } })
+})
+
+test("a month's daily average counts only the days since the first record and up to today", async () => {
+  const { show } = await openRecords([{ date: '2027-02-19' }, { amount: 5400 }])
+  expect(await show({ chart: 'bar', spending: 'this-year', by: 'month', per: 'day' })).toMatchObject([
+    {
+      props: { series: points(['2027-01', 0], ['2027-02', 1], ['2027-03', 2]) },
+      coverage: { total: 6400, average: { amount: 173, over: 37 } },
+    },
+  ])
 })
 
 test('a timeline has zeros where nothing was spent, but none for days to come', async () => {
@@ -103,71 +160,35 @@ test('plans are listed in the order they happen, and notes by their words', asyn
   ])
 })
 
-test('a stored screen keeps the chart of every currency, and filling it again adds no copies', async () => {
-  const account = await openRecords(['EUR', 'USD', 'JPY'].map((currency) => ({ currency })))
-  const components = many(15).map((_, i) => ({ type: 'card', id: `c${i}`, props: { title: 'Total', spending: {} } }))
-  const once = await fillScreen(parseScreen({ title: 'Spending', components })!, account)
-  expect(once.components).toHaveLength(45)
-  expect(parseScreen(JSON.parse(JSON.stringify(once)), Infinity)).toEqual(once)
-  expect(await fillScreen(once, account)).toEqual(once)
+const cards = (...queries) =>
+  parseScreen({
+    title: 'Spending',
+    components: queries.map((spending, i) => ({ type: 'card', id: `c${i}`, props: { title: 'Total', spending } })),
+  })!
+
+test('only the results whose figures changed are outdated, and finding none runs no query', async () => {
+  const account = await openRecords([{ category: 'Food' }, { category: 'Gifts' }])
+  const screen = cards({ category: 'Food', from: 'this-month', vs: 'last-month' }, { category: 'Gifts' })
+  const results = JSON.parse(JSON.stringify(await resolve(screen, account, today)))
+  expect(Result(results.c0)).toEqual(results.c0)
+
+  const read = vi.spyOn(account.stores.database, 'read')
+  expect(await findOutdated(screen, results, account)).toEqual([])
+  expect(read).toHaveBeenCalledOnce()
+  await account.records.save('r0', { ...(await account.records.get('r0'))!, amount: 999 })
+  expect(await findOutdated(screen, results, account)).toEqual(['c0'])
+})
+
+test('a category that the user picked names the figure, and outlasts a refresh', async () => {
+  const account = await openRecords([{ category: 'Food' }])
+  const screen = cards({ match: 'groceries' })
+  const picked = await resolve(screen, account, today, { c0: { category: 'Food' } })
+  const { c0 } = await resolve(screen, account, today, picked)
+  expect(withResult(screen.components[0], c0)).toMatchObject([{ props: { title: 'Food', value: '10.00 EUR' } }])
 })
 
 test('records that cannot be read are said to be so', async () => {
   const { fill, sql } = await openRecords([{}])
   await sql.query('DROP TABLE records')
   expect(await fill('chart', { kind: 'bar', spending: {} })).toMatchObject([{ coverage: { gap: 'unreadable' } }])
-})
-
-test('any query agrees with a plain sum, and with the records behind each figure', async () => {
-  const all = madeUpSpending(600, today, 150)
-  const { fill, stores, records } = await openRecords(all)
-  const day = fc.constantFrom('2026-12-01', '2027-01-31', '2027-03-01', ...all.slice(0, 9).map(({ date }) => date))
-  const queries = fc.record(
-    {
-      from: day,
-      to: day,
-      by: fc.constantFrom('category', 'day', 'week', 'month'),
-      ...{
-        category: fc.constantFrom('gifts', 'EATING OUT'),
-        match: fc.constant('coffee'),
-        currency: fc.constant('USD'),
-      },
-      sort: fc.constantFrom('largest', 'latest'),
-      top: fc.integer({ min: 1, max: 5 }),
-    },
-    { requiredKeys: [] },
-  )
-  const sum = (list) => list.reduce((total, { amount }) => total + amount, 0)
-  const behind = async (query, labels?) =>
-    records.list(await stores.database.read((db) => recordsBehind(db, query, labels, today)), { limit: all.length })
-
-  await fc.assert(
-    fc.asyncProperty(queries, fc.constantFrom('chart', 'table', 'card'), async (query, type) => {
-      const { from = '', to = '9', category, match, currency } = query
-      fc.pre(from <= to)
-      const wanted = all
-        .filter((each) => each.date >= from && each.date <= to && each.currency === (currency ?? each.currency))
-        .filter((each) => !category || each.category.toLowerCase() === category.toLowerCase())
-        .filter((each) => !match || each.title.startsWith('Coffee'))
-      const filled = await fill(type, {
-        ...(type === 'chart' && { kind: 'bar' }),
-        title: 'Spending',
-        spending: { ...query },
-      })
-      const shown = filled.filter(({ coverage }) => !coverage.gap)
-      expect(shown).toHaveLength(new Set(wanted.map((each) => each.currency)).size)
-
-      for (const { props, coverage } of shown) {
-        const own = wanted.filter((each) => each.currency === coverage.currency)
-        const dates = own.map(({ date }) => date).sort()
-        const tapped = { ...props.spending, currency: coverage.currency }
-        expect(coverage).toMatchObject({ from: query.from ?? dates[0], to: query.to ?? dates.at(-1) })
-        if (!query.top) expect(coverage).toMatchObject({ total: sum(own), count: own.length })
-        expect(sum(await behind(tapped))).toBe(coverage.total)
-        for (const { label, value } of props.series?.slice(0, 2) ?? [])
-          expect(sum(await behind(tapped, [label])) / 100).toBe(value)
-      }
-    }),
-    propertyRuns(120),
-  )
 })

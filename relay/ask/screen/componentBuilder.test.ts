@@ -171,3 +171,51 @@ test('in the long form, spending may run between months, and the calendar betwee
     Array(2).fill({ from: '2027-01-01', to: '2027-02-28' }),
   )
 })
+
+describe('a query', () => {
+  const now = '2027-01-08T23:30:00-08:00'
+  const able = { now, can: ['queries'] }
+  const relative = [
+    { card: 'Spent', spending: 'this-month', category: 'Food' },
+    { list: 'plans', when: 'today..' },
+    { agenda: 'calendar', when: 'next-week' },
+  ]
+  const queries = ({ components }) => components.map(({ props }) => props.spending ?? props.records ?? props.calendar)
+
+  test('with a key or period that is not known costs its component, and is counted', async () => {
+    const unknown = [
+      { card: 'No rent', spending: '2027-03', exclude: 'Rent' },
+      { chart: 'bar', spending: { from: '2027', exclude: 'Rent' } },
+      { type: 'table', props: { spending: {}, exclude: 'Rent' } },
+      { type: 'table', props: { spending: {} }, exclude: 'Rent' },
+      { list: 'plans', category: 'Work' },
+      { agenda: 'calendar', match: 'dentist' },
+      ...['this-3-days', 'last-0-days', 'last-months', 'soon'].map((spending) => ({ card: 'Spent', spending })),
+      { card: 'Spent', spending: 'all', vs: 'before' },
+    ]
+    const { components, last } = await show([...unknown, { card: 'Spent', spending: 'all', id: 'kept' }])
+    expect(components.map(({ id }) => id)).toEqual(['kept'])
+    expect(last).toMatchObject({ dropped: unknown.length })
+  })
+
+  test('stays relative for an app that says it can read that, and has dates for any other', async () => {
+    expect(queries(await show(relative, { request: able }))).toEqual([
+      { from: 'this-month', to: 'this-month', category: 'Food' },
+      { kind: 'plan', from: 'today' },
+      { from: 'next-week', to: 'next-week' },
+    ])
+    expect(queries(await show(relative, { request: { now, can: [] } }))).toEqual([
+      { from: '2027-01-01', to: '2027-01-31', category: 'Food' },
+      { kind: 'plan', from: '2027-01-08' },
+      { from: '2027-01-11', to: '2027-01-17' },
+    ])
+  })
+
+  test('with a key that an old app would ignore travels with `spending` as text, which that app refuses', async () => {
+    const later = [{ except: 'Rent' }, { min: 5 }, { max: 0 }, { per: 'day' }, { vs: '2026-12' }]
+    const { components } = await show(later.map((key) => ({ card: 'Spent', spending: '2027-01', ...key })))
+    expect(components.map(({ props }) => props)).toEqual(
+      later.map((key) => ({ title: 'Spent', spending: '2027-01', ...key })),
+    )
+  })
+})
