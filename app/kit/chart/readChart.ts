@@ -139,4 +139,3 @@ export function unevenPlaces(series: Point[]): number[] | undefined {
   const [first = 0, last = 1] = [numbers[0], numbers.at(-1)]
   return numbers.map((number) => ((number - first) / (last - first)) * steps.length)
 }
-

@@ -1,57 +1,13 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
-import { formatCount } from '../../format/numbers'
 import type { MapProps } from '../../ports'
 import { Text } from '../../ui/Text'
 import { space, themedStyles, useColors } from '../../ui/theme'
 import { Ground } from './Ground'
 import { pinNames } from './pinNames'
 import { PlotPin } from './PlotPin'
-import { dotsPath, plotView, type Point, type Size } from './plotView'
-
-export const pinSpacing = 32
-const edge = 22
-const goldenAngle = Math.PI * (3 - Math.sqrt(5))
-const tries = 600
-
-/** Moves each pin along a spiral to the nearest free spot, so that every number can be read and pressed. */
-export function spreadPins(points: Point[], { width, height }: Size): Point[] {
-  const placed: Point[] = []
-  const isFree = ([x, y]: Point): boolean =>
-    Math.min(x, y, width - x, height - y) >= edge && placed.every(([a, b]) => Math.hypot(x - a, y - b) >= pinSpacing)
-
-  for (const [x, y] of points) {
-    const along = (turn: number): Point => {
-      const distance = 9 * Math.sqrt(turn)
-      return [x + distance * Math.cos(turn * goldenAngle), y + distance * Math.sin(turn * goldenAngle)]
-    }
-    let turn = 0
-    while (turn < tries && !isFree(along(turn))) turn++
-    placed.push(along(turn % tries))
-  }
-  return placed
-}
-
-const longestPixels = 96
-
-/** The longest round distance that fits, in miles where roads are signed in them. */
-export function scaleBar(metresPerPixel: number, locale: string): { pixels: number; label: string } {
-  const room = metresPerPixel * longestPixels
-  const [small, large] = /-(US|GB)\b/.test(locale)
-    ? [
-        { name: 'ft', metres: 0.3048 },
-        { name: 'mi', metres: 1609.344 },
-      ]
-    : [
-        { name: 'm', metres: 1 },
-        { name: 'km', metres: 1000 },
-      ]
-  const { name, metres } = room >= large.metres ? large : small
-  const power = 10 ** Math.floor(Math.log10(room / metres))
-  const count = power * ([5, 2].find((step) => step * power * metres <= room) ?? 1)
-  return { pixels: (count * metres) / metresPerPixel, label: `${formatCount(count)} ${name}` }
-}
+import { dotsPath, plotView, scaleBar, spreadPins, type Size } from './plotView'
 
 type Props = Pick<MapProps, 'pins' | 'selected' | 'onSelect'> & Size & { locale: string }
 

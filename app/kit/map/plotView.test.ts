@@ -2,8 +2,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { landPath, showsLand } from './landPath'
-import { pinSpacing, scaleBar, spreadPins } from './PinPlot'
-import { plotView } from './plotView'
+import { pinSpacing, plotView, scaleBar, spreadPins } from './plotView'
 
 const size = { width: 288, height: 240 }
 const viewOf = (...places: number[][]) =>

@@ -1,5 +1,6 @@
 import type { Pin } from '@va/contract/kit/map'
 import { geoBounds, geoMercator, type GeoProjection } from 'd3-geo'
+import { formatCount } from '../../format/numbers'
 
 export type Point = [x: number, y: number]
 export type Size = { width: number; height: number }
@@ -57,3 +58,46 @@ function extent(values: number[]): { middle: number; length: number } {
 /** One path for any number of dots, when it is stroked with round caps. */
 export const dotsPath = (points: Point[]): string =>
   points.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`).join('')
+
+const longestPixels = 96
+
+/** The longest round distance that fits, in miles where roads are signed in them. */
+export function scaleBar(metresPerPixel: number, locale: string): { pixels: number; label: string } {
+  const room = metresPerPixel * longestPixels
+  const [small, large] = /-(US|GB)\b/.test(locale)
+    ? [
+        { name: 'ft', metres: 0.3048 },
+        { name: 'mi', metres: 1609.344 },
+      ]
+    : [
+        { name: 'm', metres: 1 },
+        { name: 'km', metres: 1000 },
+      ]
+  const { name, metres } = room >= large.metres ? large : small
+  const power = 10 ** Math.floor(Math.log10(room / metres))
+  const count = power * ([5, 2].find((step) => step * power * metres <= room) ?? 1)
+  return { pixels: (count * metres) / metresPerPixel, label: `${formatCount(count)} ${name}` }
+}
+
+export const pinSpacing = 32
+const edge = 22
+const goldenAngle = Math.PI * (3 - Math.sqrt(5))
+const tries = 600
+
+/** Moves each pin along a spiral to the nearest free spot, so that every number can be read and pressed. */
+export function spreadPins(points: Point[], { width, height }: Size): Point[] {
+  const placed: Point[] = []
+  const isFree = ([x, y]: Point): boolean =>
+    Math.min(x, y, width - x, height - y) >= edge && placed.every(([a, b]) => Math.hypot(x - a, y - b) >= pinSpacing)
+
+  for (const [x, y] of points) {
+    const along = (turn: number): Point => {
+      const distance = 9 * Math.sqrt(turn)
+      return [x + distance * Math.cos(turn * goldenAngle), y + distance * Math.sin(turn * goldenAngle)]
+    }
+    let turn = 0
+    while (turn < tries && !isFree(along(turn))) turn++
+    placed.push(along(turn % tries))
+  }
+  return placed
+}
