@@ -136,6 +136,10 @@ export type Region = { locale: string; timeZone: string; groupMark?: string; cur
 export type Ports = {
   /** Each sign-in identity has storage of its own, which only one browser tab can hold. */
   openStorage: (authProviderId: string) => Promise<AccountStorage | 'open_elsewhere'>
+  /** False where a browser gives the app nowhere to keep anything. */
+  canStore?: () => Promise<boolean>
+  /** True where a browser may erase the app's storage by itself. */
+  mayEvict?: () => Promise<boolean>
   secureStore: SecureStore
   network: Network
   now: () => Date

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process'
-import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { join, resolve } from 'node:path'
 import { parseArgs, promisify } from 'node:util'
@@ -23,9 +23,6 @@ async function compress(file) {
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli')
 execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], { stdio: 'inherit' })
 
-// SQLite's worker looks beside itself first, and would fail there twice at every start.
-const [sqlite] = await filesLike(/sqlite3\.\w+\.wasm$/)
-await rename(sqlite, join(folder, '_expo/static/js/web/sqlite3.wasm'))
 // sqlite-wasm names a second worker, which nothing starts.
 for (const unused of await filesLike(/sqlite3-worker1-|^metadata\.json$/)) await rm(unused)
 

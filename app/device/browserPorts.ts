@@ -3,13 +3,15 @@ import { DatePicker } from './browser/DatePicker'
 import { guardPage, links, shareText } from './browser/page'
 import { camera, documents } from './browser/pickers'
 import { speech } from './browser/speech'
-import { openStorage, secureStore } from './browser/storage'
+import { canStore, mayEvict, openStorage, secureStore } from './browser/storage'
 import { tileMap } from './browser/tileMap'
 import { commonPorts, unavailable } from './commonPorts'
 
 export const browserPorts: Ports = {
   ...commonPorts(location.origin),
   openStorage,
+  canStore,
+  mayEvict,
   secureStore,
   speech,
   calendar: { ...unavailable, events: () => Promise.reject(new Error('A browser has no calendar')) },

@@ -28,13 +28,7 @@ export function App({ ports }: { ports: Ports }): ReactElement {
           <QueryClientProvider client={queryClient}>
             <StatusBar style="auto" />
             <ErrorBoundary
-              fallbackRender={({ resetErrorBoundary }) => (
-                <StoppedPage
-                  title="Something went wrong"
-                  hint="Your records and saved screens are safe."
-                  onRetry={resetErrorBoundary}
-                />
-              )}
+              fallbackRender={({ resetErrorBoundary }) => <StoppedPage reason="crashed" onRetry={resetErrorBoundary} />}
             >
               <Launch ports={ports} />
             </ErrorBoundary>
@@ -47,18 +41,22 @@ export function App({ ports }: { ports: Ports }): ReactElement {
 }
 
 function Launch({ ports }: { ports: Ports }): ReactElement {
-  const { data: install } = useQuery({
+  const { data: install, refetch } = useQuery({
     queryKey: ['install'],
-    queryFn: async () => ({
-      ports,
-      relay: createRelayClient(ports.network),
-      session: await openSession(ports.secureStore),
-      attribution: createAttribution(ports, Platform.select({ ios: 'ios', android: 'android', default: 'web' })),
-    }),
+    async queryFn() {
+      if (ports.canStore && !(await ports.canStore())) return null
+      return {
+        ports,
+        relay: createRelayClient(ports.network),
+        session: await openSession(ports.secureStore),
+        attribution: createAttribution(ports, Platform.select({ ios: 'ios', android: 'android', default: 'web' })),
+      }
+    },
     throwOnError: true,
   })
-  useEffect(() => install && ports.links.onOpened(install.attribution.notice), [install, ports])
-  if (!install) return <Page />
+  useEffect(() => (install ? ports.links.onOpened(install.attribution.notice) : undefined), [install, ports])
+  if (install === undefined) return <Page />
+  if (install === null) return <StoppedPage reason="no_storage" onRetry={() => void refetch()} />
   return (
     <InstallContext value={install}>
       <SignInLinks>

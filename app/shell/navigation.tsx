@@ -12,6 +12,7 @@ import { RecordsBehindScreen } from '../features/records/RecordsBehindScreen'
 import { RecordsScreen } from '../features/records/RecordsScreen'
 import { SavedAnswerScreen } from '../features/saved/SavedAnswerScreen'
 import { SavedGridScreen } from '../features/saved/SavedGridScreen'
+import { EvictionNotice } from '../features/settings/backup/EvictionNotice'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { CreditsScreen } from '../features/settings/CreditsScreen'
 import { SettingsScreen } from '../features/settings/SettingsScreen'
@@ -64,7 +65,7 @@ function Tabs(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Home">{() => <HomeScreen notice={<EvictionNotice />} />}</Tab.Screen>
       <Tab.Screen name="Saved" component={SavedGridScreen} />
       <Tab.Screen name="Records" component={RecordsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

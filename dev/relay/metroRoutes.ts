@@ -1,12 +1,8 @@
 import proxy from '@fastify/http-proxy'
 import type { FastifyInstance, FastifyReply } from 'fastify'
-import { createReadStream } from 'node:fs'
-import { createRequire } from 'node:module'
 import { sendNotFound } from '../../relay/http/refusal'
 import { sendPage } from './sendPage'
 import { thisComputerOnly } from './thisComputerOnly'
-
-const sqlite = createRequire(import.meta.url).resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')
 
 const starting = {
   title: 'Starting…',
@@ -22,10 +18,6 @@ export async function metroRoutes(app: FastifyInstance, { url }: { url: string }
     // Fast Refresh evaluates code, and a first bundle can take minutes.
     reply.raw.removeHeader('content-security-policy')
     request.socket.setTimeout(0)
-  })
-  // SQLite's worker looks beside itself first, and would fill the console with errors about Metro's page.
-  app.addHook('onRequest', async ({ url }, reply) => {
-    if (url.endsWith('/sqlite3.wasm')) return reply.type('application/wasm').send(createReadStream(sqlite))
   })
   app.all('/v1/*', sendNotFound)
   app.removeAllContentTypeParsers()

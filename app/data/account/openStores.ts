@@ -37,6 +37,8 @@ export type Stores = {
   records: RecordStore
   settings: Preference<Settings>
   microphone: Preference<Microphone>
+  /** The notices that the user has dismissed. */
+  notices: Preference<{ eviction?: boolean }>
   /** What the relay last said of itself, so that consent and credits read the same offline. */
   relayInfo: Preference<{ about?: About }>
 }
@@ -60,6 +62,7 @@ export async function openStores(
       permission: 'undetermined',
       acceptsServer: false,
     }),
+    notices: await openPreference(database, 'notices', {}),
     relayInfo: await openPreference(database, 'relayInfo', {}),
   }
 }

@@ -13,12 +13,22 @@ export type Database = {
   read: <Result>(work: (db: Db) => PromiseLike<Result>) => Promise<Result>
   /** One transaction. If it rejects, nothing changed. */
   write: <Result>(topics: Topic[], work: (db: Db) => PromiseLike<Result>) => Promise<Result>
+  /** A write that deletes, and so must work on a full disk too. There, `work` runs a second time. */
+  erase: Database['write']
   /** Removes deleted text from the free pages and the log. */
   scrub: () => Promise<void>
   /** Settles once all the work asked for so far is over. */
   idle: () => Promise<void>
   onChange: (listener: (topic: Topic) => void) => Unsubscribe
 }
+
+/** A newer version of the app wrote the database. */
+export class NewerDatabase extends Error {}
+
+/** A phone's SQLite says "database or disk is full". A browser's reports a used-up quota as "disk I/O error". */
+export const isOutOfRoom = (error: unknown): boolean =>
+  error instanceof Error &&
+  (/disk is full|disk I\/O error|QuotaExceeded/.test(String(error)) || isOutOfRoom(error.cause))
 
 export async function openDatabase({ query }: SqlConnection): Promise<Database> {
   // There is one connection, so anything that ran during a transaction would become part of it.
@@ -42,27 +52,73 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
     }
   }
 
+  /** With its journal in memory, a transaction needs no room, and leaves the file alone until it commits. */
+  async function keepJournal(where: 'in memory' | 'on disk'): Promise<void> {
+    await query(`PRAGMA journal_mode = ${where === 'on disk' ? 'DELETE' : 'MEMORY'}`)
+    await query(`PRAGMA cache_spill = ${where === 'on disk' ? 'ON' : 'OFF'}`)
+  }
+
+  /** A crash in the middle of such a commit could not be rolled back, so it is a last resort, and only for deleting. */
+  async function evenWithNoRoom<Result>(work: () => Promise<Result>): Promise<Result> {
+    try {
+      return await work()
+    } catch (error) {
+      if (!isOutOfRoom(error)) throw error
+      await keepJournal('in memory')
+      return work().finally(() => keepJournal('on disk'))
+    }
+  }
+
   await query('PRAGMA foreign_keys = ON')
   await query('PRAGMA secure_delete = ON')
   const version = Number((await query('PRAGMA user_version'))[0]?.[0])
-  if (version > migrations.length) throw new Error('A newer version of the app wrote this database.')
-  for (const [done, steps] of migrations.slice(version).entries()) {
-    await inTransaction(async () => {
-      for (const step of steps) await (typeof step === 'string' ? query(step) : step(query))
-      await query(`PRAGMA user_version = ${version + done + 1}`)
+  if (version > migrations.length) throw new NewerDatabase('A newer version of the app wrote this database.')
+
+  async function migrate(): Promise<void> {
+    for (const step of migrations.slice(version).flat()) await (typeof step === 'string' ? query(step) : step(query))
+    await query(`PRAGMA user_version = ${migrations.length}`)
+  }
+
+  /**
+   * All pending migrations are stored, or none. With no room they run in a transaction that stays open, in memory,
+   * so that the data can be read and backed up. Each write then tries to store them first.
+   */
+  let isUpgradeUnstored = false
+  async function upgrade(): Promise<void> {
+    if (isUpgradeUnstored) {
+      await query('ROLLBACK').catch(() => {})
+      await keepJournal('on disk')
+    }
+    try {
+      await inTransaction(migrate)
+      isUpgradeUnstored = false
+    } catch (error) {
+      if (version === 0 || !isOutOfRoom(error)) throw error
+      await keepJournal('in memory')
+      await query('BEGIN')
+      await migrate()
+      isUpgradeUnstored = true
+    }
+  }
+  if (version < migrations.length) await upgrade()
+
+  async function change<Result>(topics: Topic[], work: () => Promise<Result>): Promise<Result> {
+    const result = await queue.runExclusive(async () => {
+      if (isUpgradeUnstored) await upgrade()
+      if (isUpgradeUnstored) throw new Error('The disk is full')
+      return work()
     })
+    for (const topic of topics) listeners.forEach((listener) => listener(topic))
+    return result
   }
 
   return {
     read: (work) => queue.runExclusive(async () => work(db)),
-    async write(topics, work) {
-      const result = await queue.runExclusive(() => inTransaction(() => work(db)))
-      for (const topic of topics) listeners.forEach((listener) => listener(topic))
-      return result
-    },
+    write: (topics, work) => change(topics, () => inTransaction(() => work(db))),
+    erase: (topics, work) => change(topics, () => evenWithNoRoom(() => inTransaction(() => work(db)))),
     scrub: () =>
-      queue.runExclusive(async () => {
-        await query('VACUUM')
+      change([], async () => {
+        await evenWithNoRoom(() => query('VACUUM'))
         await query('PRAGMA wal_checkpoint(TRUNCATE)')
       }),
     idle: () => queue.runExclusive(() => {}),

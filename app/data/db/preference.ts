@@ -10,8 +10,8 @@ const preferences = sqliteTable('preferences', {
 
 /** A small object that lives in memory and survives restarts. In a component, read it with zustand's `useStore`. */
 export type Preference<Value> = Omit<StoreApi<Value>, 'setState'> & {
-  /** Takes effect at once, and rejects if it could not also be stored. */
-  update: (change: Partial<Value>) => Promise<void>
+  /** Takes effect at once, and rejects if it could not also be stored. A deletion passes `erase`. */
+  update: (change: Partial<Value>, how?: 'erase') => Promise<void>
 }
 
 export async function openPreference<Value extends object>(
@@ -24,27 +24,25 @@ export async function openPreference<Value extends object>(
   // Changes made while a write waits its turn share that write, so typing never builds a backlog.
   let waiting: Promise<void> | undefined
 
-  function persist(): Promise<void> {
-    const write = database
-      .write([], async (db) => {
-        waiting = undefined
-        const value = store.getState()
-        await db
-          .insert(preferences)
-          .values({ key, value })
-          .onConflictDoUpdate({ target: preferences.key, set: { value } })
-      })
-      .finally(() => {
-        if (waiting === write) waiting = undefined
-      })
+  function persist(how: 'write' | 'erase'): Promise<void> {
+    const write = database[how]([], async (db) => {
+      waiting = undefined
+      const value = store.getState()
+      await db
+        .insert(preferences)
+        .values({ key, value })
+        .onConflictDoUpdate({ target: preferences.key, set: { value } })
+    }).finally(() => {
+      if (waiting === write) waiting = undefined
+    })
     return write
   }
 
   return {
     ...store,
-    update(change) {
+    update(change, how) {
       setState(change)
-      return (waiting ??= persist())
+      return how ? persist(how) : (waiting ??= persist('write'))
     },
   }
 }

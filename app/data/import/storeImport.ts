@@ -32,7 +32,7 @@ export async function storeImport(
 
 // Made apart from the import, so that the offer to undo keeps only ids in memory.
 const undoing = (database: Database, ids: string[]) => async (): Promise<void> => {
-  await database.write(['records'], (db) => deleteRecords(db, ids))
+  await database.erase(['records'], (db) => deleteRecords(db, ids))
   // If the disk is too full for it, the next deletion scrubs again.
   database.scrub().catch(() => {})
 }

@@ -39,7 +39,7 @@ export type RecordStore = {
 const offered = 500
 const scrubAfterMs = 10_000
 
-export function recordStore({ read, write, scrub }: Database, now: Ports['now']): RecordStore {
+export function recordStore({ read, write, erase, scrub }: Database, now: Ports['now']): RecordStore {
   // Scrubbing rewrites the whole file, so deletions in a row share one, and neither the list nor Undo waits for it.
   let pending: ReturnType<typeof setTimeout> | undefined
   function scrubSoon(): void {
@@ -72,7 +72,7 @@ export function recordStore({ read, write, scrub }: Database, now: Ports['now'])
         if (edited.length === 0) await db.insert(records).values({ ...content, id, createdAt: content.updatedAt })
       }),
     async remove(id) {
-      const [row] = await write(['records'], (db) => db.delete(records).where(eq(records.id, id)).returning())
+      const [row] = await erase(['records'], (db) => db.delete(records).where(eq(records.id, id)).returning())
       if (!row) return undefined
       scrubSoon()
       return {

@@ -143,7 +143,7 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
 
   async function remove(key: string): Promise<SavedCopy | undefined> {
     const copy = await copyOf(key)
-    await database.write(['saved'], (db) => db.delete(savedScreens).where(eq(id, key)))
+    await database.erase(['saved'], (db) => db.delete(savedScreens).where(eq(id, key)))
     await removeFiles(posterPrefix(key))
     // Undo must not wait for this. If the disk is too full for it, the next deletion scrubs again.
     database.scrub().catch(() => {})
@@ -178,7 +178,7 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
     revertTo: (copy) => changes.runExclusive(() => insert(copy)),
     deleteAll: (alongside) =>
       changes.runExclusive(async () => {
-        await database.write(['saved', 'records'], async (db) => {
+        await database.erase(['saved', 'records'], async (db) => {
           await db.delete(savedScreens)
           await alongside?.(db)
         })

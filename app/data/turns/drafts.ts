@@ -70,6 +70,6 @@ export async function openDrafts(database: Database, files: Files, newId: () => 
       await sweepPhotos()
     },
     detach: (place) => change(place, { photo: null }).then(sweepPhotos),
-    clear: (places) => update(Object.fromEntries(places.map((place) => [place, undefined]))),
+    clear: (places) => update(Object.fromEntries(places.map((place) => [place, undefined])), 'erase'),
   }
 }

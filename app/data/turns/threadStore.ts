@@ -137,7 +137,7 @@ export async function openThreads(database: Database, files: Files, newId: () =>
   const isHidden = eq(threads.isHidden, true)
 
   async function setHidden(id: string, isHidden: boolean): Promise<boolean> {
-    const found = await write((db) =>
+    const found = await database.erase(['threads'], (db) =>
       db.update(threads).set({ isHidden }).where(eq(threads.id, id)).returning({ id: threads.id }),
     )
     if (isHidden) tellRemoved([id])
@@ -145,7 +145,9 @@ export async function openThreads(database: Database, files: Files, newId: () =>
   }
 
   async function erase(where?: SQL): Promise<void> {
-    const erased = await write((db) => db.delete(threads).where(where).returning({ id: threads.id }))
+    const erased = await database.erase(['threads'], (db) =>
+      db.delete(threads).where(where).returning({ id: threads.id }),
+    )
     if (where && erased.length === 0) return
     const ids = erased.map(({ id }) => id)
     tellRemoved(ids)

@@ -9,15 +9,27 @@ const anchor: CSSProperties = {
   inset: 0,
   width: '100%',
   boxSizing: 'border-box',
+  appearance: 'none',
   opacity: 0,
-  pointerEvents: 'none',
+  height: '100%',
+  // iOS zooms in on a field with smaller text.
+  fontSize: 16,
+  // Only iOS knows this property. There the finger lands on the field itself, which is sure to open the picker.
+  pointerEvents: CSS.supports('-webkit-touch-callout', 'none') ? 'auto' : 'none',
+}
+
+/** On iOS `showPicker` does nothing, and it is focus that brings the picker up. */
+function openPicker(input: HTMLInputElement): void {
+  input.showPicker?.()
+  // Inside `:is`, a browser that does not know `:open` answers false and does not throw.
+  if (!input.matches(':is(:open)')) input.focus()
 }
 
 export function DatePicker({ value, onChange, label, dark, color }: DatePickerProps): ReactElement {
   const input = useRef<HTMLInputElement>(null)
   return (
     <div style={{ position: 'relative' }}>
-      <DateButton label={label} color={color} onPress={() => input.current?.showPicker()} />
+      <DateButton label={label} color={color} onPress={() => input.current && openPicker(input.current)} />
       <input
         ref={input}
         type="date"

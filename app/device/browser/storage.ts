@@ -1,8 +1,72 @@
-import { openAsync } from '@op-engineering/op-sqlite'
-import type { Ports, Files, SecureStore } from '../../ports'
-import { sqlConnection, storageName } from '../sqlConnection'
-import { claimDatabases } from './claimDatabases'
+import type { Files, Ports, SecureStore, SqlConnection } from '../../ports'
+import { storageName, withPragmas } from '../sqlConnection'
+import type { Jobs, Reply } from './storageWorker'
 import { isDomError } from './page'
+
+let worker: Worker | undefined
+let lastId = 0
+const waiting = new Map<number, (reply: Reply) => void>()
+
+function startWorker(): Worker {
+  const started = new Worker(new URL('./storageWorker', location.href))
+  started.onmessage = ({ data }: MessageEvent<Reply>) => waiting.get(data.id)?.(data)
+  started.onerror = () => {
+    started.terminate()
+    worker = undefined
+    for (const [id, settle] of waiting) settle({ id, failure: { name: 'Error', message: "The worker didn't load" } })
+  }
+  return started
+}
+
+function inWorker<Type extends keyof Jobs>(type: Type, payload: Parameters<Jobs[Type]>[0]): ReturnType<Jobs[Type]> {
+  const id = ++lastId
+  worker ??= startWorker()
+  worker.postMessage({ id, type, payload })
+  return new Promise<unknown>((resolve, reject) =>
+    waiting.set(id, ({ result, failure }) => {
+      waiting.delete(id)
+      if (failure) reject(new DOMException(failure.message, failure.name))
+      else resolve(result)
+    }),
+  ) as ReturnType<Jobs[Type]>
+}
+
+/** The page before a reload lets go of its lock a moment after this one starts, and a busy worker of its files later. */
+const patienceMs = { lock: 1500, files: 7500, between: 150 }
+
+async function within(milliseconds: number, attempt: () => Promise<boolean>): Promise<boolean> {
+  for (let waited = 0; waited < milliseconds; waited += patienceMs.between) {
+    if (await attempt()) return true
+    await new Promise((resolve) => setTimeout(resolve, patienceMs.between))
+  }
+  return false
+}
+
+async function tryOpen(dbId: string): Promise<boolean> {
+  try {
+    await inWorker('open', { dbId })
+    return true
+  } catch (error) {
+    // The standard's name, and Safari's, for a file that another worker holds.
+    if (isDomError(error, 'NoModificationAllowedError') || isDomError(error, 'InvalidStateError')) return false
+    throw error
+  }
+}
+
+let isClaimed = false
+
+/** Makes this the one tab that may open databases. False while another tab is. */
+const claimDatabases = (): Promise<boolean> =>
+  new Promise((resolve, reject) => {
+    navigator.locks
+      .request('databases', { ifAvailable: true }, async (lock) => {
+        if (lock) isClaimed = true
+        resolve(isClaimed)
+        // SQLite's worker holds the pool until the page ends, so the lock lasts as long.
+        if (lock) await new Promise(() => {})
+      })
+      .catch(reject)
+  })
 
 function ignoreMissing(error: unknown): undefined {
   if (!isDomError(error, 'NotFoundError')) throw error
@@ -22,9 +86,7 @@ function folderFiles(folder: FileSystemDirectoryHandle): Files & { release: () =
 
   return {
     async write(name, bytes) {
-      const stream = await (await folder.getFileHandle(name, { create: true })).createWritable()
-      await stream.write(bytes.slice())
-      await stream.close()
+      await inWorker('write', { folder: folder.name, name, bytes: bytes.slice() })
       forget(name)
     },
     async read(name) {
@@ -39,8 +101,7 @@ function folderFiles(folder: FileSystemDirectoryHandle): Files & { release: () =
     async list() {
       const names = []
       for await (const name of folder.keys()) names.push(name)
-      // Chromium lists the swap file of a write that is under way.
-      return names.filter((name) => !name.endsWith('.crswap'))
+      return names
     },
     async remove(name) {
       await folder.removeEntry(name).catch(ignoreMissing)
@@ -50,38 +111,43 @@ function folderFiles(folder: FileSystemDirectoryHandle): Files & { release: () =
   }
 }
 
-/** The web build cannot delete a database. This cuts its file down to one empty page. */
-const emptyDatabase = [
-  'PRAGMA writable_schema = ON',
-  'DELETE FROM sqlite_schema',
-  'PRAGMA writable_schema = RESET',
-  'PRAGMA user_version = 0',
-  'VACUUM',
-]
+/** A private window of Safari or Firefox refuses the folder, and a page that is not on HTTPS has none to ask for. */
+export async function canStore(): Promise<boolean> {
+  try {
+    await navigator.storage.getDirectory()
+    return true
+  } catch {
+    return false
+  }
+}
+
+let isPersistent: Promise<boolean> | undefined
+
+/** Records live nowhere else, so this asks the browser to keep them. An installed app's are kept whatever it answers. */
+export async function mayEvict(): Promise<boolean> {
+  isPersistent ??= navigator.storage.persist().catch(() => false)
+  return !(await isPersistent) && !matchMedia('(display-mode: standalone)').matches
+}
 
 export const openStorage: Ports['openStorage'] = async (authProviderId) => {
-  if (!(await claimDatabases())) return 'open_elsewhere'
-  // Records live nowhere else, so the browser should not evict them. Firefox asks the user, which must not block.
-  void navigator.storage.persist()
+  if (!(await within(patienceMs.lock, claimDatabases))) return 'open_elsewhere'
+  // Firefox asks the user, which must not block.
+  void mayEvict()
 
   const name = await storageName(authProviderId)
   const root = await navigator.storage.getDirectory()
   const { release, ...files } = folderFiles(await root.getDirectoryHandle(name, { create: true }))
-  const database = await openAsync({ name: `/${name}.sqlite` })
-  const sql = await sqlConnection(database)
+  const dbId = `/${name}.sqlite`
+  if (!(await within(patienceMs.files, () => tryOpen(dbId)))) return 'open_elsewhere'
 
-  async function close(): Promise<void> {
+  async function close(erase?: boolean): Promise<void> {
     release()
-    await database.closeAsync()
+    await inWorker('close', { dbId, erase })
+    if (erase) await root.removeEntry(name, { recursive: true })
   }
 
-  async function erase(): Promise<void> {
-    for (const statement of emptyDatabase) await sql.query(statement)
-    await close()
-    await root.removeEntry(name, { recursive: true })
-  }
-
-  return { sql, files, close, erase }
+  const query: SqlConnection['query'] = async (sql, bind) => inWorker('query', { dbId, sql, bind })
+  return withPragmas({ sql: { query }, files, close: () => close(), erase: () => close(true) })
 }
 
 export const secureStore: SecureStore = {

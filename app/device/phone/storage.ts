@@ -1,8 +1,8 @@
 import { openAsync } from '@op-engineering/op-sqlite'
 import { Directory, File, Paths } from 'expo-file-system'
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store'
-import type { Files, Ports, SecureStore } from '../../ports'
-import { sqlConnection, storageName } from '../sqlConnection'
+import type { AccountStorage, SqlValue, Files, Ports, SecureStore } from '../../ports'
+import { storageName, withPragmas } from '../sqlConnection'
 import { temporaryCopies } from './pickers'
 
 function folderFiles(folder: Directory): Files {
@@ -25,9 +25,9 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
   folder.create({ idempotent: true })
   const database = await openAsync({ name: `${name}.sqlite` })
 
-  return {
-    // A write-ahead log would keep deleted text readable. Without `fullfsync`, iOS only promises a write.
-    sql: await sqlConnection(database, 'journal_mode = DELETE', 'fullfsync = ON'),
+  const storage: AccountStorage = {
+    // The app binds no blobs or booleans, so it reads none.
+    sql: { query: async (sql, params) => (await database.executeRaw(sql, params)).rawRows as SqlValue[][] },
     files: folderFiles(folder),
     close: () => database.closeAsync(),
     async erase() {
@@ -36,6 +36,8 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
       temporaryCopies.removeAll()
     },
   }
+  // A write-ahead log would keep deleted text readable. Without `fullfsync`, iOS only promises a write.
+  return withPragmas(storage, 'journal_mode = DELETE', 'fullfsync = ON')
 }
 
 /** A session stays out of backups, and can be read when iOS starts the app early behind the lock screen. */

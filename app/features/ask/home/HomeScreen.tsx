@@ -16,7 +16,9 @@ import { Invitation, SuggestionStrip } from './Invitation'
 import { ThreadRow } from './ThreadRow'
 import { ThreadSheet } from './ThreadSheet'
 
-function ThreadList(): ReactElement {
+type Props = { notice: ReactElement }
+
+function ThreadList({ notice }: Props): ReactElement {
   const store = useStores().threads
   const today = useToday()
   const [typed, setTyped] = useState('')
@@ -35,7 +37,7 @@ function ThreadList(): ReactElement {
       </PageScroll>
     )
   if (!threads) return <View style={styles.list} />
-  if (threads.length === 0 && !typed && !search && !isStale) return <Invitation />
+  if (threads.length === 0 && !typed && !search && !isStale) return <Invitation notice={notice} />
   return (
     <>
       <View style={[layout.column, styles.search]}>
@@ -48,7 +50,14 @@ function ThreadList(): ReactElement {
         estimatedItemSize={68}
         recycleItems
         onEndReached={readMore}
-        ListHeaderComponent={search ? null : <SuggestionStrip />}
+        ListHeaderComponent={
+          search ? null : (
+            <>
+              {notice}
+              <SuggestionStrip />
+            </>
+          )
+        }
         ListFooterComponent={<View style={styles.end} />}
         ListEmptyComponent={<EmptyState icon={SearchX} title="Nothing found" hint="Try other words, or fewer." />}
         renderItem={({ item, index }) => (
@@ -66,11 +75,11 @@ function ThreadList(): ReactElement {
   )
 }
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ notice }: Props): ReactElement {
   return (
     <Page title="Ask">
       <AboveKeyboard>
-        <ThreadList />
+        <ThreadList notice={notice} />
         <AskBar />
       </AboveKeyboard>
     </Page>

@@ -32,7 +32,7 @@ const ownSuggestions: Suggestion[] = [
 ]
 
 /** Home before the first question. */
-export function Invitation(): ReactElement {
+export function Invitation({ notice }: { notice: ReactElement }): ReactElement {
   const { send } = useAsk()
   const suggestions = useAbout()?.suggestions?.map((text): Suggestion => ({ text })) ?? ownSuggestions
   return (
@@ -41,6 +41,7 @@ export function Invitation(): ReactElement {
         Ask anything — the answer comes back as a screen.
       </Text>
       <RelayNotice />
+      {notice}
       <Group title="Try one">
         {suggestions.map(({ text, shape }) => (
           <Row
