@@ -2,7 +2,7 @@ import plugins from 'expo/config-plugins.js'
 import assert from 'node:assert/strict'
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs'
 import { join, relative } from 'node:path'
-import { appFolder, runExpo } from './runExpo'
+import { appFolder, runExpo } from '../support/expoEnvironment'
 
 const { Manifest } = plugins.AndroidConfig
 

@@ -1,3 +1,4 @@
+import { likeHermes } from '../../support/likeHermes'
 import { phone as mockPhone } from './phone'
 
 const mockLibraries = () => jest.requireActual<typeof import('./fakeLibraries')>('./fakeLibraries')
@@ -31,11 +32,7 @@ jest.mock(
 )
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
 
-// Node has these, and Hermes does not.
-Reflect.deleteProperty(Array.prototype, 'toSorted')
-for (const name of ['Buffer', 'crypto', 'WebAssembly', 'CompressionStream']) Reflect.deleteProperty(globalThis, name)
-for (const name of ['Segmenter', 'ListFormat', 'RelativeTimeFormat', 'PluralRules', 'DisplayNames', 'Locale'])
-  Reflect.deleteProperty(Intl, name)
+likeHermes()
 
 beforeEach(() => {
   mockPhone.reset()
