@@ -101,7 +101,7 @@ function useHost(hosting: Hosting): Host {
 type Props = Hosting & Omit<ScreenViewProps, 'host'> & { working?: Working | null }
 
 /** A screen whose components can act: ask, open, remember and resolve again. */
-export function HostedScreen({ working, isNew, underTitle, placeholders, children, ...hosting }: Props): ReactElement {
+export function HostedScreen({ working, isNew, underTitle, above, children, ...hosting }: Props): ReactElement {
   const host = useHost(hosting)
   const sources = working?.sources ?? []
   return (
@@ -110,7 +110,7 @@ export function HostedScreen({ working, isNew, underTitle, placeholders, childre
       results={hosting.results}
       host={host}
       isNew={isNew}
-      placeholders={placeholders}
+      above={above}
       underTitle={
         (sources.length > 0 || underTitle) && (
           <>

@@ -52,8 +52,8 @@ export type ScreenViewProps = PropsWithChildren<{
   /** The screen is streaming in, so what arrives may animate. */
   isNew: boolean
   underTitle?: ReactNode
-  /** What holds the place of components that are still on their way, by the id of the one that follows them. */
-  placeholders?: ReadonlyMap<string, ReactNode>
+  /** What to draw above a component, by its id: a mark, or a placeholder for one that is still on its way. */
+  above?: ReadonlyMap<string, ReactNode>
 }>
 
 /** Draws streaming, finished and saved screens alike. Its children follow the last component. */
@@ -63,7 +63,7 @@ export function ScreenView({
   host,
   isNew,
   underTitle,
-  placeholders,
+  above,
   children,
 }: ScreenViewProps): ReactElement {
   const { title, components } = screen
@@ -81,7 +81,7 @@ export function ScreenView({
       ) : null}
       {components.map((component) => (
         <Fragment key={component.id}>
-          {placeholders?.get(component.id)}
+          {above?.get(component.id)}
           <ComponentView
             component={component}
             result={results?.[component.id]}

@@ -1,7 +1,8 @@
 import { definitionOf, type ComponentType } from '@va/contract/kit'
 import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
-import { withResult, type Results } from '@va/contract/screen/results'
+import type { Results } from '@va/contract/screen/results'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import { withResults } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { views } from '.'
 import type { Shown } from './host'
@@ -27,14 +28,7 @@ export function seenText<T extends ComponentType>(
 }
 
 /** The screen as the user sees it now, for sharing and copying. */
-export const screenToText = (
-  { title, components }: ScreenSpec,
-  host: Shown<ComponentType>['host'],
-  results: Results = {},
-): string =>
-  [
-    title,
-    ...components.flatMap((each) => withResult(each, results[each.id])).map((component) => seenText(component, host)),
-  ]
+export const screenToText = (screen: ScreenSpec, host: Shown<ComponentType>['host'], results: Results = {}): string =>
+  [screen.title, ...withResults(screen, results).map((component) => seenText(component, host))]
     .filter(Boolean)
     .join('\n\n')

@@ -149,7 +149,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
           working={screen.title || screen.components.length > 0 ? (progress ?? turn).working : null}
           viewState={viewState}
           isNew={progress !== undefined}
-          placeholders={above}
+          above={above}
           onAsk={(text) => send({ text, photo: null, threadId, buttonReads: reads })}
           onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
           onResolve={resolveAgain}
