@@ -1,33 +1,78 @@
 import { abilities, type AskRequest } from '@va/contract/ask'
 import { calendarWindow, dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
+import { countCharacters } from '@va/contract/text'
 import { fromByteArray } from 'base64-js'
 import { formatISO } from 'date-fns/formatISO'
+import { fold } from '../../format/words'
 import type { AskSources } from '../account/openStores'
-import { readCalendar } from '../calendar/readCalendar'
-import type { Turn } from '../turns/turn'
-import { isSpendingQuestion } from './isSpendingQuestion'
-import { hasAgreed } from './consent'
-import { mayShare } from './mayShare'
-import type { PickedContext } from './pickRecords'
-import { isBlank, isTooLong, type Question } from './question'
+import { eventsIn, isCalendarConnected, type CalendarSources } from '../calendar/calendar'
+import type { Draft, Offer } from '../turns/drafts'
+import type { Turn, Opening } from '../turns/turn'
+import { keywordsOf } from './keywordMatches'
+import { isConsented, mayShare, sourcesIn } from './mayShare'
+import { noRecords, pickRecords } from './pickRecords'
 import { isPrivate, joinReads, type Reads } from './reads'
 import { shareHistory } from './shareHistory'
 
-/** `withheld` is a button that a model wrote from data that is no longer shared. */
+/** The snapshot for a request, from today through seven days ahead. Consent is the caller's to check. */
+export async function readCalendar(sources: CalendarSources): Promise<NonNullable<AskRequest['calendar']>> {
+  const { calendar, now } = sources.ports
+  try {
+    if (!(await isCalendarConnected(sources))) return { status: 'not_connected' }
+    const events = await eventsIn(calendar, calendarWindow(dayOf(now())))
+    return events.length > 0
+      ? { status: 'included', events: events.slice(0, limits.sharedEvents) }
+      : { status: 'empty' }
+  } catch {
+    // A calendar that cannot be read must neither stop the question nor pass for a free week.
+    return { status: 'not_connected' }
+  }
+}
+
+/** Something to ask, in a thread or else at the start of a new one. */
+export type Question = Draft & { threadId?: string; buttonReads?: Reads | null; opening?: Opening }
+
+export const isBlank = ({ text, photo }: Draft): boolean => text.trim() === '' && !photo
+
+export const isTooLong = ({ text }: Draft): boolean => countCharacters(text) > limits.questionCharacters
+
+export const askedAgain = ({ question, photo, threadId, buttonReads }: Turn): Question => ({
+  text: question,
+  photo,
+  threadId,
+  buttonReads,
+})
+
+/** `withheld` is a button that a model wrote from data that has changed or is no longer shared. */
 export type Refusal = 'no_consent' | 'blank' | 'too_long' | 'withheld' | 'photo_not_allowed' | 'photo_missing'
 
 type BuiltRequest = { body: AskRequest } & Pick<Turn, 'buttonReads' | 'reads' | 'sent'>
 
-const off = { status: 'off' } as const
+/** So much of a word is left when a few of its letters are changed. */
+const stemLength = 4
+
+const holdsPartOf = (text: string, offered = ''): boolean =>
+  keywordsOf(offered).some((word) => [word.slice(0, stemLength), word.slice(-stemLength)].some((end) => fold(text).includes(end)))
+
+/** The draft with a new offer. It replaces the offer before, unless the user has altered that, and never their own words. */
+export function withOffer({ text, offer: before }: Draft, offer: Offer): Partial<Draft> {
+  const own = text.replace(before?.words.trim() ?? '', '').trim()
+  if (!own) return { text: offer.words, offer }
+  const earlier = `${before?.earlier ?? ''} ${before?.words ?? ''}`
+  const kept = holdsPartOf(own, earlier) && { earlier, reads: joinReads([before?.reads ?? {}, offer.reads ?? {}]) }
+  return { text: `${own}\n${offer.words}`, offer: { ...offer, ...kept } }
+}
 
 /**
- * Offered words stay tied to their source, so that withdrawing it later covers them.
- * If it is not shared as the user reads them and presses Send, they are the user's own.
+ * Offered words stay tied to their sources while any part of them is left, so that withdrawing one later covers them.
+ * If a source is not shared as the user reads the words and presses Send, they are the user's own.
  */
 async function readsOfOffer({ text, offer }: Question, sources: AskSources): Promise<Reads | null> {
-  const reads = offer && text.includes(offer.words.trim()) ? offer.reads : undefined
-  return reads && isPrivate(reads) && (await mayShare(reads, sources)) ? reads : null
+  if (!offer?.reads || !holdsPartOf(text, `${offer.earlier ?? ''} ${offer.words}`)) return null
+  const tied: Reads = { ...offer.reads, ...(offer.reads.calendar && { calendar: true }) }
+  for (const name of sourcesIn(tied)) if (!(await mayShare({ [name]: tied[name] }, sources))) delete tied[name]
+  return isPrivate(tied) ? tied : null
 }
 
 /** The only consent gate. Whatever asks goes through it, and it reads a source only if it may send it. */
@@ -36,30 +81,26 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   const { threadId, opening = null } = question
   const buttonReads = question.buttonReads ?? (await readsOfOffer(question, sources))
   const consent = stores.consent.getState()
-  if (!consent.shareQuestions || !hasAgreed(consent)) return 'no_consent'
+  if (!isConsented({}, consent)) return 'no_consent'
   if (isBlank(question)) return 'blank'
   if (isTooLong(question)) return 'too_long'
-  if (buttonReads && !(await mayShare(buttonReads, sources))) return 'withheld'
   if (question.photo && !consent.sharePhotos) return 'photo_not_allowed'
   const photo = question.photo ? await stores.files.read(question.photo) : undefined
   if (question.photo && !photo) return 'photo_missing'
 
   const text = question.text.trim()
-  const conversation = threadId
-    ? await stores.threads.conversation(threadId)
-    : { opening, finished: [], isAboutSpending: opening?.reads.records?.summed !== undefined }
-  const isAboutSpending = conversation.isAboutSpending || isSpendingQuestion(text)
-  const history = await shareHistory(conversation, sources)
-  const { shared: records, ...picked }: PickedContext = consent.shareRecords
-    ? await stores.records.pickContext({ question: text, isSpending: isAboutSpending })
-    : { shared: off, ids: [] }
-  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar ? await readCalendar(sources) : off
-
   const now = ports.now()
+  const conversation = threadId ? await stores.threads.conversation(threadId) : { opening, finished: [] }
+  const history = await shareHistory(conversation, { question: text, buttonReads }, sources)
+  if (!history) return 'withheld'
+  const records = consent.shareRecords
+    ? await stores.database.read((db) => pickRecords(db, text, dayOf(now), history.quotedIds))
+    : noRecords('off')
+  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar ? await readCalendar(sources) : { status: 'off' }
+
   const { locale, timeZone, temperature } = ports.region()
   const settings = stores.settings.getState()
   const homeTown = settings.homeTown.trim().slice(0, limits.homeTownCharacters)
-  const totals = Object.keys(records.totals ?? {}).length
   const events = calendar.events?.length ?? 0
   return {
     body: {
@@ -71,26 +112,24 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       temperature: settings.temperature ?? temperature,
       ...(homeTown && { homeTown }),
       can: [...abilities],
-      history: history.shared,
-      records,
+      history: history.turns,
+      records: records.shared,
       calendar,
       ...(photo && { photo: { mediaType: 'image/jpeg', base64: fromByteArray(photo) } }),
     },
     buttonReads,
     reads: joinReads([
       history.reads,
-      buttonReads ?? {},
-      picked.ids.length + totals > 0 ? { records: picked } : {},
+      records.reads,
       events > 0 ? { calendar: true } : {},
       photo ? { photos: true } : {},
     ]),
     sent: {
-      records: { status: records.status, ids: picked.ids, totals, omitted: records.omitted ?? 0 },
+      records: records.sent,
       calendar: { status: calendar.status, events, ...calendarWindow(dayOf(now)) },
-      history: history.sent,
+      history: { questions: history.turns.length, screens: history.turns.filter(({ screen }) => screen).length },
       hasPhoto: photo !== undefined,
       hasHomeTown: homeTown !== '',
-      isAboutSpending,
       providers: stores.relayInfo.getState().about?.providers,
     },
   }

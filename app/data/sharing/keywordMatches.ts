@@ -50,17 +50,17 @@ function stretchesOf(run: string): string[] {
   return characters.slice(length - 1).map((_, i) => characters.slice(i, i + length).join(''))
 }
 
-function keywordsOf(question: string): string[] {
-  const keywords = wordsOf(question).flatMap((word) => {
+export function keywordsOf(text: string): string[] {
+  const keywords = wordsOf(text).flatMap((word) => {
     if (!isUnspaced(word)) return word.length > 1 && !stopWords.has(word) && !/^\d\d$/.test(word) ? [word] : []
     return word.split(stopCharacters).flatMap((run) => run.split(/([\u30A1-\u30FC]+)/).flatMap(stretchesOf))
   })
-  return [...new Set(keywords)].slice(0, mostKeywords)
+  return [...new Set(keywords)]
 }
 
 /** The records that share the most words with a question; among equals, the rarer words and then the later entry. */
 export async function keywordMatches(db: Db, question: string, limit: number): Promise<UserRecord[]> {
-  const keywords = keywordsOf(question)
+  const keywords = keywordsOf(question).slice(0, mostKeywords)
   if (keywords.length === 0) return []
   const scores = new Map<number, number>()
   const hitLists = await db.values<[string]>(sql`

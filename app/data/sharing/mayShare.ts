@@ -1,11 +1,45 @@
+import type { Unsubscribe } from '../../ports'
 import type { AskSources } from '../account/openStores'
 import { isCalendarConnected } from '../calendar/calendar'
-import { isConsented, type Reads } from './reads'
+import { hasAgreed, type Choices, type ConsentSettings } from './consent'
+import { areUnchanged, type Reads } from './reads'
 
-/** Whether something made from these sources may still leave: each is shared and connected, and no record is deleted. */
+type PrivateSource = {
+  switch: keyof Choices
+  /** Whether what was read of it is still there, as it was. */
+  isIntact?: (reads: Reads, sources: AskSources) => Promise<boolean>
+}
+
+/** A new source takes a key in `Reads` and a row here. History, buttons, offers and live turns then obey it. */
+const privateSources: Record<keyof Reads, PrivateSource> = {
+  photos: { switch: 'sharePhotos' },
+  calendar: { switch: 'shareCalendar', isIntact: (_, sources) => isCalendarConnected(sources) },
+  records: {
+    switch: 'shareRecords',
+    isIntact: ({ records }, { stores }) => stores.database.read(async (db) => !records || areUnchanged(db, records)),
+  },
+}
+
+export const sourcesIn = (reads: Reads): (keyof Reads)[] =>
+  (Object.keys(privateSources) as (keyof Reads)[]).filter((name) => reads[name])
+
+/** The part of `mayShare` that needs no waiting. */
+export const isConsented = (reads: Reads, consent: ConsentSettings): boolean =>
+  hasAgreed(consent) && consent.shareQuestions && sourcesIn(reads).every((name) => consent[privateSources[name].switch])
+
+/** Whether something written from these sources may still leave. A source that cannot be checked may not. */
 export async function mayShare(reads: Reads, sources: AskSources): Promise<boolean> {
-  const { consent, records } = sources.stores
-  if (!isConsented(reads, consent.getState())) return false
-  if (reads.calendar && !(await isCalendarConnected(sources).catch(() => false))) return false
-  return !reads.records || !(await records.anyDeleted(reads.records))
+  for (const name of sourcesIn(reads))
+    if ((await privateSources[name].isIntact?.(reads, sources).catch(() => false)) === false) return false
+  return isConsented(reads, sources.stores.consent.getState())
+}
+
+/** Tells when `mayShare` may have come to answer differently. */
+export function onSourceChange({ stores }: AskSources, listener: () => void): Unsubscribe {
+  const stops = [
+    stores.consent.subscribe(listener),
+    stores.settings.subscribe(listener),
+    stores.database.onChange(listener),
+  ]
+  return () => stops.forEach((stop) => stop())
 }

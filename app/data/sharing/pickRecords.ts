@@ -1,58 +1,79 @@
 import type { SharedRecord, SharedRecords } from '@va/contract/ask'
-import { shiftDay, type Day } from '@va/contract/day'
+import { monthRange, shiftDay, type Day } from '@va/contract/day'
+import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { plainAmount, type Amount } from '@va/contract/money'
 import { sql, type SQL } from 'drizzle-orm'
+import { wordsOf } from '../../format/words'
 import type { Db } from '../db/database'
 import { spellingOf } from '../ledger/spendingTotals'
 import type { UserRecord } from '../ledger/userRecord'
-import { countRecords, listRecords } from '../query/select'
+import { countRecords, listRecords, type RecordFilter } from '../query/select'
 import { keywordMatches } from './keywordMatches'
-import { allSpendingSoFar, type RecordsRead } from './recordsRead'
+import { readsOfRecords, type Reads, type Sent } from './reads'
 
-type SharedTotal = { currency: string; amount: string; count: number; month?: string; category?: string }
-type Row = [month: string | null, category: string | null, currency: string, amount: Amount, count: number]
+/** The first pick takes this much of a turn's room for single records, and leaves the rest for `read_records`. */
+export const firstPickShare = 0.6
 
-const all = sql`NULL`
-const eachMonth = sql`month`
-const eachCategory = sql`category_key`
-const quarter = limits.sharedTotals / 4
-
-async function totalsBy(db: Db, month: SQL, category: SQL, limit: number): Promise<SharedTotal[]> {
-  const rows = await db.values<Row>(sql`
-    SELECT period, ${spellingOf(sql`totals.key`)}, currency, amount, count FROM (
-      SELECT ${month} AS period, currency, ${category} AS key, sum(amount) AS amount, sum(count) AS count
-      FROM spending_totals GROUP BY 1, 2, 3 ORDER BY 1 DESC, 5 DESC LIMIT ${limit + 1}) AS totals
-    ORDER BY period DESC, count DESC`)
-  // Part of a month would read as all of it, so a month that does not fit is left out whole.
-  const cutMonth = rows[limit]?.[0]
-  return rows
-    .slice(0, limit)
-    .filter(([period]) => !cutMonth || period !== cutMonth)
-    .map(([period, name, currency, amount, count]) => ({
-      ...(period && { month: period }),
-      ...(name && { category: name }),
-      currency,
-      amount: plainAmount(amount, currency),
-      count,
-    }))
+/** A sum that could be sent. */
+export type WantedTotal = {
+  /** Its currency and period, which go even if the sum itself is withheld. */
+  scope: Fields
+  figures: Fields
+  /** Set if it counts as a single record: finds that record. */
+  single?: RecordFilter
 }
 
-/** Exact sums for the model, the broadest first. Where they do not all fit, the latest months are kept. */
-async function sharedTotals(db: Db): Promise<SharedTotal[]> {
-  const broad = [
-    ...(await totalsBy(db, all, all, quarter)),
-    ...(await totalsBy(db, eachMonth, all, quarter)),
-    ...(await totalsBy(db, all, eachCategory, quarter)),
-  ]
-  return [...broad, ...(await totalsBy(db, eachMonth, eachCategory, limits.sharedTotals - broad.length))]
+export type Wanted = { records: UserRecord[]; totals: WantedTotal[] }
+
+/** `sent` counts the whole turn so far; `reads` only what `shared` holds. */
+export type Picked = { shared: SharedRecords; sent: Sent['records']; reads: Reads }
+
+/** Each record can be in several totals. Past this many look-ups, the other totals of one record are withheld. */
+const mostLookUps = 2 * limits.sharedRecords
+
+/** Gives as much of what is wanted as keeps the turn to `most` single records. Every record leaves through here. */
+export async function withinLimit(db: Db, wanted: Wanted, before: Sent['records'], most: number): Promise<Picked> {
+  const counted = new Set([...before.ids, ...(before.partIds ?? [])])
+  const read: UserRecord[] = []
+  function admit(record: UserRecord | undefined): boolean {
+    if (!record || (counted.size >= most && !counted.has(record.id))) return false
+    counted.add(record.id)
+    read.push(record)
+    return true
+  }
+
+  const items = wanted.records.filter(admit)
+  const totals: Fields[] = []
+  const withheld = new Map<string, Fields & { withheld: number }>()
+  let lookUps = 0
+  for (const { scope, figures, single } of wanted.totals) {
+    if (!single || (++lookUps <= mostLookUps && admit((await listRecords(db, single, { limit: 1 }))[0])))
+      totals.push({ ...scope, ...figures })
+    else {
+      const key = JSON.stringify(scope)
+      withheld.set(key, { ...scope, withheld: (withheld.get(key)?.withheld ?? 0) + 1 })
+    }
+  }
+
+  const ids = [...new Set([...before.ids, ...items.map(({ id }) => id)])]
+  return {
+    shared: {
+      status: 'included',
+      items: items.map(toShared),
+      ...(wanted.totals.length > 0 && { totals: [...totals, ...withheld.values()] }),
+      ...(withheld.size > 0 && { note: 'withheld counts totals of one record that were left out. They may be large.' }),
+    },
+    sent: {
+      ...before,
+      ids,
+      partIds: [...counted].filter((id) => !ids.includes(id)),
+      totals: before.totals + totals.length,
+      omitted: Math.max(0, before.omitted + before.ids.length - ids.length),
+    },
+    reads: await readsOfRecords(db, read, wanted.totals.length > 0),
+  }
 }
-
-export type ContextQuestion = { question: string; isSpending: boolean }
-export type PickedContext = RecordsRead & { shared: SharedRecords }
-
-const recentDays = 90
-const limit = limits.sharedRecords
 
 const toShared = ({ kind, title, date, amount, currency, category, body }: UserRecord): SharedRecord => ({
   kind,
@@ -63,28 +84,85 @@ const toShared = ({ kind, title, date, amount, currency, category, body }: UserR
   ...(body && { body }),
 })
 
-/** What a model may read of the records for one question. Consent is the caller's to check. */
-export async function pickContext(
-  db: Db,
-  { question, isSpending }: ContextQuestion,
-  today: Day,
-): Promise<PickedContext> {
-  const stored = await countRecords(db)
-  if (stored === 0) return { shared: { status: 'empty' }, ids: [] }
+export const noRecords = (status: 'off' | 'empty'): Picked => ({
+  shared: { status },
+  sent: { status, ids: [], totals: 0, omitted: 0 },
+  reads: {},
+})
 
-  const matches = await keywordMatches(db, question, limit)
-  const recent = isSpending
-    ? await listRecords(db, { kind: 'spending', from: shiftDay(today, -recentDays), to: today }, { limit })
-    : []
-  const picked = [...new Map([...matches, ...recent].map((record) => [record.id, record])).values()].slice(0, limit)
-  return {
-    shared: {
-      status: 'included',
-      items: picked.map(toShared),
-      omitted: stored - picked.length,
-      ...(isSpending && { totals: await sharedTotals(db) }),
-    },
-    ids: picked.map(({ id }) => id),
-    ...(isSpending && { summed: await allSpendingSoFar(db) }),
+const recentDays = 90
+
+/** What goes with a question unasked. `quotedIds` are in its history already. Consent is the caller's to check. */
+export async function pickRecords(db: Db, question: string, today: Day, quotedIds: string[] = []): Promise<Picked> {
+  const stored = await countRecords(db)
+  if (stored === 0) return noRecords('empty')
+
+  const limit = limits.sharedRecords
+  const wanted: Wanted = { records: await keywordMatches(db, question, limit), totals: [] }
+  if (isSpendingQuestion(question)) {
+    const recent = { kind: 'spending', from: shiftDay(today, -recentDays), to: today } as const
+    wanted.records.push(...(await listRecords(db, recent, { limit })))
+    wanted.records = [...new Map(wanted.records.map((record) => [record.id, record])).values()]
+    wanted.totals = await allTotals(db)
   }
+  const before = { status: 'included' as const, ids: [], partIds: quotedIds, totals: 0, omitted: stored }
+  const most = quotedIds.length + Math.round((limit - quotedIds.length) * firstPickShare)
+  const picked = await withinLimit(db, wanted, before, most)
+  return { ...picked, shared: { ...picked.shared, omitted: picked.sent.omitted } }
+}
+
+// These read folded words, with one space around each.
+const plainSpendingQuestions = [
+  // "How much did I spend", "what have we bought", "how much I spent"
+  / (how much( money)?|what|where) ((did|do|have|am|are) (i|we) (\S+ )?(spend|spent|spending|bought)|did (i|we) (pay|buy)|(i|ive|we|weve) (spend|spent)) /,
+  // "Chart my spending", "all our 120 purchases"
+  / (my|our) (\S+ ){0,2}(spending|expenses?|purchases|transactions) (?!limit)/,
+  // "Show spending by month"
+  /^ ((chart|show|plot)( me)? )?(spending|expenses) (by|this|last) /,
+  // "Where does my money go"
+  / (my|our) money (go|going|gone|went) /,
+]
+
+/** "Where did we spend the summer", "what do I spend my time on" */
+const spentTime = / spen\w+ (\S+ ){0,3}(time|hours|nights?|weekends?|summer|holidays?|vacation) /
+
+/** It errs towards no, since the model can ask for what it lacks, and charts are filled on the device either way. */
+export function isSpendingQuestion(question: string): boolean {
+  const words = ` ${wordsOf(question).join(' ')} `
+  return plainSpendingQuestions.some((pattern) => pattern.test(words)) && !spentTime.test(words)
+}
+
+/** Exact sums, the broadest first. Without `month` one covers all time; without `category`, all categories. */
+async function allTotals(db: Db): Promise<WantedTotal[]> {
+  const [all, eachMonth, eachCategory] = [sql`NULL`, sql`month`, sql`category_key`]
+  const quarter = limits.sharedTotals / 4
+  const broad = [
+    ...(await totalsBy(db, all, all, quarter)),
+    ...(await totalsBy(db, eachMonth, all, quarter)),
+    ...(await totalsBy(db, all, eachCategory, quarter)),
+  ]
+  return [...broad, ...(await totalsBy(db, eachMonth, eachCategory, limits.sharedTotals - broad.length))]
+}
+
+type Row = [month: string | null, category: string | null, currency: string, amount: Amount, count: number]
+
+async function totalsBy(db: Db, month: SQL, category: SQL, limit: number): Promise<WantedTotal[]> {
+  const rows = await db.values<Row>(sql`
+    SELECT period, ${spellingOf(sql`totals.key`)}, currency, amount, count FROM (
+      SELECT ${month} AS period, currency, ${category} AS key, sum(amount) AS amount, sum(count) AS count
+      FROM spending_totals GROUP BY 1, 2, 3 ORDER BY 1 DESC, 5 DESC LIMIT ${limit + 1}) AS totals
+    ORDER BY period DESC, count DESC`)
+  // Part of a month would read as all of it, so the oldest month, if it does not fit, is left out whole.
+  const cutMonth = rows[limit]?.[0]
+  return rows
+    .slice(0, limit)
+    .filter(([period]) => !cutMonth || period !== cutMonth)
+    .map(([period, name, currency, amount, count]) => {
+      const groups = name ? { by: 'category' as const, labels: [name] } : undefined
+      return {
+        scope: { ...(period && { month: period }), currency },
+        figures: { ...(name && { category: name }), amount: plainAmount(amount, currency), count },
+        single: count === 1 ? { kind: 'spending', currency, groups, ...(period && monthRange(period)) } : undefined,
+      }
+    })
 }

@@ -1,39 +1,115 @@
-import type { Choices } from './consent'
-import type { Census, RecordsRead } from './recordsRead'
+import { About } from '@va/contract/about'
+import { SourceStatus } from '@va/contract/ask'
+import { Day } from '@va/contract/day'
+import { type } from 'arktype'
+import { sql, type SQL } from 'drizzle-orm'
+import type { Db } from '../db/database'
+import { among } from '../ledger/records'
+import type { UserRecord } from '../ledger/userRecord'
+
+// What a turn keeps of its request. It holds ids, counts and times, which a backup carries to any device, and no content.
+
+const Count = type('number.safe & number.integer >= 0')
+
+/** Totals covered `count` money records, those entered from `first` to `last`. None had changed after `asOf`. */
+const TotalsRead = type({ count: Count, asOf: 'string', 'first?': 'string', 'last?': 'string' })
+type TotalsRead = typeof TotalsRead.infer
+
+const RecordsRead = type({
+  /** Single records, of which none had changed after `asOf`. */
+  ids: 'string[]',
+  asOf: 'string',
+  'totals?': TotalsRead,
+  /** Others were read too, and nothing says which. */
+  'hasUnknown?': 'true',
+})
+type RecordsRead = typeof RecordsRead.infer
 
 /** The private sources that a model could read when it wrote something, also by way of earlier turns. */
-export type Reads = { records?: RecordsRead; calendar?: true; photos?: true }
+export const Reads = type({
+  'records?': RecordsRead,
+  /** The first day of the window, or `true` for an event that the user tapped. */
+  'calendar?': Day.or('true'),
+  'photos?': 'true',
+})
+export type Reads = typeof Reads.infer
 
-export const isPrivate = ({ records, calendar, photos }: Reads): boolean => Boolean(records ?? calendar ?? photos)
+/** All that left the device for one turn, for "What was sent". */
+export const Sent = type({
+  records: {
+    status: SourceStatus,
+    ids: 'string[]',
+    /** Those that left only as a total of one record, or in the words of an earlier answer. */
+    'partIds?': 'string[]',
+    totals: Count,
+    /** How many there were besides `ids`. */
+    omitted: Count,
+    /** How many calls of `read_records` were answered. */
+    'calls?': Count,
+  },
+  calendar: { status: SourceStatus, events: Count, from: Day, to: Day },
+  // Only the first release sent filled values, and counted the screens that held them.
+  history: { questions: Count, screens: Count, 'withFigures?': Count, 'withEvents?': Count },
+  hasPhoto: 'boolean',
+  hasHomeTown: 'boolean',
+  /** As the relay named them at the time. */
+  'providers?': About.get('providers'),
+})
+export type Sent = typeof Sent.infer
 
-export const isConsented = ({ records, calendar, photos }: Reads, consent: Choices): boolean =>
-  consent.shareQuestions &&
-  (!records || consent.shareRecords) &&
-  (!calendar || consent.shareCalendar) &&
-  (!photos || consent.sharePhotos)
+export const isPrivate = (reads: Reads): boolean => Object.values(reads).some(Boolean)
 
-const latest = (all: (Census | undefined)[]): Census | undefined =>
-  all.reduce((best, each) => (each && each.upTo >= (best?.upTo ?? 0) ? each : best), undefined)
+const latest = (times: string[]): string => times.reduce((a, b) => (b > a ? b : a), '')
 
-/** Joins reads of which no record has been deleted, so the latest census covers the earlier ones. */
+/** Joins reads whose records are all unchanged, so the latest time and the widest totals cover the others. */
 export function joinReads(all: Reads[]): Reads {
   const records = all.flatMap((each) => each.records ?? [])
+  const [totals] = records.flatMap((each) => each.totals ?? []).sort((a, b) => b.count - a.count)
+  const calendar = latest(all.flatMap((each) => (typeof each.calendar === 'string' ? each.calendar : [])))
   return {
+    ...all.reduce((joined, each) => ({ ...joined, ...each }), {}),
+    ...(calendar && { calendar }),
     ...(records.length > 0 && {
       records: {
         ids: [...new Set(records.flatMap(({ ids }) => ids))],
-        summed: latest(records.map(({ summed }) => summed)),
-        listed: latest(records.map(({ listed }) => listed)),
+        asOf: latest(records.map(({ asOf }) => asOf)),
+        ...(totals && { totals }),
+        ...(records.some(({ hasUnknown }) => hasUnknown) && { hasUnknown: true }),
       },
     }),
-    ...(all.some((each) => each.calendar) && { calendar: true }),
-    ...(all.some((each) => each.photos) && { photos: true }),
   }
 }
 
-/** No record has a `seq` of 0, so one always seems to be missing. */
-const neverMet: Census = { upTo: 0, count: 1 }
+/** The reads of something that was written from these records and, if `withTotals`, from sums over all the others. */
+export async function readsOfRecords(db: Db, records: UserRecord[], withTotals: boolean): Promise<Reads> {
+  const totals = withTotals ? await allMoneyRecords(db) : undefined
+  if (records.length === 0 && !totals) return {}
+  const ids = [...new Set(records.map(({ id }) => id))]
+  return { records: { ids, asOf: latest(records.map(({ updatedAt }) => updatedAt)), ...(totals && { totals }) } }
+}
 
-/** A census of another database cannot be checked against this one, so its records count as deleted. */
-export const fromElsewhere = (reads: Reads): Reads =>
-  reads.records?.summed || reads.records?.listed ? { ...reads, records: { ids: [], listed: neverMet } } : reads
+/** Counting the few records that are left out takes no longer as the ledger grows. */
+const countMoneyExcept = (leftOut: SQL): SQL =>
+  sql`(SELECT count(*) FROM records) - (SELECT count(*) FROM records WHERE kind IN ('plan', 'note') ${leftOut})`
+
+async function allMoneyRecords(db: Db): Promise<TotalsRead | undefined> {
+  const money = sql`FROM records WHERE +kind NOT IN ('plan', 'note')`
+  const [count, asOf, first, last] = await db.get<[number, string, string, string]>(sql`
+    SELECT ${countMoneyExcept(sql``)}, (SELECT updated_at ${money} ORDER BY updated_at DESC),
+      (SELECT id ${money} ORDER BY seq), (SELECT id ${money} ORDER BY seq DESC)`)
+  return count > 0 ? { count, asOf, first, last } : undefined
+}
+
+/** Whether none of the records that were read has been edited or deleted since. */
+export async function areUnchanged(db: Db, { ids, asOf, totals, hasUnknown }: RecordsRead): Promise<boolean> {
+  const [kept] = await db.get<[number]>(
+    sql`SELECT count(*) FROM records WHERE id IN ${among(ids)} AND +updated_at <= ${asOf}`,
+  )
+  if (hasUnknown || kept < ids.length) return false
+  if (!totals) return true
+  const seqOf = (id = ''): SQL => sql`(SELECT seq FROM records WHERE id = ${id})`
+  // Where an end of the run is gone, every record is outside it.
+  const outside = sql`OR seq < ifnull(${seqOf(totals.first)}, 1e18) OR seq > ifnull(${seqOf(totals.last)}, 0)`
+  const leftOut = sql`OR updated_at > ${totals.asOf} ${totals.first ? outside : undefined}`
+  return (await db.get<[number]>(sql`SELECT ${countMoneyExcept(leftOut)}`))[0] === totals.count
+}

@@ -4,7 +4,7 @@ import { eventually } from '../../../test/support/eventually'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { memoryStorage } from '../../../test/support/memoryStorage'
 import { component, done, openAsking, start } from '../../../test/support/openAsking'
-import { askedAgain } from '../sharing/question'
+import { askedAgain } from '../sharing/buildRequest'
 
 const words = (index: number, text: string) => component(index, 'text', { text })
 const texts = (...all: string[]) => ({ components: all.map((text) => ({ props: { text } })) })

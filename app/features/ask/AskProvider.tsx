@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { AppState, Keyboard } from 'react-native'
-import type { Question } from '../../data/sharing/question'
+import type { Question } from '../../data/sharing/buildRequest'
 import { homePlace } from '../../data/turns/drafts'
 import { createLiveTurns, createSender, type NotSent } from '../../data/turns/liveTurns'
 import { AskingContext, usePorts, useRelay, useSession, useStores, type Asking } from '../../host/context'

@@ -1,5 +1,5 @@
 import { createContext } from 'react'
-import type { Question } from '../../data/sharing/question'
+import type { Question } from '../../data/sharing/buildRequest'
 import type { Drafts, Offer } from '../../data/turns/drafts'
 import type { LiveTurns } from '../../data/turns/liveTurns'
 import { useProvided } from '../../host/context'

@@ -11,11 +11,13 @@ export function WhatWasSent({ turn }: { turn: Turn }): ReactElement {
   const { records } = useStores()
   const { now } = usePorts()
   // The turn keeps only ids, so a deleted record leaves no title behind.
-  const { data: titles } = useStored(['records', 'sent', turn.id], async () =>
-    (await Promise.all(turn.sent.records.ids.map(records.get))).flatMap((record) =>
-      record ? `${record.title}${record.updatedAt > turn.createdAt ? ' (edited since)' : ''}` : [],
-    ),
-  )
+  const ids = [...turn.sent.records.ids, ...(turn.sent.records.partIds ?? [])]
+  const { data: titles } = useStored(['records', 'sent', turn.id, ...ids], async () => {
+    const found = (await Promise.all(ids.map(records.get))).flatMap((record) => record ?? [])
+    return Object.fromEntries(
+      found.map(({ id, title, updatedAt }) => [id, updatedAt > turn.createdAt ? `${title} (edited since)` : title]),
+    )
+  })
   return (
     <View style={styles.list}>
       <Text heading={turn.screen?.title ? 3 : 2} variant="secondary" strong>

@@ -1,4 +1,5 @@
-import type { Sent, Turn } from '../../../data/turns/turn'
+import type { Sent } from '../../../data/sharing/reads'
+import type { Turn } from '../../../data/turns/turn'
 import { formatCount } from '../../../format/numbers'
 import { formatPeriod } from '../../../format/time'
 
@@ -10,14 +11,26 @@ function describeRecipient({ provider, sent: { providers } }: Turn): string {
   return provider ? primary : `${primary}, if the request got that far`
 }
 
-function describeRecords({ status, ids, totals, omitted }: Sent['records'], titles: string[]): string {
+/** By id, for the records that still exist. */
+type Titles = Record<string, string | undefined>
+
+function nameRecords(ids: string[], titles: Titles): string {
+  const named = ids.flatMap((id) => titles[id] ?? [])
+  const deleted = ids.length - named.length
+  return [...named, ...(deleted > 0 ? [`${deleted} since deleted`] : [])].join(', ')
+}
+
+function describeRecords({ status, ids, partIds = [], totals, omitted, calls = 0 }: Sent['records'], titles: Titles): string {
   if (status === 'off') return 'None: not shared'
-  if (ids.length + totals === 0) return status === 'empty' ? 'None: you had none' : 'None: none matched'
-  const deleted = ids.length - titles.length
-  const named = [...titles, ...(deleted > 0 ? [`${deleted} since deleted`] : [])]
-  return sentences(
-    ids.length > 0 && `${ids.length} of ${formatCount(ids.length + omitted, 'record')}: ${named.join(', ')}.`,
-    totals > 0 && `${formatCount(totals, 'total')} of all your spending, by month, category and currency.`,
+  if (status === 'empty') return 'None: you had none'
+  return (
+    sentences(
+      ids.length > 0 && `${ids.length} of ${formatCount(ids.length + omitted, 'record')}: ${nameRecords(ids, titles)}.`,
+      partIds.length > 0 &&
+        `${formatCount(partIds.length, 'record')} in part, in an earlier answer or alone in a total: ${nameRecords(partIds, titles)}.`,
+      totals > 0 && `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending' : 'all your spending, by month, category and currency'}.`,
+      calls > 0 && `The AI asked for records ${calls === 1 ? 'once' : `${calls} times`}, and got ${ids.length + totals > 0 ? 'no more than this' : 'none'}.`,
+    ) || 'None: none matched'
   )
 }
 
@@ -36,8 +49,8 @@ function describeHistory({ questions, screens, withFigures, withEvents }: Sent['
   )
 }
 
-/** What left the device for a turn. `titles` are those of its records that still exist. */
-export function describeSent(turn: Turn, titles: string[], now: Date): [name: string, account: string][] {
+/** What left the device for a turn. */
+export function describeSent(turn: Turn, titles: Titles, now: Date): [name: string, account: string][] {
   const { records, calendar, history, hasPhoto, hasHomeTown } = turn.sent
   return [
     ['To', describeRecipient(turn)],

@@ -17,7 +17,7 @@ import {
   type TextStyle,
 } from 'react-native'
 import { useStore } from 'zustand'
-import { isBlank, isTooLong } from '../../../data/sharing/question'
+import { isBlank, isTooLong } from '../../../data/sharing/buildRequest'
 import { emptyDraft, homePlace } from '../../../data/turns/drafts'
 import { formatCount } from '../../../format/numbers'
 import { useIsOnline, useSession, useStores } from '../../../host/context'

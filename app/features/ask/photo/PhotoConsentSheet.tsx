@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { isBlank, type Question } from '../../../data/sharing/question'
+import { isBlank, type Question } from '../../../data/sharing/buildRequest'
 import { homePlace } from '../../../data/turns/drafts'
 import { useAbout, useStores } from '../../../host/context'
 import { Button } from '../../../ui/Button'

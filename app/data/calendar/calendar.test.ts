@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest'
 import { openRecords } from '../../../test/support/openRecords'
+import { readCalendar } from '../sharing/buildRequest'
 import { connectCalendar } from './calendar'
-import { readCalendar } from './readCalendar'
 
 afterEach(() => void vi.unstubAllEnvs())
 

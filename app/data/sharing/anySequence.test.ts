@@ -1,0 +1,136 @@
+import { AskRequest } from '@va/contract/ask'
+import { toAmount } from '@va/contract/money'
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { component, done, openAsking, start } from '../../../test/support/openAsking'
+import { propertyRuns } from '../../../test/support/propertyRuns'
+import { deleteRecords } from '../ledger/records'
+
+const questions = ['What did I spend?', 'My diary, please', 'Anything about shopping?', 'Tell me a joke']
+const queries = [
+  { spending: { top: 30 } },
+  { spending: { sort: 'latest', top: 3 } },
+  { spending: { by: 'category' } },
+  { records: { kind: 'note' } },
+]
+const filled = [
+  component(1, 'table', { spending: {} }),
+  component(2, 'list', { records: { kind: 'note' } }),
+  component(3, 'agenda', { calendar: { from: '2027-03-01', to: '2027-04-30' } }),
+]
+
+const step = <Name extends string, Fields>(name: Name, fields: { [Key in keyof Fields]: fc.Arbitrary<Fields[Key]> }) =>
+  fc.record(fields).map((values) => ({ ...values, name }))
+
+const mostly = fc.constantFrom(true, true, true, false)
+const change = fc.oneof(
+  step('switch', { which: fc.constantFrom('shareRecords', 'shareCalendar'), isOn: fc.boolean() }),
+  step('connect', { isOn: mostly }),
+  step('save', { n: fc.nat(49) }),
+  step('delete', { n: fc.oneof({ arbitrary: fc.nat(49), weight: 9 }, fc.constant('all' as const)) }),
+  step('wait', { days: fc.integer({ min: 1, max: 3 }) }),
+)
+const ask = step('ask', {
+  question: fc.constantFrom(...questions, 'the last button'),
+  isFollowUp: mostly,
+  during: fc.array(fc.oneof({ arbitrary: step('read', { query: fc.constantFrom(...queries) }), weight: 4 }, change), { maxLength: 3 }),
+  /** How many of the markers that it saw the model repeats. */
+  repeats: fc.constantFrom(0, 2, 9, 99),
+})
+
+type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never
+
+/** Each record and event holds a word of its own, and an edit replaces it. A `c` is a category with one record. */
+const markersIn = (sent: unknown) => [...new Set(JSON.stringify(sent).match(/mark[rce]\d+v\d+/g))]
+
+async function openWorld() {
+  const app = await openAsking({ shareRecords: true, shareCalendar: true })
+  const { records, consent, settings, saved } = app.stores
+  const versions = new Map<number, number>()
+  let edits = 0
+  let today = 15
+
+  async function apply(change: Change) {
+    if (change.name === 'switch') return consent.choose({ [change.which]: change.isOn })
+    if (change.name === 'connect') return settings.update({ calendarConnected: change.isOn })
+    if (change.name === 'wait') return (app.device.now = new Date(2027, 2, (today += change.days), 10))
+    const { n } = change
+    if (n === 'all') return saved.deleteAll((db) => deleteRecords(db, 'all')).then(() => versions.clear())
+    if (change.name === 'delete') return records.remove(`r${n}`).then(() => versions.delete(n))
+    versions.set(n, ++edits)
+    const own = { title: `markr${n}v${edits}`, date: '2027-03-10' }
+    const category = n % 5 ? 'Shopping' : `markc${n}v${edits}`
+    const money = { amount: toAmount(9000 - n), currency: 'EUR', category }
+    return records.save(`r${n}`, n % 3 ? { kind: 'spending', ...own, ...money } : { kind: 'note', ...own, body: 'diary' })
+  }
+
+  function isAllowed(marker: string) {
+    const [n = 0, version] = marker.match(/\d+/g)!.map(Number)
+    const { shareRecords, shareCalendar } = consent.getState()
+    if (!marker.startsWith('marke')) return shareRecords && versions.get(n) === version
+    return shareCalendar && settings.getState().calendarConnected && n >= today && n <= today + 7
+  }
+
+  await apply({ name: 'connect', isOn: true })
+  for (let n = 0; n < 45; n++) {
+    await apply({ name: 'save', n })
+    const start = new Date(2027, 2, n, 12)
+    app.device.events.push({ title: `marke${n}v0`, start, end: start, allDay: false })
+  }
+  return { app, apply, isAllowed }
+}
+
+test('no sequence of sharing, asking, editing, deleting and withdrawing sends what is not allowed or not counted', async () => {
+  const met = { fullTurns: 0, quotations: 0, refusedButtons: 0, cancelled: 0 }
+  const steps = fc.array(fc.oneof(ask, change), { minLength: 8, maxLength: 24 })
+
+  const property = fc.asyncProperty(steps, async (steps) => {
+    const { app, apply, isAllowed } = await openWorld()
+    let last: { threadId: string; reads: object; text: string } | undefined
+    for (const step of steps) {
+      if (step.name !== 'ask') {
+        await apply(step)
+        continue
+      }
+      const button = step.question === 'the last button' ? last : undefined
+      const more = { threadId: step.isFollowUp ? last?.threadId : undefined, buttonReads: button?.reads }
+      const turn = await app.begin(button?.text ?? step.question, more).catch(({ message }) => {
+        expect([message, button]).toEqual(['Not sent: withheld', last])
+        met.refusedButtons++
+      })
+      if (!turn) continue
+
+      const left: unknown[] = []
+      function inspect(sent: unknown) {
+        left.push(sent)
+        expect(markersIn(sent).filter((marker) => !isAllowed(marker))).toEqual([])
+      }
+      inspect(AskRequest.assert(turn.body) && turn.body)
+      for (const each of step.during) {
+        if (each.name === 'read') inspect((await Promise.race([turn.read(each.query), turn.stored().then(() => {})])) ?? {})
+        else if (each.name !== 'wait') await apply(each)
+        // The relay holds what left, and would send it to the model again with the next round of tools.
+        if (!markersIn(left).every(isAllowed)) expect((await turn.stored()).state).toBe('cancelled')
+      }
+
+      const text = `About ${markersIn(left).slice(0, step.repeats).join(', ')}.`
+      turn.emit(start, component(0, 'text', { text }), ...filled, done)
+      const { threadId, reads, sent, state } = await turn.stored()
+      const counted = [...sent.records.ids, ...(sent.records.partIds ?? [])]
+      const records = markersIn(left).flatMap((marker) => /mark[rc](\d+)/.exec(marker)?.[1] ?? [])
+      expect(counted).toEqual(expect.arrayContaining(records.map((n) => `r${n}`)))
+      expect(counted.length).toBeLessThanOrEqual(20)
+      expect(JSON.stringify(left).match(/"count":/g) ?? []).toHaveLength(sent.records.totals)
+      expect(markersIn(left).filter((marker) => marker.startsWith('marke'))).toHaveLength(sent.calendar.events)
+
+      if (state === 'done') last = { threadId, reads, text }
+      met.cancelled += Number(state === 'cancelled')
+      met.fullTurns += Number(counted.length === 20)
+      met.quotations += Number(markersIn(turn.body.history).length > 0)
+    }
+    app.stop()
+  })
+
+  await fc.assert(property, propertyRuns(40))
+  expect(Object.values(met)).not.toContain(0)
+})

@@ -1,0 +1,158 @@
+import { RecordsAnswer } from '@va/contract/ask'
+import { limits } from '@va/contract/limits'
+import { toAmount } from '@va/contract/money'
+import { expect, test } from 'vitest'
+import { component, done, openAsking, start } from '../../../test/support/openAsking'
+import { describeSent } from '../../features/ask/answer/describeSent'
+import { deleteRecords } from '../ledger/records'
+
+const spent = (title: string, more = {}) =>
+  ({ kind: 'spending', title, amount: toAmount(1000), currency: 'EUR', date: '2027-03-10', ...more }) as const
+const note = (title: string, body?: string) => ({ kind: 'note', title, body, date: '2027-03-10' }) as const
+const saying = (text: string) => [component(0, 'text', { text })]
+const shopsIn = (sent: unknown) => new Set(JSON.stringify(sent).match(/Shop\d+/g))
+
+function eventOn(day: number, title = `Event${day}`) {
+  const start = new Date(2027, 0, day, 12)
+  return { title, start, end: start, allDay: false }
+}
+
+async function sharing(records: Parameters<Asking['stores']['records']['save']>[1][] = []) {
+  const app = await openAsking({ shareRecords: true, shareCalendar: true })
+  await app.stores.settings.update({ calendarConnected: true })
+  for (const [i, record] of records.entries()) await app.stores.records.save(`r${i}`, record)
+  return app
+}
+type Asking = Awaited<ReturnType<typeof openAsking>>
+const purchases = (length: number) => Array.from({ length }, (_, i) => spent(`Shop${i}`, { amount: 90_000 - i }))
+
+test('after a table of 120 purchases, "thanks" carries its query and no purchase', async () => {
+  const app = await sharing(purchases(120))
+  const first = await app.ask('List all my purchases', {}, [component(0, 'table', { spending: {} })])
+  expect([shopsIn(first.results).size, shopsIn(first.body).size]).toEqual([120, 12])
+  expect(Object.fromEntries(describeSent(first, {}, app.device.now)).Records).toMatch(/^12 of 120 records/)
+
+  const thanks = await app.ask('thanks', { threadId: first.threadId })
+  expect(thanks.body.history).toMatchObject([{ screen: { components: [{ props: { spending: {} } }] } }])
+  expect(shopsIn(thanks.body).size).toBe(0)
+  expect(Object.fromEntries(describeSent(thanks, {}, app.device.now)).Records).toBe('None: none matched')
+})
+
+test('notes that the device listed do not go with a follow-up', async () => {
+  const app = await sharing([note('MARKER')])
+  const { threadId } = await app.ask('Show my notes', {}, [component(0, 'list', { records: { kind: 'note' } })])
+  expect(JSON.stringify((await app.ask('Capital of Peru?', { threadId })).body)).not.toContain('MARKER')
+})
+
+test('after a month of events, a follow-up carries only those of the window', async () => {
+  const app = await sharing()
+  app.device.now = new Date(2027, 0, 7, 9)
+  app.device.events.push(eventOn(7), eventOn(9), eventOn(18))
+  const january = [component(0, 'agenda', { calendar: { from: '2027-01-01', to: '2027-01-31' } })]
+  const { threadId } = await app.ask('Show January', {}, january)
+  await app.ask('What is next?', { threadId }, saying('It is Event7.'))
+  await app.ask('And then?', { threadId }, saying('It is Event9.'))
+
+  app.device.now = new Date(2027, 0, 8, 9)
+  const { body } = await app.ask('Thanks', { threadId })
+  expect(JSON.stringify(body).match(/Event\d+/g)).toEqual(['Event9', 'Event9'])
+})
+
+test('a code that was erased from a listed note is not sent once sharing is on', async () => {
+  const app = await openAsking()
+  await app.stores.records.save('door', note('Door', 'The code is 4821'))
+  const { threadId } = await app.ask('Show my notes', {}, [component(0, 'list', { records: { kind: 'note' } })])
+  await app.stores.records.save('door', note('Door', 'Ask Sam'))
+  await app.stores.consent.choose({ shareRecords: true })
+  const sent = JSON.stringify((await app.ask('And the door?', { threadId })).body)
+  expect([sent.includes('Ask Sam'), sent.includes('4821')]).toEqual([true, false])
+})
+
+test.each([
+  ['disconnecting the calendar', 'Hello', (app: Asking) => app.stores.settings.update({ calendarConnected: false })],
+  ['deleting all records', 'Shop0?', (app: Asking) => app.stores.saved.deleteAll((db) => deleteRecords(db, 'all'))],
+])('%s cancels a live turn that used the data', async (_, question, withdraw) => {
+  const app = await sharing(purchases(1))
+  const other = await app.begin('Why is the sky blue?')
+  app.device.events.push({ ...eventOn(1), start: app.device.now, end: app.device.now })
+  const using = await app.begin(question)
+  using.emit(start, { type: 'status', step: 'searching' })
+  await withdraw(app)
+  expect(await using.stored()).toMatchObject({ state: 'cancelled' })
+  expect([using.signal.aborted, other.signal.aborted]).toEqual([true, false])
+})
+
+test('a year spent in Japan is no spending question, and no follow-up inherits one', async () => {
+  const app = await sharing([spent('Therapy')])
+  const { threadId, body } = await app.ask('I spent a year in Japan, what should I cook?')
+  await app.ask('How much did I spend?', { threadId })
+  const joke = await app.ask('Tell me a joke', { threadId })
+  expect([body.records, joke.body.records]).toEqual(Array(2).fill({ status: 'included', items: [], omitted: 1 }))
+})
+
+test('the model can read the totals that it needs, and the turn accounts for them', async () => {
+  const groceries = ['03-02', '03-09', '02-03', '02-04', '02-05', '02-25'].map((day) =>
+    spent('Shop0', { category: 'Food', date: `2027-${day}` }),
+  )
+  const app = await sharing(groceries)
+  const turn = await app.begin('Can I afford a laptop?')
+  const answer = await turn.read({ spending: { from: 'this-month', to: 'this-month', vs: 'last-month' } })
+  expect(answer).toEqual({
+    status: 'included',
+    items: [],
+    totals: [
+      { period: '2027-03-01..2027-03-15', currency: 'EUR', amount: '20.00', count: 2 },
+      { period: '2027-02-01..2027-02-15', currency: 'EUR', amount: '30.00', count: 3 },
+    ],
+  })
+  expect(await turn.read({ spending: { category: 'Groceries' } })).toMatchObject({ note: expect.stringMatching(/^No/) })
+  expect(await turn.read({ spending: { exclude: 'Food' } })).toEqual({ status: 'off' })
+
+  const [stored] = (await app.stores.threads.turns(turn.turn.threadId)).turns
+  expect(stored?.sent.records).toMatchObject({ ids: [], totals: 2, calls: 2 })
+  await app.stores.consent.choose({ shareRecords: false })
+  expect(await turn.stored()).toMatchObject({ state: 'cancelled', sent: stored?.sent })
+})
+
+test('a relay that asks for records which the turn did not share gets none', async () => {
+  const app = await sharing(purchases(2))
+  const sharedThen = await app.begin('Hello')
+  await app.stores.consent.choose({ shareRecords: false })
+  expect(await sharedThen.read({ spending: {} })).toEqual({ status: 'off' })
+  const sharedLater = await app.begin('Hello again')
+  await app.stores.consent.choose({ shareRecords: true })
+  expect(await sharedLater.read({ spending: {} })).toEqual({ status: 'off' })
+  expect(await sharedLater.read({ calendar: {} })).toEqual({ status: 'off' })
+})
+
+test('the first pick, single records and totals of one record share the 20 of a turn', async () => {
+  const alone = Array.from({ length: 9 }, (_, i) => spent('Old', { category: `Alone${i}`, date: '2020-01-01' }))
+  const app = await sharing([...purchases(40), ...alone])
+  const turn = await app.begin('What did I spend?')
+  expect(JSON.stringify(turn.body)).not.toContain('Alone')
+  const largest = await turn.read({ spending: { sort: 'largest', top: 5 } })
+  const byCategory = await turn.read({ spending: { by: 'category' } })
+  const more = await turn.read({ spending: { sort: 'largest', top: 500 } })
+
+  expect(JSON.stringify(byCategory).match(/Alone/g)).toHaveLength(3)
+  expect(byCategory.totals).toContainEqual({ period: 'all', currency: 'EUR', withheld: 6 })
+  expect(more).toMatchObject({ items: largest.items, omitted: 44, note: 'This turn has had its 20 single records.' })
+  turn.emit(done)
+  const { ids, partIds } = (await turn.stored()).sent.records
+  expect([shopsIn([turn.body, largest, more]).size, ids.length, partIds?.length]).toEqual([17, 17, 3])
+})
+
+test('records that an earlier answer repeats count towards the 20', async () => {
+  const app = await sharing([...purchases(12), ...Array.from({ length: 30 }, (_, i) => note(`Shop10${i}`, 'recipe'))])
+  const { threadId } = await app.ask('What did I buy?', {}, saying([...shopsIn(purchases(12))].join(', ')))
+  const { body, sent } = await app.ask('A recipe, please', { threadId })
+  expect([shopsIn(body).size, sent.records.ids.length, sent.records.partIds?.length]).toEqual([17, 5, 12])
+})
+
+test('the longest notes are cut with a mark, to fit an answer', async () => {
+  const app = await sharing(Array.from({ length: 25 }, () => note('Long', '😀'.repeat(limits.recordBodyCharacters))))
+  const records = await (await app.begin('Hello')).read({ records: { kind: 'note' } })
+  expect(RecordsAnswer.allows({ id: '', records })).toBe(true)
+  expect(Buffer.byteLength(JSON.stringify(records))).toBeLessThan(limits.recordsAnswerBytes)
+  expect(records.items?.map(({ body }) => body?.at(-1))).toEqual(Array(20).fill('…'))
+})
