@@ -18,5 +18,6 @@ test('Check 10: Calendar denied', async ({ page, app }) => {
 
   await app.ask('Anything else?')
   await expect.poll(() => app.asks[1]?.calendar?.status).toBe('included')
-  expect(JSON.stringify(app.asks[1].history)).toContain('Team stand-up')
+  expect(JSON.stringify(app.asks[1].calendar)).toContain('Team stand-up')
+  expect(JSON.stringify(app.asks[1].history)).not.toContain('Team stand-up')
 })

@@ -1,4 +1,4 @@
-import type { AskRequest } from '@va/contract/ask'
+import type { AskRequest, SharedRecords } from '@va/contract/ask'
 import { randomUUID } from 'node:crypto'
 import { openStores } from '../../app/data/account/openStores'
 import { openSession } from '../../app/data/account/session'
@@ -45,10 +45,16 @@ export async function openAsking(choices: Partial<Choices> = {}, reopened?: Acco
   }
   const calls: (ReturnType<typeof heldStream> & { body: AskRequest; signal: AbortSignal })[] = []
   const refusals: Response[] = []
+  const awaited = new Map<string, (records: SharedRecords) => void>()
   const relay = createRelayClient({
     relayUrl: '',
-    async fetch(_, init) {
-      calls.push({ ...heldStream(), body: JSON.parse(init!.body as string), signal: init!.signal! })
+    async fetch(path, init) {
+      const body = JSON.parse(init!.body as string)
+      if (path === '/v1/ask/records') {
+        awaited.get(body.id)!(body.records)
+        return new Response(null, { status: 204 })
+      }
+      calls.push({ ...heldStream(), body, signal: init!.signal! })
       return refusals.shift() ?? calls.at(-1)!.response
     },
   })
@@ -72,7 +78,14 @@ export async function openAsking(choices: Partial<Choices> = {}, reopened?: Acco
       await live.ended(turn.id)
       return (await stores.threads.turns(turn.threadId)).turns.find(({ id }) => id === turn.id)!
     }
-    return { ...calls.at(-1)!, turn, stored, shown: () => live.getState()[turn.id]! }
+    const call = calls.at(-1)!
+    /** Plays a model that calls `read_records`, and gives what the device posts back. */
+    const read = (query: object, id = randomUUID()) =>
+      new Promise<SharedRecords>((resolve) => {
+        awaited.set(id, resolve)
+        call.emit({ type: 'read_records', id, query })
+      })
+    return { ...call, turn, stored, read, shown: () => live.getState()[turn.id]! }
   }
 
   /** Gives the finished turn as it was stored, with the body of its request. */

@@ -13,7 +13,6 @@ import { RefusedFile } from '../files/files'
 import { putRecords, records } from '../ledger/records'
 import { readSaved } from '../screens/savedStore'
 import { saveViewState, screens } from '../screens/screens'
-import { fromElsewhere } from '../sharing/reads'
 import { threads, turns } from '../turns/turn'
 import { readBackup } from './readBackup'
 import { restoreBackup } from './restoreBackup'
@@ -66,7 +65,7 @@ async function openDevice(list = madeUpSpending(0, '2027-03-01', 9)) {
       }))
       for (const { results } of rows.screens) for (const result of Object.values(results)) delete result.revision
       const images = await Promise.all((await files.list()).sort().map(async (name) => [name, await files.read(name)]))
-      const comparable = JSON.stringify(rows, (key, value) => (key === 'reads' && value ? fromElsewhere(value) : value))
+      const comparable = JSON.stringify(rows)
       return { ...(JSON.parse(comparable) as typeof rows), images }
     },
   }
@@ -226,4 +225,17 @@ test('a restore that runs out of space, in the database or the folder, changes n
     name.startsWith('poster') ? Promise.reject(new Error('No space')) : write(name, bytes)
   await expect(full.restore(backup)).rejects.toThrow('No space')
   expect(await full.contents()).toEqual(before)
+})
+
+test('a follow-up button works on another device, until a record behind it is changed there', async () => {
+  const phone = await openDevice(madeUpSpending(40, '2027-03-01', 9))
+  const { threadId } = await phone.ask('What did I spend?')
+  const tablet = await openDevice(madeUpSpending(5, '2027-03-01', 9).map((each, i) => ({ ...each, id: `own${i}` })))
+  await tablet.restore(await phone.backUp())
+
+  const button = { threadId, buttonReads: (await tablet.stores.threads.turns(threadId)).turns[0]!.reads }
+  await tablet.stores.records.remove('own1')
+  expect((await tablet.ask('More', button)).body.history).toMatchObject([{ screen: {}, private: true }])
+  await tablet.stores.records.remove((await phone.contents()).records[20]!.id)
+  expect(await tablet.send('More again', button)).toBe('withheld')
 })

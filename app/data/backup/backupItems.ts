@@ -1,6 +1,3 @@
-import { About } from '@va/contract/about'
-import { SourceStatus } from '@va/contract/ask'
-import { Day } from '@va/contract/day'
 import { ProviderRole } from '@va/contract/events'
 import { isFields } from '@va/contract/json'
 import { Result } from '@va/contract/screen/results'
@@ -8,10 +5,11 @@ import { parseComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import { upgradeScreen } from '@va/contract/screen/upgrade'
 import { Working } from '@va/contract/working'
 import { type } from 'arktype'
+import { upgradeReads } from '../db/migrations/dateReads'
 import { Instant, UserRecord } from '../ledger/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
-import { fromElsewhere } from '../sharing/reads'
+import { Reads, Sent } from '../sharing/reads'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
 
@@ -21,13 +19,6 @@ const PhotoName = type(/^photo-[\w-]{1,100}\.jpg$/).as<string>()
 const PosterName = type(/^[\w.-]{1,240}$/).as<string>()
 const Count = type('number.safe & number.integer >= 0')
 const ViewState = type('Record<string, unknown>')
-
-const Census = type({ upTo: Count, count: Count })
-const Reads = type({
-  'records?': { ids: 'string[]', 'summed?': Census, 'listed?': Census },
-  'calendar?': 'true',
-  'photos?': 'true',
-}).pipe(fromElsewhere)
 
 // In version 1 a component has a copy for each currency, so a screen can have more than a reply may.
 const Screen = type({ title: 'string', components: 'unknown[] <= 1000' }).pipe(({ title, components }): ScreenSpec => ({
@@ -62,15 +53,7 @@ const Turn = type({
   photo: PhotoName.or('null'),
   buttonReads: Reads.or('null'),
   reads: Reads,
-  sent: {
-    records: { status: SourceStatus, ids: 'string[]', totals: Count, omitted: Count },
-    calendar: { status: SourceStatus, events: Count, from: Day, to: Day },
-    history: { questions: Count, screens: Count, withFigures: Count, withEvents: Count },
-    hasPhoto: 'boolean',
-    hasHomeTown: 'boolean',
-    isAboutSpending: 'boolean',
-    'providers?': About.get('providers'),
-  },
+  sent: Sent,
   state: "'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'",
   screen: Screen.or('null'),
   results: Results,
@@ -108,12 +91,13 @@ const FilledScreen = type({
 export function fromVersion1(folder: Folder, item: unknown): unknown {
   if (folder === 'records' || !isFields(item)) return item
   const at = String(item.savedAt ?? item.createdAt)
-  if (isFields(item.opening))
-    return {
-      ...item,
-      opening: { ...item.opening, screen: upgradeScreen(FilledScreen.assert(item.opening), at).screen },
-    }
-  return { ...item, ...(item.screen ? upgradeScreen(FilledScreen.assert(item), at) : { results: {} }) }
+  const { opening, reads, buttonReads } = item
+  if (isFields(opening)) {
+    const { screen } = upgradeScreen(FilledScreen.assert(opening), at)
+    return { ...item, opening: { screen, reads: upgradeReads(opening.reads, at) } }
+  }
+  const dated = { reads: upgradeReads(reads, at), buttonReads: upgradeReads(buttonReads, at) }
+  return { ...item, ...dated, ...(item.screen ? upgradeScreen(FilledScreen.assert(item), at) : { results: {} }) }
 }
 
 /** The folders of a backup that hold lists in JSON, and the rule for an item of each. */

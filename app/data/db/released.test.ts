@@ -73,6 +73,18 @@ describe.each([
     expect(await Promise.all(outdated)).toEqual([[], []])
   })
 
+  test('with buttons that still send, until a record that the model summed is edited', async () => {
+    const app = await open()
+    await app.stores.consent.agree({ shareRecords: true })
+    const buttons = both('Your money').map(({ reads }) => ({ buttonReads: reads }))
+    for (const button of buttons) expect(await app.ask('More', button)).toMatchObject({ state: 'done' })
+    expect(buttons[0].buttonReads.records.totals).toMatchObject({ count: 10 })
+
+    const [record] = await app.stores.records.list({ kind: 'spending' }, { limit: 1 })
+    await app.stores.records.save(record.id, { ...record, title: 'Edited' })
+    for (const button of buttons) expect(await app.send('More', button)).toBe('withheld')
+  })
+
   test('with its state, by item', () => {
     const porto = (...ticked: string[]) => ({
       c3: { sort: { column: '1 Interest', descending: false } },

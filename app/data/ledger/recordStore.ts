@@ -1,5 +1,5 @@
 import { dayOf } from '@va/contract/day'
-import { desc, eq, isNotNull } from 'drizzle-orm'
+import { desc, eq, isNotNull, max } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database } from '../db/database'
 import {
@@ -11,8 +11,6 @@ import {
   type RecordFilter,
   type Slice,
 } from '../query/select'
-import { pickContext, type ContextQuestion, type PickedContext } from '../sharing/pickRecords'
-import { anyDeleted, type RecordsRead } from '../sharing/recordsRead'
 import { records, toColumns, toUserRecord } from './records'
 import { knownCategories, monthTotals, spendingMonths, type CurrencyTotal } from './spendingTotals'
 import type { RecordFields, UserRecord } from './userRecord'
@@ -32,8 +30,6 @@ export type RecordStore = {
   save: (id: string, fields: RecordFields) => Promise<void>
   /** Deletes at once. Only memory holds what `undo` puts back. Gives nothing if the record was gone already. */
   remove: (id: string) => Promise<{ undo: () => Promise<void> } | undefined>
-  pickContext: (question: ContextQuestion) => Promise<PickedContext>
-  anyDeleted: (read: RecordsRead) => Promise<boolean>
 }
 
 const offered = 500
@@ -68,7 +64,10 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
     save: (id, fields) =>
       write(['records'], async (db) => {
         const content = { ...toColumns(fields), updatedAt: now().toISOString() }
-        const edited = await db.update(records).set(content).where(eq(records.id, id)).returning({ id: records.id })
+        // An edit is dated after every other change, whatever the clock says, so that sharing and restoring notice it.
+        const [latest] = await db.select({ at: max(records.updatedAt) }).from(records)
+        const updatedAt = new Date(Math.max(+now(), Date.parse(latest?.at ?? content.updatedAt) + 1)).toISOString()
+        const edited = await db.update(records).set({ ...content, updatedAt }).where(eq(records.id, id)).returning({ id: records.id })
         if (edited.length === 0) await db.insert(records).values({ ...content, id, createdAt: content.updatedAt })
       }),
     async remove(id) {
@@ -79,7 +78,5 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
         undo: () => write(['records'], async (db) => void (await db.insert(records).values(row).onConflictDoNothing())),
       }
     },
-    pickContext: (question) => read((db) => pickContext(db, question, dayOf(now()))),
-    anyDeleted: (recordsRead) => read((db) => anyDeleted(db, recordsRead)),
   }
 }

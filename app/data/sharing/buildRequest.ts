@@ -94,7 +94,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   const history = await shareHistory(conversation, { question: text, buttonReads }, sources)
   if (!history) return 'withheld'
   const records = consent.shareRecords
-    ? await stores.database.read((db) => pickRecords(db, text, dayOf(now), history.quotedIds))
+    ? await stores.database.read((db) => pickRecords(db, text, dayOf(now), history))
     : noRecords('off')
   const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar ? await readCalendar(sources) : { status: 'off' }
 

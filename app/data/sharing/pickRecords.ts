@@ -9,7 +9,7 @@ import type { Db } from '../db/database'
 import { spellingOf } from '../ledger/spendingTotals'
 import type { UserRecord } from '../ledger/userRecord'
 import { countRecords, listRecords, type RecordFilter } from '../query/select'
-import { keywordMatches } from './keywordMatches'
+import { keywordMatches, keywordsOf } from './keywordMatches'
 import { readsOfRecords, type Reads, type Sent } from './reads'
 
 /** The first pick takes this much of a turn's room for single records, and leaves the rest for `read_records`. */
@@ -92,14 +92,18 @@ export const noRecords = (status: 'off' | 'empty'): Picked => ({
 
 const recentDays = 90
 
-/** What goes with a question unasked. `quotedIds` are in its history already. Consent is the caller's to check. */
-export async function pickRecords(db: Db, question: string, today: Day, quotedIds: string[] = []): Promise<Picked> {
+/** `quotedIds` are the records that the earlier turns bring along. */
+type History = { turns: { question: string }[]; quotedIds: string[] }
+
+/** What goes with a question unasked. Consent is the caller's to check. */
+export async function pickRecords(db: Db, question: string, today: Day, { turns, quotedIds }: History = { turns: [], quotedIds: [] }): Promise<Picked> {
   const stored = await countRecords(db)
   if (stored === 0) return noRecords('empty')
 
   const limit = limits.sharedRecords
   const wanted: Wanted = { records: await keywordMatches(db, question, limit), totals: [] }
-  if (isSpendingQuestion(question)) {
+  const subject = [...turns, { question }].findLast((each) => !isContinuation(each.question))
+  if (subject && isSpendingQuestion(subject.question)) {
     const recent = { kind: 'spending', from: shiftDay(today, -recentDays), to: today } as const
     wanted.records.push(...(await listRecords(db, recent, { limit })))
     wanted.records = [...new Map(wanted.records.map((record) => [record.id, record])).values()]
@@ -131,6 +135,10 @@ export function isSpendingQuestion(question: string): boolean {
   const words = ` ${wordsOf(question).join(' ')} `
   return plainSpendingQuestions.some((pattern) => pattern.test(words)) && !spentTime.test(words)
 }
+
+/** "On what?", "And the month before?": it goes on from the last question, with no subject of its own. */
+const isContinuation = (question: string): boolean =>
+  /^(and|on|for|what about|how about) /i.test(question) && keywordsOf(question).length === 0
 
 /** Exact sums, the broadest first. Without `month` one covers all time; without `category`, all categories. */
 async function allTotals(db: Db): Promise<WantedTotal[]> {

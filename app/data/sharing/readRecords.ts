@@ -17,6 +17,8 @@ import { joinReads, type Reads, type Sent } from './reads'
 
 type Account = { reads: Reads; sent: Sent }
 
+export const declined: SharedRecords = { status: 'off' }
+
 const Call = type({ '+': 'reject', 'spending?': SpendingQuery, 'records?': RecordsQuery })
 
 /** Whether a group's name comes from its records' titles, as a payee's does. Each such group counts as a record. */
@@ -40,7 +42,7 @@ export async function readRecords(
   // Even an empty answer says something of the records.
   const asked: Reads = { records: { ids: [], asOf: '' } }
   if (!query || sent.records.status === 'off' || !isConsented(asked, stores.consent.getState()))
-    return { reads, sent, answer: { status: 'off' } }
+    return { reads, sent, answer: declined }
 
   return stores.database.read(async (db) => {
     const { notes, matching, ...wanted } = await wantedBy(db, query, dayOf(ports.now()))

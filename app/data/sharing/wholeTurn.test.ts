@@ -82,10 +82,11 @@ test.each([
   expect([using.signal.aborted, other.signal.aborted]).toEqual([true, false])
 })
 
-test('a year spent in Japan is no spending question, and no follow-up inherits one', async () => {
+test('a year spent in Japan is no spending question, and an unrelated follow-up inherits none', async () => {
   const app = await sharing([spent('Therapy')])
   const { threadId, body } = await app.ask('I spent a year in Japan, what should I cook?')
   await app.ask('How much did I spend?', { threadId })
+  expect((await app.ask('And before that?', { threadId })).body.records?.items).toHaveLength(1)
   const joke = await app.ask('Tell me a joke', { threadId })
   expect([body.records, joke.body.records]).toEqual(Array(2).fill({ status: 'included', items: [], omitted: 1 }))
 })

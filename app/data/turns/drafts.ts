@@ -13,7 +13,12 @@ export async function photosOfTurns(db: Db): Promise<string[]> {
 }
 
 /** Words that a tap put in the ask bar, and the private sources that they may have come from. */
-export type Offer = { words: string; reads?: Reads }
+export type Offer = {
+  words: string
+  /** Earlier offers, of which the user has kept a part. */
+  earlier?: string
+  reads?: Reads
+}
 
 export type Draft = { text: string; photo: string | null; offer?: Offer }
 export const emptyDraft: Draft = { text: '', photo: null }

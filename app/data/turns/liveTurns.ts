@@ -1,11 +1,12 @@
-import type { AskRequest } from '@va/contract/ask'
+import type { AskRequest, SharedRecords } from '@va/contract/ask'
 import type { Results } from '@va/contract/screen/results'
 import { createActor, toPromise, type Actor } from 'xstate'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Unsubscribe } from '../../ports'
 import type { AskSources } from '../account/openStores'
 import { buildRequest, isBlank, type Question, type Refusal } from '../sharing/buildRequest'
-import { isConsented } from '../sharing/reads'
+import { isConsented, mayShare, onSourceChange } from '../sharing/mayShare'
+import { declined, readRecords } from '../sharing/readRecords'
 import { homePlace } from './drafts'
 import { answerFromRelay } from './receiveAnswer'
 import type { StoredTurn, Turn } from './turn'
@@ -26,7 +27,7 @@ type LiveTurn = { turn: StoredTurn; progress?: Progress; isUnsaved?: boolean }
 /** The turns that are in flight or have changed since their thread was opened, by id. They outlive navigation. */
 export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
   of: (threadId: string) => LiveTurn[]
-  start: (turn: StoredTurn, body: AskRequest) => void
+  start: (turn: StoredTurn, body: AskRequest) => Promise<void>
   cancel: (turnId: string) => void
   ended: (turnId: string) => Promise<unknown>
   /** Tells the turns that the app is in front again. */
@@ -37,7 +38,7 @@ export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
   updateResults: (turn: StoredTurn, fresh: Results) => Promise<void>
   /** Lets go of the thread's turns that the database holds just as well. */
   release: (threadId: string) => void
-  /** Cancels turns as their consent or their thread goes, and all of them at the end. */
+  /** Cancels turns as their consent, their data or their thread goes, and all of them at the end. */
   watch: () => Unsubscribe
 }
 
@@ -52,7 +53,13 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
   }
   const forgetIf = (test: (live: LiveTurn) => boolean): void =>
     setState(Object.fromEntries(Object.entries(store.getState()).filter(([, live]) => !test(live))), true)
-  const isWithdrawn = ({ reads }: StoredTurn): boolean => !isConsented(reads, stores.consent.getState())
+
+  function cancelWithdrawn(): void {
+    for (const { turn, progress } of all()) {
+      if (!isConsented(turn.reads, stores.consent.getState())) cancel(turn.id)
+      else if (progress) void mayShare(turn.reads, sources).then((may) => may || cancel(turn.id))
+    }
+  }
 
   async function keep(turn: StoredTurn): Promise<void> {
     setState({ [turn.id]: { turn } })
@@ -64,21 +71,34 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
     return actor && toPromise(actor)
   }
 
-  function start(turn: StoredTurn, body: AskRequest): void {
-    // Consent can go while the request is being built and stored.
-    if (isWithdrawn(turn)) return void keep({ ...turn, state: 'cancelled' })
+  /** What the answer holds is in the stored turn before it leaves, so "What was sent" is true even after a crash. */
+  async function shareRecords(turnId: string, query: unknown): Promise<SharedRecords> {
+    const current = (): LiveTurn | undefined => (actors.has(turnId) ? store.getState()[turnId] : undefined)
+    const before = current()
+    const read = before && (await readRecords(query, before.turn, sources))
+    const live = current()
+    if (!read || !live) return declined
+    const turn = { ...live.turn, reads: read.reads, sent: read.sent }
+    setState({ [turnId]: { ...live, turn } })
+    await stores.threads.saveOutcome(turn)
+    return (await mayShare(turn.reads, sources)) ? read.answer : declined
+  }
+
+  async function start(turn: StoredTurn, body: AskRequest): Promise<void> {
+    // Consent or a record can go while the request is being built and stored.
+    if (!(await mayShare(turn.reads, sources))) return void keep({ ...turn, state: 'cancelled' })
     const token = session.getState().current?.token ?? ''
-    const answering = answerFromRelay(body, token, sources)
+    const answering = answerFromRelay(body, token, sources, (query) => shareRecords(turn.id, query).catch(() => declined))
     const actor = createActor(turnMachine, { input: { answering, sentAt: new Date(turn.createdAt), now: ports.now } })
-    const streaming: StoredTurn = { ...turn, state: 'streaming' }
     actors.set(turn.id, actor)
     actor.subscribe((snapshot) => {
       const { progress, ending } = snapshot.context
-      if (!ending)
-        return setState({ [turn.id]: { turn: snapshot.matches({ inFlight: 'sending' }) ? turn : streaming, progress } })
+      const latest = store.getState()[turn.id]?.turn ?? turn
+      const state = snapshot.matches({ inFlight: 'sending' }) ? 'sending' : 'streaming'
+      if (!ending) return setState({ [turn.id]: { turn: latest.state === state ? latest : { ...latest, state }, progress } })
       actors.delete(turn.id)
       const { outcome, events } = conclude(progress, ending)
-      void keep({ ...turn, ...outcome })
+      void keep({ ...latest, ...outcome })
       for (const event of events) ports.analytics.track(event)
       if (outcome.errorCode === 'unauthorized') expireSession(turn, token, sources)
     })
@@ -93,7 +113,11 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
     keep,
     of: (threadId) => all().filter(({ turn }) => turn.threadId === threadId),
     ended,
-    wake: () => actors.forEach((actor) => actor.send({ type: 'wake' })),
+    wake() {
+      actors.forEach((actor) => actor.send({ type: 'wake' }))
+      // The calendar's permission may have gone in the system's settings.
+      cancelWithdrawn()
+    },
     async updateResults(shown, fresh) {
       // Connect can be pressed while the rest of the answer is still arriving.
       await ended(shown.id)
@@ -104,7 +128,7 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
       forgetIf(({ turn, progress, isUnsaved }) => turn.threadId === threadId && !progress && !isUnsaved),
     watch() {
       const stops = [
-        stores.consent.subscribe(() => cancelIf(isWithdrawn)),
+        onSourceChange(sources, cancelWithdrawn),
         stores.threads.onRemoved((ids) => {
           cancelIf(({ threadId }) => ids.has(threadId))
           forgetIf(({ turn }) => ids.has(turn.threadId))
@@ -161,7 +185,7 @@ export function createSender(live: LiveTurns, sources: AskSources): Sender {
     const id = question.threadId ? ports.newId() : threadId
     const asked = { id, threadId, question: body.question, photo, buttonReads, reads, sent, createdAt }
     const turn = await threads.add({ ...asked, ...unanswered }, opening)
-    live.start(turn, body)
+    await live.start(turn, body)
     const draft = threads.drafts.at(place)
     // If this write fails, the worst is that a sent question is offered again after a restart.
     if (draft.text.trim() === turn.question && draft.photo === photo) threads.drafts.clear([place]).catch(() => {})

@@ -1,4 +1,4 @@
-import type { AskRequest } from '@va/contract/ask'
+import type { AskRequest, SharedRecords } from '@va/contract/ask'
 import { calendarWindow, dayOf, shiftDay, type Day, type DayRange } from '@va/contract/day'
 import { AskEvent } from '@va/contract/events'
 import { queryOf } from '@va/contract/query/query'
@@ -72,7 +72,12 @@ export function scheduleAskedFor(question: string, today: Day): DayRange | undef
 }
 
 /** Streams one answer, and resolves each query on the device as it arrives. */
-export function answerFromRelay(body: AskRequest, token: string, sources: Sources & { relay: RelayClient }): Answering {
+export function answerFromRelay(
+  body: AskRequest,
+  token: string,
+  sources: Sources & { relay: RelayClient },
+  readRecords: (query: unknown) => Promise<SharedRecords>,
+): Answering {
   const today = dayOf(new Date(body.now))
   let slots: Slot[] = []
 
@@ -108,9 +113,20 @@ export function answerFromRelay(body: AskRequest, token: string, sources: Source
     return { type: 'progress', event: { type: 'component', slot } }
   }
 
+  async function answerCall({ id, query }: { id: string; query: unknown }, signal: AbortSignal): Promise<void> {
+    const call = { token, signal, body: { id, records: await readRecords(query) } }
+    const post = async (): Promise<unknown> => !signal.aborted && (await sources.relay.send('/v1/ask/records', call)).failure
+    // The stream does not wait for this. If a second try fails too, the model goes on without the records.
+    void post().then((hasFailed) => hasFailed && post())
+  }
+
   return async (tell, signal) => {
     const error = await readAnswerStream(sources.relay, { body, token, signal }, async (events) => {
-      for (const event of events) if (!signal.aborted && event.type !== 'read_records') tell(await translate(event))
+      for (const event of events) {
+        if (signal.aborted) return
+        if (event.type === 'read_records') await answerCall(event, signal)
+        else tell(await translate(event))
+      }
     })
     tell({ type: 'error', error })
   }

@@ -17,7 +17,6 @@ export type Conversation = {
   opening: Opening | null
   /** The last finished turns, oldest first. */
   finished: StoredTurn[]
-  isAboutSpending: boolean
 }
 
 /** Oldest first. `earlier` is the `before` of the page that comes before it. */
@@ -46,14 +45,12 @@ async function readTurns(db: Db, threadId: string, before?: number): Promise<Tur
 
 async function readConversation(db: Db, threadId: string): Promise<Conversation> {
   const [thread] = await db
-    .select({ opening: threads.opening, sent: turns.sent })
+    .select({ opening: threads.opening })
     .from(threads)
-    .innerJoin(turns, eq(turns.position, threads.lastPosition))
     .where(eq(threads.id, threadId))
   return {
     opening: thread?.opening ?? null,
     finished: await newestTurns(db, threadId, eq(turns.state, 'done'), limits.historyTurns),
-    isAboutSpending: thread?.sent.isAboutSpending ?? false,
   }
 }
 
@@ -92,10 +89,10 @@ export async function addTurn(db: Db, turn: Turn, opening: Opening | null): Prom
 }
 
 export async function saveOutcome(db: Db, turn: Turn): Promise<void> {
-  const { state, screen, results, dropped, working, errorCode, provider } = turn
+  const { state, screen, results, dropped, working, errorCode, provider, reads, sent } = turn
   await db
     .update(turns)
-    .set({ state, dropped, working, errorCode, provider, ...indexTurn(turn) })
+    .set({ state, dropped, working, errorCode, provider, reads, sent, ...indexTurn(turn) })
     .where(eq(turns.id, turn.id))
   // The state is left alone, since the user may have ticked something while the answer arrived.
   await db.update(screens).set({ screen, results }).where(eq(screens.id, turn.id))

@@ -12,7 +12,7 @@ import { PhotoConsentSheet } from './photo/PhotoConsentSheet'
 const problems: Partial<Record<NotSent, string>> = {
   not_stored: storageFailure("save your question, so it wasn't sent"),
   withheld:
-    "Not sent: this question was written from data that you've deleted or no longer share. Type your own instead.",
+    "Not sent: this question was written from data that you've edited, deleted or no longer share. Type your own instead.",
   photo_missing: 'That photo is no longer on this device. Attach it again.',
   too_long: 'That question is too long to send.',
 }

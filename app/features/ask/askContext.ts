@@ -1,5 +1,5 @@
 import { createContext } from 'react'
-import type { Question } from '../../data/sharing/buildRequest'
+import { withOffer, type Question } from '../../data/sharing/buildRequest'
 import type { Drafts, Offer } from '../../data/turns/drafts'
 import type { LiveTurns } from '../../data/turns/liveTurns'
 import { useProvided } from '../../host/context'
@@ -18,9 +18,7 @@ export const useAsk = (): Ask => useProvided(AskContext)
 export const reportUnsavedDraft = (): void =>
   toast.failedAtTop("Couldn't save your draft. It stays until the app closes.")
 
-/** Puts words in an ask bar for the user to finish. They replace the offer before, and never what the user wrote. */
+/** Puts words in an ask bar for the user to finish. */
 export function addOffer(drafts: Drafts, place: string, offer: Offer): void {
-  const { text, offer: before } = drafts.at(place)
-  const own = text.replace(before?.words.trim() ?? '', '').trim()
-  drafts.change(place, { text: own ? `${own}\n${offer.words}` : offer.words, offer }).catch(reportUnsavedDraft)
+  drafts.change(place, withOffer(drafts.at(place), offer)).catch(reportUnsavedDraft)
 }

@@ -1,7 +1,8 @@
 import type { SqlConnection } from '../../../ports'
 import { createPreferences, createRecords, createSavedScreens, createThreads } from './createTables'
-import { splitScreens } from './splitScreens'
+import { dateReads } from './dateReads'
 import { prepareQueries } from './prepareQueries'
+import { splitScreens } from './splitScreens'
 
 /** Its steps share one transaction. Each is a single statement, or code for what SQL cannot do. */
 type Migration = (string | ((query: SqlConnection['query']) => Promise<void>))[]
@@ -14,4 +15,5 @@ export const migrations: Migration[] = [
   createSavedScreens,
   splitScreens,
   prepareQueries,
+  dateReads,
 ]
