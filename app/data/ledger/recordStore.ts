@@ -67,7 +67,11 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
         // An edit is dated after every other change, whatever the clock says, so that sharing and restoring notice it.
         const [latest] = await db.select({ at: max(records.updatedAt) }).from(records)
         const updatedAt = new Date(Math.max(+now(), Date.parse(latest?.at ?? content.updatedAt) + 1)).toISOString()
-        const edited = await db.update(records).set({ ...content, updatedAt }).where(eq(records.id, id)).returning({ id: records.id })
+        const edited = await db
+          .update(records)
+          .set({ ...content, updatedAt })
+          .where(eq(records.id, id))
+          .returning({ id: records.id })
         if (edited.length === 0) await db.insert(records).values({ ...content, id, createdAt: content.updatedAt })
       }),
     async remove(id) {

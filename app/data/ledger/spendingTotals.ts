@@ -34,11 +34,6 @@ export async function knownCategories(db: Db, limit: number): Promise<string[]> 
   return rows.map(([category]) => category)
 }
 
-export async function countSpending(db: Db): Promise<number> {
-  const [count] = await db.get<[number]>(sql`SELECT coalesce(sum(count), 0) FROM spending_totals`)
-  return count
-}
-
 export async function firstSpendingDay(db: Db): Promise<string | null> {
   return (await db.get<[string | null]>(sql`SELECT min(date) FROM records WHERE kind = 'spending'`))[0]
 }

@@ -33,7 +33,9 @@ const change = fc.oneof(
 const ask = step('ask', {
   question: fc.constantFrom(...questions, 'the last button'),
   isFollowUp: mostly,
-  during: fc.array(fc.oneof({ arbitrary: step('read', { query: fc.constantFrom(...queries) }), weight: 4 }, change), { maxLength: 3 }),
+  during: fc.array(fc.oneof({ arbitrary: step('read', { query: fc.constantFrom(...queries) }), weight: 4 }, change), {
+    maxLength: 3,
+  }),
   /** How many of the markers that it saw the model repeats. */
   repeats: fc.constantFrom(0, 2, 9, 99),
 })
@@ -61,7 +63,10 @@ async function openWorld() {
     const own = { title: `markr${n}v${edits}`, date: '2027-03-10' }
     const category = n % 5 ? 'Shopping' : `markc${n}v${edits}`
     const money = { amount: toAmount(9000 - n), currency: 'EUR', category }
-    return records.save(`r${n}`, n % 3 ? { kind: 'spending', ...own, ...money } : { kind: 'note', ...own, body: 'diary' })
+    return records.save(
+      `r${n}`,
+      n % 3 ? { kind: 'spending', ...own, ...money } : { kind: 'note', ...own, body: 'diary' },
+    )
   }
 
   function isAllowed(marker: string) {
@@ -107,7 +112,8 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
       }
       inspect(AskRequest.assert(turn.body) && turn.body)
       for (const each of step.during) {
-        if (each.name === 'read') inspect((await Promise.race([turn.read(each.query), turn.stored().then(() => {})])) ?? {})
+        if (each.name === 'read')
+          inspect((await Promise.race([turn.read(each.query), turn.stored().then(() => {})])) ?? {})
         else if (each.name !== 'wait') await apply(each)
         // The relay holds what left, and would send it to the model again with the next round of tools.
         if (!markersIn(left).every(isAllowed)) expect((await turn.stored()).state).toBe('cancelled')

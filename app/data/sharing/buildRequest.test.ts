@@ -8,7 +8,14 @@ import { askedAgain, withOffer } from './buildRequest'
 type Asking = Awaited<ReturnType<typeof openAsking>>
 
 const spent = (category: string) =>
-  ({ kind: 'spending', title: category, category, amount: toAmount(1000), currency: 'EUR', date: '2027-03-10' }) as const
+  ({
+    kind: 'spending',
+    title: category,
+    category,
+    amount: toAmount(1000),
+    currency: 'EUR',
+    date: '2027-03-10',
+  }) as const
 const quoting = [component(0, 'text', { text: 'It says MARKER.' })]
 
 async function withEverySource() {
@@ -61,7 +68,11 @@ const withdrawals = [
   ],
   ['sharePhotos', 'is turned off', (app: Asking) => app.stores.consent.choose({ sharePhotos: false })],
   ['shareRecords', 'stays on and the record is deleted', (app: Asking) => app.stores.records.remove('secret')],
-  ['shareRecords', 'stays on and the record is edited', (app: Asking) => app.stores.records.save('secret', spent('Other'))],
+  [
+    'shareRecords',
+    'stays on and the record is edited',
+    (app: Asking) => app.stores.records.save('secret', spent('Other')),
+  ],
 ] as const
 
 test.each(withdrawals)('once %s %s, all that was written from it is withheld', async (toggle, _, withdraw) => {

@@ -53,7 +53,9 @@ type BuiltRequest = { body: AskRequest } & Pick<Turn, 'buttonReads' | 'reads' | 
 const stemLength = 4
 
 const holdsPartOf = (text: string, offered = ''): boolean =>
-  keywordsOf(offered).some((word) => [word.slice(0, stemLength), word.slice(-stemLength)].some((end) => fold(text).includes(end)))
+  keywordsOf(offered).some((word) =>
+    [word.slice(0, stemLength), word.slice(-stemLength)].some((end) => fold(text).includes(end)),
+  )
 
 /** The draft with a new offer. It replaces the offer before, unless the user has altered that, and never their own words. */
 export function withOffer({ text, offer: before }: Draft, offer: Offer): Partial<Draft> {
@@ -96,7 +98,9 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   const records = consent.shareRecords
     ? await stores.database.read((db) => pickRecords(db, text, dayOf(now), history))
     : noRecords('off')
-  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar ? await readCalendar(sources) : { status: 'off' }
+  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar
+    ? await readCalendar(sources)
+    : { status: 'off' }
 
   const { locale, timeZone, temperature } = ports.region()
   const settings = stores.settings.getState()
@@ -121,7 +125,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
     reads: joinReads([
       history.reads,
       records.reads,
-      events > 0 ? { calendar: true } : {},
+      events > 0 ? { calendar: dayOf(now) } : {},
       photo ? { photos: true } : {},
     ]),
     sent: {

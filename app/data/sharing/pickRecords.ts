@@ -96,7 +96,12 @@ const recentDays = 90
 type History = { turns: { question: string }[]; quotedIds: string[] }
 
 /** What goes with a question unasked. Consent is the caller's to check. */
-export async function pickRecords(db: Db, question: string, today: Day, { turns, quotedIds }: History = { turns: [], quotedIds: [] }): Promise<Picked> {
+export async function pickRecords(
+  db: Db,
+  question: string,
+  today: Day,
+  { turns, quotedIds }: History = { turns: [], quotedIds: [] },
+): Promise<Picked> {
   const stored = await countRecords(db)
   if (stored === 0) return noRecords('empty')
 

@@ -62,7 +62,10 @@ async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { ma
   const listsRecords = named.source !== 'spending' || (!named.by && (named.top ?? named.sort) !== undefined)
   const query = listsRecords ? { ...named, top: Math.min(named.top ?? Infinity, limits.sharedRecords) } : named
   const answer = await runQuery(db, query, today)
-  const found = [...answer.records, ...answer.totals.flatMap(({ lines }) => lines.flatMap(({ record }) => record ?? []))]
+  const found = [
+    ...answer.records,
+    ...answer.totals.flatMap(({ lines }) => lines.flatMap(({ record }) => record ?? [])),
+  ]
   const totals = totalsOf(query, answer)
 
   // The other period is a query of its own, so that its totals of one record are counted too.
@@ -73,7 +76,8 @@ async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { ma
   }
 
   const notes = answer.unknown.map((name) => `In except, “${name}” names nothing.`).slice(0, 5)
-  if (answer.count === 0) notes.push('No record matches. A category needs its exact name: read by category to see them.')
+  if (answer.count === 0)
+    notes.push('No record matches. A category needs its exact name: read by category to see them.')
   if (totals.length > mostTotals) notes.push(`These are only the first ${mostTotals} of ${totals.length} totals.`)
   const each = Math.floor(bodyCharacters / found.length)
   return {

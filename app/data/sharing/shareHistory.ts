@@ -86,7 +86,12 @@ const shortestTellingWord = 4
 async function recordsQuoted(words: string, reads: Reads, { stores }: AskSources): Promise<string[]> {
   const ids = reads.records?.ids ?? []
   if (ids.length === 0) return []
-  const rows = await stores.database.read((db) => db.select().from(records).where(sql`id IN ${among(ids)}`))
+  const rows = await stores.database.read((db) =>
+    db
+      .select()
+      .from(records)
+      .where(sql`id IN ${among(ids)}`),
+  )
   const written = new Set(keywordsOf(words).filter((word) => word.length >= shortestTellingWord))
   const owners = new Map<string, string | undefined>()
   for (const row of rows) {

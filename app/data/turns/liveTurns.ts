@@ -88,14 +88,17 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
     // Consent or a record can go while the request is being built and stored.
     if (!(await mayShare(turn.reads, sources))) return void keep({ ...turn, state: 'cancelled' })
     const token = session.getState().current?.token ?? ''
-    const answering = answerFromRelay(body, token, sources, (query) => shareRecords(turn.id, query).catch(() => declined))
+    const answering = answerFromRelay(body, token, sources, (query) =>
+      shareRecords(turn.id, query).catch(() => declined),
+    )
     const actor = createActor(turnMachine, { input: { answering, sentAt: new Date(turn.createdAt), now: ports.now } })
     actors.set(turn.id, actor)
     actor.subscribe((snapshot) => {
       const { progress, ending } = snapshot.context
       const latest = store.getState()[turn.id]?.turn ?? turn
       const state = snapshot.matches({ inFlight: 'sending' }) ? 'sending' : 'streaming'
-      if (!ending) return setState({ [turn.id]: { turn: latest.state === state ? latest : { ...latest, state }, progress } })
+      if (!ending)
+        return setState({ [turn.id]: { turn: latest.state === state ? latest : { ...latest, state }, progress } })
       actors.delete(turn.id)
       const { outcome, events } = conclude(progress, ending)
       void keep({ ...latest, ...outcome })

@@ -115,7 +115,8 @@ export function answerFromRelay(
 
   async function answerCall({ id, query }: { id: string; query: unknown }, signal: AbortSignal): Promise<void> {
     const call = { token, signal, body: { id, records: await readRecords(query) } }
-    const post = async (): Promise<unknown> => !signal.aborted && (await sources.relay.send('/v1/ask/records', call)).failure
+    const post = async (): Promise<unknown> =>
+      !signal.aborted && (await sources.relay.send('/v1/ask/records', call)).failure
     // The stream does not wait for this. If a second try fails too, the model goes on without the records.
     void post().then((hasFailed) => hasFailed && post())
   }

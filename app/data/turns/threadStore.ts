@@ -44,10 +44,7 @@ async function readTurns(db: Db, threadId: string, before?: number): Promise<Tur
 }
 
 async function readConversation(db: Db, threadId: string): Promise<Conversation> {
-  const [thread] = await db
-    .select({ opening: threads.opening })
-    .from(threads)
-    .where(eq(threads.id, threadId))
+  const [thread] = await db.select({ opening: threads.opening }).from(threads).where(eq(threads.id, threadId))
   return {
     opening: thread?.opening ?? null,
     finished: await newestTurns(db, threadId, eq(turns.state, 'done'), limits.historyTurns),

@@ -1,6 +1,3 @@
-import type { About } from '@va/contract/about'
-import type { SourceStatus } from '@va/contract/ask'
-import type { DayRange } from '@va/contract/day'
 import type { ProviderRole } from '@va/contract/events'
 import type { ComponentType } from '@va/contract/kit'
 import type { Results } from '@va/contract/screen/results'
@@ -9,21 +6,9 @@ import type { ScreenState } from '@va/contract/screen/stored'
 import type { Working } from '@va/contract/working'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { FailureCode } from '../relay/failureWording'
-import type { Reads } from '../sharing/reads'
+import type { Reads, Sent } from '../sharing/reads'
 
 export type TurnState = 'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'
-
-/** An account of one request. It holds counts and ids, and no copy of a record or an event. */
-export type Sent = {
-  records: { status: SourceStatus; ids: string[]; totals: number; omitted: number }
-  calendar: { status: SourceStatus; events: number } & DayRange
-  history: { questions: number; screens: number; withFigures: number; withEvents: number }
-  hasPhoto: boolean
-  hasHomeTown: boolean
-  isAboutSpending: boolean
-  /** As the relay named them at the time. */
-  providers?: About['providers']
-}
 
 export type Turn = {
   id: string

@@ -14,7 +14,12 @@ export const dateReads = [
     FROM json_each(preferences.value) AS draft) WHERE key = 'drafts'`,
 ]
 
-function upgradeIn(table: string, column: string, time: string, path = '$'): (query: SqlConnection['query']) => Promise<void> {
+function upgradeIn(
+  table: string,
+  column: string,
+  time: string,
+  path = '$',
+): (query: SqlConnection['query']) => Promise<void> {
   return async (query) => {
     const rows = await query(`SELECT id, ${time}, ${column} -> '${path}' AS old FROM ${table} WHERE old <> '{}'`)
     const upgraded = rows.map(([id, at, json]) => [id, upgradeReads(JSON.parse(String(json)), String(at))])

@@ -20,7 +20,10 @@ function nameRecords(ids: string[], titles: Titles): string {
   return [...named, ...(deleted > 0 ? [`${deleted} since deleted`] : [])].join(', ')
 }
 
-function describeRecords({ status, ids, partIds = [], totals, omitted, calls = 0 }: Sent['records'], titles: Titles): string {
+function describeRecords(
+  { status, ids, partIds = [], totals, omitted, calls = 0 }: Sent['records'],
+  titles: Titles,
+): string {
   if (status === 'off') return 'None: not shared'
   if (status === 'empty') return 'None: you had none'
   return (
@@ -28,8 +31,10 @@ function describeRecords({ status, ids, partIds = [], totals, omitted, calls = 0
       ids.length > 0 && `${ids.length} of ${formatCount(ids.length + omitted, 'record')}: ${nameRecords(ids, titles)}.`,
       partIds.length > 0 &&
         `${formatCount(partIds.length, 'record')} in part, in an earlier answer or alone in a total: ${nameRecords(partIds, titles)}.`,
-      totals > 0 && `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending' : 'all your spending, by month, category and currency'}.`,
-      calls > 0 && `The AI asked for records ${calls === 1 ? 'once' : `${calls} times`}, and got ${ids.length + totals > 0 ? 'no more than this' : 'none'}.`,
+      totals > 0 &&
+        `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending' : 'all your spending, by month, category and currency'}.`,
+      calls > 0 &&
+        `The AI asked for records ${calls === 1 ? 'once' : `${calls} times`}, and got ${ids.length + totals > 0 ? 'no more than this' : 'none'}.`,
     ) || 'None: none matched'
   )
 }
@@ -40,7 +45,7 @@ function describeCalendar({ status, events, ...days }: Sent['calendar'], now: Da
   return `${formatCount(events, 'event')}, ${formatPeriod(days, now)}`
 }
 
-function describeHistory({ questions, screens, withFigures, withEvents }: Sent['history']): string {
+function describeHistory({ questions, screens, withFigures = 0, withEvents = 0 }: Sent['history']): string {
   if (questions === 0) return 'None'
   return sentences(
     `${formatCount(questions, 'question')} and ${formatCount(screens, 'answer')}.`,
