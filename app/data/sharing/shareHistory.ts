@@ -95,7 +95,7 @@ async function recordsQuoted(words: string, reads: Reads, { stores }: AskSources
   const written = new Set(keywordsOf(words).filter((word) => word.length >= shortestTellingWord))
   const owners = new Map<string, string | undefined>()
   for (const row of rows) {
-    for (const word of new Set(indexedWords(`${row.title} ${row.body ?? ''}`).split(' ')))
+    for (const word of new Set(row.words.split(' ')))
       if (written.has(word)) owners.set(word, owners.has(word) ? undefined : row.id)
     const title = wordsIn(row.title)
     const hasAmount = row.amount && words.includes(` ${Math.trunc(row.amount / 100)} `)
