@@ -6,6 +6,7 @@ import { createContext, use, useEffect, useState, useSyncExternalStore, type Con
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 import type { Attribution } from '../data/account/attribution'
+import type { Leaving } from '../data/account/leaving'
 import type { Stores } from '../data/account/openStores'
 import type { SessionStore } from '../data/account/session'
 import type { RelayClient } from '../data/relay/relayClient'
@@ -13,7 +14,13 @@ import type { Reads } from '../data/sharing/reads'
 import type { Offer } from '../data/turns/drafts'
 import type { Ports } from '../ports'
 
-export type Install = { ports: Ports; relay: RelayClient; session: SessionStore; attribution: Attribution }
+export type Install = {
+  ports: Ports
+  relay: RelayClient
+  session: SessionStore
+  leaving: Leaving
+  attribution: Attribution
+}
 
 export type Account = {
   stores: Stores

@@ -6,6 +6,7 @@ import { Platform } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { createAttribution } from '../data/account/attribution'
+import { createLeaving } from '../data/account/leaving'
 import { openSession } from '../data/account/session'
 import { createQueryClient } from '../data/db/useStored'
 import { createRelayClient } from '../data/relay/relayClient'
@@ -45,15 +46,19 @@ function Launch({ ports }: { ports: Ports }): ReactElement {
     queryKey: ['install'],
     async queryFn() {
       if (ports.canStore && !(await ports.canStore())) return null
+      const relay = createRelayClient(ports.network)
+      const session = await openSession(ports.secureStore)
       return {
         ports,
-        relay: createRelayClient(ports.network),
-        session: await openSession(ports.secureStore),
+        relay,
+        session,
+        leaving: createLeaving(ports, relay, session),
         attribution: createAttribution(ports, Platform.select({ ios: 'ios', android: 'android', default: 'web' })),
       }
     },
     throwOnError: true,
   })
+  useEffect(() => install?.leaving.keepRevoking(), [install])
   useEffect(() => (install ? ports.links.onOpened(install.attribution.notice) : undefined), [install, ports])
   if (install === undefined) return <Page />
   if (install === null) return <StoppedPage reason="no_storage" onRetry={() => void refetch()} />

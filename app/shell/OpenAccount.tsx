@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactElement } from 'react'
 import { createQueryClient } from '../data/db/useStored'
 import { hasAgreed } from '../data/sharing/consent'
+import { useFinishDeletion } from '../features/settings/deleting'
 import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
@@ -13,6 +14,7 @@ export function OpenAccount({ account }: { account: Account }): ReactElement {
   const [queryClient] = useState(createQueryClient)
   const [hasChosen, setChosen] = useState(hasAgreed(consent.getState()))
   useMeasurement(consent)
+  useFinishDeletion()
   useEffect(
     () =>
       database.onChange(async (topic) => {

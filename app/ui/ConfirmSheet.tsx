@@ -27,11 +27,11 @@ export function ConfirmSheet({
 }: Props): ReactElement {
   const { mutate, isPending, error } = useMutation({ mutationFn: onConfirm, onSuccess: onClose })
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isBusy={isPending} onClose={onClose}>
       <Text tone="muted">{message}</Text>
       {error && <Notice tone="danger" text={describeFailure?.(error) ?? storageFailure('delete')} />}
       <Button kind="danger" label={confirmLabel} busy={isPending} onPress={mutate} />
-      <Button kind="plain" label="Cancel" onPress={onClose} />
+      <Button kind="plain" label="Cancel" disabled={isPending} onPress={onClose} />
     </Sheet>
   )
 }

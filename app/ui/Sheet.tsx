@@ -10,14 +10,20 @@ import { useIsWide } from './layout'
 import { Text } from './Text'
 import { floating, radius, space, themedStyles } from './theme'
 
-type Props = PropsWithChildren<{ title: string; onClose: () => void }>
+type Props = PropsWithChildren<{
+  title: string
+  /** It is doing something that closing it would not stop, so it cannot be closed. */
+  isBusy?: boolean
+  onClose: () => void
+}>
 
 /** A dialog at the bottom of a phone, open while it is mounted. It covers toasts, so show a failure inside it. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, isBusy, onClose, children }: Props): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const isWide = useIsWide()
   const screen = use(NavigationContext)
+  const dismiss = (): void => void (isBusy || onClose())
   // A browser's Back and Forward change the screen under a sheet.
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
   return (
@@ -27,7 +33,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <AboveKeyboard>
         <View
@@ -37,13 +43,13 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             { paddingTop: insets.top + space.l, paddingBottom: Math.max(insets.bottom, space.s) },
           ]}
         >
-          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-          <Appear style={styles.sheet} onAccessibilityEscape={onClose}>
+          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={dismiss} />
+          <Appear style={styles.sheet} onAccessibilityEscape={dismiss}>
             <View style={styles.head}>
               <Text heading={2} variant="section" style={styles.title}>
                 {title}
               </Text>
-              <IconButton label="Close" icon={X} kind="quiet" onPress={onClose} />
+              <IconButton label="Close" icon={X} kind="quiet" disabled={isBusy} onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}

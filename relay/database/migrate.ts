@@ -1,4 +1,4 @@
-import { Migrator, sql, type Migration } from 'kysely'
+import { sql } from 'kysely'
 import type { Pool } from 'pg'
 import { database } from './database'
 
@@ -73,12 +73,30 @@ export const migrations: Record<string, string> = {
     create unlogged table device_answers (id_hash text primary key, sealed text not null, expires_at timestamptz not null);`,
 }
 
-const toMigration = (script: string): Migration => ({ up: async (db) => void (await sql.raw(script).execute(db)) })
+/** The id that Kysely's migrator locks, as the first release did. */
+const lockId = '3853314791062309107'
 
-/** Runs in one transaction under a lock, so any number of relays may start at once. */
+/**
+ * Runs in one transaction under a lock, so any number of relays may start at once. Kysely's own migrator locks for the
+ * session, and behind PgBouncer that lock is never released.
+ */
 export async function migrate(pool: Pool): Promise<void> {
-  const all = Object.fromEntries(Object.entries(migrations).map(([name, script]) => [name, toMigration(script)]))
-  const migrator = new Migrator({ db: database(pool), provider: { getMigrations: async () => all } })
-  const { error } = await migrator.migrateToLatest()
-  if (error) throw error
+  await database(pool)
+    .transaction()
+    .execute(async (db) => {
+      await sql`select pg_advisory_xact_lock(${lockId})`.execute(db)
+      await sql`
+        create table if not exists kysely_migration (name varchar(255) primary key, timestamp varchar(255) not null)`.execute(
+        db,
+      )
+      const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db)
+      const done = rows.map(({ name }) => name)
+      if (done.some((name) => !(name in migrations))) throw new Error('a newer release has migrated it')
+
+      for (const [name, script] of Object.entries(migrations)) {
+        if (done.includes(name)) continue
+        await sql.raw(script).execute(db)
+        await sql`insert into kysely_migration values (${name}, ${new Date().toISOString()})`.execute(db)
+      }
+    })
 }

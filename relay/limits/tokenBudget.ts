@@ -114,16 +114,18 @@ export async function openBudget(account: Account): Promise<Budget> {
     return !verdict?.met
   }
 
-  async function settle(): Promise<void> {
+  async function chargeDifference(): Promise<void> {
     const difference = spent() - charged
     if (difference === 0) return
-    charged += difference
-    await correct(account, difference, dayEnds).catch((error: unknown) => {
-      // A write that seemed to fail may have happened, so a charge is made again and a refund is not.
-      if (difference > 0) charged -= difference
-      throw error
+    await account.db.connection().execute(async (db) => {
+      // A write that was sent may have happened though it seemed to fail, so a charge is made again and a refund is not.
+      if (difference < 0) charged += difference
+      await correct({ ...account, db }, difference, dayEnds)
+      if (difference > 0) charged += difference
     })
   }
+  let settled = Promise.resolve()
+  const settle = (): Promise<void> => (settled = settled.then(chargeDifference, chargeDifference))
 
   const meter = (provider: Provider): Provider => ({
     ...provider,

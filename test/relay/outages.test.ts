@@ -6,7 +6,7 @@ import { cuttablePostgres, cuttableProxy } from '../support/cuttableProxy'
 import { eventually } from '../support/eventually'
 import { fakeProvider, gate } from '../support/fakeProvider'
 import { newEmail, relayClient } from '../support/relayClient'
-import { startRelay } from '../support/startRelay'
+import { startRelay, type TestRelay } from '../support/startRelay'
 
 test.each(['closed', 'silent'] as const)(
   'while the line to PostgreSQL is %s the relay says 503, never 401, finishes its answers, and then recovers',
@@ -63,3 +63,47 @@ test('while SMTP is down sign-in says 503, and retrying does not lock the addres
   line.set('open')
   expect(await relayClient(relay.url, inbox).signIn(email)).toHaveProperty('token')
 })
+
+test('a code outlives a second mail that could not be sent', async () => {
+  let isDown = false
+  const relay: TestRelay = await startRelay({
+    mail: (mail) =>
+      isDown ? Promise.reject(new Error('down')) : smtpMail({ url: relay.inbox.smtpUrl, from: 'a@example.com' })(mail),
+  })
+  onTestFinished(relay.close)
+  const email = newEmail()
+  await relay.call('POST', '/v1/auth/email', { body: { email } })
+
+  isDown = true
+  expect((await relay.call('POST', '/v1/auth/email', { body: { email } })).status).toBe(503)
+
+  const body = { email, code: relay.inbox.latest(email).code }
+  expect((await relay.call('POST', '/v1/auth/email/verify', { body })).status).toBe(200)
+})
+
+test.each(['the same', 'another'])(
+  'ten asks that end while PostgreSQL is down do not count on %s relay once it is back',
+  async (which) => {
+    const healthy = await startRelay()
+    onTestFinished(healthy.close)
+    const line = await cuttablePostgres(healthy.databaseUrl)
+    const postgres = postgresPool(line.url, { timeoutMs: 0, connections: 2 })
+    const pause = gate()
+    const primary = fakeProvider({ chunks: [pause, '{"title":"T","ui":[{"text":"One"}]}'] })
+    const relay = await startRelay({ postgres, primary, onClosed: () => postgres.end().then(line.close) })
+    onTestFinished(relay.close)
+    const { token } = await healthy.signIn()
+    const answers = await Promise.all(Array.from({ length: 10 }, () => relay.askAs(token)))
+
+    line.set('closed')
+    pause.open()
+    for (const answer of answers) expect((await answer.events()).at(-1)).toMatchObject({ type: 'done' })
+    await eventually(
+      () => relay.logs.filter((entry) => entry.includes('usage not yet recorded')).length,
+    ).toBeGreaterThanOrEqual(10)
+    line.set('open')
+
+    if (which === 'the same') expect((await relay.askAs(token)).status).toBe(200)
+    else await eventually(async () => (await healthy.askAs(token)).status).toBe(200)
+  },
+)

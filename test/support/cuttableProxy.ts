@@ -8,6 +8,7 @@ export type LineState = 'open' | 'closed' | 'silent'
 /** A loopback TCP proxy in front of a test's own service. */
 export async function cuttableProxy(target: NetConnectOpts) {
   const sockets = new Set<Socket>()
+  const sent: Buffer[][] = []
   let state: LineState = 'open'
   const watch = (socket: Socket) => {
     sockets.add(socket)
@@ -20,6 +21,9 @@ export async function cuttableProxy(target: NetConnectOpts) {
     if (state === 'silent') return void client.resume()
     const upstream = watch(connect(target))
     client.on('close', () => upstream.destroy())
+    const chunks: Buffer[] = []
+    sent.push(chunks)
+    client.on('data', (chunk: Buffer) => chunks.push(chunk))
     client.pipe(upstream).pipe(client)
   })
   await once(server.listen(0, '127.0.0.1'), 'listening')
@@ -35,6 +39,8 @@ export async function cuttableProxy(target: NetConnectOpts) {
   return {
     port: (server.address() as AddressInfo).port,
     set,
+    /** What the client of each connection has sent. */
+    sent: () => sent.map((chunks) => Buffer.concat(chunks)),
     close() {
       set('closed')
       server.close()

@@ -3,6 +3,7 @@ import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle as Style,
   AppleAuthenticationButtonType,
+  AppleAuthenticationScope,
   signInAsync,
 } from 'expo-apple-authentication'
 import type { AppleSignIn } from '../../ports'
@@ -22,8 +23,9 @@ export const appleSignIn: AppleSignIn = {
   ),
   async signIn(nonce) {
     try {
-      // No scopes: an account needs neither a name nor an e-mail address.
-      const { identityToken, authorizationCode } = Tokens.assert(await signInAsync({ nonce, requestedScopes: [] }))
+      // The relay decides by the address who may sign up, and does not keep it.
+      const requestedScopes = [AppleAuthenticationScope.EMAIL]
+      const { identityToken, authorizationCode } = Tokens.assert(await signInAsync({ nonce, requestedScopes }))
       return { identityToken, authorizationCode, nonce }
     } catch (error) {
       if (Cancellation.allows(error)) return 'cancelled'

@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import UserX from 'lucide-react-native/icons/user-x'
 import { useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { useIsOnline, useRelay, useSession } from '../../host/context'
+import { InstallContext, useIsOnline, useProvided, useSession } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { ConfirmSheet } from '../../ui/ConfirmSheet'
 import { Group } from '../../ui/Group'
@@ -14,18 +14,12 @@ import { ActionRow, ConfirmedRow } from './rows'
 const signOutFailed = "Couldn't sign out. Try again."
 
 export function AccountGroup(): ReactElement {
-  const relay = useRelay()
+  const { signOut } = useProvided(InstallContext).leaving
   const session = useSession()
   const navigator = useNavigator()
   const isOnline = useIsOnline()
   const { current, isExpired } = useStore(session)
   const [isWarning, setWarning] = useState(false)
-
-  async function signOut(): Promise<void> {
-    await session.end()
-    // The token has left the device. If the relay cannot be told, it expires by itself.
-    if (current) void relay.signOut(current.token)
-  }
 
   return (
     <>
@@ -44,6 +38,8 @@ export function AccountGroup(): ReactElement {
           detail={current?.email ?? 'Apple account'}
           onPress={() => (isOnline ? signOut().catch(() => toast.failed(signOutFailed)) : setWarning(true))}
         />
+      </Group>
+      <Group>
         <ConfirmedRow icon={UserX} title="Delete account" Confirm={DeleteAccount} />
       </Group>
       {isWarning && (

@@ -1,11 +1,11 @@
 import MessageSquareX from 'lucide-react-native/icons/message-square-x'
 import Trash from 'lucide-react-native/icons/trash'
-import { useRef, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { useStored } from '../../data/db/useStored'
 import { deleteRecords } from '../../data/ledger/records'
 import { failureWording } from '../../data/relay/failureWording'
 import { formatCount } from '../../format/numbers'
-import { AccountContext, useProvided, useRelay, useSession, useStores } from '../../host/context'
+import { AccountContext, InstallContext, useProvided, useSession, useStores } from '../../host/context'
 import { ConfirmSheet } from '../../ui/ConfirmSheet'
 import { Group } from '../../ui/Group'
 import { toast } from '../../ui/toast'
@@ -69,26 +69,41 @@ function DeleteConversations({ onClose }: ConfirmProps): ReactElement {
   )
 }
 
-export function DeleteAccount({ onClose }: ConfirmProps): ReactElement {
+/** The device's half of deleting an account, once the relay has done its own. */
+function useEraseAccount(): () => Promise<void> {
   const { erase } = useProvided(AccountContext)
-  const relay = useRelay()
   const session = useSession()
+  return () =>
+    erase()
+      .then(session.end)
+      .then(
+        () => toast.done('Account deleted'),
+        () => Promise.reject(new Error('Your account is deleted, but its data is still on this device. Try again.')),
+      )
+}
+
+/** Finishes a deletion whose answer was lost, at launch and whenever the connection returns. */
+export function useFinishDeletion(): void {
+  const { leaving, ports } = useProvided(InstallContext)
+  const eraseAccount = useEraseAccount()
+  const finish = useEffectEvent(async () => {
+    if (await leaving.isHalfDeleted().catch(() => false))
+      await eraseAccount().catch(({ message }: Error) => toast.failed(message))
+  })
+  useEffect(() => ports.network.watch((isOnline) => void (isOnline && finish())), [ports])
+}
+
+export function DeleteAccount({ onClose }: ConfirmProps): ReactElement {
+  const { leaving } = useProvided(InstallContext)
+  const eraseAccount = useEraseAccount()
   const kept = useKeptCounts()
-  // The relay would refuse a second try, since the first one ended the session.
-  const isGoneFromRelay = useRef(false)
 
   async function deleteAccount(): Promise<void> {
-    const token = session.getState().current?.token ?? ''
-    const failure = isGoneFromRelay.current ? undefined : (await relay.deleteAccount(token)).failure
-    if (failure === 'unauthorized') session.expire(token)
-    if (failure) throw new Error(`Nothing was deleted. ${failureWording[failure]}`)
-    isGoneFromRelay.current = true
-    await erase()
-      .then(session.end)
-      .catch(() =>
-        Promise.reject(new Error('Your account is deleted, but its data is still on this device. Try again.')),
-      )
-    toast.done('Account deleted')
+    const deletion = await leaving.deleteFromRelay()
+    if (deletion.outcome === 'deleted') return eraseAccount()
+    const known =
+      deletion.outcome === 'kept' ? 'Nothing was deleted.' : "We can't tell yet whether your account was deleted."
+    throw new Error(`${known} ${failureWording[deletion.failure]}`)
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
-import { Email, signInCodeDigits } from '@va/contract/account'
+import { Email, signInCodeDigits, signInLinkDigits } from '@va/contract/account'
 import { type } from 'arktype'
 import MailCheck from 'lucide-react-native/icons/mail-check'
 import { useState, type ReactElement } from 'react'
@@ -13,29 +13,34 @@ import type { UnusedLink } from './SignInLinks'
 import { useSignIn } from './useSignIn'
 
 type Problems = { email?: string; code?: string }
-type Props = { knownEmail?: string; link?: UnusedLink }
+/** `awaitedEmail` was sent a mail before this form opened, perhaps before the app was restarted. */
+type Props = { knownEmail?: string; awaitedEmail?: string; link?: UnusedLink }
 
-export function EmailForm({ knownEmail, link }: Props): ReactElement {
+export function EmailForm({ knownEmail, awaitedEmail, link }: Props): ReactElement {
   const { links } = usePorts()
   const signIn = useSignIn()
   const shortcut = useAbout()?.notice?.link
-  const [email, setEmail] = useState(link?.email ?? knownEmail ?? '')
-  const [code, setCode] = useState(link?.code ?? '')
+  const [email, setEmail] = useState(link?.email ?? awaitedEmail ?? knownEmail ?? '')
+  const codeOfLink = link?.code.slice(0, signInCodeDigits)
+  const [code, setCode] = useState(codeOfLink ?? '')
   const [sentTo, setSentTo] = useState<string>()
+  const [wantsCode, setWantsCode] = useState(link !== undefined || awaitedEmail !== undefined)
   const [problems, setProblems] = useState<Problems>({ code: link?.problem })
 
   async function attempt(step: 'send' | 'redeem'): Promise<Problems> {
     const address = Email(email)
     if (address instanceof type.errors) return { email: 'Enter an address such as name@example.com.' }
     if (step === 'send') {
-      const problem = await signIn.sendLink(address)
-      if (!problem) setSentTo(address)
+      const { problem, hasMail } = await signIn.sendLink(address)
+      setSentTo(problem ? undefined : address)
+      if (hasMail) setWantsCode(true)
       return { email: problem }
     }
-    const digits = code.replace(/\D/g, '')
+    // The field shows a link's first digits, which are the printed code. The whole of it works even when that is locked.
+    const digits = link && code === codeOfLink ? link.code : code.replace(/\D/g, '')
     return {
       code:
-        digits.length === signInCodeDigits
+        digits.length === signInCodeDigits || digits.length === signInLinkDigits
           ? await signIn.withCode(address, digits)
           : `Enter the ${signInCodeDigits} digits from the message.`,
     }
@@ -45,7 +50,6 @@ export function EmailForm({ knownEmail, link }: Props): ReactElement {
     isPending,
     variables: step,
   } = useMutation({ mutationFn: attempt, onMutate: () => setProblems({}), onSuccess: setProblems })
-  const wantsCode = sentTo !== undefined || link !== undefined
   const send = (
     <Button
       label="Send link"
@@ -82,7 +86,8 @@ export function EmailForm({ knownEmail, link }: Props): ReactElement {
             label="Code"
             value={code}
             error={problems.code}
-            autoFocus={!link}
+            hint={sentTo === undefined && !link ? 'From the email that we sent you.' : undefined}
+            autoFocus={sentTo !== undefined}
             inputMode="numeric"
             autoComplete="one-time-code"
             enterKeyHint="go"

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
 import { use, useEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAbout, usePorts, useSession } from '../../host/context'
@@ -18,7 +18,12 @@ export function SignInScreen({ onClose }: { onClose?: () => void }): ReactElemen
   const about = useAbout()
   const link = use(UnusedLinkContext)
   const isDark = useIsDark()
-  const apple = useMutation({ mutationFn: useSignIn().withApple })
+  const signIn = useSignIn()
+  const apple = useMutation({ mutationFn: signIn.withApple })
+  const awaited = useQuery({
+    queryKey: ['awaitedEmail'],
+    queryFn: async () => ({ email: await signIn.awaitedEmail() }),
+  })
   useEffect(
     () => session.subscribe(({ current }, before) => current !== before.current && onClose?.()),
     [session, onClose],
@@ -43,7 +48,14 @@ export function SignInScreen({ onClose }: { onClose?: () => void }): ReactElemen
               </Text>
             </View>
           )}
-          <EmailForm key={JSON.stringify(link)} link={link} knownEmail={session.getState().current?.email} />
+          {!awaited.isPending && (
+            <EmailForm
+              key={JSON.stringify(link)}
+              link={link}
+              awaitedEmail={awaited.data?.email}
+              knownEmail={session.getState().current?.email}
+            />
+          )}
           {appleSignIn && about?.appleSignIn && (
             <appleSignIn.Button dark={isDark} onPress={() => !apple.isPending && apple.mutate(appleSignIn)} />
           )}

@@ -11,7 +11,8 @@ type Problem = Promise<string | undefined>
 type SignIn = {
   /** The address that this device last asked a link for. */
   awaitedEmail: () => Promise<string | undefined>
-  sendLink: (email: string) => Problem
+  /** `hasMail` says that a mail is waiting, even if this one was not sent. */
+  sendLink: (email: string) => Promise<{ problem?: string; hasMail: boolean }>
   withCode: (email: string, code: string) => Problem
   withApple: (apple: AppleSignIn) => Problem
 }
@@ -19,6 +20,7 @@ type SignIn = {
 const awaitedKey = 'awaitedEmail'
 const wrongCode = `That code is wrong, used or older than ${signInCodeMinutes} minutes. Check it, or ask for a new one.`
 const appleFailed = "Apple couldn't sign you in. Try again, or use your email."
+const appleNotInvited = `${failureWording.not_invited} If it is there already, sign in by email, since Apple may have hidden it.`
 const notStored = storageFailure('save your sign-in')
 
 export function useSignIn(): SignIn {
@@ -41,9 +43,15 @@ export function useSignIn(): SignIn {
     awaitedEmail: () => secureStore.get(awaitedKey),
     async sendLink(email) {
       // Without the stored address the link still works: the form asks for it.
-      await secureStore.set(awaitedKey, email).catch(() => {})
+      const remember = (address?: string): Promise<void> =>
+        (address ? secureStore.set(awaitedKey, address) : secureStore.remove(awaitedKey)).catch(() => {})
+      const before = await secureStore.get(awaitedKey).catch(() => undefined)
+      await remember(email)
       const { failure } = await relay.sendSignInLink(email)
-      return failure && failureWording[failure]
+      const hasMail = !failure || failure === 'already_mailed'
+      // With no answer at all, the mail may still have gone.
+      if (!hasMail && failure !== 'network') await remember(before)
+      return { problem: failure && failureWording[failure], hasMail }
     },
     withCode: async (email, code) => begin(await relay.signInWithCode(email, code), wrongCode, email),
     async withApple(apple) {
@@ -51,7 +59,9 @@ export function useSignIn(): SignIn {
       if (issued.failure) return failureWording[issued.failure]
       const credential = await apple.signIn(issued.value.nonce).catch(() => undefined)
       if (credential === 'cancelled') return undefined
-      return credential ? begin(await relay.signInWithApple(credential), appleFailed) : appleFailed
+      if (!credential) return appleFailed
+      const outcome = await relay.signInWithApple(credential)
+      return outcome.failure === 'not_invited' ? appleNotInvited : begin(outcome, appleFailed)
     },
   }
 }

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process'
+import { rmSync } from 'node:fs'
 import { expoEnvironment } from '../../support/expoEnvironment'
 import { webRoots } from './webRoots'
 
@@ -17,6 +18,7 @@ const services = {
 const wanted = process.argv.slice(2)
 for (const [name, command] of Object.entries(commands)) {
   if (wanted.length > 0 && !wanted.includes(name)) continue
+  rmSync(webRoots[name], { recursive: true, force: true })
   execFileSync('npm', [...command, '--output-dir', webRoots[name]], {
     env: expoEnvironment(name === 'dev' ? services : {}),
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -117,6 +117,7 @@ export const apple = {
   AppleAuthenticationButton: 'AppleButton',
   AppleAuthenticationButtonStyle: {},
   AppleAuthenticationButtonType: {},
+  AppleAuthenticationScope: { EMAIL: 1 },
   signInAsync: jest.fn(),
 }
 
