@@ -6,7 +6,6 @@ import type { AnswerObserver } from './ask/answerFacts'
 import { askRoutes } from './ask/askRoutes'
 import type { Provider } from './ask/provider'
 import { appleRoutes } from './auth/appleRoutes'
-import { appLinkRoutes, type PhoneApp } from './auth/appLinkRoutes'
 import { deriveKeys } from './auth/deriveKeys'
 import { emailRoutes } from './auth/emailRoutes'
 import type { Apple, SendMail } from './auth/ports'
@@ -16,7 +15,7 @@ import type { Films } from './films/loadFilms'
 import { posterRoutes } from './films/posterRoutes'
 import { createServer, type ServerOptions } from './http/createServer'
 import type { RequestFacts } from './http/trackRequests'
-import { webAppRoutes } from './http/webAppRoutes'
+import { appLinkRoutes, webAppRoutes, type PhoneApp } from './http/webAppRoutes'
 import { admitAsks } from './limits/admitAsks'
 import type { Limits } from './limits/defaultLimits'
 import { hourlyLimits } from './limits/hourlyLimits'
@@ -85,8 +84,8 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     const device = deviceAnswers(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {
       const ports = { primary, alternate, search, forecast, runCode, device, films }
-      const allow = admitAsks(signedIn, { db, identify, hash: keys.hash, limits, ports })
-      signedIn.register(askRoutes, { allow, observer })
+      const openBudget = admitAsks(signedIn, { db, identify, hash: keys.hash, limits })
+      signedIn.register(askRoutes, { ...ports, openBudget, observer })
     })
   })
   app.register(posterRoutes, { films })

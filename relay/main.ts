@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs'
 import { messageOf } from './messageOf'
 import { openRelay } from './openRelay'
-import { parseSettings } from './settings/parseSettings'
-import { readEnvironment } from './settings/readEnvironment'
+import { parseSettings, readEnvironment } from './settings/parseSettings'
 
 const builtWebApp = 'app/dist'
 

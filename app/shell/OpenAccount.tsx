@@ -14,7 +14,7 @@ export function OpenAccount({ account }: { account: Account }): ReactElement {
   const [queryClient] = useState(createQueryClient)
   const [hasChosen, setChosen] = useState(hasAgreed(consent.getState()))
   useMeasurement(consent)
-  useFinishDeletion()
+  useFinishDeletion(account)
   useEffect(
     () =>
       database.onChange(async (topic) => {

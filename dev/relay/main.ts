@@ -1,6 +1,6 @@
 import getPort from 'get-port'
 import { parseArgs } from 'node:util'
-import { readEnvironment } from '../../relay/settings/readEnvironment'
+import { readEnvironment } from '../../relay/settings/parseSettings'
 import { startDevRelay } from './startDevRelay'
 import { startMetro } from './startMetro'
 

@@ -1,7 +1,7 @@
 import Fastify from 'fastify'
 import getPort from 'get-port'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
-import { readEnvironment } from '../../relay/settings/readEnvironment'
+import { readEnvironment } from '../../relay/settings/parseSettings'
 import { createTestDatabase } from '../../test/support/createTestDatabase'
 import { cuttablePostgres } from '../../test/support/cuttableProxy'
 import { relayClient } from '../../test/support/relayClient'

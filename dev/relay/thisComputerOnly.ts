@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify'
-import { isLoopback } from '../../relay/http/isLoopback'
+import { isLoopback } from '../../relay/settings/kinds'
 import { sendPage } from './sendPage'
 
 /** A hook. The host and proxy headers count too: a tunnel, or a web page that rebinds its name, connects from here. */

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer'
 import type { SendMail } from '../auth/ports'
-import { isLoopback } from '../http/isLoopback'
+import { isLoopback } from '../settings/kinds'
 
 const timeoutMs = 8000
 

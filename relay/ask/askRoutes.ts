@@ -1,22 +1,22 @@
 import { AskRequest } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import { type } from 'arktype'
-import type { FastifyPluginAsync, FastifyRequest } from 'fastify'
+import type { FastifyPluginAsync } from 'fastify'
 import type { OutgoingHttpHeaders } from 'node:http'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
+import { allowances, type OpenBudget } from './allowance'
 import { answer, type AnswerPorts } from './answer'
 import type { AnswerObserver } from './answerFacts'
 import { eventStream } from './eventStream'
 
-/** The ports as one turn may use them. `settle` ends its spending, and never rejects. */
-export type Allowance = { ports: AnswerPorts; settle: () => void }
-
-type AskOptions = { allow: (request: FastifyRequest) => Promise<Allowance>; observer?: AnswerObserver }
+type AskOptions = AnswerPorts & { openBudget: OpenBudget; observer?: AnswerObserver }
 
 const WithOversizedPhoto = type({ photo: { base64: type('string').moreThanLength(limits.photoBase64Bytes) } })
 
-export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { allow, observer }) => {
+export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { openBudget, observer, ...shared }) => {
+  const allow = allowances(shared, openBudget)
+
   app.post('/v1/ask', async (request, reply) => {
     if (WithOversizedPhoto.allows(request.body)) throw refusal('too_large')
     const asked = parseBody(AskRequest, request)
@@ -28,7 +28,7 @@ export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { allow, ob
       onEvent: stream.send,
       onFault: (err) => request.log.error({ err }, 'An answer failed inside the relay'),
     })
-    settle()
+    void settle()
     stream.end()
     request.log[facts.providerStatus || facts.providerError ? 'warn' : 'info'](facts, 'answer')
     observer?.(facts)

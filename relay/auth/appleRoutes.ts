@@ -4,11 +4,10 @@ import { randomBytes } from 'node:crypto'
 import { after, now } from '../database/database'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
-import type { HourlyLimits } from '../limits/hourlyLimits'
-import type { Apple } from './ports'
+import type { Apple, SignInLimits } from './ports'
 import { startSession, type Accounts } from './sessions'
 
-type Options = Accounts & { count: HourlyLimits; apple?: Apple }
+type Options = Accounts & { count: SignInLimits; apple?: Apple }
 
 export async function appleRoutes(app: FastifyInstance, options: Options): Promise<void> {
   const { db, keys, count, apple } = options

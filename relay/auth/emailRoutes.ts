@@ -2,10 +2,10 @@ import { EmailRequest, EmailVerification, signInCodeMinutes, signInLink, signInL
 import escapeHtml from 'escape-html'
 import type { FastifyInstance } from 'fastify'
 import { createHash } from 'node:crypto'
+import { clientOf } from '../http/caller'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
-import { clientOf, tooOften, type HourlyLimits } from '../limits/hourlyLimits'
-import type { Mail, SendMail } from './ports'
+import type { Mail, SendMail, SignInLimits } from './ports'
 import { startSession, type Accounts } from './sessions'
 import { issueCode, redeemCode, redeemLink, renewCodes, type Secrets } from './signInCodes'
 
@@ -43,7 +43,7 @@ function signInMail(to: string, publicUrl: string, { code, linkCode }: Secrets):
   }
 }
 
-type Options = Accounts & { count: HourlyLimits; mail: SendMail; publicUrl: string }
+type Options = Accounts & { count: SignInLimits; mail: SendMail; publicUrl: string }
 
 /** A device names an account's storage after this, so it depends on nothing but the address: no row and no secret. */
 const identityOf = (email: string): string => `email:${createHash('sha256').update(email.normalize()).digest('hex')}`
@@ -54,8 +54,9 @@ export async function emailRoutes(app: FastifyInstance, options: Options): Promi
   // This route looks neither at accounts nor at who may sign up, so its answer and its timing show neither.
   app.post('/v1/auth/email', async (request, reply) => {
     const { email } = parseBody(EmailRequest, request)
-    const use = await count.mail(request, email)
-    if (!use.undo) throw tooOften(use, (await renewCodes(options, email)) ? 'already_mailed' : undefined)
+    const uncount = await count.mail(request, email, async () =>
+      (await renewCodes(options, email)) ? 'already_mailed' : undefined,
+    )
 
     let issued
     try {
@@ -65,7 +66,7 @@ export async function emailRoutes(app: FastifyInstance, options: Options): Promi
     } catch (error) {
       // Retrying through a mail outage must neither lock anyone out nor pile up codes to guess at.
       await issued?.revoke()
-      await use.undo()
+      await uncount()
       throw error
     }
     return reply.code(202).send({})

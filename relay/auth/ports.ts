@@ -1,3 +1,6 @@
+import type { Reason } from '@va/contract/ask'
+import type { FastifyRequest } from 'fastify'
+
 export type Mail = { to: string; subject: string; text: string; html: string }
 
 /** Gives `rejected` if the mail server will not take that address, and rejects on any other failure. */
@@ -10,4 +13,16 @@ export type Apple = {
   /** Gives the refresh token that `revoke` takes. */
   exchange: (authorizationCode: string) => Promise<string>
   revoke: (refreshToken: string) => Promise<void>
+}
+
+/** Each counts one use, by client and by address, and refuses the request past a limit. */
+export type SignInLimits = {
+  /** Gives a function that takes the use back. `explain` runs when it is the address's limit that is met. */
+  mail: (
+    request: FastifyRequest,
+    email: string,
+    explain: () => Promise<Reason | undefined>,
+  ) => Promise<() => Promise<unknown>>
+  guess: (request: FastifyRequest, email: string) => Promise<void>
+  attempt: (request: FastifyRequest) => Promise<void>
 }

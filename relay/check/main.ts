@@ -1,4 +1,4 @@
-import { readEnvironment } from '../settings/readEnvironment'
+import { readEnvironment } from '../settings/parseSettings'
 import { checkServices } from './checkServices'
 
 const works = await checkServices(readEnvironment(), { mailTo: process.argv[2], print: console.log })

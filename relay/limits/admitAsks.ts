@@ -2,17 +2,13 @@ import { limits as sizes } from '@va/contract/limits'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { Transform, type Readable } from 'node:stream'
 import { setTimeout as sleep } from 'node:timers/promises'
-import PQueue from 'p-queue'
-import type { AnswerPorts } from '../ask/answer'
-import type { Allowance } from '../ask/askRoutes'
 import type { Database } from '../database/database'
 import type { Identify } from '../http/caller'
 import { whenClosed } from '../http/trackRequests'
 import { refusal } from '../http/refusal'
-import type { RunCode } from '../tools/ports'
 import { returnLease, takeLease, type Lease } from './askLeases'
 import type { Limits } from './defaultLimits'
-import { openBudget } from './tokenBudget'
+import { openBudget, type Budget } from './tokenBudget'
 
 type Upload = { account: string; declaredBytes: number; closed: Promise<void> }
 
@@ -59,30 +55,19 @@ function bodyBudget(totalBytes: number): (body: Readable, upload: Upload) => Rea
   }
 }
 
-/** An account's runs wait in a line of its own, so that it holds one place among the workers that all accounts share. */
-function takingTurns(runCode: RunCode): (account: string) => RunCode {
-  const lines = new Map<string, PQueue>()
-  return (account) => (code, options) => {
-    const line = lines.get(account) ?? new PQueue({ concurrency: 1 }).once('idle', () => lines.delete(account))
-    lines.set(account, line)
-    return line.add(() => runCode(code, options), { signal: options.signal, throwOnTimeout: true })
-  }
-}
-
-type Options = { db: Database; identify: Identify; hash: (text: string) => string; limits: Limits; ports: AnswerPorts }
+type Options = { db: Database; identify: Identify; hash: (text: string) => string; limits: Limits }
 
 const retryMs = 1000
 
 /**
- * Admits a request to the routes of `scope` before any of its body is read. Gives the function with which a route gets
- * that request's ports, and which refuses it if the day's tokens are spent.
+ * Admits a request to the routes of `scope` before any of its body is read. Gives the function with which a route
+ * opens that request's budget of tokens.
  */
 export function admitAsks(
   scope: FastifyInstance,
-  { db, identify, hash, limits, ports }: Options,
-): (request: FastifyRequest) => Promise<Allowance> {
+  { db, identify, hash, limits }: Options,
+): (request: FastifyRequest, deposit: number) => Promise<Budget & { account: string }> {
   const metered = bodyBudget(limits.bodyMemoryMb * 1024 * 1024)
-  const runCodeFor = ports.runCode && takingTurns(ports.runCode)
   const unreturned = new Set<Lease>()
   const writes = new Set<Promise<unknown>>()
   let isClosing = false
@@ -128,18 +113,10 @@ export function admitAsks(
     await Promise.allSettled(writes)
   })
 
-  return async (request) => {
+  return async (request, deposit) => {
     // By identity, so that deleting an account and making it again gives no new share.
     const spender = hash(request.getDecorator<Lease>('lease').identity)
-    const { meter, settle } = await openBudget({ db, spender, ceiling: limits.tokensPerDay })
-    return {
-      ports: {
-        ...ports,
-        primary: meter(ports.primary),
-        alternate: ports.alternate && meter(ports.alternate),
-        runCode: runCodeFor?.(spender),
-      },
-      settle: () => void insist(settle),
-    }
+    const { afford, settle } = await openBudget({ db, spender, ceiling: limits.tokensPerDay }, deposit)
+    return { account: spender, afford, settle: (spent) => insist(() => settle(spent)) }
   }
 }

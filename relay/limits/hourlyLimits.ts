@@ -1,31 +1,20 @@
 import type { Reason } from '@va/contract/ask'
 import type { FastifyRequest } from 'fastify'
-import ipaddr from 'ipaddr.js'
 import type { Pool, QueryConfig } from 'pg'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
+import { clientOf } from '../http/caller'
 import { refusal } from '../http/refusal'
 import type { Limits } from './defaultLimits'
 
-type Refused = { retryAfterSeconds: number; undo?: undefined }
-type Use = { undo: () => Promise<unknown> } | Refused
+type Undo = () => Promise<unknown>
+type Use = { undo: Undo } | { retryAfterSeconds: number; undo?: undefined }
 
-/** Each counts one use, and throws a refusal past a limit. */
-export type HourlyLimits = {
-  /** The address's limit is given back, not thrown, since its owner must still get in. */
-  mail: (request: FastifyRequest, email: string) => Promise<Use>
+type HourlyLimits = {
+  mail: (request: FastifyRequest, email: string, explain: () => Promise<Reason | undefined>) => Promise<Undo>
   guess: (request: FastifyRequest, email: string) => Promise<void>
   attempt: (request: FastifyRequest) => Promise<void>
   referral: (request: FastifyRequest) => Promise<void>
 }
-
-/** An IPv6 subscriber holds a whole /64 and can pick any address in it, so that block is one client. */
-export function clientOf(ip: string): string {
-  if (!ipaddr.isValid(ip)) return 'unknown'
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.')
-}
-
-export const tooOften = ({ retryAfterSeconds }: Refused, reason?: Reason): Error =>
-  refusal('rate_limited', { limit: 'sign_in', retryAfterSeconds, reason })
 
 /** Limits on the routes that need no sign-in. Counts are stored under a `hash` of whom they count. */
 export function hourlyLimits(pool: Pool, limits: Limits, hash: (text: string) => string): HourlyLimits {
@@ -75,21 +64,23 @@ export function hourlyLimits(pool: Pool, limits: Limits, hash: (text: string) =>
   const attemptsOn = addressCounter('attemptsPerAddress')
   const referralsFrom = counter('referralsPerClient')
 
-  function demand(use: Use, reason?: Reason): void {
-    if (!use.undo) throw tooOften(use, reason)
+  function demand(use: Use, reason?: Reason): Undo {
+    if (!use.undo) throw refusal('rate_limited', { ...use, limit: 'sign_in', reason })
+    return use.undo
   }
 
   // The client comes first, so that one who is over the limit cannot use up anyone else's.
   return {
-    async mail({ ip }, email) {
+    async mail({ ip }, email, explain) {
       demand(await mailsFrom(clientOf(ip)))
-      return mailsTo(clientOf(ip), email)
+      const use = await mailsTo(clientOf(ip), email)
+      return use.undo ?? demand(use, await explain())
     },
     async guess({ ip }, email) {
       demand(await attemptsFrom(clientOf(ip)), 'too_many_guesses')
       demand(await attemptsOn(clientOf(ip), email), 'too_many_guesses')
     },
-    attempt: async ({ ip }) => demand(await attemptsFrom(clientOf(ip))),
+    attempt: async ({ ip }) => void demand(await attemptsFrom(clientOf(ip))),
     async referral({ ip }) {
       const use = await referralsFrom(clientOf(ip))
       if (!use.undo) throw refusal('rate_limited', use)

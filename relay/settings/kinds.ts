@@ -2,7 +2,9 @@ import { Email } from '@va/contract/account'
 import { type } from 'arktype'
 import ipaddr from 'ipaddr.js'
 import { existsSync, readFileSync, statSync } from 'node:fs'
-import { isLoopback } from '../http/isLoopback'
+
+export const isLoopback = (url: string): boolean =>
+  /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/i.test(new URL(url).hostname)
 
 export const text = (expected: string, isValid: (text: string) => boolean): type<string> =>
   type('string').narrow((value, context) => isValid(value) || context.mustBe(expected))

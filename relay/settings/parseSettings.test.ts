@@ -4,8 +4,7 @@ import { join } from 'node:path'
 import { expect, onTestFinished, test } from 'vitest'
 import { defaultLimits } from '../limits/defaultLimits'
 import { optionsFrom } from '../openRelay'
-import { parseSettings } from './parseSettings'
-import { readEnvironment } from './readEnvironment'
+import { parseSettings, readEnvironment } from './parseSettings'
 import { Settings } from './settings'
 
 const required = {

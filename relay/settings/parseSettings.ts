@@ -1,9 +1,42 @@
 import { type } from 'arktype'
+import { existsSync, readFileSync } from 'node:fs'
 import { isIPv6 } from 'node:net'
-import { isLoopback } from '../http/isLoopback'
-import { PublicUrl } from './kinds'
-import { missingCompanions } from './missingCompanions'
+import { parseEnv } from 'node:util'
+import { isLoopback, PublicUrl } from './kinds'
 import { Settings } from './settings'
+
+type Name = keyof Settings
+type Given = Partial<Record<Name, string>>
+
+/** Any setting of a group calls for all that the group `needs`. */
+const groups: { needs: Name[]; optional?: Name[] }[] = [
+  { needs: ['ALTERNATE_API', 'ALTERNATE_MODEL'], optional: ['ALTERNATE_API_KEY', 'ALTERNATE_BASE_URL'] },
+  { needs: ['SEARCH_API'], optional: ['SEARCH_URL', 'SEARCH_API_KEY'] },
+  { needs: ['FORECAST_URL', 'GEOCODING_URL'], optional: ['FORECAST_API_KEY'] },
+  { needs: ['TLS_CERT_FILE', 'TLS_KEY_FILE'] },
+  { needs: ['APPLE_KEY_ID', 'APPLE_KEY_FILE'] },
+  { needs: ['APPLE_TEAM_ID'], optional: ['APPLE_KEY_ID', 'APPLE_KEY_FILE'] },
+]
+
+/** Describes each setting that is missing only because of another one. */
+function missingCompanions(given: Given): string[] {
+  const faults: string[] = []
+  const need = (name: Name, reason: string): void => {
+    if (!given[name]) faults.push(`${name} is missing (${reason})`)
+  }
+
+  for (const { needs, optional = [] } of groups) {
+    const present = [...needs, ...optional].find((name) => given[name])
+    if (present) for (const name of needs) need(name, `it goes with ${present}`)
+  }
+  for (const role of ['PRIMARY', 'ALTERNATE'] as const) {
+    const isUsed = role === 'PRIMARY' || given.ALTERNATE_API
+    if (isUsed && !given[`${role}_BASE_URL`]) need(`${role}_API_KEY`, `or set ${role}_BASE_URL to a local server`)
+  }
+  if (given.SEARCH_API === 'searxng') need('SEARCH_URL', 'SearXNG needs it')
+  if (given.SEARCH_API === 'tavily') need('SEARCH_API_KEY', 'Tavily needs it')
+  return faults
+}
 
 const usualPort = 8080
 
@@ -36,4 +69,11 @@ export function parseSettings(given: Record<string, string>): Settings {
   const PORT = settings.PORT ?? Number(reachedPort || usualPort)
   const PUBLIC_URL = (reached ?? new URL(`${protocol}//${urlHost(settings.HOST)}:${PORT}`)).origin
   return { ...settings, PORT, PUBLIC_URL }
+}
+
+/** The environment over the `.env` file. A blank value counts as not set, so it can switch off one in the file. */
+export function readEnvironment(file: string | URL = '.env', real = process.env): Record<string, string> {
+  const fromFile = existsSync(file) ? parseEnv(new TextDecoder().decode(readFileSync(file))) : {}
+  const entries = Object.entries({ ...fromFile, ...real }).map(([name, value = '']) => [name, value.trim()])
+  return Object.fromEntries(entries.filter(([, value]) => value))
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { localDatabaseUrl, onServer, withDatabaseName } from '../../dev/relay/localPostgres'
-import { readEnvironment } from '../../relay/settings/readEnvironment'
+import { readEnvironment } from '../../relay/settings/parseSettings'
 
 /** The one setting of the user's that tests read. It names the server: its own database is never written to. */
 const serverUrl = () => readEnvironment(new URL('../../.env', import.meta.url)).DATABASE_URL ?? localDatabaseUrl()

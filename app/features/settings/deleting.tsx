@@ -5,7 +5,7 @@ import { useStored } from '../../data/db/useStored'
 import { deleteRecords } from '../../data/ledger/records'
 import { failureWording } from '../../data/relay/failureWording'
 import { formatCount } from '../../format/numbers'
-import { AccountContext, InstallContext, useProvided, useSession, useStores } from '../../host/context'
+import { AccountContext, InstallContext, useProvided, useSession, useStores, type Account } from '../../host/context'
 import { ConfirmSheet } from '../../ui/ConfirmSheet'
 import { Group } from '../../ui/Group'
 import { toast } from '../../ui/toast'
@@ -70,8 +70,7 @@ function DeleteConversations({ onClose }: ConfirmProps): ReactElement {
 }
 
 /** The device's half of deleting an account, once the relay has done its own. */
-function useEraseAccount(): () => Promise<void> {
-  const { erase } = useProvided(AccountContext)
+function useEraseAccount({ erase }: Account): () => Promise<void> {
   const session = useSession()
   return () =>
     erase()
@@ -83,9 +82,9 @@ function useEraseAccount(): () => Promise<void> {
 }
 
 /** Finishes a deletion whose answer was lost, at launch and whenever the connection returns. */
-export function useFinishDeletion(): void {
+export function useFinishDeletion(account: Account): void {
   const { leaving, ports } = useProvided(InstallContext)
-  const eraseAccount = useEraseAccount()
+  const eraseAccount = useEraseAccount(account)
   const finish = useEffectEvent(async () => {
     if (await leaving.isHalfDeleted().catch(() => false))
       await eraseAccount().catch(({ message }: Error) => toast.failed(message))
@@ -95,7 +94,7 @@ export function useFinishDeletion(): void {
 
 export function DeleteAccount({ onClose }: ConfirmProps): ReactElement {
   const { leaving } = useProvided(InstallContext)
-  const eraseAccount = useEraseAccount()
+  const eraseAccount = useEraseAccount(useProvided(AccountContext))
   const kept = useKeptCounts()
 
   async function deleteAccount(): Promise<void> {

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises'
-import type { Message, ModelRequest } from '../ask/provider'
+import type { Message, ModelRequest } from './provider'
 
 /** In tokens. A call holds a document of 100 pages within a context of 128,000, and a turn sends it three times. */
 export const inputLimits = { perCall: 100_000, perTurn: 300_000 } as const
