@@ -1,35 +1,19 @@
 import { dayOf, type DayRange } from '@va/contract/day'
+import { limits } from '@va/contract/limits'
 import { toAmount, type Amount } from '@va/contract/money'
+import { truncate } from '@va/contract/text'
 import type { Ports } from '../../ports'
 import type { Stores } from '../account/openStores'
 import { inSlices } from '../files/files'
 import type { UserRecord } from '../ledger/userRecord'
-import { chooseColumns, type ChosenColumns, type ColumnChoices } from './columns/chooseColumns'
-import { chooseMoney } from './columns/chooseMoney'
-import { findFees } from './columns/findFees'
-import type { Column } from './columns/profileColumns'
-import { decideConventions, type Conventions, type Decisions, type Examples } from './conventions/decideConventions'
-import { findExportColumns } from './exportHeadings'
-import { exportReader } from './exportReader'
+import { exportReader, findExportColumns, type ExportColumns } from './exportCsv'
 import { findStored } from './findStored'
-import { readEntries } from './readEntries'
-import type { Sheet } from './sheet/readSheet'
-import type { SheetRow } from './sheet/sheetRow'
-import type { SkipReason } from './skipReasons'
-import { statementReader } from './statementReader'
+import { readStatement, rowId, settleReading, titleKeys, type ReadingContext } from './readStatement'
+import type { SheetRow } from './sheet/cells'
+import type { Sheet } from './sheet/sheet'
+import type { ImportChoices, Reading, SkipReason, Statement } from './statement'
 
-/** What the user has said. The rest is worked out from the file. */
-export type ImportChoices = Partial<Conventions> & { columns?: ColumnChoices }
-
-export type Preview = {
-  columns: ChosenColumns
-  /** The columns to ask about, where several could be the amount. */
-  amountOptions?: Column[]
-  /** A column of fees to ask about, since some banks charge them on top of the amount and others within it. */
-  fees?: Column
-  decisions: Decisions
-  examples: Examples
-  conventions: Conventions
+export type Preview = Reading & {
   records: UserRecord[]
   /** The spending among the records. */
   totals: { currency: string; count: number; amount: Amount }[]
@@ -45,52 +29,65 @@ export async function previewImport(
   choices: ImportChoices,
   { stores, ports }: Context,
 ): Promise<Preview> {
-  const own = findExportColumns(sheet.columns)
-  const { date, title, amount, currency, category, body: note } = own ?? {}
-  const fixed = own && { date, title, amount, currency, category, note, credit: null, direction: null }
-  const columns = chooseColumns(sheet.columns, { ...fixed, ...choices.columns })
-  const money = chooseMoney(sheet.columns, sheet.columns[amount ?? -1])
-  const entries = await readEntries(sheet, columns)
-
   const { locale, currency: local } = ports.region()
   const currencies = [...new Set([...(await stores.records.currencies()), ...(local ? [local] : [])])]
-  const reader = { today: dayOf(ports.now()), locale, currencies }
-  const { decisions, examples } = await decideConventions(entries, sheet, columns, reader)
-  const conventions = {
-    dateOrder: choices.dateOrder ?? decisions.dateOrder.guess,
-    outflow: choices.outflow ?? decisions.outflow.guess,
-    decimalMark: choices.decimalMark ?? decisions.decimalMark.guess,
-    currency: choices.currency ?? decisions.currency.guess,
-  }
-
-  const reading = { sheet, columns, conventions, now: ports.now().toISOString() }
-  const read = own ? exportReader(reading, own) : statementReader(reading)
-  const skipped: Preview['skipped'] = {}
-  const skip = (reason: SkipReason, row: SheetRow): void => void (skipped[reason] ??= []).push(row)
-  sheet.titleRows.forEach((row) => skip('summary', row))
-  const found = new Map<UserRecord, SheetRow>()
-  await inSlices(entries, (entry) => {
-    const outcome = read(entry)
-    if (typeof outcome === 'string') skip(outcome, entry.row)
-    else found.set(outcome, entry.row)
-  })
+  const context = { today: dayOf(ports.now()), locale, currencies, choices }
+  const now = ports.now().toISOString()
+  const own = findExportColumns(sheet.columns)
+  const { reading, found, skipped } = await (own
+    ? readExport(sheet, context, own, now)
+    : readSpending(sheet, context, now))
 
   const stored = await stores.database.read((db) => findStored(db, [...found.keys()]))
   const records: UserRecord[] = []
-  await inSlices(found, ([record, row]) => (stored.has(record) ? skip('duplicate', row) : records.push(record)))
-  const amountOptions = money.amount && money.rivals.length > 0 ? [money.amount, ...money.rivals] : undefined
-  const fees = findFees(sheet.columns, columns)
-  return {
-    columns,
-    amountOptions,
-    fees,
-    decisions,
-    examples,
-    conventions,
-    records,
-    skipped,
-    ...(await summarise(records)),
-  }
+  await inSlices(found, ([record, row]) =>
+    stored.has(record) ? (skipped.duplicate ??= []).push(row) : records.push(record),
+  )
+  return { ...reading, records, skipped, ...(await summarise(records)) }
+}
+
+type Found = Pick<Statement, 'reading' | 'skipped'> & { found: Map<UserRecord, SheetRow> }
+
+async function readExport(sheet: Sheet, context: ReadingContext, own: ExportColumns, now: string): Promise<Found> {
+  const { date, title, amount, currency, category, body: note } = own
+  const columns = { date, title, amount, currency, category, note, credit: null, direction: null }
+  const { reading, entries } = await settleReading({ ...sheet, known: { columns } }, context)
+  const read = exportReader(sheet, reading, own, now)
+  const found: Found['found'] = new Map()
+  const skipped: Found['skipped'] = sheet.titleRows.length > 0 ? { summary: sheet.titleRows } : {}
+  await inSlices(entries, (entry) => {
+    const outcome = read(entry)
+    if (typeof outcome === 'string') (skipped[outcome] ??= []).push(entry.row)
+    else found.set(outcome, entry.row)
+  })
+  return { reading, found, skipped }
+}
+
+async function readSpending(sheet: Sheet, context: ReadingContext, now: string): Promise<Found> {
+  const { reading, rows, skipped } = await readStatement(sheet, context)
+  const keysOf = titleKeys(sheet)
+  const found: Found['found'] = new Map()
+  await inSlices(rows, (row) => {
+    const { source, date, amount, currency, payee, note, category = '' } = row
+    if (row.direction !== 'out') return void (skipped.income ??= []).push(source)
+    const title = truncate(payee, limits.recordTitleCharacters)
+    const body = [title !== payee && payee, note].filter(Boolean).join('\n')
+    const record: UserRecord = {
+      id: rowId(sheet, source),
+      kind: 'spending',
+      title: title || 'Spending',
+      amount,
+      currency,
+      date,
+      category: truncate(category, limits.recordCategoryCharacters) || undefined,
+      body: truncate(body, limits.recordBodyCharacters) || undefined,
+      createdAt: now,
+      updatedAt: now,
+      importKey: keysOf(row)[0],
+    }
+    found.set(record, source)
+  })
+  return { reading, found, skipped }
 }
 
 async function summarise(records: UserRecord[]): Promise<Pick<Preview, 'totals' | 'period'>> {

@@ -12,8 +12,9 @@ import { RefusedFile } from '../files/files'
 import { eachRecordBatch, putRecords } from '../ledger/records'
 import { UserRecord } from '../ledger/userRecord'
 import { exportCsv } from './exportCsv'
-import { previewImport, type ImportChoices } from './previewImport'
-import { readSheet } from './sheet/readSheet'
+import { previewImport } from './previewImport'
+import type { ImportChoices } from './statement'
+import { readSheet } from './sheet/sheet'
 import { storeImport } from './storeImport'
 
 async function openDevice(records: UserRecord[] = []) {

@@ -2,8 +2,9 @@ import { formatAmount } from '@va/contract/money'
 import { expect, test } from 'vitest'
 import { openAsking } from '../../../test/support/openAsking'
 import { pickedFile } from '../../../test/support/pickedFile'
-import { previewImport, type ImportChoices } from './previewImport'
-import { readSheet } from './sheet/readSheet'
+import { previewImport } from './previewImport'
+import type { ImportChoices } from './statement'
+import { readSheet } from './sheet/sheet'
 
 // The files are model-written, in the styles of banks, cards and expense apps.
 
@@ -23,6 +24,7 @@ async function read(content: string | Uint8Array, choices: ImportChoices = {}) {
       .flatMap(([name, { options }]) => (options ? name : []))
       .join(),
     skips: Object.entries(skipped)
+      .sort(([, a], [, b]) => a[0]!.number - b[0]!.number)
       .map(([reason, rows]) => `${reason} ${rows.map(({ number }) => number)}`)
       .join('; '),
   }

@@ -15,3 +15,11 @@ export const ranked = <Item>(items: readonly Item[], score: (item: Item) => numb
     .map((item) => ({ item, score: score(item) }))
     .sort((a, b) => b.score - a.score)
     .map(({ item }) => item)
+
+/** The best guess at one of a file's conventions, and the readings to ask about if the file leaves it open. */
+export type Decision<Value> = {
+  guess: Value
+  options?: Value[]
+  /** The file says so outright, which counts for more than an account's habit. */
+  isStated?: true
+}

@@ -1,6 +1,6 @@
-import { roles, type Role } from '../../../data/import/columns/chooseColumns'
-import type { Column } from '../../../data/import/columns/profileColumns'
 import type { Preview } from '../../../data/import/previewImport'
+import { roles, type Role } from '../../../data/import/sheet/chooseColumns'
+import type { Column } from '../../../data/import/sheet/profileColumns'
 import type { ImportSetting, Option } from './importSetting'
 
 const roleNames: Record<Role, string> = {

@@ -1,8 +1,8 @@
 import { currencies } from '@va/contract/money'
-import { dateOrders } from '../../../data/import/cells/readDate'
-import type { Conventions } from '../../../data/import/conventions/decideConventions'
-import type { Outflow } from '../../../data/import/conventions/decideOutflow'
 import type { Preview } from '../../../data/import/previewImport'
+import { dateOrders } from '../../../data/import/sheet/cells'
+import type { Conventions } from '../../../data/import/sheet/conventions'
+import type { Outflow } from '../../../data/import/sheet/outflow'
 import { formatPeriod } from '../../../format/time'
 import type { ImportSetting, Option } from './importSetting'
 

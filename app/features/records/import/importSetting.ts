@@ -1,4 +1,4 @@
-import type { ImportChoices } from '../../../data/import/previewImport'
+import type { ImportChoices } from '../../../data/import/statement'
 
 export type Change = (choices: ImportChoices) => ImportChoices
 

@@ -1,10 +1,20 @@
 import { inSlices } from '../../files/files'
-import { isDate, readBareDate, readDate, withoutTime, type DateReadings } from '../cells/readDate'
-import { isBlank, readFigure, roughValue, type Figure } from '../cells/readFigure'
-import { shapeOf } from '../sheet/shapeOf'
-import { cellAt, type SheetRow } from '../sheet/sheetRow'
-import { shareOf } from '../tally'
-import { meaningsOf, type Meaning } from './headingWords'
+import { ranked, shareOf } from '../tally'
+import {
+  cellAt,
+  isBlank,
+  isDate,
+  readBareDate,
+  readDate,
+  readFigure,
+  roughValue,
+  shapeOf,
+  withoutTime,
+  type DateReadings,
+  type Figure,
+  type SheetRow,
+} from './cells'
+import { meaningsOf, type Meaning } from './vocabulary'
 
 /** A column as a sample of its rows shows it. The lists run side by side, in the file's order. */
 export type Column = {
@@ -52,4 +62,18 @@ export async function profileColumns(rows: SheetRow[], header?: SheetRow): Promi
     columns.push({ index, heading, meanings, holds, cells, dates, figures, values: figures.map(roughValue) })
   })
   return columns
+}
+
+/** How a balance moved at a row, where it moved by exactly that row's amount. */
+export type Step = 'fell' | 'rose' | undefined
+
+/** Takes a column for a running balance, oldest row first or newest, and says where the amounts bear that out. */
+export function balanceSteps(balances: number[], amounts: number[][]): Step[] {
+  const stepsAfter = (earlier: number): Step[] =>
+    balances.map((balance, row) => {
+      const change = balance - (balances[row + earlier] ?? Number.NaN)
+      if (!change || !amounts.some((values) => values[row] === change || values[row] === -change)) return undefined
+      return change < 0 ? 'fell' : 'rose'
+    })
+  return ranked([stepsAfter(-1), stepsAfter(1)], (steps) => steps.filter(Boolean).length)[0] ?? []
 }

@@ -1,19 +1,33 @@
-import { inSlices } from '../files/files'
-import { currencyMarkIn } from './cells/currencySigns'
-import { readBareDate, readDate, withoutTime, type DateReadings } from './cells/readDate'
-import { readFigure, roughValue, type Figure } from './cells/readFigure'
-import { headsInflow } from './cells/rowWords'
-import { balanceSteps } from './columns/balanceSteps'
-import type { ChosenColumns } from './columns/chooseColumns'
-import type { Sheet } from './sheet/readSheet'
-import { cellAt, tidy, type SheetRow } from './sheet/sheetRow'
-import { shareOf } from './tally'
+import { inSlices } from '../../files/files'
+import { shareOf } from '../tally'
+import {
+  isDate,
+  isNonZero,
+  wordsAt,
+  cellAt,
+  readBareDate,
+  readDate,
+  readFigure,
+  roughValue,
+  tidy,
+  withoutTime,
+  type DateReadings,
+  type Figure,
+  type SheetRow,
+} from './cells'
+import type { ChosenColumns } from './chooseColumns'
+import { currencyMarkIn } from './currencySigns'
+import { balanceSteps } from './profileColumns'
+import type { Sheet } from './sheet'
+import { headsInflow } from './vocabulary'
 
 /** A row's cells, read as far as they can be without knowing the file's conventions. */
 export type Entry = {
   row: SheetRow
   dates: DateReadings
   figure?: Figure
+  /** From the column of money in, where the file has one. */
+  credit?: Figure
   fee?: Figure
   /** A currency's code or sign, from the amount or from its own column. */
   unit: string
@@ -31,11 +45,26 @@ function sectionAt(before: string, { cells }: SheetRow): string {
   return headsInflow(only.replace(/\d/g, '')) ? 'money in' : before && only.toLowerCase()
 }
 
-export async function readEntries({ rows, titleRows }: Sheet, columns: ChosenColumns): Promise<Entry[]> {
+export async function readEntries(sheet: Sheet, columns: ChosenColumns): Promise<Entry[]> {
+  const { rows, titleRows } = sheet
   const { date, amount, second, currency, direction, title, balance } = columns
   const read = shareOf(date?.cells ?? [], (cell) => /^\d+([.,]\d+)?$/.test(cell)) > 0.5 ? readBareDate : readDate
   const days = new Map<string, DateReadings>()
   const entries: Entry[] = []
+
+  function datesAt(row: SheetRow, column?: number): DateReadings {
+    const cell = cellAt(row, column)
+    const written = days.has(cell) ? cell : withoutTime(cell)
+    const dates = days.get(written) ?? read(written)
+    days.set(written, dates)
+    return dates
+  }
+  // A row that is not yet posted has only one of its two dates.
+  const spare = sheet.columns.find((column) => column.holds === 'dates' && column !== date)
+  function datesOf(row: SheetRow): DateReadings {
+    const dates = datesAt(row, date?.index)
+    return !spare || isDate(dates) || /\d/.test(cellAt(row, date?.index)) ? dates : datesAt(row, spare.index)
+  }
 
   const isInCents = /(?<![a-z])(cents|pence)\b/i.test(amount?.heading ?? '')
   const secondUnit = currencyMarkIn(second?.heading ?? '')
@@ -49,16 +78,14 @@ export async function readEntries({ rows, titleRows }: Sheet, columns: ChosenCol
 
   let section = titleRows.reduce(sectionAt, '')
   await inSlices(rows, (row) => {
-    const written = withoutTime(cellAt(row, date?.index))
-    const dates = days.get(written) ?? read(written)
-    days.set(written, dates)
     const figure = figureOf(row)
-    const ownCode = figure && /^[A-Z]{3}$/i.test(figure.unit) ? figure.unit : ''
-    const unit = ownCode || cellAt(row, currency?.index) || (figure?.unit ?? '')
-    if (!figure) section = sectionAt(section, row)
+    const credit = readFigure(cellAt(row, columns.credit?.index))
+    const ownUnit = (isNonZero(credit) && !isNonZero(figure) ? credit : figure)?.unit ?? ''
+    const unit = /^[A-Z]{3}$/i.test(ownUnit) ? ownUnit : cellAt(row, currency?.index) || ownUnit
+    if (!figure && !credit) section = sectionAt(section, row)
     const mark = direction ? cellAt(row, direction.index).toLowerCase() : section
     const fee = columns.fee && readFigure(cellAt(row, columns.fee.index))
-    entries.push({ row, dates, figure, fee, unit, mark, title: cellAt(row, title?.index) })
+    entries.push({ row, dates: datesOf(row), figure, credit, fee, unit, mark, title: wordsAt(row, title?.index) })
   })
 
   if (direction && direction === balance) {

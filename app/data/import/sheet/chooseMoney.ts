@@ -1,9 +1,25 @@
-import { currencyMarkIn } from '../cells/currencySigns'
-import { isNonZero } from '../cells/readFigure'
 import { ranked, shareOf } from '../tally'
-import { balanceSteps } from './balanceSteps'
-import { isBalance } from './isBalance'
-import { means, type Column } from './profileColumns'
+import { isNonZero } from './cells'
+import type { ChosenColumns } from './chooseColumns'
+import { currencyMarkIn } from './currencySigns'
+import { balanceSteps, means, type Column } from './profileColumns'
+
+const proofs = (balance: Column, ...amounts: Column[]): number =>
+  balanceSteps(
+    balance.values,
+    amounts.map(({ values }) => values),
+  ).filter(Boolean).length
+
+/** A column is a balance if it says so, or if it mostly moves from row to row by another column's amount. */
+function isBalance(column: Column, numeric: Column[]): boolean {
+  if (means(column, 'balance')) return true
+  // By chance, an amount too can move by what the balance is.
+  const amounts = numeric.filter(
+    (other) => other !== column && !means(other, 'balance') && proofs(column, other) > proofs(other, column),
+  )
+  const needed = means(column, 'amount', 'debit', 'credit') ? 3 : 1
+  return proofs(column, ...amounts) >= Math.max(needed, (column.figures.filter(Boolean).length - 1) / 2)
+}
 
 export type MoneyColumns = {
   /** The one signed column, or the debit column of a pair. */
@@ -105,4 +121,14 @@ function amongRivals(best: Column, candidates: Column[]): MoneyColumns {
   if (earlier && likeness(earlier) >= 2.5) return { amount: earlier, rivals: [best] }
   if (earlier && negatives(best) === 0 && new Set(earlier.cells).size > 1) return { amount: best, rivals: [earlier] }
   return { amount: best, rivals: others.filter((column) => likeness(best) - likeness(column) < 1) }
+}
+
+/** A column of fees that may come on top. Where the balance moves by the amount alone, they are within it. */
+export function findFees(all: Column[], { amount, balance }: ChosenColumns): Column | undefined {
+  const steps = amount && balance ? balanceSteps(balance.values, [amount.values]) : []
+  return all.find((column) => {
+    const charged = column.figures.flatMap((figure, row) => (isNonZero(figure) ? row : []))
+    const isFee = means(column, 'fee') && column !== amount && !/after|incl/i.test(column.heading)
+    return isFee && charged.length > 0 && !charged.some((row) => steps[row])
+  })
 }

@@ -1,0 +1,184 @@
+import { ranked, shareOf } from '../tally'
+import { isBlank, isDate } from './cells'
+import { chooseMoney } from './chooseMoney'
+import { currenciesOf, currencyMarkIn } from './currencySigns'
+import { balanceSteps, means, type Column } from './profileColumns'
+import { directionOf, namesCleared, namesNeutral, namesPending } from './vocabulary'
+
+const mostMarks = 24
+
+const marksOf = (column: Column): string[] => [...new Set(column.cells.map((cell) => cell.toLowerCase()))]
+
+function likeness(column: Column): number {
+  const marks = marksOf(column)
+  const isNamed = means(column, 'type') || (means(column, 'debit') && means(column, 'credit'))
+  if (
+    marks.length > mostMarks ||
+    means(column, 'status') ||
+    /card|method|mode|account|paid (with|by)/i.test(column.heading)
+  )
+    return 0
+  const known = marks.filter(
+    (mark) => mark.length <= 24 && !/\d/.test(mark) && (directionOf(mark) ?? namesNeutral(mark)),
+  )
+  const share = known.length / marks.length
+  const needed = isNamed ? 0.01 : means(column, 'payee', 'description', 'note', 'category') ? 1 : 0.5
+  return share >= needed ? new Set(known.map(directionOf)).size + (isNamed ? share : 0.9 * share) : 0
+}
+
+/** Two short words, which may be "debit" and "credit" in a language that the word lists lack. */
+function mayBeFlag(column: Column): boolean {
+  const marks = marksOf(column)
+  const isUnexplained = column.meanings.length === 0 || means(column, 'type')
+  return (
+    isUnexplained && column.cells.length > 2 && marks.length === 2 && marks.every((mark) => /^\D{1,12}$/.test(mark))
+  )
+}
+
+/** The column that tells money out from money in: one of words or, for amounts with no sign, the balance or the category. */
+function chooseDirection(
+  free: Column[],
+  { amount, balance, category }: Partial<Record<'amount' | 'balance' | 'category', Column>>,
+): Column | undefined {
+  const worded = ranked(free, likeness).find(likeness)
+  if (!amount || amount.figures.some((figure) => figure?.sign) || (worded && likeness(worded) > 2)) return worded
+  const steps = balance ? balanceSteps(balance.values, [amount.values]) : []
+  if (steps.includes('fell') && steps.includes('rose')) return balance
+  const hasIncome = category && marksOf(category).some((mark) => directionOf(mark) === 'in')
+  return worded ?? (hasIncome ? category : free.find(mayBeFlag))
+}
+
+export const roles = ['date', 'title', 'amount', 'fee', 'credit', 'direction', 'currency', 'category', 'note'] as const
+export type Role = (typeof roles)[number]
+
+/** Columns that are found but not offered to the user. */
+type Detail = 'second' | 'balance' | 'status' | 'type' | 'id' | 'payer' | keyof AccountColumns
+type AccountColumns = Partial<Record<'account' | 'accountName' | 'accountType' | 'card' | 'counterparty', Column>>
+
+/** The user's own choices or a format's, by index. `null` is "no column". */
+export type ColumnChoices = Partial<Record<Role | Detail, number | null>>
+export type ChosenColumns = Partial<Record<Role | Detail, Column>>
+
+const filled = (column: Column): number => shareOf(column.cells, (cell) => !isBlank(cell))
+
+/** Of two dates, the day of the purchase is the earlier. */
+function chooseDate(columns: Column[]): Column | undefined {
+  const dated = columns.filter(({ holds }) => holds === 'dates')
+  const day = (column: Column, row: number): string => column.dates[row]?.dayFirst ?? ''
+  const isEarliest = (column: Column, row: number): boolean =>
+    dated.every((other) => day(column, row) <= day(other, row))
+  return ranked(
+    dated,
+    (column) =>
+      6 * shareOf(column.dates, isDate) +
+      (new Set(column.cells).size > 1 ? 1 : 0) -
+      (means(column, 'laterDate') ? 1.2 : 0) -
+      (means(column, 'identifier') && !means(column, 'date') ? 3 : 0) +
+      shareOf([...column.cells.keys()], (row) => isEarliest(column, row)) / 10,
+  )[0]
+}
+
+function chooseCurrency(free: Column[], all: Column[], amount?: Column): Column | undefined {
+  if (!amount || currenciesOf(currencyMarkIn(amount.heading) ?? '').length === 1) return undefined
+  const isAnothers = (column: Column): boolean => {
+    const before = all[column.index - 1]
+    const followsForeign = before?.holds === 'figures' && means(before, 'foreign')
+    return !means(amount, 'foreign') && (means(column, 'foreign') || followsForeign)
+  }
+  const fitting = free.filter((column) => {
+    const known = shareOf(column.cells, (cell) => currenciesOf(cell).length)
+    const isNamed = means(column, 'currency')
+    return !isAnothers(column) && (isNamed ? known > 0 && filled(column) > 0.5 : known > 0.9 && !column.meanings[0])
+  })
+  return ranked(fitting, ({ index }) => -Math.abs(index - amount.index - 0.6))[0]
+}
+
+/** Words that differ from row to row make a better title than codes, or than the holder's name on every row. */
+function titleLikeness(column: Column): number {
+  const wordy = shareOf(
+    column.cells,
+    (cell) => /\p{L}{2}/u.test(cell) && !isBlank(cell) && !/^\S*[\d_]\S*$|^[A-Z]{2,3}$/.test(cell.slice(0, 80)),
+  )
+  const variety = new Set(column.cells.filter(Boolean)).size / column.cells.length
+  const length = Math.min(1, column.cells.join('').length / column.cells.length / 30)
+  const named = means(column, 'payee') ? 4.5 : means(column, 'description') ? 3 : means(column, 'note') ? 1 : 0
+  const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
+  return 2 * wordy + variety + length + named * Math.sqrt(filled(column)) - against
+}
+
+/** The user's own account is on every row, and there are few of them. The other party's stands beside its name. */
+function chooseAccounts(all: Column[]): AccountColumns {
+  const isSteady = (column: Column): boolean =>
+    filled(column) > 0.98 && new Set(column.cells).size <= 20 && !means(column, 'counterparty')
+  const hasNumbers = (column: Column): boolean =>
+    shareOf(column.cells.filter(Boolean), (cell) => /\d{4}/.test(cell) && !/\p{Ll}{3}(?<!xxx)/u.test(cell)) > 0.5
+  const numbered = all.filter((column) => hasNumbers(column) && !means(column, 'amount', 'balance', 'date'))
+  const accounts = numbered.filter((column) => means(column, 'account'))
+  const followsPayee = ({ index }: Column): boolean =>
+    all.slice(Math.max(0, index - 1), index).some((before) => means(before, 'payee'))
+  const account = accounts.find(
+    (column) => isSteady(column) && !followsPayee(column) && (column.index === 0 || !/^iban$/i.test(column.heading)),
+  )
+  return {
+    account,
+    counterparty: ranked(accounts, (column) => Number(means(column, 'counterparty'))).find(
+      (other) => other !== account,
+    ),
+    card: numbered.find((column) => means(column, 'card') && isSteady(column)),
+    accountName: all.find((column) => means(column, 'accountName') && isSteady(column) && !accounts.includes(column)),
+    accountType: all.find((column) => means(column, 'accountType') && isSteady(column)),
+  }
+}
+
+function chooseStatus(texts: Column[]): Column | undefined {
+  const holdsStates = ({ cells }: Column): boolean =>
+    [...new Set(cells)].every((cell) => !cell || (cell.length < 20 && (namesPending(cell) || namesCleared(cell))))
+  return (
+    texts.find((column) => means(column, 'status') && !/address|city/i.test(column.heading)) ?? texts.find(holdsStates)
+  )
+}
+
+/** The columns whose words say who was paid and what for. */
+export function describingColumns(all: Column[], chosen: ChosenColumns): Column[] {
+  const taken = Object.values(chosen)
+  return all.filter((column) => {
+    if (column === chosen.title || column === chosen.note) return true
+    if (taken.includes(column) || column.holds === 'dates' || column.holds === 'figures') return false
+    if (means(column, 'payee', 'description', 'note')) return true
+    return column.meanings.length === 0 && column.cells.some((cell) => /\p{L}{3}/u.test(cell))
+  })
+}
+
+/** Gives each role the user's choice, or else the column that fits it best. */
+export function chooseColumns(all: Column[], choices: ColumnChoices = {}): ChosenColumns {
+  const money = chooseMoney(all, all[choices.amount ?? -1])
+  const chosen: ChosenColumns = { second: money.second }
+  const texts = all.filter((column) => column.holds === 'text')
+  const choose = (role: Role | Detail, guess: (free: Column[]) => Column | undefined): void => {
+    const taken = [...Object.values(choices), ...Object.values(chosen).map((column) => column?.index)]
+    const choice = choices[role]
+    chosen[role] = choice === undefined ? guess(texts.filter(({ index }) => !taken.includes(index))) : all[choice ?? -1]
+  }
+
+  choose('balance', () => money.balance)
+  choose('status', chooseStatus)
+  choose('date', () => chooseDate(all))
+  choose('amount', () => money.amount)
+  choose('fee', () => undefined)
+  choose('credit', () => money.credit)
+  choose('currency', (free) => chooseCurrency(free, all, chosen.amount))
+  choose('category', (free) => free.find((column) => means(column, 'category') && !/group/i.test(column.heading)))
+  choose('direction', (free) => (chosen.credit ? undefined : chooseDirection(free, chosen)))
+  choose('title', (free) => ranked(free, titleLikeness).find((column) => titleLikeness(column) > 0.5))
+  choose('note', (free) => {
+    const notes = free.filter((column) => means(column, 'description', 'note') && !means(column, 'identifier'))
+    return ranked(notes, (column) => new Set(column.cells).size + (means(column, 'note') ? 1 : 0))[0]
+  })
+  choose('payer', (free) => free.find((column) => means(column, 'payer') && !means(column, 'identifier')))
+  choose('id', () => all.find((column) => means(column, 'id') && !/ref|orig|parent/i.test(column.heading)))
+  const accounts = chooseAccounts(all)
+  for (const role of Object.keys(accounts) as (keyof AccountColumns)[])
+    choose(role, () => (Object.values(chosen).some((used) => used === accounts[role]) ? undefined : accounts[role]))
+  choose('type', (free) => [...free, chosen.direction].find((column) => column && means(column, 'type')))
+  return chosen
+}

@@ -1,0 +1,107 @@
+import CRC32 from 'crc-32'
+import type { PickedFile } from '../../../ports'
+import { inSlices, RefusedFile } from '../../files/files'
+import { chooseDialect, decodeText, splitRows } from '../formats/csv'
+import type { ColumnChoices } from './chooseColumns'
+import { fileLimits, refuseIfOver } from '../statement'
+import { ranked, tally } from '../tally'
+import { isDate, readDate, readFigure, shapeOf, tidy, withoutTime, type SheetRow } from './cells'
+import { profileColumns, type Column } from './profileColumns'
+import { meaningsOf } from './vocabulary'
+
+const searchedRows = 100
+
+const filled = (row?: SheetRow): string[] => row?.cells.map(tidy).filter(Boolean) ?? []
+const isValue = (cell: string): boolean => readFigure(cell) !== undefined || isDate(readDate(withoutTime(cell)))
+
+/** The index of the header row, or -1 if the file has none. */
+function findHeader(rows: SheetRow[]): number {
+  const top = rows.slice(0, searchedRows)
+  const shapes = top.map(({ cells }) => shapeOf(cells))
+  const [usual] = tally(shapes.filter(Boolean).reverse())[0] ?? []
+  const first = usual ? shapes.indexOf(usual) : top.length
+  const last = usual ? shapes.lastIndexOf(usual) : top.length
+
+  const candidates = top.slice(0, last).flatMap((row, index) => {
+    const cells = filled(row)
+    if (cells.length < Math.max(2, filled(top[first]).length * 0.7) || cells.some(isValue)) return []
+    const meanings = new Set(cells.flatMap(meaningsOf))
+    // A summary above the table can look like a transaction or two.
+    const isInTime = index < first || (meanings.has('date') && shapes.slice(0, index).filter(Boolean).length < 4)
+    return isInTime ? [{ index, known: meanings.size }] : []
+  })
+  const [best] = ranked(candidates, ({ index, known }) => known - Math.abs(first - index) / searchedRows)
+  return best?.index ?? -1
+}
+
+/**
+ * A file of several accounts has a table for each, and their columns may differ.
+ * Takes the rows in their order, and moves a later table's cells under the first one's headings.
+ */
+function alignTables(header: SheetRow): (row: SheetRow) => void {
+  const headings = header.cells.map(tidy)
+  const known = new Set(header.cells.map((cell) => cell.trim()).filter(Boolean))
+  let places: number[] | undefined
+
+  return (row) => {
+    const { cells } = row
+    const shared = cells.filter((cell) => known.has(cell.trim())).length
+    if (shared < Math.max(2, known.size / 2) || shapeOf(cells)) {
+      if (places) row.cells = places.map((place) => cells[place] ?? '')
+      return
+    }
+    const own = cells.map(tidy)
+    const found = headings.map((heading, i) => (own[i] === heading ? i : own.indexOf(heading)))
+    places = found.every((place, i) => place === i) ? undefined : found
+  }
+}
+
+export type Sheet = {
+  /** The same for the same bytes. */
+  fingerprint: string
+  /** What stands above the header. */
+  titleRows: SheetRow[]
+  rows: SheetRow[]
+  columns: Column[]
+  /** How many cells the header has or, without one, most rows. */
+  width: number
+  /** The same, or more where the header leaves the last columns unnamed. */
+  usualWidth: number
+  /** What the format itself settles. */
+  known?: { columns: ColumnChoices; hasOnlyTransactions?: boolean }
+}
+
+const notText = 'This is not a CSV file. In your bank or spreadsheet, export or save it as CSV, then choose that file.'
+/** How a workbook, a PDF, a picture, a web page, and a bank's XML, OFX and QIF files begin. */
+const otherFormat =
+  /^(PK\x03\x04|\xD0\xCF\x11\xE0|%PDF|\xFF\xD8\xFF|\x89PNG|(\xEF\xBB\xBF)?\s*(<(\?xml|!doctype|html|table|ofx)|OFXHEADER|!Type:))/i
+
+export async function readSheet(file: PickedFile): Promise<Sheet> {
+  refuseIfOver({ bytes: file.size })
+  const bytes = await file.read()
+  if (otherFormat.test(String.fromCharCode(...bytes.subarray(0, 32)))) throw new RefusedFile(notText)
+  const text = decodeText(bytes)
+
+  const all: SheetRow[] = []
+  await inSlices(splitRows(text, chooseDialect(text)), (cells, index) => {
+    if (cells.every((cell) => cell.trim() === '') || (index === 0 && /^sep=/i.test(cells[0] ?? ''))) return
+    refuseIfOver({ rows: all.length })
+    all.push({ number: index + 1, cells: cells.slice(0, fileLimits.columns) })
+  })
+
+  const header = findHeader(all)
+  const rows = all.slice(header + 1)
+  if (rows.length === 0) throw new RefusedFile('This file has no rows to import. Export a period with some spending.')
+  if (all[header]) await inSlices(rows, alignTables(all[header]))
+  const [commonest = fileLimits.columns] =
+    tally(rows.slice(0, 100).flatMap(({ cells }) => (shapeOf(cells) ? cells.length : [])))[0] ?? []
+  const width = all[header]?.cells.length ?? commonest
+  return {
+    width,
+    usualWidth: Math.max(width, commonest),
+    fingerprint: `${(CRC32.buf(bytes) >>> 0).toString(36)}-${bytes.length.toString(36)}`,
+    titleRows: all.slice(0, Math.max(0, header)),
+    rows,
+    columns: await profileColumns(rows, all[header]),
+  }
+}
