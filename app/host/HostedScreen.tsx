@@ -79,6 +79,14 @@ function useHost(hosting: Hosting): Host {
       ask: (question) => latest.current.onAsk(question),
       draft: (question) => latest.current.onDraft(question),
       openUrl: (url) => openLink(ports.links, url),
+      copy: (text) =>
+        ports.copyText(text).then(
+          () => true,
+          () => {
+            toast.failed("Couldn't copy. Allow access to the clipboard and try again.")
+            return false
+          },
+        ),
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
       saveRecord: (draft) => latest.current.navigator.navigate('RecordEditor', { draft }),
       showRecords: (selection) => latest.current.navigator.navigate('RecordsBehind', selection),

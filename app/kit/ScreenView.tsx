@@ -1,4 +1,5 @@
 import type { ComponentType } from '@va/contract/kit'
+import { withoutMarkup } from '@va/contract/markup/component'
 import { withResult, type Result, type Results } from '@va/contract/screen/results'
 import type { ScreenSpec, KitComponent } from '@va/contract/screen/spec'
 import {
@@ -19,17 +20,24 @@ import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { space } from '../ui/theme'
 import type { Host, ViewProps } from './host'
+import { MarkupContext } from './markup/RichText'
 
-type Props<T extends ComponentType> = { component: KitComponent<T>; host: Host; isNew: boolean; isFirst: boolean }
+type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isFirst' | 'isOpening'> & {
+  component: KitComponent<T>
+}
 
-function Guarded<T extends ComponentType>({ component, host, isNew: isNewNow, isFirst }: Props<T>): ReactElement {
+function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest }: Props<T>): ReactElement {
   const [isNew] = useState(isNewNow)
-  const { type, id, props, origin, coverage } = component
+  const drawn = useMemo(() => (views[component.type].drawsMarkup ? component : withoutMarkup(component)), [component])
+  const { type, id, props, origin, coverage, marked, typeset } = drawn
+  const markup = useMemo(() => ({ marked, typeset }), [marked, typeset])
   return (
     // A text takes the place of its own draft, so an entrance would make the words blink.
     <Appear still={!isNew || type === 'text'} testID={`kit-${type}`}>
       <ErrorBoundary resetKeys={[component]} fallback={<Notice text="This part of the answer could not be shown." />}>
-        {createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, host, isNew, isFirst })}
+        <MarkupContext value={markup}>
+          {createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })}
+        </MarkupContext>
       </ErrorBoundary>
     </Appear>
   )
@@ -42,7 +50,7 @@ function Filled({ component, result, ...rest }: Props<ComponentType> & { result?
 
 /** One component in its own error boundary. The end of the stream changes `isNew`, which must not draw it again. */
 const ComponentView = memo(Filled, (before, after) =>
-  (['component', 'result', 'host', 'isFirst'] as const).every((key) => before[key] === after[key]),
+  (['component', 'result', 'host', 'isFirst', 'isOpening'] as const).every((key) => before[key] === after[key]),
 )
 
 export type ScreenViewProps = PropsWithChildren<{
@@ -88,6 +96,7 @@ export function ScreenView({
             host={host}
             isNew={isNew}
             isFirst={components.find(({ type }) => type === component.type) === component}
+            isOpening={components[0] === component}
           />
         </Fragment>
       ))}

@@ -21,6 +21,8 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
   ask: (question: string) => void
   /** Puts words in the ask bar for the user to finish. */
   draft: (question: string) => void
+  /** Puts text on the clipboard and says whether that worked. The host tells the user if it did not. */
+  copy: (text: string) => Promise<boolean>
   openUrl: (url: string) => void
   openPlace: (pin: Pin) => void
   saveRecord: (payload: string) => void
@@ -38,21 +40,25 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
   Map?: Ports['Map']
 }
 
-export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'origin' | 'coverage'> & {
+export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'origin' | 'coverage' | 'typeset'> & {
   props: PropsOf<T>
   host: Host
   /** It has just streamed in, and may animate. It does not change while the view is mounted. */
   isNew: boolean
   /** No component of its type comes before it on the screen. */
   isFirst: boolean
+  /** Nothing comes before it on the screen. */
+  isOpening: boolean
 }
 
 /** A component and all that decides how it reads at this moment. */
-export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew' | 'isFirst'> & {
+export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew' | 'isFirst' | 'isOpening'> & {
   host: Pick<Host, 'locale' | 'temperature' | 'now' | 'viewState'>
 }
 
 export type KitView<T extends ComponentType> = FunctionComponent<ViewProps<T>> & {
+  /** It draws every model-written string with `RichText` or `RichBlocks`. Any other view is given clean text. */
+  drawsMarkup?: boolean
   /** What is shared or copied, where the view shows more than its definition's `toText` can know. */
   toText?: (shown: Shown<T>) => string
 }

@@ -1,4 +1,5 @@
 import { definitionOf, type ComponentType } from '@va/contract/kit'
+import { withoutMarkup } from '@va/contract/markup/component'
 import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
 import type { Results } from '@va/contract/screen/results'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
@@ -9,15 +10,17 @@ import type { Shown } from './host'
 import { compareWithOther, describeGap, describeOrigin, describeUnknown, explainAverage } from './results/wording'
 
 export function seenText<T extends ComponentType>(
-  { type, id, props, origin, coverage }: KitComponent<T>,
+  component: KitComponent<T>,
   host: Shown<ComponentType>['host'],
 ): string {
+  const { type, id, props, origin, coverage, typeset } = withoutMarkup(component)
   const { spending, records }: object & { spending?: SpendingQuery; records?: RecordsQuery } = props
   const query = spending ?? records
   const text =
     query && (!coverage || coverage.gap)
       ? joinLines('title' in props ? props.title : undefined, describeGap(query, coverage))
-      : (views[type].toText?.({ id, props, origin, coverage, host }) ?? definitionOf(type).toText(props))
+      : (views[type].toText?.({ id, props, origin, coverage, typeset, host }) ??
+        definitionOf(type).toText(props, typeset))
   return joinLines(
     text,
     compareWithOther(coverage, spending?.per)?.words,

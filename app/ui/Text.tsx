@@ -32,6 +32,9 @@ export function Text({
   )
 }
 
+/** Some words inside a `Text`. They keep its size and colour. */
+export const TextRun = NativeText
+
 /** For text that `Text` does not draw, such as an input's. */
 export const textStyles = StyleSheet.create(
   Object.fromEntries(

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native'
+import { Platform, useWindowDimensions } from 'react-native'
 
 /** How much the user has enlarged text: 1 as standard, 2 at 200%. */
 export const useTextScale = (): number => useWindowDimensions().fontScale
@@ -7,3 +7,4 @@ export const useTextScale = (): number => useWindowDimensions().fontScale
 export const scalable = (points: number): number => points
 
 export const systemFont: string | undefined = undefined
+export const monospaceFont: string = Platform.select({ ios: 'Menlo', default: 'monospace' })

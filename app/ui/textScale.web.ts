@@ -25,3 +25,4 @@ export const useTextScale = (): number => useSyncExternalStore(subscribe, () => 
 export const scalable = (points: number): number => `${points / standardPixels}rem` as unknown as number
 
 export const systemFont: string | undefined = 'system-ui, sans-serif'
+export const monospaceFont: string = 'ui-monospace, Menlo, Consolas, monospace'

@@ -6,6 +6,8 @@ const light = {
   page: '#F5F5F2',
   card: '#FFFFFF',
   fill: '#ECECE8',
+  /** A fill that shows on any surface, as behind inline code. */
+  wash: 'rgba(22, 23, 26, 0.07)',
   /** A control that sits on `fill`, such as the chosen segment. */
   raised: '#FFFFFF',
   text: '#16171A',
@@ -39,6 +41,7 @@ const dark: Colors = {
   page: '#0E0F12',
   card: '#1B1C20',
   fill: '#282A30',
+  wash: 'rgba(243, 243, 241, 0.12)',
   raised: '#44474F',
   text: '#F3F3F1',
   muted: '#A4A8B1',
@@ -75,6 +78,10 @@ export const typeScale = {
   display: { size: 34, line: 41, weight: '700' },
   title: { size: 28, line: 34, weight: '700' },
   section: { size: 20, line: 25, weight: '600' },
+  heading: { size: 18, line: 23, weight: '700' },
+  /** An answer's opening words. */
+  lead: { size: 17, line: 24, weight: '400' },
+  prose: { size: 16, line: 23, weight: '400' },
   headline: { size: 17, line: 22, weight: '600' },
   body: { size: 17, line: 22, weight: '400' },
   secondary: { size: 15, line: 20, weight: '400' },

@@ -47,6 +47,7 @@ export const button = defineComponent({
     if (action === 'saveRecord') return [label, shortenDraft(payload)]
     return [label, action === 'openUrl' ? { url: payload } : { ask: payload === label ? undefined : payload }]
   },
+  literal: ['payload'],
   example: { label: 'Compare with February', action: 'ask', payload: 'Compare my March spending with February' },
   toText: ({ label, action, payload }) => (action === 'openUrl' ? `${label}: ${payload}` : ''),
 })

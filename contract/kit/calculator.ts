@@ -117,6 +117,7 @@ export const calculator = defineComponent({
     inputs.map(fromInput),
     { ...rest, out: outputs.map(({ name, label, formula, unit }) => withoutEmptyEnd([name, label, formula, unit])) },
   ],
+  literal: ['formula'],
   example: {
     title: 'Split the bill',
     inputs: [

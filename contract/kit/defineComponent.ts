@@ -1,5 +1,6 @@
 import type { ArkErrors } from 'arktype'
 import type { Fields } from '../json'
+import type { Typeset } from '../markup/typeset'
 
 /** All that app and relay know of a component type. Its shorthand is `{"<type>": head, ...rest}`. */
 export type Definition<Props> = {
@@ -13,8 +14,13 @@ export type Definition<Props> = {
   shorten: (props: NoInfer<Props>) => [head: unknown, rest?: Fields]
   /** Removes the values that the device or the relay fills in, and that a model therefore may not type. */
   unfilled?: (props: Fields) => Fields
+  /** Keys, at any depth, whose strings never hold markup: code, formulas, addresses, path data. */
+  literal?: string[]
+  /** TeX for the relay to set, other than what stands between dollars in prose. */
+  formulas?: (props: NoInfer<Props>) => string[]
   example: NoInfer<Props>
-  toText: (props: NoInfer<Props>) => string
+  /** Its props come without markup. */
+  toText: (props: NoInfer<Props>, typeset?: Typeset) => string
 }
 
 export const defineComponent = <Props>(definition: Definition<Props>): Definition<Props> => definition

@@ -1,6 +1,7 @@
 import { type } from 'arktype'
 import { Day } from '../day'
 import { AgendaItem } from '../kit/agenda'
+import { withoutMarkup } from '../markup/component'
 import { SpendingQuery } from '../query/query'
 import { Coverage, type KitComponent } from './spec'
 
@@ -45,12 +46,14 @@ export function withResult(component: KitComponent, result?: Result): KitCompone
   if (!result) return [component]
   // The model's title named what was not found, and would mislabel the chosen category's figures.
   const named = result.category ? { title: result.category } : {}
+  const literal = withoutMarkup(component)
   return result.parts.map(({ values, coverage }, i) => {
     const id = i === 0 ? component.id : `${component.id}:${coverage.currency}`
     return {
-      ...component,
+      // The user's own words are always literal.
+      ...literal,
       id,
-      props: { ...component.props, ...values, ...named },
+      props: { ...literal.props, ...values, ...named },
       origin: result.origin,
       coverage,
     } as KitComponent

@@ -2,6 +2,8 @@ import { type } from 'arktype'
 import { isFields, withoutNulls, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType, type PropsOf } from '../kit'
 import { limits } from '../limits'
+import { withoutMarkup, type Markup } from '../markup/component'
+import { Typeset } from '../markup/typeset'
 import { expandSpending, queryOf } from '../query/query'
 
 const Origin = type("'records' | 'calendar' | 'code' | 'forecast' | 'films'")
@@ -43,7 +45,7 @@ export const Coverage = type({
 })
 export type Coverage = typeof Coverage.infer
 
-/** `origin` and `coverage` sit outside `props`, where a model cannot reach them. */
+/** A model cannot reach what sits outside `props`. */
 const Envelope = type({
   '+': 'delete',
   type: 'string',
@@ -51,10 +53,12 @@ const Envelope = type({
   props: 'unknown',
   'origin?': Origin,
   'coverage?': Coverage,
+  'marked?': 'true',
+  'typeset?': 'unknown',
 })
 
 export type KitComponent<T extends ComponentType = ComponentType> = {
-  [K in T]: { type: K; id: string; props: PropsOf<K>; origin?: Origin; coverage?: Coverage }
+  [K in T]: { type: K; id: string; props: PropsOf<K>; origin?: Origin; coverage?: Coverage } & Markup
 }[T]
 
 export type ScreenSpec = { version: 1; title: string; components: KitComponent[] }
@@ -75,7 +79,11 @@ export function parseComponent(value: unknown): ParsedComponent | undefined {
   const props = definitionOf(envelope.type).props(written)
   if (props instanceof type.errors) return undefined
   if (queryOf({ props }) && hasUnknownKey(props, written)) return undefined
-  return { component: { ...envelope, props } as KitComponent, trimmed: hasFewerItems(props, written) }
+  // Paths that are not valid cost only themselves: the formulas then show as their source.
+  const { typeset: given, ...rest } = envelope
+  const typeset = given === undefined ? undefined : Typeset(given)
+  const component = { ...rest, props, ...(typeset && !(typeset instanceof type.errors) && { typeset }) }
+  return { component: component as KitComponent, trimmed: hasFewerItems(props, written) }
 }
 
 /** Reads a whole screen, keeping its valid components. */
@@ -104,7 +112,10 @@ export function unfilled({ type, id, props }: KitComponent): KitComponent | unde
 }
 
 /** The component in words: what a screen reader says, and what is shared or copied. */
-export const componentToText = ({ type, props }: KitComponent): string => definitionOf(type).toText(props)
+export function componentToText(component: KitComponent): string {
+  const { type, props, typeset } = withoutMarkup(component)
+  return definitionOf(type).toText(props, typeset)
+}
 
 /** Keys that say nothing about which data is meant. */
 const harmlessKeys = ['id', 'title', 'origin', 'coverage']

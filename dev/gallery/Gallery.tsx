@@ -34,6 +34,7 @@ function galleryHost(report: (action: string) => void): Host {
     ask: reporting('ask'),
     draft: reporting('draft'),
     openUrl: reporting('openUrl'),
+    copy: (text) => Promise.resolve(reporting('copy')(text)).then(() => true),
     openPlace: reporting('openPlace'),
     saveRecord: reporting('saveRecord'),
     showRecords: ({ counted, ...selection }) => reporting('showRecords')(selection),

@@ -1,28 +1,9 @@
-import { truncate } from '@va/contract/text'
-import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { MoreButton } from '../../ui/ShowAll'
-import { Text } from '../../ui/Text'
-import { scalable } from '../../ui/textScale'
+import type { ReactElement } from 'react'
 import type { ViewProps } from '../host'
+import { RichBlocks } from '../markup/RichBlocks'
 
-/** The fold is at a fixed length, so words that are still being written stop there and nothing is taken back. */
-const foldedCharacters = 1200
-
-export function TextView({ props: { text } }: ViewProps<'text'>): ReactElement {
-  const [isOpen, setOpen] = useState(false)
-  const whole = text.trim()
-  const opening = truncate(whole, foldedCharacters)
-  return (
-    <View>
-      <Text selectable style={styles.prose}>
-        {isOpen ? whole : opening}
-      </Text>
-      {opening !== whole && <MoreButton isOpen={isOpen} onChange={setOpen} />}
-    </View>
-  )
+export function TextView({ props: { text }, isOpening }: ViewProps<'text'>): ReactElement {
+  return <RichBlocks text={text} leads={isOpening} />
 }
 
-const styles = StyleSheet.create({
-  prose: { lineHeight: scalable(24) },
-})
+TextView.drawsMarkup = true

@@ -1,0 +1,108 @@
+import type { Markup } from '@va/contract/markup/component'
+import { parseInline, type Span } from '@va/contract/markup/inline'
+import { plainText, texOf } from '@va/contract/markup/plainText'
+import { findFormula } from '@va/contract/markup/typeset'
+import { createContext, Fragment, use, useMemo, type ReactElement, type ReactNode } from 'react'
+import { Platform, type TextStyle } from 'react-native'
+import { isRightToLeft, useIsLargeText } from '../../ui/layout'
+import { Text, TextRun, type TextProps } from '../../ui/Text'
+import { monospaceFont, scalable } from '../../ui/textScale'
+import { themedStyles, typeScale } from '../../ui/theme'
+import { InlineFormula } from '../math/Formula'
+
+/** The markup of the component being drawn. Outside one, and in one that is not marked, text is literal. */
+export const MarkupContext = createContext<Markup>({})
+
+/** Cleans a string of this component, to measure, sort or send it. `aloud` is for an accessible name. */
+export function usePlainText(): (text: string, options?: { aloud: boolean }) => string {
+  const { marked, typeset } = use(MarkupContext)
+  return (text, options) => (marked ? plainText(text, { typeset, ...options }) : text)
+}
+
+export type RichTextProps = Omit<TextProps, 'children'> & {
+  text: string
+  /** What follows the text on its last line. */
+  children?: ReactNode
+}
+
+/** Each span is a native view, so a string with more of them than any writer needs is drawn clean. */
+const mostSpans = 400
+
+/** A `Text` for a string that a model wrote: emphasis, code and formulas, with figures kept on one line. */
+export function RichText({ text, children, style, ...rest }: RichTextProps): ReactElement {
+  const styles = useStyles()
+  const { marked, typeset } = use(MarkupContext)
+  const spans = useMemo((): Span[] => {
+    if (!marked) return [{ kind: 'words', text }]
+    const parsed = parseInline(text)
+    return parsed.length <= mostSpans ? parsed : [{ kind: 'words', text: plainText(text, { typeset }) }]
+  }, [marked, text, typeset])
+  const { size } = typeScale[rest.variant ?? 'body']
+
+  function draw(span: Span): ReactNode {
+    const tex = texOf(span)
+    const formula = tex && findFormula(typeset, tex)
+    if (typeset && formula)
+      return <InlineFormula formula={formula} shapes={typeset.shapes} size={size} tone={rest.tone} />
+    const look = [
+      span.bold && [styles.bold, rest.tone === 'muted' && styles.unmuted],
+      span.italic && styles.italic,
+      span.struck && styles.struck,
+      span.kind !== 'words' && [styles.code, { fontSize: scalable(size * 0.88) }],
+    ]
+    const words = span.kind === 'words' && /\d/.test(span.text) ? <Joined text={span.text} /> : span.text
+    return look.some(Boolean) ? <TextRun style={look}>{words}</TextRun> : words
+  }
+
+  return (
+    <Text style={[isRightToLeft(text) && styles.rightToLeft, style]} {...rest}>
+      {spans.map((span, i) => (
+        <Fragment key={i}>{draw(span)}</Fragment>
+      ))}
+      {children}
+    </Text>
+  )
+}
+
+/** Groups of digits, as in "+44 20 7946 0958" and "(555) 010-0199", or a number with a short word or sign: "5.3 nm". */
+const figure =
+  /((?:\+\d{1,3} )?(?:\(\d{1,4}\)|\+?\b\d{1,5})(?:[ -]\d{2,8}){1,4}\b(?: [%\p{Sc}])?|\b\d[\d.,]{0,11}\b (?:[%‰\p{Sc}]|°[CF]?|\p{L}{1,7}(?:\/\p{L}{1,3})?(?![\p{L}\p{M}])))/u
+
+/** With large text, a longer figure is wider than a narrow phone. */
+const longestLargeFigure = 11
+
+const noWrap = { whiteSpace: 'nowrap' } as TextStyle
+
+/** A browser can be told not to break a run. A phone has only the no-break characters for that. */
+function Joined({ text }: { text: string }): ReactNode {
+  const isLarge = useIsLargeText()
+  const parts = text.split(figure)
+  if (parts.length > mostSpans) return text
+  return parts.map((part, i) => {
+    if (i % 2 === 0 || (isLarge && part.length > longestLargeFigure)) return part
+    if (Platform.OS !== 'web') return part.replaceAll(' ', '\u00A0').replaceAll('-', '-\u2060')
+    return (
+      <TextRun key={i} style={noWrap}>
+        {part}
+      </TextRun>
+    )
+  })
+}
+
+const useStyles = themedStyles((colors) => ({
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
+  bold: { fontWeight: '600' },
+  unmuted: { color: colors.text },
+  italic: { fontStyle: 'italic' },
+  struck: { textDecorationLine: 'line-through', color: colors.danger },
+  code: {
+    fontFamily: monospaceFont,
+    color: colors.text,
+    backgroundColor: colors.wash,
+    borderRadius: 5,
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+    writingDirection: 'ltr',
+    ...Platform.select({ web: { unicodeBidi: 'isolate' } }),
+  },
+}))

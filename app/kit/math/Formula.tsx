@@ -1,0 +1,139 @@
+import { findFormula, type Formula, type Piece, type Typeset } from '@va/contract/markup/typeset'
+import type { ReactElement } from 'react'
+import { Platform, ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+import { useContentWidth } from '../../ui/layout'
+import { Text } from '../../ui/Text'
+import { monospaceFont, useTextScale } from '../../ui/textScale'
+import { space, useColors, type Tone } from '../../ui/theme'
+import { fitFormula, indent } from './fitFormula'
+
+/** TeX's letters are smaller than the system font's at the same size. */
+const enlarged = 1.1
+/** Italic letters lean out of their boxes by up to this much, in thousandths of an em. */
+const bleed = 150
+
+type PieceProps = ViewProps & { piece: Piece; shapes: Typeset['shapes']; em: number; tone?: Tone }
+
+function PieceView({ piece, shapes, em, tone = 'text', style, ...rest }: PieceProps): ReactElement {
+  const color = useColors()[tone]
+  const { width, ascent, descent, ink, words } = piece
+  const unit = em / 1000
+  const [wide, high] = [width + 2 * bleed, ascent + descent + 2 * bleed]
+  return (
+    <View style={[{ width: width * unit, height: (ascent + descent) * unit }, style]} {...rest}>
+      <Svg
+        width={wide * unit}
+        height={high * unit}
+        viewBox={`${-bleed} ${-ascent - bleed} ${wide} ${high}`}
+        style={{ position: 'absolute', left: -bleed * unit, top: -bleed * unit }}
+        aria-hidden
+      >
+        {ink.map(([shape, x, y, scale], i) => (
+          <Path
+            key={i}
+            d={Object.hasOwn(shapes, shape) ? shapes[shape] : ''}
+            transform={`translate(${x} ${y}) scale(${scale})`}
+            fill={color}
+            stroke={color}
+            strokeWidth={10}
+          />
+        ))}
+      </Svg>
+      {words?.map(({ text, x, y, scale, width: room }, i) => (
+        // SVG text is not shaped on a phone, so Arabic and Indic words need a real Text.
+        <View
+          key={i}
+          style={[styles.words, { left: (x - room) * unit, top: y * unit - scale * em, width: 3 * room * unit }]}
+        >
+          <Text allowFontScaling={false} tone={tone} style={{ fontSize: scale * em, lineHeight: 1.3 * scale * em }}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+/** A view in a line of text stands on the baseline, so it is lowered by what hangs below its own. */
+const lowered = (by: number): ViewStyle =>
+  Platform.OS === 'web' ? ({ verticalAlign: -by } as ViewStyle) : { transform: [{ translateY: by }] }
+
+type InlineProps = { formula: Formula; shapes: Typeset['shapes']; size: number; tone?: Tone }
+
+/** A formula inside a `Text`. A line may break between its pieces, which keep their order in right-to-left text. */
+export function InlineFormula({ formula: { pieces, spoken }, size, ...rest }: InlineProps): ReactElement {
+  const em = size * enlarged * useTextScale()
+  return (
+    <>
+      {pieces.length > 1 && '\u2066'}
+      {pieces.map((piece, i) => (
+        <PieceView
+          key={i}
+          piece={{ ...piece, width: piece.width + (pieces[i + 1]?.gap ?? 0) }}
+          em={em}
+          style={lowered((piece.descent * em) / 1000)}
+          {...(i === 0 ? { accessible: true, role: 'img', 'aria-label': spoken } : { 'aria-hidden': true })}
+          {...rest}
+        />
+      ))}
+      {pieces.length > 1 && '\u2069'}
+    </>
+  )
+}
+
+type DisplayProps = { tex: string; typeset?: Typeset; size?: number; centred?: boolean }
+
+/** A formula on lines of its own. TeX that could not be set shows as its source. */
+export function DisplayFormula({ tex, typeset, size = 17, centred }: DisplayProps): ReactElement {
+  const [room, onLayout] = useContentWidth()
+  const scale = useTextScale()
+  const formula = findFormula(typeset, { tex, display: true })
+  if (!typeset || !formula)
+    return (
+      <Text variant="secondary" selectable style={styles.source}>
+        {tex}
+      </Text>
+    )
+
+  const { em, lines, overflows } = fitFormula(formula.pieces, size * enlarged * scale, room)
+  const drawn = (
+    <View accessible role="img" aria-label={formula.spoken} style={[styles.lines, { gap: em * 0.4 }]}>
+      {lines.map((line, row) => {
+        const top = Math.max(...line.map(({ ascent }) => ascent))
+        return (
+          <View key={row} style={[styles.line, row > 0 && { marginLeft: indent * em }]}>
+            {line.map((piece, i) => (
+              <PieceView
+                key={i}
+                piece={piece}
+                shapes={typeset.shapes}
+                em={em}
+                style={{ marginTop: ((top - piece.ascent) * em) / 1000, marginLeft: i && (piece.gap * em) / 1000 }}
+              />
+            ))}
+          </View>
+        )
+      })}
+    </View>
+  )
+  return (
+    <View onLayout={onLayout} style={centred && !overflows && styles.centred}>
+      {overflows ? (
+        <ScrollView horizontal persistentScrollbar tabIndex={0}>
+          {drawn}
+        </ScrollView>
+      ) : (
+        drawn
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  words: { position: 'absolute', alignItems: 'center' },
+  source: { fontFamily: monospaceFont },
+  lines: { paddingVertical: space.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  centred: { alignItems: 'center' },
+})
