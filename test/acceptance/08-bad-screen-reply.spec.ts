@@ -7,6 +7,7 @@ test('Check 8: Bad screen reply', async ({ page, app, model }) => {
 
   await app.ask('Chart the tides')
   await expect(page.getByTestId('kit-text')).toHaveText(malformed)
+  await expect(app.button('Retry')).toBeVisible()
 
   await app.ask('Try once more')
   await expect(app.screen.getByText('All is well.')).toBeInViewport()

@@ -131,3 +131,33 @@ test('a long question with a photo outlasts the prompt, a 401 and a restart', as
   await expect(app.field('Question')).toHaveValue('')
   await expect.poll(() => app.asks[2]).toMatchObject({ question, photo: app.asks[1].photo })
 })
+
+test('a reply that stops short is marked as unfinished, and it and a plain one have Retry', async ({
+  page,
+  app,
+  model,
+}) => {
+  model.script(
+    { reply: '{"title":"Dose","ui":[{"text":"Three steps."},{"card":"Step 1"},' },
+    { reply: '{"title":"Dose","ui":[{"text":"The dose is' },
+    { reply: 'Ask a pharmacist.' },
+    { reply: { title: 'Dose', ui: [{ text: 'One tablet.' }] } },
+  )
+  const newest = app.screen.getByTestId('turn').filter({ has: page.getByRole('button', { name: 'Retry' }) })
+  await app.start()
+  await app.ask('What is the dose?')
+  await expect(newest).toContainText(/Three steps.*Step 1.*unfinished/)
+  await expect(app.button('Save screen')).toHaveCount(0)
+  await expectAccessible(page)
+  await page.reload()
+  await expect(newest).toContainText(/Three steps.*Step 1.*unfinished/)
+
+  await app.button('Retry').click()
+  await expect(newest).toContainText(/The dose is.*unfinished/)
+  await app.button('Retry').click()
+  await expect(newest).toContainText(/Ask a pharmacist.*isn't a screen/)
+  await app.button('Retry').click()
+  await expect(app.screen.getByText('One tablet.')).toBeInViewport()
+  await expect(app.button('Retry')).toHaveCount(0)
+  expect(JSON.stringify(model.requests.at(-1)?.messages)).not.toMatch(/Step 1|dose is|pharmacist/)
+})

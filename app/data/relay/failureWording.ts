@@ -2,7 +2,7 @@ import type { StreamError } from '@va/contract/events'
 import type { RelayFailure } from './relayClient'
 
 /** `interrupted` is a stream that stopped, or a turn found in flight at launch. */
-export type FailureCode = RelayFailure | StreamError | 'interrupted'
+export type FailureCode = RelayFailure | StreamError | 'interrupted' | 'not_a_screen'
 
 export const failureWording: Record<FailureCode, string> = {
   network: "Couldn't reach the server. Check your connection and try again.",
@@ -29,6 +29,7 @@ export const failureWording: Record<FailureCode, string> = {
   internal: 'Something went wrong on the server. Try again in a moment.',
   providers_unavailable: 'The AI providers are unavailable right now. Try again in a moment.',
   provider_error: "The AI provider couldn't answer this. If it keeps happening, tell whoever runs your server.",
-  reply_cut_off: 'The answer was too long and was cut off. Try asking for less at once.',
+  reply_cut_off: 'The model stopped early. If it happens again, ask for less at once.',
+  not_a_screen: "This reply isn't a screen, so it is shown as the model wrote it.",
   refused: 'The model declined to answer this.',
 }

@@ -96,12 +96,12 @@ test.each([
 test.each([
   [[], 'interrupted'],
   [[{ type: 'error', error: 'reply_cut_off' }], 'reply_cut_off'],
-])('half an answer is never kept, and Retry is a new turn', async (ending, errorCode) => {
+])('half an answer keeps only its whole components, and Retry is a new turn', async (ending, errorCode) => {
   const app = await openAsking()
   const { emit, close, stored, turn } = await app.begin('Hello')
-  emit(start, words(0, 'Half'), ...ending)
+  emit(start, words(0, 'Half'), { type: 'draft', index: 1, text: 'The dose ' }, ...ending)
   close()
-  expect(await stored()).toMatchObject({ state: 'failed', errorCode, screen: null })
+  expect(await stored()).toMatchObject({ state: 'failed', errorCode, screen: texts('Half') })
   expect((await app.ask('', askedAgain(turn))).body).toMatchObject({ question: 'Hello', history: [] })
   expect((await app.stores.threads.turns(turn.threadId)).turns).toMatchObject([{ state: 'failed' }, { state: 'done' }])
 })

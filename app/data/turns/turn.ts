@@ -27,6 +27,7 @@ export type Turn = {
   /** How many parts of the reply could not be shown. */
   dropped: number
   working: Working | null
+  /** Why it failed, or why a finished answer is shown as plain text. */
   errorCode: FailureCode | null
   provider: ProviderRole | null
   createdAt: string

@@ -91,7 +91,7 @@ export const afterGaps = ({ slots }: Progress): string[] =>
   )
 
 export type Ending =
-  | { type: 'done'; dropped: number; raw?: string; agenda?: Slot }
+  | { type: 'done'; dropped: number; raw?: string; unfinished?: boolean; agenda?: Slot }
   | { type: 'error'; error: FailureCode }
   | { type: 'cancel' }
 
@@ -154,15 +154,19 @@ function asText(raw: string): Slot {
   return { index: 0, component: { type: 'text', id: 'text', props: { text } } }
 }
 
-/** What a turn keeps of its answer. Only a finished one keeps any of the screen. */
+/** What a turn keeps of its answer. A failed one keeps its whole components, and a cancelled one none. */
 export function conclude({ provider, working, title, slots }: Progress, ending: Ending): Conclusion {
   if (ending.type === 'cancel')
     return { outcome: { state: 'cancelled', provider }, events: [{ name: 'turn_cancelled' }] }
-  if (ending.type === 'error')
-    return { outcome: { state: 'failed', errorCode: ending.error, provider, working }, events: [] }
 
   const whole = slots.filter(({ draft }) => draft === undefined)
   const isInvalid = whole.every(({ component }) => !component)
+  if (ending.type === 'error') {
+    const soFar = !isInvalid && screenSoFar({ title, slots: whole })
+    return { outcome: { state: 'failed', errorCode: ending.error, provider, working, ...soFar }, events: [] }
+  }
+
+  const errorCode = ending.unfinished ? 'reply_cut_off' : isInvalid ? 'not_a_screen' : null
   const answered = isInvalid ? [asText(ending.raw ?? whole.map(({ raw }) => raw).join('\n'))] : whole
   const kept = ending.agenda ? [...answered, ending.agenda] : answered
   const { screen, results } = screenSoFar({ title, slots: kept })
@@ -170,7 +174,7 @@ export function conclude({ provider, working, title, slots }: Progress, ending: 
   const dropped = isInvalid ? 0 : ending.dropped + whole.filter(({ isDamaged }) => isDamaged).length + beyondLimit
   const types = [...new Set(screen.components.map(({ type }) => type))]
   return {
-    outcome: { state: 'done', provider, working, screen, results, dropped },
+    outcome: { state: 'done', errorCode, provider, working, screen, results, dropped },
     events: [...(isInvalid ? [{ name: 'spec_invalid' } as const] : []), { name: 'screen_rendered', types }],
   }
 }

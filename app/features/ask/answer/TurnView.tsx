@@ -48,6 +48,7 @@ function QuestionLine({ question, photo }: Pick<Turn, 'question' | 'photo'>): Re
   )
 }
 
+/** Why there is no answer, or no whole one, with Retry. */
 function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): ReactElement {
   const { send } = useAsk()
   const retry = !wasRetried && (
@@ -59,8 +60,11 @@ function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): Re
         {retry}
       </Notice>
     )
+  const code = turn.errorCode ?? 'interrupted'
+  const isWhole = code === 'not_a_screen'
+  const mark = code === 'reply_cut_off' || (turn.screen && !isWhole) ? 'This answer is unfinished. ' : ''
   return (
-    <Notice tone={wasRetried ? 'muted' : 'danger'} text={failureWording[turn.errorCode ?? 'interrupted']}>
+    <Notice tone={wasRetried || isWhole ? 'muted' : 'danger'} text={mark + failureWording[code]}>
       {retry}
     </Notice>
   )
@@ -141,7 +145,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
   return (
     <View testID="turn" style={[layout.column, styles.turn]}>
       <QuestionLine question={turn.question} photo={turn.photo} />
-      {screen ? (
+      {screen && (
         <HostedScreen
           id={id}
           screen={screen}
@@ -156,12 +160,11 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
         >
           {progress && <Skeleton hasTitle={screen.title !== ''} hasContent={screen.components.length > 0} />}
         </HostedScreen>
-      ) : (
-        <NoAnswer turn={turn} wasRetried={wasRetried} />
       )}
+      {(!screen || turn.errorCode) && <NoAnswer turn={turn} wasRetried={wasRetried} />}
       {!progress && (
         <View>
-          {turn.screen && (
+          {turn.screen && turn.state === 'done' && (
             <AnswerFooter
               turn={turn}
               screen={turn.screen}
