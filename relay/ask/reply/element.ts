@@ -43,7 +43,6 @@ export function extend(element: Element, token: string, previous: string): 'open
     if (owed.push(token === '{' ? '}' : ']') > limits.nesting) element.tooDeep = true
   } else if (token === '}' || token === ']') {
     if (owed.pop() !== token) return 'broken'
-    if (previous === ',' && !/[{[,],$/.test(element.source.slice(-2))) element.source = element.source.slice(0, -1)
   } else if (token === ':') {
     element.named ||= previous === '"type"' || (owed.length === 1 && isComponentType(previous.slice(1, -1)))
   } else if (token === ',') {
@@ -63,8 +62,13 @@ export function extend(element: Element, token: string, previous: string): 'open
 const kindOfNextString = ({ strings, owed }: Element, previous: string): Element['strings'] =>
   previous === '[' && owed.at(-2) === ']' ? undefined : strings
 
-export const parseElement = ({ source, tooDeep }: Element): Fields | undefined =>
-  tooDeep ? undefined : (parseJson(source) as Fields | undefined)
+/** A string, which is kept whole, or the last comma of `["Hat","Map",]`. */
+const stringOrTrailingComma = /("[^"\\]*(?:\\.[^"\\]*)*")|(?<![{[,]),(?=[}\]])/g
+
+export function parseElement({ source, tooDeep }: Element): Fields | undefined {
+  if (tooDeep) return undefined
+  return (parseJson(source) ?? parseJson(source.replace(stringOrTrailingComma, '$1'))) as Fields | undefined
+}
 
 /** It is sound up to the comma at which it stands, but has not named its type. */
 export const isFirstHalf = (element: Element): boolean =>
