@@ -30,7 +30,10 @@ export async function shareHistory(
   asked: Asked,
   sources: AskSources,
 ): Promise<SharedHistory | undefined> {
-  const earlier = [...(opening ? [fromOpening(opening)] : []), ...finished].slice(-limits.historyTurns)
+  // A model that is shown the broken reply which a Retry replaces tends to write it again.
+  const questions = [...finished, asked].map(({ question }) => question)
+  const standing = finished.filter(({ errorCode, question }, i) => !(errorCode && questions.includes(question, i + 1)))
+  const earlier = [...(opening ? [fromOpening(opening)] : []), ...standing].slice(-limits.historyTurns)
   const history: SharedHistory = { turns: [], reads: {}, quotedIds: [] }
 
   async function admit(written: unknown, reads: Reads, mostQuoted: number): Promise<boolean> {
