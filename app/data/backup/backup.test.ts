@@ -63,8 +63,6 @@ async function openDevice(list = madeUpSpending(0, '2027-03-01', 9)) {
         saved: await readSaved(db, undefined, 100),
         screens: await db.select().from(screens).orderBy(screens.id),
       }))
-      for (const { results } of [...rows.screens, ...rows.saved])
-        for (const result of Object.values(results)) delete result.revision
       const images = await Promise.all((await files.list()).sort().map(async (name) => [name, await files.read(name)]))
       const comparable = JSON.stringify(rows)
       return { ...(JSON.parse(comparable) as typeof rows), images }

@@ -29,11 +29,7 @@ const Screen = type({ title: 'string', components: 'unknown[] <= 1000' }).pipe((
     .filter(({ id }) => !(id in Object.prototype)),
 }))
 
-// A revision counts the changes to one database, and says nothing of this one's records.
-const Results = type.Record(
-  'string',
-  Result.pipe(({ revision, ...result }): Result => result),
-)
+const Results = type.Record('string', Result)
 
 const Thread = type({
   '+': 'delete',

@@ -39,6 +39,9 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows }
   })
 
+  // After a full disk SQLite has rolled back already, and refuses to do so again.
+  const rollBack = (): Promise<unknown> => query('ROLLBACK').catch(() => {})
+
   async function inTransaction<Result>(work: () => PromiseLike<Result>): Promise<Result> {
     await query('BEGIN IMMEDIATE')
     try {
@@ -46,8 +49,7 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
       await query('COMMIT')
       return result
     } catch (error) {
-      // After a full disk SQLite has rolled back already, and refuses to do so again.
-      await query('ROLLBACK').catch(() => {})
+      await rollBack()
       throw error
     }
   }
@@ -86,7 +88,7 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
   let isUpgradeUnstored = false
   async function upgrade(): Promise<void> {
     if (isUpgradeUnstored) {
-      await query('ROLLBACK').catch(() => {})
+      await rollBack()
       await keepJournal('on disk')
     }
     try {
@@ -96,7 +98,10 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
       if (version === 0 || !isOutOfRoom(error)) throw error
       await keepJournal('in memory')
       await query('BEGIN')
-      await migrate()
+      await migrate().catch(async (failure: unknown) => {
+        await rollBack()
+        throw failure
+      })
       isUpgradeUnstored = true
     }
   }
