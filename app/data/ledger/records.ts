@@ -45,6 +45,18 @@ export function toUserRecord({ seq, categoryKey, words, ...row }: RecordRow): Us
   return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)) as UserRecord
 }
 
+const { seq, categoryKey: _key, words: _words, ...shown } = getTableColumns(records)
+const shownKeys = Object.keys(shown)
+
+/** The columns that make a `UserRecord`, for reading many as one JSON text. */
+export const userColumns = sql.join(Object.values(shown), sql`, `)
+
+export function fromUserColumns(row: unknown[]): UserRecord {
+  const record: Record<string, unknown> = {}
+  for (const [i, key] of shownKeys.entries()) if (row[i] !== null) record[key] = row[i]
+  return record as UserRecord
+}
+
 // These take `db`, so that they can be one step of a larger transaction.
 
 const batch = 2000

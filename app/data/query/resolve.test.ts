@@ -110,8 +110,8 @@ test('a table that compares keeps a category that has stopped, and a currency th
   ])
   const [euros, dollars] = await show({ table: [], spending: 'this-month', vs: 'last-month' })
   expect(euros.props.rows).toEqual([
-    ['Food', '12.50 EUR', '10.00 EUR', '+2.50 EUR'],
-    ['Gym', '0.00 EUR', '30.00 EUR', '-30.00 EUR'],
+    ['Food', '12.50 EUR', '+2.50 EUR', '10.00 EUR'],
+    ['Gym', '0.00 EUR', '-30.00 EUR', '30.00 EUR'],
   ])
   expect(dollars.coverage).toMatchObject({ gap: 'no_match', currency: 'USD', vs: { amount: 1000 } })
 })
@@ -177,6 +177,16 @@ test('only the results whose figures changed are outdated, and finding none runs
   expect(read).toHaveBeenCalledOnce()
   await account.records.save('r0', { ...(await account.records.get('r0'))!, amount: 999 })
   expect(await findOutdated(screen, results, account)).toEqual(['c0'])
+})
+
+test('a figure can tell that another record has taken the place of one that it counted', async () => {
+  const { show, records } = await openRecords([{}, {}])
+  const [before] = await show({ card: 'Total', spending: 'all' })
+  await records.save('other', (await records.get('r0'))!)
+  await records.remove('r0')
+  const [after] = await show({ card: 'Total', spending: 'all' })
+  expect(after.props.value).toBe(before.props.value)
+  expect(after.coverage.checksum).not.toBe(before.coverage.checksum)
 })
 
 test('a category that the user picked names the figure, and outlasts a refresh', async () => {

@@ -198,14 +198,15 @@ function valuesOf({ type }: KitComponent, { by, top, per }: Omit<Query, 'source'
       columns: [headings[by], 'Entries', per ? 'Average' : 'Amount'],
       rows: lines.map((line) => [line.label, String(line.count), money(measureOf(line))]),
     }
-  const periods = [total, { ...vs, to: vs.upTo ?? vs.to }].map(
+  const [own = '', other = ''] = [total, { ...vs, to: vs.upTo ?? vs.to }].map(
     (each) => namePeriod(each) ?? formatPeriod(each) ?? 'All time',
   )
+  // A phone shows three columns at once, and the change is what was asked about.
   return {
-    columns: [headings[by], ...periods, 'Change'],
+    columns: [headings[by], own, 'Change', other],
     rows: lines.map((line) => {
       const change = measureOf(line) - measureOf(line.vs)
-      return [line.label, money(measureOf(line)), money(measureOf(line.vs)), `${change > 0 ? '+' : ''}${money(change)}`]
+      return [line.label, money(measureOf(line)), `${change > 0 ? '+' : ''}${money(change)}`, money(measureOf(line.vs))]
     }),
   }
 }

@@ -3,7 +3,6 @@ import { limits } from '@va/contract/limits'
 import { decimalsOf, toAmount, type Amount } from '@va/contract/money'
 import { daysOf, unitAround, type Period } from '@va/contract/query/period'
 import type { Query, SpendingQuery } from '@va/contract/query/query'
-import CRC32 from 'crc-32'
 import type { Db } from '../db/database'
 import { firstSpendingDay } from '../ledger/spendingTotals'
 import type { UserRecord } from '../ledger/userRecord'
@@ -116,17 +115,23 @@ async function totalsIn(run: Run, days: Period): Promise<Total[]> {
   async function linesOf(currency: string, groups: SpendingGroup[]): Promise<Line[]> {
     if (by) return arrange(groups, { ...query, from: days.from, to: days.to }, today)
     if (!top) return []
-    const found = await listRecords(db, await compile(db, { currency }, within), {
-      order,
-      limit: Math.min(top, limits.rows),
-    })
+    const found = await listRecords(
+      db,
+      await compile(db, { currency, ...(order === 'largest' && daysOfLargest(groups, top)) }, within),
+      {
+        order,
+        limit: Math.min(top, limits.rows),
+      },
+    )
     return found.map((record) => ({ label: record.title, amount: toAmount(record.amount ?? 0), count: 1, record }))
   }
 
+  // Any grouping gives a total. By category is the quickest, unless dates narrow the search or months are needed.
+  const grouping = by ?? (days.from || (top && order === 'largest') ? 'month' : 'category')
   const totals: Total[] = []
-  for (const { currency, groups, ...whole } of perCurrency(await sumSpending(db, within, by ?? 'month'))) {
+  for (const { currency, groups, ...whole } of perCurrency(await sumSpending(db, within, grouping))) {
     const lines = await linesOf(currency, groups)
-    const checksum = CRC32.str(groups.map(({ amount, seqs }) => `${amount} ${seqs}`).join())
+    const checksum = checksumOf(by ? groups : [whole], groups)
     totals.push({
       currency,
       lines,
@@ -138,6 +143,19 @@ async function totalsIn(run: Run, days: Period): Promise<Total[]> {
     })
   }
   return totals
+}
+
+/** The largest records lie in the months whose own largest rank highest, which spares reading all the others again. */
+function daysOfLargest(months: SpendingGroup[], top: number): Pick<RecordFilter, 'days'> {
+  if (months.length <= top) return {}
+  const ranked = [...months].sort((a, b) => b.largest - a.largest || compare(b.to, a.to))
+  return { days: ranked.slice(0, top).flatMap((month) => periodsIn(month, 'day', 31)) }
+}
+
+/** It tells when money has moved between groups, or a new record has taken an old one's place. */
+function checksumOf(sums: Tally[], groups: SpendingGroup[]): number {
+  const newest = groups.reduce((seq, group) => Math.max(seq, group.newest), 0)
+  return sums.reduce((hash, { amount }) => Math.imul(hash + amount, 65_599), newest)
 }
 
 const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b))
@@ -156,8 +174,11 @@ function arrange(groups: SpendingGroup[], query: SpendingQuery, today: Day): Lin
   const { from = spent.from, to = spent.to } = query
   const asked = periodsIn(spanOf([spent, overlapOf({ from, to }, { to: today })]), by, limits.rows + 1)
   const labels = asked.length > limits.rows ? periodsIn(spent, by, limits.rows) : asked
-  const byLabel = new Map<string, Line>(groups.map((group) => [group.label, group]))
-  return labels.slice(-most).map((label) => byLabel.get(label) ?? { label, ...nothing })
+  const byLabel = new Map(groups.map((group) => [group.label, group]))
+  return labels.slice(-most).map((label) => {
+    const { amount, count } = byLabel.get(label) ?? nothing
+    return { label, amount, count }
+  })
 }
 
 /** `known` leaves out the days before the first record and after today, of which nothing can be said. */

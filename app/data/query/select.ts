@@ -5,7 +5,7 @@ import { alternativesOf, type SpendingQuery } from '@va/contract/query/query'
 import { sql, type SQL } from 'drizzle-orm'
 import { wordsOf } from '../../format/words'
 import type { Db } from '../db/database'
-import { among, records, toUserRecord } from '../ledger/records'
+import { among, fromUserColumns, userColumns } from '../ledger/records'
 import { formsOf, holdingAll, startingWith } from '../ledger/searchIndex'
 import { spellingOf, type CurrencyTotal } from '../ledger/spendingTotals'
 import { categoryKey, type UserRecord } from '../ledger/userRecord'
@@ -19,6 +19,7 @@ export type RecordFilter = Omit<SpendingQuery, 'by' | 'sort' | 'top' | 'per' | '
   search?: string
   /** Only the records in these groups of a chart. */
   groups?: { by: Grouping; labels: string[] }
+  days?: Day[]
   ids?: string[]
 }
 
@@ -48,6 +49,7 @@ const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling)
   search: (text, { db }) => (text.trim() ? searchedFor(db, text.trim()) : undefined),
   groups: ({ by, labels }) =>
     sql`+${groupKeys[by]} IN ${among(by === 'category' ? labels.map((label) => categoryKey(label)) : labels)}`,
+  days: (days) => sql`date IN ${among(days)}`,
   ids: (ids) => sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`,
 }
 
@@ -105,14 +107,16 @@ async function isNoneOf(names: string[], { db, unknown }: Compiling): Promise<Co
     if (isCategory) none.push(sql`category_key <> ${key}`)
     const isPayee = isCategory ? (title: string): boolean => categoryKey(title) === key : holdingAll(name)
     // The index also holds notes, and "cheaper than Tesco" was not paid to Tesco.
-    const mentions = await readJson<[number, string]>(
+    const mentions = await readJson<[string, number[]]>(
       db,
-      sql`SELECT json_group_array(json_array(seq, title))
-        FROM record_words(${wordsOf(name).map(formsOf).join(' AND ') || '""'}) AS hit CROSS JOIN records ON seq = hit.rowid
-        WHERE kind = 'spending' AND category_key <> ${key}`,
+      sql`SELECT json_group_array(json_array(title, json(seqs))) FROM (
+        SELECT title, json_group_array(seq) AS seqs
+        FROM record_words(${wordsOf(name).map(formsOf).join(' AND ') || '""'}) AS hit
+        CROSS JOIN records INDEXED BY spending_titles ON seq = hit.rowid
+        WHERE kind = 'spending' AND category_key <> ${key} GROUP BY title)`,
     )
-    const payments = mentions.filter(([, title]) => isPayee(title))
-    for (const [seq] of payments) paid.add(seq)
+    const payments = mentions.flatMap(([title, seqs]) => (isPayee(title) ? seqs : []))
+    for (const seq of payments) paid.add(seq)
     if (!isCategory && payments.length === 0) unknown.push(name)
   }
   if (paid.size > 0) none.push(sql`NOT ${isAmong([...paid].sort((a, b) => a - b))}`)
@@ -137,12 +141,12 @@ export async function listRecords(
 ): Promise<UserRecord[]> {
   const chosen = sql`SELECT seq FROM records INDEXED BY records_by_date WHERE ${await whereOf(db, filter)}
     ORDER BY ${orders[order]} LIMIT ${limit} OFFSET ${offset}`
-  const rows = await db
-    .select()
-    .from(records)
-    .where(sql`seq IN (${chosen})`)
-    .orderBy(orders[order])
-  return rows.map(toUserRecord)
+  const rows = await readJson<unknown[]>(
+    db,
+    sql`
+    SELECT json_group_array(json_array(${userColumns}) ORDER BY ${orders[order]}) FROM records WHERE seq IN (${chosen})`,
+  )
+  return rows.map(fromUserColumns)
 }
 
 /** The order in which people look for records: the latest first, but for plans what is still to come, and then the past. */
@@ -164,29 +168,31 @@ export async function countRecords(db: Db, filter?: RecordFilter | Compiled): Pr
 
 export type Tally = { amount: Amount; count: number }
 
-/** The spending of one category or period in one currency. `seqs` is a sum that changes when other records make it up. */
-export type SpendingGroup = Tally & DayRange & { label: string; currency: string; seqs: number }
+/** The spending of one category or period in one currency. `newest` is the `seq` of its last entry. */
+export type SpendingGroup = Tally & DayRange & { label: string; currency: string; newest: number; largest: number }
 
 function groupsOf(where: SQL, by: Grouping): SQL {
   if (by === 'category')
-    return sql`SELECT ${spellingOf(sql`records.category_key`)}, currency, sum(amount), count(*), sum(seq), min(date), max(date)
+    return sql`SELECT ${spellingOf(sql`records.category_key`)}, currency, sum(amount), count(*), max(seq), max(amount), min(date), max(date)
       FROM records INDEXED BY records_by_category WHERE ${where} GROUP BY category_key, currency`
   const days = sql`
-    SELECT date, currency, sum(amount) AS amount, count(*) AS count, sum(seq) AS seqs, date AS first, date AS last
+    SELECT date, currency, sum(amount) AS amount, count(*) AS count, max(seq) AS newest, max(amount) AS largest, NULL, NULL
     FROM records INDEXED BY records_by_date WHERE ${where} GROUP BY date, currency`
   if (by === 'day') return days
-  return sql`SELECT ${groupKeys[by]}, currency, sum(amount), sum(count), sum(seqs), min(date), max(date)
+  return sql`SELECT ${groupKeys[by]}, currency, sum(amount), sum(count), max(newest), max(largest), min(date), max(date)
     FROM (${days}) GROUP BY 1, 2`
 }
 
 export async function sumSpending(db: Db, filter: RecordFilter | Compiled, by: Grouping): Promise<SpendingGroup[]> {
-  const rows = await readJson<[string, string, Amount, number, number, Day, Day]>(
+  const rows = await readJson<[string, string, Amount, number, number, number, Day | null, Day | null]>(
     db,
-    sql`WITH summed (label, currency, amount, count, seqs, first, last) AS (${groupsOf(await whereOf(db, filter), by)})
-      SELECT json_group_array(json_array(label, currency, amount, count, seqs, first, last)) FROM summed`,
+    sql`WITH summed (label, currency, amount, count, newest, largest, first, last)
+      AS (${groupsOf(await whereOf(db, filter), by)})
+      SELECT json_group_array(json_array(label, currency, amount, count, newest, largest, first, last)) FROM summed`,
   )
-  return rows.map(([label, currency, amount, count, seqs, from, to]) => {
-    return { label, currency, amount, count, seqs, from, to }
+  return rows.map(([label, currency, amount, count, newest, largest, from, to]) => {
+    // A day's label is its own first and last day.
+    return { label, currency, amount, count, newest, largest, from: from ?? label, to: to ?? label }
   })
 }
 

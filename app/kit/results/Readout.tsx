@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  headline: { gap: space.xs },
+  headline: { gap: 6, paddingBottom: space.xs },
   comparison: { flexDirection: 'row', gap: 6 },
   trend: { height: scalable(typeScale.secondary.line), justifyContent: 'center' },
   words: { flexShrink: 1 },

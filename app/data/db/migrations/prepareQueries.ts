@@ -9,6 +9,8 @@ const newRevision = 'random() >> 12'
 export const prepareQueries = [
   // The search index follows by its trigger, and then finds Małpka as MALPKA.
   `UPDATE records SET words = ${plainWords} WHERE words GLOB '*[łøđðħæœþ]*'`,
+  // Leaving out a payee reads thousands of titles, which lie all over the table.
+  "CREATE INDEX spending_titles ON records (seq, category_key, title) WHERE kind = 'spending'",
   'CREATE TABLE records_revision (revision INTEGER NOT NULL) STRICT',
   `INSERT INTO records_revision VALUES (${newRevision})`,
   ...['insert', 'update', 'delete'].map(
