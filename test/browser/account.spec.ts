@@ -35,6 +35,7 @@ test('each refusal gives its true reason, and a link gets past a locked code', a
 test('signing out and deleting the account both finish after the connection is lost', async ({ page, app, relay }) => {
   const email = await app.start()
   await app.goTo('Settings')
+  await expect(app.screen).toContainText(/Sign out.*Signing out deletes nothing.*Delete account/)
   await page.context().setOffline(true)
   await app.button('Sign out').click()
   await app.button('Sign out anyway').click()

@@ -27,11 +27,17 @@ export function createLeaving(
   const signedOutTokens = async (): Promise<string[]> => (await secureStore.get(signedOutKey))?.split(' ') ?? []
   let isOnline = true
   let isDeleting = false
+  let retry: ReturnType<typeof setTimeout> | undefined
 
   async function revoke(): Promise<void> {
     for (const token of await signedOutTokens()) {
       const { failure } = await relay.signOut(token)
-      if (failure && failure !== 'unauthorized') return
+      if (failure && failure !== 'unauthorized') {
+        // The relay can be down while the device is online.
+        clearTimeout(retry)
+        retry = setTimeout(tryToRevoke, retryMs)
+        return
+      }
       const rest = (await signedOutTokens()).filter((each) => each !== token).join(' ')
       await (rest ? secureStore.set(signedOutKey, rest) : secureStore.remove(signedOutKey))
     }
@@ -51,14 +57,12 @@ export function createLeaving(
     },
 
     keepRevoking() {
-      // The relay can be down while the device is online.
-      const timer = setInterval(tryToRevoke, retryMs)
       const unwatch = network.watch((isConnected) => {
         isOnline = isConnected
         tryToRevoke()
       })
       return () => {
-        clearInterval(timer)
+        clearTimeout(retry)
         unwatch()
       }
     },
