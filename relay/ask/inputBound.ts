@@ -26,12 +26,25 @@ async function countSlices(whole: string, signal: AbortSignal): Promise<Slice[]>
   const { countTokens, setMergeCacheSize } = await import('gpt-tokenizer/encoding/o200k_base')
   // Its cache would keep users' words in memory after their answer.
   setMergeCacheSize(0)
-  const counted: Slice[] = []
-  for (const [text] of whole.matchAll(slices)) {
-    counted.push({ text, tokens: countTokens(text, { disallowedSpecial: new Set() }) })
-    if (counted.length % 10 === 0) await letOthersRun(undefined, { signal })
+  const uncounted: string[] = whole.match(slices) ?? []
+
+  async function countFrom(take: () => string | undefined): Promise<Slice[]> {
+    const counted: Slice[] = []
+    for (let total = 0; total <= inputLimits.perCall / 2;) {
+      const text = take()
+      if (text === undefined) break
+      const tokens = countTokens(text, { disallowedSpecial: new Set() })
+      total += tokens
+      if (counted.push({ text, tokens }) % 10 === 0) await letOthersRun(undefined, { signal })
+    }
+    return counted
   }
-  return counted
+
+  const head = await countFrom(() => uncounted.shift())
+  const tail = (await countFrom(() => uncounted.pop())).reverse()
+  // If the ends fill a call, what lies between them will be cut, and is not worth counting.
+  const middle = uncounted.length > 0 ? [{ text: uncounted.join(''), tokens: inputLimits.perCall }] : []
+  return [...head, ...middle, ...tail]
 }
 
 /** Keeps both ends: a message opens with its context and closes with the question. */
