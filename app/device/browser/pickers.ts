@@ -41,7 +41,7 @@ export const camera: Camera = {
   },
 }
 
-const accepted = { csv: '.csv,.tsv,.txt,text/csv', backup: '' }
+const accepted = { csv: '.csv,.tsv,.txt,.xlsx,.ofx,.qfx,.qbo,.qif,.xml,text/csv', backup: '' }
 const downloadStartMs = 60_000
 
 export const documents: Documents = {

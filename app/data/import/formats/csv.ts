@@ -1,5 +1,3 @@
-import { TextDecoder } from '@exodus/bytes/encoding-browser.js'
-import { analyse } from 'chardet'
 import Papa, { type ParseStepResult } from 'papaparse'
 import { RefusedFile } from '../../files/files'
 import { shapeOf } from '../sheet/cells'
@@ -71,14 +69,3 @@ export function chooseDialect(text: string): Dialect {
   return { delimiter, newline }
 }
 
-const sampleBytes = 16 * 1024
-
-export function decodeText(bytes: Uint8Array): string {
-  // Detection is slow, and learns nothing from the part of a file that is plain ASCII.
-  const firstTelling = bytes.findIndex((byte) => byte > 127)
-  const start = Math.max(0, firstTelling - 1024) & ~1
-  const matches = analyse(bytes.subarray(start, start + sampleBytes))
-  // chardet scores flawless UTF-8 with one "£" at 80, and Latin-1 higher for the English words around it.
-  const best = matches.find(({ name, confidence }) => name === 'UTF-8' && confidence >= 80) ?? matches[0]
-  return new TextDecoder(best?.name).decode(bytes)
-}

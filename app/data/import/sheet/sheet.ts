@@ -1,8 +1,8 @@
 import CRC32 from 'crc-32'
 import type { PickedFile } from '../../../ports'
 import { inSlices, RefusedFile } from '../../files/files'
-import { chooseDialect, decodeText, splitRows } from '../formats/csv'
-import type { ColumnChoices } from './chooseColumns'
+import { openTable } from '../formats/openTable'
+import type { Table } from '../formats/table'
 import { fileLimits, refuseIfOver } from '../statement'
 import { ranked, tally } from '../tally'
 import { isDate, readDate, readFigure, shapeOf, tidy, withoutTime, type SheetRow } from './cells'
@@ -67,37 +67,31 @@ export type Sheet = {
   width: number
   /** The same, or more where the header leaves the last columns unnamed. */
   usualWidth: number
-  /** What the format itself settles. */
-  known?: { columns: ColumnChoices; hasOnlyTransactions?: boolean }
-}
+} & Pick<Table, 'known'>
 
-const notText = 'This is not a CSV file. In your bank or spreadsheet, export or save it as CSV, then choose that file.'
-/** How a workbook, a PDF, a picture, a web page, and a bank's XML, OFX and QIF files begin. */
-const otherFormat =
-  /^(PK\x03\x04|\xD0\xCF\x11\xE0|%PDF|\xFF\xD8\xFF|\x89PNG|(\xEF\xBB\xBF)?\s*(<(\?xml|!doctype|html|table|ofx)|OFXHEADER|!Type:))/i
-
+/** Opens a file of any format as rows and columns. `readStatement` says what they mean. */
 export async function readSheet(file: PickedFile): Promise<Sheet> {
   refuseIfOver({ bytes: file.size })
   const bytes = await file.read()
-  if (otherFormat.test(String.fromCharCode(...bytes.subarray(0, 32)))) throw new RefusedFile(notText)
-  const text = decodeText(bytes)
+  const table = await openTable(bytes)
 
   const all: SheetRow[] = []
-  await inSlices(splitRows(text, chooseDialect(text)), (cells, index) => {
+  await inSlices(table.rows, (cells, index) => {
     if (cells.every((cell) => cell.trim() === '') || (index === 0 && /^sep=/i.test(cells[0] ?? ''))) return
     refuseIfOver({ rows: all.length })
     all.push({ number: index + 1, cells: cells.slice(0, fileLimits.columns) })
   })
 
-  const header = findHeader(all)
+  const header = table.known ? 0 : findHeader(all)
   const rows = all.slice(header + 1)
   if (rows.length === 0) throw new RefusedFile('This file has no rows to import. Export a period with some spending.')
-  if (all[header]) await inSlices(rows, alignTables(all[header]))
+  if (all[header] && !table.known) await inSlices(rows, alignTables(all[header]))
   const [commonest = fileLimits.columns] =
     tally(rows.slice(0, 100).flatMap(({ cells }) => (shapeOf(cells) ? cells.length : [])))[0] ?? []
   const width = all[header]?.cells.length ?? commonest
   return {
     width,
+    known: table.known,
     usualWidth: Math.max(width, commonest),
     fingerprint: `${(CRC32.buf(bytes) >>> 0).toString(36)}-${bytes.length.toString(36)}`,
     titleRows: all.slice(0, Math.max(0, header)),

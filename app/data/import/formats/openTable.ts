@@ -1,0 +1,41 @@
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js'
+import { analyse } from 'chardet'
+import { RefusedFile } from '../../files/files'
+import { chooseDialect, splitRows } from './csv'
+import { readQif } from './qif'
+import { tableOf, type Table } from './table'
+
+/** How a PDF and a picture begin. */
+const otherBinary = /^(%PDF|\xFF\xD8\xFF|\x89PNG)/
+const notAStatement =
+  'This is not a CSV, XLSX, OFX, QFX, QIF or CAMT.053 file. In your bank or spreadsheet, export it as one of these, then choose that file.'
+const oldWorkbook = 'This workbook is in the old XLS format, or has a password. Save it as CSV or XLSX without one.'
+
+/** Tells a format by its content, since banks name their files as they like. */
+export async function openTable(bytes: Uint8Array): Promise<Table> {
+  const start = String.fromCharCode(...bytes.subarray(0, 4))
+  if (start === 'PK\x03\x04') return { rows: await (await import('./xlsx')).readWorkbook(bytes) }
+  if (start === '\xD0\xCF\x11\xE0') throw new RefusedFile(oldWorkbook)
+  if (otherBinary.test(start)) throw new RefusedFile(notAStatement)
+
+  const text = decodeText(bytes)
+  const head = text.slice(0, 4096).trimStart()
+  if (/^!(Type:|Account|Option:)/i.test(head)) return tableOf(readQif(text))
+  if (!/^(OFXHEADER|<[?!]|<(html|table|ofx|(\w+:)?Document))/i.test(head))
+    return { rows: splitRows(text, chooseDialect(text)) }
+  if (/OFXHEADER|<OFX>/i.test(head)) return tableOf((await import('./ofx')).readOfx(text))
+  if (head.includes('BkToCstmr')) return tableOf((await import('./camt')).readCamt(text))
+  throw new RefusedFile(notAStatement)
+}
+
+const sampleBytes = 16 * 1024
+
+function decodeText(bytes: Uint8Array): string {
+  // Detection is slow, and learns nothing from the part of a file that is plain ASCII.
+  const firstTelling = bytes.findIndex((byte) => byte > 127)
+  const start = Math.max(0, firstTelling - 1024) & ~1
+  const matches = analyse(bytes.subarray(start, start + sampleBytes))
+  // chardet scores flawless UTF-8 with one "£" at 80, and Latin-1 higher for the English words around it.
+  const best = matches.find(({ name, confidence }) => name === 'UTF-8' && confidence >= 80) ?? matches[0]
+  return new TextDecoder(best?.name).decode(bytes)
+}

@@ -1,0 +1,44 @@
+import { RefusedFile } from '../../files/files'
+import type { ColumnChoices } from '../sheet/chooseColumns'
+
+/** What every format is turned into, so that one reader decides on dates, amounts and limits. */
+export type Table = {
+  /** Each row's cells, empty rows too. They are parsed as they are taken, so that the taker can pause. */
+  rows: Iterable<string[]>
+  /** What the format itself settles. */
+  known?: { columns: ColumnChoices; hasOnlyTransactions?: boolean }
+}
+
+const headings = {
+  date: 'Date',
+  title: 'Payee',
+  note: 'Memo',
+  amount: 'Amount',
+  currency: 'Currency',
+  type: 'Type',
+  category: 'Category',
+  status: 'Status',
+  id: 'Transaction ID',
+  counterparty: 'Counterparty account',
+  account: 'Account number',
+  accountName: 'Account name',
+  accountType: 'Account type',
+} satisfies Partial<Record<keyof ColumnChoices, string>>
+
+/** A transaction of a format that names its fields. A minus means money out. */
+export type Transaction = Partial<Record<keyof typeof headings, string>>
+
+const fields = Object.keys(headings) as (keyof Transaction)[]
+
+export function tableOf(transactions: Iterable<Transaction>): Table {
+  function* rows(): Generator<string[]> {
+    yield Object.values(headings)
+    for (const transaction of transactions) yield fields.map((field) => transaction[field] ?? '')
+  }
+  const absent = { fee: null, credit: null, direction: null, balance: null }
+  const columns = { ...absent, ...Object.fromEntries(fields.map((field, index) => [field, index])) }
+  return { rows: rows(), known: { columns, hasOnlyTransactions: true } }
+}
+
+export const damaged = (format: string): RefusedFile =>
+  new RefusedFile(`This ${format} file is damaged or cut short. Download it again, then choose the new copy.`)
