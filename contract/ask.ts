@@ -10,7 +10,7 @@ export type RecordKind = typeof RecordKind.infer
 export const SourceStatus = type("'off' | 'not_connected' | 'empty' | 'included'")
 export type SourceStatus = typeof SourceStatus.infer
 
-const DecimalAmount = type(/^\d{1,15}(\.\d{1,2})?$/).as<string>()
+const DecimalAmount = type(/^\d{1,15}(\.\d{1,3})?$/).as<string>()
 
 const SharedRecord = type({
   kind: RecordKind,

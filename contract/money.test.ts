@@ -52,6 +52,16 @@ test('a lone mark groups thousands only if the locale does so and the currency h
   expect(describeAmountProblem('ambiguous', '4,375')).toContain('4375 or 4.375')
 })
 
+test('dinars have three decimals, and currencies with small units a higher limit', () => {
+  expect(parseAmount('4.375', { currency: 'KWD', groupMark: '.' })).toEqual({ amount: 4375 })
+  expect(parseAmount('4,375', { currency: 'TND', groupMark: ' ' })).toEqual({ amount: 4375 })
+  expect(parseAmount('4.3755', { currency: 'KWD' })).toEqual({ problem: 'too_precise' })
+  expect(formatAmount(toAmount(1234500), 'BHD')).toBe('1,234.500 BHD')
+  expect(parseAmount('4,500,000', { currency: 'IDR' })).toEqual({ amount: 450_000_000 })
+  expect(parseAmount('1000000001', { currency: 'IDR' })).toEqual({ problem: 'too_large' })
+  expect(describeAmountProblem('too_large', '', 'KRW')).toContain('at most 1,000,000,000.')
+})
+
 test('amounts show in full', () => {
   expect(formatAmount(toAmount(300000), 'EUR')).toBe('3,000.00 EUR')
   expect(formatAmount(toAmount(5), 'USD')).toBe('0.05 USD')

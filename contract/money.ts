@@ -1,20 +1,42 @@
 import * as iso4217 from 'dinero.js/currencies'
 
-/** Hundredths of a currency's main unit, in every currency: 12.50 EUR is 1250 and 1200 JPY is 120000. */
+/**
+ * Hundredths of a currency's main unit, or thousandths where it has three decimals:
+ * 12.50 EUR is 1250, 1200 JPY is 120000 and 4.375 KWD is 4375.
+ */
 export type Amount = number & { readonly brand: 'Amount' }
 
-export function toAmount(hundredths: number): Amount {
-  if (!Number.isSafeInteger(hundredths)) throw new RangeError('An amount is a whole number of hundredths')
-  return hundredths as Amount
+export function toAmount(count: number): Amount {
+  if (!Number.isSafeInteger(count)) throw new RangeError('An amount is a whole number')
+  return count as Amount
 }
-
-export const largestAmount = toAmount(1_000_000_00)
 
 const decimalsByCurrency = new Map<string, number>(Object.values(iso4217).map(({ code, exponent }) => [code, exponent]))
 
 export const currencies: readonly string[] = [...decimalsByCurrency.keys()]
 
 export const decimalsOf = (currency = ''): number => decimalsByCurrency.get(currency) ?? 2
+
+/** The decimal places that an `Amount` of this currency counts in. */
+export const placesOf = (currency?: string): 2 | 3 => (decimalsOf(currency) === 3 ? 3 : 2)
+
+/** In the main unit, as a float: for drawing, never for adding up. */
+export const toUnits = (amount: number, currency?: string): number => amount / 10 ** placesOf(currency)
+
+/** The first database and backup 1 count hundredths in every currency. */
+export const fromHundredths = (hundredths: number, currency?: string): number =>
+  hundredths * 10 ** (placesOf(currency) - 2)
+
+/** Their unit is worth about a cent, or less. */
+const smallUnits = new Set(
+  `AFN ALL AMD AOA ARS BDT BIF BTN CDF CLP COP CRC CVE DJF DZD GNF GYD HTG HUF IDR INR IQD IRR ISK JMD JPY KES KGS KHR
+  KMF KPW KRW KZT LAK LBP LKR LRD MGA MMK MNT MWK NGN NPR PKR PYG RSD RUB RWF SDG SLL SOS SSP SYP TZS UGX UZS VES VND
+  VUV XAF XOF XPF YER`.split(/\s+/),
+)
+
+const mostUnits = (currency = ''): number => (smallUnits.has(currency) ? 1_000_000_000 : 1_000_000)
+
+export const largestAmountOf = (currency?: string): Amount => toAmount(mostUnits(currency) * 10 ** placesOf(currency))
 
 /** The ISO 4217 code that the text spells, in any letter case. */
 export function parseCurrency(text: string): string | undefined {
@@ -58,49 +80,56 @@ export function parseAmount(text: string, { currency, groupMark }: Notation = {}
   if (/^[-−–] ?[\d.,]/.test(written)) return { problem: 'not_positive' }
 
   const mark = loneMarkOf(written)
-  const hasThirdDecimal = decimalsOf(currency) > 2
-  if (mark && (mark !== groupMark || hasThirdDecimal)) return { problem: 'ambiguous' }
+  const places = placesOf(currency)
+  // The app itself writes `4.375` into a field, in every locale.
+  const isThousandths = places === 3 && (mark === '.' || (mark === ',' && (groupMark ?? ',') !== ','))
+  if (mark && !isThousandths && (mark !== groupMark || places === 3)) return { problem: 'ambiguous' }
 
-  const digits = splitNumeral(written)
-  if (!digits) return { problem: 'not_a_number' }
-  const [whole, fraction] = digits
-  if (fraction.length > 2) return { problem: 'too_precise' }
+  const [whole, fraction = ''] = (isThousandths ? written.split(mark) : splitNumeral(written)) ?? []
+  if (whole === undefined) return { problem: 'not_a_number' }
+  if (fraction.length > places) return { problem: 'too_precise' }
 
-  const hundredths = Number(whole + fraction.padEnd(2, '0'))
-  if (hundredths === 0) return { problem: 'not_positive' }
-  return hundredths > largestAmount ? { problem: 'too_large' } : { amount: toAmount(hundredths) }
+  const count = Number(whole + fraction.padEnd(places, '0'))
+  if (count === 0) return { problem: 'not_positive' }
+  return count > largestAmountOf(currency) ? { problem: 'too_large' } : { amount: toAmount(count) }
 }
 
 /** Phone keypads also type full-width, Arabic and Persian digits, narrow spaces and curly apostrophes. */
 export const toAsciiNumeral = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .trim()
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, '.')
-    .replace(/[’٬]/g, "'")
+  /^[!-~]*$/.test(text)
+    ? text
+    : text
+        .normalize('NFKC')
+        .trim()
+        .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+        .replace(/٫/g, '.')
+        .replace(/[’٬]/g, "'")
 
-export function describeAmountProblem(problem: AmountProblem, text: string): string {
+export function describeAmountProblem(problem: AmountProblem, text: string, currency?: string): string {
   const written = toAsciiNumeral(text)
+  const places = placesOf(currency)
   const wording: Record<AmountProblem, string> = {
     empty: 'Enter an amount.',
     not_a_number: 'Enter a number, such as 12.50.',
     not_positive: 'The amount must be greater than 0. Refunds cannot be recorded.',
-    too_precise: 'Use at most 2 decimal places.',
-    too_large: 'The amount can be at most 1,000,000.',
-    ambiguous: `${written} could mean ${written.replace(/\D/g, '')} or ${written.replace(',', '.')}. Leave out the thousands mark, or use at most 2 decimal places.`,
+    too_precise: `Use at most ${places} decimal places.`,
+    too_large: `The amount can be at most ${withCommas(String(mostUnits(currency)))}.`,
+    ambiguous: `${written} could mean ${written.replace(/\D/g, '')} or ${written.replace(',', '.')}. Leave out the thousands mark, or use ${places === 3 ? 'a decimal point' : 'at most 2 decimal places'}.`,
   }
   return wording[problem]
 }
 
 /** `1234.50`, or `1200` in a currency without decimals: the form for fields, requests and files. */
 export function plainAmount(amount: Amount, currency: string): string {
-  const digits = String(Math.abs(amount)).padStart(3, '0')
-  const whole = `${amount < 0 ? '-' : ''}${digits.slice(0, -2)}`
-  const fraction = digits.slice(-2)
+  const places = placesOf(currency)
+  const digits = String(Math.abs(amount)).padStart(places + 1, '0')
+  const whole = `${amount < 0 ? '-' : ''}${digits.slice(0, -places)}`
+  const fraction = digits.slice(-places)
   return decimalsOf(currency) === 0 && fraction === '00' ? whole : `${whole}.${fraction}`
 }
 
+const withCommas = (numeral: string): string => numeral.replace(/\B(?=(\d{3})+(?!\d))/g, ',')
+
 /** `1,234.50 EUR`, the same in every locale. */
 export const formatAmount = (amount: Amount, currency: string): string =>
-  `${plainAmount(amount, currency).replace(/\B(?=(\d{3})+(?!\d))/g, ',')} ${currency}`
+  `${withCommas(plainAmount(amount, currency))} ${currency}`

@@ -1,4 +1,4 @@
-import { decimalsOf, formatAmount, parseCurrency, toAmount } from './money'
+import { decimalsOf, formatAmount, parseCurrency, placesOf, toAmount, toUnits } from './money'
 
 /** Fifteen digits are all that a float holds. Without the noise beyond them, `ceil(0.1 * 3 * 10)` is 3. */
 export const withoutNoise = (x: number): number => Number(x.toPrecision(15))
@@ -23,9 +23,11 @@ function formatNumber(value: number): string {
  * `inHundredths` gives any other value two decimals too.
  */
 export function formatValue(value: number, { unit = '' }: { unit?: string }, inHundredths = false): string {
+  const amount = Math.round(value * 10 ** placesOf(unit))
+  if (parseCurrency(unit) === unit && Number.isSafeInteger(amount) && toUnits(amount, unit) === value)
+    return formatAmount(toAmount(amount), unit)
   const hundredths = Math.round(value * 100)
   const isExact = Number.isSafeInteger(hundredths) && hundredths / 100 === value
-  if (isExact && parseCurrency(unit) === unit) return formatAmount(toAmount(hundredths), unit)
   const number =
     isExact && (inHundredths || isCurrencySign(unit))
       ? formatAmount(toAmount(hundredths), /[¥₩]/.test(unit) ? 'JPY' : 'USD').replace(/ .*/, '')

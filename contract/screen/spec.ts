@@ -19,11 +19,11 @@ export const Coverage = type({
   'from?': 'string',
   'to?': 'string',
   'currency?': 'string',
-  /** The exact sum of the records, in hundredths. */
+  /** The exact sum of the records, as an `Amount`. */
   'total?': 'number.integer',
   /** It changes when the records behind the figures do. */
   'checksum?': 'number',
-  /** With `per`: the average in hundredths, and how many days, weeks, months or records it is over. */
+  /** With `per`: the average as an `Amount`, and how many days, weeks, months or records it is over. */
   'average?': { amount: 'number.integer', over: 'number' },
   /** With `vs`: the other period, its total or average, and its figure for each line. They stop at `upTo`. */
   'vs?': {

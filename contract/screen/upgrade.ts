@@ -1,4 +1,5 @@
 import { isFields, type Fields } from '../json'
+import { fromHundredths } from '../money'
 import { queryOf } from '../query/query'
 import { resultIn, type Results } from './results'
 import { unfilled, type KitComponent, type ScreenSpec } from './spec'
@@ -17,7 +18,7 @@ export type FilledScreen = {
 
 /** Splits a filled screen into spec, results and state. `at` is when it was answered or saved. */
 export function upgradeScreen({ screen, viewState = {}, filling = [] }: FilledScreen, at: string): StoredScreen {
-  const all = screen.components
+  const all = screen.components.map(withAmount)
   const components: KitComponent[] = []
   const results: Results = {}
   for (const component of all.filter((each) => !all.some((first) => isCopy(each, first)))) {
@@ -39,6 +40,12 @@ export function upgradeScreen({ screen, viewState = {}, filling = [] }: FilledSc
     return isFields(state) ? [[component.id, { ...state, ...byItem(component, state) }]] : []
   })
   return { screen: { ...screen, components }, results, viewState: Object.fromEntries(states) }
+}
+
+function withAmount(component: KitComponent): KitComponent {
+  const { coverage } = component
+  if (!coverage?.total) return component
+  return { ...component, coverage: { ...coverage, total: fromHundredths(coverage.total, coverage.currency) } }
 }
 
 const isCopy = ({ id, coverage }: KitComponent, first: KitComponent): boolean =>

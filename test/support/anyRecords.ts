@@ -1,5 +1,5 @@
 import { shiftDay } from '@va/contract/day'
-import { largestAmount } from '@va/contract/money'
+import { largestAmountOf } from '@va/contract/money'
 import fc from 'fast-check'
 import { UserRecord } from '../../app/data/ledger/userRecord'
 
@@ -13,7 +13,7 @@ export const anyText = fc
 
 const instant = fc.integer({ min: 0, max: 2_000_000_000 }).map((seconds) => new Date(seconds * 1000).toISOString())
 const money = fc.record({
-  amount: fc.integer({ min: 1, max: largestAmount }),
+  amount: fc.integer({ min: 1, max: largestAmountOf('EUR') }),
   currency: fc.constantFrom('EUR', 'JPY', 'KWD'),
 })
 const fields = fc.record(

@@ -1,5 +1,6 @@
 import { ProviderRole } from '@va/contract/events'
 import { isFields } from '@va/contract/json'
+import { fromHundredths } from '@va/contract/money'
 import { Result } from '@va/contract/screen/results'
 import { parseComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import { upgradeScreen } from '@va/contract/screen/upgrade'
@@ -85,7 +86,11 @@ const FilledScreen = type({
 
 /** An item of a version 1 backup, with any screen in it split into spec, results and state. */
 export function fromVersion1(folder: Folder, item: unknown): unknown {
-  if (folder === 'records' || !isFields(item)) return item
+  if (!isFields(item)) return item
+  if (folder === 'records')
+    return typeof item.amount === 'number'
+      ? { ...item, amount: fromHundredths(item.amount, String(item.currency)) }
+      : item
   const at = String(item.savedAt ?? item.createdAt)
   const { opening, reads, buttonReads } = item
   if (isFields(opening)) {

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest'
 import { memoryStorage } from '../../../test/support/memoryStorage'
 import { openAsking } from '../../../test/support/openAsking'
 import { pickedFile } from '../../../test/support/pickedFile'
+import { fromVersion1 } from '../backup/backupItems'
 import { readBackup } from '../backup/readBackup'
 import { restoreBackup } from '../backup/restoreBackup'
 import { writeBackup } from '../backup/writeBackup'
@@ -109,6 +110,14 @@ test("the release's database keeps its draft, settings and timer, and its own ba
   expect(stores.timers.getState().timers).toMatchObject([{ label: 'step 1, 20 min', endsAt: 1799383080233 }])
   const backup = await readBackup(pickedFile(await readFile(`${folder}/backup.zip`)))
   expect(await restoreBackup(stores, backup)).toMatchObject({ records: 0, threads: 0, saved: 0 })
+})
+
+test('dinars that the release counted in hundredths keep their value', async () => {
+  const storage = await releasedStorage()
+  await storage.sql.query("UPDATE records SET currency = 'KWD', amount = 125 WHERE kind = 'spending'")
+  await openAsking({}, storage)
+  expect(await storage.sql.query("SELECT DISTINCT amount FROM records WHERE currency = 'KWD'")).toEqual([[1250]])
+  expect(fromVersion1('records', { amount: 125, currency: 'KWD' })).toEqual({ amount: 1250, currency: 'KWD' })
 })
 
 test('an upgrade that runs out of space loses nothing, and is done at the next launch', async () => {

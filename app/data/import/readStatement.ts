@@ -1,3 +1,4 @@
+import { fromHundredths } from '@va/contract/money'
 import CRC32 from 'crc-32'
 import { fold } from '../../format/words'
 import { cellAt, oneLine, type SheetRow } from './sheet/cells'
@@ -97,9 +98,10 @@ export function titleKeys({ columns }: Sheet): (row: StatementRow) => string[] {
   const texts = columns.filter(({ holds }) => holds === 'text')
   const seen = new Map<string, number>()
   return ({ source, date, amount, currency, direction, payee }) => {
+    const hundredths = amount / fromHundredths(1, currency)
     const titles = [payee || 'Spending', ...texts.map(({ index }) => oneLine(cellAt(source, index)) || 'Spending')]
     return [...new Set(titles.map(fold))].map((title) => {
-      const purchase = `${date}/${amount}${currency}/${(CRC32.str(title) >>> 0).toString(36)}`
+      const purchase = `${date}/${hundredths}${currency}/${(CRC32.str(title) >>> 0).toString(36)}`
       const nth = (seen.get(direction + purchase) ?? 0) + 1
       seen.set(direction + purchase, nth)
       return `${purchase}/${nth}`

@@ -1,7 +1,7 @@
 import { RecordKind } from '@va/contract/ask'
 import { Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
-import { largestAmount, parseCurrency, toAmount } from '@va/contract/money'
+import { largestAmountOf, parseCurrency, toAmount } from '@va/contract/money'
 import { textUpTo } from '@va/contract/text'
 import { type } from 'arktype'
 
@@ -22,7 +22,7 @@ export const EachField = type({
   '+': 'delete',
   kind: RecordKind,
   title: Title,
-  'amount?': type('number.integer > 0').atMost(largestAmount).pipe(toAmount),
+  'amount?': type('number.integer > 0').atMost(Number.MAX_SAFE_INTEGER).pipe(toAmount),
   'currency?': Currency,
   'category?': textUpTo(limits.recordCategoryCharacters),
   date: Day,
@@ -39,6 +39,7 @@ export const UserRecord = EachField.merge({
 })
   .onUndeclaredKey('delete')
   .narrow(({ kind, amount, currency }) => (amount ? currency !== undefined : kind !== 'spending' && !currency))
+  .narrow(({ amount = 0, currency }) => amount <= largestAmountOf(currency))
 export type UserRecord = typeof UserRecord.infer
 
 export const uncategorised = 'Uncategorised'

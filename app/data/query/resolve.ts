@@ -1,6 +1,6 @@
 import { calendarWindow, dayOf, formatDay, shiftDay, type Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
-import { formatAmount, toAmount } from '@va/contract/money'
+import { formatAmount, toAmount, toUnits } from '@va/contract/money'
 import { daysOf } from '@va/contract/query/period'
 import { queryOf, type Query } from '@va/contract/query/query'
 import type { Result, ResultPart, Results } from '@va/contract/screen/results'
@@ -179,9 +179,12 @@ const headings: Record<Grouping, string> = { category: 'Category', day: 'Day', w
 
 function valuesOf({ type }: KitComponent, { by, top, per }: Omit<Query, 'source'>, total: Total): ResultPart['values'] {
   const { currency, lines, vs } = total
-  const money = (hundredths: number): string => formatAmount(toAmount(hundredths), currency)
+  const money = (amount: number): string => formatAmount(toAmount(amount), currency)
   if (type === 'chart')
-    return { unit: currency, series: lines.map((line) => ({ label: line.label, value: measureOf(line) / 100 })) }
+    return {
+      unit: currency,
+      series: lines.map((line) => ({ label: line.label, value: toUnits(measureOf(line), currency) })),
+    }
   if (type === 'card') return { value: `${money(measureOf(total))}${top === 1 ? ` · ${lines[0]?.label}` : ''}` }
   if (!by)
     return {

@@ -1,6 +1,6 @@
 import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day, type DayRange } from '@va/contract/day'
-import { parseAmount, toAmount, type Amount } from '@va/contract/money'
+import { currencies, parseAmount, placesOf, toAmount, toUnits, type Amount } from '@va/contract/money'
 import { alternativesOf, type SpendingQuery } from '@va/contract/query/query'
 import { sql, type SQL } from 'drizzle-orm'
 import { wordsOf } from '../../format/words'
@@ -9,6 +9,11 @@ import { among, fromUserColumns, userColumns } from '../ledger/records'
 import { formsOf, holdingAll, startingWith } from '../ledger/searchIndex'
 import { spellingOf, type CurrencyTotal } from '../ledger/spendingTotals'
 import { categoryKey, type UserRecord } from '../ledger/userRecord'
+
+const dinars = currencies.filter((code) => placesOf(code) === 3)
+const inUnits = sql`amount / iif(currency IN ${dinars}, 1000.0, 100.0)`
+/** It has both three decimals and the higher limit, so any record's amount can be read in it. */
+const widestCurrency = 'IQD'
 
 export type Grouping = NonNullable<SpendingQuery['by']>
 
@@ -42,8 +47,8 @@ const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling)
   currency: (code) => sql`currency = ${code}`,
   category: (name) => (name.trim() ? sql`category_key = ${categoryKey(name)}` : undefined),
   // Dividing gives the very float that the bound was read as, where 19.99 × 100 is not 1999.
-  min: (bound) => sql`amount / 100.0 >= ${bound}`,
-  max: (bound) => sql`amount / 100.0 <= ${bound}`,
+  min: (bound) => sql`${inUnits} >= ${bound}`,
+  max: (bound) => sql`${inUnits} <= ${bound}`,
   match: (words, { db }) => holdsAny(db, alternativesOf(words), formsOf),
   except: (names, at) => isNoneOf(alternativesOf(names), at),
   search: (text, { db }) => (text.trim() ? searchedFor(db, text.trim()) : undefined),
@@ -91,8 +96,9 @@ async function holdsAny(db: Db, texts: string[], toQuery: (word: string) => stri
 async function searchedFor(db: Db, search: string): Promise<Condition> {
   const byWords = await holdsAny(db, [search], startingWith)
   // Lists group thousands with commas in every locale.
-  const reading = parseAmount(search, { groupMark: ',' })
-  return 'amount' in reading ? sql`(${byWords} OR amount = ${reading.amount})` : byWords
+  const numeral = search.trim().replace(/^(\d{1,3}),(\d{3})$/, '$1$2')
+  const reading = parseAmount(numeral, { currency: widestCurrency })
+  return 'amount' in reading ? sql`(${byWords} OR ${inUnits} = ${toUnits(reading.amount, widestCurrency)})` : byWords
 }
 
 /** Leaves out categories and payees. A category's name takes only titles that are just that: Coffee spares a coffee table. */

@@ -1,3 +1,4 @@
+import { toUnits } from '@va/contract/money'
 import type { EarlierTurn } from '@va/contract/ask'
 import { calendarWindow, dayOf } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
@@ -101,7 +102,7 @@ async function recordsQuoted(words: string, reads: Reads, { stores }: AskSources
     for (const word of new Set(row.words.split(' ')))
       if (written.has(word)) owners.set(word, owners.has(word) ? undefined : row.id)
     const title = wordsIn(row.title)
-    const hasAmount = row.amount && words.includes(` ${Math.trunc(row.amount / 100)} `)
+    const hasAmount = row.amount && words.includes(` ${Math.trunc(toUnits(row.amount, row.currency ?? undefined))} `)
     if (words.includes(title)) owners.set(hasAmount ? row.id : title, row.id)
   }
   return [...new Set(owners.values())].flatMap((id) => id ?? [])

@@ -1,3 +1,4 @@
+import { toUnits } from '@va/contract/money'
 import { formatDay, isDay } from '@va/contract/day'
 import type { PropsOf } from '@va/contract/kit'
 import { formatValue, formatResult } from '@va/contract/numbers'
@@ -50,8 +51,8 @@ export function readChart(props: PropsOf<'chart'>, coverage?: Coverage, now?: Da
   const lead = leadOf(coverage, spending?.per)
   const vs = coverage?.vs?.count ? coverage.vs : undefined
   return {
-    series: vs ? series.map((point, i) => ({ ...point, other: (vs.lines[i] ?? 0) / 100 })) : series,
-    total: spending && lead.amount !== undefined ? lead.amount / 100 : sumOf(series),
+    series: vs ? series.map((point, i) => ({ ...point, other: toUnits(vs.lines[i] ?? 0, props.unit) })) : series,
+    total: spending && lead.amount !== undefined ? toUnits(lead.amount, props.unit) : sumOf(series),
     totalName: lead.name,
     periods: coverage &&
       vs && {

@@ -77,8 +77,7 @@ function during({ from, to }: Period, now?: Date): string | undefined {
   return from && to ? `${from === to ? 'on' : 'from'} ${days}` : days
 }
 
-const moneyIn = ({ currency = '' }: Coverage, hundredths: number): string =>
-  formatAmount(toAmount(hundredths), currency)
+const moneyIn = ({ currency = '' }: Coverage, amount: number): string => formatAmount(toAmount(amount), currency)
 
 /** The other period of a comparison. A month needs its year only where it could be mistaken. */
 export function nameOther({ from, vs }: Coverage): string | undefined {

@@ -7,6 +7,10 @@ import { splitScreens } from './splitScreens'
 /** Its steps share one transaction. Each is a single statement, or code for what SQL cannot do. */
 type Migration = (string | ((query: SqlConnection['query']) => Promise<void>))[]
 
+const countDinarsInThousandths = [
+  "UPDATE records SET amount = amount * 10 WHERE currency IN ('BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND')",
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -16,4 +20,5 @@ export const migrations: Migration[] = [
   splitScreens,
   prepareQueries,
   dateReads,
+  countDinarsInThousandths,
 ]

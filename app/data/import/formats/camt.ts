@@ -1,3 +1,4 @@
+import { isFields } from '@va/contract/json'
 import { decodeXML } from 'entities'
 import { XMLParser } from 'fast-xml-parser'
 import { RefusedFile } from '../../files/files'
@@ -28,7 +29,7 @@ export function* readCamt(text: string): Generator<Transaction> {
     const [node] = nodesAt(parse(text.slice(start, index + tag.length)), name)
     start = index + tag.length
     if (name === 'Acct') account = { account: numberOf(node), accountName: textAt(node, 'Nm') }
-    else for (const transaction of transactionsOf(node)) yield { ...transaction, ...account }
+    else for (const transaction of transactionsOf(node)) yield Object.assign(transaction, account)
   }
 }
 
@@ -40,16 +41,18 @@ function parse(xml: string): unknown {
   }
 }
 
-const childrenOf = (node: unknown, name: string): unknown[] =>
-  typeof node === 'object' && node !== null && name in node ? [Reflect.get(node, name)].flat() : []
-
-const nodesAt = (node: unknown, path: string): unknown[] =>
-  path.split('/').reduce((nodes, name) => nodes.flatMap((each) => childrenOf(each, name)), [node])
+function nodesAt(node: unknown, path: string): unknown[] {
+  if (Array.isArray(node)) return node.flatMap((each) => nodesAt(each, path))
+  if (!path) return node === undefined ? [] : [node]
+  const end = `${path}/`.indexOf('/')
+  return isFields(node) ? nodesAt(node[path.slice(0, end)], path.slice(end + 1)) : []
+}
 
 /** The text at the first of the paths that has some. */
 function textAt(node: unknown, ...paths: string[]): string | undefined {
   for (const path of paths) {
-    const texts = nodesAt(node, path).flatMap((each) => (typeof each === 'string' ? each : childrenOf(each, '#text')))
+    const texts = nodesAt(node, path).map((each) => (isFields(each) ? each['#text'] : each))
+    if (texts.length === 0) continue
     const text = decodeXML(texts.join(' ')).replace(/\s+/g, ' ').trim()
     if (text) return text
   }

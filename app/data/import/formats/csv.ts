@@ -68,4 +68,3 @@ export function chooseDialect(text: string): Dialect {
   })
   return { delimiter, newline }
 }
-

@@ -4,7 +4,8 @@ import { damaged, type Transaction } from './table'
 type Fields = Partial<Record<string, string>>
 
 // A tag and the text after it. Version 1 closes only the tags that hold others: `<TRNAMT>-3.50<NAME>Tea</STMTTRN>`.
-const tagAndText = /<(\/?)([\w.]{1,64})>\s*(?:<!\[CDATA\[([^]{0,2000}?)\]\]>|([^<]*(?:<(?![\w./]{1,64} ?\/?>|[!?])[^<]*){0,20}))/g
+const tagAndText =
+  /<(\/?)([\w.]{1,64})>\s*(?:<!\[CDATA\[([^]{0,2000}?)\]\]>|([^<]*(?:<(?![\w./]{1,64} ?\/?>|[!?])[^<]*){0,20}))/g
 
 const accountTypes: Fields = { CHECKING: 'Checking', SAVINGS: 'Savings', CREDITLINE: 'Credit card' }
 

@@ -3,13 +3,12 @@ import { analyse } from 'chardet'
 import { RefusedFile } from '../../files/files'
 import { chooseDialect, splitRows } from './csv'
 import { readQif } from './qif'
-import { tableOf, type Table } from './table'
+import { notAStatement, tableOf, type Table } from './table'
 
 /** How a PDF and a picture begin. */
 const otherBinary = /^(%PDF|\xFF\xD8\xFF|\x89PNG)/
-const notAStatement =
-  'This is not a CSV, XLSX, OFX, QFX, QIF or CAMT.053 file. In your bank or spreadsheet, export it as one of these, then choose that file.'
-const oldWorkbook = 'This workbook is in the old XLS format, or has a password. Save it as CSV or XLSX without one.'
+const oldWorkbook =
+  'This is not a CSV file, but an XLS workbook or one with a password. Save it as CSV or XLSX, then choose that file.'
 
 /** Tells a format by its content, since banks name their files as they like. */
 export async function openTable(bytes: Uint8Array): Promise<Table> {

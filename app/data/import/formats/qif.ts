@@ -22,7 +22,8 @@ export function* readQif(text: string): Generator<Transaction> {
   if (holdsMoney(section) && entry.D) throw damaged('QIF')
 }
 
-const holdsMoney = (section: string): boolean => !/^type: ?(invst|cat|class|tag|memorized|security|prices)/.test(section)
+const holdsMoney = (section: string): boolean =>
+  !/^type: ?(invst|cat|class|tag|memorized|security|prices)/.test(section)
 
 function toTransaction({ D, T, U, P, M, L = '', N = '' }: Fields): Transaction {
   // `[Savings]` in place of a category is a transfer. What follows a slash is a class.

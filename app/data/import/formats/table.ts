@@ -40,5 +40,8 @@ export function tableOf(transactions: Iterable<Transaction>): Table {
   return { rows: rows(), known: { columns, hasOnlyTransactions: true } }
 }
 
+export const notAStatement =
+  'This is not a CSV file, nor XLSX, OFX, QFX, QIF or CAMT.053. In your bank or spreadsheet, export it as one of these, then choose that file.'
+
 export const damaged = (format: string): RefusedFile =>
   new RefusedFile(`This ${format} file is damaged or cut short. Download it again, then choose the new copy.`)

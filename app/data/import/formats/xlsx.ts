@@ -4,14 +4,17 @@ import { inSlices, pause, RefusedFile } from '../../files/files'
 import { shapeOf } from '../sheet/cells'
 import { fileLimits, refuseIfOver } from '../statement'
 import { ranked } from '../tally'
-import { damaged } from './table'
+import { damaged, notAStatement } from './table'
 
 const sampleRows = 200
 
 /** The rows of the sheet with the most transactions, and of each that has the same headings, such as one a month. */
 export async function readWorkbook(bytes: Uint8Array): Promise<string[][]> {
   const sheets = await readSheets(bytes).catch((error: unknown) => {
-    throw error instanceof RefusedFile ? error : damaged('XLSX')
+    if (error instanceof RefusedFile) throw error
+    throw /xl\/|_rels|Content_Types|docProps/.test(strFromU8(bytes.subarray(0, 80), true))
+      ? damaged('XLSX')
+      : new RefusedFile(notAStatement)
   })
   const [main = []] = ranked(sheets, (rows) => rows.slice(0, sampleRows).filter(shapeOf).length)
   const first = main.slice(0, sampleRows).findIndex(shapeOf)
@@ -22,10 +25,13 @@ export async function readWorkbook(bytes: Uint8Array): Promise<string[][]> {
 
 async function readSheets(bytes: Uint8Array): Promise<string[][][]> {
   const parts = unpack(bytes)
+  await pause()
   for (const [name, part] of Object.entries(parts)) if (!name.includes('sharedStrings')) await refuseIfSprawling(part)
   await pause()
   // The library sets no limit, and inflates in a Worker, which Hermes lacks. So it gets the parts uncompressed.
-  const workbook = await readXlsxFile(zipSync(parts, { level: 0 }).slice().buffer)
+  const stored = zipSync(parts, { level: 0 })
+  await pause()
+  const workbook = await readXlsxFile(stored.slice().buffer)
   const sheets: string[][][] = []
   for (const { data } of workbook) {
     const rows: string[][] = []
@@ -45,7 +51,7 @@ function unpack(bytes: Uint8Array): Unzipped {
     },
   })
   if (parts['xl/workbook.xml']) return parts
-  throw new RefusedFile('This is not an Excel workbook. Unpack it, or save it as CSV or XLSX, then choose that file.')
+  throw new RefusedFile(notAStatement)
 }
 
 // The place of a cell that holds something, `<c r="AB12" t="s">`, or of a row that no spreadsheet has.

@@ -78,6 +78,8 @@ export type Figure = {
 }
 
 const longestFigure = 48
+// Anything but two plain words, such as `SUMUP *CAFE 4411`, which no currency's sign is.
+const likeAFigure = /^(?![a-z]{4,}\W+[a-z]{4})[^]/i
 const parts = /^(\D*?)((?:\d[\d.,' ]*)?\d|(?<!\p{L})[.,]\d+)(?:[.,][-–]{1,2})?(\D*)$/u
 const minus = /[-−–—‐△▲]|\(.*\)/
 const side = /(?<![A-Z])(?:(CR?|H|CREDIT)|D[RB]?|S|DEBIT)\.?(?![A-Z$/])/i
@@ -92,7 +94,7 @@ function inFull(_: string, first: string, mark: string, rest: string, exponent: 
 }
 
 export function readFigure(cell: string): Figure | undefined {
-  if (cell === '' || cell.length > longestFigure) return undefined
+  if (cell.length > longestFigure || !likeAFigure.test(cell)) return undefined
   // Nearly every figure is this plain, and taking one apart is slow.
   if (/^-?\d+[.,]\d+$/.test(cell)) {
     const sign = cell.startsWith('-') ? '-' : ''
@@ -110,8 +112,8 @@ export function readFigure(cell: string): Figure | undefined {
 
 /** A figure's digits as `1234.5`. The file's decimal mark decides only what the digits leave open. */
 export function plainNumeral(digits: string, mark: DecimalMark): string | undefined {
-  const isDecimal = /^\d+[.,]\d\d$/.test(digits) || loneMarkOf(digits) === mark
-  const [whole, fraction = ''] = (isDecimal ? digits.split(/[.,]/) : splitNumeral(digits)) ?? []
+  if (/^\d+[.,]\d[1-9]$/.test(digits)) return digits.replace(',', '.')
+  const [whole, fraction = ''] = (loneMarkOf(digits) === mark ? digits.split(mark) : splitNumeral(digits)) ?? []
   return whole === undefined ? undefined : `${whole || 0}.${fraction}`.replace(/\.?0*$/, '')
 }
 

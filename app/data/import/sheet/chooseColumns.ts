@@ -3,7 +3,7 @@ import { isBlank, isDate } from './cells'
 import { chooseMoney } from './chooseMoney'
 import { currenciesOf, currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
-import { directionOf, namesCleared, namesNeutral, namesPending } from './vocabulary'
+import { directionOf, namesCleared, namesNeutral, namesPending, type Meaning } from './vocabulary'
 
 const mostMarks = 24
 
@@ -93,6 +93,9 @@ function chooseCurrency(free: Column[], all: Column[], amount?: Column): Column 
   return ranked(fitting, ({ index }) => -Math.abs(index - amount.index - 0.6))[0]
 }
 
+/** Who was paid comes before what was bought. */
+const titleWeights = Object.entries({ payee: 4.5, item: 1.5, description: 3, note: 1 }) as [Meaning, number][]
+
 /** Words that differ from row to row make a better title than codes, or than the holder's name on every row. */
 function titleLikeness(column: Column): number {
   const wordy = shareOf(
@@ -101,7 +104,7 @@ function titleLikeness(column: Column): number {
   )
   const variety = new Set(column.cells.filter(Boolean)).size / column.cells.length
   const length = Math.min(1, column.cells.join('').length / column.cells.length / 30)
-  const named = means(column, 'payee') ? 4.5 : means(column, 'description') ? 3 : means(column, 'note') ? 1 : 0
+  const named = titleWeights.find(([meaning]) => means(column, meaning))?.[1] ?? 0
   const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
   return 2 * wordy + variety + length + named * Math.sqrt(filled(column)) - against
 }

@@ -56,7 +56,7 @@ export function accountFinder(sheet: Sheet, columns: ChosenColumns): (entry: Ent
   let between: SheetRow[] = []
 
   return ({ row, dates }) => {
-    if (isDate(dates)) between = []
+    if (isDate(dates)) between.length = 0
     else if (row.cells.filter((cell) => headings.has(tidy(cell))).length < 2) between = [...between.slice(-10), row]
     else {
       const next = accountAbove(between)
@@ -105,6 +105,8 @@ function valueOf(cell: string, mark: DecimalMark): number | undefined {
   return Math.abs(value) < 1e11 ? value : Number(value.toPrecision(3))
 }
 
+const mostRemembered = 10_000
+
 const checksum = (parts: string[]): string => (CRC32.str(parts.join('|')) >>> 0).toString(36).padStart(7, '0')
 
 /** What a row's cells say, whatever their order and spelling. No column's role plays a part, nor the time of day. */
@@ -123,8 +125,8 @@ export function cellDigest(columns: Column[], { dateOrder, decimalMark }: Conven
     const known = new Map<string, string>()
     return (row: SheetRow): string => {
       const cell = row.cells[column.index] ?? ''
-      let essence = known.get(cell)
-      if (essence === undefined) known.set(cell, (essence = essenceOf(tidy(cell))))
+      const essence = known.get(cell) ?? essenceOf(tidy(cell))
+      if (known.size < mostRemembered) known.set(cell, essence)
       return essence
     }
   })

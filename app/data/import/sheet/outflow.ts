@@ -12,6 +12,7 @@ import {
   namesNeutral,
   namesRepayment,
   namesShop,
+  namesWages,
   plainlyComesIn,
 } from './vocabulary'
 
@@ -68,7 +69,14 @@ function weighSigns(entries: Entry[]): { byWords: number; inAll: number } {
   let lead = 0
   for (const { figure, title } of entries) {
     const side = figure?.sign === '-' ? -1 : 1
-    const weight = namesRepayment(title) ? -4 : namesIncome(title) ? -2 : namesShop(title) ? 1.5 : 0
+    const weight =
+      namesRepayment(title) || (side > 0 && namesWages(title))
+        ? -4
+        : namesIncome(title)
+          ? -2
+          : namesShop(title)
+            ? 1.5
+            : 0
     byWords += side * weight
     if (weight === 0) lead += side
   }
@@ -82,7 +90,9 @@ function decideUnsigned(entries: Entry[], { amount, balance }: ChosenColumns, al
   // Deposits raise the balance of savings, and purchases that of a card.
   const isAccount = amount && balance && means(balance, 'balance') && !/total|cumul/i.test(balance.heading)
   if (isAccount && balanceSteps(balance.values, [amount.values]).includes('rose')) return open(all, negative)
-  return entries.some(({ title }) => plainlyComesIn(title)) ? open({ ...all, withoutWages: true }, all) : { guess: all }
+  return entries.some(({ figure, title }) => figure?.sign === all.sign && plainlyComesIn(title))
+    ? open({ ...all, withoutWages: true }, all)
+    : { guess: all }
 }
 
 /** Reads a column that says "Debit" or "Credit". `onlySign` is the sign of every amount, if they have but one. */

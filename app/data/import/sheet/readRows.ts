@@ -1,4 +1,4 @@
-import { largestAmount, parseAmount, toAmount, type Amount, type DecimalMark } from '@va/contract/money'
+import { largestAmountOf, parseAmount, placesOf, toAmount, type Amount, type DecimalMark } from '@va/contract/money'
 import { inSlices } from '../../files/files'
 import type { Reading, SkipReason, Statement, StatementAccount, StatementRow } from '../statement'
 import { shareOf, tally } from '../tally'
@@ -30,7 +30,7 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
   const { columns, conventions } = reading
   const dated = entries.filter(({ dates }) => isDate(dates))
   const datedRows = dated.map(({ row }) => row)
-  const lasting = sheet.columns.filter((column) => !numbersLines(column, datedRows))
+  const lasting = sheet.columns.filter((column) => sheet.known !== undefined || !numbersLines(column, datedRows))
   const ids = lasting.find((column) => column === columns.id)
   const digestOf = cellDigest(lasting, conventions)
   const accountOf = accountFinder(sheet, columns)
@@ -61,6 +61,8 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
     const nth = (book.digests.get(digest) ?? 0) + 1
     book.digests.set(digest, nth)
 
+    // Spreading these into the row would take a tenth of the whole reading.
+    const { payee, note, text, type, category, counterpartyAccount, isPending } = describe(entry, direction)
     const row: StatementRow = {
       source,
       account: book.account,
@@ -70,7 +72,13 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
       currency,
       balance: readBalance(cellAt(source, columns.balance?.index), conventions.decimalMark, currency),
       fingerprint: `${digest}/${nth}`,
-      ...describe(entry, direction),
+      payee,
+      note,
+      text,
+      type,
+      category,
+      counterpartyAccount,
+      isPending,
     }
     const id = cellAt(source, ids?.index)
     const earlier = firstWithId.get(id)
@@ -167,7 +175,7 @@ export function readAmount({ digits }: Figure, mark: DecimalMark, currency: stri
 function readBalance(cell: string, mark: DecimalMark, currency: string): Amount | undefined {
   const figure = readFigure(cell)
   const [whole, fraction = ''] = (figure && plainNumeral(figure.digits, mark)?.split('.')) ?? []
-  const places = currency ? 2 : 2
+  const places = placesOf(currency)
   const size = Number(whole + fraction.padEnd(places, '0'))
   if (fraction.length > places || !Number.isSafeInteger(size)) return undefined
   return toAmount(figure?.sign === '-' ? 0 - size : size)
@@ -193,7 +201,7 @@ function movementReader(dated: Entry[], conventions: Conventions): (entry: Entry
       net += isIn ? size : 0 - size
     }
     if (net === 0) return 'no_amount'
-    if (Math.abs(net) > largestAmount) return 'too_large'
+    if (Math.abs(net) > largestAmountOf(currency)) return 'too_large'
     const direction = namesNeutral(entry.mark) ? 'neutral' : net < 0 ? 'out' : 'in'
     return { amount: toAmount(Math.abs(net)), direction, currency }
   }

@@ -68,6 +68,7 @@ const words = {
   category: anyOf('categor*, *kategor*, категор*, κατηγορία, カテゴリ*, 大項目, *分类*, *分類*, 类别, 분류'),
   type: anyOf(`type, *typ, *type, tipo, típusa, *art, 收 支, *类型, *類型`),
   status: anyOf('status, state, statut, état, estado, stato, stav, статус, *状态, *狀態, 상태'),
+  item: anyOf('item*, product*, artikel*, article, *商品*'),
   postingDate: anyOf('post*, complet*, settle*, clear*'),
   payer: anyOf('payer, sender, source name, zahlungspflichtige*, ^auftraggeber$, maksaja, avsändare, nadawca'),
   account: anyOf(`account, acct, a c, iban, *konto, kontonummer, kontonr, kontoname, compte, cuenta, conta, conto,
@@ -130,7 +131,7 @@ export const headsInflow =
 
 /** What a card statement calls the holder's own payment. Its sign is the sign of money coming in. */
 export const namesRepayment = anyOf(`thank you, payment received, pagamento recebido, pago recibido, paiement reçu,
-  zahlung erhalten, betaling ontvangen, su pago, thankyou, ^directpay, ^direct pay full, full balance, ^autopay payment,
+  zahlung erhalten, betaling ontvangen, su pago, thankyou, ^directpay, ^direct pay full, ^full balance, ^autopay full, ^autopay payment,
   autopay pymt, mobile pymt, ^automatic payment$, ^online payment$, ^internet payment$, ^mobile payment$,
   ^direct debit payment$, direct debit received, payment by direct debit, ^card repayment$, paiement merci,
   votre paiement, ihre zahlung, ausgleich kreditkarte*, ^lastschrifteinzug$, uw betaling, ^pagamento efetuado$,

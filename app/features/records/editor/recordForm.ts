@@ -48,7 +48,7 @@ export function readForm(form: RecordForm, habits: Habits): FormReading {
     ...(form.body.trim() && { body: form.body.trim() }),
   })
   const unread = {
-    ...(money && 'problem' in money && { amount: describeAmountProblem(money.problem, form.amount) }),
+    ...(money && 'problem' in money && { amount: describeAmountProblem(money.problem, form.amount, currency) }),
     ...(date.problem && { date: date.problem }),
   }
   if (!(fields instanceof type.errors)) return unread.amount ? { errors: unread } : { fields }
