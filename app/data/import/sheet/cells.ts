@@ -78,8 +78,8 @@ export type Figure = {
 }
 
 const longestFigure = 48
-// Anything but two plain words, such as `SUMUP *CAFE 4411`, which no currency's sign is.
-const likeAFigure = /^(?![a-z]{4,}\W+[a-z]{4})[^]/i
+// `SUMUP *CAFE 4411`, which need not be taken apart to see that it is no amount.
+const twoWords = /^[a-z]{4,}\W+[a-z]{4}/i
 const parts = /^(\D*?)((?:\d[\d.,' ]*)?\d|(?<!\p{L})[.,]\d+)(?:[.,][-–]{1,2})?(\D*)$/u
 const minus = /[-−–—‐△▲]|\(.*\)/
 const side = /(?<![A-Z])(?:(CR?|H|CREDIT)|D[RB]?|S|DEBIT)\.?(?![A-Z$/])/i
@@ -94,7 +94,7 @@ function inFull(_: string, first: string, mark: string, rest: string, exponent: 
 }
 
 export function readFigure(cell: string): Figure | undefined {
-  if (cell.length > longestFigure || !likeAFigure.test(cell)) return undefined
+  if (cell === '' || cell.length > longestFigure || twoWords.test(cell)) return undefined
   // Nearly every figure is this plain, and taking one apart is slow.
   if (/^-?\d+[.,]\d+$/.test(cell)) {
     const sign = cell.startsWith('-') ? '-' : ''
