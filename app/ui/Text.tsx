@@ -56,10 +56,12 @@ export const oneLineInput: TextStyle = { ...textStyles.body, lineHeight: undefin
 
 const useTones = themedStyles((colors) => ({
   text: { color: colors.text },
+  soft: { color: colors.soft },
   muted: { color: colors.muted },
   accent: { color: colors.accent },
   onAccent: { color: colors.onAccent },
   danger: { color: colors.danger },
+  caution: { color: colors.caution },
   success: { color: colors.success },
   strong: { fontWeight: '600' },
   tabular: { fontVariant: ['tabular-nums'] },

@@ -11,6 +11,8 @@ const light = {
   /** A control that sits on `fill`, such as the chosen segment. */
   raised: '#FFFFFF',
   text: '#16171A',
+  /** Running text under a bold lead. */
+  soft: '#3B3E45',
   muted: '#5C6068',
   accent: '#1D5FD6',
   onAccent: '#FFFFFF',
@@ -18,6 +20,9 @@ const light = {
   danger: '#BE2A2A',
   dangerTint: '#FAE8E6',
   success: '#17733F',
+  successTint: '#E1F2E7',
+  caution: '#8A5200',
+  cautionTint: '#FCF0D8',
   outline: '#81858D',
   hairline: '#E0E0DC',
   thumb: '#FFFFFF',
@@ -44,6 +49,7 @@ const dark: Colors = {
   wash: 'rgba(243, 243, 241, 0.12)',
   raised: '#44474F',
   text: '#F3F3F1',
+  soft: '#CDD0D6',
   muted: '#A4A8B1',
   accent: '#6EA8FF',
   onAccent: '#0E0F12',
@@ -51,6 +57,9 @@ const dark: Colors = {
   danger: '#FF8A80',
   dangerTint: '#3A2022',
   success: '#5BCF8E',
+  successTint: '#173024',
+  caution: '#F5C065',
+  cautionTint: '#352A14',
   outline: '#787C86',
   hairline: '#31333A',
   thumb: '#FFFFFF',
@@ -68,15 +77,19 @@ const dark: Colors = {
 
 type ChartColors = [string, string, string, string, string, string]
 export type Colors = typeof light
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'success'
+export type Tone = 'text' | 'soft' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'caution' | 'success'
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, xxxl: 48 } as const
-export const radius = { thumbnail: 8, control: 12, card: 20, sheet: 28, pill: 999 } as const
+/** From the side of an answer's panel to what it holds. */
+export const inset = 14
+export const radius = { thumbnail: 8, control: 12, panel: 16, card: 20, sheet: 28, pill: 999 } as const
 export const size = { target: 44, button: 48, column: 640, wideWindow: 900 } as const
 
 export const typeScale = {
   display: { size: 34, line: 41, weight: '700' },
   title: { size: 28, line: 34, weight: '700' },
+  /** The title of a guide, plan or creative work. */
+  answer: { size: 22, line: 27, weight: '700' },
   section: { size: 20, line: 25, weight: '600' },
   heading: { size: 18, line: 23, weight: '700' },
   /** An answer's opening words. */
@@ -85,6 +98,7 @@ export const typeScale = {
   headline: { size: 17, line: 22, weight: '600' },
   body: { size: 17, line: 22, weight: '400' },
   secondary: { size: 15, line: 20, weight: '400' },
+  cell: { size: 14, line: 19, weight: '400' },
   footnote: { size: 13, line: 18, weight: '400' },
   axis: { size: 12, line: 16, weight: '400' },
 } as const
