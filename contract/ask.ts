@@ -96,8 +96,9 @@ export type AskRequest = typeof AskRequest.infer
 /**
  * What a client may say that it can do. The relay uses none of these with a client that did not name it.
  * `queries`: it reads queries strictly, relative periods included. `read_records`: it answers that tool's calls.
+ * `markup`: it draws marked text.
  */
-export const abilities = ['queries', 'read_records'] as const
+export const abilities = ['queries', 'read_records', 'markup'] as const
 export type Ability = (typeof abilities)[number]
 
 export const clientCan = ({ can }: Pick<AskRequest, 'can'>, ability: Ability): boolean =>

@@ -18,7 +18,7 @@ export const AskEvent = type.or(
   { type: "'status'", step: Step },
   { type: "'title'", title: 'string' },
   // `text` continues what came before at that index. The `component` event replaces it.
-  { type: "'draft'", index: 'number.integer >= 0', text: 'string' },
+  { type: "'draft'", index: 'number.integer >= 0', text: 'string', 'marked?': 'true' },
   // The receiver reads `component` with `parseComponent`, so that a type it lacks costs only that component.
   { type: "'component'", index: 'number.integer >= 0', component: 'unknown' },
   { type: "'working'", working: Working },

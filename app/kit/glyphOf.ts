@@ -4,10 +4,12 @@ import ChartPie from 'lucide-react-native/icons/chart-pie'
 import ChefHat from 'lucide-react-native/icons/chef-hat'
 import Clapperboard from 'lucide-react-native/icons/clapperboard'
 import CloudSun from 'lucide-react-native/icons/cloud-sun'
+import Code from 'lucide-react-native/icons/code'
 import Columns2 from 'lucide-react-native/icons/columns-2'
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import MapPin from 'lucide-react-native/icons/map-pin'
+import Sigma from 'lucide-react-native/icons/sigma'
 import Table from 'lucide-react-native/icons/table'
 import type { Glyph } from '../ui/Icon'
 
@@ -15,9 +17,11 @@ const glyphs: Partial<Record<ComponentType, Glyph>> = {
   agenda: CalendarDays,
   carousel: Clapperboard,
   chart: ChartPie,
+  code: Code,
   comparison: Columns2,
   list: ListChecks,
   map: MapPin,
+  math: Sigma,
   recipe: ChefHat,
   table: Table,
   weather: CloudSun,

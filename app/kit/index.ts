@@ -5,10 +5,12 @@ import { CalculatorView } from './calculator/CalculatorView'
 import { CardView } from './card/CardView'
 import { CarouselView } from './carousel/CarouselView'
 import { ChartView } from './chart/ChartView'
+import { CodeView } from './code/CodeView'
 import { ComparisonView } from './comparison/ComparisonView'
 import type { KitView } from './host'
 import { ListView } from './list/ListView'
 import { MapView } from './map/MapView'
+import { MathView } from './math/MathView'
 import { RecipeView } from './recipe/RecipeView'
 import { TableView } from './table/TableView'
 import { TextView } from './text/TextView'
@@ -16,6 +18,8 @@ import { WeatherView } from './weather/WeatherView'
 
 export const views: { [T in ComponentType]: KitView<T> } = {
   text: TextView,
+  code: CodeView,
+  math: MathView,
   card: CardView,
   calculator: CalculatorView,
   chart: ChartView,

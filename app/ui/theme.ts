@@ -75,6 +75,16 @@ const dark: Colors = {
   onCover: '#FBF5E9',
 }
 
+/** Code is drawn on the dark card in both schemes. */
+export const codeColors = {
+  keyword: '#FF8FB8',
+  string: '#8FDB9E',
+  comment: '#9499A3',
+  number: '#FFC88A',
+  name: '#82B4FF',
+  type: '#6FD8E6',
+} as const
+
 type ChartColors = [string, string, string, string, string, string]
 export type Colors = typeof light
 export type Tone = 'text' | 'soft' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'caution' | 'success'

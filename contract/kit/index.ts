@@ -4,16 +4,34 @@ import { calculator } from './calculator'
 import { card } from './card'
 import { carousel } from './carousel'
 import { chart } from './chart'
+import { code } from './code'
 import { comparison } from './comparison'
 import type { Definition } from './defineComponent'
 import { list } from './list'
 import { map } from './map'
+import { math } from './math'
 import { recipe } from './recipe'
 import { table } from './table'
 import { text } from './text'
 import { weather } from './weather'
 
-const kit = { text, card, chart, table, map, comparison, recipe, carousel, weather, agenda, list, button, calculator }
+const kit = {
+  text,
+  card,
+  chart,
+  table,
+  map,
+  comparison,
+  recipe,
+  carousel,
+  weather,
+  agenda,
+  list,
+  button,
+  calculator,
+  code,
+  math,
+}
 
 export type ComponentType = keyof typeof kit
 export type PropsOf<T extends ComponentType> = (typeof kit)[T]['example']

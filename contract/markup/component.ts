@@ -34,11 +34,14 @@ export function stringsWithMarkup(component: Component): string[] {
   return found
 }
 
-/** The same component in literal text, as it is copied, searched, or drawn by a view that knows no markup. */
-export function withoutMarkup<Given extends Component>(component: Given): Given {
+/** The same component in literal text, as it is copied, searched, or drawn by a view that knows no markup. `kept` strings stay as they are. */
+export function withoutMarkup<Given extends Component>(component: Given, kept?: Set<string>): Given {
   const { marked, ...rest } = component
   if (!marked) return component
-  const props = mapProse(component, (text, asBlocks) => plainText(text, { typeset: rest.typeset, asBlocks }) || text)
+  const props = mapProse(
+    component,
+    (text, asBlocks) => (!kept?.has(text) && plainText(text, { typeset: rest.typeset, asBlocks })) || text,
+  )
   return { ...rest, props } as Given
 }
 

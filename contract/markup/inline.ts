@@ -99,7 +99,7 @@ function readSign(text: string, at: number, sign: string): Read {
 /** Tells `$x$` from what lies between two prices, shell variables or cells: `$5 or $6`, `$HOME/$USER`, `$A$1`. */
 function isTex(inner: string, before: string, after: string): boolean {
   if (/[\dA-Z]$/.test(before) || /^(?!(th|s)\b)[\w${]/.test(after)) return false
-  if (/^[),;]|\($/.test(inner)) return false
+  if (/^[),;]|[(/–]$/.test(inner)) return false
   if (/^\s/.test(inner) !== /\s$/.test(inner)) return false
   if (/[\\^_=]/.test(inner)) return true
   const hasProse = /[\s(]\p{L}{2}|\*\*|~~|[\u3000-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]/u.test(inner)

@@ -2,7 +2,10 @@ import type { ComponentType } from '@va/contract/kit'
 import type { KitComponent } from '@va/contract/screen/spec'
 
 /** Variants of one type, by the name that the gallery shows above each. All of them are model-written. */
-export type Samples<T extends ComponentType> = Record<string, Pick<KitComponent<T>, 'props' | 'origin' | 'coverage'>>
+export type Samples<T extends ComponentType> = Record<
+  string,
+  Pick<KitComponent<T>, 'props' | 'origin' | 'coverage' | 'marked'>
+>
 
 export const times = <Item>(count: number, make: (index: number) => Item): Item[] =>
   Array.from({ length: count }, (_, index) => make(index))

@@ -1,4 +1,4 @@
-import type { AskRequest } from '@va/contract/ask'
+import { clientCan, type AskRequest } from '@va/contract/ask'
 import type { AskEvent, StreamError } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
 import type { Films } from '../films/loadFilms'
@@ -9,6 +9,7 @@ import { askLimits } from './askLimits'
 import { modelRequestFor } from './modelRequest'
 import { callModel, type Message, type ModelReply, type Provider, type ToolCall, type ToolResult } from './provider'
 import { componentBuilder } from './screen/componentBuilder'
+import { withMarkup } from './screen/markup'
 import { screenWriter } from './screen/screenWriter'
 
 /** A toolbox that keeps to the turn's budget, and tells the app what it is doing. */
@@ -69,7 +70,7 @@ const errorFor: Record<ModelReply['stop'], StreamError> = {
 /** Calls the model, and the tools that it asks for, until it has written a screen. */
 async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit, facts }: Turn): Promise<FinalEvent> {
   const tools = turnTools(createToolbox(ports, request, signal, emit), emit)
-  const build = componentBuilder(request, tools, ports.films)
+  const build = withMarkup(componentBuilder(request, tools, ports.films), request, signal)
   let { primary: provider, alternate } = ports
   let toldToStop = false
 
@@ -83,7 +84,7 @@ async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit,
   let { messages } = opening
   for (;;) {
     emit({ type: 'status', step: 'thinking' })
-    const screen = screenWriter(build, { emit, restart })
+    const screen = screenWriter(build, { emit, restart, drawsMarkup: clientCan(request, 'markup') })
     const reply = await callModel(
       provider,
       { ...opening, messages, mayCallTools: tools.mayRun() },
@@ -101,6 +102,8 @@ async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit,
       return unfinished ? { type: 'error', error: 'reply_cut_off' } : { type: 'done', dropped }
     }
 
+    // A turn that fails keeps its whole components, those still being filled or set included.
+    if (stop === 'cut_off') await screen.filled()
     const wasShown = screen.abandon()
     if (stop === 'unavailable' && alternate) {
       // The alternate takes over the tool results, so the Working still says what the answer rests on.

@@ -63,7 +63,7 @@ export async function shareHistory(
 
 /** A stored spec holds no filled values, but one can come from a backup, which is a file from anywhere. */
 const asNamed = (component: KitComponent): KitComponent | [] =>
-  queryOf(component) ? (unfilled(component) ?? []) : component
+  queryOf(component) ? (unfilled(component) ?? []) : { ...component, typeset: undefined }
 
 /** In a screen that the first release saved, a category chip wrote the user's own category into query and title. */
 function fromOpening({ screen, reads }: Opening): Earlier {

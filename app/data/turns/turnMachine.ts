@@ -16,6 +16,8 @@ export type Slot = {
   result?: Result
   /** The words so far of a text that is still being written. */
   draft?: string
+  /** The draft holds markup. */
+  marked?: true
   /** Some or all of it could not be shown. */
   isDamaged?: boolean
   /** What arrived, if none of it could be read. */
@@ -52,7 +54,7 @@ function advance(progress: Progress, event: ProgressEvent): Progress {
       const { index } = event
       const before = progress.slots.find((slot) => slot.index === index)
       if (before && before.draft === undefined) return progress
-      return withSlot(progress, { index, draft: (before?.draft ?? '') + event.text })
+      return withSlot(progress, { index, draft: (before?.draft ?? '') + event.text, marked: event.marked })
     }
   }
 }
@@ -71,7 +73,7 @@ export function screenSoFar({ title, slots }: Pick<Progress, 'title' | 'slots'>)
   const ids = idsIn(slots)
   const components: KitComponent[] = []
   const results: Results = {}
-  for (const { index, component, result, draft } of slots) {
+  for (const { index, component, result, draft, marked } of slots) {
     if (components.length === limits.components) break
     if (component) components.push(component)
     if (component && result) results[component.id] = result
@@ -79,7 +81,7 @@ export function screenSoFar({ title, slots }: Pick<Progress, 'title' | 'slots'>)
     // A draft takes the id that its component is likely to get, so that the text is not drawn twice.
     const id = unusedId(`c${index + 1}`, ids)
     ids.add(id)
-    components.push({ type: 'text', id, props: { text: draft } })
+    components.push({ type: 'text', id, props: { text: draft }, ...(marked && { marked }) })
   }
   return { screen: { version: 1, title, components }, results }
 }

@@ -1,4 +1,6 @@
 import type { ComponentType } from '@va/contract/kit'
+import { formulasOf, withoutMarkup } from '@va/contract/markup/component'
+import { plainFormula } from '@va/contract/markup/plainText'
 import { isPhotoKey, type PhotoKey } from '@va/contract/photos'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { withResults } from '@va/contract/screen/stored'
@@ -35,12 +37,13 @@ export function Preview({ saved }: { saved: SavedScreen }): ReactElement {
   const [lead] = withResults(saved.screen, saved.results).sort((a, b) => plainness(a) - plainness(b))
   return (
     <View aria-hidden style={styles.preview}>
-      <ErrorBoundary fallback={null}>{lead && <Sketch component={lead} saved={saved} />}</ErrorBoundary>
+      <ErrorBoundary fallback={null}>{lead && <Sketch component={withoutMarkup(lead)} saved={saved} />}</ErrorBoundary>
     </View>
   )
 }
 
 function itemsOf({ type, props }: KitComponent): string[] | undefined {
+  if (type === 'code') return props.code.split('\n').filter((line) => line.trim())
   if (type === 'recipe') return props.ingredients
   if (type === 'list') return props.items
   if (type === 'table') return props.rows.map(([first = '']) => first)
@@ -58,6 +61,10 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
 
   if (photo) return <Image source={photoFiles[photo]} style={styles.photo} />
   if (type === 'chart' && props.series.length > 0) return <ChartPreview {...props} />
+  if (type === 'math') {
+    const lines = formulasOf(component).map((tex) => plainFormula(tex, component))
+    return <WordsPreview symbol={symbol} lines={lines.slice(-3)} />
+  }
   if (type === 'map') return <MapPreview {...props} />
   if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />
   if (type === 'card' && props.value) return <WordsPreview symbol={symbol} figure={props.value} lines={[props.title]} />
@@ -72,7 +79,7 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
     )
   }
   const host = { locale: region().locale, temperature: unit, now, viewState: createKeyedState(saved.viewState) }
-  return <WordsPreview symbol={symbol} lines={itemsOf(component) ?? seenText(component, host).split('\n', 3)} />
+  return <WordsPreview symbol={symbol} lines={itemsOf(component) ?? seenText(component, host).split(/\n+/, 3)} />
 }
 
 const useStyles = themedStyles((colors) => ({

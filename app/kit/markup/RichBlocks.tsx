@@ -6,12 +6,17 @@ import { View } from 'react-native'
 import { Divider } from '../../ui/Card'
 import { directionOf } from '../../ui/layout'
 import { Text, type TextProps } from '../../ui/Text'
-import { monospaceFont, useTextScale } from '../../ui/textScale'
+import { useTextScale } from '../../ui/textScale'
 import { space, themedStyles } from '../../ui/theme'
+import { CodeView } from '../code/CodeView'
+import type { Host } from '../host'
 import { DisplayFormula } from '../math/Formula'
 import { MarkupContext, RichText } from './RichText'
 
-type Look = Pick<TextProps, 'variant' | 'tone' | 'selectable'>
+type Look = Pick<TextProps, 'variant' | 'tone' | 'selectable'> & {
+  /** Gives Copy to code that was written between fences. */
+  host?: Pick<Host, 'copy'>
+}
 
 /** Each block is a native view, so a text with more of them than any writer needs is drawn clean. */
 const mostBlocks = 600
@@ -26,7 +31,7 @@ type Props = Look & {
 }
 
 /** Prose that a model wrote: paragraphs, headings, bullets and quotes, each with all that `RichText` draws. */
-export function RichBlocks({ text, leads, ...given }: Props): ReactElement {
+export function RichBlocks({ text, leads, host, ...given }: Props): ReactElement {
   const { marked, typeset } = use(MarkupContext)
   const blocks = useMemo(() => (marked ? parseBlocks(text) : paragraphsOf(text)), [marked, text])
   const look: Look = { variant: 'prose', selectable: true, ...given }
@@ -39,6 +44,7 @@ export function RichBlocks({ text, leads, ...given }: Props): ReactElement {
           {...block}
           {...look}
           {...(leads && i === 0 && isLead(block) && { variant: 'lead' })}
+          host={host}
           gap={gapBetween(blocks[i - 1], block)}
           followsQuote={blocks[i - 1]?.quoted}
         />
@@ -91,11 +97,7 @@ function Content(block: BlockProps): ReactElement {
     case 'rule':
       return <Divider />
     case 'code':
-      return (
-        <Text {...look} style={{ fontFamily: monospaceFont }}>
-          {text}
-        </Text>
-      )
+      return <CodeView props={{ code: text, lang: block.lang }} host={block.host} />
     case 'heading':
       return (
         <RichText
@@ -123,7 +125,7 @@ function Content(block: BlockProps): ReactElement {
     case 'paragraph': {
       const [only, ...others] = marked ? parseInline(text.trim()) : []
       if (only?.kind === 'display' && others.length === 0)
-        return <DisplayFormula tex={only.text} typeset={typeset} centred />
+        return <DisplayFormula tex={only.text} typeset={typeset} align="center" />
       return <RichText text={text} {...look} />
     }
   }

@@ -82,10 +82,10 @@ export function InlineFormula({ formula: { pieces, spoken }, size, ...rest }: In
   )
 }
 
-type DisplayProps = { tex: string; typeset?: Typeset; size?: number; centred?: boolean }
+type DisplayProps = { tex: string; typeset?: Typeset; size?: number; align: 'flex-start' | 'center' | 'flex-end' }
 
 /** A formula on lines of its own. TeX that could not be set shows as its source. */
-export function DisplayFormula({ tex, typeset, size = 17, centred }: DisplayProps): ReactElement {
+export function DisplayFormula({ tex, typeset, size = 17, align }: DisplayProps): ReactElement {
   const [room, onLayout] = useContentWidth()
   const scale = useTextScale()
   const formula = findFormula(typeset, { tex, display: true })
@@ -118,7 +118,7 @@ export function DisplayFormula({ tex, typeset, size = 17, centred }: DisplayProp
     </View>
   )
   return (
-    <View onLayout={onLayout} style={centred && !overflows && styles.centred}>
+    <View onLayout={onLayout} style={!overflows && { alignItems: align }}>
       {overflows ? (
         <ScrollView horizontal persistentScrollbar tabIndex={0}>
           {drawn}
@@ -135,5 +135,4 @@ const styles = StyleSheet.create({
   source: { fontFamily: monospaceFont },
   lines: { paddingVertical: space.xs },
   line: { flexDirection: 'row', alignItems: 'flex-start' },
-  centred: { alignItems: 'center' },
 })

@@ -5,6 +5,22 @@ const nextSaturday = (today: Day): Day => shiftDay(today, 6 - startOf(today).get
 
 export const knowledgeSamples: Sample[] = [
   {
+    question: 'Solve x² − 5x + 6 = 0, then check it in Python',
+    title: '',
+    ui: () => [
+      { text: '**There are two solutions:** $x=2$ and $x=3$.' },
+      {
+        math: [
+          ['Find two numbers with product 6 and sum $-5$', '(-2)(-3)=6'],
+          ['Factorise', 'x^2-5x+6=(x-2)(x-3)=0'],
+          ['One factor must be zero', '\\boxed{x=2}\\quad\\text{or}\\quad\\boxed{x=3}'],
+        ],
+      },
+      { text: '## Check it\nEach root should print `0`.' },
+      { code: 'for x in (2, 3):\n    print(x**2 - 5*x + 6)', lang: 'python' },
+    ],
+  },
+  {
     question: 'Plan a Saturday on foot in Porto',
     title: 'A Saturday in Porto',
     ui: (today) => [

@@ -14,7 +14,7 @@ import {
 import { draftWords } from './strings'
 
 export type ListListener = {
-  onDraft: (words: string) => void
+  onDraft: (words: string, isShorthand: boolean) => void
   onComponent: (written: Fields) => void
   /** Something that was meant as a component cannot be read. */
   onLost: () => void
@@ -134,7 +134,7 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
   const tokenizer = jsonTokenizer(take, (piece) => {
     if (!draft && element && !element.headless && awaitsText(element)) draft = draftWords()
     const words = draft?.(piece)
-    if (words) onDraft(words)
+    if (words) onDraft(words, !element?.source.includes('"type":'))
   })
 
   return {

@@ -6,16 +6,20 @@ import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
 import { replySplitter, type ReplySplitter } from '../reply/replySplitter'
 import type { BuildComponent } from './componentBuilder'
+import { markedDraft } from './markedDraft'
 
 export type ScreenOutput = {
   emit: (event: AskEvent) => void
   /** Has the app discard all that it was shown. */
   restart: () => void
+  drawsMarkup?: boolean
 }
 
 export type ScreenWriter = {
   write: (text: string) => void
   /** Waits for the components that are still being filled. */
+  filled: () => Promise<unknown>
+  /** Reads the end of the reply, and waits likewise. */
   finish: () => Promise<{ components: number; dropped: number } & ReturnType<ReplySplitter['finish']>>
   /** Sends nothing more, and says whether anything had been sent. */
   abandon: () => boolean
@@ -32,6 +36,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   let last: Slot | undefined
   let index = 0
   let drafted = false
+  let draft: ReturnType<typeof markedDraft> | undefined
   let dropped = 0
   let sent = false
 
@@ -54,6 +59,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     slots.add(slot)
     last = slot
     drafted = false
+    draft = undefined
     if (built.trimmed) dropped += 1
     if (built.component instanceof Promise) fills.push(built.component.then((filled) => show(slot, filled)))
     else show(slot, built.component)
@@ -63,6 +69,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     // The app appends drafts by index, so one that came to nothing keeps its index to itself.
     if (drafted) index += 1
     drafted = false
+    draft = undefined
     last = undefined
     dropped += 1
   }
@@ -82,6 +89,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     title = last = undefined
     index = dropped = 0
     drafted = false
+    draft = undefined
     if (sent) output.restart()
     sent = false
   }
@@ -95,15 +103,17 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
       title = truncate(text.trim(), askLimits.titleCharacters)
       if (title) emit({ type: 'title', title })
     },
-    onDraft: (text) => {
-      if (index >= limits.components) return
+    onDraft: (words, isShorthand) => {
+      const piece = isShorthand ? (draft ??= markedDraft(!output.drawsMarkup))(words) : { text: words }
+      if (index >= limits.components || !piece.text) return
       drafted = true
-      emit({ type: 'draft', index, text })
+      emit({ type: 'draft', index, ...piece })
     },
   })
 
   return {
     write: splitter.write,
+    filled: () => Promise.all(fills),
     finish: async () => {
       const ending = splitter.finish()
       await Promise.all(fills)

@@ -1,0 +1,144 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react'
+import { Platform, View, type TextStyle } from 'react-native'
+import { Card } from '../../ui/Card'
+import { useContentWidth } from '../../ui/layout'
+import { IsDarkContext } from '../../ui/SchemeProvider'
+import { Text, TextRun } from '../../ui/Text'
+import { monospaceFont, scalable, useTextScale } from '../../ui/textScale'
+import { codeColors, space, themedStyles } from '../../ui/theme'
+import type { Host, ViewProps } from '../host'
+import { CopyButton } from '../markup/CopyButton'
+import type { highlight, Token } from './highlight'
+
+type Props = Pick<ViewProps<'code'>, 'props'> & { host?: Pick<Host, 'copy'> }
+
+/** Code is dark in both schemes. Without a host it has no header, and so no Copy. */
+export function CodeView({ props, host }: Props): ReactElement {
+  return (
+    <IsDarkContext value>
+      <Card flush>
+        {host && <Header props={props} host={host} />}
+        <Lines code={props.code} lang={props.lang} />
+      </Card>
+    </IsDarkContext>
+  )
+}
+
+function Header({ props: { code, lang, title }, host }: Required<Props>): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.header}>
+      <View style={styles.names}>
+        {title?.trim() ? (
+          <Text heading={3} variant="secondary" strong style={styles.name}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="axis" tone="muted" numberOfLines={1} style={[styles.name, styles.lang]}>
+          {lang}
+        </Text>
+      </View>
+      <CopyButton text={code} host={host} />
+    </View>
+  )
+}
+
+/** Each line and each coloured word is a native view, so longer code is drawn as one plain text. */
+const most = { characters: 20_000, lines: 600 }
+/** The width of a monospace character, in ems. */
+const advance = 0.603
+const fontSizes = { smallest: 12, usual: 13.5 }
+
+function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
+  const styles = useStyles()
+  const scale = useTextScale()
+  const [room, onLayout] = useContentWidth()
+  const lines = useMemo(() => code.replaceAll('\t', '  ').trimEnd().split(/\r?\n/), [code])
+  const isLong = code.length > most.characters || lines.length > most.lines
+  const { tokens, isLoading } = useTokens(lines, isLong ? undefined : lang)
+
+  // The type shrinks a little to keep lines whole. A line that is longer still wraps under its own indent.
+  const longest = lines.reduce((widest, { length }) => Math.max(widest, length), 1)
+  const fitting = Math.floor((4 * room) / (longest * advance * scale)) / 4
+  const size = Math.max(fontSizes.smallest, Math.min(fontSizes.usual, fitting))
+  const font = { fontSize: scalable(size), lineHeight: scalable(size * 1.45) }
+
+  function drawLine(line: string, row: number): ReactElement {
+    const indent = Math.min(room / 2, Math.max(0, line.search(/\S/)) * size * advance * scale)
+    const hang = indent + 2 * size * advance * scale
+    // Only a browser can hang an indent, and there a selection should keep the spaces and line breaks.
+    const isWeb = Platform.OS === 'web'
+    const wrap = (isWeb ? { paddingLeft: hang, textIndent: `${-hang}px` } : { paddingLeft: indent }) as TextStyle
+    return (
+      <Text key={row} selectable style={[styles.code, font, wrap, !line.trim() && styles.blank]} {...leftToRight}>
+        {(tokens?.[row] ?? [{ text: line }]).map(({ text, look }: Token, i) => {
+          const shown = i === 0 && !isWeb ? text.trimStart() : text
+          return look ? (
+            <TextRun key={i} style={{ color: codeColors[look] }}>
+              {shown}
+            </TextRun>
+          ) : (
+            shown
+          )
+        })}
+        {isWeb && '\n'}
+      </Text>
+    )
+  }
+
+  return (
+    <View style={styles.lines} onLayout={onLayout} aria-busy={isLoading}>
+      {isLong ? (
+        <Text selectable style={[styles.code, font]} {...leftToRight}>
+          {code}
+        </Text>
+      ) : (
+        lines.map(drawLine)
+      )}
+    </View>
+  )
+}
+
+/** A browser would turn a whole line round for a comment in Arabic. */
+const leftToRight = Platform.select({ web: { dir: 'ltr' } })
+
+let loaded: typeof highlight | undefined
+
+/** The highlighter comes with the first code on any screen. Until then, and if it never does, code is plain. */
+function useTokens(lines: string[], lang?: string): { tokens?: Token[][]; isLoading: boolean } {
+  const [colour, setColour] = useState(() => loaded)
+  const isLoading = Boolean(lang) && !colour
+  useEffect(() => {
+    if (!isLoading) return
+    import('./highlight').then(
+      (library) => setColour(() => (loaded = library.highlight)),
+      () => setColour(() => () => undefined),
+    )
+  }, [isLoading])
+  const tokens = useMemo(() => (lang ? colour?.(lines.join('\n'), lang) : undefined), [colour, lines, lang])
+  return { tokens, isLoading }
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    backgroundColor: colors.fill,
+  },
+  names: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.s,
+    paddingVertical: space.s,
+  },
+  name: { flexShrink: 1 },
+  lang: { textTransform: 'uppercase', letterSpacing: 0.5 },
+  lines: { marginHorizontal: space.l, marginVertical: space.m },
+  code: { fontFamily: monospaceFont, writingDirection: 'ltr', textAlign: 'left' },
+  blank: { height: 9 },
+}))

@@ -1,0 +1,68 @@
+import { texLimits, Typeset, type Tex } from '@va/contract/markup/typeset'
+import { createRequire } from 'node:module'
+import PQueue from 'p-queue'
+import { Piscina } from 'piscina'
+
+/** A formula takes some milliseconds. This allows for a busy machine that must first read a part of the font. */
+const formulaMs = 3000
+const idleMs = 10 * 60_000
+
+let pool: Piscina<Tex, Typeset> | undefined
+const queue = new PQueue({ concurrency: 1 })
+
+/** MathJax runs in a thread that starts with the first formula, so it can hold up no stream and can be killed. */
+async function readyPool(): Promise<Piscina<Tex, Typeset>> {
+  pool ??= new Piscina<Tex, Typeset>({
+    // Resolved through the package's `imports`, so that it is the same from the source and from the bundle.
+    filename: createRequire(import.meta.url).resolve('#math-worker'),
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: idleMs,
+    resourceLimits: { maxOldGenerationSizeMb: 384 },
+    recordTiming: false,
+    env: {},
+    execArgv: [],
+    // A worker that dies while idle has failed no formula, and the next one starts another.
+  }).on('error', () => {})
+  // Starting up does not count against a formula's time.
+  if (pool.threads.length === 0) await pool.run({ tex: 'x=1', display: false })
+  return pool
+}
+
+async function setOne(tex: Tex): Promise<Typeset | undefined> {
+  const ready = await readyPool()
+  return Typeset.assert(await ready.run(tex, { signal: AbortSignal.timeout(formulaMs) }))
+}
+
+/** All that one answer may take of the typesetter's time. */
+const answerMs = 15_000
+
+/**
+ * Gives the function that sets the formulas of one answer. It never rejects: TeX that is bad, too large or too slow is
+ * left out, and shows as its source. Formulas queue one at a time, so answers take turns.
+ */
+export function typesetter(signal: AbortSignal): (formulas: Tex[]) => Promise<Typeset | undefined> {
+  const known = new Map<string, Typeset | undefined>()
+  let spentMs = 0
+
+  async function timed(tex: Tex): Promise<Typeset | undefined> {
+    if (signal.aborted || spentMs > answerMs || tex.tex.length > texLimits.characters) return undefined
+    const began = performance.now()
+    const set = await setOne(tex).catch(() => undefined)
+    spentMs += performance.now() - began
+    return set
+  }
+
+  return async (formulas) => {
+    let all: Typeset | undefined
+    for (const tex of formulas.slice(0, texLimits.formulas)) {
+      const key = JSON.stringify(tex)
+      if (!known.has(key)) known.set(key, (await queue.add(() => timed(tex))) ?? undefined)
+      const one = known.get(key)
+      const shapes = { ...all?.shapes, ...one?.shapes }
+      if (one && Object.values(shapes).join('').length <= texLimits.pathCharacters)
+        all = { formulas: [...(all?.formulas ?? []), ...one.formulas], shapes }
+    }
+    return all
+  }
+}
