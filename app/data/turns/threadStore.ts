@@ -85,7 +85,7 @@ export async function addTurn(db: Db, turn: Turn, opening: Opening | null): Prom
   return position
 }
 
-export async function saveOutcome(db: Db, turn: Turn): Promise<void> {
+async function saveOutcome(db: Db, turn: Turn): Promise<void> {
   const { state, screen, results, dropped, working, errorCode, provider, reads, sent } = turn
   await db
     .update(turns)

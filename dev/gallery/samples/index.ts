@@ -21,7 +21,7 @@ import typeset from './typeset.json' with { type: 'json' }
 import { weather } from './weather'
 
 /** A type that is not listed here still shows, with its definition's example. */
-export const samples: { [T in ComponentType]?: Samples<T> } = {
+const samples: { [T in ComponentType]?: Samples<T> } = {
   agenda,
   button,
   calculator,

@@ -32,7 +32,7 @@ type Thread = {
 }
 
 /** A thread's last turns, oldest first. Each is read once: whatever changes after that comes from the live turns. */
-export function useThread(threadId: string): Thread {
+function useThread(threadId: string): Thread {
   const { threads } = useStores()
   const { live } = useAsk()
   const changed = useStore(
@@ -60,7 +60,7 @@ export function useThread(threadId: string): Thread {
 }
 
 /** Tells a screen reader when an answer in this thread is complete. */
-export function Announcer({ threadId }: { threadId: string }): ReactElement {
+function Announcer({ threadId }: { threadId: string }): ReactElement {
   const { live } = useAsk()
   const [words, setWords] = useState('')
   useEffect(
