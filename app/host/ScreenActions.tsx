@@ -6,14 +6,38 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
 import Copy from 'lucide-react-native/icons/copy'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactElement } from 'react'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useStored } from '../data/db/useStored'
 import { downloadPosters, type ScreenToSave } from '../data/screens/savedStore'
 import { screenToText } from '../kit/screenToText'
 import type { ViewState } from '../kit/viewState'
-import { Button, IconButton } from '../ui/Button'
+import { Icon, type Glyph } from '../ui/Icon'
+import { Press, type PressProps } from '../ui/Press'
+import { Text } from '../ui/Text'
+import { radius, size, space } from '../ui/theme'
 import { offerUndo, storageFailure, toast } from '../ui/toast'
 import { usePorts, useRelay, useStores, useTemperatureUnit } from './context'
 import type { StoredViewState } from './useScreen'
+
+type ActionProps = Omit<PressProps, 'children'> & { icon: Glyph; text?: string; active?: boolean }
+
+/** One of the small, quiet actions that follow a screen. */
+export function ScreenAction({ icon, text, active, ...press }: ActionProps): ReactElement {
+  const tone = active ? 'accent' : 'muted'
+  return (
+    <Press style={styles.action} {...press}>
+      <Icon of={icon} size={17} tone={tone} />
+      {text && (
+        <Text variant="footnote" tone={tone}>
+          {text}
+        </Text>
+      )}
+    </Press>
+  )
+}
+
+/** In a narrower window, the row of actions has no room for the word "Save". */
+const roomyWindow = 360
 
 type Props = Omit<ScreenToSave, 'viewState' | 'posters'> & { viewState: StoredViewState }
 
@@ -21,6 +45,7 @@ export function SaveScreenButton({ viewState, ...turn }: Props): ReactElement {
   const { saved } = useStores()
   const { haptic } = usePorts()
   const relay = useRelay()
+  const { width } = useWindowDimensions()
   const { data: savedId } = useStored(['saved', 'ofTurn', turn.turnId], () => saved.idOfTurn(turn.turnId))
   const { mutate, isPending } = useMutation({
     async mutationFn() {
@@ -37,13 +62,13 @@ export function SaveScreenButton({ viewState, ...turn }: Props): ReactElement {
     onError: () => toast.failed(storageFailure('save this screen')),
   })
   return (
-    <Button
-      small
-      kind="plain"
+    <ScreenAction
       label="Save screen"
+      text={width >= roomyWindow ? 'Save' : undefined}
+      active={Boolean(savedId)}
       accessibilityHint={savedId ? 'Replaces the copy that is already saved' : undefined}
       icon={savedId ? BookmarkCheck : Bookmark}
-      busy={isPending}
+      disabled={isPending}
       onPress={mutate}
     />
   )
@@ -62,15 +87,27 @@ export function ShareButtons({ screen, results, viewState }: Shared): ReactEleme
     )
   return (
     <>
-      <IconButton label="Copy as text" icon={Copy} kind="quiet" onPress={copy} />
+      <ScreenAction label="Copy as text" icon={Copy} onPress={copy} />
       {shareText && (
-        <IconButton
+        <ScreenAction
           label="Share"
           icon={Share}
-          kind="quiet"
           onPress={() => shareText(text()).catch(() => toast.failed("Couldn't share. Copy it instead."))}
         />
       )}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  action: {
+    minWidth: size.target,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    borderRadius: radius.control,
+  },
+})

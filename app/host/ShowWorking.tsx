@@ -7,7 +7,7 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun'
 import Code from 'lucide-react-native/icons/code'
 import Search from 'lucide-react-native/icons/search'
 import Wallet from 'lucide-react-native/icons/wallet'
-import { useState, type PropsWithChildren, type ReactElement } from 'react'
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { formatCount } from '../format/numbers'
 import { Button } from '../ui/Button'
@@ -100,10 +100,15 @@ function Listing({ label, text }: { label: string; text: string }): ReactElement
   )
 }
 
-type Props = PropsWithChildren<{ working?: Working | null; onOpen?: () => void }>
+type Props = PropsWithChildren<{
+  working?: Working | null
+  /** The screen's other actions, which share its row. */
+  actions?: ReactNode
+  onOpen?: () => void
+}>
 
 /** A disclosure of what the relay did for an answer. Its children follow inside it, and mount only once it is open. */
-export function ShowWorking({ working, onOpen, children }: Props): ReactElement {
+export function ShowWorking({ working, actions, onOpen, children }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const toggle = (): void => {
     setOpen(!isOpen)
@@ -111,12 +116,15 @@ export function ShowWorking({ working, onOpen, children }: Props): ReactElement 
   }
   return (
     <View>
-      <Press label="Show working" aria-expanded={isOpen} style={styles.toggle} onPress={toggle}>
-        <Text variant="secondary" strong tone="muted">
-          Show working
-        </Text>
-        <Icon of={isOpen ? ChevronDown : ChevronRight} tone="muted" size={18} />
-      </Press>
+      <View style={styles.row}>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
+        <Press label="Show working" aria-expanded={isOpen} style={styles.toggle} onPress={toggle}>
+          <Text variant="footnote" tone="muted">
+            Show working
+          </Text>
+          <Icon of={isOpen ? ChevronDown : ChevronRight} tone="muted" size={14} />
+        </Press>
+      </View>
       {isOpen && (
         <Card style={styles.card}>
           <Steps working={working ?? { sources: [] }} />
@@ -157,13 +165,14 @@ function Steps({ working }: { working: Working }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginStart: -space.m },
   toggle: {
     minHeight: size.target,
     maxWidth: '100%',
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: 2,
     borderRadius: radius.thumbnail,
   },
   card: { gap: space.l },

@@ -16,6 +16,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { StyleSheet, View } from 'react-native'
 import { views } from '.'
 import { Appear } from '../ui/Appear'
+import { ChipRow } from '../ui/Chip'
 import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { space } from '../ui/theme'
@@ -33,7 +34,7 @@ function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest 
   const markup = useMemo(() => ({ marked, typeset }), [marked, typeset])
   return (
     // A text takes the place of its own draft, so an entrance would make the words blink.
-    <Appear still={!isNew || type === 'text'} testID={`kit-${type}`}>
+    <Appear still={!isNew || type === 'text'} testID={`kit-${type}`} style={styles.component}>
       <ErrorBoundary resetKeys={[component]} fallback={<Notice text="This part of the answer could not be shown." />}>
         <MarkupContext value={markup}>
           {createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })}
@@ -52,6 +53,21 @@ function Filled({ component, result, ...rest }: Props<ComponentType> & { result?
 const ComponentView = memo(Filled, (before, after) =>
   (['component', 'result', 'host', 'isFirst', 'isOpening'] as const).every((key) => before[key] === after[key]),
 )
+
+const isChip = ({ type, props }: KitComponent): boolean => type === 'button' && !('title' in props)
+
+type Line = [KitComponent, ...KitComponent[]]
+
+/** Each component has a line to itself, except that chips which follow one another share one. */
+function linesOf(components: KitComponent[]): Line[] {
+  const lines: Line[] = []
+  for (const component of components) {
+    const last = lines.at(-1)
+    if (last && isChip(last[0]) && isChip(component)) last.push(component)
+    else lines.push([component])
+  }
+  return lines
+}
 
 export type ScreenViewProps = PropsWithChildren<{
   screen: ScreenSpec
@@ -75,29 +91,33 @@ export function ScreenView({
   children,
 }: ScreenViewProps): ReactElement {
   const { title, components } = screen
+  const draw = (component: KitComponent): ReactElement => (
+    <ComponentView
+      key={component.id}
+      component={component}
+      result={results?.[component.id]}
+      host={host}
+      isNew={isNew}
+      isFirst={components.find(({ type }) => type === component.type) === component}
+      isOpening={components[0] === component}
+    />
+  )
   return (
     <View style={styles.screen}>
       {title || underTitle ? (
         <View>
           {title.trim() ? (
-            <Text heading={2} variant="title" selectable>
+            <Text heading={2} variant="answer" selectable>
               {title}
             </Text>
           ) : null}
           {underTitle}
         </View>
       ) : null}
-      {components.map((component) => (
-        <Fragment key={component.id}>
-          {above?.get(component.id)}
-          <ComponentView
-            component={component}
-            result={results?.[component.id]}
-            host={host}
-            isNew={isNew}
-            isFirst={components.find(({ type }) => type === component.type) === component}
-            isOpening={components[0] === component}
-          />
+      {linesOf(components).map((line) => (
+        <Fragment key={line[0].id}>
+          {line.map(({ id }) => above?.get(id))}
+          {isChip(line[0]) ? <ChipRow style={styles.chips}>{line.map(draw)}</ChipRow> : draw(line[0])}
         </Fragment>
       ))}
       {children}
@@ -105,4 +125,8 @@ export function ScreenView({
   )
 }
 
-const styles = StyleSheet.create({ screen: { gap: space.m } })
+const styles = StyleSheet.create({
+  screen: { gap: 10 },
+  component: { maxWidth: '100%' },
+  chips: { marginVertical: -space.xs },
+})

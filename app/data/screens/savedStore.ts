@@ -8,6 +8,7 @@ import type { Files, Ports } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { withDeadline, type RelayClient } from '../relay/relayClient'
 import type { Reads } from '../sharing/reads'
+import { threadTitle } from '../turns/threadStore'
 import { putScreens, screenColumns, screens } from './screens'
 
 export const savedScreens = sqliteTable('saved_screens', {
@@ -65,7 +66,11 @@ export async function downloadPosters(
 }
 
 export type ScreenToSave = Pick<SavedScreen, 'turnId' | 'screen' | 'viewState'> &
-  Partial<Pick<SavedScreen, 'results' | 'working' | 'reads'>> & { posters?: Posters }
+  Partial<Pick<SavedScreen, 'results' | 'working' | 'reads'>> & {
+    posters?: Posters
+    /** Names a screen that has no title. */
+    question?: string
+  }
 
 /** A saved screen with the bytes of its posters, complete in itself. */
 export type SavedCopy = Omit<SavedScreen, 'posters'> & { posters: Posters }
@@ -159,9 +164,10 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
   return {
     get,
     copyOf,
-    save: ({ posters = new Map(), results = {}, working = null, reads = null, ...rest }) =>
+    save: ({ posters = new Map(), results = {}, working = null, reads = null, question = '', ...rest }) =>
       changes.runExclusive(async () => {
-        const made = { id: ports.newId(), title: rest.screen.title, savedAt: ports.now().toISOString() }
+        const title = rest.screen.title.trim() || threadTitle(question)
+        const made = { id: ports.newId(), title, savedAt: ports.now().toISOString() }
         await insert({ ...rest, ...made, posters, results, working, reads })
         return made.id
       }),

@@ -67,7 +67,7 @@ export function indexTurn({ question, screen, results }: Turn): {
   }
 }
 
-const threadTitle = (question: string): string =>
+export const threadTitle = (question: string): string =>
   truncate(question.trim().replace(/\s+/g, ' '), limits.threadTitleCharacters) || 'Photo'
 
 /** Adds a turn to its thread, and starts the thread if this is its first. Gives its position. */

@@ -66,6 +66,11 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
       }
     >
       <PageScroll>
+        {!screen.title.trim() && saved.title !== '' && (
+          <Text heading={2} variant="cell" tone="muted" selectable style={styles.question}>
+            {saved.title}
+          </Text>
+        )}
         <HostedScreen
           id={saved.turnId}
           screen={screen}
@@ -132,6 +137,7 @@ export function SavedAnswerScreen({ route, navigation }: ScreenProps<'SavedScree
 }
 
 const styles = StyleSheet.create({
+  question: { marginBottom: -space.l },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   actions: { flexDirection: 'row' },
 })

@@ -1,7 +1,7 @@
 import { dayOf } from '@va/contract/day'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import CircleSlash from 'lucide-react-native/icons/circle-slash'
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
+import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useState, type ReactElement } from 'react'
@@ -16,7 +16,7 @@ import { afterGaps, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
-import { SaveScreenButton, ShareButtons } from '../../../host/ScreenActions'
+import { SaveScreenButton, ScreenAction, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
 import { useOutdated, useStoredViewState, type StoredViewState } from '../../../host/useScreen'
 import { Button } from '../../../ui/Button'
@@ -32,14 +32,25 @@ import { WhatWasSent } from './WhatWasSent'
 
 const foldedLines = 3
 
-function QuestionLine({ question, photo }: Pick<Turn, 'question' | 'photo'>): ReactElement {
+type QuestionProps = Pick<Turn, 'question' | 'photo'> & {
+  /** Its screen has no title, so a screen reader finds the screen by this. */
+  isHeading: boolean
+}
+
+function QuestionLine({ question, photo, isHeading }: QuestionProps): ReactElement {
   const [isOpen, setOpen] = useState(false)
-  const isLong = question.length > 320 || question.split('\n').length > 2 * foldedLines
+  const isLong = question.length > 200 || question.split('\n').length > 2 * foldedLines
   return (
     <View style={styles.line}>
       {photo && <Thumbnail photo={photo} />}
       <View style={styles.words}>
-        <Text selectable variant="secondary" tone="muted" numberOfLines={isLong && !isOpen ? foldedLines : undefined}>
+        <Text
+          selectable
+          heading={isHeading && question ? 2 : undefined}
+          variant="cell"
+          tone="muted"
+          numberOfLines={isLong && !isOpen ? foldedLines : undefined}
+        >
           {question}
         </Text>
         {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
@@ -52,7 +63,14 @@ function QuestionLine({ question, photo }: Pick<Turn, 'question' | 'photo'>): Re
 function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): ReactElement {
   const { send } = useAsk()
   const retry = !wasRetried && (
-    <Button small icon={RotateCw} label="Retry" style={styles.retry} onPress={() => send(askedAgain(turn))} />
+    <Button
+      small
+      kind="tinted"
+      icon={RotateCw}
+      label="Retry"
+      style={styles.retry}
+      onPress={() => send(askedAgain(turn))}
+    />
   )
   if (turn.state === 'cancelled')
     return (
@@ -70,44 +88,46 @@ function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): Re
   )
 }
 
-type AnswerFooterProps = {
-  turn: StoredTurn
-  screen: ScreenSpec
-  viewState: StoredViewState
-  isUnsaved?: boolean
-  onDraft: (offer: Offer) => void
-}
-
-const followUp: Offer = { words: 'Tell me more about ' }
-
-function AnswerFooter({ turn, screen, viewState, isUnsaved, onDraft }: AnswerFooterProps): ReactElement {
+/** What a finished answer lacks: parts that were lost, or a place on the disk. */
+function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean }): ReactElement {
   const { live } = useAsk()
-  const { id, results, dropped, working, reads } = turn
   return (
-    <View style={styles.footer}>
-      {dropped > 0 && <Notice text={`${formatCount(dropped, 'part')} of this answer could not be shown.`} />}
+    <>
+      {turn.dropped > 0 && <Notice text={`${formatCount(turn.dropped, 'part')} of this answer could not be shown.`} />}
       {isUnsaved && (
         <Notice tone="danger" text="Unsaved: this answer will be gone when the app closes. Free some space to keep it.">
           <Button small label="Keep it" onPress={() => void live.keep(turn)} />
         </Notice>
       )}
-      <View style={styles.actions}>
-        <View style={styles.group}>
-          <SaveScreenButton
-            turnId={id}
-            screen={screen}
-            results={results}
-            working={working}
-            reads={reads}
-            viewState={viewState}
-          />
-          <Button small kind="plain" icon={CornerDownRight} label="Follow-up" onPress={() => onDraft(followUp)} />
-        </View>
-        <View style={styles.group}>
-          <ShareButtons screen={screen} results={results} viewState={viewState} />
-        </View>
-      </View>
-    </View>
+    </>
+  )
+}
+
+type ActionsProps = {
+  turn: StoredTurn
+  screen: ScreenSpec
+  viewState: StoredViewState
+  onDraft: (offer: Offer) => void
+}
+
+const followUp: Offer = { words: 'Tell me more about ' }
+
+function Actions({ turn, screen, viewState, onDraft }: ActionsProps): ReactElement {
+  const { id, question, results, working, reads } = turn
+  return (
+    <>
+      <SaveScreenButton
+        turnId={id}
+        question={question}
+        screen={screen}
+        results={results}
+        working={working}
+        reads={reads}
+        viewState={viewState}
+      />
+      <ShareButtons screen={screen} results={results} viewState={viewState} />
+      <ScreenAction icon={MessageCirclePlus} label="Follow-up" onPress={() => onDraft(followUp)} />
+    </>
   )
 }
 
@@ -127,6 +147,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
   const progress = current?.progress
   const viewState = useStoredViewState(id, turn.viewState)
   const { screen, results } = progress ? screenSoFar(progress) : turn
+  const finished = !progress && turn.state === 'done' && turn.screen
   const outdated = useOutdated(id, turn.screen, turn.results)
 
   /** An answer stays about the day that it was asked on, whenever it is resolved. */
@@ -144,7 +165,11 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
 
   return (
     <View testID="turn" style={[layout.column, styles.turn]}>
-      <QuestionLine question={turn.question} photo={turn.photo} />
+      <QuestionLine
+        question={turn.question}
+        photo={turn.photo}
+        isHeading={screen?.title === '' && screen.components.length > 0}
+      />
       {screen && (
         <HostedScreen
           id={id}
@@ -158,27 +183,19 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
           onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
           onResolve={resolveAgain}
         >
-          {progress && <Skeleton hasTitle={screen.title !== ''} hasContent={screen.components.length > 0} />}
+          {progress && <Skeleton hasContent={screen.components.length > 0} />}
         </HostedScreen>
       )}
       {(!screen || turn.errorCode) && <NoAnswer turn={turn} wasRetried={wasRetried} />}
-      {!progress && (
-        <View>
-          {turn.screen && turn.state === 'done' && (
-            <AnswerFooter
-              turn={turn}
-              screen={turn.screen}
-              viewState={viewState}
-              isUnsaved={current?.isUnsaved}
-              onDraft={onDraft}
-            />
-          )}
-          {!(wasRetried && !turn.screen) && (
-            <ShowWorking working={turn.working} onOpen={onShowWorking}>
-              <WhatWasSent turn={turn} />
-            </ShowWorking>
-          )}
-        </View>
+      {finished && <Shortfalls turn={turn} isUnsaved={current?.isUnsaved} />}
+      {!progress && !(wasRetried && !turn.screen) && (
+        <ShowWorking
+          working={turn.working}
+          actions={finished && <Actions turn={turn} screen={finished} viewState={viewState} onDraft={onDraft} />}
+          onOpen={onShowWorking}
+        >
+          <WhatWasSent turn={turn} />
+        </ShowWorking>
       )}
     </View>
   )
@@ -207,8 +224,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1, justifyContent: 'center' },
   retry: { alignSelf: 'flex-start', marginStart: 28 },
-  footer: { gap: space.s, paddingTop: space.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -space.m },
-  group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
-  turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.xl },
+  turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.l },
 })

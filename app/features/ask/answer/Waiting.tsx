@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, View, type DimensionValue } from 'react-native'
 import { useStore } from 'zustand'
 import type { Progress } from '../../../data/turns/turnMachine'
+import { Panel } from '../../../kit/Panel'
 import { Button } from '../../../ui/Button'
-import { Card } from '../../../ui/Card'
 import { animation, MotionView, useReduceMotion } from '../../../ui/motion'
 import { layout } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
@@ -51,22 +51,22 @@ function Bone({ width, height = 14 }: { width: DimensionValue; height?: number }
 
 export function SkeletonCard({ isTall }: { isTall?: boolean }): ReactElement {
   return (
-    <Card aria-hidden testID="skeleton">
+    <Panel aria-hidden testID="skeleton">
       <Bone width="45%" />
       <Bone width="100%" height={isTall ? 120 : undefined} />
       <Bone width="70%" />
-    </Card>
+    </Panel>
   )
 }
 
 /** Stands for the part of an answer that has not arrived. */
-export function Skeleton({ hasTitle, hasContent }: { hasTitle: boolean; hasContent: boolean }): ReactElement {
+export function Skeleton({ hasContent }: { hasContent: boolean }): ReactElement {
   const styles = useStyles()
   return (
     <View aria-hidden style={styles.skeleton}>
-      {!hasTitle && !hasContent && <Bone width="62%" height={34} />}
-      {!hasContent && <SkeletonCard isTall />}
-      <SkeletonCard />
+      {!hasContent && <Bone width="94%" />}
+      {!hasContent && <Bone width="62%" />}
+      <SkeletonCard isTall={!hasContent} />
     </View>
   )
 }

@@ -20,7 +20,7 @@ export function WhatWasSent({ turn }: { turn: Turn }): ReactElement {
   })
   return (
     <View style={styles.list}>
-      <Text heading={turn.screen?.title ? 3 : 2} variant="secondary" strong>
+      <Text heading={turn.screen ? 3 : 2} variant="secondary" strong>
         What was sent
       </Text>
       {titles &&
