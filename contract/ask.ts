@@ -3,7 +3,7 @@ import { Day, isDay } from './day'
 import { limits } from './limits'
 import { textUpTo } from './text'
 
-export const RecordKind = type("'spending' | 'plan' | 'note'")
+export const RecordKind = type("'spending' | 'refund' | 'income' | 'transfer' | 'plan' | 'note'")
 export type RecordKind = typeof RecordKind.infer
 
 /** Lets the model tell "not shared" from "none". */

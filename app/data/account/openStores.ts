@@ -3,6 +3,7 @@ import type { User } from '@va/contract/account'
 import type { AccountStorage, Files, Permission, Ports } from '../../ports'
 import { openDatabase, type Database } from '../db/database'
 import { openPreference, type Preference } from '../db/preference'
+import { ledgerStore, type LedgerStore } from '../ledger/ledgerStore'
 import { recordStore, type RecordStore } from '../ledger/recordStore'
 import type { RelayClient } from '../relay/relayClient'
 import { createSavedStore, type SavedStore } from '../screens/savedStore'
@@ -35,6 +36,7 @@ export type Stores = {
   timers: TimerStore
   consent: ConsentStore
   records: RecordStore
+  ledger: LedgerStore
   settings: Preference<Settings>
   microphone: Preference<Microphone>
   /** The notices that the user has dismissed. */
@@ -57,6 +59,7 @@ export async function openStores(
     timers: await openTimers(database),
     consent: await openConsent(database, user.id, ports.now),
     records: recordStore(database, ports.now),
+    ledger: ledgerStore(database, ports.now),
     settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
     microphone: await openPreference<Microphone>(database, 'microphone', {
       permission: 'undetermined',

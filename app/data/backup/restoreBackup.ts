@@ -2,7 +2,7 @@ import { batchesOf } from '@va/contract/lists'
 import { eq } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import type { Db } from '../db/database'
-import { putRecords } from '../ledger/records'
+import { recordsById, replaceRecords } from '../ledger/records'
 import { savedScreens, type SavedScreen } from '../screens/savedStore'
 import { putScreens, screens } from '../screens/screens'
 import { photosOfTurns } from '../turns/drafts'
@@ -54,7 +54,14 @@ export async function restoreBackup(
   try {
     const { replaced, ...restored } = await database.write(['records', 'threads', 'saved'], async (db) => {
       const before = await imagesInUse(db)
-      const records = await putRecords(db, backup.records)
+      const stored = await recordsById(
+        db,
+        backup.records.map(({ id }) => id),
+      )
+      const records = await replaceRecords(
+        db,
+        backup.records.filter(({ id, updatedAt }) => updatedAt > (stored.get(id)?.updatedAt ?? '')),
+      )
       const threads = await mergeThreads(db, backup)
       const saved = await mergeSaved(db, backup.saved)
 

@@ -33,7 +33,7 @@ const exportHeadings = {
   updatedAt: 'Updated',
   importKey: 'Import key',
   id: 'Record ID',
-} satisfies Record<keyof UserRecord, string>
+} satisfies Partial<Record<keyof UserRecord, string>>
 
 export type ExportColumns = Partial<Record<keyof UserRecord, number>>
 
@@ -46,7 +46,7 @@ export function findExportColumns(columns: Column[]): ExportColumns | undefined 
   return Object.fromEntries(Object.entries(exportHeadings).map(([field, name]) => [field, find(name)?.index]))
 }
 
-const fields = Object.keys(exportHeadings) as (keyof UserRecord)[]
+const fields = Object.keys(exportHeadings) as (keyof typeof exportHeadings)[]
 
 /** Where a spreadsheet splits at these, the rest of the text would be a cell of its own, and could be a formula. */
 const hasOtherDelimiter = (cell: string): boolean => /[;\t]/.test(cell)

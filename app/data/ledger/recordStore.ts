@@ -1,5 +1,6 @@
 import { dayOf } from '@va/contract/day'
-import { desc, eq, isNotNull, max } from 'drizzle-orm'
+import { batchesOf } from '@va/contract/lists'
+import { desc, isNotNull, sql } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database } from '../db/database'
 import {
@@ -11,9 +12,15 @@ import {
   type RecordFilter,
   type Slice,
 } from '../query/select'
-import { records, toColumns, toUserRecord } from './records'
+import { changedFields, revertChanges, storeChanges, type Change, type Undoable } from './changes'
+import { among, records, recordsById, putRecords } from './records'
+import { readRules, withRules, type Rules } from './rules'
 import { knownCategories, monthTotals, spendingMonths, type CurrencyTotal } from './spendingTotals'
-import type { RecordFields, UserRecord } from './userRecord'
+import { leaveTombstones, removeTombstones } from './tombstones'
+import { setByUser, settableFields, type RecordFields, type SettableField, type UserRecord } from './userRecord'
+
+/** A field that is given as `undefined` is cleared. */
+export type RecordEdit = Partial<Pick<RecordFields, 'kind' | 'payee' | 'category'>>
 
 export type RecordStore = {
   get: (id: string) => Promise<UserRecord | undefined>
@@ -26,10 +33,12 @@ export type RecordStore = {
   categories: () => Promise<string[]>
   /** The currencies of the latest entries, the last used first. */
   currencies: () => Promise<string[]>
-  /** Adds the record or replaces its fields, so saving twice stores one copy. */
+  /** Adds the record or replaces its fields, so saving twice stores one copy. An absent payee or account stays. */
   save: (id: string, fields: RecordFields) => Promise<void>
-  /** Deletes at once. Only memory holds what `undo` puts back. Gives nothing if the record was gone already. */
-  remove: (id: string) => Promise<{ undo: () => Promise<void> } | undefined>
+  /** Sets these fields of several money records, as the user's own choice. */
+  edit: (ids: string[], fields: RecordEdit) => Promise<Undoable>
+  /** Deletes at once, and no import brings them back. Gives nothing if they were gone already. */
+  remove: (ids: string | string[]) => Promise<Undoable | undefined>
 }
 
 const offered = 500
@@ -45,8 +54,7 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
   }
 
   return {
-    get: (id) =>
-      read((db) => db.select().from(records).where(eq(records.id, id))).then(([row]) => row && toUserRecord(row)),
+    get: async (id) => (await read((db) => recordsById(db, [id]))).get(id),
     list: (filter, slice) => read((db) => listRecords(db, filter, slice)),
     browse: (filter, slice) => read((db) => browseRecords(db, filter, slice, dayOf(now()))),
     count: (filter) => read((db) => countRecords(db, filter)),
@@ -63,24 +71,60 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
     },
     save: (id, fields) =>
       write(['records'], async (db) => {
-        const content = { ...toColumns(fields), updatedAt: now().toISOString() }
-        // An edit is dated after every other change, whatever the clock says, so that sharing and restoring notice it.
-        const [latest] = await db.select({ at: max(records.updatedAt) }).from(records)
-        const updatedAt = new Date(Math.max(+now(), Date.parse(latest?.at ?? content.updatedAt) + 1)).toISOString()
-        const edited = await db
-          .update(records)
-          .set({ ...content, updatedAt })
-          .where(eq(records.id, id))
-          .returning({ id: records.id })
-        if (edited.length === 0) await db.insert(records).values({ ...content, id, createdAt: content.updatedAt })
+        const stored = (await recordsById(db, [id])).get(id)
+        const rules = await readRules(db)
+        if (stored) {
+          const whole = { amount: undefined, currency: undefined, category: undefined, body: undefined, ...fields }
+          const changed = changedFields({ before: stored, after: { ...stored, ...whole } })
+          await storeChanges(db, [edited(stored, whole, changed, rules)], now())
+          return
+        }
+        const at = now().toISOString()
+        const typed = { ...fields, id, createdAt: at, updatedAt: at }
+        const ruled = withRules(typed, rules)
+        const isRuled = ruled.category !== typed.category || ruled.payee !== typed.payee
+        await putRecords(db, [isRuled ? { ...ruled, userSet: setByUser(typed) } : typed])
       }),
-    async remove(id) {
-      const [row] = await erase(['records'], (db) => db.delete(records).where(eq(records.id, id)).returning())
-      if (!row) return undefined
+    async edit(ids, fields) {
+      const changes = await write(['records'], async (db) => {
+        const rules = await readRules(db)
+        const stored = [...(await recordsById(db, ids)).values()]
+        return storeChanges(
+          db,
+          stored.map((record) => edited(record, fields, Object.keys(fields), rules)),
+          now(),
+        )
+      })
+      return { count: changes.length, undo: () => write(['records'], (db) => revertChanges(db, changes, now())) }
+    },
+    async remove(idOrIds) {
+      const ids = [idOrIds].flat()
+      const { rows, left } = await erase(['records'], async (db) => {
+        const deleted = [...(await recordsById(db, ids)).values()]
+        const rows = await db
+          .delete(records)
+          .where(sql`id IN ${among(ids)}`)
+          .returning()
+        return { rows, left: await leaveTombstones(db, deleted) }
+      })
+      if (rows.length === 0) return undefined
       scrubSoon()
-      return {
-        undo: () => write(['records'], async (db) => void (await db.insert(records).values(row).onConflictDoNothing())),
-      }
+      const undo = (): Promise<void> =>
+        write(['records'], async (db) => {
+          await removeTombstones(db, left)
+          for (const some of batchesOf(rows, 500)) await db.insert(records).values(some).onConflictDoNothing()
+        })
+      return { count: rows.length, undo }
     },
   }
+}
+
+function edited(before: UserRecord, fields: Partial<RecordFields>, chosen: string[], rules: Rules): Change {
+  const isOwn = (field: SettableField): boolean => chosen.includes(field) || setByUser(before).includes(field)
+  const after: UserRecord = { ...before, ...fields }
+  // Of a typed record, all that is filled in is the user's anyway.
+  if (before.userSet ?? before.rowKey ?? before.importKey) after.userSet = settableFields.filter(isOwn)
+  // The account is part of what identifies a bank's row.
+  if (before.rowKey) after.accountId = before.accountId
+  return { before, after: after.bank ? withRules(after, rules) : after }
 }

@@ -1,11 +1,12 @@
 import type { RecordKind } from '@va/contract/ask'
 import { batchesOf } from '@va/contract/lists'
 import type { Amount } from '@va/contract/money'
-import { getTableColumns, gt, sql, type SQL } from 'drizzle-orm'
+import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { eachPage, type Db } from '../db/database'
+import type { Db } from '../db/database'
+import { payeeKey } from '../payees/payees'
 import { indexedWords } from './searchIndex'
-import { categoryKey, type RecordFields, type UserRecord } from './userRecord'
+import { categoryKey, isMoney, payeeOf, type FromBank, type SettableField, type UserRecord } from './userRecord'
 
 export const records = sqliteTable('records', {
   /** The order of entry. A number is never used twice. */
@@ -23,37 +24,27 @@ export const records = sqliteTable('records', {
   categoryKey: text('category_key').notNull(),
   words: text().notNull(),
   body: text(),
+  /** Empty for plans, notes and bank rows with no words, which must not be grouped by it. */
+  payeeKey: text('payee_key').notNull(),
+  payee: text(),
+  accountId: text('account_id'),
+  direction: text().$type<'out' | 'in'>(),
+  rowKey: text('row_key'),
+  keptApart: integer('kept_apart', { mode: 'boolean' }),
+  userSet: text('user_set', { mode: 'json' }).$type<SettableField[]>(),
+  bankText: text('bank_text'),
+  bank: text({ mode: 'json' }).$type<FromBank>(),
 })
 
-export type RecordRow = typeof records.$inferSelect
-type Content = Omit<RecordRow, 'seq' | 'id' | 'createdAt' | 'updatedAt' | 'importKey'>
-
-/** SQLite folds only ASCII, so the columns that compare text are worked out here. */
-export const toColumns = ({ kind, title, amount, currency, category, date, body }: RecordFields): Content => ({
-  kind,
-  title,
-  amount: amount ?? null,
-  currency: currency ?? null,
-  category: category ?? null,
-  date,
-  body: body ?? null,
-  categoryKey: categoryKey(category),
-  words: indexedWords(`${title} ${category ?? ''} ${body ?? ''}`),
-})
-
-export function toUserRecord({ seq, categoryKey, words, ...row }: RecordRow): UserRecord {
-  return Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)) as UserRecord
-}
-
-const { seq, categoryKey: _key, words: _words, ...shown } = getTableColumns(records)
-const shownKeys = Object.keys(shown)
+const { seq: _seq, categoryKey: _category, payeeKey: _payee, words: _words, ...shown } = getTableColumns(records)
+const fields = Object.keys(shown) as (keyof typeof shown)[]
 
 /** The columns that make a `UserRecord`, for reading many as one JSON text. */
 export const userColumns = sql.join(Object.values(shown), sql`, `)
 
 export function fromUserColumns(row: unknown[]): UserRecord {
   const record: Record<string, unknown> = {}
-  for (const [i, key] of shownKeys.entries()) if (row[i] !== null) record[key] = row[i]
+  fields.forEach((field, i) => row[i] !== null && (record[field] = shown[field].mapFromDriverValue(row[i])))
   return record as UserRecord
 }
 
@@ -61,57 +52,73 @@ export function fromUserColumns(row: unknown[]): UserRecord {
 
 const batch = 2000
 
-const { seq: _seq, ...written } = getTableColumns(records)
-const keys = Object.keys(written) as (keyof typeof written)[]
-const names = keys.map((key) => written[key].name)
-const columns = sql.raw(names.join())
-const values = sql.raw(names.map((_, i) => `value ->> ${i}`).join())
-const changes = sql.raw(
-  names
-    .filter((name) => name !== 'id' && name !== 'import_key')
-    .map((name) => `${name} = excluded.${name}`)
-    .join(),
-)
-
-function toTuple(record: UserRecord): unknown[] {
-  const { id, createdAt, updatedAt, importKey = null } = record
-  const row: Omit<RecordRow, 'seq'> = Object.assign(toColumns(record), { id, createdAt, updatedAt, importKey })
-  return keys.map((key) => row[key])
+/** Hands over the records in the order of entry, a batch at a time. */
+export async function eachRecordBatch(
+  db: Db,
+  take: (list: UserRecord[]) => unknown,
+  where: SQL = sql`true`,
+): Promise<void> {
+  // Thousands of rows cross from the database much faster as one text.
+  const readJson = async <Row>(query: SQL): Promise<Row[]> => JSON.parse((await db.get<[string]>(query))[0])
+  const seqs = await readJson<number>(sql`SELECT json_group_array(seq) FROM records WHERE ${where}`)
+  for (const some of batchesOf(
+    seqs.sort((a, b) => a - b),
+    batch,
+  )) {
+    const rows = await readJson<unknown[]>(
+      sql`SELECT json_group_array(json_array(${userColumns})) FROM records WHERE seq IN ${among(some)}`,
+    )
+    await take(rows.map(fromUserColumns))
+  }
 }
 
-/**
- * Stores many records, and says how many were added or changed.
- * Of two with one id the newer stays, and one whose `importKey` is taken is skipped.
- */
-export async function putRecords(db: Db, list: UserRecord[]): Promise<number> {
+export async function recordsWhere(db: Db, where: SQL): Promise<UserRecord[]> {
+  const found: UserRecord[] = []
+  await eachRecordBatch(db, (some) => found.push(...some), where)
+  return found
+}
+
+export const recordsById = async (db: Db, ids: string[]): Promise<Map<string, UserRecord>> =>
+  new Map((await recordsWhere(db, sql`id IN ${among(ids)}`)).map((record) => [record.id, record]))
+
+const names = [...Object.values(shown), records.categoryKey, records.payeeKey, records.words].map(({ name }) => name)
+const columns = sql.raw(names.join())
+const values = sql.raw(names.map((_, i) => `value ->> ${i}`).join())
+const replacing = sql.raw(names.flatMap((name) => (name === 'id' ? [] : `${name} = excluded.${name}`)).join())
+
+/** SQLite folds only ASCII, so the columns that compare text are worked out here. */
+function toTuple(record: UserRecord): unknown[] {
+  const { kind, title, payee, category, body, bankText } = record
+  return [
+    ...fields.map((field) => record[field] ?? null),
+    categoryKey(category),
+    isMoney(kind) ? payeeKey(payeeOf(record)) : '',
+    indexedWords([title, payee !== title && payee, category, body, bankText].filter(Boolean).join(' ')),
+  ]
+}
+
+async function insertRecords(db: Db, list: UserRecord[], onConflict?: SQL): Promise<number> {
   let stored = 0
   for (const some of batchesOf(list, batch)) {
     const json = JSON.stringify(some.map(toTuple))
     await db.run(sql`
       INSERT INTO records (${columns}) SELECT ${values} FROM json_each(${json}) WHERE true
-      ON CONFLICT (id) DO UPDATE SET ${changes} WHERE excluded.updated_at > updated_at
-      ON CONFLICT DO NOTHING`)
+      ${onConflict} ON CONFLICT DO NOTHING`)
     stored += (await db.get<[number]>(sql`SELECT changes()`))[0]
   }
   return stored
 }
 
-/** Hands over every record in the order of entry, a batch at a time. */
-export async function eachRecordBatch(db: Db, take: (list: UserRecord[]) => void | Promise<void>): Promise<void> {
-  await eachPage<RecordRow>(
-    (last) =>
-      db
-        .select()
-        .from(records)
-        .where(last && gt(records.seq, last.seq))
-        .orderBy(records.seq)
-        .limit(batch),
-    (rows) => take(rows.map(toUserRecord)),
-  )
-}
+/** Adds those whose id and bank row are not here yet, and says how many those were. */
+export const putRecords = (db: Db, list: UserRecord[]): Promise<number> => insertRecords(db, list)
 
-/** Deletes the records with these ids, or all of them. Scrub the database once the transaction is over. */
+export const replaceRecords = (db: Db, list: UserRecord[]): Promise<number> =>
+  insertRecords(db, list, sql`ON CONFLICT (id) DO UPDATE SET ${replacing}`)
+
+/** Deletes the records with these ids, or the whole ledger. Scrub the database once the transaction is over. */
 export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
+  if (ids === 'all')
+    for (const table of ['accounts', 'rules', 'tombstones']) await db.run(sql.raw(`DELETE FROM ${table}`))
   // Building the search index anew is far quicker than erasing the words of many records one by one.
   await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 0)`)
   await db.delete(records).where(ids === 'all' ? undefined : sql`id IN ${among(ids)}`)
@@ -120,7 +127,7 @@ export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void
 }
 
 /** A list for `IN` as one parameter, however long it is. */
-export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`
+export const among = (values: (string | number)[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`
 
 /** A number that changes whenever any record does. */
 export const recordsRevision = async (db: Db): Promise<number> =>

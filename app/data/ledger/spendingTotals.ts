@@ -5,19 +5,25 @@ import { uncategorised } from './userRecord'
 
 // Triggers keep `spending_totals` exact, so nothing here takes longer as records are added.
 
-export type CurrencyTotal = { currency: string; amount: Amount; count: number }
+/** `amount` is purchases less `refunds`, and `count` counts both. */
+export type CurrencyTotal = { currency: string; amount: Amount; count: number; refunds?: Amount }
 
 /** A category as the user first wrote it. */
 export const spellingOf = (key: SQL): SQL =>
   sql`(SELECT coalesce(nullif(trim(category), ''), ${uncategorised}) FROM records AS spelt INDEXED BY records_by_category
-    WHERE spelt.kind = 'spending' AND spelt.category_key = ${key} LIMIT 1)`
+    WHERE spelt.kind IN ('spending', 'refund') AND spelt.category_key = ${key} LIMIT 1)`
 
 /** The spending of a `YYYY-MM` month, the most used currency first. */
 export async function monthTotals(db: Db, month: string): Promise<CurrencyTotal[]> {
-  const rows = await db.values<[string, Amount, number]>(sql`
-    SELECT currency, sum(amount), sum(count) FROM spending_totals WHERE month = ${month}
+  const rows = await db.values<[string, Amount, number, Amount]>(sql`
+    SELECT currency, sum(amount), sum(count), sum(refunds) FROM spending_totals WHERE month = ${month}
     GROUP BY currency ORDER BY 3 DESC, 1`)
-  return rows.map(([currency, amount, count]) => ({ currency, amount, count }))
+  return rows.map(([currency, amount, count, refunds]) => ({
+    currency,
+    amount,
+    count,
+    ...(refunds > 0 && { refunds }),
+  }))
 }
 
 /** The months that have any spending, the latest first. */

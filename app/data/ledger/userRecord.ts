@@ -17,6 +17,12 @@ export const Instant = type('string')
   .narrow((text) => !Number.isNaN(Date.parse(text)))
   .pipe((text) => new Date(text).toISOString())
 
+export const moneyKinds = ['spending', 'refund', 'income', 'transfer'] as const
+export const MoneyKind = type.enumerated(...moneyKinds)
+export type MoneyKind = typeof MoneyKind.infer
+
+export const isMoney = (kind: RecordKind): kind is MoneyKind => moneyKinds.some((money) => money === kind)
+
 /** The rule of each field by itself. */
 export const EachField = type({
   '+': 'delete',
@@ -27,20 +33,71 @@ export const EachField = type({
   'category?': textUpTo(limits.recordCategoryCharacters),
   date: Day,
   'body?': textUpTo(limits.recordBodyCharacters),
+  /** Who was paid, or paid. Without one, the title names them. */
+  'payee?': Title,
+  'accountId?': '0 < string <= 200',
 })
 export type RecordFields = typeof EachField.infer
+
+/** What a bank's row said and what the import made of it, before any rule or edit. */
+const FromBank = type({
+  '+': 'delete',
+  kind: MoneyKind,
+  payee: textUpTo(limits.recordTitleCharacters),
+  'category?': textUpTo(limits.recordCategoryCharacters),
+  /** The file itself gave the category. */
+  'isStated?': 'true',
+  'wording?': "'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'fee' | 'cash' | 'trader'",
+  'counterparty?': 'string <= 100',
+  'balance?': 'number.safe',
+  /** The same for files with the same columns. */
+  'layout?': 'string <= 20',
+  'isPending?': 'true',
+  /** Its other side is in another account. */
+  'isPaired?': 'true',
+  /** A typed record became part of it. */
+  'isMerged?': 'true',
+})
+export type FromBank = typeof FromBank.infer
+
+export const settableFields = ['kind', 'title', 'payee', 'category', 'body', 'amount', 'currency', 'date'] as const
+export type SettableField = (typeof settableFields)[number]
 
 export const UserRecord = EachField.merge({
   id: '0 < string <= 200',
   createdAt: Instant,
   updatedAt: Instant,
-  /** Identifies the row of a file that the record came from. No two records share one. */
+  /** Identifies a bank's row within its account. */
+  'rowKey?': 'string <= 300',
+  /** Identifies a row that was imported without an account. No two records share one. */
   'importKey?': 'string',
+  'direction?': "'out' | 'in'",
+  'bankText?': textUpTo(limits.recordBodyCharacters),
+  'bank?': FromBank,
+  /** Read it with `setByUser`. */
+  'userSet?': type.enumerated(...settableFields).array(),
+  /** The user declined to merge it with a bank's row. */
+  'keptApart?': 'boolean',
 })
   .onUndeclaredKey('delete')
-  .narrow(({ kind, amount, currency }) => (amount ? currency !== undefined : kind !== 'spending' && !currency))
   .narrow(({ amount = 0, currency }) => amount <= largestAmountOf(currency))
+  .narrow(({ kind, amount, currency }) => (amount ? currency !== undefined : !isMoney(kind) && !currency))
 export type UserRecord = typeof UserRecord.infer
+
+export const payeeOf = ({ payee, title, bank }: UserRecord): string => payee ?? (bank ? '' : title)
+
+export const directionOf = ({ kind, direction }: Pick<UserRecord, 'kind' | 'direction'>): 'out' | 'in' =>
+  direction ?? (kind === 'refund' || kind === 'income' ? 'in' : 'out')
+
+/** The fields that no import, rule, undo or restore may change. */
+export function setByUser(record: UserRecord): SettableField[] {
+  const { userSet, bank, importKey, createdAt, updatedAt } = record
+  if (userSet ?? bank) return userSet ?? []
+  const filled = settableFields.filter((field) => record[field] !== undefined)
+  if (!importKey) return filled
+  // The first release noted that a row was edited, but not which part of it.
+  return createdAt === updatedAt ? [] : filled.filter((field) => field !== 'kind')
+}
 
 export const uncategorised = 'Uncategorised'
 

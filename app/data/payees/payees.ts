@@ -1,5 +1,8 @@
 import type { Credit } from '@va/contract/about'
 
+/** What all spellings of one payee's name share. Changing it takes a migration. */
+export { keyOf as payeeKey } from './phrases'
+
 /** The word lists are large, so the rest of the app reaches them only through this. */
 export const loadPayees = (): Promise<typeof import('./describeRow')> => import('./describeRow')
 

@@ -1,7 +1,7 @@
-import { inArray, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import { isUnspaced, wordsOf } from '../../format/words'
 import type { Db } from '../db/database'
-import { records, toUserRecord } from '../ledger/records'
+import { fromUserColumns, userColumns } from '../ledger/records'
 import { formsOf } from '../ledger/searchIndex'
 import type { UserRecord } from '../ledger/userRecord'
 
@@ -76,6 +76,8 @@ export async function keywordMatches(db: Db, question: string, limit: number): P
     .sort(([seqA, a], [seqB, b]) => b - a || seqB - seqA)
     .slice(0, limit)
     .map(([seq]) => seq)
-  const rows = await db.select().from(records).where(inArray(records.seq, best))
-  return rows.sort((a, b) => best.indexOf(a.seq) - best.indexOf(b.seq)).map(toUserRecord)
+  const rows = await db.values(sql`
+    SELECT ${userColumns} FROM json_each(${JSON.stringify(best)}) AS best CROSS JOIN records ON seq = best.value
+    ORDER BY best.key`)
+  return rows.map(fromUserColumns)
 }

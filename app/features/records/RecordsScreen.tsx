@@ -52,7 +52,7 @@ function NoRecords({ kind, isSearch, month, onMonth }: Props): ReactElement | nu
   )
 }
 
-const tabs = (Object.keys(kinds) as RecordKind[]).map((value) => ({ value, label: kinds[value].tab }))
+const tabs = (['spending', 'plan', 'note'] as RecordKind[]).map((value) => ({ value, label: kinds[value].tab }))
 
 export function RecordsScreen(): ReactElement {
   const { records } = useStores()

@@ -6,16 +6,21 @@ import type { Glyph } from '../../ui/Icon'
 
 type Wording = Record<'tab' | 'one' | 'saved' | 'example' | 'empty' | 'hint', string> & { icon: Glyph }
 
+const spending: Wording = {
+  icon: Receipt,
+  tab: 'Spending',
+  one: 'spending',
+  saved: 'Record saved',
+  example: 'What was it for?',
+  empty: 'No spending yet',
+  hint: 'Tap + to log what you spend, or bring in a file from your bank.',
+}
+
 export const kinds: Record<RecordKind, Wording> = {
-  spending: {
-    icon: Receipt,
-    tab: 'Spending',
-    one: 'spending',
-    saved: 'Record saved',
-    example: 'What was it for?',
-    empty: 'No spending yet',
-    hint: 'Tap + to log what you spend, or bring in a file from your bank.',
-  },
+  spending,
+  refund: { ...spending, one: 'refund' },
+  income: { ...spending, one: 'income' },
+  transfer: { ...spending, one: 'transfer' },
   plan: {
     icon: CalendarCheck,
     tab: 'Plans',

@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../../../ports'
+import { createLedger } from './createLedger'
 import { createPreferences, createRecords, createSavedScreens, createThreads } from './createTables'
 import { dateReads } from './dateReads'
 import { prepareQueries } from './prepareQueries'
@@ -21,4 +22,5 @@ export const migrations: Migration[] = [
   prepareQueries,
   dateReads,
   countDinarsInThousandths,
+  createLedger,
 ]
