@@ -29,7 +29,7 @@ function watchRegion(): () => Region {
   return () => (known ??= readRegion())
 }
 
-export const referral =
+const referral =
   ({ relayUrl, fetch }: Network): Ports['referral'] =>
   async (install) => {
     const response = await fetch(`${relayUrl}/v1/referral`, {
@@ -40,7 +40,7 @@ export const referral =
     if (!response.ok) throw new Error(`The relay answered the referral with ${response.status}`)
   }
 
-export const network = (relayUrl: string): Network => ({
+const network = (relayUrl: string): Network => ({
   relayUrl: relayUrl.replace(/\/+$/, ''),
   fetch: (url, init) => fetch(url, init),
   watch(listener) {
@@ -60,14 +60,14 @@ export const network = (relayUrl: string): Network => ({
 })
 
 /** A system may refuse, on a low battery for example. The screen then dims as usual. */
-export function keepAwake(): Unsubscribe {
+function keepAwake(): Unsubscribe {
   const tag = randomUUID()
   const activation = Promise.allSettled([activateKeepAwakeAsync(tag)])
   return () => void activation.then(() => Promise.allSettled([deactivateKeepAwake(tag)]))
 }
 
 /** PostHog's code is not even loaded until analytics are turned on. With no key it never is. */
-export function analytics({ key, host }: { key?: string; host?: string }): Analytics {
+function analytics({ key, host }: { key?: string; host?: string }): Analytics {
   let running: { optOut: AbortController; sender: Promise<ReturnType<typeof postHogSender> | undefined> } | undefined
 
   return {

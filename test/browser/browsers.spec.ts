@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs'
 import { chooseFile } from './support/chooseFile'
 import { downloadFrom } from './support/downloadFrom'
 import { expectAccessible } from './support/expectAccessible'
+import { limitDisk } from './support/limitDisk'
 import { expect, test } from './support/test'
 
 const photo = readFileSync(new URL('fixtures/sideways.jpg', import.meta.url))
@@ -70,7 +71,10 @@ test('a private window says why before it asks for anything, and a browser that 
 })
 
 test('with no quota left the app opens, and reading, backing up and deleting work', async ({ page, app, relay }) => {
+  await limitDisk(page)
   await app.start()
+  // As after an update that changed the consent sheet, which then cannot be saved.
+  await page.evaluate(() => window.runSql("UPDATE preferences SET value = json_remove(value, '$.wordsVersion')"))
   await app.ask('Say hello')
   await app.button('Save screen').click()
   await app.goTo('Records')
@@ -79,6 +83,8 @@ test('with no quota left the app opens, and reading, backing up and deleting wor
   const browser = await page.context().newCDPSession(page)
   await browser.send('Storage.overrideQuotaForOrigin', { origin: relay.url, quotaSize: 1 })
   await page.reload()
+  await app.button('Save').click()
+  await app.button('Skip for now').click()
   await app.button(/^Cinema/).click()
   await app.field('Title').fill('Theatre')
   await app.button('Save').click()
@@ -98,6 +104,8 @@ test('with no quota left the app opens, and reading, backing up and deleting wor
     await expect(page.getByText(done)).toBeVisible()
   }
 
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: relay.url })
   await page.reload()
+  await app.button('Save').click()
   expect(textIn(await downloadFrom(app.button('Back up')))).not.toMatch(/Bakery|hello/i)
 })

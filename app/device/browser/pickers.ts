@@ -2,7 +2,7 @@ import type { Camera, Documents } from '../../ports'
 import { photoFormat } from '../photoFormat'
 
 /** `capture` opens the camera on a device that has one. */
-export function chooseFile({ accept, capture }: { accept: string; capture?: boolean }): Promise<File | undefined> {
+function chooseFile({ accept, capture }: { accept: string; capture?: boolean }): Promise<File | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept, hidden: true })
   if (capture) input.setAttribute('capture', 'environment')
   // Safari sends no event to an input that is not in the page.

@@ -45,6 +45,8 @@ export function ConsentScreen({ onSaved, onBack }: Props): ReactElement {
       <View style={[layout.column, styles.footer, { paddingBottom: insets.bottom + space.l }]}>
         {save.isError && <Notice tone="danger" text={storageFailure('save your choices')} />}
         <Button label="Save" busy={save.isPending} onPress={() => save.mutate(choices)} />
+        {/* A full disk must not keep the user from reading, backing up or deleting. Asking still needs a save. */}
+        {save.isError && !onBack && <Button kind="plain" label="Skip for now" onPress={() => onSaved()} />}
       </View>
     </Page>
   )

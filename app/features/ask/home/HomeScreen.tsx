@@ -53,7 +53,7 @@ function ThreadList({ notice }: Props): ReactElement {
         ListHeaderComponent={
           search ? null : (
             <>
-              {notice}
+              <View style={layout.column}>{notice}</View>
               <SuggestionStrip />
             </>
           )
