@@ -25,8 +25,8 @@ const flatten = (views: NativeView[]): NativeView[] => views.flatMap((view) => [
 function onDraw(views: NativeView[]) {
   drawn = flatten(views)
   if (signInControls.every((name) => drawn.some(({ props }) => props.accessibilityLabel === name)))
-    // The screen's effects run first.
-    setTimeout(() => process.exit(0), 100)
+    // The screen's effects, and the libraries' timers, run first.
+    setTimeout(() => process.exit(0), 1000)
 }
 
 process.on('uncaughtException', fail)

@@ -107,7 +107,7 @@ export function standIn(platform: string, { onDraw, onError }: Hooks) {
       getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
     }),
     __OPSQLiteProxy: inert(),
-    __reanimatedModuleProxy: inert(),
+    __reanimatedModuleProxy: inert({ getSettledUpdates: () => [] }),
     __workletsModuleProxy: inert(),
   })
 }
