@@ -34,9 +34,10 @@ export function recordReader(device: DeviceAnswers, { signal, emit }: Turn): (wr
     isSilent ||= !shared
     if (!shared) return fail('The device did not answer.')
     if (shared.status === 'off' || shared.status === 'not_connected') return fail('The records could not be read.')
+    const totals = Object.values(shared.totals ?? {}).filter((total) => !(isFields(total) && total.withheld))
     return {
       content: jsonInTag(shared),
-      step: { ...step, records: shared.items?.length ?? 0, totals: Object.keys(shared.totals ?? {}).length },
+      step: { ...step, records: shared.items?.length ?? 0, totals: totals.length },
       shared,
     }
   }

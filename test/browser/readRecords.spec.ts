@@ -3,9 +3,18 @@ import { expect, test } from './support/test'
 
 const reading = (query: object) => ({ name: 'read_records', arguments: { query: JSON.stringify(query) } })
 
-test('the model reads totals and a record through the device, and both panels list them', async ({ page, app, model }) => {
+test('the model reads totals and a record through the device, and both panels list them', async ({
+  page,
+  app,
+  model,
+}) => {
   model.script(
-    { toolCalls: [reading({ spending: 'last-30-days', by: 'category' }), reading({ spending: 'all', match: 'market', top: 1 })] },
+    {
+      toolCalls: [
+        reading({ spending: 'last-30-days', by: 'category' }),
+        reading({ spending: 'all', match: 'market', top: 1 }),
+      ],
+    },
     { reply: { title: 'A laptop', ui: [{ text: 'Not this month.' }, { button: 'Where can I save?' }] } },
   )
   await app.start('Saved records')
@@ -26,7 +35,7 @@ test('the model reads totals and a record through the device, and both panels li
   for (const words of [
     'Asked for your records: spending last 30 days, by category',
     'Got 1 total and 1 record',
-    '1 of 3 records: Market. 1 record in part, in an earlier answer or alone in a total: Rent. 4 totals',
+    '1 of 3 records: Market. 1 in part, in an earlier answer or alone in a total: Rent. 4 totals',
   ])
     await expect(app.screen).toContainText(words)
   await expectAccessible(page)

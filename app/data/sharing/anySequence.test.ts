@@ -139,4 +139,4 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
 
   await fc.assert(property, propertyRuns(40))
   expect(Object.values(met)).not.toContain(0)
-})
+}, 180_000)

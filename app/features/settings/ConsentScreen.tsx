@@ -28,7 +28,7 @@ export function ConsentScreen({ onSaved, onBack }: Props): ReactElement {
     <Page title="Choose what to share" onBack={onBack}>
       <PageScroll>
         {changes.length > 0 && (
-          <Notice text={`New in this update: ${changes.join(' ')} Your choices are as you left them.`} />
+          <Notice text={`Sharing has changed. ${changes.join(' ')} Your choices are as you left them.`} />
         )}
         <Text variant="secondary" tone="muted">
           {describeRecipients(about)}

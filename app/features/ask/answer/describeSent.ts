@@ -1,3 +1,4 @@
+import { joinLines } from '@va/contract/text'
 import type { Sent } from '../../../data/sharing/reads'
 import type { Turn } from '../../../data/turns/turn'
 import { formatCount } from '../../../format/numbers'
@@ -26,16 +27,16 @@ function describeRecords(
 ): string {
   if (status === 'off') return 'None: not shared'
   if (status === 'empty') return 'None: you had none'
-  return (
-    sentences(
-      ids.length > 0 && `${ids.length} of ${formatCount(ids.length + omitted, 'record')}: ${nameRecords(ids, titles)}.`,
-      partIds.length > 0 &&
-        `${formatCount(partIds.length, 'record')} in part, in an earlier answer or alone in a total: ${nameRecords(partIds, titles)}.`,
-      totals > 0 &&
-        `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending' : 'all your spending, by month, category and currency'}.`,
-      calls > 0 &&
-        `The AI asked for records ${calls === 1 ? 'once' : `${calls} times`}, and got ${ids.length + totals > 0 ? 'no more than this' : 'none'}.`,
-    ) || 'None: none matched'
+  const lines = [
+    ids.length > 0 && `${ids.length} of ${formatCount(ids.length + omitted, 'record')}: ${nameRecords(ids, titles)}.`,
+    partIds.length > 0 &&
+      `${partIds.length} in part, in an earlier answer or alone in a total: ${nameRecords(partIds, titles)}.`,
+    totals > 0 &&
+      `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending' : 'all your spending, by month, category and currency'}.`,
+  ].filter(Boolean)
+  return joinLines(
+    lines.join('\n') || 'None: none matched',
+    calls > 0 ? `Includes the AI’s ${formatCount(calls, 'look-up')}.` : '',
   )
 }
 
