@@ -41,7 +41,7 @@ export function formatResult(value: number, unit = ''): string {
   if (!Number.isFinite(value)) return '–'
   // The case matters: "cup" is a measure, and "CUP" a peso.
   const isCurrency = parseCurrency(unit) === unit
-  const places = isCurrency && decimalsOf(unit) === 0 ? 0 : 2
+  const places = isCurrency && decimalsOf(unit) === 0 ? 0 : placesOf(unit)
   const size = Math.abs(value)
   if (size < 1e15 && (isCurrency || isCurrencySign(unit) || size >= 10))
     return formatValue(round(value, places) || 0, { unit })

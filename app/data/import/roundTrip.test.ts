@@ -59,7 +59,7 @@ test('a disk that fills part of the way through an import keeps none of it', asy
   const device = await openDevice(madeUpSpending(3, '2026-03-01', 9))
   const before = await device.all()
   const [[pageBytes]] = await device.sql.query('PRAGMA page_size')
-  await device.sql.query(`PRAGMA max_page_count = ${2 ** 20 / Number(pageBytes)}`)
+  await device.sql.query(`PRAGMA max_page_count = ${(1.5 * 2 ** 20) / Number(pageBytes)}`)
   await expect(device.take(csv(...Array(6000).fill(coffee)))).rejects.toThrow()
   expect(await device.all()).toEqual(before)
   expect((await device.take(csv(...Array(500).fill(coffee)))).count).toBe(500)
