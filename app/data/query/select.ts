@@ -6,7 +6,7 @@ import { sql, type SQL } from 'drizzle-orm'
 import { wordsOf } from '../../format/words'
 import type { Db } from '../db/database'
 import { among, fromUserColumns, userColumns } from '../ledger/records'
-import { formsOf, holdingAll, startingWith } from '../ledger/searchIndex'
+import { formsOf, holdingAll, indexedWords, startingWith } from '../ledger/searchIndex'
 import { spellingOf, type CurrencyTotal } from '../ledger/spendingTotals'
 import { categoryKey, type UserRecord } from '../ledger/userRecord'
 
@@ -111,22 +111,28 @@ async function isNoneOf(names: string[], { db, unknown }: Compiling): Promise<Co
       sql`SELECT EXISTS (SELECT 1 FROM records WHERE kind = 'spending' AND category_key = ${key})`,
     )
     if (isCategory) none.push(sql`category_key <> ${key}`)
-    const isPayee = isCategory ? (title: string): boolean => categoryKey(title) === key : holdingAll(name)
-    // The index also holds notes, and "cheaper than Tesco" was not paid to Tesco.
-    const mentions = await readJson<[string, number[]]>(
-      db,
-      sql`SELECT json_group_array(json_array(title, json(seqs))) FROM (
-        SELECT title, json_group_array(seq) AS seqs
-        FROM record_words(${wordsOf(name).map(formsOf).join(' AND ') || '""'}) AS hit
-        CROSS JOIN records INDEXED BY spending_titles ON seq = hit.rowid
-        WHERE kind = 'spending' AND category_key <> ${key} GROUP BY title)`,
-    )
-    const payments = mentions.flatMap(([title, seqs]) => (isPayee(title) ? seqs : []))
+    const opening = `^"${indexedWords(name)}"`
+    const elsewhere = `(${wordsOf(name).map(formsOf).join(' AND ') || '""'}) NOT ${opening}`
+    // The index holds the title first and then the note, and "cheaper than Tesco" was not paid to Tesco.
+    const payments = isCategory
+      ? await titled(db, opening, (title) => categoryKey(title) === key)
+      : [
+          ...(await readJson<number>(db, sql`SELECT json_group_array(seq) ${spendingFoundBy(opening)}`)),
+          ...(await titled(db, elsewhere, holdingAll(name))),
+        ]
     for (const seq of payments) paid.add(seq)
     if (!isCategory && payments.length === 0) unknown.push(name)
   }
   if (paid.size > 0) none.push(sql`NOT ${isAmong([...paid].sort((a, b) => a - b))}`)
   return none.length > 0 ? sql.join(none, sql` AND `) : undefined
+}
+
+const spendingFoundBy = (sought: string): SQL => sql`FROM record_words(${sought}) AS hit
+  CROSS JOIN records INDEXED BY spending_titles ON seq = hit.rowid WHERE kind = 'spending'`
+
+async function titled(db: Db, sought: string, isWanted: (title: string) => boolean): Promise<number[]> {
+  const found = sql`SELECT json_group_array(json_array(seq, title)) ${spendingFoundBy(sought)}`
+  return (await readJson<[number, string]>(db, found)).flatMap(([seq, title]) => (isWanted(title) ? seq : []))
 }
 
 const whereOf = async (db: Db, filter: RecordFilter | Compiled): Promise<SQL> =>

@@ -35,7 +35,7 @@ function isSequence({ series, spending }: PropsOf<'chart'>): boolean {
 }
 
 /** `room` is how many characters of axis text fit across the chart. */
-export function shapeOf(props: PropsOf<'chart'>, { axisNameOf, format, periods }: Chart, room: number): Shape {
+function shapeOf(props: PropsOf<'chart'>, { axisNameOf, format, periods }: Chart, room: number): Shape {
   const { kind, series, spending } = props
   if (series.every(({ value }) => value === 0)) return 'empty'
   // Neither two periods nor averages are shares of one whole.

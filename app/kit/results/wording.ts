@@ -80,7 +80,7 @@ function during({ from, to }: Period, now?: Date): string | undefined {
 const moneyIn = ({ currency = '' }: Coverage, amount: number): string => formatAmount(toAmount(amount), currency)
 
 /** The other period of a comparison. A month needs its year only where it could be mistaken. */
-export function nameOther({ from, vs }: Coverage): string | undefined {
+function nameOther({ from, vs }: Coverage): string | undefined {
   const isRecent = from && vs?.from && vs.from < from && shiftDay(vs.from, 300) > from
   return vs && namePeriod(vs, isRecent ? 'MMMM' : 'MMMM y')
 }
