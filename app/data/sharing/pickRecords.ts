@@ -8,7 +8,7 @@ import { wordsOf } from '../../format/words'
 import type { Db } from '../db/database'
 import { spellingOf } from '../ledger/spendingTotals'
 import type { UserRecord } from '../ledger/userRecord'
-import { countRecords, listRecords, type RecordFilter } from '../query/select'
+import { compile, countRecords, listRecords, type Compiled, type RecordFilter } from '../query/select'
 import { keywordMatches, keywordsOf } from './keywordMatches'
 import { readsOfRecords, type Reads, type Sent } from './reads'
 
@@ -21,7 +21,9 @@ export type WantedTotal = {
   scope: Fields
   figures: Fields
   /** Set if it counts as a single record: finds that record. */
-  single?: RecordFilter
+  single?: Partial<RecordFilter>
+  /** What `single` narrows, compiled once for all the totals of a query. */
+  within?: Compiled
 }
 
 export type Wanted = { records: UserRecord[]; totals: WantedTotal[] }
@@ -47,8 +49,9 @@ export async function withinLimit(db: Db, wanted: Wanted, before: Sent['records'
   const totals: Fields[] = []
   const withheld = new Map<string, Fields & { withheld: number }>()
   let lookUps = 0
-  for (const { scope, figures, single } of wanted.totals) {
-    if (!single || (++lookUps <= mostLookUps && admit((await listRecords(db, single, { limit: 1 }))[0])))
+  for (const { scope, figures, single, within } of wanted.totals) {
+    const filter = single && ++lookUps <= mostLookUps && (await compile(db, single, within))
+    if (!single || (filter && admit((await listRecords(db, filter, { limit: 1 }))[0])))
       totals.push({ ...scope, ...figures })
     else {
       const key = JSON.stringify(scope)

@@ -10,7 +10,7 @@ import { type } from 'arktype'
 import type { AskSources } from '../account/openStores'
 import type { Db } from '../db/database'
 import { recordsBehind, runQuery, type Answer, type Figure } from '../query/runQuery'
-import type { Grouping } from '../query/select'
+import { compile, type Grouping } from '../query/select'
 import { isConsented } from './mayShare'
 import { withinLimit, type Wanted, type WantedTotal } from './pickRecords'
 import { joinReads, type Reads, type Sent } from './reads'
@@ -66,13 +66,13 @@ async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { ma
     ...answer.records,
     ...answer.totals.flatMap(({ lines }) => lines.flatMap(({ record }) => record ?? [])),
   ]
-  const totals = totalsOf(query, answer)
+  const totals = await totalsOf(db, query, answer)
 
   // The other period is a query of its own, so that its totals of one record are counted too.
   const other = answer.totals[0]?.vs
   if (other) {
     const earlier = { ...query, vs: undefined, top: undefined, from: other.from, to: other.upTo ?? other.to }
-    totals.push(...totalsOf(earlier, await runQuery(db, earlier, today)))
+    totals.push(...(await totalsOf(db, earlier, await runQuery(db, earlier, today))))
   }
 
   const notes = answer.unknown.map((name) => `In except, “${name}” names nothing.`).slice(0, 5)
@@ -89,15 +89,20 @@ async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { ma
 }
 
 /** For each currency, the sum of all that matches and then each group's. */
-function totalsOf({ source, ...query }: Query, answer: Answer): WantedTotal[] {
+async function totalsOf(db: Db, { source, top, ...query }: Query, answer: Answer): Promise<WantedTotal[]> {
+  const within = await compile(db, recordsBehind(query, answer))
   const { by } = query
   return answer.totals.flatMap(({ currency, lines, whole, ...total }) => {
     const wanted = ({ amount, count, average }: Figure, label?: string): WantedTotal => {
       const figures: Fields = { ...(by && label && { [by]: label }), amount: plainAmount(amount, currency), count }
       if (average) figures[`per ${query.per}`] = plainAmount(average.amount, currency)
       const isSingle = count === 1 || (count > 0 && by && label && namesARecord[by])
-      const single = recordsBehind({ ...query, top: undefined, currency }, answer, label ? [label] : undefined)
-      return { scope: { period: shortenPeriod(answer.days) ?? 'all', currency }, figures, ...(isSingle && { single }) }
+      const single = { currency, ...(by && label && { groups: { by, labels: [label] } }) }
+      return {
+        scope: { period: shortenPeriod(answer.days) ?? 'all', currency },
+        figures,
+        ...(isSingle && { single, within }),
+      }
     }
     const groups = by ? lines.filter(({ count }) => count > 0) : []
     return [wanted(total.count === whole.count ? total : whole), ...groups.map((line) => wanted(line, line.label))]
