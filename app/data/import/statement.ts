@@ -1,6 +1,5 @@
 import type { Day } from '@va/contract/day'
 import type { Amount } from '@va/contract/money'
-import { RefusedFile } from '../files/files'
 import type { SheetRow } from './sheet/cells'
 import type { ChosenColumns, ColumnChoices } from './sheet/chooseColumns'
 import type { Conventions, Decisions, Examples } from './sheet/conventions'
@@ -94,13 +93,3 @@ export const skipWording = {
 export type SkipReason = keyof typeof skipWording
 
 export const skipReasons = Object.keys(skipWording) as SkipReason[]
-
-/** The same for every format. A workbook's size counts unpacked. */
-export const fileLimits = { megabytes: 64, rows: 250_000, columns: 100 } as const
-
-export function refuseIfOver({ bytes = 0, rows = 0 }: { bytes?: number; rows?: number }): void {
-  if (bytes <= fileLimits.megabytes * 2 ** 20 && rows <= fileLimits.rows) return
-  throw new RefusedFile(
-    `A file can have at most ${fileLimits.rows.toLocaleString('en-US')} rows and ${fileLimits.megabytes} MB. Export a shorter period, and import the parts one by one.`,
-  )
-}

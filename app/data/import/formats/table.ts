@@ -45,3 +45,13 @@ export const notAStatement =
 
 export const damaged = (format: string): RefusedFile =>
   new RefusedFile(`This ${format} file is damaged or cut short. Download it again, then choose the new copy.`)
+
+/** The same for every format. A workbook's size counts unpacked. */
+export const fileLimits = { megabytes: 64, rows: 250_000, columns: 100 } as const
+
+export function refuseIfOver({ bytes = 0, rows = 0 }: { bytes?: number; rows?: number }): void {
+  if (bytes <= fileLimits.megabytes * 2 ** 20 && rows <= fileLimits.rows) return
+  throw new RefusedFile(
+    `A file can have at most ${fileLimits.rows.toLocaleString('en-US')} rows and ${fileLimits.megabytes} MB. Export a shorter period, and import the parts one by one.`,
+  )
+}

@@ -2,9 +2,8 @@ import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate'
 import readXlsxFile from 'read-excel-file/universal'
 import { inSlices, pause, RefusedFile } from '../../files/files'
 import { shapeOf } from '../sheet/cells'
-import { fileLimits, refuseIfOver } from '../statement'
 import { ranked } from '../tally'
-import { damaged, notAStatement } from './table'
+import { damaged, fileLimits, notAStatement, refuseIfOver } from './table'
 
 const sampleRows = 200
 

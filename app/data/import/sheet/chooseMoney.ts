@@ -1,6 +1,5 @@
 import { ranked, shareOf } from '../tally'
 import { isNonZero } from './cells'
-import type { ChosenColumns } from './chooseColumns'
 import { currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
 
@@ -124,7 +123,7 @@ function amongRivals(best: Column, candidates: Column[]): MoneyColumns {
 }
 
 /** A column of fees that may come on top. Where the balance moves by the amount alone, they are within it. */
-export function findFees(all: Column[], { amount, balance }: ChosenColumns): Column | undefined {
+export function findFees(all: Column[], { amount, balance }: Partial<MoneyColumns>): Column | undefined {
   const steps = amount && balance ? balanceSteps(balance.values, [amount.values]) : []
   return all.find((column) => {
     const charged = column.figures.flatMap((figure, row) => (isNonZero(figure) ? row : []))

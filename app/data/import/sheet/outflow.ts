@@ -2,7 +2,7 @@ import { tally, type Decision } from '../tally'
 import type { Figure, Sign } from './cells'
 import type { ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
-import { accountAbove } from './identity'
+import { accountAbove } from './accounts'
 import { balanceSteps, means } from './profileColumns'
 import type { Sheet } from './sheet'
 import {
