@@ -3,14 +3,14 @@ import { dayOf, type Day } from '@va/contract/day'
 import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { plainAmount } from '@va/contract/money'
-import { shortenPeriod } from '@va/contract/query/period'
+import { shortenPeriod, unitAround } from '@va/contract/query/period'
 import { queryOf, RecordsQuery, SpendingQuery, type Query } from '@va/contract/query/query'
 import { truncate } from '@va/contract/text'
 import { type } from 'arktype'
 import type { AskSources } from '../account/openStores'
 import type { Db } from '../db/database'
 import { recordsBehind, runQuery, type Answer, type Figure } from '../query/runQuery'
-import { compile, type Grouping } from '../query/select'
+import { compile, type Grouping, type RecordFilter } from '../query/select'
 import { isConsented } from './mayShare'
 import { withinLimit, type Wanted, type WantedTotal } from './pickRecords'
 import { joinReads, type Reads, type Sent } from './reads'
@@ -97,7 +97,7 @@ async function totalsOf(db: Db, { source, top, ...query }: Query, answer: Answer
       const figures: Fields = { ...(by && label && { [by]: label }), amount: plainAmount(amount, currency), count }
       if (average) figures[`per ${query.per}`] = plainAmount(average.amount, currency)
       const isSingle = count === 1 || (count > 0 && by && label && namesARecord[by])
-      const single = { currency, ...(by && label && { groups: { by, labels: [label] } }) }
+      const single = { currency, ...(by && label && inGroup(by, label)) }
       return {
         scope: { period: shortenPeriod(answer.days) ?? 'all', currency },
         figures,
@@ -108,3 +108,7 @@ async function totalsOf(db: Db, { source, top, ...query }: Query, answer: Answer
     return [wanted(total.count === whole.count ? total : whole), ...groups.map((line) => wanted(line, line.label))]
   })
 }
+
+/** A stretch of time is sought by its days, which the index finds at once. */
+const inGroup = (by: Grouping, label: string): Partial<RecordFilter> =>
+  by === 'category' ? { groups: { by, labels: [label] } } : unitAround(`${label}-01-01`.slice(0, 10), by)
