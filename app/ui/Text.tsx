@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { Text as NativeText, StyleSheet, type TextProps as NativeProps, type TextStyle } from 'react-native'
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
+import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeProps, type TextStyle } from 'react-native'
 import { scalable, systemFont } from './textScale'
 import { themedStyles, typeScale, type TextVariant, type Tone } from './theme'
 
@@ -34,6 +34,12 @@ export function Text({
 
 /** Some words inside a `Text`. They keep its size and colour. */
 export const TextRun = NativeText
+
+const noWrap = { whiteSpace: 'nowrap' } as TextStyle
+
+/** A run that a browser keeps on one line. A phone has no such style. */
+export const Unbroken = ({ children }: PropsWithChildren): ReactNode =>
+  Platform.OS === 'web' ? <NativeText style={noWrap}>{children}</NativeText> : children
 
 /** For text that `Text` does not draw, such as an input's. */
 export const textStyles = StyleSheet.create(

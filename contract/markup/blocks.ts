@@ -19,6 +19,10 @@ const item = /^([ \t]{0,40})([-*•]|\d{1,3}[.)]) +(?=\S)/
 const rule = /^ {0,3}(?:-{3,}|\*{3,}|\* \* \*) *$/
 const fence = /^ {0,8}```([\w+#.-]*) *$/
 
+/** A formula with lines of its own: "$$x$$", or the "$$" before and after one. */
+const display = /^ *(?:\$\$[^$]+\$\$|\\\[.+\\\]) *$/
+const displayEdge = /^ *(?:\$\$|\\[[\]]) *$/
+
 export const startsBlock = (line: string): boolean => [quote, heading, item, rule, fence].some((it) => it.test(line))
 
 /** Splits a string into blocks, whose text is for `parseInline`. A single line break is kept, as a poem needs. */
@@ -26,6 +30,7 @@ export function parseBlocks(text: string): Block[] {
   const blocks: Block[] = []
   let indents: number[] = []
   let open: Block | undefined
+  let isInFormula = false
 
   for (const written of text.split(/\r?\n/)) {
     if (open?.kind === 'code') {
@@ -41,8 +46,18 @@ export function parseBlocks(text: string): Block[] {
       return block
     }
     let found: RegExpExecArray | null
-    if (line.trim() === '') open = undefined
-    else if ((found = fence.exec(written))) open = add({ kind: 'code', lang: found[1] ?? '', text: '' })
+    if (line.trim() === '') {
+      open = undefined
+      isInFormula = false
+    } else if (open && isInFormula) {
+      open.text += `\n${line}`
+      isInFormula = !displayEdge.test(line)
+      if (!isInFormula) open = undefined
+    } else if (display.test(line) || displayEdge.test(line)) {
+      isInFormula = displayEdge.test(line)
+      const formula = add({ kind: 'paragraph', text: line })
+      open = isInFormula ? formula : undefined
+    } else if ((found = fence.exec(written))) open = add({ kind: 'code', lang: found[1] ?? '', text: '' })
     else if (rule.test(line)) {
       add({ kind: 'rule', text: '' })
       open = undefined

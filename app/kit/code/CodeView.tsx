@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { Platform, View, type TextStyle } from 'react-native'
-import { Card } from '../../ui/Card'
 import { useContentWidth } from '../../ui/layout'
 import { IsDarkContext } from '../../ui/SchemeProvider'
-import { Text, TextRun } from '../../ui/Text'
+import { Text, TextRun, Unbroken } from '../../ui/Text'
 import { monospaceFont, scalable, useTextScale } from '../../ui/textScale'
-import { codeColors, space, themedStyles } from '../../ui/theme'
+import { codeColors, inset, space, themedStyles } from '../../ui/theme'
 import type { Host, ViewProps } from '../host'
 import { CopyButton } from '../markup/CopyButton'
+import { Panel } from '../Panel'
 import type { highlight, Token } from './highlight'
 
 type Props = Pick<ViewProps<'code'>, 'props'> & { host?: Pick<Host, 'copy'> }
@@ -16,10 +16,10 @@ type Props = Pick<ViewProps<'code'>, 'props'> & { host?: Pick<Host, 'copy'> }
 export function CodeView({ props, host }: Props): ReactElement {
   return (
     <IsDarkContext value>
-      <Card flush>
+      <Panel flush>
         {host && <Header props={props} host={host} />}
         <Lines code={props.code} lang={props.lang} />
-      </Card>
+      </Panel>
     </IsDarkContext>
   )
 }
@@ -38,7 +38,7 @@ function Header({ props: { code, lang, title }, host }: Required<Props>): ReactE
           {lang}
         </Text>
       </View>
-      <CopyButton text={code} host={host} />
+      <CopyButton text={code} host={host} tone="text" />
     </View>
   )
 }
@@ -47,6 +47,8 @@ function Header({ props: { code, lang, title }, host }: Required<Props>): ReactE
 const most = { characters: 20_000, lines: 600 }
 /** The width of a monospace character, in ems. */
 const advance = 0.603
+/** However deep its indent, a wrapped line keeps this many. */
+const fewestColumns = 20
 const fontSizes = { smallest: 12, usual: 13.5 }
 
 function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
@@ -64,8 +66,9 @@ function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
   const font = { fontSize: scalable(size), lineHeight: scalable(size * 1.45) }
 
   function drawLine(line: string, row: number): ReactElement {
-    const indent = Math.min(room / 2, Math.max(0, line.search(/\S/)) * size * advance * scale)
-    const hang = indent + 2 * size * advance * scale
+    const column = size * advance * scale
+    const indent = Math.max(0, Math.min(room - fewestColumns * column, line.search(/\S/) * column))
+    const hang = indent + 2 * column
     // Only a browser can hang an indent, and there a selection should keep the spaces and line breaks.
     const isWeb = Platform.OS === 'web'
     const wrap = (isWeb ? { paddingLeft: hang, textIndent: `${-hang}px` } : { paddingLeft: indent }) as TextStyle
@@ -78,7 +81,7 @@ function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
               {shown}
             </TextRun>
           ) : (
-            shown
+            shown.split(flag).map((part, at) => (at % 2 ? <Unbroken key={at}>{part}</Unbroken> : part))
           )
         })}
         {isWeb && '\n'}
@@ -98,6 +101,9 @@ function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
     </View>
   )
 }
+
+/** The start of "--force", which a browser would break after the dashes. */
+const flag = /(\B--?\w)/
 
 /** A browser would turn a whole line round for a comment in Arabic. */
 const leftToRight = Platform.select({ web: { dir: 'ltr' } })
@@ -124,7 +130,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
-    paddingLeft: space.l,
+    paddingLeft: inset,
     paddingRight: space.s,
     backgroundColor: colors.fill,
   },
@@ -138,7 +144,7 @@ const useStyles = themedStyles((colors) => ({
   },
   name: { flexShrink: 1 },
   lang: { textTransform: 'uppercase', letterSpacing: 0.5 },
-  lines: { marginHorizontal: space.l, marginVertical: space.m },
+  lines: { marginHorizontal: inset, marginVertical: space.m },
   code: { fontFamily: monospaceFont, writingDirection: 'ltr', textAlign: 'left' },
   blank: { height: 9 },
 }))

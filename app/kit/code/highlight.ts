@@ -26,7 +26,13 @@ function lookOf({ type, value }: ParsedToken, next?: ParsedToken): Token['look']
 export function highlight(code: string, lang: string): Token[][] | undefined {
   const id = canonical(nearest.get(lang.toLowerCase()) ?? lang)
   if (!id || id === 'plaintext') return undefined
-  return parse(code, languages.find((language) => language.id === id)?.config).lines.map(({ tokens }) =>
-    tokens.map((token, i) => ({ text: token.value, look: lookOf(token, tokens[i + 1]) })),
-  )
+  return parse(code, languages.find((language) => language.id === id)?.config).lines.map(({ tokens }) => {
+    const runs: Token[] = []
+    for (const [i, token] of tokens.entries()) {
+      const [look, last] = [lookOf(token, tokens[i + 1]), runs.at(-1)]
+      if (last && last.look === look) last.text += token.value
+      else runs.push({ text: token.value, look })
+    }
+    return runs
+  })
 }

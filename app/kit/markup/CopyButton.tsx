@@ -11,8 +11,10 @@ import type { Host } from '../host'
 
 const confirmedMs = 2000
 
+type Props = { text: string; host: Pick<Host, 'copy'>; tone?: 'accent' | 'text' }
+
 /** Copies exactly this text, and says so in its own place. */
-export function CopyButton({ text, host }: { text: string; host: Pick<Host, 'copy'> }): ReactElement {
+export function CopyButton({ text, host, tone = 'accent' }: Props): ReactElement {
   const styles = useStyles()
   const [isCopied, setCopied] = useState(false)
   useEffect(() => {
@@ -23,9 +25,9 @@ export function CopyButton({ text, host }: { text: string; host: Pick<Host, 'cop
   }, [isCopied])
   return (
     <Press label="Copy" onPress={() => void host.copy(text).then(setCopied)} style={styles.target}>
-      <View style={styles.pill}>
-        <Icon of={isCopied ? Check : Copy} size={15} tone="accent" />
-        <Text variant="footnote" tone="accent" strong aria-live="polite">
+      <View style={[styles.pill, tone === 'text' && styles.neutral]}>
+        <Icon of={isCopied ? Check : Copy} size={15} tone={tone} />
+        <Text variant="footnote" tone={tone} strong aria-live="polite">
           {isCopied ? 'Copied' : 'Copy'}
         </Text>
       </View>
@@ -35,6 +37,7 @@ export function CopyButton({ text, host }: { text: string; host: Pick<Host, 'cop
 
 const useStyles = themedStyles((colors) => ({
   target: { minHeight: size.target, justifyContent: 'center' },
+  neutral: { backgroundColor: colors.wash },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { plainText } from '@va/contract/markup/plainText'
 import { memo, use, useMemo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Divider } from '../../ui/Card'
-import { directionOf } from '../../ui/layout'
+import { directionOf, isRightToLeft } from '../../ui/layout'
 import { Text, type TextProps } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
 import { space, themedStyles } from '../../ui/theme'
@@ -115,6 +115,7 @@ function Content(block: BlockProps): ReactElement {
           <View style={{ width: block.depth * 18 }} />
           <View style={[directionOf(text), styles.marker, { minWidth: (isBullet ? 18 : 24) * scale }]}>
             <Text variant={variant} tone="muted" tabular aria-hidden={isBullet}>
+              {isRightToLeft(text) && '\u200F'}
               {isBullet && block.depth > 0 ? '◦' : block.marker}
             </Text>
           </View>

@@ -1,11 +1,11 @@
 import type { Markup } from '@va/contract/markup/component'
 import { parseInline, type Span } from '@va/contract/markup/inline'
 import { plainText, texOf } from '@va/contract/markup/plainText'
-import { findFormula } from '@va/contract/markup/typeset'
+import { findFormula, type Formula } from '@va/contract/markup/typeset'
 import { createContext, Fragment, use, useMemo, type ReactElement, type ReactNode } from 'react'
-import { Platform, type TextStyle } from 'react-native'
+import { Platform } from 'react-native'
 import { isRightToLeft, useIsLargeText } from '../../ui/layout'
-import { Text, TextRun, type TextProps } from '../../ui/Text'
+import { Text, TextRun, Unbroken, type TextProps } from '../../ui/Text'
 import { monospaceFont, scalable } from '../../ui/textScale'
 import { themedStyles, typeScale } from '../../ui/theme'
 import { InlineFormula } from '../math/Formula'
@@ -39,25 +39,37 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
   }, [marked, text, typeset])
   const { size } = typeScale[rest.variant ?? 'body']
 
-  function draw(span: Span): ReactNode {
-    const tex = texOf(span)
-    const formula = tex && findFormula(typeset, tex)
+  function formulaAt(at: number): Formula | undefined {
+    const tex = spans[at] && texOf(spans[at])
+    return tex && findFormula(typeset, tex)
+  }
+
+  function punctuationAfter(at: number): string {
+    const next = spans[at + 1]
+    return (next?.kind === 'words' && formulaAt(at) && /^[.,;:!?)，。、；：]{1,3}/.exec(next.text)?.[0]) || ''
+  }
+
+  function draw(span: Span, at: number): ReactNode {
+    const formula = formulaAt(at)
     if (typeset && formula)
-      return <InlineFormula formula={formula} shapes={typeset.shapes} size={size} tone={rest.tone} />
+      return <InlineFormula formula={formula} shapes={typeset.shapes} size={size} tone={rest.tone} punctuation={punctuationAfter(at)} />
     const look = [
-      span.bold && [styles.bold, rest.tone === 'muted' && styles.unmuted],
+      span.bold && [styles.bold, (rest.tone === 'muted' || rest.tone === 'soft') && styles.unmuted],
       span.italic && styles.italic,
       span.struck && styles.struck,
       span.kind !== 'words' && [styles.code, { fontSize: scalable(size * 0.88) }],
     ]
-    const words = span.kind === 'words' && /\d/.test(span.text) ? <Joined text={span.text} /> : span.text
+    const own = span.text.slice(punctuationAfter(at - 1).length)
+    const words = span.kind === 'words' && /\d/.test(own) ? <Joined text={own} /> : own
     return look.some(Boolean) ? <TextRun style={look}>{words}</TextRun> : words
   }
 
+  // A phone's screen reader passes over the views inside a text.
+  const spoken = marked && typeset && Platform.OS !== 'web' ? plainText(text, { typeset, aloud: true }) : undefined
   return (
-    <Text style={[isRightToLeft(text) && styles.rightToLeft, style]} {...rest}>
+    <Text aria-label={spoken} style={[isRightToLeft(text) && styles.rightToLeft, style]} {...rest}>
       {spans.map((span, i) => (
-        <Fragment key={i}>{draw(span)}</Fragment>
+        <Fragment key={i}>{draw(span, i)}</Fragment>
       ))}
       {children}
     </Text>
@@ -71,8 +83,6 @@ const figure =
 /** With large text, a longer figure is wider than a narrow phone. */
 const longestLargeFigure = 11
 
-const noWrap = { whiteSpace: 'nowrap' } as TextStyle
-
 /** A browser can be told not to break a run. A phone has only the no-break characters for that. */
 function Joined({ text }: { text: string }): ReactNode {
   const isLarge = useIsLargeText()
@@ -81,11 +91,7 @@ function Joined({ text }: { text: string }): ReactNode {
   return parts.map((part, i) => {
     if (i % 2 === 0 || (isLarge && part.length > longestLargeFigure)) return part
     if (Platform.OS !== 'web') return part.replaceAll(' ', '\u00A0').replaceAll('-', '-\u2060')
-    return (
-      <TextRun key={i} style={noWrap}>
-        {part}
-      </TextRun>
-    )
+    return <Unbroken key={i}>{part}</Unbroken>
   })
 }
 

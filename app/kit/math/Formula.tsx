@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { Platform, ScrollView, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { useContentWidth } from '../../ui/layout'
-import { Text } from '../../ui/Text'
+import { Text, Unbroken } from '../../ui/Text'
 import { monospaceFont, useTextScale } from '../../ui/textScale'
 import { space, useColors, type Tone } from '../../ui/theme'
-import { fitFormula, indent } from './fitFormula'
+import { fitFormula, indent, inlinePieces } from './fitFormula'
 
 /** TeX's letters are smaller than the system font's at the same size. */
 const enlarged = 1.1
@@ -44,7 +44,7 @@ function PieceView({ piece, shapes, em, tone = 'text', style, ...rest }: PiecePr
         // SVG text is not shaped on a phone, so Arabic and Indic words need a real Text.
         <View
           key={i}
-          style={[styles.words, { left: (x - room) * unit, top: y * unit - scale * em, width: 3 * room * unit }]}
+          style={[styles.words, { left: (x - room) * unit, top: (ascent + y) * unit - scale * em, width: 3 * room * unit }]}
         >
           <Text allowFontScaling={false} tone={tone} style={{ fontSize: scale * em, lineHeight: 1.3 * scale * em }}>
             {text}
@@ -59,25 +59,39 @@ function PieceView({ piece, shapes, em, tone = 'text', style, ...rest }: PiecePr
 const lowered = (by: number): ViewStyle =>
   Platform.OS === 'web' ? ({ verticalAlign: -by } as ViewStyle) : { transform: [{ translateY: by }] }
 
-type InlineProps = { formula: Formula; shapes: Typeset['shapes']; size: number; tone?: Tone }
+type InlineProps = Pick<PieceProps, 'shapes' | 'tone'> & {
+  formula: Formula
+  size: number
+  /** What follows it, and must not begin a line. */
+  punctuation: string
+}
 
 /** A formula inside a `Text`. A line may break between its pieces, which keep their order in right-to-left text. */
-export function InlineFormula({ formula: { pieces, spoken }, size, ...rest }: InlineProps): ReactElement {
-  const em = size * enlarged * useTextScale()
+export function InlineFormula({ formula, size, punctuation, ...rest }: InlineProps): ReactElement {
+  const [room] = useContentWidth()
+  const pieces = inlinePieces(formula.pieces)
+  const widest = Math.max(...pieces.map(({ width }) => width)) / 1000
+  const em = Math.min(size * enlarged * useTextScale(), (room - space.xxl) / widest)
+  const drawn = pieces.map((piece, i) => (
+    <PieceView
+      key={i}
+      piece={piece}
+      em={em}
+      style={lowered((piece.descent * em) / 1000)}
+      {...(i === 0 ? { accessible: true, role: 'img', 'aria-label': formula.spoken } : { 'aria-hidden': true })}
+      {...rest}
+    />
+  ))
+  const [isolate, endIsolate] = pieces.length > 1 ? ['\u2066', '\u2069'] : []
   return (
     <>
-      {pieces.length > 1 && '\u2066'}
-      {pieces.map((piece, i) => (
-        <PieceView
-          key={i}
-          piece={{ ...piece, width: piece.width + (pieces[i + 1]?.gap ?? 0) }}
-          em={em}
-          style={lowered((piece.descent * em) / 1000)}
-          {...(i === 0 ? { accessible: true, role: 'img', 'aria-label': spoken } : { 'aria-hidden': true })}
-          {...rest}
-        />
-      ))}
-      {pieces.length > 1 && '\u2069'}
+      {isolate}
+      {drawn.slice(0, -1)}
+      <Unbroken>
+        {drawn.at(-1)}
+        {endIsolate}
+        {punctuation}
+      </Unbroken>
     </>
   )
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { Card } from '../../ui/Card'
+import { NumberBadge } from '../../ui/Figures'
 import { directionOf, isRightToLeft, useIsLargeText } from '../../ui/layout'
-import { Text } from '../../ui/Text'
-import { radius, space, themedStyles } from '../../ui/theme'
+import { space, themedStyles } from '../../ui/theme'
 import type { ViewProps } from '../host'
 import { RichBlocks } from '../markup/RichBlocks'
 import { RichText } from '../markup/RichText'
+import { Panel } from '../Panel'
 import { DisplayFormula } from './Formula'
 
 export function MathView({ props: { title, tex, steps, body }, typeset }: ViewProps<'math'>): ReactElement {
@@ -15,8 +15,7 @@ export function MathView({ props: { title, tex, steps, body }, typeset }: ViewPr
   const hasRail = !useIsLargeText()
   const reasons = steps?.map(({ why }) => why).join('') ?? ''
   return (
-    <Card style={styles.card}>
-      {title?.trim() ? <RichText text={title} heading={3} variant="prose" strong /> : null}
+    <Panel title={title}>
       {tex ? <DisplayFormula tex={tex} typeset={typeset} size={20} align="center" /> : null}
       {steps && (
         <View role="list">
@@ -26,11 +25,7 @@ export function MathView({ props: { title, tex, steps, body }, typeset }: ViewPr
               <View key={i} role="listitem" style={[directionOf(reasons), styles.step]}>
                 {hasRail && (
                   <View style={styles.rail}>
-                    <View style={styles.disc}>
-                      <Text variant="footnote" tone="accent" strong tabular>
-                        {i + 1}
-                      </Text>
-                    </View>
+                    <NumberBadge number={i + 1} />
                     {!isLast && <View style={styles.line} />}
                   </View>
                 )}
@@ -39,7 +34,7 @@ export function MathView({ props: { title, tex, steps, body }, typeset }: ViewPr
                     <RichText
                       text={`${hasRail ? '' : `${i + 1}. `}${step.why ?? ''}`}
                       variant="secondary"
-                      tone={step.tex ? 'muted' : 'text'}
+                      tone="soft"
                       selectable
                       style={styles.why}
                     />
@@ -57,25 +52,16 @@ export function MathView({ props: { title, tex, steps, body }, typeset }: ViewPr
           })}
         </View>
       )}
-      {body?.trim() ? <RichBlocks text={body} variant="secondary" tone="muted" /> : null}
-    </Card>
+      {body?.trim() ? <RichBlocks text={body} variant="secondary" tone="soft" /> : null}
+    </Panel>
   )
 }
 
 MathView.drawsMarkup = true
 
 const useStyles = themedStyles((colors) => ({
-  card: { paddingVertical: space.m, gap: space.s },
   step: { gap: 10 },
   rail: { alignItems: 'center' },
-  disc: {
-    minWidth: 24,
-    minHeight: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.accentTint,
-  },
   line: { flex: 1, width: 2, marginVertical: 3, borderRadius: 1, backgroundColor: colors.accentTint },
   working: { flex: 1 },
   spaced: { paddingBottom: space.s },

@@ -6,8 +6,8 @@ export type Fit = { em: number; lines: Piece[][]; overflows: boolean }
 export const indent = 1
 /** Down to here a formula shrinks to stay on one line. */
 const slightly = 0.85
-/** What cannot be broken shrinks down to here, and then scrolls. */
-const smallest = 0.68
+/** What cannot be broken shrinks down to this many points, and then scrolls. */
+const smallest = 13
 
 /** In ems. */
 const widthOf = (line: Piece[]): number =>
@@ -25,12 +25,12 @@ export function fitFormula(pieces: Piece[], size: number, room: number): Fit {
     const isStub = lines.length === 1 && widthOf(lines[0] ?? []) < most / 4
     if (lines.length === 0 || (!fitsLast(clause) && !isStub)) lines.push([])
     for (const piece of clause) {
-      if (lines.at(-1)?.length === 0 || fitsLast([piece])) lines.at(-1)?.push(piece)
+      if (piece === clause[0] || fitsLast([piece])) lines.at(-1)?.push(piece)
       else lines.push([piece])
     }
   }
   const fitting = room / Math.max(...lines.map((line, i) => widthOf(line) + (i > 0 ? indent : 0)))
-  return { em: Math.max(size * smallest, Math.min(size, fitting)), lines, overflows: fitting < size * smallest }
+  return { em: Math.max(smallest, Math.min(size, fitting)), lines, overflows: fitting < smallest }
 }
 
 function clausesOf(pieces: Piece[]): Piece[][] {
@@ -41,3 +41,21 @@ function clausesOf(pieces: Piece[]): Piece[][] {
   }
   return clauses
 }
+
+/** In a sentence, a formula of up to this many ems is never broken. */
+const shortFormula = 8
+
+/** The pieces of a formula in a sentence, each with the gap after it in its width. */
+export function inlinePieces(pieces: Piece[]): Piece[] {
+  const spaced = pieces.map((piece, i) => ({ ...piece, width: piece.width + (pieces[i + 1]?.gap ?? 0) }))
+  return widthOf(pieces) > shortFormula ? spaced : [spaced.reduce(append)]
+}
+
+const append = (left: Piece, right: Piece): Piece => ({
+  gap: 0,
+  width: left.width + right.width,
+  ascent: Math.max(left.ascent, right.ascent),
+  descent: Math.max(left.descent, right.descent),
+  ink: [...left.ink, ...right.ink.map(([shape, x, ...rest]): Piece['ink'][number] => [shape, x + left.width, ...rest])],
+  words: [...(left.words ?? []), ...(right.words ?? []).map((words) => ({ ...words, x: words.x + left.width }))],
+})

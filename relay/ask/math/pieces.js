@@ -28,7 +28,11 @@ export function piecesOf(container) {
       /** @type {Piece} */
       const piece = { width, ascent: -top, descent: height + top, gap, ink: [] }
       if (gap >= 278) piece.isRelation = true
-      for (const child of children) draw(child, '', piece, shapes)
+      // MathJax would also break "= -1" after the relation.
+      const bare = pieces.at(-1)
+      const left = piece.isRelation && bare?.isRelation && bare.ink.length === 1 && !bare.words ? bare.width + gap : 0
+      if (left) Object.assign(piece, { width: left + width, gap: bare?.gap, ink: pieces.pop()?.ink })
+      for (const child of children) draw(child, `translate(${left})`, piece, shapes)
       pieces.push(piece)
       gap = 0
     }
@@ -74,7 +78,7 @@ function draw(node, outer, piece, shapes) {
 }
 
 /** The room that a character gets if the font lacks it, in ems. */
-export const characterWidths = { cjkCharWidth: 0.9, unknownCharWidth: 0.55 }
+export const characterWidths = { cjkCharWidth: 0.9, unknownCharWidth: 0.5 }
 
 const widthOf = (text = '') =>
   [...text].reduce(

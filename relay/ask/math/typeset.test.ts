@@ -36,10 +36,10 @@ test.each([
 })
 
 test('a formula has a spoken form, shares its glyphs, and may break before operators', async () => {
-  const { formulas, shapes } = await set(tex`x+x=\frac{7}{2}`, 'x^x')
-  expect(formulas[0].spoken).toBe('x plus x equals seven halves')
+  const { formulas, shapes } = await set(tex`x+x=-\frac{7}{2}`, 'x^x')
+  expect(formulas[0].spoken).toBe('x plus x equals negative seven halves')
   expect(formulas[0].pieces.map(({ isRelation }) => isRelation)).toEqual([undefined, undefined, true])
-  expect(Object.keys(shapes)).toHaveLength('x+=72/'.length)
+  expect(Object.keys(shapes)).toHaveLength('x+=-72/'.length)
 })
 
 test('words that the font lacks or cannot join are left whole for the device', async () => {

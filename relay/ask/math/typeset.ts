@@ -1,3 +1,4 @@
+import { omit } from '@va/contract/json'
 import { texLimits, Typeset, type Tex } from '@va/contract/markup/typeset'
 import { createRequire } from 'node:module'
 import PQueue from 'p-queue'
@@ -34,8 +35,9 @@ async function setOne(tex: Tex): Promise<Typeset | undefined> {
   return Typeset.assert(await ready.run(tex, { signal: AbortSignal.timeout(formulaMs) }))
 }
 
-/** All that one answer may take of the typesetter's time. */
+/** All that one answer may take of the typesetter's time, and of the device's storage. */
 const answerMs = 15_000
+const answerCharacters = 1024 * 1024
 
 /**
  * Gives the function that sets the formulas of one answer. It never rejects: TeX that is bad, too large or too slow is
@@ -44,6 +46,7 @@ const answerMs = 15_000
 export function typesetter(signal: AbortSignal): (formulas: Tex[]) => Promise<Typeset | undefined> {
   const known = new Map<string, Typeset | undefined>()
   let spentMs = 0
+  let sentCharacters = 0
 
   async function timed(tex: Tex): Promise<Typeset | undefined> {
     if (signal.aborted || spentMs > answerMs || tex.tex.length > texLimits.characters) return undefined
@@ -54,15 +57,20 @@ export function typesetter(signal: AbortSignal): (formulas: Tex[]) => Promise<Ty
   }
 
   return async (formulas) => {
-    let all: Typeset | undefined
+    const all: Typeset = { formulas: [], shapes: {} }
+    let pathCharacters = 0
     for (const tex of formulas.slice(0, texLimits.formulas)) {
       const key = JSON.stringify(tex)
       if (!known.has(key)) known.set(key, (await queue.add(() => timed(tex))) ?? undefined)
       const one = known.get(key)
-      const shapes = { ...all?.shapes, ...one?.shapes }
-      if (one && Object.values(shapes).join('').length <= texLimits.pathCharacters)
-        all = { formulas: [...(all?.formulas ?? []), ...one.formulas], shapes }
+      if (!one) continue
+      const added = JSON.stringify(omit(one.shapes, ...Object.keys(all.shapes))).length
+      pathCharacters += added
+      sentCharacters += added + JSON.stringify(one.formulas).length
+      if (pathCharacters > texLimits.pathCharacters || sentCharacters > answerCharacters) break
+      all.formulas.push(...one.formulas)
+      Object.assign(all.shapes, one.shapes)
     }
-    return all
+    return all.formulas.length > 0 ? all : undefined
   }
 }

@@ -1,6 +1,7 @@
 import type { AskEvent } from '@va/contract/events'
 import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
+import { hasMarkup, plainText } from '@va/contract/markup/plainText'
 import { unusedId, type KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
@@ -33,6 +34,9 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   const ids = new Set<string>()
   const fills: Promise<void>[] = []
   let title: string | undefined
+  /** A title with markup waits for the first component, which shows whether the reply is in shorthand. */
+  let heldTitle: string | undefined
+  let isShorthand: boolean | undefined
   let last: Slot | undefined
   let index = 0
   let drafted = false
@@ -50,7 +54,20 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     if (component && slots.has(slot)) emit({ type: 'component', index: slot.index, component })
   }
 
+  function onTitle(text: string): void {
+    heldTitle = isShorthand === undefined && hasMarkup(text) ? text : undefined
+    if (heldTitle) return
+    title = truncate((isShorthand ? plainText(text) : text).trim(), askLimits.titleCharacters)
+    if (title) emit({ type: 'title', title })
+  }
+
+  function noteForm(isShort: boolean): void {
+    isShorthand ??= isShort
+    if (heldTitle) onTitle(heldTitle)
+  }
+
   function onComponent(written: Fields): void {
+    noteForm(!('type' in written))
     const id = unusedId(written.id, ids)
     const built = ids.size < limits.components ? build(written, id) : undefined
     if (!built) return onLost()
@@ -86,7 +103,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   function onDiscard(): void {
     slots.clear()
     ids.clear()
-    title = last = undefined
+    title = heldTitle = isShorthand = last = undefined
     index = dropped = 0
     drafted = false
     draft = undefined
@@ -99,12 +116,10 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     onComponent,
     onLost,
     onRetract,
-    onTitle: (text) => {
-      title = truncate(text.trim(), askLimits.titleCharacters)
-      if (title) emit({ type: 'title', title })
-    },
-    onDraft: (words, isShorthand) => {
-      const piece = isShorthand ? (draft ??= markedDraft(!output.drawsMarkup))(words) : { text: words }
+    onTitle,
+    onDraft: (words, isShort) => {
+      noteForm(isShort)
+      const piece = isShort ? (draft ??= markedDraft(!output.drawsMarkup))(words) : { text: words }
       if (index >= limits.components || !piece.text) return
       drafted = true
       emit({ type: 'draft', index, ...piece })
