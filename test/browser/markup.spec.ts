@@ -8,7 +8,15 @@ test.use({
 })
 
 const code = 'def half(n):\r\n\treturn n / 2  # **not** $bold$, and far too long for one line of a phone \n'
-const rest = [{ math: [['Halve **both** sides', 'x=\\frac{7}{2}'], ['Broken', '\\frac{1']] }, { code, lang: 'python' }]
+const rest = [
+  {
+    math: [
+      ['Halve **both** sides', 'x=\\frac{7}{2}'],
+      ['Broken', '\\frac{1'],
+    ],
+  },
+  { code, lang: 'python' },
+]
 
 test('markup, maths and code stream in, copy cleanly, and open offline', async ({ page, context, app, model }) => {
   const more = gate()

@@ -52,7 +52,15 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
   function draw(span: Span, at: number): ReactNode {
     const formula = formulaAt(at)
     if (typeset && formula)
-      return <InlineFormula formula={formula} shapes={typeset.shapes} size={size} tone={rest.tone} punctuation={punctuationAfter(at)} />
+      return (
+        <InlineFormula
+          formula={formula}
+          shapes={typeset.shapes}
+          size={size}
+          tone={rest.tone}
+          punctuation={punctuationAfter(at)}
+        />
+      )
     const look = [
       span.bold && [styles.bold, (rest.tone === 'muted' || rest.tone === 'soft') && styles.unmuted],
       span.italic && styles.italic,

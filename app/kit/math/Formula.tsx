@@ -44,7 +44,10 @@ function PieceView({ piece, shapes, em, tone = 'text', style, ...rest }: PiecePr
         // SVG text is not shaped on a phone, so Arabic and Indic words need a real Text.
         <View
           key={i}
-          style={[styles.words, { left: (x - room) * unit, top: (ascent + y) * unit - scale * em, width: 3 * room * unit }]}
+          style={[
+            styles.words,
+            { left: (x - room) * unit, top: (ascent + y) * unit - scale * em, width: 3 * room * unit },
+          ]}
         >
           <Text allowFontScaling={false} tone={tone} style={{ fontSize: scale * em, lineHeight: 1.3 * scale * em }}>
             {text}

@@ -6,7 +6,7 @@ import svgpath from 'svgpath'
 /** @typedef {{ kind: string, attributes?: Record<string, string>, children?: SvgNode[], value?: string }} SvgNode */
 
 /** The widths that MathJax's `<mjx-break size>` stands for, in thousandths of an em. The fifth precedes a relation. */
-const gaps = [0, 111, 167, 222, 278, 333]
+const gaps = /** @type {const} */ ([0, 111, 167, 222, 278, 333])
 
 /**
  * Reduces MathJax's SVG to filled outlines and their places, so that the app has no SVG document to trust.
@@ -25,15 +25,24 @@ export function piecesOf(container) {
       gap = gaps[Number(attributes.size)] ?? Math.max(0, Math.round((Number(spacing ?? -1) + 1) * 1000))
     } else if (kind === 'svg') {
       const [, top = NaN, width = NaN, height = NaN] = numbersIn(attributes.viewBox).map(Math.round)
+      // MathJax would also break before the sign of a number, in "= -1" and "(-1)".
+      const last = pieces.at(-1)
+      const continued = gap < gaps[1] || (last?.isRelation && last.ink.length === 1 && !last.words) ? last : undefined
       /** @type {Piece} */
-      const piece = { width, ascent: -top, descent: height + top, gap, ink: [] }
-      if (gap >= 278) piece.isRelation = true
-      // MathJax would also break "= -1" after the relation.
-      const bare = pieces.at(-1)
-      const left = piece.isRelation && bare?.isRelation && bare.ink.length === 1 && !bare.words ? bare.width + gap : 0
-      if (left) Object.assign(piece, { width: left + width, gap: bare?.gap, ink: pieces.pop()?.ink })
+      const piece = continued ?? {
+        width,
+        ascent: 0,
+        descent: 0,
+        gap,
+        ink: [],
+        ...(gap >= gaps[4] && { isRelation: true }),
+      }
+      const left = continued ? continued.width + gap : 0
+      piece.width = left + width
+      piece.ascent = Math.max(piece.ascent, -top)
+      piece.descent = Math.max(piece.descent, height + top)
       for (const child of children) draw(child, `translate(${left})`, piece, shapes)
-      pieces.push(piece)
+      if (!continued) pieces.push(piece)
       gap = 0
     }
   }

@@ -42,7 +42,8 @@ export function markedDraft(clean: boolean): (words: string) => { text: string; 
     held = ''
     startsLine = endsLine
     isMarked ||= signs.trim() !== '' || hasMarkup(closed)
-    if (!clean) return signs + closed + space
+    // Between Chinese clauses there is no space to keep a closing mark from the next opening one.
+    if (!clean) return signs + closed + (space || (open.length > 0 ? '\u200B' : ''))
     const marker = block?.kind === 'item' ? `${block.marker} ` : signs.trim() ? '' : signs
     return marker + plainText(closed) + space
   }

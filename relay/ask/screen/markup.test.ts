@@ -47,7 +47,11 @@ test('a client that draws no markup gets clean words, and the new types in their
   const [text, math, button] = answer.events.flatMap(({ component }) => component ?? [])
   expect([text.props.text, text.marked, text.typeset]).toEqual(['Half\n• It is so 7/2 now', undefined, undefined])
   expect([math.type, componentToText(math), button.props.label]).toEqual(['math', 'x²', 'More'])
-  expect(draftsOf(answer).map((draft) => draft.text).join('')).toBe('Half\n• It is so ')
+  expect(
+    draftsOf(answer)
+      .map((draft) => draft.text)
+      .join(''),
+  ).toBe('Half\n• It is so ')
 })
 
 test('what code filled in stays as it is', async () => {
@@ -77,12 +81,15 @@ test('no draft ever shows a sign of markup, to either kind of client', async () 
     fc.constantFrom('$a + b$', '\\(a = b\\)', '$$ x^2 + 1 $$', '**so *very* `a b` bold**'),
   )
   const line = fc
-    .tuple(fc.constantFrom('', '\n', '## ', '- ', '  * ', '1. ', '> so '), fc.array(phrase, { minLength: 1, maxLength: 3 }))
+    .tuple(
+      fc.constantFrom('', '\n', '## ', '- ', '  * ', '1. ', '> so '),
+      fc.array(phrase, { minLength: 1, maxLength: 3 }),
+    )
     .map(([start, phrases]) => start + phrases.join(' '))
   await fc.assert(
     fc.asyncProperty(fc.array(line, { minLength: 1, maxLength: 4 }), fc.boolean(), async (lines, isNew) => {
       const text = lines.join('\n')
-      const squeezed = (some) => some.replace(/\s/g, '')
+      const squeezed = (some) => some.replace(/[\s\u200B]/g, '')
       const whole = squeezed(plainText(text, { asBlocks: true }))
       let soFar = ''
       for (const draft of draftsOf(await show({ ui: [{ text }] }, isNew ? { can } : {}))) {
