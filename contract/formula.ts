@@ -4,13 +4,15 @@ import { round, withoutNoise } from './numbers'
 /** Gives NaN where there is no answer: a division by zero, the root of a negative, a missing value. */
 export type Formula = (values: ReadonlyMap<string, number>) => number
 
+type Names = Pick<ReadonlySet<string>, 'has'>
+
 const longestFormula = 400
 const deepestFormula = 48
 
 /** A difference inherits the noise of its larger term, which would make `floor((10.1 - 10) * 10)` zero. */
 function subtract(a: number, b: number): number {
-  if (withoutNoise(a) === withoutNoise(b)) return 0
   const larger = Math.max(Math.abs(a), Math.abs(b))
+  if (Math.abs(a - b) <= larger * 1e-13 && withoutNoise(a) === withoutNoise(b)) return 0
   const tidy = round(a - b, 12 - Math.floor(Math.log10(larger)))
   return Math.abs(tidy - (a - b)) <= larger * Number.EPSILON ? tidy : a - b
 }
@@ -32,6 +34,9 @@ const operators = new Map<string, (a: number, b: number) => number>([
 
 type MathFunction = [apply: (...values: number[]) => number, fewest: number, most: number]
 
+const algebra = ['abs', 'sign', 'sqrt', 'cbrt', 'exp', 'log', 'log2', 'log10'] as const
+const trigonometry = ['sin', 'cos', 'tan', 'asin', 'acos', 'atan', 'sinh', 'cosh', 'tanh'] as const
+
 const functions = new Map<string, MathFunction>([
   ['min', [Math.min, 1, Infinity]],
   ['max', [Math.max, 1, Infinity]],
@@ -40,10 +45,7 @@ const functions = new Map<string, MathFunction>([
   ['ceil', [(x) => Math.ceil(withoutNoise(x)), 1, 1]],
   ['pow', [Math.pow, 2, 2]],
   ['ln', [Math.log, 1, 1]],
-  ...(['abs', 'sqrt', 'exp', 'log', 'log10', 'sin', 'cos', 'tan'] as const).map((name): [string, MathFunction] => [
-    name,
-    [Math[name], 1, 1],
-  ]),
+  ...[...algebra, ...trigonometry].map((name): [string, MathFunction] => [name, [Math[name], 1, 1]]),
 ])
 
 function refuse(): never {
@@ -73,9 +75,9 @@ const either =
     return value === 0 ? second(values) : value
   }
 
-function compile(expression: jsep.Expression, names: ReadonlySet<string>, depth: number): Formula {
+function compile(expression: jsep.Expression, named: (name: string) => Formula, depth: number): Formula {
   if (depth > deepestFormula) refuse()
-  const inner = (child: jsep.Expression): Formula => compile(child, names, depth + 1)
+  const inner = (child: jsep.Expression): Formula => compile(child, named, depth + 1)
   const node = expression as jsep.CoreExpression
 
   switch (node.type) {
@@ -84,8 +86,7 @@ function compile(expression: jsep.Expression, names: ReadonlySet<string>, depth:
       return typeof value === 'number' && Number.isFinite(value) ? () => value : refuse()
     }
     case 'Identifier':
-      if (names.has(node.name)) return (values) => values.get(node.name) ?? NaN
-      return node.name.toLowerCase() === 'pi' ? () => Math.PI : refuse()
+      return named(node.name)
     case 'UnaryExpression':
       return node.operator === '-' ? applying((x) => -x, [inner(node.argument)]) : refuse()
     case 'ConditionalExpression':
@@ -112,9 +113,17 @@ function compile(expression: jsep.Expression, names: ReadonlySet<string>, depth:
   }
 }
 
-/** Reads arithmetic over `names`, or gives nothing for anything else. A formula is a tree of closures, never code. */
-export function parseFormula(text: string, names: ReadonlySet<string>): Formula | undefined {
+/**
+ * Reads arithmetic over `names`, or gives nothing for anything else. A formula is a tree of closures, never code.
+ * `taken` are names with no value yet, which must not pass for a constant such as `e`.
+ */
+export function parseFormula(text: string, names: Names, taken?: Names): Formula | undefined {
   if (text.length > longestFormula) return undefined
+  function named(name: string): Formula {
+    if (names.has(name)) return (values) => values.get(name) ?? NaN
+    const constant = name === 'e' ? Math.E : /^(pi|π)$/i.test(name) ? Math.PI : refuse()
+    return taken?.has(name) ? refuse() : () => constant
+  }
   const spelled = text
     .replaceAll('Math.', '')
     .replaceAll('^', '**')
@@ -122,7 +131,7 @@ export function parseFormula(text: string, names: ReadonlySet<string>): Formula 
     // jsep keeps no trace of brackets, so this is what tells (-x)**2 from -x**2.
     .replace(/\(\s*-/g, '(0-')
   try {
-    return compile(jsep(spelled), names, 0)
+    return compile(jsep(spelled), named, 0)
   } catch {
     return undefined
   }

@@ -11,8 +11,13 @@ const figures = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 })
 
 const isCurrencySign = (unit: string): boolean => /^[$€£₹¥₩]$/.test(unit)
 
-/** Nobody can count twenty zeros, so such a number is written as `5.97 × 10²⁴`. */
-function formatNumber(value: number): string {
+/** A year is never grouped, and a bare count of four digits reads as well without. */
+const mayBeYear = (value: number, unit: string): boolean =>
+  Number.isInteger(value) && value >= 1000 && value < 3000 && /^(|years?|yr|AD|BCE?|CE)$/i.test(unit)
+
+/** A value without its unit. Nobody can count twenty zeros, so such a number is written as `5.97 × 10²⁴`. */
+export function formatNumber(value: number, unit = ''): string {
+  if (mayBeYear(value, unit)) return String(value)
   const [digits, exponent = ''] = value.toExponential().split(/e\+?/)
   if (Number(exponent) < 15 && Number(exponent) > -8) return figures.format(value)
   return `${digits} × 10${[...exponent].map((digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[Number(digit)] ?? '⁻').join('')}`
@@ -31,20 +36,22 @@ export function formatValue(value: number, { unit = '' }: { unit?: string }, inH
   const number =
     isExact && (inHundredths || isCurrencySign(unit))
       ? formatAmount(toAmount(hundredths), /[¥₩]/.test(unit) ? 'JPY' : 'USD').replace(/ .*/, '')
-      : formatNumber(value)
+      : formatNumber(value, unit)
+  if (mayBeYear(value, unit) && /^year$/i.test(unit)) return number
   if (isCurrencySign(unit)) return number.replace(/\d/, (digit) => unit + digit)
   return `${number}${unit && unit !== '%' ? ' ' : ''}${unit}`
 }
 
 /** Money to its smallest coin. Other results keep two decimals or four digits, whichever says more. */
-export function formatResult(value: number, unit = ''): string {
-  if (!Number.isFinite(value)) return '–'
+export function roundResult(value: number, unit = ''): number {
   // The case matters: "cup" is a measure, and "CUP" a peso.
   const isCurrency = parseCurrency(unit) === unit
-  const places = isCurrency && decimalsOf(unit) === 0 ? 0 : placesOf(unit)
+  const places = isCurrency && decimalsOf(unit) === 0 ? 0 : 2
   const size = Math.abs(value)
-  if (size < 1e15 && (isCurrency || isCurrencySign(unit) || size >= 10))
-    return formatValue(round(value, places) || 0, { unit })
+  if (size < 1e15 && (isCurrency || isCurrencySign(unit) || size >= 10)) return round(value, places) || 0
   const [digits, exponent] = value.toExponential().split('e')
-  return formatValue(Number(`${round(Number(digits), 3)}e${exponent}`), { unit })
+  return Number(`${round(Number(digits), 3)}e${exponent}`)
 }
+
+export const formatResult = (value: number, unit = ''): string =>
+  Number.isFinite(value) ? formatValue(roundResult(value, unit), { unit }) : '–'

@@ -20,7 +20,7 @@ import { ChipRow } from '../ui/Chip'
 import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { space } from '../ui/theme'
-import type { Host, ViewProps } from './host'
+import { ScreenContext, type Host, type ViewProps } from './host'
 import { MarkupContext } from './markup/RichText'
 
 type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isFirst' | 'isOpening'> & {
@@ -114,12 +114,14 @@ export function ScreenView({
           {underTitle}
         </View>
       ) : null}
-      {linesOf(components).map((line) => (
-        <Fragment key={line[0].id}>
-          {line.map(({ id }) => above?.get(id))}
-          {isChip(line[0]) ? <ChipRow style={styles.chips}>{line.map(draw)}</ChipRow> : draw(line[0])}
-        </Fragment>
-      ))}
+      <ScreenContext value={components}>
+        {linesOf(components).map((line) => (
+          <Fragment key={line[0].id}>
+            {line.map(({ id }) => above?.get(id))}
+            {isChip(line[0]) ? <ChipRow style={styles.chips}>{line.map(draw)}</ChipRow> : draw(line[0])}
+          </Fragment>
+        ))}
+      </ScreenContext>
       {children}
     </View>
   )

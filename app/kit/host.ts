@@ -2,7 +2,7 @@ import type { ComponentType, PropsOf } from '@va/contract/kit'
 import type { Pin } from '@va/contract/kit/map'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage, KitComponent } from '@va/contract/screen/spec'
-import type { FunctionComponent } from 'react'
+import { createContext, type FunctionComponent } from 'react'
 import type { Ports } from '../ports'
 import type { KeyedState, ViewState } from './viewState'
 
@@ -54,7 +54,12 @@ export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'orig
 /** A component and all that decides how it reads at this moment. */
 export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew' | 'isFirst' | 'isOpening'> & {
   host: Pick<Host, 'locale' | 'temperature' | 'now' | 'viewState'>
+  /** All the components of its screen. */
+  screen: KitComponent[]
 }
+
+/** All the components of the screen being drawn, for a view that follows another. */
+export const ScreenContext = createContext<KitComponent[]>([])
 
 export type KitView<T extends ComponentType> = FunctionComponent<ViewProps<T>> & {
   /** It draws every model-written string with `RichText` or `RichBlocks`. Any other view is given clean text. */

@@ -12,6 +12,7 @@ import { compareWithOther, describeGap, describeOrigin, describeUnknown, explain
 export function seenText<T extends ComponentType>(
   component: KitComponent<T>,
   host: Shown<ComponentType>['host'],
+  screen: KitComponent[] = [],
 ): string {
   const { type, id, props, origin, coverage, typeset } = withoutMarkup(component)
   const { spending, records }: object & { spending?: SpendingQuery; records?: RecordsQuery } = props
@@ -19,7 +20,7 @@ export function seenText<T extends ComponentType>(
   const text =
     query && (!coverage || coverage.gap)
       ? joinLines('title' in props ? props.title : undefined, describeGap(query, coverage))
-      : (views[type].toText?.({ id, props, origin, coverage, typeset, host }) ??
+      : (views[type].toText?.({ id, props, origin, coverage, typeset, host, screen }) ??
         definitionOf(type).toText(props, typeset))
   return joinLines(
     text,
@@ -32,6 +33,6 @@ export function seenText<T extends ComponentType>(
 
 /** The screen as the user sees it now, for sharing and copying. */
 export const screenToText = (screen: ScreenSpec, host: Shown<ComponentType>['host'], results: Results = {}): string =>
-  [screen.title, ...withResults(screen, results).map((component) => seenText(component, host))]
+  [screen.title, ...withResults(screen, results).map((component) => seenText(component, host, screen.components))]
     .filter(Boolean)
     .join('\n\n')

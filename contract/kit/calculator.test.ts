@@ -47,3 +47,21 @@ test.each([
   [1200, '¥', '¥1,200'],
   [NaN, 'EUR', '–'],
 ])('%d %s shows as %s', (value, unit, shown) => expect(formatResult(value, unit)).toBe(shown))
+
+test('an output named like a constant is that output, wherever it is written', () => {
+  expect(componentToText(read([bill], ['x', 'X', 'e*2'], ['e', 'E', 'b']))).toMatch(/^X: 180/)
+})
+
+test('a year is not grouped, and an amount is', () => {
+  const component = read([['y', 'Born', 1990, 'year']], ['r', 'Retire in', 'y+67'], ['k', 'Energy', 'y', 'kcal'])
+  expect(componentToText(component)).toBe('Retire in: 2057\nEnergy: 1,990 kcal\nBorn: 1990')
+})
+
+test.each([
+  ['n', 'n'],
+  ['b', undefined],
+  [true, undefined],
+])('a plot over %j is kept as %j', (plot, kept) => {
+  const written = { calculator: [bill, ['n', 'People', 4, '', 1, 12]], out: [['x', 'X', 'b/n']], plot }
+  expect(parseComponent({ id: 'c1', ...expandComponent(written) }).component.props.plot).toBe(kept)
+})

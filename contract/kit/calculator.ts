@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { parseFormula } from '../formula'
+import { parseFormula, type Formula } from '../formula'
 import { isFields, mapItems } from '../json'
 import { formatValue, formatResult } from '../numbers'
 import { joinLines } from '../text'
@@ -22,9 +22,14 @@ const Input = type({
 )
 export type CalculatorInput = typeof Input.infer
 
+export const isSlider = (input: CalculatorInput): input is CalculatorInput & { min: number; max: number } =>
+  !input.options && input.min !== undefined && input.max !== undefined
+
 const Parts = type({
   '+': 'delete',
   'title?': Cell,
+  /** The slider that the main result is graphed over. */
+  'plot?': type('unknown').pipe((name) => (typeof name === 'string' ? name : '')),
   inputs: Input.array().atLeastLength(1).atMostLength(16),
   outputs: type({ ...named, formula: Cell })
     .array()
@@ -33,24 +38,46 @@ const Parts = type({
 })
 type Parts = typeof Parts.infer
 
+type Step = [name: string, formula: Formula]
+
 /**
- * Each output for these inputs, or nothing if a formula is bad, a name is used twice or outputs form a circle.
- * The main result is written first, so an output may use those after it as well as those before.
+ * The outputs in an order that they can be worked out in, or nothing if a formula is bad, a name is used twice or they
+ * form a circle. The main result is written first, so an output may use those after it as well as those before.
  */
-export function calculate(
-  { inputs, outputs }: Parts,
-  entered = inputs.map(({ value }) => value),
-): number[] | undefined {
-  const values = new Map(inputs.map(({ name }, i) => [name, entered[i] ?? NaN]))
-  for (let known = 0; known < values.size;) {
-    known = values.size
+function compile({ inputs, outputs }: Parts): Step[] | undefined {
+  const names = new Set(inputs.map(({ name }) => name))
+  const awaited = new Set(outputs.map(({ name }) => name))
+  const steps: Step[] = []
+  for (let known = 0; known < names.size;) {
+    known = names.size
     for (const { name, formula } of outputs) {
-      const compute = values.has(name) ? undefined : parseFormula(formula, new Set(values.keys()))
-      if (compute) values.set(name, compute(values))
+      const compute = names.has(name) ? undefined : parseFormula(formula, names, awaited)
+      if (!compute) continue
+      steps.push([name, compute])
+      names.add(name)
     }
   }
-  return values.size === inputs.length + outputs.length ? outputs.map(({ name }) => values.get(name) ?? NaN) : undefined
+  return names.size === inputs.length + outputs.length ? steps : undefined
 }
+
+/** A curve works a calculator out a hundred times for each move of a slider, so its formulas are read once. */
+const compiled = new WeakMap<Parts, Step[] | undefined>()
+
+/** The value of every input and output, by name, for these inputs. Nothing, if the calculator is not valid. */
+export function calculate(
+  parts: Parts,
+  entered = parts.inputs.map(({ value }) => value),
+): Map<string, number> | undefined {
+  if (!compiled.has(parts)) compiled.set(parts, compile(parts))
+  const inputs = new Map(parts.inputs.map(({ name }, i) => [name, entered[i] ?? NaN]))
+  return compiled.get(parts)?.reduce((values, [name, formula]) => values.set(name, formula(values)), inputs)
+}
+
+const Props = Parts.narrow((parts) => compile(parts) !== undefined).pipe((parts): Parts => {
+  // A plot that names no slider costs only itself.
+  const { plot, ...rest } = parts
+  return parts.inputs.some((input) => input.name === plot && isSlider(input)) ? parts : rest
+})
 
 /** An input is shown as it is, since rounding it would misstate what the results come from. */
 export const formatInput = (value: number, { unit }: CalculatorInput): string =>
@@ -79,17 +106,17 @@ function fromInput({ name, label, value, unit, min, max, step, options }: Calcul
 }
 
 /** The results and what they come from. `shown` has each input in words. */
-export function describeCalculation(props: Parts, shown: string[], results: number[] = []): string {
+export function describeCalculation(props: Parts, shown: string[], values?: Map<string, number>): string {
   return joinLines(
     props.title,
-    ...props.outputs.map(({ label, unit }, i) => `${label}: ${formatResult(results[i] ?? NaN, unit)}`),
+    ...props.outputs.map(({ name, label, unit }) => `${label}: ${formatResult(values?.get(name) ?? NaN, unit)}`),
     ...props.inputs.map(({ label }, i) => `${label}: ${shown[i]}`),
   )
 }
 
 export const calculator = defineComponent({
   description:
-    'For figures that the user may want to vary (bills, loans, conversions); it needs no run_code. Input: [name,label,value,unit], plus min,max,step for a slider; or choices (the default first). out: [name,label,formula,unit], main result first. Names are unique. Formulas use input and out names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln. Guard a zero rate with ?:.',
+    'For figures the user will want to vary; needs no run_code. Inputs: [name,label,value,unit], plus min,max,step for a slider; or choices. Main result first; "plot":"n" graphs it over that slider. Formulas: input and out names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln sin cos pi. Guard a zero rate with ?:.',
   usage: [
     {
       calculator: [
@@ -107,7 +134,7 @@ export const calculator = defineComponent({
       out: [['each', 'Each', 'b*(1+t)/n', 'EUR']],
     },
   ],
-  props: Parts.narrow((parts) => calculate(parts) !== undefined),
+  props: Props,
   expand: (inputs, { out, outputs = out, ...rest }) => ({
     ...rest,
     inputs: mapItems(inputs, toInput),
@@ -117,7 +144,7 @@ export const calculator = defineComponent({
     inputs.map(fromInput),
     { ...rest, out: outputs.map(({ name, label, formula, unit }) => withoutEmptyEnd([name, label, formula, unit])) },
   ],
-  literal: ['formula'],
+  literal: ['formula', 'name', 'plot'],
   example: {
     title: 'Split the bill',
     inputs: [

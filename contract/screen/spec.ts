@@ -5,6 +5,7 @@ import { limits } from '../limits'
 import { withoutMarkup, type Markup } from '../markup/component'
 import { Typeset } from '../markup/typeset'
 import { expandSpending, queryOf } from '../query/query'
+import { lacksNames } from './curves'
 
 const Origin = type("'records' | 'calendar' | 'code' | 'forecast' | 'films'")
 export type Origin = typeof Origin.infer
@@ -92,7 +93,7 @@ export function parseScreen(value: unknown): ScreenSpec | undefined {
   const components = value.components
     .slice(0, limits.components)
     .flatMap((each) => parseComponent(each)?.component ?? [])
-  return { version: 1, title: value.title, components }
+  return { version: 1, title: value.title, components: components.filter((each) => !lacksNames(each, components)) }
 }
 
 const longestId = 64

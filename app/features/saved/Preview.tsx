@@ -58,9 +58,11 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
   const { type, props } = component
   const photo = photoOf(component)
   const symbol = <Icon of={glyphOf(type, StickyNote)} tone="accent" size={22} />
+  const host = { locale: region().locale, temperature: unit, now, viewState: createKeyedState(saved.viewState) }
 
   if (photo) return <Image source={photoFiles[photo]} style={styles.photo} />
-  if (type === 'chart' && props.series.length > 0) return <ChartPreview {...props} />
+  if (type === 'chart' && (props.curves || props.series.length > 0))
+    return <ChartPreview id={component.id} props={props} host={host} screen={saved.screen.components} />
   if (type === 'math') {
     const lines = formulasOf(component).map((tex) => plainFormula(tex, component))
     return <WordsPreview symbol={symbol} lines={lines.slice(-3)} />
@@ -78,7 +80,6 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
       />
     )
   }
-  const host = { locale: region().locale, temperature: unit, now, viewState: createKeyedState(saved.viewState) }
   return <WordsPreview symbol={symbol} lines={itemsOf(component) ?? seenText(component, host).split(/\n+/, 3)} />
 }
 

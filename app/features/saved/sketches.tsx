@@ -1,14 +1,19 @@
 import type { PropsOf } from '@va/contract/kit'
-import { scaleBand, scaleLinear } from 'd3-scale'
-import { arc, line, pie } from 'd3-shape'
+import { arc, pie } from 'd3-shape'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { G, Path, Rect } from 'react-native-svg'
+import Svg, { G, Path } from 'react-native-svg'
 import { useStored } from '../../data/db/useStored'
 import type { SavedScreen } from '../../data/screens/savedStore'
 import { useStores } from '../../host/context'
 import { Cover } from '../../kit/carousel/Cover'
-import { slicesOf } from '../../kit/chart/readChart'
+import { CurveLines, layOutGraph } from '../../kit/chart/CurvePlot'
+import { asSeries, readGraph } from '../../kit/chart/graph'
+import { plotFrame } from '../../kit/chart/plotFrame'
+import { BarMarks, LineMarks } from '../../kit/chart/PlotMarks'
+import { readChart, slicesOf } from '../../kit/chart/readChart'
+import { shapeOf } from '../../kit/chart/shapeOf'
+import type { Shown } from '../../kit/host'
 import { Ground } from '../../kit/map/Ground'
 import { dotsPath, plotView } from '../../kit/map/plotView'
 import { Text } from '../../ui/Text'
@@ -21,12 +26,17 @@ export const canvas = { width: 160, height: 112 }
 const canvasProps = { width: '100%', height: canvas.height, viewBox: `0 0 ${canvas.width} ${canvas.height}` }
 
 const margin = 20
-const mostMarks = 31
 
-export function ChartPreview({ kind, series }: PropsOf<'chart'>): ReactElement {
+const room = { width: canvas.width - 2 * margin, height: canvas.height - 2 * margin, textScale: 0 }
+
+export function ChartPreview(shown: Shown<'chart'>): ReactElement {
   const { chart } = useColors()
-  if (kind === 'pie' && series.every(({ value }) => value >= 0)) {
-    const angles = pie<number>().sortValues(null).padAngle(0.05)(slicesOf(series).map(({ value }) => value))
+  const { kind, curves } = shown.props
+  const graph = curves && readGraph(shown)
+  const stepped = graph && asSeries(shown.props, graph)
+  const values = readChart(stepped ?? shown.props)
+  if (!curves && shapeOf(shown.props, values, 0) === 'donut') {
+    const angles = pie<number>().sortValues(null).padAngle(0.05)(slicesOf(values.series).map(({ value }) => value))
     return (
       <Svg {...canvasProps}>
         <G transform={`translate(${canvas.width / 2} ${canvas.height / 2})`}>
@@ -42,34 +52,17 @@ export function ChartPreview({ kind, series }: PropsOf<'chart'>): ReactElement {
     )
   }
 
-  const values = series.filter((_, i) => i % Math.ceil(series.length / mostMarks) === 0).map(({ value }) => value)
-  const x = scaleBand([...values.keys()], [margin, canvas.width - margin]).padding(0.25)
-  const y = scaleLinear([Math.min(0, ...values), Math.max(0, ...values)], [canvas.height - margin, margin])
-  const points = values.map((value, i): [number, number] => [x(i) ?? 0, y(value)])
+  const isLine = kind === 'line' && values.series.length > 1
+  const Marks = isLine ? LineMarks : BarMarks
   return (
     <Svg {...canvasProps}>
-      {kind === 'line' && values.length > 1 ? (
-        <Path
-          d={line().x(([left]) => left + x.bandwidth() / 2)(points) ?? ''}
-          fill="none"
-          stroke={chart[0]}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      ) : (
-        points.map(([left, end], i) => (
-          <Rect
-            key={i}
-            x={left}
-            y={Math.min(end, y(0))}
-            width={x.bandwidth()}
-            height={Math.abs(end - y(0))}
-            rx={3}
-            fill={chart[0]}
-          />
-        ))
-      )}
+      <G transform={`translate(${margin} ${margin})`}>
+        {graph && !stepped ? (
+          <CurveLines {...layOutGraph(graph, room, false)} />
+        ) : (
+          <Marks chart={values} frame={plotFrame(values, isLine ? 'line' : 'histogram', room, false)} />
+        )}
+      </G>
     </Svg>
   )
 }

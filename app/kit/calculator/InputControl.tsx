@@ -1,13 +1,15 @@
-import type { CalculatorInput } from '@va/contract/kit/calculator'
+import { isSlider, type CalculatorInput } from '@va/contract/kit/calculator'
 import type { DecimalMark } from '@va/contract/money'
+import { formatNumber } from '@va/contract/numbers'
 import { labelKeys } from '@va/contract/screen/stored'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { directionOf, useIsLargeText } from '../../ui/layout'
+import { useContentWidth } from '../../ui/layout'
 import { Segmented } from '../../ui/Segmented'
-import { Text } from '../../ui/Text'
-import { space } from '../../ui/theme'
-import { NumberInput } from './NumberInput'
+import { useTextScale } from '../../ui/textScale'
+import { size, space } from '../../ui/theme'
+import { RichText, usePlainText } from '../markup/RichText'
+import { mayBeNegative, NumberInput } from './NumberInput'
 import { chosenIndex, readEntry, stepOf, type Entry } from './readEntry'
 import { Slider } from './Slider'
 
@@ -18,60 +20,60 @@ type Props = {
   onEnter: (input: CalculatorInput, entry: Entry) => void
 }
 
-export const InputControl = memo(function InputControl({ input, entry, mark, onEnter }: Props): ReactElement {
-  const { label, options, min, max } = input
-  const isLargeText = useIsLargeText()
-  const onChange = (next: Entry): void => onEnter(input, next)
-  const caption = (
-    <Text aria-hidden variant="secondary" strong tone="muted" style={styles.caption}>
-      {label}
-    </Text>
-  )
+/** About how wide an input must be for its label and its widest value to take one line each, in a wide font. */
+function widthOf(input: CalculatorInput): number {
+  const { label, options, value, max = value, unit = '' } = input
+  const control = options
+    ? options.reduce((sum, option) => sum + option.label.length * 10 + space.xl, 0)
+    : formatNumber(max).length * 10 + unit.length * 8 + space.xl + (mayBeNegative(input) ? size.target : 0)
+  return Math.max(label.length * 7, control)
+}
 
-  if (options) {
-    const choices = options.map((option, i) => ({ label: option.label, value: i }))
-    return (
-      <View style={styles.choice}>
-        {caption}
+/** One input under its label. It takes half a row where that is enough. */
+export const InputControl = memo(function InputControl({ input: marked, entry, mark, onEnter }: Props): ReactElement {
+  const plain = usePlainText()
+  const [width] = useContentWidth()
+  const options = marked.options?.map((option) => ({ ...option, label: plain(option.label) }))
+  const input = { ...marked, label: plain(marked.label), unit: marked.unit && plain(marked.unit), options }
+  const isHalf = widthOf(input) * useTextScale() <= (width - space.l) / 2
+  const [value, shown] = readEntry(input, entry, mark)
+  const onChange = (next: Entry): void => onEnter(marked, next)
+
+  return (
+    <View style={[styles.input, isHalf ? styles.half : styles.whole]}>
+      <RichText aria-hidden text={marked.label} variant="footnote" tone="muted" />
+      {options ? (
         <Segmented
-          label={label}
-          options={choices}
+          label={input.label}
+          options={options.map(({ label }, i) => ({ label, value: i }))}
           value={chosenIndex(input, entry)}
           onChange={(i) => onChange(labelKeys(options)[i] ?? '')}
         />
-      </View>
-    )
-  }
-  if (min === undefined || max === undefined)
-    return <NumberInput input={input} entry={entry} mark={mark} onChange={onChange} />
-
-  const [value, shown] = readEntry(input, entry, mark)
-  return (
-    <View style={styles.slider}>
-      <View style={!isLargeText && [styles.line, directionOf(label)]}>
-        {caption}
-        <Text aria-hidden strong tabular style={!isLargeText && styles.value}>
-          {shown}
-        </Text>
-      </View>
-      <Slider
-        label={label}
-        value={value}
-        start={input.value}
-        spoken={shown}
-        min={min}
-        max={max}
-        step={stepOf(input)}
-        onChange={onChange}
-      />
+      ) : (
+        <NumberInput input={input} entry={entry} mark={mark} onChange={onChange} />
+      )}
+      {isSlider(input) && (
+        <View style={styles.slider}>
+          <Slider
+            label={input.label}
+            // A typed value counts as it is, even beyond the slider's ends.
+            value={Number.isNaN(value) ? input.value : Math.max(input.min, Math.min(input.max, value))}
+            start={input.value}
+            spoken={shown}
+            min={input.min}
+            max={input.max}
+            step={stepOf(input)}
+            onChange={onChange}
+          />
+        </View>
+      )}
     </View>
   )
 })
 
 const styles = StyleSheet.create({
-  choice: { gap: 6 },
-  slider: { marginTop: space.xs, marginBottom: -space.s },
-  line: { alignItems: 'flex-end', justifyContent: 'space-between', gap: space.m },
-  caption: { flexShrink: 1, minWidth: 0 },
-  value: { maxWidth: '60%', flexShrink: 0 },
+  input: { gap: 3, flexGrow: 1, minWidth: 0 },
+  half: { flexBasis: '40%' },
+  whole: { flexBasis: '100%' },
+  slider: { marginTop: -6, marginBottom: -10 },
 })

@@ -1,5 +1,5 @@
 .slider {
-  --thumb: 28px;
+  --thumb: 26px;
   --edge: calc(var(--thumb) / 2 + var(--filled) * (100% - var(--thumb)));
   --line: linear-gradient(to right, var(--accent) var(--edge), var(--track) var(--edge));
   appearance: none;

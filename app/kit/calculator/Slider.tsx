@@ -1,7 +1,7 @@
 import SystemSlider from '@react-native-community/slider'
 import type { ReactElement } from 'react'
 import { size, useColors } from '../../ui/theme'
-import type { SliderProps } from './sliderProps'
+import type { SliderProps } from './readEntry'
 
 /** The library builds a list of its notches at every render, and no finger can tell more of them apart. */
 const mostNotches = 1000

@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactElement } from 'react'
 import { useColors } from '../../ui/theme'
 import './Slider.css'
-import type { SliderProps } from './sliderProps'
+import type { SliderProps } from './readEntry'
 
 /** The browser's own slider, because the library's web build cannot be worked with a keyboard. */
 export function Slider({ label, value, spoken, min, max, step, onChange }: SliderProps): ReactElement {

@@ -7,6 +7,7 @@ import { ShowAll, useFold } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, size, space, themedStyles, useColors } from '../../ui/theme'
+import { RichText } from '../markup/RichText'
 import { formatShare, speak, type Chart, type Slice } from './readChart'
 
 type Props = { chart: Chart; slices: Slice[]; selected?: number; onPress: (index: number) => void }
@@ -51,9 +52,43 @@ export function Legend({ chart, slices, selected, onPress }: Props): ReactElemen
   )
 }
 
+type KeyProps = {
+  names: string[]
+  colors?: readonly string[]
+  /** The place that is pointed at, and each series' value there. */
+  reading?: { caption: string; figures: string[] }
+}
+
+/** Which colour is which series. It stands below the plot, so that a change in its height moves nothing under a finger. */
+export function SeriesKey({ names, colors, reading }: KeyProps): ReactElement {
+  const styles = useStyles()
+  const { chart } = useColors()
+  return (
+    <View style={styles.key}>
+      {reading && (
+        <Text variant="footnote" strong tabular style={styles.caption}>
+          {reading.caption}
+        </Text>
+      )}
+      {names.map((name, i) => (
+        <View key={i} style={styles.series}>
+          <View style={[styles.dot, { backgroundColor: (colors ?? chart)[i] }]} />
+          <RichText text={name} variant="footnote" tone="muted" style={styles.name}>
+            {reading && <Text variant="footnote" strong tabular>{` ${reading.figures[i]}`}</Text>}
+          </RichText>
+        </View>
+      ))}
+    </View>
+  )
+}
+
 const dot = 10
 
 const useStyles = themedStyles((colors) => ({
+  key: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m, rowGap: 2 },
+  caption: { maxWidth: '100%' },
+  series: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
   legend: { marginBottom: -space.s },
   row: {
     minHeight: size.target,

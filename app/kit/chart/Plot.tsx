@@ -1,32 +1,29 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg from 'react-native-svg'
 import { useTextScale } from '../../ui/textScale'
-import { space, typeScale } from '../../ui/theme'
 import { Readout } from '../results/Readout'
-import { Grow } from './Grow'
-import { PlotAxes } from './PlotAxes'
-import type { Frame, PlotShape } from './plotFrame'
-import { BarMarks, LineMarks } from './PlotMarks'
+import { SeriesKey } from './Legend'
+import { axisNames, barFigures, PlotAxes, PlotHead } from './PlotAxes'
+import { plotFrame, plotHeight, type PlotShape } from './plotFrame'
+import { BarMarks, Canvas, Grow, LineMarks } from './PlotMarks'
 import { against, largestOf, speak, type Chart, type DrawingProps } from './readChart'
 import { Scrubber, useSelection } from './Scrubber'
+import { hasBareFigures } from './shapeOf'
 
-type Props = DrawingProps & { shape: PlotShape; frame: Frame }
+type Props = DrawingProps & { shape: PlotShape }
 
-/** Room beside the plot for a dot on its very edge. */
-const bleed = space.s
 const mostSpoken = 31
 
 /** A line or upright bars, under a figure that follows the user's finger. */
-export function Plot({ chart, name, shape, frame, host, isNew, openRecords, headline }: Props): ReactElement {
-  const { series, nameOf, format } = chart
-  const { width, height } = frame
+export function Plot({ chart, name, shape, width, host, isNew, openRecords, headline }: Props): ReactElement {
+  const { series, names, unit, nameOf, format } = chart
   const textScale = useTextScale()
+  const frame = plotFrame(chart, shape, { width, height: plotHeight, textScale })
   const [selected, select] = useSelection(host, series.length)
   const isLine = shape === 'line'
   const Marks = isLine ? LineMarks : BarMarks
   const largest = largestOf(series)
-  const resting = isLine ? series.length - 1 : series.indexOf(largest)
+  const resting = isLine || names ? series.findLastIndex(({ value }) => !Number.isNaN(value)) : series.indexOf(largest)
   const point = series[selected ?? resting] ?? largest
 
   const open = (index: number): void => {
@@ -35,50 +32,65 @@ export function Plot({ chart, name, shape, frame, host, isNew, openRecords, head
     select(chosen?.value || index === selected ? undefined : index)
   }
 
+  const isColumns = shape === 'columns'
+  const isBare = hasBareFigures(chart)
+  const caption =
+    selected === undefined && !isLine ? `Highest · ${nameOf(point)}` : nameOf(point) + against(chart, point)
+  // Series that stand side by side, such as income and spending, have no sum that means anything.
+  const hasSum = !names || chart.isStacked
+  const reading = { caption: nameOf(point), figures: point.values?.map(format) ?? [] }
+
   return (
     <>
-      {(openRecords || shape !== 'columns') && (
+      {openRecords ? (
         <View>
-          {openRecords && selected === undefined ? (
+          {selected === undefined || !hasSum ? (
             <Readout caption={chart.totalName} figure={format(chart.total)} onOpenRecords={() => openRecords(name)} />
           ) : (
             <Readout
-              caption={
-                selected === undefined && !isLine ? `Highest · ${nameOf(point)}` : nameOf(point) + against(chart, point)
-              }
+              caption={caption}
               figure={format(point.value)}
-              onOpenRecords={openRecords && point.value ? () => open(selected ?? resting) : undefined}
+              onOpenRecords={point.value ? () => open(selected) : undefined}
             />
           )}
           {headline}
         </View>
+      ) : names || isColumns ? (
+        isBare && unit ? (
+          <PlotHead unit={unit} />
+        ) : null
+      ) : (
+        <PlotHead unit={unit} caption={caption} figure={format(point.value)} />
       )}
-      <View style={{ height: height + typeScale.axis.line * textScale }}>
-        <PlotAxes chart={chart} frame={frame} />
-        <View style={{ width, height }}>
-          <Grow aria-hidden way="up" isNew={isNew} style={{ transformOrigin: [0, isLine ? height : frame.y(0), 0] }}>
-            <Svg
-              width={width + 2 * bleed}
-              height={height}
-              viewBox={`${-bleed} 0 ${width + 2 * bleed} ${height}`}
-              style={styles.marks}
-            >
-              <Marks series={series} frame={frame} selected={selected} />
-            </Svg>
-          </Grow>
-          {series.length <= mostSpoken && <SpokenValues chart={chart} />}
-          <Scrubber
-            label={`${name}, ${isLine ? 'line' : 'bar'} chart`}
-            count={series.length}
-            selected={selected}
-            resting={resting}
-            spoken={speak(chart, point)}
-            indexAt={frame.indexAt}
-            onSelect={select}
-            onOpen={openRecords && !isLine ? open : undefined}
-          />
-        </View>
-      </View>
+      <PlotAxes
+        axis={frame}
+        names={axisNames(chart, frame, textScale)}
+        notes={isColumns ? barFigures(chart, frame, isBare ? chart.formatBare : format, textScale) : undefined}
+        xUnit={chart.xUnit}
+      >
+        <Grow
+          aria-hidden
+          way="up"
+          isNew={isNew}
+          style={{ transformOrigin: [0, isLine ? frame.height : frame.y(0), 0] }}
+        >
+          <Canvas axis={frame}>
+            <Marks chart={chart} frame={frame} selected={selected} resting={resting} />
+          </Canvas>
+        </Grow>
+        {series.length <= mostSpoken && <SpokenValues chart={chart} />}
+        <Scrubber
+          label={`${name}, ${isLine ? 'line' : 'bar'} chart`}
+          count={series.length}
+          selected={selected}
+          resting={resting}
+          spoken={speak(chart, point)}
+          indexAt={frame.indexAt}
+          onSelect={select}
+          onOpen={openRecords && !isLine ? open : undefined}
+        />
+      </PlotAxes>
+      {names && <SeriesKey names={names} reading={selected === undefined && !isLine ? undefined : reading} />}
     </>
   )
 }
@@ -94,4 +106,4 @@ function SpokenValues({ chart }: { chart: Chart }): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ marks: { marginLeft: -bleed }, bands: { flexDirection: 'row' }, band: { flex: 1 } })
+const styles = StyleSheet.create({ bands: { flexDirection: 'row' }, band: { flex: 1 } })

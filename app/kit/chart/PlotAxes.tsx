@@ -1,19 +1,22 @@
-import type { ReactElement } from 'react'
+import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View, type TextStyle } from 'react-native'
+import { useIsLargeText } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
 import { space, themedStyles, typeScale } from '../../ui/theme'
-import { axisCharacter, type Frame } from './plotFrame'
-import type { Chart } from './readChart'
+import { RichText } from '../markup/RichText'
+import { axisCharacter, barPlace, type Frame, type ValueAxis } from './plotFrame'
+import { figuresOf, spansOf, type Chart } from './readChart'
 
-type AxisName = TextStyle & { name: string }
+/** Words at a place in a plot. */
+export type AxisName = TextStyle & { name: string }
 
 const sampled = 12
 const roundStrides = [1, 2, 3, 4, 5, 6, 7, 10, 14, 20, 25, 50, 100, 150, 250, 500, 1000, 1500, 2000]
 
 /** As many evenly spaced labels as fit under a plot, or else its first and last. */
-function axisNames({ series, axisNameOf }: Chart, frame: Frame, textScale: number): AxisName[] {
-  const { width, fullWidth, band, isUneven, x } = frame
+export function axisNames({ series, axisNameOf }: Chart, frame: Frame, textScale: number): AxisName[] {
+  const { width, band, isUneven, x } = frame
   const widthOf = (name: string): number => name.length * axisCharacter * textScale
   const sample = [...series.slice(0, sampled), ...series.slice(-1)].map(axisNameOf)
   const widest = Math.max(...sample.map(widthOf), axisCharacter)
@@ -30,13 +33,12 @@ function axisNames({ series, axisNameOf }: Chart, frame: Frame, textScale: numbe
       {
         name: sample.at(-1) ?? '',
         left: width / 2,
-        minWidth: width / 2,
-        maxWidth: fullWidth - width / 2,
+        width: width / 2,
         textAlign: 'right',
       },
     ]
 
-  const box = widest + space.s
+  const box = Math.max(widest + space.s, band)
   let free = -Infinity
   return series.flatMap((point, i): AxisName | [] => {
     if (isUneven ? x(i) < free : i % stride !== 0) return []
@@ -48,52 +50,106 @@ function axisNames({ series, axisNameOf }: Chart, frame: Frame, textScale: numbe
   })
 }
 
-/** A plot's lines and words. Where there are no gridlines, each bar carries its own value. */
-export function PlotAxes({ chart, frame }: { chart: Chart; frame: Frame }): ReactElement {
+/** The figure on top of each bar, for a plot with no gridlines. */
+export function barFigures(
+  chart: Chart,
+  { band, x, y }: Frame,
+  format: Chart['format'],
+  textScale: number,
+): AxisName[] {
+  return chart.series.flatMap((point, i) => {
+    const ends = spansOf(point, chart.isStacked).map(([, to]) => to || 0)
+    return figuresOf(point, chart.isStacked).map((value, nth, { length }) => ({
+      name: format(value),
+      top: y(Math.max(0, ...(chart.isStacked ? ends : [value || 0]))) - typeScale.axis.line * textScale - 2,
+      left: x(i) + barPlace(band, nth, length).offset - band / 2,
+      width: band,
+    }))
+  })
+}
+
+type Props = PropsWithChildren<{ axis: ValueAxis; names: AxisName[]; notes?: AxisName[]; xUnit?: string }>
+
+/** A plot's lines and words. `names` stand under it and `notes` on it, and its children are the marks. */
+export function PlotAxes({ axis, names, notes = [], xUnit, children }: Props): ReactElement {
   const styles = useStyles()
-  const textScale = useTextScale()
-  const line = typeScale.axis.line * textScale
-  const { width, height, band, y, gridlines } = frame
-  const carriesValues = gridlines.length === 0
+  const line = typeScale.axis.line * useTextScale()
+  const { left, width, height, y, gridlines } = axis
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      {(carriesValues ? [{ value: 0 }] : gridlines).map(({ value }, i) => (
-        <View key={i} style={[styles.gridline, { top: Math.round(y(value)), width }]} />
-      ))}
-      {gridlines.map(({ value, label }, i) => (
-        <Text
-          key={i}
-          variant="axis"
-          tone="muted"
-          tabular
-          numberOfLines={1}
-          style={[styles.tick, { top: y(value) - line / 2, left: width + space.s }]}
-        >
-          {label}
-        </Text>
-      ))}
-      {carriesValues &&
-        chart.series.map(({ value }, i) => (
-          <Text
-            key={i}
-            variant="axis"
-            strong
-            style={[styles.name, { top: y(Math.max(value, 0)) - line - space.xs, left: i * band, width: band }]}
-          >
-            {chart.format(value)}
+    <View style={{ marginLeft: left }}>
+      <View style={{ height, marginBottom: line }}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {(gridlines.length > 0 ? gridlines : [{ value: 0 }]).map(({ value }, i) => (
+            <View key={i} style={[styles.gridline, { top: Math.round(y(value)), width }]} />
+          ))}
+          {gridlines.map(({ value, label }, i) => (
+            <Text
+              key={i}
+              variant="axis"
+              tone="muted"
+              tabular
+              numberOfLines={1}
+              style={[styles.tick, { top: y(value) - line / 2, left: -left - space.m, width: left + space.m - 6 }]}
+            >
+              {label}
+            </Text>
+          ))}
+          {names.map(({ name, ...place }, i) => (
+            <Text key={i} variant="axis" tone="muted" numberOfLines={1} style={[styles.name, { top: height }, place]}>
+              {name}
+            </Text>
+          ))}
+        </View>
+        {children}
+        {notes.map(({ name, ...place }, i) => (
+          <Text key={i} aria-hidden variant="axis" strong numberOfLines={1} style={[styles.name, place]}>
+            {name}
           </Text>
         ))}
-      {axisNames(chart, frame, textScale).map(({ name, ...place }, i) => (
-        <Text key={i} variant="axis" tone="muted" numberOfLines={1} style={[styles.name, { top: height }, place]}>
-          {name}
-        </Text>
-      ))}
+      </View>
+      {xUnit ? <RichText text={xUnit} variant="axis" tone="muted" style={styles.xUnit} /> : null}
+    </View>
+  )
+}
+
+type HeadProps = { unit?: string; caption?: string; figure?: string }
+
+/** The line above a plot: the unit of its values, and the one that is pointed at. It holds its height. */
+export function PlotHead({ unit, caption, figure }: HeadProps): ReactElement {
+  const styles = useStyles()
+  const isLargeText = useIsLargeText()
+  return (
+    <View style={!isLargeText && styles.head}>
+      {!(figure && isLargeText) && (
+        <RichText
+          text={unit ?? ''}
+          variant="footnote"
+          tone="muted"
+          numberOfLines={figure ? 1 : undefined}
+          style={styles.unit}
+        />
+      )}
+      {figure && (
+        <>
+          <Text variant="footnote" tone="muted" numberOfLines={1} style={styles.caption}>
+            {caption}
+          </Text>
+          <Text variant="secondary" strong tabular style={styles.figure}>
+            {figure}
+          </Text>
+        </>
+      )}
     </View>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
   gridline: { position: 'absolute', height: 1, backgroundColor: colors.hairline },
-  tick: { position: 'absolute', right: -space.m },
-  name: { position: 'absolute', textAlign: 'center' },
+  tick: { position: 'absolute', textAlign: 'right' },
+  name: { position: 'absolute', textAlign: 'center', pointerEvents: 'none' },
+  xUnit: { textAlign: 'center', marginTop: 2 },
+  head: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+  unit: { flexGrow: 1, flexShrink: 100 },
+  caption: { flexShrink: 1 },
+  figure: { flexShrink: 0, maxWidth: '100%' },
 }))

@@ -1,115 +1,178 @@
 import { batchesOf } from '@va/contract/lists'
 import { area, line } from 'd3-shape'
-import { useId, type ReactElement } from 'react'
-import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg'
-import { useColors } from '../../ui/theme'
-import type { Frame } from './plotFrame'
-import type { Point } from './readChart'
+import { Fragment, type PropsWithChildren, type ReactElement } from 'react'
+import { StyleSheet, type ViewProps } from 'react-native'
+import Svg, { Line, Path } from 'react-native-svg'
+import { animation, MotionView, useReduceMotion } from '../../ui/motion'
+import { space, useColors } from '../../ui/theme'
+import { barPlace, type Frame, type ValueAxis } from './plotFrame'
+import { spansOf, type Chart, type Span } from './readChart'
 
-type Position = [x: number, y: number]
+/** Lets the marks of a chart that has just arrived grow once, from their `transformOrigin`. */
+export function Grow({
+  way,
+  isNew,
+  style,
+  ...rest
+}: ViewProps & { way: keyof typeof growing; isNew: boolean }): ReactElement {
+  const isStill = useReduceMotion() || !isNew
+  return <MotionView style={[!isStill && growing[way], style]} {...rest} />
+}
 
-const widestBar = 56
-const barCorner = 6
+const growing = StyleSheet.create({
+  up: animation(400, { transform: 'scaleY(0)' }, { transform: 'scaleY(1)' }),
+  along: animation(400, { transform: 'scaleX(0)' }, { transform: 'scaleX(1)' }),
+  round: animation(400, { transform: 'rotate(-60deg) scale(0.8)' }, { transform: 'rotate(0deg) scale(1)' }),
+})
+
+const bleed = space.s
+
+/** What marks are drawn on, with room beside the plot for a dot on its very edge. */
+export function Canvas({ axis: { width, height }, children }: PropsWithChildren<{ axis: ValueAxis }>): ReactElement {
+  const full = width + 2 * bleed
+  return (
+    <Svg
+      aria-hidden
+      width={full}
+      height={height}
+      viewBox={`${-bleed} 0 ${full} ${height}`}
+      style={{ marginLeft: -bleed }}
+    >
+      {children}
+    </Svg>
+  )
+}
+
+/** Any number of dots as one path. Gaps have none. */
+export const dotsPath = (places: { x: number; y: number }[], r: number): string =>
+  places
+    .filter(({ y }) => Number.isFinite(y))
+    .map(({ x, y }) => `M${x - r},${y}a${r},${r} 0 1 0 ${2 * r},0a${r},${r} 0 1 0 ${-2 * r},0`)
+    .join('')
+
+/** A mark in the plot, which reaches from `base` to `y`. At a gap, `y` is NaN. */
+type Place = { x: number; y: number; base: number }
+
+const isDrawn = ({ y }: Place): boolean => !Number.isNaN(y)
+
+/** The places of each series, and of the period that the chart is compared with. */
+function placesOf({ series, names = [''], isStacked }: Chart, frame: Frame): { layers: Place[][]; others?: Place[] } {
+  const place = ([from, to]: Span, i: number): Place => ({
+    x: frame.x(i),
+    y: Number.isNaN(to) ? NaN : frame.y(to),
+    base: frame.y(from),
+  })
+  const spans = series.map((point) => spansOf(point, isStacked))
+  return {
+    layers: names.map((_, nth) => spans.map((all, i) => place(all[nth] ?? [0, NaN], i))),
+    others: series[0]?.other === undefined ? undefined : series.map(({ other = 0 }, i) => place([0, other], i)),
+  }
+}
 
 /** Where many values share a pixel, only their lowest and highest can be seen, so only those are drawn. */
-function visiblePositions(series: Point[], { x, y, band }: Frame): Position[] {
-  const all = series.map(({ value }, i): Position => [x(i), y(value)])
+function visible(places: Place[], { band }: Frame): Place[] {
   const perPixel = Math.floor(1 / band)
-  if (perPixel < 3) return all
-  return batchesOf(all, perPixel).flatMap((shared) => {
-    const high = shared.reduce((a, b) => (b[1] < a[1] ? b : a))
-    const low = shared.reduce((a, b) => (b[1] > a[1] ? b : a))
-    return high[0] < low[0] ? [high, low] : [low, high]
+  if (perPixel < 3) return places
+  return batchesOf(places, perPixel).flatMap((batch) => {
+    const shared = batch.filter(isDrawn)
+    if (shared.length === 0) return batch.slice(0, 1)
+    const high = shared.reduce((a, b) => (b.y < a.y ? b : a))
+    const low = shared.reduce((a, b) => (b.y > a.y ? b : a))
+    return high.x < low.x ? [high, low] : [low, high]
   })
 }
 
-function linePaths(series: Point[], frame: Frame): { stroke: string; under: string } {
-  const positions = visiblePositions(series, frame)
-  return { stroke: line()(positions) ?? '', under: area().y0(frame.height)(positions) ?? '' }
-}
+const strokeOf = line<Place>(
+  ({ x }) => x,
+  ({ y }) => y,
+).defined(isDrawn)
+const areaOf = (floor: number): ((places: Place[]) => string | null) =>
+  area<Place>(
+    ({ x }) => x,
+    ({ base }) => Math.max(0, Math.min(base, floor)),
+    ({ y }) => y,
+  ).defined(isDrawn)
 
-/** A bar from zero, rounded at its far end. The smallest value still shows, and zero does not. */
-function barPath([centre, end]: Position, { band, y }: Frame): string {
-  const base = y(0)
-  if (end === base) return ''
-  const width = Math.max(1, Math.min(band * 0.68, widestBar))
-  const length = Math.max(Math.abs(end - base), 1.5)
-  const way = Math.sign(end - base)
-  const start = `M${centre - width / 2},${base}`
-  if (width < 3) return `${start}v${way * length}h${width}V${base}z`
-  const r = Math.min(barCorner, width / 3, length)
-  return `${start}v${way * (length - r)}q0,${way * r} ${r},${way * r}h${width - 2 * r}q${r},0 ${r},${-way * r}V${base}z`
-}
-
-const barsPath = (series: Point[], frame: Frame): string =>
-  visiblePositions(series, frame)
-    .map((position) => barPath(position, frame))
-    .join('')
-
-type Props = { series: Point[]; frame: Frame; selected?: number }
+type Props = { chart: Chart; frame: Frame; selected?: number; resting?: number }
 
 const roomForDots = 20
 
-const othersOf = (series: Point[]): Point[] | undefined =>
-  series[0]?.other === undefined ? undefined : series.map(({ label, other = 0 }) => ({ label, value: other }))
-
-export function LineMarks({ series, frame, selected }: Props): ReactElement {
-  const { chart, card, outline } = useColors()
-  const [color] = chart
-  const fade = useId()
-  const { stroke, under } = linePaths(series, frame)
-  const others = othersOf(series)
-  const marked = selected ?? series.length - 1
-  const x = frame.x(marked)
+export function LineMarks({ chart, frame, selected, resting = -1 }: Props): ReactElement {
+  const { chart: colors, card, outline } = useColors()
+  const { layers, others } = placesOf(chart, frame)
+  const marked = selected ?? resting
+  const [lowest] = frame.gridlines
+  const under = areaOf(lowest ? frame.y(lowest.value) : frame.height)
   return (
     <>
-      <Defs>
-        <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={0.24} />
-          <Stop offset="1" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={under} fill={`url(#${fade})`} />
       {others && (
         <Path
-          d={linePaths(others, frame).stroke}
+          d={strokeOf(visible(others, frame)) ?? ''}
           fill="none"
           stroke={outline}
           strokeWidth={1.5}
           strokeDasharray="4 4"
         />
       )}
-      <Path d={stroke} fill="none" stroke={color} strokeWidth={frame.band < 2 ? 1.5 : 2.5} strokeLinejoin="round" />
-      {frame.band >= roomForDots &&
-        series.map(({ value }, i) => (
-          <Circle key={i} cx={frame.x(i)} cy={frame.y(value)} r={3} fill={card} stroke={color} strokeWidth={2} />
-        ))}
-      {selected !== undefined && <Line x1={x} x2={x} y1={0} y2={frame.height} stroke={outline} />}
-      <Circle cx={x} cy={frame.y(series[marked]?.value ?? 0)} r={6} fill={color} stroke={card} strokeWidth={2} />
+      {selected !== undefined && (
+        <Line x1={frame.x(marked)} x2={frame.x(marked)} y1={0} y2={frame.height} stroke={outline} />
+      )}
+      {layers.map((all, nth) => {
+        const color = colors[nth]
+        const places = visible(all, frame)
+        // A value between two gaps has no line to show it.
+        const isAlone = (i: number): boolean => ![places[i - 1], places[i + 1]].some((next) => next && isDrawn(next))
+        const dots = dotsPath(frame.band >= roomForDots ? places : places.filter((_, i) => isAlone(i)), 3)
+        return (
+          <Fragment key={nth}>
+            {(layers.length === 1 || chart.isStacked) && (
+              <Path d={under(places) ?? ''} fill={color} opacity={chart.isStacked ? 0.3 : 0.1} />
+            )}
+            <Path
+              d={strokeOf(places) ?? ''}
+              fill="none"
+              stroke={color}
+              strokeWidth={frame.band < 2 ? 1.5 : 2.5}
+              strokeLinejoin="round"
+            />
+            {dots ? <Path d={dots} fill={card} stroke={color} strokeWidth={2} /> : null}
+            {marked >= 0 && (
+              <Path d={dotsPath(all.slice(marked, marked + 1), 5.5)} fill={color} stroke={card} strokeWidth={2} />
+            )}
+          </Fragment>
+        )
+      })}
     </>
   )
 }
 
-/** Two periods share each band, the other one on the left. */
-const halfOf = (frame: Frame, side: -1 | 1): Frame => ({
-  ...frame,
-  band: frame.band / 2,
-  x: (index) => frame.x(index) + side * frame.band * 0.19,
-})
+/** A bar, rounded at its far end. The smallest value still shows, and zero does not. */
+function barPath({ x, y, base }: Place, width: number, corner: number): string {
+  if (y === base || Number.isNaN(y)) return ''
+  const length = Math.max(Math.abs(y - base), 1.5)
+  const way = Math.sign(y - base)
+  const start = `M${x - width / 2},${base}`
+  if (width < 3 || corner === 0) return `${start}v${way * length}h${width}V${base}z`
+  const r = Math.min(corner, width / 3, length)
+  return `${start}v${way * (length - r)}q0,${way * r} ${r},${way * r}h${width - 2 * r}q${r},0 ${r},${-way * r}V${base}z`
+}
 
-export function BarMarks({ series, frame: whole, selected }: Props): ReactElement {
-  const { chart, outline } = useColors()
-  const [color] = chart
-  const others = othersOf(series)
-  const frame = others ? halfOf(whole, 1) : whole
-  const bars = barsPath(series, frame)
-  return (
-    <>
-      {others && <Path d={barsPath(others, halfOf(whole, -1))} fill={outline} />}
-      <Path d={bars} fill={color} opacity={selected === undefined ? 1 : 0.35} />
-      {selected !== undefined && (
-        <Path d={barPath([frame.x(selected), frame.y(series[selected]?.value ?? 0)], frame)} fill={color} />
-      )}
-    </>
-  )
+export function BarMarks({ chart, frame, selected }: Props): ReactElement[] {
+  const { chart: palette, outline } = useColors()
+  const { layers, others } = placesOf(chart, frame)
+  // Two periods share each band, the other one on the left.
+  const all = others ? [others, ...layers] : layers
+  const colors = others ? [outline, ...palette] : palette
+  const columns = (chart.isStacked ? 1 : layers.length) + (others ? 1 : 0)
+  return all.map((places, nth) => {
+    const { offset, width } = barPlace(frame.band, Math.min(nth, columns - 1), columns)
+    const pathOf = (some: Place[]): string =>
+      some.map((place) => barPath({ ...place, x: place.x + offset }, width, chart.isStacked ? 0 : 6)).join('')
+    return (
+      <Fragment key={nth}>
+        <Path d={pathOf(visible(places, frame))} fill={colors[nth]} opacity={selected === undefined ? 1 : 0.35} />
+        {selected !== undefined && <Path d={pathOf(places.slice(selected, selected + 1))} fill={colors[nth]} />}
+      </Fragment>
+    )
+  })
 }

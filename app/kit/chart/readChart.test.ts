@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { readChart, unevenPlaces } from './readChart'
+import { shapeOf } from './shapeOf'
 
 test.each([
   [[212.15, 97.5, 24], '', '212.15|97.50|24.00'],
@@ -22,3 +23,17 @@ test.each([
 ])('a line over %s has its points at %j', (labels, places) => {
   expect(unevenPlaces(labels.split('|').map((label) => ({ label, value: 1 })))).toEqual(places)
 })
+
+// The room is in characters: 37 on a phone 320 points wide, and 47 on one of 390.
+test.each([
+  ['A320|B737|A330|B747|A350|B777|A380|B787', 37, 'rows'],
+  ['A320|B737|A330|B747|A350|B777|A380|B787', 47, 'columns'],
+  ['A318|A319|A320|A321|A330|A340|A350|A380', 37, 'rows'],
+  ['2020|2021|2022|2023|2024|2025|2026|2027', 37, 'histogram'],
+])(
+  'bars named %s, with room for %i characters, lose no name that cannot be told: they are %s',
+  (labels, room, shape) => {
+    const props = { kind: 'bar', unit: 'seats', series: labels.split('|').map((label) => ({ label, value: 180 })) }
+    expect(shapeOf(props, readChart(props), room)).toBe(shape)
+  },
+)

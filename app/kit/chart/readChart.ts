@@ -1,7 +1,8 @@
 import { toUnits } from '@va/contract/money'
 import { formatDay, isDay } from '@va/contract/day'
 import type { PropsOf } from '@va/contract/kit'
-import { formatValue, formatResult } from '@va/contract/numbers'
+import { describeValues, valuesOf, type ChartPoint } from '@va/contract/kit/chart'
+import { formatNumber, formatResult, formatValue, roundResult } from '@va/contract/numbers'
 import type { Coverage } from '@va/contract/screen/spec'
 import type { ReactNode } from 'react'
 import { formatPeriod, namePeriod } from '../../format/time'
@@ -9,12 +10,24 @@ import type { Host, Shown } from '../host'
 import type { OpenRecords } from '../results/Readout'
 import { leadOf } from '../results/wording'
 
-/** `other` is its counterpart in the period that it is compared with. */
-export type Point = PropsOf<'chart'>['series'][number] & { other?: number }
+export type Point = {
+  label: string
+  /** NaN is a gap. With several series, it is their sum. */
+  value: number
+  /** One for each of several series. */
+  values?: number[]
+  /** Its counterpart in the period that it is compared with. */
+  other?: number
+}
 
 /** A chart's values and its wording. Labels are worded on demand, since few of thousands are ever shown. */
 export type Chart = {
   series: Point[]
+  /** Of the series, where there are several. */
+  names?: string[]
+  isStacked: boolean
+  unit?: string
+  xUnit?: string
   total: number
   totalName: string
   /** The two periods of a comparison. */
@@ -23,6 +36,8 @@ export type Chart = {
   nameOf: (point: Point) => string
   axisNameOf: (point: Point) => string
   format: (value: number) => string
+  /** For where the unit is said once, above the plot. */
+  formatBare: (value: number) => string
 }
 
 const periodNames = {
@@ -36,22 +51,42 @@ function nameIn(pattern: string | undefined, { label }: Point): string {
   return pattern && isDay(day) ? formatDay(day, pattern) : label
 }
 
+const isNumber = /^-?[\d.,]+$/
+
+/** A place along the x axis in words: "5 years" for a unit, and "Year 5" for a name. */
+export function nameX(number: string, xUnit?: string): string {
+  if (!xUnit) return `x = ${number}`
+  return /^(\p{Lu}\p{Ll}{2}|(year|month|week|day|age)$)/u.test(xUnit) ? `${xUnit} ${number}` : `${number} ${xUnit}`
+}
+
 /** Fourteen digits leave out the noise that adding floats makes. */
-const sumOf = (points: Point[]): number => Number(points.reduce((sum, { value }) => sum + value, 0).toPrecision(14))
+const sum = (values: number[]): number => Number(values.reduce((all, value) => all + (value || 0), 0).toPrecision(14))
+const sumOf = (points: Point[]): number => sum(points.map(({ value }) => value))
+
+function readPoint(point: ChartPoint): Point {
+  const { label, value = NaN } = point
+  return point.values ? { label, value: sum(valuesOf(point)), values: valuesOf(point) } : { label, value }
+}
 
 /** What a division in code leaves, such as 33.333333333333336. A value that someone wrote down is shown in full. */
 const isUnrounded = (value: number): boolean => /\.\d{5}/.test(String(value)) && Number(value.toPrecision(12)) !== value
 
 export function readChart(props: PropsOf<'chart'>, coverage?: Coverage, now?: Date): Chart {
-  const { series, spending } = props
+  const { spending, names, unit, xUnit } = props
+  const series = props.series.map(readPoint)
   const patterns = spending?.by && spending.by !== 'category' ? periodNames[spending.by] : undefined
   const isOneYear = series[0]?.label.slice(0, 4) === series.at(-1)?.label.slice(0, 4)
   // Beside 388.42, 402.9 looks like a slip.
-  const inHundredths = Math.max(...series.map(({ value }) => String(value).split('.')[1]?.length ?? 0)) === 2
+  const places = props.series.flatMap(valuesOf).map((value) => String(value).split('.')[1]?.length ?? 0)
+  const inHundredths = places.includes(2) && places.every((count) => count <= 2)
   const lead = leadOf(coverage, spending?.per)
   const vs = coverage?.vs?.count ? coverage.vs : undefined
   return {
     series: vs ? series.map((point, i) => ({ ...point, other: toUnits(vs.lines[i] ?? 0, props.unit) })) : series,
+    names,
+    isStacked: names !== undefined && (props.stacked ?? props.kind === 'pie'),
+    unit,
+    xUnit,
     total: spending && lead.amount !== undefined ? toUnits(lead.amount, props.unit) : sumOf(series),
     totalName: lead.name,
     periods: coverage &&
@@ -60,9 +95,13 @@ export function readChart(props: PropsOf<'chart'>, coverage?: Coverage, now?: Da
         other: (!vs.upTo && namePeriod(vs)) || (formatPeriod({ ...vs, to: vs.upTo ?? vs.to }, now) ?? 'All time'),
       },
     isInPercent: props.unit?.includes('%') ?? false,
-    nameOf: (point) => nameIn(patterns?.full, point),
+    nameOf: (point) =>
+      xUnit && isNumber.test(point.label) ? nameX(point.label, xUnit) : nameIn(patterns?.full, point),
     axisNameOf: (point) => nameIn(isOneYear || series.length <= 12 ? patterns?.short : patterns?.withYear, point),
-    format: (value) => (isUnrounded(value) ? formatResult(value, props.unit) : formatValue(value, props, inHundredths)),
+    format: (value) =>
+      Number.isNaN(value) || isUnrounded(value) ? formatResult(value, unit) : formatValue(value, props, inHundredths),
+    formatBare: (value) =>
+      Number.isNaN(value) ? '–' : formatNumber(isUnrounded(value) ? roundResult(value, unit) : value, unit),
   }
 }
 
@@ -70,7 +109,25 @@ export const against = ({ format }: Chart, { other }: Point): string =>
   other === undefined ? '' : `, against ${format(other)}`
 
 export const speak = (chart: Chart, point: Point): string =>
-  `${chart.nameOf(point)}: ${chart.format(point.value)}${against(chart, point)}`
+  `${chart.nameOf(point)}: ${describeValues(point.values ?? [point.value], chart.format, chart.names)}${against(chart, point)}`
+
+/** Where a mark begins and ends. A gap ends at NaN. */
+export type Span = [from: number, to: number]
+
+/** A point's marks, one for each series. In a stack, gains pile up from zero and losses down. */
+export function spansOf({ value, values = [value] }: Point, isStacked: boolean): Span[] {
+  const reached = { up: 0, down: 0 }
+  return values.map((each) => {
+    const way = each < 0 ? 'down' : 'up'
+    const from = reached[way]
+    if (isStacked) reached[way] += each || 0
+    return [from, from + each]
+  })
+}
+
+/** The figures that stand on a point's bars: one for a stack, and otherwise one each. */
+export const figuresOf = ({ value, values }: Point, isStacked: boolean): number[] =>
+  values && !isStacked ? values : [value]
 
 /** What each way of drawing a chart is given. */
 export type DrawingProps = {
@@ -101,7 +158,8 @@ export function slicesOf(series: Point[]): Slice[] {
   return [...sorted.slice(0, namedSlices).map(alone), { label, value: sumOf(parts), parts }]
 }
 
-export const largestOf = (series: Point[]): Point => series.reduce((a, b) => (b.value > a.value ? b : a))
+export const largestOf = (series: Point[]): Point =>
+  series.reduce((a, b) => (b.value > a.value || Number.isNaN(a.value) ? b : a))
 
 /** A part never rounds to nothing or to the whole. */
 export function formatShare(value: number, total: number): string {
@@ -113,7 +171,7 @@ export function formatShare(value: number, total: number): string {
 /** The headline of a chart of the user's spending, which no model has read. */
 export function takeawayOf(chart: Chart, { props, coverage }: Pick<Shown<'chart'>, 'props' | 'coverage'>): string {
   const { series, total, nameOf, format } = chart
-  if (!props.spending || series.length < 2 || chart.periods) return ''
+  if (!props.spending || series.length < 2 || chart.periods || (chart.names && !chart.isStacked)) return ''
   const largest = largestOf(series)
   const ties = series.filter(({ value }) => value === largest.value).length - 1
   const name = ties > 0 ? `${nameOf(largest)} and ${ties} more` : nameOf(largest)

@@ -4,6 +4,7 @@ export const calculator: Samples<'calculator'> = {
   Loan: {
     props: {
       title: 'Car loan',
+      plot: 'rate',
       inputs: [
         { name: 'sum', label: 'Borrowed', value: 18000, unit: 'EUR', min: 1000, max: 50000 },
         { name: 'rate', label: 'Interest rate', value: 6.4, unit: '%', min: 0, max: 15 },
@@ -17,6 +18,23 @@ export const calculator: Samples<'calculator'> = {
           unit: 'EUR',
         },
         { name: 'cost', label: 'Interest in all', formula: 'pay*n - sum', unit: 'EUR' },
+      ],
+    },
+  },
+  Savings: {
+    marked: true,
+    props: {
+      plot: 'n',
+      inputs: [
+        { name: 'm', label: 'Each month', value: 850, unit: 'USD', min: 0, max: 3000, step: 50 },
+        { name: 'r', label: 'Yearly return', value: 7, unit: '%', min: 1, max: 12, step: 0.5 },
+        { name: 'n', label: 'Years', value: 30, min: 0, max: 40, step: 1 },
+        { name: 'y', label: 'Starting in', value: 2027, min: 2020, max: 2050, step: 1 },
+      ],
+      outputs: [
+        { name: 'sum', label: 'You could have', formula: 'm*((1+r/1200)^(12*n)-1)/(r/1200)', unit: 'USD' },
+        { name: 'own', label: '*You* put in', formula: 'm*12*n', unit: 'USD' },
+        { name: 'end', label: 'By', formula: 'y+n' },
       ],
     },
   },

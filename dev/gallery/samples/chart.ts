@@ -9,6 +9,14 @@ type Props = PropsOf<'chart'>
 const series = (values: Record<string, number>): Props['series'] =>
   Object.entries(values).map(([label, value]) => ({ label, value }))
 
+const several = (rows: Record<string, (number | null)[]>): Props['series'] =>
+  Object.entries(rows).map(([label, values]) => ({ label, values }))
+
+const power = {
+  unit: 'TWh',
+  names: ['Wind', 'Solar', 'Coal'],
+  series: several({ 2010: [38, 12, 263], 2015: [81, null, 272], 2020: [132, 49, 135], 2025: [140, 85, 100] }),
+}
 const march = { from: '2027-03-01', to: '2027-03-31' }
 const categories = series({
   Groceries: 212.15,
@@ -37,7 +45,7 @@ const spent = (kind: Props['kind'], by: SpendingQuery['by'], series: Props['seri
     ...march,
     count: 48,
     currency: 'EUR',
-    total: series.reduce((sum, { value }) => sum + Math.round(value * 100), 0),
+    total: series.reduce((sum, { value = 0 }) => sum + Math.round(value * 100), 0),
   },
 })
 
@@ -84,6 +92,59 @@ export const chart: Samples<'chart'> = {
       title: 'World population',
       unit: 'billion',
       series: series({ 1800: 1, 1900: 1.65, 1950: 2.5, 1975: 4.1, 2000: 6.2, 2025: 8.2 }),
+    },
+  },
+  Grouped: {
+    props: {
+      kind: 'bar',
+      title: 'Rainy days',
+      unit: 'days',
+      names: ['Porto', 'Lisbon'],
+      series: several({ Winter: [41, 30], Spring: [34, 22], Summer: [12, 4], Autumn: [33, 24] }),
+    },
+  },
+  'Grouped rows': {
+    props: {
+      kind: 'bar',
+      unit: 'EUR',
+      names: ['Rent', 'Everything else'],
+      series: several({
+        'Frankfurt am Main': [1250, 1020],
+        'Santiago de Compostela': [640, null],
+        Thessaloniki: [520, 760],
+      }),
+    },
+  },
+  Stacked: { props: { kind: 'bar', title: 'Coal gives way', stacked: true, ...power } },
+  'Lines with a gap': { props: { kind: 'line', ...power } },
+  'Eight bars': {
+    props: {
+      kind: 'bar',
+      unit: 'seats',
+      series: series({ A320: 180, B737: 189, A330: 300, B747: 467, A350: 325, B777: 396, A380: 555, B787: 296 }),
+    },
+  },
+  Function: {
+    props: {
+      kind: 'line',
+      title: 'One period apart',
+      unit: 'm',
+      series: [],
+      xUnit: 'degrees',
+      curves: [{ name: 'Height', formula: '0.28-0.26*sin(x*pi/180)' }],
+      x: { from: 0, to: 720 },
+      marks: [190, 550].map((x) => ({ x, y: 0.325, label: `${x}°` })),
+    },
+  },
+  Poles: {
+    props: {
+      kind: 'line',
+      curves: [
+        { name: 'tan x', formula: 'tan(x)' },
+        { name: '√(9 − x²)', formula: 'sqrt(9-x^2)' },
+      ],
+      series: [],
+      x: { from: -5, to: 5 },
     },
   },
   Zeros: { props: { kind: 'bar', title: 'Rainy days', series: series({ June: 0, July: 0 }) } },

@@ -3,6 +3,9 @@ import type { Sample } from './sample'
 
 const nextSaturday = (today: Day): Day => shiftDay(today, 6 - startOf(today).getDay() || 7)
 
+/** How much of a mortgage is paid off after x years. */
+const repaid = '(r==0?12*m*x:(m*1200/r-p)*((1+r/1200)^(12*x)-1))'
+
 export const knowledgeSamples: Sample[] = [
   {
     question: 'Solve x² − 5x + 6 = 0, then check it in Python',
@@ -68,6 +71,34 @@ export const knowledgeSamples: Sample[] = [
           ['each', 'Each pays', 'total/people', 'EUR'],
           ['total', 'Total with tip', 'bill*(1+rate)', 'EUR'],
         ],
+      },
+    ],
+  },
+  {
+    question: 'What does a 300,000 EUR mortgage cost over time?',
+    title: '',
+    ui: () => [
+      {
+        calculator: [
+          ['p', 'Loan', 300000, 'EUR', 50000, 800000, 5000],
+          ['r', 'Interest rate', 4, '%', 0, 10, 0.1],
+          ['n', 'Term', 25, 'years', 5, 40, 1],
+        ],
+        out: [
+          ['m', 'Each month', 'r==0?p/n/12:p*r/1200/(1-(1+r/1200)^(-12*n))', 'EUR'],
+          ['cost', 'Interest in all', 'm*12*n-p', 'EUR'],
+        ],
+      },
+      {
+        chart: 'line',
+        title: 'The early years are mostly interest',
+        unit: 'EUR',
+        curves: [
+          ['Balance', `p-${repaid}`],
+          ['Interest paid', `12*m*x-${repaid}`],
+          ['Principal paid', repaid],
+        ],
+        x: [0, 'n', 'years'],
       },
     ],
   },

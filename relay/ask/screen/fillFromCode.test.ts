@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { toRows, toSeries } from './fillFromCode'
+import { toCardValue, toRows, toSeries } from './fillFromCode'
 
 const columns = ['Year', 'Interest', 'Balance (EUR)']
 
@@ -30,4 +30,26 @@ test.each([
   [{ people: 2, cost: 1.5 }, 2],
 ])('the point %j has the label %j', (point, label) => {
   expect(toSeries([point])).toEqual([{ label, value: 1.5 }])
+})
+
+test.each([
+  [[['2027', '1.50', null]]],
+  [[{ year: '2027', principal: null, interestPaid: 1.5, balance: 9 }]],
+  [{ 2027: [1.5, null] }],
+  [{ 2027: { principal: null, interest: 1.5 } }],
+])('%j fills two series, each by its name', (value) => {
+  expect(toSeries(value, ['Interest', 'Principal'])).toEqual([{ label: '2027', values: [1.5, null] }])
+})
+
+test.each([
+  [1234500, ' EUR', '1,234,500 EUR'],
+  ['-1234.50', ' EUR', '-1,234.50 EUR'],
+  [2057, '', '2057'],
+  [2057, ' kcal', '2,057 kcal'],
+  [86400, '', '86,400'],
+  [3.14159265358979, '', '3.14159265358979'],
+  ['101101', '', '101101'],
+  [0.1 + 0.2, '%', '0.3%'],
+])('a card filled with %j and "%s" reads %s', (value, suffix, shown) => {
+  expect(toCardValue(value, suffix)).toBe(shown)
 })

@@ -1,6 +1,7 @@
 import { isFields, mapItems, type Fields } from '@va/contract/json'
+import { toPoint } from '@va/contract/kit/chart'
 import { limits } from '@va/contract/limits'
-import { withoutNoise } from '@va/contract/numbers'
+import { formatNumber, withoutNoise } from '@va/contract/numbers'
 import type { WrittenComponent } from '@va/contract/screen/shorthand'
 import type { KitComponent } from '@va/contract/screen/spec'
 import type { Toolbox } from '../../tools/toolbox'
@@ -17,19 +18,21 @@ export function toRows(value: unknown, columns: unknown[]): unknown {
   return Object.entries(value).map(([key, item]) => toRow(item, names.slice(1))?.toSpliced(0, 0, key))
 }
 
-/** Takes a list of pairs or of objects with two fields, or an object whose keys are the labels. */
-export const toSeries = (value: unknown): unknown => mapItems(isFields(value) ? Object.entries(value) : value, toPoint)
+/** Takes a list of rows or objects, or an object whose keys are the labels. Several series go by their `names`. */
+export function toSeries(value: unknown, names?: unknown): unknown {
+  const columns = Array.isArray(names) && names.length > 1 ? names : ['value']
+  const keys = columns.slice(0, limits.columns).map(nameKey)
+  const rows = isFields(value)
+    ? toRows(value, ['label', ...columns])
+    : mapItems(value, (item) => toRow(item, [nameKey(isFields(item) ? labelKeyOf(item) : 'label'), ...keys]))
+  return mapItems(rows, (row) => (Array.isArray(row) ? toPoint([row[0], ...row.slice(1).map(toFigure)]) : undefined))
+}
 
 /** Code often rounds with `toFixed`, which gives a string. */
 const toFigure = (cell: unknown): unknown =>
   typeof cell === 'string' && /^-?\d+(\.\d+)?$/.test(cell) ? Number(cell) : cell
 
 const axisName = /^(x|year|month|week|day|hour|age)$/i
-
-function toPoint(item: unknown): unknown {
-  const pair = toRow(item, [nameKey(isFields(item) ? labelKeyOf(item) : 'label'), 'value'])
-  return pair?.length === 2 ? { label: pair[0], value: toFigure(pair[1]) } : undefined
-}
 
 function labelKeyOf(point: Fields): string {
   const keys = 'label' in point ? [] : Object.keys(point)
@@ -63,18 +66,25 @@ function toRow(item: unknown, names: string[]): unknown[] | undefined {
   return fits ? inOrder.map((field) => field?.cell) : undefined
 }
 
+/** A figure with its thousands grouped. Digits in a string, with no unit or decimals, may be a code, and stay as they are. */
+export function toCardValue(value: unknown, suffix: string): unknown {
+  if (typeof value === 'object') return []
+  const text = String(toCell(value))
+  const [, whole, decimals = ''] = /^(-?[1-9]\d{3,14})(\.\d+)?$/.exec(text) ?? []
+  const unit = suffix.trim()
+  if (!whole || (typeof value === 'string' && !unit && !decimals)) return text + suffix
+  return (decimals ? Number(whole).toLocaleString('en-US') : formatNumber(Number(whole), unit)) + decimals + suffix
+}
+
 type Filled = WrittenComponent & Pick<KitComponent, 'origin' | 'coverage'>
 
 /** `shape` fits a computed value to the prop. What does not fit is left for validation to refuse. */
 type Fillable = { prop: string; shape: (value: unknown, props: Fields, suffix: string) => unknown }
 
 const fillable: Partial<Record<WrittenComponent['type'], Fillable>> = {
-  chart: { prop: 'series', shape: toSeries },
+  chart: { prop: 'series', shape: (value, { names }) => toSeries(value, names) },
   table: { prop: 'rows', shape: (value, { columns }) => Array.isArray(columns) && toRows(value, columns) },
-  card: {
-    prop: 'value',
-    shape: (value, _, unit) => (typeof value === 'object' ? [] : `${String(toCell(value))}${unit}`),
-  },
+  card: { prop: 'value', shape: (value, _, unit) => toCardValue(value, unit) },
 }
 
 /** Replaces `"@field"` with that field of the last code run. Gives nothing if the run has no such field. */

@@ -229,3 +229,14 @@ describe('drafts', () => {
     ])
   })
 })
+
+test('a chart waits for the calculator whose names it uses, and is lost if none comes', async () => {
+  const chart = '{"ui":[{"chart":"line","curves":[["y","twice*x"]],"x":[0,"a"]},{"text":"b"}'
+  const writer = open()
+  writer.write(chart)
+  expect(screenOf(writer.events).components).toMatchObject([{ type: 'text' }])
+  writer.write(',{"calculator":[["a","A",2]],"out":[["twice","Twice","2*a"]]}]}')
+  expect(await writer.finish()).toMatchObject({ components: 3, dropped: 0 })
+  expect(screenOf(writer.events).components.map(({ type }) => type)).toEqual(['chart', 'text', 'calculator'])
+  expect(textsOf(await read(`${chart}]}`))).toEqual([['b'], 1])
+})

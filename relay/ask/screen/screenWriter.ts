@@ -2,6 +2,7 @@ import type { AskEvent } from '@va/contract/events'
 import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { hasMarkup, plainText } from '@va/contract/markup/plainText'
+import { lacksNames } from '@va/contract/screen/curves'
 import { unusedId, type KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
@@ -26,7 +27,8 @@ export type ScreenWriter = {
   abandon: () => boolean
 }
 
-type Slot = { index: number; trimmed: boolean; component?: KitComponent }
+/** A chart `isHeld` until the calculator whose names it uses has come. */
+type Slot = { index: number; trimmed: boolean; component?: KitComponent; isHeld?: boolean }
 
 /** Turns the text of one model call into `title`, `draft` and `component` events. */
 export function screenWriter(build: BuildComponent, output: ScreenOutput): ScreenWriter {
@@ -51,7 +53,13 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
 
   function show(slot: Slot, component: KitComponent | undefined): void {
     slot.component = component
-    if (component && slots.has(slot)) emit({ type: 'component', index: slot.index, component })
+    if (!component || !slots.has(slot)) return
+    slot.isHeld = lacksNames(
+      component,
+      [...slots].flatMap((each) => each.component ?? []),
+    )
+    if (!slot.isHeld) emit({ type: 'component', index: slot.index, component })
+    if (component.type === 'calculator') for (const held of slots) if (held.isHeld) show(held, held.component)
   }
 
   function onTitle(text: string): void {
@@ -132,7 +140,8 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     finish: async () => {
       const ending = splitter.finish()
       await Promise.all(fills)
-      return { components: slots.size, dropped, ...ending }
+      const held = [...slots].filter(({ isHeld }) => isHeld).length
+      return { components: slots.size - held, dropped: dropped + held, ...ending }
     },
     abandon: () => {
       slots.clear()
