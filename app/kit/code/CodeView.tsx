@@ -45,6 +45,8 @@ function Header({ props: { code, lang, title }, host }: Required<Props>): ReactE
 
 /** Each line and each coloured word is a native view, so longer code is drawn as one plain text. */
 const most = { characters: 20_000, lines: 600 }
+/** On some input the highlighter's time grows with the square of the length. */
+const mostColoured = 6000
 /** The width of a monospace character, in ems. */
 const advance = 0.603
 /** However deep its indent, a wrapped line keeps this many. */
@@ -57,7 +59,7 @@ function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
   const [room, onLayout] = useContentWidth()
   const lines = useMemo(() => code.replaceAll('\t', '  ').trimEnd().split(/\r?\n/), [code])
   const isLong = code.length > most.characters || lines.length > most.lines
-  const { tokens, isLoading } = useTokens(lines, isLong ? undefined : lang)
+  const { tokens, isLoading } = useTokens(lines, isLong || code.length > mostColoured ? undefined : lang)
 
   // The type shrinks a little to keep lines whole. A line that is longer still wraps under its own indent.
   const longest = lines.reduce((widest, { length }) => Math.max(widest, length), 1)

@@ -13,6 +13,9 @@ const enlarged = 1.1
 /** Italic letters lean out of their boxes by up to this much, in thousandths of an em. */
 const bleed = 150
 
+/** The relay can only estimate how wide a device draws words. A browser lets them spill a little. */
+const fitted = Platform.select({ native: { numberOfLines: 1, adjustsFontSizeToFit: true } })
+
 type PieceProps = ViewProps & { piece: Piece; shapes: Typeset['shapes']; em: number; tone?: Tone }
 
 function PieceView({ piece, shapes, em, tone = 'text', style, ...rest }: PieceProps): ReactElement {
@@ -44,13 +47,15 @@ function PieceView({ piece, shapes, em, tone = 'text', style, ...rest }: PiecePr
         // SVG text is not shaped on a phone, so Arabic and Indic words need a real Text.
         <View
           key={i}
-          style={[
-            styles.words,
-            { left: (x - room) * unit, top: (ascent + y) * unit - scale * em, width: 3 * room * unit },
-          ]}
+          style={[styles.words, { left: x * unit, top: (ascent + y) * unit - scale * em, width: room * unit }]}
         >
-          <Text allowFontScaling={false} tone={tone} style={{ fontSize: scale * em, lineHeight: 1.3 * scale * em }}>
-            {text}
+          <Text
+            {...fitted}
+            allowFontScaling={false}
+            tone={tone}
+            style={{ fontSize: scale * em, lineHeight: 1.3 * scale * em }}
+          >
+            <Unbroken>{text}</Unbroken>
           </Text>
         </View>
       ))}

@@ -1,7 +1,7 @@
 import { definitionOf, type ComponentType } from '@va/contract/kit'
 import { formulasOf } from '@va/contract/markup/component'
-import { Typeset } from '@va/contract/markup/typeset'
-import { parseComponent, type ScreenSpec } from '@va/contract/screen/spec'
+import { findFormula, Typeset } from '@va/contract/markup/typeset'
+import { parseComponent, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import type { Samples } from '../sample'
 import { agenda } from './agenda'
 import { button } from './button'
@@ -39,6 +39,16 @@ const samples: { [T in ComponentType]?: Samples<T> } = {
   weather,
 }
 
+const allTypeset = Typeset.assert(typeset)
+
+/** The gallery has no relay, so a test of the typesetter keeps the samples' formulas in a file. */
+function withTypeset(component: KitComponent): KitComponent {
+  const formulas = formulasOf(component).flatMap((tex) => findFormula(allTypeset, tex) ?? [])
+  const used = new Set(formulas.flatMap(({ pieces }) => pieces.flatMap(({ ink }) => ink.map(([shape]) => shape))))
+  const shapes = Object.fromEntries(Object.entries(allTypeset.shapes).filter(([shape]) => used.has(shape)))
+  return formulas.length > 0 ? { ...component, typeset: { formulas, shapes } } : component
+}
+
 export type GalleryScreen = { name: string; screen: ScreenSpec }
 
 /** A type's example and its samples, each validated as an answer would be. */
@@ -47,7 +57,6 @@ export function galleryScreens(type: ComponentType): GalleryScreen[] {
   return Object.entries(variants).map(([name, variant]) => {
     const parsed = parseComponent({ type, id: `${type}/${name}`, ...variant })
     if (!parsed) throw new Error(`The ${type} sample "${name}" is not valid`)
-    if (formulasOf(parsed.component).length > 0) parsed.component.typeset = Typeset.assert(typeset)
-    return { name, screen: { version: 1, title: '', components: [parsed.component] } }
+    return { name, screen: { version: 1, title: '', components: [withTypeset(parsed.component)] } }
   })
 }

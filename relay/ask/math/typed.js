@@ -40,7 +40,9 @@ function write(node) {
       const [below, above] = isAbove ? ['', second] : [second, third]
       const accent = node.kind.endsWith('over') && accents[above]
       if (accent) return [...first].map((letter) => letter + accent).join('')
-      const base = first.includes('/') && !/[)\]|]$/.test(first) ? `(${first})` : first
+      if (/^[⏞⏟]$/.test(second)) return `(${first})`
+      const isCompound = first.includes('/') || (above && shifted['^'].includes(first.at(-1) ?? ' '))
+      const base = isCompound && !/[)\]|]$/.test(first) ? `(${first})` : first
       const whole = base + script(below, '_') + script(above, '^') + end
       return parts[0]?.startsWith(' ') ? ` ${whole} ` : whole
     }
@@ -64,7 +66,7 @@ function write(node) {
  * @type {(node: MmlNode | undefined, before?: string, after?: string) => boolean}
  */
 function needsBrackets(node, before = '', after = '') {
-  while (node && /^(TeXAtom|mstyle|mrow|inferredMrow)$/.test(node.kind) && node.childNodes.length === 1)
+  while (node && /^(TeXAtom|menclose|mstyle|mrow|inferredMrow)$/.test(node.kind) && node.childNodes.length === 1)
     node = node.childNodes[0]
   const isFollowed = /^[\p{L}\p{N}(√!]/u.test(after)
   if (node?.kind === 'mfrac') return isFollowed || /[\p{L}\p{N})/\u2061]$|÷ $/u.test(before)

@@ -59,7 +59,13 @@ export default async function typeset({ tex, display }) {
   // A parser of its own, since `\DeclareMathOperator` and `\label` would otherwise reach other people's formulas.
   const parser = new TeX({
     packages: ['base', ...Object.keys(packages)],
-    macros: { bm: '\\boldsymbol', euro: '\\text{€}', pounds: '\\text{£}', tag: ['\\quad(\\text{#1})', 1] },
+    macros: {
+      bm: '\\boldsymbol',
+      cancelto: ['(\\cancel{#2}\\to #1)', 2],
+      euro: '\\text{€}',
+      pounds: '\\text{£}',
+      tag: ['\\quad(\\text{#1})', 1],
+    },
     formatError: (/** @type {unknown} */ _, /** @type {Error} */ { message }) => {
       throw new Error(message)
     },

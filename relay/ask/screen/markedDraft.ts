@@ -28,6 +28,11 @@ export function markedDraft(clean: boolean): (words: string) => { text: string; 
   let isMarked = false
 
   function release(): string {
+    if (!startsLine && open.length === 0 && !/[*~`$\\\n]/.test(held)) {
+      const plain = held
+      held = ''
+      return plain
+    }
     const endsLine = held.endsWith('\n')
     const mayWait = !endsLine && held.length < longestWait
     hasStopped = held.includes('```') || hasTex(held) || /^\s*(\$\$|\\\[)\s*\n/.test(held)
