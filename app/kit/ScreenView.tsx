@@ -23,7 +23,7 @@ import { space } from '../ui/theme'
 import { ScreenContext, type Host, type ViewProps } from './host'
 import { MarkupContext } from './markup/RichText'
 
-type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isFirst' | 'isOpening'> & {
+type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isOpening'> & {
   component: KitComponent<T>
 }
 
@@ -51,7 +51,7 @@ function Filled({ component, result, ...rest }: Props<ComponentType> & { result?
 
 /** One component in its own error boundary. The end of the stream changes `isNew`, which must not draw it again. */
 const ComponentView = memo(Filled, (before, after) =>
-  (['component', 'result', 'host', 'isFirst', 'isOpening'] as const).every((key) => before[key] === after[key]),
+  (['component', 'result', 'host', 'isOpening'] as const).every((key) => before[key] === after[key]),
 )
 
 const isChip = ({ type, props }: KitComponent): boolean => type === 'button' && !('title' in props)
@@ -98,7 +98,6 @@ export function ScreenView({
       result={results?.[component.id]}
       host={host}
       isNew={isNew}
-      isFirst={components.find(({ type }) => type === component.type) === component}
       isOpening={components[0] === component}
     />
   )

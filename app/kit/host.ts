@@ -45,14 +45,12 @@ export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'orig
   host: Host
   /** It has just streamed in, and may animate. It does not change while the view is mounted. */
   isNew: boolean
-  /** No component of its type comes before it on the screen. */
-  isFirst: boolean
   /** Nothing comes before it on the screen. */
   isOpening: boolean
 }
 
 /** A component and all that decides how it reads at this moment. */
-export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew' | 'isFirst' | 'isOpening'> & {
+export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew' | 'isOpening'> & {
   host: Pick<Host, 'locale' | 'temperature' | 'now' | 'viewState'>
   /** All the components of its screen. */
   screen: KitComponent[]

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { Icon, type Glyph } from './Icon'
+import { directionOf } from './layout'
 import { Press, type PressProps } from './Press'
 import { Text } from './Text'
 import { radius, size, space, themedStyles } from './theme'
@@ -19,7 +20,7 @@ export function Chip({ icon, active, outlined, text, style, ...press }: Props): 
   const tone = active ? 'accent' : 'text'
   return (
     <Press style={[styles.target, style]} {...press}>
-      <View style={[styles.pill, outlined && styles.outlined, active && styles.active]}>
+      <View style={[styles.pill, directionOf(press.label), outlined && styles.outlined, active && styles.active]}>
         {icon && <Icon of={icon} size={outlined ? 14 : 16} tone={outlined ? 'accent' : tone} />}
         <Text
           variant={outlined ? 'cell' : 'secondary'}
@@ -50,7 +51,6 @@ const useStyles = themedStyles((colors) => ({
   },
   pill: {
     minHeight: 34,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

@@ -7,8 +7,7 @@ import { radius, space, themedStyles, type TextVariant, type Tone } from './them
 
 /** A figure must not break across lines, so a longer one steps down in size. */
 function variantFor(characters: number, canWrap: boolean): TextVariant {
-  if (characters <= 13) return 'display'
-  if (characters <= 17) return 'title'
+  if (characters <= 15) return 'title'
   if (characters <= 22) return 'section'
   return characters <= 30 || canWrap ? 'headline' : 'footnote'
 }
@@ -27,7 +26,7 @@ export function BigFigure({ text }: { text: string }): ReactElement {
     <Text variant={variant} strong={variant === 'footnote'} tabular style={styles.figure}>
       {figure}
       {unit && (
-        <Text variant={variant === 'display' || variant === 'title' ? 'section' : 'footnote'} strong tone="muted">
+        <Text variant={variant === 'title' ? 'section' : 'footnote'} strong tone="muted">
           {unit}
         </Text>
       )}
@@ -53,7 +52,7 @@ export function NumberBadge({ number, active }: { number: number; active?: boole
   const styles = useStyles()
   return (
     <View style={[styles.badge, active && styles.active]}>
-      <Text variant="footnote" strong tabular tone={active ? 'onAccent' : 'accent'}>
+      <Text variant="axis" strong tabular tone={active ? 'onAccent' : 'accent'}>
         {number}
       </Text>
     </View>
@@ -68,8 +67,8 @@ const styles = StyleSheet.create({
 
 const useStyles = themedStyles((colors) => ({
   badge: {
-    minWidth: scalable(24),
-    minHeight: scalable(24),
+    minWidth: scalable(22),
+    minHeight: scalable(22),
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,

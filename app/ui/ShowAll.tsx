@@ -26,11 +26,11 @@ export type Fold = {
   restart: () => void
 }
 
-/** Keeps a long list to its `first` rows until the user asks for the rest with `ShowAll`. */
-export function useFold(total: number, first = 8): Fold {
+/** Keeps a long list to its `first` rows until the user asks for the rest with `ShowAll`. One of up to `whole` is never folded. */
+export function useFold(total: number, first = 8, whole = first + 4): Fold {
   const [asked, setAsked] = useState(0)
   const [drawn, setDrawn] = useState(rowsPerPaint)
-  const opened = Math.min(total, first + asked)
+  const opened = total <= whole ? total : Math.min(total, first + asked)
   const shown = Math.min(opened, first + drawn)
 
   useEffect(() => {
@@ -46,7 +46,7 @@ export function useFold(total: number, first = 8): Fold {
   }
   const whenFolded = total - opened > rowsPerPress ? 'more' : 'all'
   const next = opened < total ? whenFolded : 'fewer'
-  return { shown, total, opened, next: total > first ? next : undefined, toggle, restart }
+  return { shown, total, opened, next: total > whole ? next : undefined, toggle, restart }
 }
 
 const labels = { all: 'Show all', more: 'Show more', fewer: 'Show fewer' }

@@ -1,25 +1,26 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { View, type ViewStyle } from 'react-native'
 import { Icon } from './Icon'
 import { directionOf } from './layout'
 import { Press } from './Press'
 import { Text } from './Text'
 import { scalable } from './textScale'
-import { radius, size, space, themedStyles, typeScale } from './theme'
+import { size, space, themedStyles, typeScale } from './theme'
 
 type Props = {
   text: string
   ticked: boolean
   onToggle: () => void
-  /** Shown in the circle until it is ticked. */
+  /** Shown in the box until it is ticked. */
   number?: number
   /** The same words as `text`, with emphasis. */
   children?: ReactNode
+  style?: ViewStyle
 }
 
 /** A line of a checklist, with no side padding of its own. */
-export function TickRow({ text, ticked, onToggle, number, children }: Props): ReactElement {
+export function TickRow({ text, ticked, onToggle, number, children, style }: Props): ReactElement {
   const styles = useStyles()
   const isNumbered = number !== undefined
   return (
@@ -27,10 +28,10 @@ export function TickRow({ text, ticked, onToggle, number, children }: Props): Re
       role="checkbox"
       aria-checked={ticked}
       label={isNumbered ? `${number}. ${text}` : text}
-      style={[styles.row, directionOf(text)]}
+      style={[styles.row, directionOf(text), style]}
       onPress={onToggle}
     >
-      <View style={[styles.circle, isNumbered && styles.numbered, ticked && styles.ticked]}>
+      <View style={[styles.box, isNumbered && styles.numbered, ticked && styles.ticked]}>
         {ticked && <Icon of={Check} size={14} tone="onAccent" />}
         {!ticked && isNumbered && (
           <Text variant="axis" strong tabular>
@@ -38,7 +39,7 @@ export function TickRow({ text, ticked, onToggle, number, children }: Props): Re
           </Text>
         )}
       </View>
-      <Text tone={ticked ? 'muted' : 'text'} style={[styles.text, ticked && styles.struck]}>
+      <Text variant="secondary" tone={ticked ? 'muted' : 'text'} style={[styles.text, ticked && styles.struck]}>
         {children ?? text}
       </Text>
     </Press>
@@ -46,14 +47,14 @@ export function TickRow({ text, ticked, onToggle, number, children }: Props): Re
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { minHeight: size.target, alignItems: 'flex-start', gap: space.m, paddingVertical: 11 },
-  circle: {
-    minWidth: scalable(typeScale.body.line),
-    minHeight: scalable(typeScale.body.line),
+  row: { minHeight: size.target, alignItems: 'flex-start', gap: 10, paddingVertical: space.m },
+  box: {
+    minWidth: scalable(typeScale.secondary.line),
+    minHeight: scalable(typeScale.secondary.line),
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 1,
-    borderRadius: radius.pill,
+    borderRadius: 6,
     borderWidth: 1.5,
     borderColor: colors.outline,
   },

@@ -4,7 +4,7 @@ import { limits } from '../limits'
 import { parseLink } from '../link'
 import { countCharacters } from '../text'
 import { defineComponent } from './defineComponent'
-import { Words } from './fields'
+import { Cell, validItems, Words } from './fields'
 
 const Draft = type('string.json.parse').to({ kind: 'string' })
 
@@ -15,11 +15,34 @@ function shortenDraft(payload: string): Fields {
   return { save: kind, ...fields }
 }
 
-export const button = defineComponent({
-  description:
-    'Sends its label as the user\'s next question (or "ask", if the label is too short for that), opens a link, or drafts a record.',
+const Question = Words.narrow((words) => countCharacters(words) <= limits.questionCharacters)
+
+const One = type({ '+': 'delete', label: Words, action: "'ask' | 'openUrl' | 'saveRecord'", payload: Words }).narrow(
+  ({ action, payload }) =>
+    action === 'openUrl' ? parseLink(payload) !== undefined : action !== 'ask' || Question(payload) === payload,
+)
+
+const mostChoices = 40
+
+const Several = type({ '+': 'delete', choices: validItems(Question), 'title?': Cell })
+
+type Button = Omit<typeof One.infer, 'action'> &
+  Partial<typeof Several.infer> & { action: typeof One.infer.action | 'choose' }
+
+/**
+ * An app that knows no `choices` shows the first of several follow-ups. One answer to a question would mislead, so
+ * those have the action `choose`, which it drops.
+ */
+const Choices = Several.narrow(({ choices }) => choices.length > 0).pipe(({ choices, title }): Button => {
+  const [label = ''] = choices
+  const first = { label, payload: label, choices: choices.slice(0, mostChoices) }
+  return title?.trim() ? { ...first, action: 'choose', title } : { ...first, action: 'ask' }
+})
+
+export const button = defineComponent<Button>({
+  description: 'Chips that send their label (with a title, choices); a link; a record to save.',
   usage: [
-    { button: 'Make it vegan' },
+    { button: ['Make it shorter', 'Quiz me'] },
     { button: 'Timetable', url: 'https://www.cp.pt/' },
     {
       button: 'Save lunch',
@@ -31,19 +54,16 @@ export const button = defineComponent({
       date: '2027-03-15',
     },
   ],
-  props: type({ '+': 'delete', label: Words, action: "'ask' | 'openUrl' | 'saveRecord'", payload: Words }).narrow(
-    ({ action, payload }) => {
-      if (action === 'openUrl') return parseLink(payload) !== undefined
-      return action !== 'ask' || countCharacters(payload) <= limits.questionCharacters
-    },
-  ),
+  props: (written) => (isFields(written) && Array.isArray(written.choices) ? Choices(written) : One(written)),
   expand: (label, { ask, url, save, ...rest }) => {
+    if (Array.isArray(label)) return url || save ? {} : { choices: label, title: rest.title }
     if (url) return { label, action: 'openUrl', payload: url }
     if (save)
       return { label, action: 'saveRecord', payload: JSON.stringify(isFields(save) ? save : { kind: save, ...rest }) }
     return { action: 'ask', payload: ask ?? label, ...rest, label }
   },
-  shorten: ({ label, action, payload }) => {
+  shorten: ({ label, action, payload, choices, title }) => {
+    if (choices) return [choices, { title }]
     if (action === 'saveRecord') return [label, shortenDraft(payload)]
     return [label, action === 'openUrl' ? { url: payload } : { ask: payload === label ? undefined : payload }]
   },

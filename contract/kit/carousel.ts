@@ -2,7 +2,7 @@ import { type } from 'arktype'
 import { isFields, mapItems } from '../json'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
-import { nameTuples, validItems, Words, quotable } from './fields'
+import { Cell, nameTuples, validItems, Words, quotable } from './fields'
 
 const Film = type({
   '+': 'delete',
@@ -26,10 +26,11 @@ function fromName(name: unknown): unknown {
 export const carousel = defineComponent({
   description: 'Films only, by their usual English title. Posters and ratings are added for you.',
   usage: [{ carousel: ['Alien (1979)'] }],
-  props: type({ '+': 'delete', items: validItems(Film) }).narrow(({ items }) => items.length > 0),
-  expand: (names) => ({ items: nameTuples(mapItems(names, fromName), 'title', 'year') }),
-  shorten: ({ items }) => [items.map(filmName)],
-  unfilled: ({ items }) => ({
+  props: type({ '+': 'delete', items: validItems(Film), 'title?': Cell }).narrow(({ items }) => items.length > 0),
+  expand: (names, { title }) => ({ title, items: nameTuples(mapItems(names, fromName), 'title', 'year') }),
+  shorten: ({ items, title }) => [items.map(filmName), { title }],
+  unfilled: ({ items, title }) => ({
+    title,
     items: mapItems(items, (item) => (isFields(item) ? { title: item.title, year: item.year } : item)),
   }),
   example: {
@@ -39,8 +40,9 @@ export const carousel = defineComponent({
       { title: 'Knives Out', year: 2019 },
     ],
   },
-  toText: ({ items }) =>
+  toText: ({ items, title }) =>
     joinLines(
+      title,
       ...items.map((item) => `• ${filmName(item)}${item.rating === undefined ? '' : `, rated ${item.rating}`}`),
     ),
 })

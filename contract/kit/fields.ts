@@ -1,5 +1,5 @@
 import { type, type ArkErrors, type Out, type Type } from 'arktype'
-import { mapItems } from '../json'
+import { isFields, mapItems, omit } from '../json'
 import { limits } from '../limits'
 
 /** Names the positions in a list of tuples: `[["Tea", 3]]` becomes `[{label: "Tea", value: 3}]`. */
@@ -43,3 +43,19 @@ export const validItems = <Item>(parse: (item: unknown) => Item | ArkErrors): Ty
       .map((item) => parse(item))
       .filter((item): item is Item => !(item instanceof type.errors)),
   ) as never
+
+type Parser = (written: unknown) => unknown
+
+/** Parses props whose `options` only change the look, so that a bad one costs only itself. */
+export function withoutInvalid<Props>(
+  options: Record<string, Parser>,
+  parse: (written: unknown) => Props | ArkErrors,
+): (written: unknown) => Props | ArkErrors {
+  return (written) => {
+    if (!isFields(written)) return parse(written)
+    const invalid = Object.entries(options).filter(
+      ([key, option]) => key in written && option(written[key]) instanceof type.errors,
+    )
+    return parse(omit(written, ...invalid.map(([key]) => key)))
+  }
+}

@@ -8,7 +8,7 @@ import { Cell, unlessEmpty, validItems } from './fields'
 const Row = type('(string | number | null)[] > 0').pipe((cells) => cells.map((cell) => String(cell ?? '')))
 
 export const table = defineComponent({
-  description: 'Several things with the same 2-4 attributes, one cell for each column. Optional: title.',
+  description: '2-4 columns of short cells.',
   usage: [
     { table: ['Cut', 'Minutes'], rows: [['Wing', '25']] },
     { table: [], spending: '2027-03', sort: 'largest', top: 5 },

@@ -1,6 +1,8 @@
 import type { ComponentType } from '@va/contract/kit'
 import { formulasOf, withoutMarkup } from '@va/contract/markup/component'
 import { plainFormula } from '@va/contract/markup/plainText'
+import { sidesOf } from '@va/contract/kit/comparison'
+import { pointsOf } from '@va/contract/kit/list'
 import { isPhotoKey, type PhotoKey } from '@va/contract/photos'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { withResults } from '@va/contract/screen/stored'
@@ -45,9 +47,9 @@ export function Preview({ saved }: { saved: SavedScreen }): ReactElement {
 function itemsOf({ type, props }: KitComponent): string[] | undefined {
   if (type === 'code') return props.code.split('\n').filter((line) => line.trim())
   if (type === 'recipe') return props.ingredients
-  if (type === 'list') return props.items
+  if (type === 'list') return pointsOf(props).map(({ lead }) => lead)
   if (type === 'table') return props.rows.map(([first = '']) => first)
-  if (type === 'comparison') return props.left.rows.map(({ key }) => key)
+  if (type === 'comparison') return sidesOf(props).map(({ title }) => title)
   return type === 'agenda' ? props.items.map(({ title }) => title) : undefined
 }
 

@@ -1,11 +1,13 @@
 import { toggled } from '@va/contract/lists'
+import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import { Fragment, type ReactElement } from 'react'
 import { nameDay } from '../../format/time'
-import { Card, Divider, EmptyNote } from '../../ui/Card'
+import { Divider, EmptyNote } from '../../ui/Card'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import type { Shown, ViewProps } from '../host'
+import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { readViewState, useViewState } from '../viewState'
 import { agendaDays, type AgendaDay } from './agendaDays'
@@ -43,7 +45,7 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
   const flip = (day: string): void =>
     host.viewState.set(id, { flipped: toggled(readViewState(host, id, State).flipped, day) })
   return (
-    <Card>
+    <Panel title={props.title}>
       {days.length === 0 && <EmptyNote icon={CalendarCheck} text={noEvents} />}
       {days.slice(0, fold.shown).map((agendaDay, i) => (
         <Fragment key={agendaDay.day}>
@@ -59,7 +61,7 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
       ))}
       <ShowAll fold={fold} />
       <OriginMark origin={origin} coverage={coverage} host={host} />
-    </Card>
+    </Panel>
   )
 }
 
@@ -74,5 +76,5 @@ AgendaView.toText = ({ props, coverage, host }: Shown<'agenda'>): string => {
         ({ when, title, location }) => `• ${when}: ${title}${location ? ` (${location})` : ''}`,
       ),
     ])
-  return lines.join('\n') || noEvents
+  return joinLines(props.title, lines.join('\n') || noEvents)
 }

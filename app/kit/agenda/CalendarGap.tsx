@@ -2,9 +2,10 @@ import type { Coverage } from '@va/contract/screen/spec'
 import CalendarOff from 'lucide-react-native/icons/calendar-off'
 import { useActionState, useEffect, useState, startTransition, type ReactElement } from 'react'
 import { Button } from '../../ui/Button'
-import { Card, EmptyNote } from '../../ui/Card'
+import { EmptyNote } from '../../ui/Card'
 import { Notice } from '../../ui/Notice'
 import type { Host } from '../host'
+import { Panel } from '../Panel'
 
 /** Never "free": what was not read is unknown. */
 export function describeCalendarGap(gap: Coverage['gap']): string {
@@ -21,13 +22,13 @@ const refusals = {
 /** Stands in for an agenda whose calendar was not read. */
 export function CalendarGap({ gap, host }: { gap: Coverage['gap']; host: Host }): ReactElement {
   return (
-    <Card>
+    <Panel>
       {gap === 'not_connected' ? (
         <Connect host={host} />
       ) : (
         <EmptyNote icon={CalendarOff} text={describeCalendarGap(gap)} />
       )}
-    </Card>
+    </Panel>
   )
 }
 
@@ -43,12 +44,7 @@ function Connect({ host }: { host: Host }): ReactElement {
   return (
     <>
       <EmptyNote icon={CalendarOff} text={`${describeCalendarGap('not_connected')} ${next}`} />
-      <Button
-        label="Connect"
-        kind={canConnect ? 'filled' : 'tinted'}
-        busy={isConnecting}
-        onPress={() => startTransition(connect)}
-      />
+      <Button label="Connect" small kind="tinted" busy={isConnecting} onPress={() => startTransition(connect)} />
       {outcome && outcome !== 'connected' && <Notice tone="danger" text={refusals[outcome]} />}
     </>
   )

@@ -22,7 +22,7 @@ export function DaySection({ agendaDay, clock, host, isOpen, onToggle }: Props):
   const slots = daySlots(agendaDay, clock, now)
   const fold = useFold(slots.length, 12)
   const name = nameDay(day, now)
-  const clashes = slots.filter(({ clash }) => clash).length
+  const clashes = slots.reduce((sum, slot) => sum + (slot.clashes ?? 0), 0)
   const summary = [
     nearDay(day, now),
     slots.length > 0 ? formatCount(slots.length, 'event') : 'Nothing scheduled',
@@ -35,7 +35,7 @@ export function DaySection({ agendaDay, clock, host, isOpen, onToggle }: Props):
 
   const heading = (
     <View style={styles.words}>
-      <Text heading={3} variant="headline">
+      <Text heading={3} variant="prose" strong>
         {name}
       </Text>
       <Text variant="footnote" tone="muted">
@@ -72,6 +72,6 @@ export function DaySection({ agendaDay, clock, host, isOpen, onToggle }: Props):
 
 const styles = StyleSheet.create({
   head: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.s },
-  words: { flex: 1, gap: 2 },
-  events: { gap: 6, paddingTop: space.m, paddingBottom: space.xs },
+  words: { flex: 1 },
+  events: { paddingTop: space.xs },
 })

@@ -39,11 +39,11 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
           </Text>
         ) : (
           <View style={column}>
-            <Text variant="secondary" tabular style={styles.start}>
+            <Text variant="cell" tabular style={styles.start}>
               {times[0]}
             </Text>
             {times[1] && (
-              <Text variant="footnote" tone="muted" tabular>
+              <Text variant="axis" tone="muted" tabular>
                 {times[1]}
               </Text>
             )}
@@ -57,7 +57,9 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
             slot.isClashing && styles.clashing,
           ]}
         >
-          <Text strong>{title}</Text>
+          <Text variant="secondary" strong>
+            {title}
+          </Text>
           {detail ? (
             <Text variant="footnote" tone="muted">
               {detail}
@@ -88,7 +90,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.thumbnail,
   },
   stacked: { flexDirection: 'column', gap: space.xs, paddingVertical: space.s },
-  start: { lineHeight: scalable(typeScale.body.line) },
+  start: { lineHeight: scalable(typeScale.secondary.line) },
   block: { paddingLeft: space.m, borderLeftWidth: edge, borderColor: colors.accent },
   allDay: { borderColor: colors.outline },
   clashing: { borderColor: colors.danger },

@@ -69,3 +69,24 @@ test('only days that were read in full are listed as free, and none outside the 
   expect(read(trip, { ...window, count: 1, of: 2 })).toEqual({ '2027-04-02': ['All day Trip'] })
   expect(agendaDays([{ start: '1900-01-01', end: '9999-12-31', title: 'Ages' }])).toHaveLength(31)
 })
+
+test('every two events that overlap are a clash', () => {
+  const day = '2027-04-02'
+  const items = [
+    on(day, '09:00', '17:00', 'Workshop'),
+    on(day, '10:00', '11:00', 'Dentist'),
+    on(day, '10:30', '11:30', 'Interview'),
+  ]
+  expect(read(items)[day].at(-1)).toBe('Overlaps Workshop by 1 h and Dentist by 30 min')
+  expect(daySlots(agendaDays(items)[0], clockFor('en-GB')).map(({ clashes }) => clashes)).toEqual([undefined, 1, 2])
+})
+
+test('an event of several days clashes on each, and one marked as all day on none', () => {
+  const days = ['2027-04-02', '2027-04-03', '2027-04-04']
+  const items = [
+    { start: '2027-04-02T09:00', end: '2027-04-04T17:00', title: 'Conference' },
+    { start: '2027-04-03', end: '2027-04-03', title: 'Birthday' },
+    ...days.map((day) => on(day, '10:00', '11:00', 'Call')),
+  ]
+  expect(days.map((day) => read(items)[day].at(-1))).toEqual(days.map(() => 'Overlaps Conference by 1 h'))
+})

@@ -12,8 +12,9 @@ export type Slot = Pick<AgendaEvent, 'title' | 'location'> & {
   period?: string
   /** The free time before it. */
   gap?: string
-  /** The earlier event that is still going on when it starts. */
+  /** The earlier events that are still going on when it starts, and how many they are. */
   clash?: string
+  clashes?: number
   isClashing?: boolean
 }
 
@@ -23,6 +24,7 @@ export const clockFor = (locale: string): Clock => new Intl.DateTimeFormat(local
 
 const minute = 60_000
 const shortestGap = 15 * minute
+const mostNamed = 2
 const lengthOf = (milliseconds: number): string => formatDuration(Math.round(milliseconds / minute) * 60)
 
 /** A day's events in order, all-day ones first, with the gaps and clashes between the others. */
@@ -39,20 +41,29 @@ export function daySlots({ day, events }: AgendaDay, clock: Clock, now?: Date): 
     return { times: [from, to], when: `${from} – ${to}`, isAllDay: false }
   }
 
-  let busy: { until: number; slot: Slot } | undefined
+  let busyUntil: number | undefined
+  let running: { end: number; slot: Slot }[] = []
   const slots = events.map((event) => {
     const { title, location, start, end, firstDay, lastDay } = event
     const period = firstDay === lastDay ? undefined : formatPeriod({ from: firstDay, to: lastDay }, now)
     const slot: Slot = { title, location, period, ...timesOf(event) }
-    if (slot.isAllDay) return slot
+    // A birthday takes no time, but a conference that runs through the day does.
+    if (event.allDay) return slot
 
-    if (busy && start - busy.until >= shortestGap) slot.gap = `Free for ${lengthOf(start - busy.until)}`
-    const overlap = busy ? Math.min(busy.until, end) - start : 0
-    if (busy && overlap >= minute) {
-      slot.clash = `Overlaps ${busy.slot.title} by ${lengthOf(overlap)}`
-      slot.isClashing = busy.slot.isClashing = true
+    const from = Math.max(start, dayStart)
+    if (busyUntil !== undefined && from - busyUntil >= shortestGap) slot.gap = `Free for ${lengthOf(from - busyUntil)}`
+    busyUntil = Math.max(busyUntil ?? end, end)
+    running = running.filter((other) => other.end - from >= minute)
+    if (running.length > 0 && end - from >= minute) {
+      const named = running
+        .slice(0, mostNamed)
+        .map((other) => `${other.slot.title} by ${lengthOf(Math.min(other.end, end, dayEnd) - from)}`)
+      const others = running.length - named.length
+      slot.clash = `Overlaps ${named.join(' and ')}${others > 0 ? `, and ${others} more` : ''}`
+      slot.clashes = running.length
+      for (const each of [{ slot }, ...running]) each.slot.isClashing = true
     }
-    if (!busy || end > busy.until) busy = { until: end, slot }
+    running.push({ end, slot })
     return slot
   })
   return [...slots.filter(({ isAllDay }) => isAllDay), ...slots.filter(({ isAllDay }) => !isAllDay)]

@@ -1,64 +1,74 @@
 import { parseLink } from '@va/contract/link'
+import { itemKeys } from '@va/contract/screen/stored'
+import { type } from 'arktype'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
 import SquarePen from 'lucide-react-native/icons/square-pen'
 import { useRef, type ReactElement } from 'react'
-import { View } from 'react-native'
-import { Icon } from '../../ui/Icon'
-import { directionOf } from '../../ui/layout'
-import { Press } from '../../ui/Press'
-import { Text } from '../../ui/Text'
-import { radius, size, space, themedStyles } from '../../ui/theme'
+import { StyleSheet } from 'react-native'
+import { Chip, ChipRow } from '../../ui/Chip'
+import { space } from '../../ui/theme'
 import type { ViewProps } from '../host'
+import { RichText, usePlainText } from '../markup/RichText'
+import { useViewState } from '../viewState'
 
-const icons = { ask: CornerDownRight, openUrl: ArrowUpRight, saveRecord: SquarePen }
+const State = type({ 'chosen?': 'string' })
+
+const icons = { ask: CornerDownRight, openUrl: ArrowUpRight, saveRecord: SquarePen, choose: undefined }
 const doubleTapMs = 600
 
-export function ButtonView({ props: { label, action, payload }, host, isFirst }: ViewProps<'button'>): ReactElement {
-  const styles = useStyles()
+/** Tells whether a press only repeats the one before it. */
+function useDoubleTap(): () => boolean {
   const lastPress = useRef(-Infinity)
-  const site = action === 'openUrl' ? parseLink(payload)?.host : undefined
-  const tone = isFirst ? 'onAccent' : 'accent'
-
-  const act = (): void => {
+  return () => {
     const now = performance.now()
-    if (now - lastPress.current < doubleTapMs) return
+    if (now - lastPress.current < doubleTapMs) return true
     lastPress.current = now
+    return false
+  }
+}
+
+export function ButtonView({ id, props, host }: ViewProps<'button'>): ReactElement {
+  const { label, action, payload, choices, title } = props
+  const plain = usePlainText()
+  const [{ chosen }, change] = useViewState(host, id, State)
+  const isDoubleTap = useDoubleTap()
+  const site = action === 'openUrl' ? parseLink(payload)?.host : undefined
+  const labels = (choices ?? [label]).map((each) => plain(each))
+  const keys = itemKeys(labels)
+
+  const act = (words: string, key?: string): void => {
+    if (isDoubleTap()) return
     host.haptic('select')
-    host[action](payload)
+    if (action === 'openUrl' || action === 'saveRecord') return host[action](payload)
+    if (action === 'choose') change({ chosen: key })
+    host.ask(choices || payload === label ? words : payload)
   }
 
   return (
-    <Press
-      label={site ? `${label}, ${site}` : label}
-      style={[styles.button, isFirst && styles.filled, directionOf(label)]}
-      onPress={act}
-    >
-      <Icon of={icons[action]} tone={tone} />
-      <View style={styles.words}>
-        <Text strong tone={tone}>
-          {label}
-        </Text>
-        {site && (
-          <Text variant="footnote" tone={tone}>
-            {site}
-          </Text>
-        )}
-      </View>
-    </Press>
+    <>
+      {title ? <RichText text={title} heading={3} variant="prose" strong style={styles.title} /> : null}
+      <ChipRow>
+        {labels.map((words, i) => (
+          <Chip
+            key={keys[i]}
+            outlined
+            label={site ? `${words}, ${site}` : words}
+            text={site && `${words} · ${site}`}
+            icon={icons[action]}
+            active={action === 'saveRecord' || keys[i] === chosen}
+            {...(action === 'choose' && {
+              'aria-pressed': keys[i] === chosen,
+              accessibilityState: { selected: keys[i] === chosen },
+            })}
+            onPress={() => act(words, keys[i])}
+          />
+        ))}
+      </ChipRow>
+    </>
   )
 }
 
-const useStyles = themedStyles((colors) => ({
-  button: {
-    minHeight: size.button,
-    alignItems: 'center',
-    gap: space.m,
-    paddingHorizontal: space.l,
-    paddingVertical: space.s,
-    borderRadius: radius.control,
-    backgroundColor: colors.accentTint,
-  },
-  filled: { backgroundColor: colors.accent },
-  words: { flex: 1 },
-}))
+ButtonView.drawsMarkup = true
+
+const styles = StyleSheet.create({ title: { marginTop: space.xs, marginBottom: 2 } })

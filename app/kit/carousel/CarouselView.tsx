@@ -4,28 +4,28 @@ import { useRef, useState, type ReactElement } from 'react'
 import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { formatCount } from '../../format/numbers'
 import { IconButton } from '../../ui/Button'
-import { Card } from '../../ui/Card'
 import { useContentWidth } from '../../ui/layout'
 import { useReduceMotion } from '../../ui/motion'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
-import { space } from '../../ui/theme'
+import { inset, space } from '../../ui/theme'
 import type { ViewProps } from '../host'
+import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { FilmTile } from './FilmTile'
 
-const narrowestStride = 140
+const narrowestStride = 118
 /** How much of the next film shows. */
 const peek = 0.4
 
-export function CarouselView({ props: { items }, origin, coverage, host }: ViewProps<'carousel'>): ReactElement {
+export function CarouselView({ props: { items, title }, origin, coverage, host }: ViewProps<'carousel'>): ReactElement {
   const scroller = useRef<ScrollView>(null)
   const isStill = useReduceMotion()
   const textScale = useTextScale()
   const [contentWidth, onLayout] = useContentWidth()
   const [{ first, furthest }, setPosition] = useState({ first: 0, furthest: 0 })
 
-  const width = contentWidth + 2 * space.l
+  const width = contentWidth + 2 * inset
   const perPage = Math.max(1, Math.floor(width / (narrowestStride * textScale) - peek))
   const stride = Math.floor(Math.min(width / (perPage + peek), 1.25 * narrowestStride * textScale))
   const last = items.length - perPage
@@ -43,7 +43,7 @@ export function CarouselView({ props: { items }, origin, coverage, host }: ViewP
 
   const credit = <OriginMark origin={origin} coverage={coverage} host={host} />
   return (
-    <Card>
+    <Panel title={title}>
       <View onLayout={onLayout}>
         <ScrollView
           ref={scroller}
@@ -63,7 +63,7 @@ export function CarouselView({ props: { items }, origin, coverage, host }: ViewP
               <FilmTile
                 film={film}
                 place={i}
-                width={stride - space.l}
+                width={stride - inset}
                 host={host}
                 hasCaption={hasCaption}
                 roomBeside={roomBeside}
@@ -86,14 +86,14 @@ export function CarouselView({ props: { items }, origin, coverage, host }: ViewP
       ) : (
         credit
       )}
-    </Card>
+    </Panel>
   )
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -space.l, marginVertical: -space.xs },
-  row: { paddingEnd: space.l, paddingVertical: space.xs },
-  stop: { paddingStart: space.l },
+  scroller: { marginHorizontal: -inset, marginVertical: -space.xs },
+  row: { paddingEnd: inset, paddingVertical: space.xs },
+  stop: { paddingStart: inset },
   arrows: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.xs, marginEnd: -space.s },
   count: { flex: 1 },
 })

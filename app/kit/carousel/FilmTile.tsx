@@ -60,7 +60,7 @@ export function FilmTile({ film, place, width, host, hasCaption, roomBeside }: P
       {hasCaption && (
         <View style={{ width: roomBeside || width }}>
           {!isTypeset && (
-            <Text variant={roomBeside ? 'section' : 'secondary'} strong numberOfLines={roomBeside ? 6 : 2}>
+            <Text variant={roomBeside ? 'headline' : 'cell'} strong numberOfLines={roomBeside ? 6 : 2}>
               {title}
             </Text>
           )}

@@ -1,62 +1,78 @@
-import { alignRows } from '@va/contract/kit/comparison'
+import { alignRows, isSame, pickedSide, sidesOf } from '@va/contract/kit/comparison'
 import { type } from 'arktype'
-import type { ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card, Divider } from '../../ui/Card'
-import { isRightToLeft, useIsLargeText } from '../../ui/layout'
+import { Divider } from '../../ui/Card'
+import { Press } from '../../ui/Press'
 import { ShowAll, useFold } from '../../ui/ShowAll'
+import { SwitchMark } from '../../ui/SwitchMark'
 import { Text } from '../../ui/Text'
-import { space } from '../../ui/theme'
-import { Toggle } from '../../ui/Toggle'
+import { inset, size, space } from '../../ui/theme'
 import type { ViewProps } from '../host'
+import { Panel } from '../Panel'
+import { Grid } from '../table/Grid'
 import { useViewState } from '../viewState'
-import { ComparisonHeader, ComparisonRow, isSame } from './ComparisonRow'
 
 const State = type({ 'differencesOnly?': 'boolean' })
 
 export function ComparisonView({ id, props, host }: ViewProps<'comparison'>): ReactElement {
   const [{ differencesOnly = false }, change] = useViewState(host, id, State)
-  const all = alignRows(props)
-  const different = all.filter((row) => !isSame(row))
-  const rows = differencesOnly ? different : all
-  const fold = useFold(rows.length, 12)
-  const layout = {
-    titles: { left: props.left.title, right: props.right.title },
-    isStacked: useIsLargeText(),
-    isRightToLeft: isRightToLeft(all[0]?.key ?? ''),
-  }
+  const { titles, rows, different } = useMemo(() => {
+    const aligned = alignRows(props)
+    return {
+      titles: ['', ...sidesOf(props).map(({ title }) => title)],
+      rows: aligned.map(({ key, values }) => [key, ...values.map((value) => value ?? '')]),
+      different: aligned.flatMap((row, i) => (isSame(row) ? [] : i)),
+    }
+  }, [props])
+  const order = differencesOnly ? different : [...rows.keys()]
+  const fold = useFold(order.length, 12, 30)
+  const pick = pickedSide(props)
 
   return (
-    <Card flush>
-      {different.length < all.length && (
-        <>
-          <Toggle
-            label="Differences only"
-            value={differencesOnly}
-            onChange={(value) => change({ differencesOnly: value })}
-          />
-          <Divider />
-        </>
-      )}
-      <View style={styles.content}>
-        <View role="table" aria-label={`${props.left.title} compared with ${props.right.title}`}>
-          <ComparisonHeader {...layout} />
-          {rows.slice(0, fold.shown).map((row, i) => (
-            <ComparisonRow key={i} row={row} {...layout} />
-          ))}
-        </View>
-        {rows.length === 0 && (
-          <Text variant="secondary" tone="muted" style={styles.note}>
-            The two are the same in every row.
+    <Panel flush title={props.title}>
+      <Grid
+        isComparison
+        label={`${titles[1]} compared with ${titles.slice(2).join(' and ')}`}
+        titles={titles}
+        rows={rows}
+        order={order.slice(0, fold.shown)}
+        picked={pick === undefined ? undefined : pick + 1}
+      />
+      <View style={styles.inset}>
+        {order.length === 0 && (
+          <Text variant="cell" tone="muted" style={styles.note}>
+            {titles.length === 3 ? 'The two are' : 'They are'} the same in every row.
           </Text>
         )}
         <ShowAll fold={fold} />
       </View>
-    </Card>
+      {different.length < rows.length && (
+        <>
+          <Divider />
+          <Press
+            role="switch"
+            label="Differences only"
+            aria-checked={differencesOnly}
+            style={[styles.inset, styles.toggle]}
+            onPress={() => change({ differencesOnly: !differencesOnly })}
+          >
+            <Text variant="footnote" tone="muted" style={styles.fill}>
+              Differences only
+            </Text>
+            <SwitchMark value={differencesOnly} />
+          </Press>
+        </>
+      )}
+    </Panel>
   )
 }
 
+ComparisonView.drawsMarkup = true
+
 const styles = StyleSheet.create({
-  content: { padding: space.l, paddingBottom: space.xs },
-  note: { paddingBottom: space.m },
+  inset: { paddingHorizontal: inset },
+  note: { paddingVertical: space.m },
+  toggle: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.s, outlineOffset: -2 },
+  fill: { flex: 1 },
 })

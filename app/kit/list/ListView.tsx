@@ -1,72 +1,124 @@
+import { listLines, numberAt, pointsOf, pointToText, type Point } from '@va/contract/kit/list'
 import { toggled } from '@va/contract/lists'
 import { itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card, CardTitle } from '../../ui/Card'
+import { directionOf, useContentWidth } from '../../ui/layout'
 import { ShowAll, useFold } from '../../ui/ShowAll'
-import { space } from '../../ui/theme'
+import { Text } from '../../ui/Text'
+import { textWidth, useTextScale } from '../../ui/textScale'
+import { space, typeScale } from '../../ui/theme'
 import { TickRow } from '../../ui/TickRow'
 import type { Shown, ViewProps } from '../host'
+import { RichText, usePlainText } from '../markup/RichText'
+import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { RecordsGap } from '../results/RecordsGap'
 import { readViewState, useViewState } from '../viewState'
+import { Points } from './Points'
 
 const State = type({ 'ticked?': 'string[]' })
 
-type Item = { text: string; name: string }
+/** Whoever asks for a hundred ideas wants to see them, and nothing that must be ticked is hidden. */
+const mostUnfolded = 500
 
-const named = (items: string[]): Item[] => itemKeys(items).map((name, i) => ({ name, text: items[i] ?? '' }))
-
-export function ListView({ id, props, origin, coverage, host }: ViewProps<'list'>): ReactElement {
-  const { title, ordered, records } = props
-  const items = named(props.items)
-  const [state, change] = useViewState(host, id, State)
-  const fold = useFold(items.length)
+export function ListView(view: ViewProps<'list'>): ReactElement {
+  const { id, props, origin, coverage, host } = view
+  const { title, items, records, as } = props
+  const fold = useFold(items.length, 8, records && as ? undefined : mostUnfolded)
   if (records && items.length === 0)
     return <RecordsGap id={id} title={title} query={records} coverage={coverage} host={host} />
 
+  return (
+    <Panel title={title}>
+      {as ? <Points list={props} shown={fold.shown} /> : <Checklist {...view} shown={fold.shown} />}
+      <ShowAll fold={fold} />
+      <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
+    </Panel>
+  )
+}
+
+ListView.drawsMarkup = true
+
+/** A box, and the gaps on either side of an item's words. */
+const besideWords = 40
+
+function Checklist({ id, props, host, shown }: ViewProps<'list'> & { shown: number }): ReactElement {
+  const plain = usePlainText()
+  const [state, change] = useViewState(host, id, State)
+  const [width] = useContentWidth()
+  const scale = useTextScale()
+  const points = pointsOf(props).slice(0, shown)
+  const names = itemKeys(points.map(({ lead }) => plain(lead)))
   const ticked = new Set(state.ticked)
   const toggle = (name: string): void => {
     host.haptic('select')
     change({ ticked: toggled(readViewState(host, id, State).ticked, name) })
   }
-
+  const isShort = (point: Point): boolean =>
+    !point.detail && (textWidth(plain(pointToText(point)), typeScale.secondary.size) + besideWords) * scale <= width / 2
+  // The first two decide, so that no item moves when more arrive.
+  const hasColumns = !props.ordered && points.slice(0, 2).every(isShort)
   return (
-    <Card>
-      <CardTitle title={title} />
-      <View style={styles.rows}>
-        {items.slice(0, fold.shown).map(({ text, name }, i) => (
-          <ListRow
-            key={name}
-            name={name}
-            text={text}
-            number={ordered ? i + 1 : undefined}
-            ticked={ticked.has(name)}
-            onToggle={toggle}
-          />
-        ))}
-        <ShowAll fold={fold} />
-      </View>
-      <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
-    </Card>
+    <View style={[styles.ticks, directionOf(points[0]?.lead ?? '')]}>
+      {points.map((point, i) => (
+        <ChecklistRow
+          key={names[i]}
+          {...point}
+          name={names[i] ?? ''}
+          number={numberAt(props, i)}
+          isHalf={hasColumns && isShort(point)}
+          ticked={ticked.has(names[i] ?? '')}
+          onToggle={toggle}
+        />
+      ))}
+    </View>
   )
 }
 
-type RowProps = Item & { number?: number; ticked: boolean; onToggle: (name: string) => void }
+type RowProps = Point & {
+  name: string
+  number?: number
+  isHalf: boolean
+  ticked: boolean
+  onToggle: (name: string) => void
+}
 
 /** A component of its own, so that one tick draws one row. */
-function ListRow({ name, text, number, ticked, onToggle }: RowProps): ReactElement {
-  return <TickRow text={text} number={number} ticked={ticked} onToggle={() => onToggle(name)} />
-}
-
-ListView.toText = ({ id, props: { title, items, ordered }, host }: Shown<'list'>): string => {
-  const ticked = new Set(readViewState(host, id, State).ticked)
-  const lines = named(items).map(
-    ({ text, name }, i) => `${ordered ? `${i + 1}.` : '•'} ${text}${ticked.has(name) ? ' ✓' : ''}`,
+function ChecklistRow({ name, number, isHalf, ticked, onToggle, ...point }: RowProps): ReactElement {
+  const plain = usePlainText()
+  const { lead, detail, mark } = point
+  return (
+    <TickRow
+      text={plain(pointToText(point), { aloud: true })}
+      number={number}
+      ticked={ticked}
+      style={isHalf ? styles.half : styles.whole}
+      onToggle={() => onToggle(name)}
+    >
+      <RichText text={lead} variant="secondary" strong={detail !== undefined} tone={ticked ? 'muted' : 'text'} />
+      {mark && (
+        <Text variant="footnote" tone="muted">
+          {' '}
+          · {plain(mark)}
+        </Text>
+      )}
+      {detail && '\n'}
+      {detail && <RichText text={detail} variant="secondary" tone={ticked ? 'muted' : 'soft'} />}
+    </TickRow>
   )
-  return joinLines(title, ...lines)
 }
 
-const styles = StyleSheet.create({ rows: { marginVertical: -space.s } })
+ListView.toText = ({ id, props, host }: Shown<'list'>): string => {
+  const ticked = new Set(props.as ? [] : readViewState(host, id, State).ticked)
+  const names = itemKeys(pointsOf(props).map(({ lead }) => lead))
+  return joinLines(props.title, ...listLines(props).map((line, i) => (ticked.has(names[i] ?? '') ? `${line} ✓` : line)))
+}
+
+const styles = StyleSheet.create({
+  ticks: { flexWrap: 'wrap', marginVertical: -space.s },
+  half: { width: '50%' },
+  whole: { width: '100%' },
+})

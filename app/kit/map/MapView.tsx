@@ -1,29 +1,38 @@
+import type { Pin } from '@va/contract/kit/map'
 import { labelKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
+import Navigation from 'lucide-react-native/icons/navigation'
 import type { ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
-import { StyleSheet, View } from 'react-native'
-import { Card } from '../../ui/Card'
-import { useContentWidth } from '../../ui/layout'
+import { View } from 'react-native'
+import { NumberBadge } from '../../ui/Figures'
+import { Icon } from '../../ui/Icon'
+import { directionOf, useContentWidth } from '../../ui/layout'
+import { Press } from '../../ui/Press'
 import { ShowAll, useFold } from '../../ui/ShowAll'
-import { space, useColors, useIsDark } from '../../ui/theme'
-import type { Shown, ViewProps } from '../host'
+import { Text } from '../../ui/Text'
+import { inset, size, space, themedStyles, useColors, useIsDark } from '../../ui/theme'
+import type { Host, Shown, ViewProps } from '../host'
+import { RichText, usePlainText } from '../markup/RichText'
+import { Panel } from '../Panel'
 import { indexOfKey, useViewState } from '../viewState'
 import { PinPlot } from './PinPlot'
-import { PlaceRow } from './PlaceRow'
 
 const State = type({ 'selected?': 'string' })
 
-export function MapView({ id, props: { pins }, host }: ViewProps<'map'>): ReactElement {
+export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
+  const styles = useStyles()
+  const plain = usePlainText()
+  const pins = props.pins.map((pin) => ({ ...pin, label: plain(pin.label) }))
   const { accent, text, onAccent } = useColors()
   const isDark = useIsDark()
   const [state, update] = useViewState(host, id, State)
   const [contentWidth, onLayout] = useContentWidth()
-  const fold = useFold(pins.length)
+  const fold = useFold(pins.length, 8, 20)
 
-  const width = contentWidth + 2 * space.l
-  const height = Math.round(Math.min(340, Math.max(240, width * 0.7)))
+  const width = contentWidth + 2 * inset
+  const height = Math.round(Math.min(320, Math.max(200, width * (pins.length > 6 ? 0.7 : 0.58))))
   const keys = labelKeys(pins)
   const selected = indexOfKey(keys, state.selected)
   const select = (index: number): void => {
@@ -35,7 +44,7 @@ export function MapView({ id, props: { pins }, host }: ViewProps<'map'>): ReactE
     <PinPlot pins={pins} selected={selected} onSelect={select} width={width} height={height} locale={host.locale} />
   )
   return (
-    <Card flush>
+    <Panel flush title={props.title}>
       <View style={[styles.map, { height }]}>
         {host.Map ? (
           <ErrorBoundary fallback={plot}>
@@ -62,15 +71,62 @@ export function MapView({ id, props: { pins }, host }: ViewProps<'map'>): ReactE
           <ShowAll fold={fold} />
         </View>
       </View>
-    </Card>
+    </Panel>
   )
 }
 
-MapView.toText = ({ props }: Shown<'map'>): string =>
-  joinLines(...props.pins.map(({ label, lat, lng }, i) => `${i + 1}. ${label} (${lat}, ${lng})`))
+MapView.drawsMarkup = true
 
-const styles = StyleSheet.create({
+MapView.toText = ({ props: { title, pins } }: Shown<'map'>): string =>
+  joinLines(
+    title,
+    ...pins.map(({ label, lat, lng, note }, i) => `${i + 1}. ${label} (${lat}, ${lng})${note ? `: ${note}` : ''}`),
+  )
+
+type RowProps = { pin: Pin; index: number; isSelected: boolean; host: Host; onSelect: (index: number) => void }
+
+function PlaceRow({ pin, index, isSelected, host, onSelect }: RowProps): ReactElement {
+  const styles = useStyles()
+  const plain = usePlainText()
+  const name = pin.label.trim() || `${pin.lat}, ${pin.lng}`
+  const note = pin.note?.trim()
+  return (
+    <View style={[directionOf(name), isSelected && styles.selected]}>
+      <Press
+        label={`${index + 1}. ${name}${note ? `, ${plain(note, { aloud: true })}` : ''}`}
+        aria-pressed={isSelected}
+        accessibilityState={{ selected: isSelected }}
+        style={[styles.place, directionOf(name)]}
+        onPress={() => onSelect(index)}
+      >
+        <NumberBadge number={index + 1} active={isSelected} />
+        <Text variant="secondary" strong style={styles.words}>
+          {name}
+          {note ? '\n' : null}
+          {note ? <RichText text={note} variant="secondary" tone="soft" /> : null}
+        </Text>
+      </Press>
+      <Press label={`Open ${name} in Maps`} style={styles.open} onPress={() => host.openPlace(pin)}>
+        <Icon of={Navigation} size={17} tone={isSelected ? 'accent' : 'muted'} />
+      </Press>
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
   map: { overflow: 'hidden' },
-  places: { padding: space.s },
-  inset: { marginHorizontal: space.s },
-})
+  places: { paddingVertical: space.xs },
+  inset: { marginHorizontal: inset },
+  selected: { backgroundColor: colors.accentTint },
+  place: {
+    flex: 1,
+    minHeight: size.target,
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: inset,
+    paddingVertical: 5,
+    outlineOffset: -2,
+  },
+  words: { flex: 1, minWidth: 0 },
+  open: { width: size.target, alignItems: 'center', justifyContent: 'center', outlineOffset: -2 },
+}))

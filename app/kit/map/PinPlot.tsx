@@ -2,12 +2,12 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import type { MapProps } from '../../ports'
+import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
-import { space, themedStyles, useColors } from '../../ui/theme'
+import { radius, size, space, themedStyles, useColors } from '../../ui/theme'
 import { Ground } from './Ground'
 import { pinNames } from './pinNames'
-import { PlotPin } from './PlotPin'
-import { dotsPath, plotView, scaleBar, spreadPins, type Size } from './plotView'
+import { dotsPath, plotView, scaleBar, spreadPins, type Point, type Size } from './plotView'
 
 type Props = Pick<MapProps, 'pins' | 'selected' | 'onSelect'> & Size & { locale: string }
 
@@ -66,7 +66,44 @@ export function PinPlot({ pins, selected, onSelect, width, height, locale }: Pro
   )
 }
 
+type PinProps = { index: number; label: string; at: Point; isSelected: boolean; onSelect: (index: number) => void }
+
+export function PlotPin({ index, label, at: [left, top], isSelected, onSelect }: PinProps): ReactElement {
+  const styles = useStyles()
+  return (
+    <Press
+      label={`Pin ${index + 1}, ${label}`}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      // The rows below do the same from a keyboard.
+      tabIndex={-1}
+      style={[styles.target, { left, top }, isSelected && styles.inFront]}
+      onPress={() => onSelect(index)}
+    >
+      <View style={[styles.disc, isSelected && styles.selected]}>
+        <Text strong tone="onAccent" allowFontScaling={false} style={styles.number}>
+          {index + 1}
+        </Text>
+      </View>
+    </Press>
+  )
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill } as const
 const useStyles = themedStyles((colors) => ({
+  target: { ...centred, position: 'absolute', width: size.target, height: size.target, margin: -size.target / 2 },
+  inFront: { zIndex: 1 },
+  disc: {
+    ...centred,
+    minWidth: 30,
+    height: 30,
+    borderWidth: 2,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
+    boxShadow: `0 2px 4px ${colors.shadow}`,
+  },
+  selected: { minWidth: 38, height: 38, backgroundColor: colors.text },
+  number: { fontSize: 13, lineHeight: 16 },
   name: { position: 'absolute', fontSize: 12, lineHeight: 16, textAlign: 'center' },
   scale: { position: 'absolute', left: space.m, bottom: 6, flexDirection: 'row', alignItems: 'center', gap: 6 },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },

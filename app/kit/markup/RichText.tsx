@@ -9,6 +9,7 @@ import { Text, TextRun, Unbroken, type TextProps } from '../../ui/Text'
 import { monospaceFont, scalable } from '../../ui/textScale'
 import { themedStyles, typeScale } from '../../ui/theme'
 import { InlineFormula } from '../math/Formula'
+import { figure } from './figures'
 
 /** The markup of the component being drawn. Outside one, and in one that is not marked, text is literal. */
 export const MarkupContext = createContext<Markup>({})
@@ -83,10 +84,6 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
     </Text>
   )
 }
-
-/** Groups of digits, as in "+44 20 7946 0958" and "(555) 010-0199", or a number with a short word or sign: "5.3 nm". */
-const figure =
-  /((?:\+\d{1,3} )?(?:\(\d{1,4}\)|\+?\b\d{1,5})(?:[ -]\d{2,8}){1,4}\b(?: [%\p{Sc}])?|\b\d[\d.,]{0,11}\b (?:[%‰\p{Sc}]|°[CF]?|\p{L}{1,7}(?:\/\p{L}{1,3})?(?![\p{L}\p{M}])))/u
 
 /** With large text, a longer figure is wider than a narrow phone. */
 const longestLargeFigure = 11

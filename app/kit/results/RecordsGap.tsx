@@ -2,13 +2,13 @@ import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Card, CardTitle, EmptyNote } from '../../ui/Card'
-import { Chip } from '../../ui/Chip'
+import { View } from 'react-native'
+import { EmptyNote } from '../../ui/Card'
+import { Chip, ChipRow } from '../../ui/Chip'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
-import { space } from '../../ui/theme'
 import type { Host } from '../host'
+import { Panel } from '../Panel'
 import { Headline } from './Readout'
 import { describeGap } from './wording'
 
@@ -19,8 +19,7 @@ export function RecordsGap({ id, title, query, coverage, host }: Props): ReactEl
   const categories = coverage?.categories ?? []
   const fold = useFold(categories.length, 12)
   return (
-    <Card>
-      <CardTitle title={title} />
+    <Panel title={title}>
       <EmptyNote icon={SearchX} text={describeGap(query, coverage, host.now())} />
       <Headline coverage={coverage} query={query} host={host} />
       {categories.length > 0 && (
@@ -28,16 +27,14 @@ export function RecordsGap({ id, title, query, coverage, host }: Props): ReactEl
           <Text variant="footnote" tone="muted">
             Try one of your categories
           </Text>
-          <View style={styles.chips}>
+          <ChipRow>
             {categories.slice(0, fold.shown).map((category, i) => (
               <Chip key={i} label={category} onPress={() => host.chooseCategory(id, category)} />
             ))}
-          </View>
+          </ChipRow>
           <ShowAll fold={fold} />
         </View>
       )}
-    </Card>
+    </Panel>
   )
 }
-
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s } })

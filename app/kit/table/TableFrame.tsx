@@ -5,31 +5,21 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { Icon } from '../../ui/Icon'
 import { size, space, useColors } from '../../ui/theme'
 import { SidewaysScroll } from './sideways'
-import { useTableStyles, type Grid } from './tableStyles'
 
-type Props = PropsWithChildren<Grid & { label?: string; width: number }>
+type Props = PropsWithChildren<{ hiddenWidth: number; pinnedWidth: number }>
 
 /** Scrolls a wide table sideways. A fade shows that more columns follow, and a rule that some have passed. */
-export function TableFrame({ label, columns, isMirrored, width, children }: Props): ReactElement {
-  const { mirrored } = useTableStyles()
+export function TableFrame({ hiddenWidth, pinnedWidth, children }: Props): ReactElement {
   const { card, hairline } = useColors()
   const fade = useId()
   const [offset, setOffset] = useState(0)
-  const fullWidth = Math.max(
-    width,
-    columns.reduce((sum, { box }) => sum + box.width, 0),
-  )
   return (
-    <View style={[styles.frame, isMirrored && mirrored]}>
-      <SidewaysScroll onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}>
-        <View role="table" aria-label={label} style={{ width: fullWidth }}>
-          {children}
-        </View>
-      </SidewaysScroll>
-      {offset > 0 && columns[0]?.isPinned && (
-        <View style={[styles.edge, { left: columns[0]?.box.width, width: 1, backgroundColor: hairline }]} />
+    <View>
+      <SidewaysScroll onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}>{children}</SidewaysScroll>
+      {offset > 0 && pinnedWidth > 0 && (
+        <View style={[styles.edge, { left: pinnedWidth, width: 1, backgroundColor: hairline }]} />
       )}
-      {fullWidth - width - offset > space.s && (
+      {hiddenWidth - offset > space.s && (
         <View aria-hidden style={[styles.edge, styles.end]}>
           <Svg width="100%" height="100%">
             <Defs>
@@ -50,7 +40,6 @@ export function TableFrame({ label, columns, isMirrored, width, children }: Prop
 }
 
 const styles = StyleSheet.create({
-  frame: { marginHorizontal: -space.l },
   edge: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
   hint: { position: 'absolute', top: 0, right: 0, height: size.target, justifyContent: 'center' },
   end: { right: 0, width: space.xl },

@@ -5,22 +5,18 @@ import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Card, CardTitle } from '../../ui/Card'
-import { isRightToLeft, useContentWidth } from '../../ui/layout'
 import { ShowAll, useFold } from '../../ui/ShowAll'
-import { useTextScale } from '../../ui/textScale'
-import { space } from '../../ui/theme'
+import { inset, space } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
+import { usePlainText } from '../markup/RichText'
+import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { Headline, Readout, recordsOpener } from '../results/Readout'
 import { RecordsGap } from '../results/RecordsGap'
 import { indexOfKey, readViewState, useViewState } from '../viewState'
 import { leadOf } from '../results/wording'
-import { layOutColumns } from './layOutColumns'
-import { sortRows, type Sort } from './sortRows'
-import { TableFrame } from './TableFrame'
-import { TableHeader } from './TableHeader'
-import { TableRow } from './TableRow'
+import { Grid } from './Grid'
+import { readColumns, sortedOrder, type Sort, type SortKeys } from './sortRows'
 
 const State = type({ 'sort?': type({ column: 'string', descending: 'boolean' }).or('undefined') })
 
@@ -29,6 +25,11 @@ type StoredSort = (typeof State.infer)['sort']
 function sortOf(stored: StoredSort, columns: string[]): Sort | undefined {
   const column = indexOfKey(itemKeys(columns), stored?.column)
   return stored && column !== undefined ? { ...stored, column } : undefined
+}
+
+function orderOf(rows: string[][], keys: (SortKeys | undefined)[], sort?: Sort): number[] {
+  const sortKeys = sort && keys[sort.column]
+  return sortKeys ? sortedOrder(sortKeys, sort.descending) : [...rows.keys()]
 }
 
 /** Up, then down, then back to the order that it came in. */
@@ -50,56 +51,67 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   const { id, props, origin, coverage, host } = view
   const { title, spending } = props
   const [state, change] = useViewState(host, id, State)
-  const sort = useMemo(() => sortOf(state.sort, props.columns), [state.sort, props])
-  const [contentWidth, onLayout] = useContentWidth()
-  const width = contentWidth + 2 * space.l
-  const textScale = useTextScale()
-  const fold = useFold(props.rows.length)
-  const rows = useMemo(() => (sort ? sortRows(props.rows, sort, host.locale) : props.rows), [props, sort, host])
-  const layout = useMemo(() => layOutColumns(props.columns, props.rows, width, textScale), [props, width, textScale])
+  const plain = usePlainText()
+  const { rows } = props
+  const columns = props.columns.map((column) => plain(column))
+  const sort = sortOf(state.sort, columns)
+  const keys = useMemo(
+    () =>
+      readColumns(
+        rows.map((row) => row.map((cell) => plain(cell))),
+        host.locale,
+      ),
+    [rows, plain, host],
+  )
+  const fold = useFold(rows.length, 8, spending ? 16 : 60)
   if (spending && rows.length === 0)
     return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
 
   const openRecords = recordsOpener(view)
   const lead = totalOf(view)
-  const grid = { ...layout, isMirrored: isRightToLeft(props.columns.join('')) }
   const onSort = (column: number): void => {
     host.haptic('select')
     fold.restart()
-    change({ sort: nextSort(state.sort, itemKeys(props.columns)[column]) })
+    change({ sort: nextSort(state.sort, itemKeys(columns)[column]) })
   }
 
   return (
-    <Card>
-      <CardTitle title={title} />
+    <Panel flush title={title}>
       {lead && (
-        <View>
+        <View style={styles.lead}>
           <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? 'Spending'))} />
           <Headline coverage={coverage} query={spending} host={host} />
         </View>
       )}
-      <View style={styles.table} onLayout={onLayout}>
-        <TableFrame {...grid} label={title} width={width}>
-          <TableHeader {...grid} sort={sort} onSort={onSort} />
-          {rows.slice(0, fold.shown).map((cells, i) => (
-            <TableRow key={i} {...grid} cells={cells} />
-          ))}
-        </TableFrame>
-        <ShowAll fold={fold} />
-      </View>
-      <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
-    </Card>
+      <Grid
+        label={title}
+        titles={props.columns}
+        rows={rows}
+        order={orderOf(rows, keys, sort).slice(0, fold.shown)}
+        sorting={{ sortable: keys.map(Boolean), sort, onSort }}
+      />
+      {(fold.next || origin) && (
+        <View style={[styles.foot, origin && styles.marked]}>
+          <ShowAll fold={fold} />
+          <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
+        </View>
+      )}
+    </Panel>
   )
 }
+
+TableView.drawsMarkup = true
 
 TableView.toText = ({ id, props, coverage, host }: Shown<'table'>): string => {
   const sort = sortOf(readViewState(host, id, State).sort, props.columns)
   const lead = totalOf({ props, coverage })
-  const text = definitionOf('table').toText({
-    ...props,
-    rows: sort ? sortRows(props.rows, sort, host.locale) : props.rows,
-  })
+  const order = orderOf(props.rows, sort ? readColumns(props.rows, host.locale) : [], sort)
+  const text = definitionOf('table').toText({ ...props, rows: order.map((place) => props.rows[place] ?? []) })
   return joinLines(text, lead && `${lead.caption}: ${lead.figure}`)
 }
 
-const styles = StyleSheet.create({ table: { marginVertical: -space.s } })
+const styles = StyleSheet.create({
+  lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
+  foot: { paddingHorizontal: inset },
+  marked: { paddingTop: space.xs, paddingBottom: space.m },
+})

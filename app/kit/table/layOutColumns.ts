@@ -1,89 +1,138 @@
-import { size, space, typeScale } from '../../ui/theme'
+import { inset, size, typeScale } from '../../ui/theme'
+import { unbrokenRuns } from '../markup/figures'
 import { isQuantity } from './readQuantities'
 import { isBlank } from './sortRows'
 
-type Column = {
-  title: string
+export type Column = {
+  width: number
   /** Its cells are figures, which line up on the right. */
   isNumeric: boolean
-  /** It stays in view while the others scroll. */
-  isPinned: boolean
-  box: { width: number; paddingLeft: number; paddingRight: number }
 }
 
-/** The width of a column's text when it wraps as far as is pleasant, and when it does not wrap. */
-type Needs = { isFigures: boolean; least: number; whole: number }
+export type Layout = {
+  /**
+   * `stacked` puts each row's first cell on a line above the others. `blocks` gives every cell a line of its own,
+   * after its column's title.
+   */
+  form: 'fitted' | 'stacked' | 'blocks' | 'scrolling'
+  columns: Column[]
+  variant: 'cell' | 'footnote'
+  gap: number
+}
 
-const sampled = 24
-const widestProse = 240
-const sortMark = 14
+export type Room = {
+  /** Between the panel's insets. */
+  width: number
+  /** The width of a line as the user will see it, at their text size. */
+  measure: (text: string, size: number, isStrong: boolean) => number
+}
 
-/** About how wide a cell's text is. Measuring thousands of cells would take longer than drawing them. */
-const widthOf = (text: string): number =>
-  text.length * 9.8 -
-  (text.match(/[ .,:;'ijlIft]/g)?.length ?? 0) * 4.4 +
-  (text.match(/[mwMW%\u2e80-\uffef]/g)?.length ?? 0) * 5
+/** The width of a column when it wraps wherever it can, and when it does not wrap. */
+type Needs = { isNumeric: boolean; least: number; whole: number }
 
-const widestWord = (text: string): number => Math.max(...text.slice(0, 200).split(' ').map(widthOf))
+/** Measuring thousands of cells would take longer than drawing them. */
+const sampled = 16
+/** A cell that would be taller than this many lines reads better in a block. */
+const mostLines = 5
+/** Only a table with more columns than this may scroll. */
+const mostFitted = 4
+const widestProse = 220
+
+const settings = [
+  { variant: 'cell', gap: 12 },
+  { variant: 'footnote', gap: 8 },
+] as const
+type Setting = (typeof settings)[number]
+
 const sum = (widths: number[]): number => widths.reduce((a, b) => a + b, 0)
 
-function needsOf(title: string, rows: string[][], column: number, cellScale: number): Needs {
+function sampleOf(rows: string[][], column: number): string[] {
   let longest = ''
-  for (const { [column]: cell = '' } of rows) if (cell.length > longest.length) longest = cell
-  const sample = [longest, ...rows.slice(0, sampled).map((row) => row[column] ?? '')].filter((cell) => !isBlank(cell))
-  const isFigures = longest.length <= 20 && sample.filter(isQuantity).length > sample.length * 0.7
-  const visible = sample.slice(0, 9)
-  const whole = Math.min(widestProse, Math.max(0, ...visible.map((cell) => widthOf(cell.slice(0, 40)))))
-  const wrapped = isFigures ? whole : Math.min(whole, Math.max(whole * 0.45, ...visible.map(widestWord)))
-  const least = Math.min(widestProse, Math.max(wrapped * cellScale, widestWord(title) * 0.82 + sortMark))
-  return { isFigures, least, whole: Math.max(least, whole * cellScale) }
+  for (const { [column]: cell = '' } of rows.slice(sampled)) if (cell.length > longest.length) longest = cell
+  return [longest, ...rows.slice(0, sampled).map((row) => row[column] ?? '')]
+    .filter((cell) => !isBlank(cell))
+    .map((cell) => cell.slice(0, 400))
 }
 
-/**
- * Words wrap if that makes the table fit, and figures never do. A table that scrolls anyway wraps only its first
- * column, which stays in view and must leave room for the rest.
- */
-function columnsAt(titles: string[], rows: string[][], width: number, textScale: number, cellScale: number): Column[] {
-  const widestFirst = width * Math.min(1, 0.45 * textScale)
-  const columns = titles.map((title, i) => {
-    const { isFigures, least, whole } = needsOf(title, rows, i, cellScale)
-    const paddingLeft = i === 0 ? space.l : isFigures ? space.xs : space.s
-    const paddingRight = i === titles.length - 1 ? space.l : space.s
-    const padded = (text: number): number => Math.max(size.target, text * textScale + paddingLeft + paddingRight)
-    const narrow = i === 0 ? Math.min(padded(least), widestFirst) : padded(least)
-    return { title, isNumeric: i > 0 && isFigures, paddingLeft, paddingRight, narrow, wide: padded(whole) }
+function needsOf(titles: string[], rows: string[][], { measure }: Room, { variant, gap }: Setting): Needs[] {
+  return titles.map((title, i) => {
+    const cells = sampleOf(rows, i)
+    const ofCell = (text: string): number => measure(text, typeScale[variant].size, i === 0)
+    const ofTitle = (text: string): number => measure(text, typeScale.footnote.size, true)
+    const runs = [...cells.flatMap(unbrokenRuns).map(ofCell), ...unbrokenRuns(title.slice(0, 400)).map(ofTitle)]
+    const least = Math.ceil(Math.max(size.target - gap, ...runs))
+    return {
+      isNumeric:
+        i > 0 && cells.every((cell) => cell.length <= 16) && cells.filter(isQuantity).length > cells.length * 0.7,
+      least,
+      whole: Math.ceil(Math.max(least, ofTitle(title), ...cells.map(ofCell))),
+    }
   })
-  const narrowest = sum(columns.map(({ narrow }) => narrow))
-  const widest = sum(columns.map(({ wide }) => wide))
+}
 
-  const first = Math.max(columns[0]?.narrow ?? 0, Math.min(columns[0]?.wide ?? 0, widestFirst * 0.75))
-  // With very large text, a fixed column would leave no room to read the others.
-  const pinned = first <= width * 0.55 ? first : 0
-
-  const widthFor = (narrow: number, wide: number, isFirst: boolean, isNumeric: boolean): number => {
-    if (widest <= width) return wide + (width - widest) / columns.length
-    if (narrowest <= width) return narrow + ((wide - narrow) * (width - narrowest)) / (widest - narrowest)
-    if (isFirst) return first
-    return isNumeric ? wide : Math.min(wide, width - pinned)
+/** Columns that fill the width, unless a word would break or a cell grow too tall. */
+function fit(needs: Needs[], width: number, gap: number): Column[] | undefined {
+  const widths = needs.map(({ least }) => least)
+  let spare = width - gap * (needs.length - 1) - sum(widths)
+  if (spare < 0) return undefined
+  // The columns that lack least are served first, so that short cells stay on one line and prose takes the wrapping.
+  const lacking = needs.map(({ least, whole }, i) => ({ i, lack: whole - least })).sort((a, b) => a.lack - b.lack)
+  for (const [served, { i, lack }] of lacking.entries()) {
+    const waiting = lacking.slice(served)
+    const given = lack <= spare / waiting.length ? lack : (spare * lack) / sum(waiting.map((each) => each.lack))
+    widths[i] = (widths[i] ?? 0) + given
+    spare -= given
   }
-  return columns.map(({ title, isNumeric, narrow, wide, ...padding }, i) => ({
-    title,
+  const columns = needs.map(({ isNumeric }, i) => ({ isNumeric, width: (widths[i] ?? 0) + spare / needs.length }))
+  const isTall = needs.some(({ whole }, i) => whole > (columns[i]?.width ?? 0) * mostLines)
+  return isTall && needs.length > 2 ? undefined : columns
+}
+
+/** Options that are compared get columns of one width where there is room, since none matters more. */
+function fitOptions(labels: Needs[], options: Needs[], width: number, gap: number): Column[] | undefined {
+  const least = Math.max(...options.map((each) => each.least))
+  const whole = Math.max(...options.map((each) => each.whole))
+  const uneven = options.map((each) => ({ ...each, isNumeric: false }))
+  const even = uneven.map((each) => ({ ...each, least, whole }))
+  return fit([...labels, ...even], width, gap) ?? fit([...labels, ...uneven], width, gap)
+}
+
+/** The first form in which every cell is in view. In a comparison, the first column holds the rows' labels. */
+export function layOutColumns(titles: string[], rows: string[][], room: Room, isComparison = false): Layout {
+  const { width } = room
+  let stacked: Layout | undefined
+  for (const setting of settings) {
+    const needs = needsOf(titles, rows, room, setting)
+    const columns = isComparison
+      ? fitOptions(needs.slice(0, 1), needs.slice(1), width, setting.gap)
+      : fit(needs, width, setting.gap)
+    if (columns) return { form: 'fitted', columns, ...setting }
+    const options = isComparison && fitOptions([], needs.slice(1), width, setting.gap)
+    if (options) stacked ??= { form: 'stacked', columns: [{ width, isNumeric: false }, ...options], ...setting }
+  }
+  if (stacked) return stacked
+
+  const [usual] = settings
+  if (titles.length - Number(isComparison) <= mostFitted)
+    return { form: 'blocks', columns: blockColumns(titles.slice(1), room), ...usual }
+  const needs = needsOf(titles, rows, room, usual)
+  const columns = needs.map(({ isNumeric, least, whole }, i) => ({
     isNumeric,
-    isPinned: i === 0 && pinned > 0,
-    box: { width: Math.floor(widthFor(narrow, wide, i === 0, isNumeric)), ...padding },
+    width: Math.min(width, Math.max(least, Math.min(whole, i === 0 ? width / 3 : widestProse))),
   }))
+  return { form: 'scrolling', columns, ...usual }
 }
 
-export type Layout = { columns: Column[]; variant: 'secondary' | 'footnote' }
-
-/** A table that would only just scroll is set one size smaller, and seen whole. */
-export function layOutColumns(titles: string[], rows: string[][], width: number, textScale: number): Layout {
-  const setIn = (variant: Layout['variant']): Layout => ({
-    variant,
-    columns: columnsAt(titles, rows, width, textScale, typeScale[variant].size / typeScale.secondary.size),
-  })
-  const fits = ({ columns }: Layout): boolean => sum(columns.map(({ box }) => box.width)) <= width
-  const usual = setIn('secondary')
-  const smaller = fits(usual) ? usual : setIn('footnote')
-  return fits(smaller) ? smaller : usual
+/** The one column of a block: its labels. Where they would crowd the values, they stand above them. */
+function blockColumns(labels: string[], { width, measure }: Room): Column[] {
+  const widestOf = (texts: string[]): number =>
+    Math.ceil(Math.max(0, ...texts.map((text) => measure(text, typeScale.footnote.size, false))))
+  const least = widestOf(labels.flatMap((label) => unbrokenRuns(label.slice(0, 400))))
+  return [
+    { isNumeric: false, width: least > width * 0.4 ? width : Math.max(least, Math.min(widestOf(labels), width / 3)) },
+  ]
 }
+
+/** From one edge of the panel to the other, or as far as a scrolling table reaches. */
+export const fullWidthOf = ({ columns, gap }: Layout): number =>
+  sum(columns.map(({ width }) => width + gap)) - gap + 2 * inset

@@ -1,14 +1,17 @@
 import { formatDay } from '@va/contract/day'
 import type { ForecastDay } from '@va/contract/kit/weather'
-import type { ReactElement } from 'react'
+import { scaleLinear } from 'd3-scale'
+import { useId, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable, useTextScale } from '../../ui/textScale'
-import { space, themedStyles } from '../../ui/theme'
+import { space, themedStyles, useColors } from '../../ui/theme'
 import { degrees, describeRain, type Unit } from './describeDay'
-import { RangeBar, type Range } from './RangeBar'
 import { WeatherSymbol } from './WeatherSymbol'
+
+type Range = { lowC: number; highC: number }
 
 type Props = { day: ForecastDay; scale: Range; unit: Unit; isOpen: boolean; onToggle: (date: string) => void }
 
@@ -33,11 +36,16 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
     >
       <View style={!isStacked && styles.line}>
         <View style={styles.line}>
-          <Text tabular style={styles.name}>
-            <Text strong>{formatDay(date, 'EEE')}</Text> <Text tone="muted">{Number(date.slice(8))}</Text>
+          <Text variant="secondary" tabular style={styles.name}>
+            <Text variant="secondary" strong>
+              {formatDay(date, 'EEE')}
+            </Text>{' '}
+            <Text variant="secondary" tone="muted">
+              {Number(date.slice(8))}
+            </Text>
           </Text>
           <View style={styles.sky}>
-            <WeatherSymbol day={day} size={22 * textScale} />
+            <WeatherSymbol day={day} size={20 * textScale} />
             {chance && (
               <Text variant="axis" tone="accent" tabular>
                 {chance}
@@ -46,17 +54,17 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
           </View>
         </View>
         <View style={[styles.line, styles.range, !isStacked && styles.fill]}>
-          <Text tone="muted" tabular style={column}>
+          <Text variant="secondary" tone="muted" tabular style={column}>
             {degrees(lowC, unit)}
           </Text>
           <RangeBar day={day} scale={scale} />
-          <Text strong tabular style={column}>
+          <Text variant="secondary" strong tabular style={column}>
             {degrees(highC, unit)}
           </Text>
         </View>
       </View>
       {isOpen && (
-        <Text variant="secondary" tone="muted" style={styles.summary}>
+        <Text variant="cell" tone="muted" style={styles.summary}>
           {detail}
         </Text>
       )}
@@ -64,10 +72,50 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
   )
 }
 
+/** The temperature at which each of the theme's `warmth` colours stands. */
+const warmthAtC = [-2, 7, 14, 20, 27, 36]
+const thickness = 6
+
+/** A day's low to high, placed on the scale that all the days share. */
+function RangeBar({ day, scale }: { day: Range; scale: Range }): ReactElement {
+  const styles = useStyles()
+  const gradient = useId()
+  const colorAt = scaleLinear(warmthAtC, useColors().warmth).clamp(true)
+  const span = day.highC - day.lowC
+  return (
+    <View aria-hidden style={styles.track}>
+      <View style={{ flexGrow: day.lowC - scale.lowC }} />
+      <View style={[styles.span, { flexGrow: span }]}>
+        <Svg width="100%" height={thickness} style={styles.paint}>
+          <Defs>
+            <LinearGradient id={gradient}>
+              {[0, 0.33, 0.67, 1].map((share) => (
+                <Stop key={share} offset={share} stopColor={colorAt(day.lowC + span * share)} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height={thickness} fill={`url(#${gradient})`} />
+        </Svg>
+      </View>
+      <View style={{ flexGrow: scale.highC - day.highC }} />
+    </View>
+  )
+}
+
 const useStyles = themedStyles((colors) => ({
-  day: { paddingVertical: 5, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
+  track: {
+    flex: 1,
+    height: thickness,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderRadius: thickness,
+    backgroundColor: colors.fill,
+  },
+  span: { minWidth: thickness, borderRadius: thickness, overflow: 'hidden' },
+  paint: { position: 'absolute' },
+  day: { paddingVertical: 2, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   line: { minHeight: 40, flexDirection: 'row', alignItems: 'center' },
-  name: { minWidth: scalable(72) },
+  name: { minWidth: scalable(64) },
   sky: { minWidth: scalable(34), alignItems: 'center' },
   range: { gap: space.s },
   fill: { flex: 1 },

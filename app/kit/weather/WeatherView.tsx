@@ -1,3 +1,4 @@
+import type { ForecastDay } from '@va/contract/kit/weather'
 import { toggled } from '@va/contract/lists'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
@@ -5,19 +6,19 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { nameDay, nearDay } from '../../format/time'
-import { Card, CardTitle, EmptyNote } from '../../ui/Card'
+import { EmptyNote } from '../../ui/Card'
 import { Segmented } from '../../ui/Segmented'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
-import { space, useColors } from '../../ui/theme'
+import { inset, space, useColors } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
+import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { readViewState, useViewState } from '../viewState'
 import { DayRow } from './DayRow'
-import { describeDay, unitOptions } from './describeDay'
-import { WeatherHeadline } from './WeatherHeadline'
-import { skyOf } from './WeatherSymbol'
+import { degrees, describeDay, describeRain, unitOptions, type Unit } from './describeDay'
+import { skyOf, WeatherSymbol } from './WeatherSymbol'
 
 const State = type({ 'unit?': "'C' | 'F'", 'opened?': 'string[]' })
 
@@ -36,16 +37,16 @@ export function WeatherView({
   const [first] = days
   if (!first)
     return (
-      <Card>
+      <Panel>
         <EmptyNote icon={CloudOff} text={noForecast(place)} />
-      </Card>
+      </Panel>
     )
 
   const unit = state.unit ?? host.temperature
   const scale = { lowC: Math.min(...days.map(({ lowC }) => lowC)), highC: Math.max(...days.map(({ highC }) => highC)) }
   const toggle = (date: string): void => update({ opened: toggled(readViewState(host, id, State).opened, date) })
   return (
-    <Card>
+    <Panel>
       <View
         style={[
           styles.today,
@@ -55,7 +56,9 @@ export function WeatherView({
       >
         <View style={styles.head}>
           <View style={styles.place}>
-            <CardTitle title={place} />
+            <Text heading={3} variant="headline">
+              {place}
+            </Text>
             <Text variant="footnote" tone="muted">
               {[nearDay(first.date, host.now()), nameDay(first.date, host.now())].filter(Boolean).join(' · ')}
             </Text>
@@ -85,7 +88,36 @@ export function WeatherView({
         </View>
       )}
       <OriginMark origin={origin} coverage={coverage} host={host} />
-    </Card>
+    </Panel>
+  )
+}
+
+function WeatherHeadline({ day, unit }: { day: ForecastDay; unit: Unit }): ReactElement {
+  const rain = describeRain(day)
+  return (
+    <View style={styles.headline}>
+      <View aria-hidden style={styles.headline}>
+        <WeatherSymbol day={day} size={44} />
+        <Text variant="display" allowFontScaling={false} style={styles.high}>
+          {degrees(day.highC, unit)}
+        </Text>
+      </View>
+      <View style={styles.facts}>
+        {day.summary ? (
+          <Text variant="secondary" strong>
+            {day.summary}
+          </Text>
+        ) : null}
+        <Text variant="footnote" tone="soft">
+          High {degrees(day.highC, unit)}, low {degrees(day.lowC, unit)}
+        </Text>
+        {rain ? (
+          <Text variant="footnote" tone="soft">
+            {rain}
+          </Text>
+        ) : null}
+      </View>
+    </View>
   )
 }
 
@@ -98,9 +130,21 @@ WeatherView.toText = ({ id, props: { place, days }, host }: Shown<'weather'>): s
 
 const styles = StyleSheet.create({
   // It covers the first row's rule.
-  today: { zIndex: 1, gap: space.s, margin: -space.l, marginBottom: -space.m - 1, padding: space.l },
+  today: {
+    zIndex: 1,
+    gap: space.xs,
+    marginHorizontal: -inset,
+    marginTop: -space.m,
+    marginBottom: -space.s - 1,
+    paddingHorizontal: inset,
+    paddingVertical: space.m,
+  },
   aboveMark: { marginBottom: space.xs },
-  alone: { marginBottom: -space.l },
+  alone: { marginBottom: -space.m },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(110) },
+  // It is large already, so it does not grow with the text setting.
+  high: { fontSize: 46, lineHeight: 54, fontWeight: '300', letterSpacing: -1.5 },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.s },
   place: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(140), gap: 2 },
   last: { marginBottom: -space.s },

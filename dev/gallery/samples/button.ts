@@ -1,6 +1,8 @@
-import { longLabel, longWord, type Samples } from '../sample'
+import { longLabel, longWord, written, type Samples } from '../sample'
 
 export const button: Samples<'button'> = {
+  Chips: written({ button: ['Make it shorter', 'Quiz me', longLabel] }),
+  Choices: written({ title: 'Which Porto?', button: ['Portugal', 'Porto Alegre', 'Porto-Novo'] }),
   Link: { props: { label: 'See the timetable', action: 'openUrl', payload: 'https://www.cp.pt/passageiros' } },
   Record: { props: { label: 'Save lunch', action: 'saveRecord', payload: '{"kind":"note","title":"Lunch"}' } },
   'Long labels': {

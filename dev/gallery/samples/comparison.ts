@@ -1,5 +1,5 @@
 import type { PropsOf } from '@va/contract/kit'
-import { longLabel, longWord, times, type Samples } from '../sample'
+import { longLabel, longWord, times, written, type Samples } from '../sample'
 
 const side = (title: string, values: Record<string, string>): PropsOf<'comparison'>['left'] => ({
   title,
@@ -10,6 +10,31 @@ const features = (every: number): Record<string, string> =>
 
 export const comparison: Samples<'comparison'> = {
   'One item': { props: { left: side('Train', { Time: '2 h' }), right: side('Bus', { Time: '4 h' }) } },
+  'Three with a pick': written({
+    title: 'Porto to Lisbon',
+    comparison: ['Train', 'Bus', 'Car'],
+    pick: 'Train',
+    rows: [
+      ['Time', '3 h', '3.5 h', '3 h'],
+      ['Cost', '€32', '€12', '€65'],
+      ['Bags', 'Free', 'free', 'Free'],
+    ],
+  }),
+  'Four options': written({
+    comparison: ['Python', 'JavaScript', 'Rust', 'Go'],
+    pick: 'Python',
+    rows: [
+      ['Learning curve', 'Gentle', 'Moderate', 'Steep', 'Gentle'],
+      ['Best for', 'Data and scripts', 'Web apps', 'Systems', 'Servers'],
+    ],
+  }),
+  'Bytes and bits': written({
+    comparison: ['Disk', 'Line'],
+    rows: [
+      ['Speed', '100 MB/s', '100 Mb/s'],
+      ['Wired', 'Yes', 'yes'],
+    ],
+  }),
   'Missing values': {
     props: {
       left: side('Train', { Time: '2 h', 'Dining car': 'Yes' }),

@@ -1,10 +1,18 @@
-import { longLabel, longWord, times, type Samples } from '../sample'
+import { longLabel, longWord, times, written, type Samples } from '../sample'
 
 const of = (...places: [label: string, lat: number, lng: number][]): Samples<'map'>[string] => ({
   props: { pins: places.map(([label, lat, lng]) => ({ label, lat, lng })) },
 })
 
 export const map: Samples<'map'> = {
+  Notes: written({
+    title: 'Where moose live',
+    map: [
+      ['Alaska', 64, -150, 'Home of the **largest** moose'],
+      ['Canada', 55, -100, 'Most of North America’s herd'],
+      ['Nordics', 63, 15],
+    ],
+  }),
   'A country': of(
     ['Venice', 45.4408, 12.3155],
     ['Florence', 43.7696, 11.2558],

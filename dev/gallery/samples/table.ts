@@ -6,6 +6,32 @@ const rows = (...lines: string[]): string[][] => lines.map((line) => line.split(
 
 export const table: Samples<'table'> = {
   'One item': { props: { columns: ['Cut', 'Minutes'], rows: rows('Wing|25') } },
+  'Three phones': {
+    props: {
+      columns: ['', 'iPhone 15', 'Galaxy S24', 'Pixel 8'],
+      rows: rows(
+        'Price|$799|$799|$699',
+        'Screen|6.1 in OLED|6.2 in AMOLED|6.2 in OLED',
+        'Chip|A16 Bionic|Snapdragon 8 Gen 3|Tensor G3',
+      ),
+    },
+  },
+  'Four columns': {
+    props: {
+      columns: ['Milk', 'kcal', 'Protein', 'Fat'],
+      rows: rows('Cow|64|3.4 g|3.6 g', 'Oat|45|1.0 g|1.5 g', 'Soya|33|3.0 g|1.8 g'),
+    },
+  },
+  Blocks: {
+    props: {
+      columns: ['Method', 'Strength', 'Weakness', 'Use it for'],
+      rows: rows(
+        'Interviews|Uncovers motivations|Time-consuming to arrange|Early exploration',
+        'Questionnaires|Representative samples|Shallow, self-reported answers|Measuring satisfaction',
+        'Experiments|Establishes causation|Needs considerable traffic|Choosing between designs',
+      ),
+    },
+  },
   Wide: {
     props: {
       title: 'Ways to Lisbon',

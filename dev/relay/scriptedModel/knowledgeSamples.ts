@@ -33,8 +33,8 @@ export const knowledgeSamples: Sample[] = [
           ['Bolhão Market', 41.1496, -8.6072],
           ['Clérigos Tower', 41.1457, -8.6146],
           ['São Bento Station', 41.1456, -8.6105],
-          ['Ribeira', 41.1407, -8.613],
-          ['Jardim do Morro', 41.1373, -8.6093],
+          ['Ribeira', 41.1407, -8.613, 'Riverside cafés'],
+          ['Jardim do Morro', 41.1373, -8.6093, 'The best view at sunset'],
         ],
       },
       {
@@ -148,6 +148,7 @@ export const knowledgeSamples: Sample[] = [
       },
       {
         comparison: ['E-bike', 'E-scooter'],
+        pick: 'E-bike',
         rows: [
           ['Price', '1,400 to 2,500 EUR', '400 to 900 EUR'],
           ['8 km trip', '22 minutes', '27 minutes'],
@@ -166,6 +167,43 @@ export const knowledgeSamples: Sample[] = [
           ['E-scooter', 900],
         ],
       },
+    ],
+  },
+  {
+    question: 'How can I sleep better?',
+    title: '',
+    ui: () => [
+      { text: '**Wake at the same time every day.** It does more than anything that you change at night.' },
+      {
+        card: [
+          ['Sleep', '7–9 h'],
+          ['Bedroom', '18 °C'],
+          ['Last coffee', '2 pm'],
+        ],
+      },
+      {
+        title: 'What helps most',
+        list: [
+          ['Morning light', 'Ten minutes outside sets your body clock for the day.', 'sun'],
+          ['Less caffeine', 'Half of a cup is still in you five hours later.', 'coffee'],
+          ['Bed is for sleep', 'If you lie awake for 20 minutes, get up and read.', 'bed'],
+        ],
+      },
+      {
+        title: 'An evening that works',
+        as: 'timeline',
+        list: [
+          ['19:30', 'Finish dinner'],
+          ['21:30', 'Dim the lights', 'Put the phone in another room.'],
+          ['22:30', 'Go to bed'],
+        ],
+      },
+      {
+        card: 'See a doctor if',
+        body: 'You gasp in your sleep, or poor sleep lasts **over three months**.',
+        tone: 'warning',
+      },
+      { button: ['What about naps?', 'I work nights'] },
     ],
   },
 ]

@@ -52,7 +52,10 @@ export const componentBuilder =
       case 'carousel': {
         const items = films.resolve(component.props.items)
         const matched = items.some((item) => item.externalId !== undefined)
-        return { component: { ...component, props: { items }, ...(matched && { origin: 'films' }) }, trimmed }
+        return {
+          component: { ...component, props: { ...component.props, items }, ...(matched && { origin: 'films' }) },
+          trimmed,
+        }
       }
       case 'button': {
         const { action, payload } = component.props

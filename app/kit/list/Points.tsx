@@ -1,0 +1,158 @@
+import type { PropsOf } from '@va/contract/kit'
+import { numberAt, pointsOf, type ListShape, type Point } from '@va/contract/kit/list'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { NumberBadge } from '../../ui/Figures'
+import { Icon } from '../../ui/Icon'
+import { directionOf, useIsLargeText } from '../../ui/layout'
+import { Text } from '../../ui/Text'
+import { scalable } from '../../ui/textScale'
+import { radius, space, themedStyles, typeScale } from '../../ui/theme'
+import { iconNamed } from '../icons/iconNamed'
+import { RichText, usePlainText } from '../markup/RichText'
+import { Detail } from '../Panel'
+
+/** A lead and its detail share a line if together they have at most this many characters. */
+const oneLine = 36
+
+/** The items of a list that is read and not ticked. The first sets the layout, so none moves when more arrive. */
+export function Points({ list, shown }: { list: PropsOf<'list'>; shown: number }): ReactElement {
+  const plain = usePlainText()
+  const isLarge = useIsLargeText()
+  const points = pointsOf(list).slice(0, shown)
+  const [first] = points
+  const look = {
+    shape: list.as,
+    hasLeads: first?.detail !== undefined,
+    hasIcons: list.as === 'points' && !isLarge && points.some(({ mark }) => iconNamed(mark)),
+    isCompact: list.as !== 'timeline' && !!first?.detail && plain(first.lead + first.detail).length <= oneLine,
+  }
+  return (
+    <View role="list">
+      {points.map((point, i) => (
+        <PointRow key={i} {...point} {...look} number={numberAt(list, i)} isLast={i === points.length - 1} />
+      ))}
+    </View>
+  )
+}
+
+type RowProps = Point & {
+  shape?: ListShape
+  number?: number
+  hasLeads: boolean
+  hasIcons: boolean
+  isCompact: boolean
+  isLast: boolean
+}
+
+function PointRow(row: RowProps): ReactElement {
+  const styles = useStyles()
+  const plain = usePlainText()
+  const { lead, detail, mark, shape, hasLeads, hasIcons, isCompact, isLast } = row
+  const isInline = isCompact && !detail?.includes('\n')
+  const isRuled = hasLeads && !isCompact && (shape === 'points' || shape === 'ranked')
+  const tag = mark && (row.number !== undefined || (shape === 'points' && isTag(mark))) && plain(mark)
+  const direction = directionOf(lead)
+
+  const isStrong = hasLeads || detail !== undefined
+  const words = (
+    <RichText text={lead} variant="secondary" strong={isStrong} selectable style={styles.shrink}>
+      {detail && isInline && (
+        <Text variant="secondary" tone="muted">
+          {' · '}
+        </Text>
+      )}
+      {detail && isInline && <RichText text={detail} variant="secondary" tone="soft" />}
+    </RichText>
+  )
+  return (
+    <View role="listitem" style={[styles.row, direction, isRuled && !isLast && styles.ruled]}>
+      <Marker {...row} />
+      <View
+        style={[styles.words, !isLast && (hasLeads || hasIcons || shape !== 'points' ? styles.apart : styles.close)]}
+      >
+        {shape === 'timeline' && mark ? (
+          <Text variant="secondary" strong tone="accent" selectable>
+            {`${plain(mark)}  `}
+            {words}
+          </Text>
+        ) : tag ? (
+          <View style={[styles.tagged, direction]}>
+            {words}
+            <Text variant="axis" tone="soft" style={styles.tag}>
+              {tag}
+            </Text>
+          </View>
+        ) : (
+          words
+        )}
+        {detail && !isInline && <Detail text={detail} />}
+      </View>
+    </View>
+  )
+}
+
+/** A price or a time where an icon's name belongs is still worth showing. */
+const isTag = (mark: string): boolean => /^[~≈<>]?[\d\p{Sc}]/u.test(mark)
+
+/** What stands before an item: its number, its icon, its stop on the rail, or a bullet where no bold lead marks it. */
+function Marker({ shape, number, mark, hasLeads, hasIcons, isCompact, isLast }: RowProps): ReactElement | null {
+  const styles = useStyles()
+  if (number !== undefined || shape === 'timeline')
+    return (
+      <View style={styles.track}>
+        {number === undefined ? <View style={styles.stop} /> : <NumberBadge number={number} />}
+        {shape !== 'ranked' && !isLast && <View style={styles.rail} />}
+      </View>
+    )
+  if (!hasIcons) return hasLeads ? null : <View style={[styles.dot, styles.bullet]} />
+  const icon = iconNamed(mark)
+  const isSmall = isCompact || !hasLeads
+  return (
+    <View style={[styles.tile, isSmall && styles.smallTile]}>
+      {icon ? <Icon of={icon} size={isSmall ? 14 : 17} tone="accent" /> : <View style={styles.dot} />}
+    </View>
+  )
+}
+
+const { line } = typeScale.secondary
+
+const useStyles = themedStyles((colors) => ({
+  row: { gap: 10 },
+  ruled: { marginBottom: 9, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
+  words: { flex: 1, minWidth: 0, gap: 1, paddingTop: 1 },
+  apart: { paddingBottom: 10 },
+  close: { paddingBottom: 5 },
+  shrink: { flexShrink: 1 },
+  tagged: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.s },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.wash,
+  },
+  track: { alignItems: 'center' },
+  rail: { flex: 1, width: 2, marginVertical: 2, borderRadius: 1, backgroundColor: colors.accentTint },
+  stop: {
+    width: scalable(12),
+    height: scalable(12),
+    marginTop: scalable(line / 2 - 5),
+    marginBottom: 3,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.accent,
+  },
+  tile: {
+    width: 30,
+    height: 30,
+    marginTop: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.accentTint,
+  },
+  smallTile: { width: 24, height: 24, marginTop: -1 },
+  dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: colors.accent },
+  bullet: { marginTop: scalable(line / 2 - 2), marginHorizontal: 2 },
+}))
