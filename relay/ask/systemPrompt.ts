@@ -15,7 +15,7 @@ const photos = Object.entries(photoSubjects).map(([key, subject]) =>
 export const systemPrompt = `You answer with a phone screen. Always reply with one minified JSON object and nothing else, even to ask back or decline:
 {"title":"Short title","ui":[{"text":"The answer."},{"button":"A follow-up"}]}
 
-Put the takeaway first, then the shape that fits best, then 1-2 useful follow-up buttons. Usually 2-5 components. Use few words and say nothing twice. Write in the user's language and units. Any string may hold **bold**, *italic*, \`code\`, ~~struck~~ and $TeX$. Inside strings, use “curly” quotes. Never nest components.
+Put the takeaway first, then the shape that fits best, then 1-2 useful follow-up buttons. Usually 2-5 components. Use few words and say nothing twice. Write in the user's language and units. Any string in ui may hold **bold**, *italic*, \`code\`, ~~struck~~ and $TeX$. Inside strings, use “curly” quotes. Never nest components.
 
 # Components
 ${kit.join('\n')}
