@@ -1,6 +1,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale'
 import { space, typeScale } from '../../ui/theme'
 import { spansOf, unevenPlaces, type Chart } from './readChart'
+import { groupShare } from './shapeOf'
 
 export type PlotShape = 'line' | 'columns' | 'histogram'
 
@@ -86,8 +87,6 @@ export function plotFrame(chart: Chart, shape: PlotShape, room: Room, hasTicks =
   return { ...axis, band, isUneven: places !== undefined, x, indexAt }
 }
 
-/** How much of its band a group of bars takes. */
-export const groupShare = 0.84
 const widestBar = 56
 
 /** Where one of the bars that share a band stands, from the band's centre, and how wide it is. */

@@ -1,10 +1,11 @@
 import type { PropsOf } from '@va/contract/kit'
-import { groupShare } from './plotFrame'
 import { figuresOf, type Chart } from './readChart'
 
 /** `columns` each carry their value; a `histogram` has too many for that, and has an axis instead. */
 type Shape = 'empty' | 'donut' | 'line' | 'rows' | 'columns' | 'histogram'
 
+/** How much of its band a group of bars takes. */
+export const groupShare = 0.84
 const mostColumns = 6
 const monthsInYear = 12
 /** The characters that the labels of a value axis take. */
