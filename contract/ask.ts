@@ -63,7 +63,18 @@ const EarlierTurn = type({
 })
 export type EarlierTurn = typeof EarlierTurn.infer
 
+export const TurnId = type(/^[\da-fA-F]{8}(-[\da-fA-F]{4}){3}-[\da-fA-F]{12}$/).as<string>()
+/** 32 random bytes in base64url. The relay encrypts what it keeps of the answer with them. */
+export const TurnKey = type(/^[\w-]{43}=?$/).as<string>()
+export type TurnTicket = { id: string; key: string }
+
+/** The headers with which a client picks a turn up again. */
+export const turnKeyHeader = 'turn-key'
+export const lastEventHeader = 'last-event-id'
+
 export const AskRequest = type({
+  /** With this the answer outlives its connection. */
+  'turn?': { id: TurnId, key: TurnKey },
   question: Question,
   /** A model wrote the question, so a link in it is not one that the user typed. */
   'fromButton?': 'boolean',

@@ -8,7 +8,7 @@ const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting' | '
 export type Step = typeof Step.infer
 
 const StreamError = type(
-  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'refused' | 'over_budget' | 'timeout' | 'internal'",
+  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'refused' | 'over_budget' | 'timeout' | 'interrupted' | 'internal'",
 )
 export type StreamError = typeof StreamError.infer
 
@@ -22,6 +22,8 @@ export const AskEvent = type.or(
   // The receiver reads `component` with `parseComponent`, so that a type it lacks costs only that component.
   { type: "'component'", index: 'number.integer >= 0', component: 'unknown' },
   { type: "'working'", working: Working },
+  // The tool calls under way, as the Working must show them if the turn ends before they do.
+  { type: "'calls'", steps: Working.required().get('steps') },
   // The device answers with a `RecordsAnswer`. It checks `query` itself, so that it can decline one that it cannot run.
   { type: "'read_records'", id: 'string', query: 'unknown' },
   { type: "'done'", dropped: 'number.integer >= 0', 'raw?': 'string', 'unfinished?': 'boolean' },

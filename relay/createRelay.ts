@@ -22,6 +22,7 @@ import { hourlyLimits } from './limits/hourlyLimits'
 import { referralRoutes } from './referral/referralRoutes'
 import { deviceAnswers } from './tools/deviceAnswers'
 import type { ToolPorts } from './tools/ports'
+import { turnRoutes } from './turns/turnRoutes'
 
 /** A probe every few seconds would drown the log. */
 const quiet = { logLevel: 'warn' } as const
@@ -82,10 +83,11 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     api.register(accountRoutes, { db, keys, identify, apple })
     api.register(referralRoutes, { db, count: count.referral })
     const device = deviceAnswers(api, { db, hash: keys.hash, identify })
+    const openTurn = turnRoutes(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {
       const ports = { primary, alternate, search, forecast, runCode, device, films }
-      const openBudget = admitAsks(signedIn, { db, identify, hash: keys.hash, limits })
-      signedIn.register(askRoutes, { ...ports, openBudget, observer })
+      const { admit: openBudget, callerOf } = admitAsks(signedIn, { db, identify, hash: keys.hash, limits })
+      signedIn.register(askRoutes, { ...ports, times: limits, callerOf, openTurn, openBudget, observer })
     })
   })
   app.register(posterRoutes, { films })

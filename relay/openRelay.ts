@@ -37,6 +37,8 @@ export function optionsFrom(settings: Settings): Omit<RelayOptions, keyof RelayP
       asksPerDay: settings.ASKS_PER_DAY,
       asksAtOnce: settings.ASKS_AT_ONCE,
       tokensPerDay: settings.TOKENS_PER_DAY,
+      silenceSeconds: settings.SILENCE_SECONDS,
+      turnSeconds: settings.TURN_SECONDS,
       mailsPerAddress: settings.MAILS_PER_ADDRESS,
       mailsPerClient: settings.MAILS_PER_CLIENT,
       attemptsPerAddress: settings.ATTEMPTS_PER_ADDRESS,

@@ -14,6 +14,8 @@ type Budget = {
   afford: (least: number, most: number) => Promise<boolean>
   /** Brings the charge to what was spent. It never rejects, and waits out an outage. */
   settle: (spent: () => number) => Promise<void>
+  /** Gives up the turn's place among its account's asks. */
+  leave: () => void
 }
 
 /** Charges a deposit, or refuses the request. */
@@ -42,7 +44,11 @@ export function allowances(
       alternate: alternate && meter(alternate),
       runCode: runCodeFor?.(budget.account),
     }
-    return { ports: { ...ports, ...own }, settle }
+    function end(): Promise<void> {
+      budget.leave()
+      return settle()
+    }
+    return { ports: { ...ports, ...own }, settle: end }
   }
 }
 

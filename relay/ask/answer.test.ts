@@ -1,4 +1,3 @@
-import { limits } from '@va/contract/limits'
 import { afterEach, expect, test, vi } from 'vitest'
 import { eventually } from '../../test/support/eventually'
 import { fakeProvider } from '../../test/support/fakeProvider'
@@ -14,7 +13,7 @@ const after = (ms, value?) => new Promise((resolve) => setTimeout(resolve, ms, v
 async function runWholeTurn(ports) {
   vi.useFakeTimers()
   const asked = runAnswer(ports)
-  await vi.advanceTimersByTimeAsync(limits.turnMs)
+  await vi.advanceTimersByTimeAsync(600_000)
   return asked
 }
 
@@ -37,6 +36,27 @@ test('the turn times out even if the provider ignores its signal', async () => {
   const complete = vi.fn(never)
   expect((await runWholeTurn({ primary: { complete } })).last).toEqual({ type: 'error', error: 'timeout' })
   expect(complete.mock.calls[0][1].signal.aborted).toBe(true)
+})
+
+/** Writes a word, or thinks, forty times a second. */
+const steady = (tokens, token) => ({
+  async complete(_, { signal, onText }) {
+    onText('{"ui":[{"text":"')
+    for (let i = 0; i < tokens && !signal.aborted; i++) onText(await after(25, token))
+    onText('end"}]}')
+    return { stop: 'finished' }
+  },
+})
+
+test.each([
+  ['3,000 tokens at 40 a second finish', steady(3000, 'a '), undefined, 'done', 75_000],
+  ['so does as much thinking', steady(3000, ''), undefined, 'done', 75_000],
+  ['a minute of silence fails', fakeProvider({ chunks: ['{"ui":['], hang: true }), undefined, 'timeout', 60_000],
+  ['five minutes in all fail', steady(13_000, ''), undefined, 'timeout', 300_000],
+  ['an operator can allow longer', steady(13_000, ''), { silenceSeconds: 60, turnSeconds: 400 }, 'done', 325_000],
+  ['and more silence', fakeProvider({ hang: true }), { silenceSeconds: 90, turnSeconds: 400 }, 'timeout', 90_000],
+])('%s', async (_, primary, times, outcome, durationMs) => {
+  expect((await runWholeTurn({ primary, times })).facts).toMatchObject({ outcome, durationMs })
 })
 
 test('slow tools are withdrawn early enough to write the screen', async () => {

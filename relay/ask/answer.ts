@@ -1,7 +1,7 @@
 import { clientCan, type AskRequest } from '@va/contract/ask'
 import type { AskEvent, StreamError } from '@va/contract/events'
-import { limits } from '@va/contract/limits'
 import type { Films } from '../films/loadFilms'
+import { defaultLimits, type Limits } from '../limits/defaultLimits'
 import type { ToolPorts } from '../tools/ports'
 import { createToolbox, type Toolbox } from '../tools/toolbox'
 import { countReply, noFactsYet, type AnswerFacts } from './answerFacts'
@@ -50,10 +50,15 @@ function turnTools(toolbox: Toolbox, emit: (event: AskEvent) => void): TurnTools
   return { ...toolbox, forecastFor, mayRun, runRound, showWorking }
 }
 
-export type AnswerPorts = ToolPorts & { primary: Provider; alternate?: Provider; films: Pick<Films, 'resolve'> }
+export type AnswerPorts = ToolPorts & {
+  primary: Provider
+  alternate?: Provider
+  films: Pick<Films, 'resolve'>
+  times?: Pick<Limits, 'silenceSeconds' | 'turnSeconds'>
+}
 export type FinalEvent = Extract<AskEvent, { type: 'done' | 'error' }>
 
-type Turn = { signal: AbortSignal; emit: (event: AskEvent) => void; facts: AnswerFacts }
+type Turn = { signal: AbortSignal; emit: (event: AskEvent) => void; onProgress: () => void; facts: AnswerFacts }
 
 const errorFor: Record<ModelReply['stop'], StreamError> = {
   unavailable: 'providers_unavailable',
@@ -68,7 +73,11 @@ const errorFor: Record<ModelReply['stop'], StreamError> = {
 }
 
 /** Calls the model, and the tools that it asks for, until it has written a screen. */
-async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit, facts }: Turn): Promise<FinalEvent> {
+async function converse(
+  request: AskRequest,
+  ports: AnswerPorts,
+  { signal, emit, onProgress, facts }: Turn,
+): Promise<FinalEvent> {
   const tools = turnTools(createToolbox(ports, request, signal, emit), emit)
   const build = withMarkup(componentBuilder(request, tools, ports.films), request, signal)
   let { primary: provider, alternate } = ports
@@ -89,7 +98,7 @@ async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit,
       provider,
       { ...opening, messages, mayCallTools: tools.mayRun() },
       // With nobody else to ask, a slow model, such as a local one, gets the whole turn.
-      { signal, onText: screen.write, firstByteMs: alternate && askLimits.firstByteMs },
+      { signal, onText: screen.write, onProgress, firstByteMs: alternate && askLimits.firstByteMs },
     )
     signal.throwIfAborted()
     countReply(facts, reply)
@@ -129,6 +138,13 @@ async function converse(request: AskRequest, ports: AnswerPorts, { signal, emit,
 const withoutNative = (message: Message): Message =>
   message.role === 'assistant' ? { ...message, native: undefined } : message
 
+const timedOut: FinalEvent = { type: 'error', error: 'timeout' }
+
+const waitingForDevice = ({ device, ...ports }: AnswerPorts): AnswerPorts => ({
+  ...ports,
+  device: device && { expect: (signal) => device.expect(signal, askLimits.deviceAwayMs) },
+})
+
 export type AnswerListener = {
   /** Aborted when the user cancels. */
   signal: AbortSignal
@@ -147,9 +163,13 @@ export async function answer(
   if (signal.aborted) return facts
   const began = performance.now()
   const work = new AbortController()
+  const { silenceSeconds, turnSeconds } = ports.times ?? defaultLimits
+  let silence: NodeJS.Timeout | undefined
+  const onProgress = (): void => void silence?.refresh()
 
   function emit(event: AskEvent): void {
     if (work.signal.aborted || signal.aborted) return
+    onProgress()
     if (event.type === 'component') {
       facts.lastComponentMs = performance.now() - began
       facts.firstComponentMs ??= facts.lastComponentMs
@@ -160,14 +180,22 @@ export async function answer(
   // The turn ends on time even if a port ignores its signal.
   let timer: NodeJS.Timeout | undefined
   const last = await new Promise<FinalEvent | undefined>((resolve, reject) => {
-    timer = setTimeout(resolve, limits.turnMs, { type: 'error', error: 'timeout' })
+    timer = setTimeout(resolve, turnSeconds * 1000, timedOut)
+    silence = setTimeout(resolve, silenceSeconds * 1000, timedOut)
     signal.addEventListener('abort', () => resolve(undefined), { once: true })
-    converse(request, ports, { signal: work.signal, emit, facts }).then(resolve, reject)
+    converse(request, request.turn ? waitingForDevice(ports) : ports, {
+      signal: work.signal,
+      emit,
+      onProgress,
+      facts,
+    }).then(resolve, reject)
   }).catch((error: unknown): FinalEvent => {
     onFault(error)
     return { type: 'error', error: 'internal' }
   })
   clearTimeout(timer)
+  clearTimeout(silence)
+  silence = undefined
 
   if (last) {
     emit(last)

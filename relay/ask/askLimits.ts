@@ -12,6 +12,10 @@ export const askLimits = {
   /** What the model is shown of one earlier screen: what it wrote, and again what was filled in. */
   earlierScreenCharacters: 16_000,
 
-  heartbeatMs: 10_000,
+  /** How long `read_records` waits for a device that can come back after a drop. */
+  deviceAwayMs: 45_000,
+
+  /** An app takes two missed beats for a lost connection. */
+  heartbeatMs: 4000,
   unreadBytes: 4 * 1024 * 1024,
 } as const

@@ -1,28 +1,37 @@
 import { AskRequest } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import { type } from 'arktype'
-import type { FastifyPluginAsync } from 'fastify'
-import type { OutgoingHttpHeaders } from 'node:http'
+import type { FastifyPluginAsync, FastifyRequest } from 'fastify'
+import type { Caller } from '../http/caller'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
+import type { OpenTurn } from '../turns/turnRoutes'
 import { allowances, type OpenBudget } from './allowance'
 import { answer, type AnswerPorts } from './answer'
 import type { AnswerObserver } from './answerFacts'
-import { eventStream } from './eventStream'
+import { streamTo } from './eventStream'
 
-type AskOptions = AnswerPorts & { openBudget: OpenBudget; observer?: AnswerObserver }
+type AskOptions = AnswerPorts & {
+  callerOf: (request: FastifyRequest) => Caller
+  openTurn: OpenTurn
+  openBudget: OpenBudget
+  observer?: AnswerObserver
+}
 
 const WithOversizedPhoto = type({ photo: { base64: type('string').moreThanLength(limits.photoBase64Bytes) } })
 
-export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, { openBudget, observer, ...shared }) => {
+export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, options) => {
+  const { callerOf, openTurn, openBudget, observer, ...shared } = options
   const allow = allowances(shared, openBudget)
 
   app.post('/v1/ask', async (request, reply) => {
     if (WithOversizedPhoto.allows(request.body)) throw refusal('too_large')
     const asked = parseBody(AskRequest, request)
-    const { ports, settle } = await allow(request)
-    reply.hijack()
-    const stream = eventStream(reply.raw, reply.getHeaders() as OutgoingHttpHeaders)
+    const opened = asked.turn
+      ? await openTurn({ caller: callerOf(request), ticket: asked.turn, reply }, () => allow(request))
+      : ([await allow(request), streamTo(reply)] as const)
+    if (!opened) return
+    const [{ ports, settle }, stream] = opened
     const facts = await answer(asked, ports, {
       signal: stream.signal,
       onEvent: stream.send,

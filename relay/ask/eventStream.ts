@@ -1,13 +1,21 @@
 import type { AskEvent } from '@va/contract/events'
+import type { FastifyReply } from 'fastify'
 import type { OutgoingHttpHeaders, ServerResponse } from 'node:http'
 import { askLimits } from './askLimits'
 
-export type EventStream = {
-  /** Aborted when the client goes away, or is cut off, before the end. */
+/** Where an answer's events go. */
+export type EventSink = {
+  /** Aborted when nobody wants the rest. */
   signal: AbortSignal
   send: (event: AskEvent) => void
   end: () => void
 }
+
+/** Its signal aborts when the client goes away, or is cut off. `sendLine` takes an event as JSON, and its number. */
+export type EventStream = EventSink & { sendLine: (line: string, id: number) => void }
+
+export const streamTo = (reply: FastifyReply): EventStream =>
+  eventStream(reply.hijack().raw, reply.getHeaders() as OutgoingHttpHeaders)
 
 /** Server-sent events on a raw response. */
 export function eventStream(response: ServerResponse, headers: OutgoingHttpHeaders): EventStream {
@@ -44,13 +52,16 @@ export function eventStream(response: ServerResponse, headers: OutgoingHttpHeade
     'x-accel-buffering': 'no',
   })
 
+  // All that one provider chunk causes leaves in one write.
+  function queue(frame: string): void {
+    if (queued === '') process.nextTick(flush)
+    queued += frame
+  }
+
   return {
     signal: gone.signal,
-    // All that one provider chunk causes leaves in one write.
-    send: (event) => {
-      if (queued === '') process.nextTick(flush)
-      queued += `data: ${JSON.stringify(event)}\n\n`
-    },
+    send: (event) => queue(`data: ${JSON.stringify(event)}\n\n`),
+    sendLine: (line, id) => queue(`id: ${id}\ndata: ${line}\n\n`),
     end: () => {
       response.end(queued)
       queued = ''

@@ -56,13 +56,13 @@ export function parseArguments(written: string): Fields {
   return isFields(value) ? value : {}
 }
 
-type Options = ReplyListener & { firstByteMs?: number }
+type Options = ReplyListener & { firstByteMs?: number; onProgress?: () => void }
 
 /** One model call, ended early if the provider stays silent or floods. */
 export async function callModel(
   provider: Provider,
   request: ModelRequest,
-  { signal, onText, firstByteMs }: Options,
+  { signal, onText, firstByteMs, onProgress }: Options,
 ): Promise<ModelReply & { text: string }> {
   signal.throwIfAborted()
   const call = new AbortController()
@@ -82,6 +82,7 @@ export async function callModel(
       signal: call.signal,
       onText: (piece) => {
         clearTimeout(silence)
+        onProgress?.()
         if (piece === '' || call.signal.aborted) return
         text += piece
         if (text.length > limits.replyCharacters) end('cut_off')

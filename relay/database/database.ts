@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify'
 import { Kysely, PostgresDialect, sql, type Generated, type RawBuilder } from 'kysely'
 import type { Pool } from 'pg'
 
-/** All that the relay stores. No column holds a question, an answer, an e-mail address or a client's address. */
+/** All that the relay stores. No column holds a question, a readable answer, an e-mail address or a client's address. */
 export type Tables = {
   users: { id: Generated<string>; auth_provider_id: string; apple_token: string | null; created_at: Generated<Date> }
   sessions: { id: Generated<string>; user_id: string; expires_at: Date }
@@ -19,6 +19,8 @@ export type Tables = {
   token_usage: { spender: string; expires_at: Date; tokens: Generated<string> }
   apple_nonces: { nonce_hash: string; expires_at: Date }
   device_answers: { id_hash: string; sealed: string; expires_at: Date }
+  /** `turns/turnStore.ts` has the SQL for this, and for the `turns` and `turn_events` that go with it. */
+  turn_ids: { user_id: string; id: string; was_asked: boolean; expires_at: Date }
   referrals: { install_id: string; platform: string | null; code: string | null; created_at: Generated<Date> }
   rate_limits: { key: string; points: number; expire: number }
 }
@@ -35,7 +37,7 @@ export const after = (interval: string): RawBuilder<Date> => sql`now() + ${inter
 const everyMs = 5 * 60_000
 
 async function purge(db: Database): Promise<void> {
-  for (const table of ['sessions', 'apple_nonces', 'token_usage', 'device_answers'] as const)
+  for (const table of ['sessions', 'apple_nonces', 'token_usage', 'device_answers', 'turn_ids'] as const)
     await db.deleteFrom(table).where('expires_at', '<=', now).execute()
   await db.deleteFrom('sign_in_mails').where('expires_at', '<=', now).where('sent_at', '<=', anHourAgo).execute()
   await db.deleteFrom('rate_limits').where('expire', '<=', Date.now()).execute()

@@ -71,6 +71,37 @@ export const migrations: Record<string, string> = {
   // Unlogged, so that no row reaches the write-ahead log, a replica or their archives.
   '005_device_answers': `
     create unlogged table device_answers (id_hash text primary key, sealed text not null, expires_at timestamptz not null);`,
+
+  // An id outlives its turn, which goes when it is erased or its session ends.
+  '006_turns': `
+    create table turn_ids (
+      user_id uuid references users on delete cascade,
+      id uuid,
+      was_asked boolean not null,
+      expires_at timestamptz not null,
+      primary key (user_id, id)
+    );
+    create index on turn_ids (expires_at);
+    create table turns (
+      serial bigint primary key generated always as identity,
+      user_id uuid not null,
+      id uuid not null,
+      session_id uuid not null references sessions on delete cascade,
+      key_hash text not null,
+      bytes integer not null default 0,
+      has_ended boolean not null default false,
+      is_followed boolean not null default false,
+      alive_at timestamptz not null default now(),
+      unique (user_id, id),
+      foreign key (user_id, id) references turn_ids on delete cascade
+    ) with (fillfactor = 50);
+    create index on turns (session_id);
+    create table turn_events (
+      turn bigint references turns on delete cascade,
+      last integer,
+      sealed bytea not null,
+      primary key (turn, last)
+    );`,
 }
 
 /** The id that Kysely's migrator locks, as the first release did. */

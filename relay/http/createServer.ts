@@ -1,7 +1,6 @@
 import cors from '@fastify/cors'
 import helmet from '@fastify/helmet'
-import { limitHeader, reasonHeader } from '@va/contract/ask'
-import { limits } from '@va/contract/limits'
+import { lastEventHeader, limitHeader, reasonHeader, turnKeyHeader } from '@va/contract/ask'
 import Fastify, { LogController, type FastifyError, type FastifyInstance, type FastifyServerOptions } from 'fastify'
 import { randomUUID } from 'node:crypto'
 import { acceptJson } from './jsonBody'
@@ -63,11 +62,12 @@ export type ServerOptions = {
   trustProxy?: string[]
   outsideOrigins?: OutsideOrigins
   log?: Log
+  limits: { turnSeconds: number }
 }
 
 /** A Fastify app with no routes yet, and with the rules that hold for every request. */
 export async function createServer(
-  { publicUrl, tls, trustProxy, outsideOrigins = {}, log }: ServerOptions,
+  { publicUrl, tls, trustProxy, outsideOrigins = {}, log, limits }: ServerOptions,
   onRequestEnd?: (facts: RequestFacts) => void,
 ): Promise<FastifyInstance> {
   const { origin, protocol } = new URL(publicUrl)
@@ -78,9 +78,9 @@ export async function createServer(
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: 16 * 1024,
-    requestTimeout: limits.turnMs,
+    requestTimeout: 60_000,
     // Frees the socket of a client that has stopped reading. An answer's heartbeats keep a live one open.
-    connectionTimeout: limits.turnMs + 15_000,
+    connectionTimeout: 75_000,
     frameworkErrors: sendRefusal,
     // `trackRequests` drains first, for longer than a plugin is given by default. What is open after that is idle.
     return503OnClosing: false,
@@ -90,7 +90,7 @@ export async function createServer(
   app.setErrorHandler(sendRefusal)
   app.setNotFoundHandler(sendNotFound)
   acceptJson(app)
-  trackRequests(app, onRequestEnd)
+  trackRequests(app, (limits.turnSeconds + 5) * 1000, onRequestEnd)
 
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(outsideOrigins) },
@@ -102,7 +102,7 @@ export async function createServer(
   await app.register(cors, {
     origin: [origin],
     methods: ['GET', 'POST', 'DELETE'],
-    allowedHeaders: ['authorization', 'content-type'],
+    allowedHeaders: ['authorization', 'content-type', turnKeyHeader, lastEventHeader],
     exposedHeaders: [limitHeader, reasonHeader, 'retry-after', 'x-request-id'],
   })
   return app

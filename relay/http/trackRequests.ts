@@ -1,4 +1,3 @@
-import { limits } from '@va/contract/limits'
 import type { FastifyInstance, FastifyReply } from 'fastify'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { refusal } from './refusal'
@@ -24,7 +23,7 @@ export type RequestFacts = { method: string; route: string; status: number; dura
 const clientLeft = 499
 
 /** Reports each request when it ends. Closing the app refuses new ones and waits for those in progress. */
-export function trackRequests(app: FastifyInstance, onEnd?: (facts: RequestFacts) => void): void {
+export function trackRequests(app: FastifyInstance, drainMs: number, onEnd?: (facts: RequestFacts) => void): void {
   const inProgress = new Set<Promise<void>>()
   let isDraining = false
 
@@ -54,6 +53,6 @@ export function trackRequests(app: FastifyInstance, onEnd?: (facts: RequestFacts
 
   app.addHook('preClose', async () => {
     isDraining = true
-    await Promise.race([Promise.all(inProgress), sleep(limits.turnMs + 5000, undefined, { ref: false })])
+    await Promise.race([Promise.all(inProgress), sleep(drainMs, undefined, { ref: false })])
   })
 }

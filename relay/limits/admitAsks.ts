@@ -3,10 +3,10 @@ import type { FastifyInstance, FastifyRequest } from 'fastify'
 import { Transform, type Readable } from 'node:stream'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Database } from '../database/database'
-import type { Identify } from '../http/caller'
+import { demandSession, type Caller, type Identify } from '../http/caller'
 import { whenClosed } from '../http/trackRequests'
 import { refusal } from '../http/refusal'
-import { returnLease, takeLease, type Lease } from './askLeases'
+import { leaseSeconds, renewLeases, returnLease, takeLease, type Lease } from './askLeases'
 import type { Limits } from './defaultLimits'
 import { openBudget, type Budget } from './tokenBudget'
 
@@ -59,15 +59,24 @@ type Options = { db: Database; identify: Identify; hash: (text: string) => strin
 
 const retryMs = 1000
 
-/**
- * Admits a request to the routes of `scope` before any of its body is read. Gives the function with which a route
- * opens that request's budget of tokens.
- */
-export function admitAsks(
-  scope: FastifyInstance,
-  { db, identify, hash, limits }: Options,
-): (request: FastifyRequest, deposit: number) => Promise<Budget & { account: string }> {
+const renewEveryMs = 5000
+
+/** An ask that is within every limit. It holds its place, and its body's memory, until `leave` is called. */
+type Admitted = Budget & { account: string; leave: () => void }
+
+export type Admission = {
+  callerOf: (request: FastifyRequest) => Caller
+  /** Counts the ask and charges a deposit of tokens, or refuses it. */
+  admit: (request: FastifyRequest, deposit: number) => Promise<Admitted>
+}
+
+type Arrival = { caller: Caller; answered?: Promise<void> }
+
+/** Refuses a stranger at the routes of `scope` before any of the body is read, and keeps asks to their limits. */
+export function admitAsks(scope: FastifyInstance, { db, identify, hash, limits }: Options): Admission {
   const metered = bodyBudget(limits.bodyMemoryMb * 1024 * 1024)
+  /** With the time at which each was taken. */
+  const held = new Map<Lease, number>()
   const unreturned = new Set<Lease>()
   const writes = new Set<Promise<unknown>>()
   let isClosing = false
@@ -88,35 +97,60 @@ export function admitAsks(
     }
   }
 
-  scope.decorateRequest('lease', null)
+  const renewal = setInterval(() => {
+    const takenBy = performance.now() - (leaseSeconds.first - leaseSeconds.renewedWithin) * 1000
+    const old = [...held].flatMap(([lease, takenAt]) => (takenAt <= takenBy ? [lease] : []))
+    if (old.length > 0) renewLeases(db, old).catch((err: unknown) => scope.log.warn({ err }, 'leases not renewed'))
+  }, renewEveryMs).unref()
+
+  async function giveBack(lease: Lease, { wasRefused }: { wasRefused: boolean }): Promise<void> {
+    held.delete(lease)
+    unreturned.add(lease)
+    // A refused ask reached no model, so it is not counted. A write that seemed to fail may have uncounted it.
+    await insist((isRetry) => returnLease(db, lease, { uncount: wasRefused && !isRetry }))
+    unreturned.delete(lease)
+  }
+
+  scope.decorateRequest('arrival', null)
   scope.addHook('onRoute', (route) => {
     route.bodyLimit = sizes.requestBytes
   })
 
+  // The limits wait for the body, since only that tells a new ask from a repeat, which counts towards none.
   scope.addHook('preParsing', async (request, reply, body) => {
-    const caller = await identify(request)
-    const ended = [...unreturned].filter(({ userId }) => userId === caller.userId).map(({ lapses }) => lapses)
-    const lease = await takeLease(db, limits, { ...caller, ended })
-    request.setDecorator('lease', lease)
-    const closed = whenClosed(reply)
-    void closed.then(async () => {
-      unreturned.add(lease)
-      // A refused ask reached no model, so it is not counted. A write that seemed to fail may have uncounted it.
-      await insist((isRetry) => returnLease(db, lease, { uncount: reply.statusCode >= 400 && !isRetry }))
-      unreturned.delete(lease)
-    })
-    return metered(body, { account: lease.userId, declaredBytes: Number(request.headers['content-length']), closed })
+    const arrival: Arrival = { caller: await identify(request) }
+    await demandSession(db, arrival.caller)
+    request.setDecorator('arrival', arrival)
+    const closed = whenClosed(reply).then(() => arrival.answered)
+    const declaredBytes = Number(request.headers['content-length'])
+    return metered(body, { account: arrival.caller.userId, declaredBytes, closed })
   })
 
   scope.addHook('onClose', async () => {
     isClosing = true
+    clearInterval(renewal)
     await Promise.allSettled(writes)
   })
 
-  return async (request, deposit) => {
+  async function admit(request: FastifyRequest, deposit: number): Promise<Admitted> {
+    const arrival = request.getDecorator<Arrival>('arrival')
+    const { caller } = arrival
+    const ended = [...unreturned].filter(({ userId }) => userId === caller.userId).map(({ mark }) => mark)
+    const lease = await takeLease(db, limits, { ...caller, ended })
+    held.set(lease, performance.now())
     // By identity, so that deleting an account and making it again gives no new share.
-    const spender = hash(request.getDecorator<Lease>('lease').identity)
-    const { afford, settle } = await openBudget({ db, spender, ceiling: limits.tokensPerDay }, deposit)
-    return { account: spender, afford, settle: (spent) => insist(() => settle(spent)) }
+    const spender = hash(lease.identity)
+    const { afford, settle } = await openBudget({ db, spender, ceiling: limits.tokensPerDay }, deposit).catch(
+      (error: unknown) => {
+        void giveBack(lease, { wasRefused: true })
+        throw error
+      },
+    )
+    let leave = (): void => {}
+    arrival.answered = new Promise((resolve) => (leave = resolve))
+    void arrival.answered.then(() => giveBack(lease, { wasRefused: false }))
+    return { account: spender, afford, settle: (spent) => insist(() => settle(spent)), leave }
   }
+
+  return { admit, callerOf: (request) => request.getDecorator<Arrival>('arrival').caller }
 }

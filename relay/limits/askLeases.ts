@@ -1,26 +1,30 @@
 import type { LimitName } from '@va/contract/ask'
-import { limits as sizes } from '@va/contract/limits'
 import { sql } from 'kysely'
 import type { Database } from '../database/database'
 import type { Caller } from '../http/caller'
 import { refusal } from '../http/refusal'
 import type { Limits } from './defaultLimits'
 
-/** One of an account's asks in progress. It is known by when it lapses, so a relay that crashes holds none for long. */
-export type Lease = { userId: string; identity: string; lapses: string }
+/**
+ * One of an account's asks in progress. It is stored as the time when it lapses, so a relay that crashes holds none for
+ * long. It is renewed by whole minutes, and so known by its `mark`: the microseconds past the minute.
+ */
+export type Lease = { userId: string; identity: string; mark: number }
+
+const markOfLease = sql`extract(microseconds from lease)::integer`
 
 /** `ended` names the account's leases that this relay knows to be over, though PostgreSQL may not have heard. */
-type Asker = Caller & { ended: string[] }
+type Asker = Caller & { ended: number[] }
 
 type Verdict = {
   identity: string
-  lapses: string
+  mark: number
   met: Extract<LimitName, `asks_${string}`> | null
   minute_left: number
   day_left: number
 }
 
-const leaseSeconds = sizes.turnMs / 1000 + 15
+export const leaseSeconds = { first: 75, renewedWithin: 15 }
 const usualAnswerSeconds = 5
 
 /** Checks the session and the three limits, counts the ask and takes a lease: one round trip, under one row lock. */
@@ -36,8 +40,8 @@ async function judge(db: Database, limits: Limits, { sessionId, ended }: Asker):
         case when minute_ends > now() then minute_ends else now() + interval '1 minute' end as minute_ends,
         case when day_ends > now() then day_count else 0 end as day_count,
         case when day_ends > now() then day_ends else now() + interval '24 hours' end as day_ends,
-        array(select lease from unnest(leases) lease where lease > now() and lease <> all(${ended}::timestamptz[])) as leases,
-        clock_timestamp() + make_interval(secs => ${leaseSeconds}) as lapses
+        array(select lease from unnest(leases) lease where lease > now() and ${markOfLease} <> all(${ended}::integer[])) as leases,
+        clock_timestamp() + make_interval(secs => ${leaseSeconds.first}) as lapses
       from locked
     ), verdict as (
       select *, case
@@ -52,7 +56,8 @@ async function judge(db: Database, limits: Limits, { sessionId, ended }: Asker):
         leases = verdict.leases || verdict.lapses
       from verdict where ask_usage.user_id = verdict.user_id and met is null
     )
-    select met, lapses::text, (select auth_provider_id from users where id = user_id) as identity,
+    select met, extract(microseconds from lapses)::integer as mark,
+      (select auth_provider_id from users where id = user_id) as identity,
       extract(epoch from minute_ends - now())::float as minute_left,
       extract(epoch from day_ends - now())::float as day_left
     from verdict`.execute(db)
@@ -70,16 +75,35 @@ async function judgeFirstAsk(db: Database, limits: Limits, caller: Asker): Promi
 export async function takeLease(db: Database, limits: Limits, caller: Asker): Promise<Lease> {
   const verdict = (await judge(db, limits, caller)) ?? (await judgeFirstAsk(db, limits, caller))
   if (!verdict) throw refusal('unauthorized')
-  const { met, identity, lapses, minute_left, day_left } = verdict
+  const { met, identity, mark, minute_left, day_left } = verdict
   const wait = { asks_per_day: day_left, asks_per_minute: minute_left, asks_at_once: usualAnswerSeconds }
   if (met) throw refusal('rate_limited', { limit: met, retryAfterSeconds: wait[met] })
-  return { userId: caller.userId, identity, lapses }
+  return { userId: caller.userId, identity, mark }
+}
+
+/** Adds a minute to those of these leases that are about to lapse. */
+export async function renewLeases(db: Database, leases: Lease[]): Promise<void> {
+  await sql`
+    update ask_usage set leases = array(
+      select case
+        when ${markOfLease} = any(marks) and lease < now() + make_interval(secs => ${leaseSeconds.renewedWithin})
+        then lease + interval '1 minute' else lease
+      end from unnest(leases) lease
+    ) from (
+      select holder, array_agg(mark) as marks
+      from unnest(${leases.map(({ userId }) => userId)}::uuid[], ${leases.map(({ mark }) => mark)}::integer[]) held (holder, mark)
+      group by holder
+    ) holders
+    where user_id = holder and user_id = any(array(
+      select user_id from ask_usage where user_id = any(${leases.map(({ userId }) => userId)}::uuid[])
+      order by user_id for update
+    ))`.execute(db)
 }
 
 export async function returnLease(db: Database, lease: Lease, { uncount }: { uncount: boolean }): Promise<void> {
   await sql`
     update ask_usage set
-      leases = array_remove(leases, ${lease.lapses}::timestamptz),
+      leases = array(select lease from unnest(leases) lease where ${markOfLease} <> ${lease.mark}),
       minute_count = greatest(0, minute_count - ${Number(uncount)}),
       day_count = greatest(0, day_count - ${Number(uncount)})
     where user_id = ${lease.userId}`.execute(db)

@@ -5,6 +5,10 @@ export const defaultLimits = {
   asksAtOnce: 10,
   tokensPerDay: 10_000_000,
 
+  // A turn fails when the model has made no progress for so long, and when it has taken so long in all.
+  silenceSeconds: 60,
+  turnSeconds: 300,
+
   // Each of these is for one hour.
   mailsPerAddress: 10,
   mailsPerClient: 5000,

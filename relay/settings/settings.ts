@@ -4,6 +4,9 @@ import { Count, Fingerprints, Networks, Path, PemFile, Port, PublicUrl, ServiceU
 
 const ModelApi = type("'anthropic' | 'openai'")
 const Effort = type("'none' | 'minimal' | 'low' | 'medium' | 'high' | 'xhigh' | 'max'")
+const Seconds = text('from 1 to 86400 seconds', (count) => /^[1-9]\d*$/.test(count) && Number(count) <= 86_400).pipe(
+  (count) => Number(count),
+)
 const WebUrl = text('an http: or https: address', (url) => /^https?:\/\//.test(url) && URL.canParse(url))
 
 /** Every setting that the relay reads. `.env.example` and `docs/settings.md` describe each. */
@@ -50,6 +53,8 @@ export const Settings = type({
   ASKS_PER_DAY: Count.default(`${usual.asksPerDay}`),
   ASKS_AT_ONCE: Count.default(`${usual.asksAtOnce}`),
   TOKENS_PER_DAY: Count.default(`${usual.tokensPerDay}`),
+  SILENCE_SECONDS: Seconds.default(`${usual.silenceSeconds}`),
+  TURN_SECONDS: Seconds.default(`${usual.turnSeconds}`),
   MAILS_PER_ADDRESS: Count.default(`${usual.mailsPerAddress}`),
   MAILS_PER_CLIENT: Count.default(`${usual.mailsPerClient}`),
   ATTEMPTS_PER_ADDRESS: Count.default(`${usual.attemptsPerAddress}`),

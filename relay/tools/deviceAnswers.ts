@@ -85,11 +85,11 @@ export function deviceAnswers(app: FastifyInstance, { db, hash, identify }: Opti
   })
 
   return {
-    expect(signal) {
+    expect(signal, waitMs = toolLimits.deviceAnswerMs) {
       const id = sign(randomBytes(32).toString('base64url'), String(Date.now() + idLifeMs))
       const answer = new Promise<SharedRecords | undefined>((resolve) => {
         const giveUp = (): void => settle()
-        const timer = setTimeout(giveUp, toolLimits.deviceAnswerMs)
+        const timer = setTimeout(giveUp, waitMs)
         function settle(records?: SharedRecords): void {
           clearTimeout(timer)
           signal.removeEventListener('abort', giveUp)

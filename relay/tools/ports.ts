@@ -38,7 +38,7 @@ export type RunCode = (
 
 export type DeviceAnswers = {
   /** Gives a call its id. `answer` is nothing if the device stays silent for too long, or `signal` aborts. */
-  expect: (signal: AbortSignal) => { id: string; answer: Promise<SharedRecords | undefined> }
+  expect: (signal: AbortSignal, waitMs?: number) => { id: string; answer: Promise<SharedRecords | undefined> }
 }
 
 /** A tool that is not configured is not offered to the model. */

@@ -2,7 +2,7 @@ import { clientCan, type AskRequest } from '@va/contract/ask'
 import type { AskEvent, Step } from '@va/contract/events'
 import { isFields, parseJson } from '@va/contract/json'
 import { joinLines } from '@va/contract/text'
-import type { Working } from '@va/contract/working'
+import type { Working, WorkingStep } from '@va/contract/working'
 import { compute, type Computed } from './compute'
 import { lookUpForecast, type ForecastAnswer, type ForecastOutcome } from './lookUpForecast'
 import type { Forecast, RunCode, ToolPorts } from './ports'
@@ -50,7 +50,7 @@ export type Toolbox = {
 
 export function createToolbox(
   { search, runCode, forecast, device }: ToolPorts,
-  { locale, records, can }: Pick<AskRequest, 'locale' | 'records' | 'can'>,
+  { locale, records, can, turn }: Pick<AskRequest, 'locale' | 'records' | 'can' | 'turn'>,
   signal: AbortSignal,
   emit: (event: AskEvent) => void = () => {},
 ): Toolbox {
@@ -59,19 +59,28 @@ export function createToolbox(
   let lastRun: Computed | undefined
   let runs: Promise<unknown> = Promise.resolve()
   let calls = 0
+  const underWay = new Set<WorkingStep>()
+  const tellUnderWay = (): void => void (turn && emit({ type: 'calls', steps: [...underWay] }))
 
-  /** Keeps the call's place in the order, however long it takes. */
-  async function record<Result extends Outcome>(work: Promise<Result>): Promise<Result> {
+  /** Keeps the call's place in the order, however long it takes. `begun` is all that a turn which ends first knows of it. */
+  async function record<Result extends Outcome>(work: Promise<Result>, begun: WorkingStep): Promise<Result> {
     const position = outcomes.length
     outcomes.push(undefined)
+    const unfinished = { ...begun, failure: 'The answer ended before this did.' }
+    underWay.add(unfinished)
+    tellUnderWay()
     const outcome = await work
+    underWay.delete(unfinished)
+    tellUnderWay()
     outcomes[position] = outcome
     return outcome
   }
 
   async function lookUpOnce(service: Forecast, place: string): Promise<ForecastOutcome> {
     const key = place.trim().toLowerCase()
-    const lookUp = forecasts.get(key) ?? record(lookUpForecast(service, place.trim(), { locale, signal }))
+    const lookUp =
+      forecasts.get(key) ??
+      record(lookUpForecast(service, place.trim(), { locale, signal }), { tool: 'forecast', place: place.trim() })
     forecasts.set(key, lookUp)
     const { answer } = await lookUp
     // Having read a forecast, a model names the place as the service did.
@@ -81,7 +90,10 @@ export function createToolbox(
 
   // One run at a time, so that a turn never holds more than one of the workers that all users share.
   function runInOrder(run: RunCode, code: string): Promise<Outcome> {
-    const outcome = record(runs.then(async () => (lastRun = await compute(run, code, { records, signal }))))
+    const outcome = record(
+      runs.then(async () => (lastRun = await compute(run, code, { records, signal }))),
+      { tool: 'run_code', code, output: '' },
+    )
     runs = outcome
     return outcome
   }
@@ -90,10 +102,18 @@ export function createToolbox(
   const readRecords = mayRead && device ? recordReader(device, { signal, emit }) : undefined
 
   const tools: Record<ToolName, ((argument: string) => Promise<Outcome>) | undefined> = {
-    search: search && ((query) => record(searchWeb(search, query.trim(), { locale, signal }))),
+    search:
+      search &&
+      ((query) =>
+        record(searchWeb(search, query.trim(), { locale, signal }), {
+          tool: 'search',
+          query: query.trim(),
+          results: 0,
+        })),
     run_code: runCode && ((code) => runInOrder(runCode, code)),
     forecast: forecast && ((place) => lookUpOnce(forecast, place)),
-    read_records: readRecords && ((query) => record(readRecords(query))),
+    read_records:
+      readRecords && ((query) => record(readRecords(query), { tool: 'read_records', query, records: 0, totals: 0 })),
   }
   const offered = Object.keys(tools).filter((name): name is ToolName => isToolName(name) && tools[name] !== undefined)
 

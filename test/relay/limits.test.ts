@@ -72,7 +72,7 @@ test('a bad, deep or oversized body gets a plain refusal and costs no ask', asyn
     expect(await send(askBody(photoOf(size)))).toEqual({ error: 'too_large' })
   for (const body of ['', '{"question":', 'null', '{"__proto__":{}}', deep])
     expect(await send(body)).toEqual({ error: 'bad_request' })
-  await eventually(() => relay.sql('select day_count, leases from ask_usage')).toEqual([{ day_count: 0, leases: [] }])
+  expect(await relay.sql('select day_count, leases from ask_usage')).toEqual([])
   expect(outcome(await relay.askAs(token, photoOf(sizes.photoBase64Bytes)))).toBe(200)
 })
 

@@ -1,11 +1,13 @@
 import type { Session } from '@va/contract/account'
 import type { AskEvent } from '@va/contract/events'
 import { EventSourceParserStream } from 'eventsource-parser/stream'
-import { randomUUID } from 'node:crypto'
+import { randomBytes, randomUUID } from 'node:crypto'
 import type { Inbox } from '../../dev/relay/startInbox'
 import { plainRequest } from './plainRequest'
 
 export const newEmail = () => `${randomUUID()}@example.com`
+
+export const newTurn = () => ({ id: randomUUID(), key: randomBytes(32).toString('base64url') })
 
 export const askBody = (fields: object = {}) => ({ ...plainRequest, ...fields })
 
@@ -51,10 +53,17 @@ export function relayClient<Mails extends Pick<Inbox, 'latest'>>(url: string, in
   const askAs = async (token: string, fields?: object, signal?: AbortSignal) =>
     withEvents(await call('POST', '/v1/ask', { body: askBody(fields), token, signal }))
 
+  const resume = async (token: string, { id, key }: { id: string; key: string }, seen = 0) =>
+    withEvents(
+      await call('GET', `/v1/turns/${id}`, { token, headers: { 'turn-key': key, 'last-event-id': `${seen}` } }),
+    )
+
+  const erase = (token: string, { id }: { id: string }) => call('DELETE', `/v1/turns/${id}`, { token })
+
   let usual: Promise<Session> | undefined
 
   /** Asks as one account that signs in on first use. Resolves when the headers arrive. */
   const ask = async (fields?: object, signal?: AbortSignal) => askAs((await (usual ??= signIn())).token, fields, signal)
 
-  return { url, inbox, call, signIn, askAs, ask }
+  return { url, inbox, call, signIn, askAs, ask, resume, erase }
 }

@@ -50,6 +50,7 @@ export async function startRelay(overrides: RelayOverrides = {}) {
     async close() {
       // Answers that a test left hanging are cut, not waited for.
       app.server.closeAllConnections()
+      await postgres.query('delete from turns')
       await app.close()
       await Promise.all([postgres.end(), inbox.close()])
       await database.drop()

@@ -2,7 +2,7 @@ import type { AskEvent, ProviderRole, Step } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
 import type { Result, Results } from '@va/contract/screen/results'
 import { unusedId, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
-import type { Working } from '@va/contract/working'
+import type { Working, WorkingStep } from '@va/contract/working'
 import { assign, fromCallback, setup, type EventObject } from 'xstate'
 import type { AnalyticsEvent } from '../../ports'
 import type { FailureCode } from '../relay/failureWording'
@@ -31,12 +31,14 @@ export type Progress = {
   title: string
   slots: Slot[]
   working: Working | null
+  /** The tool calls under way. */
+  calls: WorkingStep[]
 }
 
 export type ProgressEvent =
   Exclude<AskEvent, { type: 'component' | 'read_records' | 'done' | 'error' }> | { type: 'component'; slot: Slot }
 
-const noProgress: Progress = { provider: null, step: 'sending', title: '', slots: [], working: null }
+const noProgress: Progress = { provider: null, step: 'sending', title: '', slots: [], working: null, calls: [] }
 
 function advance(progress: Progress, event: ProgressEvent): Progress {
   switch (event.type) {
@@ -48,6 +50,8 @@ function advance(progress: Progress, event: ProgressEvent): Progress {
       return { ...progress, title: event.title }
     case 'working':
       return { ...progress, working: event.working }
+    case 'calls':
+      return { ...progress, calls: event.steps }
     case 'component':
       return withSlot(progress, event.slot)
     case 'draft': {
@@ -157,9 +161,10 @@ function asText(raw: string): Slot {
 }
 
 /** What a turn keeps of its answer. A failed one keeps its whole components, and a cancelled one none. */
-export function conclude({ provider, working, title, slots }: Progress, ending: Ending): Conclusion {
+export function conclude({ provider, working: done, calls, title, slots }: Progress, ending: Ending): Conclusion {
+  const working = calls.length > 0 ? { sources: [], ...done, steps: [...(done?.steps ?? []), ...calls] } : done
   if (ending.type === 'cancel')
-    return { outcome: { state: 'cancelled', provider }, events: [{ name: 'turn_cancelled' }] }
+    return { outcome: { state: 'cancelled', provider, working }, events: [{ name: 'turn_cancelled' }] }
 
   const whole = slots.filter(({ draft }) => draft === undefined)
   const isInvalid = whole.every(({ component }) => !component)
