@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { inset, radius, space, themedStyles, type Tone } from '../ui/theme'
-import { RichBlocks } from './markup/RichBlocks'
+import { inset, radius, space, themedStyles } from '../ui/theme'
 import { RichText } from './markup/RichText'
 
 /** A component under its title, where it has one. The title stands on the page, nearer to what it names. */
@@ -31,12 +30,6 @@ export function Panel({ title, flush, tinted, style, ...rest }: Props): ReactEle
       <View style={[styles.panel, tinted ? styles.tinted : styles.plain, !flush && styles.padded, style]} {...rest} />
     </Titled>
   )
-}
-
-/** The words under a lead or a figure: mostly one paragraph, which needs only one view, but they may hold bullets. */
-export function Detail({ text, tone = 'soft' }: { text: string; tone?: Tone }): ReactElement {
-  const Words = text.includes('\n') ? RichBlocks : RichText
-  return <Words text={text} variant="secondary" tone={tone} selectable />
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -68,5 +68,5 @@ const useStyles = themedStyles((colors) => ({
   },
   active: { backgroundColor: colors.accentTint, borderColor: colors.accent },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 }))

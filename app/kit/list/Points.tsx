@@ -9,8 +9,8 @@ import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, space, themedStyles, typeScale } from '../../ui/theme'
 import { iconNamed } from '../icons/iconNamed'
+import { Detail } from '../markup/RichBlocks'
 import { RichText, usePlainText } from '../markup/RichText'
-import { Detail } from '../Panel'
 
 /** A lead and its detail share a line if together they have at most this many characters. */
 const oneLine = 36
@@ -54,7 +54,7 @@ function PointRow(row: RowProps): ReactElement {
   const tag = mark && (row.number !== undefined || (shape === 'points' && isTag(mark))) && plain(mark)
   const direction = directionOf(lead)
 
-  const isStrong = hasLeads || detail !== undefined
+  const isStrong = detail !== undefined || ((hasLeads || shape === 'timeline') && lead.length <= oneLine)
   const words = (
     <RichText text={lead} variant="secondary" strong={isStrong} selectable style={styles.shrink}>
       {detail && isInline && (

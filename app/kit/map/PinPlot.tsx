@@ -68,7 +68,7 @@ export function PinPlot({ pins, selected, onSelect, width, height, locale }: Pro
 
 type PinProps = { index: number; label: string; at: Point; isSelected: boolean; onSelect: (index: number) => void }
 
-export function PlotPin({ index, label, at: [left, top], isSelected, onSelect }: PinProps): ReactElement {
+function PlotPin({ index, label, at: [left, top], isSelected, onSelect }: PinProps): ReactElement {
   const styles = useStyles()
   return (
     <Press

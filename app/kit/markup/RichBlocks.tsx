@@ -53,6 +53,12 @@ export function RichBlocks({ text, leads, host, ...given }: Props): ReactElement
   )
 }
 
+/** The words under a lead or a figure: mostly one paragraph, which needs only one view, but they may hold bullets. */
+export function Detail({ text, tone = 'soft' }: Pick<Props, 'text' | 'tone'>): ReactElement {
+  const Words = text.includes('\n') ? RichBlocks : RichText
+  return <Words text={text} variant="secondary" tone={tone} selectable />
+}
+
 const paragraphsOf = (text: string): Block[] =>
   text
     .trim()

@@ -10,7 +10,7 @@ type Props = PropsWithChildren<{ hiddenWidth: number; pinnedWidth: number }>
 
 /** Scrolls a wide table sideways. A fade shows that more columns follow, and a rule that some have passed. */
 export function TableFrame({ hiddenWidth, pinnedWidth, children }: Props): ReactElement {
-  const { card, hairline } = useColors()
+  const { card, accentTint, hairline } = useColors()
   const fade = useId()
   const [offset, setOffset] = useState(0)
   return (
@@ -30,7 +30,7 @@ export function TableFrame({ hiddenWidth, pinnedWidth, children }: Props): React
             </Defs>
             <Rect width="100%" height="100%" fill={`url(#${fade})`} />
           </Svg>
-          <View style={[styles.hint, { backgroundColor: card }]}>
+          <View style={[styles.hint, { backgroundColor: accentTint }]}>
             <Icon of={ChevronRight} size={14} tone="muted" />
           </View>
         </View>
@@ -41,6 +41,14 @@ export function TableFrame({ hiddenWidth, pinnedWidth, children }: Props): React
 
 const styles = StyleSheet.create({
   edge: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
-  hint: { position: 'absolute', top: 0, right: 0, height: size.target, justifyContent: 'center' },
+  hint: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: space.xl,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   end: { right: 0, width: space.xl },
 })

@@ -88,7 +88,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
         titles={props.columns}
         rows={rows}
         order={orderOf(rows, keys, sort).slice(0, fold.shown)}
-        sorting={{ sortable: keys.map(Boolean), sort, onSort }}
+        sorting={{ keys, sort, onSort }}
       />
       {(fold.next || origin) && (
         <View style={[styles.foot, origin && styles.marked]}>

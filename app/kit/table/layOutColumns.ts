@@ -1,4 +1,3 @@
-import { inset, size, typeScale } from '../../ui/theme'
 import { unbrokenRuns } from '../markup/figures'
 import { isQuantity } from './readQuantities'
 import { isBlank } from './sortRows'
@@ -7,6 +6,8 @@ export type Column = {
   width: number
   /** Its cells are figures, which line up on the right. */
   isNumeric: boolean
+  /** Spare width that keeps its words away from the figures before them. */
+  indent?: number
 }
 
 export type Layout = {
@@ -24,7 +25,7 @@ export type Room = {
   /** Between the panel's insets. */
   width: number
   /** The width of a line as the user will see it, at their text size. */
-  measure: (text: string, size: number, isStrong: boolean) => number
+  measure: (text: string, variant: Layout['variant'], isStrong: boolean) => number
 }
 
 /** The width of a column when it wraps wherever it can, and when it does not wrap. */
@@ -36,6 +37,8 @@ const sampled = 16
 const mostLines = 5
 /** Only a table with more columns than this may scroll. */
 const mostFitted = 4
+/** With its gap, a column is wide enough for a thumb to sort it. */
+const narrowest = 44
 const widestProse = 220
 
 const settings = [
@@ -57,10 +60,10 @@ function sampleOf(rows: string[][], column: number): string[] {
 function needsOf(titles: string[], rows: string[][], { measure }: Room, { variant, gap }: Setting): Needs[] {
   return titles.map((title, i) => {
     const cells = sampleOf(rows, i)
-    const ofCell = (text: string): number => measure(text, typeScale[variant].size, i === 0)
-    const ofTitle = (text: string): number => measure(text, typeScale.footnote.size, true)
+    const ofCell = (text: string): number => measure(text, variant, i === 0)
+    const ofTitle = (text: string): number => measure(text, 'footnote', true)
     const runs = [...cells.flatMap(unbrokenRuns).map(ofCell), ...unbrokenRuns(title.slice(0, 400)).map(ofTitle)]
-    const least = Math.ceil(Math.max(size.target - gap, ...runs))
+    const least = Math.ceil(Math.max(narrowest - gap, ...runs))
     return {
       isNumeric:
         i > 0 && cells.every((cell) => cell.length <= 16) && cells.filter(isQuantity).length > cells.length * 0.7,
@@ -83,7 +86,11 @@ function fit(needs: Needs[], width: number, gap: number): Column[] | undefined {
     widths[i] = (widths[i] ?? 0) + given
     spare -= given
   }
-  const columns = needs.map(({ isNumeric }, i) => ({ isNumeric, width: (widths[i] ?? 0) + spare / needs.length }))
+  const columns = needs.map(({ isNumeric }, i) => ({
+    isNumeric,
+    width: (widths[i] ?? 0) + spare / needs.length,
+    indent: needs[i - 1]?.isNumeric && !isNumeric ? spare / needs.length : 0,
+  }))
   const isTall = needs.some(({ whole }, i) => whole > (columns[i]?.width ?? 0) * mostLines)
   return isTall && needs.length > 2 ? undefined : columns
 }
@@ -126,13 +133,12 @@ export function layOutColumns(titles: string[], rows: string[][], room: Room, is
 /** The one column of a block: its labels. Where they would crowd the values, they stand above them. */
 function blockColumns(labels: string[], { width, measure }: Room): Column[] {
   const widestOf = (texts: string[]): number =>
-    Math.ceil(Math.max(0, ...texts.map((text) => measure(text, typeScale.footnote.size, false))))
+    Math.ceil(Math.max(0, ...texts.map((text) => measure(text, 'footnote', false))))
   const least = widestOf(labels.flatMap((label) => unbrokenRuns(label.slice(0, 400))))
   return [
-    { isNumeric: false, width: least > width * 0.4 ? width : Math.max(least, Math.min(widestOf(labels), width / 3)) },
+    {
+      isNumeric: false,
+      width: least > width * 0.48 ? width : Math.max(least, Math.min(widestOf(labels), width * 0.48)),
+    },
   ]
 }
-
-/** From one edge of the panel to the other, or as far as a scrolling table reaches. */
-export const fullWidthOf = ({ columns, gap }: Layout): number =>
-  sum(columns.map(({ width }) => width + gap)) - gap + 2 * inset
