@@ -11,6 +11,10 @@ export function screenTimers(store: TimerStore, screenId: string): Host['timers'
   return {
     subscribe: store.subscribe,
     get: (name) => store.getState().timers.find(({ key }) => key === keyOf(name)),
+    values() {
+      const own = store.getState().timers.filter(({ key }) => key.startsWith(keyOf('')))
+      return Object.fromEntries(own.map((timer) => [timer.key.slice(keyOf('').length), timer]))
+    },
     set(name, timer) {
       if (timer) toast.done('Timer started. It can alert you only while the app is open.')
       const others = store.getState().timers.filter(({ key }) => key !== keyOf(name))

@@ -15,7 +15,7 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
   temperature: 'C' | 'F'
   viewState: ViewState
   /** This screen's kitchen timers. The host tells the user when one ends, wherever they are. */
-  timers: KeyedState<Timer>
+  timers: KeyedState<Timer> & { values: () => Record<string, Timer> }
 
   /** Sends a question that a button holds. */
   ask: (question: string) => void

@@ -4,8 +4,8 @@ import { expect, test } from './support/test'
 test.use({ permissions: ['clipboard-read', 'clipboard-write'], viewport: { width: 320, height: 640 } })
 
 const recipe = {
-  recipe: ['1/2 cup rice', '1,5 l stock', '2–3 leeks', 'Salt'],
-  steps: ['Bake with 200 ml of the stock at 180 °C for 20 minutes.', 'Serve.'],
+  recipe: ['{1/2} cup rice', '{1,5} l stock', '{2–3} leeks', 'Salt'],
+  steps: ['Bake with {200} ml of the **stock** at 180 °C for {20 minutes|20}.', 'Serve.'],
   servings: 2,
 }
 
@@ -42,6 +42,8 @@ test('servings, ticks, the step and a timer outlast a follow-up, a restart and s
   await app.button('Back').click()
   await app.button('Start 20 min timer for step 1').click()
   await app.button('Next').click()
+  await app.button('All steps').click()
+  await app.button('Cook mode').click()
   await expectAccessible(page)
 
   async function expectAsLeft() {

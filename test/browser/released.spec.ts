@@ -33,7 +33,7 @@ test("the release's database opens with its figures, ticks, inputs and timer", a
     'Service: None',
   )
   await expect(ticked).toHaveText(['Light waterproof jacket', 'Sunglasses'])
-  await open('Leek rice', 'Ingredients for 4')
+  await open('Leek rice', 'Ingredients for 4', 'Amounts in the steps are for 2 servings.')
   await expect(ticked).toHaveText(['1 cup rice', 'Salt'])
   await expect(app.screen.getByText('Step 2 of 2')).toBeVisible()
   await expect(app.button(/20 min timer for step 1/)).toBeVisible()

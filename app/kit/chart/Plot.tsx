@@ -38,7 +38,7 @@ export function Plot({ chart, name, shape, width, host, isNew, openRecords, head
     selected === undefined && !isLine ? `Highest · ${nameOf(point)}` : nameOf(point) + against(chart, point)
   // Series that stand side by side, such as income and spending, have no sum that means anything.
   const hasSum = !names || chart.isStacked
-  const reading = { caption: nameOf(point), figures: point.values?.map(format) ?? [] }
+  const reading = { caption: nameOf(point), figures: point.values?.map(openRecords ? format : chart.formatBare) ?? [] }
 
   return (
     <>

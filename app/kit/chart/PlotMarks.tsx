@@ -36,7 +36,7 @@ export function Canvas({ axis: { width, height }, children }: PropsWithChildren<
       width={full}
       height={height}
       viewBox={`${-bleed} 0 ${full} ${height}`}
-      style={{ marginLeft: -bleed }}
+      style={{ position: 'relative', marginLeft: -bleed }}
     >
       {children}
     </Svg>

@@ -1,42 +1,38 @@
 import { definitionOf } from '@va/contract/kit'
 import { toggled } from '@va/contract/lists'
-import { itemKeys } from '@va/contract/screen/stored'
+import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import ChefHat from 'lucide-react-native/icons/chef-hat'
 import ListOrdered from 'lucide-react-native/icons/list-ordered'
-import { useRef, type ReactElement } from 'react'
+import { useMemo, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatCount } from '../../format/numbers'
 import { Button } from '../../ui/Button'
-import { Card, CardTitle, Divider } from '../../ui/Card'
+import { Divider } from '../../ui/Card'
 import { Text } from '../../ui/Text'
-import { space } from '../../ui/theme'
+import { inset, space } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
+import { Panel } from '../Panel'
 import { HeaderPhoto } from '../photos/HeaderPhoto'
 import { indexOfKey, readViewState, useViewState } from '../viewState'
-import { AllSteps } from './AllSteps'
-import { CookMode } from './CookMode'
-import { Ingredients } from './Ingredients'
-import { recipeDecimalMark, scaleLine, type Scaling } from './scaleLine'
-import { Servings } from './Servings'
+import { Ingredients, Servings } from './Ingredients'
+import { readRecipe } from './readRecipe'
+import { AllSteps, CookMode } from './Steps'
 
-/** `step` is set while cook mode is on. */
-const State = type({ 'servings?': 'number > 0', 'ticked?': 'string[]', 'step?': 'string | undefined' })
-
-function scalingOf(
-  { servings = 1, ingredients }: Shown<'recipe'>['props'],
-  locale: string,
-  wanted = servings,
-): Scaling {
-  return { factor: wanted / servings, decimalMark: recipeDecimalMark(ingredients, locale) }
-}
+/** `step` is set while cook mode is on, and `leftAt` is where it resumes. */
+const State = type({
+  'servings?': 'number > 0',
+  'ticked?': 'string[]',
+  'step?': 'string | undefined',
+  'leftAt?': 'string | undefined',
+})
 
 export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactElement {
   const { title, image, ingredients, steps } = props
-  const [{ servings, ticked, step: stepKey }, update] = useViewState(host, id, State)
-  const stepKeys = itemKeys(steps)
+  const [{ servings, ticked, step: stepKey, leftAt }, update] = useViewState(host, id, State)
+  const recipe = useMemo(() => readRecipe(props, host.locale, servings), [props, host.locale, servings])
+  const stepKeys = recipe.steps.map(({ key }) => key)
   const step = indexOfKey(stepKeys, stepKey)
-  const scaling = scalingOf(props, host.locale, servings)
   const modeButton = useRef<View>(null)
   const isCooking = step !== undefined
 
@@ -50,17 +46,14 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
     update({ ticked: toggled(readViewState(host, id, State).ticked, key) })
   }
   return (
-    <Card flush>
+    <Panel flush title={title}>
       <HeaderPhoto image={image} />
       <View style={styles.content}>
-        {title ? (
-          <Text heading={3} variant="section" selectable>
-            {title}
-          </Text>
-        ) : null}
         <View style={styles.section}>
           <View style={styles.greedy}>
-            <CardTitle title={formatCount(ingredients.length, 'ingredient')} />
+            <Text heading={3} variant="prose" strong>
+              {formatCount(ingredients.length, 'ingredient')}
+            </Text>
           </View>
           <Servings
             count={servings ?? props.servings ?? 1}
@@ -68,47 +61,59 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
             onChange={(count) => update({ servings: count })}
           />
         </View>
-        <Ingredients lines={ingredients} ticked={ticked} scaling={scaling} onToggle={tick} />
-        {scaling.factor !== 1 && (
+        <Ingredients recipe={recipe} ticked={ticked} onToggle={tick} />
+        {recipe.isScaled && (
           <Text variant="footnote" tone="muted">
-            Amounts in bold are scaled. Times, temperatures and pan sizes are not.
+            Amounts in bold are scaled. Times, temperatures and pan sizes are not. {recipe.ingredientsNote}
           </Text>
         )}
         <Divider />
         <View style={styles.section}>
-          <CardTitle title={formatCount(steps.length, 'step')} />
+          <Text heading={3} variant="prose" strong>
+            {formatCount(steps.length, 'step')}
+          </Text>
           <Button
             ref={modeButton}
             small
             kind="tinted"
             label={isCooking ? 'All steps' : 'Cook mode'}
             icon={isCooking ? ListOrdered : ChefHat}
-            onPress={() => update({ step: isCooking ? undefined : stepKeys[0] })}
+            onPress={() =>
+              update({ step: isCooking ? undefined : stepKeys[indexOfKey(stepKeys, leftAt) ?? 0], leftAt: stepKey })
+            }
           />
         </View>
+        {recipe.stepsNote && (
+          <Text variant="footnote" strong tone="caution">
+            {recipe.stepsNote}
+          </Text>
+        )}
         {isCooking ? (
-          <CookMode steps={steps} index={step} recipeId={id} scaling={scaling} host={host} onGo={go} />
+          <CookMode recipe={recipe} index={step} recipeId={id} host={host} onGo={go} />
         ) : (
-          <AllSteps steps={steps} recipeId={id} scaling={scaling} host={host} />
+          <AllSteps recipe={recipe} recipeId={id} host={host} />
         )}
       </View>
-    </Card>
+    </Panel>
   )
 }
 
+RecipeView.drawsMarkup = true
+
 RecipeView.toText = ({ id, props, host }: Shown<'recipe'>): string => {
   const { servings = props.servings } = readViewState(host, id, State)
-  const scaling = scalingOf(props, host.locale, servings)
-  return definitionOf('recipe').toText({
+  const { ingredients, steps, ingredientsNote, stepsNote } = readRecipe(props, host.locale, servings)
+  const text = definitionOf('recipe').toText({
     title: props.title,
     servings: props.servings && servings,
-    ingredients: props.ingredients.map((line) => scaleLine(line, 'ingredient', scaling).join('')),
-    steps: props.steps.map((line) => scaleLine(line, 'step', scaling).join('')),
+    ingredients: ingredients.map(({ parts }) => parts.join('')),
+    steps: steps.map(({ parts }) => parts.join('')),
   })
+  return joinLines(text, ingredientsNote, stepsNote)
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.l, gap: space.m },
+  content: { paddingHorizontal: inset, paddingVertical: space.m, gap: space.s },
   // The stepper beside it stretches only once it has a line to itself.
   greedy: { flexGrow: 1000, flexShrink: 1 },
   section: {

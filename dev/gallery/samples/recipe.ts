@@ -19,6 +19,19 @@ export const recipe: Samples<'recipe'> = {
       ],
     },
   },
+  Marked: {
+    marked: true,
+    props: {
+      title: 'Crêpes',
+      servings: 4,
+      ingredients: ['250 g de farine', '2 œufs', '500 ml de lait *entier*'],
+      steps: ['Verser **peu à peu** 500 ml de lait.', 'Laisser reposer une heure et quart.'],
+      marks: {
+        ingredients: ['{250} g de farine', '{2 œufs|œuf}', '{500} ml de lait *entier*'],
+        steps: ['Verser **peu à peu** {500} ml de lait.', 'Laisser reposer {une heure et quart|75}.'],
+      },
+    },
+  },
   'One item': { props: { ingredients: ['1 egg'], steps: ['Boil for 7 minutes.'] } },
   'Many items': {
     props: {

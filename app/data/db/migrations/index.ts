@@ -2,6 +2,7 @@ import type { SqlConnection } from '../../../ports'
 import { createLedger } from './createLedger'
 import { createPreferences, createRecords, createSavedScreens, createThreads } from './createTables'
 import { dateReads } from './dateReads'
+import { keyTimersByWords } from './keyTimersByWords'
 import { prepareQueries } from './prepareQueries'
 import { splitScreens } from './splitScreens'
 
@@ -23,4 +24,5 @@ export const migrations: Migration[] = [
   dateReads,
   countDinarsInThousandths,
   createLedger,
+  [keyTimersByWords],
 ]

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Timer from 'lucide-react-native/icons/timer'
@@ -5,14 +6,29 @@ import { useSyncExternalStore, type ReactElement } from 'react'
 import { formatDuration } from '../../format/time'
 import { Chip } from '../../ui/Chip'
 import type { Host } from '../host'
+import type { Step } from './readRecipe'
 
 type Props = {
   recipeId: string
-  step: number
-  seconds: number
+  step: Step
+  number: number
   host: Host
-  /** It is shown away from its step: only while it runs, and with the step's number. */
+  /** They are shown away from their step: only while they run, and with the step's number. */
   isAway?: boolean
+}
+
+/** A timer for each length of time in a step, and any other that was started on it and still runs. */
+export function Timers({ recipeId, step, ...chip }: Props): ReactElement[] {
+  const { timers } = chip.host
+  // A checksum and not the words, since timers outlive a deleted conversation.
+  const prefix = `${recipeId}/${CRC32.str(step.key)}/`
+  const running = useSyncExternalStore(timers.subscribe, () =>
+    Object.keys(timers.values())
+      .flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []))
+      .join(),
+  )
+  const lengths = new Set([...(chip.isAway ? [] : step.times), ...running.split(',').filter(Boolean).map(Number)])
+  return [...lengths].map((seconds) => <TimerChip key={seconds} id={prefix + seconds} seconds={seconds} {...chip} />)
 }
 
 function countdown(seconds: number): string {
@@ -27,23 +43,24 @@ function everyMoment(listener: () => void): () => void {
 }
 const never = (): (() => void) => () => {}
 
-export function TimerChip({ recipeId, step, seconds, host, isAway }: Props): ReactElement | null {
-  const key = `${recipeId}/${step}/${seconds}`
+type ChipProps = Omit<Props, 'recipeId' | 'step'> & { id: string; seconds: number }
+
+function TimerChip({ id: key, number, seconds, host, isAway }: ChipProps): ReactElement {
   const endsAt = useSyncExternalStore(host.timers.subscribe, () => host.timers.get(key)?.endsAt)
   const left = useSyncExternalStore(endsAt ? everyMoment : never, () =>
     endsAt ? Math.max(0, Math.ceil((endsAt - host.now().getTime()) / 1000)) : seconds,
   )
   const length = formatDuration(seconds)
-  const name = `${length} timer for step ${step + 1}`
+  const name = `${length} timer for step ${number}`
 
   if (!endsAt) {
     const start = (): void => {
       host.haptic('select')
-      host.timers.set(key, { label: `step ${step + 1}, ${length}`, endsAt: host.now().getTime() + seconds * 1000 })
+      host.timers.set(key, { label: `step ${number}, ${length}`, endsAt: host.now().getTime() + seconds * 1000 })
     }
-    return isAway ? null : <Chip icon={Timer} text={`Start ${length}`} label={`Start ${name}`} onPress={start} />
+    return <Chip icon={Timer} text={`Start ${length}`} label={`Start ${name}`} onPress={start} />
   }
-  const text = `${isAway ? `Step ${step + 1} · ` : ''}${left > 0 ? countdown(left) : 'Time is up'}`
+  const text = `${isAway ? `Step ${number} · ` : ''}${left > 0 ? countdown(left) : 'Time is up'}`
   return (
     <Chip
       active

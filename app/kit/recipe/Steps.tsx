@@ -1,0 +1,122 @@
+import { useEffect, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { announce } from '../../ui/announce'
+import { Button } from '../../ui/Button'
+import { NumberBadge } from '../../ui/Figures'
+import { directionOf } from '../../ui/layout'
+import { ShowAll, useFold } from '../../ui/ShowAll'
+import { Text } from '../../ui/Text'
+import { scalable } from '../../ui/textScale'
+import { space, themedStyles } from '../../ui/theme'
+import type { Host } from '../host'
+import { usePlainText } from '../markup/RichText'
+import { ScaledLine } from './Ingredients'
+import type { Recipe, Step } from './readRecipe'
+import { Timers } from './Timers'
+
+type Cooking = { recipe: Recipe; recipeId: string; host: Host }
+
+/** A step's words, and its timers. */
+function StepView({
+  recipe,
+  isLarge,
+  ...timers
+}: Cooking & { step: Step; number: number; isLarge?: boolean }): ReactElement {
+  const styles = useStyles()
+  const variant = isLarge ? 'section' : 'secondary'
+  const { parts } = timers.step
+  return (
+    <>
+      <Text selectable variant={variant} aria-live={isLarge ? 'polite' : undefined} style={isLarge && styles.large}>
+        <ScaledLine parts={parts} variant={variant} isChanged={recipe.isScaled} />
+      </Text>
+      <View style={[styles.timers, directionOf(parts.join(''))]}>
+        <Timers {...timers} />
+      </View>
+    </>
+  )
+}
+
+export function AllSteps(cooking: Cooking): ReactElement {
+  const styles = useStyles()
+  const { steps } = cooking.recipe
+  const fold = useFold(steps.length, 30)
+  return (
+    <>
+      <View role="list" style={styles.steps}>
+        {steps.slice(0, fold.shown).map((step, i) => (
+          <View key={step.key} role="listitem" style={[styles.item, directionOf(step.key)]}>
+            <NumberBadge number={i + 1} />
+            <View style={styles.words}>
+              <StepView step={step} number={i + 1} {...cooking} />
+            </View>
+          </View>
+        ))}
+      </View>
+      <ShowAll fold={fold} />
+    </>
+  )
+}
+
+type Props = Cooking & { index: number; onGo: (index: number | undefined) => void }
+
+/** One step at a time, with the screen kept awake and the other steps' running timers in sight. */
+export function CookMode({ index, onGo, recipe, recipeId, host }: Props): ReactElement {
+  const styles = useStyles()
+  const plain = usePlainText()
+  const { steps } = recipe
+  const current = steps[index]
+  useEffect(() => host.keepAwake(), [host])
+
+  const go = (next: number): void => {
+    const step = steps[next]
+    host.haptic(step ? 'select' : 'success')
+    if (step) announce(plain(step.parts.join(''), { aloud: true }))
+    onGo(step ? next : undefined)
+  }
+  return (
+    <>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.progress, { width: `${((index + 1) / steps.length) * 100}%` }]} />
+      </View>
+      <View style={styles.line}>
+        <Text variant="footnote" strong tone="accent" tabular>
+          Step {index + 1} of {steps.length}
+        </Text>
+        <Text variant="footnote" tone="muted">
+          Screen stays on
+        </Text>
+      </View>
+      <View style={styles.step}>
+        {current && <StepView isLarge step={current} number={index + 1} {...{ recipe, recipeId, host }} />}
+        <View style={styles.timers}>
+          {steps.map(
+            (step, i) => i !== index && <Timers isAway key={step.key} number={i + 1} {...{ step, recipeId, host }} />,
+          )}
+        </View>
+      </View>
+      <View style={styles.line}>
+        <Button label="Back" kind="tinted" disabled={index === 0} style={styles.button} onPress={() => go(index - 1)} />
+        <Button
+          label={index + 1 < steps.length ? 'Next' : 'Finish'}
+          style={styles.button}
+          onPress={() => go(index + 1)}
+        />
+      </View>
+    </>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { height: 4, borderRadius: 2, backgroundColor: colors.fill },
+  progress: { height: 4, borderRadius: 2, backgroundColor: colors.accent },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.s },
+  // Room for a usual step, so that Next stays under the thumb.
+  step: { minHeight: 168 },
+  steps: { gap: space.m },
+  item: { alignItems: 'flex-start', gap: 10 },
+  words: { flex: 1, paddingTop: 2 },
+  large: { fontWeight: '400', lineHeight: scalable(29) },
+  timers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  button: { flexGrow: 1, minWidth: 110 },
+}))

@@ -1,0 +1,113 @@
+import type { PropsOf } from '@va/contract/kit'
+import { recipeMark } from '@va/contract/kit/recipe'
+import { itemKeys } from '@va/contract/screen/stored'
+import { decimalMarkOf, formatCount } from '../../format/numbers'
+import { findAmounts, readAmount, scaleAmount, type Amount, type Scaling } from './amounts'
+import { leadingAmounts, mayScale, timesIn } from './unmarked'
+
+/** Words and scaled amounts in turn: every odd part is an amount. */
+export type Parts = string[]
+
+export type Ingredient = { key: string; parts: Parts }
+/** Its `times` are in seconds. */
+export type Step = Ingredient & { times: number[] }
+
+/** A recipe for the servings that the user chose. Its notes say what could not be scaled for lack of marks. */
+export type Recipe = {
+  ingredients: Ingredient[]
+  steps: Step[]
+  isScaled: boolean
+  ingredientsNote?: string
+  stepsNote?: string
+}
+
+function scaleIn(text: string, amounts: Amount[], scaling: Scaling): Parts {
+  const scaled = amounts.flatMap((amount, i) => [
+    scaling.factor === 1 ? text.slice(amount.start, amount.end) : scaleAmount(amount, scaling).text,
+    text.slice(amount.end, amounts[i + 1]?.start),
+  ])
+  return [text.slice(0, amounts[0]?.start), ...scaled]
+}
+
+/** The seconds that a mark stands for, if it is a time. Its own words decide where they can be read. */
+function secondsOf(words: string, note = ''): number | undefined {
+  const minutes = /^\s*\d*[.,]?\d+(?=[\d\s–-]*(?:m|min)?$)/.exec(note)?.[0]
+  const [read] = timesIn(words)
+  // A model may give "30 seconds" as 30, or "2 hours" as 2.
+  const isSlip = read !== undefined && findAmounts(words).length === 1 && findAmounts(words)[0]?.ends[0] === minutes
+  return minutes === undefined || isSlip ? read : Number(minutes.replace(',', '.')) * 60
+}
+
+/** What one mark shows: "1 egg" with the other form "eggs", before the rest of its line. */
+function scaleMark(words: string, otherForm: string | undefined, rest: string, scaling: Scaling): Parts {
+  if (secondsOf(words, otherForm) !== undefined) return [words]
+  const found = findAmounts(words).map((amount) => ({ ...amount, after: amount.after + rest }))
+  // Braces round "1 large (28 oz) can" must not give four times as much.
+  const leading = leadingAmounts(words)
+  const amounts = (Array.isArray(leading) && leading.length === 1 ? found.slice(0, 1) : found).filter(mayScale)
+  const parts = scaleIn(words, amounts, scaling)
+  const [only] = amounts.length === 1 ? amounts : []
+  if (!only || !otherForm || scaling.factor === 1) return parts
+  const keepsForm = readAmount(only.ends.at(-1) ?? '') > 1 === scaleAmount(only, scaling).most > 1
+  const other = otherForm.slice(findAmounts(otherForm)[0]?.end).trim()
+  return keepsForm || !parts[2]?.trim() ? parts : [...parts.slice(0, 2), parts[2].replace(/\S.*/s, () => other)]
+}
+
+function scaleMarked(line: string, scaling: Scaling): Parts {
+  const parts = ['']
+  let from = 0
+  for (const { 0: whole, 1: words = '', 2: note, index } of line.matchAll(recipeMark)) {
+    const before = line.slice(from, index)
+    from = index + whole.length
+    const [first = '', ...others] = scaleMark(words, note, line.slice(from, from + 80), scaling)
+    parts.push(`${parts.pop()}${before}${first}`, ...others)
+  }
+  return [...parts.slice(0, -1), `${parts.at(-1)}${line.slice(from)}`]
+}
+
+const longestTimer = 72 * 3600
+
+/** A step's marked times. One with none marked may still name a time by its symbol. */
+function timesOf(step: string): number[] {
+  const marked = [...step.matchAll(recipeMark)].flatMap(([, words = '', note]) => secondsOf(words, note) ?? [])
+  const all = marked.length > 0 ? marked : timesIn(step.replace(recipeMark, '$1'))
+  return [...new Set(all.map(Math.round))].filter((seconds) => seconds > 0 && seconds <= longestTimer)
+}
+
+const hasMarks = (lines: string[]): boolean => lines.some((line) => line.search(recipeMark) >= 0)
+
+export function readRecipe(props: PropsOf<'recipe'>, locale: string, wanted?: number): Recipe {
+  const { servings = 1, marks = props } = props
+  const factor = (wanted ?? servings) / servings
+  // The decimal mark is the recipe's own, or else the reader's.
+  const decimalMark = /\d([.,])\d{1,2}(?!\d)/.exec(props.ingredients.join('\n'))?.[1] ?? decimalMarkOf(locale)
+  const scaling = { factor, decimalMark }
+  const isScaled = factor !== 1
+  const written = props.servings ? formatCount(servings, 'serving') : '1 batch'
+  const times = Number.isInteger(factor * 4) ? scaleIn('1', findAmounts('1'), scaling)[1] : `${wanted}/${servings}`
+
+  function scaleUnmarked(line: string): Parts {
+    const amounts = leadingAmounts(line)
+    if (Array.isArray(amounts)) return scaleIn(line, amounts, scaling)
+    if (!isScaled) return [line]
+    return amounts === 'whole' ? ['', `${times} ×`, ` ${line}`] : [`${line} (for ${written})`]
+  }
+
+  const isMarked = hasMarks(marks.ingredients)
+  return {
+    isScaled,
+    ingredients: itemKeys(props.ingredients).map((key, i) => {
+      const line = marks.ingredients[i] ?? ''
+      return { key, parts: isMarked ? scaleMarked(line, scaling) : scaleUnmarked(line) }
+    }),
+    steps: itemKeys(props.steps).map((key, i) => {
+      const line = marks.steps[i] ?? ''
+      return { key, parts: scaleMarked(line, scaling), times: timesOf(line) }
+    }),
+    ingredientsNote:
+      isScaled && !isMarked && props.ingredients.some((line) => findAmounts(line).length === 0)
+        ? `Amounts in words are for ${written}.`
+        : undefined,
+    stepsNote: isScaled && !hasMarks(marks.steps) ? `Amounts in the steps are for ${written}.` : undefined,
+  }
+}
