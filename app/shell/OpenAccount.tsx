@@ -7,6 +7,7 @@ import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
 import { TimerAlerts } from '../host/timers'
+import { allowOffers } from '../ui/toast'
 import { Navigation } from './navigation'
 
 export function OpenAccount({ account }: { account: Account }): ReactElement {
@@ -15,6 +16,7 @@ export function OpenAccount({ account }: { account: Account }): ReactElement {
   const [hasChosen, setChosen] = useState(hasAgreed(consent.getState()))
   useMeasurement(consent)
   useFinishDeletion(account)
+  useEffect(() => allowOffers(), [])
   useEffect(
     () =>
       database.onChange(async (topic) => {

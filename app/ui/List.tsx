@@ -11,13 +11,22 @@ const Held = memo(
   (_, { isHeld }) => isHeld,
 )
 
+type Props<Item> = LegendListProps<Item> & { ref?: Ref<LegendListRef> }
+
+/** In a browser, rows behind another screen measure zero, so all of them would seem to fit, page after page. */
+const useIsUnmeasurable = (): boolean => !useIsFocused() && Platform.OS === 'web'
+
+/** A new list adds the rows around its window in steps, by itself. With no distance to draw, it adds none. */
+function Rows<Item>(props: Props<Item>): ReactElement {
+  const stopped = useIsUnmeasurable() && { drawDistance: 0 }
+  return <LegendList {...listKeyboardProps} style={styles.list} {...props} {...stopped} />
+}
+
 /** Fills the rest of a screen, and draws only the rows in and near the window. */
-export function List<Item>(props: LegendListProps<Item> & { ref?: Ref<LegendListRef> }): ReactElement {
-  const isInFront = useIsFocused()
+export function List<Item>(props: Props<Item>): ReactElement {
   return (
-    // In a browser, rows behind another screen measure zero, so all of them would seem to fit, page after page.
-    <Held isHeld={!isInFront && Platform.OS === 'web'}>
-      <LegendList {...listKeyboardProps} style={styles.list} {...props} />
+    <Held isHeld={useIsUnmeasurable()}>
+      <Rows {...props} />
     </Held>
   )
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Press } from './Press'
 import { Text } from './Text'
-import { radius, size, space, themedStyles } from './theme'
+import { radius, size, themedStyles } from './theme'
 
 type Props<Value> = {
   label: string
@@ -46,7 +46,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.s,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
     borderWidth: 3,
     borderColor: colors.fill,

@@ -31,6 +31,19 @@ const light = {
   shadow: 'rgba(14, 15, 18, 0.12)',
   /** Blue, orange, green, rose, purple, and grey for "Other". Their uneven lightness keeps them apart for everyone. */
   chart: ['#1D5FD6', '#D56803', '#36A27B', '#8A1131', '#602E66', '#686A6F'] as ChartColors,
+  /** For categories' icons. */
+  hues: {
+    blue: '#1D5FD6',
+    teal: '#0B7F93',
+    green: '#1F8249',
+    gold: '#9A7000',
+    orange: '#C25700',
+    brown: '#84573A',
+    red: '#C53030',
+    pink: '#C02F7C',
+    purple: '#7444C8',
+    grey: '#686A6F',
+  },
   /** From freezing to hot. */
   warmth: ['#1D5FD6', '#1598BD', '#36A27B', '#BD8B00', '#D56803', '#BE2A2A'],
   /** Behind a forecast's first day. */
@@ -68,6 +81,18 @@ const dark: Colors = {
   scrim: 'rgba(0, 0, 0, 0.64)',
   shadow: 'rgba(0, 0, 0, 0.5)',
   chart: ['#6EA8FF', '#FFC88A', '#00856F', '#ED689A', '#855BC0', '#C8CFDC'],
+  hues: {
+    blue: '#6EA8FF',
+    teal: '#5CD0E0',
+    green: '#5BCF8E',
+    gold: '#F2D45C',
+    orange: '#FFA24D',
+    brown: '#D2A987',
+    red: '#FF8A80',
+    pink: '#F58FC2',
+    purple: '#B69AF7',
+    grey: '#A4A8B1',
+  },
   warmth: ['#6EA8FF', '#5CD0E0', '#5BCF8E', '#F2D45C', '#FFA24D', '#FF8A80'],
   sky: { sun: '#123A63', wet: '#232B42', grey: '#283444' },
   land: '#2A2D32',

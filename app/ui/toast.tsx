@@ -15,47 +15,125 @@ export const storageFailure = (action: string): string =>
   `Couldn't ${action}. Free some space on this device and try again.`
 
 type Action = { label: string; onPress: () => void }
-type Details = { isFailure?: boolean; action?: Action }
+
+type Message = {
+  text: string
+  detail?: string
+  /** What it is about, shown only where messages must be told apart. */
+  subject?: string
+  isFailure?: boolean
+  action?: Action
+  /** Later messages do not replace it. */
+  isLasting?: boolean
+}
+type Shown = Message & { id: number }
+
+// The library shows one toast, which here holds a stack of messages, the newest last.
+let shown: Shown[] = []
+let position: 'top' | 'bottom' = 'bottom'
+let lastId = 0
+let mayOffer = true
+
+const mostInView = 3
+
+function keep(isKept: (message: Shown) => unknown, added?: Shown): void {
+  const kept = shown.filter(isKept)
+  if (!added && kept.length === shown.length) return
+  shown = added ? [...kept, added] : kept
+  if (shown.length === 0) return Toast.hide()
+  Toast.show({ props: { messages: shown.slice(-mostInView) }, position, autoHide: false, onHide: () => (shown = []) })
+}
 
 /** The library lifts a toast over the keyboard only on iOS. */
 const isBottomCovered = (): boolean => Platform.OS === 'android' && Keyboard.isVisible()
 
-function show(text: string, props: Details, atTop = isBottomCovered()): void {
-  const position = atTop ? 'top' : 'bottom'
-  announce(text)
-  Toast.show({ text1: text, props, position, visibilityTime: props.action || props.isFailure ? 8000 : 3500 })
+function show(message: Message, atTop = isBottomCovered()): void {
+  if (message.action && !mayOffer) return
+  const id = ++lastId
+  position = atTop ? 'top' : 'bottom'
+  announce(message.text)
+  keep(({ isLasting }) => isLasting, { ...message, id })
+  setTimeout(() => keep((each) => each.id !== id), message.action || message.isFailure ? 8000 : 3500)
 }
 
 export const toast = {
-  done: (text: string, action?: Action): void => show(text, { action }),
-  failed: (text: string, action?: Action): void => show(text, { isFailure: true, action }),
+  done: (text: string, action?: Action, detail?: string): void => show({ text, action, detail }),
+  failed: (text: string, action?: Action): void => show({ text, isFailure: true, action }),
   /** For when the ask bar may be tall with words that the user needs to see. */
-  failedAtTop: (text: string): void => show(text, { isFailure: true }, true),
+  failedAtTop: (text: string): void => show({ text, isFailure: true }, true),
 }
 
-function ToastCard({ text1, props: { isFailure, action }, isVisible, hide }: ToastConfigParams<Details>): ReactElement {
+/** Says what was done, with an Undo of its own. Only memory may hold what it puts back, so a failure offers another try. */
+export function offerUndo(text: string, undo: () => Promise<unknown>, subject?: string): void {
+  const offer = (label: string, message: Message): void =>
+    show({ ...message, subject, isLasting: true, action: { label, onPress } })
+  const onPress = (): void =>
+    void undo().catch(() => offer('Try again', { text: storageFailure('undo that'), isFailure: true }))
+  offer('Undo', { text })
+}
+
+/** A toast's action works on the open account, so the function that this gives ends them all as the account closes. */
+export function allowOffers(): () => void {
+  mayOffer = true
+  return () => {
+    mayOffer = false
+    keep(({ action }) => !action)
+  }
+}
+
+function MessageCard({ message, place }: { message: Shown; place: 'alone' | 'newest' | 'earlier' }): ReactElement {
   const styles = useStyles()
+  const { id, text, subject, isFailure, action } = message
+  const detail = message.detail ?? (place === 'alone' ? undefined : subject)
   const act = (): void => {
-    hide()
+    if (!shown.includes(message)) return
+    keep((each) => each.id !== id)
     action?.onPress()
   }
-  // The live region stays mounted, since a browser announces only changes to one that it already knows.
   return (
-    <View role="status" style={styles.region}>
-      {isVisible && (
-        <View style={[styles.card, !action && styles.passive]}>
-          <Icon of={isFailure ? CircleAlert : CircleCheck} tone={isFailure ? 'danger' : 'success'} />
-          <Text variant="secondary" strong style={styles.text}>
-            {text1}
+    <View style={[styles.card, !action && styles.passive]}>
+      <View style={styles.line}>
+        <Icon of={isFailure ? CircleAlert : CircleCheck} tone={isFailure ? 'danger' : 'success'} />
+        <View style={[styles.words, detail !== undefined && styles.twoLines]}>
+          <Text variant="secondary" strong>
+            {text}
           </Text>
-          {action && <Button small kind="plain" label={action.label} onPress={act} />}
+          {detail !== undefined && (
+            <Text variant="footnote" tone="muted" {...(!message.detail && { numberOfLines: 1, style: styles.subject })}>
+              {detail}
+            </Text>
+          )}
         </View>
+      </View>
+      {action && (
+        <Button
+          small
+          kind="plain"
+          label={action.label}
+          aria-label={place === 'earlier' ? [action.label, text, subject].filter(Boolean).join(', ') : action.label}
+          style={styles.action}
+          onPress={act}
+        />
       )}
     </View>
   )
 }
 
-const config: ToastConfig = { success: (params) => <ToastCard {...params} /> }
+function Messages({ props: { messages = [] }, isVisible }: ToastConfigParams<{ messages?: Shown[] }>): ReactElement {
+  const styles = useStyles()
+  const last = messages.length - 1
+  // The live region stays mounted, since a browser announces only changes to one that it already knows.
+  return (
+    <View role="status" style={styles.region}>
+      {isVisible &&
+        messages.map((message, i) => (
+          <MessageCard key={message.id} message={message} place={i < last ? 'earlier' : i > 0 ? 'newest' : 'alone'} />
+        ))}
+    </View>
+  )
+}
+
+const config: ToastConfig = { success: (params) => <Messages {...params} /> }
 
 /** Above the tab bar and the ask bar, so that a toast covers neither. */
 const clearance = 140
@@ -74,18 +152,12 @@ export function ToastHost(): ReactElement {
   )
 }
 
-/** Says what was done, with Undo. Only memory may hold what it puts back, so a failure offers another try. */
-export function offerUndo(text: string, undo: () => Promise<unknown>): void {
-  const onPress = (): void =>
-    void undo().catch(() => toast.failed(storageFailure('undo that'), { label: 'Try again', onPress }))
-  toast.done(text, { label: 'Undo', onPress })
-}
-
 const useStyles = themedStyles((colors) => ({
-  region: { maxWidth: '100%', paddingHorizontal: space.l, pointerEvents: 'box-none' },
+  region: { maxWidth: '100%', gap: space.xs, paddingHorizontal: space.l, pointerEvents: 'box-none' },
   card: {
     maxWidth: 480,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingStart: space.l,
     paddingEnd: space.s,
@@ -96,5 +168,9 @@ const useStyles = themedStyles((colors) => ({
     ...floating(colors),
   },
   passive: { pointerEvents: 'none' },
-  text: { flexShrink: 1, paddingVertical: 14, paddingHorizontal: space.s },
+  line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  words: { flexShrink: 1, paddingVertical: 14, paddingHorizontal: space.s },
+  twoLines: { paddingVertical: space.s },
+  subject: { maxWidth: 160 },
+  action: { marginStart: 'auto' },
 }))

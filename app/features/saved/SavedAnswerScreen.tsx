@@ -28,7 +28,7 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
   const stores = useStores()
   const ports = usePorts()
   const navigator = useNavigator()
-  const remove = useDeleteSaved(saved.id)
+  const remove = useDeleteSaved(saved)
   const asking = useAsking()
   const queries = useQueryClient()
   const today = useToday()

@@ -17,14 +17,14 @@ import { canvas } from './sketches'
 import { SwipeToDelete } from './SwipeToDelete'
 
 /** Deletes a saved screen, offers to undo that, and tells whether it is gone. */
-export function useDeleteSaved(id: string): () => Promise<boolean> {
+export function useDeleteSaved({ id, title }: SavedScreen): () => Promise<boolean> {
   const { saved } = useStores()
   const { haptic } = usePorts()
   return () =>
     saved.remove(id).then(
       (copy) => {
         haptic('select')
-        if (copy) offerUndo('Screen deleted', () => saved.restore(copy))
+        if (copy) offerUndo('Screen deleted', () => saved.restore(copy), title)
         return true
       },
       () => {
@@ -38,7 +38,7 @@ export const savedDate = (savedAt: string): string => format(savedAt, 'd MMM y')
 
 export function SavedTile({ saved }: { saved: SavedScreen }): ReactElement {
   const navigator = useNavigator()
-  const remove = useDeleteSaved(saved.id)
+  const remove = useDeleteSaved(saved)
   const [isPressed, setPressed] = useState(false)
   const titleId = useId()
   const title = saved.title.trim() || 'Untitled'

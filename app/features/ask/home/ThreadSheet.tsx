@@ -36,10 +36,11 @@ export function ThreadSheet({ thread: { id, title }, onClose }: Props): ReactEle
     await threads.hide(id)
     // If this fails or the app closes first, the next launch finishes the job.
     const purge = setTimeout(() => threads.purge(id).catch(() => {}), undoMs)
-    offerUndo('Conversation deleted', () => {
+    const undo = (): Promise<unknown> => {
       clearTimeout(purge)
       return threads.unhide(id)
-    })
+    }
+    offerUndo('Conversation deleted', undo, title)
   }
 
   return (
