@@ -57,6 +57,9 @@ export type SpeechEvent =
 /** `onDevice` means that no audio leaves the device. */
 export type Recognizer = { language: string; onDevice: boolean }
 
+/** Speaking ends whatever else is being said. `onEnd` comes however it ends, and the result stops it. */
+export type Voice = { speak: (text: string, onEnd: () => void) => Unsubscribe }
+
 export type Speech = Guarded & {
   /** Calls back whenever the permission may have changed. */
   watchPermission: (listener: () => void) => Unsubscribe
@@ -147,6 +150,8 @@ export type Ports = {
   newId: () => string
 
   speech: Speech
+  /** A voice for this language that works on the device. One that would send the text to a server never counts. */
+  voiceFor: (language: string) => Promise<Voice | undefined>
   calendar: Calendar
   camera: Camera
   tracking: Tracking

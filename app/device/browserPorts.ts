@@ -2,7 +2,7 @@ import type { Ports } from '../ports'
 import { DatePicker } from './browser/DatePicker'
 import { guardPage, links, shareText } from './browser/page'
 import { camera, documents } from './browser/pickers'
-import { speech } from './browser/speech'
+import { speech, voiceFor } from './browser/speech'
 import { canStore, mayEvict, openStorage, secureStore } from './browser/storage'
 import { tileMap } from './browser/tileMap'
 import { commonPorts, unavailable } from './commonPorts'
@@ -14,6 +14,7 @@ export const browserPorts: Ports = {
   mayEvict,
   secureStore,
   speech,
+  voiceFor,
   calendar: { ...unavailable, events: () => Promise.reject(new Error('A browser has no calendar')) },
   camera,
   tracking: unavailable,

@@ -5,7 +5,7 @@ import { getCalendars, getLocales } from 'expo-localization'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
 import { fetch } from 'expo/fetch'
 import { AppState } from 'react-native'
-import type { Ports, Analytics, Unsubscribe, Network, Region, Guarded } from '../ports'
+import type { Ports, Analytics, Unsubscribe, Network, Region, Guarded, Voice } from '../ports'
 import type { postHogSender } from './postHogSender'
 
 function readRegion(): Region {
@@ -88,6 +88,33 @@ function analytics({ key, host }: { key?: string; host?: string }): Analytics {
     track: (event) => void running?.sender.then((send) => send?.(event)),
   }
 }
+
+/**
+ * A phone set to English in Germany says `en-DE`, which no recogniser or voice offers. This finds the same language and
+ * region whatever the script, then the language where it is at home, then the language anywhere.
+ */
+export function closestLocale(wanted: string, offered: string[]): string | undefined {
+  const [language = '', ...rest] = wanted.split('-')
+  const region = rest.find((part) => /^([A-Z]{2}|\d{3})$/.test(part))
+  const homes: Record<string, string> = { en: 'US', zh: rest.includes('Hant') ? 'TW' : 'CN' }
+  const closest = [wanted, `${language}-${region}`, `${language}-${homes[language] ?? language.toUpperCase()}`]
+  return closest.find((tag) => offered.includes(tag)) ?? offered.find((tag) => tag.startsWith(`${language}-`))
+}
+
+/** A system can only silence all speech, so words that have already ended must not stop those that followed. */
+export const voiceOf = (say: (text: string, onEnd: () => void) => void, silence: () => void): Voice => ({
+  speak(text, onEnd) {
+    let isSpeaking = true
+    const finish = (then: () => void) => (): void => {
+      if (!isSpeaking) return
+      isSpeaking = false
+      then()
+    }
+    silence()
+    say(text, finish(onEnd))
+    return finish(silence)
+  },
+})
 
 type Common = 'network' | 'now' | 'region' | 'newId' | 'analytics' | 'referral' | 'copyText' | 'keepAwake'
 

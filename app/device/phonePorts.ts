@@ -6,7 +6,7 @@ import { calendar } from './phone/calendar'
 import { DatePicker } from './phone/DatePicker'
 import { hasMaps, NativeMap } from './phone/NativeMap'
 import { camera, documents } from './phone/pickers'
-import { speech } from './phone/speech'
+import { speech, voiceFor } from './phone/speech'
 import { openStorage, secureStore } from './phone/storage'
 import { haptic, links, tracking } from './phone/system'
 
@@ -19,6 +19,7 @@ export function phonePorts(relayUrl: string | undefined): Ports {
     openStorage,
     secureStore,
     speech,
+    voiceFor,
     calendar,
     camera,
     // On Android the library answers "granted" without asking anyone.

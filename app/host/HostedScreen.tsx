@@ -22,6 +22,7 @@ type Hosting = {
   screen: ScreenSpec
   results: Results
   viewState: ViewState
+  questions?: Host['questions']
   onAsk: (question: string) => void
   onDraft: (question: string) => void
   /** These components need resolving again: the calendar was connected, or the user chose a category. */
@@ -72,10 +73,12 @@ function useHost(hosting: Hosting): Host {
       now: ports.now,
       haptic: ports.haptic,
       keepAwake: ports.keepAwake,
+      voiceFor: ports.voiceFor,
       locale: ports.region().locale,
       temperature,
       viewState,
       timers: screenTimers(stores.timers, id),
+      questions: async () => latest.current.questions?.() ?? [],
       ask: (question) => latest.current.onAsk(question),
       draft: (question) => latest.current.onDraft(question),
       openUrl: (url) => openLink(ports.links, url),

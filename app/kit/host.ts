@@ -10,13 +10,15 @@ import type { KeyedState, ViewState } from './viewState'
 export type Timer = { label: string; endsAt: number }
 
 /** All that a view may reach. It keeps its identity while a screen streams, so nothing is drawn twice. */
-export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake'> & {
+export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   locale: string
   temperature: 'C' | 'F'
   viewState: ViewState
   /** This screen's kitchen timers. The host tells the user when one ends, wherever they are. */
   timers: KeyedState<Timer> & { values: () => Record<string, Timer> }
 
+  /** This answer's question and the last ones before it, newest first. A saved screen has none. */
+  questions: () => Promise<string[]>
   /** Sends a question that a button holds. */
   ask: (question: string) => void
   /** Puts words in the ask bar for the user to finish. */

@@ -7,10 +7,15 @@ import { CarouselView } from './carousel/CarouselView'
 import { ChartView } from './chart/ChartView'
 import { CodeView } from './code/CodeView'
 import { ComparisonView } from './comparison/ComparisonView'
+import { DiagramView } from './diagram/DiagramView'
+import { DraftView } from './draft/DraftView'
+import { DrawingView } from './drawing/DrawingView'
+import { FormView } from './form/FormView'
 import type { KitView } from './host'
 import { ListView } from './list/ListView'
 import { MapView } from './map/MapView'
 import { MathView } from './math/MathView'
+import { QuizView } from './quiz/QuizView'
 import { RecipeView } from './recipe/RecipeView'
 import { TableView } from './table/TableView'
 import { TextView } from './text/TextView'
@@ -20,6 +25,11 @@ export const views: { [T in ComponentType]: KitView<T> } = {
   text: TextView,
   code: CodeView,
   math: MathView,
+  draft: DraftView,
+  diagram: DiagramView,
+  quiz: QuizView,
+  form: FormView,
+  drawing: DrawingView,
   card: CardView,
   calculator: CalculatorView,
   chart: ChartView,

@@ -54,6 +54,9 @@ const light = {
   /** Grounds for a film that has no poster. */
   covers: ['#1F3A5F', '#6B2437', '#1F4D43', '#7A3E14', '#43306B', '#2E3440'],
   onCover: '#FBF5E9',
+  /** A drawing's ground and its default line. */
+  paper: '#FFFFFF',
+  ink: '#16171A',
 }
 
 const dark: Colors = {
@@ -100,6 +103,8 @@ const dark: Colors = {
   border: '#484C55',
   covers: ['#27476F', '#7A2C41', '#25594E', '#844517', '#4F3A7C', '#3B4252'],
   onCover: '#FBF5E9',
+  paper: '#ECECE8',
+  ink: '#16171A',
 }
 
 /** Code is drawn on the dark card in both schemes. */

@@ -13,6 +13,10 @@ export const nameTuples = (list: unknown, ...keys: string[]): unknown =>
 /** A list for the shorthand, which leaves out an empty one. */
 export const unlessEmpty = <Item>(items: Item[]): Item[] | undefined => (items.length > 0 ? items : undefined)
 
+/** A tuple for the shorthand. An absent cell is left off its end, and is `null` before that. */
+export const withoutAbsentEnd = (cells: unknown[]): unknown[] =>
+  cells.slice(0, cells.findLastIndex((cell) => cell !== undefined) + 1).map((cell) => cell ?? null)
+
 /** Text, where a number means the same thing. */
 export const Cell = type('string | number').pipe((cell) => String(cell))
 
@@ -36,10 +40,13 @@ export function quotable(range: Type<number>): Type<(In: number | string) => Out
 export const Figure = quotable(type('number').atLeast(-1e100).atMost(1e100))
 
 /** A list whose items stand alone, so that one bad item costs only itself. */
-export const validItems = <Item>(parse: (item: unknown) => Item | ArkErrors): Type<(In: unknown[]) => Out<Item[]>> =>
+export const validItems = <Item>(
+  parse: (item: unknown) => Item | ArkErrors,
+  most: number = limits.rows,
+): Type<(In: unknown[]) => Out<Item[]>> =>
   type('unknown[]').pipe((items) =>
     items
-      .slice(0, limits.rows)
+      .slice(0, most)
       .map((item) => parse(item))
       .filter((item): item is Item => !(item instanceof type.errors)),
   ) as never

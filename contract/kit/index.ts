@@ -7,9 +7,14 @@ import { chart } from './chart'
 import { code } from './code'
 import { comparison } from './comparison'
 import type { Definition } from './defineComponent'
+import { diagram } from './diagram'
+import { draft } from './draft'
+import { drawing } from './drawing'
+import { form } from './form'
 import { list } from './list'
 import { map } from './map'
 import { math } from './math'
+import { quiz } from './quiz'
 import { recipe } from './recipe'
 import { table } from './table'
 import { text } from './text'
@@ -31,6 +36,11 @@ const kit = {
   calculator,
   code,
   math,
+  draft,
+  diagram,
+  quiz,
+  form,
+  drawing,
 }
 
 export type ComponentType = keyof typeof kit

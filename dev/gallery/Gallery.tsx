@@ -16,6 +16,7 @@ import { layout, Page } from '../../app/ui/Page'
 import { Text } from '../../app/ui/Text'
 import { space } from '../../app/ui/theme'
 import { galleryScreens } from './samples'
+import { correctedQuestions } from './samples/draft'
 
 /** A host on a fixed day that does nothing but report what a view asked of it. */
 function galleryHost(report: (action: string) => void): Host {
@@ -31,6 +32,13 @@ function galleryHost(report: (action: string) => void): Host {
     timers: createKeyedState(),
     haptic: () => {},
     keepAwake: () => () => {},
+    voiceFor: async (language) => ({
+      speak(text) {
+        reporting('speak')(language, text)
+        return reporting('stop speaking')
+      },
+    }),
+    questions: async () => correctedQuestions,
     ask: reporting('ask'),
     draft: reporting('draft'),
     openUrl: reporting('openUrl'),

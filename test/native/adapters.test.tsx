@@ -6,7 +6,7 @@ import { Linking, Platform, Share } from 'react-native'
 import { phonePorts } from '../../app/device/phonePorts'
 import { postHogSender } from '../../app/device/postHogSender'
 import type { SpeechEvent } from '../../app/ports'
-import { apple, datePicker, imagePicker, recognizer, sharing } from './support/fakeLibraries'
+import { apple, datePicker, imagePicker, recognizer, sharing, synthesizer } from './support/fakeLibraries'
 import { phone } from './support/phone'
 
 jest.mock('expo-haptics')
@@ -260,4 +260,29 @@ test.each([
   await waitFor(() => expect(sent).toContain('turn_cancelled'), { timeout: 30_000 })
   expect(sent).toHaveLength(100)
   optOut.abort()
+})
+
+test('a draft is read by a voice on the phone, in parts that Android takes, and stops only itself', async () => {
+  expect(await ports.voiceFor('ja')).toBeUndefined()
+  expect(Boolean(await ports.voiceFor('sw'))).toBe(isIos)
+
+  const voice = (await ports.voiceFor('fr'))!
+  const [text, onEnd] = ['Où est la gare ? '.repeat(300), jest.fn()]
+  const stop = voice.speak(text, onEnd)
+  const [[first, options], [second, last]] = synthesizer.speak.mock.calls
+  expect([first + second, first.length < 4000]).toEqual([text, true])
+  expect(options).toMatchObject({
+    language: 'fr-FR',
+    voice: isIos ? undefined : 'fr-fr-x-frb-local',
+    onDone: undefined,
+  })
+  last.onDone()
+  expect(onEnd).toHaveBeenCalledTimes(1)
+
+  const stopNext = voice.speak('Merci', onEnd)
+  synthesizer.stop.mockClear()
+  stop()
+  expect(synthesizer.stop).not.toHaveBeenCalled()
+  stopNext()
+  expect(synthesizer.stop).toHaveBeenCalledTimes(1)
 })

@@ -1,20 +1,10 @@
+import * as synthesizer from 'expo-speech'
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition'
 import { AppState, Platform } from 'react-native'
-import type { Speech } from '../../ports'
+import type { Speech, Voice } from '../../ports'
+import { closestLocale, voiceOf } from '../commonPorts'
 import { listen } from '../listen'
 import { toPermission } from './system'
-
-/**
- * A phone set to English in Germany says `en-DE`, which no recogniser offers. This finds the same language and region
- * whatever the script, then the language where it is at home, then the language anywhere.
- */
-function closestLocale(wanted: string, offered: string[]): string | undefined {
-  const [language = '', ...rest] = wanted.split('-')
-  const region = rest.find((part) => /^([A-Z]{2}|\d{3})$/.test(part))
-  const homes: Record<string, string> = { en: 'US', zh: rest.includes('Hant') ? 'TW' : 'CN' }
-  const closest = [wanted, `${language}-${region}`, `${language}-${homes[language] ?? language.toUpperCase()}`]
-  return closest.find((tag) => offered.includes(tag)) ?? offered.find((tag) => tag.startsWith(`${language}-`))
-}
 
 export const speech: Speech = {
   permission: async () =>
@@ -37,4 +27,28 @@ export const speech: Speech = {
     return { language: installed ?? closestLocale(locale, locales) ?? locale, onDevice: installed !== undefined }
   },
   listen,
+}
+
+/** Apple's voices all work on the phone. On Android the library tells only a voice's name, such as "fr-fr-x-frb-local". */
+const isOnDevice = ({ identifier }: synthesizer.Voice): boolean =>
+  Platform.OS === 'ios' || identifier.endsWith('-local')
+
+/** Android refuses more than 4,000 characters at once, so a longer text is said in parts that end at a space. */
+const utterance = /[^]{1,3900}(?:\s|$)|[^]{3900}/g
+
+export async function voiceFor(wanted: string): Promise<Voice | undefined> {
+  const voices = (await synthesizer.getAvailableVoicesAsync()).filter(isOnDevice)
+  const language = closestLocale(
+    wanted,
+    voices.map((each) => each.language),
+  )
+  if (!language) return undefined
+  // Given only a language, iOS takes the voice that the user chose for it, but Android might take one on a server.
+  const voice = Platform.OS === 'ios' ? undefined : voices.find((each) => each.language === language)?.identifier
+  const say = (text: string, end: () => void): void =>
+    text.match(utterance)?.forEach((part, i, parts) => {
+      const onDone = i === parts.length - 1 ? end : undefined
+      synthesizer.speak(part, { language, voice, onDone, onStopped: end, onError: end })
+    })
+  return voiceOf(say, () => void synthesizer.stop())
 }

@@ -12,6 +12,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { Image, View } from 'react-native'
 import type { SavedScreen } from '../../data/screens/savedStore'
 import { usePorts, useTemperatureUnit } from '../../host/context'
+import { DrawingPreview } from '../../kit/drawing/DrawingView'
 import { glyphOf } from '../../kit/glyphOf'
 import { photoFiles } from '../../kit/photos/HeaderPhoto'
 import { seenText } from '../../kit/screenToText'
@@ -23,7 +24,7 @@ import { radius, space, themedStyles } from '../../ui/theme'
 import { canvas, ChartPreview, FilmsPreview, MapPreview, WordsPreview } from './sketches'
 
 /** These say least about what a screen looks like, the last of them least of all. */
-const plainTypes: ComponentType[] = ['table', 'card', 'list', 'text', 'button']
+const plainTypes: ComponentType[] = ['table', 'card', 'list', 'text', 'form', 'button']
 
 const photoOf = ({ props }: KitComponent): PhotoKey | undefined =>
   'image' in props && props.image && isPhotoKey(props.image) ? props.image : undefined
@@ -46,6 +47,9 @@ export function Preview({ saved }: { saved: SavedScreen }): ReactElement {
 
 function itemsOf({ type, props }: KitComponent): string[] | undefined {
   if (type === 'code') return props.code.split('\n').filter((line) => line.trim())
+  if (type === 'draft') return props.versions.flatMap(({ text }) => text.split(/\n+/, 3))
+  if (type === 'quiz') return props.questions.map(({ question }) => question)
+  if (type === 'diagram') return props.arrows.map(({ from, to }) => (to ? `${from} → ${to}` : from))
   if (type === 'recipe') return props.ingredients
   if (type === 'list') return pointsOf(props).map(({ lead }) => lead)
   if (type === 'table') return props.rows.map(([first = '']) => first)
@@ -69,6 +73,7 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
     const lines = formulasOf(component).map((tex) => plainFormula(tex, component))
     return <WordsPreview symbol={symbol} lines={lines.slice(-3)} />
   }
+  if (type === 'drawing') return <DrawingPreview {...props} />
   if (type === 'map') return <MapPreview {...props} />
   if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />
   if (type === 'card' && props.value) return <WordsPreview symbol={symbol} figure={props.value} lines={[props.title]} />

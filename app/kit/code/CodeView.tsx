@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { Platform, View, type TextStyle } from 'react-native'
 import { useContentWidth } from '../../ui/layout'
 import { IsDarkContext } from '../../ui/SchemeProvider'
@@ -8,7 +8,8 @@ import { codeColors, inset, space, themedStyles } from '../../ui/theme'
 import type { Host, ViewProps } from '../host'
 import { CopyButton } from '../markup/CopyButton'
 import { Panel } from '../Panel'
-import type { highlight, Token } from './highlight'
+import { useLibrary } from '../useLibrary'
+import type { Token } from './highlight'
 
 type Props = Pick<ViewProps<'code'>, 'props'> & { host?: Pick<Host, 'copy'> }
 
@@ -110,19 +111,12 @@ const flag = /(\B--?\w)/
 /** A browser would turn a whole line round for a comment in Arabic. */
 const leftToRight = Platform.select({ web: { dir: 'ltr' } })
 
-let loaded: typeof highlight | undefined
+const loadHighlighter = (): Promise<typeof import('./highlight')> => import('./highlight')
 
 /** The highlighter comes with the first code on any screen. Until then, and if it never does, code is plain. */
 function useTokens(lines: string[], lang?: string): { tokens?: Token[][]; isLoading: boolean } {
-  const [colour, setColour] = useState(() => loaded)
-  const isLoading = Boolean(lang) && !colour
-  useEffect(() => {
-    if (!isLoading) return
-    import('./highlight').then(
-      (library) => setColour(() => (loaded = library.highlight)),
-      () => setColour(() => () => undefined),
-    )
-  }, [isLoading])
+  const { library, isLoading } = useLibrary(loadHighlighter, Boolean(lang))
+  const colour = library?.highlight
   const tokens = useMemo(() => (lang ? colour?.(lines.join('\n'), lang) : undefined), [colour, lines, lang])
   return { tokens, isLoading }
 }

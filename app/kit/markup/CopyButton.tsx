@@ -11,10 +11,17 @@ import type { Host } from '../host'
 
 const confirmedMs = 2000
 
-type Props = { text: string; host: Pick<Host, 'copy'>; tone?: 'accent' | 'text' }
+type Props = {
+  text: string
+  host: Pick<Host, 'copy'>
+  tone?: 'accent' | 'text'
+  label?: string
+  /** Only its icon, beside a line of text. */
+  quiet?: boolean
+}
 
 /** Copies exactly this text, and says so in its own place. */
-export function CopyButton({ text, host, tone = 'accent' }: Props): ReactElement {
+export function CopyButton({ text, host, tone = 'accent', label = 'Copy', quiet }: Props): ReactElement {
   const styles = useStyles()
   const [isCopied, setCopied] = useState(false)
   useEffect(() => {
@@ -24,10 +31,10 @@ export function CopyButton({ text, host, tone = 'accent' }: Props): ReactElement
     return () => clearTimeout(timer)
   }, [isCopied])
   return (
-    <Press label="Copy" onPress={() => void host.copy(text).then(setCopied)} style={styles.target}>
-      <View style={[styles.pill, tone === 'text' && styles.neutral]}>
-        <Icon of={isCopied ? Check : Copy} size={15} tone={tone} />
-        <Text variant="footnote" tone={tone} strong aria-live="polite">
+    <Press label={label} onPress={() => void host.copy(text).then(setCopied)} style={styles.target}>
+      <View style={quiet ? styles.quiet : [styles.pill, tone === 'text' && styles.neutral]}>
+        <Icon of={isCopied ? Check : Copy} size={quiet ? 18 : 15} tone={tone} />
+        <Text variant="footnote" tone={tone} strong aria-live="polite" style={quiet && styles.unseen}>
           {isCopied ? 'Copied' : 'Copy'}
         </Text>
       </View>
@@ -37,6 +44,8 @@ export function CopyButton({ text, host, tone = 'accent' }: Props): ReactElement
 
 const useStyles = themedStyles((colors) => ({
   target: { minHeight: size.target, justifyContent: 'center' },
+  quiet: { width: size.target, alignItems: 'center' },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   neutral: { backgroundColor: colors.wash },
   pill: {
     flexDirection: 'row',

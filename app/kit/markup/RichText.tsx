@@ -69,7 +69,7 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
       span.kind !== 'words' && [styles.code, { fontSize: scalable(size * 0.88) }],
     ]
     const own = span.text.slice(punctuationAfter(at - 1).length)
-    const words = span.kind === 'words' && /\d/.test(own) ? <Joined text={own} /> : own
+    const words = span.kind === 'words' && /[\d[]/.test(own) ? <Words text={own} /> : own
     return look.some(Boolean) ? <TextRun style={look}>{words}</TextRun> : words
   }
 
@@ -82,6 +82,27 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
       ))}
       {children}
     </Text>
+  )
+}
+
+/** Inside a draft, what stands in square brackets is for the user to fill in. */
+export const HasBlanksContext = createContext(false)
+
+/** "[Your name]", but not the reference "[12]". */
+const blank = /(\[(?![\d\s,–-]{1,60}\])[^[\]\n]{1,120}\])/
+
+/** Words inside a `Text`, with their figures kept whole and any blanks tinted. */
+export function Words({ text }: { text: string }): ReactNode {
+  const styles = useStyles()
+  const parts = use(HasBlanksContext) ? text.split(blank) : [text]
+  return (parts.length > mostSpans ? [text] : parts).map((part, i) =>
+    i % 2 === 0 ? (
+      <Joined key={i} text={part} />
+    ) : (
+      <TextRun key={i} style={styles.blank}>
+        {part}
+      </TextRun>
+    ),
   )
 }
 
@@ -104,6 +125,7 @@ const useStyles = themedStyles((colors) => ({
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   bold: { fontWeight: '600' },
   unmuted: { color: colors.text },
+  blank: { color: colors.accent, backgroundColor: colors.accentTint, borderRadius: 4 },
   italic: { fontStyle: 'italic' },
   struck: { textDecorationLine: 'line-through', color: colors.danger },
   code: {

@@ -11,9 +11,14 @@ import { carousel } from './carousel'
 import { chart } from './chart'
 import { code } from './code'
 import { comparison } from './comparison'
+import { diagram } from './diagram'
+import { draft } from './draft'
+import { drawing } from './drawing'
+import { form } from './form'
 import { list } from './list'
 import { map } from './map'
 import { math } from './math'
+import { quiz } from './quiz'
 import { recipe } from './recipe'
 import { table } from './table'
 import { text } from './text'
@@ -30,9 +35,14 @@ const samples: { [T in ComponentType]?: Samples<T> } = {
   chart,
   code,
   comparison,
+  diagram,
+  draft,
+  drawing,
+  form,
   list,
   map,
   math,
+  quiz,
   recipe,
   table,
   text,

@@ -3,9 +3,10 @@ import type { Provider } from '../../../relay/ask/provider'
 import { deviceSamples } from './deviceSamples'
 import { knowledgeSamples } from './knowledgeSamples'
 import type { Sample } from './sample'
+import { studySamples } from './studySamples'
 import { toolSamples } from './toolSamples'
 
-const samples = [...toolSamples, ...knowledgeSamples, ...deviceSamples]
+const samples = [...toolSamples, ...knowledgeSamples, ...studySamples, ...deviceSamples]
 
 export const sampleQuestions = samples.map(({ question }) => question)
 

@@ -129,4 +129,15 @@ export const documentPicker = {
   getDocumentAsync: async () => ({ canceled: false, assets: [cached('DocumentPicker/bank.csv', 'date,amount')] }),
 }
 
+export const synthesizer = {
+  getAvailableVoicesAsync: async () => [
+    { identifier: 'fr-fr-x-frb-network', language: 'fr-FR' },
+    { identifier: 'fr-ca-x-caa-local', language: 'fr-CA' },
+    { identifier: 'fr-fr-x-frb-local', language: 'fr-FR' },
+    { identifier: 'sw-ke-x-swm-network', language: 'sw-KE' },
+  ],
+  speak: jest.fn(),
+  stop: jest.fn(),
+}
+
 export const sharing = { shareAsync: jest.fn((uri: string) => new File(uri).text()) }

@@ -14,6 +14,7 @@ jest.mock('expo-image-picker', () => mockLibraries().imagePicker)
 jest.mock('expo-network', () => mockLibraries().network)
 jest.mock('expo-secure-store', () => mockLibraries().secureStore)
 jest.mock('expo-sharing', () => mockLibraries().sharing)
+jest.mock('expo-speech', () => mockLibraries().synthesizer)
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: mockLibraries().recognizer }))
 jest.mock('expo-tracking-transparency', () => mockLibraries().tracking)
 jest.mock('expo-constants', () => ({

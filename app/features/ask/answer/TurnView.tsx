@@ -157,6 +157,11 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
     await live.updateResults(turn, await resolve({ components }, sources, dayOf(new Date(turn.createdAt)), chosen))
   }
 
+  async function questions(): Promise<string[]> {
+    const earlier = await sources.stores.threads.turns(threadId, turn.position).catch(() => undefined)
+    return [turn, ...(earlier?.turns ?? [])].sort((a, b) => b.position - a.position).map(({ question }) => question)
+  }
+
   const above = new Map(
     progress
       ? afterGaps(progress).map((next) => [next, <SkeletonCard key={next} />])
@@ -179,6 +184,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
           viewState={viewState}
           isNew={progress !== undefined}
           above={above}
+          questions={questions}
           onAsk={(text) => send({ text, photo: null, threadId, buttonReads: reads })}
           onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
           onResolve={resolveAgain}

@@ -1,0 +1,203 @@
+import type { Version } from '@va/contract/kit/draft'
+import { itemKeys } from '@va/contract/screen/stored'
+import Eye from 'lucide-react-native/icons/eye'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import Square from 'lucide-react-native/icons/square'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import { Fragment, useEffect, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { Voice } from '../../ports'
+import { Divider } from '../../ui/Card'
+import { Icon } from '../../ui/Icon'
+import { directionOf, useIsLargeText } from '../../ui/layout'
+import { Press } from '../../ui/Press'
+import { Text } from '../../ui/Text'
+import { inset, size, space } from '../../ui/theme'
+import type { Host, ViewProps } from '../host'
+import { CopyButton } from '../markup/CopyButton'
+import { RichBlocks } from '../markup/RichBlocks'
+import { HasBlanksContext, RichText, usePlainText } from '../markup/RichText'
+import { Panel } from '../Panel'
+import { useViewState } from '../viewState'
+import { DraftState, MarkedChanges, useChanges, useOriginal } from './MarkedChanges'
+
+export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement {
+  const { title, versions, subject, diff, speak } = props
+  const plain = usePlainText()
+  const [{ compared = [] }, change] = useViewState(host, id, DraftState)
+  const { original, isBusy } = useOriginal(host, id, diff ? plain(versions[0]?.text ?? '') : undefined)
+  const voice = useVoice(host, speak)
+  const keys = itemKeys(versions.map(({ label, text }) => plain(label || text)))
+  // A lone version with no label takes the title as one, which saves a line.
+  const isTitleInside = versions.length === 1 && !versions[0]?.label
+
+  return (
+    <Panel flush title={isTitleInside ? undefined : title} aria-busy={isBusy}>
+      <HasBlanksContext value>
+        {versions.map((version, i) => {
+          const key = keys[i] ?? ''
+          const others = compared.filter((each) => each !== key)
+          return (
+            <Fragment key={key}>
+              {i > 0 && <Divider />}
+              <VersionView
+                {...version}
+                label={isTitleInside ? title : version.label}
+                subject={i === 0 ? subject : undefined}
+                original={original}
+                isCompared={compared.includes(key)}
+                onCompare={() => change({ compared: compared.includes(key) ? others : [...others, key] })}
+                needsHeader={Boolean(diff)}
+                voice={voice}
+                host={host}
+              />
+            </Fragment>
+          )
+        })}
+      </HasBlanksContext>
+    </Panel>
+  )
+}
+
+DraftView.drawsMarkup = true
+
+type VersionProps = Version & {
+  subject?: string
+  original?: string
+  isCompared: boolean
+  onCompare: () => void
+  /** It holds the place for the count of changes, which comes later. */
+  needsHeader: boolean
+  voice?: Voice
+  host: Host
+}
+
+const longestOneLiner = 140
+
+function VersionView(props: VersionProps): ReactElement {
+  const { label, text, note, subject, original, isCompared, voice, host } = props
+  const plain = usePlainText()
+  const isLarge = useIsLargeText()
+  const words = plain(text).trim()
+  const pieces = useChanges(original, words)
+  const count = pieces?.filter((piece) => 'added' in piece).length
+  const listen = voice && <ListenButton voice={voice} words={words} />
+  const body = (
+    <>
+      {pieces && count ? <MarkedChanges pieces={pieces} isCompared={isCompared} /> : <RichBlocks text={text} />}
+      {note?.trim() ? (
+        // A note's brackets hold pronunciation, not blanks.
+        <HasBlanksContext value={false}>
+          <RichText text={note} variant="cell" tone="muted" selectable />
+        </HasBlanksContext>
+      ) : null}
+    </>
+  )
+
+  const isOneLiner = words.length <= longestOneLiner && !words.includes('\n')
+  if (isOneLiner && !label?.trim() && !subject && !props.needsHeader && !isLarge)
+    return (
+      <View style={[directionOf(words), styles.line]}>
+        <View style={styles.lineWords}>{body}</View>
+        {listen}
+        <CopyButton quiet text={words} host={host} />
+      </View>
+    )
+
+  return (
+    <View>
+      <View style={[directionOf(label || words), styles.header]}>
+        <RichText text={label?.trim() || 'Draft'} variant="footnote" tone="accent" strong style={styles.label} />
+        <View style={[directionOf(label || words), styles.actions]}>
+          {count !== undefined && <ChangeCount {...props} count={count} />}
+          {listen}
+          <CopyButton text={words} host={host} />
+        </View>
+      </View>
+      {subject?.trim() ? <Subject subject={subject} host={host} /> : null}
+      <View style={styles.body}>{body}</View>
+    </View>
+  )
+}
+
+function Subject({ subject, host }: { subject: string; host: Host }): ReactElement {
+  const plain = usePlainText()
+  return (
+    <View style={styles.subject}>
+      <View style={[directionOf(subject), styles.line]}>
+        <Text variant="secondary" tone="muted" selectable style={styles.lineWords}>
+          {'Subject: '}
+          <RichText text={subject} variant="secondary" strong />
+        </Text>
+        <CopyButton quiet label="Copy subject" text={plain(subject)} host={host} />
+      </View>
+      <Divider />
+    </View>
+  )
+}
+
+function ChangeCount({ count, isCompared, onCompare }: VersionProps & { count: number }): ReactElement {
+  const words = `${count || 'No'} ${count === 1 ? 'change' : 'changes'}`
+  const caption = (
+    <Text variant="footnote" tone="muted">
+      {words}
+    </Text>
+  )
+  if (count === 0) return <View style={styles.action}>{caption}</View>
+  return (
+    <Press
+      label={`${words}, show the original words`}
+      aria-expanded={isCompared}
+      onPress={onCompare}
+      style={styles.action}
+    >
+      <Icon of={isCompared ? EyeOff : Eye} size={15} tone="muted" />
+      {caption}
+    </Press>
+  )
+}
+
+function useVoice({ voiceFor }: Host, language?: string): Voice | undefined {
+  const [found, setFound] = useState<{ language: string; voice?: Voice }>()
+  useEffect(() => {
+    if (!language) return
+    voiceFor(language).then(
+      (voice) => setFound({ language, voice }),
+      () => setFound({ language }),
+    )
+  }, [voiceFor, language])
+  return found?.language === language ? found?.voice : undefined
+}
+
+function ListenButton({ voice, words }: { voice: Voice; words: string }): ReactElement {
+  const [isSpeaking, setSpeaking] = useState(false)
+  useEffect(() => (isSpeaking ? voice.speak(words, () => setSpeaking(false)) : undefined), [isSpeaking, voice, words])
+  return (
+    <Press
+      label={isSpeaking ? 'Stop reading' : 'Read aloud'}
+      onPress={() => setSpeaking(!isSpeaking)}
+      style={styles.action}
+    >
+      <Icon of={isSpeaking ? Square : Volume2} size={18} tone="accent" />
+    </Press>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.s },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 60, minWidth: 0, padding: inset - space.s },
+  actions: { flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
+  action: {
+    minWidth: size.target,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+  },
+  body: { gap: 2, marginTop: -space.xs, paddingHorizontal: inset, paddingBottom: space.m },
+  subject: { marginTop: -space.xs, marginBottom: inset },
+  line: { alignItems: 'center' },
+  lineWords: { flex: 1, minWidth: 0, gap: 2, paddingHorizontal: inset, paddingVertical: 10 },
+})
