@@ -34,7 +34,7 @@ export const draft = defineComponent({
       ],
     },
   ],
-  props: withoutInvalid({ diff: type('boolean'), speak: type('string') }, Props),
+  props: withoutInvalid<typeof Props.infer>({ diff: type('boolean'), speak: type('string') }, Props),
   expand: (head, rest) => ({ ...rest, versions: mapItems(typeof head === 'string' ? [head] : head, toVersion) }),
   shorten: ({ versions, ...rest }) => [
     versions.map(({ label = '', text, note }) =>
