@@ -14,6 +14,7 @@ export type Routes = {
   /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
   RecordsBehind: Parameters<Host['showRecords']>[0]
   Import: undefined
+  EarlierImports: undefined
   Consent: undefined
   SignIn: undefined
   Credits: undefined

@@ -6,6 +6,7 @@ import { Platform } from 'react-native'
 import { AnswerScreen } from '../features/ask/answer/AnswerScreen'
 import { AskProvider } from '../features/ask/AskProvider'
 import { HomeScreen } from '../features/ask/home/HomeScreen'
+import { EarlierImportsScreen } from '../features/records/import/EarlierImportsScreen'
 import { ImportScreen } from '../features/records/import/ImportScreen'
 import { RecordEditorScreen } from '../features/records/RecordEditorScreen'
 import { RecordsBehindScreen } from '../features/records/RecordsBehindScreen'
@@ -38,6 +39,7 @@ const linking: LinkingOptions<Routes> = {
       SavedScreen: 'saved/:id',
       RecordEditor: 'record/:id?',
       Import: 'import',
+      EarlierImports: 'earlier-imports',
       Consent: 'consent',
       Credits: 'credits',
     },
@@ -93,6 +95,7 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
           <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="EarlierImports" component={EarlierImportsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

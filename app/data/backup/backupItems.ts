@@ -7,6 +7,7 @@ import { upgradeScreen } from '@va/contract/screen/upgrade'
 import { Working } from '@va/contract/working'
 import { type } from 'arktype'
 import { upgradeReads } from '../db/migrations/dateReads'
+import { ArrivingAccount, ArrivingRule, ArrivingTombstone } from '../import/placeLedger'
 import { Instant, UserRecord } from '../ledger/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
@@ -102,7 +103,15 @@ export function fromVersion1(folder: Folder, item: unknown): unknown {
 }
 
 /** The folders of a backup that hold lists in JSON, and the rule for an item of each. */
-export const backupItems = { records: UserRecord, threads: Thread, turns: Turn, saved: Saved }
+export const backupItems = {
+  records: UserRecord,
+  accounts: ArrivingAccount,
+  rules: ArrivingRule,
+  tombstones: ArrivingTombstone,
+  threads: Thread,
+  turns: Turn,
+  saved: Saved,
+}
 
 export type Folder = keyof typeof backupItems
 export type BackupItems = { [Name in Folder]: (typeof backupItems)[Name]['infer'][] }

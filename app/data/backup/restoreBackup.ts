@@ -2,7 +2,7 @@ import { batchesOf } from '@va/contract/lists'
 import { eq } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import type { Db } from '../db/database'
-import { recordsById, replaceRecords } from '../ledger/records'
+import { restoreLedger } from '../import/placeLedger'
 import { savedScreens, type SavedScreen } from '../screens/savedStore'
 import { putScreens, screens } from '../screens/screens'
 import { photosOfTurns } from '../turns/drafts'
@@ -54,14 +54,7 @@ export async function restoreBackup(
   try {
     const { replaced, ...restored } = await database.write(['records', 'threads', 'saved'], async (db) => {
       const before = await imagesInUse(db)
-      const stored = await recordsById(
-        db,
-        backup.records.map(({ id }) => id),
-      )
-      const records = await replaceRecords(
-        db,
-        backup.records.filter(({ id, updatedAt }) => updatedAt > (stored.get(id)?.updatedAt ?? '')),
-      )
+      const records = await restoreLedger(db, backup)
       const threads = await mergeThreads(db, backup)
       const saved = await mergeSaved(db, backup.saved)
 

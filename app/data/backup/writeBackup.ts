@@ -2,7 +2,10 @@ import { batchesOf } from '@va/contract/lists'
 import { and, eq, getTableColumns, gt, notInArray } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import { eachPage, type Db } from '../db/database'
+import { listAccounts } from '../ledger/accounts'
 import { eachRecordBatch } from '../ledger/records'
+import { rules } from '../ledger/rules'
+import { tombstones } from '../ledger/tombstones'
 import { readSaved, savedBefore, type SavedScreen } from '../screens/savedStore'
 import { screenColumns, screens } from '../screens/screens'
 import { threads, turns } from '../turns/turn'
@@ -42,6 +45,9 @@ export async function writeBackup(
     await eachRecordBatch(db, async (records) => {
       for (const some of batchesOf(records, recordsInPart)) await add('records', some)
     })
+    for (const some of batchesOf(await listAccounts(db), recordsInPart)) await add('accounts', some)
+    for (const some of batchesOf(await db.select().from(rules), recordsInPart)) await add('rules', some)
+    for (const some of batchesOf(await db.select().from(tombstones), threadsInPart)) await add('tombstones', some)
     await eachPage<typeof threads.$inferSelect>(
       (last) =>
         db

@@ -1,27 +1,26 @@
 import { plainAmount } from '@va/contract/money'
-import { type } from 'arktype'
 import Papa from 'papaparse'
 import type { Database } from '../db/database'
 import { joinBytes } from '../files/files'
+import { listAccounts } from '../ledger/accounts'
 import { eachRecordBatch } from '../ledger/records'
-import { UserRecord } from '../ledger/userRecord'
-import type { Column } from './sheet/profileColumns'
-import { rowId } from './readStatement'
-import { currencyOf, type Conventions } from './sheet/conventions'
-import type { Entry } from './sheet/entries'
-import { readAmount } from './sheet/readRows'
-import type { Sheet } from './sheet/sheet'
-import type { Reading, SkipReason } from './statement'
+import { readRules, rulesFor } from '../ledger/rules'
+import { tombstones } from '../ledger/tombstones'
+import { payeeOf, type UserRecord } from '../ledger/userRecord'
+import { countRecords } from '../query/select'
 
-/**
- * Text that a spreadsheet would run as a formula. Export puts an apostrophe before it. Text that already looks
- * guarded gets one too, so that taking one off always gives back what was there.
- */
-const likeAFormula = /^['\s]*[=+\-@＝＋－＠\t\r]/
+// Export puts an apostrophe before text that a spreadsheet would not keep as it is. Text that already looks guarded
+// gets one too, so that taking one off always gives back what was there.
 
-const unguard = (cell: string): string => (cell.startsWith("'") && likeAFormula.test(cell) ? cell.slice(1) : cell)
+export const likeAFormula = /^['\s]*[=+\-@＝＋－＠\t\r]/
+const month = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}'
+/** `0042`, `1/2`, `$5`, `2e5`, `9 pm`, `TRUE`, `5 March`, `Dec-26` */
+export const likeAValue = new RegExp(
+  `^'*((?=\\D*\\d)[\\d\\s.,:/%()$€£¥-]+|[\\d.]+e[+-]?\\d+|[\\d:]+ ?[ap]m|true|false|\\d\\d?[ -]${month}([ -]\\d+)?|${month}[ -][\\d, ]+)$`,
+  'i',
+)
 
-const exportHeadings = {
+export const exportHeadings = {
   kind: 'Kind',
   date: 'Date',
   title: 'Title',
@@ -33,28 +32,19 @@ const exportHeadings = {
   updatedAt: 'Updated',
   importKey: 'Import key',
   id: 'Record ID',
-} satisfies Partial<Record<keyof UserRecord, string>>
-
-export type ExportColumns = Partial<Record<keyof UserRecord, number>>
-
-/** Where each field stands, if the file is one of the app's own exports, also after a spreadsheet saved it again. */
-export function findExportColumns(columns: Column[]): ExportColumns | undefined {
-  const find = (name: string): Column | undefined =>
-    columns.find(({ heading }) => heading.toLowerCase() === name.toLowerCase())
-  const hasKinds = find(exportHeadings.kind)?.cells.some((cell) => /^(spending|plan|note)$/i.test(cell))
-  if (!hasKinds || !find(exportHeadings.title) || !find(exportHeadings.date)) return undefined
-  return Object.fromEntries(Object.entries(exportHeadings).map(([field, name]) => [field, find(name)?.index]))
+  payee: 'Payee',
+  account: 'Account',
+  direction: 'Direction',
+  bankText: 'Bank text',
+  details: 'Details',
 }
+export type ExportField = keyof typeof exportHeadings
 
-const fields = Object.keys(exportHeadings) as (keyof typeof exportHeadings)[]
+const fields = Object.keys(exportHeadings) as ExportField[]
+const texts: ExportField[] = ['title', 'category', 'body', 'payee', 'account', 'bankText']
 
 /** Where a spreadsheet splits at these, the rest of the text would be a cell of its own, and could be a formula. */
 const hasOtherDelimiter = (cell: string): boolean => /[;\t]/.test(cell)
-
-function toCells(record: UserRecord): string[] {
-  const written = { ...record, amount: record.amount && plainAmount(record.amount, record.currency ?? '') }
-  return fields.map((field) => written[field] ?? '')
-}
 
 /** Every record, as UTF-8 with the byte order mark that Excel needs to see that. */
 export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array<ArrayBuffer>; count: number }> {
@@ -63,62 +53,45 @@ export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array
     encoder.encode(`${Papa.unparse(rows, { escapeFormulae: likeAFormula, quotes: hasOtherDelimiter })}\r\n`)
   const parts = [encoder.encode(Papa.BYTE_ORDER_MARK), encode([Object.values(exportHeadings)])]
   let count = 0
-  await database.read((db) =>
-    eachRecordBatch(db, (records) => {
+  await database.read(async (db) => {
+    const accounts = new Map((await listAccounts(db)).map((account) => [account.id, account]))
+    const allRules = await readRules(db)
+    // Tombstones are spread over the rows, since a spreadsheet cuts a long cell.
+    const deleted = await db.select().from(tombstones)
+    const inRow = Math.ceil(deleted.length / (await countRecords(db)))
+    // An account or a rule is written out once, with the first record that has it.
+    const written = new Set<object>()
+    const isFirst = (item: object): boolean => !written.has(item) && !!written.add(item)
+
+    function toCells(record: UserRecord): string[] {
+      const { amount, currency = '', accountId, rowKey, bank, userSet, keptApart } = record
+      const account = accounts.get(accountId ?? '')
+      const rules = rulesFor(bank?.payee ?? payeeOf(record), allRules).filter(isFirst)
+      const details = JSON.stringify({
+        rowKey,
+        bank,
+        userSet,
+        keptApart,
+        accountId,
+        ...(account && isFirst(account) && { account }),
+        ...(rules.length > 0 && { rules }),
+        ...(deleted.length > 0 && { tombstones: deleted.splice(-inRow) }),
+      })
+      const cells = {
+        ...record,
+        amount: amount && plainAmount(amount, currency),
+        account: account?.name,
+        details: details === '{}' ? '' : details,
+      }
+      return fields.map((field) => {
+        const cell = cells[field] ?? ''
+        return texts.includes(field) && likeAValue.test(cell) && !likeAFormula.test(cell) ? `'${cell}` : cell
+      })
+    }
+    await eachRecordBatch(db, (records) => {
       parts.push(encode(records.map(toCells)))
       count += records.length
-    }),
-  )
+    })
+  })
   return { bytes: joinBytes(parts), count }
-}
-
-function readMoney(
-  { figure, unit }: Entry,
-  conventions: Conventions,
-): Pick<UserRecord, 'amount' | 'currency'> | SkipReason {
-  const currency = currencyOf(unit, conventions.currency)
-  if (!currency) return 'bad_currency'
-  const amount = figure ? readAmount(figure, conventions.decimalMark, currency) : 'bad_amount'
-  return typeof amount === 'string' ? amount : { amount, currency }
-}
-
-/** Reads one of the app's own exports, keeping every kind of record and its text exactly as it is. */
-export function exportReader(
-  sheet: Sheet,
-  { columns, conventions }: Reading,
-  places: ExportColumns,
-  now: string,
-): (entry: Entry) => UserRecord | SkipReason {
-  const seen = new Set<string>()
-  /** A row that was copied in a spreadsheet is a new record. */
-  function once(key: string): string {
-    if (seen.has(key)) return ''
-    seen.add(key)
-    return key
-  }
-
-  return (entry) => {
-    const text = (column = -1): string => unguard(entry.row.cells[column] ?? '')
-    const instant = (column?: number): string => (/^\d{4}-\S+Z$/.test(text(column)) ? text(column) : now)
-    const date = entry.dates[conventions.dateOrder]
-    if (!date) return 'bad_date'
-    if (entry.figure?.sign === '-') return 'income'
-    const money = text(columns.amount?.index).trim() ? readMoney(entry, conventions) : undefined
-    if (typeof money === 'string') return money
-
-    const fields = {
-      ...money,
-      id: once(text(places.id).trim()) || rowId(sheet, entry.row),
-      kind: text(places.kind).trim().toLowerCase(),
-      date,
-      title: text(columns.title?.index),
-      category: text(columns.category?.index),
-      body: text(columns.note?.index),
-      createdAt: instant(places.createdAt),
-      updatedAt: instant(places.updatedAt),
-      importKey: once(text(places.importKey).trim()),
-    }
-    const record = UserRecord(Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== '')))
-    return record instanceof type.errors ? 'bad_record' : record
-  }
 }

@@ -1,104 +1,127 @@
 import { dayOf, type DayRange } from '@va/contract/day'
-import { limits } from '@va/contract/limits'
 import { toAmount, type Amount } from '@va/contract/money'
-import { truncate } from '@va/contract/text'
+import { sql } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Stores } from '../account/openStores'
+import type { Db } from '../db/database'
 import { inSlices } from '../files/files'
-import type { UserRecord } from '../ledger/userRecord'
-import { exportReader, findExportColumns, type ExportColumns } from './exportCsv'
-import { findStored } from './findStored'
-import { readStatement, rowId, settleReading, titleKeys, type ReadingContext } from './readStatement'
+import { followedBy, type Change } from '../ledger/changes'
+import { recordsRevision } from '../ledger/records'
+import { readRules, withRules, type Rules } from '../ledger/rules'
+import { periodOf } from '../ledger/sameRow'
+import { isMoney, setByUser, type MoneyKind, type UserRecord } from '../ledger/userRecord'
+import type { Line, Plan, PlanChoices } from './plan'
+import { findExportColumns, planExport } from './planExport'
+import { planStatement } from './planStatement'
 import type { SheetRow } from './sheet/cells'
 import type { Sheet } from './sheet/sheet'
-import type { ImportChoices, Reading, SkipReason, Statement } from './statement'
+import type { SkipReason } from './statement'
 
-export type Preview = Reading & {
+export type ImportContext = { stores: Pick<Stores, 'database'>; ports: Pick<Ports, 'now' | 'newId' | 'region'> }
+
+/** `again` makes the plan anew, for when the records are no longer at its `revision`. */
+export type DatedPlan = Plan & { revision: number; storedRules: Rules; again: () => Promise<DatedPlan> }
+
+/** Works out all that an import would do, and stores nothing. */
+export async function planImport(sheet: Sheet, choices: PlanChoices, context: ImportContext): Promise<DatedPlan> {
+  const {
+    ports,
+    stores: { database },
+  } = context
+  const revision = await database.read(recordsRevision)
+  const { locale, currency } = ports.region()
+  const reading = {
+    today: dayOf(ports.now()),
+    locale,
+    choices,
+    currencies: await database.read((db) => usualCurrencies(db, currency)),
+  }
+  const own = findExportColumns(sheet.columns)
+  const plan = await (own
+    ? planExport(sheet, reading, own, database, ports)
+    : planStatement(sheet, reading, database, ports))
+  return {
+    ...plan,
+    revision,
+    storedRules: await database.read(readRules),
+    again: () => planImport(sheet, choices, context),
+  }
+}
+
+/** The region's own currency counts as this many records, so that one lunch abroad does not displace it. */
+const regionWeight = 1.5
+
+async function usualCurrencies(db: Db, local?: string): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    SELECT currency FROM (SELECT currency, count FROM spending_totals UNION ALL SELECT ${local ?? null}, ${regionWeight})
+    WHERE currency IS NOT NULL GROUP BY 1 ORDER BY sum(count) DESC, 1`)
+  return rows.flat()
+}
+
+/** What the user said of single rows, by their number in the file. */
+export type RowEdits = Record<number, { isTaken?: boolean; kind?: MoneyKind }>
+
+export type PreviewLine = Omit<Line, 'skip'> & { skip?: SkipReason }
+
+export type Sum = { amount: Amount; count: number }
+
+export type Preview = {
+  plan: DatedPlan
+  edits: RowEdits
+  /** Every row that is or could be a record, in the file's order. */
+  lines: PreviewLine[]
+  /** What would be stored. */
   records: UserRecord[]
-  /** The spending among the records. */
-  totals: { currency: string; count: number; amount: Amount }[]
+  /** What that changes in stored records. */
+  changes: Change[]
+  /** For each currency: `out` and `in` of the whole file, and the kinds of what would be stored. */
+  totals: Map<string, Partial<Record<MoneyKind | 'out' | 'in', Sum>>>
   period?: DayRange
   skipped: Partial<Record<SkipReason, SheetRow[]>>
 }
 
-type Context = { stores: Pick<Stores, 'database' | 'records'>; ports: Pick<Ports, 'now' | 'region'> }
+/** The plan with the user's word on single rows. It reads neither the file nor the database, so a tap shows at once. */
+export async function previewImport(plan: DatedPlan, edits: RowEdits = {}): Promise<Preview> {
+  const lines: PreviewLine[] = []
+  const taken: Line[] = []
+  await inSlices(plan.lines, (planned) => {
+    const { isTaken = !planned.skip, kind } = edits[planned.source.number] ?? {}
+    const line = { ...planned, skip: undefined }
+    if (kind)
+      line.record = withRules(
+        { ...line.record, kind, userSet: [...new Set([...setByUser(line.record), 'kind' as const])] },
+        plan.storedRules,
+      )
+    // The user says that it is another payment than the stored one that it looks like.
+    if (isTaken && planned.skip === 'duplicate') line.record = asAnother(line.record, plan.revision)
+    if (isTaken) taken.push(line)
+    lines.push(isTaken ? line : { ...line, skip: planned.skip ?? 'left_out' })
+  })
 
-/** Works out all that an import would do, and stores nothing. */
-export async function previewImport(
-  sheet: Sheet,
-  choices: ImportChoices,
-  { stores, ports }: Context,
-): Promise<Preview> {
-  const { locale, currency: local } = ports.region()
-  const currencies = [...new Set([...(await stores.records.currencies()), ...(local ? [local] : [])])]
-  const context = { today: dayOf(ports.now()), locale, currencies, choices }
-  const now = ports.now().toISOString()
-  const own = findExportColumns(sheet.columns)
-  const { reading, found, skipped } = await (own
-    ? readExport(sheet, context, own, now)
-    : readSpending(sheet, context, now))
+  const changes = new Map((await plan.changesFor(taken)).map((change) => [change.before.id, change]))
+  const totals: Preview['totals'] = new Map()
+  const skipped: Preview['skipped'] = { ...plan.unread }
+  await inSlices(lines, (line) => {
+    const change = line.skip && line.replaces ? undefined : changes.get(line.record.id)
+    if (change) changes.delete(line.record.id)
+    if (change)
+      line.record = withRules(followedBy({ before: line.record, after: line.record }, change).after, plan.storedRules)
+    if (line.skip) (skipped[line.skip] ??= []).push(line.source)
 
-  const stored = await stores.database.read((db) => findStored(db, [...found.keys()]))
-  const records: UserRecord[] = []
-  await inSlices(found, ([record, row]) =>
-    stored.has(record) ? (skipped.duplicate ??= []).push(row) : records.push(record),
-  )
-  return { ...reading, records, skipped, ...(await summarise(records)) }
+    const { kind, amount, currency, direction, bank } = line.record
+    if (!isMoney(kind) || !amount || !currency) return
+    const sums = totals.get(currency) ?? {}
+    totals.set(currency, sums)
+    const side = direction ?? (bank || kind === 'transfer' ? undefined : kind === 'spending' ? 'out' : 'in')
+    for (const part of [side, line.skip ? undefined : kind])
+      if (part)
+        sums[part] = { amount: toAmount((sums[part]?.amount ?? 0) + amount), count: (sums[part]?.count ?? 0) + 1 }
+  })
+  const records = taken.map(({ record }) => record)
+  return { plan, edits, lines, records, changes: [...changes.values()], totals, skipped, period: periodOf(records) }
 }
 
-type Found = Pick<Statement, 'reading' | 'skipped'> & { found: Map<UserRecord, SheetRow> }
-
-async function readExport(sheet: Sheet, context: ReadingContext, own: ExportColumns, now: string): Promise<Found> {
-  const { date, title, amount, currency, category, body: note } = own
-  const columns = { date, title, amount, currency, category, note, credit: null, direction: null }
-  const { reading, entries } = await settleReading({ ...sheet, known: { columns } }, context)
-  const read = exportReader(sheet, reading, own, now)
-  const found: Found['found'] = new Map()
-  const skipped: Found['skipped'] = sheet.titleRows.length > 0 ? { summary: sheet.titleRows } : {}
-  await inSlices(entries, (entry) => {
-    const outcome = read(entry)
-    if (typeof outcome === 'string') (skipped[outcome] ??= []).push(entry.row)
-    else found.set(outcome, entry.row)
-  })
-  return { reading, found, skipped }
-}
-
-async function readSpending(sheet: Sheet, context: ReadingContext, now: string): Promise<Found> {
-  const { reading, rows, skipped } = await readStatement(sheet, context)
-  const keysOf = titleKeys(sheet)
-  const found: Found['found'] = new Map()
-  await inSlices(rows, (row) => {
-    const { source, date, amount, currency, payee, note, category = '' } = row
-    if (row.direction !== 'out') return void (skipped.income ??= []).push(source)
-    const title = truncate(payee, limits.recordTitleCharacters)
-    const body = [title !== payee && payee, note].filter(Boolean).join('\n')
-    const record: UserRecord = {
-      id: rowId(sheet, source),
-      kind: 'spending',
-      title: title || 'Spending',
-      amount,
-      currency,
-      date,
-      category: truncate(category, limits.recordCategoryCharacters) || undefined,
-      body: truncate(body, limits.recordBodyCharacters) || undefined,
-      createdAt: now,
-      updatedAt: now,
-      importKey: keysOf(row)[0],
-    }
-    found.set(record, source)
-  })
-  return { reading, found, skipped }
-}
-
-async function summarise(records: UserRecord[]): Promise<Pick<Preview, 'totals' | 'period'>> {
-  const totals = new Map<string, Preview['totals'][number]>()
-  const days = new Set<string>()
-  await inSlices(records, ({ kind, date, amount, currency }) => {
-    days.add(date)
-    if (kind !== 'spending' || !amount || !currency) return
-    const sum = totals.get(currency)
-    totals.set(currency, { currency, count: (sum?.count ?? 0) + 1, amount: toAmount((sum?.amount ?? 0) + amount) })
-  })
-  const [from, ...later] = [...days].sort()
-  return { totals: [...totals.values()], period: from ? { from, to: later.at(-1) ?? from } : undefined }
+function asAnother(record: UserRecord, revision: number): UserRecord {
+  const mark = `+${revision.toString(36)}`
+  return { ...record, id: record.id + mark, rowKey: record.rowKey && record.rowKey + mark, importKey: undefined }
 }

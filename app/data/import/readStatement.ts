@@ -96,11 +96,18 @@ export const rowId = ({ fingerprint }: Sheet, { number }: SheetRow): string => `
  */
 export function titleKeys({ columns }: Sheet): (row: StatementRow) => string[] {
   const texts = columns.filter(({ holds }) => holds === 'text')
+  const keysOf = purchaseKeys()
+  return (row) => keysOf(row, [row.payee, ...texts.map(({ index }) => oneLine(cellAt(row.source, index)))])
+}
+
+type Purchase = { date: string; amount?: number; currency?: string; direction?: string }
+
+/** The same for any rows, given the titles that each may have had. */
+export function purchaseKeys(): (row: Purchase, titles: string[]) => string[] {
   const seen = new Map<string, number>()
-  return ({ source, date, amount, currency, direction, payee }) => {
+  return ({ date, amount = 0, currency, direction }, titles) => {
     const hundredths = amount / fromHundredths(1, currency)
-    const titles = [payee || 'Spending', ...texts.map(({ index }) => oneLine(cellAt(source, index)) || 'Spending')]
-    return [...new Set(titles.map(fold))].map((title) => {
+    return [...new Set(titles.map((title) => fold(title || 'Spending')))].map((title) => {
       const purchase = `${date}/${hundredths}${currency}/${(CRC32.str(title) >>> 0).toString(36)}`
       const nth = (seen.get(direction + purchase) ?? 0) + 1
       seen.set(direction + purchase, nth)

@@ -5,43 +5,19 @@ import Papa from 'papaparse'
 import { expect, test } from 'vitest'
 import { anyRecords } from '../../../test/support/anyRecords'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
-import { openAsking } from '../../../test/support/openAsking'
+import { openLedger } from '../../../test/support/openLedger'
 import { pickedFile } from '../../../test/support/pickedFile'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { RefusedFile } from '../files/files'
-import { eachRecordBatch, putRecords } from '../ledger/records'
 import { UserRecord } from '../ledger/userRecord'
-import { exportCsv } from './exportCsv'
-import { previewImport } from './previewImport'
-import type { ImportChoices } from './statement'
 import { readSheet } from './sheet/sheet'
-import { storeImport } from './storeImport'
 
-async function openDevice(records: UserRecord[] = []) {
-  const account = await openAsking()
-  const { database } = account.stores
-  await database.write([], (db) => putRecords(db, records))
-  const preview = async (content: string | Uint8Array, choices: ImportChoices = {}) =>
-    previewImport(await readSheet(pickedFile(content)), choices, account)
-  return {
-    ...account.storage,
-    preview,
-    take: async (...file: Parameters<typeof preview>) => storeImport(database, (await preview(...file)).records),
-    exported: async () => (await exportCsv(database)).bytes,
-    async all() {
-      const all: UserRecord[] = []
-      await database.read((db) => eachRecordBatch(db, (batch) => void all.push(...batch)))
-      return all
-    },
-  }
-}
-
-const empty = await openDevice()
+const empty = await openLedger()
 const csv = (...rows: string[]) => ['Date,Title,Amount (EUR)', ...rows].join('\n')
 const coffee = '2026-03-14,Coffee,-3.50'
 
 test('a file again, or its overlap with another, adds nothing, while identical rows of one file all count', async () => {
-  const device = await openDevice()
+  const device = await openLedger()
   const march = csv('2026-03-01,Rent,-900.00', coffee, coffee)
   expect((await device.take(march)).count).toBe(3)
   expect((await device.preview(march)).skipped.duplicate).toHaveLength(3)
@@ -56,7 +32,7 @@ test('a file again, or its overlap with another, adds nothing, while identical r
 })
 
 test('a disk that fills part of the way through an import keeps none of it', async () => {
-  const device = await openDevice(madeUpSpending(3, '2026-03-01', 9))
+  const device = await openLedger(madeUpSpending(3, '2026-03-01', 9))
   const before = await device.all()
   const [[pageBytes]] = await device.sql.query('PRAGMA page_size')
   await device.sql.query(`PRAGMA max_page_count = ${(1.5 * 2 ** 20) / Number(pageBytes)}`)
@@ -68,7 +44,7 @@ test('a disk that fills part of the way through an import keeps none of it', asy
 test('an export imports back unchanged, once, and a spreadsheet finds no formula in it', () =>
   fc.assert(
     fc.asyncProperty(anyRecords, async (records) => {
-      const [first, second] = [await openDevice(records), await openDevice()]
+      const [first, second] = [await openLedger(records), await openLedger()]
       const bytes = await first.exported()
       const cells = Papa.parse<string[]>(new TextDecoder().decode(bytes), {
         delimiter: ',',
@@ -83,9 +59,24 @@ test('an export imports back unchanged, once, and a spreadsheet finds no formula
     propertyRuns(40),
   ))
 
+test('a note that looks like a table stays a note, and text that looks like a number stays text', async () => {
+  const [at, ...purchases] = madeUpSpending(4, '2026-03-01', 9)
+  const note = { ...at, kind: 'note', amount: undefined, currency: undefined, title: '0042' }
+  const records = [...purchases, { ...note, body: '14/12/2026 | 82.5\n'.repeat(7) }]
+  const bytes = await (await openLedger(records)).exported()
+  expect(new TextDecoder().decode(bytes)).toContain(",'0042,")
+  expect((await empty.preview(bytes)).records).toEqual(records)
+})
+
+test('an export may have more rows than a bank’s file', async () => {
+  const heading = new TextDecoder().decode(await empty.exported())
+  const sheet = await readSheet(pickedFile(heading + 'note,2026-03-14,A\r\n'.repeat(250_001)))
+  expect(sheet.rows).toHaveLength(250_001)
+})
+
 test('long notes with line breaks survive being parsed in pieces', async () => {
   const records = madeUpSpending(60, '2026-03-01', 9).map((record) => ({ ...record, body: 'a "line",\n'.repeat(1500) }))
-  expect((await empty.preview(await (await openDevice(records)).exported())).records).toEqual(records)
+  expect((await empty.preview(await (await openLedger(records)).exported())).records).toEqual(records)
 })
 
 const movement = fc.record({
@@ -140,16 +131,16 @@ test('however a statement is saved, it is read exactly, or the doubt is put as a
       const header = { known: [known], unknown: [known.map((_, i) => `Safu ${'abcde'[i]}`)], none: [] }[style.header]
       const text = Papa.unparse([...style.above, ...header, ...rows], { ...style, header: false })
 
-      const { decisions, amountOptions } = await empty.preview(text)
+      const { decisions, amountOptions } = (await empty.preview(text)).plan.reading
       const { records } = await empty.preview(text, {
         dateOrder: decisions.dateOrder.options && (style.dates.startsWith('M') ? 'monthFirst' : 'dayFirst'),
         decimalMark: decisions.decimalMark.options && (plain(50).includes(',') ? ',' : '.'),
         columns: amountOptions && { amount: 2 },
       })
       expect(
-        records.map(({ date, title, amount }) => [date, title, amount]),
+        records.map(({ date, bankText, amount, direction }) => [date, bankText?.split(' · ')[0], amount, direction]),
         text,
-      ).toEqual(movements.filter((_, i) => i !== 1).map(({ day, title, cents }) => [dayOf(day), title, cents]))
+      ).toEqual(movements.map(({ day, title, cents }, i) => [dayOf(day), title, cents, i === 1 ? 'in' : 'out']))
     }),
     propertyRuns(100),
   ))

@@ -1,38 +1,148 @@
 import { batchesOf } from '@va/contract/lists'
-import type { Database } from '../db/database'
-import { deleteRecords, putRecords } from '../ledger/records'
+import { sql } from 'drizzle-orm'
+import type { Database, Db } from '../db/database'
+import { joinAccount, listAccounts, putAccounts, removeIfUnused } from '../ledger/accounts'
+import { revertChanges, storeChanges, type Change } from '../ledger/changes'
+import { unmerged } from '../ledger/merging'
+import { among, deleteRecords, putRecords, recordsRevision, recordsWhere } from '../ledger/records'
+import { addRules, rules } from '../ledger/rules'
+import { leaveTombstones, putTombstones, removeTombstones, tombstoneFinder, type Tombstone } from '../ledger/tombstones'
 import type { UserRecord } from '../ledger/userRecord'
+import type { PlannedAccount } from './plan'
+import { previewImport, type ImportContext, type Preview } from './previewImport'
 
-export type Imported = { count: number; undo: () => Promise<void> }
+export type Imported = {
+  count: number
+  /** How many of its records the user has edited since. Undo would lose those edits. */
+  countEdited: () => Promise<number>
+  undo: () => Promise<void>
+}
+
+/** What Undo needs, and no more, since it stays in memory. */
+type Stored = {
+  count: number
+  ids: string[]
+  /** Those added to an account that was here before, which could come to hold their tombstones. */
+  inKnownAccounts: UserRecord[]
+  changes: Change[]
+  accounts: PlannedAccount[]
+  unjoin: ((db: Db) => Promise<void>)[]
+  ruleIds: string[]
+  left: Tombstone[]
+  lifted: Tombstone[]
+  /** The time of the latest change to any record. */
+  asOf: string
+}
 
 const batch = 2000
 
-/** Stores a preview's records in one transaction. `onProgress` hears the part that is done, from 0 to 1. */
+/** Stores a preview in one transaction. `onProgress` hears the part that is done, from 0 to 1. */
 export async function storeImport(
-  database: Database,
-  records: UserRecord[],
+  preview: Preview,
+  context: ImportContext,
   onProgress?: (done: number) => void,
 ): Promise<Imported> {
-  const count = await database.write(['records'], async (db) => {
-    let stored = 0
-    for (const [done, some] of batchesOf(records, batch).entries()) {
-      onProgress?.((done * batch) / records.length)
-      stored += await putRecords(db, some)
-    }
-    return stored
-  })
+  const { stores, ports } = context
+  const { plan, edits } = preview
+  const stored = await stores.database.write(['records'], async (db) =>
+    (await recordsRevision(db)) === plan.revision ? store(db, preview, ports.now(), onProgress) : undefined,
+  )
+  if (stored) return undoable(stores.database, stored, ports.now)
+  // A row that was put back may be among those stored meanwhile.
+  const still = Object.entries(edits).map(([row, edit]) => [row, { ...edit, isTaken: edit.isTaken && undefined }])
+  return storeImport(await previewImport(await plan.again(), Object.fromEntries(still)), context, onProgress)
+}
+
+async function store(
+  db: Db,
+  { plan, lines, changes: others }: Preview,
+  now: Date,
+  onProgress?: (done: number) => void,
+): Promise<Stored> {
+  const { accounts } = plan
+  const taken = lines.filter(({ skip }) => !skip)
+  const added = taken.flatMap(({ record, replaces }) => (replaces ? [] : record))
+  const replacing = taken.flatMap(({ record, replaces }) => (replaces ? { before: replaces, after: record } : []))
+
+  await putAccounts(
+    db,
+    accounts.map(({ account }) => account),
+  )
+  const unjoin: Stored['unjoin'] = []
+  for (const { account, parts } of accounts)
+    for (const part of parts.slice(1)) unjoin.push(await joinAccount(db, part, account.id))
+  const changes = await storeChanges(db, [...others, ...replacing], now)
+  let count = replacing.length
+  for (const [done, some] of batchesOf(added, batch).entries()) {
+    onProgress?.((done * batch) / added.length)
+    count += await putRecords(db, some)
+  }
+
+  const leftOut = lines.flatMap(({ skip, record }) => (skip === 'left_out' ? record : []))
+  const lifted = taken.flatMap(({ tombstones }) => tombstones ?? [])
+  await removeTombstones(db, lifted)
+  const known = new Set<string | undefined>(accounts.flatMap(({ parts }) => parts[0]?.id ?? []))
   return {
     count,
-    undo: undoing(
-      database,
-      records.map(({ id }) => id),
-    ),
+    ids: added.map(({ id }) => id),
+    inKnownAccounts: added.filter(({ accountId }) => known.has(accountId)),
+    changes,
+    accounts,
+    unjoin,
+    lifted,
+    left: [...(await leaveTombstones(db, leftOut)), ...(await putTombstones(db, plan.carried?.tombstones ?? []))],
+    ruleIds: await addRules(db, plan.carried?.rules ?? []),
+    asOf: (await db.get<[string]>(sql`SELECT ifnull(max(updated_at), '') FROM records`))[0],
   }
 }
 
-// Made apart from the import, so that the offer to undo keeps only ids in memory.
-const undoing = (database: Database, ids: string[]) => async (): Promise<void> => {
-  await database.erase(['records'], (db) => deleteRecords(db, ids))
-  // If the disk is too full for it, the next deletion scrubs again.
-  database.scrub().catch(() => {})
+function undoable(database: Database, stored: Stored, now: () => Date): Imported {
+  const edited = sql`SELECT count(*) FROM records
+    WHERE updated_at > ${stored.asOf} AND ifnull(user_set, iif(bank IS NULL, '', '[]')) <> '[]' AND +id IN`
+  return {
+    count: stored.count,
+    countEdited: async () => (await database.read((db) => db.get<[number]>(sql`${edited} ${among(stored.ids)}`)))[0],
+    async undo() {
+      await database.erase(['records'], (db) => takeBack(db, stored, now()))
+      // If the disk is too full for it, the next deletion scrubs again.
+      database.scrub().catch(() => {})
+    },
+  }
+}
+
+async function takeBack(db: Db, stored: Stored, now: Date): Promise<void> {
+  await deleteRecords(db, stored.ids)
+  await db.delete(rules).where(sql`id IN ${among(stored.ruleIds)}`)
+  await revertChanges(db, stored.changes, now)
+  const mergedSince = await recordsWhere(db, sql`bank ->> 'mergedId' IN ${among(stored.ids)}`)
+  await storeChanges(
+    db,
+    mergedSince.map((before) => ({ before, after: unmerged(before) })),
+    now,
+  )
+
+  const current = new Map((await listAccounts(db)).map((account) => [account.id, account]))
+  // All records were deleted meanwhile, and nothing of them may come back.
+  if (current.size === 0) return
+  const findTombstones = await tombstoneFinder(db)
+  for (const {
+    account,
+    parts: [before],
+  } of stored.accounts) {
+    const find = findTombstones(account.id)
+    if (find)
+      await removeTombstones(
+        db,
+        stored.inKnownAccounts.flatMap((row) => find(row)),
+      )
+    const { name, isRenamed } = current.get(account.id) ?? account
+    if (before) await putAccounts(db, [isRenamed ? { ...before, name, isRenamed } : before])
+  }
+  await removeTombstones(db, stored.left)
+  for (const unjoin of stored.unjoin) await unjoin(db)
+  await putTombstones(db, stored.lifted)
+  await removeIfUnused(
+    db,
+    stored.accounts.flatMap(({ account, parts }) => (parts.length > 0 ? [] : account.id)),
+  )
 }

@@ -1,8 +1,9 @@
-import { max } from 'drizzle-orm'
+import { max, sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { records, recordsById, replaceRecords } from './records'
-import { readRules, withRules } from './rules'
-import { setByUser, type UserRecord } from './userRecord'
+import { payeeKey } from '../payees/payees'
+import { among, records, recordsById, recordsWhere, replaceRecords } from './records'
+import { readRules, rulesFor, withRules, type Rule, type Rules } from './rules'
+import { setByUser, type FromBank, type UserRecord } from './userRecord'
 
 export type Change = { before: UserRecord; after: UserRecord }
 
@@ -16,6 +17,21 @@ export const changedFields = ({ before, after }: Change): (keyof UserRecord)[] =
   (Object.keys({ ...before, ...after }) as (keyof UserRecord)[]).filter((key) => !isSame(before[key], after[key]))
 
 export const isChange = (change: Change): boolean => changedFields(change).length > 0
+
+/** Two changes of one record as one. Where both touch a field, the second has its way. */
+export function followedBy(first: Change | undefined, second: Change): Change {
+  if (!first) return second
+  const fields = Object.fromEntries(changedFields(second).map((field) => [field, second.after[field]]))
+  const [own, was, is] = [first.after.bank, second.before.bank, second.after.bank]
+  const parts = Object.entries({ ...was, ...is }).flatMap(([key]) => {
+    const part = key as keyof FromBank
+    return was?.[part] === is?.[part] ? [] : [[part, is?.[part]]]
+  })
+  return {
+    before: first.before,
+    after: { ...first.after, ...fields, ...(own && is && { bank: { ...own, ...Object.fromEntries(parts) } }) },
+  }
+}
 
 /** Stores those that change anything, and gives them as stored. */
 export async function storeChanges(db: Db, changes: Change[], now: Date): Promise<Change[]> {
@@ -44,8 +60,26 @@ export async function revertChanges(db: Db, changes: Change[], now: Date): Promi
     const setSince = setByUser(current).filter((field) => since.includes(field))
     const back = changedFields(change).filter((field) => !setSince.some((kept) => kept === field))
     const after: UserRecord = { ...current, ...Object.fromEntries(back.map((field) => [field, change.before[field]])) }
-    if (setSince.length > 0) after.userSet = [...new Set([...setByUser(change.before), ...setSince])]
+    // A new date would make a row from the first release pass for an edited one.
+    if (setSince.length > 0 || after.importKey) after.userSet = [...new Set([...setByUser(change.before), ...setSince])]
     return { before: current, after: after.bank ? withRules(after, rules) : after }
   })
   await storeChanges(db, reverted, now)
+}
+
+/** Every money record of these payees, with what other rules make of it. */
+export async function changesUnder(
+  db: Db,
+  wanted: Pick<Rule, 'payee'>[],
+  before: Rules,
+  after: Rules,
+): Promise<Change[]> {
+  const names = wanted.flatMap(({ payee }) => [payee, ...rulesFor(payee, before).flatMap(({ name }) => name ?? [])])
+  const paid = await recordsWhere(db, sql`payee_key IN ${among(names.map(payeeKey).filter(Boolean))}`)
+  return paid.map((record) => {
+    const change = { before: record, after: withRules(record, after) }
+    // Otherwise what the rule wrote would pass for the user's own.
+    if (!record.bank && isChange(change)) change.after.userSet = setByUser(record)
+    return change
+  })
 }

@@ -5,11 +5,11 @@ import type { Ports } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { payeeKey } from '../payees/payees'
 import { accountNameCharacters, accounts, listAccounts, type BankAccount } from './accounts'
-import { isChange, revertChanges, storeChanges, type Change, type Undoable } from './changes'
+import { changesUnder, isChange, revertChanges, storeChanges, type Change, type Undoable } from './changes'
 import { findMergeOffers, merged, type MergeOffer } from './merging'
-import { among, putRecords, records, recordsById, recordsWhere } from './records'
-import { readRules, rules, rulesFor, withRules, type Rule, type Rules } from './rules'
-import { categoryKey, setByUser } from './userRecord'
+import { among, putRecords, records, recordsById } from './records'
+import { readRules, rules, type Rule, type Rules } from './rules'
+import { categoryKey } from './userRecord'
 
 /** What a rule is to say of a payee. A part that is absent stays as it is, and `null` takes it away. */
 export type RuleChange = Pick<Rule, 'payee'> & Partial<Pick<Rule, 'name' | 'category' | 'kind'>>
@@ -115,18 +115,6 @@ async function planRules(db: Db, wanted: RuleChange[]): Promise<RulePlan> {
   }
   const ids = [...after.keys()].filter((id) => after.get(id) !== before.get(id))
   return { before, after, ids, changes: await changesUnder(db, wanted, before, after) }
-}
-
-/** Every money record of these payees, with what other rules make of it. */
-async function changesUnder(db: Db, wanted: RuleChange[], before: Rules, after: Rules): Promise<Change[]> {
-  const names = wanted.flatMap(({ payee }) => [payee, ...rulesFor(payee, before).flatMap(({ name }) => name ?? [])])
-  const paid = await recordsWhere(db, sql`payee_key IN ${among(names.map(payeeKey).filter(Boolean))}`)
-  return paid.map((record) => {
-    const change = { before: record, after: withRules(record, after) }
-    // Otherwise what the rule wrote would pass for the user's own.
-    if (!record.bank && isChange(change)) change.after.userSet = setByUser(record)
-    return change
-  })
 }
 
 async function putRules(db: Db, ids: string[], all: Rules): Promise<void> {

@@ -2,33 +2,94 @@ import { sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { recordsById } from './records'
 import { withRules, type Rules } from './rules'
-import { directionOf, setByUser, type UserRecord } from './userRecord'
-
-/** A bank books a payment within a few days of its being made. */
-export const bookingDays = 4
+import { bookingDays, pairUp, sharesWord, sumKey, type Pairs } from './sameRow'
+import { directionOf, setByUser, settableFields, type SettableField, type UserRecord } from './userRecord'
 
 /** A typed record, and a bank row that may be the same payment. */
 export type MergeOffer = { typed: UserRecord; row: UserRecord }
 
 /** A typed transfer does not say which of its two sides it is. */
-export const goesSameWay = ({ typed, row }: MergeOffer): boolean =>
+const goesSameWay = ({ typed, row }: MergeOffer): boolean =>
   typed.kind === 'transfer' || directionOf(typed) === directionOf(row)
+
+const isWording = (field: SettableField): boolean => !['amount', 'currency', 'date'].includes(field)
 
 /** The bank's row with the user's words, under the typed record's id. */
 export function merged({ typed, row }: MergeOffer, rules: Rules): UserRecord {
   const onRow = setByUser(row)
-  const words = setByUser(typed).filter((field) => ['kind', 'title', 'payee', 'category', 'body'].includes(field))
+  const words = setByUser(typed).filter(isWording)
   const taken = words.filter((field) => !onRow.includes(field))
   const record: UserRecord = {
     ...row,
     ...Object.fromEntries(taken.map((field) => [field, typed[field]])),
     ...(typed.body && onRow.includes('body') && { body: [typed.body, row.body].filter(Boolean).join('\n') }),
-    ...(row.bank && { bank: { ...row.bank, isMerged: true } }),
+    ...(row.bank && { bank: { ...row.bank, mergedId: row.id } }),
     id: typed.id,
     createdAt: typed.createdAt,
-    userSet: [...onRow, ...taken],
+    userSet: settableFields.filter((field) => onRow.includes(field) || taken.includes(field)),
   }
   return withRules(record, rules)
+}
+
+/** What is left of a merged record without its bank row. */
+export const unmerged = (record: UserRecord): UserRecord => ({
+  ...record,
+  ...Object.fromEntries(
+    (['payee', 'category', 'body'] as const)
+      .filter((field) => !setByUser(record).includes(field))
+      .map((field) => [field, undefined]),
+  ),
+  ...{
+    accountId: undefined,
+    rowKey: undefined,
+    direction: undefined,
+    bankText: undefined,
+    bank: undefined,
+    userSet: undefined,
+  },
+})
+
+/** The typed record that each bank row is: an equal amount within four days, and a shared word. */
+export const matchTyped = (rows: UserRecord[], stored: UserRecord[]): Promise<Pairs> =>
+  pairUp(
+    rows,
+    stored.filter(({ rowKey, importKey }) => !rowKey && !importKey),
+    {
+      keyOf: sumKey,
+      days: bookingDays,
+      costOf: (row, typed) =>
+        goesSameWay({ typed, row }) && sharesWord(typed, row) ? Number(typed.accountId !== row.accountId) : undefined,
+    },
+  )
+
+/**
+ * Two copies of one record as one, under the stored one's id. The bank's part is a cleared row's before a pending
+ * one's. Each field that the user set on either stays, and where they set it on both, the later edit does.
+ */
+export function combined(stored: UserRecord, other: UserRecord, rules: Rules): UserRecord {
+  const [older, newer] = other.updatedAt > stored.updatedAt ? [stored, other] : [other, stored]
+  const kept = { id: stored.id, createdAt: stored.createdAt, updatedAt: newer.updatedAt, importKey: stored.importKey }
+  const worth = ({ bank, rowKey }: UserRecord): number => (bank ? (bank.isPending ? 2 : 4) : 0) + (rowKey ? 1 : 0)
+  if (worth(stored) + worth(other) === 0) return { ...newer, ...kept }
+
+  const row = worth(other) > worth(stored) ? other : stored
+  const { accountId, rowKey } = [row, stored, other].find((each) => each.rowKey) ?? row
+  // A typed record's date and amount gave way to the bank's when they were merged.
+  const ownOf = (record: UserRecord): SettableField[] =>
+    setByUser(record).filter((field) => worth(record) > 0 || record.importKey || isWording(field))
+  const own = [older, newer].flatMap((record) => ownOf(record).map((field) => [field, record[field]] as const))
+  const userSet = settableFields.filter((field) => own.some(([each]) => each === field))
+  const mergedId = stored.bank?.mergedId ?? other.bank?.mergedId
+  const record: UserRecord = {
+    ...row,
+    ...Object.fromEntries(own),
+    ...kept,
+    accountId,
+    rowKey,
+    bank: row.bank && { ...row.bank, ...(mergedId && { mergedId }) },
+    userSet: userSet.length > 0 || !row.bank ? userSet : stored.userSet,
+  }
+  return record.bank ? withRules(record, rules) : record
 }
 
 const mostTyped = 500
@@ -45,7 +106,7 @@ export async function findMergeOffers(db: Db): Promise<MergeOffer[]> {
     ) AS typed CROSS JOIN records AS bank
     WHERE bank.kind IN ${money} AND bank.amount = typed.amount AND bank.currency = typed.currency
       AND bank.date BETWEEN date(typed.date, ${`-${bookingDays} days`}) AND date(typed.date, ${`${bookingDays} days`})
-      AND +bank.row_key IS NOT NULL AND bank.bank ->> 'isMerged' IS NULL
+      AND +bank.row_key IS NOT NULL AND bank.bank ->> 'mergedId' IS NULL
       AND ifnull(typed.account_id, bank.account_id) = bank.account_id
     ORDER BY abs(julianday(bank.date) - julianday(typed.date)), typed.date DESC`)
   const unused = await recordsById(db, pairs.flat())

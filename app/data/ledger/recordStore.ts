@@ -124,6 +124,9 @@ function edited(before: UserRecord, fields: Partial<RecordFields>, chosen: strin
   const after: UserRecord = { ...before, ...fields }
   // Of a typed record, all that is filled in is the user's anyway.
   if (before.userSet ?? before.rowKey ?? before.importKey) after.userSet = settableFields.filter(isOwn)
+  // The first release kept the bank's text only as the title.
+  if (before.importKey && after.title !== before.title && !setByUser(before).includes('title'))
+    after.bankText ??= before.title
   // The account is part of what identifies a bank's row.
   if (before.rowKey) after.accountId = before.accountId
   return { before, after: after.bank ? withRules(after, rules) : after }

@@ -1,3 +1,4 @@
+import { batchesOf } from '@va/contract/lists'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../db/database'
 import { payeeKey } from '../payees/payees'
@@ -17,6 +18,15 @@ export type Rules = Map<string, Rule>
 
 export const readRules = async (db: Db): Promise<Rules> =>
   new Map((await db.select().from(rules).orderBy(rules.id)).map((rule) => [rule.id, rule]))
+
+/** Adds the rules of payees that have none here, and gives their ids. */
+export async function addRules(db: Db, list: Rule[]): Promise<string[]> {
+  const ids: string[] = []
+  for (const some of batchesOf(list, 1000))
+    for (const { id } of await db.insert(rules).values(some).onConflictDoNothing().returning({ id: rules.id }))
+      ids.push(id)
+  return ids
+}
 
 /** The payee's rule and, where that renames it, the rules of the new name. A later one overrules an earlier one. */
 export function rulesFor(payee: string, all: Rules): Rule[] {
@@ -48,7 +58,7 @@ export function withRules(record: UserRecord, all: Rules): UserRecord {
   const ruledKind = found.find(
     ({ kind }) => kind && (kind === 'transfer' || directionOf({ kind }) === directionOf(record)),
   )?.kind
-  const bankKind = bank?.isPaired ? 'transfer' : bank?.kind
+  const bankKind = bank?.relatedAs ?? bank?.kind
 
   const payee = own.includes('payee') ? record.payee : (name ?? bank?.payee ?? record.payee) || undefined
   const kind = own.includes('kind') ? record.kind : (ruledKind ?? bankKind ?? record.kind)

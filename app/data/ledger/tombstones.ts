@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../db/database'
 import { among } from './records'
+import { groupBy } from './sameRow'
 import type { UserRecord } from './userRecord'
 
 /** What keeps a deleted bank row from being imported again. It holds none of the row's text. */
@@ -12,44 +13,70 @@ export const tombstones = sqliteTable('tombstones', {
   /** Empty for a row that was imported without an account. */
   accountId: text('account_id').notNull(),
   salt: text().notNull(),
-  /** The salted hash of the row's key. */
+  /** The salted hash of one of the row's keys. */
   id: text().notNull(),
 })
 export type Tombstone = typeof tombstones.$inferSelect
 
 const hashOf = (salt: string, key: string): string => bytesToHex(sha256(`${salt}/${key}`).subarray(0, 16))
 
-export async function putTombstones(db: Db, list: Tombstone[]): Promise<void> {
-  for (const some of batchesOf(list, 2000)) await db.insert(tombstones).values(some).onConflictDoNothing()
+/** `content` finds the row in another format. `inLayout` tells that a file is not of another format. */
+function keysOf({ rowKey, importKey, bank, date, amount, direction }: UserRecord): {
+  exact: string[]
+  content: string
+  inLayout: string
+} {
+  const content = `${date}/${amount}/${direction}/${bank?.payee}`
+  const exact = [rowKey ?? importKey ?? [], bank?.id ? `${date}/${bank.id}` : []].flat()
+  return { exact, content, inLayout: `${content}/${bank?.layout}` }
+}
+
+/** Gives those that were not here yet. */
+export async function putTombstones(db: Db, list: Tombstone[]): Promise<Tombstone[]> {
+  const added: Tombstone[] = []
+  for (const some of batchesOf(list, 2000))
+    added.push(...(await db.insert(tombstones).values(some).onConflictDoNothing().returning()))
+  return added
 }
 
 export async function removeTombstones(db: Db, list: Tombstone[]): Promise<void> {
   if (list.length > 0) await db.delete(tombstones).where(sql`id IN ${among(list.map(({ id }) => id))}`)
 }
 
-/** Leaves one for each of these records that came from a bank. */
+/** Marks those of the records that came from a bank. */
 export async function leaveTombstones(db: Db, deleted: UserRecord[]): Promise<Tombstone[]> {
   const salts = new Map(await db.values<[string, string]>(sql`SELECT account_id, min(salt) FROM tombstones GROUP BY 1`))
   const left: Tombstone[] = []
-  for (const { accountId = '', rowKey, importKey } of deleted) {
-    const [owner, key] = rowKey ? [accountId, rowKey] : ['', importKey]
-    if (!key) continue
-    const salt = salts.get(owner) ?? (await db.get<[string]>(sql`SELECT hex(randomblob(16))`))[0]
-    salts.set(owner, salt)
-    left.push({ accountId: owner, salt, id: hashOf(salt, key) })
+  for (const record of deleted) {
+    const { exact, content, inLayout } = keysOf(record)
+    const accountId = (record.rowKey && record.accountId) || ''
+    const salt = salts.get(accountId) ?? (await db.get<[string]>(sql`SELECT hex(randomblob(16))`))[0]
+    salts.set(accountId, salt)
+    for (const key of record.bank?.layout ? [...exact, content, inLayout] : exact)
+      left.push({ accountId, salt, id: hashOf(salt, key) })
   }
-  await putTombstones(db, left)
-  return left
+  return putTombstones(db, left)
 }
 
-export type TombstoneFinder = (accountId: string, key: string) => Tombstone | undefined
+/** For an account that has any: takes a file's rows, and gives the tombstones of each. `keys` stand in for the row's own. */
+export type TombstoneFinder = (accountId: string) => ((row: UserRecord, keys?: string[]) => Tombstone[]) | undefined
 
 export async function tombstoneFinder(db: Db): Promise<TombstoneFinder> {
-  const all = await db.select().from(tombstones)
-  const byHash = new Map(all.map((tombstone) => [tombstone.id, tombstone]))
-  // An account has one salt, and one more for each device whose backup was restored here.
-  const salts = new Map<string, Set<string>>()
-  for (const { accountId, salt } of all) salts.set(accountId, (salts.get(accountId) ?? new Set<string>()).add(salt))
-  return (accountId, key) =>
-    [...(salts.get(accountId) ?? [])].map((salt) => byHash.get(hashOf(salt, key))).find(Boolean)
+  const byAccount = groupBy(await db.select().from(tombstones), ({ accountId }) => accountId)
+  return (accountId) => {
+    const all = byAccount.get(accountId)
+    if (!all) return undefined
+    const unused = new Map(all.map((tombstone) => [tombstone.id, tombstone]))
+    // An account has one salt, and one more for each device whose backup was restored here.
+    const salts = [...new Set(all.map(({ salt }) => salt))]
+    const find = (key: string): Tombstone[] => salts.flatMap((salt) => unused.get(hashOf(salt, key)) ?? [])
+    return (row, keys) => {
+      const { exact, content, inLayout } = keysOf(row)
+      const [byKey, byContent] = [(keys ?? exact).flatMap(find), find(content)]
+      if (byKey.length === 0 && (byContent.length === 0 || find(inLayout).length > 0)) return []
+      const found = [...byKey, ...byContent]
+      for (const { id } of found) unused.delete(id)
+      return found
+    }
+  }
 }

@@ -48,15 +48,17 @@ const FromBank = type({
   /** The file itself gave the category. */
   'isStated?': 'true',
   'wording?': "'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'fee' | 'cash' | 'trader'",
+  /** The bank's own id for the row. */
+  'id?': 'string <= 100',
   'counterparty?': 'string <= 100',
   'balance?': 'number.safe',
   /** The same for files with the same columns. */
   'layout?': 'string <= 20',
   'isPending?': 'true',
-  /** Its other side is in another account. */
-  'isPaired?': 'true',
-  /** A typed record became part of it. */
-  'isMerged?': 'true',
+  /** What other rows show it to be. */
+  'relatedAs?': "'transfer' | 'refund'",
+  /** The id that the row had before a typed record became part of it. */
+  'mergedId?': 'string <= 200',
 })
 export type FromBank = typeof FromBank.infer
 

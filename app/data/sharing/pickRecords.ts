@@ -94,6 +94,8 @@ export const noRecords = (status: 'off' | 'empty'): Picked => ({
 })
 
 const recentDays = 90
+const whatTotalsAre =
+  'Totals are spending: purchases less refunds. They leave out income, and transfers between own accounts.'
 
 /** `quotedIds` are the records that the earlier turns bring along. */
 type History = { turns: { question: string }[]; quotedIds: string[] }
@@ -120,7 +122,8 @@ export async function pickRecords(
   const before = { status: 'included' as const, ids: [], partIds: quotedIds, totals: 0, omitted: stored }
   const most = quotedIds.length + Math.round((limit - quotedIds.length) * firstPickShare)
   const picked = await withinLimit(db, wanted, before, most)
-  return { ...picked, shared: { ...picked.shared, omitted: picked.sent.omitted } }
+  const note = [wanted.totals.length > 0 && whatTotalsAre, picked.shared.note].filter(Boolean).join(' ')
+  return { ...picked, shared: { ...picked.shared, omitted: picked.sent.omitted, ...(note && { note }) } }
 }
 
 // These read folded words, with one space around each.

@@ -3,6 +3,7 @@ import type { PhotoKey } from '@va/contract/photos'
 import type { ReactElement } from 'react'
 import { Image, StyleSheet } from 'react-native'
 import photoCredits from '../../assets/photos/credits.json'
+import { brandsCredit } from '../../data/payees/payees'
 import { useAbout } from '../../host/context'
 import type { ScreenProps } from '../../host/routes'
 import { photoFiles } from '../../kit/photos/HeaderPhoto'
@@ -25,7 +26,12 @@ const outlines: Credit = {
 
 export function CreditsScreen({ navigation }: ScreenProps<'Credits'>): ReactElement {
   const about = useAbout()
-  const sources = { 'Film data': about?.films ?? unknownFilms, Forecasts: about?.forecast, Maps: outlines }
+  const sources = {
+    'Film data': about?.films ?? unknownFilms,
+    Forecasts: about?.forecast,
+    Maps: outlines,
+    'Shops and brands': brandsCredit,
+  }
   return (
     <Page title="Credits" onBack={navigation.goBack}>
       <PageScroll>

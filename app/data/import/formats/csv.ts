@@ -2,6 +2,7 @@ import Papa, { type ParseStepResult } from 'papaparse'
 import { RefusedFile } from '../../files/files'
 import { shapeOf } from '../sheet/cells'
 import { ranked } from '../tally'
+import { ownExport } from './table'
 
 export type Dialect = { delimiter: string; newline: '\n' | '\r' }
 
@@ -56,6 +57,8 @@ export function chooseDialect(text: string): Dialect {
   const sample = text.slice(0, sampleCharacters)
   // Splitting at LF and trimming the cells also reads a file whose line ends are mixed.
   const newline = /^[^\n]*?\r(?![\r\n])/.test(sample) ? '\r' : '\n'
+  // A note can hold lines that look like a table of their own.
+  if (ownExport.start.test(sample)) return { delimiter: ',', newline }
   const declared = /^"?sep=(.)/i.exec(sample)?.slice(1) ?? []
   // A quote opens a cell only straight after the delimiter, so a space before it has to count as part of that.
   const padded = [', ', '; '].filter((delimiter) => sample.includes(`${delimiter}"`))

@@ -124,8 +124,11 @@ test.each<[string, string | Uint8Array, string]>([
   await expect(statementOf(file)).rejects.toThrow(cause)
 })
 
-test('a file that is too large is refused unread', async () => {
-  await expect(readSheet({ name: 'big', size: 65 * 2 ** 20, read: () => expect.unreachable() })).rejects.toThrow(
+test('a file that is too large is refused, and unread if it cannot be an export of ours', async () => {
+  await expect(readSheet({ name: 'big', size: 65 * 2 ** 20, read: async () => new Uint8Array() })).rejects.toThrow(
+    '64 MB',
+  )
+  await expect(readSheet({ name: 'big', size: 400 * 2 ** 20, read: () => expect.unreachable() })).rejects.toThrow(
     '64 MB',
   )
 })

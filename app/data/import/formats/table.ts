@@ -49,8 +49,11 @@ export const damaged = (format: string): RefusedFile =>
 /** The same for every format. A workbook's size counts unpacked. */
 export const fileLimits = { megabytes: 64, rows: 250_000, columns: 100 } as const
 
-export function refuseIfOver({ bytes = 0, rows = 0 }: { bytes?: number; rows?: number }): void {
-  if (bytes <= fileLimits.megabytes * 2 ** 20 && rows <= fileLimits.rows) return
+/** How the app's own exports begin. They hold many files' rows, and so may be this many times as large. */
+export const ownExport = { start: /^\W{0,3}Kind,Date,Title,Amount,Currency,Category,Note,Created,/, times: 6 }
+
+export function refuseIfOver({ bytes = 0, rows = 0 }: { bytes?: number; rows?: number }, times = 1): void {
+  if (bytes <= times * fileLimits.megabytes * 2 ** 20 && rows <= times * fileLimits.rows) return
   throw new RefusedFile(
     `A file can have at most ${fileLimits.rows.toLocaleString('en-US')} rows and ${fileLimits.megabytes} MB. Export a shorter period, and import the parts one by one.`,
   )

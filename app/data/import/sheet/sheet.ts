@@ -2,7 +2,7 @@ import CRC32 from 'crc-32'
 import type { PickedFile } from '../../../ports'
 import { inSlices, RefusedFile } from '../../files/files'
 import { openTable } from '../formats/openTable'
-import { fileLimits, refuseIfOver, type Table } from '../formats/table'
+import { fileLimits, ownExport, refuseIfOver, type Table } from '../formats/table'
 import { ranked, tally } from '../tally'
 import { isDate, readDate, readFigure, shapeOf, tidy, withoutTime, type SheetRow } from './cells'
 import { profileColumns, type Column } from './profileColumns'
@@ -70,14 +70,16 @@ export type Sheet = {
 
 /** Opens a file of any format as rows and columns. `readStatement` says what they mean. */
 export async function readSheet(file: PickedFile): Promise<Sheet> {
-  refuseIfOver({ bytes: file.size })
+  refuseIfOver({ bytes: file.size }, ownExport.times)
   const bytes = await file.read()
+  const times = ownExport.start.test(String.fromCharCode(...bytes.subarray(0, 100))) ? ownExport.times : 1
+  refuseIfOver({ bytes: file.size }, times)
   const table = await openTable(bytes)
 
   const all: SheetRow[] = []
   await inSlices(table.rows, (cells, index) => {
     if (cells.every((cell) => cell.trim() === '') || (index === 0 && /^sep=/i.test(cells[0] ?? ''))) return
-    refuseIfOver({ rows: all.length })
+    refuseIfOver({ rows: all.length }, times)
     all.push({ number: index + 1, cells: cells.slice(0, fileLimits.columns) })
   })
 

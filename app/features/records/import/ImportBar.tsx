@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
-import { useState, type ReactElement } from 'react'
+import { useState, type PropsWithChildren, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Preview } from '../../../data/import/previewImport'
@@ -20,43 +20,50 @@ type Props = { preview: Preview; isStale: boolean; onImported: () => void }
 
 const failure = storageFailure('import, so nothing was stored')
 
-export function ImportBar({ preview: { records, period }, isStale, onImported }: Props): ReactElement {
+export function ImportBar({ preview, isStale, onImported }: Props): ReactElement {
   const styles = useStyles()
-  const insets = useSafeAreaInsets()
+  const { records, period } = preview
   const navigator = useNavigator()
-  const { database } = useStores()
-  const { haptic } = usePorts()
+  const context = { stores: useStores(), ports: usePorts() }
   const { update } = useImportSession()
   const [percent, setPercent] = useState(0)
   const { mutate, isPending, isError } = useMutation({
     async mutationFn() {
-      const imported = await storeImport(database, records, (done) => setPercent(Math.round(done * 100)))
+      const imported = await storeImport(preview, context, (done) => setPercent(Math.round(done * 100)))
       // The second of a double tap finds every record stored.
       if (imported.count === 0) return
       update({ last: { ...imported, period } })
-      haptic('success')
+      context.ports.haptic('success')
       announce(`Imported ${formatCount(imported.count, 'record')}`)
     },
     onError: () => navigator.isFocused() || toast.failed(failure),
   })
 
   return (
+    <BottomBar>
+      {isError && <Notice tone="danger" text={failure} />}
+      {isPending && (
+        <View role="progressbar" aria-label="Importing" aria-valuenow={percent} style={styles.track}>
+          <View style={[styles.done, { width: `${percent}%` }]} />
+        </View>
+      )}
+      <Button
+        label={records.length > 0 ? `Import ${formatCount(records.length, 'record')}` : 'Nothing to import'}
+        disabled={records.length === 0}
+        busy={isPending || isStale}
+        onPress={() => mutate(undefined, { onSuccess: onImported })}
+      />
+    </BottomBar>
+  )
+}
+
+export function BottomBar({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  return (
     <>
       <Divider />
-      <View style={[layout.column, styles.bar, { paddingBottom: insets.bottom + space.m }]}>
-        {isError && <Notice tone="danger" text={failure} />}
-        {isPending && (
-          <View role="progressbar" aria-label="Importing" aria-valuenow={percent} style={styles.track}>
-            <View style={[styles.done, { width: `${percent}%` }]} />
-          </View>
-        )}
-        <Button
-          label={records.length > 0 ? `Import ${formatCount(records.length, 'record')}` : 'Nothing to import'}
-          disabled={records.length === 0}
-          busy={isPending || isStale}
-          onPress={() => mutate(undefined, { onSuccess: onImported })}
-        />
-      </View>
+      <View style={[layout.column, styles.bar, { paddingBottom: insets.bottom + space.m }]}>{children}</View>
     </>
   )
 }

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '../../../ui/Icon'
 import { Row } from '../../../ui/Row'
 import { size, space } from '../../../ui/theme'
-import type { Change, Option } from './importSetting'
+import type { Option } from './settings'
 
-type Props = { label: string; options: Option[]; onChange: (change: Change) => void }
+type Props<Value> = { label: string; options: Option<Value>[]; onChange: (change: Value) => void }
 
-export function OptionRows({ label, options, onChange }: Props): ReactElement {
+export function OptionRows<Value>({ label, options, onChange }: Props<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map(({ label: title, detail, isChosen, change }, i) => (

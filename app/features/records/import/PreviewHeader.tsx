@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { useState, type ReactElement } from 'react'
+import { useState, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { Preview } from '../../../data/import/previewImport'
 import type { Sheet as FileSheet } from '../../../data/import/sheet/sheet'
 import { Button } from '../../../ui/Button'
 import { Card } from '../../../ui/Card'
@@ -11,19 +10,18 @@ import { Press } from '../../../ui/Press'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { size, space } from '../../../ui/theme'
-import { columnSettings } from './columnSettings'
-import { conventionSettings } from './conventionSettings'
-import type { Change, ImportSetting } from './importSetting'
 import { OptionRows } from './OptionRows'
 import { PreviewSummary } from './PreviewSummary'
+import { accountSettings, columnSettings, conventionSettings, type Change, type ImportSetting } from './settings'
 
-type Props = { name: string; sheet: FileSheet; preview: Preview; onChange: (change: Change) => void }
+type Props = ComponentProps<typeof PreviewSummary> & { sheet: FileSheet; onChange: (change: Change) => void }
 
-export function PreviewHeader({ name, sheet, preview, onChange }: Props): ReactElement {
+export function PreviewHeader({ name, sheet, preview, onChange, onShow }: Props): ReactElement {
   const [openName, open] = useState<string>()
-  const columns = columnSettings(sheet.columns, preview)
-  const conventions = conventionSettings(preview)
-  const settings = [...columns, ...conventions]
+  const accounts = accountSettings(preview.plan)
+  const columns = columnSettings(sheet.columns, preview.plan.reading)
+  const conventions = conventionSettings(preview.plan.reading)
+  const settings = [...accounts, ...columns, ...conventions]
   const opened = settings.find((setting) => setting.name === openName)
   const toRow = (setting: ImportSetting): ReactElement => (
     <SettingRow key={setting.name} setting={setting} onPress={() => open(setting.name)} />
@@ -37,7 +35,7 @@ export function PreviewHeader({ name, sheet, preview, onChange }: Props): ReactE
   return (
     <View style={styles.header}>
       <View style={styles.cards}>
-        <PreviewSummary name={name} preview={preview} />
+        <PreviewSummary name={name} preview={preview} onShow={onShow} />
         {settings.map(
           ({ name: key, options, question }) =>
             question && (
@@ -53,6 +51,7 @@ export function PreviewHeader({ name, sheet, preview, onChange }: Props): ReactE
             ),
         )}
       </View>
+      {accounts.length > 0 && <Group title="Import into">{accounts.map(toRow)}</Group>}
       <Group title="Columns">{columns.map(toRow)}</Group>
       <Group title="Read as">{conventions.map(toRow)}</Group>
       {Object.keys(preview.skipped).length > 0 && (

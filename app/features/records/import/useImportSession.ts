@@ -1,6 +1,9 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 import type { DayRange } from '@va/contract/day'
+import { useEffect } from 'react'
+import { Platform } from 'react-native'
 import type { Imported } from '../../../data/import/storeImport'
+import { loadPayees } from '../../../data/payees/payees'
 import { usePorts } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import type { PickedFile } from '../../../ports'
@@ -19,6 +22,9 @@ export function useImportSession(): Session & Actions {
   const { data } = useQuery<Session>({ queryKey, queryFn: skipToken, gcTime: Infinity, structuralSharing: false })
   const update = (change: Session): void =>
     void client.setQueryData<Session>(queryKey, (old) => ({ ...old, ...change }))
+
+  // A browser may go offline before its service worker has stored the lists. The import itself tries again.
+  useEffect(() => void (Platform.OS === 'web' && loadPayees().catch(() => {})), [])
 
   async function chooseFile(): Promise<void> {
     const file = await documents.pick('csv').catch(() => toast.failed("Couldn't open that file."))

@@ -1,0 +1,156 @@
+import { sql } from 'drizzle-orm'
+import type { Ports } from '../../ports'
+import type { Database } from '../db/database'
+import { inSlices } from '../files/files'
+import { listAccounts } from '../ledger/accounts'
+import { followedBy, type Change } from '../ledger/changes'
+import { combined, matchTyped, merged } from '../ledger/merging'
+import { among, recordsWhere } from '../ledger/records'
+import { readRules, withRules, type Rules } from '../ledger/rules'
+import { findCleared, isWithin, matchEarlier, periodOf } from '../ledger/sameRow'
+import { tombstoneFinder, type TombstoneFinder } from '../ledger/tombstones'
+import { relateRows, returnDays } from '../ledger/transfers'
+import { setByUser, type UserRecord } from '../ledger/userRecord'
+import { bankRecords, bankRowOf, createDescriber } from './bankRecords'
+import { placeStatement, planAccounts, type Placed, type Placing } from './placeStatement'
+import { widened, type Line, type Plan, type PlannedAccount } from './plan'
+import { rowId, titleKeys } from './readStatement'
+import { shareCategories } from './samePayee'
+import type { Sheet } from './sheet/sheet'
+
+/** Each line by the record that its row first made. */
+type Lines = Map<UserRecord, Line>
+
+/** Works out what a bank's file means for this ledger. */
+export async function planStatement(
+  sheet: Sheet,
+  context: Placing['context'],
+  { read }: Database,
+  { now, newId }: Pick<Ports, 'now' | 'newId'>,
+): Promise<Plan> {
+  const [offered, rules, findTombstones] = [
+    await read(listAccounts),
+    await read(readRules),
+    await read(tombstoneFinder),
+  ]
+  const used = await read((db) => db.values<[string]>(sql`SELECT DISTINCT category_key FROM spending_totals`))
+  const making = { importId: newId().slice(-12), now: now().toISOString(), rules, usedCategories: new Set(used.flat()) }
+  const toRecords: Placing['toRecords'] = (statement) => bankRecords(sheet, statement, making)
+  const placed = await placeStatement({ read, sheet, context, accounts: offered, findTombstones, toRecords })
+  const accounts = planAccounts(placed, offered, newId)
+
+  const lines = await linesOf(placed, accounts, rules)
+  const changes = await adoptEarlier(sheet, placed, lines, findTombstones)
+  await dropPending(lines)
+  const fresh = (): UserRecord[] => placed.records.filter((record) => isNew(lines.get(record)))
+  for (const [row, typed] of await matchTyped(fresh(), placed.stored))
+    Object.assign(lines.get(row) ?? {}, { record: merged({ typed, row }, rules), replaces: typed })
+
+  const arriving = [...lines.values()].flatMap(({ skip, record }) => (skip ? [] : record))
+  const shared = await read((db) => shareCategories(db, arriving, rules))
+  const settled = [...changes, ...shared, ...(await redescribeCards(read, accounts, rules))]
+
+  const joined = new Map(accounts.flatMap(({ account, parts }) => parts.map(({ id }) => [id, account.id] as const)))
+  const allAccounts = [...offered.filter(({ id }) => !joined.has(id)), ...accounts.map(({ account }) => account)]
+  const period = periodOf(placed.records)
+  const reach = period && widened(period, returnDays)
+
+  async function changesFor(taken: Line[]): Promise<Change[]> {
+    const byId = new Map<string, Change>()
+    const note = (change: Change): void =>
+      void byId.set(change.before.id, followedBy(byId.get(change.before.id), change))
+    settled.forEach(note)
+    const replaced = new Set(taken.map(({ replaces }) => replaces))
+    const rows = [...placed.stored.filter((record) => !replaced.has(record)), ...taken.map(({ record }) => record)].map(
+      (record) => {
+        const accountId = joined.get(record.accountId ?? '') ?? record.accountId
+        if (accountId !== record.accountId) note({ before: record, after: { ...record, accountId } })
+        return byId.get(record.id)?.after ?? record
+      },
+    )
+    for (const [before, after] of await relateRows(rows, allAccounts, rules))
+      if (isWithin(before.date, reach)) note({ before, after })
+    return [...byId.values()]
+  }
+
+  const { reading, skipped } = placed.statement
+  return { reading, accounts, offered, lines: [...lines.values()], unread: skipped, changesFor }
+}
+
+const isNew = (line?: Line): boolean => !!line && !line.skip && !line.replaces
+
+/** Puts each row in its account, and marks those that the account has, or had. */
+async function linesOf(
+  { statement, records, books }: Placed,
+  accounts: PlannedAccount[],
+  rules: Rules,
+): Promise<Lines> {
+  const lines: Lines = new Map()
+  await inSlices(statement.rows, ({ source }, i) => records[i] && lines.set(records[i], { source, record: records[i] }))
+  for (const [i, { rows, found }] of books.entries())
+    await inSlices(rows, (row) => {
+      const line = lines.get(row)
+      row.accountId = accounts[i]?.account.id
+      if (!line || found.length === 0) return
+      const own = found.map(({ pairs }) => pairs.get(row)).find(Boolean)
+      const tombstones = found.flatMap(({ deleted }) => deleted.get(row) ?? [])
+      const [wasPending, isPending] = [own?.bank?.isPending, row.bank?.isPending]
+      if (own && wasPending && !isPending) Object.assign(line, { record: combined(own, row, rules), replaces: own })
+      else if (own) line.skip = isPending && !wasPending ? 'cleared' : 'duplicate'
+      else if (tombstones.length > 0) Object.assign(line, { skip: 'deleted', tombstones })
+    })
+  return lines
+}
+
+/** A record that was imported without an account gains this one, and keeps all that the user can see. */
+async function adoptEarlier(
+  sheet: Sheet,
+  { statement, records, stored }: Placed,
+  lines: Lines,
+  findTombstones: TombstoneFinder,
+): Promise<Change[]> {
+  const earlier = stored.filter(({ importKey, rowKey }) => importKey && !rowKey)
+  const findDeleted = findTombstones('')
+  if (earlier.length === 0 && !findDeleted) return []
+  const keysOf = titleKeys(sheet)
+  const keys = new Map<UserRecord | undefined, string[]>()
+  await inSlices(statement.rows, (row, i) => keys.set(records[i], [rowId(sheet, row.source), ...keysOf(row)]))
+
+  const rows = records.filter((record) => isNew(lines.get(record)))
+  const pairs = await matchEarlier(rows, earlier, (row) => keys.get(row) ?? [])
+  await inSlices(rows, (row) => {
+    const tombstones = pairs.has(row) || row.direction !== 'out' ? [] : (findDeleted?.(row, keys.get(row)) ?? [])
+    const skip = pairs.has(row) ? 'duplicate' : tombstones.length > 0 ? 'deleted' : undefined
+    if (skip) Object.assign(lines.get(row) ?? {}, { skip, tombstones })
+  })
+  return [...pairs].map(([{ accountId, rowKey, direction, bankText }, before]) => ({
+    before,
+    after: { ...before, accountId, rowKey, direction, bankText, userSet: setByUser(before) },
+  }))
+}
+
+/** Some exports go on listing a hold beside the payment that followed it. */
+async function dropPending(lines: Lines): Promise<void> {
+  const rows = [...lines.keys()].filter((record) => isNew(lines.get(record)))
+  for (const [held, paid] of await findCleared(rows, rows))
+    if (paid.accountId === held.accountId && paid.date > held.date)
+      Object.assign(lines.get(held) ?? {}, { skip: 'cleared' })
+}
+
+/** Where this file shows that an account is a card, what came into it before is read again. */
+async function redescribeCards(read: Database['read'], accounts: PlannedAccount[], rules: Rules): Promise<Change[]> {
+  const ids = accounts.flatMap(({ account, parts }) =>
+    parts.filter(({ isCard }) => account.isCard && !isCard).map(({ id }) => id),
+  )
+  if (ids.length === 0) return []
+  const describe = await createDescriber(() => true)
+  const credits = await read((db) =>
+    recordsWhere(db, sql`account_id IN ${among(ids)} AND direction = 'in' AND bank ->> 'kind' = 'income'`),
+  )
+  return credits.flatMap((before) => {
+    if (!before.bank || before.bank.wording === 'income') return []
+    const { kind, wording, category } = describe(bankRowOf(before, true))
+    const bank = { ...before.bank, kind, wording, category: before.bank.category ?? category }
+    return { before, after: withRules({ ...before, bank }, rules) }
+  })
+}

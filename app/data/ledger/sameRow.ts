@@ -1,0 +1,191 @@
+import type { Day, DayRange } from '@va/contract/day'
+import { isUnspaced, wordsOf } from '../../format/words'
+import { inSlices } from '../files/files'
+import { payeeKey } from '../payees/payees'
+import { directionOf, payeeOf, type UserRecord } from './userRecord'
+
+/** Each arriving record, with the stored one that it is. */
+export type Pairs = Map<UserRecord, UserRecord>
+
+/** A bank books a payment within a few days of its being made, and both sides of a transfer likewise. */
+export const bookingDays = 4
+const clearingDays = 10
+
+export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000
+
+export function periodOf(list: { date: Day }[]): DayRange | undefined {
+  const days = [...new Set(list.map(({ date }) => date))].sort()
+  const [from, to] = [days[0], days.at(-1)]
+  return from && to ? { from, to } : undefined
+}
+
+export const isWithin = (day: Day, period?: DayRange): boolean => !!period && period.from <= day && day <= period.to
+
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>()
+  for (const item of items) {
+    const key = keyOf(item)
+    if (!groups.get(key)?.push(item)) groups.set(key, [item])
+  }
+  return groups
+}
+
+export const sumKey = ({ amount, currency }: UserRecord): string => `${amount}${currency}`
+
+type Pairing = {
+  /** Only records with the same key, at most `days` apart, are compared. */
+  keyOf: (record: UserRecord) => string
+  days: number
+  /** Lower is likelier, and nothing means that they are no pair. */
+  costOf: (left: UserRecord, right: UserRecord) => number | undefined
+}
+
+/** Pairs one to one: the likeliest first, and then the closest in time. The order of the lists plays no part. */
+export async function pairUp(
+  left: UserRecord[],
+  right: UserRecord[],
+  { keyOf, days, costOf }: Pairing,
+): Promise<Pairs> {
+  const pairs: Pairs = new Map()
+  if (left.length === 0 || right.length === 0) return pairs
+  const byKey = new Map(
+    [...groupBy(right, keyOf)].map(([key, some]) => [key, groupBy(some, ({ date }) => dayNumber(date))]),
+  )
+  const found: { a: UserRecord; b: UserRecord; cost: number; gap: number; name: string }[] = []
+  await inSlices(left, (a) => {
+    const byDay = byKey.get(keyOf(a))
+    if (!byDay) return
+    const day = dayNumber(a.date)
+    for (let gap = -days; gap <= days; gap++)
+      for (const b of byDay.get(day + gap) ?? []) {
+        const cost = costOf(a, b)
+        if (cost !== undefined)
+          found.push({ a, b, cost, gap: Math.abs(gap), name: `${a.date}${a.rowKey}${b.date}${b.rowKey}` })
+      }
+  })
+  found.sort((x, y) => x.cost - y.cost || x.gap - y.gap || Number(x.name > y.name) - Number(x.name < y.name))
+  const taken = new Set<UserRecord>()
+  for (const { a, b } of found) {
+    if (pairs.has(a) || taken.has(b)) continue
+    pairs.set(a, b)
+    taken.add(b)
+  }
+  return pairs
+}
+
+const fillers = new Set(
+  wordsOf(
+    'the and for with from ltd inc com www card payment purchase und der die das für von mit les des pour con del para',
+  ),
+)
+const textOf = ({ title, payee, bankText }: UserRecord): string => `${title} ${payee ?? ''} ${bankText ?? ''}`
+
+/** Whether a word of the first record's name is anywhere in the second's text: "Nandos" in `NANDOS2041 LEEDS`. */
+export function sharesWord(a: UserRecord, b: UserRecord): boolean {
+  const nameOf = (record: UserRecord): string => record.bank?.payee ?? payeeOf(record)
+  if (nameOf(a) && payeeKey(nameOf(a)) === payeeKey(nameOf(b))) return true
+  const words = wordsOf(textOf(b))
+  const joined = words.join('')
+  return wordsOf(a.bank ? nameOf(a) : textOf(a)).some((word) => {
+    if (fillers.has(word) || /^\d+$/.test(word)) return false
+    return word.length >= (isUnspaced(word) ? 2 : 5) ? joined.includes(word) : word.length > 2 && words.includes(word)
+  })
+}
+
+export const isOtherLayout = (a: UserRecord, b: UserRecord): boolean =>
+  !!a.bank?.layout && !!b.bank?.layout && a.bank.layout !== b.bank.layout
+
+const isPending = ({ bank }: UserRecord): boolean => bank?.isPending === true
+
+/** Each pending row's cleared one. `whole` is a period in which the bank no longer lists any of these as pending. */
+export const findCleared = (pending: UserRecord[], others: UserRecord[], whole?: DayRange): Promise<Pairs> =>
+  pairUp(
+    pending.filter(isPending),
+    others.filter((row) => !isPending(row)),
+    {
+      keyOf: directionOf,
+      days: clearingDays,
+      costOf(held, paid) {
+        const change = Math.abs((paid.amount ?? 0) / (held.amount ?? 1) - 1)
+        // A tip adds up to a third. A petrol pump's or a hotel's hold can be of any size.
+        const isPlausible = change <= 1 / 3 || isWithin(held.date, whole)
+        return isPlausible && paid.date >= held.date && sharesWord(held, paid) ? change : undefined
+      },
+    },
+  )
+
+/** Finds arriving rows among one account's stored ones. */
+export async function matchRows(arriving: UserRecord[], stored: UserRecord[]): Promise<Pairs> {
+  const pairs: Pairs = new Map()
+  if (stored.length === 0) return pairs
+  const unmatched = new Map(stored.map((row) => [row.rowKey, row]))
+  const take = (row: UserRecord, own?: UserRecord): void =>
+    void (own && unmatched.delete(own.rowKey) && pairs.set(row, own))
+  const rest = (): [UserRecord[], UserRecord[]] => [arriving.filter((row) => !pairs.has(row)), [...unmatched.values()]]
+
+  await inSlices(arriving, (row) => take(row, unmatched.get(row.rowKey)))
+  const byId: Pairing = {
+    keyOf: ({ id, bank }) => bank?.id ?? id,
+    days: clearingDays,
+    // Some banks count from 1 in each file, and a rent's reference comes again each month.
+    costOf: (a, b) => ((a.amount === b.amount && a.date === b.date) || sharesWord(a, b) ? 0 : undefined),
+  }
+  for (const [row, own] of await pairUp(...rest(), byId)) take(row, own)
+
+  // Another format has other cells for the same row, and may date it by its booking. A bank may also recategorise it.
+  const byContent: Pairing = {
+    keyOf: (row) => `${row.amount}${directionOf(row)}`,
+    days: bookingDays,
+    costOf(a, b) {
+      const differ = (part: 'balance' | 'id' | 'category'): boolean =>
+        a.bank?.[part] !== undefined && b.bank?.[part] !== undefined && a.bank[part] !== b.bank[part]
+      if (differ('balance')) return undefined
+      if (isOtherLayout(a, b)) return sharesWord(a, b) || sharesWord(b, a) ? 0 : undefined
+      return a.date === b.date && a.bankText === b.bankText && !differ('id') && a.bank?.isStated && differ('category')
+        ? 0
+        : undefined
+    },
+  }
+  for (const [row, own] of await pairUp(...rest(), byContent)) take(row, own)
+
+  const [rows, own] = rest()
+  for (const [held, paid] of await findCleared(own, rows, periodOf(arriving))) take(paid, held)
+  for (const [held, paid] of await findCleared(rows, own, periodOf(stored))) take(held, paid)
+  return pairs
+}
+
+/** The file that a row imported without an account came from, which its id names. */
+export const fileOf = ({ id }: UserRecord): string => id.replace(/-\d+$/, '')
+
+/** Finds bank rows among records that were imported without an account, by the ids and import keys that each may have. */
+export async function matchEarlier(
+  rows: UserRecord[],
+  earlier: UserRecord[],
+  keysOf: (row: UserRecord) => string[],
+): Promise<Pairs> {
+  const pairs: Pairs = new Map()
+  if (earlier.length === 0) return pairs
+  const byKey = new Map(earlier.flatMap((record) => [record.id, record.importKey].map((key) => [key, record] as const)))
+  const taken = new Set<UserRecord>()
+  // Only outflows were kept, unless the file's signs were misread.
+  const sides = groupBy(rows, directionOf)
+  await inSlices([...(sides.get('out') ?? []), ...(sides.get('in') ?? [])], (row) => {
+    const found = keysOf(row)
+      .map((key) => byKey.get(key))
+      .find((record) => record && !taken.has(record))
+    if (!found) return
+    pairs.set(row, found)
+    taken.add(found)
+  })
+
+  // Another card's file shares the odd fare with this one, and no more.
+  const period = periodOf(rows)
+  const files = groupBy(
+    earlier.filter((record) => taken.has(record) || isWithin(record.date, period)),
+    fileOf,
+  )
+  const agreeing = new Set(
+    [...files].flatMap(([file, all]) => (2 * all.filter((each) => taken.has(each)).length > all.length ? file : [])),
+  )
+  return new Map([...pairs].filter(([, record]) => agreeing.has(fileOf(record))))
+}
