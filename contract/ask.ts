@@ -2,6 +2,7 @@ import { type } from 'arktype'
 import { Day, isDay } from './day'
 import { limits } from './limits'
 import { textUpTo } from './text'
+import { Working } from './working'
 
 export const RecordKind = type("'spending' | 'refund' | 'income' | 'transfer' | 'plan' | 'note'")
 export type RecordKind = typeof RecordKind.infer
@@ -53,13 +54,26 @@ export type SharedEvent = typeof SharedEvent.infer
 
 const Question = textUpTo(limits.questionCharacters)
 
-const EarlierTurn = type({
-  question: Question,
+const SharedScreen = type({
   /** A ScreenSpec. The relay reads it with `parseScreen`, since an app may know types that the relay does not. */
   'screen?': 'unknown',
+  /** What the user ticked, chose or entered there, by component id. */
+  'state?': 'Record<string, unknown>',
+  /** The ids of the components that were shortened or left out. */
+  'cut?': 'string[] <= 1000',
+})
+export type SharedScreen = typeof SharedScreen.infer
+
+const EarlierTurn = SharedScreen.merge({
+  question: Question,
+  /** The client's own name for the screen, which an edit of it gives back. */
+  'id?': 'string <= 250',
   'fromButton?': 'boolean',
   /** The model could read records, events or a photo when it wrote this screen. */
   'private?': 'boolean',
+  /** Why it has no screen of its own. */
+  'outcome?': "'cancelled' | 'failed' | 'edited' | 'undone'",
+  'sources?': Working.get('sources'),
 })
 export type EarlierTurn = typeof EarlierTurn.infer
 
@@ -88,6 +102,12 @@ export const AskRequest = type({
   /** The client's abilities. A relay ignores those that it does not know. */
   'can?': '(string <= 64)[] <= 64',
   'history?': EarlierTurn.array().atMostLength(limits.historyTurns),
+  /** The turn whose screen the question is about, where that is not the last screen in `history`. */
+  'about?': EarlierTurn,
+  /** What the user typed in this thread before `history`. */
+  'earlierQuestions?': Question.array().atMostLength(limits.earlierQuestions),
+  /** Saved screens that match the question. They are private, and cannot be edited. */
+  'savedScreens?': SharedScreen.array().atMostLength(limits.sharedScreens),
   'records?': SharedRecords,
   'calendar?': { status: SourceStatus, 'events?': SharedEvent.array().atMostLength(limits.sharedEvents) },
   'photo?': {
@@ -107,9 +127,9 @@ export type AskRequest = typeof AskRequest.infer
 /**
  * What a client may say that it can do. The relay uses none of these with a client that did not name it.
  * `queries`: it reads queries strictly, relative periods included. `read_records`: it answers that tool's calls.
- * `markup`: it draws marked text.
+ * `markup`: it draws marked text. `edits`: it changes a screen in place.
  */
-export const abilities = ['queries', 'read_records', 'markup'] as const
+export const abilities = ['queries', 'read_records', 'markup', 'edits'] as const
 export type Ability = (typeof abilities)[number]
 
 export const clientCan = ({ can }: Pick<AskRequest, 'can'>, ability: Ability): boolean =>

@@ -1,4 +1,5 @@
 import { type } from 'arktype'
+import { Lineage, Patch } from './screen/edit/patch'
 import { Working } from './working'
 
 export const ProviderRole = type("'primary' | 'alternate'")
@@ -8,9 +9,13 @@ const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting' | '
 export type Step = typeof Step.infer
 
 const StreamError = type(
-  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'refused' | 'over_budget' | 'timeout' | 'interrupted' | 'internal'",
+  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'edit_failed' | 'refused' | 'over_budget' | 'timeout' | 'interrupted' | 'internal'",
 )
 export type StreamError = typeof StreamError.infer
+
+/** A change to the screen that the request called `of`. It comes with `done`, so it is never seen in part. */
+const ScreenEdit = type({ 'of?': 'string', note: 'string', patch: Patch, lineage: Lineage })
+export type ScreenEdit = typeof ScreenEdit.infer
 
 /** One `data:` line of the answer stream. */
 export const AskEvent = type.or(
@@ -26,7 +31,7 @@ export const AskEvent = type.or(
   { type: "'calls'", steps: Working.required().get('steps') },
   // The device answers with a `RecordsAnswer`. It checks `query` itself, so that it can decline one that it cannot run.
   { type: "'read_records'", id: 'string', query: 'unknown' },
-  { type: "'done'", dropped: 'number.integer >= 0', 'raw?': 'string', 'unfinished?': 'boolean' },
+  { type: "'done'", dropped: 'number.integer >= 0', 'raw?': 'string', 'unfinished?': 'boolean', 'edit?': ScreenEdit },
   { type: "'error'", error: StreamError },
 )
 export type AskEvent = typeof AskEvent.infer

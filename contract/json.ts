@@ -30,3 +30,10 @@ export function withoutNulls(value: unknown, depth = 0): unknown {
   const present = Object.entries(value).filter(([, field]) => field !== null && field !== undefined)
   return Object.fromEntries(present.map(([key, field]) => [key, withoutNulls(field, depth + 1)]))
 }
+
+const inKeyOrder = (_: string, value: unknown): unknown =>
+  isFields(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value
+
+/** Whether two values would be the same once stored, whatever the order of their keys. */
+export const isSameJson = (one: unknown, other: unknown): boolean =>
+  one === other || JSON.stringify(one, inKeyOrder) === JSON.stringify(other, inKeyOrder)

@@ -4,6 +4,10 @@ export const limits = {
   threadTitleCharacters: 60,
   homeTownCharacters: 200,
   historyTurns: 6,
+  earlierQuestions: 100,
+  /** What travels of the screen that a question is about, and of any other. */
+  subjectCharacters: 256 * 1024,
+  earlierScreenCharacters: 16_000,
   turnMs: 60_000,
   requestBytes: 8 * 1024 * 1024,
 
@@ -12,6 +16,7 @@ export const limits = {
   totalsCharacters: 512 * 1024,
   recordsAnswerBytes: 512 * 1024,
   sharedEvents: 500,
+  sharedScreens: 2,
   calendarDaysAhead: 7,
   photoSide: 1568,
   photoBase64Bytes: 5 * 1024 * 1024,
@@ -23,6 +28,7 @@ export const limits = {
   replyCharacters: 256 * 1024,
   nesting: 32,
   components: 40,
+  editSteps: 200,
   /** Rows, points, pins or items in one component. */
   rows: 5000,
   columns: 40,

@@ -50,15 +50,21 @@ function fromLines(lines: unknown[]): unknown[] {
   })
 }
 
+/** The line that says all of an item, if there is one. */
+function toLine({ start, end, title, allDay, location }: AgendaItem): string | undefined {
+  if (location || !title) return undefined
+  if (allDay) return isDay(start) && start === end ? `all-day ${title}` : undefined
+  const [, day = '', from, endDay, to] = /^(.{10})T(.{5})(?::00)? (.{10})T(.{5})(?::00)?$/.exec(`${start} ${end}`) ?? []
+  if (!from || !to || endDay !== (to < from ? shiftDay(day, 1) : day)) return undefined
+  return `${from === to ? from : `${from}-${to}`} ${title}`
+}
+
+/** Each day comes once, in order, so that an edit can name it. */
 function toLines(items: AgendaItem[]): unknown[] {
-  let day: Day | undefined
-  return items.flatMap((item): unknown[] => {
-    const [, itemDay, start, end] = /^(.{10})T(.{5})(?::00)? \1T(.{5})(?::00)?$/.exec(`${item.start} ${item.end}`) ?? []
-    if (!itemDay || item.allDay || item.location) return [item]
-    const heading = itemDay === day ? [] : [itemDay]
-    day = itemDay
-    return [...heading, `${start}-${end} ${item.title}`]
-  })
+  const dayOf = (item?: AgendaItem): string => item?.start.slice(0, 10) ?? ''
+  return [...items]
+    .sort((a, b) => (a.start === b.start ? 0 : a.start < b.start ? -1 : 1))
+    .flatMap((item, i, all) => [...(dayOf(item) === dayOf(all[i - 1]) ? [] : [dayOf(item)]), toLine(item) ?? item])
 }
 
 function describe({ start, end, title, allDay, location }: AgendaItem): string {
@@ -86,6 +92,7 @@ export const agenda = defineComponent({
       ? ['calendar', { title, when: shortenPeriod(calendar), items: unlessEmpty(toLines(items)) }]
       : [toLines(items), { title }],
   unfilled: (props) => (props.calendar ? omit(props, 'items') : props),
+  isHeading: (item) => typeof item === 'string' && isDay(item),
   example: {
     items: [
       { start: '2027-03-15T10:00:00', end: '2027-03-15T11:30:00', title: 'Budget review' },

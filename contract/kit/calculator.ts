@@ -145,6 +145,7 @@ export const calculator = defineComponent({
     { ...rest, out: outputs.map(({ name, label, formula, unit }) => withoutEmptyEnd([name, label, formula, unit])) },
   ],
   literal: ['formula', 'name', 'plot'],
+  defaults: ({ inputs }) => ({ entries: Object.fromEntries(inputs.map(({ name, value }) => [name, value])) }),
   example: {
     title: 'Split the bill',
     inputs: [

@@ -18,6 +18,14 @@ export type Definition<Props> = {
   literal?: string[]
   /** TeX for the relay to set, other than what stands between dollars in prose. */
   formulas?: (props: NoInfer<Props>) => string[]
+  /** For edits: an item that heads those after it, as a day does in an agenda. */
+  isHeading?: (item: unknown) => boolean
+  /** For edits: how many of an item's cells the user reads, where the last is not words. */
+  cellsRead?: (written: Fields) => number | undefined
+  /** For edits: a cell as the user reads it, where the shorthand marks parts of it with braces. */
+  withoutBraces?: (cell: string) => string
+  /** For edits: the props that the user can overrule, in the shape of the state that does so. */
+  defaults?: (props: NoInfer<Props>) => Fields
   example: NoInfer<Props>
   /** Its props come without markup. */
   toText: (props: NoInfer<Props>, typeset?: Typeset) => string

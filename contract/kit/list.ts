@@ -98,6 +98,7 @@ export const list = defineComponent<List>({
     return [head, { ...options, ...query }]
   },
   unfilled: (props) => (props.records ? omit(props, 'items', 'points') : props),
+  cellsRead: ({ as = 'points' }) => (as === 'points' ? 2 : undefined),
   example: { title: 'To pack', items: ['Light waterproof jacket', 'A jumper for the evenings', 'Sunglasses'] },
   toText: (props) => joinLines(props.title, ...listLines(props)),
 })

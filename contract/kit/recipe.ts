@@ -18,13 +18,17 @@ const areSame = (a: string[], b: string[]): boolean => a.length === b.length && 
 
 const Marks = type({ '+': 'delete', ingredients: Lines, steps: Lines })
 
+const Servings = quotable(type('0 < number <= 10000'))
+
 const Written = type({
   '+': 'delete',
   ingredients: Lines,
   steps: Lines,
   'marks?': 'unknown',
   'title?': Cell,
-  'servings?': quotable(type('0 < number <= 10000')),
+  'servings?': Servings,
+  /** The servings that it opens with, where those differ from what its quantities are written for. */
+  'scaleTo?': Servings,
   'image?': 'string',
 })
 
@@ -43,7 +47,7 @@ function splitMarks({ marks: given, ingredients, steps, ...rest }: typeof Writte
 
 export const recipe = defineComponent({
   description:
-    'In ingredients and steps, brace every amount that grows with servings (not sizes or per-piece amounts), with |the other of singular and plural if it differs, and every time, with |minutes. Optional: image.',
+    'In ingredients and steps, brace every amount that grows with servings (not sizes or per-piece amounts), with |the other of singular and plural if it differs, and every time, with |minutes. Optional: image; scaleTo (other servings, scaled for you).',
   usage: [{ recipe: ['{2 eggs|egg}'], steps: ['Boil in {0.5} l water for {7 min|7}.'], servings: 1 }],
   props: Written.pipe(splitMarks),
   expand: (ingredients, rest) => ({ ...rest, ingredients }),
@@ -51,6 +55,8 @@ export const recipe = defineComponent({
     marks.ingredients,
     { steps: marks.steps, ...rest },
   ],
+  defaults: ({ servings, scaleTo }) => ({ servings: scaleTo ?? servings }),
+  withoutBraces: (line) => line.replace(recipeMark, '$1'),
   example: splitMarks({
     title: 'Lemon posset',
     servings: 4,

@@ -1,7 +1,7 @@
-import { isFields, type Fields } from '../json'
+import { isFields, isSameJson, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType } from '../kit'
 import { queryOf } from '../query/query'
-import { parseComponent, unfilled, type KitComponent, type ScreenSpec } from './spec'
+import { parseComponent, unfilled, type KitComponent, type ParsedComponent, type ScreenSpec } from './spec'
 
 export type WrittenComponent = { type: ComponentType; props: Fields }
 
@@ -36,19 +36,29 @@ export function shortenComponent({ type, props }: Pick<KitComponent, 'type' | 'p
   return { [type]: head, ...rest }
 }
 
-const inKeyOrder = (_: string, value: unknown): unknown =>
-  isFields(value) ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value
+/** Validates what a model wrote, with nothing filled in. */
+export const parseWritten = (written: Fields, id = ''): ParsedComponent | undefined =>
+  parseComponent({ ...expandComponent(JSON.parse(JSON.stringify(written))), id })
 
-function meaningOf(written: Fields): string {
-  const expanded = expandComponent(JSON.parse(JSON.stringify(written)))
-  return JSON.stringify(parseComponent({ ...expanded, id: '' }), inKeyOrder)
+/** The component's shorthand, without what a device, the forecast or the film dataset filled in. */
+export function asWritten(component: KitComponent): Fields {
+  const written = shortenComponent(unfilled(component) ?? component)
+  const isKept = ([key, value]: [string, unknown]): boolean =>
+    value !== undefined && !(component.origin === 'forecast' && key === 'days')
+  return Object.fromEntries(Object.entries(written).filter(isKept))
+}
+
+/** The key of the shorthand whose value code computed. */
+export function computedKey(component: KitComponent): string | undefined {
+  const written = component.origin === 'code' ? shortenComponent(component) : {}
+  return ['series', 'rows', 'value'].find((key) => written[key])
 }
 
 /** What the shorthand cannot say, such as a film whose title ends in a year, stays in the long form. */
 function shortenExactly(component: KitComponent): Fields {
   const { type, props } = unfilled(component) ?? component
   const short = shortenComponent({ type, props })
-  return meaningOf(short) === meaningOf({ type, props }) ? short : { type, props }
+  return isSameJson(parseWritten(short), parseWritten({ type, props })) ? short : { type, props }
 }
 
 /** The reply that a model would write for this screen. */

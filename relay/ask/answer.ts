@@ -10,6 +10,7 @@ import { modelRequestFor } from './modelRequest'
 import { callModel, type Message, type ModelReply, type Provider, type ToolCall, type ToolResult } from './provider'
 import { componentBuilder } from './screen/componentBuilder'
 import { withMarkup } from './screen/markup'
+import { editScreen } from './screen/screenEditor'
 import { screenWriter } from './screen/screenWriter'
 
 /** A toolbox that keeps to the turn's budget, and tells the app what it is doing. */
@@ -82,6 +83,7 @@ async function converse(
   const build = withMarkup(componentBuilder(request, tools, ports.films), request, signal)
   let { primary: provider, alternate } = ports
   let toldToStop = false
+  let toldToMend = false
 
   function restart(): void {
     emit({ type: 'start', provider: facts.provider })
@@ -106,7 +108,16 @@ async function converse(
 
     if (stop === 'finished' && text.trim() !== '') {
       const { components, dropped, unfinished, answer: raw } = await screen.finish()
-      Object.assign(facts, { components, dropped })
+      const edited = await editScreen(raw, components > 0, { request, build, emit })
+      if (edited?.mend !== undefined) {
+        if (screen.abandon()) restart()
+        if (toldToMend) return { type: 'error', error: clientCan(request, 'edits') ? 'edit_failed' : 'provider_error' }
+        toldToMend = true
+        messages = [...messages, { role: 'assistant', text, native }, { role: 'user', text: edited.mend }]
+        continue
+      }
+      Object.assign(facts, { components: edited?.components ?? components, dropped })
+      if (edited) return { type: 'done', dropped, ...(edited.edit && { edit: edited.edit }) }
       if (components === 0) return { type: 'done', dropped, raw, ...(unfinished && { unfinished }) }
       return unfinished ? { type: 'error', error: 'reply_cut_off' } : { type: 'done', dropped }
     }

@@ -9,8 +9,6 @@ export const askLimits = {
   outputTokens: 16_000,
 
   titleCharacters: 200,
-  /** What the model is shown of one earlier screen: what it wrote, and again what was filled in. */
-  earlierScreenCharacters: 16_000,
 
   /** How long `read_records` waits for a device that can come back after a drop. */
   deviceAwayMs: 45_000,

@@ -46,7 +46,7 @@ test('an earlier screen comes back as the model named it, and nothing that a dev
     { role: 'user', text: 'Spent?' },
     {
       role: 'assistant',
-      text: '{"title":"T","ui":[{"card":"Spent","spending":"all"},{"card":"Pay","value":"@value"}]}',
+      text: '{"title":"T","ui":[{"id":"a","card":"Spent","spending":"all"},{"id":"b","card":"Pay","value":"@value"}]}',
     },
   ])
   expect(contextOf(request)).toMatchObject({

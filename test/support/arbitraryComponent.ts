@@ -29,7 +29,7 @@ const change = fc.record({
 const placesIn = (holder) =>
   Object.entries(holder).flatMap(([key, value]) => [
     { holder, key },
-    ...(typeof value === 'object' ? placesIn(value) : []),
+    ...(value && typeof value === 'object' ? placesIn(value) : []),
   ])
 
 function changed(component: KitComponent, { place, everywhere, number, text, length }): KitComponent {

@@ -30,6 +30,7 @@ export const failureWording: Record<FailureCode, string> = {
   providers_unavailable: 'The AI providers are unavailable right now. Try again in a moment.',
   provider_error: "The AI provider couldn't answer this. If it keeps happening, tell whoever runs your server.",
   reply_cut_off: 'The model stopped early. If it happens again, ask for less at once.',
+  edit_failed: "That change didn't fit the screen, which is as it was. Try again, or say it in other words.",
   not_a_screen: "This reply isn't a screen, so it is shown as the model wrote it.",
   refused: 'The model declined to answer this.',
 }

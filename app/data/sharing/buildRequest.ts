@@ -115,7 +115,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       locale,
       temperature: settings.temperature ?? temperature,
       ...(homeTown && { homeTown }),
-      can: [...abilities],
+      can: abilities.filter((ability) => ability !== 'edits'),
       history: history.turns,
       records: records.shared,
       calendar,

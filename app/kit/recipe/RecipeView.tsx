@@ -29,7 +29,7 @@ const State = type({
 
 export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactElement {
   const { title, image, ingredients, steps } = props
-  const [{ servings, ticked, step: stepKey, leftAt }, update] = useViewState(host, id, State)
+  const [{ servings = props.scaleTo, ticked, step: stepKey, leftAt }, update] = useViewState(host, id, State)
   const recipe = useMemo(() => readRecipe(props, host.locale, servings), [props, host.locale, servings])
   const stepKeys = recipe.steps.map(({ key }) => key)
   const step = indexOfKey(stepKeys, stepKey)
@@ -101,7 +101,7 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
 RecipeView.drawsMarkup = true
 
 RecipeView.toText = ({ id, props, host }: Shown<'recipe'>): string => {
-  const { servings = props.servings } = readViewState(host, id, State)
+  const { servings = props.scaleTo ?? props.servings } = readViewState(host, id, State)
   const { ingredients, steps, ingredientsNote, stepsNote } = readRecipe(props, host.locale, servings)
   const text = definitionOf('recipe').toText({
     title: props.title,

@@ -30,8 +30,8 @@ async function fillWeather(weather: KitComponent<'weather'>, toolbox: Toolbox): 
 
 export type BuiltComponent = { component: KitComponent | Promise<KitComponent>; trimmed: boolean }
 
-/** Gives nothing for a component that cannot be shown. */
-export type BuildComponent = (written: Fields, id: string) => BuiltComponent | undefined
+/** Gives nothing for a component that cannot be shown. The `literal` strings of an edited one hold no markup. */
+export type BuildComponent = (written: Fields, id: string, literal?: Set<string>) => BuiltComponent | undefined
 
 /** Expands, validates and fills what the model wrote. A query for device data is left for the device to answer. */
 export const componentBuilder =

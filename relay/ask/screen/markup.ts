@@ -23,8 +23,7 @@ export function withMarkup(build: BuildComponent, request: AskRequest, signal: A
     return { ...withoutMarkup(component), typeset: undefined, written: component.props }
   }
 
-  function finish(built: KitComponent, written: Fields): KitComponent | Promise<KitComponent> {
-    const component = mark(built, written)
+  function finish(component: KitComponent): KitComponent | Promise<KitComponent> {
     const formulas = formulasOf(component)
     if (formulas.length === 0 && !waiting) return forClient(component)
     const finished = Promise.resolve(waiting).then(async () => {
@@ -36,21 +35,25 @@ export function withMarkup(build: BuildComponent, request: AskRequest, signal: A
     return finished
   }
 
-  return (written, id) => {
+  return (written, id, literal) => {
     const built = build(written, id)
     if (!built) return undefined
     const { component } = built
     const finished =
-      component instanceof Promise ? component.then((it) => finish(it, written)) : finish(component, written)
+      component instanceof Promise
+        ? component.then((it) => finish(mark(it, written, literal)))
+        : finish(mark(component, written, literal))
     return { ...built, component: finished }
   }
 }
 
-function mark(component: KitComponent, written: Fields): KitComponent {
+function mark(component: KitComponent, written: Fields, literal?: Set<string>): KitComponent {
   const strings = 'type' in written ? [] : stringsWithMarkup(component)
   if (strings.length === 0) return component
   // What code or a service filled in may be the user's own words, which stay as they are. The model's are then cleaned.
   const source = component.origin && JSON.stringify(written)
-  const filled = new Set(source ? strings.filter((text) => !source.includes(JSON.stringify(text))) : [])
+  const filled = new Set(
+    strings.filter((text) => literal?.has(text) || (source && !source.includes(JSON.stringify(text)))),
+  )
   return filled.size === 0 ? { ...component, marked: true } : withoutMarkup({ ...component, marked: true }, filled)
 }

@@ -4,7 +4,7 @@ import { parseLink } from '@va/contract/link'
 import { parseScreen } from '@va/contract/screen/spec'
 import { unescape } from 'node:querystring'
 import type { Toolbox } from '../../tools/toolbox'
-import { holdsDeviceValues } from '../modelRequest'
+import { holdsDeviceValues } from '../history'
 
 /**
  * A link is the one way for a misled model to carry private data to a stranger. So a model that has read any may
@@ -16,8 +16,9 @@ export function mayOpen(url: string, request: AskRequest, toolbox: Toolbox): boo
 
   const href = parseLink(url)?.href
   const isSame = (other: string): boolean => parseLink(other)?.href === href
-  const typed = [...(request.history ?? []), request]
+  const typed = [...earlierTurns(request), request]
     .flatMap(({ question, fromButton }) => (fromButton ? [] : question))
+    .concat(request.earlierQuestions ?? [])
     .join('\n')
   if (linksIn(typed).some(isSame)) return true
 
@@ -31,9 +32,12 @@ export function mayOpen(url: string, request: AskRequest, toolbox: Toolbox): boo
   )
 }
 
-function privateData({ records, calendar, history = [] }: AskRequest): unknown[] {
+const earlierTurns = ({ history = [], about }: AskRequest): EarlierTurn[] => history.concat(about ?? [])
+
+function privateData(request: AskRequest): unknown[] {
+  const { records, calendar, savedScreens = [] } = request
   const shared = [...(records?.items ?? []), ...Object.entries(records?.totals ?? {}), ...(calendar?.events ?? [])]
-  return [...shared, ...history.filter(isPrivate)]
+  return [...shared, ...savedScreens, ...earlierTurns(request).filter(isPrivate)]
 }
 
 /** Everyone's data says "spending", "EUR" and "2027", and so do many honest addresses. */

@@ -1,0 +1,85 @@
+import { clientCan, type AskRequest } from '@va/contract/ask'
+import type { AskEvent, ScreenEdit } from '@va/contract/events'
+import { isSameJson, mapItems, type Fields } from '@va/contract/json'
+import { formulasOf } from '@va/contract/markup/component'
+import { plainText } from '@va/contract/markup/plainText'
+import { queryOf } from '@va/contract/query/query'
+import { applyEdit } from '@va/contract/screen/edit/applyEdit'
+import { patchBetween } from '@va/contract/screen/edit/patch'
+import { asWritten } from '@va/contract/screen/shorthand'
+import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import { truncate } from '@va/contract/text'
+import { askLimits } from '../askLimits'
+import { pastTurns, type PastTurn } from '../history'
+import { readEdit } from '../reply/readEdit'
+import type { BuildComponent } from './componentBuilder'
+
+/** `mend` tells the model why nothing was changed. A client that takes no edits was sent the whole screen. */
+type Outcome = { mend: string } | { mend?: undefined; components: number; edit?: ScreenEdit }
+
+type Context = { request: AskRequest; build: BuildComponent; emit: (event: AskEvent) => void }
+
+const refuse = (problem: string): Outcome => ({
+  mend: `None of that edit was applied. ${problem}\nReply with the whole edit, mended, or with a new screen.`,
+})
+
+const asLine = (text = ''): string => truncate(plainText(text).replace(/\s+/g, ' ').trim(), askLimits.titleCharacters)
+
+/** Applies the edit in a finished reply to the screen that its ids name. Gives nothing if the reply holds none. */
+export async function editScreen(reply: string, hasScreen: boolean, context: Context): Promise<Outcome | undefined> {
+  const { request, build } = context
+  let past: PastTurn[] | undefined
+  const ownerOf = (alias: unknown): PastTurn | undefined =>
+    (past ??= pastTurns(request)).findLast(({ aliases }) => [...aliases.values()].includes(String(alias)))
+  const written = readEdit(reply, (alias) => {
+    const { screen, aliases } = ownerOf(alias) ?? {}
+    return screen?.components.find(({ id }) => aliases?.get(id) === alias)?.type
+  })
+  if (!written || (hasScreen && written.steps.length === 0)) return undefined
+  if (hasScreen) return refuse('A reply holds "ui" or "edit", never both.')
+  if (written.isBroken) return refuse('It is not valid JSON.')
+
+  const named = written.steps.flatMap(({ id, after, before, swap }) =>
+    id === undefined ? [after, before, swap].flat() : [id],
+  )
+  const turn = named.map(ownerOf).find(Boolean) ?? (past ?? pastTurns(request)).find(({ isSubject }) => isSubject)
+  if (!turn?.screen) return refuse('There is no screen to edit.')
+  if (named.some((alias) => (ownerOf(alias) ?? turn) !== turn)) return refuse('An edit changes only one screen.')
+
+  const steps = written.steps.map((step) => withOwnIds(step, turn))
+  const edited = await applyEdit(
+    turn.screen,
+    { steps, title: asLine(written.title) || undefined },
+    { build, cut: turn.cut },
+  )
+  if (edited.problem !== undefined) return refuse(edited.problem)
+  const { screen, lineage } = edited
+  if (isSameJson(screen, turn.screen)) return refuse('It changes nothing.')
+
+  const components = screen.components.length
+  if (clientCan(request, 'edits'))
+    return {
+      components,
+      edit: { of: turn.id, note: asLine(written.note), patch: patchBetween(turn.screen, screen), lineage },
+    }
+  await sendWhole(screen, turn.screen, context)
+  return { components }
+}
+
+function withOwnIds(step: Fields, { aliases }: PastTurn): Fields {
+  const own = (name: unknown): unknown => [...aliases].find(([, alias]) => alias === name)?.[0] ?? name
+  const named = ['id', 'after', 'before', 'swap'].filter((key) => key in step)
+  return { ...step, ...Object.fromEntries(named.map((key) => [key, own(mapItems(step[key], own))])) }
+}
+
+async function sendWhole(screen: ScreenSpec, before: ScreenSpec, { build, emit }: Context): Promise<void> {
+  /** A history has no typeset formulas, and a query must go in the form that this client reads. */
+  function complete(component: KitComponent): KitComponent | Promise<KitComponent> {
+    const isLacking = queryOf(component) || (!component.typeset && formulasOf(component).length > 0)
+    const built = isLacking && before.components.includes(component) && build(asWritten(component), component.id)
+    return built ? built.component : component
+  }
+  const components = await Promise.all(screen.components.map(async (each) => complete(each)))
+  if (screen.title) emit({ type: 'title', title: screen.title })
+  for (const [index, component] of components.entries()) emit({ type: 'component', index, component })
+}
