@@ -72,7 +72,15 @@ test.each([
     meals(['Mon', 'Dal'], ['Tue', 'Soup'], ['Wed', 'Pie']),
   ],
   ['rows under their days', week, { swap: ['Mon', 'Tue'], keep: true }, meals(['Mon', 'Fish'], ['Tue', 'Dal'])],
-  ['a marked quantity', { ...recipe, recipe: ['{2 eggs|egg}', '{100} g ham'] }, [{ find: '2 eggs', put: [] }, { find: '100 g', put: '{50} g' }], { ...recipe, recipe: ['{50} g ham'] }],
+  [
+    'a marked quantity',
+    { ...recipe, recipe: ['{2 eggs|egg}', '{100} g ham'] },
+    [
+      { find: '2 eggs', put: [] },
+      { find: '100 g', put: '{50} g' },
+    ],
+    { ...recipe, recipe: ['{50} g ham'] },
+  ],
   ['a figure', { chart: 'bar', series: [['A', 5]] }, { find: 5, put: 7 }, { chart: 'bar', series: [['A', 7]] }],
   [
     'a prop by its long name',

@@ -62,7 +62,9 @@ function itemsIn(part: Part, step: Step): Found[] {
   const read = definitionOf(part.type).cellsRead?.(part.fields)
   return [...part.lists]
     .filter(([key]) => key !== part.computed && key === (named ?? key))
-    .flatMap(([, items]) => items.map((item) => ({ items, item, cells: cellsRead(part.type, item.value).slice(0, read) })))
+    .flatMap(([, items]) =>
+      items.map((item) => ({ items, item, cells: cellsRead(part.type, item.value).slice(0, read) })),
+    )
 }
 
 /** What was there before the edit comes first, so that "A to B, then B to A" finds one item each time. */
@@ -82,7 +84,12 @@ function theOne<Each>(part: Part, words: string, found: Each[], describe: (each:
 }
 
 const findItem = (part: Part, words: string, step: Step): Found =>
-  theOne(part, words, preferringOld(holding(itemsIn(part, step), cellsRead(part.type, words).join(''))), ({ item }) => item.value)
+  theOne(
+    part,
+    words,
+    preferringOld(holding(itemsIn(part, step), cellsRead(part.type, words).join(''))),
+    ({ item }) => item.value,
+  )
 
 /** Where a heading comes with the items, those after them stay under their own. */
 function insert(part: Part, items: Item[], at: number, added: Item[]): void {
