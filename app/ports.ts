@@ -148,6 +148,8 @@ export type Ports = {
   now: () => Date
   region: () => Region
   newId: () => string
+  /** Fit for a key. */
+  randomBytes: (count: number) => Uint8Array
 
   speech: Speech
   /** A voice for this language that works on the device. One that would send the text to a server never counts. */

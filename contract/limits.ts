@@ -8,7 +8,6 @@ export const limits = {
   /** What travels of the screen that a question is about, and of any other. */
   subjectCharacters: 256 * 1024,
   earlierScreenCharacters: 16_000,
-  turnMs: 60_000,
   requestBytes: 8 * 1024 * 1024,
 
   sharedRecords: 20,

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard'
-import { randomUUID } from 'expo-crypto'
+import { getRandomValues, randomUUID } from 'expo-crypto'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { getCalendars, getLocales } from 'expo-localization'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
@@ -116,7 +116,8 @@ export const voiceOf = (say: (text: string, onEnd: () => void) => void, silence:
   },
 })
 
-type Common = 'network' | 'now' | 'region' | 'newId' | 'analytics' | 'referral' | 'copyText' | 'keepAwake'
+type Common =
+  'network' | 'now' | 'region' | 'newId' | 'randomBytes' | 'analytics' | 'referral' | 'copyText' | 'keepAwake'
 
 /** The adapters whose libraries work alike on a phone and in a browser. */
 export function commonPorts(relayUrl: string): Pick<Ports, Common> {
@@ -126,6 +127,7 @@ export function commonPorts(relayUrl: string): Pick<Ports, Common> {
     now: () => new Date(),
     region: watchRegion(),
     newId: randomUUID,
+    randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     analytics: analytics({ key: process.env.EXPO_PUBLIC_POSTHOG_KEY, host: process.env.EXPO_PUBLIC_POSTHOG_HOST }),
     referral: referral(relay),
     async copyText(text) {

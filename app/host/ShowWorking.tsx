@@ -105,10 +105,12 @@ type Props = PropsWithChildren<{
   /** The screen's other actions, which share its row. */
   actions?: ReactNode
   onOpen?: () => void
+  /** The device lost touch before the answer ended. */
+  isPartial?: boolean
 }>
 
 /** A disclosure of what the relay did for an answer. Its children follow inside it, and mount only once it is open. */
-export function ShowWorking({ working, actions, onOpen, children }: Props): ReactElement {
+export function ShowWorking({ working, actions, onOpen, isPartial, children }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const toggle = (): void => {
     setOpen(!isOpen)
@@ -127,7 +129,7 @@ export function ShowWorking({ working, actions, onOpen, children }: Props): Reac
       </View>
       {isOpen && (
         <Card style={styles.card}>
-          <Steps working={working ?? { sources: [] }} />
+          <Steps working={working ?? { sources: [] }} isPartial={isPartial} />
           {children ? <Divider /> : null}
           {children}
         </Card>
@@ -139,7 +141,7 @@ export function ShowWorking({ working, actions, onOpen, children }: Props): Reac
 const stepsOf = ({ steps, code, codeOutput = '' }: Working): WorkingStep[] =>
   steps ?? (code ? [{ tool: 'run_code', code, output: codeOutput }] : [])
 
-function Steps({ working }: { working: Working }): ReactElement {
+function Steps({ working, isPartial }: { working: Working; isPartial?: boolean }): ReactElement {
   const steps = stepsOf(working)
   const hasSources = working.sources.length > 0
   return (
@@ -155,7 +157,12 @@ function Steps({ working }: { working: Working }): ReactElement {
           <SourceList sources={working.sources} />
         </View>
       )}
-      {!hasSources && !steps.some(({ tool }) => tool === 'search') && (
+      {isPartial && (
+        <Text variant="secondary" tone="muted">
+          The connection was lost, so any search or code after that is not listed.
+        </Text>
+      )}
+      {!isPartial && !hasSources && !steps.some(({ tool }) => tool === 'search') && (
         <Text variant="secondary" tone="muted">
           {steps.length > 0 ? 'No web search was used.' : 'No web search or code was used for this answer.'}
         </Text>

@@ -1,12 +1,13 @@
 import type { AskRequest, SharedRecords } from '@va/contract/ask'
-import { randomUUID } from 'node:crypto'
+import { randomBytes, randomUUID } from 'node:crypto'
 import { openStores } from '../../app/data/account/openStores'
 import { openSession } from '../../app/data/account/session'
 import { createRelayClient } from '../../app/data/relay/relayClient'
 import type { Question } from '../../app/data/sharing/buildRequest'
 import type { Choices } from '../../app/data/sharing/consent'
-import { createLiveTurns, createSender } from '../../app/data/turns/liveTurns'
-import type { AccountStorage, AnalyticsEvent, DeviceEvent } from '../../app/ports'
+import { createLiveTurns } from '../../app/data/turns/liveTurns'
+import { createSender } from '../../app/data/turns/sender'
+import type { AccountStorage, AnalyticsEvent, DeviceEvent, Network } from '../../app/ports'
 import { memoryStorage } from './memoryStorage'
 
 const user = { id: 'user', authProviderId: 'email:user', createdAt: '2027-01-01T00:00:00.000Z' }
@@ -22,23 +23,37 @@ export const component = (index: number, type: string, props: object) => ({
 /** An event stream that stays open, and deaf to any abort, until the test closes it. */
 function heldStream() {
   let controller: ReadableStreamDefaultController
-  const body = new ReadableStream({ start: (opened) => void (controller = opened) })
+  let isCancelled = false
+  const body = new ReadableStream({
+    start: (opened) => void (controller = opened),
+    cancel: () => void (isCancelled = true),
+  })
   return {
     response: new Response(body, { headers: { 'content-type': 'text/event-stream' } }),
     emit: (...events: object[]) =>
+      isCancelled ||
       controller.enqueue(Buffer.from(events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join(''))),
-    close: () => controller.close(),
+    close: () => isCancelled || controller.close(),
   }
 }
 
-/** The app's asking without its screens, on real SQLite. The test plays the relay, so it can send what ours never would. */
-export async function openAsking(choices: Partial<Choices> = {}, reopened?: AccountStorage) {
+/**
+ * The app's asking without its screens, on real SQLite. The test plays a relay that ignores `turn`, so it can send what
+ * ours never would, unless it gives the way to a `real` one.
+ */
+export async function openAsking(
+  choices: Partial<Choices> = {},
+  reopened?: AccountStorage,
+  real?: Network & { token: string },
+) {
   const storage = reopened ?? (await memoryStorage())
   const device = { now: new Date(2027, 2, 15, 10), events: [] as DeviceEvent[], tracked: [] as AnalyticsEvent[] }
   const granted = async () => 'granted' as const
   const ports = {
     now: () => device.now,
     newId: randomUUID,
+    randomBytes,
+    network: real ?? { watch: (listener: (isOnline: boolean) => void) => (listener(true), () => {}) },
     region: () => ({ locale: 'en-GB', timeZone: 'Europe/Berlin', temperature: 'C' as const }),
     analytics: { setEnabled() {}, track: (event: AnalyticsEvent) => void device.tracked.push(event) },
     calendar: { permission: granted, requestPermission: granted, events: async () => device.events },
@@ -46,20 +61,23 @@ export async function openAsking(choices: Partial<Choices> = {}, reopened?: Acco
   const calls: (ReturnType<typeof heldStream> & { body: AskRequest; signal: AbortSignal })[] = []
   const refusals: Response[] = []
   const awaited = new Map<string, (records: SharedRecords) => void>()
-  const relay = createRelayClient({
-    relayUrl: '',
-    async fetch(path, init) {
-      const body = JSON.parse(init!.body as string)
-      if (path === '/v1/ask/records') {
-        awaited.get(body.id)!(body.records)
-        return new Response(null, { status: 204 })
-      }
-      calls.push({ ...heldStream(), body, signal: init!.signal! })
-      return refusals.shift() ?? calls.at(-1)!.response
+  const relay = createRelayClient(
+    real ?? {
+      relayUrl: '',
+      async fetch(path, init) {
+        if (path.startsWith('/v1/turns/')) return Response.json({ error: 'not_found' }, { status: 404 })
+        const body = JSON.parse(init!.body as string)
+        if (path === '/v1/ask/records') {
+          awaited.get(body.id)!(body.records)
+          return new Response(null, { status: 204 })
+        }
+        calls.push({ ...heldStream(), body, signal: init!.signal! })
+        return refusals.shift() ?? calls.at(-1)!.response
+      },
     },
-  })
+  )
   const session = await openSession({
-    get: async () => JSON.stringify({ token: 'token', user }),
+    get: async () => JSON.stringify({ token: real?.token ?? 'token', user }),
     async set() {},
     async remove() {},
   })

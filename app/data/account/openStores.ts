@@ -55,7 +55,7 @@ export async function openStores(
     database,
     files,
     saved: createSavedStore(database, files, ports),
-    threads: await openThreads(database, files, ports.newId),
+    threads: await openThreads(database, files, ports),
     timers: await openTimers(database),
     consent: await openConsent(database, user.id, ports.now),
     records: recordStore(database, ports.now),

@@ -1,13 +1,15 @@
 import type { StreamError } from '@va/contract/events'
 import type { RelayFailure } from './relayClient'
 
-/** `interrupted` is a stream that stopped, or a turn found in flight at launch. */
-export type FailureCode = RelayFailure | StreamError | 'interrupted' | 'not_a_screen'
+/** `not_sent` marks a turn that ended before anything of it had left the device. */
+export type FailureCode = RelayFailure | StreamError | 'expired' | 'not_sent' | 'not_a_screen'
 
 export const failureWording: Record<FailureCode, string> = {
   network: "Couldn't reach the server. Check your connection and try again.",
   interrupted: 'The answer was interrupted before it finished.',
-  timeout: 'No answer arrived within a minute.',
+  expired: 'The server no longer has this answer. It keeps one for at most 24 hours.',
+  not_sent: 'This question was not sent.',
+  timeout: 'The AI took too long to answer.',
   unauthorized: 'Your session has ended. Sign in again to continue.',
   bad_request: "The server couldn't read that request. Updating the app may help.",
   too_large: 'That was too large to send. Try it without the photo, or in a new conversation.',

@@ -1,6 +1,14 @@
 import { About } from '@va/contract/about'
 import { AppleNonce, Session, type AppleCredential } from '@va/contract/account'
-import { limitHeader, LimitName, Reason, reasonHeader, refusalStatus, type RefusalCode } from '@va/contract/ask'
+import {
+  limitHeader,
+  LimitName,
+  Reason,
+  reasonHeader,
+  refusalStatus,
+  type RefusalCode,
+  type SharedRecords,
+} from '@va/contract/ask'
 import { type, type ArkErrors } from 'arktype'
 import type { Network } from '../../ports'
 
@@ -16,9 +24,16 @@ export async function withDeadline<Result>(
 
 /** A reason, or a limit's name, stands in for the refusal's code where the relay gives it. */
 export type RelayFailure = RefusalCode | LimitName | Reason | 'network' | 'internal'
-export type Outcome<Value> = { value: Value; failure?: undefined } | { failure: RelayFailure }
+/** `isNotFound` is the relay's own word that what was named is not there. */
+export type Outcome<Value> = { value: Value; failure?: undefined } | { failure: RelayFailure; isNotFound?: true }
 
-type Call = { method?: 'GET' | 'POST' | 'DELETE'; token?: string; body?: object; signal?: AbortSignal }
+type Call = {
+  method?: 'GET' | 'POST' | 'DELETE'
+  token?: string
+  body?: object
+  headers?: Record<string, string>
+  signal?: AbortSignal
+}
 
 export type RelayClient = {
   /** One request, with no time limit of its own. The value is a response with a success status. */
@@ -31,18 +46,22 @@ export type RelayClient = {
   checkSession: (token: string) => Promise<Outcome<unknown>>
   signOut: (token: string) => Promise<Outcome<unknown>>
   deleteAccount: (token: string) => Promise<Outcome<unknown>>
+  answerCall: (answer: { id: string; records: SharedRecords }, token: string) => Promise<Outcome<unknown>>
+  eraseTurn: (id: string, token: string) => Promise<Outcome<unknown>>
 }
 
 const patienceMs = 20_000
 const portalStatus = 511
+const NotFound = type({ error: "'not_found'" })
 const Refusal = type({ error: type.enumerated(...(Object.keys(refusalStatus) as RefusalCode[])) })
 
 export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' | 'fetch'>): RelayClient {
   async function send(
     path: string,
-    { token, body, signal, method = body ? 'POST' : 'GET' }: Call = {},
+    { token, body, signal, headers: own, method = body ? 'POST' : 'GET' }: Call = {},
   ): Promise<Outcome<Response>> {
     const headers = {
+      ...own,
       ...(token && { authorization: `Bearer ${token}` }),
       ...(body && { 'content-type': 'application/json' }),
     }
@@ -50,7 +69,9 @@ export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' 
       () => undefined,
     )
     if (!response) return { failure: 'network' }
-    return response.ok ? { value: response } : { failure: await failureOf(response) }
+    if (response.ok) return { value: response }
+    const said = await jsonOf(response)
+    return { failure: failureOf(response, said), ...(NotFound.allows(said) && { isNotFound: true }) }
   }
 
   // A Wi-Fi portal answers anything with 200, so success is the exact status and shape that the relay gives.
@@ -79,14 +100,15 @@ export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' 
     checkSession: (token) => exchange(204, type.unknown, '/v1/session', { token }),
     signOut: (token) => exchange(204, type.unknown, '/v1/session', { method: 'DELETE', token }),
     deleteAccount: (token) => exchange(204, type.unknown, '/v1/account', { method: 'DELETE', token }),
+    answerCall: (body, token) => exchange(204, type.unknown, '/v1/ask/records', { body, token }),
+    eraseTurn: (id, token) => exchange(204, type.unknown, `/v1/turns/${id}`, { method: 'DELETE', token }),
   }
 }
 
 const jsonOf = (response: Response): Promise<unknown> => response.json().catch(() => undefined)
 
 /** Only the relay's own words count: a proxy's 401 must never ask the user to sign in. */
-async function failureOf(response: Response): Promise<RelayFailure> {
-  const body = await jsonOf(response)
+function failureOf(response: Response, body: unknown): RelayFailure {
   const reason = response.headers.get(reasonHeader)
   const limit = response.headers.get(limitHeader)
   if (Refusal.allows(body) && refusalStatus[body.error] === response.status) {

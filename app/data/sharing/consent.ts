@@ -18,6 +18,7 @@ export type Choices = typeof nothingShared
  */
 const changesOfWords = [
   'While Saved records is on, the AI can also ask for the totals and records that it needs for any question.',
+  'So that an answer survives a lost connection, the server holds it, encrypted with a key from this device, until the app has fetched it and for at most 24 hours.',
 ]
 
 const wordsVersion = 1 + changesOfWords.length

@@ -107,9 +107,19 @@ test.each([
 })
 
 test.each([
-  ['network', new Response('<h1>Hotel Wi-Fi</h1>', { headers: { 'content-type': 'text/html' } })],
-  ['network', new Response('A proxy wants a password', { status: 401 })],
-  ['network', new Response('Log in to the Wi-Fi', { status: 511 })],
+  new Response('<h1>Hotel Wi-Fi</h1>', { headers: { 'content-type': 'text/html' } }),
+  new Response('A proxy wants a password', { status: 401 }),
+  new Response('Log in to the Wi-Fi', { status: 511 }),
+])('behind a Wi-Fi portal a question waits, and goes again as the same turn', async (response) => {
+  const app = await openAsking()
+  app.refusals.push(response)
+  const { stored, body } = await app.begin('Hello')
+  await eventually(() => app.calls[1]?.body).toEqual(body)
+  app.calls[1].emit(start, words(0, 'Hi'), done)
+  expect([(await stored()).state, app.session.getState().isExpired]).toEqual(['done', false])
+})
+
+test.each([
   ['too_large', new Response('<h1>413</h1>', { status: 413 })],
   ['asks_per_day', Response.json({ error: 'rate_limited' }, { status: 429, headers: { 'x-limit': 'asks_per_day' } })],
   ['unauthorized', Response.json({ error: 'unauthorized' }, { status: 401 })],
@@ -134,23 +144,21 @@ test('Cancel does not wait for a read that never settles, and nothing appears la
   expect(app.device.tracked).toContainEqual({ name: 'turn_cancelled' })
 })
 
-test('the minute runs from Send, however lively the stream and while timers are stopped', async () => {
+test('a lively answer has no time limit, whatever the clock does, and one that cannot resume fails after a silent minute', async () => {
   const app = await openAsking()
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
-  const lively = await app.begin('Hello')
+  const { emit, signal, stored } = await app.begin('Hello')
+  emit(start)
+  for (const index of [0, 1, 2]) {
+    await vi.advanceTimersByTimeAsync(59_000)
+    emit(words(index, 'Slow'))
+  }
+  app.device.now = new Date(+app.device.now + 7200_000)
+  app.live.wake()
   await vi.advanceTimersByTimeAsync(59_000)
-  lively.emit(start, words(0, 'Slow'))
-  await vi.advanceTimersByTimeAsync(999)
-  expect(lively.signal.aborted).toBe(false)
-  await vi.advanceTimersByTimeAsync(1)
-  expect(await lively.stored()).toMatchObject({ state: 'failed', errorCode: 'timeout' })
-
-  const left = await app.begin('Hello')
-  app.live.wake()
-  expect(left.signal.aborted).toBe(false)
-  app.device.now = new Date(+app.device.now + 90_000)
-  app.live.wake()
-  expect(await left.stored()).toMatchObject({ state: 'failed', errorCode: 'timeout' })
+  expect(signal.aborted).toBe(false)
+  await vi.advanceTimersByTimeAsync(1000)
+  expect(await stored()).toMatchObject({ state: 'failed', screen: texts('Slow', 'Slow', 'Slow') })
 })
 
 test('a double tap stores one turn, and a button pressed early waits for its answer', async () => {
@@ -175,12 +183,12 @@ test('a plain schedule question gets one agenda, whether or not the model wrote 
   expect(withResults(written.screen!, written.results)).toMatchObject([agenda])
 })
 
-test('deleting a thread or closing the account stops its turn', async () => {
+test('deleting a thread or signing out stops its turn', async () => {
   const app = await openAsking()
   const [deleted, other] = [await app.begin('One'), await app.begin('Two')]
   await app.stores.threads.hide(deleted.turn.threadId)
   expect([deleted.signal.aborted, other.signal.aborted]).toEqual([true, false])
-  app.stop()
+  await app.session.end()
   expect(await other.stored()).toMatchObject({ state: 'cancelled' })
 })
 
@@ -202,7 +210,7 @@ test('on a full disk a question is kept and not sent, and an answer stays, marke
   expect([await stored(), ...body.history!]).toMatchObject([{ screen: texts(long) }, { screen: texts(long) }])
 })
 
-test('killed before any one statement of a turn, the app keeps the question and leaves nothing in flight', async () => {
+test('killed before any one statement of a turn, the app keeps the question and fails it or goes on with it', async () => {
   const outcomes = new Set<string>()
   for (let survived = 0; !outcomes.has('done'); survived++) {
     const storage = await memoryStorage()
@@ -228,5 +236,5 @@ test('killed before any one statement of a turn, the app keeps the question and 
     expect(await storage.files.list()).toEqual([draft.photo])
     outcomes.add(thread?.state ?? 'draft')
   }
-  expect([...outcomes]).toEqual(['draft', 'failed', 'done'])
+  expect([...outcomes]).toEqual(['draft', 'failed', 'sending', 'done'])
 })

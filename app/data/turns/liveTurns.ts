@@ -1,16 +1,26 @@
-import type { AskRequest, SharedRecords } from '@va/contract/ask'
+import type { AskRequest } from '@va/contract/ask'
 import type { Results } from '@va/contract/screen/results'
-import { createActor, toPromise, type Actor } from 'xstate'
+import { fromByteArray } from 'base64-js'
+import { createActor, type Actor } from 'xstate'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { Unsubscribe } from '../../ports'
+import type { Ports, Unsubscribe } from '../../ports'
 import type { AskSources } from '../account/openStores'
-import { buildRequest, isBlank, type Question, type Refusal } from '../sharing/buildRequest'
+import type { Line } from '../relay/followTurn'
+import { isBlank } from '../sharing/buildRequest'
 import { isConsented, mayShare, onSourceChange } from '../sharing/mayShare'
-import { declined, readRecords } from '../sharing/readRecords'
-import { homePlace } from './drafts'
-import { answerFromRelay } from './receiveAnswer'
-import type { StoredTurn, Turn } from './turn'
-import { conclude, turnMachine, type Progress } from './turnMachine'
+import { carryTurn } from './carryTurn'
+import type { Ticket } from './outbox'
+import { interruption, type StoredTurn, type Turn } from './turn'
+import {
+  conclude,
+  noProgress,
+  progressOf,
+  turnMachine,
+  wholeSlots,
+  type Answering,
+  type Ending,
+  type Progress,
+} from './turnMachine'
 
 /** After the relay's 401: asks for sign-in, and puts what the user typed back in the ask bar. */
 function expireSession(turn: Turn, token: string, { session, stores }: AskSources): void {
@@ -29,7 +39,13 @@ export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
   of: (threadId: string) => LiveTurn[]
   start: (turn: StoredTurn, body: AskRequest) => Promise<void>
   cancel: (turnId: string) => void
-  ended: (turnId: string) => Promise<unknown>
+  /** Stops waiting for a relay that cannot be reached, and keeps what has arrived. */
+  giveUp: (turnId: string) => void
+  /** Keeps a waiting question from leaving, until it is let go or confirmed. */
+  hold: (turnId: string) => Unsubscribe
+  /** The user still wants a waiting question sent, perhaps in other words. Rejects if that cannot be stored. */
+  confirm: (turnId: string, question?: string) => Promise<void>
+  ended: (turnId: string) => Promise<void>
   /** Tells the turns that the app is in front again. */
   wake: () => void
   /** Shows a turn's outcome at once, and marks it if it cannot also be stored. */
@@ -38,75 +54,145 @@ export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
   updateResults: (turn: StoredTurn, fresh: Results) => Promise<void>
   /** Lets go of the thread's turns that the database holds just as well. */
   release: (threadId: string) => void
-  /** Cancels turns as their consent, their data or their thread goes, and all of them at the end. */
+  /** Picks up the turns that were in flight, and cancels turns as their consent, data, thread or session goes. */
   watch: () => Unsubscribe
 }
 
-export function createLiveTurns(sources: AskSources): LiveTurns {
-  const { stores, ports, session } = sources
+type Sources = AskSources & { ports: Pick<Ports, 'randomBytes'> & { network: Pick<Ports['network'], 'watch'> } }
+
+/** What has arrived is stored this often, so that it is there after a restart even with no connection. */
+const storeEveryMs = 1000
+
+export function createLiveTurns(sources: Sources): LiveTurns {
+  const { stores, ports, session, relay } = sources
+  const { outbox } = stores.threads
   const { setState, ...store } = createStore<Record<string, LiveTurn>>(() => ({}))
+  for (const turn of stores.threads.inFlight)
+    if (outbox.ticketOf(turn.id)) setState({ [turn.id]: { turn, progress: progressOf(turn) } })
+
+  const line: Line = createStore(() => ({}))
+  let signedIn = session.getState().current
+  const reach = { relay, line, token: (): string => signedIn?.token ?? '' }
   const actors = new Map<string, Actor<typeof turnMachine>>()
   const all = (): LiveTurn[] => Object.values(store.getState())
   const cancel = (turnId: string): void => actors.get(turnId)?.send({ type: 'cancel' })
-  const cancelIf = (test: (turn: StoredTurn) => boolean): void => {
-    for (const { turn } of all()) if (test(turn)) cancel(turn.id)
-  }
+  const hasNeverLeft = (turnId: string): boolean => outbox.ticketOf(turnId)?.stage === 'waiting'
   const forgetIf = (test: (live: LiveTurn) => boolean): void =>
     setState(Object.fromEntries(Object.entries(store.getState()).filter(([, live]) => !test(live))), true)
 
+  const newName = (): Pick<Ticket, 'id' | 'key'> => ({
+    id: ports.newId(),
+    key: fromByteArray(ports.randomBytes(32)).replaceAll('+', '-').replaceAll('/', '_').replace('=', ''),
+  })
+
   function cancelWithdrawn(): void {
     for (const { turn, progress } of all()) {
-      if (!isConsented(turn.reads, stores.consent.getState())) cancel(turn.id)
-      else if (progress) void mayShare(turn.reads, sources).then((may) => may || cancel(turn.id))
+      // A question that is still here is built again before it leaves, without what has been withdrawn.
+      const reads = hasNeverLeft(turn.id) ? (turn.buttonReads ?? {}) : turn.reads
+      if (!isConsented(reads, stores.consent.getState())) cancel(turn.id)
+      else if (progress) void mayShare(reads, sources).then((may) => may || cancel(turn.id))
     }
   }
 
   async function keep(turn: StoredTurn): Promise<void> {
     setState({ [turn.id]: { turn } })
-    await stores.threads.saveOutcome(turn).catch(() => setState({ [turn.id]: { turn, isUnsaved: true } }))
+    // The relay holds a finished answer until it is stored here.
+    if (turn.state !== 'done') void outbox.close(turn.id)
+    await stores.threads.saveOutcome(turn).then(
+      () => outbox.close(turn.id),
+      () => setState({ [turn.id]: { turn, isUnsaved: true } }),
+    )
   }
 
-  async function ended(turnId: string): Promise<unknown> {
-    const actor = actors.get(turnId)
-    return actor && toPromise(actor)
+  const ended = (turnId: string): Promise<void> =>
+    new Promise((resolve) => {
+      const stop = store.subscribe(check)
+      function check(): void {
+        if (store.getState()[turnId]?.progress) return
+        stop()
+        resolve()
+      }
+      check()
+    })
+
+  function finish(turn: StoredTurn, progress: Progress, ending: Ending): void {
+    const { outcome, events } = conclude(progress, ending)
+    void keep({ ...turn, ...outcome, ...(hasNeverLeft(turn.id) && { errorCode: 'not_sent' }) })
+    for (const event of events) ports.analytics.track(event)
+    if (outcome.errorCode === 'unauthorized') expireSession(turn, reach.token(), sources)
   }
 
-  /** What the answer holds is in the stored turn before it leaves, so "What was sent" is true even after a crash. */
-  async function shareRecords(turnId: string, query: unknown): Promise<SharedRecords> {
-    const current = (): LiveTurn | undefined => (actors.has(turnId) ? store.getState()[turnId] : undefined)
-    const before = current()
-    const read = before && (await readRecords(query, before.turn, sources))
-    const live = current()
-    if (!read || !live) return declined
-    const turn = { ...live.turn, reads: read.reads, sent: read.sent }
-    setState({ [turnId]: { ...live, turn } })
-    await stores.threads.saveOutcome(turn)
-    return (await mayShare(turn.reads, sources)) ? read.answer : declined
+  /** Gives a turn in flight a new machine, which hears its answer from the start. */
+  function run(turnId: string, answering: Answering): void {
+    const { turn: first, progress: drawn } = store.getState()[turnId] ?? {}
+    if (!first || !drawn) return
+    const latest = (): StoredTurn => store.getState()[turnId]?.turn ?? first
+    const actor = createActor(turnMachine, { input: { answering, drawn } })
+    actors.get(turnId)?.stop()
+    actors.set(turnId, actor)
+    let stored = drawn
+    let storing: ReturnType<typeof setTimeout> | undefined
+
+    function storeSoFar(): void {
+      storing = undefined
+      if (actors.get(turnId) !== actor) return
+      stored = actor.getSnapshot().context.progress
+      const { outcome } = conclude(stored, { type: 'error', error: 'interrupted' })
+      stores.threads.saveOutcome({ ...latest(), ...outcome, state: 'streaming', errorCode: null }).catch(() => {})
+    }
+
+    actor.subscribe((snapshot) => {
+      const { progress, ending } = snapshot.context
+      const turn = latest()
+      if (ending) {
+        actors.delete(turnId)
+        clearTimeout(storing)
+        return finish(turn, progress, ending)
+      }
+      const state = snapshot.matches({ inFlight: 'sending' }) ? turn.state : 'streaming'
+      setState({ [turnId]: { turn: turn.state === state ? turn : { ...turn, state }, progress } })
+      const hasNews = wholeSlots(progress).length !== wholeSlots(stored).length || progress.working !== stored.working
+      if (hasNews) storing ??= setTimeout(storeSoFar, storeEveryMs)
+    })
+    actor.start()
+  }
+
+  function resume(turnId: string, ready?: AskRequest): void {
+    const first = store.getState()[turnId]
+    const ticket = outbox.ticketOf(turnId)
+    if (!first) return
+    if (!ticket) return run(turnId, async (tell) => tell({ type: 'error', error: 'interrupted' }))
+    const current = (): LiveTurn => store.getState()[turnId] ?? first
+    function account(change: Pick<Turn, 'reads' | 'sent'>): Promise<void> {
+      const turn = { ...current().turn, ...change }
+      setState({ [turnId]: { ...current(), turn } })
+      return stores.threads.saveOutcome(turn)
+    }
+    run(turnId, carryTurn({ turn: () => current().turn, ticket, ready, account }, reach, sources))
   }
 
   async function start(turn: StoredTurn, body: AskRequest): Promise<void> {
-    // Consent or a record can go while the request is being built and stored.
-    if (!(await mayShare(turn.reads, sources))) return void keep({ ...turn, state: 'cancelled' })
-    const token = session.getState().current?.token ?? ''
-    const answering = answerFromRelay(body, token, sources, (query) =>
-      shareRecords(turn.id, query).catch(() => declined),
+    const ticket: Ticket = {
+      ...newName(),
+      stage: line.getState().isOnline === false ? 'waiting' : 'sent',
+      consent: stores.consent.getState(),
+      asked: { now: body.now, timeZone: body.timeZone },
+      wantedAt: ports.now().getTime(),
+      calls: {},
+    }
+    // Without a stored ticket, nothing could cancel the turn after a restart.
+    const isStored = await outbox.open(turn.id, ticket).then(
+      () => true,
+      () => false,
     )
-    const actor = createActor(turnMachine, { input: { answering, sentAt: new Date(turn.createdAt), now: ports.now } })
-    actors.set(turn.id, actor)
-    actor.subscribe((snapshot) => {
-      const { progress, ending } = snapshot.context
-      const latest = store.getState()[turn.id]?.turn ?? turn
-      const state = snapshot.matches({ inFlight: 'sending' }) ? 'sending' : 'streaming'
-      if (!ending)
-        return setState({ [turn.id]: { turn: latest.state === state ? latest : { ...latest, state }, progress } })
-      actors.delete(turn.id)
-      const { outcome, events } = conclude(progress, ending)
-      void keep({ ...latest, ...outcome })
-      for (const event of events) ports.analytics.track(event)
-      if (outcome.errorCode === 'unauthorized') expireSession(turn, token, sources)
-    })
+    // Consent or a record can go while the request is being built and stored.
+    if (!isStored || !(await mayShare(turn.reads, sources))) {
+      void outbox.close(turn.id, { isKept: false })
+      return void keep({ ...turn, ...(isStored ? { state: 'cancelled', errorCode: 'not_sent' } : interruption) })
+    }
     ports.analytics.track({ name: 'question_sent' })
-    actor.start()
+    setState({ [turn.id]: { turn, progress: noProgress } })
+    resume(turn.id, body)
   }
 
   return {
@@ -114,10 +200,30 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
     start,
     cancel,
     keep,
+    hold(turnId) {
+      run(turnId, async (tell) => tell({ type: 'link', link: 'waiting' }))
+      const holding = actors.get(turnId)
+      return () => void (holding && actors.get(turnId) === holding && resume(turnId))
+    },
+    giveUp: (turnId) => actors.get(turnId)?.send({ type: 'error', error: 'interrupted' }),
+    async confirm(turnId, question) {
+      const ticket = outbox.ticketOf(turnId)
+      const turn = store.getState()[turnId]?.turn
+      if (!ticket || !turn) return
+      if (question !== undefined && question !== turn.question) {
+        // The old words may have reached the relay, which would answer a repeat of their id with their answer.
+        await outbox.open(turnId, { ...ticket, ...newName() })
+        await stores.threads.reword(turn, question)
+        const live = store.getState()[turnId]
+        if (live) setState({ [turnId]: { ...live, turn: { ...live.turn, question } } })
+      }
+      await outbox.amend(turnId, { wantedAt: ports.now().getTime() })
+      resume(turnId)
+    },
     of: (threadId) => all().filter(({ turn }) => turn.threadId === threadId),
     ended,
     wake() {
-      actors.forEach((actor) => actor.send({ type: 'wake' }))
+      line.setState({})
       // The calendar's permission may have gone in the system's settings.
       cancelWithdrawn()
     },
@@ -130,77 +236,31 @@ export function createLiveTurns(sources: AskSources): LiveTurns {
     release: (threadId) =>
       forgetIf(({ turn, progress, isUnsaved }) => turn.threadId === threadId && !progress && !isUnsaved),
     watch() {
+      signedIn = session.getState().current
       const stops = [
+        ports.network.watch((isOnline) => line.setState({ isOnline })),
+        outbox.keepErasing(reach),
         onSourceChange(sources, cancelWithdrawn),
         stores.threads.onRemoved((ids) => {
-          cancelIf(({ threadId }) => ids.has(threadId))
+          for (const { turn } of all()) {
+            if (!ids.has(turn.threadId)) continue
+            cancel(turn.id)
+            void outbox.close(turn.id)
+          }
           forgetIf(({ turn }) => ids.has(turn.threadId))
         }),
-        () => cancelIf(() => true),
+        session.subscribe(({ current }) => {
+          if (current?.user.authProviderId === signedIn?.user.authProviderId) signedIn = current
+          else for (const { turn } of all()) cancel(turn.id)
+        }),
+        () => {
+          actors.forEach((actor) => actor.stop())
+          actors.clear()
+        },
       ]
+      for (const { turn } of all()) resume(turn.id)
+      cancelWithdrawn()
       return () => stops.forEach((stop) => stop())
     },
-  }
-}
-
-/** `repeated` is a second tap, or a button of an answer that was then cancelled. */
-export type NotSent = Refusal | 'signed_out' | 'not_stored' | 'repeated'
-export type Sender = (question: Question) => Promise<StoredTurn | NotSent>
-
-const unanswered = {
-  state: 'sending',
-  screen: null,
-  results: {},
-  dropped: 0,
-  working: null,
-  viewState: {},
-  errorCode: null,
-  provider: null,
-} satisfies Partial<Turn>
-
-/** Builds the request, stores the turn, and only then goes to the network. */
-export function createSender(live: LiveTurns, sources: AskSources): Sender {
-  const { ports, session } = sources
-  const { threads } = sources.stores
-  const busyPlaces = new Set<string>()
-
-  /**
-   * A button can be pressed while its own answer is still arriving. The question then waits, to build on it.
-   * Gives false if that answer is to the same question, or is cancelled meanwhile.
-   */
-  async function waitForThread({ text }: Question, threadId: string): Promise<boolean> {
-    const ahead = live.of(threadId).find(({ progress }) => progress)?.turn
-    if (ahead?.question === text.trim()) return false
-    if (ahead) await live.ended(ahead.id)
-    for (const { turn, isUnsaved } of live.of(threadId)) if (isUnsaved) await live.keep(turn)
-    return !ahead || (live.getState()[ahead.id]?.turn.state ?? 'cancelled') !== 'cancelled'
-  }
-
-  async function send(question: Question, place: string): Promise<StoredTurn | NotSent> {
-    const { threadId = ports.newId(), photo, opening } = question
-    if (!(await waitForThread(question, threadId))) return 'repeated'
-    const createdAt = ports.now().toISOString()
-    const built = await buildRequest(question, sources)
-    if (typeof built === 'string') return built
-    if (session.getState().isExpired) return 'signed_out'
-
-    const { body, buttonReads, reads, sent } = built
-    const id = question.threadId ? ports.newId() : threadId
-    const asked = { id, threadId, question: body.question, photo, buttonReads, reads, sent, createdAt }
-    const turn = await threads.add({ ...asked, ...unanswered }, opening)
-    await live.start(turn, body)
-    const draft = threads.drafts.at(place)
-    // If this write fails, the worst is that a sent question is offered again after a restart.
-    if (draft.text.trim() === turn.question && draft.photo === photo) threads.drafts.clear([place]).catch(() => {})
-    return turn
-  }
-
-  return async (question) => {
-    const place = question.threadId ?? homePlace
-    if (busyPlaces.has(place)) return 'repeated'
-    busyPlaces.add(place)
-    return send(question, place)
-      .catch((): NotSent => 'not_stored')
-      .finally(() => busyPlaces.delete(place))
   }
 }

@@ -3,13 +3,14 @@ import { limits } from '@va/contract/limits'
 import { componentToText, parseScreen } from '@va/contract/screen/spec'
 import { withResults } from '@va/contract/screen/stored'
 import { truncate } from '@va/contract/text'
-import { and, desc, eq, getTableColumns, lt, max, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, isNull, lt, max, notInArray, sql, type SQL } from 'drizzle-orm'
 import { fold } from '../../format/words'
-import type { Files, Unsubscribe } from '../../ports'
+import type { Files, Ports, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { putScreens, screenColumns, screens } from '../screens/screens'
 import { openDrafts, type Drafts } from './drafts'
 import { listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
+import { openOutbox, type Outbox } from './outbox'
 import { interruption, threads, turns, type Opening, type StoredTurn, type Turn } from './turn'
 
 /** What a follow-up builds on. */
@@ -96,14 +97,44 @@ async function saveOutcome(db: Db, turn: Turn): Promise<void> {
 }
 
 // The condition has no bound values, because SQLite would then not use the partial index `turns_in_flight`.
-const failTurnsInFlight = (db: Db): PromiseLike<unknown> =>
-  db
+const inFlight = sql`turns.state IN ('sending', 'streaming')`
+
+/** At launch: gives the turns that can be picked up, fails those that cannot, and closes the tickets that have no turn. */
+async function recoverTurns(database: Database, outbox: Outbox): Promise<StoredTurn[]> {
+  const found = await database.read(async (db) => {
+    const rows = await db.selectDistinct({ threadId: turns.threadId }).from(turns).where(inFlight)
+    return (await Promise.all(rows.map(({ threadId }) => newestTurns(db, threadId, inFlight, pageSize)))).flat()
+  })
+  const ticketed = outbox.turnIds()
+  await database
+    .write(['threads'], (db) =>
+      db
+        .update(turns)
+        .set(interruption)
+        .where(and(inFlight, notInArray(turns.id, ticketed))),
+    )
+    .catch(() => {})
+  for (const id of ticketed) if (!found.some((turn) => turn.id === id)) await outbox.close(id)
+  return found.filter(({ id }) => ticketed.includes(id))
+}
+
+async function reword(db: Db, turn: Turn, question: string): Promise<void> {
+  await db
     .update(turns)
-    .set(interruption)
-    .where(sql`state IN ('sending', 'streaming')`)
+    .set({ question, ...indexTurn({ ...turn, question }) })
+    .where(eq(turns.id, turn.id))
+  // A thread takes the id of its first turn, and its words unless the user has named it.
+  await db
+    .update(threads)
+    .set({ title: threadTitle(question) })
+    .where(and(eq(threads.id, turn.id), isNull(threads.nameWords)))
+}
 
 export type ThreadStore = {
   drafts: Drafts
+  outbox: Outbox
+  /** The turns that were still in flight when the account was opened. */
+  inFlight: StoredTurn[]
   count: () => Promise<number>
   list: (query?: ThreadQuery) => Promise<ThreadPage>
   turns: (threadId: string, before?: number) => Promise<TurnPage>
@@ -111,6 +142,7 @@ export type ThreadStore = {
 
   add: (turn: Turn, opening?: Opening | null) => Promise<StoredTurn>
   saveOutcome: (turn: Turn) => Promise<void>
+  reword: (turn: Turn, question: string) => Promise<void>
   rename: (threadId: string, title: string) => Promise<void>
 
   /** Deletes a thread as far as the user can see. `purge`, or the next launch, makes that final. */
@@ -123,7 +155,12 @@ export type ThreadStore = {
   onRemoved: (listener: (threadIds: Set<string>) => void) => Unsubscribe
 }
 
-export async function openThreads(database: Database, files: Files, newId: () => string): Promise<ThreadStore> {
+export async function openThreads(
+  database: Database,
+  files: Files,
+  { newId, now }: Pick<Ports, 'newId' | 'now'>,
+): Promise<ThreadStore> {
+  const outbox = await openOutbox(database, now)
   const drafts = await openDrafts(database, files, newId)
   const listeners = new Set<(threadIds: Set<string>) => void>()
   const tellRemoved = (ids: string[]): void => listeners.forEach((listener) => listener(new Set(ids)))
@@ -151,17 +188,19 @@ export async function openThreads(database: Database, files: Files, newId: () =>
   }
 
   // A full disk must not keep the account from opening. What is left undone is done at the next launch.
-  await write(failTurnsInFlight).catch(() => {})
   await erase(isHidden).catch(() => {})
 
   return {
     drafts,
+    outbox,
+    inFlight: await recoverTurns(database, outbox),
     count: () => database.read((db) => db.$count(threads, eq(threads.isHidden, false))),
     list: (query = {}) => database.read((db) => listThreads(db, query)),
     turns: (threadId, before) => database.read((db) => readTurns(db, threadId, before)),
     conversation: (threadId) => database.read((db) => readConversation(db, threadId)),
     add: async (turn, opening = null) => ({ ...turn, position: await write((db) => addTurn(db, turn, opening)) }),
     saveOutcome: (turn) => write((db) => saveOutcome(db, turn)),
+    reword: (turn, question) => write((db) => reword(db, turn, question)),
     async rename(threadId, title) {
       await write((db) =>
         db

@@ -47,6 +47,16 @@ export const interruption = { state: 'failed', errorCode: 'interrupted' } satisf
 export const failIfInFlight = <Kept extends Turn>(turn: Kept): Kept =>
   isInFlight(turn) ? { ...turn, ...interruption } : turn
 
+export const repeats = (later: Turn, turn: Turn): boolean =>
+  later.question === turn.question && later.photo === turn.photo
+
+/** A thread as it is shown: Retry takes the place of the turn that went wrong. One that the user stopped stays. */
+export const withoutRetried = <Kept extends Turn>(all: Kept[]): Kept[] =>
+  all.filter((turn, i) => {
+    const wentWrong = turn.state === 'cancelled' ? turn.errorCode === 'not_sent' : turn.errorCode !== null
+    return !(wentWrong && all.slice(i + 1).some((later) => repeats(later, turn)))
+  })
+
 const json = { mode: 'json' } as const
 
 export const threads = sqliteTable('threads', {

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system'
-import { createHash, randomUUID } from 'node:crypto'
+import { createHash, getRandomValues, randomUUID } from 'node:crypto'
 import { permission, phone, request } from './phone'
 
 // Stand-ins for the libraries whose native half cannot run here, written from their types and sources.
@@ -33,6 +33,7 @@ export const sqlite = {
 export const crypto = {
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
   digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'),
+  getRandomValues,
   randomUUID,
 }
 

@@ -8,7 +8,7 @@ import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { useStoredPages } from '../../../data/db/useStored'
 import type { Offer } from '../../../data/turns/drafts'
-import { failIfInFlight, isInFlight, type StoredTurn } from '../../../data/turns/turn'
+import { failIfInFlight, isInFlight, withoutRetried, type StoredTurn } from '../../../data/turns/turn'
 import { useSession, useStores } from '../../../host/context'
 import type { ScreenProps } from '../../../host/routes'
 import { announce } from '../../../ui/announce'
@@ -50,7 +50,9 @@ function useThread(threadId: string): Thread {
   const readFrom = pages?.at(-1)?.earlier ?? 0
   const byId = new Map([...stored, ...changed].map((turn) => [turn.id, turn]))
   return {
-    turns: [...byId.values()].filter(({ position }) => position >= readFrom).sort((a, b) => a.position - b.position),
+    turns: withoutRetried(
+      [...byId.values()].filter(({ position }) => position >= readFrom).sort((a, b) => a.position - b.position),
+    ),
     // A thread takes the id of its first turn. If that is live, there is nothing to wait for.
     isPending: !pages && !isError && !byId.has(threadId),
     isError: isError && !pages,

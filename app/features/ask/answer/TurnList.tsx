@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native'
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref, type RefObject } from 'react'
 import { Keyboard, TextInput, type ScrollView } from 'react-native'
 import type { Offer } from '../../../data/turns/drafts'
-import type { StoredTurn } from '../../../data/turns/turn'
+import { repeats, type StoredTurn } from '../../../data/turns/turn'
 import { List } from '../../../ui/List'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
@@ -92,9 +92,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
       renderItem={({ item, index }) => (
         <TurnView
           turn={item}
-          wasRetried={turns
-            .slice(index + 1)
-            .some(({ question, photo }) => question === item.question && photo === item.photo)}
+          wasRetried={turns.slice(index + 1).some((later) => repeats(later, item))}
           onDraft={onDraft}
           onShowWorking={() => revealEnd(index)}
         />

@@ -1,18 +1,14 @@
 import { dayOf } from '@va/contract/day'
 import type { ScreenSpec } from '@va/contract/screen/spec'
-import CircleSlash from 'lucide-react-native/icons/circle-slash'
 import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { resolve } from '../../../data/query/resolve'
-import { failureWording } from '../../../data/relay/failureWording'
-import { askedAgain } from '../../../data/sharing/buildRequest'
 import type { Offer } from '../../../data/turns/drafts'
 import type { StoredTurn, Turn } from '../../../data/turns/turn'
-import { afterGaps, screenSoFar } from '../../../data/turns/turnMachine'
+import { afterGaps, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
@@ -27,6 +23,7 @@ import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { useAsk } from '../askContext'
 import { Thumbnail } from '../photo/Thumbnail'
+import { NoAnswer, OutOfTouch, WaitingQuestion } from './Unanswered'
 import { Skeleton, SkeletonCard } from './Waiting'
 import { WhatWasSent } from './WhatWasSent'
 
@@ -56,35 +53,6 @@ function QuestionLine({ question, photo, isHeading }: QuestionProps): ReactEleme
         {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
       </View>
     </View>
-  )
-}
-
-/** Why there is no answer, or no whole one, with Retry. */
-function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): ReactElement {
-  const { send } = useAsk()
-  const retry = !wasRetried && (
-    <Button
-      small
-      kind="tinted"
-      icon={RotateCw}
-      label="Retry"
-      style={styles.retry}
-      onPress={() => send(askedAgain(turn))}
-    />
-  )
-  if (turn.state === 'cancelled')
-    return (
-      <Notice icon={CircleSlash} text="Cancelled">
-        {retry}
-      </Notice>
-    )
-  const code = turn.errorCode ?? 'interrupted'
-  const isWhole = code === 'not_a_screen'
-  const mark = code === 'reply_cut_off' || (turn.screen && !isWhole) ? 'This answer is unfinished. ' : ''
-  return (
-    <Notice tone={wasRetried || isWhole ? 'muted' : 'danger'} text={mark + failureWording[code]}>
-      {retry}
-    </Notice>
   )
 }
 
@@ -175,7 +143,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
         photo={turn.photo}
         isHeading={screen?.title === '' && screen.components.length > 0}
       />
-      {screen && (
+      {screen && !isWaiting(progress) && (
         <HostedScreen
           id={id}
           screen={screen}
@@ -189,14 +157,17 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
           onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
           onResolve={resolveAgain}
         >
-          {progress && <Skeleton hasContent={screen.components.length > 0} />}
+          {progress && progress.link !== 'lost' && <Skeleton hasContent={screen.components.length > 0} />}
         </HostedScreen>
       )}
+      {isWaiting(progress) && <WaitingQuestion turn={turn} isOverdue={progress?.link === 'overdue'} />}
+      {progress?.link === 'lost' && <OutOfTouch turn={turn} />}
       {(!screen || turn.errorCode) && <NoAnswer turn={turn} wasRetried={wasRetried} />}
       {finished && <Shortfalls turn={turn} isUnsaved={current?.isUnsaved} />}
-      {!progress && !(wasRetried && !turn.screen) && (
+      {!progress && turn.errorCode !== 'not_sent' && !(wasRetried && !turn.screen && !turn.working) && (
         <ShowWorking
           working={turn.working}
+          isPartial={turn.errorCode === 'interrupted' || turn.errorCode === 'expired'}
           actions={finished && <Actions turn={turn} screen={finished} viewState={viewState} onDraft={onDraft} />}
           onOpen={onShowWorking}
         >

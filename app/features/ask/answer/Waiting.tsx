@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, View, type DimensionValue } from 'react-native'
 import { useStore } from 'zustand'
-import type { Progress } from '../../../data/turns/turnMachine'
+import { isWaiting, type Progress } from '../../../data/turns/turnMachine'
 import { Panel } from '../../../kit/Panel'
 import { Button } from '../../../ui/Button'
 import { animation, MotionView, useReduceMotion } from '../../../ui/motion'
@@ -19,8 +19,10 @@ const steps: Record<Progress['step'], string> = {
   reading_records: 'Reading your records',
 }
 
-const describe = ({ step, title, slots }: Progress): string =>
-  step === 'thinking' && (title || slots.length > 0) ? 'Building your screen' : steps[step]
+function describe({ step, title, slots, link }: Progress): string {
+  if (link !== 'up') return 'Reconnecting'
+  return step === 'thinking' && (title || slots.length > 0) ? 'Building your screen' : steps[step]
+}
 
 /** What is happening, and Cancel. It sits on the ask bar, where a growing answer cannot push it away. */
 export function StepBar({ turnId }: { turnId: string }): ReactElement | null {
@@ -29,7 +31,7 @@ export function StepBar({ turnId }: { turnId: string }): ReactElement | null {
   const { live } = useAsk()
   const step = useStore(live, (all) => {
     const progress = all[turnId]?.progress
-    return progress && describe(progress)
+    return progress && !isWaiting(progress) && describe(progress)
   })
   if (!step) return null
   return (

@@ -1,6 +1,7 @@
 import { dayOf, shiftDay, type Day } from '@va/contract/day'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleSlash from 'lucide-react-native/icons/circle-slash'
+import Clock from 'lucide-react-native/icons/clock'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import type { ReactElement } from 'react'
@@ -46,6 +47,8 @@ type Props = {
 
 const answering = { words: 'Answering…', icon: Hourglass, tone: 'muted' } as const
 const unanswered = {
+  waiting: { words: 'Waiting to send', icon: Clock, tone: 'muted' },
+  overdue: { words: 'Not sent yet. Open to send it', icon: Clock, tone: 'muted' },
   sending: answering,
   streaming: answering,
   cancelled: { words: 'Stopped', icon: CircleSlash, tone: 'muted' },
@@ -55,7 +58,10 @@ const unanswered = {
 export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props): ReactElement {
   const navigator = useNavigator()
   const { region } = usePorts()
-  const liveState = useStore(useAsk().live, (live) => live[thread.turnId]?.turn.state)
+  const liveState = useStore(useAsk().live, (live) => {
+    const { turn, progress } = live[thread.turnId] ?? {}
+    return progress?.link === 'waiting' || progress?.link === 'overdue' ? progress.link : turn?.state
+  })
   const state = liveState ?? (isInFlight(thread) ? 'failed' : thread.state)
   const { words, ...badge } =
     state === 'done' ? { words: undefined, icon: glyphOf(thread.shape ?? 'text') } : unanswered[state]

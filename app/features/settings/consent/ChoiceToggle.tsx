@@ -50,12 +50,17 @@ export function ChoiceToggle({ name, choices, onChange }: Props): ReactElement {
   )
 }
 
+const whatIsKept =
+  'The server keeps only the answer, encrypted with a key from this device, until the app has fetched it and for at most 24 hours.'
+
 /** Who receives what is shared, by name. */
 export function describeRecipients(about: About | undefined): string {
-  if (!about) return 'What you allow goes through our server to its AI provider. Go online to see which one.'
+  if (!about)
+    return `What you allow goes through our server to its AI provider. Go online to see which one. ${whatIsKept}`
   const { providers, search, forecast } = about
   return [
-    `What you allow goes through our server, which keeps none of it, to ${providers.primary}${providers.alternate ? `, or to ${providers.alternate} when that is unavailable` : ''}.`,
+    `What you allow goes through our server to ${providers.primary}${providers.alternate ? `, or to ${providers.alternate} when that is unavailable` : ''}.`,
+    whatIsKept,
     search && `The model writes search queries from what it reads, and they go to ${search}.`,
     forecast && `Place names for forecasts go to ${forecast.name}.`,
   ]

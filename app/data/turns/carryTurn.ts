@@ -1,0 +1,155 @@
+import type { AskRequest, SharedRecords } from '@va/contract/ask'
+import { dayOf } from '@va/contract/day'
+import type { AskEvent } from '@va/contract/events'
+import type { AskSources } from '../account/openStores'
+import { backOff, followTurn, type Reach } from '../relay/followTurn'
+import { askedAgain, buildRequest } from '../sharing/buildRequest'
+import { mayShare } from '../sharing/mayShare'
+import { declined, readRecords } from '../sharing/readRecords'
+import { joinReads } from '../sharing/reads'
+import type { Ticket } from './outbox'
+import { answerReceiver } from './receiveAnswer'
+import type { StoredTurn, Turn } from './turn'
+import type { Answering } from './turnMachine'
+
+/** A question that has waited longer than this may no longer be wanted. */
+const wantedForMs = 3600_000
+/** A request that could not be sent is tried as it is for this long, and then built again. */
+const freshForMs = 60_000
+
+/** The sources as a question that has waited may use them: at the time of asking, with what was allowed then and is now. */
+function asWhenAsked({ createdAt, sent }: Turn, ticket: Ticket, sources: AskSources): AskSources {
+  const { stores, ports } = sources
+  const askedAt = new Date(createdAt)
+  const consent = {
+    ...stores.consent.getState(),
+    ...Object.fromEntries(Object.entries(ticket.consent).filter(([, choice]) => choice === false)),
+    // That day's window starts before today's, and a part of it would pass for a free day.
+    ...(dayOf(askedAt) !== dayOf(ports.now()) && { shareCalendar: false }),
+  }
+  const settings = {
+    ...stores.settings.getState(),
+    ...(!sent.hasHomeTown && { homeTown: '' }),
+    ...(sent.calendar.status === 'not_connected' && { calendarConnected: false }),
+  }
+  return {
+    ...sources,
+    ports: { ...ports, now: () => askedAt },
+    stores: {
+      ...stores,
+      consent: { ...stores.consent, getState: () => consent },
+      settings: { ...stores.settings, getState: () => settings },
+    },
+  }
+}
+
+type Account = Pick<Turn, 'reads' | 'sent'>
+
+async function buildAgain(
+  turn: Turn,
+  ticket: Ticket,
+  sources: AskSources,
+): Promise<(Account & { body: AskRequest }) | undefined> {
+  const allowed = asWhenAsked(turn, ticket, sources)
+  const photo = allowed.stores.consent.getState().sharePhotos ? turn.photo : null
+  const built = await buildRequest({ ...askedAgain(turn), photo }, allowed)
+  if (typeof built === 'string') return undefined
+  const { reads, sent } = built
+  const body = { ...built.body, ...ticket.asked }
+  if (ticket.stage === 'waiting') return { body, reads, sent }
+  // The earlier request may have arrived, so the turn answers for both.
+  const ids = [...new Set([...turn.sent.records.ids, ...sent.records.ids])]
+  return { body, reads: joinReads([turn.reads, reads]), sent: { ...turn.sent, records: { ...sent.records, ids } } }
+}
+
+/** Whether the model has gone on, so that a call of `read_records` before this event needs no answer any more. */
+const endsWait = (event: AskEvent): boolean =>
+  event.type === 'done' || event.type === 'error' || (event.type === 'status' && event.step === 'thinking')
+
+type Carried = {
+  /** The turn as it is at this moment. */
+  turn: () => StoredTurn
+  ticket: Ticket
+  /** The request, if it has just been built. */
+  ready?: AskRequest
+  /** Stores what is about to leave, so that "What was sent" is true even after a crash. */
+  account: (account: Account) => Promise<void>
+}
+
+/** All that passes between one turn and the relay: its request, its answer, and the records that its model asks for. */
+export const carryTurn =
+  ({ turn, ticket, ready, account }: Carried, reach: Reach, sources: AskSources): Answering =>
+  async (tell, signal) => {
+    const { outbox } = sources.stores.threads
+    const { id } = turn()
+    const now = (): number => sources.ports.now().getTime()
+    const receive = answerReceiver(turn, sources)
+    let last = ready && ticket.stage === 'sent' ? { body: ready, at: now() } : undefined
+
+    async function request(): Promise<AskRequest | undefined> {
+      if (Math.abs(now() - ticket.wantedAt) > wantedForMs) return void tell({ type: 'link', link: 'overdue' })
+      if (!last || Math.abs(now() - last.at) > freshForMs) {
+        const built = await buildAgain(turn(), outbox.ticketOf(id) ?? ticket, sources)
+        if (signal.aborted) return undefined
+        if (!built) return void tell({ type: 'cancel' })
+        await account({ reads: built.reads, sent: built.sent })
+        last = { body: built.body, at: now() }
+      }
+      if (outbox.ticketOf(id)?.stage === 'waiting' && !signal.aborted) await outbox.amend(id, { stage: 'sent' })
+      return (await mayShare(turn().reads, sources)) ? last.body : void tell({ type: 'cancel' })
+    }
+
+    const noteCall = (call: string, answer: Ticket['calls'][string]): Promise<void> =>
+      outbox.amend(id, { calls: { ...outbox.ticketOf(id)?.calls, [call]: answer } })
+
+    /** Runs and counts a call once. After a restart its answer is the one that was stored. */
+    async function answerTo(call: string, query: unknown): Promise<Ticket['calls'][string]> {
+      const known = outbox.ticketOf(id)?.calls[call]
+      if (known) return known
+      const { answer, ...counted } = await readRecords(query, turn(), sources)
+      if (signal.aborted) return declined
+      await account(counted)
+      await noteCall(call, answer)
+      return answer
+    }
+
+    async function deliver(call: string, answer: SharedRecords): Promise<void> {
+      for (let failures = 0; ; await backOff(failures++, reach.line)) {
+        const records = (await mayShare(turn().reads, sources)) ? answer : declined
+        if (signal.aborted) return
+        const sent = await reach.relay.answerCall({ id: call, records }, reach.token())
+        const mayPass =
+          sent.failure && !sent.isNotFound && ['network', 'unavailable', 'internal'].includes(sent.failure)
+        if (!mayPass) return noteCall(call, 'delivered').catch(() => {})
+      }
+    }
+
+    async function onEvents(events: AskEvent[]): Promise<void> {
+      for (const [i, event] of events.entries()) {
+        if (signal.aborted) return
+        if (event.type !== 'read_records') tell(await receive(event))
+        else if (!events.slice(i).some(endsWait)) {
+          const answer = await answerTo(event.id, event.query).catch(() => declined)
+          // The stream does not wait for this.
+          if (answer !== 'delivered') void deliver(event.id, answer)
+        }
+      }
+    }
+
+    const error = await followTurn(
+      reach,
+      {
+        ticket,
+        isAccepted: ticket.stage === 'accepted',
+        ready: last?.body,
+        request,
+        onEvents,
+        onLink: (link) => tell({ type: 'link', link }),
+        // If this is not stored, the next launch asks again, and so joins the same answer.
+        onAccepted: (isKept) =>
+          void (isKept ? outbox.amend(id, { stage: 'accepted' }).catch(() => {}) : outbox.close(id, { isKept })),
+      },
+      signal,
+    )
+    if (error) tell({ type: 'error', error })
+  }

@@ -1,0 +1,67 @@
+import type { AskSources } from '../account/openStores'
+import { buildRequest, type Question, type Refusal } from '../sharing/buildRequest'
+import { homePlace } from './drafts'
+import type { LiveTurns } from './liveTurns'
+import type { StoredTurn, Turn } from './turn'
+
+/** `repeated` is a second tap, or a button of an answer that was then cancelled. */
+export type NotSent = Refusal | 'signed_out' | 'not_stored' | 'repeated'
+export type Sender = (question: Question) => Promise<StoredTurn | NotSent>
+
+const unanswered = {
+  state: 'sending',
+  screen: null,
+  results: {},
+  dropped: 0,
+  working: null,
+  viewState: {},
+  errorCode: null,
+  provider: null,
+} satisfies Partial<Turn>
+
+/** Builds the request, stores the turn, and only then goes to the network. */
+export function createSender(live: LiveTurns, sources: AskSources): Sender {
+  const { ports, session } = sources
+  const { threads } = sources.stores
+  const busyPlaces = new Set<string>()
+
+  /**
+   * A button can be pressed while its own answer is still arriving. The question then waits, to build on it.
+   * Gives false if that answer is to the same question, or is cancelled meanwhile.
+   */
+  async function waitForThread({ text }: Question, threadId: string): Promise<boolean> {
+    const ahead = live.of(threadId).find(({ progress }) => progress)?.turn
+    if (ahead?.question === text.trim()) return false
+    if (ahead) await live.ended(ahead.id)
+    for (const { turn, isUnsaved } of live.of(threadId)) if (isUnsaved) await live.keep(turn)
+    return !ahead || (live.getState()[ahead.id]?.turn.state ?? 'cancelled') !== 'cancelled'
+  }
+
+  async function send(question: Question, place: string): Promise<StoredTurn | NotSent> {
+    const { threadId = ports.newId(), photo, opening } = question
+    if (!(await waitForThread(question, threadId))) return 'repeated'
+    const createdAt = ports.now().toISOString()
+    const built = await buildRequest(question, sources)
+    if (typeof built === 'string') return built
+    if (session.getState().isExpired) return 'signed_out'
+
+    const { body, buttonReads, reads, sent } = built
+    const id = question.threadId ? ports.newId() : threadId
+    const asked = { id, threadId, question: body.question, photo, buttonReads, reads, sent, createdAt }
+    const turn = await threads.add({ ...asked, ...unanswered }, opening)
+    await live.start(turn, body)
+    const draft = threads.drafts.at(place)
+    // If this write fails, the worst is that a sent question is offered again after a restart.
+    if (draft.text.trim() === turn.question && draft.photo === photo) threads.drafts.clear([place]).catch(() => {})
+    return turn
+  }
+
+  return async (question) => {
+    const place = question.threadId ?? homePlace
+    if (busyPlaces.has(place)) return 'repeated'
+    busyPlaces.add(place)
+    return send(question, place)
+      .catch((): NotSent => 'not_stored')
+      .finally(() => busyPlaces.delete(place))
+  }
+}
