@@ -22,6 +22,7 @@ test.each([
   '1 día|3 días|10 días',
   '1st|2nd|10th',
   '5%|12.5%',
+  'Parcel 999|Parcel 4950',
   '-4°C|12°C',
   '9:00–10:30|13:00–14:00',
   'Galaxy S24|iPhone 15|Pixel 8 Pro',

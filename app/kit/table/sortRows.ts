@@ -11,7 +11,7 @@ const alphabet = new Intl.Collator(undefined, { numeric: true, sensitivity: 'bas
 export const isBlank = (cell: string): boolean => /^([-–—?]|n\/a)?$/i.test(cell)
 
 /** A number that is not part of a name, as the 8 of "Pixel 8" is: "12 km", "€9", "etwa 5 km", "März 2027". */
-const figure = /^[^\p{L}]*\p{N}|\p{Sc}|\s\d[\d.,]*\s\p{Ll}|\s\d{4}$/u
+const figure = /^[^\p{L}]*\p{N}|\p{Sc}|\s\d[\d.,]*\s\p{Ll}|\s(19|20)\d\d$/u
 
 /** Reads a column as moments, quantities or words. It gives nothing if any cell leaves the order in doubt. */
 export function readColumn(column: string[], locale: string, isNames = false): SortKeys | undefined {
