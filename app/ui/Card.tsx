@@ -19,16 +19,6 @@ export function Divider({ inset = 0 }: { inset?: number }): ReactElement {
   return <View style={[styles.divider, { marginStart: inset }]} />
 }
 
-/** A component's own heading, where it has one. */
-export function CardTitle({ title }: { title?: string }): ReactElement | null {
-  if (!title?.trim()) return null
-  return (
-    <Text heading={3} variant="headline" style={styles.title}>
-      {title}
-    </Text>
-  )
-}
-
 /** Says why a card has nothing to show. The card is its box, so it draws none. */
 export function EmptyNote({ icon, text }: { icon: Glyph; text: string }): ReactElement {
   return (
@@ -59,7 +49,6 @@ export function CardSlice({ isFirst, isLast, dividerInset = space.l, style, chil
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: '100%' },
   note: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   text: { flex: 1 },
 })

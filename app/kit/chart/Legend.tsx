@@ -17,7 +17,7 @@ export function Legend({ chart, slices, selected, onPress }: Props): ReactElemen
   const styles = useStyles()
   const colors = useColors()
   const others = slices.find(({ parts }) => parts.length > 1)?.parts ?? []
-  const fold = useFold(others.length, 0)
+  const fold = useFold(others.length, 0, 0)
   const showsShares = !useIsLargeText() && !chart.isInPercent
   return (
     <View style={styles.legend}>
