@@ -8,6 +8,7 @@ export const About = type({
   providers: { primary: 'string', 'alternate?': 'string' },
   'search?': 'string',
   'forecast?': Credit,
+  'rates?': Credit,
   films: Credit,
   appleSignIn: 'boolean',
   'privacyUrl?': 'string',

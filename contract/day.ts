@@ -23,6 +23,14 @@ export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd')
 /** Local midnight at the start of the day. */
 export const startOf = (day: Day): Date => parseISO(day)
 
+const dayMs = 86_400_000
+
+/** Days since 1970, for arithmetic on thousands of them. */
+export const dayNumber = (day: Day): number =>
+  Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10))) / dayMs
+
+export const dayAt = (number: number): Day => new Date(number * dayMs).toISOString().slice(0, 10)
+
 export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(startOf(day), days))
 
 /** The first and last day of a `YYYY-MM` month. */

@@ -23,6 +23,12 @@ export const placesOf = (currency?: string): 2 | 3 => (decimalsOf(currency) === 
 /** In the main unit, as a float: for drawing, never for adding up. */
 export const toUnits = (amount: number, currency?: string): number => amount / 10 ** placesOf(currency)
 
+/** A share or a converted sum, to the currency's smallest coin. */
+export function roundAmount(amount: number, currency: string): Amount {
+  const coin = decimalsOf(currency) === 0 ? 100 : 1
+  return toAmount(Math.round(amount / coin) * coin || 0)
+}
+
 /** The first database and backup 1 count hundredths in every currency. */
 export const fromHundredths = (hundredths: number, currency?: string): number =>
   hundredths * 10 ** (placesOf(currency) - 2)

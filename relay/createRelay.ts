@@ -19,6 +19,7 @@ import { appLinkRoutes, webAppRoutes, type PhoneApp } from './http/webAppRoutes'
 import { admitAsks } from './limits/admitAsks'
 import type { Limits } from './limits/defaultLimits'
 import { hourlyLimits } from './limits/hourlyLimits'
+import { rateRoutes, type Rates } from './rates/rateRoutes'
 import { referralRoutes } from './referral/referralRoutes'
 import { deviceAnswers } from './tools/deviceAnswers'
 import type { ToolPorts } from './tools/ports'
@@ -44,6 +45,7 @@ export type RelayPorts = ToolPorts & {
   primary: Provider
   alternate?: Provider
   films: Films
+  rates?: Rates
   metrics?: Metrics
 }
 
@@ -91,6 +93,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     })
   })
   app.register(posterRoutes, { films })
+  if (options.rates) app.register(rateRoutes, { rates: options.rates })
   if (phoneApp) app.register(appLinkRoutes, phoneApp)
   if (webRoot) app.register(webAppRoutes, { root: webRoot })
   keepPurging(app, db)
@@ -103,6 +106,7 @@ function describeRelay(options: RelayOptions): About {
     providers: { primary: primary.name, alternate: alternate?.name },
     search: search?.name,
     forecast: forecast?.credit,
+    rates: options.rates?.credit,
     films: { ...films.credit, url: films.credit.url && new URL(films.credit.url, publicUrl).href },
     appleSignIn: apple !== undefined,
     privacyUrl,

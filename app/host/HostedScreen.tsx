@@ -93,6 +93,7 @@ function useHost(hosting: Hosting): Host {
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
       saveRecord: (draft) => latest.current.navigator.navigate('RecordEditor', { draft }),
       showRecords: (selection) => latest.current.navigator.navigate('RecordsBehind', selection),
+      showBudgets: (start) => latest.current.navigator.navigate('Budgets', start),
       chooseCategory: (component, category) => latest.current.onResolve([component], category),
       connectCalendar() {
         setHasPressedConnect(true)

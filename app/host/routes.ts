@@ -15,6 +15,7 @@ export type Routes = {
   RecordsBehind: Parameters<Host['showRecords']>[0]
   Import: undefined
   EarlierImports: undefined
+  Budgets: { adding?: string } | undefined
   Consent: undefined
   SignIn: undefined
   Credits: undefined

@@ -22,6 +22,7 @@ import { Text } from '../ui/Text'
 import { space } from '../ui/theme'
 import { ScreenContext, type Host, type ViewProps } from './host'
 import { MarkupContext } from './markup/RichText'
+import { FindingsView, hasFindings } from './results/FindingsView'
 
 type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isOpening'> & {
   component: KitComponent<T>
@@ -37,7 +38,11 @@ function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest 
     <Appear still={!isNew || type === 'text'} testID={`kit-${type}`} style={styles.component}>
       <ErrorBoundary resetKeys={[component]} fallback={<Notice text="This part of the answer could not be shown." />}>
         <MarkupContext value={markup}>
-          {createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })}
+          {hasFindings(coverage) ? (
+            <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
+          ) : (
+            createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })
+          )}
         </MarkupContext>
       </ErrorBoundary>
     </Appear>

@@ -30,6 +30,8 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   saveRecord: (payload: string) => void
   /** Lists the records behind a total, or behind the series with these labels. `counted` tells if they have changed. */
   showRecords: (selection: { title: string; query: SpendingQuery; labels?: string[]; counted: Coverage }) => void
+  /** Opens the user's budgets, and with `adding` a new one for that category. */
+  showBudgets: (start: { adding?: string }) => void
   /** Fills the component again with one of the user's own categories, after its query matched nothing. */
   chooseCategory: (id: string, category: string) => void
   /** Asks for the calendar and then fills the screen's agendas. It resolves `unavailable` where that needs the phone app. */

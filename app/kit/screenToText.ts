@@ -7,7 +7,9 @@ import { withResults } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { views } from '.'
 import type { Shown } from './host'
-import { compareWithOther, describeGap, describeOrigin, describeUnknown, explainAverage } from './results/wording'
+import { findingsToText, hasFindings } from './results/FindingsView'
+import { remarksOn } from './results/headlines'
+import { describeGap, describeOrigin } from './results/wording'
 
 export function seenText<T extends ComponentType>(
   component: KitComponent<T>,
@@ -20,13 +22,13 @@ export function seenText<T extends ComponentType>(
   const text =
     query && (!coverage || coverage.gap)
       ? joinLines('title' in props ? props.title : undefined, describeGap(query, coverage))
-      : (views[type].toText?.({ id, props, origin, coverage, typeset, host, screen }) ??
-        definitionOf(type).toText(props, typeset))
+      : hasFindings(coverage)
+        ? findingsToText({ props, coverage })
+        : (views[type].toText?.({ id, props, origin, coverage, typeset, host, screen }) ??
+          definitionOf(type).toText(props, typeset))
   return joinLines(
     text,
-    compareWithOther(coverage, spending?.per)?.words,
-    explainAverage(coverage, spending?.per),
-    describeUnknown(coverage),
+    ...remarksOn(coverage, spending).map(({ words }) => words),
     describeOrigin({ origin, coverage, props }),
   )
 }

@@ -14,6 +14,7 @@ import { RecordsScreen } from '../features/records/RecordsScreen'
 import { SavedAnswerScreen } from '../features/saved/SavedAnswerScreen'
 import { SavedGridScreen } from '../features/saved/SavedGridScreen'
 import { EvictionNotice } from '../features/settings/backup/EvictionNotice'
+import { BudgetsScreen } from '../features/budgets/BudgetsScreen'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { CreditsScreen } from '../features/settings/CreditsScreen'
 import { SettingsScreen } from '../features/settings/SettingsScreen'
@@ -40,6 +41,7 @@ const linking: LinkingOptions<Routes> = {
       RecordEditor: 'record/:id?',
       Import: 'import',
       EarlierImports: 'earlier-imports',
+      Budgets: 'budgets',
       Consent: 'consent',
       Credits: 'credits',
     },
@@ -96,6 +98,7 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="EarlierImports" component={EarlierImportsScreen} />
+          <Stack.Screen name="Budgets" component={BudgetsScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

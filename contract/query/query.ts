@@ -2,6 +2,7 @@ import { type } from 'arktype'
 import type { Day } from '../day'
 import { isFields, omit, type Fields } from '../json'
 import { quotable } from '../kit/fields'
+import { parseCurrency } from '../money'
 import {
   daysOf,
   expandPeriod,
@@ -16,14 +17,18 @@ import {
 
 const Terms = type('string <= 500')
 const Bound = quotable(type('0 <= number <= 1000000000000'))
+const Code = type('string == 3').pipe((code) => code.toUpperCase())
+
+const firstGroupings = ['category', 'day', 'week', 'month'] as const
+const Grouping = type.enumerated(...firstGroupings, 'payee', 'account', 'year', 'weekday')
 
 /** The keys that every app knows. An old one removes any other without a word: see `forAnyApp`. */
 const firstKeys = {
   ...periodProps,
-  'by?': "'category' | 'day' | 'week' | 'month'",
+  'by?': Grouping,
   'category?': Terms,
   'match?': Terms,
-  'currency?': type('string == 3').pipe((code) => code.toUpperCase()),
+  'currency?': Code,
   'sort?': "'largest' | 'latest'",
   'top?': quotable(type('number.integer >= 1')),
 } as const
@@ -35,13 +40,52 @@ const laterKeys = {
   'max?': Bound,
   'per?': "'day' | 'week' | 'month' | 'record'",
   'vs?': WrittenPeriod,
+  /** Spending is purchases less refunds, and `net` is income less that. */
+  'of?': "'spending' | 'income' | 'net'",
+  'payee?': Terms,
+  'account?': Terms,
+  /** A second grouping, drawn as series. `kind` sets income beside spending. */
+  'split?': Grouping.or("'kind'"),
+  'recurring?': 'true',
+  'budget?': 'true',
+  'in?': type('string')
+    .narrow((code) => parseCurrency(code) !== undefined)
+    .pipe(Code),
 } as const
 
 const namesOf = (keys: object): string[] => Object.keys(keys).map((key) => key.replace('?', ''))
 const spendingKeys = namesOf({ ...firstKeys, ...laterKeys })
 
+const EachKey = type({ '+': 'reject', ...firstKeys, ...laterKeys })
+type Keys = typeof EachKey.infer
+
+const timeUnits: unknown[] = ['day', 'week', 'month', 'year']
+const periodsThatOverlay = ['day week', 'day month', 'month year']
+/** A budget is for a whole category in a month, so nothing says what it would be for any of these. */
+const notWithBudget = ['match', 'payee', 'account', 'min', 'max', 'per', 'vs', 'split', 'recurring']
+
+/** Why keys that are each valid have no answer together. */
+function conflictIn(query: Keys): string | undefined {
+  const { by, split, of = 'spending', vs, per } = query
+  const clash = notWithBudget.find((key) => key in query)
+  if (query.budget && (clash || of !== 'spending')) return `budget cannot go with ${clash ?? 'of'}`
+  if (query.budget && by && by !== 'category' && by !== 'month') return 'budget goes by category or month'
+  if (query.recurring && of === 'net') return 'recurring cannot go with net'
+  if (!split) return undefined
+  if (!by || by === split) return 'split needs another grouping in by'
+  if (split === 'kind' && of !== 'net') return 'split by kind needs of net'
+  if (vs) return 'split cannot go with vs'
+  const isByTime = timeUnits.includes(split)
+  if (per && per !== 'record' && (isByTime || split === 'weekday')) return `per ${per} cannot be split by ${split}`
+  const isApart = isByTime && timeUnits.includes(by) && !periodsThatOverlay.includes(`${by} ${split}`)
+  return isApart ? `${by} cannot be split by ${split}` : undefined
+}
+
 /** Which of the user's spending a component shows. It is answered as written or not at all. */
-export const SpendingQuery = type({ '+': 'reject', ...firstKeys, ...laterKeys }).narrow(isInOrder)
+export const SpendingQuery = EachKey.narrow(isInOrder).narrow((query, context) => {
+  const message = conflictIn(query)
+  return !message || context.reject({ message })
+})
 export type SpendingQuery = typeof SpendingQuery.infer
 
 export const RecordsQuery = type({ '+': 'reject', kind: "'plan' | 'note'", ...periodProps, 'match?': Terms }).narrow(
@@ -63,6 +107,13 @@ export function queryOf({ props }: { props: object }): Query | undefined {
   const { kind, ...terms } = records
   return { source: `${kind}s`, ...terms }
 }
+
+/** Such groups have no order of their own, as days and months do. */
+export const isByName = (by?: string): boolean => by === 'category' || by === 'payee' || by === 'account'
+
+/** With other groups, a comparison or an average of records, `recurring` only narrows the records that are summed. */
+export const listsRecurring = ({ recurring, by = 'payee', split, vs, per }: SpendingQuery): boolean =>
+  recurring === true && by === 'payee' && !split && !vs && per !== 'record'
 
 /** A `match` of `red wine|beer` finds the records that hold all the words of any one of its parts. */
 export const alternativesOf = (match = ''): string[] => match.split('|').flatMap((words) => words.trim() || [])
@@ -103,6 +154,7 @@ export function withDates<Props extends object>(props: Props, today: Day): Props
  */
 export function forAnyApp<Props extends object>(props: Props): Props {
   const { spending }: QueryProps = props
-  const isLater = spending && namesOf(laterKeys).some((key) => key in spending)
+  const isFirstGrouping = firstGroupings.some((by) => by === (spending?.by ?? by))
+  const isLater = spending && (!isFirstGrouping || namesOf(laterKeys).some((key) => key in spending))
   return isLater ? { ...props, ...shortenSpending(spending) } : props
 }

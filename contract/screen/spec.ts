@@ -4,6 +4,7 @@ import { definitionOf, isComponentType, type ComponentType, type PropsOf } from 
 import { limits } from '../limits'
 import { withoutMarkup, type Markup } from '../markup/component'
 import { Typeset } from '../markup/typeset'
+import { Budgeted, Conversion, Money, Recurring } from '../query/findings'
 import { expandSpending, queryOf } from '../query/query'
 import { lacksNames } from './curves'
 
@@ -22,6 +23,15 @@ export const Coverage = type({
   'currency?': 'string',
   /** The exact sum of the records, as an `Amount`. */
   'total?': 'number.integer',
+  /** The refunds that were taken off it, and the income that is in it. */
+  'refunds?': 'number.integer',
+  'income?': 'number.integer',
+  /** With `in`: whose rates were used, and on what. The figures are then approximate. */
+  'converted?': { source: 'string', amounts: Conversion.array() },
+  /** What is in no figure because it has no rate, or is not in the budget's currency. */
+  'leftOut?': Money.array(),
+  'recurring?': Recurring,
+  'budget?': Budgeted,
   /** It changes when the records behind the figures do. */
   'checksum?': 'number',
   /** With `per`: the average as an `Amount`, and how many days, weeks, months or records it is over. */
@@ -37,8 +47,10 @@ export const Coverage = type({
   },
   /** The parts of `except` that name no category or payee. */
   'unknown?': 'string[]',
+  /** The parts of `payee` and `account` that name none, and the accounts that there are. */
+  'unnamed?': { payees: 'string[]', accounts: 'string[]', known: 'string[]' },
   /** Why there is nothing to show. */
-  'gap?': "'no_records' | 'no_match' | 'not_connected' | 'outside_window' | 'unreadable'",
+  'gap?': "'no_records' | 'no_match' | 'no_budget' | 'not_connected' | 'outside_window' | 'unreadable'",
   /** The user's own categories, offered after `no_match`. */
   'categories?': 'string[]',
   /** The service whose data this is, to be named beside it. */
@@ -80,6 +92,8 @@ export function parseComponent(value: unknown): ParsedComponent | undefined {
   const props = definitionOf(envelope.type).props(written)
   if (props instanceof type.errors) return undefined
   if (queryOf({ props }) && hasUnknownKey(props, written)) return undefined
+  // One figure has no series.
+  if (envelope.type === 'card' && queryOf({ props })?.split) return undefined
   // Paths that are not valid cost only themselves: the formulas then show as their source.
   const { typeset: given, ...rest } = envelope
   const typeset = given === undefined ? undefined : Typeset(given)

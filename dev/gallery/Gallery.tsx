@@ -45,6 +45,7 @@ function galleryHost(report: (action: string) => void): Host {
     copy: (text) => Promise.resolve(reporting('copy')(text)).then(() => true),
     openPlace: reporting('openPlace'),
     saveRecord: reporting('saveRecord'),
+    showBudgets: reporting('showBudgets'),
     showRecords: ({ counted, ...selection }) => reporting('showRecords')(selection),
     chooseCategory: reporting('chooseCategory'),
     async connectCalendar() {

@@ -5,6 +5,7 @@ import { loadFilms, type Films } from '../../relay/films/loadFilms'
 import type { Settings } from '../../relay/settings/settings'
 import type { Search } from '../../relay/tools/ports'
 import { sampleForecast } from './sampleForecast'
+import { sampleRates } from './sampleRates'
 import { sampleQuestions, scriptedModel } from './scriptedModel'
 
 const pages = [
@@ -45,6 +46,7 @@ export async function scriptedAnswers(settings: Settings): Promise<Partial<Relay
     suggestions: sampleQuestions,
     ...(!settings.SEARCH_API && { search: sampleSearch() }),
     ...(!settings.FORECAST_URL && { forecast: sampleForecast() }),
+    ...(!settings.RATES_URL && { rates: sampleRates }),
     ...(!settings.FILMS_DIR && { films: await sampleFilms() }),
   }
 }

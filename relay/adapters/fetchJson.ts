@@ -5,7 +5,7 @@ import { serviceFailure, type ServiceFailure } from '../tools/ports'
 
 const largestReplyBytes = 2 * 1024 * 1024
 
-type Options = RequestInit & { signal: AbortSignal; timeoutMs: number }
+type Options = RequestInit & { signal: AbortSignal; timeoutMs: number; mostBytes?: number }
 
 /** Facts for the operator, none of which can hold a key or a query. `route` is the last part of the path. */
 export type FetchFailure = { code: ServiceFailure; route?: string; status?: number; connection?: string }
@@ -14,25 +14,33 @@ export type FetchFailure = { code: ServiceFailure; route?: string; status?: numb
 export async function fetchJson<Reply>(
   url: URL,
   parse: (json: unknown) => Reply | ArkErrors,
-  { signal, timeoutMs, ...init }: Options,
+  options: Options,
 ): Promise<Reply> {
+  const reply = parse(parseJson(await fetchText(url, options)))
+  if (reply instanceof type.errors) throw failureAt(url, { code: 'malformed' })
+  return reply
+}
+
+const failureAt = (url: URL, facts: FetchFailure): Error =>
+  Object.assign(serviceFailure(facts.code), facts, { route: url.pathname.split('/').at(-1) })
+
+export async function fetchText(
+  url: URL,
+  { signal, timeoutMs, mostBytes = largestReplyBytes, ...init }: Options,
+): Promise<string> {
   const timeout = AbortSignal.timeout(timeoutMs)
-  const body = await download(url, { ...init, signal: AbortSignal.any([signal, timeout]) }).catch(
+  const body = await download(url, { ...init, signal: AbortSignal.any([signal, timeout]) }, mostBytes).catch(
     ({ cause }: { cause?: NodeJS.ErrnoException }): FetchFailure => ({
       code: timeout.aborted ? 'timeout' : 'unavailable',
       connection: cause?.code,
     }),
   )
-  const failure = (facts: FetchFailure): Error =>
-    Object.assign(serviceFailure(facts.code), facts, { route: url.pathname.split('/').at(-1) })
   signal.throwIfAborted()
-  if (!Buffer.isBuffer(body)) throw failure(body)
-  const reply = parse(parseJson(new TextDecoder().decode(body)))
-  if (reply instanceof type.errors) throw failure({ code: 'malformed' })
-  return reply
+  if (!Buffer.isBuffer(body)) throw failureAt(url, body)
+  return new TextDecoder().decode(body)
 }
 
-async function download(url: URL, init: RequestInit): Promise<Buffer | FetchFailure> {
+async function download(url: URL, init: RequestInit, mostBytes: number): Promise<Buffer | FetchFailure> {
   // A redirect would take the key and the query to a host that the operator never chose.
   const response = await fetch(url, { ...init, redirect: 'manual' })
   if (!response.ok) {
@@ -44,7 +52,7 @@ async function download(url: URL, init: RequestInit): Promise<Buffer | FetchFail
   let bytes = 0
   for await (const chunk of response.body ?? []) {
     bytes += chunk.length
-    if (bytes > largestReplyBytes) return { code: 'too_large' }
+    if (bytes > mostBytes) return { code: 'too_large' }
     chunks.push(chunk)
   }
   return Buffer.concat(chunks)

@@ -6,6 +6,7 @@ import { loadFilms } from '../films/loadFilms'
 import type { Settings } from '../settings/settings'
 import type { Forecast, Search } from '../tools/ports'
 import { appleService } from './appleService'
+import { ecbRates } from './ecbRates'
 import { openMeteoForecast } from './forecast/openMeteoForecast'
 import { anthropicProvider } from './model/anthropicProvider'
 import { openaiProvider } from './model/openaiProvider'
@@ -63,6 +64,7 @@ export async function portsFrom(settings: Settings): Promise<{ ports: RelayPorts
           : undefined,
       search: searchFrom(settings),
       forecast: forecastFrom(settings),
+      rates: settings.RATES_URL ? ecbRates({ url: settings.RATES_URL }) : undefined,
       runCode: sandbox.runCode,
       films: await loadFilms(settings.FILMS_DIR),
     },

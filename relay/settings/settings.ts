@@ -47,6 +47,7 @@ export const Settings = type({
   'FORECAST_URL?': ServiceUrl,
   'GEOCODING_URL?': ServiceUrl,
   'FORECAST_API_KEY?': 'string',
+  'RATES_URL?': ServiceUrl,
   'FILMS_DIR?': Path,
 
   ASKS_PER_MINUTE: Count.default(`${usual.asksPerMinute}`),

@@ -3,6 +3,7 @@ import type { User } from '@va/contract/account'
 import type { AccountStorage, Files, Permission, Ports } from '../../ports'
 import { openDatabase, type Database } from '../db/database'
 import { openPreference, type Preference } from '../db/preference'
+import { budgetStore, type BudgetStore } from '../ledger/budgets'
 import { ledgerStore, type LedgerStore } from '../ledger/ledgerStore'
 import { recordStore, type RecordStore } from '../ledger/recordStore'
 import type { RelayClient } from '../relay/relayClient'
@@ -37,6 +38,7 @@ export type Stores = {
   consent: ConsentStore
   records: RecordStore
   ledger: LedgerStore
+  budgets: BudgetStore
   settings: Preference<Settings>
   microphone: Preference<Microphone>
   /** The notices that the user has dismissed. */
@@ -60,6 +62,7 @@ export async function openStores(
     consent: await openConsent(database, user.id, ports.now),
     records: recordStore(database, ports.now),
     ledger: ledgerStore(database, ports.now),
+    budgets: budgetStore(database, ports.now),
     settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
     microphone: await openPreference<Microphone>(database, 'microphone', {
       permission: 'undetermined',

@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm'
 import { Mutex } from 'async-mutex'
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import type { SqlConnection, SqlValue, Unsubscribe } from '../../ports'
@@ -141,3 +142,7 @@ export async function eachPage<Row>(
 ): Promise<void> {
   for (let rows = await read(); rows.length > 0; rows = await read(rows.at(-1))) await take(rows)
 }
+
+/** Runs a query that gives one JSON array. Thousands of rows cross from the database much faster as one text. */
+export const readJson = async <Row>(db: Db, query: SQL): Promise<Row[]> =>
+  JSON.parse((await db.get<[string]>(query))[0])

@@ -1,21 +1,14 @@
-import { dayOf } from '@va/contract/day'
+import { dayOf, monthRange } from '@va/contract/day'
 import { batchesOf } from '@va/contract/lists'
 import { desc, isNotNull, sql } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database } from '../db/database'
-import {
-  browseRecords,
-  countRecords,
-  listRecords,
-  perCurrency,
-  sumSpending,
-  type RecordFilter,
-  type Slice,
-} from '../query/select'
+import { browseRecords, countRecords, listRecords, type RecordFilter, type Slice } from '../query/select'
+import { currencyTotals } from '../query/sums'
 import { changedFields, revertChanges, storeChanges, type Change, type Undoable } from './changes'
 import { among, records, recordsById, putRecords } from './records'
 import { readRules, withRules, type Rules } from './rules'
-import { knownCategories, monthTotals, spendingMonths, type CurrencyTotal } from './spendingTotals'
+import { knownCategories, spendingMonths, type CurrencyTotal } from './spendingTotals'
 import { leaveTombstones, removeTombstones } from './tombstones'
 import { setByUser, settableFields, type RecordFields, type SettableField, type UserRecord } from './userRecord'
 
@@ -28,7 +21,8 @@ export type RecordStore = {
   browse: (filter: RecordFilter, slice: Slice) => Promise<UserRecord[]>
   count: (filter?: RecordFilter) => Promise<number>
   monthTotals: (month: string) => Promise<CurrencyTotal[]>
-  totals: (filter: Omit<RecordFilter, 'kind'>) => Promise<CurrencyTotal[]>
+  /** Purchases less refunds, unless the filter names other kinds. */
+  totals: (filter: Partial<RecordFilter>) => Promise<CurrencyTotal[]>
   months: () => Promise<string[]>
   categories: () => Promise<string[]>
   /** The currencies of the latest entries, the last used first. */
@@ -58,8 +52,8 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
     list: (filter, slice) => read((db) => listRecords(db, filter, slice)),
     browse: (filter, slice) => read((db) => browseRecords(db, filter, slice, dayOf(now()))),
     count: (filter) => read((db) => countRecords(db, filter)),
-    monthTotals: (month) => read((db) => monthTotals(db, month)),
-    totals: (filter) => read((db) => sumSpending(db, { ...filter, kind: 'spending' }, 'category')).then(perCurrency),
+    monthTotals: (month) => read((db) => currencyTotals(db, monthRange(month))),
+    totals: (filter) => read((db) => currencyTotals(db, filter)),
     months: () => read(spendingMonths),
     categories: () => read((db) => knownCategories(db, offered)),
     async currencies() {

@@ -3,7 +3,7 @@ import { batchesOf } from '@va/contract/lists'
 import type { Amount } from '@va/contract/money'
 import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import type { Db } from '../db/database'
+import { readJson, type Db } from '../db/database'
 import { payeeKey } from '../payees/payees'
 import { indexedWords } from './searchIndex'
 import { categoryKey, isMoney, payeeOf, type FromBank, type SettableField, type UserRecord } from './userRecord'
@@ -58,14 +58,13 @@ export async function eachRecordBatch(
   take: (list: UserRecord[]) => unknown,
   where: SQL = sql`true`,
 ): Promise<void> {
-  // Thousands of rows cross from the database much faster as one text.
-  const readJson = async <Row>(query: SQL): Promise<Row[]> => JSON.parse((await db.get<[string]>(query))[0])
-  const seqs = await readJson<number>(sql`SELECT json_group_array(seq) FROM records WHERE ${where}`)
+  const seqs = await readJson<number>(db, sql`SELECT json_group_array(seq) FROM records WHERE ${where}`)
   for (const some of batchesOf(
     seqs.sort((a, b) => a - b),
     batch,
   )) {
     const rows = await readJson<unknown[]>(
+      db,
       sql`SELECT json_group_array(json_array(${userColumns})) FROM records WHERE seq IN ${among(some)}`,
     )
     await take(rows.map(fromUserColumns))
@@ -118,7 +117,7 @@ export const replaceRecords = (db: Db, list: UserRecord[]): Promise<number> =>
 /** Deletes the records with these ids, or the whole ledger. Scrub the database once the transaction is over. */
 export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
   if (ids === 'all')
-    for (const table of ['accounts', 'rules', 'tombstones']) await db.run(sql.raw(`DELETE FROM ${table}`))
+    for (const table of ['accounts', 'rules', 'budgets', 'tombstones']) await db.run(sql.raw(`DELETE FROM ${table}`))
   // Building the search index anew is far quicker than erasing the words of many records one by one.
   await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 0)`)
   await db.delete(records).where(ids === 'all' ? undefined : sql`id IN ${among(ids)}`)

@@ -13,19 +13,6 @@ export const spellingOf = (key: SQL): SQL =>
   sql`(SELECT coalesce(nullif(trim(category), ''), ${uncategorised}) FROM records AS spelt INDEXED BY records_by_category
     WHERE spelt.kind IN ('spending', 'refund') AND spelt.category_key = ${key} LIMIT 1)`
 
-/** The spending of a `YYYY-MM` month, the most used currency first. */
-export async function monthTotals(db: Db, month: string): Promise<CurrencyTotal[]> {
-  const rows = await db.values<[string, Amount, number, Amount]>(sql`
-    SELECT currency, sum(amount), sum(count), sum(refunds) FROM spending_totals WHERE month = ${month}
-    GROUP BY currency ORDER BY 3 DESC, 1`)
-  return rows.map(([currency, amount, count, refunds]) => ({
-    currency,
-    amount,
-    count,
-    ...(refunds > 0 && { refunds }),
-  }))
-}
-
 /** The months that have any spending, the latest first. */
 export async function spendingMonths(db: Db): Promise<string[]> {
   return (await db.values<[string]>(sql`SELECT DISTINCT month FROM spending_totals ORDER BY 1 DESC`)).flat()
@@ -40,6 +27,7 @@ export async function knownCategories(db: Db, limit: number): Promise<string[]> 
   return rows.map(([category]) => category)
 }
 
-export async function firstSpendingDay(db: Db): Promise<string | null> {
-  return (await db.get<[string | null]>(sql`SELECT min(date) FROM records WHERE kind = 'spending'`))[0]
+export async function firstDay(db: Db, kinds: string[]): Promise<string | null> {
+  const firsts = sql`SELECT min((SELECT min(date) FROM records WHERE kind = value)) FROM json_each(${JSON.stringify(kinds)})`
+  return (await db.get<[string | null]>(firsts))[0]
 }

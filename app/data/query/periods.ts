@@ -7,16 +7,20 @@ const intervals = { day: utcDay, week: utcMonday, month: utcMonth, year: utcYear
 
 const padded = (part: number, digits: number): string => String(part).padStart(digits, '0')
 
-/** The labels of the days, weeks or months that a range touches, in order: at most the last `most`. */
-export function periodsIn({ from, to }: DayRange, unit: Exclude<TimeUnit, 'year'>, most: number): string[] {
+/** The labels of the days, weeks, months or years that a range touches, in order: at most the last `most`. */
+export function periodsIn({ from, to }: DayRange, unit: TimeUnit, most: number): string[] {
   const { floor, offset, range } = intervals[unit]
   const end = offset(floor(new Date(to)))
   const start = new Date(Math.max(+floor(new Date(from)), +offset(end, -most)))
   return range(start, end).map((each) => {
     const month = `${padded(each.getUTCFullYear(), 4)}-${padded(each.getUTCMonth() + 1, 2)}`
+    if (unit === 'year') return month.slice(0, 4)
     return unit === 'month' ? month : `${month}-${padded(each.getUTCDate(), 2)}`
   })
 }
+
+/** The days of the period with this label. */
+export const periodCalled = (label: string, unit: TimeUnit): DayRange => unitAround(`${label}-01-01`.slice(0, 10), unit)
 
 /** How many days, weeks or months a range touches. */
 export const countUnits = ({ from, to }: DayRange, unit: TimeUnit): number =>

@@ -89,7 +89,7 @@ test('any query agrees with a plain sum, and with the records behind each figure
         const { currency, lines } = total
         const own = between(from, to).filter((each) => each.currency === currency)
         const behind = async (labels?) =>
-          tally(await records.list(recordsBehind({ ...query, currency }, answer, labels), { limit: all.length }))
+          tally(await records.list(recordsBehind(query, answer, { currency, labels }), { limit: all.length }))
         expect(total.whole).toEqual(tally(own))
         expect(total).toMatchObject(await behind())
         if (!top) expect(total).toMatchObject(tally(own))

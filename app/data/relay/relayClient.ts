@@ -9,6 +9,7 @@ import {
   type RefusalCode,
   type SharedRecords,
 } from '@va/contract/ask'
+import { RateTable, type RateTableName } from '@va/contract/rates'
 import { type, type ArkErrors } from 'arktype'
 import type { Network } from '../../ports'
 
@@ -39,6 +40,8 @@ export type RelayClient = {
   /** One request, with no time limit of its own. The value is a response with a success status. */
   send: (path: string, call?: Call) => Promise<Outcome<Response>>
   about: () => Promise<Outcome<About>>
+  /** It carries no token, so it does not even say who is asking. */
+  rates: (table: RateTableName) => Promise<Outcome<RateTable>>
   sendSignInLink: (email: string) => Promise<Outcome<unknown>>
   signInWithCode: (email: string, code: string) => Promise<Outcome<Session>>
   appleNonce: () => Promise<Outcome<{ nonce: string }>>
@@ -92,6 +95,7 @@ export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' 
   return {
     send,
     about: () => exchange<About>(200, About, '/v1/about'),
+    rates: (table) => exchange<RateTable>(200, RateTable, `/v1/rates/${table}`),
     sendSignInLink: (email) => exchange(202, type.unknown, '/v1/auth/email', { body: { email } }),
     signInWithCode: (email, code) =>
       exchange<Session>(200, Session, '/v1/auth/email/verify', { body: { email, code } }),

@@ -9,6 +9,7 @@ import type { Db } from '../db/database'
 import { spellingOf } from '../ledger/spendingTotals'
 import type { UserRecord } from '../ledger/userRecord'
 import { compile, countRecords, listRecords, type Compiled, type RecordFilter } from '../query/select'
+import { kindsOf } from '../query/sums'
 import { keywordMatches, keywordsOf } from './keywordMatches'
 import { readsOfRecords, type Reads, type Sent } from './reads'
 
@@ -114,7 +115,7 @@ export async function pickRecords(
   const wanted: Wanted = { records: await keywordMatches(db, question, limit), totals: [] }
   const subject = [...turns, { question }].findLast((each) => !isContinuation(each.question))
   if (subject && isSpendingQuestion(subject.question)) {
-    const recent = { kind: 'spending', from: shiftDay(today, -recentDays), to: today } as const
+    const recent = { kind: kindsOf.spending, from: shiftDay(today, -recentDays), to: today }
     wanted.records.push(...(await listRecords(db, recent, { limit })))
     wanted.records = [...new Map(wanted.records.map((record) => [record.id, record])).values()]
     wanted.totals = await allTotals(db)
@@ -181,7 +182,8 @@ async function totalsBy(db: Db, month: SQL, category: SQL, limit: number): Promi
       return {
         scope: { ...(period && { month: period }), currency },
         figures: { ...(name && { category: name }), amount: plainAmount(amount, currency), count },
-        single: count === 1 ? { kind: 'spending', currency, groups, ...(period && monthRange(period)) } : undefined,
+        single:
+          count === 1 ? { kind: kindsOf.spending, currency, groups, ...(period && monthRange(period)) } : undefined,
       }
     })
 }

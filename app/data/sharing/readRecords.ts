@@ -2,15 +2,18 @@ import type { SharedRecords } from '@va/contract/ask'
 import { dayOf, type Day } from '@va/contract/day'
 import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
-import { plainAmount } from '@va/contract/money'
-import { shortenPeriod, unitAround } from '@va/contract/query/period'
+import { plainAmount, toAmount } from '@va/contract/money'
+import { shortenPeriod } from '@va/contract/query/period'
 import { queryOf, RecordsQuery, SpendingQuery, type Query } from '@va/contract/query/query'
 import { truncate } from '@va/contract/text'
 import { type } from 'arktype'
 import type { AskSources } from '../account/openStores'
 import type { Db } from '../db/database'
-import { recordsBehind, runQuery, type Answer, type Figure } from '../query/runQuery'
-import { compile, type Grouping, type RecordFilter } from '../query/select'
+import { groupingOf, type Grouping } from '../query/groupings'
+import { refreshRates } from '../query/rates'
+import { recordsBehind, runQuery, type Answer } from '../query/runQuery'
+import { compile, type RecordFilter } from '../query/select'
+import type { Figure, Total } from '../query/totals'
 import { isConsented } from './mayShare'
 import { withinLimit, type Wanted, type WantedTotal } from './pickRecords'
 import { joinReads, type Reads, type Sent } from './reads'
@@ -21,8 +24,8 @@ export const declined: SharedRecords = { status: 'off' }
 
 const Call = type({ '+': 'reject', 'spending?': SpendingQuery, 'records?': RecordsQuery })
 
-/** Whether a group's name comes from its records' titles, as a payee's does. Each such group counts as a record. */
-const namesARecord: Record<Grouping, boolean> = { category: false, day: false, week: false, month: false }
+/** The name of a payee or an account comes from a bank's rows, so each such group counts as a record. */
+const namesARecord = (by?: Grouping): boolean => by === 'payee' || by === 'account'
 
 /** Shared among one answer's notes, which keeps the answer within `limits.recordsAnswerBytes`. */
 const bodyCharacters = 40_000
@@ -35,12 +38,14 @@ const mostTotals = 200
 export async function readRecords(
   written: unknown,
   { reads, sent }: Account,
-  { stores, ports }: AskSources,
+  { stores, ports, relay }: AskSources,
 ): Promise<Account & { answer: SharedRecords }> {
   const call = Call(written)
   const query = call instanceof type.errors ? undefined : queryOf({ props: call })
   // Even an empty answer says something of the records.
   const asked: Reads = { records: { ids: [], asOf: '' } }
+  // This waits for the network, so it comes before consent is checked.
+  if (query?.in) await refreshRates(stores.database, relay, ports.now())
   if (!query || sent.records.status === 'off' || !isConsented(asked, stores.consent.getState()))
     return { reads, sent, answer: declined }
 
@@ -59,7 +64,9 @@ export async function readRecords(
 }
 
 async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { matching: number; notes: string[] }> {
-  const listsRecords = named.source !== 'spending' || (!named.by && (named.top ?? named.sort) !== undefined)
+  const listsRecords =
+    named.source !== 'spending' ||
+    (!named.by && !named.recurring && !named.budget && (named.top ?? named.sort) !== undefined)
   const query = listsRecords ? { ...named, top: Math.min(named.top ?? Infinity, limits.sharedRecords) } : named
   const answer = await runQuery(db, query, today)
   const found = [
@@ -75,8 +82,19 @@ async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { ma
     totals.push(...(await totalsOf(db, earlier, await runQuery(db, earlier, today))))
   }
 
-  const notes = answer.unknown.map((name) => `In except, “${name}” names nothing.`).slice(0, 5)
-  if (answer.count === 0)
+  const notes = Object.entries(answer.unknown)
+    .flatMap(([key, names]) => names.map((name) => `In ${key}, “${name}” names nothing.`))
+    .slice(0, 5)
+  // Their sum stays here, since it may be that of one record.
+  if (answer.totals.some(({ whole }) => whole.refunds)) notes.push('Spending is purchases less refunds.')
+  if (answer.totals.some(({ converted }) => converted))
+    notes.push(`${query.in} totals are approximate, by each day's rate.`)
+  if (answer.totals.some(({ unconverted }) => unconverted))
+    notes.push('Totals in other currencies had no rate, and are not in those.')
+  if (query.budget && answer.totals.length === 0)
+    notes.push('No such budget is set. A component with budget offers to set one.')
+  else if (answer.totals.length === 0 && query.recurring) notes.push('No such repeating payment is still running.')
+  else if (answer.count === 0 && !query.budget && !query.recurring)
     notes.push('No record matches. A category needs its exact name: read by category to see them.')
   if (totals.length > mostTotals) notes.push(`These are only the first ${mostTotals} of ${totals.length} totals.`)
   const each = Math.floor(bodyCharacters / found.length)
@@ -88,27 +106,61 @@ async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { ma
   }
 }
 
-/** For each currency, the sum of all that matches and then each group's. */
 async function totalsOf(db: Db, { source, top, ...query }: Query, answer: Answer): Promise<WantedTotal[]> {
-  const within = await compile(db, recordsBehind(query, answer))
-  const { by } = query
-  return answer.totals.flatMap(({ currency, lines, whole, ...total }) => {
-    const wanted = ({ amount, count, average }: Figure, label?: string): WantedTotal => {
-      const figures: Fields = { ...(by && label && { [by]: label }), amount: plainAmount(amount, currency), count }
-      if (average) figures[`per ${query.per}`] = plainAmount(average.amount, currency)
-      const isSingle = count === 1 || (count > 0 && by && label && namesARecord[by])
-      const single = { currency, ...(by && label && inGroup(by, label)) }
-      return {
-        scope: { period: shortenPeriod(answer.days) ?? 'all', currency },
-        figures,
-        ...(isSingle && { single, within }),
-      }
+  const wanted: WantedTotal[] = []
+  for (const total of answer.totals) {
+    const { currency } = total
+    const within = await compile(db, recordsBehind(query, answer, { currency }))
+    const scope = { period: shortenPeriod(answer.days) ?? 'all', currency }
+    const money = (amount: number): string => plainAmount(toAmount(amount), currency)
+    // A repeating payment counts as its latest record, whatever the period. An earlier price would be a second one.
+    for (const { id, amount, yearly, change, ...rest } of total.recurring?.payments ?? []) {
+      const price = change && { [change.was < amount ? 'roseOn' : 'fellOn']: change.on }
+      const single = { kind: within.kinds, seqs: answer.series?.get(id) ?? [] }
+      wanted.push({ scope, figures: { ...rest, amount: money(amount), yearly: money(yearly), ...price }, single })
     }
-    const groups = by ? lines.filter(({ count }) => count > 0) : []
-    return [wanted(total.count === whole.count ? total : whole), ...groups.map((line) => wanted(line, line.label))]
-  })
+    for (const { figure, names, only, isNamed } of figuresOf(query, total)) {
+      const { amount, count, average, limit } = figure
+      const figures: Fields = { ...names, amount: money(amount), count }
+      if (average) figures[`per ${query.per}`] = money(average.amount)
+      if (limit !== undefined) figures.budget = money(limit)
+      wanted.push({ scope, figures, ...((count === 1 || isNamed) && { single: only ?? {}, within }) })
+    }
+  }
+  return wanted
 }
 
-/** A stretch of time is sought by its days, which the index finds at once. */
-const inGroup = (by: Grouping, label: string): Partial<RecordFilter> =>
-  by === 'category' ? { groups: { by, labels: [label] } } : unitAround(`${label}-01-01`.slice(0, 10), by)
+type Named = {
+  figure: Pick<Figure, 'count' | 'average'> & { amount: number; limit?: number }
+  names?: Fields
+  /** What narrows the query's records to this figure's. */
+  only?: Partial<RecordFilter>
+  isNamed?: boolean
+}
+
+/** The sum of all that matches, then each group's, each followed by its parts. */
+function figuresOf(query: SpendingQuery, total: Total): Named[] {
+  const { split } = query
+  const { whole, budget, series = [] } = total
+  const by = groupingOf(query) ?? (budget && 'category')
+  const all: Named = { figure: budget?.whole ?? (total.count === whole.count ? total : whole) }
+  if (!by) return [all]
+  const group = (figure: Named['figure'], label: string): Named => ({
+    figure,
+    names: { [by]: label },
+    only: { groups: { by, labels: [label] } },
+    isNamed: namesARecord(by),
+  })
+  if (budget) return [all, ...budget.lines.map((line) => group(line, line.label))]
+  const groups = total.lines.flatMap((line) => {
+    const own = group(line, line.label)
+    const parts = series.flatMap((name, i): Named[] => {
+      const figure = line.parts?.[i]
+      if (!figure || !split) return []
+      const only = { ...own.only, series: { by: split, labels: [name] } }
+      return [{ figure, names: { ...own.names, [split]: name }, only, isNamed: own.isNamed || namesARecord(split) }]
+    })
+    return [own, ...parts]
+  })
+  return [all, ...groups.filter(({ figure }) => figure.count > 0)]
+}

@@ -19,8 +19,9 @@ export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsB
   const today = useToday()
   const { data, isError, refetch } = useStored(['records', 'behind', query, labels, today], async () => {
     const answer = await database.read((db) => runQuery(db, { ...query, source: 'spending' }, today))
-    const filter = recordsBehind(query, answer, labels)
-    return { filter, figure: answer.totals[0], totals: await records.totals(filter) }
+    const filter = recordsBehind(query, answer, { currency: counted.currency, labels })
+    const figure = answer.totals.find(({ currency }) => currency === counted.currency)
+    return { filter, figure, totals: await records.totals(filter) }
   })
   const { amount, count, checksum } = data?.figure ?? {}
   const hasChanged = counted.total !== amount || counted.count !== count || (counted.checksum ?? checksum) !== checksum

@@ -7,7 +7,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { resolve } from '../../data/query/resolve'
 import type { SavedScreen } from '../../data/screens/savedStore'
-import { useAsking, usePorts, useStores, useToday } from '../../host/context'
+import { useAsking, usePorts, useRelay, useStores, useToday } from '../../host/context'
 import { HostedScreen, offerFrom } from '../../host/HostedScreen'
 import { useNavigator, type ScreenProps } from '../../host/routes'
 import { ShareButtons } from '../../host/ScreenActions'
@@ -27,6 +27,7 @@ type Props = { saved: SavedScreen; posters: Record<string, string | undefined> }
 function SavedAnswer({ saved, posters }: Props): ReactElement {
   const stores = useStores()
   const ports = usePorts()
+  const relay = useRelay()
   const navigator = useNavigator()
   const remove = useDeleteSaved(saved)
   const asking = useAsking()
@@ -42,7 +43,9 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
   const [chosen, setChosen] = useState<Record<string, { category: string }>>()
   const { data, isFetching } = useQuery({
     queryKey: ['records', 'current', saved.id, today, chosen],
-    queryFn: chosen ? () => resolve(screen, { stores, ports }, today, { ...saved.results, ...chosen }) : skipToken,
+    queryFn: chosen
+      ? () => resolve(screen, { stores, ports, relay }, today, { ...saved.results, ...chosen })
+      : skipToken,
     placeholderData: keepPreviousData,
   })
   const current = chosen && data

@@ -31,6 +31,7 @@ export function CreditsScreen({ navigation }: ScreenProps<'Credits'>): ReactElem
     Forecasts: about?.forecast,
     Maps: outlines,
     'Shops and brands': brandsCredit,
+    'Exchange rates': about?.rates,
   }
   return (
     <Page title="Credits" onBack={navigation.goBack}>

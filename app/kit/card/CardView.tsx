@@ -64,9 +64,9 @@ export function CardView(view: ViewProps<'card'>): ReactElement {
             selectable
           />
         )}
-        {spending?.per && (
+        {(spending?.per || spending?.of === 'net') && (
           <Text variant="cell" tone="muted">
-            {leadOf(coverage, spending.per).name}
+            {leadOf(coverage, spending).name}
           </Text>
         )}
         {value && openRecords ? <RecordsTotal total={value} onPress={() => openRecords(title)} /> : null}

@@ -14,6 +14,7 @@ import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { Headline, recordsOpener } from '../results/Readout'
 import { RecordsGap } from '../results/RecordsGap'
+import { subjectOf } from '../results/wording'
 import { BarRows } from './BarRows'
 import { CurvePlot } from './CurvePlot'
 import { Donut } from './Donut'
@@ -74,7 +75,8 @@ function SeriesChart(view: ViewProps<'chart'>): ReactElement {
   const chart = readChart({ ...props, ...words }, coverage, host.now())
   const shape = shapeOf(props, chart, width / (axisCharacter * textScale))
   const takeaway = takeawayOf(chart, view)
-  const name = plain(title ?? '', { aloud: true }).trim() || (spending?.by && `Spending by ${spending.by}`)
+  const name =
+    plain(title ?? '', { aloud: true }).trim() || (spending?.by && `${subjectOf(spending)} by ${spending.by}`)
   // The screen's title has nearly always said what the chart is of.
   const heading = title?.trim() || takeaway || name
   const headline = <Headline coverage={coverage} query={spending} host={host} />

@@ -3,6 +3,7 @@ import { formatDay, isDay } from '@va/contract/day'
 import type { PropsOf } from '@va/contract/kit'
 import { describeValues, valuesOf, type ChartPoint } from '@va/contract/kit/chart'
 import { formatNumber, formatResult, formatValue, roundResult } from '@va/contract/numbers'
+import { isByName } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import type { ReactNode } from 'react'
 import { formatPeriod, namePeriod } from '../../format/time'
@@ -12,7 +13,7 @@ import { leadOf } from '../results/wording'
 
 export type Point = {
   label: string
-  /** NaN is a gap. With several series, it is their sum. */
+  /** NaN is a gap. With several series it is their sum, or income less spending. */
   value: number
   /** One for each of several series. */
   values?: number[]
@@ -40,7 +41,7 @@ export type Chart = {
   formatBare: (value: number) => string
 }
 
-const periodNames = {
+const periodNames: Record<string, Record<'full' | 'short' | 'withYear', string>> = {
   day: { full: 'EEE d MMM y', short: 'd MMM', withYear: 'd MMM y' },
   week: { full: "'Week of' d MMM y", short: 'd MMM', withYear: 'd MMM y' },
   month: { full: 'MMMM y', short: 'MMM', withYear: 'MMM y' },
@@ -65,7 +66,9 @@ const sumOf = (points: Point[]): number => sum(points.map(({ value }) => value))
 
 function readPoint(point: ChartPoint): Point {
   const { label, value = NaN } = point
-  return point.values ? { label, value: sum(valuesOf(point)), values: valuesOf(point) } : { label, value }
+  return point.values
+    ? { label, value: point.value ?? sum(valuesOf(point)), values: valuesOf(point) }
+    : { label, value }
 }
 
 /** What a division in code leaves, such as 33.333333333333336. A value that someone wrote down is shown in full. */
@@ -74,12 +77,12 @@ const isUnrounded = (value: number): boolean => /\.\d{5}/.test(String(value)) &&
 export function readChart(props: PropsOf<'chart'>, coverage?: Coverage, now?: Date): Chart {
   const { spending, names, unit, xUnit } = props
   const series = props.series.map(readPoint)
-  const patterns = spending?.by && spending.by !== 'category' ? periodNames[spending.by] : undefined
+  const patterns = spending?.by && periodNames[spending.by]
   const isOneYear = series[0]?.label.slice(0, 4) === series.at(-1)?.label.slice(0, 4)
   // Beside 388.42, 402.9 looks like a slip.
   const places = props.series.flatMap(valuesOf).map((value) => String(value).split('.')[1]?.length ?? 0)
   const inHundredths = places.includes(2) && places.every((count) => count <= 2)
-  const lead = leadOf(coverage, spending?.per)
+  const lead = leadOf(coverage, spending)
   const vs = coverage?.vs?.count ? coverage.vs : undefined
   return {
     series: vs ? series.map((point, i) => ({ ...point, other: toUnits(vs.lines[i] ?? 0, props.unit) })) : series,
@@ -97,7 +100,10 @@ export function readChart(props: PropsOf<'chart'>, coverage?: Coverage, now?: Da
     isInPercent: props.unit?.includes('%') ?? false,
     nameOf: (point) =>
       xUnit && isNumber.test(point.label) ? nameX(point.label, xUnit) : nameIn(patterns?.full, point),
-    axisNameOf: (point) => nameIn(isOneYear || series.length <= 12 ? patterns?.short : patterns?.withYear, point),
+    axisNameOf: (point) =>
+      spending && !isByName(spending.by) && /^\D/.test(point.label)
+        ? point.label.slice(0, 3)
+        : nameIn(isOneYear || series.length <= 12 ? patterns?.short : patterns?.withYear, point),
     format: (value) =>
       Number.isNaN(value) || isUnrounded(value) ? formatResult(value, unit) : formatValue(value, props, inHundredths),
     formatBare: (value) =>
@@ -176,9 +182,13 @@ export function takeawayOf(chart: Chart, { props, coverage }: Pick<Shown<'chart'
   const ties = series.filter(({ value }) => value === largest.value).length - 1
   const name = ties > 0 ? `${nameOf(largest)} and ${ties} more` : nameOf(largest)
   const each = ties > 0 ? ' each' : ''
+  const { by, per, of, sort } = props.spending
+  if (by === 'payee' && !per && of !== 'net' && sort !== 'latest' && largest.value > 0)
+    return `Most ${of === 'income' ? 'came from' : 'went to'} ${name}: ${format(largest.value)}${each}`
   // A share of only the top few would pass for a share of all spending.
   if (coverage?.of) return `Largest of these: ${name}`
-  return props.spending.by === 'category' && !props.spending.per
+  // Beside a group that refunds took below zero, a share could pass 100%.
+  return isByName(by) && !per && series.every(({ value }) => value >= 0) && total > 0
     ? `Largest share: ${name}, ${formatShare(largest.value, total)}${each}`
     : `Highest: ${format(largest.value)}, ${name}`
 }

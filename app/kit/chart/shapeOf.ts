@@ -1,4 +1,5 @@
 import type { PropsOf } from '@va/contract/kit'
+import { isByName } from '@va/contract/query/query'
 import { figuresOf, type Chart } from './readChart'
 
 /** `columns` each carry their value; a `histogram` has too many for that, and has an axis instead. */
@@ -17,6 +18,8 @@ const moment = /^(\d+[-:/.]\d+([-/.]\d+)?|\d+\.? ?\p{L}{2,3}\.?( \d+)?|(\p{Lu}\p
 /** Labels such as days, months or "Year 3", where the reader can tell the ones that an axis leaves out. */
 function isSequence({ series, spending }: PropsOf<'chart'>): boolean {
   const labels = series.map(({ label }) => label)
+  // Weekdays, and months or days that are split by a longer period, go by their names.
+  if (spending && !spending.top && spending.sort !== 'largest') return true
   if (spending) return labels.every((label, i) => label > (labels[i - 1] ?? ''))
   if (labels.length === monthsInYear && labels.every((label) => /^\p{L}\p{Ll}{0,3}\.?$/u.test(label))) return true
   if (labels.length >= monthsInYear && labels.every((label) => moment.test(label))) return true
@@ -38,7 +41,7 @@ export function shapeOf(props: PropsOf<'chart'>, chart: Chart, room: number): Sh
   if (series.every((point) => figuresOf(point, false).every((value) => !value))) return 'empty'
   // Neither two periods nor averages are shares of one whole.
   if (kind === 'pie' && !names && !periods && !spending?.per && series.every(({ value }) => value >= 0)) return 'donut'
-  if (series.length === 1 || spending?.by === 'category' || (spending && kind === 'pie')) return 'rows'
+  if (series.length === 1 || isByName(spending?.by) || (spending && kind === 'pie')) return 'rows'
   if (kind === 'line') return spending && !isSequence(props) ? 'rows' : 'line'
 
   const band = room / series.length

@@ -13,8 +13,9 @@ import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { size, space, typeScale } from '../../ui/theme'
-import type { Host, ViewProps } from '../host'
-import { compareWithOther, describeUnknown, explainAverage } from './wording'
+import type { Host } from '../host'
+import { remarksOn, type Remark } from './headlines'
+import type { Filled } from './wording'
 
 /** A total that opens the records behind it. */
 export function RecordsTotal({ total, onPress }: { total: string; onPress: () => void }): ReactElement {
@@ -51,50 +52,49 @@ export function Readout({ caption, figure, wraps, onOpenRecords }: Props): React
 export type OpenRecords = (title: string, labels?: string[]) => void
 
 /** How to list the records behind a component's figures, or nothing where they did not come from records. */
-export function recordsOpener({
-  props,
-  origin,
-  coverage,
-  host,
-}: ViewProps<'card' | 'chart' | 'table'>): OpenRecords | undefined {
-  if (origin !== 'records' || !props.spending || !coverage) return undefined
-  const { vs, per, ...terms } = props.spending
+export function recordsOpener({ props, origin, coverage, host }: Filled & { host: Host }): OpenRecords | undefined {
+  if (origin !== 'records' || !props?.spending || !coverage) return undefined
+  const { vs, per, ...sums } = props.spending
+  // Without them, a sum of repeating payments would turn into a list.
+  const terms = sums.recurring ? props.spending : sums
   // Each currency is drawn apart, and stands only for its own records.
-  const query = { ...terms, ...(coverage.currency && { currency: coverage.currency }) }
+  const query = { ...terms, ...(coverage.currency && !terms.in && { currency: coverage.currency }) }
   return (title, labels) => host.showRecords({ title, query, labels, counted: coverage })
 }
 
 type HeadlineProps = { coverage?: Coverage; query?: SpendingQuery; host: Host }
 
-/** What the device itself says of a figure: how it compares, what it is an average of, and what it could not leave out. */
+/** What the device itself says of a figure. */
 export function Headline({ coverage, query, host }: HeadlineProps): ReactElement | null {
-  const comparison = compareWithOther(coverage, query?.per, host.now())
-  const average = explainAverage(coverage, query?.per)
-  const unknown = describeUnknown(coverage)
-  if (!comparison && !average && !unknown) return null
-  const sign = comparison?.sign ?? 0
-  // Spending more is no error, so only spending less takes a colour.
-  const tone = sign < 0 ? 'success' : sign > 0 ? 'text' : 'muted'
+  const remarks = remarksOn(coverage, query, host.now())
+  if (remarks.length === 0) return null
   return (
     <View style={styles.headline}>
-      {comparison && (
-        <View style={styles.comparison}>
-          {sign !== 0 && (
-            <View style={styles.trend}>
-              <Icon of={sign < 0 ? TrendingDown : TrendingUp} size={18} tone={tone} />
-            </View>
-          )}
-          <Text variant="secondary" strong={sign !== 0} tone={tone} style={styles.words} selectable>
-            {comparison.words}
-          </Text>
+      {remarks.map((remark, i) =>
+        remark.role === 'notice' ? <Notice key={i} text={remark.words} /> : <Sentence key={i} {...remark} />,
+      )}
+    </View>
+  )
+}
+
+function Sentence({ role, words, sign, tone: given }: Remark): ReactElement {
+  const tone = given ?? (role === 'answer' ? 'text' : 'muted')
+  return (
+    <View style={styles.sentence}>
+      {sign !== undefined && (
+        <View style={styles.trend}>
+          <Icon of={sign < 0 ? TrendingDown : TrendingUp} size={18} tone={tone} />
         </View>
       )}
-      {average && (
-        <Text variant="secondary" tone="muted" selectable>
-          {average}
-        </Text>
-      )}
-      {unknown && <Notice text={unknown} />}
+      <Text
+        variant={role === 'answer' ? 'secondary' : 'cell'}
+        strong={role === 'answer'}
+        tone={tone}
+        style={styles.words}
+        selectable
+      >
+        {words}
+      </Text>
     </View>
   )
 }
@@ -107,8 +107,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  headline: { gap: 6, paddingBottom: space.xs },
-  comparison: { flexDirection: 'row', gap: 6 },
+  headline: { gap: space.xs, paddingBottom: space.xs },
+  sentence: { flexDirection: 'row', gap: 6 },
   trend: { height: scalable(typeScale.secondary.line), justifyContent: 'center' },
   words: { flexShrink: 1 },
   figure: { minHeight: scalable(size.target), alignItems: 'center' },

@@ -14,7 +14,7 @@ import { OriginMark } from '../results/OriginMark'
 import { Headline, Readout, recordsOpener } from '../results/Readout'
 import { RecordsGap } from '../results/RecordsGap'
 import { indexOfKey, readViewState, useViewState } from '../viewState'
-import { leadOf } from '../results/wording'
+import { leadOf, subjectOf } from '../results/wording'
 import { Grid } from './Grid'
 import { readColumns, sortedOrder, type Sort, type SortKeys } from './sortRows'
 
@@ -42,7 +42,7 @@ function totalOf({
   props,
   coverage,
 }: Pick<Shown<'table'>, 'props' | 'coverage'>): { caption: string; figure: string } | undefined {
-  const { name, amount } = leadOf(coverage, props.spending?.per)
+  const { name, amount } = leadOf(coverage, props.spending)
   if (amount === undefined || !coverage?.currency) return undefined
   return { caption: name, figure: formatAmount(toAmount(amount), coverage.currency) }
 }
@@ -79,7 +79,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
     <Panel flush title={title}>
       {lead && (
         <View style={styles.lead}>
-          <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? 'Spending'))} />
+          <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
           <Headline coverage={coverage} query={spending} host={host} />
         </View>
       )}

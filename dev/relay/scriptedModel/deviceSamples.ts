@@ -40,6 +40,47 @@ export const deviceSamples: Sample[] = [
     ],
   },
   {
+    question: 'Which shops get most of my money?',
+    title: 'Your top shops',
+    ui: () => [
+      { chart: 'bar', spending: 'last-12-months', by: 'payee', top: 8, except: 'Housing|Bills' },
+      { chart: 'bar', title: 'Month by month', spending: 'last-6-months', by: 'month', split: 'category' },
+    ],
+  },
+  {
+    question: 'Do I earn more than I spend?',
+    title: 'In and out',
+    ui: () => [
+      {
+        chart: 'bar',
+        title: 'Income against spending',
+        spending: 'last-12-months',
+        of: 'net',
+        by: 'month',
+        split: 'kind',
+      },
+      { table: [], title: 'Lately', spending: 'last-3-months', of: 'net', by: 'month' },
+    ],
+  },
+  {
+    question: 'What subscriptions am I paying for?',
+    title: 'Repeating payments',
+    ui: () => [{ table: [], spending: 'all', recurring: true }, { button: 'Am I on budget?' }],
+  },
+  {
+    question: 'Am I on budget?',
+    title: 'Budgets this month',
+    ui: () => [{ chart: 'bar', spending: 'this-month', budget: true }],
+  },
+  {
+    question: 'What did my trip cost in pounds?',
+    title: 'Your trip',
+    ui: () => [
+      { card: 'Travel', spending: 'last-6-months', category: 'Travel', in: 'GBP' },
+      { table: [], title: 'Largest costs', spending: 'last-6-months', category: 'Travel', in: 'GBP', top: 5 },
+    ],
+  },
+  {
     question: 'Can I afford a laptop?',
     tool: { name: 'read_records', arguments: { query: '{"spending":"last-6-months","by":"month"}' } },
     title: 'Room for a laptop',

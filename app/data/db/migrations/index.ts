@@ -4,6 +4,7 @@ import { createPreferences, createRecords, createSavedScreens, createThreads } f
 import { dateReads } from './dateReads'
 import { keyTimersByWords } from './keyTimersByWords'
 import { prepareQueries } from './prepareQueries'
+import { prepareQuestions } from './prepareQuestions'
 import { splitScreens } from './splitScreens'
 
 /** Its steps share one transaction. Each is a single statement, or code for what SQL cannot do. */
@@ -25,4 +26,5 @@ export const migrations: Migration[] = [
   countDinarsInThousandths,
   createLedger,
   [keyTimersByWords],
+  prepareQuestions,
 ]

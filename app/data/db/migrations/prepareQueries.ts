@@ -6,6 +6,12 @@ const plainWords = ['łl', 'øo', 'đd', 'ðd', 'ħh', 'æae', 'œoe', 'þth'].r
 // A count could coincide with that in a result from another device's backup. The shift fits it into a double.
 const newRevision = 'random() >> 12'
 
+export const reviseAfterChangesTo = (table: string, name: string): string[] =>
+  ['insert', 'update', 'delete'].map(
+    (change) => `CREATE TRIGGER ${name}_${change} AFTER ${change} ON ${table}
+      BEGIN UPDATE records_revision SET revision = ${newRevision}; END`,
+  )
+
 export const prepareQueries = [
   // The search index follows by its trigger, and then finds Małpka as MALPKA.
   `UPDATE records SET words = ${plainWords} WHERE words GLOB '*[łøđðħæœþ]*'`,
@@ -13,8 +19,5 @@ export const prepareQueries = [
   "CREATE INDEX spending_titles ON records (seq, category_key, title) WHERE kind = 'spending'",
   'CREATE TABLE records_revision (revision INTEGER NOT NULL) STRICT',
   `INSERT INTO records_revision VALUES (${newRevision})`,
-  ...['insert', 'update', 'delete'].map(
-    (change) => `CREATE TRIGGER revise_after_${change} AFTER ${change} ON records
-      BEGIN UPDATE records_revision SET revision = ${newRevision}; END`,
-  ),
+  ...reviseAfterChangesTo('records', 'revise_after'),
 ]

@@ -10,7 +10,7 @@ import type { Offer } from '../../../data/turns/drafts'
 import type { StoredTurn, Turn } from '../../../data/turns/turn'
 import { afterGaps, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
-import { usePorts, useStores } from '../../../host/context'
+import { usePorts, useRelay, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
 import { SaveScreenButton, ScreenAction, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
@@ -109,7 +109,7 @@ type TurnViewProps = {
 export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnViewProps): ReactElement {
   const { id, threadId, reads } = listed
   const { live, send } = useAsk()
-  const sources = { stores: useStores(), ports: usePorts() }
+  const sources = { stores: useStores(), ports: usePorts(), relay: useRelay() }
   const current = useStore(live, (all) => all[id])
   const turn = current?.turn ?? listed
   const progress = current?.progress

@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm'
+import { wordsOf } from '../../format/words'
+import { readJson, type Db } from '../db/database'
+import { listAccounts } from '../ledger/accounts'
+import { holdingAll } from '../ledger/searchIndex'
+import { loadPayees, payeeKey } from '../payees/payees'
+
+export const noPayee = 'No payee'
+export const noAccount = 'No account'
+
+/** What "groceries" and "grocery", or "knives" and "knife", both begin with. */
+const stemOf = (word: string): string => word.slice(0, Math.max(3, word.length - 3))
+
+/**
+ * The keys of the payees that a name stands for: those that hold its words. Where a payee has just that name,
+ * other clean names are other businesses, so Uber is not Uber Eats. A typed "Uber home" still counts.
+ */
+export async function payeesCalled(db: Db, name: string): Promise<string[]> {
+  const key = payeeKey(name)
+  if (!key) return []
+  const stems = wordsOf(name).map((word) => sql` AND instr(payee_key, ${stemOf(payeeKey(word))})`)
+  const found = await readJson<[key: string, label: string, isTyped: number]>(
+    db,
+    sql`SELECT json_group_array(json_array(payee_key, ifnull(payee, title), payee IS NULL)) FROM records WHERE seq IN (
+      SELECT seq FROM records INDEXED BY records_by_payee WHERE true ${sql.join(stems)} GROUP BY payee_key)`,
+  )
+  const isExact = found.some(([each]) => each === key)
+  const holdsName = holdingAll(name)
+  const keys = found.flatMap(([each, label, isTyped]) =>
+    each === key || ((isTyped || !isExact) && holdsName(label)) ? each : [],
+  )
+  if (keys.length > 0) return keys
+
+  // An import gives a brand its usual name, which may share no word with the one that was asked for.
+  const brand = (await loadPayees()).createRowDescriber()({ text: name, direction: 'out', isCard: false }).payeeKey
+  const [isPaid] = await db.get<[number]>(sql`SELECT EXISTS (SELECT 1 FROM records WHERE payee_key = ${brand})`)
+  return brand && isPaid && !key.includes(brand) ? [brand] : []
+}
+
+/** Each account's label by its id, and no two alike. The empty id stands for records without an account. */
+export async function accountLabels(db: Db): Promise<Map<string, string>> {
+  const labels = new Map([['', noAccount]])
+  for (const { id, name } of await listAccounts(db)) {
+    let label = name
+    for (let nth = 2; [...labels.values()].includes(label); nth++) label = `${name} (${nth})`
+    labels.set(id, label)
+  }
+  return labels
+}
+
+/** The ids of the accounts with this name, or else with its words in their name, their bank's, their sort or last digits. */
+export async function accountsCalled(db: Db, name: string): Promise<string[]> {
+  const all = await listAccounts(db)
+  const holdsName = holdingAll(name)
+  const ways = [
+    all.filter((each) => payeeKey(each.name) === payeeKey(name)),
+    all.filter((each) => holdsName(each.name)),
+    all.filter(({ name, bankName, number, isCard }) =>
+      holdsName([name, bankName, number?.slice(-4), isCard ? 'credit card' : 'bank', 'account'].join(' ')),
+    ),
+  ]
+  return payeeKey(name) ? (ways.find((found) => found.length > 0)?.map(({ id }) => id) ?? []) : []
+}

@@ -1,0 +1,59 @@
+import { type } from 'arktype'
+
+// What the device finds out besides sums. Amounts are an `Amount` of the result's currency.
+
+export const Cadence = type("'week' | '2 weeks' | '4 weeks' | 'month' | '2 months' | '3 months' | '6 months' | 'year'")
+export type Cadence = typeof Cadence.infer
+
+/** A repeating payment that is still running. */
+export const Repeating = type({
+  '+': 'delete',
+  /** It tells two at one payee apart. */
+  id: 'string',
+  payee: 'string',
+  every: Cadence,
+  /** The latest price, or the average of the last year if it `varies`. */
+  amount: 'number.integer',
+  'varies?': 'true',
+  yearly: 'number.integer',
+  next: 'string',
+  /** A change of price within the last year. */
+  'change?': { was: 'number.integer', on: 'string' },
+})
+export type Repeating = typeof Repeating.infer
+
+export const Recurring = type({
+  payments: Repeating.array(),
+  /** How many there are, of which `top` may have kept fewer. */
+  all: 'number',
+  /** What is expected between today and the end of the period. */
+  'due?': 'number.integer',
+})
+export type Recurring = typeof Recurring.infer
+
+export const BudgetLine = type({
+  '+': 'delete',
+  /** A category or a month. It is empty for a budget over all spending. */
+  label: 'string',
+  limit: 'number.integer',
+  amount: 'number.integer',
+  count: 'number',
+  /** The share of its days that have begun, from 0 to 1. */
+  elapsed: 'number',
+})
+export type BudgetLine = typeof BudgetLine.infer
+
+export const Budgeted = type({
+  whole: BudgetLine,
+  lines: BudgetLine.array(),
+  /** Today is one of them. */
+  daysLeft: 'number',
+})
+export type Budgeted = typeof Budgeted.infer
+
+export const Money = type({ '+': 'delete', currency: 'string', amount: 'number.integer' })
+export type Money = typeof Money.infer
+
+/** An amount that was converted, at `rate` on average. `asOf` is set if the rates end before its last day. */
+export const Conversion = Money.merge({ rate: 'number', 'asOf?': 'string' })
+export type Conversion = typeof Conversion.infer
