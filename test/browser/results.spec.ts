@@ -66,7 +66,9 @@ test('a tile shows the figure that its calculator does, and saving over a ticked
   model,
 }) => {
   const calculator = { calculator: [['bill', 'Bill', 69.3, 'EUR']], out: [['each', 'Each', 'bill / 3', 'EUR']] }
-  model.script({ reply: { title: 'Dinner', ui: [calculator, { list: ['Book a table', 'Bring cash'] }] } })
+  model.script({
+    reply: { title: 'Dinner', ui: [calculator, { list: ['Book a table', 'Bring cash'], as: 'checklist' }] },
+  })
   const tile = app.button(/^Dinner, /)
   const booked = app.screen.getByRole('checkbox', { name: 'Book a table' })
 

@@ -123,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1, minWidth: 0, gap: 1, paddingTop: 1 },
   apart: { paddingBottom: 10 },
   close: { paddingBottom: 5 },
-  shrink: { flexShrink: 1 },
+  shrink: { maxWidth: '100%' },
   tagged: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.s },
   tag: {
     maxWidth: '100%',
