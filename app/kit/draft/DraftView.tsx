@@ -106,7 +106,7 @@ function VersionView(props: VersionProps): ReactElement {
 
   return (
     <View>
-      <View style={[directionOf(label || words), styles.header]}>
+      <View style={[directionOf(label || words), styles.header, isLarge && styles.roomy]}>
         <RichText text={label?.trim() || 'Draft'} variant="footnote" tone="accent" strong style={styles.label} />
         <View style={[directionOf(label || words), styles.actions]}>
           {count !== undefined && <ChangeCount {...props} count={count} />}
@@ -185,6 +185,7 @@ function ListenButton({ voice, words }: { voice: Voice; words: string }): ReactE
 
 const styles = StyleSheet.create({
   header: { flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.s },
+  roomy: { paddingVertical: 6 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 60, minWidth: 0, padding: inset - space.s },
   actions: { flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
   action: {

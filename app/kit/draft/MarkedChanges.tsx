@@ -1,3 +1,4 @@
+import { limits } from '@va/contract/limits'
 import { type } from 'arktype'
 import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react'
 import { Platform, type Role } from 'react-native'
@@ -25,7 +26,7 @@ export function useOriginal(host: Host, id: string, draft?: string): { original?
     if (!isSearching) return
     void host.questions().then((questions) => {
       let found: string | undefined
-      for (const question of questions) found ??= library.findOriginal(question, draft)
+      for (const question of questions.slice(0, limits.historyTurns)) found ??= library.findOriginal(question, draft)
       if (found) host.viewState.set(id, { ...readViewState(host, id, DraftState), original: found })
       setSearched(draft)
     })
