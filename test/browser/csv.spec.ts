@@ -94,7 +94,7 @@ test('rows are left out, put back and given another kind, and Undo asks before i
     .button(/^Hartley/)
     .first()
     .click()
-  await page.getByRole('textbox', { name: 'Note' }).fill('Half of the flat')
+  await page.getByRole('textbox', { name: 'Title' }).fill('The flat')
   await app.button('Save').click()
   await search.fill('')
   await app.button('Undo').click()

@@ -102,10 +102,12 @@ export async function previewImport(plan: DatedPlan, edits: RowEdits = {}): Prom
   const totals: Preview['totals'] = new Map()
   const skipped: Preview['skipped'] = { ...plan.unread }
   await inSlices(lines, (line) => {
-    const change = line.skip && line.replaces ? undefined : changes.get(line.record.id)
-    if (change) changes.delete(line.record.id)
-    if (change)
+    const change = changes.get(line.record.id)
+    // A record that a left-out row would have replaced has that row's id, and a change of its own.
+    if (change && change.before !== line.replaces) {
+      changes.delete(line.record.id)
       line.record = withRules(followedBy({ before: line.record, after: line.record }, change).after, plan.storedRules)
+    }
     if (line.skip) (skipped[line.skip] ??= []).push(line.source)
 
     const { kind, amount, currency, direction, bank } = line.record

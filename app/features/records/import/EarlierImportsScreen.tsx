@@ -24,7 +24,7 @@ import { Page, PageScroll } from '../../../ui/Page'
 import { Row } from '../../../ui/Row'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
-import { storageFailure, toast } from '../../../ui/toast'
+import { offerUndo, storageFailure } from '../../../ui/toast'
 import { BottomBar } from './ImportBar'
 import { kindNames } from './PreviewSummary'
 import { LongList } from './RowList'
@@ -57,13 +57,7 @@ export function EarlierImportsScreen(): ReactElement {
       const { undo } = await applyReview(database, kept, now)
       const offer = (earlierImports: boolean): Promise<void> => notices.update({ earlierImports })
       await offer(true)
-      toast.done('Earlier imports updated', {
-        label: 'Undo',
-        onPress: () =>
-          void undo()
-            .then(() => offer(false))
-            .catch(() => toast.failed(storageFailure('undo'))),
-      })
+      offerUndo('Earlier imports updated', () => undo().then(() => offer(false)))
     },
     onSuccess: leave,
   })

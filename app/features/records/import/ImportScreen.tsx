@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native'
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import { RefusedFile } from '../../../data/files/files'
 import type { PlanChoices } from '../../../data/import/plan'
 import { planImport, previewImport, type RowEdits } from '../../../data/import/previewImport'
@@ -16,7 +16,7 @@ import { Chip, ChipRow } from '../../../ui/Chip'
 import { EmptyState } from '../../../ui/EmptyState'
 import { Notice } from '../../../ui/Notice'
 import { Page, PageScroll } from '../../../ui/Page'
-import { useColors } from '../../../ui/theme'
+import { space, useColors } from '../../../ui/theme'
 import { ImportBar } from './ImportBar'
 import { PreviewHeader } from './PreviewHeader'
 import { kindNames, shownKinds } from './PreviewSummary'
@@ -80,9 +80,11 @@ function FilePreview({ id, file, choose, leave }: Props): ReactElement {
   })
   const error = reading.error ?? planning.error ?? previewing.error
   const editRow: EditRow = (row, edit) => setEdits((all) => ({ ...all, [row]: { ...all[row], ...edit } }))
+  const isInFile = (kind: MoneyKind): boolean =>
+    kind === shown || [...(preview?.totals.values() ?? [])].some((sums) => sums[kind])
   const chips = (
-    <ChipRow>
-      {(['all', ...shownKinds] as const).map((rows) => (
+    <ChipRow style={styles.chips}>
+      {(['all', ...shownKinds.filter(isInFile)] as const).map((rows) => (
         <Chip
           key={rows}
           label={rows === 'all' ? 'All' : kindNames[rows].all}
@@ -126,3 +128,5 @@ function FilePreview({ id, file, choose, leave }: Props): ReactElement {
     </Page>
   )
 }
+
+const styles = StyleSheet.create({ chips: { paddingBottom: space.s } })

@@ -8,6 +8,7 @@ import { skipReasons, skipWording, type SkipReason } from '../../../data/import/
 import { directionOf, isMoney, moneyKinds, type MoneyKind, type UserRecord } from '../../../data/ledger/userRecord'
 import { Button } from '../../../ui/Button'
 import { CardSlice } from '../../../ui/Card'
+import { EmblemIcon, emblemOf } from '../../../ui/Emblem'
 import { List } from '../../../ui/List'
 import { layout } from '../../../ui/Page'
 import { Press } from '../../../ui/Press'
@@ -124,22 +125,27 @@ function MoneyRow({
   const money = signedAmount(record)
   return (
     <Press label={[record.title, money, detail].filter(Boolean).join(', ')} style={styles.row} onPress={onPress}>
-      <View style={styles.line}>
-        <Text numberOfLines={2} style={styles.title}>
-          {record.title}
-        </Text>
-        <Text
-          variant="secondary"
-          strong
-          tabular
-          tone={record.kind === 'transfer' ? 'muted' : directionOf(record) === 'in' ? 'success' : 'text'}
-        >
-          {money}
+      {isMoney(record.kind) && (
+        <EmblemIcon of={emblemOf(record.category ?? (record.kind === 'spending' ? undefined : record.kind))} />
+      )}
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text numberOfLines={2} style={styles.title}>
+            {record.title}
+          </Text>
+          <Text
+            variant="secondary"
+            strong
+            tabular
+            tone={record.kind === 'transfer' ? 'muted' : directionOf(record) === 'in' ? 'success' : 'text'}
+          >
+            {money}
+          </Text>
+        </View>
+        <Text variant="footnote" tone="muted">
+          {detail}
         </Text>
       </View>
-      <Text variant="footnote" tone="muted">
-        {detail}
-      </Text>
     </Press>
   )
 }
@@ -191,7 +197,15 @@ function RowSheet({
 
 const styles = StyleSheet.create({
   last: { marginBottom: space.xl },
-  row: { gap: 2, paddingHorizontal: space.l, paddingVertical: space.m, outlineOffset: -2 },
+  words: { flex: 1, gap: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    outlineOffset: -2,
+  },
   // The amount drops under the title where the two do not fit side by side.
   line: {
     flexDirection: 'row',
