@@ -107,11 +107,11 @@ function untilTrailer(pieces: Piece[]): Piece[] {
   return end < 0 ? pieces : pieces.slice(0, end)
 }
 
-/** A place stays where it is part of the name, as in "Metro de Lisboa". */
+/** A place stays where it is part of the name, as in "Metro de Lisboa" and "LB Hackney". */
 function withoutPlace(pieces: Piece[], places: Set<string>): Piece[] {
   const length = [3, 2, 1].find((count) => count < pieces.length && places.has(joined(pieces.slice(-count))))
   const rest = length ? pieces.slice(0, -length) : pieces
-  return isLoose(rest.at(-1)) ? pieces : rest
+  return isLoose(rest.at(-1)) || (places === townKeys && /^[a-z]{2}$/.test(joined(rest))) ? pieces : rest
 }
 
 const isLoose = (piece?: Piece): boolean => !piece?.key || smallKeys.has(piece.key)
