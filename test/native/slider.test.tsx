@@ -9,7 +9,7 @@ test.each([
   [{ value: 0.2, min: -1, max: 1, step: 0.1 }, 20, [-1, 0.2, 0.3, 1]],
 ])('a slider for %j has %i notches, and reaches its exact start and both ends', (range, notches, values) => {
   const onEnter = jest.fn()
-  render(<InputControl input={{ name: 'loan', label: 'Loan', ...range }} mark="." onEnter={onEnter} />)
+  render(<InputControl input={{ name: 'loan', label: 'Loan', ...range }} mark="." width={330} onEnter={onEnter} />)
   const slider = screen.UNSAFE_getByType(SystemSlider)
   const { value, maximumValue } = slider.props
   expect(maximumValue).toBe(notches)

@@ -7,7 +7,7 @@ import { View } from 'react-native'
 import { decimalMarkOf } from '../../format/numbers'
 import { IconButton } from '../../ui/Button'
 import { BigFigure } from '../../ui/Figures'
-import { directionOf } from '../../ui/layout'
+import { directionOf, useContentWidth } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { inset, space, themedStyles, typeScale } from '../../ui/theme'
@@ -22,6 +22,7 @@ import { entryOf, readInputs, State, type Entry } from './readEntry'
 export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
+  const [width, onLayout] = useContentWidth()
   const { title, inputs, outputs } = props
   const [state, change] = useViewState(host, id, State)
   const { entries = {} } = state
@@ -72,9 +73,9 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
       </View>
       <View style={styles.controls}>
         {props.plot ? <ResultCurve props={props} entries={plotted} host={host} /> : null}
-        <View style={[styles.inputs, directionOf(inputs[0]?.label ?? '')]}>
+        <View style={[styles.inputs, directionOf(inputs[0]?.label ?? '')]} onLayout={onLayout}>
           {inputs.map((input) => (
-            <InputControl key={input.name} input={input} entry={entryOf(entries, input)} mark={mark} onEnter={enter} />
+            <InputControl key={input.name} input={input} entry={entryOf(entries, input)} mark={mark} width={width} onEnter={enter} />
           ))}
         </View>
       </View>

@@ -4,7 +4,6 @@ import { formatNumber } from '@va/contract/numbers'
 import { labelKeys } from '@va/contract/screen/stored'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useContentWidth } from '../../ui/layout'
 import { Segmented } from '../../ui/Segmented'
 import { useTextScale } from '../../ui/textScale'
 import { size, space } from '../../ui/theme'
@@ -17,6 +16,8 @@ type Props = {
   input: CalculatorInput
   entry?: Entry
   mark: DecimalMark
+  /** Of the row that it stands in. */
+  width: number
   onEnter: (input: CalculatorInput, entry: Entry) => void
 }
 
@@ -30,9 +31,8 @@ function widthOf(input: CalculatorInput): number {
 }
 
 /** One input under its label. It takes half a row where that is enough. */
-export const InputControl = memo(function InputControl({ input: marked, entry, mark, onEnter }: Props): ReactElement {
+export const InputControl = memo(function InputControl({ input: marked, entry, mark, width, onEnter }: Props): ReactElement {
   const plain = usePlainText()
-  const [width] = useContentWidth()
   const options = marked.options?.map((option) => ({ ...option, label: plain(option.label) }))
   const input = { ...marked, label: plain(marked.label), unit: marked.unit && plain(marked.unit), options }
   const isHalf = widthOf(input) * useTextScale() <= (width - space.l) / 2

@@ -219,3 +219,20 @@ describe('a query', () => {
     )
   })
 })
+
+test('code fills key figures and several series', async () => {
+  const { components } = await show(
+    [
+      { card: [['Saved', '@sum EUR'], ['By', '@year']] },
+      { card: [['Saved', '@sum'], ['Guessed', '7%']] },
+      { card: [['Saved', '@sum'], ['Missing', '@nothing']] },
+      { chart: 'line', names: ['Paid', 'Grown'], series: '@years' },
+    ],
+    { code: '({ sum: 1234500, year: 2057, years: [{ year: 2027, grown: 2, paid: 1 }] })' },
+  )
+  expect(components.map(({ props, origin }) => [props.series ?? props.title, origin])).toEqual([
+    ['Saved: 1,234,500 EUR\nBy: 2057', 'code'],
+    ['Saved: 1,234,500\nGuessed: 7%', undefined],
+    [[{ label: '2027', values: [1, 2] }], 'code'],
+  ])
+})

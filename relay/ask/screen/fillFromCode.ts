@@ -90,6 +90,7 @@ const fillable: Partial<Record<WrittenComponent['type'], Fillable>> = {
 /** Replaces `"@field"` with that field of the last code run. Gives nothing if the run has no such field. */
 export function fillFromCode(written: WrittenComponent, toolbox: Toolbox): Filled | undefined {
   const { type, props } = written
+  if (type === 'card' && Array.isArray(props.figures)) return fillFigures(props, props.figures, toolbox)
   const fill = fillable[type]
   const reference = fill && props[fill.prop]
   if (!fill || typeof reference !== 'string' || !reference.startsWith('@')) return written
@@ -105,4 +106,15 @@ export function fillFromCode(written: WrittenComponent, toolbox: Toolbox): Fille
   const { value, ...coverage } = field
   const shaped = fill.shape(value, props, reference.slice(path.length))
   return { type, props: { ...props, [fill.prop]: shaped }, origin: 'code', ...coverage }
+}
+
+/** Each key figure is filled like a card's value. The card says that code computed it only if that holds for all. */
+function fillFigures(props: Fields, written: unknown[], toolbox: Toolbox): Filled | undefined {
+  const filled = written.map((figure) => {
+    const { label, value } = isFields(figure) ? figure : {}
+    return fillFromCode({ type: 'card', props: { label, value } }, toolbox)
+  })
+  if (filled.includes(undefined)) return undefined
+  const isComputed = filled.every((figure) => figure?.origin)
+  return { type: 'card', props: { ...props, figures: filled.map((figure) => figure?.props) }, ...(isComputed && { origin: 'code' }) }
 }
