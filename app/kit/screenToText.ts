@@ -14,7 +14,7 @@ import { describeGap, describeOrigin } from './results/wording'
 export function seenText<T extends ComponentType>(
   component: KitComponent<T>,
   host: Shown<ComponentType>['host'],
-  screen: KitComponent[] = [],
+  screen = [component] as KitComponent[],
 ): string {
   const { type, id, props, origin, coverage, typeset } = withoutMarkup(component)
   const { spending, records }: object & { spending?: SpendingQuery; records?: RecordsQuery } = props

@@ -1,5 +1,6 @@
 import type { PropsOf } from '@va/contract/kit'
 import { calculate, describeCalculation, formatInput, type CalculatorInput } from '@va/contract/kit/calculator'
+import { plainText } from '@va/contract/markup/plainText'
 import { formatResult } from '@va/contract/numbers'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { memo, useCallback, useDeferredValue, type ReactElement } from 'react'
@@ -75,7 +76,14 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
         {props.plot ? <ResultCurve props={props} entries={plotted} host={host} /> : null}
         <View style={[styles.inputs, directionOf(inputs[0]?.label ?? '')]} onLayout={onLayout}>
           {inputs.map((input) => (
-            <InputControl key={input.name} input={input} entry={entryOf(entries, input)} mark={mark} width={width} onEnter={enter} />
+            <InputControl
+              key={input.name}
+              input={input}
+              entry={entryOf(entries, input)}
+              mark={mark}
+              width={width}
+              onEnter={enter}
+            />
           ))}
         </View>
       </View>
@@ -110,9 +118,12 @@ const ResultCurve = memo(function ResultCurve({ props, entries = {}, host }: Cur
 
 CalculatorView.drawsMarkup = true
 
-CalculatorView.toText = ({ id, props, host }: Shown<'calculator'>): string => {
-  const { entered, shown } = readInputs(props, host.viewState.get(id), host.locale)
-  return describeCalculation(props, shown, calculate(props, entered))
+CalculatorView.toText = ({ id, props, host, screen }: Shown<'calculator'>): string => {
+  // A choice is stored by its label as the model wrote it, markup and all.
+  const written = screen.filter((each) => each.type === 'calculator').find((each) => each.id === id)
+  const { entered, shown } = readInputs(written?.props ?? props, host.viewState.get(id), host.locale)
+  const clean = shown.map((words) => (written?.marked ? plainText(words, written) : words))
+  return describeCalculation(props, clean, calculate(props, entered))
 }
 
 const useStyles = themedStyles((colors) => ({

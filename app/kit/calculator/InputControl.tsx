@@ -31,10 +31,16 @@ function widthOf(input: CalculatorInput): number {
 }
 
 /** One input under its label. It takes half a row where that is enough. */
-export const InputControl = memo(function InputControl({ input: marked, entry, mark, width, onEnter }: Props): ReactElement {
+export const InputControl = memo(function InputControl({
+  input: marked,
+  entry,
+  mark,
+  width,
+  onEnter,
+}: Props): ReactElement {
   const plain = usePlainText()
-  const options = marked.options?.map((option) => ({ ...option, label: plain(option.label) }))
-  const input = { ...marked, label: plain(marked.label), unit: marked.unit && plain(marked.unit), options }
+  const { options } = marked
+  const input = { ...marked, label: plain(marked.label), unit: marked.unit && plain(marked.unit) }
   const isHalf = widthOf(input) * useTextScale() <= (width - space.l) / 2
   const [value, shown] = readEntry(input, entry, mark)
   const onChange = (next: Entry): void => onEnter(marked, next)
@@ -45,7 +51,7 @@ export const InputControl = memo(function InputControl({ input: marked, entry, m
       {options ? (
         <Segmented
           label={input.label}
-          options={options.map(({ label }, i) => ({ label, value: i }))}
+          options={options.map(({ label }, i) => ({ label: plain(label), value: i }))}
           value={chosenIndex(input, entry)}
           onChange={(i) => onChange(labelKeys(options)[i] ?? '')}
         />

@@ -223,9 +223,24 @@ describe('a query', () => {
 test('code fills key figures and several series', async () => {
   const { components } = await show(
     [
-      { card: [['Saved', '@sum EUR'], ['By', '@year']] },
-      { card: [['Saved', '@sum'], ['Guessed', '7%']] },
-      { card: [['Saved', '@sum'], ['Missing', '@nothing']] },
+      {
+        card: [
+          ['Saved', '@sum EUR'],
+          ['By', '@year'],
+        ],
+      },
+      {
+        card: [
+          ['Saved', '@sum'],
+          ['Guessed', '7%'],
+        ],
+      },
+      {
+        card: [
+          ['Saved', '@sum'],
+          ['Missing', '@nothing'],
+        ],
+      },
       { chart: 'line', names: ['Paid', 'Grown'], series: '@years' },
     ],
     { code: '({ sum: 1234500, year: 2057, years: [{ year: 2027, grown: 2, paid: 1 }] })' },

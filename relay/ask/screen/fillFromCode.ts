@@ -116,5 +116,9 @@ function fillFigures(props: Fields, written: unknown[], toolbox: Toolbox): Fille
   })
   if (filled.includes(undefined)) return undefined
   const isComputed = filled.every((figure) => figure?.origin)
-  return { type: 'card', props: { ...props, figures: filled.map((figure) => figure?.props) }, ...(isComputed && { origin: 'code' }) }
+  return {
+    type: 'card',
+    props: { ...props, figures: filled.map((figure) => figure?.props) },
+    ...(isComputed && { origin: 'code' }),
+  }
 }
