@@ -1,6 +1,7 @@
 import { parseFormula, type Formula } from '../formula'
-import type { PropsOf } from '../kit'
-import type { KitComponent } from './spec'
+import type { ComponentType, PropsOf } from '../kit'
+
+type Component<T extends ComponentType = ComponentType> = { [K in T]: { type: K; id: string; props: PropsOf<K> } }[T]
 
 export type Mark = { x: number; y: number; label?: string }
 
@@ -8,11 +9,11 @@ export type Mark = { x: number; y: number; label?: string }
 export type Graph = { curves: ((x: number) => number)[]; from: number; to: number; marks: Mark[] }
 
 /** The calculators whose names a chart may use. Where two define a name, it means that of the first, which is nearest. */
-export function calculatorsFor(id: string, screen: KitComponent[]): KitComponent<'calculator'>[] {
+export function calculatorsFor(id: string, screen: Component[]): Component<'calculator'>[] {
   const related = screen.filter(({ type, props }) => type === 'calculator' || (type === 'chart' && props.curves))
   // A chart between two calculators pairs up in the order that the screen began with.
   const place = related.findIndex((each) => each.id === id) + (related[0]?.type === 'chart' ? 0.25 : -0.25)
-  const distance = (each: KitComponent): number => Math.abs(related.indexOf(each) - place)
+  const distance = (each: Component): number => Math.abs(related.indexOf(each) - place)
   return related.filter((each) => each.type === 'calculator').sort((a, b) => distance(a) - distance(b))
 }
 
@@ -21,7 +22,7 @@ const usualRange = { from: -10, to: 10 }
 /** Reads a chart's formulas once, to be graphed for any values. Gives nothing if they use a name that is not defined. */
 export function compileGraph(
   { curves = [], x = usualRange, marks = [] }: PropsOf<'chart'>,
-  calculators: KitComponent<'calculator'>[],
+  calculators: Component<'calculator'>[],
 ): ((values: ReadonlyMap<string, number>) => Graph) | undefined {
   const names = calculators.flatMap(({ props }) => [...props.inputs, ...props.outputs].map(({ name }) => name))
   const read = (term: number | string, ...own: string[]): Formula | undefined =>
@@ -45,5 +46,5 @@ export function compileGraph(
 }
 
 /** It is a chart whose curves use a name that nothing on this screen defines. */
-export const lacksNames = ({ type, id, props }: KitComponent, screen: KitComponent[]): boolean =>
+export const lacksNames = ({ type, id, props }: Component, screen: Component[]): boolean =>
   type === 'chart' && props.curves !== undefined && !compileGraph(props, calculatorsFor(id, screen))
