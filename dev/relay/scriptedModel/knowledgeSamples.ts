@@ -203,7 +203,7 @@ export const knowledgeSamples: Sample[] = [
         body: 'You gasp in your sleep, or poor sleep lasts **over three months**.',
         tone: 'warning',
       },
-      { button: ['What about naps?', 'I work nights'] },
+      { button: ['Show my week', 'Show my plans and notes'] },
     ],
   },
 ]
