@@ -100,8 +100,10 @@ async function insertRecords(db: Db, list: UserRecord[], onConflict?: SQL): Prom
   let stored = 0
   for (const some of batchesOf(list, batch)) {
     const json = JSON.stringify(some.map(toTuple))
+    // Straight from `json_each`, a row would be written out and parsed again for each of its columns.
     await db.run(sql`
-      INSERT INTO records (${columns}) SELECT ${values} FROM json_each(${json}) WHERE true
+      WITH arriving AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
+      INSERT INTO records (${columns}) SELECT ${values} FROM arriving WHERE true
       ${onConflict} ON CONFLICT DO NOTHING`)
     stored += (await db.get<[number]>(sql`SELECT changes()`))[0]
   }
