@@ -7,7 +7,7 @@ import { demandSession, type Caller, type Identify } from '../http/caller'
 import { refusal, sendNotFound } from '../http/refusal'
 import { runningTurns, type Claimed } from './runningTurns'
 import { storedTurns } from './storedTurns'
-import { claimTurn, eraseTurn, findTurn, turnLimits, unclaimTurn, type FoundTurn } from './turnStore'
+import { claimTurn, eraseOwnTurn, eraseTurn, findTurn, turnLimits, unclaimTurn, type FoundTurn } from './turnStore'
 
 type Options = { db: Database; identify: Identify; hash: (text: string) => string }
 type Keyed = Omit<Claimed, 'serial'>
@@ -73,8 +73,10 @@ export function turnRoutes(app: FastifyInstance, { db, identify, hash }: Options
     // Whoever asked can stop the model while PostgreSQL is away, too.
     const own = running.find(turn)
     if (own?.sessionId === turn.sessionId) own.cancel()
-    await demandSession(db, turn)
-    if (!(await eraseTurn(db, turn))) throw refusal('rate_limited', { retryAfterSeconds: 3600 })
+    if (!(await eraseOwnTurn(db, turn))) {
+      await demandSession(db, turn)
+      if (!(await eraseTurn(db, turn))) throw refusal('rate_limited', { retryAfterSeconds: 3600 })
+    }
     running.find(turn)?.cancel()
     return reply.code(204).send()
   })

@@ -85,6 +85,13 @@ export async function findTurn(db: Database, name: TurnName, keyHash: string): P
 
 const looksLost = sql`(alive_at < now() - ${`${turnLimits.lostAfterMs} ms`}::interval)`
 
+/** The usual erasure, in one statement: a turn's row shows that its id is spent and its session not ended. */
+export async function eraseOwnTurn(db: Database, { userId, id, sessionId }: TurnName): Promise<boolean> {
+  const { numAffectedRows } =
+    await sql`delete from turns where (user_id, id, session_id) = (${userId}, ${id}, ${sessionId})`.execute(db)
+  return Boolean(numAffectedRows)
+}
+
 /** Spends the id, and erases its turn. Gives false if the account has spent too many ids without asking. */
 export async function eraseTurn(db: Database, { userId, id }: TurnName): Promise<boolean> {
   const { rows } = await sql`
