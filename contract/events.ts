@@ -8,7 +8,7 @@ export type ProviderRole = typeof ProviderRole.infer
 const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting' | 'reading_records'")
 export type Step = typeof Step.infer
 
-const StreamError = type(
+export const StreamError = type(
   "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'edit_failed' | 'refused' | 'over_budget' | 'timeout' | 'interrupted' | 'internal'",
 )
 export type StreamError = typeof StreamError.infer

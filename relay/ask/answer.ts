@@ -61,7 +61,7 @@ export type FinalEvent = Extract<AskEvent, { type: 'done' | 'error' }>
 
 type Turn = { signal: AbortSignal; emit: (event: AskEvent) => void; onProgress: () => void; facts: AnswerFacts }
 
-const errorFor: Record<ModelReply['stop'], StreamError> = {
+export const errorFor: Record<ModelReply['stop'], StreamError> = {
   unavailable: 'providers_unavailable',
   cut_off: 'reply_cut_off',
   refused: 'refused',

@@ -10,6 +10,7 @@ import { allowances, type OpenBudget } from './allowance'
 import { answer, type AnswerPorts } from './answer'
 import type { AnswerObserver } from './answerFacts'
 import { streamTo } from './eventStream'
+import { payeeRoutes } from './payeeRoutes'
 
 type AskOptions = AnswerPorts & {
   callerOf: (request: FastifyRequest) => Caller
@@ -23,6 +24,7 @@ const WithOversizedPhoto = type({ photo: { base64: type('string').moreThanLength
 export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, options) => {
   const { callerOf, openTurn, openBudget, observer, ...shared } = options
   const allow = allowances(shared, openBudget)
+  app.register(payeeRoutes, { allow })
 
   app.post('/v1/ask', async (request, reply) => {
     if (WithOversizedPhoto.allows(request.body)) throw refusal('too_large')

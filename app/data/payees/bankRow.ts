@@ -1,21 +1,6 @@
-export const builtInCategories = [
-  'Groceries',
-  'Eating out',
-  'Coffee',
-  'Transport',
-  'Travel',
-  'Housing',
-  'Bills',
-  'Subscriptions',
-  'Shopping',
-  'Health',
-  'Leisure',
-  'Education',
-  'Giving',
-  'Fees',
-  'Cash',
-] as const
-export type Category = (typeof builtInCategories)[number]
+import { builtInCategories, type Category } from '@va/contract/payees'
+
+export { builtInCategories, type Category }
 
 /** Lists of phrases, as `phrasesIn` reads them. */
 export type ByCategory = Partial<Record<Category, string>>

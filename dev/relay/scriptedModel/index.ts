@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises'
+import { payeesPrompt } from '../../../relay/ask/payeeRoutes'
 import type { Provider } from '../../../relay/ask/provider'
 import { deviceSamples } from './deviceSamples'
 import { knowledgeSamples } from './knowledgeSamples'
@@ -30,18 +31,26 @@ const notScripted: Omit<Sample, 'question'> = {
 
 const keyOf = (question: string): string => question.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
 
+/** A script knows no shops, so it deals categories out in turn, and leaves every fourth payee unknown. */
+const sampleCategories = (names: string[]): string =>
+  JSON.stringify(Object.fromEntries(names.map((name, i) => [name, ['Shopping', 'Eating out', 'Leisure', null][i % 4]])))
+
 /** About what a hosted model does: most of a second to begin, then 80 tokens a second. */
 const lifelike = { firstMs: 700, chunkMs: 40 }
 
 /** Plays back fixed replies to the sample questions. */
 export const scriptedModel = ({ firstMs, chunkMs } = lifelike): Provider => ({
   name: 'Scripted samples (no AI model)',
-  async complete({ messages, tools }, { signal, onText }) {
+  async complete({ system, messages, tools }, { signal, onText }) {
     const asked = messages.findLast((message) => message.role === 'user')?.text ?? ''
     const [, today = '', question = ''] = /"now":"(.{10}).*?<\/context>(.*)/s.exec(asked) ?? []
     const { tool, title, ui } = samples.find((sample) => keyOf(sample.question) === keyOf(question)) ?? notScripted
 
     await setTimeout(firstMs, undefined, { signal })
+    if (system === payeesPrompt) {
+      onText(sampleCategories(JSON.parse(asked)))
+      return { stop: 'finished' }
+    }
     if (tool && messages.at(-1)?.role === 'user' && tools.some(({ name }) => name === tool.name))
       return {
         stop: 'tool_calls',
