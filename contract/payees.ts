@@ -22,6 +22,9 @@ export const builtInCategories = [
 ] as const
 export type Category = (typeof builtInCategories)[number]
 
+/** How long app and relay wait for a model's proposals. */
+export const proposalMs = 60_000
+
 /** A name with a digit in it could carry an amount or a date. */
 const Name = textUpTo(limits.recordTitleCharacters).narrow((name) => name.trim() !== '' && !/\p{N}/u.test(name))
 

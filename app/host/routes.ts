@@ -13,6 +13,9 @@ export type Routes = {
   RecordEditor: { id?: string; kind?: RecordKind; draft?: string; month?: string } | undefined
   /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
   RecordsBehind: Parameters<Host['showRecords']>[0]
+  /** Accounts and rules, with the rule for `payee` open. */
+  Rules: { payee?: string } | undefined
+  Review: undefined
   Import: undefined
   EarlierImports: undefined
   Budgets: { adding?: string } | undefined

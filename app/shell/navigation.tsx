@@ -11,6 +11,8 @@ import { ImportScreen } from '../features/records/import/ImportScreen'
 import { RecordEditorScreen } from '../features/records/RecordEditorScreen'
 import { RecordsBehindScreen } from '../features/records/RecordsBehindScreen'
 import { RecordsScreen } from '../features/records/RecordsScreen'
+import { ReviewScreen } from '../features/records/review/ReviewScreen'
+import { RulesScreen } from '../features/records/rules/RulesScreen'
 import { SavedAnswerScreen } from '../features/saved/SavedAnswerScreen'
 import { SavedGridScreen } from '../features/saved/SavedGridScreen'
 import { EvictionNotice } from '../features/settings/backup/EvictionNotice'
@@ -39,6 +41,8 @@ const linking: LinkingOptions<Routes> = {
       Answer: 'thread/:threadId',
       SavedScreen: 'saved/:id',
       RecordEditor: 'record/:id?',
+      Rules: 'rules',
+      Review: 'review',
       Import: 'import',
       EarlierImports: 'earlier-imports',
       Budgets: 'budgets',
@@ -95,6 +99,8 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
           <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
+          <Stack.Screen name="Rules" component={RulesScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
           <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="EarlierImports" component={EarlierImportsScreen} />

@@ -1,5 +1,4 @@
 import Banknote from 'lucide-react-native/icons/banknote'
-import CircleDashed from 'lucide-react-native/icons/circle-dashed'
 import Coffee from 'lucide-react-native/icons/coffee'
 import GraduationCap from 'lucide-react-native/icons/graduation-cap'
 import HandHeart from 'lucide-react-native/icons/hand-heart'
@@ -7,6 +6,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import House from 'lucide-react-native/icons/house'
 import Percent from 'lucide-react-native/icons/percent'
 import Plane from 'lucide-react-native/icons/plane'
+import Receipt from 'lucide-react-native/icons/receipt-text'
 import Repeat from 'lucide-react-native/icons/repeat'
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket'
@@ -23,7 +23,7 @@ import { radius, useColors, type Colors } from './theme'
 /** An icon and its colour. */
 export type Emblem = readonly [Glyph, keyof Colors['hues']]
 
-const none: Emblem = [CircleDashed, 'grey']
+const none: Emblem = [Receipt, 'grey']
 
 const emblems = new Map<string, Emblem>(
   Object.entries<Emblem>({

@@ -63,14 +63,19 @@ export const toast = {
   failedAtTop: (text: string): void => show({ text, isFailure: true }, true),
 }
 
-/** Says what was done, with an Undo of its own. Only memory may hold what it puts back, so a failure offers another try. */
-export function offerUndo(text: string, undo: () => Promise<unknown>, subject?: string): void {
-  const offer = (label: string, message: Message): void =>
-    show({ ...message, subject, isLasting: true, action: { label, onPress } })
-  const onPress = (): void =>
-    void undo().catch(() => offer('Try again', { text: storageFailure('undo that'), isFailure: true }))
-  offer('Undo', { text })
+/** Only memory may hold what an Undo puts back, so a failure offers another try. */
+function undoAction(undo: () => Promise<unknown>): Action {
+  const retry = { text: storageFailure('undo that'), isFailure: true, isLasting: true }
+  const onPress = (): void => void undo().catch(() => show({ ...retry, action: { label: 'Try again', onPress } }))
+  return { label: 'Undo', onPress }
 }
+
+/** Says what was done, with an Undo that stays for its whole time, whatever is done next. */
+export const offerUndo = (text: string, undo: () => Promise<unknown>, subject?: string): void =>
+  show({ text, subject, isLasting: true, action: undoAction(undo) })
+
+/** The same for a change that loses nothing, so the next message may take its place. */
+export const offerBriefUndo = (text: string, undo: () => Promise<unknown>): void => show({ text, action: undoAction(undo) })
 
 /** A toast's action works on the open account, so the function that this gives ends them all as the account closes. */
 export function allowOffers(): () => void {

@@ -1,6 +1,5 @@
 import { isFields, parseJson } from '@va/contract/json'
-import { limits } from '@va/contract/limits'
-import { builtInCategories, PayeeNames, type Category, type PayeeCategories } from '@va/contract/payees'
+import { builtInCategories, PayeeNames, proposalMs, type Category, type PayeeCategories } from '@va/contract/payees'
 import type { FastifyPluginAsync } from 'fastify'
 import { parseBody } from '../http/jsonBody'
 import { whenClosed } from '../http/trackRequests'
@@ -49,7 +48,7 @@ export const payeeRoutes: FastifyPluginAsync<{ allow: ReturnType<typeof allowanc
     const { names } = parseBody(PayeeNames, request)
     const { ports, settle } = await allow(request)
     const call = new AbortController()
-    const deadline = setTimeout(() => call.abort(), limits.turnMs)
+    const deadline = setTimeout(() => call.abort(), proposalMs)
     void whenClosed(reply).then(() => call.abort())
     try {
       const proposed = await propose(names, ports, call.signal)

@@ -1,14 +1,23 @@
-import { dayOf, monthRange } from '@va/contract/day'
+import { monthRange } from '@va/contract/day'
 import { batchesOf } from '@va/contract/lists'
 import { desc, isNotNull, sql } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database } from '../db/database'
-import { browseRecords, countRecords, listRecords, type RecordFilter, type Slice } from '../query/select'
+import { countRecords, listRecords, type RecordFilter, type Slice } from '../query/select'
 import { currencyTotals } from '../query/sums'
+import {
+  idsMatching,
+  moneyMonths,
+  readPage,
+  transferTotals,
+  type Cursor,
+  type Listing,
+  type RecordPage,
+} from './browsing'
 import { changedFields, revertChanges, storeChanges, type Change, type Undoable } from './changes'
 import { among, records, recordsById, putRecords } from './records'
 import { readRules, withRules, type Rules } from './rules'
-import { knownCategories, spendingMonths, type CurrencyTotal } from './spendingTotals'
+import { knownCategories, type CurrencyTotal } from './spendingTotals'
 import { leaveTombstones, removeTombstones } from './tombstones'
 import { setByUser, settableFields, type RecordFields, type SettableField, type UserRecord } from './userRecord'
 
@@ -18,11 +27,13 @@ export type RecordEdit = Partial<Pick<RecordFields, 'kind' | 'payee' | 'category
 export type RecordStore = {
   get: (id: string) => Promise<UserRecord | undefined>
   list: (filter: RecordFilter, slice: Slice) => Promise<UserRecord[]>
-  browse: (filter: RecordFilter, slice: Slice) => Promise<UserRecord[]>
+  browse: (listing: Listing, cursor?: Cursor) => Promise<RecordPage>
+  ids: (filter: RecordFilter) => Promise<string[]>
   count: (filter?: RecordFilter) => Promise<number>
   monthTotals: (month: string) => Promise<CurrencyTotal[]>
   /** Purchases less refunds, unless the filter names other kinds. */
   totals: (filter: Partial<RecordFilter>) => Promise<CurrencyTotal[]>
+  transferTotals: (filter: RecordFilter) => Promise<CurrencyTotal[]>
   months: () => Promise<string[]>
   categories: () => Promise<string[]>
   /** The currencies of the latest entries, the last used first. */
@@ -50,11 +61,13 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
   return {
     get: async (id) => (await read((db) => recordsById(db, [id]))).get(id),
     list: (filter, slice) => read((db) => listRecords(db, filter, slice)),
-    browse: (filter, slice) => read((db) => browseRecords(db, filter, slice, dayOf(now()))),
+    browse: (listing, cursor) => read((db) => readPage(db, listing, cursor)),
+    ids: (filter) => read((db) => idsMatching(db, filter)),
     count: (filter) => read((db) => countRecords(db, filter)),
     monthTotals: (month) => read((db) => currencyTotals(db, monthRange(month))),
     totals: (filter) => read((db) => currencyTotals(db, filter)),
-    months: () => read(spendingMonths),
+    transferTotals: (filter) => read((db) => transferTotals(db, filter)),
+    months: () => read(moneyMonths),
     categories: () => read((db) => knownCategories(db, offered)),
     async currencies() {
       const { currency, seq } = records

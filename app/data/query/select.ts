@@ -1,8 +1,8 @@
 import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
-import { currencies, parseAmount, placesOf, toUnits } from '@va/contract/money'
+import { currencies, parseAmount, parseCurrency, placesOf, toAsciiNumeral, toUnits } from '@va/contract/money'
 import { alternativesOf, type SpendingQuery } from '@va/contract/query/query'
-import { sql, type SQL } from 'drizzle-orm'
+import { and, or, sql, type SQL } from 'drizzle-orm'
 import { wordsOf } from '../../format/words'
 import { readJson, type Db } from '../db/database'
 import { among, fromUserColumns, userColumns } from '../ledger/records'
@@ -108,12 +108,30 @@ async function holdsAny(db: Db, texts: string[], toQuery: (word: string) => stri
   return any.length > 0 ? sql`(${sql.join(any, sql` OR `)})` : undefined
 }
 
+/** A number that is no part of a word: the 19.99 of "taxi $19.99", or all of "1 234,56". */
+const numeral = /(?<![\p{L}\d.,])\d(?:[\d.,']| (?=\d{3}\b))*/gu
+const mostNumerals = 3
+
+/** A number may be the amount. Each word beside it is then in the record's text, or is its currency. */
 async function searchedFor(db: Db, search: string): Promise<Condition> {
-  const byWords = await holdsAny(db, [search], startingWith)
-  // Lists group thousands with commas in every locale.
-  const numeral = search.trim().replace(/^(\d{1,3}),(\d{3})$/, '$1$2')
-  const reading = parseAmount(numeral, { currency: widestCurrency })
-  return 'amount' in reading ? sql`(${byWords} OR ${inUnits} = ${toUnits(reading.amount, widestCurrency)})` : byWords
+  const text = toAsciiNumeral(search)
+  const readings = [await holdsAny(db, [search], startingWith)]
+  for (const { 0: written, index } of [...text.matchAll(numeral)].slice(-mostNumerals)) {
+    // Lists group thousands with commas in every locale.
+    const reading = parseAmount(written.replace(/^(\d{1,3}),(\d{3})$/, '$1$2'), { currency: widestCurrency })
+    if (!('amount' in reading)) continue
+    const isAmount = sql`${inUnits} = ${toUnits(reading.amount, widestCurrency)}`
+    const words = wordsOf(`${text.slice(0, index)} ${text.slice(index + written.length)}`)
+    const holds = (all: string[]): Promise<Condition> =>
+      holdsAny(db, all.length > 0 ? [all.join(' ')] : [], startingWith)
+    readings.push(and(isAmount, await holds(words)))
+    const code = words.findLast(parseCurrency)
+    if (code)
+      readings.push(
+        and(isAmount, sql`currency = ${parseCurrency(code)}`, await holds(words.filter((word) => word !== code))),
+      )
+  }
+  return or(...readings)
 }
 
 /** Other indexes do not hold payees or accounts, so their records are looked up in their own. */

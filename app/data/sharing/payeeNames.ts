@@ -1,6 +1,6 @@
 import { limits } from '@va/contract/limits'
 import { parseCurrency } from '@va/contract/money'
-import { PayeeCategories, type Category } from '@va/contract/payees'
+import { PayeeCategories, proposalMs, type Category } from '@va/contract/payees'
 import { truncate } from '@va/contract/text'
 import { fold } from '../../format/words'
 import type { AskSources } from '../account/openStores'
@@ -85,7 +85,7 @@ export async function proposeCategories(
   if (names.length === 0) return new Map()
 
   const stopWatching = consent.subscribe(() => mayAsk() || call.abort())
-  const deadline = setTimeout(() => call.abort(), limits.turnMs)
+  const deadline = setTimeout(() => call.abort(), proposalMs)
   const sent = await relay.send('/v1/payees', { token, body: { names }, signal: call.signal })
   const answer: unknown = sent.failure ?? (await sent.value.json().catch(() => undefined))
   clearTimeout(deadline)

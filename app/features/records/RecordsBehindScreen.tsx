@@ -36,7 +36,8 @@ export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsB
       {data && (
         <RecordList
           today={today}
-          source={{ key: [data.filter, order], read: (slice) => records.list(data.filter, { ...slice, order }) }}
+          filter={data.filter}
+          order={order}
           header={
             <Card style={styles.totals}>
               <Totals label="Total" totals={data.totals} />

@@ -1,11 +1,14 @@
+import { useMutation } from '@tanstack/react-query'
 import type { RecordKind } from '@va/contract/ask'
 import { monthRange } from '@va/contract/day'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Plus from 'lucide-react-native/icons/plus'
 import SearchX from 'lucide-react-native/icons/search-x'
+import Settings from 'lucide-react-native/icons/settings-2'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useStored } from '../../data/db/useStored'
 import type { RecordFilter } from '../../data/query/select'
+import { formatCount } from '../../format/numbers'
 import { useStores, useToday } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { Button, IconButton } from '../../ui/Button'
@@ -15,35 +18,41 @@ import { Page } from '../../ui/Page'
 import { SearchField } from '../../ui/SearchField'
 import { Segmented } from '../../ui/Segmented'
 import { space } from '../../ui/theme'
+import { toast } from '../../ui/toast'
 import { CsvButtons } from './import/CsvButtons'
 import { kinds } from './kinds'
-import { MonthCard } from './list/MonthCard'
-import { useSpendingMonths } from './list/MonthSheet'
+import { filterOf, Filters, isNarrowed, type Narrowing } from './list/Filters'
+import { ListTotals, MonthCard } from './list/MonthCard'
+import { useMoneyMonths } from './list/MonthSheet'
 import { RecordList } from './list/RecordList'
-import { Totals } from './list/Totals'
+import { SelectionBar } from './list/SelectionBar'
 import { formatMonth, monthOf } from './months'
+import { ReviewPrompt } from './review/ReviewScreen'
 
-function SearchTotals({ search }: { search: string }): ReactElement | null {
-  const { records } = useStores()
-  const { data } = useStored(['records', 'searchTotals', search], () => records.totals({ search }))
-  if (data?.length === 0) return null
-  return (
-    <Card>
-      <Totals label="Found in all months" totals={data} />
-    </Card>
-  )
+type NoRecordsProps = {
+  tab: RecordKind
+  isSearch: boolean
+  month?: string
+  onMonth: (month?: string) => void
+  /** Absent while no filter is set. */
+  onWiden?: () => void
 }
 
-type Props = { kind: RecordKind; isSearch: boolean; month: string; onMonth: (month: string) => void }
-
-function NoRecords({ kind, isSearch, month, onMonth }: Props): ReactElement | null {
-  const months = useSpendingMonths()
-  const { icon, empty, hint } = kinds[kind]
+function NoRecords({ tab, isSearch, month, onMonth, onWiden }: NoRecordsProps): ReactElement | null {
+  const months = useMoneyMonths()
+  const { icon, empty, hint } = kinds[tab]
+  if (onWiden)
+    return (
+      <EmptyState icon={SearchX} title="Nothing matches these filters">
+        {month && <Button kind="tinted" label="Look in all months" onPress={() => onMonth()} />}
+        <Button kind="plain" label="Clear filters" onPress={onWiden} />
+      </EmptyState>
+    )
   if (isSearch) return <EmptyState icon={SearchX} title="Nothing found" hint="Try fewer words, or another tab." />
-  if (kind !== 'spending' || months?.length === 0) return <EmptyState icon={icon} title={empty} hint={hint} />
+  if (tab !== 'spending' || months?.length === 0) return <EmptyState icon={icon} title={empty} hint={hint} />
 
   // A bank's file often ends before this month, which must not look as if nothing was imported.
-  const nearest = months?.find((each) => each < month) ?? months?.at(-1)
+  const nearest = month && (months?.find((each) => each < month) ?? months?.at(-1))
   if (!nearest) return null
   return (
     <EmptyState icon={icon} title="No spending in this month">
@@ -52,47 +61,136 @@ function NoRecords({ kind, isSearch, month, onMonth }: Props): ReactElement | nu
   )
 }
 
+type Selecting = {
+  selected?: ReadonlySet<string>
+  select: (ids?: string[]) => void
+  toggle: (id: string) => void
+  selectAll: () => void
+}
+
+/** A selection ends when the list becomes another, so that nothing out of sight is ever changed. */
+function useSelecting(filter: RecordFilter): Selecting {
+  const { records } = useStores()
+  const list = JSON.stringify(filter)
+  const [held, hold] = useState<{ list: string; ids: Set<string> }>()
+  if (held && held.list !== list) hold(undefined)
+  const select = (ids?: Iterable<string>): void => hold(ids && { list, ids: new Set(ids) })
+  const finding = useMutation({
+    mutationFn: () => records.ids(filter).then(select),
+    onError: () => toast.failed("Couldn't read your records. Try again."),
+  })
+  return {
+    selected: held?.ids,
+    select,
+    toggle(id) {
+      const ids = new Set(held?.ids)
+      if (!ids.delete(id)) ids.add(id)
+      hold({ list, ids })
+    },
+    selectAll: finding.mutate,
+  }
+}
+
 const tabs = (['spending', 'plan', 'note'] as RecordKind[]).map((value) => ({ value, label: kinds[value].tab }))
 
 export function RecordsScreen(): ReactElement {
-  const { records } = useStores()
   const navigator = useNavigator()
   const today = useToday()
   const thisMonth = monthOf(today)
-  const [kind, setKind] = useState<RecordKind>('spending')
+  const hasMoney = Boolean(useMoneyMonths()?.length)
+  const [tab, setTab] = useState<RecordKind>('spending')
   const [typed, setTyped] = useState('')
-  const [otherMonth, setOtherMonth] = useState<string>()
-  const month = otherMonth ?? thisMonth
-  const setMonth = (chosen: string): void => setOtherMonth(chosen === thisMonth ? undefined : chosen)
+  const [narrowing, setNarrowing] = useState<Narrowing>({})
+  if (!hasMoney && isNarrowed(narrowing)) setNarrowing({})
+  const [elsewhere, setElsewhere] = useState<{ month?: string }>()
+  const setMonth = (month?: string): void => setElsewhere(month === thisMonth ? undefined : { month })
 
   const search = typed.trim()
-  const isByMonth = kind === 'spending' && search === ''
-  const filter: RecordFilter = { kind, search, ...(isByMonth && monthRange(month)) }
+  const isMoney = tab === 'spending'
+  const isFiltered = isMoney && isNarrowed(narrowing)
+  const viewed = elsewhere ? elsewhere.month : thisMonth
+  const month = isMoney && search === '' ? viewed : undefined
+  const filter: RecordFilter = {
+    ...(isMoney ? filterOf(narrowing) : { kind: tab }),
+    search,
+    ...(month && monthRange(month)),
+  }
+  const { selected, select, toggle, selectAll } = useSelecting(filter)
 
   function add(): void {
-    // A search would hide the new record.
+    navigator.navigate('RecordEditor', isMoney ? { kind: narrowing.kind ?? tab, month: viewed } : { kind: tab })
+    // A search or a filter would hide the new record.
     setTyped('')
-    navigator.navigate('RecordEditor', { kind, month })
+    setNarrowing({})
   }
 
+  const actions = selected ? (
+    <>
+      <Button small kind="plain" label="All" aria-label="Select all" onPress={selectAll} />
+      <Button small kind="tinted" label="Done" onPress={() => select()} />
+    </>
+  ) : (
+    <>
+      <IconButton label="Accounts and rules" icon={Settings} onPress={() => navigator.navigate('Rules')} />
+      <IconButton label="Select records" icon={ListChecks} onPress={() => select([])} />
+      <IconButton kind="filled" label="Add record" icon={Plus} onPress={add} />
+    </>
+  )
+
   return (
-    <Page title="Records" actions={<IconButton kind="filled" label="Add record" icon={Plus} onPress={add} />}>
+    <Page title={selected ? `${formatCount(selected.size)} selected` : 'Records'} actions={actions}>
       <RecordList
+        filter={filter}
         today={today}
-        source={{ key: [filter, today], read: (slice) => records.browse(filter, slice) }}
+        selected={selected}
+        onSelect={toggle}
         header={
           <View style={styles.header}>
-            <Segmented tabs label="Kind of record" options={tabs} value={kind} onChange={setKind} />
-            <SearchField label="Search records" value={typed} onChangeText={setTyped} />
-            {isByMonth && <MonthCard month={month} thisMonth={thisMonth} onChange={setMonth} />}
-            {kind === 'spending' && !isByMonth && <SearchTotals search={search} />}
+            <Segmented tabs label="Kind of record" options={tabs} value={tab} onChange={setTab} />
+            <View style={styles.finding}>
+              <SearchField label="Search records" value={typed} onChangeText={setTyped} />
+              {isMoney && hasMoney && (
+                <View style={styles.filters}>
+                  <Filters value={narrowing} onChange={setNarrowing} />
+                </View>
+              )}
+            </View>
+            {isMoney && search === '' && (
+              <MonthCard
+                filter={filter}
+                isFiltered={isFiltered}
+                month={month}
+                thisMonth={thisMonth}
+                onChange={setMonth}
+              />
+            )}
+            {isMoney && search !== '' && (
+              <Card>
+                <ListTotals label="Found in all months" filter={filter} />
+              </Card>
+            )}
             {search === '' && <CsvButtons />}
+            {isMoney && search === '' && !isFiltered && <ReviewPrompt />}
           </View>
         }
-        empty={<NoRecords kind={kind} isSearch={search !== ''} month={month} onMonth={setMonth} />}
+        empty={
+          <NoRecords
+            tab={tab}
+            isSearch={search !== ''}
+            month={month}
+            onMonth={setMonth}
+            onWiden={isFiltered ? () => setNarrowing({}) : undefined}
+          />
+        }
       />
+      {selected && <SelectionBar selected={selected} isMoney={isMoney} onDone={() => select()} />}
     </Page>
   )
 }
 
-const styles = StyleSheet.create({ header: { gap: space.m, paddingBottom: space.m } })
+const styles = StyleSheet.create({
+  header: { gap: space.m, paddingBottom: space.l },
+  finding: { gap: 6 },
+  // A chip's target is taller than its pill.
+  filters: { marginBottom: -5 },
+})

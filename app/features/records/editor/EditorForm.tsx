@@ -5,35 +5,65 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { useForm, useFormState, useWatch, type Resolver } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
-import type { RecordFields } from '../../../data/ledger/userRecord'
+import { isMoney, moneyKinds, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
+import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import { Button } from '../../../ui/Button'
+import { Chip } from '../../../ui/Chip'
 import { Page, PageScroll } from '../../../ui/Page'
+import { Segmented } from '../../../ui/Segmented'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
-import { offerUndo, storageFailure, toast } from '../../../ui/toast'
+import { offerBriefUndo, offerUndo, storageFailure, toast } from '../../../ui/toast'
 import { kinds } from '../kinds'
 import { formatMonth, monthOf } from '../months'
-import { DateField, FormField, MoneyFields, Suggestions } from './fields'
+import { CategoryChips } from '../pickers'
+import { describeRule, ruleOffer, type RuleOffer } from '../rules/ruleOffer'
+import { DateField, FormField, MoneyFields } from './fields'
+import { AccountChips, BankOrigin } from './Origin'
 import { habitsFor, readForm, type FormReading, type Habits, type RecordForm } from './recordForm'
 import type { EditorStart } from './startEditing'
-import { typedDay } from './typedDay'
+import { isFarOff, typedDay } from './typedDay'
 
 type RecordWrites = { store: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
 
-/** Saves or deletes one record, and says how that went. Spending outside `shownMonth` says where it can be found. */
-function useRecordWrites(id: string, shownMonth: string, onDone: () => void): RecordWrites {
-  const { records } = useStores()
+/** Saves or deletes one record, and says how that went. Money outside `shownMonth` says where it can be found. */
+function useRecordWrites(
+  id: string,
+  stored: UserRecord | undefined,
+  shownMonth: string,
+  onDone: () => void,
+): RecordWrites {
+  const stores = useStores()
+  const { records, ledger } = stores
   const { haptic } = usePorts()
 
+  const apply = ({ rule, count }: RuleOffer): void =>
+    void ledger.applyRules([rule]).then(
+      ({ undo }) =>
+        offerBriefUndo(count > 1 ? `Applied to ${formatCount(count, 'record')}` : 'Rule saved', undo),
+      () => toast.failed(storageFailure('save the rule')),
+    )
+
   const saving = useMutation({
-    mutationFn: (fields: RecordFields) => records.save(id, fields),
+    async mutationFn(fields: RecordFields) {
+      await records.save(id, { accountId: undefined, ...fields })
+      // The record is saved even if the offer cannot be worked out.
+      return stored && ruleOffer(stored, stores).catch(() => undefined)
+    },
     onError: () => toast.failed("Couldn't save — your entry is kept in the form."),
-    onSuccess(_, { kind, date }) {
-      const isElsewhere = kind === 'spending' && monthOf(date) !== shownMonth
-      toast.done(`${kinds[kind].saved}${isElsewhere ? ` in ${formatMonth(monthOf(date))}` : ''}`)
+    onSuccess(offer, { kind, date }) {
+      const isElsewhere = isMoney(kind) && monthOf(date) !== shownMonth
+      const text = `${kinds[kind].saved}${isElsewhere ? ` in ${formatMonth(monthOf(date))}` : ''}`
+      if (!offer) toast.done(text)
+      else
+        toast.done(
+          text,
+          { label: offer.label, onPress: () => apply(offer) },
+          `${offer.rule.payee}: ${describeRule(offer.rule)}`,
+        )
       haptic('success')
       onDone()
     },
@@ -43,7 +73,7 @@ function useRecordWrites(id: string, shownMonth: string, onDone: () => void): Re
     mutationFn: () => records.remove(id),
     onError: () => toast.failed(storageFailure('delete')),
     onSuccess(removed) {
-      if (removed) offerUndo('Record deleted', removed.undo)
+      if (removed) offerUndo('Record deleted', removed.undo, stored?.title)
       onDone()
     },
   })
@@ -92,7 +122,22 @@ const resolverOf =
     return { values: {}, errors: Object.fromEntries(errors) }
   }
 
-export function EditorForm({ id, source, initial, usual, month }: EditorStart & { month?: string }): ReactElement {
+const kindOptions = moneyKinds.map((value) => ({ value, label: kinds[value].name }))
+
+/** The built-in categories are for spending. */
+const categoriesOf: Partial<Record<RecordForm['kind'], string[]>> = {
+  income: ['Salary', 'Freelance', 'Benefits', 'Interest', 'Gifts'],
+  transfer: [],
+}
+
+export function EditorForm({
+  id,
+  source,
+  initial,
+  stored,
+  currencies,
+  month,
+}: EditorStart & { month?: string }): ReactElement {
   const { now, region } = usePorts()
   const navigator = useNavigator()
   const today = dayOf(now())
@@ -103,10 +148,12 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
     defaultValues: initial,
     resolver: resolverOf(read),
   })
-  const date = useWatch({ control, name: 'date' })
-  const leaving = useLeaving(useFormState({ control }).isDirty)
+  const [kind, category, date, sureOf] = useWatch({ control, name: ['kind', 'category', 'date', 'sureOf'] })
+  const { isDirty, errors } = useFormState({ control })
+  const leaving = useLeaving(isDirty)
   const { store, remove, isBusy } = useRecordWrites(
     id,
+    stored,
     month ?? monthOf(source === 'stored' ? initial.date : today),
     leaving.finish,
   )
@@ -120,21 +167,31 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
       if ('fields' in reading) store(reading.fields)
     })()
 
-  const { kind } = initial
+  const changed = { shouldDirty: true, shouldValidate: true }
+  const { day } = typedDay(date, kind, habitsOf({ ...initial, date }))
   const wording = kinds[kind]
   // A drafted or restored plan may come with a price or a category, which must not be stored unseen.
-  const hasMoney = kind === 'spending' || initial.amount !== ''
-  const hasCategory = kind === 'spending' || initial.category !== ''
+  const hasMoney = isMoney(kind) || initial.amount !== ''
+  const hasCategory = isMoney(kind) || initial.category !== ''
   const body = <FormField name="body" label="Details" control={control} placeholder="Optional" multiline />
 
   return (
     <Page
-      title={`${source === 'stored' ? 'Edit' : 'New'} ${wording.one}`}
+      title={`${source === 'stored' ? 'Edit' : 'New'} ${wording.name.toLowerCase()}`}
       onBack={navigator.goBack}
       actions={<Button small label="Save" disabled={isBusy} style={styles.save} onPress={save} />}
     >
       <PageScroll>
         <View style={styles.fields}>
+          {stored?.bank && <BankOrigin record={stored} />}
+          {isMoney(kind) && (
+            <Segmented
+              label="Kind"
+              options={kindOptions}
+              value={kind}
+              onChange={(each) => setValue('kind', each, changed)}
+            />
+          )}
           <FormField
             name="title"
             label="Title"
@@ -146,7 +203,7 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
             onSubmitEditing={() => setFocus(hasMoney ? 'amount' : 'body')}
           />
           {kind === 'note' && body}
-          {hasMoney && <MoneyFields control={control} usual={usual.currencies} onSubmit={save} />}
+          {hasMoney && <MoneyFields control={control} usual={currencies} onSubmit={save} />}
           {hasCategory && (
             <View style={styles.group}>
               <FormField
@@ -157,17 +214,32 @@ export function EditorForm({ id, source, initial, usual, month }: EditorStart & 
                 enterKeyHint="done"
                 onSubmitEditing={save}
               />
-              <Suggestions name="category" control={control} usual={usual.categories} />
+              <CategoryChips
+                value={category}
+                only={categoriesOf[kind]}
+                onChoose={(each) => setValue('category', each, changed)}
+              />
             </View>
           )}
           <DateField
             control={control}
-            day={typedDay(date, kind, habitsOf({ ...initial, date })).day}
+            day={day}
             today={today}
             looksAhead={kind === 'plan'}
-            onChoose={(day) => setValue('date', day, { shouldDirty: true, shouldValidate: true })}
+            onChoose={(each) => setValue('date', each, changed)}
             onSubmit={save}
-          />
+          >
+            {errors.date && day && day !== sureOf && isFarOff(day, kind, today) && (
+              <Chip
+                label={`Yes, the year ${Number(day.slice(0, 4))}`}
+                onPress={() => {
+                  setValue('sureOf', day)
+                  void trigger('date')
+                }}
+              />
+            )}
+          </DateField>
+          {isMoney(kind) && !stored?.rowKey && <AccountChips control={control} />}
           {kind !== 'note' && body}
         </View>
         {source === 'stored' && <Button kind="danger" label="Delete" icon={Trash} disabled={isBusy} onPress={remove} />}

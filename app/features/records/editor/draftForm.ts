@@ -41,6 +41,7 @@ export function draftForm(payload: string, blank: RecordForm): RecordForm {
   const others = Object.keys(omit(fields, 'id', 'type', 'kind', ...fieldNames)).filter(textOf)
   const details = [time, textOf('body'), ...others.map((name) => `${name}: ${textOf(name)}`)]
   return {
+    ...blank,
     kind,
     ...titled(textOf('title'), details.filter(Boolean).join('\n')),
     ...priced(amount.replace(unit, '').trim(), textOf('currency') || unit.exec(amount)?.[0] || blank.currency),

@@ -1,6 +1,6 @@
 import { formatDay, shiftDay, type Day } from '@va/contract/day'
 import { currencies } from '@va/contract/money'
-import type { ReactElement, ComponentProps } from 'react'
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { fold } from '../../../format/words'
@@ -11,25 +11,18 @@ import { useIsLargeText } from '../../../ui/layout'
 import { size, space, useColors, useIsDark } from '../../../ui/theme'
 import type { FieldName, RecordForm } from './recordForm'
 
-type SuggestionsProps = {
-  name: 'currency' | 'category'
-  control: FormControl
-  usual: string[]
-  /** Offered only once the user has typed a part of one. */
-  others?: readonly string[]
-}
-
 const most = 8
 
-/** One line of values for a field, narrowed as the user types. It keeps its height, so the form never jumps. */
-export function Suggestions({ name, control, usual, others = [] }: SuggestionsProps): ReactElement | null {
+/** One line of currencies, narrowed as the user types. It keeps its height, so the form never jumps. */
+function Currencies({ control, usual }: { control: FormControl; usual: string[] }): ReactElement {
   const {
     field: { value, onChange },
-  } = useController({ name, control })
-  if (usual.length === 0) return null
+  } = useController({ name: 'currency', control })
   const typed = fold(value.trim())
   const isSettled = typed === '' || usual.slice(0, most).some((each) => fold(each) === typed)
-  const offered = isSettled ? usual : [...new Set([...usual, ...others])].filter((each) => fold(each).includes(typed))
+  const offered = isSettled
+    ? usual
+    : [...new Set([...usual, ...currencies])].filter((each) => fold(each).includes(typed))
   return (
     <ScrollView
       horizontal
@@ -70,7 +63,7 @@ export function MoneyFields({ control, usual, onSubmit }: MoneyFieldsProps): Rea
           <FormField name="currency" label="Currency" autoCapitalize="characters" autoCorrect={false} {...shared} />
         </View>
       </View>
-      <Suggestions name="currency" control={control} usual={usual} others={currencies} />
+      <Currencies control={control} usual={usual} />
     </View>
   )
 }
@@ -86,7 +79,15 @@ type DateFieldProps = {
 }
 
 /** A date to type, pick or tap. It says in words how it read the text, since `3/4` differs between countries. */
-export function DateField({ control, day, today, looksAhead, onChoose, onSubmit }: DateFieldProps): ReactElement {
+export function DateField({
+  control,
+  day,
+  today,
+  looksAhead,
+  onChoose,
+  onSubmit,
+  children,
+}: PropsWithChildren<DateFieldProps>): ReactElement {
   const { DatePicker } = usePorts()
   const { accent } = useColors()
   const dark = useIsDark()
@@ -108,6 +109,7 @@ export function DateField({ control, day, today, looksAhead, onChoose, onSubmit 
         {Object.entries(near).map(([label, each]) => (
           <Chip key={label} label={label} active={each === day} onPress={() => onChoose(each)} />
         ))}
+        {children}
       </View>
     </View>
   )

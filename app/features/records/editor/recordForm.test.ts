@@ -1,8 +1,10 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { openRecords } from '../../../../test/support/openRecords'
 import { propertyRuns } from '../../../../test/support/propertyRuns'
 import { draftForm } from './draftForm'
 import { habitsFor, readForm, toForm } from './recordForm'
+import { startEditing } from './startEditing'
 
 const today = '2027-03-15'
 const british = { today, locale: 'en-GB', groupMark: ',' }
@@ -42,6 +44,31 @@ test('a date with no year lies behind for spending and ahead for a plan', () => 
   expect(typed({ date: '28 Dec' }).fields.date).toBe('2026-12-28')
   expect(typed({ date: '28 Dec 2027' }).fields.date).toBe('2027-12-28')
   expect(typed({ kind: 'plan', date: '3 Jan' }, { ...british, today: '2027-12-20' }).fields.date).toBe('2028-01-03')
+})
+
+test('a new record is dated in the month in view, as near to today as can be', async () => {
+  const { records, ports } = await openRecords()
+  const dateIn = async (month) =>
+    (await startEditing({ month }, records, { ...ports, region: () => ({}) })).initial.date
+  expect(await Promise.all(['2026-12', '2027-03', '2027-05'].map(dateIn))).toEqual([
+    '2026-12-31',
+    '2027-03-27',
+    '2027-05-01',
+  ])
+  expect(await dateIn('soon')).toBe('2027-03-27')
+})
+
+test('a far-off year is questioned until the user confirms it', () => {
+  for (const date of ['0207-03-15', '15/3/0207', '15 March 0207'])
+    expect(typed({ date }).errors.date).toContain('Is the year really 207?')
+  for (const date of ['207-03-15', '15/3/207', '15/3/2072']) expect(typed({ date }).errors.date).toBeDefined()
+  expect(typed({ kind: 'note', date: '0207-03-15', sureOf: '0207-03-15' }).fields.date).toBe('0207-03-15')
+  expect(typed({ kind: 'plan', date: '1/5/2062' }).fields.date).toBe('2062-05-01')
+})
+
+test.each(['refund', 'income', 'transfer'])('a typed %s needs an amount, and keeps its account', (kind) => {
+  expect(typed({ kind, accountId: 'card' }).fields).toMatchObject({ kind, amount: 100, accountId: 'card' })
+  expect(typed({ kind, amount: '' }).errors).toEqual({ amount: expect.any(String) })
 })
 
 test('what a Japanese keyboard types is read in any locale', () => {

@@ -1,14 +1,19 @@
 import type { RecordKind } from '@va/contract/ask'
 import { describeAmountProblem, parseAmount, plainAmount } from '@va/contract/money'
 import { type } from 'arktype'
-import { EachField, type RecordFields } from '../../../data/ledger/userRecord'
-import { typedDay, type DateHabits } from './typedDay'
+import { EachField, isMoney, type RecordFields } from '../../../data/ledger/userRecord'
+import { isFarOff, typedDay, type DateHabits } from './typedDay'
 
 export const fieldNames = ['title', 'amount', 'currency', 'category', 'date', 'body'] as const
 export type FieldName = (typeof fieldNames)[number]
 
 /** A record as the text in the editor's fields. */
-export type RecordForm = Record<FieldName, string> & { kind: RecordKind }
+export type RecordForm = Record<FieldName, string> & {
+  kind: RecordKind
+  accountId: string
+  /** A day that needs no questioning, however far off it is. */
+  sureOf: string
+}
 export type FormReading = { fields: RecordFields } | { errors: Partial<Record<FieldName, string>> }
 
 /** How this user writes numbers and dates. */
@@ -22,8 +27,19 @@ export function toForm({
   category = '',
   date,
   body = '',
+  accountId = '',
 }: RecordFields): RecordForm {
-  return { kind, title, amount: amount ? plainAmount(amount, currency) : '', currency, category, date, body }
+  return {
+    kind,
+    title,
+    amount: amount ? plainAmount(amount, currency) : '',
+    currency,
+    category,
+    date,
+    body,
+    accountId,
+    sureOf: date,
+  }
 }
 
 /** A model's draft follows nobody's locale, so the user's habits apply only to what they typed themselves. */
@@ -36,7 +52,7 @@ export const habitsFor = (form: RecordForm, initial: RecordForm, { today, locale
 /** The record that a form describes, or what is wrong with each field. */
 export function readForm(form: RecordForm, habits: Habits): FormReading {
   const currency = form.currency.normalize('NFKC').trim().toUpperCase()
-  const hasMoney = form.kind === 'spending' || form.amount.trim() !== ''
+  const hasMoney = isMoney(form.kind) || form.amount.trim() !== ''
   const money = hasMoney ? parseAmount(form.amount, { currency, groupMark: habits.groupMark }) : undefined
   const date = typedDay(form.date, form.kind, habits)
   const fields = EachField({
@@ -46,11 +62,17 @@ export function readForm(form: RecordForm, habits: Habits): FormReading {
     ...(money && { ...money, currency }),
     ...(form.category.trim() && { category: form.category.trim() }),
     ...(form.body.trim() && { body: form.body.trim() }),
+    ...(form.accountId && { accountId: form.accountId }),
   })
   const unread = {
     ...(money && 'problem' in money && { amount: describeAmountProblem(money.problem, form.amount, currency) }),
+    ...(date.day &&
+      date.day !== form.sureOf &&
+      isFarOff(date.day, form.kind, habits.today) && {
+        date: `Is the year really ${Number(date.day.slice(0, 4))}? Correct it, or confirm it below.`,
+      }),
     ...(date.problem && { date: date.problem }),
   }
-  if (!(fields instanceof type.errors)) return unread.amount ? { errors: unread } : { fields }
+  if (!(fields instanceof type.errors)) return unread.amount || unread.date ? { errors: unread } : { fields }
   return { errors: { ...Object.fromEntries(fields.issues.map(({ path, message }) => [path[0], message])), ...unread } }
 }

@@ -1,6 +1,7 @@
 import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
 import { readDay } from '../../../data/ledger/readDay'
+import { isMoney } from '../../../data/ledger/userRecord'
 import { formatPeriod } from '../../../format/time'
 
 /** Without a locale, `3/4/2027` is ambiguous. */
@@ -44,3 +45,7 @@ function dayIn(year: number, text: string, locale?: string): DayReading {
   }
   return { day: dayFirst ?? monthFirst }
 }
+
+/** A year so far from this one is more often a slip, such as 207 or 2072 for 2027. */
+export const isFarOff = (day: Day, kind: RecordKind, today: Day): boolean =>
+  Math.abs(Number(day.slice(0, 4)) - Number(today.slice(0, 4))) > (isMoney(kind) ? 30 : 100)

@@ -8,24 +8,24 @@ import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { formatMonth } from '../months'
 
-/** The months that have any spending, the latest first. */
-export function useSpendingMonths(): string[] | undefined {
+export function useMoneyMonths(): string[] | undefined {
   const { records } = useStores()
   return useStored(['records', 'months'], records.months).data
 }
 
-type Props = { month: string; thisMonth: string; onChoose: (month: string) => void; onClose: () => void }
+type Props = { month?: string; thisMonth: string; onChoose: (month?: string) => void; onClose: () => void }
 
-/** This month and every month with spending, by year. */
+/** This month and every month with records, by year. */
 export function MonthSheet({ month, thisMonth, onChoose, onClose }: Props): ReactElement {
-  const months = [...new Set([...(useSpendingMonths() ?? []), thisMonth])].sort()
+  const months = [...new Set([...(useMoneyMonths() ?? []), thisMonth])].sort()
   const years = [...new Set(months.map((each) => each.slice(0, 4)))].reverse()
-  const choose = (chosen: string): void => {
+  const choose = (chosen?: string): void => {
     onChoose(chosen)
     onClose()
   }
   return (
     <Sheet title="Choose a month" onClose={onClose}>
+      <Chip label="All months" active={!month} onPress={() => choose()} />
       {years.map((year) => (
         <View key={year}>
           <Text heading={3} variant="secondary" strong tone="muted">

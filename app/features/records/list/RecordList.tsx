@@ -1,48 +1,114 @@
-import type { Day } from '@va/contract/day'
+import { formatDay, shiftDay, type Day } from '@va/contract/day'
+import { formatAmount, toAmount } from '@va/contract/money'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStoredPages } from '../../../data/db/useStored'
+import { summedKinds, type Cursor, type Listing, type RecordPage } from '../../../data/ledger/browsing'
 import type { UserRecord } from '../../../data/ledger/userRecord'
-import type { Slice } from '../../../data/query/select'
+import { useStores } from '../../../host/context'
 import { CardSlice } from '../../../ui/Card'
+import { emblemSize } from '../../../ui/Emblem'
 import { List } from '../../../ui/List'
 import { Unreadable } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
+import { useAccounts } from '../pickers'
 import { RecordRow } from './RecordRow'
 
-/** `key` holds everything that `read` depends on. */
-type RecordSource = { key: unknown; read: (slice: Slice) => Promise<UserRecord[]> }
-type Props = { source: RecordSource; today: Day; header: ReactElement; empty: ReactElement }
-type Line = { record: UserRecord; today: Day; opensCard: boolean; closesCard: boolean }
+type Props = Listing & {
+  header: ReactElement
+  empty: ReactElement
+  /** Absent unless rows are being selected. */
+  selected?: ReadonlySet<string>
+  onSelect?: (id: string) => void
+}
 
-const limit = 100
+/** Lines with the same `section` share a card, under that heading and its `total`. */
+type Line = { record: UserRecord; section: string; total?: string }
 
-const sectionOf = (record: UserRecord | undefined, today: Day): string | undefined =>
-  record && (record.kind !== 'plan' ? '' : record.date < today ? 'Past' : 'Upcoming')
+function nameOf(day: Day, today: Day): string {
+  if (day === today) return 'Today'
+  if (day === shiftDay(today, -1)) return 'Yesterday'
+  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMM' : 'EEE d MMM y')
+}
+
+function linesOf({ records, days }: RecordPage, { filter, today }: Listing): Line[] {
+  if (!days)
+    return records.map((record) => ({
+      record,
+      section: record.kind !== 'plan' ? '' : record.date < today ? 'Past' : 'Upcoming',
+    }))
+  const isIncome = summedKinds(filter).includes('income')
+  const headingOf = (day: Day): Omit<Line, 'record'> => ({
+    section: nameOf(day, today),
+    total: days[day]
+      ?.map(
+        ({ amount, currency }) =>
+          (isIncome || amount < 0 ? '+' : '') + formatAmount(toAmount(Math.abs(amount)), currency),
+      )
+      .join(' · '),
+  })
+  const headings: Record<Day, Omit<Line, 'record'>> = {}
+  return records.map((record) => ({ record, ...(headings[record.date] ??= headingOf(record.date)) }))
+}
 
 /** Reads a page at a time and draws only the rows in view, so its cost does not grow with the records. */
-export function RecordList({ source, today, header, empty }: Props): ReactElement {
+export function RecordList({ header, empty, selected, onSelect, ...listing }: Props): ReactElement {
+  const { records } = useStores()
+  const accounts = useAccounts()
   const insets = useSafeAreaInsets()
-  const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', source.key], {
-    read: (offset?: number) => source.read({ limit, offset }),
-    next: (page, all) => (page.length < limit ? undefined : all.length * limit),
+  const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', listing], {
+    async read(cursor?: Cursor) {
+      const page = await records.browse(listing, cursor)
+      return { lines: linesOf(page, listing), next: page.next }
+    },
+    next: (page) => page.next,
   })
-  const records = pages?.flat() ?? []
-  const lines = records.map((record, i) => ({
-    record,
-    today,
-    opensCard: sectionOf(record, today) !== sectionOf(records[i - 1], today),
-    closesCard: sectionOf(record, today) !== sectionOf(records[i + 1], today),
-  }))
+  const lines = pages?.flatMap((page) => page.lines) ?? []
+  const { today } = listing
+
+  function renderLine({ item: { record, section, total }, index }: { item: Line; index: number }): ReactElement {
+    const [opensCard, closesCard] = [section !== lines[index - 1]?.section, section !== lines[index + 1]?.section]
+    return (
+      <View style={layout.column}>
+        {opensCard && section !== '' && (
+          <View style={styles.heading}>
+            <Text heading={2} variant="secondary" strong tone="muted">
+              {section}
+            </Text>
+            <Text variant="secondary" tone="muted" tabular style={styles.total}>
+              {total}
+            </Text>
+          </View>
+        )}
+        <CardSlice
+          isFirst={opensCard}
+          isLast={closesCard}
+          dividerInset={emblemSize + 2 * space.m}
+          style={closesCard && styles.last}
+        >
+          <RecordRow
+            record={record}
+            today={today}
+            account={accounts.find(({ id }) => id === record.accountId)?.name}
+            isSelected={selected?.has(record.id)}
+            onSelect={onSelect}
+          />
+        </CardSlice>
+      </View>
+    )
+  }
+
   return (
     <List
       data={lines}
       keyExtractor={({ record }) => record.id}
-      renderItem={({ item }) => <ListLine {...item} />}
-      estimatedItemSize={66}
+      renderItem={renderLine}
+      // A line also changes with its neighbours and the selection.
+      extraData={renderLine}
+      estimatedItemSize={72}
       recycleItems
       onEndReached={readMore}
       onEndReachedThreshold={2}
@@ -50,30 +116,22 @@ export function RecordList({ source, today, header, empty }: Props): ReactElemen
       ListFooterComponent={
         <View style={[layout.column, { paddingBottom: insets.bottom + space.xl }]}>
           {isError && <Unreadable what="your records" onRetry={retry} />}
-          {pages && !isError && !isStale && records.length === 0 && empty}
+          {pages && !isError && !isStale && lines.length === 0 && empty}
         </View>
       }
     />
   )
 }
 
-function ListLine({ record, today, opensCard, closesCard }: Line): ReactElement {
-  const heading = opensCard && sectionOf(record, today)
-  return (
-    <View style={layout.column}>
-      {heading ? (
-        <Text heading={2} variant="secondary" strong tone="muted" style={styles.heading}>
-          {heading}
-        </Text>
-      ) : null}
-      <CardSlice isFirst={opensCard} isLast={closesCard} style={closesCard && styles.last}>
-        <RecordRow record={record} today={today} />
-      </CardSlice>
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.l, paddingBottom: space.s },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+    paddingHorizontal: space.l,
+    paddingBottom: space.s,
+  },
+  total: { flexShrink: 1 },
   last: { marginBottom: space.l },
 })

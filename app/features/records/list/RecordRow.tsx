@@ -1,68 +1,127 @@
 import { formatDay, type Day } from '@va/contract/day'
 import { formatAmount } from '@va/contract/money'
 import { truncate } from '@va/contract/text'
+import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import type { UserRecord } from '../../../data/ledger/userRecord'
+import { View } from 'react-native'
+import { isMoney, type UserRecord } from '../../../data/ledger/userRecord'
 import { useNavigator } from '../../../host/routes'
+import { EmblemIcon, emblemSize } from '../../../ui/Emblem'
+import { Icon } from '../../../ui/Icon'
 import { Press } from '../../../ui/Press'
 import { Text } from '../../../ui/Text'
 import { useTextScale } from '../../../ui/textScale'
-import { space } from '../../../ui/theme'
+import { radius, space, themedStyles } from '../../../ui/theme'
+import { emblemFor, kinds } from '../kinds'
 
 const previewCharacters = 140
 
-export function RecordRow({ record, today }: { record: UserRecord; today: Day }): ReactElement {
-  const { id, kind, title, amount, currency, category, date, body } = record
+/** Says in words what sets a row apart from a purchase. */
+function natureOf({ kind, direction }: UserRecord, account?: string): string | undefined {
+  if (kind === 'transfer' && direction && account) return `Transfer ${direction === 'in' ? 'into' : 'from'} ${account}`
+  return isMoney(kind) && kind !== 'spending' ? kinds[kind].name : undefined
+}
+
+type Props = {
+  record: UserRecord
+  today: Day
+  /** The name of its account. */
+  account?: string
+  /** Absent unless rows are being selected. */
+  isSelected?: boolean
+  onSelect?: (id: string) => void
+}
+
+export function RecordRow({ record, today, account, isSelected, onSelect }: Props): ReactElement {
+  const { id, kind, title, amount, currency, category, date, body, bank } = record
+  const styles = useStyles()
   const navigator = useNavigator()
   const scale = useTextScale()
   const day = formatDay(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y')
-  const money = amount && currency ? formatAmount(amount, currency) : undefined
-  const detail = truncate([category, body].filter(Boolean).join(' · '), previewCharacters).replace(/\s+/g, ' ')
+  const isGain = kind === 'income' || kind === 'refund'
+  const sign = isGain || (kind === 'transfer' && record.direction === 'in') ? '+' : ''
+  const money = amount && currency ? sign + formatAmount(amount, currency) : undefined
+  const details = new Set([bank?.isPending && 'Pending', natureOf(record, account), category, body].filter(Boolean))
+  const detail = truncate([...details].join(' · '), previewCharacters).replace(/\s+/g, ' ')
+  const select = onSelect && ((): void => onSelect(id))
   return (
     <Press
       label={[title, detail, money, day].filter(Boolean).join(', ')}
       style={styles.row}
       onPress={() => navigator.navigate('RecordEditor', { id })}
+      onLongPress={select}
+      {...(isSelected !== undefined && { role: 'checkbox', 'aria-checked': isSelected, onPress: select })}
     >
-      <View style={styles.content}>
-        <View style={[styles.words, { flexBasis: 88 * scale }]}>
-          <Text numberOfLines={2}>{title}</Text>
-          {detail !== '' && (
-            <Text variant="footnote" tone="muted" numberOfLines={kind === 'spending' ? 1 : 2}>
-              {detail}
+      <View style={[styles.lead, !isMoney(kind) && { minWidth: emblemSize * scale }]}>
+        {isSelected !== undefined ? (
+          <Tick isOn={isSelected} />
+        ) : isMoney(kind) ? (
+          <EmblemIcon of={emblemFor(kind, category)} isHollow={bank?.isPending} />
+        ) : (
+          day.split(' ').map((part, i) => (
+            <Text key={i} variant={i === 0 ? 'headline' : 'axis'} tone={i === 0 ? 'text' : 'muted'} tabular>
+              {part}
+            </Text>
+          ))
+        )}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text numberOfLines={2} style={[styles.title, { flexBasis: 88 * scale }]}>
+            {title}
+          </Text>
+          {money && (
+            <Text
+              variant="secondary"
+              strong={kind !== 'transfer'}
+              tabular
+              tone={isGain ? 'success' : kind === 'transfer' ? 'muted' : 'text'}
+            >
+              {money}
             </Text>
           )}
         </View>
-        {money && (
-          <Text variant="secondary" strong tabular>
-            {money}
+        {detail !== '' && (
+          <Text variant="footnote" tone="muted" numberOfLines={isMoney(kind) ? 1 : 2}>
+            {detail}
           </Text>
         )}
-      </View>
-      <View style={[styles.day, { minWidth: 32 * scale }]}>
-        {day.split(' ').map((part, i) => (
-          <Text key={i} variant={i === 0 ? 'headline' : 'axis'} tone={i === 0 ? 'text' : 'muted'} tabular>
-            {part}
-          </Text>
-        ))}
       </View>
     </Press>
   )
 }
 
-const styles = StyleSheet.create({
+export function Tick({ isOn }: { isOn: boolean }): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={[styles.tick, isOn && styles.ticked]}>{isOn && <Icon of={Check} size={16} tone="onAccent" />}</View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
   row: {
-    // The day is drawn first and read last.
-    flexDirection: 'row-reverse',
+    minHeight: 62,
+    flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
+    paddingStart: space.m,
+    paddingEnd: space.l,
+    paddingVertical: 10,
     outlineOffset: -2,
   },
-  day: { alignItems: 'center' },
+  lead: { minWidth: emblemSize, alignItems: 'center' },
+  words: { flex: 1, gap: 2 },
   // The amount drops under the title where the two do not fit side by side.
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
-})
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.m },
+  title: { flexGrow: 1, flexShrink: 1 },
+  tick: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+}))

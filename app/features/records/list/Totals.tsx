@@ -17,6 +17,9 @@ type Props = {
 export function Totals({ label, totals }: Props): ReactElement {
   const [first = '0', ...others] = totals?.map(({ amount, currency }) => formatAmount(amount, currency)) ?? ['–']
   const count = totals?.reduce((sum, each) => sum + each.count, 0)
+  const refunds = totals
+    ?.flatMap((each) => (each.refunds ? formatAmount(each.refunds, each.currency) : []))
+    .join(' and ')
   return (
     <View role="group" aria-label={label} style={styles.totals}>
       <BigFigure text={first} />
@@ -30,6 +33,11 @@ export function Totals({ label, totals }: Props): ReactElement {
       <Text variant="footnote" tone="muted" style={styles.caption}>
         {count ? `${label} · ${formatCount(count, 'entry', 'entries')}` : label}
       </Text>
+      {refunds ? (
+        <Text variant="footnote" tone="muted" style={styles.caption}>
+          {`Spending after refunds of ${refunds}`}
+        </Text>
+      ) : null}
     </View>
   )
 }
