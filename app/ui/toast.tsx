@@ -75,7 +75,8 @@ export const offerUndo = (text: string, undo: () => Promise<unknown>, subject?: 
   show({ text, subject, isLasting: true, action: undoAction(undo) })
 
 /** The same for a change that loses nothing, so the next message may take its place. */
-export const offerBriefUndo = (text: string, undo: () => Promise<unknown>): void => show({ text, action: undoAction(undo) })
+export const offerBriefUndo = (text: string, undo: () => Promise<unknown>): void =>
+  show({ text, action: undoAction(undo) })
 
 /** A toast's action works on the open account, so the function that this gives ends them all as the account closes. */
 export function allowOffers(): () => void {

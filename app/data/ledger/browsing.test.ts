@@ -60,7 +60,9 @@ test("the bank's text is searched, and a transfer with both sides here counts on
     2027-03-02,TRANSFER FROM CURRENT ACCOUNT,200.00,33334444`)
   const found = await records.browse({ filter: { kind: moneyKinds, search: 'sumup 4411' }, today })
   expect(found.records).toMatchObject([{ title: 'Blue Door Cafe' }])
-  expect(await records.transferTotals({ kind: 'transfer' })).toEqual([{ currency: 'GBP', amount: 20_000, count: 2 }])
+  expect(await records.transferTotals({ kind: 'transfer' })).toEqual([
+    { currency: 'GBP', amount: 20_000, received: 20_000, count: 2 },
+  ])
   for (const { id } of await ledger.accounts())
     expect(await records.transferTotals({ kind: 'transfer', accountId: id })).toMatchObject([{ amount: 20_000 }])
 })

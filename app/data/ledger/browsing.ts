@@ -62,14 +62,17 @@ export async function idsMatching(db: Db, filter: RecordFilter): Promise<string[
   return readJson(db, sql`SELECT json_group_array(id) FROM records WHERE kind IN ${kinds} AND ${where}`)
 }
 
-/** The two sides of a transfer are the same money, so it counts once where both are listed. */
-export async function transferTotals(db: Db, filter: RecordFilter): Promise<CurrencyTotal[]> {
+/** The two sides of a transfer are the same money, so where money went both ways, what was `received` is kept apart. */
+export type TransferTotal = CurrencyTotal & { received?: Amount }
+
+export async function transferTotals(db: Db, filter: RecordFilter): Promise<TransferTotal[]> {
   const { where } = await compile(db, filter)
-  const paired = sql`bank ->> 'isPaired' AND direction`
-  const rows = await db.values<[string, Amount, number]>(sql`
-    SELECT currency, sum(amount) - min(sum(iif(${paired} = 'in', amount, 0)), sum(iif(${paired} = 'out', amount, 0))), count(*)
-    FROM records WHERE kind = 'transfer' AND ${where} GROUP BY 1 ORDER BY 3 DESC, 1`)
-  return rows.map(([currency, amount, count]) => ({ currency, amount, count }))
+  const rows = await db.values<[string, Amount, Amount, number]>(sql`
+    SELECT currency, sum(iif(direction = 'in', 0, amount)), sum(iif(direction = 'in', amount, 0)), count(*)
+    FROM records WHERE kind = 'transfer' AND ${where} GROUP BY 1 ORDER BY 4 DESC, 1`)
+  return rows.map(([currency, amount, received, count]) =>
+    amount && received ? { currency, amount, received, count } : { currency, amount: amount || received, count },
+  )
 }
 
 /** The months in which any money moved, the latest first. */

@@ -13,6 +13,7 @@ import {
   type Cursor,
   type Listing,
   type RecordPage,
+  type TransferTotal,
 } from './browsing'
 import { changedFields, revertChanges, storeChanges, type Change, type Undoable } from './changes'
 import { among, records, recordsById, putRecords } from './records'
@@ -33,7 +34,7 @@ export type RecordStore = {
   monthTotals: (month: string) => Promise<CurrencyTotal[]>
   /** Purchases less refunds, unless the filter names other kinds. */
   totals: (filter: Partial<RecordFilter>) => Promise<CurrencyTotal[]>
-  transferTotals: (filter: RecordFilter) => Promise<CurrencyTotal[]>
+  transferTotals: (filter: RecordFilter) => Promise<TransferTotal[]>
   months: () => Promise<string[]>
   categories: () => Promise<string[]>
   /** The currencies of the latest entries, the last used first. */

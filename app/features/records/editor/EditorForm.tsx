@@ -42,8 +42,7 @@ function useRecordWrites(
 
   const apply = ({ rule, count }: RuleOffer): void =>
     void ledger.applyRules([rule]).then(
-      ({ undo }) =>
-        offerBriefUndo(count > 1 ? `Applied to ${formatCount(count, 'record')}` : 'Rule saved', undo),
+      ({ undo }) => offerBriefUndo(count > 1 ? `Applied to ${formatCount(count, 'record')}` : 'Rule saved', undo),
       () => toast.failed(storageFailure('save the rule')),
     )
 

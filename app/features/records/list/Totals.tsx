@@ -1,7 +1,7 @@
 import { formatAmount } from '@va/contract/money'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { CurrencyTotal } from '../../../data/ledger/spendingTotals'
+import type { TransferTotal } from '../../../data/ledger/browsing'
 import { formatCount } from '../../../format/numbers'
 import { BigFigure } from '../../../ui/Figures'
 import { Text } from '../../../ui/Text'
@@ -10,16 +10,17 @@ import { space } from '../../../ui/theme'
 type Props = {
   label: string
   /** Absent while they are being read, or if they cannot be. A zero would pass for an answer then. */
-  totals?: CurrencyTotal[]
+  totals?: TransferTotal[]
 }
 
 /** One sum for each currency, the most used one large. */
 export function Totals({ label, totals }: Props): ReactElement {
   const [first = '0', ...others] = totals?.map(({ amount, currency }) => formatAmount(amount, currency)) ?? ['–']
   const count = totals?.reduce((sum, each) => sum + each.count, 0)
-  const refunds = totals
-    ?.flatMap((each) => (each.refunds ? formatAmount(each.refunds, each.currency) : []))
-    .join(' and ')
+  const all = (part: 'refunds' | 'received'): string | undefined =>
+    totals?.flatMap(({ [part]: amount, currency }) => (amount ? formatAmount(amount, currency) : [])).join(' and ')
+  const [refunds, received] = [all('refunds'), all('received')]
+  const note = refunds ? `Spending after refunds of ${refunds}` : received && `Moved out, with ${received} moved in`
   return (
     <View role="group" aria-label={label} style={styles.totals}>
       <BigFigure text={first} />
@@ -33,9 +34,9 @@ export function Totals({ label, totals }: Props): ReactElement {
       <Text variant="footnote" tone="muted" style={styles.caption}>
         {count ? `${label} · ${formatCount(count, 'entry', 'entries')}` : label}
       </Text>
-      {refunds ? (
+      {note ? (
         <Text variant="footnote" tone="muted" style={styles.caption}>
-          {`Spending after refunds of ${refunds}`}
+          {note}
         </Text>
       ) : null}
     </View>
