@@ -37,3 +37,30 @@ export function madeUpSpending(count: number, last: Day, days: number) {
     } satisfies UserRecord
   })
 }
+
+export const madeUpAccounts = ['Everyday', 'Blue card', 'Joint'].map((name, i) => ({
+  id: `0000000${i}-0000-4000-8000-000000000000`,
+  name,
+  currency: 'EUR',
+  isCard: i === 1,
+  isRenamed: false,
+}))
+
+const otherKinds = ['refund', 'income', 'transfer'] as const
+
+/** The same with the other kinds of money among them, in accounts, and at a hundred `branches` or fewer of each shop. */
+export function madeUpLedger(count: number, last: Day, days: number, branches = 100) {
+  return madeUpSpending(count, last, days).map((each, i) => ({
+    ...each,
+    kind: otherKinds[i % 31] ?? each.kind,
+    payee: each.title.replace(/\d+/, (number) => String(Number(number) % branches)),
+    ...(i % 7 > 0 && { accountId: madeUpAccounts[i % 3]!.id }),
+  }))
+}
+
+/** Dollars and yen for a euro, which differ every day. */
+export function madeUpRates(last: Day, days: number) {
+  const daily = (usual: number) =>
+    Array.from({ length: days }, (_, i) => (usual * (1 + (i % 17) / 100)).toFixed(4)).join()
+  return { source: 'Made up', from: shiftDay(last, 1 - days), to: last, rates: { USD: daily(1.1), JPY: daily(160) } }
+}

@@ -11,6 +11,10 @@ const queries = [
   { spending: { top: 30 } },
   { spending: { sort: 'latest', top: 3 } },
   { spending: { by: 'category' } },
+  { spending: { by: 'payee' } },
+  { spending: { by: 'month', split: 'payee', of: 'net' } },
+  { spending: { by: 'weekday', split: 'category' } },
+  { spending: { by: 'payee', of: 'income', vs: 'this-month' } },
   { records: { kind: 'note' } },
 ]
 const filled = [
@@ -65,7 +69,9 @@ async function openWorld() {
     const money = { amount: toAmount(9000 - n), currency: 'EUR', category }
     return records.save(
       `r${n}`,
-      n % 3 ? { kind: 'spending', ...own, ...money } : { kind: 'note', ...own, body: 'diary' },
+      n % 3
+        ? { kind: n % 4 ? 'spending' : n % 8 ? 'refund' : 'income', ...own, ...money }
+        : { kind: 'note', ...own, body: 'diary' },
     )
   }
 
