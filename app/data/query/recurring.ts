@@ -160,21 +160,28 @@ function priceOf(series: Found): Omit<Repeating, 'id' | 'payee' | 'next'> {
   return { every, amount: last.amount, yearly: last.amount * perYear, ...change }
 }
 
-function commonest(values: number[]): number {
-  const times = (value: number): number => values.filter((each) => each === value).length
-  return values.reduce((best, value) => (times(value) >= times(best) ? value : best))
+/** The value that the most payments agree with, and of equals the latest. */
+function commonest(payments: Payment[], valueOf: (day: number) => number, fits = (value: number, day: number): boolean => value === valueOf(day)): number {
+  const times = (value: number): number => payments.filter(({ day }) => fits(value, day)).length
+  return payments.map(({ day }) => valueOf(day)).reduce((best, value) => (times(value) >= times(best) ? value : best))
 }
+
+const dayOfMonth = (day: number): number => Number(dayAt(day).slice(8))
+
+/** What is due on the 31st is paid on the last day of a shorter month. */
+const isDueOn = (usual: number, day: number): boolean =>
+  dayOfMonth(day + 1) === 1 ? usual >= dayOfMonth(day) : usual === dayOfMonth(day)
 
 const mostDates = 1000
 
 /** When it is expected, on its usual day of the week or month: the last payment may have been moved off a weekend. */
 function datesOf({ days, perYear, payments, last }: Found, from: Day, to: Day): Day[] {
   const recent = payments.slice(-7)
-  const weekday = commonest(recent.map(({ day }) => day % 7))
-  const usual = commonest(recent.map(({ day }) => Number(dayAt(day).slice(8))))
+  const weekday = commonest(recent, (day) => day % 7)
+  const usual = commonest(recent, dayOfMonth, isDueOn)
   const paid = dayAt(last.day)
   // Paid on the 2nd for the 30th, it belongs to the month before.
-  const shift = Math.round((Number(paid.slice(8)) - usual) / 31)
+  const shift = Math.round((dayOfMonth(last.day) - usual) / 31)
   function nth(count: number): Day {
     if (days % 7 === 0) return dayAt(last.day + count * days + ((weekday - (last.day % 7) + 10) % 7) - 3)
     const month = unitAround(paid, 'month', shift + (count * 12) / perYear)

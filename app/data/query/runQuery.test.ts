@@ -1,4 +1,5 @@
 import { SpendingQuery } from '@va/contract/query/query'
+import { type } from 'arktype'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { madeUpAccounts, madeUpLedger, madeUpRates } from '../../../test/support/madeUpSpending'
@@ -118,7 +119,7 @@ test('any query agrees with a plain sum, and with the records behind each figure
       async ({ period, filters, ...shape }, left) => {
         for (const key of left) delete shape[key]
         if (shape.split === 'kind') shape.of = 'net'
-        if (!SpendingQuery.allows({ ...shape })) delete shape.split
+        if (SpendingQuery({ ...shape }) instanceof type.errors) delete shape.split
         if (!shape.split && left.length % 2) delete shape.by
         const query = Object.assign(
           { source: 'spending', from: period, to: period },

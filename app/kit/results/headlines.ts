@@ -4,7 +4,7 @@ import type { BudgetLine, Repeating } from '@va/contract/query/findings'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import { formatCount } from '../../format/numbers'
-import { nameDay, namePeriod } from '../../format/time'
+import { formatPeriod, namePeriod } from '../../format/time'
 import { during, listed, quoted } from './wording'
 
 /** A sentence under a figure: the `answer` to the question, a `detail` of how it came about, or a `notice` of what is amiss. */
@@ -26,6 +26,8 @@ export const moneyIn = ({ currency = '' }: Coverage, amount: number): string => 
 /** For a share of a sum, which is seldom a whole number of coins. */
 export const aboutIn = (coverage: Coverage, amount: number): string =>
   moneyIn(coverage, roundAmount(amount, coverage.currency ?? ''))
+
+export const shortDay = (day: string, now?: Date): string | undefined => formatPeriod({ from: day, to: day }, now)
 
 /** All that the device itself says of a result, on screen and when it is copied. No model has read the figures. */
 export function remarksOn(coverage: Coverage = {}, query: SpendingQuery = {}, now?: Date): Remark[] {
@@ -93,7 +95,7 @@ function describeConversion(coverage: Coverage, query: SpendingQuery, now?: Date
     (each) => `${moneyIn(each, each.amount)} at ${formatRate(each.rate, each.currency, currency)}`,
   )
   const asOf = converted?.amounts.find((each) => each.asOf)?.asOf
-  const stale = asOf ? `, the latest of ${nameDay(asOf, now)}` : ''
+  const stale = asOf ? `, the latest of ${shortDay(asOf, now)}` : ''
   const left = listed(leftOut?.map((each) => moneyIn(each, each.amount)) ?? [], 'and')
   return [
     amounts &&
@@ -159,7 +161,7 @@ function describeRecurring(coverage: Coverage, query: SpendingQuery, now?: Date)
       words: `${who} went up, adding ${money(added)} a year`,
     },
     when && count && total !== undefined && detail(`${money(total)} paid ${when}`),
-    due && query.to && detail(`${money(due)} still due by ${nameDay(query.to, now)}`),
+    due && query.to && detail(`${money(due)} still due by ${shortDay(query.to, now)}`),
   ]
 }
 

@@ -4,12 +4,11 @@ import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { nameDay } from '../../format/time'
 import { ValueLine } from '../../ui/Figures'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { inset, size, themedStyles, useColors } from '../../ui/theme'
-import { aboutIn, costOf, moneyIn, standingOf, type Remark } from './headlines'
+import { aboutIn, costOf, moneyIn, shortDay, standingOf, type Remark } from './headlines'
 
 /** A repeating payment or a budget, in words. */
 export type MoneyLine = {
@@ -40,7 +39,7 @@ export function repeatingLine(
     label: id,
     name: payee,
     figure: aboutIn(coverage, costOf([payment], per)),
-    detail: `${varies ? 'About ' : ''}${moneyIn(coverage, amount)} ${often} · next ${nameDay(next, now)}`,
+    detail: `${varies ? 'About ' : ''}${moneyIn(coverage, amount)} ${often} · next ${shortDay(next, now)}`,
     status: change && {
       words: `${isUp ? 'Up' : 'Down'} from ${moneyIn(coverage, change.was)} in ${formatDay(change.on, 'MMMM y')}`,
       tone: isUp === (of === 'income') ? 'success' : 'caution',
