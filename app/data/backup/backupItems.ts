@@ -8,6 +8,7 @@ import { Working } from '@va/contract/working'
 import { type } from 'arktype'
 import { upgradeReads } from '../db/migrations/dateReads'
 import { ArrivingAccount, ArrivingRule, ArrivingTombstone } from '../import/placeLedger'
+import { Budget } from '../ledger/budgets'
 import { Instant, UserRecord } from '../ledger/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
@@ -107,6 +108,7 @@ export const backupItems = {
   records: UserRecord,
   accounts: ArrivingAccount,
   rules: ArrivingRule,
+  budgets: Budget,
   tombstones: ArrivingTombstone,
   threads: Thread,
   turns: Turn,

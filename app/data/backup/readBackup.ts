@@ -39,7 +39,16 @@ function readManifest(zip: Uint8Array): Manifest {
 }
 
 async function readItems(zip: Uint8Array, { version, checksums }: Manifest): Promise<BackupItems> {
-  const items: BackupItems = { records: [], accounts: [], rules: [], tombstones: [], threads: [], turns: [], saved: [] }
+  const items: BackupItems = {
+    records: [],
+    accounts: [],
+    rules: [],
+    budgets: [],
+    tombstones: [],
+    threads: [],
+    turns: [],
+    saved: [],
+  }
   const awaited = new Set(Object.keys(checksums))
   for (const [name, bytes] of unpack(zip, (name) => name !== manifestName && !name.endsWith('/'))) {
     if (!awaited.delete(name) || CRC32.buf(bytes) !== checksums[name]) throw new Error(`${name} is not as written`)

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import type { Db } from '../db/database'
 import { restoreLedger } from '../import/placeLedger'
+import { mergeBudgets } from '../ledger/budgets'
 import { savedScreens, type SavedScreen } from '../screens/savedStore'
 import { putScreens, screens } from '../screens/screens'
 import { photosOfTurns } from '../turns/drafts'
@@ -35,7 +36,7 @@ async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
 }
 
 /** How many of each were added or brought up to date. */
-export type Restored = { records: number; threads: number; saved: number }
+export type Restored = { records: number; threads: number; saved: number; budgets?: number }
 
 const folder = 'files/'
 
@@ -55,6 +56,7 @@ export async function restoreBackup(
     const { replaced, ...restored } = await database.write(['records', 'threads', 'saved'], async (db) => {
       const before = await imagesInUse(db)
       const records = await restoreLedger(db, backup)
+      const budgets = await mergeBudgets(db, backup.budgets)
       const threads = await mergeThreads(db, backup)
       const saved = await mergeSaved(db, backup.saved)
 
@@ -67,7 +69,13 @@ export async function restoreBackup(
         written.push(name)
         await files.write(name, bytes)
       }
-      return { records, threads, saved, replaced: [...before].filter((name) => !after.has(name)) }
+      return {
+        records,
+        threads,
+        saved,
+        ...(budgets > 0 && { budgets }),
+        replaced: [...before].filter((name) => !after.has(name)),
+      }
     })
     await remove(replaced)
     return restored

@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, gt, notInArray } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import { eachPage, type Db } from '../db/database'
 import { listAccounts } from '../ledger/accounts'
+import { listBudgets } from '../ledger/budgets'
 import { eachRecordBatch } from '../ledger/records'
 import { rules } from '../ledger/rules'
 import { tombstones } from '../ledger/tombstones'
@@ -47,6 +48,7 @@ export async function writeBackup(
     })
     for (const some of batchesOf(await listAccounts(db), recordsInPart)) await add('accounts', some)
     for (const some of batchesOf(await db.select().from(rules), recordsInPart)) await add('rules', some)
+    for (const some of batchesOf(await listBudgets(db), recordsInPart)) await add('budgets', some)
     for (const some of batchesOf(await db.select().from(tombstones), threadsInPart)) await add('tombstones', some)
     await eachPage<typeof threads.$inferSelect>(
       (last) =>

@@ -37,13 +37,18 @@ export const Budget = EachField.pick('amount', 'currency')
 
 export const listBudgets = (db: Db): Promise<Budget[]> => db.select().from(budgets).orderBy(budgets.id)
 
-/** Of two for one category, the one that was changed later stays. */
-export async function mergeBudgets(db: Db, list: Budget[]): Promise<void> {
-  for (const budget of list)
-    await db
+/** Of two for one category, the one that was changed later stays. Gives how many were stored. */
+export async function mergeBudgets(db: Db, list: Budget[]): Promise<number> {
+  let stored = 0
+  for (const budget of list) {
+    const rows = await db
       .insert(budgets)
       .values(budget)
       .onConflictDoUpdate({ target: budgets.id, set: budget, setWhere: sql`updated_at < excluded.updated_at` })
+      .returning()
+    stored += rows.length
+  }
+  return stored
 }
 
 export type BudgetStore = {
@@ -51,7 +56,7 @@ export type BudgetStore = {
   /** Sets a category's budget. `replacing` is the one that was being edited, which may have been of another category. */
   save: (fields: BudgetFields, replacing?: string) => Promise<void>
   /** Gives a function that puts it back. */
-  remove: (id: string) => Promise<() => Promise<void>>
+  remove: (id: string) => Promise<() => Promise<unknown>>
 }
 
 export function budgetStore({ read, write, erase }: Database, now: Ports['now']): BudgetStore {

@@ -3,6 +3,7 @@ import { Result } from '@va/contract/screen/results'
 import { expandComponent } from '@va/contract/screen/shorthand'
 import { parseComponent } from '@va/contract/screen/spec'
 import { describe, expect, test } from 'vitest'
+import { openLedger } from '../../../test/support/openLedger'
 import { openRecords, today } from '../../../test/support/openRecords'
 import { remarksOn } from '../../kit/results/headlines'
 import { deleteRecords } from '../ledger/records'
@@ -113,6 +114,17 @@ describe('budgets', () => {
     await stores.budgets.save({ category: '', amount: 30_000, currency: 'EUR' })
     expect(await findOutdated(screen, results, { stores, ports })).toEqual(['c'])
     expect(said((await show(asked))[0])[0]).toBe('85.00 EUR over budget')
+  })
+
+  test('travel in a backup, which never undoes a later change', async () => {
+    const [old, fresh] = [await openLedger(), await openLedger()]
+    for (const category of ['', 'Coffee']) await old.budgets.save({ category, amount: 4000, currency: 'GBP' })
+    const backup = await old.backup()
+    expect(await fresh.restore(backup)).toMatchObject({ budgets: 2 })
+    expect(await fresh.budgets.list()).toEqual(await old.budgets.list())
+    await old.budgets.save({ category: 'COFFEE', amount: 5000, currency: 'GBP' })
+    await old.restore(backup)
+    expect(await old.budgets.list()).toMatchObject([{ amount: 4000 }, { amount: 5000 }])
   })
 
   test('come back with Undo, and go with all records', async () => {

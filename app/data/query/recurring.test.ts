@@ -1,6 +1,8 @@
 import { dayAt, dayNumber, monthRange } from '@va/contract/day'
 import fc from 'fast-check'
+import { readFileSync } from 'node:fs'
 import { expect, test } from 'vitest'
+import { openLedger } from '../../../test/support/openLedger'
 import { openRecords, today } from '../../../test/support/openRecords'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { recordsBehind, runQuery } from './runQuery'
@@ -144,4 +146,18 @@ test('filters choose among the series, and other groupings sum their payments', 
   const { show } = await openRecords([...list, { title: 'Sofa' }])
   const [{ props }] = await show({ chart: 'bar', spending: 'this-year', recurring: true, by: 'month' })
   expect(props.series.map(({ value }) => value)).toEqual([909.99, 909.99, 909.99])
+})
+
+test('finds a household’s subscriptions and bills in its statements', async () => {
+  const { take, database } = await openLedger()
+  for (const name of ['current-account', 'credit-card']) await take(readFileSync(`test/fixtures/household/${name}.csv`))
+  const { totals } = await database.read((db) => runQuery(db, { source: 'spending', recurring: true }, '2027-01-08'))
+  const [bills, subscriptions] = [
+    [132_500, 12_800, 8977, 3150],
+    [2899, 2200, 1299, 1199, 999, 899, 799, 299],
+  ]
+  expect(totals.flatMap(({ recurring }) => recurring.payments.map(({ amount }) => amount))).toEqual([
+    ...bills,
+    ...subscriptions,
+  ])
 })

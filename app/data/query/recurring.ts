@@ -161,7 +161,11 @@ function priceOf(series: Found): Omit<Repeating, 'id' | 'payee' | 'next'> {
 }
 
 /** The value that the most payments agree with, and of equals the latest. */
-function commonest(payments: Payment[], valueOf: (day: number) => number, fits = (value: number, day: number): boolean => value === valueOf(day)): number {
+function commonest(
+  payments: Payment[],
+  valueOf: (day: number) => number,
+  fits = (value: number, day: number): boolean => value === valueOf(day),
+): number {
   const times = (value: number): number => payments.filter(({ day }) => fits(value, day)).length
   return payments.map(({ day }) => valueOf(day)).reduce((best, value) => (times(value) >= times(best) ? value : best))
 }

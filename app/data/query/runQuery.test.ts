@@ -212,3 +212,42 @@ test('a word that an old database indexed with its stroke is found without it', 
   const { totals } = await read((db) => runQuery(db, { source: 'spending', match: 'Małpka' }, today))
   expect(totals).toMatchObject([{ amount: 2000 }])
 })
+
+test('budgets and repeating payments agree with a plain sum in any period', async () => {
+  const repeating = ['2026-11', '2026-12', '2027-01', '2027-02', '2027-03'].map((month) => ({
+    ...madeUpLedger(1, today, 1)[0],
+    id: month,
+    kind: 'spending',
+    payee: 'Club',
+    category: 'Health',
+    currency: 'EUR',
+    date: `${month}-22`,
+  }))
+  // No two of the others share a payee.
+  const all = [...madeUpLedger(600, today, 420).map((each) => ({ ...each, payee: each.id })), ...repeating]
+  const { stores, records } = await openRecords(all)
+  for (const category of ['Health', 'Gifts']) await stores.budgets.save({ category, amount: 9000, currency: 'EUR' })
+  const keys = fc.constantFrom(
+    [{ budget: true }, ({ category }) => /Health|Gifts/.test(category)],
+    [{ budget: true, except: 'gifts' }, ({ category }) => category === 'Health'],
+    [{ recurring: true }, ({ payee }) => payee === 'Club'],
+  )
+  const shapes = fc.constantFrom({}, { by: 'month' }, { by: 'category' })
+  const property = fc.asyncProperty(
+    keys,
+    shapes,
+    fc.constantFrom(...Object.keys(periods)),
+    async ([key, keeps], shape, period) => {
+      const query = { source: 'spending', from: period, to: period, ...key, ...shape }
+      const [from, to] = periods[period]
+      const own = all.filter((each) => keeps(each) && each.currency === 'EUR' && each.date >= from && each.date <= to)
+      const expected = sum(own.map((each) => counted(each, {})).filter(({ worth }) => worth))
+      const answer = await stores.database.read((db) => runQuery(db, query, today))
+      const [{ amount = 0, budget } = {}] = answer.totals
+      const [behind] = await records.totals(recordsBehind(query, answer, { currency: 'EUR' }))
+      expect([amount, behind?.amount ?? 0]).toEqual([expected, expected])
+      if (key.budget) expect(budget.lines.reduce((total, line) => total + line.amount, 0)).toBe(expected)
+    },
+  )
+  await fc.assert(property, propertyRuns(60))
+})

@@ -57,7 +57,9 @@ async function runSpending(run: Run, named: Period): Promise<Answer> {
   const other = query.vs === undefined ? undefined : daysOf(query.vs, today)
   const upTo = other && samePoint(named, other, today)
   const days = upTo ? { ...named, to: today } : named
-  const first = (query.per && (await firstDay(db, terms.kinds))) || today
+  // The first wage pays for the weeks before it too, so income is averaged from the first record of either sort.
+  const kinds = query.of === 'income' ? kindsOf.net : terms.kinds
+  const first = (query.per && (await firstDay(db, kinds))) || today
   const now = await totalsIn(run, days)
   // A group is compared with its own counterpart, whether or not that was among the top ones then.
   const whole = query.by ? { ...run, query: { ...query, top: undefined } } : run

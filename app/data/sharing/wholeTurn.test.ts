@@ -157,3 +157,24 @@ test('the longest notes are cut with a mark, to fit an answer', async () => {
   expect(Buffer.byteLength(JSON.stringify(records))).toBeLessThan(limits.recordsAnswerBytes)
   expect(records.items?.map(({ body }) => body?.at(-1))).toEqual(Array(20).fill('…'))
 })
+
+test('each payee and repeating payment that a model reads counts as a record, and so does a budget’s only purchase', async () => {
+  const months = ['01', '02', '03'].flatMap((month) =>
+    purchases(25).map((each) => ({ ...each, date: `2027-${month}-10` })),
+  )
+  const app = await sharing([...months, spent('Flowers', { category: 'Gifts' })])
+  await app.stores.budgets.save({ category: 'Gifts', amount: toAmount(5000), currency: 'EUR' })
+  async function read(spending: object) {
+    const turn = await app.begin('Any advice?')
+    const answer = await turn.read({ spending })
+    turn.emit(start, ...saying('Some.'), done)
+    return { answer, counted: (await turn.stored()).sent.records.partIds?.length }
+  }
+  for (const query of [{ by: 'payee' }, { recurring: true }]) {
+    const { answer, counted } = await read(query)
+    expect([shopsIn(answer).size, counted]).toEqual([20, 20])
+  }
+  const { answer, counted } = await read({ budget: true })
+  expect(JSON.stringify(answer)).toContain('"category":"Gifts","amount":"10.00","count":1,"budget":"50.00"')
+  expect(counted).toBe(1)
+})

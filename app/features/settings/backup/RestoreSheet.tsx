@@ -15,8 +15,8 @@ import { storageFailure, toast } from '../../../ui/toast'
 
 const failure = storageFailure('restore, so nothing was changed')
 
-function inWords({ records, threads, saved }: Restored): string {
-  const counts = Object.entries({ record: records, conversation: threads, 'saved screen': saved })
+function inWords({ records, threads, saved, budgets = 0 }: Restored): string {
+  const counts = Object.entries({ record: records, budget: budgets, conversation: threads, 'saved screen': saved })
   const parts = counts.flatMap(([name, count]) => (count > 0 ? formatCount(count, name) : []))
   return [parts.slice(0, -1).join(', '), parts.at(-1) ?? 'nothing in it'].filter(Boolean).join(' and ')
 }
