@@ -15,6 +15,28 @@ const linkHosts = relay?.protocol === 'https:' ? [relay.hostname] : []
 
 const microphone = 'Visual Assistant listens only while you dictate a question.'
 
+/** expo-notifications brings Firebase Messaging and ShortcutBadger, whose manifests Gradle merges in. */
+const pushAndBadgePermissions = [
+  'android.permission.READ_APP_BADGE',
+  'android.permission.WAKE_LOCK',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+]
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Visual Assistant',
@@ -49,6 +71,8 @@ module.exports = {
       category: ['BROWSABLE', 'DEFAULT'],
       data: ['/sign-in', '/'].map((path) => ({ scheme: 'https', host, path })),
     })),
+    // Without it, Android may hold a reminder or a timer back to save power.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // The template and the libraries ask for these. The app uses none.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
@@ -57,6 +81,7 @@ module.exports = {
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.gms.permission.AD_ID',
+      ...pushAndBadgePermissions,
     ],
   },
 
@@ -64,6 +89,7 @@ module.exports = {
 
   plugins: [
     './build/withLeftToRightLayout',
+    './build/withoutPush',
     'expo-apple-authentication',
     [
       'expo-build-properties',

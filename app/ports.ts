@@ -74,6 +74,29 @@ export type DeviceEvent = { title: string; start: Date; end: Date; allDay: boole
 
 export type Calendar = Guarded & { events: (from: Date, to: Date) => Promise<DeviceEvent[]> }
 
+export type AlertChannel = 'reminders' | 'timers'
+
+export type Alert = {
+  id: string
+  channel: AlertChannel
+  title: string
+  body?: string
+  /** An instant, or a time on the local clock. The system repeats from now on, whatever `day` it takes the pattern from. */
+  when: Date | { day: Day; time: string; every?: 'day' | 'week' | 'month' | 'year' }
+}
+
+/** Local notifications, by id. Schedule them through `setAlerts`. */
+export type Notifications = Guarded & {
+  schedule: (alert: Alert) => Promise<void>
+  pending: () => Promise<string[]>
+  cancel: (id: string) => Promise<void>
+  /** Those that have rung and are still in the system's list. */
+  shown: () => Promise<string[]>
+  dismiss: (id: string) => Promise<void>
+  /** Calls back with the one that launched the app, and with each later one. */
+  onPressed: (channel: AlertChannel, listener: (id: string) => void) => Unsubscribe
+}
+
 export type Camera = {
   /** The photo is an upright JPEG within `limits.photoSide`, with no metadata. An unreadable file rejects. */
   photo: (source: 'camera' | 'library') => Promise<Uint8Array | 'cancelled' | 'denied'>
@@ -155,6 +178,7 @@ export type Ports = {
   /** A voice for this language that works on the device. One that would send the text to a server never counts. */
   voiceFor: (language: string) => Promise<Voice | undefined>
   calendar: Calendar
+  notifications: Notifications
   camera: Camera
   tracking: Tracking
   appleSignIn?: AppleSignIn

@@ -16,6 +16,16 @@ export const browserPorts: Ports = {
   speech,
   voiceFor,
   calendar: { ...unavailable, events: () => Promise.reject(new Error('A browser has no calendar')) },
+  // A page that is closed can be woken only by a push service.
+  notifications: {
+    ...unavailable,
+    schedule: () => Promise.reject(new Error('A browser cannot schedule a notification')),
+    pending: async () => [],
+    async cancel() {},
+    shown: async () => [],
+    async dismiss() {},
+    onPressed: () => () => {},
+  },
   camera,
   tracking: unavailable,
   Map: tileMap({ url: process.env.EXPO_PUBLIC_TILE_URL, credit: process.env.EXPO_PUBLIC_TILE_CREDIT }),

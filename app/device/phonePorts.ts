@@ -5,6 +5,7 @@ import { appleSignIn } from './phone/appleSignIn'
 import { calendar } from './phone/calendar'
 import { DatePicker } from './phone/DatePicker'
 import { hasMaps, NativeMap } from './phone/NativeMap'
+import { notifications } from './phone/notifications'
 import { camera, documents } from './phone/pickers'
 import { speech, voiceFor } from './phone/speech'
 import { openStorage, secureStore } from './phone/storage'
@@ -21,6 +22,7 @@ export function phonePorts(relayUrl: string | undefined): Ports {
     speech,
     voiceFor,
     calendar,
+    notifications,
     camera,
     // On Android the library answers "granted" without asking anyone.
     tracking: isIos ? tracking : unavailable,

@@ -6,6 +6,7 @@ import { Field } from '../../app/ui/Field'
 import { Segmented } from '../../app/ui/Segmented'
 import { Text } from '../../app/ui/Text'
 import { space } from '../../app/ui/theme'
+import { PendingNotifications } from './simulatedNotifications'
 import { capabilities, type SimulatedPhone } from './simulatedPhone'
 import type { TypedSpeech } from './typedSpeech'
 
@@ -79,6 +80,9 @@ export function PhonePanel({
         value={state.recognisesOnDevice}
         onChange={(recognisesOnDevice) => phone.setState({ recognisesOnDevice })}
       />
+      <View style={styles.cell}>
+        <PendingNotifications phone={phone} />
+      </View>
       <View role="log" aria-label="Recorded calls" style={styles.cell}>
         <Text variant="secondary" strong tone="muted">
           Recorded calls

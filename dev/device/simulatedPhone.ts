@@ -1,14 +1,18 @@
 import { persist } from 'zustand/middleware'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { Guarded, Permission } from '../../app/ports'
+import type { Alert, Guarded, Permission } from '../../app/ports'
 
-export const capabilities = ['Microphone', 'Calendar', 'Camera', 'Tracking'] as const
+export const capabilities = ['Microphone', 'Calendar', 'Camera', 'Tracking', 'Notifications'] as const
 export type Capability = (typeof capabilities)[number]
+
+type PendingAlert = Pick<Alert, 'id' | 'channel'> & { line: string }
 
 type State = Record<Capability, Permission> & {
   recognisesOnDevice: boolean
   /** The latest analytics events and referral calls. */
   recorded: string[]
+  alerts: PendingAlert[]
+  pressed?: PendingAlert
 }
 
 export type SimulatedPhone = StoreApi<State>
@@ -18,7 +22,9 @@ const newPhone: State = {
   Calendar: 'undetermined',
   Camera: 'undetermined',
   Tracking: 'undetermined',
+  Notifications: 'undetermined',
   recognisesOnDevice: true,
+  alerts: [],
   recorded: [],
 }
 

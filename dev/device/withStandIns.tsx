@@ -1,5 +1,6 @@
 import { dayOf, shiftDay } from '@va/contract/day'
 import type { Ports, DeviceEvent } from '../../app/ports'
+import { simulatedNotifications } from './simulatedNotifications'
 import { guard, record, type SimulatedPhone } from './simulatedPhone'
 
 /** A model-written week around today, with an all-day event, a clash, a night train and a trip of several days. */
@@ -37,6 +38,7 @@ export const withStandIns = (real: Ports, phone: SimulatedPhone): Ports => ({
       return isAllowed ? real.camera.photo(source) : 'denied'
     },
   },
+  notifications: simulatedNotifications(phone),
   tracking: guard(phone, 'Tracking'),
   analytics: recordedAnalytics(real.analytics, phone),
   referral: async ({ code }) => record(phone, `referral ${code ?? 'with no code'}`),

@@ -18,8 +18,18 @@ const allowed = {
     'SpeechRecognition',
     'UserTracking',
   ],
-  // The calendar library refuses to read without leave to write.
-  android: ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'READ_CALENDAR', 'RECORD_AUDIO', 'WRITE_CALENDAR'],
+  // The calendar library refuses to read without leave to write. Alarms are set again after a reboot.
+  android: [
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'READ_CALENDAR',
+    'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
+    'WRITE_CALENDAR',
+  ],
 }
 
 /** Generates the native projects in a copy of the app, and checks how they launch and what they ask of the user. */

@@ -65,6 +65,7 @@ export function standIn(platform: string, { onDraw, onError }: Hooks) {
     ExpoUpdates: null,
     ExponentConstants: { manifest: {} },
     ExpoSecureStore: { getValueWithKeyAsync: async () => null },
+    NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
     ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: false }) },
     ExpoLocalization: { getLocales: () => [{ languageTag: 'en-US' }], getCalendars: () => [{ timeZone: 'UTC' }] },
   })

@@ -64,7 +64,7 @@ export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array
     const isFirst = (item: object): boolean => !written.has(item) && !!written.add(item)
 
     function toCells(record: UserRecord): string[] {
-      const { amount, currency = '', accountId, rowKey, bank, userSet, keptApart } = record
+      const { amount, currency = '', accountId, rowKey, bank, userSet, keptApart, time, repeat, done } = record
       const account = accounts.get(accountId ?? '')
       const rules = rulesFor(bank?.payee ?? payeeOf(record), allRules).filter(isFirst)
       const details = JSON.stringify({
@@ -72,6 +72,9 @@ export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array
         bank,
         userSet,
         keptApart,
+        time,
+        repeat,
+        done,
         accountId,
         ...(account && isFirst(account) && { account }),
         ...(rules.length > 0 && { rules }),

@@ -23,7 +23,7 @@ import { leaveTombstones, removeTombstones } from './tombstones'
 import { setByUser, settableFields, type RecordFields, type SettableField, type UserRecord } from './userRecord'
 
 /** A field that is given as `undefined` is cleared. */
-export type RecordEdit = Partial<Pick<RecordFields, 'kind' | 'payee' | 'category'>>
+export type RecordEdit = Partial<Pick<RecordFields, 'kind' | 'payee' | 'category' | 'done'>>
 
 export type RecordStore = {
   get: (id: string) => Promise<UserRecord | undefined>
@@ -41,11 +41,15 @@ export type RecordStore = {
   currencies: () => Promise<string[]>
   /** Adds the record or replaces its fields, so saving twice stores one copy. An absent payee or account stays. */
   save: (id: string, fields: RecordFields) => Promise<void>
-  /** Sets these fields of several money records, as the user's own choice. */
+  /** Sets these fields of several records, as the user's own choice. `done` ticks a plan off. */
   edit: (ids: string[], fields: RecordEdit) => Promise<Undoable>
   /** Deletes at once, and no import brings them back. Gives nothing if they were gone already. */
   remove: (ids: string | string[]) => Promise<Undoable | undefined>
 }
+
+const cleared: Partial<RecordFields> = Object.fromEntries(
+  ['amount', 'currency', 'category', 'body', 'time', 'repeat', 'done'].map((field) => [field, undefined]),
+)
 
 const offered = 500
 const scrubAfterMs = 10_000
@@ -82,7 +86,7 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
         const stored = (await recordsById(db, [id])).get(id)
         const rules = await readRules(db)
         if (stored) {
-          const whole = { amount: undefined, currency: undefined, category: undefined, body: undefined, ...fields }
+          const whole = { ...cleared, ...fields }
           const changed = changedFields({ before: stored, after: { ...stored, ...whole } })
           await storeChanges(db, [edited(stored, whole, changed, rules)], now())
           return

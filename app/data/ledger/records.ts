@@ -1,6 +1,7 @@
 import type { RecordKind } from '@va/contract/ask'
 import { batchesOf } from '@va/contract/lists'
 import type { Amount } from '@va/contract/money'
+import type { Repeat } from '@va/contract/plan'
 import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { readJson, type Db } from '../db/database'
@@ -34,6 +35,9 @@ export const records = sqliteTable('records', {
   userSet: text('user_set', { mode: 'json' }).$type<SettableField[]>(),
   bankText: text('bank_text'),
   bank: text({ mode: 'json' }).$type<FromBank>(),
+  time: text(),
+  repeat: text().$type<Repeat>(),
+  done: text(),
 })
 
 const { seq: _seq, categoryKey: _category, payeeKey: _payee, words: _words, ...shown } = getTableColumns(records)

@@ -2,6 +2,7 @@ import { RecordKind } from '@va/contract/ask'
 import { Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { largestAmountOf, parseCurrency, toAmount } from '@va/contract/money'
+import { PlanFields } from '@va/contract/plan'
 import { textUpTo } from '@va/contract/text'
 import { type } from 'arktype'
 
@@ -25,6 +26,7 @@ export const isMoney = (kind: RecordKind): kind is MoneyKind => moneyKinds.some(
 
 /** The rule of each field by itself. */
 export const EachField = type({
+  '...': PlanFields,
   '+': 'delete',
   kind: RecordKind,
   title: Title,

@@ -142,3 +142,24 @@ export const synthesizer = {
 }
 
 export const sharing = { shareAsync: jest.fn((uri: string) => new File(uri).text()) }
+
+export const notifications = {
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  getPermissionsAsync: () => permission('notifications'),
+  requestPermissionsAsync: () => request('notifications'),
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async (id: string) => void phone.channels.add(id),
+  async scheduleNotificationAsync(asked: { identifier: string; content: object; trigger: object }) {
+    // The library's own check of a trigger, which gives what its native half receives.
+    const { parseTrigger } = jest.requireActual('expo-notifications/build/scheduleNotificationAsync')
+    phone.notifications.set(asked.identifier, { ...asked, trigger: parseTrigger(asked.trigger) })
+  },
+  getAllScheduledNotificationsAsync: async () => [...phone.notifications.values()],
+  cancelScheduledNotificationAsync: async (id: string) => void phone.notifications.delete(id),
+  getPresentedNotificationsAsync: async () => [],
+  async dismissNotificationAsync() {},
+  getLastNotificationResponse: () => phone.lastResponse,
+  clearLastNotificationResponse: () => void (phone.lastResponse = null),
+  addNotificationResponseReceivedListener: (listener: () => void) => subscribe('notificationPressed', listener),
+}

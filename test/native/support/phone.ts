@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events'
 
 type Answer = 'undetermined' | 'granted' | 'denied' | 'blocked'
-export type Guard = 'microphone' | 'calendar' | 'camera' | 'tracking'
+export type Guard = 'microphone' | 'calendar' | 'camera' | 'tracking' | 'notifications'
 
 const factorySettings = () => ({
   permissions: {} as Partial<Record<Guard, Answer>>,
@@ -11,6 +11,10 @@ const factorySettings = () => ({
   emitter: new EventEmitter(),
   languages: { locales: ['de-DE', 'en-GB', 'en-US'], installedLocales: ['en-US'] },
   events: [] as object[],
+  notifications: new Map<string, { identifier: string; content: object; trigger: object }>(),
+  channels: new Set<string>(),
+  /** The notification that launched the app. */
+  lastResponse: null as object | null,
   hasGoogleMapsKey: false,
 })
 

@@ -14,6 +14,11 @@ const countDinarsInThousandths = [
   "UPDATE records SET amount = amount * 10 WHERE currency IN ('BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND')",
 ]
 
+const schedulePlans = [
+  ...['time', 'repeat', 'done'].map((column) => `ALTER TABLE records ADD COLUMN ${column} TEXT`),
+  'CREATE INDEX records_timed ON records (date) WHERE time IS NOT NULL',
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -27,4 +32,5 @@ export const migrations: Migration[] = [
   createLedger,
   [keyTimersByWords],
   prepareQuestions,
+  schedulePlans,
 ]
