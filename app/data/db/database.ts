@@ -74,6 +74,8 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
 
   await query('PRAGMA foreign_keys = ON')
   await query('PRAGMA secure_delete = ON')
+  // A large import or its Undo touches every index all over. With less than 64 MB, the same pages are written many times.
+  await query('PRAGMA cache_size = -65536')
   const version = Number((await query('PRAGMA user_version'))[0]?.[0])
   if (version > migrations.length) throw new NewerDatabase('A newer version of the app wrote this database.')
 

@@ -8,7 +8,7 @@ import { skipReasons, skipWording, type SkipReason } from '../../../data/import/
 import { directionOf, isMoney, moneyKinds, type MoneyKind, type UserRecord } from '../../../data/ledger/userRecord'
 import { Button } from '../../../ui/Button'
 import { CardSlice } from '../../../ui/Card'
-import { EmblemIcon, emblemOf } from '../../../ui/Emblem'
+import { EmblemIcon } from '../../../ui/Emblem'
 import { List } from '../../../ui/List'
 import { layout } from '../../../ui/Page'
 import { Press } from '../../../ui/Press'
@@ -16,6 +16,7 @@ import { Row } from '../../../ui/Row'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
+import { emblemFor } from '../kinds'
 import { OptionRows } from './OptionRows'
 import { kindNames } from './PreviewSummary'
 
@@ -125,9 +126,7 @@ function MoneyRow({
   const money = signedAmount(record)
   return (
     <Press label={[record.title, money, detail].filter(Boolean).join(', ')} style={styles.row} onPress={onPress}>
-      {isMoney(record.kind) && (
-        <EmblemIcon of={emblemOf(record.category ?? (record.kind === 'spending' ? undefined : record.kind))} />
-      )}
+      <EmblemIcon of={emblemFor(record.kind, record.category)} />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text numberOfLines={2} style={styles.title}>
