@@ -5,6 +5,8 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { useForm, useFormState, useWatch, type Resolver } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
+import { habitsFor, readForm, type FormReading, type Habits, type RecordForm } from '../../../data/ledger/form/recordForm'
+import { isFarOff, typedDay } from '../../../data/ledger/form/typedDay'
 import { isMoney, moneyKinds, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
@@ -23,9 +25,7 @@ import { CategoryChips } from '../pickers'
 import { describeRule, ruleOffer, type RuleOffer } from '../rules/ruleOffer'
 import { DateField, FormField, MoneyFields } from './fields'
 import { AccountChips, BankOrigin } from './Origin'
-import { habitsFor, readForm, type FormReading, type Habits, type RecordForm } from './recordForm'
 import type { EditorStart } from './startEditing'
-import { isFarOff, typedDay } from './typedDay'
 
 type RecordWrites = { store: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
 

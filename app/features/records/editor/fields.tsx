@@ -3,13 +3,13 @@ import { currencies } from '@va/contract/money'
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import type { FieldName, RecordForm } from '../../../data/ledger/form/recordForm'
 import { fold } from '../../../format/words'
 import { usePorts } from '../../../host/context'
 import { Chip } from '../../../ui/Chip'
 import { Field } from '../../../ui/Field'
 import { useIsLargeText } from '../../../ui/layout'
 import { size, space, useColors, useIsDark } from '../../../ui/theme'
-import type { FieldName, RecordForm } from './recordForm'
 
 const most = 8
 

@@ -1,10 +1,10 @@
 import { dayOf, isDay, monthRange, type Day } from '@va/contract/day'
+import { draftForm } from '../../../data/ledger/form/draftForm'
+import { toForm, type RecordForm } from '../../../data/ledger/form/recordForm'
 import type { RecordStore } from '../../../data/ledger/recordStore'
 import type { UserRecord } from '../../../data/ledger/userRecord'
 import type { Routes } from '../../../host/routes'
 import type { Ports } from '../../../ports'
-import { draftForm } from './draftForm'
-import { toForm, type RecordForm } from './recordForm'
 
 export type EditorStart = {
   /** Fixed before the first Save, so that a second one stores no second copy. */

@@ -1,7 +1,7 @@
 import type { RecordKind } from '@va/contract/ask'
 import { describeAmountProblem, parseAmount, plainAmount } from '@va/contract/money'
 import { type } from 'arktype'
-import { EachField, isMoney, type RecordFields } from '../../../data/ledger/userRecord'
+import { EachField, isMoney, type RecordFields } from '../userRecord'
 import { isFarOff, typedDay, type DateHabits } from './typedDay'
 
 export const fieldNames = ['title', 'amount', 'currency', 'category', 'date', 'body'] as const

@@ -1,8 +1,8 @@
 import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
-import { readDay } from '../../../data/ledger/readDay'
-import { isMoney } from '../../../data/ledger/userRecord'
 import { formatPeriod } from '../../../format/time'
+import { readDay } from '../readDay'
+import { isMoney } from '../userRecord'
 
 /** Without a locale, `3/4/2027` is ambiguous. */
 export type DateHabits = { today: Day; locale?: string }
