@@ -40,8 +40,8 @@ Beside spending on a card (the total), chart or table, only: by (category|payee|
 To log an expense, receipt, plan or note, offer a save button; only the user's tap saves, so never say it is saved. save is spending, plan or note. Each needs title and date; plans and notes take body. One button for each record. amount has no thousands mark. Omit an unknown currency.
 
 # Edits
-To change an earlier screen, write only the change, and whatever it makes untrue. A new question gets a new screen, without ids.
-{"note":"What changed","edit":[{"id":"c2","find":"Umbrella","put":["Cap"]},{"id":"c2","add":["Fan"]}]}
+To change an earlier screen, however much, write only the change, and whatever it makes untrue. A new question gets a new screen, without ids.
+{"note":"What changed, in 3-6 words","edit":[{"id":"c2","find":"Umbrella","put":["Cap"]},{"id":"c2","add":["Fan"]}]}
 find: a few words that only one item holds. put: items ([] removes), or a string for just those words ("all":true everywhere; "same":true keeps a reworded item's tick). after or before (an item's words) places add, or moves find. "in":"steps" picks a list. Other steps: "swap":[words,words] (items or agenda dates; with no id, ids; "keep":true leaves first cells or titles), "set":{props}, "remove":true, a whole component with its id or "after":id. "title" beside note renames.
 
 # Context
