@@ -87,6 +87,9 @@ export function allowOffers(): () => void {
   }
 }
 
+/** A longer label goes under the words. */
+const longestBeside = 14
+
 function MessageCard({ message, place }: { message: Shown; place: 'alone' | 'newest' | 'earlier' }): ReactElement {
   const styles = useStyles()
   const { id, text, subject, isFailure, action } = message
@@ -97,7 +100,7 @@ function MessageCard({ message, place }: { message: Shown; place: 'alone' | 'new
     action?.onPress()
   }
   return (
-    <View style={[styles.card, !action && styles.passive]}>
+    <View style={[styles.card, action ? action.label.length > longestBeside && styles.stacked : styles.passive]}>
       <View style={styles.line}>
         <Icon of={isFailure ? CircleAlert : CircleCheck} tone={isFailure ? 'danger' : 'success'} />
         <View style={[styles.words, detail !== undefined && styles.twoLines]}>
@@ -163,7 +166,6 @@ const useStyles = themedStyles((colors) => ({
   card: {
     maxWidth: 480,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     paddingStart: space.l,
     paddingEnd: space.s,
@@ -173,6 +175,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     ...floating(colors),
   },
+  stacked: { flexWrap: 'wrap' },
   passive: { pointerEvents: 'none' },
   line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   words: { flexShrink: 1, paddingVertical: 14, paddingHorizontal: space.s },

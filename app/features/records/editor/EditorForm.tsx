@@ -172,6 +172,23 @@ export function EditorForm({
   // A drafted or restored plan may come with a price or a category, which must not be stored unseen.
   const hasMoney = isMoney(kind) || initial.amount !== ''
   const hasCategory = isMoney(kind) || initial.category !== ''
+  const categoryField = hasCategory && (
+    <View style={styles.group}>
+      <FormField
+        name="category"
+        label="Category"
+        control={control}
+        placeholder="Optional"
+        enterKeyHint="done"
+        onSubmitEditing={save}
+      />
+      <CategoryChips
+        value={category}
+        only={categoriesOf[kind]}
+        onChoose={(each) => setValue('category', each, changed)}
+      />
+    </View>
+  )
   const body = <FormField name="body" label="Details" control={control} placeholder="Optional" multiline />
 
   return (
@@ -203,23 +220,8 @@ export function EditorForm({
           />
           {kind === 'note' && body}
           {hasMoney && <MoneyFields control={control} usual={currencies} onSubmit={save} />}
-          {hasCategory && (
-            <View style={styles.group}>
-              <FormField
-                name="category"
-                label="Category"
-                control={control}
-                placeholder="Optional"
-                enterKeyHint="done"
-                onSubmitEditing={save}
-              />
-              <CategoryChips
-                value={category}
-                only={categoriesOf[kind]}
-                onChoose={(each) => setValue('category', each, changed)}
-              />
-            </View>
-          )}
+          {/* In a bank's row, the category is what people come to change. */}
+          {stored?.bank && categoryField}
           <DateField
             control={control}
             day={day}
@@ -238,6 +240,7 @@ export function EditorForm({
               />
             )}
           </DateField>
+          {!stored?.bank && categoryField}
           {isMoney(kind) && !stored?.rowKey && <AccountChips control={control} />}
           {kind !== 'note' && body}
         </View>

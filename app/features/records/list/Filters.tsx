@@ -3,6 +3,7 @@ import Layers from 'lucide-react-native/icons/layers'
 import ListFilter from 'lucide-react-native/icons/list-filter'
 import Tag from 'lucide-react-native/icons/tag'
 import { useState, type ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { moneyKinds, type MoneyKind } from '../../../data/ledger/userRecord'
 import type { RecordFilter } from '../../../data/query/select'
 import { kindsOf } from '../../../data/query/sums'
@@ -36,13 +37,14 @@ const everything: Emblem = [Layers, 'grey']
 function Filter<Value extends string>({ name, all, icon, choices, value, onChange }: FilterProps<Value>): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const chosen = choices.find((each) => each.value === value)
+  const hasRoom = useWindowDimensions().width >= 360
   const isSet = value !== undefined
   return (
     <>
       <Chip
         label={`${name}: ${isSet ? (chosen?.label ?? 'none left') : all}`}
         text={chosen?.label ?? name}
-        icon={chosen?.emblem?.[0] ?? icon}
+        icon={hasRoom ? (chosen?.emblem?.[0] ?? icon) : undefined}
         active={isSet}
         onPress={() => setOpen(true)}
       />

@@ -67,7 +67,9 @@ function Prompt(): ReactElement | null {
   return (
     <Card flush>
       <Row
-        title={`Review ${waiting.join(' and ')}`}
+        title={`Review ${waiting[0]}`}
+        detail={waiting[1] ? `and ${waiting[1]}` : undefined}
+        label={`Review ${waiting.join(' and ')}`}
         leading={<Icon of={Inbox} tone="accent" />}
         trailing={<Icon of={ChevronRight} size={16} tone="muted" />}
         onPress={() => navigator.navigate('Review')}
