@@ -39,14 +39,19 @@ export function ScreenAction({ icon, text, active, ...press }: ActionProps): Rea
 /** In a narrower window, the row of actions has no room for the word "Save". */
 const roomyWindow = 360
 
-type Props = Omit<ScreenToSave, 'viewState' | 'posters'> & { viewState: StoredViewState }
+type Props = Omit<ScreenToSave, 'viewState' | 'posters'> & { viewState: StoredViewState; changedAt?: string }
 
-export function SaveScreenButton({ viewState, ...turn }: Props): ReactElement {
+export function SaveScreenButton({ viewState, changedAt = '', ...turn }: Props): ReactElement {
   const { saved } = useStores()
   const { haptic } = usePorts()
   const relay = useRelay()
   const { width } = useWindowDimensions()
   const { data: savedId } = useStored(['saved', 'ofTurn', turn.turnId], () => saved.idOfTurn(turn.turnId))
+  // A copy from before the last edit must not pass for this version.
+  const { data: isBehind } = useStored(['saved', 'isBehind', savedId, changedAt], async () =>
+    savedId && changedAt ? ((await saved.get(savedId))?.savedAt ?? '') < changedAt : false,
+  )
+  const isSaved = Boolean(savedId) && !isBehind
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       const { posters, missing } = await downloadPosters(turn.screen, relay)
@@ -65,9 +70,9 @@ export function SaveScreenButton({ viewState, ...turn }: Props): ReactElement {
     <ScreenAction
       label="Save screen"
       text={width >= roomyWindow ? 'Save' : undefined}
-      active={Boolean(savedId)}
+      active={isSaved}
       accessibilityHint={savedId ? 'Replaces the copy that is already saved' : undefined}
-      icon={savedId ? BookmarkCheck : Bookmark}
+      icon={isSaved ? BookmarkCheck : Bookmark}
       disabled={isPending}
       onPress={mutate}
     />

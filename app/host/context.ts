@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { About } from '@va/contract/about'
 import { dayOf, type Day } from '@va/contract/day'
-import type { ScreenSpec } from '@va/contract/screen/spec'
-import { createContext, use, useEffect, useState, useSyncExternalStore, type Context } from 'react'
+import { createContext, use, useEffect, useState, useSyncExternalStore, type ComponentType, type Context } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 import type { Attribution } from '../data/account/attribution'
@@ -73,15 +72,19 @@ export function useAbout(): About | undefined {
   return data ?? remembered?.getState().about
 }
 
-/** The screen that a button is on, and what the model could read when it wrote it. */
-export type AskedFrom = { screen?: ScreenSpec; reads?: Reads }
+/** The saved screen that a button is on, and what the model could read when it wrote it. */
+export type AskedFrom = { savedId?: string; reads?: Reads }
+
+/** `onBusy` is told whether a model may be changing the screen. */
+export type SavedBarProps = { savedId: string; onBusy: (isBusy: boolean) => void }
 
 /** How a screen outside any thread asks. The ask feature provides it. */
 export type Asking = {
   /** Starts a thread with a question that a model wrote, if consent still allows. */
   ask: (question: string, from?: AskedFrom) => void
-  /** Puts words in Home's ask bar, for the user to finish. */
-  draft: (offer: Offer) => void
+  /** Puts words in a saved screen's ask bar or else in Home's, for the user to finish. */
+  draft: (offer: Offer, savedId?: string) => void
+  SavedBar: ComponentType<SavedBarProps>
 }
 
 export const AskingContext = createContext<Asking | undefined>(undefined)

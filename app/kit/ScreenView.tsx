@@ -6,6 +6,7 @@ import {
   createElement,
   Fragment,
   memo,
+  use,
   useMemo,
   useState,
   type PropsWithChildren,
@@ -19,9 +20,10 @@ import { Appear } from '../ui/Appear'
 import { ChipRow } from '../ui/Chip'
 import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
-import { space } from '../ui/theme'
+import { space, useColors } from '../ui/theme'
+import { ChangedContext } from './edit/changed'
 import { ScreenContext, type Host, type ViewProps } from './host'
-import { MarkupContext } from './markup/RichText'
+import { MarkupContext, NewWordsContext } from './markup/RichText'
 import { FindingsView, hasFindings } from './results/FindingsView'
 
 type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isOpening'> & {
@@ -32,21 +34,31 @@ function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest 
   const [isNew] = useState(isNewNow)
   const drawn = useMemo(() => (views[component.type].drawsMarkup ? component : withoutMarkup(component)), [component])
   const { type, id, props, origin, coverage, marked, typeset } = drawn
+  const newWords = use(ChangedContext)?.get(id)
   const markup = useMemo(() => ({ marked, typeset }), [marked, typeset])
   return (
     // A text takes the place of its own draft, so an entrance would make the words blink.
     <Appear still={!isNew || type === 'text'} testID={`kit-${type}`} style={styles.component}>
       <ErrorBoundary resetKeys={[component]} fallback={<Notice text="This part of the answer could not be shown." />}>
         <MarkupContext value={markup}>
-          {hasFindings(coverage) ? (
-            <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
-          ) : (
-            createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })
-          )}
+          <NewWordsContext value={newWords}>
+            {hasFindings(coverage) ? (
+              <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
+            ) : (
+              createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })
+            )}
+          </NewWordsContext>
         </MarkupContext>
       </ErrorBoundary>
+      {newWords && type !== 'button' && <ChangeMark />}
     </Appear>
   )
+}
+
+/** A bar in the margin, as beside a revised paragraph. */
+function ChangeMark(): ReactElement {
+  const { success } = useColors()
+  return <View accessible role="img" aria-label="Changed" style={[styles.mark, { backgroundColor: success }]} />
 }
 
 function Filled({ component, result, ...rest }: Props<ComponentType> & { result?: Result }): ReactElement[] {
@@ -134,5 +146,6 @@ export function ScreenView({
 const styles = StyleSheet.create({
   screen: { gap: 10 },
   component: { maxWidth: '100%' },
+  mark: { position: 'absolute', top: 0, bottom: 0, start: -9, width: 3, borderRadius: 2 },
   chips: { marginVertical: -space.xs },
 })

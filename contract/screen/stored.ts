@@ -25,3 +25,5 @@ export function itemKeys(items: string[]): string[] {
 }
 
 export const labelKeys = (items: { label: string }[] = []): string[] => itemKeys(items.map(({ label }) => label))
+
+export const wordsOfKey = (key: string): string => key.slice(key.indexOf(' ') + 1)

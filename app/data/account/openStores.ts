@@ -8,7 +8,7 @@ import { ledgerStore, type LedgerStore } from '../ledger/ledgerStore'
 import { recordStore, type RecordStore } from '../ledger/recordStore'
 import type { RelayClient } from '../relay/relayClient'
 import { createSavedStore, type SavedStore } from '../screens/savedStore'
-import { openTimers, type TimerStore } from '../screens/screens'
+import { createViewStates, openTimers, type TimerStore, type ViewStates } from '../screens/screens'
 import { openConsent, type ConsentStore } from '../sharing/consent'
 import { openThreads, type ThreadStore } from '../turns/threadStore'
 import type { SessionStore } from './session'
@@ -35,6 +35,7 @@ export type Stores = {
   saved: SavedStore
   threads: ThreadStore
   timers: TimerStore
+  viewStates: ViewStates
   consent: ConsentStore
   records: RecordStore
   ledger: LedgerStore
@@ -53,11 +54,13 @@ export async function openStores(
   ports: Pick<Ports, 'now' | 'newId'>,
 ): Promise<Stores> {
   const database = await openDatabase(sql)
+  const threads = await openThreads(database, files, ports)
   return {
     database,
     files,
-    saved: createSavedStore(database, files, ports),
-    threads: await openThreads(database, files, ports),
+    saved: createSavedStore(database, files, ports, threads.drafts),
+    threads,
+    viewStates: createViewStates(database),
     timers: await openTimers(database),
     consent: await openConsent(database, user.id, ports.now),
     records: recordStore(database, ports.now),

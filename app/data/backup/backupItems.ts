@@ -12,6 +12,7 @@ import { Budget } from '../ledger/budgets'
 import { Instant, UserRecord } from '../ledger/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
+import { Change } from '../screens/versions'
 import { Reads, Sent } from '../sharing/reads'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
@@ -34,6 +35,8 @@ const Screen = type({ title: 'string', components: 'unknown[] <= 1000' }).pipe((
 
 const Results = type.Record('string', Result)
 
+const Changes = Change.array().default(() => [])
+
 const Thread = type({
   '+': 'delete',
   id: Id,
@@ -41,7 +44,7 @@ const Thread = type({
   isRenamed: 'boolean',
   createdAt: Instant,
   updatedAt: Instant,
-  opening: type({ screen: Screen, reads: Reads }).or('null'),
+  opening: type({ screen: Screen, reads: Reads, 'savedId?': 'never' }).or({ savedId: Id }).or('null'),
 })
 
 const Turn = type({
@@ -51,6 +54,17 @@ const Turn = type({
   question: 'string',
   photo: PhotoName.or('null'),
   buttonReads: Reads.or('null'),
+  about: Id.or('null').default(null),
+  edit: type({
+    of: Id,
+    note: 'string',
+    'isOfSaved?': 'true',
+    'question?': 'string',
+    'sources?': Working.get('sources'),
+  })
+    .or('null')
+    .default(null),
+  changes: Changes,
   reads: Reads,
   sent: Sent,
   state: "'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'",
@@ -71,6 +85,7 @@ const Saved = type({
   savedAt: Instant,
   title: 'string',
   viewState: ViewState,
+  changes: Changes,
   posters: type.Record('string', PosterName),
   reads: Reads.or('null'),
   screen: Screen,

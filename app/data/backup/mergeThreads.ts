@@ -2,7 +2,8 @@ import { batchesOf } from '@va/contract/lists'
 import { eq, sql } from 'drizzle-orm'
 import { fold } from '../../format/words'
 import type { Db } from '../db/database'
-import { putScreens, saveViewState, screens } from '../screens/screens'
+import { lastChangedAt, putScreens, saveViewState, screens } from '../screens/screens'
+import { changedAt } from '../screens/versions'
 import { indexTurn } from '../turns/threadStore'
 import { failIfInFlight, isInFlight, threads, turns, type Turn } from '../turns/turn'
 import type { BackupItems } from './backupItems'
@@ -17,7 +18,7 @@ export async function mergeThreads(db: Db, backup: BackupItems): Promise<number>
   const { id, createdAt, position, state } = turns
   const isUntouched = sql<boolean>`${screens.viewState} = '{}'`.mapWith(Boolean)
   const local = await db
-    .select({ id, createdAt, position, state, isUntouched })
+    .select({ id, createdAt, position, state, isUntouched, changedAt: lastChangedAt })
     .from(turns)
     .innerJoin(screens, eq(screens.id, id))
     .orderBy(position)
@@ -27,11 +28,13 @@ export async function mergeThreads(db: Db, backup: BackupItems): Promise<number>
   for (const turn of backup.turns) {
     const own = localById.get(turn.id)
     if (!own || isInFlight(own) || turn.state !== 'done') continue
-    // A turn has no time of change. It is newer if it got further, or its thread did.
+    // It is newer if it was edited later. Ticks have no time, so otherwise it is newer if it got further, or its thread did.
+    if (changedAt(turn) < own.changedAt) continue
+    const isSameScreen = own.state === 'done' && changedAt(turn) === own.changedAt
     const hasMoreState = own.isUntouched && Object.keys(turn.viewState).length > 0
-    if (own.state === 'done' && !hasMoreState && !newerThreads.has(turn.threadId)) continue
-    const { threadId, screen, results, viewState, ...copy } = turn
-    if (own.state === 'done') await saveViewState(db, turn.id, turn.viewState)
+    if (isSameScreen && !hasMoreState && !newerThreads.has(turn.threadId)) continue
+    const { threadId, screen, results, viewState, changes, ...copy } = turn
+    if (isSameScreen) await saveViewState(db, turn.id, turn.viewState)
     else {
       await db
         .update(turns)

@@ -4,18 +4,19 @@ import type { Stores } from '../account/openStores'
 import type { Db } from '../db/database'
 import { restoreLedger } from '../import/placeLedger'
 import { mergeBudgets } from '../ledger/budgets'
-import { savedScreens, type SavedScreen } from '../screens/savedStore'
-import { putScreens, screens } from '../screens/screens'
+import type { SavedScreen } from '../screens/savedStore'
+import { lastChangedAt, putScreens, savedScreens, screens } from '../screens/screens'
+import { changedAt } from '../screens/versions'
 import { photosOfTurns } from '../turns/drafts'
 import { unpack } from './archive'
 import { mergeThreads } from './mergeThreads'
 import type { Backup } from './readBackup'
 
-/** A turn has one saved copy, and the one saved later stays. Gives how many were stored. */
+/** A turn has one saved copy, and the one saved or changed later stays. Gives how many were stored. */
 async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
   const { id, turnId, savedAt } = savedScreens
   const local = await db
-    .select({ id, turnId, savedAt, viewState: screens.viewState })
+    .select({ id, turnId, savedAt, viewState: screens.viewState, changedAt: lastChangedAt })
     .from(savedScreens)
     .innerJoin(screens, eq(screens.id, id))
   const byTurn = new Map(local.map((own) => [own.turnId, own]))
@@ -24,7 +25,9 @@ async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
   const newer: SavedScreen[] = []
   for (const saved of list) {
     const own = byTurn.get(saved.turnId)
-    const isNewer = !own || saved.savedAt > own.savedAt || (saved.id === own.id && hasState(saved) && !hasState(own))
+    const [theirs, ours] = [changedAt(saved) || saved.savedAt, own?.changedAt || own?.savedAt || '']
+    const isNewer =
+      !own || theirs > ours || (saved.id === own.id && theirs === ours && hasState(saved) && !hasState(own))
     if (isNewer) newer.push(saved)
     if (isNewer && own) await db.delete(savedScreens).where(eq(id, own.id))
   }

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest'
 import { galleryScreens } from '../../../dev/gallery/samples'
 import { memoryStorage } from '../../../test/support/memoryStorage'
 import { openDatabase } from '../db/database'
+import { openDrafts } from '../turns/drafts'
 import { createSavedStore, savedPageSize } from './savedStore'
 import { openTimers } from './screens'
 
@@ -11,7 +12,10 @@ const ports = { now: () => new Date('2027-03-15T09:41:00Z'), newId: randomUUID }
 
 async function open() {
   const storage = await memoryStorage()
-  const reopen = async () => createSavedStore(await openDatabase(storage.sql), storage.files, ports)
+  async function reopen() {
+    const database = await openDatabase(storage.sql)
+    return createSavedStore(database, storage.files, ports, await openDrafts(database, storage.files, randomUUID))
+  }
   return { ...storage, reopen, saved: await reopen(), fillDisk: () => storage.sql.query('PRAGMA max_page_count = 1') }
 }
 
@@ -36,6 +40,7 @@ test('every prop of every type survives saving and reopening, with its own worki
   expect(await (await reopen()).copyOf(id)).toEqual({
     ...whole,
     id,
+    changes: [],
     results: {},
     title: 'Everything',
     savedAt: '2027-03-15T09:41:00.000Z',

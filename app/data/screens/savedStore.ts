@@ -1,40 +1,33 @@
 import type { ScreenSpec } from '@va/contract/screen/spec'
-import type { StoredScreen } from '@va/contract/screen/stored'
-import type { Working } from '@va/contract/working'
+import { withSources, type Source } from '@va/contract/working'
 import { Mutex } from 'async-mutex'
-import { desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm'
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm'
 import type { Files, Ports } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { withDeadline, type RelayClient } from '../relay/relayClient'
 import type { Reads } from '../sharing/reads'
+import { savedPlace, type Drafts } from '../turns/drafts'
 import { threadTitle } from '../turns/threadStore'
-import { putScreens, screenColumns, screens } from './screens'
+import { holdingAll, indexSaved } from './findSaved'
+import { putScreens, savedScreens, screenColumns, screens } from './screens'
+import type { LivingScreen } from './versions'
 
-export const savedScreens = sqliteTable('saved_screens', {
-  id: text().primaryKey(),
-  turnId: text('turn_id').notNull(),
-  savedAt: text('saved_at').notNull(),
-  title: text().notNull(),
-  /** File names by `posterUrl`. */
-  posters: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
-  /** What the model could read when it wrote the screen, for the consent gate. */
-  reads: text({ mode: 'json' }).$type<Reads>(),
-  working: text({ mode: 'json' }).$type<Working>(),
-})
+const { words, ...savedColumns } = getTableColumns(savedScreens)
 
-export type SavedScreen = typeof savedScreens.$inferSelect & StoredScreen
+export type SavedScreen = Omit<typeof savedScreens.$inferSelect, 'words'> & LivingScreen
 
 /** Newest first. */
 export async function readSaved(db: Db, where: SQL | undefined, most: number): Promise<SavedScreen[]> {
   const rows = await db
-    .select({ ...getTableColumns(savedScreens), ...screenColumns })
+    .select({ ...savedColumns, ...screenColumns })
     .from(savedScreens)
     .innerJoin(screens, eq(screens.id, savedScreens.id))
     .where(where)
     .orderBy(desc(savedScreens.savedAt), desc(savedScreens.id))
     .limit(most)
-  return rows.flatMap(({ screen, ...row }) => (screen ? { ...row, screen } : []))
+  return rows.flatMap(({ screen, ...row }) =>
+    screen ? { ...row, screen, title: screen.title.trim() || row.title } : [],
+  )
 }
 
 export const savedBefore = (last?: Pick<SavedScreen, 'id' | 'savedAt'>): SQL | undefined =>
@@ -47,7 +40,7 @@ const patienceMs = 8000
 
 /** The screen's posters, and how many of them could not be had in time. */
 export async function downloadPosters(
-  { components }: ScreenSpec,
+  { components }: Pick<ScreenSpec, 'components'>,
   relay: Pick<RelayClient, 'send'>,
 ): Promise<{ posters: Posters; missing: number }> {
   const films = components.flatMap((component) => (component.type === 'carousel' ? component.props.items : []))
@@ -75,6 +68,8 @@ export type ScreenToSave = Pick<SavedScreen, 'turnId' | 'screen' | 'viewState'> 
 /** A saved screen with the bytes of its posters, complete in itself. */
 export type SavedCopy = Omit<SavedScreen, 'posters'> & { posters: Posters }
 
+type Brought = { posters?: Posters; reads?: Reads; sources?: Source[] }
+
 export const savedPageSize = 24
 
 export type SavedStore = {
@@ -83,8 +78,10 @@ export type SavedStore = {
   /** The id of the turn's copy, if it has one. */
   idOfTurn: (turnId: string) => Promise<string | null>
   get: (id: string) => Promise<SavedScreen | undefined>
+  /** Stores another version of it, with what the model that wrote that version read and brought. */
+  change: (id: string, version: LivingScreen, brought?: Brought) => Promise<void>
   /** Newest first. */
-  page: (after?: Pick<SavedScreen, 'id' | 'savedAt'>) => Promise<SavedScreen[]>
+  page: (after?: Pick<SavedScreen, 'id' | 'savedAt'>, search?: string) => Promise<SavedScreen[]>
   count: () => Promise<number>
   /** Addresses by `posterUrl`, good for this launch only. */
   posterUris: (saved: Pick<SavedScreen, 'posters'>) => Promise<Record<string, string | undefined>>
@@ -101,7 +98,12 @@ export type SavedStore = {
 
 export const posterPrefix = (id?: string): string => (id ? `poster-${id}-` : 'poster-')
 
-export function createSavedStore(database: Database, files: Files, ports: Pick<Ports, 'now' | 'newId'>): SavedStore {
+export function createSavedStore(
+  database: Database,
+  files: Files,
+  ports: Pick<Ports, 'now' | 'newId'>,
+  drafts: Drafts,
+): SavedStore {
   // A change spans the folder and the database, so the database's own queue is not enough.
   const changes = new Mutex()
   const { id, turnId } = savedScreens
@@ -114,15 +116,34 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
     await Promise.all(names.filter((name) => name.startsWith(prefix)).map((name) => files.remove(name)))
   }
 
-  // Files first, so that no row ever names a poster that is not there.
-  async function insert({ posters: images, ...row }: SavedCopy): Promise<void> {
+  const clearDrafts = (prefix: string): Promise<void> =>
+    drafts.clear(Object.keys(drafts.getState()).filter((place) => place.startsWith(prefix)))
+
+  /** Files come first, so that no row ever names a poster that is not there. */
+  async function writePosters(key: string, images: Posters = new Map()): Promise<SavedScreen['posters']> {
     const names: SavedScreen['posters'] = {}
+    for (const [url, bytes] of images) {
+      names[url] = posterPrefix(key) + url.slice(url.lastIndexOf('/') + 1)
+      await files.write(names[url], bytes)
+    }
+    return names
+  }
+
+  async function change(key: string, version: LivingScreen, { posters, reads, sources }: Brought = {}): Promise<void> {
+    const before = await get(key)
+    if (!before) return
+    const names = { ...before.posters, ...(await writePosters(key, posters)) }
+    const working = withSources(before.working, sources)
+    await database.write(['saved'], async (db) => {
+      await db.update(savedScreens).set({ posters: names, reads, working, words: null }).where(eq(id, key))
+      await putScreens(db, [{ ...version, id: key }])
+    })
+  }
+
+  async function insert({ posters: images, ...row }: SavedCopy): Promise<void> {
     let replaced: { id: string } | undefined
     try {
-      for (const [url, bytes] of images) {
-        names[url] = posterPrefix(row.id) + url.slice(url.lastIndexOf('/') + 1)
-        await files.write(names[url], bytes)
-      }
+      const names = await writePosters(row.id, images)
       replaced = await database.write(['saved'], async (db) => {
         const [earlier] = await db.delete(savedScreens).where(eq(turnId, row.turnId)).returning({ id })
         await db.insert(savedScreens).values({ ...row, posters: names })
@@ -150,6 +171,7 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
     const copy = await copyOf(key)
     await database.erase(['saved'], (db) => db.delete(savedScreens).where(eq(id, key)))
     await removeFiles(posterPrefix(key))
+    await clearDrafts(savedPlace(key))
     // Undo must not wait for this. If the disk is too full for it, the next deletion scrubs again.
     database.scrub().catch(() => {})
     return copy
@@ -168,12 +190,16 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
       changes.runExclusive(async () => {
         const title = rest.screen.title.trim() || threadTitle(question)
         const made = { id: ports.newId(), title, savedAt: ports.now().toISOString() }
-        await insert({ ...rest, ...made, posters, results, working, reads })
+        await insert({ ...rest, ...made, posters, results, working, reads, changes: [] })
         return made.id
       }),
     idOfTurn: async (turn) =>
       (await database.read((db) => db.select({ id }).from(savedScreens).where(eq(turnId, turn))))[0]?.id ?? null,
-    page: (after) => database.read((db) => readSaved(db, savedBefore(after), savedPageSize)),
+    change: (...given) => changes.runExclusive(() => change(...given)),
+    async page(after, search = '') {
+      if (search) await indexSaved(database)
+      return database.read((db) => readSaved(db, and(savedBefore(after), holdingAll(search)), savedPageSize))
+    },
     count: () => database.read((db) => db.$count(savedScreens)),
     posterUris: async (saved) =>
       Object.fromEntries(
@@ -189,6 +215,7 @@ export function createSavedStore(database: Database, files: Files, ports: Pick<P
           await alongside?.(db)
         })
         await removeFiles(posterPrefix())
+        await clearDrafts(savedPlace())
         await database.scrub()
       }),
   }

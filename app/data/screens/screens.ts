@@ -1,10 +1,15 @@
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { ScreenState } from '@va/contract/screen/stored'
+import type { Working } from '@va/contract/working'
 import { eq, sql } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { createStore } from 'zustand/vanilla'
+import type { Unsubscribe } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { openPreference, type Preference } from '../db/preference'
+import type { Reads } from '../sharing/reads'
+import type { Change } from './versions'
 
 const json = { mode: 'json' } as const
 
@@ -15,10 +20,33 @@ export const screens = sqliteTable('screens', {
   results: text(json).$type<Results>().notNull(),
   /** A turn has none until it is answered. */
   screen: text('spec', json).$type<ScreenSpec>(),
+  changes: text(json).$type<Change[]>().notNull().default([]),
+})
+
+export const savedScreens = sqliteTable('saved_screens', {
+  id: text().primaryKey(),
+  turnId: text('turn_id').notNull(),
+  savedAt: text('saved_at').notNull(),
+  title: text().notNull(),
+  /** File names by `posterUrl`. */
+  posters: text(json).$type<Record<string, string>>().notNull(),
+  /** What the model could read when it wrote the screen, for the consent gate. */
+  reads: text(json).$type<Reads>(),
+  working: text(json).$type<Working>(),
+  /** What a search reads. It is made at the next search after each change. */
+  words: text(),
 })
 
 /** What to select beside a screen's owner. */
-export const screenColumns = { screen: screens.screen, results: screens.results, viewState: screens.viewState }
+export const screenColumns = {
+  screen: screens.screen,
+  results: screens.results,
+  viewState: screens.viewState,
+  changes: screens.changes,
+}
+
+/** `changedAt`, without reading the changes. */
+export const lastChangedAt = sql<string>`ifnull(${screens.changes} ->> '$[#-1].at', '')`
 
 /** Stores each screen whole, over any that has its id. */
 export async function putScreens(db: Db, rows: (typeof screens.$inferSelect)[]): Promise<void> {
@@ -27,8 +55,51 @@ export async function putScreens(db: Db, rows: (typeof screens.$inferSelect)[]):
     .values(rows)
     .onConflictDoUpdate({
       target: screens.id,
-      set: { screen: sql`excluded.spec`, results: sql`excluded.results`, viewState: sql`excluded.state` },
+      set: {
+        screen: sql`excluded.spec`,
+        results: sql`excluded.results`,
+        viewState: sql`excluded.state`,
+        changes: sql`excluded.changes`,
+      },
     })
+}
+
+/** The state of each screen that the user has touched since the account was opened. It is ahead of the database. */
+export type ViewStates = {
+  get: (id: string) => ScreenState | undefined
+  /** Shows at once, and rejects if it could not also be stored. */
+  set: (id: string, state: ScreenState) => Promise<void>
+  subscribe: (listener: () => void) => Unsubscribe
+  forget: () => void
+}
+
+export function createViewStates(database: Database): ViewStates {
+  const { getState, setState, subscribe } = createStore<Record<string, ScreenState>>(() => ({}))
+  const unstored = new Set<string>()
+  let isStoring = false
+
+  // Changes made during a write share the next one, so dragging a slider builds no backlog.
+  async function set(id: string, state: ScreenState): Promise<void> {
+    setState({ [id]: state })
+    unstored.add(id)
+    if (isStoring) return
+    isStoring = true
+    const failures: unknown[] = []
+    for (const next of unstored) {
+      unstored.delete(next)
+      const latest = getState()[next] ?? {}
+      await database.write([], (db) => saveViewState(db, next, latest)).catch((error) => failures.push(error))
+    }
+    isStoring = false
+    if (failures.length > 0) throw failures[0]
+  }
+
+  function forget(): void {
+    unstored.clear()
+    setState({}, true)
+  }
+
+  return { get: (id) => getState()[id], set, subscribe, forget }
 }
 
 export async function saveViewState(db: Db, id: string, viewState: ScreenState): Promise<void> {

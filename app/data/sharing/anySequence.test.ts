@@ -4,7 +4,9 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { component, done, openAsking, start } from '../../../test/support/openAsking'
 import { propertyRuns } from '../../../test/support/propertyRuns'
+import { writtenScreen } from '../../../test/support/writtenScreen'
 import { deleteRecords } from '../ledger/records'
+import { withChange } from '../screens/versions'
 
 const questions = ['What did I spend?', 'My diary, please', 'Anything about shopping?', 'Tell me a joke']
 const queries = [
@@ -32,6 +34,7 @@ const change = fc.oneof(
   step('connect', { isOn: mostly }),
   step('save', { n: fc.nat(49) }),
   step('delete', { n: fc.oneof({ arbitrary: fc.nat(49), weight: 9 }, fc.constant('all' as const)) }),
+  step('screen', { n: fc.nat(2), does: fc.constantFrom('save', 'edit', 'delete') }),
   step('wait', { days: fc.integer({ min: 1, max: 3 }) }),
 )
 const ask = step('ask', {
@@ -46,13 +49,14 @@ const ask = step('ask', {
 
 type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never
 
-/** Each record and event holds a word of its own, and an edit replaces it. A `c` is a category with one record. */
-const markersIn = (sent: unknown) => [...new Set(JSON.stringify(sent).match(/mark[rce]\d+v\d+/g))]
+/** Each record, event and saved screen holds a word of its own, and an edit replaces it. A `c` is a category with one record. */
+const markersIn = (sent: unknown) => [...new Set(JSON.stringify(sent).match(/mark[rces]\d+v\d+/g))]
 
 async function openWorld() {
   const app = await openAsking({ shareRecords: true, shareCalendar: true })
   const { records, consent, settings, saved } = app.stores
   const versions = new Map<number, number>()
+  const screens = new Map<number, { id: string; version: number }>()
   let edits = 0
   let today = 15
 
@@ -60,8 +64,12 @@ async function openWorld() {
     if (change.name === 'switch') return consent.choose({ [change.which]: change.isOn })
     if (change.name === 'connect') return settings.update({ calendarConnected: change.isOn })
     if (change.name === 'wait') return (app.device.now = new Date(2027, 2, (today += change.days), 10))
+    if (change.name === 'screen') return changeScreen(change)
     const { n } = change
-    if (n === 'all') return saved.deleteAll((db) => deleteRecords(db, 'all')).then(() => versions.clear())
+    if (n === 'all')
+      return saved
+        .deleteAll((db) => deleteRecords(db, 'all'))
+        .then(() => [versions, screens].forEach((all) => all.clear()))
     if (change.name === 'delete') return records.remove(`r${n}`).then(() => versions.delete(n))
     versions.set(n, ++edits)
     const own = { title: `markr${n}v${edits}`, date: '2027-03-10' }
@@ -75,14 +83,31 @@ async function openWorld() {
     )
   }
 
+  async function changeScreen({ n, does }) {
+    const id = screens.get(n)?.id
+    if (does === 'delete') return id && saved.remove(id).then(() => screens.delete(n))
+    const version = ++edits
+    const screen = writtenScreen([{ list: [`marks${n}v${version}`] }, { list: 'notes' }], 'Shopping')
+    // A tick on a filled value names a record that is never allowed.
+    const kept = { screen, results: {}, viewState: { c2: { ticked: ['1 markr0v0'] } } }
+    if (does === 'save' || !id) return screens.set(n, { id: await saved.save({ ...kept, turnId: `t${n}` }), version })
+    screens.set(n, { id, version })
+    return saved.change(
+      id,
+      withChange({ ...kept, changes: [] }, { id: `v${version}`, at: '', note: '', lineage: [], screen }),
+    )
+  }
+
   function isAllowed(marker: string) {
     const [n = 0, version] = marker.match(/\d+/g)!.map(Number)
     const { shareRecords, shareCalendar } = consent.getState()
+    if (marker.startsWith('marks')) return shareRecords && screens.get(n)?.version === version
     if (!marker.startsWith('marke')) return shareRecords && versions.get(n) === version
     return shareCalendar && settings.getState().calendarConnected && n >= today && n <= today + 7
   }
 
   await apply({ name: 'connect', isOn: true })
+  for (const n of [0, 1]) await changeScreen({ n, does: 'save' })
   for (let n = 0; n < 45; n++) {
     await apply({ name: 'save', n })
     const start = new Date(2027, 2, n, 12)
@@ -92,7 +117,7 @@ async function openWorld() {
 }
 
 test('no sequence of sharing, asking, editing, deleting and withdrawing sends what is not allowed or not counted', async () => {
-  const met = { fullTurns: 0, quotations: 0, refusedButtons: 0, cancelled: 0 }
+  const met = { fullTurns: 0, quotations: 0, refusedButtons: 0, cancelled: 0, savedScreens: 0 }
   const steps = fc.array(fc.oneof(ask, change), { minLength: 8, maxLength: 24 })
 
   const property = fc.asyncProperty(steps, async (steps) => {
@@ -135,6 +160,9 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
       expect(JSON.stringify(left).match(/"count":/g) ?? []).toHaveLength(sent.records.totals)
       expect(markersIn(left).filter((marker) => marker.startsWith('marke'))).toHaveLength(sent.calendar.events)
 
+      expect(sent.savedIds?.length).toBe(turn.body.savedScreens?.length)
+
+      met.savedScreens += sent.savedIds?.length ?? 0
       if (state === 'done') last = { threadId, reads, text }
       met.cancelled += Number(state === 'cancelled')
       met.fullTurns += Number(counted.length === 20)

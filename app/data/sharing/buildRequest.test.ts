@@ -49,13 +49,14 @@ test('a spending question carries 12 records and exact totals', async () => {
   expect(JSON.stringify(sent)).not.toContain('Food')
 })
 
-test('history is the last six finished turns', async () => {
+test('history is the last six turns that were sent, and the questions before them', async () => {
   const app = await openAsking()
   const { threadId } = await app.ask('1')
   for (const question of '234567') await app.ask(question, { threadId })
   app.live.cancel((await app.begin('cancelled', { threadId })).turn.id)
   const { body } = await app.ask('8', { threadId })
-  expect(body.history?.map(({ question }) => question)).toEqual([...'234567'])
+  expect(body.history?.map(({ question }) => question)).toEqual([...'34567', 'cancelled'])
+  expect(body.earlierQuestions).toEqual(['1', '2'])
 })
 
 const withdrawals = [
@@ -89,7 +90,7 @@ test.each(withdrawals)('once %s %s, all that was written from it is withheld', a
   await withdraw(app)
   const { body, reads } = await app.ask('Again', { threadId })
   expect(body.history).toEqual([
-    { question: 'Before sharing', screen: expect.anything() },
+    { question: 'Before sharing', id: expect.anything(), screen: expect.anything() },
     { question: 'About marker' },
     { question: 'Go on' },
   ])

@@ -31,23 +31,29 @@ export async function readCalendar(sources: CalendarSources): Promise<NonNullabl
 }
 
 /** Something to ask, in a thread or else at the start of a new one. */
-export type Question = Draft & { threadId?: string; buttonReads?: Reads | null; opening?: Opening }
+export type Question = Draft &
+  Partial<Pick<Turn, 'threadId' | 'buttonReads' | 'about'>> & {
+    opening?: Opening
+    /** Where its draft is kept, if not under its thread or on Home. */
+    place?: string
+  }
 
 export const isBlank = ({ text, photo }: Draft): boolean => text.trim() === '' && !photo
 
 export const isTooLong = ({ text }: Draft): boolean => countCharacters(text) > limits.questionCharacters
 
-export const askedAgain = ({ question, photo, threadId, buttonReads }: Turn): Question => ({
+export const askedAgain = ({ question, photo, threadId, buttonReads, about }: Turn): Question => ({
   text: question,
   photo,
   threadId,
   buttonReads,
+  about,
 })
 
 /** `withheld` is a button that a model wrote from data that has changed or is no longer shared. */
 export type Refusal = 'no_consent' | 'blank' | 'too_long' | 'withheld' | 'photo_not_allowed' | 'photo_missing'
 
-type BuiltRequest = { body: AskRequest } & Pick<Turn, 'buttonReads' | 'reads' | 'sent'>
+type BuiltRequest = { body: AskRequest } & Pick<Turn, 'buttonReads' | 'about' | 'reads' | 'sent'>
 
 /** So much of a word is left when a few of its letters are changed. */
 const stemLength = 4
@@ -80,7 +86,7 @@ async function readsOfOffer({ text, offer }: Question, sources: AskSources): Pro
 /** The only consent gate. Whatever asks goes through it, and it reads a source only if it may send it. */
 export async function buildRequest(question: Question, sources: AskSources): Promise<BuiltRequest | Refusal> {
   const { stores, ports } = sources
-  const { threadId, opening = null } = question
+  const { threadId, opening, about } = question
   const buttonReads = question.buttonReads ?? (await readsOfOffer(question, sources))
   const consent = stores.consent.getState()
   if (!isConsented({}, consent)) return 'no_consent'
@@ -92,8 +98,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
 
   const text = question.text.trim()
   const now = ports.now()
-  const conversation = threadId ? await stores.threads.conversation(threadId) : { opening, finished: [] }
-  const history = await shareHistory(conversation, { question: text, buttonReads }, sources)
+  const history = await shareHistory({ threadId, opening, about, question: text, buttonReads }, sources)
   if (!history) return 'withheld'
   const records = consent.shareRecords
     ? await stores.database.read((db) => pickRecords(db, text, dayOf(now), history))
@@ -115,13 +120,14 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       locale,
       temperature: settings.temperature ?? temperature,
       ...(homeTown && { homeTown }),
-      can: abilities.filter((ability) => ability !== 'edits'),
-      history: history.turns,
+      can: [...abilities],
+      ...history.shared,
       records: records.shared,
       calendar,
       ...(photo && { photo: { mediaType: 'image/jpeg', base64: fromByteArray(photo) } }),
     },
     buttonReads,
+    about: history.about,
     reads: joinReads([
       history.reads,
       records.reads,
@@ -131,7 +137,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
     sent: {
       records: records.sent,
       calendar: { status: calendar.status, events, ...calendarWindow(dayOf(now)) },
-      history: { questions: history.turns.length, screens: history.turns.filter(({ screen }) => screen).length },
+      ...history.sent,
       hasPhoto: photo !== undefined,
       hasHomeTown: homeTown !== '',
       providers: stores.relayInfo.getState().about?.providers,

@@ -19,6 +19,7 @@ export type Choices = typeof nothingShared
 const changesOfWords = [
   'While Saved records is on, the AI can also ask for the totals and records that it needs for any question.',
   'So that an answer survives a lost connection, the server holds it, encrypted with a key from this device, until the app has fetched it and for at most 24 hours.',
+  'A follow-up also carries your earlier questions in that conversation, and what you ticked or entered on its screens. While Saved records is on, saved screens that fit a question go with it.',
 ]
 
 const wordsVersion = 1 + changesOfWords.length

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../../ports'
 import type { AskSources } from '../account/openStores'
 import { isCalendarConnected } from '../calendar/calendar'
+import { versionName } from '../screens/versions'
 import { hasAgreed, type Choices, type ConsentSettings } from './consent'
 import { areUnchanged, type Reads } from './reads'
 
@@ -10,10 +11,19 @@ type PrivateSource = {
   isIntact?: (reads: Reads, sources: AskSources) => Promise<boolean>
 }
 
+async function areStillSaved({ saved = {} }: Reads, { stores }: AskSources): Promise<boolean> {
+  for (const [id, version] of Object.entries(saved)) {
+    const screen = await stores.saved.get(id)
+    if (!screen || versionName(id, screen) !== version) return false
+  }
+  return true
+}
+
 /** A new source takes a key in `Reads` and a row here. History, buttons, offers and live turns then obey it. */
 const privateSources: Record<keyof Reads, PrivateSource> = {
   photos: { switch: 'sharePhotos' },
   calendar: { switch: 'shareCalendar', isIntact: (_, sources) => isCalendarConnected(sources) },
+  saved: { switch: 'shareRecords', isIntact: areStillSaved },
   records: {
     switch: 'shareRecords',
     isIntact: ({ records }, { stores }) => stores.database.read(async (db) => !records || areUnchanged(db, records)),

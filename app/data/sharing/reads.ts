@@ -31,6 +31,8 @@ export const Reads = type({
   /** The first day of the window, or `true` for an event that the user tapped. */
   'calendar?': Day.or('true'),
   'photos?': 'true',
+  /** Saved screens that were found for a question: by id, the version that was read. */
+  'saved?': 'Record<string, string>',
 })
 export type Reads = typeof Reads.infer
 
@@ -50,6 +52,8 @@ export const Sent = type({
   calendar: { status: SourceStatus, events: Count, from: Day, to: Day },
   // Only the first release sent filled values, and counted the screens that held them.
   history: { questions: Count, screens: Count, 'withFigures?': Count, 'withEvents?': Count },
+  /** The saved screens that matched the question. */
+  'savedIds?': 'string[]',
   hasPhoto: 'boolean',
   hasHomeTown: 'boolean',
   /** As the relay named them at the time. */
@@ -65,10 +69,12 @@ const latest = (times: string[]): string => times.reduce((a, b) => (b > a ? b : 
 export function joinReads(all: Reads[]): Reads {
   const records = all.flatMap((each) => each.records ?? [])
   const [totals] = records.flatMap((each) => each.totals ?? []).sort((a, b) => b.count - a.count)
+  const saved = all.flatMap((each) => Object.entries(each.saved ?? {}))
   const calendar = latest(all.flatMap((each) => (typeof each.calendar === 'string' ? each.calendar : [])))
   return {
     ...all.reduce((joined, each) => ({ ...joined, ...each }), {}),
     ...(calendar && { calendar }),
+    ...(saved.length > 0 && { saved: Object.fromEntries(saved) }),
     ...(records.length > 0 && {
       records: {
         ids: [...new Set(records.flatMap(({ ids }) => ids))],

@@ -1,64 +1,176 @@
-import { toUnits } from '@va/contract/money'
-import type { EarlierTurn } from '@va/contract/ask'
-import { calendarWindow, dayOf } from '@va/contract/day'
+import type { AskRequest, EarlierTurn, SharedScreen } from '@va/contract/ask'
+import { isFields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { queryOf } from '@va/contract/query/query'
+import { cutToFit } from '@va/contract/screen/cutToFit'
 import { unfilled, type KitComponent } from '@va/contract/screen/spec'
-import { sql } from 'drizzle-orm'
+import { truncate } from '@va/contract/text'
+import { and, ne, sql } from 'drizzle-orm'
 import type { AskSources } from '../account/openStores'
-import { eventsIn } from '../calendar/calendar'
-import { among, records } from '../ledger/records'
-import { indexedWords } from '../ledger/searchIndex'
+import { indexSaved, matchingIds } from '../screens/findSaved'
+import type { SavedScreen } from '../screens/savedStore'
+import { savedScreens } from '../screens/screens'
+import { versionName } from '../screens/versions'
 import type { Conversation } from '../turns/threadStore'
-import type { Opening, Turn } from '../turns/turn'
+import { screenIdOf, type Opening, type StoredTurn } from '../turns/turn'
+import { startAdmission, type Admission } from './admission'
 import { keywordsOf } from './keywordMatches'
-import { mayShare } from './mayShare'
 import { firstPickShare } from './pickRecords'
-import { isPrivate, joinReads, type Reads } from './reads'
+import { isPrivate, type Reads, type Sent } from './reads'
 
-type Asked = Pick<Turn, 'question' | 'buttonReads'>
-type Earlier = Asked & Pick<Turn, 'reads' | 'screen'>
+type Asked = {
+  question: string
+  buttonReads: Reads | null
+  threadId?: string
+  about?: string | null
+  opening?: Opening
+}
 
-/** `quotedIds` are the records that a model's earlier words may repeat. They count towards the turn's limit. */
-type SharedHistory = { turns: EarlierTurn[]; reads: Reads; quotedIds: string[] }
+/** A turn, or the saved screen that stands before a thread's first. */
+type Earlier = Pick<
+  StoredTurn,
+  'id' | 'question' | 'buttonReads' | 'reads' | 'screen' | 'viewState' | 'changes' | 'edit'
+> &
+  Partial<Pick<StoredTurn, 'state' | 'errorCode' | 'working'>>
+
+type SharedHistory = Pick<Admission, 'reads' | 'quotedIds'> & {
+  shared: Pick<AskRequest, 'history' | 'about' | 'earlierQuestions' | 'savedScreens'>
+  /** All the turns that go, in the order in which they bear on the question. */
+  turns: EarlierTurn[]
+  /** The id of the screen that the question is about. */
+  about: string | null
+  sent: Pick<Sent, 'history' | 'savedIds'>
+}
+
+/** Other screens give way to the one that the question is about, and to the records that it needs. */
+const quotedByOthers = limits.sharedRecords * firstPickShare
 
 /**
- * What may still be sent of a thread's last turns: what the model wrote, and never what the device filled in.
- * Gives nothing if a button wrote the new question, and that may not be sent.
+ * What may still be sent of a thread and of the saved screens: what the model wrote and the user did, and never what the
+ * device filled in. Gives nothing if a button wrote the new question, and that may not be sent.
  */
-export async function shareHistory(
-  { opening, finished }: Conversation,
-  asked: Asked,
+export async function shareHistory(asked: Asked, sources: AskSources): Promise<SharedHistory | undefined> {
+  const conversation: Conversation = asked.threadId
+    ? await sources.stores.threads.conversation(asked.threadId, asked.about)
+    : { opening: asked.opening ?? null, recent: [], subject: [], earlierQuestions: [] }
+  const admission = startAdmission(sources)
+  if (!(await admission.admit(asked.question, asked.buttonReads ?? {}, limits.sharedRecords))) return undefined
+
+  const opening = await readOpening(conversation.opening, sources)
+  const stored = new Map([...conversation.subject, ...conversation.recent].map((turn) => [turn.id, turn]))
+  const all = withoutRetried([...opening, ...[...stored.values()].sort((a, b) => a.position - b.position)], asked)
+  const recent = [...opening, ...conversation.recent].filter((turn) => all.includes(turn)).slice(-limits.historyTurns)
+  const newest = all.findLast(({ screen, edit }) => screen ?? edit)
+  const about = asked.about ?? (newest ? screenIdOf(newest) : null)
+  const subject = all.find((turn) => screenIdOf(turn) === about)
+
+  const shared = new Map<Earlier, EarlierTurn | undefined>()
+  for (const turn of new Set([subject ?? [], [...recent].reverse()].flat()))
+    shared.set(turn, await shareTurn(turn, all, turn === subject, admission, sources))
+  const isInPlace = subject === recent.findLast((turn) => shared.get(turn)?.screen)
+  const apart =
+    subject && !isInPlace && (shared.get(subject)?.screen || !recent.includes(subject))
+      ? shared.get(subject)
+      : undefined
+  const history = recent.flatMap((turn) => shared.get(turn) ?? []).filter((turn) => turn !== apart)
+  const turns = history.concat(apart ?? [])
+
+  const earlierQuestions = fitQuestions(conversation.earlierQuestions)
+  const saved = await shareSaved(asked, opening[0]?.id, admission, sources)
+  return {
+    shared: {
+      history,
+      ...(apart && { about: apart }),
+      ...(earlierQuestions.length > 0 && { earlierQuestions }),
+      ...(saved.size > 0 && { savedScreens: [...saved.values()] }),
+    },
+    turns,
+    about,
+    reads: admission.reads,
+    quotedIds: admission.quotedIds,
+    sent: {
+      history: {
+        questions: turns.length + earlierQuestions.length,
+        screens: turns.filter(({ screen }) => screen).length,
+      },
+      ...(saved.size > 0 && { savedIds: [...saved.keys()] }),
+    },
+  }
+}
+
+/** A model that is shown the broken reply which a Retry replaces tends to write it again. */
+function withoutRetried(earlier: Earlier[], asked: Asked): Earlier[] {
+  const questions = [...earlier, asked].map(({ question }) => question)
+  return earlier.filter(
+    ({ errorCode, state, question }, i) =>
+      !((errorCode || state === 'cancelled') && questions.includes(question, i + 1)),
+  )
+}
+
+async function readOpening(opening: Opening | null, { stores }: AskSources): Promise<Earlier[]> {
+  const saved = opening && ('savedId' in opening ? await stores.saved.get(opening.savedId) : opening)
+  if (!saved) return []
+  const reads = saved.reads ?? {}
+  const asked = { question: 'Open my saved screen', buttonReads: reads, reads, edit: null }
+  return [{ id: '', viewState: {}, changes: [], ...saved, ...asked }]
+}
+
+/** A screen goes once, at its newest, with the first of its turns. The turns that edited it go as questions. */
+async function shareTurn(
+  turn: Earlier,
+  all: Earlier[],
+  isSubject: boolean,
+  { admit }: Admission,
   sources: AskSources,
-): Promise<SharedHistory | undefined> {
-  // A model that is shown the broken reply which a Retry replaces tends to write it again.
-  const questions = [...finished, asked].map(({ question }) => question)
-  const standing = finished.filter(({ errorCode, question }, i) => !(errorCode && questions.includes(question, i + 1)))
-  const earlier = [...(opening ? [fromOpening(opening)] : []), ...standing].slice(-limits.historyTurns)
-  const history: SharedHistory = { turns: [], reads: {}, quotedIds: [] }
+): Promise<EarlierTurn | undefined> {
+  const { question, buttonReads, state, working } = turn
+  const mostQuoted = isSubject ? limits.sharedRecords : quotedByOthers
+  if (buttonReads && !(await admit(question, buttonReads, mostQuoted))) return undefined
 
-  async function admit(written: unknown, reads: Reads, mostQuoted: number): Promise<boolean> {
-    if (!isPrivate(reads)) return true
-    const words = wordsIn(written)
-    if (!(await mayShare(reads, sources)) || (await quotesPastEvent(words, reads, sources))) return false
-    const quotedIds = [...new Set([...history.quotedIds, ...(await recordsQuoted(words, reads, sources))])]
-    if (quotedIds.length > Math.max(mostQuoted, history.quotedIds.length)) return false
-    Object.assign(history, { quotedIds, reads: joinReads([history.reads, reads]) })
-    return true
-  }
+  const id = screenIdOf(turn)
+  const chain = all.filter((each) => screenIdOf(each) === id)
+  const holder = chain.findLast(({ screen }) => screen)
+  const room = isSubject ? limits.subjectCharacters : limits.earlierScreenCharacters
+  const screen = holder?.screen && turn === chain[0] && shareScreen({ ...holder, screen: holder.screen }, room, sources)
+  const isShown = holder && screen && (await admit(wordsOfScreen(screen), holder.reads, mostQuoted))
+  const cited = (isSubject || turn === all.at(-1)) && state !== 'cancelled' ? (working?.sources ?? []) : []
+  const isCited = cited.length > 0 && (await admit(cited, turn.reads, mostQuoted))
 
-  if (!(await admit(asked.question, asked.buttonReads ?? {}, limits.sharedRecords))) return undefined
-  for (const [age, { question, buttonReads, reads, screen: stored }] of earlier.reverse().entries()) {
-    // The newest screen is what a follow-up is about. Older ones give way to the records that it needs.
-    const mostQuoted = limits.sharedRecords * (age === 0 ? 1 : firstPickShare)
-    if (buttonReads && !(await admit(question, buttonReads, mostQuoted))) continue
-    const turn = { question, ...(buttonReads && { fromButton: true }) }
-    const screen = stored && { ...stored, components: stored.components.flatMap(asNamed) }
-    if (screen && (await admit([screen.title, screen.components.map(({ props }) => props)], reads, mostQuoted)))
-      history.turns.unshift({ ...turn, screen, ...(isPrivate(reads) && { private: true }) })
-    else if (question) history.turns.unshift(turn)
+  const shared = {
+    question,
+    ...(buttonReads && { fromButton: true }),
+    ...(isCited && { sources: cited }),
+    ...(((isShown && isPrivate(holder.reads)) || (isCited && isPrivate(turn.reads))) && { private: true }),
   }
-  return history
+  if (isShown) return { ...shared, ...screen, id: versionName(id, holder) }
+  if (!question) return undefined
+  if (turn.edit)
+    return { ...shared, outcome: !holder || holder.changes.some((each) => each.id === turn.id) ? 'edited' : 'undone' }
+  return state === 'cancelled' || state === 'failed' ? { ...shared, outcome: state } : shared
+}
+
+type Shared = SharedScreen & Pick<SavedScreen, 'screen'>
+
+const wordsOfScreen = ({ screen, state }: Shared): unknown => [
+  screen.title,
+  screen.components.map(({ props }) => props),
+  state,
+]
+
+function shareScreen(
+  stored: Pick<SavedScreen, 'id' | 'screen' | 'viewState'>,
+  room: number,
+  { stores }: AskSources,
+): Shared {
+  const { components } = stored.screen
+  const hidden = components.filter(holdsOwnCategory)
+  const named = components.filter((each) => !hidden.includes(each)).flatMap(asNamed)
+  const { screen, cut: shortened } = cutToFit({ ...stored.screen, components: named }, room)
+  const cut = [...shortened, ...hidden.map(({ id }) => id)]
+  const viewState = stores.viewStates.get(stored.id) ?? stored.viewState
+  // The state of a query names the values that were filled in.
+  const states = components.flatMap((each) => (queryOf(each) ? [] : tellingState(each.id, viewState[each.id])))
+  return { screen, ...(states.length > 0 && { state: Object.fromEntries(states) }), ...(cut.length > 0 && { cut }) }
 }
 
 /** A stored spec holds no filled values, but one can come from a backup, which is a file from anywhere. */
@@ -66,58 +178,69 @@ const asNamed = (component: KitComponent): KitComponent | [] =>
   queryOf(component) ? (unfilled(component) ?? []) : { ...component, typeset: undefined }
 
 /** In a screen that the first release saved, a category chip wrote the user's own category into query and title. */
-function fromOpening({ screen, reads }: Opening): Earlier {
-  const components = screen.components.filter((each) => {
-    const category = queryOf(each)?.category
-    return !category || !('title' in each.props) || each.props.title !== category
+function holdsOwnCategory(component: KitComponent): boolean {
+  const category = queryOf(component)?.category
+  return category !== undefined && 'title' in component.props && component.props.title === category
+}
+
+/** What a user does on purpose. The rest is a view's own, and may hold other words, as a draft holds an earlier question. */
+const tellingKeys = ['ticked', 'servings', 'step', 'entries', 'picked', 'answers', 'selected', 'sort']
+
+/** The `1 ` with which `itemKeys` begins a string. */
+const repeatNumber = /(?<!\\)"\d+ /g
+
+function tellingState(id: string, state: unknown): [string, unknown][] {
+  const told = Object.entries(isFields(state) ? state : {}).flatMap(([key, value]) => {
+    if (!tellingKeys.includes(key) || value === undefined) return []
+    // What is typed may itself begin with a number, as "1 200" does.
+    const isTyped = key === 'entries' || key === 'answers'
+    return [[key, isTyped ? value : JSON.parse(JSON.stringify(value).replace(repeatNumber, '"'))]]
   })
-  return { question: 'Open my saved screen', buttonReads: reads, reads, screen: { ...screen, components } }
+  return told.length > 0 ? [[id, Object.fromEntries(told)]] : []
 }
 
-const textsIn = (value: unknown): string[] =>
-  typeof value === 'object' && value !== null ? Object.values(value).flatMap(textsIn) : [String(value ?? '')]
+const longestEarlier = 1000
+const firstQuestions = 20
 
-/** With a space at each end, so that a phrase is found only whole. */
-const wordsIn = (value: unknown): string => ` ${indexedWords(textsIn(value).join(' '))} `
+/** The first questions set the terms, such as a budget, so it is the middle of a very long thread that gives way. */
+function fitQuestions(typed: string[]): string[] {
+  const all = [...new Set(typed.filter(Boolean))].map((text, i) => (i === 0 ? text : truncate(text, longestEarlier)))
+  const excess = all.length - limits.earlierQuestions
+  if (excess > 0) all.splice(firstQuestions, excess + 1, `[${excess + 1} questions are left out here.]`)
+  return all
+}
 
-/** A shorter word says too little to be a quotation. */
-const shortestTellingWord = 4
+/** Enough for any question, and few enough that a pasted page is searched as fast. */
+const mostKeywords = 48
 
-/**
- * The records, of those that the model could read, that these words name by title or by a word that no other has.
- * A title that several share counts once, and again for each of their amounts.
- */
-async function recordsQuoted(words: string, reads: Reads, { stores }: AskSources): Promise<string[]> {
-  const ids = reads.records?.ids ?? []
-  if (ids.length === 0) return []
-  const rows = await stores.database.read((db) =>
-    db
-      .select()
-      .from(records)
-      .where(sql`id IN ${among(ids)}`),
+/** By id, the saved screens that fit a typed question, other than copies of what its thread already holds. */
+async function shareSaved(
+  { question, buttonReads, threadId = '' }: Asked,
+  openingId: string | undefined,
+  { admit }: Admission,
+  sources: AskSources,
+): Promise<Map<string, SharedScreen>> {
+  const { database, saved, consent } = sources.stores
+  const found = new Map<string, SharedScreen>()
+  const keywords = keywordsOf(question).slice(0, mostKeywords)
+  if (!consent.getState().shareRecords || buttonReads || keywords.length === 0) return found
+
+  // On a full disk, the screens that have no words yet are not found.
+  await indexSaved(database).catch(() => {})
+  const isElsewhere = and(
+    ne(savedScreens.id, openingId ?? ''),
+    sql`turn_id NOT IN (SELECT id FROM turns WHERE thread_id = ${threadId})`,
   )
-  const written = new Set(keywordsOf(words).filter((word) => word.length >= shortestTellingWord))
-  const owners = new Map<string, string | undefined>()
-  for (const row of rows) {
-    for (const word of new Set(row.words.split(' ')))
-      if (written.has(word)) owners.set(word, owners.has(word) ? undefined : row.id)
-    const title = wordsIn(row.title)
-    const hasAmount = row.amount && words.includes(` ${Math.trunc(toUnits(row.amount, row.currency ?? undefined))} `)
-    if (words.includes(title)) owners.set(hasAmount ? row.id : title, row.id)
+  for (const id of await database.read((db) => matchingIds(db, keywords, isElsewhere, limits.sharedScreens))) {
+    const match = await saved.get(id)
+    if (!match) continue
+    const shared = shareScreen(
+      { ...match, screen: { ...match.screen, title: match.title } },
+      limits.earlierScreenCharacters,
+      sources,
+    )
+    const reads = { ...match.reads, saved: { ...match.reads?.saved, [id]: versionName(id, match) } }
+    if (await admit(wordsOfScreen(shared), reads, quotedByOthers)) found.set(id, shared)
   }
-  return [...new Set(owners.values())].flatMap((id) => id ?? [])
-}
-
-/** Whether these words repeat an event that was in the calendar's window when they were written, and has left it. */
-async function quotesPastEvent(words: string, { calendar }: Reads, { ports }: AskSources): Promise<boolean> {
-  const today = dayOf(ports.now())
-  if (typeof calendar !== 'string' || calendar === today) return false
-  const phrasesFrom = async (day: string): Promise<string[]> =>
-    (await eventsIn(ports.calendar, calendarWindow(day))).flatMap(({ title, location = title }) => [title, location])
-  try {
-    const current = new Set(await phrasesFrom(today))
-    return (await phrasesFrom(calendar)).some((phrase) => !current.has(phrase) && words.includes(wordsIn(phrase)))
-  } catch {
-    return true
-  }
+  return found
 }

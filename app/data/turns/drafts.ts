@@ -23,8 +23,9 @@ export type Offer = {
 export type Draft = { text: string; photo: string | null; offer?: Offer }
 export const emptyDraft: Draft = { text: '', photo: null }
 
-/** The place of Home's draft. Any other place is a thread's id. */
+/** The places of Home's draft and of a saved screen's. Any other place is a thread's id. */
 export const homePlace = 'home'
+export const savedPlace = (id = ''): string => `saved:${id}`
 
 type ByPlace = Record<string, Draft | undefined>
 

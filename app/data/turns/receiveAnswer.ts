@@ -3,7 +3,9 @@ import type { AskEvent } from '@va/contract/events'
 import { queryOf } from '@va/contract/query/query'
 import { parseComponent, unfilled, unusedId } from '@va/contract/screen/spec'
 import { wordsOf } from '../../format/words'
-import { resolve, type Sources } from '../query/resolve'
+import type { AskSources } from '../account/openStores'
+import { resolve } from '../query/resolve'
+import { receiveEdit } from './receiveEdit'
 import type { Turn } from './turn'
 import { idsIn, type Slot, type TurnEvent } from './turnMachine'
 
@@ -32,10 +34,11 @@ export function scheduleAskedFor(question: string, today: Day): DayRange | undef
 /** Takes the events of one answer in order, and resolves each query on the device as it arrives. */
 export function answerReceiver(
   turn: () => Turn,
-  sources: Sources,
+  sources: AskSources,
 ): (event: Exclude<AskEvent, { type: 'read_records' }>) => Promise<TurnEvent> {
   const today = dayOf(new Date(turn().createdAt))
   let slots: Slot[] = []
+  let working: Turn['working'] = null
 
   /** Validates a component again, since app and relay versions drift. Values that came beside a query are discarded. */
   async function receive(index: number, arrived: unknown): Promise<Slot> {
@@ -61,8 +64,13 @@ export function answerReceiver(
 
   return async (event) => {
     if (event.type === 'error') return event
+    if (event.type === 'done' && event.edit) {
+      const edited = await receiveEdit(event.edit, { ...turn(), working }, sources)
+      return edited ? { ...event, edited } : { type: 'error', error: 'edit_failed' }
+    }
     if (event.type === 'done') return { ...event, agenda: await missingAgenda() }
     if (event.type === 'start') slots = []
+    if (event.type === 'working') working = event.working
     if (event.type !== 'component') return { type: 'progress', event }
     const slot = await receive(event.index, event.component)
     slots.push(slot)

@@ -4,8 +4,8 @@ import { homePlace } from './drafts'
 import type { LiveTurns } from './liveTurns'
 import type { StoredTurn, Turn } from './turn'
 
-/** `repeated` is a second tap, or a button of an answer that was then cancelled. */
-export type NotSent = Refusal | 'signed_out' | 'not_stored' | 'repeated'
+/** `repeated` is a second tap, or a button of an answer that was then cancelled. `unfinished` is one of an answer that failed. */
+export type NotSent = Refusal | 'signed_out' | 'not_stored' | 'repeated' | 'unfinished'
 export type Sender = (question: Question) => Promise<StoredTurn | NotSent>
 
 const unanswered = {
@@ -15,39 +15,51 @@ const unanswered = {
   dropped: 0,
   working: null,
   viewState: {},
+  changes: [],
+  edit: null,
   errorCode: null,
   provider: null,
 } satisfies Partial<Turn>
 
 /** Builds the request, stores the turn, and only then goes to the network. */
-export function createSender(live: LiveTurns, sources: AskSources): Sender {
+export function createSender(
+  live: LiveTurns,
+  sources: AskSources,
+  onQueued?: (threadId: string, question?: string) => void,
+): Sender {
   const { ports, session } = sources
   const { threads } = sources.stores
   const busyPlaces = new Set<string>()
 
   /**
    * A button can be pressed while its own answer is still arriving. The question then waits, to build on it.
-   * Gives false if that answer is to the same question, or is cancelled meanwhile.
+   * Gives the reason not to go on, if that answer is to the same question or does not finish.
    */
-  async function waitForThread({ text }: Question, threadId: string): Promise<boolean> {
+  async function waitForThread({ text }: Question, threadId: string): Promise<NotSent | undefined> {
     const ahead = live.of(threadId).find(({ progress }) => progress)?.turn
-    if (ahead?.question === text.trim()) return false
-    if (ahead) await live.ended(ahead.id)
+    if (ahead?.question === text.trim()) return 'repeated'
+    if (ahead) {
+      onQueued?.(threadId, text)
+      await live.ended(ahead.id)
+      onQueued?.(threadId, undefined)
+    }
     for (const { turn, isUnsaved } of live.of(threadId)) if (isUnsaved) await live.keep(turn)
-    return !ahead || (live.getState()[ahead.id]?.turn.state ?? 'cancelled') !== 'cancelled'
+    const state = ahead ? live.getState()[ahead.id]?.turn.state : 'done'
+    return state === 'done' ? undefined : state === 'failed' ? 'unfinished' : 'repeated'
   }
 
   async function send(question: Question, place: string): Promise<StoredTurn | NotSent> {
     const { threadId = ports.newId(), photo, opening } = question
-    if (!(await waitForThread(question, threadId))) return 'repeated'
+    const obstacle = await waitForThread(question, threadId)
+    if (obstacle) return obstacle
     const createdAt = ports.now().toISOString()
     const built = await buildRequest(question, sources)
     if (typeof built === 'string') return built
     if (session.getState().isExpired) return 'signed_out'
 
-    const { body, buttonReads, reads, sent } = built
+    const { body, ...account } = built
     const id = question.threadId ? ports.newId() : threadId
-    const asked = { id, threadId, question: body.question, photo, buttonReads, reads, sent, createdAt }
+    const asked = { id, threadId, question: body.question, photo, ...account, createdAt }
     const turn = await threads.add({ ...asked, ...unanswered }, opening)
     await live.start(turn, body)
     const draft = threads.drafts.at(place)
@@ -57,7 +69,7 @@ export function createSender(live: LiveTurns, sources: AskSources): Sender {
   }
 
   return async (question) => {
-    const place = question.threadId ?? homePlace
+    const place = question.place ?? question.threadId ?? homePlace
     if (busyPlaces.has(place)) return 'repeated'
     busyPlaces.add(place)
     return send(question, place)

@@ -3,7 +3,7 @@ import { limits } from '@va/contract/limits'
 import { componentToText, parseScreen } from '@va/contract/screen/spec'
 import { withResults } from '@va/contract/screen/stored'
 import { truncate } from '@va/contract/text'
-import { and, desc, eq, getTableColumns, isNull, lt, max, notInArray, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, isNull, lt, max, ne, notInArray, sql, type SQL } from 'drizzle-orm'
 import { fold } from '../../format/words'
 import type { Files, Ports, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../db/database'
@@ -11,13 +11,17 @@ import { putScreens, screenColumns, screens } from '../screens/screens'
 import { openDrafts, type Drafts } from './drafts'
 import { listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
 import { openOutbox, type Outbox } from './outbox'
-import { interruption, threads, turns, type Opening, type StoredTurn, type Turn } from './turn'
+import { interruption, screenIdOf, threads, turns, type Opening, type StoredTurn, type Turn } from './turn'
 
 /** What a follow-up builds on. */
 export type Conversation = {
   opening: Opening | null
-  /** The last finished turns, oldest first. */
-  finished: StoredTurn[]
+  /** The last turns that were sent, oldest first. */
+  recent: StoredTurn[]
+  /** The first and the last turn of the screen that the question is about, however long ago those were. */
+  subject: StoredTurn[]
+  /** What the user typed before `recent`. */
+  earlierQuestions: string[]
 }
 
 /** Oldest first. `earlier` is the `before` of the page that comes before it. */
@@ -44,11 +48,33 @@ async function readTurns(db: Db, threadId: string, before?: number): Promise<Tur
   return { turns: page, earlier: page.length === pageSize ? page[0]?.position : undefined }
 }
 
-async function readConversation(db: Db, threadId: string): Promise<Conversation> {
+const hasEnded = sql`${turns.state} NOT IN ('sending', 'streaming')`
+/** A question that never reached the relay stays here, whatever follows it. */
+const wasSent = sql`(${turns.state} = 'done' OR ${turns.provider} NOTNULL OR ${turns.errorCode} ISNULL)`
+
+/** The last turn that had or changed this screen, or any screen. */
+async function readHolder(db: Db, threadId: string, screenId?: string | null): Promise<StoredTurn | undefined> {
+  const hasScreen = sql`(${screens.screen} NOTNULL OR ${turns.edit} NOTNULL)`
+  const isIt = screenId ? sql`ifnull(${turns.edit} ->> 'of', ${turns.id}) = ${screenId}` : undefined
+  return (await newestTurns(db, threadId, and(hasEnded, hasScreen, isIt), 1))[0]
+}
+
+async function readConversation(db: Db, threadId: string, about?: string | null): Promise<Conversation> {
   const [thread] = await db.select({ opening: threads.opening }).from(threads).where(eq(threads.id, threadId))
+  const recent = await newestTurns(db, threadId, and(hasEnded, wasSent), limits.historyTurns)
+  const holder = await readHolder(db, threadId, about)
+  const first = holder?.edit ? await newestTurns(db, threadId, eq(turns.id, holder.edit.of), 1) : []
+  const isEarlier = and(lt(turns.position, recent[0]?.position ?? 0), ne(turns.id, holder ? screenIdOf(holder) : ''))
+  const typed = await db
+    .select({ question: turns.question })
+    .from(turns)
+    .where(and(eq(turns.threadId, threadId), isEarlier, hasEnded, wasSent, isNull(turns.buttonReads)))
+    .orderBy(turns.position)
   return {
     opening: thread?.opening ?? null,
-    finished: await newestTurns(db, threadId, eq(turns.state, 'done'), limits.historyTurns),
+    recent,
+    subject: holder ? [...first, holder] : [],
+    earlierQuestions: typed.map(({ question }) => question),
   }
 }
 
@@ -87,13 +113,18 @@ export async function addTurn(db: Db, turn: Turn, opening: Opening | null): Prom
 }
 
 async function saveOutcome(db: Db, turn: Turn): Promise<void> {
-  const { state, screen, results, dropped, working, errorCode, provider, reads, sent } = turn
+  const { state, screen, results, dropped, working, errorCode, provider, reads, sent, edit, changes } = turn
   await db
     .update(turns)
-    .set({ state, dropped, working, errorCode, provider, reads, sent, ...indexTurn(turn) })
+    .set({ state, dropped, working, errorCode, provider, reads, sent, edit, ...indexTurn(turn) })
     .where(eq(turns.id, turn.id))
   // The state is left alone, since the user may have ticked something while the answer arrived.
-  await db.update(screens).set({ screen, results }).where(eq(screens.id, turn.id))
+  await db.update(screens).set({ screen, results, changes }).where(eq(screens.id, turn.id))
+  // The turn that holds a screen holds all its changes, so those that had it before need none.
+  if (edit)
+    await db.run(sql`UPDATE screens SET changes = '[]' WHERE changes <> '[]' AND id IN (
+      SELECT id FROM turns WHERE thread_id = ${turn.threadId} AND ifnull(edit ->> 'of', id) = ${edit.of}
+        AND position < (SELECT position FROM turns WHERE id = ${turn.id}))`)
 }
 
 // The condition has no bound values, because SQLite would then not use the partial index `turns_in_flight`.
@@ -138,7 +169,9 @@ export type ThreadStore = {
   count: () => Promise<number>
   list: (query?: ThreadQuery) => Promise<ThreadPage>
   turns: (threadId: string, before?: number) => Promise<TurnPage>
-  conversation: (threadId: string) => Promise<Conversation>
+  conversation: (threadId: string, about?: string | null) => Promise<Conversation>
+  /** The turn that holds a screen's newest version. */
+  holderOf: (threadId: string, screenId: string) => Promise<StoredTurn | undefined>
 
   add: (turn: Turn, opening?: Opening | null) => Promise<StoredTurn>
   saveOutcome: (turn: Turn) => Promise<void>
@@ -197,7 +230,8 @@ export async function openThreads(
     count: () => database.read((db) => db.$count(threads, eq(threads.isHidden, false))),
     list: (query = {}) => database.read((db) => listThreads(db, query)),
     turns: (threadId, before) => database.read((db) => readTurns(db, threadId, before)),
-    conversation: (threadId) => database.read((db) => readConversation(db, threadId)),
+    conversation: (threadId, about) => database.read((db) => readConversation(db, threadId, about)),
+    holderOf: (threadId, screenId) => database.read((db) => readHolder(db, threadId, screenId)),
     add: async (turn, opening = null) => ({ ...turn, position: await write((db) => addTurn(db, turn, opening)) }),
     saveOutcome: (turn) => write((db) => saveOutcome(db, turn)),
     reword: (turn, question) => write((db) => reword(db, turn, question)),

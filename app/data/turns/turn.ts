@@ -3,12 +3,23 @@ import type { ComponentType } from '@va/contract/kit'
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { ScreenState } from '@va/contract/screen/stored'
-import type { Working } from '@va/contract/working'
+import type { Source, Working } from '@va/contract/working'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { FailureCode } from '../relay/failureWording'
+import type { Change } from '../screens/versions'
 import type { Reads, Sent } from '../sharing/reads'
 
 export type TurnState = 'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'
+
+type TurnEdit = {
+  /** The screen's id. */
+  of: string
+  note: string
+  isOfSaved?: true
+  /** The question that the screen first answered, and the sources of its earlier versions. */
+  question?: string
+  sources?: Source[]
+}
 
 export type Turn = {
   id: string
@@ -18,12 +29,17 @@ export type Turn = {
   photo: string | null
   /** Set when a button wrote the question: what the model could read when it wrote that button. */
   buttonReads: Reads | null
+  /** The screen that the question was about, by the id of the turn that first had it, or of a saved screen. */
+  about: string | null
   reads: Reads
   sent: Sent
   state: TurnState
   screen: ScreenSpec | null
   results: Results
   viewState: ScreenState
+  changes: Change[]
+  /** Set when the answer changed a screen. The turn then holds that screen, unless it is a saved one. */
+  edit: TurnEdit | null
   /** How many parts of the reply could not be shown. */
   dropped: number
   working: Working | null
@@ -36,8 +52,11 @@ export type Turn = {
 /** Positions order all turns, in a way that a change of the clock cannot upset. */
 export type StoredTurn = Turn & { position: number }
 
-/** The saved screen whose button started a thread. The model reads it as the turn before the first. */
-export type Opening = { screen: ScreenSpec; reads: Reads }
+/** The saved screen that started a thread, of which the first release kept a copy. It is read as the turn before the first. */
+export type Opening = { savedId: string } | { screen: ScreenSpec; reads: Reads }
+
+/** A screen keeps the id of its first turn through all its edits. */
+export const screenIdOf = ({ id, edit }: Pick<Turn, 'id' | 'edit'>): string => edit?.of ?? id
 
 export const isInFlight = ({ state }: Pick<Turn, 'state'>): boolean => state === 'sending' || state === 'streaming'
 
@@ -90,4 +109,6 @@ export const turns = sqliteTable('turns', {
   reads: text(json).$type<Reads>().notNull(),
   sent: text(json).$type<Sent>().notNull(),
   working: text(json).$type<Working>(),
+  about: text(),
+  edit: text(json).$type<Turn['edit']>(),
 })

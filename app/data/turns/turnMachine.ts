@@ -121,7 +121,7 @@ export const afterGaps = ({ slots }: Progress): string[] =>
   )
 
 export type Ending =
-  | { type: 'done'; dropped: number; raw?: string; unfinished?: boolean; agenda?: Slot }
+  | { type: 'done'; dropped: number; raw?: string; unfinished?: boolean; agenda?: Slot; edited?: Partial<Turn> }
   | { type: 'error'; error: FailureCode }
   | { type: 'cancel' }
 
@@ -192,6 +192,12 @@ export function conclude({ provider, working: done, calls, title, slots, link }:
     // Out of touch, the device cannot know all that the relay did.
     const errorCode = link === 'up' ? null : 'interrupted'
     return { outcome: { state: 'cancelled', errorCode, ...unanswered }, events: [{ name: 'turn_cancelled' }] }
+  }
+
+  if (ending.type === 'done' && ending.edited) {
+    const types = [...new Set(ending.edited.screen?.components.map(({ type }) => type))]
+    const outcome = { state: 'done', errorCode: null, provider, working, screen: null, ...ending.edited } as const
+    return { outcome, events: [{ name: 'screen_rendered', types }] }
   }
 
   const whole = wholeSlots({ slots })

@@ -1,13 +1,15 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { AppState, Keyboard } from 'react-native'
+import { createStore } from 'zustand/vanilla'
 import type { Question } from '../../data/sharing/buildRequest'
-import { homePlace } from '../../data/turns/drafts'
+import { homePlace, savedPlace } from '../../data/turns/drafts'
 import { createLiveTurns } from '../../data/turns/liveTurns'
 import { createSender, type NotSent } from '../../data/turns/sender'
 import { AskingContext, usePorts, useRelay, useSession, useStores, type Asking } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { storageFailure, toast } from '../../ui/toast'
 import { addOffer, AskContext } from './askContext'
+import { SavedAskBar } from './bar/SavedAskBar'
 import { PhotoConsentSheet } from './photo/PhotoConsentSheet'
 
 const problems: Partial<Record<NotSent, string>> = {
@@ -15,6 +17,7 @@ const problems: Partial<Record<NotSent, string>> = {
   withheld:
     "Not sent: this question was written from data that you've edited, deleted or no longer share. Type your own instead.",
   photo_missing: 'That photo is no longer on this device. Attach it again.',
+  unfinished: "Not sent, because the answer before it didn't finish.",
   too_long: 'That question is too long to send.',
 }
 
@@ -24,7 +27,10 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   const { haptic } = sources.ports
   const navigator = useNavigator()
   const [live] = useState(() => createLiveTurns(sources))
-  const [sender] = useState(() => createSender(live, sources))
+  const [queued] = useState(() => createStore<Record<string, string | undefined>>(() => ({})))
+  const [sender] = useState(() =>
+    createSender(live, sources, (threadId, text) => queued.setState({ [threadId]: text })),
+  )
   const [withPhoto, setWithPhoto] = useState<Question>()
 
   useEffect(() => live.watch(), [live])
@@ -45,20 +51,21 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
     }
     haptic('select')
     if (Keyboard.isVisible()) Keyboard.dismiss()
-    if (!question.threadId) navigator.navigate('Answer', { threadId: result.threadId })
+    if (!question.threadId && !question.place) navigator.navigate('Answer', { threadId: result.threadId })
   }
 
   const asking: Asking = {
-    ask: (text, { screen, reads = {} } = {}) =>
-      void send({ text, photo: null, buttonReads: reads, opening: screen && { screen, reads } }),
-    draft(offer) {
-      addOffer(sources.stores.threads.drafts, homePlace, offer)
-      navigator.navigate('Tabs', { screen: 'Home' }, { pop: true })
+    ask: (text, { savedId, reads = {} } = {}) =>
+      void send({ text, photo: null, buttonReads: reads, ...(savedId && { opening: { savedId } }) }),
+    SavedBar: SavedAskBar,
+    draft(offer, savedId) {
+      addOffer(sources.stores.threads.drafts, savedId ? savedPlace(savedId) : homePlace, offer)
+      if (!savedId) navigator.navigate('Tabs', { screen: 'Home' }, { pop: true })
     },
   }
 
   return (
-    <AskContext value={{ live, send }}>
+    <AskContext value={{ live, queued, send }}>
       <AskingContext value={asking}>{children}</AskingContext>
       {withPhoto && <PhotoConsentSheet question={withPhoto} onClose={() => setWithPhoto(undefined)} />}
     </AskContext>

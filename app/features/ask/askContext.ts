@@ -1,4 +1,5 @@
 import { createContext } from 'react'
+import type { StoreApi } from 'zustand/vanilla'
 import { withOffer, type Question } from '../../data/sharing/buildRequest'
 import type { Drafts, Offer } from '../../data/turns/drafts'
 import type { LiveTurns } from '../../data/turns/liveTurns'
@@ -7,6 +8,8 @@ import { toast } from '../../ui/toast'
 
 type Ask = {
   live: LiveTurns
+  /** By thread, a button's question that waits for its own answer to finish. */
+  queued: StoreApi<Record<string, string | undefined>>
   /** Asks, and shows the answer or why it could not ask. */
   send: (question: Question) => void
 }

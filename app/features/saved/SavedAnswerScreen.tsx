@@ -5,21 +5,26 @@ import Trash from 'lucide-react-native/icons/trash'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { resolve } from '../../data/query/resolve'
 import type { SavedScreen } from '../../data/screens/savedStore'
+import { versionName, type LivingScreen } from '../../data/screens/versions'
 import { useAsking, usePorts, useRelay, useStores, useToday } from '../../host/context'
 import { HostedScreen, offerFrom } from '../../host/HostedScreen'
 import { useNavigator, type ScreenProps } from '../../host/routes'
 import { ShareButtons } from '../../host/ScreenActions'
 import { ShowWorking } from '../../host/ShowWorking'
 import { useOutdated, useStoredViewState } from '../../host/useScreen'
+import { ChangeByHand, WithChanges } from '../../host/Versions'
 import { IconButton } from '../../ui/Button'
 import { Chip } from '../../ui/Chip'
 import { EmptyState } from '../../ui/EmptyState'
+import { AboveKeyboard, FormScroll } from '../../ui/keyboard'
 import { Unreadable } from '../../ui/Notice'
-import { Page, PageScroll } from '../../ui/Page'
+import { layout, Page, PageScroll } from '../../ui/Page'
 import { Text } from '../../ui/Text'
 import { space } from '../../ui/theme'
+import { storageFailure, toast } from '../../ui/toast'
 import { savedDate, useDeleteSaved } from './SavedTile'
 
 type Props = { saved: SavedScreen; posters: Record<string, string | undefined> }
@@ -32,6 +37,7 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
   const remove = useDeleteSaved(saved)
   const asking = useAsking()
   const queries = useQueryClient()
+  const insets = useSafeAreaInsets()
   const today = useToday()
   const { screen } = saved
   const viewState = useStoredViewState(saved.id, saved.viewState)
@@ -42,7 +48,7 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
   // Set while current figures show. They follow every change to the records, and are never stored.
   const [chosen, setChosen] = useState<Record<string, { category: string }>>()
   const { data, isFetching } = useQuery({
-    queryKey: ['records', 'current', saved.id, today, chosen],
+    queryKey: ['records', 'current', versionName(saved.id, saved), today, chosen],
     queryFn: chosen
       ? () => resolve(screen, { stores, ports, relay }, today, { ...saved.results, ...chosen })
       : skipToken,
@@ -52,6 +58,18 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
   const results = current ?? saved.results
   const showCurrent = ([id]: string[], category?: string): void =>
     setChosen({ ...chosen, ...(id && category && { [id]: { category } }) })
+
+  const [isBusy, setBusy] = useState(false)
+  const [openedAt] = useState(() => ports.now().toISOString())
+  const living = { screen, results: saved.results, changes: saved.changes, viewState, isBusy, store }
+  function store(version: LivingScreen): void {
+    stores.saved
+      .change(saved.id, version)
+      .then(() => stores.viewStates.set(saved.id, version.viewState))
+      .catch(() =>
+        toast.failed(storageFailure('save that change'), { label: 'Try again', onPress: () => store(version) }),
+      )
+  }
 
   const removeAndLeave = async (): Promise<void> => {
     if ((await remove()) && navigator.isFocused()) navigator.goBack()
@@ -68,45 +86,51 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
         </View>
       }
     >
-      <PageScroll>
-        {!screen.title.trim() && saved.title !== '' && (
-          <Text heading={2} variant="cell" tone="muted" selectable style={styles.question}>
-            {saved.title}
-          </Text>
-        )}
-        <HostedScreen
-          id={saved.turnId}
-          screen={screen}
-          results={results}
-          working={saved.working}
-          viewState={viewState}
-          savedPosters={posters}
-          isNew={false}
-          onAsk={(question) => asking.ask(question, { screen, reads: saved.reads ?? undefined })}
-          onDraft={(words) => asking.draft(offerFrom(screen, saved.reads, words))}
-          onResolve={showCurrent}
-          underTitle={
-            Object.keys(results).length > 0 && (
-              <View style={styles.figures}>
-                <Chip
-                  label={current ? 'Show saved figures' : 'Show current figures'}
-                  icon={current ? Undo : RefreshCw}
-                  active={current !== undefined}
-                  aria-busy={isFetching}
-                  onPress={() => setChosen(chosen ? undefined : {})}
-                />
-                <Text aria-live="polite" variant="footnote" tone="muted">
-                  {current
-                    ? 'As of now. Your saved copy is unchanged.'
-                    : isOutdated && 'Your records have changed since.'}
-                </Text>
-              </View>
-            )
-          }
-        >
-          <ShowWorking working={saved.working} />
-        </HostedScreen>
-      </PageScroll>
+      <AboveKeyboard>
+        <FormScroll contentContainerStyle={[layout.column, styles.content]}>
+          {!screen.title.trim() && saved.title !== '' && (
+            <Text heading={2} variant="cell" tone="muted" selectable>
+              {saved.title}
+            </Text>
+          )}
+          <WithChanges living={living} since={openedAt}>
+            <HostedScreen
+              id={saved.turnId}
+              screen={screen}
+              results={results}
+              working={saved.working}
+              viewState={viewState}
+              savedPosters={posters}
+              isNew={false}
+              onAsk={(question) => asking.ask(question, { savedId: saved.id, reads: saved.reads ?? undefined })}
+              onDraft={(words) => asking.draft(offerFrom(screen, saved.reads, words), saved.id)}
+              onResolve={showCurrent}
+              underTitle={
+                Object.keys(results).length > 0 && (
+                  <View style={styles.figures}>
+                    <Chip
+                      label={current ? 'Show saved figures' : 'Show current figures'}
+                      icon={current ? Undo : RefreshCw}
+                      active={current !== undefined}
+                      aria-busy={isFetching}
+                      onPress={() => setChosen(chosen ? undefined : {})}
+                    />
+                    <Text aria-live="polite" variant="footnote" tone="muted">
+                      {current
+                        ? 'As of now. Your saved copy is unchanged.'
+                        : isOutdated && 'Your records have changed since.'}
+                    </Text>
+                  </View>
+                )
+              }
+            >
+              <ShowWorking working={saved.working} actions={<ChangeByHand living={living} />} />
+            </HostedScreen>
+          </WithChanges>
+        </FormScroll>
+        <asking.SavedBar savedId={saved.id} onBusy={setBusy} />
+      </AboveKeyboard>
+      <View style={{ height: insets.bottom }} />
     </Page>
   )
 }
@@ -140,7 +164,7 @@ export function SavedAnswerScreen({ route, navigation }: ScreenProps<'SavedScree
 }
 
 const styles = StyleSheet.create({
-  question: { marginBottom: -space.l },
+  content: { gap: space.s, paddingTop: space.s, paddingBottom: space.xxl },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   actions: { flexDirection: 'row' },
 })

@@ -6,6 +6,7 @@ import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable, useTextScale } from '../../ui/textScale'
 import { radius, size, space, themedStyles, typeScale } from '../../ui/theme'
+import { IfChanged } from '../markup/RichText'
 import type { Slot } from './daySlots'
 
 type Props = { slot: Slot; timeWidth: number; onPress: () => void }
@@ -58,7 +59,7 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
           ]}
         >
           <Text variant="secondary" strong>
-            {title}
+            <IfChanged text={title} />
           </Text>
           {detail ? (
             <Text variant="footnote" tone="muted">

@@ -77,11 +77,28 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
   const spoken = marked && typeset && Platform.OS !== 'web' ? plainText(text, { typeset, aloud: true }) : undefined
   return (
     <Text aria-label={spoken} style={[isRightToLeft(text) && styles.rightToLeft, style]} {...rest}>
-      {spans.map((span, i) => (
-        <Fragment key={i}>{draw(span, i)}</Fragment>
-      ))}
+      <IfChanged text={text}>
+        {spans.map((span, i) => (
+          <Fragment key={i}>{draw(span, i)}</Fragment>
+        ))}
+      </IfChanged>
       {children}
     </Text>
+  )
+}
+
+/** The strings of the component being drawn that its last edit brought. */
+export const NewWordsContext = createContext<ReadonlySet<string> | undefined>(undefined)
+
+/** Inside a `Text`, tints what is drawn for a string if an edit brought it. */
+export function IfChanged({ text, children = text }: { text: string; children?: ReactNode }): ReactNode {
+  const styles = useStyles()
+  return use(NewWordsContext)?.has(text) ? (
+    <TextRun testID="changed-words" style={styles.changed}>
+      {children}
+    </TextRun>
+  ) : (
+    children
   )
 }
 
@@ -125,6 +142,7 @@ const useStyles = themedStyles((colors) => ({
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   bold: { fontWeight: '600' },
   unmuted: { color: colors.text },
+  changed: { backgroundColor: colors.successTint },
   blank: { color: colors.accent, backgroundColor: colors.accentTint, borderRadius: 4 },
   italic: { fontStyle: 'italic' },
   struck: { textDecorationLine: 'line-through', color: colors.danger },

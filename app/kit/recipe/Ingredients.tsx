@@ -1,3 +1,4 @@
+import { wordsOfKey } from '@va/contract/screen/stored'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement, ReactNode } from 'react'
@@ -9,7 +10,7 @@ import { ShowAll, useFold } from '../../ui/ShowAll'
 import { Text, TextRun } from '../../ui/Text'
 import { radius, themedStyles, type TextVariant } from '../../ui/theme'
 import { TickRow } from '../../ui/TickRow'
-import { RichText, usePlainText } from '../markup/RichText'
+import { IfChanged, RichText, usePlainText } from '../markup/RichText'
 import type { Parts, Recipe } from './readRecipe'
 
 type LineProps = { parts: Parts; variant: TextVariant; isChanged: boolean }
@@ -50,7 +51,9 @@ export function Ingredients({ recipe: { ingredients, isScaled }, ticked = [], on
           ticked={ticked.includes(key)}
           onToggle={() => onToggle(key)}
         >
-          <ScaledLine parts={parts} variant="secondary" isChanged={isScaled && !ticked.includes(key)} />
+          <IfChanged text={wordsOfKey(key)}>
+            <ScaledLine parts={parts} variant="secondary" isChanged={isScaled && !ticked.includes(key)} />
+          </IfChanged>
         </TickRow>
       ))}
       <ShowAll fold={fold} />

@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest'
 import { createSandbox } from '../../../relay/adapters/sandbox/createSandbox'
 import { runAnswer } from '../../../test/support/runAnswer'
 import { scriptedAnswers } from '../scriptedAnswers'
-import { sampleQuestions, scriptedModel } from '.'
+import { packingChange, sampleQuestions, scriptedModel } from '.'
 
 const { runCode, close } = createSandbox()
 afterAll(close)
@@ -22,7 +22,14 @@ test('the samples lose no component, use every type and tool, and lead only to e
   const followUps = components.filter(({ props }) => props.action === 'ask').map(({ props }) => props.payload)
   expect(new Set(components.map(({ type }) => type))).toEqual(new Set(componentTypes))
   expect(new Set(steps.map(({ tool }) => tool))).toEqual(new Set(['search', 'run_code', 'forecast']))
-  expect(sampleQuestions).toEqual(expect.arrayContaining(followUps))
+  expect([...sampleQuestions, packingChange]).toEqual(expect.arrayContaining(followUps))
+})
+
+test('the scripted edit fits its sample', async () => {
+  const question = 'What should I pack for a weekend away?'
+  const history = [{ question, screen: await ask(question) }]
+  const { components } = await runAnswer(ports, { question: packingChange, history })
+  expect(components.at(-1)?.props).toMatchObject({ items: expect.arrayContaining(['Passport', 'Cap']) })
 })
 
 test('any other question is told how to connect a model', async () => {

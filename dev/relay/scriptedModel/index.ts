@@ -7,7 +7,19 @@ import type { Sample } from './sample'
 import { studySamples } from './studySamples'
 import { toolSamples } from './toolSamples'
 
-const samples = [...toolSamples, ...knowledgeSamples, ...studySamples, ...deviceSamples]
+export const packingChange = 'It will be sunny'
+
+const packing: Sample = {
+  question: 'What should I pack for a weekend away?',
+  title: 'A weekend away',
+  ui: () => [
+    { text: 'Tick a few things, and then ask for a change. The list changes in place, and keeps your ticks.' },
+    { id: 'packing', list: ['Passport', 'Phone charger', 'Socks', 'Toothbrush', 'Umbrella'], as: 'checklist' },
+    { id: 'sunny', button: packingChange },
+  ],
+}
+
+const samples = [...toolSamples, ...knowledgeSamples, ...studySamples, ...deviceSamples, packing]
 
 export const sampleQuestions = samples.map(({ question }) => question)
 
@@ -27,6 +39,21 @@ const notScripted: Omit<Sample, 'question'> = {
     },
     ...sampleQuestions.slice(0, 2).map((question) => ({ button: question })),
   ],
+}
+
+/** The packing list that the scripted edit changes, by the id that it has in the model's history. */
+const packingId = /"id":"(packing[^"]*)"/g
+
+function editFor(question: string, history: string): object | undefined {
+  const id = [...history.matchAll(packingId)].at(-1)?.[1]
+  if (!id || keyOf(question) !== keyOf(packingChange)) return undefined
+  const edit = [
+    { id, find: 'Umbrella', put: ['Cap'] },
+    { id, find: 'Socks', put: ['3 pairs of socks'] },
+    { id, add: ['Sunscreen'] },
+    { id: id.replace('packing', 'sunny'), remove: true },
+  ]
+  return { note: 'Swapped the umbrella for a cap, and added sunscreen', edit }
 }
 
 const keyOf = (question: string): string => question.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
@@ -57,7 +84,9 @@ export const scriptedModel = ({ firstMs, chunkMs } = lifelike): Provider => ({
         toolCalls: [{ id: 'call', name: tool.name, arguments: JSON.stringify(tool.arguments) }],
       }
 
-    for (const [chunk] of JSON.stringify({ title, ui: ui(today) }).matchAll(/.{1,12}/gsu)) {
+    const history = messages.map((message) => (message.role === 'assistant' ? message.text : '')).join()
+    const reply = editFor(question, history) ?? { title, ui: ui(today) }
+    for (const [chunk] of JSON.stringify(reply).matchAll(/.{1,12}/gsu)) {
       onText(chunk)
       await setTimeout(chunkMs, undefined, { signal })
     }

@@ -19,6 +19,13 @@ const schedulePlans = [
   'CREATE INDEX records_timed ON records (date) WHERE time IS NOT NULL',
 ]
 
+const keepEdits = [
+  "ALTER TABLE screens ADD COLUMN changes TEXT NOT NULL DEFAULT '[]'",
+  'ALTER TABLE turns ADD COLUMN about TEXT',
+  'ALTER TABLE turns ADD COLUMN edit TEXT',
+  'ALTER TABLE saved_screens ADD COLUMN words TEXT',
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -33,4 +40,5 @@ export const migrations: Migration[] = [
   [keyTimersByWords],
   prepareQuestions,
   schedulePlans,
+  keepEdits,
 ]

@@ -89,17 +89,32 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
   const { threadId } = route.params
   const { turns, isPending, isError, readEarlier, readAgain } = useThread(threadId)
   const { drafts } = useStores().threads
+  const { live } = useAsk()
   const session = useSession()
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
   const inFlight = turns.find(isInFlight)
   const list = useRef<TurnListHandle>(null)
   const field = useRef<TextInput>(null)
+  // An edit shrinks a turn above it to a line. A list that is still scrolling would keep the gap, so it starts afresh.
+  const [editId, setEditId] = useState<string>()
+  const newest = turns.at(-1)
+  if (newest?.edit && newest.id !== editId) setEditId(newest.id)
 
   useEffect(() => {
     if (!isFocused) return
     return session.subscribe(({ isExpired }, before) => isExpired && !before.isExpired && navigation.navigate('SignIn'))
   }, [isFocused, session, navigation])
+
+  // A saved screen changes where it is, so that is where the answer shows.
+  useEffect(() => {
+    if (!isFocused) return
+    return live.subscribe((_, before) => {
+      for (const { turn } of live.of(threadId))
+        if (turn.edit?.isOfSaved && before[turn.id]?.progress)
+          navigation.navigate('SavedScreen', { id: turn.edit.of }, { pop: true })
+    })
+  }, [isFocused, live, threadId, navigation])
 
   function draft(offer: Offer): void {
     addOffer(drafts, threadId, offer)
@@ -130,7 +145,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
       ) : (
         <AboveKeyboard>
           <View style={styles.turns}>
-            <TurnList ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
+            <TurnList key={editId} ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
             {inFlight && <StepBar turnId={inFlight.id} />}
           </View>
           <AskBar threadId={threadId} isAnswering={inFlight !== undefined} fieldRef={field} />

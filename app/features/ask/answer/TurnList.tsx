@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native'
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref, type RefObject } from 'react'
 import { Keyboard, TextInput, type ScrollView } from 'react-native'
 import type { Offer } from '../../../data/turns/drafts'
-import { repeats, type StoredTurn } from '../../../data/turns/turn'
+import { repeats, screenIdOf, type StoredTurn } from '../../../data/turns/turn'
 import { List } from '../../../ui/List'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
@@ -78,7 +78,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
     <List
       ref={list}
       data={turns}
-      extraData={newestId}
+      extraData={`${newestId} ${turns.map(({ edit, changes }) => edit && changes.length).join()}`}
       keyExtractor={({ id }) => id}
       estimatedItemSize={600}
       drawDistance={1500}
@@ -93,6 +93,7 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
         <TurnView
           turn={item}
           wasRetried={turns.slice(index + 1).some((later) => repeats(later, item))}
+          holder={turns.findLast((later) => screenIdOf(later) === screenIdOf(item)) ?? item}
           onDraft={onDraft}
           onShowWorking={() => revealEnd(index)}
         />

@@ -1,20 +1,24 @@
 import { dayOf } from '@va/contract/day'
-import type { ScreenSpec } from '@va/contract/screen/spec'
+import { withSources } from '@va/contract/working'
+import Bookmark from 'lucide-react-native/icons/bookmark'
 import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { resolve } from '../../../data/query/resolve'
+import { changedAt, type LivingScreen } from '../../../data/screens/versions'
 import type { Offer } from '../../../data/turns/drafts'
-import type { StoredTurn, Turn } from '../../../data/turns/turn'
+import { screenIdOf, type StoredTurn, type Turn } from '../../../data/turns/turn'
 import { afterGaps, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useRelay, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
+import { useNavigator } from '../../../host/routes'
 import { SaveScreenButton, ScreenAction, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
-import { useOutdated, useStoredViewState, type StoredViewState } from '../../../host/useScreen'
+import { reportUnsavedChange, useOutdated, useStoredViewState } from '../../../host/useScreen'
+import { ChangeByHand, EarlierVersion, WithChanges, type Changeable } from '../../../host/Versions'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
@@ -73,27 +77,29 @@ function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean
 
 type ActionsProps = {
   turn: StoredTurn
-  screen: ScreenSpec
-  viewState: StoredViewState
+  living: Changeable
   onDraft: (offer: Offer) => void
 }
 
 const followUp: Offer = { words: 'Tell me more about ' }
 
-function Actions({ turn, screen, viewState, onDraft }: ActionsProps): ReactElement {
-  const { id, question, results, working, reads } = turn
+function Actions({ turn, living, onDraft }: ActionsProps): ReactElement {
+  const { question, working, reads, edit } = turn
+  const { screen, results, viewState } = living
   return (
     <>
       <SaveScreenButton
-        turnId={id}
-        question={question}
+        turnId={screenIdOf(turn)}
+        question={edit?.question ?? question}
         screen={screen}
         results={results}
-        working={working}
+        working={withSources(working, edit?.sources)}
         reads={reads}
+        changedAt={changedAt(turn)}
         viewState={viewState}
       />
       <ShareButtons screen={screen} results={results} viewState={viewState} />
+      <ChangeByHand living={living} />
       <ScreenAction icon={MessageCirclePlus} label="Follow-up" onPress={() => onDraft(followUp)} />
     </>
   )
@@ -101,12 +107,55 @@ function Actions({ turn, screen, viewState, onDraft }: ActionsProps): ReactEleme
 
 type TurnViewProps = {
   turn: StoredTurn
+  /** The last turn that changed its screen, or else itself. */
+  holder: StoredTurn
   wasRetried: boolean
   onDraft: (offer: Offer) => void
   onShowWorking: () => void
 }
 
-export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnViewProps): ReactElement {
+/** A screen shows once, with the last turn that changed it. Each turn before that is a line. */
+export function TurnView(props: TurnViewProps): ReactElement {
+  const navigator = useNavigator()
+  const { turn, holder } = props
+  const { viewStates } = useStores()
+  const { id, edit, screen, results } = turn
+  if (holder.id === id && !edit?.isOfSaved) return <WholeTurn {...props} />
+
+  const working = (
+    <ShowWorking working={turn.working}>
+      <WhatWasSent turn={turn} />
+    </ShowWorking>
+  )
+  const isUndone = !holder.changes.some((change) => change.id === id)
+  return (
+    <View testID="turn" style={[layout.column, styles.step]}>
+      <QuestionLine question={turn.question} photo={turn.photo} isHeading={false} />
+      {edit?.isOfSaved ? (
+        <View style={styles.step}>
+          <Notice icon={Bookmark} text={edit.note}>
+            <Button
+              small
+              kind="tinted"
+              label="Open saved screen"
+              onPress={() => navigator.navigate('SavedScreen', { id: edit.of }, { pop: true })}
+            />
+          </Notice>
+          {working}
+        </View>
+      ) : (
+        <EarlierVersion
+          note={edit ? `${isUndone ? 'Undone: ' : ''}${edit.note}` : undefined}
+          read={() => (screen ? { screen, results, viewState: viewStates.get(id) ?? turn.viewState } : undefined)}
+        >
+          {working}
+        </EarlierVersion>
+      )}
+    </View>
+  )
+}
+
+function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnViewProps): ReactElement {
   const { id, threadId, reads } = listed
   const { live, send } = useAsk()
   const sources = { stores: useStores(), ports: usePorts(), relay: useRelay() }
@@ -117,6 +166,17 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
   const { screen, results } = progress ? screenSoFar(progress) : turn
   const finished = !progress && turn.state === 'done' && turn.screen
   const outdated = useOutdated(id, turn.screen, turn.results)
+
+  const isBusy = useStore(live, () =>
+    live.of(threadId).some((each) => each.progress && !isWaiting(each.progress) && each.progress.link !== 'lost'),
+  )
+  const about = screenIdOf(turn)
+  const living = finished ? { screen: finished, results, changes: turn.changes, viewState, isBusy, store } : undefined
+
+  function store(version: LivingScreen): void {
+    sources.stores.viewStates.set(id, version.viewState).catch(reportUnsavedChange)
+    void live.keep({ ...turn, ...version })
+  }
 
   /** An answer stays about the day that it was asked on, whenever it is resolved. */
   async function resolveAgain(ids: string[], category?: string): Promise<void> {
@@ -144,21 +204,30 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
         isHeading={screen?.title === '' && screen.components.length > 0}
       />
       {screen && !isWaiting(progress) && (
-        <HostedScreen
-          id={id}
-          screen={screen}
-          results={results}
-          working={screen.title || screen.components.length > 0 ? (progress ?? turn).working : null}
-          viewState={viewState}
-          isNew={progress !== undefined}
-          above={above}
-          questions={questions}
-          onAsk={(text) => send({ text, photo: null, threadId, buttonReads: reads })}
-          onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
-          onResolve={resolveAgain}
+        <WithChanges
+          living={living}
+          undone={turn.changes.some((change) => change.id === id) ? undefined : turn.edit?.note}
         >
-          {progress && progress.link !== 'lost' && <Skeleton hasContent={screen.components.length > 0} />}
-        </HostedScreen>
+          <HostedScreen
+            id={about}
+            screen={screen}
+            results={results}
+            working={
+              screen.title || screen.components.length > 0
+                ? withSources((progress ?? turn).working, turn.edit?.sources)
+                : null
+            }
+            viewState={viewState}
+            isNew={progress !== undefined}
+            above={above}
+            questions={questions}
+            onAsk={(text) => send({ text, photo: null, threadId, about, buttonReads: reads })}
+            onDraft={(words) => onDraft(offerFrom(screen, reads, words))}
+            onResolve={resolveAgain}
+          >
+            {progress && progress.link !== 'lost' && <Skeleton hasContent={screen.components.length > 0} />}
+          </HostedScreen>
+        </WithChanges>
       )}
       {isWaiting(progress) && <WaitingQuestion turn={turn} isOverdue={progress?.link === 'overdue'} />}
       {progress?.link === 'lost' && <OutOfTouch turn={turn} />}
@@ -168,7 +237,7 @@ export function TurnView({ turn: listed, wasRetried, onDraft, onShowWorking }: T
         <ShowWorking
           working={turn.working}
           isPartial={turn.errorCode === 'interrupted' || turn.errorCode === 'expired'}
-          actions={finished && <Actions turn={turn} screen={finished} viewState={viewState} onDraft={onDraft} />}
+          actions={living && <Actions turn={turn} living={living} onDraft={onDraft} />}
           onOpen={onShowWorking}
         >
           <WhatWasSent turn={turn} />
@@ -201,5 +270,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1, justifyContent: 'center' },
   retry: { alignSelf: 'flex-start', marginStart: 28 },
+  step: { paddingTop: space.s },
   turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.l },
 })

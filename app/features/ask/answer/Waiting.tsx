@@ -1,3 +1,4 @@
+import { truncate } from '@va/contract/text'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, View, type DimensionValue } from 'react-native'
 import { useStore } from 'zustand'
@@ -28,7 +29,8 @@ function describe({ step, title, slots, link }: Progress): string {
 export function StepBar({ turnId }: { turnId: string }): ReactElement | null {
   const styles = useStyles()
   const colors = useColors()
-  const { live } = useAsk()
+  const { live, queued } = useAsk()
+  const next = useStore(queued, (all) => all[live.getState()[turnId]?.turn.threadId ?? ''])
   const step = useStore(live, (all) => {
     const progress = all[turnId]?.progress
     return progress && !isWaiting(progress) && describe(progress)
@@ -39,6 +41,7 @@ export function StepBar({ turnId }: { turnId: string }): ReactElement | null {
       <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
       <Text aria-live="polite" variant="secondary" tone="muted" style={styles.step}>
         {step}
+        {next && `\nWaiting to ask “${truncate(next, 60)}”`}
       </Text>
       <Button small kind="plain" label="Cancel" onPress={() => live.cancel(turnId)} />
     </View>

@@ -8,7 +8,7 @@ import { space } from '../../../ui/theme'
 import { describeSent } from './describeSent'
 
 export function WhatWasSent({ turn }: { turn: Turn }): ReactElement {
-  const { records } = useStores()
+  const { records, saved } = useStores()
   const { now } = usePorts()
   // The turn keeps only ids, so a deleted record leaves no title behind.
   const ids = [...turn.sent.records.ids, ...(turn.sent.records.partIds ?? [])]
@@ -18,13 +18,18 @@ export function WhatWasSent({ turn }: { turn: Turn }): ReactElement {
       found.map(({ id, title, updatedAt }) => [id, updatedAt > turn.createdAt ? `${title} (edited since)` : title]),
     )
   })
+  const { data: names } = useStored(['saved', 'sent', turn.id], async () => {
+    const found = (await Promise.all((turn.sent.savedIds ?? []).map(saved.get))).flatMap((screen) => screen ?? [])
+    return Object.fromEntries(found.map(({ id, title }) => [id, title]))
+  })
   return (
     <View style={styles.list}>
       <Text heading={turn.screen ? 3 : 2} variant="secondary" strong>
         What was sent
       </Text>
       {titles &&
-        describeSent(turn, titles, now()).map(([name, account]) => (
+        names &&
+        describeSent(turn, { ...titles, ...names }, now()).map(([name, account]) => (
           <View key={name} accessible style={styles.line}>
             <Text variant="footnote" tone="muted" style={styles.name}>
               {name}

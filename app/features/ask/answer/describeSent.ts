@@ -12,7 +12,7 @@ function describeRecipient({ provider, sent: { providers } }: Turn): string {
   return provider ? primary : `${primary}, if the request got that far`
 }
 
-/** By id, for the records that still exist. */
+/** By id, for the records and saved screens that still exist. */
 type Titles = Record<string, string | undefined>
 
 function nameRecords(ids: string[], titles: Titles): string {
@@ -57,12 +57,13 @@ function describeHistory({ questions, screens, withFigures = 0, withEvents = 0 }
 
 /** What left the device for a turn. */
 export function describeSent(turn: Turn, titles: Titles, now: Date): [name: string, account: string][] {
-  const { records, calendar, history, hasPhoto, hasHomeTown } = turn.sent
+  const { records, calendar, history, savedIds, hasPhoto, hasHomeTown } = turn.sent
   return [
     ['To', describeRecipient(turn)],
     ['Your words', `With your ${hasHomeTown ? 'home town, ' : ''}local time, time zone, language and temperature unit`],
     ['Earlier turns', describeHistory(history)],
     ['Records', describeRecords(records, titles)],
+    ...(savedIds ? [['Saved screens', nameRecords(savedIds, titles)] as [string, string]] : []),
     ['Calendar', describeCalendar(calendar, now)],
     ['Photo', hasPhoto ? '1 photo, without its location or camera details' : 'None'],
   ]

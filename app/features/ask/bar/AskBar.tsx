@@ -17,7 +17,7 @@ import {
   type TextStyle,
 } from 'react-native'
 import { useStore } from 'zustand'
-import { isBlank, isTooLong } from '../../../data/sharing/buildRequest'
+import { isBlank, isTooLong, type Question } from '../../../data/sharing/buildRequest'
 import { emptyDraft, homePlace } from '../../../data/turns/drafts'
 import { formatCount } from '../../../format/numbers'
 import { useIsOnline, useSession, useStores } from '../../../host/context'
@@ -106,32 +106,37 @@ function BarNotices({ hasConsent }: { hasConsent: boolean }): ReactElement {
   )
 }
 
-type AskBarProps = { threadId?: string; isAnswering?: boolean; fieldRef?: Ref<TextInput> }
+type AskBarProps = {
+  threadId?: string
+  from?: Pick<Question, 'place' | 'opening' | 'about'>
+  isAnswering?: boolean
+  fieldRef?: Ref<TextInput>
+}
 
 const buttonsAndGutters = 200
 const characterWidth = 9
 
-export function AskBar({ threadId, isAnswering, fieldRef }: AskBarProps): ReactElement {
+export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): ReactElement {
   const styles = useStyles()
   const { send } = useAsk()
   const {
     consent,
     threads: { drafts },
   } = useStores()
-  const place = threadId ?? homePlace
+  const place = from?.place ?? threadId ?? homePlace
   const draft = useStore(drafts, (all) => all[place] ?? emptyDraft)
   const hasConsent = useStore(consent, ({ shareQuestions }) => shareQuestions)
   const [isFocused, setFocused] = useState(false)
   const canSend = hasConsent && !isAnswering && !isBlank(draft) && !isTooLong(draft)
 
   // Once the words no longer fit beside the buttons, they take the whole width above them.
-  const placeholder = threadId ? 'Ask more' : 'Ask anything'
+  const placeholder = from ? 'Ask or change' : threadId ? 'Ask more' : 'Ask anything'
   const room = (Math.min(useWindowDimensions().width, size.column) - buttonsAndGutters) / useTextScale()
   const isStacked = (draft.text || placeholder).length * characterWidth > room || draft.text.includes('\n')
 
   const write = (text: string): void => void drafts.change(place, { text }).catch(reportUnsavedDraft)
   const submit = (): void => {
-    if (canSend) send({ ...drafts.at(place), threadId })
+    if (canSend) send({ ...drafts.at(place), threadId, ...from })
   }
   const attach = (photo: Uint8Array): void =>
     void drafts.attach(place, photo).catch(() => toast.failedAtTop(storageFailure('save the photo')))

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
 import { format } from 'date-fns/format'
 import { useId, type ReactElement } from 'react'
 import { readBackup, type Backup } from '../../../data/backup/readBackup'
@@ -26,13 +26,12 @@ const describe = ({ createdAt, records, threads, saved }: Backup): string =>
 
 export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose: () => void }): ReactElement {
   const stores = useStores()
-  const queries = useQueryClient()
   const reading = useQuery({ queryKey: ['backup', useId()], queryFn: () => readBackup(file), structuralSharing: false })
   const restoring = useMutation({
     mutationFn: (backup: Backup) => restoreBackup(stores, backup),
     onSuccess(restored) {
       // State still held in memory would hide the restored state, and then overwrite it.
-      queries.removeQueries({ queryKey: ['viewState'] })
+      stores.viewStates.forget()
       onClose()
       const isAnyNew = Object.values(restored).some(Boolean)
       toast.done(isAnyNew ? `Restored ${inWords(restored)}` : 'This device already has all of that backup')

@@ -14,12 +14,12 @@ const wording = {
   shareQuestions: {
     icon: MessageSquareText,
     label: 'Questions and conversation',
-    detail: `Needed to ask. Includes the last ${limits.historyTurns} turns, your local time and language.`,
+    detail: `Needed to ask. Includes the last ${limits.historyTurns} turns with what you ticked or entered, your earlier questions, local time and language.`,
   },
   shareRecords: {
     icon: Wallet,
     label: 'Saved records',
-    detail: `Up to ${limits.sharedRecords} that fit the question or that the AI asks for, and your spending totals. Charts work without this.`,
+    detail: `Up to ${limits.sharedRecords} that fit the question or that the AI asks for, your spending totals, and up to ${limits.sharedScreens} saved screens that fit it. Charts work without this.`,
   },
   shareCalendar: {
     icon: CalendarDays,
