@@ -52,6 +52,26 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
       onLongPress={select}
       {...(isSelected !== undefined && { role: 'checkbox', 'aria-checked': isSelected, onPress: select })}
     >
+      <View style={styles.content}>
+        <View style={[styles.words, { flexBasis: 88 * scale }]}>
+          <Text numberOfLines={2}>{title}</Text>
+          {detail !== '' && (
+            <Text variant="footnote" tone="muted" numberOfLines={kind === 'spending' ? 1 : 2}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        {money && (
+          <Text
+            variant="secondary"
+            strong={kind !== 'transfer'}
+            tabular
+            tone={isGain ? 'success' : kind === 'transfer' ? 'muted' : 'text'}
+          >
+            {money}
+          </Text>
+        )}
+      </View>
       <View style={[styles.lead, !isMoney(kind) && { minWidth: emblemSize * scale }]}>
         {isSelected !== undefined ? (
           <Tick isOn={isSelected} />
@@ -63,28 +83,6 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
               {part}
             </Text>
           ))
-        )}
-      </View>
-      <View style={styles.words}>
-        <View style={styles.line}>
-          <Text numberOfLines={2} style={[styles.title, { flexBasis: 88 * scale }]}>
-            {title}
-          </Text>
-          {money && (
-            <Text
-              variant="secondary"
-              strong={kind !== 'transfer'}
-              tabular
-              tone={isGain ? 'success' : kind === 'transfer' ? 'muted' : 'text'}
-            >
-              {money}
-            </Text>
-          )}
-        </View>
-        {detail !== '' && (
-          <Text variant="footnote" tone="muted" numberOfLines={isMoney(kind) ? 1 : 2}>
-            {detail}
-          </Text>
         )}
       </View>
     </Press>
@@ -101,19 +99,19 @@ export function Tick({ isOn }: { isOn: boolean }): ReactElement {
 const useStyles = themedStyles((colors) => ({
   row: {
     minHeight: 62,
-    flexDirection: 'row',
+    // A plan's or note's day is drawn first and read last.
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: space.m,
-    paddingStart: space.m,
-    paddingEnd: space.l,
+    paddingLeft: space.m,
+    paddingRight: space.l,
     paddingVertical: 10,
     outlineOffset: -2,
   },
   lead: { minWidth: emblemSize, alignItems: 'center' },
-  words: { flex: 1, gap: 2 },
   // The amount drops under the title where the two do not fit side by side.
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.m },
-  title: { flexGrow: 1, flexShrink: 1 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   tick: {
     width: 24,
     height: 24,
