@@ -23,6 +23,8 @@ export const limits = {
   recordTitleCharacters: 120,
   recordCategoryCharacters: 120,
   recordBodyCharacters: 20_000,
+  facts: 30,
+  factCharacters: 200,
 
   replyCharacters: 256 * 1024,
   nesting: 32,

@@ -1,4 +1,5 @@
 import { dayOf, formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
+import { dueFrom, type Schedule } from '@va/contract/plan'
 import { unitAround, type Period, type TimeUnit } from '@va/contract/query/period'
 
 /** `Monday 15 March`, with the year unless it is that of `now`. */
@@ -9,6 +10,27 @@ export const nameDay = (day: Day, now?: Date): string =>
 export function nearDay(day: Day, now: Date): 'Today' | 'Tomorrow' | undefined {
   if (day === dayOf(now)) return 'Today'
   return day === shiftDay(dayOf(now), 1) ? 'Tomorrow' : undefined
+}
+
+/** `Every Friday` */
+export function describeRepeat({ date, repeat }: Schedule): string | undefined {
+  const wording = {
+    daily: "'Every day'",
+    weekdays: "'Every weekday'",
+    weekly: "'Every' EEEE",
+    monthly: date.slice(8) > '28' ? "'Monthly on the' do 'or the last day'" : "'Monthly on the' do",
+    yearly: "'Every' d MMMM",
+  }
+  return repeat && formatDay(date, wording[repeat])
+}
+
+/** `Tomorrow, Sat 9 Jan at 09:00 · Every Saturday` */
+export function describeSchedule(plan: Schedule, now: Date): string {
+  const { date, time, repeat } = plan
+  const first = dueFrom({ date, repeat }, date) ?? date
+  const day = formatDay(first, Number(first.slice(0, 4)) === now.getFullYear() ? 'EEE d MMM' : 'EEE d MMM y')
+  const when = [nearDay(first, now), time ? `${day} at ${time}` : day].filter(Boolean).join(', ')
+  return [when, describeRepeat(plan)].filter(Boolean).join(' · ')
 }
 
 const formatEnd = (day: string, withYear: boolean): string =>

@@ -12,6 +12,7 @@ import { ScreenView, type ScreenViewProps } from '../kit/ScreenView'
 import type { ViewState } from '../kit/viewState'
 import { storageFailure, toast } from '../ui/toast'
 import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
+import { ProposalView, ProposingScreen } from './proposals/ProposalView'
 import { useNavigator } from './routes'
 import { openLink, SourceCount } from './Sources'
 import { screenTimers } from './timers'
@@ -22,6 +23,8 @@ type Hosting = {
   screen: ScreenSpec
   results: Results
   viewState: ViewState
+  /** A version that edits have replaced. */
+  isEarlier?: boolean
   questions?: Host['questions']
   onAsk: (question: string) => void
   onDraft: (question: string) => void
@@ -91,7 +94,7 @@ function useHost(hosting: Hosting): Host {
           },
         ),
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
-      saveRecord: (draft) => latest.current.navigator.navigate('RecordEditor', { draft }),
+      Proposal: ProposalView,
       showRecords: (selection) => latest.current.navigator.navigate('RecordsBehind', selection),
       showBudgets: (start) => latest.current.navigator.navigate('Budgets', start),
       chooseCategory: (component, category) => latest.current.onResolve([component], category),
@@ -117,23 +120,25 @@ export function HostedScreen({ working, isNew, underTitle, above, children, ...h
   const host = useHost(hosting)
   const sources = working?.sources ?? []
   return (
-    <ScreenView
-      screen={hosting.screen}
-      results={hosting.results}
-      host={host}
-      isNew={isNew}
-      above={above}
-      underTitle={
-        (sources.length > 0 || underTitle) && (
-          <>
-            {sources.length > 0 && <SourceCount sources={sources} />}
-            {underTitle}
-          </>
-        )
-      }
-    >
-      {children}
-    </ScreenView>
+    <ProposingScreen value={hosting.isEarlier ? undefined : hosting.id}>
+      <ScreenView
+        screen={hosting.screen}
+        results={hosting.results}
+        host={host}
+        isNew={isNew}
+        above={above}
+        underTitle={
+          (sources.length > 0 || underTitle) && (
+            <>
+              {sources.length > 0 && <SourceCount sources={sources} />}
+              {underTitle}
+            </>
+          )
+        }
+      >
+        {children}
+      </ScreenView>
+    </ProposingScreen>
   )
 }
 

@@ -156,6 +156,7 @@ function Frozen({ screen, results, viewState: stored }: StoredScreen): ReactElem
   return (
     <HostedScreen
       id="earlier"
+      isEarlier
       screen={{ ...screen, components }}
       results={results}
       viewState={viewState}

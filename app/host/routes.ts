@@ -9,8 +9,8 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   Answer: { threadId: string }
   SavedScreen: { id: string }
-  /** Edits `id`, or starts a record of `kind`, or from the payload of a `saveRecord` button. Records shows `month`. */
-  RecordEditor: { id?: string; kind?: RecordKind; draft?: string; month?: string } | undefined
+  /** Edits `id`, or starts a record of `kind`, or from a proposal's `draft`, to be stored as `newId`. Records shows `month`. */
+  RecordEditor: { id?: string; kind?: RecordKind; draft?: string; newId?: string; month?: string } | undefined
   /** The records behind a figure: all that the query matches, or only the groups with these series labels. */
   RecordsBehind: Parameters<Host['showRecords']>[0]
   /** Accounts and rules, with the rule for `payee` open. */

@@ -1,4 +1,5 @@
 import type { ComponentType } from '@va/contract/kit'
+import { isProposal } from '@va/contract/kit/button'
 import { withoutMarkup } from '@va/contract/markup/component'
 import { withResult, type Result, type Results } from '@va/contract/screen/results'
 import type { ScreenSpec, KitComponent } from '@va/contract/screen/spec'
@@ -71,7 +72,8 @@ const ComponentView = memo(Filled, (before, after) =>
   (['component', 'result', 'host', 'isOpening'] as const).every((key) => before[key] === after[key]),
 )
 
-const isChip = ({ type, props }: KitComponent): boolean => type === 'button' && !('title' in props)
+const isChip = ({ type, props }: KitComponent): boolean =>
+  type === 'button' && !('title' in props) && !isProposal(props)
 
 type Line = [KitComponent, ...KitComponent[]]
 

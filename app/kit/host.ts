@@ -9,6 +9,8 @@ import type { KeyedState, ViewState } from './viewState'
 /** `endsAt` is in milliseconds since the epoch, so a timer runs on while the app is closed. */
 export type Timer = { label: string; endsAt: number }
 
+export type ProposalProps = { id: string; label: string; payload: string }
+
 /** All that a view may reach. It keeps its identity while a screen streams, so nothing is drawn twice. */
 export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   locale: string
@@ -27,7 +29,8 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   copy: (text: string) => Promise<boolean>
   openUrl: (url: string) => void
   openPlace: (pin: Pin) => void
-  saveRecord: (payload: string) => void
+  /** Draws a button that would change the user's data, which takes the stores. */
+  Proposal: FunctionComponent<ProposalProps>
   /** Lists the records behind a total, or behind the series with these labels. `counted` tells if they have changed. */
   showRecords: (selection: { title: string; query: SpendingQuery; labels?: string[]; counted: Coverage }) => void
   /** Opens the user's budgets, and with `adding` a new one for that category. */

@@ -10,9 +10,10 @@ import { createLeaving } from '../data/account/leaving'
 import { openSession } from '../data/account/session'
 import { createQueryClient } from '../data/db/useStored'
 import { createRelayClient } from '../data/relay/relayClient'
+import { setAlerts } from '../data/reminders/alerts'
 import { SignInLinks } from '../features/signIn/SignInLinks'
 import { SignInScreen } from '../features/signIn/SignInScreen'
-import { InstallContext, useSession } from '../host/context'
+import { InstallContext, usePorts, useSession } from '../host/context'
 import type { Ports } from '../ports'
 import { KeyboardProvider } from '../ui/keyboard'
 import { Page } from '../ui/Page'
@@ -74,6 +75,12 @@ function Launch({ ports }: { ports: Ports }): ReactElement {
 function CurrentAccount(): ReactElement {
   const user = useStore(useSession(), ({ current }) => current?.user)
   usePrefetchQuery(accountScreens)
+  // An account's alerts must not show to whoever holds the phone next. They come back when it signs in again.
+  const { notifications } = usePorts()
+  useEffect(() => {
+    if (!user)
+      void Promise.allSettled([setAlerts(notifications, 'reminders', []), setAlerts(notifications, 'timers', [])])
+  }, [user, notifications])
   // The key discards every screen and cache of one account before the next one's are made.
   return user ? <SignedInApp key={user.authProviderId} user={user} /> : <SignInScreen />
 }

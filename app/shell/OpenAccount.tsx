@@ -6,6 +6,7 @@ import { useFinishDeletion } from '../features/settings/deleting'
 import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
+import { useReminders } from '../host/reminders'
 import { TimerAlerts } from '../host/timers'
 import { allowOffers } from '../ui/toast'
 import { Navigation } from './navigation'
@@ -16,6 +17,7 @@ export function OpenAccount({ account }: { account: Account }): ReactElement {
   const [hasChosen, setChosen] = useState(hasAgreed(consent.getState()))
   useMeasurement(consent)
   useFinishDeletion(account)
+  useReminders(database)
   useEffect(() => allowOffers(), [])
   useEffect(
     () =>

@@ -21,6 +21,7 @@ import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { CreditsScreen } from '../features/settings/CreditsScreen'
 import { SettingsScreen } from '../features/settings/SettingsScreen'
 import { SignInScreen } from '../features/signIn/SignInScreen'
+import { useOpenPressedReminder } from '../host/reminders'
 import type { Routes, TabRoutes } from '../host/routes'
 import { InFront } from '../ui/InFront'
 import { useIsWide } from '../ui/layout'
@@ -65,6 +66,7 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 const screenLayout = ({ children }: PropsWithChildren): ReactElement => <InFront>{children}</InFront>
 
 function Tabs(): ReactElement {
+  useOpenPressedReminder()
   const tabBarPosition = useIsWide() ? 'left' : 'bottom'
   return (
     <Tab.Navigator

@@ -8,18 +8,31 @@ import { Cell, validItems, Words } from './fields'
 
 const Draft = type('string.json.parse').to({ kind: 'string' })
 
-function shortenDraft(payload: string): Fields {
+function shortenDraft(action: string, payload: string): Fields {
   const draft = Draft(payload)
-  if (draft instanceof type.errors) return { action: 'saveRecord', payload }
+  if (draft instanceof type.errors) return { action, payload }
   const { kind, ...fields } = draft
   return { save: kind, ...fields }
 }
 
+/** An app that knows no `propose` drops it, where it would take a budget or a salary for a purchase. */
+function expandDraft(draft: Fields): Fields {
+  const isOneRecord =
+    !draft.items && (typeof draft.kind !== 'string' || /^(spending|expense|plan|note)s?$/i.test(draft.kind))
+  return { action: isOneRecord ? 'saveRecord' : 'propose', payload: JSON.stringify(draft) }
+}
+
+export const isProposal = ({ action }: { action: string }): boolean => action === 'saveRecord' || action === 'propose'
+
 const Question = Words.narrow((words) => countCharacters(words) <= limits.questionCharacters)
 
-const One = type({ '+': 'delete', label: Words, action: "'ask' | 'openUrl' | 'saveRecord'", payload: Words }).narrow(
-  ({ action, payload }) =>
-    action === 'openUrl' ? parseLink(payload) !== undefined : action !== 'ask' || Question(payload) === payload,
+const One = type({
+  '+': 'delete',
+  label: Words,
+  action: "'ask' | 'openUrl' | 'saveRecord' | 'propose'",
+  payload: Words,
+}).narrow(({ action, payload }) =>
+  action === 'openUrl' ? parseLink(payload) !== undefined : action !== 'ask' || Question(payload) === payload,
 )
 
 const mostChoices = 40
@@ -40,7 +53,7 @@ const Choices = Several.narrow(({ choices }) => choices.length > 0).pipe(({ choi
 })
 
 export const button = defineComponent<Button>({
-  description: 'Chips that send their label (with a title, choices); a link; a record to save.',
+  description: 'Chips that send their label (with a title, choices); a link; a proposal.',
   usage: [
     { button: ['Make it shorter', 'Quiz me'] },
     { button: 'Timetable', url: 'https://www.cp.pt/' },
@@ -58,13 +71,12 @@ export const button = defineComponent<Button>({
   expand: (label, { ask, url, save, ...rest }) => {
     if (Array.isArray(label)) return url || save ? {} : { choices: label, title: rest.title }
     if (url) return { label, action: 'openUrl', payload: url }
-    if (save)
-      return { label, action: 'saveRecord', payload: JSON.stringify(isFields(save) ? save : { kind: save, ...rest }) }
+    if (save) return { label, ...expandDraft(isFields(save) ? save : { kind: save, ...rest }) }
     return { action: 'ask', payload: ask ?? label, ...rest, label }
   },
   shorten: ({ label, action, payload, choices, title }) => {
     if (choices) return [choices, { title }]
-    if (action === 'saveRecord') return [label, shortenDraft(payload)]
+    if (isProposal({ action })) return [label, shortenDraft(action, payload)]
     return [label, action === 'openUrl' ? { url: payload } : { ask: payload === label ? undefined : payload }]
   },
   literal: ['payload'],

@@ -5,6 +5,8 @@ import { useRef, useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { createStore, useStore, type StoreApi } from 'zustand'
+import type { Standing } from '../../app/data/proposals/proposal'
+import { ProposalCard } from '../../app/host/proposals/ProposalCard'
 import type { Host } from '../../app/kit/host'
 import { screenToText } from '../../app/kit/screenToText'
 import { ScreenView } from '../../app/kit/ScreenView'
@@ -44,7 +46,11 @@ function galleryHost(report: (action: string) => void): Host {
     openUrl: reporting('openUrl'),
     copy: (text) => Promise.resolve(reporting('copy')(text)).then(() => true),
     openPlace: reporting('openPlace'),
-    saveRecord: reporting('saveRecord'),
+    Proposal({ label, payload }) {
+      const press = (): void => reporting('saveRecord')(payload)
+      const standing: Standing = { lines: [{ shape: 'note', title: 'Proposal', detail: payload }] }
+      return <ProposalCard label={label} standing={standing} onAccept={press} onEdit={press} onUndo={press} />
+    },
     showBudgets: reporting('showBudgets'),
     showRecords: ({ counted, ...selection }) => reporting('showRecords')(selection),
     chooseCategory: reporting('chooseCategory'),

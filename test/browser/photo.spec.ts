@@ -55,7 +55,7 @@ test('a receipt goes upright, shrunk and bare, with no words, and comes back as 
   expect(bytes.toString('latin1')).not.toMatch(/Exif|SECRETCAM/)
   expect(await page.evaluate(describePicture, base64)).toEqual({ width: 784, height: 1568, top: 'red', bottom: 'blue' })
 
-  await app.button('Log it').click()
+  await app.button('Edit').click()
   await expect(app.field('Title')).toHaveValue('Bakery')
   await expect(app.field('Amount')).toHaveValue(/^7[.,]40$/)
 })

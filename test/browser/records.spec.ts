@@ -71,14 +71,14 @@ test('spending is logged, found, edited, deleted and brought back', async ({ app
   })
 })
 
-test('a drafted record is one tap from saved, and a full disk keeps it in the form', async ({ app, page, model }) => {
+test('a proposed record can be edited first, and a full disk keeps it in the form', async ({ app, page, model }) => {
   const draft = { save: 'spending', title: 'Lunch', amount: '12,50', currency: 'EUR' }
   model.script({ reply: { title: 'Lunch', ui: [{ button: 'Log it', ...draft }] } })
   const disk = await limitDisk(page)
   await app.start()
   await app.ask('I spent 12,50 on lunch')
   await app.button('Save screen').waitFor()
-  await app.button('Log it').click()
+  await app.button('Edit').click()
 
   const details = 'With soup. '.repeat(1800)
   await app.field('Details').fill(details)

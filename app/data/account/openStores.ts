@@ -10,6 +10,7 @@ import type { RelayClient } from '../relay/relayClient'
 import { createSavedStore, type SavedStore } from '../screens/savedStore'
 import { createViewStates, openTimers, type TimerStore, type ViewStates } from '../screens/screens'
 import { openConsent, type ConsentStore } from '../sharing/consent'
+import { factStore, type FactStore } from '../sharing/facts'
 import { openThreads, type ThreadStore } from '../turns/threadStore'
 import type { SessionStore } from './session'
 
@@ -40,6 +41,7 @@ export type Stores = {
   records: RecordStore
   ledger: LedgerStore
   budgets: BudgetStore
+  facts: FactStore
   settings: Preference<Settings>
   microphone: Preference<Microphone>
   /** The notices that the user has dismissed. */
@@ -66,6 +68,7 @@ export async function openStores(
     records: recordStore(database, ports.now),
     ledger: ledgerStore(database, ports.now),
     budgets: budgetStore(database, ports.now),
+    facts: factStore(database, ports.now),
     settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
     microphone: await openPreference<Microphone>(database, 'microphone', {
       permission: 'undetermined',

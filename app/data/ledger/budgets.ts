@@ -7,7 +7,7 @@ import type { Ports } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { categoryKey, EachField, Instant } from './userRecord'
 
-const budgets = sqliteTable('budgets', {
+export const budgets = sqliteTable('budgets', {
   id: text().primaryKey(),
   category: text().notNull(),
   currency: text().notNull(),

@@ -100,7 +100,7 @@ export function ledgerStore({ read, write }: Database, now: Ports['now']): Ledge
 
 type RulePlan = { before: Rules; after: Rules; ids: string[]; changes: Change[] }
 
-async function planRules(db: Db, wanted: RuleChange[]): Promise<RulePlan> {
+export async function planRules(db: Db, wanted: RuleChange[]): Promise<RulePlan> {
   const before = await readRules(db)
   const after = new Map(before)
   for (const { payee, ...parts } of wanted) {
@@ -117,7 +117,7 @@ async function planRules(db: Db, wanted: RuleChange[]): Promise<RulePlan> {
   return { before, after, ids, changes: await changesUnder(db, wanted, before, after) }
 }
 
-async function putRules(db: Db, ids: string[], all: Rules): Promise<void> {
+export async function putRules(db: Db, ids: string[], all: Rules): Promise<void> {
   await db.delete(rules).where(sql`id IN ${among(ids)}`)
   const kept = ids.flatMap((id) => all.get(id) ?? []).filter(({ name, category, kind }) => name ?? category ?? kind)
   if (kept.length > 0) await db.insert(rules).values(kept)

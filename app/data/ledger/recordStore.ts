@@ -91,11 +91,7 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
           await storeChanges(db, [edited(stored, whole, changed, rules)], now())
           return
         }
-        const at = now().toISOString()
-        const typed = { ...fields, id, createdAt: at, updatedAt: at }
-        const ruled = withRules(typed, rules)
-        const isRuled = ruled.category !== typed.category || ruled.payee !== typed.payee
-        await putRecords(db, [isRuled ? { ...ruled, userSet: setByUser(typed) } : typed])
+        await putRecords(db, [typedRecord(id, fields, rules, now())])
       }),
     async edit(ids, fields) {
       const changes = await write(['records'], async (db) => {
@@ -129,6 +125,15 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
       return { count: rows.length, undo }
     },
   }
+}
+
+/** A new record as it is stored, with what the rules make of it. */
+export function typedRecord(id: string, fields: RecordFields, rules: Rules, now: Date): UserRecord {
+  const at = now.toISOString()
+  const typed = { ...fields, id, createdAt: at, updatedAt: at }
+  const ruled = withRules(typed, rules)
+  const isRuled = ruled.category !== typed.category || ruled.payee !== typed.payee
+  return isRuled ? { ...ruled, userSet: setByUser(typed) } : typed
 }
 
 function edited(before: UserRecord, fields: Partial<RecordFields>, chosen: string[], rules: Rules): Change {

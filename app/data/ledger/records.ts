@@ -123,7 +123,8 @@ export const replaceRecords = (db: Db, list: UserRecord[]): Promise<number> =>
 /** Deletes the records with these ids, or the whole ledger. Scrub the database once the transaction is over. */
 export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
   if (ids === 'all')
-    for (const table of ['accounts', 'rules', 'budgets', 'tombstones']) await db.run(sql.raw(`DELETE FROM ${table}`))
+    for (const table of ['accounts', 'rules', 'budgets', 'tombstones', 'facts', 'proposal_receipts'])
+      await db.run(sql.raw(`DELETE FROM ${table}`))
   // Building the search index anew is far quicker than erasing the words of many records one by one.
   await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 0)`)
   await db.delete(records).where(ids === 'all' ? undefined : sql`id IN ${among(ids)}`)

@@ -5,6 +5,7 @@ const nothingShared = {
   shareQuestions: false,
   shareRecords: false,
   shareCalendar: false,
+  shareAboutMe: false,
   sharePhotos: false,
   analytics: false,
   trackingGranted: false,

@@ -1,9 +1,9 @@
+import { isProposal } from '@va/contract/kit/button'
 import { parseLink } from '@va/contract/link'
 import { itemKeys } from '@va/contract/screen/stored'
 import { type } from 'arktype'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
-import SquarePen from 'lucide-react-native/icons/square-pen'
 import { useRef, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Chip, ChipRow } from '../../ui/Chip'
@@ -14,7 +14,6 @@ import { useViewState } from '../viewState'
 
 const State = type({ 'chosen?': 'string' })
 
-const icons = { ask: CornerDownRight, openUrl: ArrowUpRight, saveRecord: SquarePen, choose: undefined }
 const doubleTapMs = 600
 
 /** Tells whether a press only repeats the one before it. */
@@ -37,10 +36,12 @@ export function ButtonView({ id, props, host }: ViewProps<'button'>): ReactEleme
   const labels = (choices ?? [label]).map((each) => plain(each))
   const keys = itemKeys(labels)
 
+  if (isProposal(props)) return <host.Proposal id={id} label={plain(label)} payload={payload} />
+
   const act = (words: string, key?: string): void => {
     if (isDoubleTap()) return
     host.haptic('select')
-    if (action === 'openUrl' || action === 'saveRecord') return host[action](payload)
+    if (action === 'openUrl') return host.openUrl(payload)
     if (action === 'choose') change({ chosen: key })
     host.ask(choices || payload === label ? words : payload)
   }
@@ -55,8 +56,8 @@ export function ButtonView({ id, props, host }: ViewProps<'button'>): ReactEleme
             outlined
             label={site ? `${words}, ${site}` : words}
             text={site && `${words} · ${site}`}
-            icon={icons[action]}
-            active={action === 'saveRecord' || keys[i] === chosen}
+            icon={action === 'choose' ? undefined : site ? ArrowUpRight : CornerDownRight}
+            active={keys[i] === chosen}
             {...(action === 'choose' && {
               'aria-pressed': keys[i] === chosen,
               accessibilityState: { selected: keys[i] === chosen },

@@ -26,6 +26,11 @@ const keepEdits = [
   'ALTER TABLE saved_screens ADD COLUMN words TEXT',
 ]
 
+const createFactsAndReceipts = [
+  'CREATE TABLE facts (id TEXT PRIMARY KEY, text TEXT NOT NULL, created_at TEXT NOT NULL, updated_at TEXT NOT NULL) STRICT',
+  'CREATE TABLE proposal_receipts (id TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -41,4 +46,5 @@ export const migrations: Migration[] = [
   prepareQuestions,
   schedulePlans,
   keepEdits,
+  createFactsAndReceipts,
 ]

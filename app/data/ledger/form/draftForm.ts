@@ -1,8 +1,9 @@
 import { RecordKind } from '@va/contract/ask'
-import { isFields, omit, parseJson } from '@va/contract/json'
+import { isFields, omit, parseJson, type Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { parseAmount, plainAmount } from '@va/contract/money'
 import { truncate } from '@va/contract/text'
+import { isMoney } from '../userRecord'
 import { fieldNames, type RecordForm } from './recordForm'
 
 const unit = /^(?:\p{Sc}|[A-Z]{3})|(?:\p{Sc}|[A-Z]{3})$/u
@@ -20,31 +21,47 @@ function priced(written: string, named: string): Pick<RecordForm, 'amount' | 'cu
   return { amount: 'amount' in reading ? plainAmount(reading.amount, currency) : written, currency }
 }
 
-/** Fills a blank form from a `saveRecord` payload. Nothing is judged here: the editor shows what is wrong. */
+/** What a model wrote for a field, as text. */
+export const textIn = (fields: Fields, name: string): string =>
+  [fields[name]]
+    .flat()
+    .filter((value) => typeof value === 'string' || typeof value === 'number')
+    .join('\n')
+    .trim()
+
+function scheduled(fields: Fields): Pick<RecordForm, 'time' | 'repeat'> {
+  const time = textIn(fields, 'time') || (/[T ](?!00:00)(\d\d:\d\d)/.exec(textIn(fields, 'date'))?.[1] ?? '')
+  const repeat = textIn(fields, 'repeat')
+    .toLowerCase()
+    .replace(/^(none|never|once)$/, '')
+  return { time, repeat }
+}
+
+/** Fills a blank form from a proposal's payload. Nothing is judged here: the editor shows what is wrong. */
 export function draftForm(payload: string, blank: RecordForm): RecordForm {
   const draft = parseJson(payload)
   const fields = isFields(draft) ? draft : {}
-  const textOf = (name: string): string =>
-    [fields[name]]
-      .flat()
-      .filter((value) => typeof value === 'string' || typeof value === 'number')
-      .join('\n')
-      .trim()
-  const named = textOf('kind').toLowerCase().replace(/s$/, '')
+  const textOf = (name: string): string => textIn(fields, name)
+  const named = textOf('kind').toLowerCase().replace(/s$/, '').replace('reminder', 'plan')
   const amount = textOf('amount')
   if (!named && !amount && !textOf('title') && !textOf('body'))
     return { ...blank, kind: 'note', ...titled(payload.trim(), '') }
 
   const kind = RecordKind.allows(named) ? named : amount ? 'spending' : 'note'
-  // What a record has no field for, such as a plan's time or place, goes into its details.
-  const time = kind === 'plan' && /[T ](?!00:00)(\d\d:\d\d)/.exec(textOf('date'))?.[1]
-  const others = Object.keys(omit(fields, 'id', 'type', 'kind', ...fieldNames)).filter(textOf)
-  const details = [time, textOf('body'), ...others.map((name) => `${name}: ${textOf(name)}`)]
+  // What a record has no field for, such as a plan's place, goes into its details.
+  const own = [
+    ...fieldNames.filter((name) => kind === 'plan' || !['time', 'repeat'].includes(name)),
+    isMoney(kind) ? 'payee' : '',
+  ]
+  const others = Object.keys(omit(fields, 'id', 'type', 'kind', ...own)).filter(textOf)
+  const details = [textOf('body'), ...others.map((name) => `${name}: ${textOf(name)}`)]
   return {
     ...blank,
     kind,
     ...titled(textOf('title'), details.filter(Boolean).join('\n')),
     ...priced(amount.replace(unit, '').trim(), textOf('currency') || unit.exec(amount)?.[0] || blank.currency),
+    ...(kind === 'plan' && scheduled(fields)),
+    ...(isMoney(kind) && { payee: truncate(textOf('payee'), limits.recordTitleCharacters) }),
     category: textOf('category'),
     date: textOf('date').replace(/[T ]\d\d:\d\d.*/, '') || blank.date,
   }

@@ -1,16 +1,20 @@
 import type { RecordKind } from '@va/contract/ask'
 import { describeAmountProblem, parseAmount, plainAmount } from '@va/contract/money'
+import { Repeat } from '@va/contract/plan'
 import { type } from 'arktype'
 import { EachField, isMoney, type RecordFields } from '../userRecord'
-import { isFarOff, typedDay, type DateHabits } from './typedDay'
+import { isFarOff, typedDay, typedTime, type DateHabits } from './typedDay'
 
-export const fieldNames = ['title', 'amount', 'currency', 'category', 'date', 'body'] as const
+export const fieldNames = ['title', 'amount', 'currency', 'category', 'date', 'time', 'repeat', 'body'] as const
 export type FieldName = (typeof fieldNames)[number]
 
 /** A record as the text in the editor's fields. */
 export type RecordForm = Record<FieldName, string> & {
   kind: RecordKind
   accountId: string
+  done: string
+  /** Only a draft brings one, such as a receipt's shop. */
+  payee?: string
   /** A day that needs no questioning, however far off it is. */
   sureOf: string
 }
@@ -28,6 +32,9 @@ export function toForm({
   date,
   body = '',
   accountId = '',
+  time = '',
+  repeat,
+  done = '',
 }: RecordFields): RecordForm {
   return {
     kind,
@@ -38,6 +45,9 @@ export function toForm({
     date,
     body,
     accountId,
+    time,
+    repeat: repeat ?? '',
+    done,
     sureOf: date,
   }
 }
@@ -55,6 +65,7 @@ export function readForm(form: RecordForm, habits: Habits): FormReading {
   const hasMoney = isMoney(form.kind) || form.amount.trim() !== ''
   const money = hasMoney ? parseAmount(form.amount, { currency, groupMark: habits.groupMark }) : undefined
   const date = typedDay(form.date, form.kind, habits)
+  const { time, problem: badTime } = typedTime(form.time)
   const fields = EachField({
     kind: form.kind,
     title: form.title.trim(),
@@ -63,6 +74,10 @@ export function readForm(form: RecordForm, habits: Habits): FormReading {
     ...(form.category.trim() && { category: form.category.trim() }),
     ...(form.body.trim() && { body: form.body.trim() }),
     ...(form.accountId && { accountId: form.accountId }),
+    ...(form.payee && { payee: form.payee }),
+    ...(time && { time }),
+    ...(form.repeat && { repeat: form.repeat }),
+    ...(form.done && { done: form.done }),
   })
   const unread = {
     ...(money && 'problem' in money && { amount: describeAmountProblem(money.problem, form.amount, currency) }),
@@ -72,7 +87,10 @@ export function readForm(form: RecordForm, habits: Habits): FormReading {
         date: `Is the year really ${Number(date.day.slice(0, 4))}? Correct it, or confirm it below.`,
       }),
     ...(date.problem && { date: date.problem }),
+    ...(badTime && { time: badTime }),
+    ...(form.repeat &&
+      !Repeat.allows(form.repeat) && { repeat: `A plan cannot repeat “${form.repeat}”. Choose how it should.` }),
   }
-  if (!(fields instanceof type.errors)) return unread.amount || unread.date ? { errors: unread } : { fields }
+  if (!(fields instanceof type.errors)) return Object.keys(unread).length > 0 ? { errors: unread } : { fields }
   return { errors: { ...Object.fromEntries(fields.issues.map(({ path, message }) => [path[0], message])), ...unread } }
 }

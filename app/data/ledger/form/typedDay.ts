@@ -1,5 +1,6 @@
 import type { RecordKind } from '@va/contract/ask'
 import { shiftDay, type Day } from '@va/contract/day'
+import { toAsciiNumeral } from '@va/contract/money'
 import { formatPeriod } from '../../../format/time'
 import { readDay } from '../readDay'
 import { isMoney } from '../userRecord'
@@ -49,3 +50,17 @@ function dayIn(year: number, text: string, locale?: string): DayReading {
 /** A year so far from this one is more often a slip, such as 207 or 2072 for 2027. */
 export const isFarOff = (day: Day, kind: RecordKind, today: Day): boolean =>
   Math.abs(Number(day.slice(0, 4)) - Number(today.slice(0, 4))) > (isMoney(kind) ? 30 : 100)
+
+/** `9`, `0930`, `18:30:00`, `6.30 pm`, `18h30` */
+const clockTime = /^(\d\d?)(?:[:.h ]?(\d\d)(?::00)?|h)? ?(?:([ap])\.?m?\.?)?$/
+
+/** A time as `HH:MM`. Without am or pm it is on the 24-hour clock. */
+export function typedTime(text: string): { time?: string; problem?: string } {
+  const written = toAsciiNumeral(text.trim()).toLowerCase()
+  if (!written) return {}
+  const [, hours, minutes = '00', half] = clockTime.exec(written) ?? []
+  const hour = Number(hours)
+  if (!(half ? hour >= 1 && hour <= 12 : hour < 24) || minutes > '59')
+    return { problem: 'Enter a time, such as 18:30.' }
+  return { time: `${String(half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour).padStart(2, '0')}:${minutes}` }
+}

@@ -5,11 +5,18 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { useForm, useFormState, useWatch, type Resolver } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
-import { habitsFor, readForm, type FormReading, type Habits, type RecordForm } from '../../../data/ledger/form/recordForm'
+import {
+  habitsFor,
+  readForm,
+  type FormReading,
+  type Habits,
+  type RecordForm,
+} from '../../../data/ledger/form/recordForm'
 import { isFarOff, typedDay } from '../../../data/ledger/form/typedDay'
 import { isMoney, moneyKinds, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
+import { NoAlertNotice, useAskToAlert, whyNoAlert } from '../../../host/reminders'
 import { useNavigator } from '../../../host/routes'
 import { Button } from '../../../ui/Button'
 import { Chip } from '../../../ui/Chip'
@@ -25,6 +32,7 @@ import { CategoryChips } from '../pickers'
 import { describeRule, ruleOffer, type RuleOffer } from '../rules/ruleOffer'
 import { DateField, FormField, MoneyFields } from './fields'
 import { AccountChips, BankOrigin } from './Origin'
+import { PlanFields } from './PlanFields'
 import type { EditorStart } from './startEditing'
 
 type RecordWrites = { store: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
@@ -39,6 +47,7 @@ function useRecordWrites(
   const stores = useStores()
   const { records, ledger } = stores
   const { haptic } = usePorts()
+  const askToAlert = useAskToAlert()
 
   const apply = ({ rule, count }: RuleOffer): void =>
     void ledger.applyRules([rule]).then(
@@ -53,10 +62,13 @@ function useRecordWrites(
       return stored && ruleOffer(stored, stores).catch(() => undefined)
     },
     onError: () => toast.failed("Couldn't save — your entry is kept in the form."),
-    onSuccess(offer, { kind, date }) {
+    async onSuccess(offer, fields) {
+      const { kind, date } = fields
+      const silence = whyNoAlert[(await askToAlert([fields])) ?? 'granted']
       const isElsewhere = isMoney(kind) && monthOf(date) !== shownMonth
       const text = `${kinds[kind].saved}${isElsewhere ? ` in ${formatMonth(monthOf(date))}` : ''}`
-      if (!offer) toast.done(text)
+      if (silence) toast.done(text, undefined, silence)
+      else if (!offer) toast.done(text)
       else
         toast.done(
           text,
@@ -240,6 +252,8 @@ export function EditorForm({
               />
             )}
           </DateField>
+          {kind === 'plan' && <PlanFields {...{ control, day, today }} isStored={!!stored} onSubmit={save} />}
+          {stored && <NoAlertNotice plans={[stored]} />}
           {!stored?.bank && categoryField}
           {isMoney(kind) && !stored?.rowKey && <AccountChips control={control} />}
           {kind !== 'note' && body}

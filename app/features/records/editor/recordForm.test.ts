@@ -96,7 +96,7 @@ test('a plan needs no money, and plain text becomes a note that keeps all of it'
   const plan = { kind: 'plan', title: 'Porto', date: '2027-05-01', body: 'By train' }
   expect(drafted(plan)).toEqual({ fields: plan })
   expect(drafted({ ...plan, date: '2027-05-01T15:30', body: ['Hat', 'Map'], place: 'Campanhã' })).toEqual({
-    fields: { ...plan, body: '15:30\nHat\nMap\nplace: Campanhã' },
+    fields: { ...plan, time: '15:30', body: 'Hat\nMap\nplace: Campanhã' },
   })
   expect(drafted('Buy stamps')).toEqual({ fields: { kind: 'note', title: 'Buy stamps', date: today } })
   expect(drafted('Packing\nSocks').fields).toMatchObject({ title: 'Packing', body: 'Packing\nSocks' })

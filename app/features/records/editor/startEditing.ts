@@ -27,7 +27,7 @@ function nearestDay(today: Day, month?: string): Day {
 
 /** What the editor opens with, or `gone` if the record to edit has been deleted. */
 export async function startEditing(
-  { id, kind = 'spending', draft, month }: Routes['RecordEditor'] = {},
+  { id, kind = 'spending', draft, month, newId: proposedId }: Routes['RecordEditor'] = {},
   records: RecordStore,
   { now, region, newId }: Pick<Ports, 'now' | 'region' | 'newId'>,
 ): Promise<EditorStart | 'gone'> {
@@ -39,7 +39,7 @@ export async function startEditing(
   }
   const blank = toForm({ kind, title: '', currency: own[0], date: nearestDay(dayOf(now()), month) })
   return {
-    id: newId(),
+    id: proposedId ?? newId(),
     source: draft ? 'draft' : 'blank',
     initial: draft ? draftForm(draft, blank) : blank,
     currencies,

@@ -1,0 +1,96 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import BellOff from 'lucide-react-native/icons/bell-off'
+import { useEffect, type ReactElement } from 'react'
+import { AppState } from 'react-native'
+import type { Database } from '../data/db/database'
+import type { RecordFields } from '../data/ledger/userRecord'
+import { subjectOf } from '../data/reminders/alerts'
+import { nextAlert, syncReminders } from '../data/reminders/reminders'
+import type { Permission } from '../ports'
+import { Button } from '../ui/Button'
+import { Notice } from '../ui/Notice'
+import { toast } from '../ui/toast'
+import { usePorts, useStores } from './context'
+import { useNavigator } from './routes'
+
+const reportUnscheduled = (): void =>
+  toast.failed("Couldn't schedule a reminder. It is tried again when you next open the app.")
+
+const checkClockEveryMs = 30_000
+
+/** Reconciles after each write, on each return to the app, and when the clock or the zone is changed under it. */
+export function useReminders(database: Database): void {
+  const ports = usePorts()
+  useEffect(() => {
+    const sync = (): void => void syncReminders(database, ports).catch(reportUnscheduled)
+    let last = ports.now()
+    let zone = last.getTimezoneOffset()
+    const clock = setInterval(() => {
+      const now = ports.now()
+      const hasJumped = Math.abs(+now - +last - checkClockEveryMs) > checkClockEveryMs
+      if (hasJumped || now.getTimezoneOffset() !== zone) sync()
+      last = now
+      zone = now.getTimezoneOffset()
+    }, checkClockEveryMs)
+    const stop = database.onChange((topic) => topic === 'records' && sync())
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && sync())
+    sync()
+    return () => {
+      clearInterval(clock)
+      stop()
+      appState.remove()
+    }
+  }, [database, ports])
+}
+
+export function useOpenPressedReminder(): void {
+  const { notifications } = usePorts()
+  const navigator = useNavigator()
+  useEffect(
+    () => notifications.onPressed('reminders', (id) => navigator.push('RecordEditor', { id: subjectOf(id) })),
+    [notifications, navigator],
+  )
+}
+
+export const whyNoAlert: Partial<Record<Permission, string>> = {
+  unavailable: "A browser can't alert you. Your calendar can.",
+  denied: "Notifications are off, so this won't alert you.",
+  blocked: "Notifications are off, so this won't alert you.",
+}
+
+const permissionKey = ['notificationPermission']
+
+/** For plans that the user has just stored. If one will alert, it asks for permission, and gives the answer. */
+export function useAskToAlert(): (plans: RecordFields[]) => Promise<Permission | undefined> {
+  const ports = usePorts()
+  const { database } = useStores()
+  const queryClient = useQueryClient()
+  return async (plans) => {
+    if (!plans.some((plan) => nextAlert(plan, ports.now()))) return undefined
+    const permission = await ports.notifications.requestPermission().catch(() => 'denied' as const)
+    void queryClient.invalidateQueries({ queryKey: permissionKey })
+    await syncReminders(database, ports).catch(reportUnscheduled)
+    return permission
+  }
+}
+
+/** Says so where these stored plans should alert and cannot. */
+export function NoAlertNotice({ plans }: { plans: RecordFields[] }): ReactElement | null {
+  const { notifications, now, links } = usePorts()
+  const askToAlert = useAskToAlert()
+  const { data: permission, refetch } = useQuery({ queryKey: permissionKey, queryFn: notifications.permission })
+  useEffect(() => {
+    const appState = AppState.addEventListener('change', () => void refetch())
+    return () => appState.remove()
+  }, [refetch])
+  const due = plans.filter((plan) => nextAlert(plan, now()))
+  if (!permission || permission === 'granted' || due.length === 0) return null
+  const allow = permission === 'blocked' ? links.openSystemSettings : () => askToAlert(due)
+  return (
+    <Notice icon={BellOff} text={whyNoAlert[permission] ?? 'This can alert you once you allow notifications.'}>
+      {permission !== 'unavailable' && allow && (
+        <Button small kind="tinted" label="Allow notifications" onPress={() => void allow()} />
+      )}
+    </Notice>
+  )
+}
