@@ -6,7 +6,7 @@ import { holdingAll } from '../ledger/searchIndex'
 import { loadPayees, payeeKey } from '../payees/payees'
 
 export const noPayee = 'No payee'
-export const noAccount = 'No account'
+const noAccount = 'No account'
 
 /** What "groceries" and "grocery", or "knives" and "knife", both begin with. */
 const stemOf = (word: string): string => word.slice(0, Math.max(3, word.length - 3))
