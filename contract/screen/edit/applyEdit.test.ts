@@ -81,6 +81,12 @@ test.each([
     ],
     { ...recipe, recipe: ['{50} g ham'] },
   ],
+  [
+    'every mention',
+    list('Ham, diced', 'No ham', 'Hamper'),
+    { find: 'ham', put: 'tofu', all: true },
+    list('Tofu, diced', 'No tofu', 'Hamper'),
+  ],
   ['a figure', { chart: 'bar', series: [['A', 5]] }, { find: 5, put: 7 }, { chart: 'bar', series: [['A', 7]] }],
   [
     'a prop by its long name',
@@ -140,8 +146,9 @@ test.each([
   [week, { add: [['Wed', 'Pie', 'Extra']] }, /not be a valid table/],
   [{ text: 'Go on. Go on.' }, { find: 'Go', put: 'Run' }, /2 places/],
   [{ text: 'Go on now. Stop.' }, { find: 'Go on', put: [] }, /part of a paragraph/],
+  [{ text: 'Long' }, [{ add: ['x'.repeat(100_000)] }, ...Array(50).fill({ add: ['y'] })], /too long for so many/],
   [{ list: 'notes' }, { add: ['Mine'] }, /filled in/],
-])('%j is left alone by %j', async (written, steps, problem) => {
+])('case %# leaves the screen alone, and says why', async (written, steps, problem) => {
   expect(await editOne(written, steps)).toMatch(problem)
 })
 

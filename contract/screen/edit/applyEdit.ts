@@ -25,14 +25,24 @@ export type EditOptions = {
 
 /** A place on the screen. It has a `part` once a step has changed what stands there. */
 type Slot = { id: string; before?: KitComponent; part?: Part }
-type Draft = { title: string; slots: Slot[]; usedIds: Set<string>; cut: string[]; lastAfter: Map<Slot, Slot> }
+type Draft = {
+  title: string
+  slots: Slot[]
+  usedIds: Set<string>
+  cut: string[]
+  lastAfter: Map<Slot, Slot>
+  searched: number
+}
+
+/** Each step reads all of its component, on a thread that other answers share. This is ten times the longest reply. */
+const mostSearched = 10 * limits.replyCharacters
 
 /** Applies all the steps, or else none. It works on each type's shorthand, so it knows no type by name. */
 export async function applyEdit(screen: ScreenSpec, edit: Edit, options: EditOptions = {}): Promise<Edited> {
   const { build = buildAsBefore(screen), cut = [] } = options
   const slots: Slot[] = screen.components.map((before) => ({ id: before.id, before }))
   const usedIds = new Set([...slots.map(({ id }) => id), ...cut])
-  const draft: Draft = { title: edit.title ?? screen.title, slots, usedIds, cut, lastAfter: new Map() }
+  const draft: Draft = { title: edit.title ?? screen.title, slots, usedIds, cut, lastAfter: new Map(), searched: 0 }
   let where = ''
   try {
     if (edit.steps.length > limits.editSteps) throw new EditProblem(`Use at most ${limits.editSteps} steps.`)
@@ -95,9 +105,11 @@ function slotOf({ slots }: Draft, id: unknown): Slot {
   throw new EditProblem(`The screen has no component with the id ${quoted(id)}.`)
 }
 
-function open({ cut }: Draft, slot: Slot): Part {
+function open(draft: Draft, slot: Slot): Part {
+  draft.searched += JSON.stringify(slot.part ? toWritten(slot.part) : slot.before?.props).length
+  if (draft.searched > mostSearched) throw new EditProblem(`${slot.id} is too long for so many steps.`)
   if (slot.part) return slot.part
-  if (!slot.before || cut.includes(slot.id))
+  if (!slot.before || draft.cut.includes(slot.id))
     throw new EditProblem(`${slot.id} is too long to change. Replace it or remove it.`)
   return (slot.part = openComponent(slot.before))
 }

@@ -219,7 +219,7 @@ function occurrencesOf(part: Part, words: string, step: Step): Occurrence[] {
   const [exact = [], loose = []] = patternsFor(words, definitionOf(part.type).withoutBraces).map((pattern) =>
     [...inItems, ...inProps].flatMap((each) => spansOf(each.cell, pattern).map((span) => ({ ...each, span }))),
   )
-  return exact.length > 0 ? exact : loose
+  return exact.length > 0 && (!step.all || isCode(part) || loose.length < exact.length) ? exact : loose
 }
 
 function findWords(part: Part, words: string, step: Step): Occurrence {
@@ -230,6 +230,8 @@ function findWords(part: Part, words: string, step: Step): Occurrence {
   )
   return theOne(part, words, preferringOld(found), ({ cell, span }) => cell.slice(Math.max(0, span.from - 20)))
 }
+
+const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1)
 
 function replaceWords(part: Part, words: string, put: string, step: Step): void {
   const everywhere = step.all ? occurrencesOf(part, words, step).filter(({ span }) => span.isWhole) : []
@@ -242,7 +244,10 @@ function replaceWords(part: Part, words: string, put: string, step: Step): void 
     const text = texts.get(write) ?? cell
     const isLiteral = isCode(part) || part.literal.has(cell)
     const isProse = !isLiteral && (put === '' || hasMarkup(cell))
-    const changed = isProse ? replaceInProse(text, span, put) : text.slice(0, span.from) + put + text.slice(span.to)
+    const opensSentence =
+      !isCode(part) && words !== capitalised(words) && cell.startsWith(capitalised(words), span.from)
+    const cased = opensSentence ? capitalised(put) : put
+    const changed = isProse ? replaceInProse(text, span, cased) : text.slice(0, span.from) + cased + text.slice(span.to)
     if (isLiteral) part.literal.add(changed)
     texts.set(write, changed)
   }
