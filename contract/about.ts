@@ -7,6 +7,7 @@ export type Credit = typeof Credit.infer
 export const About = type({
   providers: { primary: 'string', 'alternate?': 'string' },
   'search?': 'string',
+  'readsPages?': 'boolean',
   'forecast?': Credit,
   'rates?': Credit,
   films: Credit,

@@ -1,6 +1,7 @@
 import { type } from 'arktype'
 import { Day, isDay } from './day'
 import { limits } from './limits'
+import { Attachment } from './reading'
 import { textUpTo } from './text'
 import { Working } from './working'
 
@@ -110,6 +111,7 @@ export const AskRequest = type({
   'savedScreens?': SharedScreen.array().atMostLength(limits.sharedScreens),
   'records?': SharedRecords,
   'calendar?': { status: SourceStatus, 'events?': SharedEvent.array().atMostLength(limits.sharedEvents) },
+  'attachments?': Attachment.array().atMostLength(limits.attachments),
   'photo?': {
     mediaType: "'image/jpeg' | 'image/png' | 'image/webp' | 'image/gif'",
     base64: type('string > 0')
@@ -119,8 +121,11 @@ export const AskRequest = type({
 })
   .onDeepUndeclaredKey('delete')
   .narrow(
-    ({ question, photo }, context) =>
-      question.trim() !== '' || photo !== undefined || context.mustBe('a question or a photo'),
+    ({ question, photo, attachments = [] }, context) =>
+      question.trim() !== '' ||
+      photo !== undefined ||
+      attachments.length > 0 ||
+      context.mustBe('a question, a photo or a file'),
   )
 export type AskRequest = typeof AskRequest.infer
 

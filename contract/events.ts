@@ -5,11 +5,13 @@ import { Working } from './working'
 export const ProviderRole = type("'primary' | 'alternate'")
 export type ProviderRole = typeof ProviderRole.infer
 
-const Step = type("'thinking' | 'searching' | 'running_code' | 'forecasting' | 'reading_records'")
+const Step = type(
+  "'thinking' | 'searching' | 'running_code' | 'forecasting' | 'reading_records' | 'reading_page' | 'reading_files'",
+)
 export type Step = typeof Step.infer
 
 export const StreamError = type(
-  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'edit_failed' | 'refused' | 'over_budget' | 'timeout' | 'interrupted' | 'internal'",
+  "'providers_unavailable' | 'provider_error' | 'reply_cut_off' | 'edit_failed' | 'unreadable_file' | 'refused' | 'over_budget' | 'timeout' | 'interrupted' | 'internal'",
 )
 export type StreamError = typeof StreamError.infer
 

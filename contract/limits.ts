@@ -8,7 +8,11 @@ export const limits = {
   /** What travels of the screen that a question is about, and of any other. */
   subjectCharacters: 256 * 1024,
   earlierScreenCharacters: 16_000,
+  /** Besides its attachments. */
   requestBytes: 8 * 1024 * 1024,
+  /** For all the files of one request together. */
+  attachments: 10,
+  attachmentBytes: 15 * 1024 * 1024,
 
   sharedRecords: 20,
   sharedTotals: 600,

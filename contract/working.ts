@@ -1,4 +1,5 @@
 import { type } from 'arktype'
+import { Extent, FileRead } from './reading'
 
 const Source = type({ title: 'string', url: 'string' })
 
@@ -6,6 +7,7 @@ const Step = type.or(
   { tool: "'search'", query: 'string', results: 'number', 'failure?': 'string' },
   { tool: "'run_code'", code: 'string', output: 'string', 'failure?': 'string' },
   { tool: "'forecast'", place: 'string', 'failure?': 'string' },
+  { tool: "'read_page'", url: 'string', 'title?': 'string', 'extent?': Extent, 'failure?': 'string' },
   { tool: "'read_records'", query: 'string', records: 'number', totals: 'number', 'failure?': 'string' },
 )
 
@@ -15,6 +17,7 @@ export const Working = type({
   'code?': 'string',
   'codeOutput?': 'string',
   'steps?': Step.array(),
+  'files?': FileRead.array(),
 })
 
 export type Working = typeof Working.infer

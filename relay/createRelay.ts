@@ -64,7 +64,20 @@ export type RelayOptions = RelayPorts &
 
 /** The whole relay, ready to listen. Its database must be migrated. */
 export async function createRelay(options: RelayOptions): Promise<FastifyInstance> {
-  const { postgres, mail, apple, primary, alternate, search, forecast, runCode, films, metrics } = options
+  const {
+    postgres,
+    mail,
+    apple,
+    primary,
+    alternate,
+    search,
+    forecast,
+    runCode,
+    extractText,
+    fetchPage,
+    films,
+    metrics,
+  } = options
   const { publicUrl, sessionSecret, signUp, limits, webRoot, phoneApp, onClosed } = options
   const app = await createServer(options, metrics?.request)
   const db = database(postgres)
@@ -87,7 +100,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     const device = deviceAnswers(api, { db, hash: keys.hash, identify })
     const openTurn = turnRoutes(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {
-      const ports = { primary, alternate, search, forecast, runCode, device, films }
+      const ports = { primary, alternate, search, forecast, runCode, extractText, fetchPage, device, films }
       const { admit: openBudget, callerOf } = admitAsks(signedIn, { db, identify, hash: keys.hash, limits })
       signedIn.register(askRoutes, { ...ports, times: limits, callerOf, openTurn, openBudget, observer })
     })
@@ -105,6 +118,7 @@ function describeRelay(options: RelayOptions): About {
   return {
     providers: { primary: primary.name, alternate: alternate?.name },
     search: search?.name,
+    readsPages: options.fetchPage && true,
     forecast: forecast?.credit,
     rates: options.rates?.credit,
     films: { ...films.credit, url: films.credit.url && new URL(films.credit.url, publicUrl).href },

@@ -5,6 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import CloudSun from 'lucide-react-native/icons/cloud-sun'
 import Code from 'lucide-react-native/icons/code'
+import Globe from 'lucide-react-native/icons/globe'
 import Search from 'lucide-react-native/icons/search'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react'
@@ -23,10 +24,12 @@ const glyphs: Record<WorkingStep['tool'], Glyph> = {
   run_code: Code,
   forecast: CloudSun,
   read_records: Wallet,
+  read_page: Globe,
 }
 
 function describe(step: WorkingStep): string {
   if (step.tool === 'search') return `Searched for “${step.query}”`
+  if (step.tool === 'read_page') return `${step.failure ? 'Tried to read' : 'Read'} ${step.url}`
   if (step.tool === 'read_records') return `Asked for your records: ${describeQuery(step.query)}`
   return step.tool === 'forecast' ? `Looked up the forecast for ${step.place}` : 'Ran code'
 }
@@ -48,6 +51,7 @@ const describePeriod = (period: string): string =>
 
 function describeResult(step: WorkingStep): string | undefined {
   if (step.tool === 'search') return step.results > 0 ? formatCount(step.results, 'result') : 'No results'
+  if (step.tool === 'read_page') return step.extent && formatCount(step.extent.total, step.extent.unit)
   if (step.tool !== 'read_records') return undefined
   const { totals, records } = step
   const read = [totals > 0 && formatCount(totals, 'total'), records > 0 && formatCount(records, 'record')]

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url'
 import type { RelayOptions } from '../../relay/createRelay'
 import { loadFilms, type Films } from '../../relay/films/loadFilms'
 import type { Settings } from '../../relay/settings/settings'
-import type { Search } from '../../relay/tools/ports'
+import type { FetchPage, Search } from '../../relay/tools/ports'
 import { sampleForecast } from './sampleForecast'
 import { sampleRates } from './sampleRates'
 import { sampleQuestions, scriptedModel } from './scriptedModel'
@@ -28,6 +28,15 @@ export const sampleSearch = (): Search => ({
   },
 })
 
+const samplePage = `<title>A library of things (sample)</title><article>
+<p>This page is made up. The town library lends drills, tents and sewing machines, for a week at a time.</p>
+<p>Borrowing is free with a library card. Power tools need a deposit of 20 EUR.</p></article>`
+
+const fetchSamplePage: FetchPage = async (_url, { signal }) => {
+  await setTimeout(400, undefined, { signal })
+  return { format: 'html', bytes: Buffer.from(samplePage) }
+}
+
 /** Six fictional films with posters and ratings, and the bundled list for every other title. */
 export async function sampleFilms(): Promise<Films> {
   const fictional = await loadFilms(fileURLToPath(new URL('films', import.meta.url)))
@@ -44,6 +53,7 @@ export async function scriptedAnswers(settings: Settings): Promise<Partial<Relay
     primary: scriptedModel(),
     alternate: undefined,
     suggestions: sampleQuestions,
+    ...(settings.READ_PAGES === 'on' && { fetchPage: fetchSamplePage }),
     ...(!settings.SEARCH_API && { search: sampleSearch() }),
     ...(!settings.FORECAST_URL && { forecast: sampleForecast() }),
     ...(!settings.RATES_URL && { rates: sampleRates }),

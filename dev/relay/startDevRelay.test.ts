@@ -45,7 +45,7 @@ test('with nothing configured answers are scripted, signing in is one click, and
 test('a real model gets no made-up search, forecast or films', async () => {
   const [scripted, real] = [await start(), await start({ PRIMARY_API_KEY: 'never used' })]
 
-  expect(Object.keys(real.about).sort()).toEqual(['appleSignIn', 'films', 'notice', 'providers'])
+  expect(Object.keys(real.about).sort()).toEqual(['appleSignIn', 'films', 'notice', 'providers', 'readsPages'])
   expect(real.about.films).not.toEqual(scripted.about.films)
   expect(real.about.notice.text).not.toContain('scripted')
 })

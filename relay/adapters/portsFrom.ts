@@ -11,6 +11,8 @@ import { openMeteoForecast } from './forecast/openMeteoForecast'
 import { anthropicProvider } from './model/anthropicProvider'
 import { openaiProvider } from './model/openaiProvider'
 import { postgresPool } from './postgresPool'
+import { pageFetcher } from './reading/pageFetcher'
+import { textExtractor } from './reading/textExtractor'
 import { createSandbox } from './sandbox/createSandbox'
 import { searxngSearch } from './search/searxngSearch'
 import { tavilySearch } from './search/tavilySearch'
@@ -66,6 +68,8 @@ export async function portsFrom(settings: Settings): Promise<{ ports: RelayPorts
       forecast: forecastFrom(settings),
       rates: settings.RATES_URL ? ecbRates({ url: settings.RATES_URL }) : undefined,
       runCode: sandbox.runCode,
+      extractText: textExtractor(),
+      fetchPage: settings.READ_PAGES === 'on' ? pageFetcher() : undefined,
       films: await loadFilms(settings.FILMS_DIR),
     },
     close: async () => void (await Promise.all([postgres.end(), sandbox.close()])),

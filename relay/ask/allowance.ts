@@ -1,7 +1,6 @@
 import type { FastifyRequest } from 'fastify'
 import { setTimeout as sleep } from 'node:timers/promises'
 import PQueue from 'p-queue'
-import type { RunCode } from '../tools/ports'
 import type { AnswerPorts } from './answer'
 import { askLimits } from './askLimits'
 import { estimateTokens, inputFitter, inputLimits } from './inputBound'
@@ -28,14 +27,17 @@ type Allowance = { ports: AnswerPorts; settle: () => Promise<void> }
 const deposit = 12_000 + askLimits.outputTokens
 /** An answer waits no longer than this for PostgreSQL, so that it finishes during an outage. */
 const patienceMs = 1000
+const downloadsAtOnce = 3
 
-/** Keeps each turn to its account's share of the models and of the code runner. */
+/** Keeps each turn to its account's share of the models, the code runner and the readers. */
 export function allowances(
   ports: AnswerPorts,
   openBudget: OpenBudget,
 ): (request: FastifyRequest) => Promise<Allowance> {
-  const { primary, alternate, runCode } = ports
+  const { primary, alternate, runCode, extractText, fetchPage } = ports
   const runCodeFor = runCode && takingTurns(runCode)
+  const extractTextFor = extractText && takingTurns(extractText)
+  const fetchPageFor = fetchPage && takingTurns(fetchPage, downloadsAtOnce)
   return async (request) => {
     const budget = await openBudget(request, deposit)
     const { meter, settle } = meterTurn(budget)
@@ -43,6 +45,8 @@ export function allowances(
       primary: meter(primary),
       alternate: alternate && meter(alternate),
       runCode: runCodeFor?.(budget.account),
+      extractText: extractTextFor?.(budget.account),
+      fetchPage: fetchPageFor?.(budget.account),
     }
     function end(): Promise<void> {
       budget.leave()
@@ -53,12 +57,15 @@ export function allowances(
 }
 
 /** An account's runs wait in a line of its own, so that it holds one place among the workers that all accounts share. */
-function takingTurns(runCode: RunCode): (account: string) => RunCode {
+function takingTurns<Input, Options extends { signal: AbortSignal }, Result>(
+  run: (input: Input, options: Options) => Promise<Result>,
+  concurrency = 1,
+): (account: string) => typeof run {
   const lines = new Map<string, PQueue>()
-  return (account) => (code, options) => {
-    const line = lines.get(account) ?? new PQueue({ concurrency: 1 }).once('idle', () => lines.delete(account))
+  return (account) => (input, options) => {
+    const line = lines.get(account) ?? new PQueue({ concurrency }).once('idle', () => lines.delete(account))
     lines.set(account, line)
-    return line.add(() => runCode(code, options), { signal: options.signal, throwOnTimeout: true })
+    return line.add(() => run(input, options), { signal: options.signal, throwOnTimeout: true })
   }
 }
 
@@ -90,7 +97,7 @@ function meterTurn(budget: Budget): { meter: (provider: Provider) => Provider; s
       const left = inputLimits.perTurn - spentOn('input')
       const fitted = await fit(whole, Math.min(left, inputLimits.perCall), listener.signal)
       if (!fitted) return { stop: 'cut_off' }
-      const { request, tokens: input } = fitted
+      const { request, tokens: input, cuts } = fitted
       const least = spent() + input
       if (!(await budget.afford(least, least + askLimits.outputTokens))) return { stop: 'over_budget' }
 
@@ -109,7 +116,7 @@ function meterTurn(budget: Budget): { meter: (provider: Provider) => Provider; s
             },
           },
         )
-        return call.reply
+        return { ...call.reply, cuts }
       } finally {
         call.ended = performance.now()
         // Before the answer ends, so that the next question finds the refund made.

@@ -3,13 +3,16 @@ import type { AskEvent, StreamError } from '@va/contract/events'
 import type { Films } from '../films/loadFilms'
 import { defaultLimits, type Limits } from '../limits/defaultLimits'
 import type { ToolPorts } from '../tools/ports'
+import { readFiles, type ReadFiles } from '../tools/readFiles'
 import { createToolbox, type Toolbox } from '../tools/toolbox'
+import type { Cut } from '../tools/toolDefinitions'
 import { countReply, noFactsYet, type AnswerFacts } from './answerFacts'
 import { askLimits } from './askLimits'
 import { modelRequestFor } from './modelRequest'
 import { callModel, type Message, type ModelReply, type Provider, type ToolCall, type ToolResult } from './provider'
 import { componentBuilder } from './screen/componentBuilder'
 import { withMarkup } from './screen/markup'
+import { knownLinks } from './screen/mayOpen'
 import { editScreen } from './screen/screenEditor'
 import { screenWriter } from './screen/screenWriter'
 
@@ -19,19 +22,36 @@ export type TurnTools = Toolbox & {
   /** Runs the calls of one round side by side. Every call gets a result, as both APIs demand. */
   runRound: (calls: ToolCall[]) => Promise<ToolResult[]>
   showWorking: () => void
+  /** Has the Working say what the model's last call was not shown of a file or page. */
+  noteCuts: (cuts?: Cut[]) => void
 }
 
 const overBudget = { content: 'Not run: no more tool calls are allowed. Answer now with what you have.', failed: true }
 
-function turnTools(toolbox: Toolbox, emit: (event: AskEvent) => void): TurnTools {
+function turnTools(
+  toolbox: Toolbox,
+  { can }: AskRequest,
+  emit: (event: AskEvent) => void,
+  files?: ReadFiles,
+): TurnTools {
   const deadline = performance.now() + askLimits.toolsUntilMs
   let rounds = 0
+  let cuts: Cut[] = []
 
   const mayRun = (): boolean => rounds < askLimits.toolRounds && performance.now() < deadline
 
   function showWorking(): void {
-    const working = toolbox.working()
-    if (working.steps?.length) emit({ type: 'working', working })
+    const working = { ...toolbox.working(cuts), ...(files && { files: files.account(cuts) }) }
+    const { steps = [] } = working
+    // The first release skips an event with a step that it does not know, and so keeps this one.
+    const known = steps.filter(({ tool }) => tool !== 'read_page')
+    if (!can && known.length < steps.length) emit({ type: 'working', working: { ...working, steps: known } })
+    if (steps.length > 0 || files) emit({ type: 'working', working })
+  }
+
+  function noteCuts(latest: Cut[] = []): void {
+    cuts = latest
+    if (cuts.length > 0) showWorking()
   }
 
   async function runRound(calls: ToolCall[]): Promise<ToolResult[]> {
@@ -48,7 +68,7 @@ function turnTools(toolbox: Toolbox, emit: (event: AskEvent) => void): TurnTools
 
   const forecastFor: Toolbox['forecastFor'] = (place) => toolbox.forecastFor(place).finally(showWorking)
 
-  return { ...toolbox, forecastFor, mayRun, runRound, showWorking }
+  return { ...toolbox, forecastFor, mayRun, runRound, showWorking, noteCuts }
 }
 
 export type AnswerPorts = ToolPorts & {
@@ -79,7 +99,13 @@ async function converse(
   ports: AnswerPorts,
   { signal, emit, onProgress, facts }: Turn,
 ): Promise<FinalEvent> {
-  const tools = turnTools(createToolbox(ports, request, signal, emit), emit)
+  const { attachments = [] } = request
+  if (attachments.length > 0) {
+    emit({ type: 'start', provider: facts.provider })
+    emit({ type: 'status', step: 'reading_files' })
+  }
+  const files = attachments.length > 0 ? await readFiles(attachments, ports.extractText, signal) : undefined
+  const tools = turnTools(createToolbox(ports, request, signal, emit, knownLinks(request)), request, emit, files)
   const build = withMarkup(componentBuilder(request, tools, ports.films), request, signal)
   let { primary: provider, alternate } = ports
   let toldToStop = false
@@ -91,7 +117,8 @@ async function converse(
   }
 
   restart()
-  const opening = modelRequestFor(request, tools.specs)
+  if (files?.hasFailed) return { type: 'error', error: 'unreadable_file' }
+  const opening = modelRequestFor(request, tools.specs, files?.quoted)
   let { messages } = opening
   for (;;) {
     emit({ type: 'status', step: 'thinking' })
@@ -104,6 +131,7 @@ async function converse(
     )
     signal.throwIfAborted()
     countReply(facts, reply)
+    tools.noteCuts(reply.cuts)
     const { stop, text, toolCalls = [], native } = reply
 
     if (stop === 'finished' && text.trim() !== '') {

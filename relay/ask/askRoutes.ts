@@ -21,13 +21,25 @@ type AskOptions = AnswerPorts & {
 
 const WithOversizedPhoto = type({ photo: { base64: type('string').moreThanLength(limits.photoBase64Bytes) } })
 
+const WithAttachments = type({ attachments: type({ base64: 'string' }).array() })
+
+/** Files have an allowance of their own, beside that of the rest of the request. */
+function isTooLarge({ body, headers }: FastifyRequest): boolean {
+  const files = WithAttachments.allows(body) ? body.attachments.map(({ base64 }) => base64) : []
+  const fileBytes = files.reduce((sum, file) => sum + Buffer.byteLength(file, 'base64'), 0)
+  const otherBytes = files.reduce((rest, { length }) => rest - length, Number(headers['content-length']))
+  return fileBytes > limits.attachmentBytes || otherBytes > limits.requestBytes || WithOversizedPhoto.allows(body)
+}
+
+const bodyLimit = limits.requestBytes + (limits.attachmentBytes * 4) / 3
+
 export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, options) => {
   const { callerOf, openTurn, openBudget, observer, ...shared } = options
   const allow = allowances(shared, openBudget)
   app.register(payeeRoutes, { allow })
 
-  app.post('/v1/ask', async (request, reply) => {
-    if (WithOversizedPhoto.allows(request.body)) throw refusal('too_large')
+  app.post('/v1/ask', { bodyLimit }, async (request, reply) => {
+    if (isTooLarge(request)) throw refusal('too_large')
     const asked = parseBody(AskRequest, request)
     const opened = asked.turn
       ? await openTurn({ caller: callerOf(request), ticket: asked.turn, reply }, () => allow(request))

@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises'
+import type { Cut } from '../tools/toolDefinitions'
 import type { Message, ModelRequest } from './provider'
 
 /** In tokens. A call holds a document of 100 pages within a context of 128,000, and a turn sends it three times. */
@@ -20,28 +21,44 @@ const slices = /.{1,400}/gsu
 type Slice = { text: string; tokens: number }
 
 const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0)
+const lengthOf = (counted: Slice[]): number => sum(counted.map(({ text }) => text.length))
 const tokensIn = (counted: Slice[]): number => sum(counted.map(({ tokens }) => tokens))
 
-async function countSlices(whole: string, signal: AbortSignal): Promise<Slice[]> {
+/** Counts slices until they run out, or come to more than `most` tokens. */
+async function countFrom(take: () => string | undefined, most: number, signal: AbortSignal): Promise<Slice[]> {
   const { countTokens, setMergeCacheSize } = await import('gpt-tokenizer/encoding/o200k_base')
   // Its cache would keep users' words in memory after their answer.
   setMergeCacheSize(0)
-  const uncounted: string[] = whole.match(slices) ?? []
-
-  async function countFrom(take: () => string | undefined): Promise<Slice[]> {
-    const counted: Slice[] = []
-    for (let total = 0; total <= inputLimits.perCall / 2;) {
-      const text = take()
-      if (text === undefined) break
-      const tokens = countTokens(text, { disallowedSpecial: new Set() })
-      total += tokens
-      if (counted.push({ text, tokens }) % 10 === 0) await letOthersRun(undefined, { signal })
-    }
-    return counted
+  const counted: Slice[] = []
+  for (let total = 0; total <= most;) {
+    const text = take()
+    if (text === undefined) break
+    const tokens = countTokens(text, { disallowedSpecial: new Set() })
+    total += tokens
+    if (counted.push({ text, tokens }) % 10 === 0) await letOthersRun(undefined, { signal })
   }
+  return counted
+}
 
-  const head = await countFrom(() => uncounted.shift())
-  const tail = (await countFrom(() => uncounted.pop())).reverse()
+const fitting = (from: Slice[], left: number): Slice[] => from.filter(({ tokens }) => (left -= tokens) >= 0)
+
+/** How much of a text's start fits in `most` tokens. */
+export async function measureStart(
+  text: string,
+  most: number,
+  signal: AbortSignal,
+): Promise<{ length: number; tokens: number }> {
+  if (Buffer.byteLength(text) <= Math.min(smallBytes, most))
+    return { length: text.length, tokens: estimateTokens(text) }
+  const uncounted = text.matchAll(slices)
+  const kept = fitting(await countFrom(() => uncounted.next().value?.[0], most, signal), most)
+  return { length: lengthOf(kept), tokens: tokensIn(kept) }
+}
+
+async function countSlices(whole: string, signal: AbortSignal): Promise<Slice[]> {
+  const uncounted: string[] = whole.match(slices) ?? []
+  const head = await countFrom(() => uncounted.shift(), inputLimits.perCall / 2, signal)
+  const tail = (await countFrom(() => uncounted.pop(), inputLimits.perCall / 2, signal)).reverse()
   // If the ends fill a call, what lies between them will be cut, and is not worth counting.
   const middle = uncounted.length > 0 ? [{ text: uncounted.join(''), tokens: inputLimits.perCall }] : []
   return [...head, ...middle, ...tail]
@@ -50,7 +67,6 @@ async function countSlices(whole: string, signal: AbortSignal): Promise<Slice[]>
 /** Keeps both ends: a message opens with its context and closes with the question. */
 function cutMiddle(counted: Slice[], room: number): Slice[] {
   if (tokensIn(counted) <= room) return counted
-  const fitting = (from: Slice[], left: number): Slice[] => from.filter(({ tokens }) => (left -= tokens) >= 0)
   const tail = fitting([...counted].reverse(), (room - cutMarkTokens) / 2).reverse()
   const head = fitting(counted, room - cutMarkTokens - tokensIn(tail))
   return [...head, { text: cutMark, tokens: cutMarkTokens }, ...tail]
@@ -74,7 +90,7 @@ const withTexts = (message: Message, change: (text: string) => string): Message 
     ? { ...message, results: message.results.map((result) => ({ ...result, content: change(result.content) })) }
     : { ...message, text: change(message.text) }
 
-type Fitted = { request: ModelRequest; tokens: number }
+type Fitted = { request: ModelRequest; tokens: number; cuts?: Cut[] }
 
 /**
  * Cuts the requests of one turn to `room` tokens. It gives nothing if what cannot be cut, which is the prompt and the
@@ -116,13 +132,17 @@ export function inputFitter(): (
     const forQuestion = Math.min(asked, Math.max(0.75 * free, free - sum(others)))
     const forEachOther = levelFor(others, free - forQuestion)
 
+    const cuts: Cut[] = []
     const cut = messages.map((message) =>
       withTexts(message, (text) => {
         const kept = cutMiddle(slicesOf(text), message === question ? forQuestion : forEachOther)
         tokens += tokensIn(kept)
+        const mark = kept.findIndex((slice) => slice.text === cutMark)
+        if (mark >= 0)
+          cuts.push({ text, from: lengthOf(kept.slice(0, mark)), to: text.length - lengthOf(kept.slice(mark + 1)) })
         return kept.map((slice) => slice.text).join('')
       }),
     )
-    return tokens <= room ? { request: { ...request, messages: cut }, tokens } : undefined
+    return tokens <= room ? { request: { ...request, messages: cut }, tokens, cuts } : undefined
   }
 }

@@ -24,7 +24,7 @@ const outcomes = {
 }
 
 /** All that a model sees before it answers or calls a tool. */
-export function modelRequestFor(request: AskRequest, tools: ToolSpec[]): ModelRequest {
+export function modelRequestFor(request: AskRequest, tools: ToolSpec[], files = ''): ModelRequest {
   const messages: Message[] = []
   let carried: Carried = { earlierQuestions: unlessEmpty(request.earlierQuestions ?? []) }
 
@@ -42,7 +42,8 @@ export function modelRequestFor(request: AskRequest, tools: ToolSpec[]): ModelRe
     carried.sourcesOfLastScreen = unlessEmpty([...(carried.sourcesOfLastScreen ?? []), ...sources])
   }
 
-  const text = withContext({ ...contextOf(request), savedScreens: savedIn(request), ...carried }, request.question)
+  const question = files && request.question.trim() === '' ? '(A file, with no question.)' : request.question
+  const text = files + withContext({ ...contextOf(request), savedScreens: savedIn(request), ...carried }, question)
   messages.push({ role: 'user', text, ...(request.photo && { photo: request.photo }) })
   return { system: systemPrompt, messages, tools, mayCallTools: true }
 }

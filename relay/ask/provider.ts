@@ -1,7 +1,7 @@
 import type { AskRequest } from '@va/contract/ask'
 import { isFields, parseJson, type Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
-import type { ToolSpec } from '../tools/toolDefinitions'
+import type { Cut, ToolSpec } from '../tools/toolDefinitions'
 
 /** `arguments` is JSON as the model wrote it, so it may not be valid. */
 export type ToolCall = { id: string; name: string; arguments: string }
@@ -33,6 +33,8 @@ export type ModelReply = {
   /** The reply in the provider's own form, such as signed thinking, to be handed back to it unchanged. */
   native?: unknown
   tokens?: Tokens
+  /** What the model was not shown of the request. */
+  cuts?: Cut[]
   /** The HTTP status of a refusal. A reply that came after one keeps it, for the log. */
   status?: number
   error?: ProviderError

@@ -113,7 +113,7 @@ export function admitAsks(scope: FastifyInstance, { db, identify, hash, limits }
 
   scope.decorateRequest('arrival', null)
   scope.addHook('onRoute', (route) => {
-    route.bodyLimit = sizes.requestBytes
+    route.bodyLimit ??= sizes.requestBytes
   })
 
   // The limits wait for the body, since only that tells a new ask from a repeat, which counts towards none.

@@ -16,6 +16,6 @@ export const defaultLimits = {
   attemptsPerClient: 15_000,
   referralsPerClient: 5000,
 
-  bodyMemoryMb: 64,
+  bodyMemoryMb: 96,
 }
 export type Limits = typeof defaultLimits

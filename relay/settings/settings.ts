@@ -47,6 +47,7 @@ export const Settings = type({
   'FORECAST_URL?': ServiceUrl,
   'GEOCODING_URL?': ServiceUrl,
   'FORECAST_API_KEY?': 'string',
+  READ_PAGES: "'on' | 'off' = 'on'",
   'RATES_URL?': ServiceUrl,
   'FILMS_DIR?': Path,
 

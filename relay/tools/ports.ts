@@ -1,6 +1,7 @@
 import type { Credit } from '@va/contract/about'
 import type { SharedRecords } from '@va/contract/ask'
 import type { ForecastDay } from '@va/contract/kit/weather'
+import type { Extent, ReadFault } from '@va/contract/reading'
 
 export type SearchResult = { title: string; url: string; snippet: string; published?: string }
 
@@ -41,8 +42,31 @@ export type DeviceAnswers = {
   expect: (signal: AbortSignal, waitMs?: number) => { id: string; answer: Promise<SharedRecords | undefined> }
 }
 
+export type RawDocument = { format: 'pdf' | 'html' | 'text'; bytes: Uint8Array; charset?: string }
+
+/** `parts` are a PDF's first pages, or else the start of the text as one part. `scanned` counts pages from 1. */
+export type Extracted = Pick<Extent, 'unit' | 'total'> & { title?: string; parts: string[]; scanned: number[] }
+
+/** Rejects only when `signal` aborts. */
+export type ExtractText = (
+  document: RawDocument,
+  options: { signal: AbortSignal },
+) => Promise<Extracted | { fault: ReadFault }>
+
+export type FetchPage = (
+  url: string,
+  options: { locale: string; signal: AbortSignal },
+) => Promise<RawDocument | { failure: string }>
+
 /** A tool that is not configured is not offered to the model. */
-export type ToolPorts = { search?: Search; forecast?: Forecast; runCode?: RunCode; device?: DeviceAnswers }
+export type ToolPorts = {
+  search?: Search
+  forecast?: Forecast
+  runCode?: RunCode
+  device?: DeviceAnswers
+  extractText?: ExtractText
+  fetchPage?: FetchPage
+}
 
 const wording = {
   timeout: 'took too long to answer',

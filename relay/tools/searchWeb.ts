@@ -31,13 +31,13 @@ export async function searchWeb(
   }
 }
 
-function isWebAddress(text: string): boolean {
+export function isWebAddress(text: string): boolean {
   if (text.length > toolLimits.urlCharacters || !/^https?:\/\//i.test(text) || !URL.canParse(text)) return false
   const { username, password } = new URL(text)
   return !username && !password
 }
 
-const oneLine = (text: string, most: number): string => truncate(text.replace(/\s+/g, ' ').trim(), most)
+export const oneLine = (text: string, most: number): string => truncate(text.replace(/\s+/g, ' ').trim(), most)
 
 const shorten = ({ title, url, snippet, published }: SearchResult): SearchResult => ({
   title: oneLine(title, toolLimits.titleCharacters) || new URL(url).hostname,

@@ -1,4 +1,5 @@
 import type { Step } from '@va/contract/events'
+import type { Extent } from '@va/contract/reading'
 import type { Source, WorkingStep } from '@va/contract/working'
 
 export const toolLimits = {
@@ -13,12 +14,24 @@ export const toolLimits = {
   titleCharacters: 200,
   snippetCharacters: 700,
   urlCharacters: 2000,
+  /** What a model is given of all a request's files, and of one linked PDF or other page. */
+  fileTokens: 88_000,
+  pageTokens: { page: 80_000, character: 25_000 },
 } as const
 
 export type ToolName = WorkingStep['tool']
 
+/** The characters of a message's text, `from` up to `to`, that a call of the model had no room for. */
+export type Cut = { text: string; from: number; to: number }
+
 /** One finished call: `content` is for the model, `shared` is the private data in it, and the rest is for Working. */
-export type Outcome = { content: string; step: WorkingStep; sources?: Source[]; shared?: object }
+export type Outcome = {
+  content: string
+  step: WorkingStep
+  sources?: Source[]
+  shared?: object
+  extent?: (cuts?: Cut[]) => Extent
+}
 
 type Definition = { description: string; argument: string; longest: number; step: Step }
 
@@ -42,6 +55,12 @@ export const toolDefinitions: Record<ToolName, Definition> = {
     argument: 'place',
     longest: toolLimits.placeCharacters,
     step: 'forecasting',
+  },
+  read_page: {
+    description: 'Read a web page or PDF. url is one the user typed or a search returned, unchanged.',
+    argument: 'url',
+    longest: toolLimits.urlCharacters,
+    step: 'reading_page',
   },
   read_records: {
     description:

@@ -3,9 +3,11 @@ import type { AskEvent, Step } from '@va/contract/events'
 import { isFields, parseJson } from '@va/contract/json'
 import { joinLines } from '@va/contract/text'
 import type { Working, WorkingStep } from '@va/contract/working'
+import { setImmediate as letOthersRun } from 'node:timers/promises'
 import { compute, type Computed } from './compute'
 import { lookUpForecast, type ForecastAnswer, type ForecastOutcome } from './lookUpForecast'
 import type { Forecast, RunCode, ToolPorts } from './ports'
+import { pageReader, type KnownLinks } from './readPage'
 import { recordReader } from './readRecords'
 import { searchWeb, uniqueByUrl } from './searchWeb'
 import {
@@ -13,13 +15,14 @@ import {
   specOf,
   toolDefinitions,
   toolLimits,
+  type Cut,
   type Outcome,
   type ToolName,
   type ToolSpec,
 } from './toolDefinitions'
 
-function workingOf(outcomes: Outcome[]): Working {
-  const steps = outcomes.map(({ step }) => step)
+function workingOf(outcomes: Outcome[], cuts?: Cut[]): Working {
+  const steps = outcomes.map(({ step, extent }) => (extent ? { ...step, extent: extent(cuts) } : step))
   const runs = steps.filter((step) => step.tool === 'run_code')
   return {
     sources: uniqueByUrl(outcomes.flatMap(({ sources = [] }) => sources)),
@@ -39,7 +42,7 @@ export type Toolbox = {
   stepOf: (name: string) => Step
   call: (name: string, argumentsJson: string) => Promise<CallResult>
   /** The calls that have finished, in the order in which they were made. */
-  working: () => Working
+  working: (cuts?: Cut[]) => Working
   /** The private data that those calls gave the model. */
   shared: () => object[]
   /** The look-up behind a weather component. A place is looked up once a turn, whoever asks. */
@@ -49,10 +52,11 @@ export type Toolbox = {
 }
 
 export function createToolbox(
-  { search, runCode, forecast, device }: ToolPorts,
+  { search, runCode, forecast, device, fetchPage, extractText }: ToolPorts,
   { locale, records, can, turn }: Pick<AskRequest, 'locale' | 'records' | 'can' | 'turn'>,
   signal: AbortSignal,
   emit: (event: AskEvent) => void = () => {},
+  links: KnownLinks = { typed: [], found: [], isPrivate: false },
 ): Toolbox {
   const outcomes: (Outcome | undefined)[] = []
   const forecasts = new Map<string, Promise<ForecastOutcome>>()
@@ -101,6 +105,19 @@ export function createToolbox(
   const mayRead = records?.status === 'included' && clientCan({ can }, 'read_records')
   const readRecords = mayRead && device ? recordReader(device, { signal, emit }) : undefined
 
+  const pages = fetchPage && extractText && pageReader({ fetchPage, extractText }, { locale, signal })
+
+  /** Waits until the round's other calls have begun, since one of them may make the turn private. */
+  async function linksSoFar(): Promise<KnownLinks> {
+    await letOthersRun()
+    const isReading = [...underWay].some(({ tool }) => tool === 'read_records')
+    return {
+      typed: links.typed,
+      found: [...links.found, ...outcomes.flatMap((outcome) => outcome?.sources ?? []).map(({ url }) => url)],
+      isPrivate: links.isPrivate || isReading || outcomes.some((outcome) => outcome?.shared),
+    }
+  }
+
   const tools: Record<ToolName, ((argument: string) => Promise<Outcome>) | undefined> = {
     search:
       search &&
@@ -112,6 +129,13 @@ export function createToolbox(
         })),
     run_code: runCode && ((code) => runInOrder(runCode, code)),
     forecast: forecast && ((place) => lookUpOnce(forecast, place)),
+    read_page:
+      pages &&
+      ((url) =>
+        record(
+          linksSoFar().then((known) => pages(url.trim(), known)),
+          { tool: 'read_page', url },
+        )),
     read_records:
       readRecords && ((query) => record(readRecords(query), { tool: 'read_records', query, records: 0, totals: 0 })),
   }
@@ -135,7 +159,11 @@ export function createToolbox(
     specs: offered.map(specOf),
     stepOf: (name) => (isToolName(name) && tools[name] ? toolDefinitions[name].step : 'thinking'),
     call,
-    working: () => workingOf(outcomes.filter((outcome) => outcome !== undefined)),
+    working: (cuts) =>
+      workingOf(
+        outcomes.filter((outcome) => outcome !== undefined),
+        cuts,
+      ),
     shared: () => outcomes.flatMap((outcome) => outcome?.shared ?? []),
     forecastFor: async (place) =>
       forecast

@@ -1,6 +1,7 @@
 import getPort from 'get-port'
 import { startInbox } from '../../dev/relay/startInbox'
 import { postgresPool } from '../../relay/adapters/postgresPool'
+import { textExtractor } from '../../relay/adapters/reading/textExtractor'
 import { smtpMail } from '../../relay/adapters/smtpMail'
 import { createRelay, type RelayOptions } from '../../relay/createRelay'
 import { migrate } from '../../relay/database/migrate'
@@ -31,6 +32,7 @@ export async function startRelay(overrides: RelayOverrides = {}) {
     postgres,
     mail: smtpMail({ url: inbox.smtpUrl, from: 'relay@example.com' }),
     primary: fakeProvider({ reply: { title: 'Hello', ui: [{ text: 'Hello there.' }] } }),
+    extractText: textExtractor(),
     publicUrl: url,
     sessionSecret: 'a secret of more than thirty-two characters',
     signUp: 'anyone',

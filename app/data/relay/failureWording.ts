@@ -12,7 +12,7 @@ export const failureWording: Record<FailureCode, string> = {
   timeout: 'The AI took too long to answer.',
   unauthorized: 'Your session has ended. Sign in again to continue.',
   bad_request: "The server couldn't read that request. Updating the app may help.",
-  too_large: 'That was too large to send. Try it without the photo, or in a new conversation.',
+  too_large: 'That was too large to send. Try it without the photo or files, or in a new conversation.',
   rate_limited: 'Too many requests. Wait a little and try again.',
   asks_per_minute: 'Too many questions in one minute. Wait a moment and try again.',
   asks_per_day: "You've reached today's limit of questions. Try again tomorrow.",
@@ -33,6 +33,7 @@ export const failureWording: Record<FailureCode, string> = {
   provider_error: "The AI provider couldn't answer this. If it keeps happening, tell whoever runs your server.",
   reply_cut_off: 'The model stopped early. If it happens again, ask for less at once.',
   edit_failed: "That change didn't fit the screen, which is as it was. Try again, or say it in other words.",
+  unreadable_file: 'A file could not be read, so nothing went to the AI.',
   not_a_screen: "This reply isn't a screen, so it is shown as the model wrote it.",
   refused: 'The model declined to answer this.',
 }

@@ -92,4 +92,13 @@ export const toolSamples: Sample[] = [
       { button: 'Show the whole week', ask: 'What is the weather in Lisbon this week?' },
     ],
   },
+  {
+    question: 'Summarise https://example.com/library',
+    tool: { name: 'read_page', arguments: { url: 'https://example.com/library' } },
+    title: 'A library of things',
+    ui: () => [
+      { text: 'This made-up page says that **the library lends tools and gear** as well as books.' },
+      { list: ['A loan lasts a week.', 'It is free with a library card.', 'Power tools need a 20 EUR deposit.'] },
+    ],
+  },
 ]

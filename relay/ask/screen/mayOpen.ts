@@ -3,6 +3,7 @@ import { isFields, mapItems, omit } from '@va/contract/json'
 import { parseLink } from '@va/contract/link'
 import { parseScreen } from '@va/contract/screen/spec'
 import { unescape } from 'node:querystring'
+import type { KnownLinks } from '../../tools/readPage'
 import type { Toolbox } from '../../tools/toolbox'
 import { holdsDeviceValues } from '../history'
 
@@ -12,25 +13,35 @@ import { holdsDeviceValues } from '../history'
  */
 export function mayOpen(url: string, request: AskRequest, toolbox: Toolbox): boolean {
   const secrets = [...privateData(request), ...toolbox.shared()]
-  if (secrets.length === 0 && !request.photo) return true
+  if (secrets.length === 0 && !hasAttached(request)) return true
 
   const href = parseLink(url)?.href
   const isSame = (other: string): boolean => parseLink(other)?.href === href
-  const typed = [...earlierTurns(request), request]
-    .flatMap(({ question, fromButton }) => (fromButton ? [] : question))
-    .concat(request.earlierQuestions ?? [])
-    .join('\n')
+  const typed = typedIn(request)
   if (linksIn(typed).some(isSame)) return true
 
   const { sources, steps = [] } = toolbox.working()
   const queries = steps.flatMap((step) => (step.tool === 'search' ? step.query : [])).join(' ')
   const typedWords = wordsOf(typed)
   const modelWords = [...wordsOf(queries)].filter((word) => !typedWords.has(word))
-  return (
-    sources.some((source) => isSame(source.url)) &&
-    !echoes(url, modelWords, wordsOf(JSON.stringify(ownValues(secrets))))
-  )
+  // The words of a file are not at hand here, so any that the user did not type may be from it.
+  const secretWords = request.attachments?.length ? new Set(modelWords) : wordsOf(JSON.stringify(ownValues(secrets)))
+  return sources.some((source) => isSame(source.url)) && !echoes(url, modelWords, secretWords)
 }
+
+export const knownLinks = (request: AskRequest): KnownLinks => ({
+  typed: linksIn(typedIn(request)),
+  found: earlierTurns(request).flatMap(({ sources = [] }) => sources.map(({ url }) => url)),
+  isPrivate: privateData(request).length > 0 || hasAttached(request),
+})
+
+const hasAttached = ({ photo, attachments = [] }: AskRequest): boolean => photo !== undefined || attachments.length > 0
+
+const typedIn = (request: AskRequest): string =>
+  [...earlierTurns(request), request]
+    .flatMap(({ question, fromButton }) => (fromButton ? [] : question))
+    .concat(request.earlierQuestions ?? [])
+    .join('\n')
 
 const earlierTurns = ({ history = [], about }: AskRequest): EarlierTurn[] => history.concat(about ?? [])
 
@@ -49,9 +60,12 @@ const ownValues = (value: unknown): unknown =>
 const isPrivate = (turn: EarlierTurn): boolean =>
   turn.private === true || (parseScreen(turn.screen)?.components.some(holdsDeviceValues) ?? false)
 
+/** "https://example.com/a", or "example.com/a" as a word of its own. Chinese and Japanese marks end one without a space. */
+const typedLink = /(?:https?:\/\/|(?<![^\s(“"'])(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2})[^\s<>"，。、！？「」（）]*/gi
+
 /** Each link, with and without each of the marks that may belong to the sentence around it. */
 const linksIn = (text: string): string[] =>
-  (text.match(/https:\/\/[^\s<>"]+/gi) ?? []).flatMap((link) => {
+  (text.match(typedLink) ?? []).flatMap((link) => {
     const marks = /\p{P}*$/u.exec(link.slice(-4))?.[0].length ?? 0
     return Array.from({ length: marks + 1 }, (_, cut) => link.slice(0, link.length - cut))
   })

@@ -18,6 +18,8 @@ const steps: Record<Progress['step'], string> = {
   running_code: 'Running code',
   forecasting: 'Checking the forecast',
   reading_records: 'Reading your records',
+  reading_page: 'Reading the page',
+  reading_files: 'Reading what you attached',
 }
 
 function describe({ step, title, slots, link }: Progress): string {
