@@ -4,6 +4,8 @@ export const limits = {
   threadTitleCharacters: 60,
   homeTownCharacters: 200,
   historyTurns: 6,
+  /** Unless its operator allows more, a relay ends a turn after so long with no progress from the model, or in all. */
+  turnTimes: { silenceSeconds: 60, turnSeconds: 300 },
   earlierQuestions: 100,
   /** What travels of the screen that a question is about, and of any other. */
   subjectCharacters: 256 * 1024,

@@ -1,7 +1,7 @@
 import { clientCan, type AskRequest } from '@va/contract/ask'
 import type { AskEvent, StreamError } from '@va/contract/events'
+import { limits } from '@va/contract/limits'
 import type { Films } from '../films/loadFilms'
-import { defaultLimits, type Limits } from '../limits/defaultLimits'
 import type { ToolPorts } from '../tools/ports'
 import { readFiles, type ReadFiles } from '../tools/readFiles'
 import { createToolbox, type Toolbox } from '../tools/toolbox'
@@ -75,7 +75,7 @@ export type AnswerPorts = ToolPorts & {
   primary: Provider
   alternate?: Provider
   films: Pick<Films, 'resolve'>
-  times?: Pick<Limits, 'silenceSeconds' | 'turnSeconds'>
+  times?: Record<keyof typeof limits.turnTimes, number>
 }
 export type FinalEvent = Extract<AskEvent, { type: 'done' | 'error' }>
 
@@ -202,7 +202,7 @@ export async function answer(
   if (signal.aborted) return facts
   const began = performance.now()
   const work = new AbortController()
-  const { silenceSeconds, turnSeconds } = ports.times ?? defaultLimits
+  const { silenceSeconds, turnSeconds } = ports.times ?? limits.turnTimes
   let silence: NodeJS.Timeout | undefined
   const onProgress = (): void => void silence?.refresh()
 

@@ -1,16 +1,24 @@
-import { AskRequest } from '@va/contract/ask'
+import { AskRequest, type TurnTicket } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
 import { type } from 'arktype'
-import type { FastifyPluginAsync, FastifyRequest } from 'fastify'
+import type { FastifyPluginAsync, FastifyReply, FastifyRequest } from 'fastify'
 import type { Caller } from '../http/caller'
 import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
-import type { OpenTurn } from '../turns/turnRoutes'
 import { allowances, type OpenBudget } from './allowance'
 import { answer, type AnswerPorts } from './answer'
 import type { AnswerObserver } from './answerFacts'
-import { streamTo } from './eventStream'
+import { streamTo, type EventSink } from './eventStream'
 import { payeeRoutes } from './payeeRoutes'
+
+/**
+ * Answers an ask that names a turn. Only the first to name it calls `admit`, and gets where to send its events. A
+ * repeat joins that answer, and gets nothing.
+ */
+export type OpenTurn = <Admitted>(
+  ask: { caller: Caller; ticket: TurnTicket; reply: FastifyReply },
+  admit: () => Promise<Admitted>,
+) => Promise<[Admitted, EventSink] | undefined>
 
 type AskOptions = AnswerPorts & {
   callerOf: (request: FastifyRequest) => Caller

@@ -1,13 +1,14 @@
+import { limits } from '@va/contract/limits'
+
+const turnTimes: Record<keyof typeof limits.turnTimes, number> = limits.turnTimes
+
 /** A client is one network address, which a whole office or a mobile carrier's users may share. */
 export const defaultLimits = {
   asksPerMinute: 30,
   asksPerDay: 500,
   asksAtOnce: 10,
   tokensPerDay: 10_000_000,
-
-  // A turn fails when the model has made no progress for so long, and when it has taken so long in all.
-  silenceSeconds: 60,
-  turnSeconds: 300,
+  ...turnTimes,
 
   // Each of these is for one hour.
   mailsPerAddress: 10,

@@ -1,7 +1,8 @@
 import { lastEventHeader, TurnId, TurnKey, turnKeyHeader, type TurnTicket } from '@va/contract/ask'
 import type { FastifyInstance, FastifyReply } from 'fastify'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { streamTo, type EventSink } from '../ask/eventStream'
+import type { OpenTurn } from '../ask/askRoutes'
+import { streamTo } from '../ask/eventStream'
 import type { Database } from '../database/database'
 import { demandSession, type Caller, type Identify } from '../http/caller'
 import { refusal, sendNotFound } from '../http/refusal'
@@ -11,15 +12,6 @@ import { claimTurn, eraseOwnTurn, eraseTurn, findTurn, turnLimits, unclaimTurn, 
 
 type Options = { db: Database; identify: Identify; hash: (text: string) => string }
 type Keyed = Omit<Claimed, 'serial'>
-
-/**
- * Answers an ask that names a turn. Only the first to name it calls `admit`, and gets where to send its events. A
- * repeat joins that answer, and gets nothing.
- */
-export type OpenTurn = <Admitted>(
-  ask: { caller: Caller; ticket: TurnTicket; reply: FastifyReply },
-  admit: () => Promise<Admitted>,
-) => Promise<[Admitted, EventSink] | undefined>
 
 const eventNumber = /^\d{0,9}$/
 
