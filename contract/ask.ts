@@ -5,7 +5,7 @@ import { Attachment } from './reading'
 import { textUpTo } from './text'
 import { Working } from './working'
 
-export const RecordKind = type("'spending' | 'refund' | 'income' | 'transfer' | 'plan' | 'note'")
+export const RecordKind = type("'spending' | 'refund' | 'income' | 'transfer' | 'plan' | 'note' | 'measurement'")
 export type RecordKind = typeof RecordKind.infer
 
 /** Lets the model tell "not shared" from "none". */
@@ -14,12 +14,18 @@ export type SourceStatus = typeof SourceStatus.infer
 
 const DecimalAmount = type(/^\d{1,15}(\.\d{1,3})?$/).as<string>()
 
+/** A measurement's value. Fifteen digits are all that a chart can draw exactly. */
+export const Decimal = type(/^-?\d{1,9}(\.\d{1,6})?$/).as<string>()
+export const Unit = textUpTo(20)
+
 const SharedRecord = type({
   kind: RecordKind,
   title: textUpTo(limits.recordTitleCharacters),
   date: Day,
   'amount?': DecimalAmount,
   'currency?': 'string == 3',
+  'value?': Decimal,
+  'unit?': Unit,
   'category?': textUpTo(limits.recordCategoryCharacters),
   'body?': textUpTo(limits.recordBodyCharacters),
 })

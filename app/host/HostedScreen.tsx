@@ -1,3 +1,4 @@
+import { dayOf } from '@va/contract/day'
 import { queryOf } from '@va/contract/query/query'
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
@@ -10,7 +11,7 @@ import type { Offer } from '../data/turns/drafts'
 import type { Host } from '../kit/host'
 import { ScreenView, type ScreenViewProps } from '../kit/ScreenView'
 import type { ViewState } from '../kit/viewState'
-import { storageFailure, toast } from '../ui/toast'
+import { offerBriefUndo, storageFailure, toast } from '../ui/toast'
 import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
 import { ProposalView, ProposingScreen } from './proposals/ProposalView'
 import { useNavigator } from './routes'
@@ -95,6 +96,17 @@ function useHost(hosting: Hosting): Host {
         ),
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
       Proposal: ProposalView,
+      async logMeasurement(entry) {
+        const record = ports.newId()
+        const { screen, onResolve } = latest.current
+        const trackers = screen.components.flatMap(({ id, type }) => (type === 'tracker' ? id : []))
+        await stores.records.save(record, { ...entry, kind: 'measurement', date: dayOf(ports.now()) })
+        ports.haptic('success')
+        onResolve(trackers)
+        offerBriefUndo(`${entry.title} logged`, () =>
+          stores.records.remove(record).then(() => latest.current.onResolve(trackers)),
+        )
+      },
       showRecords: (selection) => latest.current.navigator.navigate('RecordsBehind', selection),
       showBudgets: (start) => latest.current.navigator.navigate('Budgets', start),
       chooseCategory: (component, category) => latest.current.onResolve([component], category),

@@ -1,4 +1,5 @@
 import type { ComponentType } from '@va/contract/kit'
+import Activity from 'lucide-react-native/icons/activity'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ChartPie from 'lucide-react-native/icons/chart-pie'
 import ChefHat from 'lucide-react-native/icons/chef-hat'
@@ -34,6 +35,7 @@ const glyphs: Partial<Record<ComponentType, Glyph>> = {
   quiz: GraduationCap,
   recipe: ChefHat,
   table: Table,
+  tracker: Activity,
   weather: CloudSun,
 }
 

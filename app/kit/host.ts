@@ -3,6 +3,7 @@ import type { Pin } from '@va/contract/kit/map'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage, KitComponent } from '@va/contract/screen/spec'
 import { createContext, type FunctionComponent } from 'react'
+import type { Measure } from '../format/measure'
 import type { Ports } from '../ports'
 import type { KeyedState, ViewState } from './viewState'
 
@@ -31,6 +32,8 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   openPlace: (pin: Pin) => void
   /** Draws a button that would change the user's data, which takes the stores. */
   Proposal: FunctionComponent<ProposalProps>
+  /** Stores a measurement for today, and offers Undo. It rejects if that fails. */
+  logMeasurement: (entry: Measure & { title: string }) => Promise<void>
   /** Lists the records behind a total, or behind the series with these labels. `counted` tells if they have changed. */
   showRecords: (selection: { title: string; query: SpendingQuery; labels?: string[]; counted: Coverage }) => void
   /** Opens the user's budgets, and with `adding` a new one for that category. */

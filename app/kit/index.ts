@@ -19,6 +19,7 @@ import { QuizView } from './quiz/QuizView'
 import { RecipeView } from './recipe/RecipeView'
 import { TableView } from './table/TableView'
 import { TextView } from './text/TextView'
+import { TrackerView } from './tracker/TrackerView'
 import { WeatherView } from './weather/WeatherView'
 
 export const views: { [T in ComponentType]: KitView<T> } = {
@@ -42,4 +43,5 @@ export const views: { [T in ComponentType]: KitView<T> } = {
   carousel: CarouselView,
   weather: WeatherView,
   agenda: AgendaView,
+  tracker: TrackerView,
 }

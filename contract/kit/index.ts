@@ -18,6 +18,7 @@ import { quiz } from './quiz'
 import { recipe } from './recipe'
 import { table } from './table'
 import { text } from './text'
+import { tracker } from './tracker'
 import { weather } from './weather'
 
 const kit = {
@@ -41,6 +42,7 @@ const kit = {
   quiz,
   form,
   drawing,
+  tracker,
 }
 
 export type ComponentType = keyof typeof kit

@@ -1,4 +1,5 @@
 import { type } from 'arktype'
+import { Day } from '../day'
 
 // What the device finds out besides sums. Amounts are an `Amount` of the result's currency.
 
@@ -57,3 +58,29 @@ export type Money = typeof Money.infer
 /** An amount that was converted, at `rate` on average. `asOf` is set if the rates end before its last day. */
 export const Conversion = Money.merge({ rate: 'number', 'asOf?': 'string' })
 export type Conversion = typeof Conversion.infer
+
+/** One tracker's entries in one unit. Values are exact decimals. */
+export const Tracked = type({
+  /** As the user last spelled it. */
+  name: 'string',
+  latest: { day: Day, 'value?': 'string', 'unit?': 'string' },
+  /** How many days of the period have an entry. */
+  days: 'number',
+  /** The day that the streaks are counted up to, and the days with an entry in the four weeks until then. */
+  end: Day,
+  recent: Day.array(),
+  streak: 'number',
+  longest: 'number',
+  /** A habit or a streak has none. */
+  'figures?': {
+    by: "'day' | 'week' | 'month'",
+    points: type({ day: Day, value: 'string' }).array(),
+    total: 'string',
+    average: 'string',
+    lowest: 'string',
+    highest: 'string',
+    change: 'string',
+    since: Day,
+  },
+})
+export type Tracked = typeof Tracked.infer

@@ -2,7 +2,9 @@ import { type } from 'arktype'
 import type { Day } from '../day'
 import { isFields, omit, type Fields } from '../json'
 import { quotable } from '../kit/fields'
+import { limits } from '../limits'
 import { parseCurrency } from '../money'
+import { textUpTo } from '../text'
 import {
   daysOf,
   expandPeriod,
@@ -93,16 +95,35 @@ export const RecordsQuery = type({ '+': 'reject', kind: "'plan' | 'note'", ...pe
 )
 export type RecordsQuery = typeof RecordsQuery.infer
 
+export const MeasurementsQuery = type({
+  '+': 'reject',
+  name: textUpTo(limits.recordTitleCharacters).narrow((name) => name.trim() !== ''),
+  ...periodProps,
+  'show?': "'line' | 'average' | 'total' | 'streak'",
+}).narrow(isInOrder)
+export type MeasurementsQuery = typeof MeasurementsQuery.infer
+
 /** Which of the user's data to read. The device runs it over all that it holds. */
-export type Query = SpendingQuery & { source: 'spending' | 'plans' | 'notes' | 'calendar' }
+export type Query = SpendingQuery &
+  Pick<MeasurementsQuery, 'show'> & { source: 'spending' | 'plans' | 'notes' | 'measurements' | 'calendar' }
 
 /** How the wire and a stored screen hold a query. */
-type QueryProps = { spending?: SpendingQuery; records?: RecordsQuery; calendar?: Period }
+type QueryProps = {
+  spending?: SpendingQuery
+  records?: RecordsQuery
+  measurements?: MeasurementsQuery
+  calendar?: Period
+}
 
 /** The query of a component that names the user's data. */
 export function queryOf({ props }: { props: object }): Query | undefined {
-  const { spending, records, calendar }: QueryProps = props
+  const { spending, records, measurements, calendar }: QueryProps = props
   if (spending) return { source: 'spending', ...spending }
+  if (measurements) {
+    // A tracker's name is its category, so one that the user picks in its place applies in the same way.
+    const { name, ...terms } = measurements
+    return { source: 'measurements', category: name, ...terms }
+  }
   if (!records) return calendar && { source: 'calendar', ...calendar }
   const { kind, ...terms } = records
   return { source: `${kind}s`, ...terms }

@@ -35,7 +35,7 @@ export const Result = type({
   'category?': 'string',
   /** The state of the records that it was read from. While that lasts, it cannot be outdated. */
   'revision?': 'number',
-  /** One for each currency, the most used first, because currencies are never added together. */
+  /** One for each currency or unit, the main one first, because those are never added together. */
   parts: Part.array().atLeastLength(1),
 })
 export type Result = typeof Result.infer
@@ -50,7 +50,7 @@ export function withResult(component: KitComponent, result?: Result): KitCompone
   const named = result.category ? { title: result.category } : {}
   const literal = withoutMarkup(component)
   return result.parts.map(({ values, coverage }, i) => {
-    const id = i === 0 ? component.id : `${component.id}:${coverage.currency}`
+    const id = i === 0 ? component.id : `${component.id}:${coverage.currency ?? i}`
     return {
       // The user's own words are always literal.
       ...literal,

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest'
 import { componentTypes, definitionOf } from '../kit'
+import { queryOf } from '../query/query'
 import { expandComponent, shortenComponent } from './shorthand'
 import { parseComponent, unfilled } from './spec'
 
@@ -19,7 +20,9 @@ describe.each(componentTypes)('%s', (type) => {
   })
 
   test('undeclared props are removed, and no props is no component', () => {
-    expect(propsOf({ type, props: { ...example, colour: 'red' } })).toEqual(example)
+    expect(propsOf({ type, props: { ...example, colour: 'red' } })).toEqual(
+      queryOf({ props: example }) ? undefined : example,
+    )
     expect(read({ type, props: {} })).toBeUndefined()
   })
 })

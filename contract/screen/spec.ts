@@ -4,7 +4,7 @@ import { definitionOf, isComponentType, type ComponentType, type PropsOf } from 
 import { limits } from '../limits'
 import { withoutMarkup, type Markup } from '../markup/component'
 import { Typeset } from '../markup/typeset'
-import { Budgeted, Conversion, Money, Recurring } from '../query/findings'
+import { Budgeted, Conversion, Money, Recurring, Tracked } from '../query/findings'
 import { expandSpending, queryOf } from '../query/query'
 import { lacksNames } from './curves'
 
@@ -32,6 +32,7 @@ export const Coverage = type({
   'leftOut?': Money.array(),
   'recurring?': Recurring,
   'budget?': Budgeted,
+  'tracked?': Tracked,
   /** It changes when the records behind the figures do. */
   'checksum?': 'number',
   /** With `per`: the average as an `Amount`, and how many days, weeks, months or records it is over. */
@@ -51,7 +52,7 @@ export const Coverage = type({
   'unnamed?': { payees: 'string[]', accounts: 'string[]', known: 'string[]' },
   /** Why there is nothing to show. */
   'gap?': "'no_records' | 'no_match' | 'no_budget' | 'not_connected' | 'outside_window' | 'unreadable'",
-  /** The user's own categories, offered after `no_match`. */
+  /** The user's own categories or trackers, offered after `no_match`. */
   'categories?': 'string[]',
   /** The service whose data this is, to be named beside it. */
   'credit?': { name: 'string', 'url?': 'string' },

@@ -51,6 +51,7 @@ function galleryHost(report: (action: string) => void): Host {
       const standing: Standing = { lines: [{ shape: 'note', title: 'Proposal', detail: payload }] }
       return <ProposalCard label={label} standing={standing} onAccept={press} onEdit={press} onUndo={press} />
     },
+    logMeasurement: async (entry) => reporting('logMeasurement')(entry),
     showBudgets: reporting('showBudgets'),
     showRecords: ({ counted, ...selection }) => reporting('showRecords')(selection),
     chooseCategory: reporting('chooseCategory'),

@@ -2,7 +2,7 @@ import type { SharedRecords } from '@va/contract/ask'
 import type { AskEvent } from '@va/contract/events'
 import { isFields, omit, parseJson, withoutNulls } from '@va/contract/json'
 import { periodOf, withoutPeriod } from '@va/contract/query/period'
-import { expandSpending, RecordsQuery, SpendingQuery } from '@va/contract/query/query'
+import { expandSpending, MeasurementsQuery, RecordsQuery, SpendingQuery } from '@va/contract/query/query'
 import { type } from 'arktype'
 import type { DeviceAnswers } from './ports'
 import { jsonInTag, type Outcome } from './toolDefinitions'
@@ -44,12 +44,17 @@ export function recordReader(device: DeviceAnswers, { signal, emit }: Turn): (wr
 }
 
 const OfSpending = type({ '+': 'reject', spending: SpendingQuery })
+const OfMeasurements = type({ measurements: MeasurementsQuery })
 const OfRecords = type({ records: RecordsQuery })
 
 /** From the shorthand to the props that a component would hold. A whole component may stand for its query. */
 function parseQuery(written: unknown): object | type.errors {
   if (!isFields(written)) return OfSpending(written)
-  const { list, ...terms } = omit(written, 'card', 'chart', 'table', 'title')
+  const { list, tracker, ...terms } = omit(written, 'card', 'chart', 'table', 'title')
+  if (tracker !== undefined)
+    return OfMeasurements(
+      withoutNulls({ measurements: { ...withoutPeriod(terms), ...periodOf(terms), name: tracker } }),
+    )
   if (list === 'plans' || list === 'notes')
     return OfRecords(
       withoutNulls({ records: { ...withoutPeriod(terms), ...periodOf(terms), kind: list.slice(0, -1) } }),

@@ -16,6 +16,10 @@ const money = fc.record({
   amount: fc.integer({ min: 1, max: largestAmountOf('EUR') }),
   currency: fc.constantFrom('EUR', 'JPY', 'KWD'),
 })
+const measure = fc.record({
+  value: fc.constantFrom('78.90', '-2.5', '0', '1.234', '12400'),
+  unit: fc.constantFrom('kg', '%', '/10', '=°C'),
+})
 const fields = fc.record(
   {
     id: fc.uuid(),
@@ -30,12 +34,12 @@ const fields = fc.record(
 )
 
 const anyRecord = fc
-  .tuple(fc.constantFrom('spending', 'plan', 'note'), fields, money, fc.boolean())
-  .map(([kind, fields, money, hasMore]) =>
+  .tuple(fc.constantFrom('spending', 'plan', 'note', 'measurement'), fields, money, measure, fc.boolean())
+  .map(([kind, fields, money, measure, hasMore]) =>
     UserRecord.assert({
       ...fields,
       kind,
-      ...((kind === 'spending' || hasMore) && money),
+      ...((kind === 'spending' || hasMore) && (kind === 'measurement' ? measure : money)),
       ...(hasMore && { importKey: `key/${fields.id}` }),
     }),
   )

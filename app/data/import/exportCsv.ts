@@ -36,12 +36,14 @@ export const exportHeadings = {
   account: 'Account',
   direction: 'Direction',
   bankText: 'Bank text',
+  value: 'Measured',
+  unit: 'Unit',
   details: 'Details',
 }
 export type ExportField = keyof typeof exportHeadings
 
 const fields = Object.keys(exportHeadings) as ExportField[]
-const texts: ExportField[] = ['title', 'category', 'body', 'payee', 'account', 'bankText']
+const texts: ExportField[] = ['title', 'category', 'body', 'payee', 'account', 'bankText', 'unit']
 
 /** Where a spreadsheet splits at these, the rest of the text would be a cell of its own, and could be a formula. */
 const hasOtherDelimiter = (cell: string): boolean => /[;\t]/.test(cell)

@@ -66,7 +66,7 @@ export async function recordsAround(db: Db, period: DayRange | undefined, idPref
   const { from, to } = widened(period, 2 * returnDays)
   return recordsWhere(
     db,
-    sql`+kind NOT IN ('plan', 'note') AND (date BETWEEN ${from} AND ${to} OR instr(user_set, '"date"')
+    sql`+kind NOT IN ('plan', 'note', 'measurement') AND (date BETWEEN ${from} AND ${to} OR instr(user_set, '"date"')
       OR substr(import_key, 1, 10) BETWEEN ${from} AND ${to} OR instr(id, ${idPrefix}) = 1)`,
   )
 }

@@ -135,6 +135,9 @@ function exportReader(
       category: text(columns.category?.index),
       body: text(columns.note?.index),
       payee: text(places.payee),
+      // A spreadsheet may have saved it with a decimal comma.
+      value: text(places.value).trim().replace(',', '.'),
+      unit: text(places.unit),
       direction: text(places.direction).trim(),
       bankText: text(places.bankText),
       createdAt: instant(places.createdAt),

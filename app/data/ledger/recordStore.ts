@@ -48,7 +48,10 @@ export type RecordStore = {
 }
 
 const cleared: Partial<RecordFields> = Object.fromEntries(
-  ['amount', 'currency', 'category', 'body', 'time', 'repeat', 'done'].map((field) => [field, undefined]),
+  ['amount', 'currency', 'category', 'body', 'time', 'repeat', 'done', 'value', 'unit'].map((field) => [
+    field,
+    undefined,
+  ]),
 )
 
 const offered = 500

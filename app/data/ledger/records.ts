@@ -22,6 +22,7 @@ export const records = sqliteTable('records', {
   createdAt: text('created_at').notNull(),
   updatedAt: text('updated_at').notNull(),
   importKey: text('import_key'),
+  /** Of a measurement, it is that of its name. */
   categoryKey: text('category_key').notNull(),
   words: text().notNull(),
   body: text(),
@@ -38,6 +39,8 @@ export const records = sqliteTable('records', {
   time: text(),
   repeat: text().$type<Repeat>(),
   done: text(),
+  value: text('measured'),
+  unit: text(),
 })
 
 const { seq: _seq, categoryKey: _category, payeeKey: _payee, words: _words, ...shown } = getTableColumns(records)
@@ -94,7 +97,7 @@ function toTuple(record: UserRecord): unknown[] {
   const { kind, title, payee, category, body, bankText } = record
   return [
     ...fields.map((field) => record[field] ?? null),
-    categoryKey(category),
+    categoryKey(kind === 'measurement' ? title : category),
     isMoney(kind) ? payeeKey(payeeOf(record)) : '',
     indexedWords([title, payee !== title && payee, category, body, bankText].filter(Boolean).join(' ')),
   ]

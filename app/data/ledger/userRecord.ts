@@ -1,4 +1,4 @@
-import { RecordKind } from '@va/contract/ask'
+import { Decimal, RecordKind, Unit } from '@va/contract/ask'
 import { Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { largestAmountOf, parseCurrency, toAmount } from '@va/contract/money'
@@ -32,6 +32,9 @@ export const EachField = type({
   title: Title,
   'amount?': type('number.integer > 0').atMost(Number.MAX_SAFE_INTEGER).pipe(toAmount),
   'currency?': Currency,
+  /** A measurement's. Its title is its tracker's name. */
+  'value?': Decimal,
+  'unit?': Unit,
   'category?': textUpTo(limits.recordCategoryCharacters),
   date: Day,
   'body?': textUpTo(limits.recordBodyCharacters),

@@ -3,6 +3,7 @@ import { isFields, isSameJson, omit, type Fields } from '@va/contract/json'
 import { formatAmount, toAmount } from '@va/contract/money'
 import { truncate } from '@va/contract/text'
 import { sql } from 'drizzle-orm'
+import { formatMeasure } from '../../format/measure'
 import { describeSchedule } from '../../format/time'
 import type { Db } from '../db/database'
 import { draftForm, textIn } from '../ledger/form/draftForm'
@@ -40,7 +41,14 @@ function lineOf(record: UserRecord, now: Date): ProposalLine {
   const parts = [(kind !== 'spending' || !category) && name, category, payee !== title && payee]
   const about = [...parts, describeSchedule(record, now)].filter(Boolean).join(' · ')
   const detail = body ? `${about}\n${truncate(body, bodyCharacters)}` : about
-  return { shape, title, category, detail, value: moneyOf(record), record }
+  return {
+    shape,
+    title,
+    category,
+    detail,
+    value: kind === 'measurement' ? formatMeasure(record) : moneyOf(record),
+    record,
+  }
 }
 
 /** Only like amounts are added up. */
@@ -59,9 +67,9 @@ async function takeOut(db: Db, list: UserRecord[]): Promise<PutBack> {
 }
 
 async function noteOn(db: Db, wanted: UserRecord[], own: UserRecord[], now: Date): Promise<string | undefined> {
-  for (const { kind, date, title, amount = null, time = null } of wanted) {
+  for (const { kind, date, title, amount = null, time = null, value = null } of wanted) {
     const [isKnown] = await db.get<[number]>(sql`SELECT EXISTS (SELECT 1 FROM records
-      WHERE kind = ${kind} AND date = ${date} AND amount IS ${amount} AND time IS ${time}
+      WHERE kind = ${kind} AND date = ${date} AND amount IS ${amount} AND time IS ${time} AND measured IS ${value}
         AND title = ${title} COLLATE NOCASE AND id NOT IN ${among(own.map(({ id }) => id))})`)
     if (isKnown) return `You already have “${title}” on that day${isMoney(kind) ? ', for the same amount' : ''}.`
   }

@@ -3,6 +3,7 @@ import { wordsOf } from '../../format/words'
 import { readJson, type Db } from '../db/database'
 import { listAccounts } from '../ledger/accounts'
 import { holdingAll } from '../ledger/searchIndex'
+import { categoryKey } from '../ledger/userRecord'
 import { loadPayees, payeeKey } from '../payees/payees'
 
 export const noPayee = 'No payee'
@@ -60,4 +61,23 @@ export async function accountsCalled(db: Db, name: string): Promise<string[]> {
     ),
   ]
   return payeeKey(name) ? (ways.find((found) => found.length > 0)?.map(({ id }) => id) ?? []) : []
+}
+
+type Tracker = { key: string; title: string; unit: string | null }
+
+/** Each name that measurements have, with its last spelling and unit. The last used comes first. */
+export const listTrackers = (db: Db): Promise<Tracker[]> =>
+  readJson(
+    db,
+    sql`SELECT json_group_array(json_object('key', category_key, 'title', title, 'unit', unit) ORDER BY seq DESC)
+      FROM records WHERE seq IN (SELECT max(seq) FROM records WHERE kind = 'measurement' GROUP BY category_key)`,
+  )
+
+/** The whole name, singular or plural: "pushups" finds "Push-ups", and "weight" never "Dog weight". */
+export async function trackersCalled(db: Db, name: string): Promise<string[]> {
+  const joined = (text: string): string => wordsOf(text).join('')
+  const isCalled = ({ key, title }: Tracker): boolean =>
+    key === categoryKey(name) ||
+    (joined(name) !== '' && holdingAll(joined(name))(joined(title)) && holdingAll(joined(title))(joined(name)))
+  return (await listTrackers(db)).filter(isCalled).map(({ key }) => key)
 }

@@ -12,6 +12,7 @@ import { recordsRevision } from '../ledger/records'
 import type { RelayClient } from '../relay/relayClient'
 import { refreshRates } from './rates'
 import { counted, readSpending } from './readSpending'
+import { readTracker } from './readTracker'
 import { runQuery } from './runQuery'
 import { countRecords } from './select'
 
@@ -48,7 +49,9 @@ export async function resolve(
             parts:
               query.source === 'spending'
                 ? await readSpending(db, component, query, today)
-                : [await readList(db, query, today)],
+                : query.source === 'measurements'
+                  ? await readTracker(db, query, today)
+                  : [await readList(db, query, today)],
           }))
     const read = await reading.catch(() => ({ parts: [{ values: {}, coverage: { gap: 'unreadable' as const } }] }))
     results[component.id] = { origin, at, today, ...(category && { category }), ...read }
@@ -79,9 +82,9 @@ const figuresIn = (result?: Result): string =>
     result?.parts.map(
       ({
         values: { value, series = [], rows = [], items = [] },
-        coverage: { count, total, vs, budget, recurring },
+        coverage: { count, total, vs, budget, recurring, tracked },
       }) => [
-        [value, series, rows, items],
+        [value, series, rows, items, tracked],
         [count, total, vs?.amount, vs?.lines, budget, recurring?.payments.map(({ id, ...payment }) => payment)],
       ],
     ),

@@ -20,7 +20,7 @@ export type Answer = {
   count: number
   /** Of spending, the most used currency first. One that only the other period has comes last, with a count of 0. */
   totals: Total[]
-  /** Of plans or notes. */
+  /** Of plans, notes or measurements. */
   records: UserRecord[]
   unknown: Unknown
   /** With `recurring`: the records of each series that counts, by its id. */
@@ -33,8 +33,14 @@ const mostListed = 200
 export async function runQuery(db: Db, { source, ...query }: Query, today: Day): Promise<Answer> {
   if (source === 'calendar') throw new Error('The calendar is not in the database.')
   const { from, to, ...rest } = query
-  const kinds = { spending: kindsOf[query.of ?? 'spending'], plans: 'plan', notes: 'note' } as const
-  const terms = await compile(db, { ...rest, kind: kinds[source] })
+  const kinds = {
+    spending: kindsOf[query.of ?? 'spending'],
+    plans: 'plan',
+    notes: 'note',
+    measurements: 'measurement',
+  } as const
+  const filter = source === 'measurements' ? { tracker: query.category } : rest
+  const terms = await compile(db, { ...filter, kind: kinds[source] })
   const days = daysOf(query, today)
   const run = { db, query, terms, today }
   if (query.budget) return answerOf(run, budgetDays(days, today), await runBudget(run, budgetDays(days, today)))

@@ -10,7 +10,7 @@ import { formsOf, startingWith } from '../ledger/searchIndex'
 import { categoryKey, moneyKinds, type UserRecord } from '../ledger/userRecord'
 import { payeeKey } from '../payees/payees'
 import { groupKeys, isTimeUnit, keysOf, type Grouping } from './groupings'
-import { accountsCalled, payeesCalled } from './names'
+import { accountsCalled, payeesCalled, trackersCalled } from './names'
 import { periodCalled } from './periods'
 
 const dinars = currencies.filter((code) => placesOf(code) === 3)
@@ -35,6 +35,8 @@ export type RecordFilter = Omit<SpendingQuery, Shaping> & {
   accountId?: string
   /** For sums by payee. Elsewhere `groups` is faster. */
   payeeKeys?: string[]
+  /** The name of a measurement. */
+  tracker?: string
   days?: Day[]
   /** Leaves out a currency on some days: `RUB2023-01-05`. */
   notOn?: string[]
@@ -67,6 +69,7 @@ const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling)
   series: (series, at) => conditions.groups(series, at),
   accountId: (id, { db }) => isInGroups(db, 'account', [id]),
   payeeKeys: (keys) => sql`payee_key IN ${among(keys)}`,
+  tracker: async (name, { db }) => sql`category_key IN ${among(await trackersCalled(db, name))}`,
   notOn: (days) => sql`currency || date NOT IN ${among(days)}`,
   seqs: isAmong,
   days: (days) => sql`date IN ${among(days)}`,

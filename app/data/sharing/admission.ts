@@ -65,6 +65,9 @@ async function recordsQuoted(words: string, reads: Reads, { stores }: AskSources
     const title = wordsIn(row.title)
     const hasAmount = row.amount && words.includes(` ${Math.trunc(toUnits(row.amount, row.currency ?? undefined))} `)
     if (words.includes(title)) owners.set(hasAmount ? row.id : title, row.id)
+    // A tracker's entries differ in little, so each one that the words may be about counts.
+    const parts = row.kind === 'measurement' ? [row.title, row.value, row.unit] : []
+    if (parts.some((part) => part && words.includes(wordsIn(part)))) owners.set(row.id, row.id)
   }
   return [...new Set(owners.values())].flatMap((id) => id ?? [])
 }

@@ -18,11 +18,13 @@ const queries = [
   { spending: { by: 'weekday', split: 'category' } },
   { spending: { by: 'payee', of: 'income', vs: 'this-month' } },
   { records: { kind: 'note' } },
+  { measurements: { name: 'diary weight' } },
 ]
 const filled = [
   component(1, 'table', { spending: {} }),
   component(2, 'list', { records: { kind: 'note' } }),
   component(3, 'agenda', { calendar: { from: '2027-03-01', to: '2027-04-30' } }),
+  component(4, 'tracker', { measurements: { name: 'Diary weight' } }),
 ]
 
 const step = <Name extends string, Fields>(name: Name, fields: { [Key in keyof Fields]: fc.Arbitrary<Fields[Key]> }) =>
@@ -79,7 +81,9 @@ async function openWorld() {
       `r${n}`,
       n % 3
         ? { kind: n % 4 ? 'spending' : n % 8 ? 'refund' : 'income', ...own, ...money }
-        : { kind: 'note', ...own, body: 'diary' },
+        : n % 2
+          ? { kind: 'note', ...own, body: 'diary' }
+          : { kind: 'measurement', ...own, title: 'Diary weight', value: '78.9', unit: own.title },
     )
   }
 

@@ -79,11 +79,13 @@ export async function withinLimit(db: Db, wanted: Wanted, before: Sent['records'
   }
 }
 
-const toShared = ({ kind, title, date, amount, currency, category, body }: UserRecord): SharedRecord => ({
+const toShared = ({ kind, title, date, amount, currency, value, unit, category, body }: UserRecord): SharedRecord => ({
   kind,
   title,
   date,
   ...(amount && currency && { amount: plainAmount(amount, currency), currency }),
+  ...(value && { value }),
+  ...(unit && { unit }),
   ...(category && { category }),
   ...(body && { body }),
 })

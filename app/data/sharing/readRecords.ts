@@ -4,7 +4,7 @@ import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { plainAmount, toAmount } from '@va/contract/money'
 import { shortenPeriod } from '@va/contract/query/period'
-import { queryOf, RecordsQuery, SpendingQuery, type Query } from '@va/contract/query/query'
+import { MeasurementsQuery, queryOf, RecordsQuery, SpendingQuery, type Query } from '@va/contract/query/query'
 import { truncate } from '@va/contract/text'
 import { type } from 'arktype'
 import type { AskSources } from '../account/openStores'
@@ -22,7 +22,12 @@ type Account = { reads: Reads; sent: Sent }
 
 export const declined: SharedRecords = { status: 'off' }
 
-const Call = type({ '+': 'reject', 'spending?': SpendingQuery, 'records?': RecordsQuery })
+const Call = type({
+  '+': 'reject',
+  'spending?': SpendingQuery,
+  'records?': RecordsQuery,
+  'measurements?': MeasurementsQuery,
+})
 
 /** The name of a payee or an account comes from a bank's rows, so each such group counts as a record. */
 const namesARecord = (by?: Grouping): boolean => by === 'payee' || by === 'account'
@@ -94,6 +99,7 @@ async function wantedBy(db: Db, named: Query, today: Day): Promise<Wanted & { ma
   if (query.budget && answer.totals.length === 0)
     notes.push('No such budget is set. A component with budget offers to set one.')
   else if (answer.totals.length === 0 && query.recurring) notes.push('No such repeating payment is still running.')
+  else if (answer.count === 0 && query.source === 'measurements') notes.push('Nothing is logged by that name then.')
   else if (answer.count === 0 && !query.budget && !query.recurring)
     notes.push('No record matches. A category needs its exact name: read by category to see them.')
   if (totals.length > mostTotals) notes.push(`These are only the first ${mostTotals} of ${totals.length} totals.`)

@@ -96,10 +96,10 @@ export async function readsOfRecords(db: Db, records: UserRecord[], withTotals: 
 
 /** Counting the few records that are left out takes no longer as the ledger grows. */
 const countMoneyExcept = (leftOut: SQL): SQL =>
-  sql`(SELECT count(*) FROM records) - (SELECT count(*) FROM records WHERE kind IN ('plan', 'note') ${leftOut})`
+  sql`(SELECT count(*) FROM records) - (SELECT count(*) FROM records WHERE kind IN ('plan', 'note', 'measurement') ${leftOut})`
 
 async function allMoneyRecords(db: Db): Promise<TotalsRead | undefined> {
-  const money = sql`FROM records WHERE +kind NOT IN ('plan', 'note')`
+  const money = sql`FROM records WHERE +kind NOT IN ('plan', 'note', 'measurement')`
   const [count, asOf, first, last] = await db.get<[number, string, string, string]>(sql`
     SELECT ${countMoneyExcept(sql``)}, (SELECT updated_at ${money} ORDER BY updated_at DESC),
       (SELECT id ${money} ORDER BY seq), (SELECT id ${money} ORDER BY seq DESC)`)

@@ -91,7 +91,10 @@ function useSelecting(filter: RecordFilter): Selecting {
   }
 }
 
-const tabs = (['spending', 'plan', 'note'] as RecordKind[]).map((value) => ({ value, label: kinds[value].tab }))
+const tabs = (['spending', 'plan', 'note', 'measurement'] as RecordKind[]).map((value) => ({
+  value,
+  label: kinds[value].tab,
+}))
 
 export function RecordsScreen(): ReactElement {
   const navigator = useNavigator()

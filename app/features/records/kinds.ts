@@ -1,4 +1,5 @@
 import type { RecordKind } from '@va/contract/ask'
+import Activity from 'lucide-react-native/icons/activity'
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
@@ -48,6 +49,15 @@ export const kinds: Record<RecordKind, Wording> = {
     example: 'What is it about?',
     empty: 'No notes yet',
     hint: 'Tap + to write something down, and ask about it later.',
+  },
+  measurement: {
+    icon: Activity,
+    tab: 'Trackers',
+    name: 'Measurement',
+    saved: 'Measurement saved',
+    example: 'Weight, Sleep, Stretches…',
+    empty: 'Nothing tracked yet',
+    hint: 'Tap + to log a weight, a run or a habit. Or just say “I weigh 78.9 kg”.',
   },
 }
 

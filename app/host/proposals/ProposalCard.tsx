@@ -1,3 +1,4 @@
+import Activity from 'lucide-react-native/icons/activity'
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Bell from 'lucide-react-native/icons/bell'
@@ -24,6 +25,7 @@ const emblems: Partial<Record<ProposalLine['shape'], Emblem>> = {
   income: [ArrowDownLeft, 'green'],
   transfer: [ArrowLeftRight, 'grey'],
   plan: [CalendarCheck, 'blue'],
+  measurement: [Activity, 'teal'],
   reminder: [Bell, 'orange'],
   note: [StickyNote, 'gold'],
   budget: [PiggyBank, 'green'],

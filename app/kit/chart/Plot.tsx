@@ -10,12 +10,16 @@ import { against, largestOf, speak, type Chart, type DrawingProps } from './read
 import { Scrubber, useSelection } from './Scrubber'
 import { hasBareFigures } from './shapeOf'
 
-type Props = DrawingProps & { shape: PlotShape }
+type Props = DrawingProps & {
+  shape: PlotShape
+  /** The figure above it while no point is chosen. */
+  lead?: { caption: string; figure: string }
+}
 
 const mostSpoken = 31
 
 /** A line or upright bars, under a figure that follows the user's finger. */
-export function Plot({ chart, name, shape, width, host, isNew, openRecords, headline }: Props): ReactElement {
+export function Plot({ chart, name, shape, width, host, isNew, openRecords, headline, lead }: Props): ReactElement {
   const { series, names, unit, nameOf, format } = chart
   const textScale = useTextScale()
   const frame = plotFrame(chart, shape, { width, height: plotHeight, textScale })
@@ -53,6 +57,11 @@ export function Plot({ chart, name, shape, width, host, isNew, openRecords, head
               onOpenRecords={point.value ? () => open(selected) : undefined}
             />
           )}
+          {headline}
+        </View>
+      ) : lead ? (
+        <View>
+          <Readout {...(selected === undefined ? lead : { caption, figure: format(point.value) })} />
           {headline}
         </View>
       ) : names || isColumns ? (

@@ -19,6 +19,8 @@ export type Point = {
   values?: number[]
   /** Its counterpart in the period that it is compared with. */
   other?: number
+  /** Where it stands along a line, if its label does not say. */
+  at?: number
 }
 
 /** A chart's values and its wording. Labels are worded on demand, since few of thousands are ever shown. */
@@ -200,9 +202,10 @@ const mostPoints = 100
  * every slope. Gives nothing for labels that are not rising numbers, or that rise evenly.
  */
 export function unevenPlaces(series: Point[]): number[] | undefined {
-  if (series.length > mostPoints) return undefined
-  const wordings = new Set(series.map(({ label }) => label.replace(/\d{1,9}/, '#')))
-  const numbers = series.map(({ label }) => Number(/\d{1,9}/.exec(label)?.[0]))
+  const isPlaced = series[0]?.at !== undefined
+  if (series.length > mostPoints && !isPlaced) return undefined
+  const wordings = new Set(isPlaced ? [] : series.map(({ label }) => label.replace(/\d{1,9}/, '#')))
+  const numbers = series.map(({ label, at }) => at ?? Number(/\d{1,9}/.exec(label)?.[0]))
   const steps = numbers.slice(1).map((number, i) => number - (numbers[i] ?? 0))
   if (wordings.size > 1 || new Set(steps).size < 2 || !steps.every((step) => step > 0)) return undefined
   const [first = 0, last = 1] = [numbers[0], numbers.at(-1)]

@@ -22,6 +22,7 @@ import { quiz } from './quiz'
 import { recipe } from './recipe'
 import { table } from './table'
 import { text } from './text'
+import { tracker } from './tracker'
 import typeset from './typeset.json' with { type: 'json' }
 import { weather } from './weather'
 
@@ -46,6 +47,7 @@ const samples: { [T in ComponentType]?: Samples<T> } = {
   recipe,
   table,
   text,
+  tracker,
   weather,
 }
 

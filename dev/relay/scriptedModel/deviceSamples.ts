@@ -92,6 +92,24 @@ export const deviceSamples: Sample[] = [
     ],
   },
   {
+    question: 'I weigh 78.9 kg',
+    title: '',
+    ui: () => [
+      { button: 'Log weight', save: 'measurement', title: 'Weight', value: '78.9', unit: 'kg' },
+      { button: 'Chart my weight' },
+    ],
+  },
+  {
+    question: 'Chart my weight',
+    title: '',
+    ui: () => [{ tracker: 'Weight', when: 'last-3-months' }],
+  },
+  {
+    question: 'Am I keeping up my stretches?',
+    title: '',
+    ui: () => [{ tracker: 'Stretches', show: 'streak' }],
+  },
+  {
     question: 'Show my week',
     title: 'Your week',
     ui: (today) => [

@@ -31,6 +31,8 @@ const createFactsAndReceipts = [
   'CREATE TABLE proposal_receipts (id TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
 ]
 
+const addMeasurements = ['measured', 'unit'].map((column) => `ALTER TABLE records ADD COLUMN ${column} TEXT`)
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -47,4 +49,5 @@ export const migrations: Migration[] = [
   schedulePlans,
   keepEdits,
   createFactsAndReceipts,
+  addMeasurements,
 ]

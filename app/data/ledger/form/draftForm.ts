@@ -37,6 +37,8 @@ function scheduled(fields: Fields): Pick<RecordForm, 'time' | 'repeat'> {
   return { time, repeat }
 }
 
+const onlyFor: Record<string, RecordKind> = { time: 'plan', repeat: 'plan', value: 'measurement', unit: 'measurement' }
+
 /** Fills a blank form from a proposal's payload. Nothing is judged here: the editor shows what is wrong. */
 export function draftForm(payload: string, blank: RecordForm): RecordForm {
   const draft = parseJson(payload)
@@ -49,10 +51,7 @@ export function draftForm(payload: string, blank: RecordForm): RecordForm {
 
   const kind = RecordKind.allows(named) ? named : amount ? 'spending' : 'note'
   // What a record has no field for, such as a plan's place, goes into its details.
-  const own = [
-    ...fieldNames.filter((name) => kind === 'plan' || !['time', 'repeat'].includes(name)),
-    isMoney(kind) ? 'payee' : '',
-  ]
+  const own = [...fieldNames.filter((name) => kind === (onlyFor[name] ?? kind)), isMoney(kind) ? 'payee' : '']
   const others = Object.keys(omit(fields, 'id', 'type', 'kind', ...own)).filter(textOf)
   const details = [textOf('body'), ...others.map((name) => `${name}: ${textOf(name)}`)]
   return {
@@ -62,6 +61,7 @@ export function draftForm(payload: string, blank: RecordForm): RecordForm {
     ...priced(amount.replace(unit, '').trim(), textOf('currency') || unit.exec(amount)?.[0] || blank.currency),
     ...(kind === 'plan' && scheduled(fields)),
     ...(isMoney(kind) && { payee: truncate(textOf('payee'), limits.recordTitleCharacters) }),
+    ...(kind === 'measurement' && { amount: '', value: textOf('value') || amount, unit: textOf('unit') }),
     category: textOf('category'),
     date: textOf('date').replace(/[T ]\d\d:\d\d.*/, '') || blank.date,
   }

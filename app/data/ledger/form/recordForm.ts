@@ -2,10 +2,22 @@ import type { RecordKind } from '@va/contract/ask'
 import { describeAmountProblem, parseAmount, plainAmount } from '@va/contract/money'
 import { Repeat } from '@va/contract/plan'
 import { type } from 'arktype'
+import { readMeasure } from '../../../format/measure'
 import { EachField, isMoney, type RecordFields } from '../userRecord'
 import { isFarOff, typedDay, typedTime, type DateHabits } from './typedDay'
 
-export const fieldNames = ['title', 'amount', 'currency', 'category', 'date', 'time', 'repeat', 'body'] as const
+export const fieldNames = [
+  'title',
+  'amount',
+  'currency',
+  'value',
+  'unit',
+  'category',
+  'date',
+  'time',
+  'repeat',
+  'body',
+] as const
 export type FieldName = (typeof fieldNames)[number]
 
 /** A record as the text in the editor's fields. */
@@ -28,6 +40,8 @@ export function toForm({
   title,
   amount,
   currency = '',
+  value = '',
+  unit = '',
   category = '',
   date,
   body = '',
@@ -41,6 +55,8 @@ export function toForm({
     title,
     amount: amount ? plainAmount(amount, currency) : '',
     currency,
+    value,
+    unit,
     category,
     date,
     body,
@@ -56,7 +72,7 @@ export function toForm({
 export const habitsFor = (form: RecordForm, initial: RecordForm, { today, locale, groupMark }: Habits): Habits => ({
   today,
   ...(form.date !== initial.date && { locale }),
-  ...(form.amount !== initial.amount && { groupMark }),
+  ...((form.amount !== initial.amount || form.value !== initial.value) && { groupMark }),
 })
 
 /** The record that a form describes, or what is wrong with each field. */
@@ -66,11 +82,14 @@ export function readForm(form: RecordForm, habits: Habits): FormReading {
   const money = hasMoney ? parseAmount(form.amount, { currency, groupMark: habits.groupMark }) : undefined
   const date = typedDay(form.date, form.kind, habits)
   const { time, problem: badTime } = typedTime(form.time)
+  const { problem, ...measure } =
+    form.kind === 'measurement' ? readMeasure(form.value, form.unit, habits.groupMark) : {}
   const fields = EachField({
     kind: form.kind,
     title: form.title.trim(),
     date: date.day,
     ...(money && { ...money, currency }),
+    ...measure,
     ...(form.category.trim() && { category: form.category.trim() }),
     ...(form.body.trim() && { body: form.body.trim() }),
     ...(form.accountId && { accountId: form.accountId }),
@@ -86,6 +105,7 @@ export function readForm(form: RecordForm, habits: Habits): FormReading {
       isFarOff(date.day, form.kind, habits.today) && {
         date: `Is the year really ${Number(date.day.slice(0, 4))}? Correct it, or confirm it below.`,
       }),
+    ...(problem && { value: problem }),
     ...(date.problem && { date: date.problem }),
     ...(badTime && { time: badTime }),
     ...(form.repeat &&

@@ -31,6 +31,7 @@ import { formatMonth, monthOf } from '../months'
 import { CategoryChips } from '../pickers'
 import { describeRule, ruleOffer, type RuleOffer } from '../rules/ruleOffer'
 import { DateField, FormField, MoneyFields } from './fields'
+import { MeasureFields } from './MeasureFields'
 import { AccountChips, BankOrigin } from './Origin'
 import { PlanFields } from './PlanFields'
 import type { EditorStart } from './startEditing'
@@ -228,9 +229,20 @@ export function EditorForm({
             autoFocus={source === 'blank'}
             enterKeyHint="next"
             submitBehavior="submit"
-            onSubmitEditing={() => setFocus(hasMoney ? 'amount' : 'body')}
+            onSubmitEditing={() => setFocus(hasMoney ? 'amount' : kind === 'measurement' ? 'value' : 'body')}
           />
           {kind === 'note' && body}
+          {kind === 'measurement' && (
+            <MeasureFields
+              control={control}
+              onChoose={(name, unit) => {
+                setValue('title', name, changed)
+                setValue('unit', unit, changed)
+                setFocus('value')
+              }}
+              onSubmit={save}
+            />
+          )}
           {hasMoney && <MoneyFields control={control} usual={currencies} onSubmit={save} />}
           {/* In a bank's row, the category is what people come to change. */}
           {stored?.bank && categoryField}

@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { isMoney, type UserRecord } from '../../../data/ledger/userRecord'
+import { formatMeasure } from '../../../format/measure'
 import { useNavigator } from '../../../host/routes'
 import { EmblemIcon, emblemSize } from '../../../ui/Emblem'
 import { Icon } from '../../../ui/Icon'
@@ -40,13 +41,14 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
   const day = formatDay(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y')
   const isGain = kind === 'income' || kind === 'refund'
   const sign = isGain || (kind === 'transfer' && record.direction === 'in') ? '+' : ''
-  const money = amount && currency ? sign + formatAmount(amount, currency) : undefined
+  const measure = kind === 'measurement' ? formatMeasure(record) : undefined
+  const figure = amount && currency ? sign + formatAmount(amount, currency) : measure
   const details = new Set([bank?.isPending && 'Pending', natureOf(record, account), category, body].filter(Boolean))
   const detail = truncate([...details].join(' · '), previewCharacters).replace(/\s+/g, ' ')
   const select = onSelect && ((): void => onSelect(id))
   return (
     <Press
-      label={[title, detail, money, day].filter(Boolean).join(', ')}
+      label={[title, detail, figure, day].filter(Boolean).join(', ')}
       style={styles.row}
       onPress={() => navigator.navigate('RecordEditor', { id })}
       onLongPress={select}
@@ -61,14 +63,14 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
             </Text>
           )}
         </View>
-        {money && (
+        {figure && (
           <Text
             variant="secondary"
             strong={kind !== 'transfer'}
             tabular
             tone={isGain ? 'success' : kind === 'transfer' ? 'muted' : 'text'}
           >
-            {money}
+            {figure}
           </Text>
         )}
       </View>
