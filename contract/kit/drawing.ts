@@ -33,7 +33,7 @@ const pathCharacters = (shapes: Shape[]): number =>
 
 export const drawing = defineComponent({
   description:
-    'Geometry, logos and sketches: 360×240, back to front. Also ["ellipse",x,y,rx,ry,fill], ["path",d,fill,stroke,width], "mirror" (a path and its reflection about x=180) and, centred, ["text",x,y,words,colour,size], ["icon",x,y,size,name,colour].',
+    'Geometry, logos and sketches: 360×240, back to front. Also ["ellipse",x,y,rx,ry,fill], ["path",d,fill,stroke,width], ["mirror",d,…] (a path plus its reflection about x=180) and, centred, ["text",x,y,words,colour,size], ["icon",x,y,size,name,colour].',
   usage: [
     {
       drawing: [
