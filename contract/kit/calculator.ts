@@ -116,7 +116,7 @@ export function describeCalculation(props: Parts, shown: string[], values?: Map<
 
 export const calculator = defineComponent({
   description:
-    'For figures the user will want to vary; needs no run_code. Inputs: [name,label,value,unit], plus min,max,step for a slider; or choices. Main result first; "plot":"n" graphs it over that slider. Formulas: input and out names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln sin cos pi. Guard a zero rate with ?:.',
+    'When they ask for a figure worth varying; needs no run_code. Inputs: [name,label,value,unit], plus min,max,step for a slider; or choices. Main result first; "plot":"n" graphs it over that slider. Formulas: input and out names, + - * / ^ < == ?: min max round floor ceil abs sqrt exp ln sin cos pi. Guard a zero rate with ?:.',
   usage: [
     {
       calculator: [

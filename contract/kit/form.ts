@@ -15,7 +15,7 @@ function toField(written: unknown): unknown {
 }
 
 export const form = defineComponent({
-  description: '1-3 questions (a hint, or choices), only if they would change your answer a lot.',
+  description: '1-3 questions (a hint, or choices), only if you cannot answer well without them.',
   usage: [
     {
       form: [

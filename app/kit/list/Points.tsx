@@ -9,11 +9,13 @@ import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, space, themedStyles, typeScale } from '../../ui/theme'
 import { iconNamed } from '../icons/iconNamed'
-import { Detail } from '../markup/RichBlocks'
+import { Detail, RichBlocks } from '../markup/RichBlocks'
 import { RichText, usePlainText } from '../markup/RichText'
 
 /** A lead and its detail share a line if together they have at most this many characters. */
 const oneLine = 36
+/** A longer detail is a paragraph, which reads better across the whole card. */
+const fewLines = 180
 
 /** The items of a list that is read and not ticked. The first sets the layout, so none moves when more arrive. */
 export function Points({ list, shown }: { list: PropsOf<'list'>; shown: number }): ReactElement {
@@ -26,6 +28,7 @@ export function Points({ list, shown }: { list: PropsOf<'list'>; shown: number }
     hasLeads: first?.detail !== undefined,
     hasIcons: list.as === 'points' && !isLarge && points.some(({ mark }) => iconNamed(mark)),
     isCompact: list.as !== 'timeline' && !!first?.detail && plain(first.lead + first.detail).length <= oneLine,
+    isProse: list.as !== 'timeline' && (first?.detail?.length ?? 0) > fewLines,
   }
   return (
     <View role="list">
@@ -42,13 +45,14 @@ type RowProps = Point & {
   hasLeads: boolean
   hasIcons: boolean
   isCompact: boolean
+  isProse: boolean
   isLast: boolean
 }
 
 function PointRow(row: RowProps): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
-  const { lead, detail, mark, shape, hasLeads, hasIcons, isCompact, isLast } = row
+  const { lead, detail, mark, shape, hasLeads, hasIcons, isCompact, isProse, isLast } = row
   const isInline = isCompact && !detail?.includes('\n')
   const isRuled = hasLeads && !isCompact && (shape === 'points' || shape === 'ranked')
   const tag = mark && (row.number !== undefined || (shape === 'points' && isTag(mark))) && plain(mark)
@@ -65,27 +69,39 @@ function PointRow(row: RowProps): ReactElement {
       {detail && isInline && <RichText text={detail} variant="secondary" tone="soft" />}
     </RichText>
   )
+  const head =
+    shape === 'timeline' && mark ? (
+      <Text variant="secondary" strong tone="accent" selectable>
+        {`${plain(mark)}  `}
+        {words}
+      </Text>
+    ) : tag ? (
+      <View style={[styles.tagged, direction]}>
+        {words}
+        <Text variant="axis" tone="soft" style={styles.tag}>
+          {tag}
+        </Text>
+      </View>
+    ) : (
+      words
+    )
+  if (isProse)
+    return (
+      <View role="listitem" style={[styles.paragraph, !isLast && styles.paragraphApart]}>
+        <View style={[styles.row, styles.centred, direction]}>
+          <Marker {...row} isLast />
+          <View style={styles.words}>{head}</View>
+        </View>
+        {detail && <RichBlocks text={detail} variant="prose" />}
+      </View>
+    )
   return (
     <View role="listitem" style={[styles.row, direction, isRuled && !isLast && styles.ruled]}>
       <Marker {...row} />
       <View
         style={[styles.words, !isLast && (hasLeads || hasIcons || shape !== 'points' ? styles.apart : styles.close)]}
       >
-        {shape === 'timeline' && mark ? (
-          <Text variant="secondary" strong tone="accent" selectable>
-            {`${plain(mark)}  `}
-            {words}
-          </Text>
-        ) : tag ? (
-          <View style={[styles.tagged, direction]}>
-            {words}
-            <Text variant="axis" tone="soft" style={styles.tag}>
-              {tag}
-            </Text>
-          </View>
-        ) : (
-          words
-        )}
+        {head}
         {detail && !isInline && <Detail text={detail} />}
       </View>
     </View>
@@ -121,6 +137,9 @@ const useStyles = themedStyles((colors) => ({
   row: { gap: 10 },
   ruled: { marginBottom: 9, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   words: { flex: 1, minWidth: 0, gap: 1, paddingTop: 1 },
+  centred: { alignItems: 'center' },
+  paragraph: { gap: space.xs },
+  paragraphApart: { paddingBottom: space.l },
   apart: { paddingBottom: 10 },
   close: { paddingBottom: 5 },
   shrink: { maxWidth: '100%' },
