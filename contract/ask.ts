@@ -118,6 +118,10 @@ export const AskRequest = type({
   'records?': SharedRecords,
   'calendar?': { status: SourceStatus, 'events?': SharedEvent.array().atMostLength(limits.sharedEvents) },
   'attachments?': Attachment.array().atMostLength(limits.attachments),
+  'aboutMe?': {
+    status: SourceStatus,
+    'facts?': textUpTo(limits.factCharacters).array().atMostLength(limits.sharedFacts),
+  },
   'photo?': {
     mediaType: "'image/jpeg' | 'image/png' | 'image/webp' | 'image/gif'",
     base64: type('string > 0')
@@ -138,9 +142,9 @@ export type AskRequest = typeof AskRequest.infer
 /**
  * What a client may say that it can do. The relay uses none of these with a client that did not name it.
  * `queries`: it reads queries strictly, relative periods included. `read_records`: it answers that tool's calls.
- * `markup`: it draws marked text. `edits`: it changes a screen in place.
+ * `markup`: it draws marked text. `edits`: it changes a screen in place. `proposals`: it knows every kind of save button.
  */
-export const abilities = ['queries', 'read_records', 'markup', 'edits'] as const
+export const abilities = ['queries', 'read_records', 'markup', 'edits', 'proposals'] as const
 export type Ability = (typeof abilities)[number]
 
 export const clientCan = ({ can }: Pick<AskRequest, 'can'>, ability: Ability): boolean =>

@@ -22,6 +22,8 @@ export const limits = {
   recordsAnswerBytes: 512 * 1024,
   sharedEvents: 500,
   sharedScreens: 2,
+  /** A restore may bring more than `facts`. */
+  sharedFacts: 300,
   calendarDaysAhead: 7,
   photoSide: 1568,
   photoBase64Bytes: 5 * 1024 * 1024,

@@ -19,6 +19,7 @@ export type Routes = {
   Import: undefined
   EarlierImports: undefined
   Budgets: { adding?: string } | undefined
+  AboutMe: undefined
   Consent: undefined
   SignIn: undefined
   Credits: undefined

@@ -17,6 +17,7 @@ import { SavedAnswerScreen } from '../features/saved/SavedAnswerScreen'
 import { SavedGridScreen } from '../features/saved/SavedGridScreen'
 import { EvictionNotice } from '../features/settings/backup/EvictionNotice'
 import { BudgetsScreen } from '../features/budgets/BudgetsScreen'
+import { AboutMeScreen } from '../features/settings/AboutMeScreen'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { CreditsScreen } from '../features/settings/CreditsScreen'
 import { SettingsScreen } from '../features/settings/SettingsScreen'
@@ -47,6 +48,7 @@ const linking: LinkingOptions<Routes> = {
       Import: 'import',
       EarlierImports: 'earlier-imports',
       Budgets: 'budgets',
+      AboutMe: 'about-me',
       Consent: 'consent',
       Credits: 'credits',
     },
@@ -107,6 +109,7 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="EarlierImports" component={EarlierImportsScreen} />
           <Stack.Screen name="Budgets" component={BudgetsScreen} />
+          <Stack.Screen name="AboutMe" component={AboutMeScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

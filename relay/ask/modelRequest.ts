@@ -1,4 +1,4 @@
-import type { AskRequest } from '@va/contract/ask'
+import { clientCan, type AskRequest } from '@va/contract/ask'
 import { calendarWindow } from '@va/contract/day'
 import type { Fields } from '@va/contract/json'
 import { unlessEmpty } from '@va/contract/kit/fields'
@@ -43,9 +43,17 @@ export function modelRequestFor(request: AskRequest, tools: ToolSpec[], files = 
   }
 
   const question = files && request.question.trim() === '' ? '(A file, with no question.)' : request.question
-  const text = files + withContext({ ...contextOf(request), savedScreens: savedIn(request), ...carried }, question)
+  const text =
+    files +
+    withContext({ ...contextOf(request), savedScreens: savedIn(request), ...personalIn(request), ...carried }, question)
   messages.push({ role: 'user', text, ...(request.photo && { photo: request.photo }) })
   return { system: systemPrompt, messages, tools, mayCallTools: true }
+}
+
+function personalIn({ aboutMe, can }: AskRequest): Fields {
+  const shared = aboutMe?.status === 'included' ? aboutMe : aboutMe && { status: aboutMe.status }
+  const saveOnly = clientCan({ can }, 'proposals') ? undefined : 'spending, plan, note; no items or reminders'
+  return { aboutMe: shared, saveOnly }
 }
 
 /** Their ids are not those of any screen that can be edited. */

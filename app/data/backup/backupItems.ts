@@ -13,6 +13,7 @@ import { Instant, UserRecord } from '../ledger/userRecord'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
 import { Change } from '../screens/versions'
+import { Fact } from '../sharing/facts'
 import { Reads, Sent } from '../sharing/reads'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
@@ -124,6 +125,7 @@ export const backupItems = {
   accounts: ArrivingAccount,
   rules: ArrivingRule,
   budgets: Budget,
+  facts: Fact,
   tombstones: ArrivingTombstone,
   threads: Thread,
   turns: Turn,

@@ -44,6 +44,7 @@ async function readItems(zip: Uint8Array, { version, checksums }: Manifest): Pro
     accounts: [],
     rules: [],
     budgets: [],
+    facts: [],
     tombstones: [],
     threads: [],
     turns: [],

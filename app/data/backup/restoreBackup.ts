@@ -6,6 +6,7 @@ import { restoreLedger } from '../import/placeLedger'
 import { mergeBudgets } from '../ledger/budgets'
 import type { SavedScreen } from '../screens/savedStore'
 import { lastChangedAt, putScreens, savedScreens, screens } from '../screens/screens'
+import { mergeFacts } from '../sharing/facts'
 import { changedAt } from '../screens/versions'
 import { photosOfTurns } from '../turns/drafts'
 import { unpack } from './archive'
@@ -39,7 +40,7 @@ async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
 }
 
 /** How many of each were added or brought up to date. */
-export type Restored = { records: number; threads: number; saved: number; budgets?: number }
+export type Restored = { records: number; threads: number; saved: number; budgets?: number; facts?: number }
 
 const folder = 'files/'
 
@@ -60,6 +61,7 @@ export async function restoreBackup(
       const before = await imagesInUse(db)
       const records = await restoreLedger(db, backup)
       const budgets = await mergeBudgets(db, backup.budgets)
+      const facts = await mergeFacts(db, backup.facts)
       const threads = await mergeThreads(db, backup)
       const saved = await mergeSaved(db, backup.saved)
 
@@ -77,6 +79,7 @@ export async function restoreBackup(
         threads,
         saved,
         ...(budgets > 0 && { budgets }),
+        ...(facts > 0 && { facts }),
         replaced: [...before].filter((name) => !after.has(name)),
       }
     })

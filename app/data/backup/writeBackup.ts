@@ -9,6 +9,7 @@ import { rules } from '../ledger/rules'
 import { tombstones } from '../ledger/tombstones'
 import { readSaved, savedBefore, type SavedScreen } from '../screens/savedStore'
 import { screenColumns, screens } from '../screens/screens'
+import { listFacts } from '../sharing/facts'
 import { threads, turns } from '../turns/turn'
 import { zipWriter } from './archive'
 import type { BackupItems, Folder } from './backupItems'
@@ -49,6 +50,7 @@ export async function writeBackup(
     for (const some of batchesOf(await listAccounts(db), recordsInPart)) await add('accounts', some)
     for (const some of batchesOf(await db.select().from(rules), recordsInPart)) await add('rules', some)
     for (const some of batchesOf(await listBudgets(db), recordsInPart)) await add('budgets', some)
+    for (const some of batchesOf(await listFacts(db), recordsInPart)) await add('facts', some)
     for (const some of batchesOf(await db.select().from(tombstones), threadsInPart)) await add('tombstones', some)
     await eachPage<typeof threads.$inferSelect>(
       (last) =>

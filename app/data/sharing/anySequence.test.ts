@@ -32,11 +32,12 @@ const step = <Name extends string, Fields>(name: Name, fields: { [Key in keyof F
 
 const mostly = fc.constantFrom(true, true, true, false)
 const change = fc.oneof(
-  step('switch', { which: fc.constantFrom('shareRecords', 'shareCalendar'), isOn: fc.boolean() }),
+  step('switch', { which: fc.constantFrom('shareRecords', 'shareCalendar', 'shareAboutMe'), isOn: fc.boolean() }),
   step('connect', { isOn: mostly }),
   step('save', { n: fc.nat(49) }),
   step('delete', { n: fc.oneof({ arbitrary: fc.nat(49), weight: 9 }, fc.constant('all' as const)) }),
   step('screen', { n: fc.nat(2), does: fc.constantFrom('save', 'edit', 'delete') }),
+  step('fact', { n: fc.nat(2), isKept: mostly }),
   step('wait', { days: fc.integer({ min: 1, max: 3 }) }),
 )
 const ask = step('ask', {
@@ -51,14 +52,15 @@ const ask = step('ask', {
 
 type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never
 
-/** Each record, event and saved screen holds a word of its own, and an edit replaces it. A `c` is a category with one record. */
-const markersIn = (sent: unknown) => [...new Set(JSON.stringify(sent).match(/mark[rces]\d+v\d+/g))]
+/** Each record, event, fact and saved screen holds a word of its own, and an edit replaces it. A `c` is a category with one record. */
+const markersIn = (sent: unknown) => [...new Set(JSON.stringify(sent).match(/mark[arces]\d+v\d+/g))]
 
 async function openWorld() {
-  const app = await openAsking({ shareRecords: true, shareCalendar: true })
+  const app = await openAsking({ shareRecords: true, shareCalendar: true, shareAboutMe: true })
   const { records, consent, settings, saved } = app.stores
   const versions = new Map<number, number>()
   const screens = new Map<number, { id: string; version: number }>()
+  const facts = new Map<number, number>()
   let edits = 0
   let today = 15
 
@@ -67,11 +69,12 @@ async function openWorld() {
     if (change.name === 'connect') return settings.update({ calendarConnected: change.isOn })
     if (change.name === 'wait') return (app.device.now = new Date(2027, 2, (today += change.days), 10))
     if (change.name === 'screen') return changeScreen(change)
+    if (change.name === 'fact') return changeFact(change)
     const { n } = change
     if (n === 'all')
       return saved
         .deleteAll((db) => deleteRecords(db, 'all'))
-        .then(() => [versions, screens].forEach((all) => all.clear()))
+        .then(() => [versions, screens, facts].forEach((all) => all.clear()))
     if (change.name === 'delete') return records.remove(`r${n}`).then(() => versions.delete(n))
     versions.set(n, ++edits)
     const own = { title: `markr${n}v${edits}`, date: '2027-03-10' }
@@ -102,9 +105,16 @@ async function openWorld() {
     )
   }
 
+  async function changeFact({ n, isKept }) {
+    if (!isKept) return app.stores.facts.remove(`f${n}`).then(() => facts.delete(n))
+    facts.set(n, ++edits)
+    return app.stores.facts.save(`f${n}`, `marka${n}v${edits}`)
+  }
+
   function isAllowed(marker: string) {
     const [n = 0, version] = marker.match(/\d+/g)!.map(Number)
     const { shareRecords, shareCalendar } = consent.getState()
+    if (marker.startsWith('marka')) return consent.getState().shareAboutMe && facts.get(n) === version
     if (marker.startsWith('marks')) return shareRecords && screens.get(n)?.version === version
     if (!marker.startsWith('marke')) return shareRecords && versions.get(n) === version
     return shareCalendar && settings.getState().calendarConnected && n >= today && n <= today + 7
@@ -112,20 +122,21 @@ async function openWorld() {
 
   await apply({ name: 'connect', isOn: true })
   for (const n of [0, 1]) await changeScreen({ n, does: 'save' })
+  for (const n of [0, 1]) await changeFact({ n, isKept: true })
   for (let n = 0; n < 45; n++) {
     await apply({ name: 'save', n })
     const start = new Date(2027, 2, n, 12)
     app.device.events.push({ title: `marke${n}v0`, start, end: start, allDay: false })
   }
-  return { app, apply, isAllowed }
+  return { app, apply, isAllowed, facts }
 }
 
 test('no sequence of sharing, asking, editing, deleting and withdrawing sends what is not allowed or not counted', async () => {
-  const met = { fullTurns: 0, quotations: 0, refusedButtons: 0, cancelled: 0, savedScreens: 0 }
+  const met = { fullTurns: 0, quotations: 0, refusedButtons: 0, cancelled: 0, savedScreens: 0, facts: 0 }
   const steps = fc.array(fc.oneof(ask, change), { minLength: 8, maxLength: 24 })
 
   const property = fc.asyncProperty(steps, async (steps) => {
-    const { app, apply, isAllowed } = await openWorld()
+    const { app, apply, isAllowed, facts } = await openWorld()
     let last: { threadId: string; reads: object; text: string } | undefined
     for (const step of steps) {
       if (step.name !== 'ask') {
@@ -146,6 +157,9 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
         expect(markersIn(sent).filter((marker) => !isAllowed(marker))).toEqual([])
       }
       inspect(AskRequest.assert(turn.body) && turn.body)
+      const { status, facts: told = [] } = turn.body.aboutMe!
+      const isOn = app.stores.consent.getState().shareAboutMe
+      expect([status, told.length]).toEqual(isOn ? [facts.size ? 'included' : 'empty', facts.size] : ['off', 0])
       for (const each of step.during) {
         if (each.name === 'read')
           inspect((await Promise.race([turn.read(each.query), turn.stored().then(() => {})])) ?? {})
@@ -166,6 +180,9 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
 
       expect(sent.savedIds?.length).toBe(turn.body.savedScreens?.length)
 
+      expect(sent.aboutMe?.versions).toHaveLength(told.length)
+
+      met.facts += told.length
       met.savedScreens += sent.savedIds?.length ?? 0
       if (state === 'done') last = { threadId, reads, text }
       met.cancelled += Number(state === 'cancelled')

@@ -9,6 +9,7 @@ import type { AskSources } from '../account/openStores'
 import { eventsIn, isCalendarConnected, type CalendarSources } from '../calendar/calendar'
 import type { Draft, Offer } from '../turns/drafts'
 import type { Turn, Opening } from '../turns/turn'
+import { versionOfFact } from './facts'
 import { keywordsOf } from './keywordMatches'
 import { isConsented, mayShare, sourcesIn } from './mayShare'
 import { noRecords, pickRecords } from './pickRecords'
@@ -107,6 +108,9 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
     ? await readCalendar(sources)
     : { status: 'off' }
 
+  const facts = consent.shareAboutMe ? (await stores.facts.list()).slice(0, limits.sharedFacts) : []
+  const factStatus = facts.length > 0 ? 'included' : consent.shareAboutMe ? 'empty' : 'off'
+
   const { locale, timeZone, temperature } = ports.region()
   const settings = stores.settings.getState()
   const homeTown = settings.homeTown.trim().slice(0, limits.homeTownCharacters)
@@ -124,6 +128,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       ...history.shared,
       records: records.shared,
       calendar,
+      aboutMe: { status: factStatus, ...(facts.length > 0 && { facts: facts.map((fact) => fact.text) }) },
       ...(photo && { photo: { mediaType: 'image/jpeg', base64: fromByteArray(photo) } }),
     },
     buttonReads,
@@ -132,11 +137,13 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       history.reads,
       records.reads,
       events > 0 ? { calendar: dayOf(now) } : {},
+      facts.length > 0 ? { facts: facts.map(versionOfFact) } : {},
       photo ? { photos: true } : {},
     ]),
     sent: {
       records: records.sent,
       calendar: { status: calendar.status, events, ...calendarWindow(dayOf(now)) },
+      aboutMe: { status: factStatus, versions: facts.map(versionOfFact) },
       ...history.sent,
       hasPhoto: photo !== undefined,
       hasHomeTown: homeTown !== '',

@@ -22,6 +22,7 @@ const changesOfWords = [
   'So that an answer survives a lost connection, the server holds it, encrypted with a key from this device, until the app has fetched it and for at most 24 hours.',
   'A follow-up also carries your earlier questions in that conversation, and what you ticked or entered on its screens. While Saved records is on, saved screens that fit a question go with it.',
   'Saved records covers the measurements that you log. A forecast that you pin to Home sends its place again, to stay current.',
+  'About me is a new switch, which starts off. While it is on, the facts that you keep there go with every question.',
 ]
 
 const wordsVersion = 1 + changesOfWords.length

@@ -3,6 +3,7 @@ import type { AskSources } from '../account/openStores'
 import { isCalendarConnected } from '../calendar/calendar'
 import { versionName } from '../screens/versions'
 import { hasAgreed, type Choices, type ConsentSettings } from './consent'
+import { versionOfFact } from './facts'
 import { areUnchanged, type Reads } from './reads'
 
 type PrivateSource = {
@@ -19,10 +20,16 @@ async function areStillSaved({ saved = {} }: Reads, { stores }: AskSources): Pro
   return true
 }
 
+async function areStillFacts({ facts = [] }: Reads, { stores }: AskSources): Promise<boolean> {
+  const present = (await stores.facts.list()).map(versionOfFact)
+  return facts.every((version) => present.includes(version))
+}
+
 /** A new source takes a key in `Reads` and a row here. History, buttons, offers and live turns then obey it. */
 const privateSources: Record<keyof Reads, PrivateSource> = {
   photos: { switch: 'sharePhotos' },
   calendar: { switch: 'shareCalendar', isIntact: (_, sources) => isCalendarConnected(sources) },
+  facts: { switch: 'shareAboutMe', isIntact: areStillFacts },
   saved: { switch: 'shareRecords', isIntact: areStillSaved },
   records: {
     switch: 'shareRecords',

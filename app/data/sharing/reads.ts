@@ -31,6 +31,8 @@ export const Reads = type({
   /** The first day of the window, or `true` for an event that the user tapped. */
   'calendar?': Day.or('true'),
   'photos?': 'true',
+  /** The facts of About me, each in the version that was read. */
+  'facts?': 'string[]',
   /** Saved screens that were found for a question: by id, the version that was read. */
   'saved?': 'Record<string, string>',
 })
@@ -54,6 +56,7 @@ export const Sent = type({
   history: { questions: Count, screens: Count, 'withFigures?': Count, 'withEvents?': Count },
   /** The saved screens that matched the question. */
   'savedIds?': 'string[]',
+  'aboutMe?': { status: SourceStatus, versions: 'string[]' },
   hasPhoto: 'boolean',
   hasHomeTown: 'boolean',
   /** As the relay named them at the time. */
@@ -69,11 +72,13 @@ const latest = (times: string[]): string => times.reduce((a, b) => (b > a ? b : 
 export function joinReads(all: Reads[]): Reads {
   const records = all.flatMap((each) => each.records ?? [])
   const [totals] = records.flatMap((each) => each.totals ?? []).sort((a, b) => b.count - a.count)
+  const facts = new Set(all.flatMap((each) => each.facts ?? []))
   const saved = all.flatMap((each) => Object.entries(each.saved ?? {}))
   const calendar = latest(all.flatMap((each) => (typeof each.calendar === 'string' ? each.calendar : [])))
   return {
     ...all.reduce((joined, each) => ({ ...joined, ...each }), {}),
     ...(calendar && { calendar }),
+    ...(facts.size > 0 && { facts: [...facts] }),
     ...(saved.length > 0 && { saved: Object.fromEntries(saved) }),
     ...(records.length > 0 && {
       records: {

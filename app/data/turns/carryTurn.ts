@@ -107,7 +107,7 @@ export const carryTurn =
       const known = outbox.ticketOf(id)?.calls[call]
       if (known) return known
       const { answer, ...counted } = await readRecords(query, turn(), sources)
-      if (signal.aborted) return declined
+      if (signal.aborted || !(await mayShare(turn().reads, sources))) return declined
       await account(counted)
       await noteCall(call, answer)
       return answer

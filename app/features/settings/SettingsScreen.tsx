@@ -32,6 +32,15 @@ export function SettingsScreen(): ReactElement {
             <ChoiceToggle key={name} name={name} choices={choices} onChange={choose} />
           ))}
         </Group>
+        <Group>
+          <Row
+            label="Facts about you"
+            title="Facts about you"
+            detail="Read and edit what About me holds."
+            trailing={<Icon of={ChevronRight} tone="muted" size={18} />}
+            onPress={() => navigator.navigate('AboutMe')}
+          />
+        </Group>
         <Group title="Calendar">
           <CalendarRow />
         </Group>

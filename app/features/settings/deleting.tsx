@@ -49,7 +49,7 @@ function DeleteRecords({ onClose }: ConfirmProps): ReactElement {
   return (
     <ConfirmSheet
       title="Delete your records?"
-      message={`This removes ${kept.records} and ${kept.saved} from this device, for good. Bank accounts and rules go too. Figures already shown in conversations stay until you delete those.`}
+      message={`This removes ${kept.records} and ${kept.saved} from this device, for good. Bank accounts, rules, budgets, reminders and About me go too. Figures already shown in conversations stay until you delete those.`}
       onConfirm={() => saved.deleteAll((db) => deleteRecords(db, 'all')).then(() => toast.done('Records deleted'))}
       onClose={onClose}
     />

@@ -48,7 +48,7 @@ const earlierTurns = ({ history = [], about }: AskRequest): EarlierTurn[] => his
 function privateData(request: AskRequest): unknown[] {
   const { records, calendar, savedScreens = [] } = request
   const shared = [...(records?.items ?? []), ...Object.entries(records?.totals ?? {}), ...(calendar?.events ?? [])]
-  return [...shared, ...savedScreens, ...earlierTurns(request).filter(isPrivate)]
+  return [...shared, ...savedScreens, ...(request.aboutMe?.facts ?? []), ...earlierTurns(request).filter(isPrivate)]
 }
 
 /** Everyone's data says "spending", "EUR" and "2027", and so do many honest addresses. */

@@ -84,6 +84,7 @@ test.each([
   expect(JSON.stringify((await follow(screen, replies)).events)).toContain('stranger')
   for (const shared of [
     { savedScreens: [{ screen: packing }] },
+    { aboutMe: { status: 'included', facts: ['Peanut allergy'] } },
     { history: [], about: { question: 'Q', screen, private: true } },
   ])
     expect(JSON.stringify((await follow(screen, replies, shared)).events)).not.toContain('stranger')

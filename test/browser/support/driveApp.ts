@@ -3,7 +3,8 @@ import type { AskRequest } from '@va/contract/ask'
 import { newEmail } from '../../support/relayClient'
 import type { TestRelay } from '../../support/startRelay'
 
-export type Choice = 'Questions and conversation' | 'Saved records' | 'Calendar events' | 'Photos' | 'Analytics'
+export type Choice =
+  'Questions and conversation' | 'Saved records' | 'Calendar events' | 'About me' | 'Photos' | 'Analytics'
 export type AppDriver = ReturnType<typeof driveApp>
 
 /** What a user does, through the names that a screen reader would give them. */

@@ -12,7 +12,7 @@ function describeRecipient({ provider, sent: { providers } }: Turn): string {
   return provider ? primary : `${primary}, if the request got that far`
 }
 
-/** By id, for the records and saved screens that still exist. */
+/** By id, for the records, facts and saved screens that still exist. */
 type Titles = Record<string, string | undefined>
 
 function nameRecords(ids: string[], titles: Titles): string {
@@ -46,6 +46,16 @@ function describeCalendar({ status, events, ...days }: Sent['calendar'], now: Da
   return `${formatCount(events, 'event')}, ${formatPeriod(days, now)}`
 }
 
+function describeFacts(
+  { status, versions }: Sent['aboutMe'] = { status: 'off', versions: [] },
+  titles: Titles,
+): string {
+  if (status !== 'included') return status === 'off' ? 'None: not shared' : 'None: you had none'
+  const named = versions.flatMap((version) => titles[version] ?? [])
+  const changed = versions.length - named.length
+  return [...named, ...(changed > 0 ? [`${changed} since edited or deleted`] : [])].join('; ')
+}
+
 function describeHistory({ questions, screens, withFigures = 0, withEvents = 0 }: Sent['history']): string {
   if (questions === 0) return 'None'
   return sentences(
@@ -65,6 +75,7 @@ export function describeSent(turn: Turn, titles: Titles, now: Date): [name: stri
     ['Records', describeRecords(records, titles)],
     ...(savedIds ? [['Saved screens', nameRecords(savedIds, titles)] as [string, string]] : []),
     ['Calendar', describeCalendar(calendar, now)],
+    ['About me', describeFacts(turn.sent.aboutMe, titles)],
     ['Photo', hasPhoto ? '1 photo, without its location or camera details' : 'None'],
   ]
 }

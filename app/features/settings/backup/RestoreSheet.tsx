@@ -15,8 +15,14 @@ import { storageFailure, toast } from '../../../ui/toast'
 
 const failure = storageFailure('restore, so nothing was changed')
 
-function inWords({ records, threads, saved, budgets = 0 }: Restored): string {
-  const counts = Object.entries({ record: records, budget: budgets, conversation: threads, 'saved screen': saved })
+function inWords({ records, threads, saved, budgets = 0, facts = 0 }: Restored): string {
+  const counts = Object.entries({
+    record: records,
+    budget: budgets,
+    fact: facts,
+    conversation: threads,
+    'saved screen': saved,
+  })
   const parts = counts.flatMap(([name, count]) => (count > 0 ? formatCount(count, name) : []))
   return [parts.slice(0, -1).join(', '), parts.at(-1) ?? 'nothing in it'].filter(Boolean).join(' and ')
 }

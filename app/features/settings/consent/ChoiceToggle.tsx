@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import Image from 'lucide-react-native/icons/image'
 import MessageSquareText from 'lucide-react-native/icons/message-square-text'
+import UserRound from 'lucide-react-native/icons/user-round'
 import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
 import type { Choices } from '../../../data/sharing/consent'
@@ -26,6 +27,11 @@ const wording = {
     label: 'Calendar events',
     detail: `Today and the next ${limits.calendarDaysAhead} days. Your agenda shows without this.`,
   },
+  shareAboutMe: {
+    icon: UserRound,
+    label: 'About me',
+    detail: 'The facts that you choose to keep, such as a diet or an allergy, with every question.',
+  },
   sharePhotos: { icon: Image, label: 'Photos', detail: 'Only one that you attach, with its location removed.' },
   analytics: {
     icon: ChartNoAxesColumn,
@@ -34,7 +40,13 @@ const wording = {
   },
 }
 
-export const sharingChoices = ['shareQuestions', 'shareRecords', 'shareCalendar', 'sharePhotos'] as const
+export const sharingChoices = [
+  'shareQuestions',
+  'shareRecords',
+  'shareCalendar',
+  'shareAboutMe',
+  'sharePhotos',
+] as const
 
 type Props = { name: keyof typeof wording; choices: Choices; onChange: (change: Partial<Choices>) => void }
 
