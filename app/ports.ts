@@ -74,6 +74,32 @@ export type DeviceEvent = { title: string; start: Date; end: Date; allDay: boole
 
 export type Calendar = Guarded & { events: (from: Date, to: Date) => Promise<DeviceEvent[]> }
 
+export type Recurrence = {
+  frequency: 'daily' | 'weekly' | 'monthly' | 'yearly'
+  onWeekdays?: boolean
+  /** It falls on the last of these days that the month has. */
+  lastOf?: number[]
+  words: string
+}
+
+/** An event for the user's calendar. It runs between two local `YYYY-MM-DDTHH:MM`, or from one day through another. */
+export type CalendarEntry = {
+  title: string
+  start: string
+  end: string
+  location?: string
+  notes?: string
+  repeat?: Recurrence
+  /** The calendar should alert at its start. */
+  alerts?: boolean
+}
+
+/** Android never tells what the user did. */
+export type FormOutcome = 'saved' | 'cancelled' | 'unknown'
+
+/** The system's own form. The user saves the event there, so the app needs no leave to write. */
+export type CalendarForm = { openForm: (entry: CalendarEntry) => Promise<FormOutcome> }
+
 export type AlertChannel = 'reminders' | 'timers'
 
 export type Alert = {
@@ -178,6 +204,8 @@ export type Ports = {
   /** A voice for this language that works on the device. One that would send the text to a server never counts. */
   voiceFor: (language: string) => Promise<Voice | undefined>
   calendar: Calendar
+  /** A browser has no form, and writes the text of an .ics file. */
+  toCalendar: CalendarForm | { writeFile: (entries: CalendarEntry[]) => Promise<string> }
   notifications: Notifications
   camera: Camera
   tracking: Tracking

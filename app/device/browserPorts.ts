@@ -16,6 +16,7 @@ export const browserPorts: Ports = {
   speech,
   voiceFor,
   calendar: { ...unavailable, events: () => Promise.reject(new Error('A browser has no calendar')) },
+  toCalendar: { writeFile: async (entries) => (await import('./browser/calendarFile')).calendarFile(entries) },
   // A page that is closed can be woken only by a push service.
   notifications: {
     ...unavailable,

@@ -2,7 +2,7 @@ import { Platform, Share } from 'react-native'
 import type { Ports } from '../ports'
 import { commonPorts, unavailable } from './commonPorts'
 import { appleSignIn } from './phone/appleSignIn'
-import { calendar } from './phone/calendar'
+import { calendar, calendarForm } from './phone/calendar'
 import { DatePicker } from './phone/DatePicker'
 import { hasMaps, NativeMap } from './phone/NativeMap'
 import { notifications } from './phone/notifications'
@@ -22,6 +22,7 @@ export function phonePorts(relayUrl: string | undefined): Ports {
     speech,
     voiceFor,
     calendar,
+    toCalendar: calendarForm,
     notifications,
     camera,
     // On Android the library answers "granted" without asking anyone.

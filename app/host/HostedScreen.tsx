@@ -13,6 +13,7 @@ import { ScreenView, type ScreenViewProps } from '../kit/ScreenView'
 import type { ViewState } from '../kit/viewState'
 import { offerBriefUndo, storageFailure, toast } from '../ui/toast'
 import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
+import { AddToCalendar } from './handOver/AddToCalendar'
 import { ProposalView, ProposingScreen } from './proposals/ProposalView'
 import { useNavigator } from './routes'
 import { openLink, SourceCount } from './Sources'
@@ -96,6 +97,7 @@ function useHost(hosting: Hosting): Host {
         ),
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
       Proposal: ProposalView,
+      AddToCalendar,
       async logMeasurement(entry) {
         const record = ports.newId()
         const { screen, onResolve } = latest.current

@@ -3,14 +3,17 @@ import type { Pin } from '@va/contract/kit/map'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage, KitComponent } from '@va/contract/screen/spec'
 import { createContext, type FunctionComponent } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
 import type { Measure } from '../format/measure'
-import type { Ports } from '../ports'
+import type { CalendarEntry, Ports } from '../ports'
 import type { KeyedState, ViewState } from './viewState'
 
 /** `endsAt` is in milliseconds since the epoch, so a timer runs on while the app is closed. */
 export type Timer = { label: string; endsAt: number }
 
 export type ProposalProps = { id: string; label: string; payload: string }
+
+export type AddToCalendarProps = { entries: CalendarEntry[]; title?: string; style?: StyleProp<ViewStyle> }
 
 /** All that a view may reach. It keeps its identity while a screen streams, so nothing is drawn twice. */
 export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
@@ -32,6 +35,8 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   openPlace: (pin: Pin) => void
   /** Draws a button that would change the user's data, which takes the stores. */
   Proposal: FunctionComponent<ProposalProps>
+  /** Draws the control that hands these to the user's calendar. */
+  AddToCalendar: FunctionComponent<AddToCalendarProps>
   /** Stores a measurement for today, and offers Undo. It rejects if that fails. */
   logMeasurement: (entry: Measure & { title: string }) => Promise<void>
   /** Lists the records behind a total, or behind the series with these labels. `counted` tells if they have changed. */

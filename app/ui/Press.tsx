@@ -77,6 +77,18 @@ export function Press({
   )
 }
 
+const doubleTapMs = 500
+
+/** Gives a function that runs an action, unless it is the second half of a double tap. */
+export function useSingleTap(): (action: () => void) => void {
+  const tappedAt = useRef(-Infinity)
+  return (action) => {
+    if (performance.now() - tappedAt.current < doubleTapMs) return
+    tappedAt.current = performance.now()
+    action()
+  }
+}
+
 const styles = StyleSheet.create({
   resting: transition(100, 'opacity', 'transform'),
   dimmed: { opacity: 0.7 },

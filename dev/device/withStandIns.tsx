@@ -32,6 +32,12 @@ export const withStandIns = (real: Ports, phone: SimulatedPhone): Ports => ({
       return sampleEvents(real.now()).filter(({ start, end }) => start < to && end > from)
     },
   },
+  toCalendar: {
+    async openForm({ title, start, end, repeat }) {
+      record(phone, `calendar form: ${title}, ${start} to ${end}${repeat ? `, ${repeat.words}` : ''}`)
+      return 'saved'
+    },
+  },
   camera: {
     async photo(source) {
       const isAllowed = source === 'library' || (await guard(phone, 'Camera').requestPermission()) === 'granted'

@@ -1,12 +1,14 @@
 import { parseJson } from '@va/contract/json'
 import { componentTypes } from '@va/contract/kit'
 import { parseScreen, type ScreenSpec } from '@va/contract/screen/spec'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import { useRef, useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { createStore, useStore, type StoreApi } from 'zustand'
 import type { Standing } from '../../app/data/proposals/proposal'
 import { ProposalCard } from '../../app/host/proposals/ProposalCard'
+import { HandOverButton } from '../../app/kit/HandOverButton'
 import type { Host } from '../../app/kit/host'
 import { screenToText } from '../../app/kit/screenToText'
 import { ScreenView } from '../../app/kit/ScreenView'
@@ -51,6 +53,14 @@ function galleryHost(report: (action: string) => void): Host {
       const standing: Standing = { lines: [{ shape: 'note', title: 'Proposal', detail: payload }] }
       return <ProposalCard label={label} standing={standing} onAccept={press} onEdit={press} onUndo={press} />
     },
+    AddToCalendar: ({ entries, style }) => (
+      <HandOverButton
+        icon={CalendarPlus}
+        label="Add to calendar"
+        style={style}
+        onPress={() => reporting('addToCalendar')(entries)}
+      />
+    ),
     logMeasurement: async (entry) => reporting('logMeasurement')(entry),
     showBudgets: reporting('showBudgets'),
     showRecords: ({ counted, ...selection }) => reporting('showRecords')(selection),

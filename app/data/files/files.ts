@@ -27,3 +27,9 @@ export function joinBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   }
   return whole
 }
+
+/** A name that any system takes, from a title that may hold anything. */
+export function fileName(title: string, otherwise: string, extension: string): string {
+  const words = title.match(/[\p{L}\p{M}\p{N}]+/gu)?.join(' ') ?? otherwise
+  return `${[...words].slice(0, 60).join('').trim()}.${extension}`
+}

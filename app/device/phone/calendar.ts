@@ -1,3 +1,5 @@
+import { isDay } from '@va/contract/day'
+import { joinLines } from '@va/contract/text'
 import {
   EntityTypes,
   EventStatus,
@@ -6,7 +8,9 @@ import {
   listEvents,
   requestCalendarPermissions,
 } from 'expo-calendar'
-import type { Calendar } from '../../ports'
+import { createEventInCalendarAsync, Frequency, type RecurrenceRule } from 'expo-calendar/legacy'
+import { Platform } from 'react-native'
+import type { Calendar, CalendarForm, FormOutcome, Recurrence } from '../../ports'
 import { toPermission } from './system'
 
 /** The zeros of Arabic, Persian, Devanagari, Bengali, Tibetan, Burmese and Ol Chiki. */
@@ -39,5 +43,47 @@ export const calendar: Calendar = {
         allDay,
         location: location || undefined,
       }))
+  },
+}
+
+const frequencies = {
+  daily: Frequency.DAILY,
+  weekly: Frequency.WEEKLY,
+  monthly: Frequency.MONTHLY,
+  yearly: Frequency.YEARLY,
+}
+
+const toRule = ({ frequency, onWeekdays, lastOf }: Recurrence): RecurrenceRule => ({
+  frequency: frequencies[frequency],
+  // Sunday is 1.
+  ...(onWeekdays && { daysOfTheWeek: [2, 3, 4, 5, 6].map((dayOfTheWeek) => ({ dayOfTheWeek })) }),
+  ...(lastOf && frequency === 'monthly' && { daysOfTheMonth: lastOf, setPositions: [-1] }),
+})
+
+const outcomes: Record<string, FormOutcome> = { saved: 'saved', done: 'unknown' }
+
+/** The library's newer `addEventWithForm` belongs to a calendar, which it takes permission to get. */
+export const calendarForm: CalendarForm = {
+  async openForm({ title, start, end, location, notes, repeat, alerts }) {
+    const isIos = Platform.OS === 'ios'
+    // Before iOS 17 the form runs inside the app, and needs the same access as reading does.
+    if (isIos && parseInt(String(Platform.Version)) < 17) await requestCalendarPermissions()
+    // On Android the library passes on only a rule's frequency, so the form itself says what is left to choose.
+    const isRuleCut = !isIos && repeat && (repeat.onWeekdays ?? repeat.lastOf)
+    const allDay = isDay(start)
+    const { action } = await createEventInCalendarAsync(
+      {
+        title,
+        allDay,
+        location: location ?? '',
+        notes: joinLines(isRuleCut ? `Set the repeat to: ${repeat.words}` : undefined, notes),
+        startDate: new Date(allDay ? `${start}T00:00` : start),
+        endDate: new Date(allDay ? `${end}T23:59` : end),
+        alarms: alerts ? [{ relativeOffset: 0 }] : [],
+        ...(repeat && { recurrenceRule: toRule(repeat) }),
+      },
+      { startNewActivityTask: false },
+    )
+    return outcomes[action] ?? 'cancelled'
   },
 }

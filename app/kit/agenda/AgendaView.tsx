@@ -3,14 +3,16 @@ import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import { Fragment, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { nameDay } from '../../format/time'
 import { Divider, EmptyNote } from '../../ui/Card'
 import { ShowAll, useFold } from '../../ui/ShowAll'
+import { space } from '../../ui/theme'
 import type { Shown, ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { readViewState, useViewState } from '../viewState'
-import { agendaDays, type AgendaDay } from './agendaDays'
+import { agendaDays, toEntry, type AgendaDay } from './agendaDays'
 import { CalendarGap, describeCalendarGap } from './CalendarGap'
 import { DaySection } from './DaySection'
 import { clockFor, daySlots } from './daySlots'
@@ -61,6 +63,9 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
       ))}
       <ShowAll fold={fold} />
       <OriginMark origin={origin} coverage={coverage} host={host} />
+      {!props.calendar && (
+        <host.AddToCalendar entries={props.items.map(toEntry)} title={props.title} style={styles.last} />
+      )}
     </Panel>
   )
 }
@@ -78,3 +83,5 @@ AgendaView.toText = ({ props, coverage, host }: Shown<'agenda'>): string => {
     ])
   return joinLines(props.title, lines.join('\n') || noEvents)
 }
+
+const styles = StyleSheet.create({ last: { marginTop: -space.s, marginBottom: -space.m } })

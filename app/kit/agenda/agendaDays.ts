@@ -1,7 +1,9 @@
 import { dayOf, isDay, shiftDay, type Day } from '@va/contract/day'
 import type { AgendaItem } from '@va/contract/kit/agenda'
 import type { Coverage } from '@va/contract/screen/spec'
+import { lightFormat } from 'date-fns/lightFormat'
 import { parseISO } from 'date-fns/parseISO'
+import type { CalendarEntry } from '../../ports'
 
 /** An item in local time, with the first and last day that it touches. */
 export type AgendaEvent = Pick<AgendaItem, 'title' | 'location'> & {
@@ -25,6 +27,13 @@ function toEvent({ title, location, ...item }: AgendaItem): AgendaEvent {
   // An event that ends at midnight does not touch the day that starts then.
   const lastMoment = allDay ? end : Math.max(start, end - 1)
   return { title, location, start, end, allDay, firstDay: dayOf(new Date(start)), lastDay: dayOf(new Date(lastMoment)) }
+}
+
+/** An item as a calendar takes it, at the times that the agenda shows. */
+export function toEntry(item: AgendaItem): CalendarEntry {
+  const { title, location, start, end, allDay } = toEvent(item)
+  const pattern = allDay ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm"
+  return { title, location, start: lightFormat(start, pattern), end: lightFormat(end, pattern) }
 }
 
 function run(from: Day, to: Day): Day[] {

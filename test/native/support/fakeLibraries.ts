@@ -77,6 +77,11 @@ export const calendar = {
   listEvents: async () => phone.events,
 }
 
+export const calendarForm = {
+  Frequency: { DAILY: 'daily', WEEKLY: 'weekly', MONTHLY: 'monthly', YEARLY: 'yearly' },
+  createEventInCalendarAsync: jest.fn(async (_event: object) => ({ action: 'saved' })),
+}
+
 const pickPhoto = async () => ({
   canceled: false,
   assets: [{ ...cached('ImagePicker/taken.heic', 'with GPS'), width: 4032, height: 3024 }],

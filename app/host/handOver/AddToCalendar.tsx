@@ -1,0 +1,109 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { fileName } from '../../data/files/files'
+import { nameDay } from '../../format/time'
+import { HandOverButton } from '../../kit/HandOverButton'
+import type { AddToCalendarProps } from '../../kit/host'
+import type { CalendarEntry, CalendarForm, FormOutcome } from '../../ports'
+import { Icon } from '../../ui/Icon'
+import { Notice } from '../../ui/Notice'
+import { Press, useSingleTap } from '../../ui/Press'
+import { Sheet } from '../../ui/Sheet'
+import { Text } from '../../ui/Text'
+import { size, space } from '../../ui/theme'
+import { toast } from '../../ui/toast'
+import { usePorts } from '../context'
+
+const label = 'Add to calendar'
+const formFailure = "Couldn't open your calendar. Check that this phone has one, and try again."
+
+/** Opens the system's own event form, by way of a list where there are several. A browser gets them all in one file. */
+export function AddToCalendar({ entries, title, style }: AddToCalendarProps): ReactElement | null {
+  const { toCalendar, documents } = usePorts()
+  const [isListing, setListing] = useState(false)
+  const once = useSingleTap()
+  const [first] = entries
+  if (!first) return null
+
+  const add = (): void => {
+    if ('writeFile' in toCalendar) {
+      const name = fileName(title ?? (entries.length === 1 ? first.title : ''), 'Events', 'ics')
+      toCalendar
+        .writeFile(entries)
+        .then((text) => documents.save({ name, mediaType: 'text/calendar', bytes: new TextEncoder().encode(text) }))
+        .then(
+          () => toast.done('Open the downloaded file to add it to your calendar.'),
+          () => toast.failed("Couldn't make the calendar file. Check your connection and try again."),
+        )
+    } else if (entries.length > 1) setListing(true)
+    else
+      toCalendar.openForm(first).then(
+        (outcome) => outcome === 'saved' && toast.done('Added to your calendar'),
+        () => toast.failed(formFailure),
+      )
+  }
+  return (
+    <>
+      <HandOverButton icon={CalendarPlus} label={label} style={style} onPress={() => once(add)} />
+      {'openForm' in toCalendar && (
+        <EntryList entries={entries} form={toCalendar} isOpen={isListing} onClose={() => setListing(false)} />
+      )}
+    </>
+  )
+}
+
+const outcomeWords: Record<FormOutcome, string> = { saved: 'Added', unknown: 'Opened', cancelled: '' }
+
+type ListProps = { entries: CalendarEntry[]; form: CalendarForm; isOpen: boolean; onClose: () => void }
+
+function EntryList({ entries, form, isOpen, onClose }: ListProps): ReactElement | null {
+  const { now } = usePorts()
+  const [marks, setMarks] = useState<Record<string, string | undefined>>({})
+  const [hasFailed, setFailed] = useState(false)
+  const once = useSingleTap()
+  if (!isOpen) return null
+
+  function open(entry: CalendarEntry, key: string): void {
+    setFailed(false)
+    form.openForm(entry).then(
+      (outcome) => setMarks((before) => ({ ...before, [key]: outcomeWords[outcome] || before[key] })),
+      () => setFailed(true),
+    )
+  }
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <Text variant="secondary" tone="muted">
+        Each opens in your calendar, for you to save.
+      </Text>
+      {hasFailed && <Notice tone="danger" text={formFailure} />}
+      {entries.map((entry, i) => {
+        const key = entry.start + entry.title
+        const [day = '', time] = entry.start.split('T')
+        const detail = [nameDay(day, now()), time, marks[key]].filter(Boolean).join(' · ')
+        return (
+          <Press
+            key={i}
+            label={`${entry.title}, ${detail}`}
+            style={styles.row}
+            onPress={() => once(() => open(entry, key))}
+          >
+            <View style={styles.words}>
+              <Text strong>{entry.title}</Text>
+              <Text variant="footnote" tone="muted">
+                {detail}
+              </Text>
+            </View>
+            <Icon of={marks[key] ? CalendarCheck : CalendarPlus} tone={marks[key] ? 'success' : 'accent'} />
+          </Press>
+        )
+      })}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  words: { flex: 1 },
+})
