@@ -1,9 +1,10 @@
 import type { FastifyRequest } from 'fastify'
 import { setTimeout as sleep } from 'node:timers/promises'
 import PQueue from 'p-queue'
+import { estimateTokens } from '../tools/tokens'
 import type { AnswerPorts } from './answer'
 import { askLimits } from './askLimits'
-import { estimateTokens, inputFitter, inputLimits } from './inputBound'
+import { inputFitter, inputLimits } from './inputBound'
 import type { ModelReply, Provider } from './provider'
 
 /** One turn's part of the day's tokens. Each figure is the turn's total. */

@@ -1,6 +1,6 @@
 import { describeGaps, type Extent, type Run } from '@va/contract/reading'
-import { measureStart } from '../ask/inputBound'
 import type { Extracted } from './ports'
+import { measureStart } from './tokens'
 import { jsonInTag, type Cut } from './toolDefinitions'
 
 /** As much of a document's start as a model is given. */
