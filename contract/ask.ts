@@ -1,6 +1,7 @@
 import { type } from 'arktype'
 import { Day, isDay } from './day'
 import { limits } from './limits'
+import { PlanFields } from './plan'
 import { Attachment } from './reading'
 import { textUpTo } from './text'
 import { Working } from './working'
@@ -19,6 +20,7 @@ export const Decimal = type(/^-?\d{1,9}(\.\d{1,6})?$/).as<string>()
 export const Unit = textUpTo(20)
 
 const SharedRecord = type({
+  '...': PlanFields,
   kind: RecordKind,
   title: textUpTo(limits.recordTitleCharacters),
   date: Day,

@@ -15,6 +15,7 @@ import { offerBriefUndo, storageFailure, toast } from '../ui/toast'
 import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
 import { AddToCalendar } from './handOver/AddToCalendar'
 import { ProposalView, ProposingScreen } from './proposals/ProposalView'
+import { PlanTick } from './reminders'
 import { useNavigator } from './routes'
 import { openLink, SourceCount } from './Sources'
 import { screenTimers } from './timers'
@@ -98,6 +99,7 @@ function useHost(hosting: Hosting): Host {
       openPlace: (pin) => void ports.links.openPlace(pin).catch(() => toast.failed("Couldn't open a maps app.")),
       Proposal: ProposalView,
       AddToCalendar,
+      PlanTick,
       async logMeasurement(entry) {
         const record = ports.newId()
         const { screen, onResolve } = latest.current

@@ -1,16 +1,20 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { isDoneOn, shownDay } from '@va/contract/plan'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import { useEffect, type ReactElement } from 'react'
 import { AppState } from 'react-native'
 import type { Database } from '../data/db/database'
+import { useStored } from '../data/db/useStored'
 import type { RecordFields } from '../data/ledger/userRecord'
 import { subjectOf } from '../data/reminders/alerts'
 import { nextAlert, syncReminders } from '../data/reminders/reminders'
+import type { PlanTickProps } from '../kit/host'
 import type { Permission } from '../ports'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
-import { toast } from '../ui/toast'
-import { usePorts, useStores } from './context'
+import { TickRow } from '../ui/TickRow'
+import { storageFailure, toast } from '../ui/toast'
+import { usePorts, useStores, useToday } from './context'
 import { useNavigator } from './routes'
 
 const reportUnscheduled = (): void =>
@@ -93,4 +97,23 @@ export function NoAlertNotice({ plans }: { plans: RecordFields[] }): ReactElemen
       )}
     </Notice>
   )
+}
+
+export function PlanTick({ id, day, text }: PlanTickProps): ReactElement {
+  const { records } = useStores()
+  const { haptic } = usePorts()
+  const today = useToday()
+  const { data: plan } = useStored(['records', 'plan', id], async () => (await records.get(id)) ?? null)
+  // A single plan may have been moved since the answer.
+  const due = plan && !plan.repeat ? plan.date : day
+  const isDone = !!plan && isDoneOn(plan, due)
+  function toggle(): void {
+    if (plan === null) return toast.failed('This plan is no longer in your records.')
+    // A tick covers all the days before it, whose reminders are still to come.
+    if (plan?.repeat && day > shownDay(plan, today))
+      return toast.failed('A repeating plan is ticked off one day at a time.')
+    haptic('select')
+    records.edit([id], { done: isDone ? undefined : due }).catch(() => toast.failed(storageFailure('save that')))
+  }
+  return <TickRow text={text} ticked={isDone} onToggle={toggle} />
 }

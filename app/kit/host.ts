@@ -11,6 +11,7 @@ import type { KeyedState, ViewState } from './viewState'
 /** `endsAt` is in milliseconds since the epoch, so a timer runs on while the app is closed. */
 export type Timer = { label: string; endsAt: number }
 
+export type PlanTickProps = { id: string; day: string; text: string }
 export type ProposalProps = { id: string; label: string; payload: string }
 
 export type AddToCalendarProps = { entries: CalendarEntry[]; title?: string; style?: StyleProp<ViewStyle> }
@@ -37,6 +38,8 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   Proposal: FunctionComponent<ProposalProps>
   /** Draws the control that hands these to the user's calendar. */
   AddToCalendar: FunctionComponent<AddToCalendarProps>
+  /** Draws a line of a checklist whose tick is the plan's own. */
+  PlanTick: FunctionComponent<PlanTickProps>
   /** Stores a measurement for today, and offers Undo. It rejects if that fails. */
   logMeasurement: (entry: Measure & { title: string }) => Promise<void>
   /** Lists the records behind a total, or behind the series with these labels. `counted` tells if they have changed. */

@@ -1,4 +1,5 @@
 import { type } from 'arktype'
+import { Day } from '../day'
 import { isFields, withoutNulls, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType, type PropsOf } from '../kit'
 import { limits } from '../limits'
@@ -30,6 +31,8 @@ export const Coverage = type({
   'converted?': { source: 'string', amounts: Conversion.array() },
   /** What is in no figure because it has no rate, or is not in the budget's currency. */
   'leftOut?': Money.array(),
+  /** For each item of a checklist of plans: the plan, and the day that its box ticks off. */
+  'plans?': type({ id: 'string', day: Day }).array(),
   'recurring?': Recurring,
   'budget?': Budgeted,
   'tracked?': Tracked,

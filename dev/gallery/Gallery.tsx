@@ -19,6 +19,7 @@ import { Field } from '../../app/ui/Field'
 import { layout, Page } from '../../app/ui/Page'
 import { Text } from '../../app/ui/Text'
 import { space } from '../../app/ui/theme'
+import { TickRow } from '../../app/ui/TickRow'
 import { galleryScreens } from './samples'
 import { correctedQuestions } from './samples/draft'
 
@@ -48,6 +49,7 @@ function galleryHost(report: (action: string) => void): Host {
     openUrl: reporting('openUrl'),
     copy: (text) => Promise.resolve(reporting('copy')(text)).then(() => true),
     openPlace: reporting('openPlace'),
+    PlanTick: ({ id, text }) => <TickRow text={text} ticked={false} onToggle={() => reporting('tickPlan')(id)} />,
     Proposal({ label, payload }) {
       const press = (): void => reporting('saveRecord')(payload)
       const standing: Standing = { lines: [{ shape: 'note', title: 'Proposal', detail: payload }] }

@@ -2,7 +2,8 @@ import type { Day } from '@va/contract/day'
 import type { Amount } from '@va/contract/money'
 import { sql } from 'drizzle-orm'
 import { readJson, type Db } from '../db/database'
-import { browseRecords, compile, listRecords, type RecordFilter, type Slice } from '../query/select'
+import { browsePlans } from '../query/plans'
+import { compile, listRecords, type RecordFilter, type Slice } from '../query/select'
 import { perCurrency, sumMoney } from '../query/sums'
 import { spendingMonths, type CurrencyTotal } from './spendingTotals'
 import { isMoney, type MoneyKind, type UserRecord } from './userRecord'
@@ -31,7 +32,10 @@ export async function readPage(
 ): Promise<RecordPage> {
   const { to, offset = 0 } = cursor ?? {}
   if (order !== 'latest' || ![filter.kind].flat().every(isMoney)) {
-    const records = await browseRecords(db, filter, { order, limit, offset }, today)
+    const slice = { order, limit, offset }
+    const records = await (filter.kind === 'plan'
+      ? browsePlans(db, filter, slice, today)
+      : listRecords(db, filter, slice))
     return { records, next: records.length < limit ? undefined : { offset: offset + limit } }
   }
   // Starting from a day, the thousandth page costs no more than the first.

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { openRecords, today } from '../../../test/support/openRecords'
-import { browseRecords } from '../query/select'
+import { browsePlans } from '../query/plans'
 import { deleteRecords, putRecords } from './records'
 
 const lunch = { kind: 'spending', title: 'Lunch', amount: 1250, currency: 'EUR', date: today }
@@ -35,7 +35,7 @@ test('pages of plans run from the next one onwards, then back through the past',
   const dates = [today, '2027-04-01', '2028-01-01', '2027-03-26', '2027-01-01', '2020-01-01']
   const { stores } = await openRecords([...dates].sort().map((date) => ({ kind: 'plan', date })))
   const pageAt = (offset) =>
-    stores.database.read((db) => browseRecords(db, { kind: 'plan' }, { limit: 2, offset }, today))
+    stores.database.read((db) => browsePlans(db, { kind: 'plan' }, { limit: 2, offset }, today))
   const pages = await Promise.all([0, 2, 4, 6].map(pageAt))
   expect(pages.flat().map(({ date }) => date)).toEqual(dates)
 })

@@ -1,15 +1,18 @@
 import { calendarWindow, dayOf, formatDay, type Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
+import { isDoneOn } from '@va/contract/plan'
 import { daysOf } from '@va/contract/query/period'
 import { queryOf, type Query } from '@va/contract/query/query'
 import type { Result, ResultPart, Results } from '@va/contract/screen/results'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { joinLines, truncate } from '@va/contract/text'
+import { describeRepeat } from '../../format/time'
 import type { Stores } from '../account/openStores'
 import { eventsIn, isCalendarConnected, type CalendarSources } from '../calendar/calendar'
 import type { Db } from '../db/database'
 import { recordsRevision } from '../ledger/records'
 import type { RelayClient } from '../relay/relayClient'
+import { dayWithin } from './plans'
 import { refreshRates } from './rates'
 import { counted, readSpending } from './readSpending'
 import { readTracker } from './readTracker'
@@ -51,7 +54,7 @@ export async function resolve(
                 ? await readSpending(db, component, query, today)
                 : query.source === 'measurements'
                   ? await readTracker(db, query, today)
-                  : [await readList(db, query, today)],
+                  : [await readList(db, query, today, component.type === 'list' && !component.props.as)],
           }))
     const read = await reading.catch(() => ({ parts: [{ values: {}, coverage: { gap: 'unreadable' as const } }] }))
     results[component.id] = { origin, at, today, ...(category && { category }), ...read }
@@ -102,15 +105,23 @@ async function readEvents(query: Query, sources: Sources, today: Day): Promise<R
 
 const longestBody = 1000
 
-async function readList(db: Db, query: Query, today: Day): Promise<ResultPart> {
+async function readList(db: Db, query: Query, today: Day, hasBoxes: boolean): Promise<ResultPart> {
   const { days, records, count } = await runQuery(db, query, today)
   if (count === 0) {
     const isNarrowed = query.match && (await countRecords(db, { kind: query.source === 'plans' ? 'plan' : 'note' })) > 0
     return { values: {}, coverage: { ...days, gap: isNarrowed ? 'no_match' : 'no_records' } }
   }
-  const items = records.map(({ title, date, body }) =>
-    joinLines(`${title} · ${formatDay(date)}`, body && truncate(body, longestBody)),
-  )
-  const dates = records.map(({ date }) => date).sort()
-  return { values: { items }, coverage: { from: dates[0], to: dates.at(-1), ...days, ...counted(items.length, count) } }
+  const dated = records.map((record) => ({ record, day: dayWithin(record, days, today) ?? record.date }))
+  const items = dated.map(({ record, day }) => {
+    const { title, time, body } = record
+    // A checklist's own box shows what is done.
+    const parts = [title, formatDay(day), time, describeRepeat(record), !hasBoxes && isDoneOn(record, day) && 'Done']
+    return joinLines(parts.filter(Boolean).join(' · '), body && truncate(body, longestBody))
+  })
+  const dates = dated.map(({ day }) => day).sort()
+  const plans = query.source === 'plans' && hasBoxes && { plans: dated.map(({ record: { id }, day }) => ({ id, day })) }
+  return {
+    values: { items },
+    coverage: { from: dates[0], to: dates.at(-1), ...days, ...counted(items.length, count), ...plans },
+  }
 }

@@ -7,6 +7,7 @@ import { firstDay } from '../ledger/spendingTotals'
 import type { UserRecord } from '../ledger/userRecord'
 import { cycles, groupingOf, isTimeUnit } from './groupings'
 import { countUnits, overlapOf, periodCalled, samePoint } from './periods'
+import { plansWithin } from './plans'
 import { findRecurring, listRecurring } from './recurring'
 import { budgetDays, runBudget } from './runBudget'
 import { compile, countRecords, listRecords, type RecordFilter, type Unknown } from './select'
@@ -46,11 +47,11 @@ export async function runQuery(db: Db, { source, ...query }: Query, today: Day):
   if (query.budget) return answerOf(run, budgetDays(days, today), await runBudget(run, budgetDays(days, today)))
   if (source === 'spending') return query.recurring ? runRecurring(run, days) : runSpending(run, days)
 
-  // Plans read in the order they happen, notes from the newest.
-  const order = source === 'plans' && from ? 'earliest' : 'latest'
+  const limit = Math.min(query.top ?? mostListed, mostListed)
+  if (source === 'plans')
+    return { days, ...(await plansWithin(db, terms, days, today, limit)), totals: [], unknown: terms.unknown }
   const within = await compile(db, days, terms)
-  const records = await listRecords(db, within, { order, limit: Math.min(query.top ?? mostListed, mostListed) })
-  if (source === 'plans' && order === 'latest') records.reverse()
+  const records = await listRecords(db, within, { limit })
   return { days, count: await countRecords(db, within), totals: [], records, unknown: terms.unknown }
 }
 

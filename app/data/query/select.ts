@@ -1,5 +1,5 @@
 import type { RecordKind } from '@va/contract/ask'
-import { shiftDay, type Day } from '@va/contract/day'
+import { type Day } from '@va/contract/day'
 import { currencies, parseAmount, parseCurrency, placesOf, toAsciiNumeral, toUnits } from '@va/contract/money'
 import { alternativesOf, type SpendingQuery } from '@va/contract/query/query'
 import { and, or, sql, type SQL } from 'drizzle-orm'
@@ -40,6 +40,8 @@ export type RecordFilter = Omit<SpendingQuery, Shaping> & {
   days?: Day[]
   /** Leaves out a currency on some days: `RUB2023-01-05`. */
   notOn?: string[]
+  /** Only plans that repeat, or only records that do not. */
+  repeats?: boolean
   ids?: string[]
   seqs?: number[]
 }
@@ -72,6 +74,7 @@ const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling)
   tracker: async (name, { db }) => sql`category_key IN ${among(await trackersCalled(db, name))}`,
   notOn: (days) => sql`currency || date NOT IN ${among(days)}`,
   seqs: isAmong,
+  repeats: (isWanted) => (isWanted ? sql`repeat IS NOT NULL` : sql`repeat IS NULL`),
   days: (days) => sql`date IN ${among(days)}`,
   ids: (ids) => sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`,
 }
@@ -184,7 +187,7 @@ const compiled = async (db: Db, filter: RecordFilter | Compiled): Promise<Compil
 
 const orders = {
   latest: sql`date DESC, seq DESC`,
-  earliest: sql`date, seq`,
+  earliest: sql`date, time, seq`,
   largest: sql`kind = 'refund', amount DESC, date DESC, seq DESC`,
 }
 
@@ -198,7 +201,9 @@ export async function listRecords(
   const { kinds, where } = await compiled(db, filter)
   // Each kind lies in order of date, so its first few are found without reading the rest.
   const firsts = kinds.map(
-    (kind) => sql`SELECT * FROM (SELECT seq, kind, date, amount FROM records INDEXED BY records_by_date
+    (
+      kind,
+    ) => sql`SELECT * FROM (SELECT seq, kind, date, ${order === 'earliest' ? sql`time` : sql`amount`} FROM records INDEXED BY records_by_date
       WHERE kind = ${kind} AND ${where} ORDER BY ${orders[order]} LIMIT ${limit + offset})`,
   )
   const chosen = sql`SELECT seq FROM (${sql.join(firsts, sql` UNION ALL `)})
@@ -209,17 +214,6 @@ export async function listRecords(
     SELECT json_group_array(json_array(${userColumns}) ORDER BY ${orders[order]}) FROM records WHERE seq IN (${chosen})`,
   )
   return rows.map(fromUserColumns)
-}
-
-/** The order in which people look for records: the latest first, but for plans what is still to come, and then the past. */
-export async function browseRecords(db: Db, filter: RecordFilter, slice: Slice, today: Day): Promise<UserRecord[]> {
-  if (filter.kind !== 'plan') return listRecords(db, filter, slice)
-  const upcoming = { ...filter, from: today }
-  const ahead = await listRecords(db, upcoming, { ...slice, order: 'earliest' })
-  if (ahead.length === slice.limit) return ahead
-  const offset = Math.max(0, (slice.offset ?? 0) - (await countRecords(db, upcoming)))
-  const past = { ...filter, to: shiftDay(today, -1) }
-  return [...ahead, ...(await listRecords(db, past, { limit: slice.limit - ahead.length, offset }))]
 }
 
 export async function countRecords(db: Db, filter?: RecordFilter | Compiled): Promise<number> {

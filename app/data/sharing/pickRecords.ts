@@ -79,7 +79,20 @@ export async function withinLimit(db: Db, wanted: Wanted, before: Sent['records'
   }
 }
 
-const toShared = ({ kind, title, date, amount, currency, value, unit, category, body }: UserRecord): SharedRecord => ({
+const toShared = ({
+  kind,
+  title,
+  date,
+  amount,
+  currency,
+  value,
+  unit,
+  category,
+  body,
+  time,
+  repeat,
+  done,
+}: UserRecord): SharedRecord => ({
   kind,
   title,
   date,
@@ -88,6 +101,9 @@ const toShared = ({ kind, title, date, amount, currency, value, unit, category, 
   ...(unit && { unit }),
   ...(category && { category }),
   ...(body && { body }),
+  ...(time && { time }),
+  ...(repeat && { repeat }),
+  ...(done && { done }),
 })
 
 export const noRecords = (status: 'off' | 'empty'): Picked => ({

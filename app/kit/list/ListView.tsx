@@ -45,7 +45,7 @@ ListView.drawsMarkup = true
 /** A box, and the gaps on either side of an item's words. */
 const besideWords = 40
 
-function Checklist({ id, props, host, shown }: ViewProps<'list'> & { shown: number }): ReactElement {
+function Checklist({ id, props, coverage, host, shown }: ViewProps<'list'> & { shown: number }): ReactElement {
   const plain = usePlainText()
   const [state, change] = useViewState(host, id, State)
   const [width] = useContentWidth()
@@ -59,6 +59,15 @@ function Checklist({ id, props, host, shown }: ViewProps<'list'> & { shown: numb
   }
   const isShort = (point: Point): boolean =>
     !point.detail && (textWidth(plain(pointToText(point)), typeScale.secondary.size) + besideWords) * scale <= width / 2
+  if (coverage?.plans)
+    return (
+      <View style={styles.plans}>
+        {coverage.plans.slice(0, shown).map((plan, i) => (
+          <host.PlanTick key={plan.id} {...plan} text={props.items[i] ?? ''} />
+        ))}
+      </View>
+    )
+
   // The first two decide, so that no item moves when more arrive.
   const hasColumns = !props.ordered && points.slice(0, 2).every(isShort)
   return (
@@ -119,6 +128,7 @@ ListView.toText = ({ id, props, host }: Shown<'list'>): string => {
 
 const styles = StyleSheet.create({
   ticks: { flexWrap: 'wrap', marginVertical: -space.s },
+  plans: { marginVertical: -space.s },
   half: { width: '50%' },
   whole: { width: '100%' },
 })

@@ -17,7 +17,6 @@ export const deviceSamples: Sample[] = [
     question: 'I just spent 12.50 EUR on lunch',
     title: 'Log lunch',
     ui: (today) => [
-      { card: 'Lunch', value: '12.50 EUR', body: 'Eating out, today. It is not saved yet.' },
       {
         button: 'Save lunch',
         save: 'spending',
@@ -28,6 +27,46 @@ export const deviceSamples: Sample[] = [
         date: today,
       },
     ],
+  },
+  {
+    question: 'Log my Lidl receipt',
+    title: 'Your receipt',
+    ui: (today) => [
+      {
+        button: 'Save all three',
+        save: 'spending',
+        title: 'Lidl',
+        currency: 'EUR',
+        date: today,
+        items: [
+          ['Vegetables', '8.45', 'Groceries'],
+          ['Aspirin', '3.99', 'Health'],
+          ['Frying pan', '19.99', 'Shopping'],
+        ],
+      },
+    ],
+  },
+  {
+    question: 'Remind me to put the bins out every week',
+    title: 'Bins',
+    ui: (today) => [
+      { button: 'Set reminder', save: 'plan', title: 'Put the bins out', date: today, time: '19:00', repeat: 'weekly' },
+    ],
+  },
+  {
+    question: 'Set a grocery budget of 300 EUR',
+    title: 'Grocery budget',
+    ui: () => [{ button: 'Set budget', save: 'budget', category: 'Groceries', amount: '300', currency: 'EUR' }],
+  },
+  {
+    question: 'Put Tesco in Groceries',
+    title: 'Tesco',
+    ui: () => [{ button: 'Move to Groceries', save: 'rule', payee: 'Tesco', category: 'Groceries' }],
+  },
+  {
+    question: "Remember that I'm vegetarian",
+    title: 'About you',
+    ui: () => [{ button: 'Remember this', save: 'fact', title: 'Vegetarian' }],
   },
   {
     question: 'What did I spend this month?',

@@ -38,7 +38,7 @@ function linesOf({ records, days }: RecordPage, { filter, today }: Listing): Lin
   if (!days)
     return records.map((record) => ({
       record,
-      section: record.kind !== 'plan' ? '' : record.date < today ? 'Past' : 'Upcoming',
+      section: record.kind !== 'plan' ? '' : record.date < today && !record.repeat ? 'Past' : 'Upcoming',
     }))
   const isIncome = summedKinds(filter).includes('income')
   const headingOf = (day: Day): Omit<Line, 'record'> => ({

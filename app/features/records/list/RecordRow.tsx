@@ -1,11 +1,13 @@
 import { formatDay, type Day } from '@va/contract/day'
 import { formatAmount } from '@va/contract/money'
+import { isDoneOn, shownDay } from '@va/contract/plan'
 import { truncate } from '@va/contract/text'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { isMoney, type UserRecord } from '../../../data/ledger/userRecord'
 import { formatMeasure } from '../../../format/measure'
+import { describeRepeat } from '../../../format/time'
 import { useNavigator } from '../../../host/routes'
 import { EmblemIcon, emblemSize } from '../../../ui/Emblem'
 import { Icon } from '../../../ui/Icon'
@@ -34,7 +36,9 @@ type Props = {
 }
 
 export function RecordRow({ record, today, account, isSelected, onSelect }: Props): ReactElement {
-  const { id, kind, title, amount, currency, category, date, body, bank } = record
+  const { id, kind, title, amount, currency, category, body, bank, time } = record
+  const date = shownDay(record, today)
+  const isDone = isDoneOn(record, date)
   const styles = useStyles()
   const navigator = useNavigator()
   const scale = useTextScale()
@@ -43,7 +47,17 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
   const sign = isGain || (kind === 'transfer' && record.direction === 'in') ? '+' : ''
   const measure = kind === 'measurement' ? formatMeasure(record) : undefined
   const figure = amount && currency ? sign + formatAmount(amount, currency) : measure
-  const details = new Set([bank?.isPending && 'Pending', natureOf(record, account), category, body].filter(Boolean))
+  const details = new Set(
+    [
+      isDone && 'Done',
+      time,
+      describeRepeat(record),
+      bank?.isPending && 'Pending',
+      natureOf(record, account),
+      category,
+      body,
+    ].filter(Boolean),
+  )
   const detail = truncate([...details].join(' · '), previewCharacters).replace(/\s+/g, ' ')
   const select = onSelect && ((): void => onSelect(id))
   return (
@@ -56,7 +70,9 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
     >
       <View style={styles.content}>
         <View style={[styles.words, { flexBasis: 88 * scale }]}>
-          <Text numberOfLines={2}>{title}</Text>
+          <Text numberOfLines={2} tone={isDone ? 'muted' : 'text'} style={isDone && styles.struck}>
+            {title}
+          </Text>
           {detail !== '' && (
             <Text variant="footnote" tone="muted" numberOfLines={kind === 'spending' ? 1 : 2}>
               {detail}
@@ -114,6 +130,7 @@ const useStyles = themedStyles((colors) => ({
   // The amount drops under the title where the two do not fit side by side.
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.m },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
   tick: {
     width: 24,
     height: 24,
