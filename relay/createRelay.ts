@@ -22,6 +22,7 @@ import { hourlyLimits } from './limits/hourlyLimits'
 import { rateRoutes, type Rates } from './rates/rateRoutes'
 import { referralRoutes } from './referral/referralRoutes'
 import { deviceAnswers } from './tools/deviceAnswers'
+import { forecastRoutes } from './tools/forecastRoutes'
 import type { ToolPorts } from './tools/ports'
 import { turnRoutes } from './turns/turnRoutes'
 
@@ -97,6 +98,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     api.register(appleRoutes, { db, keys, signUp, count, apple })
     api.register(accountRoutes, { db, keys, identify, apple })
     api.register(referralRoutes, { db, count: count.referral })
+    if (forecast) api.register(forecastRoutes, { db, identify, count: count.forecast, forecast })
     const device = deviceAnswers(api, { db, hash: keys.hash, identify })
     const openTurn = turnRoutes(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {

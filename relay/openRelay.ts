@@ -43,6 +43,7 @@ export function optionsFrom(settings: Settings): Omit<RelayOptions, keyof RelayP
       mailsPerClient: settings.MAILS_PER_CLIENT,
       attemptsPerAddress: settings.ATTEMPTS_PER_ADDRESS,
       attemptsPerClient: settings.ATTEMPTS_PER_CLIENT,
+      forecastsPerAccount: settings.FORECASTS_PER_ACCOUNT,
       referralsPerClient: settings.REFERRALS_PER_CLIENT,
       bodyMemoryMb: settings.BODY_MEMORY_MB,
     },

@@ -61,3 +61,10 @@ export function formatDuration(seconds: number): string {
     .map(([unit, count]) => `${count} ${unit}`)
     .join(' ')
 }
+
+/** `9:41`, `1:30:00`. */
+export function countdown(seconds: number): string {
+  const [hours, ...rest] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60]
+  const [first, ...padded] = hours ? [hours, ...rest] : rest
+  return [first, ...padded.map((part) => String(part).padStart(2, '0'))].join(':')
+}

@@ -40,7 +40,7 @@ type Hosting = {
 const unconnectedAgendas = (results: Results): string[] =>
   Object.keys(results).filter((id) => results[id]?.parts[0]?.coverage.gap === 'not_connected')
 
-function useHost(hosting: Hosting): Host {
+export function useHost(hosting: Hosting): Host {
   const { id, viewState, savedPosters } = hosting
   const ports = usePorts()
   const stores = useStores()

@@ -4,11 +4,14 @@ import type { ScreenSpec } from '@va/contract/screen/spec'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
 import Copy from 'lucide-react-native/icons/copy'
+import Pin from 'lucide-react-native/icons/pin'
+import PinOff from 'lucide-react-native/icons/pin-off'
 import Share from 'lucide-react-native/icons/share'
-import type { ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useStored } from '../data/db/useStored'
 import { downloadPosters, type ScreenToSave } from '../data/screens/savedStore'
+import type { PinTarget } from '../data/today/pins'
 import { screenToText } from '../kit/screenToText'
 import type { ViewState } from '../kit/viewState'
 import { Icon, type Glyph } from '../ui/Icon'
@@ -74,6 +77,39 @@ export function SaveScreenButton({ viewState, changedAt = '', ...turn }: Props):
       accessibilityHint={savedId ? 'Replaces the copy that is already saved' : undefined}
       icon={isSaved ? BookmarkCheck : Bookmark}
       disabled={isPending}
+      onPress={mutate}
+    />
+  )
+}
+
+/** The second tap would take back the first. */
+const doubleTapMs = 400
+
+export function PinButton({ onUnpinned, ...target }: PinTarget & { onUnpinned?: () => void }): ReactElement {
+  const { pins } = useStores()
+  const { haptic } = usePorts()
+  const { data: isPinned } = useStored(['pins', 'has', target], () => pins.has(target))
+  const pressedAt = useRef(-Infinity)
+  const { mutate } = useMutation({
+    async mutationFn() {
+      if (performance.now() - pressedAt.current < doubleTapMs) return
+      pressedAt.current = performance.now()
+      if (isPinned) {
+        offerUndo('Unpinned from Home', await pins.unpin(target.id))
+        onUnpinned?.()
+        return
+      }
+      await pins.pin(target)
+      haptic('success')
+      toast.done('Pinned to Home')
+    },
+    onError: () => toast.failed(storageFailure('save that')),
+  })
+  return (
+    <ScreenAction
+      label={isPinned ? 'Unpin from Home' : 'Pin to Home'}
+      icon={isPinned ? PinOff : Pin}
+      active={isPinned}
       onPress={mutate}
     />
   )

@@ -93,7 +93,7 @@ export const useAsking = (): Asking => useProvided(AskingContext)
 
 const checkEveryMs = 30_000
 
-function subscribe(check: () => void): () => void {
+export function watchClock(check: () => void): () => void {
   const timer = setInterval(check, checkEveryMs)
   const waking = AppState.addEventListener('change', check)
   return () => {
@@ -105,5 +105,5 @@ function subscribe(check: () => void): () => void {
 /** The local day, for a screen that may stay open past midnight. */
 export function useToday(): Day {
   const { now } = usePorts()
-  return useSyncExternalStore(subscribe, () => dayOf(now()))
+  return useSyncExternalStore(watchClock, () => dayOf(now()))
 }

@@ -9,6 +9,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   Answer: { threadId: string }
   SavedScreen: { id: string }
+  Pinned: { id: string }
   /** Edits `id`, or starts a record of `kind`, or from a proposal's `draft`, to be stored as `newId`. Records shows `month`. */
   RecordEditor: { id?: string; kind?: RecordKind; draft?: string; newId?: string; month?: string } | undefined
   /** The records behind a figure: all that the query matches, or only the groups with these series labels. */

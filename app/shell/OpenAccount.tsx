@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactElement } from 'react'
-import { createQueryClient } from '../data/db/useStored'
+import { changedBy, createQueryClient } from '../data/db/useStored'
 import { hasAgreed } from '../data/sharing/consent'
 import { useFinishDeletion } from '../features/settings/deleting'
 import { useMeasurement } from '../features/settings/consent/measurement'
@@ -23,8 +23,8 @@ export function OpenAccount({ account }: { account: Account }): ReactElement {
     () =>
       database.onChange(async (topic) => {
         // A first read that is still under way would otherwise be kept, though it began before the write.
-        await queryClient.cancelQueries({ queryKey: [topic] })
-        await queryClient.invalidateQueries({ queryKey: [topic] })
+        await queryClient.cancelQueries(changedBy(topic))
+        await queryClient.invalidateQueries(changedBy(topic))
       }),
     [database, queryClient],
   )

@@ -6,6 +6,7 @@ import { Platform } from 'react-native'
 import { AnswerScreen } from '../features/ask/answer/AnswerScreen'
 import { AskProvider } from '../features/ask/AskProvider'
 import { HomeScreen } from '../features/ask/home/HomeScreen'
+import { PinnedPage } from '../features/ask/today/PinnedPage'
 import { EarlierImportsScreen } from '../features/records/import/EarlierImportsScreen'
 import { ImportScreen } from '../features/records/import/ImportScreen'
 import { RecordEditorScreen } from '../features/records/RecordEditorScreen'
@@ -42,6 +43,7 @@ const linking: LinkingOptions<Routes> = {
       Tabs: { screens: { Home: '', Saved: 'saved', Records: 'records', Settings: 'settings' } },
       Answer: 'thread/:threadId',
       SavedScreen: 'saved/:id',
+      Pinned: 'pinned/:id',
       RecordEditor: 'record/:id?',
       Rules: 'rules',
       Review: 'review',
@@ -103,6 +105,7 @@ export function Navigation(): ReactElement {
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
           <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
+          <Stack.Screen name="Pinned" component={PinnedPage} />
           <Stack.Screen name="Rules" component={RulesScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
           <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />

@@ -10,12 +10,24 @@ type Props = Partial<Omit<PressProps, 'children'>> & {
   tone?: Tone
   /** The most lines that the title and the detail may each take. */
   lines?: number
+  detailLines?: number
   leading?: ReactNode
   trailing?: ReactNode
 }
 
 /** A line in a list or a flush card. With `onPress`, all of it can be pressed. */
-export function Row({ title, detail, tone, lines, leading, trailing, label, style, ...press }: Props): ReactElement {
+export function Row({
+  title,
+  detail,
+  tone,
+  lines,
+  detailLines = lines,
+  leading,
+  trailing,
+  label,
+  style,
+  ...press
+}: Props): ReactElement {
   const content = (
     <>
       {leading}
@@ -24,7 +36,7 @@ export function Row({ title, detail, tone, lines, leading, trailing, label, styl
           {title}
         </Text>
         {detail ? (
-          <Text variant="footnote" tone="muted" numberOfLines={lines}>
+          <Text variant="footnote" tone="muted" numberOfLines={detailLines}>
             {detail}
           </Text>
         ) : null}

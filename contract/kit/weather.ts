@@ -20,6 +20,13 @@ const ForecastDay = type({
 }).narrow(({ lowC, highC }) => lowC <= highC)
 export type ForecastDay = typeof ForecastDay.infer
 
+/** How many days show where none are named. */
+export const usualDays = 7
+
+export const ForecastRequest = type({ place: '0 < string <= 200', locale: '0 < string <= 64' })
+export const FreshForecast = type({ place: 'string', days: ForecastDay.array() })
+export type FreshForecast = typeof FreshForecast.infer
+
 export const weather = defineComponent({
   description: `A town's forecast, filled in for you: 7 days, or "when", up to 16 days ahead. Only if you have no forecast tool, search and add "days":[[date,high °C,low °C,summary]].`,
   usage: [{ weather: 'Porto, Portugal' }],

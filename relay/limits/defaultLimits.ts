@@ -16,6 +16,7 @@ export const defaultLimits = {
   attemptsPerAddress: 50,
   attemptsPerClient: 15_000,
   referralsPerClient: 5000,
+  forecastsPerAccount: 60,
 
   bodyMemoryMb: 96,
 }

@@ -13,10 +13,11 @@ type HourlyLimits = {
   mail: (request: FastifyRequest, email: string, explain: () => Promise<Reason | undefined>) => Promise<Undo>
   guess: (request: FastifyRequest, email: string) => Promise<void>
   attempt: (request: FastifyRequest) => Promise<void>
+  forecast: (userId: string) => Promise<void>
   referral: (request: FastifyRequest) => Promise<void>
 }
 
-/** Limits on the routes that need no sign-in. Counts are stored under a `hash` of whom they count. */
+/** Limits on the routes that call no model. Counts are stored under a `hash` of whom they count. */
 export function hourlyLimits(pool: Pool, limits: Limits, hash: (text: string) => string): HourlyLimits {
   function counter(name: keyof Limits, points = limits[name]): (subject: string) => Promise<Use> {
     const limiter = new RateLimiterPostgres({
@@ -62,6 +63,7 @@ export function hourlyLimits(pool: Pool, limits: Limits, hash: (text: string) =>
   const mailsTo = addressCounter('mailsPerAddress')
   const attemptsFrom = counter('attemptsPerClient')
   const attemptsOn = addressCounter('attemptsPerAddress')
+  const forecastsFor = counter('forecastsPerAccount')
   const referralsFrom = counter('referralsPerClient')
 
   function demand(use: Use, reason?: Reason): Undo {
@@ -81,6 +83,10 @@ export function hourlyLimits(pool: Pool, limits: Limits, hash: (text: string) =>
       demand(await attemptsOn(clientOf(ip), email), 'too_many_guesses')
     },
     attempt: async ({ ip }) => void demand(await attemptsFrom(clientOf(ip))),
+    async forecast(userId) {
+      const use = await forecastsFor(userId)
+      if (!use.undo) throw refusal('rate_limited', use)
+    },
     async referral({ ip }) {
       const use = await referralsFrom(clientOf(ip))
       if (!use.undo) throw refusal('rate_limited', use)

@@ -61,6 +61,7 @@ export const Settings = type({
   MAILS_PER_CLIENT: Count.default(`${usual.mailsPerClient}`),
   ATTEMPTS_PER_ADDRESS: Count.default(`${usual.attemptsPerAddress}`),
   ATTEMPTS_PER_CLIENT: Count.default(`${usual.attemptsPerClient}`),
+  FORECASTS_PER_ACCOUNT: Count.default(`${usual.forecastsPerAccount}`),
   REFERRALS_PER_CLIENT: Count.default(`${usual.referralsPerClient}`),
   BODY_MEMORY_MB: Count.default(`${usual.bodyMemoryMb}`),
 

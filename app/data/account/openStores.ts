@@ -11,6 +11,7 @@ import { createSavedStore, type SavedStore } from '../screens/savedStore'
 import { createViewStates, openTimers, type TimerStore, type ViewStates } from '../screens/screens'
 import { openConsent, type ConsentStore } from '../sharing/consent'
 import { factStore, type FactStore } from '../sharing/facts'
+import { pinStore, type PinStore } from '../today/pins'
 import { openThreads, type ThreadStore } from '../turns/threadStore'
 import type { SessionStore } from './session'
 
@@ -34,6 +35,7 @@ export type Stores = {
   database: Database
   files: Files
   saved: SavedStore
+  pins: PinStore
   threads: ThreadStore
   timers: TimerStore
   viewStates: ViewStates
@@ -63,6 +65,7 @@ export async function openStores(
     saved: createSavedStore(database, files, ports, threads.drafts),
     threads,
     viewStates: createViewStates(database),
+    pins: pinStore(database, ports.now),
     timers: await openTimers(database),
     consent: await openConsent(database, user.id, ports.now),
     records: recordStore(database, ports.now),

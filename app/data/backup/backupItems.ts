@@ -130,6 +130,7 @@ export const backupItems = {
   threads: Thread,
   turns: Turn,
   saved: Saved,
+  pins: type({ '+': 'delete', id: Id, threadId: Id.or('null'), pinnedAt: Instant }),
 }
 
 export type Folder = keyof typeof backupItems

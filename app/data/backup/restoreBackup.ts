@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import type { Db } from '../db/database'
 import { restoreLedger } from '../import/placeLedger'
+import { mergePins } from '../today/pins'
 import { mergeBudgets } from '../ledger/budgets'
 import type { SavedScreen } from '../screens/savedStore'
 import { lastChangedAt, putScreens, savedScreens, screens } from '../screens/screens'
@@ -64,6 +65,7 @@ export async function restoreBackup(
       const facts = await mergeFacts(db, backup.facts)
       const threads = await mergeThreads(db, backup)
       const saved = await mergeSaved(db, backup.saved)
+      await mergePins(db, backup.pins)
 
       // Only names that a checked row holds are written, and never over an image of the device's own.
       const after = await imagesInUse(db)

@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, gt, notInArray } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
 import { eachPage, type Db } from '../db/database'
 import { listAccounts } from '../ledger/accounts'
+import { listPins } from '../today/pins'
 import { listBudgets } from '../ledger/budgets'
 import { eachRecordBatch } from '../ledger/records'
 import { rules } from '../ledger/rules'
@@ -51,6 +52,8 @@ export async function writeBackup(
     for (const some of batchesOf(await db.select().from(rules), recordsInPart)) await add('rules', some)
     for (const some of batchesOf(await listBudgets(db), recordsInPart)) await add('budgets', some)
     for (const some of batchesOf(await listFacts(db), recordsInPart)) await add('facts', some)
+    const pinned = (await listPins(db)).map(({ id, threadId, pinnedAt }) => ({ id, threadId, pinnedAt }))
+    for (const some of batchesOf(pinned, recordsInPart)) await add('pins', some)
     for (const some of batchesOf(await db.select().from(tombstones), threadsInPart)) await add('tombstones', some)
     await eachPage<typeof threads.$inferSelect>(
       (last) =>
@@ -78,7 +81,7 @@ export async function writeBackup(
       (rows) =>
         add(
           'turns',
-          rows.map(({ position, shape, words, ...turn }) => turn),
+          rows.map(({ position, shape, hint, words, ...turn }) => turn),
           rows.flatMap(({ photo }) => photo ?? []),
         ),
     )

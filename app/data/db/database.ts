@@ -7,7 +7,7 @@ import { migrations } from './migrations'
 export type Db = SqliteRemoteDatabase
 
 /** What a write changed, so that whatever shows it reads again. */
-export type Topic = 'records' | 'threads' | 'saved'
+export type Topic = 'records' | 'threads' | 'saved' | 'pins'
 
 /** Work runs one piece at a time, so never call `read` or `write` from inside either: pass `db` along. */
 export type Database = {

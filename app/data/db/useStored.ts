@@ -1,4 +1,11 @@
-import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import {
+  keepPreviousData,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+  type QueryFilters,
+  type UseQueryResult,
+} from '@tanstack/react-query'
 import type { Topic } from './database'
 
 /**
@@ -8,6 +15,11 @@ import type { Topic } from './database'
 export function useStored<Result>(key: [Topic, ...unknown[]], read: () => Promise<Result>): UseQueryResult<Result> {
   return useQuery({ queryKey: key, queryFn: read, placeholderData: keepPreviousData })
 }
+
+/** The queries that a write outdates. A pin shows a thread's screen or a saved one, and so follows both. */
+export const changedBy = (topic: Topic): QueryFilters => ({
+  predicate: ({ queryKey: [own] }) => own === topic || (own === 'pins' && (topic === 'threads' || topic === 'saved')),
+})
 
 type Paging<Page, Cursor> = {
   /** With no cursor, it reads the first page. */

@@ -9,6 +9,7 @@ import {
   type RefusalCode,
   type SharedRecords,
 } from '@va/contract/ask'
+import { FreshForecast, type ForecastRequest } from '@va/contract/kit/weather'
 import { RateTable, type RateTableName } from '@va/contract/rates'
 import { type, type ArkErrors } from 'arktype'
 import type { Network } from '../../ports'
@@ -42,6 +43,7 @@ export type RelayClient = {
   about: () => Promise<Outcome<About>>
   /** It carries no token, so it does not even say who is asking. */
   rates: (table: RateTableName) => Promise<Outcome<RateTable>>
+  forecast: (request: typeof ForecastRequest.infer, token: string) => Promise<Outcome<FreshForecast>>
   sendSignInLink: (email: string) => Promise<Outcome<unknown>>
   signInWithCode: (email: string, code: string) => Promise<Outcome<Session>>
   appleNonce: () => Promise<Outcome<{ nonce: string }>>
@@ -96,6 +98,7 @@ export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' 
     send,
     about: () => exchange<About>(200, About, '/v1/about'),
     rates: (table) => exchange<RateTable>(200, RateTable, `/v1/rates/${table}`),
+    forecast: (body, token) => exchange<FreshForecast>(200, FreshForecast, '/v1/forecast', { body, token }),
     sendSignInLink: (email) => exchange(202, type.unknown, '/v1/auth/email', { body: { email } }),
     signInWithCode: (email, code) =>
       exchange<Session>(200, Session, '/v1/auth/email/verify', { body: { email, code } }),

@@ -7,6 +7,7 @@ import type { Database, Db } from '../db/database'
 import { withDeadline, type RelayClient } from '../relay/relayClient'
 import type { Reads } from '../sharing/reads'
 import { savedPlace, type Drafts } from '../turns/drafts'
+import { pins } from '../today/pins'
 import { threadTitle } from '../turns/threadStore'
 import { holdingAll, indexSaved } from './findSaved'
 import { putScreens, savedScreens, screenColumns, screens } from './screens'
@@ -212,6 +213,7 @@ export function createSavedStore(
       changes.runExclusive(async () => {
         await database.erase(['saved', 'records'], async (db) => {
           await db.delete(savedScreens)
+          await db.delete(pins)
           await alongside?.(db)
         })
         await removeFiles(posterPrefix())

@@ -9,7 +9,8 @@ import type { Files, Ports, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { putScreens, screenColumns, screens } from '../screens/screens'
 import { openDrafts, type Drafts } from './drafts'
-import { listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
+import { savePinnedAnswers } from '../today/pins'
+import { hintOf, listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
 import { openOutbox, type Outbox } from './outbox'
 import { interruption, screenIdOf, threads, turns, type Opening, type StoredTurn, type Turn } from './turn'
 
@@ -28,7 +29,7 @@ export type Conversation = {
 export type TurnPage = { turns: StoredTurn[]; earlier?: number }
 
 const pageSize = 10
-const { shape, words, ...turnColumns } = getTableColumns(turns)
+const { shape, hint, words, ...turnColumns } = getTableColumns(turns)
 
 async function newestTurns(db: Db, threadId: string, where: SQL | undefined, most: number): Promise<StoredTurn[]> {
   const rows = await db
@@ -82,14 +83,16 @@ const searchedCharacters = 20_000
 const supporting: ComponentType[] = ['text', 'button', 'card']
 
 /** What is kept beside a turn, so that listing and searching never parse a screen. */
-export function indexTurn({ question, screen, results }: Turn): {
+export function indexTurn({ question, screen, results, edit }: Turn): {
   shape: ComponentType | null
+  hint: string
   words: string
 } {
   const components = screen ? withResults(screen, results) : []
   const answer = components.map(componentToText).join('\n').slice(0, searchedCharacters)
   return {
     shape: components.find(({ type }) => !supporting.includes(type))?.type ?? null,
+    hint: hintOf({ screen, results, edit }),
     words: fold([question, screen?.title, answer].join('\n')),
   }
 }
@@ -168,6 +171,7 @@ export type ThreadStore = {
   inFlight: StoredTurn[]
   count: () => Promise<number>
   list: (query?: ThreadQuery) => Promise<ThreadPage>
+  ofTurn: (turnId: string) => Promise<{ id: string; title: string } | undefined>
   turns: (threadId: string, before?: number) => Promise<TurnPage>
   conversation: (threadId: string, about?: string | null) => Promise<Conversation>
   /** The turn that holds a screen's newest version. */
@@ -209,9 +213,10 @@ export async function openThreads(
   }
 
   async function erase(where?: SQL): Promise<void> {
-    const erased = await database.erase(['threads'], (db) =>
-      db.delete(threads).where(where).returning({ id: threads.id }),
-    )
+    const erased = await database.erase(['threads', 'saved'], async (db) => {
+      await savePinnedAnswers(db, { newId, now }, where)
+      return db.delete(threads).where(where).returning({ id: threads.id })
+    })
     if (where && erased.length === 0) return
     const ids = erased.map(({ id }) => id)
     tellRemoved(ids)
@@ -229,6 +234,12 @@ export async function openThreads(
     inFlight: await recoverTurns(database, outbox),
     count: () => database.read((db) => db.$count(threads, eq(threads.isHidden, false))),
     list: (query = {}) => database.read((db) => listThreads(db, query)),
+    async ofTurn(turnId) {
+      const isIts = sql`NOT is_hidden AND id = (SELECT thread_id FROM turns WHERE id = ${turnId})`
+      return (
+        await database.read((db) => db.select({ id: threads.id, title: threads.title }).from(threads).where(isIts))
+      )[0]
+    },
     turns: (threadId, before) => database.read((db) => readTurns(db, threadId, before)),
     conversation: (threadId, about) => database.read((db) => readConversation(db, threadId, about)),
     holderOf: (threadId, screenId) => database.read((db) => readHolder(db, threadId, screenId)),

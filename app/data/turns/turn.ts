@@ -103,6 +103,8 @@ export const turns = sqliteTable('turns', {
   photo: text(),
   dropped: integer().notNull(),
   shape: text().$type<ComponentType>(),
+  /** A line of its answer, for the list. An older turn has none. */
+  hint: text(),
   question: text().notNull(),
   words: text().notNull(),
   buttonReads: text('button_reads', json).$type<Reads>(),

@@ -12,7 +12,7 @@ import { versionName, type LivingScreen } from '../../data/screens/versions'
 import { useAsking, usePorts, useRelay, useStores, useToday } from '../../host/context'
 import { HostedScreen, offerFrom } from '../../host/HostedScreen'
 import { useNavigator, type ScreenProps } from '../../host/routes'
-import { ShareButtons } from '../../host/ScreenActions'
+import { PinButton, ShareButtons } from '../../host/ScreenActions'
 import { ShowWorking } from '../../host/ShowWorking'
 import { useOutdated, useStoredViewState } from '../../host/useScreen'
 import { ChangeByHand, WithChanges } from '../../host/Versions'
@@ -81,6 +81,7 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
       onBack={navigator.goBack}
       actions={
         <View style={styles.actions}>
+          <PinButton id={saved.turnId} threadId={null} />
           <ShareButtons screen={screen} results={results} viewState={viewState} />
           <IconButton label="Delete" icon={Trash} kind="quiet" onPress={removeAndLeave} />
         </View>

@@ -49,7 +49,7 @@ function DeleteRecords({ onClose }: ConfirmProps): ReactElement {
   return (
     <ConfirmSheet
       title="Delete your records?"
-      message={`This removes ${kept.records} and ${kept.saved} from this device, for good. Bank accounts, rules, budgets, reminders and About me go too. Figures already shown in conversations stay until you delete those.`}
+      message={`This removes ${kept.records} and ${kept.saved} from this device, for good. Bank accounts, rules, budgets, pins, reminders and About me go too. Figures already shown in conversations stay until you delete those.`}
       onConfirm={() => saved.deleteAll((db) => deleteRecords(db, 'all')).then(() => toast.done('Records deleted'))}
       onClose={onClose}
     />
@@ -62,7 +62,7 @@ function DeleteConversations({ onClose }: ConfirmProps): ReactElement {
   return (
     <ConfirmSheet
       title="Delete your conversations?"
-      message={`This removes ${kept.threads}, with any photos, from this device, for good. Saved screens and records stay.`}
+      message={`This removes ${kept.threads}, with any photos, from this device, for good. Saved screens and records stay, and so does what you pinned.`}
       onConfirm={() => threads.deleteAll().then(() => toast.done('Conversations deleted'))}
       onClose={onClose}
     />

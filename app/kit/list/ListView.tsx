@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text'
 import { textWidth, useTextScale } from '../../ui/textScale'
 import { space, typeScale } from '../../ui/theme'
 import { TickRow } from '../../ui/TickRow'
-import type { Shown, ViewProps } from '../host'
+import type { Host, Shown, ViewProps } from '../host'
 import { RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
@@ -42,21 +42,26 @@ export function ListView(view: ViewProps<'list'>): ReactElement {
 
 ListView.drawsMarkup = true
 
+/** The ticked items of a checklist, by their `itemKeys`. */
+export function useTicks(host: Host, id: string): [ticked: Set<string>, toggle: (name: string) => void] {
+  const [state, change] = useViewState(host, id, State)
+  const toggle = (name: string): void => {
+    host.haptic('select')
+    change({ ticked: toggled(readViewState(host, id, State).ticked, name) })
+  }
+  return [new Set(state.ticked), toggle]
+}
+
 /** A box, and the gaps on either side of an item's words. */
 const besideWords = 40
 
 function Checklist({ id, props, coverage, host, shown }: ViewProps<'list'> & { shown: number }): ReactElement {
   const plain = usePlainText()
-  const [state, change] = useViewState(host, id, State)
+  const [ticked, toggle] = useTicks(host, id)
   const [width] = useContentWidth()
   const scale = useTextScale()
   const points = pointsOf(props).slice(0, shown)
   const names = itemKeys(points.map(({ lead }) => plain(lead)))
-  const ticked = new Set(state.ticked)
-  const toggle = (name: string): void => {
-    host.haptic('select')
-    change({ ticked: toggled(readViewState(host, id, State).ticked, name) })
-  }
   const isShort = (point: Point): boolean =>
     !point.detail && (textWidth(plain(pointToText(point)), typeScale.secondary.size) + besideWords) * scale <= width / 2
   if (coverage?.plans)

@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Timer from 'lucide-react-native/icons/timer'
 import { useSyncExternalStore, type ReactElement } from 'react'
-import { formatDuration } from '../../format/time'
+import { countdown, formatDuration } from '../../format/time'
 import { Chip } from '../../ui/Chip'
 import type { Host } from '../host'
 import type { Step } from './readRecipe'
@@ -29,12 +29,6 @@ export function Timers({ recipeId, step, ...chip }: Props): ReactElement[] {
   )
   const lengths = new Set([...(chip.isAway ? [] : step.times), ...running.split(',').filter(Boolean).map(Number)])
   return [...lengths].map((seconds) => <TimerChip key={seconds} id={prefix + seconds} seconds={seconds} {...chip} />)
-}
-
-function countdown(seconds: number): string {
-  const [hours, ...rest] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60]
-  const [first, ...padded] = hours ? [hours, ...rest] : rest
-  return [first, ...padded.map((part) => String(part).padStart(2, '0'))].join(':')
 }
 
 function everyMoment(listener: () => void): () => void {

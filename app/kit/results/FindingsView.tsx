@@ -26,7 +26,7 @@ export const hasFindings = ({ recurring, budget, gap }: Coverage = {}): boolean 
 
 type Findings = { caption: string; figure: string; lines: (MoneyLine & { isEmpty?: boolean })[]; whole?: MoneyLine }
 
-function readFindings({ props: { spending = {} }, coverage = {} }: Found, now?: Date): Findings {
+export function readFindings({ props: { spending = {} }, coverage = {} }: Found, now?: Date): Findings {
   const { budget, recurring: { payments = [], all = 0 } = {} } = coverage
   if (!budget)
     return {

@@ -119,13 +119,14 @@ export function HabitDays({ tracked: { end, recent }, weeks }: { tracked: Tracke
           </View>
         </View>
       ))}
-      {days.slice(-7).map((day) => (
-        <View key={`name ${day}`} style={styles.day}>
-          <Text variant="axis" tone={day === end ? 'text' : 'muted'}>
-            {formatDay(day, 'EEEEE')}
-          </Text>
-        </View>
-      ))}
+      {weeks > 1 &&
+        days.slice(-7).map((day) => (
+          <View key={`name ${day}`} style={styles.day}>
+            <Text variant="axis" tone={day === end ? 'text' : 'muted'}>
+              {formatDay(day, 'EEEEE')}
+            </Text>
+          </View>
+        ))}
     </View>
   )
 }

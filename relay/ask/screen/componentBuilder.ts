@@ -1,5 +1,6 @@
 import { clientCan, type AskRequest } from '@va/contract/ask'
 import { omit, type Fields } from '@va/contract/json'
+import { usualDays } from '@va/contract/kit/weather'
 import { isPhotoKey } from '@va/contract/photos'
 import { daysOf } from '@va/contract/query/period'
 import { forAnyApp, withDates } from '@va/contract/query/query'
@@ -9,8 +10,6 @@ import type { Films } from '../../films/loadFilms'
 import type { Toolbox } from '../../tools/toolbox'
 import { fillFromCode } from './fillFromCode'
 import { mayOpen } from './mayOpen'
-
-const usualDays = 7
 
 /** The forecast for the place, or else days that the model found by searching, or else a note. */
 async function fillWeather(weather: KitComponent<'weather'>, toolbox: Toolbox): Promise<KitComponent> {

@@ -33,6 +33,14 @@ const createFactsAndReceipts = [
 
 const addMeasurements = ['measured', 'unit'].map((column) => `ALTER TABLE records ADD COLUMN ${column} TEXT`)
 
+const createPins = [
+  'CREATE TABLE pins (id TEXT PRIMARY KEY, thread_id TEXT, pinned_at TEXT NOT NULL, shown TEXT, forecasts TEXT) STRICT',
+  // The bare pin stays, for an Undo or for a copy that is saved over this one.
+  `CREATE TRIGGER pinned_copy_removed AFTER DELETE ON saved_screens BEGIN
+    UPDATE pins SET shown = NULL, forecasts = NULL WHERE id = old.turn_id AND thread_id ISNULL; END`,
+  'ALTER TABLE turns ADD COLUMN hint TEXT',
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -50,4 +58,5 @@ export const migrations: Migration[] = [
   keepEdits,
   createFactsAndReceipts,
   addMeasurements,
+  createPins,
 ]

@@ -15,7 +15,7 @@ import { formatCount } from '../../../format/numbers'
 import { usePorts, useRelay, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
 import { useNavigator } from '../../../host/routes'
-import { SaveScreenButton, ScreenAction, ShareButtons } from '../../../host/ScreenActions'
+import { PinButton, SaveScreenButton, ScreenAction, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
 import { reportUnsavedChange, useOutdated, useStoredViewState } from '../../../host/useScreen'
 import { ChangeByHand, EarlierVersion, WithChanges, type Changeable } from '../../../host/Versions'
@@ -98,6 +98,7 @@ function Actions({ turn, living, onDraft }: ActionsProps): ReactElement {
         changedAt={changedAt(turn)}
         viewState={viewState}
       />
+      <PinButton id={screenIdOf(turn)} threadId={turn.threadId} />
       <ShareButtons screen={screen} results={results} viewState={viewState} />
       <ChangeByHand living={living} />
       <ScreenAction icon={MessageCirclePlus} label="Follow-up" onPress={() => onDraft(followUp)} />

@@ -1,24 +1,30 @@
+import type { LegendListRef } from '@legendapp/list/react-native'
+import { formatDay } from '@va/contract/day'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStoredPages } from '../../../data/db/useStored'
 import type { ThreadSummary } from '../../../data/turns/listThreads'
 import { useStores, useToday } from '../../../host/context'
 import { EmptyState } from '../../../ui/EmptyState'
 import { AboveKeyboard } from '../../../ui/keyboard'
+import { useIsLargeText } from '../../../ui/layout'
 import { List } from '../../../ui/List'
 import { Unreadable } from '../../../ui/Notice'
 import { layout, Page, PageScroll } from '../../../ui/Page'
 import { SearchField } from '../../../ui/SearchField'
+import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { AskBar } from '../bar/AskBar'
+import { Today } from '../today/Today'
+import { useDay, type UserDay } from '../today/useDay'
 import { Invitation, SuggestionStrip } from './Invitation'
 import { ThreadRow } from './ThreadRow'
 import { ThreadSheet } from './ThreadSheet'
 
 type Props = { notice: ReactElement }
 
-function ThreadList({ notice }: Props): ReactElement {
+function ThreadList({ notice, day }: Props & { day: UserDay }): ReactElement {
   const store = useStores().threads
   const today = useToday()
   const [typed, setTyped] = useState('')
@@ -29,6 +35,15 @@ function ThreadList({ notice }: Props): ReactElement {
     next: (page) => page.next,
   })
   const threads = pages?.flatMap((page) => page.threads)
+  const list = useRef<LegendListRef>(null)
+  const aboveSearch = useRef(0)
+  const hasTyped = useRef(false)
+  // A search hides all that is above its field, which stays at the top as that goes and comes back.
+  useLayoutEffect(() => {
+    hasTyped.current ||= typed !== ''
+    if (hasTyped.current)
+      void list.current?.scrollToOffset({ offset: typed ? 0 : aboveSearch.current, animated: false })
+  }, [typed])
 
   if (isError)
     return (
@@ -36,14 +51,14 @@ function ThreadList({ notice }: Props): ReactElement {
         <Unreadable what="your conversations" onRetry={retry} />
       </PageScroll>
     )
-  if (!threads) return <View style={styles.list} />
-  if (threads.length === 0 && !typed && !search && !isStale) return <Invitation notice={notice} />
+  if (!threads || day.isLoading) return <View style={styles.list} />
+  if (threads.length === 0 && !typed && !search && !isStale)
+    return <Invitation today={<Today day={day} />} notice={notice} />
   return (
     <>
-      <View style={[layout.column, styles.search]}>
-        <SearchField label="Search conversations" value={typed} onChangeText={setTyped} />
-      </View>
       <List
+        ref={list}
+        maintainVisibleContentPosition={false}
         data={threads}
         extraData={[threads, today]}
         keyExtractor={({ id }) => id}
@@ -51,12 +66,19 @@ function ThreadList({ notice }: Props): ReactElement {
         recycleItems
         onEndReached={readMore}
         ListHeaderComponent={
-          search ? null : (
-            <>
-              <View style={layout.column}>{notice}</View>
-              <SuggestionStrip />
-            </>
-          )
+          <>
+            <View
+              style={[layout.column, typed !== '' && styles.hidden]}
+              onLayout={({ nativeEvent }) => void (typed || (aboveSearch.current = nativeEvent.layout.height))}
+            >
+              <Today day={day} />
+              {notice}
+            </View>
+            <View style={[layout.column, styles.search]}>
+              <SearchField label="Search conversations" value={typed} onChangeText={setTyped} />
+            </View>
+            {!search && <SuggestionStrip />}
+          </>
         }
         ListFooterComponent={<View style={styles.end} />}
         ListEmptyComponent={<EmptyState icon={SearchX} title="Nothing found" hint="Try other words, or fewer." />}
@@ -76,14 +98,27 @@ function ThreadList({ notice }: Props): ReactElement {
 }
 
 export function HomeScreen({ notice }: Props): ReactElement {
+  const day = useDay()
+  const today = useToday()
+  const date = (
+    <Text variant="secondary" tone="muted" style={styles.date}>
+      {formatDay(today, useIsLargeText() ? 'd MMM' : 'EEEE d MMMM')}
+    </Text>
+  )
   return (
-    <Page title="Ask">
+    <Page title={day.isLoading ? undefined : day.isEmpty ? 'Ask' : 'Today'} actions={!day.isEmpty && date}>
       <AboveKeyboard>
-        <ThreadList notice={notice} />
+        <ThreadList notice={notice} day={day} />
         <AskBar />
       </AboveKeyboard>
     </Page>
   )
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, search: { paddingBottom: space.m }, end: { height: space.l } })
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  search: { paddingBottom: space.m },
+  hidden: { display: 'none' },
+  date: { marginTop: space.s },
+  end: { height: space.l },
+})

@@ -32,16 +32,18 @@ const ownSuggestions: Suggestion[] = [
 ]
 
 /** Home before the first question. */
-export function Invitation({ notice }: { notice: ReactElement }): ReactElement {
+export function Invitation({ today, notice }: Record<'today' | 'notice', ReactElement>): ReactElement {
   const { send } = useAsk()
   const suggestions = useAbout()?.suggestions?.map((text): Suggestion => ({ text })) ?? ownSuggestions
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.column, styles.content]}>
-      <Text variant="section" tone="muted">
-        Ask anything — the answer comes back as a screen.
-      </Text>
+      <View>
+        {today}
+        <Text variant="section" tone="muted">
+          Ask anything — the answer comes back as a screen.
+        </Text>
+      </View>
       <RelayNotice />
-      {notice}
       <Group title="Try one">
         {suggestions.map(({ text, shape }) => (
           <Row
@@ -53,6 +55,7 @@ export function Invitation({ notice }: { notice: ReactElement }): ReactElement {
           />
         ))}
       </Group>
+      {notice}
     </ScrollView>
   )
 }

@@ -72,8 +72,9 @@ export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props):
         <View style={styles.line}>
           <Row
             title={thread.title}
-            detail={words ? `${when} · ${words}` : when}
+            detail={[when, words ?? thread.hint].filter(Boolean).join(' · ')}
             lines={2}
+            detailLines={1}
             leading={<Badge {...badge} />}
             style={styles.row}
             onPress={() => navigator.navigate('Answer', { threadId: thread.id })}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { usePorts, useStores } from '../../../host/context'
 import { Button } from '../../../ui/Button'
-import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
@@ -25,12 +24,13 @@ export function EvictionNotice(): ReactElement | null {
   const dismiss = (): void => void notices.update({ eviction: true }).catch(() => {})
   return (
     <View style={styles.notice}>
-      <Notice text="This browser may erase what you keep here.">
-        <View style={styles.actions}>
-          <Button small kind="plain" label="Protect it" onPress={() => setOpen(true)} />
-          <Button small kind="quiet" label="Got it" onPress={dismiss} />
-        </View>
-      </Notice>
+      <Text variant="footnote" tone="muted" style={styles.words}>
+        This browser may erase what you keep here.
+      </Text>
+      <View style={styles.actions}>
+        <Button small kind="plain" label="Protect it" onPress={() => setOpen(true)} />
+        <Button small kind="quiet" label="Got it" onPress={dismiss} />
+      </View>
       {isOpen && (
         <Sheet title="Protect your data" onClose={() => setOpen(false)}>
           <Text tone="muted">
@@ -58,7 +58,14 @@ export function EvictionNotice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginBottom: space.m },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', marginStart: space.l, marginVertical: -space.s },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginBottom: space.m,
+    paddingStart: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginEnd: -space.s },
   way: { gap: space.xs },
 })
