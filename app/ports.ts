@@ -158,7 +158,8 @@ export type MapProps = {
 
 export type DatePickerProps = { value: Day; onChange: (day: Day) => void; label: string; dark: boolean; color: string }
 
-export type PickedFile = { name: string; size: number; read: () => Promise<Uint8Array> }
+/** `read` gives all of its bytes, or only the `first` so many. */
+export type PickedFile = { name: string; size: number; read: (first?: number) => Promise<Uint8Array> }
 
 export type Documents = {
   pick: (kind: 'csv' | 'backup') => Promise<PickedFile | undefined>

@@ -1,3 +1,4 @@
+import countryToCurrency from 'country-to-currency'
 import { setStringAsync } from 'expo-clipboard'
 import { getRandomValues, randomUUID } from 'expo-crypto'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
@@ -8,6 +9,8 @@ import { AppState } from 'react-native'
 import type { Ports, Analytics, Unsubscribe, Network, Region, Guarded, Voice } from '../ports'
 import type { postHogSender } from './postHogSender'
 
+const currencyIn: Record<string, string> = countryToCurrency
+
 function readRegion(): Region {
   const [locale] = getLocales()
   return {
@@ -17,7 +20,8 @@ function readRegion(): Region {
       return getCalendars()[0].timeZone ?? 'UTC'
     },
     groupMark: locale.digitGroupingSeparator ?? undefined,
-    currency: locale.currencyCode ?? undefined,
+    // A browser knows its country, but no currency.
+    currency: locale.currencyCode ?? currencyIn[locale.regionCode ?? ''],
     temperature: locale.temperatureUnit === 'fahrenheit' ? 'F' : 'C',
   }
 }

@@ -16,6 +16,8 @@ export const Repeating = type({
   /** The latest price, or the average of the last year if it `varies`. */
   amount: 'number.integer',
   'varies?': 'true',
+  /** Paid once so far, so that its cadence is a guess. */
+  'isGuess?': 'true',
   yearly: 'number.integer',
   next: 'string',
   /** A change of price within the last year. */

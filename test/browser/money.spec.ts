@@ -41,7 +41,7 @@ test('a household asks where its money goes, sets a budget, and converts a trip 
   model.script({ reply: { title: 'Your money', ui } })
   await app.start()
   await app.goTo('Records')
-  const statements = ['credit-card', 'current-account'].map((name) =>
+  const statements = ['current-account', 'credit-card'].map((name) =>
     readFileSync(`test/fixtures/household/${name}.csv`),
   )
   for (const file of [...statements, trip]) {

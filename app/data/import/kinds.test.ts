@@ -168,3 +168,13 @@ test('a rule for a kind keeps to its direction, and its undo reaches rows import
   await undo()
   expect(await kinds()).toEqual(['income', 'spending', 'income'])
 })
+
+test('an unknown trader is Coffee only at the price of a cup', async () => {
+  const { take, find } = await openLedger()
+  const days = [14, 15, 16, 17, 18].flatMap((day) => [
+    `${day}/12/2026,SQ *ZEDWICK,-3.40`,
+    `${day}/12/2026,SQ *QUILLON,-7.50`,
+  ])
+  await take(plain(...days))
+  expect([(await find('ZEDWICK')).category, (await find('QUILLON')).category]).toEqual(['Coffee', undefined])
+})

@@ -18,7 +18,7 @@ export type Line = {
   /** As it would be stored. */
   record: UserRecord
   /** Why it is not imported, unless the user puts it back. */
-  skip?: 'duplicate' | 'deleted' | 'cleared'
+  skip?: 'duplicate' | 'deleted' | 'cleared' | 'held'
   /** The typed record or the pending row that it becomes. */
   replaces?: UserRecord
   tombstones?: Tombstone[]
@@ -44,6 +44,8 @@ export type Plan = {
   lines: Line[]
   /** The rows that cannot be records. */
   unread: Statement['skipped']
+  /** Stored pending rows that this file shows were never paid. They are removed. */
+  lapsed?: UserRecord[]
   /** What an export of our own brings along. */
   carried?: { rules: Rule[]; tombstones: Tombstone[] }
   /** What storing just these lines changes in other records, and in their own. */

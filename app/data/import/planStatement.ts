@@ -7,7 +7,7 @@ import { followedBy, type Change } from '../ledger/changes'
 import { combined, matchTyped, merged } from '../ledger/merging'
 import { among, recordsWhere } from '../ledger/records'
 import { readRules, withRules, type Rules } from '../ledger/rules'
-import { findCleared, isWithin, matchEarlier, periodOf } from '../ledger/sameRow'
+import { findCleared, findLapsed, isWithin, matchEarlier, periodOf } from '../ledger/sameRow'
 import { tombstoneFinder, type TombstoneFinder } from '../ledger/tombstones'
 import { relateRows, returnDays } from '../ledger/transfers'
 import { setByUser, type UserRecord } from '../ledger/userRecord'
@@ -42,6 +42,7 @@ export async function planStatement(
   const lines = await linesOf(placed, accounts, rules)
   const changes = await adoptEarlier(sheet, placed, lines, findTombstones)
   await dropPending(lines)
+  const lapsed = dropLapsed(placed, lines)
   const fresh = (): UserRecord[] => placed.records.filter((record) => isNew(lines.get(record)))
   for (const [row, typed] of await matchTyped(fresh(), placed.stored))
     Object.assign(lines.get(row) ?? {}, { record: merged({ typed, row }, rules), replaces: typed })
@@ -60,7 +61,7 @@ export async function planStatement(
     const note = (change: Change): void =>
       void byId.set(change.before.id, followedBy(byId.get(change.before.id), change))
     settled.forEach(note)
-    const replaced = new Set(taken.map(({ replaces }) => replaces))
+    const replaced = new Set([...lapsed, ...taken.map(({ replaces }) => replaces)])
     const rows = [...placed.stored.filter((record) => !replaced.has(record)), ...taken.map(({ record }) => record)].map(
       (record) => {
         const accountId = joined.get(record.accountId ?? '') ?? record.accountId
@@ -74,7 +75,7 @@ export async function planStatement(
   }
 
   const { reading, skipped } = placed.statement
-  return { reading, accounts, offered, lines: [...lines.values()], unread: skipped, changesFor }
+  return { reading, accounts, offered, lines: [...lines.values()], unread: skipped, lapsed, changesFor }
 }
 
 const isNew = (line?: Line): boolean => !!line && !line.skip && !line.replaces
@@ -135,6 +136,18 @@ async function dropPending(lines: Lines): Promise<void> {
   for (const [held, paid] of await findCleared(rows, rows))
     if (paid.accountId === held.accountId && paid.date > held.date)
       Object.assign(lines.get(held) ?? {}, { skip: 'cleared' })
+}
+
+/** Skips the file's holds that the bank has since let go, and gives the stored ones. One that the user edited stays. */
+function dropLapsed({ books, stored }: Placed, lines: Lines): UserRecord[] {
+  return books.flatMap(({ rows, found }) =>
+    found.flatMap(({ account, pairs, deleted }) => {
+      const own = stored.filter(({ accountId, rowKey }) => rowKey && accountId === account.id)
+      for (const held of findLapsed(rows, own, new Set([...pairs.keys(), ...deleted.keys()])))
+        if (isNew(lines.get(held))) Object.assign(lines.get(held) ?? {}, { skip: 'held' })
+      return findLapsed(own, rows, new Set(pairs.values())).filter((held) => setByUser(held).length === 0)
+    }),
+  )
 }
 
 /** Where this file shows that an account is a card, what came into it before is read again. */

@@ -2,7 +2,7 @@ import { dayOf } from '@va/contract/day'
 import { format } from 'date-fns/format'
 import fc from 'fast-check'
 import Papa from 'papaparse'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { anyRecords } from '../../../test/support/anyRecords'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { openLedger } from '../../../test/support/openLedger'
@@ -173,3 +173,9 @@ test('any text is refused with a reason, or each of its rows is either a valid r
     ),
     propertyRuns(100),
   ))
+
+test('a bank’s file of 300 MB is refused by its first bytes', async () => {
+  const read = vi.fn(pickedFile('Date,Title,Amount\n').read)
+  await expect(readSheet({ name: 'file', size: 300 * 2 ** 20, read })).rejects.toThrow('64 MB')
+  expect(read.mock.calls).toEqual([[100]])
+})

@@ -70,9 +70,9 @@ export async function shareCategories(db: Db, arriving: UserRecord[], rules: Rul
 }
 
 // `SQ *NAME`, `ZETTLE_*NAME`: the card readers of small traders.
-const smallTrader = /\b(sq|sumup|zettle|iz|izettle|ztl|tst)[ _]*\*/i
-/** The range of a cup's price, with or without a pastry, in the currencies whose unit is near the euro. */
-const cup = { least: 2_00, most: 9_00, currencies: ['GBP', 'EUR', 'USD', 'CHF', 'CAD', 'AUD', 'NZD'] }
+const smallTrader = /\b(sq|sumup|zettle|iz|izettle|ztl)[ _]*\*/i
+/** A cup's price, `plain` or with a pastry, in the currencies whose unit is near the euro. */
+const cup = { least: 2_00, plain: 5_50, most: 9_00, currencies: ['GBP', 'EUR', 'USD', 'CHF', 'CAD', 'AUD', 'NZD'] }
 const habitDays = 5
 
 const couldBeCoffee = ({ amount, currency = '', bank, bankText = '' }: UserRecord): boolean =>
@@ -89,5 +89,8 @@ async function findCoffees(db: Db, arriving: UserRecord[]): Promise<UserRecord[]
   const unlisted = arriving.filter(({ bank }) => !bank?.category)
   const stored = await recordsWhere(db, sql`payee_key IN ${among([...new Set(unlisted.map(keyOf))])}`)
   const byPayee = groupBy([...stored.filter(couldBeCoffee), ...unlisted], keyOf)
-  return [...byPayee.values()].filter((cups) => new Set(cups.map(({ date }) => date)).size >= habitDays).flat()
+  // A stall whose cheapest thing costs more than a cup sells lunch.
+  const plainDays = (cups: UserRecord[]): number =>
+    new Set(cups.flatMap(({ date, amount = 0 }) => (amount <= cup.plain ? date : []))).size
+  return [...byPayee.values()].filter((cups) => plainDays(cups) >= habitDays).flat()
 }

@@ -13,6 +13,10 @@ const plain = file('Date,Description,Amount')
 const withBalance = file('Date,Description,Amount,Balance')
 const withStatus = file('Date,Description,Amount,Status')
 const fare = '14/12/2026,TFL,-2.80'
+const withNotes = file('Date,Description,Amount,Notes')
+const withCategory = file('Date,Description,Amount,Category')
+const hire = withStatus('13/12/2026,TESCO,-9.00,Cleared', '14/12/2026,HERTZ,-200.00,Pending')
+const afterHire = withStatus('13/12/2026,TESCO,-9.00,Cleared', '30/12/2026,BOOTS,-4.00,Cleared')
 const ofx = (number: string, ...rows: [day: string, name: string, amount: string][]) =>
   `<OFX><BANKMSGSRSV1><STMTTRNRS><STMTRS><CURDEF>GBP</CURDEF><BANKACCTFROM><ACCTID>${number}</ACCTID></BANKACCTFROM><BANKTRANLIST>${rows
     .map(
@@ -75,6 +79,32 @@ const cases: Record<string, [string, string, number[], number]> = {
     withStatus('13/12/2026,TESCO,-9.00,Cleared', '14/12/2026,SHELL,-1.00,Pending'),
     withStatus('13/12/2026,TESCO,-9.00,Cleared', '16/12/2026,SHELL,-61.00,Cleared'),
     [900, 6100],
+    1,
+  ],
+  'a hold that is never paid': [hire, afterHire, [400, 900], 1],
+  'a hold that may yet be paid': [hire, afterHire.replace('30/12', '16/12'), [400, 900, 20_000], 1],
+  'a row dated "Pending"': [
+    plain('Pending,DISHOOM,-40.00', fare, '13/12/2026,TESCO,-9.00'),
+    plain('16/12/2026,DISHOOM,-48.00', fare, '13/12/2026,TESCO,-9.00'),
+    [280, 900, 4800],
+    1,
+  ],
+  'a column added in a spreadsheet': [
+    plain(fare, fare, '15/12/2026,000123,-50.00'),
+    withNotes(`${fare},Work`, `${fare},`, '15/12/2026,000123,-50.00,Plumber'),
+    [280, 280, 5000],
+    1,
+  ],
+  'notes written and changed between two exports': [
+    withNotes('13/12/2026,TESCO,-9.00,', `${fare},Work`, '15/12/2026,BOOTS,-4.00,'),
+    withNotes('13/12/2026,TESCO,-9.00,Milk', `${fare},Claimed`, '15/12/2026,BOOTS,-4.00,'),
+    [280, 400, 900],
+    1,
+  ],
+  'categories given between two exports': [
+    withCategory('13/12/2026,ZORBLAX,-9.00,', `${fare},`),
+    withCategory('13/12/2026,ZORBLAX,-9.00,Gifts', `${fare},Transport`),
+    [280, 900],
     1,
   ],
   'a new pending fare after a cleared one': [
@@ -150,6 +180,14 @@ test('a row that was deleted or left out stays so, in any format, until it is pu
   await device.records.remove((await device.find('ASOS')).id)
   await imported.undo()
   expect((await device.preview(later)).records).toMatchObject([{ title: 'ASOS' }])
+})
+
+test('Undo brings back a hold that an import removed', async () => {
+  const { take, lines } = await openLedger()
+  await take(hire)
+  const before = await lines()
+  await (await take(afterHire)).undo()
+  expect(await lines()).toEqual(before)
 })
 
 test('a double tap stores a preview once', async () => {

@@ -25,6 +25,7 @@ type Stored = {
   /** Those added to an account that was here before, which could come to hold their tombstones. */
   inKnownAccounts: UserRecord[]
   changes: Change[]
+  lapsed: UserRecord[]
   accounts: PlannedAccount[]
   unjoin: ((db: Db) => Promise<void>)[]
   ruleIds: string[]
@@ -59,7 +60,7 @@ async function store(
   now: Date,
   onProgress?: (done: number) => void,
 ): Promise<Stored> {
-  const { accounts } = plan
+  const { accounts, lapsed = [] } = plan
   const taken = lines.filter(({ skip }) => !skip)
   const added = taken.flatMap(({ record, replaces }) => (replaces ? [] : record))
   const replacing = taken.flatMap(({ record, replaces }) => (replaces ? { before: replaces, after: record } : []))
@@ -68,6 +69,11 @@ async function store(
     db,
     accounts.map(({ account }) => account),
   )
+  if (lapsed.length > 0)
+    await deleteRecords(
+      db,
+      lapsed.map(({ id }) => id),
+    )
   const unjoin: Stored['unjoin'] = []
   for (const { account, parts } of accounts)
     for (const part of parts.slice(1)) unjoin.push(await joinAccount(db, part, account.id))
@@ -87,6 +93,7 @@ async function store(
     ids: added.map(({ id }) => id),
     inKnownAccounts: added.filter(({ accountId }) => known.has(accountId)),
     changes,
+    lapsed,
     accounts,
     unjoin,
     lifted,
@@ -141,6 +148,7 @@ async function takeBack(db: Db, stored: Stored, now: Date): Promise<void> {
   await removeTombstones(db, stored.left)
   for (const unjoin of stored.unjoin) await unjoin(db)
   await putTombstones(db, stored.lifted)
+  await putRecords(db, stored.lapsed)
   await removeIfUnused(
     db,
     stored.accounts.flatMap(({ account, parts }) => (parts.length > 0 ? [] : account.id)),

@@ -114,6 +114,27 @@ export const findCleared = (pending: UserRecord[], others: UserRecord[], whole?:
     },
   )
 
+/**
+ * The holds that a bank has let go, as a hire car's deposit: pending in `rows`, and absent from `later` rows that go on
+ * well past them. Those must also hold the payments around the hold, or they may be only a part of the account.
+ */
+export function findLapsed(rows: UserRecord[], later: UserRecord[], inBoth: Set<UserRecord>): UserRecord[] {
+  const holds = rows.filter((row) => isPending(row) && !inBoth.has(row))
+  const period = holds.length > 0 ? periodOf(later) : undefined
+  if (!period) return []
+  const paid = rows.filter((row) => !isPending(row) && isWithin(row.date, period))
+  return holds.filter(({ date }) => {
+    const around = paid.filter((row) => Math.abs(dayNumber(row.date) - dayNumber(date)) <= clearingDays)
+    const isPassed = period.from <= date && dayNumber(period.to) - dayNumber(date) > bookingDays
+    return isPassed && around.length > 0 && around.every((row) => inBoth.has(row))
+  })
+}
+
+const textsOf = ({ bankText }: UserRecord): string[] => bankText?.split(' · ') ?? []
+/** Whether the first row has each text cell of the second. */
+const addsText = (a: UserRecord, b: UserRecord): boolean => textsOf(b).every((text) => textsOf(a).includes(text))
+const statedBy = ({ bank }: UserRecord): string | undefined => (bank?.isStated ? bank.category : undefined)
+
 /** Finds arriving rows among one account's stored ones. */
 export async function matchRows(arriving: UserRecord[], stored: UserRecord[]): Promise<Pairs> {
   const pairs: Pairs = new Map()
@@ -132,25 +153,30 @@ export async function matchRows(arriving: UserRecord[], stored: UserRecord[]): P
   }
   for (const [row, own] of await pairUp(...rest(), byId)) take(row, own)
 
-  // Another format has other cells for the same row, and may date it by its booking. A bank may also recategorise it.
+  const [theirs, ours] = [periodOf(arriving), periodOf(stored)]
+  // An export made at noon lacks part of its last day, so a like row of that day may be another payment.
+  const isWholeDay = (day: Day): boolean => [theirs, ours].every((it) => it && it.from < day && day < it.to)
+  // Another format has other cells for the same row, and may date it by its booking. In the same format, a row may
+  // have been given a note or a category since the last export.
   const byContent: Pairing = {
     keyOf: (row) => `${row.amount}${directionOf(row)}`,
     days: bookingDays,
     costOf(a, b) {
-      const differ = (part: 'balance' | 'id' | 'category'): boolean =>
+      const differ = (part: 'balance' | 'id'): boolean =>
         a.bank?.[part] !== undefined && b.bank?.[part] !== undefined && a.bank[part] !== b.bank[part]
       if (differ('balance')) return undefined
-      if (isOtherLayout(a, b)) return sharesWord(a, b) || sharesWord(b, a) ? 0 : undefined
-      return a.date === b.date && a.bankText === b.bankText && !differ('id') && a.bank?.isStated && differ('category')
-        ? 0
-        : undefined
+      const isAlike = a.date === b.date && (addsText(a, b) || addsText(b, a))
+      if (isOtherLayout(a, b)) return isAlike || sharesWord(a, b) || sharesWord(b, a) ? 0 : undefined
+      if (a.date !== b.date || differ('id')) return undefined
+      if (isAlike && (a.bankText !== b.bankText || statedBy(a) !== statedBy(b))) return 0
+      return isWholeDay(a.date) && a.bank?.payee === b.bank?.payee ? 1 : undefined
     },
   }
   for (const [row, own] of await pairUp(...rest(), byContent)) take(row, own)
 
   const [rows, own] = rest()
-  for (const [held, paid] of await findCleared(own, rows, periodOf(arriving))) take(paid, held)
-  for (const [held, paid] of await findCleared(rows, own, periodOf(stored))) take(held, paid)
+  for (const [held, paid] of await findCleared(own, rows, theirs)) take(paid, held)
+  for (const [held, paid] of await findCleared(rows, own, ours)) take(held, paid)
   return pairs
 }
 

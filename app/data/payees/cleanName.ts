@@ -21,6 +21,8 @@ const nameLabels = [
   /\b(?:card|karte) nr\.? [x\d ]+, /i,
   // "BETALING VIA BANCONTACT 03-02-2026 OM 12.30 UUR DELHAIZE"
   /\b(?:om|[aà]) \d\d[.:]\d\d (?:uur|heures),? /i,
+  // "PAIEMENT CB 1403 ST HERBLAIN DECATHLON CARTE 4412", where the town comes first
+  /^paiement (?:cb|psc) \d{4} (?:(?:ste?|sainte?|l[ae]s?) )?\S+ (?:sur \S+ |\d\d? )?(?=.+ carte \d)/i,
 ]
 // "UPI/DR/412345678901/SWIGGY/YESB/swiggy@ybl/Pay", "NEFT CR-HDFC0000001-ACME PVT LTD-SALARY"
 const indianPayment = /^(?:(?:to|by) transfer[- ]+|mmt\/)?(?:upi|neft|imps|rtgs|n?ach)(?: ?[dc]r?)? ?[-/*:]/i
@@ -72,9 +74,15 @@ function fromNameOn(text: string): string {
   return text
 }
 
+/** Two letters before a star are a processor's too, if a word follows: "DM*Spotify". */
+const isProcessor = (name: string, after: string): boolean =>
+  processorKeys.has(keyOf(name)) || (name.length === 2 && /^\p{L}{4,}(?!\S)/u.test(after))
+
 const piecesOf = (text: string): Piece[] =>
   text
-    .replace(starred, (whole, name: string) => (processorKeys.has(keyOf(name)) ? '' : whole))
+    .replace(starred, (whole, name: string, at: number) =>
+      isProcessor(name, at === 0 ? text.slice(whole.length) : '') ? '' : whole,
+    )
     .replace(/^(\w+)-/, (whole, word: string) => (word.length < 4 && leadInKeys.has(keyOf(word)) ? `${word} ` : whole))
     .replace(surnameFirst, '$1 ')
     .replace(asianClutter, ' ')

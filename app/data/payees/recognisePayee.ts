@@ -40,6 +40,18 @@ const knownNames = [chains, onlineServices, billers, carriers].flatMap(labelled)
   return spellings.map((text): [string, Entry] => [text, { role: 'name', category, name, alone: text.endsWith('?') }])
 })
 
+/** A long name also comes without its vowels, as "BRGHTWHL" for Brightwheel. */
+const squeezedNames = knownNames.flatMap(([text, entry]): [string, Entry][] => {
+  const letters = keyOf(text).replace(/(?!^)[aeiou]/g, '')
+  return /^[a-z]{7,}$/.test(letters) && !entry.alone ? [[letters, entry]] : []
+})
+
+/** An online service runs its name into the next word: "YOUTUBEGOOGLE". */
+const gluedNames = labelled(onlineServices).flatMap(([line, category]): [string, Entry][] => {
+  const [name = ''] = line.split(' = ')
+  return /^[a-z]{7,}$/i.test(name) ? [[`${name}*`, { role: 'hint', category }]] : []
+})
+
 /** Nobody has sifted these for ordinary words and surnames, so a short one counts only as the whole name. */
 const brandNames = (Object.entries(brands.names) as [Category, string[]][]).flatMap(([category, names]) =>
   names.map((name): [string, Entry] => {
@@ -51,6 +63,8 @@ const brandNames = (Object.entries(brands.names) as [Category, string[]][]).flat
 const context = labelled({ branch: `${branchWords},${towns}`, street: streets, misleading })
 const findEntries = phraseFinder<Entry>([
   ...knownNames,
+  ...squeezedNames,
+  ...gluedNames,
   ...brandNames,
   ...telling(purposes, 'purpose'),
   ...telling(trades, 'trade'),
@@ -91,7 +105,9 @@ export function recognisePayee(text: string, cleaned: string): Payee {
     const isOtherTrade = trade && trade.start >= end && trade.meaning.category !== meaning.category
     if (isOtherTrade && highStreet.has(meaning.category)) return []
     const opensName = start <= nameStart && end > nameStart
-    if (opensName) return !meaning.alone || end >= nameEnd || follows('branch', end) ? [match] : []
+    const isWholeName =
+      end >= nameEnd || follows('branch', end) || (meaning.role === 'name' && trade?.start === end && !isOtherTrade)
+    if (opensName) return !meaning.alone || isWholeName ? [match] : []
     const isDistinctive =
       !meaning.alone && (end - start >= distinctiveLength || distinctiveInAsia.test(letters.slice(start, end)))
     const mention: Entry = { role: 'mention', category: meaning.category }

@@ -154,10 +154,26 @@ test('finds a household’s subscriptions and bills in its statements', async ()
   const { totals } = await database.read((db) => runQuery(db, { source: 'spending', recurring: true }, '2027-01-08'))
   const [bills, subscriptions] = [
     [132_500, 12_800, 8977, 3150],
-    [2899, 2200, 1299, 1199, 999, 899, 799, 299],
+    [2899, 2200, 1299, 1199, 999, 899, 799, 7999, 299],
   ]
   expect(totals.flatMap(({ recurring }) => recurring.payments.map(({ amount }) => amount))).toEqual([
     ...bills,
     ...subscriptions,
+  ])
+})
+
+test('a dear subscription paid once is probably yearly, unlike a trial month, an app or a new one', async () => {
+  const once = (title, date, amount) => paid(title, [date], amount, 'Subscriptions')
+  const list = [
+    ...paid('Spotify', monthly(3), 1199, 'Subscriptions'),
+    ...once('Norton', '2026-09-14', 7999),
+    ...once('Mubi', '2026-09-14', 1299),
+    ...once('Google Play', '2026-09-14', 6999),
+    ...once('David Lloyd', '2027-03-01', 9900),
+    ...once('Babbel', '2026-01-14', 5999),
+  ]
+  expect(await found(list)).toMatchObject([
+    { payee: 'Spotify' },
+    { payee: 'Norton', every: 'year', isGuess: true, yearly: 7999, next: '2027-09-14' },
   ])
 })

@@ -9,7 +9,7 @@ import { categoryKey } from '../ledger/userRecord'
 import type { Category } from '../payees/bankRow'
 import { conversionsOf, openConverter } from './rates'
 import type { Compiled } from './select'
-import { seriesIn, varies, type Leaning, type Payment, type Series } from './series'
+import { annual, seriesIn, varies, type Leaning, type Payment, type Series } from './series'
 import type { Run, Total } from './totals'
 
 /** A series that is still running, with its records. */
@@ -26,7 +26,23 @@ const lookBackDays = 760
 /** An account's last statement may be this old before its silence means that payments have stopped. */
 const importLagDays = 100
 
-type Found = Series & { payeeKey: string; currency: string; last: Payment }
+type Found = Series & { payeeKey: string; currency: string; category: string; last: Payment }
+
+const subscriptions = categoryKey('Subscriptions')
+/** These also sell single apps, films and devices. */
+const appStores = ['appleservices', 'googleplay', 'microsoft', 'primevideo', 'kindle', 'peloton', 'ring']
+/** After this long, a payment that has not come again is neither monthly nor quarterly. */
+const quietDays = 100
+
+/** A subscription paid once passes for a year's if it costs several of the user's usual ones. */
+function looksAnnual({ last, currency, payeeKey }: Found, all: Found[], knownUntil: Day): boolean {
+  const prices = all
+    .filter((other) => other.category === subscriptions && other.currency === currency && other.every === 'month')
+    .map((other) => other.last.amount)
+    .sort((a, b) => a - b)
+  const usual = prices[(prices.length - 1) >> 1] ?? Infinity
+  return last.amount >= 4 * usual && dayNumber(knownUntil) - last.day >= quietDays && !appStores.includes(payeeKey)
+}
 
 async function readSeries(db: Db, kind: string, where: SQL, since: number): Promise<Found[]> {
   // With `max`, SQLite takes the category from the latest payment. Three flat texts cross far faster than rows.
@@ -36,7 +52,8 @@ async function readSeries(db: Db, kind: string, where: SQL, since: number): Prom
       SELECT payee_key, currency, category_key, max(date), group_concat(seq) AS seqs, group_concat(date) AS dates,
         group_concat(amount) AS amounts
       FROM records INDEXED BY records_by_payee WHERE ${where} AND kind = ${kind}
-      GROUP BY payee_key, currency HAVING count(*) > 1 AND category_key <> ${categoryKey('Cash')})`,
+      GROUP BY payee_key, currency
+      HAVING (count(*) > 1 OR category_key = ${subscriptions}) AND category_key <> ${categoryKey('Cash')})`,
   )
   return payees.flatMap(([payeeKey, currency, category, ...lists]) => {
     const [seqs = [], dates = [], amounts = []] = lists.map((list) => list.split(','))
@@ -47,13 +64,13 @@ async function readSeries(db: Db, kind: string, where: SQL, since: number): Prom
     }))
     const isBilled = kind === 'income' || billed.includes(category)
     const leaning: Leaning = isBilled ? 'billed' : habitual.includes(category) ? 'habitual' : 'neither'
-    return seriesIn(
-      payments.sort((a, b) => a.day - b.day),
-      leaning,
-    ).flatMap((series) => {
+    payments.sort((a, b) => a.day - b.day)
+    return (payments.length === 1 ? [{ ...annual, payments }] : seriesIn(payments, leaning)).flatMap((series) => {
       const last = series.payments.at(-1)
       const isTreat = series.days < 28 && treats.includes(category)
-      return last && !isTreat && overdueOn(series, last) >= since ? { ...series, payeeKey, currency, last } : []
+      return last && !isTreat && overdueOn(series, last) >= since
+        ? { ...series, payeeKey, currency, category, last }
+        : []
     })
   })
 }
@@ -83,11 +100,18 @@ export async function findRecurring(db: Db, { where, kinds }: Compiled, today: D
       const [payee, until] = known.get(series.last.seq) ?? []
       if (!payee || !until || overdueOn(series, series.last) < dayNumber(until)) return []
       const { currency, payments, payeeKey } = series
+      const isGuess = payments.length === 1
+      if (isGuess && !looksAnnual(series, all, until)) return []
       // It stays the same when later payments arrive, so an old answer still opens its records.
       const id = `${payeeKey} ${payments[0]?.seq}`
       const dueUntil = (last: Day): Day[] => datesOf(series, today, last)
       const next = dueUntil(shiftDay(today, Math.ceil(2 * series.days)))[0] ?? today
-      return { found: { id, payee, next, ...priceOf(series) }, currency, payments, dueUntil }
+      return {
+        found: { id, payee, next, ...priceOf(series), ...(isGuess && { isGuess }) },
+        currency,
+        payments,
+        dueUntil,
+      }
     })
     .sort((a, b) => b.found.yearly - a.found.yearly)
 }

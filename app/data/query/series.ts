@@ -7,6 +7,7 @@ export type Payment = { seq: number; day: number; amount: number }
 type Rhythm = { every: Cadence; days: number; slack: number; perYear: number; fewest: number }
 
 const monthly: Rhythm = { every: 'month', days: 30.44, slack: 5.5, perYear: 12, fewest: 3 }
+export const annual: Rhythm = { every: 'year', days: 365.25, slack: 7, perYear: 1, fewest: 2 }
 
 const rhythms: Rhythm[] = [
   { every: 'week', days: 7, slack: 2, perYear: 52, fewest: 4 },
@@ -16,7 +17,7 @@ const rhythms: Rhythm[] = [
   { every: '2 months', days: 60.88, slack: 6, perYear: 6, fewest: 3 },
   { every: '3 months', days: 91.31, slack: 7, perYear: 4, fewest: 3 },
   { every: '6 months', days: 182.62, slack: 7, perYear: 2, fewest: 3 },
-  { every: 'year', days: 365.25, slack: 7, perYear: 1, fewest: 2 },
+  annual,
 ]
 
 /** Payments in a rhythm, the earliest first. */

@@ -18,7 +18,7 @@ export type Choices = typeof nothingShared
  * more, or the relay to keep more: whoever saved earlier words then sees the sheet again before they can ask.
  */
 const changesOfWords = [
-  'While Saved records is on, the AI can also ask for the totals and records that it needs for any question.',
+  'While Saved records is on, the AI can also ask for the records that it needs for any question, and for totals of your spending, income and budgets.',
   'So that an answer survives a lost connection, the server holds it, encrypted with a key from this device, until the app has fetched it and for at most 24 hours.',
   'A follow-up also carries your earlier questions in that conversation, and what you ticked or entered on its screens. While Saved records is on, saved screens that fit a question go with it.',
   'Saved records covers the measurements that you log. A forecast that you pin to Home sends its place again, to stay current.',

@@ -47,7 +47,13 @@ const downloadStartMs = 60_000
 export const documents: Documents = {
   async pick(kind) {
     const file = await chooseFile({ accept: accepted[kind] })
-    return file && { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) }
+    return (
+      file && {
+        name: file.name,
+        size: file.size,
+        read: async (first) => new Uint8Array(await file.slice(0, first).arrayBuffer()),
+      }
+    )
   },
   async save({ name, mediaType, bytes }) {
     const href = URL.createObjectURL(new Blob([bytes], { type: mediaType }))

@@ -48,6 +48,15 @@ export const camera: Camera = {
 const handOverMs = Platform.OS === 'android' ? 5 * 60_000 : 0
 let removal: ReturnType<typeof setTimeout> | undefined
 
+function startOf(file: File, length: number): Uint8Array {
+  const handle = file.open()
+  try {
+    return handle.readBytes(length)
+  } finally {
+    handle.close()
+  }
+}
+
 export const documents: Documents = {
   async pick() {
     // No filter: providers disagree on a CSV's media type, and would grey out good files.
@@ -58,7 +67,8 @@ export const documents: Documents = {
     return {
       name: picked.name,
       size: copy.size,
-      read: () => (bytes ??= copy.bytes().finally(() => temporaryCopies.remove('DocumentPicker'))),
+      read: async (first) =>
+        first ? startOf(copy, first) : (bytes ??= copy.bytes().finally(() => temporaryCopies.remove('DocumentPicker'))),
     }
   },
   async save({ name, mediaType, bytes }) {

@@ -32,14 +32,14 @@ export function repeatingLine(
   { per, of }: SpendingQuery,
   now?: Date,
 ): MoneyLine {
-  const { id, payee, amount, every, varies, next, change } = payment
+  const { id, payee, amount, every, varies, isGuess, next, change } = payment
   const often = /^\d/.test(every) ? `every ${every}` : `a ${every}`
   const isUp = change !== undefined && change.was < amount
   return {
     label: id,
     name: payee,
     figure: aboutIn(coverage, costOf([payment], per)),
-    detail: `${varies ? 'About ' : ''}${moneyIn(coverage, amount)} ${often} · next ${shortDay(next, now)}`,
+    detail: `${varies ? 'About ' : isGuess ? 'Paid once, probably ' : ''}${moneyIn(coverage, amount)} ${often} · next ${shortDay(next, now)}`,
     status: change && {
       words: `${isUp ? 'Up' : 'Down'} from ${moneyIn(coverage, change.was)} in ${formatDay(change.on, 'MMMM y')}`,
       tone: isUp === (of === 'income') ? 'success' : 'caution',

@@ -135,6 +135,7 @@ function moneySieve(sheet: Sheet, dated: Entry[], reading: Reading): (entry: Ent
     const { row, figure, title } = entry
     const isCredited = isNonZero(entry.credit)
     if (!isDate(entry.dates)) {
+      if (namesPending(cellAt(row, date?.index)) && (figure || isCredited)) return 'held'
       const isSummary = !(figure || isCredited) || row.cells.some((cell) => namesTotal(cell) || mayNameBalance(cell))
       return isSummary && !/^\d/.test(cellAt(row, date?.index)) ? 'summary' : 'bad_date'
     }

@@ -71,9 +71,10 @@ export type Sheet = {
 /** Opens a file of any format as rows and columns. `readStatement` says what they mean. */
 export async function readSheet(file: PickedFile): Promise<Sheet> {
   refuseIfOver({ bytes: file.size }, ownExport.times)
-  const bytes = await file.read()
-  const times = ownExport.start.test(String.fromCharCode(...bytes.subarray(0, 100))) ? ownExport.times : 1
+  const start = await file.read(Math.min(100, file.size))
+  const times = ownExport.start.test(String.fromCharCode(...start.subarray(0, 100))) ? ownExport.times : 1
   refuseIfOver({ bytes: file.size }, times)
+  const bytes = await file.read()
   const table = await openTable(bytes)
 
   const all: SheetRow[] = []

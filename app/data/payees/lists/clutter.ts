@@ -19,16 +19,18 @@ export const leadIns = `
   überweisung, sepa-überweisung, online-überweisung, echtzeitüberweisung, dauerauftrag, sepa-dauerauftrag, gutschrift
   sepa-gutschrift, kartenzahlung, kartenumsatz, girocard, debitkarte, karte, ec, elv, einkauf, zahlung, belastung, lsv
   twint, ebill, e-banking, auftrag, kauf/dienstleistung, kauf dienstleistung, bezahlung, erstattung, rückerstattung
+  danke, vielen dank
   # French
   cb, carte, paiement, paiement par carte, psc, achat, facture carte, prlv, prélèvement, prelevement europeen, vir
   virt, virement, permanent, perm, inst, instantané, émis, reçu, merci, en faveur, domiciliation, avoir, remboursement
-  echeance
+  echeance, ann carte, annulation, effectué
   # Spanish, Portuguese and Italian
   compra, compras, pago, pago movil, tarjeta, tarj, recibo, adeudo, domiciliado, cargo, transferencia, transf, trf
   bizum, emitida, recibida, periodica, inmediata, enviado, enviada, recebido, recebida, devolucion, pix, ted
   pagamento, pagto, pgto, fatura, pag, boleto, débito, débito automático, deb aut, deb automatico, débito direto
   cartão, estorno, mb way, addebito, addebito diretto, sdd, core, bonifico, disposizione, istantaneo, carta
-  operazione, acquisto, tramite, rimborso, storno, pagopa
+  operazione, acquisto, tramite, rimborso, storno, pagopa, efetuado, efetuada, realizado, realizada, efectuado
+  efectuada, effettuato, agendado, aprovada
   # Dutch
   bea, gea, betaalpas, betaalautomaat, betaling, incasso, algemeen doorlopend, ideal betaling, sepa ideal, overboeking
   overschrijving, europese domiciliering, domiciliering, bancontact, nr, ontvangen, tikkie
@@ -42,7 +44,7 @@ export const leadIns = `
 
 /** Between a lead-in and the name. At the very start they belong to it: "De Bijenkorf". */
 export const connectives = `
-  to, from, at, on, by, via, sent, received, card, ref, an, von, vom, bei, mit, du, de, a, vers, par, en, em, con, com
+  to, from, at, on, by, via, sent, received, card, ref, an, ihr, ihre, von, vom, bei, mit, du, de, a, vers, par, en, em, con, com
   no, para, p/, pelo, por, da, di, del, ore, naar, van, till, från, til, fra, do, eur, usd, gbp, chf, nok, sek, dkk
   pln`
 
@@ -65,7 +67,7 @@ export const trailers = `
   ref, reference, mandate, ppd, ccd, web id, ach, purchase, pos, debit, direct debit, dd, direct dep, dir dep, payroll
   salary, wages, autopay, auto pay, payment, payments, pymt, pmt, epay, epayment, billpay, bill pay, web pmts, conf
   card ending, value date, invoice, inv, refund, rent, ctax, orig, commbank app, fpi, fpo, bgc, sto, gbp, eur, usd
-  chf, sek, nok, dkk, pln, sagt danke, dankt, danke, fil, filiale, iban, bic, eref, mref, svwz, mandat, mandatsref
+  chf, sek, nok, dkk, pln, sagt danke, dankt, danke, fil, fl, filial, filiale, iban, bic, eref, mref, svwz, mandat, mandatsref
   kundennr, kd-nr, nr, rechnung, miete, gehalt, lohn, abschlag, beitrag, kartenzahlung, lastschrift, dauerauftrag
   motif, ech, mdt, rum, facture, carte, cb, loyer, salaire, concepto, tarjeta, tarj, recibo, alquiler, nomina, causale
   carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur

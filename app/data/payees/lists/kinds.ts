@@ -42,7 +42,7 @@ export const kindWording = {
     bank charges, bank fee, account fee, card fee, markup fee, atm charges, sms charges, sms alert, pos chg
     stamp duty, kontoführung*, kontogebühr*, kartengebühr, auslandseinsatz*, fremdwährungsgebühr, fremdwährungsentgelt
     entgeltabschluss, entgeltabrechnung, rechnungsabschluss, frais bancaires, tenue de compte, cotisation carte
-    cotis carte, cotisation cb, agios, commission d'intervention, imposta di bollo, canone conto, canone mensile conto
+    cotis carte, f cotis, cotisation cb, agios, commission d'intervention, imposta di bollo, canone conto, canone mensile conto
     canone carta, iof, anuidade, imposto do selo, imposto de selo, manutenção de conta, pacote de serviços
     cesta de serviços, *betaalpakket, oranjepakket, basispakket, kortavgift, cotisation offre
     cotisation mensuelle offre, prowadzenie rachunku, vedení účtu`,

@@ -6,18 +6,18 @@ export const trades: ByCategory = {
     grocer*, greengrocer*, supermar*, supermerc*, superstore, hypermar*, hipermerc*, ipermerc*, minimar*, minimerc*
     s/mkt, food market, food store, food mart, food co-op, foodhall, farmers market, farm shop, convenience, butcher*
     fishmonger*, bakery, bakehouse, off licence, liquor*, bottle shop, lebensmittel*, *bäcker*, backstube, backhaus
-    metzger*, fleischer*, getränke*, biomarkt, bioladen, hofladen, wochenmarkt, boulang*, boucherie, fromagerie
+    metzger*, fleischer*, getränke*, biomarkt, bioladen, hofladen, wochenmarkt, boulang*, fournil, boucherie, fromagerie
     épicerie, poissonnerie, primeur*, dépanneur, alimenta*, panader*, carnicer*, fruter*, pescader*, panificio
     panetteria, macelleria, ortofrutta, padaria, panificadora, mercearia, açougue, talho, hortifruti, sacolão, atacad*
     *bakkerij, slagerij, slijterij, *bageri*, *bakeri, livs, leipomo, piekarnia, spożywcz*, delikatesy, potraviny
-    pekárna, pekařství, kirana, general store, general stores, provision store, dairy, vegetable*, スーパー, 青果
+    pekárna, pekařství, kirana, general store, general stores, provision st, provision store, provisions, dairy, vegetable*, スーパー, 青果
     精肉, ベーカリー, 生協, 超市, 便利店, 生鲜, 菜市场, 水果, 买菜, 마트, 편의점`,
 
   'Eating out': `
     restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
     ramen, noodle*, taco, tacos, taqueria, burrito*, kebab*, kebap*, döner*, falafel, shawarma, curry, tandoori
     biryani, pho, dumpling*, grill, grille, bbq, steakhouse, diner, eatery, takeaway, fish bar, fish & chips, chippy
-    pub, tavern*, taproom, brewery, brewing, wine bar, cocktail*, canteen, food truck, gelat*, ice cream, *imbiss
+    pub, tavern*, taproom, brewpub, brewery, brewing, wine bar, cocktail*, canteen, food truck, gelat*, ice cream, *imbiss
     gasthaus, gasthof, gaststätte, wirtshaus, brauhaus, biergarten, kneipe, kantine, mensa, eiscafé, heuriger, beisl
     crêperie, traiteur, bouchon, taberna, tapas, cervecer*, cervejaria, mesón, asador, tasca, marisqu*, helader*
     churrasc*, lanchonete, lanches, boteco, hamburgue*, eetcafé, snackbar, frituur, krog, ravintola, pierogarnia
@@ -31,7 +31,7 @@ export const trades: ByCategory = {
 
   Transport: `
     taxi*, cab, cabs, minicab*, transit, railway*, rail, trains, bus, buses, tram, toll, tolls, tollway, turnpike
-    car wash, service station, auto repair, auto service, auto parts, automotive, motors, mot, tyre*, tire, tires, dmv
+    car wash, service station, service stat, service stn, auto repair, auto service, auto parts, automotive, motors, mot, tyre*, tire, tires, dmv
     rego, metro rail, metro card, petroleum, *verkehrs*, parkhaus, parkplatz, parkschein, parken, tiefgarage, autohaus
     *autowerkstatt, kfz, reifen*, waschstrasse, fahrkarte*, vignette, péage, autoroute*, stationnement
     station service, aparcamiento, peaje, autopista*, estación de servicio, autobus*, metro de, parcheggi*, pedaggi*
@@ -43,15 +43,15 @@ export const trades: ByCategory = {
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
     airline*, airways, air lines, cruise*, ferries, travel agency, holidays, cottages, reisebüro, *reisen
-    jugendherberge, voyages, gîte, gîtes, viajes, parador, albergo, agriturismo, viaggi, pousada, viagens
+    jugendherberge, ferienh*, ferienpark, voyages, gîte, gîtes, viajes, parador, albergo, agriturismo, viaggi, pousada, viagens
     linhas aéreas, vakantiepark, reizen, nocleg*, penzion, ホテル, 旅館, 航空, トラベル, 旅行, 酒店, 民宿, 机票, 호텔`,
 
   Housing: `
     letting, lettings, estate agent, estate agents, real estate, realty, property management, property mgmt
     property mgt, prop mgmt, ppty, properties, property group, apartments, apts, apartment homes, residential, housing
     tenancy, homeowners, *hausverwaltung*, immobilien*, wohnungsbau*, wohnungsgen*, wohnungsges*, wohnbau*
-    *baugenossenschaft, vermiet*, liegenschaft*, wohnen, immobilier*, syndic, gérance, inmobiliaria, fincas
-    immobiliare, imobiliária, imóveis, senhorio, woningcorporatie, woningstichting, woonstichting, vastgoed*
+    *baugenossenschaft, vermiet*, liegenschaft*, wohnen, immobilier*, syndic, gérance, inmobiliari*, fincas
+    immobiliare, imobiliári*, imóveis, senhorio, woningcorporatie, woningstichting, woonstichting, vastgoed*
     *bostäder, bostads*, fastighet*, borettslag*, sameie*, boligselskab*, boligforening*, ejerforening*, asunto oy
     mieszkaniow*, bytové družstvo, svj, 不動産, フドウサン, 公寓`,
 
@@ -70,7 +70,7 @@ export const trades: ByCategory = {
   Shopping: `
     clothing, apparel, fashion*, shoes, footwear, jewel*, furniture, hardware, electronics, bookshop, bookstore, books
     toys, florist*, garden centre, garden center, plant nursery, department store, stationer*, pet supplies, pet shop
-    outfitters, thrift, charity shop, *baumarkt, buchhandlung, möbel*, kaufhaus, drogerie*, schuh*, spielwaren
+    outfitters, thrift, charity shop, *baumarkt, buchhandlung, bücher, möbel*, kaufhaus, drogerie*, schuh*, spielwaren
     blumen*, librairie, fleuriste, bricolage, chaussures, jardinerie, libreria, ferreter*, papeler*, zapater*
     ferramenta, abbigliamento, livraria, papelaria, calçados, boekhandel, bouwmarkt, tuincentrum, bokhandel
     księgarnia, knihkupectví, 書店, 百貨店, 百货, 商城, 旗舰店, 服饰`,
@@ -107,9 +107,9 @@ export const hints: ByCategory = {
   Groceries: `market, mart, foods, produce, fruit, fruits, meats, wines, milk, markt, marché, mercado, mercato`,
   'Eating out': `
     tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, sandwich*, cantina, cucina, lunch, dinner
-    pâtisserie, pasticceria, pastelaria, pasteleria, konditor*, cukiernia`,
+    pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia`,
   Transport: `transport, transports, transportes, trasporti, metro, garage, ferry`,
-  Travel: `travel, travels, tours, inn, lodge, suites, flight, flights, duty free`,
+  Travel: `travel, travels, tours, inn, inns, lodge, suites, flight, flights, duty free`,
   Housing: `
     property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt
     ysi, web pmts, comunidad, wonen, kiinteistö*, amortering, mieszkanie`,
@@ -119,7 +119,7 @@ export const hints: ByCategory = {
     subscription, subscr, membership, paddle.net, abo, abonnement, suscripción, assinatura, prenumeration`,
   Shopping: `store, shop, boutique, outlet, gifts, flowers, sports, cycles, tienda, loja, lojas, negozio`,
   Health: `
-    hospital*, health, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde`,
+    hospital*, *health, phie, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde`,
   Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques`,
   Education: `
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso

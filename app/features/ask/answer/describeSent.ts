@@ -32,7 +32,7 @@ function describeRecords(
     partIds.length > 0 &&
       `${partIds.length} in part, in an earlier answer or alone in a total: ${nameRecords(partIds, titles)}.`,
     totals > 0 &&
-      `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending' : 'all your spending, by month, category and currency'}.`,
+      `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending, income or budgets' : 'all your spending, by month, category and currency'}.`,
   ].filter(Boolean)
   return joinLines(
     lines.join('\n') || 'None: none matched',

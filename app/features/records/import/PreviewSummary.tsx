@@ -102,7 +102,7 @@ export function PreviewSummary({ name, preview, onShow }: Props): ReactElement {
   )
 }
 
-function remarksOn({ records, lines, changes }: Preview): string[] {
+function remarksOn({ plan, records, lines, changes }: Preview): string[] {
   const replaced = lines.filter(({ skip, replaces }) => replaces && !skip)
   const cleared = replaced.filter(({ replaces }) => replaces?.rowKey).length
   const become = (kind: MoneyKind): number =>
@@ -111,6 +111,11 @@ function remarksOn({ records, lines, changes }: Preview): string[] {
     [records.filter(({ kind }) => !isMoney(kind)).length, 'plan or note', 'plans and notes'],
     [replaced.length - cleared, 'row joins a record that you typed', 'rows join records that you typed'],
     [cleared, 'row replaces its pending one', 'rows replace their pending ones'],
+    [
+      plan.lapsed?.length ?? 0,
+      'pending record was never paid, and is removed',
+      'pending records were never paid, and are removed',
+    ],
     [become('transfer'), 'earlier record turns out to be a transfer', 'earlier records turn out to be transfers'],
     [become('refund'), 'earlier record turns out to be a refund', 'earlier records turn out to be refunds'],
   ]

@@ -20,7 +20,7 @@ const wording = {
   shareRecords: {
     icon: Wallet,
     label: 'Saved records',
-    detail: `Up to ${limits.sharedRecords} that fit the question or that the AI asks for (trackers too), your spending totals, and up to ${limits.sharedScreens} saved screens that fit it. Charts work without this.`,
+    detail: `Up to ${limits.sharedRecords} that fit the question or that the AI asks for (trackers too), totals of your spending, income and budgets, and up to ${limits.sharedScreens} saved screens that fit it. Charts work without this.`,
   },
   shareCalendar: {
     icon: CalendarDays,
