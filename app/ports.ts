@@ -162,7 +162,7 @@ export type DatePickerProps = { value: Day; onChange: (day: Day) => void; label:
 export type PickedFile = { name: string; size: number; read: (first?: number) => Promise<Uint8Array> }
 
 export type Documents = {
-  pick: (kind: 'csv' | 'backup') => Promise<PickedFile | undefined>
+  pick: (kind: 'csv' | 'backup' | 'attachment') => Promise<PickedFile | undefined>
   /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
   save: (file: { name: string; mediaType: string; bytes: Uint8Array<ArrayBuffer> }) => Promise<void>
 }

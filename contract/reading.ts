@@ -49,7 +49,8 @@ function describeRuns(unit: string, runs: Run[]): string {
 /** Says which part was read, to the user and the model alike. It gives nothing if all was. */
 export function describeGaps(name: string, { unit, total, read, scanned }: Extent): string | undefined {
   const isWhole = read[0]?.[0] === 1 && read[0][1] === total
-  const part = read.length > 0 ? `only part was read: ${describeRuns(unit, read)} of ${figure(total)}` : 'was not read'
+  const part =
+    read.length > 0 ? `only part was read: ${describeRuns(unit, read)} of ${figure(total)}` : 'it was not read'
   const sentences = [
     !isWhole && `“${name}” is too long, so ${part}.`,
     scanned.length > 0 && `Not read in “${name}”, because scanned with no text: ${describeRuns('page', scanned)}.`,

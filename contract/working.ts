@@ -1,5 +1,6 @@
 import { type } from 'arktype'
-import { Extent, FileRead } from './reading'
+import { describeGaps, Extent, FileRead } from './reading'
+import { joinLines } from './text'
 
 const Source = type({ title: 'string', url: 'string' })
 
@@ -28,4 +29,14 @@ export type Source = typeof Source.infer
 export function withSources(working: Working | null, more: Source[] = []): Working | null {
   const byUrl = new Map([...(working?.sources ?? []), ...more].map((source) => [source.url, source]))
   return more.length > 0 ? { ...working, sources: [...byUrl.values()] } : working
+}
+
+/** Says which part of each file and page was read, where that is not all of it. */
+export function gapsIn({ files = [], steps = [] }: Working): string {
+  const pages = steps.flatMap((step) => (step.tool === 'read_page' ? { ...step, name: step.title ?? step.url } : []))
+  const unread = files.filter(({ fault }) => fault).map(({ name }) => `“${name}” could not be read.`)
+  return joinLines(
+    ...new Set([...files, ...pages].map(({ name, extent }) => extent && describeGaps(name, extent))),
+    ...unread,
+  )
 }

@@ -2,7 +2,7 @@ import { dayOf } from '@va/contract/day'
 import { queryOf } from '@va/contract/query/query'
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
-import type { Working } from '@va/contract/working'
+import { gapsIn, type Working } from '@va/contract/working'
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { AppState } from 'react-native'
 import { connectCalendar, isCalendarConnected } from '../data/calendar/calendar'
@@ -135,6 +135,7 @@ type Props = Hosting & Omit<ScreenViewProps, 'host'> & { working?: Working | nul
 export function HostedScreen({ working, isNew, underTitle, above, children, ...hosting }: Props): ReactElement {
   const host = useHost(hosting)
   const sources = working?.sources ?? []
+  const gaps = working ? gapsIn(working) : ''
   return (
     <ProposingScreen value={hosting.isEarlier ? undefined : hosting.id}>
       <ScreenView
@@ -144,10 +145,11 @@ export function HostedScreen({ working, isNew, underTitle, above, children, ...h
         isNew={isNew}
         above={above}
         underTitle={
-          (sources.length > 0 || underTitle) && (
+          (sources.length > 0 || gaps !== '' || underTitle) && (
             <>
               {sources.length > 0 && <SourceCount sources={sources} />}
               {underTitle}
+              {gaps !== '' && <Notice text={gaps} />}
             </>
           )
         }

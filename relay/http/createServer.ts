@@ -78,7 +78,8 @@ export async function createServer(
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: 16 * 1024,
-    requestTimeout: 60_000,
+    // Enough to upload the largest file at one megabit a second.
+    requestTimeout: 180_000,
     // Frees the socket of a client that has stopped reading. An answer's heartbeats keep a live one open.
     connectionTimeout: 75_000,
     frameworkErrors: sendRefusal,

@@ -113,5 +113,12 @@ export async function openAsking(
     return { ...(await stored()), body }
   }
 
-  return { ...sources, storage, device, calls, refusals, live, send, begin, ask, stop: live.watch() }
+  /** Stores a text as an attachment that no draft holds. */
+  async function attach(name: string, text: string) {
+    const [file, bytes] = [`attachment-${randomUUID()}`, Buffer.from(text)]
+    await stores.files.write(file, bytes)
+    return { file, name, mediaType: 'text/plain' as const, size: bytes.length }
+  }
+
+  return { ...sources, storage, attach, device, calls, refusals, live, send, begin, ask, stop: live.watch() }
 }

@@ -21,7 +21,7 @@ export type Manifest = typeof Manifest.infer
 
 type ZipWriter = {
   addJson: (name: string, value: unknown) => void
-  addImage: (name: string, bytes: Uint8Array) => void
+  addFile: (name: string, bytes: Uint8Array) => void
   finish: (createdAt: string) => Uint8Array<ArrayBuffer>
 }
 
@@ -38,7 +38,9 @@ export function zipWriter(): ZipWriter {
     // A backup that could not be restored would be worse than none. A kilobyte covers an entry's headers.
     room -= bytes.length + 1024
     if (room < 0 || checksums.size >= backupLimits.parts || bytes.length > backupLimits.partMegabytes * 2 ** 20)
-      throw new RefusedFile('A backup can hold at most 1 GB. Remove some conversations with photos, then try again.')
+      throw new RefusedFile(
+        'A backup can hold at most 1 GB. Remove some conversations with photos or files, then try again.',
+      )
     checksums.set(entry.filename, CRC32.buf(bytes))
     zip.add(entry)
     entry.push(bytes, true)
@@ -49,7 +51,7 @@ export function zipWriter(): ZipWriter {
 
   return {
     addJson,
-    addImage: (name, bytes) => add(new ZipPassThrough(name), bytes),
+    addFile: (name, bytes) => add(new ZipPassThrough(name), bytes),
     finish(createdAt) {
       addJson(manifestName, {
         ...backupFormat,

@@ -15,6 +15,7 @@ import { posterPrefix } from '../screens/savedStore'
 import { Change } from '../screens/versions'
 import { Fact } from '../sharing/facts'
 import { Reads, Sent } from '../sharing/reads'
+import { Attached } from '../turns/attachments'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
 
@@ -54,6 +55,7 @@ const Turn = type({
   threadId: Id,
   question: 'string',
   photo: PhotoName.or('null'),
+  attachments: Attached.array().default(() => []),
   buttonReads: Reads.or('null'),
   about: Id.or('null').default(null),
   edit: type({

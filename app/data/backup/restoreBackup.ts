@@ -9,7 +9,7 @@ import type { SavedScreen } from '../screens/savedStore'
 import { lastChangedAt, putScreens, savedScreens, screens } from '../screens/screens'
 import { mergeFacts } from '../sharing/facts'
 import { changedAt } from '../screens/versions'
-import { photosOfTurns } from '../turns/drafts'
+import { filesOfTurns } from '../turns/drafts'
 import { unpack } from './archive'
 import { mergeThreads } from './mergeThreads'
 import type { Backup } from './readBackup'
@@ -45,9 +45,9 @@ export type Restored = { records: number; threads: number; saved: number; budget
 
 const folder = 'files/'
 
-async function imagesInUse(db: Db): Promise<Set<string>> {
+async function filesInUse(db: Db): Promise<Set<string>> {
   const saved = await db.select({ posters: savedScreens.posters }).from(savedScreens)
-  return new Set([...(await photosOfTurns(db)), ...saved.flatMap(({ posters }) => Object.values(posters))])
+  return new Set([...(await filesOfTurns(db)), ...saved.flatMap(({ posters }) => Object.values(posters))])
 }
 
 /** Merges a backup into the account, all of it or nothing. */
@@ -59,7 +59,7 @@ export async function restoreBackup(
   const remove = (names: string[]): Promise<unknown> => Promise.allSettled(names.map((name) => files.remove(name)))
   try {
     const { replaced, ...restored } = await database.write(['records', 'threads', 'saved'], async (db) => {
-      const before = await imagesInUse(db)
+      const before = await filesInUse(db)
       const records = await restoreLedger(db, backup)
       const budgets = await mergeBudgets(db, backup.budgets)
       const facts = await mergeFacts(db, backup.facts)
@@ -68,7 +68,7 @@ export async function restoreBackup(
       await mergePins(db, backup.pins)
 
       // Only names that a checked row holds are written, and never over an image of the device's own.
-      const after = await imagesInUse(db)
+      const after = await filesInUse(db)
       const own = new Set((await files.list()).filter((name) => before.has(name)))
       const wanted = new Set([...after].filter((name) => !own.has(name)).map((name) => folder + name))
       for (const [path, bytes] of unpack(backup.zip, (path) => wanted.has(path))) {

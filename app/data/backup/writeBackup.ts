@@ -11,6 +11,7 @@ import { tombstones } from '../ledger/tombstones'
 import { readSaved, savedBefore, type SavedScreen } from '../screens/savedStore'
 import { screenColumns, screens } from '../screens/screens'
 import { listFacts } from '../sharing/facts'
+import { filesOf } from '../turns/attachments'
 import { threads, turns } from '../turns/turn'
 import { zipWriter } from './archive'
 import type { BackupItems, Folder } from './backupItems'
@@ -28,16 +29,12 @@ export async function writeBackup(
   const added = new Set<string>()
   let parts = 0
 
-  async function add<Name extends Folder>(
-    folder: Name,
-    items: BackupItems[Name],
-    images: string[] = [],
-  ): Promise<void> {
+  async function add<Name extends Folder>(folder: Name, items: BackupItems[Name], names: string[] = []): Promise<void> {
     zip.addJson(`${folder}/${String(++parts).padStart(5, '0')}.json`, items)
-    for (const name of images) {
-      // A retried turn shares its photo with the first try.
+    for (const name of names) {
+      // A retried turn shares its files with the first try.
       const bytes = added.has(name) ? undefined : await files.read(name)
-      if (bytes) zip.addImage(`files/${name}`, bytes)
+      if (bytes) zip.addFile(`files/${name}`, bytes)
       added.add(name)
     }
   }
@@ -82,7 +79,7 @@ export async function writeBackup(
         add(
           'turns',
           rows.map(({ position, shape, hint, words, ...turn }) => turn),
-          rows.flatMap(({ photo }) => photo ?? []),
+          rows.flatMap(filesOf),
         ),
     )
     await eachPage<SavedScreen>(

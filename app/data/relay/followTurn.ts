@@ -41,6 +41,7 @@ const patienceMs = {
 }
 
 const quickUploadCharacters = 64 * 1024
+const slowBytesPerMs = 100
 const EventLine = type('string.json.parse').to(AskEvent)
 
 /** Waits longer after each failure, unless a new chance comes first. */
@@ -98,8 +99,9 @@ export async function followTurn(
   function connect(body?: AskRequest): Promise<Outcome<Response>> {
     connection = new AbortController()
     const call = { token: token(), signal: connection.signal }
-    const isLarge = body && (body.photo || JSON.stringify(body).length > quickUploadCharacters)
-    cutAfter(isLarge ? patienceMs.long : patienceMs.silence)
+    const isLarge = body && (body.photo || body.attachments || JSON.stringify(body).length > quickUploadCharacters)
+    const fileBytes = body?.attachments?.reduce((sum, { base64 }) => sum + base64.length, 0) ?? 0
+    cutAfter(isLarge ? patienceMs.long + fileBytes / slowBytesPerMs : patienceMs.silence)
     return body
       ? relay.send('/v1/ask', { ...call, body: { ...body, turn: { id, key } } })
       : relay.send(`/v1/turns/${id}`, { ...call, headers: { [turnKeyHeader]: key, [lastEventHeader]: String(seen) } })

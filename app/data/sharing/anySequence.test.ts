@@ -32,7 +32,10 @@ const step = <Name extends string, Fields>(name: Name, fields: { [Key in keyof F
 
 const mostly = fc.constantFrom(true, true, true, false)
 const change = fc.oneof(
-  step('switch', { which: fc.constantFrom('shareRecords', 'shareCalendar', 'shareAboutMe'), isOn: fc.boolean() }),
+  step('switch', {
+    which: fc.constantFrom('shareRecords', 'shareCalendar', 'shareAboutMe', 'shareFiles'),
+    isOn: fc.boolean(),
+  }),
   step('connect', { isOn: mostly }),
   step('save', { n: fc.nat(49) }),
   step('delete', { n: fc.oneof({ arbitrary: fc.nat(49), weight: 9 }, fc.constant('all' as const)) }),
@@ -43,6 +46,7 @@ const change = fc.oneof(
 const ask = step('ask', {
   question: fc.constantFrom(...questions, 'the last button'),
   isFollowUp: mostly,
+  hasFile: fc.constantFrom(false, false, false, true),
   during: fc.array(fc.oneof({ arbitrary: step('read', { query: fc.constantFrom(...queries) }), weight: 4 }, change), {
     maxLength: 3,
   }),
@@ -52,11 +56,11 @@ const ask = step('ask', {
 
 type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never
 
-/** Each record, event, fact and saved screen holds a word of its own, and an edit replaces it. A `c` is a category with one record. */
-const markersIn = (sent: unknown) => [...new Set(JSON.stringify(sent).match(/mark[arces]\d+v\d+/g))]
+/** Each record, event, fact, file and saved screen holds a word of its own, and an edit replaces it. A `c` is a category with one record. */
+const markersIn = (sent: unknown) => [...new Set(JSON.stringify(sent).match(/mark[arcest]\d+v\d+/g))]
 
 async function openWorld() {
-  const app = await openAsking({ shareRecords: true, shareCalendar: true, shareAboutMe: true })
+  const app = await openAsking({ shareRecords: true, shareCalendar: true, shareAboutMe: true, shareFiles: true })
   const { records, consent, settings, saved } = app.stores
   const versions = new Map<number, number>()
   const screens = new Map<number, { id: string; version: number }>()
@@ -115,6 +119,7 @@ async function openWorld() {
     const [n = 0, version] = marker.match(/\d+/g)!.map(Number)
     const { shareRecords, shareCalendar } = consent.getState()
     if (marker.startsWith('marka')) return consent.getState().shareAboutMe && facts.get(n) === version
+    if (marker.startsWith('markt')) return consent.getState().shareFiles
     if (marker.startsWith('marks')) return shareRecords && screens.get(n)?.version === version
     if (!marker.startsWith('marke')) return shareRecords && versions.get(n) === version
     return shareCalendar && settings.getState().calendarConnected && n >= today && n <= today + 7
@@ -132,7 +137,15 @@ async function openWorld() {
 }
 
 test('no sequence of sharing, asking, editing, deleting and withdrawing sends what is not allowed or not counted', async () => {
-  const met = { fullTurns: 0, quotations: 0, refusedButtons: 0, cancelled: 0, savedScreens: 0, facts: 0 }
+  const met = {
+    fullTurns: 0,
+    quotations: 0,
+    refusedButtons: 0,
+    cancelled: 0,
+    savedScreens: 0,
+    facts: 0,
+    earlierFiles: 0,
+  }
   const steps = fc.array(fc.oneof(ask, change), { minLength: 8, maxLength: 24 })
 
   const property = fc.asyncProperty(steps, async (steps) => {
@@ -144,8 +157,10 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
         continue
       }
       const button = step.question === 'the last button' ? last : undefined
-      const more = { threadId: step.isFollowUp ? last?.threadId : undefined, buttonReads: button?.reads }
+      const attachments = step.hasFile ? [await app.attach('Note', 'markt1v1')] : []
+      const more = { attachments, threadId: step.isFollowUp ? last?.threadId : undefined, buttonReads: button?.reads }
       const turn = await app.begin(button?.text ?? step.question, more).catch(({ message }) => {
+        if (step.hasFile && !isAllowed('markt1v1')) return void expect(message).toBe('Not sent: files_not_allowed')
         expect([message, button]).toEqual(['Not sent: withheld', last])
         met.refusedButtons++
       })
@@ -160,6 +175,7 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
       const { status, facts: told = [] } = turn.body.aboutMe!
       const isOn = app.stores.consent.getState().shareAboutMe
       expect([status, told.length]).toEqual(isOn ? [facts.size ? 'included' : 'empty', facts.size] : ['off', 0])
+      inspect(turn.body.attachments?.map(({ base64 }) => atob(base64)) ?? [])
       for (const each of step.during) {
         if (each.name === 'read')
           inspect((await Promise.race([turn.read(each.query), turn.stored().then(() => {})])) ?? {})
@@ -183,6 +199,8 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
       expect(sent.aboutMe?.versions).toHaveLength(told.length)
 
       met.facts += told.length
+      expect(sent.files?.names ?? []).toEqual(turn.body.attachments?.map(({ name }) => name) ?? [])
+      met.earlierFiles += Number(!step.hasFile && turn.body.attachments !== undefined)
       met.savedScreens += sent.savedIds?.length ?? 0
       if (state === 'done') last = { threadId, reads, text }
       met.cancelled += Number(state === 'cancelled')

@@ -7,6 +7,7 @@ import { formatISO } from 'date-fns/formatISO'
 import { fold } from '../../format/words'
 import type { AskSources } from '../account/openStores'
 import { eventsIn, isCalendarConnected, type CalendarSources } from '../calendar/calendar'
+import { filesOf } from '../turns/attachments'
 import type { Draft, Offer } from '../turns/drafts'
 import type { Turn, Opening } from '../turns/turn'
 import { versionOfFact } from './facts'
@@ -14,6 +15,7 @@ import { keywordsOf } from './keywordMatches'
 import { isConsented, mayShare, sourcesIn } from './mayShare'
 import { noRecords, pickRecords } from './pickRecords'
 import { isPrivate, joinReads, type Reads } from './reads'
+import { shareFiles } from './shareFiles'
 import { shareHistory } from './shareHistory'
 
 /** The snapshot for a request, from today through seven days ahead. Consent is the caller's to check. */
@@ -39,20 +41,29 @@ export type Question = Draft &
     place?: string
   }
 
-export const isBlank = ({ text, photo }: Draft): boolean => text.trim() === '' && !photo
+export const isBlank = (draft: Draft): boolean => draft.text.trim() === '' && filesOf(draft).length === 0
 
 export const isTooLong = ({ text }: Draft): boolean => countCharacters(text) > limits.questionCharacters
 
-export const askedAgain = ({ question, photo, threadId, buttonReads, about }: Turn): Question => ({
+export const askedAgain = ({ question, photo, attachments, threadId, buttonReads, about }: Turn): Question => ({
   text: question,
   photo,
+  attachments,
   threadId,
   buttonReads,
   about,
 })
 
 /** `withheld` is a button that a model wrote from data that has changed or is no longer shared. */
-export type Refusal = 'no_consent' | 'blank' | 'too_long' | 'withheld' | 'photo_not_allowed' | 'photo_missing'
+export type Refusal =
+  | 'no_consent'
+  | 'blank'
+  | 'too_long'
+  | 'withheld'
+  | 'photo_not_allowed'
+  | 'photo_missing'
+  | 'files_not_allowed'
+  | 'file_missing'
 
 type BuiltRequest = { body: AskRequest } & Pick<Turn, 'buttonReads' | 'about' | 'reads' | 'sent'>
 
@@ -96,6 +107,9 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   if (question.photo && !consent.sharePhotos) return 'photo_not_allowed'
   const photo = question.photo ? await stores.files.read(question.photo) : undefined
   if (question.photo && !photo) return 'photo_missing'
+  const files = await shareFiles(question, sources)
+  if (typeof files === 'string') return files
+  const { attachments } = files
 
   const text = question.text.trim()
   const now = ports.now()
@@ -130,6 +144,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       calendar,
       aboutMe: { status: factStatus, ...(facts.length > 0 && { facts: facts.map((fact) => fact.text) }) },
       ...(photo && { photo: { mediaType: 'image/jpeg', base64: fromByteArray(photo) } }),
+      ...(attachments.length > 0 && { attachments }),
     },
     buttonReads,
     about: history.about,
@@ -139,12 +154,14 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
       events > 0 ? { calendar: dayOf(now) } : {},
       facts.length > 0 ? { facts: facts.map(versionOfFact) } : {},
       photo ? { photos: true } : {},
+      attachments.length > 0 ? { files: true } : {},
     ]),
     sent: {
       records: records.sent,
       calendar: { status: calendar.status, events, ...calendarWindow(dayOf(now)) },
       aboutMe: { status: factStatus, versions: facts.map(versionOfFact) },
       ...history.sent,
+      ...files.sent,
       hasPhoto: photo !== undefined,
       hasHomeTown: homeTown !== '',
       providers: stores.relayInfo.getState().about?.providers,

@@ -7,6 +7,7 @@ const nothingShared = {
   shareCalendar: false,
   shareAboutMe: false,
   sharePhotos: false,
+  shareFiles: false,
   analytics: false,
   trackingGranted: false,
 }
@@ -23,6 +24,7 @@ const changesOfWords = [
   'A follow-up also carries your earlier questions in that conversation, and what you ticked or entered on its screens. While Saved records is on, saved screens that fit a question go with it.',
   'Saved records covers the measurements that you log. A forecast that you pin to Home sends its place again, to stay current.',
   'About me is a new switch, which starts off. While it is on, the facts that you keep there go with every question.',
+  'The server can fetch a page that you link to or a search finds. Files and long pastes have a switch of their own.',
 ]
 
 const wordsVersion = 1 + changesOfWords.length

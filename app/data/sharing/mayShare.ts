@@ -28,6 +28,7 @@ async function areStillFacts({ facts = [] }: Reads, { stores }: AskSources): Pro
 /** A new source takes a key in `Reads` and a row here. History, buttons, offers and live turns then obey it. */
 const privateSources: Record<keyof Reads, PrivateSource> = {
   photos: { switch: 'sharePhotos' },
+  files: { switch: 'shareFiles' },
   calendar: { switch: 'shareCalendar', isIntact: (_, sources) => isCalendarConnected(sources) },
   facts: { switch: 'shareAboutMe', isIntact: areStillFacts },
   saved: { switch: 'shareRecords', isIntact: areStillSaved },

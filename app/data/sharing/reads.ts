@@ -33,6 +33,7 @@ export const Reads = type({
   'photos?': 'true',
   /** The facts of About me, each in the version that was read. */
   'facts?': 'string[]',
+  'files?': 'true',
   /** Saved screens that were found for a question: by id, the version that was read. */
   'saved?': 'Record<string, string>',
 })
@@ -57,6 +58,8 @@ export const Sent = type({
   /** The saved screens that matched the question. */
   'savedIds?': 'string[]',
   'aboutMe?': { status: SourceStatus, versions: 'string[]' },
+  /** The thread's attachments that went, and those that were not shared or did not fit. */
+  'files?': { names: 'string[]', leftOut: 'string[]' },
   hasPhoto: 'boolean',
   hasHomeTown: 'boolean',
   /** As the relay named them at the time. */

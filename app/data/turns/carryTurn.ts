@@ -52,11 +52,14 @@ async function buildAgain(
 ): Promise<(Account & { body: AskRequest }) | undefined> {
   const allowed = asWhenAsked(turn, ticket, sources)
   const photo = allowed.stores.consent.getState().sharePhotos ? turn.photo : null
-  const built = await buildRequest({ ...askedAgain(turn), photo }, allowed)
+  const attachments = allowed.stores.consent.getState().shareFiles ? turn.attachments : []
+  const built = await buildRequest({ ...askedAgain(turn), photo, attachments }, allowed)
   if (typeof built === 'string') return undefined
   const { reads, sent } = built
   const body = { ...built.body, ...ticket.asked }
-  if (ticket.stage === 'waiting') return { body, reads, sent }
+  const leftOut = turn.attachments.slice(attachments.length).map(({ name }) => name)
+  if (ticket.stage === 'waiting')
+    return { body, reads, sent: leftOut.length > 0 ? { ...sent, files: { names: [], leftOut } } : sent }
   // The earlier request may have arrived, so the turn answers for both.
   const ids = [...new Set([...turn.sent.records.ids, ...sent.records.ids])]
   return { body, reads: joinReads([turn.reads, reads]), sent: { ...turn.sent, records: { ...sent.records, ids } } }

@@ -10,7 +10,7 @@ import { isBlank } from '../sharing/buildRequest'
 import { isConsented, mayShare, onSourceChange } from '../sharing/mayShare'
 import { carryTurn } from './carryTurn'
 import type { Ticket } from './outbox'
-import { interruption, type StoredTurn, type Turn } from './turn'
+import { interruption, needsOtherFile, type StoredTurn, type Turn } from './turn'
 import {
   conclude,
   noProgress,
@@ -22,13 +22,14 @@ import {
   type Progress,
 } from './turnMachine'
 
-/** After the relay's 401: asks for sign-in, and puts what the user typed back in the ask bar. */
-function expireSession(turn: Turn, token: string, { session, stores }: AskSources): void {
-  const { threadId, question, photo, buttonReads } = turn
+/** Puts what the user typed and attached back in the ask bar, but for any file that could not be read. */
+function draftAgain(turn: Turn, { stores }: AskSources): void {
+  const { threadId, question, photo, buttonReads, working } = turn
   const { drafts } = stores.threads
-  session.expire(token)
+  const attachments = turn.attachments.filter((_, i) => !working?.files?.[i]?.fault)
   // The turn holds the question too, so nothing is lost if this write fails.
-  if (!buttonReads && isBlank(drafts.at(threadId))) drafts.change(threadId, { text: question, photo }).catch(() => {})
+  if (!buttonReads && isBlank(drafts.at(threadId)))
+    drafts.change(threadId, { text: question, photo, attachments }).catch(() => {})
 }
 
 /** It has `progress` for as long as it is in flight. */
@@ -119,7 +120,9 @@ export function createLiveTurns(sources: Sources): LiveTurns {
     const { outcome, events } = conclude(progress, ending)
     void keep({ ...turn, ...outcome, ...(hasNeverLeft(turn.id) && { errorCode: 'not_sent' }) })
     for (const event of events) ports.analytics.track(event)
-    if (outcome.errorCode === 'unauthorized') expireSession(turn, reach.token(), sources)
+    if (outcome.errorCode === 'unauthorized') session.expire(reach.token())
+    if (outcome.errorCode === 'unauthorized' || needsOtherFile({ ...turn, ...outcome }))
+      draftAgain({ ...turn, ...outcome }, sources)
   }
 
   /** Gives a turn in flight a new machine, which hears its answer from the start. */

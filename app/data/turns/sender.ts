@@ -1,5 +1,6 @@
 import type { AskSources } from '../account/openStores'
 import { buildRequest, type Question, type Refusal } from '../sharing/buildRequest'
+import { holdSameFiles } from './attachments'
 import { homePlace } from './drafts'
 import type { LiveTurns } from './liveTurns'
 import type { StoredTurn, Turn } from './turn'
@@ -49,7 +50,7 @@ export function createSender(
   }
 
   async function send(question: Question, place: string): Promise<StoredTurn | NotSent> {
-    const { threadId = ports.newId(), photo, opening } = question
+    const { threadId = ports.newId(), photo, attachments = [], opening } = question
     const obstacle = await waitForThread(question, threadId)
     if (obstacle) return obstacle
     const createdAt = ports.now().toISOString()
@@ -59,12 +60,12 @@ export function createSender(
 
     const { body, ...account } = built
     const id = question.threadId ? ports.newId() : threadId
-    const asked = { id, threadId, question: body.question, photo, ...account, createdAt }
+    const asked = { id, threadId, question: body.question, photo, attachments, ...account, createdAt }
     const turn = await threads.add({ ...asked, ...unanswered }, opening)
     await live.start(turn, body)
     const draft = threads.drafts.at(place)
     // If this write fails, the worst is that a sent question is offered again after a restart.
-    if (draft.text.trim() === turn.question && draft.photo === photo) threads.drafts.clear([place]).catch(() => {})
+    if (draft.text.trim() === turn.question && holdSameFiles(draft, turn)) threads.drafts.clear([place]).catch(() => {})
     return turn
   }
 

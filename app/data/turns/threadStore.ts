@@ -8,7 +8,8 @@ import { fold } from '../../format/words'
 import type { Files, Ports, Unsubscribe } from '../../ports'
 import type { Database, Db } from '../db/database'
 import { putScreens, screenColumns, screens } from '../screens/screens'
-import { openDrafts, type Drafts } from './drafts'
+import type { Attached } from './attachments'
+import { hasAttachments, openDrafts, type Drafts } from './drafts'
 import { savePinnedAnswers } from '../today/pins'
 import { hintOf, listThreads, type ThreadPage, type ThreadQuery } from './listThreads'
 import { openOutbox, type Outbox } from './outbox'
@@ -79,11 +80,21 @@ async function readConversation(db: Db, threadId: string, about?: string | null)
   }
 }
 
+async function readAttachments(db: Db, threadId: string): Promise<Attached[]> {
+  const wasReadable = sql`${turns.errorCode} IS NOT 'unreadable_file'`
+  const rows = await db
+    .select({ attachments: turns.attachments })
+    .from(turns)
+    .where(and(eq(turns.threadId, threadId), hasAttachments, hasEnded, wasSent, wasReadable))
+    .orderBy(desc(turns.position))
+  return rows.flatMap(({ attachments }) => attachments)
+}
+
 const searchedCharacters = 20_000
 const supporting: ComponentType[] = ['text', 'button', 'card']
 
 /** What is kept beside a turn, so that listing and searching never parse a screen. */
-export function indexTurn({ question, screen, results, edit }: Turn): {
+export function indexTurn({ question, attachments, screen, results, edit }: Turn): {
   shape: ComponentType | null
   hint: string
   words: string
@@ -93,7 +104,7 @@ export function indexTurn({ question, screen, results, edit }: Turn): {
   return {
     shape: components.find(({ type }) => !supporting.includes(type))?.type ?? null,
     hint: hintOf({ screen, results, edit }),
-    words: fold([question, screen?.title, answer].join('\n')),
+    words: fold([question, ...attachments.map(({ name }) => name), screen?.title, answer].join('\n')),
   }
 }
 
@@ -108,7 +119,14 @@ export async function addTurn(db: Db, turn: Turn, opening: Opening | null): Prom
   const latest = { updatedAt: createdAt, lastPosition: position }
   await db
     .insert(threads)
-    .values({ id, title: threadTitle(question), createdAt, isHidden: false, opening, ...latest })
+    .values({
+      id,
+      title: threadTitle(question || (turn.attachments[0]?.name ?? '')),
+      createdAt,
+      isHidden: false,
+      opening,
+      ...latest,
+    })
     .onConflictDoUpdate({ target: threads.id, set: latest })
   await db.insert(turns).values({ ...turn, ...indexTurn(turn), position })
   await putScreens(db, [turn])
@@ -174,6 +192,8 @@ export type ThreadStore = {
   ofTurn: (turnId: string) => Promise<{ id: string; title: string } | undefined>
   turns: (threadId: string, before?: number) => Promise<TurnPage>
   conversation: (threadId: string, about?: string | null) => Promise<Conversation>
+  /** What the thread's questions have sent, newest first. */
+  attachments: (threadId: string) => Promise<Attached[]>
   /** The turn that holds a screen's newest version. */
   holderOf: (threadId: string, screenId: string) => Promise<StoredTurn | undefined>
 
@@ -221,7 +241,7 @@ export async function openThreads(
     const ids = erased.map(({ id }) => id)
     tellRemoved(ids)
     await drafts.clear(ids)
-    await drafts.sweepPhotos()
+    await drafts.sweepFiles()
     await database.scrub()
   }
 
@@ -242,6 +262,7 @@ export async function openThreads(
     },
     turns: (threadId, before) => database.read((db) => readTurns(db, threadId, before)),
     conversation: (threadId, about) => database.read((db) => readConversation(db, threadId, about)),
+    attachments: (threadId) => database.read((db) => readAttachments(db, threadId)),
     holderOf: (threadId, screenId) => database.read((db) => readHolder(db, threadId, screenId)),
     add: async (turn, opening = null) => ({ ...turn, position: await write((db) => addTurn(db, turn, opening)) }),
     saveOutcome: (turn) => write((db) => saveOutcome(db, turn)),

@@ -8,6 +8,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { FailureCode } from '../relay/failureWording'
 import type { Change } from '../screens/versions'
 import type { Reads, Sent } from '../sharing/reads'
+import { holdSameFiles, type Attached } from './attachments'
 
 export type TurnState = 'sending' | 'streaming' | 'done' | 'cancelled' | 'failed'
 
@@ -27,6 +28,7 @@ export type Turn = {
   question: string
   /** A file in the account's folder. */
   photo: string | null
+  attachments: Attached[]
   /** Set when a button wrote the question: what the model could read when it wrote that button. */
   buttonReads: Reads | null
   /** The screen that the question was about, by the id of the turn that first had it, or of a saved screen. */
@@ -66,8 +68,12 @@ export const interruption = { state: 'failed', errorCode: 'interrupted' } satisf
 export const failIfInFlight = <Kept extends Turn>(turn: Kept): Kept =>
   isInFlight(turn) ? { ...turn, ...interruption } : turn
 
+/** It failed on a file that a Retry would not read either. */
+export const needsOtherFile = ({ errorCode, working }: Turn): boolean =>
+  errorCode === 'unreadable_file' && !working?.files?.some(({ fault }) => fault === 'unavailable')
+
 export const repeats = (later: Turn, turn: Turn): boolean =>
-  later.question === turn.question && later.photo === turn.photo
+  later.question === turn.question && holdSameFiles(later, turn)
 
 /** A thread as it is shown: Retry takes the place of the turn that went wrong. One that the user stopped stays. */
 export const withoutRetried = <Kept extends Turn>(all: Kept[]): Kept[] =>
@@ -101,6 +107,7 @@ export const turns = sqliteTable('turns', {
   provider: text().$type<ProviderRole>(),
   createdAt: text('created_at').notNull(),
   photo: text(),
+  attachments: text(json).$type<Attached[]>().notNull().default([]),
   dropped: integer().notNull(),
   shape: text().$type<ComponentType>(),
   /** A line of its answer, for the list. An older turn has none. */

@@ -41,7 +41,11 @@ export const camera: Camera = {
   },
 }
 
-const accepted = { csv: '.csv,.tsv,.txt,.xlsx,.ofx,.qfx,.qbo,.qif,.xml,text/csv', backup: '' }
+const accepted = {
+  csv: '.csv,.tsv,.txt,.xlsx,.ofx,.qfx,.qbo,.qif,.xml,text/csv',
+  backup: '',
+  attachment: '.pdf,.txt,.md,.csv,.json,.log,application/pdf,text/*',
+}
 const downloadStartMs = 60_000
 
 export const documents: Documents = {

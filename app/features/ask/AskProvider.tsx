@@ -8,9 +8,9 @@ import { createSender, type NotSent } from '../../data/turns/sender'
 import { AskingContext, usePorts, useRelay, useSession, useStores, type Asking } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { storageFailure, toast } from '../../ui/toast'
+import { AllowSheet, type Unallowed } from './AllowSheet'
 import { addOffer, AskContext } from './askContext'
 import { SavedAskBar } from './bar/SavedAskBar'
-import { PhotoConsentSheet } from './photo/PhotoConsentSheet'
 
 const problems: Partial<Record<NotSent, string>> = {
   not_stored: storageFailure("save your question, so it wasn't sent"),
@@ -18,6 +18,7 @@ const problems: Partial<Record<NotSent, string>> = {
     "Not sent: this question was written from data that you've edited, deleted or no longer share. Type your own instead.",
   photo_missing: 'That photo is no longer on this device. Attach it again.',
   unfinished: "Not sent, because the answer before it didn't finish.",
+  file_missing: 'That file is no longer on this device. Attach it again.',
   too_long: 'That question is too long to send.',
 }
 
@@ -31,10 +32,10 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   const [sender] = useState(() =>
     createSender(live, sources, (threadId, text) => queued.setState({ [threadId]: text })),
   )
-  const [withPhoto, setWithPhoto] = useState<Question>()
+  const [unallowed, setUnallowed] = useState<Unallowed>()
 
   useEffect(() => live.watch(), [live])
-  useEffect(() => navigator.addListener('state', () => setWithPhoto(undefined)), [navigator])
+  useEffect(() => navigator.addListener('state', () => setUnallowed(undefined)), [navigator])
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && live.wake())
     return () => subscription.remove()
@@ -42,7 +43,8 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
 
   async function send(question: Question): Promise<void> {
     const result = await sender(question)
-    if (result === 'photo_not_allowed') return setWithPhoto(question)
+    if (result === 'photo_not_allowed') return setUnallowed({ question, kind: 'photos' })
+    if (result === 'files_not_allowed') return setUnallowed({ question, kind: 'files' })
     if (result === 'no_consent') return navigator.navigate('Consent')
     if (result === 'signed_out') return navigator.navigate('SignIn')
     if (typeof result === 'string') {
@@ -67,7 +69,7 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <AskContext value={{ live, queued, send }}>
       <AskingContext value={asking}>{children}</AskingContext>
-      {withPhoto && <PhotoConsentSheet question={withPhoto} onClose={() => setWithPhoto(undefined)} />}
+      {unallowed && <AllowSheet key={unallowed.kind} {...unallowed} onClose={() => setUnallowed(undefined)} />}
     </AskContext>
   )
 }

@@ -62,7 +62,7 @@ function DeleteConversations({ onClose }: ConfirmProps): ReactElement {
   return (
     <ConfirmSheet
       title="Delete your conversations?"
-      message={`This removes ${kept.threads}, with any photos, from this device, for good. Saved screens and records stay, and so does what you pinned.`}
+      message={`This removes ${kept.threads}, with any photos and files, from this device, for good. Saved screens and records stay, and so does what you pinned.`}
       onConfirm={() => threads.deleteAll().then(() => toast.done('Conversations deleted'))}
       onClose={onClose}
     />

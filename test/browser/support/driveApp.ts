@@ -4,7 +4,7 @@ import { newEmail } from '../../support/relayClient'
 import type { TestRelay } from '../../support/startRelay'
 
 export type Choice =
-  'Questions and conversation' | 'Saved records' | 'Calendar events' | 'About me' | 'Photos' | 'Analytics'
+  'Questions and conversation' | 'Saved records' | 'Calendar events' | 'About me' | 'Photos' | 'Files' | 'Analytics'
 export type AppDriver = ReturnType<typeof driveApp>
 
 /** What a user does, through the names that a screen reader would give them. */

@@ -41,6 +41,11 @@ const createPins = [
   'ALTER TABLE turns ADD COLUMN hint TEXT',
 ]
 
+const keepAttachments = [
+  "ALTER TABLE turns ADD COLUMN attachments TEXT NOT NULL DEFAULT '[]'",
+  "CREATE INDEX turns_with_attachments ON turns (thread_id) WHERE attachments <> '[]'",
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -59,4 +64,5 @@ export const migrations: Migration[] = [
   createFactsAndReceipts,
   addMeasurements,
   createPins,
+  keepAttachments,
 ]

@@ -1,5 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-browser.js'
-import { analyse } from 'chardet'
+import { decodeText } from '../../files/decodeText'
 import { RefusedFile } from '../../files/files'
 import { chooseDialect, splitRows } from './csv'
 import { readQif } from './qif'
@@ -25,16 +24,4 @@ export async function openTable(bytes: Uint8Array): Promise<Table> {
   if (/OFXHEADER|<OFX>/i.test(head)) return tableOf((await import('./ofx')).readOfx(text))
   if (head.includes('BkToCstmr')) return tableOf((await import('./camt')).readCamt(text))
   throw new RefusedFile(notAStatement)
-}
-
-const sampleBytes = 16 * 1024
-
-function decodeText(bytes: Uint8Array): string {
-  // Detection is slow, and learns nothing from the part of a file that is plain ASCII.
-  const firstTelling = bytes.findIndex((byte) => byte > 127)
-  const start = Math.max(0, firstTelling - 1024) & ~1
-  const matches = analyse(bytes.subarray(start, start + sampleBytes))
-  // chardet scores flawless UTF-8 with one "£" at 80, and Latin-1 higher for the English words around it.
-  const best = matches.find(({ name, confidence }) => name === 'UTF-8' && confidence >= 80) ?? matches[0]
-  return new TextDecoder(best?.name).decode(bytes)
 }

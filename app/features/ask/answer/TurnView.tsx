@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { resolve } from '../../../data/query/resolve'
 import { changedAt, type LivingScreen } from '../../../data/screens/versions'
+import { readText } from '../../../data/turns/attachments'
 import type { Offer } from '../../../data/turns/drafts'
 import { screenIdOf, type StoredTurn, type Turn } from '../../../data/turns/turn'
 import { afterGaps, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
@@ -26,6 +27,7 @@ import { MoreButton } from '../../../ui/ShowAll'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { useAsk } from '../askContext'
+import { FileChips } from '../files/FileChips'
 import { Thumbnail } from '../photo/Thumbnail'
 import { NoAnswer, OutOfTouch, WaitingQuestion } from './Unanswered'
 import { Skeleton, SkeletonCard } from './Waiting'
@@ -33,12 +35,12 @@ import { WhatWasSent } from './WhatWasSent'
 
 const foldedLines = 3
 
-type QuestionProps = Pick<Turn, 'question' | 'photo'> & {
+type QuestionProps = Pick<Turn, 'question' | 'photo' | 'attachments'> & {
   /** Its screen has no title, so a screen reader finds the screen by this. */
   isHeading: boolean
 }
 
-function QuestionLine({ question, photo, isHeading }: QuestionProps): ReactElement {
+function QuestionLine({ question, photo, attachments, isHeading }: QuestionProps): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const isLong = question.length > 200 || question.split('\n').length > 2 * foldedLines
   return (
@@ -55,6 +57,11 @@ function QuestionLine({ question, photo, isHeading }: QuestionProps): ReactEleme
           {question}
         </Text>
         {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
+        {attachments.length > 0 && (
+          <View style={styles.files}>
+            <FileChips attachments={attachments} />
+          </View>
+        )}
       </View>
     </View>
   )
@@ -63,9 +70,15 @@ function QuestionLine({ question, photo, isHeading }: QuestionProps): ReactEleme
 /** What a finished answer lacks: parts that were lost, or a place on the disk. */
 function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean }): ReactElement {
   const { live } = useAsk()
+  const leftOut = turn.sent.files?.leftOut ?? []
   return (
     <>
       {turn.dropped > 0 && <Notice text={`${formatCount(turn.dropped, 'part')} of this answer could not be shown.`} />}
+      {leftOut.length > 0 && (
+        <Notice
+          text={`This answer was written without “${leftOut.join('”, “')}”. To ask about a file, attach it again.`}
+        />
+      )}
       {isUnsaved && (
         <Notice tone="danger" text="Unsaved: this answer will be gone when the app closes. Free some space to keep it.">
           <Button small label="Keep it" onPress={() => void live.keep(turn)} />
@@ -131,7 +144,7 @@ export function TurnView(props: TurnViewProps): ReactElement {
   const isUndone = !holder.changes.some((change) => change.id === id)
   return (
     <View testID="turn" style={[layout.column, styles.step]}>
-      <QuestionLine question={turn.question} photo={turn.photo} isHeading={false} />
+      <QuestionLine question={turn.question} photo={turn.photo} attachments={turn.attachments} isHeading={false} />
       {edit?.isOfSaved ? (
         <View style={styles.step}>
           <Notice icon={Bookmark} text={edit.note}>
@@ -188,7 +201,13 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
 
   async function questions(): Promise<string[]> {
     const earlier = await sources.stores.threads.turns(threadId, turn.position).catch(() => undefined)
-    return [turn, ...(earlier?.turns ?? [])].sort((a, b) => b.position - a.position).map(({ question }) => question)
+    const texts = [turn, ...(earlier?.turns ?? [])]
+      .sort((a, b) => b.position - a.position)
+      .flatMap(({ question, attachments }) => [
+        question,
+        ...attachments.map((each) => readText(each, sources.stores.files).catch(() => undefined)),
+      ])
+    return (await Promise.all(texts)).flatMap((text) => text || [])
   }
 
   const above = new Map(
@@ -202,6 +221,7 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
       <QuestionLine
         question={turn.question}
         photo={turn.photo}
+        attachments={turn.attachments}
         isHeading={screen?.title === '' && screen.components.length > 0}
       />
       {screen && !isWaiting(progress) && (
@@ -271,6 +291,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1, justifyContent: 'center' },
   retry: { alignSelf: 'flex-start', marginStart: 28 },
+  files: { paddingVertical: space.xs },
   step: { paddingTop: space.s },
   turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.l },
 })

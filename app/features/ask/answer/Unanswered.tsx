@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { limits } from '@va/contract/limits'
+import { describeFault } from '@va/contract/reading'
 import CircleSlash from 'lucide-react-native/icons/circle-slash'
 import Clock from 'lucide-react-native/icons/clock'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
@@ -7,7 +8,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { failureWording } from '../../../data/relay/failureWording'
 import { askedAgain, isBlank, isTooLong } from '../../../data/sharing/buildRequest'
-import type { Turn } from '../../../data/turns/turn'
+import { needsOtherFile, type Turn } from '../../../data/turns/turn'
 import { formatCount } from '../../../format/numbers'
 import { Button } from '../../../ui/Button'
 import { Field } from '../../../ui/Field'
@@ -32,7 +33,7 @@ function RetryButton({ turn }: { turn: Turn }): ReactElement {
 
 /** Why there is no answer, or no whole one, with Retry. */
 export function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean }): ReactElement {
-  const retry = !wasRetried && <RetryButton turn={turn} />
+  const retry = !wasRetried && !needsOtherFile(turn) && <RetryButton turn={turn} />
   if (turn.state === 'cancelled')
     return (
       <Notice icon={CircleSlash} text={turn.errorCode === 'not_sent' ? 'Cancelled. Nothing was sent.' : 'Cancelled'}>
@@ -40,10 +41,12 @@ export function NoAnswer({ turn, wasRetried }: { turn: Turn; wasRetried: boolean
       </Notice>
     )
   const code = turn.errorCode ?? 'interrupted'
+  const faults = turn.working?.files?.flatMap(({ name, fault }) => (fault ? describeFault(name, fault) : [])).join('\n')
+  const reason = (code === 'unreadable_file' && faults) || failureWording[code]
   const isWhole = code === 'not_a_screen'
   const mark = code === 'reply_cut_off' || (turn.screen && !isWhole) ? 'This answer is unfinished. ' : ''
   return (
-    <Notice tone={isWhole ? 'muted' : 'danger'} text={mark + failureWording[code]}>
+    <Notice tone={isWhole ? 'muted' : 'danger'} text={mark + reason}>
       {retry}
     </Notice>
   )
@@ -59,7 +62,13 @@ export function OutOfTouch({ turn }: { turn: Turn }): ReactElement {
 }
 
 /** The question stays on the device for as long as this is open. */
-function EditSheet({ turn: { id, question, photo }, onClose }: { turn: Turn; onClose: () => void }): ReactElement {
+function EditSheet({
+  turn: { id, question, photo, attachments },
+  onClose,
+}: {
+  turn: Turn
+  onClose: () => void
+}): ReactElement {
   const { live } = useAsk()
   const [text, setText] = useState(question)
   const { mutate, isPending, isError } = useMutation({
@@ -69,7 +78,7 @@ function EditSheet({ turn: { id, question, photo }, onClose }: { turn: Turn; onC
   useEffect(() => live.hold(id), [live, id])
   const most = formatCount(limits.questionCharacters, 'character')
   const error = isTooLong({ text, photo }) ? `Use at most ${most}.` : undefined
-  const canSave = !error && !isBlank({ text, photo }) && !isPending
+  const canSave = !error && !isBlank({ text, photo, attachments }) && !isPending
   return (
     <Sheet title="Edit question" onClose={onClose}>
       <Field label="Your question" multiline autoFocus value={text} error={error} onChangeText={setText} />

@@ -67,7 +67,7 @@ function describeHistory({ questions, screens, withFigures = 0, withEvents = 0 }
 
 /** What left the device for a turn. */
 export function describeSent(turn: Turn, titles: Titles, now: Date): [name: string, account: string][] {
-  const { records, calendar, history, savedIds, hasPhoto, hasHomeTown } = turn.sent
+  const { records, calendar, history, savedIds, files, hasPhoto, hasHomeTown } = turn.sent
   return [
     ['To', describeRecipient(turn)],
     ['Your words', `With your ${hasHomeTown ? 'home town, ' : ''}local time, time zone, language and temperature unit`],
@@ -77,5 +77,6 @@ export function describeSent(turn: Turn, titles: Titles, now: Date): [name: stri
     ['Calendar', describeCalendar(calendar, now)],
     ['About me', describeFacts(turn.sent.aboutMe, titles)],
     ['Photo', hasPhoto ? '1 photo, without its location or camera details' : 'None'],
+    ['Files', files?.names.join(', ') || 'None'],
   ]
 }

@@ -2,12 +2,14 @@ import { limits } from '@va/contract/limits'
 import { countCharacters } from '@va/contract/text'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import LogIn from 'lucide-react-native/icons/log-in'
+import Paperclip from 'lucide-react-native/icons/paperclip'
 import ShieldOff from 'lucide-react-native/icons/shield-off'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
-import { useState, type ReactElement, type Ref } from 'react'
+import { useRef, useState, type ReactElement, type Ref } from 'react'
 import {
   Platform,
+  ScrollView,
   StyleSheet,
   TextInput,
   useWindowDimensions,
@@ -31,6 +33,8 @@ import { useTextScale } from '../../../ui/textScale'
 import { floating, radius, size, space, themedStyles, useColors } from '../../../ui/theme'
 import { storageFailure, toast } from '../../../ui/toast'
 import { reportUnsavedDraft, useAsk } from '../askContext'
+import { FileChips } from '../files/FileChips'
+import { useAttaching } from '../files/useAttaching'
 import { PhotoButton } from '../photo/PhotoButton'
 import { Thumbnail } from '../photo/Thumbnail'
 import { MicButton } from '../voice/MicButton'
@@ -113,7 +117,7 @@ type AskBarProps = {
   fieldRef?: Ref<TextInput>
 }
 
-const buttonsAndGutters = 200
+const buttonsAndGutters = 244
 const characterWidth = 9
 
 export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): ReactElement {
@@ -127,7 +131,9 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
   const draft = useStore(drafts, (all) => all[place] ?? emptyDraft)
   const hasConsent = useStore(consent, ({ shareQuestions }) => shareQuestions)
   const [isFocused, setFocused] = useState(false)
-  const canSend = hasConsent && !isAnswering && !isBlank(draft) && !isTooLong(draft)
+  const barRef = useRef<View>(null)
+  const { isAttaching, chooseFile, onChangeText, onSelect } = useAttaching(place, barRef)
+  const canSend = hasConsent && !isAnswering && !isAttaching && !isBlank(draft) && !isTooLong(draft)
 
   // Once the words no longer fit beside the buttons, they take the whole width above them.
   const placeholder = from ? 'Ask or change' : threadId ? 'Ask more' : 'Ask anything'
@@ -144,7 +150,15 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
   return (
     <View style={[layout.column, styles.bar]}>
       <BarNotices hasConsent={hasConsent} />
-      <View style={[styles.pill, isFocused && styles.focused]}>
+      <View ref={barRef} style={[styles.pill, isFocused && styles.focused]}>
+        {Boolean(draft.attachments?.length) && (
+          <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.files}>
+            <FileChips
+              attachments={draft.attachments}
+              onRemove={({ file }) => drafts.detach(place, [file]).catch(reportUnsavedDraft)}
+            />
+          </ScrollView>
+        )}
         {draft.photo && (
           <View style={styles.photo}>
             <Thumbnail photo={draft.photo} />
@@ -152,7 +166,7 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
               label="Remove photo"
               icon={X}
               kind="quiet"
-              onPress={() => drafts.detach(place).catch(reportUnsavedDraft)}
+              onPress={() => drafts.detach(place, [draft.photo]).catch(reportUnsavedDraft)}
             />
           </View>
         )}
@@ -163,12 +177,14 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
           value={draft.text}
           placeholder={placeholder}
           style={isStacked ? styles.above : styles.beside}
-          onChangeText={write}
+          onChangeText={onChangeText}
+          onSelectionChange={({ nativeEvent }) => onSelect(nativeEvent.selection)}
           onSubmit={submit}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
         />
         <LengthCounter text={draft.text} />
+        <IconButton label="Attach file" icon={Paperclip} kind="quiet" disabled={!hasConsent} onPress={chooseFile} />
         <PhotoButton disabled={!hasConsent} onPhoto={attach} />
         <MicButton text={draft.text} disabled={!hasConsent} onChangeText={write} />
         <IconButton label="Send" icon={ArrowUp} kind="filled" disabled={!canSend} onPress={submit} />
@@ -207,6 +223,7 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.accent },
   photo: { width: '100%', flexDirection: 'row', alignItems: 'center', paddingTop: space.s, paddingStart: space.m },
+  files: { width: '100%', padding: space.xs },
   beside: { flex: 1 },
   above: { width: '100%' },
 }))

@@ -2,6 +2,7 @@ import type { About } from '@va/contract/about'
 import { limits } from '@va/contract/limits'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
+import FileText from 'lucide-react-native/icons/file-text'
 import Image from 'lucide-react-native/icons/image'
 import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import UserRound from 'lucide-react-native/icons/user-round'
@@ -33,6 +34,12 @@ const wording = {
     detail: 'The facts that you choose to keep, such as a diet or an allergy, with every question.',
   },
   sharePhotos: { icon: Image, label: 'Photos', detail: 'Only one that you attach, with its location removed.' },
+  shareFiles: {
+    icon: FileText,
+    label: 'Files',
+    detail:
+      'A PDF, text file or long paste that you attach. It goes with each later question in that conversation too.',
+  },
   analytics: {
     icon: ChartNoAxesColumn,
     label: 'Analytics',
@@ -46,6 +53,7 @@ export const sharingChoices = [
   'shareCalendar',
   'shareAboutMe',
   'sharePhotos',
+  'shareFiles',
 ] as const
 
 type Props = { name: keyof typeof wording; choices: Choices; onChange: (change: Partial<Choices>) => void }

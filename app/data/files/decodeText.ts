@@ -1,0 +1,15 @@
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js'
+import { analyse } from 'chardet'
+
+const sampleBytes = 16 * 1024
+
+/** A text file in whatever encoding it was saved. Its libraries are large, so load it only when it is needed. */
+export function decodeText(bytes: Uint8Array): string {
+  // Detection is slow, and learns nothing from the part of a file that is plain ASCII.
+  const firstTelling = bytes.findIndex((byte) => byte > 127)
+  const start = Math.max(0, firstTelling - 1024) & ~1
+  const matches = analyse(bytes.subarray(start, start + sampleBytes))
+  // chardet scores flawless UTF-8 with one "£" at 80, and Latin-1 higher for the English words around it.
+  const best = matches.find(({ name, confidence }) => name === 'UTF-8' && confidence >= 80) ?? matches[0]
+  return new TextDecoder(best?.name).decode(bytes)
+}
