@@ -59,12 +59,17 @@ export function pageFetcher(overrides: Partial<typeof defaults> = {}): FetchPage
     const contentType = (): string | undefined => body.response?.headers['content-type']
     const chunks: Buffer[] = []
     let size = 0
-    for await (const chunk of body) {
-      const format = formatOf(contentType())
-      if (!format) break
-      size += chunk.length
-      if (size > mostBytes[format]) return { failure: 'The page is too large.' }
-      chunks.push(chunk)
+    try {
+      for await (const chunk of body) {
+        const format = formatOf(contentType())
+        if (!format) break
+        size += chunk.length
+        if (size > mostBytes[format]) return { failure: 'The page is too large.' }
+        chunks.push(chunk)
+      }
+    } finally {
+      // Left open, even a finished stream would take the signal for an error, which nobody would catch.
+      body.destroy()
     }
     const format = formatOf(contentType())
     if (!format) return { failure: 'The link is not a web page, a PDF or text.' }

@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http'
 import { constants, deflateRawSync, gzipSync } from 'node:zlib'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import { leasePages, makePdf } from '../../../test/support/makePdf'
 import { startService } from '../../../test/support/startService'
 import type { RawDocument } from '../../tools/ports'
@@ -88,6 +88,17 @@ describe('fetching a page', () => {
     )
     expect(await fetchOwn(site.url)).toEqual({ format: 'text', charset: 'latin1', bytes: Buffer.from('Hi') })
     expect(Object.keys(site.requests[1]!.headers).join()).not.toMatch(/cookie|refer|author/)
+  })
+
+  test('a turn that ends after its page was read raises nothing', async () => {
+    const site = await startService(() => 'Page')
+    const turn = new AbortController()
+    const raised = vi.fn()
+    process.once('uncaughtExceptionMonitor', raised)
+    await pageFetcher({ alsoReach: ['127.0.0.1'] })(site.url, { ...options, signal: turn.signal })
+    turn.abort()
+    await fetchOwn(site.url)
+    expect(raised).not.toHaveBeenCalled()
   })
 
   const packed = { 'content-encoding': 'gzip' }
