@@ -24,10 +24,10 @@ test('a long paste becomes a chip, asks before it goes, and is corrected in plac
   for (const name of ['Pasted text', 'Pasted text 2']) {
     await app.field('Question').press('ArrowLeft')
     await app.field('Question').press('ControlOrMeta+V')
-    await app.button(`Open ${name}`).waitFor()
+    await app.button(`Remove ${name}`).waitFor()
   }
   await app.button('Remove Pasted text 2').click()
-  await app.button('Open Pasted text').click()
+  await app.button(/^Open Pasted text,/).click()
   await expect(page.getByRole('dialog')).toContainText(essay)
   await expectAccessible(page)
 
@@ -52,13 +52,13 @@ test('a locked PDF loses nothing typed, and another is read as far as it can be,
   await chooseFile(app.button('Attach file'), 'Empty.txt', '')
   await expect(page.getByText('“Empty.txt” is empty').first()).toBeVisible()
   await chooseFile(app.button('Attach file'), 'Locked.pdf', makePdf([['Secret']], { isLocked: true }))
-  await app.button('Open Locked.pdf').waitFor()
+  await app.button(/^Open Locked.pdf,/).waitFor()
   await app.button('Send').click()
   await page.getByText('“Locked.pdf” is locked with a password').first().waitFor()
   await expect(app.field('Question')).toHaveValue('What is the rent?')
 
   await chooseFile(app.button('Attach file'), 'Lease.pdf', makePdf([['Rent: 800'], { scan: true }, ['Deposit: 1600']]))
-  await app.button('Open Lease.pdf').waitFor()
+  await app.button(/^Open Lease.pdf,/).waitFor()
   await app.button('Send').click()
   await app.button('Save screen').waitFor()
   await expect(app.screen).toContainText('Not read in “Lease.pdf”, because scanned with no text: page 2.')

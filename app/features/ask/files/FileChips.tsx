@@ -43,6 +43,9 @@ function TextSheet({ attached, onClose }: { attached: Attached; onClose: () => v
 const formatSize = (bytes: number): string =>
   bytes < 1000 * 1024 ? `${Math.ceil(bytes / 1024)} KB` : `${(bytes / 1024 ** 2).toFixed(1)} MB`
 
+const describeFile = (attached: Attached): string =>
+  `${attached.mediaType === 'text/plain' ? 'Text' : 'PDF'} · ${formatSize(attached.size)}`
+
 type Props = { attachments?: Attached[]; onRemove?: (attached: Attached) => void }
 
 /** Text opens in a sheet, and a PDF goes to whatever shows one on this device. */
@@ -66,7 +69,7 @@ export function FileChips({ attachments = [], onRemove }: Props): ReactElement {
       {attachments.map((attached) => (
         <View key={attached.file} style={styles.chip}>
           <Press
-            label={`Open ${attached.name}`}
+            label={`Open ${attached.name}, ${describeFile(attached)}`}
             style={[styles.face, !onRemove && styles.alone]}
             onPress={() => void open(attached).catch(() => toast.failedAtTop(unopened))}
           >
@@ -76,7 +79,7 @@ export function FileChips({ attachments = [], onRemove }: Props): ReactElement {
                 {attached.name}
               </Text>
               <Text variant="axis" tone="muted" numberOfLines={1}>
-                {attached.mediaType === 'text/plain' ? 'Text' : 'PDF'} · {formatSize(attached.size)}
+                {describeFile(attached)}
               </Text>
             </View>
           </Press>
