@@ -76,6 +76,7 @@ module.exports = {
     // The template and the libraries ask for these. The app uses none.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
@@ -116,6 +117,8 @@ module.exports = {
         microphonePermission: microphone,
       },
     ],
+    // expo-audio's plugin is left out: it adds background playback and its permissions, which a timer does not use.
+    ['expo-notifications', { sounds: ['./assets/sounds/timer.wav', './assets/sounds/chime.wav'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-speech-recognition',

@@ -107,6 +107,8 @@ export type Alert = {
   channel: AlertChannel
   title: string
   body?: string
+  /** A timer's chime between rounds, as against its long ring. */
+  isBrief?: boolean
   /** An instant, or a time on the local clock. The system repeats from now on, whatever `day` it takes the pattern from. */
   when: Date | { day: Day; time: string; every?: 'day' | 'week' | 'month' | 'year' }
 }
@@ -121,6 +123,14 @@ export type Notifications = Guarded & {
   dismiss: (id: string) => Promise<void>
   /** Calls back with the one that launched the app, and with each later one. */
   onPressed: (channel: AlertChannel, listener: (id: string) => void) => Unsubscribe
+}
+
+/** A timer's sound while the app is open. */
+export type Bell = {
+  /** Call it during a tap, so that a browser allows the sound later. */
+  prepare?: () => void
+  /** Rings until the result is called. */
+  ring: () => Unsubscribe
 }
 
 export type Camera = {
@@ -176,6 +186,8 @@ export type Links = {
   openSystemSettings?: () => Promise<void>
 }
 
+export type Mail = { subject?: string; body: string }
+
 export type Network = {
   relayUrl: string
   fetch: (url: string, init?: RequestInit) => Promise<Response>
@@ -208,6 +220,7 @@ export type Ports = {
   /** A browser has no form, and writes the text of an .ics file. */
   toCalendar: CalendarForm | { writeFile: (entries: CalendarEntry[]) => Promise<string> }
   notifications: Notifications
+  bell: Bell
   camera: Camera
   tracking: Tracking
   appleSignIn?: AppleSignIn
@@ -221,6 +234,8 @@ export type Ports = {
   documents: Documents
   links: Links
   copyText: (text: string) => Promise<void>
+  /** Opens a new message with all of these words, or says why it cannot. */
+  composeMail: (mail: Mail) => Promise<'opened' | 'too_long' | 'no_app'>
   /** Absent in a browser with no share sheet. */
   shareText?: (text: string) => Promise<void>
   haptic: (kind: 'select' | 'success' | 'warning') => void

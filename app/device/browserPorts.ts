@@ -1,6 +1,7 @@
 import type { Ports } from '../ports'
+import { createBell } from './browser/bell'
 import { DatePicker } from './browser/DatePicker'
-import { guardPage, links, shareText } from './browser/page'
+import { composeMail, guardPage, links, shareText } from './browser/page'
 import { camera, documents } from './browser/pickers'
 import { speech, voiceFor } from './browser/speech'
 import { canStore, mayEvict, openStorage, secureStore } from './browser/storage'
@@ -27,6 +28,7 @@ export const browserPorts: Ports = {
     async dismiss() {},
     onPressed: () => () => {},
   },
+  bell: createBell(),
   camera,
   tracking: unavailable,
   Map: tileMap({ url: process.env.EXPO_PUBLIC_TILE_URL, credit: process.env.EXPO_PUBLIC_TILE_CREDIT }),
@@ -34,6 +36,7 @@ export const browserPorts: Ports = {
   documents,
   guardPage,
   links: links(),
+  composeMail,
   shareText: 'share' in navigator ? shareText : undefined,
   // A browser offers only a buzz, too coarse for a tap's feedback.
   haptic() {},

@@ -2,6 +2,7 @@ import { Platform, Share } from 'react-native'
 import type { Ports } from '../ports'
 import { commonPorts, unavailable } from './commonPorts'
 import { appleSignIn } from './phone/appleSignIn'
+import { bell } from './phone/bell'
 import { calendar, calendarForm } from './phone/calendar'
 import { DatePicker } from './phone/DatePicker'
 import { hasMaps, NativeMap } from './phone/NativeMap'
@@ -9,7 +10,7 @@ import { notifications } from './phone/notifications'
 import { camera, documents } from './phone/pickers'
 import { speech, voiceFor } from './phone/speech'
 import { openStorage, secureStore } from './phone/storage'
-import { haptic, links, tracking } from './phone/system'
+import { composeMail, haptic, links, tracking } from './phone/system'
 
 const isIos = Platform.OS === 'ios'
 
@@ -24,6 +25,7 @@ export function phonePorts(relayUrl: string | undefined): Ports {
     calendar,
     toCalendar: calendarForm,
     notifications,
+    bell,
     camera,
     // On Android the library answers "granted" without asking anyone.
     tracking: isIos ? tracking : unavailable,
@@ -32,6 +34,7 @@ export function phonePorts(relayUrl: string | undefined): Ports {
     DatePicker,
     documents,
     links,
+    composeMail,
     shareText: async (message) => void (await Share.share({ message })),
     haptic,
   }

@@ -15,11 +15,12 @@ import { Notice } from '../ui/Notice'
 import { offerBriefUndo, storageFailure, toast } from '../ui/toast'
 import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
 import { AddToCalendar } from './handOver/AddToCalendar'
+import { handOver } from './handOver/handOver'
 import { ProposalView, ProposingScreen } from './proposals/ProposalView'
 import { PlanTick } from './reminders'
 import { useNavigator } from './routes'
 import { openLink, SourceCount } from './Sources'
-import { screenTimers } from './timers'
+import { screenTimers } from './timers/screenTimers'
 
 type Hosting = {
   /** The turn's id. Timers are kept under it, so a saved copy shows the same ones. */
@@ -42,7 +43,7 @@ const unconnectedAgendas = (results: Results): string[] =>
   Object.keys(results).filter((id) => results[id]?.parts[0]?.coverage.gap === 'not_connected')
 
 export function useHost(hosting: Hosting): Host {
-  const { id, viewState, savedPosters } = hosting
+  const { id, isEarlier, viewState, savedPosters } = hosting
   const ports = usePorts()
   const stores = useStores()
   const navigator = useNavigator()
@@ -84,7 +85,10 @@ export function useHost(hosting: Hosting): Host {
       locale: ports.region().locale,
       temperature,
       viewState,
-      timers: screenTimers(stores.timers, id),
+      timers: {
+        ...screenTimers(stores.timers, ports, id, !savedPosters),
+        ...(isEarlier && { set: () => toast.failed('A timer starts only in the current version.') }),
+      },
       questions: async () => latest.current.questions?.() ?? [],
       ask: (question) => latest.current.onAsk(question),
       draft: (question) => latest.current.onDraft(question),
@@ -101,6 +105,7 @@ export function useHost(hosting: Hosting): Host {
       Proposal: ProposalView,
       AddToCalendar,
       PlanTick,
+      handOver: handOver(ports, stores.database),
       async logMeasurement(entry) {
         const record = ports.newId()
         const { screen, onResolve } = latest.current
@@ -126,7 +131,7 @@ export function useHost(hosting: Hosting): Host {
       posterUri: (url) => (savedPosters ? savedPosters[url] : ports.network.relayUrl + url),
       Map,
     }),
-    [id, ports, stores, temperature, viewState, savedPosters, Map],
+    [id, isEarlier, ports, stores, temperature, viewState, savedPosters, Map],
   )
 }
 

@@ -17,6 +17,7 @@ import Shapes from 'lucide-react-native/icons/shapes'
 import Sigma from 'lucide-react-native/icons/sigma'
 import Table from 'lucide-react-native/icons/table'
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input'
+import Timer from 'lucide-react-native/icons/timer'
 import type { Glyph } from '../ui/Icon'
 
 const glyphs: Partial<Record<ComponentType, Glyph>> = {
@@ -35,6 +36,7 @@ const glyphs: Partial<Record<ComponentType, Glyph>> = {
   quiz: GraduationCap,
   recipe: ChefHat,
   table: Table,
+  timer: Timer,
   tracker: Activity,
   weather: CloudSun,
 }

@@ -1,27 +1,34 @@
 import type { ComponentType, PropsOf } from '@va/contract/kit'
 import type { Pin } from '@va/contract/kit/map'
+import type { Timer } from '@va/contract/kit/timer'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage, KitComponent } from '@va/contract/screen/spec'
 import { createContext, type FunctionComponent } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 import type { Measure } from '../format/measure'
-import type { CalendarEntry, Ports } from '../ports'
+import type { CalendarEntry, Mail, Ports } from '../ports'
 import type { KeyedState, ViewState } from './viewState'
-
-/** `endsAt` is in milliseconds since the epoch, so a timer runs on while the app is closed. */
-export type Timer = { label: string; endsAt: number }
 
 export type PlanTickProps = { id: string; day: string; text: string }
 export type ProposalProps = { id: string; label: string; payload: string }
 
 export type AddToCalendarProps = { entries: CalendarEntry[]; title?: string; style?: StyleProp<ViewStyle> }
 
+/** Gives a component to another app, and tells the user of any failure. */
+export type HandOver = {
+  mail: (mail: Mail) => void
+  /** Absent in a browser with no share sheet. */
+  share?: (text: string) => void
+  /** As CSV, with any records that the table had no room for. */
+  table: (table: Pick<Shown<'table'>, 'props' | 'coverage'>, inOrder: (rows: string[][]) => string[][]) => Promise<void>
+}
+
 /** All that a view may reach. It keeps its identity while a screen streams, so nothing is drawn twice. */
 export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   locale: string
   temperature: 'C' | 'F'
   viewState: ViewState
-  /** This screen's kitchen timers. The host tells the user when one ends, wherever they are. */
+  /** This screen's timers. The host rings when one ends, wherever the user is. */
   timers: KeyedState<Timer> & { values: () => Record<string, Timer> }
 
   /** This answer's question and the last ones before it, newest first. A saved screen has none. */
@@ -40,6 +47,7 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   AddToCalendar: FunctionComponent<AddToCalendarProps>
   /** Draws a line of a checklist whose tick is the plan's own. */
   PlanTick: FunctionComponent<PlanTickProps>
+  handOver: HandOver
   /** Stores a measurement for today, and offers Undo. It rejects if that fails. */
   logMeasurement: (entry: Measure & { title: string }) => Promise<void>
   /** Lists the records behind a total, or behind the series with these labels. `counted` tells if they have changed. */

@@ -19,6 +19,7 @@ import { QuizView } from './quiz/QuizView'
 import { RecipeView } from './recipe/RecipeView'
 import { TableView } from './table/TableView'
 import { TextView } from './text/TextView'
+import { TimerView } from './timer/TimerView'
 import { TrackerView } from './tracker/TrackerView'
 import { WeatherView } from './weather/WeatherView'
 
@@ -44,4 +45,5 @@ export const views: { [T in ComponentType]: KitView<T> } = {
   weather: WeatherView,
   agenda: AgendaView,
   tracker: TrackerView,
+  timer: TimerView,
 }

@@ -7,7 +7,7 @@ import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
 import { useReminders } from '../host/reminders'
-import { TimerAlerts } from '../host/timers'
+import { TimerAlerts } from '../host/timers/TimerAlerts'
 import { allowOffers } from '../ui/toast'
 import { Navigation } from './navigation'
 

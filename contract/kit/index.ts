@@ -18,6 +18,7 @@ import { quiz } from './quiz'
 import { recipe } from './recipe'
 import { table } from './table'
 import { text } from './text'
+import { timer } from './timer'
 import { tracker } from './tracker'
 import { weather } from './weather'
 
@@ -43,6 +44,7 @@ const kit = {
   form,
   drawing,
   tracker,
+  timer,
 }
 
 export type ComponentType = keyof typeof kit

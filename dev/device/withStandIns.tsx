@@ -38,6 +38,11 @@ export const withStandIns = (real: Ports, phone: SimulatedPhone): Ports => ({
       return 'saved'
     },
   },
+  async composeMail({ subject = 'no subject', body }) {
+    record(phone, `mail: ${subject}, ${body.length} characters`)
+    return 'opened'
+  },
+  shareText: async (text) => record(phone, `share sheet: ${text.length} characters`),
   camera: {
     async photo(source) {
       const isAllowed = source === 'library' || (await guard(phone, 'Camera').requestPermission()) === 'granted'

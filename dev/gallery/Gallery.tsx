@@ -63,6 +63,11 @@ function galleryHost(report: (action: string) => void): Host {
         onPress={() => reporting('addToCalendar')(entries)}
       />
     ),
+    handOver: {
+      mail: reporting('mail'),
+      share: reporting('share'),
+      table: async ({ props }, inOrder) => reporting('saveTable')(inOrder(props.rows)),
+    },
     logMeasurement: async (entry) => reporting('logMeasurement')(entry),
     showBudgets: reporting('showBudgets'),
     showRecords: ({ counted, ...selection }) => reporting('showRecords')(selection),

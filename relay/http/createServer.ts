@@ -46,6 +46,7 @@ const contentPolicy = (outside: OutsideOrigins): Record<string, string[]> => ({
   'style-src': ["'self'", "'unsafe-inline'"],
   // Photos and saved posters come out of browser storage.
   'img-src': ["'self'", 'blob:', 'data:', ...orNone(outside.tiles)],
+  'media-src': ["'self'"],
   'connect-src': ["'self'", 'blob:', 'data:', ...orNone(outside.analytics)],
   'font-src': ["'self'"],
   'manifest-src': ["'self'"],

@@ -8,12 +8,15 @@ test.each([
   ['draft', /“shows” became “show”\sRemoved “,”/],
   ['diagram', /^Diagram\. Sun leads to Leaf/],
   ['quiz', 'Venus'],
+  ['timer', 'Work · Round 1 of 8, 20 seconds'],
   ['form', 'Weight'],
   ['drawing', /^Drawing: Sunset\sLabels: Good evening/],
 ])('a phone draws every sample of a %s, and names it for a screen reader', async (type, name) => {
   const components = galleryScreens(type).flatMap((sample) => sample.screen.components)
   const host = {
     viewState: createKeyedState(),
+    timers: createKeyedState(),
+    handOver: {},
     questions: async () => correctedQuestions,
     voiceFor: async () => undefined,
   }

@@ -32,6 +32,8 @@ const allowed = {
   ],
 }
 
+const sounds = ['chime.wav', 'timer.wav']
+
 /** Generates the native projects in a copy of the app, and checks how they launch and what they ask of the user. */
 export async function checkProjects(folder: string) {
   const copy = join(folder, 'app')
@@ -51,6 +53,7 @@ function checkIos(project: string) {
   for (const [, name, text] of prompts) assert.doesNotMatch(text, /PRODUCT_NAME/, `${name} has its library's wording`)
   assert.match(info, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/)
   assert.doesNotMatch(info, /UIBackgroundModes/)
+  for (const sound of sounds) assert.ok(existsSync(join(project, sound)), `iOS lacks ${sound}`)
 
   // Without a scene, and an app delegate that can start React Native in it, iOS 27 ends the app at launch.
   assert.match(info, /<key>UIApplicationSceneManifest<\/key>[^]*<string>EXExpoAppSceneDelegate<\/string>/)
@@ -77,6 +80,7 @@ async function checkAndroid(project: string) {
   const asked = new Set(entries.map((entry) => entry['android:name']))
   for (const entry of entries) if (entry['tools:node'] === 'remove') asked.delete(entry['android:name'])
   assert.deepEqual([...asked].map((name) => name.replace('android.permission.', '')).sort(), allowed.android)
+  for (const sound of sounds) assert.ok(existsSync(join(project, 'src/main/res/raw', sound)), `Android lacks ${sound}`)
 
   const application = Manifest.getMainApplicationOrThrow(own).$
   assert.equal(application['android:allowBackup'], 'false')

@@ -48,11 +48,17 @@ const texts: ExportField[] = ['title', 'category', 'body', 'payee', 'account', '
 /** Where a spreadsheet splits at these, the rest of the text would be a cell of its own, and could be a formula. */
 const hasOtherDelimiter = (cell: string): boolean => /[;\t]/.test(cell)
 
+export const csvLines = (rows: string[][], escapeFormulae = likeAFormula): string =>
+  `${Papa.unparse(rows, { escapeFormulae, quotes: hasOtherDelimiter })}\r\n`
+
+/** `csvLines` guards a formula, and this the rest. */
+export const keptAsText = (cell: string): string =>
+  likeAValue.test(cell) && !likeAFormula.test(cell) ? `'${cell}` : cell
+
 /** Every record, as UTF-8 with the byte order mark that Excel needs to see that. */
 export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array<ArrayBuffer>; count: number }> {
   const encoder = new TextEncoder()
-  const encode = (rows: string[][]): Uint8Array =>
-    encoder.encode(`${Papa.unparse(rows, { escapeFormulae: likeAFormula, quotes: hasOtherDelimiter })}\r\n`)
+  const encode = (rows: string[][]): Uint8Array => encoder.encode(csvLines(rows))
   const parts = [encoder.encode(Papa.BYTE_ORDER_MARK), encode([Object.values(exportHeadings)])]
   let count = 0
   await database.read(async (db) => {
@@ -90,7 +96,7 @@ export async function exportCsv(database: Database): Promise<{ bytes: Uint8Array
       }
       return fields.map((field) => {
         const cell = cells[field] ?? ''
-        return texts.includes(field) && likeAValue.test(cell) && !likeAFormula.test(cell) ? `'${cell}` : cell
+        return texts.includes(field) ? keptAsText(cell) : cell
       })
     }
     await eachRecordBatch(db, (records) => {

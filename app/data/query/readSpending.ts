@@ -11,7 +11,7 @@ import { knownCategories } from '../ledger/spendingTotals'
 import { uncategorised } from '../ledger/userRecord'
 import { isTimeUnit } from './groupings'
 import { runQuery } from './runQuery'
-import type { Unknown } from './select'
+import { countRecords, type Unknown } from './select'
 import { totalOf } from './sums'
 import type { Figure, Line, Total } from './totals'
 
@@ -75,6 +75,21 @@ export async function readSpending(db: Db, component: KitComponent, written: Que
       },
     }
   })
+}
+
+/** Every row of a table that shows only its first records. Any other table is whole as it stands, and gives nothing. */
+export async function readWholeTable(
+  db: Db,
+  query: SpendingQuery,
+  shown: Coverage,
+  today: Day,
+): Promise<(Pick<Values, 'columns' | 'rows'> & { hasChanged: boolean }) | undefined> {
+  if (query.by || query.top || (shown.of ?? shown.count ?? 0) <= listedRecords) return undefined
+  const all = await countRecords(db)
+  const { totals } = await runQuery(db, { source: 'spending', sort: 'latest', ...query, top: all }, today, all)
+  const total = totals.find(({ currency }) => currency === shown.currency)
+  if (!total) return { rows: [], hasChanged: true }
+  return { ...tableOf(query, total), hasChanged: total.amount !== shown.total || total.count !== shown.count }
 }
 
 const findingKeys: string[] = [

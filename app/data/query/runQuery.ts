@@ -31,7 +31,7 @@ export type Answer = {
 const mostListed = 200
 
 /** Runs a query over all records. Spending has lines only with `by`, or with `top`, which then counts single records. */
-export async function runQuery(db: Db, { source, ...query }: Query, today: Day): Promise<Answer> {
+export async function runQuery(db: Db, { source, ...query }: Query, today: Day, mostRecords?: number): Promise<Answer> {
   if (source === 'calendar') throw new Error('The calendar is not in the database.')
   const { from, to, ...rest } = query
   const kinds = {
@@ -43,7 +43,7 @@ export async function runQuery(db: Db, { source, ...query }: Query, today: Day):
   const filter = source === 'measurements' ? { tracker: query.category } : rest
   const terms = await compile(db, { ...filter, kind: kinds[source] })
   const days = daysOf(query, today)
-  const run = { db, query, terms, today }
+  const run = { db, query, terms, today, mostRecords }
   if (query.budget) return answerOf(run, budgetDays(days, today), await runBudget(run, budgetDays(days, today)))
   if (source === 'spending') return query.recurring ? runRecurring(run, days) : runSpending(run, days)
 

@@ -52,7 +52,8 @@ export const totalIn = (totals: Total[], currency: string): Total =>
     checksum: 0,
   }
 
-export type Run = { db: Db; query: SpendingQuery; terms: Compiled; today: Day }
+/** `mostRecords` bounds a list, which is otherwise as long as a screen may hold. */
+export type Run = { db: Db; query: SpendingQuery; terms: Compiled; today: Day; mostRecords?: number }
 
 type Read = { sums: Sum[]; own: Sum[]; conversions: Conversion[]; converter?: Converter }
 
@@ -135,9 +136,14 @@ export async function totalsIn(run: Run, days: Period): Promise<Total[]> {
 }
 
 /** The `top` records that count towards one currency's total. */
-async function recordLines({ db, query }: Run, within: Compiled, found: Read, currency: string): Promise<Line[]> {
+async function recordLines(
+  { db, query, mostRecords = limits.rows }: Run,
+  within: Compiled,
+  found: Read,
+  currency: string,
+): Promise<Line[]> {
   const { sort: order = 'largest' } = query
-  const top = Math.min(query.top ?? 0, limits.rows)
+  const top = Math.min(query.top ?? 0, mostRecords)
   const lines: (Line & { record: UserRecord })[] = []
   for (const paidIn of new Set(found.own.map((sum) => sum.currency))) {
     const sums = found.sums.filter((sum, i) => sum.currency === currency && found.own[i]?.currency === paidIn)
@@ -150,7 +156,7 @@ async function recordLines({ db, query }: Run, within: Compiled, found: Read, cu
     const isNarrowed = isDaily || (order === 'largest' && ranked.length > top)
     const days = isNarrowed ? ranked.slice(0, top).flatMap((each) => periodsIn(each, 'day', 31)) : undefined
     // Each day has its own rate, so a smaller amount may be worth more.
-    const limit = paidIn !== currency && order === 'largest' ? limits.rows : top
+    const limit = paidIn !== currency && order === 'largest' ? mostRecords : top
     for (const record of await listRecords(db, await compile(db, { currency: paidIn, days }, within), {
       order,
       limit,

@@ -1,3 +1,4 @@
+import type { Timer } from '@va/contract/kit/timer'
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { ScreenState } from '@va/contract/screen/stored'
@@ -106,8 +107,8 @@ export async function saveViewState(db: Db, id: string, viewState: ScreenState):
   await db.update(screens).set({ viewState }).where(eq(screens.id, id))
 }
 
-/** A label names a step and a length, never a recipe, so a deleted conversation leaves nothing of itself here. */
-export type StoredTimer = { key: string; label: string; endsAt: number; hasRung?: boolean }
+/** `key` begins with its screen's id. One started in a thread ends with that thread, even if the screen is saved. */
+export type StoredTimer = Timer & { key: string; isInThread?: boolean }
 
 export type TimerStore = Preference<{ timers: StoredTimer[] }>
 

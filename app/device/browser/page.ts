@@ -1,5 +1,5 @@
 import { codeInLink } from '@va/contract/account'
-import type { Links, Unsubscribe } from '../../ports'
+import type { Links, Ports, Unsubscribe } from '../../ports'
 
 export const isDomError = (error: unknown, name: string): boolean =>
   error instanceof DOMException && error.name === name
@@ -49,4 +49,15 @@ export async function shareText(text: string): Promise<void> {
     // Closing the sheet is no failure.
     if (!isDomError(error, 'AbortError')) throw error
   }
+}
+
+/** Windows and some mail apps cut a longer link, or ignore it. */
+const longestMailLink = 2000
+
+export const composeMail: Ports['composeMail'] = async ({ subject = '', body }) => {
+  const href = `mailto:?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body.replace(/\r?\n/g, '\r\n'))}`
+  if (href.length > longestMailLink) return 'too_long'
+  // In this tab, a webmail would take the app's place.
+  await open(href)
+  return 'opened'
 }

@@ -22,9 +22,13 @@ import { Platform } from 'react-native'
 import type { Alert, Notifications } from '../../ports'
 import { toPermission } from './system'
 
+const asAlarm = { importance: AndroidImportance.HIGH, audioAttributes: { usage: AndroidAudioUsage.ALARM } }
+
+/** On Android a sound belongs to a channel, and on iOS to a notification. */
 const channels = {
   reminders: { name: 'Reminders', importance: AndroidImportance.HIGH },
-  timers: { name: 'Timers', importance: AndroidImportance.HIGH, audioAttributes: { usage: AndroidAudioUsage.ALARM } },
+  timers: { name: 'Timers', sound: 'timer.wav', ...asAlarm },
+  rounds: { name: 'Timer rounds', sound: 'chime.wav', ...asAlarm },
 }
 
 // Without a handler, nothing shows while the app is open. A timer then rings in the app itself.
@@ -64,12 +68,13 @@ export const notifications: Notifications = {
     if (Platform.OS === 'android') await setNotificationChannelAsync('reminders', channels.reminders)
     return toPermission(await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }))
   },
-  async schedule({ id, channel, title, body, when }) {
-    if (Platform.OS === 'android') await setNotificationChannelAsync(channel, channels[channel])
+  async schedule({ id, channel, title, body, when, isBrief }) {
+    const channelId = isBrief ? 'rounds' : channel
+    if (Platform.OS === 'android') await setNotificationChannelAsync(channelId, channels[channelId])
     await scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { channel } },
-      trigger: { ...toTrigger(when), channelId: channel },
+      content: { title, body, sound: channelId === 'reminders' || channels[channelId].sound, data: { channel } },
+      trigger: { ...toTrigger(when), channelId },
     })
   },
   pending: async () => (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),

@@ -6,6 +6,7 @@ import {
   performAndroidHapticsAsync,
   selectionAsync,
 } from 'expo-haptics'
+import { composeAsync, isAvailableAsync } from 'expo-mail-composer'
 import { getTrackingPermissionsAsync, requestTrackingPermissionsAsync } from 'expo-tracking-transparency'
 import { Linking, Platform } from 'react-native'
 import type { Links, Ports, Permission, Tracking } from '../../ports'
@@ -30,6 +31,13 @@ export const links: Links = {
     )
   },
   openSystemSettings: () => Linking.openSettings(),
+}
+
+/** On iOS it takes an account in Apple's own Mail. */
+export const composeMail: Ports['composeMail'] = async (mail) => {
+  if (!(await isAvailableAsync())) return 'no_app'
+  await composeAsync(mail)
+  return 'opened'
 }
 
 const ios = {

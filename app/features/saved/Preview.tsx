@@ -3,6 +3,7 @@ import { formulasOf, withoutMarkup } from '@va/contract/markup/component'
 import { plainFormula } from '@va/contract/markup/plainText'
 import { sidesOf } from '@va/contract/kit/comparison'
 import { pointsOf } from '@va/contract/kit/list'
+import { describeIntervals, lengthOf } from '@va/contract/kit/timer'
 import { isPhotoKey, type PhotoKey } from '@va/contract/photos'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { withResults } from '@va/contract/screen/stored'
@@ -16,6 +17,7 @@ import { DrawingPreview } from '../../kit/drawing/DrawingView'
 import { glyphOf } from '../../kit/glyphOf'
 import { photoFiles } from '../../kit/photos/HeaderPhoto'
 import { seenText } from '../../kit/screenToText'
+import { countdown } from '../../kit/timer/clock'
 import { createKeyedState } from '../../kit/viewState'
 import { degrees } from '../../kit/weather/describeDay'
 import { WeatherSymbol } from '../../kit/weather/WeatherSymbol'
@@ -77,6 +79,14 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
   if (type === 'map') return <MapPreview {...props} />
   if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />
   if (type === 'card' && props.value) return <WordsPreview symbol={symbol} figure={props.value} lines={[props.title]} />
+  if (type === 'timer')
+    return (
+      <WordsPreview
+        symbol={symbol}
+        figure={countdown(lengthOf(props))}
+        lines={[props.title ?? describeIntervals(props)]}
+      />
+    )
   if (type === 'weather' && props.days[0]) {
     const [day] = props.days
     return (

@@ -2,6 +2,8 @@ import type { Version } from '@va/contract/kit/draft'
 import { itemKeys } from '@va/contract/screen/stored'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import Mail from 'lucide-react-native/icons/mail'
+import Share from 'lucide-react-native/icons/share'
 import Square from 'lucide-react-native/icons/square'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { Fragment, useEffect, useState, type ReactElement } from 'react'
@@ -10,7 +12,7 @@ import type { Voice } from '../../ports'
 import { Divider } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
 import { directionOf, useIsLargeText } from '../../ui/layout'
-import { Press } from '../../ui/Press'
+import { Press, useSingleTap } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { inset, size, space } from '../../ui/theme'
 import type { Host, ViewProps } from '../host'
@@ -43,7 +45,8 @@ export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement
               <VersionView
                 {...version}
                 label={isTitleInside ? title : version.label}
-                subject={i === 0 ? subject : undefined}
+                subject={subject}
+                showsSubject={i === 0}
                 original={original}
                 isCompared={compared.includes(key)}
                 onCompare={() => change({ compared: compared.includes(key) ? others : [...others, key] })}
@@ -63,6 +66,7 @@ DraftView.drawsMarkup = true
 
 type VersionProps = Version & {
   subject?: string
+  showsSubject: boolean
   original?: string
   isCompared: boolean
   onCompare: () => void
@@ -111,10 +115,17 @@ function VersionView(props: VersionProps): ReactElement {
         <View style={[directionOf(label || words), styles.actions]}>
           {count !== undefined && <ChangeCount {...props} count={count} />}
           {listen}
+          <SendButton
+            subject={plain(subject ?? '')
+              .replace(/\s+/g, ' ')
+              .trim()}
+            body={words}
+            host={host}
+          />
           <CopyButton text={words} host={host} />
         </View>
       </View>
-      {subject?.trim() ? <Subject subject={subject} host={host} /> : null}
+      {props.showsSubject && subject?.trim() ? <Subject subject={subject} host={host} /> : null}
       <View style={styles.body}>{body}</View>
     </View>
   )
@@ -153,6 +164,18 @@ function ChangeCount({ count, isCompared, onCompare }: VersionProps & { count: n
     >
       <Icon of={isCompared ? EyeOff : Eye} size={15} tone="muted" />
       {caption}
+    </Press>
+  )
+}
+
+/** An e-mail goes to Mail, and other words to the share sheet, where there is one. */
+function SendButton({ subject, body, host }: { subject: string; body: string; host: Host }): ReactElement {
+  const once = useSingleTap()
+  const share = subject ? undefined : host.handOver.share
+  const send = (): void => (share ? share(body) : host.handOver.mail({ subject, body }))
+  return (
+    <Press label={share ? 'Share draft' : 'Open in Mail'} onPress={() => once(send)} style={styles.action}>
+      <Icon of={share ? Share : Mail} size={18} tone="accent" />
     </Press>
   )
 }

@@ -3,9 +3,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Timer from 'lucide-react-native/icons/timer'
 import { useSyncExternalStore, type ReactElement } from 'react'
-import { countdown, formatDuration } from '../../format/time'
+import { formatDuration } from '../../format/time'
 import { Chip } from '../../ui/Chip'
+import { useSingleTap } from '../../ui/Press'
 import type { Host } from '../host'
+import { countdown, useSecondsLeft } from '../timer/clock'
 import type { Step } from './readRecipe'
 
 type Props = {
@@ -20,7 +22,6 @@ type Props = {
 /** A timer for each length of time in a step, and any other that was started on it and still runs. */
 export function Timers({ recipeId, step, ...chip }: Props): ReactElement[] {
   const { timers } = chip.host
-  // A checksum and not the words, since timers outlive a deleted conversation.
   const prefix = `${recipeId}/${CRC32.str(step.key)}/`
   const running = useSyncExternalStore(timers.subscribe, () =>
     Object.keys(timers.values())
@@ -31,28 +32,21 @@ export function Timers({ recipeId, step, ...chip }: Props): ReactElement[] {
   return [...lengths].map((seconds) => <TimerChip key={seconds} id={prefix + seconds} seconds={seconds} {...chip} />)
 }
 
-function everyMoment(listener: () => void): () => void {
-  const interval = setInterval(listener, 250)
-  return () => clearInterval(interval)
-}
-const never = (): (() => void) => () => {}
-
 type ChipProps = Omit<Props, 'recipeId' | 'step'> & { id: string; seconds: number }
 
 function TimerChip({ id: key, number, seconds, host, isAway }: ChipProps): ReactElement {
-  const endsAt = useSyncExternalStore(host.timers.subscribe, () => host.timers.get(key)?.endsAt)
-  const left = useSyncExternalStore(endsAt ? everyMoment : never, () =>
-    endsAt ? Math.max(0, Math.ceil((endsAt - host.now().getTime()) / 1000)) : seconds,
-  )
+  const once = useSingleTap()
+  const timer = useSyncExternalStore(host.timers.subscribe, () => host.timers.get(key))
+  const left = useSecondsLeft(timer, host.now)
   const length = formatDuration(seconds)
   const name = `${length} timer for step ${number}`
 
-  if (!endsAt) {
+  if (left === undefined) {
     const start = (): void => {
       host.haptic('select')
       host.timers.set(key, { label: `step ${number}, ${length}`, endsAt: host.now().getTime() + seconds * 1000 })
     }
-    return <Chip icon={Timer} text={`Start ${length}`} label={`Start ${name}`} onPress={start} />
+    return <Chip icon={Timer} text={`Start ${length}`} label={`Start ${name}`} onPress={() => once(start)} />
   }
   const text = `${isAway ? `Step ${number} · ` : ''}${left > 0 ? countdown(left) : 'Time is up'}`
   return (
@@ -61,7 +55,7 @@ function TimerChip({ id: key, number, seconds, host, isAway }: ChipProps): React
       icon={left > 0 ? CircleStop : BellRing}
       text={text}
       label={`${text}, ${left > 0 ? 'stop' : 'clear'} ${name}`}
-      onPress={() => host.timers.set(key, undefined)}
+      onPress={() => once(() => host.timers.set(key, undefined))}
     />
   )
 }

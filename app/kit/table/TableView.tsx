@@ -3,10 +3,13 @@ import { formatAmount, toAmount } from '@va/contract/money'
 import { itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
+import Download from 'lucide-react-native/icons/download'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useSingleTap } from '../../ui/Press'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import { inset, space } from '../../ui/theme'
+import { HandOverButton } from '../HandOverButton'
 import type { Shown, ViewProps } from '../host'
 import { usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
@@ -31,6 +34,9 @@ function orderOf(rows: string[][], keys: (SortKeys | undefined)[], sort?: Sort):
   const sortKeys = sort && keys[sort.column]
   return sortKeys ? sortedOrder(sortKeys, sort.descending) : [...rows.keys()]
 }
+
+const sorted = (rows: string[][], locale: string, sort?: Sort): string[][] =>
+  orderOf(rows, sort ? readColumns(rows, locale) : [], sort).map((place) => rows[place] ?? [])
 
 /** Up, then down, then back to the order that it came in. */
 function nextSort(sort: StoredSort, column = ''): StoredSort {
@@ -64,6 +70,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
     [rows, plain, host],
   )
   const fold = useFold(rows.length, 8, spending ? 16 : 60)
+  const once = useSingleTap()
   if (spending && rows.length === 0)
     return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
 
@@ -74,6 +81,14 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
     fold.restart()
     change({ sort: nextSort(state.sort, itemKeys(columns)[column]) })
   }
+  const asShown = (all: string[][]): string[][] =>
+    sorted(
+      all.map((row) => row.map((cell) => plain(cell))),
+      host.locale,
+      sort,
+    )
+  const save = (): void =>
+    void host.handOver.table({ props: { ...props, title: plain(title ?? ''), columns }, coverage }, asShown)
 
   return (
     <Panel flush title={title}>
@@ -90,12 +105,11 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
         order={orderOf(rows, keys, sort).slice(0, fold.shown)}
         sorting={{ keys, sort, onSort }}
       />
-      {(fold.next || origin) && (
-        <View style={[styles.foot, origin && styles.marked]}>
-          <ShowAll fold={fold} />
-          <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
-        </View>
-      )}
+      <View style={[styles.foot, origin && styles.marked]}>
+        <ShowAll fold={fold} />
+        <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
+        <HandOverButton icon={Download} label="Download CSV" onPress={() => once(save)} />
+      </View>
     </Panel>
   )
 }
@@ -105,13 +119,12 @@ TableView.drawsMarkup = true
 TableView.toText = ({ id, props, coverage, host }: Shown<'table'>): string => {
   const sort = sortOf(readViewState(host, id, State).sort, props.columns)
   const lead = totalOf({ props, coverage })
-  const order = orderOf(props.rows, sort ? readColumns(props.rows, host.locale) : [], sort)
-  const text = definitionOf('table').toText({ ...props, rows: order.map((place) => props.rows[place] ?? []) })
+  const text = definitionOf('table').toText({ ...props, rows: sorted(props.rows, host.locale, sort) })
   return joinLines(text, lead && `${lead.caption}: ${lead.figure}`)
 }
 
 const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
-  marked: { paddingTop: space.xs, paddingBottom: space.m },
+  marked: { paddingTop: space.xs },
 })

@@ -22,6 +22,7 @@ import { quiz } from './quiz'
 import { recipe } from './recipe'
 import { table } from './table'
 import { text } from './text'
+import { timer } from './timer'
 import { tracker } from './tracker'
 import typeset from './typeset.json' with { type: 'json' }
 import { weather } from './weather'
@@ -47,6 +48,7 @@ const samples: { [T in ComponentType]?: Samples<T> } = {
   recipe,
   table,
   text,
+  timer,
   tracker,
   weather,
 }

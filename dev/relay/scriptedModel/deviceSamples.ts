@@ -4,6 +4,15 @@ import type { Sample } from './sample'
 /** The device fills these in from the user's own data, of which a script knows nothing and so says nothing. */
 export const deviceSamples: Sample[] = [
   {
+    question: 'Set a timer for soft-boiled eggs',
+    title: '',
+    ui: () => [
+      { timer: 390, title: 'Soft-boiled eggs' },
+      { text: 'Lower them into **boiling** water, then cool them under the tap.' },
+    ],
+  },
+  { question: 'Time a Tabata workout', title: '', ui: () => [{ timer: 20, rest: 10, rounds: 8, title: 'Tabata' }] },
+  {
     question: 'Chart my spending by category',
     title: 'Where it went',
     ui: () => [{ chart: 'pie', spending: 'all', by: 'category' }, { button: 'What did I spend this month?' }],

@@ -82,6 +82,13 @@ export const calendarForm = {
   createEventInCalendarAsync: jest.fn(async (_event: object) => ({ action: 'saved' })),
 }
 
+export const audio = {
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ loop: false, play: jest.fn(), pause() {}, remove() {}, release: jest.fn() })),
+}
+
+export const mailComposer = { isAvailableAsync: jest.fn(async () => true), composeAsync: jest.fn() }
+
 const pickPhoto = async () => ({
   canceled: false,
   assets: [{ ...cached('ImagePicker/taken.heic', 'with GPS'), width: 4032, height: 3024 }],

@@ -46,6 +46,14 @@ const keepAttachments = [
   "CREATE INDEX turns_with_attachments ON turns (thread_id) WHERE attachments <> '[]'",
 ]
 
+/** A stored timer rings until it is removed, so those that had already told of their end must go. */
+const dropRungTimers = [
+  `UPDATE preferences SET value = json_object('timers', json((
+    SELECT json_group_array(json(timer.value)) FROM json_each(preferences.value, '$.timers') AS timer
+    WHERE timer.value ->> 'hasRung' IS NOT 1
+  ))) WHERE key = 'timers'`,
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -65,4 +73,5 @@ export const migrations: Migration[] = [
   addMeasurements,
   createPins,
   keepAttachments,
+  dropRungTimers,
 ]
