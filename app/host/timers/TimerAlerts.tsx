@@ -1,6 +1,6 @@
 import { dayOf } from '@va/contract/day'
 import BellRing from 'lucide-react-native/icons/bell-ring'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react'
 import { AppState, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
@@ -24,26 +24,23 @@ const awayMs = 5000
 const staleMs = 10 * 60_000
 const mostInView = 3
 
-/** The time of the latest look at the clock that found something new: an end, a change of round, or a chime over. */
+/** The latest of these moments that has come. */
 function useLatestMoment(moments: number[]): number {
   const { now } = usePorts()
-  const [time, setTime] = useState(() => +now())
-  useEffect(() => {
-    if (moments.length === 0) return undefined
-    function check(): void {
-      const present = +now()
-      if (moments.some((moment) => moment <= time !== moment <= present)) setTime(present)
-    }
+  function subscribe(check: () => void): () => void {
+    if (moments.length === 0) return () => {}
     // A hidden tab's intervals slow to one a minute, and a timeout stands still while the device sleeps.
     const interval = setInterval(check, 500)
-    const ahead = moments.filter((moment) => moment > time)
-    const timeout = ahead.length > 0 ? setTimeout(check, Math.min(...ahead) - +now() + 10) : undefined
+    const timeouts = moments.flatMap((moment) => (moment > +now() ? setTimeout(check, moment - +now() + 10) : []))
     return () => {
       clearInterval(interval)
-      clearTimeout(timeout)
+      timeouts.forEach(clearTimeout)
     }
-  }, [moments, time, now])
-  return time
+  }
+  return useSyncExternalStore(subscribe, () => {
+    const present = +now()
+    return Math.max(0, ...moments.filter((moment) => moment <= present))
+  })
 }
 
 /** Keeps the system's alarms in step with the timers, and the timers with their screens. */
