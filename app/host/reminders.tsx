@@ -3,6 +3,7 @@ import { isDoneOn, shownDay } from '@va/contract/plan'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import { useEffect, type ReactElement } from 'react'
 import { AppState } from 'react-native'
+import { planEntry } from '../data/calendar/planEntry'
 import type { Database } from '../data/db/database'
 import { useStored } from '../data/db/useStored'
 import type { RecordFields } from '../data/ledger/userRecord'
@@ -15,6 +16,7 @@ import { Notice } from '../ui/Notice'
 import { TickRow } from '../ui/TickRow'
 import { storageFailure, toast } from '../ui/toast'
 import { usePorts, useStores, useToday } from './context'
+import { AddToCalendar } from './handOver/AddToCalendar'
 import { useNavigator } from './routes'
 
 const reportUnscheduled = (): void =>
@@ -56,7 +58,7 @@ export function useOpenPressedReminder(): void {
   )
 }
 
-export const whyNoAlert: Partial<Record<Permission, string>> = {
+const whyNoAlert: Partial<Record<Permission, string>> = {
   unavailable: "A browser can't alert you. Your calendar can.",
   denied: "Notifications are off, so this won't alert you.",
   blocked: "Notifications are off, so this won't alert you.",
@@ -78,9 +80,16 @@ export function useAskToAlert(): (plans: RecordFields[]) => Promise<Permission |
   }
 }
 
-/** Says so where these stored plans should alert and cannot. */
-export function NoAlertNotice({ plans }: { plans: RecordFields[] }): ReactElement | null {
+/** Says so where these stored plans should alert and cannot, and offers the calendar. */
+export function NoAlertNotice({
+  plans,
+  alwaysOffersCalendar,
+}: {
+  plans: RecordFields[]
+  alwaysOffersCalendar?: boolean
+}): ReactElement | null {
   const { notifications, now, links } = usePorts()
+  const today = useToday()
   const askToAlert = useAskToAlert()
   const { data: permission, refetch } = useQuery({ queryKey: permissionKey, queryFn: notifications.permission })
   useEffect(() => {
@@ -88,13 +97,15 @@ export function NoAlertNotice({ plans }: { plans: RecordFields[] }): ReactElemen
     return () => appState.remove()
   }, [refetch])
   const due = plans.filter((plan) => nextAlert(plan, now()))
-  if (!permission || permission === 'granted' || due.length === 0) return null
+  const calendar = <AddToCalendar entries={plans.map((plan) => planEntry(plan, today))} />
+  if (!permission || permission === 'granted' || due.length === 0) return alwaysOffersCalendar ? calendar : null
   const allow = permission === 'blocked' ? links.openSystemSettings : () => askToAlert(due)
   return (
     <Notice icon={BellOff} text={whyNoAlert[permission] ?? 'This can alert you once you allow notifications.'}>
       {permission !== 'unavailable' && allow && (
         <Button small kind="tinted" label="Allow notifications" onPress={() => void allow()} />
       )}
+      {calendar}
     </Notice>
   )
 }

@@ -149,7 +149,10 @@ test.describe('on a phone', () => {
     await app.field('Time').fill('1930')
     await page.getByRole('radio', { name: 'Weekly' }).click()
     await app.button('Save').click()
-    await expect(page.getByRole('status').getByText("Notifications are off, so this won't alert you.")).toBeVisible()
+    await expect(page.getByText("Notifications are off, so this won't alert you.")).toBeVisible()
+    await app.button('Add to calendar').click()
+    await expect.poll(async () => (await phone()).recorded.at(-1)).toContain('Bins')
+    await app.button('Done').click()
     await simulatePhone(page, { 'Notifications permission': 'Granted' })
     await pending().toEqual([weekly, 'Dentist, 2099-03-16 14:15'])
 

@@ -16,7 +16,7 @@ import { isFarOff, typedDay } from '../../../data/ledger/form/typedDay'
 import { isMoney, moneyKinds, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
-import { NoAlertNotice, useAskToAlert, whyNoAlert } from '../../../host/reminders'
+import { NoAlertNotice, useAskToAlert } from '../../../host/reminders'
 import { useNavigator } from '../../../host/routes'
 import { Button } from '../../../ui/Button'
 import { Chip } from '../../../ui/Chip'
@@ -36,7 +36,13 @@ import { AccountChips, BankOrigin } from './Origin'
 import { PlanFields } from './PlanFields'
 import type { EditorStart } from './startEditing'
 
-type RecordWrites = { store: (fields: RecordFields) => void; remove: () => void; isBusy: boolean }
+type RecordWrites = {
+  store: (fields: RecordFields) => void
+  remove: () => void
+  isBusy: boolean
+  /** A reminder that has been saved and cannot alert. */
+  silent?: RecordFields
+}
 
 /** Saves or deletes one record, and says how that went. Money outside `shownMonth` says where it can be found. */
 function useRecordWrites(
@@ -49,6 +55,7 @@ function useRecordWrites(
   const { records, ledger } = stores
   const { haptic } = usePorts()
   const askToAlert = useAskToAlert()
+  const [silent, setSilent] = useState<RecordFields>()
 
   const apply = ({ rule, count }: RuleOffer): void =>
     void ledger.applyRules([rule]).then(
@@ -65,11 +72,12 @@ function useRecordWrites(
     onError: () => toast.failed("Couldn't save — your entry is kept in the form."),
     async onSuccess(offer, fields) {
       const { kind, date } = fields
-      const silence = whyNoAlert[(await askToAlert([fields])) ?? 'granted']
+      const isRescheduled = fields.time !== stored?.time || date !== stored?.date || fields.repeat !== stored.repeat
+      const permission = isRescheduled ? await askToAlert([fields]) : undefined
+      if (permission && permission !== 'granted') return setSilent(fields)
       const isElsewhere = isMoney(kind) && monthOf(date) !== shownMonth
       const text = `${kinds[kind].saved}${isElsewhere ? ` in ${formatMonth(monthOf(date))}` : ''}`
-      if (silence) toast.done(text, undefined, silence)
-      else if (!offer) toast.done(text)
+      if (!offer) toast.done(text)
       else
         toast.done(
           text,
@@ -90,7 +98,7 @@ function useRecordWrites(
     },
   })
 
-  return { store: saving.mutate, remove: removing.mutate, isBusy: saving.isPending || removing.isPending }
+  return { store: saving.mutate, remove: removing.mutate, silent, isBusy: saving.isPending || removing.isPending }
 }
 
 type Leaving = {
@@ -163,7 +171,7 @@ export function EditorForm({
   const [kind, category, date, sureOf] = useWatch({ control, name: ['kind', 'category', 'date', 'sureOf'] })
   const { isDirty, errors } = useFormState({ control })
   const leaving = useLeaving(isDirty)
-  const { store, remove, isBusy } = useRecordWrites(
+  const { store, remove, isBusy, silent } = useRecordWrites(
     id,
     stored,
     month ?? monthOf(source === 'stored' ? initial.date : today),
@@ -265,7 +273,7 @@ export function EditorForm({
             )}
           </DateField>
           {kind === 'plan' && <PlanFields {...{ control, day, today }} isStored={!!stored} onSubmit={save} />}
-          {stored && <NoAlertNotice plans={[stored]} />}
+          {stored?.kind === 'plan' && !silent && <NoAlertNotice plans={[stored]} alwaysOffersCalendar />}
           {!stored?.bank && categoryField}
           {isMoney(kind) && !stored?.rowKey && <AccountChips control={control} />}
           {kind !== 'note' && body}
@@ -273,6 +281,12 @@ export function EditorForm({
         {source === 'stored' && <Button kind="danger" label="Delete" icon={Trash} disabled={isBusy} onPress={remove} />}
       </PageScroll>
       {leaving.question}
+      {silent && (
+        <Sheet title="Plan saved" onClose={leaving.finish}>
+          <NoAlertNotice plans={[silent]} />
+          <Button label="Done" onPress={leaving.finish} />
+        </Sheet>
+      )}
     </Page>
   )
 }
