@@ -5,6 +5,7 @@ import type { Repeat } from '@va/contract/plan'
 import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { readJson, type Db } from '../db/database'
+import { revise } from '../db/migrations/prepareQueries'
 import { payeeKey } from '../payees/payees'
 import { indexedWords } from './searchIndex'
 import { categoryKey, isMoney, payeeOf, type FromBank, type SettableField, type UserRecord } from './userRecord'
@@ -123,16 +124,28 @@ export const putRecords = (db: Db, list: UserRecord[]): Promise<number> => inser
 export const replaceRecords = (db: Db, list: UserRecord[]): Promise<number> =>
   insertRecords(db, list, sql`ON CONFLICT (id) DO UPDATE SET ${replacing}`)
 
+/** Runs `work` without the triggers on records whose names match. */
+async function withoutTriggers(db: Db, glob: string, work: () => PromiseLike<unknown>): Promise<void> {
+  const triggers = await db.values<[name: string, definition: string]>(
+    sql`SELECT name, sql FROM sqlite_schema WHERE type = 'trigger' AND tbl_name = 'records' AND name GLOB ${glob}`,
+  )
+  for (const [name] of triggers) await db.run(sql`DROP TRIGGER ${sql.identifier(name)}`)
+  await work()
+  for (const [, definition] of triggers) await db.run(sql.raw(definition))
+}
+
+const besideRecords = ['spending_totals', 'accounts', 'rules', 'budgets', 'tombstones', 'facts', 'proposal_receipts']
+
 /** Deletes the records with these ids, or the whole ledger. Scrub the database once the transaction is over. */
 export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
-  if (ids === 'all')
-    for (const table of ['accounts', 'rules', 'budgets', 'tombstones', 'facts', 'proposal_receipts'])
-      await db.run(sql.raw(`DELETE FROM ${table}`))
+  if (ids === 'all') {
+    // With no triggers, SQLite frees a table's pages without visiting its rows.
+    await withoutTriggers(db, '*', () => db.delete(records))
+    for (const table of besideRecords) await db.run(sql`DELETE FROM ${sql.identifier(table)}`)
+    await db.run(sql.raw(revise))
+  } else await withoutTriggers(db, 'words_removed', () => db.delete(records).where(sql`id IN ${among(ids)}`))
   // Building the search index anew is far quicker than erasing the words of many records one by one.
-  await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 0)`)
-  await db.delete(records).where(ids === 'all' ? undefined : sql`id IN ${among(ids)}`)
   await db.run(sql`INSERT INTO record_words (record_words) VALUES ('rebuild')`)
-  await db.run(sql`INSERT INTO record_words (record_words, rank) VALUES ('secure-delete', 1)`)
 }
 
 /** A list for `IN` as one parameter, however long it is. */

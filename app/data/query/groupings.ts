@@ -10,17 +10,19 @@ import { accountLabels, noPayee } from './names'
 
 export type Grouping = NonNullable<SpendingQuery['by' | 'split']> | 'monthOfYear' | 'dayOfMonth'
 
+// Julian days begin at noon, and the first was a Monday.
+const julianDay = sql`CAST(julianday(date) + 0.5 AS INTEGER)`
+
 export const groupKeys: Record<Grouping, SQL> = {
   category: sql`category_key`,
   payee: sql`payee_key`,
   account: sql`ifnull(account_id, '')`,
   kind: sql`iif(kind = 'income', 'Income', 'Spending')`,
   day: sql`date`,
-  week: sql`date(date, '-6 days', 'weekday 1')`,
+  week: sql`date(${julianDay} / 7 * 7)`,
   month: sql`substr(date, 1, 7)`,
   year: sql`substr(date, 1, 4)`,
-  // Julian days begin at noon, and the first was a Monday.
-  weekday: sql`('0' || (CAST(julianday(date) + 0.5 AS INTEGER) % 7 + 1))`,
+  weekday: sql`('0' || (${julianDay} % 7 + 1))`,
   monthOfYear: sql`substr(date, 6, 2)`,
   dayOfMonth: sql`substr(date, 9, 2)`,
 }

@@ -71,63 +71,90 @@ export function merged(sums: Sum[], nameOf: (sum: Sum) => string): Sum[] {
   return [...all.values()]
 }
 
+const month = 'substr(date, 1, 7)'
+
 /** Each index holds all that a sum needs. Grouped by its first columns, a sum neither reads the table nor sorts. */
 const indexes = {
-  category: ['kind', 'category_key', 'currency'],
+  category: ['kind', 'category_key', 'currency', month],
   date: ['kind', 'date', 'currency', 'category_key'],
-  account: ['kind', 'account_id', 'currency', 'date', 'category_key'],
+  account: ['kind', 'account_id', 'currency', month, 'date'],
+  account_category: ['kind', 'account_id', 'currency', 'category_key'],
   payee: ['payee_key', 'currency', 'kind', 'date', 'category_key', 'account_id'],
 }
-const columnOf: Partial<Record<Grouping, string>> = {
-  category: 'category_key',
-  payee: 'payee_key',
-  account: 'account_id',
-  kind: 'kind',
+
+/** Any one of these columns tells a record's group. For the other groupings it is the date. */
+const columnsOf: Partial<Record<Grouping, string[]>> = {
+  category: ['category_key'],
+  payee: ['payee_key'],
+  account: ['account_id'],
+  kind: ['kind'],
+  month: [month, 'date'],
+  monthOfYear: [month, 'date'],
+  year: [month, 'date'],
 }
 
-type Row = [MoneyKind, string, string, string, number, number, number, number, Day, Day | null]
+/** The index that tells kinds, currencies and these groups apart by the fewest of its first columns. */
+function indexFor(groupings: Grouping[]): { index: string; first: string[] } {
+  const needed = [['kind'], ['currency'], ...groupings.map((each) => columnsOf[each] ?? ['date'])]
+  return Object.entries(indexes)
+    .flatMap(([index, columns]) => {
+      const places = needed.map((any) => columns.findIndex((column) => any.includes(column)))
+      return places.includes(-1) ? [] : { index, first: columns.slice(0, Math.max(...places) + 1) }
+    })
+    .reduce((best, each) => (each.first.length < best.first.length ? each : best))
+}
 
 /** With `dailyUnless`, the sums in every other currency than that are kept apart by day, for converting. */
 export type Shape = { by: Grouping; split?: Grouping; dailyUnless?: string }
 
 function summed({ where, kinds }: Compiled, { by, split, dailyUnless }: Shape): SQL {
-  const needed = [by, split, dailyUnless && ('day' as const)].flatMap((each) =>
-    each ? (columnOf[each] ?? 'date') : [],
-  )
-  const [index, columns = []] =
-    Object.entries(indexes).find(([, all]) => needed.every((each) => all.includes(each))) ?? []
-  const first = columns.slice(0, Math.max(3, ...needed.map((each) => columns.indexOf(each) + 1)))
+  const { index, first } = indexFor(split ? [by, split] : [by])
   const grouped = sql.raw(first.join())
-  const days = first.includes('date') ? sql`date AS first, NULL AS last` : sql`min(date) AS first, max(date) AS last`
-  const fine = sql`(SELECT ${grouped}, sum(amount) AS amount, count(*) AS count, max(seq) AS newest, max(amount) AS largest, ${days}
-    FROM records INDEXED BY ${sql.raw(`records_by_${index}`)} WHERE kind IN ${kinds} AND ${where} GROUP BY ${grouped})`
+  const fine = (more?: SQL): SQL =>
+    sql`(SELECT ${grouped}, sum(amount) AS amount, count(*) AS count, max(seq) AS newest, max(amount) AS largest ${more}
+      FROM records INDEXED BY ${sql.raw(`records_by_${index}`)} WHERE kind IN ${kinds} AND ${where} GROUP BY ${grouped})`
   const names = sql`kind, ${groupKeys[by]}, ${split ? groupKeys[split] : sql`''`}, currency`
-  if (first.length === 3 && (by === 'day' || columnOf[by]))
-    return sql`SELECT ${names}, amount, count, newest, largest, first, last FROM ${fine}`
-  return sql`SELECT ${names}, sum(amount), sum(count), max(newest), max(largest), min(first), max(ifnull(last, first))
-    FROM ${fine} GROUP BY 2, 3, 4, 1 ${dailyUnless && sql`, iif(currency = ${dailyUnless}, '', date)`}`
+  if (!first.includes('date')) {
+    // A group has about a record a day, and a list of those is far quicker than a sum for each day.
+    const listed = dailyUnless ? sql`group_concat(date || amount) FILTER (WHERE currency <> ${dailyUnless})` : null
+    return sql`SELECT ${names}, amount, count, newest, largest, date, last, listed
+      FROM ${fine(sql`, min(date) AS date, max(date) AS last, ${listed} AS listed`)}`
+  }
+  if (by === 'day') return sql`SELECT ${names}, amount, count, newest, largest, date, NULL, NULL FROM ${fine()}`
+  return sql`SELECT ${names}, sum(amount), sum(count), max(newest), max(largest), min(date), max(date), NULL
+    FROM ${fine()} GROUP BY 2, 3, 4, 1 ${dailyUnless && sql`, iif(currency = ${dailyUnless}, '', date)`}`
 }
 
-/** Each kind of record has sums of its own, with the sign that it counts with. */
+type Row = [MoneyKind, string, string, string, number, number, number, number, Day, Day | null, string | null]
+
+/** Each kind of record has sums of its own, with the sign that it counts with. A group may have several. */
 export async function sumMoney(db: Db, filter: Compiled, shape: Shape): Promise<Sum[]> {
-  const columns = sql`kind, name, part, currency, amount, count, newest, largest, first, last`
+  const columns = sql`kind, name, part, currency, amount, count, newest, largest, first, last, listed`
   const rows = await readJson<Row>(
     db,
     sql`WITH sums (${columns}) AS (${summed(filter, shape)}) SELECT json_group_array(json_array(${columns})) FROM sums`,
   )
-  return rows.map(([kind, key, part, currency, size, count, newest, largest, from, to]) => ({
-    key,
-    part,
-    currency,
-    amount: size * signOf(kind, filter.kinds),
-    count,
-    refunds: kind === 'refund' ? size : 0,
-    income: kind === 'income' ? size : 0,
-    newest,
-    largest: kind === 'refund' ? 0 : largest,
-    from,
-    to: to ?? from,
-  }))
+  const sums: Sum[] = []
+  for (const [kind, key, part, currency, size, count, newest, largest, from, to, listed] of rows) {
+    const sign = signOf(kind, filter.kinds)
+    const add = (size: number, from: Day, to = from, count = 1, largest = size): number =>
+      sums.push({
+        key,
+        part,
+        currency,
+        amount: size * sign,
+        count,
+        refunds: kind === 'refund' ? size : 0,
+        income: kind === 'income' ? size : 0,
+        newest,
+        largest: kind === 'refund' ? 0 : largest,
+        from,
+        to,
+      })
+    if (listed) for (const record of listed.split(',')) add(Number(record.slice(10)), record.slice(0, 10))
+    else add(size, from, to ?? from, count, largest)
+  }
+  return sums
 }
 
 /** Keeps currencies apart, the most used first. */

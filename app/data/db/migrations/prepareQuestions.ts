@@ -1,8 +1,10 @@
 import { reviseAfterChangesTo } from './prepareQueries'
 
 export const prepareQuestions = [
-  'DROP INDEX spending_titles',
-  'CREATE INDEX records_by_account ON records (kind, account_id, currency, date, category_key, amount)',
+  'DROP INDEX records_by_category',
+  'CREATE INDEX records_by_category ON records (kind, category_key, currency, substr(date, 1, 7), date, seq, amount)',
+  'CREATE INDEX records_by_account ON records (kind, account_id, currency, substr(date, 1, 7), date, category_key, amount)',
+  'CREATE INDEX records_by_account_category ON records (kind, account_id, currency, category_key, date, amount)',
   `CREATE TABLE budgets (
     id TEXT PRIMARY KEY,
     category TEXT NOT NULL,
