@@ -36,9 +36,9 @@ export const exportHeadings = {
   account: 'Account',
   direction: 'Direction',
   bankText: 'Bank text',
+  details: 'Details',
   value: 'Measured',
   unit: 'Unit',
-  details: 'Details',
 }
 export type ExportField = keyof typeof exportHeadings
 

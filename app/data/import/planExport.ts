@@ -137,7 +137,7 @@ function exportReader(
       payee: text(places.payee),
       // A spreadsheet may have saved it with a decimal comma.
       value: text(places.value).trim().replace(',', '.'),
-      unit: text(places.unit),
+      unit: text(places.unit).trim(),
       direction: text(places.direction).trim(),
       bankText: text(places.bankText),
       createdAt: instant(places.createdAt),

@@ -8,6 +8,7 @@ import { truncate } from '@va/contract/text'
 import { and, desc, eq, exists, inArray, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 import { formatMeasure } from '../../format/measure'
+import { formatCount } from '../../format/numbers'
 import { fold } from '../../format/words'
 import type { Db } from '../db/database'
 import { screens } from '../screens/screens'
@@ -41,7 +42,8 @@ function gistOf(component: KitComponent): string {
     coverage: { total, currency = '', tracked, gap, average, recurring } = {},
   } = withoutMarkup(component)
   if (gap) return ''
-  if (tracked) return `${tracked.name}: ${formatMeasure(tracked.latest)}`
+  if (tracked)
+    return `${tracked.name}: ${tracked.figures ? formatMeasure(tracked.latest) : `${formatCount(tracked.streak, 'day')} in a row`}`
   if (type === 'weather') return [props.place, props.days[0]?.summary].filter(Boolean).join(': ')
   if (type === 'button') return isProposal(props) ? props.label : ''
   if (type !== 'card' && total !== undefined) return average || recurring ? '' : formatAmount(toAmount(total), currency)
@@ -51,7 +53,10 @@ function gistOf(component: KitComponent): string {
 /** What an answer comes to, in a line: what it changed, or its title and then the user's own figure or its first words. */
 export function hintOf({ screen, results, edit }: Pick<Turn, 'screen' | 'results' | 'edit'>): string {
   const components = screen ? withResults(screen, results) : []
-  const lead = components.find(({ origin, coverage }) => origin === 'records' && !coverage?.gap) ?? components[0]
+  const lead =
+    components.find(({ origin, coverage }) => origin === 'records' && !coverage?.gap) ??
+    components.find(({ type }) => type !== 'button') ??
+    components[0]
   const lines = edit ? [edit.note] : [screen?.title ?? '', ...(lead ? gistOf(lead).split('\n') : [])]
   const parts = new Set(lines.map((line) => line.replace(/^[-•] /, '').trim()).filter(Boolean))
   return truncate([...parts].join(' · '), hintCharacters)

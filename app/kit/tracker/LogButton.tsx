@@ -8,8 +8,10 @@ import { readMeasure, type Measure } from '../../format/measure'
 import { decimalMarkOf } from '../../format/numbers'
 import { Button } from '../../ui/Button'
 import { Field } from '../../ui/Field'
+import { Icon } from '../../ui/Icon'
 import { Sheet } from '../../ui/Sheet'
-import { space } from '../../ui/theme'
+import { Text } from '../../ui/Text'
+import { size, space } from '../../ui/theme'
 import { storageFailure, toast } from '../../ui/toast'
 import type { Host } from '../host'
 
@@ -35,14 +37,21 @@ export function LogButton({ name, latest, host }: Props): ReactElement {
 
   if (latest && latest.value === undefined) {
     const isDone = latest.day === dayOf(host.now()) || loggedAfter === latest
-    return (
+    return isDone ? (
+      <View style={styles.done}>
+        <Icon of={Check} tone="success" size={18} />
+        <Text variant="secondary" strong tone="success">
+          Done today
+        </Text>
+      </View>
+    ) : (
       <Button
         small
-        kind={isDone ? 'quiet' : 'tinted'}
-        icon={Check}
-        label={isDone ? 'Done today' : 'Log today'}
-        aria-label={`${isDone ? 'Done today' : 'Log today'}: ${name}`}
-        disabled={isDone || isBusy}
+        kind="tinted"
+        icon={Plus}
+        label="Log today"
+        aria-label={`Log today: ${name}`}
+        disabled={isBusy}
         onPress={() => log({}, () => setLoggedAfter(latest), toast.failed)}
       />
     )
@@ -102,6 +111,7 @@ export function LogButton({ name, latest, host }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  done: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   fields: { flexDirection: 'row', gap: space.m },
   value: { flex: 2 },
   unit: { flex: 1 },

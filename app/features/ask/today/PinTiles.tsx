@@ -7,11 +7,14 @@ import { withResult } from '@va/contract/screen/results'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
+import Flame from 'lucide-react-native/icons/flame'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useState, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { StyleSheet, View } from 'react-native'
 import type { PinnedScreen } from '../../../data/today/pins'
+import { formatCount } from '../../../format/numbers'
+import { formatPeriod, namePeriod } from '../../../format/time'
 import { useHost } from '../../../host/HostedScreen'
 import { useNavigator } from '../../../host/routes'
 import { useStoredViewState } from '../../../host/useScreen'
@@ -29,7 +32,6 @@ import { LogButton } from '../../../kit/tracker/LogButton'
 import { HabitDays, trackerChart } from '../../../kit/tracker/TrackerView'
 import { degrees, describeRain } from '../../../kit/weather/describeDay'
 import { skyOf, WeatherSymbol } from '../../../kit/weather/WeatherSymbol'
-import { formatPeriod, namePeriod } from '../../../format/time'
 import { Icon, type Glyph } from '../../../ui/Icon'
 import { useColors } from '../../../ui/theme'
 import { TickRow } from '../../../ui/TickRow'
@@ -37,6 +39,7 @@ import { Shares, Spark, Tile } from './Tile'
 import { useCurrent } from './usePinned'
 
 const mostTiles = 4
+const mostItems = 4
 
 const isMoney = (component: KitComponent): boolean => queryOf(component)?.source === 'spending'
 const isChecklist = ({ type, props }: KitComponent): boolean => type === 'list' && !props.as
@@ -65,6 +68,17 @@ export function PinTiles({ pin, shownAt }: { pin: PinnedScreen; shownAt?: number
     const frame = { title: screen.title.trim() || own || pin.title, onOpen, isBehind: isBehind && !!queryOf(component) }
     if (component.type === 'tracker') return <TrackerTile {...{ frame, host, component }} />
     if (component.type === 'weather') return <WeatherTile {...{ frame, host, component }} age={forecastAge} />
+    const plans = component.coverage?.plans
+    if (component.type === 'list' && plans)
+      return (
+        <Tile {...frame} isWide symbol={symbolOf(glyphOf('list'))} note={formatCount(plans.length, 'plan')}>
+          <View style={styles.plans}>
+            {plans.slice(0, mostItems).map((plan, i) => (
+              <host.PlanTick key={plan.id} {...plan} text={component.props.items[i]?.split('\n')[0] ?? ''} />
+            ))}
+          </View>
+        </Tile>
+      )
     if (component.type === 'list' && isChecklist(component) && !component.coverage?.gap)
       return <ChecklistTile {...{ frame, host, component, shownAt }} />
     if (isMoney(component)) return <MoneyTile {...{ frame, host, component, others }} />
@@ -99,9 +113,9 @@ function TrackerTile({ frame, component: { props, coverage }, host }: Props<'tra
     <Tile
       {...frame}
       title={name}
-      symbol={symbolOf(glyphOf('tracker'))}
+      symbol={symbolOf(tracked && !tracked.figures ? Flame : glyphOf('tracker'))}
       figure={words?.figure}
-      note={words?.headline ?? describeTrackerGap(query, coverage, host.now())}
+      note={words?.headline.replace(' since ', '\nsince ') ?? describeTrackerGap(query, coverage, host.now())}
       picture={tracked && !tracked.figures ? <HabitDays tracked={tracked} weeks={1} /> : spark}
     >
       <LogButton name={name} latest={coverage?.tracked?.latest} host={host} />
@@ -137,8 +151,6 @@ function WeatherTile({ frame, component, host, age }: Props<'weather'> & { age?:
   )
 }
 
-const mostItems = 4
-
 function ChecklistTile({
   frame,
   component: { id, props },
@@ -161,20 +173,22 @@ function ChecklistTile({
       symbol={symbolOf(glyphOf('list'))}
       note={open.length > 0 ? `${items.length - open.length} of ${items.length} done` : 'All done'}
     >
-      <View style={styles.items}>
-        {listed.slice(0, room).map(({ name, text }) => (
-          <TickRow
-            key={name}
-            text={text}
-            ticked={ticked.has(name)}
-            style={text.length > 16 ? styles.long : styles.short}
-            onToggle={() => {
-              setTouched([...new Set([...touched, name])])
-              toggle(name)
-            }}
-          />
-        ))}
-      </View>
+      {listed.length > 0 && (
+        <View style={styles.items}>
+          {listed.slice(0, room).map(({ name, text }) => (
+            <TickRow
+              key={name}
+              text={text}
+              ticked={ticked.has(name)}
+              style={text.length > 16 ? styles.long : styles.short}
+              onToggle={() => {
+                setTouched([...new Set([...touched, name])])
+                toggle(name)
+              }}
+            />
+          ))}
+        </View>
+      )}
     </Tile>
   )
 }
@@ -220,6 +234,7 @@ function MoneyTile({ frame, component, host, others }: Props & { others: KitComp
 
 const styles = StyleSheet.create({
   items: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -4, paddingHorizontal: 6 },
+  plans: { paddingHorizontal: 6 },
   short: { minWidth: '50%', maxWidth: '100%' },
   long: { width: '100%' },
 })

@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { plotFrame } from '../../../kit/chart/plotFrame'
 import { BarMarks, LineMarks } from '../../../kit/chart/PlotMarks'
@@ -25,12 +25,15 @@ type Props = PropsWithChildren<{
   onOpen: () => void
 }>
 
+const roomyWindow = 375
+
 /** A pinned screen at a glance. Its children act in place, and the rest of it opens the screen. */
 export function Tile(props: Props): ReactElement {
   const { symbol, title, figure, note, tone = 'muted', picture, ground, isWide, isBehind, onOpen, children } = props
   const styles = useStyles()
   const isLarge = useIsLargeText()
   const [number, unit] = splitUnit(figure ?? '')
+  const length = number.length + (useWindowDimensions().width < roomyWindow ? 2 : 0)
   return (
     <View
       testID="pin"
@@ -49,11 +52,7 @@ export function Tile(props: Props): ReactElement {
           {symbol}
         </View>
         {figure ? (
-          <Text
-            variant={number.length > 9 ? 'headline' : number.length > 6 ? 'answer' : 'title'}
-            tabular
-            numberOfLines={2}
-          >
+          <Text variant={length > 9 ? 'headline' : length > 6 ? 'answer' : 'title'} tabular numberOfLines={2}>
             {number}
             <Text variant="secondary" strong tone="muted">
               {unit}

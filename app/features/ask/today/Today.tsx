@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query'
 import { dayOf, formatDay, shiftDay, type Day } from '@va/contract/day'
 import Check from 'lucide-react-native/icons/check'
 import Timer from 'lucide-react-native/icons/timer'
-import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react'
+import { useSyncExternalStore, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStored } from '../../../data/db/useStored'
 import type { StoredTimer } from '../../../data/screens/screens'
@@ -100,16 +99,23 @@ const joined = (joint: string, ...parts: (string | false | undefined)[]): string
 const pastDay = (day: Day, today: Day): string =>
   day === shiftDay(today, -1) ? 'Yesterday' : formatDay(day, 'EEE d MMM')
 
-function PlanRow({ plan: { id, title, time, ...plan }, day, at, isDone }: Entry & DuePlan): ReactElement {
+function PlanRow({ plan: { id, title, time, ...plan }, day, at, ...stored }: Entry & DuePlan): ReactElement {
   const styles = useStyles()
   const { records } = useStores()
   const { haptic, region } = usePorts()
   const today = useToday()
-  const { mutate } = useMutation({
-    mutationFn: () => records.edit([id], { done: isDone ? undefined : day }),
-    onMutate: () => haptic('select'),
-    onError: () => toast.failed(storageFailure('save that')),
-  })
+  // The tick shows at once, since the database may be busy with the pins.
+  const [wanted, setWanted] = useState<boolean>()
+  if (wanted === stored.isDone) setWanted(undefined)
+  const isDone = wanted ?? stored.isDone
+  function toggle(): void {
+    haptic('select')
+    setWanted(!isDone)
+    records.edit([id], { done: isDone ? undefined : day }).catch(() => {
+      setWanted(undefined)
+      toast.failed(storageFailure('save that'))
+    })
+  }
   const detail = joined(' · ', day > today && 'Tomorrow', day < today && !isDone && 'Overdue', describeRepeat(plan))
   const when = day < today ? pastDay(day, today) : time && clockFor(region().locale).format(at)
   const mark = (
@@ -118,7 +124,7 @@ function PlanRow({ plan: { id, title, time, ...plan }, day, at, isDone }: Entry 
     </View>
   )
   return (
-    <Press role="checkbox" aria-checked={isDone} label={joined(', ', title, detail, when)} onPress={mutate}>
+    <Press role="checkbox" aria-checked={isDone} label={joined(', ', title, detail, when)} onPress={toggle}>
       <Line {...{ mark, title, detail, when, isDone }} tone={day < today && !isDone ? 'danger' : 'muted'} />
     </Press>
   )
