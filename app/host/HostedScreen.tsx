@@ -30,6 +30,8 @@ type Hosting = {
   viewState: ViewState
   /** A version that edits have replaced. */
   isEarlier?: boolean
+  /** It belongs to a thread. By default it does unless it has `savedPosters`. */
+  isInThread?: boolean
   questions?: Host['questions']
   onAsk: (question: string) => void
   onDraft: (question: string) => void
@@ -44,6 +46,7 @@ const unconnectedAgendas = (results: Results): string[] =>
 
 export function useHost(hosting: Hosting): Host {
   const { id, isEarlier, viewState, savedPosters } = hosting
+  const isInThread = hosting.isInThread ?? !savedPosters
   const ports = usePorts()
   const stores = useStores()
   const navigator = useNavigator()
@@ -86,7 +89,7 @@ export function useHost(hosting: Hosting): Host {
       temperature,
       viewState,
       timers: {
-        ...screenTimers(stores.timers, ports, id, !savedPosters),
+        ...screenTimers(stores.timers, ports, id, isInThread),
         ...(isEarlier && { set: () => toast.failed('A timer starts only in the current version.') }),
       },
       questions: async () => latest.current.questions?.() ?? [],
@@ -131,7 +134,7 @@ export function useHost(hosting: Hosting): Host {
       posterUri: (url) => (savedPosters ? savedPosters[url] : ports.network.relayUrl + url),
       Map,
     }),
-    [id, isEarlier, ports, stores, temperature, viewState, savedPosters, Map],
+    [id, isEarlier, isInThread, ports, stores, temperature, viewState, savedPosters, Map],
   )
 }
 

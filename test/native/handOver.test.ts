@@ -58,6 +58,7 @@ test("the bell loops past an iPhone's silent switch until it is stopped", async 
 
 test("a timer's notifications carry its own sounds", async () => {
   const timer = { key: 'a/1', label: 'Legs', endsAt: Date.now() + 120_000, intervals: { seconds: 60, rounds: 2 } }
+  await notifications.requestPermission()
   await setAlerts(notifications, 'timers', timerAlerts([timer], new Date()))
   expect([...phone.notifications.values()].slice(0, 2)).toMatchObject([
     { content: { title: 'Timer finished: Legs', sound: 'timer.wav' }, trigger: { channelId: 'timers' } },

@@ -3,11 +3,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Timer from 'lucide-react-native/icons/timer'
 import { useSyncExternalStore, type ReactElement } from 'react'
-import { formatDuration } from '../../format/time'
+import { countdown, formatDuration } from '../../format/time'
 import { Chip } from '../../ui/Chip'
 import { useSingleTap } from '../../ui/Press'
 import type { Host } from '../host'
-import { countdown, useSecondsLeft } from '../timer/clock'
+import { useSecondsLeft } from '../timer/clock'
 import type { Step } from './readRecipe'
 
 type Props = {

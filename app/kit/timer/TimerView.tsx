@@ -4,14 +4,14 @@ import Play from 'lucide-react-native/icons/play'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { formatDuration } from '../../format/time'
+import { countdown, formatDuration } from '../../format/time'
 import { Button, IconButton } from '../../ui/Button'
 import { useSingleTap } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { radius, space, themedStyles } from '../../ui/theme'
 import type { ViewProps } from '../host'
 import { Panel } from '../Panel'
-import { countdown, useSecondsLeft } from './clock'
+import { useSecondsLeft } from './clock'
 
 /** Nobody can wake the screen between rounds this short. */
 const longestHandsFree = 5 * 60
@@ -72,7 +72,7 @@ export function TimerView({ id, props: { title, ...written }, host }: ViewProps<
               kind="quiet"
               icon={RotateCcw}
               label={`Reset timer: ${label}`}
-              onPress={() => host.timers.set(id, undefined)}
+              onPress={() => once(() => host.timers.set(id, undefined))}
             />
           )}
           <Button
@@ -96,7 +96,7 @@ export function TimerView({ id, props: { title, ...written }, host }: ViewProps<
       </View>
       {hasPhases && (
         <Text variant="footnote" tone="muted" tabular>
-          {`${summary} · ${timer ? `${countdown(left)} left` : `${formatDuration(length)} in all`}`}
+          {`${summary} · ${timer ? `${countdown(left)}\u00A0left` : `${formatDuration(length)} in all`}`}
         </Text>
       )}
     </Panel>

@@ -47,6 +47,7 @@ function Opened({ pin }: { pin: PinnedScreen }): ReactElement {
         {forecastAge && <Notice text={`${forecastAge}. It updates when you are online and questions are allowed.`} />}
         <HostedScreen
           {...{ id, screen, results, viewState }}
+          isInThread={Boolean(threadId)}
           working={pin.working}
           isNew={false}
           onAsk={ask}

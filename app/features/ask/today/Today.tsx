@@ -1,7 +1,7 @@
 import { dayOf, formatDay, shiftDay, type Day } from '@va/contract/day'
 import Check from 'lucide-react-native/icons/check'
 import Timer from 'lucide-react-native/icons/timer'
-import { useSyncExternalStore, useState, type ReactElement, type ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useStored } from '../../../data/db/useStored'
 import type { StoredTimer } from '../../../data/screens/screens'
@@ -12,6 +12,7 @@ import { useNavigator } from '../../../host/routes'
 import type { AgendaEvent } from '../../../kit/agenda/agendaDays'
 import { clockFor } from '../../../kit/agenda/daySlots'
 import { MoneyRow } from '../../../kit/results/rows'
+import { useSecondsLeft } from '../../../kit/timer/clock'
 import { Group } from '../../../ui/Group'
 import { Icon } from '../../../ui/Icon'
 import { useIsLargeText } from '../../../ui/layout'
@@ -143,24 +144,20 @@ function EventRow({ event: { title, location, allDay, start }, day }: Entry & { 
   )
 }
 
-function everySecond(listener: () => void): () => void {
-  const interval = setInterval(listener, 500)
-  return () => clearInterval(interval)
-}
-
 /** It opens the screen that it was started on. */
-function TimerRow({ timer: { key, label, endsAt } }: { timer: StoredTimer }): ReactElement {
+function TimerRow({ timer }: { timer: StoredTimer }): ReactElement {
+  const { key, label, pausedAt } = timer
   const { now } = usePorts()
   const { threads, saved } = useStores()
   const navigator = useNavigator()
   const [screenId = ''] = key.split('/')
-  const left = useSyncExternalStore(everySecond, () => Math.max(0, Math.ceil((endsAt - +now()) / 1000)))
+  const left = useSecondsLeft(timer, now) ?? 0
   const { data: { thread, savedId } = {} } = useStored(['threads', 'ofScreen', screenId], async () => ({
     thread: await threads.ofTurn(screenId),
     savedId: await saved.idOfTurn(screenId),
   }))
   const title = label.charAt(0).toUpperCase() + label.slice(1)
-  const when = left > 0 ? countdown(left) : 'Time is up'
+  const when = pausedAt ? 'Paused' : left > 0 ? countdown(left) : 'Time is up'
   const line = (
     <Line
       mark={<Icon of={Timer} tone="accent" size={22} />}
