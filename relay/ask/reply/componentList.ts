@@ -55,6 +55,7 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
   let gap = gapAfter()
   let draft: ((piece: string) => string) | undefined
   let title: string | undefined
+  let isLongForm = false
   let previous = ''
   let beforePrevious = ''
 
@@ -115,7 +116,9 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
 
   function settle(current: Element, written: Fields | undefined): void {
     const { named, headless } = current
-    if (phase === 'recovering' && !named) return
+    // Inside a damaged long form, an item such as a draft's `{"text":…}` looks like a component in shorthand.
+    if (phase === 'recovering' && (!named || (isLongForm && !current.source.includes('"type":')))) return
+    if (written && named) isLongForm = 'type' in written
     if (written && named && !headless) onComponent(written)
     else if (headless && gap.after && !(named && gap.after.named)) retract()
     else onLost()
