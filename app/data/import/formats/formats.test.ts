@@ -1,11 +1,12 @@
 import fc from 'fast-check'
-import { strToU8, zipSync } from 'fflate'
+import { strToU8, unzipSync, zipSync } from 'fflate'
 import { randomBytes } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { propertyRuns } from '../../../../test/support/propertyRuns'
 import { statementOf, workbookOf } from '../../../../test/support/statementOf'
 import { RefusedFile } from '../../files/files'
 import { readSheet } from '../sheet/sheet'
+import { readWorkbook } from './xlsx'
 
 // The files are model-written.
 
@@ -95,6 +96,18 @@ test('XLSX: a sheet for each month behind a cover, and numbers that are never ta
     lines: ['2026-03-04 out 0.30 EUR Tea', '2026-04-03 out 1250.00 EUR Rent'],
     skipped: { too_precise: [{ number: 3 }] },
   })
+})
+
+test('XLSX: a sheet that is read in pieces keeps each row with its shared texts', async () => {
+  const numbers = Array.from({ length: 6000 }, (_, i) => i + 1)
+  const rows = numbers.map(
+    (n) => `<row r="${n}"><c r="A${n}" t="s"><f>1</f><v>${6000 - n}</v></c><c r="B${n}"><v>${n}</v></c></row>`,
+  )
+  const file = zipSync({
+    ...unzipSync(workbookOf(rows.join(''))),
+    'xl/sharedStrings.xml': strToU8(`<sst>${numbers.map((n) => `<si><t>Café ${n}</t></si>`).join('')}</sst>`),
+  })
+  expect(await readWorkbook(file)).toEqual(numbers.map((n) => [`Café ${6001 - n}`, String(n)]))
 })
 
 /** A workbook whose list of contents says that a part unpacks to 65 MB. */
