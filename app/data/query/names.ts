@@ -19,11 +19,14 @@ const stemOf = (word: string): string => word.slice(0, Math.max(3, word.length -
 export async function payeesCalled(db: Db, name: string): Promise<string[]> {
   const key = payeeKey(name)
   if (!key) return []
-  const stems = wordsOf(name).map((word) => sql` AND instr(payee_key, ${stemOf(payeeKey(word))})`)
+  const stems = wordsOf(name).map((word) => sql` AND instr(name, ${stemOf(payeeKey(word))})`)
+  // It leaps from one payee to the next in the index, past all their records.
   const found = await readJson<[key: string, label: string, isTyped: number]>(
     db,
-    sql`SELECT json_group_array(json_array(payee_key, ifnull(payee, title), payee IS NULL)) FROM records WHERE seq IN (
-      SELECT seq FROM records INDEXED BY records_by_payee WHERE true ${sql.join(stems)} GROUP BY payee_key)`,
+    sql`WITH payees (name) AS (
+        SELECT '' UNION ALL SELECT (SELECT min(payee_key) FROM records WHERE payee_key > name) FROM payees WHERE name NOT NULL)
+      SELECT json_group_array(json_array(payee_key, ifnull(payee, title), payee IS NULL)) FROM records WHERE seq IN (
+        SELECT (SELECT seq FROM records WHERE payee_key = name) FROM payees WHERE name <> '' ${sql.join(stems)})`,
   )
   const isExact = found.some(([each]) => each === key)
   const holdsName = holdingAll(name)

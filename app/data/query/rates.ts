@@ -88,10 +88,17 @@ export async function openConverter(db: Db, into: string, currencies: string[]):
       if (table.daily[place]) return Number(table.daily[place]) || NaN
     return NaN
   }
+  const factorOn = (currency: string, day: number): number =>
+    (perEuro(into, day) / perEuro(currency, day)) * 10 ** (placesOf(into) - placesOf(currency))
+  const known = new Map(currencies.map((currency) => [currency, new Map<Day, number>()]))
   function factor(currency: string, date: Day): number | undefined {
     if (currency === into) return 1
-    const day = dayNumber(date)
-    return (perEuro(into, day) / perEuro(currency, day)) * 10 ** (placesOf(into) - placesOf(currency)) || undefined
+    let found = known.get(currency)?.get(date)
+    if (found === undefined) {
+      found = factorOn(currency, dayNumber(date))
+      known.get(currency)?.set(date, found)
+    }
+    return found || undefined
   }
   return { into, source: rows[0]?.source, last: rows[0]?.last, factor }
 }

@@ -60,8 +60,9 @@ const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling)
   currency: (code) => sql`currency = ${code}`,
   category: (name) => (name.trim() ? sql`category_key = ${categoryKey(name)}` : undefined),
   // Dividing gives the very float that the bound was read as, where 19.99 × 100 is not 1999.
-  min: (bound) => sql`${inUnits} >= ${bound}`,
-  max: (bound) => sql`${inUnits} <= ${bound}`,
+  // Most amounts pass in any currency, which spares looking theirs up.
+  min: (bound) => sql`(amount / 1000.0 >= ${bound} OR ${inUnits} >= ${bound})`,
+  max: (bound) => sql`(amount / 100.0 <= ${bound} OR ${inUnits} <= ${bound})`,
   match: (words, { db }) => holdsAny(db, alternativesOf(words), formsOf),
   except: (names, at) => isNoneOf(alternativesOf(names), at),
   search: (text, { db }) => (text.trim() ? searchedFor(db, text.trim()) : undefined),
@@ -126,7 +127,8 @@ async function searchedFor(db: Db, search: string): Promise<Condition> {
     // Lists group thousands with commas in every locale.
     const reading = parseAmount(written.replace(/^(\d{1,3}),(\d{3})$/, '$1$2'), { currency: widestCurrency })
     if (!('amount' in reading)) continue
-    const isAmount = sql`${inUnits} = ${toUnits(reading.amount, widestCurrency)}`
+    const { amount } = reading
+    const isAmount = sql`amount IN ${[amount, amount / 10]} AND ${inUnits} = ${toUnits(amount, widestCurrency)}`
     const words = wordsOf(`${text.slice(0, index)} ${text.slice(index + written.length)}`)
     const holds = (all: string[]): Promise<Condition> =>
       holdsAny(db, all.length > 0 ? [all.join(' ')] : [], startingWith)

@@ -37,17 +37,18 @@ export type Sum = DayRange & {
 }
 
 export function totalOf(sums: Partial<Record<keyof Tally, number>>[], currency = ''): Tally {
-  function total(field: keyof Tally): Amount {
-    const sum = sums.reduce((all, each) => all + (each[field] ?? 0), 0)
-    return Number.isInteger(sum) ? toAmount(sum) : roundAmount(sum, currency)
+  const all = { amount: 0, count: 0, refunds: 0, income: 0 }
+  for (const { amount = 0, count = 0, refunds = 0, income = 0 } of sums) {
+    all.amount += amount
+    all.count += count
+    all.refunds += refunds
+    all.income += income
   }
-  const [refunds, income] = [total('refunds'), total('income')]
-  return {
-    amount: total('amount'),
-    count: total('count'),
-    ...(refunds > 0 && { refunds }),
-    ...(income > 0 && { income }),
-  }
+  const rounded = (sum: number): Amount => (Number.isInteger(sum) ? toAmount(sum) : roundAmount(sum, currency))
+  const total: Tally = { amount: rounded(all.amount), count: all.count }
+  if (rounded(all.refunds) > 0) total.refunds = rounded(all.refunds)
+  if (rounded(all.income) > 0) total.income = rounded(all.income)
+  return total
 }
 
 /** Adds up the sums that share a name, which becomes their key. */
