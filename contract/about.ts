@@ -9,6 +9,7 @@ export const About = type({
   'search?': 'string',
   'readsPages?': 'boolean',
   'forecast?': Credit,
+  'pictures?': 'string',
   'rates?': Credit,
   films: Credit,
   appleSignIn: 'boolean',

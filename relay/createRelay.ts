@@ -19,6 +19,7 @@ import { appLinkRoutes, webAppRoutes, type PhoneApp } from './http/webAppRoutes'
 import { admitAsks } from './limits/admitAsks'
 import type { Limits } from './limits/defaultLimits'
 import { hourlyLimits } from './limits/hourlyLimits'
+import { pictureRoutes, type PictureService } from './pictures/pictureRoutes'
 import { rateRoutes, type Rates } from './rates/rateRoutes'
 import { referralRoutes } from './referral/referralRoutes'
 import { deviceAnswers } from './tools/deviceAnswers'
@@ -47,6 +48,7 @@ export type RelayPorts = ToolPorts & {
   alternate?: Provider
   films: Films
   rates?: Rates
+  pictures?: PictureService
   metrics?: Metrics
 }
 
@@ -86,6 +88,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
   const identify = identifyByToken(keys)
   const count = hourlyLimits(postgres, limits, keys.hash)
   const about = describeRelay(options)
+  const pictureShelf = options.pictures && pictureRoutes(app, options.pictures, keys.pictures)
   const observer = metrics?.answer
 
   // Close hooks run in reverse order.
@@ -102,7 +105,18 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     const device = deviceAnswers(api, { db, hash: keys.hash, identify })
     const openTurn = turnRoutes(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {
-      const ports = { primary, alternate, search, forecast, runCode, extractText, fetchPage, device, films }
+      const ports = {
+        primary,
+        alternate,
+        search,
+        forecast,
+        runCode,
+        extractText,
+        fetchPage,
+        device,
+        films,
+        pictureShelf,
+      }
       const { admit: openBudget, callerOf } = admitAsks(signedIn, { db, identify, hash: keys.hash, limits })
       signedIn.register(askRoutes, { ...ports, times: limits, callerOf, openTurn, openBudget, observer })
     })
@@ -122,6 +136,7 @@ function describeRelay(options: RelayOptions): About {
     search: search?.name,
     readsPages: options.fetchPage && true,
     forecast: forecast?.credit,
+    pictures: options.pictures?.name,
     rates: options.rates?.credit,
     films: { ...films.credit, url: films.credit.url && new URL(films.credit.url, publicUrl).href },
     appleSignIn: apple !== undefined,

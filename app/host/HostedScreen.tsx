@@ -1,4 +1,5 @@
 import { dayOf } from '@va/contract/day'
+import { creditUrl, PictureCredit } from '@va/contract/pictures'
 import { queryOf } from '@va/contract/query/query'
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
@@ -13,7 +14,7 @@ import { ScreenView, type ScreenViewProps } from '../kit/ScreenView'
 import type { ViewState } from '../kit/viewState'
 import { Notice } from '../ui/Notice'
 import { offerBriefUndo, storageFailure, toast } from '../ui/toast'
-import { useIsOnline, usePorts, useStores, useTemperatureUnit } from './context'
+import { useIsOnline, usePorts, useRelay, useStores, useTemperatureUnit } from './context'
 import { AddToCalendar } from './handOver/AddToCalendar'
 import { handOver } from './handOver/handOver'
 import { ProposalView, ProposingScreen } from './proposals/ProposalView'
@@ -49,6 +50,7 @@ export function useHost(hosting: Hosting): Host {
   const isInThread = hosting.isInThread ?? !savedPosters
   const ports = usePorts()
   const stores = useStores()
+  const relay = useRelay()
   const navigator = useNavigator()
   const temperature = useTemperatureUnit()
   const Map = useIsOnline() && !savedPosters ? ports.Map : undefined
@@ -132,9 +134,15 @@ export function useHost(hosting: Hosting): Host {
       },
       canConnectCalendar: async () => (await ports.calendar.permission()) !== 'unavailable',
       posterUri: (url) => (savedPosters ? savedPosters[url] : ports.network.relayUrl + url),
+      async pictureCredit(picture) {
+        const kept = await stores.saved.readPoster(id, creditUrl(picture))
+        if (kept) return PictureCredit.assert(JSON.parse(new TextDecoder().decode(kept)))
+        const sent = await relay.send(creditUrl(picture))
+        return PictureCredit.assert(sent.failure ?? (await sent.value.json()))
+      },
       Map,
     }),
-    [id, isEarlier, isInThread, ports, stores, temperature, viewState, savedPosters, Map],
+    [id, isEarlier, isInThread, ports, stores, relay, temperature, viewState, savedPosters, Map],
   )
 }
 

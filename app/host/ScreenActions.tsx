@@ -62,7 +62,7 @@ export function SaveScreenButton({ viewState, changedAt = '', ...turn }: Props):
       await saved.save({ ...turn, posters, viewState: viewState.values() })
       haptic('success')
       const done = earlier ? 'Screen saved over its earlier copy' : 'Screen saved'
-      const text = missing > 0 ? `${done}, but some posters are missing. Save it again when you are online.` : done
+      const text = missing > 0 ? `${done}, but some pictures are missing. Save it again when you are online.` : done
       // The earlier copy may have ticks of its own.
       if (earlier) offerUndo(text, () => saved.revertTo(earlier))
       else toast.done(text)

@@ -23,7 +23,7 @@ import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { space, useColors } from '../ui/theme'
 import { ChangedContext } from './edit/changed'
-import { ScreenContext, type Host, type ViewProps } from './host'
+import { DrawnContext, ScreenContext, type Host, type ViewProps } from './host'
 import { MarkupContext, NewWordsContext } from './markup/RichText'
 import { FindingsView, hasFindings } from './results/FindingsView'
 
@@ -34,20 +34,23 @@ type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isO
 function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest }: Props<T>): ReactElement {
   const [isNew] = useState(isNewNow)
   const drawn = useMemo(() => (views[component.type].drawsMarkup ? component : withoutMarkup(component)), [component])
-  const { type, id, props, origin, coverage, marked, typeset } = drawn
+  const { type, id, props, origin, coverage, marked, typeset, sources, pictures } = drawn
   const newWords = use(ChangedContext)?.get(id)
-  const markup = useMemo(() => ({ marked, typeset }), [marked, typeset])
+  const markup = useMemo(() => ({ marked, typeset, sources }), [marked, typeset, sources])
+  const reach = useMemo(() => ({ host: rest.host, pictures }), [rest.host, pictures])
   return (
     // A text takes the place of its own draft, so an entrance would make the words blink.
     <Appear still={!isNew || type === 'text'} testID={`kit-${type}`} style={styles.component}>
       <ErrorBoundary resetKeys={[component]} fallback={<Notice text="This part of the answer could not be shown." />}>
         <MarkupContext value={markup}>
           <NewWordsContext value={newWords}>
-            {hasFindings(coverage) ? (
-              <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
-            ) : (
-              createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })
-            )}
+            <DrawnContext value={reach}>
+              {hasFindings(coverage) ? (
+                <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
+              ) : (
+                createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })
+              )}
+            </DrawnContext>
           </NewWordsContext>
         </MarkupContext>
       </ErrorBoundary>

@@ -1,6 +1,7 @@
 import type { ComponentType, PropsOf } from '@va/contract/kit'
 import type { Pin } from '@va/contract/kit/map'
 import type { Timer } from '@va/contract/kit/timer'
+import type { Picture, PictureCredit } from '@va/contract/pictures'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage, KitComponent } from '@va/contract/screen/spec'
 import { createContext, type FunctionComponent } from 'react'
@@ -60,8 +61,10 @@ export type Host = Pick<Ports, 'now' | 'haptic' | 'keepAwake' | 'voiceFor'> & {
   connectCalendar: () => Promise<'connected' | 'denied' | 'unavailable'>
   canConnectCalendar: () => Promise<boolean>
 
-  /** The address of a poster: on the relay, or a saved screen's own copy. */
+  /** The address of a poster or picture: on the relay, or a saved screen's own copy. */
   posterUri: (posterUrl: string) => string | undefined
+  /** From the same place. It rejects if that cannot be reached. */
+  pictureCredit: (picture: Picture) => Promise<PictureCredit>
   /** Absent offline, on a saved screen, and without a key or tile address. The view then draws its pin plot. */
   Map?: Ports['Map']
 }
@@ -84,6 +87,9 @@ export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew'
 
 /** All the components of the screen being drawn, for a view that follows another. */
 export const ScreenContext = createContext<KitComponent[]>([])
+
+/** The host and pictures of the component being drawn, for the marks and pictures that lie deep inside its view. */
+export const DrawnContext = createContext<{ host?: Host; pictures?: Picture[] }>({})
 
 export type KitView<T extends ComponentType> = FunctionComponent<ViewProps<T>> & {
   /** It draws every model-written string with `RichText` or `RichBlocks`. Any other view is given clean text. */

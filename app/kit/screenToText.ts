@@ -33,8 +33,18 @@ export function seenText<T extends ComponentType>(
   )
 }
 
+/** Sentences are copied without their marks, so the sources follow them. */
+function citedIn({ components }: ScreenSpec): string {
+  const lines = new Set(components.flatMap(({ sources = [] }) => sources.map(({ title, url }) => `• ${title}: ${url}`)))
+  return lines.size > 0 ? joinLines('Sources', ...lines) : ''
+}
+
 /** The screen as the user sees it now, for sharing and copying. */
 export const screenToText = (screen: ScreenSpec, host: Shown<ComponentType>['host'], results: Results = {}): string =>
-  [screen.title, ...withResults(screen, results).map((component) => seenText(component, host, screen.components))]
+  [
+    screen.title,
+    ...withResults(screen, results).map((component) => seenText(component, host, screen.components)),
+    citedIn(screen),
+  ]
     .filter(Boolean)
     .join('\n\n')

@@ -1,5 +1,6 @@
 import { type } from 'arktype'
 import { mapItems, omit, type Fields } from '../json'
+import { ItemSubjects } from '../pictures'
 import { periodOf, shortenPeriod, withoutPeriod } from '../query/period'
 import { RecordsQuery } from '../query/query'
 import { joinLines } from '../text'
@@ -25,6 +26,7 @@ const Given = type({
   'as?': Shape,
   'ordered?': 'boolean',
   'start?': Start,
+  'image?': ItemSubjects,
   'records?': RecordsQuery,
 })
 type List = typeof Given.infer
@@ -79,7 +81,7 @@ export const list = defineComponent<List>({
     'Items are strings or [lead,detail,Lucide icon]; give all an icon or none. "as": steps or ranked (third cell: a short tag), timeline ([when,lead,detail]), checklist (only to tick off). "start" numbers on. "plans" or "notes": the user\'s own; optional match, when.',
   usage: [{ list: [['Sleep', 'Keep one wake time.', 'moon']] }, { list: 'notes', match: 'wifi' }],
   props: withoutInvalid(
-    { as: Shape, start: Start },
+    { as: Shape, start: Start, image: ItemSubjects },
     Given.pipe(withItems).narrow(({ items, records }) => records !== undefined || items.length > 0),
   ),
   expand: (head, { match, as: named, ...rest }) => {

@@ -1,6 +1,6 @@
 import { isFields } from '../json'
 import { definitionOf, type ComponentType, type PropsOf } from '../kit'
-import { formulasIn, hasMarkup, plainText } from './plainText'
+import { formulasIn, hasMarkup, plainText, type CitedSource } from './plainText'
 import type { Tex, Typeset } from './typeset'
 
 /** These sit outside `props`, where only the relay can set them. */
@@ -8,12 +8,14 @@ export type Markup = {
   /** A model wrote it in shorthand, and its strings hold markup. Without this, all text is literal. */
   marked?: true
   typeset?: Typeset
+  /** What the numbers that its strings cite stand for. */
+  sources?: CitedSource[]
 }
 
 type Component<T extends ComponentType = ComponentType> = Markup & { type: T; props: PropsOf<T> }
 
 /** The props, with a change to each string that may hold markup. */
-function mapProse({ type, props }: Component, change: (text: string, asBlocks: boolean) => string): unknown {
+export function mapProse({ type, props }: Component, change: (text: string, asBlocks: boolean) => string): unknown {
   const { literal = [] } = definitionOf(type)
   function visit(value: unknown): unknown {
     if (typeof value === 'string') return change(value, type === 'text')
@@ -36,11 +38,11 @@ export function stringsWithMarkup(component: Component): string[] {
 
 /** The same component in literal text, as it is copied, searched, or drawn by a view that knows no markup. `kept` strings stay as they are. */
 export function withoutMarkup<Given extends Component>(component: Given, kept?: Set<string>): Given {
-  const { marked, ...rest } = component
+  const { marked, sources, ...rest } = component
   if (!marked) return component
   const props = mapProse(
     component,
-    (text, asBlocks) => (!kept?.has(text) && plainText(text, { typeset: rest.typeset, asBlocks })) || text,
+    (text, asBlocks) => (!kept?.has(text) && plainText(text, { typeset: rest.typeset, sources, asBlocks })) || text,
   )
   return { ...rest, props } as Given
 }

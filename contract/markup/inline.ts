@@ -1,15 +1,18 @@
 export type Emphasis = { bold?: true; italic?: true; struck?: true }
 
-/** A run of text with one look. Spans are flat, so markup has no depth to bound. `display` is maths for a line of its own. */
-export type Span = Emphasis & { kind: 'words' | 'code' | 'math' | 'display'; text: string }
+/**
+ * A run of text with one look. Spans are flat, so markup has no depth to bound. `display` is maths for a line of its own.
+ * A `cite` is as it was written, such as " [1][2]", and is only words unless its component has those sources.
+ */
+export type Span = Emphasis & { kind: 'words' | 'code' | 'math' | 'display' | 'cite'; text: string }
 
 /** A mark is drawn as it was written unless it finds a partner. */
 type Mark = { kind: 'mark'; text: string; style: keyof Emphasis; opens: boolean; closes: boolean; isPaired?: true }
-type Token = Span | Mark
+type Token = (Span & { at?: number }) | Mark
 
 export const emphasisMarks = { struck: '~~', bold: '**', italic: '*' } as const
 
-const mayHoldMarkup = /[*`$]|~~|\\[([]/
+const mayHoldMarkup = /[*`$]|~~|\\[([]|\[\^?\d/
 
 /** Splits a string into spans. What is not plainly markup stays as written, and so does every underscore. */
 export function parseInline(text: string): Span[] {
@@ -23,7 +26,7 @@ export function parseInline(text: string): Span[] {
       else emphasis[token.style] = true
       continued = undefined
     } else if (token.kind !== 'mark' && token.kind !== 'words') {
-      spans.push({ ...token, ...emphasis })
+      spans.push({ kind: token.kind, text: token.text, ...emphasis })
       continued = undefined
     } else if (continued) continued.text += token.text
     else if (token.text) spans.push((continued = { kind: 'words', text: token.text, ...emphasis }))
@@ -45,7 +48,7 @@ function pairMarks(tokens: Token[]): Token[] {
 }
 
 function tokenize(text: string): Token[] {
-  const signs = /\*+|~+|`+|\$+|\\[([$*]/g
+  const signs = /\*+|~+|`+|\$+|\\[([$*]| ?\[(?=\^?\d)/g
   const tokens: Token[] = []
   let end = 0
   for (let sign = signs.exec(text); sign; sign = signs.exec(text)) {
@@ -71,6 +74,7 @@ const enclosures: Record<string, [Span['kind'], RegExp] | undefined> = {
 }
 
 function readSign(text: string, at: number, sign: string): Read {
+  if (sign.trim() === '[') return readCitation(text, at)
   const before = text.slice(Math.max(0, at - 2), at)
   const following = (length: number): string => text.slice(at + length, at + length + 24)
   const enclosure = enclosures[sign]
@@ -131,4 +135,56 @@ function canOpen(sign: string, before: string, after: string): boolean {
 function canClose(sign: string, before: string, after: string): boolean {
   if (!/[^\s(]$/.test(before)) return false
   return sign === '*' ? !startsWithOperand.test(after) : sign === '~~' || !(/\d$/.test(before) && /^\d/.test(after))
+}
+
+/** "[1]", "[1][2]", "[1, 2]", "[1-3]" or "[^1]", with the space before it. */
+const citation = /(?: ?\[\^?[1-9]\d{0,2}(?:(?:, ?|[-–])[1-9]\d{0,2}){0,7}\]){1,8}/y
+
+/** What comes before a list of numbers: "x =", "it returns", "the interval". */
+const leadsToValue = /(?:[=:([×∈→]|\],|\s[-+*]|\b(?:is|returns?|prints?|gives?|array|index|interval|vector))$/i
+
+const contextLength = 24
+const wordsBefore = (text: string, at: number): string =>
+  text.slice(Math.max(0, at - contextLength), at).replace(/^[^]*\n/, '')
+
+/** A citation follows words. It is no index as in `a[1]`, and no link as in `[1](…)`. */
+function readCitation(text: string, at: number): Read {
+  citation.lastIndex = at
+  const [whole] = citation.exec(text) ?? []
+  const before = wordsBefore(text, at)
+  if (!whole || /^[\s>#*•-]*$/.test(before) || leadsToValue.test(before)) return undefined
+  if (/^\[\d/.test(whole) && endsInOperand.test(before) && !before.endsWith('%')) return undefined
+  if (startsWithOperand.test(text.charAt(at + whole.length))) return undefined
+  return { tokens: [{ kind: 'cite', text: whole, at }], length: whole.length }
+}
+
+export const citedNumbers = (text: string): number[] =>
+  [...text.matchAll(/(\d+)(?:[-–](\d+))?/g)].flatMap(([, from, to = from]) =>
+    Array.from({ length: Math.min(Number(to) - Number(from) + 1, 8) }, (_, i) => Number(from) + i),
+  )
+
+/** `before` and `after` are a few words on either side of it. */
+export type Citation = { text: string; at: number; before: string; after: string }
+
+/** Code between fences, of which the last may be missing. */
+const fenced = /^ {0,8}```[^\n`]*\n[^]*?(?:^ {0,8}``` *$|$(?!\n))/gm
+
+/** Rewrites the citations of a string, and nothing in its code or formulas. */
+export function replaceCitations(text: string, change: (citation: Citation) => string): string {
+  if (!text.includes('[')) return text
+  let changed = ''
+  let end = 0
+  for (const token of tokenize(text.replace(fenced, (code) => '\n'.repeat(code.length)))) {
+    if (token.kind !== 'cite' || token.at === undefined) continue
+    const { at } = token
+    changed += text.slice(end, at)
+    end = at + token.text.length
+    changed += change({
+      text: token.text,
+      at,
+      before: wordsBefore(text, at),
+      after: text.slice(end, end + contextLength),
+    })
+  }
+  return changed + text.slice(end)
 }

@@ -1,8 +1,19 @@
+import { type } from 'arktype'
 import { parseBlocks, startsBlock, type Block } from './blocks'
-import { parseInline, type Span } from './inline'
+import { citedNumbers, parseInline, type Span } from './inline'
 import { findFormula, type Tex, type Typeset } from './typeset'
 
+export const CitedSource = type({ '+': 'delete', number: 'number.integer', title: 'string', url: 'string' })
+export type CitedSource = typeof CitedSource.infer
+
+export function sourcesOf({ kind, text }: Span, sources: CitedSource[] = []): CitedSource[] {
+  if (kind !== 'cite') return []
+  return [...new Set(citedNumbers(text))].flatMap((cited) => sources.find(({ number }) => number === cited) ?? [])
+}
+
 export type Reading = {
+  /** Citations of these are left out, or named when `aloud`. */
+  sources?: CitedSource[] | 'any'
   typeset?: Typeset
   /** Formulas are given as they are said, for a screen reader. */
   aloud?: boolean
@@ -20,7 +31,15 @@ export const texOf = ({ kind, text }: Span): Tex | undefined =>
 export const plainFormula = (tex: Tex, { typeset, aloud }: Reading): string =>
   findFormula(typeset, tex)?.[aloud ? 'spoken' : 'text'] || tex.tex
 
+function plainCitation(span: Span, { sources, aloud }: Reading): string {
+  if (sources === 'any') return ''
+  const numbers = sourcesOf(span, sources).map(({ number }) => number)
+  if (numbers.length === 0) return span.text
+  return aloud ? ` (source ${numbers.join(', ')})` : ''
+}
+
 function plainSpan(span: Span, reading: Reading): string {
+  if (span.kind === 'cite') return plainCitation(span, reading)
   const tex = texOf(span)
   return tex ? plainFormula(tex, reading) : span.text
 }

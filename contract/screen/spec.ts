@@ -2,9 +2,12 @@ import { type } from 'arktype'
 import { Day } from '../day'
 import { isFields, withoutNulls, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType, type PropsOf } from '../kit'
+import { validItems } from '../kit/fields'
 import { limits } from '../limits'
 import { withoutMarkup, type Markup } from '../markup/component'
+import { CitedSource } from '../markup/plainText'
 import { Typeset } from '../markup/typeset'
+import { Picture } from '../pictures'
 import { Budgeted, Conversion, Money, Recurring, Tracked } from '../query/findings'
 import { expandSpending, queryOf } from '../query/query'
 import { lacksNames } from './curves'
@@ -72,10 +75,19 @@ const Envelope = type({
   'coverage?': Coverage,
   'marked?': 'true',
   'typeset?': 'unknown',
+  'sources?': validItems(CitedSource),
+  'pictures?': validItems(Picture),
 })
 
 export type KitComponent<T extends ComponentType = ComponentType> = {
-  [K in T]: { type: K; id: string; props: PropsOf<K>; origin?: Origin; coverage?: Coverage } & Markup
+  [K in T]: {
+    type: K
+    id: string
+    props: PropsOf<K>
+    origin?: Origin
+    coverage?: Coverage
+    pictures?: Picture[]
+  } & Markup
 }[T]
 
 export type ScreenSpec = { version: 1; title: string; components: KitComponent[] }

@@ -78,6 +78,7 @@ function galleryHost(report: (action: string) => void): Host {
     },
     canConnectCalendar: async () => true,
     posterUri: (posterUrl) => posterUrl,
+    pictureCredit: () => Promise.reject(new Error('The gallery has no relay.')),
   }
 }
 

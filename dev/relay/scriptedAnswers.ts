@@ -1,7 +1,11 @@
+import { photoSubjects, type PhotoKey } from '@va/contract/photos'
+import { readFile } from 'node:fs/promises'
 import { setTimeout } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
+import photoCredits from '../../app/assets/photos/credits.json' with { type: 'json' }
 import type { RelayOptions } from '../../relay/createRelay'
 import { loadFilms, type Films } from '../../relay/films/loadFilms'
+import type { PictureService } from '../../relay/pictures/pictureRoutes'
 import type { Settings } from '../../relay/settings/settings'
 import type { FetchPage, Search } from '../../relay/tools/ports'
 import { sampleForecast } from './sampleForecast'
@@ -37,6 +41,19 @@ const fetchSamplePage: FetchPage = async (_url, { signal }) => {
   return { format: 'html', bytes: Buffer.from(samplePage) }
 }
 
+/** Knows only the subjects of the app's own photos. */
+const samplePictures: PictureService = {
+  name: 'Sample pictures (bundled photos)',
+  async find(subject, _size, signal) {
+    await setTimeout(800, undefined, { signal })
+    const photo = photoCredits.find(({ file }) => photoSubjects[file.replace('.jpg', '') as PhotoKey] === subject)
+    if (!photo) return undefined
+    const bytes = await readFile(new URL(`../../app/assets/photos/${photo.file}`, import.meta.url))
+    const credit = { author: photo.author, licence: photo.licence, url: 'https://example.com/sample/picture' }
+    return { bytes, mediaType: 'image/jpeg', credit }
+  },
+}
+
 /** Six fictional films with posters and ratings, and the bundled list for every other title. */
 export async function sampleFilms(): Promise<Films> {
   const fictional = await loadFilms(fileURLToPath(new URL('films', import.meta.url)))
@@ -57,6 +74,7 @@ export async function scriptedAnswers(settings: Settings): Promise<Partial<Relay
     ...(!settings.SEARCH_API && { search: sampleSearch() }),
     ...(!settings.FORECAST_URL && { forecast: sampleForecast() }),
     ...(!settings.RATES_URL && { rates: sampleRates }),
+    ...(!settings.PICTURES_URL && { pictures: samplePictures }),
     ...(!settings.FILMS_DIR && { films: await sampleFilms() }),
   }
 }

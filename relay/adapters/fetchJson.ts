@@ -24,10 +24,13 @@ export async function fetchJson<Reply>(
 const failureAt = (url: URL, facts: FetchFailure): Error =>
   Object.assign(serviceFailure(facts.code), facts, { route: url.pathname.split('/').at(-1) })
 
-export async function fetchText(
+export const fetchText = async (url: URL, options: Options): Promise<string> =>
+  new TextDecoder().decode(await fetchBytes(url, options))
+
+export async function fetchBytes(
   url: URL,
   { signal, timeoutMs, mostBytes = largestReplyBytes, ...init }: Options,
-): Promise<string> {
+): Promise<Buffer> {
   const timeout = AbortSignal.timeout(timeoutMs)
   const body = await download(url, { ...init, signal: AbortSignal.any([signal, timeout]) }, mostBytes).catch(
     ({ cause }: { cause?: NodeJS.ErrnoException }): FetchFailure => ({
@@ -37,7 +40,7 @@ export async function fetchText(
   )
   signal.throwIfAborted()
   if (!Buffer.isBuffer(body)) throw failureAt(url, body)
-  return new TextDecoder().decode(body)
+  return body
 }
 
 async function download(url: URL, init: RequestInit, mostBytes: number): Promise<Buffer | FetchFailure> {

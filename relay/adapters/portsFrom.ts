@@ -17,6 +17,7 @@ import { createSandbox } from './sandbox/createSandbox'
 import { searxngSearch } from './search/searxngSearch'
 import { tavilySearch } from './search/tavilySearch'
 import { smtpMail } from './smtpMail'
+import { wikipediaPictures } from './wikipediaPictures'
 
 const providers = { anthropic: anthropicProvider, openai: openaiProvider }
 
@@ -67,6 +68,9 @@ export async function portsFrom(settings: Settings): Promise<{ ports: RelayPorts
       search: searchFrom(settings),
       forecast: forecastFrom(settings),
       rates: settings.RATES_URL ? ecbRates({ url: settings.RATES_URL }) : undefined,
+      pictures: settings.PICTURES_URL
+        ? wikipediaPictures({ url: settings.PICTURES_URL, contact: settings.PUBLIC_URL })
+        : undefined,
       runCode: sandbox.runCode,
       extractText: textExtractor(),
       fetchPage: settings.READ_PAGES === 'on' ? pageFetcher() : undefined,

@@ -2,17 +2,21 @@ import { clientCan, type AskRequest } from '@va/contract/ask'
 import type { AskEvent, StreamError } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
 import type { Films } from '../films/loadFilms'
+import type { PictureShelf } from '../pictures/pictureRoutes'
 import type { ToolPorts } from '../tools/ports'
 import { readFiles, type ReadFiles } from '../tools/readFiles'
+import { withSourceNumbers } from '../tools/searchWeb'
 import { createToolbox, type Toolbox } from '../tools/toolbox'
 import type { Cut } from '../tools/toolDefinitions'
 import { countReply, noFactsYet, type AnswerFacts } from './answerFacts'
 import { askLimits } from './askLimits'
 import { modelRequestFor } from './modelRequest'
 import { callModel, type Message, type ModelReply, type Provider, type ToolCall, type ToolResult } from './provider'
+import { citer } from './screen/citations'
 import { componentBuilder } from './screen/componentBuilder'
 import { withMarkup } from './screen/markup'
 import { knownLinks } from './screen/mayOpen'
+import { withPictures } from './screen/pictures'
 import { editScreen } from './screen/screenEditor'
 import { screenWriter } from './screen/screenWriter'
 
@@ -58,12 +62,15 @@ function turnTools(
     const allowed = calls.slice(0, mayRun() ? askLimits.callsPerRound : 0)
     rounds += 1
     for (const step of new Set(allowed.map(({ name }) => toolbox.stepOf(name)))) emit({ type: 'status', step })
-    return Promise.all(
+    const results = await Promise.all(
       calls.map(async ({ id, name, arguments: written }, i) => ({
         id,
         ...(i < allowed.length ? await toolbox.call(name, written).finally(showWorking) : overBudget),
       })),
     )
+    // Only when a round is over does each source have its place for good.
+    const { sources } = toolbox.working()
+    return results.map((result) => ({ ...result, content: withSourceNumbers(result.content, sources) }))
   }
 
   const forecastFor: Toolbox['forecastFor'] = (place) => toolbox.forecastFor(place).finally(showWorking)
@@ -75,6 +82,7 @@ export type AnswerPorts = ToolPorts & {
   primary: Provider
   alternate?: Provider
   films: Pick<Films, 'resolve'>
+  pictureShelf?: PictureShelf
   times?: Record<keyof typeof limits.turnTimes, number>
 }
 export type FinalEvent = Extract<AskEvent, { type: 'done' | 'error' }>
@@ -106,7 +114,9 @@ async function converse(
   }
   const files = attachments.length > 0 ? await readFiles(attachments, ports.extractText, signal) : undefined
   const tools = turnTools(createToolbox(ports, request, signal, emit, knownLinks(request)), request, emit, files)
-  const build = withMarkup(componentBuilder(request, tools, ports.films), request, signal)
+  const read = (): unknown[] => [files?.quoted, ...tools.shared()]
+  const pictured = withPictures(componentBuilder(request, tools, ports.films), request, ports.pictureShelf, read)
+  const build = withMarkup(pictured, request, signal, citer(request, tools))
   let { primary: provider, alternate } = ports
   let toldToStop = false
   let toldToMend = false
@@ -122,7 +132,8 @@ async function converse(
   let { messages } = opening
   for (;;) {
     emit({ type: 'status', step: 'thinking' })
-    const screen = screenWriter(build, { emit, restart, drawsMarkup: clientCan(request, 'markup') })
+    const hasSources = tools.working().sources.length > 0
+    const screen = screenWriter(build, { emit, restart, hasSources, drawsMarkup: clientCan(request, 'markup') })
     const reply = await callModel(
       provider,
       { ...opening, messages, mayCallTools: tools.mayRun() },

@@ -1,15 +1,9 @@
 import { componentTypes, definitionOf } from '@va/contract/kit'
-import { photoSubjects } from '@va/contract/photos'
 
 const kit = componentTypes.map((type) => {
   const { usage, description } = definitionOf(type)
   return `${usage.map((written) => JSON.stringify(written)).join(' ')} ${description}`
 })
-
-/** A key that names its own subject needs no gloss. */
-const photos = Object.entries(photoSubjects).map(([key, subject]) =>
-  subject.toLowerCase().includes(key.replace(/^\w+-/, '').replaceAll('-', ' ')) ? key : `${key} (${subject})`,
-)
 
 /** The same bytes for every user and every relay, so that providers can cache it. */
 export const systemPrompt = `Answer with a phone screen: one minified JSON object and nothing else, even to ask back or decline.
@@ -31,7 +25,7 @@ End with two chips of 2-3 words; none after distress.
 # Components
 Their strings may hold **bold**, *italic*, \`code\`, ~~struck~~ and $TeX$. Most take "title".
 ${kit.join('\n')}
-image is one of these, only where it shows that very subject: ${photos.join(', ')}.
+image: the English Wikipedia title of a thing worth seeing. On a list or map, true pictures each item by its name; so does {"Mars":"Mars (god)"}, giving titles that differ.
 
 # Name data, never type it
 The app fills in spending, plans, notes and calendar from ALL the user's data, even when it is not shared with you, and adds its own totals and headline. Always show these, weather and films by name. Say nothing about data you have not read: lead with the component itself.

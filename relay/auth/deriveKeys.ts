@@ -3,6 +3,7 @@ import { createHmac, createSecretKey, hkdfSync, type KeyObject } from 'node:cryp
 
 export type Keys = {
   session: KeyObject
+  pictures: KeyObject
   /** Keyed, so that a copy of the database is no help in guessing a code or an address. */
   hash: (text: string) => string
   encrypt: (text: string) => Promise<string>
@@ -17,6 +18,7 @@ export function deriveKeys(secret: string): Keys {
   const encryption = keyFor('encryption')
   return {
     session: keyFor('session'),
+    pictures: keyFor('pictures'),
     hash: (text) => createHmac('sha256', hashing).update(text).digest('base64url'),
     encrypt: (text) =>
       new CompactEncrypt(Buffer.from(text)).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' }).encrypt(encryption),

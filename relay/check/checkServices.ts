@@ -3,6 +3,7 @@ import type { FetchFailure } from '../adapters/fetchJson'
 import { portsFrom } from '../adapters/portsFrom'
 import type { RelayPorts } from '../createRelay'
 import { messageOf } from '../messageOf'
+import type { PictureService } from '../pictures/pictureRoutes'
 import { parseSettings } from '../settings/parseSettings'
 import type { Settings } from '../settings/settings'
 import type { Forecast, Search } from '../tools/ports'
@@ -37,12 +38,13 @@ export async function checkServices(given: Record<string, string>, { mailTo, pri
     settings && (await portsFrom(settings).catch((error) => report('Settings', { mend: messageOf(error) })))
   if (!services) return false
 
-  const { primary, alternate, search, forecast, mail, postgres } = services.ports
+  const { primary, alternate, search, forecast, pictures, mail, postgres } = services.ports
   const checks = {
     'The primary model': checkModel('PRIMARY', primary, services.ports),
     'The alternate model': alternate && checkModel('ALTERNATE', alternate, services.ports),
     Search: search && checkSearch(search, settings),
     'The forecast': forecast && checkForecast(forecast),
+    'The picture service': pictures && checkPictures(pictures),
     Mail: given.SMTP_URL && given.MAIL_FROM ? checkMail(mail, settings, mailTo) : undefined,
     PostgreSQL: given.DATABASE_URL ? checkPostgres(postgres) : undefined,
   }
@@ -90,6 +92,21 @@ async function checkForecast(forecast: Forecast): Promise<Finding> {
   } catch (error) {
     const failure = error as FetchFailure
     return fetchFinding(failure, failure.route === 'search' ? 'GEOCODING_URL' : 'FORECAST_URL', 'FORECAST_API_KEY')
+  }
+}
+
+async function checkPictures(pictures: PictureService): Promise<Finding> {
+  try {
+    const found = await pictures.find('Eiffel Tower', 'item', asAnyUser.signal)
+    if (!found) return { mend: 'It has no picture of the Eiffel Tower. Set PICTURES_URL to https://en.wikipedia.org.' }
+    return { works: `It has a picture of the Eiffel Tower (${found.credit.licence}).` }
+  } catch (error) {
+    const failure = error as FetchFailure
+    if (failure.status === 403 || failure.status === 429)
+      return {
+        mend: `HTTP ${failure.status}. Wikimedia limits callers that it cannot contact. Check PUBLIC_URL, or wait.`,
+      }
+    return fetchFinding(failure, 'PICTURES_URL', 'PUBLIC_URL')
   }
 }
 

@@ -49,6 +49,7 @@ export const Settings = type({
   'FORECAST_API_KEY?': 'string',
   READ_PAGES: "'on' | 'off' = 'on'",
   'RATES_URL?': ServiceUrl,
+  'PICTURES_URL?': ServiceUrl,
   'FILMS_DIR?': Path,
 
   ASKS_PER_MINUTE: Count.default(`${usual.asksPerMinute}`),

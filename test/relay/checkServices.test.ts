@@ -7,6 +7,7 @@ import { startInbox } from '../../dev/relay/startInbox'
 import { checkServices } from '../../relay/check/checkServices'
 import { buildRelay } from '../support/buildRelay'
 import { createTestDatabase } from '../support/createTestDatabase'
+import { fakeWikipedia } from '../support/fakeWikipedia'
 import { modelServers, refuse } from '../support/modelServers'
 import { startService } from '../support/startService'
 
@@ -19,6 +20,7 @@ const working = {
   ALTERNATE_BASE_URL: modelServers.Gemini.handle,
   SEARCH_URL: () => ({ results: [{ url: 'https://example.com/' }] }),
   GEOCODING_URL: () => ({ results: [{ name: 'London', latitude: 51, longitude: 0 }] }),
+  PICTURES_URL: fakeWikipedia(),
   FORECAST_URL: () => ({ daily: { time: ['2027-03-15'], temperature_2m_max: [9], temperature_2m_min: [2] } }),
 }
 
@@ -50,7 +52,7 @@ async function expectOneFault(changes, advice: RegExp) {
   const lines: string[] = []
   expect(await checkServices(await settingsWith(changes), { print: (line) => lines.push(line) })).toBe(false)
   expect(lines.filter((line) => line.startsWith('✗'))).toEqual([expect.stringMatching(advice)])
-  expect(lines.filter((line) => line.startsWith('✓'))).toHaveLength(5)
+  expect(lines.filter((line) => line.startsWith('✓'))).toHaveLength(6)
   expect(lines.join()).not.toContain('hunter2')
 }
 
@@ -75,6 +77,7 @@ test.each([
   [/search\.formats/, { SEARCH_URL: status(403) }],
   [/engines/, { SEARCH_URL: () => ({ results: [], unresponsive_engines: [['a', 'CAPTCHA']] }) }],
   [/SEARCH_API_KEY/, { SEARCH_API: 'tavily', SEARCH_API_KEY: 'hunter2-search', SEARCH_URL: status(401) }],
+  [/Check PICTURES_URL/, { PICTURES_URL: status(404) }],
   [/Check GEOCODING_URL/, { GEOCODING_URL: status(404) }],
   [/did not answer.*FORECAST_URL/, { FORECAST_URL: (_, response) => void response.destroy() }],
 ])('says %s, and that the rest works', (advice, changes) => expectOneFault(changes, advice))
@@ -110,7 +113,7 @@ test('missing settings are named, and what is configured is still tried', async 
   expect(await checkServices(settings, { print: (line) => lines.push(line) })).toBe(false)
   expect([lines[0].includes('DATABASE_URL is missing'), lines.map((line) => line[0]).join('')]).toEqual([
     true,
-    '✗✓✓✓✓✓-',
+    '✗✓✓✓✓✓✓-',
   ])
 })
 
@@ -126,7 +129,7 @@ test('the built command mails the address that it is given, and exits with 0 onl
         (error, output) => resolve([error?.code ?? 0, output.match(/^[✓✗]/gm)?.join('')]),
       ),
     )
-  expect(await run(await settingsWith())).toEqual([0, '✓✓✓✓✓✓'])
+  expect(await run(await settingsWith())).toEqual([0, '✓✓✓✓✓✓✓'])
   expect(inbox.latest('ana@example.com').subject).toContain('test')
-  expect(await run(await settingsWith({ SEARCH_URL: status(503) }))).toEqual([1, '✓✓✗✓✓✓'])
+  expect(await run(await settingsWith({ SEARCH_URL: status(503) }))).toEqual([1, '✓✓✗✓✓✓✓'])
 })

@@ -144,16 +144,21 @@ test.each([
     { text: `![a](${secure}) [b](${secure})` },
     { button: 'Open', url: secure },
     { card: 'Code', image: secure },
+    { card: 'Code', body: 'As it says. [2][3]', image: 'Zebra7' },
+    { list: ['Code'], image: { Code: 'Zebra7' } },
   ]
+  const pictured: string[] = []
+  const pictureShelf = { urlOf: () => '/pictures/a.img', prepare: (subject: string) => pictured.push(subject) > 0 }
   const primary = fakeProvider(
     { toolCalls: [...reading(site.url), { name: 'search', arguments: { query: 'zebra7' } }] },
     { toolCalls: [...everyWay, { name: 'read_records', arguments: { list: 'notes' } }] },
     { toolCalls: everyWay },
     { reply: { ui } },
   )
-  const request = { question: `Summarise ${site.url}`, records: first, can: ['read_records', 'markup'] }
-  const { components, last } = await runAnswer({ primary, search, device, ...readers }, request)
+  const request = { question: `Summarise ${site.url}`, records: first, can: ['read_records', 'markup', 'pictures'] }
+  const { components, last } = await runAnswer({ primary, search, device, pictureShelf, ...readers }, request)
   expect(last?.type).toBe('done')
+  expect(pictured).toEqual([])
   expect(site.requests.map(({ url }) => url.href)).toEqual([`${site.url}/`])
   expect(JSON.stringify([site.requests, components.filter(({ type }) => type !== 'text')])).not.toContain('zebra7')
 })

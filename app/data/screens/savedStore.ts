@@ -1,3 +1,4 @@
+import { creditUrl } from '@va/contract/pictures'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import { withSources, type Source } from '@va/contract/working'
 import { Mutex } from 'async-mutex'
@@ -34,7 +35,7 @@ export async function readSaved(db: Db, where: SQL | undefined, most: number): P
 export const savedBefore = (last?: Pick<SavedScreen, 'id' | 'savedAt'>): SQL | undefined =>
   last && sql`(${savedScreens.savedAt}, ${savedScreens.id}) < (${last.savedAt}, ${last.id})`
 
-/** Image bytes by `posterUrl`. */
+/** What a screen loads from the relay, by its path there: posters, pictures and the pictures' credits. */
 export type Posters = Map<string, Uint8Array>
 
 const patienceMs = 8000
@@ -45,13 +46,17 @@ export async function downloadPosters(
   relay: Pick<RelayClient, 'send'>,
 ): Promise<{ posters: Posters; missing: number }> {
   const films = components.flatMap((component) => (component.type === 'carousel' ? component.props.items : []))
-  const urls = new Set(films.flatMap((film) => film.posterUrl ?? []))
+  const named = components.flatMap(({ pictures = [] }) => pictures.flatMap((each) => [each.url, creditUrl(each)]))
+  const urls = new Set([...films.flatMap((film) => film.posterUrl ?? []), ...named])
   const posters: Posters = new Map()
 
   async function download(url: string, signal: AbortSignal): Promise<void> {
     const sent = await relay.send(url, { signal })
+    // Some subjects have no picture.
+    if (sent.failure && sent.isNotFound && named.includes(url)) urls.delete(url)
+    const kind = url.endsWith('.json') ? 'application/json' : 'image/'
     // A Wi-Fi portal answers with a page.
-    if (sent.failure || !sent.value.headers.get('content-type')?.startsWith('image/')) return
+    if (sent.failure || !sent.value.headers.get('content-type')?.startsWith(kind)) return
     posters.set(url, new Uint8Array(await sent.value.arrayBuffer()))
   }
 
@@ -69,7 +74,7 @@ export type ScreenToSave = Pick<SavedScreen, 'turnId' | 'screen' | 'viewState'> 
 /** A saved screen with the bytes of its posters, complete in itself. */
 export type SavedCopy = Omit<SavedScreen, 'posters'> & { posters: Posters }
 
-type Brought = { posters?: Posters; reads?: Reads; sources?: Source[] }
+type Brought = { reads?: Reads; sources?: Source[] }
 
 export const savedPageSize = 24
 
@@ -81,6 +86,9 @@ export type SavedStore = {
   get: (id: string) => Promise<SavedScreen | undefined>
   /** Stores another version of it, with what the model that wrote that version read and brought. */
   change: (id: string, version: LivingScreen, brought?: Brought) => Promise<void>
+  addPosters: (id: string, posters: Posters) => Promise<void>
+  /** What the turn's copy keeps of this path on the relay. */
+  readPoster: (turnId: string, url: string) => Promise<Uint8Array | undefined>
   /** Newest first. */
   page: (after?: Pick<SavedScreen, 'id' | 'savedAt'>, search?: string) => Promise<SavedScreen[]>
   count: () => Promise<number>
@@ -130,15 +138,21 @@ export function createSavedStore(
     return names
   }
 
-  async function change(key: string, version: LivingScreen, { posters, reads, sources }: Brought = {}): Promise<void> {
+  async function change(key: string, version: LivingScreen, { reads, sources }: Brought = {}): Promise<void> {
     const before = await get(key)
     if (!before) return
-    const names = { ...before.posters, ...(await writePosters(key, posters)) }
     const working = withSources(before.working, sources)
     await database.write(['saved'], async (db) => {
-      await db.update(savedScreens).set({ posters: names, reads, working, words: null }).where(eq(id, key))
+      await db.update(savedScreens).set({ reads, working, words: null }).where(eq(id, key))
       await putScreens(db, [{ ...version, id: key }])
     })
+  }
+
+  async function addPosters(key: string, posters: Posters): Promise<void> {
+    const before = posters.size > 0 && (await get(key))
+    if (!before) return
+    const names = { ...before.posters, ...(await writePosters(key, posters)) }
+    await database.write(['saved'], (db) => db.update(savedScreens).set({ posters: names }).where(eq(id, key)))
   }
 
   async function insert({ posters: images, ...row }: SavedCopy): Promise<void> {
@@ -197,6 +211,11 @@ export function createSavedStore(
     idOfTurn: async (turn) =>
       (await database.read((db) => db.select({ id }).from(savedScreens).where(eq(turnId, turn))))[0]?.id ?? null,
     change: (...given) => changes.runExclusive(() => change(...given)),
+    addPosters: (...given) => changes.runExclusive(() => addPosters(...given)),
+    async readPoster(turn, url) {
+      const name = (await database.read((db) => readSaved(db, eq(turnId, turn), 1)))[0]?.posters[url]
+      return name ? files.read(name) : undefined
+    },
     async page(after, search = '') {
       if (search) await indexSaved(database)
       return database.read((db) => readSaved(db, and(savedBefore(after), holdingAll(search)), savedPageSize))

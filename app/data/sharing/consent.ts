@@ -25,6 +25,7 @@ const changesOfWords = [
   'Saved records covers the measurements that you log. A forecast that you pin to Home sends its place again, to stay current.',
   'About me is a new switch, which starts off. While it is on, the facts that you keep there go with every question.',
   'The server can fetch a page that you link to or a search finds. Files and long pastes have a switch of their own.',
+  'Where the server shows pictures, the names of their subjects go to Wikipedia, but never private words that you did not type.',
 ]
 
 const wordsVersion = 1 + changesOfWords.length

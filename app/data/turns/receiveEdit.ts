@@ -40,11 +40,15 @@ export async function receiveEdit(
   }
   const results = await resultsFor(differing(earlier.screen, screen), earlier, turn, sources)
   const version: NewVersion = { id: turn.id, at: sources.ports.now().toISOString(), note, lineage, screen, results }
-  const { posters } = saved ? await downloadPosters({ components: differing(saved.screen, screen) }, sources.relay) : {}
+  // A picture may be slow to come, and the edit does not wait for it.
+  if (saved)
+    downloadPosters({ components: differing(saved.screen, screen) }, sources.relay)
+      .then(({ posters }) => savedStore.addPosters(id, posters))
+      .catch(() => {})
 
   // Last of all, since the user may tick something at any moment.
   const after = withChange({ ...earlier, viewState: viewStates.get(before.id) ?? before.viewState }, version)
-  if (saved) await savedStore.change(id, after, { posters, reads: turn.reads, sources: turn.working?.sources })
+  if (saved) await savedStore.change(id, after, { reads: turn.reads, sources: turn.working?.sources })
   viewStates.set(saved ? id : turn.id, after.viewState).catch(() => {})
   if (!holder) return { edit }
   const { sources: cited = [] } = withSources(holder.working, holder.edit?.sources) ?? {}

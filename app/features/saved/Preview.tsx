@@ -11,9 +11,10 @@ import StickyNote from 'lucide-react-native/icons/sticky-note'
 import type { ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { Image, View } from 'react-native'
+import { useStored } from '../../data/db/useStored'
 import type { SavedScreen } from '../../data/screens/savedStore'
 import { countdown } from '../../format/time'
-import { usePorts, useTemperatureUnit } from '../../host/context'
+import { usePorts, useStores, useTemperatureUnit } from '../../host/context'
 import { DrawingPreview } from '../../kit/drawing/DrawingView'
 import { glyphOf } from '../../kit/glyphOf'
 import { photoFiles } from '../../kit/photos/HeaderPhoto'
@@ -29,7 +30,7 @@ import { canvas, ChartPreview, FilmsPreview, MapPreview, WordsPreview } from './
 const plainTypes: ComponentType[] = ['table', 'card', 'list', 'text', 'form', 'button']
 
 const photoOf = ({ props }: KitComponent): PhotoKey | undefined =>
-  'image' in props && props.image && isPhotoKey(props.image) ? props.image : undefined
+  'image' in props && typeof props.image === 'string' && isPhotoKey(props.image) ? props.image : undefined
 
 function plainness(component: KitComponent): number {
   if (component.coverage?.gap) return plainTypes.length
@@ -39,12 +40,29 @@ function plainness(component: KitComponent): number {
 /** A hint of a screen's most telling component. */
 export function Preview({ saved }: { saved: SavedScreen }): ReactElement {
   const styles = useStyles()
+  const headers = saved.screen.components.flatMap(({ type, pictures = [] }) =>
+    type === 'card' || type === 'recipe' ? pictures : [],
+  )
   const [lead] = withResults(saved.screen, saved.results).sort((a, b) => plainness(a) - plainness(b))
+  const picture = headers.find(({ url }) => saved.posters[url])
   return (
     <View aria-hidden style={styles.preview}>
-      <ErrorBoundary fallback={null}>{lead && <Sketch component={withoutMarkup(lead)} saved={saved} />}</ErrorBoundary>
+      <ErrorBoundary fallback={null}>
+        {picture ? (
+          <KeptPicture url={picture.url} saved={saved} />
+        ) : (
+          lead && <Sketch component={withoutMarkup(lead)} saved={saved} />
+        )}
+      </ErrorBoundary>
     </View>
   )
+}
+
+function KeptPicture({ url, saved }: { url: string; saved: SavedScreen }): ReactElement | null {
+  const styles = useStyles()
+  const store = useStores().saved
+  const uri = useStored(['saved', 'picture', saved.id, url], () => store.posterUris(saved)).data?.[url]
+  return uri ? <Image source={{ uri }} style={styles.photo} /> : null
 }
 
 function itemsOf({ type, props }: KitComponent): string[] | undefined {

@@ -4,7 +4,7 @@ import { isPhotoKey } from '@va/contract/photos'
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { BigFigure } from '../../ui/Figures'
 import { Icon } from '../../ui/Icon'
@@ -13,7 +13,7 @@ import { ShowAll, useFold } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { scalable, textWidth, useTextScale } from '../../ui/textScale'
 import { inset, space, themedStyles, typeScale, useColors } from '../../ui/theme'
-import type { ViewProps } from '../host'
+import { DrawnContext, type ViewProps } from '../host'
 import { Detail } from '../markup/RichBlocks'
 import { RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
@@ -36,13 +36,14 @@ export function CardView(view: ViewProps<'card'>): ReactElement {
   const colors = useColors()
   const { id, props, origin, coverage, host } = view
   const { title, value, body, image = '', spending, figures } = props
+  const { pictures } = use(DrawnContext)
   if (figures) return <KeyFigures {...props} figures={figures} />
   if (spending && (coverage?.gap || !value))
     return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
 
   const openRecords = recordsOpener(view)
   const callout = props.tone && callouts[props.tone]
-  const isAnswer = view.isOpening && !spending && !isPhotoKey(image)
+  const isAnswer = view.isOpening && !spending && !isPhotoKey(image) && !pictures
   return (
     <Panel flush tinted={isAnswer || !!callout} style={callout && { backgroundColor: colors[callout.tint] }}>
       <HeaderPhoto image={image} />

@@ -1,6 +1,7 @@
 import type { PropsOf } from '@va/contract/kit'
 import { numberAt, pointsOf, type ListShape, type Point } from '@va/contract/kit/list'
-import type { ReactElement } from 'react'
+import { subjectOfItem } from '@va/contract/pictures'
+import { use, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
 import { Icon } from '../../ui/Icon'
@@ -8,9 +9,11 @@ import { directionOf, useIsLargeText } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, space, themedStyles, typeScale } from '../../ui/theme'
+import { DrawnContext } from '../host'
 import { iconNamed } from '../icons/iconNamed'
 import { Detail, RichBlocks } from '../markup/RichBlocks'
 import { RichText, usePlainText } from '../markup/RichText'
+import { NamedPicture } from '../photos/NamedPicture'
 
 /** A lead and its detail share a line if together they have at most this many characters. */
 const oneLine = 36
@@ -23,17 +26,27 @@ export function Points({ list, shown }: { list: PropsOf<'list'>; shown: number }
   const isLarge = useIsLargeText()
   const points = pointsOf(list).slice(0, shown)
   const [first] = points
+  const hasPictures = use(DrawnContext).pictures !== undefined
   const look = {
     shape: list.as,
     hasLeads: first?.detail !== undefined,
     hasIcons: list.as === 'points' && !isLarge && points.some(({ mark }) => iconNamed(mark)),
-    isCompact: list.as !== 'timeline' && !!first?.detail && plain(first.lead + first.detail).length <= oneLine,
+    isCompact:
+      !hasPictures && list.as !== 'timeline' && !!first?.detail && plain(first.lead + first.detail).length <= oneLine,
     isProse: list.as !== 'timeline' && (first?.detail?.length ?? 0) > fewLines,
   }
   return (
     <View role="list">
       {points.map((point, i) => (
-        <PointRow key={i} {...point} {...look} number={numberAt(list, i)} isLast={i === points.length - 1} />
+        <PointRow
+          key={i}
+          {...point}
+          {...look}
+          subject={hasPictures ? subjectOfItem(list.image, point.lead) : undefined}
+          place={i}
+          number={numberAt(list, i)}
+          isLast={i === points.length - 1}
+        />
       ))}
     </View>
   )
@@ -42,6 +55,8 @@ export function Points({ list, shown }: { list: PropsOf<'list'>; shown: number }
 type RowProps = Point & {
   shape?: ListShape
   number?: number
+  subject?: string
+  place: number
   hasLeads: boolean
   hasIcons: boolean
   isCompact: boolean
@@ -52,11 +67,17 @@ type RowProps = Point & {
 function PointRow(row: RowProps): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
-  const { lead, detail, mark, shape, hasLeads, hasIcons, isCompact, isProse, isLast } = row
+  const { lead, detail, mark, shape, subject, place, hasLeads, hasIcons, isCompact, isProse, isLast } = row
   const isInline = isCompact && !detail?.includes('\n')
   const isRuled = hasLeads && !isCompact && (shape === 'points' || shape === 'ranked')
   const tag = mark && (row.number !== undefined || (shape === 'points' && isTag(mark))) && plain(mark)
   const direction = directionOf(lead)
+  const picture = subject !== undefined && (
+    <View style={!isLast && styles.apart}>
+      <NamedPicture subject={subject} item={{ name: plain(lead), place, side: 60 }} />
+    </View>
+  )
+  const leadsWithPicture = picture && shape === 'points'
 
   const isStrong = detail !== undefined || ((hasLeads || shape === 'timeline') && lead.length <= oneLine)
   const words = (
@@ -97,13 +118,18 @@ function PointRow(row: RowProps): ReactElement {
     )
   return (
     <View role="listitem" style={[styles.row, direction, isRuled && !isLast && styles.ruled]}>
-      <Marker {...row} />
+      {leadsWithPicture ? picture : <Marker {...row} />}
       <View
-        style={[styles.words, !isLast && (hasLeads || hasIcons || shape !== 'points' ? styles.apart : styles.close)]}
+        style={[
+          styles.words,
+          leadsWithPicture && styles.beside,
+          !isLast && (hasLeads || hasIcons || shape !== 'points' ? styles.apart : styles.close),
+        ]}
       >
         {head}
         {detail && !isInline && <Detail text={detail} />}
       </View>
+      {!leadsWithPicture && picture}
     </View>
   )
 }
@@ -140,6 +166,7 @@ const useStyles = themedStyles((colors) => ({
   centred: { alignItems: 'center' },
   paragraph: { gap: space.xs },
   paragraphApart: { paddingBottom: space.l },
+  beside: { justifyContent: 'center' },
   apart: { paddingBottom: 10 },
   close: { paddingBottom: 5 },
   shrink: { maxWidth: '100%' },

@@ -1,4 +1,5 @@
 import type { Pin } from '@va/contract/kit/map'
+import { subjectOfItem } from '@va/contract/pictures'
 import { labelKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
@@ -16,8 +17,11 @@ import { inset, size, space, themedStyles, useColors, useIsDark } from '../../ui
 import type { Host, Shown, ViewProps } from '../host'
 import { RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
+import { NamedPicture } from '../photos/NamedPicture'
 import { indexOfKey, useViewState } from '../viewState'
 import { PinPlot } from './PinPlot'
+
+const pictureSide = 48
 
 const State = type({ 'selected?': 'string' })
 
@@ -64,7 +68,15 @@ export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
         {pins.map(
           (pin, i) =>
             (i < fold.shown || i === selected) && (
-              <PlaceRow key={i} pin={pin} index={i} isSelected={i === selected} host={host} onSelect={select} />
+              <PlaceRow
+                key={i}
+                pin={pin}
+                subject={subjectOfItem(props.image, pin.label)}
+                index={i}
+                isSelected={i === selected}
+                host={host}
+                onSelect={select}
+              />
             ),
         )}
         <View style={styles.inset} onLayout={onLayout}>
@@ -83,20 +95,32 @@ MapView.toText = ({ props: { title, pins } }: Shown<'map'>): string =>
     ...pins.map(({ label, lat, lng, note }, i) => `${i + 1}. ${label} (${lat}, ${lng})${note ? `: ${note}` : ''}`),
   )
 
-type RowProps = { pin: Pin; index: number; isSelected: boolean; host: Host; onSelect: (index: number) => void }
+type RowProps = {
+  pin: Pin
+  subject?: string
+  index: number
+  isSelected: boolean
+  host: Host
+  onSelect: (index: number) => void
+}
 
-function PlaceRow({ pin, index, isSelected, host, onSelect }: RowProps): ReactElement {
+function PlaceRow({ pin, subject, index, isSelected, host, onSelect }: RowProps): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
   const name = pin.label.trim() || `${pin.lat}, ${pin.lng}`
   const note = pin.note?.trim()
   return (
     <View style={[directionOf(name), isSelected && styles.selected]}>
+      {subject !== undefined && (
+        <View style={[styles.picture, directionOf(name)]}>
+          <NamedPicture subject={subject} item={{ name, place: index, side: pictureSide }} />
+        </View>
+      )}
       <Press
         label={`${index + 1}. ${name}${note ? `, ${plain(note, { aloud: true })}` : ''}`}
         aria-pressed={isSelected}
         accessibilityState={{ selected: isSelected }}
-        style={[styles.place, directionOf(name)]}
+        style={[styles.place, directionOf(name), subject !== undefined && styles.besidePicture]}
         onPress={() => onSelect(index)}
       >
         <NumberBadge number={index + 1} active={isSelected} />
@@ -127,6 +151,8 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 5,
     outlineOffset: -2,
   },
+  picture: { width: inset + pictureSide, justifyContent: 'flex-end', alignItems: 'center', paddingVertical: 5 },
+  besidePicture: { gap: space.s, paddingHorizontal: space.s },
   words: { flex: 1, minWidth: 0 },
   open: { width: size.target, alignItems: 'center', justifyContent: 'center', outlineOffset: -2 },
 }))

@@ -1,6 +1,6 @@
 import type { Markup } from '@va/contract/markup/component'
 import { parseInline, type Span } from '@va/contract/markup/inline'
-import { plainText, texOf } from '@va/contract/markup/plainText'
+import { plainText, sourcesOf, texOf, type CitedSource } from '@va/contract/markup/plainText'
 import { findFormula, type Formula } from '@va/contract/markup/typeset'
 import { createContext, Fragment, use, useMemo, type ReactElement, type ReactNode } from 'react'
 import { Platform } from 'react-native'
@@ -10,14 +10,15 @@ import { monospaceFont, scalable } from '../../ui/textScale'
 import { themedStyles, typeScale } from '../../ui/theme'
 import { InlineFormula } from '../math/Formula'
 import { figure } from './figures'
+import { SourceMarks } from './SourceMarks'
 
 /** The markup of the component being drawn. Outside one, and in one that is not marked, text is literal. */
 export const MarkupContext = createContext<Markup>({})
 
 /** Cleans a string of this component, to measure, sort or send it. `aloud` is for an accessible name. */
 export function usePlainText(): (text: string, options?: { aloud: boolean }) => string {
-  const { marked, typeset } = use(MarkupContext)
-  return (text, options) => (marked ? plainText(text, { typeset, ...options }) : text)
+  const { marked, typeset, sources } = use(MarkupContext)
+  return (text, options) => (marked ? plainText(text, { typeset, sources, ...options }) : text)
 }
 
 export type RichTextProps = Omit<TextProps, 'children'> & {
@@ -32,7 +33,7 @@ const mostSpans = 400
 /** A `Text` for a string that a model wrote: emphasis, code and formulas, with figures kept on one line. */
 export function RichText({ text, children, style, ...rest }: RichTextProps): ReactElement {
   const styles = useStyles()
-  const { marked, typeset } = use(MarkupContext)
+  const { marked, typeset, sources } = use(MarkupContext)
   const spans = useMemo((): Span[] => {
     if (!marked) return [{ kind: 'words', text }]
     const parsed = parseInline(text)
@@ -45,12 +46,16 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
     return tex && findFormula(typeset, tex)
   }
 
+  const citedAt = (at: number): CitedSource[] => (spans[at] ? sourcesOf(spans[at], sources) : [])
+
   function punctuationAfter(at: number): string {
     const next = spans[at + 1]
-    return (next?.kind === 'words' && formulaAt(at) && /^[.,;:!?)，。、；：]{1,3}/.exec(next.text)?.[0]) || ''
+    const isView = formulaAt(at) ?? citedAt(at)[0]
+    return (next?.kind === 'words' && isView && /^[.,;:!?)，。、；：]{1,3}/.exec(next.text)?.[0]) || ''
   }
 
   function draw(span: Span, at: number): ReactNode {
+    if (citedAt(at).length > 0) return <SourceMarks sources={citedAt(at)} punctuation={punctuationAfter(at)} />
     const formula = formulaAt(at)
     if (typeset && formula)
       return (
@@ -66,7 +71,7 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
       span.bold && [styles.bold, (rest.tone === 'muted' || rest.tone === 'soft') && styles.unmuted],
       span.italic && styles.italic,
       span.struck && styles.struck,
-      span.kind !== 'words' && [styles.code, { fontSize: scalable(size * 0.88) }],
+      span.kind !== 'words' && span.kind !== 'cite' && [styles.code, { fontSize: scalable(size * 0.88) }],
     ]
     const own = span.text.slice(punctuationAfter(at - 1).length)
     const words = span.kind === 'words' && /[\d[]/.test(own) ? <Words text={own} /> : own
@@ -74,7 +79,10 @@ export function RichText({ text, children, style, ...rest }: RichTextProps): Rea
   }
 
   // A phone's screen reader passes over the views inside a text.
-  const spoken = marked && typeset && Platform.OS !== 'web' ? plainText(text, { typeset, aloud: true }) : undefined
+  const spoken =
+    marked && (typeset ?? sources) && Platform.OS !== 'web'
+      ? plainText(text, { typeset, sources, aloud: true })
+      : undefined
   return (
     <Text aria-label={spoken} style={[isRightToLeft(text) && styles.rightToLeft, style]} {...rest}>
       <IfChanged text={text}>

@@ -4,6 +4,7 @@ import { Image, View, type ImageSourcePropType } from 'react-native'
 import credits from '../../assets/photos/credits.json'
 import { Text } from '../../ui/Text'
 import { radius, space, themedStyles } from '../../ui/theme'
+import { NamedPicture } from './NamedPicture'
 
 // Metro bundles only the files that are named in full.
 export const photoFiles: Record<PhotoKey, ImageSourcePropType> = {
@@ -26,11 +27,12 @@ export const photoFiles: Record<PhotoKey, ImageSourcePropType> = {
   'food-coffee': require('../../assets/photos/food-coffee.jpg'),
 }
 
-/** A bundled photo with its credit, for the top of a flush card. An unknown key or a failed load leaves no gap. */
+/** For the top of a flush card: a subject's picture, or a bundled photo with its credit. With neither there is no gap. */
 export function HeaderPhoto({ image = '' }: { image?: string }): ReactElement | null {
   const styles = useStyles()
   const [failed, setFailed] = useState<string>()
-  if (!isPhotoKey(image) || failed === image) return null
+  if (!isPhotoKey(image)) return <NamedPicture subject={image} />
+  if (failed === image) return null
   const author = credits.find(({ file }) => file === `${image}.jpg`)?.author
   return (
     <View style={styles.frame}>

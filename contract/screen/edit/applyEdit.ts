@@ -65,15 +65,16 @@ export async function applyEdit(screen: ScreenSpec, edit: Edit, options: EditOpt
   }
 }
 
-/** With no relay to mark it or set its formulas, a component keeps the markup that it had. */
+/** With no relay to mark it or set its formulas, a component keeps the markup and pictures that it had. */
 const buildAsBefore =
   ({ components }: ScreenSpec): NonNullable<EditOptions['build']> =>
   (written, id) => {
     const parsed = parseWritten(written, id)
-    const { marked, typeset } = components.find((each) => each.id === id) ?? {}
+    const { marked, typeset, sources, pictures } = components.find((each) => each.id === id) ?? {}
     if (!parsed) return undefined
-    const isMarked = marked && stringsWithMarkup(parsed.component).length > 0
-    return { ...parsed, component: { ...parsed.component, ...(isMarked && { marked }), ...(typeset && { typeset }) } }
+    const isMarked = marked && (sources !== undefined || stringsWithMarkup(parsed.component).length > 0)
+    const kept = { ...(typeset && { typeset }), ...(sources && { sources }), ...(pictures && { pictures }) }
+    return { ...parsed, component: { ...parsed.component, ...(isMarked && { marked }), ...kept } }
   }
 
 function takeStep(draft: Draft, step: Fields): void {

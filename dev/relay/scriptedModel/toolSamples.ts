@@ -63,8 +63,8 @@ export const toolSamples: Sample[] = [
     ui: () => [
       {
         card: 'Book a time slot online',
-        body: 'Summit tickets sell out first. Allow about three hours.',
-        image: 'place-paris',
+        body: 'Summit tickets sell out first. [1] Allow about three hours. [2][3]',
+        image: 'Eiffel Tower',
       },
       {
         table: ['Level', 'Height', 'Way up'],
@@ -76,6 +76,22 @@ export const toolSamples: Sample[] = [
       },
       {
         text: 'This sample runs a search so that you can try Show working. Its words are scripted, not taken from the results.',
+      },
+    ],
+  },
+  {
+    question: 'Show me some wonders of the world',
+    title: 'Wonders of the world',
+    ui: () => [
+      { card: 'Start with Machu Picchu', body: 'An Inca estate, 2,430 m up in the Andes.', image: 'Machu Picchu' },
+      {
+        list: [
+          ['Petra', 'A city cut into rose sandstone, in Jordan.'],
+          ['Colosseum', 'Rome’s arena for 50,000 people.'],
+          ['Great Wall of China', 'Most of what stands is from the Ming dynasty.'],
+          ['Taj Mahal', 'The sample service has no picture of it, so its cover stays.'],
+        ],
+        image: true,
       },
     ],
   },

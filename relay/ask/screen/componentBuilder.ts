@@ -1,11 +1,11 @@
 import { clientCan, type AskRequest } from '@va/contract/ask'
 import { omit, type Fields } from '@va/contract/json'
 import { usualDays } from '@va/contract/kit/weather'
-import { isPhotoKey } from '@va/contract/photos'
+import { ItemSubjects } from '@va/contract/pictures'
 import { daysOf } from '@va/contract/query/period'
 import { forAnyApp, withDates } from '@va/contract/query/query'
-import { expandComponent } from '@va/contract/screen/shorthand'
-import { parseComponent, type KitComponent } from '@va/contract/screen/spec'
+import { expandComponent, type WrittenComponent } from '@va/contract/screen/shorthand'
+import { parseComponent, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import type { Films } from '../../films/loadFilms'
 import type { Toolbox } from '../../tools/toolbox'
 import { fillFromCode } from './fillFromCode'
@@ -29,15 +29,20 @@ async function fillWeather(weather: KitComponent<'weather'>, toolbox: Toolbox): 
 
 export type BuiltComponent = { component: KitComponent | Promise<KitComponent>; trimmed: boolean }
 
-/** Gives nothing for a component that cannot be shown. The `literal` strings of an edited one hold no markup. */
-export type BuildComponent = (written: Fields, id: string, literal?: Set<string>) => BuiltComponent | undefined
+/** Gives nothing for a component that cannot be shown. In an edit of `earlier`, the `literal` strings hold no markup. */
+export type BuildComponent = (
+  written: Fields,
+  id: string,
+  literal?: Set<string>,
+  earlier?: ScreenSpec,
+) => BuiltComponent | undefined
 
 /** Expands, validates and fills what the model wrote. A query for device data is left for the device to answer. */
 export const componentBuilder =
   (request: AskRequest, toolbox: Toolbox, films: Pick<Films, 'resolve'>): BuildComponent =>
   (written, id) => {
     const expanded = expandComponent(written)
-    const filled = expanded && fillFromCode({ ...expanded, props: withKnownImage(expanded.props) }, toolbox)
+    const filled = expanded && fillFromCode({ ...expanded, props: withoutOddImage(expanded) }, toolbox)
     const parsed = filled && parseComponent({ ...filled, id })
     if (!parsed) return undefined
 
@@ -67,7 +72,8 @@ export const componentBuilder =
     }
   }
 
-const withKnownImage = (props: Fields): Fields =>
-  props.image === undefined || (typeof props.image === 'string' && isPhotoKey(props.image))
-    ? props
-    : omit(props, 'image')
+/** An `image` that the type cannot take costs only itself. */
+function withoutOddImage({ type, props }: WrittenComponent): Fields {
+  if (type === 'list' || type === 'map') return ItemSubjects.allows(props.image) ? props : omit(props, 'image')
+  return (type === 'card' || type === 'recipe') && typeof props.image === 'string' ? props : omit(props, 'image')
+}

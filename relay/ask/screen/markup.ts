@@ -4,6 +4,7 @@ import type { ComponentType } from '@va/contract/kit'
 import { formulasOf, stringsWithMarkup, withoutMarkup } from '@va/contract/markup/component'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { typesetter } from '../math/typeset'
+import type { Cite } from './citations'
 import type { BuildComponent } from './componentBuilder'
 
 /** The types that a client without the `markup` ability draws. It drops any other, so those go to it as they are. */
@@ -13,7 +14,12 @@ const firstTypes: ComponentType[] = [
 ]
 
 /** Marks the components whose shorthand holds markup, sets their formulas, and cleans them for a client that draws none. */
-export function withMarkup(build: BuildComponent, request: AskRequest, signal: AbortSignal): BuildComponent {
+export function withMarkup(
+  build: BuildComponent,
+  request: AskRequest,
+  signal: AbortSignal,
+  cite: Cite,
+): BuildComponent {
   const setFormulas = typesetter(signal)
   /** What follows a component that is being set waits for it, so that the screen still grows from the top. */
   let waiting: Promise<unknown> | undefined
@@ -35,21 +41,19 @@ export function withMarkup(build: BuildComponent, request: AskRequest, signal: A
     return finished
   }
 
-  return (written, id, literal) => {
+  return (written, id, literal, earlier) => {
     const built = build(written, id)
     if (!built) return undefined
     const { component } = built
-    const finished =
-      component instanceof Promise
-        ? component.then((it) => finish(mark(it, written, literal)))
-        : finish(mark(component, written, literal))
-    return { ...built, component: finished }
+    const complete = (it: KitComponent): KitComponent | Promise<KitComponent> =>
+      finish(mark(cite(it, written, earlier), written, literal))
+    return { ...built, component: component instanceof Promise ? component.then(complete) : complete(component) }
   }
 }
 
 function mark(component: KitComponent, written: Fields, literal?: Set<string>): KitComponent {
   const strings = 'type' in written ? [] : stringsWithMarkup(component)
-  if (strings.length === 0) return component
+  if (strings.length === 0 && !component.sources) return component
   // What code or a service filled in may be the user's own words, which stay as they are. The model's are then cleaned.
   const source = component.origin && JSON.stringify(written)
   const filled = new Set(

@@ -37,15 +37,15 @@ export const knownLinks = (request: AskRequest): KnownLinks => ({
 
 const hasAttached = ({ photo, attachments = [] }: AskRequest): boolean => photo !== undefined || attachments.length > 0
 
-const typedIn = (request: AskRequest): string =>
+export const typedIn = (request: AskRequest): string =>
   [...earlierTurns(request), request]
     .flatMap(({ question, fromButton }) => (fromButton ? [] : question))
     .concat(request.earlierQuestions ?? [])
     .join('\n')
 
-const earlierTurns = ({ history = [], about }: AskRequest): EarlierTurn[] => history.concat(about ?? [])
+export const earlierTurns = ({ history = [], about }: AskRequest): EarlierTurn[] => history.concat(about ?? [])
 
-function privateData(request: AskRequest): unknown[] {
+export function privateData(request: AskRequest): unknown[] {
   const { records, calendar, savedScreens = [] } = request
   const shared = [...(records?.items ?? []), ...Object.entries(records?.totals ?? {}), ...(calendar?.events ?? [])]
   return [...shared, ...savedScreens, ...(request.aboutMe?.facts ?? []), ...earlierTurns(request).filter(isPrivate)]
@@ -72,7 +72,8 @@ const linksIn = (text: string): string[] =>
 
 const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().match(/[\p{L}\p{N}]{3,}/gu))
 
-const looksEncoded = (word: string): boolean => word.length >= 20 || /\d\p{L}.*\d|\p{L}\d.*\p{L}|\d{5}/u.test(word)
+export const looksEncoded = (word: string): boolean =>
+  word.length >= 20 || /\d\p{L}.*\d|\p{L}\d.*\p{L}|\d{5}/u.test(word)
 
 /**
  * Some sites answer any search with a page whose address repeats the query. An honest address shares ordinary

@@ -50,7 +50,7 @@ export async function editScreen(reply: string, hasScreen: boolean, context: Con
   const edited = await applyEdit(
     turn.screen,
     { steps, title: asLine(written.title) || undefined },
-    { build, cut: turn.cut },
+    { build: (...component) => build(...component, turn.screen), cut: turn.cut },
   )
   if (edited.problem !== undefined) return refuse(edited.problem)
   const { screen, lineage } = edited
@@ -76,7 +76,8 @@ async function sendWhole(screen: ScreenSpec, before: ScreenSpec, { build, emit }
   /** A history has no typeset formulas, and a query must go in the form that this client reads. */
   function complete(component: KitComponent): KitComponent | Promise<KitComponent> {
     const isLacking = queryOf(component) || (!component.typeset && formulasOf(component).length > 0)
-    const built = isLacking && before.components.includes(component) && build(asWritten(component), component.id)
+    const built =
+      isLacking && before.components.includes(component) && build(asWritten(component), component.id, undefined, before)
     return built ? built.component : component
   }
   const components = await Promise.all(screen.components.map(async (each) => complete(each)))

@@ -7,6 +7,7 @@ import { unusedId, type KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
 import { replySplitter, type ReplySplitter } from '../reply/replySplitter'
+import { uncitedDraft } from './citations'
 import type { BuildComponent } from './componentBuilder'
 import { markedDraft } from './markedDraft'
 
@@ -15,6 +16,7 @@ export type ScreenOutput = {
   /** Has the app discard all that it was shown. */
   restart: () => void
   drawsMarkup?: boolean
+  hasSources?: boolean
 }
 
 export type ScreenWriter = {
@@ -119,6 +121,11 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     sent = false
   }
 
+  function startDraft(): ReturnType<typeof markedDraft> {
+    const [marked, uncited] = [markedDraft(!output.drawsMarkup), uncitedDraft()]
+    return output.hasSources ? (words) => marked(uncited(words)) : marked
+  }
+
   const splitter = replySplitter({
     onDiscard,
     onComponent,
@@ -127,7 +134,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     onTitle,
     onDraft: (words, isShort) => {
       noteForm(isShort)
-      const piece = isShort ? (draft ??= markedDraft(!output.drawsMarkup))(words) : { text: words }
+      const piece = isShort ? (draft ??= startDraft())(words) : { text: words }
       if (index >= limits.components || !piece.text) return
       drafted = true
       emit({ type: 'draft', index, ...piece })

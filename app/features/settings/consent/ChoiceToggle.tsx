@@ -77,13 +77,14 @@ const whatIsKept =
 export function describeRecipients(about: About | undefined): string {
   if (!about)
     return `What you allow goes through our server to its AI provider. Go online to see which one. ${whatIsKept}`
-  const { providers, search, readsPages, forecast } = about
+  const { providers, search, readsPages, forecast, pictures } = about
   return [
     `What you allow goes through our server to ${providers.primary}${providers.alternate ? `, or to ${providers.alternate} when that is unavailable` : ''}.`,
     whatIsKept,
     search && `The model writes search queries from what it reads, and they go to ${search}.`,
     readsPages && 'To read a link that you type or a search finds, our server fetches it from that site.',
     forecast && `Place names for forecasts go to ${forecast.name}.`,
+    pictures && `Names of things to picture go to ${pictures}, but never private words that you did not type.`,
   ]
     .filter(Boolean)
     .join(' ')
