@@ -67,6 +67,7 @@ test('a household asks where its money goes, sets a budget, and converts a trip 
   const said = [
     '666.43 GBP',
     'After 775.95 GBP of refunds',
+    'Most went to',
     'of your income',
     'Netflix went up, adding 24.00 GBP a year',
     '≈ 285.00 GBP',

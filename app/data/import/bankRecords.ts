@@ -13,6 +13,9 @@ import type { Statement } from './statement'
 /** A bank's way of saying that it has no category, or a code that we do not know. */
 const noCategory =
   /^(\W*|\d+|general|other|others|misc|miscellaneous|none|n\/a|unknown|uncategori[sz]ed|unassigned|sonstiges?|unkategorisiert|autres?|divers|otros|varios|outros|altro|overige?|inne|其他|その他|未分類)$/i
+/** Some banks' "category" says only how the money moved. */
+const wayOfPaying =
+  /^(payments?|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?)$/i
 
 /** `isKept` names the file's categories that stay as written. The others become ours where they plainly mean the same. */
 export async function createDescriber(isKept: (category: string) => boolean): Promise<(row: BankRow) => FromBank> {
@@ -21,7 +24,10 @@ export async function createDescriber(isKept: (category: string) => boolean): Pr
   const read = new Map<string, string | undefined>()
   function statedAs(cell: string): string | undefined {
     if (read.has(cell)) return read.get(cell)
-    const written = noCategory.test(cell) ? undefined : truncate(cell, limits.recordCategoryCharacters)
+    const written =
+      noCategory.test(cell) || (wayOfPaying.test(cell) && !isKept(cell))
+        ? undefined
+        : truncate(cell, limits.recordCategoryCharacters)
     read.set(cell, written && isKept(written) ? written : (translateCategory(cell) ?? written))
     return read.get(cell)
   }

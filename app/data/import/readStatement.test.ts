@@ -64,6 +64,12 @@ const files: Record<string, [file: string, ...rows: string[]]> = {
     'out 4.00 USD Etsy',
     'out 2.00 USD Postage',
   ],
+  'a card with no header, whose purchases raise the balance': [
+    '2026-03-14,LOBLAWS,£30.00,,130.00\n2026-03-15,ZORBLAX,£5.00,,135.00\n2026-03-16,PAYMENT - THANK YOU,,£100.00,35.00',
+    'out 30.00 GBP LOBLAWS',
+    'out 5.00 GBP ZORBLAX',
+    'in 100.00 GBP PAYMENT - THANK YOU',
+  ],
   dirhams: ['Date,Shop,Amount\n2026-03-14,Karak,د.إ 3.25', 'out 3.25 AED Karak'],
   rupiahs: ['Tanggal;Keterangan;Jumlah\n14/03/2026;Sewa;-Rp 4.500.000', 'out 4500000.00 IDR Sewa'],
   dinars: ['Date,Shop,Amount,Currency\n2026-03-14,Souk,-4.375,KWD', 'out 4.375 KWD Souk'],

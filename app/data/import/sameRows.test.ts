@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { openLedger } from '../../../test/support/openLedger'
 import { propertyRuns } from '../../../test/support/propertyRuns'
+import { deleteRecords } from '../ledger/records'
 import { storeImport } from './storeImport'
 
 const file =
@@ -213,8 +214,9 @@ const otherAccount = file('Posted,Details,Money out,Money in')(
   '2026-03-25,LIDL,5.00,',
 )
 
-test('any cutting of a statement into overlapping files, in any order, gives the same ledger', () =>
-  fc.assert(
+test('any cutting of a statement into overlapping files, in any order, gives the same ledger', async () => {
+  const [whole, cut] = [await openLedger(), await openLedger()]
+  await fc.assert(
     fc.asyncProperty(
       fc.array(
         fc.record({
@@ -243,18 +245,18 @@ test('any cutting of a statement into overlapping files, in any order, gives the
           text: statement(...written.slice(start, (starts[i + 1] ?? days.length) + days[start].overlap).flat()),
         }))
 
-        const [whole, cut] = [await openLedger(), await openLedger()]
+        for (const { database } of [whole, cut]) await database.write(['records'], (db) => deleteRecords(db, 'all'))
         for (const text of [statement(...written.flat()), otherAccount]) await whole.take(text)
         for (const { text } of [...pieces, { turn: otherTurn, text: otherAccount }].sort((a, b) => a.turn - b.turn))
           await cut.take(text)
         expect(await cut.lines()).toEqual(await whole.lines())
         expect(await cut.lines()).toHaveLength(written.flat().length + 4)
         expect(await cut.ledger.accounts()).toHaveLength(2)
-        await Promise.all([whole.close(), cut.close()])
       },
     ),
     propertyRuns(40),
-  ))
+  )
+})
 
 test('undoing the file that bridged two accounts parts them again', async () => {
   const device = await openLedger()

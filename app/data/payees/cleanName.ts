@@ -42,7 +42,8 @@ const writtenDay = /\b\d\d?[ -](?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|de
 // Fields are set apart by runs of spaces or by marks. The slash of "A/S" and "S/MKTS" is none.
 const fieldBreak = / {2,}| [-–/] |[|,;\\*()<>[\]\t\n]|\/\/|(?<=\p{L}{3})\/|\/(?=\p{L}{5})/gu
 // A number, date, time, card or reference: "4411", "12/19", "#12", "E8", "PG5GNFD2", but not "Mangal 2" or "7-Eleven".
-const code = /\d{3}|\d[./:-]\d|^#|\d\p{L}+\d|\p{L}\d+\p{L}|^\p{L}{1,2}\d+$|^\d\d\p{L}{3}|^x{3,}|^\p{L}{4}\+\S/iu
+const code =
+  /\d{3}|\d[./:-]\d|^#|\d\p{L}+\d|\p{L}\d+\p{L}|^\p{L}{1,2}\d+$|^\d\d\p{L}{3}|^x{3,}(?![a-wyz]{3})|^\p{L}{4}\+\S/iu
 // A few names are that short: "O2", "Q8", "1&1".
 const shortName = /^(?:\p{L}\d|\d&\d)$/u
 // "KFC" and "ATM", but not "St" or "Mr".
@@ -74,9 +75,9 @@ function fromNameOn(text: string): string {
   return text
 }
 
-/** Two letters before a star are a processor's too, if a word follows: "DM*Spotify". */
+/** A letter or two before a star are a processor's too, if a word follows: "DM*Spotify". */
 const isProcessor = (name: string, after: string): boolean =>
-  processorKeys.has(keyOf(name)) || (name.length === 2 && /^\p{L}{4,}(?!\S)/u.test(after))
+  processorKeys.has(keyOf(name)) || (name.length <= 2 && /^\p{L}{4,}(?![^\s.])/u.test(after))
 
 const piecesOf = (text: string): Piece[] =>
   text

@@ -9,7 +9,10 @@ import { recognisePayee } from './recognisePayee'
 const longestCell = 600
 // Dates and references make each row's text new, though they tell nothing here.
 const dateOrReference = /\d{5,}|\d+[./:-]\d[\d./:-]*/g
-const essence = (cell?: string): string => (cell ? cell.slice(0, longestCell).replace(dateOrReference, '000') : '')
+// Some banks end each purchase with "Comision 0,00".
+const noFee = / (?:comisi[oó]n|commissione?|fee):? 0[.,]00\b/gi
+const essence = (cell?: string): string =>
+  cell ? cell.slice(0, longestCell).replace(noFee, '').replace(dateOrReference, '000') : ''
 
 function kindOf(wording: Wording | undefined, { direction, isCard }: BankRow): RowDescription['kind'] {
   if (wording === 'transfer' || wording === 'refund' || wording === 'income') return wording

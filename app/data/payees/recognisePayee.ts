@@ -86,6 +86,23 @@ function completed(key: string): Entry | undefined {
   return bankWords(first.entry.name ?? '').some((word) => (opening += word) === key) ? undefined : first.entry
 }
 
+const shortestCutWord = 7
+/** The openings of long telling words. One that two categories share tells nothing. */
+const cutWords = new Map<string, Category | undefined>()
+for (const [phrase, category] of [purposes, trades].flatMap(labelled)) {
+  const word = phrase.includes(' ') ? '' : keyOf(phrase)
+  for (let length = shortestCutWord; length < word.length; length++) {
+    const opening = word.slice(0, length)
+    cutWords.set(opening, cutWords.has(opening) && cutWords.get(opening) !== category ? undefined : category)
+  }
+}
+
+/** What a name's last word hints at, where the bank has cut it off: "TIGERS CHILDCA". */
+function cutHint(name: string): Entry | undefined {
+  const category = cutWords.get(bankWords(name).slice(1).at(-1) ?? '')
+  return category && { role: 'hint', category }
+}
+
 /** Who was paid and for what, from all that the bank wrote and the name in it. A doubtful match gives none. */
 export function recognisePayee(text: string, cleaned: string): Payee {
   const key = keyOf(cleaned)
@@ -114,7 +131,7 @@ export function recognisePayee(text: string, cleaned: string): Payee {
     return meaning.role === 'name' && isDistinctive ? [{ ...match, meaning: mention }] : []
   })
 
-  const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key)]
+  const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key), cutHint(cleaned)]
   for (const evidence of strengths) {
     const entry = entries.find((candidate) => candidate?.role === evidence)
     if (!entry) continue

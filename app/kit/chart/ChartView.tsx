@@ -110,7 +110,7 @@ ChartView.toText = (shown: Shown<'chart'>): string => {
   if (graph && !stepped) return describeGraph(props, graph)
   const chart = readChart(stepped ?? props, coverage)
   const total = coverage?.total === undefined ? undefined : `${chart.totalName}: ${chart.format(chart.total)}`
-  return joinLines(props.title, ...chart.series.map((point) => speak(chart, point)), total)
+  return joinLines(props.title, takeawayOf(chart, shown), ...chart.series.map((point) => speak(chart, point)), total)
 }
 
 const styles = StyleSheet.create({

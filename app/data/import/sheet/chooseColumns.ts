@@ -44,6 +44,8 @@ function chooseDirection(
   if (!amount || amount.figures.some((figure) => figure?.sign) || (worded && likeness(worded) > 2)) return worded
   const steps = balance ? balanceSteps(balance.values, [amount.values]) : []
   if (steps.includes('fell') && steps.includes('rose')) return balance
+  // A balance that only rises leaves no second direction to flag.
+  if (steps.includes('rose') && !category) return worded
   const hasIncome = category && marksOf(category).some((mark) => directionOf(mark) === 'in')
   return worded ?? (hasIncome ? category : free.find(mayBeFlag))
 }

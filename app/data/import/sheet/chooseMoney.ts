@@ -2,6 +2,7 @@ import { ranked, shareOf } from '../tally'
 import { isNonZero } from './cells'
 import { currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
+import { namesShop, plainlyComesIn } from './vocabulary'
 
 const proofs = (balance: Column, ...amounts: Column[]): number =>
   balanceSteps(
@@ -64,9 +65,18 @@ function partnerOf(column: Column, candidates: Column[]): Column | undefined {
   return opposite ?? others.find((other) => likeness(other) > 0 && takesTurns(other))
 }
 
+/** How much the words of a column's rows speak of money out: shops do, and wages or a card's repayment do not. */
+function spendingWords({ figures }: Column, all: Column[]): number {
+  const cells = all
+    .filter(({ holds }) => holds !== 'figures' && holds !== 'dates')
+    .flatMap(({ cells }) => cells.filter((_, row) => isNonZero(figures[row])).slice(0, 100))
+  return cells.reduce((sum, cell) => sum + (plainlyComesIn(cell) ? -3 : Number(namesShop(cell))), 0)
+}
+
 /** How sure it is that this half of a pair is the money that went out. */
-function debitLikeness(column: Column, other: Column, balance?: Column): number {
+function debitLikeness(column: Column, other: Column, all: Column[], balance?: Column): number {
   if (isDebit(column) || isCredit(other)) return 3
+  if (spendingWords(column, all) - spendingWords(other, all) >= 3) return 2.5
   const isFirst = column.index < other.index
   const lowersBalance = balance && balanceSteps(balance.values, [column.values]).includes('fell')
   // On a card statement it is the credits that are negative and lower the balance, but they come second.
@@ -100,9 +110,9 @@ export function chooseMoney(columns: Column[], chosen?: Column): MoneyColumns {
   const [own, other] = [lead, partner].map((column) => currencyMarkIn(column?.heading ?? ''))
   if (own && other && own !== other) return { amount: lead, second: partner, balance, rivals: [] }
   if (partner) {
-    const isSwapped = debitLikeness(partner, lead, balance) > debitLikeness(lead, partner, balance)
+    const isSwapped = debitLikeness(partner, lead, columns, balance) > debitLikeness(lead, partner, columns, balance)
     const [amount, credit] = isSwapped ? [partner, lead] : [lead, partner]
-    return { amount, credit, balance, rivals: debitLikeness(amount, credit, balance) < 2 ? [credit] : [] }
+    return { amount, credit, balance, rivals: debitLikeness(amount, credit, columns, balance) < 2 ? [credit] : [] }
   }
   return { ...amongRivals(best, candidates), balance }
 }

@@ -1,4 +1,4 @@
-import { tally, type Decision } from '../tally'
+import { shareOf, tally, type Decision } from '../tally'
 import type { Figure, Sign } from './cells'
 import type { ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
@@ -8,6 +8,8 @@ import type { Sheet } from './sheet'
 import {
   directionOf,
   namesCreditCard,
+  namesCreditInterest,
+  namesDeposit,
   namesIncome,
   namesNeutral,
   namesRepayment,
@@ -85,8 +87,18 @@ function weighSigns(entries: Entry[]): { byWords: number; inAll: number } {
 }
 
 /** A list without a single minus is all spending, unless something in it points to income. */
-function decideUnsigned(entries: Entry[], { amount, balance }: ChosenColumns, all: Outflow): Decision<Outflow> {
+function decideUnsigned(
+  entries: Entry[],
+  { amount, balance, account }: ChosenColumns,
+  all: Outflow,
+): Decision<Outflow> {
   if (all.sign === '+' || (amount && means(amount, 'credit'))) return open(negative, all)
+  // Savings can go for months with nothing but deposits. Neither a card nor a list of expenses has an IBAN or earns interest.
+  const isSavings =
+    account?.cells.some((cell) => /^[A-Z]{2}\d\d ?\w{4}/.test(cell)) ||
+    entries.some(({ row }) => row.cells.some(namesCreditInterest)) ||
+    (balance && shareOf(entries, ({ row }) => row.cells.some(namesDeposit)) > 0.5)
+  if (isSavings && !entries.some(({ title }) => namesShop(title))) return open(negative, all)
   // Deposits raise the balance of savings, and purchases that of a card.
   const isAccount = amount && balance && means(balance, 'balance') && !/total|cumul/i.test(balance.heading)
   if (isAccount && balanceSteps(balance.values, [amount.values]).includes('rose')) return open(all, negative)

@@ -158,6 +158,17 @@ export const namesIncome = (title: string): boolean => namesWages(title) || name
 export const plainlyComesIn = (title: string): boolean =>
   namesWages(title) || /\brefund\b/i.test(title) || (/pay/i.test(title) && namesRepayment(title))
 
+export const namesCreditInterest = anyOf(`^interest$, credit interest, interest earned, gross interest, net interest,
+  bonus interest, habenzins*, zinsgutschrift, ^zinsen$, intérêts créditeurs, ^intérêts$, abono de intereses,
+  interessi creditori, creditrente, ^ränta$, ^renter$, kapitalizacja odsetek`)
+
+/** What the rows of a savings account say. */
+export const namesDeposit = anyOf(`transfer*, tfr, xfer, deposit*, saving*, saver, standing order, from, interest,
+  *überweisung, umbuchung, übertrag, dauerauftrag, gutschrift, *zinsen, *sparkonto, sparrate, vir, virement, versement,
+  intérêts, traspaso, ingreso, ahorro, intereses, bonifico, giroconto, versamento, interessi, juros, rendimento*,
+  overboeking, overschrijving, inleg, spaar*, rente, överföring, insättning, ränta, overføring, overførsel, renter,
+  *siirto, korko, przelew, wpłata, odsetki, 振替, 入金, 利息`)
+
 export const namesPending = anyOf(`pending, processing, authori*, unposted, vorgemerkt, ausstehend, en attente,
   en cours, pendiente, pendente, in attesa, in behandeling, reserv*, oczekując*, blokada, в обработке, 处理中, 未確定`)
 

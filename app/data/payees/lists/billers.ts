@@ -38,6 +38,7 @@ export const billers: ByCategory = {
     SFR, Free?, Free Mobile, Freebox = free haut debit, Bouygues, MAIF, MACIF, MAAF, Matmut, MMA, GMF, MGEN, Groupama
     Pacifica?, Swiss Life, Malakoff Humanis, AG2R, Eneco, Essent, Greenchoice, Vandebron, Budget Thuis, Vitens
     Waternet, Evides, Dunea, PWN, KPN, Ziggo, Odido, Simyo, Youfone, Zilveren Kruis, CZ?, CZ Groep, VGZ, Menzis, DSW
+    Zorg en Zekerheid, ONVZ, Anderzorg, De Friesland, Salland
     OHRA, FBTO, Univé, Centraal Beheer, Interpolis, ASR, Nationale-Nederlanden, Aegon, InShared, Proximus, Telenet
     Luminus, Fluvius, Farys, Vivaqua, De Watergroep, Ethias, DKV
     # Spain, Italy, Portugal and Latin America
@@ -65,6 +66,7 @@ export const billers: ByCategory = {
   Housing: `
     OpenRent, Foxtons, Savills, Grainger?, Peabody?, Greystar, AvalonBay, Equity Residential, Invitation Homes
     AppFolio, RentCafe, Bilt Rent, Mr. Cooper = nationstar, PennyMac, loanDepot, Newrez, Quicken Loans, CAPREIT, MCAP
+    DEFT = deft payments = deft rent, Rental Rewards
     Ray White, LJ Hooker, Harcourts, Barry Plant, Jellis Craig, Vonovia, Deutsche Wohnen, LEG Wohnen, Degewo, Howoge
     Gewobag, Gesobau, Vivawest, Wincasa, Livit, Foncia, Nexity, Citya, Orpi, Ymere, Vesteda, Woonbron, Eigen Haard
     Portaal, Obvion, Florius, Heimstaden, HSB, Riksbyggen, Stockholmshem, Wallenstam, SBAB, OBOS, Totalkredit

@@ -16,6 +16,7 @@ export const chains: ByCategory = {
     Hipercor, Esselunga, Conad, Eurospin, Pam?, Despar, Ipercoop, Unicoop, Continente, Pingo Doce, Minipreço
     Pão de Açúcar, Assaí, Zaffari, Oxxo, Soriana, Albert Heijn = ah to go = ah?, Jumbo, Dirk? = dirk vd broek
     Hoogvliet, Ekoplaza, Colruyt, Delhaize, ICA = maxi ica, Willys, Hemköp, City Gross, Systembolaget
+    Stora Coop
     Rema 1000 = rema, Kiwi, Meny, Bunnpris, Vinmonopolet, Føtex, Bilka, SuperBrugsen, K-Market, K-Citymarket, S-market
     Prisma, Alepa, Alko, Biedronka = jmp s.a. biedronka, Żabka, Dino?, Stokrotka, Albert?, DMart = avenue supermarts
     Reliance Fresh, Reliance Smart, セブンイレブン, ファミリーマート = ファミマ, ローソン, イオン, 西友

@@ -13,7 +13,7 @@ export const leadIns = `
   electronic withdrawal, preauthorized, pre-auth, pad to, point of sale, interac, retail purchase, e-transfer, e-tfr
   osko, payid, payto, zelle, apple pay, google pay, refund, reversal, purchase return, pending, pin purchase
   mobile purchase, ecom, nach, ecs, upi, neft, imps, atw, nwd, thank, thank you, send, sent money, received money, bil
-  onl, sq, tst, sp, sumup, zettle, izettle
+  payment by authority, withdrawal mobile, withdrawal online, deposit online, pymt, onl, sq, tst, sp, sumup, zettle, izettle
   # German
   sepa, lastschrift, basislastschrift, folgelastschrift, erstlastschrift, sepa-lastschrift, sepa-basislastschrift
   überweisung, sepa-überweisung, online-überweisung, echtzeitüberweisung, dauerauftrag, sepa-dauerauftrag, gutschrift
@@ -38,7 +38,7 @@ export const leadIns = `
   kortköp, köp, overførsel, autogiro, swish, betalning, överföring, bg, pg, varekjøp, avtalegiro, efaktura, nettgiro
   vipps, dankort, dankort-nota, visa/dankort, dk-nota, nota, betalingsservice, bs, mobilepay, korttiosto, tilisiirto
   e-lasku, płatność, kartą, zakup, przy użyciu karty, transakcja, przelew, wychodzący, przychodzący, zlecenie stałe
-  blik, platba, kartou, nákup, trvalý příkaz, inkaso, odchozí, příchozí, úhrada
+  blik, platba, kartou, nákup, trvalý příkaz, inkaso, odchozí, příchozí, úhrada, via internet
   # Japanese and Chinese
   振込, 振替, 口座振替, 自動引落, デビット, visaデビット, 消费, 快捷支付`
 
@@ -71,7 +71,8 @@ export const trailers = `
   kundennr, kd-nr, nr, rechnung, miete, gehalt, lohn, abschlag, beitrag, kartenzahlung, lastschrift, dauerauftrag
   motif, ech, mdt, rum, facture, carte, cb, loyer, salaire, concepto, tarjeta, tarj, recibo, alquiler, nomina, causale
   carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur
-  tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember`
+  tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember
+  via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik`
 
 /** After a chain's name, these say only which part of it was paid. */
 export const branchWords = `

@@ -10,7 +10,7 @@ export const onlineServices: ByCategory = {
     YouTube = youtubepremium = google youtube, Hulu, HBO Max = hbo = max.com, Paramount+? = paramount plus, Peacock?
     NOW TV, DAZN, Crunchyroll, Mubi, BritBox, Sling TV, Fubo, ESPN, SiriusXM, Deezer, Tidal?, SoundCloud, Crave?
     Stan?, Binge?, Kayo, Foxtel, Canal+? = canal plus, RTL+, Joyn, Waipu, Videoland, NPO, Streamz, Viaplay, Storytel
-    BookBeat, Filmin, Globoplay, Voyo, Hotstar = jiohotstar, SonyLIV, Zee5, U-NEXT
+    BookBeat, TV4 Play, Filmin, Globoplay, Voyo, Hotstar = jiohotstar, SonyLIV, Zee5, U-NEXT
     アマゾンプライム = amazonプライム会費, 爱奇艺, 腾讯视频, 优酷, 网易云音乐, 哔哩哔哩
     # Software
     Google One = google storage, Google Workspace = gsuite, Google Play, Microsoft = msft, Adobe, Dropbox
@@ -40,7 +40,7 @@ export const onlineServices: ByCategory = {
     Trendyol, Takealot, TikTok Shop`,
 
   'Eating out': `
-    Uber Eats, Deliveroo, Just Eat, DoorDash, Grubhub, Postmates, Seamless?, SkipTheDishes, Menulog, Lieferando
+    Uber Eats = uber canada ubereats, Deliveroo, Just Eat, DoorDash, Grubhub, Postmates, Seamless?, SkipTheDishes, Menulog, Lieferando
     Thuisbezorgd, Takeaway.com, Wolt, Foodora, Foodpanda, Glovo = glovoapp, Bolt Food, Pyszne, iFood = ifd, Rappi
     Swiggy, Zomato, GrabFood, Talabat, 出前館, 美团, 饿了么, 배달의민족`,
 
@@ -48,7 +48,7 @@ export const onlineServices: ByCategory = {
     Ocado, Amazon Fresh, Instacart, HelloFresh, Gousto, Blue Apron, Marley Spoon, Abel & Cole, Riverford, Milk & More
     FreshDirect, Getir, Flink, Picnic?, Knuspr, Flaschenpost, Mathem, Oda?, Nemlig, Rohlík, Košík, Frisco?, BigBasket
     Blinkit, Zepto = zeptonow, Swiggy Instamart = instamart, JioMart, Licious, Milkbasket, Country Delight, 盒马
-    叮咚买菜, 美团买菜`,
+    叮咚买菜, 美团买菜, Crisp?`,
 
   Leisure: `
     Steam? = steamgames = steampowered = steam purchase, PlayStation = sony interactive, Xbox = microsoft xbox

@@ -54,7 +54,10 @@ export const purposes: ByCategory = {
     comedor escolar, colegiatura, asilo, retta, mensa scolastica, infantário, berçário, mensalidade escolar, propina
     *kinderopvang*, kinderdagverblijf, bso, gastouder*, collegegeld, ouderbijdrage, förskol*, barnomsorg*, *barnehage*
     sfo, børnehave*, vuggestue*, daginstitution*, päiväko*, päivähoito*, varhaiskasvatus*, przedszkol*, żłob*, czesne
-    školk*, školné, 保育, ホイク, 幼稚園, ヨウチエン, 授業料, 学費, 給食, 幼儿园, 学费, 어린이집`,
+    školk*, školné, 保育, ホイク, 幼稚園, ヨウチエン, 授業料, 学費, 給食, 幼儿园, 学费, 어린이집, kdv, kindercentrum, peuterspeelzaal
+    centro infantil, escoleta, escola bressol, llar d'infants, educación infantil, educação infantil, nido, micronido
+    multi accueil, petite enfance, kinderhaus, kinderladen, early education, early childhood, child development
+    childrens centre, childrens center, out of school, playschool, fritids*`,
 
   Health: `pharmacy, pharmacie, *apotheke, farmacia, opticians`,
 

@@ -11,7 +11,10 @@ export const trades: ByCategory = {
     panetteria, macelleria, ortofrutta, padaria, panificadora, mercearia, açougue, talho, hortifruti, sacolão, atacad*
     *bakkerij, slagerij, slijterij, *bageri*, *bakeri, livs, leipomo, piekarnia, spożywcz*, delikatesy, potraviny
     pekárna, pekařství, kirana, general store, general stores, provision st, provision store, provisions, dairy, vegetable*, スーパー, 青果
-    精肉, ベーカリー, 生協, 超市, 便利店, 生鲜, 菜市场, 水果, 买菜, 마트, 편의점`,
+    精肉, ベーカリー, 生協, 超市, 便利店, 生鲜, 菜市场, 水果, 买菜, 마트, 편의점, bakers, bakeries, fruit & veg, fruit market, fish market
+    delicatessen, cheese shop, cellars, feinkost, obst, naturkost, charcuter*, horno, forn, frutas, verduras
+    verduler*, tortiller*, abarrotes, forno, salumeria, pescheria, frutta, caseificio, enoteca, frutaria, peixaria
+    kaashandel, kaaswinkel, vishandel, groente*, bakker, slager, toko, warzyw*, mięsny, řeznictví`,
 
   'Eating out': `
     restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
@@ -22,7 +25,9 @@ export const trades: ByCategory = {
     crêperie, traiteur, bouchon, taberna, tapas, cervecer*, cervejaria, mesón, asador, tasca, marisqu*, helader*
     churrasc*, lanchonete, lanches, boteco, hamburgue*, eetcafé, snackbar, frituur, krog, ravintola, pierogarnia
     bar mleczny, hospoda, hostinec, pivnice, dhaba, étterem, lokanta, 食堂, 居酒屋, レストラン, ラーメン, 寿司, 焼肉
-    うどん, そば, 餐厅, 餐饮, 饭店, 火锅, 小吃, 面馆, 烧烤, 外卖, 식당`,
+    うどん, そば, 餐厅, 餐饮, 饭店, 火锅, 小吃, 面馆, 烧烤, 外卖, 식당, rte, shwarma, poke, gyros, souvlaki, brewhouse, alehouse, gastropub
+    roadhouse, rotisserie, rosticceria, piadineria, paninoteca, birreria, arrocer*, bocater*, chiringuito, broodje*
+    pannenkoek*, eethuis, lunchroom, gatukök, jadłodajnia, karczma, cremeria, creamery, glacier`,
 
   Coffee: `
     coffee*, *coffee, coffe, cafe, caffe, espresso*, roaster*, roasting, barista, tea room, tea house, kaffee*
@@ -38,13 +43,17 @@ export const trades: ByCategory = {
     autostrad*, benzin*, autofficina, estacionamento, pedágio, portagem, portagens, posto, autoposto, parkeer*
     parkeren, tankstation, *parkering*, bensin*, bompeng*, pysäköinti, taksi, stacja paliw, paliw*, čerpací, jízdn*
     parkovné, dopravní podnik, fastag, タクシー, 鉄道, 電鉄, 地下鉄, 交通, 高速, 定期券, 地铁, 公交, 出行, 打车, 铁路
-    单车, 택시, 주유소`,
+    单车, 택시, 주유소, gas stn, carshare, car share, autoservice, autobedrijf, talleres, gommista, carrozzeria, carrosserie
+    contrôle technique, bilprovning, bilverkstad, myjnia, itv, toyota finance, nissan finance, hyundai finance
+    hyundai motor finance, kia finance, bmw financial, bmw bank, mercedes-benz financial, subaru motors finance
+    mazda finance`,
 
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
     airline*, airways, air lines, cruise*, ferries, travel agency, holidays, cottages, reisebüro, *reisen
     jugendherberge, ferienh*, ferienpark, voyages, gîte, gîtes, viajes, parador, albergo, agriturismo, viaggi, pousada, viagens
-    linhas aéreas, vakantiepark, reizen, nocleg*, penzion, ホテル, 旅館, 航空, トラベル, 旅行, 酒店, 民宿, 机票, 호텔`,
+    linhas aéreas, vakantiepark, reizen, nocleg*, penzion, ホテル, 旅館, 航空, トラベル, 旅行, 酒店, 民宿, 机票, 호텔, casa rural
+    holiday park, caravan park, alojamiento*, chambres d'hôtes, auberge de jeunesse, vandrarhem, pensjonat`,
 
   Housing: `
     letting, lettings, estate agent, estate agents, real estate, realty, property management, property mgmt
@@ -61,11 +70,12 @@ export const trades: ByCategory = {
     *wasserwerk*, wasserbetrieb*, wasserversorg*, elektrizität*, bkk, eau, eaux, gaz, energia, aguas, agua, fibra
     telefon*, luce, acqua, acquedotto, rifiuti, saneamento, energi, elnät, fjärrvärme, fjernvarme, *forsyning*
     a-kassa, a-kasse, *sähkö*, wodociąg*, vodárn*, plyn*, sipo, bijli, vidyut, dth, lpg, 瓦斯, util, hmrc, irs
-    finanzamt, steueramt, dgfip, impôt, impôts, belastingdienst, f24`,
+    finanzamt, steueramt, dgfip, impôt, impôts, belastingdienst, f24, aigües, aigua, zorgverzeker*, waterbedrijf
+    vatten, energetyka, gazownia, health fund`,
 
   Subscriptions: `
     gym, gyms, *fitness*, health club, crossfit, salle de sport, gimnasio, palestra, ginásio, sportschool
-    treningssenter, kuntosali, siłownia, フィットネス, 健身, 会员`,
+    treningssenter, kuntosali, siłownia, フィットネス, 健身, 会员, *gym, athletic club, leisure club`,
 
   Shopping: `
     clothing, apparel, fashion*, shoes, footwear, jewel*, furniture, hardware, electronics, bookshop, bookstore, books
@@ -73,7 +83,9 @@ export const trades: ByCategory = {
     outfitters, thrift, charity shop, *baumarkt, buchhandlung, bücher, möbel*, kaufhaus, drogerie*, schuh*, spielwaren
     blumen*, librairie, fleuriste, bricolage, chaussures, jardinerie, libreria, ferreter*, papeler*, zapater*
     ferramenta, abbigliamento, livraria, papelaria, calçados, boekhandel, bouwmarkt, tuincentrum, bokhandel
-    księgarnia, knihkupectví, 書店, 百貨店, 百货, 商城, 旗舰店, 服饰`,
+    księgarnia, knihkupectví, 書店, 百貨店, 百货, 商城, 旗舰店, 服饰, juguet*, jouets, giocattoli, speelgoed*, brinquedos, leksak*
+    zabawk*, cartoleria, profumeria, perfumer*, parfumerie, calzature, calzados, schoenen, kleding, muebles, meubles
+    arredament*, drogist*, homewares, newsagen*`,
 
   Health: `
     pharm*, chemist, drugstore, drug mart, drugs, dental, dentist*, dds, orthodont*, medical, clinic*, doctor*
@@ -84,20 +96,24 @@ export const trades: ByCategory = {
     *ambulatorio, parrucch*, drogaria, odonto*, laboratorio, *apotheek, tandarts*, huisarts*, fysio*, kapper, kapsalon
     apotek*, tandläk*, *tandvård*, vårdcentral*, frisör*, tannlege*, legesenter, legekontor, tandlæge*, *apteekki
     hammas*, apteka, przychodnia, stomatolog*, lékárna, zubní, eczane, medicals, medicos, 薬局, ドラッグ, 病院, 医院
-    歯科, クリニック, 内科, 眼科, 药房, 药店, 诊所, 口腔, 약국, 병원`,
+    歯科, クリニック, 内科, 眼科, 药房, 药店, 诊所, 口腔, 약국, 병원, fcia, podiatr*, dentistic*, logoped*, psicolog*, folktandvård*
+    family practice, family practic, ausl`,
 
   Leisure: `
     cinema*, cine, cines, theatre*, theater*, *theater, concert*, bowling, golf, climbing, boulder gym, swim*, leisure
     tennis, padel, escape room, soft play, karaoke, zoo, aquarium, theme park, box office, lottery, lotto
     football club, kino*, *kino, konzert*, schwimmbad, freibad, hallenbad, bäder*, therme, tierpark, sportverein
     turnverein, boulderhalle, kletter*, musée, piscine, teatro, museo, museu, piscina, loteria*, bioscoop, zwembad
-    simhall, teatr, basen, divadlo, 映画, シネマ, カラオケ, 美術館, 水族館, 温泉, 电影, 影城, 景区, 游戏`,
+    simhall, teatr, basen, divadlo, 映画, シネマ, カラオケ, 美術館, 水族館, 温泉, 电影, 影城, 景区, 游戏, entradas, taquilla*, billetterie
+    biglietteria, acuario, acquario, dierenpark, dierentuin, pretpark, aquatic, trampolin*, netball, cricket club
+    rugby club, sportvereniging, idrottsförening*, polisportiva, polideportivo`,
 
   Education: `
     nursery, nurseries, primary school, high school, elementary, school district, learning center, learning centre
     learning experience, tutor*, lessons, *schule, nachhilfe, vhs, école, scolaire, lycée, conservatoire, colegio
     escuela, autoescuela, ampa, scuola, escola, faculdade, basisschool, *skolan, *skole, szkoła, škola, vidyalaya
-    coaching, 学校, 学習塾, 学園, 教育, 培训, 학원`,
+    coaching, 学校, 学習塾, 学園, 教育, 培训, 학원, music school, driving school, rijschool, autoscuola
+    academia de idiomas`,
 
   Giving: `charity, charitable, food bank, hospice, fundrais*, hilfswerk, 基金会, 公益, 慈善`,
 }
@@ -112,18 +128,20 @@ export const hints: ByCategory = {
   Travel: `travel, travels, tours, inn, inns, lodge, suites, flight, flights, duty free`,
   Housing: `
     property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt
-    ysi, web pmts, comunidad, wonen, kiinteistö*, amortering, mieszkanie`,
+    ysi, web pmts, comunidad, wonen, kiinteistö*, amortering, mieszkanie, rls, lease, leasing office`,
   Bills: `
-    power, internet, mobile phone, ins, borough, rates, gemeente, wasser, abschlag, luz, móvil, recharge, ガス`,
+    power, internet, mobile phone, ins, borough, rates, gemeente, wasser, abschlag, luz, móvil, recharge, ガス, premie
+    premium due, aanslag, bpy, utenze, utenza`,
   Subscriptions: `
-    subscription, subscr, membership, paddle.net, abo, abonnement, suscripción, assinatura, prenumeration`,
+    subscription, subscr, membership, paddle.net, abo, abonnement, suscripción, assinatura, prenumeration, athletic
+    contributie, mitgliedsbeitrag, abbonamento`,
   Shopping: `store, shop, boutique, outlet, gifts, flowers, sports, cycles, tienda, loja, lojas, negozio`,
   Health: `
     hospital*, *health, phie, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde`,
   Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques`,
   Education: `
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
-    大学`,
+    大学, child, children, childrens, kinder*, kindy, elc, infantil, infanzia, enfance, peuter*, learning`,
   Giving: `church, parish, mosque, synagogue, kirchengemeinde, paroisse, parroquia, igreja, fundacja`,
 }
 
@@ -132,4 +150,5 @@ export const misleading = `
   hamburger, oldenburger, magdeburger, freiburger, augsburger, salzburger, limburger, duisburger, regensburger
   imposto de renda, pag seguro, porto seguro bank, internet banking, internet transfer, internet bill
   internet payment, internet withdrawal, internet deposit, money market, metro bank, assurance vie, national insurance
-  försäkringskassan, store card, toll free, pago móvil, annual membership, pagamento internet, przelew internet`
+  försäkringskassan, store card, toll free, pago móvil, annual membership, pagamento internet, przelew internet
+  via internet, da internet, par internet, por internet, internetbank`

@@ -14,6 +14,10 @@ export const transferWording = {
     oma tilisiirto, omalle tilille, omalta tililtä, przelew własny, między rachunkami, rachunek własny, vlastní účet
     mezi účty, mezi vlastními účty, 余额宝, 零钱通, 零钱提现, 零钱充值, 余额提现, 余额充值, 定期預金, 貯蓄預金, 積立
     つみたて
+    withdrawal mobile 000 tfr, withdrawal online 000 tfr, deposit online 000 tfr
+    # Securities
+    compravendita titoli, acquisto titoli, wertpapierkauf, wertpapierabrechnung, achat de titres, compra de valores
+    suscripción fondo, aankoop effecten, fondköp, fondskjøp
     # Currencies
     exchanged to, exchanged from, exchange to, currency exchange, general currency conversion, wymiana walut
     # Paying a card, and cards that bear a shop's name
@@ -39,7 +43,8 @@ export const transferWording = {
     libretto, piano di accumulo, poupança, poup, aplicação, aplic, resgate, cdb, rdb, tesouro direto, caixinha
     cofrinho, depósito a prazo, aforro, *spaarrekening, spaargeld, beleggingsrekening, beleggen, pensioensparen
     *sparande, *sparekonto, *sparing, buffert, bufferkonto, *opsparingskonto, bsu, säästö*, rahastomerkintä
-    oszczędno*, lokata, lokaty, spořicí, spoření, 投資信託, 投信, 理财, 基金申购, 基金赎回, 定期存款, 적금`,
+    oszczędno*, lokata, lokaty, spořicí, spoření, 投資信託, 投信, 理财, 基金申购, 基金赎回, 定期存款, 적금, tfr-to 000, tfr-fr 000
+    investments inv`,
 
   /** Own money only beside a word of moving, since "The Honey Pot" is a shop. */
   pot: `
