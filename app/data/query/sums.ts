@@ -121,9 +121,10 @@ function summed({ where, kinds }: Compiled, { by, split, dailyUnless }: Shape): 
     return sql`SELECT ${names}, amount, count, newest, largest, date, last, listed
       FROM ${fine(sql`, min(date) AS date, max(date) AS last, ${listed} AS listed`)}`
   }
-  if (by === 'day') return sql`SELECT ${names}, amount, count, newest, largest, date, NULL, NULL FROM ${fine()}`
+  if (by === 'day' || dailyUnless)
+    return sql`SELECT ${names}, amount, count, newest, largest, date, NULL, NULL FROM ${fine()}`
   return sql`SELECT ${names}, sum(amount), sum(count), max(newest), max(largest), min(date), max(date), NULL
-    FROM ${fine()} GROUP BY 2, 3, 4, 1 ${dailyUnless && sql`, iif(currency = ${dailyUnless}, '', date)`}`
+    FROM ${fine()} GROUP BY 2, 3, 4, 1`
 }
 
 type Row = [MoneyKind, string, string, string, number, number, number, number, Day, Day | null, string | null]
