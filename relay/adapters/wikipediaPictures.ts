@@ -1,6 +1,6 @@
 import { truncate } from '@va/contract/text'
 import { type } from 'arktype'
-import { FilePages, freeFile, imageInfoQuery, wikiQuery } from '../pictures/commons'
+import { FilePages, freeFile, imageInfoQuery, wikiQuery } from '../films/commons'
 import { pictureWidths, type PictureService } from '../pictures/pictureRoutes'
 import { endpoint, fetchBytes, fetchJson } from './fetchJson'
 

@@ -3,10 +3,10 @@ import type { FastifyInstance } from 'fastify'
 import { LRUCache } from 'lru-cache'
 import { createCipheriv, createDecipheriv, type KeyObject } from 'node:crypto'
 import PQueue from 'p-queue'
+import type { PictureShelf, PictureSize } from '../ask/screen/pictures'
 import { refusal, sendNotFound } from '../http/refusal'
 
 export const pictureWidths = { header: 960, item: 250 } as const
-export type PictureSize = keyof typeof pictureWidths
 
 export type FoundPicture = { bytes: Buffer; mediaType: string; credit: PictureCredit }
 
@@ -15,13 +15,6 @@ export type PictureService = {
   name: string
   /** Gives nothing unless the match is sure and the licence free, and rejects when the service fails. */
   find: (subject: string, size: PictureSize, signal: AbortSignal) => Promise<FoundPicture | undefined>
-}
-
-export type PictureShelf = {
-  /** The same on every relay, and known before anything is looked up. */
-  urlOf: (subject: string, size: PictureSize) => string
-  /** Starts the look-up, and says whether a picture may come of it. */
-  prepare: (subject: string, size: PictureSize) => boolean
 }
 
 const cacheBytes = 64 * 1024 * 1024

@@ -5,9 +5,17 @@ import { isPhotoKey, photoSubjects } from '@va/contract/photos'
 import { subjectOfItem, type Picture } from '@va/contract/pictures'
 import { cellsOf } from '@va/contract/screen/edit/part'
 import { parseScreen, type KitComponent } from '@va/contract/screen/spec'
-import type { PictureShelf, PictureSize } from '../../pictures/pictureRoutes'
 import type { BuildComponent } from './componentBuilder'
 import { earlierTurns, looksEncoded, privateData, typedIn } from './mayOpen'
+
+export type PictureSize = 'header' | 'item'
+
+export type PictureShelf = {
+  /** The same on every relay, and known before anything is looked up. */
+  urlOf: (subject: string, size: PictureSize) => string
+  /** Starts the look-up, and says whether a picture may come of it. */
+  prepare: (subject: string, size: PictureSize) => boolean
+}
 
 const picturesPerTurn = 24
 const subjectBytes = 120

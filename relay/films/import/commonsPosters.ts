@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { rename, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { FilePages, freeFile, imageInfoQuery, type FreeFile } from '../../pictures/commons'
+import { FilePages, freeFile, imageInfoQuery, type FreeFile } from '../commons'
 import type { PosterCredit } from '../dataset'
 import type { Client } from './politeClient'
 
