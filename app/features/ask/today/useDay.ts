@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { shiftDay, startOf, type Day } from '@va/contract/day'
+import { secondsLeft } from '@va/contract/kit/timer'
 import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 import { eventsIn, isCalendarConnected } from '../../../data/calendar/calendar'
@@ -73,7 +74,8 @@ export function useDay(): UserDay {
     .filter(({ status }) => status?.tone === 'caution' || status?.tone === 'danger')
     .sort((a, b) => (b.share ?? 0) - (a.share ?? 0))
     .slice(0, most.budgets)
-  const shown = { entries, timers, budgets, pins: pins.data ?? [] }
+  const running = timers.filter((timer) => secondsLeft(timer, minute) > 0)
+  const shown = { entries, timers: running, budgets, pins: pins.data ?? [] }
   const failed = [pins, due, calendar].filter(({ isError }) => isError)
   return {
     ...shown,
