@@ -52,3 +52,12 @@ export const nextDue = (plan: Schedule, today: Day): Day | undefined => dueFrom(
 export const shownDay = ({ date, repeat }: Schedule, today: Day): Day => nextDue({ date, repeat }, today) ?? date
 
 export const isDoneOn = ({ done }: Pick<Schedule, 'done'>, day: Day): boolean => done !== undefined && done >= day
+
+/** A time that the clock skips comes an hour later, and one that it passes twice comes the first time. */
+const momentOf = (day: Day, time: string): Date => new Date(`${day}T${time}`)
+
+/** The day on which the plan will next alert, if it ever will. */
+export function nextAlert(plan: Schedule, now: Date): Day | undefined {
+  const today = dayOf(now)
+  return plan.time && dueFrom(plan, momentOf(today, plan.time) > now ? today : shiftDay(today, 1))
+}

@@ -1,5 +1,5 @@
 import { dayOf, formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
-import { dueFrom, type Schedule } from '@va/contract/plan'
+import { nextAlert, shownDay, type Schedule } from '@va/contract/plan'
 import { unitAround, type Period, type TimeUnit } from '@va/contract/query/period'
 
 /** `Monday 15 March`, with the year unless it is that of `now`. */
@@ -27,7 +27,7 @@ export function describeRepeat({ date, repeat }: Schedule): string | undefined {
 /** `Tomorrow, Sat 9 Jan at 09:00 · Every Saturday` */
 export function describeSchedule(plan: Schedule, now: Date): string {
   const { date, time, repeat } = plan
-  const first = dueFrom({ date, repeat }, date) ?? date
+  const first = nextAlert({ date, time, repeat }, now) ?? shownDay(plan, dayOf(now))
   const day = formatDay(first, Number(first.slice(0, 4)) === now.getFullYear() ? 'EEE d MMM' : 'EEE d MMM y')
   const when = [nearDay(first, now), time ? `${day} at ${time}` : day].filter(Boolean).join(', ')
   return [when, describeRepeat(plan)].filter(Boolean).join(' · ')

@@ -1,6 +1,7 @@
 import { dayOf } from '@va/contract/day'
 import { isFields, isSameJson, omit, type Fields } from '@va/contract/json'
 import { formatAmount, toAmount } from '@va/contract/money'
+import { nextAlert } from '@va/contract/plan'
 import { truncate } from '@va/contract/text'
 import { sql } from 'drizzle-orm'
 import { formatMeasure } from '../../format/measure'
@@ -12,7 +13,6 @@ import { among, putRecords, records, recordsWhere } from '../ledger/records'
 import { typedRecord } from '../ledger/recordStore'
 import { readRules } from '../ledger/rules'
 import { directionOf, isMoney, type RecordFields, type UserRecord } from '../ledger/userRecord'
-import { nextAlert } from '../reminders/reminders'
 import type { ProposalKind, ProposalLine, PutBack } from './proposal'
 
 /** A draft for each record. The lines of a receipt share what stands beside `items`, and its title names the shop. */

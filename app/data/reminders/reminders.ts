@@ -1,5 +1,5 @@
 import { dayOf, shiftDay, type Day } from '@va/contract/day'
-import { dueFrom, isDoneOn, type Schedule } from '@va/contract/plan'
+import { dueFrom, isDoneOn, nextAlert, type Schedule } from '@va/contract/plan'
 import { truncate } from '@va/contract/text'
 import { sql } from 'drizzle-orm'
 import type { Ports } from '../../ports'
@@ -10,15 +10,6 @@ import { alertSlots, setAlerts, type WantedAlert } from './alerts'
 
 type Reminder = Schedule & Pick<UserRecord, 'id' | 'title' | 'body'>
 type ClockAlert = WantedAlert & { when: Exclude<WantedAlert['when'], Date> }
-
-/** A time that the clock skips comes an hour later, and one that it passes twice comes the first time. */
-const momentOf = (day: Day, time: string): Date => new Date(`${day}T${time}`)
-
-/** The day on which the plan will next alert, if it ever will. */
-export function nextAlert(plan: Schedule, now: Date): Day | undefined {
-  const today = dayOf(now)
-  return plan.time && dueFrom(plan, momentOf(today, plan.time) > now ? today : shiftDay(today, 1))
-}
 
 function dueDays(plan: Schedule, first: Day, count: number): Day[] {
   const days: Day[] = []

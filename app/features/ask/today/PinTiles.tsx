@@ -19,6 +19,7 @@ import { useHost } from '../../../host/HostedScreen'
 import { useNavigator } from '../../../host/routes'
 import { useStoredViewState } from '../../../host/useScreen'
 import { formatShare, largestOf, readChart } from '../../../kit/chart/readChart'
+import { formatCount } from '../../../format/numbers'
 import { glyphOf } from '../../../kit/glyphOf'
 import type { Host } from '../../../kit/host'
 import { useTicks } from '../../../kit/list/ListView'
@@ -153,7 +154,7 @@ function WeatherTile({ frame, component, host, age }: Props<'weather'> & { age?:
 
 function ChecklistTile({
   frame,
-  component: { id, props },
+  component: { id, props, coverage },
   host,
   shownAt,
 }: Props<'list'> & { shownAt?: number }): ReactElement {
@@ -163,6 +164,14 @@ function ChecklistTile({
   // What was just ticked stays in its place, so that nothing moves under a finger and a slip can be taken back.
   const [touched, setTouched] = useState<string[]>([])
   if (shownAt === undefined && touched.length > 0) setTouched([])
+  if (coverage?.plans)
+    return (
+      <Tile {...frame} isWide symbol={symbolOf(glyphOf('list'))} note={formatCount(coverage.plans.length, 'plan')}>
+        {coverage.plans.slice(0, mostItems).map((plan, i) => (
+          <host.PlanTick key={plan.id} {...plan} text={leads[i]?.split('\n')[0] ?? ''} />
+        ))}
+      </Tile>
+    )
   const open = items.filter(({ name }) => !ticked.has(name))
   const listed = items.filter(({ name }) => !ticked.has(name) || touched.includes(name))
   const room = mostItems * (1 + Math.floor(touched.length / mostItems))
