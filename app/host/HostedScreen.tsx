@@ -13,6 +13,7 @@ import type { Host } from '../kit/host'
 import { ScreenView, type ScreenViewProps } from '../kit/ScreenView'
 import type { ViewState } from '../kit/viewState'
 import { Notice } from '../ui/Notice'
+import { space } from '../ui/theme'
 import { offerBriefUndo, storageFailure, toast } from '../ui/toast'
 import { useIsOnline, usePorts, useRelay, useStores, useTemperatureUnit } from './context'
 import { AddToCalendar } from './handOver/AddToCalendar'
@@ -166,7 +167,7 @@ export function HostedScreen({ working, isNew, underTitle, above, children, ...h
             <>
               {sources.length > 0 && <SourceCount sources={sources} />}
               {underTitle}
-              {gaps !== '' && <Notice text={gaps} />}
+              {gaps !== '' && <Notice text={gaps} style={{ marginTop: space.s }} />}
             </>
           )
         }
