@@ -24,7 +24,13 @@ export default {
     only('format-is-pure', 'app/format/', 'contract/'),
     only('ui-stands-alone', 'app/ui/', 'app/format/'),
     only('kit-needs-no-stores', 'app/kit/', 'contract/', 'app/(ui|format|assets)/', 'app/ports\\.ts'),
-    only('data-and-device-know-only-ports', 'app/data/|app/device/', 'contract/', 'app/format/', 'app/ports\\.ts'),
+    only(
+      'data-and-device-know-only-ports',
+      'app/data/|app/device/',
+      'contract/',
+      'app/(format|assets/sounds)/',
+      'app/ports\\.ts',
+    ),
     only('host-knows-no-feature', 'app/host/', ...belowFeatures),
     only('features-are-independent', 'app/features/[^/]+/', 'app/host/', ...belowFeatures),
     never(
