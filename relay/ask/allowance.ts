@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify'
 import { setTimeout as sleep } from 'node:timers/promises'
 import PQueue from 'p-queue'
-import { estimateTokens } from '../tools/tokens'
+import { usualBytesPerToken } from '../tools/tokens'
 import type { AnswerPorts } from './answer'
 import { askLimits } from './askLimits'
 import { inputFitter, inputLimits } from './inputBound'
@@ -71,17 +71,20 @@ function takingTurns<Input, Options extends { signal: AbortSignal }, Result>(
 }
 
 /** One call of a model. It has no `reply` while it runs, or if it was cancelled. */
-type Call = { input: number; text: string; began: number; ended?: number; reply?: ModelReply }
+type Call = { input: number; atMost: number; bytes: number; began: number; ended?: number; reply?: ModelReply }
 
 /** Thinking may be billed and never shown, so a call with no report of its usage is also charged for its time. */
 const thinkingTokensPerMs = 0.1
 
-function costOf({ input, text, began, ended = performance.now(), reply }: Call): { input: number; output: number } {
+function costOf(call: Call): { input: number; output: number } {
+  const { input, atMost, bytes, began, ended = performance.now(), reply } = call
   if (reply?.tokens?.input && reply.tokens.output) return reply.tokens
-  if (text === '' && (reply?.stop === 'unavailable' || reply?.stop === 'failed')) return { input: 0, output: 0 }
+  if (bytes === 0 && (reply?.stop === 'unavailable' || reply?.stop === 'failed')) return { input: 0, output: 0 }
   const thought = Math.min(askLimits.outputTokens, Math.ceil((ended - began) * thinkingTokensPerMs))
-  const written = estimateTokens(text + JSON.stringify(reply?.toolCalls ?? []))
-  return { input: reply?.tokens?.input || input, output: Math.max(written, thought) }
+  // Whoever cancels also chose the text, so each byte of it counts as a token, and cancelling is never the cheaper way.
+  if (!reply) return { input: atMost, output: Math.max(Math.min(askLimits.outputTokens, bytes), thought) }
+  const written = (bytes + Buffer.byteLength(JSON.stringify(reply.toolCalls ?? []))) / usualBytesPerToken
+  return { input: reply.tokens?.input || input, output: Math.max(written, thought) }
 }
 
 /** `meter` gives the same model, kept to the turn's bound on input and to its budget. */
@@ -98,11 +101,11 @@ function meterTurn(budget: Budget): { meter: (provider: Provider) => Provider; s
       const left = inputLimits.perTurn - spentOn('input')
       const fitted = await fit(whole, Math.min(left, inputLimits.perCall), listener.signal)
       if (!fitted) return { stop: 'cut_off' }
-      const { request, tokens: input, cuts } = fitted
+      const { request, tokens: input, atMost = input, cuts } = fitted
       const least = spent() + input
       if (!(await budget.afford(least, least + askLimits.outputTokens))) return { stop: 'over_budget' }
 
-      const call: Call = { input, text: '', began: performance.now() }
+      const call: Call = { input, atMost, bytes: 0, began: performance.now() }
       try {
         listener.signal.throwIfAborted()
         calls.push(call)
@@ -112,7 +115,7 @@ function meterTurn(budget: Budget): { meter: (provider: Provider) => Provider; s
           {
             ...listener,
             onText(text) {
-              call.text += text
+              call.bytes += Buffer.byteLength(text)
               listener.onText(text)
             },
           },

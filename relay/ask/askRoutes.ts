@@ -9,6 +9,7 @@ import { allowances, type OpenBudget } from './allowance'
 import { answer, type AnswerPorts } from './answer'
 import type { AnswerObserver } from './answerFacts'
 import { streamTo, type EventSink } from './eventStream'
+import { typesetterFaults } from './math/typeset'
 import { payeeRoutes } from './payeeRoutes'
 
 /**
@@ -45,6 +46,10 @@ export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, options) =>
   const { callerOf, openTurn, openBudget, observer, ...shared } = options
   const allow = allowances(shared, openBudget)
   app.register(payeeRoutes, { allow })
+
+  const logFault = (err: unknown): void => app.log.error({ err }, 'MathJax cannot start, so formulas show as TeX')
+  typesetterFaults.on('fault', logFault)
+  app.addHook('onClose', async () => void typesetterFaults.off('fault', logFault))
 
   app.post('/v1/ask', { bodyLimit }, async (request, reply) => {
     if (isTooLarge(request)) throw refusal('too_large')

@@ -1,5 +1,5 @@
 import {
-  countFrom,
+  countUpTo,
   estimateTokens,
   fitting,
   lengthOf,
@@ -22,9 +22,10 @@ const cutMarkTokens = 30
 const photoTokens = 3000
 
 async function countSlices(whole: string, signal: AbortSignal): Promise<Slice[]> {
-  const uncounted: string[] = whole.match(slices) ?? []
-  const head = await countFrom(() => uncounted.shift(), inputLimits.perCall / 2, signal)
-  const tail = (await countFrom(() => uncounted.pop(), inputLimits.perCall / 2, signal)).reverse()
+  const all = whole.match(slices) ?? []
+  const head = await countUpTo(all, inputLimits.perCall / 2, signal)
+  const tail = (await countUpTo(all.slice(head.length).reverse(), inputLimits.perCall / 2, signal)).reverse()
+  const uncounted = all.slice(head.length, all.length - tail.length)
   // If the ends fill a call, what lies between them will be cut, and is not worth counting.
   const middle = uncounted.length > 0 ? [{ text: uncounted.join(''), tokens: inputLimits.perCall }] : []
   return [...head, ...middle, ...tail]
@@ -56,7 +57,8 @@ const withTexts = (message: Message, change: (text: string) => string): Message 
     ? { ...message, results: message.results.map((result) => ({ ...result, content: change(result.content) })) }
     : { ...message, text: change(message.text) }
 
-type Fitted = { request: ModelRequest; tokens: number; cuts?: Cut[] }
+/** Where `tokens` is an estimate, `atMost` is what text that was made to defeat it could come to. */
+type Fitted = { request: ModelRequest; tokens: number; atMost?: number; cuts?: Cut[] }
 
 /**
  * Cuts the requests of one turn to `room` tokens. It gives nothing if what cannot be cut, which is the prompt and the
@@ -73,16 +75,16 @@ export function inputFitter(): (
 
   return async (request, room, signal) => {
     const { system, tools, messages } = request
-    const uncut = [
-      system,
-      JSON.stringify(tools),
-      JSON.stringify(messages.map((each) => 'toolCalls' in each && each.toolCalls)),
-    ]
+    const ours = [system, JSON.stringify(tools)]
+    const uncut = [...ours, JSON.stringify(messages.map((each) => 'toolCalls' in each && each.toolCalls))]
     const photos = photoTokens * messages.filter((each) => each.role === 'user' && each.photo).length
     const texts = [...uncut, ...messages.flatMap(textsOf)]
     // No token is shorter than a byte.
-    if (sum(texts.map((text) => Buffer.byteLength(text))) <= Math.min(smallBytes, room - photos))
-      return { request, tokens: photos + sum(texts.map(estimateTokens)) }
+    const bytes = sum(texts.map((text) => Buffer.byteLength(text)))
+    if (bytes <= Math.min(smallBytes, room - photos)) {
+      const atMost = photos + bytes - sum(ours.map((text) => Buffer.byteLength(text) - estimateTokens(text)))
+      return { request, tokens: photos + sum(texts.map(estimateTokens)), atMost }
+    }
 
     for (const text of texts) if (!counts.has(text)) counts.set(text, await countSlices(text, signal))
     let tokens = photos + sum(uncut.map(sizeOf))

@@ -1,12 +1,14 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises'
+import { lazyThread } from './lazyThread'
 
 /** An ordinary question is smaller, and is estimated: the tokenizer's time and memory are spent only on large ones. */
 export const smallBytes = 32 * 1024
 
-/** A little high for prose and JSON. */
-export const estimateTokens = (text: string): number => Math.ceil(Buffer.byteLength(text) / 3)
+/** A little low for prose and JSON, so that an estimate is a little high. */
+export const usualBytesPerToken = 3
 
-/** Text is counted and cut in slices, since the tokenizer blocks, and for a time that grows faster than a word's length. */
+export const estimateTokens = (text: string): number => Math.ceil(Buffer.byteLength(text) / usualBytesPerToken)
+
+/** Text is counted and cut in slices, since the tokenizer's time grows faster than a word's length. */
 export const slices = /.{1,400}/gsu
 export type Slice = { text: string; tokens: number }
 
@@ -14,18 +16,22 @@ export const sum = (numbers: number[]): number => numbers.reduce((total, each) =
 export const lengthOf = (counted: Slice[]): number => sum(counted.map(({ text }) => text.length))
 export const tokensIn = (counted: Slice[]): number => sum(counted.map(({ tokens }) => tokens))
 
+const tokenizer = lazyThread<string[], number[]>('#token-worker')
+/** Few, so that answers take turns at the tokenizer. */
+const slicesPerJob = 25
+
 /** Counts slices until they run out, or come to more than `most` tokens. */
-export async function countFrom(take: () => string | undefined, most: number, signal: AbortSignal): Promise<Slice[]> {
-  const { countTokens, setMergeCacheSize } = await import('gpt-tokenizer/encoding/o200k_base')
-  // Its cache would keep users' words in memory after their answer.
-  setMergeCacheSize(0)
+export async function countUpTo(texts: string[], most: number, signal: AbortSignal): Promise<Slice[]> {
   const counted: Slice[] = []
-  for (let total = 0; total <= most;) {
-    const text = take()
-    if (text === undefined) break
-    const tokens = countTokens(text, { disallowedSpecial: new Set() })
+  const counts: number[] = []
+  let total = 0
+  for (const [i, text] of texts.entries()) {
+    if (total > most) break
+    signal.throwIfAborted()
+    if (i === counts.length) counts.push(...(await tokenizer.run(texts.slice(i, i + slicesPerJob))))
+    const tokens = counts[i] ?? 0
     total += tokens
-    if (counted.push({ text, tokens }) % 10 === 0) await letOthersRun(undefined, { signal })
+    counted.push({ text, tokens })
   }
   return counted
 }
@@ -40,7 +46,6 @@ export async function measureStart(
 ): Promise<{ length: number; tokens: number }> {
   if (Buffer.byteLength(text) <= Math.min(smallBytes, most))
     return { length: text.length, tokens: estimateTokens(text) }
-  const uncounted = text.matchAll(slices)
-  const kept = fitting(await countFrom(() => uncounted.next().value?.[0], most, signal), most)
+  const kept = fitting(await countUpTo(text.match(slices) ?? [], most, signal), most)
   return { length: lengthOf(kept), tokens: tokensIn(kept) }
 }

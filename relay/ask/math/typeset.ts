@@ -1,38 +1,26 @@
 import { omit } from '@va/contract/json'
 import { texLimits, Typeset, type Tex } from '@va/contract/markup/typeset'
-import { createRequire } from 'node:module'
+import { EventEmitter } from 'node:events'
 import PQueue from 'p-queue'
-import { Piscina } from 'piscina'
+import { lazyThread } from '../../tools/lazyThread'
 
 /** A formula takes some milliseconds. This allows for a busy machine that must first read a part of the font. */
 const formulaMs = 3000
-const idleMs = 10 * 60_000
 
-let pool: Piscina<Tex, Typeset> | undefined
+const mathJax = lazyThread<Tex, Typeset>('#math-worker')
 const queue = new PQueue({ concurrency: 1 })
 
-/** MathJax runs in a thread that starts with the first formula, so it can hold up no stream and can be killed. */
-async function readyPool(): Promise<Piscina<Tex, Typeset>> {
-  pool ??= new Piscina<Tex, Typeset>({
-    // Resolved through the package's `imports`, so that it is the same from the source and from the bundle.
-    filename: createRequire(import.meta.url).resolve('#math-worker'),
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: idleMs,
-    resourceLimits: { maxOldGenerationSizeMb: 384 },
-    recordTiming: false,
-    env: {},
-    execArgv: [],
-    // A worker that dies while idle has failed no formula, and the next one starts another.
-  }).on('error', () => {})
-  // Starting up does not count against a formula's time.
-  if (pool.threads.length === 0) await pool.run({ tex: 'x=1', display: false })
-  return pool
-}
+/** Says why MathJax could not start. What is wrong with a formula is never told, since that may quote it. */
+export const typesetterFaults = new EventEmitter<{ fault: [unknown] }>()
 
 async function setOne(tex: Tex): Promise<Typeset | undefined> {
-  const ready = await readyPool()
-  return Typeset.assert(await ready.run(tex, { signal: AbortSignal.timeout(formulaMs) }))
+  try {
+    // Starting up does not count against a formula's time.
+    if (!mathJax.isRunning()) await mathJax.run({ tex: 'x=1', display: false })
+  } catch (error) {
+    return void typesetterFaults.emit('fault', error)
+  }
+  return Typeset.assert(await mathJax.run(tex, AbortSignal.timeout(formulaMs)))
 }
 
 /** All that one answer may take of the typesetter's time, and of the device's storage. */
