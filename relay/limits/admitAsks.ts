@@ -132,25 +132,28 @@ export function admitAsks(scope: FastifyInstance, { db, identify, hash, limits }
     await Promise.allSettled(writes)
   })
 
-  async function admit(request: FastifyRequest, deposit: number): Promise<Admitted> {
+  async function admit(request: FastifyRequest, deposit: number, connection: Database): Promise<Admitted> {
     const arrival = request.getDecorator<Arrival>('arrival')
     const { caller } = arrival
     const ended = [...unreturned].filter(({ userId }) => userId === caller.userId).map(({ mark }) => mark)
-    const lease = await takeLease(db, limits, { ...caller, ended })
+    const lease = await takeLease(connection, limits, { ...caller, ended })
     held.set(lease, performance.now())
     // By identity, so that deleting an account and making it again gives no new share.
     const spender = hash(lease.identity)
-    const { afford, settle } = await openBudget({ db, spender, ceiling: limits.tokensPerDay }, deposit).catch(
-      (error: unknown) => {
-        void giveBack(lease, { wasRefused: true })
-        throw error
-      },
-    )
+    const account = { db, spender, ceiling: limits.tokensPerDay }
+    const { afford, settle } = await openBudget(account, deposit, connection).catch((error: unknown) => {
+      void giveBack(lease, { wasRefused: true })
+      throw error
+    })
     let leave = (): void => {}
     arrival.answered = new Promise((resolve) => (leave = resolve))
     void arrival.answered.then(() => giveBack(lease, { wasRefused: false }))
     return { account: spender, afford, settle: (spent) => insist(() => settle(spent)), leave }
   }
 
-  return { admit, callerOf: (request) => request.getDecorator<Arrival>('arrival').caller }
+  return {
+    // In a burst, an ask then queues for the pool once, and holds no compiled statement while it waits.
+    admit: (request, deposit) => db.connection().execute((connection) => admit(request, deposit, connection)),
+    callerOf: (request) => request.getDecorator<Arrival>('arrival').caller,
+  }
 }

@@ -69,10 +69,11 @@ export type Budget = {
 
 /**
  * The most that a call can cost is charged before it is made, and the rest is given back after, so that asks running
- * side by side cannot each spend the same remainder. Refuses the ask if nothing is left.
+ * side by side cannot each spend the same remainder. Refuses the ask if nothing is left. Only the deposit is charged
+ * through `connection`.
  */
-export async function openBudget(account: Account, deposit: number): Promise<Budget> {
-  const { met, day_ends: dayEnds, day_left } = await charge(account, deposit, 0)
+export async function openBudget(account: Account, deposit: number, connection: Database): Promise<Budget> {
+  const { met, day_ends: dayEnds, day_left } = await charge({ ...account, db: connection }, deposit, 0)
   if (met) throw refusal('rate_limited', { limit: met, retryAfterSeconds: day_left })
   let charged = deposit
   let settled = Promise.resolve()

@@ -89,31 +89,42 @@ export const readReply = (
     let reply: ModelReply | undefined
     let lingering: NodeJS.Timeout | undefined
     let room = mostCharacters
+    const pieces: string[] = []
 
     const { take, whole } = reader((text) => {
       if (text !== '') room += framingCharacters
-      onText(text)
+      pieces.push(text)
     })
     const feed = eventSplitter(contentType, (data) => (reply ??= data === '' ? undefined : take(data)))
     const hangUp = (): void => void body.destroy()
 
-    function onData(text: string): void {
+    /** All the tokens that have arrived go on as one text, so a relay that falls behind does less for each. */
+    function passOn(events: string): void {
+      try {
+        feed(events)
+      } finally {
+        if (pieces.length > 0) onText(pieces.splice(0).join(''))
+      }
+    }
+
+    function onReadable(): void {
+      const text: string | null = body.read()
+      if (text === null) return
+      if (reply) return hangUp()
       try {
         room -= text.length
         if (room < 0) reply = { stop: 'cut_off' }
-        else feed(text)
+        else passOn(text)
       } catch (error) {
         reject(error)
         return hangUp()
       }
       // A response that is read to its end leaves its connection open for the next call.
       if (reply ?? whole?.()) lingering ??= setTimeout(hangUp, lingerMs)
-      if (!reply) return
-      resolve(reply)
-      body.off('data', onData).on('data', hangUp)
+      if (reply) resolve(reply)
     }
 
-    finished(body.setEncoding('utf8').on('data', onData), () => {
+    finished(body.setEncoding('utf8').on('readable', onReadable), () => {
       clearTimeout(lingering)
       reply ??= whole?.()
       if (reply) resolve(reply)
