@@ -32,6 +32,8 @@ describe('reasoning', () => {
     `\n<think>${draft} is wrong.</think>`,
     `<thinking>${draft} is wrong.</thinking>`,
     `Perhaps ${draft} no.</think>\n\n`,
+    `Let me draft it:\n${draft}\nNo.</think>`,
+    `A sum is wanted.\nSomething like:\n${draft}</think>`,
     `They said, "Rejected\n\`\`\`json\n${draft}\n\`\`\`\n</think>`,
   ])('%j never shows, in a screen or a raw reply', async (reasoning) => {
     const screen = await answerWith(reasoning + final)
@@ -44,6 +46,17 @@ describe('reasoning', () => {
     expect(prose.last.raw.trim()).toBe('Forty-two.')
     expect(JSON.stringify([screen.events, prose.events])).not.toContain('Rejected')
   })
+
+  test.each(['Here it is: ', 'Sure! Here is your plan.\n\n```json\n', 'Voilà votre écran :\n'])(
+    'is not suspected after the lead-in %j, so the screen streams',
+    async (leadIn) => {
+      const found = []
+      const splitter = replySplitter({ onComponent: (each) => found.push(each) })
+      for (const character of `${leadIn}{"ui":[{"card":"One"},`) splitter.write(character)
+      expect(found).toEqual([{ card: 'One' }])
+      expect((await answerWith(`${leadIn}${draft}</think>${final}`)).props).toEqual([{ text: 'Final' }])
+    },
+  )
 
   test('that opens with its draft is taken back', async () => {
     expect(await answerWith(`${draft} no.</think>${final}`)).toMatchObject({ title: 'Yes', props: [{ text: 'Final' }] })

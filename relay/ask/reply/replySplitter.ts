@@ -13,10 +13,16 @@ export type ReplySplitter = {
   finish: () => { answer: string; unfinished: boolean }
 }
 
+/** One short sentence with JSON or a fence after it, as in "Here is your plan:\n```json". */
+const leadIn = /^\s*[^\s<{`][^\n{`]{0,200}(:|[.!：。] *\r?\n)\s*[{`]/
+const longestLeadIn = 256
+/** How a model begins to think aloud, as in "Okay, the user wants" or "Let me draft it". */
+const thinkingAloud = /^\s*(ok|okay|alright|hmm+|so|first|wait|let|we|i|the user|perhaps|maybe|try|draft|thinking)\b/i
+
 /**
  * Reads a streaming reply. Some servers pass a model's reasoning on as text, often with a draft screen that it went on
- * to reject, and some mark only where that ends. So a reply that opens with anything but JSON or a fence is held back
- * until `</think>` or its end.
+ * to reject, and some mark only where that ends. So a reply that opens with anything but JSON, a fence or a
+ * lead-in to them is held back until `</think>` or its end.
  */
 export function replySplitter(listener: SplitListener): ReplySplitter {
   const afterReasoning = reasoningFinder()
@@ -33,8 +39,13 @@ export function replySplitter(listener: SplitListener): ReplySplitter {
       isHeld = false
     }
     if (piece.trim() !== '') isHeld ??= !/^\s*[{`]/.test(piece)
+    const opening = isHeld && answer.length < longestLeadIn ? (answer + piece).slice(0, longestLeadIn) : ''
     answer += rest ?? piece
     if (isHeld === false) screen.write(rest ?? piece)
+    else if (leadIn.test(opening) && !thinkingAloud.test(opening)) {
+      isHeld = false
+      screen.write(answer)
+    }
   }
 
   function finish(): ReturnType<ReplySplitter['finish']> {
