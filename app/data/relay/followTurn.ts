@@ -142,7 +142,9 @@ export async function followTurn(
       if (sent.isNotFound) return 'expired'
       // After a try whose outcome is unknown, the answer may be under way on another relay.
       const mayPass = (isAccepted || failures > 0) && (sent.failure === 'unavailable' || sent.failure === 'internal')
-      return sent.failure === 'network' || mayPass ? undefined : sent.failure
+      // Questions that have waited all leave at once, which is not the user's doing, so they wait on for their place.
+      const isQueued = !ready && (sent.failure === 'asks_at_once' || sent.failure === 'asks_per_minute')
+      return sent.failure === 'network' || mayPass || isQueued ? undefined : sent.failure
     }
     const { headers, body } = sent.value
     // A Wi-Fi portal answers anything with a page.

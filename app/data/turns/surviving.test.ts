@@ -239,3 +239,17 @@ test('after an hour a question asks first, one being edited stays, and one that 
   expect(phone.sentTo('/v1/ask')).toMatchObject([{ question: 'Old' }, { question: 'Typo' }])
   expect((await phone.app.stores.threads.list()).threads[0].title).toBe('Typo')
 })
+
+test('more waiting questions than an account may ask at once are all answered, each by one call', async () => {
+  const [phone, pause] = [await openPhone(), gate()]
+  model.script(reply(pause))
+  const before = model.requests.length
+  phone.setOnline(false)
+  const turns = []
+  for (let i = 0; i < 12; i++) turns.push(await phone.ask(`Question ${i}`))
+  phone.setOnline(true)
+  await eventually(() => phone.sentTo('/v1/ask').length).toBeGreaterThan(12)
+  pause.open()
+  for (const turn of turns) expect(await turn.stored()).toMatchObject(whole)
+  expect(model.requests.length - before).toBe(12)
+})
