@@ -19,6 +19,8 @@ export type SqlValue = string | number | null
 export type SqlConnection = {
   /** Runs one statement. Each row is its values in column order. */
   query: (sql: string, params?: SqlValue[]) => Promise<SqlValue[][]>
+  /** Runs `work` with the room that was set aside for deleting on a full disk. */
+  withReserve?: <Result>(work: () => Promise<Result>) => Promise<Result>
 }
 
 /** A flat folder. Store names, never URIs: a phone moves the app's folder between launches. */

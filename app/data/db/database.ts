@@ -31,7 +31,7 @@ export const isOutOfRoom = (error: unknown): boolean =>
   error instanceof Error &&
   (/disk is full|disk I\/O error|QuotaExceeded/.test(String(error)) || isOutOfRoom(error.cause))
 
-export async function openDatabase({ query }: SqlConnection): Promise<Database> {
+export async function openDatabase({ query, withReserve }: SqlConnection): Promise<Database> {
   // There is one connection, so anything that ran during a transaction would become part of it.
   const queue = new Mutex()
   const listeners = new Set<(topic: Topic) => void>()
@@ -55,20 +55,20 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
     }
   }
 
-  /** With its journal in memory, a transaction needs no room, and leaves the file alone until it commits. */
+  const journalMode = (await query('PRAGMA journal_mode'))[0]?.[0]
+
+  /** In memory, a transaction needs no room and leaves the file alone. It must never commit, since a crash could not be undone. */
   async function keepJournal(where: 'in memory' | 'on disk'): Promise<void> {
-    await query(`PRAGMA journal_mode = ${where === 'on disk' ? 'DELETE' : 'MEMORY'}`)
+    await query(`PRAGMA journal_mode = ${where === 'on disk' ? journalMode : 'MEMORY'}`)
     await query(`PRAGMA cache_spill = ${where === 'on disk' ? 'ON' : 'OFF'}`)
   }
 
-  /** A crash in the middle of such a commit could not be rolled back, so it is a last resort, and only for deleting. */
   async function evenWithNoRoom<Result>(work: () => Promise<Result>): Promise<Result> {
     try {
       return await work()
     } catch (error) {
-      if (!isOutOfRoom(error)) throw error
-      await keepJournal('in memory')
-      return work().finally(() => keepJournal('on disk'))
+      if (!isOutOfRoom(error) || !withReserve) throw error
+      return withReserve(work)
     }
   }
 
@@ -126,7 +126,10 @@ export async function openDatabase({ query }: SqlConnection): Promise<Database> 
     erase: (topics, work) => change(topics, () => evenWithNoRoom(() => inTransaction(() => work(db)))),
     scrub: () =>
       change([], async () => {
-        await evenWithNoRoom(() => query('VACUUM'))
+        await evenWithNoRoom(() => query('VACUUM')).catch((error: unknown) => {
+          // The rows are gone, and `secure_delete` has blanked them, so the deletion has not failed.
+          if (!isOutOfRoom(error)) throw error
+        })
         await query('PRAGMA wal_checkpoint(TRUNCATE)')
       }),
     idle: () => queue.runExclusive(() => {}),

@@ -61,3 +61,26 @@ test("a newer app's database is refused as such", async () => {
   await query('PRAGMA user_version = 1000')
   await expect(open()).rejects.toThrow(NewerDatabase)
 })
+
+test('on a full disk only a deletion gets the reserve, and no commit goes without its journal', async () => {
+  const { query } = await accountBefore()
+  const statements = []
+  let isFull = true
+  const database = await openDatabase({
+    query(text, params) {
+      statements.push(text)
+      const fails = text === 'VACUUM' || (isFull && text === 'COMMIT')
+      return fails ? Promise.reject(new Error('database or disk is full')) : query(text, params)
+    },
+    withReserve(work) {
+      isFull = false
+      return work().finally(() => (isFull = true))
+    },
+  })
+  const deletion = (db) => db.run(sql`DELETE FROM preferences`)
+  await expect(database.write([], deletion)).rejects.toSatisfy(isOutOfRoom)
+  await database.erase([], deletion)
+  await database.scrub()
+  expect(await query('SELECT * FROM preferences')).toEqual([])
+  expect(statements.join()).not.toContain('journal_mode =')
+})

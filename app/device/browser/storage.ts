@@ -147,7 +147,10 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
   }
 
   const query: SqlConnection['query'] = async (sql, bind) => inWorker('query', { dbId, sql, bind })
-  return withPragmas({ sql: { query }, files, close: () => close(), erase: () => close(true) })
+  return withPragmas(
+    { sql: { query }, files, close: () => close(), erase: () => close(true) },
+    'journal_mode = PERSIST',
+  )
 }
 
 export const secureStore: SecureStore = {

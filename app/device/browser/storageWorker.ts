@@ -1,5 +1,6 @@
 import initSqlite, { type Database, type SAHPoolUtil, type Sqlite3Static } from '@sqlite.org/sqlite-wasm'
 import type { SqlValue } from '../../ports'
+import { renewJournal } from './keptJournal'
 
 // SQLite reads `import.meta.url`, which Expo provides only to the page.
 Object.assign(globalThis, { __ExpoImportMetaRegistry: { url: location.href } })
@@ -59,16 +60,22 @@ type WorkerFile = FileSystemFileHandle & {
 const jobs = {
   async open({ dbId }: { dbId: string }): Promise<void> {
     const pool = await openPool()
-    // The pool never grows by itself, and a new account needs a file for its database and one for a journal.
-    if (!pool.getFileNames().includes(dbId)) await pool.reserveMinimumCapacity(pool.getFileCount() + 2)
+    // The pool never grows by itself, and each account keeps a file for its database and one for its journal.
+    const missing = [dbId, `${dbId}-journal`].filter((path) => !pool.getFileNames().includes(path))
+    await pool.reserveMinimumCapacity(pool.getFileCount() + missing.length).catch((error: unknown) => {
+      // Without a journal a database can still be read.
+      if (missing.includes(dbId)) throw error
+    })
     databases.set(dbId, new pool.OpfsSAHPoolDb(dbId))
   },
 
   async query({ dbId, sql, bind }: { dbId: string; sql: string; bind?: SqlValue[] }): Promise<SqlValue[][]> {
     const database = databases.get(dbId)
-    if (!database) throw new Error('The database is closed')
+    if (!sqlite || !database) throw new Error('The database is closed')
     // The app binds no blobs, so it reads none.
-    return database.exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' }) as SqlValue[][]
+    const rows = database.exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' }) as SqlValue[][]
+    if (sql === 'COMMIT' || sql === 'VACUUM') renewJournal(sqlite, database)
+    return rows
   },
 
   async close({ dbId, erase }: { dbId: string; erase?: boolean }): Promise<void> {

@@ -16,6 +16,17 @@ function folderFiles(folder: Directory): Files {
   }
 }
 
+const reserveBytes = 4 * 1024 * 1024
+
+/** A deletion needs room for its journal, without which a crash would corrupt the database. */
+function keepReserve(reserve: File): void {
+  try {
+    if (!reserve.exists || reserve.size < reserveBytes) reserve.write(new Uint8Array(reserveBytes))
+  } catch {
+    // The disk is still full. The next launch tries again.
+  }
+}
+
 export const openStorage: Ports['openStorage'] = async (authProviderId) => {
   // An app that was killed with a picker open had no chance to clean up.
   temporaryCopies.removeAll()
@@ -24,10 +35,18 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
   const folder = new Directory(Paths.document, name)
   folder.create({ idempotent: true })
   const database = await openAsync({ name: `${name}.sqlite` })
+  const reserve = new File(Paths.document, 'reserve')
+  keepReserve(reserve)
 
   const storage: AccountStorage = {
     // The app binds no blobs or booleans, so it reads none.
-    sql: { query: async (sql, params) => (await database.executeRaw(sql, params)).rawRows as SqlValue[][] },
+    sql: {
+      query: async (sql, params) => (await database.executeRaw(sql, params)).rawRows as SqlValue[][],
+      async withReserve(work) {
+        if (reserve.exists) reserve.delete()
+        return work().finally(() => keepReserve(reserve))
+      },
+    },
     files: folderFiles(folder),
     close: () => database.closeAsync(),
     async erase() {
