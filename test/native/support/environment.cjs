@@ -1,8 +1,5 @@
 const { testEnvironment } = require('jest-expo/jest-preset')
 
-// Jest gives a worker half a second to exit, and freeing its heap takes longer. A leaked handle still gets the warning.
-process.once('beforeExit', () => process.exit())
-
 /** Adds `outside`: the parts that run as plain Node, beyond Jest's sandbox and its Babel. */
 module.exports = class extends require(testEnvironment) {
   async setup() {
