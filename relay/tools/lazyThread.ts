@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module'
 import { Piscina } from 'piscina'
 
 export type LazyThread<Job, Result> = {
@@ -9,17 +8,14 @@ export type LazyThread<Job, Result> = {
 
 const idleMs = 10 * 60_000
 
-/**
- * One thread for a large library, which then holds up no stream, and takes memory only while it is in use. `specifier`
- * is among the package's `imports`, so that it is the same from the source and from the bundle.
- */
-export function lazyThread<Job, Result>(specifier: string): LazyThread<Job, Result> {
+/** One thread for a large library, which then holds up no stream, and takes memory only while it is in use. */
+export function lazyThread<Job, Result>(filename: string): LazyThread<Job, Result> {
   const waiting = new Set<(error: unknown) => void>()
   let pool: Piscina<Job, Result> | undefined
 
   const open = (): Piscina<Job, Result> =>
     new Piscina<Job, Result>({
-      filename: createRequire(import.meta.url).resolve(specifier),
+      filename,
       minThreads: 0,
       maxThreads: 1,
       idleTimeout: idleMs,

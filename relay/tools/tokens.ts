@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module'
 import { lazyThread } from './lazyThread'
 
 /** An ordinary question is smaller, and is estimated: the tokenizer's time and memory are spent only on large ones. */
@@ -16,7 +17,8 @@ export const sum = (numbers: number[]): number => numbers.reduce((total, each) =
 export const lengthOf = (counted: Slice[]): number => sum(counted.map(({ text }) => text.length))
 export const tokensIn = (counted: Slice[]): number => sum(counted.map(({ tokens }) => tokens))
 
-const tokenizer = lazyThread<string[], number[]>('#token-worker')
+// Resolved through the package's `imports`, so that it is the same from the source and from the bundle.
+const tokenizer = lazyThread<string[], number[]>(createRequire(import.meta.url).resolve('#token-worker'))
 /** Few, so that answers take turns at the tokenizer. */
 const slicesPerJob = 25
 

@@ -1,13 +1,15 @@
 import { omit } from '@va/contract/json'
 import { texLimits, Typeset, type Tex } from '@va/contract/markup/typeset'
 import { EventEmitter } from 'node:events'
+import { createRequire } from 'node:module'
 import PQueue from 'p-queue'
 import { lazyThread } from '../../tools/lazyThread'
 
 /** A formula takes some milliseconds. This allows for a busy machine that must first read a part of the font. */
 const formulaMs = 3000
 
-const mathJax = lazyThread<Tex, Typeset>('#math-worker')
+// Resolved through the package's `imports`, so that it is the same from the source and from the bundle.
+const mathJax = lazyThread<Tex, Typeset>(createRequire(import.meta.url).resolve('#math-worker'))
 const queue = new PQueue({ concurrency: 1 })
 
 /** Says why MathJax could not start. What is wrong with a formula is never told, since that may quote it. */
