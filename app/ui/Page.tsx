@@ -24,17 +24,17 @@ export function Page({ title, onBack, actions, children }: Props): ReactElement 
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {title !== undefined && (
-        <View style={[layout.column, styles.header, onBack && styles.compact]}>
+        <View style={[layout.column, styles.header, onBack ? styles.compact : styles.large]}>
           {onBack && <IconButton label="Go back" icon={ChevronLeft} onPress={onBack} />}
           <Text
             heading={1}
             variant={onBack ? 'headline' : 'title'}
             numberOfLines={onBack ? 1 : undefined}
-            style={styles.title}
+            style={onBack ? styles.title : styles.largeTitle}
           >
             {title}
           </Text>
-          {actions}
+          {actions && <View style={styles.actions}>{actions}</View>}
         </View>
       )}
       {children}
@@ -62,6 +62,10 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   header: { minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.m },
   compact: { minHeight: 60, paddingVertical: space.s, paddingHorizontal: space.xs },
+  // With large text, the actions go under the title and not off the screen.
+  large: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   title: { flex: 1 },
+  largeTitle: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.s },
 }))
