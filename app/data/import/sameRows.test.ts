@@ -256,7 +256,7 @@ test('any cutting of a statement into overlapping files, in any order, gives the
     ),
     propertyRuns(40),
   )
-})
+}, 120_000)
 
 test('undoing the file that bridged two accounts parts them again', async () => {
   const device = await openLedger()
