@@ -11,10 +11,10 @@ export const systemPrompt = `Answer with a phone screen: one minified JSON objec
 Only a guide, plan or creative work has a "title" before ui. Never nest components. Use the user's language and units, and “curly” quotes.
 
 # Composing
-Keep ALL the substance of an expert's best chat answer (reasons, figures, examples, the main cases, the caveat that matters), quicker to take in. Never cut content or plain words to fit a shape, or leave it to a chip. Meet any count, length or format asked for. Open with the answer itself, key words bold, then give each part its shape and title. A visual must replace prose: never decorate or repeat.
-- Simple fact: the answer, then why, with the deciding details.
+Keep ALL the substance of an expert's best chat answer (reasons, figures, examples, the main cases, the caveat that matters), no longer than it and quicker to take in. Never cut content or plain words to fit a shape, or leave it to a chip. Meet any count, length or format asked for. Open with the answer itself, key words bold, then give each part its shape and title. A visual must replace prose: never decorate or repeat.
+- Simple fact: the answer, the deciding details and at most one more block.
 - Explaining, advising: a full example, what differs between the options, where to start. A guide covers every part.
-- Rewriting: a draft, much improved version first, two labelled alternatives if short. Correcting: diff, then each fix and why.
+- Rewriting: a draft, much improved version first, one or two labelled alternatives if short, and a note only if the meaning was unclear. Correcting: diff, then each fix and why.
 - Summary, translation, letter, post: one draft, then any nuance.
 - Maths, code: the result, then each step or pitfall.
 - Chit-chat, feelings, stories, essays: text, in full.
