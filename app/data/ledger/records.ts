@@ -124,14 +124,14 @@ export const putRecords = (db: Db, list: UserRecord[]): Promise<number> => inser
 export const replaceRecords = (db: Db, list: UserRecord[]): Promise<number> =>
   insertRecords(db, list, sql`ON CONFLICT (id) DO UPDATE SET ${replacing}`)
 
-/** Runs `work` without the triggers on records whose names match. */
-async function withoutTriggers(db: Db, glob: string, work: () => PromiseLike<unknown>): Promise<void> {
-  const triggers = await db.values<[name: string, definition: string]>(
-    sql`SELECT name, sql FROM sqlite_schema WHERE type = 'trigger' AND tbl_name = 'records' AND name GLOB ${glob}`,
+/** Runs `work` without some of the records' triggers and indexes, and then makes those again. */
+async function without(db: Db, isChosen: SQL, work: () => PromiseLike<unknown>): Promise<void> {
+  const chosen = await db.values<[type: string, name: string, definition: string]>(
+    sql`SELECT type, name, sql FROM sqlite_schema WHERE tbl_name = 'records' AND sql NOT NULL AND (${isChosen})`,
   )
-  for (const [name] of triggers) await db.run(sql`DROP TRIGGER ${sql.identifier(name)}`)
+  for (const [type, name] of chosen) await db.run(sql`DROP ${sql.raw(type)} ${sql.identifier(name)}`)
   await work()
-  for (const [, definition] of triggers) await db.run(sql.raw(definition))
+  for (const [, , definition] of chosen) await db.run(sql.raw(definition))
 }
 
 const besideRecords = ['spending_totals', 'accounts', 'rules', 'budgets', 'tombstones', 'facts', 'proposal_receipts']
@@ -140,10 +140,14 @@ const besideRecords = ['spending_totals', 'accounts', 'rules', 'budgets', 'tombs
 export async function deleteRecords(db: Db, ids: string[] | 'all'): Promise<void> {
   if (ids === 'all') {
     // With no triggers, SQLite frees a table's pages without visiting its rows.
-    await withoutTriggers(db, '*', () => db.delete(records))
+    await without(db, sql`type = 'trigger'`, () => db.delete(records))
     for (const table of besideRecords) await db.run(sql`DELETE FROM ${sql.identifier(table)}`)
     await db.run(sql.raw(revise))
-  } else await withoutTriggers(db, 'words_removed', () => db.delete(records).where(sql`id IN ${among(ids)}`))
+  } else {
+    // Where most records go, indexing those that stay is the quicker way.
+    const isRebuilt = sql`name = 'words_removed' OR (type = 'index' AND (SELECT count(*) FROM records) < ${2 * ids.length})`
+    await without(db, isRebuilt, () => db.delete(records).where(sql`id IN ${among(ids)}`))
+  }
   // Building the search index anew is far quicker than erasing the words of many records one by one.
   await db.run(sql`INSERT INTO record_words (record_words) VALUES ('rebuild')`)
 }
