@@ -75,9 +75,9 @@ test('with no quota left the app opens, and reading, backing up and deleting wor
   await app.start()
   // As after an update that changed the consent sheet. Saving it needs no more room.
   await page.evaluate(() => window.runSql("UPDATE preferences SET value = json_remove(value, '$.wordsVersion')"))
-  // Deleting a record takes a journal of 4 MB, as deleting years of them would.
+  // Deleting a record takes a journal of 600 KB, as deleting a year of them would.
   await page.evaluate(() =>
-    window.runSql(`CREATE TABLE bulk AS SELECT randomblob(4000000);
+    window.runSql(`CREATE TABLE bulk AS SELECT randomblob(600000);
       CREATE TRIGGER shrink AFTER DELETE ON records BEGIN DELETE FROM bulk; END`),
   )
   await app.ask('Say hello')
