@@ -73,11 +73,13 @@ test('a private window says why before it asks for anything, and a browser that 
 test('with no quota left the app opens, and reading, backing up and deleting work', async ({ page, app, relay }) => {
   await limitDisk(page)
   await app.start()
-  // As after an update that changed the consent sheet. Saving it needs no more room.
+  // As after an update that changed the consent sheet, which then cannot be saved.
   await page.evaluate(() => window.runSql("UPDATE preferences SET value = json_remove(value, '$.wordsVersion')"))
-  // Deleting a record takes a journal of 600 KB, as deleting a year of them would.
+  // Saving it has to grow the file, and deleting a record takes a journal of 600 KB, as deleting a year of them would.
   await page.evaluate(() =>
     window.runSql(`CREATE TABLE bulk AS SELECT randomblob(600000);
+      CREATE TRIGGER grow AFTER UPDATE ON preferences WHEN new.key = 'consent'
+        BEGIN INSERT INTO bulk VALUES (randomblob(100000)); END;
       CREATE TRIGGER shrink AFTER DELETE ON records BEGIN DELETE FROM bulk; END`),
   )
   await app.ask('Say hello')
@@ -89,6 +91,7 @@ test('with no quota left the app opens, and reading, backing up and deleting wor
   await browser.send('Storage.overrideQuotaForOrigin', { origin: relay.url, quotaSize: 1 })
   await page.reload()
   await app.button('Save').click()
+  await app.button('Skip for now').click()
   await app.button(/^Cinema/).click()
   await app.button('Delete').click()
   await expect(app.button(/^Bakery/)).toBeVisible()
@@ -107,5 +110,6 @@ test('with no quota left the app opens, and reading, backing up and deleting wor
 
   await browser.send('Storage.overrideQuotaForOrigin', { origin: relay.url })
   await page.reload()
+  await app.button('Save').click()
   expect(textIn(await downloadFrom(app.button('Back up')))).not.toMatch(/Bakery|hello/i)
 })
