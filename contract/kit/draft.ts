@@ -25,7 +25,7 @@ const Props = type({
 
 export const draft = defineComponent({
   description:
-    'Words to paste (message, rewrite, translation, post), each with Copy (many go in a list). Optional: subject; "diff":true marks your changes to the user\'s text; "speak":"fr" reads it aloud.',
+    'Words to paste (message, rewrite, translation, post), each with Copy; one-liners may be plain strings. Optional: subject; "diff":true marks your changes to the user\'s text; "speak":"fr" reads it aloud.',
   usage: [
     {
       draft: [
