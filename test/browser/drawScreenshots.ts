@@ -14,9 +14,9 @@ import { webRoots } from './support/webRoots'
 
 const shots = [
   ['Chart my spending by category', 'light'],
-  ['What is the weather in Lisbon this week?', 'dark'],
-  ['Split an 84 EUR bill between four, with a tip', 'light'],
-  ['Plan a Saturday on foot in Porto', 'dark'],
+  ['Fix the grammar: My colleague and me has wrote the report last week.', 'dark'],
+  ['What does a 300,000 EUR mortgage cost over time?', 'light'],
+  ['How does the water cycle work?', 'dark'],
   ['How do I make shakshuka for two?', 'light'],
 ] as const
 
@@ -32,11 +32,7 @@ try {
     .filter(({ currency }) => currency === 'EUR')
     .map(({ date, title, amount, category }) => [date, title, (amount / 100).toFixed(2), 'EUR', category])
   await app.goTo('Records')
-  await chooseFile(
-    app.button('Import CSV'),
-    'spending.csv',
-    ['Date,Title,Amount,Currency,Category', ...rows].join('\n'),
-  )
+  await chooseFile(app.button(/^Import/), 'spending.csv', ['Date,Title,Amount,Currency,Category', ...rows].join('\n'))
   await app.button(/^Import \d+ records/).click()
   await page.getByText(/^Imported/).waitFor()
   await page.reload()
