@@ -81,7 +81,7 @@ const EarlierTurn = SharedScreen.merge({
   /** The model could read records, events or a photo when it wrote this screen. */
   'private?': 'boolean',
   /** Why it has no screen of its own. */
-  'outcome?': "'cancelled' | 'failed' | 'edited' | 'undone'",
+  'outcome?': "'cancelled' | 'failed' | 'edited' | 'undone' | 'withheld'",
   'sources?': Working.get('sources'),
 })
 export type EarlierTurn = typeof EarlierTurn.infer

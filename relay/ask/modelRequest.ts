@@ -21,6 +21,7 @@ const outcomes = {
   failed: 'your answer failed',
   edited: 'done by an edit, which the screen shows',
   undone: 'the user undid your edit',
+  withheld: 'your screen drew on private data that is changed or no longer shared, so you cannot see or edit it',
 }
 
 /** All that a model sees before it answers or calls a tool. */

@@ -111,6 +111,7 @@ test('each proposal happens on one tap, once, and About me goes only by its swit
     await expect(app.screen.getByText('Anything.')).toBeVisible()
     expect(app.asks[3].aboutMe?.facts).toEqual(['Vegan'])
     expect(JSON.stringify(app.asks[3])).not.toContain('Lentil')
+    await expect(app.screen.getByText(/^The AI was not shown the earlier screen/)).toBeVisible()
   })
 })
 

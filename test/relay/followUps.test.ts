@@ -168,6 +168,30 @@ test('a saved trip is found only while records are shared, and "What was sent" n
   expect(describeSent(turn, { [id]: 'Our trip' }, new Date())).toContainEqual(['Saved screens', 'Our trip'])
 })
 
+test('a saved trip keeps taking edits after one of them found a list that was written from it', async () => {
+  const { ask, stores } = await openThread({ shareRecords: true })
+  const savedId = await stores.saved.save({ turnId: 't', screen: trip, viewState: {} })
+  const { reads } = await ask('Packing for Friday in Rome?', ok)
+  expect(reads.saved).toHaveProperty([savedId])
+  await stores.saved.save({ turnId: 'u', screen: writtenScreen([checklist('Fan')], 'Packing'), viewState: {}, reads })
+  const onTrip = { threadId: undefined, opening: { savedId } }
+  expect((await ask('Add the packing', adding('Fan'), onTrip)).sent.savedIds).toHaveLength(1)
+  await ask('Add a key', adding('Key'), onTrip)
+  expect(itemsOf(await stores.saved.get(savedId))).toEqual(['Hat', 'Fan', 'Key'])
+})
+
+test('a pinned list outlives its thread as it was last seen, beside a copy that was saved earlier', async () => {
+  const { ask, stores } = await openThread()
+  const { id, threadId, screen } = await ask('Pack', [checklist('Hat')])
+  await stores.saved.save({ turnId: id, screen: screen!, viewState: {} })
+  await stores.pins.pin({ id, threadId })
+  await stores.viewStates.set((await ask('Add a fan', adding('Fan'))).id, { c1: { ticked: ['1 Fan'] } })
+  await stores.threads.deleteAll()
+  const [pinned] = await stores.pins.list()
+  expect([itemsOf(pinned), pinned?.viewState]).toEqual([['Hat', 'Fan'], { c1: { ticked: ['1 Fan'] } }])
+  expect((await stores.saved.page()).map(itemsOf).sort()).toEqual([['Hat'], ['Hat', 'Fan']])
+})
+
 test('a saved screen takes an edit where it is, unless it changed meanwhile, and a backup keeps every version', async () => {
   const { ask, stores } = await openThread()
   const savedId = await stores.saved.save({ turnId: 't', screen: trip, viewState: { c1: { ticked: ['1 Hat'] } } })

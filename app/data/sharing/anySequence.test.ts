@@ -192,8 +192,7 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
       expect(counted).toEqual(expect.arrayContaining(records.map((n) => `r${n}`)))
       expect(counted.length).toBeLessThanOrEqual(20)
       const totals = JSON.stringify(left).match(/"count":/g)?.length ?? 0
-      // A look-up is counted before it leaves, and a cancel can come between the two.
-      expect(state === 'cancelled' ? Math.min(totals, sent.records.totals) : sent.records.totals).toBe(totals)
+      expect(sent.records.totals).toBe(totals)
       expect(markersIn(left).filter((marker) => marker.startsWith('marke'))).toHaveLength(sent.calendar.events)
 
       expect(sent.savedIds?.length).toBe(turn.body.savedScreens?.length)

@@ -91,8 +91,8 @@ test.each(withdrawals)('once %s %s, all that was written from it is withheld', a
   const { body, reads } = await app.ask('Again', { threadId })
   expect(body.history).toEqual([
     { question: 'Before sharing', id: expect.anything(), screen: expect.anything() },
-    { question: 'About marker' },
-    { question: 'Go on' },
+    { question: 'About marker', outcome: 'withheld' },
+    { question: 'Go on', outcome: 'withheld' },
   ])
   expect(JSON.stringify(body)).not.toContain('MARKER')
   expect(reads).toEqual({})

@@ -55,6 +55,8 @@ export const Sent = type({
   calendar: { status: SourceStatus, events: Count, from: Day, to: Day },
   // Only the first release sent filled values, and counted the screens that held them.
   history: { questions: Count, screens: Count, 'withFigures?': Count, 'withEvents?': Count },
+  /** The screen that the question was about stayed on the device. */
+  'isScreenWithheld?': 'true',
   /** The saved screens that matched the question. */
   'savedIds?': 'string[]',
   'aboutMe?': { status: SourceStatus, versions: 'string[]' },

@@ -39,7 +39,7 @@ type SharedHistory = Pick<Admission, 'reads' | 'quotedIds'> & {
   turns: EarlierTurn[]
   /** The id of the screen that the question is about. */
   about: string | null
-  sent: Pick<Sent, 'history' | 'savedIds'>
+  sent: Pick<Sent, 'history' | 'isScreenWithheld' | 'savedIds'>
 }
 
 /** Other screens give way to the one that the question is about, and to the records that it needs. */
@@ -74,6 +74,7 @@ export async function shareHistory(asked: Asked, sources: AskSources): Promise<S
       : undefined
   const history = recent.flatMap((turn) => shared.get(turn) ?? []).filter((turn) => turn !== apart)
   const turns = history.concat(apart ?? [])
+  const hasScreen = all.some((turn) => turn.screen && screenIdOf(turn) === about)
 
   const earlierQuestions = fitQuestions(conversation.earlierQuestions)
   const saved = await shareSaved(asked, opening[0]?.id, admission, sources)
@@ -86,16 +87,23 @@ export async function shareHistory(asked: Asked, sources: AskSources): Promise<S
     },
     turns,
     about,
-    reads: admission.reads,
+    reads: withoutOpened(admission.reads, opening[0]?.id),
     quotedIds: admission.quotedIds,
     sent: {
       history: {
         questions: turns.length + earlierQuestions.length,
         screens: turns.filter(({ screen }) => screen).length,
       },
+      ...(subject && hasScreen && !shared.get(subject)?.screen && { isScreenWithheld: true }),
       ...(saved.size > 0 && { savedIds: [...saved.keys()] }),
     },
   }
+}
+
+/** Another saved screen may have been written from the open one. Tied to its own version, that would be withheld by its next edit. */
+function withoutOpened(reads: Reads, openingId = ''): Reads {
+  const { [openingId]: own, ...saved } = reads.saved ?? {}
+  return own ? { ...reads, saved } : reads
 }
 
 /** A model that is shown the broken reply which a Retry replaces tends to write it again. */
@@ -144,6 +152,8 @@ async function shareTurn(
   }
   if (isShown) return { ...shared, ...screen, id: versionName(id, holder) }
   if (!question) return undefined
+  // Untold, a model would take an older screen for the one that is meant, and edit that.
+  if (screen) return { ...shared, outcome: 'withheld' }
   if (turn.edit)
     return { ...shared, outcome: !holder || holder.changes.some((each) => each.id === turn.id) ? 'edited' : 'undone' }
   return state === 'cancelled' || state === 'failed' ? { ...shared, outcome: state } : shared

@@ -115,6 +115,35 @@ test('the model can read the totals that it needs, and the turn accounts for the
   expect(await turn.stored()).toMatchObject({ state: 'cancelled', sent: stored?.sent })
 })
 
+test('a look-up that a cancel overtakes neither leaves nor stays counted', async () => {
+  const app = await sharing(purchases(3))
+  const turn = await app.begin('Any advice?')
+  const left = [await turn.read({ spending: { top: 1 } })]
+  const stop = app.live.subscribe(() => {
+    if (turn.shown().turn.sent.records.calls !== 2) return
+    stop()
+    queueMicrotask(() => app.live.cancel(turn.turn.id))
+  })
+  void turn.read({ spending: { top: 3 } }).then((answer) => left.push(answer))
+  expect((await turn.stored()).sent.records).toMatchObject({ ids: ['r0'], calls: 1 })
+  await app.stores.database.idle()
+  expect([...shopsIn(left)]).toEqual(['Shop0'])
+})
+
+test('the user and the model are told when the screen that a follow-up is about is withheld', async () => {
+  const app = await openAsking({ shareAboutMe: true })
+  const { id, threadId } = await app.ask('A shopping list')
+  await app.stores.facts.save('diet', 'Vegetarian')
+  const dinner = await app.ask('Dinner?', { threadId }, saying('Lentil soup'))
+  await app.stores.consent.choose({ shareAboutMe: false })
+  const without = await app.ask('Add bread', { threadId })
+  expect(without.body.history?.[1]).toEqual({ question: 'Dinner?', outcome: 'withheld' })
+  const other = await app.ask('Add milk', { threadId, about: id })
+  await app.stores.consent.choose({ shareAboutMe: true })
+  const again = await app.ask('Add bread', { threadId, about: dinner.id })
+  expect([without, other, again].map(({ sent }) => sent.isScreenWithheld)).toEqual([true, undefined, undefined])
+})
+
 test('a relay that asks for records which the turn did not share gets none', async () => {
   const app = await sharing(purchases(2))
   const sharedThen = await app.begin('Hello')

@@ -1,3 +1,5 @@
+import { isSameJson } from '@va/contract/json'
+import { isProposal } from '@va/contract/kit/button'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import type { Results } from '@va/contract/screen/results'
 import { parseScreen } from '@va/contract/screen/spec'
@@ -79,6 +81,17 @@ export async function listPins(db: Db): Promise<PinnedScreen[]> {
   return all.sort((a, b) => a.pinnedAt.localeCompare(b.pinnedAt))
 }
 
+/** Whether its saved copy holds other items or ticks. A proposal is known by its screen's id, and must not get a second one. */
+async function needsOwnCopy(db: Db, { id, screen, viewState }: PinnedScreen): Promise<boolean> {
+  if (screen.components.some((each) => each.type === 'button' && isProposal(each.props))) return false
+  const [saved] = await db
+    .select(screenColumns)
+    .from(savedScreens)
+    .innerJoin(screens, eq(screens.id, savedScreens.id))
+    .where(eq(savedScreens.turnId, id))
+  return saved !== undefined && !isSameJson([parseScreen(saved.screen), saved.viewState], [screen, viewState])
+}
+
 /** Before these threads are deleted, each of their pinned answers becomes a saved screen, unless it is one already. */
 export async function savePinnedAnswers(
   db: Db,
@@ -86,10 +99,11 @@ export async function savePinnedAnswers(
   where?: SQL,
 ): Promise<void> {
   for (const pinned of await pinnedAnswers(db, where)) {
-    const copy = { ...pinned, id: newId(), turnId: pinned.id, savedAt: now().toISOString(), posters: {} }
+    const turnId = (await needsOwnCopy(db, pinned)) ? newId() : pinned.id
+    const copy = { ...pinned, id: newId(), turnId, savedAt: now().toISOString(), posters: {} }
     const added = await db.insert(savedScreens).values(copy).onConflictDoNothing().returning({ id: savedScreens.id })
     if (added.length > 0) await putScreens(db, [copy])
-    await db.update(pins).set({ threadId: null }).where(eq(pins.id, pinned.id))
+    await db.update(pins).set({ id: turnId, threadId: null }).where(eq(pins.id, pinned.id))
   }
 }
 

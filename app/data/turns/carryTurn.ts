@@ -105,12 +105,21 @@ export const carryTurn =
     const noteCall = (call: string, answer: Ticket['calls'][string]): Promise<void> =>
       outbox.amend(id, { calls: { ...outbox.ticketOf(id)?.calls, [call]: answer } })
 
+    // A look-up is counted before it leaves, and taken back if the turn ends between the two.
+    let beforeLookUp: Account | undefined
+    function takeBackLookUp(): void {
+      // A turn that was only paused delivers its stored answer later.
+      if (beforeLookUp && turn().state === 'cancelled') account(beforeLookUp).catch(() => {})
+    }
+    signal.addEventListener('abort', () => queueMicrotask(takeBackLookUp))
+
     /** Runs and counts a call once. After a restart its answer is the one that was stored. */
     async function answerTo(call: string, query: unknown): Promise<Ticket['calls'][string]> {
       const known = outbox.ticketOf(id)?.calls[call]
       if (known) return known
       const { answer, ...counted } = await readRecords(query, turn(), sources)
-      if (signal.aborted || !(await mayShare(turn().reads, sources))) return declined
+      if (!(await mayShare(turn().reads, sources)) || signal.aborted) return declined
+      beforeLookUp ??= { reads: turn().reads, sent: turn().sent }
       await account(counted)
       await noteCall(call, answer)
       return answer
@@ -120,6 +129,7 @@ export const carryTurn =
       for (let failures = 0; ; await backOff(failures++, reach.line)) {
         const records = (await mayShare(turn().reads, sources)) ? answer : declined
         if (signal.aborted) return
+        if (records !== declined) beforeLookUp = undefined
         const sent = await reach.relay.answerCall({ id: call, records }, reach.token())
         const mayPass =
           sent.failure && !sent.isNotFound && ['network', 'unavailable', 'internal'].includes(sent.failure)

@@ -67,13 +67,16 @@ function QuestionLine({ question, photo, attachments, isHeading }: QuestionProps
   )
 }
 
-/** What a finished answer lacks: parts that were lost, or a place on the disk. */
+/** What a finished answer lacks: parts that were lost, something that its model could not read, or a place on the disk. */
 function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean }): ReactElement {
   const { live } = useAsk()
   const leftOut = turn.sent.files?.leftOut ?? []
   return (
     <>
       {turn.dropped > 0 && <Notice text={`${formatCount(turn.dropped, 'part')} of this answer could not be shown.`} />}
+      {turn.sent.isScreenWithheld && (
+        <Notice text="The AI was not shown the earlier screen: it drew on data that you have since changed or stopped sharing. Change that screen by hand, or ask for it afresh." />
+      )}
       {leftOut.length > 0 && (
         <Notice
           text={`This answer was written without “${leftOut.join('”, “')}”. To ask about a file, attach it again.`}
