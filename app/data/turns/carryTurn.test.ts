@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { scheduleAskedFor } from './receiveAnswer'
+import { scheduleAskedFor } from './carryTurn'
 
 test.each([
   ['what’s my day look like?', '15', '15'],
