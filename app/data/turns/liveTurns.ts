@@ -97,11 +97,15 @@ export function createLiveTurns(sources: Sources): LiveTurns {
 
   async function keep(turn: StoredTurn): Promise<void> {
     setState({ [turn.id]: { turn } })
-    // The relay holds a finished answer until it is stored here.
-    if (turn.state !== 'done') void outbox.close(turn.id)
+    // The relay holds an answer, or as much as there is of a failed one, until it is stored here.
+    if (turn.state === 'cancelled') void outbox.close(turn.id)
     await stores.threads.saveOutcome(turn).then(
       () => outbox.close(turn.id),
-      () => setState({ [turn.id]: { turn, isUnsaved: true } }),
+      () => {
+        setState({ [turn.id]: { turn, isUnsaved: true } })
+        // A question that is shown as failed must not leave again after a restart.
+        if (turn.state === 'failed') void outbox.close(turn.id)
+      },
     )
   }
 

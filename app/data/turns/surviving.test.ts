@@ -91,6 +91,17 @@ test('what was drawn is there after a restart with no network, the rest follows,
   await eventually(phone.heldByRelay).toEqual([])
 })
 
+test('the whole components of a failed answer outlast a kill before they are stored', async () => {
+  const phone = await openPhone()
+  model.script({ reply: '{"ui":[{"card":"One"},' })
+  vi.spyOn(phone.app.stores.threads, 'saveOutcome').mockReturnValue(gate())
+  const turn = await phone.ask('Lunch?')
+  await turn.stored()
+  await phone.restart()
+  expect(await turn.stored()).toMatchObject({ state: 'failed', errorCode: 'reply_cut_off', screen: cards('One') })
+  await eventually(phone.heldByRelay).toEqual([])
+})
+
 test('15 questions over a flapping connection need no Retry', async () => {
   const phone = await openPhone()
   const flap = () => (phone.proxy.set('closed'), phone.proxy.set('open'))
