@@ -117,6 +117,7 @@ test('a corrected draft, a quiz and a form keep their state after a restart, and
   }
   await expectKept()
   await app.button('Save screen').last().click()
+  await expect(page.getByText('Screen saved')).toBeVisible()
   await expectAccessible(page)
   await page.evaluate(async () => void (await navigator.serviceWorker.ready))
   await page.reload()

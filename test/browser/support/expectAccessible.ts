@@ -4,9 +4,17 @@ import axe from 'axe-core'
 /** No axe violation, and nothing that sticks out of the window unless it is in something that scrolls sideways. */
 export async function expectAccessible(page: Page) {
   // Contrast can be judged only once things have faded in.
-  await page.evaluate(() => {
+  await page.evaluate(async () => {
+    // A toast is faded by script, frame by frame, so the browser does not list it among its animations.
+    const opacities = () =>
+      [...document.querySelectorAll<HTMLElement>(':has([role=status])')].map(({ style }) => style.opacity).join()
+    let before
+    do {
+      before = opacities()
+      await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(drawn))))
+    } while (opacities() !== before)
     const entrances = document.getAnimations().filter(({ effect }) => effect?.getTiming().iterations !== Infinity)
-    return Promise.allSettled(entrances.map(({ finished }) => finished))
+    await Promise.allSettled(entrances.map(({ finished }) => finished))
   })
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source)
   const { violations } = await page.evaluate<axe.AxeResults>('axe.run({ resultTypes: ["violations"] })')
