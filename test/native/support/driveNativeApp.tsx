@@ -1,9 +1,12 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { signInLink } from '@va/contract/account'
-import { Linking } from 'react-native'
+import { Animated, FlatList, Linking, Modal, PanResponder, Pressable, ScrollView, Text, TextInput } from 'react-native'
 import { phonePorts } from '../../../app/device/phonePorts'
 import { App } from '../../../app/shell/App'
 import type { TestRelay } from '../../support/startRelay'
+
+// React Native loads each part on first use. On a cold cache Babel takes long over them, which no wait should count.
+void [Animated.View, FlatList, Modal, PanResponder, Pressable, ScrollView, Text, TextInput]
 
 configure({ asyncUtilTimeout: 30_000 })
 // A real relay and database answer in their own time, outside any `act`.
