@@ -4,7 +4,7 @@ import { inset, radius, space, themedStyles } from '../ui/theme'
 import { RichText } from './markup/RichText'
 
 /** A component under its title, where it has one. The title stands on the page, nearer to what it names. */
-export function Titled({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
+function Titled({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
   const styles = useStyles()
   return (
     <>
