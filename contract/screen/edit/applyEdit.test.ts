@@ -179,3 +179,11 @@ test.each(componentTypes)('a step that asks nothing of a %s loses nothing of it'
   const steps = screen.components.map(({ id }) => ({ id, set: {} }))
   expect(await applyEdit(screen, { steps })).toEqual({ screen, lineage: [] })
 })
+
+test('a find or add with no id goes on in the component of the step before, and never guesses one', async () => {
+  const ui = [list('A', 'B'), list('A', 'B')]
+  const steps = [{ id: 'c2', find: 'A', put: [] }, { find: 'B', put: ['C'] }, { add: ['D'] }]
+  expect(await edit(ui, ...steps)).toEqual([ui[0], list('C', 'D')])
+  expect(await edit(ui, { add: ['D'] })).toContain('no component')
+  expect(await edit(ui, steps[0], { remove: true })).toContain('no component')
+})

@@ -46,9 +46,12 @@ export async function applyEdit(screen: ScreenSpec, edit: Edit, options: EditOpt
   let where = ''
   try {
     if (edit.steps.length > limits.editSteps) throw new EditProblem(`Use at most ${limits.editSteps} steps.`)
+    let id: unknown
     for (const [i, step] of edit.steps.entries()) {
       where = `Step ${i + 1}: `
-      takeStep(draft, step)
+      // Several changes to one component's items need its id only once.
+      id = 'find' in step || 'add' in step ? (step.id ?? id) : step.id
+      takeStep(draft, { ...step, id })
     }
     where = ''
     const kept = slots.filter(({ part }) => !part || !isEmptied(part))
