@@ -132,7 +132,7 @@ async function converse(
   for (;;) {
     emit({ type: 'status', step: 'thinking' })
     const hasSources = tools.working().sources.length > 0
-    const screen = screenWriter(build, { emit, restart, hasSources, drawsMarkup: clientCan(request, 'markup') })
+    const screen = screenWriter(build, { emit, restart, signal, hasSources, drawsMarkup: clientCan(request, 'markup') })
     const reply = await callModel(
       provider,
       { ...opening, messages, mayCallTools: tools.mayRun() },
@@ -146,7 +146,7 @@ async function converse(
 
     if (stop === 'finished' && text.trim() !== '') {
       const { components, dropped, unfinished, answer: raw } = await screen.finish()
-      const edited = await editScreen(raw, components > 0, { request, build, emit })
+      const edited = await editScreen(raw, components > 0, { request, build, emit, signal })
       if (edited?.mend !== undefined) {
         if (screen.abandon()) restart()
         if (toldToMend) return { type: 'error', error: clientCan(request, 'edits') ? 'edit_failed' : 'provider_error' }

@@ -36,6 +36,14 @@ test('only shorthand that holds markup is marked, and a model can set neither th
   ])
 })
 
+test('a formula in a title is typed, in an edit too', async () => {
+  const { title, components } = await show({ title: 'Solving $x^2 - 4 = 0$ for $5', ui: [{ text: 'Two.' }] })
+  expect(title).toBe('Solving x² − 4 = 0 for $5')
+  const history = [{ question: 'Solve it', screen: { title, components } }]
+  const edited = await show({ title: 'Finding $\\sqrt{4}$', edit: [{ after: 'c1', text: 'It is two.' }] }, { history })
+  expect(edited.title).toBe('Finding √4')
+})
+
 test('the long form is literal in its title and drafts too', async () => {
   const answer = await show({ title: '*A*', components: [{ type: 'text', props: { text: '**One two** three' } }] })
   expect([answer.title, draftsOf(answer)[0]]).toEqual(['*A*', { type: 'draft', index: 0, text: '**One ' }])

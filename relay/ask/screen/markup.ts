@@ -2,6 +2,7 @@ import { clientCan, type AskRequest } from '@va/contract/ask'
 import type { Fields } from '@va/contract/json'
 import type { ComponentType } from '@va/contract/kit'
 import { formulasOf, stringsWithMarkup, withoutMarkup } from '@va/contract/markup/component'
+import { formulasIn, plainText } from '@va/contract/markup/plainText'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { typesetter } from '../math/typeset'
 import type { Cite } from './citations'
@@ -49,6 +50,13 @@ export function withMarkup(
       finish(mark(cite(it, written, earlier), written, literal))
     return { ...built, component: component instanceof Promise ? component.then(complete) : complete(component) }
   }
+}
+
+/** A title also names tiles and files, so it holds no markup, and its formulas are typed: "Solving x² = 4". */
+export function plainTitle(text: string, signal: AbortSignal): string | Promise<string> {
+  const formulas = formulasIn(text)
+  if (formulas.length === 0) return plainText(text)
+  return typesetter(signal)(formulas).then((typeset) => plainText(text, { typeset }))
 }
 
 function mark(component: KitComponent, written: Fields, literal?: Set<string>): KitComponent {

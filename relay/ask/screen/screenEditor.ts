@@ -2,7 +2,6 @@ import { clientCan, type AskRequest } from '@va/contract/ask'
 import type { AskEvent, ScreenEdit } from '@va/contract/events'
 import { isSameJson, mapItems, type Fields } from '@va/contract/json'
 import { formulasOf } from '@va/contract/markup/component'
-import { plainText } from '@va/contract/markup/plainText'
 import { queryOf } from '@va/contract/query/query'
 import { applyEdit } from '@va/contract/screen/edit/applyEdit'
 import { patchBetween } from '@va/contract/screen/edit/patch'
@@ -13,17 +12,19 @@ import { askLimits } from '../askLimits'
 import { pastTurns, type PastTurn } from '../history'
 import { readEdit } from '../reply/readEdit'
 import type { BuildComponent } from './componentBuilder'
+import { plainTitle } from './markup'
 
 /** `mend` tells the model why nothing was changed. A client that takes no edits was sent the whole screen. */
 type Outcome = { mend: string } | { mend?: undefined; components: number; edit?: ScreenEdit }
 
-type Context = { request: AskRequest; build: BuildComponent; emit: (event: AskEvent) => void }
+type Context = { request: AskRequest; build: BuildComponent; emit: (event: AskEvent) => void; signal: AbortSignal }
 
 const refuse = (problem: string): Outcome => ({
   mend: `None of that edit was applied. ${problem}\nReply with the whole edit, mended, or with a new screen.`,
 })
 
-const asLine = (text = ''): string => truncate(plainText(text).replace(/\s+/g, ' ').trim(), askLimits.titleCharacters)
+const asLine = async (text: string | undefined, { signal }: Context): Promise<string> =>
+  truncate((await plainTitle(text ?? '', signal)).replace(/\s+/g, ' ').trim(), askLimits.titleCharacters)
 
 /** Applies the edit in a finished reply to the screen that its ids name. Gives nothing if the reply holds none. */
 export async function editScreen(reply: string, hasScreen: boolean, context: Context): Promise<Outcome | undefined> {
@@ -49,7 +50,7 @@ export async function editScreen(reply: string, hasScreen: boolean, context: Con
   const steps = written.steps.map((step) => withOwnIds(step, turn))
   const edited = await applyEdit(
     turn.screen,
-    { steps, title: asLine(written.title) || undefined },
+    { steps, title: (await asLine(written.title, context)) || undefined },
     { build: (...component) => build(...component, turn.screen), cut: turn.cut },
   )
   if (edited.problem !== undefined) return refuse(edited.problem)
@@ -60,7 +61,12 @@ export async function editScreen(reply: string, hasScreen: boolean, context: Con
   if (clientCan(request, 'edits'))
     return {
       components,
-      edit: { of: turn.id, note: asLine(written.note), patch: patchBetween(turn.screen, screen), lineage },
+      edit: {
+        of: turn.id,
+        note: await asLine(written.note, context),
+        patch: patchBetween(turn.screen, screen),
+        lineage,
+      },
     }
   await sendWhole(screen, turn.screen, context)
   return { components }

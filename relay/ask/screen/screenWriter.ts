@@ -1,7 +1,7 @@
 import type { AskEvent } from '@va/contract/events'
 import type { Fields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
-import { hasMarkup, plainText } from '@va/contract/markup/plainText'
+import { hasMarkup } from '@va/contract/markup/plainText'
 import { lacksNames } from '@va/contract/screen/curves'
 import { unusedId, type KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
@@ -10,11 +10,13 @@ import { replySplitter, type ReplySplitter } from '../reply/replySplitter'
 import { uncitedDraft } from './citations'
 import type { BuildComponent } from './componentBuilder'
 import { markedDraft } from './markedDraft'
+import { plainTitle } from './markup'
 
 export type ScreenOutput = {
   emit: (event: AskEvent) => void
   /** Has the app discard all that it was shown. */
   restart: () => void
+  signal: AbortSignal
   drawsMarkup?: boolean
   hasSources?: boolean
 }
@@ -40,6 +42,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   let title: string | undefined
   /** A title with markup waits for the first component, which shows whether the reply is in shorthand. */
   let heldTitle: string | undefined
+  let comingTitle: Promise<string> | undefined
   let isShorthand: boolean | undefined
   let last: Slot | undefined
   let index = 0
@@ -64,11 +67,18 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     if (component.type === 'calculator') for (const held of slots) if (held.isHeld) show(held, held.component)
   }
 
+  function showTitle(text: string): void {
+    title = truncate(text.trim(), askLimits.titleCharacters)
+    if (title) emit({ type: 'title', title })
+  }
+
   function onTitle(text: string): void {
     heldTitle = isShorthand === undefined && hasMarkup(text) ? text : undefined
     if (heldTitle) return
-    title = truncate((isShorthand ? plainText(text) : text).trim(), askLimits.titleCharacters)
-    if (title) emit({ type: 'title', title })
+    const plain = isShorthand ? plainTitle(text, output.signal) : text
+    if (typeof plain === 'string') return showTitle(plain)
+    comingTitle = plain
+    fills.push(plain.then((typed) => (comingTitle === plain ? showTitle(typed) : undefined)))
   }
 
   function noteForm(isShort: boolean): void {
@@ -113,7 +123,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   function onDiscard(): void {
     slots.clear()
     ids.clear()
-    title = heldTitle = isShorthand = last = undefined
+    title = heldTitle = comingTitle = isShorthand = last = undefined
     index = dropped = 0
     drafted = false
     draft = undefined
@@ -152,6 +162,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     },
     abandon: () => {
       slots.clear()
+      comingTitle = undefined
       return sent
     },
   }
