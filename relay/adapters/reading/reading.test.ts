@@ -5,6 +5,7 @@ import { leasePages, makePdf } from '../../../test/support/makePdf'
 import { startService } from '../../../test/support/startService'
 import type { RawDocument } from '../../tools/ports'
 import { isPublicAddress, pageFetcher } from './pageFetcher'
+import { pageText } from './pageText.js'
 import { textExtractor } from './textExtractor'
 
 const options = { locale: 'pt-BR', signal: new AbortController().signal }
@@ -47,6 +48,34 @@ describe.concurrent('extracting text', { timeout: 60_000 }, () => {
       title: 'Rottnest',
       parts: [expect.stringMatching(/^The café.*More\s+Ferry +Fare\nAdult +80$/s)],
     })
+  })
+
+  test('a web page keeps its powers and what it strikes out', async () => {
+    const page = await extract('html', Buffer.from('<p>A box of 10<sup>3</sup> costs <s>$50</s> $30.'))
+    expect(page.parts).toEqual(['A box of 10^3 costs ~~$50~~ $30.'])
+  })
+})
+
+describe('the text of a printed page', () => {
+  const line = (...placed) =>
+    placed.map(([str, x], i) => ({
+      str,
+      transform: [1, 0, 0, 1, x, 0],
+      width: str.length * 5,
+      height: 10,
+      hasEOL: i === placed.length - 1,
+    }))
+  const fromLeft = (...pieces) => line(...pieces.map((str, i) => [str, i * 5]))
+
+  test('an amount stays under its heading', () => {
+    const table = [...line(['Item', 0], ['Out', 50], ['In', 100]), ...line(['Gas', 0], [' ', 15], ['40', 100])]
+    expect(pageText(table)).toBe('Item      Out       In\nGas                 40\n')
+  })
+
+  test('Arabic that was printed from the left reads from the right, and its numbers do not turn', () => {
+    const hello = [...'\uFE8E\uFE92\uFEA3\uFEAE\uFEE3']
+    expect(pageText(fromLeft('1', '2', ' ', ...hello))).toBe('مرحبا 12\n')
+    expect(pageText(fromLeft('They say', ' ', ...hello, ' ', 'there'))).toBe('They say مرحبا there\n')
   })
 })
 

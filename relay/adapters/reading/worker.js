@@ -2,6 +2,7 @@
 // the buffers that a compression bomb fills.
 import { once } from 'node:events'
 import { Worker } from 'node:worker_threads'
+import { pageText } from './pageText.js'
 
 /** @typedef {import('./textExtractor').Job} Job */
 /** @typedef {Awaited<ReturnType<import('../../tools/ports').ExtractText>>} Result */
@@ -39,7 +40,7 @@ async function readPdf({ bytes, limits }) {
     for (let length = 0; parts.length < Math.min(pdf.numPages, limits.pages) && length < limits.characters;) {
       const page = await pdf.getPage(parts.length + 1)
       const { items } = await page.getTextContent()
-      const printed = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('')
+      const printed = pageText(items.filter((item) => 'str' in item))
       // What someone typed into a form is not part of the page's text.
       const filled = (await page.getAnnotations()).flatMap(({ fieldName, alternativeText, fieldValue }) =>
         fieldValue?.length ? `${alternativeText || fieldName}: ${fieldValue}` : [],
@@ -61,6 +62,13 @@ const asPlainText = {
   selectors: [
     { selector: 'a', options: { ignoreHref: true } },
     { selector: 'table', format: 'dataTable', options: { uppercaseHeaderCells: false, maxColumnWidth: 200 } },
+    // Without their signs, 10³ would read as 103, and a price that is struck out as the one to pay.
+    { selector: 'sup', format: 'inlineSurround', options: { prefix: '^', suffix: '' } },
+    ...['del', 's', 'strike'].map((selector) => ({
+      selector,
+      format: 'inlineSurround',
+      options: { prefix: '~~', suffix: '~~' },
+    })),
     ...['img', 'svg'].map((selector) => ({ selector, format: 'skip' })),
     ...[1, 2, 3, 4, 5, 6].map((level) => ({ selector: `h${level}`, options: { uppercase: false } })),
   ],
