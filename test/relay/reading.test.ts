@@ -97,6 +97,14 @@ test('a typed link is read once, as a source, and a released app still gets its 
   expect(events).toContainEqual({ type: 'working', working: { sources: working!.sources, steps: [] } })
 })
 
+test.each(['LINKを要約して', '总结LINK这篇文章', 'Read `LINK` for me'])('a link is typed in %s', async (words) => {
+  const site = await startService((_, response) => response.setHeader('content-type', 'text/plain').end('News'))
+  const url = `${site.url}/news`
+  const primary = fakeProvider({ toolCalls: reading(url) }, answered)
+  await runAnswer({ primary, ...readers }, { question: words.replace('LINK', url) })
+  expect(site.requests).toHaveLength(1)
+})
+
 const records = { status: 'included', items: [{ kind: 'note', title: 'Safe code zebra7', date: '2027-03-01' }] }
 
 test.each([

@@ -61,13 +61,19 @@ const isPrivate = (turn: EarlierTurn): boolean =>
   turn.private === true || (parseScreen(turn.screen)?.components.some(holdsDeviceValues) ?? false)
 
 /** "https://example.com/a", or "example.com/a" as a word of its own. Chinese and Japanese marks end one without a space. */
-const typedLink = /(?:https?:\/\/|(?<![^\s(“"'])(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2})[^\s<>"，。、！？「」（）]*/gi
+const typedLink =
+  /(?:https?:\/\/|(?<![^\s(“"'`\u3000-\uD7AF\uFF00-\uFFEF])(?:[a-z\d-]{1,63}\.){1,8}[a-z]{2})[^\s<>"`，。、！？「」（）]*/gi
 
-/** Each link, with and without each of the marks that may belong to the sentence around it. */
+/** These languages go on without a space: "example.com/aを要約して". After a "/" or "=" the words are the link's own. */
+const joinedWords = /(?<=[a-z\d])[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Hang}\p{sc=Thai}].*/iu
+
+/** Each link, with and without the words and each of the marks that may belong to the sentence around it. */
 const linksIn = (text: string): string[] =>
   (text.match(typedLink) ?? []).flatMap((link) => {
     const marks = /\p{P}*$/u.exec(link.slice(-4))?.[0].length ?? 0
-    return Array.from({ length: marks + 1 }, (_, cut) => link.slice(0, link.length - cut))
+    return Array.from({ length: marks + 1 }, (_, cut) => link.slice(0, link.length - cut)).concat(
+      link.replace(joinedWords, ''),
+    )
   })
 
 const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().match(/[\p{L}\p{N}]{3,}/gu))
