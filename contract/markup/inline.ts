@@ -143,6 +143,9 @@ const citation = /(?: ?\[\^?[1-9]\d{0,2}(?:(?:, ?|[-–])[1-9]\d{0,2}){0,7}\]){1
 /** What comes before a list of numbers: "x =", "it returns", "the interval". */
 const leadsToValue = /(?:[=:([×∈→]|\],|\s[-+*]|\b(?:is|returns?|prints?|gives?|array|index|interval|vector))$/i
 
+/** Nothing indexes a figure: "in 1238", "€19.50", "40%". */
+const endsInFigure = /(?:^|[\s$€£¥(–-])\d+(?:[.,]\d+)*$|%$/
+
 const contextLength = 24
 const wordsBefore = (text: string, at: number): string =>
   text.slice(Math.max(0, at - contextLength), at).replace(/^[^]*\n/, '')
@@ -153,7 +156,7 @@ function readCitation(text: string, at: number): Read {
   const [whole] = citation.exec(text) ?? []
   const before = wordsBefore(text, at)
   if (!whole || /^[\s>#*•-]*$/.test(before) || leadsToValue.test(before)) return undefined
-  if (/^\[\d/.test(whole) && endsInOperand.test(before) && !before.endsWith('%')) return undefined
+  if (/^\[\d/.test(whole) && endsInOperand.test(before) && !endsInFigure.test(before)) return undefined
   if (startsWithOperand.test(text.charAt(at + whole.length))) return undefined
   return { tokens: [{ kind: 'cite', text: whole, at }], length: whole.length }
 }

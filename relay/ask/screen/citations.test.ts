@@ -59,6 +59,13 @@ test.each([
   expect(component?.sources).toBeUndefined()
 })
 
+test('a citation may touch a figure', async () => {
+  const [component] = (await ask({ ui: [{ text: 'It opened in 1238[1] and costs €19.50[9], unlike x2[1].' }] }))
+    .components
+  expect(component?.sources).toMatchObject([{ number: 1 }])
+  expect(componentToText(component!)).toBe('It opened in 1238 and costs €19.50, unlike x2[1].')
+})
+
 test('with nothing looked up, a made-up citation goes and a list of numbers stays', async () => {
   const { components } = await ask({ ui: [{ text: 'It is tall [1]. Sort [3, 1, 2]. Add [4] to it. [2]' }] }, [])
   expect(components[0]?.props).toEqual({ text: 'It is tall. Sort [3, 1, 2]. Add [4] to it.' })
