@@ -3,7 +3,7 @@ import type { Fields } from '../json'
 import { limits } from '../limits'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
-import { Cell, withoutInvalid, Words } from './fields'
+import { asTick, Cell, withoutInvalid, Words } from './fields'
 
 const Side = type({
   '+': 'delete',
@@ -89,7 +89,7 @@ export const comparison = defineComponent<Comparison>({
     const sides = names.map((name, i): Fields => ({
       title: name,
       rows: written.rows
-        .map((row) => ({ key: row[0], value: row[i + 1] ?? missing }))
+        .map((row) => ({ key: row[0], value: asTick(row[i + 1]) ?? missing }))
         .filter(({ value }) => value !== null),
     }))
     return { title, pick, ...(sides.length === 2 ? { left: sides[0], right: sides[1] } : { options: sides }) }

@@ -20,6 +20,9 @@ export const withoutAbsentEnd = (cells: unknown[]): unknown[] =>
 /** Text, where a number means the same thing. */
 export const Cell = type('string | number').pipe((cell) => String(cell))
 
+/** In a table of features, a model may write a cell as `true` or `false`. */
+export const asTick = (cell: unknown): unknown => (typeof cell === 'boolean' ? (cell ? '✓' : '✗') : cell)
+
 export const Words = Cell.narrow((text) => text.trim() !== '')
 
 const plainNumber = /^-?(0|[1-9]\d{0,14})(\.\d+)?$/

@@ -148,3 +148,9 @@ test.each([
   const { props } = read({ comparison: ['A', 'B'], rows: [['Row', left, right]] })
   expect(alignRows(props as never).map(isSame)).toEqual([same])
 })
+
+test('true and false in a cell are a tick and a cross', () => {
+  const rows = [['Wi-Fi', true, false]]
+  expect(read({ table: ['', 'Train', 'Bus'], rows }).props.rows).toEqual([['Wi-Fi', '✓', '✗']])
+  expect(alignRows(read({ comparison: ['Train', 'Bus'], rows }).props)).toEqual([{ key: 'Wi-Fi', values: ['✓', '✗'] }])
+})

@@ -3,9 +3,11 @@ import { limits } from '../limits'
 import { filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
-import { Cell, unlessEmpty, validItems } from './fields'
+import { asTick, Cell, unlessEmpty, validItems } from './fields'
 
-const Row = type('(string | number | null)[] > 0').pipe((cells) => cells.map((cell) => String(cell ?? '')))
+const Row = type('(string | number | boolean | null)[] > 0').pipe((cells) =>
+  cells.map((cell) => String(asTick(cell) ?? '')),
+)
 
 export const table = defineComponent({
   description: '2-4 columns of short cells.',
