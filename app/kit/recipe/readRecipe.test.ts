@@ -17,6 +17,7 @@ test.each([
   ['砂糖{大さじ1と1/2}を加え、{10分|10}煮る', '砂糖大さじ3を加え、10分煮る'],
   ['{1} large (28 oz) can', '2 large (28 oz) can'],
   ['{1 large (28 oz) can}', '2 large (28 oz) can'],
+  ['{1 large (28 oz) can|large (28 oz) cans}, {1 egg|2 eggs}', '2 large (28 oz) cans, 2 eggs'],
   ['{1 cup|cups} ({240} ml), or {1 cup (240 ml)}', '2 cups (480 ml), or 2 cup (480 ml)'],
   ['{1 Zwiebel|Zwiebeln}, {1 500} g, {1.000} ml', '2 Zwiebeln, 3000 g, 2000 ml'],
   ['Shape {12} balls of 50 g', 'Shape 24 balls of 50 g'],
@@ -29,6 +30,11 @@ test.each([
 
 test('among marked ingredients, one without a mark stays as it is', () => {
   expect(read(['{2} eggs', '900 g loaf tin'], ['Bake.']).ingredients[1].parts).toEqual(['900 g loaf tin'])
+})
+
+test('a step that repeats an amount of the list without its mark is named', () => {
+  const steps = ['Shape balls of 50 g', 'Add 500 ml stock and simmer for {20 min|20}', 'Add {2} eggs']
+  expect(read(['{500 ml} stock', '{2} eggs'], steps).stepsNote).toBe('Amounts in step 2 are for 2 servings.')
 })
 
 test('steps without marks stay as written, and say whom they are for', () => {

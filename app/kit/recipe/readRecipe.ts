@@ -49,7 +49,9 @@ function scaleMark(words: string, otherForm: string | undefined, rest: string, s
   const [only] = amounts.length === 1 ? amounts : []
   if (!only || !otherForm || scaling.factor === 1) return parts
   const keepsForm = readAmount(only.ends.at(-1) ?? '') > 1 === scaleAmount(only, scaling).most > 1
-  const other = otherForm.slice(findAmounts(otherForm)[0]?.end).trim()
+  // The other form may repeat the count, as in "2 eggs". In "large (28 oz) cans" its number is the size.
+  const repeated = findAmounts(otherForm)
+  const other = otherForm.slice(repeated.length >= found.length ? repeated[0]?.end : 0).trim()
   return keepsForm || !parts[2]?.trim() ? parts : [...parts.slice(0, 2), parts[2].replace(/\S.*/s, () => other)]
 }
 
@@ -76,6 +78,27 @@ function timesOf(step: string): number[] {
 
 const hasMarks = (lines: string[]): boolean => lines.some((line) => line.search(recipeMark) >= 0)
 
+/** A number and the start of its word, by which a step's "500 ml" is known as that of an ingredient. */
+const amountsIn = (line: string): string[] =>
+  findAmounts(line)
+    .filter(mayScale)
+    .map(({ ends, after }) => `${ends.join()} ${after.trim().charAt(0)}`)
+
+/** Names the steps that still give an ingredient's amount as written, because the model did not mark it there. */
+function unscaledSteps(
+  { ingredients, steps }: PropsOf<'recipe'>,
+  scaled: Pick<Recipe, 'ingredients' | 'steps'>,
+): string {
+  const isChanged = ({ parts }: Ingredient): boolean => parts.length > 1
+  const changed = new Set(
+    scaled.ingredients.flatMap((each, i) => (isChanged(each) ? amountsIn(ingredients[i] ?? '') : [])),
+  )
+  const numbers = scaled.steps.flatMap((each, i) =>
+    !isChanged(each) && amountsIn(steps[i] ?? '').some((amount) => changed.has(amount)) ? i + 1 : [],
+  )
+  return numbers.length === 0 ? '' : `${numbers.length === 1 ? 'step' : 'steps'} ${numbers.join(', ')}`
+}
+
 export function readRecipe(props: PropsOf<'recipe'>, locale: string, wanted?: number): Recipe {
   const { servings = 1, marks = props } = props
   const factor = (wanted ?? servings) / servings
@@ -94,8 +117,7 @@ export function readRecipe(props: PropsOf<'recipe'>, locale: string, wanted?: nu
   }
 
   const isMarked = hasMarks(marks.ingredients)
-  return {
-    isScaled,
+  const scaled = {
     ingredients: itemKeys(props.ingredients).map((key, i) => {
       const line = marks.ingredients[i] ?? ''
       return { key, parts: isMarked ? scaleMarked(line, scaling) : scaleUnmarked(line) }
@@ -104,10 +126,15 @@ export function readRecipe(props: PropsOf<'recipe'>, locale: string, wanted?: nu
       const line = marks.steps[i] ?? ''
       return { key, parts: scaleMarked(line, scaling), times: timesOf(line) }
     }),
+  }
+  const unscaled = isScaled && (hasMarks(marks.steps) ? unscaledSteps(props, scaled) : 'the steps')
+  return {
+    ...scaled,
+    isScaled,
     ingredientsNote:
       isScaled && !isMarked && props.ingredients.some((line) => findAmounts(line).length === 0)
         ? `Amounts in words are for ${written}.`
         : undefined,
-    stepsNote: isScaled && !hasMarks(marks.steps) ? `Amounts in the steps are for ${written}.` : undefined,
+    stepsNote: unscaled ? `Amounts in ${unscaled} are for ${written}.` : undefined,
   }
 }
