@@ -1,3 +1,4 @@
+import type { PropsOf } from '@va/contract/kit'
 import type { Glyph } from '../../ui/Icon'
 import * as everyday from './everyday'
 
@@ -75,4 +76,13 @@ export function iconNamed(written = ''): Glyph | undefined {
   const starts = words.map((_, i) => words.slice(0, words.length - i).join(''))
   const name = [...starts, ...words].map((each) => icons.get(each)).find(Boolean)
   return name && everyday[name]
+}
+
+/** A numbered list has no place for icons, and their names must not show as its tags. */
+export function withoutIconTags(list: PropsOf<'list'>): PropsOf<'list'> {
+  if (!list.points || (list.as !== 'steps' && list.as !== 'ranked')) return list
+  const marks = list.points.flatMap(({ mark }) => mark ?? [])
+  const areIcons =
+    marks.every((mark) => /^[a-z][a-z\d-]*$/.test(mark)) && marks.filter(iconNamed).length * 2 > marks.length
+  return areIcons ? { ...list, points: list.points.map(({ lead, detail }) => ({ lead, detail })) } : list
 }

@@ -12,6 +12,7 @@ import { textWidth, useTextScale } from '../../ui/textScale'
 import { space, typeScale } from '../../ui/theme'
 import { TickRow } from '../../ui/TickRow'
 import type { Host, Shown, ViewProps } from '../host'
+import { withoutIconTags } from '../icons/iconNamed'
 import { RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
@@ -33,7 +34,7 @@ export function ListView(view: ViewProps<'list'>): ReactElement {
 
   return (
     <Panel title={title}>
-      {as ? <Points list={props} shown={fold.shown} /> : <Checklist {...view} shown={fold.shown} />}
+      {as ? <Points list={withoutIconTags(props)} shown={fold.shown} /> : <Checklist {...view} shown={fold.shown} />}
       <ShowAll fold={fold} />
       <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
     </Panel>
@@ -128,7 +129,10 @@ function ChecklistRow({ name, number, isHalf, ticked, onToggle, ...point }: RowP
 ListView.toText = ({ id, props, host }: Shown<'list'>): string => {
   const ticked = new Set(props.as ? [] : readViewState(host, id, State).ticked)
   const names = itemKeys(pointsOf(props).map(({ lead }) => lead))
-  return joinLines(props.title, ...listLines(props).map((line, i) => (ticked.has(names[i] ?? '') ? `${line} ✓` : line)))
+  return joinLines(
+    props.title,
+    ...listLines(withoutIconTags(props)).map((line, i) => (ticked.has(names[i] ?? '') ? `${line} ✓` : line)),
+  )
 }
 
 const styles = StyleSheet.create({
