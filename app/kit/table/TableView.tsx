@@ -91,26 +91,28 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
     void host.handOver.table({ props: { ...props, title: plain(title ?? ''), columns }, coverage }, asShown)
 
   return (
-    <Panel flush title={title}>
-      {lead && (
-        <View style={styles.lead}>
-          <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
-          <Headline coverage={coverage} query={spending} host={host} />
+    <>
+      <Panel flush title={title}>
+        {lead && (
+          <View style={styles.lead}>
+            <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
+            <Headline coverage={coverage} query={spending} host={host} />
+          </View>
+        )}
+        <Grid
+          label={title}
+          titles={props.columns}
+          rows={rows}
+          order={orderOf(rows, keys, sort).slice(0, fold.shown)}
+          sorting={{ keys, sort, onSort }}
+        />
+        <View style={[styles.foot, origin && styles.marked]}>
+          <ShowAll fold={fold} />
+          <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
         </View>
-      )}
-      <Grid
-        label={title}
-        titles={props.columns}
-        rows={rows}
-        order={orderOf(rows, keys, sort).slice(0, fold.shown)}
-        sorting={{ keys, sort, onSort }}
-      />
-      <View style={[styles.foot, origin && styles.marked]}>
-        <ShowAll fold={fold} />
-        <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
-        <HandOverButton icon={Download} label="Download CSV" onPress={() => once(save)} />
-      </View>
-    </Panel>
+      </Panel>
+      <HandOverButton icon={Download} label="Download CSV" style={styles.download} onPress={() => once(save)} />
+    </>
   )
 }
 
@@ -126,5 +128,7 @@ TableView.toText = ({ id, props, coverage, host }: Shown<'table'>): string => {
 const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
-  marked: { paddingTop: space.xs },
+  // A caption rather than one more row. Most of its target lies over what is above and below.
+  download: { alignSelf: 'flex-end', marginTop: -10, marginBottom: -10, paddingHorizontal: space.xs },
+  marked: { paddingTop: space.xs, paddingBottom: space.m },
 })
