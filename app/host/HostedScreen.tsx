@@ -41,13 +41,15 @@ type Hosting = {
   onResolve: (ids: string[], category?: string) => void
   /** A saved screen's own posters, by `posterUrl`. With them, nothing on the screen touches the network. */
   savedPosters?: Record<string, string | undefined>
+  /** Those of a live screen's saved copy. Any other comes from the relay. */
+  keptPosters?: Hosting['savedPosters']
 }
 
 const unconnectedAgendas = (results: Results): string[] =>
   Object.keys(results).filter((id) => results[id]?.parts[0]?.coverage.gap === 'not_connected')
 
 export function useHost(hosting: Hosting): Host {
-  const { id, isEarlier, viewState, savedPosters } = hosting
+  const { id, isEarlier, viewState, savedPosters, keptPosters } = hosting
   const isInThread = hosting.isInThread ?? !savedPosters
   const ports = usePorts()
   const stores = useStores()
@@ -134,7 +136,7 @@ export function useHost(hosting: Hosting): Host {
         })
       },
       canConnectCalendar: async () => (await ports.calendar.permission()) !== 'unavailable',
-      posterUri: (url) => (savedPosters ? savedPosters[url] : ports.network.relayUrl + url),
+      posterUri: (url) => (savedPosters ? savedPosters[url] : (keptPosters?.[url] ?? ports.network.relayUrl + url)),
       async pictureCredit(picture) {
         const kept = await stores.saved.readPoster(id, creditUrl(picture))
         if (kept) return PictureCredit.assert(JSON.parse(new TextDecoder().decode(kept)))
@@ -143,7 +145,7 @@ export function useHost(hosting: Hosting): Host {
       },
       Map,
     }),
-    [id, isEarlier, isInThread, ports, stores, relay, temperature, viewState, savedPosters, Map],
+    [id, isEarlier, isInThread, ports, stores, relay, temperature, viewState, savedPosters, keptPosters, Map],
   )
 }
 

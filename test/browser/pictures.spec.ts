@@ -96,5 +96,18 @@ test('pictures and sources come with an answer, and stay through an edit, a back
   }
   await restored.button(/^Picture of Alhambra/).click()
   await expect(second.getByRole('dialog')).toContainText('Ana & LuisCC BY-SA 4.0')
+  await second.keyboard.press('Escape')
+
+  await second.context().grantPermissions(['clipboard-read', 'clipboard-write'])
+  await restored.button('Copy as text').click()
+  await expect
+    .poll(() => second.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Tickets sell out\. It is red\.\n[^]*\n\nSources\n• A practical guide.*\/granada\n• .*\/caves$/)
+
+  await restored.button('Pin to Home').click()
+  await restored.goTo('Home')
+  await restored.button(/^Granada/).click()
+  await restored.button('Open saved screen').waitFor()
+  await expect(restored.button(/^Picture of/)).toHaveCount(3)
   await second.close()
 })

@@ -1,8 +1,9 @@
 import PinOff from 'lucide-react-native/icons/pin-off'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStored } from '../../../data/db/useStored'
 import type { PinnedScreen } from '../../../data/today/pins'
-import { useAsking } from '../../../host/context'
+import { useAsking, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
 import { useNavigator, type ScreenProps } from '../../../host/routes'
 import { PinButton, ShareButtons } from '../../../host/ScreenActions'
@@ -22,6 +23,12 @@ function Opened({ pin }: { pin: PinnedScreen }): ReactElement {
   const { screen, results, forecastAge, choose } = useCurrent(pin, useShownAt())
   const viewState = useStoredViewState(ownerId, pin.viewState)
   const reads = pin.reads ?? undefined
+  const { saved } = useStores()
+  const { data: keptPosters } = useStored(['saved', 'postersOfTurn', id], async () => {
+    const copyId = await saved.idOfTurn(id)
+    const copy = copyId ? await saved.get(copyId) : undefined
+    return copy ? saved.posterUris(copy) : {}
+  })
 
   const openOwner = (): void =>
     threadId ? navigator.navigate('Answer', { threadId }) : navigator.navigate('SavedScreen', { id: ownerId })
@@ -46,7 +53,7 @@ function Opened({ pin }: { pin: PinnedScreen }): ReactElement {
       <PageScroll>
         {forecastAge && <Notice text={`${forecastAge}. It updates when you are online and questions are allowed.`} />}
         <HostedScreen
-          {...{ id, screen, results, viewState }}
+          {...{ id, screen, results, viewState, keptPosters }}
           isInThread={Boolean(threadId)}
           working={pin.working}
           isNew={false}
