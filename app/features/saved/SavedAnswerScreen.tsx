@@ -12,11 +12,10 @@ import { versionName, type LivingScreen } from '../../data/screens/versions'
 import { useAsking, usePorts, useRelay, useStores, useToday } from '../../host/context'
 import { HostedScreen, offerFrom } from '../../host/HostedScreen'
 import { useNavigator, type ScreenProps } from '../../host/routes'
-import { PinButton, ShareButtons } from '../../host/ScreenActions'
+import { PinButton, ScreenAction, ShareButtons } from '../../host/ScreenActions'
 import { ShowWorking } from '../../host/ShowWorking'
 import { useOutdated, useStoredViewState } from '../../host/useScreen'
 import { ChangeByHand, WithChanges } from '../../host/Versions'
-import { IconButton } from '../../ui/Button'
 import { Chip } from '../../ui/Chip'
 import { EmptyState } from '../../ui/EmptyState'
 import { AboveKeyboard, FormScroll } from '../../ui/keyboard'
@@ -83,7 +82,7 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
         <View style={styles.actions}>
           <PinButton id={saved.turnId} threadId={null} />
           <ShareButtons screen={screen} results={results} viewState={viewState} />
-          <IconButton label="Delete" icon={Trash} kind="quiet" onPress={removeAndLeave} />
+          <ScreenAction label="Delete" icon={Trash} onPress={removeAndLeave} />
         </View>
       }
     >
