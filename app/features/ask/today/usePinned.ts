@@ -51,6 +51,11 @@ type Current = {
   choose: (ids: string[], category?: string) => void
 }
 
+type Choices = Record<string, { category: string }>
+
+const choicesIn = (results: Results): Choices =>
+  Object.fromEntries(Object.entries(results).flatMap(([id, { category }]) => (category ? [[id, { category }]] : [])))
+
 const figuresOf = (results: Results = {}): unknown =>
   Object.entries(results).map(([id, result]) => [id, omit(result, 'at', 'revision')])
 
@@ -63,14 +68,16 @@ export function useCurrent(pin: PinnedScreen, shownAt?: number): Current {
   const { screen: written, forecasts, shown } = pin
   const version = versionName(pin.ownerId, pin)
   const stored = shown?.version === version ? shown.results : pin.results
-  const [chosen, setChosen] = useState<Record<string, { category: string }>>({})
+  const [chosenHere, setChosenHere] = useState<Choices>({})
+  // A category may also be picked in the conversation, after the pin has stored figures of its own.
+  const chosen = { ...choicesIn(pin.results), ...choicesIn(stored), ...chosenHere }
 
   const { data, refetch } = useQuery({
     queryKey: ['records', 'pinned', version, today, chosen, shownAt],
     enabled: shownAt !== undefined && written.components.some(queryOf),
     placeholderData: keepPreviousData,
     async queryFn({ signal }) {
-      const current = { version, results: await resolve(written, sources, today, { ...stored, ...chosen }) }
+      const current = { version, results: await resolve(written, sources, today, chosen) }
       // If this is not stored, the next launch only starts from older figures.
       if (!signal.aborted && !isSameJson(figuresOf(current.results), figuresOf(stored)))
         stores.pins.remember(pin.id, { shown: current }).catch(() => {})
@@ -98,7 +105,7 @@ export function useCurrent(pin: PinnedScreen, shownAt?: number): Current {
     isBehind: Object.values(results).some((result) => result.today !== today),
     forecastAge: when && `${isFetching ? 'Updating the' : 'Old'} forecast from ${when}`,
     choose([id], category) {
-      if (id && category) setChosen({ ...chosen, [id]: { category } })
+      if (id && category) setChosenHere({ ...chosenHere, [id]: { category } })
       else void refetch()
     },
   }
