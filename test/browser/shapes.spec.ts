@@ -50,11 +50,12 @@ test('an untitled answer fits a small phone, responds, and is saved under its qu
   for (const words of [...phones, ...specifications.flat()])
     await expect(table.getByText(words).first()).toBeInViewport({ ratio: 1 })
   const tops = await Promise.all(
-    ['Save screen', 'Copy as text', 'Follow-up', 'Show working'].map(
+    ['Save screen', 'Pin to Home', 'Copy as text', 'Change by hand', 'Follow-up'].map(
       async (name) => (await app.button(name).boundingBox()).y,
     ),
   )
   expect(new Set(tops).size).toBe(1)
+  await expect(app.button('Show working')).toBeInViewport({ ratio: 1 })
 
   const plans = page.getByTestId('kit-table').last()
   await expect(plans.getByRole('button')).toHaveText(['Plan', 'Price'])
