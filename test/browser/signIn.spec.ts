@@ -47,7 +47,7 @@ test('mistakes are explained, consent starts off and names the providers, and la
   await app.button('Sign in').click()
 
   await expect(page.getByText(/to Fake model, or to Spare model/)).toBeVisible()
-  await expect(page.getByRole('switch', { checked: false })).toHaveCount(5)
+  await expect(page.getByRole('switch', { checked: false })).toHaveCount(7)
   await app.consent(['Questions and conversation'])
   await page.reload()
   await expect(app.tab('Home')).toHaveAttribute('aria-selected', 'true')
