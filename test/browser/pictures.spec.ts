@@ -31,7 +31,7 @@ test('pictures and sources come with an answer, and stay through an edit, a back
     { card: 'The Alhambra', body: 'Tickets sell out [2]. It is red. [9]', image: 'Alhambra' },
     {
       list: [
-        ['Generalife', 'Summer gardens.'],
+        ['Generalife', 'Summer gardens, with a long paragraph about them. '.repeat(4)],
         ['Cathedral', 'Begun in 1523.'],
       ],
       image: true,

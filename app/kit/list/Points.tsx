@@ -72,11 +72,10 @@ function PointRow(row: RowProps): ReactElement {
   const isRuled = hasLeads && !isCompact && (shape === 'points' || shape === 'ranked')
   const tag = mark && (row.number !== undefined || (shape === 'points' && isTag(mark))) && plain(mark)
   const direction = directionOf(lead)
-  const picture = subject !== undefined && (
-    <View style={!isLast && styles.apart}>
-      <NamedPicture subject={subject} item={{ name: plain(lead), place, side: 60 }} />
-    </View>
-  )
+  const tile = subject !== undefined && <NamedPicture subject={subject} item={{ name: plain(lead), place, side: 60 }} />
+  // Large words need the whole width, so the picture goes above them.
+  const above = useIsLargeText() && tile
+  const picture = tile && !above && <View style={!isLast && !isProse && styles.apart}>{tile}</View>
   const leadsWithPicture = picture && shape === 'points'
 
   const isStrong = detail !== undefined || ((hasLeads || shape === 'timeline') && lead.length <= oneLine)
@@ -110,8 +109,12 @@ function PointRow(row: RowProps): ReactElement {
     return (
       <View role="listitem" style={[styles.paragraph, !isLast && styles.paragraphApart]}>
         <View style={[styles.row, styles.centred, direction]}>
-          <Marker {...row} isLast />
-          <View style={styles.words}>{head}</View>
+          {leadsWithPicture ? picture : <Marker {...row} isLast />}
+          <View style={styles.words}>
+            {above}
+            {head}
+          </View>
+          {!leadsWithPicture && picture}
         </View>
         {detail && <RichBlocks text={detail} variant="prose" />}
       </View>
@@ -126,6 +129,7 @@ function PointRow(row: RowProps): ReactElement {
           !isLast && (hasLeads || hasIcons || shape !== 'points' ? styles.apart : styles.close),
         ]}
       >
+        {above}
         {head}
         {detail && !isInline && <Detail text={detail} />}
       </View>

@@ -9,7 +9,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
 import { Icon } from '../../ui/Icon'
-import { directionOf, useContentWidth } from '../../ui/layout'
+import { directionOf, useContentWidth, useIsLargeText } from '../../ui/layout'
 import { Press } from '../../ui/Press'
 import { ShowAll, useFold } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
@@ -109,30 +109,35 @@ function PlaceRow({ pin, subject, index, isSelected, host, onSelect }: RowProps)
   const plain = usePlainText()
   const name = pin.label.trim() || `${pin.lat}, ${pin.lng}`
   const note = pin.note?.trim()
+  const isLarge = useIsLargeText()
+  const picture = subject !== undefined && (
+    <View style={[styles.picture, directionOf(name)]}>
+      <NamedPicture subject={subject} item={{ name, place: index, side: pictureSide }} />
+    </View>
+  )
   return (
-    <View style={[directionOf(name), isSelected && styles.selected]}>
-      {subject !== undefined && (
-        <View style={[styles.picture, directionOf(name)]}>
-          <NamedPicture subject={subject} item={{ name, place: index, side: pictureSide }} />
-        </View>
-      )}
-      <Press
-        label={`${index + 1}. ${name}${note ? `, ${plain(note, { aloud: true })}` : ''}`}
-        aria-pressed={isSelected}
-        accessibilityState={{ selected: isSelected }}
-        style={[styles.place, directionOf(name), subject !== undefined && styles.besidePicture]}
-        onPress={() => onSelect(index)}
-      >
-        <NumberBadge number={index + 1} active={isSelected} />
-        <Text variant="secondary" strong style={styles.words}>
-          {name}
-          {note ? '\n' : null}
-          {note ? <RichText text={note} variant="secondary" tone="soft" /> : null}
-        </Text>
-      </Press>
-      <Press label={`Open ${name} in Maps`} style={styles.open} onPress={() => host.openPlace(pin)}>
-        <Icon of={Navigation} size={17} tone={isSelected ? 'accent' : 'muted'} />
-      </Press>
+    <View style={isSelected && styles.selected}>
+      {isLarge && picture}
+      <View style={directionOf(name)}>
+        {!isLarge && picture}
+        <Press
+          label={`${index + 1}. ${name}${note ? `, ${plain(note, { aloud: true })}` : ''}`}
+          aria-pressed={isSelected}
+          accessibilityState={{ selected: isSelected }}
+          style={[styles.place, directionOf(name), subject !== undefined && styles.besidePicture]}
+          onPress={() => onSelect(index)}
+        >
+          <NumberBadge number={index + 1} active={isSelected} />
+          <Text variant="secondary" strong style={styles.words}>
+            {name}
+            {note ? '\n' : null}
+            {note ? <RichText text={note} variant="secondary" tone="soft" /> : null}
+          </Text>
+        </Press>
+        <Press label={`Open ${name} in Maps`} style={styles.open} onPress={() => host.openPlace(pin)}>
+          <Icon of={Navigation} size={17} tone={isSelected ? 'accent' : 'muted'} />
+        </Press>
+      </View>
     </View>
   )
 }

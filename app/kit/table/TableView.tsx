@@ -129,6 +129,12 @@ const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
   // A caption rather than one more row. Most of its target lies over what is above and below.
-  download: { alignSelf: 'flex-end', marginTop: -10, marginBottom: -10, paddingHorizontal: space.xs },
+  download: {
+    alignSelf: 'flex-end',
+    marginVertical: -10,
+    paddingTop: 14,
+    paddingBottom: 10,
+    paddingHorizontal: space.xs,
+  },
   marked: { paddingTop: space.xs, paddingBottom: space.m },
 })
