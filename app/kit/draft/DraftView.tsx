@@ -23,6 +23,9 @@ import { Panel } from '../Panel'
 import { useViewState } from '../viewState'
 import { DraftState, MarkedChanges, useChanges, useOriginal } from './MarkedChanges'
 
+/** More one-line versions than this read better as rows. */
+const mostWithHeaders = 2
+
 export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement {
   const { title, versions, subject, diff, speak } = props
   const plain = usePlainText()
@@ -38,19 +41,20 @@ export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement
       <HasBlanksContext value>
         {versions.map((version, i) => {
           const key = keys[i] ?? ''
+          const label = isTitleInside ? title : version.label
           const others = compared.filter((each) => each !== key)
           return (
             <Fragment key={key}>
               {i > 0 && <Divider />}
               <VersionView
                 {...version}
-                label={isTitleInside ? title : version.label}
+                label={label}
                 subject={subject}
                 showsSubject={i === 0}
                 original={original}
                 isCompared={compared.includes(key)}
                 onCompare={() => change({ compared: compared.includes(key) ? others : [...others, key] })}
-                needsHeader={Boolean(diff)}
+                needsHeader={Boolean(diff) || (versions.length <= mostWithHeaders && Boolean(label?.trim()))}
                 voice={voice}
                 host={host}
               />
@@ -70,7 +74,7 @@ type VersionProps = Version & {
   original?: string
   isCompared: boolean
   onCompare: () => void
-  /** It holds the place for the count of changes, which comes later. */
+  /** Even a one-liner has a header, for its label or for the count of changes that comes later. */
   needsHeader: boolean
   voice?: Voice
   host: Host
@@ -99,10 +103,13 @@ function VersionView(props: VersionProps): ReactElement {
   )
 
   const isOneLiner = words.length <= longestOneLiner && !words.includes('\n')
-  if (isOneLiner && !label?.trim() && !subject && !props.needsHeader && !isLarge)
+  if (isOneLiner && !subject && !props.needsHeader && !isLarge)
     return (
       <View style={[directionOf(words), styles.line]}>
-        <View style={styles.lineWords}>{body}</View>
+        <View style={styles.lineWords}>
+          {label?.trim() ? <RichText text={label} variant="footnote" tone="accent" strong /> : null}
+          {body}
+        </View>
         {listen}
         <CopyButton quiet text={words} host={host} />
       </View>
