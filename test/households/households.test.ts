@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { runQuery } from '../../app/data/query/runQuery'
 import { openLedger } from '../support/openLedger'
+import * as fifth from './fifth'
 import * as first from './first'
 import * as fourth from './fourth'
 import { lastDay, liveThrough } from './household'
@@ -13,7 +14,7 @@ const isInItsCategory = ({ label, record, cells }) =>
   record?.category === label || (record?.currency === 'PLN' && record.category === cells.at(-1))
 
 // The households are model-written, after the layouts and wording of real banks' exports.
-test.each(Object.entries({ ...first, ...second, ...third, ...fourth }))(
+test.each(Object.entries({ ...first, ...second, ...third, ...fourth, ...fifth }))(
   'a household in %s, with every answer left as preselected',
   async (country, household) => {
     const { take, all, ports, database } = await openLedger()

@@ -12,10 +12,13 @@ import type { Statement } from './statement'
 
 /** A bank's way of saying that it has no category, or a code that we do not know. */
 const noCategory =
-  /^(\W*|\d+|general|other|others|misc|miscellaneous|none|n\/a|unknown|uncategori[sz]ed|unassigned|sonstiges?|unkategorisiert|autres?|divers|otros|varios|outros|altro|overige?|inne|其他|その他|未分類)$/i
+  /^(\W*|\d+|general|other|others|misc|miscellaneous|none|n\/a|unknown|uncategori[sz]ed|unassigned|sonstiges?|unkategorisiert|autres?|divers|otros|varios|outros|altro|overige?|inne|diversos|varie|övrigt|annet|andet|muut?|ostatní|egyéb|diğer|sin categoría|sem categoria|non catégorisé|à catégoriser|ohne kategorie|bez kategorii|nezařazeno|okategoriserat|ukategorisere?t|기타|其他|その他|未分類)$/i
 /** Some banks' "category" says only how the money moved. */
 const wayOfPaying =
-  /^(payments?|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?)$/i
+  /^(payments?|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)$/i
+
+/** Shopping at one bank, and any payment by card at another. */
+const purchases = /^(compras?|achats?|acquisti|einkäufe|aankopen|zakupy|nákupy)$/i
 
 /** `isKept` names the file's categories that stay as written. The others become ours where they plainly mean the same. */
 export async function createDescriber(isKept: (category: string) => boolean): Promise<(row: BankRow) => FromBank> {
@@ -33,7 +36,8 @@ export async function createDescriber(isKept: (category: string) => boolean): Pr
   }
   return (row) => {
     const { kind, payee, category, wording } = describe(row)
-    const stated = row.category ? statedAs(row.category) : undefined
+    const isOutdone = category && row.category && purchases.test(row.category) && !isKept(row.category)
+    const stated = row.category && !isOutdone ? statedAs(row.category) : undefined
     // "Other" gives way to what the payee tells, but is still more than nothing.
     const vague = row.category && /^(general|other|misc)/i.test(row.category) && !stated ? row.category : undefined
     return {

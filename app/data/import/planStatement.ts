@@ -12,10 +12,12 @@ import { tombstoneFinder, type TombstoneFinder } from '../ledger/tombstones'
 import { relateRows, returnDays } from '../ledger/transfers'
 import { setByUser, type UserRecord } from '../ledger/userRecord'
 import { bankRecords, bankRowOf, createDescriber } from './bankRecords'
+import { readPatterns } from './patterns'
 import { placeStatement, planAccounts, type Placed, type Placing } from './placeStatement'
 import { widened, type Line, type Plan, type PlannedAccount } from './plan'
 import { rowId, titleKeys } from './readStatement'
 import { shareCategories } from './samePayee'
+import { holdersIn } from './sheet/accounts'
 import type { Sheet } from './sheet/sheet'
 
 /** Each line by the record that its row first made. */
@@ -53,6 +55,7 @@ export async function planStatement(
 
   const joined = new Map(accounts.flatMap(({ account, parts }) => parts.map(({ id }) => [id, account.id] as const)))
   const allAccounts = [...offered.filter(({ id }) => !joined.has(id)), ...accounts.map(({ account }) => account)]
+  const ownNames = [...holdersIn(sheet), ...allAccounts.flatMap(({ bankName }) => bankName ?? [])]
   const period = periodOf(placed.records)
   const reach = period && widened(period, returnDays)
 
@@ -71,6 +74,8 @@ export async function planStatement(
     )
     for (const [before, after] of await relateRows(rows, allAccounts, rules))
       if (isWithin(before.date, reach)) note({ before, after })
+    const related = rows.map((record) => byId.get(record.id)?.after ?? record)
+    for (const change of await readPatterns(related, ownNames, rules)) note(change)
     return [...byId.values()]
   }
 

@@ -142,7 +142,8 @@ function capitalised(pieces: Piece[]): string {
  * "DIRECT DEBIT 0042" names nobody, and goes by its own words.
  */
 export function cleanName(text: string): { name: string; namesNobody: boolean } {
-  const pieces = piecesOf(fromNameOn(text.normalize('NFKC').trim()))
+  // Some banks open each text with an apostrophe, for spreadsheets.
+  const pieces = piecesOf(fromNameOn(text.normalize('NFKC').trim().replace(/^'/, '')))
   const named = withoutLeadIn(pieces)
   const words = named.length ? [] : pieces.filter((piece) => /\p{L}/u.test(piece.text) && !code.test(piece.text))
   const name = [regionKeys, regionKeys, townKeys].reduce(withoutPlace, named.length ? untilTrailer(named) : words)

@@ -2,7 +2,7 @@ import { type BankRow, builtInCategories, type Category, type RowDescription, ty
 import { cleanName } from './cleanName'
 import { bankCategories, merchantCodes } from './lists/bankCategories'
 import { exactFinder, keyOf, labelled } from './phrases'
-import { readWording } from './readWording'
+import { isWording, readWording } from './readWording'
 import { recognisePayee } from './recognisePayee'
 
 /** More than a SEPA payment's fields hold. The rest of a longer cell is not read. */
@@ -58,6 +58,10 @@ export function createRowDescriber(): (row: BankRow) => Readonly<RowDescription>
   }
 }
 
+/** Rows called "Online transfer" share their words, but not their payee. */
+export const namesSomebody = (payee: string): boolean =>
+  payee !== '' && !cleanName(payee).namesNobody && !isWording(payee)
+
 const categoryOfName = exactFinder([
   ...labelled(bankCategories),
   ...builtInCategories.map((name): [string, Category] => [name, name]),
@@ -68,6 +72,16 @@ const codeRanges = labelled(merchantCodes).map(([range, category]) => ({
   category,
 }))
 
+// "Bars, cafés & restaurants", "Gas y luz"
+const joiningWord = /[,&+]| (?:and|und|et|y|e|en|och|og|ja|i|a|és|ve|și) /i
+
+/** "Fuel and parking" is Transport, but "Health and pets" is more than Health. */
+function categoryOfParts(name: string): Category | undefined {
+  const parts = new Set(name.split(joiningWord).map(categoryOfName))
+  if (parts.has('Eating out')) parts.delete('Coffee')
+  return parts.size === 1 ? [...parts][0] : undefined
+}
+
 /**
  * Our category for a bank's own, or for a merchant category code, where they plainly mean the same. In a path such as
  * "Food & Dining:Groceries", the narrowest part that we know decides.
@@ -76,5 +90,5 @@ export function translateCategory(cell: string): Category | undefined {
   const code = /^(?:mcc\W*)?(\d{4})\b/i.exec(cell.trim())?.[1]
   if (code) return codeRanges.find(({ first, last }) => first <= code && code <= last)?.category
   const names = [cell, ...cell.split(/[:>/|-]/).reverse()]
-  return names.map(categoryOfName).find(Boolean)
+  return names.map((name) => categoryOfName(name) ?? categoryOfParts(name)).find(Boolean)
 }

@@ -12,14 +12,14 @@ const spelledOut: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: '
 // Japanese banks write small kana large, and a long vowel as any dash: ｺ-ﾋ- for コーヒー.
 const smallKana = /[ァィゥェォッャュョ]/g
 const kanaDash = /([ァ-ヺ])[-ー−‐―・]/g
-// "TESCO2041" and "xx8812", but not a reference such as "K7EE2PQ".
-const gluedNumber = /\b([a-z]{4,}|xx)(\d+)\b/g
+// "TESCO2041", "xx8812" and "0105260renta", but not a reference such as "K7EE2PQ".
+const gluedNumber = /\b(?:(?:[a-z]{4,}|xx)(?=\d+\b)|\d{3,}(?=[a-z]{5,}\b))/g
 // "PadariaSaoJose"
 const gluedWord = /([a-z]{3})([A-Z][a-z]{2})/g
 
 /** A text's words, the same whichever way a bank spells them. */
 export function bankWords(text: string): string[] {
-  const lower = text.replace(gluedWord, '$1 $2').toLowerCase().replaceAll('&', ' and ').replace(gluedNumber, '$1 $2')
+  const lower = text.replace(gluedWord, '$1 $2').toLowerCase().replaceAll('&', ' and ').replace(gluedNumber, '$& ')
   if (!beyondAscii.test(lower) && !lower.includes("'")) return lower.match(/[a-z\d]+/g) ?? []
   return wordsOf(
     lower

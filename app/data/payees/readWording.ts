@@ -12,6 +12,12 @@ const signsOf = (text: string): Sign[] => longestOnly(findSigns(bankWords(text))
 const signOfType = exactFinder(labelled<Sign>(typeCells))
 const signOfCategory = exactFinder(labelled<Sign>(categoryCells))
 
+const signOfPhrase = exactFinder(labelled<Sign>(transferWording))
+
+/** Whether a text is nothing but a bank's word for moving money. */
+export const isWording = (text: string): boolean =>
+  ['bankTransfer', 'payment', 'topUp', 'wallet'].includes(signOfPhrase(text) ?? '')
+
 /** Money from a shop is a refund. Money from a school, hospital or council is as likely to be wages. */
 const shops = new Set<Category | undefined>([
   'Groceries',

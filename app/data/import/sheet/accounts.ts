@@ -2,7 +2,7 @@ import { cellAt, isDate, readDate, tidy, type SheetRow } from './cells'
 import type { ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
 import type { Sheet } from './sheet'
-import { meaningsOf, namesCreditCard } from './vocabulary'
+import { meaningsOf, namesCreditCard, namesHolder } from './vocabulary'
 
 /** `DE02 1234` as `DE021234`, and `XXXX-XXXX-1234` as `*1234`. A number that a spreadsheet rounded is none. */
 export function accountNumber(text: string): string | undefined {
@@ -24,11 +24,13 @@ const iban = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?\d{1,3})?\b/
 // `20-00-00 12345678`, `****1234` or `4111 XXXX XXXX 1111`
 const digitsAndMask = /(?:[\d*•]|[xX]{2})[\d*•xX /-]{2,30}\d(?![\d.,]*[.,]\d)/
 
+const partsOf = ({ cells }: SheetRow): string[] => cells.flatMap((cell) => cell.slice(0, 200).split(/[:：]/)).map(tidy)
+
 /** What the lines above a table say of its account. */
 export function accountAbove(titleRows: SheetRow[]): AccountClues {
   const clues: AccountClues = { isCard: false }
   for (const row of titleRows) {
-    const cells = row.cells.flatMap((cell) => cell.slice(0, 200).split(/[:：]/)).map(tidy)
+    const cells = partsOf(row)
     const [label = '', value] = cells.filter(Boolean)
     const meanings = meaningsOf(label)
     clues.isCard ||= cells.some(namesCreditCard)
@@ -40,6 +42,15 @@ export function accountAbove(titleRows: SheetRow[]): AccountClues {
     if (meanings.includes('accountName')) clues.name ??= value?.replace(written, '').trim() || undefined
   }
   return clues
+}
+
+/** Those whom a file names as the account's holders: above the table, beside or under a label, or in a column. */
+export function holdersIn({ titleRows, columns }: Sheet): string[] {
+  const cells = titleRows.flatMap(partsOf).filter(Boolean)
+  const above = cells.filter((_, i) => namesHolder(cells[i - 1] ?? ''))
+  const listed = new Set(columns.filter(({ heading }) => namesHolder(heading)).flatMap(({ cells }) => cells))
+  // A column of many names has the holders of the other parties' accounts.
+  return [...above, ...(listed.size <= 2 ? listed : [])]
 }
 
 /** Takes a file's rows in their order, and says whose each is: by its own cells, or by the lines above its table. */

@@ -135,11 +135,18 @@ export const namesRepayment = anyOf(`thank you, payment received, pagamento rece
   autopay pymt, mobile pymt, ^automatic payment$, ^online payment$, ^internet payment$, ^mobile payment$,
   ^direct debit payment$, direct debit received, payment by direct debit, ^card repayment$, paiement merci,
   votre paiement, ihre zahlung, ausgleich kreditkarte*, ^lastschrifteinzug$, uw betaling, ^pagamento efetuado$,
-  pagamento ricevuto, ^inbetalning$, ^innbetaling$, spłata karty$`)
+  pagamento ricevuto, ^inbetalning$, ^innbetaling$, spłata karty$, ^indbetaling$, ^suoritus$, splátka karty,
+  gracias por su, pagamento de fatura, pagamento fatura, pagamento da fatura, teşekkür*`)
+
+export const namesHolder = anyOf(`^account holder, ^account owner, ^cardholder, ^card holder, ^card member$,
+  ^customer name$, ^kontoinhaber*, ^karteninhaber*, ^kunde$, ^titulaire, ^titular*, ^cliente$, ^intestatario,
+  ^intestazione, ^titolare, ^rekeninghouder, ^kontohavare, ^kontoeier, ^kontohaver, ^tilinomistaja, ^klient$,
+  ^właściciel, ^majitel účtu, ^számlatulajdonos, ^hesap sahibi, 名義, 户名, 姓名, 예금주`)
 
 export const namesCreditCard = anyOf(`credit card, creditcard, credit limit, card member, minimum payment, amex,
   american express, mastercard$, visa$, kreditkarte*, kredietkaart, kreditkort, carte de crédit, tarjeta de crédito,
-  cartão de crédito, carta di credito, karta kredytowa, *信用卡*, *クレジットカード*, 신용카드`)
+  cartão de crédito, carta di credito, karta kredytowa, kredittkort, luottokortti, kreditní karta, hitelkártya,
+  kredi kartı, card de credit, kartu kredit, *信用卡*, *クレジットカード*, 신용카드`)
 
 /** Those that are paid far more often than they pay. Their sign is the sign of money going out. */
 export const namesShop = anyOf(`purchase, netflix*, spotify*, amazon*, amzn*, apple com, uber, lyft, starbucks,

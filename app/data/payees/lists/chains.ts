@@ -20,7 +20,21 @@ export const chains: ByCategory = {
     Rema 1000 = rema, Kiwi, Meny, Bunnpris, Vinmonopolet, Føtex, Bilka, SuperBrugsen, K-Market, K-Citymarket, S-market
     Prisma, Alepa, Alko, Biedronka = jmp s.a. biedronka, Żabka, Dino?, Stokrotka, Albert?, DMart = avenue supermarts
     Reliance Fresh, Reliance Smart, セブンイレブン, ファミリーマート = ファミマ, ローソン, イオン, 西友
-    イトーヨーカドー, まいばすけっと, マルエツ, 成城石井, 永辉, 沃尔玛, 大润发, 华润万家, 山姆, 全家, 罗森`,
+    イトーヨーカドー, まいばすけっと, マルエツ, 成城石井, 永辉, 沃尔玛, 大润发, 华润万家, 山姆, 全家, 罗森, Farmfoods
+    Heron Foods, Booths, One Stop?, Premier Stores, Stop & Shop, Hannaford, Giant Eagle, Winn-Dixie, Food 4 Less
+    Smith's Food = smiths food, Fry's Food = frys food, Stater Bros, Save Mart, Raley's, Market Basket, Price Chopper
+    Weis?, Ingles?, Schnucks, Piggly Wiggly, Grocery Outlet, Save A Lot, BJ's Wholesale, H Mart, 99 Ranch
+    Acme Markets, Shaw's, Cub Foods, Save-On-Foods, Food Basics, Zehrs, Fortinos, Farm Boy, Longo's, Super C
+    Foodworks, Harris Farm, Drakes?, Liquorland, Four Square?, FreshChoice, Marktkauf, Famila, Combi?, Wasgau
+    Bio Company, Trinkgut, Unimarkt, Nah&Frisch, Cora?, Match?, Leader Price, G20?, La Vie Claire, Plus Supermarkt
+    DekaMarkt, Vomar, Poiesz, Okay?, Gadis, Froiz, Condis, BonÀrea, Covirán, Hiperdino, Supercor, Masymas, Bennet?
+    Tigros, Il Gigante, Unes?, Crai, Sigma?, Todis, MD?, Iper?, Decò?, NaturaSì, Atacadão, Guanabara?, Angeloni
+    Savegnago, Chedraui, La Comer, Superama, Casa Ley, Coto?, Líder?, Unimarc, Tottus, Éxito?, Carulla, Tiendas D1
+    Plaza Vea, Coop Extra, Joker?, Obs?, Fakta?, Dagli'Brugsen, Kvickly, 365discount, K-Supermarket, Lewiatan
+    Polomarket, Hruška?, CBA?, Mega Image, Profi?, BİM?, A101, Şok?, Sklavenitis, Konzum, Rimi?, Maxima?, Пятёрочка
+    Сільпо, More Retail, Spencer's Retail, Star Bazaar, Ratnadeep, FairPrice = ntuc fp, Cold Storage, Sheng Siong
+    ParknShop, Wellcome?, Indomaret, Alfamart, Puregold, Pick n Pay = pnp, Checkers Hyper, ライフ, オーケー, サミット
+    ヤオコー, 이마트, 홈플러스, GS25, Fresko`,
 
   'Eating out': `
     McDonald's = mcdonald = mcdo = mc donalds = マクドナルド = 麦当劳, Burger King, KFC = 肯德基, Subway, Domino's
@@ -44,13 +58,15 @@ export const chains: ByCategory = {
     Tchibo, Douglas?, Manor?, Fnac, Darty, Boulanger?, Leroy Merlin, Castorama, Kiabi, Cultura?
     El Corte Inglés = corte ingles, MediaWorld, OVS, Worten, Renner?, Riachuelo, Americanas, HEMA, Action?, Kruidvat
     Blokker, Gamma?, Praxis?, Karwei, Zeeman, De Bijenkorf, Clas Ohlson, Biltema, Jula, Elgiganten, Elkjøp, Åhléns
-    Tokmanni, Empik, Pepco, Croma, Reliance Digital, ニトリ, ダイソー, ヨドバシ, ビックカメラ, ヤマダデンキ`,
+    Tokmanni, Empik, Pepco, Croma, Reliance Digital, ニトリ, ダイソー, ヨドバシ, ビックカメラ, ヤマダデンキ, Coppel
+    Europris, XXL`,
 
   Health: `
     Boots, Superdrug, Specsavers, Holland & Barrett, NHS, Bupa Dental, CVS, Walgreens, Rite Aid, Kaiser Permanente
     Labcorp, Rexall, Shoppers Drug Mart, Jean Coutu, Chemist Warehouse, Medicare, Fielmann, DocMorris, Amavita
     Doctolib, CPAM, Etos, Drogasil, Droga Raia = raia, Pague Menos, Kry, Mehiläinen, Terveystalo, Lux Med, Medicover
-    Dr. Max, 1mg, PharmEasy, Netmeds, MedPlus, Practo, マツモトキヨシ, ウエルシア`,
+    Dr. Max, 1mg, PharmEasy, Netmeds, MedPlus, Practo, マツモトキヨシ, ウエルシア, Unichem, CUF
+    Farmacias Guadalajara = farm guadalajara`,
 
   Leisure: `
     Odeon, Vue, Cineworld, Picturehouse, Everyman, AMC?, Regal?, Cinemark, Cineplex, Hoyts, CinemaxX, CineStar, Pathé

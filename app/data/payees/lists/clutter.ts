@@ -30,7 +30,7 @@ export const leadIns = `
   pagamento, pagto, pgto, fatura, pag, boleto, débito, débito automático, deb aut, deb automatico, débito direto
   cartão, estorno, mb way, addebito, addebito diretto, sdd, core, bonifico, disposizione, istantaneo, carta
   operazione, acquisto, tramite, rimborso, storno, pagopa, efetuado, efetuada, realizado, realizada, efectuado
-  efectuada, effettuato, agendado, aprovada
+  efectuada, effettuato, agendado, aprovada, spei, recibido
   # Dutch
   bea, gea, betaalpas, betaalautomaat, betaling, incasso, algemeen doorlopend, ideal betaling, sepa ideal, overboeking
   overschrijving, europese domiciliering, domiciliering, bancontact, nr, ontvangen, tikkie
@@ -38,7 +38,8 @@ export const leadIns = `
   kortköp, köp, overførsel, autogiro, swish, betalning, överföring, bg, pg, varekjøp, avtalegiro, efaktura, nettgiro
   vipps, dankort, dankort-nota, visa/dankort, dk-nota, nota, betalingsservice, bs, mobilepay, korttiosto, tilisiirto
   e-lasku, płatność, kartą, zakup, przy użyciu karty, transakcja, przelew, wychodzący, przychodzący, zlecenie stałe
-  blik, platba, kartou, nákup, trvalý příkaz, inkaso, odchozí, příchozí, úhrada, via internet
+  blik, platba, kartou, nákup, trvalý příkaz, inkaso, odchozí, příchozí, úhrada, via internet, kortkøb, kortkjøp
+  kártyás vásárlás, vásárlás, átutalás, plată, cumpărare, havale, giro
   # Japanese and Chinese
   振込, 振替, 口座振替, 自動引落, デビット, visaデビット, 消费, 快捷支付`
 
@@ -54,7 +55,7 @@ export const processors = `
   clv, ccv, bck, mol, mollie, msp, adyen, pay.nl, nya, nyx, smp, zlr, lsp, ls, sumup.com, crv, curve, klarna, afterpay
   clearpay, zip, gc, gocardless, wpy, wl, py, py2, in, int, bt, ckc, cko, spo, par, ezi, eb, dd, ic, mp, mercadopago
   pag, pagseguro, pg, ebn, ebanx, dl, dlo, ec, ton, stone, cielo, picpay, payu, raz, rzp, razorpay, ptm, paytm, vipps
-  mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi`
+  mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi, hlu, merpago`
 
 export const legalForms = `
   ltd, limited, plc, llp, llc, inc, incorporated, corp, corporation, pty, pvt, private limited, pte, dac, ulc, gmbh
@@ -72,7 +73,7 @@ export const trailers = `
   motif, ech, mdt, rum, facture, carte, cb, loyer, salaire, concepto, tarjeta, tarj, recibo, alquiler, nomina, causale
   carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur
   tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember
-  via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik`
+  via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik, dato`
 
 /** After a chain's name, these say only which part of it was paid. */
 export const branchWords = `

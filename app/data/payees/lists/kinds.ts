@@ -7,7 +7,11 @@ export const kindWording = {
     rücksendung, guthaben, rembours*, remb, rbt, cpam, avoir, annulation, rétrocession, devolución, reembolso
     anulación, abono compra, rimborso, reso, estorno, devolução, terugbetaling, terugboeking, restitutie, retour*
     återbetalning, återköp, retur, tilbakebetaling, tilbagebetaling, refusjon, refusion, palautus, zwrot, vratka
-    vrácení, visszatérítés, iade, 返金, 返品, 取消, 退款, 退货, 환불`,
+    vrácení, visszatérítés, iade, 返金, 返品, 取消, 退款, 退货, 환불, credit note, money back, price adjustment
+    gutschrift kartenzahlung, händlergutschrift, note de crédit, bonificación compra, reverso, reversión, contracargo
+    riaccredito, ressarcimento, cancelamento de compra, teruggave, terugstorting, creditnota, kreditering
+    tilbakeføring, tilbageførsel, hyvitys, reklamacja, vrátenie, rambursare, stornare, возврат, повернення, επιστροφή
+    pengembalian, 취소`,
 
   income: `
     # Work
@@ -27,7 +31,9 @@ export const kindWording = {
     kela, lapsilisä, veronpalautus, zus, zwrot podatku, 児童手当, 国税還付, 退税
     # Capital and rewards
     dividend*, dywidenda, ausschüttung, cashback, cash reward, cash rewards, reward, rewards, rendimento*, 配当, 收益
-    分红`,
+    分红, pay credit, aguinaldo, haberes, remuneração, remuneración, subsídio de férias, retribuzione, rémunération
+    wedde, munkabér, nyugdíj, salariu, pensie, gaji, зарплата, μισθοδοσία, 월급, working for families, carbon rebate
+    børnepenge, børne- og ungeydelse, świadczenie, rodičovský příspěvek, családi pótlék, bolsa família`,
 
   /** Income when it comes in, a fee when it goes out. */
   interest: `
@@ -45,7 +51,10 @@ export const kindWording = {
     cotis carte, f cotis, cotisation cb, agios, commission d'intervention, imposta di bollo, canone conto, canone mensile conto
     canone carta, iof, anuidade, imposto do selo, imposto de selo, manutenção de conta, pacote de serviços
     cesta de serviços, *betaalpakket, oranjepakket, basispakket, kortavgift, cotisation offre
-    cotisation mensuelle offre, prowadzenie rachunku, vedení účtu`,
+    cotisation mensuelle offre, prowadzenie rachunku, vedení účtu, maintenance fee, monthly service fee, nsf fee
+    late payment fee, kontoführungsentgelt, comisión mantenimiento, comisión de mantenimiento, cuota de manejo
+    comisión por manejo, spese di gestione conto, beheerskosten, kortgebyr, számlavezetés*, comision administrare
+    hesap işletim, kart aidatı, biaya admin`,
 
   /** The bank's fee, unless the row is for something else, such as a school. */
   fee: `
@@ -65,7 +74,10 @@ export const kindWording = {
     retirada efectivo, retirada de efectivo, disposición efectivo, reintegro, prelievo, prelevamento, saque
     levantamento, geldopname, geldmaat, opname, kontantuttag, uttag bankomat, minibank, kontantuttak, hævning
     pengeautomat, käteisnosto, automaattinosto, bankomatu, bankomacie, wypłata gotówki, výběr hotovosti, 現金引出
-    引き出し, 引出, 取现, 取款`,
+    引き出し, 引出, 取现, 取款, atm withdrwl, atm wd, cash wd, retiro de efectivo, retiro efectivo, retiro atm
+    extracción, avance en efectivo, geldafhaling, geldopneming, automatuttag, kontanthævning, wypłata z bankomatu
+    készpénzfelvét*, retragere numerar, para çekme, снятие наличных, ανάληψη, tarik tunai, 현금인출
+    retiro sin tarjeta`,
 
   /** Some banks also write these on a purchase by card. */
   cashMachine: `atm, atmd, abm, atw, nwd, lnk, cpt, gaa, gea, dab, bankomat, bancomat, withdrawal at`,
@@ -77,7 +89,8 @@ export const kindWording = {
     purchase, pos, card payment, card transaction, contactless, checkcard, debit card, visa debit, eftpos
     point of sale, kartenzahlung, kartenumsatz, girocard, einkauf, cb, achat, paiement par carte, paiement carte
     compra, acquisto, pagobancomat, pagamento bancomat, bea, betaalautomaat, kortköp, varekjøp, korttiosto
-    płatność kartą, zakup, platba kartou, 消费`,
+    płatność kartą, zakup, platba kartou, 消费, nota dankort, dankort, kortkøb, kortkjøp, kártyás vásárlás, vásárlás
+    cumpărare, alışveriş, pembelian, покупка, αγορά`,
 
   /** How wages come when nothing calls them so. */
   directCredit: `
@@ -86,7 +99,10 @@ export const kindWording = {
 
 /** What a type cell says when it holds nothing else. The short ones are OFX's. */
 export const typeCells = {
-  ownTransfer: `exchange, conversion, internal transfer, sparplan, übertrag, traspaso`,
+  ownTransfer: `
+    exchange, conversion, internal transfer, sparplan, übertrag, traspaso, umbuchung, giroconto, virement interne
+    pot transfer, savings transfer, sweep`,
+  savings: `tfr out, tfr in`,
   income: `income, div, directdep`,
   interest: `int`,
   fee: `srvchg`,
@@ -95,11 +111,29 @@ export const typeCells = {
 
 /** The same for the bank's own category. */
 export const categoryCells = {
-  creditCard: `credit card payment, credit card payments`,
-  savings: `savings, investments, savings & investments, sparen, sparen & investieren, épargne, ahorro, 投资理财`,
-  ownTransfer: `internal transfer, internal transfers, umbuchung, 信用借还`,
+  creditCard: `
+    credit card payment, credit card payments, credit card, credit card repayment, credit card repayments
+    card repayments, kreditkarte, kreditkartenabrechnung, débit différé, liquidación de tarjeta, pago de tarjeta
+    pago de tarjetas, carta di credito, pagamento de fatura, fatura do cartão, spłata karty, カード引き落とし`,
+  savings: `
+    savings, investments, savings & investments, sparen, sparen & investieren, épargne, ahorro, 投资理财, saving
+    investment, investing, savings & investment, retirement contributions, securities trades, geldanlage
+    sparen & anlegen, sparen & vorsorge, placements, épargne & placements, inversiones, ahorro e inversión, risparmio
+    investimenti, poupança, investimentos, beleggen, sparen & beleggen, sparande, sparing, opsparing, säästäminen
+    oszczędności, oszczędności i inwestycje, regularne oszczędzanie, spoření, spoření a investice, megtakarítás
+    yatırım, 貯金, 저축`,
+  ownTransfer: `
+    internal transfer, internal transfers, umbuchung, 信用借还, own transfer, own transfers, between accounts
+    transfer between accounts, umbuchungen, interne umbuchung, virements internes, mouvements internes, traspasos
+    entre cuentas, giroconti, giroconto, entre contas, eigen rekening, interne overboeking, egna överföringar
+    przelew własny`,
   bankTransfer: `transfer, transfers`,
-  income: `income, salary, paycheck, interest income, gehalt, einnahmen`,
-  refund: `refund, refunds, 退款`,
+  income: `
+    income, salary, paycheck, interest income, gehalt, einnahmen, wages, paychecks, lohn & gehalt, salaire, salaires
+    revenus, nómina, ingresos, stipendio, entrate, salário, receitas, salaris, inkomen, lön, inkomst, lønn, inntekt
+    palkka, wynagrodzenie, wpływy, mzda, 給与`,
+  refund: `
+    refund, refunds, 退款, erstattung, erstattungen, remboursements, devoluciones, rimborsi, estornos, reembolsos
+    zwroty`,
   withdrawal: `cash, atm`,
 }

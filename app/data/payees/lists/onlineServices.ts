@@ -11,7 +11,7 @@ export const onlineServices: ByCategory = {
     NOW TV, DAZN, Crunchyroll, Mubi, BritBox, Sling TV, Fubo, ESPN, SiriusXM, Deezer, Tidal?, SoundCloud, Crave?
     Stan?, Binge?, Kayo, Foxtel, Canal+? = canal plus, RTL+, Joyn, Waipu, Videoland, NPO, Streamz, Viaplay, Storytel
     BookBeat, TV4 Play, Filmin, Globoplay, Voyo, Hotstar = jiohotstar, SonyLIV, Zee5, U-NEXT
-    アマゾンプライム = amazonプライム会費, 爱奇艺, 腾讯视频, 优酷, 网易云音乐, 哔哩哔哩
+    アマゾンプライム = amazonプライム会費, 爱奇艺, 腾讯视频, 优酷, 网易云音乐, 哔哩哔哩, TV 2 Play, Neon?
     # Software
     Google One = google storage, Google Workspace = gsuite, Google Play, Microsoft = msft, Adobe, Dropbox
     OpenAI = chatgpt, Anthropic = claude.ai, GitHub, Notion?, Evernote, Todoist, Canva, Figma, Zoom?, Slack?
@@ -28,7 +28,11 @@ export const onlineServices: ByCategory = {
     PureGym, The Gym Group, David Lloyd, Virgin Active, Nuffield Health, Planet Fitness = planet fit, Equinox
     Orangetheory, YMCA, Peloton, ClassPass, GoodLife, McFit = rsg group, FitX, Clever Fit, Fitinn
     Urban Sports Club = urban sports, Basic-Fit, SATS, SportCity, Friskis & Svettis, Nordic Wellness, Elixia
-    MultiSport, Smart Fit, Wellhub = gympass, Cult.fit, chocoZAP`,
+    MultiSport, Smart Fit, Wellhub = gympass, Cult.fit, chocoZAP, LA Fitness, Life Time?, Crunch?, Anytime Fitness
+    F45, Club Pilates, CorePower, Bannatyne, Everyone Active, JD Gyms, Fit4Less, Éconofitness, Jetts, John Reed
+    Kieser, EGYM Wellpass, Activ Fitness, Keepcool, Neoness, L'Orange Bleue, TrainMore, Fit For Free, Jims?, VivaGym
+    Altafit, Synergym, GO fit, FitActive, Actic, Fitness24Seven, Zdrofit, Bluefit, Bodytech, Sports World, TotalPass
+    Les Mills, Solinca`,
 
   Shopping: `
     Amazon = amzn = amznmktplace = amazonmktplc = amz = アマゾン, eBay, Etsy, ASOS, Zalando, Shein, Temu, AliExpress
@@ -42,7 +46,7 @@ export const onlineServices: ByCategory = {
   'Eating out': `
     Uber Eats = uber canada ubereats, Deliveroo, Just Eat, DoorDash, Grubhub, Postmates, Seamless?, SkipTheDishes, Menulog, Lieferando
     Thuisbezorgd, Takeaway.com, Wolt, Foodora, Foodpanda, Glovo = glovoapp, Bolt Food, Pyszne, iFood = ifd, Rappi
-    Swiggy, Zomato, GrabFood, Talabat, 出前館, 美团, 饿了么, 배달의민족`,
+    Swiggy, Zomato, GrabFood, Talabat, 出前館, 美团, 饿了么, 배달의민족, DiDi Food`,
 
   Groceries: `
     Ocado, Amazon Fresh, Instacart, HelloFresh, Gousto, Blue Apron, Marley Spoon, Abel & Cole, Riverford, Milk & More

@@ -14,7 +14,11 @@ export const trades: ByCategory = {
     精肉, ベーカリー, 生協, 超市, 便利店, 生鲜, 菜市场, 水果, 买菜, 마트, 편의점, bakers, bakeries, fruit & veg, fruit market, fish market
     delicatessen, cheese shop, cellars, feinkost, obst, naturkost, charcuter*, horno, forn, frutas, verduras
     verduler*, tortiller*, abarrotes, forno, salumeria, pescheria, frutta, caseificio, enoteca, frutaria, peixaria
-    kaashandel, kaaswinkel, vishandel, groente*, bakker, slager, toko, warzyw*, mięsny, řeznictví`,
+    kaashandel, kaaswinkel, vishandel, groente*, bakker, slager, toko, warzyw*, mięsny, řeznictví, foodland
+    food centre, food center, fresh market, meat market, halal meat, asian market, bodega market, superette
+    frischemarkt, verbrauchermarkt, autoservicio, minisuper, mercadinho, mercadão, kruidenier, beenhouwer*, livsmedel*
+    matbutik*, dagligvare*, købmand*, slagter*, ruokakauppa, élelmiszer*, pékség, brutărie, bakkal, fırın*, kasap
+    manav, продукты, супермаркет`,
 
   'Eating out': `
     restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
@@ -27,7 +31,12 @@ export const trades: ByCategory = {
     bar mleczny, hospoda, hostinec, pivnice, dhaba, étterem, lokanta, 食堂, 居酒屋, レストラン, ラーメン, 寿司, 焼肉
     うどん, そば, 餐厅, 餐饮, 饭店, 火锅, 小吃, 面馆, 烧烤, 外卖, 식당, rte, shwarma, poke, gyros, souvlaki, brewhouse, alehouse, gastropub
     roadhouse, rotisserie, rosticceria, piadineria, paninoteca, birreria, arrocer*, bocater*, chiringuito, broodje*
-    pannenkoek*, eethuis, lunchroom, gatukök, jadłodajnia, karczma, cremeria, creamery, glacier`,
+    pannenkoek*, eethuis, lunchroom, gatukök, jadłodajnia, karczma, cremeria, creamery, glacier, smokehouse, chophouse
+    cookhouse, bar & kitchen, wings, teriyaki, hibachi, izakaya, dim sum, bao, tikka, masala, peri peri, fried chicken
+    saloon, beer garden, taphouse, public house, catering, food court, pizzeria, gastronomie, ratskeller, weinstube
+    friterie, estaminet, parrilla, antojitos, cenaduría, fonda, comedor, polleria, cevicher*, empanada*, petisqueira
+    pastelaria e snack, espetinho, tavola calda, friet*, cafetaria, spiseri, pølse*, grilli, bufet, bistró, büfé
+    vendéglő, kebapçı, köfte*, ресторан, ταβέρνα, warung, bhavan, 치킨, churrasqu*`,
 
   Coffee: `
     coffee*, *coffee, coffe, cafe, caffe, espresso*, roaster*, roasting, barista, tea room, tea house, kaffee*
@@ -46,7 +55,10 @@ export const trades: ByCategory = {
     单车, 택시, 주유소, gas stn, carshare, car share, autoservice, autobedrijf, talleres, gommista, carrozzeria, carrosserie
     contrôle technique, bilprovning, bilverkstad, myjnia, itv, toyota finance, nissan finance, hyundai finance
     hyundai motor finance, kia finance, bmw financial, bmw bank, mercedes-benz financial, subaru motors finance
-    mazda finance`,
+    mazda finance, fuel stop, truck stop, travel plaza, petrol station, oil change, autocentre, auto body, smog check
+    ev charging, parkade, park and ride, ladestation, autowäsche, lavage auto, estacionamiento, parqueadero, caseta
+    autolavado, llantas, neumáticos, pneus, oficina mecânica, distributore, laadpaal, fietsenmaker, bilvask
+    bilverksted, bomstasjon, katsastus, benzinkút, parkolás, otopark, азс, spbu`,
 
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
@@ -62,7 +74,10 @@ export const trades: ByCategory = {
     *baugenossenschaft, vermiet*, liegenschaft*, wohnen, immobilier*, syndic, gérance, inmobiliari*, fincas
     immobiliare, imobiliári*, imóveis, senhorio, woningcorporatie, woningstichting, woonstichting, vastgoed*
     *bostäder, bostads*, fastighet*, borettslag*, sameie*, boligselskab*, boligforening*, ejerforening*, asunto oy
-    mieszkaniow*, bytové družstvo, svj, 不動産, フドウサン, 公寓`,
+    mieszkaniow*, bytové družstvo, svj, 不動産, フドウサン, 公寓, housing association, housing trust, home lending
+    home finance, loan servicing, residences, rentals llc, wohnungsverwaltung, grundstücksverwaltung, siedlungsgen*
+    régie immobilière, hlm, administración de fincas, administradora de condomínios, woonmaatschappij, verhuurder
+    huisvesting, boligbyggelag, andelsbolig*, boligkontor*, isännöinti, wspólnota, társasház, asociația de proprietari`,
 
   Bills: `
     energy, electric, gas & electric, power & light, gas company, gas co, hydro, water, waterworks, waste, sanitation
@@ -71,11 +86,16 @@ export const trades: ByCategory = {
     telefon*, luce, acqua, acquedotto, rifiuti, saneamento, energi, elnät, fjärrvärme, fjernvarme, *forsyning*
     a-kassa, a-kasse, *sähkö*, wodociąg*, vodárn*, plyn*, sipo, bijli, vidyut, dth, lpg, 瓦斯, util, hmrc, irs
     finanzamt, steueramt, dgfip, impôt, impôts, belastingdienst, f24, aigües, aigua, zorgverzeker*, waterbedrijf
-    vatten, energetyka, gazownia, health fund`,
+    vatten, energetyka, gazownia, health fund, electric co, power co, gas & power, light & power, public service co
+    water co, disposal, telecomunica*, telekom*, communications, assurances, energieversorg*, gasversorg*
+    zweckverband, entsorgung*, stadtkasse, gemeindekasse, ayuntamiento, ajuntament, diputación, municipalidad
+    prefeitura, câmara municipal, serviços municipalizados, smas, kraftlag, energiverk, vandværk, renhållning*
+    renovasjon, vesihuolto, teplárn*, vízmű*, belediye*`,
 
   Subscriptions: `
     gym, gyms, *fitness*, health club, crossfit, salle de sport, gimnasio, palestra, ginásio, sportschool
-    treningssenter, kuntosali, siłownia, フィットネス, 健身, 会员, *gym, athletic club, leisure club`,
+    treningssenter, kuntosali, siłownia, フィットネス, 健身, 会员, *gym, athletic club, leisure club, fitnessstudio
+    sportstudio, fitnesscenter, träningscenter, edzőterem, spor salonu, 헬스`,
 
   Shopping: `
     clothing, apparel, fashion*, shoes, footwear, jewel*, furniture, hardware, electronics, bookshop, bookstore, books
@@ -85,7 +105,10 @@ export const trades: ByCategory = {
     ferramenta, abbigliamento, livraria, papelaria, calçados, boekhandel, bouwmarkt, tuincentrum, bokhandel
     księgarnia, knihkupectví, 書店, 百貨店, 百货, 商城, 旗舰店, 服饰, juguet*, jouets, giocattoli, speelgoed*, brinquedos, leksak*
     zabawk*, cartoleria, profumeria, perfumer*, parfumerie, calzature, calzados, schoenen, kleding, muebles, meubles
-    arredament*, drogist*, homewares, newsagen*`,
+    arredament*, drogist*, homewares, newsagen*, home improvement, home centre, sporting goods, furnishings, menswear
+    womenswear, cosmetics, warenhaus, modehaus, schreibwaren, gartencenter, tierbedarf, quincaillerie, papeterie
+    animalerie, mueblería, tienda departamental, elettrodomestici, móveis, byggvaru*, byggevare*, byggemarked
+    rautakauppa, boghandel, kirjakauppa, odzież*, obuwie, drogeria, kırtasiye, giyim`,
 
   Health: `
     pharm*, chemist, drugstore, drug mart, drugs, dental, dentist*, dds, orthodont*, medical, clinic*, doctor*
@@ -97,7 +120,10 @@ export const trades: ByCategory = {
     apotek*, tandläk*, *tandvård*, vårdcentral*, frisör*, tannlege*, legesenter, legekontor, tandlæge*, *apteekki
     hammas*, apteka, przychodnia, stomatolog*, lékárna, zubní, eczane, medicals, medicos, 薬局, ドラッグ, 病院, 医院
     歯科, クリニック, 内科, 眼科, 药房, 药店, 诊所, 口腔, 약국, 병원, fcia, podiatr*, dentistic*, logoped*, psicolog*, folktandvård*
-    family practice, family practic, ausl`,
+    family practice, family practic, ausl, medical center, health centre, family medicine, orthoped*, ophthalm*
+    counselling, counseling, sanitätshaus, heilpraktik*, ergotherap*, ostéopathe, orthophon*, infirmi*, consultorio
+    análises clínicas, studio dentistico, kinesist, läkar*, legevakt, lægehus*, lääkäri*, lekarz, lekáreň
+    gyógyszertár, patika, fogorvos*, farmacie, hastane*, аптека, φαρμακείο, apotik, mychart`,
 
   Leisure: `
     cinema*, cine, cines, theatre*, theater*, *theater, concert*, bowling, golf, climbing, boulder gym, swim*, leisure
@@ -123,8 +149,9 @@ export const hints: ByCategory = {
   Groceries: `market, mart, foods, produce, fruit, fruits, meats, wines, milk, markt, marché, mercado, mercato`,
   'Eating out': `
     tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, sandwich*, cantina, cucina, lunch, dinner
-    pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia`,
-  Transport: `transport, transports, transportes, trasporti, metro, garage, ferry`,
+    pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia, rest`,
+  Transport: `
+    transport, transports, transportes, trasporti, metro, garage, ferry, gasol`,
   Travel: `travel, travels, tours, inn, inns, lodge, suites, flight, flights, duty free`,
   Housing: `
     property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt

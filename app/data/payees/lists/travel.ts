@@ -19,7 +19,16 @@ export const carriers: ByCategory = {
     Bilhete Único, NS? = ns groep = ns reizigers, OVpay, OV-chipkaart, GVB, RET?, HTM, NMBS = sncb, STIB = mivb
     De Lijn, SL?, SJ?, Västtrafik, Skånetrafiken, Ruter, Vy, DSB, Rejsekort, HSL, VR?, PKP, Koleo, Jakdojade, ZTM, MPK
     České dráhy, RegioJet, DPP, Lítačka, IRCTC, DMRC, BMRCL, BMTC, redBus, Suica = スイカ = モバイルsuica
-    PASMO = パスモ, ICOCA, JR東日本, JR西日本, JR東海, 東京メトロ, 12306
+    PASMO = パスモ, ICOCA, JR東日本, JR西日本, JR東海, 東京メトロ, 12306, Southern Railway
+    South Western Railway = swr, Greater Anglia, Chiltern Railways, Merseyrail, Transport for Wales = tfw
+    Bee Network = tfgm, Lothian Buses, Go-Ahead?, Trainpal, Dublin Bus, NJ Transit = njt, PATH?, LIRR
+    Metro-North = mnr, Metra?, MARTA?, SmarTrip, GO Transit, VIA Rail, OC Transpo, Transperth, Adelaide Metro, AT HOP
+    Metlink, VBB, VGN, Üstra, BSAG, SSB?, TPG Genève, PostAuto, RTM?, Ilévia, TBM?, Naolib, Connexxion, Qbuzz, TEC?
+    FGC, Metrovalencia, Tussam, Cotral, ANM?, Metropolitano de Lisboa, STCP, Andante?, Fertagus, Rede Expressos
+    SPTrans, Riocard, SUBE?, Metrobús, TransMilenio, Östgötatrafiken, Mälartåg, Skyss, Kolumbus, Entur, Flytoget
+    Movia?, Midttrafik, Nysse, Föli, Koleje Mazowieckie, Polregio, IDS JMK, ZSSK, BKK Automata, MÁV, CFR Călători
+    Metrorex, İstanbulkart, SimplyGo = bus/mrt, EZ-Link, ComfortDelGro, Gojek, Touch 'n Go, Salik, Gautrain, 코레일
+    티머니, AtB?, Snapper? = snapper services
     # Fuel, roads and cars
     Shell, BP, Esso, Texaco, Chevron, ExxonMobil = exxon = mobil?, Sunoco, Citgo, Valero, Arco?
     Marathon? = marathon petro, Speedway, Phillips 66, Conoco, Circle K, QuikTrip = qt, Costco Gas, Petro-Canada
@@ -30,7 +39,15 @@ export const carriers: ByCategory = {
     ParkMobile, SpotHero, Q-Park, Apcoa, E-ZPass, FasTrak, SunPass, 407 ETR, Linkt, eFlow, Dart Charge, Asfinag
     Vinci Autoroutes, APRR, Sanef, Telepass, Via Verde, Sem Parar, AutoPASS, DVLA, VicRoads, RAC, ADAC, ANWB, ÖAMTC
     TÜV, Dekra, Kwik Fit, Jiffy Lube, Toyota Financial, Honda Financial, Ford Credit, GM Financial
-    Volkswagen Financial = vw leasing = volkswagen leasing`,
+    Volkswagen Financial = vw leasing = volkswagen leasing, RaceTrac, Kwik Trip, Casey's, Maverik, Sinclair?, Kum & Go
+    Cumberland Farms, Love's Travel, Thorntons?, Gulf Oil, AutoZone, O'Reilly Auto, Valvoline, Firestone?, Pep Boys
+    TxTag, I-Pass, Electrify America, EVgo, Husky?, Irving Oil, Pioneer Energy, United Petroleum, Reddy Express
+    EG Group, Gull?, Rontec, Moto Hospitality, Welcome Break, Gridserve, InstaVolt, HEM?, Star Tankstelle, Turmöl
+    Avanti?, Agrola, Ulys, Fulli?, DATS 24, Lukoil, Ballenoil, Plenoil, Petroprix, Petronor, ConectCar, Veloe, Copec
+    YPF, Terpel, Primax, Tanka?, YX?, Fjellinjen, BroBizz, Teboil, Lotos?, Moya?, Benzina?, Petrom
+    Rompetrol, Opet, Petrol Ofisi, Petronas, Pertamina, Petron?, Engen?, Sasol, ADNOC, ENOC, Ally Auto
+    Santander Consumer, Chrysler Capital, CarMax Auto, Black Horse Finance, MotoNovo, Motability, DIAC, Ayvens, Sheetz
+    Murphy USA, MFG, Oxxo Gas, Prio, Waitomo, Z Energy, AutoSync`,
 
   Travel: `
     Airbnb, Booking.com = booking?, Expedia, Hotels.com, Vrbo, Agoda, Trip.com, Hostelworld, Priceline?, Opodo
@@ -41,6 +58,7 @@ export const carriers: ByCategory = {
     Virgin Australia, Aer Lingus, Lufthansa = deutsche lufthansa, Eurowings, Condor?, Swiss? = swiss intl, Austrian?
     Air France, KLM, Transavia, Iberia, Vueling, Volotea, Air Europa, TAP? = tap air, SAS?, Norwegian? = norwegian air
     Finnair, Icelandair, LOT?, Smartwings, Delta? = delta air, United?, Southwest? = southwes, JetBlue
-    American Airlines = american air, Alaska Air, Air Canada, WestJet, Air Transat, Qantas, Jetstar, Air New Zealand
-    Emirates?, Etihad, LATAM, Gol?, Azul?, IndiGo?, Air India, SpiceJet, AirAsia, Cathay Pacific, JAL?, 全日空`,
+    American Airlines = american air, Alaska Air, Air Canada, WestJet, Air Transat, Qantas, Jetstar, Air New Zealand = air nz
+    Emirates?, Etihad, LATAM, Gol?, Azul?, IndiGo?, Air India, SpiceJet, AirAsia, Cathay Pacific, JAL?, 全日空
+    Volaris, Viva Aerobus, Aeroméxico, Avianca`,
 }
