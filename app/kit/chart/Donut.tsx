@@ -6,7 +6,7 @@ import { splitUnit } from '../../ui/Figures'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
-import { space, useColors } from '../../ui/theme'
+import { size, space, useColors } from '../../ui/theme'
 import { Readout } from '../results/Readout'
 import { Legend } from './Legend'
 import { Grow } from './PlotMarks'
@@ -20,29 +20,33 @@ const fitsInCentre = (figure: string, textScale: number): boolean =>
 function DonutCentre({ caption, figure, onOpenRecords }: ComponentProps<typeof Readout>): ReactElement {
   const [number, unit] = splitUnit(figure)
   const isShort = number.length * useTextScale() <= 8
-  const content = (
-    <>
+  const amount = (
+    <View>
+      <Text variant={isShort ? 'title' : 'section'} style={styles.text}>
+        {number}
+      </Text>
+      {unit && (
+        <Text variant="footnote" strong tone="muted" style={styles.text}>
+          {/* The second space balances the unit's own. */}
+          {unit}{' '}
+        </Text>
+      )}
+    </View>
+  )
+  // The caption stays outside the button, whose name would hide it from a screen reader.
+  return (
+    <View style={[styles.centre, !onOpenRecords && styles.passive]}>
       <Text variant="footnote" tone="muted" numberOfLines={1} style={[styles.text, styles.caption]}>
         {caption}
       </Text>
-      <View>
-        <Text variant={isShort ? 'title' : 'section'} style={styles.text}>
-          {number}
-        </Text>
-        {unit && (
-          <Text variant="footnote" strong tone="muted" style={styles.text}>
-            {/* The second space balances the unit's own. */}
-            {unit}{' '}
-          </Text>
-        )}
-      </View>
-    </>
-  )
-  if (!onOpenRecords) return <View style={[styles.centre, styles.passive]}>{content}</View>
-  return (
-    <Press label={`${figure}, show records`} style={styles.centre} onPress={onOpenRecords}>
-      {content}
-    </Press>
+      {onOpenRecords ? (
+        <Press label={`${figure}, show records`} style={styles.total} onPress={onOpenRecords}>
+          {amount}
+        </Press>
+      ) : (
+        amount
+      )}
+    </View>
   )
 }
 
@@ -132,6 +136,7 @@ export function Donut({
 
 const styles = StyleSheet.create({
   centre: { maxWidth: 148, alignItems: 'center' },
+  total: { minHeight: size.target },
   passive: { pointerEvents: 'none' },
   text: { textAlign: 'center' },
   caption: { maxWidth: 116 },
