@@ -25,6 +25,13 @@ const isRound = ({ amount }: UserRecord): boolean => (amount ?? 0) % 500 === 0
 const isOpen = ({ bank }: UserRecord): boolean =>
   !!bank && !bank.relatedAs && !bank.category && (bank.wording ?? 'possibleTransfer') === 'possibleTransfer'
 
+/** The rows whose amount goes both out and in. They are few, which keeps pairing them cheap. */
+function goingBothWays(rows: UserRecord[]): UserRecord[] {
+  const received = new Set(rows.filter(isIn).map(({ amount }) => amount))
+  const both = new Set(rows.filter((row) => isOut(row) && received.has(row.amount)).map(({ amount }) => amount))
+  return rows.filter(({ amount }) => both.has(amount))
+}
+
 function isMonthly(rows: UserRecord[]): boolean {
   if (rows.length < habit) return false
   const days = rows.map(({ date }) => dayNumber(date)).sort((a, b) => a - b)
@@ -45,7 +52,7 @@ function isSameName(one: string[], other: string[]): boolean {
 
 /** Sums that leave one account and reach another time after time, under the same two names, whatever those are. */
 async function movingInStep(rows: UserRecord[]): Promise<UserRecord[]> {
-  const loose = rows.filter(({ bank }) => !bank?.relatedAs)
+  const loose = goingBothWays(rows).filter(({ bank }) => !bank?.relatedAs)
   const pairs = await pairUp(
     loose.filter((row) => isOut(row) && row.bank?.wording !== 'cash'),
     loose.filter((row) => isIn(row) && (isOpen(row) || row.bank?.wording === 'transfer')),
@@ -122,10 +129,10 @@ export async function readPatterns(all: UserRecord[], ownNames: string[], rules:
     const round = open.filter(isRound)
     const isOwn = round.length > 0 && own.some((words) => isSameName(words, nameWords(name)))
     const moved = [...(isOwn ? round : []), ...putAside(open), ...beyondTheOtherFile(party)]
-    const isTwoWay = open.some(isIn) && party.some(isOut)
-    if ((moved.length === 0 && !isTwoWay) || !namesSomebody(name)) return
+    const returned = open.some(isIn) ? goingBothWays(party) : []
+    if (moved.length + returned.length === 0 || !namesSomebody(name)) return
     mark(moved, transfer)
-    if (isTwoWay) twoWay.push(party.filter((row) => !found.has(row)))
+    twoWay.push(returned.filter((row) => !found.has(row)))
   })
   mark(await paidBack(twoWay.flat()), { kind: 'refund' })
   const spent = rows.filter((row) => row.kind === 'spending' && !found.has(row))
