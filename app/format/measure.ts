@@ -7,6 +7,16 @@ export type Measure = { value?: string; unit?: string }
 /** `-2,5`, `10 000`, or with its unit, `78.9kg` */
 const typedMeasure = /^(?:([-−–])|\+)? ?([\d.,' ]*\d[.,]?) ?([^\d\s.,:/+-]\D*)?$/
 
+/** `120/80`, and not the fraction `1/2` */
+const pairOfReadings = /^\d{2,3} ?\/ ?\d{2,3}/
+/** `7:30`, `7h30`, `11 st 4`, `5'11` */
+const twoUnits = /^\d+ ?(?:[:'’h]|[a-z]{2,}) ?\d/i
+
+function adviceOn(written: string): string {
+  if (pairOfReadings.test(written)) return ' Log a pair as two trackers, such as Systolic and Diastolic.'
+  return twoUnits.test(written) ? ' Use one unit, such as 7.5 hours for 7:30.' : ''
+}
+
 /** What was typed for a value and its unit. `groupMark` settles only `1,234` and `1.234`. */
 export function readMeasure(text: string, typedUnit = '', groupMark = ','): Measure & { problem?: string } {
   const written = toAsciiNumeral(text.slice(0, 100))
@@ -14,7 +24,7 @@ export function readMeasure(text: string, typedUnit = '', groupMark = ','): Meas
   const [, minus, digits = '', own] = typedMeasure.exec(written) ?? []
   const mark = loneMarkOf(digits)
   const [whole, fraction] = (mark && mark !== groupMark ? digits.split(mark) : splitNumeral(digits)) ?? []
-  if (!digits || whole === undefined) return { problem: 'Enter one number, such as 78.9.' }
+  if (!digits || whole === undefined) return { problem: `Enter one number, such as 78.9.${adviceOn(written)}` }
   const sign = minus && /[1-9]/.test(digits) ? '-' : ''
   const value = `${sign}${whole.replace(/^0+/, '') || '0'}${fraction ? `.${fraction}` : ''}`
   if (!Decimal.allows(value)) return { problem: 'Use at most 9 digits, and 6 decimal places.' }

@@ -29,6 +29,12 @@ test.each([
   expect(readMeasure(text, unit, groupMark)).toEqual(measure)
 })
 
+test('a refusal says how to log a pair, or a value in two units', () => {
+  expect(readMeasure('120/80 mmHg').problem).toContain('Systolic and Diastolic')
+  for (const text of ['7:30', '7h30', '11 st 4', "5'11"]) expect(readMeasure(text).problem).toContain('one unit')
+  expect(readMeasure('1/2').problem).toBe('Enter one number, such as 78.9.')
+})
+
 test.each(['120/80', '7:30', '11 st 4', 'heavy', '1.2.3', '1e9', '0.1234567'])('%s is refused, not cut', (text) => {
   expect(readMeasure(text)).toEqual({ problem: expect.any(String) })
 })
