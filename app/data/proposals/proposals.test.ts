@@ -167,6 +167,22 @@ test('a fact is kept once, and goes with all the records', async () => {
   expect(await device.facts.list()).toEqual([])
 })
 
+test('facts, budgets and rules are still done after a restore, and the later wording of a fact stays', async () => {
+  const [phone, fresh] = [await openLedger(), await openLedger()]
+  const drafts = [
+    { kind: 'fact', title: 'Vegetarian' },
+    { kind: 'budget', category: 'Coffee', amount: '40', currency: 'EUR' },
+    { kind: 'rule', payee: 'Tesco', category: 'Treats' },
+  ]
+  for (const draft of drafts) await button(phone, draft, draft.kind).tap()
+  const earlier = await phone.backup()
+  await phone.facts.save((await phone.facts.list())[0]!.id, 'Vegan')
+  for (const backup of [earlier, await phone.backup(), earlier]) await fresh.restore(backup)
+  expect(await fresh.facts.list()).toMatchObject([{ text: 'Vegan' }])
+  const standings = await Promise.all(drafts.map((draft) => button(fresh, draft, draft.kind).read()))
+  expect(standings.map(({ done }) => done)).toEqual(['Kept in About me', 'Budget set', 'Rule saved'])
+})
+
 test('any proposal is either done by one tap and undone by another, or has a problem and a form', async () => {
   const device = await openLedger()
   const stored = async () => [
