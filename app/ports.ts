@@ -125,6 +125,8 @@ export type Notifications = Guarded & {
   dismiss: (id: string) => Promise<void>
   /** Calls back with the one that launched the app, and with each later one. */
   onPressed: (channel: AlertChannel, listener: (id: string) => void) => Unsubscribe
+  /** Only where alerts may be late until the user allows exact alarms there. Whether they have cannot be read. */
+  openAlarmSettings?: () => Promise<void>
 }
 
 /** A timer's sound while the app is open. */

@@ -20,6 +20,7 @@ import { Text } from '../ui/Text'
 import { radius, size, space } from '../ui/theme'
 import { offerUndo, storageFailure, toast } from '../ui/toast'
 import { usePorts, useRelay, useStores, useTemperatureUnit } from './context'
+import { useDonePlans } from './reminders'
 import type { StoredViewState } from './useScreen'
 
 type ActionProps = Omit<PressProps, 'children'> & { icon: Glyph; text?: string; active?: boolean }
@@ -120,7 +121,10 @@ type Shared = { screen: ScreenSpec; results: Results; viewState: ViewState }
 export function ShareButtons({ screen, results, viewState }: Shared): ReactElement {
   const { copyText, shareText, region, now } = usePorts()
   const temperature = useTemperatureUnit()
-  const text = (): string => screenToText(screen, { locale: region().locale, temperature, now, viewState }, results)
+  const parts = Object.values(results).flatMap(({ parts }) => parts)
+  const donePlans = useDonePlans(parts.flatMap(({ coverage }) => coverage.plans ?? []))
+  const text = (): string =>
+    screenToText(screen, { locale: region().locale, temperature, now, viewState, donePlans }, results)
   const copy = (): Promise<void> =>
     copyText(text()).then(
       () => toast.done('Copied'),

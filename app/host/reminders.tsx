@@ -1,16 +1,20 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { isDoneOn, nextAlert, shownDay } from '@va/contract/plan'
+import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import BellOff from 'lucide-react-native/icons/bell-off'
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { AppState } from 'react-native'
+import { useStore } from 'zustand'
 import { planEntry } from '../data/calendar/planEntry'
 import type { Database } from '../data/db/database'
 import { useStored } from '../data/db/useStored'
+import { recordsById } from '../data/ledger/records'
 import type { RecordFields } from '../data/ledger/userRecord'
-import { subjectOf } from '../data/reminders/alerts'
+import { onScheduled, renewAlerts, subjectOf } from '../data/reminders/alerts'
 import { syncReminders } from '../data/reminders/reminders'
 import type { PlanTickProps } from '../kit/host'
 import type { Permission } from '../ports'
+import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
 import { TickRow } from '../ui/TickRow'
@@ -110,13 +114,56 @@ export function NoAlertNotice({
   )
 }
 
+/** Says, with the first reminder or timer and until it is answered, that Android may ring late. */
+export function LateAlertsBanner(): ReactElement | null {
+  const { openAlarmSettings } = usePorts().notifications
+  const { notices } = useStores()
+  const isAnswered = useStore(notices, ({ lateAlerts }) => lateAlerts)
+  const [hasScheduled, setScheduled] = useState(false)
+  useEffect(() => onScheduled(() => setScheduled(true)), [])
+  if (!openAlarmSettings || !hasScheduled || isAnswered) return null
+  // If this is not stored, the banner only comes once more.
+  const close = (): void => void notices.update({ lateAlerts: true }).catch(() => {})
+  const allow = (): Promise<void> =>
+    openAlarmSettings()
+      .then(renewAlerts, () => toast.failed('Allow “Alarms & reminders” for this app in your phone’s Settings.'))
+      .then(close)
+  return (
+    <Banner
+      icon={AlarmClock}
+      title="Android may ring late"
+      detail="For reminders and timers on time, allow “Alarms & reminders” for this app."
+    >
+      <Button small label="Allow" aria-label="Allow alarms" onPress={() => void allow()} />
+      <Button small kind="plain" label="Dismiss" onPress={close} />
+    </Banner>
+  )
+}
+
+type ListedPlan = Pick<PlanTickProps, 'id' | 'day'>
+
+/** A single plan may have been moved since the answer. */
+const dayToTick = (plan: RecordFields | null | undefined, day: string): string =>
+  plan && !plan.repeat ? plan.date : day
+
+/** Those of a checklist's plans that are ticked off. */
+export function useDonePlans(listed: ListedPlan[]): ListedPlan[] | undefined {
+  const { database } = useStores()
+  const ids = listed.map(({ id }) => id)
+  const { data: plans } = useQuery({
+    queryKey: ['records', 'listedPlans', ids],
+    enabled: ids.length > 0,
+    queryFn: () => database.read((db) => recordsById(db, ids)),
+  })
+  return plans && listed.filter(({ id, day }) => isDoneOn(plans.get(id) ?? {}, dayToTick(plans.get(id), day)))
+}
+
 export function PlanTick({ id, day, text }: PlanTickProps): ReactElement {
   const { records } = useStores()
   const { haptic } = usePorts()
   const today = useToday()
   const { data: plan } = useStored(['records', 'plan', id], async () => (await records.get(id)) ?? null)
-  // A single plan may have been moved since the answer.
-  const due = plan && !plan.repeat ? plan.date : day
+  const due = dayToTick(plan, day)
   const isDone = !!plan && isDoneOn(plan, due)
   function toggle(): void {
     if (plan === null) return toast.failed('This plan is no longer in your records.')

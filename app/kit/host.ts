@@ -80,7 +80,8 @@ export type ViewProps<T extends ComponentType> = Pick<KitComponent, 'id' | 'orig
 
 /** A component and all that decides how it reads at this moment. */
 export type Shown<T extends ComponentType> = Omit<ViewProps<T>, 'host' | 'isNew' | 'isOpening'> & {
-  host: Pick<Host, 'locale' | 'temperature' | 'now' | 'viewState'>
+  /** A plan's tick is in the records, and not in the screen's state. */
+  host: Pick<Host, 'locale' | 'temperature' | 'now' | 'viewState'> & { donePlans?: Omit<PlanTickProps, 'text'>[] }
   /** All the components of its screen. */
   screen: KitComponent[]
 }

@@ -6,8 +6,9 @@ import { useFinishDeletion } from '../features/settings/deleting'
 import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
-import { useReminders } from '../host/reminders'
+import { LateAlertsBanner, useReminders } from '../host/reminders'
 import { TimerAlerts } from '../host/timers/TimerAlerts'
+import { BannerPlace } from '../ui/Banner'
 import { allowOffers } from '../ui/toast'
 import { Navigation } from './navigation'
 
@@ -33,6 +34,8 @@ export function OpenAccount({ account }: { account: Account }): ReactElement {
       <QueryClientProvider client={queryClient}>
         {hasChosen ? <Navigation /> : <ConsentScreen onSaved={() => setChosen(true)} />}
         <TimerAlerts />
+        <LateAlertsBanner />
+        <BannerPlace isLowest />
       </QueryClientProvider>
     </AccountContext>
   )

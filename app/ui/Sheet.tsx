@@ -4,6 +4,7 @@ import { use, useEffect, useState, type PropsWithChildren, type ReactElement } f
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from './Appear'
+import { BannerPlace } from './Banner'
 import { IconButton } from './Button'
 import { AboveKeyboard } from './keyboard'
 import { useIsWide } from './layout'
@@ -56,6 +57,7 @@ export function Sheet({ title, isBusy, onClose, children }: Props): ReactElement
             </ScrollView>
           </Appear>
           <DoubleTapGuard />
+          <BannerPlace />
         </View>
       </AboveKeyboard>
     </Modal>

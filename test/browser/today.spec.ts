@@ -86,6 +86,54 @@ test('pinned screens stay current with no model, tick in place, and outlive a re
   expect(app.asks).toHaveLength(2)
 })
 
+test('a list of plans is pinned from its saved copy, ticked to its end on Home, and copied with its ticks', async ({
+  page,
+  app,
+  model,
+}) => {
+  const items = ['Vitamins', 'Bins', 'Bank', 'Gym', 'Piano'].map((title, i) => ({
+    title,
+    time: `1${i}:30`,
+    ...(i === 0 && { repeat: 'daily' }),
+  }))
+  model.script(
+    ...replies(
+      ['', { button: 'Plan it', save: 'plan', date: '2027-03-31', items }],
+      ['My day', { list: 'plans', when: 'today' }],
+    ),
+  )
+  const item = (name: RegExp) => page.getByTestId('pin').getByRole('checkbox', { name })
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write'])
+  await page.clock.install({ time: new Date('2027-03-31T08:00Z') })
+  await app.start()
+  await app.ask('Plan my day')
+  await app.button('Plan it').dblclick()
+  await page.getByText('Reminders set').waitFor()
+  await app.goTo('Home')
+  await app.ask('What is on?')
+  await app.button('Save screen').click()
+  await app.goTo('Saved')
+  await app.button(/^My day/).click()
+  await app.button('Pin to Home').click()
+  await app.goTo('Home')
+  await item(/Vitamins/).click()
+  await item(/Piano/).click()
+  await app.button('My day, 2 of 5 done').waitFor()
+
+  await page.reload()
+  await app.button('My day, 2 of 5 done').click()
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2)
+  await app.button('Copy as text').click()
+  const copied = await page.evaluate(() => navigator.clipboard.readText())
+  expect(copied.match(/.*✓/g)).toEqual([expect.stringContaining('Vitamins'), expect.stringContaining('Piano')])
+
+  await app.goTo('Home')
+  await page.context().setOffline(true)
+  await page.clock.fastForward('24:00:00')
+  await expect(app.button('My day, 1 plan')).toBeVisible()
+  await expect(item(/Vitamins/)).not.toBeChecked()
+})
+
 test('a measurement is proposed, edited, drawn with nothing shared, and logged from Home', async ({
   page,
   app,

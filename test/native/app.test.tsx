@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { componentTypes, definitionOf } from '@va/contract/kit'
 import { Directory, File, Paths } from 'expo-file-system'
-import { DeviceEventEmitter, Image, Platform, ScrollView, TextInput } from 'react-native'
+import { AppState, DeviceEventEmitter, Image, Linking, Platform, ScrollView, TextInput } from 'react-native'
 import type { TestRelay } from '../support/startRelay'
 import { control, fill, press, restart, shown, start } from './support/driveNativeApp'
 import { imagePicker, recognizer } from './support/fakeLibraries'
@@ -117,3 +117,26 @@ test('a draft outlives a kill under the open camera, and its photo a move of the
   expect([uri, await new File(uri).text()]).toEqual([expect.stringContaining('/moved/'), 'jpeg 1176x1568'])
   cameraClosed.open()
 })
+
+if (Platform.OS === 'android')
+  test('Android 14 is offered exact alarms with the first timer, which is then set again', async () => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34)
+    const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue()
+    model.script({ reply: { ui: [{ timer: 600, title: 'Pasta' }] } })
+    await fill('Question', 'Time my pasta')
+    await press('Send')
+    await control('Save screen')
+    expect(screen.queryByText('Android may ring late')).toBeNull()
+    await press('Start timer: Pasta')
+    await press('Allow alarms')
+    expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    await shown(() => expect(screen.queryByText('Android may ring late')).toBeNull())
+
+    const inexact = [...phone.notifications.values()]
+    for (const [type, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      if (type === 'change') await act(async () => listener('active'))
+    await shown(() =>
+      expect([...phone.notifications.values()].filter((each) => !inexact.includes(each))).toHaveLength(16),
+    )
+    version.mockRestore()
+  })

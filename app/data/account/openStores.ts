@@ -47,7 +47,7 @@ export type Stores = {
   settings: Preference<Settings>
   microphone: Preference<Microphone>
   /** The notices that the user has dismissed. */
-  notices: Preference<{ eviction?: boolean; earlierImports?: boolean }>
+  notices: Preference<{ eviction?: boolean; earlierImports?: boolean; lateAlerts?: boolean }>
   /** What the relay last said of itself, so that consent and credits read the same offline. */
   relayInfo: Preference<{ about?: About }>
 }

@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32'
-import type { Alert, AlertChannel, Notifications } from '../../ports'
+import type { Alert, AlertChannel, Notifications, Unsubscribe } from '../../ports'
 
 /** `subject` is what a press opens, such as a plan's id. */
 export type WantedAlert = Omit<Alert, 'id' | 'channel'> & { subject: string }
@@ -14,6 +14,19 @@ function idOf(channel: AlertChannel, { subject, title, body, when }: WantedAlert
 }
 
 export const subjectOf = (id: string): string => decodeURIComponent(id.split('/')[1] ?? '')
+
+const watchers = new Set<() => void>()
+
+/** Calls back each time that the system has been given an alert. */
+export function onScheduled(watcher: () => void): Unsubscribe {
+  watchers.add(watcher)
+  return () => void watchers.delete(watcher)
+}
+
+const toRenew = new Set<AlertChannel>()
+
+/** Android settles whether an alarm is exact as it is set, so this has each channel's next `setAlerts` set all again. */
+export const renewAlerts = (): void => void toRenew.add('reminders').add('timers')
 
 const queues = new WeakMap<Notifications, Promise<unknown>>()
 
@@ -30,8 +43,9 @@ export function setAlerts(
   const isOurs = (id: string): boolean => id.startsWith(`${channel}/`)
   async function reconcile(): Promise<void> {
     const wanted = new Map(alerts.slice(0, alertSlots[channel]).map((alert) => [idOf(channel, alert), alert]))
+    const isRenewing = toRenew.delete(channel)
     for (const id of (await notifications.pending()).filter(isOurs))
-      if (!wanted.delete(id)) await notifications.cancel(id)
+      if (isRenewing || !wanted.delete(id)) await notifications.cancel(id)
     for (const id of (await notifications.shown()).filter(isOurs))
       if (!staysShown(subjectOf(id))) await notifications.dismiss(id)
     if (wanted.size === 0 || (await notifications.permission()) !== 'granted') return
@@ -41,6 +55,7 @@ export function setAlerts(
     )
     await Promise.allSettled(scheduled)
     await Promise.all(scheduled)
+    for (const watcher of watchers) watcher()
   }
   const done = (queues.get(notifications) ?? Promise.resolve()).then(reconcile, reconcile)
   queues.set(notifications, done)

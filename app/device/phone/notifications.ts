@@ -18,7 +18,7 @@ import {
   type NotificationResponse,
   type SchedulableNotificationTriggerInput,
 } from 'expo-notifications'
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import type { Alert, Notifications } from '../../ports'
 import { toPermission } from './system'
 
@@ -61,6 +61,10 @@ function toTrigger(when: Alert['when']): SchedulableNotificationTriggerInput {
   }
 }
 
+/** From this API level, a new install starts without exact alarms. */
+const android14 = 34
+const openAlarmSettings = (): Promise<void> => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+
 export const notifications: Notifications = {
   permission: () => getPermissionsAsync().then(toPermission),
   async requestPermission() {
@@ -92,5 +96,8 @@ export const notifications: Notifications = {
     take(getLastNotificationResponse())
     const subscription = addNotificationResponseReceivedListener(take)
     return () => subscription.remove()
+  },
+  get openAlarmSettings() {
+    return Platform.OS === 'android' && Platform.Version >= android14 ? openAlarmSettings : undefined
   },
 }

@@ -1,19 +1,15 @@
 import { dayOf } from '@va/contract/day'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react'
-import { AppState, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 import { dropOrphanedTimers, finishedTitle, phaseChanges } from '../../data/reminders/timers'
 import type { StoredTimer } from '../../data/screens/screens'
 import { nameDay } from '../../format/time'
 import { clockFor } from '../../kit/agenda/daySlots'
 import { announce } from '../../ui/announce'
+import { Banner } from '../../ui/Banner'
 import { Button } from '../../ui/Button'
-import { Icon } from '../../ui/Icon'
-import { Text } from '../../ui/Text'
-import { scalable } from '../../ui/textScale'
-import { floating, radius, space, themedStyles } from '../../ui/theme'
 import { usePorts, useStores } from '../context'
 import { putTimer, syncAlarms } from './screenTimers'
 
@@ -64,9 +60,7 @@ function useAlarms(timers: StoredTimer[], time: number): void {
 }
 
 /** Rings for each timer that has ended until it is dismissed, and chimes between rounds, on whichever screen. */
-export function TimerAlerts(): ReactElement {
-  const styles = useStyles()
-  const insets = useSafeAreaInsets()
+export function TimerAlerts(): ReactElement[] {
   const { timers } = useStore(useStores().timers)
   const running = timers.filter(({ pausedAt }) => !pausedAt)
   const changes = running.flatMap((timer) => phaseChanges(timer).map(({ at }) => at))
@@ -74,13 +68,7 @@ export function TimerAlerts(): ReactElement {
   useAlarms(timers, time)
   const ended = running.filter(({ endsAt }) => endsAt <= time).sort((a, b) => b.endsAt - a.endsAt)
   useBell(changes.some((at) => at <= time && time < at + chimeMs))
-  return (
-    <View style={[styles.region, { top: insets.top + space.s }]}>
-      {ended.slice(0, mostInView).map((timer) => (
-        <Finished key={timer.key} timer={timer} />
-      ))}
-    </View>
-  )
+  return ended.slice(0, mostInView).map((timer) => <Finished key={timer.key} timer={timer} />)
 }
 
 function useBell(isRinging: boolean): void {
@@ -93,7 +81,6 @@ function useBell(isRinging: boolean): void {
 }
 
 function Finished({ timer }: { timer: StoredTimer }): ReactElement {
-  const styles = useStyles()
   const { now, region } = usePorts()
   const store = useStores().timers
   const [noticed] = useState(now)
@@ -108,50 +95,13 @@ function Finished({ timer }: { timer: StoredTimer }): ReactElement {
   useBell(lateMs < staleMs)
   useEffect(() => announce(`${title}. ${when}`), [title, when])
   return (
-    <View style={styles.card}>
-      <Icon of={BellRing} tone="accent" size={24} />
-      <View role="alert" style={styles.words}>
-        <Text variant="secondary" strong numberOfLines={3}>
-          {title}
-        </Text>
-        <Text variant="footnote" tone="muted">
-          {when}
-        </Text>
-      </View>
+    <Banner icon={BellRing} title={title} detail={when}>
       <Button
         small
         label="Dismiss"
         aria-label={`Dismiss timer: ${timer.label}`}
-        style={styles.dismiss}
         onPress={() => void putTimer(store, timer.key)}
       />
-    </View>
+    </Banner>
   )
 }
-
-const useStyles = themedStyles((colors) => ({
-  region: {
-    position: 'absolute',
-    left: space.s,
-    right: space.s,
-    alignItems: 'center',
-    gap: space.xs,
-    pointerEvents: 'box-none',
-  },
-  card: {
-    width: '100%',
-    maxWidth: 480,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.m,
-    padding: space.m,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.card,
-    ...floating(colors),
-  },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(110), minWidth: 0 },
-  dismiss: { marginStart: 'auto' },
-}))

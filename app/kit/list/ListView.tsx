@@ -126,12 +126,16 @@ function ChecklistRow({ name, number, isHalf, ticked, onToggle, ...point }: RowP
   )
 }
 
-ListView.toText = ({ id, props, host }: Shown<'list'>): string => {
+ListView.toText = ({ id, props, coverage, host }: Shown<'list'>): string => {
   const ticked = new Set(props.as ? [] : readViewState(host, id, State).ticked)
   const names = itemKeys(pointsOf(props).map(({ lead }) => lead))
+  function isTicked(i: number): boolean | undefined {
+    const plan = coverage?.plans?.[i]
+    return plan ? host.donePlans?.some(({ id, day }) => id === plan.id && day === plan.day) : ticked.has(names[i] ?? '')
+  }
   return joinLines(
     props.title,
-    ...listLines(withoutIconTags(props)).map((line, i) => (ticked.has(names[i] ?? '') ? `${line} ✓` : line)),
+    ...listLines(withoutIconTags(props)).map((line, i) => (isTicked(i) ? `${line} ✓` : line)),
   )
 }
 

@@ -16,6 +16,7 @@ import type { PinnedScreen } from '../../../data/today/pins'
 import { formatCount } from '../../../format/numbers'
 import { formatPeriod, namePeriod } from '../../../format/time'
 import { useHost } from '../../../host/HostedScreen'
+import { useDonePlans } from '../../../host/reminders'
 import { useNavigator } from '../../../host/routes'
 import { useStoredViewState } from '../../../host/useScreen'
 import { formatShare, largestOf, readChart } from '../../../kit/chart/readChart'
@@ -68,17 +69,7 @@ export function PinTiles({ pin, shownAt }: { pin: PinnedScreen; shownAt?: number
     const frame = { title: screen.title.trim() || own || pin.title, onOpen, isBehind: isBehind && !!queryOf(component) }
     if (component.type === 'tracker') return <TrackerTile {...{ frame, host, component }} />
     if (component.type === 'weather') return <WeatherTile {...{ frame, host, component }} age={forecastAge} />
-    const plans = component.coverage?.plans
-    if (component.type === 'list' && plans)
-      return (
-        <Tile {...frame} isWide symbol={symbolOf(glyphOf('list'))} note={formatCount(plans.length, 'plan')}>
-          <View style={styles.plans}>
-            {plans.slice(0, mostItems).map((plan, i) => (
-              <host.PlanTick key={plan.id} {...plan} text={component.props.items[i]?.split('\n')[0] ?? ''} />
-            ))}
-          </View>
-        </Tile>
-      )
+    if (component.type === 'list' && component.coverage?.plans) return <PlansTile {...{ frame, host, component }} />
     if (component.type === 'list' && isChecklist(component) && !component.coverage?.gap)
       return <ChecklistTile {...{ frame, host, component, shownAt }} />
     if (isMoney(component)) return <MoneyTile {...{ frame, host, component, others }} />
@@ -151,9 +142,31 @@ function WeatherTile({ frame, component, host, age }: Props<'weather'> & { age?:
   )
 }
 
+function PlansTile({ frame, component: { props, coverage }, host }: Props<'list'>): ReactElement {
+  const plans = coverage?.plans ?? []
+  const done = useDonePlans(plans) ?? []
+  // Each tick brings in one more open plan, and the last few that are ticked stay, so that a slip can be taken back.
+  const beyond = plans.filter((plan) => !done.includes(plan))[mostItems]
+  const listed = plans.slice(0, beyond && plans.indexOf(beyond))
+  const lastDone = done.filter((plan) => listed.includes(plan)).slice(-mostItems)
+  const note = done.length > 0 ? `${done.length} of ${plans.length} done` : formatCount(plans.length, 'plan')
+  return (
+    <Tile {...frame} isWide symbol={symbolOf(glyphOf('list'))} note={note}>
+      <View style={styles.plans}>
+        {listed.map(
+          (plan, i) =>
+            (!done.includes(plan) || lastDone.includes(plan)) && (
+              <host.PlanTick key={plan.id} {...plan} text={props.items[i]?.split('\n')[0] ?? ''} />
+            ),
+        )}
+      </View>
+    </Tile>
+  )
+}
+
 function ChecklistTile({
   frame,
-  component: { id, props, coverage },
+  component: { id, props },
   host,
   shownAt,
 }: Props<'list'> & { shownAt?: number }): ReactElement {
@@ -163,14 +176,6 @@ function ChecklistTile({
   // What was just ticked stays in its place, so that nothing moves under a finger and a slip can be taken back.
   const [touched, setTouched] = useState<string[]>([])
   if (shownAt === undefined && touched.length > 0) setTouched([])
-  if (coverage?.plans)
-    return (
-      <Tile {...frame} isWide symbol={symbolOf(glyphOf('list'))} note={formatCount(coverage.plans.length, 'plan')}>
-        {coverage.plans.slice(0, mostItems).map((plan, i) => (
-          <host.PlanTick key={plan.id} {...plan} text={leads[i]?.split('\n')[0] ?? ''} />
-        ))}
-      </Tile>
-    )
   const open = items.filter(({ name }) => !ticked.has(name))
   const listed = items.filter(({ name }) => !ticked.has(name) || touched.includes(name))
   const room = mostItems * (1 + Math.floor(touched.length / mostItems))

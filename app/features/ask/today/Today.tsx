@@ -166,9 +166,10 @@ function TimerRow({ timer }: { timer: StoredTimer }): ReactElement {
       tone="accent"
     />
   )
-  const open = thread
-    ? (): void => navigator.navigate('Answer', { threadId: thread.id })
-    : savedId && ((): void => navigator.navigate('SavedScreen', { id: savedId }))
+  const open =
+    thread && (timer.isInThread || !savedId)
+      ? (): void => navigator.navigate('Answer', { threadId: thread.id })
+      : savedId && ((): void => navigator.navigate('SavedScreen', { id: savedId }))
   return open ? (
     <Press label={joined(', ', title, thread?.title, when)} accessibilityHint="Timer" onPress={open}>
       {line}
