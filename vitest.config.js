@@ -8,7 +8,8 @@ export default defineConfig({
     // No test mocks a module, and loading them all again for each file would take most of the time.
     isolate: false,
     unstubEnvs: true,
-    testTimeout: 30_000,
+    // This only ends a test that hangs. The property tests take many seconds on a busy machine.
+    testTimeout: 120_000,
     hookTimeout: 60_000,
   },
 })
