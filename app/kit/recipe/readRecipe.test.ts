@@ -28,8 +28,12 @@ test.each([
   expect([ingredients[0].parts.join(''), steps[0].parts.join(''), stepsNote]).toEqual([doubled, doubled, undefined])
 })
 
-test('among marked ingredients, one without a mark stays as it is', () => {
-  expect(read(['{2} eggs', '900 g loaf tin'], ['Bake.']).ingredients[1].parts).toEqual(['900 g loaf tin'])
+test('among marked ingredients, an amount without a mark says whom it is for', () => {
+  const among = (line, to?) => read(['{2} eggs', line], ['Bake.'], 2, to).ingredients[1].parts.join('')
+  for (const line of ['1 onion', '½ tsp salt', '900 g loaf tin', 'Juice of 1 lemon'])
+    expect([among(line), among(line, 2)]).toEqual([`${line} (for 2 servings)`, line])
+  expect(among('200 g beans, soaked {8 hours|480}')).toBe('200 g beans, soaked 8 hours (for 2 servings)')
+  for (const line of ['Salt', '20 g parmesan per person', '23 cm tin']) expect(among(line)).toBe(line)
 })
 
 test('a step that repeats an amount of the list without its mark is named', () => {

@@ -116,11 +116,18 @@ export function readRecipe(props: PropsOf<'recipe'>, locale: string, wanted?: nu
     return amounts === 'whole' ? ['', `${times} ×`, ` ${line}`] : [`${line} (for ${written})`]
   }
 
+  /** The model may have forgotten the mark, or meant a size, as in "900 g loaf tin". So the line is not guessed at. */
+  function scaleAmongMarked(line: string): Parts {
+    const parts = scaleMarked(line, scaling)
+    const isLeftOut = isScaled && parts.length === 1 && findAmounts(line.replace(recipeMark, '')).some(mayScale)
+    return isLeftOut ? [`${parts[0]} (for ${written})`] : parts
+  }
+
   const isMarked = hasMarks(marks.ingredients)
   const scaled = {
     ingredients: itemKeys(props.ingredients).map((key, i) => {
       const line = marks.ingredients[i] ?? ''
-      return { key, parts: isMarked ? scaleMarked(line, scaling) : scaleUnmarked(line) }
+      return { key, parts: isMarked ? scaleAmongMarked(line) : scaleUnmarked(line) }
     }),
     steps: itemKeys(props.steps).map((key, i) => {
       const line = marks.steps[i] ?? ''
