@@ -58,3 +58,17 @@ test('filled values are not offered, and the last item of a screen stays', async
   expect(sheetOf(writtenScreen([{ list: 'plans' }, { agenda: 'calendar' }])).sections).toEqual([])
   expect(await byHand({ list: ['Only'] }, ([row]) => (row.isRemoved = true))).toMatch(/from 1 to/)
 })
+
+test.each([
+  ['Dear [name],\n\nPay by **3 May**, *please*.', '[name]', 'Sam', 'Dear Sam,\n\nPay by **3 May**, *please*.'],
+  ['Pay by **3 May**.', 'May', 'June', 'Pay by **3 June**.'],
+  ['Pay by **3 May**.', '3', '3 or 4', 'Pay by **3 or 4 May**.'],
+  ['Pay by **3 May**.', '.', ' at noon.', 'Pay by **3 May** at noon.'],
+  ['May I pay in **May**?', 'pay', 'come', 'May I come in **May**?'],
+  ['Bring:\n- **Keys**\n- Cash', 'Cash', 'Card', 'Bring:\n• **Keys**\n• Card'],
+  ['Pay **now** please.', 'now ', '', 'Pay please.'],
+  ['Pay **now** please.', 'please', '*please*', 'Pay now *please*.'],
+])('in the draft %j, typing over %j with %j gives %j', async (text, from, to, stored) => {
+  const edited = await byHand({ draft: [text] }, ([row]) => (row.cells[1] = row.cells[1].replace(from, to)))
+  expect(edited).toEqual({ draft: [stored], marked: stored.includes('**') || undefined })
+})

@@ -1,11 +1,12 @@
 import { isSameJson, type Fields } from '@va/contract/json'
 import { AgendaItem } from '@va/contract/kit/agenda'
 import { withoutMarkup } from '@va/contract/markup/component'
-import { hasMarkup } from '@va/contract/markup/plainText'
+import { hasMarkup, plainText } from '@va/contract/markup/plainText'
 import { queryOf } from '@va/contract/query/query'
 import { applyEdit, type Edited } from '@va/contract/screen/edit/applyEdit'
 import { asWritten, parseWritten } from '@va/contract/screen/shorthand'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import { carryEmphasis } from './carryEmphasis'
 
 /** One item in the editor. Its cells are those of its shorthand, without markup. An agenda's are its time and title. */
 export type Row = {
@@ -118,9 +119,13 @@ export const invalidRow = ({ sections }: Sheet): Row | undefined =>
     .flatMap((each) => (each.kind === 'day' ? rowsKept(each) : []))
     .find(({ cells: [time = ''] }) => !readTime(time))
 
-/** A cell that the user left alone keeps its markup. */
+/** A cell that the user left alone keeps its markup, and one that they changed its emphasis. */
 const cellsToStore = ({ cells, before }: Row, stored: string[] = []): string[] =>
-  Array.from(cells, (cell = '', i) => (cell === before?.cells[i] ? (stored[i] ?? cell) : cell.trim()))
+  Array.from(cells, (cell = '', i) => {
+    const [shown, marked] = [before?.cells[i], stored[i]]
+    if (cell === shown) return marked ?? cell
+    return marked && marked !== shown ? carryEmphasis(marked, cell.trim()) : cell.trim()
+  })
 
 function toAgendaItem(row: Row, day: string, stored?: AgendaItem): unknown {
   const [time = '', title] = cellsToStore(row, stored && [timeOf(stored), stored.title])
@@ -147,16 +152,22 @@ function stepsFor(component: KitComponent, sections: Section[]): Fields[] {
   })
 }
 
+/** The bullets and numbers that the editor itself showed are not the user's, as long as they still read as typed. */
+const addsMarkup = (typed: string, shown = ''): boolean =>
+  typed !== shown &&
+  hasMarkup(typed, true) &&
+  !(hasMarkup(shown) && plainText(typed.trim(), { asBlocks: true }) === typed.trim())
+
 /** Applies what the user did in the editor. Their words stay as typed, so any that look like markup end a component's own. */
 export function applySheet(screen: ScreenSpec, { title, sections }: Sheet): Promise<Edited> {
   const steps: Fields[] = []
   const components = screen.components.map((component) => {
     const own = sections.filter(({ id }) => id === component.id)
     if (isSameJson(own, sectionsOf(component))) return component
-    const typed = own
+    const hasOwnSigns = own
       .flatMap(rowsKept)
-      .flatMap(({ cells, before }) => cells.filter((cell, i) => cell !== before?.cells[i]))
-    const base = typed.some((cell) => hasMarkup(cell, true)) ? withoutMarkup(component) : component
+      .some(({ cells, before }) => cells.some((cell, i) => addsMarkup(cell, before?.cells[i])))
+    const base = hasOwnSigns ? withoutMarkup(component) : component
     steps.push(...stepsFor(base, own))
     return base
   })
