@@ -9,7 +9,7 @@ import Redo from 'lucide-react-native/icons/redo-2'
 import Undo from 'lucide-react-native/icons/undo-2'
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { versionOf, withChange, withoutLastChange, type LivingScreen } from '../data/screens/versions'
+import { undoneNoteOf, versionOf, withChange, withoutLastChange, type LivingScreen } from '../data/screens/versions'
 import { ChangedContext, findChanged } from '../kit/edit/changed'
 import { HandEditor } from '../kit/edit/HandEditor'
 import { createKeyedState } from '../kit/viewState'
@@ -71,7 +71,7 @@ function ChangeBar({ living, undone }: { living: Changeable; undone?: string }):
   const [left, setLeft] = useState<LivingScreen[]>([])
   const last = changes.at(-1)
   const ahead = left.findLast((version) => version.changes.at(-2)?.id === last?.id)
-  const undoneNote = ahead?.changes.at(-1)?.note ?? (last?.isByHand ? undefined : undone)
+  const undoneNote = undoneNoteOf({ own: undone, last, next: ahead?.changes.at(-1) })
   if (!last && !undoneNote) return null
 
   function undo(): void {

@@ -8,7 +8,7 @@ import { expect, test } from 'vitest'
 import { arbitraryComponent } from '../../../test/support/arbitraryComponent'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { writtenScreen } from '../../../test/support/writtenScreen'
-import { versionOf, withChange, withoutLastChange, type LivingScreen } from './versions'
+import { undoneNoteOf, versionOf, withChange, withoutLastChange, type LivingScreen } from './versions'
 
 const stored = (value) => JSON.parse(JSON.stringify(value))
 const living = (screen: ScreenSpec, viewState = {}): LivingScreen => ({ screen, viewState, results: {}, changes: [] })
@@ -70,6 +70,15 @@ test("ticks on the user's own plans never pass to a list that a model typed", as
   const before = living(writtenScreen([{ list: 'plans' }]), { c1: { ticked: ['1 See the lawyer'] } })
   const after = await edit(before, { id: 'c1', ...checklist('Shop') })
   expect([after.viewState, withoutLastChange(after)]).toEqual([{}, before])
+})
+
+test('the newest question keeps its own note, however many steps are undone', () => {
+  const [own, earlier, byHand] = ['Added a cap', { note: 'Swapped days' }, { note: 'By hand', isByHand: true }]
+  expect(undoneNoteOf({ own, next: earlier })).toBe(own)
+  expect(undoneNoteOf({ own, last: earlier })).toBe(own)
+  expect(undoneNoteOf({ next: earlier })).toBe('Swapped days')
+  expect(undoneNoteOf({ own, next: byHand })).toBe('By hand')
+  expect(undoneNoteOf({ own, last: byHand })).toBeUndefined()
 })
 
 const choices = fc.record({ kind: fc.nat(11), a: fc.noBias(fc.nat()), b: fc.noBias(fc.nat()) })

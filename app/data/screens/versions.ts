@@ -79,3 +79,12 @@ export function versionOf(newest: LivingScreen, changes: number): LivingScreen |
   while (version && version.changes.length > changes) version = withoutLastChange(version)
   return version
 }
+
+/**
+ * What to call undone above a screen. `own` is the note of the question that it stands under, if that was undone, and
+ * `next` is what Redo would bring back. An earlier question has a line of its own, but a change by hand has none.
+ */
+export function undoneNoteOf({ own, last, next }: { own?: string; last?: Change; next?: Change }): string | undefined {
+  if (!next) return last?.isByHand ? undefined : own
+  return next.isByHand ? next.note : (own ?? next.note)
+}
