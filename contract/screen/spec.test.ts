@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest'
+import { writtenScreen } from '../../test/support/writtenScreen'
 import { componentTypes, definitionOf } from '../kit'
 import { queryOf } from '../query/query'
 import { expandComponent, shortenComponent } from './shorthand'
 import { parseComponent, unfilled } from './spec'
+import { buttonLabels } from './stored'
 
 const read = (written) => parseComponent({ id: 'c1', ...expandComponent(JSON.parse(JSON.stringify(written))) })
 const propsOf = (written) => read(written)?.component.props
@@ -112,4 +114,13 @@ test('agenda lines run past midnight and across days', () => {
     { start: '2027-12-31T22:00:00', end: '2028-01-01T01:00:00', title: 'Party' },
     { start: '2028-01-01', end: '2028-01-01', title: 'Rest', allDay: true },
   ])
+})
+
+test('a screen of proposals is known by their labels', () => {
+  const screen = writtenScreen([
+    { button: 'Set a coffee budget', save: 'budget', category: 'Coffee', amount: '40' },
+    { button: 'Save lunch', save: 'spending', title: 'Lunch', amount: '12.50' },
+  ])
+  expect(buttonLabels(screen)).toEqual(['Set a coffee budget', 'Save lunch'])
+  expect(buttonLabels(writtenScreen([{ text: 'Which?' }, { button: ['Tea', 'Coffee'] }]))).toEqual(['Tea', 'Coffee'])
 })

@@ -1,3 +1,4 @@
+import { withoutMarkup } from '../markup/component'
 import { withResult, type Results } from './results'
 import type { KitComponent, ScreenSpec } from './spec'
 
@@ -27,3 +28,10 @@ export function itemKeys(items: string[]): string[] {
 export const labelKeys = (items: { label: string }[] = []): string[] => itemKeys(items.map(({ label }) => label))
 
 export const wordsOfKey = (key: string): string => key.slice(key.indexOf(' ') + 1)
+
+/** What a screen offers to do. A tile shows this where there is nothing else, since a button has no text to copy. */
+export const buttonLabels = ({ components }: ScreenSpec): string[] =>
+  components.flatMap((each) => {
+    const { type, props } = withoutMarkup(each)
+    return type === 'button' ? (props.choices ?? props.label) : []
+  })

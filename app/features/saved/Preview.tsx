@@ -6,7 +6,7 @@ import { pointsOf } from '@va/contract/kit/list'
 import { describeIntervals, lengthOf } from '@va/contract/kit/timer'
 import { isPhotoKey, type PhotoKey } from '@va/contract/photos'
 import type { KitComponent } from '@va/contract/screen/spec'
-import { withResults } from '@va/contract/screen/stored'
+import { buttonLabels, withResults } from '@va/contract/screen/stored'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import type { ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
@@ -93,6 +93,7 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
     const lines = formulasOf(component).map((tex) => plainFormula(tex, component))
     return <WordsPreview symbol={symbol} lines={lines.slice(-3)} />
   }
+  if (type === 'button') return <WordsPreview symbol={symbol} lines={buttonLabels(saved.screen)} />
   if (type === 'drawing') return <DrawingPreview {...props} />
   if (type === 'map') return <MapPreview {...props} />
   if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />

@@ -5,7 +5,7 @@ import { withoutMarkup } from '@va/contract/markup/component'
 import { isByName, queryOf } from '@va/contract/query/query'
 import { withResult } from '@va/contract/screen/results'
 import type { KitComponent } from '@va/contract/screen/spec'
-import { itemKeys } from '@va/contract/screen/stored'
+import { buttonLabels, itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import Flame from 'lucide-react-native/icons/flame'
 import Wallet from 'lucide-react-native/icons/wallet'
@@ -73,7 +73,10 @@ export function PinTiles({ pin, shownAt }: { pin: PinnedScreen; shownAt?: number
     if (component.type === 'list' && isChecklist(component) && !component.coverage?.gap)
       return <ChecklistTile {...{ frame, host, component, shownAt }} />
     if (isMoney(component)) return <MoneyTile {...{ frame, host, component, others }} />
-    const lines = seenText(component, host, screen.components).slice(0, 400).split(/\n+/)
+    const lines =
+      component.type === 'button'
+        ? buttonLabels(screen)
+        : seenText(component, host, screen.components).slice(0, 400).split(/\n+/)
     const note = joinLines(...lines.filter((line) => line !== frame.title).slice(0, 3))
     return <Tile {...frame} symbol={symbolOf(glyphOf(component.type))} note={note} />
   }
