@@ -10,6 +10,7 @@ import { upgradeReads } from '../db/migrations/dateReads'
 import { ArrivingAccount, ArrivingRule, ArrivingTombstone } from '../import/placeLedger'
 import { Budget } from '../ledger/budgets'
 import { Instant, UserRecord } from '../ledger/userRecord'
+import { ArrivingReceipt } from '../proposals/receipts'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
 import { Change } from '../screens/versions'
@@ -128,6 +129,7 @@ export const backupItems = {
   rules: ArrivingRule,
   budgets: Budget,
   facts: Fact,
+  receipts: ArrivingReceipt,
   tombstones: ArrivingTombstone,
   threads: Thread,
   turns: Turn,

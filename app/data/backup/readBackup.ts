@@ -45,6 +45,7 @@ async function readItems(zip: Uint8Array, { version, checksums }: Manifest): Pro
     rules: [],
     budgets: [],
     facts: [],
+    receipts: [],
     pins: [],
     tombstones: [],
     threads: [],

@@ -5,6 +5,7 @@ import type { Db } from '../db/database'
 import { restoreLedger } from '../import/placeLedger'
 import { mergePins } from '../today/pins'
 import { mergeBudgets } from '../ledger/budgets'
+import { mergeReceipts } from '../proposals/receipts'
 import type { SavedScreen } from '../screens/savedStore'
 import { lastChangedAt, putScreens, savedScreens, screens } from '../screens/screens'
 import { mergeFacts } from '../sharing/facts'
@@ -66,6 +67,7 @@ export async function restoreBackup(
       const threads = await mergeThreads(db, backup)
       const saved = await mergeSaved(db, backup.saved)
       await mergePins(db, backup.pins)
+      await mergeReceipts(db, backup.receipts)
 
       // Only names that a checked row holds are written, and never over an image of the device's own.
       const after = await filesInUse(db)

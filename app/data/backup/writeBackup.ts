@@ -8,6 +8,7 @@ import { listBudgets } from '../ledger/budgets'
 import { eachRecordBatch } from '../ledger/records'
 import { rules } from '../ledger/rules'
 import { tombstones } from '../ledger/tombstones'
+import { receipts } from '../proposals/receipts'
 import { readSaved, savedBefore, type SavedScreen } from '../screens/savedStore'
 import { screenColumns, screens } from '../screens/screens'
 import { listFacts } from '../sharing/facts'
@@ -49,6 +50,7 @@ export async function writeBackup(
     for (const some of batchesOf(await db.select().from(rules), recordsInPart)) await add('rules', some)
     for (const some of batchesOf(await listBudgets(db), recordsInPart)) await add('budgets', some)
     for (const some of batchesOf(await listFacts(db), recordsInPart)) await add('facts', some)
+    for (const some of batchesOf(await db.select().from(receipts), screensInPart)) await add('receipts', some)
     const pinned = (await listPins(db)).map(({ id, threadId, pinnedAt }) => ({ id, threadId, pinnedAt }))
     for (const some of batchesOf(pinned, recordsInPart)) await add('pins', some)
     for (const some of batchesOf(await db.select().from(tombstones), threadsInPart)) await add('tombstones', some)

@@ -2,9 +2,8 @@ import { limits } from '@va/contract/limits'
 import { describeAmountProblem, formatAmount, parseAmount, parseCurrency } from '@va/contract/money'
 import { countCharacters } from '@va/contract/text'
 import { eq, inArray, sql } from 'drizzle-orm'
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { formatCount } from '../../format/numbers'
-import { readJson, type Db } from '../db/database'
+import { readJson } from '../db/database'
 import { budgetId, budgets, listBudgets, mergeBudgets, type Budget } from '../ledger/budgets'
 import { isChange, storeChanges } from '../ledger/changes'
 import { textIn } from '../ledger/form/draftForm'
@@ -16,26 +15,12 @@ import { payeeKey } from '../payees/payees'
 import { payeesCalled } from '../query/names'
 import { factProblem, facts, factsAreFull, findFact, listFacts, mergeFacts, putFact, tidyFact } from '../sharing/facts'
 import type { FormField, ProposalKind, ProposalLine, PutBack } from './proposal'
-
-/** What a proposal set and what it overwrote, for an Undo on any later day. */
-const receipts = sqliteTable('proposal_receipts', { id: text().primaryKey(), value: text({ mode: 'json' }).notNull() })
-
-async function readReceipt<Receipt>(db: Db, id: string): Promise<Receipt | undefined> {
-  const [row] = await db.select().from(receipts).where(eq(receipts.id, id))
-  return row?.value as Receipt | undefined
-}
-
-async function setReceipt<Receipt>(db: Db, id: string, value?: Receipt): Promise<undefined> {
-  await db.delete(receipts).where(eq(receipts.id, id))
-  if (value) await db.insert(receipts).values({ id, value })
-}
+import { readReceipt, setReceipt, type BudgetReceipt, type RuleReceipt } from './receipts'
 
 const firstProblem = (form: FormField[]): string | undefined => form.find(({ problem }) => problem)?.problem
 
 const ifTooLong = (words: string, most: number): string | undefined =>
   countCharacters(words) > most ? `Use at most ${most} characters.` : undefined
-
-type BudgetReceipt = { set: Budget; before?: Budget }
 
 const proposeBudget: ProposalKind = async ({ db, id, draft, now, currency: usual = '' }) => {
   const all = await listBudgets(db)
@@ -94,9 +79,6 @@ const proposeBudget: ProposalKind = async ({ db, id, draft, now, currency: usual
     apply: () => put(set.id, set).then(() => setReceipt<BudgetReceipt>(db, id, { set, before })),
   }
 }
-
-/** A bank's rows follow their rules back. `typed` holds the category of each other record that changed. */
-type RuleReceipt = { line: ProposalLine; before: RuleChange[]; typed: [id: string, category: string | null][] }
 
 const namedPayees = 3
 

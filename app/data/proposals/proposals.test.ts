@@ -183,6 +183,24 @@ test('facts, budgets and rules are still done after a restore, and the later wor
   expect(standings.map(({ done }) => done)).toEqual(['Kept in About me', 'Budget set', 'Rule saved'])
 })
 
+test('after a restore, Undo brings back what a budget and a rule replaced', async () => {
+  const [phone, fresh] = [await openLedger(), await openLedger()]
+  await phone.budgets.save({ category: 'Coffee', currency: 'EUR', amount: 2500 })
+  await phone.log('Tesco', 700, '2027-02-01')
+  const before = await phone.lines()
+  const drafts = [
+    { kind: 'budget', category: 'Coffee', amount: '40', currency: 'EUR' },
+    { kind: 'budget', amount: '900', currency: 'EUR' },
+    { kind: 'rule', payee: 'Tesco', category: 'Treats' },
+  ]
+  for (const [i, draft] of drafts.entries()) await button(phone, draft, `c${i}`).tap()
+  const backup = await phone.backup()
+  for (const each of [backup, backup]) await fresh.restore(each)
+  for (const [i, draft] of drafts.entries()) await button(fresh, draft, `c${i}`).undo()
+  expect(await fresh.budgets.list()).toMatchObject([{ amount: 2500 }])
+  expect([await fresh.ledger.rules(), await fresh.lines()]).toEqual([[], before])
+})
+
 test('any proposal is either done by one tap and undone by another, or has a problem and a form', async () => {
   const device = await openLedger()
   const stored = async () => [
