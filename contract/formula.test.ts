@@ -26,6 +26,15 @@ test.each([
   ['round(1000.005 - 1000, 2)', 0.01],
   ['floor((2 - 2 / 3) * 3)', 4],
   ['round(pi, 2)', 3.14],
+  ['2x^2', 18],
+  ['-2x^2 + 0.5y', -19],
+  ['3(x+1)^2', 48],
+  ['2(-x)', -6],
+  ['2log10(100) + 2größe', 12],
+  ['6/(2x)', 1],
+  ['1e3 + 2e-1', 1000.2],
+  ['1e3x', 3000],
+  ['2e^zero', 2],
 ])('%s is %d', (text, result) => expect(run(text)).toBe(result))
 
 test.each(['x / zero', '1 / (1 / zero)', 'x % zero', 'sqrt(y)', '9^9^9', 'min(1 / zero, 2)', 'x / zero > 1 ? 1 : 2'])(
@@ -36,6 +45,7 @@ test.each(['x / zero', '1 / (1 / zero)', 'x % zero', 'sqrt(y)', '9^9^9', 'min(1 
 test.each([
   ...['', '2 x', '1,000', 'x +', '(x', 'z', 'x = 2', '"a"', 'true', 'this', '[1]', 'x & 1', '1e999'],
   ...['x * 10%', 'x * 10% + 5', 'x * 10% - 5', 'sqrt()', 'sqrt(1, 2)', 'random()', 'x(2)'],
+  ...['1/2x', '1 / -2x', '6/2(1+2)', 'e^2x', '2^-2x', 'x % 2y', '2z', '0x10', '2x(3)'],
   ...['constructor', 'x.constructor', 'constructor("1")()', 'max.call(1)'],
   `${'abs('.repeat(60)}x${')'.repeat(60)}`,
   `max(${'1,'.repeat(200)}1)`,

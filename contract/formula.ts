@@ -113,6 +113,16 @@ function compile(expression: jsep.Expression, named: (name: string) => Formula, 
   }
 }
 
+/** A whole name, such as `log10`, or else a whole number, such as `2.5` or `1e-3`. */
+const nameOrNumber = /[\p{L}_$][\p{L}\p{M}\p{N}_$]*|((?:\d+\.?\d*|\.\d+)(?:[eE][+-]?\d+)?)/gu
+
+/** Writes `2x` and `3(x+1)` as products. `1/2x` and `e**2x` have two readings, and are left to be refused. */
+const withProducts = (text: string): string =>
+  text.replace(nameOrNumber, (token, number: string | undefined, at: number) => {
+    const isFactor = number && /^[\p{L}(]/u.test(text.slice(at + token.length))
+    return isFactor && !/(?:[/%]|\*\*)[\s+-]*$/.test(text.slice(0, at)) ? `${token}*` : token
+  })
+
 /**
  * Reads arithmetic over `names`, or gives nothing for anything else. A formula is a tree of closures, never code.
  * `taken` are names with no value yet, which must not pass for a constant such as `e`.
@@ -131,7 +141,7 @@ export function parseFormula(text: string, names: Names, taken?: Names): Formula
     // jsep keeps no trace of brackets, so this is what tells (-x)**2 from -x**2.
     .replace(/\(\s*-/g, '(0-')
   try {
-    return compile(jsep(spelled), named, 0)
+    return compile(jsep(withProducts(spelled)), named, 0)
   } catch {
     return undefined
   }
