@@ -21,3 +21,13 @@ test('six long tables are accepted, and a million empty objects are not', () => 
   expect(accepts(JSON.stringify(Array(6).fill(table)))).toBe(true)
   expect(accepts(`[${'{},'.repeat(1_000_000)}{}]`)).toBe(false)
 })
+
+test.each([255, 256, 257, 5000])('after %d plain bytes, a string still ends at its own quote', (length) => {
+  const deep = '['.repeat(500)
+  for (const escaped of ['', '"', '\\', '\\"', '\\\\', '\n"x']) {
+    const text = 'A'.repeat(length) + escaped
+    expect(accepts(JSON.stringify(text + deep + text + deep))).toBe(true)
+    expect(accepts(`[${JSON.stringify(text)},${deep}`)).toBe(false)
+  }
+  expect(accepts(`"${'A'.repeat(length)}${deep}`)).toBe(true)
+})

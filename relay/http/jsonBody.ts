@@ -12,15 +12,36 @@ const mostValues = 500_000
 
 const [quote, backslash, comma, openList, closeList, openObject, closeObject] = Buffer.from('"\\,[]{}')
 
+/** A native search costs more to start than this many bytes do to read. */
+const longRun = 256
+
+/** Where the string whose first byte is at `from` ends. A long run with no escapes, such as a file, is skipped natively. */
+function endOfString(bytes: Buffer, from: number): number {
+  let run = 0
+  for (let at = from; at < bytes.length; at++) {
+    if (bytes[at] === quote) return at
+    if (bytes[at] === backslash) {
+      at++
+      run = 0
+    } else if (++run === longRun) {
+      const next = bytes.indexOf('"', at)
+      if (next < 0) break
+      // Any backslashes straight before that quote are read again, since they may escape it.
+      at = next - 1
+      while (bytes[at] === backslash) at--
+    }
+  }
+  return bytes.length
+}
+
 /** Whether JSON is shallow and sparse enough to parse. One pass that allocates nothing; it does not check syntax. */
-export function isModestJson(bytes: Uint8Array): boolean {
+export function isModestJson(bytes: Buffer): boolean {
   let depth = 0
   let values = 0
   for (let at = 0; at < bytes.length; at++) {
     const byte = bytes[at]
-    if (byte === quote) {
-      for (at++; at < bytes.length && bytes[at] !== quote; at++) if (bytes[at] === backslash) at++
-    } else if (byte === openList || byte === openObject) {
+    if (byte === quote) at = endOfString(bytes, at + 1)
+    else if (byte === openList || byte === openObject) {
       if (++depth > deepest || ++values > mostValues) return false
     } else if (byte === closeList || byte === closeObject) depth--
     else if (byte === comma && ++values > mostValues) return false
