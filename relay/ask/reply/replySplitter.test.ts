@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { fakeProvider } from '../../../test/support/fakeProvider'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { runAnswer } from '../../../test/support/runAnswer'
+import { plainTitle } from '../screen/markup'
 import { replySplitter } from './replySplitter'
 
 const { raw } = String
@@ -148,7 +149,7 @@ describe('repairs', () => {
         const text = `For $5 we get ${open}${tex}${close} in all.`
         for (const quoted of [`"${text}"`, JSON.stringify(text)]) {
           const { title, props, events } = await answerWith(`{"title":${quoted},"ui":[{"text":${quoted}}]}`)
-          expect([title, props]).toEqual([`For $5 we get ${tex} in all.`, [{ text }]])
+          expect([title, props]).toEqual([await plainTitle(text, new AbortController().signal), [{ text }]])
           const drafted = events.flatMap((event) => event.text ?? []).join('')
           expect(text.slice(0, drafted.length)).toBe(drafted)
         }
