@@ -10,11 +10,11 @@ const idleMs = 10 * 60_000
 
 /** One thread for a large library, which then holds up no stream, and takes memory only while it is in use. */
 export function lazyThread<Job, Result>(filename: string): LazyThread<Job, Result> {
-  const waiting = new Set<(error: unknown) => void>()
-  let pool: Piscina<Job, Result> | undefined
+  type Pool = { piscina: Piscina<Job, Result>; waiting: Set<(error: unknown) => void> }
+  let current: Pool | undefined
 
-  const open = (): Piscina<Job, Result> =>
-    new Piscina<Job, Result>({
+  function open(): Pool {
+    const piscina = new Piscina<Job, Result>({
       filename,
       minThreads: 0,
       maxThreads: 1,
@@ -23,25 +23,31 @@ export function lazyThread<Job, Result>(filename: string): LazyThread<Job, Resul
       recordTiming: false,
       env: {},
       execArgv: [],
-    }).on('error', giveUp)
-
-  /** Piscina leaves jobs queued for ever behind a thread that died as it started. */
-  function giveUp(error: unknown): void {
-    for (const reject of waiting) reject(error)
-    void pool?.destroy()
-    pool = undefined
+    })
+    const pool: Pool = { piscina, waiting: new Set() }
+    // Piscina leaves jobs queued for ever behind a thread that died as it started.
+    piscina.on('error', (error: unknown) => {
+      for (const reject of pool.waiting) reject(error)
+      void piscina.destroy()
+      if (current === pool) current = undefined
+    })
+    return pool
   }
 
   return {
-    isRunning: () => Boolean(pool?.threads.length),
+    isRunning: () => Boolean(current?.piscina.threads.length),
     run: (job, signal) =>
       new Promise((resolve, reject) => {
-        pool ??= open()
-        waiting.add(reject)
-        void pool
+        const pool = (current ??= open())
+        pool.waiting.add(reject)
+        void pool.piscina
           .run(job, { signal })
+          .finally(() => {
+            pool.waiting.delete(reject)
+            // A thread that is being killed may still run out of memory, and that error must not reach the next job.
+            if (signal?.aborted && current === pool) current = undefined
+          })
           .then(resolve, reject)
-          .finally(() => waiting.delete(reject))
       }),
   }
 }
