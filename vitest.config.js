@@ -7,6 +7,7 @@ export default defineConfig({
     include: ['{app,bench,contract,dev,relay,test}/**/*.test.ts'],
     // No test mocks a module, and loading them all again for each file would take most of the time.
     isolate: false,
+    setupFiles: ['test/support/setup.ts'],
     unstubEnvs: true,
     // This only ends a test that hangs. The property tests take many seconds on a busy machine.
     testTimeout: 120_000,

@@ -20,6 +20,9 @@ export const component = (index: number, type: string, props: object) => ({
   component: { type, id: `from-relay-${index}`, props },
 })
 
+const stops: (() => void)[] = []
+export const stopAsking = () => stops.splice(0).forEach((stop) => stop())
+
 /** An event stream that stays open, and deaf to any abort, until the test closes it. */
 function heldStream() {
   let controller: ReadableStreamDefaultController
@@ -120,5 +123,7 @@ export async function openAsking(
     return { file, name, mediaType: 'text/plain' as const, size: bytes.length }
   }
 
-  return { ...sources, storage, attach, device, calls, refusals, live, send, begin, ask, stop: live.watch() }
+  const stop = live.watch()
+  stops.push(stop)
+  return { ...sources, storage, attach, device, calls, refusals, live, send, begin, ask, stop }
 }
