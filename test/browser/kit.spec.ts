@@ -64,6 +64,8 @@ test('charts are read by finger and by key, lead to their records, and let the p
 })
 
 test('a table sorts, scrolls under its first column and unfolds', async ({ page }) => {
+  // In a narrow typeface, even the wide sample fits a larger phone.
+  await page.setViewportSize({ width: 320, height: 640 })
   await page.goto('/gallery?type=table')
   const wide = page.getByTestId('table/Wide')
   const routes = wide.locator('[role=cell]:first-child')
