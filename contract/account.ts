@@ -1,16 +1,22 @@
-import { type } from 'arktype'
+// The web app signs in before it has fetched arktype, so these few checks are plain functions.
+import { hasTexts } from './json'
 
-const User = type({ id: 'string', authProviderId: 'string', createdAt: 'string' })
-export type User = typeof User.infer
+export type User = { id: string; authProviderId: string; createdAt: string }
 
 /** The answer to either way of signing in. */
-export const Session = type({ token: 'string', user: User })
-export type Session = typeof Session.infer
+export type Session = { token: string; user: User }
 
-export const Email = type('string <= 320').pipe(
-  (text) => text.trim().toLowerCase(),
-  type(/^[^\s@<>,;:"()[\]\\]+@[^\s@<>,;:"()[\]\\.]+(\.[^\s@<>,;:"()[\]\\.]+)+$/),
-)
+export const isSession = (value: unknown): value is Session =>
+  hasTexts(value, ['token']) && hasTexts(value.user, ['id', 'authProviderId', 'createdAt'])
+
+const longestEmail = 320
+const emailPattern = /^[^\s@<>,;:"()[\]\\]+@[^\s@<>,;:"()[\]\\.]+(\.[^\s@<>,;:"()[\]\\.]+)+$/
+
+/** The address as the relay knows it, if the text is one. */
+export function emailIn(text: string): string | undefined {
+  const address = text.trim().toLowerCase()
+  return text.length <= longestEmail && emailPattern.test(address) ? address : undefined
+}
 
 export const signInCodeDigits = 8
 /** A link holds the code and then more digits. Nobody can guess that many, so no limit on guessing applies to it. */
@@ -22,23 +28,9 @@ export const signInLink = (publicUrl: string, code: string): string =>
   `${publicUrl.replace(/\/$/, '')}/sign-in#code=${code}`
 export const codeInLink = (link: string): string | undefined => /sign-in\/?#code=(\d+)$/.exec(link)?.[1]
 
-export const EmailRequest = type({ email: Email })
-export const EmailVerification = type({ email: Email, code: 'string <= 64' })
+export type AppleCredential = { identityToken: string; nonce: string; authorizationCode?: string }
 
-export const AppleNonce = type({ nonce: 'string' })
-export const AppleCredential = type({
-  identityToken: 'string <= 8192',
-  nonce: 'string <= 256',
-  'authorizationCode?': 'string <= 1024',
-})
-export type AppleCredential = typeof AppleCredential.infer
-
-export const CreatorCode = type(/^[\w-]{1,64}$/)
+export const creatorCode = /^[\w-]{1,64}$/
 
 /** `installId` is random, so that a repeated call is recorded once. An install that no creator referred has no code. */
-export const Referral = type({
-  'installId?': type(/^[\w-]{1,64}$/),
-  'platform?': "'ios' | 'android' | 'web'",
-  'code?': CreatorCode,
-})
-export type Referral = typeof Referral.infer
+export type Referral = { installId?: string; platform?: 'ios' | 'android' | 'web'; code?: string }

@@ -1,9 +1,9 @@
 import { type } from 'arktype'
-import { Day, isDay } from './day'
+import { isDay } from './day'
 import { limits } from './limits'
 import { PlanFields } from './plan'
 import { Attachment } from './reading'
-import { textUpTo } from './text'
+import { Day, textUpTo } from './schemas'
 import { Working } from './working'
 
 export const RecordKind = type("'spending' | 'refund' | 'income' | 'transfer' | 'plan' | 'note' | 'measurement'")
@@ -151,27 +151,3 @@ export type Ability = (typeof abilities)[number]
 
 export const clientCan = ({ can }: Pick<AskRequest, 'can'>, ability: Ability): boolean =>
   can?.includes(ability) ?? false
-
-/** Why the relay turned a request down before any stream began, and the status that says so. */
-export const refusalStatus = {
-  bad_request: 400,
-  unauthorized: 401,
-  too_large: 413,
-  rate_limited: 429,
-  unavailable: 503,
-} as const
-export type RefusalCode = keyof typeof refusalStatus
-
-/** Which limit a `rate_limited` refusal met. It travels in this header, beside `Retry-After`. */
-export const limitHeader = 'x-limit'
-export const LimitName = type(
-  "'asks_per_minute' | 'asks_per_day' | 'asks_at_once' | 'tokens_per_day' | 'token_share' | 'sign_in'",
-)
-export type LimitName = typeof LimitName.infer
-
-/** Says more than a refusal's code, where the user can do something about it. It travels in this header. */
-export const reasonHeader = 'x-reason'
-export const Reason = type(
-  "'not_invited' | 'address_rejected' | 'already_mailed' | 'too_many_guesses' | 'account_deleted'",
-)
-export type Reason = typeof Reason.infer

@@ -1,4 +1,3 @@
-import { type } from 'arktype'
 import { addDays } from 'date-fns/addDays'
 import { endOfMonth } from 'date-fns/endOfMonth'
 import { format } from 'date-fns/format'
@@ -15,8 +14,6 @@ export function isDay(text: string): boolean {
   const parts = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text)
   return parts !== null && isExists(Number(parts[1]), Number(parts[2]) - 1, Number(parts[3]))
 }
-
-export const Day = type('string').narrow((text, context) => isDay(text) || context.mustBe('a day, YYYY-MM-DD'))
 
 export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd')
 

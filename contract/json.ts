@@ -15,6 +15,18 @@ export type Fields = Record<string, unknown>
 export const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
 
+export const isText = (value: unknown): value is string => typeof value === 'string'
+
+/** Whether these fields are text, as those in `optional` are if present. It serves where arktype is not yet loaded. */
+export const hasTexts = <Key extends string>(
+  value: unknown,
+  required: Key[],
+  optional: string[] = [],
+): value is Fields & Record<Key, string> =>
+  isFields(value) &&
+  required.every((key) => isText(value[key])) &&
+  optional.every((key) => value[key] === undefined || isText(value[key]))
+
 export const omit = (fields: Fields, ...keys: string[]): Fields =>
   Object.fromEntries(Object.entries(fields).filter(([key]) => !keys.includes(key)))
 

@@ -1,7 +1,7 @@
 import { type } from 'arktype'
 import { StreamError } from './events'
 import { limits } from './limits'
-import { textUpTo } from './text'
+import { textUpTo } from './schemas'
 
 export const builtInCategories = [
   'Groceries',

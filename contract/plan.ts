@@ -2,7 +2,8 @@ import { type } from 'arktype'
 import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { isWeekend } from 'date-fns/isWeekend'
-import { Day, dayNumber, dayOf, shiftDay, startOf } from './day'
+import { dayNumber, dayOf, shiftDay, startOf } from './day'
+import { Day } from './schemas'
 
 /** `HH:MM` on the local clock, in whatever zone the user is by then. */
 export const ClockTime = type('string').narrow(

@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { Day } from './day'
+import { Day } from './schemas'
 
 /** Both are the same for everyone, so asking for one names no currency or date of the user's. */
 export const rateTables = ['all', 'recent'] as const

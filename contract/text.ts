@@ -1,4 +1,3 @@
-import { type } from 'arktype'
 import { splitGraphemes } from 'unicode-segmenter/grapheme'
 
 /** The length that limits refer to: an emoji or a rare ideograph counts once, not twice. */
@@ -16,13 +15,6 @@ export function truncate(text: string, most: number): string {
   }
   return `${kept.trimEnd()}…`
 }
-
-/** A schema for text of at most this many characters, with a message for the user. */
-export const textUpTo = (most: number): type<string> =>
-  type('string').narrow((text, context) => {
-    const count = countCharacters(text)
-    return count <= most || context.reject({ message: `Use at most ${most} characters. This has ${count}.` })
-  })
 
 /** Leaves out the lines that are absent or empty. */
 export const joinLines = (...lines: (string | undefined)[]): string => lines.filter(Boolean).join('\n')

@@ -1,4 +1,4 @@
-import '../app/device/browser/withoutEval'
+import '../app/shell/withoutEval'
 import { registerRootComponent } from 'expo'
 import { browserPorts } from '../app/device/browserPorts'
 import { SchemeProvider } from '../app/ui/SchemeProvider'

@@ -16,7 +16,7 @@ import {
 } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { StyleSheet, View } from 'react-native'
-import { views } from '.'
+import { viewOf } from '.'
 import { Appear } from '../ui/Appear'
 import { ChipRow } from '../ui/Chip'
 import { Notice } from '../ui/Notice'
@@ -33,7 +33,7 @@ type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isO
 
 function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest }: Props<T>): ReactElement {
   const [isNew] = useState(isNewNow)
-  const drawn = useMemo(() => (views[component.type].drawsMarkup ? component : withoutMarkup(component)), [component])
+  const drawn = useMemo(() => (viewOf(component.type).drawsMarkup ? component : withoutMarkup(component)), [component])
   const { type, id, props, origin, coverage, marked, typeset, sources, pictures } = drawn
   const newWords = use(ChangedContext)?.get(id)
   const markup = useMemo(() => ({ marked, typeset, sources }), [marked, typeset, sources])
@@ -48,7 +48,7 @@ function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest 
               {hasFindings(coverage) ? (
                 <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
               ) : (
-                createElement<ViewProps<T>>(views[type], { id, props, origin, coverage, typeset, isNew, ...rest })
+                createElement<ViewProps<T>>(viewOf(type), { id, props, origin, coverage, typeset, isNew, ...rest })
               )}
             </DrawnContext>
           </NewWordsContext>

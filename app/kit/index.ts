@@ -23,27 +23,30 @@ import { TimerView } from './timer/TimerView'
 import { TrackerView } from './tracker/TrackerView'
 import { WeatherView } from './weather/WeatherView'
 
-export const views: { [T in ComponentType]: KitView<T> } = {
-  text: TextView,
-  code: CodeView,
-  math: MathView,
-  draft: DraftView,
-  diagram: DiagramView,
-  quiz: QuizView,
-  form: FormView,
-  drawing: DrawingView,
-  card: CardView,
-  calculator: CalculatorView,
-  chart: ChartView,
-  table: TableView,
-  comparison: ComparisonView,
-  list: ListView,
-  button: ButtonView,
-  map: MapView,
-  recipe: RecipeView,
-  carousel: CarouselView,
-  weather: WeatherView,
-  agenda: AgendaView,
-  tracker: TrackerView,
-  timer: TimerView,
+/** Each is behind a function, so that a view's code runs only when its type is first drawn. */
+const views: { [T in ComponentType]: () => KitView<T> } = {
+  text: () => TextView,
+  code: () => CodeView,
+  math: () => MathView,
+  draft: () => DraftView,
+  diagram: () => DiagramView,
+  quiz: () => QuizView,
+  form: () => FormView,
+  drawing: () => DrawingView,
+  card: () => CardView,
+  calculator: () => CalculatorView,
+  chart: () => ChartView,
+  table: () => TableView,
+  comparison: () => ComparisonView,
+  list: () => ListView,
+  button: () => ButtonView,
+  map: () => MapView,
+  recipe: () => RecipeView,
+  carousel: () => CarouselView,
+  weather: () => WeatherView,
+  agenda: () => AgendaView,
+  tracker: () => TrackerView,
+  timer: () => TimerView,
 }
+
+export const viewOf = <T extends ComponentType>(type: T): KitView<T> => views[type]()

@@ -5,7 +5,7 @@ import type { Results } from '@va/contract/screen/results'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import { withResults } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
-import { views } from '.'
+import { viewOf } from '.'
 import type { Shown } from './host'
 import { findingsToText, hasFindings } from './results/FindingsView'
 import { remarksOn } from './results/headlines'
@@ -24,7 +24,7 @@ export function seenText<T extends ComponentType>(
       ? joinLines('title' in props ? props.title : undefined, describeGap(query, coverage))
       : hasFindings(coverage)
         ? findingsToText({ props, coverage })
-        : (views[type].toText?.({ id, props, origin, coverage, typeset, host, screen }) ??
+        : (viewOf(type).toText?.({ id, props, origin, coverage, typeset, host, screen }) ??
           definitionOf(type).toText(props, typeset))
   return joinLines(
     text,

@@ -1,4 +1,4 @@
-import { QueryClientProvider, usePrefetchQuery, useQuery } from '@tanstack/react-query'
+import { QueryClientProvider, useQuery } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
@@ -19,7 +19,7 @@ import { KeyboardProvider } from '../ui/keyboard'
 import { Page } from '../ui/Page'
 import { SchemeProvider } from '../ui/SchemeProvider'
 import { ToastHost } from '../ui/toast'
-import { accountScreens, SignedInApp, StoppedPage } from './SignedInApp'
+import { expectAccount, SignedInApp, StoppedPage } from './SignedInApp'
 
 export function App({ ports }: { ports: Ports }): ReactElement {
   const [queryClient] = useState(createQueryClient)
@@ -47,8 +47,9 @@ function Launch({ ports }: { ports: Ports }): ReactElement {
     queryKey: ['install'],
     async queryFn() {
       if (ports.canStore && !(await ports.canStore())) return null
-      const relay = createRelayClient(ports.network)
       const session = await openSession(ports.secureStore)
+      if (session.getState().current) expectAccount(ports)
+      const relay = createRelayClient(ports.network)
       return {
         ports,
         relay,
@@ -74,13 +75,17 @@ function Launch({ ports }: { ports: Ports }): ReactElement {
 
 function CurrentAccount(): ReactElement {
   const user = useStore(useSession(), ({ current }) => current?.user)
-  usePrefetchQuery(accountScreens)
+  const ports = usePorts()
   // An account's alerts must not show to whoever holds the phone next. They come back when it signs in again.
-  const { notifications } = usePorts()
+  const { notifications } = ports
   useEffect(() => {
     if (!user)
       void Promise.allSettled([setAlerts(notifications, 'reminders', []), setAlerts(notifications, 'timers', [])])
   }, [user, notifications])
   // The key discards every screen and cache of one account before the next one's are made.
-  return user ? <SignedInApp key={user.authProviderId} user={user} /> : <SignInScreen />
+  return user ? (
+    <SignedInApp key={user.authProviderId} user={user} />
+  ) : (
+    <SignInScreen onAwaitingCode={() => expectAccount(ports)} />
+  )
 }

@@ -1,9 +1,6 @@
-import { queryOptions, useQuery } from '@tanstack/react-query'
 import type { User } from '@va/contract/account'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
-import { openStores, type Stores } from '../data/account/openStores'
-import { isOutOfRoom, NewerDatabase } from '../data/db/database'
 import { usePorts } from '../host/context'
 import type { Ports } from '../ports'
 import { Button } from '../ui/Button'
@@ -48,68 +45,51 @@ export function StoppedPage({ reason, onRetry }: { reason: Stop; onRetry: () => 
   )
 }
 
-type OpenAccount = { stores: Stores; erase: () => Promise<void>; close: () => Promise<void> }
-type Opened = OpenAccount | Stop
+/** The code of all that follows sign-in, which a browser fetches as a script of its own. */
+const loadAccountCode = (): Promise<typeof import('./OpenAccount')> => import('./OpenAccount')
 
-function reasonFor(error: unknown): Stop {
-  if (error instanceof NewerDatabase) return 'too_new'
-  return isOutOfRoom(error) ? 'no_room' : 'failed'
+/** Gets ready for an account that is about to open. Whatever fails here is tried again then. */
+export function expectAccount(ports: Ports): void {
+  ports.expectAccount?.()
+  loadAccountCode().catch(() => {})
 }
+
+type Opened = { screens: ReactElement; close: () => Promise<void> } | Stop
 
 async function openAccount(ports: Ports, user: User): Promise<Opened> {
-  const storage = await ports.openStorage(user.authProviderId).catch(reasonFor)
-  if (typeof storage === 'string') return storage
-  // A database that will not open is left exactly as it is.
-  const stores = await openStores(storage, user, ports).catch(reasonFor)
-  if (typeof stores === 'string') {
-    await storage.close().catch(() => {})
-    return stores
-  }
-  let isErased = false
-  return {
-    stores,
-    async erase() {
-      await stores.database.idle()
-      await storage.erase()
-      isErased = true
-    },
-    async close() {
-      await stores.database.idle()
-      if (!isErased) await storage.close()
-    },
+  const opening = ports.openStorage(user.authProviderId)
+  const [code] = await Promise.allSettled([loadAccountCode(), opening])
+  try {
+    const storage = await opening
+    if (typeof storage === 'string') return storage
+    if (code.status === 'rejected') throw code.reason
+    return await code.value.openScreens(storage, user, ports)
+  } catch (error) {
+    // A database that will not open is left exactly as it is.
+    await opening.then((storage) => (typeof storage === 'string' ? undefined : storage.close())).catch(() => {})
+    return code.status === 'rejected' ? 'failed' : code.value.reasonFor(error)
   }
 }
 
-/** Holds the account's storage open for as long as the caller is mounted. */
-function useOpenAccount(ports: Ports, user: User): { account: Opened | 'opening'; retry: () => void } {
-  const [account, setAccount] = useState<Opened | 'opening'>('opening')
+/** Holds the account's storage open for as long as it is mounted. */
+export function SignedInApp({ user }: { user: User }): ReactElement {
+  const ports = usePorts()
+  const [account, setAccount] = useState<Opened>()
   const [attempt, setAttempt] = useState(0)
-  const open = useEffectEvent(() => openAccount(ports, user))
+  const open = useEffectEvent(() => {
+    expectAccount(ports)
+    return openAccount(ports, user)
+  })
   useEffect(() => {
     const opening = open()
     void opening.then(setAccount)
     return () => void opening.then((opened) => (typeof opened === 'string' ? undefined : opened.close()))
   }, [attempt])
-  return {
-    account,
-    retry() {
-      setAccount('opening')
-      setAttempt(attempt + 1)
-    },
+
+  function retry(): void {
+    setAccount(undefined)
+    setAttempt(attempt + 1)
   }
-}
-
-/** The code of all that follows sign-in. A browser loads it while the user signs in, or while the database opens. */
-export const accountScreens = queryOptions({
-  queryKey: ['accountScreens'],
-  queryFn: () => import('./OpenAccount'),
-  gcTime: Infinity,
-})
-
-export function SignedInApp({ user }: { user: User }): ReactElement {
-  const { account, retry } = useOpenAccount(usePorts(), user)
-  const OpenAccount = useQuery({ ...accountScreens, throwOnError: true }).data?.OpenAccount
-  if (account === 'opening') return <Page />
-  if (typeof account === 'string') return <StoppedPage reason={account} onRetry={retry} />
-  return OpenAccount ? <OpenAccount account={account} /> : <Page />
+  if (!account) return <Page />
+  return typeof account === 'string' ? <StoppedPage reason={account} onRetry={retry} /> : account.screens
 }

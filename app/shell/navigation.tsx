@@ -80,9 +80,9 @@ function Tabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home">{() => <HomeScreen notice={<EvictionNotice />} />}</Tab.Screen>
-      <Tab.Screen name="Saved" component={SavedGridScreen} />
-      <Tab.Screen name="Records" component={RecordsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Saved" getComponent={() => SavedGridScreen} />
+      <Tab.Screen name="Records" getComponent={() => RecordsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   )
 }
@@ -103,20 +103,20 @@ export function Navigation(): ReactElement {
           screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Answer" component={AnswerScreen} getId={({ params }) => params.threadId} />
-          <Stack.Screen name="SavedScreen" component={SavedAnswerScreen} />
-          <Stack.Screen name="Pinned" component={PinnedPage} />
-          <Stack.Screen name="Rules" component={RulesScreen} />
-          <Stack.Screen name="Review" component={ReviewScreen} />
-          <Stack.Screen name="RecordsBehind" component={RecordsBehindScreen} />
-          <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="EarlierImports" component={EarlierImportsScreen} />
-          <Stack.Screen name="Budgets" component={BudgetsScreen} />
-          <Stack.Screen name="AboutMe" component={AboutMeScreen} />
-          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="Answer" getComponent={() => AnswerScreen} getId={({ params }) => params.threadId} />
+          <Stack.Screen name="SavedScreen" getComponent={() => SavedAnswerScreen} />
+          <Stack.Screen name="Pinned" getComponent={() => PinnedPage} />
+          <Stack.Screen name="Rules" getComponent={() => RulesScreen} />
+          <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+          <Stack.Screen name="RecordsBehind" getComponent={() => RecordsBehindScreen} />
+          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+          <Stack.Screen name="EarlierImports" getComponent={() => EarlierImportsScreen} />
+          <Stack.Screen name="Budgets" getComponent={() => BudgetsScreen} />
+          <Stack.Screen name="AboutMe" getComponent={() => AboutMeScreen} />
+          <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
           {/* These rise like modals but stay in the stack, because a native modal would cover the toasts. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-            <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+            <Stack.Screen name="RecordEditor" getComponent={() => RecordEditorScreen} />
             <Stack.Screen name="Consent">
               {({ navigation }) => <ConsentScreen onBack={navigation.goBack} onSaved={navigation.goBack} />}
             </Stack.Screen>

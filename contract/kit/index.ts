@@ -22,36 +22,37 @@ import { timer } from './timer'
 import { tracker } from './tracker'
 import { weather } from './weather'
 
+/** Each is behind a function, so that the app builds a type's schemas only when it meets that type. */
 const kit = {
-  text,
-  card,
-  chart,
-  table,
-  map,
-  comparison,
-  recipe,
-  carousel,
-  weather,
-  agenda,
-  list,
-  button,
-  calculator,
-  code,
-  math,
-  draft,
-  diagram,
-  quiz,
-  form,
-  drawing,
-  tracker,
-  timer,
+  text: () => text,
+  card: () => card,
+  chart: () => chart,
+  table: () => table,
+  map: () => map,
+  comparison: () => comparison,
+  recipe: () => recipe,
+  carousel: () => carousel,
+  weather: () => weather,
+  agenda: () => agenda,
+  list: () => list,
+  button: () => button,
+  calculator: () => calculator,
+  code: () => code,
+  math: () => math,
+  draft: () => draft,
+  diagram: () => diagram,
+  quiz: () => quiz,
+  form: () => form,
+  drawing: () => drawing,
+  tracker: () => tracker,
+  timer: () => timer,
 }
 
 export type ComponentType = keyof typeof kit
-export type PropsOf<T extends ComponentType> = (typeof kit)[T]['example']
+export type PropsOf<T extends ComponentType> = ReturnType<(typeof kit)[T]>['example']
 
-const definitions: { [T in ComponentType]: Definition<PropsOf<T>> } = kit
+const definitions: { [T in ComponentType]: () => Definition<PropsOf<T>> } = kit
 
 export const componentTypes = Object.keys(kit) as ComponentType[]
 export const isComponentType = (name: string): name is ComponentType => Object.hasOwn(kit, name)
-export const definitionOf = <T extends ComponentType>(type: T): Definition<PropsOf<T>> => definitions[type]
+export const definitionOf = <T extends ComponentType>(type: T): Definition<PropsOf<T>> => definitions[type]()

@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { Day } from '../day'
+import { Day } from '../schemas'
 import { isInOrder, periodOf, periodProps, shortenPeriod } from '../query/period'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'

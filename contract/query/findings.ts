@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { Day } from '../day'
+import { Day } from '../schemas'
 
 // What the device finds out besides sums. Amounts are an `Amount` of the result's currency.
 

@@ -4,7 +4,7 @@ import { isFields, omit, type Fields } from '../json'
 import { quotable } from '../kit/fields'
 import { limits } from '../limits'
 import { parseCurrency } from '../money'
-import { textUpTo } from '../text'
+import { textUpTo } from '../schemas'
 import {
   daysOf,
   expandPeriod,

@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { Day } from '../day'
+import { Day } from '../schemas'
 import { AgendaItem } from '../kit/agenda'
 import { withoutMarkup } from '../markup/component'
 import { SpendingQuery } from '../query/query'

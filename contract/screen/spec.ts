@@ -1,5 +1,5 @@
 import { type } from 'arktype'
-import { Day } from '../day'
+import { Day } from '../schemas'
 import { isFields, withoutNulls, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType, type PropsOf } from '../kit'
 import { validItems } from '../kit/fields'

@@ -1,4 +1,5 @@
-import { AppleCredential } from '@va/contract/account'
+import type { AppleCredential } from '@va/contract/account'
+import { type } from 'arktype'
 import type { FastifyInstance } from 'fastify'
 import { randomBytes } from 'node:crypto'
 import { after, now } from '../database/database'
@@ -6,6 +7,12 @@ import { parseBody } from '../http/jsonBody'
 import { refusal } from '../http/refusal'
 import type { Apple, SignInLimits } from './ports'
 import { startSession, type Accounts } from './sessions'
+
+const Credential: type<AppleCredential> = type({
+  identityToken: 'string <= 8192',
+  nonce: 'string <= 256',
+  'authorizationCode?': 'string <= 1024',
+})
 
 type Options = Accounts & { count: SignInLimits; apple?: Apple }
 
@@ -25,7 +32,7 @@ export async function appleRoutes(app: FastifyInstance, options: Options): Promi
 
   app.post('/v1/auth/apple', async (request) => {
     if (!apple) throw refusal('unavailable')
-    const { identityToken, nonce, authorizationCode } = parseBody(AppleCredential, request)
+    const { identityToken, nonce, authorizationCode } = parseBody(Credential, request)
     await count.attempt(request)
 
     const identity = await apple.verify(identityToken)

@@ -1,4 +1,5 @@
-import { EmailRequest, EmailVerification, signInCodeMinutes, signInLink, signInLinkDigits } from '@va/contract/account'
+import { emailIn, signInCodeMinutes, signInLink, signInLinkDigits } from '@va/contract/account'
+import { type } from 'arktype'
 import escapeHtml from 'escape-html'
 import type { FastifyInstance } from 'fastify'
 import { createHash } from 'node:crypto'
@@ -8,6 +9,10 @@ import { refusal } from '../http/refusal'
 import type { Mail, SendMail, SignInLimits } from './ports'
 import { startSession, type Accounts } from './sessions'
 import { issueCode, redeemCode, redeemLink, renewCodes, type Secrets } from './signInCodes'
+
+const Email = type('string').pipe((text, context) => emailIn(text) ?? context.error('an email address'))
+const EmailRequest = type({ email: Email })
+const EmailVerification = type({ email: Email, code: 'string <= 64' })
 
 const subject = 'Sign in to Visual Assistant'
 const openLink = 'Open this link on the device where you asked for it.'

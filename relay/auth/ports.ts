@@ -1,4 +1,4 @@
-import type { Reason } from '@va/contract/ask'
+import type { Reason } from '@va/contract/refusal'
 import type { FastifyRequest } from 'fastify'
 
 export type Mail = { to: string; subject: string; text: string; html: string }

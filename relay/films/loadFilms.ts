@@ -1,4 +1,4 @@
-import { About, type Credit } from '@va/contract/about'
+import type { Credit } from '@va/contract/about'
 import type { CarouselItem } from '@va/contract/kit/carousel'
 import { type, type ArkErrors } from 'arktype'
 import { existsSync } from 'node:fs'
@@ -26,13 +26,14 @@ export type Films = {
   posters: ReadonlyMap<string, Poster>
 }
 
+const CreditFile = type({ name: 'string', text: 'string', 'url?': 'string' })
 const unnamed: Credit = { name: 'Custom film dataset', text: 'Film data supplied by whoever runs this relay.' }
 
 /** Rejects, with a message for the operator, if the folder does not hold a valid dataset. */
 export async function loadFilms(dir: string = bundledFilmsDir): Promise<Films> {
   const records = await readJson(resolve(dir, datasetFiles.films), FilmRecord.array())
   const creditFile = resolve(dir, datasetFiles.credit)
-  const credit = existsSync(creditFile) ? await readJson(creditFile, About.get('films')) : unnamed
+  const credit = existsSync(creditFile) ? await readJson(creditFile, CreditFile) : unnamed
   const postersDir = resolve(dir, datasetFiles.posters)
   const images = await listImages(postersDir)
 

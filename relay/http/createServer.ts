@@ -1,6 +1,7 @@
 import cors from '@fastify/cors'
 import helmet from '@fastify/helmet'
-import { lastEventHeader, limitHeader, reasonHeader, turnKeyHeader } from '@va/contract/ask'
+import { lastEventHeader, turnKeyHeader } from '@va/contract/ask'
+import { limitHeader, reasonHeader } from '@va/contract/refusal'
 import Fastify, { LogController, type FastifyError, type FastifyInstance, type FastifyServerOptions } from 'fastify'
 import { randomUUID } from 'node:crypto'
 import { acceptJson } from './jsonBody'

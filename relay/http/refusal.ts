@@ -5,7 +5,7 @@ import {
   type LimitName,
   type Reason,
   type RefusalCode,
-} from '@va/contract/ask'
+} from '@va/contract/refusal'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 
 type Details = { retryAfterSeconds?: number; limit?: LimitName; reason?: Reason }

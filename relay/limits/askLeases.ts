@@ -1,4 +1,4 @@
-import type { LimitName } from '@va/contract/ask'
+import type { LimitName } from '@va/contract/refusal'
 import { sql } from 'kysely'
 import type { Database } from '../database/database'
 import type { Caller } from '../http/caller'

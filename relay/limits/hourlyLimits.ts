@@ -1,4 +1,4 @@
-import type { Reason } from '@va/contract/ask'
+import type { Reason } from '@va/contract/refusal'
 import type { FastifyRequest } from 'fastify'
 import type { Pool, QueryConfig } from 'pg'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'

@@ -1,4 +1,4 @@
-import { Email } from '@va/contract/account'
+import { emailIn } from '@va/contract/account'
 import { type } from 'arktype'
 import ipaddr from 'ipaddr.js'
 import { existsSync, readFileSync, statSync } from 'node:fs'
@@ -54,7 +54,7 @@ const entries = (list: string): string[] => items(list.normalize().toLowerCase()
 const isAnyone = (list: string): boolean => list.toLowerCase() === 'anyone'
 /** `*@example.org` is a valid address, but whoever writes it means a pattern, and it would admit nobody. */
 const isAddressOrDomain = (entry: string): boolean =>
-  !entry.includes('*') && !(Email(entry.replace(/^@/, 'name@')) instanceof type.errors)
+  !entry.includes('*') && emailIn(entry.replace(/^@/, 'name@')) !== undefined
 
 export const SignUp = text(
   'addresses and @domains separated by commas, or "anyone"',

@@ -1,4 +1,4 @@
-import { About } from '@va/contract/about'
+import { isAbout } from '@va/contract/about'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { basename, join } from 'node:path'
@@ -67,7 +67,8 @@ test('only the app’s own origin may read the API from a browser', async () => 
 })
 
 test('/v1/about needs no sign-in and leaves out what is not configured', async () => {
-  const about = About.assert(await (await get('/v1/about')).json())
+  const about = await (await get('/v1/about')).json()
+  expect(about).toSatisfy(isAbout)
   expect(about).toMatchObject({ appleSignIn: false, suggestions: ['Plan a day'] })
   expect(about).not.toHaveProperty('search')
 })

@@ -1,4 +1,4 @@
-import { CreatorCode, type Referral } from '@va/contract/account'
+import { creatorCode, type Referral } from '@va/contract/account'
 import { Mutex } from 'async-mutex'
 import type { Ports } from '../../ports'
 
@@ -25,7 +25,8 @@ export function createAttribution(
     notice: (link) =>
       untilReported(async () => {
         const code = new URL(link).searchParams.get('ref')
-        if (CreatorCode.allows(code) && !(await secureStore.get(creatorKey))) await secureStore.set(creatorKey, code)
+        if (code && creatorCode.test(code) && !(await secureStore.get(creatorKey)))
+          await secureStore.set(creatorKey, code)
       }),
     report: () =>
       untilReported(async () => {

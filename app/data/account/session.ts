@@ -1,13 +1,11 @@
-import { Session } from '@va/contract/account'
-import { type } from 'arktype'
+import { isSession, type Session } from '@va/contract/account'
+import { hasTexts, parseJson } from '@va/contract/json'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { SecureStore } from '../../ports'
 
 /** `email` is what the user typed to sign in. The relay need not know it afterwards, so the app remembers it. */
-const SignedIn = Session.and({ 'email?': 'string' })
-export type SignedIn = typeof SignedIn.infer
+export type SignedIn = Session & { email?: string }
 
-const Stored = type('string.json.parse').to(SignedIn)
 const key = 'session'
 
 type State = {
@@ -22,17 +20,19 @@ export type SessionStore = Omit<StoreApi<State>, 'setState'> & {
   end: () => Promise<void>
 }
 
+async function readSession(secureStore: SecureStore): Promise<SignedIn | undefined> {
+  const stored = parseJson((await secureStore.get(key)) ?? '')
+  return hasTexts(stored, [], ['email']) && isSession(stored) ? stored : undefined
+}
+
 export async function openSession(secureStore: SecureStore): Promise<SessionStore> {
-  const stored = Stored(await secureStore.get(key))
-  const { setState, ...store } = createStore<State>(() => ({
-    current: stored instanceof type.errors ? undefined : stored,
-    isExpired: false,
-  }))
+  const stored = await readSession(secureStore)
+  const { setState, ...store } = createStore<State>(() => ({ current: stored, isExpired: false }))
   // A sign-in link opens in a new tab, while the account's data stays open in this one.
   secureStore.onChange?.(async () => {
-    const renewed = Stored(await secureStore.get(key))
+    const renewed = await readSession(secureStore)
     const { current } = store.getState()
-    if (renewed instanceof type.errors || renewed.user.authProviderId !== current?.user.authProviderId) return
+    if (!renewed || renewed.user.authProviderId !== current?.user.authProviderId) return
     if (renewed.token !== current.token) setState({ current: renewed, isExpired: false })
   })
   return {

@@ -1,6 +1,6 @@
 import { limits } from '@va/contract/limits'
 import { largestAmountOf, type Amount } from '@va/contract/money'
-import { textUpTo } from '@va/contract/text'
+import { textUpTo } from '@va/contract/schemas'
 import { eq, sql } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Ports } from '../../ports'

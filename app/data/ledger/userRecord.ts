@@ -1,9 +1,8 @@
 import { Decimal, RecordKind, Unit } from '@va/contract/ask'
-import { Day } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { largestAmountOf, parseCurrency, toAmount } from '@va/contract/money'
 import { PlanFields } from '@va/contract/plan'
-import { textUpTo } from '@va/contract/text'
+import { Day, textUpTo } from '@va/contract/schemas'
 import { type } from 'arktype'
 
 const Title = textUpTo(limits.recordTitleCharacters).narrow(

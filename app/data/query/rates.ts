@@ -1,7 +1,7 @@
 import { dayNumber, type Day } from '@va/contract/day'
 import { placesOf } from '@va/contract/money'
 import type { Conversion } from '@va/contract/query/findings'
-import type { RateTable } from '@va/contract/rates'
+import { RateTable } from '@va/contract/rates'
 import { inArray, max } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Database, Db } from '../db/database'
@@ -31,7 +31,7 @@ export async function refreshRates(database: Database, relay: Pick<RelayClient, 
     if (held?.at && Math.abs(+now - Date.parse(held.at)) < freshMs) return
     const isRecent = held?.last && dayNumber(now.toISOString()) - dayNumber(held.last) < recentDays
     const fetched = await relay.rates(isRecent ? 'recent' : 'all')
-    if (!fetched.failure) await database.write([], (db) => storeRates(db, fetched.value, now))
+    if (!fetched.failure) await database.write([], (db) => storeRates(db, RateTable.assert(fetched.value), now))
   }
   // The result says what it could not convert.
   await refresh().catch(() => {})

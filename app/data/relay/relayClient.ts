@@ -1,17 +1,19 @@
-import { About } from '@va/contract/about'
-import { AppleNonce, Session, type AppleCredential } from '@va/contract/account'
+import { isAbout, type About } from '@va/contract/about'
+import { isSession, type AppleCredential, type Session } from '@va/contract/account'
+import type { SharedRecords } from '@va/contract/ask'
+import { hasTexts, isFields, type Fields } from '@va/contract/json'
+import type { ForecastRequest } from '@va/contract/kit/weather'
+import type { RateTableName } from '@va/contract/rates'
 import {
   limitHeader,
-  LimitName,
-  Reason,
+  limitNames,
   reasonHeader,
+  reasons,
   refusalStatus,
+  type LimitName,
+  type Reason,
   type RefusalCode,
-  type SharedRecords,
-} from '@va/contract/ask'
-import { FreshForecast, type ForecastRequest } from '@va/contract/kit/weather'
-import { RateTable, type RateTableName } from '@va/contract/rates'
-import { type, type ArkErrors } from 'arktype'
+} from '@va/contract/refusal'
 import type { Network } from '../../ports'
 
 /** Aborts the signal when the time is up, and leaves no timer behind. */
@@ -37,13 +39,14 @@ type Call = {
   signal?: AbortSignal
 }
 
+/** Sign-in uses this before arktype is loaded, so whoever asks for rates or a forecast checks their shape. */
 export type RelayClient = {
   /** One request, with no time limit of its own. The value is a response with a success status. */
   send: (path: string, call?: Call) => Promise<Outcome<Response>>
   about: () => Promise<Outcome<About>>
   /** It carries no token, so it does not even say who is asking. */
-  rates: (table: RateTableName) => Promise<Outcome<RateTable>>
-  forecast: (request: typeof ForecastRequest.infer, token: string) => Promise<Outcome<FreshForecast>>
+  rates: (table: RateTableName) => Promise<Outcome<Fields>>
+  forecast: (request: typeof ForecastRequest.infer, token: string) => Promise<Outcome<Fields>>
   sendSignInLink: (email: string) => Promise<Outcome<unknown>>
   signInWithCode: (email: string, code: string) => Promise<Outcome<Session>>
   appleNonce: () => Promise<Outcome<{ nonce: string }>>
@@ -57,8 +60,8 @@ export type RelayClient = {
 
 const patienceMs = 20_000
 const portalStatus = 511
-const NotFound = type({ error: "'not_found'" })
-const Refusal = type({ error: type.enumerated(...(Object.keys(refusalStatus) as RefusalCode[])) })
+const isAnything = (_json: unknown): _json is unknown => true
+const isNonce = (json: unknown): json is { nonce: string } => hasTexts(json, ['nonce'])
 
 export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' | 'fetch'>): RelayClient {
   async function send(
@@ -76,52 +79,51 @@ export function createRelayClient({ relayUrl, fetch }: Pick<Network, 'relayUrl' 
     if (!response) return { failure: 'network' }
     if (response.ok) return { value: response }
     const said = await jsonOf(response)
-    return { failure: failureOf(response, said), ...(NotFound.allows(said) && { isNotFound: true }) }
+    const error = isFields(said) ? said.error : undefined
+    return { failure: failureOf(response, error), ...(error === 'not_found' && { isNotFound: true }) }
   }
 
   // A Wi-Fi portal answers anything with 200, so success is the exact status and shape that the relay gives.
   function exchange<Value>(
     status: number,
-    parse: (json: unknown) => Value | ArkErrors,
+    isValue: (json: unknown) => json is Value,
     path: string,
     call?: Call,
   ): Promise<Outcome<Value>> {
     return withDeadline(patienceMs, async (signal) => {
       const sent = await send(path, { ...call, signal })
       if (sent.failure) return sent
-      const value = parse(await jsonOf(sent.value))
-      return sent.value.status !== status || value instanceof type.errors ? { failure: 'network' } : { value }
+      const value = await jsonOf(sent.value)
+      return sent.value.status === status && isValue(value) ? { value } : { failure: 'network' }
     })
   }
 
   return {
     send,
-    about: () => exchange<About>(200, About, '/v1/about'),
-    rates: (table) => exchange<RateTable>(200, RateTable, `/v1/rates/${table}`),
-    forecast: (body, token) => exchange<FreshForecast>(200, FreshForecast, '/v1/forecast', { body, token }),
-    sendSignInLink: (email) => exchange(202, type.unknown, '/v1/auth/email', { body: { email } }),
-    signInWithCode: (email, code) =>
-      exchange<Session>(200, Session, '/v1/auth/email/verify', { body: { email, code } }),
-    appleNonce: () => exchange<{ nonce: string }>(200, AppleNonce, '/v1/auth/apple/nonce', { body: {} }),
-    signInWithApple: (credential) => exchange<Session>(200, Session, '/v1/auth/apple', { body: credential }),
-    checkSession: (token) => exchange(204, type.unknown, '/v1/session', { token }),
-    signOut: (token) => exchange(204, type.unknown, '/v1/session', { method: 'DELETE', token }),
-    deleteAccount: (token) => exchange(204, type.unknown, '/v1/account', { method: 'DELETE', token }),
-    answerCall: (body, token) => exchange(204, type.unknown, '/v1/ask/records', { body, token }),
-    eraseTurn: (id, token) => exchange(204, type.unknown, `/v1/turns/${id}`, { method: 'DELETE', token }),
+    about: () => exchange(200, isAbout, '/v1/about'),
+    rates: (table) => exchange(200, isFields, `/v1/rates/${table}`),
+    forecast: (body, token) => exchange(200, isFields, '/v1/forecast', { body, token }),
+    sendSignInLink: (email) => exchange(202, isAnything, '/v1/auth/email', { body: { email } }),
+    signInWithCode: (email, code) => exchange(200, isSession, '/v1/auth/email/verify', { body: { email, code } }),
+    appleNonce: () => exchange(200, isNonce, '/v1/auth/apple/nonce', { body: {} }),
+    signInWithApple: (credential) => exchange(200, isSession, '/v1/auth/apple', { body: credential }),
+    checkSession: (token) => exchange(204, isAnything, '/v1/session', { token }),
+    signOut: (token) => exchange(204, isAnything, '/v1/session', { method: 'DELETE', token }),
+    deleteAccount: (token) => exchange(204, isAnything, '/v1/account', { method: 'DELETE', token }),
+    answerCall: (body, token) => exchange(204, isAnything, '/v1/ask/records', { body, token }),
+    eraseTurn: (id, token) => exchange(204, isAnything, `/v1/turns/${id}`, { method: 'DELETE', token }),
   }
 }
 
 const jsonOf = (response: Response): Promise<unknown> => response.json().catch(() => undefined)
 
 /** Only the relay's own words count: a proxy's 401 must never ask the user to sign in. */
-function failureOf(response: Response, body: unknown): RelayFailure {
+function failureOf(response: Response, error: unknown): RelayFailure {
   const reason = response.headers.get(reasonHeader)
   const limit = response.headers.get(limitHeader)
-  if (Refusal.allows(body) && refusalStatus[body.error] === response.status) {
-    if (Reason.allows(reason)) return reason
-    return LimitName.allows(limit) ? limit : body.error
-  }
+  const code = (Object.keys(refusalStatus) as RefusalCode[]).find((known) => known === error)
+  if (code && refusalStatus[code] === response.status)
+    return reasons.find((known) => known === reason) ?? limitNames.find((known) => known === limit) ?? code
   if (response.status === refusalStatus.too_large) return 'too_large'
   return response.status >= 500 && response.status !== portalStatus ? 'internal' : 'network'
 }

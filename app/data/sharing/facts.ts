@@ -1,5 +1,6 @@
 import { limits } from '@va/contract/limits'
-import { countCharacters, textUpTo } from '@va/contract/text'
+import { countCharacters } from '@va/contract/text'
+import { textUpTo } from '@va/contract/schemas'
 import { type } from 'arktype'
 import { eq, sql } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'

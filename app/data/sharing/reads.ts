@@ -1,6 +1,5 @@
-import { About } from '@va/contract/about'
 import { SourceStatus } from '@va/contract/ask'
-import { Day } from '@va/contract/day'
+import { Day } from '@va/contract/schemas'
 import { type } from 'arktype'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/database'
@@ -65,7 +64,7 @@ export const Sent = type({
   hasPhoto: 'boolean',
   hasHomeTown: 'boolean',
   /** As the relay named them at the time. */
-  'providers?': About.get('providers'),
+  'providers?': { primary: 'string', 'alternate?': 'string' },
 })
 export type Sent = typeof Sent.infer
 

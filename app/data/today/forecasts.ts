@@ -1,6 +1,7 @@
 import { dayNumber, shiftDay, type Day } from '@va/contract/day'
-import { usualDays } from '@va/contract/kit/weather'
+import { FreshForecast, usualDays } from '@va/contract/kit/weather'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
+import { type } from 'arktype'
 import type { AskSources } from '../account/openStores'
 import { mayShare } from '../sharing/mayShare'
 import type { PinnedScreen } from './pins'
@@ -34,7 +35,9 @@ export async function refreshForecasts(pin: PinnedScreen, sources: AskSources): 
     const { place } = weather.props
     const outcome = await relay.forecast({ place, locale: ports.region().locale }, current.token)
     if (outcome.failure) continue
-    forecasts[place] = { at: ports.now().toISOString(), days: outcome.value.days }
+    const fresh = FreshForecast(outcome.value)
+    if (fresh instanceof type.errors) continue
+    forecasts[place] = { at: ports.now().toISOString(), days: fresh.days }
     await stores.pins.remember(pin.id, { forecasts })
   }
 }

@@ -39,7 +39,7 @@ export function guardPage(): Unsubscribe {
 
 /** Stores the built app for a start with no network. Where a browser refuses, the app still works online. */
 export function prepareOfflineStart(): void {
-  addEventListener('load', () => void navigator.serviceWorker?.register('/sw.js').catch(console.warn))
+  navigator.serviceWorker?.register('/sw.js').catch(console.warn)
 }
 
 export async function shareText(text: string): Promise<void> {

@@ -31,6 +31,9 @@ function inWorker<Type extends keyof Jobs>(type: Type, payload: Parameters<Jobs[
   ) as ReturnType<Jobs[Type]>
 }
 
+/** It touches no file, so any tab may do it. After a failure, opening a database tries again. */
+export const loadSqlite = (): void => void inWorker('load', undefined).catch(() => {})
+
 /** The page before a reload lets go of its lock a moment after this one starts, and a busy worker of its files later. */
 const patienceMs = { lock: 1500, files: 7500, between: 150 }
 

@@ -19,8 +19,15 @@ const poolOptions = {
   forceReinitIfPreviouslyFailed: true,
 }
 
+let loading: Promise<Sqlite3Static> | undefined
+
+async function loaded(): Promise<Sqlite3Static> {
+  sqlite ??= await (loading ??= load({ locateFile: () => wasmUrl }).finally(() => (loading = undefined)))
+  return sqlite
+}
+
 async function openPool(): Promise<SAHPoolUtil> {
-  const { installOpfsSAHPoolVfs } = (sqlite ??= await load({ locateFile: () => wasmUrl }))
+  const { installOpfsSAHPoolVfs } = await loaded()
   return installOpfsSAHPoolVfs(poolOptions).catch((error: Error) => {
     if (error.name !== 'QuotaExceededError') throw error
     skipTrialFile()
@@ -58,6 +65,8 @@ type WorkerFile = FileSystemFileHandle & {
 
 /** A `dbId` is the database's path in the pool. */
 const jobs = {
+  load: async (): Promise<void> => void (await loaded()),
+
   async open({ dbId }: { dbId: string }): Promise<void> {
     const pool = await openPool()
     // The pool never grows by itself, and each account keeps a file for its database and one for its journal.

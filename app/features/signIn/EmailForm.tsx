@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
-import { Email, signInCodeDigits, signInLinkDigits } from '@va/contract/account'
-import { type } from 'arktype'
+import { emailIn, signInCodeDigits, signInLinkDigits } from '@va/contract/account'
 import MailCheck from 'lucide-react-native/icons/mail-check'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAbout, usePorts } from '../../host/context'
 import { Button } from '../../ui/Button'
@@ -14,9 +13,9 @@ import { useSignIn } from './useSignIn'
 
 type Problems = { email?: string; code?: string }
 /** `awaitedEmail` was sent a mail before this form opened, perhaps before the app was restarted. */
-type Props = { knownEmail?: string; awaitedEmail?: string; link?: UnusedLink }
+type Props = { knownEmail?: string; awaitedEmail?: string; link?: UnusedLink; onAwaitingCode?: () => void }
 
-export function EmailForm({ knownEmail, awaitedEmail, link }: Props): ReactElement {
+export function EmailForm({ knownEmail, awaitedEmail, link, onAwaitingCode }: Props): ReactElement {
   const { links } = usePorts()
   const signIn = useSignIn()
   const shortcut = useAbout()?.notice?.link
@@ -26,10 +25,11 @@ export function EmailForm({ knownEmail, awaitedEmail, link }: Props): ReactEleme
   const [sentTo, setSentTo] = useState<string>()
   const [wantsCode, setWantsCode] = useState(link !== undefined || awaitedEmail !== undefined)
   const [problems, setProblems] = useState<Problems>({ code: link?.problem })
+  useEffect(() => (wantsCode ? onAwaitingCode?.() : undefined), [wantsCode, onAwaitingCode])
 
   async function attempt(step: 'send' | 'redeem'): Promise<Problems> {
-    const address = Email(email)
-    if (address instanceof type.errors) return { email: 'Enter an address such as name@example.com.' }
+    const address = emailIn(email)
+    if (!address) return { email: 'Enter an address such as name@example.com.' }
     if (step === 'send') {
       const { problem, hasMail } = await signIn.sendLink(address)
       setSentTo(problem ? undefined : address)

@@ -11,8 +11,10 @@ import { UnusedLinkContext } from './SignInLinks'
 import { useSignIn } from './useSignIn'
 import { WelcomePicture } from './WelcomePicture'
 
+type Props = { onClose?: () => void; onAwaitingCode?: () => void }
+
 /** With `onClose` it renews a session that has ended, over an account that stays open. */
-export function SignInScreen({ onClose }: { onClose?: () => void }): ReactElement {
+export function SignInScreen({ onClose, onAwaitingCode }: Props): ReactElement {
   const { appleSignIn } = usePorts()
   const session = useSession()
   const about = useAbout()
@@ -52,6 +54,7 @@ export function SignInScreen({ onClose }: { onClose?: () => void }): ReactElemen
             <EmailForm
               key={JSON.stringify(link)}
               link={link}
+              onAwaitingCode={onAwaitingCode}
               awaitedEmail={awaited.data?.email}
               knownEmail={session.getState().current?.email}
             />

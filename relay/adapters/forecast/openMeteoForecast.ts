@@ -1,4 +1,4 @@
-import { Day } from '@va/contract/day'
+import { Day } from '@va/contract/schemas'
 import { validItems } from '@va/contract/kit/fields'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import { type } from 'arktype'
