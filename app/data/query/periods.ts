@@ -7,16 +7,30 @@ const intervals = { day: utcDay, week: utcMonday, month: utcMonth, year: utcYear
 
 const padded = (part: number, digits: number): string => String(part).padStart(digits, '0')
 
+const monthOf = (moment: Date): string => `${padded(moment.getUTCFullYear(), 4)}-${padded(moment.getUTCMonth() + 1, 2)}`
+const dayEndings = Array.from({ length: 31 }, (_, i) => `-${padded(i + 1, 2)}`)
+const dayIn = (moment: Date): Day => monthOf(moment) + dayEndings[moment.getUTCDate() - 1]
+
 /** The labels of the days, weeks, months or years that a range touches, in order: at most the last `most`. */
 export function periodsIn({ from, to }: DayRange, unit: TimeUnit, most: number): string[] {
   const { floor, offset, range } = intervals[unit]
   const end = offset(floor(new Date(to)))
   const start = new Date(Math.max(+floor(new Date(from)), +offset(end, -most)))
-  return range(start, end).map((each) => {
-    const month = `${padded(each.getUTCFullYear(), 4)}-${padded(each.getUTCMonth() + 1, 2)}`
-    if (unit === 'year') return month.slice(0, 4)
-    return unit === 'month' ? month : `${month}-${padded(each.getUTCDate(), 2)}`
+  if (unit !== 'day')
+    return range(start, end).map((each) => dayIn(each).slice(0, { week: 10, month: 7, year: 4 }[unit]))
+  // Days are thousands, so they are written a month at a time.
+  const days = utcMonth.range(utcMonth.floor(start), end).flatMap((first) => {
+    const month = monthOf(first)
+    return dayEndings.slice(0, utcDay.count(first, utcMonth.offset(first))).map((ending) => month + ending)
   })
+  return days.slice(start.getUTCDate() - 1).slice(0, Math.max(0, utcDay.count(start, end)))
+}
+
+/** A range, cut wherever a new week, month or year begins. */
+export function cutInto({ from, to }: DayRange, unit: TimeUnit): DayRange[] {
+  const starts = intervals[unit].range(utcDay.offset(new Date(from)), utcDay.offset(new Date(to)))
+  const lasts = starts.map((start) => dayIn(new Date(+start - 1)))
+  return [from, ...starts.map(dayIn)].map((first, i) => ({ from: first, to: lasts[i] ?? to }))
 }
 
 /** The days of the period with this label. */

@@ -6,7 +6,7 @@ import { inArray, max } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Database, Db } from '../db/database'
 import type { RelayClient } from '../relay/relayClient'
-import type { Sum } from './sums'
+import type { Sum } from './tallies'
 
 /** The device's copy of the relay's table, a row for each currency. Every row has the same `last` day. */
 const rates = sqliteTable('rates', {

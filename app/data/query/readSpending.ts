@@ -12,7 +12,7 @@ import { uncategorised } from '../ledger/userRecord'
 import { isTimeUnit } from './groupings'
 import { runQuery } from './runQuery'
 import { countRecords, type Unknown } from './select'
-import { totalOf } from './sums'
+import { totalOf } from './tallies'
 import type { Figure, Line, Total } from './totals'
 
 type Grouping = NonNullable<SpendingQuery['by']>

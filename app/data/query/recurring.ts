@@ -91,8 +91,7 @@ export async function findRecurring(db: Db, { where, kinds }: Compiled, today: D
     sql`SELECT json_group_array(json_array(seq, ifnull(payee, title), (
         SELECT max(date) FROM records AS other INDEXED BY records_by_account
         WHERE other.kind IN ('spending', 'income') AND other.account_id IS records.account_id
-          AND other.currency = records.currency AND substr(other.date, 1, 7) >= substr(records.date, 1, 7)
-          AND other.date <= ${today})))
+          AND other.currency = records.currency AND other.date <= ${today})))
       FROM records NOT INDEXED WHERE seq IN ${among(all.map(({ last }) => last.seq))} AND ${where}`,
   )
   const known = new Map(latest.map(([seq, ...rest]) => [seq, rest]))

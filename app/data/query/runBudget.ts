@@ -8,7 +8,7 @@ import { listBudgets, type Budget } from '../ledger/budgets'
 import { categoryKey } from '../ledger/userRecord'
 import { countUnits, overlapOf, periodsIn } from './periods'
 import { compile } from './select'
-import type { Tally } from './sums'
+import type { Tally } from './tallies'
 import { nothing, totalIn, totalsIn, type Run, type Total } from './totals'
 
 /** With no period it is this month. "The last six months" ends today, but its last budget is for the whole month. */

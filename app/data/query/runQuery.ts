@@ -11,7 +11,7 @@ import { plansWithin } from './plans'
 import { findRecurring, listRecurring } from './recurring'
 import { budgetDays, runBudget } from './runBudget'
 import { compile, countRecords, listRecords, type RecordFilter, type Unknown } from './select'
-import { kindsOf, totalOf, type Tally } from './sums'
+import { kindsOf, totalOf, type Tally } from './tallies'
 import { nothing, totalIn, totalsIn, type Figure, type Line, type Run, type Total } from './totals'
 
 export type Answer = {
@@ -71,7 +71,9 @@ async function runSpending(run: Run, named: Period): Promise<Answer> {
   // A group is compared with its own counterpart, whether or not that was among the top ones then.
   const whole = query.by ? { ...run, query: { ...query, top: undefined } } : run
   const otherDays = upTo ? { ...other, to: upTo } : other
-  const before = otherDays ? await totalsIn(whole, otherDays) : []
+  const shown =
+    query.top && !isTimeUnit(query.by) ? new Set(now.flatMap(({ lines }) => lines.map(({ key }) => key))) : undefined
+  const before = otherDays ? await totalsIn(whole, otherDays, shown) : []
   const measured = (total: Total, period: Period): Total =>
     averaged(total, query, overlapOf({ from: first, to: today }, period))
 
@@ -163,7 +165,7 @@ function paired(total: Total, before: Total, { by, top }: SpendingQuery): [Total
   const isPart = total.count < total.whole.count
   return [
     { ...total, lines },
-    { ...before, lines: others, ...(isPart && totalOf(others)) },
+    { ...before, lines: others, ...(isPart ? totalOf(others) : before.whole) },
   ]
 }
 

@@ -33,8 +33,6 @@ export type RecordFilter = Omit<SpendingQuery, Shaping> & {
   series?: Groups
   /** The empty id stands for records without an account. */
   accountId?: string
-  /** For sums by payee. Elsewhere `groups` is faster. */
-  payeeKeys?: string[]
   /** The name of a measurement. */
   tracker?: string
   days?: Day[]
@@ -71,7 +69,6 @@ const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling)
   groups: async ({ by, labels }, { db }) => isInGroups(db, by, await keysOf(db, by, labels)),
   series: (series, at) => conditions.groups(series, at),
   accountId: (id, { db }) => isInGroups(db, 'account', [id]),
-  payeeKeys: (keys) => sql`payee_key IN ${among(keys)}`,
   tracker: async (name, { db }) => sql`category_key IN ${among(await trackersCalled(db, name))}`,
   notOn: (days) => sql`currency || date NOT IN ${among(days)}`,
   seqs: isAmong,
@@ -80,8 +77,8 @@ const conditions: { [Key in keyof Filters]: (value: Filters[Key], at: Compiling)
   ids: (ids) => sql`+seq IN (SELECT seq FROM records WHERE id IN ${among(ids)})`,
 }
 
-/** `where` leaves the kinds out, since each kind is a range of its own in an index. */
-export type Compiled = { kinds: RecordKind[]; where: SQL; unknown: Unknown }
+/** `where` leaves the kinds out, since each kind is a range of its own in an index. `undated` leaves the period out too. */
+export type Compiled = { kinds: RecordKind[]; where: SQL; undated: SQL; unknown: Unknown }
 
 /** The one place where a filter becomes SQL. `within` is one compiled before, whose words need not be looked up again. */
 export async function compile(db: Db, { kind, ...terms }: Partial<RecordFilter>, within?: Compiled): Promise<Compiled> {
@@ -91,17 +88,26 @@ export async function compile(db: Db, { kind, ...terms }: Partial<RecordFilter>,
     const value = filter[key]
     return value === undefined ? undefined : conditions[key](value, at)
   }
-  const all: Condition[] = []
-  for (const key of Object.keys(conditions)) all.push(await conditionOf(key as keyof Filters))
-  const where = sql.join([...all, within?.where ?? sql`true`].filter(Boolean), sql` AND `)
-  return { kinds: [kind ?? within?.kinds ?? []].flat(), where, unknown: at.unknown }
+  let { where = sql`true`, undated = where }: Partial<Compiled> = within ?? {}
+  for (const key of Object.keys(conditions)) {
+    const condition = await conditionOf(key as keyof Filters)
+    if (!condition) continue
+    where = sql`${where} AND ${condition}`
+    if (key !== 'from' && key !== 'to') undated = sql`${undated} AND ${condition}`
+  }
+  return { kinds: [kind ?? within?.kinds ?? []].flat(), where, undated, unknown: at.unknown }
 }
+
+const [no, yes] = ['0'.charCodeAt(0), '1'.charCodeAt(0)]
+const codesAtOnce = 8192
 
 /** A byte for each record says whether it is among these. With many, `IN` takes several times as long. */
 function isAmong(seqs: number[]): SQL {
+  const codes = new Uint8Array(seqs.reduce((last, seq) => Math.max(last, seq), 0)).fill(no)
+  for (const seq of seqs) codes[seq - 1] = yes
   let marks = ''
-  for (const seq of new Float64Array(seqs).sort())
-    if (seq > marks.length) marks += '1'.padStart(seq - marks.length, '0')
+  for (let at = 0; at < codes.length; at += codesAtOnce)
+    marks += Reflect.apply(String.fromCharCode, String, codes.subarray(at, at + codesAtOnce))
   return sql`substr(CAST(${marks} AS BLOB), seq, 1) IS CAST('1' AS BLOB)`
 }
 
@@ -110,7 +116,7 @@ async function holdsAny(db: Db, texts: string[], toQuery: (word: string) => stri
   const queries = texts.map((text) => wordsOf(text).map(toQuery).join(' AND '))
   const any = texts.filter((_, i) => !queries[i]).map((text) => sql`instr(title, ${text})`)
   const sought = queries.filter(Boolean).join(' OR ')
-  const hits = sql`SELECT json_group_array(rowid) FROM (SELECT rowid FROM record_words(${sought}) ORDER BY rowid)`
+  const hits = sql`SELECT json_group_array(rowid) FROM record_words(${sought})`
   if (sought) any.push(isAmong(await readJson(db, hits)))
   return any.length > 0 ? sql`(${sql.join(any, sql` OR `)})` : undefined
 }
@@ -195,17 +201,19 @@ const orders = {
 
 export type Slice = { order?: keyof typeof orders; limit: number; offset?: number }
 
+/** The `currency` index is for a filter that names one. */
 export async function listRecords(
   db: Db,
   filter: RecordFilter | Compiled,
   { order = 'latest', limit, offset = 0 }: Slice,
+  index: 'date' | 'currency' = 'date',
 ): Promise<UserRecord[]> {
   const { kinds, where } = await compiled(db, filter)
   // Each kind lies in order of date, so its first few are found without reading the rest.
   const firsts = kinds.map(
     (
       kind,
-    ) => sql`SELECT * FROM (SELECT seq, kind, date, ${order === 'earliest' ? sql`time` : sql`amount`} FROM records INDEXED BY records_by_date
+    ) => sql`SELECT * FROM (SELECT seq, kind, date, ${order === 'earliest' ? sql`time` : sql`amount`} FROM records INDEXED BY ${sql.raw(`records_by_${index}`)}
       WHERE kind = ${kind} AND ${where} ORDER BY ${orders[order]} LIMIT ${limit + offset})`,
   )
   const chosen = sql`SELECT seq FROM (${sql.join(firsts, sql` UNION ALL `)})

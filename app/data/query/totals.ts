@@ -7,10 +7,11 @@ import type { SpendingQuery } from '@va/contract/query/query'
 import type { Db } from '../db/database'
 import type { UserRecord } from '../ledger/userRecord'
 import { cycleKey, cycles, groupingOf, isTimeUnit, labelsOf, type Grouping } from './groupings'
-import { overlapOf, periodsIn, spanOf } from './periods'
+import { overlapOf, periodCalled, periodsIn, spanOf } from './periods'
 import { conversionsOf, convert, openConverter, type Converter } from './rates'
 import { compile, listRecords, type Compiled } from './select'
-import { merged, perCurrency, signOf, sumMoney, totalOf, type Shape, type Sum, type Tally } from './sums'
+import { sumMoney, type Shape } from './sums'
+import { merged, perCurrency, rounded, signOf, totalOf, withMoneyIn, type Sum, type Tally } from './tallies'
 
 /** A sum and, with `per`, its average and the number of days, weeks, months or records that it is over. */
 export type Figure = Tally & { average?: { amount: Amount; over: number } }
@@ -65,18 +66,26 @@ async function read({ db, query }: Run, within: Compiled, shape: Shape): Promise
   return { own, converter, sums: convert(own, converter), conversions: conversionsOf(own, converter) }
 }
 
-/** One period's figures in each currency, the most used first, or first the one that was converted to. */
-export async function totalsIn(run: Run, days: Period): Promise<Total[]> {
+/**
+ * One period's figures in each currency, the most used first, or first the one that was converted to.
+ * With `only`, the groups with other keys get no line.
+ */
+export async function totalsIn(run: Run, days: Period, only?: Set<string>): Promise<Total[]> {
   const { db, query, terms, today } = run
   const { top, split, sort = 'largest' } = query
   const by = groupingOf(query)
   const within = await compile(db, days, terms)
-  // Any grouping gives a total. By category is the quickest, unless dates narrow the search or are needed.
-  const anyGrouping = days.from || query.in || (top && sort === 'largest') ? 'month' : 'category'
   // Payees are thousands, so only those that are shown are split.
   const splitsLater = by === 'payee' || split === 'payee'
-  const found = await read(run, within, { by: by ?? anyGrouping, split: splitsLater ? undefined : split })
-  const payees = split === 'payee' ? (await read(run, within, { by: split })).sums : []
+  const shape: Shape = by
+    ? { by, split: splitsLater ? undefined : split, finds: sort === 'latest' ? sort : undefined }
+    : top && sort === 'largest'
+      ? { by: 'month', finds: sort }
+      : {}
+  const [payees, found] = await Promise.all([
+    split === 'payee' ? read(run, within, { by: split }).then(({ sums }) => sums) : [],
+    read(run, within, shape),
+  ])
   const currencies = perCurrency(found.sums).sort(
     (a, b) => Number(b.currency === query.in) - Number(a.currency === query.in),
   )
@@ -95,9 +104,14 @@ export async function totalsIn(run: Run, days: Period): Promise<Total[]> {
       ...days,
     }
     if (by) {
-      const shown = arrange(groups, by, { ...query, from: days.from, to: days.to }, today)
+      const shown = arrange(
+        only ? groups.filter(({ key }) => only.has(key)) : groups,
+        by,
+        { ...query, from: days.from, to: days.to },
+        today,
+      )
       const labels = await labelsOf(db, by, shown)
-      total.lines = shown.map((group, i) => ({ key: group.key, label: labels[i] ?? '', ...totalOf([group], currency) }))
+      total.lines = shown.map((group, i) => lineOf(group, labels[i] ?? '', currency))
     } else if (top) total.lines = await recordLines(run, within, found, currency)
 
     if (by && split) {
@@ -108,9 +122,9 @@ export async function totalsIn(run: Run, days: Period): Promise<Total[]> {
               split,
             )
           : undefined
-      const payeeKeys = (ranked ?? total.lines).map(({ key }) => key)
-      const theirs = splitsLater && (await compile(db, { payeeKeys, ...(!query.in && { currency }) }, within))
-      const cells = theirs ? (await read(run, theirs, { by, split })).sums.filter(isOwn) : sums
+      const theirs = { by, split, payees: (ranked ?? total.lines).map(({ key }) => key) }
+      const paid = query.in ? within : await compile(db, { currency }, within)
+      const cells = splitsLater ? (await read(run, paid, theirs)).sums.filter(isOwn) : sums
       const keys = new Set(total.lines.map(({ key }) => key))
       const shown = cells.filter(({ key }) => keys.has(key))
       const series =
@@ -135,6 +149,11 @@ export async function totalsIn(run: Run, days: Period): Promise<Total[]> {
   return totals
 }
 
+/** It is `totalOf` one group, without the copying that thousands of lines would pay for. */
+function lineOf({ key, amount, count, refunds = 0, income = 0 }: Group, label: string, currency: string): Line {
+  return withMoneyIn({ key, label, amount: rounded(amount, currency), count }, refunds, income, currency)
+}
+
 /** The `top` records that count towards one currency's total. */
 async function recordLines(
   { db, query, mostRecords = limits.rows }: Run,
@@ -151,16 +170,16 @@ async function recordLines(
     const isDaily = query.in !== undefined && paidIn !== query.in
     // The largest records lie in the months or days whose own largest rank highest, which spares reading the others.
     const ranked = merged(sums, ({ key, from }) => (isDaily ? from : key)).sort(
-      (a, b) => (order === 'largest' && b.largest - a.largest) || compare(b.to, a.to),
+      (a, b) => (order === 'largest' && b.largest - a.largest) || compare(b.key, a.key),
     )
     const isNarrowed = isDaily || (order === 'largest' && ranked.length > top)
-    const days = isNarrowed ? ranked.slice(0, top).flatMap((each) => periodsIn(each, 'day', 31)) : undefined
+    const days = isNarrowed
+      ? ranked.slice(0, top).flatMap(({ key }) => (isDaily ? key : periodsIn(periodCalled(key, 'month'), 'day', 31)))
+      : undefined
     // Each day has its own rate, so a smaller amount may be worth more.
     const limit = paidIn !== currency && order === 'largest' ? mostRecords : top
-    for (const record of await listRecords(db, await compile(db, { currency: paidIn, days }, within), {
-      order,
-      limit,
-    })) {
+    const theirs = await compile(db, { currency: paidIn, days }, within)
+    for (const record of await listRecords(db, theirs, { order, limit }, 'currency')) {
       const size = (record.amount ?? 0) * (found.converter?.factor(paidIn, record.date) ?? 1)
       const { id: key, title: label, kind } = record
       const parts = { refunds: kind === 'refund' ? size : 0, income: kind === 'income' ? size : 0 }
@@ -186,7 +205,7 @@ function checksumOf(sums: { amount: number }[], groups: Sum[]): number {
 
 const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b))
 
-type Group = Pick<Sum, 'key' | 'newest' | 'amount' | 'count'>
+type Group = Pick<Sum, 'key' | 'newest' | 'amount' | 'count'> & Partial<Sum>
 
 /** Orders one currency's groups and keeps the `top` ones, which are the largest unless `sort` says the latest. */
 function arrange(groups: Sum[], by: Grouping, query: SpendingQuery, today: Day): Group[] {

@@ -9,7 +9,7 @@ import type { Db } from '../db/database'
 import { spellingOf } from '../ledger/spendingTotals'
 import type { UserRecord } from '../ledger/userRecord'
 import { compile, countRecords, listRecords, type Compiled, type RecordFilter } from '../query/select'
-import { kindsOf } from '../query/sums'
+import { kindsOf } from '../query/tallies'
 import { keywordMatches, keywordsOf } from './keywordMatches'
 import { readsOfRecords, type Reads, type Sent } from './reads'
 

@@ -54,6 +54,14 @@ const dropRungTimers = [
   ))) WHERE key = 'timers'`,
 ]
 
+/** Each holds all that a sum needs, and a group's records of one kind and currency in order of date. */
+const indexSumsByDate = [
+  ...['category', 'account', 'account_category'].map((name) => `DROP INDEX records_by_${name}`),
+  'CREATE INDEX records_by_currency ON records (kind, currency, date, seq, amount, category_key)',
+  'CREATE INDEX records_by_category ON records (kind, category_key, currency, date, seq, amount)',
+  'CREATE INDEX records_by_account ON records (kind, account_id, currency, date, amount, category_key)',
+]
+
 /** Append only: a database's `user_version` counts how many of these it has run. */
 export const migrations: Migration[] = [
   createPreferences,
@@ -74,4 +82,5 @@ export const migrations: Migration[] = [
   createPins,
   keepAttachments,
   dropRungTimers,
+  indexSumsByDate,
 ]
