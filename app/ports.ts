@@ -218,6 +218,7 @@ export type Ports = {
   newId: () => string
   /** Fit for a key. */
   randomBytes: (count: number) => Uint8Array
+  nextFrame: (draw: () => void) => void
 
   speech: Speech
   /** A voice for this language that works on the device. One that would send the text to a server never counts. */

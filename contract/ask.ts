@@ -145,8 +145,9 @@ export type AskRequest = typeof AskRequest.infer
  * What a client may say that it can do. The relay uses none of these with a client that did not name it.
  * `queries`: it reads queries strictly, relative periods included. `read_records`: it answers that tool's calls.
  * `markup`: it draws marked text. `edits`: it changes a screen in place. `pictures`: it draws named pictures. `proposals`: it knows every kind of save button.
+ * `parts`: with `markup`, it draws a component while that is being written.
  */
-export const abilities = ['queries', 'read_records', 'markup', 'edits', 'pictures', 'proposals'] as const
+export const abilities = ['queries', 'read_records', 'markup', 'edits', 'pictures', 'proposals', 'parts'] as const
 export type Ability = (typeof abilities)[number]
 
 export const clientCan = ({ can }: Pick<AskRequest, 'can'>, ability: Ability): boolean =>

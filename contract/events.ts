@@ -26,6 +26,10 @@ export const AskEvent = type.or(
   { type: "'title'", title: 'string' },
   // `text` continues what came before at that index. The `component` event replaces it.
   { type: "'draft'", index: 'number.integer >= 0', text: 'string', 'marked?': 'true' },
+  // A component with only the items that are new at that index. If `open`, drafts continue its last text.
+  { type: "'part'", index: 'number.integer >= 0', component: 'unknown', 'open?': 'true' },
+  // The drafts and parts at that index came to nothing.
+  { type: "'withdraw'", index: 'number.integer >= 0' },
   // The receiver reads `component` with `parseComponent`, so that a type it lacks costs only that component.
   { type: "'component'", index: 'number.integer >= 0', component: 'unknown' },
   { type: "'working'", working: Working },

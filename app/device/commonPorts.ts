@@ -121,7 +121,16 @@ export const voiceOf = (say: (text: string, onEnd: () => void) => void, silence:
 })
 
 type Common =
-  'network' | 'now' | 'region' | 'newId' | 'randomBytes' | 'analytics' | 'referral' | 'copyText' | 'keepAwake'
+  | 'network'
+  | 'now'
+  | 'region'
+  | 'newId'
+  | 'randomBytes'
+  | 'nextFrame'
+  | 'analytics'
+  | 'referral'
+  | 'copyText'
+  | 'keepAwake'
 
 /** The adapters whose libraries work alike on a phone and in a browser. */
 export function commonPorts(relayUrl: string): Pick<Ports, Common> {
@@ -132,6 +141,7 @@ export function commonPorts(relayUrl: string): Pick<Ports, Common> {
     region: watchRegion(),
     newId: randomUUID,
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+    nextFrame: (draw) => void requestAnimationFrame(draw),
     analytics: analytics({ key: process.env.EXPO_PUBLIC_POSTHOG_KEY, host: process.env.EXPO_PUBLIC_POSTHOG_HOST }),
     referral: referral(relay),
     async copyText(text) {

@@ -152,7 +152,15 @@ export function useHost(hosting: Hosting): Host {
 type Props = Hosting & Omit<ScreenViewProps, 'host'> & { working?: Working | null }
 
 /** A screen whose components can act: ask, open, remember and resolve again. */
-export function HostedScreen({ working, isNew, underTitle, above, children, ...hosting }: Props): ReactElement {
+export function HostedScreen({
+  working,
+  isNew,
+  growing,
+  underTitle,
+  above,
+  children,
+  ...hosting
+}: Props): ReactElement {
   const host = useHost(hosting)
   const sources = working?.sources ?? []
   const gaps = working ? gapsIn(working) : ''
@@ -163,6 +171,7 @@ export function HostedScreen({ working, isNew, underTitle, above, children, ...h
         results={hosting.results}
         host={host}
         isNew={isNew}
+        growing={growing}
         above={above}
         underTitle={
           (sources.length > 0 || gaps !== '' || underTitle) && (

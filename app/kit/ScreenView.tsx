@@ -23,16 +23,19 @@ import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { space, useColors } from '../ui/theme'
 import { ChangedContext } from './edit/changed'
+import { GrowthContext, type Growing } from './growth'
 import { DrawnContext, ScreenContext, type Host, type ViewProps } from './host'
 import { MarkupContext, NewWordsContext } from './markup/RichText'
 import { FindingsView, hasFindings } from './results/FindingsView'
 
 type Props<T extends ComponentType> = Pick<ViewProps<T>, 'host' | 'isNew' | 'isOpening'> & {
   component: KitComponent<T>
+  growing?: Growing
 }
 
-function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest }: Props<T>): ReactElement {
+function Guarded<T extends ComponentType>({ component, isNew: isNewNow, growing, ...rest }: Props<T>): ReactElement {
   const [isNew] = useState(isNewNow)
+  const [ended] = useState(growing && ('ended' as const))
   const drawn = useMemo(() => (viewOf(component.type).drawsMarkup ? component : withoutMarkup(component)), [component])
   const { type, id, props, origin, coverage, marked, typeset, sources, pictures } = drawn
   const newWords = use(ChangedContext)?.get(id)
@@ -40,16 +43,23 @@ function Guarded<T extends ComponentType>({ component, isNew: isNewNow, ...rest 
   const reach = useMemo(() => ({ host: rest.host, pictures }), [rest.host, pictures])
   return (
     // A text takes the place of its own draft, so an entrance would make the words blink.
-    <Appear still={!isNew || type === 'text'} testID={`kit-${type}`} style={styles.component}>
+    <Appear
+      still={!isNew || type === 'text'}
+      testID={`kit-${type}`}
+      aria-busy={growing && true}
+      style={styles.component}
+    >
       <ErrorBoundary resetKeys={[component]} fallback={<Notice text="This part of the answer could not be shown." />}>
         <MarkupContext value={markup}>
           <NewWordsContext value={newWords}>
             <DrawnContext value={reach}>
-              {hasFindings(coverage) ? (
-                <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
-              ) : (
-                createElement<ViewProps<T>>(viewOf(type), { id, props, origin, coverage, typeset, isNew, ...rest })
-              )}
+              <GrowthContext value={growing ?? ended}>
+                {hasFindings(coverage) ? (
+                  <FindingsView {...{ type, props, origin, coverage }} host={rest.host} />
+                ) : (
+                  createElement<ViewProps<T>>(viewOf(type), { id, props, origin, coverage, typeset, isNew, ...rest })
+                )}
+              </GrowthContext>
             </DrawnContext>
           </NewWordsContext>
         </MarkupContext>
@@ -72,7 +82,7 @@ function Filled({ component, result, ...rest }: Props<ComponentType> & { result?
 
 /** One component in its own error boundary. The end of the stream changes `isNew`, which must not draw it again. */
 const ComponentView = memo(Filled, (before, after) =>
-  (['component', 'result', 'host', 'isOpening'] as const).every((key) => before[key] === after[key]),
+  (['component', 'result', 'host', 'isOpening', 'growing'] as const).every((key) => before[key] === after[key]),
 )
 
 const isChip = ({ type, props }: KitComponent): boolean =>
@@ -97,6 +107,8 @@ export type ScreenViewProps = PropsWithChildren<{
   host: Host
   /** The screen is streaming in, so what arrives may animate. */
   isNew: boolean
+  /** The components that are still being written, by id. */
+  growing?: ReadonlyMap<string, Growing>
   underTitle?: ReactNode
   /** What to draw above a component, by its id: a mark, or a placeholder for one that is still on its way. */
   above?: ReadonlyMap<string, ReactNode>
@@ -108,6 +120,7 @@ export function ScreenView({
   results,
   host,
   isNew,
+  growing,
   underTitle,
   above,
   children,
@@ -120,6 +133,7 @@ export function ScreenView({
       result={results?.[component.id]}
       host={host}
       isNew={isNew}
+      growing={growing?.get(component.id)}
       isOpening={components[0] === component}
     />
   )

@@ -9,6 +9,8 @@ export type Definition<Props> = {
   /** For the prompt: shorthand to imitate. A test proves that each one is valid. */
   usage: Fields[]
   props: (written: unknown) => Props | ArkErrors
+  /** For a part, where `props` demands more than the first items can give. */
+  partProps?: (written: unknown) => NoInfer<Props> | ArkErrors
   /** Shorthand to long form. Anything unexpected passes through, for `props` to refuse. */
   expand: (head: unknown, rest: Fields) => Fields
   shorten: (props: NoInfer<Props>) => [head: unknown, rest?: Fields]

@@ -5,7 +5,7 @@ import { defineComponent } from './defineComponent'
 import { Cell, Words, quotable } from './fields'
 
 // A recipe with a line missing is a wrong recipe, so one bad line costs all of it.
-const Lines = Words.array().atLeastLength(1).atMostLength(limits.rows)
+const Lines = Words.array().atMostLength(limits.rows)
 
 /**
  * A mark: `{200}` scales, `{1 egg|eggs}` has a second form, and `{1 hr 10 min|70}` is a time, in minutes.
@@ -23,7 +23,7 @@ const Servings = quotable(type('0 < number <= 10000'))
 const Written = type({
   '+': 'delete',
   ingredients: Lines,
-  steps: Lines,
+  steps: Lines.default(() => []),
   'marks?': 'unknown',
   'title?': Cell,
   'servings?': Servings,
@@ -45,11 +45,14 @@ function splitMarks({ marks: given, ingredients, steps, ...rest }: typeof Writte
   return agree ? { ...clean, marks } : clean
 }
 
+const Begun = Written.pipe(splitMarks)
+
 export const recipe = defineComponent({
   description:
     'In ingredients and steps, brace every amount that grows with servings (not sizes or per-piece amounts), with |the other of singular and plural if it differs, and every time, with |minutes. Optional: image; scaleTo (other servings, scaled for you).',
   usage: [{ recipe: ['{2 eggs|egg}'], steps: ['Boil in {0.5} l water for {7 min|7}.'], servings: 1 }],
-  props: Written.pipe(splitMarks),
+  props: Begun.narrow(({ ingredients, steps }) => ingredients.length > 0 && steps.length > 0),
+  partProps: Begun,
   expand: (ingredients, rest) => ({ ...rest, ingredients }),
   shorten: ({ ingredients, steps, marks = { ingredients, steps }, ...rest }) => [
     marks.ingredients,

@@ -1,6 +1,7 @@
-import { isFields, isSameJson, type Fields } from '../json'
+import { isFields, isSameJson, omit, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType } from '../kit'
 import { queryOf } from '../query/query'
+import { growthOf } from './parts'
 import { parseComponent, unfilled, type KitComponent, type ParsedComponent, type ScreenSpec } from './spec'
 
 export type WrittenComponent = { type: ComponentType; props: Fields }
@@ -31,9 +32,12 @@ function fromShorthand(written: Fields): WrittenComponent | undefined {
   return { type, props: isFields(head) ? { ...rest, ...head } : definitionOf(type).expand(head, rest) }
 }
 
+/** What is drawn as it is written comes last, so that a model which imitates this moves nothing with a late title. */
 export function shortenComponent({ type, props }: Pick<KitComponent, 'type' | 'props'>): Fields {
   const [head, rest] = definitionOf(type).shorten(props)
-  return { [type]: head, ...rest }
+  const { lists = [], words = '' } = growthOf(type) ?? {}
+  const written = { [type]: head, ...rest }
+  return queryOf({ props }) ? written : { ...omit(written, ...lists, words), ...written }
 }
 
 /** Validates what a model wrote, with nothing filled in. */

@@ -99,13 +99,22 @@ export type ParsedComponent = {
 }
 
 /** Validates one long-form component, or gives nothing if it cannot be shown. */
-export function parseComponent(value: unknown): ParsedComponent | undefined {
+export const parseComponent = (value: unknown): ParsedComponent | undefined => parse(value, false)
+
+/** The same for some items of a component that is still being written. One with a query has no parts. */
+export function parsePart(value: unknown): ParsedComponent | undefined {
+  const parsed = parse(value, true)
+  return parsed && queryOf(parsed.component) ? undefined : parsed
+}
+
+function parse(value: unknown, isPart: boolean): ParsedComponent | undefined {
   const envelope = Envelope(value)
   if (envelope instanceof type.errors || !isComponentType(envelope.type)) return undefined
   const present = withoutNulls(envelope.props)
   if (!isFields(present)) return undefined
   const written = expandSpending(present)
-  const props = definitionOf(envelope.type).props(written)
+  const definition = definitionOf(envelope.type)
+  const props = ((isPart && definition.partProps) || definition.props)(written)
   if (props instanceof type.errors) return undefined
   if (queryOf({ props }) && hasUnknownKey(props, written)) return undefined
   // One figure has no series.

@@ -116,6 +116,7 @@ async function converse(
   const read = (): unknown[] => [files?.quoted, ...tools.shared()]
   const pictured = withPictures(componentBuilder(request, tools, ports.films), request, ports.pictureShelf, read)
   const build = withMarkup(pictured, request, signal, citer(request, tools))
+  const draws = { drawsMarkup: clientCan(request, 'markup'), drawsParts: clientCan(request, 'parts') }
   let { primary: provider, alternate } = ports
   let toldToStop = false
   let toldToMend = false
@@ -132,7 +133,7 @@ async function converse(
   for (;;) {
     emit({ type: 'status', step: 'thinking' })
     const hasSources = tools.working().sources.length > 0
-    const screen = screenWriter(build, { emit, restart, signal, hasSources, drawsMarkup: clientCan(request, 'markup') })
+    const screen = screenWriter(build, { emit, restart, signal, hasSources, ...draws })
     const reply = await callModel(
       provider,
       { ...opening, messages, mayCallTools: tools.mayRun() },

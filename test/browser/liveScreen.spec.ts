@@ -74,3 +74,56 @@ test('a screen is drawn once as it streams, answers on the spot, and remembers',
   await expectChanges()
   expect(model.requests).toHaveLength(1)
 })
+
+test('items are drawn as they close, move nothing, and keep a tick', async ({ page, app, model }) => {
+  // Each piece ends with an item, and the words that show that it has been drawn.
+  const pieces = Object.entries({
+    Passport: '{"ui":[{"title":"To pack","as":"checklist","list":["Passport"',
+    'A raincoat': ',"A raincoat that folds into its own pocket"',
+    Tea: '],"id":"pack"},{"table":["What","Why","EUR"],"rows":[["Tea","For the long wait at the station","3"]',
+    '1,250.00': ',["Accommodation","Seven nights","1,250.00"]',
+    Maps: ',["Maps","Offline","0"]',
+    Speed: ']},{"comparison":["Train","Bus"],"rows":[["Speed","2 h","4 h"]',
+    Comfort: ',["Comfort on board","Wide seats, a table and a dining car","Narrow"]',
+    '2 eggs': ']},{"servings":2,"recipe":["{2} eggs"',
+    Boil: '],"steps":["Boil for {7 min|7}."',
+    Belém: ']},{"map":[["Belém",38.69,-9.21]',
+    Sintra: ',["Sintra",38.8,-9.38,"Palaces"]',
+    print: ']},{"lang":"python","code":"print(1)\\n',
+    longer: '# This line is much longer than any phone is wide\\n',
+    'Dear Sam': '"},{"draft":[["Warm","Dear Sam, ',
+    Yours: `${'thank you so much. '.repeat(9)}\\n\\nYours `,
+  }).map(([words, text]) => ({ words, text, pause: gate() }))
+  model.script({ chunks: [...pieces.flatMap(({ text, pause }) => [text, pause]), 'ever"]]}]}'] })
+  await app.start()
+  await app.ask('Plan my trip')
+
+  const moved = await page.evaluateHandle(() => {
+    const places = new Map()
+    return () =>
+      [...document.querySelectorAll('[data-testid^=kit-] [dir]:not(span, button *), [role=checkbox]')].flatMap((it) => {
+        let [left, top] = [0, 0]
+        for (let box = it; box; box = box.offsetParent) [left, top] = [left + box.offsetLeft, top + box.offsetTop]
+        const place = `${left} ${top} ${getComputedStyle(it).fontSize}`
+        if (!places.has(it)) places.set(it, place)
+        return places.get(it) === place || it.closest('[data-testid=kit-map]') ? [] : it.textContent
+      })
+  })
+  const passport = page.getByRole('checkbox', { name: 'Passport' })
+  const firstCell = () =>
+    page.getByRole('cell', { name: 'Tea' }).evaluate((cell) => {
+      const [, props] = Object.entries(cell).find(([key]) => key.startsWith('__reactProps'))
+      return (cell.firstProps ??= props) === props ? 'drawn once' : 'drawn again'
+    })
+  for (const { words, pause } of pieces) {
+    await page.locator('[aria-busy=true]').getByText(words).first().waitFor()
+    if (words === 'Passport') await passport.click()
+    if (['Tea', 'Maps', 'Speed'].includes(words)) expect(await firstCell()).toBe('drawn once')
+    if (words === 'Yours') await expect(page.getByTestId('kit-draft').getByLabel('Copy')).toBeDisabled()
+    expect(await moved.evaluate((list) => list()), words).toEqual([])
+    pause.open()
+  }
+  await app.button('Save screen').waitFor()
+  expect(await moved.evaluate((list) => list())).toEqual([])
+  await expect(passport).toBeChecked()
+})

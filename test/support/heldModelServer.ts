@@ -7,7 +7,7 @@ const chunk = (content: string, finish_reason: string | null) =>
   `data: ${JSON.stringify({ choices: [{ index: 0, delta: { content }, finish_reason }] })}\n\n`
 
 async function drip(response: ServerResponse) {
-  for (const piece of ['{"title":"Café","ui":[', '{"card":"Lisboa"},', '{"card":"東京"},', '{"card":"🌍"}']) {
+  for (const piece of ['{"title":"Café","ui":[', '{"card":"Lisboa"},{"list":["Porto"', ',"東京"', ']},{"card":"🌍"}']) {
     response.write(chunk(piece, null))
     await sleep(80)
   }

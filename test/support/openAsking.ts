@@ -56,6 +56,7 @@ export async function openAsking(
     now: () => device.now,
     newId: randomUUID,
     randomBytes,
+    nextFrame: (draw: () => void) => void setImmediate(draw),
     network: real ?? { watch: (listener: (isOnline: boolean) => void) => (listener(true), () => {}) },
     region: () => ({ locale: 'en-GB', timeZone: 'Europe/Berlin', temperature: 'C' as const }),
     analytics: { setEnabled() {}, track: (event: AnalyticsEvent) => void device.tracked.push(event) },

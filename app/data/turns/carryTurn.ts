@@ -1,8 +1,9 @@
 import type { AskRequest, SharedRecords } from '@va/contract/ask'
 import { calendarWindow, dayOf, shiftDay, type Day, type DayRange } from '@va/contract/day'
 import type { AskEvent } from '@va/contract/events'
+import { omit } from '@va/contract/json'
 import { queryOf } from '@va/contract/query/query'
-import { parseComponent, unfilled, unusedId } from '@va/contract/screen/spec'
+import { parseComponent, parsePart, unfilled, unusedId } from '@va/contract/screen/spec'
 import { wordsOf } from '../../format/words'
 import type { AskSources } from '../account/openStores'
 import { resolve } from '../query/resolve'
@@ -44,6 +45,7 @@ function answerReceiver(
   sources: AskSources,
 ): (event: Exclude<AskEvent, { type: 'read_records' }>) => Promise<TurnEvent> {
   const today = dayOf(new Date(turn().createdAt))
+  const partIds = new Map<number, string>()
   let slots: Slot[] = []
   let working: Turn['working'] = null
 
@@ -56,6 +58,14 @@ function answerReceiver(
     const component = { ...written, id }
     const { [id]: result } = await resolve({ components: [component] }, sources, today)
     return { index, component, result, isDamaged: parsed.trimmed && !result }
+  }
+
+  /** A model may name a component only after its items, which the user may have ticked by then. */
+  function carryState(from?: string, to?: string): void {
+    const { viewStates } = sources.stores
+    const state = viewStates.get(turn().id)
+    if (!from || !to || from === to || !state || !Object.hasOwn(state, from)) return
+    viewStates.set(turn().id, { ...omit(state, from), [to]: state[from] }).catch(() => {})
   }
 
   async function missingAgenda(): Promise<Slot | undefined> {
@@ -76,10 +86,19 @@ function answerReceiver(
       return edited ? { ...event, edited } : { type: 'error', error: 'edit_failed' }
     }
     if (event.type === 'done') return { ...event, agenda: await missingAgenda() }
-    if (event.type === 'start') slots = []
+    if (event.type === 'start') {
+      slots = []
+      partIds.clear()
+    }
     if (event.type === 'working') working = event.working
+    if (event.type === 'part') {
+      const part = parsePart(event.component)?.component
+      if (part) partIds.set(event.index, part.id)
+      return { type: 'progress', event: { ...event, part } }
+    }
     if (event.type !== 'component') return { type: 'progress', event }
     const slot = await receive(event.index, event.component)
+    carryState(partIds.get(slot.index), slot.component?.id)
     slots.push(slot)
     return { type: 'progress', event: { type: 'component', slot } }
   }

@@ -59,7 +59,9 @@ export type LiveTurns = Omit<StoreApi<Record<string, LiveTurn>>, 'setState'> & {
   watch: () => Unsubscribe
 }
 
-type Sources = AskSources & { ports: Pick<Ports, 'randomBytes'> & { network: Pick<Ports['network'], 'watch'> } }
+type Sources = AskSources & {
+  ports: Pick<Ports, 'randomBytes' | 'nextFrame'> & { network: Pick<Ports['network'], 'watch'> }
+}
 
 /** What has arrived is stored this often, so that it is there after a restart even with no connection. */
 const storeEveryMs = 1000
@@ -138,6 +140,7 @@ export function createLiveTurns(sources: Sources): LiveTurns {
     actors.get(turnId)?.stop()
     actors.set(turnId, actor)
     let stored = drawn
+    let awaitsFrame = false
     let storing: ReturnType<typeof setTimeout> | undefined
 
     function storeSoFar(): void {
@@ -148,16 +151,33 @@ export function createLiveTurns(sources: Sources): LiveTurns {
       stores.threads.saveOutcome({ ...latest(), ...outcome, state: 'streaming', errorCode: null }).catch(() => {})
     }
 
+    function show(): void {
+      if (actors.get(turnId) !== actor) return
+      const [snapshot, turn] = [actor.getSnapshot(), latest()]
+      const state = snapshot.matches({ inFlight: 'sending' }) ? turn.state : 'streaming'
+      const { progress } = snapshot.context
+      setState({ [turnId]: { turn: turn.state === state ? turn : { ...turn, state }, progress } })
+    }
+
+    /** Words and items can come faster than the screen is drawn. */
+    function showAtNextFrame(): void {
+      if (awaitsFrame) return
+      awaitsFrame = true
+      ports.nextFrame(() => {
+        awaitsFrame = false
+        show()
+      })
+    }
+
     actor.subscribe((snapshot) => {
-      const { progress, ending } = snapshot.context
-      const turn = latest()
+      const { progress, ending, hasGrown } = snapshot.context
       if (ending) {
         actors.delete(turnId)
         clearTimeout(storing)
-        return finish(turn, progress, ending)
+        return finish(latest(), progress, ending)
       }
-      const state = snapshot.matches({ inFlight: 'sending' }) ? turn.state : 'streaming'
-      setState({ [turnId]: { turn: turn.state === state ? turn : { ...turn, state }, progress } })
+      if (hasGrown) return showAtNextFrame()
+      show()
       const hasNews = wholeSlots(progress).length !== wholeSlots(stored).length || progress.working !== stored.working
       if (hasNews) storing ??= setTimeout(storeSoFar, storeEveryMs)
     })

@@ -1,5 +1,6 @@
 import type { AskEvent, ProviderRole, Step } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
+import { withPart, withWords } from '@va/contract/screen/parts'
 import type { Result, Results } from '@va/contract/screen/results'
 import { unusedId, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import type { Working, WorkingStep } from '@va/contract/working'
@@ -12,13 +13,13 @@ import type { Turn } from './turn'
 /** One place on the screen, as the relay numbers them. */
 export type Slot = {
   index: number
-  /** Absent while it is a draft, and if it could not be read. */
+  /** Absent while it is being written, and if it could not be read. */
   component?: KitComponent
   result?: Result
-  /** The words so far of a text that is still being written. */
-  draft?: string
-  /** The draft holds markup. */
-  marked?: true
+  /** What there is of a component that is still being written. It is drawn, and never stored. */
+  soFar?: KitComponent
+  /** That ends in the middle of a text. */
+  isOpen?: boolean
   /** Some or all of it could not be shown. */
   isDamaged?: boolean
   /** What arrived, if none of it could be read. */
@@ -38,7 +39,9 @@ export type Progress = {
 }
 
 export type ProgressEvent =
-  Exclude<AskEvent, { type: 'component' | 'read_records' | 'done' | 'error' }> | { type: 'component'; slot: Slot }
+  | Exclude<AskEvent, { type: 'component' | 'part' | 'read_records' | 'done' | 'error' }>
+  | { type: 'component'; slot: Slot }
+  | { type: 'part'; index: number; part?: KitComponent; open?: true }
 
 export const noProgress: Progress = {
   provider: null,
@@ -59,8 +62,7 @@ export const progressOf = ({ provider, working, screen, results }: Turn): Progre
   slots: screen?.components.map((component, index) => ({ index, component, result: results[component.id] })) ?? [],
 })
 
-export const wholeSlots = ({ slots }: Pick<Progress, 'slots'>): Slot[] =>
-  slots.filter(({ draft }) => draft === undefined)
+export const wholeSlots = ({ slots }: Pick<Progress, 'slots'>): Slot[] => slots.filter(({ soFar }) => !soFar)
 
 export const isWaiting = (progress?: Progress): boolean => progress?.link === 'waiting' || progress?.link === 'overdue'
 
@@ -78,13 +80,26 @@ function advance(progress: Progress, event: ProgressEvent): Progress {
       return { ...progress, calls: event.steps }
     case 'component':
       return withSlot(progress, event.slot)
-    case 'draft': {
-      const { index } = event
-      const before = progress.slots.find((slot) => slot.index === index)
-      if (before && before.draft === undefined) return progress
-      return withSlot(progress, { index, draft: (before?.draft ?? '') + event.text, marked: event.marked })
+    case 'withdraw':
+      return { ...progress, slots: progress.slots.filter(({ index }) => index !== event.index) }
+    case 'draft':
+    case 'part': {
+      const before = progress.slots.find(({ index }) => index === event.index)
+      return before && !before.soFar ? progress : withSlot(progress, grown(before, event))
     }
   }
+}
+
+function grown(before: Slot | undefined, event: Extract<ProgressEvent, { type: 'draft' | 'part' }>): Slot {
+  const { index } = event
+  if (event.type === 'draft') {
+    // A text takes the id that it is likely to get, so that it is not drawn twice.
+    const soFar = before?.soFar ?? { type: 'text', id: `c${index + 1}`, props: { text: '' } }
+    return { index, soFar: withWords(soFar, event), isOpen: true }
+  }
+  // After a part that this app cannot read, the place stays empty until its component is whole.
+  if (!event.part) return { index }
+  return { index, soFar: withPart(before?.soFar, event.part, before?.isOpen), isOpen: event.open }
 }
 
 function withSlot(progress: Progress, slot: Slot): Progress {
@@ -101,22 +116,25 @@ export function screenSoFar({ title, slots }: Pick<Progress, 'title' | 'slots'>)
   const ids = idsIn(slots)
   const components: KitComponent[] = []
   const results: Results = {}
-  for (const { index, component, result, draft, marked } of slots) {
+  for (const { component, result, soFar } of slots) {
     if (components.length === limits.components) break
     if (component) components.push(component)
     if (component && result) results[component.id] = result
-    if (draft === undefined) continue
-    // A draft takes the id that its component is likely to get, so that the text is not drawn twice.
-    const id = unusedId(`c${index + 1}`, ids)
+    if (!soFar) continue
+    const id = unusedId(soFar.id, ids)
     ids.add(id)
-    components.push({ type: 'text', id, props: { text: draft }, ...(marked && { marked }) })
+    components.push(id === soFar.id ? soFar : { ...soFar, id })
   }
   return { screen: { version: 1, title, components }, results }
 }
 
+/** What is being added to each component that is still being written, by its id. */
+export const growingIn = ({ slots }: Progress): Map<string, 'items' | 'words'> =>
+  new Map(slots.flatMap(({ soFar, isOpen }) => (soFar ? [[soFar.id, isOpen ? 'words' : 'items'] as const] : [])))
+
 /** The ids of the components that overtook the one before them. */
 export const afterGaps = ({ slots }: Progress): string[] =>
-  slots.flatMap(({ index, component }, i) =>
+  slots.flatMap(({ index, soFar, component = soFar }, i) =>
     component && index > (slots[i - 1]?.index ?? -1) + 1 ? [component.id] : [],
   )
 
@@ -132,7 +150,8 @@ export type Answering = (tell: (event: TurnEvent) => void, signal: AbortSignal) 
 
 /** `drawn` is what is on screen already. It stays there until as much has been `heard` again. */
 type Input = { answering: Answering; drawn?: Progress }
-type Context = Input & { heard: Progress; progress: Progress; ending?: Ending }
+/** `hasGrown` says that the last event only added to a component that is being written. */
+type Context = Input & { heard: Progress; progress: Progress; hasGrown?: boolean; ending?: Ending }
 
 function hear(heard: Progress, drawn?: Progress): Pick<Context, 'heard' | 'drawn' | 'progress'> {
   const isBehind = drawn && (heard.provider === null || wholeSlots(heard).length < wholeSlots(drawn).length)
@@ -163,9 +182,17 @@ export const turnMachine = setup({
       on: {
         progress: {
           target: '.streaming',
-          actions: assign(({ context, event }) => hear(advance(context.heard, event.event), context.drawn)),
+          actions: assign(({ context, event: { event } }) => ({
+            ...hear(advance(context.heard, event), context.drawn),
+            hasGrown: event.type === 'draft' || event.type === 'part',
+          })),
         },
-        link: { actions: assign(({ context, event }) => hear({ ...context.heard, link: event.link }, context.drawn)) },
+        link: {
+          actions: assign(({ context, event }) => ({
+            ...hear({ ...context.heard, link: event.link }, context.drawn),
+            hasGrown: false,
+          })),
+        },
         done: { target: 'done', actions: { type: 'end', params: ({ event }) => event } },
         error: { target: 'failed', actions: { type: 'end', params: ({ event }) => event } },
         cancel: { target: 'cancelled', actions: { type: 'end', params: ({ event }) => event } },

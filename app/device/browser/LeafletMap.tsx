@@ -37,7 +37,17 @@ export function LeafletMap({ pins, selected, onSelect, dark, colors, tiles }: Pr
     streets
       .once('tileload', () => (hasTile = true))
       .once('load', () => hasTile || giveUp(new Error('No map tile loaded')))
+    drawn.current = { map, markers: [] }
+    return () => {
+      streets.off('load')
+      map.remove()
+    }
+  }, [tiles])
 
+  // Pins arrive one at a time, and the streets under them stay.
+  useEffect(() => {
+    if (!container.current || !drawn.current) return
+    const { map } = drawn.current
     const { longitude } = pinFrame(pins)
     const places = pins.map(({ lat, lng }) => Leaflet.latLng(lat, lng + 360 * Math.round((longitude - lng) / 360)))
     const fit = (): Leaflet.Map =>
@@ -61,8 +71,7 @@ export function LeafletMap({ pins, selected, onSelect, dark, colors, tiles }: Pr
     resizes.observe(container.current)
     return () => {
       resizes.disconnect()
-      streets.off('load')
-      map.remove()
+      markers.forEach((marker) => marker.remove())
     }
   }, [pins, tiles])
 

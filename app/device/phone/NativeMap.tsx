@@ -1,5 +1,5 @@
 import Constants from 'expo-constants'
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { Platform, StyleSheet, Text, View } from 'react-native'
 import MapView, { Marker } from 'react-native-maps'
 import type { MapProps } from '../../ports'
@@ -13,6 +13,15 @@ export function NativeMap({ pins, selected, onSelect, dark, colors }: MapProps):
   const chosen = selected === undefined ? undefined : pins[selected]
   const appearance = dark ? 'dark' : 'light'
 
+  // Pins arrive one at a time, and the map opened on the first.
+  const framed = useRef(pins.length)
+  const [isReady, setReady] = useState(false)
+  useEffect(() => {
+    if (!isReady || framed.current === pins.length) return
+    framed.current = pins.length
+    map.current?.animateToRegion(pinFrame(pins))
+  }, [isReady, pins])
+
   useEffect(() => {
     if (chosen) map.current?.animateCamera({ center: { latitude: chosen.lat, longitude: chosen.lng } })
   }, [chosen])
@@ -24,6 +33,7 @@ export function NativeMap({ pins, selected, onSelect, dark, colors }: MapProps):
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={pinFrame(pins)}
+      onMapReady={() => setReady(true)}
       userInterfaceStyle={appearance}
       // One finger scrolls the page. Two zoom the map, and choosing a pin moves it.
       scrollEnabled={false}

@@ -6,8 +6,9 @@ import { Fragment, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { nameDay } from '../../format/time'
 import { Divider, EmptyNote } from '../../ui/Card'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { space } from '../../ui/theme'
+import { useGrowingFold, useHasGrown, useIsGrowing } from '../growth'
 import type { Shown, ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
@@ -23,12 +24,13 @@ const State = type({ 'flipped?': 'string[]' })
 const eventsAtFirst = 8
 const noEvents = 'Nothing is scheduled on these days.'
 
-/** The first day with events starts open, and so do later ones while they fit on a screen. */
-function countOpen(days: AgendaDay[]): number {
+/** The first day with events starts open, and so do later ones while they fit on a screen. One that `hasGrown` opened at its first. */
+function countOpen(days: AgendaDay[], hasGrown: boolean): number {
   let seen = 0
   const firstFolded = days.findIndex(({ events }) => {
+    const before = seen
     seen += events.length
-    return seen > events.length && seen > eventsAtFirst
+    return before > 0 && (hasGrown ? before + 1 : seen) > eventsAtFirst
   })
   return firstFolded < 0 ? days.length : firstFolded
 }
@@ -39,9 +41,10 @@ const isUnread = ({ props, coverage }: Pick<Shown<'agenda'>, 'props' | 'coverage
 export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'agenda'>): ReactElement {
   const [{ flipped = [] }] = useViewState(host, id, State)
   const days = agendaDays(props.items, coverage)
-  const open = countOpen(days)
+  const open = countOpen(days, useHasGrown())
+  const isGrowing = useIsGrowing()
   const clock = clockFor(host.locale)
-  const fold = useFold(days.length)
+  const fold = useGrowingFold(days.length)
   if (isUnread({ props, coverage })) return <CalendarGap gap={coverage?.gap} host={host} />
 
   const flip = (day: string): void =>
@@ -55,6 +58,7 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
           <DaySection
             agendaDay={agendaDay}
             clock={clock}
+            isGrowing={isGrowing && i === days.length - 1}
             host={host}
             isOpen={days.length === 1 || (flipped.includes(agendaDay.day) ? i >= open : i < open)}
             onToggle={days.length > 1 ? flip : undefined}
@@ -63,7 +67,7 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
       ))}
       <ShowAll fold={fold} />
       <OriginMark origin={origin} coverage={coverage} host={host} />
-      {!props.calendar && (
+      {!props.calendar && !isGrowing && (
         <host.AddToCalendar entries={props.items.map(toEntry)} title={props.title} style={styles.last} />
       )}
     </Panel>

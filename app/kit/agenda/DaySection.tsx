@@ -6,32 +6,41 @@ import { formatCount } from '../../format/numbers'
 import { nameDay, nearDay } from '../../format/time'
 import { Icon } from '../../ui/Icon'
 import { Press } from '../../ui/Press'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { size, space } from '../../ui/theme'
+import { useGrowingFold } from '../growth'
 import type { Host } from '../host'
 import type { AgendaDay } from './agendaDays'
 import { daySlots, type Clock } from './daySlots'
 import { EventRow } from './EventRow'
 
-type Props = { agendaDay: AgendaDay; clock: Clock; host: Host; isOpen: boolean; onToggle?: (day: string) => void }
+type Props = {
+  agendaDay: AgendaDay
+  clock: Clock
+  host: Host
+  isOpen: boolean
+  isGrowing: boolean
+  onToggle?: (day: string) => void
+}
 
-export function DaySection({ agendaDay, clock, host, isOpen, onToggle }: Props): ReactElement {
+export function DaySection({ agendaDay, clock, host, isOpen, isGrowing, onToggle }: Props): ReactElement {
   const { day } = agendaDay
   const now = host.now()
   const slots = daySlots(agendaDay, clock, now)
-  const fold = useFold(slots.length, 12)
+  const fold = useGrowingFold(slots.length, 12)
   const name = nameDay(day, now)
   const clashes = slots.reduce((sum, slot) => sum + (slot.clashes ?? 0), 0)
   const summary = [
     nearDay(day, now),
-    slots.length > 0 ? formatCount(slots.length, 'event') : 'Nothing scheduled',
+    isGrowing ? '…' : slots.length > 0 ? formatCount(slots.length, 'event') : 'Nothing scheduled',
     clashes > 0 && formatCount(clashes, 'clash', 'clashes'),
   ]
     .filter(Boolean)
     .join(' · ')
   // A twelve-hour clock needs room for its AM and PM.
   const timeWidth = clock.format(0).length > 5 ? 76 : 54
+  const askAbout = (title: string): void => host.draft(`About “${title}” on ${name}: `)
 
   const heading = (
     <View style={styles.words}>
@@ -56,12 +65,7 @@ export function DaySection({ agendaDay, clock, host, isOpen, onToggle }: Props):
       {isOpen && slots.length > 0 && (
         <View style={styles.events}>
           {slots.slice(0, fold.shown).map((slot, i) => (
-            <EventRow
-              key={i}
-              slot={slot}
-              timeWidth={timeWidth}
-              onPress={() => host.draft(`About “${slot.title}” on ${name}: `)}
-            />
+            <EventRow key={i} slot={slot} timeWidth={timeWidth} onPress={askAbout} />
           ))}
           <ShowAll fold={fold} />
         </View>

@@ -1,17 +1,18 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Icon } from '../../ui/Icon'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable, useTextScale } from '../../ui/textScale'
 import { radius, size, space, themedStyles, typeScale } from '../../ui/theme'
+import { byValueOf } from '../growth'
 import { IfChanged } from '../markup/RichText'
 import type { Slot } from './daySlots'
 
-type Props = { slot: Slot; timeWidth: number; onPress: () => void }
+type Props = { slot: Slot; timeWidth: number; onPress: (title: string) => void }
 
-export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
+export const EventRow = memo(function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
   const styles = useStyles()
   const isStacked = useTextScale() > 1.3
   const { title, location, period, times, when, gap } = slot
@@ -32,7 +33,7 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
         label={[when, title, detail, clash].filter(Boolean).join(', ')}
         accessibilityHint="Starts a question about this event"
         style={[styles.row, isStacked && styles.stacked]}
-        onPress={onPress}
+        onPress={() => onPress(title)}
       >
         {isStacked ? (
           <Text variant="footnote" tone="muted" tabular>
@@ -78,7 +79,7 @@ export function EventRow({ slot, timeWidth, onPress }: Props): ReactElement {
       </Press>
     </>
   )
-}
+}, byValueOf('slot'))
 
 const edge = 3
 

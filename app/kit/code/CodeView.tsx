@@ -1,10 +1,11 @@
-import { useMemo, type ReactElement } from 'react'
+import { memo, useMemo, type ReactElement } from 'react'
 import { Platform, View, type TextStyle } from 'react-native'
 import { useContentWidth } from '../../ui/layout'
 import { IsDarkContext } from '../../ui/SchemeProvider'
 import { Text, TextRun, Unbroken } from '../../ui/Text'
 import { monospaceFont, scalable, useTextScale } from '../../ui/textScale'
 import { codeColors, inset, space, themedStyles } from '../../ui/theme'
+import { byValueOf, useHasGrown } from '../growth'
 import type { Host, ViewProps } from '../host'
 import { CopyButton } from '../markup/CopyButton'
 import { Panel } from '../Panel'
@@ -53,6 +54,10 @@ const advance = 0.603
 /** However deep its indent, a wrapped line keeps this many. */
 const fewestColumns = 20
 const fontSizes = { smallest: 12, usual: 13.5 }
+/** Code that is drawn as it is written takes its size from this, before its longest line is known. */
+const expectedColumns = 46
+
+const fontOf = (size: number): TextStyle => ({ fontSize: scalable(size), lineHeight: scalable(size * 1.45) })
 
 function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
   const styles = useStyles()
@@ -63,47 +68,49 @@ function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
   const { tokens, isLoading } = useTokens(lines, isLong || code.length > mostColoured ? undefined : lang)
 
   // The type shrinks a little to keep lines whole. A line that is longer still wraps under its own indent.
-  const longest = lines.reduce((widest, { length }) => Math.max(widest, length), 1)
+  const longest = useHasGrown() ? expectedColumns : lines.reduce((widest, { length }) => Math.max(widest, length), 1)
   const fitting = Math.floor((4 * room) / (longest * advance * scale)) / 4
   const size = Math.max(fontSizes.smallest, Math.min(fontSizes.usual, fitting))
-  const font = { fontSize: scalable(size), lineHeight: scalable(size * 1.45) }
-
-  function drawLine(line: string, row: number): ReactElement {
-    const column = size * advance * scale
-    const indent = Math.max(0, Math.min(room - fewestColumns * column, line.search(/\S/) * column))
-    const hang = indent + 2 * column
-    // Only a browser can hang an indent, and there a selection should keep the spaces and line breaks.
-    const isWeb = Platform.OS === 'web'
-    const wrap = (isWeb ? { paddingLeft: hang, textIndent: `${-hang}px` } : { paddingLeft: indent }) as TextStyle
-    return (
-      <Text key={row} selectable style={[styles.code, font, wrap, !line.trim() && styles.blank]} {...leftToRight}>
-        {(tokens?.[row] ?? [{ text: line }]).map(({ text, look }: Token, i) => {
-          const shown = i === 0 && !isWeb ? text.trimStart() : text
-          return look ? (
-            <TextRun key={i} style={{ color: codeColors[look] }}>
-              {shown}
-            </TextRun>
-          ) : (
-            shown.split(flag).map((part, at) => (at % 2 ? <Unbroken key={at}>{part}</Unbroken> : part))
-          )
-        })}
-        {isWeb && '\n'}
-      </Text>
-    )
-  }
 
   return (
     <View style={styles.lines} onLayout={onLayout} aria-busy={isLoading}>
       {isLong ? (
-        <Text selectable style={[styles.code, font]} {...leftToRight}>
+        <Text selectable style={[styles.code, fontOf(size)]} {...leftToRight}>
           {code}
         </Text>
       ) : (
-        lines.map(drawLine)
+        lines.map((line, row) => <Line key={row} tokens={tokens?.[row]} {...{ line, size, scale, room }} />)
       )}
     </View>
   )
 }
+
+type LineProps = { line: string; tokens?: Token[]; size: number; scale: number; room: number }
+
+const Line = memo(function Line({ line, tokens, size, scale, room }: LineProps): ReactElement {
+  const styles = useStyles()
+  const column = size * advance * scale
+  const indent = Math.max(0, Math.min(room - fewestColumns * column, line.search(/\S/) * column))
+  const hang = indent + 2 * column
+  // Only a browser can hang an indent, and there a selection should keep the spaces and line breaks.
+  const isWeb = Platform.OS === 'web'
+  const wrap = (isWeb ? { paddingLeft: hang, textIndent: `${-hang}px` } : { paddingLeft: indent }) as TextStyle
+  return (
+    <Text selectable style={[styles.code, fontOf(size), wrap, !line.trim() && styles.blank]} {...leftToRight}>
+      {(tokens ?? [{ text: line }]).map(({ text, look }: Token, i) => {
+        const shown = i === 0 && !isWeb ? text.trimStart() : text
+        return look ? (
+          <TextRun key={i} style={{ color: codeColors[look] }}>
+            {shown}
+          </TextRun>
+        ) : (
+          shown.split(flag).map((part, at) => (at % 2 ? <Unbroken key={at}>{part}</Unbroken> : part))
+        )
+      })}
+      {isWeb && '\n'}
+    </Text>
+  )
+}, byValueOf('tokens'))
 
 /** The start of "--force", which a browser would break after the dashes. */
 const flag = /(\B--?\w)/

@@ -4,10 +4,11 @@ import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from '../../ui/Card'
 import { Press } from '../../ui/Press'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { SwitchMark } from '../../ui/SwitchMark'
 import { Text } from '../../ui/Text'
 import { inset, size, space } from '../../ui/theme'
+import { useGrowingFold, useIsGrowing } from '../growth'
 import type { ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { Grid } from '../table/Grid'
@@ -26,8 +27,9 @@ export function ComparisonView({ id, props, host }: ViewProps<'comparison'>): Re
     }
   }, [props])
   const order = differencesOnly ? different : [...rows.keys()]
-  const fold = useFold(order.length, 12, 30)
+  const fold = useGrowingFold(order.length, 12, 30)
   const pick = pickedSide(props)
+  const isGrowing = useIsGrowing()
 
   return (
     <Panel flush title={props.title}>
@@ -47,7 +49,7 @@ export function ComparisonView({ id, props, host }: ViewProps<'comparison'>): Re
         )}
         <ShowAll fold={fold} />
       </View>
-      {different.length < rows.length && (
+      {different.length < rows.length && !isGrowing && (
         <>
           <Divider />
           <Press

@@ -1,4 +1,6 @@
 import type { Version } from '@va/contract/kit/draft'
+import { toggled } from '@va/contract/lists'
+import { isOneLiner } from '@va/contract/screen/parts'
 import { itemKeys } from '@va/contract/screen/stored'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
@@ -6,7 +8,7 @@ import Mail from 'lucide-react-native/icons/mail'
 import Share from 'lucide-react-native/icons/share'
 import Square from 'lucide-react-native/icons/square'
 import Volume2 from 'lucide-react-native/icons/volume-2'
-import { Fragment, useEffect, useState, type ReactElement } from 'react'
+import { memo, use, useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Voice } from '../../ports'
 import { Divider } from '../../ui/Card'
@@ -15,12 +17,13 @@ import { directionOf, useIsLargeText } from '../../ui/layout'
 import { Press, useSingleTap } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { inset, size, space } from '../../ui/theme'
+import { GrowthContext, useIsGrowing } from '../growth'
 import type { Host, ViewProps } from '../host'
 import { CopyButton } from '../markup/CopyButton'
 import { RichBlocks } from '../markup/RichBlocks'
 import { HasBlanksContext, RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
-import { useViewState } from '../viewState'
+import { readViewState, useViewState } from '../viewState'
 import { DraftState, MarkedChanges, useChanges, useOriginal } from './MarkedChanges'
 
 /** More one-line versions than this read better as rows. */
@@ -30,21 +33,27 @@ export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement
   const { title, versions, subject, diff, speak } = props
   const plain = usePlainText()
   const [{ compared = [] }, change] = useViewState(host, id, DraftState)
-  const { original, isBusy } = useOriginal(host, id, diff ? plain(versions[0]?.text ?? '') : undefined)
+  const growth = use(GrowthContext)
+  const isGrowing = useIsGrowing()
+  const [began] = useState(growth)
+  const { original, isBusy } = useOriginal(host, id, diff && !isGrowing ? plain(versions[0]?.text ?? '') : undefined)
   const voice = useVoice(host, speak)
   const keys = itemKeys(versions.map(({ label, text }) => plain(label || text)))
   // A lone version with no label takes the title as one, which saves a line.
-  const isTitleInside = versions.length === 1 && !versions[0]?.label
+  const isTitleInside = (began ? began === 'words' : versions.length === 1) && !versions[0]?.label
+  const hasFew = began !== undefined || versions.length <= mostWithHeaders
+  const compare = (key: string): void =>
+    change({ compared: toggled(readViewState(host, id, DraftState).compared, key) })
 
   return (
     <Panel flush title={isTitleInside ? undefined : title} aria-busy={isBusy}>
       <HasBlanksContext value>
         {versions.map((version, i) => {
           const key = keys[i] ?? ''
-          const label = isTitleInside ? title : version.label
-          const others = compared.filter((each) => each !== key)
+          const label = isTitleInside && i === 0 ? title : version.label
+          const isOpen = growth === 'words' && i === versions.length - 1
           return (
-            <Fragment key={key}>
+            <GrowthContext key={began ? i : key} value={isOpen ? growth : undefined}>
               {i > 0 && <Divider />}
               <VersionView
                 {...version}
@@ -53,12 +62,13 @@ export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement
                 showsSubject={i === 0}
                 original={original}
                 isCompared={compared.includes(key)}
-                onCompare={() => change({ compared: compared.includes(key) ? others : [...others, key] })}
-                needsHeader={Boolean(diff) || (versions.length <= mostWithHeaders && Boolean(label?.trim()))}
+                name={key}
+                onCompare={compare}
+                needsHeader={Boolean(diff) || (hasFew && Boolean(label?.trim()))}
                 voice={voice}
                 host={host}
               />
-            </Fragment>
+            </GrowthContext>
           )
         })}
       </HasBlanksContext>
@@ -73,19 +83,20 @@ type VersionProps = Version & {
   showsSubject: boolean
   original?: string
   isCompared: boolean
-  onCompare: () => void
+  name: string
+  onCompare: (name: string) => void
   /** Even a one-liner has a header, for its label or for the count of changes that comes later. */
   needsHeader: boolean
   voice?: Voice
   host: Host
 }
 
-const longestOneLiner = 140
-
-function VersionView(props: VersionProps): ReactElement {
+const VersionView = memo(function VersionView(props: VersionProps): ReactElement {
   const { label, text, note, subject, original, isCompared, voice, host } = props
   const plain = usePlainText()
   const isLarge = useIsLargeText()
+  const isGrowing = useIsGrowing()
+  const [hasGrown] = useState(isGrowing)
   const words = plain(text).trim()
   const pieces = useChanges(original, words)
   const count = pieces?.filter((piece) => 'added' in piece).length
@@ -102,8 +113,7 @@ function VersionView(props: VersionProps): ReactElement {
     </>
   )
 
-  const isOneLiner = words.length <= longestOneLiner && !words.includes('\n')
-  if (isOneLiner && !subject && !props.needsHeader && !isLarge)
+  if (!hasGrown && isOneLiner(words) && !subject && !props.needsHeader && !isLarge)
     return (
       <View style={[directionOf(words), styles.line]}>
         <View style={styles.lineWords}>
@@ -136,7 +146,7 @@ function VersionView(props: VersionProps): ReactElement {
       <View style={styles.body}>{body}</View>
     </View>
   )
-}
+})
 
 function Subject({ subject, host }: { subject: string; host: Host }): ReactElement {
   const plain = usePlainText()
@@ -154,7 +164,7 @@ function Subject({ subject, host }: { subject: string; host: Host }): ReactEleme
   )
 }
 
-function ChangeCount({ count, isCompared, onCompare }: VersionProps & { count: number }): ReactElement {
+function ChangeCount({ count, name, isCompared, onCompare }: VersionProps & { count: number }): ReactElement {
   const words = `${count || 'No'} ${count === 1 ? 'change' : 'changes'}`
   const caption = (
     <Text variant="footnote" tone="muted">
@@ -166,7 +176,7 @@ function ChangeCount({ count, isCompared, onCompare }: VersionProps & { count: n
     <Press
       label={`${words}, show the original words`}
       aria-expanded={isCompared}
-      onPress={onCompare}
+      onPress={() => onCompare(name)}
       style={styles.action}
     >
       <Icon of={isCompared ? EyeOff : Eye} size={15} tone="muted" />
@@ -178,10 +188,16 @@ function ChangeCount({ count, isCompared, onCompare }: VersionProps & { count: n
 /** An e-mail goes to Mail, and other words to the share sheet, where there is one. */
 function SendButton({ subject, body, host }: { subject: string; body: string; host: Host }): ReactElement {
   const once = useSingleTap()
+  const isGrowing = useIsGrowing()
   const share = subject ? undefined : host.handOver.share
   const send = (): void => (share ? share(body) : host.handOver.mail({ subject, body }))
   return (
-    <Press label={share ? 'Share draft' : 'Open in Mail'} onPress={() => once(send)} style={styles.action}>
+    <Press
+      label={share ? 'Share draft' : 'Open in Mail'}
+      disabled={isGrowing}
+      onPress={() => once(send)}
+      style={styles.action}
+    >
       <Icon of={share ? Share : Mail} size={18} tone="accent" />
     </Press>
   )
@@ -200,11 +216,13 @@ function useVoice({ voiceFor }: Host, language?: string): Voice | undefined {
 }
 
 function ListenButton({ voice, words }: { voice: Voice; words: string }): ReactElement {
+  const isGrowing = useIsGrowing()
   const [isSpeaking, setSpeaking] = useState(false)
   useEffect(() => (isSpeaking ? voice.speak(words, () => setSpeaking(false)) : undefined), [isSpeaking, voice, words])
   return (
     <Press
       label={isSpeaking ? 'Stop reading' : 'Read aloud'}
+      disabled={isGrowing}
       onPress={() => setSpeaking(!isSpeaking)}
       style={styles.action}
     >

@@ -3,14 +3,15 @@ import { toggled } from '@va/contract/lists'
 import { itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { directionOf, useContentWidth } from '../../ui/layout'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { textWidth, useTextScale } from '../../ui/textScale'
 import { space, typeScale } from '../../ui/theme'
 import { TickRow } from '../../ui/TickRow'
+import { useGrowingFold } from '../growth'
 import type { Host, Shown, ViewProps } from '../host'
 import { withoutIconTags } from '../icons/iconNamed'
 import { RichText, usePlainText } from '../markup/RichText'
@@ -28,7 +29,7 @@ const mostUnfolded = 500
 export function ListView(view: ViewProps<'list'>): ReactElement {
   const { id, props, origin, coverage, host } = view
   const { title, items, records, as } = props
-  const fold = useFold(items.length, 8, records && as ? undefined : mostUnfolded)
+  const fold = useGrowingFold(items.length, 8, records && as ? undefined : mostUnfolded)
   if (records && items.length === 0)
     return <RecordsGap id={id} title={title} query={records} coverage={coverage} host={host} />
 
@@ -101,8 +102,15 @@ type RowProps = Point & {
   onToggle: (name: string) => void
 }
 
-/** A component of its own, so that one tick draws one row. */
-function ChecklistRow({ name, number, isHalf, ticked, onToggle, ...point }: RowProps): ReactElement {
+/** A component of its own, so that a tick or a new item draws one row. */
+const ChecklistRow = memo(function ChecklistRow({
+  name,
+  number,
+  isHalf,
+  ticked,
+  onToggle,
+  ...point
+}: RowProps): ReactElement {
   const plain = usePlainText()
   const { lead, detail, mark } = point
   return (
@@ -124,7 +132,7 @@ function ChecklistRow({ name, number, isHalf, ticked, onToggle, ...point }: RowP
       {detail && <RichText text={detail} variant="secondary" tone={ticked ? 'muted' : 'soft'} />}
     </TickRow>
   )
-}
+})
 
 ListView.toText = ({ id, props, coverage, host }: Shown<'list'>): string => {
   const ticked = new Set(props.as ? [] : readViewState(host, id, State).ticked)

@@ -1,7 +1,7 @@
 import type { PropsOf } from '@va/contract/kit'
 import { numberAt, pointsOf, type ListShape, type Point } from '@va/contract/kit/list'
 import { subjectOfItem } from '@va/contract/pictures'
-import { use, type ReactElement } from 'react'
+import { memo, use, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
 import { Icon } from '../../ui/Icon'
@@ -9,6 +9,7 @@ import { directionOf, useIsLargeText } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, space, themedStyles, typeScale } from '../../ui/theme'
+import { useHasGrown } from '../growth'
 import { DrawnContext } from '../host'
 import { iconNamed } from '../icons/iconNamed'
 import { Detail, RichBlocks } from '../markup/RichBlocks'
@@ -27,10 +28,11 @@ export function Points({ list, shown }: { list: PropsOf<'list'>; shown: number }
   const points = pointsOf(list).slice(0, shown)
   const [first] = points
   const hasPictures = use(DrawnContext).pictures !== undefined
+  const hasIcons = useHasGrown() ? !!first?.mark && !isTag(first.mark) : points.some(({ mark }) => iconNamed(mark))
   const look = {
     shape: list.as,
     hasLeads: first?.detail !== undefined,
-    hasIcons: list.as === 'points' && !isLarge && points.some(({ mark }) => iconNamed(mark)),
+    hasIcons: list.as === 'points' && !isLarge && hasIcons,
     isCompact:
       !hasPictures && list.as !== 'timeline' && !!first?.detail && plain(first.lead + first.detail).length <= oneLine,
     isProse: list.as !== 'timeline' && (first?.detail?.length ?? 0) > fewLines,
@@ -64,7 +66,7 @@ type RowProps = Point & {
   isLast: boolean
 }
 
-function PointRow(row: RowProps): ReactElement {
+const PointRow = memo(function PointRow(row: RowProps): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
   const { lead, detail, mark, shape, subject, place, hasLeads, hasIcons, isCompact, isProse, isLast } = row
@@ -136,7 +138,7 @@ function PointRow(row: RowProps): ReactElement {
       {!leadsWithPicture && picture}
     </View>
   )
-}
+})
 
 /** A price or a time where an icon's name belongs is still worth showing. */
 const isTag = (mark: string): boolean => /^[~≈<>]?[\d\p{Sc}]/u.test(mark)

@@ -4,16 +4,17 @@ import { labelKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import Navigation from 'lucide-react-native/icons/navigation'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
 import { Icon } from '../../ui/Icon'
 import { directionOf, useContentWidth, useIsLargeText } from '../../ui/layout'
 import { Press } from '../../ui/Press'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { inset, size, space, themedStyles, useColors, useIsDark } from '../../ui/theme'
+import { byValueOf, useGrowingFold, useHasGrown } from '../growth'
 import type { Host, Shown, ViewProps } from '../host'
 import { RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
@@ -33,16 +34,18 @@ export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
   const isDark = useIsDark()
   const [state, update] = useViewState(host, id, State)
   const [contentWidth, onLayout] = useContentWidth()
-  const fold = useFold(pins.length, 8, 20)
+  const fold = useGrowingFold(pins.length, 8, 20)
 
   const width = contentWidth + 2 * inset
-  const height = Math.round(Math.min(320, Math.max(200, width * (pins.length > 6 ? 0.7 : 0.58))))
+  const isCrowded = !useHasGrown() && pins.length > 6
+  const height = Math.round(Math.min(320, Math.max(200, width * (isCrowded ? 0.7 : 0.58))))
   const keys = labelKeys(pins)
   const selected = indexOfKey(keys, state.selected)
-  const select = (index: number): void => {
+  const choose = (key?: string): void => {
     host.haptic('select')
-    update({ selected: keys[index] })
+    update({ selected: key })
   }
+  const select = (index: number): void => choose(keys[index])
 
   const plot = (
     <PinPlot pins={pins} selected={selected} onSelect={select} width={width} height={height} locale={host.locale} />
@@ -75,7 +78,8 @@ export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
                 index={i}
                 isSelected={i === selected}
                 host={host}
-                onSelect={select}
+                pinKey={keys[i]}
+                onChoose={choose}
               />
             ),
         )}
@@ -101,10 +105,19 @@ type RowProps = {
   index: number
   isSelected: boolean
   host: Host
-  onSelect: (index: number) => void
+  pinKey?: string
+  onChoose: (key?: string) => void
 }
 
-function PlaceRow({ pin, subject, index, isSelected, host, onSelect }: RowProps): ReactElement {
+const PlaceRow = memo(function PlaceRow({
+  pin,
+  subject,
+  index,
+  isSelected,
+  host,
+  pinKey,
+  onChoose,
+}: RowProps): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
   const name = pin.label.trim() || `${pin.lat}, ${pin.lng}`
@@ -125,7 +138,7 @@ function PlaceRow({ pin, subject, index, isSelected, host, onSelect }: RowProps)
           aria-pressed={isSelected}
           accessibilityState={{ selected: isSelected }}
           style={[styles.place, directionOf(name), subject !== undefined && styles.besidePicture]}
-          onPress={() => onSelect(index)}
+          onPress={() => onChoose(pinKey)}
         >
           <NumberBadge number={index + 1} active={isSelected} />
           <Text variant="secondary" strong style={styles.words}>
@@ -140,7 +153,7 @@ function PlaceRow({ pin, subject, index, isSelected, host, onSelect }: RowProps)
       </View>
     </View>
   )
-}
+}, byValueOf('pin'))
 
 const useStyles = themedStyles((colors) => ({
   map: { overflow: 'hidden' },

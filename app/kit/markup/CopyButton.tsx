@@ -7,6 +7,7 @@ import { Icon } from '../../ui/Icon'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { radius, size, space, themedStyles } from '../../ui/theme'
+import { useIsGrowing } from '../growth'
 import type { Host } from '../host'
 
 const confirmedMs = 2000
@@ -23,6 +24,7 @@ type Props = {
 /** Copies exactly this text, and says so in its own place. */
 export function CopyButton({ text, host, tone = 'accent', label = 'Copy', quiet }: Props): ReactElement {
   const styles = useStyles()
+  const isGrowing = useIsGrowing()
   const [isCopied, setCopied] = useState(false)
   useEffect(() => {
     if (!isCopied) return
@@ -31,7 +33,12 @@ export function CopyButton({ text, host, tone = 'accent', label = 'Copy', quiet 
     return () => clearTimeout(timer)
   }, [isCopied])
   return (
-    <Press label={label} onPress={() => void host.copy(text).then(setCopied)} style={styles.target}>
+    <Press
+      label={label}
+      disabled={isGrowing}
+      onPress={() => void host.copy(text).then(setCopied)}
+      style={styles.target}
+    >
       <View style={quiet ? styles.quiet : [styles.pill, tone === 'text' && styles.neutral]}>
         <Icon of={isCopied ? Check : Copy} size={quiet ? 18 : 15} tone={tone} />
         <Text variant="footnote" tone={tone} strong aria-live="polite" style={quiet && styles.unseen}>

@@ -10,6 +10,7 @@ import { Button, IconButton } from '../../ui/Button'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
 import { inset, space } from '../../ui/theme'
+import { useHasGrown, useIsGrowing } from '../growth'
 import type { Host } from '../host'
 import { RichText, usePlainText } from '../markup/RichText'
 import { indexOfKey, useViewState } from '../viewState'
@@ -26,7 +27,8 @@ export function Flashcards({ id, cards, host }: Props): ReactElement {
   const place = indexOfKey(keys, card) ?? 0
   const { question = '', answer = '', why } = cards[place] ?? {}
   const isTurned = turned === keys[place]
-  const hasMore = cards.length > 1
+  const isGrowing = useIsGrowing()
+  const hasMore = useHasGrown() || cards.length > 1
 
   function move(by: number): void {
     const next = (place + by + cards.length) % cards.length
@@ -46,7 +48,7 @@ export function Flashcards({ id, cards, host }: Props): ReactElement {
       <View aria-live="polite" style={[styles.card, { minHeight: 104 * useTextScale() }]}>
         {hasMore && (
           <Text variant="footnote" tone="muted" tabular style={styles.centred}>
-            {place + 1} of {cards.length}
+            {isGrowing ? place + 1 : `${place + 1} of ${cards.length}`}
           </Text>
         )}
         <View style={styles.faces}>

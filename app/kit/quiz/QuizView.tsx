@@ -15,6 +15,7 @@ import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { textWidth, useTextScale } from '../../ui/textScale'
 import { inset, radius, size, space, themedStyles, typeScale } from '../../ui/theme'
+import { useHasGrown, useIsGrowing } from '../growth'
 import type { Host, Shown, ViewProps } from '../host'
 import { RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
@@ -28,6 +29,8 @@ export function QuizView({ id, props: { title, questions }, host }: ViewProps<'q
   const styles = useStyles()
   const plain = usePlainText()
   const [{ picked = {}, round = 0 }, change] = useViewState(host, id, State)
+  const hasGrown = useHasGrown()
+  const isGrowing = useIsGrowing()
   const cards = questions.filter(isFlashcard)
   const asked = questions.filter((each) => !isFlashcard(each))
   const keys = itemKeys(asked.map(({ question }) => plain(question)))
@@ -47,12 +50,12 @@ export function QuizView({ id, props: { title, questions }, host }: ViewProps<'q
           {(i > 0 || cards.length > 0) && <Divider />}
           <QuestionView
             {...{ id, host, round, asked: each, name: keys[i] ?? '', pick: picks[i] }}
-            number={asked.length > 1 ? i + 1 : undefined}
+            number={hasGrown || asked.length > 1 ? i + 1 : undefined}
           />
         </View>
       ))}
       <View aria-live="polite">
-        {answered > 0 && (
+        {answered > 0 && !isGrowing && (
           <View style={styles.score}>
             <Text variant="secondary" strong tabular style={styles.total}>
               {left > 0 ? `${right} of ${answered} right, ${left} to go` : `Score: ${right} of ${asked.length}`}

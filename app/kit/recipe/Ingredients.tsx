@@ -1,15 +1,16 @@
 import { wordsOfKey } from '@va/contract/screen/stored'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import type { ReactElement, ReactNode } from 'react'
+import { memo, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { formatCount } from '../../format/numbers'
 import { announce } from '../../ui/announce'
 import { IconButton } from '../../ui/Button'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { Text, TextRun } from '../../ui/Text'
 import { radius, themedStyles, type TextVariant } from '../../ui/theme'
 import { TickRow } from '../../ui/TickRow'
+import { byValueOf, useGrowingFold } from '../growth'
 import { IfChanged, RichText, usePlainText } from '../markup/RichText'
 import type { Parts, Recipe } from './readRecipe'
 
@@ -40,26 +41,29 @@ const unfolded = 60
 type ListProps = { recipe: Recipe; ticked?: string[]; onToggle: (key: string) => void }
 
 export function Ingredients({ recipe: { ingredients, isScaled }, ticked = [], onToggle }: ListProps): ReactElement {
-  const plain = usePlainText()
-  const fold = useFold(ingredients.length, unfolded)
+  const fold = useGrowingFold(ingredients.length, unfolded)
   return (
     <View>
       {ingredients.slice(0, fold.shown).map(({ key, parts }) => (
-        <TickRow
-          key={key}
-          text={plain(parts.join(''), { aloud: true })}
-          ticked={ticked.includes(key)}
-          onToggle={() => onToggle(key)}
-        >
-          <IfChanged text={wordsOfKey(key)}>
-            <ScaledLine parts={parts} variant="secondary" isChanged={isScaled && !ticked.includes(key)} />
-          </IfChanged>
-        </TickRow>
+        <Ingredient key={key} name={key} isTicked={ticked.includes(key)} {...{ parts, isScaled, onToggle }} />
       ))}
       <ShowAll fold={fold} />
     </View>
   )
 }
+
+type RowProps = Pick<ListProps, 'onToggle'> & { name: string; parts: Parts; isTicked: boolean; isScaled: boolean }
+
+const Ingredient = memo(function Ingredient({ name, parts, isTicked, isScaled, onToggle }: RowProps): ReactElement {
+  const plain = usePlainText()
+  return (
+    <TickRow text={plain(parts.join(''), { aloud: true })} ticked={isTicked} onToggle={() => onToggle(name)}>
+      <IfChanged text={wordsOfKey(name)}>
+        <ScaledLine parts={parts} variant="secondary" isChanged={isScaled && !isTicked} />
+      </IfChanged>
+    </TickRow>
+  )
+}, byValueOf('parts'))
 
 /** A recipe that does not say how many it serves is scaled in batches. */
 type Props = { count: number; inBatches: boolean; onChange: (count: number) => void }

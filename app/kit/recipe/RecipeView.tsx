@@ -10,7 +10,8 @@ import { formatCount } from '../../format/numbers'
 import { Button } from '../../ui/Button'
 import { Divider } from '../../ui/Card'
 import { Text } from '../../ui/Text'
-import { inset, space } from '../../ui/theme'
+import { inset, size, space } from '../../ui/theme'
+import { useIsGrowing } from '../growth'
 import type { Shown, ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { HeaderPhoto } from '../photos/HeaderPhoto'
@@ -35,6 +36,8 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
   const step = indexOfKey(stepKeys, stepKey)
   const modeButton = useRef<View>(null)
   const isCooking = step !== undefined
+  const isGrowing = useIsGrowing()
+  const hasSteps = steps.length > 0
 
   const go = (next?: number): void => {
     // Finish is about to go, and would take the keyboard's place in the page with it.
@@ -52,14 +55,16 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
         <View style={styles.section}>
           <View style={styles.greedy}>
             <Text heading={3} variant="prose" strong>
-              {formatCount(ingredients.length, 'ingredient')}
+              {hasSteps ? formatCount(ingredients.length, 'ingredient') : 'Ingredients'}
             </Text>
           </View>
-          <Servings
-            count={servings ?? props.servings ?? 1}
-            inBatches={!props.servings}
-            onChange={(count) => update({ servings: count })}
-          />
+          {(props.servings !== undefined || !isGrowing) && (
+            <Servings
+              count={servings ?? props.servings ?? 1}
+              inBatches={!props.servings}
+              onChange={(count) => update({ servings: count })}
+            />
+          )}
         </View>
         <Ingredients recipe={recipe} ticked={ticked} onToggle={tick} />
         {recipe.isScaled && (
@@ -67,23 +72,26 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
             Amounts in bold are scaled. Times, temperatures and pan sizes are not. {recipe.ingredientsNote}
           </Text>
         )}
-        <Divider />
-        <View style={styles.section}>
-          <Text heading={3} variant="prose" strong>
-            {formatCount(steps.length, 'step')}
-          </Text>
-          <Button
-            ref={modeButton}
-            small
-            kind="tinted"
-            label={isCooking ? 'All steps' : 'Cook mode'}
-            icon={isCooking ? ListOrdered : ChefHat}
-            onPress={() =>
-              update({ step: isCooking ? undefined : stepKeys[indexOfKey(stepKeys, leftAt) ?? 0], leftAt: stepKey })
-            }
-          />
-        </View>
-        {recipe.stepsNote && (
+        {hasSteps && <Divider />}
+        {hasSteps && (
+          <View style={styles.section}>
+            <Text heading={3} variant="prose" strong>
+              {isGrowing ? 'Steps' : formatCount(steps.length, 'step')}
+            </Text>
+            <Button
+              ref={modeButton}
+              small
+              kind="tinted"
+              disabled={isGrowing}
+              label={isCooking ? 'All steps' : 'Cook mode'}
+              icon={isCooking ? ListOrdered : ChefHat}
+              onPress={() =>
+                update({ step: isCooking ? undefined : stepKeys[indexOfKey(stepKeys, leftAt) ?? 0], leftAt: stepKey })
+              }
+            />
+          </View>
+        )}
+        {hasSteps && recipe.stepsNote && (
           <Text variant="footnote" strong tone="caution">
             {recipe.stepsNote}
           </Text>
@@ -117,6 +125,7 @@ const styles = StyleSheet.create({
   // The stepper beside it stretches only once it has a line to itself.
   greedy: { flexGrow: 1000, flexShrink: 1 },
   section: {
+    minHeight: size.target,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,13 +1,14 @@
-import { useEffect, type ReactElement } from 'react'
+import { memo, useEffect, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { announce } from '../../ui/announce'
 import { Button } from '../../ui/Button'
 import { NumberBadge } from '../../ui/Figures'
 import { directionOf } from '../../ui/layout'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { space, themedStyles } from '../../ui/theme'
+import { byValueOf, useGrowingFold } from '../growth'
 import type { Host } from '../host'
 import { usePlainText } from '../markup/RichText'
 import { ScaledLine } from './Ingredients'
@@ -16,31 +17,28 @@ import { Timers } from './Timers'
 
 type Cooking = { recipe: Recipe; recipeId: string; host: Host }
 
+type StepProps = Omit<Cooking, 'recipe'> & { step: Step; number: number; isScaled: boolean; isLarge?: boolean }
+
 /** A step's words, and its timers. */
-function StepView({
-  recipe,
-  isLarge,
-  ...timers
-}: Cooking & { step: Step; number: number; isLarge?: boolean }): ReactElement {
+const StepView = memo(function StepView({ isScaled, isLarge, ...timers }: StepProps): ReactElement {
   const styles = useStyles()
   const variant = isLarge ? 'section' : 'secondary'
   const { parts } = timers.step
   return (
     <>
       <Text selectable variant={variant} aria-live={isLarge ? 'polite' : undefined} style={isLarge && styles.large}>
-        <ScaledLine parts={parts} variant={variant} isChanged={recipe.isScaled} />
+        <ScaledLine parts={parts} variant={variant} isChanged={isScaled} />
       </Text>
       <View style={[styles.timers, directionOf(parts.join(''))]}>
         <Timers {...timers} />
       </View>
     </>
   )
-}
+}, byValueOf('step'))
 
-export function AllSteps(cooking: Cooking): ReactElement {
+export function AllSteps({ recipe: { steps, isScaled }, ...cooking }: Cooking): ReactElement {
   const styles = useStyles()
-  const { steps } = cooking.recipe
-  const fold = useFold(steps.length, 30)
+  const fold = useGrowingFold(steps.length, 30)
   return (
     <>
       <View role="list" style={styles.steps}>
@@ -48,7 +46,7 @@ export function AllSteps(cooking: Cooking): ReactElement {
           <View key={step.key} role="listitem" style={[styles.item, directionOf(step.key)]}>
             <NumberBadge number={i + 1} />
             <View style={styles.words}>
-              <StepView step={step} number={i + 1} {...cooking} />
+              <StepView step={step} number={i + 1} isScaled={isScaled} {...cooking} />
             </View>
           </View>
         ))}
@@ -64,7 +62,7 @@ type Props = Cooking & { index: number; onGo: (index: number | undefined) => voi
 export function CookMode({ index, onGo, recipe, recipeId, host }: Props): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
-  const { steps } = recipe
+  const { steps, isScaled } = recipe
   const current = steps[index]
   useEffect(() => host.keepAwake(), [host])
 
@@ -88,7 +86,7 @@ export function CookMode({ index, onGo, recipe, recipeId, host }: Props): ReactE
         </Text>
       </View>
       <View style={styles.step}>
-        {current && <StepView isLarge step={current} number={index + 1} {...{ recipe, recipeId, host }} />}
+        {current && <StepView isLarge step={current} number={index + 1} {...{ isScaled, recipeId, host }} />}
         <View style={styles.timers}>
           {steps.map(
             (step, i) => i !== index && <Timers isAway key={step.key} number={i + 1} {...{ step, recipeId, host }} />,

@@ -1,10 +1,13 @@
-import { memo, useMemo, type ReactElement } from 'react'
+import { isSameJson } from '@va/contract/json'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { isRightToLeft, useContentWidth } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { textWidth, useTextScale } from '../../ui/textScale'
 import { inset, typeScale } from '../../ui/theme'
+import { byValueOf, useHasGrown } from '../growth'
 import { RichText, usePlainText } from '../markup/RichText'
+import { layOutEarly, layOutLateRow } from './earlyLayout'
 import { Header, SortBar, type Sorting } from './GridHeader'
 import { boxOf, fullWidthOf, star, useGridStyles, type Plan } from './gridPlan'
 import { layOutColumns, type Room } from './layOutColumns'
@@ -19,25 +22,44 @@ type Props = Pick<Plan, 'titles' | 'isComparison' | 'picked'> & {
   sorting?: Sorting
 }
 
+/** A table's words without their markup, and the `titles` as they were written. */
+type Content = { titles: string[]; head: string[]; cells: string[][] }
+
+const withStar = (titles: string[], picked?: number): string[] =>
+  titles.map((title, i) => (i === picked ? star + title : title))
+
 /** The cells of a table or a comparison, from one edge of a flush panel to the other. */
 export function Grid({ label, titles, rows, order, sorting, isComparison, picked }: Props): ReactElement {
   const styles = useGridStyles()
   const plain = usePlainText()
   const scale = useTextScale()
   const [width, onLayout] = useContentWidth()
+  const room = useMemo(
+    (): Room => ({
+      width,
+      measure: (text, variant, isStrong) => textWidth(text, typeScale[variant].size, isStrong) * scale,
+    }),
+    [width, scale],
+  )
+  const contentOf = (): Content => {
+    const [head = [], ...cells] = [withStar(titles, picked), ...rows].map((row) => row.map((cell) => plain(cell)))
+    return { titles, head, cells }
+  }
+  // What had arrived when it was first drawn decides the layout, until an edit changes the columns.
+  const hasGrown = useHasGrown()
+  const [first] = useState(() => (hasGrown ? contentOf() : undefined))
+  const content = first && isSameJson(first.titles, titles) ? first : contentOf()
+  const isEarly = content === first
   const plan = useMemo((): Plan => {
-    const measure: Room['measure'] = (text, variant, isStrong) =>
-      textWidth(text, typeScale[variant].size, isStrong) * scale
-    const starred = titles.map((title, i) => (i === picked ? star + title : title))
-    const [head = [], ...cells] = [starred, ...rows].map((row) => row.map((cell) => plain(cell)))
-    const layout = layOutColumns(head, cells, { width, measure }, isComparison)
+    const { head, cells } = content
+    const layout = (isEarly ? layOutEarly : layOutColumns)(head, cells, room, isComparison)
     // With very large text, a fixed column would leave no room to read the others.
-    const isPinned = layout.form === 'scrolling' && (layout.columns[0]?.width ?? 0) <= width / 2
-    const isMirrored = isRightToLeft(isComparison ? (rows[0]?.[0] ?? '') : titles.join(''))
-    return { ...layout, titles: starred, isComparison, picked, isPinned, isMirrored }
-  }, [titles, rows, width, scale, isComparison, picked, plain])
+    const isPinned = layout.form === 'scrolling' && (layout.columns[0]?.width ?? 0) <= room.width / 2
+    const isMirrored = isRightToLeft(isComparison ? (cells[0]?.[0] ?? '') : head.join(''))
+    return { ...layout, titles: withStar(content.titles, picked), isComparison, picked, isPinned, isMirrored, isEarly }
+  }, [content, isEarly, room, isComparison, picked])
 
-  const Row = plan.form === 'blocks' ? Block : GridRow
+  const Row = plan.form === 'blocks' ? Block : isEarly ? LateRow : GridRow
   const scrolls = plan.form === 'scrolling'
   const table = (
     <View
@@ -47,7 +69,7 @@ export function Grid({ label, titles, rows, order, sorting, isComparison, picked
     >
       {plan.form === 'blocks' ? <SortBar plan={plan} sorting={sorting} /> : <Header plan={plan} sorting={sorting} />}
       {order.map((place) => (
-        <Row key={place} plan={plan} cells={rows[place] ?? []} />
+        <Row key={place} plan={plan} room={room} cells={rows[place] ?? []} />
       ))}
     </View>
   )
@@ -66,7 +88,15 @@ export function Grid({ label, titles, rows, order, sorting, isComparison, picked
   )
 }
 
-type RowProps = { plan: Plan; cells: string[] }
+type RowProps = { plan: Plan; room: Room; cells: string[] }
+
+const LateRow = memo(function LateRow({ plan, room, cells }: RowProps): ReactElement {
+  const plain = usePlainText()
+  const [titles = [], words = []] = [plan.titles, cells].map((row) => row.map((cell) => plain(cell)))
+  const layout = layOutLateRow(plan, titles, words, room)
+  const Row = layout.form === 'blocks' ? Block : GridRow
+  return <Row plan={{ ...plan, ...layout }} room={room} cells={cells} />
+}, byValueOf('cells'))
 
 const GridRow = memo(function GridRow({ plan, cells }: RowProps): ReactElement {
   const styles = useGridStyles()
@@ -139,4 +169,4 @@ const Block = memo(function Block({ plan, cells: [name = '', ...cells] }: RowPro
       )}
     </View>
   )
-})
+}, byValueOf('cells'))

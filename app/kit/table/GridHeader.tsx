@@ -36,7 +36,8 @@ export function SortBar({ plan, sorting }: HeaderProps): ReactElement | null {
   const styles = useGridStyles()
   const offered = plan.titles.flatMap((title, i) => {
     const keys = sorting?.keys[i] ?? []
-    return title.trim() && keys.length > (keys.some((key) => typeof key === 'number') ? 1 : 6) ? i : []
+    const isWorthIt = keys.length > (keys.some((key) => typeof key === 'number') ? 1 : 6)
+    return title.trim() && (isWorthIt || (sorting && plan.isEarly)) ? i : []
   })
   if (offered.length === 0) return null
   const box = { paddingLeft: 6, paddingRight: 6, minWidth: size.target, maxWidth: '100%' } as const
@@ -97,7 +98,7 @@ function Heading({ plan, sorting, column, box }: HeaderProps & { column: number;
           )}
         </Press>
       ) : (
-        <View style={inner}>{words}</View>
+        <View style={[inner, sorting && plan.isEarly && styles.target]}>{words}</View>
       )}
     </Cell>
   )

@@ -7,8 +7,9 @@ import Download from 'lucide-react-native/icons/download'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSingleTap } from '../../ui/Press'
-import { ShowAll, useFold } from '../../ui/ShowAll'
+import { ShowAll } from '../../ui/ShowAll'
 import { inset, space } from '../../ui/theme'
+import { useGrowingFold, useIsGrowing } from '../growth'
 import { HandOverButton } from '../HandOverButton'
 import type { Shown, ViewProps } from '../host'
 import { usePlainText } from '../markup/RichText'
@@ -61,15 +62,13 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   const { rows } = props
   const columns = props.columns.map((column) => plain(column))
   const sort = sortOf(state.sort, columns)
+  const isGrowing = useIsGrowing()
+  // Sorting waits for the last row, or each new one would move the others.
   const keys = useMemo(
-    () =>
-      readColumns(
-        rows.map((row) => row.map((cell) => plain(cell))),
-        host.locale,
-      ),
-    [rows, plain, host],
+    () => readColumns(isGrowing ? [] : rows.map((row) => row.map((cell) => plain(cell))), host.locale),
+    [isGrowing, rows, plain, host],
   )
-  const fold = useFold(rows.length, 8, spending ? 16 : 60)
+  const fold = useGrowingFold(rows.length, 8, spending ? 16 : 60)
   const once = useSingleTap()
   if (spending && rows.length === 0)
     return <RecordsGap id={id} title={title} query={spending} coverage={coverage} host={host} />
@@ -111,7 +110,9 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
           <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
         </View>
       </Panel>
-      <HandOverButton icon={Download} label="Download CSV" style={styles.download} onPress={() => once(save)} />
+      {!isGrowing && (
+        <HandOverButton icon={Download} label="Download CSV" style={styles.download} onPress={() => once(save)} />
+      )}
     </>
   )
 }

@@ -14,6 +14,8 @@ export type Plan = Layout & {
   isMirrored: boolean
   /** The first column stays in view while the others scroll. */
   isPinned: boolean
+  /** It was made from the first rows alone, and is kept whatever follows them. */
+  isEarly: boolean
 }
 
 /** Stands before the title of the option that is recommended. */

@@ -45,9 +45,9 @@ const settings = [
   { variant: 'cell', gap: 12 },
   { variant: 'footnote', gap: 8 },
 ] as const
-type Setting = (typeof settings)[number]
+type Setting = Pick<Layout, 'variant' | 'gap'>
 
-const sum = (widths: number[]): number => widths.reduce((a, b) => a + b, 0)
+export const sum = (widths: number[]): number => widths.reduce((a, b) => a + b, 0)
 
 function sampleOf(rows: string[][], column: number): string[] {
   let longest = ''
@@ -57,7 +57,7 @@ function sampleOf(rows: string[][], column: number): string[] {
     .map((cell) => cell.slice(0, 400))
 }
 
-function needsOf(titles: string[], rows: string[][], { measure }: Room, { variant, gap }: Setting): Needs[] {
+export function needsOf(titles: string[], rows: string[][], { measure }: Room, { variant, gap }: Setting): Needs[] {
   return titles.map((title, i) => {
     const cells = sampleOf(rows, i)
     const ofCell = (text: string): number => measure(text, variant, i === 0)
@@ -131,7 +131,7 @@ export function layOutColumns(titles: string[], rows: string[][], room: Room, is
 }
 
 /** The one column of a block: its labels. Where they would crowd the values, they stand above them. */
-function blockColumns(labels: string[], { width, measure }: Room): Column[] {
+export function blockColumns(labels: string[], { width, measure }: Room): Column[] {
   const widestOf = (texts: string[]): number =>
     Math.ceil(Math.max(0, ...texts.map((text) => measure(text, 'footnote', false))))
   const least = widestOf(labels.flatMap((label) => unbrokenRuns(label.slice(0, 400))))

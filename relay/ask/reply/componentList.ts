@@ -1,6 +1,5 @@
 import type { Fields } from '@va/contract/json'
 import {
-  awaitsText,
   extend,
   isEnvelope,
   isFirstHalf,
@@ -9,8 +8,10 @@ import {
   openElement,
   openFragment,
   parseElement,
+  textAwaited,
   type Element,
 } from './element'
+import { partReader, type PartListener, type PartReader } from './partReader'
 import { draftWords } from './strings'
 
 export type ListListener = {
@@ -20,6 +21,7 @@ export type ListListener = {
   onLost: () => void
   /** What follows the last component shows that an extra `}` closed it early. */
   onRetract: () => void
+  parts?: PartListener
 }
 
 export type ComponentList = {
@@ -48,12 +50,14 @@ const isValue = (token: string): boolean => /^("|[-.]?\d|(null|true|false)$)/.te
  * Reads what follows `"ui":`. It never trusts the list's own brackets, only those inside each component, so that a
  * slip stays where it happened.
  */
-export function componentList({ onDraft, onComponent, onLost, onRetract }: ListListener): ComponentList {
+export function componentList({ onDraft, onComponent, onLost, onRetract, parts }: ListListener): ComponentList {
   /** `recovering` skips what remains of a damaged component; `past` is among the keys that follow the list. */
   let phase: 'reading' | 'recovering' | 'past' | 'ended' = 'reading'
   let element: Element | undefined
+  let reader: PartReader | undefined
   let gap = gapAfter()
-  let draft: ((piece: string) => string) | undefined
+  /** Reads the open string, unless that is known not to be a text's. */
+  let draft: ((piece: string) => string) | false | undefined
   let title: string | undefined
   let isLongForm = false
   let previous = ''
@@ -96,8 +100,11 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
 
   function within(current: Element, token: string): void {
     const state = extend(current, token, previous)
-    if (state === 'open') return
-    element = undefined
+    if (state === 'open') {
+      if (parts && phase === 'reading' && !current.headless) reader ??= partReader(current, parts)
+      return reader?.take(token, previous)
+    }
+    element = reader = undefined
     const startsAnother = token === '{' && previous === ','
     if (startsAnother && phase === 'reading' && isFirstHalf(current)) {
       // An extra `{` has split a component before it named its type, and the second half would look whole.
@@ -135,14 +142,18 @@ export function componentList({ onDraft, onComponent, onLost, onRetract }: ListL
   }
 
   const tokenizer = jsonTokenizer(take, (piece) => {
-    if (!draft && element && !element.headless && awaitsText(element)) draft = draftWords()
-    const words = draft?.(piece)
+    reader?.takeOpenString(piece, previous)
+    const heading = draft === undefined && element && !element.headless ? textAwaited(element) : undefined
+    draft ??= heading !== undefined && draftWords()
+    const words = draft && (heading ?? '') + draft(piece)
     if (words) onDraft(words, !element?.source.includes('"type":'))
   })
 
   return {
     write: (text) => {
       const rest = tokenizer.write(text)
+      // Items wait for the end of the piece, so a component that closes in the same piece costs no part.
+      reader?.flush()
       return phase === 'ended' ? rest : undefined
     },
     finish: () => {

@@ -6,6 +6,8 @@ import { repairString } from './strings'
 /** One object of the component list, while it is being read. */
 export type Element = {
   source: string
+  /** What its last token added to `source`. */
+  added: string
   /** The closing brackets that it still owes. */
   owed: string[]
   tooDeep: boolean
@@ -23,6 +25,7 @@ export type Element = {
 
 export const openElement = (): Element => ({
   source: '{',
+  added: '{',
   owed: ['}'],
   tooDeep: false,
   named: false,
@@ -52,9 +55,10 @@ export function extend(element: Element, token: string, previous: string): 'open
   if (name === '"math"') element.strings ??= 'tex'
   if (name === '"code"') element.strings ??= 'code'
   if (token === ':') element.key = previous
-  if (token.startsWith('"')) element.source += repairString(token, kindOfNextString(element, previous))
+  if (token.startsWith('"')) element.added = repairString(token, kindOfNextString(element, previous))
   // Without the space, `1 234` would join into a number that nobody wrote.
-  else element.source += isWord(token) ? `${token} ` : token
+  else element.added = isWord(token) ? `${token} ` : token
+  element.source += element.added
   return owed.length > 0 ? 'open' : 'closed'
 }
 
@@ -65,7 +69,7 @@ const kindOfNextString = ({ strings, owed }: Element, previous: string): Element
 /** A string, which is kept whole, or the last comma of `["Hat","Map",]`. */
 const stringOrTrailingComma = /("[^"\\]*(?:\\.[^"\\]*)*")|(?<![{[,]),(?=[}\]])/g
 
-export function parseElement({ source, tooDeep }: Element): Fields | undefined {
+export function parseElement({ source, tooDeep }: Pick<Element, 'source' | 'tooDeep'>): Fields | undefined {
   if (tooDeep) return undefined
   return (parseJson(source) ?? parseJson(source.replace(stringOrTrailingComma, '$1'))) as Fields | undefined
 }
@@ -82,10 +86,16 @@ const envelopeOnly = /^\{,?(?:"(?:title|version)":(?:"(?:[^"\\]|\\.)*"|\d+ ),?){
 /** It holds nothing, or only keys of the screen itself. */
 export const isEnvelope = ({ named, source }: Element): boolean => !named && envelopeOnly.test(source)
 
-const textOpening = /^\{(?:"id":[^,]+,)?(?:"type":"text",(?:"id":[^,]+,)?(?:"props":\{)?)?"text":$/
+const textOpening =
+  /^\{(?:"id":[^,]+,)?(?:"title":("(?:[^"\\]|\\.)*"),|"type":"text",(?:"id":[^,]+,)?(?:"props":\{)?)?"text":$/
 
-/** The next string is the words of a text component. */
-export const awaitsText = ({ source }: Element): boolean => source.length < 120 && textOpening.test(source)
+/** If the next string is the words of a text component, gives what stands before them: its heading, or else ''. */
+export function textAwaited({ source }: Element): string | undefined {
+  const found = source.length < 240 && textOpening.exec(source)
+  if (!found) return undefined
+  const title = String(parseJson(found[1] ?? '""') ?? '')
+  return title.trim() && `## ${title}\n`
+}
 
 export type JsonTokenizer = {
   /** Reads until the text ends or `onToken` returns false, and gives back what is left. */

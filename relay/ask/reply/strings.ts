@@ -93,3 +93,23 @@ export function draftWords(): (piece: string) => string {
     return ready
   }
 }
+
+/** The same for code, which comes a line at a time: half a command may mean something else. */
+export function codeLines(): (piece: string) => string {
+  let halfEscape = ''
+  let held = ''
+  let hasStopped = false
+
+  return (piece) => {
+    const written = halfEscape + piece
+    const whole = wholeEscapes.exec(written)?.[0] ?? ''
+    const text = whole.includes('\\') ? parseJson(repairString(`"${whole}"`, 'code')) : whole
+    halfEscape = written.slice(whole.length)
+    hasStopped ||= text === undefined
+    if (hasStopped || typeof text !== 'string') return ''
+    const end = text.lastIndexOf('\n') + 1
+    const ready = end > 0 ? held + text.slice(0, end) : ''
+    held = end > 0 ? text.slice(end) : held + text
+    return ready
+  }
+}

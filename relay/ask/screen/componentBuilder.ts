@@ -5,7 +5,7 @@ import { ItemSubjects } from '@va/contract/pictures'
 import { daysOf } from '@va/contract/query/period'
 import { forAnyApp, withDates } from '@va/contract/query/query'
 import { expandComponent, type WrittenComponent } from '@va/contract/screen/shorthand'
-import { parseComponent, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
+import { parseComponent, parsePart, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import type { Films } from '../../films/loadFilms'
 import type { Toolbox } from '../../tools/toolbox'
 import { fillFromCode } from './fillFromCode'
@@ -33,17 +33,16 @@ export type BuiltComponent = { component: KitComponent | Promise<KitComponent>; 
 export type BuildComponent = (
   written: Fields,
   id: string,
-  literal?: Set<string>,
-  earlier?: ScreenSpec,
+  options?: { literal?: Set<string>; earlier?: ScreenSpec; isPart?: boolean },
 ) => BuiltComponent | undefined
 
 /** Expands, validates and fills what the model wrote. A query for device data is left for the device to answer. */
 export const componentBuilder =
   (request: AskRequest, toolbox: Toolbox, films: Pick<Films, 'resolve'>): BuildComponent =>
-  (written, id) => {
+  (written, id, options) => {
     const expanded = expandComponent(written)
     const filled = expanded && fillFromCode({ ...expanded, props: withoutOddImage(expanded) }, toolbox)
-    const parsed = filled && parseComponent({ ...filled, id })
+    const parsed = filled && (options?.isPart ? parsePart : parseComponent)({ ...filled, id })
     if (!parsed) return undefined
 
     const { component, trimmed } = parsed

@@ -42,8 +42,9 @@ export function withMarkup(
     return finished
   }
 
-  return (written, id, literal, earlier) => {
-    const built = build(written, id)
+  return (written, id, options = {}) => {
+    const { literal, earlier } = options
+    const built = build(written, id, options)
     if (!built) return undefined
     const { component } = built
     const complete = (it: KitComponent): KitComponent | Promise<KitComponent> =>

@@ -51,7 +51,7 @@ export async function editScreen(reply: string, hasScreen: boolean, context: Con
   const edited = await applyEdit(
     turn.screen,
     { steps, title: (await asLine(written.title, context)) || undefined },
-    { build: (...component) => build(...component, turn.screen), cut: turn.cut },
+    { build: (written, id, literal) => build(written, id, { literal, earlier: turn.screen }), cut: turn.cut },
   )
   if (edited.problem !== undefined) return refuse(edited.problem)
   const { screen, lineage } = edited
@@ -83,7 +83,9 @@ async function sendWhole(screen: ScreenSpec, before: ScreenSpec, { build, emit }
   function complete(component: KitComponent): KitComponent | Promise<KitComponent> {
     const isLacking = queryOf(component) || (!component.typeset && formulasOf(component).length > 0)
     const built =
-      isLacking && before.components.includes(component) && build(asWritten(component), component.id, undefined, before)
+      isLacking &&
+      before.components.includes(component) &&
+      build(asWritten(component), component.id, { earlier: before })
     return built ? built.component : component
   }
   const components = await Promise.all(screen.components.map(async (each) => complete(each)))

@@ -11,6 +11,7 @@ import { uncitedDraft } from './citations'
 import type { BuildComponent } from './componentBuilder'
 import { markedDraft } from './markedDraft'
 import { plainTitle } from './markup'
+import { partWriter } from './partWriter'
 
 export type ScreenOutput = {
   emit: (event: AskEvent) => void
@@ -18,6 +19,7 @@ export type ScreenOutput = {
   restart: () => void
   signal: AbortSignal
   drawsMarkup?: boolean
+  drawsParts?: boolean
   hasSources?: boolean
 }
 
@@ -34,7 +36,7 @@ export type ScreenWriter = {
 /** A chart `isHeld` until the calculator whose names it uses has come. */
 type Slot = { index: number; trimmed: boolean; component?: KitComponent; isHeld?: boolean }
 
-/** Turns the text of one model call into `title`, `draft` and `component` events. */
+/** Turns the text of one model call into `title`, `draft`, `part` and `component` events. */
 export function screenWriter(build: BuildComponent, output: ScreenOutput): ScreenWriter {
   const slots = new Set<Slot>()
   const ids = new Set<string>()
@@ -95,18 +97,26 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     ids.add(id)
     slots.add(slot)
     last = slot
-    drafted = false
-    draft = undefined
+    endComponent()
     if (built.trimmed) dropped += 1
     if (built.component instanceof Promise) fills.push(built.component.then((filled) => show(slot, filled)))
     else show(slot, built.component)
   }
 
-  function onLost(): void {
-    // The app appends drafts by index, so one that came to nothing keeps its index to itself.
-    if (drafted) index += 1
+  /** Says whether any of the component that was being written has been sent. */
+  function endComponent(): boolean {
+    const wasSent = parts?.end() || drafted
     drafted = false
     draft = undefined
+    return wasSent
+  }
+
+  function onLost(): void {
+    if (endComponent()) {
+      if (parts) emit({ type: 'withdraw', index })
+      // The app appends drafts by index, so one that came to nothing keeps its index to itself.
+      index += 1
+    }
     last = undefined
     dropped += 1
   }
@@ -125,8 +135,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     ids.clear()
     title = heldTitle = comingTitle = isShorthand = last = undefined
     index = dropped = 0
-    drafted = false
-    draft = undefined
+    endComponent()
     if (sent) output.restart()
     sent = false
   }
@@ -136,7 +145,14 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     return output.hasSources ? (words) => marked(uncited(words)) : marked
   }
 
+  function placeOf(written: Fields): { index: number; id: string } | undefined {
+    noteForm(true)
+    return ids.size < limits.components ? { index, id: unusedId(written.id, ids) } : undefined
+  }
+
+  const parts = output.drawsParts && output.drawsMarkup ? partWriter(build, { emit, placeOf, startDraft }) : undefined
   const splitter = replySplitter({
+    parts,
     onDiscard,
     onComponent,
     onLost,
@@ -162,6 +178,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     },
     abandon: () => {
       slots.clear()
+      endComponent()
       comingTitle = undefined
       return sent
     },

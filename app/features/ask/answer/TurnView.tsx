@@ -11,7 +11,7 @@ import { changedAt, type LivingScreen } from '../../../data/screens/versions'
 import { readText } from '../../../data/turns/attachments'
 import type { Offer } from '../../../data/turns/drafts'
 import { screenIdOf, type StoredTurn, type Turn } from '../../../data/turns/turn'
-import { afterGaps, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
+import { afterGaps, growingIn, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useRelay, useStores } from '../../../host/context'
 import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
@@ -243,6 +243,7 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
             }
             viewState={viewState}
             isNew={progress !== undefined}
+            growing={progress && growingIn(progress)}
             above={above}
             questions={questions}
             onAsk={(text) => send({ text, photo: null, threadId, about, buttonReads: reads })}

@@ -1,0 +1,150 @@
+import { withoutMarkup } from '@va/contract/markup/component'
+import { cellsOf } from '@va/contract/screen/edit/part'
+import { withPart, withWords } from '@va/contract/screen/parts'
+import { parsePart } from '@va/contract/screen/spec'
+import { readFileSync } from 'node:fs'
+import { expect, test } from 'vitest'
+import { eventually } from '../../../test/support/eventually'
+import { fakeProvider, gate } from '../../../test/support/fakeProvider'
+import { runAnswer } from '../../../test/support/runAnswer'
+
+const can = ['markup', 'parts']
+const inPieces = (text, size = 1) => text.match(new RegExp(`[^]{1,${size}}`, 'gu'))
+const stream = (ui, size?, request = { can }) =>
+  runAnswer({ primary: fakeProvider({ chunks: inPieces(JSON.stringify({ ui }), size) }) }, request)
+
+/** Each state of a component that an app would draw before it is whole. */
+function statesIn(events) {
+  const open = new Map()
+  return JSON.parse(JSON.stringify(events)).flatMap((event) => {
+    const { index, type } = event
+    const { soFar = { type: 'text', props: { text: '' } }, isOpen } = open.get(index) ?? {}
+    if (type === 'draft') open.set(index, { soFar: withWords(soFar, event), isOpen })
+    else if (type !== 'part') return []
+    else open.set(index, { soFar: withPart(soFar, parsePart(event.component).component, isOpen), isOpen: event.open })
+    return { index, ...open.get(index).soFar }
+  })
+}
+
+const shown = async (written) => statesIn((await stream([written])).events).map((each) => withoutMarkup(each).props)
+
+test('each item is shown as it closes, and a bad one never', async () => {
+  const rows = [
+    ['Rent', '1,250.00'],
+    ['Too', 'many', 'cells'],
+    ['Tea', 3],
+  ]
+  expect((await shown({ table: ['What', 'EUR'], rows })).map((each) => each.rows)).toEqual([
+    [rows[0]],
+    [rows[0], ['Tea', '3']],
+  ])
+  expect(await shown({ servings: 2, recipe: ['{2} eggs'], steps: ['Boil for {7 min|7}.'] })).toMatchObject([
+    { servings: 2, ingredients: ['2 eggs'], steps: [] },
+    { ingredients: ['2 eggs'], steps: ['Boil for 7 min.'], marks: { ingredients: ['{2} eggs'] } },
+  ])
+  expect((await shown({ agenda: ['2027-03-20', '09:00 Run', '13:00 Lunch'] })).at(-1).items).toMatchObject([
+    { start: '2027-03-20T09:00:00' },
+    { start: '2027-03-20T13:00:00' },
+  ])
+})
+
+test('a draft comes in whole words and figures, code in whole lines, and a text under its title', async () => {
+  const drafts = await shown({ draft: [['Firm', 'Pay **1 250,00 € by** Friday, please', 'Blunt'], 'Pay up, Sam'] })
+  expect(drafts.map(({ versions }) => versions.map(({ text }) => text.trim()).join(' / '))).toEqual([
+    'Pay',
+    'Pay 1 250,00 € by',
+    'Pay 1 250,00 € by Friday,',
+    'Pay 1 250,00 € by Friday, please',
+    'Pay 1 250,00 € by Friday, please / Pay up, Sam',
+  ])
+  expect(await shown({ code: 'rm -r "$A"/*\necho "\\n$B"\nls' })).toEqual([
+    { code: 'rm -r "$A"/*\n' },
+    { code: 'rm -r "$A"/*\necho "\\n$B"\n' },
+  ])
+  expect((await shown({ title: 'Why', text: 'It is cheap' })).at(-1).text).toBe('Why\nIt is')
+})
+
+test.each([
+  { card: 'Each month', value: '@pay EUR', body: 'For five years or so' },
+  {
+    table: ['What', 'EUR'],
+    spending: '2027',
+    rows: [
+      ['Made up', '1'],
+      ['Too', '2'],
+    ],
+  },
+  {
+    chart: 'pie',
+    series: [
+      ['A', 1],
+      ['B', 2],
+    ],
+  },
+])('nothing is shown early of %j', async (written) => expect(await shown(written)).toEqual([]))
+
+test('steps wait for their formulas, in order, and each outline is sent once', async () => {
+  const pause = gate()
+  const steps = ['{"ui":[{"math":[["Start","2x=\\frac{7}{2}"]', ',["No formula",""]', ',["Again","x=\\frac{2}{7}"]']
+  const answer = runAnswer({ primary: fakeProvider({ chunks: [...steps, pause, ']}]}'] }) }, { can })
+  await eventually(() => statesIn(answer.events)).toHaveLength(3)
+  pause.open()
+  const { events, components } = await answer
+  expect(statesIn(events).at(-1)).toMatchObject(components[0])
+  expect(events.findLast(({ type }) => type === 'part').component.typeset.shapes).toEqual({})
+})
+
+test('what came to nothing is taken back', async () => {
+  const kinds = ({ events }) => events.filter(({ type }) => type !== 'status').map((it) => it.type + (it.index ?? ''))
+  const uneven = {
+    comparison: ['A', 'B'],
+    rows: [
+      ['Cost', 1, 2],
+      ['Time', 1],
+      ['Size', 1, 2],
+    ],
+  }
+  expect(kinds(await stream([uneven, { card: 'Next' }]))).toEqual(['start', 'part0', 'withdraw0', 'component1', 'done'])
+
+  const [begun, whole] = ['{"ui":[{"list":["First try",', '{"ui":[{"card":"Second"}]}']
+  const again = ['start', 'part0', 'start', 'component0', 'done']
+  const primary = fakeProvider({ reply: begun, stop: 'unavailable' })
+  expect(kinds(await runAnswer({ primary, alternate: fakeProvider({ reply: whole }) }, { can }))).toEqual(again)
+  const reasoned = await runAnswer({ primary: fakeProvider({ chunks: ['Maybe ', begun, '</think>', whole] }) }, { can })
+  expect(kinds(reasoned)).toEqual(['start', 'component0', 'done'])
+})
+
+test('every model-written reply grows towards what a client without parts gets, and that gets none', async () => {
+  const replies = readFileSync(new URL('../../../bench/eval/model-written-replies.txt', import.meta.url), 'utf8')
+  const wordsOf = (component) =>
+    cellsOf(withoutMarkup(component).props)
+      .join(' ')
+      .match(/[^\s\u200B:，。]+/g)
+  const types = new Set()
+  for (const [i, reply] of replies.match(/^\{.*"ui":.*/gm).entries()) {
+    const { ui } = JSON.parse(reply)
+    const [answer, older] = [await stream(ui, 1 + (i % 9)), await stream(ui, 1 + (i % 9), { can: ['markup'] })]
+    expect([answer.components, answer.last]).toEqual([older.components, older.last])
+    expect(statesIn(older.events).filter(({ type }) => type !== 'text')).toEqual([])
+    for (const {
+      index,
+      props: { as, ...props },
+      ...state
+    } of statesIn(answer.events)) {
+      const { component } = answer.events.find((event) => event.type === 'component' && event.index === index)
+      if (state.type !== 'text')
+        expect(wordsOf(component)).toEqual(expect.arrayContaining(wordsOf({ ...state, props })))
+      types.add(state.type)
+    }
+  }
+  expect(types.size).toBeGreaterThanOrEqual(10)
+})
+
+test('the parts of a long table cost about as much as the table', async () => {
+  const rows = Array.from({ length: 5000 }, (_, i) => [`Row ${i}`, i])
+  const { events, components } = await stream([{ table: ['What', 'EUR'], rows }], 8)
+  const parts = events.filter(({ type }) => type === 'part')
+  expect(parts.length).toBeLessThan(400)
+  expect(JSON.stringify(parts).length / JSON.stringify(components).length).toBeLessThan(1.5)
+  expect(statesIn(events).at(-1).props.rows.length).toBeGreaterThan(4900)
+})

@@ -1,0 +1,98 @@
+import type { AskEvent } from '@va/contract/events'
+import { omit, type Fields } from '@va/contract/json'
+import { growthOf, isOneLiner } from '@va/contract/screen/parts'
+import { expandComponent } from '@va/contract/screen/shorthand'
+import type { KitComponent } from '@va/contract/screen/spec'
+import type { OpenText, PartListener } from '../reply/partReader'
+import type { BuildComponent } from './componentBuilder'
+import type { markedDraft } from './markedDraft'
+
+type Draft = ReturnType<typeof markedDraft>
+
+type PartOutput = {
+  emit: (event: AskEvent) => void
+  /** Where the component being written will stand, if the screen has room for it. */
+  placeOf: (written: Fields) => { index: number; id: string } | undefined
+  startDraft: () => Draft
+}
+
+export type PartWriter = PartListener & {
+  /** The component has closed, or come to nothing. Sends no more of it, and says whether any had been sent. */
+  end: () => boolean
+}
+
+/** The component being written. `waiting` is a part whose formulas are being set, which nothing may overtake. */
+type Growing = { index?: number; wasSent?: true; hasStopped?: boolean; waiting?: Promise<void>; shapes: string[] }
+
+/** Parts draw on the answer's allowance for formulas, most of which must be left for its components. */
+const typesetCharacters = 192 * 1024
+
+/** Sends the items and words of one component after another, each part built like a whole component. */
+export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }: PartOutput): PartWriter {
+  let growing: Growing = { shapes: [] }
+  /** `held` is the start of the text, until a part has opened it. */
+  let open: { text: OpenText; draft: Draft; held?: string } | undefined
+  let typesetSpent = 0
+
+  function inOrder(event: AskEvent | Promise<AskEvent>): void {
+    const owner = growing
+    function send(ready: AskEvent): void {
+      if (owner !== growing) return
+      owner.wasSent = true
+      emit(ready)
+    }
+    if (!owner.waiting && !(event instanceof Promise)) return send(event)
+    owner.waiting = Promise.all([event, owner.waiting]).then(([ready]) => send(ready))
+  }
+
+  function withNewShapes(component: KitComponent, { shapes: sent }: Growing): KitComponent {
+    if (!component.typeset) return component
+    typesetSpent += JSON.stringify(component.typeset).length
+    const shapes = omit(component.typeset.shapes, ...sent) as Record<string, string>
+    sent.push(...Object.keys(shapes))
+    return { ...component, typeset: { ...component.typeset, shapes } }
+  }
+
+  function sendPart(written: Fields | undefined, isOpen?: true): void {
+    const owner = growing
+    if (owner.hasStopped) return
+    const place = written && typesetSpent < typesetCharacters ? placeOf(written) : undefined
+    const built = written && place && build(written, place.id, { isPart: true })?.component
+    if (!place || !built) {
+      const type = expandComponent(written)?.type
+      owner.hasStopped = !place || !type || isOpen || growthOf(type)?.needsAll
+      return
+    }
+    const { index } = place
+    const toEvent = (part: KitComponent): AskEvent => ({
+      type: 'part',
+      index,
+      component: withNewShapes(part, owner),
+      ...(isOpen && { open: true }),
+    })
+    owner.index = index
+    inOrder(built instanceof Promise ? built.then(toEvent) : toEvent(built))
+  }
+
+  function onWords(words: string, text: OpenText): void {
+    if (growing.hasStopped) return
+    if (open?.text !== text)
+      open = { text, held: '', draft: text.kind === 'code' ? (text) => ({ text }) : startDraft() }
+    const piece = open.draft(words)
+    if (!piece.text) return
+    if (open.held === undefined) return inOrder({ type: 'draft', index: growing.index ?? 0, ...piece })
+    open.held += piece.text
+    // A one-liner has a layout of its own, so a likely one waits until it is whole or has outgrown that.
+    if (!piece.text.trim() || (text.kind === 'bare' && isOneLiner(open.held))) return
+    sendPart(text.partWith(open.held), true)
+    open.held = undefined
+  }
+
+  function end(): boolean {
+    const { wasSent = false } = growing
+    growing = { shapes: [] }
+    return wasSent
+  }
+
+  return { onPart: sendPart, onWords, end }
+}
