@@ -199,6 +199,11 @@ export type Network = {
   watch: (listener: (isOnline: boolean) => void) => Unsubscribe
 }
 
+type Sealing = (nonce: Uint8Array, bytes: Uint8Array) => Promise<Uint8Array>
+
+/** AES-GCM under one key. `seal` appends a tag of 16 bytes, and `open` rejects whatever has been changed since. */
+export type Cipher = { seal: Sealing; open: Sealing }
+
 export type Region = { locale: string; timeZone: string; groupMark?: string; currency?: string; temperature: 'C' | 'F' }
 
 /** All that the app needs from a device. An entry point hands it to `App`. */
@@ -219,6 +224,7 @@ export type Ports = {
   /** Fit for a key. */
   randomBytes: (count: number) => Uint8Array
   nextFrame: (draw: () => void) => void
+  cipher: (key: Uint8Array) => Promise<Cipher>
 
   speech: Speech
   /** A voice for this language that works on the device. One that would send the text to a server never counts. */

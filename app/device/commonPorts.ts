@@ -1,6 +1,13 @@
 import countryToCurrency from 'country-to-currency'
 import { setStringAsync } from 'expo-clipboard'
-import { getRandomValues, randomUUID } from 'expo-crypto'
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  getRandomValues,
+  randomUUID,
+} from 'expo-crypto'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { getCalendars, getLocales } from 'expo-localization'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
@@ -62,6 +69,15 @@ const network = (relayUrl: string): Network => ({
     }
   },
 })
+
+const cipher: Ports['cipher'] = async (bytes) => {
+  const key = await AESEncryptionKey.import(bytes)
+  return {
+    seal: async (nonce, plain) =>
+      (await aesEncryptAsync(plain, key, { nonce: { bytes: nonce } })).ciphertext({ includeTag: true }),
+    open: (nonce, sealed) => aesDecryptAsync(AESSealedData.fromParts(nonce, sealed, 16), key),
+  }
+}
 
 /** A system may refuse, on a low battery for example. The screen then dims as usual. */
 function keepAwake(): Unsubscribe {
@@ -127,6 +143,7 @@ type Common =
   | 'newId'
   | 'randomBytes'
   | 'nextFrame'
+  | 'cipher'
   | 'analytics'
   | 'referral'
   | 'copyText'
@@ -142,6 +159,7 @@ export function commonPorts(relayUrl: string): Pick<Ports, Common> {
     newId: randomUUID,
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     nextFrame: (draw) => void requestAnimationFrame(draw),
+    cipher,
     analytics: analytics({ key: process.env.EXPO_PUBLIC_POSTHOG_KEY, host: process.env.EXPO_PUBLIC_POSTHOG_HOST }),
     referral: referral(relay),
     async copyText(text) {

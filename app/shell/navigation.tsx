@@ -16,7 +16,7 @@ import { ReviewScreen } from '../features/records/review/ReviewScreen'
 import { RulesScreen } from '../features/records/rules/RulesScreen'
 import { SavedAnswerScreen } from '../features/saved/SavedAnswerScreen'
 import { SavedGridScreen } from '../features/saved/SavedGridScreen'
-import { EvictionNotice } from '../features/settings/backup/EvictionNotice'
+import { BackupNotice } from '../features/settings/backup/BackupNotice'
 import { BudgetsScreen } from '../features/budgets/BudgetsScreen'
 import { AboutMeScreen } from '../features/settings/AboutMeScreen'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
@@ -79,7 +79,7 @@ function Tabs(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home">{() => <HomeScreen notice={<EvictionNotice />} />}</Tab.Screen>
+      <Tab.Screen name="Home">{() => <HomeScreen notice={<BackupNotice />} />}</Tab.Screen>
       <Tab.Screen name="Saved" getComponent={() => SavedGridScreen} />
       <Tab.Screen name="Records" getComponent={() => RecordsScreen} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />

@@ -45,7 +45,7 @@ test('Safari 18 on an iPhone picks a day, keeps data for a second visit, and lea
   await app.button('Protect it').click()
   await expect(page.getByRole('dialog')).toContainText('Add to Home Screen')
   await expectAccessible(page)
-  expect(textIn(await downloadFrom(app.button('Download a backup')))).toContain('Bakery')
+  expect(textIn(await downloadFrom(app.button('Make a backup')))).toContain('Bakery')
   await app.button('Got it').click()
   await expect(warning).toBeHidden()
 })

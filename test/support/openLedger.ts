@@ -40,6 +40,7 @@ export async function openLedger(records: UserRecord[] = [], stored?: Awaited<Re
     ...storage,
     ...stores,
     ports,
+    moveClock: (days: number) => void (time += days * 86_400_000),
     preview,
     all,
     take: async (...file: Parameters<typeof preview>) => storeImport(await preview(...file), { stores, ports }),

@@ -1,6 +1,7 @@
 import type { About } from '@va/contract/about'
 import type { User } from '@va/contract/account'
 import type { AccountStorage, Files, Permission, Ports } from '../../ports'
+import type { BackupNote } from '../backup/isBackupDue'
 import { openDatabase, type Database } from '../db/database'
 import { openPreference, type Preference } from '../db/preference'
 import { budgetStore, type BudgetStore } from '../ledger/budgets'
@@ -47,7 +48,7 @@ export type Stores = {
   settings: Preference<Settings>
   microphone: Preference<Microphone>
   /** The notices that the user has dismissed. */
-  notices: Preference<{ eviction?: boolean; earlierImports?: boolean; lateAlerts?: boolean }>
+  notices: Preference<{ eviction?: boolean; backup?: BackupNote; earlierImports?: boolean; lateAlerts?: boolean }>
   /** What the relay last said of itself, so that consent and credits read the same offline. */
   relayInfo: Preference<{ about?: About }>
 }

@@ -3,7 +3,7 @@ import CRC32 from 'crc-32'
 import { strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate'
 import { joinBytes, RefusedFile } from '../files/files'
 
-export const backupFormat = { format: 'visual-assistant-backup', version: 2 } as const
+export const backupFormat = { format: 'visual-assistant-backup', version: 3 } as const
 export const manifestName = 'manifest.json'
 
 /** `megabytes` bounds the file and all that it unpacks to, and `partMegabytes` each thing in it. */
@@ -32,7 +32,8 @@ export function zipWriter(): ZipWriter {
     if (error) throw error
     chunks.push(chunk)
   })
-  let room = backupLimits.megabytes * 2 ** 20
+  // Locking the file adds a little.
+  let room = (backupLimits.megabytes - 1) * 2 ** 20
 
   function add(entry: ZipPassThrough | ZipDeflate, bytes: Uint8Array): void {
     // A backup that could not be restored would be worse than none. A kilobyte covers an entry's headers.

@@ -166,8 +166,8 @@ test('a backup holds no session, consent or deleted conversation, and an unfinis
 })
 
 test.each([
-  ['a later version', rewritten('"version":2,"createdAt"', '"version":99,"madeAt"'), 'newer version'],
-  ['a changed date', rewritten('"version":2,"createdAt":"20', '"version":2,"createdAt":"54'), 'damaged'],
+  ['a later version', rewritten('"version":3,"createdAt"', '"version":99,"madeAt"'), 'newer version'],
+  ['a changed date', rewritten('"version":3,"createdAt":"20', '"version":3,"createdAt":"54'), 'damaged'],
   ['a file that is cut short', sample.slice(0, -40), 'damaged'],
   ['another zip', zipSync({ 'letter.txt': strToU8('Hello') }), 'damaged'],
   ['a missing photo', zipSync(unzipSync(sample, { filter: ({ name }) => !name.includes('photo') })), 'damaged'],

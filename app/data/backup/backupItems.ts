@@ -1,5 +1,6 @@
 import { ProviderRole } from '@va/contract/events'
 import { isFields } from '@va/contract/json'
+import { limits } from '@va/contract/limits'
 import { fromHundredths } from '@va/contract/money'
 import { Result } from '@va/contract/screen/results'
 import { parseComponent, type ScreenSpec } from '@va/contract/screen/spec'
@@ -17,6 +18,7 @@ import { Change } from '../screens/versions'
 import { Fact } from '../sharing/facts'
 import { Reads, Sent } from '../sharing/reads'
 import { Attached } from '../turns/attachments'
+import { ArrivingVersion } from './history'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
 
@@ -135,6 +137,13 @@ export const backupItems = {
   turns: Turn,
   saved: Saved,
   pins: type({ '+': 'delete', id: Id, threadId: Id.or('null'), pinnedAt: Instant }),
+  settings: type({
+    '+': 'delete',
+    id: "'weather'",
+    homeTown: `string <= ${limits.homeTownCharacters}`,
+    'temperature?': "'C' | 'F'",
+  }),
+  versions: ArrivingVersion,
 }
 
 export type Folder = keyof typeof backupItems

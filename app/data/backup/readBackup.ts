@@ -6,9 +6,9 @@ import { backupFormat, backupLimits, Manifest, manifestName, unpack } from './ar
 import { backupItems, fromVersion1, type BackupItems, type Folder } from './backupItems'
 
 /** A backup that has been checked from end to end. Its images stay in `zip` until they are needed. */
-export type Backup = BackupItems & { createdAt: string; zip: Uint8Array }
+export type Backup = BackupItems & { createdAt: string; isStamped: boolean; zip: Uint8Array }
 
-const refusals = {
+export const refusals = {
   tooLarge: 'This file is larger than 1 GB, so it is not a backup from this app. Nothing was changed.',
   newer: 'A newer version of the app made this backup. Update the app, then try again. Nothing was changed.',
   damaged: 'This file is damaged, or is not a backup from this app. Try another copy. Nothing was changed.',
@@ -16,14 +16,18 @@ const refusals = {
 
 const isFolder = (name: string): name is Folder => Object.keys(backupItems).includes(name)
 
+export function refuseIfTooLarge({ size }: PickedFile): void {
+  if (size > backupLimits.megabytes * 2 ** 20) throw new RefusedFile(refusals.tooLarge)
+}
+
 export async function readBackup(file: PickedFile): Promise<Backup> {
-  if (file.size > backupLimits.megabytes * 2 ** 20) throw new RefusedFile(refusals.tooLarge)
+  refuseIfTooLarge(file)
   const zip = await file.read()
   try {
     const manifest = readManifest(zip)
     const { createdAt, createdAtChecksum } = manifest
     if (CRC32.str(createdAt) !== createdAtChecksum) throw new Error('The date is not as written')
-    return { ...(await readItems(zip, manifest)), createdAt, zip }
+    return { ...(await readItems(zip, manifest)), createdAt, isStamped: manifest.version >= 3, zip }
   } catch (cause) {
     throw cause instanceof RefusedFile ? cause : new RefusedFile(refusals.damaged, { cause })
   }
@@ -51,6 +55,8 @@ async function readItems(zip: Uint8Array, { version, checksums }: Manifest): Pro
     threads: [],
     turns: [],
     saved: [],
+    settings: [],
+    versions: [],
   }
   const awaited = new Set(Object.keys(checksums))
   for (const [name, bytes] of unpack(zip, (name) => name !== manifestName && !name.endsWith('/'))) {
@@ -68,8 +74,9 @@ async function readItems(zip: Uint8Array, { version, checksums }: Manifest): Pro
   const threadIds = new Set(items.threads.map(({ id }) => id))
   const asked = new Set(items.turns.map(({ threadId }) => threadId))
   const areLinked = asked.size === threadIds.size && [...asked].every((id) => threadIds.has(id))
+  const { versions, ...lists } = items
   const keys = [
-    ...Object.values(items).map((list) => list.map(({ id }) => id)),
+    ...Object.values(lists).map((list) => list.map(({ id }) => id)),
     [...items.turns, ...items.saved].map(({ id }) => id),
     items.saved.map(({ turnId }) => turnId),
   ]

@@ -1,48 +1,21 @@
-import { batchesOf } from '@va/contract/lists'
-import { eq } from 'drizzle-orm'
-import type { Stores } from '../account/openStores'
+import type { Settings, Stores } from '../account/openStores'
 import type { Db } from '../db/database'
-import { restoreLedger } from '../import/placeLedger'
-import { mergePins } from '../today/pins'
-import { mergeBudgets } from '../ledger/budgets'
 import { mergeReceipts } from '../proposals/receipts'
-import type { SavedScreen } from '../screens/savedStore'
-import { lastChangedAt, putScreens, savedScreens, screens } from '../screens/screens'
-import { mergeFacts } from '../sharing/facts'
-import { changedAt } from '../screens/versions'
+import { savedScreens } from '../screens/screens'
+import { mergePins } from '../today/pins'
 import { filesOfTurns } from '../turns/drafts'
 import { unpack } from './archive'
+import { openHistory, type History } from './history'
+import { mergeLedger } from './mergeLedger'
+import { mergeSaved, saveOtherVersions } from './mergeScreens'
 import { mergeThreads } from './mergeThreads'
 import type { Backup } from './readBackup'
+import { trackedSettings } from './tracked'
 
-/** A turn has one saved copy, and the one saved or changed later stays. Gives how many were stored. */
-async function mergeSaved(db: Db, list: SavedScreen[]): Promise<number> {
-  const { id, turnId, savedAt } = savedScreens
-  const local = await db
-    .select({ id, turnId, savedAt, viewState: screens.viewState, changedAt: lastChangedAt })
-    .from(savedScreens)
-    .innerJoin(screens, eq(screens.id, id))
-  const byTurn = new Map(local.map((own) => [own.turnId, own]))
-  const hasState = (saved: Pick<SavedScreen, 'viewState'>): boolean => Object.keys(saved.viewState).length > 0
+type Rarer = 'accounts' | 'rules' | 'budgets' | 'facts' | 'pins' | 'settings' | 'otherVersions'
 
-  const newer: SavedScreen[] = []
-  for (const saved of list) {
-    const own = byTurn.get(saved.turnId)
-    const [theirs, ours] = [changedAt(saved) || saved.savedAt, own?.changedAt || own?.savedAt || '']
-    const isNewer =
-      !own || theirs > ours || (saved.id === own.id && theirs === ours && hasState(saved) && !hasState(own))
-    if (isNewer) newer.push(saved)
-    if (isNewer && own) await db.delete(savedScreens).where(eq(id, own.id))
-  }
-  for (const some of batchesOf(newer, 50)) {
-    await db.insert(savedScreens).values(some)
-    await putScreens(db, some)
-  }
-  return newer.length
-}
-
-/** How many of each were added or brought up to date. */
-export type Restored = { records: number; threads: number; saved: number; budgets?: number; facts?: number }
+/** How many of each were added or brought up to date. `otherVersions` are screens that are now kept twice. */
+export type Restored = Record<'records' | 'threads' | 'saved', number> & Partial<Record<Rarer, number>>
 
 const folder = 'files/'
 
@@ -51,42 +24,75 @@ async function filesInUse(db: Db): Promise<Set<string>> {
   return new Set([...(await filesOfTurns(db)), ...saved.flatMap(({ posters }) => Object.values(posters))])
 }
 
+function settingsToTake(own: Settings, { settings: [theirs] }: Backup, history: History): Partial<Settings> {
+  if (!theirs) return {}
+  const ours = { ...own, id: theirs.id }
+  const { takesTheirs, settleOn } = history.compare(trackedSettings, ours, theirs)
+  const fields = (['homeTown', 'temperature'] as const).filter(takesTheirs)
+  const taken = Object.fromEntries(fields.map((field) => [field, theirs[field]]))
+  settleOn({ ...ours, ...taken })
+  return taken
+}
+
 /** Merges a backup into the account, all of it or nothing. */
 export async function restoreBackup(
-  { database, files }: Pick<Stores, 'database' | 'files'>,
+  { database, files, settings, viewStates }: Pick<Stores, 'database' | 'files' | 'settings' | 'viewStates'>,
   backup: Backup,
 ): Promise<Restored> {
   const written: string[] = []
   const remove = (names: string[]): Promise<unknown> => Promise.allSettled(names.map((name) => files.remove(name)))
-  try {
-    const { replaced, ...restored } = await database.write(['records', 'threads', 'saved'], async (db) => {
-      const before = await filesInUse(db)
-      const records = await restoreLedger(db, backup)
-      const budgets = await mergeBudgets(db, backup.budgets)
-      const facts = await mergeFacts(db, backup.facts)
-      const threads = await mergeThreads(db, backup)
-      const saved = await mergeSaved(db, backup.saved)
-      await mergePins(db, backup.pins)
-      await mergeReceipts(db, backup.receipts)
+  async function write(name: string, bytes?: Uint8Array): Promise<void> {
+    written.push(name)
+    if (bytes) await files.write(name, bytes)
+  }
 
-      // Only names that a checked row holds are written, and never over an image of the device's own.
-      const after = await filesInUse(db)
-      const own = new Set((await files.list()).filter((name) => before.has(name)))
-      const wanted = new Set([...after].filter((name) => !own.has(name)).map((name) => folder + name))
-      for (const [path, bytes] of unpack(backup.zip, (path) => wanted.has(path))) {
-        const name = path.slice(folder.length)
-        written.push(name)
-        await files.write(name, bytes)
-      }
-      return {
-        records,
-        threads,
-        saved,
-        ...(budgets > 0 && { budgets }),
-        ...(facts > 0 && { facts }),
-        replaced: [...before].filter((name) => !after.has(name)),
-      }
-    })
+  /** Writes only names that a checked row holds, and never over an image of the device's own. Gives those now unused. */
+  async function bringFiles(db: Db, before: Set<string>, copies: [name: string, source: string][]): Promise<string[]> {
+    const after = await filesInUse(db)
+    const own = new Set((await files.list()).filter((name) => before.has(name)))
+    const wanted = new Set([...after].filter((name) => !own.has(name)).map((name) => folder + name))
+    for (const [path, bytes] of unpack(backup.zip, (path) => wanted.has(path)))
+      await write(path.slice(folder.length), bytes)
+    for (const [name, source] of copies.filter(([name]) => wanted.has(folder + name))) {
+      const [packed] = unpack(backup.zip, (path) => path === folder + source)
+      await write(name, packed?.[1] ?? (await files.read(source)))
+    }
+    return [...before].filter((name) => !after.has(name))
+  }
+
+  try {
+    const { restored, replaced, applySettings } = await database.write(
+      ['records', 'threads', 'thread', 'saved', 'pins'],
+      async (db) => {
+        const before = await filesInUse(db)
+        const history = await openHistory(db, backup)
+        const { records, ...ledger } = await mergeLedger(db, backup, history)
+        const threads = await mergeThreads(db, backup, history)
+        const saved = await mergeSaved(db, backup.saved, history)
+        const others = [...threads.others, ...saved.others]
+        const taken = settingsToTake(settings.getState(), backup, history)
+        const rarer = {
+          ...ledger,
+          otherVersions: await saveOtherVersions(db, others),
+          pins: await mergePins(db, backup.pins),
+          settings: Object.keys(taken).length,
+        }
+        await mergeReceipts(db, backup.receipts)
+        await history.store(db)
+        const copies = others.flatMap(({ copiedFrom }) => copiedFrom)
+        return {
+          restored: {
+            ...{ records, threads: threads.changed.length, saved: saved.changed.length },
+            ...Object.fromEntries(Object.entries(rarer).filter(([, count]) => count > 0)),
+          },
+          applySettings: rarer.settings > 0 ? await settings.stage(db, taken) : undefined,
+          replaced: await bringFiles(db, before, copies),
+        }
+      },
+    )
+    applySettings?.()
+    // State still held in memory would hide the restored state, and then overwrite it.
+    viewStates.forget()
     await remove(replaced)
     return restored
   } catch (error) {

@@ -1,7 +1,8 @@
 import { batchesOf } from '@va/contract/lists'
 import { and, eq, getTableColumns, gt, notInArray } from 'drizzle-orm'
 import type { Stores } from '../account/openStores'
-import { eachPage, type Db } from '../db/database'
+import { eachPage, isOutOfRoom, type Db } from '../db/database'
+import { pause } from '../files/files'
 import { listAccounts } from '../ledger/accounts'
 import { listPins } from '../today/pins'
 import { listBudgets } from '../ledger/budgets'
@@ -13,17 +14,30 @@ import { readSaved, savedBefore, type SavedScreen } from '../screens/savedStore'
 import { screenColumns, screens } from '../screens/screens'
 import { listFacts } from '../sharing/facts'
 import { filesOf } from '../turns/attachments'
-import { threads, turns } from '../turns/turn'
+import { screenIdOf, threads, turns } from '../turns/turn'
 import { zipWriter } from './archive'
 import type { BackupItems, Folder } from './backupItems'
+import { openHistory, type History, type Tracked } from './history'
+import {
+  trackedAccount,
+  trackedAnswer,
+  trackedBudget,
+  trackedFact,
+  trackedRecord,
+  trackedRule,
+  trackedSaved,
+  trackedSettings,
+  trackedThread,
+  type Holder,
+} from './tracked'
 
 const recordsInPart = 500
 const screensInPart = 100
 const threadsInPart = 2000
 
-/** One zip of an account's records, conversations and saved screens. Its session, consent and settings stay out. */
+/** One zip of an account's records, conversations and saved screens. Its session and consent stay out. */
 export async function writeBackup(
-  { database, files }: Pick<Stores, 'database' | 'files'>,
+  { database, files, settings }: Pick<Stores, 'database' | 'files' | 'settings'>,
   now: Date,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const zip = zipWriter()
@@ -40,16 +54,24 @@ export async function writeBackup(
     }
   }
 
-  async function addAll(db: Db): Promise<void> {
+  async function addAll(db: Db): Promise<History> {
+    const history = await openHistory(db)
+    function stamped<Item, Given extends Item>(tracked: Tracked<Item>, items: Given[]): Given[] {
+      for (const item of items) history.stamp(tracked, item)
+      return items
+    }
     const isShown = eq(threads.isHidden, false)
     const hidden = db.select({ id: threads.id }).from(threads).where(eq(threads.isHidden, true))
     await eachRecordBatch(db, async (records) => {
-      for (const some of batchesOf(records, recordsInPart)) await add('records', some)
+      for (const some of batchesOf(records, recordsInPart)) await add('records', stamped(trackedRecord, some))
     })
-    for (const some of batchesOf(await listAccounts(db), recordsInPart)) await add('accounts', some)
-    for (const some of batchesOf(await db.select().from(rules), recordsInPart)) await add('rules', some)
-    for (const some of batchesOf(await listBudgets(db), recordsInPart)) await add('budgets', some)
-    for (const some of batchesOf(await listFacts(db), recordsInPart)) await add('facts', some)
+    for (const some of batchesOf(await listAccounts(db), recordsInPart))
+      await add('accounts', stamped(trackedAccount, some))
+    for (const some of batchesOf(await db.select().from(rules), recordsInPart))
+      await add('rules', stamped(trackedRule, some))
+    for (const some of batchesOf(await listBudgets(db), recordsInPart))
+      await add('budgets', stamped(trackedBudget, some))
+    for (const some of batchesOf(await listFacts(db), recordsInPart)) await add('facts', stamped(trackedFact, some))
     for (const some of batchesOf(await db.select().from(receipts), screensInPart)) await add('receipts', some)
     const pinned = (await listPins(db)).map(({ id, threadId, pinnedAt }) => ({ id, threadId, pinnedAt }))
     for (const some of batchesOf(pinned, recordsInPart)) await add('pins', some)
@@ -65,9 +87,13 @@ export async function writeBackup(
       (rows) =>
         add(
           'threads',
-          rows.map(({ lastPosition, isHidden, nameWords, ...rest }) => ({ ...rest, isRenamed: nameWords !== null })),
+          stamped(
+            trackedThread,
+            rows.map(({ lastPosition, isHidden, nameWords, ...rest }) => ({ ...rest, isRenamed: nameWords !== null })),
+          ),
         ),
     )
+    const holders = new Map<string, Holder>()
     await eachPage<typeof turns.$inferSelect & typeof screens.$inferSelect>(
       (last) =>
         db
@@ -77,24 +103,36 @@ export async function writeBackup(
           .where(and(notInArray(turns.threadId, hidden), last && gt(turns.position, last.position)))
           .orderBy(turns.position)
           .limit(screensInPart),
-      (rows) =>
-        add(
+      (rows) => {
+        for (const { id, edit, changes, viewState, screen } of rows)
+          if (screen) holders.set(screenIdOf({ id, edit }), { id, edit, changes: changes.slice(-1), viewState })
+        return add(
           'turns',
           rows.map(({ position, shape, hint, words, ...turn }) => turn),
           rows.flatMap(filesOf),
-        ),
+        )
+      },
     )
+    stamped(trackedAnswer, [...holders.values()])
     await eachPage<SavedScreen>(
       (last) => readSaved(db, savedBefore(last), screensInPart),
       (rows) =>
         add(
           'saved',
-          rows,
+          stamped(trackedSaved, rows),
           rows.flatMap(({ posters }) => Object.values(posters)),
         ),
     )
+    const { homeTown, temperature } = settings.getState()
+    await add('settings', stamped(trackedSettings, [{ id: 'weather' as const, homeTown, temperature }]))
+    for (const some of batchesOf(history.stamped(), threadsInPart)) await add('versions', some).then(pause)
+    return history
   }
 
-  await database.read(addAll)
+  const history = await database.read(addAll)
+  // A full disk must not stop a backup. Without its stamps, restoring it here asks about what has been edited since.
+  await database.write([], history.store).catch((error: unknown) => {
+    if (!isOutOfRoom(error)) throw error
+  })
   return zip.finish(now.toISOString())
 }

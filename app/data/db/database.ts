@@ -3,11 +3,12 @@ import { Mutex } from 'async-mutex'
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import type { SqlConnection, SqlValue, Unsubscribe } from '../../ports'
 import { migrations } from './migrations'
+import { dropOrphanedVersions } from './migrations/createVersions'
 
 export type Db = SqliteRemoteDatabase
 
-/** What a write changed, so that whatever shows it reads again. */
-export type Topic = 'records' | 'threads' | 'saved' | 'pins'
+/** What a write changed, so that whatever shows it reads again. An open `thread` does so only after a restore. */
+export type Topic = 'records' | 'threads' | 'thread' | 'saved' | 'pins'
 
 /** Work runs one piece at a time, so never call `read` or `write` from inside either: pass `db` along. */
 export type Database = {
@@ -16,7 +17,7 @@ export type Database = {
   write: <Result>(topics: Topic[], work: (db: Db) => PromiseLike<Result>) => Promise<Result>
   /** A write that deletes, and so must work on a full disk too. There, `work` runs a second time. */
   erase: Database['write']
-  /** Removes deleted text from the free pages and the log. */
+  /** Removes deleted text from the versions, the free pages and the log. */
   scrub: () => Promise<void>
   /** Settles once all the work asked for so far is over. */
   idle: () => Promise<void>
@@ -126,10 +127,11 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
     erase: (topics, work) => change(topics, () => evenWithNoRoom(() => inTransaction(() => work(db)))),
     scrub: () =>
       change([], async () => {
-        await evenWithNoRoom(() => query('VACUUM')).catch((error: unknown) => {
-          // The rows are gone, and `secure_delete` has blanked them, so the deletion has not failed.
-          if (!isOutOfRoom(error)) throw error
-        })
+        for (const step of [dropOrphanedVersions, 'VACUUM'])
+          await evenWithNoRoom(() => query(step)).catch((error: unknown) => {
+            // The rows are gone, and `secure_delete` has blanked them, so the deletion has not failed.
+            if (!isOutOfRoom(error)) throw error
+          })
         await query('PRAGMA wal_checkpoint(TRUNCATE)')
       }),
     idle: () => queue.runExclusive(() => {}),

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { Database } from './database'
+import type { Database, Db } from './database'
 
 const preferences = sqliteTable('preferences', {
   key: text().primaryKey(),
@@ -12,6 +12,8 @@ const preferences = sqliteTable('preferences', {
 export type Preference<Value> = Omit<StoreApi<Value>, 'setState'> & {
   /** Takes effect at once, and rejects if it could not also be stored. A deletion passes `erase`. */
   update: (change: Partial<Value>, how?: 'erase') => Promise<void>
+  /** Stores a change as part of a larger transaction. Call the result once that is committed. */
+  stage: (db: Db, change: Partial<Value>) => Promise<() => void>
 }
 
 export async function openPreference<Value extends object>(
@@ -24,14 +26,14 @@ export async function openPreference<Value extends object>(
   // Changes made while a write waits its turn share that write, so typing never builds a backlog.
   let waiting: Promise<void> | undefined
 
+  async function put(db: Db, value: Value): Promise<void> {
+    await db.insert(preferences).values({ key, value }).onConflictDoUpdate({ target: preferences.key, set: { value } })
+  }
+
   function persist(how: 'write' | 'erase'): Promise<void> {
     const write = database[how]([], async (db) => {
       waiting = undefined
-      const value = store.getState()
-      await db
-        .insert(preferences)
-        .values({ key, value })
-        .onConflictDoUpdate({ target: preferences.key, set: { value } })
+      await put(db, store.getState())
     }).finally(() => {
       if (waiting === write) waiting = undefined
     })
@@ -40,6 +42,10 @@ export async function openPreference<Value extends object>(
 
   return {
     ...store,
+    async stage(db, change) {
+      await put(db, { ...store.getState(), ...change })
+      return () => setState(change)
+    },
     update(change, how) {
       setState(change)
       return how ? persist(how) : (waiting ??= persist('write'))

@@ -1,13 +1,10 @@
 import { type } from 'arktype'
 import type { Db } from '../db/database'
-import { joinAccount, listAccounts, putAccounts, unusedName, type BankAccount } from '../ledger/accounts'
-import { changesUnder, isChange, storeChanges, type Change } from '../ledger/changes'
-import { combined } from '../ledger/merging'
+import { listAccounts, unusedName, type BankAccount } from '../ledger/accounts'
 import { compareWith, recognised, type Comparison } from '../ledger/recogniseAccount'
-import { putRecords, recordsById, replaceRecords } from '../ledger/records'
-import { addRules, readRules, withRules, type Rule } from '../ledger/rules'
+import { recordsById } from '../ledger/records'
 import { groupBy, matchEarlier, periodOf, type Pairs } from '../ledger/sameRow'
-import { putTombstones, type Tombstone } from '../ledger/tombstones'
+import type { Tombstone } from '../ledger/tombstones'
 import { EachField, MoneyKind, type UserRecord } from '../ledger/userRecord'
 import { recordsAround, type PlannedAccount } from './plan'
 import { purchaseKeys } from './readStatement'
@@ -54,7 +51,7 @@ export const ArrivingTombstone = type({
 
 type Ledger = { accounts: BankAccount[]; records: UserRecord[]; tombstones: Tombstone[] }
 
-type PlacedLedger = {
+export type PlacedLedger = {
   /** By the id that each has in the file. */
   accounts: Map<string, PlannedAccount>
   /** The arriving records that the device has already. */
@@ -130,53 +127,4 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
 export function inOwnAccount(record: UserRecord, { accounts }: PlacedLedger): UserRecord {
   const accountId = record.accountId && accounts.get(record.accountId)?.account.id
   return accountId === record.accountId ? record : { ...record, accountId }
-}
-
-/** Merges a backup's ledger into this one, and says how many records it added or changed. It deletes none. */
-export async function restoreLedger(db: Db, backup: Ledger & { rules: Rule[]; createdAt: string }): Promise<number> {
-  const placed = await placeLedger(db, backup)
-  const joined = new Map<string | undefined, string>()
-  for (const { account, parts } of placed.accounts.values()) {
-    await putAccounts(db, [account])
-    for (const part of parts.slice(1)) {
-      await joinAccount(db, part, account.id)
-      joined.set(part.id, account.id)
-    }
-  }
-  await putTombstones(db, placed.tombstones)
-  const rulesBefore = await readRules(db)
-  await addRules(db, backup.rules)
-  const rules = await readRules(db)
-
-  const added: UserRecord[] = []
-  const changes = new Map<string, Change>()
-  for (const record of backup.records) {
-    const [theirs, before] = [inOwnAccount(record, placed), placed.pairs.get(record)]
-    if (!before) added.push(theirs.bank && rulesBefore.size > 0 ? withRules(theirs, rules) : theirs)
-    else {
-      const ours = changes.get(before.id)?.after ?? {
-        ...before,
-        accountId: joined.get(before.accountId) ?? before.accountId,
-      }
-      changes.set(before.id, { before, after: combined(ours, theirs, rules) })
-    }
-  }
-  const changed = [...changes.values()].filter(({ before, after }) =>
-    isChange({ before, after: { ...after, updatedAt: before.updatedAt } }),
-  )
-  // A record that takes an older edit has changed all the same, and must be dated so.
-  const isLater = ({ before, after }: Change): boolean => after.updatedAt > before.updatedAt
-  const madeAt = new Date(backup.createdAt)
-  await replaceRecords(
-    db,
-    changed.filter(isLater).map(({ after }) => after),
-  )
-  await storeChanges(
-    db,
-    changed.filter((change) => !isLater(change)),
-    madeAt,
-  )
-  const newRules = backup.rules.filter(({ id }) => !rulesBefore.has(id))
-  await storeChanges(db, await changesUnder(db, newRules, rulesBefore, rules), madeAt)
-  return changed.length + (await putRecords(db, added))
 }

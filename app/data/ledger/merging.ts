@@ -1,9 +1,10 @@
+import { isSameJson } from '@va/contract/json'
 import { sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { recordsById } from './records'
 import { withRules, type Rules } from './rules'
 import { bookingDays, pairUp, sharesWord, sumKey, type Pairs } from './sameRow'
-import { directionOf, setByUser, settableFields, type SettableField, type UserRecord } from './userRecord'
+import { directionOf, setByUser, settableFields, type UserRecord } from './userRecord'
 
 /** A typed record, and a bank row that may be the same payment. */
 export type MergeOffer = { typed: UserRecord; row: UserRecord }
@@ -12,7 +13,7 @@ export type MergeOffer = { typed: UserRecord; row: UserRecord }
 const goesSameWay = ({ typed, row }: MergeOffer): boolean =>
   typed.kind === 'transfer' || directionOf(typed) === directionOf(row)
 
-const isWording = (field: SettableField): boolean => !['amount', 'currency', 'date'].includes(field)
+const isWording = (field: EditedField): boolean => !['amount', 'currency', 'date'].includes(field)
 
 /** The bank's row with the user's words, under the typed record's id. */
 export function merged({ typed, row }: MergeOffer, rules: Rules): UserRecord {
@@ -62,33 +63,43 @@ export const matchTyped = (rows: UserRecord[], stored: UserRecord[]): Promise<Pa
     },
   )
 
+const editedFields = [...settableFields, 'time', 'repeat', 'done', 'value', 'unit', 'accountId'] as const
+export type EditedField = (typeof editedFields)[number]
+
+const worth = ({ bank, rowKey }: UserRecord): number => (bank ? (bank.isPending ? 2 : 4) : 0) + (rowKey ? 1 : 0)
+
 /**
  * Two copies of one record as one, under the stored one's id. The bank's part is a cleared row's before a pending
- * one's. Each field that the user set on either stays, and where they set it on both, the later edit does.
+ * one's. The user's part is the stored one's, but for the fields that `takesOther` names.
  */
-export function combined(stored: UserRecord, other: UserRecord, rules: Rules): UserRecord {
-  const [older, newer] = other.updatedAt > stored.updatedAt ? [stored, other] : [other, stored]
-  const kept = { id: stored.id, createdAt: stored.createdAt, updatedAt: newer.updatedAt, importKey: stored.importKey }
-  const worth = ({ bank, rowKey }: UserRecord): number => (bank ? (bank.isPending ? 2 : 4) : 0) + (rowKey ? 1 : 0)
-  if (worth(stored) + worth(other) === 0) return { ...newer, ...kept }
-
+export function combined(
+  stored: UserRecord,
+  other: UserRecord,
+  rules: Rules,
+  takesOther: (field: EditedField) => boolean = () => false,
+): UserRecord {
+  const { id, createdAt, updatedAt, importKey, keptApart = other.keptApart } = stored
   const row = worth(other) > worth(stored) ? other : stored
-  const { accountId, rowKey } = [row, stored, other].find((each) => each.rowKey) ?? row
-  // A typed record's date and amount gave way to the bank's when they were merged.
-  const ownOf = (record: UserRecord): SettableField[] =>
-    setByUser(record).filter((field) => worth(record) > 0 || record.importKey || isWording(field))
-  const own = [older, newer].flatMap((record) => ownOf(record).map((field) => [field, record[field]] as const))
-  const userSet = settableFields.filter((field) => own.some(([each]) => each === field))
-  const mergedId = stored.bank?.mergedId ?? other.bank?.mergedId
-  const record: UserRecord = {
-    ...row,
-    ...Object.fromEntries(own),
-    ...kept,
-    accountId,
-    rowKey,
-    bank: row.bank && { ...row.bank, ...(mergedId && { mergedId }) },
-    userSet: userSet.length > 0 || !row.bank ? userSet : stored.userSet,
+  const record: UserRecord = { ...row, id, createdAt, updatedAt, importKey, keptApart, userSet: stored.userSet }
+  const set = new Map<UserRecord, EditedField[]>([stored, other].map((side) => [side, setByUser(side)]))
+  const isSetOn = (side: UserRecord, field: EditedField): boolean => set.get(side)?.includes(field) ?? false
+  const chosen = new Set<EditedField>()
+  for (const field of editedFields) {
+    const side = takesOther(field) ? other : stored
+    // A typed record's date and amount gave way to the bank's when they were merged.
+    if (worth(row) > 0 && worth(side) === 0 && !side.importKey && !isWording(field)) continue
+    if (isSetOn(side, field)) chosen.add(field)
+    if (worth(side) === worth(row) || chosen.has(field) || isSetOn(row, field))
+      Object.assign(record, { [field]: side[field] })
   }
+
+  const { accountId, rowKey } = [row, stored, other].find((each) => each.rowKey) ?? record
+  const mergedId = stored.bank?.mergedId ?? other.bank?.mergedId
+  Object.assign(record, { accountId, rowKey, bank: row.bank && { ...row.bank, ...(mergedId && { mergedId }) } })
+  const userSet = settableFields.filter((field) => chosen.has(field))
+  // A new date would make a row from the first release pass for an edited one.
+  const isRedated = importKey !== undefined && !row.bank && row !== stored
+  if (isRedated || !isSameJson([...setByUser(record)].sort(), [...userSet].sort())) record.userSet = userSet
   return record.bank ? withRules(record, rules) : record
 }
 

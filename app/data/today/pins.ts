@@ -107,8 +107,11 @@ export async function savePinnedAnswers(
   }
 }
 
-export async function mergePins(db: Db, list: Omit<Pin, 'shown' | 'forecasts'>[]): Promise<void> {
-  for (const pin of list) await db.insert(pins).values(pin).onConflictDoNothing()
+/** Gives how many were not there yet. */
+export async function mergePins(db: Db, list: Omit<Pin, 'shown' | 'forecasts'>[]): Promise<number> {
+  let added = 0
+  for (const pin of list) added += (await db.insert(pins).values(pin).onConflictDoNothing().returning()).length
+  return added
 }
 
 export type PinStore = {
@@ -133,7 +136,7 @@ export function pinStore({ read, write, erase }: Database, now: Ports['now']): P
       }),
     async unpin(id) {
       const removed = await erase(['pins'], (db) => db.delete(pins).where(eq(pins.id, id)).returning())
-      return () => write(['pins'], (db) => mergePins(db, removed))
+      return () => write(['pins'], async (db) => void (await mergePins(db, removed)))
     },
     remember: (id, latest) => write(['pins'], (db) => db.update(pins).set(latest).where(eq(pins.id, id))),
   }

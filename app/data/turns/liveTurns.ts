@@ -268,6 +268,10 @@ export function createLiveTurns(sources: Sources): LiveTurns {
         ports.network.watch((isOnline) => line.setState({ isOnline })),
         outbox.keepErasing(reach),
         onSourceChange(sources, cancelWithdrawn),
+        // A finished turn that is still held here would hide its restored copy, and then overwrite it.
+        stores.database.onChange(
+          (topic) => topic === 'thread' && forgetIf((live) => !live.progress && !live.isUnsaved),
+        ),
         stores.threads.onRemoved((ids) => {
           for (const { turn } of all()) {
             if (!ids.has(turn.threadId)) continue

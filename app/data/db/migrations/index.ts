@@ -1,6 +1,7 @@
 import type { SqlConnection } from '../../../ports'
 import { createLedger } from './createLedger'
 import { createPreferences, createRecords, createSavedScreens, createThreads } from './createTables'
+import { createVersions } from './createVersions'
 import { dateReads } from './dateReads'
 import { keyTimersByWords } from './keyTimersByWords'
 import { prepareQueries } from './prepareQueries'
@@ -83,4 +84,5 @@ export const migrations: Migration[] = [
   keepAttachments,
   dropRungTimers,
   indexSumsByDate,
+  createVersions,
 ]

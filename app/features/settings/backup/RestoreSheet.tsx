@@ -1,70 +1,139 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { format } from 'date-fns/format'
-import { useId, type ReactElement } from 'react'
+import { useId, useState, type ReactElement } from 'react'
+import { listConflicts } from '../../../data/backup/conflicts'
+import { isLocked, unlockBackup, WrongPassphrase } from '../../../data/backup/passphrase'
 import { readBackup, type Backup } from '../../../data/backup/readBackup'
 import { restoreBackup, type Restored } from '../../../data/backup/restoreBackup'
 import { RefusedFile } from '../../../data/files/files'
 import { formatCount } from '../../../format/numbers'
-import { useStores } from '../../../host/context'
+import { usePorts, useStores } from '../../../host/context'
 import type { PickedFile } from '../../../ports'
 import { Button } from '../../../ui/Button'
+import { Field } from '../../../ui/Field'
 import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { storageFailure, toast } from '../../../ui/toast'
+import { Conflicts } from './Conflicts'
+
+export const secretInput = { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false } as const
 
 const failure = storageFailure('restore, so nothing was changed')
 
-function inWords({ records, threads, saved, budgets = 0, facts = 0 }: Restored): string {
-  const counts = Object.entries({
-    record: records,
-    budget: budgets,
-    fact: facts,
-    conversation: threads,
-    'saved screen': saved,
-  })
-  const parts = counts.flatMap(([name, count]) => (count > 0 ? formatCount(count, name) : []))
-  return [parts.slice(0, -1).join(', '), parts.at(-1) ?? 'nothing in it'].filter(Boolean).join(' and ')
+const names: [keyof Restored, string][] = [
+  ['records', 'record'],
+  ['accounts', 'account name'],
+  ['rules', 'rule'],
+  ['budgets', 'budget'],
+  ['facts', 'fact'],
+  ['threads', 'conversation'],
+  ['saved', 'saved screen'],
+  ['pins', 'pin'],
+  ['settings', 'weather setting'],
+]
+
+/** Empty if there is none of anything. */
+function inWords(counts: Restored): string {
+  const parts = names.flatMap(([key, name]) => (counts[key] ? formatCount(counts[key], name) : []))
+  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ')
 }
 
-const describe = ({ createdAt, records, threads, saved }: Backup): string =>
-  `Made on ${format(new Date(createdAt), 'd MMMM y')}, with ${inWords({ records: records.length, threads: threads.length, saved: saved.length })}.`
+function describe({ createdAt, records, threads, saved }: Backup): string {
+  const held = inWords({ records: records.length, threads: threads.length, saved: saved.length })
+  return `Made on ${format(new Date(createdAt), 'd MMMM y')}, with ${held || 'no records or conversations'}.`
+}
 
 export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose: () => void }): ReactElement {
-  const stores = useStores()
-  const reading = useQuery({ queryKey: ['backup', useId()], queryFn: () => readBackup(file), structuralSharing: false })
+  const [stores, ports] = [useStores(), usePorts()]
+  const reading = useQuery({
+    queryKey: ['backup', useId()],
+    queryFn: async () => ((await isLocked(file)) ? 'locked' : readBackup(file)),
+    structuralSharing: false,
+  })
+  const unlocking = useMutation({
+    mutationFn: async (passphrase: string) => readBackup(await unlockBackup(file, passphrase, ports)),
+  })
   const restoring = useMutation({
-    mutationFn: (backup: Backup) => restoreBackup(stores, backup),
-    onSuccess(restored) {
-      // State still held in memory would hide the restored state, and then overwrite it.
-      stores.viewStates.forget()
+    async mutationFn(backup: Backup) {
+      const hadRecords = (await stores.records.count()) > 0
+      const restored = await restoreBackup(stores, backup)
+      // Neither of these may make a finished restore look failed.
+      if (!hadRecords) stores.notices.update({ backup: { at: backup.createdAt } }).catch(() => {})
+      const conflicts = await listConflicts(stores, 1).catch(() => [])
+      return { restored, needsReading: conflicts.length > 0 || restored.otherVersions !== undefined }
+    },
+    onSuccess({ restored, needsReading }) {
+      if (needsReading) return
       onClose()
-      const isAnyNew = Object.values(restored).some(Boolean)
-      toast.done(isAnyNew ? `Restored ${inWords(restored)}` : 'This device already has all of that backup')
+      toast.done(inWords(restored) ? `Restored ${inWords(restored)}` : 'This device already has all of that backup')
     },
   })
-  const backup = reading.data
-  const error = reading.error ?? restoring.error
-  // The outcome is shown here, so the sheet stays until there is one.
-  const close = (): void => void (restoring.isPending || onClose())
+  const backup = reading.data === 'locked' ? unlocking.data : reading.data
+  const wrong = unlocking.error instanceof WrongPassphrase ? unlocking.error : undefined
+  const refusal = reading.error ?? (wrong ? null : unlocking.error)
+  const error = refusal ?? restoring.error
+  const needsPassphrase = reading.data === 'locked' && !backup && !refusal
 
+  if (restoring.data?.needsReading)
+    return (
+      <Sheet title="Backup restored" onClose={onClose}>
+        <Outcome restored={restoring.data.restored} />
+        <Conflicts onClose={onClose} />
+      </Sheet>
+    )
+  const title = refusal ? "Can't use this file" : needsPassphrase ? 'This backup is locked' : 'Restore this backup?'
   return (
-    <Sheet title={reading.isError ? "Can't use this file" : 'Restore this backup?'} onClose={close}>
+    <Sheet title={title} isBusy={restoring.isPending} onClose={onClose}>
       {backup && <Text>{describe(backup)}</Text>}
-      {backup && (
-        <Text tone="muted">
-          Nothing on this device is deleted. Where both have the same thing, the newer copy stays.
-        </Text>
-      )}
+      {backup && <Text tone="muted">Nothing on this device is deleted, and the edits of both are kept.</Text>}
       {error && <Notice tone="danger" text={error instanceof RefusedFile ? error.message : failure} />}
-      {!reading.isError && (
+      {needsPassphrase && <Unlock error={wrong?.message} isBusy={unlocking.isPending} onSubmit={unlocking.mutate} />}
+      {!refusal && !needsPassphrase && (
         <Button
           label={backup ? 'Restore' : 'Checking the file'}
           busy={!backup || restoring.isPending}
           onPress={() => backup && restoring.mutate(backup)}
         />
       )}
-      <Button kind="plain" label="Cancel" disabled={restoring.isPending} onPress={close} />
+      <Button kind="plain" label="Cancel" disabled={restoring.isPending} onPress={onClose} />
     </Sheet>
+  )
+}
+
+type UnlockProps = { error?: string; isBusy: boolean; onSubmit: (passphrase: string) => void }
+
+function Unlock({ error, isBusy, onSubmit }: UnlockProps): ReactElement {
+  const [passphrase, setPassphrase] = useState('')
+  const submit = (): void => void (isBusy || onSubmit(passphrase))
+  return (
+    <>
+      <Field
+        {...secretInput}
+        autoFocus
+        label="Passphrase"
+        autoComplete="current-password"
+        error={error}
+        value={passphrase}
+        onChangeText={setPassphrase}
+        onSubmitEditing={submit}
+      />
+      <Button label="Unlock" busy={isBusy} onPress={submit} />
+    </>
+  )
+}
+
+function Outcome({ restored }: { restored: Restored }): ReactElement {
+  const { otherVersions } = restored
+  return (
+    <>
+      {inWords(restored) ? <Text>Restored {inWords(restored)}.</Text> : null}
+      {otherVersions ? (
+        <Text>
+          {formatCount(otherVersions, 'screen was', 'screens were')} changed on both devices. Both versions are kept:
+          look in Saved for “other version”.
+        </Text>
+      ) : null}
+    </>
   )
 }
