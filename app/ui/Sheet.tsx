@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
 import { use, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
-import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Appear } from './Appear'
 import { BannerPlace } from './Banner'
@@ -18,24 +18,28 @@ type Props = PropsWithChildren<{
   onClose: () => void
 }>
 
+export const overWholeScreen: ModalProps = {
+  transparent: true,
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+  supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
+}
+
+/** A browser's Back and Forward change the screen under a dialog. */
+export function useCloseOnLeaving(onClose: () => void): void {
+  const screen = use(NavigationContext)
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
+}
+
 /** A dialog at the bottom of a phone, open while it is mounted. It covers toasts, so show a failure inside it. */
 export function Sheet({ title, isBusy, onClose, children }: Props): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const isWide = useIsWide()
-  const screen = use(NavigationContext)
   const dismiss = (): void => void (isBusy || onClose())
-  // A browser's Back and Forward change the screen under a sheet.
-  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
+  useCloseOnLeaving(onClose)
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
+    <Modal {...overWholeScreen} aria-label={title} onRequestClose={dismiss}>
       <AboveKeyboard>
         <View
           style={[

@@ -7,7 +7,9 @@ import { expectAccessible } from './support/expectAccessible'
 import { monthTotal } from './support/monthTotal'
 import { expect, test } from './support/test'
 
-test('a backup brings everything but consent to another device, and a bad file brings nothing', async ({
+const passphrase = 'tram lemon attic nine'
+
+test('a locked backup brings all but consent to another device, a bad file nothing, and edits of both are kept', async ({
   app: old,
   browser,
   relay,
@@ -21,7 +23,10 @@ test('a backup brings everything but consent to another device, and a bad file b
   await old.goTo('Records')
   await old.addRecord({ Title: 'Lunch', Amount: '12.50', Currency: 'EUR' })
   await old.goTo('Settings')
-  const { name, bytes } = await downloadFrom(old.button('Back up'))
+  await old.field('Home town').fill('Leeds')
+  await old.button('Back up with a passphrase').click()
+  for (const name of ['Passphrase', 'Repeat it']) await old.field(name).fill(passphrase)
+  const { name, bytes } = await downloadFrom(old.button('Lock and back up'))
 
   const page = await browser.newPage()
   const app = driveApp(page, relay)
@@ -38,10 +43,16 @@ test('a backup brings everything but consent to another device, and a bad file b
   }
 
   await chooseFile(app.button('Restore a backup'), name, bytes)
+  await app.field('Passphrase').fill('a wrong guess')
+  await app.button('Unlock').click()
+  await expect(page.getByRole('alert')).toContainText("isn't this backup's passphrase")
+  await app.field('Passphrase').fill(passphrase)
+  await app.button('Unlock').click()
   await app.button('Restore').waitFor()
   await expectAccessible(page)
   await app.button('Restore').click()
-  await expect(page.getByText('Restored 1 record, 1 conversation and 1 saved screen')).toBeVisible()
+  await expect(page.getByText('Restored 1 record, 1 conversation, 1 saved screen and 1 weather setting')).toBeVisible()
+  await expect(app.field('Home town')).toHaveValue('Leeds')
   await expect(app.toggle('Saved records')).not.toBeChecked()
   await expect(app.toggle('Photos')).not.toBeChecked()
 
@@ -53,5 +64,28 @@ test('a backup brings everything but consent to another device, and a bad file b
   await app.button(/^What is in this cup/).click()
   await expect(app.screen.getByText('Hello there.')).toBeVisible()
   await expect(app.screen.locator('img[src^="blob:"]')).not.toHaveJSProperty('naturalWidth', 0)
+
+  for (const [device, amount] of [
+    [old, '15'],
+    [app, '18'],
+  ] as const) {
+    await device.goTo('Records')
+    await device.button(/^Lunch/).click()
+    await device.field('Amount').fill(amount)
+    await device.button('Save').click()
+    await device.button(new RegExp(`^Lunch.*${amount}.00`)).waitFor()
+    await device.goTo('Settings')
+  }
+  const plain = await downloadFrom(old.button('Back up'))
+  await chooseFile(app.button('Restore a backup'), plain.name, plain.bytes)
+  await app.button('Restore').click()
+  await expect(page.getByRole('radio', { name: '18.00 EUR' })).toBeChecked()
+  await app.button('Choose later').click()
+  await app.button('Choose between edits').click()
+  await page.getByRole('radio', { name: '15.00 EUR' }).click()
+  await expectAccessible(page)
+  await app.button('Keep these').click()
+  await app.goTo('Records')
+  await expect(monthTotal(page, '15.00 EUR')).toBeVisible()
   await page.close()
 })

@@ -41,7 +41,7 @@ test('Safari 18 on an iPhone picks a day, keeps data for a second visit, and lea
   await page.reload()
   await expect(app.button(/^Bakery/)).toBeVisible()
   await app.goTo('Home')
-  await expect(page.getByRole('img', { name: 'Your photo' })).toBeVisible()
+  await expect(app.button('Your photo')).toBeVisible()
   await app.button('Protect it').click()
   await expect(page.getByRole('dialog')).toContainText('Add to Home Screen')
   await expectAccessible(page)

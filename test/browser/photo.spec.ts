@@ -22,7 +22,7 @@ test('a receipt goes upright, shrunk and bare, with no words, and comes back as 
   app,
   model,
 }) => {
-  const thumbnail = page.getByRole('img', { name: 'Your photo' })
+  const thumbnail = app.button('Your photo')
   await app.start('Photos')
 
   await simulatePhone(page, { 'Camera permission': 'Denied' })
@@ -47,7 +47,11 @@ test('a receipt goes upright, shrunk and bare, with no words, and comes back as 
   await chooseFile(app.button('Take photo'), 'receipt.jpg', sideways)
   await app.button('Send').click()
   await app.button('Save screen').waitFor()
-  await expect(thumbnail).toBeVisible()
+  await thumbnail.click()
+  const whole = page.getByLabel('The whole photo')
+  await expect(whole).toBeInViewport({ ratio: 1 })
+  await expect.poll(async () => (await whole.boundingBox())?.height).toBeGreaterThan(600)
+  await app.button('Close').click()
 
   const { mediaType, base64 } = app.asks[0].photo!
   const bytes = Buffer.from(base64, 'base64')

@@ -62,3 +62,21 @@ test('a saved screen shows current figures and keeps its own, asks, and is swipe
   await app.button('Delete').press('Enter')
   await expect(empty).toBeVisible()
 })
+
+test('two slow taps on one bin delete two screens, and each has its own Undo', async ({ app, page, model }) => {
+  await app.start()
+  for (const title of ['First', 'Second']) {
+    model.script({ reply: { title, ui: [{ text: 'Kept.' }] } })
+    await app.goTo('Home')
+    await app.ask(title)
+    await app.button('Save screen').click()
+  }
+  await app.goTo('Saved')
+  const tiles = app.button(/^(First|Second), /)
+  for (const left of [2, 1]) {
+    await expect(tiles).toHaveCount(left)
+    await app.button('Delete').first().click()
+  }
+  for (const undo of ['Undo, Screen deleted, Second', 'Undo']) await app.button(undo).click()
+  await expect(tiles).toHaveCount(2)
+})

@@ -10,10 +10,11 @@ import { component, openAsking } from '../../../test/support/openAsking'
 import { pickedFile } from '../../../test/support/pickedFile'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { RefusedFile } from '../files/files'
-import { putRecords, records } from '../ledger/records'
+import { putRecords, records, recordsRevision } from '../ledger/records'
 import { readSaved } from '../screens/savedStore'
 import { saveViewState, screens } from '../screens/screens'
 import { threads, turns } from '../turns/turn'
+import { isBackupDue, type BackupNote } from './isBackupDue'
 import { readBackup } from './readBackup'
 import { restoreBackup } from './restoreBackup'
 import { writeBackup } from './writeBackup'
@@ -237,4 +238,16 @@ test('a follow-up button works on another device, until a record behind it is ch
   expect((await tablet.ask('More', button)).body.history).toMatchObject([{ screen: {}, private: true }])
   await tablet.stores.records.remove((await phone.contents()).records[20]!.id)
   expect(await tablet.send('More again', button)).toBe('withheld')
+})
+
+test('a backup is due a week after the first record, and a month after the last one if records have changed', async () => {
+  const { database, records } = (await openDevice(madeUpSpending(2, '2027-03-01', 9))).stores
+  const isDue = (day: string, note?: BackupNote) => database.read((db) => isBackupDue(db, note, new Date(day)))
+  expect([await isDue('2027-03-07'), await isDue('2027-03-09')]).toEqual([false, true])
+  const note = { at: '2027-03-09', revision: await database.read(recordsRevision) }
+  expect(await isDue('2028-01-01', note)).toBe(false)
+  await records.remove('made-up-0')
+  expect([await isDue('2027-04-07', note), await isDue('2027-04-09', note)]).toEqual([false, true])
+  await records.remove('made-up-1')
+  expect(await isDue('2027-04-09', note)).toBe(false)
 })

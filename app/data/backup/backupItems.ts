@@ -18,7 +18,7 @@ import { Change } from '../screens/versions'
 import { Fact } from '../sharing/facts'
 import { Reads, Sent } from '../sharing/reads'
 import { Attached } from '../turns/attachments'
-import { ArrivingVersion } from './history'
+import { Version } from './history'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
 
@@ -143,7 +143,7 @@ export const backupItems = {
     homeTown: `string <= ${limits.homeTownCharacters}`,
     'temperature?': "'C' | 'F'",
   }),
-  versions: ArrivingVersion,
+  versions: Version,
 }
 
 export type Folder = keyof typeof backupItems

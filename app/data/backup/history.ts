@@ -1,17 +1,22 @@
 import { batchesOf } from '@va/contract/lists'
 import { type } from 'arktype'
 import CRC32 from 'crc-32'
-import { sql } from 'drizzle-orm'
-import { readJson, type Db } from '../db/database'
+import { sql, type SQL } from 'drizzle-orm'
+import { eachPage, readJson, type Db } from '../db/database'
+import { afterEdit, FieldVersion, joinVersions, newerSide, type Copies, type Side } from './fieldVersion'
 
-// Edits reach another device only in a backup, so they are stamped only when one is made or restored: each field that
-// differs from last time gains a random stamp. A copy that has all of another's stamps is the newer one, and where each
-// has a stamp of its own, both were changed. That takes no clock, and no device id that a cloned phone could share.
+/** An item's version, as a backup holds it. */
+export const Version = type({
+  '+': 'delete',
+  subject: "'records' | 'accounts' | 'rules' | 'budgets' | 'facts' | 'threads' | 'settings' | 'answers' | 'saved'",
+  id: 'string',
+  fields: type.Record('string', FieldVersion).narrow((fields) => !Object.keys(fields).some((field) => field in {})),
+})
+type Version = typeof Version.infer
+export type Subject = Version['subject']
 
-const Subject = type(
-  "'records' | 'accounts' | 'rules' | 'budgets' | 'facts' | 'threads' | 'settings' | 'answers' | 'saved'",
-)
-export type Subject = typeof Subject.infer
+/** `sums` tell which fields have changed since. They stay on the device. */
+type Row = Version & { sums: Record<string, number> }
 
 /** What the user has set of one item, by field. */
 export type Values = Record<string, string | undefined>
@@ -27,21 +32,7 @@ export type Tracked<Item> = {
   changedAt?: (item: Item) => string
 }
 
-/** By field. */
-type Lists = Record<string, string[]>
-
-/** `rivals` are the values that lost a conflict, until the user settles it. `sums` tell a change, and stay on the device. */
-type Version = { stamps: Lists; sums: Record<string, number>; rivals?: Lists }
-
-const Lists = type.Record('string', 'string[]').narrow((lists) => !Object.keys(lists).some((field) => field in {}))
-
-export const ArrivingVersion = type({ '+': 'delete', subject: Subject, id: 'string', stamps: Lists, 'rivals?': Lists })
-type ArrivingVersion = typeof ArrivingVersion.infer
-
-export type Side = 'ours' | 'theirs'
-
 export type Comparison = {
-  /** The side that has seen all of the other's edits to a field, if only one has. */
   newer: (field: string) => Side | undefined
   differs: (field: string) => boolean
   /** Whether the backup has another value, which is to show. */
@@ -65,122 +56,116 @@ export type History = {
   compare: <Item>(tracked: Tracked<Item>, ours: Item, theirs: Item, known?: Side) => Merging<Item>
   /** Of items with one field: those that only the backup has, or of which its copy is to show. */
   choose: <Item>(tracked: Tracked<Item>, own: Item[], theirs: Item[]) => Item[]
-  stamped: () => ArrivingVersion[]
+  stamped: () => Version[]
   store: (db: Db) => Promise<void>
 }
 
-const none: Version = { stamps: {}, sums: {} }
-const keyOf = (subject: Subject, id: string): string => `${subject} ${id}`
-const union = (...lists: (string[] | undefined)[]): string[] => [...new Set(lists.flatMap((list) => list ?? []))]
-const hasAll = (list: string[] = [], wanted: string[] = []): boolean => wanted.every((each) => list.includes(each))
+const batch = 2000
+const keyOf = ({ subject, id }: Pick<Version, 'subject' | 'id'>): string => `${subject} ${id}`
 const newStamp = async (db: Db): Promise<string> => (await db.get<[string]>(sql`SELECT hex(randomblob(6))`))[0]
 
-function sumsOf(values: Values): Version['sums'] {
-  const sums: Version['sums'] = {}
+function sumsOf(values: Values): Row['sums'] {
+  const sums: Row['sums'] = {}
   for (const [field, value] of Object.entries(values)) if (value !== undefined) sums[field] = CRC32.str(value)
   return sums
 }
 
-/** The same version if no value has changed. */
-function withStamp(version: Version, values: Values, stamp: string): Version {
+/** The same row if no value has changed. */
+function withStamp(row: Row, values: Values, stamp: string): Row {
   const sums = sumsOf(values)
-  const changed = Object.keys({ ...version.sums, ...sums }).filter((field) => sums[field] !== version.sums[field])
-  if (changed.length === 0) return version
-  const stamps = { ...version.stamps }
-  for (const field of changed) stamps[field] = [...(stamps[field] ?? []), stamp]
-  return { ...version, stamps, sums }
+  const changed = Object.keys({ ...row.sums, ...sums }).filter((field) => sums[field] !== row.sums[field])
+  if (changed.length === 0) return row
+  const fields = { ...row.fields }
+  for (const field of changed) fields[field] = afterEdit(fields[field], stamp)
+  return { ...row, fields, sums }
 }
 
-type Row = Version & { subject: Subject; id: string }
-
-const readRows = (db: Db, where = sql`true`): Promise<Row[]> =>
+const readRows = (db: Db, where: SQL): Promise<Row[]> =>
   readJson(
     db,
-    sql`SELECT json_group_array(json_set(version, '$.subject', subject, '$.id', id)) FROM versions WHERE ${where}`,
+    sql`SELECT json_group_array(json_set(version, '$.subject', subject, '$.id', id))
+      FROM (SELECT * FROM versions WHERE ${where})`,
   )
 
 async function putRows(db: Db, rows: Row[]): Promise<void> {
-  for (const some of batchesOf(rows, 2000))
-    await db.run(sql`
-      REPLACE INTO versions SELECT value ->> 'subject', value ->> 'id', json_remove(value, '$.subject', '$.id')
-      FROM json_each(${JSON.stringify(some)})`)
+  for (const some of batchesOf(rows, batch)) {
+    const tuples = some.map(({ subject, id, fields, sums }) => [
+      ...[subject, id, Object.values(fields).some(({ rivals }) => rivals)],
+      { fields, sums },
+    ])
+    await db.run(sql`REPLACE INTO versions
+      SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(${JSON.stringify(tuples)})`)
+  }
 }
 
-type Arriving = { versions: ArrivingVersion[]; createdAt: string; isStamped: boolean }
+type Arriving = { versions: Version[]; createdAt: string; isStamped: boolean }
 
 export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
-  const stored = new Map((await readRows(db)).map((row) => [keyOf(row.subject, row.id), row]))
-  const arriving = new Map(backup?.versions.map((each) => [keyOf(each.subject, each.id), each]))
+  const stored = new Map<string, Row>()
+  await eachPage<Row>(
+    (last) =>
+      readRows(
+        db,
+        sql`(subject, id) > (${last?.subject ?? ''}, ${last?.id ?? ''}) ORDER BY subject, id LIMIT ${batch}`,
+      ),
+    (rows) => rows.forEach((row) => stored.set(keyOf(row), row)),
+  )
+  const arriving = new Map(backup?.versions.map((each) => [keyOf(each), each.fields]))
   const seen = new Map<string, Row>()
-  const stamp = await newStamp(db)
+  const [stamp, mergeStamp] = [await newStamp(db), await newStamp(db)]
 
-  function keep(subject: Subject, id: string, version: Version): void {
-    const [key, row] = [keyOf(subject, id), stored.get(keyOf(subject, id))]
-    if (version === row) seen.set(key, row)
-    else if (row || Object.keys(version.stamps).length > 0) seen.set(key, { ...version, subject, id })
+  function keep(row: Row): void {
+    if (stored.has(keyOf(row)) || Object.keys(row.fields).length > 0) seen.set(keyOf(row), row)
   }
 
-  const ourVersion = (subject: Subject, id: string, values: Values): Version =>
-    withStamp(seen.get(keyOf(subject, id)) ?? stored.get(keyOf(subject, id)) ?? none, values, stamp)
+  const blank = (subject: Subject, id: string): Row => ({ subject, id, fields: {}, sums: {} })
+
+  function ourRow(subject: Subject, id: string, values: Values): Row {
+    const key = keyOf({ subject, id })
+    return withStamp(seen.get(key) ?? stored.get(key) ?? blank(subject, id), values, stamp)
+  }
 
   // All that an older backup holds counts as one edit, so that restoring it twice adds nothing.
-  const theirVersion = (subject: Subject, id: string, values: Values): Omit<Version, 'sums'> =>
-    arriving.get(keyOf(subject, id)) ?? withStamp(none, values, backup?.createdAt ?? '')
+  const theirFields = (subject: Subject, id: string, values: Values): Row['fields'] =>
+    arriving.get(keyOf({ subject, id })) ?? withStamp(blank(subject, id), values, backup?.createdAt ?? '').fields
 
   function compare<Item>(tracked: Tracked<Item>, ourItem: Item, theirItem: Item, known?: Side): Merging<Item> {
     const { subject, idOf, valuesOf, asks = () => true, changedAt } = tracked
-    const values = { ours: valuesOf(ourItem), theirs: valuesOf(theirItem) }
-    const versions = {
-      ours: ourVersion(subject, idOf(ourItem), values.ours),
-      theirs: theirVersion(subject, idOf(theirItem), values.theirs),
-    }
-    const { ours, theirs } = versions
-    const fields = Object.keys({ ...ours.stamps, ...theirs.stamps })
+    const [ours, theirs] = [valuesOf(ourItem), valuesOf(theirItem)]
+    const [row, arrived] = [ourRow(subject, idOf(ourItem), ours), theirFields(subject, idOf(theirItem), theirs)]
     const isDatedLater = !backup?.isStamped && changedAt !== undefined && changedAt(theirItem) > changedAt(ourItem)
-
-    function newer(field: string): Side | undefined {
-      const weHaveAll = hasAll(ours.stamps[field], theirs.stamps[field])
-      if (known ?? weHaveAll === hasAll(theirs.stamps[field], ours.stamps[field])) return known
-      return weHaveAll ? 'ours' : 'theirs'
-    }
-    const differs = (field: string): boolean => values.ours[field] !== values.theirs[field]
-    const isSetOn = (side: Side, field: string): boolean => values[side][field] !== undefined
+    const copiesOf = (field: string): Copies => ({
+      ours: { stamps: [], ...row.fields[field], value: ours[field] },
+      theirs: { stamps: [], ...arrived[field], value: theirs[field] },
+    })
+    const newer = (field: string): Side | undefined => known ?? newerSide(copiesOf(field))
+    const differs = (field: string): boolean => ours[field] !== theirs[field]
+    const isSetOnBoth = (field: string): boolean => ours[field] !== undefined && theirs[field] !== undefined
 
     function takesTheirs(field: string): boolean {
       if (!differs(field)) return false
+      if (newer(field)) return newer(field) === 'theirs'
       // Where one side cleared a field and the other changed it, the value stays.
-      return newer(field)
-        ? newer(field) === 'theirs'
-        : isSetOn('theirs', field) && (!isSetOn('ours', field) || isDatedLater)
+      return isSetOnBoth(field) ? isDatedLater : ours[field] === undefined
     }
 
     function settleOn(item: Item): void {
       const merged = valuesOf(item)
-      const version: Version = { stamps: {}, sums: sumsOf(merged) }
-      for (const field of union(fields, Object.keys(version.sums))) {
-        const sides = (['ours', 'theirs'] as const).filter((side) => (newer(field) ?? side) === side)
-        const stamps = union(ours.stamps[field], theirs.stamps[field])
-        // Two values must never have the same stamps.
-        const isTaken = (['ours', 'theirs'] as const).some(
-          (side) => hasAll(versions[side].stamps[field], stamps) && values[side][field] !== merged[field],
-        )
-        version.stamps[field] = isTaken ? union(stamps, [`${stamp}+`]) : stamps
-        const held = sides.flatMap((side) => [values[side][field] ?? [], versions[side].rivals?.[field] ?? []].flat())
-        const rivals = union(held).filter((value) => value !== merged[field])
-        if (rivals.length > 0 && asks(field)) version.rivals = { ...version.rivals, [field]: rivals }
+      const [sums, fields] = [sumsOf(merged), { ...row.fields }]
+      for (const field of Object.keys({ ...fields, ...arrived, ...sums })) {
+        const { rivals, ...joined } = joinVersions(copiesOf(field), merged[field], mergeStamp, known)
+        fields[field] = rivals && asks(field) ? { ...joined, rivals } : joined
       }
-      keep(subject, idOf(ourItem), version)
+      keep(JSON.stringify([fields, sums]) === JSON.stringify([row.fields, row.sums]) ? row : { ...row, fields, sums })
     }
 
-    const clashes = fields.filter(
-      (field) => differs(field) && !newer(field) && isSetOn('ours', field) && isSetOn('theirs', field),
-    )
+    const clashes = Object.keys(ours).filter((field) => differs(field) && isSetOnBoth(field) && !newer(field))
     return { newer, differs, takesTheirs, clashes, settleOn }
   }
 
   const adopt: History['adopt'] = ({ subject, idOf, valuesOf }, item) => {
-    const values = valuesOf(item)
-    keep(subject, idOf(item), { ...theirVersion(subject, idOf(item), values), sums: sumsOf(values) })
+    const [id, values] = [idOf(item), valuesOf(item)]
+    keep({ subject, id, fields: theirFields(subject, id, values), sums: sumsOf(values) })
   }
 
   const choose: History['choose'] = (tracked, own, list) => {
@@ -202,8 +187,7 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
     compare,
     adopt,
     choose,
-    stamp: ({ subject, idOf, valuesOf }, item) =>
-      keep(subject, idOf(item), ourVersion(subject, idOf(item), valuesOf(item))),
+    stamp: ({ subject, idOf, valuesOf }, item) => keep(ourRow(subject, idOf(item), valuesOf(item))),
     stamped: () => [...seen.values()].map(({ sums, ...version }) => version),
     store: (db) =>
       putRows(
@@ -216,15 +200,16 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
 export type Rivalry = { subject: Subject; id: string; field: string; rivals: string[] }
 
 export const listRivalries = async (db: Db): Promise<Rivalry[]> =>
-  (await readRows(db, sql`version -> 'rivals' NOTNULL`)).flatMap(({ subject, id, rivals: all = {} }) =>
-    Object.entries(all).map(([field, rivals]) => ({ subject, id, field, rivals })),
+  (await readRows(db, sql`has_rivals`)).flatMap(({ subject, id, fields }) =>
+    Object.entries(fields).flatMap(([field, { rivals }]) =>
+      rivals ? { subject, id, field, rivals: [...new Set(rivals.map(([, value]) => value))] } : [],
+    ),
   )
 
 /** The choice is an edit, so that it settles the same conflict on the other device too. */
-export async function endRivalry(db: Db, { subject, id, field }: Omit<Rivalry, 'rivals'>): Promise<void> {
+export async function endRivalry(db: Db, { subject, id, field }: Rivalry): Promise<void> {
   const [row] = await readRows(db, sql`subject = ${subject} AND id = ${id}`)
   if (!row) return
-  const { [field]: ended, ...rivals } = row.rivals ?? {}
-  const stamps = { ...row.stamps, [field]: union(row.stamps[field], [await newStamp(db)]) }
-  await putRows(db, [{ ...row, stamps, rivals: Object.keys(rivals).length > 0 ? rivals : undefined }])
+  const { stamps } = afterEdit(row.fields[field], await newStamp(db))
+  await putRows(db, [{ ...row, fields: { ...row.fields, [field]: { stamps } } }])
 }

@@ -13,14 +13,14 @@ import { putScreens, savedScreens, saveViewState, screenColumns, screens } from 
 import type { LivingScreen } from '../screens/versions'
 import { indexTurn, threadTitle } from '../turns/threadStore'
 import { screenIdOf, turns, type Turn } from '../turns/turn'
-import type { Comparison, History, Side } from './history'
+import { otherThan, type Side } from './fieldVersion'
+import type { Comparison, History } from './history'
 import { digest, filterState, isEntry, trackedAnswer, trackedSaved } from './tracked'
 
 const batch = 50
 
 type Sides<Screen> = Record<Side, Screen>
 
-const otherThan = (side: Side): Side => (side === 'ours' ? 'theirs' : 'ours')
 const lastChange = ({ changes }: LivingScreen): string | undefined => changes.at(-1)?.id
 
 /** Whether this is one of that screen's versions. */

@@ -269,9 +269,10 @@ test('three devices with wrong clocks lose no edit, in any order of backups and 
   fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 1, maxLength: 40, size: 'max' }), async (steps) => {
       const devices = await openDevices(0, 0, 0)
-      // The model: each device knows some edits, and an edit replaces those of its field that were known when it was made.
+      // The model: each device knows some edits, and an edit replaces those whose value the user was looking at.
       const known = devices.map(() => new Set())
-      const note = (i, field, value) => known[i].add({ field, value, after: new Set(known[i]) })
+      const note = (i, field, value, seen) =>
+        known[i].add({ field, value, after: new Set([...known[i]].filter((edit) => edit.value === seen)) })
       function standing(i, field) {
         const edits = [...known[i]].filter((edit) => edit.field === field)
         return edits.filter((edit) => !edits.some(({ after }) => after.has(edit))).map(({ value }) => value)
@@ -303,13 +304,14 @@ test('three devices with wrong clocks lose no edit, in any order of backups and 
         const device = devices[i]
         device.moveClock(days)
         if (field !== undefined) {
+          const seen = await fields[field][1](device)
           await fields[field][0](device, `Word ${field} ${n}`)
-          note(i, field, `Word ${field} ${n}`)
+          note(i, field, `Word ${field} ${n}`, seen)
         } else if (item) {
           const ticks = new Set(await device.ticks(place))
           if (!ticks.delete(item)) ticks.add(item)
           await device.tick(place, ...ticks)
-          note(i, place + item, ticks.has(item))
+          note(i, place + item, ticks.has(item), !ticks.has(item))
         } else if (place) {
           await device.rewrite(place, { add: [`Thing ${n}`] }, isAsked)
           note(i, 'added', `Thing ${n}`)

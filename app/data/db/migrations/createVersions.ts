@@ -2,10 +2,11 @@ export const createVersions = [
   `CREATE TABLE versions (
     subject TEXT NOT NULL,
     id TEXT NOT NULL,
+    has_rivals INTEGER NOT NULL,
     version TEXT NOT NULL,
     PRIMARY KEY (subject, id)
   ) STRICT, WITHOUT ROWID`,
-  "CREATE INDEX versions_in_conflict ON versions (subject) WHERE version -> 'rivals' NOTNULL",
+  'CREATE INDEX versions_in_conflict ON versions (subject) WHERE has_rivals',
 ]
 
 const hasOwner = (subject: string, table = subject): string =>
