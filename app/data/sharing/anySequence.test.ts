@@ -5,6 +5,7 @@ import { expect, test } from 'vitest'
 import { component, done, openAsking, start } from '../../../test/support/openAsking'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { writtenScreen } from '../../../test/support/writtenScreen'
+import { createQuickAnswers } from '../ahead/quickAnswers'
 import { deleteRecords } from '../ledger/records'
 import { withChange } from '../screens/versions'
 
@@ -53,6 +54,8 @@ const ask = step('ask', {
   /** How many of the markers that it saw the model repeats. */
   repeats: fc.constantFrom(0, 2, 9, 99),
 })
+/** The start of a payee's, category's or note's marker, which the device finishes in the answer that is tapped. */
+const tap = step('tap', { typed: fc.constantFrom('markr', 'markc', 'diary notes'), row: fc.nat(2), isFollowUp: mostly })
 
 type Change = typeof change extends fc.Arbitrary<infer Value> ? Value : never
 
@@ -145,13 +148,30 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
     savedScreens: 0,
     facts: 0,
     earlierFiles: 0,
+    tappedAndSent: 0,
+    tappedAndWithheld: 0,
   }
-  const steps = fc.array(fc.oneof(ask, change), { minLength: 8, maxLength: 24 })
+  const steps = fc.array(fc.oneof(ask, ask, change, change, tap), { minLength: 8, maxLength: 24 })
 
   const property = fc.asyncProperty(steps, async (steps) => {
     const { app, apply, isAllowed, facts } = await openWorld()
     let last: { threadId: string; reads: object; text: string } | undefined
+    const quick = createQuickAnswers(app)
     for (const step of steps) {
+      if (step.name === 'tap') {
+        const answers = await quick.find(step.typed)
+        const { opens } = answers[step.row % answers.length] ?? {}
+        if (!opens || 'savedId' in opens) continue
+        const calls = app.calls.length
+        const { threadId, reads, screen } = await quick.open(
+          opens,
+          step.typed,
+          step.isFollowUp ? last?.threadId : undefined,
+        )
+        expect(app.calls).toHaveLength(calls)
+        last = { threadId, reads, text: `About ${markersIn(screen).join(', ')}.` }
+        continue
+      }
       if (step.name !== 'ask') {
         await apply(step)
         continue
@@ -206,6 +226,10 @@ test('no sequence of sharing, asking, editing, deleting and withdrawing sends wh
       if (state === 'done') last = { threadId, reads, text }
       met.cancelled += Number(state === 'cancelled')
       met.fullTurns += Number(counted.length === 20)
+      for (const { question, screen, outcome } of turn.body.history ?? []) {
+        met.tappedAndSent += Number(/^mark.$/.test(question) && markersIn(screen ?? {}).length > 0)
+        met.tappedAndWithheld += Number(/^mark.$/.test(question) && outcome === 'withheld')
+      }
       met.quotations += Number(markersIn(turn.body.history).length > 0)
     }
     app.stop()

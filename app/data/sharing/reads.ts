@@ -40,6 +40,8 @@ export type Reads = typeof Reads.infer
 
 /** All that left the device for one turn, for "What was sent". */
 export const Sent = type({
+  /** The device answered by itself, so nothing left. */
+  'isLocal?': 'true',
   records: {
     status: SourceStatus,
     ids: 'string[]',

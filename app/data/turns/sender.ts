@@ -9,7 +9,7 @@ import type { StoredTurn, Turn } from './turn'
 export type NotSent = Refusal | 'signed_out' | 'not_stored' | 'repeated' | 'unfinished'
 export type Sender = (question: Question) => Promise<StoredTurn | NotSent>
 
-const unanswered = {
+export const unanswered = {
   state: 'sending',
   screen: null,
   results: {},

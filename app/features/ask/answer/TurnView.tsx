@@ -75,7 +75,7 @@ function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean
     <>
       {turn.dropped > 0 && <Notice text={`${formatCount(turn.dropped, 'part')} of this answer could not be shown.`} />}
       {turn.sent.isScreenWithheld && (
-        <Notice text="The AI was not shown the earlier screen: it drew on data that you have since changed or stopped sharing. Change that screen by hand, or ask for it afresh." />
+        <Notice text="The AI was not shown the earlier screen: it drew on data that you have since changed or do not share. Change that screen by hand, or ask for it afresh." />
       )}
       {leftOut.length > 0 && (
         <Notice

@@ -67,7 +67,8 @@ function describeHistory({ questions, screens, withFigures = 0, withEvents = 0 }
 
 /** What left the device for a turn. */
 export function describeSent(turn: Turn, titles: Titles, now: Date): [name: string, account: string][] {
-  const { records, calendar, history, savedIds, files, hasPhoto, hasHomeTown } = turn.sent
+  const { records, calendar, history, savedIds, files, hasPhoto, hasHomeTown, isLocal } = turn.sent
+  if (isLocal) return [['Nothing', 'This answer was made on your device']]
   return [
     ['To', describeRecipient(turn)],
     ['Your words', `With your ${hasHomeTown ? 'home town, ' : ''}local time, time zone, language and temperature unit`],

@@ -20,6 +20,7 @@ import {
 } from 'react-native'
 import { useStore } from 'zustand'
 import { isBlank, isTooLong, type Question } from '../../../data/sharing/buildRequest'
+import { filesOf } from '../../../data/turns/attachments'
 import { emptyDraft, homePlace } from '../../../data/turns/drafts'
 import { formatCount } from '../../../format/numbers'
 import { useIsOnline, useSession, useStores } from '../../../host/context'
@@ -38,6 +39,7 @@ import { useAttaching } from '../files/useAttaching'
 import { PhotoButton } from '../photo/PhotoButton'
 import { Thumbnail } from '../photo/Thumbnail'
 import { MicButton } from '../voice/MicButton'
+import { QuickAnswerList } from './QuickAnswerList'
 
 type QuestionFieldProps = TextInputProps & { onSubmit: () => void; ref?: Ref<TextInput> }
 type Key = { key: string; shiftKey?: boolean; isComposing?: boolean; keyCode?: number }
@@ -134,6 +136,8 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
   const barRef = useRef<View>(null)
   const { isAttaching, chooseFile, onChangeText, onSelect } = useAttaching(place, barRef)
   const canSend = hasConsent && !isAnswering && !isAttaching && !isBlank(draft) && !isTooLong(draft)
+  // Words that a model offered may come from private data, and only Send keeps them tied to it.
+  const isPlainQuestion = !from && !isAnswering && !draft.offer?.reads && filesOf(draft).length === 0
 
   // Once the words no longer fit beside the buttons, they take the whole width above them.
   const placeholder = from ? 'Ask or change' : threadId ? 'Ask more' : 'Ask anything'
@@ -150,6 +154,9 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
   return (
     <View style={[layout.column, styles.bar]}>
       <BarNotices hasConsent={hasConsent} />
+      {isPlainQuestion && (isFocused || draft.text !== '') && (
+        <QuickAnswerList text={draft.text} place={place} threadId={threadId} />
+      )}
       <View ref={barRef} style={[styles.pill, isFocused && styles.focused]}>
         {Boolean(draft.attachments?.length) && (
           <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.files}>
@@ -208,7 +215,8 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
     ...(Platform.select({ web: { fieldSizing: 'content' } }) as TextStyle),
   },
-  bar: { gap: space.s, paddingTop: space.xs, paddingBottom: space.m },
+  // In a short window the answers give way, and the field stays where it is.
+  bar: { flexShrink: 1, gap: space.s, paddingTop: space.xs, paddingBottom: space.m },
   pill: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,166 @@
+import { calendarWindow, dayOf } from '@va/contract/day'
+import { alternativesOf, queryOf, type Query } from '@va/contract/query/query'
+import { parseWritten } from '@va/contract/screen/shorthand'
+import type { ScreenSpec } from '@va/contract/screen/spec'
+import { decimalMarkOf } from '../../format/numbers'
+import type { AskSources } from '../account/openStores'
+import type { Db } from '../db/database'
+import { recordsById, recordsRevision } from '../ledger/records'
+import { moneyKinds } from '../ledger/userRecord'
+import { resolve } from '../query/resolve'
+import { listRecords, type RecordFilter } from '../query/select'
+import { noRecords } from '../sharing/pickRecords'
+import { readsOfRecords, type Reads } from '../sharing/reads'
+import { unanswered } from '../turns/sender'
+import type { StoredTurn } from '../turns/turn'
+import { mostAnswers, type Finding, type QuickAnswer, type Unopened } from './answer'
+import { sumAnswer } from './arithmetic'
+import { moneyAnswers } from './moneyAnswers'
+import { readNames, type Names } from './names'
+import { readQuestion } from './readQuestion'
+import { earlierAnswers, readScreens, savedAnswers, type Screens } from './screenAnswers'
+import { spellingsOf } from './spelling'
+import { trackerAnswers } from './trackerAnswers'
+import { writtenAnswers } from './writtenAnswers'
+
+/** Answers made on the device while a question is typed. It is handed no relay, so it can call none. */
+export type QuickAnswers = {
+  /** The best first. An empty text reads the names ahead of the first key. It rejects, and reads no more, once `signal` is aborted. */
+  find: (text: string, signal?: AbortSignal) => Promise<QuickAnswer[]>
+  /** Stores the screen as a finished turn, in a thread or else at the start of a new one. */
+  open: (screen: Unopened, question: string, threadId?: string) => Promise<StoredTurn>
+}
+
+/** Anything longer is a message for the model. */
+const longestQuestion = 160
+const mostRemembered = 200
+
+async function answersTo(words: string[], finding: Finding, screens: Screens): Promise<QuickAnswer[]> {
+  const { has } = readQuestion(words, finding.today)
+  const trackers = await trackerAnswers(words, finding)
+  const written = [...(await writtenAnswers(words, finding)), ...(await savedAnswers(words, finding, screens))]
+  // "How often did I go to the gym" and "when is the dentist" are not about what those were paid.
+  const isAnswered =
+    !has('spend', 'purchase') &&
+    words.length > 1 &&
+    (trackers.length > 0 || (written.length > 0 && has('when', 'next') && !has('latest')))
+  const money = isAnswered ? [] : await moneyAnswers(words, finding)
+  const isMoneyFirst = has('spend', 'purchase', 'much', 'latest') || money.some(({ category }) => category)
+  const own = [...trackers, ...(isMoneyFirst ? [...money, ...written] : [...written, ...money])]
+  const earlier = await earlierAnswers(words, finding, screens)
+  const isRepeated = ({ label, figures }: QuickAnswer): boolean =>
+    earlier.some((each) => each.label === label && each.figures.join() === figures.join())
+  const others = own.filter((each) => !isRepeated(each)).slice(0, mostAnswers - earlier.length)
+  return own[0] && isRepeated(own[0]) ? [...earlier, ...others] : [...others, ...earlier]
+}
+
+/** For each name in a query, the filter that finds a record which bears it. */
+function bearersOf({ source, category, payee, match, except }: Query): RecordFilter[] {
+  if (source === 'measurements') return [{ kind: 'measurement', tracker: category }]
+  if (source !== 'spending') return []
+  return [
+    ...[category ?? [], alternativesOf(except)].flat().map((name) => ({ category: name })),
+    ...[payee, except].flatMap(alternativesOf).map((name) => ({ payee: name })),
+    ...alternativesOf(match).map((words) => ({ match: words })),
+  ].map((filter) => ({ ...filter, kind: moneyKinds }))
+}
+
+/** Words that the device put in a query or title are records, so a follow-up sends them only through the gate. */
+async function readsOf(
+  db: Db,
+  screen: ScreenSpec,
+  { revision, ids = [] }: NonNullable<Unopened['from']>,
+): Promise<Reads> {
+  const query = screen.components[0] && queryOf(screen.components[0])
+  const named = [...(await recordsById(db, ids)).values()]
+  for (const filter of query ? bearersOf(query) : []) named.push(...(await listRecords(db, filter, { limit: 1 })))
+  // The name of a budget or an account is private even where no record bears it.
+  const { records = { ids: [], asOf: '' } } = await readsOfRecords(db, named, query?.source === 'spending')
+  // If the records have changed since the row was made, its words may be those of one that is gone.
+  return { records: { ...records, ...(revision !== (await recordsRevision(db)) && { hasUnknown: true }) } }
+}
+
+export function createQuickAnswers({ stores, ports }: Pick<AskSources, 'stores' | 'ports'>): QuickAnswers {
+  const { database } = stores
+  const remembered = new Map<string, unknown>()
+  const decimalMark = decimalMarkOf(ports.region().locale)
+  let names: Promise<Names> | undefined
+  let screens: Promise<Screens> | undefined
+  database.onChange((topic) => {
+    if (topic === 'pins') return
+    remembered.clear()
+    if (topic === 'records') names = undefined
+    else screens = undefined
+  })
+
+  const prepare = (): Promise<[Names, Screens]> =>
+    Promise.all([(names ??= readNames(database)), (screens ??= readScreens(database))]).catch((error: unknown) => {
+      names = screens = undefined
+      throw error
+    })
+
+  async function find(text: string, signal?: AbortSignal): Promise<QuickAnswer[]> {
+    if (text.length > longestQuestion) return []
+    const sum = sumAnswer(text, decimalMark)
+    if (sum) return [sum]
+    const [names, screens] = await prepare()
+    if (signal?.aborted || text.trim().length < 2) return []
+    const today = dayOf(ports.now())
+
+    async function read<Result>(what: unknown, work: (db: Db) => Promise<Result>): Promise<Result> {
+      const key = JSON.stringify([today, what])
+      if (remembered.has(key)) return remembered.get(key) as Result
+      return database.read(async (db) => {
+        // The key before may have asked for the same, and a later one makes this needless.
+        if (remembered.has(key)) return remembered.get(key) as Result
+        if (signal?.aborted) throw new Error('Newer words were typed.')
+        const result = await work(db)
+        if (remembered.size >= mostRemembered) remembered.clear()
+        remembered.set(key, result)
+        return result
+      })
+    }
+
+    for (const words of spellingsOf(text, [names.dictionary, screens.dictionary])) {
+      const answers = await answersTo(words, { names, today, read }, screens)
+      if (answers.length > 0) return answers
+    }
+    return []
+  }
+
+  async function open(
+    { title, ui, from, reads = {} }: Unopened,
+    question: string,
+    threadId?: string,
+  ): Promise<StoredTurn> {
+    const now = ports.now()
+    const components = ui.flatMap((written, i) => parseWritten(written, `c${i + 1}`)?.component ?? [])
+    const screen: ScreenSpec = { version: 1, title, components }
+    const id = ports.newId()
+    return stores.threads.add({
+      ...unanswered,
+      id,
+      threadId: threadId ?? id,
+      question: question.trim(),
+      photo: null,
+      attachments: [],
+      buttonReads: null,
+      about: null,
+      state: 'done',
+      screen,
+      results: await resolve(screen, { stores, ports }, dayOf(now)),
+      reads: from ? await database.read((db) => readsOf(db, screen, from)) : reads,
+      sent: {
+        isLocal: true,
+        records: noRecords('off').sent,
+        calendar: { status: 'off', events: 0, ...calendarWindow(dayOf(now)) },
+        history: { questions: 0, screens: 0 },
+        hasPhoto: false,
+        hasHomeTown: false,
+      },
+      createdAt: now.toISOString(),
+    })
+  }
+
+  return { find, open }
+}

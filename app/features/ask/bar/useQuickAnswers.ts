@@ -1,0 +1,98 @@
+import { isSameJson } from '@va/contract/json'
+import { useEffect, useRef, useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useStore } from 'zustand'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { AskSources, Stores } from '../../../data/account/openStores'
+import type { QuickAnswer } from '../../../data/ahead/answer'
+import { createQuickAnswers, type QuickAnswers } from '../../../data/ahead/quickAnswers'
+import { usePorts, useStores, useToday } from '../../../host/context'
+import { useNavigator } from '../../../host/routes'
+import { storageFailure, toast } from '../../../ui/toast'
+import { reportUnsavedDraft, useAsk } from '../askContext'
+
+/** All of an account's ask bars share one, and so the names that it has read. */
+const loaded = new WeakMap<Stores, QuickAnswers>()
+
+/**
+ * The matcher's modules first run here. With `import()`, the web build would move all that they share with the
+ * other screens into the script that loads before sign-in.
+ */
+function loadQuickAnswers(sources: Pick<AskSources, 'stores' | 'ports'>): QuickAnswers {
+  const quick = loaded.get(sources.stores) ?? createQuickAnswers(sources)
+  loaded.set(sources.stores, quick)
+  return quick
+}
+
+type Found = { text?: string; answers: QuickAnswer[] }
+
+/** `isStale` while they are still those of earlier words, or of data that has changed. */
+export function useQuickAnswers(
+  text: string,
+  place: string,
+  threadId?: string,
+): { answers: QuickAnswer[]; isStale: boolean; open: (answer: QuickAnswer) => void } {
+  const [stores, ports, today] = [useStores(), usePorts(), useToday()]
+  // React draws a store's change before the next frame, so a key that leaves the meaning alone makes no row blink.
+  const [store] = useState(() => createStore<Found>(() => ({ answers: [] })))
+
+  useEffect(() => {
+    let search = new AbortController()
+    function find({ signal }: AbortController): void {
+      void loadQuickAnswers({ stores, ports })
+        .find(text, signal)
+        // They are only offers, and Send still works.
+        .catch(() => [])
+        .then((answers) => {
+          if (signal.aborted) return
+          // Most keys change no row, and then none is drawn again.
+          store.setState((before) => (isSameJson(before.answers, answers) ? { text } : { text, answers }))
+        })
+    }
+    find(search)
+    const stop = stores.database.onChange((topic) => {
+      if (topic === 'pins' || text === '') return
+      search.abort()
+      search = new AbortController()
+      if (topic === 'records') store.setState({ text: undefined })
+      find(search)
+    })
+    return () => {
+      stop()
+      search.abort()
+    }
+  }, [text, today, store, stores, ports])
+
+  const found = useStore(store)
+  const open = useOpenAnswer(store, place, threadId)
+  return { answers: text === '' ? [] : found.answers, isStale: found.text !== text, open }
+}
+
+/** Gives a function that shows an answer's whole screen, and empties the ask bar. */
+function useOpenAnswer(found: StoreApi<Found>, place: string, threadId?: string): (answer: QuickAnswer) => void {
+  const [stores, ports, navigator] = [useStores(), usePorts(), useNavigator()]
+  const { live } = useAsk()
+  const { drafts } = stores.threads
+  const isOpening = useRef(false)
+
+  async function open({ opens }: QuickAnswer): Promise<void> {
+    const { text } = drafts.at(place)
+    ports.haptic('select')
+    if ('savedId' in opens) navigator.navigate('SavedScreen', { id: opens.savedId })
+    else {
+      const turn = await loadQuickAnswers({ stores, ports }).open(opens, text, threadId)
+      void live.keep(turn)
+      if (!threadId) navigator.navigate('Answer', { threadId: turn.threadId })
+    }
+    if (Keyboard.isVisible()) Keyboard.dismiss()
+    if (drafts.at(place).text === text) drafts.clear([place]).catch(reportUnsavedDraft)
+  }
+
+  return (answer) => {
+    if (isOpening.current || found.getState().text !== drafts.at(place).text) return
+    isOpening.current = true
+    void open(answer)
+      .catch(() => toast.failedAtTop(storageFailure('open that answer')))
+      .finally(() => (isOpening.current = false))
+  }
+}
