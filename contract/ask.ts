@@ -80,6 +80,8 @@ const EarlierTurn = SharedScreen.merge({
   'fromButton?': 'boolean',
   /** The model could read records, events or a photo when it wrote this screen. */
   'private?': 'boolean',
+  /** All of that is in this request too, so the screen's other words are not private. */
+  'resent?': 'boolean',
   /** Why it has no screen of its own. */
   'outcome?': "'cancelled' | 'failed' | 'edited' | 'undone' | 'withheld'",
   'sources?': Working.get('sources'),

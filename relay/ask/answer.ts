@@ -10,6 +10,7 @@ import type { Cut } from '../tools/toolDefinitions'
 import { countReply, noFactsYet, type AnswerFacts } from './answerFacts'
 import { askLimits } from './askLimits'
 import { modelRequestFor } from './modelRequest'
+import { outboundGuard } from './privateWords'
 import { callModel, type Message, type ModelReply, type Provider, type ToolCall, type ToolResult } from './provider'
 import { citer } from './screen/citations'
 import { componentBuilder } from './screen/componentBuilder'
@@ -112,9 +113,10 @@ async function converse(
     emit({ type: 'status', step: 'reading_files' })
   }
   const files = attachments.length > 0 ? await readFiles(attachments, ports.extractText, signal) : undefined
-  const tools = turnTools(createToolbox(ports, request, signal, emit, knownLinks(request)), request, emit, files)
-  const read = (): unknown[] => [files?.quoted, ...tools.shared()]
-  const pictured = withPictures(componentBuilder(request, tools, ports.films), request, ports.pictureShelf, read)
+  const privateIn = outboundGuard(request, files?.quoted, () => tools.shared())
+  const toolbox = createToolbox(ports, request, signal, emit, knownLinks(request), privateIn)
+  const tools: TurnTools = turnTools(toolbox, request, emit, files)
+  const pictured = withPictures(componentBuilder(request, tools, ports.films), request, ports.pictureShelf, privateIn)
   const build = withMarkup(pictured, request, signal, citer(request, tools))
   const draws = { drawsMarkup: clientCan(request, 'markup'), drawsParts: clientCan(request, 'parts') }
   let { primary: provider, alternate } = ports

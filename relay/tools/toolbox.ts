@@ -6,7 +6,7 @@ import type { Working, WorkingStep } from '@va/contract/working'
 import { setImmediate as letOthersRun } from 'node:timers/promises'
 import { compute, type Computed } from './compute'
 import { lookUpForecast, type ForecastAnswer, type ForecastOutcome } from './lookUpForecast'
-import type { Forecast, RunCode, ToolPorts } from './ports'
+import type { Forecast, RunCode, Search, ToolPorts } from './ports'
 import { pageReader, type KnownLinks } from './readPage'
 import { recordReader } from './readRecords'
 import { searchWeb, uniqueByUrl } from './searchWeb'
@@ -45,6 +45,8 @@ export type Toolbox = {
   working: (cuts?: Cut[]) => Working
   /** The private data that those calls gave the model. */
   shared: () => object[]
+  /** The words for which a text may not go to that service. */
+  privateIn: (text: string, use: 'search' | 'forecast') => string[]
   /** The look-up behind a weather component. A place is looked up once a turn, whoever asks. */
   forecastFor: (place: string) => Promise<ForecastAnswer>
   /** A field of the last run's value, such as `schedule` or `loan.years`. An empty path is the whole value. */
@@ -57,6 +59,7 @@ export function createToolbox(
   signal: AbortSignal,
   emit: (event: AskEvent) => void = () => {},
   links: KnownLinks = { typed: [], found: [], isPrivate: false },
+  privateIn: Toolbox['privateIn'] = () => [],
 ): Toolbox {
   const outcomes: (Outcome | undefined)[] = []
   const forecasts = new Map<string, Promise<ForecastOutcome>>()
@@ -80,11 +83,35 @@ export function createToolbox(
     return outcome
   }
 
+  /** A private region or country after the town's name costs only itself. */
+  function lookUpUnlessPrivate(service: Forecast, place: string): Promise<ForecastOutcome> {
+    const isPublic = (text: string): boolean => privateIn(text, 'forecast').length === 0
+    const named = isPublic(place)
+      ? place
+      : place
+          .split(',')
+          .filter((part, i) => i === 0 || isPublic(part))
+          .join()
+    const words = privateIn(named, 'forecast')
+    if (words.length === 0) return lookUpForecast(service, named, { locale, signal })
+    const failure = 'Its name comes from your private data, so it is sent only if you type it.'
+    return Promise.resolve({ ...withheld({ tool: 'forecast', place }, words), answer: { failure } })
+  }
+
+  function searchUnlessPrivate(service: Search, query: string): Promise<Outcome> {
+    const begun = { tool: 'search', query, results: 0 } as const
+    const words = privateIn(query, 'search')
+    return record(
+      words.length > 0 ? Promise.resolve(withheld(begun, words)) : searchWeb(service, query, { locale, signal }),
+      begun,
+    )
+  }
+
   async function lookUpOnce(service: Forecast, place: string): Promise<ForecastOutcome> {
     const key = place.trim().toLowerCase()
     const lookUp =
       forecasts.get(key) ??
-      record(lookUpForecast(service, place.trim(), { locale, signal }), { tool: 'forecast', place: place.trim() })
+      record(lookUpUnlessPrivate(service, place.trim()), { tool: 'forecast', place: place.trim() })
     forecasts.set(key, lookUp)
     const { answer } = await lookUp
     // Having read a forecast, a model names the place as the service did.
@@ -119,14 +146,7 @@ export function createToolbox(
   }
 
   const tools: Record<ToolName, ((argument: string) => Promise<Outcome>) | undefined> = {
-    search:
-      search &&
-      ((query) =>
-        record(searchWeb(search, query.trim(), { locale, signal }), {
-          tool: 'search',
-          query: query.trim(),
-          results: 0,
-        })),
+    search: search && ((query) => searchUnlessPrivate(search, query.trim())),
     run_code: runCode && ((code) => runInOrder(runCode, code)),
     forecast: forecast && ((place) => lookUpOnce(forecast, place)),
     read_page:
@@ -165,6 +185,7 @@ export function createToolbox(
         cuts,
       ),
     shared: () => outcomes.flatMap((outcome) => outcome?.shared ?? []),
+    privateIn,
     forecastFor: async (place) =>
       forecast
         ? (await lookUpOnce(forecast, place.slice(0, toolLimits.placeCharacters))).answer
@@ -179,6 +200,11 @@ export function createToolbox(
     },
   }
 }
+
+const withheld = (step: WorkingStep, words: string[]): Outcome => ({
+  content: `Not sent, since these may come from the user's private data and the user did not type them: ${words.join(', ')}. Call again without them, or ask the user to type them. Never respell or encode them.`,
+  step: { ...step, failure: 'Not sent: it held private words or figures that you did not type.' },
+})
 
 const refuse = (content: string): CallResult => ({ content, failed: true })
 

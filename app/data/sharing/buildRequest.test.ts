@@ -76,6 +76,18 @@ const withdrawals = [
   ],
 ] as const
 
+test('a screen is marked as resent only while the events that its model read still go too', async () => {
+  const app = await withEverySource()
+  await app.stores.consent.choose({ shareCalendar: true })
+  const { threadId } = await app.ask('Gifts?')
+  expect((await app.ask('More', { threadId })).body.history).toMatchObject([{ private: true, resent: true }])
+  app.device.events.length = 0
+  expect((await app.ask('Again', { threadId })).body.history?.map(({ resent }) => resent)).toEqual([
+    undefined,
+    undefined,
+  ])
+})
+
 test.each(withdrawals)('once %s %s, all that was written from it is withheld', async (toggle, _, withdraw) => {
   const app = await withEverySource()
   const { threadId } = await app.ask('Before sharing')

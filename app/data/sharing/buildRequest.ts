@@ -4,6 +4,7 @@ import { limits } from '@va/contract/limits'
 import type { Attachment } from '@va/contract/reading'
 import { countCharacters } from '@va/contract/text'
 import { fromByteArray } from 'base64-js'
+import CRC32 from 'crc-32'
 import { formatISO } from 'date-fns/formatISO'
 import { fold } from '../../format/words'
 import type { AskSources } from '../account/openStores'
@@ -154,14 +155,15 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
 
   const text = question.text.trim()
   const now = ports.now()
-  const history = await shareHistory({ threadId, opening, about, question: text, buttonReads }, sources)
+  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar
+    ? await readCalendar(sources)
+    : { status: 'off' }
+  const checksum = calendar.events && CRC32.str(JSON.stringify(calendar.events))
+  const history = await shareHistory({ threadId, opening, about, question: text, buttonReads, checksum }, sources)
   if (!history) return 'withheld'
   const records = consent.shareRecords
     ? await stores.database.read((db) => pickRecords(db, text, dayOf(now), history))
     : noRecords('off')
-  const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar
-    ? await readCalendar(sources)
-    : { status: 'off' }
 
   const facts = consent.shareAboutMe ? (await stores.facts.list()).slice(0, limits.sharedFacts) : []
   const factStatus = facts.length > 0 ? 'included' : consent.shareAboutMe ? 'empty' : 'off'
@@ -199,7 +201,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
     ]),
     sent: {
       records: records.sent,
-      calendar: { status: calendar.status, events, ...calendarWindow(dayOf(now)) },
+      calendar: { status: calendar.status, events, ...(checksum && { checksum }), ...calendarWindow(dayOf(now)) },
       aboutMe: { status: factStatus, versions: facts.map(versionOfFact) },
       ...history.sent,
       ...files.sent,

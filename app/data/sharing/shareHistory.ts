@@ -16,7 +16,7 @@ import { screenIdOf, type Opening, type StoredTurn } from '../turns/turn'
 import { startAdmission, type Admission } from './admission'
 import { keywordsOf } from './keywordMatches'
 import { firstPickShare } from './pickRecords'
-import { isPrivate, type Reads, type Sent } from './reads'
+import { isPrivate, joinReads, type Reads, type Sent } from './reads'
 
 type Asked = {
   question: string
@@ -24,6 +24,8 @@ type Asked = {
   threadId?: string
   about?: string | null
   opening?: Opening
+  /** Of the events that go with it. */
+  checksum?: number
 }
 
 /** A turn, or the saved screen that stands before a thread's first. */
@@ -31,7 +33,7 @@ type Earlier = Pick<
   StoredTurn,
   'id' | 'question' | 'buttonReads' | 'reads' | 'screen' | 'viewState' | 'changes' | 'edit'
 > &
-  Partial<Pick<StoredTurn, 'state' | 'errorCode' | 'working'>>
+  Partial<Pick<StoredTurn, 'state' | 'errorCode' | 'working' | 'sent'>>
 
 type SharedHistory = Pick<Admission, 'reads' | 'quotedIds'> & {
   shared: Pick<AskRequest, 'history' | 'about' | 'earlierQuestions' | 'savedScreens'>
@@ -64,9 +66,15 @@ export async function shareHistory(asked: Asked, sources: AskSources): Promise<S
   const about = asked.about ?? (newest ? screenIdOf(newest) : null)
   const subject = all.find((turn) => screenIdOf(turn) === about)
 
+  const hasSameEvents = all.every(
+    ({ reads, sent }) => !reads.calendar || (asked.checksum && sent?.calendar.checksum === asked.checksum),
+  )
+  const isResent = ({ facts, calendar, ...others }: Reads): boolean =>
+    !isPrivate(others) && (!calendar || (calendar !== true && hasSameEvents))
+
   const shared = new Map<Earlier, EarlierTurn | undefined>()
   for (const turn of new Set([subject ?? [], [...recent].reverse()].flat()))
-    shared.set(turn, await shareTurn(turn, all, turn === subject, admission, sources))
+    shared.set(turn, await shareTurn(turn, all, turn === subject, { ...admission, isResent }, sources))
   const isInPlace = subject === recent.findLast((turn) => shared.get(turn)?.screen)
   const apart =
     subject && !isInPlace && (shared.get(subject)?.screen || !recent.includes(subject))
@@ -128,7 +136,7 @@ async function shareTurn(
   turn: Earlier,
   all: Earlier[],
   isSubject: boolean,
-  { admit }: Admission,
+  { admit, isResent }: Admission & { isResent: (reads: Reads) => boolean },
   sources: AskSources,
 ): Promise<EarlierTurn | undefined> {
   const { question, buttonReads, state, working } = turn
@@ -144,11 +152,12 @@ async function shareTurn(
   const cited = (isSubject || turn === all.at(-1)) && state !== 'cancelled' ? (working?.sources ?? []) : []
   const isCited = cited.length > 0 && (await admit(cited, turn.reads, mostQuoted))
 
+  const reads = joinReads([isShown ? holder.reads : {}, isCited ? turn.reads : {}])
   const shared = {
     question,
     ...(buttonReads && { fromButton: true }),
     ...(isCited && { sources: cited }),
-    ...(((isShown && isPrivate(holder.reads)) || (isCited && isPrivate(turn.reads))) && { private: true }),
+    ...(isPrivate(reads) && { private: true, ...(isResent(reads) && { resent: true }) }),
   }
   if (isShown) return { ...shared, ...screen, id: versionName(id, holder) }
   if (!question) return undefined

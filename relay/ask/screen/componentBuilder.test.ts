@@ -68,11 +68,11 @@ describe('a link', () => {
     expect((await show([{ button: 'Open', url }], { request })).components).toHaveLength(kept)
   })
 
-  test('to a source that echoes a private word of the query is dropped', async () => {
-    const urls = [`${url}/marker`, `${url}/note-tips-2027`]
+  test('to a source that echoes an encoded word of the query is dropped', async () => {
+    const urls = [`${url}/m4rk3r`, `${url}/note-tips-2027`]
     const ui = urls.map((each) => ({ button: 'Open', url: each }))
     const { components } = await show(ui, {
-      query: 'MARKER note tips 2027',
+      query: 'M4RK3R note tips 2027',
       search: finding(...urls),
       request: { records },
     })

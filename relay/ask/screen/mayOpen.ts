@@ -1,19 +1,16 @@
-import type { AskRequest, EarlierTurn } from '@va/contract/ask'
-import { isFields, mapItems, omit } from '@va/contract/json'
+import type { AskRequest } from '@va/contract/ask'
 import { parseLink } from '@va/contract/link'
-import { parseScreen } from '@va/contract/screen/spec'
 import { unescape } from 'node:querystring'
 import type { KnownLinks } from '../../tools/readPage'
 import type { Toolbox } from '../../tools/toolbox'
-import { holdsDeviceValues } from '../history'
+import { earlierTurns, holdsPrivateData, looksEncoded, typedIn } from '../privateWords'
 
 /**
- * A link is the one way for a misled model to carry private data to a stranger. So a model that has read any may
+ * A link is a way for a misled model to carry private data to a stranger. So a model that has read any may
  * offer only a link that it had no hand in: one that the user typed, or a source of this turn.
  */
 export function mayOpen(url: string, request: AskRequest, toolbox: Toolbox): boolean {
-  const secrets = [...privateData(request), ...toolbox.shared()]
-  if (secrets.length === 0 && !hasAttached(request)) return true
+  if (!holdsPrivateData(request) && toolbox.shared().length === 0) return true
 
   const href = parseLink(url)?.href
   const isSame = (other: string): boolean => parseLink(other)?.href === href
@@ -24,41 +21,15 @@ export function mayOpen(url: string, request: AskRequest, toolbox: Toolbox): boo
   const queries = steps.flatMap((step) => (step.tool === 'search' ? step.query : [])).join(' ')
   const typedWords = wordsOf(typed)
   const modelWords = [...wordsOf(queries)].filter((word) => !typedWords.has(word))
-  // The words of a file are not at hand here, so any that the user did not type may be from it.
-  const secretWords = request.attachments?.length ? new Set(modelWords) : wordsOf(JSON.stringify(ownValues(secrets)))
+  const secretWords = wordsOf(toolbox.privateIn(queries, 'search').join(' '))
   return sources.some((source) => isSame(source.url)) && !echoes(url, modelWords, secretWords)
 }
 
 export const knownLinks = (request: AskRequest): KnownLinks => ({
   typed: linksIn(typedIn(request)),
   found: earlierTurns(request).flatMap(({ sources = [] }) => sources.map(({ url }) => url)),
-  isPrivate: privateData(request).length > 0 || hasAttached(request),
+  isPrivate: holdsPrivateData(request),
 })
-
-const hasAttached = ({ photo, attachments = [] }: AskRequest): boolean => photo !== undefined || attachments.length > 0
-
-export const typedIn = (request: AskRequest): string =>
-  [...earlierTurns(request), request]
-    .flatMap(({ question, fromButton }) => (fromButton ? [] : question))
-    .concat(request.earlierQuestions ?? [])
-    .join('\n')
-
-export const earlierTurns = ({ history = [], about }: AskRequest): EarlierTurn[] => history.concat(about ?? [])
-
-export function privateData(request: AskRequest): unknown[] {
-  const { records, calendar, savedScreens = [] } = request
-  const shared = [...(records?.items ?? []), ...Object.entries(records?.totals ?? {}), ...(calendar?.events ?? [])]
-  return [...shared, ...savedScreens, ...(request.aboutMe?.facts ?? []), ...earlierTurns(request).filter(isPrivate)]
-}
-
-/** Everyone's data says "spending", "EUR" and "2027", and so do many honest addresses. */
-const commonFields = ['status', 'note', 'kind', 'type', 'id', 'currency', 'date', 'month', 'start', 'end', 'from', 'to']
-
-const ownValues = (value: unknown): unknown =>
-  mapItems(isFields(value) ? Object.values(omit(value, ...commonFields)) : value, ownValues)
-
-const isPrivate = (turn: EarlierTurn): boolean =>
-  turn.private === true || (parseScreen(turn.screen)?.components.some(holdsDeviceValues) ?? false)
 
 /** "https://example.com/a", or "example.com/a" as a word of its own. Chinese and Japanese marks end one without a space. */
 const typedLink =
@@ -77,9 +48,6 @@ const linksIn = (text: string): string[] =>
   })
 
 const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().match(/[\p{L}\p{N}]{3,}/gu))
-
-export const looksEncoded = (word: string): boolean =>
-  word.length >= 20 || /\d\p{L}.*\d|\p{L}\d.*\p{L}|\d{5}/u.test(word)
 
 /**
  * Some sites answer any search with a page whose address repeats the query. An honest address shares ordinary
