@@ -34,6 +34,27 @@ export const grouped = (cents: number, locale: string) =>
 
 export const csv = (head: string, line: (row: Row) => string) => (rows: Row[]) =>
   [head, ...rows.map(line), ''].join('\r\n')
+/**
+ * A file whose lines follow a pattern: `{dd.mm.yyyy}`, `{id}`, `{0}` for a row's first cell, `{out|in}` for a word of
+ * direction, and `{sum}`, `{size}`, `{owed}`, `{debit}`, `{credit}` or `{balance}` as `money` writes them.
+ */
+export const table = (head: string, pattern: string, money = point) =>
+  csv(head, ({ date, amount, balance, id, cells }) => {
+    const sums = {
+      sum: amount,
+      size: Math.abs(amount),
+      owed: -amount,
+      debit: amount < 0 && -amount,
+      credit: amount > 0 && amount,
+      balance,
+    }
+    return pattern.replace(/\{(.+?)\}/g, (_, part) => {
+      if (part in sums) return sums[part] === false ? '' : money(sums[part])
+      if (part.includes('|')) return part.split('|')[Number(amount > 0)]
+      return part === 'id' ? id : /^\d$/.test(part) ? (cells[part] ?? '') : dayAs(date, part)
+    })
+  })
+export const whole = (cents: number) => String(cents / 100)
 export const newestFirst = (write: (rows: Row[]) => string) => (rows: Row[]) => write(rows.toReversed())
 export const latin1 = (write: (rows: Row[]) => string) => (rows: Row[]) => Buffer.from(write(rows), 'latin1')
 
@@ -70,7 +91,7 @@ export function liveThrough({ accounts, currency }: Household, seed: number): Ro
       .replace(/\\#|#/g, (mark) => (mark === '#' ? String(below(10)) : '#'))
       .replace(/\^/g, () => String.fromCharCode(65 + below(26)))
       .replace(/\{(.+?)\}/g, (_, form) => dayAs(shiftDay(date, -1), form))
-  const step = currency === 'JPY' ? 100 : 1
+  const step = ['JPY', 'KRW', 'CLP', 'HUF', 'VND', 'ISK'].includes(currency) ? 100 : 1
   const lists = accounts.map((): Row[] => [])
   const taken = new Set<string>()
   accounts.forEach(([, habits], account) => {

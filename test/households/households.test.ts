@@ -9,9 +9,7 @@ import * as second from './second'
 import * as third from './third'
 
 const sum = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0)
-// A Polish bank's own categories stay as it wrote them, in the row's last cell.
-const isInItsCategory = ({ label, record, cells }) =>
-  record?.category === label || (record?.currency === 'PLN' && record.category === cells.at(-1))
+const isInItsCategory = ({ label, record }) => record?.category === label
 
 // The households are model-written, after the layouts and wording of real banks' exports.
 test.each(Object.entries({ ...first, ...second, ...third, ...fourth, ...fifth }))(

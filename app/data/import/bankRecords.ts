@@ -5,47 +5,46 @@ import { fold } from '../../format/words'
 import { inSlices } from '../files/files'
 import { withRules, type Rules } from '../ledger/rules'
 import { categoryKey, type FromBank, type UserRecord } from '../ledger/userRecord'
-import type { BankRow } from '../payees/bankRow'
+import type { BankRow, Category } from '../payees/bankRow'
 import { loadPayees } from '../payees/payees'
 import type { Sheet } from './sheet/sheet'
 import type { Statement } from './statement'
 
 /** A bank's way of saying that it has no category, or a code that we do not know. */
 const noCategory =
-  /^(\W*|\d+|general|other|others|misc|miscellaneous|none|n\/a|unknown|uncategori[sz]ed|unassigned|sonstiges?|unkategorisiert|autres?|divers|otros|varios|outros|altro|overige?|inne|diversos|varie|övrigt|annet|andet|muut?|ostatní|egyéb|diğer|sin categoría|sem categoria|non catégorisé|à catégoriser|ohne kategorie|bez kategorii|nezařazeno|okategoriserat|ukategorisere?t|기타|其他|その他|未分類)$/i
+  /^([^\p{L}]*|general|none|n\/a|unknown|unassigned|pending|nezařazen.|기타|其他|その他|未分類|прочее|другое|інше|λοιπά|lainnya)$|^(others?|misc\w*|sonstige\w?|autres?|divers\w*|otr[oa]s|varios|outr[oa]s|altr[oe]|overige?|inne|varie|övrigt|annet|andet|muut?|ostatn.|egyéb|diğer|altele|ostalo)( |$)|[ck]at[eé]g[oó]r|class?ifi/iu
 /** Some banks' "category" says only how the money moved. */
 const wayOfPaying =
-  /^(payments?|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)$/i
-
-/** Shopping at one bank, and any payment by card at another. */
-const purchases = /^(compras?|achats?|acquisti|einkäufe|aankopen|zakupy|nákupy)$/i
+  /^(payments?|(outgoing|external) transfers?|para transferi|(bank |money )?transfers?|überweisungen|virements? émis|overboekingen|överföring(ar)?|переводы|перекази|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)$/i
 
 /** `isKept` names the file's categories that stay as written. The others become ours where they plainly mean the same. */
 export async function createDescriber(isKept: (category: string) => boolean): Promise<(row: BankRow) => FromBank> {
   const { createRowDescriber, translateCategory } = await loadPayees()
   const describe = createRowDescriber()
   const read = new Map<string, string | undefined>()
-  function statedAs(cell: string): string | undefined {
-    if (read.has(cell)) return read.get(cell)
+  function statedAs({ category: cell = '', subcategory = '' }: BankRow, listed?: Category): string | undefined {
+    const key = `${cell}\0${subcategory}\0${listed}`
+    if (read.has(key)) return read.get(key)
     const written =
       noCategory.test(cell) || (wayOfPaying.test(cell) && !isKept(cell))
         ? undefined
         : truncate(cell, limits.recordCategoryCharacters)
-    read.set(cell, written && isKept(written) ? written : (translateCategory(cell) ?? written))
-    return read.get(cell)
+    const ours = translateCategory(subcategory, listed) ?? translateCategory(cell, listed)
+    read.set(key, written && isKept(written) ? written : (ours ?? written))
+    return read.get(key)
   }
   return (row) => {
-    const { kind, payee, category, wording } = describe(row)
-    const isOutdone = category && row.category && purchases.test(row.category) && !isKept(row.category)
-    const stated = row.category && !isOutdone ? statedAs(row.category) : undefined
+    const { kind, payee, category, wording, clue } = describe(row)
+    const stated = (row.category ?? row.subcategory) ? statedAs(row, category) : undefined
     // "Other" gives way to what the payee tells, but is still more than nothing.
-    const vague = row.category && /^(general|other|misc)/i.test(row.category) && !stated ? row.category : undefined
+    const vague = !stated && row.category && /^(general|other|misc)/i.test(row.category) ? row.category : undefined
     return {
       kind,
       payee: truncate(payee, limits.recordTitleCharacters).trim(),
       category: stated ?? category ?? vague,
       isStated: stated ? true : undefined,
       wording: wording ?? (category && row.direction === 'out' ? 'trader' : undefined),
+      clue,
     }
   }
 }
@@ -56,22 +55,20 @@ export function bankRowOf({ bankText, title, direction = 'out' }: UserRecord, is
   return { text, memo: rest.join(' '), direction, isCard }
 }
 
-/** With none of a bank's columns, a file is someone's own list, and its categories are their own words. */
-const isHandKept = ({ known }: Sheet, { reading: { columns } }: Statement): boolean =>
-  !known &&
-  !(
-    columns.balance ??
-    columns.id ??
-    columns.type ??
-    columns.status ??
-    columns.account ??
-    columns.card ??
-    columns.credit
-  )
-
-const namesTitles = /^(title|titel|titre|titulo|titolo|item|what|expense)$/
 /** A bank writes in capitals, and a card processor puts a star. */
 const isTyped = (text: string): boolean => text !== text.toUpperCase() && !text.includes('*')
+const isPrinted = (text: string): boolean => /[A-Z]{3}/.test(text) && !isTyped(text)
+const sampledRows = 200
+
+/** With none of a bank's columns or ways of writing, a file is someone's own list, and its categories their own words. */
+function isHandKept({ known }: Sheet, { reading: { columns }, accounts, rows }: Statement): boolean {
+  const { balance, id, type, status, account, card, credit } = columns
+  if (known ?? balance ?? id ?? type ?? status ?? account ?? card ?? credit ?? accounts[0]?.number) return false
+  const sample = rows.slice(0, sampledRows)
+  return sample.filter(({ payee }) => isPrinted(payee)).length <= Math.max(5, sample.length / 2)
+}
+
+const namesTitles = /^(title|titel|titre|titulo|titolo|item|what|expense)$/
 
 type Making = { importId: string; now: string; rules: Rules; usedCategories: Set<string> }
 
@@ -95,10 +92,18 @@ export async function bankRecords(
   const hasOwnTitles = isOwnList && namesTitles.test(fold(statement.reading.columns.title?.heading ?? ''))
   const made: UserRecord[] = []
   await inSlices(statement.rows, (row) => {
-    const { source, date, amount, currency, note, type, category, account } = row
+    const { source, date, amount, currency, note, memo, type, category, subcategory, account } = row
     const direction = row.direction === 'neutral' ? undefined : row.direction
     const bank: FromBank = Object.assign(
-      describe({ text: row.payee, memo: note, type, category, direction: direction ?? 'out', isCard: account.isCard }),
+      describe({
+        text: row.payee,
+        memo,
+        type,
+        category,
+        subcategory,
+        direction: direction ?? 'out',
+        isCard: account.isCard,
+      }),
       {
         layout,
         id: row.bankId?.slice(-100),

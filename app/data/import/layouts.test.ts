@@ -364,11 +364,12 @@ test('an answer or a chosen column replaces the guess', async () => {
   ).toMatchObject({ found: '1 for 1.250 KWD', first: '2026-04-03 Dates' })
 })
 
-test('fees in a column of their own are asked about, and then count, also with no amount beside them', async () => {
+test('fees in a column of their own count unless declined, also with no amount beside them', async () => {
   const file =
     'Date,Title,Amount,Fee\n2026-03-02,Plan,£0.00,7.99\n2026-03-03,Cash,-£200.00,4.00\n2026-03-04,Tea,-£3.00,0'
-  expect(await read(file)).toMatchObject({ found: '2 for 203.00 GBP', asks: 'fee' })
-  expect(await read(file, { columns: { fee: 3 } })).toMatchObject({ found: '3 for 214.99 GBP' })
+  expect(await read(file)).toMatchObject({ found: '3 for 214.99 GBP', asks: 'fee' })
+  expect(await read(file, { columns: { fee: null } })).toMatchObject({ found: '2 for 203.00 GBP' })
+  expect(await read(file.replace('Amount', 'Net amount'))).toMatchObject({ found: '2 for 203.00 GBP', asks: 'fee' })
 })
 
 test('of 300 rows, two with bad dates are listed, and the last row settles the order of day and month', async () => {

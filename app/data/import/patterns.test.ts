@@ -1,11 +1,16 @@
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { openLedger } from '../../../test/support/openLedger'
+import { propertyRuns } from '../../../test/support/propertyRuns'
+import { deleteRecords } from '../ledger/records'
 
 const months = ['07', '08', '09', '10', '11', '12']
 const monthly = (day: number, text: string, amount: (i: number) => number) =>
   months.map((month, i) => `2026-${month}-${day},${text},${amount(i).toFixed(2)}`)
 const shopping = Array.from({ length: 10 }, (_, n) => monthly(10 + n, 'LIDL', (i) => -31.07 - n - i)).flat()
-const current = (...rows: string[]) => ['Account:,11112222', 'Date,Description,Amount', ...shopping, ...rows].join('\n')
+const wages = monthly(27, 'ACME SALARY', () => 3100.5)
+const current = (...rows: string[]) =>
+  ['Account:,11112222', 'Date,Description,Amount', ...shopping, ...wages, ...rows].join('\n')
 const other = (rows: string[]) =>
   ['Account:,33334444', 'Date,Details,Paid in,Paid out', '2026-12-01,ALDI,,4.00', ...rows.map((row) => `${row},`)].join(
     '\n',
@@ -54,3 +59,71 @@ test('the largest steady payment is Housing, unless a home is paid for already',
   expect(await outcome('ZORBLAX', current(...steady))).toBe('Housing')
   expect(await outcome('ZORBLAX', current(...steady, ...monthly(26, 'RENT', () => -800)))).toBe('spending')
 })
+
+const rent = monthly(26, 'RENT', () => -800)
+
+test.for<[string, (i: number) => number, string]>([
+  ['TRANSFER TO 062000 12345678', () => -300, 'transfer'],
+  ['TRANSFER TO PETER QUUX', () => -300, 'spending'],
+  ['CHECK 1042', () => -300, 'spending'],
+  ['DD QUUX ASSET MANAGEMENT', () => -150, 'transfer'],
+  ['DD QUUX BANK', () => -200, 'transfer'],
+  ['DD QUUX BANK', (i) => -310.17 - 97 * i, 'transfer'],
+  ['DD QUUX BANK', () => -287.43, 'spending'],
+  ['DD QUUX BANK LOAN', () => -200, 'Bills'],
+  ['DD ZORBLAX', (i) => -61.2 - 7 * i, 'Bills'],
+  ['ZORBLAX', () => -8.99, 'Subscriptions'],
+  ['TESCO STORES', () => 1890.44, 'income'],
+])('each month, %s is read by its sums: case %#', async ([text, amount, expected]) => {
+  expect(await outcome(text, current(...rent, ...monthly(20, text, amount)))).toBe(expected)
+})
+
+test.for([
+  ['a title with no label', 'Jane Ann Müller\n', [], 'MUELLER JANE'],
+  ['a joint account', 'Kontoinhaber:,Jane und Max Quux\n', [], 'Jane Quux'],
+  ['her wages', '', ['2026-12-01,INITECH PAYROLL 0042 JANE QUUX,900.00'], 'QUUX JANE'],
+] as const)('the holder is known from %s', async ([, head, rows, payee]) => {
+  expect(await outcome(payee, head + current(...rows, `2026-12-20,${payee},-237.18`))).toBe('transfer')
+})
+
+test('the preview asks about an unexplained standing sum, and the answer holds for later months', async () => {
+  const { preview, take, all } = await openLedger()
+  const file = current(...rent, ...monthly(20, 'SO R QUUX', () => -300))
+  const [asked, ...others] = (await preview(file)).doubtful
+  expect([asked.length, others]).toEqual([6, []])
+  await take(file, {}, Object.fromEntries(asked.map(({ source }) => [source.number, { kind: 'transfer' }])))
+  await take(current('2027-01-20,SO R QUUX,-300.00'))
+  expect((await all()).at(-1)).toMatchObject({ date: '2027-01-20', kind: 'transfer' })
+})
+
+test('the guesses depend on which rows there are, and not on the files that brought them or their order', async () => {
+  const habits: [string, (month: number) => number][] = [
+    ['ZORBLAX', () => -912.4],
+    ['VREEM', () => -1200],
+    ['RENT', () => -800],
+    ['JANE QUUX', () => -250],
+    ['A THRUM', (month) => (month % 4 === 3 ? 80 : -50)],
+    ['DD WIBBLE BANK', (month) => (month < 4 ? -300 : -211.13 * month)],
+    ['DD FROBNITZ', (month) => -40.1 - month],
+    ['TESCO STORES', () => 1500.1],
+  ]
+  const month = fc.integer({ min: 0, max: 11 })
+  const [whole, cut] = [await openLedger(), await openLedger()]
+  const spans = fc.array(fc.tuple(month, month), { minLength: habits.length, maxLength: habits.length })
+  const order = fc.shuffledSubarray([0, 1, 2, 3, 4], { minLength: 5 })
+  const property = fc.asyncProperty(spans, order, async (spans, order) => {
+    const year = Array.from({ length: 12 }, (_, i) =>
+      [['ACME SALARY', () => 3100.5] as const, ...habits.filter((_, n) => (i - spans[n][0]) * (i - spans[n][1]) <= 0)]
+        .map(([text, amount]) => `2026-${String(i + 1).padStart(2, '0')}-15,${text},${amount(i).toFixed(2)}`)
+        .concat(`2026-${String(i + 1).padStart(2, '0')}-16,LIDL,-20.01`),
+    )
+    const file = (rows: string[][]) => ['Account:,11112222', 'Date,Description,Amount', ...rows.flat()].join('\n')
+    const named = `Account holder:,Jane Quux\n${other([])}`
+    const files = [...[0, 3, 6, 9].map((start) => file(year.slice(start, start + 3))), named]
+    for (const { database } of [whole, cut]) await database.write(['records'], (db) => deleteRecords(db, 'all'))
+    for (const text of [named, file(year)]) await whole.take(text)
+    for (const i of order) await cut.take(files[i])
+    expect(await cut.lines()).toEqual(await whole.lines())
+  })
+  await fc.assert(property, propertyRuns(12))
+}, 60_000)

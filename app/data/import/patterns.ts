@@ -1,53 +1,85 @@
-import { wordsOf } from '../../format/words'
+import { builtInCategories } from '@va/contract/payees'
+import { sql } from 'drizzle-orm'
+import type { Db } from '../db/database'
 import { inSlices } from '../files/files'
 import type { Change } from '../ledger/changes'
+import { among, recordsWhere } from '../ledger/records'
 import { withRules, type Rules } from '../ledger/rules'
 import { bookingDays, dayNumber, groupBy, pairUp, sumKey } from '../ledger/sameRow'
 import { returnDays } from '../ledger/transfers'
 import type { FromBank, UserRecord } from '../ledger/userRecord'
 import { loadPayees } from '../payees/payees'
+import { ownNameFinder } from './ownNames'
+
+type Guess = Pick<FromBank, 'guessedKind' | 'guessedCategory'>
 
 /** Twice may be chance. */
 const habit = 3
-/** With fewer rows a month, the files show too little of a household to tell what its home costs. */
-const householdRows = 10
-const leastShareOfHousing = 0.15
+/** Shares of the money that comes in. */
+const share = { wages: 0.25, home: 0.1, homeOrSavings: 0.16, card: 0.02, bill: 0.06, subscription: 0.015 }
 
 const total = (rows: UserRecord[]): number => rows.reduce((sum, { amount = 0 }) => sum + amount, 0)
-const nameOf = ({ bank }: UserRecord): string => bank?.payee ?? ''
+const usual = (rows: UserRecord[]): number => total(rows) / rows.length
+const nameOf = (row?: UserRecord): string => row?.bank?.payee ?? ''
 const partyOf = (row: UserRecord): string => `${row.accountId} ${row.currency} ${nameOf(row).toLowerCase()}`
-const monthOf = ({ date }: UserRecord): string => date.slice(0, 7)
+const monthOf = ({ date, currency }: UserRecord): string => date.slice(0, 7) + currency
 const isOut = ({ direction }: UserRecord): boolean => direction === 'out'
 const isIn = ({ direction }: UserRecord): boolean => direction === 'in'
-const isRound = ({ amount }: UserRecord): boolean => (amount ?? 0) % 500 === 0
+/** A sum that someone chose, such as 40 or 1,250, in a currency of any size. */
+const isRound = ({ amount }: UserRecord): boolean => Number(amount) % 500 === 0 && /^\d\d?5?0*$/.test(String(amount))
+const isNear = (size: number) => (row: UserRecord) => Math.abs(total([row]) / size - 1) < 0.1
+const isSteady = (rows: UserRecord[]): boolean => rows.every(isNear(usual(rows)))
+const hasClue = ({ bank }: UserRecord, ...clues: FromBank['clue'][]): boolean => clues.includes(bank?.clue)
+const looksSaved = (row: UserRecord): boolean =>
+  hasClue(row, 'saving') ? total([row]) % 50 === 0 : isRound(row) && hasClue(row, 'account', 'bank', 'card')
 
-/** Neither its words nor another row have said what it is. */
+const spentOn = new Set<string | undefined>(builtInCategories)
+
+/** Neither its words nor its other side have said what it is. */
 const isOpen = ({ bank }: UserRecord): boolean =>
-  !!bank && !bank.relatedAs && !bank.category && (bank.wording ?? 'possibleTransfer') === 'possibleTransfer'
+  bank?.relatedAs !== 'transfer' &&
+  !spentOn.has(bank?.category) &&
+  (bank?.wording ?? 'possibleTransfer') === 'possibleTransfer'
+
+/** Most rows are odd sums paid to known traders, on which no pattern rests. `tellingBeyond` must find all the others. */
+function telling(rows: UserRecord[]): UserRecord[] {
+  const received = new Set<number | undefined>(rows.filter(isIn).map(({ amount }) => amount))
+  return rows.filter(
+    ({ bank, amount = 0 }) =>
+      bank && (bank.wording !== 'trader' || bank.category === 'Housing' || amount % 500 === 0 || received.has(amount)),
+  )
+}
+
+/** The stored rows of any date that patterns rest on, other than those `near` the `arriving` ones. */
+export const tellingBeyond = (db: Db, near: UserRecord[], arriving: UserRecord[]): Promise<UserRecord[]> =>
+  recordsWhere(
+    db,
+    sql`bank IS NOT NULL AND +id NOT IN ${among(near.map(({ id }) => id))} AND (amount % 500 = 0
+      OR bank ->> 'wording' IS NOT 'trader' OR bank ->> 'category' = 'Housing'
+      OR +amount IN (SELECT amount FROM records WHERE direction = 'in')
+      OR +amount IN ${among(arriving.filter(isIn).map(({ amount = 0 }) => amount))})`,
+  )
+
+/** Whether most of the rows follow the one before by about so many days. */
+function comesEvery(period: number, rows: UserRecord[]): boolean {
+  if (rows.length < habit) return false
+  const days = rows.map(({ date }) => dayNumber(date)).sort((a, b) => a - b)
+  const gaps = days.slice(1).map((day, i) => (day - (days[i] ?? 0)) / period)
+  return gaps.every((gap) => gap > 0.55) && gaps.filter((gap) => Math.abs(gap - 1) < 0.25).length > gaps.length / 2
+}
+
+const isMonthly = (rows: UserRecord[]): boolean => comesEvery(30.5, rows)
+const isRegular = (rows: UserRecord[]): boolean => isMonthly(rows) || comesEvery(14, rows) || comesEvery(7, rows)
+
+/** One party's payments that come again and again at much the same size. */
+const standingIn = (paid: UserRecord[]): UserRecord[][] =>
+  isSteady(paid) && isRegular(paid) ? [paid] : [...groupBy(paid, ({ amount }) => amount).values()].filter(isRegular)
 
 /** The rows whose amount goes both out and in. They are few, which keeps pairing them cheap. */
 function goingBothWays(rows: UserRecord[]): UserRecord[] {
   const received = new Set(rows.filter(isIn).map(({ amount }) => amount))
   const both = new Set(rows.filter((row) => isOut(row) && received.has(row.amount)).map(({ amount }) => amount))
   return rows.filter(({ amount }) => both.has(amount))
-}
-
-function isMonthly(rows: UserRecord[]): boolean {
-  if (rows.length < habit) return false
-  const days = rows.map(({ date }) => dayNumber(date)).sort((a, b) => a - b)
-  const gaps = days.slice(1).map((day, i) => day - (days[i] ?? 0))
-  return gaps.every((gap) => gap > 20) && gaps.filter((gap) => gap < 40).length > gaps.length / 2
-}
-
-const titles = new Set(wordsOf('mr mrs ms miss dr herr frau mme mlle sr sra dhr mevr'))
-const nameWords = (name: string): string[] => wordsOf(name).filter((word) => !titles.has(word))
-
-/** "Jane Doe", "DOE, JANE" and "MRS J A DOE" are one person, and "John Doe" is another. */
-function isSameName(one: string[], other: string[]): boolean {
-  if (one.length < 2 || other.length < 2 || !one.some((word) => word.length > 2 && other.includes(word))) return false
-  const rests = [one.filter((word) => !other.includes(word)), other.filter((word) => !one.includes(word))]
-  const [short = '', long = ''] = rests.map((words) => words.join('')).sort((a, b) => a.length - b.length)
-  return short ? short.length <= 2 && short[0] === long[0] : long.length <= 2
 }
 
 /** Sums that leave one account and reach another time after time, under the same two names, whatever those are. */
@@ -63,26 +95,11 @@ async function movingInStep(rows: UserRecord[]): Promise<UserRecord[]> {
   return [...routes.values()].filter((route) => new Set(route.map(([out]) => out.amount)).size >= habit).flat(2)
 }
 
-/** A round sum each month, a good part of which comes back now and then, is being put aside. */
-function putAside(rows: UserRecord[]): UserRecord[] {
-  const paid = rows.filter((row) => isOut(row) && isRound(row))
-  const [standing] = [...groupBy(paid, sumKey).values()].find(isMonthly) ?? []
-  const back = rows.filter((row) => isIn(row) && standing && 2 * total([row]) >= total([standing]))
-  return back.length > 1 && back.length <= paid.length / 2 && total(back) <= total(paid) ? [...paid, ...back] : []
-}
-
-/** The months of a monthly transfer that the other account's file does not reach. */
-function beyondTheOtherFile(rows: UserRecord[]): UserRecord[] {
-  const paid = rows.filter(isOut)
-  const paired = paid.filter(({ bank }) => bank?.relatedAs === 'transfer')
-  return paired.length > 1 && isMonthly(paid) ? paid.filter(isOpen) : []
-}
-
 /** The very sum that was paid to someone, come back from them. */
 async function paidBack(rows: UserRecord[]): Promise<UserRecord[]> {
   const pairs = await pairUp(
     rows.filter((row) => isIn(row) && isOpen(row)),
-    rows.filter(({ kind }) => kind === 'spending'),
+    rows.filter(({ bank }) => bank?.kind === 'spending' && !bank.relatedAs),
     {
       keyOf: (row) => partyOf(row) + sumKey(row),
       days: returnDays,
@@ -92,56 +109,164 @@ async function paidBack(rows: UserRecord[]): Promise<UserRecord[]> {
   return [...pairs.keys()]
 }
 
-/** Nearly everyone pays for a home. Where no words show it, it is the largest steady payment of each month. */
-function findHousing(spent: UserRecord[]): UserRecord[] {
-  const usual = (rows: UserRecord[]): number => total(rows) / rows.length
-  const isSteady = (rows: UserRecord[], mean = usual(rows)): boolean =>
-    rows.every(({ amount = 0 }) => Math.abs(amount / mean - 1) < 0.1) && isMonthly(rows)
-  const steady = [...groupBy(spent.filter(isOpen), partyOf).values()].filter((rows) => isSteady(rows))
-  const [largest] = steady.sort((a, b) => usual(b) - usual(a))
-  if (!largest) return []
-  const months = new Set(largest.map(monthOf))
-  const meanwhile = spent.filter((row) => months.has(monthOf(row)))
-  const isHoused = total(meanwhile.filter(({ bank }) => bank?.category === 'Housing')) > total(largest) / 2
-  const isLarge = total(largest) >= leastShareOfHousing * total(meanwhile)
-  return isLarge && !isHoused && meanwhile.length >= householdRows * months.size ? largest : []
+/** How large some rows are beside what came into the main account in their months. With nothing in, it is NaN. */
+type Scale = (rows: UserRecord[]) => number
+
+function scaleOf(all: UserRecord[]): Scale {
+  const accounts = [...groupBy(all.filter(isIn), ({ accountId }) => accountId).values()].map(
+    (rows) => new Map([...groupBy(rows, monthOf)].map(([month, some]) => [month, total(some)])),
+  )
+  return (rows) => {
+    const months = [...new Set(rows.map(monthOf))]
+    const received = accounts.map((sums) => months.reduce((sum, month) => sum + (sums.get(month) ?? 0), 0))
+    return total(rows) / (Math.max(0, ...received) || Number.NaN)
+  }
 }
 
-/**
- * What the sums and days of bank rows show in any language, where their words showed nothing. `ownNames` are those of
- * the user's accounts and of their holders.
- */
-export async function readPatterns(all: UserRecord[], ownNames: string[], rules: Rules): Promise<Change[]> {
+/** What goes to the user's own name is theirs, whatever it is put by for. A loan in their name is still paid off. */
+function toOneself(rows: UserRecord[], isOwnName: (row: UserRecord) => boolean): UserRecord[] {
+  const isUnnamed = rows.some((row) => hasClue(row, 'unnamed'))
+  const party = isUnnamed || rows.slice(0, 1).some(isOwnName) ? rows.filter(isOwnName) : []
+  // Some banks put the holder's name on every purchase.
+  const isRare = party.length <= 5 * new Set(party.map(monthOf)).size
+  return party.filter((row) => {
+    if (hasClue(row, 'loan') || row.bank?.category === 'Housing') return false
+    return isRound(row) ? row.bank?.wording === 'trader' || isOpen(row) : isRare && isOpen(row)
+  })
+}
+
+/** A round standing sum, a good part of which comes back now and then, is being put aside. */
+function putAside(open: UserRecord[]): UserRecord[] {
+  const paid = open.filter((row) => isOut(row) && isRound(row))
+  const sizes = standingIn(paid).map(usual)
+  const back = open.filter((row) => isIn(row) && sizes.some((size) => 2 * total([row]) >= size))
+  return back.length > 1 && back.length <= paid.length / 2 && total(back) <= total(paid) ? [...paid, ...back] : []
+}
+
+/** The months of a monthly transfer that the other account's file does not reach. */
+function beyondTheOtherFile(side: UserRecord[]): UserRecord[] {
+  const paired = side.filter(({ bank }) => bank?.relatedAs === 'transfer')
+  return paired.length > 1 && isMonthly(side) ? side.filter(isOpen) : []
+}
+
+/** What the user said of a standing payment holds for its other months too. */
+function likeThoseMarked(open: UserRecord[]): UserRecord[] {
+  const marked = open.filter(({ kind, userSet }) => kind === 'transfer' && userSet?.includes('kind'))
+  return marked.length < habit ? [] : open.filter((row) => marked.some(({ amount }) => amount === row.amount))
+}
+
+/** A bank that takes another sum each month is settling a card: a loan's instalments are alike. */
+function settlingACard(open: UserRecord[], scale: Scale): UserRecord[] {
+  const paid = open.filter((row) => isOut(row) && hasClue(row, 'bank', 'card'))
+  const instalments = new Set(standingIn(paid.filter((row) => hasClue(row, 'bank'))).flat())
+  const bills = paid.filter((row) => !instalments.has(row))
+  return isMonthly(bills) && scale(bills) >= share.card ? bills : []
+}
+
+/** What keeps coming into a card from someone who was never paid with it repays the card. */
+function repayingThisCard(party: UserRecord[]): UserRecord[] {
+  const credits = party.filter((row) => isOpen(row) && row.bank?.kind === 'refund')
+  return isMonthly(credits) && !party.some(isOut) ? credits : []
+}
+
+/** A shop that pays much of someone's income, time after time, is their employer. */
+function wagesFromAShop(party: UserRecord[], scale: Scale): UserRecord[] {
+  const credits = party.filter(({ bank }) => bank?.wording === 'refund')
+  const least = usual(credits) / 2
+  const large = credits.filter(({ amount = 0 }) => amount > least)
+  return isRegular(large) && scale(large) >= share.wages ? large : []
+}
+
+/** Nearly everyone pays for a home. In months where no words show it, it is the largest standing payment. */
+function findHousing(standing: UserRecord[][], rows: UserRecord[], scale: Scale): UserRecord[] {
+  const worded = rows.filter((row) => isOut(row) && row.bank?.category === 'Housing')
+  const found: UserRecord[] = []
+  const candidates = standing
+    .map((paid) => ({ paid, size: scale(paid), isDoubtful: paid.every(looksSaved), name: nameOf(paid[0]) }))
+    .filter(({ size, isDoubtful }) => size >= (isDoubtful ? share.homeOrSavings : share.home) && size < 1)
+    .sort((a, b) => Number(a.isDoubtful) - Number(b.isDoubtful) || b.size - a.size || (a.name < b.name ? -1 : 1))
+  for (const { paid } of candidates) {
+    const months = new Set(paid.map(monthOf))
+    if (total([...worded, ...found].filter((row) => months.has(monthOf(row)))) <= total(paid) / 2) found.push(...paid)
+  }
+  return found
+}
+
+/** A modest sum each month is a bill or, at one small price, a subscription. A round one could be for anything. */
+function monthlyCategory(paid: UserRecord[], scale: Scale): Guess['guessedCategory'] {
+  if (!isMonthly(paid)) return undefined
+  if (paid.every((row) => hasClue(row, 'loan'))) return 'Bills'
+  if (paid.every(isRound) || !(scale(paid) <= share.bill)) return undefined
+  if (paid.every((row) => hasClue(row, 'debit'))) return 'Bills'
+  const prices = new Set(paid.map(({ amount }) => amount))
+  return prices.size <= paid.length / habit && scale(paid) <= share.subscription ? 'Subscriptions' : undefined
+}
+
+async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<UserRecord, Guess>> {
   const { namesSomebody } = await loadPayees()
-  const rows = all.filter(({ bank }) => bank)
-  const found = new Map<UserRecord, Partial<FromBank>>()
-  const mark = (some: UserRecord[], as: Partial<FromBank>): void =>
-    some.forEach((row) => found.has(row) || found.set(row, as))
-  const transfer = { kind: 'transfer', wording: 'transfer' } as const
-  const own = ownNames.map(nameWords)
+  const found = new Map<UserRecord, Guess>()
+  const mark = (some: UserRecord[], as: Guess): void => some.forEach((row) => found.has(row) || found.set(row, as))
+  const transfer = { guessedKind: 'transfer' } as const
+  const [isOwnName, scale] = [ownNameFinder(ownNames, rows), scaleOf(rows)]
 
   mark(await movingInStep(rows), transfer)
   const twoWay: UserRecord[][] = []
-  await inSlices(groupBy(rows, partyOf), ([, party]) => {
-    const open = party.filter(isOpen)
-    if (!open[0]) return
-    const name = nameOf(open[0])
-    const round = open.filter(isRound)
-    const isOwn = round.length > 0 && own.some((words) => isSameName(words, nameWords(name)))
-    const moved = [...(isOwn ? round : []), ...putAside(open), ...beyondTheOtherFile(party)]
+  const unexplained: { paid: UserRecord[]; standing: UserRecord[][] }[] = []
+  await inSlices(groupBy(rows, partyOf).values(), (party) => {
+    const [name, open] = [nameOf(party[0]), party.filter(isOpen)]
+    mark(wagesFromAShop(party, scale), { guessedKind: 'income' })
+    mark([...settlingACard(open, scale), ...repayingThisCard(party), ...likeThoseMarked(open)], transfer)
+    const moved = [
+      ...toOneself(party, isOwnName),
+      ...putAside(open),
+      ...[isOut, isIn].flatMap((isSide) => beyondTheOtherFile(party.filter(isSide))),
+    ]
     const returned = open.some(isIn) ? goingBothWays(party) : []
-    if (moved.length + returned.length === 0 || !namesSomebody(name)) return
-    mark(moved, transfer)
-    twoWay.push(returned.filter((row) => !found.has(row)))
+    if (moved.length + returned.length > 0 && namesSomebody(name)) {
+      mark(moved, transfer)
+      twoWay.push(returned.filter((row) => !found.has(row) && !looksSaved(row)))
+    }
+    const paid = open.filter((row) => isOut(row) && !found.has(row))
+    if (paid.length >= habit) unexplained.push({ paid, standing: standingIn(paid) })
   })
-  mark(await paidBack(twoWay.flat()), { kind: 'refund' })
-  const spent = rows.filter((row) => row.kind === 'spending' && !found.has(row))
-  for (const some of groupBy(spent, ({ currency }) => currency).values())
-    mark(findHousing(some), { category: 'Housing' })
+  mark(await paidBack(twoWay.flat()), { guessedKind: 'refund' })
 
-  return [...found].flatMap(([before, as]) => {
-    const { bank } = before
-    const isNew = bank && (as.category !== undefined || as.kind !== bank.kind)
-    return isNew ? { before, after: withRules({ ...before, bank: { ...bank, ...as } }, rules) } : []
-  })
+  const allStanding = unexplained.flatMap(({ standing }) => standing)
+  mark(findHousing(allStanding, rows, scale), { guessedCategory: 'Housing' })
+  for (const { paid, standing } of unexplained) {
+    // Rows that name only an account may each go to another, so there only the standing ones count.
+    const saved = paid.filter((row) => looksSaved(row) && isRound(row) && !hasClue(row, 'account'))
+    mark([...(saved.length >= habit ? saved : []), ...standing.flat().filter(looksSaved)], transfer)
+    const guessedCategory = monthlyCategory(paid, scale)
+    if (guessedCategory) mark(paid, { guessedCategory })
+  }
+  return found
 }
+
+/**
+ * What the sums and days of bank rows show in any language, where their words showed nothing. Each guess is made anew
+ * from what the banks wrote, so the result depends only on which rows there are. `ownNames` are those of the user's
+ * accounts and of their holders.
+ */
+export async function readPatterns(all: UserRecord[], ownNames: string[], rules: Rules): Promise<Change[]> {
+  const found = await guessAll(telling(all), ownNames)
+  const changes: Change[] = []
+  for (const before of all) {
+    const { bank } = before
+    const { guessedKind, guessedCategory } = found.get(before) ?? {}
+    if (bank && (bank.guessedKind !== guessedKind || bank.guessedCategory !== guessedCategory))
+      changes.push({ before, after: withRules({ ...before, bank: { ...bank, guessedKind, guessedCategory } }, rules) })
+  }
+  return changes
+}
+
+/** Round standing payments that nothing explains, the largest first. They count as spending, but may be savings. */
+export const doubtfulPayments = (records: UserRecord[]): UserRecord[][] =>
+  [
+    ...groupBy(
+      records.filter((row) => isOut(row) && isRound(row) && isOpen(row) && row.bank?.wording && !hasClue(row, 'loan')),
+      partyOf,
+    ).values(),
+  ]
+    .flatMap((paid) => standingIn(paid.filter(({ bank }) => !bank?.guessedKind && !bank?.guessedCategory)))
+    .sort((a, b) => total(b) - total(a))

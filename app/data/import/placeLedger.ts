@@ -18,6 +18,7 @@ const Habits = type({
   currency: /^[A-Z]{3}$/,
   outflow: { sign: "'-' | '' | '+'", 'marks?': 'string[]' },
   headings: 'string[]',
+  'holders?': 'string[]',
   columns: 'Record<string, number.integer | null>',
 })
 

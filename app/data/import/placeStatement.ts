@@ -31,6 +31,9 @@ export type Placed = {
 // A backup is a file from anywhere, so its habits were checked when it was read.
 const habitsOf = (account?: BankAccount): Habits | undefined => (account?.habits as Habits | null) ?? undefined
 
+export const holdersOf = (accounts: BankAccount[]): string[] =>
+  accounts.flatMap((account) => habitsOf(account)?.holders ?? [])
+
 const firstAccount = ({ books }: Placed): BankAccount | undefined => books.flatMap(({ found }) => found)[0]?.account
 
 /** Reads the file, finds its accounts, and reads it again as that account's last file was read. */
@@ -53,7 +56,8 @@ export async function placeStatement(placing: Placing): Promise<Placed> {
 
   const habits = habitsOf(account)
   const isOpen = !!(amountOptions ?? fees) || Object.values(decisions).some(({ options }) => options)
-  const isSame = !habits || (!isOpen && JSON.stringify(habits) === JSON.stringify(plain.statement.habits))
+  const isSame =
+    !habits || (!isOpen && JSON.stringify({ ...habits, holders: undefined }) === JSON.stringify(plain.statement.habits))
   return isSame ? plain : place(placing, habits)
 }
 
@@ -95,7 +99,7 @@ async function place(placing: Placing, habits?: Habits, known?: Statement): Prom
 
 /** The file's accounts as they would be stored. */
 export function planAccounts(
-  { statement: { habits }, books }: Placed,
+  { statement: { habits, holders }, books }: Placed,
   stored: BankAccount[],
   newId: () => string,
 ): PlannedAccount[] {
@@ -113,7 +117,7 @@ export function planAccounts(
       bankName: clues.name ?? own?.bankName ?? null,
       currency: clues.currency,
       isCard: clues.isCard,
-      habits,
+      habits: { ...habits, holders: [...new Set([...holdersOf(parts), ...holders])].sort() },
     }
     if (own && !own.isRenamed && (parts.length > 1 || own.isCard !== clues.isCard))
       account.name = unusedName(

@@ -12,13 +12,16 @@ import { tombstoneFinder, type TombstoneFinder } from '../ledger/tombstones'
 import { relateRows, returnDays } from '../ledger/transfers'
 import { setByUser, type UserRecord } from '../ledger/userRecord'
 import { bankRecords, bankRowOf, createDescriber } from './bankRecords'
-import { readPatterns } from './patterns'
-import { placeStatement, planAccounts, type Placed, type Placing } from './placeStatement'
+import { readPatterns, tellingBeyond } from './patterns'
+import { holdersOf, placeStatement, planAccounts, type Placed, type Placing } from './placeStatement'
 import { widened, type Line, type Plan, type PlannedAccount } from './plan'
 import { rowId, titleKeys } from './readStatement'
 import { shareCategories } from './samePayee'
-import { holdersIn } from './sheet/accounts'
 import type { Sheet } from './sheet/sheet'
+
+/** The categories that are the user's own words. One that only an earlier file gave is not, or order would matter. */
+const ownCategories = sql`SELECT DISTINCT category_key FROM records
+  WHERE +kind IN ('spending', 'refund') AND (bank IS NULL OR category IS NOT bank ->> 'category' AND category IS NOT bank ->> 'guessedCategory')`
 
 /** Each line by the record that its row first made. */
 type Lines = Map<UserRecord, Line>
@@ -35,7 +38,7 @@ export async function planStatement(
     await read(readRules),
     await read(tombstoneFinder),
   ]
-  const used = await read((db) => db.values<[string]>(sql`SELECT DISTINCT category_key FROM spending_totals`))
+  const used = await read((db) => db.values<[string]>(ownCategories))
   const making = { importId: newId().slice(-12), now: now().toISOString(), rules, usedCategories: new Set(used.flat()) }
   const toRecords: Placing['toRecords'] = (statement) => bankRecords(sheet, statement, making)
   const placed = await placeStatement({ read, sheet, context, accounts: offered, findTombstones, toRecords })
@@ -55,9 +58,10 @@ export async function planStatement(
 
   const joined = new Map(accounts.flatMap(({ account, parts }) => parts.map(({ id }) => [id, account.id] as const)))
   const allAccounts = [...offered.filter(({ id }) => !joined.has(id)), ...accounts.map(({ account }) => account)]
-  const ownNames = [...holdersIn(sheet), ...allAccounts.flatMap(({ bankName }) => bankName ?? [])]
+  const ownNames = [...holdersOf(allAccounts), ...allAccounts.flatMap(({ bankName }) => bankName ?? [])]
   const period = periodOf(placed.records)
   const reach = period && widened(period, returnDays)
+  const distant = await read((db) => tellingBeyond(db, placed.stored, placed.records))
 
   async function changesFor(taken: Line[]): Promise<Change[]> {
     const byId = new Map<string, Change>()
@@ -65,17 +69,16 @@ export async function planStatement(
       void byId.set(change.before.id, followedBy(byId.get(change.before.id), change))
     settled.forEach(note)
     const replaced = new Set([...lapsed, ...taken.map(({ replaces }) => replaces)])
-    const rows = [...placed.stored.filter((record) => !replaced.has(record)), ...taken.map(({ record }) => record)].map(
-      (record) => {
-        const accountId = joined.get(record.accountId ?? '') ?? record.accountId
-        if (accountId !== record.accountId) note({ before: record, after: { ...record, accountId } })
-        return byId.get(record.id)?.after ?? record
-      },
-    )
-    for (const [before, after] of await relateRows(rows, allAccounts, rules))
+    const near = [...placed.stored.filter((record) => !replaced.has(record)), ...taken.map(({ record }) => record)]
+    const all = [...near, ...distant]
+    for (const record of all) {
+      const accountId = joined.get(record.accountId ?? '') ?? record.accountId
+      if (accountId !== record.accountId) note({ before: record, after: { ...record, accountId } })
+    }
+    const latest = (record: UserRecord): UserRecord => byId.get(record.id)?.after ?? record
+    for (const [before, after] of await relateRows(near.map(latest), allAccounts, rules))
       if (isWithin(before.date, reach)) note({ before, after })
-    const related = rows.map((record) => byId.get(record.id)?.after ?? record)
-    for (const change of await readPatterns(related, ownNames, rules)) note(change)
+    for (const change of await readPatterns(all.map(latest), ownNames, rules)) note(change)
     return [...byId.values()]
   }
 

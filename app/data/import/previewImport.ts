@@ -10,6 +10,7 @@ import { recordsRevision } from '../ledger/records'
 import { readRules, withRules, type Rules } from '../ledger/rules'
 import { periodOf } from '../ledger/sameRow'
 import { isMoney, setByUser, type MoneyKind, type UserRecord } from '../ledger/userRecord'
+import { doubtfulPayments } from './patterns'
 import type { Line, Plan, PlanChoices } from './plan'
 import { findExportColumns, planExport } from './planExport'
 import { planStatement } from './planStatement'
@@ -76,9 +77,13 @@ export type Preview = {
   changes: Change[]
   /** For each currency: `out` and `in` of the whole file, and the kinds of what would be stored. */
   totals: Map<string, Partial<Record<MoneyKind | 'out' | 'in', Sum>>>
+  /** The few standing payments that are worth asking about. */
+  doubtful: Line[][]
   period?: DayRange
   skipped: Partial<Record<SkipReason, SheetRow[]>>
 }
+
+const mostQuestions = 2
 
 /** The plan with the user's word on single rows. It reads neither the file nor the database, so a tap shows at once. */
 export async function previewImport(plan: DatedPlan, edits: RowEdits = {}): Promise<Preview> {
@@ -120,7 +125,21 @@ export async function previewImport(plan: DatedPlan, edits: RowEdits = {}): Prom
         sums[part] = { amount: toAmount((sums[part]?.amount ?? 0) + amount), count: (sums[part]?.count ?? 0) + 1 }
   })
   const records = taken.map(({ record }) => record)
-  return { plan, edits, lines, records, changes: [...changes.values()], totals, skipped, period: periodOf(records) }
+  const doubtful = doubtfulPayments(records)
+    .slice(0, mostQuestions)
+    .map((some) => new Set(some))
+    .map((some) => taken.filter(({ record }) => some.has(record)))
+  return {
+    plan,
+    edits,
+    lines,
+    records,
+    doubtful,
+    changes: [...changes.values()],
+    totals,
+    skipped,
+    period: periodOf(records),
+  }
 }
 
 function asAnother(record: UserRecord, revision: number): UserRecord {

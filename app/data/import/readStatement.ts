@@ -1,6 +1,7 @@
 import { fromHundredths } from '@va/contract/money'
 import CRC32 from 'crc-32'
 import { fold } from '../../format/words'
+import { holdersIn } from './sheet/accounts'
 import { cellAt, oneLine, type SheetRow } from './sheet/cells'
 import { chooseColumns, roles, type ColumnChoices } from './sheet/chooseColumns'
 import { chooseMoney, findFees } from './sheet/chooseMoney'
@@ -27,7 +28,8 @@ export async function readStatement(sheet: Sheet, context: ReadingContext): Prom
       ...Object.fromEntries(used),
     },
   }
-  return { ...(await readRows(sheet, entries, reading)), reading, habits }
+  const read = await readRows(sheet, entries, reading)
+  return { ...read, reading, habits, holders: holdersIn(sheet, reading.columns, read.rows) }
 }
 
 /** The user's choices come first, then what the file shows, then the account's habits, and last a guess. */

@@ -183,6 +183,16 @@ test('a row that was deleted or left out stays so, in any format, until it is pu
   expect((await device.preview(later)).records).toMatchObject([{ title: 'ASOS' }])
 })
 
+test('a deleted row stays deleted when its note changes, and its twin is still imported', async () => {
+  const device = await openLedger()
+  const others = ['12/12/2026,LIDL,-1.00,', '13/12/2026,TESCO,-9.00,']
+  await device.take(withNotes(...others, `${fare},Work`))
+  await device.records.remove((await device.find('TFL')).id)
+  expect((await device.preview(withNotes(...others, `${fare},Claimed`))).records).toEqual([])
+  const twins = withNotes(...others, `${fare},Home`, `${fare},Work`)
+  expect((await device.preview(twins)).records).toMatchObject([{ body: 'Home' }])
+})
+
 test('Undo brings back a hold that an import removed', async () => {
   const { take, lines } = await openLedger()
   await take(hire)

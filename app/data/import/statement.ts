@@ -12,6 +12,8 @@ export type Statement = {
   rows: StatementRow[]
   skipped: Partial<Record<SkipReason, SheetRow[]>>
   reading: Reading
+  /** Those whom the file names as its accounts' holders. */
+  holders: string[]
   /** For the account to keep, and to hand to the reading of its next file. */
   habits: Habits
 }
@@ -40,10 +42,14 @@ export type StatementRow = {
   payee: string
   /** The memo or reference, where it says more than the payee. */
   note?: string
+  /** The note, and any other cell of references or details. */
+  memo?: string
   /** Every cell that describes the row, the payee first. */
   text: string
   type?: string
   category?: string
+  /** A narrower category, or a merchant category code. */
+  subcategory?: string
   /** Written like an account's `number`. */
   counterpartyAccount?: string
   /** After this row, with the file's own sign. */
@@ -71,7 +77,7 @@ export type Reading = {
 export type ImportChoices = Partial<Conventions> & { columns?: ColumnChoices }
 
 /** How an earlier file was read, as plain JSON. It settles only what the next file leaves open. */
-export type Habits = Conventions & { headings: string[]; columns: ColumnChoices }
+export type Habits = Conventions & { headings: string[]; columns: ColumnChoices; holders?: string[] }
 
 /** Why a row is not imported, the faults first. */
 export const skipWording = {

@@ -2,7 +2,7 @@ import type { DayRange } from '@va/contract/day'
 import { inSlices } from '../files/files'
 import { isSameNumber, type BankAccount } from './accounts'
 import { isOtherLayout, isWithin, matchRows, periodOf, type Pairs } from './sameRow'
-import type { Tombstone, TombstoneFinder } from './tombstones'
+import { keyWithoutNotes, type Tombstone, type TombstoneFinder } from './tombstones'
 import type { UserRecord } from './userRecord'
 
 /** An account on the device, with its rows around the arriving ones. */
@@ -31,10 +31,10 @@ export async function compareWith(
   const pairs = await matchRows(arriving, stored)
   const deleted: Comparison['deleted'] = new Map()
   const find = findTombstones?.(account.id)
-  if (find)
+  for (const keyOf of find ? [undefined, keyWithoutNotes] : [])
     await inSlices(arriving, (row) => {
-      const found = pairs.has(row) ? [] : find(row)
-      if (found.length > 0) deleted.set(row, found)
+      const found = pairs.has(row) || deleted.has(row) ? undefined : find?.(row, keyOf && [keyOf(row)])
+      if (found?.length) deleted.set(row, found)
     })
   const comparison = { account, pairs, deleted }
   return { ...comparison, evidence: evidenceOf(comparison, clues, arriving, stored) }

@@ -58,12 +58,13 @@ export function withRules(record: UserRecord, all: Rules): UserRecord {
   const ruledKind = found.find(
     ({ kind }) => kind && (kind === 'transfer' || directionOf({ kind }) === directionOf(record)),
   )?.kind
-  const bankKind = bank?.relatedAs ?? bank?.kind
+  const bankKind = bank?.guessedKind ?? bank?.relatedAs ?? bank?.kind
 
   const payee = own.includes('payee') ? record.payee : (name ?? bank?.payee ?? record.payee) || undefined
   const kind = own.includes('kind') ? record.kind : (ruledKind ?? bankKind ?? record.kind)
   const isSpent = kind === 'spending' || kind === 'refund'
-  const bankCategory = isSpent || (kind === 'income' && bank?.isStated) ? bank?.category : undefined
+  const bankCategory =
+    isSpent || (kind === 'income' && bank?.isStated) ? (bank?.category ?? bank?.guessedCategory) : undefined
   const ruledCategory = kind === 'transfer' ? undefined : found.find((rule) => rule.category)?.category
   return {
     ...record,

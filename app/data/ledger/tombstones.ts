@@ -31,6 +31,10 @@ function keysOf({ rowKey, importKey, bank, date, amount, direction }: UserRecord
   return { exact, content, inLayout: `${content}/${bank?.layout}` }
 }
 
+/** Finds a row whose note or category has changed since. A twin has the same, so try all rows' own keys first. */
+export const keyWithoutNotes = (row: UserRecord): string =>
+  `${keysOf(row).inLayout}/${row.bank?.balance}/${row.bank?.id}`
+
 /** Gives those that were not here yet. */
 export async function putTombstones(db: Db, list: Tombstone[]): Promise<Tombstone[]> {
   const added: Tombstone[] = []
@@ -52,7 +56,7 @@ export async function leaveTombstones(db: Db, deleted: UserRecord[]): Promise<To
     const accountId = (record.rowKey && record.accountId) || ''
     const salt = salts.get(accountId) ?? (await db.get<[string]>(sql`SELECT hex(randomblob(16))`))[0]
     salts.set(accountId, salt)
-    for (const key of record.bank?.layout ? [...exact, content, inLayout] : exact)
+    for (const key of record.bank?.layout ? [...exact, content, inLayout, keyWithoutNotes(record)] : exact)
       left.push({ accountId, salt, id: hashOf(salt, key) })
   }
   return putTombstones(db, left)
@@ -74,7 +78,7 @@ export async function tombstoneFinder(db: Db): Promise<TombstoneFinder> {
       const { exact, content, inLayout } = keysOf(row)
       const [byKey, byContent] = [(keys ?? exact).flatMap(find), find(content)]
       if (byKey.length === 0 && (byContent.length === 0 || find(inLayout).length > 0)) return []
-      const found = [...byKey, ...byContent]
+      const found = [...new Set([...byKey, ...byContent, ...find(keyWithoutNotes(row))])]
       for (const { id } of found) unused.delete(id)
       return found
     }

@@ -52,6 +52,8 @@ const FromBank = type({
   /** The file itself gave the category. */
   'isStated?': 'true',
   'wording?': "'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'fee' | 'cash' | 'trader'",
+  /** What the words hint at, where they settle nothing. */
+  'clue?': "'saving' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit'",
   /** The bank's own id for the row. */
   'id?': 'string <= 100',
   'counterparty?': 'string <= 100',
@@ -61,6 +63,9 @@ const FromBank = type({
   'isPending?': 'true',
   /** What other rows show it to be. */
   'relatedAs?': "'transfer' | 'refund'",
+  /** What patterns among all rows suggest. Each import decides these anew. */
+  'guessedKind?': "'transfer' | 'refund' | 'income'",
+  'guessedCategory?': "'Housing' | 'Bills' | 'Subscriptions'",
   /** The id that the row had before a typed record became part of it. */
   'mergedId?': 'string <= 200',
 })

@@ -14,6 +14,7 @@ export type BankRow = {
   type?: string
   /** The bank's own category, or a merchant category code. */
   category?: string
+  subcategory?: string
   direction: 'in' | 'out'
   /** Whether the account is a credit card. */
   isCard: boolean
@@ -22,14 +23,21 @@ export type BankRow = {
 /** What the bank's words say. Only a matching row in another account makes a `possibleTransfer` a transfer. */
 export type Wording = 'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'fee' | 'cash'
 
+/**
+ * What words hint at without settling it: a goal or a fund, a card, a bank as the payee, a transfer to nothing but an
+ * account, one whose payee was not found in the text, a loan, a direct debit. The sums and days of the payee's rows decide.
+ */
+export type Clue = 'saving' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit'
+
 export type RowDescription = {
   /** The name that a person would say. Empty if the row has no words. */
   payee: string
   /** What one payee's rows share. */
   payeeKey: string
-  /** By the lists alone, whatever the file's own category says. Income and transfers have none. */
+  /** By the lists alone, whatever the file's own category says. Wages and transfers have none. */
   category?: Category
   wording?: Wording
+  clue?: Clue
   /** The kind to preselect, before any pairing. */
   kind: 'spending' | 'refund' | 'income' | 'transfer'
 }

@@ -37,6 +37,8 @@ const surnameFirst = /^([^\s,]+), (?=[^\s,]+(?:$| \|))/
 // "NETFLIX.COM", "BOLT.EU/O/2609", "WWW.SHOP.CO.UK"
 const webAddress =
   /\b(?:https?:\/\/)?www\.|\.(?:com?|net|org|gov|io|ai|tv|eu|de|fr|es|it|nl|be|ch|at|se|no|dk|fi|pl|cz|pt|ie|ca|in|jp)\b\S*/gi
+// "*1023-MIGROS", "00.00Bakmi"
+const afterNumber = /(\d{4}(?=-)|\d\.\d\d)-?(?=\p{L}{3,}(?![\p{L}\d]))/gu
 // "22 SEP"
 const writtenDay = /\b\d\d?[ -](?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\b/gi
 // Fields are set apart by runs of spaces or by marks. The slash of "A/S" and "S/MKTS" is none.
@@ -85,6 +87,7 @@ const piecesOf = (text: string): Piece[] =>
       isProcessor(name, at === 0 ? text.slice(whole.length) : '') ? '' : whole,
     )
     .replace(/^(\w+)-/, (whole, word: string) => (word.length < 4 && leadInKeys.has(keyOf(word)) ? `${word} ` : whole))
+    .replace(afterNumber, '$1 ')
     .replace(surnameFirst, '$1 ')
     .replace(asianClutter, ' ')
     .replace(/([ァ-ヺ])-/g, '$1ー')

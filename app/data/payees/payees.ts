@@ -4,7 +4,11 @@ import type { Credit } from '@va/contract/about'
 export { keyOf as payeeKey } from './phrases'
 
 /** The word lists are large, so the rest of the app reaches them only through this. */
-export const loadPayees = (): Promise<typeof import('./describeRow')> => import('./describeRow')
+export async function loadPayees(): Promise<typeof import('./describeRow')> {
+  const payees = await import('./describeRow')
+  await payees.indexed
+  return payees
+}
 
 export const brandsCredit: Credit = {
   name: 'Name Suggestion Index',

@@ -1,4 +1,4 @@
-import { isUnspaced, wordsOf } from '../../format/words'
+import { fold, isUnspaced, wordsOf } from '../../format/words'
 
 /** `start` and `end` count the characters of the words joined without spaces. */
 export type Match<Meaning> = { meaning: Meaning; start: number; end: number }
@@ -17,14 +17,18 @@ const gluedNumber = /\b(?:(?:[a-z]{4,}|xx)(?=\d+\b)|\d{3,}(?=[a-z]{5,}\b))/g
 // "PadariaSaoJose"
 const gluedWord = /([a-z]{3})([A-Z][a-z]{2})/g
 
+const accented = /[\u00DF-\u00F6\u00F8-\u021B]/g
+const plainOf = (letter: string): string => (plainLetters[letter] ??= fold(letter))
+
 /** A text's words, the same whichever way a bank spells them. */
 export function bankWords(text: string): string[] {
   const lower = text.replace(gluedWord, '$1 $2').toLowerCase().replaceAll('&', ' and ').replace(gluedNumber, '$& ')
-  if (!beyondAscii.test(lower) && !lower.includes("'")) return lower.match(/[a-z\d]+/g) ?? []
+  const plain = lower.replace(accented, plainOf)
+  if (!beyondAscii.test(plain) && !plain.includes("'")) return plain.match(/[a-z\d]+/g) ?? []
   return wordsOf(
     lower
       .normalize('NFKC')
-      .replace(/[øæœłđ]/g, (letter) => plainLetters[letter] ?? letter)
+      .replace(/[øæœłđ]/g, plainOf)
       .replace(smallKana, (kana) => String.fromCharCode(kana.charCodeAt(0) + 1))
       .replace(kanaDash, '$1'),
   )
@@ -64,36 +68,57 @@ export function addTo<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value
 /** Two characters as one number, which spares a string for each letter that is read. */
 const openingOf = (text: string, at: number): number => (text.charCodeAt(at) << 14) ^ text.charCodeAt(at + 1)
 
+const shortNumber = /\d{3,4}/g
+/** The numbers that are part of some phrase, as in "Rema 1000". */
+const listedNumbers = new Set<string>()
+
+/** A text with the numbers of branches and cards as zeros, so that one reading serves all its rows. */
+export const withoutNumbers = (text: string): string =>
+  text.replace(shortNumber, (number) => (listedNumbers.has(number) ? number : number.length > 3 ? '0000' : '000'))
+
+type PhraseFinder<Meaning> = {
+  /** Gives the phrase's key. */
+  add: (phrase: string, meaning: Meaning) => string
+  find: (words: string[]) => Match<Meaning>[]
+}
+
 /**
  * Finds phrases among words, in a time that does not grow with the lists. A phrase matches whole words, unless a star
  * lets it be part of a compound: `*miete` finds "Kaltmiete". A word of a script without spaces is found anywhere.
  */
-export function phraseFinder<Meaning>(phrases: [string, Meaning][]): (words: string[]) => Match<Meaning>[] {
+export function phraseFinder<Meaning>(): PhraseFinder<Meaning> {
   const whole = new Map<string, Meaning[]>()
+  const heads = new Set<string>()
   const stems = new Map<number, Stem<Meaning>[]>()
-  for (const [phrase, meaning] of phrases) {
+
+  function add(phrase: string, meaning: Meaning): string {
     const isAnywhere = !/[a-z\d ]/i.test(phrase) && isUnspaced(phrase)
     const opensWord = !isAnywhere && !phrase.startsWith('*')
     const endsWord = !isAnywhere && !phrase.endsWith('*')
-    for (const letters of keysOf(phrase)) {
-      if (opensWord && endsWord) addTo(whole, letters, meaning)
-      else addTo(stems, openingOf(letters, 0), { letters, opensWord, endsWord, meaning })
+    const keys = keysOf(phrase)
+    for (const letters of keys) {
+      if (opensWord && endsWord) {
+        addTo(whole, letters, meaning)
+        heads.add(letters.slice(0, headLength))
+      } else addTo(stems, openingOf(letters, 0), { letters, opensWord, endsWord, meaning })
     }
+    phrase.match(shortNumber)?.forEach((number) => listedNumbers.add(number))
+    return keys[0] ?? ''
   }
 
-  const addStems = (word: string, start: number, matches: Match<Meaning>[]): void => {
+  function addStems(word: string, start: number, matches: Match<Meaning>[]): void {
     for (let at = 0; at < word.length - 1; at++) {
-      stems.get(openingOf(word, at))?.forEach(({ letters, opensWord, endsWord, meaning }) => {
+      const some = stems.get(openingOf(word, at))
+      if (!some) continue
+      for (const { letters, opensWord, endsWord, meaning } of some) {
         const end = at + letters.length
-        if ((opensWord && at > 0) || (endsWord && end !== word.length) || !word.startsWith(letters, at)) return
+        if ((opensWord && at > 0) || (endsWord && end !== word.length) || !word.startsWith(letters, at)) continue
         matches.push({ meaning, start: start + at, end: start + end })
-      })
+      }
     }
   }
 
-  const heads = new Set([...whole.keys()].map((key) => key.slice(0, headLength)))
-
-  return (words) => {
+  function find(words: string[]): Match<Meaning>[] {
     const matches: Match<Meaning>[] = []
     let start = 0
     words.forEach((word, index) => {
@@ -108,6 +133,8 @@ export function phraseFinder<Meaning>(phrases: [string, Meaning][]): (words: str
     })
     return matches
   }
+
+  return { add, find }
 }
 
 /** Leaves out a match that is part of a longer one, as "rent" is of "rent a car". */

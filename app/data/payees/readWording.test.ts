@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
-import { createRowDescriber } from './describeRow'
+import { loadPayees } from './payees'
 
+const { createRowDescriber } = await loadPayees()
 const describeRow = createRowDescriber()
 const paid = (text, cells?) => describeRow({ text, direction: 'out', isCard: false, ...cells })
 const received = (text, cells?) => paid(text, { direction: 'in', ...cells })

@@ -1,22 +1,58 @@
-import type { BankRow, Category, Wording } from './bankRow'
+import { isUnspaced } from '../../format/words'
+import { inSlices } from '../files/files'
+import type { BankRow, Category, Clue, RowDescription, Wording } from './bankRow'
+import { clueWording } from './lists/clues'
 import { categoryCells, kindWording, typeCells } from './lists/kinds'
+import { savingWording } from './lists/savings'
 import { transferWording } from './lists/transfers'
 import { bankWords, exactFinder, labelled, longestOnly, phraseFinder } from './phrases'
 import type { Payee } from './recognisePayee'
 
-type Sign = keyof typeof kindWording | keyof typeof transferWording
+const signs = { ...kindWording, ...transferWording, ...savingWording, ...clueWording }
+type Sign = keyof typeof signs | keyof typeof categoryCells
 type Says = (...signs: Sign[]) => boolean
 
-const findSigns = phraseFinder<Sign>(labelled({ ...kindWording, ...transferWording }))
+const { add, find: findSigns } = phraseFinder<Sign>()
+export const indexWording = (): Promise<void> => inSlices(labelled(signs), ([phrase, sign]) => add(phrase, sign))
+
 const signsOf = (text: string): Sign[] => longestOnly(findSigns(bankWords(text))).map(({ meaning }) => meaning)
 const signOfType = exactFinder(labelled<Sign>(typeCells))
 const signOfCategory = exactFinder(labelled<Sign>(categoryCells))
 
-const signOfPhrase = exactFinder(labelled<Sign>(transferWording))
+const movingSigns: Sign[] = [
+  'bankTransfer',
+  'payment',
+  'directDebit',
+  'topUp',
+  'wallet',
+  'toOrFrom',
+  'account',
+  'toPerson',
+]
 
-/** Whether a text is nothing but a bank's word for moving money. */
-export const isWording = (text: string): boolean =>
-  ['bankTransfer', 'payment', 'topUp', 'wallet'].includes(signOfPhrase(text) ?? '')
+/** Whether a text is nothing but a bank's words for moving money. */
+export function isWording(text: string): boolean {
+  const words = bankWords(text)
+  const moving = findSigns(words).filter(({ meaning }) => movingSigns.includes(meaning))
+  const covered = moving.reduce((upTo, { start, end }) => (start <= upTo ? Math.max(upTo, end) : upTo), 0)
+  return covered === words.join('').length
+}
+
+/** How many of a text's words are neither a code nor a bank's wording. Two could be someone's name. */
+function unknownWords(text: string): number {
+  const words = bankWords(text)
+  const known = findSigns(words)
+  let end = 0
+  return words
+    .filter((word) => {
+      end += word.length
+      const isKnown = known.some((match) => match.start < end && match.end > end - word.length)
+      return !isKnown && /^\D{3,}$/.test(word)
+    })
+    .reduce((count, word) => count + (isUnspaced(word) ? 2 : 1), 0)
+}
+
+const namesNobodyAtAll = ({ text, memo = '' }: BankRow): boolean => unknownWords(`${text} ${memo}`) < 2
 
 /** Money from a shop is a refund. Money from a school, hospital or council is as likely to be wages. */
 const shops = new Set<Category | undefined>([
@@ -32,62 +68,123 @@ const shops = new Set<Category | undefined>([
 // "SQ *THE VAULT": only a card processor writes this.
 const processorMark = /^[a-z._]+ ?\* ?[a-z]/i
 
-function signsIn({ text, memo = '', type = '', category = '' }: BankRow): Says {
-  // A type such as "Credit card" or "Savings" says what paid, not what was paid.
-  const ofType = signsOf(type).filter((sign) => sign !== 'creditCard' && sign !== 'savings')
-  const signs = new Set([...signsOf(`${text} ${memo}`), ...ofType, signOfType(type), signOfCategory(category)])
-  if (processorMark.test(text)) signs.add('purchase')
-  return (...wanted) => wanted.some((sign) => signs.has(sign))
+// A type such as "Credit card" or "Savings" may say what paid, not what was paid.
+const asType: Partial<Record<Sign, Sign>> = { creditCard: 'card', savings: 'goal' }
+
+function signsIn({ text, memo = '', type = '', category = '', subcategory = '' }: BankRow): Says {
+  const found = new Set<Sign | undefined>(signsOf(`${text} ${memo}`))
+  if (type) for (const sign of signsOf(type)) found.add(asType[sign] ?? sign)
+  if (type) found.add(signOfType(type))
+  for (const cell of [category, subcategory]) if (cell) found.add(signOfCategory(cell) ?? signOfPath(cell))
+  if (processorMark.test(text)) found.add('purchase')
+  return (...wanted) => wanted.some((sign) => found.has(sign))
 }
 
-const isTrader = ({ evidence }: Payee): boolean => evidence !== undefined && evidence !== 'hint'
+/** "Finance:Savings", or a name that the list lacks, such as "Épargne retraite". */
+const signOfPath = (cell: string): Sign | undefined =>
+  cell
+    .split(/[:>/|]| - /)
+    .map(signOfCategory)
+    .reverse()
+    .find(Boolean) ?? (signsOf(cell).some((sign) => ['savings', 'pension', 'fund'].includes(sign)) ? 'fund' : undefined)
 
-function isOwnMoney(says: Says, payee: Payee, { direction, isCard }: BankRow): boolean {
-  const { evidence } = payee
+const isTrader = ({ evidence }: Payee): boolean => evidence !== undefined && evidence !== 'hint' && evidence !== 'aside'
+
+function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
+  const { direction, isCard } = row
+  const { evidence, category } = payee
   if (says('loan')) return false
   if (says('ownTransfer')) return !(evidence && says('purchase'))
-  if (evidence === 'purpose' || evidence === 'name') return false
-  if (says('topUp') && (says('wallet') || (direction === 'in' && !evidence))) return true
-  if (says('broker')) return !isTrader(payee)
-  if (says('purchase')) return false
+  // Insurers keep pensions too, and shops issue cards and run wallets.
+  if (says('pension') && !says('purchase') && (!isTrader(payee) || category === 'Bills')) return true
+  if (evidence === 'purpose') return false
+  if (says('topUp') && says('wallet') && (evidence !== 'name' || signsOf(payee.name).includes('wallet'))) return true
+  if (evidence === 'name') return !isCard && says('creditCard') && says('directDebit') && category !== 'Bills'
+  if (says('topUp') && direction === 'in' && !evidence) return !says('payment') || !says('toOrFrom')
+  if (says('broker')) return !isTrader(payee) || (evidence !== 'trade' && says('savings', 'fund'))
+  // "Visa card payment" by direct debit settles a card.
+  if (says('purchase') && !says('directDebit', 'bankTransfer')) return false
   if (says('creditCard') && !isTrader(payee) && (!isCard || direction === 'in')) return true
-  if (says('savings')) return !evidence || says('bankTransfer', 'toOrFrom')
-  return says('pot') && says('bankTransfer', 'toOrFrom') && !says('payment') && !isTrader(payee)
+  if (says('internal') && !isTrader(payee) && namesNobodyAtAll(row)) return true
+  const mayBeShop = isTrader(payee) || category === 'Groceries' || category === 'Shopping'
+  if (says('savings')) return !mayBeShop || says('bankTransfer', 'toOrFrom')
+  return (
+    says('pot') && says('bankTransfer', 'toOrFrom') && !says('payment', 'directDebit', 'toPerson') && !isTrader(payee)
+  )
 }
 
 function wordingOut(says: Says, payee: Payee, row: BankRow): Wording | undefined {
   const isBill = payee.evidence === 'purpose'
   if (says('bankFee') && !isBill) return 'fee'
-  const isAtMachine = says('cashMachine') && !says('purchase') && !isBill
+  const isAtMachine = says('cashMachine') && !says('purchase', 'bankTransfer') && !isBill
   const isCash = says('cash') || isAtMachine || (says('withdrawal') && !payee.category)
   if (isCash) return says('fee') ? 'fee' : 'cash'
-  if (says('fee', 'charge', 'interest') && !payee.category && !says('ownTransfer', 'loan')) return 'fee'
+  const isForSomething = payee.category && (isTrader(payee) || payee.category !== 'Bills')
+  if (says('fee', 'charge', 'interest') && !isForSomething && !says('ownTransfer', 'loan', 'pension')) return 'fee'
   return isOwnMoney(says, payee, row) ? 'transfer' : undefined
 }
 
 function wordingIn(says: Says, payee: Payee, row: BankRow, namesNobody: boolean): Wording | undefined {
   if (says('income')) return 'income'
-  if (says('refund')) return 'refund'
+  // A transfer that bounces was never spending.
+  if (says('refund'))
+    return says('savings', 'broker', 'pension') && isOwnMoney(says, payee, row) ? 'transfer' : 'refund'
   if (says('interest')) return 'income'
   if (isOwnMoney(says, payee, row)) return 'transfer'
   const isNamed = payee.evidence === 'name'
   if (row.isCard) {
-    if (namesNobody || says('cardRepaid') || (says('payment', 'bankTransfer') && !isTrader(payee))) return 'transfer'
+    if (namesNobody || says('cardRepaid') || (says('payment', 'directDebit', 'bankTransfer') && !isTrader(payee)))
+      return 'transfer'
     return payee.category || says('purchase') ? 'refund' : 'possibleTransfer'
   }
   if (says('cardRepaid') && !payee.category) return 'transfer'
   if (says('purchase', 'bankFee')) return 'refund'
-  const isFromShop = shops.has(payee.category)
-    ? isNamed || !says('bankTransfer', 'toOrFrom', 'wallet')
-    : isNamed && (payee.category === 'Bills' || payee.category === 'Health')
+  const isFromShop =
+    shops.has(payee.category) && payee.evidence !== 'aside'
+      ? isNamed || !says('bankTransfer', 'toOrFrom', 'wallet')
+      : isNamed && (payee.category === 'Bills' || payee.category === 'Health')
+  if (says('inflow') && !(isFromShop && isNamed)) return 'income'
   return isFromShop && !says('directCredit') ? 'refund' : undefined
 }
 
+function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean): Clue | undefined {
+  if (says('loan')) return 'loan'
+  if (row.isCard) return undefined
+  const inName = signsOf(name)
+  if (says('purchase') && !says('directDebit'))
+    return inName.includes('neobank') ? 'bank' : namesNobody && says('card') ? 'card' : undefined
+  if (says('fund') || (says('goal') && !says('toPerson'))) return 'saving'
+  // A payment to a person may name only their bank.
+  if (says('toPerson')) return undefined
+  if (inName.includes('card') || (says('card') && says('directDebit'))) return 'card'
+  if ((inName.includes('bank') || inName.includes('neobank')) && unknownWords(name) < 2) return 'bank'
+  if (says('directDebit')) return 'debit'
+  if (!says('bankTransfer') || says('wallet')) return undefined
+  if ((namesNobody || isWording(name)) && namesNobodyAtAll(row)) return 'account'
+  return inName.includes('bankTransfer') ? 'unnamed' : undefined
+}
+
 /** What the bank's words say of a row's kind, if anything. */
-export function readWording(row: BankRow, payee: Payee, namesNobody: boolean): Wording | undefined {
+export function readWording(
+  row: BankRow,
+  payee: Payee,
+  namesNobody: boolean,
+): Pick<RowDescription, 'wording' | 'clue'> {
   const says = signsIn(row)
-  const wording = row.direction === 'out' ? wordingOut(says, payee, row) : wordingIn(says, payee, row, namesNobody)
-  if (wording || isTrader(payee)) return wording
-  const isMoved = says('bankTransfer', 'payment', 'toOrFrom', 'topUp', 'bank', 'directCredit', 'savings')
-  return says('wallet') || (isMoved && !says('purchase')) ? 'possibleTransfer' : undefined
+  const isOut = row.direction === 'out'
+  const wording = isOut ? wordingOut(says, payee, row) : wordingIn(says, payee, row, namesNobody)
+  if (wording || isTrader(payee)) return { wording, clue: isOut && says('loan') ? 'loan' : undefined }
+  const clue = isOut ? clueOut(says, payee, row, namesNobody) : undefined
+  const isMoved = says(
+    'bankTransfer',
+    'payment',
+    'directDebit',
+    'toOrFrom',
+    'topUp',
+    'bank',
+    'banking',
+    'directCredit',
+    'savings',
+  )
+  return { wording: says('wallet') || (isMoved && !says('purchase')) ? 'possibleTransfer' : undefined, clue }
 }

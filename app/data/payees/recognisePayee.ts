@@ -1,9 +1,13 @@
 import { isUnspaced } from '../../format/words'
-import type { ByCategory, Category } from './bankRow'
+import { inSlices } from '../files/files'
+import type { Category } from './bankRow'
+import { americas } from './lists/americas'
+import { asiaAndAfrica } from './lists/asiaAndAfrica'
 import { billers } from './lists/billers'
 import brands from './lists/brands/brands.json'
 import { chains } from './lists/chains'
 import { branchWords } from './lists/clutter'
+import { europe } from './lists/europe'
 import { onlineServices } from './lists/onlineServices'
 import { streets, towns } from './lists/places'
 import { purposes } from './lists/purposes'
@@ -12,7 +16,7 @@ import { carriers } from './lists/travel'
 import { addTo, bankWords, keyOf, labelled, longestOnly, type Match, phraseFinder } from './phrases'
 
 /** What can tell a category, strongest first: "TESCO PETROL" is fuel, but "TESCO HOSPITAL" is a Tesco. */
-const strengths = ['purpose', 'name', 'brand', 'trade', 'mention', 'hint'] as const
+const strengths = ['purpose', 'name', 'brand', 'trade', 'mention', 'hint', 'aside'] as const
 type Evidence = (typeof strengths)[number]
 export type Payee = { name: string; category?: Category; evidence?: Evidence }
 
@@ -25,57 +29,76 @@ type Entry = {
 
 /** Shorter names turn up by chance, in references and in other names. */
 const distinctiveLength = 6
+const shortestHint = 4
 // "盒马" or "ファミマ", but not "イオン", which is also part of "ライオン".
 const distinctiveInAsia = /[一-鿿]{2}|[ァ-ヺ가-힣]{4}/
 const shortestCutOff = 10
 const highStreet = new Set<Category | undefined>(['Groceries', 'Shopping', 'Transport'])
 
-const telling = (lists: ByCategory, role: Evidence): [string, Entry][] =>
-  labelled(lists).map(([phrase, category]) => [phrase, { role, category }])
+const shortestCutWord = 7
+
+const { add, find: findEntries } = phraseFinder<Entry>()
+const longNames = new Map<string, { key: string; entry: Entry }[]>()
+const gluedNames = new Map<string, { key: string; category: Category }[]>()
+/** The openings of long telling words. One that two categories share tells nothing. */
+const cutWords = new Map<string, Category | undefined>()
+
+function addName(text: string, entry: Entry): string {
+  const key = add(text, entry)
+  if (key.length > shortestCutOff) addTo(longNames, key.slice(0, shortestCutOff), { key, entry })
+  return key
+}
 
 /** "Amazon = amzn" gives other spellings. "Next?" is also an ordinary word, so it counts only as the whole name. */
-const knownNames = [chains, onlineServices, billers, carriers].flatMap(labelled).flatMap(([line, category]) => {
+function addKnownName([line, category]: [string, Category]): void {
   const spellings = line.split(' = ')
   const name = spellings[0]?.replace('?', '')
-  return spellings.map((text): [string, Entry] => [text, { role: 'name', category, name, alone: text.endsWith('?') }])
-})
+  for (const text of spellings) {
+    const entry: Entry = { role: 'name', category, name, alone: text.endsWith('?') }
+    const key = addName(text, entry)
+    if (entry.alone || !/^[a-z]{7,}$/.test(key)) continue
+    // A long name also comes with an s, without its vowels, as "BRGHTWHL", or run into the next word, as "YOUTUBEGOOGLE".
+    if (!key.endsWith('s')) add(`${key}s`, entry)
+    const squeezed = key.replace(/(?!^)[aeiou]/g, '')
+    if (squeezed.length >= 7) add(squeezed, entry)
+    if (key.length >= 9 || category === 'Subscriptions') addTo(gluedNames, key.slice(0, 7), { key, category })
+  }
+}
 
-/** A long name also comes without its vowels, as "BRGHTWHL" for Brightwheel. */
-const squeezedNames = knownNames.flatMap(([text, entry]): [string, Entry][] => {
-  const letters = keyOf(text).replace(/(?!^)[aeiou]/g, '')
-  return /^[a-z]{7,}$/.test(letters) && !entry.alone ? [[letters, entry]] : []
-})
+function gluedHint(word: string): Entry | undefined {
+  const found = gluedNames.get(word.slice(0, 7))?.find(({ key }) => word !== key && word.startsWith(key))
+  return found && { role: 'hint', category: found.category }
+}
 
-/** An online service runs its name into the next word: "YOUTUBEGOOGLE". */
-const gluedNames = labelled(onlineServices).flatMap(([line, category]): [string, Entry][] => {
-  const [name = ''] = line.split(' = ')
-  return /^[a-z]{7,}$/i.test(name) ? [[`${name}*`, { role: 'hint', category }]] : []
-})
+/** Nobody has sifted the brands for ordinary words and surnames, so a short one counts only as the whole name. */
+function addBrand(name: string, category: Category): void {
+  const alone = name.length < (name.includes(' ') ? 8 : 10) && (name.length < 3 || !isUnspaced(name))
+  addName(name, { role: 'brand', category, name, alone })
+}
 
-/** Nobody has sifted these for ordinary words and surnames, so a short one counts only as the whole name. */
-const brandNames = (Object.entries(brands.names) as [Category, string[]][]).flatMap(([category, names]) =>
-  names.map((name): [string, Entry] => {
-    const alone = name.length < (isUnspaced(name) ? 3 : name.includes(' ') ? 8 : 10)
-    return [name, { role: 'brand', category, name, alone }]
-  }),
-)
+function addTellingWord([phrase, category]: [string, Category], role: Evidence): void {
+  const word = add(phrase, { role, category })
+  if (role === 'hint' || phrase.includes(' ')) return
+  for (let length = shortestCutWord; length < word.length; length++) {
+    const opening = word.slice(0, length)
+    cutWords.set(opening, cutWords.has(opening) && cutWords.get(opening) !== category ? undefined : category)
+  }
+}
 
-const context = labelled({ branch: `${branchWords},${towns}`, street: streets, misleading })
-const findEntries = phraseFinder<Entry>([
-  ...knownNames,
-  ...squeezedNames,
-  ...gluedNames,
-  ...brandNames,
-  ...telling(purposes, 'purpose'),
-  ...telling(trades, 'trade'),
-  ...telling(hints, 'hint'),
-  ...context.map(([phrase, role]): [string, Entry] => [phrase, { role }]),
-])
-
-const longNames = new Map<string, { key: string; entry: Entry }[]>()
-for (const [text, entry] of [...knownNames, ...brandNames]) {
-  const key = text.length > shortestCutOff ? keyOf(text) : ''
-  if (key.length > shortestCutOff) addTo(longNames, key.slice(0, shortestCutOff), { key, entry })
+/** Must be over before a payee is recognised. It takes several frames, and so pauses between them. */
+export async function indexPayees(): Promise<void> {
+  for (const lists of [chains, onlineServices, billers, carriers, europe, americas, asiaAndAfrica])
+    await inSlices(labelled(lists), addKnownName)
+  for (const [category, names] of Object.entries(brands.names) as [Category, string[]][])
+    await inSlices(names, (name) => addBrand(name, category))
+  for (const [role, lists] of [
+    ['purpose', purposes],
+    ['trade', trades],
+    ['hint', hints],
+  ] as const)
+    await inSlices(labelled(lists), (phrase) => addTellingWord(phrase, role))
+  const context = labelled({ branch: `${branchWords},${towns}`, street: streets, misleading })
+  await inSlices(context, ([phrase, role]) => add(phrase, { role }))
 }
 
 /** The one name that a bank has cut off within a word, as in "HOLLAND & BARRE". */
@@ -84,17 +107,6 @@ function completed(key: string): Entry | undefined {
   if (!first || others.some((other) => !other.key.startsWith(first.key))) return undefined
   let opening = ''
   return bankWords(first.entry.name ?? '').some((word) => (opening += word) === key) ? undefined : first.entry
-}
-
-const shortestCutWord = 7
-/** The openings of long telling words. One that two categories share tells nothing. */
-const cutWords = new Map<string, Category | undefined>()
-for (const [phrase, category] of [purposes, trades].flatMap(labelled)) {
-  const word = phrase.includes(' ') ? '' : keyOf(phrase)
-  for (let length = shortestCutWord; length < word.length; length++) {
-    const opening = word.slice(0, length)
-    cutWords.set(opening, cutWords.has(opening) && cutWords.get(opening) !== category ? undefined : category)
-  }
 }
 
 /** What a name's last word hints at, where the bank has cut it off: "TIGERS CHILDCA". */
@@ -117,6 +129,8 @@ export function recognisePayee(text: string, cleaned: string): Payee {
 
   const credible = matches.flatMap((match): Match<Entry>[] => {
     const { meaning, start, end } = match
+    // What stands before the name is the bank's own wording, as in "MOBILE TFR".
+    if (meaning.role === 'hint' && meaning.category === 'Bills' && end <= nameStart) return []
     if (!meaning.name) return meaning.role === 'branch' || follows('street', end) ? [] : [match]
     // The "Shell Beach Cafe" is no Shell, and "IKEA Restaurant" sells no furniture.
     const isOtherTrade = trade && trade.start >= end && trade.meaning.category !== meaning.category
@@ -125,13 +139,19 @@ export function recognisePayee(text: string, cleaned: string): Payee {
     const isWholeName =
       end >= nameEnd || follows('branch', end) || (meaning.role === 'name' && trade?.start === end && !isOtherTrade)
     if (opensName) return !meaning.alone || isWholeName ? [match] : []
-    const isDistinctive =
-      !meaning.alone && (end - start >= distinctiveLength || distinctiveInAsia.test(letters.slice(start, end)))
-    const mention: Entry = { role: 'mention', category: meaning.category }
-    return meaning.role === 'name' && isDistinctive ? [{ ...match, meaning: mention }] : []
+    const isBranch =
+      meaning.role === 'name' && highStreet.has(meaning.category) && end - start > 2 && letters.startsWith('000', end)
+    if (meaning.alone && !isBranch) return []
+    const isDistinctive = end - start >= distinctiveLength || distinctiveInAsia.test(letters.slice(start, end))
+    if (!isDistinctive && !isBranch && end - start < shortestHint) return []
+    const role = isDistinctive && !meaning.alone && meaning.role === 'name' ? 'mention' : 'aside'
+    // A subscription is found by its payee, so it goes by its name whatever the bank puts first.
+    const name = role === 'mention' && meaning.category === 'Subscriptions' ? meaning.name : undefined
+    return [{ ...match, meaning: { role, category: meaning.category, name } }]
   })
 
-  const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key), cutHint(cleaned)]
+  const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key)]
+  if (!entries.some((entry) => entry?.category)) entries.push(cutHint(cleaned), ...words.map(gluedHint))
   for (const evidence of strengths) {
     const entry = entries.find((candidate) => candidate?.role === evidence)
     if (!entry) continue

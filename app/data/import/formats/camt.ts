@@ -28,8 +28,11 @@ export function* readCamt(text: string): Generator<Transaction> {
     }
     const [node] = nodesAt(parse(text.slice(start, index + tag.length)), name)
     start = index + tag.length
-    if (name === 'Acct') account = { account: numberOf(node), accountName: textAt(node, 'Nm') }
-    else for (const transaction of transactionsOf(node)) yield Object.assign(transaction, account)
+    if (name === 'Acct')
+      account = { account: numberOf(node), accountName: textAt(node, 'Nm'), holder: textAt(node, 'Ownr/Nm') }
+    else
+      for (const transaction of transactionsOf(node))
+        yield Object.assign(transaction, account, { holder: account.holder ?? transaction.holder })
   }
 }
 
@@ -88,6 +91,7 @@ function transactionsOf(entry: unknown): Transaction[] {
       type: (remark !== note && remark) || textAt(entry, 'BkTxCd/Domn/Fmly/SubFmlyCd'),
       status: status === 'PDNG' ? 'Pending' : status === 'INFO' || status === 'FUTR' ? 'Scheduled' : undefined,
       id: id && isBatch ? `${id}/${index + 1}` : (id ?? textAt(detail, 'Refs/AcctSvcrRef')),
+      holder: other === 'Cdtr' ? textAt(parties, 'Dbtr/Nm', 'Dbtr/Pty/Nm') : undefined,
       counterparty: numberOf(nodesAt(parties, `${other}Acct`)[0]),
     }
   })

@@ -6,7 +6,7 @@ export type Table = {
   /** Each row's cells, empty rows too. They are parsed as they are taken, so that the taker can pause. */
   rows: Iterable<string[]>
   /** What the format itself settles. */
-  known?: { columns: ColumnChoices; hasOnlyTransactions?: boolean }
+  known?: { columns: ColumnChoices; hasOnlyTransactions?: boolean; holders?: Set<string> }
 }
 
 const headings = {
@@ -26,18 +26,23 @@ const headings = {
 } satisfies Partial<Record<keyof ColumnChoices, string>>
 
 /** A transaction of a format that names its fields. A minus means money out. */
-export type Transaction = Partial<Record<keyof typeof headings, string>>
+export type Transaction = Partial<Record<keyof typeof headings | 'holder', string>>
 
 const fields = Object.keys(headings) as (keyof Transaction)[]
+const mostHolders = 10
 
 export function tableOf(transactions: Iterable<Transaction>): Table {
+  const holders = new Set<string>()
   function* rows(): Generator<string[]> {
     yield Object.values(headings)
-    for (const transaction of transactions) yield fields.map((field) => transaction[field] ?? '')
+    for (const transaction of transactions) {
+      if (transaction.holder && holders.size < mostHolders) holders.add(transaction.holder.slice(0, 200))
+      yield fields.map((field) => transaction[field] ?? '')
+    }
   }
   const absent = { fee: null, credit: null, direction: null, balance: null }
   const columns = { ...absent, ...Object.fromEntries(fields.map((field, index) => [field, index])) }
-  return { rows: rows(), known: { columns, hasOnlyTransactions: true } }
+  return { rows: rows(), known: { columns, hasOnlyTransactions: true, holders } }
 }
 
 export const notAStatement =

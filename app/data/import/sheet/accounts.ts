@@ -1,8 +1,10 @@
+import type { StatementRow } from '../statement'
 import { cellAt, isDate, readDate, tidy, type SheetRow } from './cells'
 import type { ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
+import { means, type Column } from './profileColumns'
 import type { Sheet } from './sheet'
-import { meaningsOf, namesCreditCard, namesHolder } from './vocabulary'
+import { meaningsOf, namesBank, namesCreditCard, namesHolder } from './vocabulary'
 
 /** `DE02 1234` as `DE021234`, and `XXXX-XXXX-1234` as `*1234`. A number that a spreadsheet rounded is none. */
 export function accountNumber(text: string): string | undefined {
@@ -44,13 +46,40 @@ export function accountAbove(titleRows: SheetRow[]): AccountClues {
   return clues
 }
 
-/** Those whom a file names as the account's holders: above the table, beside or under a label, or in a column. */
-export function holdersIn({ titleRows, columns }: Sheet): string[] {
-  const cells = titleRows.flatMap(partsOf).filter(Boolean)
-  const above = cells.filter((_, i) => namesHolder(cells[i - 1] ?? ''))
-  const listed = new Set(columns.filter(({ heading }) => namesHolder(heading)).flatMap(({ cells }) => cells))
+const namesOwnAccount = (column: Column): boolean =>
+  column.holds === 'text' && means(column, 'account') && !means(column, 'counterparty') && !column.cells.includes('')
+
+const personsName = /^(?:[\p{L}.'&/-]+,? ){1,6}[\p{L}.'-]+$/u
+
+/** Those whom a file names as the account's holders: above the table, in a column, or as the payer of what goes out. */
+export function holdersIn(
+  { titleRows, columns, known }: Sheet,
+  { payer }: ChosenColumns,
+  rows: StatementRow[],
+): string[] {
+  // Many banks print the name with no label. Other words taken for one do no harm, since no payee is called by them.
+  const mayBeName = (text: string): boolean => personsName.test(text) && !namesBank(text) && !meaningsOf(text)[0]
+  const lines = titleRows.map((row) => partsOf(row).filter(Boolean))
+  const above = [
+    ...lines
+      .flat()
+      .flatMap((cell, i, cells) => (namesHolder(cells[i - 1] ?? '') ? cell : cell.split(' - ').filter(mayBeName))),
+    // "Name:, Jane, Doe"
+    ...lines.flatMap(([, ...cells]) => (cells.length > 1 ? cells.join(' ') : [])).filter(mayBeName),
+  ]
+  const paid = rows.filter(({ direction }) => direction === 'out')
+  const listed = columns
+    .filter((column) => column === payer || namesHolder(column.heading) || namesOwnAccount(column))
+    .map(({ index }) => [...new Set(paid.map(({ source }) => cellAt(source, index).slice(0, 200)))].filter(Boolean))
   // A column of many names has the holders of the other parties' accounts.
-  return [...above, ...(listed.size <= 2 ? listed : [])]
+  return [
+    ...(known?.holders ?? []),
+    ...above,
+    ...listed
+      .filter((names) => names.length <= 3)
+      .flat()
+      .filter((name) => !/\d/.test(name)),
+  ]
 }
 
 /** Takes a file's rows in their order, and says whose each is: by its own cells, or by the lines above its table. */

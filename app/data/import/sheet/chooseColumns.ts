@@ -1,6 +1,6 @@
 import { ranked, shareOf } from '../tally'
 import { isBlank, isDate } from './cells'
-import { chooseMoney } from './chooseMoney'
+import { chooseMoney, feesOnTop } from './chooseMoney'
 import { currenciesOf, currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
 import { directionOf, namesCleared, namesNeutral, namesPending, type Meaning } from './vocabulary'
@@ -54,7 +54,7 @@ export const roles = ['date', 'title', 'amount', 'fee', 'credit', 'direction', '
 export type Role = (typeof roles)[number]
 
 /** Columns that are found but not offered to the user. */
-type Detail = 'second' | 'balance' | 'status' | 'type' | 'id' | 'payer' | keyof AccountColumns
+type Detail = 'second' | 'balance' | 'status' | 'type' | 'id' | 'payer' | 'subcategory' | keyof AccountColumns
 type AccountColumns = Partial<Record<'account' | 'accountName' | 'accountType' | 'card' | 'counterparty', Column>>
 
 /** The user's own choices or a format's, by index. `null` is "no column". */
@@ -169,10 +169,11 @@ export function chooseColumns(all: Column[], choices: ColumnChoices = {}): Chose
   choose('status', chooseStatus)
   choose('date', () => chooseDate(all))
   choose('amount', () => money.amount)
-  choose('fee', () => undefined)
+  choose('fee', () => feesOnTop(all, chosen))
   choose('credit', () => money.credit)
   choose('currency', (free) => chooseCurrency(free, all, chosen.amount))
   choose('category', (free) => free.find((column) => means(column, 'category') && !/group/i.test(column.heading)))
+  choose('subcategory', () => all.find((column) => column !== chosen.category && means(column, 'subcategory')))
   choose('direction', (free) => (chosen.credit ? undefined : chooseDirection(free, chosen)))
   choose('title', (free) => ranked(free, titleLikeness).find((column) => titleLikeness(column) > 0.5))
   choose('note', (free) => {

@@ -141,3 +141,9 @@ export function findFees(all: Column[], { amount, balance }: Partial<MoneyColumn
     return isFee && charged.length > 0 && !charged.some((row) => steps[row])
   })
 }
+
+/** Fees are spending, so they count unless a heading says that the amount has them in it. */
+export function feesOnTop(all: Column[], money: Partial<MoneyColumns>): Column | undefined {
+  const fees = findFees(all, money)
+  return /\b(net|nett?o|total|in[ck]l)/i.test(`${money.amount?.heading} ${fees?.heading}`) ? undefined : fees
+}

@@ -63,7 +63,10 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
     book.digests.set(digest, nth)
 
     // Spreading these into the row would take a tenth of the whole reading.
-    const { payee, note, text, type, category, counterpartyAccount, isPending } = describe(entry, direction)
+    const { payee, note, memo, text, type, category, subcategory, counterpartyAccount, isPending } = describe(
+      entry,
+      direction,
+    )
     const row: StatementRow = {
       source,
       account: book.account,
@@ -75,9 +78,11 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
       fingerprint: `${digest}/${nth}`,
       payee,
       note,
+      memo,
       text,
       type,
       category,
+      subcategory,
       counterpartyAccount,
       isPending,
     }
@@ -209,10 +214,16 @@ function movementReader(dated: Entry[], conventions: Conventions): (entry: Entry
   }
 }
 
-type Words = Pick<StatementRow, 'payee' | 'note' | 'text' | 'type' | 'category' | 'counterpartyAccount' | 'isPending'>
+type Words = Pick<
+  StatementRow,
+  'payee' | 'note' | 'memo' | 'text' | 'type' | 'category' | 'subcategory' | 'counterpartyAccount' | 'isPending'
+>
 
 function describer(sheet: Sheet, columns: ChosenColumns): (entry: Entry, direction: Movement['direction']) => Words {
   const describing = describingColumns(sheet.columns, columns)
+  const details = describing.filter(
+    (column) => column !== columns.title && column !== columns.note && means(column, 'payee', 'description', 'note'),
+  )
   const postings = sheet.columns.find((column) => column.holds === 'dates' && means(column, 'postingDate'))
   return ({ row, title }, direction) => {
     const cell = (role: keyof ChosenColumns): string => wordsAt(row, columns[role]?.index)
@@ -222,12 +233,20 @@ function describer(sheet: Sheet, columns: ChosenColumns): (entry: Entry, directi
     const texts = describing.map(({ index }) => oneLine(wordsAt(row, index))).filter(Boolean)
     const payee = oneLine((direction === 'in' && cell('payer')) || title || note || texts[0] || category || type)
     const isUnposted = postings !== undefined && !/\d/.test(cellAt(row, postings.index))
+    const ownNote = note && oneLine(note) !== payee ? note : undefined
     return {
       payee,
-      note: note && oneLine(note) !== payee ? note : undefined,
+      note: ownNote,
+      memo:
+        details.length > 0
+          ? [ownNote, ...details.map(({ index }) => wordsAt(row, index))]
+              .filter((text) => text && text !== payee)
+              .join(' | ')
+          : ownNote,
       text: [payee, ...texts.filter((text, i) => text !== payee && texts.indexOf(text) === i)].join(' · '),
       type: type || undefined,
       category: category || undefined,
+      subcategory: cell('subcategory') || undefined,
       counterpartyAccount: accountNumber(cell('counterparty')),
       isPending: isUnposted || namesPending(cell('status')) || /^pending ?[:*–-]/i.test(payee),
     }

@@ -66,11 +66,15 @@ const words = {
   note: anyOf(`note*, memo, comment*, remark*, reference, verwendungszweck, notiz*, bemerkung*, nota, notas,
     *mededeling*, viesti, zpráva, poznámka, közlemény, комментарий, назначение, メモ, 備考, 备注`),
   category: anyOf('categor*, *kategor*, категор*, κατηγορία, カテゴリ*, 大項目, *分类*, *分類*, 类别, 분류'),
+  subcategory: anyOf(`subcategor*, sub categor*, sous catégorie, sottocategoria, unterkategorie, underkategori,
+    podkategori*, alakategoria, alkategória, mcc, merchant category, мсс, 中項目, 소분류`),
   type: anyOf(`type, *typ, *type, tipo, típusa, *art, 收 支, *类型, *類型`),
   status: anyOf('status, state, statut, état, estado, stato, stav, статус, *状态, *狀態, 상태'),
   item: anyOf('item*, product*, artikel*, article, *商品*'),
   postingDate: anyOf('post*, complet*, settle*, clear*'),
-  payer: anyOf('payer, sender, source name, zahlungspflichtige*, ^auftraggeber$, maksaja, avsändare, nadawca'),
+  payer: anyOf(
+    'payer, sender, source name, zahlungspflichtige*, ^auftraggeber$, maksaja, avsändare, avsender, nadawca',
+  ),
   account: anyOf(`account, acct, a c, iban, *konto, kontonummer, kontonr, kontoname, compte, cuenta, conta, conto,
     *rekening, *rekeningnummer, *účtu, *számla*, rachun*, tilinumero, счет*, *账号, 口座*, 계좌*`),
   accountName: anyOf(`^account$, account name, ^konto$, kontoname, bezeichnung auftragskonto, ^compte$, nom du compte,
@@ -141,7 +145,14 @@ export const namesRepayment = anyOf(`thank you, payment received, pagamento rece
 export const namesHolder = anyOf(`^account holder, ^account owner, ^cardholder, ^card holder, ^card member$,
   ^customer name$, ^kontoinhaber*, ^karteninhaber*, ^kunde$, ^titulaire, ^titular*, ^cliente$, ^intestatario,
   ^intestazione, ^titolare, ^rekeninghouder, ^kontohavare, ^kontoeier, ^kontohaver, ^tilinomistaja, ^klient$,
-  ^właściciel, ^majitel účtu, ^számlatulajdonos, ^hesap sahibi, 名義, 户名, 姓名, 예금주`)
+  ^właściciel, ^majitel účtu, ^számlatulajdonos, ^hesap sahibi, *名義*, *户名*, *戶名*, 姓名, 氏名, *예금주*, 성명, 고객명, ^holder,
+  ^inhaber*, ^kundenname, ^nom du titulaire, ^nombre del titular, ^nombre del cliente, ^nome do cliente, ^naam rekeninghouder,
+  ^tenaamstelling, ^kontoinnehavare, ^kontoejer, ^posiadacz, ^majiteľ, ^ügyfél*, ^nume client, ^ad soyad*, ^adı soyadı,
+  ^müşteri adı, ^vlasnik, владелец, клиент, клієнт, титуляр, δικαιούχος λογαριασμού, ονοματεπώνυμο, ^nama$, ^nama nasabah,
+  chủ tài khoản, tên khách hàng, *ชื่อบัญชี*, اسم العميل, בעל החשבון`)
+
+export const namesBank = anyOf(`*bank*, banc*, banque, *sparkasse*, caisse, caixa, caja, crédit, building society,
+  raiffeisen*, fargo, amro, paribas, société générale, intesa, *банк*`)
 
 export const namesCreditCard = anyOf(`credit card, creditcard, credit limit, card member, minimum payment, amex,
   american express, mastercard$, visa$, kreditkarte*, kredietkaart, kreditkort, carte de crédit, tarjeta de crédito,

@@ -1,4 +1,4 @@
-import type { ByCategory } from '../bankRow'
+import { builtInCategories, type ByCategory, type Category } from '../bankRow'
 
 /** Banks' and budgeting apps' categories that plainly mean one of ours. "Home" and "General" do not. Model-written. */
 export const bankCategories: ByCategory = {
@@ -9,7 +9,9 @@ export const bankCategories: ByCategory = {
     grocery stores, lebensmittel & getränke, nahrungsmittel, supermärkte, courses, épicerie, supermarchés, hypermarché
     despensa, súper, spesa, supermercati, generi alimentari, mercearia, supermarkten, matvaror, dagligvaror
     dagligvare, ruokakauppa, päivittäistavarat, żywność, żywność i chemia domowa, élelmiszer, alimente, супермаркеты
-    продукты, 마트`,
+    продукты, 마트, food & household, supermarkets & groceries, lebensmittel & haushalt, hypermarchés, grande surface
+    supermercados y alimentación, alimentação e mercado, spesa alimentare, mat & dryck, mat och dryck, mat og drikke
+    ruoka, spożywcze, zakupy spożywcze, bevásárlás, market, namirnice, продукти, σούπερ μάρκετ, 식료품, 편의점`,
   'Eating out': `
     dining, dining out, restaurant, restaurants, food & drink, food & dining, fast food, takeaway, takeaways
     alcohol & bars, bars & restaurants, restaurants & bars, restaurants & cafes, restaurants & dining, pubs & bars
@@ -47,13 +49,16 @@ export const bankCategories: ByCategory = {
     utilities, bills & utilities, bills & services, household & utilities, insurance, auto insurance, home insurance
     health insurance, life insurance, internet, phone, mobile phone, phone/cable, television, electricity, water
     council tax, versicherung, versicherungen, haushalt & nebenkosten, strom, energie, assurance, assurances, factures
-    seguros, suministros, bollette, utenze, assicurazioni, verzekeringen, försäkring, rachunki, 水道・光熱費, 通信費
-    保険, 充值缴费, 保险, energy, power, cable, telephone, telecommunications, broadband, tv, gas & electric
-    telephone services, cable/satellite services, property tax, telefon, mobilfunk, handy, wasser, heizung
-    rundfunkbeitrag, électricité, eau, gaz, téléphonie, mutuelle, luz, agua, electricidad, teléfono, telefonía, móvil
-    seguro, luce, acqua, telecomunicações, eletricidade, vaste lasten, verzekering, försäkringar, räkningar
-    forsikring, regninger, strøm, vakuutukset, laskut, prąd, woda, ubezpieczenia, pojištění, rezsi, biztosítás
-    utilități, faturalar, жкх, связь, 통신`,
+    seguros, suministros, bollette, utenze, assicurazioni, verzekeringen, försäkring, rachunki, 水道・光熱費, 通信費, 保険, 充值缴费
+    保险, energy, power, cable, telephone, telecommunications, broadband, tv, gas & electric, telephone services
+    cable/satellite services, property tax, telefon, mobilfunk, handy, wasser, heizung, rundfunkbeitrag, électricité
+    eau, gaz, téléphonie, mutuelle, luz, agua, electricidad, teléfono, telefonía, móvil, seguro, luce, acqua
+    telecomunicações, eletricidade, vaste lasten, verzekering, försäkringar, räkningar, forsikring, regninger, strøm
+    vakuutukset, laskut, prąd, woda, ubezpieczenia, pojištění, rezsi, biztosítás, utilități, faturalar, жкх, связь, 통신
+    taxes, tax, gas bill, phone & internet, internet & phone, steuern, abgaben, kommunikation, telekommunikation
+    impôts, impôts & taxes, impuestos, servicios públicos, servicios básicos, tasse, imposte, impostos, contas
+    belastingen, skatt, verot, podatki, opłaty i rachunki, energie a voda, daně, facturi, fatura, režije
+    коммунальные услуги, мобильная связь, комунальні послуги, λογαριασμοί, tagihan, 税金, 光熱費, 공과금, 보험`,
   Subscriptions: `
     subscription, streaming, gym, dues & subscriptions, memberships, abos, abonnements, suscripciones, abbonamenti
     assinaturas, abonnementen, prenumerationer, subskrypcje, gyms, fitness, digital services, online services, abo
@@ -87,8 +92,8 @@ export const bankCategories: ByCategory = {
     guardería, estudios, scuola, escola, creche, barnomsorg, utdanning, barnehage, uddannelse, koulutus, przedszkole
     oktatás, educație, eğitim, образование, 교육`,
   Giving: `
-    charity, donations, charitable giving, gifts & donations, spenden, dons, donaciones, doações, goede doelen
-    公益捐赠`,
+    charity, donations, charitable giving, gifts & donations, spenden, dons, donaciones, doações, goede doelen, 公益捐赠
+    gifts & charity, charities, donation, spende, beneficenza, donativos, välgörenhet, darowizny, благотворительность`,
   Fees: `
     fee, bank fee, bank fees, bank charges, fees & charges, fees & adjustments, fee/interest charge, atm fee, late fee
     service fee, finance charge, gebühren, bankgebühren, frais bancaires, comisiones, commissioni, tarifas, bankkosten
@@ -101,17 +106,66 @@ export const bankCategories: ByCategory = {
     levantamentos`,
 }
 
+/** Banks' categories and codes that take in several of ours. Model-written. */
+export const broadCategories: [within: Category[], names: string][] = [
+  [
+    ['Groceries', 'Eating out', 'Coffee'],
+    `food, food & drink, food & drinks, food & dining, food & beverage, essen, essen & trinken, alimentation
+    nourriture, comida, alimentación, alimentação, cibo, eten & drinken, mat, mad, ruoka, jedzenie, jídlo, étkezés
+    mâncare, hrana, yemek, еда, їжа, makanan, 食費, 식비, 餐饮美食, 餐饮, 5499, 5462`,
+  ],
+  [
+    ['Eating out', 'Coffee'],
+    `dining, restaurants, restaurant, fast food, restaurantes, restauration, gastronomie, horeca, 5812, 5814`,
+  ],
+  [
+    ['Housing', 'Bills', 'Shopping', 'Groceries'],
+    `home, house, household, living, home & garden, wohnen, haushalt, logement, maison, habitation, hogar, casa
+    vivienda, moradia, habitação, wonen, huishouden, boende, hem, hushåll, bolig, asuminen, koti, dom, mieszkanie
+    bydlení, domácnost, otthon, locuință, ev, дом, 住宅, 住まい, 주거, 생활`,
+  ],
+  [
+    ['Housing', 'Bills', 'Subscriptions', 'Education'],
+    `bills & utilities, bills & services, television, fixed costs, recurring, fixkosten, verträge, factures, abonnements
+    abonnements & téléphonie, recibos, servicios, serviços, vaste lasten, rachunki, 4899, 4816`,
+  ],
+  [
+    ['Leisure', 'Subscriptions', 'Travel', 'Eating out', 'Coffee'],
+    `entertainment, recreation, sport, sports, media, freizeit, unterhaltung, medien, loisirs, sorties, ocio, lazer
+    tempo libero, vrije tijd, nöje, fritid, rozrywka, zábava, 趣味・娯楽, 5735, 7941`,
+  ],
+  [
+    ['Health', 'Subscriptions', 'Shopping'],
+    `health & wellness, health & fitness, health & beauty, personal care, wellness, beauty, drogerie, körperpflege
+    bien-être, cuidado personal, verzorging, uroda`,
+  ],
+  [['Transport', 'Travel'], `travel & transport, gas, mobilität, verkehr, transports, voyages, viajes, resor, reise`],
+  [
+    ['Housing', 'Bills', 'Transport', 'Education', 'Fees'],
+    `finance, finances, financial, financial services, loan, loans, debt, finanzen, kredite, kredit, crédits, emprunts
+    préstamos, finanzas, prestiti, empréstimos, leningen, lån, kredyty, půjčky`,
+  ],
+  [
+    [...builtInCategories],
+    `personal, family, kids, children, lifestyle, services, professional services, business services, everyday
+    expenses, other expenses, familie, kinder, leben, lebenshaltung, dienstleistungen, sonstige ausgaben, einkäufe
+    vie quotidienne, famille, enfants, achat, achats, familia, hijos, otros gastos, compra, compras, famiglia, figli
+    acquisti, altre uscite, gezin, kinderen, aankopen, overige uitgaven, barn, familj, lapset, dzieci, zakupy, děti
+    nákupy`,
+  ],
+]
+
 /** Merchant category codes (ISO 18245), singly or as ranges. */
 export const merchantCodes: ByCategory = {
   Groceries: `5300, 5411, 5422, 5441, 5451, 5462, 5499, 5921`,
   'Eating out': `5811-5814`,
-  Transport: `4011, 4111, 4112, 4121, 4131, 4784, 4789, 5532, 5533, 5541, 5542, 5552, 7523, 7531-7549`,
+  Transport: `4011, 4111, 4112, 4121, 4131, 4784, 4789, 5172, 5511, 5532, 5533, 5541, 5542, 5552, 7523, 7531-7549`,
   Travel: `3000-3999, 4411, 4511, 4582, 4722, 7011, 7012, 7033, 7512`,
   Housing: `6513`,
-  Bills: `4814, 4900, 5960, 6300`,
+  Bills: `4812-4816, 4900, 5983, 5960, 6300, 6381, 9311`,
   Subscriptions: `4899, 5815, 5817, 5818, 5968, 7997`,
-  Shopping: `5200-5261, 5309-5399, 5611-5699, 5712-5735, 5931-5949, 5970, 5977, 5992, 5995`,
-  Health: `4119, 5912, 5975, 5976, 7230, 8011-8099`,
+  Shopping: `5200-5261, 5309-5399, 5611-5699, 5712-5735, 5931-5949, 5045, 5262, 5964, 5965, 5970, 5977, 5992, 5994, 5995`,
+  Health: `0742, 4119, 5122, 5912, 7298, 5975, 5976, 7230, 8011-8099`,
   Leisure: `5816, 7832, 7841, 7911-7996, 7998, 7999`,
   Education: `8211-8299, 8351`,
   Giving: `8398, 8661`,

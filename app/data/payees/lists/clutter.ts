@@ -13,7 +13,8 @@ export const leadIns = `
   electronic withdrawal, preauthorized, pre-auth, pad to, point of sale, interac, retail purchase, e-transfer, e-tfr
   osko, payid, payto, zelle, apple pay, google pay, refund, reversal, purchase return, pending, pin purchase
   mobile purchase, ecom, nach, ecs, upi, neft, imps, atw, nwd, thank, thank you, send, sent money, received money, bil
-  payment by authority, withdrawal mobile, withdrawal online, deposit online, pymt, onl, sq, tst, sp, sumup, zettle, izettle
+  payment by authority, withdrawal mobile, withdrawal online, deposit online, pymt, onl, sq, tst, sp, sumup, zettle
+  izettle
   # German
   sepa, lastschrift, basislastschrift, folgelastschrift, erstlastschrift, sepa-lastschrift, sepa-basislastschrift
   überweisung, sepa-überweisung, online-überweisung, echtzeitüberweisung, dauerauftrag, sepa-dauerauftrag, gutschrift
@@ -41,13 +42,27 @@ export const leadIns = `
   blik, platba, kartou, nákup, trvalý příkaz, inkaso, odchozí, příchozí, úhrada, via internet, kortkøb, kortkjøp
   kártyás vásárlás, vásárlás, átutalás, plată, cumpărare, havale, giro
   # Japanese and Chinese
-  振込, 振替, 口座振替, 自動引落, デビット, visaデビット, 消费, 快捷支付`
+  振込, 振替, 口座振替, 自動引落, デビット, visaデビット, 消费, 快捷支付
+  # Elsewhere
+  pos purchase, pos debit, visa debit, ach debit, external withdrawal, debit order, debicheck, magtape, ib payment to
+  fnb app payment to, nets, nets qr, paynow, fast payment, duitnow, duitnow qr, jompay, fpx, ibg, sale debit, qris
+  trsf, e-banking db, bi-fast, pembayaran, pembelian, transaksi debit, kartu debit, thanh toán, instapay
+  bills payment, pay bill, merchant payment, misc payment, opos, fpos, apos, idp, d/c, a/p, kartenverfügung
+  bankomatzahlung, ordre permanent, débito inmediato, compra nacional, compra internacional, pac, pse
+  pago de servicios, pago servicio, domiciliación, consumo, cobrança, devol, korttimaksu, pkorttimaksu
+  polecenie zapłaty, zewnętrzny, platba kartou, csoportos beszedés, állandó megbízás, kártyatranzakció, plata la pos
+  tranzacție, comerciant, kupovina, plaćanje, trajni nalog, plačilo, kaardimakse, pirkums, pirkimas, alışveriş
+  harcama, sanal pos, fatura ödemesi, otomatik ödeme, giden, оплата, покупка, платеж, перевод, переказ, плащане, αγορά
+  πληρωμή, πάγια εντολή, شراء, הוראת קבע, 체크카드, 자동이체, 消費, tid, mid, rrn, tgl, qr, epos, non-bt, cu card, satış, bif
+  transfer ke, canal electronic, transfer intern, traspaso, paynow transfer, nets qr payment, sepa transfer
+  scheduled payment, external transfer, funds transfer, fund transfer, outgoing transfer, instant transfer
+  mobile transfer, wire transfer, 체크카드결제`
 
 /** Between a lead-in and the name. At the very start they belong to it: "De Bijenkorf". */
 export const connectives = `
-  to, from, at, on, by, via, sent, received, card, ref, an, ihr, ihre, von, vom, bei, mit, du, de, a, vers, par, en, em, con, com
-  no, para, p/, pelo, por, da, di, del, ore, naar, van, till, från, til, fra, do, eur, usd, gbp, chf, nok, sek, dkk
-  pln`
+  to, from, at, on, by, via, sent, received, card, ref, an, ihr, ihre, von, vom, bei, mit, du, de, a, vers, par, en
+  em, con, com, no, para, p/, pelo, por, da, di, del, ore, naar, van, till, från, til, fra, do, eur, usd, gbp, chf
+  nok, sek, dkk, pln, db, ke, la`
 
 /** Before a star, with the shop after it. */
 export const processors = `

@@ -11,7 +11,12 @@ export const kindWording = {
     gutschrift kartenzahlung, händlergutschrift, note de crédit, bonificación compra, reverso, reversión, contracargo
     riaccredito, ressarcimento, cancelamento de compra, teruggave, terugstorting, creditnota, kreditering
     tilbakeføring, tilbageførsel, hyvitys, reklamacja, vrátenie, rambursare, stornare, возврат, повернення, επιστροφή
-    pengembalian, 취소`,
+    pengembalian, 취소, refnd, rfd, reimbursement, claim payment, claim benefit, claims payment, overpayment, dishonour
+    indemnity claim, gutschrift aus abrechnung, rückbelastung, wiedergutschrift, beitragsrück*, rejet, impayé
+    trop perçu, devol, dev compra, anul, retrocesión, abono por devolución, extorno, stornering, terugbet*, teruggaaf
+    återbet*, refundering, tilbakebet*, korrigering, korekta, vrácená, visszautalás, jóváírás vásárlás, restituire
+    povrat, povraćaj, vračilo, tagastus, tagasimakse, atmaksa, grąžinimas, iadesi, iptal, отмена, скасування
+    възстановяване, ακύρωση, αντιλογισμός, bayaran balik, hoàn tiền, คืนเงิน, استرداد, החזר, ヘンキン, 退費, 退刷`,
 
   income: `
     # Work
@@ -19,8 +24,7 @@ export const kindWording = {
     payout, *gehalt*, lohn*, bezüge, besoldung, salär, *rente, honorar, reisekosten*, spesen*, salaire, paie, retraite
     note de frais, nómina, sueldo, salario, ordenado, vencimento, proventos, stipendio, emolumenti, pensione
     tredicesima, salaris, loon, vakantiegeld, pensioen, lön, lønn, lønoverførsel, feriepenge*, palkka, eläke
-    wynagrodzenie, pensja, emerytura, mzda, výplata, důchod, fizetés, maaş, 給与, 給料, 賞与, 年金, キュウヨ, ショウヨ
-    工资, 薪资, 奖金, 급여
+    wynagrodzenie, pensja, emerytura, mzda, výplata, důchod, fizetés, maaş, 給与, 給料, 賞与, 年金, キュウヨ, ショウヨ, 工资, 薪资, 奖金, 급여
     # The state
     hmrc, dwp, child benefit, universal credit, tax credit, tax refund, tax ref, irs treas, soc sec, social security
     unemployment, canada child, ccb, cra, gst credit, centrelink, ato, itd, kindergeld, familienkasse, elterngeld
@@ -30,15 +34,23 @@ export const kindWording = {
     försäkringskassan, skatteverket, skatteåterbäring, barnetrygd, skatteetaten, udbetaling danmark, overskydende skat
     kela, lapsilisä, veronpalautus, zus, zwrot podatku, 児童手当, 国税還付, 退税
     # Capital and rewards
-    dividend*, dywidenda, ausschüttung, cashback, cash reward, cash rewards, reward, rewards, rendimento*, 配当, 收益
-    分红, pay credit, aguinaldo, haberes, remuneração, remuneración, subsídio de férias, retribuzione, rémunération
-    wedde, munkabér, nyugdíj, salariu, pensie, gaji, зарплата, μισθοδοσία, 월급, working for families, carbon rebate
-    børnepenge, børne- og ungeydelse, świadczenie, rodičovský příspěvek, családi pótlék, bolsa família`,
+    dividend*, dywidenda, ausschüttung, cashback, cash reward, cash rewards, reward, rewards, rendimento*, 配当, 收益, 分红
+    pay credit, aguinaldo, haberes, remuneração, remuneración, subsídio de férias, retribuzione, rémunération, wedde
+    munkabér, nyugdíj, salariu, pensie, gaji, зарплата, μισθοδοσία, 월급, working for families, carbon rebate
+    børnepenge, børne- og ungeydelse, świadczenie, rodičovský příspěvek, családi pótlék, bolsa família
+    # More of all these
+    salaries, payrl, pay run, direct pay salary, earnings, bonus payment, commission payment, entgeltzahlung
+    verdienst*, vergütung, arbeitsentgelt, traitement, nóminas, abono nómina, pago nómina, quincena, honorarios
+    pró-labore, folha, adiantamento salarial, competenze, salarisbetaling, maandloon, löneinsättning, lønnsoverføring
+    palkkio, wypłata wynagrodzenia, plaća, zarada, töötasu, palk, alga, darba alga, atlyginimas, darbo užmokestis
+    заплата, заработная плата, заробітна плата, аванс, maaşı, payroll credit, sweldo, lương, เงินเดือน, راتب, رواتب
+    משכורת, 薪資, 薪金, 代发, 상여`,
 
   /** Income when it comes in, a fee when it goes out. */
   interest: `
     interest, int pd, *zinsen, zins, zinsgutschrift, intérêts, intereses, interessi, juros, creditrente, debetrente
-    *ränta, renter, korko, odsetki, úrok, úroky, 利息, 利子`,
+    *ränta, renter, korko, odsetki, úrok, úroky, 利息, 利子, kamat, dobândă, kamata, obresti, intress, faiz, проценты
+    відсотки, τόκοι, bunga, ดอกเบี้ย, 이자`,
 
   /** The bank's own fee, even beside the name of a shop. */
   bankFee: `
@@ -48,19 +60,25 @@ export const kindWording = {
     bank charges, bank fee, account fee, card fee, markup fee, atm charges, sms charges, sms alert, pos chg
     stamp duty, kontoführung*, kontogebühr*, kartengebühr, auslandseinsatz*, fremdwährungsgebühr, fremdwährungsentgelt
     entgeltabschluss, entgeltabrechnung, rechnungsabschluss, frais bancaires, tenue de compte, cotisation carte
-    cotis carte, f cotis, cotisation cb, agios, commission d'intervention, imposta di bollo, canone conto, canone mensile conto
-    canone carta, iof, anuidade, imposto do selo, imposto de selo, manutenção de conta, pacote de serviços
-    cesta de serviços, *betaalpakket, oranjepakket, basispakket, kortavgift, cotisation offre
+    cotis carte, f cotis, cotisation cb, agios, commission d'intervention, imposta di bollo, canone conto
+    canone mensile conto, canone carta, iof, anuidade, imposto do selo, imposto de selo, manutenção de conta
+    pacote de serviços, cesta de serviços, *betaalpakket, oranjepakket, basispakket, kortavgift, cotisation offre
     cotisation mensuelle offre, prowadzenie rachunku, vedení účtu, maintenance fee, monthly service fee, nsf fee
     late payment fee, kontoführungsentgelt, comisión mantenimiento, comisión de mantenimiento, cuota de manejo
     comisión por manejo, spese di gestione conto, beheerskosten, kortgebyr, számlavezetés*, comision administrare
-    hesap işletim, kart aidatı, biaya admin`,
+    hesap işletim, kart aidatı, biaya admin, monthly account fee, wire fee, intl fee, cash fee, kontoentgelt
+    kontopreis, frais de tenue, cotisation compte, cotisation formule, comisión administración
+    gastos de mantenimiento, comisión mantención, gmf, 4x1000, itf, spese tenuta conto, competenze di chiusura
+    manut conta, comissão de manutenção, tarifa bancária, kosten betaalrekening, pakketkosten, bankkosten
+    opłata za konto, poplatok za vedenie, vedenie účtu, vođenje računa, vodenje računa, bsmv, плата за обслуживание
+    biaya adm, phí dịch vụ, ค่าธรรมเนียม`,
 
   /** The bank's fee, unless the row is for something else, such as a school. */
   fee: `
     fee, fees, surcharge, *gebühr, *gebühren, frais, comisión, comisiones, commissione, commissioni, comissão, tarifa
-    årsavgift, uttagsavgift, *gebyr*, palvelumaksu*, prowizja, poplatek, 手数料, テスウリョウ, 年会費, 手续费, 年费
-    수수료`,
+    årsavgift, uttagsavgift, *gebyr*, palvelumaksu*, prowizja, poplatek, 手数料, テスウリョウ, 年会費, 手续费, 年费, 수수료, poplatok
+    naknada, provizija, teenustasu, komisija, komisyon, masraf, комиссия, комісія, такса, προμήθεια, رسوم, עמלה, עמלת
+    手續費`,
 
   /** The same, but also written in the small print of a withdrawal. */
   charge: `
@@ -73,14 +91,19 @@ export const kindWording = {
     geldautomat*, auszahlung ga, ga nr, automat 000, bezug bancomat, bancomat bezug, retrait, cajero
     retirada efectivo, retirada de efectivo, disposición efectivo, reintegro, prelievo, prelevamento, saque
     levantamento, geldopname, geldmaat, opname, kontantuttag, uttag bankomat, minibank, kontantuttak, hævning
-    pengeautomat, käteisnosto, automaattinosto, bankomatu, bankomacie, wypłata gotówki, výběr hotovosti, 現金引出
-    引き出し, 引出, 取现, 取款, atm withdrwl, atm wd, cash wd, retiro de efectivo, retiro efectivo, retiro atm
-    extracción, avance en efectivo, geldafhaling, geldopneming, automatuttag, kontanthævning, wypłata z bankomatu
-    készpénzfelvét*, retragere numerar, para çekme, снятие наличных, ανάληψη, tarik tunai, 현금인출
-    retiro sin tarjeta`,
+    pengeautomat, käteisnosto, automaattinosto, bankomatu, bankomacie, wypłata gotówki, výběr hotovosti, 現金引出, 引き出し
+    引出, 取现, 取款, atm withdrwl, atm wd, cash wd, retiro de efectivo, retiro efectivo, retiro atm, extracción
+    avance en efectivo, geldafhaling, geldopneming, automatuttag, kontanthævning, wypłata z bankomatu, készpénzfelvét*
+    retragere numerar, para çekme, снятие наличных, ανάληψη, tarik tunai, 현금인출, retiro sin tarjeta, cash withdrawl
+    cash out, cardless cash, auszahlung geldautomat, sb-auszahlung, bankomatbehebung, postomat, ret cajero
+    disp cajero, giro cajero, retiro cajero, lev atm, lev multibanco, otto automaatti, výběr z bankomatu, kp felvét
+    retragere atm, isplata gotovine, podizanje gotovine, dvig gotovine, sularaha*, skaidras naudas, grynųjų
+    nakit çekim, nakit avans, выдача наличных, зняття готівки, видача готівки, теглене, tarikan tunai, tarikan atm
+    penarikan tunai, pengeluaran tunai, rút tiền, ถอนเงิน, سحب نقدي, משיכת מזומן, משיכה מבנקט, 提款, 현금출금`,
 
   /** Some banks also write these on a purchase by card. */
-  cashMachine: `atm, atmd, abm, atw, nwd, lnk, cpt, gaa, gea, dab, bankomat, bancomat, withdrawal at`,
+  cashMachine: `
+    atm, atmd, abm, atw, nwd, lnk, cpt, gaa, gea, dab, bankomat, bancomat, withdrawal at, awl`,
 
   /** Cash, unless the row is for something else. */
   withdrawal: `bezug, uttag, uttak, nosto, výběr`,
@@ -90,7 +113,10 @@ export const kindWording = {
     point of sale, kartenzahlung, kartenumsatz, girocard, einkauf, cb, achat, paiement par carte, paiement carte
     compra, acquisto, pagobancomat, pagamento bancomat, bea, betaalautomaat, kortköp, varekjøp, korttiosto
     płatność kartą, zakup, platba kartou, 消费, nota dankort, dankort, kortkøb, kortkjøp, kártyás vásárlás, vásárlás
-    cumpărare, alışveriş, pembelian, покупка, αγορά`,
+    cumpărare, alışveriş, pembelian, покупка, αγορά, card purchase, visa purchase, debit purchase, ecom, nets
+    debitkarte, kartenverfügung, bezahlung karte, facture carte, pago con tarjeta, pagamento pos, pagamento carta
+    betaalpas, bancontact, korttimaksu, transakcja kartą, nákup, plata la pos, kupovina, kaardimakse, pirkums
+    pirkimas, harcama, оплата товаров, 체크카드, デビット`,
 
   /** How wages come when nothing calls them so. */
   directCredit: `
@@ -101,8 +127,12 @@ export const kindWording = {
 export const typeCells = {
   ownTransfer: `
     exchange, conversion, internal transfer, sparplan, übertrag, traspaso, umbuchung, giroconto, virement interne
-    pot transfer, savings transfer, sweep`,
-  savings: `tfr out, tfr in`,
+    pot transfer, savings transfer, sweep, savings plan, round up, own account transfer, credit card repayment, sparen
+    sparrate, épargne, aplicação, resgate, pagamento de fatura, pago de tarjeta de crédito, spłata karty
+    spłata karty kredytowej, splátka kreditní karty, kredi kartı ödemesi, kredi kartı ödeme, sparande, sparing
+    opsparing, säästö, lokata, spoření`,
+  savings: `
+    tfr out, tfr in, investment, investments, investimento, inversión, trade, wertpapiere, wertpapier, yatırım`,
   income: `income, div, directdep`,
   interest: `int`,
   fee: `srvchg`,
@@ -114,14 +144,21 @@ export const categoryCells = {
   creditCard: `
     credit card payment, credit card payments, credit card, credit card repayment, credit card repayments
     card repayments, kreditkarte, kreditkartenabrechnung, débit différé, liquidación de tarjeta, pago de tarjeta
-    pago de tarjetas, carta di credito, pagamento de fatura, fatura do cartão, spłata karty, カード引き落とし`,
+    pago de tarjetas, carta di credito, pagamento de fatura, fatura do cartão, spłata karty, カード引き落とし, credit cards
+    credit card bill, kreditkarten, cartes à débit différé, tarjeta de crédito, tarjetas de crédito, cartão de crédito
+    kreditkort, kredittkort, kredi kartı, 카드대금`,
   savings: `
     savings, investments, savings & investments, sparen, sparen & investieren, épargne, ahorro, 投资理财, saving
     investment, investing, savings & investment, retirement contributions, securities trades, geldanlage
     sparen & anlegen, sparen & vorsorge, placements, épargne & placements, inversiones, ahorro e inversión, risparmio
     investimenti, poupança, investimentos, beleggen, sparen & beleggen, sparande, sparing, opsparing, säästäminen
     oszczędności, oszczędności i inwestycje, regularne oszczędzanie, spoření, spoření a investice, megtakarítás
-    yatırım, 貯金, 저축`,
+    yatırım, 貯金, 저축, retirement, pension, pensions, pension contributions, savings transfer, transfer to savings
+    saving & investing, altersvorsorge, vorsorge, bausparen, wertpapiere, kapitalanlage, sparen & anlage
+    épargne financière, épargne bancaire, ahorros, inversión, planes de pensiones, risparmi, investimento, aplicações
+    spaargeld, sparande & investeringar, säästöt, sijoitukset, inwestycje, investice, sporenie, befektetés, economii
+    investiții, štednja, birikim, накопления, инвестиции, вклады, заощадження, αποταμίευση, tabungan, investasi, 投資
+    貯蓄, 투자`,
   ownTransfer: `
     internal transfer, internal transfers, umbuchung, 信用借还, own transfer, own transfers, between accounts
     transfer between accounts, umbuchungen, interne umbuchung, virements internes, mouvements internes, traspasos
@@ -129,11 +166,12 @@ export const categoryCells = {
     przelew własny`,
   bankTransfer: `transfer, transfers`,
   income: `
-    income, salary, paycheck, interest income, gehalt, einnahmen, wages, paychecks, lohn & gehalt, salaire, salaires
-    revenus, nómina, ingresos, stipendio, entrate, salário, receitas, salaris, inkomen, lön, inkomst, lønn, inntekt
-    palkka, wynagrodzenie, wpływy, mzda, 給与`,
+    salary, paycheck, interest income, gehalt, wages, paychecks, lohn & gehalt, salaire, salaires, nómina, stipendio
+    salário, salaris, lön, lønn, palkka, wynagrodzenie, mzda, 給与`,
   refund: `
     refund, refunds, 退款, erstattung, erstattungen, remboursements, devoluciones, rimborsi, estornos, reembolsos
     zwroty`,
+  /** Some banks file all that comes in under these. */
+  inflow: `income, einnahmen, revenus, ingresos, entrate, receitas, inkomen, inkomst, inntekt, wpływy`,
   withdrawal: `cash, atm`,
 }

@@ -1,7 +1,7 @@
 import { phrasesIn } from '../phrases'
 
 /** Banks that issue cards. */
-const issuers = `
+export const issuers = `
   barclays, hsbc, lloyds, natwest, nationwide, halifax, santander, rbs, tsb, virgin money, first direct, chase, citi
   citibank, wells fargo, bank of america, bofa, us bank, pnc, truist, navy federal, nfcu, fifth third, fnbo, td, rbc
   cibc, bmo, scotiabank, desjardins, anz, nab, westpac, commbank, bankwest, bnz, kiwibank, aib, ptsb, dkb, comdirect
@@ -28,15 +28,14 @@ export const transferWording = {
     giroconto, girofondi, entre contas, mesma titularidade, mesmo titular, conta própria, eigen rekening
     eigen rekeningen, egen överföring, eget konto, egen konto, egna konton, egne kontoer, egne konti, oma siirto
     oma tilisiirto, omalle tilille, omalta tililtä, przelew własny, między rachunkami, rachunek własny, vlastní účet
-    mezi účty, mezi vlastními účty, 余额宝, 零钱通, 零钱提现, 零钱充值, 余额提现, 余额充值, 定期預金, 貯蓄預金, 積立
-    つみたて
-    withdrawal mobile 000 tfr, withdrawal online 000 tfr, deposit online 000 tfr, to checking, to share savings
-    transfer to share, transfer from share, inter account, own transfer, own acc, übertrag eigen, eigenumbuchung
-    virement personnel, vers mon compte, depuis mon compte, entre mis cuentas, a mi cuenta, traspaso propio
-    traspaso interno, trasferimento tra conti, tra i miei conti, contas próprias, tussen eigen, mellan konton
-    mellom kontoer, mellem konti, omien tilien, przelew wewnętrzny, między kontami, własne konto, vlastní převod
-    saját számla, saját számlák, átvezetés, conturi proprii, cont propriu, virman, hesaplar arası, hesaplarım arası
-    между своими, між своїми, rekening sendiri, 본인계좌, 内部转账
+    mezi účty, mezi vlastními účty, 余额宝, 零钱通, 零钱提现, 零钱充值, 余额提现, 余额充值, 定期預金, 貯蓄預金, 積立, つみたて, withdrawal mobile 000 tfr
+    withdrawal online 000 tfr, deposit online 000 tfr, to checking, to share savings, transfer to share
+    transfer from share, inter account, own transfer, own acc, übertrag eigen, eigenumbuchung, virement personnel
+    vers mon compte, depuis mon compte, entre mis cuentas, a mi cuenta, traspaso propio, traspaso interno
+    trasferimento tra conti, tra i miei conti, contas próprias, tussen eigen, mellan konton, mellom kontoer
+    mellem konti, omien tilien, między kontami, własne konto, vlastní převod, saját számla, saját számlák, átvezetés
+    conturi proprii, cont propriu, virman, hesaplar arası, hesaplarım arası, между своими, між своїми
+    rekening sendiri, 본인계좌, 内部转账
     # Securities
     compravendita titoli, acquisto titoli, wertpapierkauf, wertpapierabrechnung, achat de titres, compra de valores
     suscripción fondo, aankoop effecten, fondköp, fondskjøp, securities purchase, fund purchase, fondskauf
@@ -49,72 +48,34 @@ export const transferWording = {
     tesco credit card, sainsburys bank, m&s bank, m&s credit card, john lewis finance, partnership card, apple card
     applecard gsbank, amazon store card, amz storecrd, amazon visa, prime visa, target card srvc, costco visa
     costco anywhere, canadian tire bank, triangle mastercard, triangle mc, pc mastercard, rogers bank
-    coles mastercard, coles credit card, qantas money, 信用卡还款, 花呗还款, 白条还款, 还款成功, 楽天カード
-    ラクテンカード, イオンカード, イオンフィナンシャル`,
+    coles mastercard, coles credit card, qantas money, 信用卡还款, 花呗还款, 白条还款, 还款成功, 楽天カード, ラクテンカード, イオンカード, イオンフィナンシャル
+    # Further forms of all these
+    to own, from own, own a/c, self trf, trf to self, self a/c, to my account, from my account, to saver, from saver
+    to isa, from isa, to vault, from vault, to pocket, from pocket, pocket withdrawal, to flexible cash
+    to investment account, spare change, wise balance, balance conversion, eigenkonto, eigenuebertrag
+    kontoübertragung, übertrag auf, transfert de compte, virement compte à compte, vir cpte à cpte, mismo titular
+    misma titularidad, cuentas mismo, cta propia, ctas propias, entre productos, compra de dólares, compra dólar mep
+    compra de moneda extranjera, stesso intestatario, mesma tit, kontoregulering, intern overførsel, egen overførsel
+    egen overføring, oma tili, przelew na własne, przelew środków własnych, przewalutowanie środków, medzi vlastnými
+    vlastný účet, vlastními účty, între conturi, conturile proprii, schimb valutar, vlastiti račun, vlastitih računa
+    interni prijenos, interni prenos, med svojimi, oma kontode, oma kontole, starp saviem, tarp savo, собствени сметки
+    собственных средств, своими счетами, свой счет, свою карту, свою картку, власний рахунок, власними рахунками
+    μεταξύ λογαριασμών, ιδίου, kendi hesabıma, kendi hesabına, hesaplar arasi, pindah dana, pindah kantong
+    akaun sendiri, chính chủ, บัญชีตนเอง, بين حساباتي, בין חשבונות, 내계좌, 본인이체, 同名转账, 本人账户, 自分口座, target card
+    target redcard, redcard payment, macys card, macys autopay, kohls card, kohls payment, nordstrom card
+    home depot credit, home depot online pmt, best buy card, best buy payment, lowes credit, walmart card
+    walmart mastercard, paypal credit card, venmo credit card, amazon mastercard, pc financial, ctfs, asda money
+    argos card, amazon newday, jl partnership, woolworths credit card, everyday rewards card, david jones card
+    farmers finance card, cumulus kreditkarte, migros bank karte, coop supercard, miles & more, ica banken
+    coop mastercard, trumf visa, bank norwegian, servicios financieros carrefour, tarjeta pass, carte pass
+    carrefour banque, financiera el corte inglés, cartão universo, tarjeta cmr, pago cmr, tarjeta cencosud
+    tarjeta ripley, tarjeta naranja, naranja x, tarjeta liverpool, rappicard, woolworths financial, 현대카드결제, 카드결제대금
+    信用卡款, 信用卡費, 繳卡費, 繳信用卡, 还信用卡, 自动还款, dana top up, top up dana, maya cash in, cash in maya, funds purchase
+    investment purchase, shares purchase, share purchase, units purchase, gold purchase, compra de fondos
+    compra de acciones, compra de títulos, compra de ações, achat opcvm, acquisto fondi`,
 
-  /** Own money, unless a shop or a bill is named. */
-  savings: `
-    savings, saving account, esavings, esaver, netbank saver, goal saver, online saver, regular saver, easy saver
-    instant saver, everyday saver, bonus saver, cash isa, shares isa, s&s isa, lifetime isa, junior isa, sipp
-    premium bonds, emergency fund, rainy day, money market, brokerage, roth, ira contribution, 401k, 529 plan, tfsa
-    rrsp, fhsa, celi, reer, resp contribution, kiwisaver, term deposit, fixed deposit, recurring deposit
-    rd installment, fd booking, ppf, mutual fund, mutual funds, mf sip, index fund, etf, investment account
-    high interest savings, high interest saver, transfer to xx, transfer from xx, internal transfer, account transfer
-    linked account, *tagesgeld*, festgeld*, *sparkonto, *sparplan*, sparrate, sparbuch, sparen, sparauftrag
-    extra-konto, rücklage*, wertpapier*, depotkonto, verrechnungskonto, bausparvertrag, säule 3a, übertrag
-    notgroschen, épargne, livret, ldds, ldd, pel, assurance vie, compte titres, ahorro, ahorros, traspaso, hucha
-    cuenta remunerada, fondo de inversión, plan de pensiones, risparmio, risparmi, conto deposito, salvadanaio
-    libretto, piano di accumulo, poupança, poup, aplicação, aplic, resgate, cdb, rdb, tesouro direto, caixinha
-    cofrinho, depósito a prazo, aforro, *spaarrekening, spaargeld, beleggingsrekening, beleggen, pensioensparen
-    *sparande, *sparekonto, *sparing, buffert, bufferkonto, *opsparingskonto, bsu, säästö*, rahastomerkintä
-    oszczędno*, lokata, lokaty, spořicí, spoření, 投資信託, 投信, 理财, 基金申购, 基金赎回, 定期存款, 적금, tfr-to 000, tfr-fr 000
-    investments inv, saving plan, savings plan, savings acct, high yield, hysa, certificate of deposit, sep ira
-    traditional ira, hsa contribution, help to save, help to buy isa, monthly saver, flex saver, triple access
-    limited access saver, digital saver, isaver, maxi saver, progress saver, reward saver, incentive saver
-    savings maximiser, super contribution, superannuation, notice saver, gic purchase, reee, celiapp, rdsp, sukanya
-    elss, nps contribution, srs contribution, cpf top up, unit trust, tax free savings, geldmarktkonto, sparcard
-    sparvertrag, spareinlage, vermögensaufbau, fondsdepot, sparen 3a, vorsorgekonto, plan épargne, compte à terme
-    cuenta naranja, plazo fijo, cuenta de valores, cuenta de inversión, fondos de inversión, aportación voluntaria
-    afore, fiducuenta, buoni fruttiferi, buono fruttifero, fondo pensione, accantonamento, pac fondi
-    previdência privada, vgbl, pgbl, lci, lca, dinheiro reservado, dinheiro guardado, ppr, spaardeposito, spaarplan
-    spaarpot*, spaaropdracht, termijnrekening, automatisch sparen, månadsspar*, fondspar*, investeringssparkonto
-    kapitalförsäkring, spareavtale, aksjesparekonto, høyrentekonto, *opsparing, aktiesparekonto, ratepension
-    *säästötili, asp-tili, arvo-osuustili, ikze, obligacje, stavební spoření, penzijní, termínovaný vklad, sporenie
-    sporiaci, megtakarít*, lekötés, állampapír*, economii, depozit, vadeli, birikim, yatırım hesabı, накопительный
-    вклад, tabungan, reksa dana, deposito berjangka, 定額貯金, 財形, nisa口座, ideco, 定投, 예금, 청약, apartado bnet
-    apartados, cajita`,
-
-  /** Own money only beside a word of moving, since "The Honey Pot" is a shop. */
-  pot: `
-    pot, pots, vault, space, spaces, pocket, jar, saver, isa, goal, checking, chk, chequing, current account
-    joint account, everyday account, offset, investment, investments, sip, hsa, resp, nps, girokonto, unterkonto
-    gemeinschaftskonto, hauptkonto, haushaltskonto, depot, compte courant, compte joint, pea, lep, cuenta conjunta
-    betaalrekening, zichtrekening, gezamenlijke rekening, lönekonto, brukskonto, lønkonto, budgetkonto, käyttötili`,
-
-  /** Firms that only hold the user's money, even when they are paid by card. */
-  broker: `
-    vanguard, fidelity investments, fid bkg svc, moneyline, schwab, robinhood, e*trade, betterment, wealthfront
-    acorns invest, merrill edge, interactive brokers, webull, treasury direct, marcus by goldman, goldman sachs
-    ally bank, wealthsimple, questrade, eq bank, commsec, raiz invest, pearler, sharesies, ns&i, hargreaves lansdown
-    aj bell, moneybox, freetrade, trading 212, nutmeg saving, investengine, etoro, degiro, flatex, trade republic
-    scalable capital, weltsparen, union investment, dekabank, viac, finpension, swissquote, yomoni, linxea, myinvestor
-    indexa capital, moneyfarm, directa sim, xp investimentos, nuinvest, meesman, brand new day, avanza bank, nordnet
-    xtb, portu, zerodha, groww, upstox, kuvera, indian clearing corp, iccl, coinbase, binance, bitpanda, bitvavo
-    revolut, 証券, ショウケン, 证券, fidelity brokerage, td ameritrade, edward jones, raymond james, ameriprise
-    merrill lynch, morgan stanley, t rowe price, tiaa, american funds, m1 finance, stash capital, stash financial
-    sofi invest, sofi securities, public.com, tastytrade, fundrise, apex clearing, ibkr, moomoo, healthequity
-    kraken.com, payward, crypto.com, gemini trust, bitstamp, qtrade, disnat, investorline, direct investing, itrade
-    selfwealth, stockspot, betashares, spaceship capital, australiansuper, hostplus, coinspot, investnow
-    kernel wealth, hatch invest, interactive investor, wealthify, plum fintech, chip financial, pensionbee
-    st james's place, bestinvest, charles stanley, atom bank, paragon bank, raisin bank, raisin uk, state savings
-    smartbroker, justtrade, finanzen.net zero, baader bank, quirion, growney, ebase, fondsdepot bank, fil fondsbank
-    dws investment, dadat, frankly 3a, true wealth, saxo bank, bourse direct, nalo, amundi, corum, renta 4, finizens
-    inbestme, self bank, mintos, anima sgr, eurizon, gimme5, peaks b.v., bux b.v., bolero, keytrade, lysa, opti ab
-    kron as, seligson, finax, fondee, conseq, államkincstár, tradeville, midas menkul, btg pactual, rico investimentos
-    clear corretora, avenue securities, corretora de valores, dtvm, casa de bolsa, gbm, kuspit, bitso, fintual
-    angel one, paytm money, icici direct, hdfc securities, indmoney, smallcase, bse star, nse clearing, syfe
-    stashaway, endowus, tiger brokers, easyequities, allan gray, satrix, bibit, ajaib, ウェルスナビ, 증권
-    cetesdirecto, cetes`,
+  /** Own money where nobody is named. Some banks call any payment to another of their customers so. */
+  internal: `traspaso, przelew wewnętrzny, transfer intern, transferencia interna, transferência interna`,
 
   /** A credit card as the other party. */
   creditCard: `
@@ -133,27 +94,50 @@ export const transferWording = {
     carta credito, estratto conto carta, saldo carta, nexi, cartasi, cartão de crédito, cartão crédito, fatura cartão
     fatura do cartão, pagamento de fatura, pagamento fatura, pagamento da fatura, pagto fatura, pgto fatura
     pag fatura, international card services, int card services, kredietkaart, kreditkort*, kredittkort*, luottokort*
-    spłata karty, karty kredytowej, splátka karty, kreditní karty, 三井住友カード, ミツイスミトモカード, エポスカード
-    ビューカード, セゾン, ジェーシービー, ニコス, カード引落, カード代金, jcb, credit card pmt, cr card, cr crd
-    cc pmt, cc bill, crd pmt, crd pymt, crd epay, crd autopay, card epay, bankcard, credit one bank, merrick bank
-    mission lane, bread financial, elan financial, syf, bilt card, capital on tap, zopa credit, tymit, jaja finance
-    avant money, avantcard, latitude gem, gem visa, q mastercard, barclays kreditkarte, hanseatic bank, tf bank
-    visa-umsätze, kreditkartenumsätze, bonuscard, topcard, dépenses carte, factures carte à débit, achats différés
-    cumul des débits différés, uitgavenstaat, afrekening kredietkaart, relevé mastercard, relevé visa, décompte visa
-    décompte mastercard, afrekening visa, afrekening mastercard, ics creditcard, liquidación visa
-    amortización tarjeta, cuota tarjeta, pago tc, pago resumen, abono a tarjeta, addebito carta di credito
-    utilizzo carta di credito, saldo e/c carta, pagamento cartão de crédito, pag cartão crédito, unicre
-    gastos cartão de crédito, eurocard, entercard, seb kort, re:member, kortfaktura, korttilasku
-    spłata zadłużenia karty, kreditná karta, kreditnej karty, hitelkártya*, card de credit, kredi kartı, kk ödeme
-    kart borcu, ekstre ödeme, кредитной карты, kartu kredit, kad kredit, dカード, paypayカード, オリコ, ジャックス
-    ライフカード, 카드대금, pago tdc`,
+    spłata karty, karty kredytowej, splátka karty, kreditní karty, 三井住友カード, ミツイスミトモカード, エポスカード, ビューカード, セゾン, ジェーシービー
+    ニコス, カード引落, カード代金, jcb, credit card pmt, cr card, cr crd, cc pmt, cc bill, crd pmt, crd pymt, crd epay
+    crd autopay, card epay, bankcard, credit one bank, merrick bank, mission lane, bread financial, elan financial
+    syf, bilt card, capital on tap, zopa credit, tymit, jaja finance, avant money, avantcard, latitude gem, gem visa
+    q mastercard, barclays kreditkarte, hanseatic bank, tf bank, visa-umsätze, kreditkartenumsätze, bonuscard, topcard
+    dépenses carte, factures carte à débit, achats différés, cumul des débits différés, uitgavenstaat
+    afrekening kredietkaart, relevé mastercard, relevé visa, décompte visa, décompte mastercard, afrekening visa
+    afrekening mastercard, ics creditcard, liquidación visa, amortización tarjeta, cuota tarjeta, pago tc
+    pago resumen, abono a tarjeta, addebito carta di credito, utilizzo carta di credito, saldo e/c carta
+    pagamento cartão de crédito, pag cartão crédito, unicre, gastos cartão de crédito, eurocard, entercard, seb kort
+    re:member, kortfaktura, korttilasku, spłata zadłużenia karty, kreditná karta, kreditnej karty, hitelkártya*
+    card de credit, kredi kartı, kk ödeme, kart borcu, ekstre ödeme, кредитной карты, kartu kredit, kad kredit, dカード
+    paypayカード, オリコ, ジャックス, ライフカード, 카드대금, pago tdc, credit card autopay, credit card settlement, credit cd, cred card
+    ccard, cc repayment, cc pay, card bill, card settlement, card account, cardmember, visa pymt, mastercard payment
+    mastercard pymt, visa autopay, visa bill, to card ending, to credit card, discover dc, discover bank card
+    citicards, citictp, barclays us, barclaycard us, bcard, gs bank, fia card, usaa credit, amex epayment
+    american exp, diners club, yonder card, fluid card, marbles card, creation finance, virgin money card
+    neo financial, brim financial, latitude financial, q card, an post money, onecard, dreamplug, slice card
+    cheq digital, kreditkarten*, kartenkonto, kartensaldo, visa card abrechnung, monatsabrechnung visa
+    easybank kreditkarte, ubs card center, cornèr banca, bawag kreditkarte, relevé cb, total carte, carte différé
+    débit carte différé, cb différé, liquidacion tarj, liq tarj, tarj crédito, t.crédito, pago tarjeta crédito
+    pago de tarjeta, pago visa, pago mastercard, pago tarj cred, pago a tarjeta, pago de tc, pago de tdc, stori card
+    estratto conto, addebito nexi, cartabcc, carta oro, pag cartão, pgto cartão, pagto cartão, liquidação cartão
+    fatura nubank, fatura itaucard, itaucard, ourocard, credicard, bradescard, hipercard, ics, incasso creditcard
+    kredietkaartafrekening, kortregning, kortskuld, spłata kk, kreditní karta, kreditka, kreditky, kreditna kartica
+    kreditne kartice, cardul de credit, card credit, rambursare card, krediitkaar*, kredītkart*, kredito kortelės
+    kredi kart, k.kartı, kk borç, kk otomatik, кредитная карта, кредитную карту, кредитки, кредитної картки
+    кредитна карта, πιστωτικής, πιστωτική, εξόφληση κάρτας, πληρωμή κάρτας, thẻ tín dụng, บัตรเครดิต, بطاقة ائتمان
+    البطاقة الائتمانية, بطاقة ائتمانية, ישראכרט, כרטיס אשראי, כרטיסי אשראי, מקס איט, כאל, アメリカンエキスプレス, ユーシーカード
+    トヨタファイナンス, アプラス, ペイペイカード, ディーカード, カードサービス, 신한카드, 삼성카드, 현대카드, 국민카드, 롯데카드, 하나카드, 우리카드, 비씨카드, 농협카드, 카드값`,
 
   /** A loan's instalment is spending, though a bank is paid and interest is named. */
   loan: `
     loan, loans, mortgage*, emi, *darlehen*, darl, tilgung*, kreditrate, échéance prêt, prêt immobilier, préstamo
     hipotec*, hypothe*, mutuo, prestito, empréstimo, financiamento, lening, lån, bolån*, boliglån, *laina, kredytu
     úvěru, ローン, 贷款, financiación, crédito automotriz, finanziamento, crédito pessoal, prêt personnel, ratenkredit
-    privatlån, billån, rata kredytu, pożyczk*, půjčk*, hiteltörleszt*, kredi taksit, rata credit, 대출`,
+    privatlån, billån, rata kredytu, pożyczk*, půjčk*, hiteltörleszt*, kredi taksit, rata credit, 대출, ln pmt, ln pymt
+    lns, mtg, mtge, homeloan, lending, hire purchase, auto finance, car finance, motor finance, baufinanz*, annuität*
+    sofortkredit, privatkredit, konsumkredit, wohnkredit, prêt, prêts, ech pret, crédit immobilier, crédit conso
+    cofidis, cetelem, sofinco, findomestic, agos ducato, compass banca, ptmo, prést, cuota crédito, crédito de consumo
+    crédito habitação, prestação, woonkrediet, *lening, terminbeløp, amortering, lainan*, lyhennys, kredyt, úvěr
+    törleszt*, rambursare credit, rata kredita, otplata, anuitet, obrok kredita, laenu*, paskol*, kredīta, kredisi
+    кредита, кредиту, ипотек*, δανείου, δάνειο, cicilan, angsuran, pinjaman, pembiayaan, khoản vay, สินเชื่อ, قرض
+    تمويل, הלוואה, משכנתא, 房贷, 房貸, 貸款, laen, huslån, studielån, forbrukslån, banklån, väikelaen`,
 
   /** What a card says of its repayment. */
   cardRepaid: `
@@ -161,43 +145,62 @@ export const transferWording = {
     ihre zahlung, zahlung erhalten, lastschrifteinzug, votre paiement, paiement merci, paiement reçu, pago recibido
     su pago, pagamento recebido, pagamento efetuado, pagamento ricevuto, directpay, 还款, 返済, ヘンサイ, payment recd
     direct debit received, ausgleich kreditkarte, uw betaling, betaling ontvangen, gracias por su pago
-    pagamento com sucesso, inbetalning tack, teşekkür ederiz`,
+    pagamento com sucesso, inbetalning tack, teşekkür ederiz, payment - thanks, thankyou, online payment thank
+    card repayment, zahlungseingang lsv, saldoausgleich, règlement relevé, abono pago, su abono, pagamento da fatura
+    incasso vorig, betalning mottagen, kiitos maksusta, hesaptan ödeme, ödemeniz için`,
 
   payment: `
-    payment, payments, pymt, pmt, epay, epayment, repayment, direct debit, dd, bpay, billpay, thank you, zahlung
-    einzahlung, zahlungseingang, *lastschrift, *ausgleich, abrechnung, einzug, lsv, paiement, règlement, prélèvement
-    prlv, pago, recibo, liquidación, ingreso, pagamento, pagto, pgto, addebito, betaling, incasso, geincasseerd
-    aflossing, *betalning, innbetaling, indbetaling, autogiro, maksu, suoritus, spłata, wpłata, splátka, úhrada, 支払
-    入金, 引落, befizetés, beszedés, plată, ödeme, pembayaran, platba, inkaso, 납부`,
+    payment, payments, pymt, pmt, epay, epayment, repayment, thank you, zahlung, einzahlung, zahlungseingang
+    *ausgleich, abrechnung, paiement, règlement, pago, liquidación, ingreso, pagamento, pagto, pgto, betaling
+    aflossing, *betalning, innbetaling, indbetaling, maksu, suoritus, spłata, wpłata, splátka, úhrada, 支払, 入金
+    befizetés, plată, ödeme, pembayaran, platba, 납부`,
+
+  /** How bills are collected or paid. */
+  directDebit: `
+    direct debit, dd, bpay, billpay, *lastschrift, einzug, lsv, prélèvement, prlv, recibo, addebito, incasso
+    geincasseerd, autogiro, 引落, beszedés, inkaso, ddr, ach debit, ach pmt, ppd, web id, preauthorized, pre-auth, pad
+    bill payment, bill pymt, debit order, giro, ecs, nach, ach d, bbps, jompay, autodebit, ebill, domiciliation
+    domiciliering, adeudo, domiciliación, domiciliado, débito automático, deb aut, deb automatico, débito direto, pac
+    pago de servicios, pago servicio, pagamento de serviços, pag serv, sdd, rid, avtalegiro, efaktura
+    betalingsservice, pbs, e-lasku, suoramaksu, polecenie zapłaty, csoportos, debitare directă, trajni nalog
+    otomatik ödeme, fatura, πάγια, הוראת קבע, 口座振替, 자동이체, payment by authority, magtape debit, debicheck, nach debit`,
 
   bankTransfer: `
     transfer, transfers, tfr, trf, xfer, trnsfr, standing order, so, sto, fpo, fpi, faster payment, faster payments
     wire, osko, ach, nach, imps, rtgs, *überweisung*, dauerauftrag, virement, vir, virt, transferencia, transf, ted
     pix, spei, bonifico, overboeking, overschrijving, överföring, overføring, overførsel, *siirto, przelew, převod
-    trvalý příkaz, átutalás, havale, 振込, 振替, 转账, 转入, 转出, 提现, 이체, sinpe, paynow, duitnow, instapay
-    utalás, перевод, переказ, μεταφορά`,
+    trvalý příkaz, átutalás, havale, 振込, 振替, 转账, 转入, 转出, 提现, 이체, sinpe, paynow, duitnow, instapay, utalás, перевод
+    переказ, μεταφορά, trsf, trnsf, transfr, tfer, ft, a/p, übertragung, ordre permanent, transfert, traspàs
+    trasferimento, doorlopende opdracht, överf, zlecenie stałe, állandó megbízás, virament, prijenos, prenos, nakazilo
+    ülekanne, püsikorraldus, pārskaitījums, pervedimas, превод, eft, pemindahan, chuyển khoản, chuyển tiền, โอนเงิน
+    تحويل, העברה, 轉帳, funds transfer, fund transfer, funds tfer, funds trf, bank transfer, traspaso
+    przelew wewnętrzny, transfer intern, transferencia interna`,
 
   toOrFrom: `to, from, vers, naar, till, från, til, fra`,
   topUp: `
-    top up, topped up, add money, added money, money added, add cash, reload, aufladung, ricarica, doładowanie
-    チャージ, 充值`,
+    top up, topped up, add money, added money, money added, add cash, reload, aufladung, ricarica, doładowanie, チャージ
+    充值, top-ups, cash in, load wallet, wallet load, add funds, added to wallet, add to balance, funding, aufladen
+    rechargement, recarga, carga saldo, ingreso de dinero, carregamento, opwaarderen, opwaardering, påfyllning, dobití
+    feltöltés, alimentare, yükleme, isi saldo, tambah nilai, nạp tiền, เติมเงิน, 충전, 儲值, 增值`,
 
   /** Paid both to fill a balance and to pay someone. */
   wallet: `
     paypal, venmo, cash app, apple cash, zelle, e-transfer, wise, transferwise, monzo, starling, n26, bunq, lydia
-    satispay, bizum, tikkie, swish, mercado pago, picpay, paytm, upi lite, wallet, postepay, prepagata, paypay
-    ペイペイ, 支付宝, 微信, mobilepay, twint, wero, payconiq, mb way, nequi, daviplata, yape, gcash, grabpay, paylah
-    papara, 카카오페이`,
+    satispay, bizum, tikkie, swish, mercado pago, picpay, paytm, upi lite, wallet, postepay, prepagata, paypay, ペイペイ
+    支付宝, 微信, mobilepay, twint, wero, payconiq, mb way, nequi, daviplata, yape, gcash, grabpay, paylah, papara, 카카오페이
+    ewallet, ovo, gopay, shopeepay, linkaja, tng, touch 'n go, bigpay, paymaya, momo, zalopay, truemoney, line pay
+    rakuten pay, 楽天ペイ, au pay, メルペイ, kyash, 네이버페이, 토스, payme, alipay, wechat, phonepe, mobikwik, amazon pay, m-pesa
+    opay, stc pay, skrill, neteller, payoneer, hype, ualá, tenpo, ininal, youtrip, prepaid card`,
 
-  bank: `
-    ${issuers}
-    bank, banco, banque, banca, credit union, building society, sparkasse, volksbank, raiffeisen, discover, fidelity
-    marcus, ally, sofi, ing, avanza, pankki, banka, bankası, sparebank*, sparekasse*
-    visa, mastercard, deposit, withdrawal, exchange, converted`,
+  banking: `visa, mastercard, deposit, withdrawal, exchange, converted`,
 
   /** Phrases that hold one of the words above and mean none of them. */
   unrelated: `
     savings bank, savings and loan, caisse d'épargne, caja de ahorros, cash and carry, cash converters, no fee
     fee free, interest free, tax return, atm milano, dépôt de garantie, to go, sin comisión, sans frais
-    visa debit card, sent from revolut, revolut user, revolut pay`,
+    visa debit card, sent from revolut, revolut user, revolut pay, savings & loan, savings credit union
+    ahorro y crédito, farmacias del ahorro, fondo nacional del ahorro, pensión alimenticia, pensão alimentícia
+    pension alimentaire, appel de fonds, fonds travaux, fond oprav, fundusz remontowy, health fund, home depot
+    office depot, food bank, gift card, card factory, 修繕積立, シュウゼンツミタテ, 基金会, 基金會, instandhaltungsrücklage
+    security deposit, cash sale, return flight, return ticket, day return, pad thai, ft worth, ft lauderdale`,
 }

@@ -113,7 +113,14 @@ function FilePreview({ id, file, choose, leave }: Props): ReactElement {
               shown ? (
                 chips
               ) : (
-                <PreviewHeader name={file.name} sheet={sheet} preview={preview} onChange={setChoices} onShow={show} />
+                <PreviewHeader
+                  name={file.name}
+                  sheet={sheet}
+                  preview={preview}
+                  onChange={setChoices}
+                  onEdit={editRow}
+                  onShow={show}
+                />
               )
             }
             onEdit={editRow}

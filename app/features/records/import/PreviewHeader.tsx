@@ -1,3 +1,4 @@
+import { formatAmount } from '@va/contract/money'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -12,11 +13,16 @@ import { Text } from '../../../ui/Text'
 import { size, space } from '../../../ui/theme'
 import { OptionRows } from './OptionRows'
 import { PreviewSummary } from './PreviewSummary'
+import type { EditRow } from './RowList'
 import { accountSettings, columnSettings, conventionSettings, type Change, type ImportSetting } from './settings'
 
-type Props = ComponentProps<typeof PreviewSummary> & { sheet: FileSheet; onChange: (change: Change) => void }
+type Props = ComponentProps<typeof PreviewSummary> & {
+  sheet: FileSheet
+  onChange: (change: Change) => void
+  onEdit: EditRow
+}
 
-export function PreviewHeader({ name, sheet, preview, onChange, onShow }: Props): ReactElement {
+export function PreviewHeader({ name, sheet, preview, onChange, onEdit, onShow }: Props): ReactElement {
   const [openName, open] = useState<string>()
   const accounts = accountSettings(preview.plan)
   const columns = columnSettings(sheet.columns, preview.plan.reading)
@@ -50,6 +56,7 @@ export function PreviewHeader({ name, sheet, preview, onChange, onShow }: Props)
               </Card>
             ),
         )}
+        <StandingPayments preview={preview} onEdit={onEdit} />
       </View>
       {accounts.length > 0 && <Group title="Import into">{accounts.map(toRow)}</Group>}
       <Group title="Columns">{columns.map(toRow)}</Group>
@@ -66,6 +73,31 @@ export function PreviewHeader({ name, sheet, preview, onChange, onShow }: Props)
       )}
     </View>
   )
+}
+
+const answers = [
+  { kind: 'spending', label: 'To someone else', detail: 'It counts as spending' },
+  { kind: 'transfer', label: 'To my own savings or account', detail: 'It counts as a transfer' },
+] as const
+
+function StandingPayments({ preview, onEdit }: Pick<Props, 'preview' | 'onEdit'>): ReactElement[] {
+  return preview.doubtful.flatMap((lines) => {
+    const { id, amount, currency, title, kind: chosen } = lines[0]?.record ?? {}
+    if (!amount || !currency) return []
+    const text = `Where do the ${lines.length} payments of ${formatAmount(amount, currency)} to “${title}” go?`
+    return (
+      <Card key={id} style={styles.question}>
+        <Text heading={2} variant="headline">
+          {text}
+        </Text>
+        <OptionRows
+          label={text}
+          options={answers.map(({ kind, ...words }) => ({ ...words, isChosen: kind === chosen, change: kind }))}
+          onChange={(kind) => lines.forEach(({ source }) => onEdit(source.number, { kind }))}
+        />
+      </Card>
+    )
+  })
 }
 
 function SettingRow({ setting, onPress }: { setting: ImportSetting; onPress: () => void }): ReactElement {

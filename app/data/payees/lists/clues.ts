@@ -1,0 +1,67 @@
+import { issuers } from './transfers'
+
+/** Words that settle nothing by themselves, but do with the sums and days of a payee's rows. Model-written. */
+export const clueWording = {
+  /** What those who keep others' money call themselves and their products. */
+  fund: `
+    fund, funds, invest*, asset man, asset management, asset mgmt, asset mgt, wealth*, securities, broker*, stockbrok*
+    portfolio*, nominee, nominees, custodian, trustees, capital markets, equities, shares, stocks, bonds
+    trading account, crypto*, bitcoin, bullion, pension*, retirement, provident, annuity, super, isa, sip, amc, mf
+    saver, saving, save, *fonds, fonds*, fond, fonder, fondo, fondos, fondi, fundo, fundos, fundusz*, rahasto*, *depot
+    aktie*, aksje*, osake*, vermögen*, *vorsorge*, bauspar*, geldanlage, anlage, kapitalforvaltning, kapitalanlage*
+    placement, placements, bourse, patrimoine, retraite, scpi, inversi*, valores, bolsa, gestora, sgiic, sgr
+    corredora, fiduciaria, afp, jubilación, previdên*, previdenz*, corretora, aporte, aportes, aportación, belegg*
+    pensioen*, pensjon*, eläke*, sijoit*, inwest*, tfi, makler*, emerytal*, penzij*, befektet*, nyugdíj*, pensii
+    yatırım, menkul, portföy, emeklilik, инвест*, брокер*, інвест*, επενδ*, sekuritas, השקעות, spar, spaar*, spara
+    spare, kraken, nutmeg, raisin, poems, racional, azimut, futu, voya, deka, lightyear, frankly, raiz, avanza
+    skandia, whitebox, cbus, stake.com.au, isk, cel, cdt, cma, rsp, avc, pias, tvc, roth, *super, maximiser
+    capital group, ra contribution`,
+
+  /** What people put money by for. */
+  goal: `
+    goals, goal, holiday, holidays, hols, vacation, travel, xmas, christmas, wedding, house deposit, new car
+    emergency, emergencies, buffer, reserve, reserves, nest egg, future, sinking, stash, pot, vault, urlaub*
+    reisekasse, ferien, puffer, polster, vacances, projet, projets, cagnotte, économies, vacaciones, viaje
+    emergencia*, colchón, reserva, meta, metas, vacanze, férias, viagem, vakantie*, potje, semester*, resa, ferie*
+    loma*, puskuri, wakacje, poduszka, rezerva, dovolená, nyaralás, tartalék, vacanță, tatil, отпуск, подушка
+    dana darurat, 비상금, 여행`,
+
+  card: `
+    card, cards, crd, cc, visa, mastercard, mc, diners, platinum, karte, carte, cartes, tarjeta*, tarj, tdc, tc, carta
+    cartão, kaart, kort, kortti, karta, karty, kártya, kart, kartı, kartica, kartice, kartu, карта, карты, κάρτα
+    κάρτας, カード, 카드, 卡費`,
+
+  bank: `
+    ${issuers}
+    bank, *bank, *banken, banco, banque, banca, banka, bankası, pankki, банк, τράπεζα, 銀行, 银行, 은행, ギンコウ, credit union
+    cu, fcu, building society, building soc, bldg soc, b soc, bs, *sparkasse, sparekasse*, raiffeisen*, sparda*
+    discover, fidelity, marcus, ally, sofi, ing, avanza, usaa, regions, huntington, citizens, tangerine, simplii
+    macquarie, st george, suncorp, bendigo, boq, asb, zopa, tandem, shawbrook, aldermore, cahoot, boi, ebs, consors
+    norisbank, bawag, erste, zkb, crédit agricole, crédit mutuel, caisse d'épargne, société générale, bnp, lcl, cic
+    boursorama, fortuneo, argenta, kbc, crelan, beobank, asn, sns, triodos, knab, nibc, sabadell, abanca, unicaja
+    ibercaja, cajamar, caja rural, caixa, cgd, millennium, bpi, montepio, intesa, fineco, bper, mediolanum, credem
+    seb, dnb, danske, jyske, nykredit, resurs, ikano, pko, pekao, alior, čsob, moneta, fio, otp, bcr, brd, garanti
+    ziraat, yapı kredi, enpara, banorte, inbursa, davivienda, bci, bcp, galicia, inter, c6, axis, idfc, indusind, cimb
+    rhb, posb, bca, mandiri, bni, bri, bdo, stanchart, standard chartered, hang seng, fnb, investec, enbd, adcb, fab
+    mashreq, al rajhi, leumi, hapoalim`,
+
+  /** Banks that are also filled by card. */
+  neobank: `
+    monzo, starling, wise, transferwise, n26, bunq, chime, koho, monese, vivid money, lunar, ualá, tymebank, youtrip`,
+
+  /** What a transfer to nothing but a number says beside it. */
+  account: `
+    account, acct, acc, a/c, no, nr, number, ref, online, mobile, internet, banking, app, web, net, netbank, ib, mb
+    m-banking, auto, automatic, scheduled, recurring, regular, monthly, periodic, funds, external, outgoing, out
+    debit, withdrawal, conf, confirmation, konto, kto, auf, an, iban, compte, cpte, permanent, périodique, émis
+    cuenta, cta, a, periódica, programada, automática, conto, conta, para, rekening, periodieke, automatische, stående
+    fast, oppdrag, via, mobil, nettbank, tili, tilille, rachunek, na, účet, számla, cont, hesap, счет, на
+    funds transfer, fund transfer, funds tfer, funds trf, bank transfer, ke, sepa, canal electronic, i-bank, e-banking
+    federal, first, national, the, des, der, les, del, per, for, ltd, plc, gmbh, inc, eur, usd, gbp`,
+
+  /** Ways of paying someone else, whose name may be missing. */
+  toPerson: `
+    zelle, venmo, e-transfer, e-tfr, interac, cash app, third party, 3rd party, terceros, tercero, terceiros, spei
+    pix, bizum, swish, vipps, mobilepay, twint, tikkie, mb way, blik, upi, paynow, duitnow, promptpay, sinpe, yape
+    plin, cheque, check, chq, traspaso a terceros, traspaso a otros bancos`,
+}

@@ -1,0 +1,52 @@
+import { builtInCategories, type Category } from './bankRow'
+import { bankCategories, broadCategories, merchantCodes } from './lists/bankCategories'
+import { exactFinder, labelled, phrasesIn } from './phrases'
+import { recognisePayee } from './recognisePayee'
+
+const categoryOfName = exactFinder([
+  ...labelled(bankCategories),
+  ...builtInCategories.map((name): [string, Category] => [name, name]),
+])
+const categoriesWithin = exactFinder(
+  broadCategories.flatMap(([within, names]) => phrasesIn(names).map((name): [string, Category[]] => [name, within])),
+)
+const codeRanges = labelled(merchantCodes).map(([range, category]) => ({
+  first: range.slice(0, 4),
+  last: range.slice(-4),
+  category,
+}))
+
+const longestName = 200
+// "Bars, cafés & restaurants", "Gas y luz"
+const joiningWord = /[,&+・、]| (?:and|und|et|y|e|en|och|og|ja|i|a|és|ve|și|и|та|και|dan) /i
+
+/** A name that the list lacks may hold a telling word, as "Assurance habitation" does. */
+function categoryOfWords(name: string): Category | undefined {
+  const { category, evidence } = recognisePayee(name, name)
+  return evidence === 'purpose' || evidence === 'trade' ? category : undefined
+}
+
+/** "Fuel and parking" is Transport. "Education and health" is whichever of the two the payee is `listed` under. */
+function categoryOfParts(name: string, listed?: Category): Category | undefined {
+  const names = name.split(joiningWord)
+  const parts = new Set(names.map((part) => categoryOfName(part) ?? categoryOfWords(part)))
+  if (listed && (parts.has(listed) || names.some((part) => categoriesWithin(part)?.includes(listed)))) return listed
+  if (parts.has('Eating out')) parts.delete('Coffee')
+  if ([...parts][0]) parts.delete(undefined)
+  return parts.size === 1 ? [...parts][0] : undefined
+}
+
+/**
+ * Our category for a bank's own, or for a merchant category code, where they plainly mean the same. In a path such as
+ * "Food & Dining:Groceries", the narrowest part that we know decides. Where the bank's takes in several of ours, as
+ * "Home" does, the one that the payee is `listed` under chooses among them.
+ */
+export function translateCategory(cell: string, listed?: Category): Category | undefined {
+  const code = /^(?:mcc\W*)?(\d{4})\b/i.exec(cell.trim())?.[1]
+  const narrowed = (name: string): Category | undefined => categoriesWithin(name)?.find((each) => each === listed)
+  if (code) return narrowed(code) ?? codeRanges.find(({ first, last }) => first <= code && code <= last)?.category
+  if (!cell || cell.length > longestName) return undefined
+  const steps = cell.split(/[:>/|-]/).reverse()
+  const named = (name: string): Category | undefined => narrowed(name) ?? categoryOfName(name)
+  return named(cell) ?? steps.map((name) => named(name) ?? categoryOfParts(name, listed)).find(Boolean)
+}
