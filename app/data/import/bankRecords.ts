@@ -15,7 +15,7 @@ const noCategory =
   /^([^\p{L}]*|general|none|n\/a|unknown|unassigned|pending|nezařazen.|기타|其他|その他|未分類|прочее|другое|інше|λοιπά|lainnya)$|^(others?|misc\w*|sonstige\w?|autres?|divers\w*|otr[oa]s|varios|outr[oa]s|altr[oe]|overige?|inne|varie|övrigt|annet|andet|muut?|ostatn.|egyéb|diğer|altele|ostalo)( |$)|[ck]at[eé]g[oó]r|class?ifi/iu
 /** Some banks' "category" says only how the money moved. */
 const wayOfPaying =
-  /^(payments?|(outgoing|external) transfers?|para transferi|(bank |money )?transfers?|überweisungen|virements? émis|overboekingen|överföring(ar)?|переводы|перекази|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)$/i
+  /^(payments?|refunds?|remboursements?|erstattung(en)?|devoluciones|rimborsi|(outgoing|external) transfers?|para transferi|(bank |money )?transfers?|überweisungen|virements? émis|overboekingen|överföring(ar)?|переводы|перекази|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)$/i
 
 /** `isKept` names the file's categories that stay as written. The others become ours where they plainly mean the same. */
 export async function createDescriber(isKept: (category: string) => boolean): Promise<(row: BankRow) => FromBank> {
@@ -34,16 +34,18 @@ export async function createDescriber(isKept: (category: string) => boolean): Pr
     return read.get(key)
   }
   return (row) => {
-    const { kind, payee, category, wording, clue } = describe(row)
+    const { kind, payee, category, wording, clue, isTentative } = describe(row)
     const stated = (row.category ?? row.subcategory) ? statedAs(row, category) : undefined
     // "Other" gives way to what the payee tells, but is still more than nothing.
     const vague = !stated && row.category && /^(general|other|misc)/i.test(row.category) ? row.category : undefined
+    const isBroad = stated && !category && stated !== 'Housing' && statedAs(row, 'Housing') === 'Housing'
     return {
       kind,
       payee: truncate(payee, limits.recordTitleCharacters).trim(),
       category: stated ?? category ?? vague,
       isStated: stated ? true : undefined,
-      wording: wording ?? (category && row.direction === 'out' ? 'trader' : undefined),
+      isTentative: isBroad || (isTentative && !stated) || undefined,
+      wording: wording ?? (category && !isTentative && row.direction === 'out' ? 'trader' : undefined),
       clue,
     }
   }

@@ -16,13 +16,21 @@ type Guess = Pick<FromBank, 'guessedKind' | 'guessedCategory'>
 /** Twice may be chance. */
 const habit = 3
 /** Shares of the money that comes in. */
-const share = { wages: 0.25, home: 0.1, homeOrSavings: 0.16, card: 0.02, bill: 0.06, subscription: 0.015 }
+const share = {
+  wages: 0.25,
+  home: 0.1,
+  homeOrSavings: 0.16,
+  card: 0.02,
+  unknownCard: 0.08,
+  bill: 0.06,
+  subscription: 0.015,
+}
 
 const total = (rows: UserRecord[]): number => rows.reduce((sum, { amount = 0 }) => sum + amount, 0)
 const usual = (rows: UserRecord[]): number => total(rows) / rows.length
 const nameOf = (row?: UserRecord): string => row?.bank?.payee ?? ''
 const partyOf = (row: UserRecord): string => `${row.accountId} ${row.currency} ${nameOf(row).toLowerCase()}`
-const monthOf = ({ date, currency }: UserRecord): string => date.slice(0, 7) + currency
+const monthOf = ({ date, currency }: UserRecord): string => `${currency}${date.slice(0, 7)}`
 const isOut = ({ direction }: UserRecord): boolean => direction === 'out'
 const isIn = ({ direction }: UserRecord): boolean => direction === 'in'
 /** A sum that someone chose, such as 40 or 1,250, in a currency of any size. */
@@ -30,15 +38,15 @@ const isRound = ({ amount }: UserRecord): boolean => Number(amount) % 500 === 0 
 const isNear = (size: number) => (row: UserRecord) => Math.abs(total([row]) / size - 1) < 0.1
 const isSteady = (rows: UserRecord[]): boolean => rows.every(isNear(usual(rows)))
 const hasClue = ({ bank }: UserRecord, ...clues: FromBank['clue'][]): boolean => clues.includes(bank?.clue)
-const looksSaved = (row: UserRecord): boolean =>
-  hasClue(row, 'saving') ? total([row]) % 50 === 0 : isRound(row) && hasClue(row, 'account', 'bank', 'card')
+const looksSaved = (row: UserRecord): boolean => isRound(row) && hasClue(row, 'fund', 'goal', 'account', 'bank', 'card')
 
-const spentOn = new Set<string | undefined>(builtInCategories)
+// Banks file a card's repayment under Bills too.
+const spentOn = new Set<string | undefined>(builtInCategories.filter((name) => name !== 'Bills'))
 
 /** Neither its words nor its other side have said what it is. */
 const isOpen = ({ bank }: UserRecord): boolean =>
   bank?.relatedAs !== 'transfer' &&
-  !spentOn.has(bank?.category) &&
+  (bank?.isTentative ?? !spentOn.has(bank?.category)) &&
   (bank?.wording ?? 'possibleTransfer') === 'possibleTransfer'
 
 /** Most rows are odd sums paid to known traders, on which no pattern rests. `tellingBeyond` must find all the others. */
@@ -71,9 +79,11 @@ function comesEvery(period: number, rows: UserRecord[]): boolean {
 const isMonthly = (rows: UserRecord[]): boolean => comesEvery(30.5, rows)
 const isRegular = (rows: UserRecord[]): boolean => isMonthly(rows) || comesEvery(14, rows) || comesEvery(7, rows)
 
+const isStanding = (rows: UserRecord[]): boolean => isRegular(rows) || comesEvery(105, rows)
+
 /** One party's payments that come again and again at much the same size. */
 const standingIn = (paid: UserRecord[]): UserRecord[][] =>
-  isSteady(paid) && isRegular(paid) ? [paid] : [...groupBy(paid, ({ amount }) => amount).values()].filter(isRegular)
+  isSteady(paid) && isRegular(paid) ? [paid] : [...groupBy(paid, ({ amount }) => amount).values()].filter(isStanding)
 
 /** The rows whose amount goes both out and in. They are few, which keeps pairing them cheap. */
 function goingBothWays(rows: UserRecord[]): UserRecord[] {
@@ -109,15 +119,17 @@ async function paidBack(rows: UserRecord[]): Promise<UserRecord[]> {
   return [...pairs.keys()]
 }
 
-/** How large some rows are beside what came into the main account in their months. With nothing in, it is NaN. */
+/** How large some rows are beside what came into the main account over their months. With nothing in, it is NaN. */
 type Scale = (rows: UserRecord[]) => number
 
 function scaleOf(all: UserRecord[]): Scale {
   const accounts = [...groupBy(all.filter(isIn), ({ accountId }) => accountId).values()].map(
     (rows) => new Map([...groupBy(rows, monthOf)].map(([month, some]) => [month, total(some)])),
   )
+  const allMonths = [...new Set(accounts.flatMap((sums) => [...sums.keys()]))]
   return (rows) => {
-    const months = [...new Set(rows.map(monthOf))]
+    const own = rows.map(monthOf).sort()
+    const months = allMonths.filter((month) => month >= (own[0] ?? '') && month <= (own.at(-1) ?? ''))
     const received = accounts.map((sums) => months.reduce((sum, month) => sum + (sums.get(month) ?? 0), 0))
     return total(rows) / (Math.max(0, ...received) || Number.NaN)
   }
@@ -155,12 +167,33 @@ function likeThoseMarked(open: UserRecord[]): UserRecord[] {
   return marked.length < habit ? [] : open.filter((row) => marked.some(({ amount }) => amount === row.amount))
 }
 
+const cardNumber = /\b[3-5]\d{3}[\d*x ]{7,11}\d{4}\b/i
+const mayBeCard = (row: UserRecord): boolean =>
+  hasClue(row, 'bank', 'card') || (!!row.bank?.wording && cardNumber.test(row.bankText ?? ''))
+
 /** A bank that takes another sum each month is settling a card: a loan's instalments are alike. */
 function settlingACard(open: UserRecord[], scale: Scale): UserRecord[] {
-  const paid = open.filter((row) => isOut(row) && hasClue(row, 'bank', 'card'))
-  const instalments = new Set(standingIn(paid.filter((row) => hasClue(row, 'bank'))).flat())
+  const paid = open.filter((row) => isOut(row) && (mayBeCard(row) || hasClue(row, 'debit')))
+  const instalments = new Set(standingIn(paid.filter((row) => !hasClue(row, 'card'))).flat())
   const bills = paid.filter((row) => !instalments.has(row))
-  return isMonthly(bills) && scale(bills) >= share.card ? bills : []
+  if (!isMonthly(bills)) return []
+  if (bills.every(mayBeCard)) return scale(bills) >= share.card ? bills : []
+  // No other bill is both this large and this uneven.
+  const sizes = bills.map(({ amount = 0 }) => amount)
+  return Math.max(...sizes) > 2 * Math.min(...sizes) && scale(bills) >= share.unknownCard ? bills : []
+}
+
+/** What goes to a fund, to a goal or to a bank, or to an account with no name, once rent and cards are ruled out. */
+function saved(paid: UserRecord[], standing: UserRecord[]): UserRecord[] {
+  const instalments = new Set(standing.filter((row) => !isRound(row)))
+  const toAccounts = paid.filter((row) => hasClue(row, 'account') && !instalments.has(row))
+  // Where they are many, the file has left out its payees.
+  const isRare = toAccounts.length <= 2 * new Set(toAccounts.map(monthOf)).size
+  const found = new Set([
+    ...paid.filter((row) => hasClue(row, 'fund') || looksSaved(row)),
+    ...(isRare ? toAccounts : []),
+  ])
+  return found.size >= habit ? [...found] : []
 }
 
 /** What keeps coming into a card from someone who was never paid with it repays the card. */
@@ -234,9 +267,7 @@ async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<Use
   const allStanding = unexplained.flatMap(({ standing }) => standing)
   mark(findHousing(allStanding, rows, scale), { guessedCategory: 'Housing' })
   for (const { paid, standing } of unexplained) {
-    // Rows that name only an account may each go to another, so there only the standing ones count.
-    const saved = paid.filter((row) => looksSaved(row) && isRound(row) && !hasClue(row, 'account'))
-    mark([...(saved.length >= habit ? saved : []), ...standing.flat().filter(looksSaved)], transfer)
+    mark(saved(paid, standing.flat()), transfer)
     const guessedCategory = monthlyCategory(paid, scale)
     if (guessedCategory) mark(paid, { guessedCategory })
   }

@@ -63,8 +63,9 @@ export function withRules(record: UserRecord, all: Rules): UserRecord {
   const payee = own.includes('payee') ? record.payee : (name ?? bank?.payee ?? record.payee) || undefined
   const kind = own.includes('kind') ? record.kind : (ruledKind ?? bankKind ?? record.kind)
   const isSpent = kind === 'spending' || kind === 'refund'
-  const bankCategory =
-    isSpent || (kind === 'income' && bank?.isStated) ? (bank?.category ?? bank?.guessedCategory) : undefined
+  const told =
+    bank?.isTentative && bank.guessedCategory === 'Housing' ? 'Housing' : (bank?.category ?? bank?.guessedCategory)
+  const bankCategory = isSpent || (kind === 'income' && bank?.isStated) ? told : undefined
   const ruledCategory = kind === 'transfer' ? undefined : found.find((rule) => rule.category)?.category
   return {
     ...record,

@@ -51,9 +51,11 @@ const FromBank = type({
   'category?': textUpTo(limits.recordCategoryCharacters),
   /** The file itself gave the category. */
   'isStated?': 'true',
+  /** The category rests on a stray word, or on a broad one of the file's such as "Home". It gives way to a found rent. */
+  'isTentative?': 'true',
   'wording?': "'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'fee' | 'cash' | 'trader'",
   /** What the words hint at, where they settle nothing. */
-  'clue?': "'saving' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit'",
+  'clue?': "'fund' | 'goal' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit'",
   /** The bank's own id for the row. */
   'id?': 'string <= 100',
   'counterparty?': 'string <= 100',

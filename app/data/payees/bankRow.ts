@@ -27,7 +27,7 @@ export type Wording = 'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'f
  * What words hint at without settling it: a goal or a fund, a card, a bank as the payee, a transfer to nothing but an
  * account, one whose payee was not found in the text, a loan, a direct debit. The sums and days of the payee's rows decide.
  */
-export type Clue = 'saving' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit'
+export type Clue = 'fund' | 'goal' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit'
 
 export type RowDescription = {
   /** The name that a person would say. Empty if the row has no words. */
@@ -38,6 +38,8 @@ export type RowDescription = {
   category?: Category
   wording?: Wording
   clue?: Clue
+  /** The category rests on a name that may be someone else's. */
+  isTentative: boolean
   /** The kind to preselect, before any pairing. */
   kind: 'spending' | 'refund' | 'income' | 'transfer'
 }

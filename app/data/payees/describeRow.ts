@@ -2,7 +2,7 @@ import { type BankRow, type Category, type RowDescription, type Wording } from '
 import { cleanName } from './cleanName'
 import { keyOf, withoutNumbers } from './phrases'
 import { indexWording, isWording, readWording } from './readWording'
-import { indexPayees, type Payee, recognisePayee } from './recognisePayee'
+import { highStreet, indexPayees, isTentative, isTrader, type Payee, recognisePayee } from './recognisePayee'
 
 export { translateCategory } from './translateCategory'
 
@@ -36,16 +36,27 @@ function payeeOf({ memo, type }: BankRow, text: string, name: string): Payee {
   return inType?.evidence === 'purpose' ? { ...inType, name } : known
 }
 
-/** On a transfer, "Holiday" is a goal as likely as a trip, and "Hema" a person rather than a shop. */
-function isByChance({ evidence, category }: Payee, { wording, clue }: Partial<RowDescription>): boolean {
-  if (evidence !== 'hint' && evidence !== 'aside') return false
-  if (clue === 'saving' || clue === 'account' || (clue === 'card' && category !== 'Housing')) return true
-  return evidence === 'aside' && wording === 'possibleTransfer' && clue !== 'debit' && category === 'Shopping'
+/** On a transfer, "Holiday" is a goal as likely as a trip, and "Albert" a person rather than a shop. */
+function isByChance(payee: Payee, { wording, clue }: Partial<RowDescription>): boolean {
+  const { evidence, category } = payee
+  if (isTrader(payee)) return false
+  if (clue === 'fund' || clue === 'goal' || clue === 'account' || (clue === 'card' && category !== 'Housing'))
+    return true
+  const isSent = wording === 'possibleTransfer' && clue !== 'debit'
+  if (evidence === 'opening') return highStreet.has(category) ? isSent : clue !== 'debit'
+  return evidence === 'aside' && isSent && category === 'Shopping'
+}
+
+/** Where the first cell says only how the money moved, the name is in the next. */
+function nameIn(text: string, memo?: string): ReturnType<typeof cleanName> {
+  const first = cleanName(text)
+  const next = memo && isWording(first.name) ? cleanName(memo) : undefined
+  return next?.name && !next.namesNobody ? next : first
 }
 
 function describe(row: BankRow): RowDescription {
   const text = row.memo ? `${row.text} | ${row.memo}` : row.text
-  const { name, namesNobody } = cleanName(text)
+  const { name, namesNobody } = nameIn(text, row.memo)
   const known = payeeOf(row, text, name)
   const { wording, clue } = readWording(row, known, namesNobody)
   const kind = kindOf(wording, row)
@@ -55,6 +66,7 @@ function describe(row: BankRow): RowDescription {
     category,
     wording,
     clue,
+    isTentative: isTentative(known),
     kind,
   })
   // A cash machine at Tesco, a fee on a purchase there and Tesco Bank must not join the shop's rows.

@@ -6,7 +6,7 @@ import { categoryCells, kindWording, typeCells } from './lists/kinds'
 import { savingWording } from './lists/savings'
 import { transferWording } from './lists/transfers'
 import { bankWords, exactFinder, labelled, longestOnly, phraseFinder } from './phrases'
-import type { Payee } from './recognisePayee'
+import { isTentative, isTrader, type Payee } from './recognisePayee'
 
 const signs = { ...kindWording, ...transferWording, ...savingWording, ...clueWording }
 type Sign = keyof typeof signs | keyof typeof categoryCells
@@ -15,7 +15,15 @@ type Says = (...signs: Sign[]) => boolean
 const { add, find: findSigns } = phraseFinder<Sign>()
 export const indexWording = (): Promise<void> => inSlices(labelled(signs), ([phrase, sign]) => add(phrase, sign))
 
-const signsOf = (text: string): Sign[] => longestOnly(findSigns(bankWords(text))).map(({ meaning }) => meaning)
+/** A hint hides no other word, and is itself hidden only by a longer hint or an unrelated phrase. */
+function signsOf(text: string): Sign[] {
+  const matches = findSigns(bankWords(text))
+  const hints = matches.filter(({ meaning }) => meaning in clueWording || meaning === 'unrelated')
+  const others = matches.filter(({ meaning }) => !(meaning in clueWording))
+  return [...longestOnly(others), ...longestOnly(hints)].map(({ meaning }) => meaning)
+}
+
+const signOfName = exactFinder(labelled({ oneself: transferWording.oneself }))
 const signOfType = exactFinder(labelled<Sign>(typeCells))
 const signOfCategory = exactFinder(labelled<Sign>(categoryCells))
 
@@ -88,8 +96,6 @@ const signOfPath = (cell: string): Sign | undefined =>
     .reverse()
     .find(Boolean) ?? (signsOf(cell).some((sign) => ['savings', 'pension', 'fund'].includes(sign)) ? 'fund' : undefined)
 
-const isTrader = ({ evidence }: Payee): boolean => evidence !== undefined && evidence !== 'hint' && evidence !== 'aside'
-
 function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   const { direction, isCard } = row
   const { evidence, category } = payee
@@ -99,7 +105,10 @@ function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   if (says('pension') && !says('purchase') && (!isTrader(payee) || category === 'Bills')) return true
   if (evidence === 'purpose') return false
   if (says('topUp') && says('wallet') && (evidence !== 'name' || signsOf(payee.name).includes('wallet'))) return true
+  const isInsurer = category === 'Bills' && (evidence === 'name' || evidence === 'mention')
+  if (isInsurer && says('fund', 'savings') && !says('purchase')) return true
   if (evidence === 'name') return !isCard && says('creditCard') && says('directDebit') && category !== 'Bills'
+  if (says('oneself') && signOfName(payee.name)) return says('bankTransfer', 'toOrFrom', 'toPerson')
   if (says('topUp') && direction === 'in' && !evidence) return !says('payment') || !says('toOrFrom')
   if (says('broker')) return !isTrader(payee) || (evidence !== 'trade' && says('savings', 'fund'))
   // "Visa card payment" by direct debit settles a card.
@@ -120,7 +129,14 @@ function wordingOut(says: Says, payee: Payee, row: BankRow): Wording | undefined
   const isCash = says('cash') || isAtMachine || (says('withdrawal') && !payee.category)
   if (isCash) return says('fee') ? 'fee' : 'cash'
   const isForSomething = payee.category && (isTrader(payee) || payee.category !== 'Bills')
-  if (says('fee', 'charge', 'interest') && !isForSomething && !says('ownTransfer', 'loan', 'pension')) return 'fee'
+  // With a payment address, "fees" is the payer's own note.
+  if (
+    says('fee', 'charge', 'interest') &&
+    !row.text.includes('@') &&
+    !isForSomething &&
+    !says('ownTransfer', 'loan', 'pension')
+  )
+    return 'fee'
   return isOwnMoney(says, payee, row) ? 'transfer' : undefined
 }
 
@@ -140,12 +156,14 @@ function wordingIn(says: Says, payee: Payee, row: BankRow, namesNobody: boolean)
   if (says('cardRepaid') && !payee.category) return 'transfer'
   if (says('purchase', 'bankFee')) return 'refund'
   const isFromShop =
-    shops.has(payee.category) && payee.evidence !== 'aside'
+    shops.has(payee.category) && !isTentative(payee)
       ? isNamed || !says('bankTransfer', 'toOrFrom', 'wallet')
       : isNamed && (payee.category === 'Bills' || payee.category === 'Health')
   if (says('inflow') && !(isFromShop && isNamed)) return 'income'
   return isFromShop && !says('directCredit') ? 'refund' : undefined
 }
+
+const isBank = (name: string): boolean => signsOf(name).some((sign) => sign === 'bank' || sign === 'neobank')
 
 function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean): Clue | undefined {
   if (says('loan')) return 'loan'
@@ -153,11 +171,12 @@ function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean
   const inName = signsOf(name)
   if (says('purchase') && !says('directDebit'))
     return inName.includes('neobank') ? 'bank' : namesNobody && says('card') ? 'card' : undefined
-  if (says('fund') || (says('goal') && !says('toPerson'))) return 'saving'
+  if (says('fund')) return 'fund'
   // A payment to a person may name only their bank.
   if (says('toPerson')) return undefined
+  if (says('goal')) return 'goal'
   if (inName.includes('card') || (says('card') && says('directDebit'))) return 'card'
-  if ((inName.includes('bank') || inName.includes('neobank')) && unknownWords(name) < 2) return 'bank'
+  if (isBank(name) && (unknownWords(name) < 2 || isBank(name.split(' ')[0] ?? ''))) return 'bank'
   if (says('directDebit')) return 'debit'
   if (!says('bankTransfer') || says('wallet')) return undefined
   if ((namesNobody || isWording(name)) && namesNobodyAtAll(row)) return 'account'

@@ -16,9 +16,15 @@ import { carriers } from './lists/travel'
 import { addTo, bankWords, keyOf, labelled, longestOnly, type Match, phraseFinder } from './phrases'
 
 /** What can tell a category, strongest first: "TESCO PETROL" is fuel, but "TESCO HOSPITAL" is a Tesco. */
-const strengths = ['purpose', 'name', 'brand', 'trade', 'mention', 'hint', 'aside'] as const
+const strengths = ['purpose', 'name', 'brand', 'trade', 'mention', 'hint', 'aside', 'opening'] as const
 type Evidence = (typeof strengths)[number]
 export type Payee = { name: string; category?: Category; evidence?: Evidence }
+
+/** Whether more than a stray word tells what was paid for. */
+export const isTrader = ({ evidence }: Payee): boolean =>
+  !!evidence && strengths.indexOf(evidence) < strengths.indexOf('hint')
+
+export const isTentative = ({ evidence }: Payee): boolean => evidence === 'aside' || evidence === 'opening'
 
 type Entry = {
   role: Evidence | 'branch' | 'street' | 'misleading'
@@ -33,13 +39,13 @@ const shortestHint = 4
 // "盒马" or "ファミマ", but not "イオン", which is also part of "ライオン".
 const distinctiveInAsia = /[一-鿿]{2}|[ァ-ヺ가-힣]{4}/
 const shortestCutOff = 10
-const highStreet = new Set<Category | undefined>(['Groceries', 'Shopping', 'Transport'])
+export const highStreet = new Set<Category | undefined>(['Groceries', 'Shopping', 'Transport'])
 
 const shortestCutWord = 7
 
 const { add, find: findEntries } = phraseFinder<Entry>()
 const longNames = new Map<string, { key: string; entry: Entry }[]>()
-const gluedNames = new Map<string, { key: string; category: Category }[]>()
+const gluedNames = new Map<string, { key: string; entry: Entry }[]>()
 /** The openings of long telling words. One that two categories share tells nothing. */
 const cutWords = new Map<string, Category | undefined>()
 
@@ -61,13 +67,14 @@ function addKnownName([line, category]: [string, Category]): void {
     if (!key.endsWith('s')) add(`${key}s`, entry)
     const squeezed = key.replace(/(?!^)[aeiou]/g, '')
     if (squeezed.length >= 7) add(squeezed, entry)
-    if (key.length >= 9 || category === 'Subscriptions') addTo(gluedNames, key.slice(0, 7), { key, category })
+    if (key.length >= 9 || category === 'Subscriptions') addTo(gluedNames, key.slice(0, 7), { key, entry })
   }
 }
 
 function gluedHint(word: string): Entry | undefined {
   const found = gluedNames.get(word.slice(0, 7))?.find(({ key }) => word !== key && word.startsWith(key))
-  return found && { role: 'hint', category: found.category }
+  const { category, name } = found?.entry ?? {}
+  return category && { role: 'hint', category, name: category === 'Subscriptions' ? name : undefined }
 }
 
 /** Nobody has sifted the brands for ordinary words and surnames, so a short one counts only as the whole name. */
@@ -138,7 +145,9 @@ export function recognisePayee(text: string, cleaned: string): Payee {
     const opensName = start <= nameStart && end > nameStart
     const isWholeName =
       end >= nameEnd || follows('branch', end) || (meaning.role === 'name' && trade?.start === end && !isOtherTrade)
-    if (opensName) return !meaning.alone || isWholeName ? [match] : []
+    if (opensName && (!meaning.alone || isWholeName)) return [match]
+    const mayOpen = meaning.role === 'name' && end - start > 2
+    if (opensName) return mayOpen ? [{ ...match, meaning: { role: 'opening', category: meaning.category } }] : []
     const isBranch =
       meaning.role === 'name' && highStreet.has(meaning.category) && end - start > 2 && letters.startsWith('000', end)
     if (meaning.alone && !isBranch) return []
@@ -152,6 +161,10 @@ export function recognisePayee(text: string, cleaned: string): Payee {
 
   const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key)]
   if (!entries.some((entry) => entry?.category)) entries.push(cutHint(cleaned), ...words.map(gluedHint))
+  // A shop's subscription is named further on: "AMAZON EU … AMZNPrime".
+  const service = entries.find((entry) => entry?.role === 'mention' && entry.name)
+  if (service?.name && service.name.startsWith(entries[0]?.name ?? '\0'))
+    return { name: service.name, category: service.category, evidence: 'name' }
   for (const evidence of strengths) {
     const entry = entries.find((candidate) => candidate?.role === evidence)
     if (!entry) continue

@@ -46,7 +46,10 @@ export function translateCategory(cell: string, listed?: Category): Category | u
   const narrowed = (name: string): Category | undefined => categoriesWithin(name)?.find((each) => each === listed)
   if (code) return narrowed(code) ?? codeRanges.find(({ first, last }) => first <= code && code <= last)?.category
   if (!cell || cell.length > longestName) return undefined
-  const steps = cell.split(/[:>/|-]/).reverse()
+  const steps = cell
+    .split(/[:>/|-]/)
+    .reverse()
+    .flatMap((step) => step.split(/[()]/))
   const named = (name: string): Category | undefined => narrowed(name) ?? categoryOfName(name)
   return named(cell) ?? steps.map((name) => named(name) ?? categoryOfParts(name, listed)).find(Boolean)
 }

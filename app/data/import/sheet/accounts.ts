@@ -54,7 +54,7 @@ const personsName = /^(?:[\p{L}.'&/-]+,? ){1,6}[\p{L}.'-]+$/u
 /** Those whom a file names as the account's holders: above the table, in a column, or as the payer of what goes out. */
 export function holdersIn(
   { titleRows, columns, known }: Sheet,
-  { payer }: ChosenColumns,
+  { payer, title }: ChosenColumns,
   rows: StatementRow[],
 ): string[] {
   // Many banks print the name with no label. Other words taken for one do no harm, since no payee is called by them.
@@ -68,8 +68,13 @@ export function holdersIn(
     ...lines.flatMap(([, ...cells]) => (cells.length > 1 ? cells.join(' ') : [])).filter(mayBeName),
   ]
   const paid = rows.filter(({ direction }) => direction === 'out')
+  const isOneName = (column: Column): boolean =>
+    column !== title &&
+    paid.length >= 10 &&
+    new Set(column.cells.filter(Boolean)).size === 1 &&
+    column.cells.filter(mayBeName).length > column.cells.length / 2
   const listed = columns
-    .filter((column) => column === payer || namesHolder(column.heading) || namesOwnAccount(column))
+    .filter((column) => column === payer || namesHolder(column.heading) || namesOwnAccount(column) || isOneName(column))
     .map(({ index }) => [...new Set(paid.map(({ source }) => cellAt(source, index).slice(0, 200)))].filter(Boolean))
   // A column of many names has the holders of the other parties' accounts.
   return [

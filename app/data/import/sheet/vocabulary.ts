@@ -63,7 +63,7 @@ const words = {
     buchungstext, libellé*, intitulé, concepto, histórico, lançamento, causale, *omschrijving*, beskriv*, rubrik,
     forklaring, opis*, tytuł*, popis*, açıklama, keterangan, описание, περιγραφή, *摘要*, *内容*, *商品*, *적요*,
     내용`),
-  note: anyOf(`note*, memo, comment*, remark*, reference, verwendungszweck, notiz*, bemerkung*, nota, notas,
+  note: anyOf(`note*, memo, comment*, remark*, reference, ref[1-3], verwendungszweck, notiz*, bemerkung*, nota, notas,
     *mededeling*, viesti, zpráva, poznámka, közlemény, комментарий, назначение, メモ, 備考, 备注`),
   category: anyOf('categor*, *kategor*, категор*, κατηγορία, カテゴリ*, 大項目, *分类*, *分類*, 类别, 분류'),
   subcategory: anyOf(`subcategor*, sub categor*, sous catégorie, sottocategoria, unterkategorie, underkategori,

@@ -42,10 +42,11 @@ export const americas: ByCategory = {
     The Fresh Market, Central Market, New Seasons, PCC?, Lunds, Total Wine, BevMo, Thrive Market, Misfits Market
     Shipt, Atlantic Superstore, Your Independent Grocer, Thrifty Foods, T&T, Calgary Co-op, Adonis?, Voilà?
     Bodega Aurrera = aurrera, City Market, Tiendas 3B, Alsuper, Calimax, S-Mart, Olímpica, Tiendas Ara = ara?, D1?
-    Colsubsidio, Alkosto, Makro, PriceSmart, Santa Isabel?, Hiper Líder = express de lider = lider express, Acuenta
-    Disco?, Vea?, Changomas, La Anónima, Wong?, Vivanda, Tambo?, Mass?, Tienda Inglesa, Devoto, Ta-Ta, Supermaxi
-    Mi Comisariato, Automercado, Más x Menos, Palí?, Extra Hiper, Sonda?, St Marche, Oba Hortifruti, Zona Sul
-    Prezunic, Mundial?, Muffato, Condor Super, Supermercados BH, Grupo Mateus, Fort Atacadista, Tenda Atacado`,
+    Colsubsidio, Alkosto, Makro, PriceSmart, Santa Isabel? = sta isabel
+    Hiper Líder = express de lider = lider express, Disco?, Vea?, Changomas, La Anónima, Wong?, Vivanda, Tambo?, Mass?
+    Tienda Inglesa, Devoto, Ta-Ta, Supermaxi, Mi Comisariato, Automercado, Más x Menos, Palí?, Extra Hiper, Sonda?
+    St Marche, Oba Hortifruti, Zona Sul, Prezunic, Mundial?, Muffato, Condor Super, Supermercados BH, Grupo Mateus
+    Fort Atacadista, Tenda Atacado, Bodega aCuenta, Tiendas D1 = tienda d1`,
 
   Transport: `
     Toyota Financial = toyota ach = toyota motor credit, Honda Financial = american honda = honda pmt

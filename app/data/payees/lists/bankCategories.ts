@@ -142,7 +142,7 @@ export const broadCategories: [within: Category[], names: string][] = [
   [['Transport', 'Travel'], `travel & transport, gas, mobilität, verkehr, transports, voyages, viajes, resor, reise`],
   [
     ['Housing', 'Bills', 'Transport', 'Education', 'Fees'],
-    `finance, finances, financial, financial services, loan, loans, debt, finanzen, kredite, kredit, crédits, emprunts
+    `finance, finances, financial, financial services, loan, loans, debt, debt repayment, finanzen, kredite, kredit, crédits, emprunts
     préstamos, finanzas, prestiti, empréstimos, leningen, lån, kredyty, půjčky`,
   ],
   [

@@ -4,18 +4,16 @@ import { issuers } from './transfers'
 export const clueWording = {
   /** What those who keep others' money call themselves and their products. */
   fund: `
-    fund, funds, invest*, asset man, asset management, asset mgmt, asset mgt, wealth*, securities, broker*, stockbrok*
-    portfolio*, nominee, nominees, custodian, trustees, capital markets, equities, shares, stocks, bonds
-    trading account, crypto*, bitcoin, bullion, pension*, retirement, provident, annuity, super, isa, sip, amc, mf
-    saver, saving, save, *fonds, fonds*, fond, fonder, fondo, fondos, fondi, fundo, fundos, fundusz*, rahasto*, *depot
-    aktie*, aksje*, osake*, vermögen*, *vorsorge*, bauspar*, geldanlage, anlage, kapitalforvaltning, kapitalanlage*
-    placement, placements, bourse, patrimoine, retraite, scpi, inversi*, valores, bolsa, gestora, sgiic, sgr
-    corredora, fiduciaria, afp, jubilación, previdên*, previdenz*, corretora, aporte, aportes, aportación, belegg*
-    pensioen*, pensjon*, eläke*, sijoit*, inwest*, tfi, makler*, emerytal*, penzij*, befektet*, nyugdíj*, pensii
-    yatırım, menkul, portföy, emeklilik, инвест*, брокер*, інвест*, επενδ*, sekuritas, השקעות, spar, spaar*, spara
-    spare, kraken, nutmeg, raisin, poems, racional, azimut, futu, voya, deka, lightyear, frankly, raiz, avanza
-    skandia, whitebox, cbus, stake.com.au, isk, cel, cdt, cma, rsp, avc, pias, tvc, roth, *super, maximiser
-    capital group, ra contribution`,
+    fund, funds, invest*, asset man, asset management, asset mgmt, asset mgt, wealth*, securities, stockbrok*
+    portfolio*, nominee, nominees, custodian, capital markets, equities, trading account, crypto*, bitcoin, bullion
+    pension*, retirement, annuity, *fonds, fonds*, fonder, fondo, fondos, fondi, fundo, fundos, fundusz*, rahasto*
+    *depot, aktie*, aksje*, osake*, vermögen*, *vorsorge*, bauspar*, geldanlage, kapitalforvaltning, kapitalanlage*
+    placement, placements, bourse, patrimoine, retraite, scpi, inversi*, valores, gestora, sgiic, sgr, corredora
+    fiduciaria, afp, jubilación, previdên*, previdenz*, corretora, aportación, belegg*, pensioen*, pensjon*, eläke*
+    sijoit*, inwest*, tfi, emerytal*, penzij*, befektet*, nyugdíj*, pensii, yatırım, menkul, portföy, emeklilik
+    инвест*, брокер*, інвест*, επενδ*, sekuritas, השקעות, racional, azimut, futu, voya, lightyear, raiz, skandia
+    whitebox, cbus, stake.com.au, rsp, avc, capital group, ra contribution, *bausparkasse, schwäbisch hall, wüstenrot
+    lbs, bhw, standard life, *prumf, generali vie, cardif vie, axa vie`,
 
   /** What people put money by for. */
   goal: `
@@ -24,7 +22,9 @@ export const clueWording = {
     reisekasse, ferien, puffer, polster, vacances, projet, projets, cagnotte, économies, vacaciones, viaje
     emergencia*, colchón, reserva, meta, metas, vacanze, férias, viagem, vakantie*, potje, semester*, resa, ferie*
     loma*, puskuri, wakacje, poduszka, rezerva, dovolená, nyaralás, tartalék, vacanță, tatil, отпуск, подушка
-    dana darurat, 비상금, 여행`,
+    dana darurat, 비상금, 여행, super, *super, save, saver, saving, spar, spare, spara, spaar*, broker*, trustees
+    provident, shares, stocks, bonds, fond, anlage, bolsa, aporte, aportes, roth, cel, cdt, cma, isk, pias, tvc, isa
+    sip, amc, mf, kraken, nutmeg, raisin, poems, frankly, avanza, deka, makler*, maximiser, lysa, corum, lca, sukanya`,
 
   card: `
     card, cards, crd, cc, visa, mastercard, mc, diners, platinum, karte, carte, cartes, tarjeta*, tarj, tdc, tc, carta

@@ -56,7 +56,8 @@ export const leadIns = `
   πληρωμή, πάγια εντολή, شراء, הוראת קבע, 체크카드, 자동이체, 消費, tid, mid, rrn, tgl, qr, epos, non-bt, cu card, satış, bif
   transfer ke, canal electronic, transfer intern, traspaso, paynow transfer, nets qr payment, sepa transfer
   scheduled payment, external transfer, funds transfer, fund transfer, outgoing transfer, instant transfer
-  mobile transfer, wire transfer, 체크카드결제`
+  mobile transfer, wire transfer, 체크카드결제, doorlopende betalingsopdracht, tankbeurt, intl, bezhotovostní platba
+  online banking, clearing, traslado`
 
 /** Between a lead-in and the name. At the very start they belong to it: "De Bijenkorf". */
 export const connectives = `

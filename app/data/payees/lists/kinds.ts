@@ -49,8 +49,8 @@ export const kindWording = {
   /** Income when it comes in, a fee when it goes out. */
   interest: `
     interest, int pd, *zinsen, zins, zinsgutschrift, intérêts, intereses, interessi, juros, creditrente, debetrente
-    *ränta, renter, korko, odsetki, úrok, úroky, 利息, 利子, kamat, dobândă, kamata, obresti, intress, faiz, проценты
-    відсотки, τόκοι, bunga, ดอกเบี้ย, 이자`,
+    renter, korko, odsetki, úrok, úroky, 利息, 利子, dobândă, kamata, obresti, intress, faiz, проценты, відсотки, τόκοι
+    bunga, ดอกเบี้ย, 이자, ränta, sparränta, inlåningsränta, kreditränta, kamatjóváírás`,
 
   /** The bank's own fee, even beside the name of a shop. */
   bankFee: `
@@ -99,14 +99,16 @@ export const kindWording = {
     disp cajero, giro cajero, retiro cajero, lev atm, lev multibanco, otto automaatti, výběr z bankomatu, kp felvét
     retragere atm, isplata gotovine, podizanje gotovine, dvig gotovine, sularaha*, skaidras naudas, grynųjų
     nakit çekim, nakit avans, выдача наличных, зняття готівки, видача готівки, теглене, tarikan tunai, tarikan atm
-    penarikan tunai, pengeluaran tunai, rút tiền, ถอนเงิน, سحب نقدي, משיכת מזומן, משיכה מבנקט, 提款, 현금출금`,
+    penarikan tunai, pengeluaran tunai, rút tiền, ถอนเงิน, سحب نقدي, משיכת מזומן, משיכה מבנקט, 提款, 현금출금, セブンギンコウ
+    ローソンギンコウ, イーネット, カード出金`,
 
   /** Some banks also write these on a purchase by card. */
   cashMachine: `
     atm, atmd, abm, atw, nwd, lnk, cpt, gaa, gea, dab, bankomat, bancomat, withdrawal at, awl`,
 
   /** Cash, unless the row is for something else. */
-  withdrawal: `bezug, uttag, uttak, nosto, výběr`,
+  withdrawal: `
+    bezug, uttag, uttak, nosto, výběr, auszahlung`,
 
   purchase: `
     purchase, pos, card payment, card transaction, contactless, checkcard, debit card, visa debit, eftpos

@@ -79,30 +79,30 @@ export const purposes: ByCategory = {
     krankenvers*, lebensvers*, rechtsschutz*, berufsunfähig*, grundversicherung, prämienrechnung, caisse maladie
     complémentaire santé, aseguradora, póliza, medicina prepagada, prepaga, assegurances, premio polizza, zorgverz*
     inboedel*, aansprakelijkheid*, składka oc, polisa, poisťov*, poistné, osiguranj*, zavarova*, kindlustus*
-    apdrošināšan*, draudim*, застрахов*, страхуван*, осаго, kasko, sigortası, insurans, bảo hiểm, ประกัน, تأمين
-    للتأمين, ביטוח, 保險, 人壽, ソンポ, キョウサイ, 共済, 화재, 생명, 손해, elec bill, electricity bill, prepaid electricity
-    gas & water & sewer, water services, water corp, water board, trash, garbage, refuse collection, stromkosten
-    stromlieferung, stromversorg*, abschlag strom, abschlag gas, gasrechnung, wassergeld, wassergebühr*, trinkwasser*
-    netzentgelt*, facture eau, facture gaz, service des eaux, factura luz, factura gas, factura agua, recibo luz
-    recibo agua, recibo gas, acueducto, alcantarillado, servicios públicos, luce e gas, conta luz, conta água
-    voorschot energie, drinkwater, elförbrukning, elhandel, vattenavgift, sophämtning, sähkölasku, sähkönsiirto
-    jätehuolto, za prąd, za gaz, za wodę, za energię, ścieki, wywóz śmieci, záloha plyn, stočné, elektrina, villany*
-    gaze naturale, salubr*, struja, električna energija, vodovod*, komunal*, toplana, elekter, elektrienergia
-    elektroenerģ*, elektros, šildymas, elektrik, коммунальн*, комунальн*, электроэнерг*, електроенерг*, водоканал
-    топлофикация, ρεύμα, ύδρευση, φυσικό αέριο, token listrik, pdam, bil air, bil elektrik, tiền điện, tiền nước
-    ค่าไฟ, ค่าน้ำ, การไฟฟ้า, การประปา, كهرباء, الكهرباء, للكهرباء, المياه, חשמל, החשמל, ארנונה, 電費, 水費, 瓦斯費, 煤氣, デンキダイ
-    ガスリョウ, 가스요금, 전기료, 상수도, internet bill, cell phone, airtime, mobile plan, handyvertrag, handyrechnung
-    kabelanschluss, glasfaser*, dsl, forfait mobile, telefonía, ricarica telefonica, mobilabonnement, laajakaista
-    puhelinlasku, abonament rtv, za internet, za telefon, pulsa, ค่าโทรศัพท์, 電話費, 電信, 電話料, 통신비, 휴대폰, income tax
-    tax payment, tax pymt, usataxpymt, estimated tax, self assessment, advance tax, state tax, city tax, prop tax
-    franchise tax, dept of revenue, department of revenue, dept revenue, inland revenue, revenue commissioners
-    tax office, rates & taxes, einkommensteuer*, kirchensteuer, kirchenbeitrag, staatssteuer*, bundessteuer*
-    steuerverwaltung, steuern, vorauszahlung est, impôt sur le revenu, prélèvement à la source, finances publiques
-    trésor public, impuestos, impuesto predial, impuesto renta, irpf, monotributo, autónomos, tgss, agenzia entrate
-    agenzia delle entrate, irpef, darf, autoridade tributária, inkomstenbelasting, *belastingen, kvarskatt, restskatt
-    restskat, verohallinto, podatek, urząd skarbowy, finanční úřad, daňový úrad, impozit*, porez, vergi, vergisi
-    налог*, податок, ενφια, ααδε, pajak, cukai, ภาษี, 所得税, 市民税, 国民年金, 国民健康保険, 지방세, 재산세, 국민연금, 差餉, 房屋稅, 손보, folgeprämie
-    polizze, folgebeitrag, erstprämie`,
+    apdrošināšan*, draudim*, застрахов*, страхуван*, осаго, sigortası, insurans, bảo hiểm, ประกัน, تأمين, للتأمين
+    ביטוח, 保險, 人壽, ソンポ, キョウサイ, 共済, 화재, 생명, 손해, elec bill, electricity bill, prepaid electricity, gas & water & sewer
+    water services, water corp, water board, trash, garbage, refuse collection, stromkosten, stromlieferung
+    stromversorg*, abschlag strom, abschlag gas, gasrechnung, wassergeld, wassergebühr*, trinkwasser*, netzentgelt*
+    facture eau, facture gaz, service des eaux, factura luz, factura gas, factura agua, recibo luz, recibo agua
+    recibo gas, acueducto, alcantarillado, servicios públicos, luce e gas, conta luz, conta água, voorschot energie
+    drinkwater, elförbrukning, elhandel, vattenavgift, sophämtning, sähkölasku, sähkönsiirto, jätehuolto, za prąd
+    za gaz, za wodę, za energię, ścieki, wywóz śmieci, záloha plyn, stočné, elektrina, villany*, gaze naturale
+    salubr*, struja, električna energija, vodovod*, komunal*, toplana, elekter, elektrienergia, elektroenerģ*
+    elektros, šildymas, elektrik, коммунальн*, комунальн*, электроэнерг*, електроенерг*, водоканал, топлофикация
+    ρεύμα, ύδρευση, φυσικό αέριο, token listrik, pdam, bil air, bil elektrik, tiền điện, tiền nước, ค่าไฟ, ค่าน้ำ
+    การไฟฟ้า, การประปา, كهرباء, الكهرباء, للكهرباء, المياه, חשמל, החשמל, ארנונה, 電費, 水費, 瓦斯費, 煤氣, デンキダイ, ガスリョウ, 가스요금
+    전기료, 상수도, internet bill, cell phone, airtime, mobile plan, handyvertrag, handyrechnung, kabelanschluss, glasfaser*
+    dsl, forfait mobile, telefonía, ricarica telefonica, mobilabonnement, laajakaista, puhelinlasku, abonament rtv
+    za internet, za telefon, pulsa, ค่าโทรศัพท์, 電話費, 電信, 電話料, 통신비, 휴대폰, income tax, tax payment, tax pymt, usataxpymt
+    estimated tax, self assessment, advance tax, state tax, city tax, prop tax, franchise tax, dept of revenue
+    department of revenue, dept revenue, inland revenue, revenue commissioners, tax office, rates & taxes
+    einkommensteuer*, kirchensteuer, kirchenbeitrag, staatssteuer*, bundessteuer*, steuerverwaltung, steuern
+    vorauszahlung est, impôt sur le revenu, prélèvement à la source, finances publiques, trésor public, impuestos
+    impuesto predial, impuesto renta, irpf, monotributo, autónomos, tgss, agenzia entrate, agenzia delle entrate
+    irpef, darf, autoridade tributária, inkomstenbelasting, *belastingen, kvarskatt, restskatt, restskat, verohallinto
+    podatek, urząd skarbowy, finanční úřad, daňový úrad, impozit*, porez, vergi, vergisi, налог*, податок, ενφια, ααδε
+    pajak, cukai, ภาษี, 所得税, 市民税, 国民年金, 国民健康保険, 지방세, 재산세, 국민연금, 差餉, 房屋稅, 손보, folgeprämie, polizze, folgebeitrag
+    erstprämie`,
 
   Transport: `
     petrol, fuel, fuels, gasoline, pfs, pay at pump, filling station, gas station, gas bar, parking, car park
@@ -120,7 +120,7 @@ export const purposes: ByCategory = {
     impuesto vehículos, nafta, bencina, finanziamento auto, prestito auto, crédito automóvel, financ veículo
     autolening, autolaina, kredyt samochodowy, bilet miesięczny, dálniční známka, autópálya*, rovinieta, cestarina
     gorivo, taşıt kredisi, mtv ödemesi, hgs, бензин, καύσιμα, διόδια, kredit mobil, kredit motor, bensin, parkir, xăng
-    น้ำมัน, ทางด่วน, ผ่อนรถ, وقود, דלק, חניון, マイカーローン, オートローン, 车贷, 車貸, 停車, 주유, 주차, 하이패스, 자동차세`,
+    น้ำมัน, ทางด่วน, ผ่อนรถ, وقود, דלק, חניון, マイカーローン, オートローン, 车贷, 車貸, 停車, 주유, 주차, 하이패스, 자동차세, tankbeurt`,
 
   Travel: `
     rent a car, car rental, car hire, vacation rental, holiday rental, mietwagen, autovermietung, ferienwohnung
@@ -157,7 +157,7 @@ export const purposes: ByCategory = {
     lasteaia*, bērnudārz*, daržel*, okul taksit, okul ücreti, okulu, koleji, dershane, садик, обучение, репетитор
     садочок, навчання, детска градина, δίδακτρα, φροντιστήριο, παιδικός σταθμός, uang sekolah, spp sekolah, sekolah
     tadika, taska, yuran, học phí, mầm non, ค่าเทอม, โรงเรียน, مدرسة, مدارس, حضانة, גן ילדים, צהרון, שכר לימוד, 奨学金
-    ショウガクキン, キュウショク, ジュギョウリョウ, ガクドウ, 月謝, こども園, 學費, 幼兒園, 補習, 安親班, 등록금, 교육비, 학자금`,
+    ショウガクキン, キュウショク, ジュギョウリョウ, ガクドウ, 月謝, こども園, 學費, 幼兒園, 補習, 安親班, 등록금, 교육비, 학자금, opvang, chinder*`,
 
   Health: `
     pharmacy, pharmacie, *apotheke, farmacia, opticians, copay, prescription, zahnarzt*, arztrechnung, zuzahlung

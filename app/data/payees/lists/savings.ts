@@ -40,17 +40,17 @@ export const savingWording = {
     certificate of deposit, sep ira, traditional ira, hsa contribution, help to save, help to buy isa, monthly saver
     flex saver, triple access, limited access saver, digital saver, isaver, maxi saver, progress saver, reward saver
     incentive saver, savings maximiser, super contribution, superannuation, notice saver, gic purchase, reee, celiapp
-    rdsp, sukanya, elss, nps contribution, srs contribution, cpf top up, unit trust, tax free savings, geldmarktkonto
-    sparcard, sparvertrag, spareinlage, vermögensaufbau, fondsdepot, sparen 3a, vorsorgekonto, plan épargne
-    compte à terme, cuenta naranja, plazo fijo, cuenta de valores, cuenta de inversión, fondos de inversión
-    aportación voluntaria, afore, fiducuenta, buoni fruttiferi, buono fruttifero, fondo pensione, accantonamento
-    pac fondi, previdência privada, vgbl, pgbl, lci, lca, dinheiro reservado, dinheiro guardado, ppr, spaardeposito
-    spaarplan, spaarpot*, spaaropdracht, termijnrekening, automatisch sparen, månadsspar*, fondspar*
-    investeringssparkonto, kapitalförsäkring, spareavtale, aksjesparekonto, høyrentekonto, *opsparing, aktiesparekonto
-    ratepension, *säästötili, asp-tili, arvo-osuustili, ikze, obligacje, stavební spoření, penzijní, termínovaný vklad
-    sporenie, sporiaci, megtakarít*, lekötés, állampapír*, economii, depozit, vadeli, birikim, yatırım hesabı
-    накопительный, вклад, tabungan, reksa dana, deposito berjangka, 定額貯金, 財形, nisa口座, ideco, 定投, 예금, 청약, apartado bnet
-    apartados, cajita, svgs, savs, svg acct, sav acct, savings a/c, holiday fund, house fund, car fund, college fund
+    rdsp, elss, nps contribution, srs contribution, cpf top up, unit trust, tax free savings, geldmarktkonto, sparcard
+    sparvertrag, spareinlage, vermögensaufbau, fondsdepot, sparen 3a, vorsorgekonto, plan épargne, compte à terme
+    cuenta naranja, plazo fijo, cuenta de valores, cuenta de inversión, fondos de inversión, aportación voluntaria
+    afore, fiducuenta, buoni fruttiferi, buono fruttifero, fondo pensione, accantonamento, pac fondi
+    previdência privada, vgbl, pgbl, lci, dinheiro reservado, dinheiro guardado, ppr, spaardeposito, spaarplan
+    spaarpot*, spaaropdracht, termijnrekening, automatisch sparen, månadsspar*, fondspar*, investeringssparkonto
+    kapitalförsäkring, spareavtale, aksjesparekonto, høyrentekonto, *opsparing, aktiesparekonto, ratepension
+    *säästötili, asp-tili, arvo-osuustili, ikze, obligacje, stavební spoření, penzijní, termínovaný vklad, sporenie
+    sporiaci, megtakarít*, lekötés, állampapír*, economii, depozit, vadeli, birikim, yatırım hesabı, накопительный
+    вклад, tabungan, reksa dana, deposito berjangka, 定額貯金, 財形, nisa口座, ideco, 定投, 예금, 청약, apartado bnet, apartados
+    cajita, svgs, savs, svg acct, sav acct, savings a/c, holiday fund, house fund, car fund, college fund
     wedding fund, travel fund, vacation fund, sinking fund, christmas club, xmas club, holiday saver, house saver
     home saver, smart saver, super saver, rapid save, serious saver, loyalty saver, club saver, standard saver
     flexible saver, websaver, save up, autosave, share account, time deposit, call deposit, notice deposit
@@ -71,7 +71,8 @@ export const savingWording = {
     αποταμίευση, αποταμιευτικ*, ταμιευτηρίου, προθεσμιακ*, altın alış, altın hesabı, döviz alış, fon alım, hisse alım
     simpanan, tabung haji, asnb, amanah saham, sspn, tiết kiệm, ออมเงิน, เงินออม, ฝากประจำ, กองทุน, ادخار, توفير
     חיסכון, חסכון, פיקדון, פקדון, 貯金, チョキン, ツミタテ, テイキヨキン, 定期積金, nisa, 定存, 储蓄, 儲蓄, 基金, 저축, 펀드, 파킹통장, 세이프박스, altın alım
-    döviz alım, money maximiser, invest-saver`,
+    döviz alım, money maximiser, invest-saver, sukanya samriddhi, sparzahlung, spareinzahlung, deposit account
+    find & save, *spaarfonds`,
 
   /** Own money only beside a word of moving, since "The Honey Pot" is a shop. */
   pot: `
@@ -97,9 +98,9 @@ export const savingWording = {
     interactive investor, wealthify, plum fintech, chip financial, pensionbee, st james's place, bestinvest
     charles stanley, atom bank, paragon bank, raisin bank, raisin uk, state savings, smartbroker, justtrade
     finanzen.net zero, baader bank, quirion, growney, ebase, fondsdepot bank, fil fondsbank, dws investment, dadat
-    frankly 3a, true wealth, saxo bank, bourse direct, nalo, amundi, corum, renta 4, finizens, inbestme, self bank
-    mintos, anima sgr, eurizon, gimme5, peaks b.v., bux b.v., bolero, keytrade, lysa, opti ab, kron as, seligson
-    finax, fondee, conseq, államkincstár, tradeville, midas menkul, btg pactual, rico investimentos, clear corretora
+    frankly 3a, true wealth, saxo bank, bourse direct, nalo, amundi, renta 4, finizens, inbestme, self bank, mintos
+    anima sgr, eurizon, gimme5, peaks b.v., bux b.v., bolero, keytrade, opti ab, kron as, seligson, finax, fondee
+    conseq, államkincstár, tradeville, midas menkul, btg pactual, rico investimentos, clear corretora
     avenue securities, corretora de valores, dtvm, casa de bolsa, gbm, kuspit, bitso, fintual, angel one, paytm money
     icici direct, hdfc securities, indmoney, smallcase, bse star, nse clearing, syfe, stashaway, endowus
     tiger brokers, easyequities, allan gray, satrix, bibit, ajaib, ウェルスナビ, 증권, cetesdirecto, cetes, fidelity inv
@@ -126,5 +127,5 @@ export const savingWording = {
     phillip securities, longbridge, versa asia, wahed, kenanga, public mutual, rakuten trade, stockbit, bareksa
     pluang, indodax, col financial, ginvest, finnomena, innovestx, tcbs, vndirect, sarwa, national bonds, sygnia
     coronation fund, 10x investments, ninety one, stanlib, piggyvest, cowrywise, risevest, m-shwari, 證券, ウエルスナビ
-    acorns later, acorns round-ups, uob kay hian, deka investment, aussuper`,
+    acorns later, acorns round-ups, uob kay hian, deka investment, aussuper, lysa ab, lysa spar, corum l'épargne`,
 }

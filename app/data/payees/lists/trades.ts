@@ -25,7 +25,7 @@ export const trades: ByCategory = {
     mäsiarstvo, pekáreň, zöldség*, húsbolt, magazin alimentar, măcelărie, pekara, mesnica, mesara, trgovina, toidupood
     pārtika, gıda, şarküteri, marketleri, продукти, пекарня, хранителни, σούπερ μάρκετ, αρτοποι*, φούρνος, κρεοπωλ*
     fournos, swalayan, pasar, pasaraya, kedai runcit, siêu thị, bách hóa, ตลาด, سوبرماركت, هايبر, بقالة, أسواق
-    تموينات, סופרמרקט, מכולת, מאפיית, 食品, 八百屋, 超級市場, 슈퍼, 정육, 식자재, 베이커리`,
+    تموينات, סופרמרקט, מכולת, מאפיית, 食品, 八百屋, 超級市場, 슈퍼, 정육, 식자재, 베이커리, sabzi, doodh`,
 
   'Eating out': `
     restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
@@ -58,7 +58,7 @@ export const trades: ByCategory = {
   Transport: `
     taxi*, cab, cabs, minicab*, transit, railway*, rail, trains, bus, buses, tram, toll, tolls, tollway, turnpike
     car wash, service station, service stat, service stn, auto repair, auto service, auto parts, automotive, motors
-    mot, tyre*, tire, tires, dmv, rego, metro rail, metro card, petroleum, *verkehrs*, parkhaus, parkplatz, parkschein
+    mot, tire, tires, dmv, rego, metro rail, metro card, petroleum, *verkehrs*, parkhaus, parkplatz, parkschein
     parken, tiefgarage, autohaus, *autowerkstatt, kfz, reifen*, waschstrasse, fahrkarte*, vignette, péage, autoroute*
     stationnement, station service, aparcamiento, peaje, autopista*, estación de servicio, autobus*, metro de
     parcheggi*, pedaggi*, autostrad*, benzin*, autofficina, estacionamento, pedágio, portagem, portagens, posto
@@ -74,9 +74,10 @@ export const trades: ByCategory = {
     auto credit, financial services auto, autobank, mechanic*, smash repairs, panelbeater*, muffler, lube, car service
     car care, car repair, motor group, dealership, roadside, breakdown, coaches, buslines, subway fare, ferrovi*
     tramway, verkehrsbetrieb*, stadtbahn, s-bahn, autoteile, tankst, garage auto, taller mecánico, taller, grifo
-    servicentro, estación servicio, est servicio, officina, stazione servizio, autopeças, autogarage, fietsen*, däck*
+    servicentro, estación servicio, est servicio, officina, stazione servizio, autopeças, autogarage, fietsen*
     autoværksted, autohuolto, wulkanizacja, warsztat, autoservis, pneuservis, benzinska, bencinski, tankla, degalinė
-    petrol ofisi, такси, метро, парковка, таксі, πρατήριο, bengkel, tol, 中油, 捷運, 高鐵, 客運, 버스, 지하철, 교통, 철도`,
+    petrol ofisi, такси, метро, парковка, таксі, πρατήριο, bengkel, tol, 中油, 捷運, 高鐵, 客運, 버스, 지하철, 교통, 철도, tyre, tyres
+    däckia`,
 
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
@@ -131,7 +132,7 @@ export const trades: ByCategory = {
     hoogheemraadschap, belastingsamenwerking, kraft as, kraft ab, elnet, elverk, *energi, vand, varme, *energia, vesi
     energetyk*, ciepło*, elektrár*, vodáren*, energetik*, energija, elektro distribucija, plinara, čistoća, enerji
     энергосбыт, *энерго*, *енерго*, телеком, fagforening*, fackförbund*, gewerkschaft, teachers health, defence health
-    police health`,
+    police health, empresas públicas, téléphonie`,
 
   Subscriptions: `
     gym, gyms, *fitness*, health club, crossfit, salle de sport, gimnasio, palestra, ginásio, sportschool
@@ -176,7 +177,7 @@ export const trades: ByCategory = {
     centrum medyczne, poliklinik*, lékař*, mudr, rendelő*, clinica, ljekarna, apoteka, dom zdravlja, apteek, aptieka
     vaistinė, eczanesi, клиника, стоматолог*, клініка, farmakeio, ιατρ*, klinik, rumah sakit, farmasi, nhà thuốc
     bệnh viện, phòng khám, โรงพยาบาล, คลินิก, ร้านยา, صيدلية, مستشفى, عيادة, מרקחת, קופת חולים, ヤッキョク, ビョウイン, 皮膚科, 小児科
-    整骨院, 美容室, 藥局, 診所, 醫院, 牙醫, 의원, 치과, 한의원, 소아과, 미용실`,
+    整骨院, 美容室, 藥局, 診所, 醫院, 牙醫, 의원, 치과, 한의원, 소아과, 미용실, médecins`,
 
   Leisure: `
     cinema*, cine, cines, theatre*, theater*, *theater, concert*, bowling, golf, climbing, boulder gym, swim*, leisure
@@ -215,12 +216,13 @@ export const hints: ByCategory = {
   Housing: `
     property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt
     ysi, web pmts, comunidad, wonen, kiinteistö*, amortering, mieszkanie, rls, lease, leasing office, rental, rentals
-    renta, apt, piso, appartement, appartamento, apartamento`,
+    renta, apt, piso, appartement, appartamento, apartamento, flat, byt, lakás`,
   Bills: `
     power, internet, mobile phone, ins, borough, rates, gemeente, wasser, abschlag, luz, móvil, recharge, ガス, premie
     premium due, aanslag, bpy, utenze, utenza, city of, town of, county of, village of, gas, tax, taxes, premium
     policy, mobile, phone, life, mutual, stadt, gemeinde, kommun, kommune, comune di, mairie, gmina, prämie
-    beitragsrechnung, steuer, termijnbedrag, voorschot, cotisation, rachunek za, vers, pol, shire, city cou`,
+    beitragsrechnung, steuer, termijnbedrag, voorschot, cotisation, rachunek za, vers, pol, shire, city cou, záloha
+    zálohy`,
   Subscriptions: `
     subscription, subscr, membership, paddle.net, abo, abonnement, suscripción, assinatura, prenumeration, athletic
     contributie, mitgliedsbeitrag, abbonamento`,
@@ -232,7 +234,8 @@ export const hints: ByCategory = {
   Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques`,
   Education: `
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
-    大学, child, children, childrens, kinder*, kindy, elc, infantil, infanzia, enfance, peuter*, learning`,
+    大学, child, children, childrens, kinder*, kindy, elc, infantil, infanzia, enfance, peuter*, learning, junior
+    primary, prep, little, tots, bambini, niños`,
   Giving: `church, parish, mosque, synagogue, kirchengemeinde, paroisse, parroquia, igreja, fundacja`,
 }
 

@@ -72,10 +72,14 @@ export const transferWording = {
     tarjeta ripley, tarjeta naranja, naranja x, tarjeta liverpool, rappicard, woolworths financial, 현대카드결제, 카드결제대금
     信用卡款, 信用卡費, 繳卡費, 繳信用卡, 还信用卡, 自动还款, dana top up, top up dana, maya cash in, cash in maya, funds purchase
     investment purchase, shares purchase, share purchase, units purchase, gold purchase, compra de fondos
-    compra de acciones, compra de títulos, compra de ações, achat opcvm, acquisto fondi`,
+    compra de acciones, compra de títulos, compra de ações, achat opcvm, acquisto fondi, cdn tire mc, canadian tire mc
+    walmart mc, costco mc, pc mc, auto debit cc`,
 
   /** Own money where nobody is named. Some banks call any payment to another of their customers so. */
   internal: `traspaso, przelew wewnętrzny, transfer intern, transferencia interna, transferência interna`,
+
+  /** Own money as the whole name of a payee. */
+  oneself: `self, myself, me, own, my account, my savings, ich, selbst, moi, moi-même, yo mismo, me stesso, mezelf`,
 
   /** A credit card as the other party. */
   creditCard: `
@@ -153,7 +157,7 @@ export const transferWording = {
     payment, payments, pymt, pmt, epay, epayment, repayment, thank you, zahlung, einzahlung, zahlungseingang
     *ausgleich, abrechnung, paiement, règlement, pago, liquidación, ingreso, pagamento, pagto, pgto, betaling
     aflossing, *betalning, innbetaling, indbetaling, maksu, suoritus, spłata, wpłata, splátka, úhrada, 支払, 入金
-    befizetés, plată, ödeme, pembayaran, platba, 납부`,
+    befizetés, plată, ödeme, pembayaran, platba, 납부, bill`,
 
   /** How bills are collected or paid. */
   directDebit: `
@@ -174,7 +178,8 @@ export const transferWording = {
     trasferimento, doorlopende opdracht, överf, zlecenie stałe, állandó megbízás, virament, prijenos, prenos, nakazilo
     ülekanne, püsikorraldus, pārskaitījums, pervedimas, превод, eft, pemindahan, chuyển khoản, chuyển tiền, โอนเงิน
     تحويل, העברה, 轉帳, funds transfer, fund transfer, funds tfer, funds trf, bank transfer, traspaso
-    przelew wewnętrzny, transfer intern, transferencia interna`,
+    przelew wewnętrzny, transfer intern, transferencia interna, betalingsopdracht, doorlopende betalingsopdracht
+    traslado, bezhotovostní platba`,
 
   toOrFrom: `to, from, vers, naar, till, från, til, fra`,
   topUp: `
