@@ -210,8 +210,8 @@ export type Region = { locale: string; timeZone: string; groupMark?: string; cur
 export type Ports = {
   /** Each sign-in identity has storage of its own, which only one browser tab can hold. */
   openStorage: (authProviderId: string) => Promise<AccountStorage | 'open_elsewhere'>
-  /** An account is about to open. A browser starts to fetch what that takes. */
-  expectAccount?: () => void
+  /** An account is about to open. A browser fetches what that takes, and settles once it has the account's code. */
+  expectAccount?: () => Promise<void>
   /** False where a browser gives the app nowhere to keep anything. */
   canStore?: () => Promise<boolean>
   /** True where a browser may erase the app's storage by itself. */

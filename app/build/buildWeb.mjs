@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs'
 import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { tmpdir } from 'node:os'
-import { join, resolve } from 'node:path'
+import { join, relative, resolve, sep } from 'node:path'
 import { parseArgs, promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
 import { publishBuild } from './publishBuild.mjs'
@@ -26,12 +26,28 @@ async function compress(file) {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes))
 }
 
+/**
+ * Expo has the page load whatever its later scripts share, though sign-in needs none of it. Instead the page only names
+ * that script and the account's, for `loadAccountScripts`.
+ */
+async function deferAccountScripts() {
+  const scripts = (await filesLike(/\b(__common|OpenAccount)-\w+\.js$/)).map(
+    (file) => `/${relative(folder, file).replaceAll(sep, '/')}`,
+  )
+  const page = await readFile(join(folder, 'index.html'), 'utf8')
+  const deferred = page
+    .replace(/<script src="[^"]*\/__common-[^>]*><\/script>/, '')
+    .replace('</head>', `<meta name="account-scripts" content="${scripts.join(' ')}" /></head>`)
+  await writeFile(join(folder, 'index.html'), deferred)
+}
+
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli')
 execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], { stdio: 'inherit' })
 
 // sqlite-wasm names a second worker, which nothing starts.
 for (const unused of await filesLike(/sqlite3-worker1-|^metadata\.json$/)) await rm(unused)
 
+await deferAccountScripts()
 await writeServiceWorker(folder)
 if (!values.uncompressed) await Promise.all((await filesLike(/\.(css|html|js|svg|wasm)$/)).map(compress))
 await publishBuild(folder, served)

@@ -6,7 +6,7 @@ const pragmas = ['synchronous = FULL', 'secure_delete = ON', 'temp_store = MEMOR
 
 export async function withPragmas(storage: AccountStorage, ...ownPragmas: string[]): Promise<AccountStorage> {
   try {
-    for (const pragma of [...ownPragmas, ...pragmas]) await storage.sql.query(`PRAGMA ${pragma}`)
+    await Promise.all([...ownPragmas, ...pragmas].map((pragma) => storage.sql.query(`PRAGMA ${pragma}`)))
     return storage
   } catch (error) {
     await storage.close()

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { About } from '@va/contract/about'
 import { dayOf, type Day } from '@va/contract/day'
+import { isSameJson } from '@va/contract/json'
 import { createContext, use, useEffect, useState, useSyncExternalStore, type ComponentType, type Context } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
@@ -65,7 +66,8 @@ export function useAbout(): About | undefined {
       const outcome = await relay.about()
       if (outcome.failure) throw new Error(outcome.failure)
       // Only a copy for reading offline is at stake.
-      remembered?.update({ about: outcome.value }).catch(() => {})
+      if (!isSameJson(outcome.value, remembered?.getState().about))
+        remembered?.update({ about: outcome.value }).catch(() => {})
       return outcome.value
     },
   })

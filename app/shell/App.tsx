@@ -48,7 +48,6 @@ function Launch({ ports }: { ports: Ports }): ReactElement {
     async queryFn() {
       if (ports.canStore && !(await ports.canStore())) return null
       const session = await openSession(ports.secureStore)
-      if (session.getState().current) expectAccount(ports)
       const relay = createRelayClient(ports.network)
       return {
         ports,

@@ -46,19 +46,19 @@ export function StoppedPage({ reason, onRetry }: { reason: Stop; onRetry: () => 
 }
 
 /** The code of all that follows sign-in, which a browser fetches as a script of its own. */
-const loadAccountCode = (): Promise<typeof import('./OpenAccount')> => import('./OpenAccount')
+async function loadAccountCode(ports: Ports): Promise<typeof import('./OpenAccount')> {
+  await ports.expectAccount?.()
+  return import('./OpenAccount')
+}
 
 /** Gets ready for an account that is about to open. Whatever fails here is tried again then. */
-export function expectAccount(ports: Ports): void {
-  ports.expectAccount?.()
-  loadAccountCode().catch(() => {})
-}
+export const expectAccount = (ports: Ports): void => void loadAccountCode(ports).catch(() => {})
 
 type Opened = { screens: ReactElement; close: () => Promise<void> } | Stop
 
 async function openAccount(ports: Ports, user: User): Promise<Opened> {
   const opening = ports.openStorage(user.authProviderId)
-  const [code] = await Promise.allSettled([loadAccountCode(), opening])
+  const [code] = await Promise.allSettled([loadAccountCode(ports), opening])
   try {
     const storage = await opening
     if (typeof storage === 'string') return storage
@@ -76,10 +76,7 @@ export function SignedInApp({ user }: { user: User }): ReactElement {
   const ports = usePorts()
   const [account, setAccount] = useState<Opened>()
   const [attempt, setAttempt] = useState(0)
-  const open = useEffectEvent(() => {
-    expectAccount(ports)
-    return openAccount(ports, user)
-  })
+  const open = useEffectEvent(() => openAccount(ports, user))
   useEffect(() => {
     const opening = open()
     void opening.then(setAccount)

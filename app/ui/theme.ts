@@ -151,12 +151,17 @@ export const useColors = (): Colors => (useIsDark() ? dark : light)
 
 export const floating = (colors: Colors): { boxShadow: string } => ({ boxShadow: `0 4px 20px ${colors.shadow}` })
 
-/** Builds a style sheet once for each scheme, and gives the hook that picks one. */
+/** Builds a style sheet once for each scheme that is used, and gives the hook that picks one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) }
+  const sheets = new Map<Colors, Styles>()
+  function sheetOf(colors: Colors): Styles {
+    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors))
+    sheets.set(colors, sheet)
+    return sheet
+  }
   return function useStyles() {
-    return useIsDark() ? sheets.dark : sheets.light
+    return sheetOf(useColors())
   }
 }

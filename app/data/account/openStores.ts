@@ -59,7 +59,15 @@ export async function openStores(
   ports: Pick<Ports, 'now' | 'newId'>,
 ): Promise<Stores> {
   const database = await openDatabase(sql)
-  const threads = await openThreads(database, files, ports)
+  const [threads, timers, consent, settings, microphone, notices, relayInfo] = await Promise.all([
+    openThreads(database, files, ports),
+    openTimers(database),
+    openConsent(database, user.id, ports.now),
+    openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
+    openPreference<Microphone>(database, 'microphone', { permission: 'undetermined', acceptsServer: false }),
+    openPreference(database, 'notices', {}),
+    openPreference(database, 'relayInfo', {}),
+  ])
   return {
     database,
     files,
@@ -67,19 +75,16 @@ export async function openStores(
     threads,
     viewStates: createViewStates(database),
     pins: pinStore(database, ports.now),
-    timers: await openTimers(database),
-    consent: await openConsent(database, user.id, ports.now),
+    timers,
+    consent,
+    settings,
+    microphone,
+    notices,
+    relayInfo,
     records: recordStore(database, ports.now),
     ledger: ledgerStore(database, ports.now),
     budgets: budgetStore(database, ports.now),
     facts: factStore(database, ports.now),
-    settings: await openPreference<Settings>(database, 'settings', { homeTown: '', calendarConnected: false }),
-    microphone: await openPreference<Microphone>(database, 'microphone', {
-      permission: 'undetermined',
-      acceptsServer: false,
-    }),
-    notices: await openPreference(database, 'notices', {}),
-    relayInfo: await openPreference(database, 'relayInfo', {}),
   }
 }
 

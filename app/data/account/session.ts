@@ -20,7 +20,7 @@ export type SessionStore = Omit<StoreApi<State>, 'setState'> & {
   end: () => Promise<void>
 }
 
-async function readSession(secureStore: SecureStore): Promise<SignedIn | undefined> {
+export async function readSession(secureStore: SecureStore): Promise<SignedIn | undefined> {
   const stored = parseJson((await secureStore.get(key)) ?? '')
   return hasTexts(stored, [], ['email']) && isSession(stored) ? stored : undefined
 }

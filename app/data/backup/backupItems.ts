@@ -2,6 +2,7 @@ import { ProviderRole } from '@va/contract/events'
 import { isFields } from '@va/contract/json'
 import { limits } from '@va/contract/limits'
 import { fromHundredths } from '@va/contract/money'
+import { Attachment } from '@va/contract/reading'
 import { Result } from '@va/contract/screen/results'
 import { parseComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import { upgradeScreen } from '@va/contract/screen/upgrade'
@@ -9,15 +10,14 @@ import { Working } from '@va/contract/working'
 import { type } from 'arktype'
 import { upgradeReads } from '../db/migrations/dateReads'
 import { ArrivingAccount, ArrivingRule, ArrivingTombstone } from '../import/placeLedger'
-import { Budget } from '../ledger/budgets'
+import { budgetSchema } from '../ledger/budgets'
 import { Instant, UserRecord } from '../ledger/userRecord'
 import { ArrivingReceipt } from '../proposals/receipts'
 import { failureWording, type FailureCode } from '../relay/failureWording'
 import { posterPrefix } from '../screens/savedStore'
 import { Change } from '../screens/versions'
-import { Fact } from '../sharing/facts'
+import { factSchema } from '../sharing/facts'
 import { Reads, Sent } from '../sharing/reads'
-import { Attached } from '../turns/attachments'
 import { Version } from './history'
 
 // A backup is a file from anywhere, so all that it holds is checked as a model's reply would be.
@@ -50,6 +50,12 @@ const Thread = type({
   createdAt: Instant,
   updatedAt: Instant,
   opening: type({ screen: Screen, reads: Reads, 'savedId?': 'never' }).or({ savedId: Id }).or('null'),
+})
+
+const Attached = Attachment.pick('name', 'mediaType').merge({
+  '+': 'delete',
+  file: type(/^attachment-[\w-]{1,100}$/).as<string>(),
+  size: 'number.integer >= 0',
 })
 
 const Turn = type({
@@ -129,8 +135,8 @@ export const backupItems = {
   records: UserRecord,
   accounts: ArrivingAccount,
   rules: ArrivingRule,
-  budgets: Budget,
-  facts: Fact,
+  budgets: budgetSchema(),
+  facts: factSchema(),
   receipts: ArrivingReceipt,
   tombstones: ArrivingTombstone,
   threads: Thread,

@@ -56,7 +56,15 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
     }
   }
 
-  const journalMode = (await query('PRAGMA journal_mode'))[0]?.[0]
+  const pragma = async (text: string): Promise<SqlValue | undefined> => (await query(`PRAGMA ${text}`))[0]?.[0]
+  const [journalMode, version] = await Promise.all([
+    pragma('journal_mode'),
+    pragma('user_version').then(Number),
+    pragma('foreign_keys = ON'),
+    pragma('secure_delete = ON'),
+    // A large import or its Undo touches every index all over. With less than 64 MB, the same pages are written many times.
+    pragma('cache_size = -65536'),
+  ])
 
   /** In memory, a transaction needs no room and leaves the file alone. It must never commit, since a crash could not be undone. */
   async function keepJournal(where: 'in memory' | 'on disk'): Promise<void> {
@@ -73,11 +81,6 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
     }
   }
 
-  await query('PRAGMA foreign_keys = ON')
-  await query('PRAGMA secure_delete = ON')
-  // A large import or its Undo touches every index all over. With less than 64 MB, the same pages are written many times.
-  await query('PRAGMA cache_size = -65536')
-  const version = Number((await query('PRAGMA user_version'))[0]?.[0])
   if (version > migrations.length) throw new NewerDatabase('A newer version of the app wrote this database.')
 
   async function migrate(): Promise<void> {

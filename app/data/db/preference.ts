@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Database, Db } from './database'
@@ -16,12 +15,26 @@ export type Preference<Value> = Omit<StoreApi<Value>, 'setState'> & {
   stage: (db: Db, change: Partial<Value>) => Promise<() => void>
 }
 
+const reading = new WeakMap<Database, Promise<(typeof preferences.$inferSelect)[]>>()
+
+/** Preferences that are opened together share one read. */
+function readAll(database: Database): Promise<(typeof preferences.$inferSelect)[]> {
+  const rows =
+    reading.get(database) ??
+    database.read((db) => {
+      reading.delete(database)
+      return db.select().from(preferences)
+    })
+  reading.set(database, rows)
+  return rows
+}
+
 export async function openPreference<Value extends object>(
   database: Database,
   key: string,
   initial: Value,
 ): Promise<Preference<Value>> {
-  const [stored] = await database.read((db) => db.select().from(preferences).where(eq(preferences.key, key)))
+  const stored = (await readAll(database)).find((row) => row.key === key)
   const { setState, ...store } = createStore<Value>(() => ({ ...initial, ...stored?.value }))
   // Changes made while a write waits its turn share that write, so typing never builds a backlog.
   let waiting: Promise<void> | undefined

@@ -1,6 +1,7 @@
 import { limits } from '@va/contract/limits'
 import { largestAmountOf, type Amount } from '@va/contract/money'
 import { textUpTo } from '@va/contract/schemas'
+import type { Out, Type } from 'arktype'
 import { eq, sql } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Ports } from '../../ports'
@@ -23,17 +24,19 @@ export type BudgetFields = Pick<Budget, 'category' | 'currency' | 'amount'>
 export const budgetId = ({ category, currency }: Omit<BudgetFields, 'amount'>): string =>
   `${currency} ${category.trim() && categoryKey(category)}`
 
-export const Budget = EachField.pick('amount', 'currency')
-  .required()
-  .merge({ category: textUpTo(limits.recordCategoryCharacters), updatedAt: Instant })
-  .narrow(({ amount, currency }) => amount <= largestAmountOf(currency))
-  .pipe(({ category, currency, amount, updatedAt }): Budget => ({
-    id: budgetId({ category, currency }),
-    category,
-    currency,
-    amount,
-    updatedAt,
-  }))
+/** A function, because Home reads budgets before arktype is loaded. */
+export const budgetSchema = (): Type<(In: Omit<Budget, 'id' | 'amount'> & { amount: number }) => Out<Budget>> =>
+  EachField.pick('amount', 'currency')
+    .required()
+    .merge({ category: textUpTo(limits.recordCategoryCharacters), updatedAt: Instant })
+    .narrow(({ amount, currency }) => amount <= largestAmountOf(currency))
+    .pipe(({ category, currency, amount, updatedAt }): Budget => ({
+      id: budgetId({ category, currency }),
+      category,
+      currency,
+      amount,
+      updatedAt,
+    }))
 
 export const listBudgets = (db: Db): Promise<Budget[]> => db.select().from(budgets).orderBy(budgets.id)
 
@@ -64,7 +67,11 @@ export function budgetStore({ read, write, erase }: Database, now: Ports['now'])
     list: () => read(listBudgets),
     save: (fields, replacing = '') =>
       write(['records'], async (db) => {
-        const budget = Budget.assert({ ...fields, category: fields.category.trim(), updatedAt: now().toISOString() })
+        const budget = budgetSchema().assert({
+          ...fields,
+          category: fields.category.trim(),
+          updatedAt: now().toISOString(),
+        })
         await db.delete(budgets).where(sql`id IN ${[budget.id, replacing]}`)
         await mergeBudgets(db, [budget])
       }),

@@ -3,7 +3,7 @@ import { type } from 'arktype'
 import { eq } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../db/database'
-import { Budget } from '../ledger/budgets'
+import { budgetSchema, type Budget } from '../ledger/budgets'
 import type { RuleChange } from '../ledger/ledgerStore'
 import { EachField } from '../ledger/userRecord'
 import type { ProposalLine } from './proposal'
@@ -31,7 +31,7 @@ export type RuleReceipt = { line: ProposalLine; before: RuleChange[]; typed: [id
 
 const Category = EachField.required().get('category').or('null')
 
-const OfBudget = type({ set: Budget, 'before?': Budget })
+const OfBudget = type({ set: budgetSchema(), 'before?': budgetSchema() })
 
 const OfRule = type({
   line: { '+': 'delete', shape: "'rule'", category: 'string', title: 'string', detail: 'string' },

@@ -17,14 +17,19 @@ export const facts = sqliteTable('facts', {
 })
 
 /** One line of About me. */
-export const Fact = type({
-  '+': 'delete',
-  id: '0 < string <= 200',
-  text: textUpTo(limits.factCharacters),
-  createdAt: Instant,
-  updatedAt: Instant,
-})
-export type Fact = typeof Fact.infer
+export type Fact = typeof facts.$inferSelect
+
+/** A function, because this store opens before arktype is loaded. */
+export const factSchema = (): type.Any<
+  Pick<Fact, 'id' | 'text'> & Record<'createdAt' | 'updatedAt', typeof Instant.t>
+> =>
+  type({
+    '+': 'delete',
+    id: '0 < string <= 200',
+    text: textUpTo(limits.factCharacters),
+    createdAt: Instant,
+    updatedAt: Instant,
+  })
 
 export const listFacts = (db: Db): Promise<Fact[]> =>
   db
@@ -55,7 +60,7 @@ export async function putFact(db: Db, id: string, words: string, now: Date): Pro
   const [stored] = await db.select().from(facts).where(eq(facts.id, id))
   if (stored?.text === tidyFact(words)) return
   const updatedAt = new Date(Math.max(+now, stored ? Date.parse(stored.updatedAt) + 1 : 0)).toISOString()
-  await mergeFacts(db, [Fact.assert({ createdAt: updatedAt, ...stored, id, text: tidyFact(words), updatedAt })])
+  await mergeFacts(db, [factSchema().assert({ createdAt: updatedAt, ...stored, id, text: tidyFact(words), updatedAt })])
 }
 
 /** The later wording stays, and words that are here already are not added again. Gives how many were stored. */

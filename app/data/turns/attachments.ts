@@ -1,19 +1,13 @@
 import { limits } from '@va/contract/limits'
-import { Attachment, describeFault, type ReadFault } from '@va/contract/reading'
+import { describeFault, type Attachment, type ReadFault } from '@va/contract/reading'
 import { countCharacters, truncate } from '@va/contract/text'
-import { type } from 'arktype'
 import type { Files, PickedFile } from '../../ports'
 import { RefusedFile } from '../files/files'
 
 export const attachmentPrefix = 'attachment-'
 
 /** A file or a long paste. `file` is its name in the account's folder, where text is kept as UTF-8. */
-export const Attached = Attachment.pick('name', 'mediaType').merge({
-  '+': 'delete',
-  file: type(/^attachment-[\w-]{1,100}$/).as<string>(),
-  size: 'number.integer >= 0',
-})
-export type Attached = typeof Attached.infer
+export type Attached = Pick<Attachment, 'name' | 'mediaType'> & { file: string; size: number }
 
 export type NewAttachment = Pick<Attached, 'name' | 'mediaType'> & { bytes: Uint8Array }
 

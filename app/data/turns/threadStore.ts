@@ -153,19 +153,20 @@ const inFlight = sql`turns.state IN ('sending', 'streaming')`
 
 /** At launch: gives the turns that can be picked up, fails those that cannot, and closes the tickets that have no turn. */
 async function recoverTurns(database: Database, outbox: Outbox): Promise<StoredTurn[]> {
-  const found = await database.read(async (db) => {
-    const rows = await db.selectDistinct({ threadId: turns.threadId }).from(turns).where(inFlight)
-    return (await Promise.all(rows.map(({ threadId }) => newestTurns(db, threadId, inFlight, pageSize)))).flat()
-  })
+  const rows = await database.read((db) => db.selectDistinct({ threadId: turns.threadId }).from(turns).where(inFlight))
+  const found = await database.read(async (db) =>
+    (await Promise.all(rows.map(({ threadId }) => newestTurns(db, threadId, inFlight, pageSize)))).flat(),
+  )
   const ticketed = outbox.turnIds()
-  await database
-    .write(['threads'], (db) =>
-      db
-        .update(turns)
-        .set(interruption)
-        .where(and(inFlight, notInArray(turns.id, ticketed))),
-    )
-    .catch(() => {})
+  if (rows.length > 0)
+    await database
+      .write(['threads'], (db) =>
+        db
+          .update(turns)
+          .set(interruption)
+          .where(and(inFlight, notInArray(turns.id, ticketed))),
+      )
+      .catch(() => {})
   for (const id of ticketed) if (!found.some((turn) => turn.id === id)) await outbox.close(id)
   return found.filter(({ id }) => ticketed.includes(id))
 }
@@ -217,12 +218,15 @@ export async function openThreads(
   files: Files,
   { newId, now }: Pick<Ports, 'newId' | 'now'>,
 ): Promise<ThreadStore> {
-  const outbox = await openOutbox(database, now)
-  const drafts = await openDrafts(database, files, newId)
+  const isHidden = eq(threads.isHidden, true)
+  const [outbox, drafts, hiddenCount] = await Promise.all([
+    openOutbox(database, now),
+    openDrafts(database, files, newId),
+    database.read((db) => db.$count(threads, isHidden)),
+  ])
   const listeners = new Set<(threadIds: Set<string>) => void>()
   const tellRemoved = (ids: string[]): void => listeners.forEach((listener) => listener(new Set(ids)))
   const write = <Result>(work: (db: Db) => PromiseLike<Result>): Promise<Result> => database.write(['threads'], work)
-  const isHidden = eq(threads.isHidden, true)
 
   async function setHidden(id: string, isHidden: boolean): Promise<boolean> {
     const found = await database.erase(['threads'], (db) =>
@@ -246,7 +250,7 @@ export async function openThreads(
   }
 
   // A full disk must not keep the account from opening. What is left undone is done at the next launch.
-  await erase(isHidden).catch(() => {})
+  if (hiddenCount > 0) await erase(isHidden).catch(() => {})
 
   return {
     drafts,

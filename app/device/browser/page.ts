@@ -37,6 +37,28 @@ export function guardPage(): Unsubscribe {
   return () => removeEventListener('beforeunload', ask)
 }
 
+const scripts = new Map<string, Promise<unknown>>()
+
+function loadScript(src: string): Promise<unknown> {
+  const loading =
+    scripts.get(src) ??
+    new Promise((onload, reject) => {
+      function onerror(): void {
+        scripts.delete(src)
+        reject(new Error(`${src} didn't load`))
+      }
+      document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }))
+    })
+  scripts.set(src, loading)
+  return loading
+}
+
+/** Loads, side by side, the scripts that the build kept out of the page. */
+export async function loadAccountScripts(): Promise<void> {
+  const named = document.querySelector<HTMLMetaElement>('meta[name=account-scripts]')?.content.split(' ') ?? []
+  await Promise.all(named.map(loadScript))
+}
+
 /** Stores the built app for a start with no network. Where a browser refuses, the app still works online. */
 export function prepareOfflineStart(): void {
   navigator.serviceWorker?.register('/sw.js').catch(console.warn)
