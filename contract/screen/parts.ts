@@ -1,3 +1,4 @@
+import { drawingLimits } from '../drawing/shape'
 import type { ComponentType, PropsOf } from '../kit'
 import { sidesOf } from '../kit/comparison'
 import { pointsOf } from '../kit/list'
@@ -7,22 +8,33 @@ import type { KitComponent } from './spec'
 type Growth<Props> = {
   /** The keys of the shorthand whose items are sent as each closes. */
   lists?: string[]
+  /** How many items the type can hold, if that is fewer than any list can. */
+  most?: number
   join?: (soFar: Props, part: Props) => Partial<Props>
   /** One bad item costs the whole component, so nothing after it is worth showing. */
   needsAll?: true
   /** The key of the shorthand whose text is sent as it is written. */
   words?: string
   append?: (soFar: Props, words: string) => Partial<Props>
+  /** Takes away an unfinished text, which the next part brings whole. */
+  withoutLast?: (soFar: Props) => Props
 }
 
 /** Any other type is shown whole: half a chart, diagram or row of key figures would mislead, or move as it grew. */
 const growths: { [T in ComponentType]?: Growth<PropsOf<T>> } = {
-  text: { append: ({ text }, words) => ({ text: text + words }) },
+  text: {
+    words: 'text',
+    join: (a, b) => ({ text: a.text + b.text }),
+    withoutLast: () => ({ text: '' }),
+    append: ({ text }, words) => ({ text: text + words }),
+  },
   code: { words: 'code', append: ({ code }, words) => ({ code: code + words }) },
   card: { words: 'body', append: ({ body = '' }, words) => ({ body: body + words }) },
   draft: {
     lists: ['draft'],
+    most: 100,
     words: 'draft',
+    withoutLast: ({ versions }) => ({ versions: versions.slice(0, -1) }),
     join: (a, b) => ({ versions: [...a.versions, ...b.versions] }),
     append: ({ versions }, words) => ({
       versions: versions.map((each, i) => (i === versions.length - 1 ? { ...each, text: each.text + words } : each)),
@@ -48,8 +60,9 @@ const growths: { [T in ComponentType]?: Growth<PropsOf<T>> } = {
   },
   map: { lists: ['map'], join: (a, b) => ({ pins: [...a.pins, ...b.pins] }) },
   agenda: { lists: ['agenda'], join: (a, b) => ({ items: [...a.items, ...b.items] }) },
-  math: { lists: ['math'], join: (a, b) => ({ steps: [...(a.steps ?? []), ...(b.steps ?? [])] }) },
-  quiz: { lists: ['quiz'], join: (a, b) => ({ questions: [...a.questions, ...b.questions] }) },
+  drawing: { lists: ['drawing'], most: drawingLimits.shapes, join: (a, b) => ({ shapes: [...a.shapes, ...b.shapes] }) },
+  math: { lists: ['math'], most: 100, join: (a, b) => ({ steps: [...(a.steps ?? []), ...(b.steps ?? [])] }) },
+  quiz: { lists: ['quiz'], most: 100, join: (a, b) => ({ questions: [...a.questions, ...b.questions] }) },
 }
 
 type Lines = Pick<PropsOf<'recipe'>, 'ingredients' | 'steps'>
@@ -72,9 +85,9 @@ function union<Item>(known: Item[] | undefined, more: Item[] = [], key: keyof It
 
 /** `wasOpen` says that the last item so far was unfinished, so that the part begins with the whole of it. */
 export function withPart(soFar: KitComponent | undefined, part: KitComponent, wasOpen = false): KitComponent {
-  const join = growthOf(part.type)?.join
+  const { join, withoutLast } = growthOf(part.type) ?? {}
   if (soFar?.type !== part.type || !join) return part
-  const kept = wasOpen && soFar.type === 'draft' ? { versions: soFar.props.versions.slice(0, -1) } : soFar.props
+  const kept = wasOpen && withoutLast ? withoutLast(soFar.props) : soFar.props
   const typeset = part.typeset && {
     formulas: [...(soFar.typeset?.formulas ?? []), ...part.typeset.formulas],
     shapes: { ...soFar.typeset?.shapes, ...part.typeset.shapes },

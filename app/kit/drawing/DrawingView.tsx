@@ -1,11 +1,12 @@
 import type { Bounds, Rgba, Shape } from '@va/contract/drawing/shape'
 import { drawing } from '@va/contract/kit/drawing'
 import { parseToRgba, rgba } from 'color2k'
-import { createElement, useId, useMemo, type ReactElement } from 'react'
+import { createElement, memo, useId, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, Ellipse, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg'
 import { systemFont, textWidth } from '../../ui/textScale'
 import { useColors } from '../../ui/theme'
+import { byValueOf, useHasGrown } from '../growth'
 import type { ViewProps } from '../host'
 import { iconNamed } from '../icons/iconNamed'
 import { Panel } from '../Panel'
@@ -14,10 +15,14 @@ import { compose, lineSpacing, solid, type Figure, type Picture } from './compos
 export function DrawingView({ props }: ViewProps<'drawing'>): ReactElement {
   const picture = usePicture(props.shapes)
   const { width, height } = boxOf(picture.frame)
+  // A late shape may widen the frame, which then shrinks into the room that the drawing began with.
+  const [firstRatio] = useState(width / height)
+  const hasGrown = useHasGrown()
+  const room = { aspectRatio: hasGrown ? firstRatio : width / height, backgroundColor: solid(picture.paper) }
   return (
     <Panel flush title={props.title}>
-      <View accessible role="img" aria-label={drawing.toText(props)} style={{ aspectRatio: width / height }}>
-        <Canvas {...picture} />
+      <View accessible role="img" aria-label={drawing.toText(props)} style={room}>
+        <Canvas {...picture} fit={room.aspectRatio === width / height ? 'slice' : 'meet'} />
       </View>
     </Panel>
   )
@@ -45,7 +50,7 @@ const boxOf = ({ left, top, right, bottom }: Bounds): Record<'x' | 'y' | 'width'
   height: bottom - top,
 })
 
-function Canvas({ figures, frame, paper }: Picture): ReactElement {
+function Canvas({ figures, frame, paper, fit = 'slice' }: Picture & { fit?: 'slice' | 'meet' }): ReactElement {
   const id = useId().replace(/\W/g, '')
   const box = boxOf(frame)
   return (
@@ -53,20 +58,26 @@ function Canvas({ figures, frame, paper }: Picture): ReactElement {
       width="100%"
       height="100%"
       viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}
-      preserveAspectRatio="xMidYMid slice"
+      preserveAspectRatio={`xMidYMid ${fit}`}
       style={StyleSheet.absoluteFill}
     >
       <Rect {...box} fill={solid(paper)} />
       {figures.map((figure, i) => (
-        <G key={i}>
-          <Gradient id={`${id}-${i}-fill`} colours={figure.fill} {...figure.bounds} />
-          <Gradient id={`${id}-${i}-stroke`} colours={figure.stroke} {...figure.bounds} />
-          <Drawn id={`${id}-${i}`} figure={figure} />
-        </G>
+        <Painted key={i} id={`${id}-${i}`} figure={figure} />
       ))}
     </Svg>
   )
 }
+
+const Painted = memo(function Painted({ id, figure }: { id: string; figure: Figure }): ReactElement {
+  return (
+    <G>
+      <Gradient id={`${id}-fill`} colours={figure.fill} {...figure.bounds} />
+      <Gradient id={`${id}-stroke`} colours={figure.stroke} {...figure.bounds} />
+      <Drawn id={id} figure={figure} />
+    </G>
+  )
+}, byValueOf('figure'))
 
 /** It is placed on the canvas and not in its shape's box, which has no height for a level line. */
 function Gradient({ id, colours, top, bottom }: Bounds & { id: string; colours: Rgba[] }): ReactElement | null {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
 import { directionOf, isRightToLeft, useIsLargeText } from '../../ui/layout'
@@ -10,46 +10,15 @@ import { Panel } from '../Panel'
 import { DisplayFormula } from './Formula'
 
 export function MathView({ props: { title, tex, steps, body }, typeset }: ViewProps<'math'>): ReactElement {
-  const styles = useStyles()
-  // With large text a formula needs the whole width, so the numbers leave their rail.
-  const hasRail = !useIsLargeText()
-  const reasons = steps?.map(({ why }) => why).join('') ?? ''
+  const [firstLetter = ''] = /\p{L}/u.exec(steps?.map(({ why }) => why).join('') ?? '') ?? []
   return (
     <Panel title={title}>
       {tex ? <DisplayFormula tex={tex} typeset={typeset} size={20} align="center" /> : null}
       {steps && (
         <View role="list">
-          {steps.map((step, i) => {
-            const isLast = i === steps.length - 1
-            return (
-              <View key={i} role="listitem" style={[directionOf(reasons), styles.step]}>
-                {hasRail && (
-                  <View style={styles.rail}>
-                    <NumberBadge number={i + 1} />
-                    {!isLast && <View style={styles.line} />}
-                  </View>
-                )}
-                <View style={[styles.working, !isLast && styles.spaced]}>
-                  {step.why || !hasRail ? (
-                    <RichText
-                      text={`${hasRail ? '' : `${i + 1}. `}${step.why ?? ''}`}
-                      variant="secondary"
-                      tone="soft"
-                      selectable
-                      style={styles.why}
-                    />
-                  ) : null}
-                  {step.tex ? (
-                    <DisplayFormula
-                      tex={step.tex}
-                      typeset={typeset}
-                      align={isRightToLeft(reasons) ? 'flex-end' : 'flex-start'}
-                    />
-                  ) : null}
-                </View>
-              </View>
-            )
-          })}
+          {steps.map((step, i) => (
+            <StepRow key={i} number={i + 1} isLast={i === steps.length - 1} {...{ step, firstLetter, typeset }} />
+          ))}
         </View>
       )}
       {body?.trim() ? <RichBlocks text={body} variant="secondary" tone="soft" /> : null}
@@ -58,6 +27,51 @@ export function MathView({ props: { title, tex, steps, body }, typeset }: ViewPr
 }
 
 MathView.drawsMarkup = true
+
+type StepProps = Pick<ViewProps<'math'>, 'typeset'> & {
+  step: { why?: string; tex?: string }
+  number: number
+  isLast: boolean
+  firstLetter: string
+}
+
+/** A step comes with its formula, so those that later steps add to `typeset` change nothing in it. */
+const isSameStep = (before: StepProps, after: StepProps): boolean =>
+  (['step', 'number', 'isLast', 'firstLetter'] as const).every((key) => before[key] === after[key])
+
+const StepRow = memo(function StepRow({ step, number, isLast, firstLetter, typeset }: StepProps): ReactElement {
+  const styles = useStyles()
+  // With large text a formula needs the whole width, so the numbers leave their rail.
+  const hasRail = !useIsLargeText()
+  return (
+    <View role="listitem" style={[directionOf(firstLetter), styles.step]}>
+      {hasRail && (
+        <View style={styles.rail}>
+          <NumberBadge number={number} />
+          {!isLast && <View style={styles.line} />}
+        </View>
+      )}
+      <View style={[styles.working, !isLast && styles.spaced]}>
+        {step.why || !hasRail ? (
+          <RichText
+            text={`${hasRail ? '' : `${number}. `}${step.why ?? ''}`}
+            variant="secondary"
+            tone="soft"
+            selectable
+            style={styles.why}
+          />
+        ) : null}
+        {step.tex ? (
+          <DisplayFormula
+            tex={step.tex}
+            typeset={typeset}
+            align={isRightToLeft(firstLetter) ? 'flex-end' : 'flex-start'}
+          />
+        ) : null}
+      </View>
+    </View>
+  )
+}, isSameStep)
 
 const useStyles = themedStyles((colors) => ({
   step: { gap: 10 },

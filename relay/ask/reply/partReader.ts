@@ -3,12 +3,14 @@ import { definitionOf, isComponentType, type ComponentType } from '@va/contract/
 import { limits } from '@va/contract/limits'
 import { growthOf } from '@va/contract/screen/parts'
 import { parseElement, type Element } from './element'
-import { codeLines, draftWords } from './strings'
+import { codeLines, draftWords, paragraphs } from './strings'
+
+const readers = { code: codeLines, text: paragraphs, prose: draftWords, bare: draftWords }
 
 /** A string that is shown as it is written. */
 export type OpenText = {
   /** A `bare` one is a draft's version without a label, which is mostly a single line. */
-  kind: 'code' | 'prose' | 'bare'
+  kind: keyof typeof readers
   /** The part that would end here, if this were all of the string. */
   partWith: (text: string) => Fields | undefined
 }
@@ -77,7 +79,7 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
     if (type && definitionOf(type).isHeading?.(parseJson(source))) return void (heading = source)
     items.push(heading ? `${heading},${source}` : source)
     waiting += 1
-    hasStopped = given + waiting > limits.rows
+    hasStopped = given + waiting > ((type && growthOf(type)?.most) ?? limits.rows)
   }
 
   const parse = (fields: string): Fields | undefined =>
@@ -97,7 +99,7 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
       kind,
       partWith: (text) => parse(`"${key}":${before}${JSON.stringify(text)}${after}`),
     })
-    if (depth === 1 && previous === ':') return between('', '', type === 'code' ? 'code' : 'prose')
+    if (depth === 1 && previous === ':') return between('', '', type === 'code' || type === 'text' ? type : 'prose')
     if (list && depth === 2) return between('[', ']', 'bare')
     const followsLabel = list && depth === 3 && /^\["(?:[^"\\]|\\.){0,200}",$/.test(source)
     return followsLabel ? between(`[${source}`, ']]', 'prose') : undefined
@@ -107,7 +109,7 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
     if (hasStopped) return
     if (open === undefined) {
       const text = openText(previous)
-      open = text ? { text, read: text.kind === 'code' ? codeLines() : draftWords() } : false
+      open = text ? { text, read: readers[text.kind]() } : false
       if (open) flush(0)
     }
     const words = open && open.read(piece)

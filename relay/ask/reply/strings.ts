@@ -113,3 +113,28 @@ export function codeLines(): (piece: string) => string {
     return ready
   }
 }
+
+/** The same for whole paragraphs, in which TeX can be read. A blank line inside a fence or a formula ends none. */
+export function paragraphs(): (piece: string) => string {
+  let held = ''
+  let paragraph = ''
+  let recent = ''
+  let edges = 0
+
+  return (piece) => {
+    const window = recent + piece
+    const found = window.lastIndexOf('\\n\\n')
+    const end = found < 0 ? 0 : found + 4 - recent.length
+    recent = window.slice(-3)
+    if (end === 0) {
+      paragraph += piece
+      return ''
+    }
+    const ended = paragraph + piece.slice(0, end)
+    paragraph = piece.slice(end)
+    edges += ended.match(/```|\$\$|\\[[\]]/g)?.length ?? 0
+    const whole = held + ended
+    held = edges % 2 === 0 ? '' : whole
+    return held ? '' : (unquote(`"${whole}"`) ?? '')
+  }
+}

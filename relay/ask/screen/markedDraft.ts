@@ -15,10 +15,13 @@ const isEnclosureOpen = (text: string): boolean =>
 const hasTex = (text: string): boolean =>
   parseInline(text).some((span) => span.kind === 'display' || (span.kind === 'math' && /[\\^_{]/.test(span.text)))
 
+/** No draft gets past fenced code, or a formula that must be set. */
+export const stopsDraft = (text: string): boolean => text.includes('```') || hasTex(text)
+
 /**
  * Takes the words of a text as they are written, and gives pieces that can each be shown: emphasis that is still open
  * is closed, and opened again in the next piece. Code waits for its end. The pieces stop at a formula, which is set
- * only when the text is whole.
+ * only when its paragraph is whole.
  */
 export function markedDraft(clean: boolean): (words: string) => { text: string; marked?: true } {
   let held = ''
@@ -35,7 +38,7 @@ export function markedDraft(clean: boolean): (words: string) => { text: string; 
     }
     const endsLine = held.endsWith('\n')
     const mayWait = !endsLine && held.length < longestWait
-    hasStopped = held.includes('```') || hasTex(held) || /^\s*(\$\$|\\\[)\s*\n/.test(held)
+    hasStopped = stopsDraft(held) || /^\s*(\$\$|\\\[)\s*\n/.test(held)
     if (hasStopped || (mayWait && ((startsLine && onlySigns.test(held)) || isEnclosureOpen(held)))) return ''
 
     const [block] = startsLine ? parseBlocks(held) : []

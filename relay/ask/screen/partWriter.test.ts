@@ -19,7 +19,7 @@ function statesIn(events) {
   return JSON.parse(JSON.stringify(events)).flatMap((event) => {
     const { index, type } = event
     const { soFar = { type: 'text', props: { text: '' } }, isOpen } = open.get(index) ?? {}
-    if (type === 'draft') open.set(index, { soFar: withWords(soFar, event), isOpen })
+    if (type === 'draft') open.set(index, { soFar: withWords(soFar, event), isOpen: true })
     else if (type !== 'part') return []
     else open.set(index, { soFar: withPart(soFar, parsePart(event.component).component, isOpen), isOpen: event.open })
     return { index, ...open.get(index).soFar }
@@ -92,6 +92,23 @@ test('steps wait for their formulas, in order, and each outline is sent once', a
   const { events, components } = await answer
   expect(statesIn(events).at(-1)).toMatchObject(components[0])
   expect(events.findLast(({ type }) => type === 'part').component.typeset.shapes).toEqual({})
+})
+
+test('a text goes on past a formula or a fence, a paragraph at a time', async () => {
+  const pause = gate()
+  const text = String.raw`Halve it.\n\nSo $x=\frac{7}{2}$ now.\n\n$$\n\nabla f\n$$\n\n${'```'}\na\n\nb\n${'```'}\n\nThe end`
+  const chunks = [...inPieces(`{"ui":[{"title":"Why","text":"${text}`), pause, '"}]}']
+  const answer = runAnswer({ primary: fakeProvider({ chunks }) }, { can })
+  await eventually(() => answer.events.filter(({ type }) => type === 'part')).toHaveLength(3)
+  pause.open()
+  const { events, components } = await answer
+  const states = statesIn(events).slice(-3)
+  expect(states.map(({ props, typeset }) => [props.text.trim().slice(-4), typeset.formulas.length])).toEqual([
+    ['now.', 1],
+    ['f\n$$', 2],
+    ['\n```', 2],
+  ])
+  expect(`${states[2].props.text}The end`).toBe(components[0].props.text)
 })
 
 test('what came to nothing is taken back', async () => {

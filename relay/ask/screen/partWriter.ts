@@ -5,7 +5,7 @@ import { expandComponent } from '@va/contract/screen/shorthand'
 import type { KitComponent } from '@va/contract/screen/spec'
 import type { OpenText, PartListener } from '../reply/partReader'
 import type { BuildComponent } from './componentBuilder'
-import type { markedDraft } from './markedDraft'
+import { stopsDraft, type markedDraft } from './markedDraft'
 
 type Draft = ReturnType<typeof markedDraft>
 
@@ -19,10 +19,18 @@ type PartOutput = {
 export type PartWriter = PartListener & {
   /** The component has closed, or come to nothing. Sends no more of it, and says whether any had been sent. */
   end: () => boolean
+  hasBegun: () => boolean
 }
 
 /** The component being written. `waiting` is a part whose formulas are being set, which nothing may overtake. */
-type Growing = { index?: number; wasSent?: true; hasStopped?: boolean; waiting?: Promise<void>; shapes: string[] }
+type Growing = {
+  index?: number
+  wasSent?: true
+  hasStopped?: boolean
+  waiting?: Promise<void>
+  shapes: string[]
+  paragraphs?: string
+}
 
 /** Parts draw on the answer's allowance for formulas, most of which must be left for its components. */
 const typesetCharacters = 192 * 1024
@@ -74,8 +82,18 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
     inOrder(built instanceof Promise ? built.then(toEvent) : toEvent(built))
   }
 
+  const hasBegun = (): boolean => growing.index !== undefined
+
+  /** A text needs no part until its drafts stop. From there on it comes a paragraph at a time. */
+  function onParagraphs(words: string, { partWith }: OpenText): void {
+    if (hasBegun()) return sendPart({ text: words })
+    growing.paragraphs = (growing.paragraphs ?? '') + words
+    if (stopsDraft(words)) sendPart(partWith(growing.paragraphs))
+  }
+
   function onWords(words: string, text: OpenText): void {
     if (growing.hasStopped) return
+    if (text.kind === 'text') return onParagraphs(words, text)
     if (open?.text !== text)
       open = { text, held: '', draft: text.kind === 'code' ? (text) => ({ text }) : startDraft() }
     const piece = open.draft(words)
@@ -94,5 +112,5 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
     return wasSent
   }
 
-  return { onPart: sendPart, onWords, end }
+  return { onPart: sendPart, onWords, end, hasBegun }
 }

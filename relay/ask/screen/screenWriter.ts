@@ -159,6 +159,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     onRetract,
     onTitle,
     onDraft: (words, isShort) => {
+      if (parts?.hasBegun()) return
       noteForm(isShort)
       const piece = isShort ? (draft ??= startDraft())(words) : { text: words }
       if (index >= limits.components || !piece.text) return
