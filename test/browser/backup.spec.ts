@@ -32,22 +32,25 @@ test('a locked backup brings all but consent to another device, a bad file nothi
   const app = driveApp(page, relay)
   await app.start()
   await app.goTo('Settings')
+  async function unlock(words: string) {
+    await app.field('Passphrase').fill(words)
+    await app.button('Unlock').click()
+  }
   const newer = zipSync({ 'manifest.json': strToU8('{"format":"visual-assistant-backup","version":99}') })
   for (const [bad, message] of [
     [bytes.with(9000, bytes[9000]! ^ 1), 'damaged'],
     [newer, 'A newer version'],
   ] as const) {
     await chooseFile(app.button('Restore a backup'), name, bad)
+    if (bad !== newer) await unlock(passphrase)
     await expect(page.getByRole('alert')).toContainText(message)
     await app.button('Close').click()
   }
 
   await chooseFile(app.button('Restore a backup'), name, bytes)
-  await app.field('Passphrase').fill('a wrong guess')
-  await app.button('Unlock').click()
+  await unlock('a wrong guess')
   await expect(page.getByRole('alert')).toContainText("isn't this backup's passphrase")
-  await app.field('Passphrase').fill(passphrase)
-  await app.button('Unlock').click()
+  await unlock(passphrase)
   await app.button('Restore').waitFor()
   await expectAccessible(page)
   await app.button('Restore').click()

@@ -67,8 +67,8 @@ export async function mergeLedger(db: Db, backup: Backup, history: History): Pro
     records: changed.length + (await putRecords(db, added)),
     accounts: renamed,
     rules: newRules.length,
-    budgets: await mergeBudgets(db, backup, history),
-    facts: await mergeFacts(db, backup, history),
+    budgets: await restoreBudgets(db, backup, history),
+    facts: await restoreFacts(db, backup, history),
   }
 }
 
@@ -137,14 +137,14 @@ async function mergeRules(db: Db, list: Rule[], own: Rules, history: History): P
   return [...added, ...changed.values()]
 }
 
-async function mergeBudgets(db: Db, backup: Backup, history: History): Promise<number> {
+async function restoreBudgets(db: Db, backup: Backup, history: History): Promise<number> {
   const list = history.choose(trackedBudget, await listBudgets(db), backup.budgets)
   for (const set of list) await db.insert(budgets).values(set).onConflictDoUpdate({ target: budgets.id, set })
   return list.length
 }
 
 /** Words that are here already are not added as a second fact. */
-async function mergeFacts(db: Db, backup: Backup, history: History): Promise<number> {
+async function restoreFacts(db: Db, backup: Backup, history: History): Promise<number> {
   const own = await listFacts(db)
   const distinct = backup.facts.filter((fact) => own.some(({ id }) => id === fact.id) || !findFact(own, fact.text))
   const list = history.choose(trackedFact, own, distinct)

@@ -221,6 +221,36 @@ test.for([
   }
 })
 
+test('an input that both sides typed is kept in a second screen, with its pictures', async () => {
+  const [a, b] = await openDevices(0, 0)
+  await a.saved.addPosters((await a.list('saved')).id, new Map([['/posters/1.jpg', Uint8Array.of(7)]]))
+  for (const [device, bill] of [
+    [a, '84'],
+    [b, '90'],
+  ])
+    await device.viewStates.set((await device.list('saved')).id, { c2: { entries: { bill } } })
+  await carry(a, b)
+  const [other] = await b.otherVersions()
+  expect([await b.list('saved'), other].map(({ viewState }) => viewState.c2.entries.bill)).toEqual(['90', '84'])
+  expect(await b.saved.readPoster(other.turnId, '/posters/1.jpg')).toEqual(Uint8Array.of(7))
+})
+
+test('a payment that one device merged with its bank row counts once there, and is still offered on the other', async () => {
+  const [a, b] = await openDevices(0, 0)
+  await a.log('Film night', 700, '2027-03-02')
+  await carry(a, b)
+  await a.ledger.merge((await a.ledger.mergeOffers())[0])
+  await b.change('Film night', { body: 'With Ana' })
+  await carry(b, a)
+  expect(await a.find('ODEON')).toMatchObject({ title: 'Film night', body: 'With Ana', date: '2027-03-03' })
+  await carry(a, b)
+  await b.ledger.merge((await b.ledger.mergeOffers())[0])
+  for (const device of [a, b]) {
+    expect(await device.records.monthTotals('2027-03')).toMatchObject([{ amount: 3400 }])
+    expect(await device.conflicts()).toEqual([])
+  }
+})
+
 test('a backup from before stamps loses neither side, and adds nothing the second time', async () => {
   const [a, b] = await openDevices(1, 0)
   await a.change('lunch', { title: 'Later' })

@@ -4,6 +4,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import type { SqlConnection, SqlValue, Unsubscribe } from '../../ports'
 import { migrations } from './migrations'
 import { dropOrphanedVersions } from './migrations/createVersions'
+import { traceDeletion } from './traceDeletion'
 
 export type Db = SqliteRemoteDatabase
 
@@ -114,29 +115,54 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
   }
   if (version < migrations.length) await upgrade()
 
-  async function change<Result>(topics: Topic[], work: () => Promise<Result>): Promise<Result> {
+  /** The stored tables need no more room than they have, and the deletion may make enough for the upgrade. */
+  async function eraseBeforeUpgrade<Result>(work: () => PromiseLike<Result>): Promise<Result> {
+    let isUnchanged = false
+    try {
+      const { result, repeat } = await traceDeletion(query, work)
+      isUnchanged = !repeat
+      if (!repeat) return result
+      await rollBack()
+      await keepJournal('on disk')
+      await evenWithNoRoom(() => inTransaction(repeat))
+      return result
+    } finally {
+      if (!isUnchanged) await upgrade()
+    }
+  }
+
+  async function change<Result>(
+    topics: Topic[],
+    work: () => Promise<Result>,
+    beforeUpgrade = (): Promise<Result> => Promise.reject(new Error('The disk is full')),
+  ): Promise<Result> {
     const result = await queue.runExclusive(async () => {
       if (isUpgradeUnstored) await upgrade()
-      if (isUpgradeUnstored) throw new Error('The disk is full')
-      return work()
+      return isUpgradeUnstored ? beforeUpgrade() : work()
     })
     for (const topic of topics) listeners.forEach((listener) => listener(topic))
     return result
   }
 
+  async function scrub(): Promise<void> {
+    for (const step of [dropOrphanedVersions, 'VACUUM'])
+      await evenWithNoRoom(() => query(step)).catch((error: unknown) => {
+        // The rows are gone, and `secure_delete` has blanked them, so the deletion has not failed.
+        if (!isOutOfRoom(error)) throw error
+      })
+    await query('PRAGMA wal_checkpoint(TRUNCATE)')
+  }
+
   return {
     read: (work) => queue.runExclusive(async () => work(db)),
     write: (topics, work) => change(topics, () => inTransaction(() => work(db))),
-    erase: (topics, work) => change(topics, () => evenWithNoRoom(() => inTransaction(() => work(db)))),
-    scrub: () =>
-      change([], async () => {
-        for (const step of [dropOrphanedVersions, 'VACUUM'])
-          await evenWithNoRoom(() => query(step)).catch((error: unknown) => {
-            // The rows are gone, and `secure_delete` has blanked them, so the deletion has not failed.
-            if (!isOutOfRoom(error)) throw error
-          })
-        await query('PRAGMA wal_checkpoint(TRUNCATE)')
-      }),
+    erase: (topics, work) =>
+      change(
+        topics,
+        () => evenWithNoRoom(() => inTransaction(() => work(db))),
+        () => eraseBeforeUpgrade(() => work(db)),
+      ),
+    scrub: () => change([], scrub, async () => {}),
     idle: () => queue.runExclusive(() => {}),
     onChange(listener) {
       listeners.add(listener)

@@ -130,3 +130,32 @@ test('an upgrade that runs out of space loses nothing, and is done at the next l
   const [{ stores }, expected] = [await openAsking({}, storage), await migrated()]
   expect(await stores.saved.page()).toEqual(await expected.stores.saved.page())
 })
+
+test('with no room for the upgrade, deleting still works, and lasts', async () => {
+  const storage = await releasedStorage()
+  const { query } = storage.sql
+  const storedVersion = String(await query('PRAGMA user_version'))
+  async function withNoRoom(text, params) {
+    if (text === 'COMMIT' && String(await query('PRAGMA user_version')) !== storedVersion)
+      throw new Error('database or disk is full')
+    return query(text, params)
+  }
+  const count = ({ records, threads, saved }) => Promise.all([records, threads, saved].map((store) => store.count()))
+  const { stores, stop } = await openAsking({}, { ...storage, sql: { query: withNoRoom } })
+  const [records] = await count(stores)
+  await stores.records.remove(await stores.records.ids({ kind: 'spending' }))
+  await stores.saved.remove((await stores.saved.page())[0].id)
+  const [{ id }] = (await stores.threads.list()).threads
+  const turns = await stores.threads.turns(id)
+  await stores.threads.hide(id).then(() => stores.threads.unhide(id))
+  expect(await stores.threads.turns(id)).toEqual(turns)
+  await stores.threads.hide(id)
+  expect(await count(stores)).toEqual([records - 10, 5, 3])
+  await stores.threads.deleteAll()
+
+  stop()
+  await stores.database.idle()
+  await query('ROLLBACK')
+  expect(String(await query('PRAGMA user_version'))).toBe(storedVersion)
+  expect(await count((await openAsking({}, storage)).stores)).toEqual([records - 10, 0, 3])
+})
