@@ -33,7 +33,7 @@ export function BackupNotice(): ReactElement | null {
   return (
     <View style={styles.notice}>
       <Text variant="footnote" tone="muted" style={styles.words}>
-        {[isDue && 'Your records have no recent backup.', isAtRisk && 'This browser may erase what you keep here.']
+        {[isDue && 'Your data has no recent backup.', isAtRisk && 'This browser may erase what you keep here.']
           .filter(Boolean)
           .join(' ')}
       </Text>
