@@ -47,6 +47,8 @@ export default defineConfig(
     files: ['{app,contract}/**/*.{ts,tsx}'],
     ignores: tests,
     rules: {
+      // The React Compiler leaves a whole component unoptimised over syntax that it does not know.
+      'react-hooks/todo': 'error',
       'no-restricted-globals': ['error', ...['crypto', 'WebAssembly'].map((name) => ({ name, message: notOnHermes }))],
       'no-restricted-properties': [
         'error',

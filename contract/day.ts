@@ -36,8 +36,16 @@ export const monthRange = (month: string): DayRange => ({
   to: dayOf(endOfMonth(startOf(`${month}-01`))),
 })
 
-/** A day in English, by a date-fns pattern. */
-export const formatDay = (day: Day, pattern = 'd MMM y'): string => format(startOf(day), pattern)
+const formatted = new Map<string, string>()
+
+/** A day in English, by a date-fns pattern. A list asks for the same few over and over, so they are kept. */
+export function formatDay(day: Day, pattern = 'd MMM y'): string {
+  const key = `${day}/${pattern}`
+  const text = formatted.get(key) ?? format(startOf(day), pattern)
+  if (formatted.size >= 1000) formatted.clear()
+  formatted.set(key, text)
+  return text
+}
 
 /** The days whose events go with a question. */
 export const calendarWindow = (from: Day): DayRange => ({ from, to: shiftDay(from, limits.calendarDaysAhead) })

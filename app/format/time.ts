@@ -2,6 +2,16 @@ import { dayOf, formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
 import { nextAlert, shownDay, type Schedule } from '@va/contract/plan'
 import { unitAround, type Period, type TimeUnit } from '@va/contract/query/period'
 
+const formats = new Map<string, Intl.DateTimeFormat>()
+
+/** Making a formatter takes far longer than using one. It keeps its time zone, so a traveller gets another. */
+export function localFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = JSON.stringify([locale, options, new Date().getTimezoneOffset()])
+  const format = formats.get(key) ?? new Intl.DateTimeFormat(locale, options)
+  formats.set(key, format)
+  return format
+}
+
 /** `Monday 15 March`, with the year unless it is that of `now`. */
 export const nameDay = (day: Day, now?: Date): string =>
   formatDay(day, Number(day.slice(0, 4)) === now?.getFullYear() ? 'EEEE d MMMM' : 'EEEE d MMMM y')

@@ -150,7 +150,7 @@ export function EarlierVersion({ note = 'First version', read, children }: Versi
 const onlyInNewest = (): void => toast.failed('This is an earlier version. Use the newest one for that.')
 
 /** Nothing that is done to it is kept. */
-function Frozen({ screen, results, viewState: stored }: StoredScreen): ReactElement {
+export function Frozen({ screen, results, viewState: stored }: StoredScreen): ReactElement {
   const [viewState] = useState(() => createKeyedState(stored))
   const components = screen.components.filter(({ type }) => type !== 'button')
   return (

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { DefaultTheme, getPathFromState, NavigationContainer, type LinkingOptions } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import type { PropsWithChildren, ReactElement } from 'react'
+import { startTransition, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Platform } from 'react-native'
+import { AnswerRehearsal } from '../features/ask/answer/AnswerRehearsal'
 import { AnswerScreen } from '../features/ask/answer/AnswerScreen'
 import { AskProvider } from '../features/ask/AskProvider'
 import { HomeScreen } from '../features/ask/home/HomeScreen'
@@ -26,6 +27,7 @@ import { SignInScreen } from '../features/signIn/SignInScreen'
 import { useOpenPressedReminder } from '../host/reminders'
 import type { Routes, TabRoutes } from '../host/routes'
 import { InFront } from '../ui/InFront'
+import { whileIdle } from '../ui/later'
 import { useIsWide } from '../ui/layout'
 import { useColors, useIsDark } from '../ui/theme'
 import { TabBar } from './TabBar'
@@ -69,14 +71,19 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 
 const screenLayout = ({ children }: PropsWithChildren): ReactElement => <InFront>{children}</InFront>
 
+const tabs: (keyof TabRoutes)[] = ['Home', 'Records', 'Saved', 'Settings']
+
 function Tabs(): ReactElement {
   useOpenPressedReminder()
   const tabBarPosition = useIsWide() ? 'left' : 'bottom'
+  // A tab is built, and its data read, before it is first pressed.
+  const [unbuilt, setUnbuilt] = useState(tabs)
+  useEffect(() => whileIdle(tabs.map((_, i) => () => startTransition(() => setUnbuilt(tabs.slice(i + 1))))), [])
   return (
     <Tab.Navigator
       backBehavior="history"
       screenLayout={screenLayout}
-      screenOptions={{ headerShown: false, tabBarPosition }}
+      screenOptions={({ route }) => ({ headerShown: false, tabBarPosition, lazy: unbuilt.includes(route.name) })}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home">{() => <HomeScreen notice={<BackupNotice />} />}</Tab.Screen>
@@ -125,6 +132,7 @@ export function Navigation(): ReactElement {
             </Stack.Screen>
           </Stack.Group>
         </Stack.Navigator>
+        <AnswerRehearsal />
       </AskProvider>
     </NavigationContainer>
   )

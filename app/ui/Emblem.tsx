@@ -17,7 +17,7 @@ import Utensils from 'lucide-react-native/icons/utensils'
 import Zap from 'lucide-react-native/icons/zap'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { Glyph } from './Icon'
+import { Icon, type Glyph } from './Icon'
 import { radius, useColors, type Colors } from './theme'
 
 /** An icon and its colour. */
@@ -59,12 +59,12 @@ export function emblemOf(category = ''): Emblem {
 export const emblemSize = 38
 
 /** An emblem on a tint of its colour, or in a dashed ring while what it stands for is not yet settled. */
-export function EmblemIcon({ of: [Drawing, hue], isHollow }: { of: Emblem; isHollow?: boolean }): ReactElement {
+export function EmblemIcon({ of: [icon, hue], isHollow }: { of: Emblem; isHollow?: boolean }): ReactElement {
   const color = useColors().hues[hue]
   const ground = isHollow ? [styles.hollow, { borderColor: color }] : { backgroundColor: `${color}22` }
   return (
     <View aria-hidden style={[styles.disc, ground]}>
-      <Drawing size={19} color={color} />
+      <Icon of={icon} size={19} color={color} />
     </View>
   )
 }

@@ -1,10 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
-import { startTransition, useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatCount } from '../format/numbers'
 import { Button } from './Button'
 import { Icon } from './Icon'
+import { afterPaint } from './later'
 import { Press } from './Press'
 import { Text } from './Text'
 import { size, space } from './theme'
@@ -26,18 +27,18 @@ export type Fold = {
   restart: () => void
 }
 
-/** Keeps a long list to its `first` rows until the user asks for the rest with `ShowAll`. One of up to `whole` is never folded. */
-export function useFold(total: number, first = 8, whole = first + 4): Fold {
+/** Keeps a long list to its `first` rows until the user asks for the rest with `ShowAll`. One of up to `mostWhole` is never folded. */
+export function useFold(total: number, first = 8, mostWhole?: number): Fold {
+  const whole = mostWhole ?? first + 4
   const [asked, setAsked] = useState(0)
   const [drawn, setDrawn] = useState(rowsPerPaint)
   const opened = total <= whole ? total : Math.min(total, first + asked)
-  const shown = Math.min(opened, first + drawn)
+  const shown = Math.min(opened, Math.min(first, rowsPerPaint) + drawn)
 
-  useEffect(() => {
-    if (shown === opened) return
-    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(drawn + rowsPerPaint)))
-    return () => cancelAnimationFrame(frame)
-  }, [shown, opened, drawn])
+  useEffect(
+    () => (shown < opened ? afterPaint(() => setDrawn(drawn + rowsPerPaint)) : undefined),
+    [shown, opened, drawn],
+  )
 
   const restart = (): void => setDrawn(rowsPerPaint)
   const toggle = (): void => {

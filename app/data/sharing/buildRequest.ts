@@ -137,16 +137,24 @@ async function readsOfOffer({ text, offer }: Question, sources: AskSources): Pro
   return isPrivate(tied) ? tied : null
 }
 
+/** The refusals that need nothing read. */
+export function refusalOf(question: Question, { stores }: AskSources): Refusal | undefined {
+  const consent = stores.consent.getState()
+  if (!isConsented({}, consent)) return 'no_consent'
+  if (isBlank(question)) return 'blank'
+  if (isTooLong(question)) return 'too_long'
+  if (question.photo && !consent.sharePhotos) return 'photo_not_allowed'
+  return question.attachments?.length && !consent.shareFiles ? 'files_not_allowed' : undefined
+}
+
 /** The only consent gate. Whatever asks goes through it, and it reads a source only if it may send it. */
 export async function buildRequest(question: Question, sources: AskSources): Promise<BuiltRequest | Refusal> {
   const { stores, ports } = sources
   const { threadId, opening, about } = question
   const buttonReads = question.buttonReads ?? (await readsOfOffer(question, sources))
   const consent = stores.consent.getState()
-  if (!isConsented({}, consent)) return 'no_consent'
-  if (isBlank(question)) return 'blank'
-  if (isTooLong(question)) return 'too_long'
-  if (question.photo && !consent.sharePhotos) return 'photo_not_allowed'
+  const refusal = refusalOf(question, sources)
+  if (refusal) return refusal
   const photo = question.photo ? await stores.files.read(question.photo) : undefined
   if (question.photo && !photo) return 'photo_missing'
   const files = await shareFiles(question, sources)

@@ -1,13 +1,16 @@
 import type { AskSources } from '../account/openStores'
-import { buildRequest, type Question, type Refusal } from '../sharing/buildRequest'
+import { buildRequest, refusalOf, type Question, type Refusal } from '../sharing/buildRequest'
 import { holdSameFiles } from './attachments'
+import { isPrivate } from '../sharing/reads'
 import { homePlace } from './drafts'
 import type { LiveTurns } from './liveTurns'
 import type { StoredTurn, Turn } from './turn'
 
 /** `repeated` is a second tap, or a button of an answer that was then cancelled. `unfinished` is one of an answer that failed. */
 export type NotSent = Refusal | 'signed_out' | 'not_stored' | 'repeated' | 'unfinished'
-export type Sender = (question: Question) => Promise<StoredTurn | NotSent>
+
+/** `onLikely` gets the thread's id as soon as only a failure of the disk could keep the question from going. */
+export type Sender = (question: Question, onLikely?: (threadId: string) => void) => Promise<StoredTurn | NotSent>
 
 export const unanswered = {
   state: 'sending',
@@ -49,10 +52,16 @@ export function createSender(
     return state === 'done' ? undefined : state === 'failed' ? 'unfinished' : 'repeated'
   }
 
-  async function send(question: Question, place: string): Promise<StoredTurn | NotSent> {
+  async function send(
+    question: Question,
+    place: string,
+    onLikely: Parameters<Sender>[1],
+  ): Promise<StoredTurn | NotSent> {
     const { threadId = ports.newId(), photo, attachments = [], opening } = question
     const obstacle = await waitForThread(question, threadId)
     if (obstacle) return obstacle
+    const mayBeWithheld = isPrivate(question.buttonReads ?? question.offer?.reads ?? {})
+    if (!mayBeWithheld && !refusalOf(question, sources) && !session.getState().isExpired) onLikely?.(threadId)
     const createdAt = ports.now().toISOString()
     const built = await buildRequest(question, sources)
     if (typeof built === 'string') return built
@@ -69,11 +78,11 @@ export function createSender(
     return turn
   }
 
-  return async (question) => {
+  return async (question, onLikely) => {
     const place = question.place ?? question.threadId ?? homePlace
     if (busyPlaces.has(place)) return 'repeated'
     busyPlaces.add(place)
-    return send(question, place)
+    return send(question, place, onLikely)
       .catch((): NotSent => 'not_stored')
       .finally(() => busyPlaces.delete(place))
   }

@@ -29,6 +29,7 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   const navigator = useNavigator()
   const [live] = useState(() => createLiveTurns(sources))
   const [queued] = useState(() => createStore<Record<string, string | undefined>>(() => ({})))
+  const [starting] = useState(() => createStore<Record<string, Question | undefined>>(() => ({})))
   const [sender] = useState(() =>
     createSender(live, sources, (threadId, text) => queued.setState({ [threadId]: text })),
   )
@@ -42,7 +43,19 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   }, [live])
 
   async function send(question: Question): Promise<void> {
-    const result = await sender(question)
+    const opensThread = !question.threadId && !question.place
+    let openId: string | undefined
+    function open(threadId: string): void {
+      openId = threadId
+      starting.setState({ [threadId]: question })
+      navigator.navigate('Answer', { threadId })
+    }
+    const result = await sender(question, opensThread ? open : undefined)
+    if (openId) {
+      const front: Record<string, unknown> = { ...navigator.getState().routes.at(-1)?.params }
+      if (typeof result === 'string' && front.threadId === openId) navigator.goBack()
+      starting.setState({ [openId]: undefined })
+    }
     if (result === 'photo_not_allowed') return setUnallowed({ question, kind: 'photos' })
     if (result === 'files_not_allowed') return setUnallowed({ question, kind: 'files' })
     if (result === 'no_consent') return navigator.navigate('Consent')
@@ -53,7 +66,7 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
     }
     haptic('select')
     if (Keyboard.isVisible()) Keyboard.dismiss()
-    if (!question.threadId && !question.place) navigator.navigate('Answer', { threadId: result.threadId })
+    if (opensThread && !openId) navigator.navigate('Answer', { threadId: result.threadId })
   }
 
   const asking: Asking = {
@@ -67,7 +80,7 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <AskContext value={{ live, queued, send }}>
+    <AskContext value={{ live, queued, starting, send }}>
       <AskingContext value={asking}>{children}</AskingContext>
       {unallowed && <AllowSheet key={unallowed.kind} {...unallowed} onClose={() => setUnallowed(undefined)} />}
     </AskContext>

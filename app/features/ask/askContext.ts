@@ -10,6 +10,8 @@ type Ask = {
   live: LiveTurns
   /** By thread, a button's question that waits for its own answer to finish. */
   queued: StoreApi<Record<string, string | undefined>>
+  /** By thread, a first question that is on screen while it is still being stored. */
+  starting: StoreApi<Record<string, Question | undefined>>
   /** Asks, and shows the answer or why it could not ask. */
   send: (question: Question) => void
 }

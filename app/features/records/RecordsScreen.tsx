@@ -72,23 +72,21 @@ type Selecting = {
 function useSelecting(filter: RecordFilter): Selecting {
   const { records } = useStores()
   const list = JSON.stringify(filter)
-  const [held, hold] = useState<{ list: string; ids: Set<string> }>()
-  if (held && held.list !== list) hold(undefined)
-  const select = (ids?: Iterable<string>): void => hold(ids && { list, ids: new Set(ids) })
+  const [held, hold] = useState<{ list: string; ids?: Set<string> }>({ list })
+  if (held.list !== list) hold({ list })
+  const select = (ids?: Iterable<string>): void => hold({ list, ids: ids && new Set(ids) })
+  // It names no list, so that the rows need not be drawn again for one that is still being read.
+  const toggle = (id: string): void =>
+    hold((before) => {
+      const ids = new Set(before.ids)
+      if (!ids.delete(id)) ids.add(id)
+      return { ...before, ids }
+    })
   const finding = useMutation({
     mutationFn: () => records.ids(filter).then(select),
     onError: () => toast.failed("Couldn't read your records. Try again."),
   })
-  return {
-    selected: held?.ids,
-    select,
-    toggle(id) {
-      const ids = new Set(held?.ids)
-      if (!ids.delete(id)) ids.add(id)
-      hold({ list, ids })
-    },
-    selectAll: finding.mutate,
-  }
+  return { selected: held.ids, select, toggle, selectAll: finding.mutate }
 }
 
 const tabs = (['spending', 'plan', 'note', 'measurement'] as RecordKind[]).map((value) => ({

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStoredPages } from '../../data/db/useStored'
 import { savedPageSize, type SavedScreen } from '../../data/screens/savedStore'
 import { useStores } from '../../host/context'
@@ -9,6 +10,7 @@ import { EmptyState } from '../../ui/EmptyState'
 import { List } from '../../ui/List'
 import { Unreadable } from '../../ui/Notice'
 import { layout, Page } from '../../ui/Page'
+import { Rehearsal } from '../../ui/Rehearsal'
 import { SearchField } from '../../ui/SearchField'
 import { useTextScale } from '../../ui/textScale'
 import { size, space } from '../../ui/theme'
@@ -25,6 +27,9 @@ export function SavedGridScreen(): ReactElement {
     read: (after?: SavedScreen) => saved.page(after, search),
     next: (page) => page[savedPageSize - 1],
   })
+  // In a browser, a list draws no rows until it is in front.
+  const [wasShown, setShown] = useState(Platform.OS !== 'web')
+  if (useIsFocused() && !wasShown) setShown(true)
   const screens = pages?.flat() ?? []
 
   return (
@@ -62,6 +67,13 @@ export function SavedGridScreen(): ReactElement {
             onEndReachedThreshold={1}
             contentContainerStyle={styles.content}
           />
+        )}
+        {!wasShown && (
+          <Rehearsal>
+            {screens.slice(0, 3 * columns).map((each) => (
+              <SavedTile key={each.id} saved={each} />
+            ))}
+          </Rehearsal>
         )}
       </View>
     </Page>

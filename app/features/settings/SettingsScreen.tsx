@@ -6,6 +6,7 @@ import { useAbout, useStores } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { Group } from '../../ui/Group'
 import { Icon } from '../../ui/Icon'
+import { Gradual } from '../../ui/later'
 import { Page, PageScroll } from '../../ui/Page'
 import { Row } from '../../ui/Row'
 import { AccountGroup } from './AccountGroup'
@@ -27,41 +28,44 @@ export function SettingsScreen(): ReactElement {
   return (
     <Page title="Settings">
       <PageScroll>
-        <Group title="What the AI may read" footer={describeRecipients(about)}>
-          {sharingChoices.map((name) => (
-            <ChoiceToggle key={name} name={name} choices={choices} onChange={choose} />
-          ))}
-        </Group>
-        <Group>
-          <Row
-            label="Facts about you"
-            title="Facts about you"
-            detail="Read and edit what About me holds."
-            trailing={<Icon of={ChevronRight} tone="muted" size={18} />}
-            onPress={() => navigator.navigate('AboutMe')}
-          />
-        </Group>
-        <Group title="Calendar">
-          <CalendarRow />
-        </Group>
-        <WeatherGroup />
-        <Group title="Measurement">
-          <ChoiceToggle name="analytics" choices={choices} onChange={choose} />
-          <TrackingRow />
-        </Group>
-        <BackupRows />
-        <DeleteGroup />
-        <AccountGroup />
-        <Group title="About">
-          <Row
-            label="Credits"
-            title="Credits"
-            detail={`Film data${about ? `: ${about.films.name}` : ''}. Stock photography.`}
-            trailing={<Icon of={ChevronRight} tone="muted" size={18} />}
-            onPress={() => navigator.navigate('Credits')}
-          />
-          {about?.privacyUrl && <LinkRow title="Privacy policy" url={about.privacyUrl} />}
-        </Group>
+        <Gradual first={3} step={6}>
+          <Group title="What the AI may read" footer={describeRecipients(about)}>
+            {sharingChoices.map((name) => (
+              <ChoiceToggle key={name} name={name} choices={choices} onChange={choose} />
+            ))}
+          </Group>
+          <Group>
+            <Row
+              label="Facts about you"
+              title="Facts about you"
+              detail="Read and edit what About me holds."
+              trailing={<Icon of={ChevronRight} tone="muted" size={18} />}
+              onPress={() => navigator.navigate('AboutMe')}
+            />
+          </Group>
+
+          <Group title="Calendar">
+            <CalendarRow />
+          </Group>
+          <WeatherGroup />
+          <Group title="Measurement">
+            <ChoiceToggle name="analytics" choices={choices} onChange={choose} />
+            <TrackingRow />
+          </Group>
+          <BackupRows />
+          <DeleteGroup />
+          <AccountGroup />
+          <Group title="About">
+            <Row
+              label="Credits"
+              title="Credits"
+              detail={`Film data${about ? `: ${about.films.name}` : ''}. Stock photography.`}
+              trailing={<Icon of={ChevronRight} tone="muted" size={18} />}
+              onPress={() => navigator.navigate('Credits')}
+            />
+            {about?.privacyUrl && <LinkRow title="Privacy policy" url={about.privacyUrl} />}
+          </Group>
+        </Gradual>
       </PageScroll>
     </Page>
   )

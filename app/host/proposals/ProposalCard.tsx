@@ -15,6 +15,7 @@ import { Panel } from '../../kit/Panel'
 import { Button } from '../../ui/Button'
 import { EmblemIcon, emblemOf, type Emblem } from '../../ui/Emblem'
 import { Icon } from '../../ui/Icon'
+import { Gradual } from '../../ui/later'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
@@ -89,14 +90,16 @@ export function ProposalCard({ label, standing, onAccept, onEdit, onUndo, childr
   const notes = [earlier && `Replaces what you saved here before: ${earlier.words}.`, note].filter(Boolean)
   return (
     <Panel flush style={styles.card}>
-      {lines.map((line, i) => (
-        <Line
-          key={i}
-          line={line}
-          isTicked={!done && line.editor !== undefined && 'id' in line.editor}
-          onOpen={line.editor && (done || lines.length > 1) ? () => onEdit(line) : undefined}
-        />
-      ))}
+      <Gradual first={12}>
+        {lines.map((line, i) => (
+          <Line
+            key={i}
+            line={line}
+            isTicked={!done && line.editor !== undefined && 'id' in line.editor}
+            onOpen={line.editor && (done || lines.length > 1) ? () => onEdit(line) : undefined}
+          />
+        ))}
+      </Gradual>
       <View style={styles.foot}>
         {total && (
           <View style={[styles.pair, styles.total]}>

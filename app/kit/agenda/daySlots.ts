@@ -1,5 +1,5 @@
 import { shiftDay, startOf } from '@va/contract/day'
-import { formatDuration, formatPeriod } from '../../format/time'
+import { formatDuration, formatPeriod, localFormat } from '../../format/time'
 import type { AgendaDay, AgendaEvent } from './agendaDays'
 
 /** An event as it reads on one day. */
@@ -20,7 +20,7 @@ export type Slot = Pick<AgendaEvent, 'title' | 'location'> & {
 
 export type Clock = Pick<Intl.DateTimeFormat, 'format'>
 
-export const clockFor = (locale: string): Clock => new Intl.DateTimeFormat(locale, { timeStyle: 'short' })
+export const clockFor = (locale: string): Clock => localFormat(locale, { timeStyle: 'short' })
 
 const minute = 60_000
 const shortestGap = 15 * minute

@@ -8,6 +8,7 @@ import { View } from 'react-native'
 import { decimalMarkOf } from '../../format/numbers'
 import { IconButton } from '../../ui/Button'
 import { BigFigure } from '../../ui/Figures'
+import { Gradual } from '../../ui/later'
 import { directionOf, useContentWidth } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
@@ -75,16 +76,18 @@ export function CalculatorView({ id, props, host }: ViewProps<'calculator'>): Re
       <View style={styles.controls}>
         {props.plot ? <ResultCurve props={props} entries={plotted} host={host} /> : null}
         <View style={[styles.inputs, directionOf(inputs[0]?.label ?? '')]} onLayout={onLayout}>
-          {inputs.map((input) => (
-            <InputControl
-              key={input.name}
-              input={input}
-              entry={entryOf(entries, input)}
-              mark={mark}
-              width={width}
-              onEnter={enter}
-            />
-          ))}
+          <Gradual first={8}>
+            {inputs.map((input) => (
+              <InputControl
+                key={input.name}
+                input={input}
+                entry={entryOf(entries, input)}
+                mark={mark}
+                width={width}
+                onEnter={enter}
+              />
+            ))}
+          </Gradual>
         </View>
       </View>
     </Panel>

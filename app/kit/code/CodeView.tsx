@@ -118,7 +118,7 @@ const flag = /(\B--?\w)/
 /** A browser would turn a whole line round for a comment in Arabic. */
 const leftToRight = Platform.select({ web: { dir: 'ltr' } })
 
-const loadHighlighter = (): Promise<typeof import('./highlight')> => import('./highlight')
+export const loadHighlighter = (): Promise<typeof import('./highlight')> => import('./highlight')
 
 /** The highlighter comes with the first code on any screen. Until then, and if it never does, code is plain. */
 function useTokens(lines: string[], lang?: string): { tokens?: Token[][]; isLoading: boolean } {

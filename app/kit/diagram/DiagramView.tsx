@@ -3,6 +3,7 @@ import { plainText } from '@va/contract/markup/plainText'
 import { use, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
+import { Gradual } from '../../ui/later'
 import { isRightToLeft, useContentWidth } from '../../ui/layout'
 import { textWidth, useTextScale } from '../../ui/textScale'
 import { themedStyles, typeScale, useColors, type TextVariant, type Tone } from '../../ui/theme'
@@ -71,7 +72,7 @@ export function DiagramView({ props: { title, arrows } }: ViewProps<'diagram'>):
           <Path d={lines.map(shaftOf).join('')} fill="none" stroke={outline} strokeWidth={1.5} strokeLinejoin="round" />
           <Path d={lines.map(headOf).join('')} fill={outline} />
         </Svg>
-        {layout.boxes.map(drawBox)}
+        <Gradual first={30}>{layout.boxes.map(drawBox)}</Gradual>
       </View>
     </Panel>
   )

@@ -26,7 +26,8 @@ export function useOriginal(host: Host, id: string, draft?: string): { original?
     if (!isSearching) return
     void host.questions().then((questions) => {
       let found: string | undefined
-      for (const question of questions.slice(0, limits.historyTurns)) found ??= library.findOriginal(question, draft)
+      for (const question of questions.slice(0, limits.historyTurns))
+        found = found ?? library.findOriginal(question, draft)
       if (found) host.viewState.set(id, { ...readViewState(host, id, DraftState), original: found })
       setSearched(draft)
     })

@@ -4,6 +4,7 @@ import { parseToRgba, rgba } from 'color2k'
 import { createElement, memo, useId, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, Ellipse, G, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg'
+import { Gradual } from '../../ui/later'
 import { systemFont, textWidth } from '../../ui/textScale'
 import { useColors } from '../../ui/theme'
 import { byValueOf, useHasGrown } from '../growth'
@@ -62,9 +63,11 @@ function Canvas({ figures, frame, paper, fit = 'slice' }: Picture & { fit?: 'sli
       style={StyleSheet.absoluteFill}
     >
       <Rect {...box} fill={solid(paper)} />
-      {figures.map((figure, i) => (
-        <Painted key={i} id={`${id}-${i}`} figure={figure} />
-      ))}
+      <Gradual first={40}>
+        {figures.map((figure, i) => (
+          <Painted key={i} id={`${id}-${i}`} figure={figure} />
+        ))}
+      </Gradual>
     </Svg>
   )
 }

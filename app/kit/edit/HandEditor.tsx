@@ -11,6 +11,7 @@ import { nameDay } from '../../format/time'
 import { announce } from '../../ui/announce'
 import { Button, IconButton } from '../../ui/Button'
 import { Field } from '../../ui/Field'
+import { Gradual } from '../../ui/later'
 import { Notice } from '../../ui/Notice'
 import { Press } from '../../ui/Press'
 import { Sheet } from '../../ui/Sheet'
@@ -105,25 +106,27 @@ export function HandEditor({ screen, onEdit, onClose }: Props): ReactElement {
                 {heading}
               </Text>
             )}
-            {rows.map((row) => (
-              <RowView
-                key={row.key}
-                section={section}
-                row={row}
-                isOpen={row.key === openKey}
-                isInvalid={refused === sheet && row.key === openKey}
-                onOpen={() => setOpenKey(row.key)}
-                onChange={(change) =>
-                  setRows(
-                    section,
-                    rows.map((each) => (each === row ? { ...row, ...change } : each)),
-                  )
-                }
-                onSubmit={() => (row.before || !wordsOfRow(section, row) ? setOpenKey(undefined) : add(section))}
-                onUp={mover(section, row, -1)}
-                onDown={mover(section, row, 1)}
-              />
-            ))}
+            <Gradual first={14}>
+              {rows.map((row) => (
+                <RowView
+                  key={row.key}
+                  section={section}
+                  row={row}
+                  isOpen={row.key === openKey}
+                  isInvalid={refused === sheet && row.key === openKey}
+                  onOpen={() => setOpenKey(row.key)}
+                  onChange={(change) =>
+                    setRows(
+                      section,
+                      rows.map((each) => (each === row ? { ...row, ...change } : each)),
+                    )
+                  }
+                  onSubmit={() => (row.before || !wordsOfRow(section, row) ? setOpenKey(undefined) : add(section))}
+                  onUp={mover(section, row, -1)}
+                  onDown={mover(section, row, 1)}
+                />
+              ))}
+            </Gradual>
             {!isText && (
               <Button
                 small

@@ -11,6 +11,7 @@ import { announce } from '../../ui/announce'
 import { Button } from '../../ui/Button'
 import { Chip, ChipRow } from '../../ui/Chip'
 import { Field } from '../../ui/Field'
+import { Gradual } from '../../ui/later'
 import { directionOf, isRightToLeft } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { scalable, textWidth, useTextScale } from '../../ui/textScale'
@@ -60,15 +61,17 @@ export function FormView({ id, props: { title, fields, submit }, host }: ViewPro
   return (
     <Panel title={title}>
       <View style={[directionOf(fields[0]?.label ?? ''), styles.fields]}>
-        {fields.map((field, i) => {
-          const key = keys[i] ?? ''
-          const Control = field.choices?.length ? Choices : Entry
-          const answer = (value: string): void => {
-            setProblem(undefined)
-            change({ answers: { ...readViewState(host, id, State).answers, [key]: value } })
-          }
-          return <Control key={key} {...field} value={answers[key] ?? ''} onChange={answer} />
-        })}
+        <Gradual first={10}>
+          {fields.map((field, i) => {
+            const key = keys[i] ?? ''
+            const Control = field.choices?.length ? Choices : Entry
+            const answer = (value: string): void => {
+              setProblem(undefined)
+              change({ answers: { ...readViewState(host, id, State).answers, [key]: value } })
+            }
+            return <Control key={key} {...field} value={answers[key] ?? ''} onChange={answer} />
+          })}
+        </Gradual>
       </View>
       {problem && (
         <Text role="alert" variant="footnote" tone="danger">

@@ -4,6 +4,7 @@ import { plainText } from '@va/contract/markup/plainText'
 import { memo, use, useMemo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Divider } from '../../ui/Card'
+import { Gradual } from '../../ui/later'
 import { directionOf, isRightToLeft } from '../../ui/layout'
 import { Text, type TextProps } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
@@ -38,17 +39,19 @@ export function RichBlocks({ text, leads, host, ...given }: Props): ReactElement
   if (blocks.length > mostBlocks) return <Text {...look}>{marked ? plainText(text, { typeset }) : text}</Text>
   return (
     <View>
-      {blocks.map((block, i) => (
-        <BlockView
-          key={i}
-          {...block}
-          {...look}
-          {...(leads && i === 0 && isLead(block) && { variant: 'lead' })}
-          host={host}
-          gap={gapBetween(blocks[i - 1], block)}
-          followsQuote={blocks[i - 1]?.quoted}
-        />
-      ))}
+      <Gradual first={20}>
+        {blocks.map((block, i) => (
+          <BlockView
+            key={i}
+            {...block}
+            {...look}
+            {...(leads && i === 0 && isLead(block) && { variant: 'lead' })}
+            host={host}
+            gap={gapBetween(blocks[i - 1], block)}
+            followsQuote={blocks[i - 1]?.quoted}
+          />
+        ))}
+      </Gradual>
     </View>
   )
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
+import { Gradual } from '../../ui/later'
 import { directionOf, isRightToLeft, useIsLargeText } from '../../ui/layout'
 import { space, themedStyles } from '../../ui/theme'
 import type { ViewProps } from '../host'
@@ -16,9 +17,11 @@ export function MathView({ props: { title, tex, steps, body }, typeset }: ViewPr
       {tex ? <DisplayFormula tex={tex} typeset={typeset} size={20} align="center" /> : null}
       {steps && (
         <View role="list">
-          {steps.map((step, i) => (
-            <StepRow key={i} number={i + 1} isLast={i === steps.length - 1} {...{ step, firstLetter, typeset }} />
-          ))}
+          <Gradual first={12}>
+            {steps.map((step, i) => (
+              <StepRow key={i} number={i + 1} isLast={i === steps.length - 1} {...{ step, firstLetter, typeset }} />
+            ))}
+          </Gradual>
         </View>
       )}
       {body?.trim() ? <RichBlocks text={body} variant="secondary" tone="soft" /> : null}

@@ -30,7 +30,8 @@ const State = type({
 
 export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactElement {
   const { title, image, ingredients, steps } = props
-  const [{ servings = props.scaleTo, ticked, step: stepKey, leftAt }, update] = useViewState(host, id, State)
+  const [{ servings: chosen, ticked, step: stepKey, leftAt }, update] = useViewState(host, id, State)
+  const servings = chosen ?? props.scaleTo
   const recipe = useMemo(() => readRecipe(props, host.locale, servings), [props, host.locale, servings])
   const stepKeys = recipe.steps.map(({ key }) => key)
   const step = indexOfKey(stepKeys, stepKey)

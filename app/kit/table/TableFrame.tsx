@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { useId, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { useState, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
+import { Gradient } from '../../ui/Gradient'
 import { Icon } from '../../ui/Icon'
 import { size, space, useColors } from '../../ui/theme'
 import { SidewaysScroll } from './sideways'
@@ -11,7 +11,6 @@ type Props = PropsWithChildren<{ hiddenWidth: number; pinnedWidth: number }>
 /** Scrolls a wide table sideways. A fade shows that more columns follow, and a rule that some have passed. */
 export function TableFrame({ hiddenWidth, pinnedWidth, children }: Props): ReactElement {
   const { card, accentTint, hairline } = useColors()
-  const fade = useId()
   const [offset, setOffset] = useState(0)
   return (
     <View>
@@ -20,20 +19,11 @@ export function TableFrame({ hiddenWidth, pinnedWidth, children }: Props): React
         <View style={[styles.edge, { left: pinnedWidth, width: 1, backgroundColor: hairline }]} />
       )}
       {hiddenWidth - offset > space.s && (
-        <View aria-hidden style={[styles.edge, styles.end]}>
-          <Svg width="100%" height="100%">
-            <Defs>
-              <LinearGradient id={fade}>
-                <Stop offset="0" stopColor={card} stopOpacity={0} />
-                <Stop offset="1" stopColor={card} />
-              </LinearGradient>
-            </Defs>
-            <Rect width="100%" height="100%" fill={`url(#${fade})`} />
-          </Svg>
+        <Gradient aria-hidden colors={[`${card}00`, card]} style={[styles.edge, styles.end]}>
           <View style={[styles.hint, { backgroundColor: accentTint }]}>
             <Icon of={ChevronRight} size={14} tone="muted" />
           </View>
-        </View>
+        </Gradient>
       )}
     </View>
   )

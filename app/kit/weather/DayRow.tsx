@@ -1,9 +1,9 @@
 import { formatDay } from '@va/contract/day'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import { scaleLinear } from 'd3-scale'
-import { useId, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
+import { Gradient } from '../../ui/Gradient'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { scalable, useTextScale } from '../../ui/textScale'
@@ -79,24 +79,15 @@ const thickness = 6
 /** A day's low to high, placed on the scale that all the days share. */
 function RangeBar({ day, scale }: { day: Range; scale: Range }): ReactElement {
   const styles = useStyles()
-  const gradient = useId()
   const colorAt = scaleLinear(warmthAtC, useColors().warmth).clamp(true)
   const span = day.highC - day.lowC
   return (
     <View aria-hidden style={styles.track}>
       <View style={{ flexGrow: day.lowC - scale.lowC }} />
-      <View style={[styles.span, { flexGrow: span }]}>
-        <Svg width="100%" height={thickness} style={styles.paint}>
-          <Defs>
-            <LinearGradient id={gradient}>
-              {[0, 0.33, 0.67, 1].map((share) => (
-                <Stop key={share} offset={share} stopColor={colorAt(day.lowC + span * share)} />
-              ))}
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height={thickness} fill={`url(#${gradient})`} />
-        </Svg>
-      </View>
+      <Gradient
+        colors={[0, 0.33, 0.67, 1].map((share) => colorAt(day.lowC + span * share))}
+        style={[styles.span, { flexGrow: span }]}
+      />
       <View style={{ flexGrow: scale.highC - day.highC }} />
     </View>
   )
@@ -112,7 +103,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   span: { minWidth: thickness, borderRadius: thickness, overflow: 'hidden' },
-  paint: { position: 'absolute' },
   day: { paddingVertical: 2, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   line: { minHeight: 40, flexDirection: 'row', alignItems: 'center' },
   name: { minWidth: scalable(64) },

@@ -21,6 +21,7 @@ import { Text } from '../../../ui/Text'
 import { addOffer, useAsk } from '../askContext'
 import { AskBar } from '../bar/AskBar'
 import { TurnList, type TurnListHandle } from './TurnList'
+import { StartingTurn } from './TurnView'
 import { StepBar } from './Waiting'
 
 type Thread = {
@@ -89,7 +90,8 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
   const { threadId } = route.params
   const { turns, isPending, isError, readEarlier, readAgain } = useThread(threadId)
   const { drafts } = useStores().threads
-  const { live } = useAsk()
+  const { live, starting } = useAsk()
+  const first = useStore(starting, (all) => all[threadId])
   const session = useSession()
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
@@ -136,7 +138,7 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
           <Unreadable what="this conversation" onRetry={readAgain} />
         </PageScroll>
       )}
-      {isPending || isError ? null : turns.length === 0 ? (
+      {isError || (isPending && !first) ? null : turns.length === 0 && !first ? (
         <EmptyState
           icon={MessageSquareOff}
           title="This conversation isn't here"
@@ -145,10 +147,14 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
       ) : (
         <AboveKeyboard>
           <View style={styles.turns}>
-            <TurnList key={editId} ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
+            {first ? (
+              <StartingTurn {...first} />
+            ) : (
+              <TurnList key={editId} ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
+            )}
             {inFlight && <StepBar turnId={inFlight.id} />}
           </View>
-          <AskBar threadId={threadId} isAnswering={inFlight !== undefined} fieldRef={field} />
+          <AskBar threadId={threadId} isAnswering={Boolean(first ?? inFlight)} fieldRef={field} />
         </AboveKeyboard>
       )}
       <View style={{ height: insets.bottom }} />

@@ -9,7 +9,7 @@ import { useStore } from 'zustand'
 import { resolve } from '../../../data/query/resolve'
 import { changedAt, type LivingScreen } from '../../../data/screens/versions'
 import { readText } from '../../../data/turns/attachments'
-import type { Offer } from '../../../data/turns/drafts'
+import type { Draft, Offer } from '../../../data/turns/drafts'
 import { screenIdOf, type StoredTurn, type Turn } from '../../../data/turns/turn'
 import { afterGaps, growingIn, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
@@ -63,6 +63,16 @@ function QuestionLine({ question, photo, attachments, isHeading }: QuestionProps
           </View>
         )}
       </View>
+    </View>
+  )
+}
+
+/** Stands where a thread's first turn will, while that is being stored. */
+export function StartingTurn({ text, photo, attachments = [] }: Draft): ReactElement {
+  return (
+    <View style={[layout.column, styles.turn]}>
+      <QuestionLine question={text.trim()} photo={photo} attachments={attachments} isHeading={false} />
+      <Skeleton hasContent={false} />
     </View>
   )
 }

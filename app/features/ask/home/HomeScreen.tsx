@@ -40,7 +40,7 @@ function ThreadList({ notice, day }: Props & { day: UserDay }): ReactElement {
   const hasTyped = useRef(false)
   // A search hides all that is above its field, which stays at the top as that goes and comes back.
   useLayoutEffect(() => {
-    hasTyped.current ||= typed !== ''
+    if (typed) hasTyped.current = true
     if (hasTyped.current)
       void list.current?.scrollToOffset({ offset: typed ? 0 : aboveSearch.current, animated: false })
   }, [typed])
@@ -60,7 +60,7 @@ function ThreadList({ notice, day }: Props & { day: UserDay }): ReactElement {
         ref={list}
         maintainVisibleContentPosition={false}
         data={threads}
-        extraData={[threads, today]}
+        extraData={`${threads[0]?.id} ${threads.at(-1)?.id} ${today}`}
         keyExtractor={({ id }) => id}
         estimatedItemSize={68}
         recycleItems

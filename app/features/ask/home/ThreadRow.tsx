@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { ThreadSummary } from '../../../data/turns/listThreads'
 import { isInFlight } from '../../../data/turns/turn'
+import { localFormat } from '../../../format/time'
 import { usePorts } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import { glyphOf } from '../../../kit/glyphOf'
@@ -22,10 +23,10 @@ import { useAsk } from '../askContext'
 
 function formatMoment(moment: Date, today: Day, locale: string): string {
   const day = dayOf(moment)
-  if (day === today) return moment.toLocaleTimeString(locale, { timeStyle: 'short' })
+  if (day === today) return localFormat(locale, { timeStyle: 'short' }).format(moment)
   if (day === shiftDay(today, -1)) return 'Yesterday'
   const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric'
-  return moment.toLocaleDateString(locale, { day: 'numeric', month: 'short', year })
+  return localFormat(locale, { day: 'numeric', month: 'short', year }).format(moment)
 }
 
 export function Badge({ icon, tone = 'accent' }: { icon: Glyph; tone?: 'accent' | 'danger' | 'muted' }): ReactElement {

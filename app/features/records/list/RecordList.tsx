@@ -1,6 +1,7 @@
 import { formatDay, shiftDay, type Day } from '@va/contract/day'
+import { isSameJson } from '@va/contract/json'
 import { formatAmount, toAmount } from '@va/contract/money'
-import type { ReactElement } from 'react'
+import { memo, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStoredPages } from '../../../data/db/useStored'
@@ -54,23 +55,11 @@ function linesOf({ records, days }: RecordPage, { filter, today }: Listing): Lin
   return records.map((record) => ({ record, ...(headings[record.date] ??= headingOf(record.date)) }))
 }
 
-/** Reads a page at a time and draws only the rows in view, so its cost does not grow with the records. */
-export function RecordList({ header, empty, selected, onSelect, ...listing }: Props): ReactElement {
-  const { records } = useStores()
-  const accounts = useAccounts()
-  const insets = useSafeAreaInsets()
-  const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', listing], {
-    async read(cursor?: Cursor) {
-      const page = await records.browse(listing, cursor)
-      return { lines: linesOf(page, listing), next: page.next }
-    },
-    next: (page) => page.next,
-  })
-  const lines = pages?.flatMap((page) => page.lines) ?? []
-  const { today } = listing
+type LineProps = Line & ComponentProps<typeof RecordRow> & { opensCard: boolean; closesCard: boolean }
 
-  function renderLine({ item: { record, section, total }, index }: { item: Line; index: number }): ReactElement {
-    const [opensCard, closesCard] = [section !== lines[index - 1]?.section, section !== lines[index + 1]?.section]
+/** Each write reads the records afresh, so they are compared by value. */
+const LineView = memo(
+  function LineView({ section, total, opensCard, closesCard, ...row }: LineProps): ReactElement {
     return (
       <View style={layout.column}>
         {opensCard && section !== '' && (
@@ -89,21 +78,46 @@ export function RecordList({ header, empty, selected, onSelect, ...listing }: Pr
           dividerInset={emblemSize + 2 * space.m}
           style={closesCard && styles.last}
         >
-          <RecordRow
-            record={record}
-            today={today}
-            account={accounts.find(({ id }) => id === record.accountId)?.name}
-            isSelected={selected?.has(record.id)}
-            onSelect={onSelect}
-          />
+          <RecordRow {...row} />
         </CardSlice>
       </View>
     )
-  }
+  },
+  ({ onSelect, ...before }, { onSelect: next, ...after }) => onSelect === next && isSameJson(before, after),
+)
+
+/** Reads a page at a time and draws only the rows in view, so its cost does not grow with the records. */
+export function RecordList({ header, empty, selected, onSelect, ...listing }: Props): ReactElement {
+  const { records } = useStores()
+  const accounts = useAccounts()
+  const insets = useSafeAreaInsets()
+  const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', listing], {
+    async read(cursor?: Cursor) {
+      const page = await records.browse(listing, cursor)
+      return { of: JSON.stringify(listing), lines: linesOf(page, listing), next: page.next }
+    },
+    next: (page) => page.next,
+  })
+  const lines = pages?.flatMap((page) => page.lines) ?? []
+  const { today } = listing
+
+  const renderLine = ({ item, index }: { item: Line; index: number }): ReactElement => (
+    <LineView
+      {...item}
+      opensCard={item.section !== lines[index - 1]?.section}
+      closesCard={item.section !== lines[index + 1]?.section}
+      today={today}
+      account={accounts.find(({ id }) => id === item.record.accountId)?.name}
+      isSelected={selected?.has(item.record.id)}
+      onSelect={onSelect}
+    />
+  )
 
   return (
     <List
       data={lines}
+      // Another listing starts with only the rows in view.
+      dataKey={pages?.[0]?.of}
       keyExtractor={({ record }) => record.id}
       renderItem={renderLine}
       // A line also changes with its neighbours and the selection.

@@ -18,7 +18,7 @@ export function Totals({ label, totals }: Props): ReactElement {
   const [first = '0', ...others] = totals?.map(({ amount, currency }) => formatAmount(amount, currency)) ?? ['–']
   const count = totals?.reduce((sum, each) => sum + each.count, 0)
   const all = (part: 'refunds' | 'received'): string | undefined =>
-    totals?.flatMap(({ [part]: amount, currency }) => (amount ? formatAmount(amount, currency) : [])).join(' and ')
+    totals?.flatMap((each) => (each[part] ? formatAmount(each[part], each.currency) : [])).join(' and ')
   const [refunds, received] = [all('refunds'), all('received')]
   const note = refunds ? `Spending after refunds of ${refunds}` : received && `Moved out, with ${received} moved in`
   return (

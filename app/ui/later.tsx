@@ -1,0 +1,57 @@
+import { Children, startTransition, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react'
+
+/** Changes state once what is on its way has been painted, in a render that gives way to a touch. */
+export function afterPaint(change: () => void): () => void {
+  const frame = requestAnimationFrame(() => startTransition(change))
+  return () => cancelAnimationFrame(frame)
+}
+
+/**
+ * Draws its `first` children at once, and `step` more after each paint. Once all are drawn, so is any that is added.
+ * Those that come first must fill a tall phone, so that nothing in view moves.
+ */
+export function Gradual({
+  first,
+  step = first,
+  children,
+}: PropsWithChildren<{ first: number; step?: number }>): ReactNode {
+  const all = Children.toArray(children)
+  const total = all.length
+  const [most, setMost] = useState(total <= first ? Infinity : first)
+  useEffect(
+    () => (most < total ? afterPaint(() => setMost(most + step < total ? most + step : Infinity)) : undefined),
+    [most, total, step],
+  )
+  return all.slice(0, most)
+}
+
+/** Safari has no `requestIdleCallback`. */
+const whenIdle = (job: () => void): unknown =>
+  typeof requestIdleCallback === 'function' ? requestIdleCallback(job) : setTimeout(job, 50)
+
+/** By then the first screen has read what it shows. */
+const settledMs = 1000
+const waiting = new Set<() => unknown>()
+let isWorking = false
+
+function work(): void {
+  const [job] = waiting
+  isWorking = job !== undefined
+  if (!job) return
+  waiting.delete(job)
+  whenIdle(work)
+  job()
+}
+
+/** Does each job in an idle moment of its own, after those that wait already. Gives the function that drops the rest. */
+export function whileIdle(jobs: (() => unknown)[]): () => void {
+  const timer = setTimeout(() => {
+    jobs.forEach((job) => waiting.add(job))
+    if (!isWorking) whenIdle(work)
+    isWorking = true
+  }, settledMs)
+  return () => {
+    clearTimeout(timer)
+    jobs.forEach((job) => waiting.delete(job))
+  }
+}
