@@ -12,7 +12,7 @@ type Token = (Span & { at?: number }) | Mark
 
 export const emphasisMarks = { struck: '~~', bold: '**', italic: '*' } as const
 
-const mayHoldMarkup = /[*`$]|~~|\\[([]|\[\^?\d/
+export const mayHoldMarkup = /[*`$]|~~|\\[([]|\[\^?\d/
 
 /** Splits a string into spans. What is not plainly markup stays as written, and so does every underscore. */
 export function parseInline(text: string): Span[] {
@@ -57,7 +57,8 @@ function tokenize(text: string): Token[] {
     tokens.push({ kind: 'words', text: text.slice(end, sign.index) }, ...read.tokens)
     end = signs.lastIndex = sign.index + read.length
   }
-  return [...tokens, { kind: 'words', text: text.slice(end) }]
+  tokens.push({ kind: 'words', text: text.slice(end) })
+  return tokens
 }
 
 type Read = { tokens: Token[]; length: number } | undefined

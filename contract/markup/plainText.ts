@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { parseBlocks, startsBlock, type Block } from './blocks'
-import { citedNumbers, parseInline, type Span } from './inline'
+import { citedNumbers, mayHoldMarkup, parseInline, type Span } from './inline'
 import { findFormula, type Tex, type Typeset } from './typeset'
 
 export const CitedSource = type({ '+': 'delete', number: 'number.integer', title: 'string', url: 'string' })
@@ -58,6 +58,8 @@ function plainBlock(block: Block, reading: Reading): string {
 
 /** A marked string without its markup, for copying, searching and reading aloud. */
 export function plainText(text: string, reading: Reading = {}): string {
+  // Most of a table's thousands of cells end here.
+  if (!reading.asBlocks && !text.includes('\n') && !mayHoldMarkup.test(text)) return text
   if (!hasBlocks(text, reading.asBlocks)) return plainInline(text, reading)
   return parseBlocks(text)
     .map((block, i, all) => {

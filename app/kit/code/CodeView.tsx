@@ -1,5 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react'
 import { Platform, View, type TextStyle } from 'react-native'
+import { Gradual } from '../../ui/later'
 import { useContentWidth } from '../../ui/layout'
 import { IsDarkContext } from '../../ui/SchemeProvider'
 import { Text, TextRun, Unbroken } from '../../ui/Text'
@@ -79,7 +80,11 @@ function Lines({ code, lang }: { code: string; lang?: string }): ReactElement {
           {code}
         </Text>
       ) : (
-        lines.map((line, row) => <Line key={row} tokens={tokens?.[row]} {...{ line, size, scale, room }} />)
+        <Gradual first={50}>
+          {lines.map((line, row) => (
+            <Line key={row} tokens={tokens?.[row]} {...{ line, size, scale, room }} />
+          ))}
+        </Gradual>
       )}
     </View>
   )

@@ -115,8 +115,19 @@ const looksLike = (word: string, other: string): boolean =>
 /** `kept` and `added`, in order, are the draft exactly. */
 export type Piece = { kept: string } | { removed: string; added: string }
 
-/** Gives nothing where the two have too little in common for marks to help. */
+let marked: { original: string; draft: string; pieces?: Piece[] } | undefined
+
+/**
+ * Gives nothing where the two have too little in common for marks to help.
+ * The last result is kept, since a draft is drawn with the marks by which its original was found.
+ */
 export function markChanges(original: string, draft: string): Piece[] | undefined {
+  if (marked?.original !== original || marked.draft !== draft)
+    marked = { original, draft, pieces: compare(original, draft) }
+  return marked.pieces
+}
+
+function compare(original: string, draft: string): Piece[] | undefined {
   if (original.length > most.characters || draft.length > most.characters) return undefined
   const [before, after] = [tokenize(original), tokenize(draft)]
   const parts = diffArrays(before, after, { comparator: (a, b) => a.key === b.key, maxEditLength: most.changes })

@@ -10,6 +10,7 @@ import { announce } from '../../ui/announce'
 import { Button } from '../../ui/Button'
 import { Divider } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
+import { Gradual } from '../../ui/later'
 import { directionOf, useContentWidth } from '../../ui/layout'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
@@ -45,15 +46,17 @@ export function QuizView({ id, props: { title, questions }, host }: ViewProps<'q
   return (
     <Panel flush title={title}>
       {cards.length > 0 && <Flashcards id={id} cards={cards} host={host} />}
-      {asked.map((each, i) => (
-        <View key={keys[i]}>
-          {(i > 0 || cards.length > 0) && <Divider />}
-          <QuestionView
-            {...{ id, host, round, asked: each, name: keys[i] ?? '', pick: picks[i] }}
-            number={hasGrown || asked.length > 1 ? i + 1 : undefined}
-          />
-        </View>
-      ))}
+      <Gradual first={8}>
+        {asked.map((each, i) => (
+          <View key={keys[i]}>
+            {(i > 0 || cards.length > 0) && <Divider />}
+            <QuestionView
+              {...{ id, host, round, asked: each, name: keys[i] ?? '', pick: picks[i] }}
+              number={hasGrown || asked.length > 1 ? i + 1 : undefined}
+            />
+          </View>
+        ))}
+      </Gradual>
       <View aria-live="polite">
         {answered > 0 && !isGrowing && (
           <View style={styles.score}>
