@@ -16,7 +16,8 @@ export const useHasGrown = (): boolean => use(GrowthContext) !== undefined
 export const useIsGrowing = (): boolean => (use(GrowthContext) ?? 'ended') !== 'ended'
 
 /** Like `useFold`, but rows that were drawn as they arrived never fold away. */
-export function useGrowingFold(total: number, first = 8, whole = first + 4): Fold {
+export function useGrowingFold(total: number, first = 8, mostWhole?: number): Fold {
+  const whole = mostWhole ?? first + 4
   return useFold(total, useHasGrown() ? whole : first, whole)
 }
 

@@ -17,10 +17,19 @@ function createHolder(): Holder {
   }
   element.addEventListener('scroll', noteScrolling, { capture: true })
   element.addEventListener('focusin', ({ target }) => (focused = target as HTMLElement))
+  // The second half of the double click that led here must not take the focus from this screen's field.
+  let wasPressed = false
+  element.addEventListener('mousedown', (event) => {
+    if (event.detail > 1 && !wasPressed) event.preventDefault()
+    wasPressed = true
+  })
 
   return {
     element,
-    attach: (place) => place?.append(element),
+    attach(place) {
+      wasPressed = false
+      place?.append(element)
+    },
     resume() {
       for (const [scroller, offset] of offsets) {
         if (element.contains(scroller)) Object.assign(scroller, offset)

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { gate } from '../support/fakeProvider'
 import { chooseFile } from './support/chooseFile'
 import { expectAccessible } from './support/expectAccessible'
+import { limitDisk } from './support/limitDisk'
 import { expect, test } from './support/test'
 
 test.use({ viewport: { width: 320, height: 700 } })
@@ -142,7 +143,19 @@ test('a reply that stops short is marked as unfinished, and it and a plain one h
     { reply: { title: 'Dose', ui: [{ text: 'One tablet.' }] } },
   )
   const newest = app.screen.getByTestId('turn').filter({ has: page.getByRole('button', { name: 'Retry' }) })
+  const disk = await limitDisk(page)
   await app.start()
+
+  await test.step('a question that cannot be stored leads back to Home, with its words', async () => {
+    await app.field('Question').fill('語'.repeat(4000))
+    await disk.fill()
+    await app.button('Send').click()
+    await expect(page.getByRole('status')).toContainText("so it wasn't sent")
+    await expect(app.field('Question')).toHaveValue('語'.repeat(4000))
+    expect(app.asks).toEqual([])
+    await disk.free()
+  })
+
   await app.ask('What is the dose?')
   await expect(newest).toContainText(/Three steps.*Step 1.*unfinished/)
   await expect(app.button('Save screen')).toHaveCount(0)
