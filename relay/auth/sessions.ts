@@ -1,8 +1,9 @@
 import type { Session } from '@va/contract/account'
 import type { FastifyInstance } from 'fastify'
 import { jwtVerify, SignJWT } from 'jose'
+import { LRUCache } from 'lru-cache'
 import { after, type Database } from '../database/database'
-import type { Identify } from '../http/caller'
+import type { Caller, Identify } from '../http/caller'
 import { refusal } from '../http/refusal'
 import type { Keys } from './deriveKeys'
 import type { Apple } from './ports'
@@ -58,17 +59,23 @@ export async function startSession(
   return { token, user: { id: user.id, authProviderId, createdAt: user.created_at.toISOString() } }
 }
 
-export const identifyByToken =
-  (keys: Keys): Identify =>
-  async ({ headers }) => {
+/** Checking a signature waits for the thread pool, so the outcome is kept until the token expires. */
+export function identifyByToken(keys: Keys): Identify {
+  const verified = new LRUCache<string, { caller: Caller; expiresAt: number }>({ max: 10_000 })
+  return async ({ headers }) => {
     const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? ''
+    const known = verified.get(token)
+    if (known && Date.now() < known.expiresAt) return known.caller
     try {
       const { payload } = await jwtVerify<{ sub: string; jti: string }>(token, keys.session, { algorithms: [alg] })
-      return { userId: payload.sub, sessionId: payload.jti }
+      const caller = { userId: payload.sub, sessionId: payload.jti }
+      verified.set(token, { caller, expiresAt: (payload.exp ?? 0) * 1000 })
+      return caller
     } catch {
       throw refusal('unauthorized')
     }
   }
+}
 
 type Options = { db: Database; keys: Keys; identify: Identify; apple?: Apple }
 

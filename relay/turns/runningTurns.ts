@@ -40,6 +40,7 @@ function runningTurn(claimed: Claimed, onEnd: () => void): RunningTurn {
   }
 
   function cancel(): void {
+    if (hasEnded) return
     end()
     stop.abort()
   }

@@ -1,5 +1,5 @@
 import { codeInLink, signInLink } from '@va/contract/account'
-import { afterAll, expect, onTestFinished, test } from 'vitest'
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest'
 import { newEmail } from '../support/relayClient'
 import { startRelay } from '../support/startRelay'
 
@@ -107,6 +107,14 @@ test('a missing, altered or unsigned token is refused', async () => {
   const tokens = ['', 'nonsense', `${header}.${otherPayload}.${signature}`, unsigned]
 
   expect(await statuses(tokens.map((token) => relay.askAs(token)))).toEqual([401, 401, 401, 401])
+})
+
+test('a token that has been accepted is refused once it expires', async () => {
+  const session = await relay.signIn()
+  expect((await relay.call('GET', '/v1/session', session)).status).toBe(204)
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 91 * 86_400_000 })
+  onTestFinished(() => void vi.useRealTimers())
+  expect((await relay.call('GET', '/v1/session', session)).status).toBe(401)
 })
 
 test('signing out ends that session alone', async () => {

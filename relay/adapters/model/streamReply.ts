@@ -75,7 +75,12 @@ function post({ url, apiKey, headers: own, body }: ModelCall, signal: AbortSigna
     ...own,
   }
   return new Promise((resolve, reject) =>
-    request(url, { method: 'POST', headers, signal }, resolve).on('error', reject).end(JSON.stringify(body)),
+    request(url, { method: 'POST', headers, signal }, resolve)
+      // The turn has its own time limits. The agent's would only be set anew at every token.
+      .setTimeout(0)
+      .on('error', reject)
+      // As text, the whole prompt would be copied twice more on the heap.
+      .end(Buffer.from(JSON.stringify(body))),
   )
 }
 
