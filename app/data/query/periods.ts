@@ -1,4 +1,4 @@
-import { shiftDay, type Day, type DayRange } from '@va/contract/day'
+import { dayNumber, shiftDay, type Day, type DayRange } from '@va/contract/day'
 import { unitAround, type Period, type TimeUnit } from '@va/contract/query/period'
 import { utcDay, utcMonday, utcMonth, utcYear } from 'd3-time'
 
@@ -37,8 +37,10 @@ export function cutInto({ from, to }: DayRange, unit: TimeUnit): DayRange[] {
 export const periodCalled = (label: string, unit: TimeUnit): DayRange => unitAround(`${label}-01-01`.slice(0, 10), unit)
 
 /** How many days, weeks or months a range touches. */
-export const countUnits = ({ from, to }: DayRange, unit: TimeUnit): number =>
-  from > to ? 0 : intervals[unit].count(new Date(from), new Date(to)) + 1
+export function countUnits({ from, to }: DayRange, unit: TimeUnit): number {
+  if (from > to) return 0
+  return 1 + (unit === 'day' ? dayNumber(to) - dayNumber(from) : intervals[unit].count(new Date(from), new Date(to)))
+}
 
 const earlier = (a: Day, b: Day = a): Day => (a < b ? a : b)
 const later = (a: Day, b: Day = a): Day => (a > b ? a : b)

@@ -57,13 +57,15 @@ async function readSeries(db: Db, kind: string, where: SQL, since: number): Prom
   )
   return payees.flatMap(([payeeKey, currency, category, ...lists]) => {
     const [seqs = [], dates = [], amounts = []] = lists.map((list) => list.split(','))
+    const isBilled = kind === 'income' || billed.includes(category)
+    const leaning: Leaning = isBilled ? 'billed' : habitual.includes(category) ? 'habitual' : 'neither'
+    // A habit counts only at a fixed price, which rules most shops out at once.
+    if (leaning === 'habitual' && new Set(amounts).size === amounts.length) return []
     const payments = dates.map((date, i) => ({
       seq: Number(seqs[i]),
       day: dayNumber(date),
       amount: Number(amounts[i]),
     }))
-    const isBilled = kind === 'income' || billed.includes(category)
-    const leaning: Leaning = isBilled ? 'billed' : habitual.includes(category) ? 'habitual' : 'neither'
     payments.sort((a, b) => a.day - b.day)
     return (payments.length === 1 ? [{ ...annual, payments }] : seriesIn(payments, leaning)).flatMap((series) => {
       const last = series.payments.at(-1)

@@ -151,6 +151,10 @@ test('any query agrees with a plain sum, and with the records behind each figure
             expect(Math.abs(amount - sum(list))).toBeLessThanOrEqual(rounding * roundings)
           }
           expectSum(total.whole, own)
+          const datesOf = (list) => list.map(({ date }) => date).sort()
+          if (!period && own.length > 0) expect([total.from, total.to]).toEqual([datesOf(own)[0], datesOf(own).at(-1)])
+          if (sort === 'latest' && own.length > 0 && ['category', 'payee', 'account'].includes(by))
+            expect(datesOf(own.filter((each) => groupOf(each) === lines[0].label)).at(-1)).toBe(datesOf(own).at(-1))
           expect(total.whole.refunds > 0).toBe(own.some(({ kind }) => kind === 'refund'))
           if (own.length > 0) expectSum(total, await behind(), top)
           if (!top) expectSum(total, own)
@@ -199,6 +203,22 @@ test('any query agrees with a plain sum, and with the records behind each figure
     ),
     propertyRuns(300),
   )
+})
+
+test('records that lie centuries apart are each in their own week, month and year', async () => {
+  const all = madeUpLedger(7, today, 1)
+    .slice(3)
+    .map((each, i) => ({
+      ...each,
+      currency: 'EUR',
+      amount: 400 - i * 100,
+      date: ['1027-03-01', '2026-12-31', today, '9999-12-31'][i],
+    }))
+  const { stores } = await openRecords(all)
+  for (const by of ['week', 'month', 'year']) {
+    const { totals } = await stores.database.read((db) => runQuery(db, { source: 'spending', by, top: 4 }, today))
+    expect(totals[0].lines).toMatchObject(all.map((each) => ({ label: labelOf[by](each), amount: each.amount })))
+  }
 })
 
 test('a word that an old database indexed with its stroke is found without it', async () => {

@@ -67,13 +67,9 @@ async function runSpending(run: Run, named: Period): Promise<Answer> {
   // The first wage pays for the weeks before it too, so income is averaged from the first record of either sort.
   const kinds = query.of === 'income' ? kindsOf.net : terms.kinds
   const first = (query.per && (await firstDay(db, kinds))) || today
-  const now = await totalsIn(run, days)
-  // A group is compared with its own counterpart, whether or not that was among the top ones then.
-  const whole = query.by ? { ...run, query: { ...query, top: undefined } } : run
+  const current = totalsIn(run, days)
   const otherDays = upTo ? { ...other, to: upTo } : other
-  const shown =
-    query.top && !isTimeUnit(query.by) ? new Set(now.flatMap(({ lines }) => lines.map(({ key }) => key))) : undefined
-  const before = otherDays ? await totalsIn(whole, otherDays, shown) : []
+  const [now, before] = await Promise.all([current, otherDays ? totalsBefore(run, otherDays, current) : []])
   const measured = (total: Total, period: Period): Total =>
     averaged(total, query, overlapOf({ from: first, to: today }, period))
 
@@ -93,6 +89,13 @@ async function runSpending(run: Run, named: Period): Promise<Answer> {
     }
   })
   return answerOf(run, days, totals)
+}
+
+/** A group is compared with its own counterpart, whether or not that was among the top ones then. */
+async function totalsBefore(run: Run, days: Period, current: Promise<Total[]>): Promise<Total[]> {
+  const { top, ...query } = run.query
+  const shown = top && query.by === 'payee' ? (await current).flatMap(({ lines }) => lines) : undefined
+  return totalsIn(query.by ? { ...run, query } : run, days, shown && [...new Set(shown.map(({ key }) => key))])
 }
 
 /** Sums the payments of the series that are still running. Unless it is asked for other groups, it lists those series. */

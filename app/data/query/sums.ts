@@ -9,7 +9,7 @@ import { countUnits, cutInto, spanOf } from './periods'
 import { compile, type Compiled, type RecordFilter } from './select'
 import { kindsOf, perCurrency, signOf, type Sum } from './tallies'
 
-// A sum's time goes to what SQLite reads and compares for each record, and half of that is GROUP BY. So wherever groups
+// A sum's time goes to what SQLite reads and compares for each record, and GROUP BY compares the most. So wherever groups
 // are few, each is sought as a range of an index that holds all that a sum needs.
 
 export type Shape = {

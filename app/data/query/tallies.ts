@@ -83,10 +83,11 @@ export function merged(sums: Sum[], nameOf: (sum: Sum) => string): Sum[] {
 
 /** Keeps currencies apart, the most used first. */
 export function perCurrency(all: Sum[]): (CurrencyTotal & Tally & { sums: Sum[] })[] {
-  return [...new Set(all.map(({ currency }) => currency))]
-    .map((currency) => {
-      const sums = all.filter((sum) => sum.currency === currency)
-      return { currency, sums, ...totalOf(sums, currency) }
-    })
+  return merged(all, ({ currency }) => currency)
+    .map(({ currency, ...whole }) => ({
+      currency,
+      sums: all.filter((sum) => sum.currency === currency),
+      ...totalOf([whole], currency),
+    }))
     .sort((a, b) => b.count - a.count || a.currency.localeCompare(b.currency))
 }

@@ -68,9 +68,9 @@ async function read({ db, query }: Run, within: Compiled, shape: Shape): Promise
 
 /**
  * One period's figures in each currency, the most used first, or first the one that was converted to.
- * With `only`, the groups with other keys get no line.
+ * With `only`, no other payees than those are summed apart.
  */
-export async function totalsIn(run: Run, days: Period, only?: Set<string>): Promise<Total[]> {
+export async function totalsIn(run: Run, days: Period, only?: string[]): Promise<Total[]> {
   const { db, query, terms, today } = run
   const { top, split, sort = 'largest' } = query
   const by = groupingOf(query)
@@ -83,17 +83,17 @@ export async function totalsIn(run: Run, days: Period, only?: Set<string>): Prom
       ? { by: 'month', finds: sort }
       : {}
   const [payees, found] = await Promise.all([
-    split === 'payee' ? read(run, within, { by: split }).then(({ sums }) => sums) : [],
-    read(run, within, shape),
+    only || split === 'payee' ? read(run, within, { by: 'payee', payees: only }).then(({ sums }) => sums) : [],
+    read(run, within, only ? {} : shape),
   ])
   const currencies = perCurrency(found.sums).sort(
     (a, b) => Number(b.currency === query.in) - Number(a.currency === query.in),
   )
 
-  const totals: Total[] = []
-  for (const { currency, sums, ...whole } of currencies) {
+  async function totalFor({ currency, sums, ...whole }: (typeof currencies)[number]): Promise<Total> {
     const isOwn = (sum: Sum): boolean => sum.currency === currency
     const groups = merged(sums, ({ key }) => key).sort((a, b) => compare(a.key, b.key))
+    const eachPayee = merged(payees.filter(isOwn), ({ key }) => key)
     const total: Total = {
       currency,
       lines: [],
@@ -104,24 +104,13 @@ export async function totalsIn(run: Run, days: Period, only?: Set<string>): Prom
       ...days,
     }
     if (by) {
-      const shown = arrange(
-        only ? groups.filter(({ key }) => only.has(key)) : groups,
-        by,
-        { ...query, from: days.from, to: days.to },
-        today,
-      )
+      const shown = arrange(only ? eachPayee : groups, by, { ...query, from: days.from, to: days.to }, today)
       const labels = await labelsOf(db, by, shown)
       total.lines = shown.map((group, i) => lineOf(group, labels[i] ?? '', currency))
     } else if (top) total.lines = await recordLines(run, within, found, currency)
 
     if (by && split) {
-      const ranked =
-        split === 'payee'
-          ? chooseSeries(
-              merged(payees.filter(isOwn), ({ key }) => key),
-              split,
-            )
-          : undefined
+      const ranked = split === 'payee' ? chooseSeries(eachPayee, split) : undefined
       const theirs = { by, split, payees: (ranked ?? total.lines).map(({ key }) => key) }
       const paid = query.in ? within : await compile(db, { currency }, within)
       const cells = splitsLater ? (await read(run, paid, theirs)).sums.filter(isOwn) : sums
@@ -144,9 +133,9 @@ export async function totalsIn(run: Run, days: Period, only?: Set<string>): Prom
 
     const shown = totalOf(total.lines)
     const { refunds, income, ...rest } = total
-    totals.push((by || top) && shown.count < whole.count ? { ...rest, ...shown } : total)
+    return (by || top) && shown.count < whole.count ? { ...rest, ...shown } : total
   }
-  return totals
+  return Promise.all(currencies.map(totalFor))
 }
 
 /** It is `totalOf` one group, without the copying that thousands of lines would pay for. */
