@@ -49,6 +49,9 @@ test('a question is answered with every component type, and each tab opens', asy
   // Android's keyboard would cover a toast at the bottom.
   expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle(Platform.OS === 'ios' ? { bottom: 0 } : { top: 0 })
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide'))
+  await press('Home')
+  await fill('Question', 'coffee today')
+  await control(/^Coffee, 3\.20/)
   await press('Settings')
   await control('Sign out')
   // A phone refuses text outside a Text, and the test renderer does not.

@@ -80,45 +80,53 @@ async function readsOf(
   return { records: { ...records, ...(revision !== (await recordsRevision(db)) && { hasUnknown: true }) } }
 }
 
+type Kept<Value> = { value?: Value; load: () => Promise<Value>; drop: () => void }
+
+/** `value` is there, with no waiting, from the end of a load until the next drop. A load that fails is tried again. */
+function keptUntilDropped<Value>(read: () => Promise<Value>): Kept<Value> {
+  let loading: Promise<Value> | undefined
+  const kept: Kept<Value> = {
+    drop: () => (loading = kept.value = undefined),
+    load() {
+      const own = (loading ??= read())
+      own.then((value) => loading === own && (kept.value = value), kept.drop)
+      return own
+    },
+  }
+  return kept
+}
+
 export function createQuickAnswers({ stores, ports }: Pick<AskSources, 'stores' | 'ports'>): QuickAnswers {
   const { database } = stores
   const remembered = new Map<string, unknown>()
   const decimalMark = decimalMarkOf(ports.region().locale)
-  let names: Promise<Names> | undefined
-  let screens: Promise<Screens> | undefined
+  const [names, screens] = [keptUntilDropped(() => readNames(database)), keptUntilDropped(() => readScreens(database))]
   database.onChange((topic) => {
     if (topic === 'pins') return
     remembered.clear()
-    if (topic === 'records') names = undefined
-    else screens = undefined
+    if (topic === 'records') names.drop()
+    else screens.drop()
   })
 
-  const prepare = (): Promise<[Names, Screens]> =>
-    Promise.all([(names ??= readNames(database)), (screens ??= readScreens(database))]).catch((error: unknown) => {
-      names = screens = undefined
-      throw error
-    })
-
-  async function find(text: string, signal?: AbortSignal): Promise<QuickAnswer[]> {
-    if (text.length > longestQuestion) return []
-    const sum = sumAnswer(text, decimalMark)
-    if (sum) return [sum]
-    const [names, screens] = await prepare()
-    if (signal?.aborted || text.trim().length < 2) return []
+  async function search(
+    text: string,
+    known: [Names, Screens],
+    turn: Promise<Db>,
+    signal?: AbortSignal,
+  ): Promise<QuickAnswer[]> {
+    const [names, screens] = known
     const today = dayOf(ports.now())
 
     async function read<Result>(what: unknown, work: (db: Db) => Promise<Result>): Promise<Result> {
       const key = JSON.stringify([today, what])
       if (remembered.has(key)) return remembered.get(key) as Result
-      return database.read(async (db) => {
-        // The key before may have asked for the same, and a later one makes this needless.
-        if (remembered.has(key)) return remembered.get(key) as Result
-        if (signal?.aborted) throw new Error('Newer words were typed.')
-        const result = await work(db)
-        if (remembered.size >= mostRemembered) remembered.clear()
-        remembered.set(key, result)
-        return result
-      })
+      const db = await turn
+      if (signal?.aborted) throw new Error('Newer words were typed.')
+      // The key before may have read the same in the meantime.
+      const result = remembered.has(key) ? (remembered.get(key) as Result) : await work(db)
+      if (remembered.size >= mostRemembered) remembered.clear()
+      remembered.set(key, result)
+      return result
     }
 
     for (const words of spellingsOf(text, [names.dictionary, screens.dictionary])) {
@@ -126,6 +134,23 @@ export function createQuickAnswers({ stores, ports }: Pick<AskSources, 'stores' 
       if (answers.length > 0) return answers
     }
     return []
+  }
+
+  async function find(text: string, signal?: AbortSignal): Promise<QuickAnswer[]> {
+    if (text.length > longestQuestion) return []
+    const sum = sumAnswer(text, decimalMark)
+    if (sum) return [sum]
+    const known: [Names, Screens] = [names.value ?? (await names.load()), screens.value ?? (await screens.load())]
+    if (signal?.aborted || text.trim().length < 2) return []
+    // It takes its place in the database's queue at once, ahead of the same key's draft, whose write waits for the disk.
+    const turn = new Promise<Db>((resolve) => {
+      void database.read(async (db) => {
+        resolve(db)
+        await answers.catch(() => {})
+      })
+    })
+    const answers = search(text, known, turn, signal)
+    return answers
   }
 
   async function open(

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm'
 import { wordsOf } from '../../format/words'
 import { readJson, type Db } from '../db/database'
 import { listAccounts } from '../ledger/accounts'
+import { recordsRevision } from '../ledger/records'
 import { holdingAll } from '../ledger/searchIndex'
 import { categoryKey } from '../ledger/userRecord'
 import { loadPayees, payeeKey } from '../payees/payees'
@@ -12,11 +13,22 @@ const noAccount = 'No account'
 /** What "groceries" and "grocery", or "knives" and "knife", both begin with. */
 const stemOf = (word: string): string => word.slice(0, Math.max(3, word.length - 3))
 
+const lastCalled = new WeakMap<Db, { revision: number; keys: Map<string, string[]> }>()
+
+/** Each look-up visits every payee, and the rows offered while typing repeat a name, so it is kept until a record changes. */
+export async function payeesCalled(db: Db, name: string): Promise<string[]> {
+  const [revision, last] = [await recordsRevision(db), lastCalled.get(db)]
+  const keys = last?.revision === revision ? last.keys : new Map<string, string[]>()
+  const found = keys.get(name) ?? (await findPayees(db, name))
+  lastCalled.set(db, { revision, keys: keys.set(name, found) })
+  return found
+}
+
 /**
  * The keys of the payees that a name stands for: those that hold its words. Where a payee has just that name,
  * other clean names are other businesses, so Uber is not Uber Eats. A typed "Uber home" still counts.
  */
-export async function payeesCalled(db: Db, name: string): Promise<string[]> {
+async function findPayees(db: Db, name: string): Promise<string[]> {
   const key = payeeKey(name)
   if (!key) return []
   const stems = wordsOf(name).map((word) => sql` AND instr(name, ${stemOf(payeeKey(word))})`)

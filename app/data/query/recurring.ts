@@ -80,11 +80,25 @@ async function readSeries(db: Db, kind: string, where: SQL, since: number): Prom
 const overdueOn = ({ days, slack }: Series, last: Payment): number => last.day + days + slack
 
 /** The repeating payments that are still running and whose latest record passes the filter, the dearest first. */
-export async function findRecurring(db: Db, { where, kinds }: Compiled, today: Day): Promise<Running[]> {
+export async function findRecurring(
+  db: Db,
+  { where, kinds }: Compiled,
+  today: Day,
+  isNarrow: boolean,
+): Promise<Running[]> {
   const kind = kinds.includes('income') ? 'income' : 'spending'
   const since = dayNumber(today) - importLagDays
   const start = shiftDay(today, -lookBackDays)
-  const recent = await readSeries(db, kind, sql`payee_key > '' AND date BETWEEN ${start} AND ${today}`, since)
+  const isRecent = sql`date BETWEEN ${start} AND ${today}`
+  // A narrow filter spares reading most payees. Subscriptions are always read, since `looksAnnual` compares with them.
+  const isWanted = sql`payee_key IN (SELECT payee_key FROM records INDEXED BY records_by_date
+        WHERE kind = ${kind} AND ${isRecent} AND (category_key = ${subscriptions} OR ${where}))`
+  const recent = await readSeries(
+    db,
+    kind,
+    sql`payee_key <> '' AND ${isRecent} AND ${isNarrow ? isWanted : sql`true`}`,
+    since,
+  )
   const theirs = sql`payee_key IN ${among(recent.map(({ payeeKey }) => payeeKey))} AND date <= ${today}`
   const all = await readSeries(db, kind, theirs, since)
 

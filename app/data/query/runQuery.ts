@@ -101,7 +101,7 @@ async function totalsBefore(run: Run, days: Period, current: Promise<Total[]>): 
 /** Sums the payments of the series that are still running. Unless it is asked for other groups, it lists those series. */
 async function runRecurring(run: Run, days: Period): Promise<Answer> {
   const { db, query, terms, today } = run
-  const running = await findRecurring(db, terms, today)
+  const running = await findRecurring(db, terms, today, Boolean(query.category ?? query.payee ?? query.match))
   const lists = listsRecurring(query) ? await listRecurring(run, running, days) : undefined
   const listed = lists?.flatMap(({ recurring }) => recurring.payments.map(({ id }) => id))
   const counted = running.filter(({ found }) => listed?.includes(found.id) ?? true)

@@ -14,10 +14,7 @@ import { reportUnsavedDraft, useAsk } from '../askContext'
 /** All of an account's ask bars share one, and so the names that it has read. */
 const loaded = new WeakMap<Stores, QuickAnswers>()
 
-/**
- * The matcher's modules first run here. With `import()`, the web build would move all that they share with the
- * other screens into the script that loads before sign-in.
- */
+/** The matcher's modules first run here. They come in the account's own script, so a first key needs no network. */
 function loadQuickAnswers(sources: Pick<AskSources, 'stores' | 'ports'>): QuickAnswers {
   const quick = loaded.get(sources.stores) ?? createQuickAnswers(sources)
   loaded.set(sources.stores, quick)
@@ -37,8 +34,12 @@ export function useQuickAnswers(
   const [store] = useState(() => createStore<Found>(() => ({ answers: [] })))
 
   useEffect(() => {
-    let search = new AbortController()
-    function find({ signal }: AbortController): void {
+    const { drafts } = stores.threads
+    let search: AbortController | undefined
+    function find(): void {
+      search?.abort()
+      search = new AbortController()
+      const [{ signal }, { text }] = [search, drafts.at(place)]
       void loadQuickAnswers({ stores, ports })
         .find(text, signal)
         // They are only offers, and Send still works.
@@ -49,19 +50,18 @@ export function useQuickAnswers(
           store.setState((before) => (isSameJson(before.answers, answers) ? { text } : { text, answers }))
         })
     }
-    find(search)
-    const stop = stores.database.onChange((topic) => {
-      if (topic === 'pins' || text === '') return
-      search.abort()
-      search = new AbortController()
-      if (topic === 'records') store.setState({ text: undefined })
-      find(search)
-    })
-    return () => {
-      stop()
-      search.abort()
-    }
-  }, [text, today, store, stores, ports])
+    find()
+    const stops = [
+      drafts.subscribe((all, before) => all[place]?.text !== before[place]?.text && find()),
+      stores.database.onChange((topic) => {
+        if (topic === 'pins' || drafts.at(place).text === '') return
+        if (topic === 'records') store.setState({ text: undefined })
+        find()
+      }),
+      () => search?.abort(),
+    ]
+    return () => stops.forEach((stop) => stop())
+  }, [place, today, store, stores, ports])
 
   const found = useStore(store)
   const open = useOpenAnswer(store, place, threadId)
