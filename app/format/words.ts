@@ -24,8 +24,13 @@ export function fold(text: string): string {
 // "l’hôtel" and "dell’acqua" are two words each.
 const elision = /\b([cdjlmnst]|qu|un|[a-z]{1,3}ll)['’](?=\p{L}{2})/giu
 
+// Most of a bank's text is ASCII with no apostrophe, joined by middle dots, and is split far quicker as such.
+const beyondPlain = /[^ -&(-~·]/
+
 export const wordsOf = (text: string): string[] =>
-  fold(text.replace(elision, '$1 ')).replace(unspacedRun, ' $& ').match(word) ?? []
+  (beyondPlain.test(text)
+    ? fold(text.replace(elision, '$1 ')).replace(unspacedRun, ' $& ').match(word)
+    : text.toLowerCase().match(/[a-z\d]+/g)) ?? []
 
 export const isUnspaced = (text: string): boolean => text.search(unspacedCharacter) >= 0
 

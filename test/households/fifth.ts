@@ -1,4 +1,4 @@
-// The last round of the measurement in docs/your-data.md. Model-written.
+// Model-written.
 import { csv, dayAs, grouped, latin1, newestFirst, point, type Household } from './household'
 
 const sides = (amount: number, write: (cents: number) => string, mark: string) =>

@@ -1,4 +1,4 @@
-// The first round of the measurement in docs/your-data.md. Model-written.
+// Model-written.
 import { camt, comma, csv, dayAs, grouped, latin1, newestFirst, ofx, point, type Household } from './household'
 
 /** Chase checking, and a Citi card as OFX. */

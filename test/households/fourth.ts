@@ -1,4 +1,4 @@
-// The fourth round of the measurement in docs/your-data.md. Model-written.
+// Model-written.
 import { comma, csv, dayAs, grouped, latin1, newestFirst, point, type Household } from './household'
 
 const aib = (account: string) =>

@@ -4,7 +4,7 @@ import { shiftDay } from '@va/contract/day'
 export type Row = { date: string; amount: number; balance: number; id: string; cells: string[]; label: string }
 
 /**
- * A household's two accounts, each with the layout of its bank's export and its habits, one a line:
+ * A household's one or two accounts, each with the layout of its bank's export and its habits, one a line:
  *
  *     m5 -12.99 Subscriptions NETFLIX.COM       on the 5th of each month
  *     x20 -8..90 Groceries LIDL ### | ALDI ##   20 times, on any days, with either text

@@ -5,6 +5,7 @@ import * as fifth from './fifth'
 import * as first from './first'
 import * as fourth from './fourth'
 import { lastDay, liveThrough } from './household'
+import * as oneSided from './oneSided'
 import * as second from './second'
 import * as third from './third'
 
@@ -12,7 +13,7 @@ const sum = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0)
 const isInItsCategory = ({ label, record }) => record?.category === label
 
 // The households are model-written, after the layouts and wording of real banks' exports.
-test.each(Object.entries({ ...first, ...second, ...third, ...fourth, ...fifth }))(
+test.each(Object.entries({ ...first, ...second, ...third, ...fourth, ...fifth, ...oneSided }))(
   'a household in %s, with every answer left as preselected',
   async (country, household) => {
     const { take, all, ports, database } = await openLedger()

@@ -1,4 +1,4 @@
-// The second round of the measurement in docs/your-data.md. Model-written.
+// Model-written.
 import { workbookOf } from '../support/statementOf'
 import { comma, csv, dayAs, newestFirst, point, type Household, type Row } from './household'
 

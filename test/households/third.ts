@@ -1,4 +1,4 @@
-// The third round of the measurement in docs/your-data.md. Model-written.
+// Model-written.
 import { comma, csv, dayAs, newestFirst, point, type Household } from './household'
 
 const westpac = (account: string) =>

@@ -5,6 +5,9 @@ const sampleBytes = 16 * 1024
 
 /** A text file in whatever encoding it was saved. Its libraries are large, so load it only when it is needed. */
 export function decodeText(bytes: Uint8Array): string {
+  // Most files are flawless UTF-8. UTF-16 shows by its zeros, and ISO 2022 by its escapes.
+  const text = new TextDecoder().decode(bytes)
+  if (!['\uFFFD', '\0', '\x1B'].some((mark) => text.includes(mark))) return text
   // Detection is slow, and learns nothing from the part of a file that is plain ASCII.
   const firstTelling = bytes.findIndex((byte) => byte > 127)
   const start = Math.max(0, firstTelling - 1024) & ~1

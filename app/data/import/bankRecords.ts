@@ -15,7 +15,7 @@ const noCategory =
   /^([^\p{L}]*|general|none|n\/a|unknown|unassigned|pending|nezařazen.|기타|其他|その他|未分類|прочее|другое|інше|λοιπά|lainnya)$|^(others?|misc\w*|sonstige\w?|autres?|divers\w*|otr[oa]s|varios|outr[oa]s|altr[oe]|overige?|inne|varie|övrigt|annet|andet|muut?|ostatn.|egyéb|diğer|altele|ostalo)( |$)|[ck]at[eé]g[oó]r|class?ifi/iu
 /** Some banks' "category" says only how the money moved. */
 const wayOfPaying =
-  /^(payments?|refunds?|remboursements?|erstattung(en)?|devoluciones|rimborsi|(outgoing|external) transfers?|para transferi|(bank |money )?transfers?|überweisungen|virements? émis|overboekingen|överföring(ar)?|переводы|перекази|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)$/i
+  /^(payments?|refunds?|remboursements?|erstattung(en)?|devoluciones|rimborsi|(outgoing|external) transfers?|para transferi|(bank |money )?transfers?|überweisungen|virements? émis|overboekingen|överföring(ar)?|переводы|перекази|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)( (in |e?nviad|e?mitid|re[cç]|sent|out|wychodz|[ée]mis)\S*)?$/i
 
 /** `isKept` names the file's categories that stay as written. The others become ours where they plainly mean the same. */
 export async function createDescriber(isKept: (category: string) => boolean): Promise<(row: BankRow) => FromBank> {
@@ -59,15 +59,17 @@ export function bankRowOf({ bankText, title, direction = 'out' }: UserRecord, is
 
 /** A bank writes in capitals, and a card processor puts a star. */
 const isTyped = (text: string): boolean => text !== text.toUpperCase() && !text.includes('*')
-const isPrinted = (text: string): boolean => /[A-Z]{3}/.test(text) && !isTyped(text)
+const isPrinted = (text: string): boolean => /[A-Z]{4}|\d{4}|\*/.test(text)
 const sampledRows = 200
+const mostOwnColumns = 6
 
 /** With none of a bank's columns or ways of writing, a file is someone's own list, and its categories their own words. */
-function isHandKept({ known }: Sheet, { reading: { columns }, accounts, rows }: Statement): boolean {
+function isHandKept({ known, columns: all }: Sheet, { reading: { columns }, accounts, rows }: Statement): boolean {
   const { balance, id, type, status, account, card, credit } = columns
   if (known ?? balance ?? id ?? type ?? status ?? account ?? card ?? credit ?? accounts[0]?.number) return false
   const sample = rows.slice(0, sampledRows)
-  return sample.filter(({ payee }) => isPrinted(payee)).length <= Math.max(5, sample.length / 2)
+  if (all.length > mostOwnColumns && sample.some(({ direction }) => direction === 'in')) return false
+  return sample.filter(({ payee }) => isPrinted(payee)).length <= Math.max(5, sample.length / 3)
 }
 
 const namesTitles = /^(title|titel|titre|titulo|titolo|item|what|expense)$/

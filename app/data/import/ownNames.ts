@@ -6,6 +6,7 @@ const titles = new Set(
   bankWords(`mr mrs ms miss dr herr herrn frau mme mlle monsieur madame sr sra don dona dna sig dhr mevr mw hr pan pani
     mag ing shri smt sdr bpk ibu de da do dos del la van der den von bin binti cj`),
 )
+const leadsToName = new Set(bankWords('to from a an para vers naar till til ke'))
 // Banks write Müller as MULLER or as MUELLER.
 const nameWords = (name: string): string[] =>
   bankWords(name.replace(/(?:様|さま|님)$/, ''))
@@ -17,6 +18,12 @@ function isSameName(one: string[], other: string[]): boolean {
   if (one.length < 2 || other.length < 2) return one.join('') === other.join('') && isUnspaced(one.join(''))
   const shared = one.filter((word) => (word.length > 2 || isUnspaced(word)) && other.includes(word))
   if (shared.length === 0) return false
+  // The payee may go on with a note, but one who only ends in the name was given it as a reference.
+  const isPart = (word: string): boolean => one.some((own) => own.startsWith(word))
+  const start = other.findIndex(isPart)
+  if (start > 1 && other.length > one.length + 1 && !leadsToName.has(other[start - 1] ?? '')) return false
+  const found = other.slice(start, start + one.length)
+  if (shared.length > 1 && found.length === one.length && found.every(isPart)) return true
   const rests = [one.filter((word) => !other.includes(word)), other.filter((word) => !one.includes(word))]
   const [short = '', long = ''] = rests.map((words) => words.join('')).sort((a, b) => a.length - b.length)
   if (!short) return long.length <= 2 || shared.length > 1

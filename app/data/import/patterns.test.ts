@@ -91,7 +91,9 @@ test('the preview asks about an unexplained standing sum, and the answer holds f
   const file = current(...rent, ...monthly(20, 'SO R QUUX', () => -300))
   const [asked, ...others] = (await preview(file)).doubtful
   expect([asked.length, others]).toEqual([6, []])
-  await take(file, {}, Object.fromEntries(asked.map(({ source }) => [source.number, { kind: 'transfer' }])))
+  const answer = Object.fromEntries(asked.map(({ source }) => [source.number, { kind: 'transfer' as const }]))
+  expect((await preview(file, {}, answer)).doubtful).toHaveLength(1)
+  await take(file, {}, answer)
   await take(current('2027-01-20,SO R QUUX,-300.00'))
   expect((await all()).at(-1)).toMatchObject({ date: '2027-01-20', kind: 'transfer' })
 })

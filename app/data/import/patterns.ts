@@ -299,5 +299,9 @@ export const doubtfulPayments = (records: UserRecord[]): UserRecord[][] =>
       partyOf,
     ).values(),
   ]
-    .flatMap((paid) => standingIn(paid.filter(({ bank }) => !bank?.guessedKind && !bank?.guessedCategory)))
+    .flatMap((paid) =>
+      standingIn(
+        paid.filter(({ bank, userSet }) => userSet?.includes('kind') || (!bank?.guessedKind && !bank?.guessedCategory)),
+      ),
+    )
     .sort((a, b) => total(b) - total(a))

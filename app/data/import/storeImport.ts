@@ -1,4 +1,3 @@
-import { batchesOf } from '@va/contract/lists'
 import { sql } from 'drizzle-orm'
 import type { Database, Db } from '../db/database'
 import { joinAccount, listAccounts, putAccounts, removeIfUnused } from '../ledger/accounts'
@@ -34,8 +33,6 @@ type Stored = {
   /** The time of the latest change to any record. */
   asOf: string
 }
-
-const batch = 2000
 
 /** Stores a preview in one transaction. `onProgress` hears the part that is done, from 0 to 1. */
 export async function storeImport(
@@ -78,11 +75,7 @@ async function store(
   for (const { account, parts } of accounts)
     for (const part of parts.slice(1)) unjoin.push(await joinAccount(db, part, account.id))
   const changes = await storeChanges(db, [...others, ...replacing], now)
-  let count = replacing.length
-  for (const [done, some] of batchesOf(added, batch).entries()) {
-    onProgress?.((done * batch) / added.length)
-    count += await putRecords(db, some)
-  }
+  const count = replacing.length + (await putRecords(db, added, onProgress))
 
   const leftOut = lines.flatMap(({ skip, record }) => (skip === 'left_out' ? record : []))
   const lifted = taken.flatMap(({ tombstones }) => tombstones ?? [])

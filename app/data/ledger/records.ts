@@ -6,6 +6,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { readJson, type Db } from '../db/database'
 import { revise } from '../db/migrations/prepareQueries'
+import { inSlices, pause } from '../files/files'
 import { payeeKey } from '../payees/payees'
 import { indexedWords } from './searchIndex'
 import { categoryKey, isMoney, payeeOf, type FromBank, type SettableField, type UserRecord } from './userRecord'
@@ -104,22 +105,43 @@ function toTuple(record: UserRecord): unknown[] {
   ]
 }
 
-async function insertRecords(db: Db, list: UserRecord[], onConflict?: SQL): Promise<number> {
+async function insertTuples(db: Db, json: string, onConflict?: SQL): Promise<number> {
+  // Straight from `json_each`, a row would be written out and parsed again for each of its columns.
+  await db.run(sql`
+    WITH arriving AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
+    INSERT INTO records (${columns}) SELECT ${values} FROM arriving WHERE true
+    ${onConflict} ON CONFLICT DO NOTHING`)
+  return (await db.get<[number]>(sql`SELECT changes()`))[0]
+}
+
+async function tuplesOf(list: UserRecord[] = []): Promise<string> {
+  const tuples: unknown[][] = []
+  await inSlices(list, (record) => tuples.push(toTuple(record)))
+  return JSON.stringify(tuples)
+}
+
+type Progress = (done: number) => void
+
+async function insertRecords(db: Db, list: UserRecord[], onConflict?: SQL, onProgress?: Progress): Promise<number> {
+  const batches = batchesOf(list, batch)
   let stored = 0
-  for (const some of batchesOf(list, batch)) {
-    const json = JSON.stringify(some.map(toTuple))
-    // Straight from `json_each`, a row would be written out and parsed again for each of its columns.
-    await db.run(sql`
-      WITH arriving AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
-      INSERT INTO records (${columns}) SELECT ${values} FROM arriving WHERE true
-      ${onConflict} ON CONFLICT DO NOTHING`)
-    stored += (await db.get<[number]>(sql`SELECT changes()`))[0]
+  let json = await tuplesOf(batches[0])
+  for (let next = 1; next <= batches.length; next++) {
+    onProgress?.((next - 1) / batches.length)
+    // The database has a thread of its own, so the next batch is made ready while it stores this one.
+    const [count, ready] = await Promise.all([
+      insertTuples(db, json, onConflict),
+      batches[next] ? pause().then(() => tuplesOf(batches[next])) : '',
+    ])
+    stored += count
+    json = ready
   }
   return stored
 }
 
 /** Adds those whose id and bank row are not here yet, and says how many those were. */
-export const putRecords = (db: Db, list: UserRecord[]): Promise<number> => insertRecords(db, list)
+export const putRecords = (db: Db, list: UserRecord[], onProgress?: Progress): Promise<number> =>
+  insertRecords(db, list, undefined, onProgress)
 
 export const replaceRecords = (db: Db, list: UserRecord[]): Promise<number> =>
   insertRecords(db, list, sql`ON CONFLICT (id) DO UPDATE SET ${replacing}`)

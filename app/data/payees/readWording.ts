@@ -100,7 +100,7 @@ function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   const { direction, isCard } = row
   const { evidence, category } = payee
   if (says('loan')) return false
-  if (says('ownTransfer')) return !(evidence && says('purchase'))
+  if (says('ownTransfer')) return !(isTrader(payee) && says('purchase'))
   // Insurers keep pensions too, and shops issue cards and run wallets.
   if (says('pension') && !says('purchase') && (!isTrader(payee) || category === 'Bills')) return true
   if (evidence === 'purpose') return false
@@ -179,7 +179,8 @@ function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean
   if (isBank(name) && (unknownWords(name) < 2 || isBank(name.split(' ')[0] ?? ''))) return 'bank'
   if (says('directDebit')) return 'debit'
   if (!says('bankTransfer') || says('wallet')) return undefined
-  if ((namesNobody || isWording(name)) && namesNobodyAtAll(row)) return 'account'
+  const isNumbered = inName.includes('bankTransfer') && /000/.test(row.text)
+  if ((namesNobody || isNumbered || isWording(name)) && namesNobodyAtAll(row)) return 'account'
   return inName.includes('bankTransfer') ? 'unnamed' : undefined
 }
 

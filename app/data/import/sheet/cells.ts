@@ -32,7 +32,8 @@ export type DateOrder = (typeof dateOrders)[number]
 /** The day that a cell names in each order. They agree where it is plain. */
 export type DateReadings = Partial<Record<DateOrder, Day>>
 
-export const isDate = (readings: DateReadings): boolean => dateOrders.some((order) => readings[order])
+export const isDate = (readings: DateReadings): boolean =>
+  !!(readings.dayFirst ?? readings.monthFirst ?? readings.yearFirst)
 
 const longestDate = 80
 const timeAfter = /(?:T|[\s,_-]+(?:(?:at|à|um|kl\.?) )?)\d{1,2}[:h]\d\d(?::\d\d,\d{3})?[^,;|\t]*?( \d{4})?$/i

@@ -26,6 +26,7 @@ function essenceOfText(cell: string): string {
 }
 
 function valueOf(cell: string, mark: DecimalMark): number | undefined {
+  if (/^-?\d{1,9}[.,]\d\d$/.test(cell)) return Number(cell.replace(',', '.'))
   const figure = readFigure(cell)
   const numeral = figure && plainNumeral(figure.digits, mark)
   if (!numeral) return undefined
@@ -36,7 +37,11 @@ function valueOf(cell: string, mark: DecimalMark): number | undefined {
 
 const mostRemembered = 10_000
 
-const checksum = (parts: string[]): string => (CRC32.str(parts.join('|')) >>> 0).toString(36).padStart(7, '0')
+function checksum(parts: string[]): string {
+  const text = parts.join('|')
+  // For ASCII the two agree, and the first is twice as quick.
+  return ((/^[ -~]*$/.test(text) ? CRC32.bstr(text) : CRC32.str(text)) >>> 0).toString(36).padStart(7, '0')
+}
 
 /** What a row's cells say, whatever their order and spelling. No column's role plays a part, nor the time of day. */
 export function cellDigest(columns: Column[], { dateOrder, decimalMark }: Conventions): (row: SheetRow) => string {
@@ -54,7 +59,9 @@ export function cellDigest(columns: Column[], { dateOrder, decimalMark }: Conven
     const known = new Map<string, string>()
     return (row: SheetRow): string => {
       const cell = row.cells[column.index] ?? ''
-      const essence = known.get(cell) ?? essenceOf(tidy(cell))
+      const remembered = known.get(cell)
+      if (remembered !== undefined) return remembered
+      const essence = essenceOf(tidy(cell))
       if (known.size < mostRemembered) known.set(cell, essence)
       return essence
     }

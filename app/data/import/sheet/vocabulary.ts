@@ -202,10 +202,14 @@ export const namesFailure = anyOf(`declined, denied, failed, rejected, reverted,
 export const namesHold = anyOf(`general authori*, ^authorization$, ^authorisation$, account hold, payment hold,
   temporary hold, allgemeine autorisierung, einbehaltung, autorisation standard, autorización general`)
 
-export const namesBalance = anyOf(`opening balance, closing balance, beginning balance, starting balance,
+const spellsBalance = anyOf(`opening balance, closing balance, beginning balance, starting balance,
   ending balance, previous balance, brought forward, carried forward, balance forward, anfangssaldo,
   endsaldo, schlusssaldo, kontostand, beginsaldo, eindsaldo, ancien solde, nouveau solde, solde au, solde initial,
   solde final, saldo anterior, saldo inicial, saldo iniziale, saldo final*, saldo do dia, saldo contabile`)
+
+// Every row is asked, and the first test turns nearly all away.
+export const namesBalance = (text: string): boolean =>
+  /balance|forward|s[ao]ld|kontostand/i.test(text) && spellsBalance(text)
 
 export const mayNameBalance = (text: string): boolean => /^\W*(balance|saldo)\W*$/i.test(text) || namesBalance(text)
 

@@ -87,10 +87,11 @@ export const bankCategories: ByCategory = {
     vapaa-aika, viihde, volný čas, szórakozás, divertisment, eğlence, развлечения`,
   Education: `
     tuition, childcare, babysitter & daycare, school, student loan, bildung, kinderbetreuung, scolarité, educación
-    istruzione, educação, onderwijs, kinderopvang, utbildning, edukacja, vzdělání, 教養・教育, 教育培训, daycare
-    school fees, child/dependent expenses, kita, schule, ausbildung, éducation, études, garde d'enfants, colegio
-    guardería, estudios, scuola, escola, creche, barnomsorg, utdanning, barnehage, uddannelse, koulutus, przedszkole
-    oktatás, educație, eğitim, образование, 교육`,
+    istruzione, educação, onderwijs, kinderopvang, utbildning, edukacja, vzdělání, 教養・教育, 教育培训, daycare, school fees
+    child/dependent expenses, kita, schule, ausbildung, éducation, études, garde d'enfants, colegio, guardería
+    estudios, scuola, escola, creche, barnomsorg, utdanning, barnehage, uddannelse, koulutus, przedszkole, oktatás
+    educație, eğitim, образование, 교육, institution, børnepasning, pasning, barnepass, päivähoito, asilo
+    creche e escola, školka`,
   Giving: `
     charity, donations, charitable giving, gifts & donations, spenden, dons, donaciones, doações, goede doelen, 公益捐赠
     gifts & charity, charities, donation, spende, beneficenza, donativos, välgörenhet, darowizny, благотворительность`,

@@ -24,7 +24,11 @@ export const clueWording = {
     loma*, puskuri, wakacje, poduszka, rezerva, dovolená, nyaralás, tartalék, vacanță, tatil, отпуск, подушка
     dana darurat, 비상금, 여행, super, *super, save, saver, saving, spar, spare, spara, spaar*, broker*, trustees
     provident, shares, stocks, bonds, fond, anlage, bolsa, aporte, aportes, roth, cel, cdt, cma, isk, pias, tvc, isa
-    sip, amc, mf, kraken, nutmeg, raisin, poems, frankly, avanza, deka, makler*, maximiser, lysa, corum, lca, sukanya`,
+    sip, amc, mf, kraken, nutmeg, raisin, poems, frankly, avanza, deka, makler*, maximiser, lysa, corum, lca, sukanya
+    ext trnsfr, ext transfer, ext xfer, external transfer, external xfer, transfer ppd, transfer web id
+    transfer 000 web id, transfer 000 ppd, des transfer, ach transfer, ach xfer, xfer ppd, a2a transfer, contrib
+    contribution, contributions, inves, inv plan, savi, simpan, nabung, félretett, zurücklegen, mise de côté, opzij
+    odkładanie`,
 
   card: `
     card, cards, crd, cc, visa, mastercard, mc, diners, platinum, karte, carte, cartes, tarjeta*, tarj, tdc, tc, carta
@@ -57,7 +61,8 @@ export const clueWording = {
     cuenta, cta, a, periódica, programada, automática, conto, conta, para, rekening, periodieke, automatische, stående
     fast, oppdrag, via, mobil, nettbank, tili, tilille, rachunek, na, účet, számla, cont, hesap, счет, на
     funds transfer, fund transfer, funds tfer, funds trf, bank transfer, ke, sepa, canal electronic, i-bank, e-banking
-    federal, first, national, the, des, der, les, del, per, for, ltd, plc, gmbh, inc, eur, usd, gbp`,
+    federal, first, national, the, des, der, les, del, per, for, ltd, plc, gmbh, inc, eur, usd, gbp, channel
+    mobile-channel`,
 
   /** Ways of paying someone else, whose name may be missing. */
   toPerson: `

@@ -72,7 +72,8 @@ export const savingWording = {
     simpanan, tabung haji, asnb, amanah saham, sspn, tiết kiệm, ออมเงิน, เงินออม, ฝากประจำ, กองทุน, ادخار, توفير
     חיסכון, חסכון, פיקדון, פקדון, 貯金, チョキン, ツミタテ, テイキヨキン, 定期積金, nisa, 定存, 储蓄, 儲蓄, 基金, 저축, 펀드, 파킹통장, 세이프박스, altın alım
     döviz alım, money maximiser, invest-saver, sukanya samriddhi, sparzahlung, spareinzahlung, deposit account
-    find & save, *spaarfonds`,
+    find & save, *spaarfonds, savin, regular saving, monthly saving, rescate, fci, suscripción fima, suscripción fci
+    suscripción fondos, colocación fondo`,
 
   /** Own money only beside a word of moving, since "The Honey Pot" is a shop. */
   pot: `

@@ -77,7 +77,7 @@ export const trades: ByCategory = {
     servicentro, estación servicio, est servicio, officina, stazione servizio, autopeças, autogarage, fietsen*
     autoværksted, autohuolto, wulkanizacja, warsztat, autoservis, pneuservis, benzinska, bencinski, tankla, degalinė
     petrol ofisi, такси, метро, парковка, таксі, πρατήριο, bengkel, tol, 中油, 捷運, 高鐵, 客運, 버스, 지하철, 교통, 철도, tyre, tyres
-    däckia`,
+    däckia, hire purchase`,
 
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
@@ -216,7 +216,7 @@ export const hints: ByCategory = {
   Housing: `
     property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt
     ysi, web pmts, comunidad, wonen, kiinteistö*, amortering, mieszkanie, rls, lease, leasing office, rental, rentals
-    renta, apt, piso, appartement, appartamento, apartamento, flat, byt, lakás`,
+    renta, apt, piso, appartement, appartamento, apartamento, flat, byt, lakás, cond, cons prop, resid`,
   Bills: `
     power, internet, mobile phone, ins, borough, rates, gemeente, wasser, abschlag, luz, móvil, recharge, ガス, premie
     premium due, aanslag, bpy, utenze, utenza, city of, town of, county of, village of, gas, tax, taxes, premium
@@ -235,7 +235,8 @@ export const hints: ByCategory = {
   Education: `
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
     大学, child, children, childrens, kinder*, kindy, elc, infantil, infanzia, enfance, peuter*, learning, junior
-    primary, prep, little, tots, bambini, niños`,
+    primary, prep, little, tots, bambini, niños, violin, guitar, ballet, maths, math, tuition centre, klavier, solfège
+    inglés, angielski`,
   Giving: `church, parish, mosque, synagogue, kirchengemeinde, paroisse, parroquia, igreja, fundacja`,
 }
 

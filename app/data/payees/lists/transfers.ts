@@ -73,7 +73,9 @@ export const transferWording = {
     信用卡款, 信用卡費, 繳卡費, 繳信用卡, 还信用卡, 自动还款, dana top up, top up dana, maya cash in, cash in maya, funds purchase
     investment purchase, shares purchase, share purchase, units purchase, gold purchase, compra de fondos
     compra de acciones, compra de títulos, compra de ações, achat opcvm, acquisto fondi, cdn tire mc, canadian tire mc
-    walmart mc, costco mc, pc mc, auto debit cc`,
+    walmart mc, costco mc, pc mc, auto debit cc, college contrib, 529 ach, λογ/σμο μου, λογαριασμό μου
+    λογαριασμών μου, mijn rekening, mitt konto, min konto, moje konto, můj účet, contul meu, mio conto, mis cuentas
+    hesabıma`,
 
   /** Own money where nobody is named. Some banks call any payment to another of their customers so. */
   internal: `traspaso, przelew wewnętrzny, transfer intern, transferencia interna, transferência interna`,

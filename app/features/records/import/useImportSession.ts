@@ -27,6 +27,8 @@ export function useImportSession(): Session & Actions {
   useEffect(() => void (Platform.OS === 'web' && loadPayees().catch(() => {})), [])
 
   async function chooseFile(): Promise<void> {
+    // The lists are made ready while the user looks for the file.
+    loadPayees().catch(() => {})
     const file = await documents.pick('csv').catch(() => toast.failed("Couldn't open that file."))
     if (!file) return
     update({ chosen: { id: newId(), file } })
