@@ -5,16 +5,30 @@ import { inSlices } from '../files/files'
 import type { Change } from '../ledger/changes'
 import { among, recordsWhere } from '../ledger/records'
 import { withRules, type Rules } from '../ledger/rules'
-import { bookingDays, dayNumber, groupBy, pairUp, sumKey } from '../ledger/sameRow'
+import { bookingDays, groupBy, pairUp, sumKey } from '../ledger/sameRow'
 import { returnDays } from '../ledger/transfers'
 import type { FromBank, UserRecord } from '../ledger/userRecord'
 import { loadPayees } from '../payees/payees'
 import { ownNameFinder } from './ownNames'
+import {
+  habit,
+  isIn,
+  isMonthly,
+  isOut,
+  isRegular,
+  isRound,
+  monthOf,
+  nameOf,
+  partyOf,
+  scaleOf,
+  standingIn,
+  total,
+  type Scale,
+  usual,
+} from './rhythm'
 
 type Guess = Pick<FromBank, 'guessedKind' | 'guessedCategory'>
 
-/** Twice may be chance. */
-const habit = 3
 /** Shares of the money that comes in. */
 const share = {
   wages: 0.25,
@@ -26,17 +40,6 @@ const share = {
   subscription: 0.015,
 }
 
-const total = (rows: UserRecord[]): number => rows.reduce((sum, { amount = 0 }) => sum + amount, 0)
-const usual = (rows: UserRecord[]): number => total(rows) / rows.length
-const nameOf = (row?: UserRecord): string => row?.bank?.payee ?? ''
-const partyOf = (row: UserRecord): string => `${row.accountId} ${row.currency} ${nameOf(row).toLowerCase()}`
-const monthOf = ({ date, currency }: UserRecord): string => `${currency}${date.slice(0, 7)}`
-const isOut = ({ direction }: UserRecord): boolean => direction === 'out'
-const isIn = ({ direction }: UserRecord): boolean => direction === 'in'
-/** A sum that someone chose, such as 40 or 1,250, in a currency of any size. */
-const isRound = ({ amount }: UserRecord): boolean => Number(amount) % 500 === 0 && /^\d\d?5?0*$/.test(String(amount))
-const isNear = (size: number) => (row: UserRecord) => Math.abs(total([row]) / size - 1) < 0.1
-const isSteady = (rows: UserRecord[]): boolean => rows.every(isNear(usual(rows)))
 const hasClue = ({ bank }: UserRecord, ...clues: FromBank['clue'][]): boolean => clues.includes(bank?.clue)
 const looksSaved = (row: UserRecord): boolean => isRound(row) && hasClue(row, 'fund', 'goal', 'account', 'bank', 'card')
 
@@ -67,23 +70,6 @@ export const tellingBeyond = (db: Db, near: UserRecord[], arriving: UserRecord[]
       OR +amount IN (SELECT amount FROM records WHERE direction = 'in')
       OR +amount IN ${among(arriving.filter(isIn).map(({ amount = 0 }) => amount))})`,
   )
-
-/** Whether most of the rows follow the one before by about so many days. */
-function comesEvery(period: number, rows: UserRecord[]): boolean {
-  if (rows.length < habit) return false
-  const days = rows.map(({ date }) => dayNumber(date)).sort((a, b) => a - b)
-  const gaps = days.slice(1).map((day, i) => (day - (days[i] ?? 0)) / period)
-  return gaps.every((gap) => gap > 0.55) && gaps.filter((gap) => Math.abs(gap - 1) < 0.25).length > gaps.length / 2
-}
-
-const isMonthly = (rows: UserRecord[]): boolean => comesEvery(30.5, rows)
-const isRegular = (rows: UserRecord[]): boolean => isMonthly(rows) || comesEvery(14, rows) || comesEvery(7, rows)
-
-const isStanding = (rows: UserRecord[]): boolean => isRegular(rows) || comesEvery(105, rows)
-
-/** One party's payments that come again and again at much the same size. */
-const standingIn = (paid: UserRecord[]): UserRecord[][] =>
-  isSteady(paid) && isRegular(paid) ? [paid] : [...groupBy(paid, ({ amount }) => amount).values()].filter(isStanding)
 
 /** The rows whose amount goes both out and in. They are few, which keeps pairing them cheap. */
 function goingBothWays(rows: UserRecord[]): UserRecord[] {
@@ -117,22 +103,6 @@ async function paidBack(rows: UserRecord[]): Promise<UserRecord[]> {
     },
   )
   return [...pairs.keys()]
-}
-
-/** How large some rows are beside what came into the main account over their months. With nothing in, it is NaN. */
-type Scale = (rows: UserRecord[]) => number
-
-function scaleOf(all: UserRecord[]): Scale {
-  const accounts = [...groupBy(all.filter(isIn), ({ accountId }) => accountId).values()].map(
-    (rows) => new Map([...groupBy(rows, monthOf)].map(([month, some]) => [month, total(some)])),
-  )
-  const allMonths = [...new Set(accounts.flatMap((sums) => [...sums.keys()]))]
-  return (rows) => {
-    const own = rows.map(monthOf).sort()
-    const months = allMonths.filter((month) => month >= (own[0] ?? '') && month <= (own.at(-1) ?? ''))
-    const received = accounts.map((sums) => months.reduce((sum, month) => sum + (sums.get(month) ?? 0), 0))
-    return total(rows) / (Math.max(0, ...received) || Number.NaN)
-  }
 }
 
 /** What goes to the user's own name is theirs, whatever it is put by for. A loan in their name is still paid off. */

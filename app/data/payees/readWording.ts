@@ -100,7 +100,7 @@ function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   const { direction, isCard } = row
   const { evidence, category } = payee
   if (says('loan')) return false
-  if (says('ownTransfer')) return !(isTrader(payee) && says('purchase'))
+  if (says('ownTransfer')) return !(evidence && says('purchase'))
   // Insurers keep pensions too, and shops issue cards and run wallets.
   if (says('pension') && !says('purchase') && (!isTrader(payee) || category === 'Bills')) return true
   if (evidence === 'purpose') return false
