@@ -69,7 +69,11 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
 
   /** In memory, a transaction needs no room and leaves the file alone. It must never commit, since a crash could not be undone. */
   async function keepJournal(where: 'in memory' | 'on disk'): Promise<void> {
+    const locking = (await query('PRAGMA locking_mode'))[0]?.[0]
+    // Under any other lock, SQLite would delete a browser's blank journal, which a deletion needs.
+    await query('PRAGMA locking_mode = EXCLUSIVE')
     await query(`PRAGMA journal_mode = ${where === 'on disk' ? journalMode : 'MEMORY'}`)
+    await query(`PRAGMA locking_mode = ${locking}`)
     await query(`PRAGMA cache_spill = ${where === 'on disk' ? 'ON' : 'OFF'}`)
   }
 

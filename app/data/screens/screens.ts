@@ -46,9 +46,6 @@ export const screenColumns = {
   changes: screens.changes,
 }
 
-/** `changedAt`, without reading the changes. */
-export const lastChangedAt = sql<string>`ifnull(${screens.changes} ->> '$[#-1].at', '')`
-
 /** Stores each screen whole, over any that has its id. */
 export async function putScreens(db: Db, rows: (typeof screens.$inferSelect)[]): Promise<void> {
   await db
