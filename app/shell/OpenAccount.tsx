@@ -1,11 +1,18 @@
 import './withoutEval'
-import { QueryClientProvider } from '@tanstack/react-query'
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query'
 import type { User } from '@va/contract/account'
+import { dayOf } from '@va/contract/day'
 import { useEffect, useState, type ReactElement } from 'react'
 import { openStores } from '../data/account/openStores'
 import { isOutOfRoom, NewerDatabase } from '../data/db/database'
 import { changedBy, createQueryClient } from '../data/db/useStored'
 import { hasAgreed } from '../data/sharing/consent'
+import { readHomeAhead } from '../data/today/homeReadings'
+import { listPins } from '../data/today/pins'
+import { openThreads } from '../data/turns/threadStore'
+import { AskBar } from '../features/ask/bar/AskBar'
+import { ThreadRow } from '../features/ask/home/ThreadRow'
+import { Today } from '../features/ask/today/Today'
 import { useFinishDeletion } from '../features/settings/deleting'
 import { useMeasurement } from '../features/settings/consent/measurement'
 import { ConsentScreen } from '../features/settings/ConsentScreen'
@@ -16,6 +23,10 @@ import type { AccountStorage, Ports } from '../ports'
 import { BannerPlace } from '../ui/Banner'
 import { allowOffers } from '../ui/toast'
 import { Navigation } from './navigation'
+import { TabBar } from './TabBar'
+
+/** A module runs when it is first named. Naming these puts the wait for the database to use. */
+export const prepareHome = (): unknown => [openThreads, listPins, Navigation, TabBar, AskBar, Today, ThreadRow]
 
 export function reasonFor(error: unknown): 'too_new' | 'no_room' | 'failed' {
   if (error instanceof NewerDatabase) return 'too_new'
@@ -28,6 +39,14 @@ export async function openScreens(
   ports: Ports,
 ): Promise<{ screens: ReactElement; close: () => Promise<void> }> {
   const stores = await openStores(storage, user, ports)
+  const queryClient = createQueryClient()
+  stores.database.onChange(async (topic) => {
+    // A first read that is still under way would otherwise be kept, though it began before the write.
+    await queryClient.cancelQueries(changedBy(topic))
+    await queryClient.invalidateQueries(changedBy(topic))
+  })
+  await readHomeAhead(queryClient, stores, dayOf(ports.now()))
+
   let isErased = false
   async function erase(): Promise<void> {
     await stores.database.idle()
@@ -35,7 +54,7 @@ export async function openScreens(
     isErased = true
   }
   return {
-    screens: <OpenAccount account={{ stores, erase }} />,
+    screens: <OpenAccount account={{ stores, erase }} queryClient={queryClient} />,
     async close() {
       await stores.database.idle()
       if (!isErased) await storage.close()
@@ -43,23 +62,13 @@ export async function openScreens(
   }
 }
 
-function OpenAccount({ account }: { account: Account }): ReactElement {
+function OpenAccount({ account, queryClient }: { account: Account; queryClient: QueryClient }): ReactElement {
   const { database, consent } = account.stores
-  const [queryClient] = useState(createQueryClient)
   const [hasChosen, setChosen] = useState(hasAgreed(consent.getState()))
   useMeasurement(consent)
   useFinishDeletion(account)
   useReminders(database)
   useEffect(() => allowOffers(), [])
-  useEffect(
-    () =>
-      database.onChange(async (topic) => {
-        // A first read that is still under way would otherwise be kept, though it began before the write.
-        await queryClient.cancelQueries(changedBy(topic))
-        await queryClient.invalidateQueries(changedBy(topic))
-      }),
-    [database, queryClient],
-  )
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>

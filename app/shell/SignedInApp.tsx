@@ -48,7 +48,9 @@ export function StoppedPage({ reason, onRetry }: { reason: Stop; onRetry: () => 
 /** The code of all that follows sign-in, which a browser fetches as a script of its own. */
 async function loadAccountCode(ports: Ports): Promise<typeof import('./OpenAccount')> {
   await ports.expectAccount?.()
-  return import('./OpenAccount')
+  const code = await import('./OpenAccount')
+  code.prepareHome()
+  return code
 }
 
 /** Gets ready for an account that is about to open. Whatever fails here is tried again then. */

@@ -41,7 +41,14 @@ function keep(isKept: (message: Shown) => unknown, added?: Shown): void {
   if (!added && kept.length === shown.length) return
   shown = added ? [...kept, added] : kept
   if (shown.length === 0) return Toast.hide()
-  Toast.show({ props: { messages: shown.slice(-mostInView) }, position, autoHide: false, onHide: () => (shown = []) })
+  Toast.show({
+    props: { messages: shown.slice(-mostInView) },
+    position,
+    autoHide: false,
+    onHide: () => (shown = []),
+    // The default spring draws for a second, on the JavaScript thread in a browser and on Android.
+    animationConfig: { type: 'timing', duration: 200, easing: Easing.out(Easing.cubic) },
+  })
 }
 
 /** The library lifts a toast over the keyboard only on iOS. */
@@ -152,8 +159,8 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={config}
-      // The default spring draws for a second, on the JavaScript thread in a browser and on Android.
-      animationConfig={{ type: 'timing', duration: 200, easing: Easing.out(Easing.cubic) }}
+      // The library slides out as it mounts, which would draw frames all through the app's start.
+      animationConfig={{ type: 'timing', duration: 0 }}
       position="bottom"
       topOffset={insets.top + space.xxl}
       bottomOffset={insets.bottom + clearance}

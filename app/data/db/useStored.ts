@@ -3,7 +3,9 @@ import {
   QueryClient,
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type QueryFilters,
+  type UseInfiniteQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query'
 import type { Topic } from './database'
@@ -38,13 +40,20 @@ type StoredPages<Page> = {
   retry: () => void
 }
 
+const pagesQuery = <Page, Cursor>(
+  key: unknown[],
+  { read, next }: Paging<Page, Cursor>,
+): UseInfiniteQueryOptions<Page, Error, InfiniteData<Page>> => ({
+  queryKey: key,
+  queryFn: ({ pageParam }) => read(pageParam as Cursor | undefined),
+  initialPageParam: undefined,
+  getNextPageParam: next,
+})
+
 /** Like `useStored`, for a list that is read a page at a time. */
-export function useStoredPages<Page, Cursor>(key: unknown[], { read, next }: Paging<Page, Cursor>): StoredPages<Page> {
+export function useStoredPages<Page, Cursor>(key: unknown[], paging: Paging<Page, Cursor>): StoredPages<Page> {
   const { data, isError, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: key,
-    queryFn: ({ pageParam }) => read(pageParam as Cursor | undefined),
-    initialPageParam: undefined as Cursor | undefined,
-    getNextPageParam: next,
+    ...pagesQuery(key, paging),
     placeholderData: keepPreviousData,
   })
   return {
@@ -57,6 +66,19 @@ export function useStoredPages<Page, Cursor>(key: unknown[], { read, next }: Pag
     retry: () => void refetch(),
   }
 }
+
+export type Reading<Result> = Parameters<typeof useStored<Result>>
+export type PagedReading<Page, Cursor> = Parameters<typeof useStoredPages<Page, Cursor>>
+
+/** Long enough for the screen to mount. */
+const ahead = { gcTime: 1000 }
+
+/** Reads what a screen is about to ask for, so that it is drawn once. After a failure, the screen reads again. */
+export const readAhead = <Result>(client: QueryClient, [queryKey, queryFn]: Reading<Result>): Promise<void> =>
+  client.prefetchQuery({ queryKey, queryFn, ...ahead })
+
+export const readPageAhead = <Page, Cursor>(client: QueryClient, reading: PagedReading<Page, Cursor>): Promise<void> =>
+  client.prefetchInfiniteQuery({ ...pagesQuery(...reading), ...ahead })
 
 /** Queries here read the device, so they run offline too and go stale only when a write says so. */
 export const createQueryClient = (): QueryClient =>

@@ -32,7 +32,9 @@ function inWorker<Type extends keyof Jobs>(type: Type, payload: Parameters<Jobs[
 }
 
 /** It touches no file, so any tab may do it. After a failure, opening a database tries again. */
-export const loadSqlite = (): void => void inWorker('load', undefined).catch(() => {})
+export function loadSqlite(): void {
+  if (!worker) inWorker('load', undefined).catch(() => {})
+}
 
 /** The page before a reload lets go of its lock a moment after this one starts, and a busy worker of its files later. */
 const patienceMs = { lock: 1500, files: 7500, between: 150 }
@@ -137,8 +139,7 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
   // Firefox asks the user, which must not block.
   void mayEvict()
 
-  const name = await storageName(authProviderId)
-  const root = await navigator.storage.getDirectory()
+  const [name, root] = await Promise.all([storageName(authProviderId), navigator.storage.getDirectory()])
   const { release, ...files } = folderFiles(await root.getDirectoryHandle(name, { create: true }))
   const dbId = `/${name}.sqlite`
   if (!(await within(patienceMs.files, () => tryOpen(dbId)))) return 'open_elsewhere'

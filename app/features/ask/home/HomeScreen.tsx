@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStoredPages } from '../../../data/db/useStored'
+import { threadsReading } from '../../../data/today/homeReadings'
 import type { ThreadSummary } from '../../../data/turns/listThreads'
 import { useStores, useToday } from '../../../host/context'
 import { EmptyState } from '../../../ui/EmptyState'
@@ -14,7 +15,7 @@ import { Unreadable } from '../../../ui/Notice'
 import { layout, Page, PageScroll } from '../../../ui/Page'
 import { SearchField } from '../../../ui/SearchField'
 import { Text } from '../../../ui/Text'
-import { space } from '../../../ui/theme'
+import { size, space } from '../../../ui/theme'
 import { AskBar } from '../bar/AskBar'
 import { Today } from '../today/Today'
 import { useDay, type UserDay } from '../today/useDay'
@@ -25,15 +26,12 @@ import { ThreadSheet } from './ThreadSheet'
 type Props = { notice: ReactElement }
 
 function ThreadList({ notice, day }: Props & { day: UserDay }): ReactElement {
-  const store = useStores().threads
   const today = useToday()
   const [typed, setTyped] = useState('')
   const [chosen, choose] = useState<ThreadSummary>()
   const search = useDeferredValue(typed.trim())
-  const { pages, isError, isStale, readMore, retry } = useStoredPages(['threads', 'list', search], {
-    read: (before?: number) => store.list({ search, before }),
-    next: (page) => page.next,
-  })
+  const [key, paging] = threadsReading(useStores(), search)
+  const { pages, isError, isStale, readMore, retry } = useStoredPages(key, paging)
   const threads = pages?.flatMap((page) => page.threads)
   const list = useRef<LegendListRef>(null)
   const aboveSearch = useRef(0)
@@ -62,7 +60,8 @@ function ThreadList({ notice, day }: Props & { day: UserDay }): ReactElement {
         data={threads}
         extraData={`${threads[0]?.id} ${threads.at(-1)?.id} ${today}`}
         keyExtractor={({ id }) => id}
-        estimatedItemSize={68}
+        estimatedItemSize={76}
+        estimatedHeaderSize={size.target + space.m}
         recycleItems
         onEndReached={readMore}
         ListHeaderComponent={

@@ -6,8 +6,9 @@ import { useStore } from 'zustand'
 import { eventsIn, isCalendarConnected } from '../../../data/calendar/calendar'
 import { useStored } from '../../../data/db/useStored'
 import type { StoredTimer } from '../../../data/screens/screens'
+import { dueReading } from '../../../data/today/homeReadings'
 import type { PinnedScreen } from '../../../data/today/pins'
-import { budgetLines, duePlans, type DuePlan } from '../../../data/today/readDue'
+import type { DuePlan } from '../../../data/today/readDue'
 import { usePorts, useStores, useToday, watchClock } from '../../../host/context'
 import { agendaDays, type AgendaEvent } from '../../../kit/agenda/agendaDays'
 import { budgetLine, type MoneyLine } from '../../../kit/results/rows'
@@ -41,9 +42,8 @@ export function useDay(): UserDay {
   const { timers } = useStore(stores.timers)
   const hasCalendar = useStore(stores.settings, ({ calendarConnected }) => calendarConnected)
   const pins = usePins()
-  const due = useStored(['records', 'due', today], () =>
-    stores.database.read(async (db) => ({ plans: await duePlans(db, today), budgets: await budgetLines(db, today) })),
-  )
+  const [dueKey, readDue] = dueReading(stores, today)
+  const due = useStored(dueKey, readDue)
   const range = { from: today, to: shiftDay(today, 1) }
   const calendar = useQuery({
     queryKey: ['events', range, shownAt],

@@ -10,11 +10,13 @@ import { useStored } from '../../../data/db/useStored'
 import { resolve } from '../../../data/query/resolve'
 import { versionName } from '../../../data/screens/versions'
 import { forecastsIn, oldForecastAt, refreshForecasts, withForecasts } from '../../../data/today/forecasts'
+import { pinsReading } from '../../../data/today/homeReadings'
 import type { PinnedScreen } from '../../../data/today/pins'
 import { useIsOnline, usePorts, useRelay, useSession, useStores, useToday } from '../../../host/context'
 
 export function usePins(): UseQueryResult<PinnedScreen[]> {
-  return useStored(['pins', 'list'], useStores().pins.list)
+  const [key, read] = pinsReading(useStores())
+  return useStored(key, read)
 }
 
 /** Long enough for what is stored to be drawn first. */
