@@ -50,7 +50,7 @@ const SharedRecords = type({
 export type SharedRecords = typeof SharedRecords.infer
 
 /** A device's answer to the `read_records` event with this id. */
-export const RecordsAnswer = type({ id: 'string <= 200', records: SharedRecords }).onDeepUndeclaredKey('delete')
+export const RecordsAnswer = type({ id: 'string <= 200', records: SharedRecords })
 
 const SharedEvent = type({
   title: 'string <= 1000',
@@ -132,15 +132,13 @@ export const AskRequest = type({
       .atMostLength(limits.photoBase64Bytes)
       .narrow((text) => !/[^A-Za-z0-9+/=]/.test(text)),
   },
-})
-  .onDeepUndeclaredKey('delete')
-  .narrow(
-    ({ question, photo, attachments = [] }, context) =>
-      question.trim() !== '' ||
-      photo !== undefined ||
-      attachments.length > 0 ||
-      context.mustBe('a question, a photo or a file'),
-  )
+}).narrow(
+  ({ question, photo, attachments = [] }, context) =>
+    question.trim() !== '' ||
+    photo !== undefined ||
+    attachments.length > 0 ||
+    context.mustBe('a question, a photo or a file'),
+)
 export type AskRequest = typeof AskRequest.infer
 
 /**

@@ -3,16 +3,25 @@ const { readdirSync } = require('node:fs')
 const { dirname, join } = require('node:path')
 const publicSettings = require('./publicSettings')
 
+/** Parts of arktype depend on the order in which they run. The navigators can run while the database opens. */
+const runWhole = [
+  'arktype',
+  ...['core', 'native', 'native-stack', 'bottom-tabs'].map((name) => `@react-navigation/${name}`),
+]
+
+function filesOf(library) {
+  const folder = dirname(require.resolve(library))
+  return readdirSync(folder, { recursive: true }).map((name) => join(folder, name))
+}
+
 module.exports = function metroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot)
 
   // Settings are compiled in, but are no part of Metro's own cache key.
   config.cacheVersion = JSON.stringify(publicSettings)
 
-  // A module runs when it is first used, so a start runs only what its first screen needs. Parts of arktype depend
-  // on the order in which they run.
-  const arktype = dirname(require.resolve('arktype'))
-  const blockList = Object.fromEntries(readdirSync(arktype).map((name) => [join(arktype, name), true]))
+  // A module runs when it is first used, so a start runs only what its first screen needs.
+  const blockList = Object.fromEntries(runWhole.flatMap(filesOf).map((file) => [file, true]))
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
   })

@@ -11,6 +11,7 @@ import { readHomeAhead } from '../data/today/homeReadings'
 import { listPins } from '../data/today/pins'
 import { openThreads } from '../data/turns/threadStore'
 import { AskBar } from '../features/ask/bar/AskBar'
+import { HomeScreen } from '../features/ask/home/HomeScreen'
 import { ThreadRow } from '../features/ask/home/ThreadRow'
 import { Today } from '../features/ask/today/Today'
 import { useFinishDeletion } from '../features/settings/deleting'
@@ -21,12 +22,23 @@ import { LateAlertsBanner, useReminders } from '../host/reminders'
 import { TimerAlerts } from '../host/timers/TimerAlerts'
 import type { AccountStorage, Ports } from '../ports'
 import { BannerPlace } from '../ui/Banner'
+import { List } from '../ui/List'
 import { allowOffers } from '../ui/toast'
 import { Navigation } from './navigation'
 import { TabBar } from './TabBar'
 
 /** A module runs when it is first named. Naming these puts the wait for the database to use. */
-export const prepareHome = (): unknown => [openThreads, listPins, Navigation, TabBar, AskBar, Today, ThreadRow]
+export const prepareHome = (): unknown => [
+  openThreads,
+  listPins,
+  Navigation,
+  TabBar,
+  HomeScreen,
+  List,
+  AskBar,
+  Today,
+  ThreadRow,
+]
 
 export function reasonFor(error: unknown): 'too_new' | 'no_room' | 'failed' {
   if (error instanceof NewerDatabase) return 'too_new'

@@ -12,6 +12,9 @@ import { streamTo, type EventSink } from './eventStream'
 import { typesetterFaults } from './math/typeset'
 import { payeeRoutes } from './payeeRoutes'
 
+/** This is slow to build, so it is not in the contract, which the app loads too. */
+const KnownRequest = AskRequest.onDeepUndeclaredKey('delete')
+
 /**
  * Answers an ask that names a turn. Only the first to name it calls `admit`, and gets where to send its events. A
  * repeat joins that answer, and gets nothing.
@@ -53,7 +56,7 @@ export const askRoutes: FastifyPluginAsync<AskOptions> = async (app, options) =>
 
   app.post('/v1/ask', { bodyLimit }, async (request, reply) => {
     if (isTooLarge(request)) throw refusal('too_large')
-    const asked = parseBody(AskRequest, request)
+    const asked = parseBody(KnownRequest, request)
     const opened = asked.turn
       ? await openTurn({ caller: callerOf(request), ticket: asked.turn, reply }, () => allow(request))
       : ([await allow(request), streamTo(reply)] as const)

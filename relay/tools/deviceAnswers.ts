@@ -10,6 +10,8 @@ import { sendNotFound } from '../http/refusal'
 import type { DeviceAnswers } from './ports'
 import { toolLimits } from './toolDefinitions'
 
+const KnownAnswer = RecordsAnswer.onDeepUndeclaredKey('delete')
+
 type Options = {
   db: Database
   /** Keyed alike on every relay. */
@@ -67,7 +69,7 @@ export function deviceAnswers(app: FastifyInstance, { db, hash, identify }: Opti
 
   const route = { bodyLimit: limits.recordsAnswerBytes, onRequest: identify, config: { finishesAnAnswer: true } }
   app.post('/v1/ask/records', route, async (request, reply) => {
-    const { id, records } = parseBody(RecordsAnswer, request)
+    const { id, records } = parseBody(KnownAnswer, request)
     if (!isCurrent(id)) return sendNotFound(request, reply)
     const call = waiting.get(hash(id))
     if (call) call.settle(records)
