@@ -1,4 +1,3 @@
-import type { StatementRow } from '../statement'
 import { cellAt, isDate, readDate, tidy, type SheetRow } from './cells'
 import type { ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
@@ -55,7 +54,7 @@ const personsName = /^(?:[\p{L}.'&/-]+,? ){1,6}[\p{L}.'-]+$/u
 export function holdersIn(
   { titleRows, columns, known }: Sheet,
   { payer, title }: ChosenColumns,
-  rows: StatementRow[],
+  rows: { source: SheetRow; direction: string }[],
 ): string[] {
   // Many banks print the name with no label. Other words taken for one do no harm, since no payee is called by them.
   const mayBeName = (text: string): boolean => personsName.test(text) && !namesBank(text) && !meaningsOf(text)[0]
