@@ -1,5 +1,6 @@
-import { Readable } from 'node:stream'
-import { describe, expect, test } from 'vitest'
+import { PassThrough, Readable } from 'node:stream'
+import { setImmediate } from 'node:timers/promises'
+import { describe, expect, onTestFinished, test, vi } from 'vitest'
 import { fakeProvider } from '../../../test/support/fakeProvider'
 import { runAnswer } from '../../../test/support/runAnswer'
 import { startService } from '../../../test/support/startService'
@@ -97,6 +98,29 @@ describe.each(apis)('$reader.name', ({ model, provider, reader, text, end, optio
     expect(order).toEqual(['primary', 'text', 'text', 'alternate', 'card'])
     expect([components.length, alternate.requests.length]).toEqual([1, 1])
   })
+})
+
+test('on a busy relay text waits for more, but not past its time, the end of a component or that of the reply', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  onTestFinished(() => void vi.useRealTimers())
+  const body = new PassThrough()
+  const passed: string[] = []
+  const reply = readReply(
+    body,
+    chatReader,
+    (text) => passed.push(text),
+    '',
+    () => 300,
+  )
+  async function write(...tokens: string[]) {
+    for (const content of tokens) await setImmediate(body.write(framed([chunk({ content })])))
+    return passed.splice(0)
+  }
+  expect(await write('{"ui":[', '{"text":"a')).toEqual([])
+  vi.advanceTimersByTime(300)
+  expect(await write('b', '"}', ',')).toEqual(['{"ui":[{"text":"a', 'b"}'])
+  body.end(framed([chunk({}, 'length')]))
+  expect([await reply, passed]).toMatchObject([{ stop: 'cut_off' }, [',']])
 })
 
 const call = (id, query) => chunk({ tool_calls: [{ index: 0, id, function: { name: 'search', arguments: query } }] })

@@ -84,31 +84,61 @@ function post({ url, apiKey, headers: own, body }: ModelCall, signal: AbortSigna
   )
 }
 
+/** Between these shares of its time at work, a relay lets text wait longer and longer. */
+const busy = { from: 0.4, to: 0.75, longestWaitMs: 300, sampleMs: 250 }
+let load = { at: -Infinity, waitMs: 0, usage: performance.eventLoopUtilization() }
+
+function waitAtThisLoad(): number {
+  const at = performance.now()
+  if (at - load.at < busy.sampleMs) return load.waitMs
+  const usage = performance.eventLoopUtilization()
+  // Whatever filled a long gap between tokens, it was not streaming.
+  const share = at - load.at > 4 * busy.sampleMs ? 0 : performance.eventLoopUtilization(usage, load.usage).utilization
+  const excess = Math.min(1, Math.max(0, share - busy.from) / (busy.to - busy.from))
+  load = { at, usage, waitMs: Math.round(excess * busy.longestWaitMs) }
+  return load.waitMs
+}
+
+/**
+ * All the tokens that have arrived go on as one text. A busy relay also lets them gather for `waitMs`, and so builds
+ * and sends far fewer drafts and parts. A `}`, which may close a component, never waits.
+ */
 export const readReply = (
   body: Readable,
   reader: ReplyReader,
   onText: ReplyListener['onText'],
   contentType = '',
+  waitMs = waitAtThisLoad,
 ): Promise<ModelReply> =>
   new Promise((resolve, reject) => {
     let reply: ModelReply | undefined
     let lingering: NodeJS.Timeout | undefined
+    let gathering: NodeJS.Timeout | undefined
+    let mayClose = false
     let room = mostCharacters
     const pieces: string[] = []
 
     const { take, whole } = reader((text) => {
       if (text !== '') room += framingCharacters
+      mayClose ||= text.includes('}')
       pieces.push(text)
     })
     const feed = eventSplitter(contentType, (data) => (reply ??= data === '' ? undefined : take(data)))
     const hangUp = (): void => void body.destroy()
 
-    /** All the tokens that have arrived go on as one text, so a relay that falls behind does less for each. */
-    function passOn(events: string): void {
+    function fail(error: unknown): void {
+      reject(error)
+      hangUp()
+    }
+
+    function passOn(): void {
+      clearTimeout(gathering)
+      gathering = undefined
+      mayClose = false
       try {
-        feed(events)
-      } finally {
         if (pieces.length > 0) onText(pieces.splice(0).join(''))
+      } catch (error) {
+        fail(error)
       }
     }
 
@@ -119,11 +149,13 @@ export const readReply = (
       try {
         room -= text.length
         if (room < 0) reply = { stop: 'cut_off' }
-        else passOn(text)
+        else feed(text)
       } catch (error) {
-        reject(error)
-        return hangUp()
+        passOn()
+        return fail(error)
       }
+      if (reply || mayClose || (!gathering && waitMs() === 0)) passOn()
+      else gathering ??= setTimeout(passOn, waitMs())
       // A response that is read to its end leaves its connection open for the next call.
       if (reply ?? whole?.()) lingering ??= setTimeout(hangUp, lingerMs)
       if (reply) resolve(reply)
@@ -131,6 +163,7 @@ export const readReply = (
 
     finished(body.setEncoding('utf8').on('readable', onReadable), () => {
       clearTimeout(lingering)
+      passOn()
       reply ??= whole?.()
       if (reply) resolve(reply)
       else reject(new Error('The stream ended early'))
