@@ -40,7 +40,7 @@ export const card = defineComponent<Card>({
         ['Power', '5 V'],
       ],
     },
-    { card: 'See a doctor if', body: '…', tone: 'warning' },
+    { card: 'See a doctor if', tone: 'warning', body: '…' },
     { card: 'Coffee', spending: '2027', match: 'coffee|latte|cafe' },
   ],
   props: withoutInvalid(

@@ -4,8 +4,8 @@ import { defineComponent } from './defineComponent'
 import { Cell, Words } from './fields'
 
 export const code = defineComponent({
-  description: 'All code and commands, complete; lines under 44 characters if you can.',
-  usage: [{ code: 'print(1)', lang: 'python' }],
+  description: 'Code, commands and text that must line up, such as chords; lines under 44 characters if you can.',
+  usage: [{ lang: 'python', code: 'print(1)' }],
   props: type({ '+': 'delete', code: Words, 'lang?': Cell, 'title?': Cell }),
   expand: (head, rest) => ({ ...rest, code: head }),
   shorten: ({ code: source, ...rest }) => [source, rest],

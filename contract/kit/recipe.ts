@@ -50,7 +50,7 @@ const Begun = Written.pipe(splitMarks)
 export const recipe = defineComponent({
   description:
     'In ingredients and steps, brace every amount that grows with servings (not sizes or per-piece amounts), with |the other of singular and plural if it differs, and every time, with |minutes. Optional: image; scaleTo (other servings, scaled for you).',
-  usage: [{ recipe: ['{2 eggs|egg}'], steps: ['Boil in {0.5} l water for {7 min|7}.'], servings: 1 }],
+  usage: [{ servings: 1, recipe: ['{2 eggs|egg}'], steps: ['Boil in {0.5} l water for {7 min|7}.'] }],
   props: Begun.narrow(({ ingredients, steps }) => ingredients.length > 0 && steps.length > 0),
   partProps: Begun,
   expand: (ingredients, rest) => ({ ...rest, ingredients }),

@@ -3,7 +3,6 @@ import { parseLink } from '@va/contract/link'
 import { itemKeys } from '@va/contract/screen/stored'
 import { type } from 'arktype'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right'
 import { useRef, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Chip, ChipRow } from '../../ui/Chip'
@@ -56,7 +55,7 @@ export function ButtonView({ id, props, host }: ViewProps<'button'>): ReactEleme
             outlined
             label={site ? `${words}, ${site}` : words}
             text={site && `${words} · ${site}`}
-            icon={action === 'choose' ? undefined : site ? ArrowUpRight : CornerDownRight}
+            icon={site ? ArrowUpRight : undefined}
             active={keys[i] === chosen}
             {...(action === 'choose' && {
               'aria-pressed': keys[i] === chosen,

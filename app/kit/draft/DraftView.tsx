@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Voice } from '../../ports'
 import { Divider } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
-import { directionOf, useIsLargeText } from '../../ui/layout'
+import { directionOf, isRightToLeft, useIsLargeText } from '../../ui/layout'
 import { Press, useSingleTap } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { inset, size, space } from '../../ui/theme'
@@ -41,7 +41,9 @@ export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement
   const keys = itemKeys(versions.map(({ label, text }) => plain(label || text)))
   // A lone version with no label takes the title as one, which saves a line.
   const isTitleInside = (began ? began === 'words' : versions.length === 1) && !versions[0]?.label
-  const hasFew = began !== undefined || versions.length <= mostWithHeaders
+  const needsHeader = began ? began === 'words' : versions.length <= mostWithHeaders && Boolean(versions[0]?.label)
+  // The first version decides, so that all look alike. A header also holds the count of changes, which comes later.
+  const isRow = !needsHeader && !diff && !subject && isOneLiner(plain(versions[0]?.text ?? '').trim())
   const compare = (key: string): void =>
     change({ compared: toggled(readViewState(host, id, DraftState).compared, key) })
 
@@ -64,7 +66,7 @@ export function DraftView({ id, props, host }: ViewProps<'draft'>): ReactElement
                 isCompared={compared.includes(key)}
                 name={key}
                 onCompare={compare}
-                needsHeader={Boolean(diff) || (hasFew && Boolean(label?.trim()))}
+                isRow={isRow}
                 voice={voice}
                 host={host}
               />
@@ -85,40 +87,41 @@ type VersionProps = Version & {
   isCompared: boolean
   name: string
   onCompare: (name: string) => void
-  /** Even a one-liner has a header, for its label or for the count of changes that comes later. */
-  needsHeader: boolean
+  /** It has no header, and Copy stands beside its words. */
+  isRow: boolean
   voice?: Voice
   host: Host
 }
+
+/** A word or two, as in a dictionary, stand beside their label and note. */
+const longestTerm = 10
 
 const VersionView = memo(function VersionView(props: VersionProps): ReactElement {
   const { label, text, note, subject, original, isCompared, voice, host } = props
   const plain = usePlainText()
   const isLarge = useIsLargeText()
   const isGrowing = useIsGrowing()
-  const [hasGrown] = useState(isGrowing)
   const words = plain(text).trim()
   const pieces = useChanges(original, words)
   const count = pieces?.filter((piece) => 'added' in piece).length
   const listen = voice && <ListenButton voice={voice} words={words} />
-  const body = (
-    <>
-      {pieces && count ? <MarkedChanges pieces={pieces} isCompared={isCompared} /> : <RichBlocks text={text} />}
-      {note?.trim() ? (
-        // A note's brackets hold pronunciation, not blanks.
-        <HasBlanksContext value={false}>
-          <RichText text={note} variant="cell" tone="muted" selectable />
-        </HasBlanksContext>
-      ) : null}
-    </>
-  )
+  const body = pieces && count ? <MarkedChanges pieces={pieces} isCompared={isCompared} /> : <RichBlocks text={text} />
+  const remark = note?.trim() ? (
+    // A note's brackets hold pronunciation, not blanks.
+    <HasBlanksContext value={false}>
+      <RichText text={note} variant="cell" tone="muted" selectable />
+    </HasBlanksContext>
+  ) : null
 
-  if (!hasGrown && isOneLiner(words) && !subject && !props.needsHeader && !isLarge)
+  const isTerm = remark !== null && words.length <= longestTerm
+  if (props.isRow && !isLarge)
     return (
       <View style={[directionOf(words), styles.line]}>
-        <View style={styles.lineWords}>
+        {isTerm && <RichText text={text} variant="section" selectable style={styles.term} />}
+        <View style={[styles.lineWords, isRightToLeft(words) ? styles.nearLeft : styles.nearRight]}>
           {label?.trim() ? <RichText text={label} variant="footnote" tone="accent" strong /> : null}
-          {body}
+          {!isTerm && body}
+          {remark}
         </View>
         {listen}
         <CopyButton quiet text={words} host={host} />
@@ -143,7 +146,10 @@ const VersionView = memo(function VersionView(props: VersionProps): ReactElement
         </View>
       </View>
       {props.showsSubject && subject?.trim() ? <Subject subject={subject} host={host} /> : null}
-      <View style={styles.body}>{body}</View>
+      <View style={styles.body}>
+        {body}
+        {remark}
+      </View>
     </View>
   )
 })
@@ -245,8 +251,12 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingHorizontal: 10,
   },
-  body: { gap: 2, marginTop: -space.xs, paddingHorizontal: inset, paddingBottom: space.m },
+  body: { gap: 6, marginTop: -space.xs, paddingHorizontal: inset, paddingBottom: space.m },
   subject: { marginTop: -space.xs, marginBottom: inset },
   line: { alignItems: 'center' },
-  lineWords: { flex: 1, minWidth: 0, gap: 2, paddingHorizontal: inset, paddingVertical: 10 },
+  // A button's target has room enough around its icon.
+  nearLeft: { paddingLeft: 0 },
+  nearRight: { paddingRight: 0 },
+  term: { minWidth: 76, maxWidth: '45%', paddingStart: inset },
+  lineWords: { flex: 1, minWidth: 0, paddingHorizontal: inset, paddingVertical: space.s },
 })

@@ -1,6 +1,7 @@
 import type { PropsOf } from '@va/contract/kit'
 import { numberAt, pointsOf, type ListShape, type Point } from '@va/contract/kit/list'
 import { subjectOfItem } from '@va/contract/pictures'
+import type { KitComponent } from '@va/contract/screen/spec'
 import { memo, use, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
@@ -10,7 +11,7 @@ import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
 import { radius, space, themedStyles, typeScale } from '../../ui/theme'
 import { useHasGrown } from '../growth'
-import { DrawnContext } from '../host'
+import { DrawnContext, ScreenContext } from '../host'
 import { iconNamed } from '../icons/iconNamed'
 import { Detail, RichBlocks } from '../markup/RichBlocks'
 import { RichText, usePlainText } from '../markup/RichText'
@@ -21,12 +22,18 @@ const oneLine = 36
 /** A longer detail is a paragraph, which reads better across the whole card. */
 const fewLines = 180
 
+/** A list that numbers on from another is a part of it, and is laid out alike. */
+function beginningOf(list: PropsOf<'list'>, screen: KitComponent[]): PropsOf<'list'> {
+  const lists = list.start ? screen.filter((each): each is KitComponent<'list'> => each.type === 'list') : []
+  return lists.find(({ props }) => props.as === list.as)?.props ?? list
+}
+
 /** The items of a list that is read and not ticked. The first sets the layout, so none moves when more arrive. */
 export function Points({ list, shown }: { list: PropsOf<'list'>; shown: number }): ReactElement {
   const plain = usePlainText()
   const isLarge = useIsLargeText()
   const points = pointsOf(list).slice(0, shown)
-  const [first] = points
+  const [first] = pointsOf(beginningOf(list, use(ScreenContext)))
   const hasPictures = use(DrawnContext).pictures !== undefined
   const hasIcons = useHasGrown() ? !!first?.mark && !isTag(first.mark) : points.some(({ mark }) => iconNamed(mark))
   const look = {
@@ -70,7 +77,9 @@ const PointRow = memo(function PointRow(row: RowProps): ReactElement {
   const styles = useStyles()
   const plain = usePlainText()
   const { lead, detail, mark, shape, subject, place, hasLeads, hasIcons, isCompact, isProse, isLast } = row
-  const isInline = isCompact && !detail?.includes('\n')
+  // With no marker beside it, a detail runs on from its lead, which saves most items a line.
+  const runsOn = shape === 'points' && !hasIcons && !isProse && !mark && subject === undefined
+  const isInline = (isCompact || runsOn) && !detail?.includes('\n')
   const isRuled = hasLeads && !isCompact && (shape === 'points' || shape === 'ranked')
   const tag = mark && (row.number !== undefined || (shape === 'points' && isTag(mark))) && plain(mark)
   const direction = directionOf(lead)
@@ -133,7 +142,7 @@ const PointRow = memo(function PointRow(row: RowProps): ReactElement {
       >
         {above}
         {head}
-        {detail && !isInline && <Detail text={detail} />}
+        {detail && !isInline && <Detail text={detail} variant="cell" />}
       </View>
       {!leadsWithPicture && picture}
     </View>
@@ -167,13 +176,13 @@ const { line } = typeScale.secondary
 
 const useStyles = themedStyles((colors) => ({
   row: { gap: 10 },
-  ruled: { marginBottom: 9, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
-  words: { flex: 1, minWidth: 0, gap: 1, paddingTop: 1 },
+  ruled: { marginBottom: 6, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
+  words: { flex: 1, minWidth: 0, paddingTop: 1 },
   centred: { alignItems: 'center' },
   paragraph: { gap: space.xs },
   paragraphApart: { paddingBottom: space.l },
   beside: { justifyContent: 'center' },
-  apart: { paddingBottom: 10 },
+  apart: { paddingBottom: 7 },
   close: { paddingBottom: 5 },
   shrink: { maxWidth: '100%' },
   tagged: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.s },
@@ -198,7 +207,7 @@ const useStyles = themedStyles((colors) => ({
   tile: {
     width: 30,
     height: 30,
-    marginTop: 2,
+    marginTop: 5,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.thumbnail,

@@ -6,9 +6,10 @@ import { type } from 'arktype'
 import Download from 'lucide-react-native/icons/download'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useSingleTap } from '../../ui/Press'
+import { Icon } from '../../ui/Icon'
+import { Press, useSingleTap } from '../../ui/Press'
 import { ShowAll } from '../../ui/ShowAll'
-import { inset, space } from '../../ui/theme'
+import { inset, size, space } from '../../ui/theme'
 import { useGrowingFold, useIsGrowing } from '../growth'
 import { HandOverButton } from '../HandOverButton'
 import type { Shown, ViewProps } from '../host'
@@ -89,9 +90,16 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   const save = (): void =>
     void host.handOver.table({ props: { ...props, title: plain(title ?? ''), columns }, coverage }, asShown)
 
+  const download = { label: 'Download CSV', onPress: () => once(save) }
+  const besideTitle = title?.trim() && (
+    <Press {...download} disabled={isGrowing} style={styles.icon}>
+      <Icon of={Download} size={17} tone="muted" />
+    </Press>
+  )
+
   return (
     <>
-      <Panel flush title={title}>
+      <Panel flush title={title} action={besideTitle}>
         {lead && (
           <View style={styles.lead}>
             <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
@@ -110,8 +118,8 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
           <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
         </View>
       </Panel>
-      {!isGrowing && (
-        <HandOverButton icon={Download} label="Download CSV" style={styles.download} onPress={() => once(save)} />
+      {!isGrowing && !besideTitle && (
+        <HandOverButton icon={Download} style={styles.download} {...download} />
       )}
     </>
   )
@@ -129,6 +137,7 @@ TableView.toText = ({ id, props, coverage, host }: Shown<'table'>): string => {
 const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
+  icon: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center', paddingTop: 6 },
   // A caption rather than one more row. Most of its target lies over what is above and below.
   download: {
     alignSelf: 'flex-end',

@@ -64,7 +64,7 @@ export const useGridStyles = themedStyles((colors) => ({
   arrow: { width: 0, alignItems: 'flex-start' },
   arrowBefore: { alignItems: 'flex-end' },
 
-  cell: { paddingVertical: space.s },
+  cell: { paddingVertical: 6 },
   above: { paddingBottom: 0 },
   below: { paddingTop: 1 },
   picked: { backgroundColor: colors.accentWash },

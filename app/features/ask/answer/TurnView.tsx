@@ -33,7 +33,7 @@ import { NoAnswer, OutOfTouch, WaitingQuestion } from './Unanswered'
 import { Skeleton, SkeletonCard } from './Waiting'
 import { WhatWasSent } from './WhatWasSent'
 
-const foldedLines = 3
+const foldedLines = 2
 
 type QuestionProps = Pick<Turn, 'question' | 'photo' | 'attachments'> & {
   /** Its screen has no title, so a screen reader finds the screen by this. */
@@ -42,7 +42,8 @@ type QuestionProps = Pick<Turn, 'question' | 'photo' | 'attachments'> & {
 
 function QuestionLine({ question, photo, attachments, isHeading }: QuestionProps): ReactElement {
   const [isOpen, setOpen] = useState(false)
-  const isLong = question.length > 200 || question.split('\n').length > 2 * foldedLines
+  const isLong = question.length > 130 || question.split('\n').length > foldedLines + 1
+  const isFolded = isLong && !isOpen
   return (
     <View style={styles.line}>
       {photo && <Thumbnail photo={photo} />}
@@ -52,17 +53,17 @@ function QuestionLine({ question, photo, attachments, isHeading }: QuestionProps
           heading={isHeading && question ? 2 : undefined}
           variant="cell"
           tone="muted"
-          numberOfLines={isLong && !isOpen ? foldedLines : undefined}
+          numberOfLines={isFolded ? foldedLines : undefined}
         >
-          {question}
+          {isFolded ? question.replace(/\s+/g, ' ') : question}
         </Text>
-        {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
         {attachments.length > 0 && (
           <View style={styles.files}>
             <FileChips attachments={attachments} />
           </View>
         )}
       </View>
+      {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
     </View>
   )
 }
