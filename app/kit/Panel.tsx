@@ -1,16 +1,14 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
+import type { PropsWithChildren, ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { directionOf } from '../ui/layout'
 import { inset, radius, space, themedStyles } from '../ui/theme'
 import { RichText } from './markup/RichText'
 
 /** A component under its title, where it has one. The title stands on the page, nearer to what it names. */
-function Titled({ title, action, children }: PropsWithChildren<Pick<Props, 'title' | 'action'>>): ReactElement {
+function Titled({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
   const styles = useStyles()
-  const words = title?.trim() ? <RichText text={title} heading={3} variant="heading" style={styles.title} /> : null
   return (
     <>
-      {action ? <View style={[directionOf(title ?? ''), styles.beside]}>{words}<View style={styles.action}>{action}</View></View> : words}
+      {title?.trim() ? <RichText text={title} heading={3} variant="heading" style={styles.title} /> : null}
       {children}
     </>
   )
@@ -18,8 +16,6 @@ function Titled({ title, action, children }: PropsWithChildren<Pick<Props, 'titl
 
 type Props = ViewProps & {
   title?: string
-  /** A small button at the end of the title's line. */
-  action?: ReactNode
   /** No padding or gaps, for rows and pictures that reach the edge. They keep their words `inset` from it. */
   flush?: boolean
   /** For the answer itself, such as a figure. */
@@ -27,20 +23,17 @@ type Props = ViewProps & {
 }
 
 /** The card that a component is drawn on, with its title above it. */
-export function Panel({ title, action, flush, tinted, style, ...rest }: Props): ReactElement {
+export function Panel({ title, flush, tinted, style, ...rest }: Props): ReactElement {
   const styles = useStyles()
   return (
-    <Titled title={title} action={action}>
+    <Titled title={title}>
       <View style={[styles.panel, tinted ? styles.tinted : styles.plain, !flush && styles.padded, style]} {...rest} />
     </Titled>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
-  title: { flexShrink: 1, marginTop: space.xs, marginBottom: 6 },
-  beside: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  // Its target reaches into the gap above.
-  action: { marginTop: -10, marginBottom: -2 },
+  title: { marginTop: space.xs, marginBottom: 6 },
   panel: { borderRadius: radius.panel, borderCurve: 'continuous', overflow: 'hidden' },
   // An edge that takes no room, so that a view knows its width before it is laid out.
   plain: { backgroundColor: colors.card, boxShadow: `0 0 0 0.5px ${colors.hairline}` },

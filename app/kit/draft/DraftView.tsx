@@ -100,7 +100,6 @@ const VersionView = memo(function VersionView(props: VersionProps): ReactElement
   const { label, text, note, subject, original, isCompared, voice, host } = props
   const plain = usePlainText()
   const isLarge = useIsLargeText()
-  const isGrowing = useIsGrowing()
   const words = plain(text).trim()
   const pieces = useChanges(original, words)
   const count = pieces?.filter((piece) => 'added' in piece).length

@@ -57,7 +57,11 @@ export function RichBlocks({ text, leads, host, ...given }: Props): ReactElement
 }
 
 /** The words under a lead or a figure: mostly one paragraph, which needs only one view, but they may hold bullets. */
-export function Detail({ text, tone = 'soft', variant = 'secondary' }: Pick<Props, 'text' | 'tone' | 'variant'>): ReactElement {
+export function Detail({
+  text,
+  tone = 'soft',
+  variant = 'secondary',
+}: Pick<Props, 'text' | 'tone' | 'variant'>): ReactElement {
   const Words = text.includes('\n') ? RichBlocks : RichText
   return <Words text={text} variant={variant} tone={tone} selectable />
 }

@@ -11,7 +11,6 @@ import { Press, useSingleTap } from '../../ui/Press'
 import { ShowAll } from '../../ui/ShowAll'
 import { inset, size, space } from '../../ui/theme'
 import { useGrowingFold, useIsGrowing } from '../growth'
-import { HandOverButton } from '../HandOverButton'
 import type { Shown, ViewProps } from '../host'
 import { usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
@@ -90,16 +89,9 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   const save = (): void =>
     void host.handOver.table({ props: { ...props, title: plain(title ?? ''), columns }, coverage }, asShown)
 
-  const download = { label: 'Download CSV', onPress: () => once(save) }
-  const besideTitle = title?.trim() && (
-    <Press {...download} disabled={isGrowing} style={styles.icon}>
-      <Icon of={Download} size={17} tone="muted" />
-    </Press>
-  )
-
   return (
     <>
-      <Panel flush title={title} action={besideTitle}>
+      <Panel flush title={title}>
         {lead && (
           <View style={styles.lead}>
             <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
@@ -118,9 +110,7 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
           <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
         </View>
       </Panel>
-      {!isGrowing && !besideTitle && (
-        <HandOverButton icon={Download} style={styles.download} {...download} />
-      )}
+      {!isGrowing && (<Press label="Download CSV" style={styles.download} onPress={() => once(save)}><Icon of={Download} size={15} tone="muted" /></Press>)}
     </>
   )
 }
@@ -137,14 +127,7 @@ TableView.toText = ({ id, props, coverage, host }: Shown<'table'>): string => {
 const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
-  icon: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center', paddingTop: 6 },
-  // A caption rather than one more row. Most of its target lies over what is above and below.
-  download: {
-    alignSelf: 'flex-end',
-    marginVertical: -10,
-    paddingTop: 14,
-    paddingBottom: 10,
-    paddingHorizontal: space.xs,
-  },
+  // Most of its target lies over what is above and below.
+  download: { alignSelf: 'flex-end', width: size.target, height: size.target, marginTop: -10, marginBottom: -18, alignItems: 'center', justifyContent: 'center' },
   marked: { paddingTop: space.xs, paddingBottom: space.m },
 })
