@@ -141,7 +141,7 @@ function Joined({ text }: { text: string }): ReactNode {
   if (parts.length > mostSpans) return text
   return parts.map((part, i) => {
     if (i % 2 === 0 || (isLarge && part.length > longestLargeFigure)) return part
-    if (Platform.OS !== 'web') return part.replaceAll(' ', '\u00A0').replaceAll('-', '-\u2060')
+    if (Platform.OS !== 'web') return part.replaceAll(' ', '\u00A0').replace(/[-–]/g, '$&\u2060')
     return <Unbroken key={i}>{part}</Unbroken>
   })
 }

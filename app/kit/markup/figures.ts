@@ -1,6 +1,6 @@
-/** Groups of digits, as in "+44 20 7946 0958" and "(555) 010-0199", or a number with a short word or sign: "5.3 nm". */
+/** Groups of digits, as in "+44 20 7946 0958" and "(555) 010-0199", or a number or range with a short word or sign: "5.3 nm". */
 export const figure =
-  /((?:\+\d{1,3} )?(?:\(\d{1,4}\)|\+?\b\d{1,5})(?:[ -]\d{2,8}){1,4}\b(?: [%\p{Sc}])?|\b\d[\d.,]{0,11}\b (?:[%‰\p{Sc}]|°[CF]?|\p{L}{1,7}(?:\/\p{L}{1,3})?(?![\p{L}\p{M}])))/u
+  /((?:\+\d{1,3} )?(?:\(\d{1,4}\)|\+?\b\d{1,5})(?:[ -]\d{2,8}){1,4}\b(?: [%\p{Sc}])?|\b(?:\d{1,3}–)?\d[\d.,]{0,11}\b (?:[%‰\p{Sc}]|°[CF]?|\p{L}{1,7}(?:\/\p{L}{1,3})?(?![\p{L}\p{M}])))/u
 
 /** A line may break at a space, after a hyphen or dash between letters, and between ideographs. */
 const run = /[\u2e80-\ud7af\uff00-\uffef]|[^ \n\u2e80-\ud7af\uff00-\uffef]+/g

@@ -110,7 +110,11 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
           <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
         </View>
       </Panel>
-      {!isGrowing && (<Press label="Download CSV" style={styles.download} onPress={() => once(save)}><Icon of={Download} size={15} tone="muted" /></Press>)}
+      {!isGrowing && (
+        <Press label="Download CSV" style={styles.download} onPress={() => once(save)}>
+          <Icon of={Download} size={15} tone="muted" />
+        </Press>
+      )}
     </>
   )
 }
@@ -128,6 +132,14 @@ const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
   // Most of its target lies over what is above and below.
-  download: { alignSelf: 'flex-end', width: size.target, height: size.target, marginTop: -10, marginBottom: -18, alignItems: 'center', justifyContent: 'center' },
+  download: {
+    alignSelf: 'flex-end',
+    width: size.target,
+    height: size.target,
+    marginTop: -10,
+    marginBottom: -14,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   marked: { paddingTop: space.xs, paddingBottom: space.m },
 })
