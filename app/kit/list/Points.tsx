@@ -91,7 +91,7 @@ const PointRow = memo(function PointRow(row: RowProps): ReactElement {
 
   const isStrong = detail !== undefined || ((hasLeads || shape === 'timeline') && lead.length <= oneLine)
   const words = (
-    <RichText text={lead} variant="secondary" strong={isStrong} selectable style={styles.shrink}>
+    <RichText text={lead} variant="secondary" strong={isStrong} selectable style={tag ? styles.beforeTag : undefined}>
       {detail && isInline && (
         <Text variant="secondary" tone="muted">
           {' · '}
@@ -184,8 +184,9 @@ const useStyles = themedStyles((colors) => ({
   beside: { justifyContent: 'center' },
   apart: { paddingBottom: 7 },
   close: { paddingBottom: 5 },
-  shrink: { maxWidth: '100%' },
-  tagged: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.s },
+  // A long lead wraps, so that the tags line up. Only a wide tag goes below it.
+  beforeTag: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', minWidth: 0 },
+  tagged: { flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'space-between', columnGap: space.s },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: 7,
