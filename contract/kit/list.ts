@@ -78,7 +78,7 @@ const usualShape = (head: unknown, ordered: unknown): string =>
 
 export const list = defineComponent<List>({
   description:
-    'Items are strings or [lead,detail,Lucide icon]; give all an icon or none. "as": steps or ranked (third cell: a short tag), timeline ([when,lead,detail]), checklist (only to tick off). "start" numbers on. "plans" or "notes": the user\'s own; optional match, when.',
+    'Items are short strings or, where they need explaining, [lead,detail,Lucide icon]; give all an icon or none. "as": steps or ranked (third cell: a short tag), timeline ([when,lead,detail]), checklist (only to tick off). "start" numbers on. "plans" or "notes": the user\'s own; optional match, when.',
   usage: [{ list: [['Sleep', 'Keep one wake time.', 'moon']] }, { list: 'notes', match: 'wifi' }],
   props: withoutInvalid(
     { as: Shape, start: Start, image: ItemSubjects },
