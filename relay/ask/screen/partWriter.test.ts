@@ -111,6 +111,15 @@ test('a text goes on past a formula or a fence, a paragraph at a time', async ()
   expect(`${states[2].props.text}The end`).toBe(components[0].props.text)
 })
 
+test('later words go several at a time, and none is kept back when the model pauses', async () => {
+  const [pause, words] = [gate(), 'word '.repeat(41)]
+  const chunks = [...inPieces(`{"ui":[{"draft":"${words}`), pause, '"}]}']
+  const answer = runAnswer({ primary: fakeProvider({ chunks }) }, { can })
+  await eventually(() => statesIn(answer.events).at(-1)?.props).toEqual({ versions: [{ text: words }] })
+  pause.open()
+  expect(statesIn((await answer).events)).toHaveLength(16)
+})
+
 test('what came to nothing is taken back', async () => {
   const kinds = ({ events }) => events.filter(({ type }) => type !== 'status').map((it) => it.type + (it.index ?? ''))
   const uneven = {

@@ -114,3 +114,42 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
 
   return { onPart: sendPart, onWords, end, hasBegun }
 }
+
+type DraftEvent = Extract<AskEvent, { type: 'draft' }>
+
+const batching = { firstAlone: 6, together: 4, longestWaitMs: 100 }
+
+/**
+ * Each write costs the relay more than all the reading behind it. So once a component has its first words, which is more
+ * than anyone has read by then, the rest go a few at a time. `reset` forgets any that wait.
+ */
+export function draftBatcher(emit: (event: DraftEvent) => void): { add: typeof emit; reset: () => void } {
+  let waiting: DraftEvent | undefined
+  let timer: NodeJS.Timeout | undefined
+  let count = 0
+
+  function take(): DraftEvent | undefined {
+    const taken = waiting
+    clearTimeout(timer)
+    waiting = timer = undefined
+    return taken
+  }
+
+  function flush(): void {
+    const event = take()
+    if (event) emit(event)
+  }
+
+  return {
+    add(event) {
+      waiting = waiting ? { ...event, text: waiting.text + event.text } : event
+      count += 1
+      if (count <= batching.firstAlone || count % batching.together === 0) flush()
+      else timer ??= setTimeout(flush, batching.longestWaitMs)
+    },
+    reset() {
+      take()
+      count = 0
+    },
+  }
+}

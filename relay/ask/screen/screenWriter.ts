@@ -11,7 +11,7 @@ import { uncitedDraft } from './citations'
 import type { BuildComponent } from './componentBuilder'
 import { markedDraft } from './markedDraft'
 import { plainTitle } from './markup'
-import { partWriter } from './partWriter'
+import { draftBatcher, partWriter } from './partWriter'
 
 export type ScreenOutput = {
   emit: (event: AskEvent) => void
@@ -41,6 +41,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   const slots = new Set<Slot>()
   const ids = new Set<string>()
   const fills: Promise<void>[] = []
+  const drafts = draftBatcher(output.emit)
   let title: string | undefined
   /** A title with markup waits for the first component, which shows whether the reply is in shorthand. */
   let heldTitle: string | undefined
@@ -55,6 +56,8 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
 
   function emit(event: AskEvent): void {
     sent = true
+    if (event.type === 'draft' && output.drawsParts) return drafts.add(event)
+    if (event.type === 'part') drafts.reset()
     output.emit(event)
   }
 
@@ -106,6 +109,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   /** Says whether any of the component that was being written has been sent. */
   function endComponent(): boolean {
     const wasSent = parts?.end() || drafted
+    drafts.reset()
     drafted = false
     draft = undefined
     return wasSent
