@@ -1,9 +1,8 @@
 import { type } from 'arktype'
 import { isDay } from './day'
 import { limits } from './limits'
-import { PlanFields } from './plan'
 import { Attachment } from './reading'
-import { Day, textUpTo } from './schemas'
+import { PlanFields, Day, textUpTo } from './schemas'
 import { Working } from './working'
 
 export const RecordKind = type("'spending' | 'refund' | 'income' | 'transfer' | 'plan' | 'note' | 'measurement'")

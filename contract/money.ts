@@ -139,3 +139,5 @@ const withCommas = (numeral: string): string => numeral.replace(/\B(?=(\d{3})+(?
 /** `1,234.50 EUR`, the same in every locale. */
 export const formatAmount = (amount: Amount, currency: string): string =>
   `${withCommas(plainAmount(amount, currency))} ${currency}`
+
+export const moneyKinds = ['spending', 'refund', 'income', 'transfer'] as const

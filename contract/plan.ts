@@ -1,29 +1,13 @@
-import { type } from 'arktype'
 import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { isWeekend } from 'date-fns/isWeekend'
-import { dayNumber, dayOf, shiftDay, startOf } from './day'
-import { Day } from './schemas'
-
-/** `HH:MM` on the local clock, in whatever zone the user is by then. */
-export const ClockTime = type('string').narrow(
-  (text, context) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text) || context.mustBe('a time, HH:MM'),
-)
+import { dayNumber, dayOf, shiftDay, startOf, type Day } from './day'
 
 export const repeats = ['daily', 'weekdays', 'weekly', 'monthly', 'yearly'] as const
-export const Repeat = type.enumerated(...repeats)
-export type Repeat = typeof Repeat.infer
-
-/** What a plan has besides a record's fields. One with a time is a reminder. */
-export const PlanFields = type({
-  'time?': ClockTime,
-  'repeat?': Repeat,
-  /** The last due day that was ticked off. */
-  'done?': Day,
-})
+export type Repeat = (typeof repeats)[number]
 
 /** `date` is where the repeats are counted from, and never moves, so the 31st comes back after a short month. */
-export type Schedule = typeof PlanFields.infer & { date: Day }
+export type Schedule = { date: Day; time?: string; repeat?: Repeat; done?: Day }
 
 /** The first day, from this one on, on which the plan falls and is not done. */
 export function dueFrom({ date, repeat, done }: Schedule, from: Day): Day | undefined {

@@ -18,3 +18,6 @@ export function truncate(text: string, most: number): string {
 
 /** Leaves out the lines that are absent or empty. */
 export const joinLines = (...lines: (string | undefined)[]): string => lines.filter(Boolean).join('\n')
+
+/** A `match` of `red wine|beer` finds the records that hold all the words of any one of its parts. */
+export const alternativesOf = (match = ''): string[] => match.split('|').flatMap((words) => words.trim() || [])

@@ -36,3 +36,10 @@ export const isUnspaced = (text: string): boolean => text.search(unspacedCharact
 
 /** Makes a word of each character, in the scripts without spaces. */
 export const spaced = (text: string): string => text.replace(unspacedRun, (run) => [...run].join(' '))
+
+export const uncategorised = 'Uncategorised'
+
+/** What spellings of one category share, whatever their case, outer spaces or Unicode form. */
+export const categoryKey = (category = ''): string =>
+  // Going through upper case makes ß meet SS.
+  (category.normalize('NFKC').trim() || uncategorised).toUpperCase().toLowerCase().replaceAll('i\u0307', 'i')

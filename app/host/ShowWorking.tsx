@@ -1,5 +1,5 @@
 import { isFields, omit, parseJson } from '@va/contract/json'
-import { alternativesOf } from '@va/contract/query/query'
+import { alternativesOf } from '@va/contract/text'
 import type { Working, WorkingStep } from '@va/contract/working'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'

@@ -2,10 +2,15 @@ import './withoutEval'
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query'
 import type { User } from '@va/contract/account'
 import { dayOf } from '@va/contract/day'
-import { useEffect, useState, type ReactElement } from 'react'
+import { SpendingQuery } from '@va/contract/query/query'
+import { Day } from '@va/contract/schemas'
+import { parseScreen } from '@va/contract/screen/spec'
+import { type } from 'arktype'
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react'
 import { openStores } from '../data/account/openStores'
 import { isOutOfRoom, NewerDatabase } from '../data/db/database'
 import { changedBy, createQueryClient } from '../data/db/useStored'
+import { UserRecord } from '../data/ledger/userRecord'
 import { hasAgreed } from '../data/sharing/consent'
 import { readHomeAhead } from '../data/today/homeReadings'
 import { listPins } from '../data/today/pins'
@@ -81,6 +86,11 @@ function OpenAccount({ account, queryClient }: { account: Account; queryClient: 
   useFinishDeletion(account)
   useReminders(database)
   useEffect(() => allowOffers(), [])
+  // The schemas that most screens share are built a piece at a time, ahead of any other idle work.
+  useLayoutEffect(
+    () => whileIdle([() => type, () => Day, () => SpendingQuery, () => parseScreen, () => UserRecord]),
+    [],
+  )
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>

@@ -1,6 +1,6 @@
 import { type } from 'arktype'
-import { Day } from '../schemas'
-import { isInOrder, periodOf, periodProps, shortenPeriod } from '../query/period'
+import { periodProps, Day } from '../schemas'
+import { isInOrder, periodOf, shortenPeriod } from '../query/period'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
 import { nameTuples, unlessEmpty, validItems, Words } from './fields'

@@ -1,4 +1,3 @@
-import { type } from 'arktype'
 import { addMonths } from 'date-fns/addMonths'
 import { dayOf, isDay, monthRange, shiftDay, startOf, type Day, type DayRange } from '../day'
 import { omit, type Fields } from '../json'
@@ -17,25 +16,10 @@ const nearDays = new Map([
 /** `this-week`, `next-month`, `last-30-days`. */
 const relativeForm = /^(this(?!-\d)|last|next)-(?:([1-9]\d{0,4})-|(?!\w+s$))(day|week|month|year)s?$/
 
-const isRelative = (end = ''): boolean => relativeForm.test(nearDays.get(end) ?? end)
-
-const End = type('string').narrow((end, context) => isDay(end) || isRelative(end) || context.mustBe('a period'))
-
-/** Either end may be written as a month or a year. */
-export const periodProps = {
-  'from?': type('string').pipe((unit) => rangeOf(unit).from, End),
-  'to?': type('string').pipe((unit) => rangeOf(unit).to, End),
-} as const
+export const isRelative = (end = ''): boolean => relativeForm.test(nearDays.get(end) ?? end)
 
 export const isInOrder = ({ from, to }: Period): boolean =>
   !from || !to || from <= to || isRelative(from) || isRelative(to)
-
-const Ends = type(periodProps).narrow(isInOrder)
-
-/** A period in the shorthand, kept as it was written. */
-export const WrittenPeriod = type('string | number')
-  .pipe((written) => String(written))
-  .narrow((text, context) => !(Ends(expandPeriod(text)) instanceof type.errors) || context.mustBe('a period'))
 
 /** Reads `all`, `2027`, `2027-03`, `2027-03-15`, `this-month`, or two of them around `..`, either of which may be left out. */
 export function expandPeriod(written: unknown): Fields {
@@ -58,7 +42,7 @@ export function shortenPeriod({ from, to }: Period): string | undefined {
   return whole ?? `${from ?? ''}..${to ?? ''}`
 }
 
-function rangeOf(unit: string): DayRange {
+export function rangeOf(unit: string): DayRange {
   if (isDay(`${unit}-01-01`)) return { from: `${unit}-01-01`, to: `${unit}-12-31` }
   return isDay(`${unit}-01`) ? monthRange(unit) : { from: unit, to: unit }
 }

@@ -4,18 +4,8 @@ import { isFields, omit, type Fields } from '../json'
 import { quotable } from '../kit/fields'
 import { limits } from '../limits'
 import { parseCurrency } from '../money'
-import { textUpTo } from '../schemas'
-import {
-  daysOf,
-  expandPeriod,
-  isInOrder,
-  periodOf,
-  periodProps,
-  shortenPeriod,
-  withoutPeriod,
-  WrittenPeriod,
-  type Period,
-} from './period'
+import { periodProps, WrittenPeriod, textUpTo } from '../schemas'
+import { daysOf, expandPeriod, isInOrder, periodOf, shortenPeriod, withoutPeriod, type Period } from './period'
 
 const Terms = type('string <= 500')
 const Bound = quotable(type('0 <= number <= 1000000000000'))
@@ -135,9 +125,6 @@ export const isByName = (by?: string): boolean => by === 'category' || by === 'p
 /** With other groups, a comparison or an average of records, `recurring` only narrows the records that are summed. */
 export const listsRecurring = ({ recurring, by = 'payee', split, vs, per }: SpendingQuery): boolean =>
   recurring === true && by === 'payee' && !split && !vs && per !== 'record'
-
-/** A `match` of `red wine|beer` finds the records that hold all the words of any one of its parts. */
-export const alternativesOf = (match = ''): string[] => match.split('|').flatMap((words) => words.trim() || [])
 
 /** In the shorthand, `spending` is the period and the rest of the query sits flat beside it. */
 export function expandSpending(written: Fields): Fields {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { openLedger } from '../../../test/support/openLedger'
 import { openRecords, today } from '../../../test/support/openRecords'
-import { moneyKinds } from './userRecord'
+import { moneyKinds } from '@va/contract/money'
 
 const money = (kind, amount, date) => ({ kind, amount, date, currency: 'EUR' })
 

@@ -6,7 +6,8 @@ import { eq, sql } from 'drizzle-orm'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Ports } from '../../ports'
 import type { Database, Db } from '../db/database'
-import { categoryKey, EachField, Instant } from './userRecord'
+import { EachField, Instant } from './userRecord'
+import { categoryKey } from '../../format/words'
 
 export const budgets = sqliteTable('budgets', {
   id: text().primaryKey(),

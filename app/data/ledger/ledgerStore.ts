@@ -9,7 +9,7 @@ import { changesUnder, isChange, revertChanges, storeChanges, type Change, type 
 import { findMergeOffers, merged, type MergeOffer } from './merging'
 import { among, putRecords, records, recordsById } from './records'
 import { readRules, rules, type Rule, type Rules } from './rules'
-import { categoryKey } from './userRecord'
+import { categoryKey } from '../../format/words'
 
 /** What a rule is to say of a payee. A part that is absent stays as it is, and `null` takes it away. */
 export type RuleChange = Pick<Rule, 'payee'> & Partial<Pick<Rule, 'name' | 'category' | 'kind'>>

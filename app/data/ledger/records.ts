@@ -9,7 +9,8 @@ import { revise } from '../db/migrations/prepareQueries'
 import { inSlices, pause } from '../files/files'
 import { payeeKey } from '../payees/payees'
 import { indexedWords } from './searchIndex'
-import { categoryKey, isMoney, payeeOf, type FromBank, type SettableField, type UserRecord } from './userRecord'
+import { isMoney, payeeOf, type FromBank, type SettableField, type UserRecord } from './userRecord'
+import { categoryKey } from '../../format/words'
 
 export const records = sqliteTable('records', {
   /** The order of entry. A number is never used twice. */

@@ -1,7 +1,7 @@
 import type { Amount } from '@va/contract/money'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/database'
-import { uncategorised } from './userRecord'
+import { uncategorised } from '../../format/words'
 
 // Triggers keep `spending_totals` exact, so nothing here takes longer as records are added.
 

@@ -1,8 +1,7 @@
 import { Decimal, RecordKind, Unit } from '@va/contract/ask'
 import { limits } from '@va/contract/limits'
-import { largestAmountOf, parseCurrency, toAmount } from '@va/contract/money'
-import { PlanFields } from '@va/contract/plan'
-import { Day, textUpTo } from '@va/contract/schemas'
+import { largestAmountOf, moneyKinds, parseCurrency, toAmount } from '@va/contract/money'
+import { PlanFields, Day, textUpTo } from '@va/contract/schemas'
 import { type } from 'arktype'
 
 const Title = textUpTo(limits.recordTitleCharacters).narrow(
@@ -17,7 +16,6 @@ export const Instant = type('string')
   .narrow((text) => !Number.isNaN(Date.parse(text)))
   .pipe((text) => new Date(text).toISOString())
 
-export const moneyKinds = ['spending', 'refund', 'income', 'transfer'] as const
 export const MoneyKind = type.enumerated(...moneyKinds)
 export type MoneyKind = typeof MoneyKind.infer
 
@@ -111,10 +109,3 @@ export function setByUser(record: UserRecord): SettableField[] {
   // The first release noted that a row was edited, but not which part of it.
   return createdAt === updatedAt ? [] : filled.filter((field) => field !== 'kind')
 }
-
-export const uncategorised = 'Uncategorised'
-
-/** What spellings of one category share, whatever their case, outer spaces or Unicode form. */
-export const categoryKey = (category = ''): string =>
-  // Going through upper case makes ß meet SS.
-  (category.normalize('NFKC').trim() || uncategorised).toUpperCase().toLowerCase().replaceAll('i\u0307', 'i')

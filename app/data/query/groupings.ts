@@ -4,7 +4,7 @@ import { sql, type SQL } from 'drizzle-orm'
 import { readJson, type Db } from '../db/database'
 import { among } from '../ledger/records'
 import { spellingOf } from '../ledger/spendingTotals'
-import { categoryKey, uncategorised } from '../ledger/userRecord'
+import { categoryKey, uncategorised } from '../../format/words'
 import { payeeKey } from '../payees/payees'
 import { accountLabels, noPayee } from './names'
 

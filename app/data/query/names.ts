@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm'
-import { wordsOf } from '../../format/words'
+import { categoryKey, wordsOf } from '../../format/words'
 import { readJson, type Db } from '../db/database'
 import { listAccounts } from '../ledger/accounts'
 import { recordsRevision } from '../ledger/records'
 import { holdingAll } from '../ledger/searchIndex'
-import { categoryKey } from '../ledger/userRecord'
 import { loadPayees, payeeKey } from '../payees/payees'
 
 export const noPayee = 'No payee'

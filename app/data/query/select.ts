@@ -1,13 +1,22 @@
 import type { RecordKind } from '@va/contract/ask'
 import { type Day } from '@va/contract/day'
-import { currencies, parseAmount, parseCurrency, placesOf, toAsciiNumeral, toUnits } from '@va/contract/money'
-import { alternativesOf, type SpendingQuery } from '@va/contract/query/query'
+import {
+  moneyKinds,
+  currencies,
+  parseAmount,
+  parseCurrency,
+  placesOf,
+  toAsciiNumeral,
+  toUnits,
+} from '@va/contract/money'
+import type { SpendingQuery } from '@va/contract/query/query'
+import { alternativesOf } from '@va/contract/text'
 import { and, or, sql, type SQL } from 'drizzle-orm'
-import { wordsOf } from '../../format/words'
+import { categoryKey, wordsOf } from '../../format/words'
 import { readJson, type Db } from '../db/database'
 import { among, fromUserColumns, userColumns } from '../ledger/records'
 import { formsOf, startingWith } from '../ledger/searchIndex'
-import { categoryKey, moneyKinds, type UserRecord } from '../ledger/userRecord'
+import type { UserRecord } from '../ledger/userRecord'
 import { payeeKey } from '../payees/payees'
 import { groupKeys, isTimeUnit, keysOf, type Grouping } from './groupings'
 import { accountsCalled, payeesCalled, trackersCalled } from './names'

@@ -1,5 +1,6 @@
 import type { Period } from '@va/contract/query/period'
-import { alternativesOf, type RecordsQuery, type SpendingQuery } from '@va/contract/query/query'
+import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
+import { alternativesOf } from '@va/contract/text'
 import type { Coverage, KitComponent, Origin } from '@va/contract/screen/spec'
 import { formatCount } from '../../format/numbers'
 import { formatPeriod } from '../../format/time'

@@ -1,6 +1,6 @@
 import type { RecordKind } from '@va/contract/ask'
 import { describeAmountProblem, parseAmount, plainAmount } from '@va/contract/money'
-import { Repeat } from '@va/contract/plan'
+import { Repeat } from '@va/contract/schemas'
 import { type } from 'arktype'
 import { readMeasure } from '../../../format/measure'
 import { EachField, isMoney, type RecordFields } from '../userRecord'

@@ -13,7 +13,8 @@ import {
   type RecordForm,
 } from '../../../data/ledger/form/recordForm'
 import { isFarOff, typedDay } from '../../../data/ledger/form/typedDay'
-import { isMoney, moneyKinds, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
+import { isMoney, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
+import { moneyKinds } from '@va/contract/money'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
 import { NoAlertNotice, useAskToAlert } from '../../../host/reminders'

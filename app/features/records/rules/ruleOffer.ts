@@ -1,6 +1,7 @@
 import type { Stores } from '../../../data/account/openStores'
 import type { RuleChange } from '../../../data/ledger/ledgerStore'
-import { categoryKey, directionOf, isMoney, payeeOf, type UserRecord } from '../../../data/ledger/userRecord'
+import { directionOf, isMoney, payeeOf, type UserRecord } from '../../../data/ledger/userRecord'
+import { categoryKey } from '../../../format/words'
 import { payeeKey } from '../../../data/payees/payees'
 import { formatCount } from '../../../format/numbers'
 
