@@ -5,7 +5,7 @@ const only = (name, from, ...allowed) => ({
   name,
   severity: 'error',
   from: { path: `^(${from})` },
-  to: { path: ours, pathNot: ['^$1', ...allowed.map((path) => `^${path}`)] },
+  to: { path: ours, pathNot: ['^$1', '/node_modules/', ...allowed.map((path) => `^${path}`)] },
 })
 const never = (name, from, to) => ({ name, severity: 'error', from, to })
 
