@@ -16,6 +16,7 @@ import {
 } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { StyleSheet, View } from 'react-native'
+import { Gradual } from '../ui/later'
 import { viewOf } from '.'
 import { Appear } from '../ui/Appear'
 import { ChipRow } from '../ui/Chip'
@@ -150,12 +151,14 @@ export function ScreenView({
         </View>
       ) : null}
       <ScreenContext value={components}>
-        {linesOf(components).map((line) => (
-          <Fragment key={line[0].id}>
-            {line.map(({ id }) => above?.get(id))}
-            {isChip(line[0]) ? <ChipRow style={styles.chips}>{line.map(draw)}</ChipRow> : draw(line[0])}
-          </Fragment>
-        ))}
+        <Gradual first={8} step={4}>
+          {linesOf(components).map((line) => (
+            <Fragment key={line[0].id}>
+              {line.map(({ id }) => above?.get(id))}
+              {isChip(line[0]) ? <ChipRow style={styles.chips}>{line.map(draw)}</ChipRow> : draw(line[0])}
+            </Fragment>
+          ))}
+        </Gradual>
       </ScreenContext>
       {children}
     </View>

@@ -9,7 +9,7 @@ import { type } from 'arktype'
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react'
 import { openStores } from '../data/account/openStores'
 import { isOutOfRoom, NewerDatabase } from '../data/db/database'
-import { changedBy, createQueryClient } from '../data/db/useStored'
+import { createQueryClient, readAgain } from '../data/db/useStored'
 import { UserRecord } from '../data/ledger/userRecord'
 import { hasAgreed } from '../data/sharing/consent'
 import { readHomeAhead } from '../data/today/homeReadings'
@@ -58,11 +58,7 @@ export async function openScreens(
 ): Promise<{ screens: ReactElement; close: () => Promise<void> }> {
   const stores = await openStores(storage, user, ports)
   const queryClient = createQueryClient()
-  stores.database.onChange(async (topic) => {
-    // A first read that is still under way would otherwise be kept, though it began before the write.
-    await queryClient.cancelQueries(changedBy(topic))
-    await queryClient.invalidateQueries(changedBy(topic))
-  })
+  stores.database.onChange((topic) => readAgain(queryClient, topic))
   await readHomeAhead(queryClient, stores, dayOf(ports.now()))
 
   let isErased = false

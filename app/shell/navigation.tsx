@@ -3,6 +3,7 @@ import { DefaultTheme, getPathFromState, NavigationContainer, type LinkingOption
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { startTransition, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Platform } from 'react-native'
+import { PlaceContext, type Place } from '../data/db/useStored'
 import { AnswerRehearsal } from '../features/ask/answer/AnswerRehearsal'
 import { AnswerScreen } from '../features/ask/answer/AnswerScreen'
 import { AskProvider } from '../features/ask/AskProvider'
@@ -69,7 +70,11 @@ const linking: LinkingOptions<Routes> = {
 const Stack = createNativeStackNavigator<Routes>()
 const Tab = createBottomTabNavigator<TabRoutes>()
 
-const screenLayout = ({ children }: PropsWithChildren): ReactElement => <InFront>{children}</InFront>
+const screenLayout = ({ children, navigation }: PropsWithChildren<{ navigation: Place }>): ReactElement => (
+  <PlaceContext value={navigation}>
+    <InFront>{children}</InFront>
+  </PlaceContext>
+)
 
 const tabs: (keyof TabRoutes)[] = ['Home', 'Records', 'Saved', 'Settings']
 

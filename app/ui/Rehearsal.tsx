@@ -1,11 +1,9 @@
-import { Children, startTransition, Suspense, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
+import { Children, lazy, startTransition, Suspense, useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { whileIdle } from './later'
 
-const never = new Promise<null>(() => {})
-
 /** React renders what stands before this in a `Suspense`, and then mounts none of it. */
-const Unready = (): null => use(never)
+const Unready = lazy<() => null>(() => new Promise(() => {}))
 
 function Over({ onOver }: { onOver: () => void }): null {
   useLayoutEffect(onOver, [onOver])

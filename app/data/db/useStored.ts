@@ -4,24 +4,39 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
-  type QueryFilters,
+  type Query,
   type UseInfiniteQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query'
+import { createContext, use } from 'react'
 import type { Topic } from './database'
+
+export type Place = { isFocused?: () => boolean }
+
+/** The screen that a query is read for. */
+export const PlaceContext = createContext<Place>({})
 
 /**
  * Reads from a store, and reads again after each write to the topic that starts the key.
  * Any other query whose key starts with a topic, such as an infinite one, is refreshed the same way.
  */
 export function useStored<Result>(key: [Topic, ...unknown[]], read: () => Promise<Result>): UseQueryResult<Result> {
-  return useQuery({ queryKey: key, queryFn: read, placeholderData: keepPreviousData })
+  return useQuery({ queryKey: key, queryFn: read, placeholderData: keepPreviousData, meta: use(PlaceContext) })
 }
 
-/** The queries that a write outdates. A pin shows a thread's screen or a saved one, and so follows both. */
-export const changedBy = (topic: Topic): QueryFilters => ({
-  predicate: ({ queryKey: [own] }) => own === topic || (own === 'pins' && (topic === 'threads' || topic === 'saved')),
-})
+const isInFront = ({ observers }: Query): boolean =>
+  observers.some(({ options }) => (options.meta as Place | undefined)?.isFocused?.() ?? true)
+
+/** Reads again what a write outdated. The database does one thing at a time, so the screen in front goes first. */
+export async function readAgain(client: QueryClient, topic: Topic): Promise<void> {
+  // A pin shows a thread's screen or a saved one, and so follows both.
+  const isOutdated = ({ queryKey: [own] }: Query): boolean =>
+    own === topic || (own === 'pins' && (topic === 'threads' || topic === 'saved'))
+  // A first read that is still under way would otherwise be kept, though it began before the write.
+  await client.cancelQueries({ predicate: isOutdated })
+  for (const front of [true, false])
+    void client.invalidateQueries({ predicate: (query) => isOutdated(query) && isInFront(query) === front })
+}
 
 type Paging<Page, Cursor> = {
   /** With no cursor, it reads the first page. */
@@ -55,6 +70,7 @@ export function useStoredPages<Page, Cursor>(key: unknown[], paging: Paging<Page
   const { data, isError, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     ...pagesQuery(key, paging),
     placeholderData: keepPreviousData,
+    meta: use(PlaceContext),
   })
   return {
     pages: data?.pages,

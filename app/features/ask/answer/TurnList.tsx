@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, ty
 import { Keyboard, TextInput, type ScrollView } from 'react-native'
 import type { Offer } from '../../../data/turns/drafts'
 import { repeats, screenIdOf, type StoredTurn } from '../../../data/turns/turn'
+import { afterPaint } from '../../../ui/later'
 import { List } from '../../../ui/List'
 import { useReduceMotion } from '../../../ui/motion'
 import { space } from '../../../ui/theme'
@@ -34,11 +35,14 @@ type Props = {
 }
 
 /** The newest question starts at the top of the window, so that its answer grows downwards and nothing scrolls. */
-export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactElement {
+export function TurnList({ ref, turns: all, onReadEarlier, onDraft }: Props): ReactElement {
   const list = useRef<LegendListRef>(null)
   const isStill = useReduceMotion()
+  // The newest turn is painted alone. The others are then added above it, as earlier pages are.
+  const [isWhole, setWhole] = useState(all.length === 1)
+  useEffect(() => afterPaint(() => setWhole(true)), [])
+  const turns = isWhole ? all : all.slice(-1)
   const last = turns.length - 1
-  const [openedAt] = useState(last)
   const newestId = turns[last]?.id
   const shownId = useRef(newestId)
   useTypingInView(list)
@@ -83,11 +87,10 @@ export function TurnList({ ref, turns, onReadEarlier, onDraft }: Props): ReactEl
       estimatedItemSize={600}
       drawDistance={1500}
       recycleItems={false}
-      showImmediately={openedAt === 0}
-      initialScrollIndex={openedAt > 0 ? { index: openedAt, viewPosition: 0 } : undefined}
+      showImmediately
       anchoredEndSpace={{ anchorIndex: last }}
       maintainVisibleContentPosition
-      onStartReached={onReadEarlier}
+      onStartReached={isWhole ? onReadEarlier : undefined}
       onItemSizeChanged={() => onGrown.current?.()}
       renderItem={({ item, index }) => (
         <TurnView
