@@ -1,7 +1,7 @@
 import { formatDay, shiftDay, type Day } from '@va/contract/day'
 import { isSameJson } from '@va/contract/json'
 import { formatAmount, toAmount } from '@va/contract/money'
-import { memo, type ComponentProps, type ReactElement } from 'react'
+import { memo, useDeferredValue, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStoredPages } from '../../../data/db/useStored'
@@ -86,6 +86,8 @@ const LineView = memo(
   ({ onSelect, ...before }, { onSelect: next, ...after }) => onSelect === next && isSameJson(before, after),
 )
 
+const rowsUnderHeader = 7
+
 /** Reads a page at a time and draws only the rows in view, so its cost does not grow with the records. */
 export function RecordList({ header, empty, selected, onSelect, ...listing }: Props): ReactElement {
   const { records } = useStores()
@@ -94,12 +96,14 @@ export function RecordList({ header, empty, selected, onSelect, ...listing }: Pr
   const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', listing], {
     async read(cursor?: Cursor) {
       const page = await records.browse(listing, cursor)
-      return { of: JSON.stringify(listing), lines: linesOf(page, listing), next: page.next }
+      return { of: JSON.stringify(listing.filter), lines: linesOf(page, listing), next: page.next }
     },
     next: (page) => page.next,
   })
   const lines = pages?.flatMap((page) => page.lines) ?? []
   const { today } = listing
+  // The list holds three screenfuls. Those after the first follow a change of selection once it is painted.
+  const selectedBelow = useDeferredValue(selected)
 
   const renderLine = ({ item, index }: { item: Line; index: number }): ReactElement => (
     <LineView
@@ -108,7 +112,7 @@ export function RecordList({ header, empty, selected, onSelect, ...listing }: Pr
       closesCard={item.section !== lines[index + 1]?.section}
       today={today}
       account={accounts.find(({ id }) => id === item.record.accountId)?.name}
-      isSelected={selected?.has(item.record.id)}
+      isSelected={(index < rowsUnderHeader ? selected : selectedBelow)?.has(item.record.id)}
       onSelect={onSelect}
     />
   )
