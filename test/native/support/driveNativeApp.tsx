@@ -3,6 +3,8 @@ import { signInLink } from '@va/contract/account'
 import { Animated, FlatList, Linking, Modal, PanResponder, Pressable, ScrollView, Text, TextInput } from 'react-native'
 import { phonePorts } from '../../../app/device/phonePorts'
 import { App } from '../../../app/shell/App'
+// The app loads this during sign-in. On a cold cache Jest would take longer over it than the relay is given.
+import '../../../app/shell/OpenAccount'
 import type { TestRelay } from '../../support/startRelay'
 
 // React Native loads each part on first use. On a cold cache Babel takes long over them, which no wait should count.
