@@ -44,7 +44,9 @@ export async function planExport(
   database: Database,
   { now }: Pick<Ports, 'now'>,
 ): Promise<Plan> {
-  const { date, title, amount, currency, category, body: note } = places
+  const { date, title, currency, category, body: note } = places
+  // Where a spreadsheet has dropped an empty Amount column, the measured values must not be taken for money.
+  const amount = places.amount ?? (places.value === undefined ? undefined : null)
   const columns = { date, title, amount, currency, category, note, credit: null, direction: null }
   const { reading, entries } = await settleReading({ ...sheet, known: { columns } }, context)
   const carried: Carried = { accounts: new Map(), rules: new Map(), tombstones: [] }
