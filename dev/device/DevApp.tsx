@@ -1,15 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { Ports } from '../../app/ports'
 import { App } from '../../app/shell/App'
 import { Icon } from '../../app/ui/Icon'
+import { Notice } from '../../app/ui/Notice'
 import { Press } from '../../app/ui/Press'
 import { Text } from '../../app/ui/Text'
 import { space, themedStyles } from '../../app/ui/theme'
 import { PhonePanel } from './PhonePanel'
+import { sampleRecords } from './sampleRecords'
 import { simulatedPhone } from './simulatedPhone'
 import { typedSpeech } from './typedSpeech'
 import { withStandIns } from './withStandIns'
@@ -20,12 +22,16 @@ export function DevApp({ real }: { real: Ports }): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const [phone] = useState(simulatedPhone)
   const [speech] = useState(() => typedSpeech(phone))
+  const [samples] = useState(() => sampleRecords(real))
   const [ports] = useState<Ports>(() => ({
     ...withStandIns(real, phone),
     speech,
+    openStorage: samples.openStorage,
     links: { ...real.links, openSystemSettings: async () => setOpen(true) },
   }))
   const isListening = useStore(speech.script, (script) => script.isListening)
+  const { status, failure } = useStore(samples.state)
+  const samplesLabel = status === 'present' ? 'Remove sample records' : 'Add sample records'
 
   return (
     <View style={styles.fill}>
@@ -38,23 +44,37 @@ export function DevApp({ real }: { real: Ports }): ReactElement {
             <Icon of={isOpen ? ChevronUp : ChevronDown} size={14} tone="muted" />
           </Press>
 
+          {(status === 'present' || status === 'absent') && (
+            <Press label={samplesLabel} style={styles.strip} onPress={samples.toggle}>
+              <Text variant="axis" tone="accent">
+                {samplesLabel}
+              </Text>
+            </Press>
+          )}
+
           <Press role="link" label="Gallery" style={styles.strip} onPress={() => location.assign('/gallery')}>
             <Text variant="axis" tone="accent">
               Gallery
             </Text>
           </Press>
         </View>
+        {failure && <Notice text={failure} />}
         {isOpen && <PhonePanel phone={phone} speech={speech} />}
       </View>
-      <App ports={ports} />
+      {status === 'changing' ? (
+        <ActivityIndicator aria-label="Changing the records" style={styles.waiting} />
+      ) : (
+        <App ports={ports} />
+      )}
     </View>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  waiting: { flex: 1, backgroundColor: colors.page },
   panel: { maxHeight: '45%', backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.hairline },
-  strips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xl },
+  strips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.l },
   strip: {
     minHeight: 24,
     flexDirection: 'row',

@@ -1,6 +1,15 @@
 import { shiftDay } from '@va/contract/day'
 import type { Sample } from './sample'
 
+export const moneyByCategory: Sample = {
+  question: 'Where did my money go last month?',
+  title: '',
+  ui: () => [
+    { chart: 'pie', spending: 'last-month', by: 'category' },
+    { button: ['Am I on budget?', 'Do I earn more than I spend?', 'What subscriptions am I paying for?'] },
+  ],
+}
+
 /** The device fills these in from the user's own data, of which a script knows nothing and so says nothing. */
 export const deviceSamples: Sample[] = [
   {
@@ -13,17 +22,12 @@ export const deviceSamples: Sample[] = [
   },
   { question: 'Time a Tabata workout', title: '', ui: () => [{ timer: 20, rest: 10, rounds: 8, title: 'Tabata' }] },
   {
-    question: 'Chart my spending by category',
-    title: 'Where it went',
-    ui: () => [{ chart: 'pie', spending: 'all', by: 'category' }, { button: 'What did I spend this month?' }],
-  },
-  {
     question: "What's my day look like?",
     title: 'Your day',
     ui: (today) => [{ agenda: 'calendar', when: today }, { button: 'Show my week' }],
   },
   {
-    question: 'I just spent 12.50 EUR on lunch',
+    question: 'I just spent 12.50 GBP on lunch',
     title: 'Log lunch',
     ui: (today) => [
       {
@@ -31,7 +35,7 @@ export const deviceSamples: Sample[] = [
         save: 'spending',
         title: 'Lunch',
         amount: '12.50',
-        currency: 'EUR',
+        currency: 'GBP',
         category: 'Eating out',
         date: today,
       },
@@ -45,7 +49,7 @@ export const deviceSamples: Sample[] = [
         button: 'Save all three',
         save: 'spending',
         title: 'Lidl',
-        currency: 'EUR',
+        currency: 'GBP',
         date: today,
         items: [
           ['Vegetables', '8.45', 'Groceries'],
@@ -63,9 +67,9 @@ export const deviceSamples: Sample[] = [
     ],
   },
   {
-    question: 'Set a grocery budget of 300 EUR',
+    question: 'Set a grocery budget of 300 GBP',
     title: 'Grocery budget',
-    ui: () => [{ button: 'Set budget', save: 'budget', category: 'Groceries', amount: '300', currency: 'EUR' }],
+    ui: () => [{ button: 'Set budget', save: 'budget', category: 'Groceries', amount: '300', currency: 'GBP' }],
   },
   {
     question: 'Put Tesco in Groceries',
@@ -84,7 +88,7 @@ export const deviceSamples: Sample[] = [
       { card: 'Spent so far', spending: today.slice(0, 7) },
       { chart: 'bar', title: 'Week by week', spending: today.slice(0, 7), by: 'week' },
       { table: [], title: 'Largest purchases', spending: today.slice(0, 7), sort: 'largest', top: 5 },
-      { button: 'Chart my spending by category' },
+      { button: 'Where did my money go last month?' },
     ],
   },
   {
@@ -121,11 +125,11 @@ export const deviceSamples: Sample[] = [
     ui: () => [{ chart: 'bar', spending: 'this-month', budget: true }],
   },
   {
-    question: 'What did my trip cost in pounds?',
-    title: 'Your trip',
+    question: 'What did my trips cost in euros?',
+    title: 'Your trips',
     ui: () => [
-      { card: 'Travel', spending: 'last-6-months', category: 'Travel', in: 'GBP' },
-      { table: [], title: 'Largest costs', spending: 'last-6-months', category: 'Travel', in: 'GBP', top: 5 },
+      { card: 'Travel', spending: 'last-6-months', category: 'Travel', in: 'EUR' },
+      { table: [], title: 'Largest costs', spending: 'last-6-months', category: 'Travel', in: 'EUR', top: 5 },
     ],
   },
   {

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises'
 import { payeesPrompt } from '../../../relay/ask/payeeRoutes'
 import type { Provider } from '../../../relay/ask/provider'
-import { deviceSamples } from './deviceSamples'
+import { deviceSamples, moneyByCategory } from './deviceSamples'
 import { knowledgeSamples } from './knowledgeSamples'
 import type { Sample } from './sample'
 import { studySamples } from './studySamples'
@@ -14,12 +14,12 @@ const packing: Sample = {
   title: 'A weekend away',
   ui: () => [
     { text: 'Tick a few things, and then ask for a change. The list changes in place, and keeps your ticks.' },
-    { id: 'packing', list: ['Passport', 'Phone charger', 'Socks', 'Toothbrush', 'Umbrella'], as: 'checklist' },
+    { id: 'packing', as: 'checklist', list: ['Passport', 'Phone charger', 'Socks', 'Toothbrush', 'Umbrella'] },
     { id: 'sunny', button: packingChange },
   ],
 }
 
-const samples = [...toolSamples, ...knowledgeSamples, ...studySamples, ...deviceSamples, packing]
+const samples = [moneyByCategory, packing, ...studySamples, ...knowledgeSamples, ...toolSamples, ...deviceSamples]
 
 export const sampleQuestions = samples.map(({ question }) => question)
 
@@ -29,13 +29,13 @@ const notScripted: Omit<Sample, 'question'> = {
     { text: 'These answers are scripted, and this is not one of the sample questions.' },
     {
       title: 'Connect a real model',
+      as: 'steps',
       list: [
         'Copy .env.example to .env.',
         'Set PRIMARY_API (anthropic or openai), PRIMARY_MODEL and PRIMARY_API_KEY.',
         'For Ollama or llama.cpp, set PRIMARY_BASE_URL in place of the key.',
         'Restart npm run dev.',
       ],
-      ordered: true,
     },
     ...sampleQuestions.slice(0, 2).map((question) => ({ button: question })),
   ],

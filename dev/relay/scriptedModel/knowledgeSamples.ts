@@ -20,7 +20,7 @@ export const knowledgeSamples: Sample[] = [
         ],
       },
       { text: '## Check it\nEach root should print `0`.' },
-      { code: 'for x in (2, 3):\n    print(x**2 - 5*x + 6)', lang: 'python' },
+      { lang: 'python', code: 'for x in (2, 3):\n    print(x**2 - 5*x + 6)' },
     ],
   },
   {
@@ -106,12 +106,9 @@ export const knowledgeSamples: Sample[] = [
     question: 'How do I make shakshuka for two?',
     title: 'Shakshuka for two',
     ui: () => [
+      { text: 'Eggs poached in a smoky tomato and pepper sauce: **one pan, 30 minutes.**' },
       {
-        card: 'One pan',
-        value: '30 minutes',
-        body: 'Eggs poached in a smoky tomato and pepper sauce. Serve with bread.',
-      },
-      {
+        servings: 2,
         recipe: [
           '{2} tbsp olive oil',
           '{1 onion|onions}, sliced',
@@ -132,7 +129,6 @@ export const knowledgeSamples: Sample[] = [
           'Cover and cook for {6 minutes|6}, until the whites are set.',
           'Scatter with feta and serve.',
         ],
-        servings: 2,
       },
       { text: 'The sauce keeps for three days in the fridge. Add the eggs when you reheat it.' },
       { button: 'A film for afterwards', ask: 'Suggest a few gentle mystery films for tonight' },

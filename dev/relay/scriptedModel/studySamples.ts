@@ -6,7 +6,7 @@ export const studySamples: Sample[] = [
     question: 'Fix the grammar: My colleague and me has wrote the report last week.',
     title: '',
     ui: () => [
-      { draft: [['Corrected', 'My colleague and I wrote the report last week.']], diff: true },
+      { diff: true, draft: [['Corrected', 'My colleague and I wrote the report last week.']] },
       { text: '**I** is a subject, as in “I wrote”. *Last week* is over, so it takes the simple past.' },
     ],
   },
@@ -24,11 +24,11 @@ export const studySamples: Sample[] = [
         ],
       },
       {
+        title: 'Check yourself',
         quiz: [
           ['What makes a cloud form?', 'Vapour cools', 'Cold air holds less vapour.', 'Vapour warms'],
           ['Where does most rain fall?', 'On the sea', 'It covers 71% of the Earth.', 'On forests', 'On mountains'],
         ],
-        title: 'Check yourself',
       },
     ],
   },

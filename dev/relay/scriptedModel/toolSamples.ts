@@ -85,13 +85,13 @@ export const toolSamples: Sample[] = [
     ui: () => [
       { card: 'Start with Machu Picchu', body: 'An Inca estate, 2,430 m up in the Andes.', image: 'Machu Picchu' },
       {
+        image: true,
         list: [
           ['Petra', 'A city cut into rose sandstone, in Jordan.'],
           ['Colosseum', 'Rome’s arena for 50,000 people.'],
           ['Great Wall of China', 'Most of what stands is from the Ming dynasty.'],
           ['Taj Mahal', 'The sample service has no picture of it, so its cover stays.'],
         ],
-        image: true,
       },
     ],
   },
