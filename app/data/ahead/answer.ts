@@ -9,14 +9,25 @@ export type Unopened = {
   title: string
   ui: Fields[]
   /** Set if the device chose words of it from the records: their revision, and those that no query's terms lead to. */
-  from?: { revision: number; ids?: string[] }
+  from?: { revision: number; ids?: string[]; hasTotals?: boolean }
   /** What a model had read when it wrote any of it. */
   reads?: Reads
 }
 
 /** One row above the ask bar. */
 export type QuickAnswer = {
-  kind: 'spending' | 'income' | 'budget' | 'recurring' | 'tracker' | 'plan' | 'note' | 'saved' | 'earlier' | 'sum'
+  kind:
+    | 'spending'
+    | 'income'
+    | 'budget'
+    | 'recurring'
+    | 'transfer'
+    | 'tracker'
+    | 'plan'
+    | 'note'
+    | 'saved'
+    | 'earlier'
+    | 'sum'
   category?: string
   label: string
   detail: string

@@ -16,13 +16,18 @@ const spelled: [RegExp, string][] = [
   [/\^/g, '**'],
 ]
 
-/** `2027-03-15`, `15/3/27` and `555-0100` are no sums. */
-const dateOrPhone = /^\d+([-/])\d+\1\d+$|(?:^|[^\d.,])0\d/
+/** `15/3/27`, `1-800-555-1234`, `020-7946`, `555-1234`, `2026-27` and `12/2026` are no sums. */
+const datesAndPhones = [
+  /^\d+([-/])\d+\1\d+$/,
+  /^(\d+-)*\d{3}-\d{4}$|^\d{4,5}-\d{6}$/,
+  /(?:^|[^\d.,])0\d/,
+  /^20[23]\d[-/](20)?[1-3]\d$/,
+  /^\d\d?[-/]20[23]\d$/,
+]
 const signs: Record<string, string> = { '+': '+', '-': '−', '*': '×', '/': '÷', '**': '^' }
 const ranks: Record<string, number> = { '+': 1, '-': 1, '*': 2, '/': 2, '**': 3 }
 const highestPower = 64
 const mostDigits = 60
-const places = 10
 
 /** A value, how it was read, and how tightly that text binds. */
 type Term = { value: Fraction; text: string; rank: number; isPercent?: boolean }
@@ -44,6 +49,8 @@ function evaluate(expression: jsep.Expression, numbers: Term[]): Term {
   const { operator } = node
   const rank = ranks[operator] ?? refuse()
   const [left, right] = [evaluate(node.left, numbers), evaluate(node.right, numbers)]
+  // "15% + 80" may mean 92, and surely not 80.15.
+  if (rank === 1 && left.isPercent && !right.isPercent) refuse()
   // As on a till, 80 + 10% is 88.
   const [a, b] = [
     left.value,
@@ -62,11 +69,11 @@ function evaluate(expression: jsep.Expression, numbers: Term[]): Term {
   return { value, text, rank, isPercent: rank === 1 && left.isPercent && right.isPercent }
 }
 
-function format(value: Fraction, mark: DecimalMark): string {
+function format(value: Fraction, mark: DecimalMark, places: number): string {
   const rounded = value.round(places)
   const [whole = '', fraction] = rounded.toString(places).split('.')
   const groups = whole.replace(/\B(?=(\d{3})+$)/g, mark === '.' ? ',' : '\u202F')
-  return `${rounded.equals(value) ? '' : '≈ '}${groups}${fraction ? mark + fraction : ''}`
+  return `${rounded.equals(value) ? '' : '≈ '}${groups}${fraction ? mark + fraction.padEnd(places === 2 ? 2 : 0, '0') : ''}`
 }
 
 /** Works in fractions, so 0.1 + 0.2 is 0.3. The label is the sum as it was read. `usualMark` settles only `1,234`. */
@@ -79,7 +86,7 @@ export function sumAnswer(typed: string, usualMark: DecimalMark): QuickAnswer | 
       .trim()
       .toLowerCase(),
   )
-  if (otherUnit || !/^[\d\s.,()%*/+-]+$/.test(text) || dateOrPhone.test(text)) return undefined
+  if (otherUnit || !/^[\d\s.,()%*/+-]+$/.test(text) || datesAndPhones.some((form) => form.test(text))) return undefined
   // A plain decimal mark in one number tells what the same mark is in the others.
   const mark = (/([.,])(?:\d\d?|\d{4,})(?![\d.,])/.exec(text)?.[1] ?? usualMark) as DecimalMark
   const numbers: Term[] = []
@@ -95,7 +102,8 @@ export function sumAnswer(typed: string, usualMark: DecimalMark): QuickAnswer | 
     })
     if (numbers.length < 2) return undefined
     const { value, text: label, isPercent } = evaluate(jsep(named), numbers)
-    const figure = isPercent ? `${format(value.mul(100), mark)}%` : format(value, mark)
+    const places = /[£€$]|\btip\b|^split \d+[.,]\d\d /i.test(typed) && value.abs().gte(1) ? 2 : 10
+    const figure = isPercent ? `${format(value.mul(100), mark, places)}%` : format(value, mark, places)
     const detail = figure.startsWith('≈') ? `Rounded to ${places} places` : ''
     return { kind: 'sum', label, detail, figures: [figure], opens: { title: '', ui: [{ card: label, value: figure }] } }
   } catch {

@@ -2,6 +2,9 @@ import type { Category } from '../payees/bankRow'
 
 // People's own words, folded, with commas between phrases. A word that is in no list must name something of the user's.
 
+export const risePhrases = `gone up, going up, went up, go up, increase, increased, increases, risen, rise, rises, crept up,
+  creeping up, dearer, more expensive, up in price`
+
 /** What a phrase asks for. */
 export const cuePhrases = {
   filler: `how, i, ive, im, id, me, my, mine, we, weve, our, us, you, your, a, an, the, what, whats, wat, hows, which, did,
@@ -13,28 +16,33 @@ export const cuePhrases = {
     end up, ended up, remind me, want, know, need, u, these days, at the moment, even, whole, entire, take, took,
     done, logged, log, recorded, will, manage, managed, hit, come to, add up to, rack up, racked up, use, used, away,
     back, till now, until now, to date, supposed to, meant to, called, say, said, set, gonna, was it, does, thing, down,
-    gets, taken, i take out, we take out, remember, forgot, quick, quickly, thats, her, his, their, added up`,
+    gets, taken, i take out, we take out, remember, forgot, quick, quickly, thats, her, his, their, added up, approx,
+    approximately, honestly, generally, anyway, come through, came through, gone through`,
   spend: `spend, spent, spending, spends, spendings, blow, blew, blown, blowing, cost, costs, costing, pay, paid, paying,
     expenses, expenditure, outgoings, money, waste, wasted, wasting, splurge, splurged, splash, splashed, drop, dropped,
     dropping, burn, burned, burnt, burning, fork out, forked out, forking out, shell out, shelled out, damage, charged,
     charge, charging, set me back, set us back, went out, gone out, goes out, going out of, money going out, come out of, came out,
-    sunk, chucked, price`,
+    sunk, chucked, price, prices, much on`,
   purchase: `purchase, purchases, transaction, transactions, payment, payments, expense, buy, bought, buys, buying, charges,
-    order, orders, ordered, bill, shop, single, item`,
+    order, orders, ordered, bill, shop, single, item, outgoing, in one go, at once, one off`,
   much: 'much, how far, amount',
   usually: 'do i, do we, am i paying, are we paying',
   is: 'is, was',
-  total: 'total, totals, altogether, overall, in all, all together, sum, everything, combined',
+  total: 'total, totals, altogether, overall, in all, all in, all together, together, sum, everything, combined',
   income: `income, money in, earn, earned, earnt, earning, earnings, get paid, got paid, was i paid, paid me, pay me, paid us,
     pay us, came in, come in, comes in, coming in, bring in, brought in, i make, we make, i made, we made,
     receive, received, sales, sold, selling`,
   wage: 'been paid, take home, my pay, salary, salaries, wage, wages, paycheck, paycheque, pay check, pay cheque, payslip, payday, pay day',
   net: `net, save, saving, i saved, we saved, cash flow, cashflow, left over, leftover, surplus, in and out, in vs out,
     in vs money out, within my means, within our means, savings rate`,
-  refunds: 'refund, refunds, refunded, money back, get back, got back',
+  refunds: 'refund, refunds, refunded, money back, get back, got back, returns',
+  transfers: 'transfer, transfers, transferred, move, moved, moving',
+  savings:
+    'savings, savings pot, savings account, saver, isa, put away, putting away, put aside, putting aside, set aside',
   count: 'times, how often, number of, count, visits, visit, visited, sessions',
   many: 'many',
-  average: 'average, avg, averaging, averaged, typical, typically, usual, usually, normally, normal, mean',
+  average:
+    'average, avg, averaging, averaged, typical, typically, usual, usually, normally, normal, mean, much on average',
   perDay: 'a day, per day, each day, every day, daily, a night, per night, each night, nightly',
   perWeek: 'a week, per week, each week, every week, weekly',
   perMonth: 'a month, per month, each month, every month, monthly',
@@ -45,7 +53,7 @@ export const cuePhrases = {
   most: 'most, top, mostly, main, favourite, favorite',
   lowest: 'lowest, smallest, cheapest, least, minimum, lightest, shortest, fewest, worst',
   latest: 'last, latest, last time, most recent, recent, newest',
-  when: 'when, whens, what time, what day, what date, how long until, how long till, how many days until, how many days till',
+  when: 'when, whens, what time, what times, what day, what date, how long until, how long till, how many days until, how many days till',
   next: 'next, due, upcoming, coming up, soon, renew, renews, come out, coming out, comes out',
   where: 'where, wheres',
   byCategory:
@@ -55,8 +63,8 @@ export const cuePhrases = {
   byAccount: 'accounts, by account, per account, each account, which account, which card',
   byMonth: 'by month, month by month, which month, what month, months, month, trend, trending, over time, chart, graph',
   byWeekday: 'what day of the week, day of the week, day of week, by weekday',
-  compare: `vs, versus, v, compare, compared, comparison, against, than, more, less, higher, lower, up or down, gone up,
-    going up, went up, go up, gone down, going down, increase, increased, difference`,
+  compare: `vs, versus, v, compare, compared, comparison, against, than, more, less, higher, lower, up or down, gone down,
+    going down, difference, ${risePhrases}`,
   and: 'and, or, plus',
   budget: `budget, budgets, budgeted, over budget, under budget, on track, overspent, overspending, overspend, allowance,
     how close, within budget, left to spend, can i spend, can i still spend, can we spend`,
@@ -64,7 +72,7 @@ export const cuePhrases = {
   recurring: `recurring, repeating, regular, direct debit, direct debits, standing order, standing orders, subscribed,
     signed up, fixed costs`,
   except: `except, excluding, exclude, without, apart from, other than, besides, not counting, not including, minus,
-    aside from, but not, ignoring`,
+    aside from, but not, ignoring, except at, other than at`,
   account: 'account, acct',
   change: 'lost, lose, losing, loss, gained, gain, gaining, change, changed, progress',
   streak: 'streak, in a row',
@@ -85,6 +93,12 @@ export const cuePhrases = {
 }
 
 export type Cue = keyof typeof cuePhrases
+
+/** All that can be asked of a tracker. */
+export const trackerCues =
+  'much many count total average perDay largest most lowest latest when change compare and byMonth streak days'.split(
+    ' ',
+  ) as Cue[]
 
 /** Other names for a whole category. */
 export const categoryPhrases: Partial<Record<Category | 'Groceries|Eating out' | 'Gifts' | 'Pets' | 'Kids', string>> = {
@@ -190,3 +204,73 @@ export const currencyPhrases = {
   USD: '$, usd, dollar, buck',
   JPY: '¥, jpy, yen',
 }
+
+/** For someone with no account in it, what was paid in a currency is what was spent in these places. */
+export const currencyPlaces = {
+  EUR: 'spain, france, italy, germany, portugal, greece, ireland, austria, belgium, holland, the netherlands, europe',
+  USD: 'america, the usa, the us, the states',
+  GBP: 'the uk, britain, england, scotland, wales',
+  JPY: 'japan',
+}
+
+/** Each has its first and last day. A longer name comes before one that it holds. */
+export const holidays: [names: string, first: string, last?: string][] = [
+  ['christmas eve', '12-24'],
+  ['christmas day', '12-25'],
+  ['boxing day', '12-26'],
+  ['christmas and new year', '12-20', '01-01'],
+  [
+    '(?:over|at|during|around) christmas|christmas (?:period|break|holidays|week)|festive (?:period|season)',
+    '12-20',
+    '12-31',
+  ],
+  ['christmas(?= (?:presents?|gifts?|shopping) )', '11-01', '12-25'],
+  ['christmas', '12-01', '12-31'],
+  ['new years eve|nye', '12-31'],
+  ['new years day', '01-01'],
+  ['(?:over|at) new years?', '12-31', '01-01'],
+  ['valentines(?: day)?', '02-14'],
+  ['halloween', '10-31'],
+  ['bonfire night', '11-05'],
+]
+
+/** Words that people put beside a name, and that the thing itself need not hold. */
+export const looseWords =
+  'number, detail, info, date, time, day, night, name, recipe, should, long, make, idea, trip, ingredient, plan, list'
+
+/** Whose thing it is, also without a possessive. */
+export const relations = 'mum, dad, wife, husband, partner, son, daughter, sister, brother, gran, grandma, grandad, nan'
+
+/** What follows one of these is a remark on the question, and does not narrow it. */
+export const remarkOpeners = `feels like, feel like, it feels, i feel, seems, it seems, i think, i reckon, i swear, i bet, because, cos,
+  just curious, just wondering, just checking, out of interest, out of curiosity, be honest, im trying, trying to, im worried,
+  i forgot, i forget, ive forgotten, i cant remember, cant remember, i keep forgetting, ive lost track, dreading, not sure,
+  i need it, need it for, and is that, and is it, and has it, and how, and what, and whats, and which, and when, and where`
+
+export const personalWords = 'i, im, ive, my, we, weve, our, us, saved, when, whens'
+
+/** They open a question whose answer is not an amount. */
+export const questionOpeners =
+  'is, are, am, was, were, do, does, did, has, have, will, would, can, could, which, how often, what percent, what percentage, what share'
+
+export const priceWords = 'expensive, cheap, cheaper, cheapest, pricey, good value, a good deal, rip off'
+
+/** Words that ask the model for its judgement, and the questions whose figures bear on it if no subject is named. */
+export const judgements: [phrases: string, questions: string][] = [
+  ['afford, affordable, save up, save enough, run out of money, financially, finances', 'net per month'],
+  [
+    'cut back, cut down, save money, save more, spend less, skint, broke, waste of money',
+    'spending per month, subscriptions',
+  ],
+  ['worth it, worth keeping, cancel, cancelled, cancelling, switch, overpaying', 'subscriptions'],
+  [
+    'will i spend, will we spend, will i have spent, will we have spent, going to spend, likely to spend',
+    'spending per month',
+  ],
+  [
+    `why, should, enough, too, reduce, improve, reasonable, realistic, healthy, a lot, advice, tips,
+    help, affect, affects, link, correlation, pattern, patterns, better, worse, if, at this rate, forecast, predict, will i, will we,
+    ${priceWords}`,
+    '',
+  ],
+]

@@ -1,122 +1,21 @@
 import { dayNumber, type Day } from '@va/contract/day'
 import { daysOf } from '@va/contract/query/period'
 import type { SpendingQuery } from '@va/contract/query/query'
-import { alternativesOf } from '@va/contract/text'
-import { readNumber } from '../../format/numbers'
 import { categoryKey } from '../../format/words'
-import { mostAnswers } from './answer'
-import type { Cue } from './lexicon'
-import { payeesHolding, type Names, type Subject } from './names'
+import { risePhrases, type Cue } from './lexicon'
+import { filtersOf, readNumbers, splitExceptions, subjectsIn } from './moneyFilters'
+import type { Names } from './names'
 import { periodBefore } from './readPeriods'
-import { isUnread, readQuestion, type Phrase, type Reading } from './readQuestion'
-import { reworded, type Rewording } from './spelling'
+import { isUnread, readQuestion, type Reading } from './readQuestion'
+import { anyOf, reworded, type Rewording } from './spelling'
 
 /** A query with its period apart, as the shorthand has it. `shows` picks a figure of its result other than the sum. */
 export type MoneyQuestion = {
   period: string
   query: SpendingQuery
-  shows?: 'count' | 'refunds' | 'first'
+  shows?: 'count' | 'refunds' | 'first' | 'rises'
   /** The words gave no period, so it is left out if nothing matches. */
   isGuess?: boolean
-}
-
-const amount = '(?:([£€$¥]) )?(\\d[\\d.,]*)(?= )(?! (?:day|week|month|year|time)s? )'
-const bound = new RegExp(
-  ` (over|above|more than|bigger than|>|at least|under|below|less than|<|at most|up to) ${amount}`,
-  'g',
-)
-
-/** Takes out "over 50" and "top 5". A query's bounds are inclusive, so "over" starts a cent higher. */
-function readNumbers(words: string[]): { words: string[]; terms: SpendingQuery; top?: number } {
-  const terms: SpendingQuery = {}
-  let top: number | undefined
-  const text = ` ${words.join(' ')} `
-    .replace(bound, (whole, side: string, sign = '', digits: string) => {
-      const key = /over|above|more|bigger|>|least/.test(side) ? 'min' : 'max'
-      const value = readNumber(digits, '.')
-      // "Over 2026" is a year, and "1.500" has two readings.
-      if (value === undefined || key in terms || /\.\d{3}/.test(digits) || (!sign && /^20[1-9]\d$/.test(digits)))
-        return whole
-      terms[key] = (Math.round(value * 100) + (/^(at|up)/.test(side) ? 0 : key === 'min' ? 1 : -1)) / 100
-      return ` purchases ${sign}`
-    })
-    .replace(
-      / (?:(top|last|latest|biggest) ([1-9]\d?|three|five|ten)(?! (?:hour|night|day|week|fortnight|month|quarter|year))|([1-9]\d?|three|five|ten) (biggest|largest|most))(?= )/,
-      (_, a, n, m, b) => {
-        top = { three: 3, five: 5, ten: 10 }[String(n ?? m)] ?? Number(n ?? m)
-        return ` ${a ?? b}`
-      },
-    )
-  return { words: text.trim().split(/ +/), terms, top }
-}
-
-/** Words that are in no list are a part of some payee's name, or else are sought in the records' text. */
-function subjectsIn(phrases: Phrase[], names: Names): Subject[][] | undefined {
-  if (phrases.some((each) => isUnread(each) && !/^\p{L}.*[\p{L}\p{M}]$/u.test(each.words.join()))) return undefined
-  const runs: Phrase[][] = [[]]
-  for (const phrase of phrases) {
-    if (phrase.subjects ?? isUnread(phrase)) runs.at(-1)?.push(phrase)
-    else runs.push([])
-  }
-  const textOf = (run: Phrase[]): string => run.flatMap(({ words }) => words).join(' ')
-  const all = runs.flatMap((run): Subject[][] => {
-    const named = run.flatMap(({ subjects }) => (subjects ? [subjects] : []))
-    const unread = textOf(run.filter(isUnread))
-    if (!unread) return named
-    // "Red Lion" is one payee, though one of its words may be a subject too.
-    const whole = payeesHolding([textOf(run)], names)
-    return whole ? [[whole]] : [...named, [payeesHolding([unread], names) ?? { match: unread }]]
-  })
-  return [...new Map(all.map((each) => [JSON.stringify(each), each])).values()]
-}
-
-/** What two subjects have in common: "car" and "insurance" share one payee. */
-function both(a: Subject, b: Subject): Subject | undefined {
-  const shared = (['category', 'payee', 'match', 'account', 'currency'] as const)
-    .filter((key) => a[key] && b[key])
-    .map((key) => [
-      key,
-      alternativesOf(a[key])
-        .filter((name) => alternativesOf(b[key]).includes(name))
-        .join('|'),
-    ])
-  return shared.every(([, names]) => names) ? { ...a, ...b, ...Object.fromEntries(shared) } : undefined
-}
-
-/** One filter for each row. "Tesco or Aldi" has two rows, and "coffee at Pret" one. Nothing if they cannot be joined. */
-function filtersOf(groups: Subject[][], isListed: boolean): Subject[] | undefined {
-  const isNarrowing = ([first]: Subject[]): boolean => Boolean(first?.account ?? first?.currency)
-  const [narrowing, main] = [groups.filter(isNarrowing), groups.filter((each) => !isNarrowing(each))]
-  const factors = !isListed
-    ? groups
-    : main.length > 0
-      ? [main.flat(), ...narrowing]
-      : groups.length > 0
-        ? [groups.flat()]
-        : []
-  const filters = factors.reduce(
-    (all, factor) => all.flatMap((filter) => factor.flatMap((each) => both(filter, each) ?? [])),
-    [{}],
-  )
-  return filters.length > 0 && filters.length <= mostAnswers ? filters : undefined
-}
-
-/** The names after "except", up to the first word that is neither a name nor joins two. */
-function splitExceptions(phrases: Phrase[]): { kept: Phrase[]; except?: string } | undefined {
-  const start = phrases.findIndex(({ cue }) => cue === 'except')
-  if (start < 0) return { kept: phrases }
-  const joins = ({ cue, words }: Phrase): boolean =>
-    cue === 'and' || ['the', 'my', 'our', 'for'].includes(words.join(' '))
-  const stop = phrases.findIndex((each, i) => i > start && !each.subjects && !joins(each))
-  const [named, after] = stop < 0 ? [phrases.slice(start), []] : [phrases.slice(start, stop), phrases.slice(stop)]
-  const names = named.flatMap(({ subjects = [] }) => subjects.map(({ category, payee }) => category ?? payee))
-  if (
-    names.length === 0 ||
-    names.includes(undefined) ||
-    after.some((each) => each.cue === 'except' || each.subjects || isUnread(each))
-  )
-    return undefined
-  return { kept: [...phrases.slice(0, start), ...after], except: names.join('|') }
 }
 
 const groupings = {
@@ -131,9 +30,12 @@ const units = { perRecord: 'record', perDay: 'day', perWeek: 'week', perMonth: '
 const said = <Value>(table: Partial<Record<Cue, Value>>, { has }: Reading): Value[] =>
   Object.entries(table).flatMap(([cue, value]) => (has(cue as Cue) ? [value] : []))
 
+const rise = anyOf(risePhrases)
 const listed = 10
 /** A month that has only begun would drag an average down. */
 const wholeMonths = 'last-13-months..last-month'
+
+const isBill = (category?: string): boolean => /^(subscriptions|bills)$/.test(categoryKey(category))
 
 /** The later period first, beside the other or else the one before it. */
 function comparedPeriods({ periods, phrases }: Reading, today: Day): [string, string | undefined] {
@@ -142,6 +44,9 @@ function comparedPeriods({ periods, phrases }: Reading, today: Day): [string, st
   // "December against last December" names one month twice.
   if (second === first) return [first, first.replace(/\d{4}/g, (year) => String(Number(year) - 1))]
   if (second) return startOf(first) < startOf(second) ? [second, first] : [first, second]
+  // "Up since June" sets the last whole month beside June.
+  if (first.endsWith('..today'))
+    return [startOf(first) < startOf('last-month') ? 'last-month' : 'this-month', first.slice(0, 7)]
   // "More than last month" leaves this month unsaid.
   const before = phrases
     .slice(
@@ -173,13 +78,21 @@ function shape(
       shows,
       isGuess: periods.length === 0,
     }))
+  const text = reading.phrases.flatMap(({ words }) => words).join(' ')
   const isCompared = has('compare', 'change') && !isOneOfSeveral && (filter.of !== 'net' || periods.length > 1)
   if (otherUnit || otherGrouping || (periods.length > 1 && !has('compare', 'and')) || periods.length > 2) return []
+  // What was "saved at Tesco" is not income less spending.
+  if (filter.of === 'net' && isNamed) return []
 
   if (has('budget') || (has('left') && filter.of !== 'net'))
     return has('count', 'average', 'perDay', 'perWeek', 'perYear') ? [] : over(['this-month'], { budget: true })
 
   const isSubscriptions = categoryKey(filter.category) === 'subscriptions'
+  const rises: MoneyQuestion[] =
+    rise.test(text) && (filter.payee || isBill(filter.category) || has('recurring'))
+      ? [{ period: 'all', query: { ...filter, recurring: true }, shows: 'rises', isGuess: true }]
+      : []
+  if (rises.length > 0 && (isSubscriptions || has('recurring'))) return rises
   const isAboutRunning = isSubscriptions && periods.length === 0 && !has('latest', 'byMonth', 'count', 'refunds')
   if (has('recurring', 'next') || isAboutRunning || (has('perYear') && filter.payee))
     return over(
@@ -192,20 +105,23 @@ function shape(
   if (has('refunds'))
     return has('largest', 'most', 'latest', 'count', 'many', 'average') || per
       ? []
-      : over(['this-month', 'all'], {}, 'refunds')
+      : over(['this-month', 'all'], {}, 'refunds').map((each) => ({
+          ...each,
+          isGuess: each.isGuess && each.period !== 'all',
+        }))
 
   if (has('count', 'many'))
     return per || grouping || has('largest', 'most', 'average', 'days') ? [] : over(['this-month', 'all'], {}, 'count')
   if (isCompared) {
     const [period, vs] = comparedPeriods(reading, today)
-    if (!vs || vs === period || has('largest', 'most') || (grouping && grouping !== 'month')) return []
+    if (!vs || vs === period || has('largest', 'most') || (grouping && grouping !== 'month')) return rises
     if (has('average') && periods.length < 2)
       return [...over(['this-month']), { period: wholeMonths, query: { ...filter, per: 'month' }, isGuess: true }]
-    return [{ period, query: { ...filter, vs, ...(per && { per }) } }]
+    return [...rises, { period, query: { ...filter, vs, ...(per && { per }) } }]
   }
 
   const isRanked = has('largest', 'most')
-  const asksWhat = /^what (?!is|was).* on( @\d+)?$/.test(reading.phrases.flatMap(({ words }) => words).join(' '))
+  const asksWhat = /^what (?!is|was).* on( @\d+)?$/.test(text)
   const isGrouped = has('where') || (!has('purchase') && (has('most') || (asksWhat && !isRanked)))
   const by =
     grouping ?? (isGrouped ? (isNamed || filter.of || (has('where') && has('most')) ? 'payee' : 'category') : undefined)
@@ -214,7 +130,7 @@ function shape(
   if (by === 'month' && !isRanked && !has('average')) return over(['last-12-months'], { by })
   if (by && (by !== 'month' || isRanked))
     return over(
-      by === 'month' || by === 'weekday' ? ['all'] : ['this-month', 'last-12-months'],
+      by === 'month' || by === 'weekday' ? ['all'] : per ? [wholeMonths] : ['this-month', 'last-12-months'],
       { by, ...(per && { per }), ...((top ?? by === 'payee') && { top: top ?? listed }) },
       'first',
     )
@@ -256,6 +172,37 @@ const rewordings: Rewording[] = [
   [/\b(top (?:\w+ )?|expensive |priciest )(?:expenses|things?)\b/, '$1purchases'],
   [/\btoo much\b/, 'more than usual'],
   [/\b(biggest|largest|highest|expensive) bill\b/, '$1 bills'],
+  [/ (?:with|including) (?:\w+ ){1,4}and (?:everything|all that|stuff)\b/, ''],
+  [/\b(?:put|putting) (?:up )?(?:its|their|the) (?:prices?|fees)(?: up)?\b/, 'gone up'],
+  [
+    /^why (?:was|is|were|are) (.+) so (?:expensive|high|much)\b|^why \w+ (?:i|we) spen\w+ so much/,
+    'compare spending $1',
+  ],
+  [/^how (?:am i|are we) doing(?: financially| for money| money ?wise)?(?= this month$|$)/, 'budget'],
+  [/\bleft(?: to spend)? (?:before|until|till) pay ?day/, 'budget'],
+  [/\b((?:biggest|largest) .*)\bafter\b/, '$1except'],
+  [/\b(?:more|less) (?:at|on) (?:the )?weekends?\b(?: (?:than|or) .*)?/, 'most by weekday'],
+  [/\b(did .*)\bat the weekend\b/, '$1over the weekend'],
+  // Whether it has happened is told by a record, and not by what is expected.
+  [/^(?:did|have) (?:i|we) (?:get|been) paid(?: yet)?$/, 'latest income'],
+  [/^(?:am i|are we) still (?:paying|being charged)\b/, 'latest payment'],
+  [/^(?:has|have|did) (.+) come out\b/, 'spent $1'],
+  [/^(?:whats|what is|anything) (?:coming|going) out\b(?: of (?:my|our|the) account)?/, 'direct debits due'],
+  [/^everything (?:but|except)\b/, 'spending except'],
+  [
+    /\b(?:(?:still|left|yet)(?: got| have| need| due)? to (?:come out|go out|come|pay|be paid)|still due)$/,
+    'direct debits due this month',
+  ],
+  [/\b(?:still|left|yet|due)(?: got| have| need)? to (?:come out|go out|come|pay|be paid)\b/, 'direct debits due'],
+  // The bills that are to come take in the rent and subscriptions too.
+  [
+    /(^|\b(?:what|which|any|my|our|the|of|in) )(?:bills|payments)(?=.* (?:due|coming up|coming out))|\b(?:upcoming|next) (?:bills?|payments)\b/,
+    '$1direct debits due',
+  ],
+  [
+    /\b(?:for )?(?:the )?rest of (?:the|this) month|(?:before|by|until|till) the end of (?:the|this) month/,
+    'this month',
+  ],
   // These are always for a child or a pet, so saying whose narrows nothing.
   [/(^|\b(?:the|my|our|does|is|on|for) )(?:\w+s|dog|cat) (?=nursery|childcare|daycare|vet)/, '$1'],
 ]
@@ -268,20 +215,18 @@ export function moneyQuestions(typed: string[], names: Names, today: Day): Money
   const reading = readQuestion(words, today, names)
   const { has } = reading
   const split = splitExceptions(reading.phrases)
-  if (!split || has('unsupported', 'lowest', 'streak', 'notes', 'days', 'saved')) return []
+  if (!split || has('unsupported', 'lowest', 'streak', 'notes', 'days', 'saved', 'transfers', 'savings')) return []
   const groups = subjectsIn(split.kept, names)
   const filters = groups && filtersOf(groups, has('and', 'compare'))
   if (!filters) return []
 
   const isPlain =
     has(...aboutMoney) ||
-    (has('most', 'largest') && has('byPayee', 'byCategory', 'byMonth')) ||
+    (has('most', 'largest') && has('byPayee', 'byCategory', 'byMonth', 'byAccount')) ||
     (has('much', 'total', 'compare') && reading.periods.length > 0 && !has('plans'))
   const isNamed =
     groups.length > 0 && (has('much') || !split.kept.some(isUnread) || groups.flat().every(({ match }) => !match))
-  const isBilled = groups
-    .flat()
-    .some(({ category, account }) => account ?? /^(subscriptions|bills)$/.test(categoryKey(category)))
+  const isBilled = groups.flat().some(({ category, account }) => account ?? isBill(category))
   if (
     !isPlain &&
     !(has('byCategory') && groups.length === 0) &&
@@ -292,6 +237,8 @@ export function moneyQuestions(typed: string[], names: Names, today: Day): Money
   const isIncome = has('income', 'wage') && !(has('purchase') && /\b(i|we) ma[dk]e\b/.test(words.join(' ')))
   const of = has('net') || (isIncome && has('spend') && has('compare', 'and')) ? 'net' : isIncome ? 'income' : undefined
   const shared: SpendingQuery = { ...terms, ...(of && { of }), ...(split.except && { except: split.except }) }
+  // Nothing was spent at a payee that has only ever paid in.
+  if (!of && filters.some((each) => each.of) && /\b(spen[dt]|(i|we) pa(y|id))\b/.test(words.join(' '))) return []
   const isOneOfSeveral = filters.length > 1
   const rows = filters.map((filter) =>
     shape({ ...filter, ...shared }, reading, { top, isOneOfSeveral: isOneOfSeveral && groups.length > 1 }, today),

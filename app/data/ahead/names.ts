@@ -8,7 +8,7 @@ import { recordsRevision } from '../ledger/records'
 import { knownCategories } from '../ledger/spendingTotals'
 import { phrasesIn } from '../payees/phrases'
 import { listTrackers } from '../query/names'
-import { categoryPhrases, currencyPhrases, topics } from './lexicon'
+import { categoryPhrases, currencyPhrases, currencyPlaces, topics } from './lexicon'
 import { addWords, meaningOf, singular, tokensOf, type Dictionary } from './spelling'
 
 /** What a phrase names in the ledger, as the keys of a query. */
@@ -141,6 +141,13 @@ export async function readNames({ read }: Database): Promise<Names> {
     nameAll(list, found ? [found] : categoriesCalled(category))
   }
   for (const [currency, list] of Object.entries(currencyPhrases)) nameAll(list, [{ currency }])
+  for (const [currency, list] of Object.entries(currencyPlaces))
+    if (stored.accounts.length > 0 && stored.accounts.every((each) => each.currency !== currency))
+      for (const place of phrasesIn(list)) nameAll(`in ${place}`, [{ currency }])
+  // Whoever has an appointment at the vet is a pet.
+  for (const { title } of stored.written.filter((each) => /\bvets?\b/i.test(each.title)))
+    for (const pet of title.match(/(?!Vet)\p{Lu}\p{L}+(?=['’]s| (?:to|at) the vet)/gu) ?? [])
+      name(tokensOf(pet), categoriesCalled('Pets'))
   const accountsThat = (test: (account: (typeof stored.accounts)[number]) => boolean): Subject[] =>
     stored.accounts.filter(test).map((each) => ({ account: each.name }))
   nameAll(

@@ -38,6 +38,7 @@ async function openAccount(choices: Partial<Choices> = {}) {
     { kind: 'note', title: 'Wi-Fi', body: 'Network: Oak\nPassword: otter-42', date: '2027-01-01' },
     { kind: 'measurement', title: 'Weight', value: '80.1', unit: 'kg', date: '2027-02-01' },
     { kind: 'measurement', title: 'Weight', value: '78.9', unit: 'kg', date: '2027-03-14' },
+    paid('Savings pot', '', 25_000, '2027-02-26', { kind: 'transfer', category: undefined }),
   ] as const
   for (const [i, fields] of all.entries()) await records.save(`r${i}`, fields)
   await budgets.save({ category: 'Groceries', currency: 'GBP', amount: toAmount(30_000) })
@@ -71,7 +72,7 @@ describe('on one account', async () => {
     ['grocery budget', 'Groceries · Budget | 260.00 GBP left | March 2027 · 40.00 GBP of 300.00 GBP'],
     [
       'my subscriptions',
-      'Subscriptions · Repeating payments | 12.99 GBP | Netflix, every month, next about 5 Apr 2027',
+      'Subscriptions · Repeating payments | 12.99 GBP | Netflix · Every month, next about 5 Apr 2027',
     ],
     ["when's the dentist", 'Dentist check-up | Thu 18 Mar, 09:30 | In 3 days'],
     ['moms bday', "Mum's birthday | Fri 2 Apr | In 18 days · Every 2 April"],
@@ -79,6 +80,21 @@ describe('on one account', async () => {
     ['wifi pasword', 'Wi-Fi |  | Password: otter-42'],
     ['what do I weigh', 'Weight · Latest | 78.9 kg | Sun 14 Mar 2027'],
     ['weight lost this year', 'Weight · Change | -1.2 kg | 2027 so far'],
+    ['is my camping stuff ready', 'Camping list |  | Saved 15 Mar 2027 · Tent · Stove'],
+    ['did i get my tesco refund', 'Tesco · Refunds | 5.00 GBP | All time · Latest 5.00 GBP, 21 Feb 2027'],
+    ['did i get my aldi refund', 'Aldi · Refunds |  | All time · Nothing recorded'],
+    [
+      'how much have i put into savings',
+      'Transfers that mention “savings” | 250.00 GBP | All time · 1 transfer, on 26 Feb 2027',
+    ],
+    ['has netflix gone up', 'Netflix · Changes in the last year | Still 12.99 GBP | No change recorded'],
+    ['netflix a year', 'Netflix · Repeating payments | ≈ 155.88 GBP | A year, at 12.99 GBP every month'],
+    ['should i cancel netflix', 'Netflix · Average a month | 12.99 GBP | Mar 2026 to Feb 2027 · Over 2 months'],
+    ['aldi last month, feels like loads', 'Aldi | 50.00 GBP | February 2027'],
+    ['did i spend over 100 on groceries last month', 'Groceries | 105.00 GBP | February 2027 · After refunds'],
+    ['spending over christmas', 'Spending |  | 20 Dec to 31 Dec 2026 · Nothing recorded'],
+    ['aldi at easter', 'Aldi |  | 3 Apr to 6 Apr 2026 · Nothing recorded'],
+    ['aldi since black friday', 'Aldi | 50.00 GBP | Since 27 Nov 2026'],
     ['campi', 'Camping list |  | Saved 15 Mar 2027 · Tent · Stove'],
   ])('%s', async (text, row) => {
     expect((await rows(text))[0]).toBe(row)
@@ -115,6 +131,10 @@ describe('on one account', async () => {
     'what does an elephant weigh',
     'weight in stone',
     "when is dad's birthday",
+    "when is dad's dentist",
+    'how much did i save at tesco',
+    'how much did i pay northwind',
+    'groceries next month',
     'tell me a joke',
   ])('offers nothing for "%s"', async (text) => expect(await rows(text)).toEqual([]))
 
@@ -137,6 +157,25 @@ test('a row follows the records, and its screen shows the same figure', async ()
   expect(await rows('aldi in feb')).toEqual(['Aldi | 51.25 GBP | February 2027'])
   const { screen, results } = await tap('aldi in feb')
   expect(withResults(screen!, results)[0]!.coverage).toMatchObject({ total: 5125, currency: 'GBP' })
+})
+
+test('a rise in price, and the bills to come before payday', async () => {
+  const { rows, stores } = await openAccount()
+  for (const month of ['2026-08', '2026-09', '2026-10', '2026-11', '2026-12'])
+    await stores.records.save(month, paid('Vodafone', 'Bills', 2000, `${month}-28`))
+  for (const month of ['2027-01', '2027-02'])
+    await stores.records.save(month, paid('Vodafone', 'Bills', 2300, `${month}-28`))
+  for (const month of ['2026-12', '2027-01', '2027-02']) {
+    await stores.records.save(`pay ${month}`, paid('Acme', 'Pay', 300_000, `${month}-20`, { kind: 'income' }))
+    await stores.records.save(`gas ${month}`, paid('Octopus', 'Bills', 9000, `${month}-17`))
+    await stores.records.save(`rent ${month}`, paid('Oakwood', 'Housing', 80_000, `${month}-19`))
+  }
+  expect((await rows('has my phone bill gone up'))[0]).toBe(
+    'Vodafone · Changes in the last year | Now 23.00 GBP | Up from 20.00 GBP on 28 Jan 2027',
+  )
+  expect(await rows('what bills are still to come out before payday')).toEqual([
+    'Repeating payments | ≈ 890.00 GBP due | 15 Mar to 19 Mar 2027',
+  ])
 })
 
 test.each([
@@ -176,6 +215,8 @@ test.each([
   ['10-(4-1)', '10 − (4 − 1) = 7'],
   ['2^64', '2 ^ 64 = 18,446,744,073,709,551,616'],
   ['split 100 between 3', '100 ÷ 3 = ≈ 33.3333333333'],
+  ['15% tip on 84.50', '15% × 84.50 = ≈ 12.68'],
+  ...['555-1234', '1-800-555-1234', '2026-27', '15% + 80'].map((text) => [text, undefined]),
   ...['1/0', '12 +', '42', '2027-03-15', '£5 + €5', '1.2.3 + 1', '9^9^9', '10 % 3'].map((text) => [text, undefined]),
 ])('the sum %s', (text, sum) => {
   const answer = sumAnswer(text!, '.')

@@ -14,15 +14,11 @@ import { noRecords } from '../sharing/pickRecords'
 import { readsOfRecords, type Reads } from '../sharing/reads'
 import { unanswered } from '../turns/sender'
 import type { StoredTurn } from '../turns/turn'
-import { mostAnswers, type Finding, type QuickAnswer, type Unopened } from './answer'
+import type { QuickAnswer, Unopened } from './answer'
 import { sumAnswer } from './arithmetic'
-import { moneyAnswers } from './moneyAnswers'
+import { findAnswers } from './findAnswers'
 import { readNames, type Names } from './names'
-import { readQuestion } from './readQuestion'
-import { earlierAnswers, readScreens, savedAnswers, type Screens } from './screenAnswers'
-import { spellingsOf } from './spelling'
-import { trackerAnswers } from './trackerAnswers'
-import { writtenAnswers } from './writtenAnswers'
+import { readScreens, type Screens } from './screenAnswers'
 
 /** Answers made on the device while a question is typed. It is handed no relay, so it can call none. */
 export type QuickAnswers = {
@@ -35,25 +31,6 @@ export type QuickAnswers = {
 /** Anything longer is a message for the model. */
 const longestQuestion = 160
 const mostRemembered = 200
-
-async function answersTo(words: string[], finding: Finding, screens: Screens): Promise<QuickAnswer[]> {
-  const { has } = readQuestion(words, finding.today)
-  const trackers = await trackerAnswers(words, finding)
-  const written = [...(await writtenAnswers(words, finding)), ...(await savedAnswers(words, finding, screens))]
-  // "How often did I go to the gym" and "when is the dentist" are not about what those were paid.
-  const isAnswered =
-    !has('spend', 'purchase') &&
-    words.length > 1 &&
-    (trackers.length > 0 || (written.length > 0 && has('when', 'next') && !has('latest')))
-  const money = isAnswered ? [] : await moneyAnswers(words, finding)
-  const isMoneyFirst = has('spend', 'purchase', 'much', 'latest') || money.some(({ category }) => category)
-  const own = [...trackers, ...(isMoneyFirst ? [...money, ...written] : [...written, ...money])]
-  const earlier = await earlierAnswers(words, finding, screens)
-  const isRepeated = ({ label, figures }: QuickAnswer): boolean =>
-    earlier.some((each) => each.label === label && each.figures.join() === figures.join())
-  const others = own.filter((each) => !isRepeated(each)).slice(0, mostAnswers - earlier.length)
-  return own[0] && isRepeated(own[0]) ? [...earlier, ...others] : [...others, ...earlier]
-}
 
 /** For each name in a query, the filter that finds a record which bears it. */
 function bearersOf({ source, category, payee, match, except }: Query): RecordFilter[] {
@@ -70,13 +47,13 @@ function bearersOf({ source, category, payee, match, except }: Query): RecordFil
 async function readsOf(
   db: Db,
   screen: ScreenSpec,
-  { revision, ids = [] }: NonNullable<Unopened['from']>,
+  { revision, ids = [], hasTotals }: NonNullable<Unopened['from']>,
 ): Promise<Reads> {
   const query = screen.components[0] && queryOf(screen.components[0])
   const named = [...(await recordsById(db, ids)).values()]
   for (const filter of query ? bearersOf(query) : []) named.push(...(await listRecords(db, filter, { limit: 1 })))
   // The name of a budget or an account is private even where no record bears it.
-  const { records = { ids: [], asOf: '' } } = await readsOfRecords(db, named, query?.source === 'spending')
+  const { records = { ids: [], asOf: '' } } = await readsOfRecords(db, named, hasTotals ?? query?.source === 'spending')
   // If the records have changed since the row was made, its words may be those of one that is gone.
   return { records: { ...records, ...(revision !== (await recordsRevision(db)) && { hasUnknown: true }) } }
 }
@@ -130,11 +107,7 @@ export function createQuickAnswers({ stores, ports }: Pick<AskSources, 'stores' 
       return result
     }
 
-    for (const words of spellingsOf(text, [names.dictionary, screens.dictionary])) {
-      const answers = await answersTo(words, { names, today, read }, screens)
-      if (answers.length > 0) return answers
-    }
-    return []
+    return findAnswers(text, { names, today, read }, screens)
   }
 
   async function find(text: string, signal?: AbortSignal): Promise<QuickAnswer[]> {

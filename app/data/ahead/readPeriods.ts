@@ -1,6 +1,7 @@
 import { formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
 import { daysOf, unitAround, type TimeUnit } from '@va/contract/query/period'
 import { formatPeriod, namePeriod } from '../../format/time'
+import { holidays } from './lexicon'
 
 // A period here is as the shorthand writes it: `last-month`, `2027-03`, `2026-03-01..today` or `all`.
 
@@ -14,7 +15,7 @@ const seasons = ['spring', 'summer', 'autumn', 'winter']
 export const periodWords = [
   ...'month week year this last today yesterday tomorrow since past next'.split(' '),
   ...[months, weekdays, seasons, numbers].flat(),
-  ...'previous tonight fortnight christmas lately recently ever start beginning couple'.split(' '),
+  ...'previous tonight fortnight christmas easter halloween lately recently ever start beginning couple'.split(' '),
 ]
 
 /** `isAhead` takes a bare "Friday" or "March" for the one to come. */
@@ -77,6 +78,47 @@ function weekdayCalled(place: number, which: string | undefined, { today, isAhea
   return shiftDay(day, isAhead ? 7 * Number(day < today) : -7 * Number(day > today))
 }
 
+function holidayFrom(
+  first: string,
+  last: string,
+  said: string | undefined,
+  which: string | undefined,
+  clock: Clock,
+): string {
+  // From July on, "this Christmas" is the one to come.
+  const isThisYear = which === 'this' && clock.today.slice(5) >= '07'
+  const from = inYear(first, said ?? (isThisYear ? 'this year' : undefined), which, clock)
+  return `${from}..${Number(from.slice(0, 4)) + Number(last < first)}-${last}`
+}
+
+/** The days of the holidays that move, in a year from 1900 to 2099. */
+const movable: Record<string, (year: number) => [Day, Day]> = {
+  // From Good Friday to the Monday, around the Sunday after Gauss's full moon.
+  'easter(?: weekend)?'(year) {
+    const moon = (19 * (year % 19) + 24) % 30
+    const sunday = unitAround(shiftDay(`${year}-03-22`, moon - Number(moon >= 28)), 'week').to
+    return [shiftDay(sunday, -2), shiftDay(sunday, 1)]
+  },
+  'black friday'(year) {
+    const day = weekdayCalled(4, undefined, { today: `${year}-11-23`, isAhead: true })
+    return [day, day]
+  },
+}
+
+const holidayRules: Rule[] = [
+  ...holidays.map(([names, first, last = first]): Rule => [
+    `${side}(?:${names})${year}`,
+    ([which, said], clock) => holidayFrom(first, last, said, which, clock),
+  ]),
+  ...Object.entries(movable).map(([name, daysIn]): Rule => [
+    `${side}${name}${year}`,
+    ([which, said], clock) => {
+      const [start] = daysIn(Number(clock.today.slice(0, 4)))
+      return daysIn(Number(inYear(start.slice(5), said, which, clock).slice(0, 4))).join('..')
+    },
+  ]),
+]
+
 const rolling: Record<string, string> = { week: '7-days', fortnight: '14-days', month: '30-days', year: '365-days' }
 
 /** Longer phrases come before those that they hold. */
@@ -106,7 +148,8 @@ const rules: Rule[] = [
       return `${unitAround(today, 'month', first).from}..${unitAround(today, 'month', first + 2).to}`
     },
   ],
-  ['since (?:christmas|xmas)', (_, clock) => `${inYear('12-25', undefined, 'last', clock)}..today`],
+  ['since christmas', (_, clock) => `${inYear('12-25', undefined, 'last', clock)}..today`],
+  ...holidayRules,
   [
     `(last|past|previous|next) ${count} ${unit}s?`,
     ([which, n, name]) =>
@@ -133,6 +176,15 @@ const rules: Rule[] = [
     `(?<! a )${side}(${weekdays.join('|')})`,
     ([which, name = ''], clock) => weekdayCalled(weekdays.indexOf(name), which, clock),
   ],
+  [
+    'on the (\\d\\d?)(?:st|nd|rd|th)(?= $)',
+    ([number], { today, isAhead }) => {
+      const gap = Math.sign(Number(today.slice(8)) - Number(number))
+      const day =
+        unitAround(today, 'month', isAhead ? Math.max(gap, 0) : Math.min(gap, 0)).from.slice(0, 8) + padded(number)
+      return isDay(day) ? day : undefined
+    },
+  ],
   ['todays?|tonight', () => 'today'],
   ['(yesterday|tomorrow)s?', ([name]) => name],
   ['lately|recently', () => 'last-30-days'],
@@ -154,7 +206,10 @@ export function readPeriods(words: string[], today: Day, isAhead = false): { wor
     })
 
   function span(first = '', last = ''): string {
-    const [{ from = '' }, { to = '' }] = [daysOf(first, today), daysOf(last, today)]
+    const [{ from: start = '' }, { to = '' }] = [daysOf(first, today), daysOf(last, today)]
+    // The December of "December to February" is the one before that February.
+    const isTooLate = start > to && isDay(to) && first.includes('-01..')
+    const from = isTooLate ? inYear(start.slice(5), undefined, 'last', { today: to, isAhead }) : start
     return isDay(from) && isDay(to) && from <= to ? mark(`${from}..${last === 'today' ? last : to}`) : ' since'
   }
   text = text

@@ -55,13 +55,16 @@ function inContext(phrase: Phrase, earlier: Phrase[]): Phrase {
     : phrase
 }
 
-/** Parts the words into periods, cues and, given the ledger's names, subjects. No word is dropped. */
+/**
+ * Parts the words into periods, cues and, given the ledger's names, subjects. No word is dropped.
+ * `isTimeless` leaves the "Christmas" of "Christmas list" a word.
+ */
 export function readQuestion(
   typed: string[],
   today: Day,
-  { subjects, isAhead }: { subjects?: Names['subjects']; isAhead?: boolean } = {},
+  { subjects, isAhead, isTimeless }: { subjects?: Names['subjects']; isAhead?: boolean; isTimeless?: boolean } = {},
 ): Reading {
-  const { words, periods: said } = readPeriods(typed, today, isAhead)
+  const { words, periods: said } = isTimeless ? { words: typed, periods: [] } : readPeriods(typed, today, isAhead)
   const phrases: Phrase[] = []
   for (let at = 0; at < words.length; at += phrases.at(-1)?.words.length ?? 1)
     phrases.push(inContext(phraseAt(words, at, subjects), phrases))

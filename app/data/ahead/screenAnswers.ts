@@ -11,7 +11,8 @@ import { indexSaved } from '../screens/findSaved'
 import { savedScreens, screens } from '../screens/screens'
 import { turns } from '../turns/turn'
 import { dotted, type Finding, type QuickAnswer } from './answer'
-import { answerMoney, describeFilter } from './moneyAnswers'
+import { describeFilter } from './describeMoney'
+import { answerMoney } from './moneyAnswers'
 import { worded, type Worded } from './names'
 import { readQuestion } from './readQuestion'
 import type { Dictionary } from './spelling'
@@ -69,9 +70,11 @@ export async function savedAnswers(
   words: string[],
   { read, today }: Finding,
   { saved }: Screens,
+  isLoose = false,
 ): Promise<QuickAnswer[]> {
   const answers: QuickAnswer[] = []
-  for (const each of bestNamed(withWordInTitle(saved, words), readQuestion(words, today)).slice(0, 2)) {
+  const reading = readQuestion(words, today, { isTimeless: isLoose })
+  for (const each of bestNamed(withWordInTitle(saved, words), reading, isLoose).slice(0, 2)) {
     const components = await read(['screen', each.id], (db) => readComponents(db, each.id))
     const text = components
       .filter((component) => !queryOf(component))

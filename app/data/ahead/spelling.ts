@@ -1,7 +1,16 @@
 import distance from 'damerau-levenshtein'
 import { fold } from '../../format/words'
 import { phrasesIn } from '../payees/phrases'
-import { categoryPhrases, cuePhrases, currencyPhrases, sameThings, topics } from './lexicon'
+import {
+  categoryPhrases,
+  cuePhrases,
+  currencyPhrases,
+  judgements,
+  looseWords,
+  remarkOpeners,
+  sameThings,
+  topics,
+} from './lexicon'
 import { periodWords } from './readPeriods'
 
 /** A number with its marks, a word, or any sign that may carry meaning, such as the minus of "spending -rent". */
@@ -25,6 +34,7 @@ const shortForms = new Map(
     mch: 'much',
     whn: 'when',
     fall: 'autumn',
+    xmas: 'christmas',
   }),
 )
 
@@ -41,7 +51,13 @@ export const tokensOf = (text: string): string[] =>
 export type Rewording = [said: RegExp, meant: string]
 
 export const reworded = (words: string[], all: Rewording[]): string[] =>
-  all.reduce((text, [said, meant]) => text.replace(said, meant), words.join(' ')).split(' ')
+  all
+    .reduce((text, [said, meant]) => text.replace(said, meant), words.join(' '))
+    .trim()
+    .split(/ +/)
+
+/** Finds any phrase of a list among words that are joined by spaces. */
+export const anyOf = (list: string): RegExp => new RegExp(`\\b(?:${phrasesIn(list).join('|')})\\b`)
 
 export const singular = (word: string): string =>
   word.length > 3 && word.endsWith('s')
@@ -66,6 +82,7 @@ const wordsIn = (...lists: string[]): string[] => lists.join(' ').split(/[\s,]+/
 const grammar = addWords(new Map(), [
   ...periodWords,
   ...wordsIn(cuePhrases.spend, cuePhrases.budget, ...Object.values(cuePhrases)),
+  ...wordsIn(looseWords, remarkOpeners, ...judgements.map(([phrases]) => phrases)),
 ])
 const subjects = addWords(
   new Map(),

@@ -5,6 +5,7 @@ import { formatMeasure, unitKey } from '../../format/measure'
 import { formatCount } from '../../format/numbers'
 import { readTracker } from '../query/readTracker'
 import { dotted, nothingRecorded, type Finding, type QuickAnswer } from './answer'
+import { trackerCues } from './lexicon'
 import type { Tracker } from './names'
 import { describePeriod } from './readPeriods'
 import { isUnread, readQuestion, type Reading } from './readQuestion'
@@ -13,12 +14,12 @@ import { meaningOf, reworded, type Rewording } from './spelling'
 const labels = {
   latest: 'Latest',
   total: 'Total',
-  average: 'Average entry',
-  highest: 'Highest entry',
-  lowest: 'Lowest entry',
+  average: 'Average',
+  highest: 'Highest',
+  lowest: 'Lowest',
   change: 'Change',
   days: 'Days logged',
-  entries: 'Times logged',
+  entries: 'Logged',
   streak: 'Current streak',
   longest: 'Longest streak',
 }
@@ -33,7 +34,8 @@ const rewordings: Rewording[] = [
   [/last nights?|this morning/, 'latest'],
   [/\b(how long|how well|distance|intake)\b/, 'much'],
   [/\benough\b/, 'average'],
-  [/\b(better|worse|put on)\b/, 'change'],
+  [/\b(better|worse|put on|lighter|heavier)\b/, 'change'],
+  [/^(?:hows|how (?:has|is)) my (\w+)(?: been| going)*$/, '$1 trend'],
   [/\bstep count\b/, 'steps'],
   [/\b((?:best|worst|highest|lowest|biggest|longest)(?: \w+)?) (?:day|night)s?\b/, '$1'],
   // The day's own figure tells whether a target was met.
@@ -51,11 +53,29 @@ function measuresOf({ has, periods }: Reading, { unit, inTitle }: Tracker, names
   if (has('average', 'perDay') && !isOneDay && !has('latest')) return ['average']
   if (has('latest', 'when')) return ['latest']
   if (has('change', 'compare', 'byMonth')) return adds || periods.length > 1 ? ['average'] : ['change', 'latest']
-  if (has('total')) return adds ? ['total'] : ['entries']
+  // Nobody counts a month's sleep in hours.
+  const sums: Measure[] = inTitle.includes('sleep') && !isOneDay ? ['average'] : ['total', 'average']
+  if (has('total')) return adds ? sums.slice(0, 1) : [unit ? 'latest' : 'entries']
   if (periods.length === 0) return adds && has('usually') ? ['average', 'latest'] : ['latest']
   if (!adds) return unit ? ['latest', 'change'] : ['entries', 'average']
-  if (isOneDay) return ['total']
-  return unitKey(unit ?? '') === 'h' ? ['average', 'total'] : ['total', 'average']
+  return isOneDay ? ['total'] : sums
+}
+
+/** As people say it: `8,672 steps`, `80.6 kg`, `7 h 4 min`. */
+function formatAverage(value: number, unit?: string): string {
+  if (unitKey(unit) === 'h' && value > 0) {
+    const minutes = Math.round(60 * value)
+    return `${Math.floor(minutes / 60)} h ${minutes % 60} min`.replace(/^0 h | 0 min$/, '')
+  }
+  const maximumFractionDigits = value >= 1000 ? 0 : value >= 10 ? 1 : 7
+  return formatMeasure({ value: value.toLocaleString('en-US', { maximumFractionDigits }), unit })
+}
+
+/** With several entries a day, an average or a highest is that of the entries, and not of the days. */
+function describeEntries(measure: Measure, { days }: Tracked, count = 0): string | false {
+  if (count > days && ['average', 'highest', 'lowest'].includes(measure))
+    return `Of ${formatCount(count)} single entries`
+  return measure === 'average' && `Over ${formatCount(days, 'day')} logged`
 }
 
 function figureOf(measure: Measure, tracked: Tracked, count: number): string | undefined {
@@ -64,6 +84,7 @@ function figureOf(measure: Measure, tracked: Tracked, count: number): string | u
   if (measure === 'entries') return formatCount(count, 'time')
   if (measure === 'days' || measure === 'streak' || measure === 'longest') return formatCount(tracked[measure], 'day')
   if (!figures || (measure === 'change' && count < 2)) return undefined
+  if (measure === 'average') return formatAverage(Number(figures.average), latest.unit)
   return `${measure === 'change' && Number(figures.change) > 0 ? '+' : ''}${formatMeasure({ value: figures[measure], unit: latest.unit })}`
 }
 
@@ -79,27 +100,8 @@ async function answerTracker(
     words.filter((word) => !inTitle.includes(meaningOf(word)) && !isUnit(word)).concat('my'),
     today,
   )
-  const isUnderstood = reading.hasOnly(
-    'much',
-    'many',
-    'count',
-    'total',
-    'average',
-    'perDay',
-    'largest',
-    'most',
-    'lowest',
-    'latest',
-    'when',
-    'change',
-    'compare',
-    'and',
-    'byMonth',
-    'streak',
-    'days',
-  )
   if (
-    !isUnderstood ||
+    !reading.hasOnly(...trackerCues) ||
     reading.phrases.some((each) => isUnread(each) && !['reading', 'entry', 'session'].includes(each.words.join()))
   )
     return []
@@ -107,7 +109,9 @@ async function answerTracker(
   const answers: QuickAnswer[] = []
   const measures = measuresOf(reading, tracker, words.some(isUnit))
   const isTrend = reading.periods.length === 0 && (measures[0] === 'change' || measures[0] === 'average')
-  const periods = isTrend ? ['last-30-days', 'all'] : reading.periods.length > 0 ? reading.periods : ['all']
+  const said = reading.periods.length > 0 ? reading.periods : ['all']
+  // "Less than in the summer" leaves the present unsaid.
+  const periods = isTrend || (said.length === 1 && words.includes('than')) ? ['last-30-days', ...said] : said
   for (const period of periods)
     for (const measure of periods.length > 1 ? measures.slice(0, 1) : measures) {
       const isOfDays = ['streak', 'longest', 'days', 'entries'].includes(measure)
@@ -121,7 +125,7 @@ async function answerTracker(
       const figures = parts.flatMap(
         ({ tracked, count }) => (tracked && count && figureOf(measure, tracked, count)) || [],
       )
-      const [{ gap, tracked } = {}] = parts
+      const [{ gap, tracked, count } = {}] = parts
       if (!tracked || (figures.length === 0 && (!gap || measure !== measures[0]))) continue
       const last = formatDay(tracked.latest.day, 'EEE d MMM y')
       const show = query.show ?? (measure === 'total' || measure === 'average' ? measure : undefined)
@@ -130,7 +134,7 @@ async function answerTracker(
         label: dotted(title, !gap && labels[measure]),
         detail: dotted(
           (period !== 'all' || (measure !== 'latest' && measure !== 'streak')) && describePeriod(period, today),
-          gap ? nothingRecorded : measure === 'latest' && last,
+          gap ? nothingRecorded : measure === 'latest' ? last : describeEntries(measure, tracked, count),
         ),
         figures,
         opens: { title, ui: [{ tracker: title, when: period, show }], from: { revision: names.revision } },
@@ -147,7 +151,7 @@ export async function trackerAnswers(typed: string[], finding: Finding): Promise
     .join(' ')
     .replace(/\b(blood pressure|bp)\b/, 'my')
     .split(' ')
-  const meanings = typed.map(meaningOf)
+  const meanings = reworded(typed, [[/\b(?:lightest|heaviest|lighter|heavier)\b/, 'weight']]).map(meaningOf)
   const share = ({ inTitle }: Tracker): number =>
     inTitle.filter((word) => meanings.includes(word)).length ** 2 / inTitle.length
   const best = Math.max(Number.MIN_VALUE, ...trackers.map((each) => share(each) || 0))

@@ -5,31 +5,16 @@ import { truncate } from '@va/contract/text'
 import { formatCount } from '../../format/numbers'
 import { describeRepeat } from '../../format/time'
 import { wordsOf } from '../../format/words'
+import { phrasesIn } from '../payees/phrases'
 import { runQuery } from '../query/runQuery'
 import { dotted, mostAnswers, nothingRecorded, type Finding, type QuickAnswer } from './answer'
-import type { Cue } from './lexicon'
+import { looseWords, relations, type Cue } from './lexicon'
 import type { Worded, Written } from './names'
 import { describePeriod } from './readPeriods'
-import { isFiller, isUnread, readQuestion, type Reading } from './readQuestion'
-import { meaningOf, reworded, tokensOf } from './spelling'
+import { isFiller, isUnread, readQuestion, type Phrase, type Reading } from './readQuestion'
+import { meaningOf, reworded, tokensOf, type Rewording } from './spelling'
 
-/** Words that people put beside a name, and that the thing itself need not hold. */
-const looseWords = [
-  'number',
-  'detail',
-  'info',
-  'date',
-  'time',
-  'day',
-  'night',
-  'name',
-  'recipe',
-  'should',
-  'long',
-  'make',
-  'idea',
-  'trip',
-]
+const [loose, people] = [phrasesIn(looseWords), phrasesIn(relations)]
 /** A plan or note that lacks these words is not what was asked for. */
 const binding: (Cue | undefined)[] = [
   'unsupported',
@@ -44,19 +29,39 @@ const binding: (Cue | undefined)[] = [
 
 export const tellingWords = (words: string[]): string[] => words.filter((word) => !isFiller(word)).map(meaningOf)
 
-/** Those that the words name best. One must hold them all, or else have most of them with one in its title. */
-export function bestNamed<Item extends Worded>(items: Item[], { phrases, has }: Reading): Item[] {
+const mayOwn = (phrase: Phrase): boolean =>
+  isUnread(phrase) && phrase.words.some((word) => word.endsWith('s') || people.includes(meaningOf(word)))
+
+/** "Dad's birthday" is not Mum's, nor "Ella's passport" the user's own. A pet goes by its name or by its sort. */
+const isAnothers = ({ inTitle, inText }: Worded, phrases: Reading['phrases']): boolean =>
+  phrases.some((phrase, i) => {
+    const [word = '', next = ''] = [phrase.words[0], phrases[i + 1]?.words[0]]
+    return mayOwn(phrase) && next !== 'vet' && !inText.has(meaningOf(word)) && inTitle.includes(meaningOf(next))
+  })
+
+/**
+ * Those that the words name best. One must hold them all, or else have most of them with one in its title.
+ * With `isLoose`, one telling word of its title is enough.
+ */
+export function bestNamed<Item extends Worded>(items: Item[], { phrases, has }: Reading, isLoose = false): Item[] {
   const meanings = (some: Reading['phrases']): string[] => some.flatMap(({ words }) => tellingWords(words))
-  const firm = (some: Reading['phrases']): string[] => meanings(some).filter((word) => !looseWords.includes(word))
+  const firm = (some: Reading['phrases']): string[] => meanings(some).filter((word) => !loose.includes(word))
   const [all, sought, needed] = [
     meanings(phrases),
     firm(phrases.filter(isUnread)),
     firm(phrases.filter(({ cue }) => binding.includes(cue))),
   ]
-  const scores = items.map(({ inTitle, inText }) => {
+  // "Ella's birthday" does not name all that is Ella's.
+  const things = firm(
+    phrases.filter((each, i) => isUnread(each) && !(mayOwn(each) && phrases.slice(i + 1, i + 2).some(isUnread))),
+  )
+  const scores = items.map((item) => {
+    const { inTitle, inText } = item
     const held = sought.filter((word) => inText.has(word)).length
     const titled = all.filter((word) => inTitle.includes(word)).length
-    if (held + titled === 0 || !needed.every((word) => inText.has(word))) return 0
+    if (held + titled === 0 || isAnothers(item, phrases)) return 0
+    if (isLoose) return things.some((word) => /\p{L}/u.test(word) && inTitle.includes(word)) ? 2 * held + titled : 0
+    if (!needed.every((word) => inText.has(word))) return 0
     const isWholeTitle = inTitle.every((word) => isFiller(word) || all.includes(word))
     const isNamed =
       (held === sought.length && /\p{L}/u.test(sought.join())) ||
@@ -131,19 +136,28 @@ async function listAnswer(reading: Reading, { read, today }: Finding): Promise<Q
   ]
 }
 
+const rewordings: Rewording[] = [
+  [/need to buy/, 'shopping list'],
+  [/ no$/, ' number'],
+  // The row has the whole day, and names it.
+  [/(day|tomorrow) (?:morning|afternoon|evening|night)\b/, '$1'],
+]
+
 /** The plans and notes that the words name: what is to come from the soonest, then notes, then what is past. */
-export async function writtenAnswers(words: string[], finding: Finding): Promise<QuickAnswer[]> {
+export async function writtenAnswers(words: string[], finding: Finding, isLoose = false): Promise<QuickAnswer[]> {
   const { today, names } = finding
   if (names.written.length === 0) return []
   const looksBack = words.some((word) => ['last', 'was', 'did'].includes(word))
-  const reading = readQuestion(reworded(words, [[/need to buy/, 'shopping list']]), today, {
+  const reading = readQuestion(reworded(words, rewordings), today, {
     isAhead: !looksBack,
+    isTimeless: isLoose,
   })
   const { from, to } = daysOf(reading.periods[0] ?? 'all', today)
   const named = ['plan', 'note'].flatMap((kind) =>
     bestNamed(
       names.written.filter((each) => each.kind === kind),
       reading,
+      isLoose,
     ),
   )
   const titled = withWordInTitle(named, words)
@@ -157,6 +171,6 @@ export async function writtenAnswers(words: string[], finding: Finding): Promise
   const [ahead, past] = [plans.filter(({ day }) => day >= today), plans.filter(({ day }) => day < today).reverse()]
   const dated = looksBack ? [...past, ...ahead] : ahead.length > 0 ? ahead : past
   const found = reading.has('when', 'next', 'plans') ? [...dated, ...notes] : [...notes, ...dated]
-  if (found.length === 0) return listAnswer(reading, finding)
+  if (found.length === 0 && !isLoose) return listAnswer(reading, finding)
   return found.slice(0, mostAnswers).map(({ record, day }) => rowOf(record, day, words, finding))
 }

@@ -44,6 +44,11 @@ function looksAnnual({ last, currency, payeeKey }: Found, all: Found[], knownUnt
   return last.amount >= 4 * usual && dayNumber(knownUntil) - last.day >= quietDays && !appStores.includes(payeeKey)
 }
 
+function hasThreeAlike(amounts: string[]): boolean {
+  const counts = new Map<string, number>()
+  return amounts.some((amount) => counts.set(amount, (counts.get(amount) ?? 0) + 1).get(amount) === 3)
+}
+
 async function readSeries(db: Db, kind: string, where: SQL, since: number): Promise<Found[]> {
   // With `max`, SQLite takes the category from the latest payment. Three flat texts cross far faster than rows.
   const payees = await readJson<[string, string, string, string, string, string]>(
@@ -60,7 +65,7 @@ async function readSeries(db: Db, kind: string, where: SQL, since: number): Prom
     const isBilled = kind === 'income' || billed.includes(category)
     const leaning: Leaning = isBilled ? 'billed' : habitual.includes(category) ? 'habitual' : 'neither'
     // A habit counts only at a fixed price, which rules most shops out at once.
-    if (leaning === 'habitual' && new Set(amounts).size === amounts.length) return []
+    if (leaning === 'habitual' && !hasThreeAlike(amounts)) return []
     const payments = dates.map((date, i) => ({
       seq: Number(seqs[i]),
       day: dayNumber(date),

@@ -1,5 +1,6 @@
 import Activity from 'lucide-react-native/icons/activity'
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left'
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Clock from 'lucide-react-native/icons/clock'
@@ -25,6 +26,7 @@ const emblems: Record<QuickAnswer['kind'], Emblem> = {
   income: [ArrowDownLeft, 'green'],
   budget: [Gauge, 'teal'],
   recurring: [Repeat, 'purple'],
+  transfer: [ArrowLeftRight, 'grey'],
   tracker: [Activity, 'pink'],
   plan: [CalendarDays, 'red'],
   note: [StickyNote, 'gold'],
