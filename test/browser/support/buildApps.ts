@@ -5,7 +5,7 @@ import { webRoots } from './webRoots'
 
 const commands = {
   app: ['run', 'build', '--workspace', 'app', '--', '--uncompressed'],
-  dev: ['exec', '--workspace', 'dev', '--', 'expo', 'export', '--platform', 'web', '--no-minify'],
+  dev: ['exec', '--workspace', 'dev', '--', 'expo', 'export', '--platform', 'web'],
 }
 
 /** The dev build has PostHog and map tiles on the page's own origin, where a test that wants them routes them. */
@@ -20,7 +20,7 @@ for (const [name, command] of Object.entries(commands)) {
   if (wanted.length > 0 && !wanted.includes(name)) continue
   rmSync(webRoots[name], { recursive: true, force: true })
   execFileSync('npm', [...command, '--output-dir', webRoots[name]], {
-    env: expoEnvironment(name === 'dev' ? services : {}),
+    env: expoEnvironment(name === 'dev' ? { ...services, REUSE_APP_BUILD: '1' } : {}),
     stdio: ['ignore', 'pipe', 'inherit'],
     encoding: 'utf8',
   })
