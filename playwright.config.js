@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test'
 import { availableParallelism } from 'node:os'
-import { chromium } from './test/support/chromium'
+import { thriftyChromium } from './test/support/chromium'
 
 export default defineConfig({
   testDir: 'test',
@@ -12,7 +12,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: chromium,
+    launchOptions: thriftyChromium,
     viewport: { width: 412, height: 892 },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
