@@ -20,7 +20,7 @@ export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd')
 /** Local midnight at the start of the day. */
 export const startOf = (day: Day): Date => parseISO(day)
 
-const dayMs = 86_400_000
+export const dayMs = 86_400_000
 
 /** Days since 1970, for arithmetic on thousands of them. */
 export const dayNumber = (day: Day): number =>

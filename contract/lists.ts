@@ -15,3 +15,25 @@ export function mapAll<Item, Result>(items: Item[], map: (item: Item) => Result 
   }
   return results
 }
+
+/** Node 20 has no `Map.groupBy`. */
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>()
+  for (const item of items) {
+    const key = keyOf(item)
+    if (!groups.get(key)?.push(item)) groups.set(key, [item])
+  }
+  return groups
+}
+
+export const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0)
+
+/** The greatest size to which the largest can be cut so that all fit. Whatever is smaller stays whole. */
+export function levelFor(sizes: number[], room: number): number {
+  for (const [index, size] of [...sizes].sort((a, b) => a - b).entries()) {
+    const level = room / (sizes.length - index)
+    if (size > level) return level
+    room -= size
+  }
+  return Infinity
+}

@@ -7,6 +7,8 @@ export const withoutNoise = (x: number): number => Number(x.toPrecision(15))
 export const round = (x: number, places = 0): number =>
   (Math.sign(x) * Math.round(withoutNoise(Math.abs(x) * 10 ** places))) / 10 ** places
 
+export const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value))
+
 const figures = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 15 })
 
 const isCurrencySign = (unit: string): boolean => /^[$€£₹¥₩]$/.test(unit)

@@ -16,6 +16,8 @@ export function truncate(text: string, most: number): string {
   return `${kept.trimEnd()}…`
 }
 
+export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1)
+
 /** Leaves out the lines that are absent or empty. */
 export const joinLines = (...lines: (string | undefined)[]): string => lines.filter(Boolean).join('\n')
 

@@ -67,21 +67,8 @@ export type RelayOptions = RelayPorts &
 
 /** The whole relay, ready to listen. Its database must be migrated. */
 export async function createRelay(options: RelayOptions): Promise<FastifyInstance> {
-  const {
-    postgres,
-    mail,
-    apple,
-    primary,
-    alternate,
-    search,
-    forecast,
-    runCode,
-    extractText,
-    fetchPage,
-    films,
-    metrics,
-  } = options
-  const { publicUrl, sessionSecret, signUp, limits, webRoot, phoneApp, onClosed } = options
+  const { postgres, mail, apple, metrics, publicUrl, sessionSecret, signUp, limits, webRoot, phoneApp } = options
+  const { primary, alternate, search, forecast, runCode, extractText, fetchPage, films } = options
   const app = await createServer(options, metrics?.request)
   const db = database(postgres)
   const keys = deriveKeys(sessionSecret)
@@ -92,7 +79,7 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
   const observer = metrics?.answer
 
   // Close hooks run in reverse order.
-  if (onClosed) app.addHook('onClose', onClosed)
+  if (options.onClosed) app.addHook('onClose', options.onClosed)
   app.register(async (api) => {
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'))
     api.get('/v1/about', async () => about)
@@ -105,18 +92,8 @@ export async function createRelay(options: RelayOptions): Promise<FastifyInstanc
     const device = deviceAnswers(api, { db, hash: keys.hash, identify })
     const openTurn = turnRoutes(api, { db, hash: keys.hash, identify })
     api.register(async (signedIn) => {
-      const ports = {
-        primary,
-        alternate,
-        search,
-        forecast,
-        runCode,
-        extractText,
-        fetchPage,
-        device,
-        films,
-        pictureShelf,
-      }
+      const tools = { search, forecast, runCode, extractText, fetchPage, device }
+      const ports = { primary, alternate, films, pictureShelf, ...tools }
       const { admit: openBudget, callerOf } = admitAsks(signedIn, { db, identify, hash: keys.hash, limits })
       signedIn.register(askRoutes, { ...ports, times: limits, callerOf, openTurn, openBudget, observer })
     })

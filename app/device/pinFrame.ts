@@ -1,4 +1,5 @@
 import type { Pin } from '@va/contract/kit/map'
+import { clamp } from '@va/contract/numbers'
 import { geoBounds } from 'd3-geo'
 
 export type Frame = { latitude: number; longitude: number; latitudeDelta: number; longitudeDelta: number }
@@ -8,8 +9,6 @@ const margin = 1.5
 const smallestDegrees = 0.01
 /** Web Mercator ends here, and iOS crashes on a region that passes a pole or is wider than the globe. */
 const edge = { latitude: 85, width: 359 }
-
-const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(value, least), most)
 
 /** The part of the world that shows every pin, the short way round. */
 export function pinFrame(pins: Pin[]): Frame {

@@ -18,9 +18,6 @@ export function Field({ label, error, hint, trailing, style, ...input }: Props):
   const colors = useColors()
   const noteId = useId()
   const note = error ?? hint
-  useEffect(() => {
-    if (error) announce(error)
-  }, [error])
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="secondary" strong tone="muted">
@@ -43,18 +40,22 @@ export function Field({ label, error, hint, trailing, style, ...input }: Props):
         />
         {trailing}
       </View>
-      {note ? (
-        <Text
-          key={note}
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          variant="footnote"
-          tone={error ? 'danger' : 'muted'}
-        >
-          {note}
-        </Text>
-      ) : null}
+      <FieldNote id={noteId} error={error} hint={hint} />
     </View>
+  )
+}
+
+/** What stands under an input: its error, which is also spoken, or else its hint. */
+export function FieldNote({ id, error, hint }: Pick<Props, 'id' | 'error' | 'hint'>): ReactElement | null {
+  const note = error ?? hint
+  useEffect(() => {
+    if (error) announce(error)
+  }, [error])
+  if (!note) return null
+  return (
+    <Text key={note} id={id} role={error ? 'alert' : undefined} variant="footnote" tone={error ? 'danger' : 'muted'}>
+      {note}
+    </Text>
   )
 }
 

@@ -1,4 +1,5 @@
 import { isFields } from '../json'
+import { levelFor } from '../lists'
 import { truncate } from '../text'
 import type { KitComponent, ScreenSpec } from './spec'
 
@@ -28,12 +29,7 @@ function cutComponent(component: KitComponent, room: number): KitComponent {
 /** Shortens a screen's largest components until its props take about `room` characters, and names them. */
 export function cutToFit(screen: ScreenSpec, room: number): { screen: ScreenSpec; cut: string[] } {
   const sizes = new Map(screen.components.map((component) => [component, sizeOf(component.props)]))
-  let share = Infinity
-  for (const [i, size] of [...sizes.values()].sort((a, b) => a - b).entries()) {
-    share = room / (sizes.size - i)
-    if (size > share) break
-    room -= size
-  }
+  const share = levelFor([...sizes.values()], room)
   const long = screen.components.filter((component) => (sizes.get(component) ?? 0) > share)
   const components = screen.components.map((each) => (long.includes(each) ? cutComponent(each, share) : each))
   return { screen: { ...screen, components }, cut: long.map(({ id }) => id) }

@@ -1,3 +1,4 @@
+import { levelFor, sum } from '@va/contract/lists'
 import type { FastifyRequest } from 'fastify'
 import { setTimeout as sleep } from 'node:timers/promises'
 import PQueue from 'p-queue'
@@ -8,7 +9,6 @@ import {
   lengthOf,
   slices,
   smallBytes,
-  sum,
   tokensIn,
   usualBytesPerToken,
   type Slice,
@@ -43,16 +43,6 @@ function cutMiddle(counted: Slice[], room: number): Slice[] {
   const tail = fitting([...counted].reverse(), (room - cutMarkTokens) / 2).reverse()
   const head = fitting(counted, room - cutMarkTokens - tokensIn(tail))
   return [...head, { text: cutMark, tokens: cutMarkTokens }, ...tail]
-}
-
-/** The greatest size to which the largest can be cut so that all fit. Whatever is smaller stays whole. */
-function levelFor(sizes: number[], room: number): number {
-  for (const [index, size] of [...sizes].sort((a, b) => a - b).entries()) {
-    const level = room / (sizes.length - index)
-    if (size > level) return level
-    room -= size
-  }
-  return Infinity
 }
 
 const textsOf = (message: Message): string[] =>

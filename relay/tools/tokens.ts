@@ -1,3 +1,4 @@
+import { sum } from '@va/contract/lists'
 import { createRequire } from 'node:module'
 import { lazyThread } from './lazyThread'
 
@@ -12,8 +13,6 @@ export const estimateTokens = (text: string): number => Math.ceil(Buffer.byteLen
 /** Text is counted and cut in slices, since the tokenizer's time grows faster than a word's length. */
 export const slices = /.{1,400}/gsu
 export type Slice = { text: string; tokens: number }
-
-export const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0)
 export const lengthOf = (counted: Slice[]): number => sum(counted.map(({ text }) => text.length))
 export const tokensIn = (counted: Slice[]): number => sum(counted.map(({ tokens }) => tokens))
 

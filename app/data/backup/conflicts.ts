@@ -1,5 +1,6 @@
 import { parseJson } from '@va/contract/json'
 import { formatAmount } from '@va/contract/money'
+import { capitalised } from '@va/contract/text'
 import { type } from 'arktype'
 import { eq } from 'drizzle-orm'
 import { formatMeasure } from '../../format/measure'
@@ -26,7 +27,6 @@ const fieldNames: Record<string, string> = {
   accountId: 'account',
   homeTown: 'home town',
 }
-const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1)
 
 const ifValid = <Item>(checked: Item | type.errors, option: (item: Item) => Option): Option | undefined =>
   checked instanceof type.errors ? undefined : option(checked)

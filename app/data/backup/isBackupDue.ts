@@ -1,3 +1,4 @@
+import { dayMs } from '@va/contract/day'
 import { sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { recordsRevision } from '../ledger/records'
@@ -13,6 +14,6 @@ export async function isBackupDue(db: Db, note: BackupNote | undefined, now: Dat
   if (!first) return false
   // A note from a clock that was far ahead must not silence this for good.
   const elapsed = note ? Math.abs(+now - Date.parse(note.at)) : +now - Date.parse(first[0])
-  const isTime = elapsed >= (note ? days.between : days.untilFirst) * 86_400_000
+  const isTime = elapsed >= (note ? days.between : days.untilFirst) * dayMs
   return isTime && note?.revision !== (await recordsRevision(db))
 }

@@ -1,4 +1,4 @@
-import { dayOf, shiftDay, startOf, type Day, type DayRange } from '@va/contract/day'
+import { dayMs, dayOf, shiftDay, startOf, type Day, type DayRange } from '@va/contract/day'
 import type { AgendaItem } from '@va/contract/kit/agenda'
 import { truncate } from '@va/contract/text'
 import { formatISO } from 'date-fns/formatISO'
@@ -29,7 +29,6 @@ export async function connectCalendar({
   return 'connected'
 }
 
-const dayMs = 86_400_000
 const longestText = 300
 
 const utcDayOf = (moment: Date): Day => moment.toISOString().slice(0, 10)

@@ -1,4 +1,5 @@
-import { dayNumber, groupBy } from '../ledger/sameRow'
+import { dayNumber } from '@va/contract/day'
+import { groupBy } from '@va/contract/lists'
 import type { UserRecord } from '../ledger/userRecord'
 
 // How often a party's rows come, and how large they are.

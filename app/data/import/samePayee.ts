@@ -1,10 +1,10 @@
+import { groupBy } from '@va/contract/lists'
 import { sql } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { inSlices } from '../files/files'
 import type { Change } from '../ledger/changes'
 import { among, recordsWhere } from '../ledger/records'
 import { withRules, type Rules } from '../ledger/rules'
-import { groupBy } from '../ledger/sameRow'
 import { payeeOf, type UserRecord } from '../ledger/userRecord'
 import { payeeKey } from '../payees/payees'
 

@@ -1,4 +1,5 @@
-import type { Day, DayRange } from '@va/contract/day'
+import { dayNumber, type Day, type DayRange } from '@va/contract/day'
+import { groupBy } from '@va/contract/lists'
 import { isUnspaced, wordsOf } from '../../format/words'
 import { inSlices } from '../files/files'
 import { payeeKey } from '../payees/payees'
@@ -11,8 +12,6 @@ export type Pairs = Map<UserRecord, UserRecord>
 export const bookingDays = 4
 const clearingDays = 10
 
-export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000
-
 export function periodOf(list: { date: Day }[]): DayRange | undefined {
   const days = [...new Set(list.map(({ date }) => date))].sort()
   const [from, to] = [days[0], days.at(-1)]
@@ -20,15 +19,6 @@ export function periodOf(list: { date: Day }[]): DayRange | undefined {
 }
 
 export const isWithin = (day: Day, period?: DayRange): boolean => !!period && period.from <= day && day <= period.to
-
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>()
-  for (const item of items) {
-    const key = keyOf(item)
-    if (!groups.get(key)?.push(item)) groups.set(key, [item])
-  }
-  return groups
-}
 
 export const sumKey = ({ amount, currency }: UserRecord): string => `${amount}${currency}`
 

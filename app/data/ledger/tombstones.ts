@@ -1,11 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2'
 import { bytesToHex } from '@noble/hashes/utils'
-import { batchesOf } from '@va/contract/lists'
+import { batchesOf, groupBy } from '@va/contract/lists'
 import { sql } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../db/database'
 import { among } from './records'
-import { groupBy } from './sameRow'
 import type { UserRecord } from './userRecord'
 
 /** What keeps a deleted bank row from being imported again. It holds none of the row's text. */

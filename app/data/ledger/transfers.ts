@@ -1,8 +1,10 @@
+import { dayNumber } from '@va/contract/day'
+import { groupBy } from '@va/contract/lists'
 import { inSlices } from '../files/files'
 import { payeeKey } from '../payees/payees'
 import { isSameNumber, type BankAccount } from './accounts'
 import { withRules, type Rules } from './rules'
-import { bookingDays, dayNumber, fileOf, groupBy, pairUp, sharesWord, sumKey } from './sameRow'
+import { bookingDays, fileOf, pairUp, sharesWord, sumKey } from './sameRow'
 import type { FromBank, UserRecord } from './userRecord'
 
 /** Most shops take goods back for a month, and need some days more to repay. */

@@ -2,7 +2,7 @@ import { dayOf } from '@va/contract/day'
 import { isFields, isSameJson, omit, type Fields } from '@va/contract/json'
 import { formatAmount, toAmount } from '@va/contract/money'
 import { nextAlert } from '@va/contract/plan'
-import { truncate } from '@va/contract/text'
+import { capitalised, truncate } from '@va/contract/text'
 import { sql } from 'drizzle-orm'
 import { formatMeasure } from '../../format/measure'
 import { describeSchedule } from '../../format/time'
@@ -37,7 +37,7 @@ const moneyOf = ({ kind, amount, currency }: RecordFields): string | undefined =
 function lineOf(record: UserRecord, now: Date): ProposalLine {
   const { kind, title, payee, category, body, time } = record
   const shape = time ? 'reminder' : kind
-  const name = shape.charAt(0).toUpperCase() + shape.slice(1)
+  const name = capitalised(shape)
   const parts = [(kind !== 'spending' || !category) && name, category, payee !== title && payee]
   const about = [...parts, describeSchedule(record, now)].filter(Boolean).join(' · ')
   const detail = body ? `${about}\n${truncate(body, bodyCharacters)}` : about

@@ -1,4 +1,5 @@
 import { dayAt, dayNumber, type Day, type DayRange } from '@va/contract/day'
+import { groupBy } from '@va/contract/lists'
 import type { Tracked } from '@va/contract/query/findings'
 import { daysOf, unitAround } from '@va/contract/query/period'
 import type { Query } from '@va/contract/query/query'
@@ -45,7 +46,7 @@ export async function readTracker(db: Db, query: Query, today: Day): Promise<Res
     ]
 
   const isStreak = query.show === 'streak'
-  const byUnit = grouped(within, ({ value, unit }) => (isStreak || value === null ? null : unitKey(unit ?? '')))
+  const byUnit = groupBy(within, ({ value, unit }) => (isStreak || value === null ? null : unitKey(unit ?? '')))
   return [...byUnit]
     .map(([unit, entries]) => ({ unit, entries, latest: entries.at(-1) ?? last }))
     .sort((a, b) => within.lastIndexOf(b.latest) - within.lastIndexOf(a.latest))
@@ -59,15 +60,6 @@ export async function readTracker(db: Db, query: Query, today: Day): Promise<Res
       }
       return { values: {}, coverage: { ...range, ...days, count: entries.length, tracked } }
     })
-}
-
-function grouped<Key>(entries: Entry[], keyOf: (entry: Entry) => Key): Map<Key, Entry[]> {
-  const groups = new Map<Key, Entry[]>()
-  for (const entry of entries) {
-    const key = keyOf(entry)
-    if (!groups.get(key)?.push(entry)) groups.set(key, [entry])
-  }
-  return groups
 }
 
 /** A streak is not broken until a whole day has passed with nothing logged. */
@@ -96,7 +88,7 @@ function figuresOf(entries: Entry[], { from, to }: DayRange, isTotal: boolean): 
   const span = dayNumber(to) - dayNumber(from) + 1
   const most = isTotal ? 62 : mostPoints
   const by = span <= most ? 'day' : span <= 7 * (most - 1) ? 'week' : 'month'
-  const groups = grouped(entries, ({ day }) =>
+  const groups = groupBy(entries, ({ day }) =>
     by === 'day' ? day : by === 'month' ? `${day.slice(0, 7)}-01` : unitAround(day, by).from,
   )
   const starts = isTotal ? [] : [...groups.keys()]

@@ -1,3 +1,4 @@
+import { groupBy } from '@va/contract/lists'
 import type { Cadence } from '@va/contract/query/findings'
 
 /** `day` is a `dayNumber`. */
@@ -62,8 +63,7 @@ export function seriesIn(payments: Payment[], leaning: Leaning): Series[] {
 
 /** The prices that were paid more than once, the most often paid first. */
 function byPrice(payments: Payment[]): Payment[][] {
-  const groups = new Map<number, Payment[]>()
-  for (const each of payments) if (!groups.get(each.amount)?.push(each)) groups.set(each.amount, [each])
+  const groups = groupBy(payments, ({ amount }) => amount)
   return [...groups.values()].filter(({ length }) => length > 1).sort((a, b) => b.length - a.length)
 }
 

@@ -1,6 +1,6 @@
 import { isSlider, type CalculatorInput } from '@va/contract/kit/calculator'
 import type { DecimalMark } from '@va/contract/money'
-import { formatNumber } from '@va/contract/numbers'
+import { clamp, formatNumber } from '@va/contract/numbers'
 import { labelKeys } from '@va/contract/screen/stored'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -63,7 +63,7 @@ export const InputControl = memo(function InputControl({
           <Slider
             label={input.label}
             // A typed value counts as it is, even beyond the slider's ends.
-            value={Number.isNaN(value) ? input.value : Math.max(input.min, Math.min(input.max, value))}
+            value={Number.isNaN(value) ? input.value : clamp(value, input.min, input.max)}
             start={input.value}
             spoken={shown}
             min={input.min}

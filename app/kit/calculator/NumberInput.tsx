@@ -2,10 +2,10 @@ import type { CalculatorInput } from '@va/contract/kit/calculator'
 import { loneMarkOf, type DecimalMark } from '@va/contract/money'
 import { formatNumber } from '@va/contract/numbers'
 import Diff from 'lucide-react-native/icons/diff'
-import { useEffect, useId, useState, type ReactElement } from 'react'
+import { useId, useState, type ReactElement } from 'react'
 import { TextInput, View } from 'react-native'
-import { announce } from '../../ui/announce'
 import { IconButton } from '../../ui/Button'
+import { FieldNote } from '../../ui/Field'
 import { oneLineInput, Text } from '../../ui/Text'
 import { radius, size, space, themedStyles } from '../../ui/theme'
 import { readEntry, type Entry } from './readEntry'
@@ -27,9 +27,6 @@ export function NumberInput({ input, entry, mark, onChange }: Props): ReactEleme
   const error = Number.isNaN(value) && /[^\s.,+-]/.test(text) ? `Enter a number, such as 12${mark}5.` : undefined
   const isGuessed = (loneMarkOf(text.trim().replace('-', '')) ?? mark) !== mark
   const note = error ?? (isGuessed ? `Read as ${value}. For decimals, use “${mark}”.` : undefined)
-  useEffect(() => {
-    if (error) announce(error)
-  }, [error])
 
   return (
     <>
@@ -81,17 +78,7 @@ export function NumberInput({ input, entry, mark, onChange }: Props): ReactEleme
           </View>
         )}
       </View>
-      {note ? (
-        <Text
-          key={note}
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          variant="footnote"
-          tone={error ? 'danger' : 'muted'}
-        >
-          {note}
-        </Text>
-      ) : null}
+      <FieldNote id={noteId} error={error} hint={note} />
     </>
   )
 }

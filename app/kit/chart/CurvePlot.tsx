@@ -1,4 +1,4 @@
-import { formatResult } from '@va/contract/numbers'
+import { clamp, formatResult } from '@va/contract/numbers'
 import type { Graph, Mark } from '@va/contract/screen/curves'
 import { scaleLinear, type ScaleLinear } from 'd3-scale'
 import { area, line } from 'd3-shape'
@@ -38,7 +38,7 @@ export function CurveLines({ axis, x, traces }: Layout): ReactElement {
   const clip = useId()
   const { width, height } = axis
   const left = ([at]: Sample): number => x(at)
-  const top = ([, value]: Sample): number => Math.max(-10 * height, Math.min(10 * height, axis.y(value)))
+  const top = ([, value]: Sample): number => clamp(axis.y(value), -10 * height, 10 * height)
   const strokeOf = line(left, top)
     .defined(([, value]) => !Number.isNaN(value))
     .digits(1)
@@ -46,7 +46,7 @@ export function CurveLines({ axis, x, traces }: Layout): ReactElement {
     (end) => end && axis.y(end.value),
   )
   const [only] = traces.length === 1 ? traces : []
-  const under = only?.isWhole && area(left, Math.max(ceiling, Math.min(floor, axis.y(0))), top).digits(1)(only.samples)
+  const under = only?.isWhole && area(left, clamp(axis.y(0), ceiling, floor), top).digits(1)(only.samples)
   return (
     <>
       <Defs>
@@ -96,7 +96,7 @@ function markNames({ x, axis, traces, marks }: Layout, textScale: number, plain:
     const width = Math.min(axis.width, (name.length + 0.5) * (axisCharacter + 1.5) * textScale)
     const [across, down] = [x(mark.x), axis.y(mark.y)]
     const sides = [
-      { textAlign: 'center', left: Math.max(0, Math.min(axis.width - width, across - width / 2)) },
+      { textAlign: 'center', left: clamp(across - width / 2, 0, axis.width - width) },
       { textAlign: 'right', left: across - width - 6 },
       { textAlign: 'left', left: across + 6 },
     ] as const

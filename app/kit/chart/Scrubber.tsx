@@ -1,3 +1,4 @@
+import { clamp } from '@va/contract/numbers'
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native'
 import { radius } from '../../ui/theme'
@@ -25,7 +26,7 @@ const tapSlop = 8
 export function Scrubber({ label, count, selected, resting, spoken, indexAt, onSelect, onOpen }: Props): ReactElement {
   const touch = useRef({ pageX: 0, pageY: 0, locationX: 0, locationY: 0, kind: 'tap' })
   const current = selected ?? resting
-  const moveTo = (index: number): void => onSelect(Math.max(0, Math.min(count - 1, index)))
+  const moveTo = (index: number): void => onSelect(clamp(index, 0, count - 1))
 
   // Android gives a moving touch's location within whichever view is under it, so only the first location is used.
   const touched = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): number | undefined => {

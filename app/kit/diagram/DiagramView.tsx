@@ -1,4 +1,5 @@
 import { describeGraph, graphOf, type Graph } from '@va/contract/kit/diagram'
+import { sum } from '@va/contract/lists'
 import { plainText } from '@va/contract/markup/plainText'
 import { use, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
@@ -10,7 +11,7 @@ import { themedStyles, typeScale, useColors, type TextVariant, type Tone } from 
 import type { ViewProps } from '../host'
 import { MarkupContext, RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
-import { sum, type Box, type Item, type Point, type Sizes } from './geometry'
+import type { Box, Item, Point, Sizes } from './geometry'
 import { layOut } from './layOut'
 
 export function DiagramView({ props: { title, arrows } }: ViewProps<'diagram'>): ReactElement {

@@ -1,3 +1,5 @@
+import { clamp } from '@va/contract/numbers'
+
 /** What a layout places: a node, an arrow's label, or, in an outline, a second mention of the node that an arrow ends at. */
 export type Item = { kind: 'node' | 'label' | 'mention'; index: number }
 
@@ -15,9 +17,6 @@ export type Layout = { boxes: Box[]; arrows: Point[][]; height: number; isOutlin
 
 export const nodeItem = (index: number): Item => ({ kind: 'node', index })
 export const labelItem = (index: number): Item => ({ kind: 'label', index })
-
-export const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value))
-export const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0)
 
 export const boxAt = (item: Item, x: number, y: number, width: number, sizes: Sizes): Box => ({
   ...item,

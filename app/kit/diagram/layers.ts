@@ -1,5 +1,7 @@
 import type { Graph } from '@va/contract/kit/diagram'
-import { along, boxAt, clamp, roundCorner, spread, sum } from './geometry'
+import { sum } from '@va/contract/lists'
+import { clamp } from '@va/contract/numbers'
+import { along, boxAt, roundCorner, spread } from './geometry'
 import type { Box, Layout, Point, Sizes } from './geometry'
 import { gap, rowsOf, type Link, type Rows, type Slot, type Vertex } from './rows'
 

@@ -1,5 +1,6 @@
 import type { Graph } from '@va/contract/kit/diagram'
-import { along, boxAt, clamp, labelItem, nodeItem, type Box, type Layout, type Point, type Sizes } from './geometry'
+import { clamp } from '@va/contract/numbers'
+import { along, boxAt, labelItem, nodeItem, type Box, type Layout, type Point, type Sizes } from './geometry'
 
 /** A node, and the arrow that leaves it. */
 type Stop = { node: Box; label?: Box; angle: number }

@@ -1,5 +1,6 @@
 import type { Graph } from '@va/contract/kit/diagram'
-import { labelItem, nodeItem, sum, type Item, type Sizes } from './geometry'
+import { sum } from '@va/contract/lists'
+import { labelItem, nodeItem, type Item, type Sizes } from './geometry'
 
 /** A place in a row: for a node, for a label, or, with no item, a lane for an arrow that passes. `x` is its centre. */
 export type Slot = { item?: Item; least: number; most: number; x: number; width: number }

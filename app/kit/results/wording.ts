@@ -1,6 +1,6 @@
 import type { Period } from '@va/contract/query/period'
 import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
-import { alternativesOf } from '@va/contract/text'
+import { alternativesOf, capitalised } from '@va/contract/text'
 import type { Coverage, KitComponent, Origin } from '@va/contract/screen/spec'
 import { formatCount } from '../../format/numbers'
 import { formatPeriod } from '../../format/time'
@@ -99,7 +99,7 @@ export function leadOf(
   const name = [converted && 'approximate', per && 'average', noun, of && 'of these', per && `per ${per}`]
     .filter(Boolean)
     .join(' ')
-  return { name: name.charAt(0).toUpperCase() + name.slice(1), amount: average?.amount ?? total }
+  return { name: capitalised(name), amount: average?.amount ?? total }
 }
 
 /** What a query's figures are of, as a heading. */

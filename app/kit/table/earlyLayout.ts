@@ -1,4 +1,5 @@
-import { blockColumns, layOutColumns, needsOf, sum, type Column, type Layout, type Room } from './layOutColumns'
+import { sum } from '@va/contract/lists'
+import { blockColumns, layOutColumns, needsOf, type Column, type Layout, type Room } from './layOutColumns'
 
 /** Widens columns to what is `wanted`, as far as the others can give without going below what they must `keep`. */
 function borrow(columns: Column[], wanted: number[], keep: number[]): Column[] {

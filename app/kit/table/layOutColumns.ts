@@ -1,3 +1,4 @@
+import { sum } from '@va/contract/lists'
 import { unbrokenRuns } from '../markup/figures'
 import { isQuantity } from './readQuantities'
 import { isBlank } from './sortRows'
@@ -46,8 +47,6 @@ const settings = [
   { variant: 'footnote', gap: 8 },
 ] as const
 type Setting = Pick<Layout, 'variant' | 'gap'>
-
-export const sum = (widths: number[]): number => widths.reduce((a, b) => a + b, 0)
 
 function sampleOf(rows: string[][], column: number): string[] {
   let longest = ''

@@ -1,5 +1,6 @@
 import { isFields, isSameJson, type Fields } from '../../json'
 import { definitionOf } from '../../kit'
+import { groupBy } from '../../lists'
 import { withoutMarkup } from '../../markup/component'
 import { queryOf } from '../../query/query'
 import { asWritten } from '../shorthand'
@@ -38,11 +39,7 @@ export function pairItems(before: ScreenSpec, after: ScreenSpec, lineage: Lineag
     if (from && old.delete(from) && fresh.delete(to)) pairs.push({ from, to })
   }
   function pairBy(keyOf: (item: Named) => unknown[], newKeyOf = keyOf): void {
-    const waiting = new Map<string, Named[]>()
-    for (const item of [...old].reverse()) {
-      const key = JSON.stringify(keyOf(item))
-      if (!waiting.get(key)?.push(item)) waiting.set(key, [item])
-    }
+    const waiting = groupBy([...old].reverse(), (item) => JSON.stringify(keyOf(item)))
     for (const item of fresh) pair(waiting.get(JSON.stringify(newKeyOf(item)))?.pop(), item)
   }
 

@@ -4,6 +4,7 @@ import { definitionOf } from '../../kit'
 import { limits } from '../../limits'
 import { hasMarkup } from '../../markup/plainText'
 import { queryOf } from '../../query/query'
+import { capitalised } from '../../text'
 import { parseWritten } from '../shorthand'
 import { cellsOf, cellsRead, isHeading, mainList, setField, toWritten, type Item, type Part } from './part'
 import { bestOf, EditProblem, holding, patternsFor, quoted, replaceInProse, replaceLines, spansOf } from './words'
@@ -230,8 +231,6 @@ function findWords(part: Part, words: string, step: Step): Occurrence {
   )
   return theOne(part, words, preferringOld(found), ({ cell, span }) => cell.slice(Math.max(0, span.from - 20)))
 }
-
-const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1)
 
 function replaceWords(part: Part, words: string, put: string, step: Step): void {
   const everywhere = step.all ? occurrencesOf(part, words, step).filter(({ span }) => span.isWhole) : []

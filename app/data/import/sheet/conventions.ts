@@ -1,4 +1,4 @@
-import type { Day } from '@va/contract/day'
+import { dayNumber, type Day } from '@va/contract/day'
 import { decimalsOf, loneMarkOf, type DecimalMark } from '@va/contract/money'
 import { pause } from '../../files/files'
 import { ranked, tally, type Decision } from '../tally'
@@ -48,7 +48,7 @@ function decideDateOrder(dates: DateReadings[], { others, today, locale }: DateC
   const extent = (order: DateOrder): { days: number; isPast: boolean } => {
     const days = dates.flatMap((readings) => readings[order] ?? []).sort()
     const [first = today, last = today] = [days[0], days.at(-1)]
-    return { days: (Date.parse(last) - Date.parse(first)) / 86_400_000, isPast: last <= today }
+    return { days: dayNumber(last) - dayNumber(first), isPast: last <= today }
   }
   // A statement lies in the past, and covers weeks rather than years.
   const [guess = local, ...rest] = ranked(dateOrders, (order) => {

@@ -305,7 +305,6 @@ const styles = StyleSheet.create({
   reason: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1, justifyContent: 'center' },
-  retry: { alignSelf: 'flex-start', marginStart: 28 },
   files: { paddingVertical: space.xs },
   step: { paddingTop: space.s },
   turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.l },

@@ -1,4 +1,5 @@
 import { dayOf, formatDay, shiftDay, type Day } from '@va/contract/day'
+import { capitalised } from '@va/contract/text'
 import Check from 'lucide-react-native/icons/check'
 import Timer from 'lucide-react-native/icons/timer'
 import { useState, type ReactElement, type ReactNode } from 'react'
@@ -156,7 +157,7 @@ function TimerRow({ timer }: { timer: StoredTimer }): ReactElement {
     thread: await threads.ofTurn(screenId),
     savedId: await saved.idOfTurn(screenId),
   }))
-  const title = label.charAt(0).toUpperCase() + label.slice(1)
+  const title = capitalised(label)
   const when = pausedAt ? 'Paused' : left > 0 ? countdown(left) : 'Time is up'
   const line = (
     <Line
