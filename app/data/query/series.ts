@@ -118,11 +118,23 @@ function walkBack(pool: Payment[], { days, slack }: Rhythm): Payment[] {
   return keepsTime && missed <= (chain.length - 1) / 3 ? chain.reverse() : []
 }
 
+/** By halving, since a much-used shop has a thousand payments, and many of them fall into step by chance. */
+function countBefore(payments: Payment[], day: number): number {
+  let [low, high] = [0, payments.length]
+  while (low < high) {
+    const middle = (low + high) >> 1
+    if ((payments[middle]?.day ?? day) < day) low = middle + 1
+    else high = middle
+  }
+  return low
+}
+
 /** Follows a series of one price on (`way` 1) or back (-1) through changes of price, among a payee's other payments. */
 function acrossPrices(series: Series, all: Payment[], way: 1 | -1): Series {
   const { days, slack } = series
   const payments = way > 0 ? [...series.payments] : [...series.payments].reverse()
-  const near = (day: number): Payment[] => all.filter((each) => Math.abs(each.day - day) <= slack)
+  const near = (day: number): Payment[] =>
+    all.slice(countBefore(all, day - slack), countBefore(all, Math.floor(day + slack) + 1))
   const repeats = ({ day, amount }: Payment, towards: number): boolean =>
     near(day + towards * days).some((each) => each.amount === amount)
   for (let at = payments.at(-1); at;) {
