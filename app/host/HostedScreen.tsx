@@ -1,28 +1,35 @@
+import { skipToken, useQuery } from '@tanstack/react-query'
 import { dayOf } from '@va/contract/day'
 import { creditUrl, PictureCredit } from '@va/contract/pictures'
 import { queryOf } from '@va/contract/query/query'
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
+import type { ScreenState } from '@va/contract/screen/stored'
 import { gapsIn, type Working } from '@va/contract/working'
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { AppState } from 'react-native'
 import { connectCalendar, isCalendarConnected } from '../data/calendar/calendar'
+import type { Database } from '../data/db/database'
+import { fileName } from '../data/files/files'
+import { tableCsv } from '../data/import/tableCsv'
+import { readWholeTable } from '../data/query/readSpending'
+import { findOutdated } from '../data/query/resolve'
 import type { Reads } from '../data/sharing/reads'
 import type { Offer } from '../data/turns/drafts'
-import type { Host } from '../kit/host'
+import type { HandOver, Host } from '../kit/host'
 import { ScreenView, type ScreenViewProps } from '../kit/ScreenView'
 import type { ViewState } from '../kit/viewState'
+import type { Mail, Ports } from '../ports'
 import { Notice } from '../ui/Notice'
 import { space } from '../ui/theme'
 import { offerBriefUndo, storageFailure, toast } from '../ui/toast'
+import { AddToCalendar } from './AddToCalendar'
 import { useIsOnline, usePorts, useRelay, useStores, useTemperatureUnit } from './context'
-import { AddToCalendar } from './handOver/AddToCalendar'
-import { handOver } from './handOver/handOver'
 import { ProposalView, ProposingScreen } from './proposals/ProposalView'
 import { PlanTick } from './reminders'
 import { useNavigator } from './routes'
 import { openLink, SourceCount } from './Sources'
-import { screenTimers } from './timers/screenTimers'
+import { screenTimers } from './timers'
 
 type Hosting = {
   /** The turn's id. Timers are kept under it, so a saved copy shows the same ones. */
@@ -149,6 +156,35 @@ export function useHost(hosting: Hosting): Host {
   )
 }
 
+/** Where no mail app can take all the words, they go whole by another way. */
+async function openMail(mail: Mail, { composeMail, copyText, shareText }: Ports): Promise<void> {
+  const outcome = await composeMail(mail)
+  if (outcome === 'no_app') await shareText?.([mail.subject, mail.body].filter(Boolean).join('\n\n'))
+  if (outcome !== 'too_long') return
+  await copyText(mail.body)
+  await composeMail({ ...mail, body: '[Your draft is copied. Paste it here.]' })
+  toast.done('Too long for a mail link, so it is copied. Paste it into the message.')
+}
+
+function handOver(ports: Ports, database: Database): HandOver {
+  const { shareText, documents, now } = ports
+  return {
+    mail: (mail) => void openMail(mail, ports).catch(() => toast.failed("Couldn't open Mail. Copy it instead.")),
+    share: shareText && ((text) => void shareText(text).catch(() => toast.failed("Couldn't share. Copy it instead."))),
+    async table({ props: { title = '', columns, rows, spending }, coverage }, inOrder) {
+      try {
+        const whole =
+          spending && coverage && (await database.read((db) => readWholeTable(db, spending, coverage, dayOf(now()))))
+        const bytes = tableCsv(whole?.columns ?? columns, inOrder(whole?.rows ?? rows), coverage?.currency)
+        await documents.save({ name: fileName(title, 'Table', 'csv'), mediaType: 'text/csv', bytes })
+        if (whole?.hasChanged) toast.done('Your records have changed since this table. The file has the current ones.')
+      } catch {
+        toast.failed("Couldn't make the file. Try again.")
+      }
+    },
+  }
+}
+
 type Props = Hosting & Omit<ScreenViewProps, 'host'> & { working?: Working | null }
 
 /** A screen whose components can act: ask, open, remember and resolve again. */
@@ -193,4 +229,35 @@ export function HostedScreen({
 export function offerFrom({ components }: ScreenSpec, reads: Reads | null, words: string): Offer {
   const hasEvents = components.some((component) => queryOf(component)?.source === 'calendar')
   return { words, reads: { ...reads, ...(hasEvents && { calendar: true }) } }
+}
+
+export type StoredViewState = ViewState & { values: () => ScreenState }
+
+export const reportUnsavedChange = (): void => toast.failed("Couldn't save that change. It stays until the app closes.")
+
+/** The state of the turn or saved screen with this id. `stored` counts until the user changes something. */
+export function useStoredViewState(id: string, stored: ScreenState): StoredViewState {
+  const { viewStates } = useStores()
+  return useMemo(() => {
+    const values = (): ScreenState => viewStates.get(id) ?? stored
+    return {
+      values,
+      subscribe: viewStates.subscribe,
+      get: (key) => (Object.hasOwn(values(), key) ? values()[key] : undefined),
+      set: (key, value) => void viewStates.set(id, { ...values(), [key]: value }).catch(reportUnsavedChange),
+    }
+  }, [viewStates, id, stored])
+}
+
+/** The ids of the components whose figures no longer agree with the records. */
+export function useOutdated(id: string, screen: ScreenSpec | null, results: Results): string[] {
+  const sources = { stores: useStores(), ports: usePorts() }
+  const readings = Object.values(results).flatMap(({ origin, at, revision }) =>
+    origin === 'records' ? [at, revision] : [],
+  )
+  const { data = [] } = useQuery({
+    queryKey: ['records', 'outdated', id, readings],
+    queryFn: screen && readings.length > 0 ? () => findOutdated(screen, results, sources) : skipToken,
+  })
+  return data
 }

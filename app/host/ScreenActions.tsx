@@ -20,8 +20,8 @@ import { Text } from '../ui/Text'
 import { radius, size, space } from '../ui/theme'
 import { offerUndo, storageFailure, toast } from '../ui/toast'
 import { usePorts, useRelay, useStores, useTemperatureUnit } from './context'
+import type { StoredViewState } from './HostedScreen'
 import { useDonePlans } from './reminders'
-import type { StoredViewState } from './useScreen'
 
 type ActionProps = Omit<PressProps, 'children'> & { icon: Glyph; text?: string; active?: boolean }
 

@@ -20,9 +20,8 @@ import { Text } from '../ui/Text'
 import { size, space, themedStyles } from '../ui/theme'
 import { toast } from '../ui/toast'
 import { usePorts } from './context'
-import { HostedScreen } from './HostedScreen'
+import { HostedScreen, type StoredViewState } from './HostedScreen'
 import { ScreenAction } from './ScreenActions'
-import type { StoredViewState } from './useScreen'
 
 /** A finished screen, and how its turn or its saved copy keeps another version of it. */
 export type Changeable = Omit<LivingScreen, 'viewState'> & {

@@ -19,8 +19,8 @@ import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
 import { TickRow } from '../ui/TickRow'
 import { storageFailure, toast } from '../ui/toast'
+import { AddToCalendar } from './AddToCalendar'
 import { usePorts, useStores, useToday } from './context'
-import { AddToCalendar } from './handOver/AddToCalendar'
 import { useNavigator } from './routes'
 
 const reportUnscheduled = (): void =>

@@ -1,6 +1,17 @@
-import { useId, type ComponentProps, type ReactElement, type ReactNode } from 'react'
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  useId,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { StyleSheet, View } from 'react-native'
+import { Card, Divider } from './Card'
 import { Press, type PressProps } from './Press'
+import { SwitchMark } from './SwitchMark'
 import { Text } from './Text'
 import { space, type Tone } from './theme'
 
@@ -66,7 +77,62 @@ export function ExplainedRow({ detail, ...row }: ComponentProps<typeof Row>): Re
   )
 }
 
+type ToggleProps = {
+  label: string
+  detail?: string
+  leading?: ReactNode
+  value: boolean
+  onChange: (value: boolean) => void
+}
+
+/** A row that is one large switch. */
+export function Toggle({ label, detail, leading, value, onChange }: ToggleProps): ReactElement {
+  return (
+    <ExplainedRow
+      role="switch"
+      aria-checked={value}
+      title={label}
+      detail={detail}
+      leading={leading}
+      trailing={<SwitchMark value={value} />}
+      onPress={() => onChange(!value)}
+    />
+  )
+}
+
+type GroupProps = PropsWithChildren<{ title?: string; footer?: string }>
+
+/** Rows in one card with hairlines between them, as in the system's settings. */
+export function Group({ title, footer, children }: GroupProps): ReactElement {
+  return (
+    <View style={styles.group}>
+      {title ? (
+        <Text heading={2} variant="secondary" strong tone="muted" style={styles.groupNote}>
+          {title}
+        </Text>
+      ) : null}
+      <Card flush>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((row, i) => (
+            <Fragment key={row.key}>
+              {i > 0 && <Divider inset={space.l} />}
+              {row}
+            </Fragment>
+          ))}
+      </Card>
+      {footer ? (
+        <Text variant="footnote" tone="muted" style={styles.groupNote}>
+          {footer}
+        </Text>
+      ) : null}
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
+  group: { gap: space.s },
+  groupNote: { paddingHorizontal: space.l },
   row: {
     minHeight: 52,
     flexDirection: 'row',

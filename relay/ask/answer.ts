@@ -1,5 +1,5 @@
 import { clientCan, type AskRequest } from '@va/contract/ask'
-import type { AskEvent, StreamError } from '@va/contract/events'
+import type { AskEvent, ProviderRole, StreamError } from '@va/contract/events'
 import { limits } from '@va/contract/limits'
 import type { Films } from '../films/loadFilms'
 import type { ToolPorts } from '../tools/ports'
@@ -7,15 +7,20 @@ import { readFiles, type ReadFiles } from '../tools/readFiles'
 import { withSourceNumbers } from '../tools/searchWeb'
 import { createToolbox, type Toolbox } from '../tools/toolbox'
 import type { Cut } from '../tools/toolDefinitions'
-import { countReply, noFactsYet, type AnswerFacts } from './answerFacts'
 import { askLimits } from './askLimits'
 import { modelRequestFor } from './modelRequest'
-import { outboundGuard } from './privateWords'
-import { callModel, type Message, type ModelReply, type Provider, type ToolCall, type ToolResult } from './provider'
-import { citer } from './screen/citations'
+import { knownLinks, outboundGuard } from './privateWords'
+import {
+  callModel,
+  type Message,
+  type ModelReply,
+  type Provider,
+  type Tokens,
+  type ToolCall,
+  type ToolResult,
+} from './provider'
 import { componentBuilder } from './screen/componentBuilder'
-import { withMarkup } from './screen/markup'
-import { knownLinks } from './screen/mayOpen'
+import { citer, withMarkup } from './screen/markup'
 import { withPictures, type PictureShelf } from './screen/pictures'
 import { editScreen } from './screen/screenEditor'
 import { screenWriter } from './screen/screenWriter'
@@ -86,6 +91,46 @@ export type AnswerPorts = ToolPorts & {
   times?: Record<keyof typeof limits.turnTimes, number>
 }
 export type FinalEvent = Extract<AskEvent, { type: 'done' | 'error' }>
+
+/** What metrics and logs may know of an answer: figures and codes, never content. */
+export type AnswerFacts = {
+  outcome: 'done' | 'cancelled' | StreamError
+  /** Who was asked last. `alternate` means that the fallback happened. */
+  provider: ProviderRole
+  /** The HTTP status with which a provider last failed. */
+  providerStatus?: number
+  providerError?: ModelReply['error']
+  durationMs: number
+  firstComponentMs?: number
+  lastComponentMs?: number
+  modelCalls: number
+  tokens: Tokens
+  components: number
+  dropped: number
+  toolCalls: number
+  failedToolCalls: number
+}
+
+export type AnswerObserver = (facts: AnswerFacts) => void
+
+export const noFactsYet = (): AnswerFacts => ({
+  outcome: 'cancelled',
+  provider: 'primary',
+  durationMs: 0,
+  modelCalls: 0,
+  tokens: { input: 0, cached: 0, output: 0 },
+  components: 0,
+  dropped: 0,
+  toolCalls: 0,
+  failedToolCalls: 0,
+})
+
+function countReply(facts: AnswerFacts, { tokens, status, error }: ModelReply): void {
+  facts.modelCalls += 1
+  if (status) facts.providerStatus = status
+  if (error) facts.providerError = error
+  for (const kind of ['input', 'cached', 'output'] as const) facts.tokens[kind] += tokens?.[kind] ?? 0
+}
 
 type Turn = { signal: AbortSignal; emit: (event: AskEvent) => void; onProgress: () => void; facts: AnswerFacts }
 

@@ -1,6 +1,5 @@
 import type { AskRequest } from '@va/contract/ask'
-import { answer, type AnswerPorts } from '../ask/answer'
-import type { AnswerFacts } from '../ask/answerFacts'
+import { answer, type AnswerFacts, type AnswerPorts } from '../ask/answer'
 import type { ModelReply, Provider } from '../ask/provider'
 import { unreachable, type Finding } from './finding'
 

@@ -1,16 +1,8 @@
-import type { Day } from '@va/contract/day'
+import { formatDay } from '@va/contract/day'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import type { Coverage } from '@va/contract/screen/spec'
 import { describeFailure, type Forecast, type PlaceForecast } from './ports'
 import type { Outcome } from './toolDefinitions'
-
-const formats = {
-  long: new Intl.DateTimeFormat('en', { weekday: 'long', timeZone: 'UTC' }),
-  short: new Intl.DateTimeFormat('en', { weekday: 'short', timeZone: 'UTC' }),
-}
-
-/** Models are poor at working out weekdays, so they are told. */
-export const weekdayOf = (day: Day, width: keyof typeof formats): string => formats[width].format(new Date(day))
 
 /** `failure` is a sentence for the user. */
 export type ForecastAnswer = (PlaceForecast & { coverage: Coverage }) | { failure: string }
@@ -42,5 +34,6 @@ export async function lookUpForecast(
 }
 
 const columns = 'day|low °C|high °C|chance of rain %|summary'
+/** Models are poor at working out weekdays, so they are told. */
 const toRow = ({ date, lowC, highC, rainChance, summary }: ForecastDay): string =>
-  [`${weekdayOf(date, 'short')} ${date}`, lowC, highC, rainChance ?? 'unknown', summary].join('|')
+  [`${formatDay(date, 'EEE')} ${date}`, lowC, highC, rainChance ?? 'unknown', summary].join('|')

@@ -13,9 +13,8 @@ import { savedScreens } from '../screens/screens'
 import { versionName } from '../screens/versions'
 import type { Conversation } from '../turns/threadStore'
 import { screenIdOf, type Opening, type StoredTurn } from '../turns/turn'
-import { startAdmission, type Admission } from './admission'
-import { keywordsOf } from './keywordMatches'
-import { firstPickShare } from './pickRecords'
+import { startAdmission, type Admission } from './mayShare'
+import { firstPickShare, keywordsOf } from './pickRecords'
 import { isPrivate, joinReads, type Reads, type Sent } from './reads'
 
 type Asked = {

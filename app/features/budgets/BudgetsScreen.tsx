@@ -14,9 +14,9 @@ import type { ScreenProps } from '../../host/routes'
 import { budgetLine, MoneyRow, type MoneyLine } from '../../kit/results/rows'
 import { Button } from '../../ui/Button'
 import { EmptyState } from '../../ui/EmptyState'
-import { Group } from '../../ui/Group'
 import { Unreadable } from '../../ui/Notice'
 import { Page, PageScroll } from '../../ui/Page'
+import { Group } from '../../ui/Row'
 import { BudgetSheet, type BudgetForm } from './BudgetSheet'
 
 type Overview = { rows: { budget: Budget; line: MoneyLine }[]; categories: string[]; currency?: string }

@@ -7,7 +7,7 @@ import { failureWording } from '../../data/relay/failureWording'
 import { formatCount } from '../../format/numbers'
 import { AccountContext, InstallContext, useProvided, useSession, useStores, type Account } from '../../host/context'
 import { ConfirmSheet } from '../../ui/ConfirmSheet'
-import { Group } from '../../ui/Group'
+import { Group } from '../../ui/Row'
 import { toast } from '../../ui/toast'
 import { ConfirmedRow, type ConfirmProps } from './rows'
 

@@ -7,7 +7,7 @@ import { setTimeout } from 'node:timers/promises'
 import { expect, test } from 'vitest'
 import { fakeProvider } from '../../../test/support/fakeProvider'
 import { runAnswer } from '../../../test/support/runAnswer'
-import { uncitedDraft } from './citations'
+import { uncitedDraft } from './markup'
 
 const address = (name: string) => `https://example.com/${name}`
 /** Each word of a query is a result. The longer the query, the later they come. */

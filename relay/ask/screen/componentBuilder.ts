@@ -8,8 +8,8 @@ import { expandComponent, type WrittenComponent } from '@va/contract/screen/shor
 import { parseComponent, parsePart, type KitComponent, type ScreenSpec } from '@va/contract/screen/spec'
 import type { Films } from '../../films/loadFilms'
 import type { Toolbox } from '../../tools/toolbox'
+import { mayOpen } from '../privateWords'
 import { fillFromCode } from './fillFromCode'
-import { mayOpen } from './mayOpen'
 
 /** The forecast for the place, or else days that the model found by searching, or else a note. */
 async function fillWeather(weather: KitComponent<'weather'>, toolbox: Toolbox): Promise<KitComponent> {

@@ -7,10 +7,9 @@ import { unusedId, type KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
 import { askLimits } from '../askLimits'
 import { replySplitter, type ReplySplitter } from '../reply/replySplitter'
-import { uncitedDraft } from './citations'
 import type { BuildComponent } from './componentBuilder'
 import { markedDraft } from './markedDraft'
-import { plainTitle } from './markup'
+import { plainTitle, uncitedDraft } from './markup'
 import { draftBatcher, partWriter } from './partWriter'
 
 export type ScreenOutput = {

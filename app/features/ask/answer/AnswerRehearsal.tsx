@@ -5,8 +5,7 @@ import { ShowWorking } from '../../../host/ShowWorking'
 import { Frozen } from '../../../host/Versions'
 import { loadHighlighter } from '../../../kit/code/CodeView'
 import { loadLibrary } from '../../../kit/useLibrary'
-import { whileIdle } from '../../../ui/later'
-import { Rehearsal } from '../../../ui/Rehearsal'
+import { Rehearsal, whileIdle } from '../../../ui/later'
 import { StartingTurn } from './TurnView'
 
 function Example({ type }: { type: ComponentType }): ReactElement | undefined {

@@ -14,11 +14,16 @@ import { screenIdOf, type StoredTurn, type Turn } from '../../../data/turns/turn
 import { afterGaps, growingIn, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useRelay, useStores } from '../../../host/context'
-import { HostedScreen, offerFrom } from '../../../host/HostedScreen'
+import {
+  HostedScreen,
+  offerFrom,
+  reportUnsavedChange,
+  useOutdated,
+  useStoredViewState,
+} from '../../../host/HostedScreen'
 import { useNavigator } from '../../../host/routes'
 import { PinButton, SaveScreenButton, ScreenAction, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
-import { reportUnsavedChange, useOutdated, useStoredViewState } from '../../../host/useScreen'
 import { ChangeByHand, EarlierVersion, WithChanges, type Changeable } from '../../../host/Versions'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'

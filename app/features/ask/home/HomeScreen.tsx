@@ -1,27 +1,98 @@
 import type { LegendListRef } from '@legendapp/list/react-native'
 import { formatDay } from '@va/contract/day'
+import type { ComponentType } from '@va/contract/kit'
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStoredPages } from '../../../data/db/useStored'
 import { threadsReading } from '../../../data/today/homeReadings'
 import type { ThreadSummary } from '../../../data/turns/listThreads'
-import { useStores, useToday } from '../../../host/context'
+import { useAbout, useStores, useToday } from '../../../host/context'
+import { glyphOf } from '../../../kit/glyphOf'
+import { Chip } from '../../../ui/Chip'
 import { EmptyState } from '../../../ui/EmptyState'
+import { Icon } from '../../../ui/Icon'
 import { AboveKeyboard } from '../../../ui/keyboard'
 import { useIsLargeText } from '../../../ui/layout'
 import { List } from '../../../ui/List'
-import { Unreadable } from '../../../ui/Notice'
+import { Notice, Unreadable } from '../../../ui/Notice'
 import { layout, Page, PageScroll } from '../../../ui/Page'
+import { Group, Row } from '../../../ui/Row'
 import { SearchField } from '../../../ui/SearchField'
 import { Text } from '../../../ui/Text'
 import { size, space } from '../../../ui/theme'
+import { useAsk } from '../askContext'
 import { AskBar } from '../bar/AskBar'
 import { Today } from '../today/Today'
 import { useDay, type UserDay } from '../today/useDay'
-import { Invitation, SuggestionStrip } from './Invitation'
-import { ThreadRow } from './ThreadRow'
+import { Badge, ThreadRow } from './ThreadRow'
 import { ThreadSheet } from './ThreadSheet'
+
+/** A line from whoever runs the relay, such as that its answers are scripted. */
+function RelayNotice(): ReactElement | null {
+  const notice = useAbout()?.notice
+  return notice ? <Notice text={notice.text} /> : null
+}
+
+type Suggestion = { text: string; shape?: ComponentType }
+
+const ownSuggestions: Suggestion[] = [
+  { text: 'Best viewpoints in Edinburgh', shape: 'map' },
+  { text: 'A quick chickpea dinner', shape: 'recipe' },
+  { text: 'Heat pump or gas boiler?', shape: 'comparison' },
+  { text: 'Where did my money go lately?', shape: 'chart' },
+  { text: 'Five clever heist films', shape: 'carousel' },
+]
+
+/** Home before the first question. */
+function Invitation({ today, notice }: Record<'today' | 'notice', ReactElement>): ReactElement {
+  const { send } = useAsk()
+  const suggestions = useAbout()?.suggestions?.map((text): Suggestion => ({ text })) ?? ownSuggestions
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.column, styles.content]}>
+      <View>
+        {today}
+        <Text variant="section" tone="muted">
+          Ask anything — the answer comes back as a screen.
+        </Text>
+      </View>
+      <RelayNotice />
+      <Group title="Try one">
+        {suggestions.map(({ text, shape }) => (
+          <Row
+            key={text}
+            title={text}
+            leading={shape && <Badge icon={glyphOf(shape)} />}
+            trailing={<Icon of={ArrowUpRight} tone="muted" size={18} />}
+            onPress={() => send({ text, photo: null })}
+          />
+        ))}
+      </Group>
+      {notice}
+    </ScrollView>
+  )
+}
+
+/** What the relay says and suggests stays within reach after the first question. */
+function SuggestionStrip(): ReactElement | null {
+  const { send } = useAsk()
+  const { notice, suggestions } = useAbout() ?? {}
+  if (!notice && !suggestions) return null
+  return (
+    // In a browser the list's header is no flex box, so the column needs one to be centred in.
+    <View>
+      <View style={[layout.column, styles.strip]}>
+        <RelayNotice />
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+          {suggestions?.map((text) => (
+            <Chip key={text} label={text} onPress={() => send({ text, photo: null })} />
+          ))}
+        </ScrollView>
+      </View>
+    </View>
+  )
+}
 
 type Props = { notice: ReactElement }
 
@@ -115,6 +186,9 @@ export function HomeScreen({ notice }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { gap: space.xl, paddingBottom: space.l },
+  strip: { gap: space.xs, paddingBottom: space.s },
+  chips: { gap: space.s },
   list: { flex: 1 },
   search: { paddingBottom: space.m },
   hidden: { display: 'none' },

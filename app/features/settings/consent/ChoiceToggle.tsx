@@ -10,7 +10,7 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
 import type { Choices } from '../../../data/sharing/consent'
 import { Icon } from '../../../ui/Icon'
-import { Toggle } from '../../../ui/Toggle'
+import { Toggle } from '../../../ui/Row'
 
 const wording = {
   shareQuestions: {

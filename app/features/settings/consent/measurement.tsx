@@ -6,9 +6,9 @@ import { InstallContext, usePorts, useProvided, useStores } from '../../../host/
 import type { Permission } from '../../../ports'
 import { Button } from '../../../ui/Button'
 import { Icon } from '../../../ui/Icon'
+import { Toggle } from '../../../ui/Row'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
-import { Toggle } from '../../../ui/Toggle'
 import { reportUnsaved, usePermission } from '../rows'
 
 /** It takes the user's own yes and, where the system has a say, the system's too. */
