@@ -1,6 +1,7 @@
-import { dayOf, formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
+import { dayOf, formatDay, isDay, shiftDay, startOf, type Day } from '@va/contract/day'
 import { nextAlert, shownDay, type Schedule } from '@va/contract/plan'
 import { unitAround, type Period, type TimeUnit } from '@va/contract/query/period'
+import { addMonths } from 'date-fns/addMonths'
 
 const formats = new Map<string, Intl.DateTimeFormat>()
 
@@ -78,3 +79,11 @@ export function countdown(seconds: number): string {
   const [first, ...padded] = hours ? [hours, ...rest] : rest
   return [first, ...padded.map((part) => String(part).padStart(2, '0'))].join(':')
 }
+
+// A month is `YYYY-MM`.
+
+export const monthOf = (day: Day): string => day.slice(0, 7)
+
+export const shiftMonth = (month: string, by: number): string => monthOf(dayOf(addMonths(startOf(`${month}-01`), by)))
+
+export const formatMonth = (month: string, pattern = 'MMMM y'): string => formatDay(`${month}-01`, pattern)

@@ -1,15 +1,20 @@
+import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { AppState, Keyboard } from 'react-native'
 import { createStore } from 'zustand/vanilla'
-import type { Question } from '../../data/sharing/buildRequest'
+import { isBlank, type Question } from '../../data/sharing/buildRequest'
+import { filesOf } from '../../data/turns/attachments'
 import { homePlace, savedPlace } from '../../data/turns/drafts'
 import { createLiveTurns } from '../../data/turns/liveTurns'
 import { createSender, type NotSent } from '../../data/turns/sender'
-import { AskingContext, usePorts, useRelay, useSession, useStores, type Asking } from '../../host/context'
+import { AskingContext, useAbout, usePorts, useRelay, useSession, useStores, type Asking } from '../../host/context'
 import { useNavigator } from '../../host/routes'
+import { Button } from '../../ui/Button'
+import { Notice } from '../../ui/Notice'
+import { Sheet } from '../../ui/Sheet'
+import { Text } from '../../ui/Text'
 import { storageFailure, toast } from '../../ui/toast'
-import { AllowSheet, type Unallowed } from './AllowSheet'
-import { addOffer, AskContext } from './askContext'
+import { addOffer, AskContext, reportUnsavedDraft, useAsk } from './askContext'
 import { SavedAskBar } from './bar/SavedAskBar'
 
 const problems: Partial<Record<NotSent, string>> = {
@@ -84,5 +89,50 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
       <AskingContext value={asking}>{children}</AskingContext>
       {unallowed && <AllowSheet key={unallowed.kind} {...unallowed} onClose={() => setUnallowed(undefined)} />}
     </AskContext>
+  )
+}
+
+const kinds = {
+  photos: { subject: 'this photo', choice: { sharePhotos: true }, without: { photo: null } },
+  files: { subject: 'what you attached or pasted', choice: { shareFiles: true }, without: { attachments: [] } },
+}
+
+/** A question that holds something whose switch is off. */
+type Unallowed = { question: Question; kind: keyof typeof kinds }
+
+function AllowSheet({ question, kind, onClose }: Unallowed & { onClose: () => void }): ReactElement {
+  const { consent, threads } = useStores()
+  const { send } = useAsk()
+  const providers = useAbout()?.providers
+  const { subject, choice, without } = kinds[kind]
+  const rest = { ...question, ...without }
+  const allow = useMutation({
+    mutationFn: () => consent.choose(choice),
+    onSuccess() {
+      onClose()
+      send(question)
+    },
+  })
+
+  function sendWithout(): void {
+    const place = question.place ?? question.threadId ?? homePlace
+    const dropped = filesOf(question).filter((file) => !filesOf(rest).includes(file))
+    threads.drafts.detach(place, dropped).catch(reportUnsavedDraft)
+    onClose()
+    send(rest)
+  }
+
+  return (
+    <Sheet title={`Share ${kind}?`} onClose={onClose}>
+      <Text tone="muted">
+        To answer, {subject} has to go to {providers?.primary ?? 'the AI provider'}
+        {providers?.alternate && `, or to ${providers.alternate} if that is unavailable`}. If you allow it, later {kind}{' '}
+        go too, until you turn that off in Settings.
+      </Text>
+      {allow.isError && <Notice tone="danger" text={storageFailure('save your choice')} />}
+      <Button label="Allow" busy={allow.isPending} onPress={allow.mutate} />
+      <Button kind="tinted" label="Send without" disabled={isBlank(rest)} onPress={sendWithout} />
+      <Button kind="plain" label="Cancel" onPress={onClose} />
+    </Sheet>
   )
 }

@@ -1,20 +1,23 @@
 import { toggled } from '@va/contract/lists'
+import type { Coverage } from '@va/contract/screen/spec'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
-import { Fragment, type ReactElement } from 'react'
+import CalendarOff from 'lucide-react-native/icons/calendar-off'
+import { Fragment, startTransition, useActionState, useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { nameDay } from '../../format/time'
+import { Button } from '../../ui/Button'
 import { Divider, EmptyNote } from '../../ui/Card'
+import { Notice } from '../../ui/Notice'
 import { ShowAll } from '../../ui/ShowAll'
 import { space } from '../../ui/theme'
 import { useGrowingFold, useHasGrown, useIsGrowing } from '../growth'
-import type { Shown, ViewProps } from '../host'
+import type { Host, Shown, ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { readViewState, useViewState } from '../viewState'
 import { agendaDays, toEntry, type AgendaDay } from './agendaDays'
-import { CalendarGap, describeCalendarGap } from './CalendarGap'
 import { DaySection } from './DaySection'
 import { clockFor, daySlots } from './daySlots'
 
@@ -86,6 +89,49 @@ AgendaView.toText = ({ props, coverage, host }: Shown<'agenda'>): string => {
       ),
     ])
   return joinLines(props.title, lines.join('\n') || noEvents)
+}
+
+/** Never "free": what was not read is unknown. */
+function describeCalendarGap(gap: Coverage['gap']): string {
+  if (gap === 'not_connected') return 'Your calendar is not connected.'
+  if (gap === 'outside_window') return 'Those days lie outside what was read from your calendar, so they are unknown.'
+  return 'Your calendar could not be read, so your events are unknown. Ask again to see them.'
+}
+
+const refusals = {
+  denied: 'Calendar access is off. Allow it when asked, or in the system settings.',
+  unavailable: 'A browser cannot read your events. Ask this on your phone.',
+}
+
+/** Stands in for an agenda whose calendar was not read. */
+function CalendarGap({ gap, host }: { gap: Coverage['gap']; host: Host }): ReactElement {
+  return (
+    <Panel>
+      {gap === 'not_connected' ? (
+        <Connect host={host} />
+      ) : (
+        <EmptyNote icon={CalendarOff} text={describeCalendarGap(gap)} />
+      )}
+    </Panel>
+  )
+}
+
+function Connect({ host }: { host: Host }): ReactElement {
+  const [canConnect, setCanConnect] = useState(true)
+  const [outcome, connect, isConnecting] = useActionState<keyof typeof refusals | 'connected' | undefined>(
+    () => host.connectCalendar(),
+    undefined,
+  )
+  useEffect(() => void host.canConnectCalendar().then(setCanConnect), [host])
+
+  const next = canConnect ? 'Once it is, your events show here.' : 'Connecting it needs the phone app.'
+  return (
+    <>
+      <EmptyNote icon={CalendarOff} text={`${describeCalendarGap('not_connected')} ${next}`} />
+      <Button label="Connect" small kind="tinted" busy={isConnecting} onPress={() => startTransition(connect)} />
+      {outcome && outcome !== 'connected' && <Notice tone="danger" text={refusals[outcome]} />}
+    </>
+  )
 }
 
 const styles = StyleSheet.create({ last: { marginTop: -space.s, marginBottom: -space.m } })

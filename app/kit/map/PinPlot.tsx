@@ -1,3 +1,5 @@
+import type { Pin } from '@va/contract/kit/map'
+import { truncate } from '@va/contract/text'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
@@ -6,7 +8,6 @@ import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { radius, size, space, themedStyles, useColors } from '../../ui/theme'
 import { Ground } from './Ground'
-import { pinNames } from './pinNames'
 import { dotsPath, plotView, scaleBar, spreadPins, type Point, type Size } from './plotView'
 
 type Props = Pick<MapProps, 'pins' | 'selected' | 'onSelect'> & Size & { locale: string }
@@ -90,6 +91,54 @@ function PlotPin({ index, label, at: [left, top], isSelected, onSelect }: PinPro
 }
 
 const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill } as const
+type Box = { left: number; top: number } & Size
+type PinName = { text: string; box: Box & { textAlign: 'left' | 'center' | 'right' } }
+
+const pinRadius = 15
+const fromPin = 21
+const lineHeight = 16
+const letterWidth = 7.5
+const scaleBarHeight = 12
+
+const overlap = (a: Box, b: Box): boolean =>
+  a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height
+
+/** Names next to their pins. One that would cover something is left to the list. */
+function pinNames(pins: Pin[], spots: Point[], plot: Size): PinName[] {
+  const taken = spots.map(([x, y]): Box => ({
+    left: x - pinRadius,
+    top: y - pinRadius,
+    width: 2 * pinRadius,
+    height: 2 * pinRadius,
+  }))
+  const isFree = (box: Box): boolean =>
+    Math.min(
+      box.left,
+      box.top,
+      plot.width - box.left - box.width,
+      plot.height - scaleBarHeight - box.top - box.height,
+    ) >= 0 && !taken.some((other) => overlap(box, other))
+
+  return spots.flatMap(([x, y], i): PinName | [] => {
+    const text = truncate(pins[i]?.label ?? '', 22)
+    // An ideograph is as wide as two letters.
+    const width = (text.replace(/[\u2E80-\uD7FF]/g, '__').length + 1) * letterWidth
+    const centred = Math.max(0, Math.min(plot.width - width, x - width / 2))
+    const box = [
+      { left: x + fromPin, top: y - lineHeight / 2 },
+      { left: x - fromPin - width, top: y - lineHeight / 2 },
+      { left: centred, top: y + fromPin },
+      { left: centred, top: y - fromPin - lineHeight },
+    ]
+      .map((corner) => ({ ...corner, width, height: lineHeight }))
+      .find(isFree)
+    if (!box) return []
+    taken.push(box)
+    const beside = box.left > x ? 'left' : 'right'
+    return { text, box: { ...box, textAlign: box.left === centred ? 'center' : beside } }
+  })
+}
+
 const useStyles = themedStyles((colors) => ({
   target: { ...centred, position: 'absolute', width: size.target, height: size.target, margin: -size.target / 2 },
   inFront: { zIndex: 1 },

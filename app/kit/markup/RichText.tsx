@@ -1,16 +1,18 @@
+import { parseLink } from '@va/contract/link'
 import type { Markup } from '@va/contract/markup/component'
 import { parseInline, type Span } from '@va/contract/markup/inline'
 import { plainText, sourcesOf, texOf, type CitedSource } from '@va/contract/markup/plainText'
 import { findFormula, type Formula } from '@va/contract/markup/typeset'
 import { createContext, Fragment, use, useMemo, type ReactElement, type ReactNode } from 'react'
-import { Platform } from 'react-native'
+import { Platform, View } from 'react-native'
 import { isRightToLeft, useIsLargeText } from '../../ui/layout'
+import { Press } from '../../ui/Press'
 import { Text, TextRun, Unbroken, type TextProps } from '../../ui/Text'
 import { monospaceFont, scalable } from '../../ui/textScale'
-import { themedStyles, typeScale } from '../../ui/theme'
+import { size, themedStyles, typeScale } from '../../ui/theme'
+import { DrawnContext } from '../host'
 import { InlineFormula } from '../math/Formula'
 import { figure } from './figures'
-import { SourceMarks } from './SourceMarks'
 
 /** The markup of the component being drawn. Outside one, and in one that is not marked, text is literal. */
 export const MarkupContext = createContext<Markup>({})
@@ -146,6 +148,36 @@ function Joined({ text }: { text: string }): ReactNode {
   })
 }
 
+const badge = 18
+const reach = (size.target - badge) / 2
+
+/** Inside a `Text`, the numbers that open a sentence's sources. `punctuation` stays on their line. */
+function SourceMarks({ sources, punctuation }: { sources: CitedSource[]; punctuation: string }): ReactElement {
+  const styles = useStyles()
+  const { host } = use(DrawnContext)
+  return (
+    <Unbroken>
+      {punctuation}
+      {sources.map(({ number, title, url }) => (
+        <Press
+          key={number}
+          role="link"
+          label={`Source ${number}: ${title}, ${parseLink(url)?.host ?? url}`}
+          hitSlop={reach}
+          style={styles.target}
+          onPress={() => host?.openUrl(url)}
+        >
+          <View style={styles.badge}>
+            <Text variant="axis" tone="soft" strong selectable={false}>
+              {number}
+            </Text>
+          </View>
+        </Press>
+      ))}
+    </Unbroken>
+  )
+}
+
 const useStyles = themedStyles((colors) => ({
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   bold: { fontWeight: '600' },
@@ -163,5 +195,20 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 1,
     writingDirection: 'ltr',
     ...Platform.select({ web: { unicodeBidi: 'isolate' } }),
+  },
+  target: Platform.select({
+    // A browser has no hit slop, so the target is padded and then takes the room back. It stops short of the next badge.
+    web: { padding: reach, marginVertical: -reach, marginStart: 4 - reach, marginEnd: 5 - reach },
+    default: { paddingHorizontal: 4, transform: [{ translateY: 3 }] },
+  }),
+  badge: {
+    minWidth: scalable(badge),
+    height: scalable(badge),
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Square and grey, unlike the number of a step or a pin.
+    borderRadius: 5,
+    backgroundColor: colors.fill,
   },
 }))

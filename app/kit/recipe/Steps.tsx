@@ -1,9 +1,16 @@
-import { memo, useEffect, type ReactElement } from 'react'
+import CRC32 from 'crc-32'
+import BellRing from 'lucide-react-native/icons/bell-ring'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
+import Timer from 'lucide-react-native/icons/timer'
+import { memo, useEffect, useSyncExternalStore, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { countdown, formatDuration } from '../../format/time'
 import { announce } from '../../ui/announce'
 import { Button } from '../../ui/Button'
+import { Chip } from '../../ui/Chip'
 import { NumberBadge } from '../../ui/Figures'
 import { directionOf } from '../../ui/layout'
+import { useSingleTap } from '../../ui/Press'
 import { ShowAll } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { scalable } from '../../ui/textScale'
@@ -11,9 +18,9 @@ import { space, themedStyles } from '../../ui/theme'
 import { byValueOf, useGrowingFold } from '../growth'
 import type { Host } from '../host'
 import { usePlainText } from '../markup/RichText'
+import { useSecondsLeft } from '../timer/clock'
 import { ScaledLine } from './Ingredients'
 import type { Recipe, Step } from './readRecipe'
-import { Timers } from './Timers'
 
 type Cooking = { recipe: Recipe; recipeId: string; host: Host }
 
@@ -102,6 +109,56 @@ export function CookMode({ index, onGo, recipe, recipeId, host }: Props): ReactE
         />
       </View>
     </>
+  )
+}
+
+type TimersProps = {
+  recipeId: string
+  step: Step
+  number: number
+  host: Host
+  /** They are shown away from their step: only while they run, and with the step's number. */
+  isAway?: boolean
+}
+
+/** A timer for each length of time in a step, and any other that was started on it and still runs. */
+function Timers({ recipeId, step, ...chip }: TimersProps): ReactElement[] {
+  const { timers } = chip.host
+  const prefix = `${recipeId}/${CRC32.str(step.key)}/`
+  const running = useSyncExternalStore(timers.subscribe, () =>
+    Object.keys(timers.values())
+      .flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []))
+      .join(),
+  )
+  const lengths = new Set([...(chip.isAway ? [] : step.times), ...running.split(',').filter(Boolean).map(Number)])
+  return [...lengths].map((seconds) => <TimerChip key={seconds} id={prefix + seconds} seconds={seconds} {...chip} />)
+}
+
+type ChipProps = Omit<TimersProps, 'recipeId' | 'step'> & { id: string; seconds: number }
+
+function TimerChip({ id: key, number, seconds, host, isAway }: ChipProps): ReactElement {
+  const once = useSingleTap()
+  const timer = useSyncExternalStore(host.timers.subscribe, () => host.timers.get(key))
+  const left = useSecondsLeft(timer, host.now)
+  const length = formatDuration(seconds)
+  const name = `${length} timer for step ${number}`
+
+  if (left === undefined) {
+    const start = (): void => {
+      host.haptic('select')
+      host.timers.set(key, { label: `step ${number}, ${length}`, endsAt: host.now().getTime() + seconds * 1000 })
+    }
+    return <Chip icon={Timer} text={`Start ${length}`} label={`Start ${name}`} onPress={() => once(start)} />
+  }
+  const text = `${isAway ? `Step ${number} · ` : ''}${left > 0 ? countdown(left) : 'Time is up'}`
+  return (
+    <Chip
+      active
+      icon={left > 0 ? CircleStop : BellRing}
+      text={text}
+      label={`${text}, ${left > 0 ? 'stop' : 'clear'} ${name}`}
+      onPress={() => once(() => host.timers.set(key, undefined))}
+    />
   )
 }
 

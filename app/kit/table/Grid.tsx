@@ -1,18 +1,20 @@
 import { isSameJson } from '@va/contract/json'
-import { memo, useMemo, useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { memo, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Gradient } from '../../ui/Gradient'
+import { Icon } from '../../ui/Icon'
 import { isRightToLeft, useContentWidth } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { textWidth, useTextScale } from '../../ui/textScale'
-import { inset, typeScale } from '../../ui/theme'
+import { inset, size, space, typeScale, useColors } from '../../ui/theme'
 import { byValueOf, useHasGrown } from '../growth'
 import { RichText, usePlainText } from '../markup/RichText'
 import { layOutEarly, layOutLateRow } from './earlyLayout'
 import { Header, SortBar, type Sorting } from './GridHeader'
 import { boxOf, fullWidthOf, star, useGridStyles, type Plan } from './gridPlan'
 import { layOutColumns, type Room } from './layOutColumns'
-import { Pinned } from './sideways'
-import { TableFrame } from './TableFrame'
+import { Pinned, SidewaysScroll } from './sideways'
 
 type Props = Pick<Plan, 'titles' | 'isComparison' | 'picked'> & {
   label?: string
@@ -170,3 +172,40 @@ const Block = memo(function Block({ plan, cells: [name = '', ...cells] }: RowPro
     </View>
   )
 }, byValueOf('cells'))
+
+type TableFrameProps = PropsWithChildren<{ hiddenWidth: number; pinnedWidth: number }>
+
+/** Scrolls a wide table sideways. A fade shows that more columns follow, and a rule that some have passed. */
+function TableFrame({ hiddenWidth, pinnedWidth, children }: TableFrameProps): ReactElement {
+  const { card, accentTint, hairline } = useColors()
+  const [offset, setOffset] = useState(0)
+  return (
+    <View>
+      <SidewaysScroll onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}>{children}</SidewaysScroll>
+      {offset > 0 && pinnedWidth > 0 && (
+        <View style={[styles.edge, { left: pinnedWidth, width: 1, backgroundColor: hairline }]} />
+      )}
+      {hiddenWidth - offset > space.s && (
+        <Gradient aria-hidden colors={[`${card}00`, card]} style={[styles.edge, styles.end]}>
+          <View style={[styles.hint, { backgroundColor: accentTint }]}>
+            <Icon of={ChevronRight} size={14} tone="muted" />
+          </View>
+        </Gradient>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  hint: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: space.xl,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  end: { right: 0, width: space.xl },
+})

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStored } from '../../../data/db/useStored'
+import { formatMonth } from '../../../format/time'
 import { useStores } from '../../../host/context'
 import { Chip } from '../../../ui/Chip'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
-import { formatMonth } from '../months'
 
 export function useMoneyMonths(): string[] | undefined {
   const { records } = useStores()
