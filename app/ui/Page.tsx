@@ -56,6 +56,8 @@ export function PageScroll({ children }: PropsWithChildren): ReactElement {
 export const layout = StyleSheet.create({
   /** The one column, with its gutters. Margins centre it also in a list's header, which in a browser is no flex box. */
   column: { width: '100%', maxWidth: size.column + 2 * space.l, marginHorizontal: 'auto', paddingHorizontal: space.l },
+  /** For what scrolls above the ask bar. Sized by its content, it would squeeze the bar off the screen. */
+  rest: { flex: 1 },
 })
 
 const useStyles = themedStyles((colors) => ({

@@ -16,6 +16,14 @@ test('an answer builds itself in place, and a thread outlasts failures and resta
   await app.start()
   await expect(app.screen.getByText('Ask anything — the answer comes back as a screen.')).toBeVisible()
 
+  await test.step('a Home that overflows leaves the ask bar whole', async () => {
+    await page.setViewportSize({ width: 320, height: 400 })
+    await expect(app.button('Send')).toBeInViewport({ ratio: 1 })
+    const [send, tab] = [await app.button('Send').boundingBox(), await app.tab('Home').boundingBox()]
+    expect(send!.y + send!.height).toBeLessThan(tab!.y)
+    await page.setViewportSize({ width: 320, height: 700 })
+  })
+
   await test.step('streaming', async () => {
     await app.field('Question').fill('まんちょう')
     await app.field('Question').dispatchEvent('keydown', { key: 'Enter', keyCode: 229 })

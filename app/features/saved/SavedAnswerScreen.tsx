@@ -86,7 +86,7 @@ function SavedAnswer({ saved, posters }: Props): ReactElement {
       }
     >
       <AboveKeyboard>
-        <FormScroll contentContainerStyle={[layout.column, styles.content]}>
+        <FormScroll style={layout.rest} contentContainerStyle={[layout.column, styles.content]}>
           {!screen.title.trim() && saved.title !== '' && (
             <Text heading={2} variant="cell" tone="muted" selectable>
               {saved.title}

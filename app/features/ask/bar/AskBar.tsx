@@ -232,6 +232,7 @@ const useStyles = themedStyles((colors) => ({
   focused: { borderColor: colors.accent },
   photo: { width: '100%', flexDirection: 'row', alignItems: 'center', paddingTop: space.s, paddingStart: space.m },
   files: { width: '100%', padding: space.xs },
-  beside: { flex: 1 },
+  // The first button's target is margin enough, and a wide typeface needs the room.
+  beside: { flex: 1, paddingEnd: 0 },
   above: { width: '100%' },
 }))

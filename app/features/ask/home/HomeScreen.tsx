@@ -50,7 +50,11 @@ function Invitation({ today, notice }: Record<'today' | 'notice', ReactElement>)
   const { send } = useAsk()
   const suggestions = useAbout()?.suggestions?.map((text): Suggestion => ({ text })) ?? ownSuggestions
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.column, styles.content]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={layout.rest}
+      contentContainerStyle={[layout.column, styles.content]}
+    >
       <View>
         {today}
         <Text variant="section" tone="muted">
