@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config')
-const { readdirSync } = require('node:fs')
+const { readdirSync, statSync } = require('node:fs')
+const { tmpdir } = require('node:os')
 const { dirname, join } = require('node:path')
 const publicSettings = require('./publicSettings')
 
@@ -19,6 +20,11 @@ module.exports = function metroConfig(projectRoot) {
 
   // Settings are compiled in, but are no part of Metro's own cache key.
   config.cacheVersion = JSON.stringify(publicSettings)
+
+  // Metro cannot write to a cache that another user of this computer made, and would build afresh each time.
+  const [shared, uid] = [join(tmpdir(), 'metro-cache'), process.getuid?.() ?? 0]
+  if ((statSync(shared, { throwIfNoEntry: false })?.uid ?? uid) !== uid)
+    config.cacheStores = ({ FileStore }) => [new FileStore({ root: `${shared}-${uid}` })]
 
   // A module runs when it is first used, so a start runs only what its first screen needs.
   const blockList = Object.fromEntries(runWhole.flatMap(filesOf).map((file) => [file, true]))

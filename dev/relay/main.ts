@@ -11,7 +11,7 @@ try {
   const { url, isScripted } = await startDevRelay(given, ({ to, code }) =>
     console.log(`Sign-in code for ${JSON.stringify(to)}: ${code}`),
   )
-  console.log('Building the app. The first time takes about a minute.')
+  console.log('Building the app. The first time takes a minute or two.')
   await startMetro(metro, { lan })
   console.log(`Visual Assistant is at ${url}`)
   if (lan) console.log(`A phone's development build finds Metro on port ${metro.port} of this computer.`)
