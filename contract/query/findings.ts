@@ -43,6 +43,8 @@ export const BudgetLine = type({
   count: 'number',
   /** The share of its days that have begun, from 0 to 1. */
   elapsed: 'number',
+  /** The share that had gone by this day of last month, where that is more than `elapsed`. */
+  'usual?': 'number',
 })
 export type BudgetLine = typeof BudgetLine.infer
 

@@ -193,3 +193,15 @@ describe('conversion', () => {
     expect(totals).toEqual([20_350, 20_350, 20_350, 21_550, 21_550])
   })
 })
+
+test('rent on the 1st does not make a month fast, and spending ahead of last month does', async () => {
+  const paid = (amount, date) => money('spending', amount, { date })
+  const months = [paid(95_000, '2027-02-01'), paid(5000, '2027-02-28'), paid(95_000, '2027-03-01')]
+  async function standing(records) {
+    const { show, stores } = await openRecords(records)
+    await stores.budgets.save({ category: '', amount: 100_000, currency: 'EUR' })
+    return said((await show({ chart: 'bar', spending: 'this-month', budget: true }))[0]).join(' ')
+  }
+  expect(await standing(months)).toMatch(/on track .* Last month's pace would be 950.00 EUR/)
+  expect(await standing(months.slice(1))).toMatch(/going fast .* An even pace/)
+})

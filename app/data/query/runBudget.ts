@@ -1,4 +1,4 @@
-import { monthRange, type Day, type DayRange } from '@va/contract/day'
+import { monthRange, shiftDay, type Day, type DayRange } from '@va/contract/day'
 import { limits } from '@va/contract/limits'
 import { roundAmount } from '@va/contract/money'
 import type { BudgetLine } from '@va/contract/query/findings'
@@ -23,6 +23,17 @@ const monthsIn = (days: DayRange): number =>
   periodsIn(days, 'month', limits.rows)
     .map(monthRange)
     .reduce((sum, month) => sum + countUnits(overlapOf(month, days), 'day') / countUnits(month, 'day'), 0)
+
+/** Rent goes on the 1st, so against an even pace every month would begin too fast. */
+async function withUsualPace(line: BudgetLine, run: Run, currency: string): Promise<BudgetLine> {
+  if (line.amount <= line.limit * line.elapsed) return line
+  const last = unitAround(shiftDay(unitAround(run.today, 'month').from, -1), 'month')
+  const spentBy = async (to: Day): Promise<number> =>
+    totalIn(await totalsIn(run, overlapOf(last, { to })), currency).amount
+  const byNow = await spentBy(shiftDay(last.from, Number(run.today.slice(8)) - 1))
+  const usual = byNow / Math.max(await spentBy(last.to), byNow, line.limit)
+  return usual > line.elapsed ? { ...line, usual } : line
+}
 
 /** Spending against the budgets, in each currency that has any. */
 export async function runBudget(run: Run, days: DayRange): Promise<Total[]> {
@@ -49,13 +60,16 @@ export async function runBudget(run: Run, days: DayRange): Promise<Total[]> {
     return { label, limit: Number.isInteger(limit) ? limit : roundAmount(limit, currency), amount, count, elapsed }
   }
 
+  const thisMonth = unitAround(today, 'month')
+  const isThisMonth = days.from === thisMonth.from && days.to === thisMonth.to
   const totals: Total[] = []
   for (const currency of new Set(budgets.map((budget) => budget.currency))) {
     const own = budgets.filter((budget) => budget.currency === currency)
     const overall = own.find((budget) => !budget.category)
     const categories = overall ? undefined : own.map((budget) => budget.category)
     const budgeted = await compile(db, { groups: categories && { by: 'category', labels: categories } }, terms)
-    const all = await totalsIn({ ...run, terms: budgeted, query: { by, ...(query.in && { in: query.in }) } }, days)
+    const counting = { ...run, terms: budgeted, query: { by, ...(query.in && { in: query.in }) } }
+    const all = await totalsIn(counting, days)
     const total = totalIn(all, currency)
     const spent = (key: string): Tally => total.lines.find((line) => line.key === key) ?? nothing
     const monthly = overall?.amount ?? own.reduce((sum, { amount }) => sum + amount, 0)
@@ -70,7 +84,8 @@ export async function runBudget(run: Run, days: DayRange): Promise<Total[]> {
     // The budgets nearest to their limit need the attention.
     if (by !== 'month' || top || sort === 'largest') lines.sort((a, b) => b.amount / b.limit - a.amount / a.limit)
     const leftOut = all.flatMap((each) => (each === total ? [] : { currency: each.currency, amount: each.amount }))
-    const whole = lineOf('', monthly, total, days, currency)
+    const even = lineOf('', monthly, total, days, currency)
+    const whole = overall && isThisMonth ? await withUsualPace(even, counting, currency) : even
     const daysLeft = countUnits(overlapOf(days, { from: today }), 'day')
     totals.push({
       ...total,

@@ -78,7 +78,7 @@ export function BudgetsScreen({ route, navigation }: ScreenProps<'Budgets'>): Re
           <>
             <Group
               title={formatDay(today, 'MMMM y')}
-              footer="Budgets start again each month. The mark shows an even pace up to today."
+              footer="Budgets start again each month. The mark shows the pace up to today."
             >
               {data.rows.map(({ budget, line }) => (
                 <MoneyRow key={budget.id} line={line} inGroup onPress={() => setOpen(budget)} />

@@ -165,24 +165,27 @@ function describeRecurring(coverage: Coverage, query: SpendingQuery, now?: Date)
   ]
 }
 
-/** Spending comes in lumps, so this share of a budget above an even pace is still on track. */
+/** Spending comes in lumps, so this share of a budget above its pace is still on track. */
 const leeway = 0.05
 
 /** How a budget stands: `45.00 GBP over`, `120.00 GBP left, on track`. */
-export function standingOf({ limit, amount, elapsed }: BudgetLine, coverage: Coverage): Pick<Remark, 'words' | 'tone'> {
+export function standingOf(
+  { limit, amount, elapsed, usual }: BudgetLine,
+  coverage: Coverage,
+): Pick<Remark, 'words' | 'tone'> {
   const gap = moneyIn(coverage, Math.abs(limit - amount))
   if (amount > limit) return { words: `${gap} over budget`, tone: 'danger' }
   if (amount === limit) return { words: 'All used' }
   if (elapsed >= 1) return { words: `${gap} under budget`, tone: 'success' }
   if (amount === 0) return { words: `${gap} left` }
-  const isFast = amount > limit * (elapsed + leeway)
+  const isFast = amount > limit * ((usual ?? elapsed) + leeway)
   return { words: `${gap} left, ${isFast ? 'going fast' : 'on track'}`, tone: isFast ? 'caution' : 'success' }
 }
 
 function describeBudget(coverage: Coverage): Said[] {
   if (!coverage.budget) return []
   const { whole, lines, daysLeft } = coverage.budget
-  const { limit, amount, elapsed, count } = whole
+  const { limit, amount, elapsed, usual, count } = whole
   // A month that was never imported has not been kept under budget.
   if (count === 0 && elapsed > 0) return [notice('No spending is recorded against this budget for these days.')]
   const isRunning = elapsed > 0 && daysLeft > 0 && amount < limit
@@ -192,7 +195,7 @@ function describeBudget(coverage: Coverage): Said[] {
     { role: 'answer', ...standingOf(whole, coverage) },
     isRunning &&
       detail(
-        `That is ${aboutIn(coverage, (limit - amount) / daysLeft)} ${days}. An even pace would be ${aboutIn(coverage, limit * elapsed)} by today.`,
+        `That is ${aboutIn(coverage, (limit - amount) / daysLeft)} ${days}. ${usual ? "Last month's" : 'An even'} pace would be ${aboutIn(coverage, limit * (usual ?? elapsed))} by today.`,
       ),
     over > 0 && lines.length > 1 && detail(`${over} of these ${lines.length} ${over > 1 ? 'are' : 'is'} over`),
   ]

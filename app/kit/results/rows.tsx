@@ -18,7 +18,7 @@ export type MoneyLine = {
   figure: string
   detail?: string
   status?: Pick<Remark, 'words' | 'tone'>
-  /** How full its bar is, and where an even pace would have it, from 0 to 1. */
+  /** How full its bar is, and where its pace would have it, from 0 to 1. */
   share?: number
   pace?: number
 }
@@ -57,7 +57,7 @@ export function budgetLine(line: BudgetLine, coverage: Coverage, by?: SpendingQu
     figure: `${moneyIn(coverage, amount).slice(0, -4)} of ${moneyIn(coverage, limit)}`,
     status: count === 0 && elapsed >= 1 ? { words: 'Nothing recorded' } : standingOf(line, coverage),
     share: amount / limit,
-    pace: elapsed,
+    pace: line.usual ?? elapsed,
   }
 }
 
