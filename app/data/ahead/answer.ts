@@ -8,8 +8,11 @@ import type { Names } from './names'
 export type Unopened = {
   title: string
   ui: Fields[]
-  /** Set if the device chose words of it from the records: their revision, and those that no query's terms lead to. */
-  from?: { revision: number; ids?: string[]; hasTotals?: boolean }
+  /**
+   * Set if the device chose words of it from the records: their revision, and those that no query's terms lead to.
+   * If it took `onlyWords` and the user typed them all, the screen holds nothing private.
+   */
+  from?: { revision: number; ids?: string[]; hasTotals?: boolean; onlyWords?: string[] }
   /** What a model had read when it wrote any of it. */
   reads?: Reads
 }

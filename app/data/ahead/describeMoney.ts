@@ -153,10 +153,9 @@ export function show(total: Total, question: MoneyQuestion, today: Day): Shown |
       figure: formatCount(count, refunds ? 'record' : 'payment'),
       note: `${money(total.amount)}${refunds ? ', with refunds' : ''}`,
     }
+  const [largest] = [...lines].sort((a, b) => measureOf(b) - measureOf(a))
   if (shows === 'first') {
-    const line = query.by
-      ? [...lines].sort((a, b) => measureOf(b) - measureOf(a))[0]
-      : lines.find(({ record }) => record?.kind !== 'refund')
+    const line = query.by ? largest : lines.find(({ record }) => record?.kind !== 'refund')
     const name = line && (query.by === 'month' ? describePeriod(line.key, today) : line.label)
     return (
       line && {
@@ -169,7 +168,8 @@ export function show(total: Total, question: MoneyQuestion, today: Day): Shown |
   const over =
     total.average &&
     `Over ${formatCount(total.average.over, query.per === 'record' && !refunds ? 'payment' : query.per)}`
-  if (!vs) return { figure, note: dotted(over, refunds !== undefined && query.of !== 'net' && 'After refunds') }
+  const most = query.by === 'category' && !query.of && largest && `Most on ${largest.label}`
+  if (!vs) return { figure, note: dotted(over, most, refunds !== undefined && query.of !== 'net' && 'After refunds') }
   const other = describePeriod(`${vs.from ?? ''}..${vs.upTo ?? vs.to ?? ''}`, today)
   if (vs.count === 0) return { figure, note: `Nothing to compare in ${other}` }
   const change = measureOf(total) - measureOf(vs)

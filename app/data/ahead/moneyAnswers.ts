@@ -2,7 +2,7 @@ import { dayNumber, formatDay, shiftDay, type Day } from '@va/contract/day'
 import type { Fields } from '@va/contract/json'
 import { formatAmount } from '@va/contract/money'
 import { daysOf, expandPeriod } from '@va/contract/query/period'
-import { listsRecurring, queryOf } from '@va/contract/query/query'
+import { listsRecurring, queryOf, type SpendingQuery } from '@va/contract/query/query'
 import { alternativesOf } from '@va/contract/text'
 import { parseWritten } from '@va/contract/screen/shorthand'
 import { sql } from 'drizzle-orm'
@@ -59,6 +59,13 @@ async function describeLatestRefund(
   return amount ? `Latest ${formatAmount(amount, currency)}, ${formatDay(date)}` : undefined
 }
 
+/** The words that a query takes from the records. An account, a budget or a payday tells more than its words. */
+function namesIn({ category, payee, match, except, account, budget, recurring }: SpendingQuery): string[] | undefined {
+  return account || budget || recurring
+    ? undefined
+    : [category, payee, match, except].flatMap((name) => name?.toLowerCase().split(/[\s|]+/) ?? [])
+}
+
 export async function answerMoney(question: MoneyQuestion, finding: Finding): Promise<QuickAnswer | undefined> {
   const { read, today, names } = finding
   const { period, query, isGuess } = question
@@ -103,7 +110,7 @@ export async function answerMoney(question: MoneyQuestion, finding: Finding): Pr
     label: labelOf(question),
     detail: dotted(!isTimeless && when, ...notes, shown.length === 0 && nothingRecorded),
     figures: shown.map(({ figure }) => figure),
-    opens: { title, ui: screenOf(question, today), from: { revision: names.revision } },
+    opens: { title, ui: screenOf(question, today), from: { revision: names.revision, onlyWords: namesIn(query) } },
   }
 }
 

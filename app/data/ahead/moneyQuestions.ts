@@ -128,6 +128,9 @@ function shape(
   if (by && asksWhat && !isRanked && !grouping && !per && periods.length === 1)
     return [...over([]), ...over([], { by }, 'first')]
   if (by === 'month' && !isRanked && !has('average')) return over(['last-12-months'], { by })
+  // "Where did it go" asks about the whole, and not only its largest part.
+  if (by === 'category' && has('where') && !isRanked && !per && !top)
+    return over(['this-month', 'last-12-months'], { by })
   if (by && (by !== 'month' || isRanked))
     return over(
       by === 'month' || by === 'weekday' ? ['all'] : per ? [wholeMonths] : ['this-month', 'last-12-months'],

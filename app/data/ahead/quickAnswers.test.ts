@@ -64,6 +64,7 @@ describe('on one account', async () => {
       'biggest purchase this year',
       'Largest payment | 60.00 GBP and 30.00 EUR | 2027 so far · GBP: Tesco, 10 Feb 2027 · EUR: Taberna, 20 Jan 2027',
     ],
+    ['where did my money go last month', 'Spending | 117.99 GBP | February 2027 · Most on Groceries · After refunds'],
     ['top shops last month', 'Top payee | 55.00 GBP | February 2027 · Tesco'],
     ['how many times did i pay netflix in 2027', 'Netflix | 3 payments | 2027 so far · 38.97 GBP'],
     ['netflix per month', 'Netflix · Average a month | 12.99 GBP | Mar 2026 to Feb 2027 · Over 2 months'],
@@ -180,6 +181,7 @@ test('a rise in price, and the bills to come before payday', async () => {
 
 test.each([
   ['takeaways', 'Deliveroo', 'r4'],
+  ['delivero last month', 'Deliveroo', 'r4'],
   ['how heavy am i', 'Weight', 'r14'],
   ['dentis', 'check-up', 'r10'],
 ])('the name that the device found for "%s" goes with a follow-up only while it is shared', async (typed, name, id) => {
@@ -191,6 +193,14 @@ test.each([
   expect(await sent()).toContain(name)
   await stores.records.remove(id)
   expect(await sent()).not.toContain(name)
+})
+
+test('a screen that holds only typed words can be followed up with nothing shared, and its figure stays here', async () => {
+  const { tap, ask } = await openAccount()
+  const { threadId, id: about } = await tap('tesco last month')
+  const sent = JSON.stringify((await ask('By week', { threadId, about })).body)
+  expect(sent).toContain('"payee":"Tesco"')
+  expect(sent).not.toMatch(/55\.00|[":]5500\b/)
 })
 
 test('an earlier question is resolved for today, without the words that described its old figures', async () => {

@@ -136,6 +136,8 @@ export function createQuickAnswers({ stores, ports }: Pick<AskSources, 'stores' 
     const components = ui.flatMap((written, i) => parseWritten(written, `c${i + 1}`)?.component ?? [])
     const screen: ScreenSpec = { version: 1, title, components }
     const id = ports.newId()
+    const typed = question.toLowerCase().split(/[\s,?!]+/)
+    const isTyped = from?.onlyWords?.every((word) => typed.includes(word))
     return stores.threads.add({
       ...unanswered,
       id,
@@ -148,7 +150,7 @@ export function createQuickAnswers({ stores, ports }: Pick<AskSources, 'stores' 
       state: 'done',
       screen,
       results: await resolve(screen, { stores, ports }, dayOf(now)),
-      reads: from ? await database.read((db) => readsOf(db, screen, from)) : reads,
+      reads: from && !isTyped ? await database.read((db) => readsOf(db, screen, from)) : reads,
       sent: {
         isLocal: true,
         records: noRecords('off').sent,
