@@ -40,14 +40,14 @@ export function ScreenAction({ icon, text, active, ...press }: ActionProps): Rea
   )
 }
 
-/** In a narrower window, the row of actions has no room for the word "Save". */
-const roomyWindow = 360
+/** In a narrower window, the row of actions has no room for the word "Save". Share takes one target more. */
+const roomyWindow = 368
 
 type Props = Omit<ScreenToSave, 'viewState' | 'posters'> & { viewState: StoredViewState; changedAt?: string }
 
 export function SaveScreenButton({ viewState, changedAt = '', ...turn }: Props): ReactElement {
   const { saved } = useStores()
-  const { haptic } = usePorts()
+  const { haptic, shareText } = usePorts()
   const relay = useRelay()
   const { width } = useWindowDimensions()
   const { data: savedId } = useStored(['saved', 'ofTurn', turn.turnId], () => saved.idOfTurn(turn.turnId))
@@ -73,7 +73,7 @@ export function SaveScreenButton({ viewState, changedAt = '', ...turn }: Props):
   return (
     <ScreenAction
       label="Save screen"
-      text={width >= roomyWindow ? 'Save' : undefined}
+      text={width >= roomyWindow + (shareText ? size.target : 0) ? 'Save' : undefined}
       active={isSaved}
       accessibilityHint={savedId ? 'Replaces the copy that is already saved' : undefined}
       icon={isSaved ? BookmarkCheck : Bookmark}

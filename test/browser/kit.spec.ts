@@ -24,7 +24,7 @@ test('charts are read by finger and by key, lead to their records, and let the p
 
   const pie = sample('Spending as a pie')
   await expect(pie).toContainText('Largest share: Groceries, 40%')
-  await expect(pie).toContainText('From your records · 48 entries · 1 Mar to 31 Mar')
+  await expect(pie).toContainText('From your records · 48 entries · March 2027')
   await expect(button(pie, /of the total/)).toHaveCount(6)
   await pie.getByRole('slider').click({ position: { x: 202, y: 108 } })
   await expect(action).toContainText('"currency":"EUR"},"labels":["Groceries"]')

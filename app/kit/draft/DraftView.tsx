@@ -9,7 +9,7 @@ import Share from 'lucide-react-native/icons/share'
 import Square from 'lucide-react-native/icons/square'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { memo, use, useEffect, useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Voice } from '../../ports'
 import { Divider } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
@@ -171,9 +171,11 @@ function Subject({ subject, host }: { subject: string; host: Host }): ReactEleme
 
 function ChangeCount({ count, name, isCompared, onCompare }: VersionProps & { count: number }): ReactElement {
   const words = `${count || 'No'} ${count === 1 ? 'change' : 'changes'}`
+  // It arrives last, and must not push the header's buttons onto a second line.
+  const isBrief = useWindowDimensions().width < 360 && count > 0
   const caption = (
     <Text variant="footnote" tone="muted">
-      {words}
+      {isBrief ? count : words}
     </Text>
   )
   if (count === 0) return <View style={styles.action}>{caption}</View>

@@ -29,7 +29,7 @@ const State = type({
 })
 
 export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactElement {
-  const { title, image, ingredients, steps } = props
+  const { title, image, steps } = props
   const [{ servings: chosen, ticked, step: stepKey, leftAt }, update] = useViewState(host, id, State)
   const servings = chosen ?? props.scaleTo
   const recipe = useMemo(() => readRecipe(props, host.locale, servings), [props, host.locale, servings])
@@ -56,7 +56,7 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
         <View style={styles.section}>
           <View style={styles.greedy}>
             <Text heading={3} variant="prose" strong>
-              {hasSteps ? formatCount(ingredients.length, 'ingredient') : 'Ingredients'}
+              Ingredients
             </Text>
           </View>
           {(props.servings !== undefined || !isGrowing) && (

@@ -3,7 +3,7 @@ import type { RecordsQuery, SpendingQuery } from '@va/contract/query/query'
 import { alternativesOf, capitalised } from '@va/contract/text'
 import type { Coverage, KitComponent, Origin } from '@va/contract/screen/spec'
 import { formatCount } from '../../format/numbers'
-import { formatPeriod } from '../../format/time'
+import { formatPeriod, namePeriod } from '../../format/time'
 
 type Filter = SpendingQuery
 
@@ -66,7 +66,8 @@ function counted({ count, of }: Coverage, one: string, many?: string): Part {
 export function describeOrigin({ origin, coverage = {}, props }: Filled, now?: Date): string {
   if (!origin || coverage.gap === 'not_connected') return ''
   const filter = describeFilter(props?.spending ?? props?.records, coverage)
-  return [...wording[origin](coverage, formatPeriod(coverage, now)), filter].filter(Boolean).join(' · ')
+  const period = namePeriod(coverage) ?? formatPeriod(coverage, now)
+  return [...wording[origin](coverage, period), filter].filter(Boolean).join(' · ')
 }
 
 /** Says what was looked for and not found. */
