@@ -112,6 +112,7 @@ export function recordsOf(today: Day, days = 430, density = 1): RecordFields[] {
     for (const [payee, category, day, pounds] of monthly) if (day === dayOfMonth) pay(payee, pounds, { category })
     if (dayOfMonth === 25) pay('Northwind Ltd', 4650, { kind: 'income', title: 'Salary' })
     if (dayOfMonth === 26) pay('Savings pot', 250, { kind: 'transfer' })
+    if (ago === 0) pay('Pret A Manger', 3.6, { category: 'Coffee', accountId: 'monzo' })
     if (ago % 70 === 30) pay('Vinted', 15 + 30 * random(), { kind: 'income', title: 'Payout', accountId: 'monzo' })
     if (ago >= 140 && ago < 147)
       pay('Taberna El Sur', 30 + 30 * random(), { category: 'Eating out', currency: 'EUR', accountId: 'monzo' })

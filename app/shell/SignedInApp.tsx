@@ -1,11 +1,13 @@
 import type { User } from '@va/contract/account'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 import { usePorts } from '../host/context'
 import type { Ports } from '../ports'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { Page, PageScroll } from '../ui/Page'
+import { useColors } from '../ui/theme'
 
 const stops = {
   crashed: { title: 'Something went wrong', hint: 'Your records and saved screens are safe.' },
@@ -73,6 +75,21 @@ async function openAccount(ports: Ports, user: User): Promise<Opened> {
   }
 }
 
+/** Blank for the usual moment. A slow connection or a large upgrade gets a sign of life. */
+function Opening(): ReactElement {
+  const { muted } = useColors()
+  const [isSlow, setSlow] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), 1500)
+    return () => clearTimeout(timer)
+  }, [])
+  return (
+    <Page>
+      {isSlow && <ActivityIndicator aria-label="Opening your data" color={muted} style={StyleSheet.absoluteFill} />}
+    </Page>
+  )
+}
+
 /** Holds the account's storage open for as long as it is mounted. */
 export function SignedInApp({ user }: { user: User }): ReactElement {
   const ports = usePorts()
@@ -89,6 +106,6 @@ export function SignedInApp({ user }: { user: User }): ReactElement {
     setAccount(undefined)
     setAttempt(attempt + 1)
   }
-  if (!account) return <Page />
+  if (!account) return <Opening />
   return typeof account === 'string' ? <StoppedPage reason={account} onRetry={retry} /> : account.screens
 }

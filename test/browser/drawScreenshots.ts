@@ -1,20 +1,20 @@
 import { chromium } from '@playwright/test'
 import { dayOf } from '@va/contract/day'
 import { fileURLToPath } from 'node:url'
+import { sampleFiles } from '../../dev/device/sampleRecords'
 import { sampleForecast } from '../../dev/relay/sampleForecast'
 import { scriptedModel } from '../../dev/relay/scriptedModel'
 import { chromium as installed } from '../support/chromium'
-import { madeUpSpending } from '../support/madeUpSpending'
 import { startRelay } from '../support/startRelay'
 import { chooseFile } from './support/chooseFile'
 import { driveApp } from './support/driveApp'
 import { webRoots } from './support/webRoots'
 
-// The README's strip: the production app, answering from the scripted model and made-up records.
+// The README's strip: the production app, answering from the scripted model and the sample records.
 
-const shots = [
-  ['Chart my spending by category', 'light'],
-  ['Fix the grammar: My colleague and me has wrote the report last week.', 'dark'],
+const pinned = ['eating out last 6 months', 'weight last 3 months']
+const answers = [
+  ['Where did my money go last month?', 'dark'],
   ['What does a 300,000 EUR mortgage cost over time?', 'light'],
   ['How does the water cycle work?', 'dark'],
   ['How do I make shakshuka for two?', 'light'],
@@ -28,24 +28,41 @@ try {
   const app = driveApp(page, relay)
   await app.start()
 
-  const rows = madeUpSpending(120, dayOf(new Date()), 90)
-    .filter(({ currency }) => currency === 'EUR')
-    .map(({ date, title, amount, category }) => [date, title, (amount / 100).toFixed(2), 'EUR', category])
+  await app.button('Got it').click()
   await app.goTo('Records')
-  await chooseFile(app.button(/^Import/), 'spending.csv', ['Date,Title,Amount,Currency,Category', ...rows].join('\n'))
-  await app.button(/^Import \d+ records/).click()
-  await page.getByText(/^Imported/).waitFor()
-  await page.reload()
+  for (const [name, text] of Object.entries(sampleFiles(dayOf(new Date())))) {
+    await chooseFile(app.button(/^Import/), name, text)
+    await app.button(/^Import [\d,]+ records/).click()
+    await page.getByText(/^Imported/).waitFor()
+  }
 
+  const offer = page.getByTestId('quick-answer').first()
+  async function type(words: string) {
+    await app.goTo('Home')
+    await app.field('Question').fill(words)
+    await offer.waitFor()
+  }
+  for (const words of pinned) {
+    await type(words)
+    await offer.click()
+    await app.button('Pin to Home').click()
+    await app.button('Unpin from Home').waitFor()
+  }
+  // No toast survives this.
+  await page.goto(relay.url)
+
+  const shoot = async () =>
+    `<img src="data:image/png;base64,${(await page.screenshot({ animations: 'disabled' })).toString('base64')}">`
   const images: string[] = []
-  for (const [question, colorScheme] of shots) {
+  for (const [question, colorScheme] of answers) {
     await page.emulateMedia({ colorScheme })
     await app.goTo('Home')
     await app.ask(question)
     await app.button('Save screen').waitFor()
-    const shot = await page.screenshot({ animations: 'disabled' })
-    images.push(`<img src="data:image/png;base64,${shot.toString('base64')}">`)
+    images.push(await shoot())
   }
+  await type('food last month')
+  images.unshift(await shoot())
 
   const strip = await browser.newPage({ viewport: { width: 2000, height: 900 } })
   await strip.setContent(`<!doctype html><style>
