@@ -14,7 +14,7 @@ export const earlierTurns = ({ history = [], about }: AskRequest): EarlierTurn[]
 
 export const componentsOf = ({ screen }: EarlierTurn): KitComponent[] => parseScreen(screen)?.components ?? []
 
-export const typedIn = (request: AskRequest): string =>
+const typedIn = (request: AskRequest): string =>
   [...earlierTurns(request), request]
     .flatMap(({ question, fromButton }) => (fromButton ? [] : question))
     .concat(request.earlierQuestions ?? [])
@@ -34,7 +34,7 @@ function privateData(request: AskRequest): unknown[] {
   return [...recordsIn(records), ...(calendar?.events ?? []), ...savedScreens, ...(aboutMe?.facts ?? []), ...turns]
 }
 
-export const holdsPrivateData = (request: AskRequest): boolean =>
+const holdsPrivateData = (request: AskRequest): boolean =>
   Boolean(request.photo || request.attachments?.length) ||
   earlierTurns(request).some((turn) => turn.private) ||
   privateData(request).length > 0
@@ -103,8 +103,7 @@ const numbersIn = (term: string): string[] => term.match(/\d{3,}/g) ?? []
 const searchWords = 's la average buy cost current guide hours idea latest near news open opening price review tip top'
 let common: Set<string> | undefined
 
-export const looksEncoded = (word: string): boolean =>
-  word.length >= 20 || /\d\p{L}.*\d|\p{L}\d.*\p{L}|\d{5}/u.test(word)
+const looksEncoded = (word: string): boolean => word.length >= 20 || /\d\p{L}.*\d|\p{L}\d.*\p{L}|\d{5}/u.test(word)
 
 /** An amount or a long number may have been worked out from private ones, or read from a photo. */
 const isExactFigure = ({ written, term }: Term): boolean =>

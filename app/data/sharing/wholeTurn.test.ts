@@ -3,7 +3,7 @@ import { limits } from '@va/contract/limits'
 import { toAmount } from '@va/contract/money'
 import { expect, test } from 'vitest'
 import { component, done, openAsking, start } from '../../../test/support/openAsking'
-import { describeSent } from '../../features/ask/answer/WhatWasSent'
+import { describeSent } from '../../features/ask/answer/describeSent'
 import { deleteRecords } from '../ledger/records'
 
 const spent = (title: string, more = {}) =>
