@@ -133,9 +133,13 @@ function canOpen(sign: string, before: string, after: string): boolean {
   return !endsInOperand.test(before) || (/^\p{L}+\*\*|^[\u3000-\uD7AF]/u.test(after) && !isPower)
 }
 
+/** An issue's number follows a reference's italics with no space: `*Cognition, 3*(4), 341`. */
+const startsWithIssue = /^\([\d–-]+\)[,.:]/
+
 function canClose(sign: string, before: string, after: string): boolean {
   if (!/[^\s(]$/.test(before)) return false
-  return sign === '*' ? !startsWithOperand.test(after) : sign === '~~' || !(/\d$/.test(before) && /^\d/.test(after))
+  if (sign === '*') return !startsWithOperand.test(after) || startsWithIssue.test(after)
+  return sign === '~~' || !(/\d$/.test(before) && /^\d/.test(after))
 }
 
 /** "[1]", "[1][2]", "[1, 2]", "[1-3]" or "[^1]", with the space before it. */
