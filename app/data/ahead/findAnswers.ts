@@ -45,7 +45,8 @@ function questionsBehind(words: string[], { names, today }: Finding): string[] {
   const isPersonal = personal.test(text)
   // "Why is my dog sick" is not about what the dog costs.
   if (!usual?.length && !price.test(text) && !has('spend', 'purchase', 'net', 'budget', 'wage')) {
-    const meanings = isPersonal ? words.map(meaningOf) : []
+    // To "run out" is no run.
+    const meanings = isPersonal ? words.filter((_, i) => words[i + 1] !== 'out').map(meaningOf) : []
     return names.trackers
       .filter(({ inTitle }) => inTitle.length > 0 && inTitle.every((word) => meanings.includes(word)))
       .map(({ title, unit }) => `${title} ${unit ? 'trend' : 'lately'}`)

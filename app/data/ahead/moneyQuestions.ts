@@ -41,8 +41,9 @@ const isBill = (category?: string): boolean => /^(subscriptions|bills)$/.test(ca
 function comparedPeriods({ periods, phrases }: Reading, today: Day): [string, string | undefined] {
   const [first = 'this-month', second] = periods
   const startOf = (period: string): string => daysOf(period, today).from ?? ''
-  // "December against last December" names one month twice.
-  if (second === first) return [first, first.replace(/\d{4}/g, (year) => String(Number(year) - 1))]
+  // "December against last December" and "Christmas against last year" both mean the same days a year earlier.
+  if (second === first || (second === 'last-year' && /^\d{4}-[\d.-]+$/.test(first)))
+    return [first, first.replace(/\d{4}/g, (year) => String(Number(year) - 1))]
   if (second) return startOf(first) < startOf(second) ? [second, first] : [first, second]
   // "Up since June" sets the last whole month beside June.
   if (first.endsWith('..today'))
@@ -173,6 +174,7 @@ function shape(
 
 const rewordings: Rewording[] = [
   [/\b(top (?:\w+ )?|expensive |priciest )(?:expenses|things?)\b/, '$1purchases'],
+  [/\b(?:average|usual|typical) weekly shop\b/, 'average groceries a week'],
   [/\btoo much\b/, 'more than usual'],
   [/\b(biggest|largest|highest|expensive) bill\b/, '$1 bills'],
   [/ (?:with|including) (?:\w+ ){1,4}and (?:everything|all that|stuff)\b/, ''],

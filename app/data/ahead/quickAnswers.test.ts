@@ -69,6 +69,7 @@ describe('on one account', async () => {
     ['how many times did i pay netflix in 2027', 'Netflix | 3 payments | 2027 so far · 38.97 GBP'],
     ['netflix per month', 'Netflix · Average a month | 12.99 GBP | Mar 2026 to Feb 2027 · Over 2 months'],
     ['groceries vs last month', 'Groceries | 40.00 GBP | March 2027 so far · 20.00 GBP less than 1 Feb to 15 Feb 2027'],
+    ['aldi in feb compared to last year', 'Aldi | 50.00 GBP | February 2027 · Nothing to compare in February 2026'],
     ['what did I earn in february', 'Income | 2,000.00 GBP | February 2027'],
     ['grocery budget', 'Groceries · Budget | 260.00 GBP left | March 2027 · 40.00 GBP of 300.00 GBP'],
     [
