@@ -26,6 +26,13 @@ const ui = [
 ]
 
 test.beforeEach(async ({ app, page, model }) => {
+  // Chromium has no share sheet on Linux. This one is closed by its user.
+  await page.addInitScript(() => {
+    navigator.share = async ({ text }) => {
+      document.body.dataset.shared = text
+      throw new DOMException('Share cancelled', 'AbortError')
+    }
+  })
   model.script({ reply: { ui } })
   await app.start()
   await app.ask('Plan the trip')
@@ -48,6 +55,10 @@ test('after a restart, a browser gives a calendar file, a sorted CSV and whole d
     'Hotels.csv',
     `\uFEFFHotel,Price\r\n"'=Prater",95\r\nRing,140\r\n`,
   ])
+
+  await app.button('Share draft').click()
+  await expect(page.locator('body')).toHaveAttribute('data-shared', 'We leave on Saturday.')
+  expect(await page.getByText("Couldn't").count()).toBe(0)
 
   const links: string[] = []
   await page.exposeFunction('noteLink', (link: string) => links.push(link))

@@ -43,3 +43,9 @@ test('a press reaches its own channel once, also when it launched the app', () =
   phone.emitter.emit('notificationPressed', press('later'))
   expect([timers, first, second].map(({ mock }) => mock.calls.flat())).toEqual([[], ['launch'], ['later']])
 })
+
+test("an alert that has rung is taken off the system's list by its id", async () => {
+  phone.presented.add('pasta').add('rice')
+  await notifications.dismiss('pasta')
+  expect(await notifications.shown()).toEqual(['rice'])
+})

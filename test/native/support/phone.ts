@@ -12,6 +12,7 @@ const factorySettings = () => ({
   languages: { locales: ['de-DE', 'en-GB', 'en-US'], installedLocales: ['en-US'] },
   events: [] as object[],
   notifications: new Map<string, { identifier: string; content: object; trigger: object }>(),
+  presented: new Set<string>(),
   channels: new Set<string>(),
   /** The notification that launched the app. */
   lastResponse: null as object | null,
