@@ -4,7 +4,6 @@ import { expect, test } from '../browser/support/test'
 
 test.use({
   serviceWorkers: 'allow',
-  viewport: { width: 412, height: 1800 },
   relayOptions: { films: await sampleFilms(), forecast: sampleForecast(), search: sampleSearch() },
 })
 

@@ -50,7 +50,7 @@ test('any valid component is drawn, with no error and no NaN', async ({ page }) 
     fc.asyncProperty(fc.tuple(...componentTypes.map(arbitraryComponent)), async (components) => {
       const title = `Screen ${++run}`
       await page.getByLabel('ScreenSpec').fill(JSON.stringify({ title, components }))
-      await page.getByLabel('Draw', { exact: true }).dispatchEvent('click')
+      await page.getByLabel('Draw', { exact: true }).click()
       await page.getByText(title, { exact: true }).waitFor()
 
       const drawn = await page.locator('[data-testid^=kit-]').evaluateAll((all) => all.map((each) => each.outerHTML))

@@ -1,7 +1,16 @@
+import type { Locator } from '@playwright/test'
 import { expectAccessible } from './support/expectAccessible'
 import { expect, test } from './support/test'
 
-test.use({ viewport: { width: 320, height: 2400 } })
+test.use({ viewport: { width: 320, height: 640 } })
+
+/** It is seen whole after scrolling up or down, and never sideways. */
+async function expectToFit(part: Locator) {
+  const { x } = await part.boundingBox()
+  await part.evaluate((element) => element.scrollIntoView({ block: 'center' }))
+  await expect(part).toBeInViewport({ ratio: 1 })
+  expect(await part.boundingBox()).toMatchObject({ x })
+}
 
 const phones = ['iPhone 15 Pro', 'Samsung Galaxy S24', 'Google Pixel 8']
 const specifications = [
@@ -47,15 +56,14 @@ test('an untitled answer fits a small phone, responds, and is saved under its qu
   await expectAccessible(page)
 
   const table = page.getByTestId('kit-table').first()
-  for (const words of [...phones, ...specifications.flat()])
-    await expect(table.getByText(words).first()).toBeInViewport({ ratio: 1 })
+  for (const words of [...phones, ...specifications.flat()]) await expectToFit(table.getByText(words).first())
   const tops = await Promise.all(
     ['Save screen', 'Pin to Home', 'Copy as text', 'Change by hand', 'Follow-up'].map(
       async (name) => (await app.button(name).boundingBox()).y,
     ),
   )
   expect(new Set(tops).size).toBe(1)
-  await expect(app.button('Show working')).toBeInViewport({ ratio: 1 })
+  await expectToFit(app.button('Show working'))
 
   const plans = page.getByTestId('kit-table').last()
   await expect(plans.getByRole('columnheader').getByRole('button')).toHaveText(['Plan', 'Price'])

@@ -36,11 +36,16 @@ export function driveApp(page: Page, relay: Pick<TestRelay, 'url' | 'inbox'>) {
     await tab('Home').waitFor()
   }
 
+  /** Backs out to the tabs, and presses one. No press is repeated, so one that the app loses fails the test. */
   async function goTo(name: 'Home' | 'Saved' | 'Records' | 'Settings') {
-    await expect(async () => {
-      if (await button('Go back').isVisible()) await button('Go back').click({ timeout: 2000 })
-      await tab(name).click({ timeout: 2000 })
-    }).toPass()
+    const next = button('Go back').or(tab(name))
+    const isThere = async () => (await next.getAttribute('aria-selected')) === 'true'
+    const place = () => page.evaluate(() => `${location.pathname} ${document.querySelector('h1')?.textContent}`)
+    do {
+      const before = await place()
+      await next.click()
+      await expect.poll(async () => (await place()) !== before || isThere(), `A press leaves ${before}`).toBe(true)
+    } while (!(await isThere()))
   }
 
   return {

@@ -1,6 +1,22 @@
 import { expect, type Page } from '@playwright/test'
 import axe from 'axe-core'
 
+/** Runs in the page. */
+async function findViolations() {
+  const { run } = window.axe as typeof axe
+  const found = []
+  for (const { id, nodes } of (await run({ resultTypes: ['violations'], elementRef: true })).violations)
+    for (const { element, html, failureSummary } of nodes) {
+      // axe reads only some of the words of a control that the window's edge cuts, so its name is judged in full view.
+      if (id === 'label-content-name-mismatch') {
+        element.scrollIntoView({ block: 'nearest', inline: 'nearest' })
+        if ((await run(element, { runOnly: id })).violations.length === 0) continue
+      }
+      found.push({ id, html, failureSummary })
+    }
+  return found
+}
+
 /** No axe violation, and nothing that sticks out of the window unless it is in something that scrolls sideways. */
 export async function expectAccessible(page: Page) {
   // Contrast can be judged only once things have faded in.
@@ -17,10 +33,7 @@ export async function expectAccessible(page: Page) {
     await Promise.allSettled(entrances.map(({ finished }) => finished))
   })
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source)
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run({ resultTypes: ["violations"] })')
-  expect(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary }))),
-  ).toEqual([])
+  expect(await page.evaluate(findViolations)).toEqual([])
 
   const overflowing = await page.evaluate(() => {
     const scrollsSideways = (element: Element | null): boolean =>
