@@ -6,25 +6,26 @@ const tests = ['**/*.test.*', 'test/**']
 const notOnHermes = 'Hermes does not have it.'
 const notText = 'JSXElement[openingElement.name.name!=Text]'
 
+const expoRules = expo.flatMap(({ rules = {} }) => Object.keys(rules))
+const without = (pattern) =>
+  Object.fromEntries(expoRules.filter((rule) => pattern.test(rule)).map((rule) => [rule, 'off']))
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', 'test-results']),
   expo,
   { files: ['**/*.{ts,tsx}'], rules: Object.assign({}, ...typescript.configs.recommended.map(({ rules }) => rules)) },
   {
     settings: { react: { version: '19.2' } },
-    // TypeScript and dependency-cruiser check imports, much faster.
-    rules: Object.fromEntries(
-      [
-        'namespace',
-        'named',
-        'default',
-        'export',
-        'no-unresolved',
-        'no-named-as-default',
-        'no-named-as-default-member',
-      ].map((rule) => [`import/${rule}`, 'off']),
-    ),
+    rules: {
+      // TypeScript, dependency-cruiser and ESLint's own rule check imports, much faster.
+      ...without(/^import\/(namespace|named|default|export|no-unresolved|no-named-as-default.*|no-duplicates)$/),
+      'no-duplicate-imports': ['error', { allowSeparateTypeImports: true }],
+      // These are slow, and about class components, of which there are none.
+      ...without(/^react\/(no-direct-mutation-state|require-render-return|no-this-in-sfc)$/),
+    },
   },
+  { files: ['{bench,contract,relay,dev/relay}/**/*.{js,ts}', ...tests], rules: without(/^react/) },
+  { files: ['**/*.ts'], rules: without(/^react\//) },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
