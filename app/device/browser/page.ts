@@ -61,7 +61,11 @@ export async function loadAccountScripts(): Promise<void> {
 
 /** Stores the built app for a start with no network. Where a browser refuses, the app still works online. */
 export function prepareOfflineStart(): void {
-  navigator.serviceWorker?.register('/sw.js').catch(console.warn)
+  navigator.serviceWorker
+    ?.register('/sw.js')
+    // Left to itself, a browser may put off looking for a new build, and then start the old one offline.
+    .then((registration) => registration.active && registration.update())
+    .catch(console.warn)
 }
 
 export async function shareText(text: string): Promise<void> {
