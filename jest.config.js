@@ -5,8 +5,8 @@ const project = (platform) => ({
   testEnvironment: '<rootDir>/test/native/support/environment.cjs',
   setupFilesAfterEnv: ['<rootDir>/test/native/support/mockNativeCode.ts'],
   transform: {
-    // React Native is written in Flow, and the tests need their `jest.mock` calls hoisted.
-    '/(node_modules/@?react-native|test/native)/.*\\.[jt]sx?$': [
+    // These need their `jest.mock` calls hoisted.
+    '/(node_modules/@react-native/jest-preset|test/native)/.*\\.[jt]sx?$': [
       'babel-jest',
       { configFile: './app/babel.config.js', caller: { name: 'metro', bundler: 'jest', platform } },
     ],
@@ -15,4 +15,5 @@ const project = (platform) => ({
   transformIgnorePatterns: ['/Renderer/implementations/'],
 })
 
-export default { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 180_000 }
+// One process loads the relay and strips React Native's types once, for both platforms.
+export default { projects: ['ios', 'android'].map(project), maxWorkers: 1, testTimeout: 180_000 }
