@@ -53,8 +53,9 @@ test('any valid component is drawn, with no error and no NaN', async ({ page }) 
       await page.getByLabel('Draw', { exact: true }).click()
       await page.getByText(title, { exact: true }).waitFor()
 
-      const drawn = await page.locator('[data-testid^=kit-]').evaluateAll((all) => all.map((each) => each.outerHTML))
-      expect(drawn).toHaveLength(componentTypes.length)
+      const cards = page.locator('[data-testid^=kit-]')
+      await expect(cards).toHaveCount(componentTypes.length)
+      const drawn = await cards.evaluateAll((all) => all.map((each) => each.outerHTML))
       expect(drawn.join().match(new RegExp(`(NaN|Infinity|undefined|${failure}).{0,80}`))?.[0]).toBeUndefined()
     }),
     { ...propertyRuns(16), endOnFailure: true },

@@ -63,7 +63,7 @@ test('a saved screen shows current figures and keeps its own, asks, and is swipe
   await expect(empty).toBeVisible()
 })
 
-test('two slow taps on one bin delete two screens, and each has its own Undo', async ({ app, page, model }) => {
+test('two slow taps on one bin delete two screens, and each has its own Undo', async ({ app, model }) => {
   await app.start()
   for (const title of ['First', 'Second']) {
     model.script({ reply: { title, ui: [{ text: 'Kept.' }] } })

@@ -15,16 +15,15 @@ if (!executablePath) throw new Error('Chromium was not found. Install it, or set
 /** Playwright's launch options for the installed Chromium. */
 export const chromium = { executablePath }
 
-/**
- * The same engine for little more than half the CPU, and so unfit for timings. The headless shell builds no window for
- * each test, nothing imitates a GPU, and a page lives too briefly to repay V8's optimising compilers.
- */
+/** A test's page lives too briefly to repay V8's optimising compilers, but for its very hottest code. */
+const forBriefPages = [
+  ...['--invocation-count-for-maglev=5000', '--invocation-count-for-turbofan=20000'],
+  ...['--liftoff-only', '--wasm-lazy-validation', '--min-semi-space-size=32'],
+]
+
+/** Far less CPU, and unfit for timings. The headless shell builds no window for each test, and nothing imitates a GPU. */
 export const thriftyChromium = {
   executablePath:
     process.env.CHROMIUM_PATH ?? which.sync('chromium-headless-shell', { nothrow: true }) ?? executablePath,
-  args: [
-    '--disable-gpu',
-    '--disable-software-rasterizer',
-    '--js-flags=--max-opt=1 --liftoff-only --wasm-lazy-validation --min-semi-space-size=32',
-  ],
+  args: ['--disable-gpu', '--disable-software-rasterizer', `--js-flags=${forBriefPages.join(' ')}`],
 }

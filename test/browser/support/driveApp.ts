@@ -40,7 +40,7 @@ export function driveApp(page: Page, relay: Pick<TestRelay, 'url' | 'inbox'>) {
   async function goTo(name: 'Home' | 'Saved' | 'Records' | 'Settings') {
     const next = button('Go back').or(tab(name))
     const isThere = async () => (await next.getAttribute('aria-selected')) === 'true'
-    const place = () => page.evaluate(() => `${location.pathname} ${document.querySelector('h1')?.textContent}`)
+    const place = () => page.evaluate<string>(`location.pathname + ' ' + document.querySelector('h1')?.textContent`)
     do {
       const before = await place()
       await next.click()
