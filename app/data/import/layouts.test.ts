@@ -62,3 +62,12 @@ test('of 300 rows, two with bad dates are listed, and the last row settles the o
     skips: 'bad_date 11,101',
   })
 })
+
+test('a merchant’s town is not taken for its name', async () => {
+  const rows = [
+    '2026-05-13,-12.50,Manor,St. Gallen',
+    '2026-05-14,-8.00,Volg,Winterthur',
+    '2026-05-15,20.50,,St. Gallen',
+  ]
+  expect((await read(['Date,Amount,MerchantName,MerchantPlace', ...rows].join('\n'))).first).toBe('2026-05-13 Manor')
+})

@@ -60,7 +60,19 @@ test('the largest steady payment is Housing, unless a home is paid for already',
   expect(await outcome('ZORBLAX', current(...steady, ...monthly(26, 'RENT', () => -800)))).toBe('spending')
 })
 
+test('rent that is sent by hand is Housing, though its days and sums vary', async () => {
+  const days = ['07-08', '07-31', '09-14', '09-29', '11-09', '12-02']
+  const sent = days.map((day, i) => `2026-${day},FPO P QUUX,-${800 + 47 * i}.00`)
+  expect(await outcome('QUUX', current(...sent))).toBe('Housing')
+})
+
 const rent = monthly(26, 'RENT', () => -800)
+
+test('a large monthly sum that nothing explains is childcare only beside a child benefit', async () => {
+  const rows = [...rent, ...monthly(20, 'DD ZORBLAX', () => -478)]
+  expect(await outcome('ZORBLAX', current(...rows))).toBe('spending')
+  expect(await outcome('ZORBLAX', current(...rows, '2026-12-09,KINDERGELD,259.00'))).toBe('Education')
+})
 
 test.for<[string, (i: number) => number, string]>([
   ['TRANSFER TO 062000 12345678', () => -300, 'transfer'],
@@ -72,6 +84,14 @@ test.for<[string, (i: number) => number, string]>([
   ['DD QUUX BANK', () => -287.43, 'spending'],
   ['DD QUUX BANK LOAN', () => -200, 'Bills'],
   ['DD ZORBLAX', (i) => -61.2 - 7 * i, 'Bills'],
+  ['DD OAKMONT CC', () => -278.4, 'spending'],
+  ['DD LEEDS CC', () => -180, 'Bills'],
+  ['DD QUUX WILDLIFE FUND', () => -20, 'spending'],
+  ['CUSTOMER TRANSFER DR.', () => -200, 'transfer'],
+  ['Fast overførsel Madkonto', () => -200, 'transfer'],
+  ['BONIFICO A GENTILI', () => -200, 'spending'],
+  ['ADDEBITO SDD POSTE VITA', () => -150, 'transfer'],
+  ['ADDEBITO SDD POSTE VITA', () => -25, 'Bills'],
   ['ZORBLAX', () => -8.99, 'Subscriptions'],
   ['TESCO STORES', () => 1890.44, 'income'],
 ])('each month, %s is read by its sums: case %#', async ([text, amount, expected]) => {

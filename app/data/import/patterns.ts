@@ -13,10 +13,12 @@ import { loadPayees } from '../payees/payees'
 import { ownNameFinder } from './ownNames'
 import {
   habit,
+  hasFewPrices,
   isIn,
   isMonthly,
   isOut,
   isRegular,
+  isRoughlyMonthly,
   isRound,
   monthOf,
   nameOf,
@@ -145,7 +147,8 @@ const mayBeCard = (row: UserRecord): boolean =>
 /** A bank that takes another sum each month is settling a card: a loan's instalments are alike. */
 function settlingACard(open: UserRecord[], scale: Scale): UserRecord[] {
   const paid = open.filter((row) => isOut(row) && (mayBeCard(row) || hasClue(row, 'debit')))
-  const instalments = new Set(standingIn(paid.filter((row) => !hasClue(row, 'card'))).flat())
+  const isAtOnePrice = hasFewPrices(paid) && !paid.some(isRound)
+  const instalments = new Set(standingIn(paid.filter((row) => isAtOnePrice || !hasClue(row, 'card'))).flat())
   const bills = paid.filter((row) => !instalments.has(row))
   if (!isMonthly(bills)) return []
   if (bills.every(mayBeCard)) return scale(bills) >= share.card ? bills : []
@@ -202,9 +205,25 @@ function monthlyCategory(paid: UserRecord[], scale: Scale): Guess['guessedCatego
   if (paid.every((row) => hasClue(row, 'loan'))) return 'Bills'
   if (paid.every(isRound) || !(scale(paid) <= share.bill)) return undefined
   if (paid.every((row) => hasClue(row, 'debit'))) return 'Bills'
-  const prices = new Set(paid.map(({ amount }) => amount))
-  return prices.size <= paid.length / habit && scale(paid) <= share.subscription ? 'Subscriptions' : undefined
+  if (!hasFewPrices(paid) || scale(paid) > share.subscription) return undefined
+  return paid.every((row) => hasClue(row, 'bank')) ? 'Fees' : 'Subscriptions'
 }
+
+/** Lenders, insurers and utilities are listed. What else takes this much from a family each month minds its child. */
+function paysForChildcare(paid: UserRecord[], scale: Scale): boolean {
+  const isUnexplained = paid.every((row) => hasClue(row, undefined, 'debit')) && !paid.every(isRound)
+  return isUnexplained && isMonthly(paid) && scale(paid) > share.bill && scale(paid) < share.wages
+}
+
+/** A premium is worked out to the cent, or small. A large round sum to a life insurer was chosen, and is saved. */
+function savedWithInsurer(paid: UserRecord[], scale: Scale): UserRecord[] {
+  const chosen = paid.filter((row) => hasClue(row, 'life') && isRound(row) && Number(row.amount) % 25_00 === 0)
+  return chosen.length >= habit && scale(chosen) >= share.card ? chosen : []
+}
+
+/** Rent that is sent by hand comes early or late, and with the month's bills on top. */
+const mayBeRentByHand = (paid: UserRecord[]): boolean =>
+  paid.every((row) => row.bank?.wording && hasClue(row, undefined, 'unnamed')) && isRoughlyMonthly(paid)
 
 async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<UserRecord, Guess>> {
   const { namesSomebody } = await loadPayees()
@@ -230,16 +249,18 @@ async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<Use
       mark(moved, transfer)
       twoWay.push(returned.filter((row) => !found.has(row) && !looksSaved(row)))
     }
-    const paid = open.filter((row) => isOut(row) && !found.has(row))
+    mark(savedWithInsurer(open, scale), transfer)
+    const paid = open.filter((row) => isOut(row) && !found.has(row) && !hasClue(row, 'life'))
     if (paid.length >= habit) unexplained.push({ paid, standing: standingIn(paid) })
   })
   mark(await paidBack(twoWay.flat()), { guessedKind: 'refund' })
 
-  const allStanding = unexplained.flatMap(({ standing }) => standing)
+  const hasChild = rows.some((row) => hasClue(row, 'child'))
+  const allStanding = unexplained.flatMap(({ paid, standing }) => (mayBeRentByHand(paid) ? [paid] : standing))
   mark(findHousing(allStanding, rows, scale), { guessedCategory: 'Housing' })
   for (const { paid, standing } of unexplained) {
     mark(saved(paid, standing.flat()), transfer)
-    const guessedCategory = monthlyCategory(paid, scale)
+    const guessedCategory = hasChild && paysForChildcare(paid, scale) ? 'Education' : monthlyCategory(paid, scale)
     if (guessedCategory) mark(paid, { guessedCategory })
   }
   return found

@@ -17,8 +17,8 @@ export const isIn = ({ direction }: UserRecord): boolean => direction === 'in'
 /** A sum that someone chose, such as 40 or 1,250, in a currency of any size. */
 export const isRound = ({ amount }: UserRecord): boolean =>
   Number(amount) % 500 === 0 && /^\d\d?5?0*$/.test(String(amount))
-const isNear = (size: number) => (row: UserRecord) => Math.abs(total([row]) / size - 1) < 0.1
-const isSteady = (rows: UserRecord[]): boolean => rows.every(isNear(usual(rows)))
+const isNear = (size: number, within: number) => (row: UserRecord) => Math.abs(total([row]) / size - 1) < within
+const isSteady = (rows: UserRecord[]): boolean => rows.every(isNear(usual(rows), 0.1))
 
 /** Whether most of the rows follow the one before by about so many days. */
 function comesEvery(period: number, rows: UserRecord[]): boolean {
@@ -30,6 +30,17 @@ function comesEvery(period: number, rows: UserRecord[]): boolean {
 
 export const isMonthly = (rows: UserRecord[]): boolean => comesEvery(30.5, rows)
 export const isRegular = (rows: UserRecord[]): boolean => isMonthly(rows) || comesEvery(14, rows) || comesEvery(7, rows)
+
+/** About one a month on any day, and none far from the usual size. */
+export function isRoughlyMonthly(rows: UserRecord[]): boolean {
+  const days = rows.map(({ date }) => dayNumber(date)).sort((a, b) => a - b)
+  const gap = ((days.at(-1) ?? 0) - (days[0] ?? 0)) / (rows.length - 1)
+  return rows.length > habit && gap > 25 && gap < 40 && rows.every(isNear(usual(rows), 0.25))
+}
+
+/** Each price holds for a few payments. */
+export const hasFewPrices = (rows: UserRecord[]): boolean =>
+  new Set(rows.map(({ amount }) => amount)).size <= rows.length / habit
 
 const isStanding = (rows: UserRecord[]): boolean => isRegular(rows) || comesEvery(105, rows)
 

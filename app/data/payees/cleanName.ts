@@ -7,6 +7,7 @@ const leadInKeys = keysIn(leadIns)
 const connectiveKeys = keysIn(connectives)
 const processorKeys = keysIn(processors)
 const endKeys = keysIn(`${legalForms},${trailers}`)
+const legalKeys = keysIn(`${legalForms},asunto,kiinteistö`)
 const regionKeys = keysIn(regions)
 const townKeys = keysIn(towns)
 const smallKeys = keysIn(smallWords)
@@ -17,10 +18,16 @@ const nameLabels = [
   /\b(?:ihr einkauf bei|a favore? d[ie]|presso|esercente|issued by)[: ]+(?=\S)/i,
   // "/TRTP/SEPA INCASSO/NAME/Eneco/", "Naam: Eneco", "ORIG CO NAME:GEICO", "ABWA+Lidl"
   /\/NAME\/|\bABW[AE]\+|\b(?:naam|name|empf(?:ä|ae)nger|auftraggeber|odbiorca|beneficiario|pour|de) ?: ?/i,
+  // "EUROPESE DOMICILIERING SCHULDEISER : LUMINUS"
+  /\b(?:schuldeiser|begunstigde|cr[ée]ancier|b[ée]n[ée]ficiaire|creditore?|acreedor|payee|merchant|beneficiary?) ?: ?(?=\p{L}{3})/iu,
+  // "Bill payment MB-ENBRIDGE", for mobile banking
+  /(?:^|\| |payment )mb-(?!way)/i,
   // "Einkauf ZKB Visa Debit Card Nr. xxxx 1234, Migros"
   /\b(?:card|karte) nr\.? [x\d ]+, /i,
-  // "BETALING VIA BANCONTACT 03-02-2026 OM 12.30 UUR DELHAIZE"
-  /\b(?:om|[aà]) \d\d[.:]\d\d (?:uur|heures),? /i,
+  // "BETALING VIA BANCONTACT 03-02-2026 OM 12.30 UUR DELHAIZE". A row's time has become 000 by now.
+  / (?:om|[aà]) [\d.:]{3,5} (?:uur|heures),? /i,
+  // "ADDEBITO SEPA DD PER FATTURA A VOSTRO CARICO Incasso 4711 SDD da IT39001000002221101203 HERA"
+  /\bsdd da (?=[a-z]{2}\d)/i,
   // "PAIEMENT CB 1403 ST HERBLAIN DECATHLON CARTE 4412", where the town comes first
   /^paiement (?:cb|psc) \d{4} (?:(?:ste?|sainte?|l[ae]s?) )?\S+ (?:sur \S+ |\d\d? )?(?=.+ carte \d)/i,
 ]
@@ -39,6 +46,10 @@ const webAddress =
   /\b(?:https?:\/\/)?www\.|\.(?:com?|net|org|gov|io|ai|tv|eu|de|fr|es|it|nl|be|ch|at|se|no|dk|fi|pl|cz|pt|ie|ca|in|jp)\b\S*/gi
 // "*1023-MIGROS", "00.00Bakmi"
 const afterNumber = /(\d{4}(?=-)|\d\.\d\d)-?(?=\p{L}{3,}(?![\p{L}\d]))/gu
+// "Coop-1234"
+const beforeNumber = /(\p{Ll}{3})-(?=\d{3})/gu
+// "ENI30924 BOLOGNA" would else go by its town.
+const numberedBefore = /\b(?!xx)([a-z]{3,})(\d{3,} )(?=(\S+))/gi
 // "22 SEP"
 const writtenDay = /\b\d\d?[ -](?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\b/gi
 // Fields are set apart by runs of spaces or by marks. The slash of "A/S" and "S/MKTS" is none.
@@ -48,6 +59,9 @@ const code =
   /\d{3}|\d[./:-]\d|^#|\d\p{L}+\d|\p{L}\d+\p{L}|^\p{L}{1,2}\d+$|^\d\d\p{L}{3}|^x{3,}(?![a-wyz]{3})|^\p{L}{4}\+\S/iu
 // A few names are that short: "O2", "Q8", "1&1".
 const shortName = /^(?:\p{L}\d|\d&\d)$/u
+// "INSTANTOVERSCHRIJVING", "Terminüberweisung", "Firmenlastschrift"
+const compoundLeadIn =
+  /.(?:overschrijving|overboeking|berweisung|lastschrift|overforing|overforsel|betalning|betaling)$/
 // "KFC" and "ATM", but not "St" or "Mr".
 const initials = /^(?!st$|mrs?$|dr$)[b-df-hj-np-tv-xz]+$|atm$/
 
@@ -88,6 +102,10 @@ const piecesOf = (text: string): Piece[] =>
     )
     .replace(/^(\w+)-/, (whole, word: string) => (word.length < 4 && leadInKeys.has(keyOf(word)) ? `${word} ` : whole))
     .replace(afterNumber, '$1 ')
+    .replace(beforeNumber, '$1 ')
+    .replace(numberedBefore, (whole, name: string, number: string, next: string) =>
+      townKeys.has(keyOf(next)) ? `${name} ${number}` : whole,
+    )
     .replace(surnameFirst, '$1 ')
     .replace(asianClutter, ' ')
     .replace(/([ァ-ヺ])-/g, '$1ー')
@@ -103,7 +121,10 @@ function withoutLeadIn(pieces: Piece[]): Piece[] {
   let at = 0
   for (let piece = pieces[0]; piece; piece = pieces[at]) {
     const isCode = (code.test(piece.text) || !/\p{L}/u.test(piece.text)) && !shortName.test(piece.text)
-    const length = phraseAt(pieces, at, leadInKeys) || Number(isCode || (at > 0 && connectiveKeys.has(piece.key)))
+    // The C of "4412 03NOV26 C , PRET" is for contactless.
+    const isLink =
+      at > 0 && (connectiveKeys.has(piece.key) || (/^[a-z]$/.test(piece.key) && pieces[at + 1]?.text === '|'))
+    const length = phraseAt(pieces, at, leadInKeys) || Number(isCode || isLink || compoundLeadIn.test(piece.key))
     if (!length) break
     at += length
   }
@@ -111,9 +132,11 @@ function withoutLeadIn(pieces: Piece[]): Piece[] {
 }
 
 function untilTrailer(pieces: Piece[]): Piece[] {
+  // A legal form may also open a name, as in "As Oy Kalevanrinne".
+  const opening = pieces.slice(0, 2).every(({ key }) => legalKeys.has(key)) ? 1 : 0
   const end = pieces.findIndex(
     ({ text }, at) =>
-      at > 0 &&
+      at > opening &&
       (/[|@]|:$/.test(text) || code.test(text) || (!isLoose(pieces[at - 1]) && phraseAt(pieces, at, endKeys))),
   )
   return end < 0 ? pieces : pieces.slice(0, end)

@@ -28,7 +28,9 @@ function kindOf(wording: Wording | undefined, { direction, isCard }: BankRow): R
 
 /** Where the name tells nothing, the memo may open with the shop's, or the type may be "Mortgage". */
 function payeeOf({ memo, type }: BankRow, text: string, name: string): Payee {
-  const known = recognisePayee(text, name)
+  // A short name that is run into its number, as in "ENI30924", is no word of the text.
+  const isGlued = name.length === 3 && text.toUpperCase().includes(`${name.toUpperCase()}000`)
+  const known = recognisePayee(isGlued ? name : text, name)
   if (known.category) return known
   const inMemo = memo ? recognisePayee(memo, cleanName(memo).name) : undefined
   if (inMemo?.evidence === 'name') return { name, category: inMemo.category, evidence: 'aside' }

@@ -5,7 +5,7 @@ import { clueWording } from './lists/clues'
 import { categoryCells, kindWording, typeCells } from './lists/kinds'
 import { savingWording } from './lists/savings'
 import { transferWording } from './lists/transfers'
-import { bankWords, exactFinder, labelled, longestOnly, phraseFinder } from './phrases'
+import { bankWords, exactFinder, labelled, longestOnly, type Match, phraseFinder } from './phrases'
 import { isTentative, isTrader, type Payee } from './recognisePayee'
 
 const signs = { ...kindWording, ...transferWording, ...savingWording, ...clueWording }
@@ -38,25 +38,30 @@ const movingSigns: Sign[] = [
   'toPerson',
 ]
 
+/** The words in which no match has a part. */
+function untouched(words: string[], matches: Match<Sign>[]): string[] {
+  let end = 0
+  return words.filter((word) => {
+    end += word.length
+    return !matches.some((match) => match.start < end && match.end > end - word.length)
+  })
+}
+
 /** Whether a text is nothing but a bank's words for moving money. */
 export function isWording(text: string): boolean {
   const words = bankWords(text)
   const moving = findSigns(words).filter(({ meaning }) => movingSigns.includes(meaning))
-  const covered = moving.reduce((upTo, { start, end }) => (start <= upTo ? Math.max(upTo, end) : upTo), 0)
-  return covered === words.join('').length
+  const letters = words.join('')
+  // The end of a compound says what it is: a "Madkonto" is an account.
+  if (!isUnspaced(letters)) return untouched(words, moving).length === 0
+  return moving.reduce((upTo, { start, end }) => (start <= upTo ? Math.max(upTo, end) : upTo), 0) === letters.length
 }
 
 /** How many of a text's words are neither a code nor a bank's wording. Two could be someone's name. */
 function unknownWords(text: string): number {
   const words = bankWords(text)
-  const known = findSigns(words)
-  let end = 0
-  return words
-    .filter((word) => {
-      end += word.length
-      const isKnown = known.some((match) => match.start < end && match.end > end - word.length)
-      return !isKnown && /^\D{3,}$/.test(word)
-    })
+  return untouched(words, findSigns(words))
+    .filter((word) => /^\D{3,}$/.test(word))
     .reduce((count, word) => count + (isUnspaced(word) ? 2 : 1), 0)
 }
 
@@ -117,9 +122,9 @@ function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   if (says('internal') && !isTrader(payee) && namesNobodyAtAll(row)) return true
   const mayBeShop = isTrader(payee) || category === 'Groceries' || category === 'Shopping'
   if (says('savings')) return !mayBeShop || says('bankTransfer', 'toOrFrom')
-  return (
-    says('pot') && says('bankTransfer', 'toOrFrom') && !says('payment', 'directDebit', 'toPerson') && !isTrader(payee)
-  )
+  // A firm called "Investments" may be the landlord, so its sums decide.
+  const isToSomeone = says('payment', 'directDebit', 'toPerson', 'firm') || isTrader(payee)
+  return says('pot') && says('bankTransfer', 'toOrFrom') && !isToSomeone
 }
 
 function wordingOut(says: Says, payee: Payee, row: BankRow): Wording | undefined {
@@ -171,6 +176,7 @@ function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean
   const inName = signsOf(name)
   if (says('purchase') && !says('directDebit'))
     return inName.includes('neobank') ? 'bank' : namesNobody && says('card') ? 'card' : undefined
+  if (says('cause')) return says('directDebit') ? 'debit' : undefined
   if (says('fund')) return 'fund'
   // A payment to a person may name only their bank.
   if (says('toPerson')) return undefined
@@ -193,6 +199,9 @@ export function readWording(
   const says = signsIn(row)
   const isOut = row.direction === 'out'
   const wording = isOut ? wordingOut(says, payee, row) : wordingIn(says, payee, row, namesNobody)
+  if (!isOut && says('childBenefit')) return { wording: 'income', clue: 'child' }
+  if (isOut && !wording && payee.category === 'Bills' && isTrader(payee) && says('life') && !says('loan', 'purchase'))
+    return { wording: 'possibleTransfer', clue: 'life' }
   if (wording || isTrader(payee)) return { wording, clue: isOut && says('loan') ? 'loan' : undefined }
   const clue = isOut ? clueOut(says, payee, row, namesNobody) : undefined
   const isMoved = says(

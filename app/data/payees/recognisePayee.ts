@@ -122,6 +122,13 @@ function cutHint(name: string): Entry | undefined {
   return category && { role: 'hint', category }
 }
 
+/** A known name that lacks only its last letter or two: "MERCADON". */
+function cutName(key: string): Entry | undefined {
+  const isCut = (it: { key: string }): boolean =>
+    key.length > 7 && it.key.length - key.length < 3 && it.key.startsWith(key)
+  return gluedNames.get(key.slice(0, 7))?.find(isCut)?.entry
+}
+
 /** Who was paid and for what, from all that the bank wrote and the name in it. A doubtful match gives none. */
 export function recognisePayee(text: string, cleaned: string): Payee {
   const key = keyOf(cleaned)
@@ -160,7 +167,7 @@ export function recognisePayee(text: string, cleaned: string): Payee {
   })
 
   const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key)]
-  if (!entries.some((entry) => entry?.category)) entries.push(cutHint(cleaned), ...words.map(gluedHint))
+  if (!entries.some((entry) => entry?.category)) entries.push(cutName(key), cutHint(cleaned), ...words.map(gluedHint))
   // A shop's subscription is named further on: "AMAZON EU … AMZNPrime".
   const service = entries.find((entry) => entry?.role === 'mention' && entry.name)
   if (service?.name && service.name.startsWith(entries[0]?.name ?? '\0'))

@@ -3,7 +3,7 @@ import { isBlank, isDate } from './cells'
 import { chooseMoney, feesOnTop } from './chooseMoney'
 import { currenciesOf, currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
-import { directionOf, namesCleared, namesNeutral, namesPending, type Meaning } from './vocabulary'
+import { directionOf, namesCleared, namesNeutral, namesPending, namesPlace, type Meaning } from './vocabulary'
 
 const mostMarks = 24
 
@@ -108,7 +108,9 @@ function titleLikeness(column: Column): number {
   const length = Math.min(1, column.cells.join('').length / column.cells.length / 30)
   const named = titleWeights.find(([meaning]) => means(column, meaning))?.[1] ?? 0
   const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
-  return 2 * wordy + variety + length + named * Math.sqrt(filled(column)) - against
+  // "Merchant city" says where, though "Place" alone may be the shop.
+  const isWhere = means(column, 'payee') && namesPlace(column.heading) && !/name|[/&]/i.test(column.heading)
+  return 2 * wordy + variety + length + (isWhere ? 0 : named) * Math.sqrt(filled(column)) - against
 }
 
 /** The user's own account is on every row, and there are few of them. The other party's stands beside its name. */

@@ -68,7 +68,8 @@ const words = {
   category: anyOf('categor*, *kategor*, категор*, κατηγορία, カテゴリ*, 大項目, *分类*, *分類*, 类别, 분류'),
   subcategory: anyOf(`subcategor*, sub categor*, sous catégorie, sottocategoria, unterkategorie, underkategori,
     podkategori*, alakategoria, alkategória, mcc, merchant category, мсс, 中項目, 소분류`),
-  type: anyOf(`type, *typ, *type, tipo, típusa, *art, 收 支, *类型, *類型`),
+  type: anyOf(`type, *typ, *type, tipo, típusa, *art, *soort, *laji, selitys, vorgang, rodzaj, türü, 收 支, *类型,
+    *類型`),
   status: anyOf('status, state, statut, état, estado, stato, stav, статус, *状态, *狀態, 상태'),
   item: anyOf('item*, product*, artikel*, article, *商品*'),
   postingDate: anyOf('post*, complet*, settle*, clear*'),
@@ -150,6 +151,10 @@ export const namesHolder = anyOf(`^account holder, ^account owner, ^cardholder, 
   ^tenaamstelling, ^kontoinnehavare, ^kontoejer, ^posiadacz, ^majiteľ, ^ügyfél*, ^nume client, ^ad soyad*, ^adı soyadı,
   ^müşteri adı, ^vlasnik, владелец, клиент, клієнт, титуляр, δικαιούχος λογαριασμού, ονοματεπώνυμο, ^nama$, ^nama nasabah,
   chủ tài khoản, tên khách hàng, *ชื่อบัญชี*, اسم العميل, בעל החשבון`)
+
+export const namesPlace = anyOf(
+  'place, city, town, country, location, *ort, land, ville, pays, ciudad, país, città, plaats',
+)
 
 export const namesBank = anyOf(`*bank*, banc*, banque, *sparkasse*, caisse, caixa, caja, crédit, building society,
   raiffeisen*, fargo, amro, paribas, société générale, intesa, *банк*`)

@@ -41,7 +41,7 @@ export const americas: ByCategory = {
     Tops Markets, Dillons, Pick 'n Save, Mariano's, Fareway, Brookshire, Bashas, Natural Grocers, Fresh Thyme
     The Fresh Market, Central Market, New Seasons, PCC?, Lunds, Total Wine, BevMo, Thrive Market, Misfits Market
     Shipt, Atlantic Superstore, Your Independent Grocer, Thrifty Foods, T&T, Calgary Co-op, Adonis?, Voilà?
-    Bodega Aurrera = aurrera, City Market, Tiendas 3B, Alsuper, Calimax, S-Mart, Olímpica, Tiendas Ara = ara?, D1?
+    Bodega Aurrera = aurrera, City Market, Tiendas 3B, Alsuper, Calimax, S-Mart?, Olímpica, Tiendas Ara = ara?, D1?
     Colsubsidio, Alkosto, Makro, PriceSmart, Santa Isabel? = sta isabel
     Hiper Líder = express de lider = lider express, Disco?, Vea?, Changomas, La Anónima, Wong?, Vivanda, Tambo?, Mass?
     Tienda Inglesa, Devoto, Ta-Ta, Supermaxi, Mi Comisariato, Automercado, Más x Menos, Palí?, Extra Hiper, Sonda?

@@ -6,7 +6,7 @@ export const billers: ByCategory = {
     # United Kingdom and Ireland
     British Gas, Octopus Energy = octopus?, EDF, E.ON = eon next, OVO, Scottish Power, SSE, Utilita, Utility Warehouse
     Shell Energy, So Energy, Thames Water, Severn Trent, Dŵr Cymru, BT, EE, O2, Vodafone, Three? = h3g = three ireland
-    giffgaff, Sky? = sky digital, Virgin Media, Virgin Mobile, TalkTalk, Plusnet, Hyperoptic, Tesco Mobile, Lebara
+    giffgaff, Sky? = sky digital, Virgin Media, Virgin Mobile, TalkTalk, Plusnet = pnet, Hyperoptic, Tesco Mobile, Lebara
     Lycamobile, Smarty?, Voxi, iD Mobile, Aviva, Admiral?, Direct Line, Churchill?, Hastings Direct, LV
     Legal & General = l&g, Royal London, esure, Bupa, Vitality?, Petplan, Electric Ireland, Bord Gáis, Flogas
     Uisce Éireann, Eir, GoMo, Vhi, Laya Healthcare, Irish Life, FBD, Anglian Water, United Utilities, Southern Water

@@ -13,7 +13,10 @@ export const clueWording = {
     sijoit*, inwest*, tfi, emerytal*, penzij*, befektet*, nyugdíj*, pensii, yatırım, menkul, portföy, emeklilik
     инвест*, брокер*, інвест*, επενδ*, sekuritas, השקעות, racional, azimut, futu, voya, lightyear, raiz, skandia
     whitebox, cbus, stake.com.au, rsp, avc, capital group, ra contribution, *bausparkasse, schwäbisch hall, wüstenrot
-    lbs, bhw, standard life, *prumf, generali vie, cardif vie, axa vie`,
+    lbs, bhw, standard life, *prumf, generali vie, cardif vie, axa vie, index, indeks*, indeksi*, msci, ishares
+    s&p 500, ucits, sicav, opcvm, fcp, oeic, capital mgmt, capital management, capital partners, financial planning
+    financial advisors, friendly society, edelmetall*, goldspar*, fonden, *fonder, fondsen, *rahasto, vermogens*
+    gestão de ativos, gestión de activos, imga, varainhoito, alapkezelő*, investiční`,
 
   /** What people put money by for. */
   goal: `
@@ -28,7 +31,32 @@ export const clueWording = {
     ext trnsfr, ext transfer, ext xfer, external transfer, external xfer, transfer ppd, transfer web id
     transfer 000 web id, transfer 000 ppd, des transfer, ach transfer, ach xfer, xfer ppd, a2a transfer, contrib
     contribution, contributions, inves, inv plan, savi, simpan, nabung, félretett, zurücklegen, mise de côté, opzij
-    odkładanie`,
+    odkładanie, advisors, advisers, trust co, trust company, *savings, *saver, *sparen, *sparverein, flexgeld, *ahorro
+    *épargne*, *risparmi*, *spaar*, *oszczędz*, livret*, csl, aport, aportaciones, suscrip fi, sottoscrizione
+    subscrição up, entrega programada, reforço, rende fácil, money on call, call account, cele, obálk*, persely
+    kumbara*, pușculiț*, tirelire, mealheiro, spargris*, sparegris, sparschwein`,
+
+  /** A fund, a reserve or a "CC" that bears one of these is a cause or a club. */
+  cause: `
+    *cancer*, wildlife, relief, hospital, memorial, benevolent, mission, missions, building fund, church, parish, appeal
+    rescue, charity, dues, golf, cricket, country club, forces, *hilfs*, *hilfe, e.v., naturschutz*, solidarité
+    dotation, longfonds, natuurfonds, diabetesfonds, reumafonds, cultuurfonds, *kanker*, lungfonden, naturfonden
+    världsnaturfonden, hjärnfonden, børnefonden, barnefond*, ambiente`,
+
+  firm: `ltd, limited, llc, inc, pty`,
+
+  /** These insurers take both premiums and savings. */
+  life: `
+    vie, vita, predica, suravenir, cardif, cnp, lebensvers*, leben, levensverzekering*, livförsäkring*, livsforsikring*
+    irish life, zurich life, new ireland, royal london, scottish widows, prudential, swiss life, sun life, manulife
+    canada life`,
+
+  childBenefit: `
+    child benefit, child tax benefit, child tax credit, canada child, ccb, family tax benefit, child care subsidy
+    working for families, kindergeld, familienkasse, elterngeld, familienbeihilfe, kinderzulage*, familienzulage*
+    allocations familiales, allocation famille, paje, kinderbijslag, kinderopvangtoeslag, groeipakket, assegno unico
+    abono de família, barnbidrag, barnetrygd, børnepenge, børne- og ungeydelse, lapsilisä, świadczenie wychowawcze
+    rodičovský příspěvek, családi pótlék, alocație de stat, 児童手当, ジドウテアテ, 아동수당`,
 
   card: `
     card, cards, crd, cc, visa, mastercard, mc, diners, platinum, karte, carte, cartes, tarjeta*, tarj, tdc, tc, carta
@@ -62,7 +90,9 @@ export const clueWording = {
     fast, oppdrag, via, mobil, nettbank, tili, tilille, rachunek, na, účet, számla, cont, hesap, счет, на
     funds transfer, fund transfer, funds tfer, funds trf, bank transfer, ke, sepa, canal electronic, i-bank, e-banking
     federal, first, national, the, des, der, les, del, per, for, ltd, plc, gmbh, inc, eur, usd, gbp, channel
-    mobile-channel`,
+    mobile-channel, customer, cust, dr, cr, www, dda, other bank, another, digital, self service
+    internal, accèsd, bills, spending, everyday, *konto, *kontoen, *rekening, *tilille, contaordem, ordem
+    corrente, corriente, courant, telephone banking, phone banking, taloustili, yhteistili, tavoitetili, etutili`,
 
   /** Ways of paying someone else, whose name may be missing. */
   toPerson: `

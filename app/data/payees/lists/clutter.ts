@@ -57,7 +57,11 @@ export const leadIns = `
   transfer ke, canal electronic, transfer intern, traspaso, paynow transfer, nets qr payment, sepa transfer
   scheduled payment, external transfer, funds transfer, fund transfer, outgoing transfer, instant transfer
   mobile transfer, wire transfer, 체크카드결제, doorlopende betalingsopdracht, tankbeurt, intl, bezhotovostní platba
-  online banking, clearing, traslado`
+  online banking, clearing, traslado, pagamento on line, pagamento online, pagamento internet, pagamento e-commerce
+  compra online, compra internet, c.deb, e-rechnung, cbill, vostri emolumenti, vostra disposizione
+  periodieke overboeking, fast overførsel, stående överföring, állandó átutalás, scheduled trf, scheduled transfer
+  banking app transfer, app transfer, recurring transfer, automatic transfer, miscellaneous payment
+  überweisungsauftrag, verkkomaksu, paytrail oyj, viesti`
 
 /** Between a lead-in and the name. At the very start they belong to it: "De Bijenkorf". */
 export const connectives = `
@@ -89,7 +93,8 @@ export const trailers = `
   motif, ech, mdt, rum, facture, carte, cb, loyer, salaire, concepto, tarjeta, tarj, recibo, alquiler, nomina, causale
   carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur
   tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember
-  via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik, dato`
+  via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik, dato, operazione, mandato
+  trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc`
 
 /** After a chain's name, these say only which part of it was paid. */
 export const branchWords = `

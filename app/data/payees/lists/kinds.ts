@@ -16,7 +16,10 @@ export const kindWording = {
     trop perçu, devol, dev compra, anul, retrocesión, abono por devolución, extorno, stornering, terugbet*, teruggaaf
     återbet*, refundering, tilbakebet*, korrigering, korekta, vrácená, visszautalás, jóváírás vásárlás, restituire
     povrat, povraćaj, vračilo, tagastus, tagasimakse, atmaksa, grąžinimas, iadesi, iptal, отмена, скасування
-    възстановяване, ακύρωση, αντιλογισμός, bayaran balik, hoàn tiền, คืนเงิน, استرداد, החזר, ヘンキン, 退費, 退刷`,
+    възстановяване, ακύρωση, αντιλογισμός, bayaran balik, hoàn tiền, คืนเงิน, استرداد, החזר, ヘンキン, 退費, 退刷
+    jahresabrechnung, *kostenabrechnung, verbrauchsabrechnung, leistungsabrechnung, jaarnota, eindnota
+    régularisation de charges, régularisation charges, přeplatek, preplatok, nadpłata, nadpłaty, túlfizetés
+    tasauslasku, korttioston korjaus, *retur`,
 
   income: `
     # Work
@@ -71,7 +74,8 @@ export const kindWording = {
     gastos de mantenimiento, comisión mantención, gmf, 4x1000, itf, spese tenuta conto, competenze di chiusura
     manut conta, comissão de manutenção, tarifa bancária, kosten betaalrekening, pakketkosten, bankkosten
     opłata za konto, poplatok za vedenie, vedenie účtu, vođenje računa, vodenje računa, bsmv, плата за обслуживание
-    biaya adm, phí dịch vụ, ค่าธรรมเนียม`,
+    biaya adm, phí dịch vụ, ค่าธรรมเนียม, costo fisso, canone mensile, plusrekening, bijdrage rekening
+    päivittäispalvelu*, package fee, plan fee, kontopaket, bankpaket, paketpreis`,
 
   /** The bank's fee, unless the row is for something else, such as a school. */
   fee: `
@@ -100,7 +104,7 @@ export const kindWording = {
     retragere atm, isplata gotovine, podizanje gotovine, dvig gotovine, sularaha*, skaidras naudas, grynųjų
     nakit çekim, nakit avans, выдача наличных, зняття готівки, видача готівки, теглене, tarikan tunai, tarikan atm
     penarikan tunai, pengeluaran tunai, rút tiền, ถอนเงิน, سحب نقدي, משיכת מזומן, משיכה מבנקט, 提款, 현금출금, セブンギンコウ
-    ローソンギンコウ, イーネット, カード出金`,
+    ローソンギンコウ, イーネット, カード出金, autom nosto, otto nosto, automaatti nosto`,
 
   /** Some banks also write these on a purchase by card. */
   cashMachine: `
@@ -118,7 +122,7 @@ export const kindWording = {
     cumpărare, alışveriş, pembelian, покупка, αγορά, card purchase, visa purchase, debit purchase, ecom, nets
     debitkarte, kartenverfügung, bezahlung karte, facture carte, pago con tarjeta, pagamento pos, pagamento carta
     betaalpas, bancontact, korttimaksu, transakcja kartą, nákup, plata la pos, kupovina, kaardimakse, pirkums
-    pirkimas, harcama, оплата товаров, 체크카드, デビット`,
+    pirkimas, harcama, оплата товаров, 체크카드, デビット, pkorttimaksu`,
 
   /** How wages come when nothing calls them so. */
   directCredit: `

@@ -47,5 +47,14 @@ export const towns = `
   mumbai, delhi, new delhi, bangalore, bengaluru, hyderabad, chennai, kolkata, pune, ahmedabad, gurgaon, gurugram
   noida, tokyo, osaka, kyoto, shanghai, beijing, shenzhen, hong kong, singapore, seoul, dubai, cape town, johannesburg`
 
+/** Cities and counties whose councils collect under their initials. */
+export const councils = `
+  birmingham, leeds, sheffield, manchester, liverpool, bristol, newcastle, nottingham, leicester, coventry, salford
+  sunderland, wolverhampton, derby, stoke, plymouth, portsmouth, southampton, brighton, oxford, cambridge, norwich
+  exeter, york, hull, preston, lancaster, lincoln, gloucester, worcester, winchester, canterbury, chelmsford
+  peterborough, westminster, milton keynes, durham, kent, northumberland, kirklees, bradford, wakefield, glasgow
+  edinburgh, aberdeen, dundee, cardiff, swansea, newport, powys, flintshire, denbighshire, ceredigion, pembrokeshire
+  carmarthenshire, monmouthshire, dublin, cork, galway, brisbane, gold coast, wellington, christchurch, hamilton`
+
 /** A telling word before one of these is an address: "Church Street". */
 export const streets = `street, road, rd, lane, avenue, ave, blvd, square, strasse, str, platz, weg, straat`

@@ -45,7 +45,7 @@ export const purposes: ByCategory = {
     bayar kos, kontrakan, iuran ipl, pinjaman perumahan, tiền nhà, thuê nhà, tiền phòng, ค่าเช่า, ค่าส่วนกลาง
     ผ่อนบ้าน, สินเชื่อบ้าน, إيجار, الإيجار, שכר דירה, שכירות, משכנתא, ועד בית, ジュウタクローン, カンリヒ, チンリョウ, 修繕積立, 房貸, 按揭
     임대료, 주택담보, 주담대, bayar kost, uang kost, sewa apt, sewa bilik, bayar sewa, korteri üür, üürileping
-    comunidad edificio, hloan`,
+    comunidad edificio, hloan, mietkonto, mietzinskonto, erneuerungsfonds, nutzungsgebühr`,
 
   Bills: `
     # Insurance
@@ -102,7 +102,7 @@ export const purposes: ByCategory = {
     irpef, darf, autoridade tributária, inkomstenbelasting, *belastingen, kvarskatt, restskatt, restskat, verohallinto
     podatek, urząd skarbowy, finanční úřad, daňový úrad, impozit*, porez, vergi, vergisi, налог*, податок, ενφια, ααδε
     pajak, cukai, ภาษี, 所得税, 市民税, 国民年金, 国民健康保険, 지방세, 재산세, 국민연금, 差餉, 房屋稅, 손보, folgeprämie, polizze, folgebeitrag
-    erstprämie`,
+    erstprämie, skattekonto, steuerkonto`,
 
   Transport: `
     petrol, fuel, fuels, gasoline, pfs, pay at pump, filling station, gas station, gas bar, parking, car park

@@ -73,7 +73,9 @@ export const savingWording = {
     חיסכון, חסכון, פיקדון, פקדון, 貯金, チョキン, ツミタテ, テイキヨキン, 定期積金, nisa, 定存, 储蓄, 儲蓄, 基金, 저축, 펀드, 파킹통장, 세이프박스, altın alım
     döviz alım, money maximiser, invest-saver, sukanya samriddhi, sparzahlung, spareinzahlung, deposit account
     find & save, *spaarfonds, savin, regular saving, monthly saving, rescate, fci, suscripción fima, suscripción fci
-    suscripción fondos, colocación fondo`,
+    suscripción fondos, colocación fondo, *poupança*, cuentahorro, constituição dp, reforço dp, reforço automático dp
+    constituição depósito, arvopaperi*, värdepapper*, verdipapir*, værdipapir*, értékpapír*, cenné papíry
+    cenných papírů, papierów wartościowych, effectenrekening, dossier titoli, deposito titoli, wertschrift*`,
 
   /** Own money only beside a word of moving, since "The Honey Pot" is a shop. */
   pot: `
@@ -128,5 +130,6 @@ export const savingWording = {
     phillip securities, longbridge, versa asia, wahed, kenanga, public mutual, rakuten trade, stockbit, bareksa
     pluang, indodax, col financial, ginvest, finnomena, innovestx, tcbs, vndirect, sarwa, national bonds, sygnia
     coronation fund, 10x investments, ninety one, stanlib, piggyvest, cowrywise, risevest, m-shwari, 證券, ウエルスナビ
-    acorns later, acorns round-ups, uob kay hian, deka investment, aussuper, lysa ab, lysa spar, corum l'épargne`,
+    acorns later, acorns round-ups, uob kay hian, deka investment, aussuper, lysa ab, lysa spar, corum l'épargne
+    sogecap, nseclearing*, indianclearing*`,
 }

@@ -1,4 +1,9 @@
 import type { ByCategory } from '../bankRow'
+import { phrasesIn } from '../phrases'
+import { councils } from './places'
+
+// "LEEDS CC" is a city council, and no credit card.
+const councilsInShort = phrasesIn(councils).flatMap((place) => [`${place} cc`, `${place} mc`])
 
 /** Words that name a trade. Model-written. */
 export const trades: ByCategory = {
@@ -25,7 +30,9 @@ export const trades: ByCategory = {
     mäsiarstvo, pekáreň, zöldség*, húsbolt, magazin alimentar, măcelărie, pekara, mesnica, mesara, trgovina, toidupood
     pārtika, gıda, şarküteri, marketleri, продукти, пекарня, хранителни, σούπερ μάρκετ, αρτοποι*, φούρνος, κρεοπωλ*
     fournos, swalayan, pasar, pasaraya, kedai runcit, siêu thị, bách hóa, ตลาด, سوبرماركت, هايبر, بقالة, أسواق
-    تموينات, סופרמרקט, מכולת, מאפיית, 食品, 八百屋, 超級市場, 슈퍼, 정육, 식자재, 베이커리, sabzi, doodh`,
+    تموينات, סופרמרקט, מכולת, מאפיית, 食品, 八百屋, 超級市場, 슈퍼, 정육, 식자재, 베이커리, sabzi, doodh, brood, banket*, hofmarkt
+    käserei, molkerei, fruits et légumes, fruttivendolo, fishmarket, superm, gemüse*, fiskbutik*, fiskhandel
+    fiskehandl*, frukt, carnes, pescados, asia shop, asia markt`,
 
   'Eating out': `
     restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
@@ -47,7 +54,8 @@ export const trades: ByCategory = {
     mamak, nasi, bakso, ayam, rumah makan, restoran*, kedai makan, nhà hàng, quán ăn, ร้านอาหาร, مطعم, مطاعم, מסעדת
     מסעדה, reštaurác*, restavracija, gostilna, konoba, picerija, söökla, restoranas, lokantası, pide, börek*, кафе
     столовая, пицц*, піцерія, εστιατόριο, ψητοπωλείο, taverna, psistaria, 定食, 餃子, 弁当, 餐廳, 飯館, 便當, 早餐, 분식, 김밥, 국밥, 갈비
-    피자, 반점`,
+    피자, 반점, *brauerei, *bräu, bräustüberl, beiz, beizli, besenwirtschaft, brouwerij, birrificio, focacceria, caterer*
+    restau, restaurace, compass group, sodexo, eurest, aramark, sv group, sv restaurant, elior, lounas*`,
 
   Coffee: `
     coffee*, *coffee, coffe, cafe, caffe, espresso*, roaster*, roasting, barista, tea room, tea house, kaffee*
@@ -77,7 +85,8 @@ export const trades: ByCategory = {
     servicentro, estación servicio, est servicio, officina, stazione servizio, autopeças, autogarage, fietsen*
     autoværksted, autohuolto, wulkanizacja, warsztat, autoservis, pneuservis, benzinska, bencinski, tankla, degalinė
     petrol ofisi, такси, метро, парковка, таксі, πρατήριο, bengkel, tol, 中油, 捷運, 高鐵, 客運, 버스, 지하철, 교통, 철도, tyre, tyres
-    däckia, hire purchase`,
+    däckia, hire purchase, staz serv, staz di servizio, area di servizio, area servizio, est serv, serv stn, svc stn
+    gas stat, huoltoasema, liikenneasema, black horse finance, black horse ltd, credipar, ally paymt`,
 
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
@@ -110,9 +119,13 @@ export const trades: ByCategory = {
     bostad, hyresbostäder, eiendom*, utleie*, ejendom*, bolig*, asunnot, vuokra-asunnot, as oy, spółdzielnia
     nieruchomości, společenství vlastníků, správa domů, bytový podnik, ingatlan*, imobiliar*, nekretnin*, upravnik
     kinnisvara, emlak, site yönetimi, apartman yönetimi, тсж, управляющая компания, 管理組合, カンリクミアイ, ハウジング, 住宅, ジュウタク
-    賃貸, チンタイ, 物業, 부동산`,
+    賃貸, チンタイ, 物業, 부동산, plumbing, plumber*, roofing, roofer*, electrician*, locksmith*, handyman, pest control, hvac
+    chimney sweep, sanitär*, dachdecker*, schornsteinfeger*, kaminfeger*, rauchfangkehrer*, plombier, plomberie
+    serrurier, fontaner*, idraulico, canalizador, loodgieter*, rørlegger*, rörmokare, hydraulik, ccpp, cp calle
+    cp avda, kodit, barfoot`,
 
   Bills: `
+    ${councilsInShort.join()}, mbc, mdc
     energy, electric, gas & electric, power & light, gas company, gas co, hydro, water, waterworks, waste, sanitation
     telecom*, wireless, cable, fiber, fibre, mutual ins, ins co, life ins, council, stadtwerk*, *energie*
     *wasserwerk*, wasserbetrieb*, wasserversorg*, elektrizität*, bkk, eau, eaux, gaz, energia, aguas, agua, fibra
@@ -177,7 +190,7 @@ export const trades: ByCategory = {
     centrum medyczne, poliklinik*, lékař*, mudr, rendelő*, clinica, ljekarna, apoteka, dom zdravlja, apteek, aptieka
     vaistinė, eczanesi, клиника, стоматолог*, клініка, farmakeio, ιατρ*, klinik, rumah sakit, farmasi, nhà thuốc
     bệnh viện, phòng khám, โรงพยาบาล, คลินิก, ร้านยา, صيدلية, مستشفى, عيادة, מרקחת, קופת חולים, ヤッキョク, ビョウイン, 皮膚科, 小児科
-    整骨院, 美容室, 藥局, 診所, 醫院, 牙醫, 의원, 치과, 한의원, 소아과, 미용실, médecins`,
+    整骨院, 美容室, 藥局, 診所, 醫院, 牙醫, 의원, 치과, 한의원, 소아과, 미용실, médecins, farm comunale, farm com, parafarmacia`,
 
   Leisure: `
     cinema*, cine, cines, theatre*, theater*, *theater, concert*, bowling, golf, climbing, boulder gym, swim*, leisure
@@ -186,7 +199,9 @@ export const trades: ByCategory = {
     turnverein, boulderhalle, kletter*, musée, piscine, teatro, museo, museu, piscina, loteria*, bioscoop, zwembad
     simhall, teatr, basen, divadlo, 映画, シネマ, カラオケ, 美術館, 水族館, 温泉, 电影, 影城, 景区, 游戏, entradas, taquilla*, billetterie
     biglietteria, acuario, acquario, dierenpark, dierentuin, pretpark, aquatic, trampolin*, netball, cricket club
-    rugby club, sportvereniging, idrottsförening*, polisportiva, polideportivo`,
+    rugby club, sportvereniging, idrottsförening*, polisportiva, polideportivo, youth soccer, minor hockey
+    little league, soccer club, hockey club, gymnastics, freizeitpark, europa-park, erlebnispark, sesselbahn*
+    skilift*`,
 
   Education: `
     nursery, nurseries, primary school, high school, elementary, school district, learning center, learning centre
@@ -197,20 +212,25 @@ export const trades: ByCategory = {
     catholic school, day school, isd, pta, language school, swim school, gymnasium, *schulen, studierendenwerk
     universität, collège, ogec, liceo, instituto educativo, universidad, istituto comprensivo, università
     universidade, hogeschool, universiteit, *koulu, szkoły, gimnazj*, gimnázium, egyetem, universitat*, üniversitesi
-    школа, σχολ*, bimbel, 塾, ガッコウ, ガクエン, 學校, 학교`,
+    школа, σχολ*, bimbel, 塾, ガッコウ, ガクエン, 學校, 학교, centro social paroq, centro social paroquial
+    centro paroquial, jardim escola, ipss, externato, ceip, educativa, educativo, elterninitiative, elternverein
+    tagespflege, tagesfamilie*, tageseltern*, kinderfreunde, klub malucha, klub dziecięcy, dětská skupina
+    onthaalouder*, petits chaperons`,
 
   Giving: `charity, charitable, food bank, hospice, fundrais*, hilfswerk, 基金会, 公益, 慈善`,
 }
 
 /** Words that tell only when nothing else does: the "Museum Cafe" is a cafe. Model-written. */
 export const hints: ByCategory = {
-  Groceries: `market, mart, foods, produce, fruit, fruits, meats, wines, milk, markt, marché, mercado, mercato`,
+  Groceries: `
+    market, mart, foods, produce, fruit, fruits, meats, wines, milk, markt, marché, mercado, mercato, meat, veg
+    cheese, bread, brot, käse, hofgut, kaas, ferme, fromages, pane, sklep u`,
   'Eating out': `
     tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, sandwich*, cantina, cucina, lunch, dinner
     pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia, rest`,
   Transport: `
     transport, transports, transportes, trasporti, metro, garage, ferry, gasol, auto, toyota, honda, nissan, hyundai
-    subaru, mazda, volkswagen, renault, peugeot, skoda, volvo, bmw, leasing`,
+    subaru, mazda, volkswagen, renault, peugeot, skoda, volvo, bmw, leasing, stn`,
   Travel: `
     travel, travels, tours, inn, inns, lodge, suites, flight, flights, duty free, air, airport hotel, villas`,
   Housing: `
@@ -228,7 +248,7 @@ export const hints: ByCategory = {
     contributie, mitgliedsbeitrag, abbonamento`,
   Shopping: `
     store, shop, boutique, outlet, gifts, flowers, sports, cycles, tienda, loja, lojas, negozio, klarna, afterpay
-    clearpay, affirm, zippay, scalapay, riverty`,
+    clearpay, affirm, zippay, scalapay, riverty, pets`,
   Health: `
     hospital*, *health, phie, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde`,
   Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques`,
@@ -236,7 +256,9 @@ export const hints: ByCategory = {
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
     大学, child, children, childrens, kinder*, kindy, elc, infantil, infanzia, enfance, peuter*, learning, junior
     primary, prep, little, tots, bambini, niños, violin, guitar, ballet, maths, math, tuition centre, klavier, solfège
-    inglés, angielski`,
+    inglés, angielski, centro social, *wichtel, *zwerge, *strolche, *spatzen, rasselbande, tiny toes, toddler*
+    stepping stones, first steps, early birds, lutins, pitchoun*, bambins, peques, pequeños, pequenos, kabouter*
+    ukkie*`,
   Giving: `church, parish, mosque, synagogue, kirchengemeinde, paroisse, parroquia, igreja, fundacja`,
 }
 
@@ -251,4 +273,5 @@ export const misleading = `
   auto pay, auto payment, auto debit, auto transfer, auto save, auto invest, auto top up, auto pmt, auto sweep
   mutual fund, mutual funds, tax free, premium bonds, renta fija, renta variable, renda fixa, air conditioning
   open air, internet trf, internet tfr, internet purchase, compra internet, paiement internet, platba internet
-  banca móvil, banca internet, transferencia internet, virement internet`
+  banca móvil, banca internet, transferencia internet, virement internet, kbc mobile, cbc mobile, belfius mobile
+  bank mobile, accèsd internet, accèsd mobile, app mobile, mobile xfer, da mobile`

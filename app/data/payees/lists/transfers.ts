@@ -129,7 +129,8 @@ export const transferWording = {
     kredi kart, k.kartı, kk borç, kk otomatik, кредитная карта, кредитную карту, кредитки, кредитної картки
     кредитна карта, πιστωτικής, πιστωτική, εξόφληση κάρτας, πληρωμή κάρτας, thẻ tín dụng, บัตรเครดิต, بطاقة ائتمان
     البطاقة الائتمانية, بطاقة ائتمانية, ישראכרט, כרטיס אשראי, כרטיסי אשראי, מקס איט, כאל, アメリカンエキスプレス, ユーシーカード
-    トヨタファイナンス, アプラス, ペイペイカード, ディーカード, カードサービス, 신한카드, 삼성카드, 현대카드, 국민카드, 롯데카드, 하나카드, 우리카드, 비씨카드, 농협카드, 카드값`,
+    トヨタファイナンス, アプラス, ペイペイカード, ディーカード, カードサービス, 신한카드, 삼성카드, 현대카드, 국민카드, 롯데카드, 하나카드, 우리카드, 비씨카드, 농협카드, 카드값, cap one
+    carte bancaire différé, op vähittäisasiakkaat, b/card`,
 
   /** A loan's instalment is spending, though a bank is paid and interest is named. */
   loan: `
@@ -181,7 +182,7 @@ export const transferWording = {
     ülekanne, püsikorraldus, pārskaitījums, pervedimas, превод, eft, pemindahan, chuyển khoản, chuyển tiền, โอนเงิน
     تحويل, העברה, 轉帳, funds transfer, fund transfer, funds tfer, funds trf, bank transfer, traspaso
     przelew wewnętrzny, transfer intern, transferencia interna, betalingsopdracht, doorlopende betalingsopdracht
-    traslado, bezhotovostní platba`,
+    traslado, bezhotovostní platba, tf, *overschrijving, *overboeking, *överföring, *overføring, *overførsel`,
 
   toOrFrom: `to, from, vers, naar, till, från, til, fra`,
   topUp: `
@@ -209,5 +210,7 @@ export const transferWording = {
     ahorro y crédito, farmacias del ahorro, fondo nacional del ahorro, pensión alimenticia, pensão alimentícia
     pension alimentaire, appel de fonds, fonds travaux, fond oprav, fundusz remontowy, health fund, home depot
     office depot, food bank, gift card, card factory, 修繕積立, シュウゼンツミタテ, 基金会, 基金會, instandhaltungsrücklage
-    security deposit, cash sale, return flight, return ticket, day return, pad thai, ft worth, ft lauderdale`,
+    security deposit, cash sale, return flight, return ticket, day return, pad thai, ft worth, ft lauderdale
+    erneuerungsfonds, reservefonds, fondo de reserva, fundo de reserva, afrekening, eindafrekening, jaarafrekening
+    kundenkonto, vertragskonto, beitragskonto, irish life health, risikolebensversicherung`,
 }
