@@ -1,5 +1,6 @@
 import { formatDay, type Day } from '@va/contract/day'
 import { formatAmount, roundAmount } from '@va/contract/money'
+import { costOf } from '@va/contract/query/findings'
 import { listsRecurring, type SpendingQuery } from '@va/contract/query/query'
 import { alternativesOf } from '@va/contract/text'
 import { formatCount } from '../../format/numbers'
@@ -88,11 +89,10 @@ function showRecurring(
       : { figure: `≈ ${money(first.yearly)}`, note: dotted(name, `A year, at ${price} every ${first.every}`) }
   }
   if (period !== 'all') return undefined
-  const unit = per === 'month' || per === 'week' ? per : 'year'
-  const yearly = recurring.payments.reduce((sum, each) => sum + each.yearly, 0)
+  const unit = per === 'month' || per === 'week' ? per : undefined
   return {
-    figure: `≈ ${money(yearly / { week: 52, month: 12, year: 1 }[unit])}`,
-    note: `A ${unit}, for ${recurring.payments.length} still running`,
+    figure: `≈ ${money(costOf(recurring.payments, unit))}`,
+    note: `A ${unit ?? 'year'}, for ${recurring.payments.length} still running`,
   }
 }
 

@@ -1,6 +1,6 @@
 import { shiftDay } from '@va/contract/day'
 import { formatAmount, roundAmount, toAmount } from '@va/contract/money'
-import type { BudgetLine, Repeating } from '@va/contract/query/findings'
+import { costOf, type BudgetLine } from '@va/contract/query/findings'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import { formatCount } from '../../format/numbers'
@@ -133,12 +133,6 @@ function describeUnknown({ unknown, unnamed }: Coverage): Said[] {
     accounts.length > 0 && notice(`You have no account called ${quoted(accounts)}.${yours}`),
   ]
 }
-
-const inYear = { day: 365, week: 52, month: 12, record: 1 }
-
-/** What repeating payments come to in a year, or in the unit that was asked for. */
-export const costOf = (payments: Repeating[], per?: SpendingQuery['per']): number =>
-  payments.reduce((sum, { yearly }) => sum + yearly, 0) / (per ? inYear[per] : 1)
 
 function describeRecurring(coverage: Coverage, query: SpendingQuery, now?: Date): Said[] {
   const { recurring, total, count } = coverage

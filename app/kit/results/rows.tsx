@@ -1,5 +1,5 @@
 import { formatDay } from '@va/contract/day'
-import type { BudgetLine, Repeating } from '@va/contract/query/findings'
+import { costOf, type BudgetLine, type Repeating } from '@va/contract/query/findings'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import type { ReactElement } from 'react'
@@ -8,7 +8,7 @@ import { ValueLine } from '../../ui/Figures'
 import { Press } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { inset, size, themedStyles, useColors } from '../../ui/theme'
-import { aboutIn, costOf, moneyIn, shortDay, standingOf, type Remark } from './headlines'
+import { aboutIn, moneyIn, shortDay, standingOf, type Remark } from './headlines'
 
 /** A repeating payment or a budget, in words. */
 export type MoneyLine = {
