@@ -10,7 +10,7 @@ export default defineConfig({
     setupFiles: ['test/support/setup.ts'],
     unstubEnvs: true,
     // This only ends a test that hangs. The property tests take many seconds on a busy machine.
-    testTimeout: 120_000,
+    testTimeout: process.env.FUZZ_SECONDS ? 0 : 120_000,
     hookTimeout: 60_000,
   },
 })

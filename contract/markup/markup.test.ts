@@ -1,10 +1,10 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { propertyRuns } from '../../test/support/propertyRuns'
+import { mutationsOf, propertyRuns } from '../../test/support/propertyRuns'
 import { withResult } from '../screen/results'
 import { componentToText, parseComponent } from '../screen/spec'
 import { parseBlocks } from './blocks'
-import { parseInline } from './inline'
+import { parseInline, replaceCitations } from './inline'
 import { hasMarkup, plainText } from './plainText'
 
 const looksOf = ({ kind, bold, italic, struck }) =>
@@ -95,12 +95,25 @@ const signs = ['*', '**', '***', '~~', '`', '``', '```', '$', '$$', '\\(', '\\)'
 const soup = fc.array(fc.constantFrom(...signs, ' ', '  ', '\n', 'a', 'bc', '1', '语', 'ب', '.'), { maxLength: 40 })
 const lettersOf = (text) => text.replace(/[^\p{L}\p{N}]/gu, '')
 
+const slipped = mutationsOf(
+  [
+    '## Plan\n1. **Pack *light*** for ~~two~~ days [1][2]\n   - a `usb_c` lead, $5 or $6\n\t* ``a`b``\n\n> > So \\(a^2\\) is $b_1$.',
+    'Run:\r\n```\r\nrm *.log $HOME\r\n```\r\n---\n$$\n\\frac{1}{2}\n$$\n\\[ x \\] costs \\$3 [^1], **重点**，2*3*4 [1-3]',
+  ],
+  [...signs, '\\]', '[1]', '1) ', '\n', '\r', '\t', '😀'],
+)
+
 test('no markup loses, adds or moves a letter', () => {
+  const texts = fc.oneof(
+    slipped,
+    soup.map((parts) => parts.join('')),
+  )
   fc.assert(
-    fc.property(soup, (parts) => {
+    fc.property(texts, (written) => {
       // The name of a fence's language is not part of the text.
-      const text = parts.join('').replace(/```+[\w.-]+/g, '```')
-      expect(lettersOf(plainText(text, { asBlocks: true }))).toBe(lettersOf(text))
+      const text = written.replace(/```+[\w+#.-]+/g, '```')
+      for (const asBlocks of [true, false]) expect(lettersOf(plainText(text, { asBlocks }))).toBe(lettersOf(text))
+      expect(replaceCitations(text, (citation) => citation.text)).toBe(text)
     }),
     propertyRuns(2000),
   )

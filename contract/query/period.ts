@@ -29,8 +29,14 @@ export function expandPeriod(written: unknown): Fields {
   return { ...(first && { from: rangeOf(first).from }), ...(last && { to: rangeOf(last).to }) }
 }
 
+/** The keys of both. One on which they disagree keeps both values, which no query accepts. */
+export function joinKeys(one: Fields, other: Fields): Fields {
+  const clashes = Object.keys(other).filter((key) => (one[key] ?? other[key]) !== (other[key] ?? one[key]))
+  return { ...one, ...other, ...Object.fromEntries(clashes.map((key) => [key, [one[key], other[key]]])) }
+}
+
 /** The period of a component, as `when` or as in the long form. Ignoring either would show data for other days. */
-export const periodOf = ({ when, from, to }: Fields): Fields => ({ from, to, ...expandPeriod(when) })
+export const periodOf = ({ when, from, to }: Fields): Fields => joinKeys({ from, to }, expandPeriod(when))
 
 export const withoutPeriod = (written: Fields): Fields => omit(written, 'when', 'from', 'to')
 

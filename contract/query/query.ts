@@ -5,7 +5,16 @@ import { quotable } from '../kit/fields'
 import { limits } from '../limits'
 import { parseCurrency } from '../money'
 import { periodProps, WrittenPeriod, textUpTo } from '../schemas'
-import { daysOf, expandPeriod, isInOrder, periodOf, shortenPeriod, withoutPeriod, type Period } from './period'
+import {
+  daysOf,
+  expandPeriod,
+  isInOrder,
+  joinKeys,
+  periodOf,
+  shortenPeriod,
+  withoutPeriod,
+  type Period,
+} from './period'
 
 const Terms = type('string <= 500')
 const Bound = quotable(type('0 <= number <= 1000000000000'))
@@ -48,7 +57,7 @@ const laterKeys = {
 const namesOf = (keys: object): string[] => Object.keys(keys).map((key) => key.replace('?', ''))
 const spendingKeys = namesOf({ ...firstKeys, ...laterKeys })
 
-const EachKey = type({ '+': 'reject', ...firstKeys, ...laterKeys })
+export const EachKey = type({ '+': 'reject', ...firstKeys, ...laterKeys })
 type Keys = typeof EachKey.infer
 
 const timeUnits: unknown[] = ['day', 'week', 'month', 'year']
@@ -135,7 +144,7 @@ export function expandSpending(written: Fields): Fields {
   )
   return {
     ...omit(withoutPeriod(written), ...spendingKeys),
-    spending: { ...Object.fromEntries(beside), ...(isFields(spending) ? spending : expandPeriod(spending)) },
+    spending: joinKeys(Object.fromEntries(beside), isFields(spending) ? spending : expandPeriod(spending)),
   }
 }
 

@@ -2,14 +2,14 @@ import { type } from 'arktype'
 import { Day } from '../schemas'
 import { AgendaItem } from '../kit/agenda'
 import { withoutMarkup } from '../markup/component'
-import { SpendingQuery } from '../query/query'
+import { EachKey } from '../query/query'
 import { Coverage, type KitComponent } from './spec'
 
 /** The props that the device fills in. */
 const Values = type({
   '+': 'delete',
-  /** The query as it ran, with its days fixed and its grouping chosen. */
-  'spending?': SpendingQuery,
+  /** The query as it ran, with its days fixed and its grouping chosen. On the 1st, `this-month..yesterday` ends before it begins. */
+  'spending?': EachKey,
   'value?': 'string',
   'unit?': 'string',
   'series?': type({ label: 'string', value: 'number', 'values?': '(number | null)[]' }).array(),

@@ -1,7 +1,9 @@
 import { abilities } from '@va/contract/ask'
 import { expect, test } from 'vitest'
 import { fakeProvider } from '../../test/support/fakeProvider'
+import { plainRequest } from '../../test/support/plainRequest'
 import { runAnswer } from '../../test/support/runAnswer'
+import { outboundGuard } from './privateWords'
 
 const secret = 'Best price for the Okafor clinic in Porto: 4,812.30'
 const records = {
@@ -68,6 +70,12 @@ test('another spelling hides no word or figure, and a turn with nothing private 
   }
 })
 
+// A quadratic scan would take many minutes.
+test('a figure of a million digits is read', () => {
+  const history = [{ question: 'Hello', screen: screenOf('text', { text: `1.${'0'.repeat(1e6)}1` }), private: true }]
+  expect(outboundGuard({ ...plainRequest, history }, undefined, () => [])('Oslo', 'search')).toEqual([])
+})
+
 test('the model and the user are told why nothing was sent', async () => {
   const { primary, working, components, sent } = await ask(
     { aboutMe },
@@ -104,4 +112,11 @@ test('a forecast that was shown can be shown again, and a photo can be searched 
   const photo = { mediaType: 'image/png', base64: 'AAAA' }
   const { sent } = await ask({ history, photo }, ['monstera toxic to cats', 'account 31926819'], ['Porto'])
   expect(sent).toEqual(['monstera toxic to cats', 'Porto'])
+})
+
+test('the words of a tapped event make a turn private, also when its week is empty', async () => {
+  const ui = [{ text: 'Rest.' }, { button: 'More', url: 'https://example.com/?q=Okafor' }]
+  const tapped = { question: `Tell me about ${secret}`, calendar: { status: 'empty' } }
+  const shown = async (request) => (await runAnswer({ primary: fakeProvider({ reply: { ui } }) }, request)).components
+  expect([(await shown(tapped)).length, (await shown({ ...tapped, fromButton: true })).length]).toEqual([2, 1])
 })

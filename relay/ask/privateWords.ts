@@ -37,7 +37,9 @@ function privateData(request: AskRequest): unknown[] {
 const holdsPrivateData = (request: AskRequest): boolean =>
   Boolean(request.photo || request.attachments?.length) ||
   earlierTurns(request).some((turn) => turn.private) ||
-  privateData(request).length > 0
+  privateData(request).length > 0 ||
+  // An event that the user tapped may lie beyond a week that has none.
+  (request.calendar?.status === 'empty' && offeredQuestions(request).length > 0)
 
 /** The app may word a button's question from a record or an event, where those are shared. A form's is the user's own. */
 function offeredQuestions(request: AskRequest): string[] {
@@ -74,7 +76,7 @@ const inPairs = ([...letters]: string): string =>
 
 /** 1,234.50 and 1.234,5 are both 1234.5. */
 const plainFigure = (written: string): string =>
-  written.replace(/[.,'](?=\d{3}(\D|$))/g, '').replace(/[.,](\d*?)0*$/, (_, cents) => cents && `.${cents}`)
+  written.replace(/[.,'](?=\d{3}(\D|$))/g, '').replace(/[.,](\d*[1-9])?0*$/, (_, cents = '') => cents && `.${cents}`)
 
 type Term = { written: string; term: string }
 

@@ -43,7 +43,7 @@ function evaluate(expression: jsep.Expression, numbers: Term[]): Term {
   if (node.type === 'Identifier') return numbers[Number(node.name.slice(1))] ?? refuse()
   if (node.type === 'UnaryExpression' && node.operator === '-') {
     const inner = evaluate(node.argument, numbers)
-    return { value: inner.value.neg(), text: `−${bracketed(inner, 4)}`, rank: 1 }
+    return { ...inner, value: inner.value.neg(), text: `−${bracketed(inner, 4)}`, rank: 1 }
   }
   if (node.type !== 'BinaryExpression') refuse()
   const { operator } = node

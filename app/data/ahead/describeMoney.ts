@@ -129,6 +129,7 @@ export function show(total: Total, question: MoneyQuestion, today: Day): Shown |
   const { shows, query } = question
   const money = moneyIn(currency)
   if (shows === 'rises') return showRises(total, question)
+  const after = (tally: Figure): string | false => !!tally.refunds && query.of !== 'net' && 'After refunds'
   const running = showRecurring(total, question)
   if (running) return running
   if (recurring?.due)
@@ -141,6 +142,7 @@ export function show(total: Total, question: MoneyQuestion, today: Day): Shown |
       figure: `${money(Math.abs(limit - amount))} ${amount > limit ? 'over' : 'left'}`,
       note: dotted(
         `${money(amount)} of ${money(limit)}`,
+        after(total),
         over.length > 0 && `Over in ${over.join(', ')}`,
         total.leftOut && `${currency} only`,
       ),
@@ -160,7 +162,10 @@ export function show(total: Total, question: MoneyQuestion, today: Day): Shown |
     return (
       line && {
         figure: money(measureOf(line)),
-        note: [name !== query.payee && name, line.record && formatDay(line.record.date)].filter(Boolean).join(', '),
+        note: dotted(
+          [name !== query.payee && name, line.record && formatDay(line.record.date)].filter(Boolean).join(', '),
+          after(line),
+        ),
       }
     )
   }
@@ -169,17 +174,13 @@ export function show(total: Total, question: MoneyQuestion, today: Day): Shown |
     total.average &&
     `Over ${formatCount(total.average.over, query.per === 'record' && !refunds ? 'payment' : query.per)}`
   const most = query.by === 'category' && !query.of && largest && `Most on ${largest.label}`
-  if (!vs) return { figure, note: dotted(over, most, refunds !== undefined && query.of !== 'net' && 'After refunds') }
+  const basis = dotted(after(total), converted && `Rates: ${converted.source}`)
+  if (!vs) return { figure, note: dotted(over, most, basis) }
   const other = describePeriod(`${vs.from ?? ''}..${vs.upTo ?? vs.to ?? ''}`, today)
-  if (vs.count === 0) return { figure, note: `Nothing to compare in ${other}` }
+  if (vs.count === 0) return { figure, note: dotted(`Nothing to compare in ${other}`, basis) }
   const change = measureOf(total) - measureOf(vs)
-  return {
-    figure,
-    note:
-      change === 0
-        ? `The same as ${other}`
-        : `${money(Math.abs(change))} ${change < 0 ? 'less' : 'more'} than ${other}`,
-  }
+  const gap = change === 0 ? 'The same as' : `${money(Math.abs(change))} ${change < 0 ? 'less' : 'more'} than`
+  return { figure, note: dotted(`${gap} ${other}`, basis) }
 }
 
 /** What holds for every currency is said once, and the rest under its currency. */

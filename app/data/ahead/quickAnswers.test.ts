@@ -1,9 +1,11 @@
 import { toAmount } from '@va/contract/money'
+import { parseWritten } from '@va/contract/screen/shorthand'
 import { withResults } from '@va/contract/screen/stored'
 import fc from 'fast-check'
+import { readFileSync } from 'node:fs'
 import { describe, expect, test } from 'vitest'
 import { component, openAsking } from '../../../test/support/openAsking'
-import { propertyRuns } from '../../../test/support/propertyRuns'
+import { mutationsOf, propertyRuns } from '../../../test/support/propertyRuns'
 import { writtenScreen } from '../../../test/support/writtenScreen'
 import type { Choices } from '../sharing/consent'
 import type { Unopened } from './answer'
@@ -65,7 +67,12 @@ describe('on one account', async () => {
       'Largest payment | 60.00 GBP and 30.00 EUR | 2027 so far · GBP: Tesco, 10 Feb 2027 · EUR: Taberna, 20 Jan 2027',
     ],
     ['where did my money go last month', 'Spending | 117.99 GBP | February 2027 · Most on Groceries · After refunds'],
-    ['top shops last month', 'Top payee | 55.00 GBP | February 2027 · Tesco'],
+    ['top shops last month', 'Top payee | 55.00 GBP | February 2027 · Tesco · After refunds'],
+    ['tesco feb vs jan', 'Tesco | 55.00 GBP | February 2027 · Nothing to compare in January 2027 · After refunds'],
+    [
+      'grocery budget in feb',
+      'Groceries · Budget | 195.00 GBP left | February 2027 · 105.00 GBP of 300.00 GBP · After refunds',
+    ],
     ['how many times did i pay netflix in 2027', 'Netflix | 3 payments | 2027 so far · 38.97 GBP'],
     ['netflix per month', 'Netflix · Average a month | 12.99 GBP | Mar 2026 to Feb 2027 · Over 2 months'],
     ['groceries vs last month', 'Groceries | 40.00 GBP | March 2027 so far · 20.00 GBP less than 1 Feb to 15 Feb 2027'],
@@ -150,6 +157,20 @@ describe('on one account', async () => {
     })
     await fc.assert(property, propertyRuns(200))
   })
+
+  test('whatever is typed, each row is in words and opens a whole screen', async () => {
+    const questions = readFileSync(new URL('../../../bench/ahead/questions.txt', import.meta.url), 'utf8')
+    const words =
+      'tesco|vs|except|over 0|under 0|top 99|since|to|29 feb|999 years ago|next|1900|budget|constructor|by month'
+    const noise = [...words.split('|').map((each) => ` ${each} `), ...'"*|(\\.9£😀', ' @0 ']
+    const property = fc.asyncProperty(mutationsOf(questions.trim().split('\n'), noise), async (text) => {
+      for (const { opens, label, detail, figures } of await find(text)) {
+        expect([label, detail, figures].join()).not.toMatch(/NaN|undefined|Infinity|Invalid|\[object/)
+        for (const written of opens.ui ?? []) expect(parseWritten(written), JSON.stringify(written)).toBeDefined()
+      }
+    })
+    await fc.assert(property, propertyRuns(300))
+  })
 })
 
 test('a row follows the records, and its screen shows the same figure', async () => {
@@ -220,6 +241,8 @@ test.each([
   ['0.1+0.2', '0.1 + 0.2 = 0.3'],
   ["what's 15% of 84,50?", '15% × 84,50 = 12,675'],
   ['80 + 10%', '80 + 10% = 88'],
+  ['80 + -10%', '80 + (−10%) = 72'],
+  ['-10% + 30%', '−10% + 30% = 20%'],
   ['20% off £45', '45 − 20% = 36'],
   ['1,250 x 12', '1250 × 12 = 15,000'],
   ['1,250 + 0,5', '1,250 + 0,5 = 1,75'],
@@ -243,4 +266,21 @@ test('sums of money are exact with either decimal mark', () => {
     expect(BigInt(whole!.replace(/\D/g, '') + fraction.padEnd(2, '0'))).toBe(all.reduce((a, b) => a + b))
   })
   fc.assert(property, propertyRuns(200))
+})
+
+test('a sum has the figure that its own label gives', () => {
+  const sums = [
+    '(12.5 + 3) * 4 - 6 / 3',
+    '2^3^2 - -1',
+    '20% off 45',
+    '15% of 80 + 10%',
+    'split 1,250 3 ways',
+    '5% - 2%',
+  ]
+  const property = fc.property(mutationsOf(sums, [...'0-+*/^%(). ', '(-'], 3), (text) => {
+    const answer = sumAnswer(text, '.')
+    // A label writes no thousands, so any comma in it is the decimal mark.
+    if (answer) expect(sumAnswer(answer.label, answer.label.includes(',') ? ',' : '.')).toEqual(answer)
+  })
+  fc.assert(property, propertyRuns(1000))
 })

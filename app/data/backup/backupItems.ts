@@ -38,9 +38,20 @@ const Screen = type({ title: 'string', components: 'unknown[] <= 1000' }).pipe((
     .filter(({ id }) => !(id in Object.prototype)),
 }))
 
-const Results = type.Record('string', Result)
+/** Figures can be read again from the records, so one that is not valid never costs the whole backup. */
+const Results = type.Record(
+  'string',
+  type({ origin: Result.get('origin'), at: 'string' }).pipe((given): Result => {
+    const [result, { origin, at }] = [Result(given), given]
+    return result instanceof type.errors
+      ? { origin, at, parts: [{ values: {}, coverage: { gap: 'unreadable' } }] }
+      : result
+  }),
+)
 
-const Changes = Change.array().default(() => [])
+const Changes = Change.merge({ results: Results })
+  .array()
+  .default(() => [])
 
 const Thread = type({
   '+': 'delete',

@@ -4,6 +4,7 @@ import CRC32 from 'crc-32'
 import { sql, type SQL } from 'drizzle-orm'
 import { eachPage, readJson, type Db } from '../db/database'
 import { afterEdit, FieldVersion, joinVersions, newerSide, type Copies, type Side } from './fieldVersion'
+import { stampOfOldTick } from './stateFields'
 
 /** An item's version, as a backup holds it. */
 export const Version = type({
@@ -37,6 +38,8 @@ export type Comparison = {
   differs: (field: string) => boolean
   /** Whether the backup has another value, which is to show. */
   takesTheirs: (field: string) => boolean
+  /** Whether both sides had the field, and each cleared it without knowing that the other had. */
+  isClearedOnBoth: (field: string) => boolean
   /** The fields that each side set to a value of its own. */
   clashes: string[]
 }
@@ -127,7 +130,12 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
 
   // All that an older backup holds counts as one edit, so that restoring it twice adds nothing.
   const theirFields = (subject: Subject, id: string, values: Values): Row['fields'] =>
-    arriving.get(keyOf({ subject, id })) ?? withStamp(blank(subject, id), values, backup?.createdAt ?? '').fields
+    arriving.get(keyOf({ subject, id })) ??
+    Object.fromEntries(
+      Object.entries(values).flatMap(([field, value]) =>
+        value === undefined ? [] : [[field, { stamps: [stampOfOldTick(field, value) ?? backup?.createdAt ?? ''] }]],
+      ),
+    )
 
   function compare<Item>(tracked: Tracked<Item>, ourItem: Item, theirItem: Item, known?: Side): Merging<Item> {
     const { subject, idOf, valuesOf, asks = () => true, changedAt } = tracked
@@ -149,6 +157,12 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
       return isSetOnBoth(field) ? isDatedLater : ours[field] === undefined
     }
 
+    function isClearedOnBoth(field: string): boolean {
+      const copies = Object.values(copiesOf(field))
+      const { size } = new Set(copies.flatMap(({ stamps }) => stamps))
+      return copies.every(({ value, stamps }) => value === undefined && stamps.length < size)
+    }
+
     function settleOn(item: Item): void {
       const merged = valuesOf(item)
       const [sums, fields] = [sumsOf(merged), { ...row.fields }]
@@ -160,7 +174,7 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
     }
 
     const clashes = Object.keys(ours).filter((field) => differs(field) && isSetOnBoth(field) && !newer(field))
-    return { newer, differs, takesTheirs, clashes, settleOn }
+    return { newer, differs, takesTheirs, isClearedOnBoth, clashes, settleOn }
   }
 
   const adopt: History['adopt'] = ({ subject, idOf, valuesOf }, item) => {

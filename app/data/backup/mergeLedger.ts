@@ -1,16 +1,21 @@
 import { max } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { inSlices } from '../files/files'
+import { readPatterns, tellingBeyond } from '../import/patterns'
 import { inOwnAccount, placeLedger, type PlacedLedger } from '../import/placeLedger'
-import { joinAccount, putAccounts } from '../ledger/accounts'
+import { ownNamesOf } from '../import/placeStatement'
+import { recordsAround, widened } from '../import/plan'
+import { joinAccount, listAccounts, putAccounts } from '../ledger/accounts'
 import { budgets, listBudgets } from '../ledger/budgets'
 import { changesUnder, isChange, storeChanges, type Change } from '../ledger/changes'
 import { putRules } from '../ledger/ledgerStore'
-import { combined, type EditedField } from '../ledger/merging'
-import { putRecords, records, recordsById, replaceRecords } from '../ledger/records'
+import { combined, matchTyped, merged, type EditedField, type MergeOffer } from '../ledger/merging'
+import { deleteRecords, putRecords, records, recordsById, replaceRecords } from '../ledger/records'
 import { addRules, readRules, withRules, type Rule, type Rules } from '../ledger/rules'
+import { isWithin, periodOf, type Pairs } from '../ledger/sameRow'
 import { putTombstones } from '../ledger/tombstones'
-import type { UserRecord } from '../ledger/userRecord'
+import { relateRows, returnDays } from '../ledger/transfers'
+import { isMoney, type UserRecord } from '../ledger/userRecord'
 import { facts, findFact, listFacts } from '../sharing/facts'
 import type { History } from './history'
 import type { Backup } from './readBackup'
@@ -20,6 +25,7 @@ type Counts = Record<'records' | 'accounts' | 'rules' | 'budgets' | 'facts', num
 
 /** Merges a backup's ledger into this one, and says how many of each thing it added or changed. It deletes none. */
 export async function mergeLedger(db: Db, backup: Backup, history: History): Promise<Counts> {
+  const hadAccounts = (await listAccounts(db)).length > 0
   const placed = await placeLedger(db, backup)
   const { joined, renamed } = await mergeAccounts(db, backup, placed, history)
   const rulesBefore = await readRules(db)
@@ -37,6 +43,7 @@ export async function mergeLedger(db: Db, backup: Backup, history: History): Pro
   await inSlices(backup.records, (record) => {
     const [theirs, before] = [inOwnAccount(record, placed), placed.pairs.get(record)]
     if (!before) {
+      if (placed.lapsed.has(record)) return
       history.adopt(trackedRecord, theirs)
       added.push(theirs.bank && rulesBefore.size > 0 ? withRules(theirs, rules) : theirs)
       return
@@ -63,13 +70,60 @@ export async function mergeLedger(db: Db, backup: Backup, history: History): Pro
     madeAt,
   )
   await storeChanges(db, await changesUnder(db, newRules, rulesBefore, rules), madeAt)
+  const twice = await typedAndImported(db, added, backup, placed)
+  const count = changed.length + (await putRecords(db, added))
+  await mergeTyped(db, twice, rules, madeAt)
+  if (hadAccounts) await readTogether(db, added, rules, madeAt)
   return {
-    records: changed.length + (await putRecords(db, added)),
+    records: count,
     accounts: renamed,
     rules: newRules.length,
     budgets: await restoreBudgets(db, backup, history),
     facts: await restoreFacts(db, backup, history),
   }
+}
+
+/** The payments that were typed on one device only, and imported on the other only. */
+async function typedAndImported(
+  db: Db,
+  added: UserRecord[],
+  backup: Backup,
+  { pairs }: PlacedLedger,
+): Promise<MergeOffer[]> {
+  const theirs = added.filter(({ kind }) => isMoney(kind))
+  const inBackup = new Set([...pairs.values(), ...backup.records].map(({ id }) => id))
+  const ours = (await recordsAround(db, periodOf(theirs))).filter(({ id }) => !inBackup.has(id))
+  if (ours.length === 0) return []
+  const match = (rows: UserRecord[], typed: UserRecord[]): Promise<Pairs> =>
+    matchTyped(
+      rows.filter(({ bank }) => bank && !bank.mergedId),
+      typed.filter(({ keptApart }) => !keptApart),
+    )
+  return [...(await match(theirs, ours)), ...(await match(ours, theirs))].map(([row, typed]) => ({ row, typed }))
+}
+
+async function mergeTyped(db: Db, offers: MergeOffer[], rules: Rules, now: Date): Promise<void> {
+  if (offers.length === 0) return
+  const changes = offers.map((offer) => ({ before: offer.typed, after: merged(offer, rules) }))
+  const rowIds = offers.map(({ row }) => row.id)
+  await deleteRecords(db, rowIds)
+  await storeChanges(db, changes, now)
+}
+
+/** Each device may have had one side of a transfer, or a purchase without its refund. */
+async function readTogether(db: Db, added: UserRecord[], rules: Rules, now: Date): Promise<void> {
+  const period = periodOf(added.filter(({ bank }) => bank))
+  if (!period) return
+  const [accounts, reach] = [await listAccounts(db), widened(period, returnDays)]
+  const near = await recordsAround(db, period)
+  const related = new Map([...(await relateRows(near, accounts, rules))].filter(([{ date }]) => isWithin(date, reach)))
+  await storeChanges(
+    db,
+    [...related].map(([before, after]) => ({ before, after })),
+    now,
+  )
+  const all = [...near.map((row) => related.get(row) ?? row), ...(await tellingBeyond(db, near, added))]
+  await storeChanges(db, await readPatterns(all, ownNamesOf(accounts), rules), now)
 }
 
 function mergeRecord(ours: UserRecord, theirs: UserRecord, rules: Rules, history: History): UserRecord {
@@ -84,9 +138,9 @@ function mergeRecord(ours: UserRecord, theirs: UserRecord, rules: Rules, history
     part === 'done' && clashes.includes(part)
       ? String(theirs.done) > String(ours.done)
       : takesTheirs(fieldOfPart.get(part) ?? part)
-  const merged = combined(ours, theirs, rules, takes)
-  settleOn(merged)
-  return merged
+  const both = combined(ours, theirs, rules, takes)
+  settleOn(both)
+  return both
 }
 
 /** `joined` says which account each one became a part of. */
@@ -128,9 +182,9 @@ async function mergeRules(db: Db, list: Rule[], own: Rules, history: History): P
     }
     const { takesTheirs, settleOn } = history.compare(trackedRule, ours, theirs)
     const taken = (['name', 'category', 'kind'] as const).filter(takesTheirs)
-    const merged = { ...ours, ...Object.fromEntries(taken.map((field) => [field, theirs[field]])) }
-    settleOn(merged)
-    if (taken.length > 0) changed.set(ours.id, merged)
+    const both = { ...ours, ...Object.fromEntries(taken.map((field) => [field, theirs[field]])) }
+    settleOn(both)
+    if (taken.length > 0) changed.set(ours.id, both)
   }
   await addRules(db, added)
   await putRules(db, [...changed.keys()], changed)

@@ -10,12 +10,13 @@ import { eq, getTableColumns, inArray } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { posterPrefix, readSaved, type SavedScreen } from '../screens/savedStore'
 import { putScreens, savedScreens, saveViewState, screenColumns, screens } from '../screens/screens'
-import type { LivingScreen } from '../screens/versions'
+import { versionOf, withChange, withoutLastChange, type LivingScreen } from '../screens/versions'
 import { indexTurn, threadTitle } from '../turns/threadStore'
 import { screenIdOf, turns, type Turn } from '../turns/turn'
 import { otherThan, type Side } from './fieldVersion'
 import type { Comparison, History } from './history'
-import { digest, filterState, isEntry, trackedAnswer, trackedSaved } from './tracked'
+import { digest, filterState, isEntry, stateValues } from './stateFields'
+import { trackedAnswer, trackedSaved } from './tracked'
 
 const batch = 50
 
@@ -27,22 +28,57 @@ const lastChange = ({ changes }: LivingScreen): string | undefined => changes.at
 const ledTo = (earlier: LivingScreen, later: LivingScreen): boolean =>
   earlier.changes.length === 0 || later.changes.some(({ id }) => id === lastChange(earlier))
 
+const contentOf = ({ screen, results }: LivingScreen): unknown => [parseScreen(screen), results]
+
+/** Two devices may each have saved the same answer. */
+const beganAlike = (one: SavedScreen, other: SavedScreen): boolean =>
+  one.id === other.id || isSameJson(contentOf(versionOf(one, 0) ?? one), contentOf(versionOf(other, 0) ?? other))
+
 /** The side whose spec is to show. */
 function leading({ ours, theirs }: Sides<LivingScreen>, { newer, takesTheirs }: Comparison, areKin: boolean): Side {
   const isInLine = areKin && !newer('spec') && ledTo(ours, theirs) !== ledTo(theirs, ours)
   return (isInLine ? ledTo(ours, theirs) : takesTheirs('spec')) ? 'theirs' : 'ours'
 }
 
+type Carry = (state: ScreenState) => ScreenState
+
+/** Moves state from one spec to another, and back. Where edits led there, they know which item became which. */
+function wayBetween(from: LivingScreen, to: LivingScreen): { forth: Carry; back: Carry } {
+  const versions: LivingScreen[] = []
+  // Stepping back must not bring the state that an edit had set aside.
+  let base = { ...to, changes: to.changes.map((change) => ({ ...change, viewState: {} })) }
+  const newest = base
+  while (ledTo(from, to) && base.changes.length > from.changes.length) {
+    const before = withoutLastChange(base)
+    if (!before) break
+    versions.unshift(base)
+    base = before
+  }
+  const byWords = (state: ScreenState, one: LivingScreen, other: LivingScreen): ScreenState =>
+    carryState(state, one.screen, other.screen, pairItems(one.screen, other.screen, [])).kept
+  const redo = (before: LivingScreen, { screen, changes }: LivingScreen): LivingScreen =>
+    withChange(before, { id: '', at: '', note: '', lineage: changes.at(-1)?.lineage ?? [], screen })
+  return {
+    forth: (state) => versions.reduce(redo, { ...base, viewState: byWords(state, from, base) }).viewState,
+    back: (viewState) => byWords(versionOf({ ...newest, viewState }, base.changes.length)?.viewState ?? {}, base, from),
+  }
+}
+
 /** The ticks and entries of both sides, on the spec of one. */
-function mergeState(sides: Sides<LivingScreen>, shown: Side, { takesTheirs, differs }: Comparison): ScreenState {
+function mergeState(sides: Sides<LivingScreen>, shown: Side, comparison: Comparison): ScreenState {
+  const { takesTheirs, differs, isClearedOnBoth } = comparison
   const [kept, other] = [sides[shown], sides[otherThan(shown)]]
+  if (isSameJson(kept.viewState, other.viewState)) return kept.viewState
+  const { forth, back } = wayBetween(other, kept)
   const isOthers = (field: string): boolean => differs(field) && takesTheirs(field) === (shown === 'ours')
-  const [dropped, brought] = [filterState(kept.viewState, isOthers), filterState(other.viewState, isOthers)]
+  // A tick that only moved to an item's new words is no new tick, and gives way to an untick under the old ones.
+  const unticked = stateValues(forth(filterState(back(kept.viewState), isClearedOnBoth)))
+  const isDropped = (field: string): boolean => isOthers(field) || field in unticked
+  const [dropped, brought] = [filterState(kept.viewState, isDropped), filterState(other.viewState, isOthers)]
   if (Object.keys({ ...dropped, ...brought }).length === 0) return kept.viewState
-  const carried = carryState(brought, other.screen, kept.screen, pairItems(other.screen, kept.screen, []))
   return joinState(
-    carried.kept,
-    filterState(kept.viewState, (field) => !isOthers(field)),
+    forth(brought),
+    filterState(kept.viewState, (field) => !isDropped(field)),
   )
 }
 
@@ -54,7 +90,6 @@ function displaced(
   areKin: boolean,
 ): Side[] {
   const [kept, other] = [sides[shown], sides[otherThan(shown)]]
-  const contentOf = ({ screen, results }: LivingScreen): unknown => [parseScreen(screen), results]
   const isSpecKept =
     newer('spec') === shown || (areKin && ledTo(other, kept)) || isSameJson(contentOf(kept), contentOf(other))
   const overruled = clashes.filter(isEntry).map((field): Side => (takesTheirs(field) ? 'ours' : 'theirs'))
@@ -104,7 +139,7 @@ export async function mergeSaved(db: Db, list: SavedScreen[], history: History):
         arrived.push(theirs)
         continue
       }
-      const [sides, areKin] = [{ ours, theirs }, ours.id === theirs.id]
+      const [sides, areKin] = [{ ours, theirs }, beganAlike(ours, theirs)]
       const merging = history.compare(trackedSaved, ours, theirs)
       const shown = leading(sides, merging, areKin)
       const merged = { ...sides[shown], viewState: mergeState(sides, shown, merging) }

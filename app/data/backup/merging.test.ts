@@ -6,6 +6,8 @@ import { expect, test } from 'vitest'
 import { openLedger } from '../../../test/support/openLedger'
 import { propertyRuns } from '../../../test/support/propertyRuns'
 import { writtenScreen } from '../../../test/support/writtenScreen'
+import { stampTicks } from '../db/migrations/stampTicks'
+import { resolve } from '../query/resolve'
 import { withChange } from '../screens/versions'
 import { listConflicts } from './conflicts'
 
@@ -202,6 +204,69 @@ test.for(['thread', 'saved'])('ticks and unticks of a %s list merge, and follow 
   expect([await carry(a, b), await carry(b, a), await a.restore(ofB)]).toEqual([nothing, nothing, nothing])
 })
 
+test.for(['thread', 'saved'])('a tick and an untick reach the items of a %s list that was reworded', async (place) => {
+  const [a, b] = await openDevices(0, 0)
+  await a.tick(place, 'Map', 'Socks')
+  await carry(a, b)
+  await b.tick(place, 'Hat', 'Map')
+  await a.rewrite(place, { find: 'Socks', put: ['Wool socks'] }, true)
+  await a.rewrite(place, { find: 'Hat', put: ['Beanie'], same: true })
+  await a.rewrite(place, { find: 'Map', put: ['Atlas'], same: true })
+  const [ofA, ofB] = [await a.backup(), await b.backup()]
+  await Promise.all([a.restore(ofB), b.restore(ofA)])
+  for (const device of [a, b]) expect(await device.ticks(place)).toEqual(['Atlas', 'Beanie'])
+  await a.tick(place, 'Wool socks')
+  expect([await a.restore(ofB), await b.restore(ofA)]).toEqual([nothing, nothing])
+})
+
+test('a refund finds its purchase on the other device, and a hold that was let go stays away', async () => {
+  const [a, b] = await Promise.all([openLedger(), openLedger()])
+  const both = 'Date,Description,Amount,Status\n13/02/2027,TESCO,-5.00,Cleared\n14/02/2027,ALDI,-6.00,Cleared'
+  await a.take(`${both}\n12/02/2027,ZORBLAX,-60.00,Cleared\n15/02/2027,HERTZ,-400.00,Pending`)
+  await b.take(`${both}\n25/02/2027,ZORBLAX,25.00,Cleared`)
+  await carry(a, b)
+  expect(await b.records.monthTotals('2027-02')).toMatchObject([{ amount: 500 + 600 + 6000 - 2500 }])
+})
+
+test('a payment that was typed on one device and imported on the other counts once, with the words of both', async () => {
+  const [a, b] = await Promise.all([openDevice(), openDevice()])
+  await a.log('Odeon', 700, '2027-03-02')
+  await a.change('Odeon', { title: 'Odeon with Ana' })
+  await b.take(statement)
+  await b.change('ODEON', { category: 'Dates' })
+  const [ofA, ofB] = [await a.backup(), await b.backup()]
+  await Promise.all([a.restore(ofB), b.restore(ofA)])
+  for (const device of [a, b]) {
+    for (const again of [ofA, ofB, await a.backup(), await b.backup()]) await device.restore(again)
+    expect(await device.find('ODEON')).toMatchObject({ title: 'Odeon with Ana', category: 'Dates', date: '2027-03-03' })
+    expect([await device.records.monthTotals('2027-03'), await device.conflicts()]).toMatchObject([
+      [{ amount: 2200 }],
+      [],
+    ])
+  }
+})
+
+test('a pin arrives although the one here has lost its screen', async () => {
+  const [a, b] = await openDevices(0, 0)
+  await a.pins.pin({ id: 'list', threadId: 'list' })
+  await b.pins.pin({ id: 'list', threadId: null })
+  for (const device of [a, b]) await device.saved.remove((await device.list('saved')).id)
+  expect(await carry(a, b)).toEqual({ ...nothing, pins: 1 })
+  expect(await b.pins.list()).toMatchObject([{ threadId: 'list' }])
+})
+
+test('a figure that cannot be checked costs only itself, and one for a period with no days is sound', async () => {
+  const [a, b] = await openDevices(0, 0)
+  const screen = writtenScreen(['this-month..yesterday', 'all'].map((spending) => ({ card: 'Spent', spending })))
+  const { c1, c2 } = await resolve(screen, { stores: a, ports: a.ports }, '2027-03-01')
+  const id = await a.saved.save({ turnId: 'sum', screen, viewState: {}, results: { c1, c2: { ...c2, parts: [] } } })
+  await carry(a, b)
+  expect((await b.saved.get(id)).results).toMatchObject({
+    c1: JSON.parse(JSON.stringify(c1)),
+    c2: { parts: [{ coverage: { gap: 'unreadable' } }] },
+  })
+})
+
 test.for([
   ['thread', false],
   ['thread', true],
@@ -251,6 +316,28 @@ test('a payment that one device merged with its bank row counts once there, and 
   }
 })
 
+async function unstampedBackup(device) {
+  const { 'manifest.json': manifest, ...parts } = unzipSync(await device.backup(), {
+    filter: ({ name }) => !/^(versions|settings)/.test(name),
+  })
+  const older = strFromU8(manifest)
+    .replace('"version":3', '"version":2')
+    .replace(/,"(versions|settings)[^,}]*/g, '')
+  return zipSync({ ...parts, 'manifest.json': strToU8(older) })
+}
+
+test('a backup from before stamps brings back no tick that was taken away after the upgrade', async () => {
+  const [a] = await openDevices(0)
+  await a.rewrite('thread', { add: ['Tent'] }, true)
+  for (const place of ['thread', 'saved']) await a.tick(place, 'Hat', 'Map')
+  await a.change('bins', { done: '2027-03-14' })
+  const backup = await unstampedBackup(a)
+  await a.sql.query('DELETE FROM versions').then(() => stampTicks(a.sql.query))
+  for (const place of ['thread', 'saved']) await a.tick(place, 'Map')
+  await a.change('bins', { done: undefined })
+  expect(await a.restore(backup)).toEqual(nothing)
+})
+
 test('a backup from before stamps loses neither side, and adds nothing the second time', async () => {
   const [a, b] = await openDevices(1, 0)
   await a.change('lunch', { title: 'Later' })
@@ -259,13 +346,7 @@ test('a backup from before stamps loses neither side, and adds nothing the secon
   await b.change('lunch', { title: 'Earlier' })
   await b.change('bins', { time: '06:00' })
   await b.tick('thread', 'Map')
-  const { 'manifest.json': manifest, ...parts } = unzipSync(await a.backup(), {
-    filter: ({ name }) => !/^(versions|settings)/.test(name),
-  })
-  const older = strFromU8(manifest)
-    .replace('"version":3', '"version":2')
-    .replace(/,"(versions|settings)[^,}]*/g, '')
-  const backup = zipSync({ ...parts, 'manifest.json': strToU8(older) })
+  const backup = await unstampedBackup(a)
   expect([await b.restore(backup), await b.restore(backup)]).toEqual([{ records: 2, threads: 1, saved: 0 }, nothing])
   expect((await b.all()).slice(1, 3)).toMatchObject([{ time: '06:00' }, { value: '79' }])
   expect([await b.conflicts(), await b.ticks('thread')]).toEqual([['Title: Later or Earlier'], ['Hat', 'Map']])

@@ -1,5 +1,5 @@
 import { randomBytes, subtle } from 'node:crypto'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { pickedFile } from '../../../test/support/pickedFile'
 import { isLocked, lockBackup, unlockBackup, WrongPassphrase } from './passphrase'
 
@@ -19,6 +19,19 @@ test('only its passphrase opens a locked backup, however a keyboard writes the a
   expect(locked.includes('Door code')).toBe(false)
   expect(zip.equals(await (await unlock(locked, passphrase.normalize('NFD'))).read())).toBe(true)
   await expect(unlock(locked, 'creme brulee twice')).rejects.toThrow(WrongPassphrase)
+})
+
+test('timers and taps get their turn while a passphrase is worked on, and each percent is told once', async () => {
+  let [isAwake, clock] = [false, Date.now()]
+  // As on a phone, where this takes seconds.
+  const slow = vi.spyOn(Date, 'now').mockImplementation(() => (clock += 0.1))
+  onTestFinished(() => slow.mockRestore())
+  const heard = []
+  await unlockBackup(pickedFile(locked), passphrase, { cipher }, (percent) => {
+    if (percent === 10) setTimeout(() => (isAwake = true))
+    heard.push([percent, isAwake])
+  })
+  expect([heard.length, heard[19], heard[99]]).toEqual([100, [20, true], [100, true]])
 })
 
 const [header, piece] = [68, 2 ** 20 + 16]

@@ -1,8 +1,8 @@
-import { scryptAsync } from '@noble/hashes/scrypt'
+import { scryptAsync } from '@noble/hashes/scrypt.js'
 import CRC32 from 'crc-32'
 import { strToU8 } from 'fflate'
 import type { PickedFile, Ports } from '../../ports'
-import { joinBytes, pause, RefusedFile } from '../files/files'
+import { joinBytes, RefusedFile } from '../files/files'
 import { refusals, refuseIfTooLarge } from './readBackup'
 
 // A locked backup is a header, then the zip in pieces that AES-256-GCM seals one by one. Each nonce holds the piece's
@@ -22,11 +22,26 @@ export class WrongPassphrase extends RefusedFile {}
 
 const startsWith = (bytes: Uint8Array, start: Uint8Array): boolean => start.every((byte, i) => bytes[i] === byte)
 
+/** Hears each whole percent of the work on the passphrase. */
+type OnProgress = (percent: number) => void
+
+/** A phone's shortest pause is a frame, so more frequent ones would add much to the wait. */
+const msBetweenPauses = 50
+
 /** `proof` tells a wrong passphrase from a damaged file. */
-async function derive(passphrase: string, salt: Uint8Array): Promise<{ key: Uint8Array; proof: Uint8Array }> {
-  await pause()
+async function derive(
+  passphrase: string,
+  salt: Uint8Array,
+  tell?: OnProgress,
+): Promise<{ key: Uint8Array; proof: Uint8Array }> {
+  let told = 0
   // Keyboards differ in how they write an accent.
-  const bytes = await scryptAsync(passphrase.normalize('NFKC'), salt, { ...cost, dkLen: bytesOf.key + bytesOf.proof })
+  const bytes = await scryptAsync(passphrase.normalize('NFKC'), salt, {
+    ...cost,
+    dkLen: bytesOf.key + bytesOf.proof,
+    asyncTick: msBetweenPauses,
+    onProgress: (done) => done * 100 >= told + 1 && tell?.(++told),
+  })
   return { key: bytes.slice(0, bytesOf.key), proof: bytes.slice(bytesOf.key) }
 }
 
@@ -59,9 +74,10 @@ export async function lockBackup(
   zip: Uint8Array,
   passphrase: string,
   { cipher, randomBytes }: Pick<Ports, 'cipher' | 'randomBytes'>,
+  onProgress?: OnProgress,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const salt = randomBytes(bytesOf.salt)
-  const { key, proof } = await derive(passphrase, salt)
+  const { key, proof } = await derive(passphrase, salt, onProgress)
   const locked = new Uint8Array(at.body + zip.length + Math.ceil(zip.length / bytesOf.piece) * bytesOf.tag)
   locked.set(headerOf(salt, proof))
   await inPieces(zip, bytesOf.piece, locked.subarray(at.body), (await cipher(key)).seal)
@@ -75,13 +91,14 @@ export async function unlockBackup(
   file: PickedFile,
   passphrase: string,
   { cipher }: Pick<Ports, 'cipher'>,
+  onProgress?: OnProgress,
 ): Promise<PickedFile> {
   refuseIfTooLarge(file)
   const locked = await file.read()
   if ((locked[at.version] ?? 0) > version) throw new RefusedFile(refusals.newer)
   const [salt, stated] = [locked.subarray(at.salt, at.proof), locked.subarray(at.proof, at.proof + bytesOf.proof)]
   if (!startsWith(locked, headerOf(salt, stated))) throw new RefusedFile(refusals.damaged)
-  const { key, proof } = await derive(passphrase, salt)
+  const { key, proof } = await derive(passphrase, salt, onProgress)
   if (!startsWith(stated, proof)) throw new WrongPassphrase("That isn't this backup's passphrase. Try again.")
 
   const { open } = await cipher(key)

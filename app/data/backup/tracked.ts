@@ -1,7 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2'
-import { bytesToHex } from '@noble/hashes/utils'
-import { isFields } from '@va/contract/json'
-import type { ScreenState } from '@va/contract/screen/stored'
 import type { BankAccount } from '../ledger/accounts'
 import type { Budget } from '../ledger/budgets'
 import type { EditedField } from '../ledger/merging'
@@ -13,6 +9,7 @@ import type { Fact } from '../sharing/facts'
 import { screenIdOf, type Turn } from '../turns/turn'
 import type { BackupItems } from './backupItems'
 import type { Tracked, Values } from './history'
+import { stateValues } from './stateFields'
 
 // The fields of all that a user can edit. Each is merged by itself.
 
@@ -104,42 +101,6 @@ export const trackedSettings: Tracked<BackupItems['settings'][number]> = {
   idOf,
   valuesOf: ({ homeTown, temperature }) => ({ homeTown: homeTown || undefined, temperature }),
   asks: (field) => field === 'homeTown',
-}
-
-export const digest = (value: unknown): string => bytesToHex(sha256(JSON.stringify(value)).subarray(0, 8))
-
-/** What the user entered on a screen, as against how they last looked at it. */
-const entered = new Set<unknown>(['entries', 'answers', 'servings', 'picked'])
-export const isEntry = (field: string): boolean => field.startsWith('entry ')
-
-/** A field's name outlasts its tick, so it must not hold the item's words. */
-const stateField = (path: unknown[]): string => `${entered.has(path[1]) ? 'entry' : 'state'} ${digest(path)}`
-
-/** The state with only some of its fields. Each tick in a list is a field, and so is each other value. */
-export function filterState(state: ScreenState, isKept: (field: string, value: string) => boolean): ScreenState {
-  function filter(value: unknown, path: unknown[]): unknown {
-    if (value === undefined) return undefined
-    if (!Array.isArray(value) && !isFields(value))
-      return isKept(stateField(path), JSON.stringify(value)) ? value : undefined
-    const kept = Array.isArray(value)
-      ? value.filter((item) => isKept(stateField([...path, item]), ''))
-      : Object.fromEntries(
-          Object.entries(value)
-            .map(([key, inner]) => [key, filter(inner, [...path, key])])
-            .filter(([, inner]) => inner !== undefined),
-        )
-    return Object.keys(kept).length > 0 ? kept : undefined
-  }
-  return (filter(state, []) ?? {}) as ScreenState
-}
-
-function stateValues(state: ScreenState): Values {
-  const values: Values = {}
-  filterState(state, (field, value) => {
-    values[field] = value
-    return false
-  })
-  return values
 }
 
 /** The last turn that has an answer's screen. */

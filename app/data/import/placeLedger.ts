@@ -4,9 +4,9 @@ import type { Db } from '../db/database'
 import { listAccounts, unusedName, type BankAccount } from '../ledger/accounts'
 import { compareWith, recognised, type Comparison } from '../ledger/recogniseAccount'
 import { recordsById } from '../ledger/records'
-import { matchEarlier, periodOf, type Pairs } from '../ledger/sameRow'
+import { findLapsed, matchEarlier, periodOf, type Pairs } from '../ledger/sameRow'
 import type { Tombstone } from '../ledger/tombstones'
-import { EachField, MoneyKind, type UserRecord } from '../ledger/userRecord'
+import { EachField, MoneyKind, setByUser, type UserRecord } from '../ledger/userRecord'
 import { recordsAround, type PlannedAccount } from './plan'
 import { purchaseKeys } from './readStatement'
 import { dateOrders } from './sheet/cells'
@@ -58,6 +58,8 @@ export type PlacedLedger = {
   accounts: Map<string, PlannedAccount>
   /** The arriving records that the device has already. */
   pairs: Pairs
+  /** The arriving holds that the device's later rows show were never paid. One that the user edited is not among them. */
+  lapsed: Set<UserRecord>
   tombstones: Tombstone[]
 }
 
@@ -71,6 +73,7 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
 
   const pairs: Pairs = new Map()
   const accounts: PlacedLedger['accounts'] = new Map()
+  const lapsed = new Set<UserRecord>()
   const named = [...own]
   const theirIds = new Set(ledger.accounts.map(({ id }) => id))
   for (const theirs of ledger.accounts) {
@@ -83,7 +86,12 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
     const found = recognised(
       comparisons.map((each) => (each.account.id === theirs.id ? { ...each, evidence: 'number' } : each)),
     )
-    for (const each of found) each.pairs.forEach((row, arriving) => pairs.set(arriving, row))
+    for (const each of found) {
+      each.pairs.forEach((row, arriving) => pairs.set(arriving, row))
+      const [arriving = [], later = []] = [theirRows?.get(theirs.id), ourRows?.get(each.account.id)]
+      for (const held of findLapsed(arriving, later, new Set(each.pairs.keys())))
+        if (setByUser(held).length === 0) lapsed.add(held)
+    }
     const ours = found[0]?.account
     const account = ours
       ? {
@@ -123,7 +131,7 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
     ...each,
     accountId: accounts.get(each.accountId)?.account.id ?? '',
   }))
-  return { accounts, pairs, tombstones }
+  return { accounts, pairs, lapsed, tombstones }
 }
 
 export function inOwnAccount(record: UserRecord, { accounts }: PlacedLedger): UserRecord {

@@ -32,8 +32,12 @@ export type Placed = {
 // A backup is a file from anywhere, so its habits were checked when it was read.
 const habitsOf = (account?: BankAccount): Habits | undefined => (account?.habits as Habits | null) ?? undefined
 
-export const holdersOf = (accounts: BankAccount[]): string[] =>
-  accounts.flatMap((account) => habitsOf(account)?.holders ?? [])
+const holdersOf = (accounts: BankAccount[]): string[] => accounts.flatMap((account) => habitsOf(account)?.holders ?? [])
+
+export const ownNamesOf = (accounts: BankAccount[]): string[] => [
+  ...holdersOf(accounts),
+  ...accounts.flatMap(({ bankName }) => bankName ?? []),
+]
 
 const firstAccount = ({ books }: Placed): BankAccount | undefined => books.flatMap(({ found }) => found)[0]?.account
 

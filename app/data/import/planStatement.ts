@@ -13,7 +13,7 @@ import { relateRows, returnDays } from '../ledger/transfers'
 import { setByUser, type UserRecord } from '../ledger/userRecord'
 import { bankRecords, bankRowOf, createDescriber } from './bankRecords'
 import { readPatterns, tellingBeyond } from './patterns'
-import { holdersOf, placeStatement, planAccounts, type Placed, type Placing } from './placeStatement'
+import { ownNamesOf, placeStatement, planAccounts, type Placed, type Placing } from './placeStatement'
 import { widened, type Line, type Plan, type PlannedAccount } from './plan'
 import { rowId, titleKeys } from './readStatement'
 import { shareCategories } from './samePayee'
@@ -58,7 +58,7 @@ export async function planStatement(
 
   const joined = new Map(accounts.flatMap(({ account, parts }) => parts.map(({ id }) => [id, account.id] as const)))
   const allAccounts = [...offered.filter(({ id }) => !joined.has(id)), ...accounts.map(({ account }) => account)]
-  const ownNames = [...holdersOf(allAccounts), ...allAccounts.flatMap(({ bankName }) => bankName ?? [])]
+  const ownNames = ownNamesOf(allAccounts)
   const period = periodOf(placed.records)
   const reach = period && widened(period, returnDays)
   const distant = await read((db) => tellingBeyond(db, placed.stored, placed.records))

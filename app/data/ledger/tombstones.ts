@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2'
-import { bytesToHex } from '@noble/hashes/utils'
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import { batchesOf, groupBy } from '@va/contract/lists'
 import { sql } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
@@ -17,7 +17,7 @@ export const tombstones = sqliteTable('tombstones', {
 })
 export type Tombstone = typeof tombstones.$inferSelect
 
-const hashOf = (salt: string, key: string): string => bytesToHex(sha256(`${salt}/${key}`).subarray(0, 16))
+const hashOf = (salt: string, key: string): string => bytesToHex(sha256(utf8ToBytes(`${salt}/${key}`)).subarray(0, 16))
 
 /** `content` finds the row in another format. `inLayout` tells that a file is not of another format. */
 function keysOf({ rowKey, importKey, bank, date, amount, direction }: UserRecord): {

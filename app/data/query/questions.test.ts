@@ -72,6 +72,9 @@ test.each([
   { table: [], recurring: true, of: 'net' },
   { table: [], recurring: false },
   { table: [], in: 'XYZ' },
+  { table: [], spending: '2026', to: '2026-03-31' },
+  { table: [], spending: '2026', when: 'last-month' },
+  { table: [], spending: { payee: 'Aldi' }, payee: 'Tesco' },
 ])('%j cannot be answered as written, and costs its component', (written) => {
   expect(parsed(written)).toBeUndefined()
 })

@@ -1,7 +1,13 @@
+import { isFields, parseJson } from '@va/contract/json'
+import { queryOf } from '@va/contract/query/query'
 import { Result, withResult } from '@va/contract/screen/results'
+import { asWritten, parseWritten } from '@va/contract/screen/shorthand'
 import { parseScreen } from '@va/contract/screen/spec'
+import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
+import { madeUpLedger } from '../../../test/support/madeUpSpending'
 import { openRecords, today } from '../../../test/support/openRecords'
+import { mutationsOf, propertyRuns } from '../../../test/support/propertyRuns'
 import { findOutdated, resolve } from './resolve'
 
 const many = (count: number, record = {}) => Array.from({ length: count }, () => record)
@@ -201,4 +207,39 @@ test('records that cannot be read are said to be so', async () => {
   const { fill, sql } = await openRecords([{}])
   await sql.query('DROP TABLE records')
   expect(await fill('chart', { kind: 'bar', spending: {} })).toMatchObject([{ coverage: { gap: 'unreadable' } }])
+})
+
+test('a damaged query is answered with every key that it has, or costs its component', async () => {
+  const others = [
+    { kind: 'plan', repeat: 'daily' },
+    { kind: 'note' },
+    { kind: 'measurement', title: 'Weight', value: '80' },
+  ]
+  const sources = await openRecords([...madeUpLedger(60, today, 400), ...others])
+  const queries = [
+    '{"chart":"bar","spending":"2026-01-01..2027-12-31","by":"day","split":"category","except":"Rent|Gifts","min":10}',
+    '{"chart":"line","spending":"last-12-months","by":"week","vs":"2026..2026-06","of":"net","in":"EUR"}',
+    '{"table":[],"spending":"2026..today","match":"coffee|bus fare","sort":"largest","top":25,"max":900.5}',
+    '{"card":"","spending":"this-month","per":"day","payee":"Aldi","currency":"EUR","account":"Visa"}',
+    '{"table":[],"spending":"2027..2028","budget":true,"by":"month"}',
+    '{"table":[],"spending":"next-30-years","recurring":true}',
+    '{"list":"plans","when":"2027-03..next-99-weeks","match":"something"}',
+    '{"tracker":"Weight","when":"2020..2030","show":"streak"}',
+  ]
+  await sources.stores.budgets.save({ category: '', amount: 9000, currency: 'EUR' })
+  const damaged = mutationsOf(queries, [..."0199-.|*%' ", '..', 'e9', '\\"', '\\u0000', ' NOT '], 3)
+    .map(parseJson)
+    .filter((written) => isFields(written) && queryOf(parseWritten(written)?.component ?? { props: {} }))
+  const property = fc.asyncProperty(damaged, async (written) => {
+    const { component } = parseWritten(written, 'c')
+    const again = asWritten(component)
+    expect(Object.keys(again)).toEqual(
+      expect.arrayContaining(Object.keys(written).filter((key) => !/^(when|from|to)$/.test(key))),
+    )
+    expect(queryOf(parseWritten(again).component)).toEqual(queryOf(component))
+    const answer = JSON.stringify((await resolve({ components: [component] }, sources, today)).c)
+    expect(answer).not.toMatch(/unreadable|NaN|undefined/)
+    Result.assert(JSON.parse(answer))
+  })
+  await fc.assert(property, propertyRuns(150))
 })

@@ -1,3 +1,4 @@
+import { isFields, parseJson } from '@va/contract/json'
 import { componentTypes } from '@va/contract/kit'
 import { applyEdit } from '@va/contract/screen/edit/applyEdit'
 import { cellsOf, listsIn } from '@va/contract/screen/edit/part'
@@ -6,7 +7,7 @@ import { parseScreen, type ScreenSpec } from '@va/contract/screen/spec'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { arbitraryComponent } from '../../../test/support/arbitraryComponent'
-import { propertyRuns } from '../../../test/support/propertyRuns'
+import { mutationsOf, propertyRuns } from '../../../test/support/propertyRuns'
 import { writtenScreen } from '../../../test/support/writtenScreen'
 import { undoneNoteOf, versionOf, withChange, withoutLastChange, type LivingScreen } from './versions'
 
@@ -164,4 +165,30 @@ test.each(componentTypes)('any step on a %s gives a valid screen that undoes exa
     if (after) expect([parseScreen(after.screen), withoutLastChange(after)]).toEqual([after.screen, before])
   })
   await fc.assert(property, propertyRuns(60))
+})
+
+test('a damaged edit gives a valid screen that undoes exactly, or a reason', async () => {
+  const ui = [
+    checklist('Hat', '**Wool** socks', 'Hat'),
+    { recipe: ['{2} eggs', 'Salt'], steps: ['Boil {7 min|7}.', 'Peel.'], servings: 2 },
+    { agenda: ['2027-03-20', '09:00 Run', '13:00-14:00 Lunch', '2027-03-21', '10:00 Swim'] },
+    { table: ['Cut', 'Minutes'], rows: ['Wing', 'Leg'].map((cut) => [cut, '25']) },
+    { text: 'One line.\nAnother line.' },
+  ]
+  const before = stored(living(writtenScreen(ui), { c1: { ticked: ['2 Hat'] }, c2: { servings: 6 } }))
+  const edits = [
+    '[{"id":"c1","find":"socks","put":["Cap"],"same":true},{"add":["Map"],"before":"Cap"},{"id":"c5","remove":true}]',
+    '[{"id":"c2","add":["Eat."],"in":"steps"},{"id":"c2","set":{"servings":4,"title":"Eggs"}},{"swap":["c1","c4"]}]',
+    '[{"id":"c3","swap":["2027-03-20","2027-03-21"],"keep":true},{"find":"Run","after":"Lunch"},{"id":"c3","after":"c5"}]',
+    '[{"id":"c4","find":"25","put":"30","all":true},{"find":"Leg","put":[["Thigh","35"]]},{"after":"c4","card":"Hot"}]',
+  ]
+  const noise = ['1', '2', 'null', '[]', '{}', ',', '*', '$&', '"__proto__":{},', '"in":"length",', '"set":{"id":1},']
+  const damaged = mutationsOf(edits, noise, 3)
+    .map(parseJson)
+    .filter((steps) => Array.isArray(steps) && steps.every(isFields))
+  const property = fc.asyncProperty(damaged, async (steps) => {
+    const after = await edit(before, ...steps)
+    if (after) expect([parseScreen(after.screen), withoutLastChange(after)]).toEqual([after.screen, before])
+  })
+  await fc.assert(property, propertyRuns(200))
 })

@@ -107,11 +107,12 @@ export async function savePinnedAnswers(
   }
 }
 
-/** Gives how many were not there yet. */
+/** Gives how many were not there yet. A bare pin, whose screen is deleted, gives way. */
 export async function mergePins(db: Db, list: Omit<Pin, 'shown' | 'forecasts'>[]): Promise<number> {
-  let added = 0
-  for (const pin of list) added += (await db.insert(pins).values(pin).onConflictDoNothing().returning()).length
-  return added
+  const shown = new Set((await listPins(db)).map(({ id }) => id))
+  const lacking = list.filter(({ id }) => !shown.has(id))
+  for (const set of lacking) await db.insert(pins).values(set).onConflictDoUpdate({ target: pins.id, set })
+  return lacking.length
 }
 
 export type PinStore = {
@@ -132,7 +133,7 @@ export function pinStore({ read, write, erase }: Database, now: Ports['now']): P
     pin: (target) =>
       write(['pins'], async (db) => {
         await db.delete(pins).where(eq(pins.id, target.id))
-        await mergePins(db, [{ ...target, pinnedAt: now().toISOString() }])
+        await db.insert(pins).values({ ...target, pinnedAt: now().toISOString() })
       }),
     async unpin(id) {
       const removed = await erase(['pins'], (db) => db.delete(pins).where(eq(pins.id, id)).returning())

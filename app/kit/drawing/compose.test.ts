@@ -2,7 +2,7 @@ import { drawingLimits, readPaint, readPath, reflect } from '@va/contract/drawin
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { arbitraryComponent } from '../../../test/support/arbitraryComponent'
-import { propertyRuns } from '../../../test/support/propertyRuns'
+import { mutationsOf, propertyRuns } from '../../../test/support/propertyRuns'
 import { compose } from './compose'
 
 const [light, dark] = [readPaint('white')[0], readPaint('black')[0]]
@@ -44,10 +44,18 @@ test('whatever path is accepted, a phone gets whole commands with plain numbers 
       const numbers = /a/i.test(command) ? all.map((it, i) => (i === 3 || i === 4 ? Number(it > 0) : it)) : all
       return command + numbers.slice(0, counts[command.toLowerCase()]).join(' ')
     })
+  const paths = fc.oneof(
+    fc.array(segment).map((segments) => `M1 1${segments.join('')}`),
+    mutationsOf(
+      ['m10,10h20v.5e1l-5-5.5.5.5zm3 3t4 4', 'M9 9a10 20 30 0110 10A5 5 0 1 0 90 9s1 2 3 4Q7 8 9 1c1 2 3 4 5 6Z'],
+      [...'0-.,e zZ', 'e-320', 'e3', 'a0 0 0 0 0 0 0'],
+    ),
+  )
   fc.assert(
-    fc.property(fc.array(segment), (segments) => {
-      const outline = readPath(`M1 1${segments.join('')}`)
+    fc.property(paths, (written) => {
+      const outline = readPath(written)
       fc.pre(outline !== undefined)
+      expect(readPath(outline.d).d).toBe(outline.d)
       for (const { d, bounds } of [outline, reflect(outline)]) {
         expect(d).toMatch(/^M[MLCQZ\d. -]+$/)
         for (const part of d.match(/[A-Z][^A-Z]*/g)) {

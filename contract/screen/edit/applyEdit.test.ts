@@ -146,6 +146,7 @@ test.each([
   [week, { add: [['Wed', 'Pie', 'Extra']] }, /not be a valid table/],
   [{ text: 'Go on. Go on.' }, { find: 'Go', put: 'Run' }, /2 places/],
   [{ text: 'Go on now. Stop.' }, { find: 'Go on', put: [] }, /part of a paragraph/],
+  [{ text: `${'*'.repeat(60)} Menu`.repeat(3) }, { find: `${'*'.repeat(60)} Lunch`, put: '' }, /Nothing/],
   [{ text: 'Long' }, [{ add: ['x'.repeat(100_000)] }, ...Array(50).fill({ add: ['y'] })], /too long for so many/],
   [{ list: 'notes' }, { add: ['Mine'] }, /filled in/],
 ])('case %# leaves the screen alone, and says why', async (written, steps, problem) => {

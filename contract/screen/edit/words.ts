@@ -59,14 +59,17 @@ const longestLoose = 2000
 
 /** Patterns for the words inside a text: as they were written, and then whatever the markup, case and spacing. */
 export function patternsFor(words: string, withoutBraces?: (text: string) => string): RegExp[] {
-  const signs = [...asRead(withoutBraces?.(words) ?? words)].map((sign) => {
-    const alike = lookAlikesOf(sign)
-    return sign === ' ' ? '\\s+' : alike ? `[${alike}]` : escaped(sign)
-  })
+  const signs = [...asRead(withoutBraces?.(words) ?? words)]
   if (signs.length === 0) return []
   if (words.length > longestLoose) throw new EditProblem('Find fewer words, or set the whole text.')
-  const loose = withoutBraces ? signs.map((sign) => `\\{?${sign}${braceEnd}`) : signs
-  return [new RegExp(escaped(words), 'g'), new RegExp(loose.join('[*~`$]{0,3}'), 'giu')]
+  const loose = signs.map((sign, i) => {
+    const alike = lookAlikesOf(sign)
+    const own = sign === ' ' ? '\\s+' : alike ? `[${alike}]` : escaped(sign)
+    // If a star could be taken for the markup before it too, each one more in a row would double the time.
+    const markup = i > 0 ? `[${'*~`$'.replace(sign, '')}]{0,3}` : ''
+    return markup + (withoutBraces && !'{}'.includes(sign) ? `\\{?${own}${braceEnd}` : own)
+  })
+  return [new RegExp(escaped(words), 'g'), new RegExp(loose.join(''), 'giu')]
 }
 
 /** Whether a match begins or ends inside a word, in a script that has case and so has spaces too. */
@@ -93,7 +96,7 @@ export function replaceInProse(text: string, { from, to }: Span, words: string):
     if (wasOpen && !isCut) put = put.replace(anyMark, (each) => (each === mark ? '' : each))
     if (!isCut) continue
     if (wasOpen && before.endsWith(mark)) before = before.slice(0, -mark.length)
-    else if (wasOpen) before = before.replace(/\s*$/, (space) => mark + space)
+    else if (wasOpen) before = before.trimEnd() + mark + before.slice(before.trimEnd().length)
     else if (after.startsWith(mark)) after = after.slice(mark.length)
     else after = after.replace(/^\s*/, (space) => space + mark)
   }

@@ -4,7 +4,7 @@ import { texLimits, Typeset } from '@va/contract/markup/typeset'
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
 import { galleryScreens } from '../../../dev/gallery/samples'
-import { propertyRuns } from '../../../test/support/propertyRuns'
+import { mutationsOf, propertyRuns } from '../../../test/support/propertyRuns'
 import { typesetter } from './typeset'
 
 // The first formula starts the worker.
@@ -15,7 +15,7 @@ const setAll = (formulas, signal = new AbortController().signal) => typesetter(s
 const set = (...sources) => setAll(sources.map((source) => ({ tex: source, display: true })))
 const one = async (source) => (await set(source))?.formulas[0]
 
-test.each([
+const copies = [
   [tex`x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}`, 'x = (−b ± √(b² − 4ac))/(2a)'],
   [tex`E=\frac{1}{2}mv^2`, 'E = (1/2)mv²'],
   [tex`3\frac12\div\frac{a}{b}`, '3(1/2) ÷ (a/b)'],
@@ -31,7 +31,9 @@ test.each([
   [tex`\begin{pmatrix}1&2\\3&4\end{pmatrix}`, '(1, 2; 3, 4)'],
   [tex`\ce{2H2 + O2 -> 2H2O}`, '2 H₂ + O₂ → 2 H₂O'],
   [tex`\text{durée}=5\,\text{км}`, 'durée = 5 км'],
-])('%s is copied as %s', async (source, text) => {
+]
+
+test.each(copies)('%s is copied as %s', async (source, text) => {
   expect((await one(source))?.text).toBe(text)
 })
 
@@ -104,8 +106,13 @@ test('any TeX gives valid paths within the limits, or nothing', async () => {
       .tuple(fc.constantFrom('frac', 'sqrt', 'boxed', 'text', 'overbrace', 'vec', 'Huge'), tie('formula'), fc.string())
       .map(([name, first, second]) => `\\${name}{${first}}{${second}}`),
   }))
+  const slipped = mutationsOf(
+    copies.map(([source]) => source),
+    [...'{}[]^_&%$#~\\', tex`\left(`, tex`\right)`, tex`\over `, tex`\not`, tex`\color{red}`, tex`\hspace{1e9em}`],
+    2,
+  )
   await fc.assert(
-    fc.asyncProperty(formula, async (source) => {
+    fc.asyncProperty(fc.oneof(formula, slipped), async (source) => {
       const typeset = await set(source, 'y')
       expect(Typeset.assert(JSON.parse(JSON.stringify(typeset))).formulas.at(-1).text).toBe('y')
     }),

@@ -6,6 +6,7 @@ import fc from 'fast-check'
 import { setTimeout } from 'node:timers/promises'
 import { expect, test } from 'vitest'
 import { fakeProvider } from '../../../test/support/fakeProvider'
+import { propertyRuns } from '../../../test/support/propertyRuns'
 import { runAnswer } from '../../../test/support/runAnswer'
 import { uncitedDraft } from './markup'
 
@@ -112,5 +113,5 @@ test('reading citations loses no character', () => {
     parseInline(text)
       .map((span) => span.text)
       .join('') === text
-  fc.assert(fc.property(texts, isWhole), { seed: 18, numRuns: 500 })
+  fc.assert(fc.property(texts, isWhole), propertyRuns(500))
 })

@@ -2,10 +2,12 @@ import { withoutMarkup } from '@va/contract/markup/component'
 import { cellsOf } from '@va/contract/screen/edit/part'
 import { withPart, withWords } from '@va/contract/screen/parts'
 import { parsePart } from '@va/contract/screen/spec'
+import fc from 'fast-check'
 import { readFileSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { eventually } from '../../../test/support/eventually'
 import { fakeProvider, gate } from '../../../test/support/fakeProvider'
+import { mutationsOf, propertyRuns } from '../../../test/support/propertyRuns'
 import { runAnswer } from '../../../test/support/runAnswer'
 
 const can = ['markup', 'parts']
@@ -140,14 +142,17 @@ test('what came to nothing is taken back', async () => {
   expect(kinds(reasoned)).toEqual(['start', 'component0', 'done'])
 })
 
+const replies = readFileSync(new URL('../../../bench/eval/model-written-replies.txt', import.meta.url), 'utf8').match(
+  /^\{.*"ui":.*/gm,
+)
+
 test('every model-written reply grows towards what a client without parts gets, and that gets none', async () => {
-  const replies = readFileSync(new URL('../../../bench/eval/model-written-replies.txt', import.meta.url), 'utf8')
   const wordsOf = (component) =>
     cellsOf(withoutMarkup(component).props)
       .join(' ')
       .match(/[^\s\u200B:，。]+/g)
   const types = new Set()
-  for (const [i, reply] of replies.match(/^\{.*"ui":.*/gm).entries()) {
+  for (const [i, reply] of replies.entries()) {
     const { ui } = JSON.parse(reply)
     const [answer, older] = [await stream(ui, 1 + (i % 9)), await stream(ui, 1 + (i % 9), { can: ['markup'] })]
     expect([answer.components, answer.last]).toEqual([older.components, older.last])
@@ -164,6 +169,23 @@ test('every model-written reply grows towards what a client without parts gets, 
     }
   }
   expect(types.size).toBeGreaterThanOrEqual(10)
+})
+
+test('a damaged reply ends the same with parts as without, and leaves none of them on the screen', async () => {
+  const damaged = mutationsOf(replies, [...'{}[]",:\\$*`', '\\n\\n', 'null', '"type":', '"id":"c1",', '</think>', '😀'])
+  const property = fc.asyncProperty(damaged, fc.integer({ min: 1, max: 30 }), async (reply, size) => {
+    const [answer, older] = await Promise.all(
+      [can, ['markup']].map((can) => runAnswer({ primary: fakeProvider({ chunks: inPieces(reply, size) }) }, { can })),
+    )
+    expect([answer.components, answer.last]).toEqual([older.components, older.last])
+    expect(answer.last.error).not.toBe('internal')
+    const events = answer.events.slice(answer.events.findLastIndex(({ type }) => type === 'start'))
+    for (const state of statesIn(events))
+      if (state.type !== 'text') expect(parsePart(JSON.parse(JSON.stringify(state)))).toBeDefined()
+    const endings = new Map(events.map(({ index, type }) => [index, type]))
+    if (answer.last.type === 'done' && !answer.last.raw) expect([...endings.values()].join()).not.toMatch(/part|draft/)
+  })
+  await fc.assert(property, propertyRuns(100))
 })
 
 test('the parts of a long table cost about as much as the table', async () => {

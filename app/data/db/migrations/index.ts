@@ -7,6 +7,7 @@ import { keyTimersByWords } from './keyTimersByWords'
 import { prepareQueries } from './prepareQueries'
 import { prepareQuestions } from './prepareQuestions'
 import { splitScreens } from './splitScreens'
+import { stampTicks } from './stampTicks'
 
 /** Its steps share one transaction. Each is a single statement, or code for what SQL cannot do. */
 type Migration = (string | ((query: SqlConnection['query']) => Promise<void>))[]
@@ -85,4 +86,5 @@ export const migrations: Migration[] = [
   dropRungTimers,
   indexSumsByDate,
   createVersions,
+  [stampTicks],
 ]

@@ -1,8 +1,8 @@
 import fc from 'fast-check'
-import { strToU8, unzipSync, zipSync } from 'fflate'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import { randomBytes } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { propertyRuns } from '../../../../test/support/propertyRuns'
+import { mutationsOf, propertyRuns } from '../../../../test/support/propertyRuns'
 import { statementOf, workbookOf } from '../../../../test/support/statementOf'
 import { RefusedFile } from '../../files/files'
 import { readSheet } from '../sheet/sheet'
@@ -146,17 +146,40 @@ test('a file that is too large is refused, and unread if it cannot be an export 
   )
 })
 
-test('a damaged file of any format is refused or gives sound rows', async () => {
-  const files = fc.constantFrom(...[ofx, qif, camt].map((text) => strToU8(text)), workbook)
-  await fc.assert(
-    fc.asyncProperty(files, fc.nat(), fc.nat(40), fc.uint8Array({ maxLength: 8 }), async (file, place, lost, noise) => {
+const csv = `Account;DE02 1234\nDate;Payee;Debit;Credit;Balance;Currency
+  14.03.2026;"Tea; ""Co""";1.234,50;;765,50;EUR\r\n15.03.2026;Pay;;200,00;965,50;EUR\n16.03.2026;Bus;2,80;;962,70;EUR`
+
+const textNoise = [...'"\n;,.-09^<>/&\0', '1e9', '&#0;', '&#x110000;', '<![CDATA[', '<!--', '__proto__']
+const parts = unzipSync(workbook)
+const damagedFiles = {
+  CSV: mutationsOf([csv], textNoise),
+  OFX: mutationsOf([ofx], textNoise),
+  QIF: mutationsOf([qif], textNoise),
+  CAMT: mutationsOf([camt], textNoise, 2),
+  // Damage to the zip itself seldom gets as far as the XML.
+  XLSX: fc
+    .constantFrom(...Object.keys(parts))
+    .chain((name) =>
+      mutationsOf([strFromU8(parts[name])], textNoise, 2).map((xml) => zipSync({ ...parts, [name]: strToU8(xml) })),
+    ),
+  'any format, by the byte': fc
+    .tuple(
+      fc.constantFrom(...[csv, ofx, qif, camt].map((text) => strToU8(text)), workbook),
+      ...[fc.noBias(fc.nat()), fc.nat(40), fc.uint8Array({ maxLength: 8 })],
+    )
+    .map(([file, place, lost, noise]) => {
       const at = place % file.length
-      const outcome = await statementOf(Buffer.concat([file.subarray(0, at), noise, file.subarray(at + lost)])).then(
-        ({ lines }) => lines.filter((line) => !/^\d{4}-\d\d-\d\d (out|in) [\d.]+ [A-Z]{3} /.test(line)),
-        (error) => (error instanceof RefusedFile ? [] : [error]),
-      )
-      expect(outcome).toEqual([])
+      return Buffer.concat([file.subarray(0, at), noise, file.subarray(at + lost)])
     }),
-    propertyRuns(100),
-  )
+}
+
+test.each(Object.keys(damagedFiles))('a damaged file is refused or gives sound rows: %s', async (format) => {
+  const property = fc.asyncProperty(damagedFiles[format], async (file) => {
+    const outcome = await statementOf(file).then(
+      ({ lines }) => lines.filter((line) => !/^\d{4}-\d\d-\d\d (out|in) [\d.]+ [A-Z]{3} /.test(line)),
+      (error) => (error instanceof RefusedFile ? [] : [error]),
+    )
+    expect(outcome).toEqual([])
+  })
+  await fc.assert(property, propertyRuns(100))
 })

@@ -58,7 +58,7 @@ export function BackupRows(): ReactElement {
 }
 
 function PassphraseSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { backUp, isPending } = useBackUp(onClose)
+  const { backUp, isPending, percent } = useBackUp(onClose)
   const [passphrase, setPassphrase] = useState('')
   const [repeated, setRepeated] = useState('')
   const [wasSubmitted, setSubmitted] = useState(false)
@@ -95,7 +95,12 @@ function PassphraseSheet({ onClose }: { onClose: () => void }): ReactElement {
         onChangeText={setRepeated}
         onSubmitEditing={submit}
       />
-      <Button icon={Lock} label="Lock and back up" busy={isPending} onPress={submit} />
+      <Button
+        icon={Lock}
+        label={isPending ? `Locking, ${percent}%` : 'Lock and back up'}
+        busy={isPending}
+        onPress={submit}
+      />
     </Sheet>
   )
 }

@@ -51,8 +51,10 @@ export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose: () 
     queryFn: async () => ((await isLocked(file)) ? 'locked' : readBackup(file)),
     structuralSharing: false,
   })
+  const [percent, setPercent] = useState(0)
   const unlocking = useMutation({
-    mutationFn: async (passphrase: string) => readBackup(await unlockBackup(file, passphrase, ports)),
+    onMutate: () => setPercent(0),
+    mutationFn: async (passphrase: string) => readBackup(await unlockBackup(file, passphrase, ports, setPercent)),
   })
   const restoring = useMutation({
     async mutationFn(backup: Backup) {
@@ -88,7 +90,9 @@ export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose: () 
       {backup && <Text>{describe(backup)}</Text>}
       {backup && <Text tone="muted">Nothing on this device is deleted, and the edits of both are kept.</Text>}
       {error && <Notice tone="danger" text={error instanceof RefusedFile ? error.message : failure} />}
-      {needsPassphrase && <Unlock error={wrong?.message} isBusy={unlocking.isPending} onSubmit={unlocking.mutate} />}
+      {needsPassphrase && (
+        <Unlock error={wrong?.message} isBusy={unlocking.isPending} percent={percent} onSubmit={unlocking.mutate} />
+      )}
       {!refusal && !needsPassphrase && (
         <Button
           label={backup ? 'Restore' : 'Checking the file'}
@@ -101,9 +105,9 @@ export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose: () 
   )
 }
 
-type UnlockProps = { error?: string; isBusy: boolean; onSubmit: (passphrase: string) => void }
+type UnlockProps = { error?: string; isBusy: boolean; percent: number; onSubmit: (passphrase: string) => void }
 
-function Unlock({ error, isBusy, onSubmit }: UnlockProps): ReactElement {
+function Unlock({ error, isBusy, percent, onSubmit }: UnlockProps): ReactElement {
   const [passphrase, setPassphrase] = useState('')
   const submit = (): void => void (isBusy || onSubmit(passphrase))
   return (
@@ -118,7 +122,7 @@ function Unlock({ error, isBusy, onSubmit }: UnlockProps): ReactElement {
         onChangeText={setPassphrase}
         onSubmitEditing={submit}
       />
-      <Button label="Unlock" busy={isBusy} onPress={submit} />
+      <Button label={isBusy ? `Unlocking, ${percent}%` : 'Unlock'} busy={isBusy} onPress={submit} />
     </>
   )
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { dayOf } from '@va/contract/day'
+import { useState } from 'react'
 import { lockBackup } from '../../../data/backup/passphrase'
 import { writeBackup } from '../../../data/backup/writeBackup'
 import { RefusedFile } from '../../../data/files/files'
@@ -9,11 +10,16 @@ import { storageFailure, toast } from '../../../ui/toast'
 
 const failure = storageFailure('make the backup')
 
-export function useBackUp(onSettled?: () => void): { backUp: (passphrase?: string) => void; isPending: boolean } {
+/** `percent` is how far a backup's locking has got. */
+type BackingUp = { backUp: (passphrase?: string) => void; isPending: boolean; percent: number }
+
+export function useBackUp(onSettled?: () => void): BackingUp {
   const ports = usePorts()
   const stores = useStores()
+  const [percent, setPercent] = useState(0)
   const { mutate, isPending } = useMutation({
     async mutationFn(passphrase?: string) {
+      setPercent(0)
       const now = ports.now()
       const name = `visual-assistant-${dayOf(now)}`
       const revision = await stores.database.read(recordsRevision)
@@ -24,7 +30,7 @@ export function useBackUp(onSettled?: () => void): { backUp: (passphrase?: strin
           : {
               name: `${name}.locked`,
               mediaType: 'application/octet-stream',
-              bytes: await lockBackup(zip, passphrase, ports),
+              bytes: await lockBackup(zip, passphrase, ports, setPercent),
             },
       )
       // A failed write costs only an early reminder.
@@ -33,5 +39,5 @@ export function useBackUp(onSettled?: () => void): { backUp: (passphrase?: strin
     onError: (error) => toast.failed(error instanceof RefusedFile ? error.message : failure),
     onSettled,
   })
-  return { backUp: (passphrase) => isPending || mutate(passphrase), isPending }
+  return { backUp: (passphrase) => isPending || mutate(passphrase), isPending, percent }
 }
