@@ -132,6 +132,7 @@ test.each<[string, string | Uint8Array, string]>([
   ['too many rows', 'a,b\n'.repeat(250_002), 'at most 250,000 rows'],
   ['an endless line', ','.repeat(600_000), 'too long'],
   ['a workbook that unpacks too large', swollen(), '64 MB'],
+  ['a cell with no place', workbookOf('<row r="1"><c r="B-------1"><v>1</v></c></row>'), 'damaged'],
   ['a far-off cell', workbookOf('<row r="200000"><c r="XFD200000"><v>1</v></c></row>'), 'at most 250,000 rows'],
 ])('refuses %s, with the cause', async (_, file, cause) => {
   await expect(statementOf(file)).rejects.toThrow(cause)

@@ -26,6 +26,8 @@ const stringTable = /^.{0,500}<(?:\w+:)?sst[\s>]/s
 // Before each text of that table, `<si>`, and before its end.
 const beforeString = /(?=<(?:\w+:)?si[\s/>]|<\/(?:\w+:)?sst\b)/
 const aroundRows = /<\/?(?:\w+:)?sheetData(?:\s[^<>]*)?>/
+// The library takes any signs in a cell's place for a column, and fills the memory with the empty cells before it.
+const oddPlace = /<(?:\w+:)?(?:row|c)\s[^<>]*?\br\s*=(?!["'][A-Z]{0,3}\d+["'])/
 
 /** The library never pauses, so it reads a long workbook as several short ones, each with a piece of every sheet. */
 async function readSheets(bytes: Uint8Array): Promise<string[][][]> {
@@ -38,6 +40,7 @@ async function readSheets(bytes: Uint8Array): Promise<string[][][]> {
     if (stringTable.test(xml)) table = { name, strings: xml.split(beforeString).slice(1, -1) }
     await refuseIfSprawling(xml)
     const [, rows, tail] = xml.split(aroundRows, 3)
+    if (rows && oddPlace.test(rows)) throw damaged('XLSX')
     if (rows && tail) pieces.set(name, cutIntoPieces(rows))
   }
 
