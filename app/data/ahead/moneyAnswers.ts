@@ -59,9 +59,18 @@ async function describeLatestRefund(
   return amount ? `Latest ${formatAmount(amount, currency)}, ${formatDay(date)}` : undefined
 }
 
-/** The words that a query takes from the records. An account, a budget or a payday tells more than its words. */
-function namesIn({ category, payee, match, except, account, budget, recurring }: SpendingQuery): string[] | undefined {
-  return account || budget || recurring
+/** The words that a query takes from the records. An account, a budget, a payday or a payer tells more than its words. */
+function namesIn({
+  category,
+  payee,
+  match,
+  except,
+  account,
+  budget,
+  recurring,
+  of,
+}: SpendingQuery): string[] | undefined {
+  return account || budget || recurring || (payee && of)
     ? undefined
     : [category, payee, match, except].flatMap((name) => name?.toLowerCase().split(/[\s|]+/) ?? [])
 }

@@ -204,6 +204,7 @@ test('a rise in price, and the bills to come before payday', async () => {
 test.each([
   ['takeaways', 'Deliveroo', 'r4'],
   ['delivero last month', 'Deliveroo', 'r4'],
+  ['northwind last month', 'Income', 'r9'],
   ['how heavy am i', 'Weight', 'r14'],
   ['dentis', 'check-up', 'r10'],
 ])('the name that the device found for "%s" goes with a follow-up only while it is shared', async (typed, name, id) => {
