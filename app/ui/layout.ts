@@ -22,6 +22,9 @@ export function useContentWidth(): [width: number, onLayout: (event: LayoutChang
 /** A tablet on its side, or a desktop window. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= size.wideWindow
 
+/** The smallest phones. */
+export const useIsNarrow = (): boolean => useWindowDimensions().width < 360
+
 /** Text is so large that what stood side by side must stack. */
 export const useIsLargeText = (): boolean => useTextScale() >= 1.4
 

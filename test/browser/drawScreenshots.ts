@@ -12,12 +12,12 @@ import { webRoots } from './support/webRoots'
 
 // The README's strip: the production app, answering from the scripted model and the sample records.
 
-const pinned = ['eating out last 6 months', 'weight last 3 months']
+const pinned = ['coffee last year', 'weight last 3 months']
 const answers = [
   ['Where did my money go last month?', 'dark'],
   ['What does a 300,000 EUR mortgage cost over time?', 'light'],
   ['How does the water cycle work?', 'dark'],
-  ['How do I make shakshuka for two?', 'light'],
+  ['Solve x² − 5x + 6 = 0, then check it in Python', 'light'],
 ] as const
 
 const relay = await startRelay({ primary: scriptedModel(), forecast: sampleForecast(), webRoot: webRoots.app })

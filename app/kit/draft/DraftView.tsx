@@ -9,11 +9,11 @@ import Share from 'lucide-react-native/icons/share'
 import Square from 'lucide-react-native/icons/square'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { memo, use, useEffect, useState, type ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { Voice } from '../../ports'
 import { Divider } from '../../ui/Card'
 import { Icon } from '../../ui/Icon'
-import { directionOf, isRightToLeft, useIsLargeText } from '../../ui/layout'
+import { directionOf, isRightToLeft, useIsLargeText, useIsNarrow } from '../../ui/layout'
 import { Press, useSingleTap } from '../../ui/Press'
 import { Text } from '../../ui/Text'
 import { inset, size, space } from '../../ui/theme'
@@ -172,7 +172,7 @@ function Subject({ subject, host }: { subject: string; host: Host }): ReactEleme
 function ChangeCount({ count, name, isCompared, onCompare }: VersionProps & { count: number }): ReactElement {
   const words = `${count || 'No'} ${count === 1 ? 'change' : 'changes'}`
   // It arrives last, and must not push the header's buttons onto a second line.
-  const isBrief = useWindowDimensions().width < 360 && count > 0
+  const isBrief = useIsNarrow() && count > 0
   const caption = (
     <Text variant="footnote" tone="muted">
       {isBrief ? count : words}

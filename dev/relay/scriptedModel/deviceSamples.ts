@@ -6,7 +6,7 @@ export const moneyByCategory: Sample = {
   title: '',
   ui: () => [
     { chart: 'pie', spending: 'last-month', by: 'category' },
-    { button: ['Am I on budget?', 'Do I earn more than I spend?', 'What subscriptions am I paying for?'] },
+    { button: ['Am I on budget?', 'Do I earn more than I spend?'] },
   ],
 }
 
@@ -122,7 +122,10 @@ export const deviceSamples: Sample[] = [
   {
     question: 'Am I on budget?',
     title: 'Budgets this month',
-    ui: () => [{ chart: 'bar', spending: 'this-month', budget: true }],
+    ui: () => [
+      { chart: 'bar', spending: 'this-month', budget: true },
+      { button: 'What subscriptions am I paying for?' },
+    ],
   },
   {
     question: 'What did my trips cost in euros?',

@@ -142,7 +142,7 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
   // Once the words no longer fit beside the buttons, they take the whole width above them.
   const placeholder = from ? 'Ask or change' : threadId ? 'Ask more' : 'Ask anything'
   const room = (Math.min(useWindowDimensions().width, size.column) - buttonsAndGutters) / useTextScale()
-  const isStacked = (draft.text || placeholder).length * characterWidth > room || draft.text.includes('\n')
+  const isStacked = Math.max(draft.text.length, placeholder.length) * characterWidth > room || draft.text.includes('\n')
 
   const write = (text: string): void => void drafts.change(place, { text }).catch(reportUnsavedDraft)
   const submit = (): void => {

@@ -22,7 +22,7 @@ import { usePorts, useStores, useToday } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import { announce } from '../../../ui/announce'
 import { EmblemIcon, emblemOf, emblemSize, type Emblem } from '../../../ui/Emblem'
-import { useIsLargeText } from '../../../ui/layout'
+import { useIsLargeText, useIsNarrow } from '../../../ui/layout'
 import { Press } from '../../../ui/Press'
 import { Text } from '../../../ui/Text'
 import { floating, radius, space, themedStyles } from '../../../ui/theme'
@@ -140,6 +140,8 @@ const excerptLines: Partial<Record<QuickAnswer['kind'], number>> = { note: 2, pl
 function AnswerRow({ answer, isFirst, onOpen }: RowProps): ReactElement {
   const styles = useStyles()
   const isStacked = useIsLargeText()
+  // On a small phone its room is needed, or a label would break in mid-word beside a long figure.
+  const hasEmblem = !useIsNarrow() && !isStacked
   const { kind, category, label, detail, figures } = answer
   // Several currencies leave room beside them.
   const isBeside = figures.length > 1 && !isStacked
@@ -150,8 +152,8 @@ function AnswerRow({ answer, isFirst, onOpen }: RowProps): ReactElement {
   )
   return (
     <Press label={spoken(answer)} testID="quick-answer" style={styles.row} onPress={() => onOpen(answer)}>
-      {!isFirst && <View style={[styles.rule, !isStacked && styles.pastEmblem]} />}
-      {!isStacked && <EmblemIcon of={category ? emblemOf(category) : emblems[kind]} />}
+      {!isFirst && <View style={[styles.rule, hasEmblem && styles.pastEmblem]} />}
+      {hasEmblem && <EmblemIcon of={category ? emblemOf(category) : emblems[kind]} />}
       <View style={styles.fill}>
         <View style={!isStacked && styles.line}>
           <View style={!isStacked && styles.fill}>

@@ -3,12 +3,12 @@ import Layers from 'lucide-react-native/icons/layers'
 import ListFilter from 'lucide-react-native/icons/list-filter'
 import Tag from 'lucide-react-native/icons/tag'
 import { useState, type ReactElement } from 'react'
-import { useWindowDimensions } from 'react-native'
 import type { MoneyKind } from '../../../data/ledger/userRecord'
 import { moneyKinds } from '@va/contract/money'
 import type { RecordFilter } from '../../../data/query/select'
 import { kindsOf } from '../../../data/query/tallies'
 import { Chip, ChipRow } from '../../../ui/Chip'
+import { useIsNarrow } from '../../../ui/layout'
 import { emblemOf, type Emblem } from '../../../ui/Emblem'
 import type { Glyph } from '../../../ui/Icon'
 import { kinds } from '../kinds'
@@ -38,7 +38,7 @@ const everything: Emblem = [Layers, 'grey']
 function Filter<Value extends string>({ name, all, icon, choices, value, onChange }: FilterProps<Value>): ReactElement {
   const [isOpen, setOpen] = useState(false)
   const chosen = choices.find((each) => each.value === value)
-  const hasRoom = useWindowDimensions().width >= 360
+  const hasRoom = !useIsNarrow()
   const isSet = value !== undefined
   return (
     <>
