@@ -17,7 +17,7 @@ import { accounts, budgets, recordsOf } from '../household'
 const mark = 'sample-'
 
 /** The household up to today: a bank's file with no categories, and the rest in the form of the app's own export. */
-function sampleFiles(today: Day): Record<string, string> {
+export function sampleFiles(today: Day): Record<string, string> {
   const all = recordsOf(today)
   const payments = Object.entries(accounts).flatMap(([id, name], i) =>
     all.flatMap(({ accountId, kind, date, title, payee, amount }) => {
