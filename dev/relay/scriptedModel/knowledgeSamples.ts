@@ -14,13 +14,21 @@ export const knowledgeSamples: Sample[] = [
       { text: '**There are two solutions:** $x=2$ and $x=3$.' },
       {
         math: [
-          ['Find two numbers with product 6 and sum $-5$', '(-2)(-3)=6'],
+          ['Find a pair with product 6 and sum $-5$', '(-2)(-3)=6'],
           ['Factorise', 'x^2-5x+6=(x-2)(x-3)=0'],
           ['One factor must be zero', '\\boxed{x=2}\\quad\\text{or}\\quad\\boxed{x=3}'],
         ],
       },
-      { text: '## Check it\nEach root should print `0`.' },
-      { lang: 'python', code: 'for x in (2, 3):\n    print(x**2 - 5*x + 6)' },
+      {
+        chart: 'line',
+        curves: [['y', 'x^2-5*x+6']],
+        x: [1, 4],
+        marks: [
+          [2, 0, 'x = 2'],
+          [3, 0, 'x = 3'],
+        ],
+      },
+      { lang: 'python', code: 'for x in (2, 3):\n    print(x**2 - 5*x + 6)  # 0' },
     ],
   },
   {
