@@ -1,3 +1,4 @@
+import { monthRange } from '@va/contract/day'
 import { applyEdit } from '@va/contract/screen/edit/applyEdit'
 import fc from 'fast-check'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
@@ -161,14 +162,14 @@ test('a conflict keeps both values and counts one, and a choice settles it on bo
   const amounts = 'Amount: 18.00 GBP or 15.00 GBP'
   const names = ['Category', 'Home town', 'Name', 'Note', 'Title', 'Wording'].map((field) => `${field}: Ben or Ana`)
   expect((await b.conflicts()).sort()).toEqual([amounts, amounts, ...names])
-  expect(await b.records.monthTotals('2027-03')).toMatchObject([{ amount: 2200 + 1800 }])
+  expect(await b.records.totals(monthRange('2027-03'))).toMatchObject([{ amount: 2200 + 1800 }])
   await carry(b, a)
   expect(await a.conflicts()).toEqual(await b.conflicts())
 
   for (const { options } of await listConflicts(a)) await options[1].choose()
   await carry(a, b)
   expect([await a.conflicts(), await b.conflicts(), await b.restore(backup)]).toEqual([[], [], nothing])
-  expect(await b.records.monthTotals('2027-03')).toMatchObject([{ amount: 2200 + 1500 }])
+  expect(await b.records.totals(monthRange('2027-03'))).toMatchObject([{ amount: 2200 + 1500 }])
   expect(
     Object.values(unzipSync(await b.backup()))
       .map((bytes) => strFromU8(bytes))
@@ -225,7 +226,7 @@ test('a refund finds its purchase on the other device, and a hold that was let g
   await a.take(`${both}\n12/02/2027,ZORBLAX,-60.00,Cleared\n15/02/2027,HERTZ,-400.00,Pending`)
   await b.take(`${both}\n25/02/2027,ZORBLAX,25.00,Cleared`)
   await carry(a, b)
-  expect(await b.records.monthTotals('2027-02')).toMatchObject([{ amount: 500 + 600 + 6000 - 2500 }])
+  expect(await b.records.totals(monthRange('2027-02'))).toMatchObject([{ amount: 500 + 600 + 6000 - 2500 }])
 })
 
 test('a payment that was typed on one device and imported on the other counts once, with the words of both', async () => {
@@ -239,7 +240,7 @@ test('a payment that was typed on one device and imported on the other counts on
   for (const device of [a, b]) {
     for (const again of [ofA, ofB, await a.backup(), await b.backup()]) await device.restore(again)
     expect(await device.find('ODEON')).toMatchObject({ title: 'Odeon with Ana', category: 'Dates', date: '2027-03-03' })
-    expect([await device.records.monthTotals('2027-03'), await device.conflicts()]).toMatchObject([
+    expect([await device.records.totals(monthRange('2027-03')), await device.conflicts()]).toMatchObject([
       [{ amount: 2200 }],
       [],
     ])
@@ -311,7 +312,7 @@ test('a payment that one device merged with its bank row counts once there, and 
   await carry(a, b)
   await b.ledger.merge((await b.ledger.mergeOffers())[0])
   for (const device of [a, b]) {
-    expect(await device.records.monthTotals('2027-03')).toMatchObject([{ amount: 3400 }])
+    expect(await device.records.totals(monthRange('2027-03'))).toMatchObject([{ amount: 3400 }])
     expect(await device.conflicts()).toEqual([])
   }
 })
@@ -408,7 +409,7 @@ test('three devices with wrong clocks lose no edit, in any order of backups and 
             const wanted = standing(i, place + item)
             expect(wanted.length > 0 ? wanted : [false]).toContain((await device.ticks(place)).includes(item))
           }
-        expect(await device.records.monthTotals('2027-03')).toMatchObject([{ amount: 3400 }])
+        expect(await device.records.totals(monthRange('2027-03'))).toMatchObject([{ amount: 3400 }])
       }
 
       for (const [n, [i, days, { field, place, item, isAsked, from, earlier }]] of steps.entries()) {

@@ -1,3 +1,4 @@
+import { monthRange } from '@va/contract/day'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { openRecords, today } from '../../../test/support/openRecords'
@@ -16,11 +17,11 @@ test('month totals follow each save, edit, deletion and undo', async () => {
   const { records } = await openRecords([{ amount: 120_000, currency: 'JPY' }])
   const yen = { currency: 'JPY', amount: 120_000, count: 1 }
   await Promise.all([records.save('a', lunch), records.save('a', lunch)])
-  expect(await records.monthTotals('2027-03')).toEqual([{ currency: 'EUR', amount: 1250, count: 1 }, yen])
+  expect(await records.totals(monthRange('2027-03'))).toEqual([{ currency: 'EUR', amount: 1250, count: 1 }, yen])
 
   await records.save('a', { ...lunch, amount: 990, currency: 'USD', date: '2027-02-28' })
   const edited = await records.get('a')
-  expect(await records.monthTotals('2027-03')).toEqual([yen])
+  expect(await records.totals(monthRange('2027-03'))).toEqual([yen])
 
   const { undo } = await records.remove('a')
   expect(await records.remove('a')).toBeUndefined()
@@ -28,7 +29,7 @@ test('month totals follow each save, edit, deletion and undo', async () => {
 
   await Promise.all([undo(), undo()])
   expect(await records.get('a')).toEqual(edited)
-  expect(await records.monthTotals('2027-02')).toEqual([{ currency: 'USD', amount: 990, count: 1 }])
+  expect(await records.totals(monthRange('2027-02'))).toEqual([{ currency: 'USD', amount: 990, count: 1 }])
 })
 
 test('pages of plans run from the next one onwards, then back through the past', async () => {
@@ -44,7 +45,7 @@ test('a full disk refuses each kind of write whole, and the same write works onc
   const long = { ...lunch, body: 'word '.repeat(4000) }
   const { records, sql, stores } = await openRecords([{}, long])
   const { undo } = await records.remove('r1')
-  const contents = () => Promise.all([sql.query('SELECT * FROM records'), records.monthTotals('2027-03')])
+  const contents = () => Promise.all([sql.query('SELECT * FROM records'), records.totals(monthRange('2027-03'))])
   const writes = [
     () => records.save('new', long),
     () => records.save('r0', long),

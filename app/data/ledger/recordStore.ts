@@ -1,4 +1,3 @@
-import { monthRange } from '@va/contract/day'
 import { batchesOf } from '@va/contract/lists'
 import { desc, isNotNull, sql } from 'drizzle-orm'
 import type { Ports } from '../../ports'
@@ -31,7 +30,6 @@ export type RecordStore = {
   browse: (listing: Listing, cursor?: Cursor) => Promise<RecordPage>
   ids: (filter: RecordFilter) => Promise<string[]>
   count: (filter?: RecordFilter) => Promise<number>
-  monthTotals: (month: string) => Promise<CurrencyTotal[]>
   /** Purchases less refunds, unless the filter names other kinds. */
   totals: (filter: Partial<RecordFilter>) => Promise<CurrencyTotal[]>
   transferTotals: (filter: RecordFilter) => Promise<TransferTotal[]>
@@ -72,7 +70,6 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
     browse: (listing, cursor) => read((db) => readPage(db, listing, cursor)),
     ids: (filter) => read((db) => idsMatching(db, filter)),
     count: (filter) => read((db) => countRecords(db, filter)),
-    monthTotals: (month) => read((db) => currencyTotals(db, monthRange(month))),
     totals: (filter) => read((db) => currencyTotals(db, filter)),
     transferTotals: (filter) => read((db) => transferTotals(db, filter)),
     months: () => read(moneyMonths),
