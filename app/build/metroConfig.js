@@ -7,6 +7,8 @@ const publicSettings = require('./publicSettings')
 /** Parts of arktype depend on the order in which they run. The navigators can run while the database opens. */
 const runWhole = [
   'arktype',
+  // Otherwise scrypt would look a module up for each rotation in its innermost loop.
+  '@noble/hashes',
   ...['core', 'native', 'native-stack', 'bottom-tabs'].map((name) => `@react-navigation/${name}`),
 ]
 
