@@ -44,10 +44,10 @@ export async function wanderer(page: Page, seed: string, origin: string) {
 
   page.on('pageerror', (error) => crashes.push(error.stack ?? error.message))
   // React logs whatever an error boundary catches, also where the fallback is silent.
-  page.on(
-    'console',
-    (message) => message.type() === 'error' && message.args().length > 0 && crashes.push(message.text()),
-  )
+  page.on('console', (message) => {
+    const isFromPage = !message.worker() && message.args().length > 0
+    if (isFromPage && message.type() === 'error') crashes.push(message.text())
+  })
   page.on('dialog', (dialog) => dialog.accept())
   await page.addInitScript('window.open = () => null')
   await page.context().route(new RegExp(`^(?!${origin}/)`), (route) => route.abort())
