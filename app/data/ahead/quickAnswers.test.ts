@@ -275,7 +275,7 @@ test('a sum has the figure that its own label gives', () => {
     '2^3^2 - -1',
     '20% off 45',
     '15% of 80 + 10%',
-    'split 1,250 3 ways',
+    '1,250 divided by 3',
     '5% - 2%',
   ]
   const property = fc.property(mutationsOf(sums, [...'0-+*/^%(). ', '(-'], 3), (text) => {
