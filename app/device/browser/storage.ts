@@ -144,7 +144,11 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
   const dbId = `/${name}.sqlite`
   if (!(await within(patienceMs.files, () => tryOpen(dbId)))) return 'open_elsewhere'
 
+  // An Incognito window of Chromium loses its files, open ones too, after some ten minutes with no look at a folder.
+  const keepingFiles = setInterval(() => root.getDirectoryHandle(name).catch(() => {}), 120_000)
+
   async function close(erase?: boolean): Promise<void> {
+    clearInterval(keepingFiles)
     release()
     await inWorker('close', { dbId, erase })
     if (erase) await root.removeEntry(name, { recursive: true })
