@@ -119,7 +119,7 @@ export async function bankRecords(
     if (!direction) bank.kind = 'transfer'
     const title = truncate(row.payee, limits.recordTitleCharacters)
     const record: UserRecord = {
-      id: `${importId}-${source.number}`,
+      id: `${importId}-${source.number}${source.isFee ? '-fee' : ''}`,
       kind: bank.kind,
       title,
       payee: undefined,

@@ -45,7 +45,7 @@ test('an answer or a chosen column replaces the guess', async () => {
 test('fees in a column of their own count unless declined, also with no amount beside them', async () => {
   const file =
     'Date,Title,Amount,Fee\n2026-03-02,Plan,£0.00,7.99\n2026-03-03,Cash,-£200.00,4.00\n2026-03-04,Tea,-£3.00,0'
-  expect(await read(file)).toMatchObject({ found: '3 for 214.99 GBP', asks: 'fee' })
+  expect(await read(file)).toMatchObject({ found: '4 for 214.99 GBP', asks: 'fee' })
   expect(await read(file, { columns: { fee: null } })).toMatchObject({ found: '2 for 203.00 GBP' })
   expect(await read(file.replace('Amount', 'Net amount'))).toMatchObject({ found: '2 for 203.00 GBP', asks: 'fee' })
 })

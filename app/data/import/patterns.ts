@@ -170,6 +170,9 @@ function saved(paid: UserRecord[], standing: UserRecord[]): UserRecord[] {
   return found.size >= habit ? [...found] : []
 }
 
+/** A card that pays a bank a sum in whole notes was in its cash machine. */
+const isWithdrawn = (row: UserRecord): boolean => hasClue(row, 'atm') && Number(row.amount) % 10_00 === 0
+
 /** What keeps coming into a card from someone who was never paid with it repays the card. */
 function repayingThisCard(party: UserRecord[]): UserRecord[] {
   const credits = party.filter((row) => isOpen(row) && row.bank?.kind === 'refund')
@@ -250,6 +253,7 @@ async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<Use
       twoWay.push(returned.filter((row) => !found.has(row) && !looksSaved(row)))
     }
     mark(savedWithInsurer(open, scale), transfer)
+    mark(open.filter(isWithdrawn), { guessedCategory: 'Cash' })
     const paid = open.filter((row) => isOut(row) && !found.has(row) && !hasClue(row, 'life'))
     if (paid.length >= habit) unexplained.push({ paid, standing: standingIn(paid) })
   })

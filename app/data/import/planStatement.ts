@@ -5,6 +5,7 @@ import { inSlices } from '../files/files'
 import { listAccounts } from '../ledger/accounts'
 import { followedBy, type Change } from '../ledger/changes'
 import { combined, matchTyped, merged } from '../ledger/merging'
+import type { Comparison } from '../ledger/recogniseAccount'
 import { among, recordsWhere } from '../ledger/records'
 import { readRules, withRules, type Rules } from '../ledger/rules'
 import { findCleared, findLapsed, isWithin, matchEarlier, periodOf } from '../ledger/sameRow'
@@ -88,6 +89,15 @@ export async function planStatement(
 
 const isNew = (line?: Line): boolean => !!line && !line.skip && !line.replaces
 
+const storedAs = (row: UserRecord, found: Comparison[]): UserRecord | undefined =>
+  found.map(({ pairs }) => pairs.get(row)).find(Boolean)
+
+/** An older import put a fee into its row's amount, so the fee is here, or was deleted, with that row. */
+function skipOfFee(row: UserRecord | undefined, lines: Lines, found: Comparison[]): Line['skip'] {
+  const skip = row && lines.get(row)?.skip
+  return skip && storedAs(row, found)?.amount !== row.amount ? skip : undefined
+}
+
 /** Puts each row in its account, and marks those that the account has, or had. */
 async function linesOf(
   { statement, records, books }: Placed,
@@ -97,16 +107,17 @@ async function linesOf(
   const lines: Lines = new Map()
   await inSlices(statement.rows, ({ source }, i) => records[i] && lines.set(records[i], { source, record: records[i] }))
   for (const [i, { rows, found }] of books.entries())
-    await inSlices(rows, (row) => {
+    await inSlices(rows, (row, at) => {
       const line = lines.get(row)
       row.accountId = accounts[i]?.account.id
       if (!line || found.length === 0) return
-      const own = found.map(({ pairs }) => pairs.get(row)).find(Boolean)
+      const own = storedAs(row, found)
       const tombstones = found.flatMap(({ deleted }) => deleted.get(row) ?? [])
       const [wasPending, isPending] = [own?.bank?.isPending, row.bank?.isPending]
       if (own && wasPending && !isPending) Object.assign(line, { record: combined(own, row, rules), replaces: own })
       else if (own) line.skip = isPending && !wasPending ? 'cleared' : 'duplicate'
       else if (tombstones.length > 0) Object.assign(line, { skip: 'deleted', tombstones })
+      else if (line.source.isFee) line.skip = skipOfFee(rows[at - 1], lines, found)
     })
   return lines
 }

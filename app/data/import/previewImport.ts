@@ -14,7 +14,7 @@ import { doubtfulPayments } from './patterns'
 import type { Line, Plan, PlanChoices } from './plan'
 import { findExportColumns, planExport } from './planExport'
 import { planStatement } from './planStatement'
-import type { SheetRow } from './sheet/cells'
+import { lineKey, type SheetRow } from './sheet/cells'
 import type { Sheet } from './sheet/sheet'
 import type { SkipReason } from './statement'
 
@@ -59,7 +59,7 @@ async function usualCurrencies(db: Db, local?: string): Promise<string[]> {
   return rows.flat()
 }
 
-/** What the user said of single rows, by their number in the file. */
+/** What the user said of single rows, by their `lineKey`. */
 export type RowEdits = Record<number, { isTaken?: boolean; kind?: MoneyKind }>
 
 export type PreviewLine = Omit<Line, 'skip'> & { skip?: SkipReason }
@@ -90,7 +90,7 @@ export async function previewImport(plan: DatedPlan, edits: RowEdits = {}): Prom
   const lines: PreviewLine[] = []
   const taken: Line[] = []
   await inSlices(plan.lines, (planned) => {
-    const { isTaken = !planned.skip, kind } = edits[planned.source.number] ?? {}
+    const { isTaken = !planned.skip, kind } = edits[lineKey(planned.source)] ?? {}
     const line = { ...planned, skip: undefined }
     if (kind)
       line.record = withRules(

@@ -8,7 +8,7 @@ import type { Column } from './sheet/profileColumns'
 /** All that a bank's file says, whatever its format. What the rows mean to the user is for the ledger to say. */
 export type Statement = {
   accounts: StatementAccount[]
-  /** Every row in which money moved, in the file's order. */
+  /** Every row in which money moved, in the file's order. A fee on top follows its row as another. */
   rows: StatementRow[]
   skipped: Partial<Record<SkipReason, SheetRow[]>>
   reading: Reading

@@ -53,7 +53,7 @@ const FromBank = type({
   'isTentative?': 'true',
   'wording?': "'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'fee' | 'cash' | 'trader'",
   /** What the words hint at, where they settle nothing. */
-  'clue?': "'fund' | 'goal' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit' | 'life' | 'child'",
+  'clue?': "'fund' | 'goal' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit' | 'life' | 'child' | 'atm'",
   /** The bank's own id for the row. */
   'id?': 'string <= 100',
   'counterparty?': 'string <= 100',
@@ -65,7 +65,7 @@ const FromBank = type({
   'relatedAs?': "'transfer' | 'refund'",
   /** What patterns among all rows suggest. Each import decides these anew. */
   'guessedKind?': "'transfer' | 'refund' | 'income'",
-  'guessedCategory?': "'Housing' | 'Bills' | 'Subscriptions' | 'Education' | 'Fees'",
+  'guessedCategory?': "'Housing' | 'Bills' | 'Cash' | 'Subscriptions' | 'Education' | 'Fees'",
   /** The id that the row had before a typed record became part of it. */
   'mergedId?': 'string <= 200',
 })

@@ -25,10 +25,11 @@ export type Wording = 'transfer' | 'possibleTransfer' | 'refund' | 'income' | 'f
 
 /**
  * What words hint at without settling it: a goal or a fund, a card, a bank as the payee, a transfer to nothing but an
- * account, one whose payee was not found in the text, a loan, a direct debit, a life insurer, a benefit for a child. The
- * sums and days of the payee's rows decide.
+ * account, one whose payee was not found in the text, a loan, a direct debit, a life insurer, a benefit for a child, a
+ * card used at a bank. The sums and days of the payee's rows decide.
  */
-export type Clue = 'fund' | 'goal' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit' | 'life' | 'child'
+export type Clue =
+  'fund' | 'goal' | 'card' | 'bank' | 'account' | 'unnamed' | 'loan' | 'debit' | 'life' | 'child' | 'atm'
 
 export type RowDescription = {
   /** The name that a person would say. Empty if the row has no words. */

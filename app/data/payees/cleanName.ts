@@ -20,6 +20,8 @@ const nameLabels = [
   /\/NAME\/|\bABW[AE]\+|\b(?:naam|name|empf(?:ä|ae)nger|auftraggeber|odbiorca|beneficiario|pour|de) ?: ?/i,
   // "EUROPESE DOMICILIERING SCHULDEISER : LUMINUS"
   /\b(?:schuldeiser|begunstigde|cr[ée]ancier|b[ée]n[ée]ficiaire|creditore?|acreedor|payee|merchant|beneficiary?) ?: ?(?=\p{L}{3})/iu,
+  // "Ord: BARILLA SPA Ben: ROSSI MARCO", where the first is the other party
+  /\b(?:ord|ordinante|ben|benef|nadawca|příjemce|mottagare|mottaker|modtager|saaja|kedvezményezett|alıcı|favorecido)\.?: ?(?=\p{L}{3})/iu,
   // "Bill payment MB-ENBRIDGE", for mobile banking
   /(?:^|\| |payment )mb-(?!way)/i,
   // "Einkauf ZKB Visa Debit Card Nr. xxxx 1234, Migros"

@@ -15,6 +15,8 @@ const longestCell = 600
 const dateOrReference = /\d{5,}|\d+[./:-]\d[\d./:-]*/g
 // Some banks end each purchase with "Comision 0,00".
 const noFee = / (?:comisi[oó]n|commissione?|fee):? 0[.,]00\b/gi
+// Some open each memo with "Download from usbank.com.", which would pass for the payee.
+const signature = /^(?:download|export)(?:ed)? from \S+ ?/i
 const essence = (cell?: string): string =>
   cell && /\d/.test(cell)
     ? withoutNumbers(cell.slice(0, longestCell).replace(noFee, '').replace(dateOrReference, '000'))
@@ -84,7 +86,7 @@ export function createRowDescriber(): (row: BankRow) => Readonly<RowDescription>
   return (row) => {
     const { direction, isCard } = row
     const text = essence(row.text)
-    const memo = essence(row.memo)
+    const memo = essence(row.memo?.replace(signature, ''))
     const type = essence(row.type)
     const category = row.category?.slice(0, longestCell)
     const subcategory = row.subcategory?.slice(0, longestCell)

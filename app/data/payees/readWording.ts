@@ -174,8 +174,11 @@ function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean
   if (says('loan')) return 'loan'
   if (row.isCard) return undefined
   const inName = signsOf(name)
-  if (says('purchase') && !says('directDebit'))
-    return inName.includes('neobank') ? 'bank' : namesNobody && says('card') ? 'card' : undefined
+  if (says('purchase') && !says('directDebit')) {
+    if (inName.includes('neobank')) return 'bank'
+    if (namesNobody) return says('card') ? 'card' : undefined
+    return inName.includes('bank') ? 'atm' : undefined
+  }
   if (says('cause')) return says('directDebit') ? 'debit' : undefined
   if (says('fund')) return 'fund'
   // A payment to a person may name only their bank.

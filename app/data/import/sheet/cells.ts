@@ -3,8 +3,11 @@ import { loneMarkOf, splitNumeral, toAsciiNumeral, type DecimalMark } from '@va/
 import { readDay } from '../../ledger/readDay'
 import { currenciesOf } from './currencySigns'
 
-/** A row that is not empty, with the number that a spreadsheet shows beside it. */
-export type SheetRow = { number: number; cells: string[] }
+/** A row that is not empty, with the number that a spreadsheet shows beside it. With `isFee`, it stands for its fee. */
+export type SheetRow = { number: number; cells: string[]; isFee?: true }
+
+/** A row's number, which for its fee is negative. */
+export const lineKey = ({ number, isFee }: SheetRow): number => (isFee ? -number : number)
 
 /** Without padding, direction marks, or the `="…"` with which banks keep a spreadsheet from changing a value. */
 export const tidy = (cell: string): string =>

@@ -1,4 +1,4 @@
-import { ranked, shareOf } from '../tally'
+import { ranked, shareOf, tally } from '../tally'
 import { isBlank, isDate } from './cells'
 import { chooseMoney, feesOnTop } from './chooseMoney'
 import { currenciesOf, currencyMarkIn } from './currencySigns'
@@ -110,7 +110,10 @@ function titleLikeness(column: Column): number {
   const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
   // "Merchant city" says where, though "Place" alone may be the shop.
   const isWhere = means(column, 'payee') && namesPlace(column.heading) && !/name|[/&]/i.test(column.heading)
-  return 2 * wordy + variety + length + (isWhere ? 0 : named) * Math.sqrt(filled(column)) - against
+  // With no heading to go by, words that fill most rows say how the money moved: "Card purchase".
+  const commonest = named ? 0 : (tally(column.cells.filter(Boolean))[0]?.[1] ?? 1) - 1
+  const sameness = commonest / column.cells.length
+  return 2 * wordy + variety + length + (isWhere ? 0 : named) * Math.sqrt(filled(column)) - against - sameness
 }
 
 /** The user's own account is on every row, and there are few of them. The other party's stands beside its name. */

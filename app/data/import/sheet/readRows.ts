@@ -54,7 +54,7 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
     const date = entry.dates[conventions.dateOrder]
     if (!date) return skip('bad_date', source)
 
-    const { amount, direction, currency } = movement
+    const { amount, direction, currency, fee } = movement
     const book: Book = books.get(clues) ?? { account: { ...clues, currency }, rows: [], digests: new Map() }
     books.set(clues, book)
     // The second identical coffee of a day has a fingerprint of its own, and has it again in an overlapping file.
@@ -92,6 +92,7 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
     else if (/[^0\s-]/.test(id) && !isBlank(id) && !isRounded(id)) firstWithId.set((row.bankId = id), row)
     rows.push(row)
     book.rows.push(row)
+    if (fee) rows.push(feeOf(row, fee))
   })
 
   for (const { account, rows } of books.values()) {
@@ -99,6 +100,27 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
     account.isCard ||= !sheet.known && (hasCardHeadings(sheet) || isRepaid(rows))
   }
   return { accounts: [...books.values()].map(({ account }) => account), rows, skipped }
+}
+
+/** A fee is spent whatever its row turns out to be, and a transfer's other side has the amount without it. */
+function feeOf(row: StatementRow, fee: number): StatementRow {
+  const { source, account, date, amount, direction, currency, balance, isPending } = row
+  const payee = 'Transaction fee'
+  return {
+    source: { ...source, isFee: true },
+    account,
+    date,
+    amount: toAmount(Math.abs(fee)),
+    direction: fee > 0 ? 'out' : 'in',
+    currency,
+    // As if it were taken first, so that the balances still follow on from an earlier file's.
+    balance: balance === undefined ? undefined : toAmount(direction === 'in' ? balance - amount : balance + amount),
+    fingerprint: `${row.fingerprint}/fee`,
+    payee,
+    text: [payee, row.payee].filter(Boolean).join(' · '),
+    category: 'Fees',
+    isPending,
+  }
 }
 
 /** Most of the money that comes into a card is its holder's repayments. */
@@ -188,15 +210,18 @@ function readBalance(cell: string, mark: DecimalMark, currency: string): Amount 
   return toAmount(figure?.sign === '-' ? 0 - size : size)
 }
 
-type Movement = Pick<StatementRow, 'amount' | 'direction' | 'currency'>
+/** `fee` comes on top, and is below zero where it is given back. */
+type Movement = Pick<StatementRow, 'amount' | 'direction' | 'currency'> & { fee: number }
 
-/** What left the account or came into it, with a fee if one comes on top. */
+/** What left the account or came into it. A fee with nothing beside it is the row's own amount. */
 function movementReader(dated: Entry[], conventions: Conventions): (entry: Entry) => Movement | SkipReason {
   const isCreditNegative = usualSign(dated.map(({ credit }) => credit).filter(isNonZero)) === '-'
+  const feeSign = usualSign(dated.map(({ fee }) => fee).filter(isNonZero))
   return (entry) => {
     const currency = currencyOf(entry.unit, conventions.currency)
     if (!currency) return 'bad_currency'
-    let net = 0
+    let moved = 0
+    let fee = 0
     for (const figure of [entry.figure, entry.credit, entry.fee]) {
       if (!isNonZero(figure)) continue
       const size = readAmount(figure, conventions.decimalMark, currency)
@@ -205,12 +230,14 @@ function movementReader(dated: Entry[], conventions: Conventions): (entry: Entry
         figure === entry.figure
           ? !isOutflow(entry, conventions.outflow)
           : figure === entry.credit && (figure.sign === '-') === isCreditNegative
-      net += isIn ? size : 0 - size
+      if (figure === entry.fee) fee = (figure.sign === '-') === (feeSign === '-') ? size : 0 - size
+      else moved += isIn ? size : 0 - size
     }
+    const net = moved || 0 - fee
     if (net === 0) return 'no_amount'
-    if (Math.abs(net) > largestAmountOf(currency)) return 'too_large'
+    if (Math.max(Math.abs(net), Math.abs(fee)) > largestAmountOf(currency)) return 'too_large'
     const direction = namesNeutral(entry.mark) ? 'neutral' : net < 0 ? 'out' : 'in'
-    return { amount: toAmount(Math.abs(net)), direction, currency }
+    return { amount: toAmount(Math.abs(net)), direction, currency, fee: moved && fee }
   }
 }
 
@@ -221,8 +248,13 @@ type Words = Pick<
 
 function describer(sheet: Sheet, columns: ChosenColumns): (entry: Entry, direction: Movement['direction']) => Words {
   const describing = describingColumns(sheet.columns, columns)
+  // Where no heading says which column names the payee, any of them may.
+  const isTitleGuessed = columns.title?.meanings.length === 0
   const details = describing.filter(
-    (column) => column !== columns.title && column !== columns.note && means(column, 'payee', 'description', 'note'),
+    (column) =>
+      column !== columns.title &&
+      column !== columns.note &&
+      (isTitleGuessed || means(column, 'payee', 'description', 'note')),
   )
   const postings = sheet.columns.find((column) => column.holds === 'dates' && means(column, 'postingDate'))
   return ({ row, title }, direction) => {

@@ -61,7 +61,7 @@ export const americas: ByCategory = {
 
   Shopping: `
     Dollar General, Dollar Tree, Family Dollar, Five Below, HomeGoods, Burlington?, Old Navy, JCPenney, Dillard's
-    Belk, Dick's Sporting, Academy Sports, Michaels?, Hobby Lobby, Menards, Ace Hardware, Harbor Freight
+    Scheels, Belk, Dick's Sporting, Academy Sports, Michaels?, Hobby Lobby, Menards, Ace Hardware, Harbor Freight
     Tractor Supply, Bath & Body Works, Lululemon, Barnes & Noble, GameStop, Carter's?, Home Hardware, Sport Chek
     Mark's?, Simons?, HomeSense, Indigo Books, Giant Tiger, Liverpool?, Palacio de Hierro, Suburbia, Sanborns
     Elektra?, Sears, Falabella, Ripley?, Sodimac, Homecenter, Easy?, Frávega, Oechsle, Promart, Casas Bahia, Havan

@@ -55,6 +55,7 @@ export const asiaAndAfrica: ByCategory = {
   Shopping: `
     The Good Guys, David Jones, Rebel Sport, Cotton On, Spotlight?, Petbarn, Mecca?, The Warehouse, Mitre 10, Briscoes
     Noel Leeming, Farmers?, Mighty Ape, Trade Me, ドンキホーテ, しまむら, カインズ, コーナン, セリア, ロフト, 西松屋, ジーユー, 高島屋, 伊勢丹, Daiso, 다이소
+    ルミネ, パルコ
     올리브영, 무신사, 11번가, G마켓, 蝦皮, momo購物, PChome, HKTVmall, Taobao, Courts?, Mr DIY, Tokopedia, Blibli, Bukalapak
     SM Store, HomePro, Tiki?, Thế Giới Di Động, Tata Cliq, Westside?, Pantaloons, Shoppers Stop, Zudio, Daraz, Noon?
     Namshi, Sharaf DG, Centrepoint, Jarir, Mr Price, Ackermans, PEP?, Game?, Builders Warehouse, Truworths, Foschini

@@ -71,7 +71,8 @@ export const bankCategories: ByCategory = {
     odzież, 日用品, 衣服, 服饰装扮, 日用百货, 数码电器, 购物, retail, apparel, shoes, accessories, home improvement
     furniture, online shopping, homeware, bekleidung, schuhe, drogerie, möbel, habillement, chaussures, moda, calzado
     complementos, electrónica, calzature, accessori, elettronica, roupas, calçado, schoenen, skor, klær, sko, tøj
-    vaatteet, ostokset, obuwie, elektronika, oblečení, ruházat, giyim, alışveriş, одежда, 쇼핑`,
+    vaatteet, ostokset, obuwie, elektronika, oblečení, ruházat, giyim, alışveriş, одежда, 쇼핑
+    équipements sportifs, mobilier, high-tech, sportartikel, articoli sportivi, material deportivo, artigos esportivos`,
   Health: `
     healthcare, health & wellness, health & medical, health & beauty, healthcare & drug stores, medical
     medical services, pharmacy, pharmacies, doctor, dentist, eyecare, gesundheit, gesundheit & drogerien, santé, salud
@@ -140,6 +141,11 @@ export const broadCategories: [within: Category[], names: string][] = [
     `health & wellness, health & fitness, health & beauty, personal care, wellness, beauty, drogerie, körperpflege
     bien-être, cuidado personal, verzorging, uroda`,
   ],
+  [
+    ['Bills', 'Subscriptions'],
+    `tv, internet, cable, multimedia, multimédia à domicile, telecommunications, telekommunikation, kommunikation
+    telecomunicaciones, telecomunicazioni, telecomunicações, phone/cable, cable/satellite services, 通信費`,
+  ],
   [['Transport', 'Travel'], `travel & transport, gas, mobilität, verkehr, transports, voyages, viajes, resor, reise`],
   [
     ['Housing', 'Bills', 'Transport', 'Education', 'Fees'],
@@ -152,7 +158,7 @@ export const broadCategories: [within: Category[], names: string][] = [
     expenses, other expenses, familie, kinder, leben, lebenshaltung, dienstleistungen, sonstige ausgaben, einkäufe
     vie quotidienne, famille, enfants, achat, achats, familia, hijos, otros gastos, compra, compras, famiglia, figli
     acquisti, altre uscite, gezin, kinderen, aankopen, overige uitgaven, barn, familj, lapset, dzieci, zakupy, děti
-    nákupy`,
+    nákupy, servizi, diensten, tjänster, tjenester, palvelut, usługi, služby, szolgáltatások, servicii, hizmetler, услуги`,
   ],
 ]
 

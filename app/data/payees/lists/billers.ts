@@ -69,7 +69,7 @@ export const billers: ByCategory = {
     Light?, Comgás, Neoenergia, Sanepar, Copasa, Cedae, Unimed, Amil?, SulAmérica, Hapvida, Telmex, Telcel, CFE, Izzi
     Totalplay, Aguas de Valencia = emivasa, Hidralia, Euskaltel, Finetwork, Santalucía, Caser, Pelayo?, Verti
     Catalana Occidente, Servizio Elettrico, Illumia, Estra?, Dolomiti Energia, ho. Mobile, Kena, Very Mobile
-    PosteMobile, Tiscali, Eolo, Cattolica Assicurazioni, Prima Assicurazioni, Indaqua, NOWO, Tranquilidade, Multicare
+    PosteMobile, Tiscali, Eolo, Cattolica Assicurazioni, Prima Assicurazioni = prima.it, Indaqua, NOWO, Tranquilidade, Multicare
     Equatorial Energia, Energisa, Celesc, Coelba, Embasa, Compesa, Corsan, Bradesco Saúde, NotreDame Intermédica
     Megacable, Sacmex, GNP?, Quálitas, Edenor, Edesur, Metrogas, AySA, OSDE, Entel, VTR?, Aguas Andinas, EPM?, Codensa
     Vanti?, Tigo, ETB?, Sedapal, Luz del Sur

@@ -61,7 +61,8 @@ export const leadIns = `
   compra online, compra internet, c.deb, e-rechnung, cbill, vostri emolumenti, vostra disposizione
   periodieke overboeking, fast overførsel, stående överföring, állandó átutalás, scheduled trf, scheduled transfer
   banking app transfer, app transfer, recurring transfer, automatic transfer, miscellaneous payment
-  überweisungsauftrag, verkkomaksu, paytrail oyj, viesti`
+  überweisungsauftrag, verkkomaksu, paytrail oyj, viesti, kártyával, azonnali fizetés, azonnali átutalás
+  web authorized pmt, instant pmt, standard pmt, electronic deposit, bonifico sepa italia, bonifico sepa estero`
 
 /** Between a lead-in and the name. At the very start they belong to it: "De Bijenkorf". */
 export const connectives = `
@@ -75,7 +76,8 @@ export const processors = `
   clv, ccv, bck, mol, mollie, msp, adyen, pay.nl, nya, nyx, smp, zlr, lsp, ls, sumup.com, crv, curve, klarna, afterpay
   clearpay, zip, gc, gocardless, wpy, wl, py, py2, in, int, bt, ckc, cko, spo, par, ezi, eb, dd, ic, mp, mercadopago
   pag, pagseguro, pg, ebn, ebanx, dl, dlo, ec, ton, stone, cielo, picpay, payu, raz, rzp, razorpay, ptm, paytm, vipps
-  mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi, hlu, merpago`
+  mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi, hlu, merpago
+  simplep, barionp, comgate, netopia, iyzico`
 
 export const legalForms = `
   ltd, limited, plc, llp, llc, inc, incorporated, corp, corporation, pty, pvt, private limited, pte, dac, ulc, gmbh
@@ -94,7 +96,7 @@ export const trailers = `
   carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur
   tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember
   via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik, dato, operazione, mandato
-  trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc`
+  trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc, via tikkie`
 
 /** After a chain's name, these say only which part of it was paid. */
 export const branchWords = `

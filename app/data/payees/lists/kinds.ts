@@ -81,6 +81,7 @@ export const kindWording = {
   fee: `
     fee, fees, surcharge, *gebühr, *gebühren, frais, comisión, comisiones, commissione, commissioni, comissão, tarifa
     årsavgift, uttagsavgift, *gebyr*, palvelumaksu*, prowizja, poplatek, 手数料, テスウリョウ, 年会費, 手续费, 年费, 수수료, poplatok
+    *csomagdíj, számlavezetési díj, kártyadíj
     naknada, provizija, teenustasu, komisija, komisyon, masraf, комиссия, комісія, такса, προμήθεια, رسوم, עמלה, עמלת
     手續費`,
 
@@ -122,7 +123,8 @@ export const kindWording = {
     cumpărare, alışveriş, pembelian, покупка, αγορά, card purchase, visa purchase, debit purchase, ecom, nets
     debitkarte, kartenverfügung, bezahlung karte, facture carte, pago con tarjeta, pagamento pos, pagamento carta
     betaalpas, bancontact, korttimaksu, transakcja kartą, nákup, plata la pos, kupovina, kaardimakse, pirkums
-    pirkimas, harcama, оплата товаров, 체크카드, デビット, pkorttimaksu`,
+    pirkimas, harcama, оплата товаров, 체크카드, デビット, pkorttimaksu, *kartenumsatz, *kartenzahlung, karteneinsatz, kaartbetaling
+    pinbetaling, kortbetaling, kortbetalning, kártyatranzakció, kártyás fizetés`,
 
   /** How wages come when nothing calls them so. */
   directCredit: `

@@ -107,6 +107,7 @@ export const purposes: ByCategory = {
   Transport: `
     petrol, fuel, fuels, gasoline, pfs, pay at pump, filling station, gas station, gas bar, parking, car park
     car loan, auto loan, auto finance, car finance, car lease, car payment, carpay, vehicle tax, road tax, motor tax
+    dac super u, dac hyper u, dac leclerc, dac intermarché, dac carrefour, dac auchan, relais total, station u
     *tankstelle*, kfz-steuer, kraftfahrzeugsteuer, autokredit, deutschlandticket, jobticket, klimaticket, carburant*
     gasolin*, combusti*, ipva, bollo auto, motorrijtuigenbelasting, wegenbelasting, fordonsskatt, trängselskatt, ガソリン
     駐車, 加油, 停车, vehicle finance, motor finance, auto lease, auto pymt, vehicle registration, congestion charge, ulez
@@ -157,7 +158,7 @@ export const purposes: ByCategory = {
     lasteaia*, bērnudārz*, daržel*, okul taksit, okul ücreti, okulu, koleji, dershane, садик, обучение, репетитор
     садочок, навчання, детска градина, δίδακτρα, φροντιστήριο, παιδικός σταθμός, uang sekolah, spp sekolah, sekolah
     tadika, taska, yuran, học phí, mầm non, ค่าเทอม, โรงเรียน, مدرسة, مدارس, حضانة, גן ילדים, צהרון, שכר לימוד, 奨学金
-    ショウガクキン, キュウショク, ジュギョウリョウ, ガクドウ, 月謝, こども園, 學費, 幼兒園, 補習, 安親班, 등록금, 교육비, 학자금, opvang, chinder*`,
+    ショウガクキン, ガクセイシエン, 学生支援機構, キュウショク, ジュギョウリョウ, ガクドウ, 月謝, こども園, 學費, 幼兒園, 補習, 安親班, 등록금, 교육비, 학자금, opvang, chinder*`,
 
   Health: `
     pharmacy, pharmacie, *apotheke, farmacia, opticians, copay, prescription, zahnarzt*, arztrechnung, zuzahlung

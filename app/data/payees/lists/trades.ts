@@ -55,7 +55,8 @@ export const trades: ByCategory = {
     מסעדה, reštaurác*, restavracija, gostilna, konoba, picerija, söökla, restoranas, lokantası, pide, börek*, кафе
     столовая, пицц*, піцерія, εστιατόριο, ψητοπωλείο, taverna, psistaria, 定食, 餃子, 弁当, 餐廳, 飯館, 便當, 早餐, 분식, 김밥, 국밥, 갈비
     피자, 반점, *brauerei, *bräu, bräustüberl, beiz, beizli, besenwirtschaft, brouwerij, birrificio, focacceria, caterer*
-    restau, restaurace, compass group, sodexo, eurest, aramark, sv group, sv restaurant, elior, lounas*`,
+    restau, restaurace, compass group, sodexo, eurest, aramark, sv group, sv restaurant, elior, lounas*, bisztró, kocsma
+    söröző, kifőzde, csárda`,
 
   Coffee: `
     coffee*, *coffee, coffe, cafe, caffe, espresso*, roaster*, roasting, barista, tea room, tea house, kaffee*
@@ -226,7 +227,7 @@ export const hints: ByCategory = {
     market, mart, foods, produce, fruit, fruits, meats, wines, milk, markt, marché, mercado, mercato, meat, veg
     cheese, bread, brot, käse, hofgut, kaas, ferme, fromages, pane, sklep u`,
   'Eating out': `
-    tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, sandwich*, cantina, cucina, lunch, dinner
+    tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, doughn*, pint, sandwich*, cantina, cucina, lunch, dinner
     pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia, rest`,
   Transport: `
     transport, transports, transportes, trasporti, metro, garage, ferry, gasol, auto, toyota, honda, nissan, hyundai
@@ -242,7 +243,7 @@ export const hints: ByCategory = {
     premium due, aanslag, bpy, utenze, utenza, city of, town of, county of, village of, gas, tax, taxes, premium
     policy, mobile, phone, life, mutual, stadt, gemeinde, kommun, kommune, comune di, mairie, gmina, prämie
     beitragsrechnung, steuer, termijnbedrag, voorschot, cotisation, rachunek za, vers, pol, shire, city cou, záloha
-    zálohy`,
+    zálohy, *energy`,
   Subscriptions: `
     subscription, subscr, membership, paddle.net, abo, abonnement, suscripción, assinatura, prenumeration, athletic
     contributie, mitgliedsbeitrag, abbonamento`,
@@ -251,7 +252,7 @@ export const hints: ByCategory = {
     clearpay, affirm, zippay, scalapay, riverty, pets`,
   Health: `
     hospital*, *health, phie, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde`,
-  Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques`,
+  Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques, jegy`,
   Education: `
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
     大学, child, children, childrens, kinder*, kindy, elc, infantil, infanzia, enfance, peuter*, learning, junior

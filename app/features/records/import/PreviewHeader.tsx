@@ -2,6 +2,7 @@ import { formatAmount } from '@va/contract/money'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { lineKey } from '../../../data/import/sheet/cells'
 import type { Sheet as FileSheet } from '../../../data/import/sheet/sheet'
 import { Button } from '../../../ui/Button'
 import { Card } from '../../../ui/Card'
@@ -93,7 +94,7 @@ function StandingPayments({ preview, onEdit }: Pick<Props, 'preview' | 'onEdit'>
         <OptionRows
           label={text}
           options={answers.map(({ kind, ...words }) => ({ ...words, isChosen: kind === chosen, change: kind }))}
-          onChange={(kind) => lines.forEach(({ source }) => onEdit(source.number, { kind }))}
+          onChange={(kind) => lines.forEach(({ source }) => onEdit(lineKey(source), { kind }))}
         />
       </Card>
     )

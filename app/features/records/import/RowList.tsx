@@ -3,7 +3,7 @@ import { moneyKinds, formatAmount } from '@va/contract/money'
 import { useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Preview, PreviewLine, RowEdits } from '../../../data/import/previewImport'
-import { tidy, type SheetRow } from '../../../data/import/sheet/cells'
+import { lineKey, tidy, type SheetRow } from '../../../data/import/sheet/cells'
 import { skipReasons, skipWording, type SkipReason } from '../../../data/import/statement'
 import { directionOf, isMoney, type MoneyKind, type UserRecord } from '../../../data/ledger/userRecord'
 import { Button } from '../../../ui/Button'
@@ -81,7 +81,7 @@ export function RowList({ preview, shown, header, onEdit }: Props): ReactElement
       <LongList
         items={rows}
         header={header}
-        keyOf={({ source }) => String(source.number)}
+        keyOf={({ source }) => String(lineKey(source))}
         draw={(line) =>
           line.record && !line.skip ? (
             <MoneyRow record={line.record} detail={detailOf(line)} onPress={() => open(line)} />
@@ -161,7 +161,7 @@ function RowSheet({
   const { record, source, skip } = line
   function edit(change: RowEdits[number]): void {
     onClose()
-    onEdit(source.number, change)
+    onEdit(lineKey(source), change)
   }
   const kinds = moneyKinds.map((kind) => ({
     label: kindNames[kind].one,
