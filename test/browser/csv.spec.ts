@@ -119,6 +119,7 @@ test('earlier imports are offered for review once, and change only when that is 
   await expectAccessible(page)
   await app.button('Update 6 records').click()
   await expect(page.getByText('Earlier imports updated')).toBeVisible()
+  await expect(page).toHaveURL(/\/records$/)
 
   await page.reload()
   await expect(app.button('Import CSV')).toBeVisible()
