@@ -84,6 +84,11 @@ async function readSeries(db: Db, kind: string, where: SQL, since: number): Prom
 
 const overdueOn = ({ days, slack }: Series, last: Payment): number => last.day + days + slack
 
+/** All payees, in parts, so that one part is searched for series while SQLite reads the next. */
+const payeeRanges = ['', 'c', 'f', 'm', 's'].map((first, i, { [i + 1]: last }) =>
+  last ? sql`payee_key > ${first} AND payee_key <= ${last}` : sql`payee_key > ${first}`,
+)
+
 /** The repeating payments that are still running and whose latest record passes the filter, the dearest first. */
 export async function findRecurring(
   db: Db,
@@ -98,12 +103,10 @@ export async function findRecurring(
   // A narrow filter spares reading most payees. Subscriptions are always read, since `looksAnnual` compares with them.
   const isWanted = sql`payee_key IN (SELECT payee_key FROM records INDEXED BY records_by_date
         WHERE kind = ${kind} AND ${isRecent} AND (category_key = ${subscriptions} OR ${where}))`
-  const recent = await readSeries(
-    db,
-    kind,
-    sql`payee_key <> '' AND ${isRecent} AND ${isNarrow ? isWanted : sql`true`}`,
-    since,
+  const parts = (isNarrow ? [sql`payee_key > '' AND ${isWanted}`] : payeeRanges).map((part) =>
+    readSeries(db, kind, sql`${part} AND ${isRecent}`, since),
   )
+  const recent = (await Promise.all(parts)).flat()
   const theirs = sql`payee_key IN ${among(recent.map(({ payeeKey }) => payeeKey))} AND date <= ${today}`
   const all = await readSeries(db, kind, theirs, since)
 
