@@ -27,16 +27,29 @@ export function useStored<Result>(key: [Topic, ...unknown[]], read: () => Promis
 const isInFront = ({ observers }: Query): boolean =>
   observers.some(({ options }) => (options.meta as Place | undefined)?.isFocused?.() ?? true)
 
-/** Reads again what a write outdated. The database does one thing at a time, so the screen in front goes first. */
-export async function readAgain(client: QueryClient, topic: Topic): Promise<void> {
+/** The database does one thing at a time, so the screen in front goes first, and a list before what stands around it. */
+const turnOf = (query: Query): number => (isInFront(query) ? 0 : 2) + ('getNextPageParam' in query.options ? 0 : 1)
+
+async function readInTurns(client: QueryClient, topic: Topic): Promise<void> {
   // A pin shows a thread's screen or a saved one, and so follows both.
   const isOutdated = ({ queryKey: [own] }: Query): boolean =>
     own === topic || (own === 'pins' && (topic === 'threads' || topic === 'saved'))
   // A first read that is still under way would otherwise be kept, though it began before the write.
   await client.cancelQueries({ predicate: isOutdated })
-  for (const front of [true, false])
-    void client.invalidateQueries({ predicate: (query) => isOutdated(query) && isInFront(query) === front })
+  const [first] = [0, 1, 2, 3].map((turn) =>
+    client.invalidateQueries({ predicate: (query) => isOutdated(query) && turnOf(query) === turn }),
+  )
+  await first
 }
+
+const latestReads = new WeakMap<QueryClient, Promise<void>>()
+
+/** Reads again what a write outdated. */
+export const readAgain = (client: QueryClient, topic: Topic): void =>
+  void latestReads.set(client, readInTurns(client, topic))
+
+/** Settles once the list in front holds the last write, or has failed to read it. */
+export const listIsRead = async (client: QueryClient): Promise<void> => latestReads.get(client)
 
 type Paging<Page, Cursor> = {
   /** With no cursor, it reads the first page. */

@@ -64,11 +64,13 @@ export type BudgetStore = {
 }
 
 export function budgetStore({ read, write, erase }: Database, now: Ports['now']): BudgetStore {
+  let schema: ReturnType<typeof budgetSchema> | undefined
   return {
     list: () => read(listBudgets),
     save: (fields, replacing = '') =>
       write(['records'], async (db) => {
-        const budget = budgetSchema().assert({
+        schema ??= budgetSchema()
+        const budget = schema.assert({
           ...fields,
           category: fields.category.trim(),
           updatedAt: now().toISOString(),

@@ -1,5 +1,5 @@
 import { batchesOf } from '@va/contract/lists'
-import { desc, isNotNull, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import type { Ports } from '../../ports'
 import type { Database } from '../db/database'
 import { countRecords, listRecords, type RecordFilter, type Slice } from '../query/select'
@@ -75,11 +75,9 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
     months: () => read(moneyMonths),
     categories: () => read((db) => knownCategories(db, offered)),
     async currencies() {
-      const { currency, seq } = records
-      const latest = await read((db) =>
-        db.select({ currency }).from(records).where(isNotNull(currency)).orderBy(desc(seq)).limit(offered),
-      )
-      return [...new Set(latest.flatMap((row) => row.currency ?? []))]
+      const latest = sql`SELECT currency, seq FROM records WHERE currency IS NOT NULL ORDER BY seq DESC LIMIT ${offered}`
+      const used = sql`SELECT currency FROM (${latest}) GROUP BY 1 ORDER BY max(seq) DESC`
+      return (await read((db) => db.values<[string]>(used))).flat()
     },
     save: (id, fields) =>
       write(['records'], async (db) => {

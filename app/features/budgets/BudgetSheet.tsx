@@ -53,9 +53,9 @@ export function BudgetSheet({ form, budgets, categories, onChange, onClose }: Pr
   const [hasTried, setHasTried] = useState(false)
   const fitsOneLine = !useIsLargeText()
   const fold = useFold(categories.length, 7)
+  const write = useMutation({ mutationFn: (work: () => Promise<void>) => work(), onSuccess: () => onClose('done') })
   const { fields, errors } = readForm(form, budgets, groupMark)
   const shown = hasTried ? errors : {}
-  const write = useMutation({ mutationFn: (work: () => Promise<void>) => work(), onSuccess: () => onClose('done') })
   const { id } = form
   function save(): void {
     setHasTried(true)

@@ -23,18 +23,24 @@ type Overview = { rows: { budget: Budget; line: MoneyLine }[]; categories: strin
 
 /** Each budget with this month's spending, and what a new one might be for: `first`, everything, or a category. */
 async function readOverview({ database, budgets, records }: Stores, today: string, first: string): Promise<Overview> {
-  const all = new Map((await budgets.list()).map((budget) => [budget.id, budget]))
-  const { totals } = await database.read((db) => runQuery(db, { source: 'spending', budget: true }, today))
+  // Asked for in turn, each would wait behind all that the screens under this one read after a write.
+  const [list, { totals }, used, spent] = await Promise.all([
+    budgets.list(),
+    database.read((db) => runQuery(db, { source: 'spending', budget: true }, today)),
+    records.categories(),
+    records.totals({}),
+  ])
+  const all = new Map(list.map((budget) => [budget.id, budget]))
   const rows = totals.flatMap(({ budget: found, currency }) =>
     (found ? [found.whole, ...found.lines] : []).flatMap((line) => {
       const budget = all.get(budgetId({ category: line.label, currency }))
       return budget ? { budget, line: budgetLine(line, { currency }) } : []
     }),
   )
-  const names = [first, ...(await records.categories()), ...builtInCategories].filter(Boolean)
+  const names = [first, ...used, ...builtInCategories].filter(Boolean)
   const keys = names.map((name) => categoryKey(name))
   const categories = ['', ...names.filter((name, i) => keys.indexOf(categoryKey(name)) === i)]
-  return { rows, categories, currency: (await records.totals({}))[0]?.currency }
+  return { rows, categories, currency: spent[0]?.currency }
 }
 
 export function BudgetsScreen({ route, navigation }: ScreenProps<'Budgets'>): ReactElement {

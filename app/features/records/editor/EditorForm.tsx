@@ -1,6 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
-import { dayOf } from '@va/contract/day'
 import Trash from 'lucide-react-native/icons/trash'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { useForm, useFormState, useWatch, type Resolver } from 'react-hook-form'
@@ -17,7 +16,7 @@ import { isMoney, type RecordFields, type UserRecord } from '../../../data/ledge
 import { moneyKinds } from '@va/contract/money'
 import { formatCount } from '../../../format/numbers'
 import { formatMonth, monthOf } from '../../../format/time'
-import { usePorts, useStores } from '../../../host/context'
+import { usePorts, useStores, useToday } from '../../../host/context'
 import { NoAlertNotice, useAskToAlert } from '../../../host/reminders'
 import { useNavigator } from '../../../host/routes'
 import { Button } from '../../../ui/Button'
@@ -159,9 +158,9 @@ export function EditorForm({
   currencies,
   month,
 }: EditorStart & { month?: string }): ReactElement {
-  const { now, region } = usePorts()
+  const { region } = usePorts()
   const navigator = useNavigator()
-  const today = dayOf(now())
+  const today = useToday()
   const habitsOf = (form: RecordForm): Habits => habitsFor(form, initial, { ...region(), today })
   const read = (form: RecordForm): FormReading => readForm(form, habitsOf(form))
 

@@ -58,6 +58,15 @@ test('a new record is dated in the month in view, as near to today as can be', a
   expect(await dateIn('soon')).toBe('2027-03-27')
 })
 
+test('the currencies on offer start with the last one used', async () => {
+  const { records, ports } = await openRecords()
+  for (const [i, currency] of ['JPY', 'CHF', 'CHF', 'SEK', 'JPY'].entries())
+    await records.save(`lunch-${i}`, typed({ currency }).fields)
+  await records.save('note', { kind: 'note', title: 'Stamps', date: today })
+  const { currencies } = await startEditing({}, records, { ...ports, region: () => ({}) })
+  expect(currencies).toEqual(['JPY', 'SEK', 'CHF', 'EUR', 'USD', 'GBP'])
+})
+
 test('a far-off year is questioned until the user confirms it', () => {
   for (const date of ['0207-03-15', '15/3/0207', '15 March 0207'])
     expect(typed({ date }).errors.date).toContain('Is the year really 207?')

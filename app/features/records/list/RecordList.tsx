@@ -4,6 +4,7 @@ import { formatAmount, toAmount } from '@va/contract/money'
 import { memo, useDeferredValue, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { shallow } from 'zustand/shallow'
 import { useStoredPages } from '../../../data/db/useStored'
 import { summedKinds, type Cursor, type Listing, type RecordPage } from '../../../data/ledger/browsing'
 import type { UserRecord } from '../../../data/ledger/userRecord'
@@ -55,7 +56,16 @@ function linesOf({ records, days }: RecordPage, { filter, today }: Listing): Lin
   return records.map((record) => ({ record, ...(headings[record.date] ??= headingOf(record.date)) }))
 }
 
-type LineProps = Line & ComponentProps<typeof RecordRow> & { opensCard: boolean; closesCard: boolean }
+type PlacedLine = Line & { opensCard: boolean; closesCard: boolean }
+
+const inCards = (lines: Line[]): PlacedLine[] =>
+  lines.map((line, i) => ({
+    ...line,
+    opensCard: line.section !== lines[i - 1]?.section,
+    closesCard: line.section !== lines[i + 1]?.section,
+  }))
+
+type LineProps = PlacedLine & ComponentProps<typeof RecordRow>
 
 /** Each write reads the records afresh, so they are compared by value. */
 const LineView = memo(
@@ -83,7 +93,7 @@ const LineView = memo(
       </View>
     )
   },
-  ({ onSelect, ...before }, { onSelect: next, ...after }) => onSelect === next && isSameJson(before, after),
+  ({ record, ...before }, { record: next, ...after }) => shallow(before, after) && isSameJson(record, next),
 )
 
 const rowsUnderHeader = 7
@@ -100,16 +110,14 @@ export function RecordList({ header, empty, selected, onSelect, ...listing }: Pr
     },
     next: (page) => page.next,
   })
-  const lines = pages?.flatMap((page) => page.lines) ?? []
+  const lines = inCards(pages?.flatMap((page) => page.lines) ?? [])
   const { today } = listing
   // The list holds three screenfuls. Those after the first follow a change of selection once it is painted.
   const selectedBelow = useDeferredValue(selected)
 
-  const renderLine = ({ item, index }: { item: Line; index: number }): ReactElement => (
+  const renderLine = ({ item, index }: { item: PlacedLine; index: number }): ReactElement => (
     <LineView
       {...item}
-      opensCard={item.section !== lines[index - 1]?.section}
-      closesCard={item.section !== lines[index + 1]?.section}
       today={today}
       account={accounts.find(({ id }) => id === item.record.accountId)?.name}
       isSelected={(index < rowsUnderHeader ? selected : selectedBelow)?.has(item.record.id)}
@@ -124,7 +132,7 @@ export function RecordList({ header, empty, selected, onSelect, ...listing }: Pr
       dataKey={pages?.[0]?.of}
       keyExtractor={({ record }) => record.id}
       renderItem={renderLine}
-      // A line also changes with its neighbours and the selection.
+      // A line also changes with its account's name and the selection.
       extraData={renderLine}
       estimatedItemSize={72}
       recycleItems

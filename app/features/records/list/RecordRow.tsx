@@ -3,7 +3,7 @@ import { formatAmount } from '@va/contract/money'
 import { isDoneOn, shownDay } from '@va/contract/plan'
 import { truncate } from '@va/contract/text'
 import Check from 'lucide-react-native/icons/check'
-import type { ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { isMoney, type UserRecord } from '../../../data/ledger/userRecord'
 import { formatMeasure } from '../../../format/measure'
@@ -25,23 +25,12 @@ function natureOf({ kind, direction }: UserRecord, account?: string): string | u
   return isMoney(kind) && kind !== 'spending' ? kinds[kind].name : undefined
 }
 
-type Props = {
-  record: UserRecord
-  today: Day
-  /** The name of its account. */
-  account?: string
-  /** Absent unless rows are being selected. */
-  isSelected?: boolean
-  onSelect?: (id: string) => void
-}
+type Wording = { label: string; detail: string; figure?: string; day: string; isDone: boolean; isGain: boolean }
 
-export function RecordRow({ record, today, account, isSelected, onSelect }: Props): ReactElement {
-  const { id, kind, title, amount, currency, category, body, bank, time } = record
+function wordingOf(record: UserRecord, today: Day, account?: string): Wording {
+  const { kind, title, amount, currency, category, body, bank, time } = record
   const date = shownDay(record, today)
   const isDone = isDoneOn(record, date)
-  const styles = useStyles()
-  const navigator = useNavigator()
-  const scale = useTextScale()
   const day = formatDay(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM y')
   const isGain = kind === 'income' || kind === 'refund'
   const sign = isGain || (kind === 'transfer' && record.direction === 'in') ? '+' : ''
@@ -59,44 +48,73 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
     ].filter(Boolean),
   )
   const detail = truncate([...details].join(' · '), previewCharacters).replace(/\s+/g, ' ')
+  return { label: [title, detail, figure, day].filter(Boolean).join(', '), detail, figure, day, isDone, isGain }
+}
+
+function Words({ record: { kind, title }, wording }: { record: UserRecord; wording: Wording }): ReactElement {
+  const styles = useStyles()
+  const scale = useTextScale()
+  const { detail, figure, isDone, isGain } = wording
+  return (
+    <View style={styles.content}>
+      <View style={[styles.words, { flexBasis: 88 * scale }]}>
+        <Text numberOfLines={2} tone={isDone ? 'muted' : 'text'} style={isDone && styles.struck}>
+          {title}
+        </Text>
+        {detail !== '' && (
+          <Text variant="footnote" tone="muted" numberOfLines={kind === 'spending' ? 1 : 2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {figure && (
+        <Text
+          variant="secondary"
+          strong={kind !== 'transfer'}
+          tabular
+          tone={isGain ? 'success' : kind === 'transfer' ? 'muted' : 'text'}
+        >
+          {figure}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+type Props = {
+  record: UserRecord
+  today: Day
+  /** The name of its account. */
+  account?: string
+  /** Absent unless rows are being selected. */
+  isSelected?: boolean
+  onSelect?: (id: string) => void
+}
+
+export function RecordRow({ record, today, account, isSelected, onSelect }: Props): ReactElement {
+  const styles = useStyles()
+  const navigator = useNavigator()
+  const scale = useTextScale()
+  const { id, kind, category, bank } = record
+  // Kept, so that selecting leaves the words as they are drawn.
+  const wording = useMemo(() => wordingOf(record, today, account), [record, today, account])
   const select = onSelect && ((): void => onSelect(id))
   return (
     <Press
-      label={[title, detail, figure, day].filter(Boolean).join(', ')}
+      label={wording.label}
       style={styles.row}
       onPress={() => navigator.navigate('RecordEditor', { id })}
       onLongPress={select}
       {...(isSelected !== undefined && { role: 'checkbox', 'aria-checked': isSelected, onPress: select })}
     >
-      <View style={styles.content}>
-        <View style={[styles.words, { flexBasis: 88 * scale }]}>
-          <Text numberOfLines={2} tone={isDone ? 'muted' : 'text'} style={isDone && styles.struck}>
-            {title}
-          </Text>
-          {detail !== '' && (
-            <Text variant="footnote" tone="muted" numberOfLines={kind === 'spending' ? 1 : 2}>
-              {detail}
-            </Text>
-          )}
-        </View>
-        {figure && (
-          <Text
-            variant="secondary"
-            strong={kind !== 'transfer'}
-            tabular
-            tone={isGain ? 'success' : kind === 'transfer' ? 'muted' : 'text'}
-          >
-            {figure}
-          </Text>
-        )}
-      </View>
+      <Words record={record} wording={wording} />
       <View style={[styles.lead, !isMoney(kind) && { minWidth: emblemSize * scale }]}>
         {isSelected !== undefined ? (
           <Tick isOn={isSelected} />
         ) : isMoney(kind) ? (
           <EmblemIcon of={emblemFor(kind, category)} isHollow={bank?.isPending} />
         ) : (
-          day.split(' ').map((part, i) => (
+          wording.day.split(' ').map((part, i) => (
             <Text key={i} variant={i === 0 ? 'headline' : 'axis'} tone={i === 0 ? 'text' : 'muted'} tabular>
               {part}
             </Text>

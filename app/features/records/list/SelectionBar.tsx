@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query'
 import { limits } from '@va/contract/limits'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Store from 'lucide-react-native/icons/store'
@@ -5,6 +6,7 @@ import Tag from 'lucide-react-native/icons/tag'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { listIsRead } from '../../../data/db/useStored'
 import type { RecordEdit } from '../../../data/ledger/recordStore'
 import { moneyKinds } from '@va/contract/money'
 import { formatCount } from '../../../format/numbers'
@@ -35,17 +37,24 @@ type Props = { selected: ReadonlySet<string>; isMoney: boolean; onDone: () => vo
 export function SelectionBar({ selected, isMoney, onDone }: Props): ReactElement {
   const styles = useStyles()
   const { records } = useStores()
+  const queries = useQueryClient()
   const [field, setField] = useState<keyof RecordEdit>()
   const changing = useChange(onDone)
   const disabled = selected.size === 0 || changing.isPending
   const many = formatCount(selected.size, 'record')
   const sheet = { changing, onClose: () => setField(undefined) }
 
+  // Selecting ends once the list has the change, so that no row is first drawn again as it was.
   const edit = (fields: RecordEdit): void =>
-    changing.mutate(async () => offerUndo(`${many} changed`, (await records.edit([...selected], fields)).undo))
+    changing.mutate(async () => {
+      const { undo } = await records.edit([...selected], fields)
+      await listIsRead(queries)
+      offerUndo(`${many} changed`, undo)
+    })
   const remove = (): void =>
     changing.mutate(async () => {
       const removed = await records.remove([...selected])
+      await listIsRead(queries)
       if (removed) offerUndo(`${formatCount(removed.count, 'record')} deleted`, removed.undo)
     })
 
