@@ -2,7 +2,7 @@ const platformFiles = '**/*.{web,native}.{ts,tsx}'
 
 export default {
   workspaces: {
-    '.': { entry: ['bench/records/page/*.{js,ts}', 'bench/kit/timeWork.ts'] },
+    '.': { entry: ['bench/records/page/*.{js,ts}', 'bench/jitless/time*.ts'] },
     app: { entry: ['main.tsx', platformFiles] },
     relay: { entry: ['main.ts', 'check/main.ts'] },
     dev: { entry: ['main.tsx', platformFiles] },
