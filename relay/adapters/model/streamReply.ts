@@ -86,14 +86,18 @@ function post({ url, apiKey, headers: own, body }: ModelCall, signal: AbortSigna
 
 /** Between these shares of its time at work, a relay lets text wait longer and longer. */
 const busy = { from: 0.4, to: 0.75, longestWaitMs: 300, sampleMs: 250 }
+/** About ten streams' worth in a sample. With fewer, the relay is busy with something else, such as a large upload. */
+const fewestTokens = 200
+let tokens = 0
 let load = { at: -Infinity, waitMs: 0, usage: performance.eventLoopUtilization() }
 
 function waitAtThisLoad(): number {
   const at = performance.now()
+  tokens++
   if (at - load.at < busy.sampleMs) return load.waitMs
   const usage = performance.eventLoopUtilization()
-  // Whatever filled a long gap between tokens, it was not streaming.
-  const share = at - load.at > 4 * busy.sampleMs ? 0 : performance.eventLoopUtilization(usage, load.usage).utilization
+  const share = tokens < fewestTokens ? 0 : performance.eventLoopUtilization(usage, load.usage).utilization
+  tokens = 0
   const excess = Math.min(1, Math.max(0, share - busy.from) / (busy.to - busy.from))
   load = { at, usage, waitMs: Math.round(excess * busy.longestWaitMs) }
   return load.waitMs
@@ -154,8 +158,9 @@ export const readReply = (
         passOn()
         return fail(error)
       }
-      if (reply || mayClose || (!gathering && waitMs() === 0)) passOn()
-      else gathering ??= setTimeout(passOn, waitMs())
+      const wait = waitMs()
+      if (reply || mayClose || (!gathering && wait === 0)) passOn()
+      else gathering ??= setTimeout(passOn, wait)
       // A response that is read to its end leaves its connection open for the next call.
       if (reply ?? whole?.()) lingering ??= setTimeout(hangUp, lingerMs)
       if (reply) resolve(reply)
