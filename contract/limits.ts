@@ -42,3 +42,6 @@ export const limits = {
   rows: 5000,
   columns: 40,
 } as const
+
+/** How many days of a forecast show where none are named. */
+export const usualDays = 7

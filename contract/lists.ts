@@ -37,3 +37,9 @@ export function levelFor(sizes: number[], room: number): number {
   }
   return Infinity
 }
+
+type Point = { lead: string; detail?: string; mark?: string }
+
+/** The items of a list component, which keeps `points` only where some have more than a lead. */
+export const pointsOf = ({ points, items }: { points?: Point[]; items: string[] }): Point[] =>
+  points ?? items.map((lead) => ({ lead }))

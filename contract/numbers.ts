@@ -57,3 +57,7 @@ export function roundResult(value: number, unit = ''): number {
 
 export const formatResult = (value: number, unit = ''): string =>
   Number.isFinite(value) ? formatValue(roundResult(value, unit), { unit }) : '–'
+
+/** A chart point's value in each series, with NaN for a gap. */
+export const valuesOf = ({ value, values }: { value?: number; values?: (number | null)[] }): number[] =>
+  (values ?? [value]).map((each) => each ?? NaN)

@@ -25,12 +25,6 @@ export type Working = typeof Working.infer
 export type WorkingStep = typeof Step.infer
 export type Source = typeof Source.infer
 
-/** A screen that was edited rests on the sources of each of its versions. */
-export function withSources(working: Working | null, more: Source[] = []): Working | null {
-  const byUrl = new Map([...(working?.sources ?? []), ...more].map((source) => [source.url, source]))
-  return more.length > 0 ? { ...working, sources: [...byUrl.values()] } : working
-}
-
 /** Says which part of each file and page was read, where that is not all of it. */
 export function gapsIn({ files = [], steps = [] }: Working): string {
   const pages = steps.flatMap((step) => (step.tool === 'read_page' ? { ...step, name: step.title ?? step.url } : []))

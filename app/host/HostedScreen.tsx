@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { dayOf } from '@va/contract/day'
 import { creditUrl, PictureCredit } from '@va/contract/pictures'
-import { queryOf } from '@va/contract/query/query'
+import { queryOf } from '@va/contract/query/meaning'
 import type { Results } from '@va/contract/screen/results'
 import type { ScreenSpec } from '@va/contract/screen/spec'
 import type { ScreenState } from '@va/contract/screen/stored'

@@ -1,7 +1,8 @@
 import type { ComponentType } from '@va/contract/kit'
 import { isProposal } from '@va/contract/kit/button'
 import { withoutMarkup } from '@va/contract/markup/component'
-import { withResult, type Result, type Results } from '@va/contract/screen/results'
+import type { Result, Results } from '@va/contract/screen/results'
+import { withResult } from '@va/contract/screen/stored'
 import type { ScreenSpec, KitComponent } from '@va/contract/screen/spec'
 import {
   createElement,

@@ -2,7 +2,7 @@ import { type } from 'arktype'
 import { parseFormula } from '../formula'
 import { isFields, mapItems, omit } from '../json'
 import { limits } from '../limits'
-import { formatValue } from '../numbers'
+import { formatValue, valuesOf } from '../numbers'
 import { filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
@@ -41,9 +41,6 @@ const Props = type({
   )
   return spending !== undefined || (isWhole && series.flatMap(valuesOf).some(Number.isFinite))
 })
-
-/** A point's value in each series, with NaN for a gap. */
-export const valuesOf = ({ value, values }: ChartPoint): number[] => (values ?? [value]).map((each) => each ?? NaN)
 
 /** Leaves out the keys that mean nothing to this sort of chart, so that they cannot cost it. */
 function withoutIdleKeys(written: unknown): unknown {

@@ -1,5 +1,6 @@
 import { type } from 'arktype'
 import { mapItems, omit, type Fields } from '../json'
+import { pointsOf } from '../lists'
 import { ItemSubjects } from '../pictures'
 import { periodOf, shortenPeriod, withoutPeriod } from '../query/period'
 import { RecordsQuery } from '../query/query'
@@ -32,8 +33,6 @@ const Given = type({
 type List = typeof Given.infer
 
 const hasNumbers = (shape: unknown): boolean => shape === 'steps' || shape === 'ranked'
-
-export const pointsOf = ({ points, items }: List): Point[] => points ?? items.map((lead) => ({ lead }))
 
 /** The number that the item in this place shows, if the list is numbered. */
 export const numberAt = ({ as, ordered, start = 1 }: List, index: number): number | undefined =>

@@ -20,9 +20,6 @@ const ForecastDay = type({
 }).narrow(({ lowC, highC }) => lowC <= highC)
 export type ForecastDay = typeof ForecastDay.infer
 
-/** How many days show where none are named. */
-export const usualDays = 7
-
 export const ForecastRequest = type({ place: '0 < string <= 200', locale: '0 < string <= 64' })
 export const FreshForecast = type({ place: 'string', days: ForecastDay.array() })
 export type FreshForecast = typeof FreshForecast.infer

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { mutationsOf, propertyRuns } from '../../test/support/propertyRuns'
-import { withResult } from '../screen/results'
+import { withResult } from '../screen/stored'
 import { componentToText, parseComponent } from '../screen/spec'
 import { parseBlocks } from './blocks'
 import { parseInline, replaceCitations } from './inline'

@@ -89,9 +89,3 @@ export const Tracked = type({
   },
 })
 export type Tracked = typeof Tracked.infer
-
-const inYear = { day: 365, week: 52, month: 12, record: 1 }
-
-/** What repeating payments come to in a year, or in the unit that was asked for. */
-export const costOf = (payments: Repeating[], per?: SpendingQuery['per']): number =>
-  payments.reduce((sum, { yearly }) => sum + yearly, 0) / (per ? inYear[per] : 1)

@@ -107,33 +107,12 @@ export type Query = SpendingQuery &
   Pick<MeasurementsQuery, 'show'> & { source: 'spending' | 'plans' | 'notes' | 'measurements' | 'calendar' }
 
 /** How the wire and a stored screen hold a query. */
-type QueryProps = {
+export type QueryProps = {
   spending?: SpendingQuery
   records?: RecordsQuery
   measurements?: MeasurementsQuery
   calendar?: Period
 }
-
-/** The query of a component that names the user's data. */
-export function queryOf({ props }: { props: object }): Query | undefined {
-  const { spending, records, measurements, calendar }: QueryProps = props
-  if (spending) return { source: 'spending', ...spending }
-  if (measurements) {
-    // A tracker's name is its category, so one that the user picks in its place applies in the same way.
-    const { name, ...terms } = measurements
-    return { source: 'measurements', category: name, ...terms }
-  }
-  if (!records) return calendar && { source: 'calendar', ...calendar }
-  const { kind, ...terms } = records
-  return { source: `${kind}s`, ...terms }
-}
-
-/** Such groups have no order of their own, as days and months do. */
-export const isByName = (by?: string): boolean => by === 'category' || by === 'payee' || by === 'account'
-
-/** With other groups, a comparison or an average of records, `recurring` only narrows the records that are summed. */
-export const listsRecurring = ({ recurring, by = 'payee', split, vs, per }: SpendingQuery): boolean =>
-  recurring === true && by === 'payee' && !split && !vs && per !== 'record'
 
 /** In the shorthand, `spending` is the period and the rest of the query sits flat beside it. */
 export function expandSpending(written: Fields): Fields {

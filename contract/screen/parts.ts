@@ -1,7 +1,7 @@
 import { drawingLimits } from '../drawing/shape'
 import type { ComponentType, PropsOf } from '../kit'
 import { sidesOf } from '../kit/comparison'
-import { pointsOf } from '../kit/list'
+import { pointsOf } from '../lists'
 import type { KitComponent } from './spec'
 
 /** How a type is shown while it is being written. A part is a component that holds only the items that are new. */

@@ -1,7 +1,6 @@
 import { type } from 'arktype'
 import { Day } from '../schemas'
 import { AgendaItem } from '../kit/agenda'
-import { withoutMarkup } from '../markup/component'
 import { EachKey } from '../query/query'
 import { Coverage, type KitComponent } from './spec'
 
@@ -42,25 +41,6 @@ export type Result = typeof Result.infer
 
 /** By component id. A component with no query has none. */
 export type Results = Record<string, Result>
-
-/** What to draw for a component: itself with each part's values. Further currencies keep their state under `id:CODE`. */
-export function withResult(component: KitComponent, result?: Result): KitComponent[] {
-  if (!result) return [component]
-  // The model's title named what was not found, and would mislabel the chosen category's figures.
-  const named = result.category ? { title: result.category } : {}
-  const literal = withoutMarkup(component)
-  return result.parts.map(({ values, coverage }, i) => {
-    const id = i === 0 ? component.id : `${component.id}:${coverage.currency ?? i}`
-    return {
-      // The user's own words are always literal.
-      ...literal,
-      id,
-      props: { ...literal.props, ...values, ...named },
-      origin: result.origin,
-      coverage,
-    } as KitComponent
-  })
-}
 
 /** The reverse of `withResult`: the result in a filled component and its copies for further currencies. */
 export const resultIn = (filled: KitComponent[], at: string): Result => ({

@@ -1,6 +1,6 @@
 import { isFields, isSameJson, omit, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType } from '../kit'
-import { queryOf } from '../query/query'
+import { queryOf } from '../query/meaning'
 import { growthOf } from './parts'
 import { parseComponent, unfilled, type KitComponent, type ParsedComponent, type ScreenSpec } from './spec'
 

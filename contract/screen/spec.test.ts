@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { writtenScreen } from '../../test/support/writtenScreen'
 import { componentTypes, definitionOf } from '../kit'
-import { queryOf } from '../query/query'
+import { queryOf } from '../query/meaning'
 import { expandComponent, shortenComponent } from './shorthand'
 import { parseComponent, unfilled } from './spec'
 import { buttonLabels } from './stored'

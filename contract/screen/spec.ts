@@ -9,7 +9,8 @@ import { CitedSource } from '../markup/plainText'
 import { Typeset } from '../markup/typeset'
 import { Picture } from '../pictures'
 import { Budgeted, Conversion, Money, Recurring, Tracked } from '../query/findings'
-import { expandSpending, queryOf } from '../query/query'
+import { expandSpending } from '../query/query'
+import { queryOf } from '../query/meaning'
 import { lacksNames } from './curves'
 
 const Origin = type("'records' | 'calendar' | 'code' | 'forecast' | 'films'")

@@ -1,5 +1,6 @@
 import { withoutMarkup } from '../markup/component'
-import { withResult, type Results } from './results'
+import type { Source, Working } from '../working'
+import type { Result, Results } from './results'
 import type { KitComponent, ScreenSpec } from './spec'
 
 /** What the user did to a screen (ticks, servings, sort order, inputs), by component id. */
@@ -7,6 +8,25 @@ export type ScreenState = Record<string, unknown>
 
 /** A screen is three things: what the model wrote, what its queries gave, and what the user did. */
 export type StoredScreen = { screen: ScreenSpec; results: Results; viewState: ScreenState }
+
+/** What to draw for a component: itself with each part's values. Further currencies keep their state under `id:CODE`. */
+export function withResult(component: KitComponent, result?: Result): KitComponent[] {
+  if (!result) return [component]
+  // The model's title named what was not found, and would mislabel the chosen category's figures.
+  const named = result.category ? { title: result.category } : {}
+  const literal = withoutMarkup(component)
+  return result.parts.map(({ values, coverage }, i) => {
+    const id = i === 0 ? component.id : `${component.id}:${coverage.currency ?? i}`
+    return {
+      // The user's own words are always literal.
+      ...literal,
+      id,
+      props: { ...literal.props, ...values, ...named },
+      origin: result.origin,
+      coverage,
+    } as KitComponent
+  })
+}
 
 /** The components as they are drawn. */
 export const withResults = ({ components }: ScreenSpec, results: Results): KitComponent[] =>
@@ -35,3 +55,9 @@ export const buttonLabels = ({ components }: ScreenSpec): string[] =>
     const { type, props } = withoutMarkup(each)
     return type === 'button' ? (props.choices ?? props.label) : []
   })
+
+/** A screen that was edited rests on the sources of each of its versions. */
+export function withSources(working: Working | null, more: Source[] = []): Working | null {
+  const byUrl = new Map([...(working?.sources ?? []), ...more].map((source) => [source.url, source]))
+  return more.length > 0 ? { ...working, sources: [...byUrl.values()] } : working
+}

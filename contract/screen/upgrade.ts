@@ -1,6 +1,6 @@
 import { isFields, type Fields } from '../json'
 import { fromHundredths } from '../money'
-import { queryOf } from '../query/query'
+import { queryOf } from '../query/meaning'
 import { resultIn, type Results } from './results'
 import { unfilled, type KitComponent, type ScreenSpec } from './spec'
 import { itemKeys, labelKeys, type ScreenState, type StoredScreen } from './stored'

@@ -3,7 +3,7 @@ import { calendarWindow, formatDay } from '@va/contract/day'
 import type { Fields } from '@va/contract/json'
 import { unlessEmpty } from '@va/contract/kit/fields'
 import { limits } from '@va/contract/limits'
-import { queryOf } from '@va/contract/query/query'
+import { queryOf } from '@va/contract/query/meaning'
 import { cutToFit } from '@va/contract/screen/cutToFit'
 import { asWritten, computedKey } from '@va/contract/screen/shorthand'
 import {

@@ -1,4 +1,4 @@
-import { withResult } from '@va/contract/screen/results'
+import { withResult } from '@va/contract/screen/stored'
 import { expandComponent } from '@va/contract/screen/shorthand'
 import { parseComponent } from '@va/contract/screen/spec'
 import { randomUUID } from 'node:crypto'

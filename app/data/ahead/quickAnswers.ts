@@ -1,5 +1,6 @@
 import { calendarWindow, dayOf } from '@va/contract/day'
-import { queryOf, type Query } from '@va/contract/query/query'
+import type { Query } from '@va/contract/query/query'
+import { queryOf } from '@va/contract/query/meaning'
 import { alternativesOf } from '@va/contract/text'
 import { parseWritten } from '@va/contract/screen/shorthand'
 import type { ScreenSpec } from '@va/contract/screen/spec'

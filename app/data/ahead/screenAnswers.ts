@@ -1,7 +1,7 @@
 import { dayOf, formatDay } from '@va/contract/day'
 import { omit, type Fields } from '@va/contract/json'
 import { shortenPeriod } from '@va/contract/query/period'
-import { queryOf } from '@va/contract/query/query'
+import { queryOf } from '@va/contract/query/meaning'
 import { asWritten } from '@va/contract/screen/shorthand'
 import { componentToText, parseScreen, type KitComponent } from '@va/contract/screen/spec'
 import { desc, eq, sql } from 'drizzle-orm'

@@ -5,7 +5,7 @@ import { carryState, joinState, pairItems } from '@va/contract/screen/edit/carry
 import { parseScreen } from '@va/contract/screen/spec'
 import type { ScreenState } from '@va/contract/screen/stored'
 import { truncate } from '@va/contract/text'
-import { withSources } from '@va/contract/working'
+import { withSources } from '@va/contract/screen/stored'
 import { eq, getTableColumns, inArray } from 'drizzle-orm'
 import type { Db } from '../db/database'
 import { posterPrefix, readSaved, type SavedScreen } from '../screens/savedStore'

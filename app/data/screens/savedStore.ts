@@ -1,6 +1,7 @@
 import { creditUrl } from '@va/contract/pictures'
 import type { ScreenSpec } from '@va/contract/screen/spec'
-import { withSources, type Source } from '@va/contract/working'
+import type { Source } from '@va/contract/working'
+import { withSources } from '@va/contract/screen/stored'
 import { Mutex } from 'async-mutex'
 import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm'
 import type { Files, Ports } from '../../ports'

@@ -46,6 +46,10 @@ export const screenColumns = {
   changes: screens.changes,
 }
 
+/** Tells one version of a screen from the others. */
+export const versionName = (id: string, { changes }: { changes: Change[] }): string =>
+  `${id}:${changes.at(-1)?.id ?? ''}`
+
 /** Stores each screen whole, over any that has its id. */
 export async function putScreens(db: Db, rows: (typeof screens.$inferSelect)[]): Promise<void> {
   await db

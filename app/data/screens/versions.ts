@@ -25,10 +25,6 @@ export type Change = typeof Change.infer
 /** A screen at its newest, and the changes that led there, oldest first. */
 export type LivingScreen = StoredScreen & { changes: Change[] }
 
-/** Tells one version of a screen from the others. */
-export const versionName = (id: string, { changes }: Pick<LivingScreen, 'changes'>): string =>
-  `${id}:${changes.at(-1)?.id ?? ''}`
-
 export const changedAt = ({ changes }: Pick<LivingScreen, 'changes'>): string => changes.at(-1)?.at ?? ''
 
 export type NewVersion = Pick<Change, 'id' | 'at' | 'note' | 'isByHand' | 'lineage'> & {

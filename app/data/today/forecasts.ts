@@ -1,5 +1,6 @@
 import { dayNumber, shiftDay, type Day } from '@va/contract/day'
-import { FreshForecast, usualDays } from '@va/contract/kit/weather'
+import { FreshForecast } from '@va/contract/kit/weather'
+import { usualDays } from '@va/contract/limits'
 import type { KitComponent, ScreenSpec } from '@va/contract/screen/spec'
 import { type } from 'arktype'
 import type { AskSources } from '../account/openStores'

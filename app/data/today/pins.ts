@@ -1,9 +1,10 @@
-import { isSameJson } from '@va/contract/json'
+import { isFields, isSameJson } from '@va/contract/json'
 import { isProposal } from '@va/contract/kit/button'
 import type { ForecastDay } from '@va/contract/kit/weather'
 import type { Results } from '@va/contract/screen/results'
-import { parseScreen } from '@va/contract/screen/spec'
-import { withSources, type Working } from '@va/contract/working'
+import { parseScreen, type ScreenSpec } from '@va/contract/screen/spec'
+import type { Working } from '@va/contract/working'
+import { withSources } from '@va/contract/screen/stored'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Ports } from '../../ports'
@@ -45,7 +46,12 @@ const firstAskedAt = sql<string | null>`(SELECT created_at FROM turns AS first W
 const holder = sql`(SELECT max(position) FROM turns AS version
   WHERE version.thread_id = pins.thread_id AND ifnull(version.edit ->> 'of', version.id) = pins.id)`
 
-async function pinnedAnswers(db: Db, where?: SQL): Promise<PinnedScreen[]> {
+type ScreenReader = (stored: ScreenSpec | null) => ScreenSpec | undefined
+
+const asStored: ScreenReader = (stored) =>
+  isFields(stored) && typeof stored.title === 'string' && Array.isArray(stored.components) ? stored : undefined
+
+async function pinnedAnswers(db: Db, readScreen: ScreenReader, where?: SQL): Promise<PinnedScreen[]> {
   const { id: ownerId, question, edit, reads, working } = turns
   const writtenAt = sql<string>`ifnull(${firstAskedAt}, turns.created_at)`
   const rows = await db
@@ -56,7 +62,7 @@ async function pinnedAnswers(db: Db, where?: SQL): Promise<PinnedScreen[]> {
     .innerJoin(screens, eq(screens.id, ownerId))
     .where(and(eq(threads.id, pins.threadId), eq(turns.position, holder), where))
   return rows.flatMap(({ pin, question, edit, working, ...row }) => {
-    const screen = parseScreen(row.screen)
+    const screen = readScreen(row.screen)
     if (!screen) return []
     const title = screen.title.trim() || (edit?.question ?? question).trim().slice(0, 200) || 'Photo'
     return { ...pin, ...row, screen, title, working: withSources(working, edit?.sources) }
@@ -76,8 +82,8 @@ async function pinnedCopies(db: Db): Promise<PinnedScreen[]> {
 }
 
 /** In the order they were pinned. One whose screen is deleted is left out, and comes back with that deletion's Undo. */
-export async function listPins(db: Db): Promise<PinnedScreen[]> {
-  const all = [...(await pinnedAnswers(db)), ...(await pinnedCopies(db))]
+export async function listPins(db: Db, readScreen: ScreenReader = parseScreen): Promise<PinnedScreen[]> {
+  const all = [...(await pinnedAnswers(db, readScreen)), ...(await pinnedCopies(db))]
   return all.sort((a, b) => a.pinnedAt.localeCompare(b.pinnedAt))
 }
 
@@ -98,7 +104,7 @@ export async function savePinnedAnswers(
   { newId, now }: Pick<Ports, 'newId' | 'now'>,
   where?: SQL,
 ): Promise<void> {
-  for (const pinned of await pinnedAnswers(db, where)) {
+  for (const pinned of await pinnedAnswers(db, parseScreen, where)) {
     const turnId = (await needsOwnCopy(db, pinned)) ? newId() : pinned.id
     const copy = { ...pinned, id: newId(), turnId, savedAt: now().toISOString(), posters: {} }
     const added = await db.insert(savedScreens).values(copy).onConflictDoNothing().returning({ id: savedScreens.id })
@@ -116,6 +122,7 @@ export async function mergePins(db: Db, list: Omit<Pin, 'shown' | 'forecasts'>[]
 }
 
 export type PinStore = {
+  /** Their components are as stored, since Home is drawn before it has built the schemas that check them. */
   list: () => Promise<PinnedScreen[]>
   has: (target: PinTarget) => Promise<boolean>
   /** A screen has one pin, on the answer or on its saved copy. */
@@ -127,7 +134,7 @@ export type PinStore = {
 
 export function pinStore({ read, write, erase }: Database, now: Ports['now']): PinStore {
   return {
-    list: () => read(listPins),
+    list: () => read((db) => listPins(db, asStored)),
     has: async ({ id, threadId }) =>
       (await read((db) => db.$count(pins, sql`id = ${id} AND thread_id IS ${threadId}`))) > 0,
     pin: (target) =>

@@ -1,5 +1,5 @@
 import type { PropsOf } from '@va/contract/kit'
-import { isByName } from '@va/contract/query/query'
+import { isByName } from '@va/contract/query/meaning'
 import { figuresOf, type Chart } from './readChart'
 
 /** `columns` each carry their value; a `histogram` has too many for that, and has an axis instead. */

@@ -1,8 +1,7 @@
-import { listLines, numberAt, pointsOf, pointToText, type Point } from '@va/contract/kit/list'
-import { toggled } from '@va/contract/lists'
+import { listLines, numberAt, pointToText, type Point } from '@va/contract/kit/list'
+import { pointsOf } from '@va/contract/lists'
 import { itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
-import { type } from 'arktype'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { directionOf, useContentWidth } from '../../ui/layout'
@@ -18,10 +17,9 @@ import { RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { RecordsGap } from '../results/RecordsGap'
-import { readViewState, useViewState } from '../viewState'
+import { readViewState } from '../viewState'
 import { Points } from './Points'
-
-const State = type({ 'ticked?': 'string[]' })
+import { Ticks, useTicks } from './ticks'
 
 /** Whoever asks for a hundred ideas wants to see them, and nothing that must be ticked is hidden. */
 const mostUnfolded = 500
@@ -43,16 +41,6 @@ export function ListView(view: ViewProps<'list'>): ReactElement {
 }
 
 ListView.drawsMarkup = true
-
-/** The ticked items of a checklist, by their `itemKeys`. */
-export function useTicks(host: Host, id: string): [ticked: Set<string>, toggle: (name: string) => void] {
-  const [state, change] = useViewState(host, id, State)
-  const toggle = (name: string): void => {
-    host.haptic('select')
-    change({ ticked: toggled(readViewState(host, id, State).ticked, name) })
-  }
-  return [new Set(state.ticked), toggle]
-}
 
 /** A box, and the gaps on either side of an item's words. */
 const besideWords = 40
@@ -135,7 +123,7 @@ const ChecklistRow = memo(function ChecklistRow({
 })
 
 ListView.toText = ({ id, props, coverage, host }: Shown<'list'>): string => {
-  const ticked = new Set(props.as ? [] : readViewState(host, id, State).ticked)
+  const ticked = new Set(props.as ? [] : readViewState(host, id, Ticks).ticked)
   const names = itemKeys(pointsOf(props).map(({ lead }) => lead))
   function isTicked(i: number): boolean | undefined {
     const plan = coverage?.plans?.[i]

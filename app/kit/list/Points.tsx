@@ -1,5 +1,6 @@
 import type { PropsOf } from '@va/contract/kit'
-import { numberAt, pointsOf, type ListShape, type Point } from '@va/contract/kit/list'
+import { numberAt, type ListShape, type Point } from '@va/contract/kit/list'
+import { pointsOf } from '@va/contract/lists'
 import { subjectOfItem } from '@va/contract/pictures'
 import type { KitComponent } from '@va/contract/screen/spec'
 import { memo, use, type ReactElement } from 'react'

@@ -1,4 +1,4 @@
-import { costOf } from '@va/contract/query/findings'
+import { costOf } from '@va/contract/query/meaning'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import { joinLines } from '@va/contract/text'

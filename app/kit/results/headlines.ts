@@ -1,6 +1,7 @@
 import { shiftDay } from '@va/contract/day'
 import { formatAmount, roundAmount, toAmount } from '@va/contract/money'
-import { costOf, type BudgetLine } from '@va/contract/query/findings'
+import type { BudgetLine } from '@va/contract/query/findings'
+import { costOf } from '@va/contract/query/meaning'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import { formatCount } from '../../format/numbers'

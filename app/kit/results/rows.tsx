@@ -1,5 +1,6 @@
 import { formatDay } from '@va/contract/day'
-import { costOf, type BudgetLine, type Repeating } from '@va/contract/query/findings'
+import type { BudgetLine, Repeating } from '@va/contract/query/findings'
+import { costOf } from '@va/contract/query/meaning'
 import type { SpendingQuery } from '@va/contract/query/query'
 import type { Coverage } from '@va/contract/screen/spec'
 import type { ReactElement } from 'react'

@@ -1,6 +1,6 @@
 import { clientCan, type AskRequest } from '@va/contract/ask'
 import { omit, type Fields } from '@va/contract/json'
-import { usualDays } from '@va/contract/kit/weather'
+import { usualDays } from '@va/contract/limits'
 import { ItemSubjects } from '@va/contract/pictures'
 import { daysOf } from '@va/contract/query/period'
 import { forAnyApp, withDates } from '@va/contract/query/query'

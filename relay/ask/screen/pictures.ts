@@ -1,6 +1,6 @@
 import { clientCan, type AskRequest } from '@va/contract/ask'
 import { omit } from '@va/contract/json'
-import { pointsOf } from '@va/contract/kit/list'
+import { pointsOf } from '@va/contract/lists'
 import { isPhotoKey, photoSubjects } from '@va/contract/photos'
 import { subjectOfItem, type Picture } from '@va/contract/pictures'
 import type { KitComponent } from '@va/contract/screen/spec'

@@ -1,5 +1,5 @@
 import { dayOf } from '@va/contract/day'
-import { withSources } from '@va/contract/working'
+import { withSources } from '@va/contract/screen/stored'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'

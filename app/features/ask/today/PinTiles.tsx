@@ -1,11 +1,10 @@
 import { dayOf, formatDay } from '@va/contract/day'
 import type { ComponentType } from '@va/contract/kit'
-import { pointsOf } from '@va/contract/kit/list'
+import { pointsOf } from '@va/contract/lists'
 import { withoutMarkup } from '@va/contract/markup/component'
-import { isByName, queryOf } from '@va/contract/query/query'
-import { withResult } from '@va/contract/screen/results'
+import { isByName, queryOf } from '@va/contract/query/meaning'
 import type { KitComponent } from '@va/contract/screen/spec'
-import { buttonLabels, itemKeys } from '@va/contract/screen/stored'
+import { withResult, buttonLabels, itemKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import Flame from 'lucide-react-native/icons/flame'
 import Wallet from 'lucide-react-native/icons/wallet'
@@ -21,7 +20,7 @@ import { useNavigator } from '../../../host/routes'
 import { formatShare, largestOf, readChart } from '../../../kit/chart/readChart'
 import { glyphOf } from '../../../kit/glyphOf'
 import type { Host } from '../../../kit/host'
-import { useTicks } from '../../../kit/list/ListView'
+import { useTicks } from '../../../kit/list/ticks'
 import { hasFindings, readFindings } from '../../../kit/results/FindingsView'
 import { moneyIn, remarksOn } from '../../../kit/results/headlines'
 import { Meter } from '../../../kit/results/rows'
@@ -36,7 +35,7 @@ import { Icon, type Glyph } from '../../../ui/Icon'
 import { useColors } from '../../../ui/theme'
 import { TickRow } from '../../../ui/TickRow'
 import { Shares, Spark, Tile } from './Tile'
-import { useCurrent } from './usePinned'
+import { useChecked, useCurrent } from './usePinned'
 
 const mostTiles = 4
 const mostItems = 4
@@ -54,11 +53,23 @@ function tellingParts(components: KitComponent[]): KitComponent[] {
 
 const symbolOf = (glyph: Glyph): ReactElement => <Icon of={glyph} tone="accent" size={18} />
 
-export function PinTiles({ pin, shownAt }: { pin: PinnedScreen; shownAt?: number }): ReactElement[] {
+type PinProps = { pin: PinnedScreen; shownAt?: number }
+
+/** A pin is drawn as it is stored, and checked once Home is in sight. One that cannot be drawn keeps its title. */
+export function PinTiles({ pin: stored, shownAt }: PinProps): ReactElement {
   const navigator = useNavigator()
+  const pin = useChecked(stored, shownAt !== undefined)
+  const onOpen = (): void => navigator.navigate('Pinned', { id: pin.id })
+  return (
+    <ErrorBoundary resetKeys={[pin.screen]} fallback={<Tile title={pin.title} symbol={null} onOpen={onOpen} />}>
+      <Tiles {...{ pin, shownAt, onOpen }} />
+    </ErrorBoundary>
+  )
+}
+
+function Tiles({ pin, shownAt, onOpen }: PinProps & { onOpen: () => void }): ReactElement[] {
   const { screen, results, isBehind, forecastAge, choose } = useCurrent(pin, shownAt)
   const viewState = useStoredViewState(pin.ownerId, pin.viewState)
-  const onOpen = (): void => navigator.navigate('Pinned', { id: pin.id })
   const host = useHost({ id: pin.id, screen, results, viewState, onAsk: onOpen, onDraft: onOpen, onResolve: choose })
 
   function tileOf([first, ...others]: KitComponent[]): ReactElement | undefined {
@@ -81,7 +92,11 @@ export function PinTiles({ pin, shownAt }: { pin: PinnedScreen; shownAt?: number
   }
 
   return tellingParts(screen.components).map((component) => (
-    <ErrorBoundary key={component.id} fallback={<Tile title={pin.title} symbol={null} onOpen={onOpen} />}>
+    <ErrorBoundary
+      key={component.id}
+      resetKeys={[pin.screen]}
+      fallback={<Tile title={pin.title} symbol={null} onOpen={onOpen} />}
+    >
       {tileOf(withResult(component, results[component.id]))}
     </ErrorBoundary>
   ))

@@ -12,9 +12,10 @@ import { EmptyState } from '../../../ui/EmptyState'
 import { Notice, Unreadable } from '../../../ui/Notice'
 import { Page, PageScroll } from '../../../ui/Page'
 import { useAsk } from '../askContext'
-import { useCurrent, usePins, useShownAt } from './usePinned'
+import { useChecked, useCurrent, usePins, useShownAt } from './usePinned'
 
-function Opened({ pin }: { pin: PinnedScreen }): ReactElement {
+function Opened({ pin: stored }: { pin: PinnedScreen }): ReactElement {
+  const pin = useChecked(stored)
   const { id, threadId, ownerId } = pin
   const navigator = useNavigator()
   const asking = useAsking()

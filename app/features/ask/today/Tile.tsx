@@ -77,14 +77,20 @@ export function Tile(props: Props): ReactElement {
 
 const sparkHeight = 40
 
-export function Spark({ chart, shape }: { chart: Chart; shape: 'line' | 'histogram' }): ReactElement {
-  const [width, setWidth] = useState(0)
+type SparkProps = { chart: Chart; shape: 'line' | 'histogram' }
+
+function SparkMarks({ chart, shape, width }: SparkProps & { width: number }): ReactElement {
   const Marks = shape === 'line' ? LineMarks : BarMarks
   const frame = plotFrame(chart, shape, { width, height: sparkHeight - space.xs, textScale: 0 }, false)
+  return <Marks chart={chart} frame={frame} />
+}
+
+export function Spark({ chart, shape }: SparkProps): ReactElement {
+  const [width, setWidth] = useState(0)
   return (
     <View style={{ height: sparkHeight }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <Svg width="100%" height={sparkHeight}>
-        {width > 0 && <Marks chart={chart} frame={frame} />}
+        {width > 0 && <SparkMarks {...{ chart, shape, width }} />}
       </Svg>
     </View>
   )

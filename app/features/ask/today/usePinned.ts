@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native'
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { isSameJson, omit } from '@va/contract/json'
-import { queryOf } from '@va/contract/query/query'
+import { queryOf } from '@va/contract/query/meaning'
 import type { Results } from '@va/contract/screen/results'
-import type { ScreenSpec } from '@va/contract/screen/spec'
+import { parseScreen, type ScreenSpec } from '@va/contract/screen/spec'
 import { useEffect, useMemo, useState } from 'react'
 import { AppState } from 'react-native'
 import { useStored } from '../../../data/db/useStored'
 import { resolve } from '../../../data/query/resolve'
-import { versionName } from '../../../data/screens/versions'
+import { versionName } from '../../../data/screens/screens'
 import { forecastsIn, oldForecastAt, refreshForecasts, withForecasts } from '../../../data/today/forecasts'
 import { pinsReading } from '../../../data/today/homeReadings'
 import type { PinnedScreen } from '../../../data/today/pins'
@@ -17,6 +17,15 @@ import { useIsOnline, usePorts, useRelay, useSession, useStores, useToday } from
 export function usePins(): UseQueryResult<PinnedScreen[]> {
   const [key, read] = pinsReading(useStores())
   return useStored(key, read)
+}
+
+/** A pinned answer with only its valid components, from the first render in which that `isDue`. */
+export function useChecked(pin: PinnedScreen, isDue = true): PinnedScreen {
+  const [wasDue, setWasDue] = useState(isDue)
+  if (isDue && !wasDue) setWasDue(true)
+  const { screen: stored, threadId } = pin
+  const screen = useMemo(() => (wasDue && threadId ? parseScreen(stored) : undefined), [wasDue, threadId, stored])
+  return screen ? { ...pin, screen } : pin
 }
 
 /** Long enough for what is stored to be drawn first. */
