@@ -143,3 +143,23 @@ if (Platform.OS === 'android')
     )
     version.mockRestore()
   })
+
+test('a damaged pin costs only itself, and keeps its valid parts', async () => {
+  for (const title of ['Whole', 'Damaged']) {
+    model.script({ reply: { title, ui: [{ list: [`${title} item`], as: 'checklist' }] } })
+    await fill('Question', `${title}?`)
+    for (const label of ['Send', 'Pin to Home']) await press(label)
+    await control('Unpin from Home')
+    await press('Go back')
+  }
+  await restart(relay, async () => {
+    const [{ sql }] = await Promise.all(phone.databases.values())
+    await sql.query(
+      `UPDATE screens SET spec = json_insert(spec, '$.components[#]', json(?)) WHERE spec ->> 'title' = 'Damaged'`,
+      [JSON.stringify({ type: 'weather', id: 'lost', props: null })],
+    )
+  })
+  await control('Whole, 0 of 1 done')
+  await press('Damaged, 0 of 1 done')
+  await control('Unpin from Home')
+})
