@@ -152,6 +152,7 @@ test('a damaged pin costs only itself, and keeps its valid parts', async () => {
     await control('Unpin from Home')
     await press('Go back')
   }
+  const reporting = jest.spyOn(console, 'error').mockImplementation(() => {})
   await restart(relay, async () => {
     const [{ sql }] = await Promise.all(phone.databases.values())
     await sql.query(
@@ -162,4 +163,5 @@ test('a damaged pin costs only itself, and keeps its valid parts', async () => {
   await control('Whole, 0 of 1 done')
   await press('Damaged, 0 of 1 done')
   await control('Unpin from Home')
+  reporting.mockRestore()
 })

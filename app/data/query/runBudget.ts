@@ -28,8 +28,13 @@ const monthsIn = (days: DayRange): number =>
 async function withUsualPace(line: BudgetLine, run: Run, currency: string): Promise<BudgetLine> {
   if (line.amount <= line.limit * line.elapsed) return line
   const last = unitAround(shiftDay(unitAround(run.today, 'month').from, -1), 'month')
+  const { db, query, terms } = run
+  // Only one sum is wanted, so it takes no groups, and other currencies only if they are converted.
+  const whole = query.in
+    ? { ...run, query: { in: query.in } }
+    : { ...run, query: {}, terms: await compile(db, { currency }, terms) }
   const spentBy = async (to: Day): Promise<number> =>
-    totalIn(await totalsIn(run, overlapOf(last, { to })), currency).amount
+    totalIn(await totalsIn(whole, overlapOf(last, { to })), currency).amount
   const byNow = await spentBy(shiftDay(last.from, Number(run.today.slice(8)) - 1))
   const usual = byNow / Math.max(await spentBy(last.to), byNow, line.limit)
   return usual > line.elapsed ? { ...line, usual } : line

@@ -7,6 +7,7 @@ import { budgetId, listBudgets } from '../ledger/budgets'
 import { recordsWhere } from '../ledger/records'
 import type { UserRecord } from '../ledger/userRecord'
 import { runQuery } from '../query/runQuery'
+import type { Total } from '../query/totals'
 
 export type DuePlan = { plan: UserRecord; day: Day; isDone: boolean }
 
@@ -31,9 +32,12 @@ export async function duePlans(db: Db, today: Day): Promise<DuePlan[]> {
 
 /** This month's spending against each budget that the user has set. */
 export async function budgetLines(db: Db, today: Day): Promise<{ line: BudgetLine; currency: string }[]> {
-  const set = new Set((await listBudgets(db)).map(({ id }) => id))
-  if (set.size === 0) return []
-  const { totals } = await runQuery(db, { source: 'spending', budget: true }, today)
+  const budgets = await listBudgets(db)
+  const set = new Set(budgets.map(({ id }) => id))
+  // Naming each currency spares summing those that have no budget.
+  const totals: Total[] = []
+  for (const currency of new Set(budgets.map((budget) => budget.currency)))
+    totals.push(...(await runQuery(db, { source: 'spending', budget: true, currency }, today)).totals)
   return totals.flatMap(({ budget, currency }) =>
     (budget ? [budget.whole, ...budget.lines] : [])
       .filter(({ label }) => set.has(budgetId({ category: label, currency })))
