@@ -1,6 +1,5 @@
 import { type } from 'arktype'
 import { Day } from '../schemas'
-import type { SpendingQuery } from './query'
 
 // What the device finds out besides sums. Amounts are an `Amount` of the result's currency.
 
