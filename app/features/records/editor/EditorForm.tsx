@@ -21,6 +21,7 @@ import { NoAlertNotice, useAskToAlert } from '../../../host/reminders'
 import { useNavigator } from '../../../host/routes'
 import { Button } from '../../../ui/Button'
 import { Chip } from '../../../ui/Chip'
+import { Gradual } from '../../../ui/later'
 import { Page, PageScroll } from '../../../ui/Page'
 import { Segmented } from '../../../ui/Segmented'
 import { Sheet } from '../../../ui/Sheet'
@@ -220,65 +221,77 @@ export function EditorForm({
     >
       <PageScroll>
         <View style={styles.fields}>
-          {stored?.bank && <BankOrigin record={stored} />}
-          {isMoney(kind) && (
-            <Segmented
-              label="Kind"
-              options={kindOptions}
-              value={kind}
-              onChange={(each) => setValue('kind', each, changed)}
-            />
-          )}
-          <FormField
-            name="title"
-            label="Title"
-            control={control}
-            placeholder={wording.example}
-            autoFocus={source === 'blank'}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus(hasMoney ? 'amount' : kind === 'measurement' ? 'value' : 'body')}
-          />
-          {kind === 'note' && body}
-          {kind === 'measurement' && (
-            <MeasureFields
-              control={control}
-              onChoose={(name, unit) => {
-                setValue('title', name, changed)
-                setValue('unit', unit, changed)
-                setFocus('value')
-              }}
-              onSubmit={save}
-            />
-          )}
-          {hasMoney && <MoneyFields control={control} usual={currencies} onSubmit={save} />}
-          {/* In a bank's row, the category is what people come to change. */}
-          {stored?.bank && categoryField}
-          <DateField
-            control={control}
-            day={day}
-            today={today}
-            looksAhead={kind === 'plan'}
-            onChoose={(each) => setValue('date', each, changed)}
-            onSubmit={save}
-          >
-            {errors.date && day && day !== sureOf && isFarOff(day, kind, today) && (
-              <Chip
-                label={`Yes, the year ${Number(day.slice(0, 4))}`}
-                onPress={() => {
-                  setValue('sureOf', day)
-                  void trigger('date')
-                }}
+          {/* The editor rises from below, so its lower half can follow a frame later. */}
+          <Gradual first={4} step={Infinity}>
+            {stored?.bank && <BankOrigin record={stored} />}
+            {isMoney(kind) && (
+              <Segmented
+                label="Kind"
+                options={kindOptions}
+                value={kind}
+                onChange={(each) => setValue('kind', each, changed)}
               />
             )}
-          </DateField>
-          {kind === 'plan' && <PlanFields {...{ control, day, today }} isStored={!!stored} onSubmit={save} />}
-          {stored?.kind === 'plan' && !silent && <NoAlertNotice plans={[stored]} alwaysOffersCalendar />}
-          {!stored?.bank && categoryField}
-          {isMoney(kind) && !stored?.rowKey && <AccountChips control={control} />}
-          {kind !== 'note' && body}
+            <FormField
+              name="title"
+              label="Title"
+              control={control}
+              placeholder={wording.example}
+              autoFocus={source === 'blank'}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => setFocus(hasMoney ? 'amount' : kind === 'measurement' ? 'value' : 'body')}
+            />
+            {kind === 'note' && body}
+            {kind === 'measurement' && (
+              <MeasureFields
+                control={control}
+                onChoose={(name, unit) => {
+                  setValue('title', name, changed)
+                  setValue('unit', unit, changed)
+                  setFocus('value')
+                }}
+                onSubmit={save}
+              />
+            )}
+            {hasMoney && <MoneyFields control={control} usual={currencies} onSubmit={save} />}
+            {/* In a bank's row, the category is what people come to change. */}
+            {stored?.bank && categoryField}
+            <DateField
+              control={control}
+              day={day}
+              today={today}
+              looksAhead={kind === 'plan'}
+              onChoose={(each) => setValue('date', each, changed)}
+              onSubmit={save}
+            >
+              {errors.date && day && day !== sureOf && isFarOff(day, kind, today) && (
+                <Chip
+                  label={`Yes, the year ${Number(day.slice(0, 4))}`}
+                  onPress={() => {
+                    setValue('sureOf', day)
+                    void trigger('date')
+                  }}
+                />
+              )}
+            </DateField>
+            {kind === 'plan' && <PlanFields {...{ control, day, today }} isStored={!!stored} onSubmit={save} />}
+            {stored?.kind === 'plan' && !silent && <NoAlertNotice plans={[stored]} alwaysOffersCalendar />}
+            {!stored?.bank && categoryField}
+            {isMoney(kind) && !stored?.rowKey && <AccountChips control={control} />}
+            {kind !== 'note' && body}
+            {source === 'stored' && (
+              <Button
+                kind="danger"
+                label="Delete"
+                icon={Trash}
+                disabled={isBusy}
+                style={styles.apart}
+                onPress={remove}
+              />
+            )}
+          </Gradual>
         </View>
-        {source === 'stored' && <Button kind="danger" label="Delete" icon={Trash} disabled={isBusy} onPress={remove} />}
       </PageScroll>
       {leaving.question}
       {silent && (
@@ -294,5 +307,6 @@ export function EditorForm({
 const styles = StyleSheet.create({
   save: { marginEnd: space.m, paddingHorizontal: space.l },
   fields: { gap: space.l },
+  apart: { marginTop: space.s },
   group: { gap: space.xs },
 })
