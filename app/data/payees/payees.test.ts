@@ -44,6 +44,13 @@ test.each([
   ['EUROPESE DOMICILIERING SCHULDEISER : LUMINUS REF. SCHULDEISER: 4412', 'Luminus', 'Bills'],
   ['4412 03NOV26 C , COSTA COFFEE 4301, LEEDS GB', 'Costa Coffee', 'Coffee'],
   ['PAGAMENTO POS CARTA *4412 ENI30924 BOLOGNA', 'Eni', 'Transport'],
+  ['ENI29026 FIDENZA', 'Eni', 'Transport'],
+  ['MYSINGTELAPP SINGAPORE SG', 'Mysingtelapp', 'Bills'],
+  ['INNOVATIVE RETAIL CONC BANGALORE IN', 'BigBasket', 'Groceries'],
+  ['BS AARHUS KOMMUNE DAGTILBUD', 'Aarhus Kommune Dagtilbud', 'Education'],
+  ['VDC-O MAHONYS BUTC', 'O Mahonys Butc', 'Groceries'],
+  ['VDA-WILTON SC', 'Cash withdrawal', 'Cash'],
+  ['Transfer To Sam Nguyen PayID Phone from CommBank App', 'Sam Nguyen', undefined],
   ['COMPRAS C.DEB MERCADON', 'Mercadona', 'Groceries'],
   ['BS TRYG FORSIKRING A/S', 'Tryg', 'Bills'],
   ['Nettgiro til: Solsikken barnehage', 'Solsikken barnehage', 'Education'],
@@ -58,6 +65,10 @@ test.each([
   ['支付宝-上海盒马网络科技有限公司', '上海盒马网络科技', 'Groceries'],
 ])('%s is %s, in %s', (text, payee, category) => {
   expect(paid(text)).toMatchObject({ payee, category, kind: 'spending' })
+})
+
+test('a shop named after saving is no savings account, when a credit card pays it', () => {
+  expect(describeRow({ text: 'EL AHORRO GDL', direction: 'out', isCard: true }).kind).toBe('spending')
 })
 
 test('the memo tells the purpose, and the shop behind a processor', () => {

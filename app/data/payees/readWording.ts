@@ -120,7 +120,9 @@ function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   if (says('purchase') && !says('directDebit', 'bankTransfer')) return false
   if (says('creditCard') && !isTrader(payee) && (!isCard || direction === 'in')) return true
   if (says('internal') && !isTrader(payee) && namesNobodyAtAll(row)) return true
-  const mayBeShop = isTrader(payee) || category === 'Groceries' || category === 'Shopping'
+  // Nobody saves by credit card.
+  const mayBeShop =
+    (isCard && direction === 'out') || isTrader(payee) || category === 'Groceries' || category === 'Shopping'
   if (says('savings')) return !mayBeShop || says('bankTransfer', 'toOrFrom')
   // A firm called "Investments" may be the landlord, so its sums decide.
   const isToSomeone = says('payment', 'directDebit', 'toPerson', 'firm') || isTrader(payee)

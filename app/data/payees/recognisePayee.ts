@@ -77,6 +77,25 @@ function gluedHint(word: string): Entry | undefined {
   return category && { role: 'hint', category, name: category === 'Subscriptions' ? name : undefined }
 }
 
+// "MYSINGTELAPP", "FLYSCOOT"
+const aroundName = /^(?:my|mein|mijn|fly|www)(?=[a-z]{5})|(?:app|online|bill)$/g
+
+/** A known name within that of its app or site. */
+function wrappedHint(word: string): Entry | undefined {
+  const core = word.length > 7 ? word.replace(aroundName, '') : word
+  const category = core !== word && core.length > shortestHint ? knownAs(core)?.category : undefined
+  return category && { role: 'hint', category }
+}
+
+/** A short chain that opens the text, run into its branch's number: "ENI29026 PARMA". */
+function numberedChain(word = ''): Entry | undefined {
+  const chain = /^[a-z]{3}000+$/.test(word) ? knownAs(word.slice(0, 3)) : undefined
+  return chain && highStreet.has(chain.category) ? { ...chain, role: 'opening' } : undefined
+}
+
+const knownAs = (word: string): Entry | undefined =>
+  findEntries([word]).find(({ meaning }) => meaning.role === 'name')?.meaning
+
 /** Nobody has sifted the brands for ordinary words and surnames, so a short one counts only as the whole name. */
 function addBrand(name: string, category: Category): void {
   const alone = name.length < (name.includes(' ') ? 8 : 10) && (name.length < 3 || !isUnspaced(name))
@@ -167,7 +186,10 @@ export function recognisePayee(text: string, cleaned: string): Payee {
   })
 
   const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key)]
-  if (!entries.some((entry) => entry?.category)) entries.push(cutName(key), cutHint(cleaned), ...words.map(gluedHint))
+  if (!entries.some((entry) => entry?.category)) {
+    const glued = words.map((word) => gluedHint(word) ?? wrappedHint(word))
+    entries.push(cutName(key), cutHint(cleaned), ...glued, numberedChain(words[0]))
+  }
   // A shop's subscription is named further on: "AMAZON EU … AMZNPrime".
   const service = entries.find((entry) => entry?.role === 'mention' && entry.name)
   if (service?.name && service.name.startsWith(entries[0]?.name ?? '\0'))

@@ -25,7 +25,9 @@ export const americas: ByCategory = {
     La Caja?, AFIP, ARBA, AGIP Rentas, Cálidda, Pluz, Bitel, Rímac, Pacífico Seguros, SUNAT, UTE?, OSE?, Antel
     ICE Kölbi, Kölbi, CNFL, AyA?, Eletropaulo, Celpe, Cosern, Elektro?, RGE?, CEEE, Caesb, Cagece, Saneago, Casan
     Águas do Rio, BRK Ambiental, Ultragaz, Algar, Brisanet, Telefônica Brasil, Porto Seguro, Tokio Marine
-    Prevent Senior, Odontoprev`,
+    Prevent Senior, Odontoprev
+    Vivo Fixo, Vivo Móvel, Vivo Celular, Claro Residencial, Claro Móvel, Claro Flex, TIM Celular, Oi Fixo
+    Net Serviços, JAPAY, CESPT, SAPAL`,
 
   Housing: `
     Wells Fargo Home = wf home mtg, Chase Home, Freedom Mortgage, Guild Mortgage, Flagstar, PHH
@@ -46,7 +48,8 @@ export const americas: ByCategory = {
     Hiper Líder = express de lider = lider express, Disco?, Vea?, Changomas, La Anónima, Wong?, Vivanda, Tambo?, Mass?
     Tienda Inglesa, Devoto, Ta-Ta, Supermaxi, Mi Comisariato, Automercado, Más x Menos, Palí?, Extra Hiper, Sonda?
     St Marche, Oba Hortifruti, Zona Sul, Prezunic, Mundial?, Muffato, Condor Super, Supermercados BH, Grupo Mateus
-    Fort Atacadista, Tenda Atacado, Bodega aCuenta, Tiendas D1 = tienda d1`,
+    Fort Atacadista, Tenda Atacado, Bodega aCuenta, Tiendas D1 = tienda d1
+    Covabra, Super Ahorro, El Ahorro Supermarket, Zé Delivery, Jüsto?`,
 
   Transport: `
     Toyota Financial = toyota ach = toyota motor credit, Honda Financial = american honda = honda pmt
@@ -70,9 +73,10 @@ export const americas: ByCategory = {
   Health: `
     Quest Diagnostics, One Medical, CityMD, Express Scripts, OptumRx, GoodRx, Teladoc, BetterHelp, Warby Parker
     LensCrafters, Aspen Dental, Sutter Health, Mayo Clinic, Banfield, Great Clips, Supercuts, Duane Reade
-    London Drugs, Pharmaprix, Uniprix, Familiprix, LifeLabs, Farmacias del Ahorro, Farmacias Similares
+    London Drugs, Pharmaprix, Uniprix, Familiprix, LifeLabs
+    Farmacias del Ahorro = f ahorro = fahorro = farm del ahorro, Farmacias Similares
     Farmacia San Pablo, Salud Digna, Chopo, Cruz Verde, Salcobrand, Ahumada?, Farmatodo, La Rebaja, Farmacity
-    Inkafarma, Mifarma, Integramédica, RedSalud, Panvel, Pacheco?, Fleury?, Dasa`,
+    Inkafarma, Mifarma, Integramédica, RedSalud, Panvel, Pacheco?, Fleury?, Dasa, Drogal?`,
 
   Travel: `
     Spirit Airlines, Frontier Airlines, Allegiant, Hawaiian Air, Sun Country, Porter Airlines, Flair Airlines, Sunwing
@@ -92,8 +96,12 @@ export const americas: ByCategory = {
   'Eating out': `
     Taco Bell, Panda Express, Olive Garden, Chili's, Applebee's, Texas Roadhouse, Raising Cane's, In-N-Out
     Whataburger, Shake Shack, Jersey Mike's, Jimmy John's, Culver's, Cava?, Swiss Chalet, Harvey's?, St-Hubert, Toks
-    Crepes & Waffles, El Corral, Frisby, Habib's, Outback?, Madero?, PedidosYa`,
+    Crepes & Waffles, El Corral, Frisby, Habib's, Outback?, Madero?, PedidosYa
+    Vips, El Portón, Coco Bambu, Spoleto, Giraffas, Bembos, Juan Maestro, Keeta`,
 
   Coffee: `
     Caribou Coffee, Scooter's Coffee, Juan Valdez, Tostao, Havanna, Café Martínez, Cielito Querido`,
+
+  Leisure: `
+    Cinépolis, Cinemex, Boletia, Superboletos, Topgolf, Dave & Buster's`,
 }

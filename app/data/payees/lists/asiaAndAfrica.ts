@@ -59,7 +59,7 @@ export const asiaAndAfrica: ByCategory = {
     올리브영, 무신사, 11번가, G마켓, 蝦皮, momo購物, PChome, HKTVmall, Taobao, Courts?, Mr DIY, Tokopedia, Blibli, Bukalapak
     SM Store, HomePro, Tiki?, Thế Giới Di Động, Tata Cliq, Westside?, Pantaloons, Shoppers Stop, Zudio, Daraz, Noon?
     Namshi, Sharaf DG, Centrepoint, Jarir, Mr Price, Ackermans, PEP?, Game?, Builders Warehouse, Truworths, Foschini
-    Jumia, Konga`,
+    Jumia, Konga, Challenger?, Gain City, Popular Book, Tanishq`,
 
   Health: `
     Priceline Pharmacy, TerryWhite, Amcal, Life Pharmacy, スギ薬局, ツルハ, サンドラッグ, ココカラファイン, 屈臣氏, 康是美, 萬寧, Watsons
@@ -85,9 +85,14 @@ export const asiaAndAfrica: ByCategory = {
   'Eating out': `
     Hungry Jack's, Guzman y Gomez, Red Rooster, すき家, 吉野家, 松屋, サイゼリヤ, ガスト, スシロー, モスバーガー, 요기요, 쿠팡이츠, 우아한형제들, 맥도날드, 麥當勞
     海底捞, GoFood, ShopeeFood, LINE MAN, Jollibee, Chowking, Mang Inasal, HungerStation, Jahez, Al Baik, Mr D Food
-    Steers, Spur?, Wimpy, Debonairs`,
+    Steers, Spur?, Wimpy, Debonairs
+    Koufu, Food Republic, Food Junction, Crystal Jade, Haidilao, Stuff'd, Jubilant Foodworks, Devyani International
+    Sapphire Foods, Rebel Foods, Zambrero`,
 
   Coffee: `
     Gloria Jean's, The Coffee Club, 스타벅스, 이디야, 투썸플레이스, 빽다방, 路易莎, Ya Kun, Toast Box, ZUS Coffee, Tealive, Janji Jiwa
     Café Amazon, Phúc Long, Vida e Caffè, Java House`,
+
+  Leisure: `
+    Golden Village, ActiveSG, Sistic`,
 }

@@ -58,7 +58,7 @@ export const chains: ByCategory = {
     Tchibo, Douglas?, Manor?, Fnac, Darty, Boulanger?, Leroy Merlin, Castorama, Kiabi, Cultura?
     El Corte Inglés = corte ingles, MediaWorld, OVS, Worten, Renner?, Riachuelo, Americanas, HEMA, Action?, Kruidvat
     Blokker, Gamma?, Praxis?, Karwei, Zeeman, De Bijenkorf, Clas Ohlson, Biltema, Jula, Elgiganten, Elkjøp, Åhléns
-    Tokmanni, Empik, Pepco, Croma, Reliance Digital, ニトリ, ダイソー, ヨドバシ, ビックカメラ, ヤマダデンキ, Coppel
+    Tokmanni, Empik, Pepco, Croma = infiniti retail, Reliance Digital, ニトリ, ダイソー, ヨドバシ, ビックカメラ, ヤマダデンキ, Coppel
     Europris, XXL`,
 
   Health: `

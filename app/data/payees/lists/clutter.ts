@@ -96,7 +96,7 @@ export const trailers = `
   carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur
   tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember
   via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik, dato, operazione, mandato
-  trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc, via tikkie`
+  trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc, via tikkie, payid`
 
 /** After a chain's name, these say only which part of it was paid. */
 export const branchWords = `

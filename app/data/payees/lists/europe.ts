@@ -4,7 +4,8 @@ import type { ByCategory } from '../bankRow'
 export const europe: ByCategory = {
   Bills: `
     Yorkshire Water, South West Water, South East Water, Scottish Water, Welsh Water, Bristol Water, SES Water
-    Bulb Energy, Fuse Energy, Power NI, Firmus, SSE Airtricity, Energia?, Yuno Energy, Panda Waste
+    Bulb Energy, Fuse Energy, Power NI, Firmus, SSE Airtricity, Energia?, Yuno Energy
+    Panda Waste = panda recycling = dd panda
     Greyhound Recycling, Sky Mobile, Sky Ireland, BT Group, EE Limited, Gigaclear, YouFibre, Saga Services
     Sheilas Wheels, Swinton?, Policy Expert, Marshmallow?, Beagle Street, AIG Life, Urban Jungle?, Benenden
     AXA Health, Vodafone Kabel, Tele Columbus, Otelo, Blau?, Lidl Connect, WinSIM, Simplytel, Maingau, Grünwelt
@@ -43,7 +44,7 @@ export const europe: ByCategory = {
     Elektrum, Alexela Energia, Tallinna Vesi, Utilitas, Latvenergo, Tet?, LMT?, Bite?, Ignitis, Vilniaus vandenys
     Lietuvos draudimas, Türknet, Superonline, Digiturk, BEDAŞ, AYEDAŞ, CK Boğaziçi, Başkentgaz, İzmirgaz, ASKİ, İZSU
     Gediz Elektrik, Anadolu Sigorta, Київстар, Kyivstar, Lifecell, Нафтогаз, Naftogaz, Yasno, ДТЕК, Укртелеком, МТС
-    Билайн, Beeline, Мегафон, Ростелеком, Казахтелеком, Kcell, Magti, Silknet`,
+    Билайн, Beeline, Мегафон, Ростелеком, Казахтелеком, Kcell, Magti, Silknet, Greyhound Household, City Bin`,
 
   Housing: `
     Nationwide Mortgage, Accord Mortgages, BM Solutions, Kensington Mortgage, Platform Home, The Mortgage Works
@@ -85,14 +86,15 @@ export const europe: ByCategory = {
     TCS?, Mobility?, Bernmobil, BVB?, VAG?, RNV, KVV, VRS?, Linz Linien, TER?, TGV Inoui, TAN?, CTS?, STAR Rennes
     TaM?, Bip&Go, Cofiroute, ASF?, Escota, Indigo Park, Effia, Saba?, Empark, Telpark, Yellowbrick, Parkbee, Firezone
     Argos Tankstation, Bonarea Gasolinera, Plenergy, Avanza?, Metro Bilbao, Euskotren, Cercanías, Bicing, Enilive
-    Enimoov, IP?, Autostrade per l'Italia, UnipolMove, Mooney Go, Busitalia, ACTV, AMT?, Brisa?, Comboios de Portugal
+    Enimoov, IP?, Autostrade per l'Italia = aspit, UnipolMove, Mooney Go, Busitalia, ACTV
+    AMT?, Brisa?, Comboios de Portugal
     Metro do Porto, UL?, Hallandstrafiken, Transportstyrelsen, Parkster, Aimo Park, Mekonomen, Ferde, Flyt?
     SkyttelPASS, OK Plus, F24 Tank, Go'on, FDM?, ABC Asema, Matkahuolto, Onnibus, Traficom, Strætó, N1?, Orkan?, Olís
     Amic, SkyCash, moBilet, Intercity?, Leo Express, EuroOil, Tank Ono, DPMB, PID Lítačka, Slovnaft, DPB?, Volánbusz
     BudapestGO, STB?, Socar, INA?, Tifon, Crodux, ZET?, HAC?, HŽPP, Petrol?, DARS?, LPP?, NIS Petrol, EKO?, Avin?
     Elin?, OASA = οασα, Attiki Odos, Hellenic Train, Olerex, Elron, Virši, Viada, Rīgas satiksme, BiTaksi, Martı?
     TCDD, Aytemiz, Belbim, OKKO = окко, WOG, Uklon, Укрзалізниця, Ukrzaliznytsia, Лукойл, Газпромнефть
-    Yandex Go = яндекс такси = yandex taxi, РЖД`,
+    Yandex Go = яндекс такси = yandex taxi, РЖД, Milano Serravalle, Pedemontana, Storebælt`,
 
   Shopping: `
     Home Bargains, The Range, Wilko, Sports Direct, JD Sports, Pets at Home, Toolstation, Matalan, New Look

@@ -53,7 +53,8 @@ export const kindWording = {
   interest: `
     interest, int pd, *zinsen, zins, zinsgutschrift, intérêts, intereses, interessi, juros, creditrente, debetrente
     renter, korko, odsetki, úrok, úroky, 利息, 利子, dobândă, kamata, obresti, intress, faiz, проценты, відсотки, τόκοι
-    bunga, ดอกเบี้ย, 이자, ränta, sparränta, inlåningsränta, kreditränta, kamatjóváírás`,
+    bunga, ดอกเบี้ย, 이자, ränta, sparränta, inlåningsränta, kreditränta, kamatjóváírás
+    rend pago, rend pago aplic aut, rentab invest`,
 
   /** The bank's own fee, even beside the name of a shop. */
   bankFee: `
@@ -75,7 +76,8 @@ export const kindWording = {
     manut conta, comissão de manutenção, tarifa bancária, kosten betaalrekening, pakketkosten, bankkosten
     opłata za konto, poplatok za vedenie, vedenie účtu, vođenje računa, vodenje računa, bsmv, плата за обслуживание
     biaya adm, phí dịch vụ, ค่าธรรมเนียม, costo fisso, canone mensile, plusrekening, bijdrage rekening
-    päivittäispalvelu*, package fee, plan fee, kontopaket, bankpaket, paketpreis`,
+    päivittäispalvelu*, package fee, plan fee, kontopaket, bankpaket, paketpreis
+    tar pacote, tar cesta, tar maxiconta, tarifa pacote, manejo de cuenta, fall below fee, account keeping`,
 
   /** The bank's fee, unless the row is for something else, such as a school. */
   fee: `
@@ -109,7 +111,7 @@ export const kindWording = {
 
   /** Some banks also write these on a purchase by card. */
   cashMachine: `
-    atm, atmd, abm, atw, nwd, lnk, cpt, gaa, gea, dab, bankomat, bancomat, withdrawal at, awl`,
+    atm, atmd, abm, atw, nwd, lnk, cpt, gaa, gea, dab, bankomat, bancomat, withdrawal at, awl, vda`,
 
   /** Cash, unless the row is for something else. */
   withdrawal: `

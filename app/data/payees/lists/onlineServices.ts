@@ -39,25 +39,29 @@ export const onlineServices: ByCategory = {
     Vinted, Depop, Wayfair, Boohoo, Very?, AO?, Moonpig, Chewy, Newegg, Zappos, Kogan, The Iconic, Otto?, About You
     Bonprix, Zooplus, Galaxus, Digitec, Cdiscount, Veepee, La Redoute, Leboncoin, ManoMano, Back Market, Wallapop
     PcComponentes, bol.com = bol?, Coolblue, Wehkamp, CDON, Boozt, Adlibris, Komplett, Verkkokauppa, Allegro, Alza
-    Notino, Mercado Livre, Mercado Libre, Shopee, Lazada, Magazine Luiza = magalu, Flipkart, Myntra, Ajio, Nykaa
-    Meesho, FirstCry, Rakuten = 楽天市場, メルカリ, ZOZOTOWN, 淘宝, 天猫, 京东, 拼多多, 唯品会, Coupang = 쿠팡
+    Notino, Mercado Livre, Mercado Libre, Shopee, Lazada, Magazine Luiza = magalu, Flipkart
+    Myntra, Ajio, Nykaa = fsn ecommerce
+    Meesho = fashnear, FirstCry = brainbees, Rakuten = 楽天市場, メルカリ, ZOZOTOWN, 淘宝, 天猫, 京东, 拼多多, 唯品会, Coupang = 쿠팡
     Trendyol, Takealot, TikTok Shop`,
 
   'Eating out': `
     Uber Eats = uber canada ubereats, Deliveroo, Just Eat, DoorDash, Grubhub, Postmates, Seamless?, SkipTheDishes, Menulog, Lieferando
     Thuisbezorgd, Takeaway.com, Wolt, Foodora, Foodpanda, Glovo = glovoapp, Bolt Food, Pyszne, iFood = ifd, Rappi
-    Swiggy, Zomato, GrabFood, Talabat, 出前館, 美团, 饿了么, 배달의민족, DiDi Food`,
+    Swiggy = bundl technologies, Zomato = eternal limited, GrabFood, Talabat, 出前館, 美团, 饿了么, 배달의민족, DiDi Food`,
 
   Groceries: `
     Ocado, Amazon Fresh, Instacart, HelloFresh, Gousto, Blue Apron, Marley Spoon, Abel & Cole, Riverford, Milk & More
-    FreshDirect, Getir, Flink, Picnic?, Knuspr, Flaschenpost, Mathem, Oda?, Nemlig, Rohlík, Košík, Frisco?, BigBasket
-    Blinkit, Zepto = zeptonow, Swiggy Instamart = instamart, JioMart, Licious, Milkbasket, Country Delight, 盒马
+    FreshDirect, Getir, Flink, Picnic?, Knuspr, Flaschenpost, Mathem, Oda?, Nemlig, Rohlík
+    Košík, Frisco?, BigBasket = innovative retail
+    Blinkit = blink commerce, Zepto = zeptonow = kiranakart, Swiggy Instamart = instamart
+    JioMart, Licious = delightful gourmet, Milkbasket, Country Delight, 盒马
     叮咚买菜, 美团买菜, Crisp?`,
 
   Leisure: `
     Steam? = steamgames = steampowered = steam purchase, PlayStation = sony interactive, Xbox = microsoft xbox
     Nintendo, Roblox, Epic Games, Twitch, Ticketmaster, Ticketek, Ticketcorner, TicketOne, TicketSwap, Eventbrite
     Eventim = cts eventim, StubHub, See Tickets, SeatGeek, AXS, Dice?, Live Nation, Fandango, Sympla, Ingresso.com
-    BookMyShow, National Trust, English Heritage, National Lottery, FDJ, Postcode Loterij, Svenska Spel, Norsk Tipping
+    BookMyShow = bigtree entertainment, National Trust, English Heritage, National Lottery
+    FDJ, Postcode Loterij, Svenska Spel, Norsk Tipping
     猫眼, 大麦`,
 }

@@ -45,7 +45,7 @@ export const purposes: ByCategory = {
     bayar kos, kontrakan, iuran ipl, pinjaman perumahan, tiền nhà, thuê nhà, tiền phòng, ค่าเช่า, ค่าส่วนกลาง
     ผ่อนบ้าน, สินเชื่อบ้าน, إيجار, الإيجار, שכר דירה, שכירות, משכנתא, ועד בית, ジュウタクローン, カンリヒ, チンリョウ, 修繕積立, 房貸, 按揭
     임대료, 주택담보, 주담대, bayar kost, uang kost, sewa apt, sewa bilik, bayar sewa, korteri üür, üürileping
-    comunidad edificio, hloan, mietkonto, mietzinskonto, erneuerungsfonds, nutzungsgebühr`,
+    comunidad edificio, hloan, mietkonto, mietzinskonto, erneuerungsfonds, nutzungsgebühr, mensualidad casa`,
 
   Bills: `
     # Insurance
@@ -158,7 +158,11 @@ export const purposes: ByCategory = {
     lasteaia*, bērnudārz*, daržel*, okul taksit, okul ücreti, okulu, koleji, dershane, садик, обучение, репетитор
     садочок, навчання, детска градина, δίδακτρα, φροντιστήριο, παιδικός σταθμός, uang sekolah, spp sekolah, sekolah
     tadika, taska, yuran, học phí, mầm non, ค่าเทอม, โรงเรียน, مدرسة, مدارس, حضانة, גן ילדים, צהרון, שכר לימוד, 奨学金
-    ショウガクキン, ガクセイシエン, 学生支援機構, キュウショク, ジュギョウリョウ, ガクドウ, 月謝, こども園, 學費, 幼兒園, 補習, 安親班, 등록금, 교육비, 학자금, opvang, chinder*`,
+    ショウガクキン, ガクセイシエン, 学生支援機構, キュウショク, ジュギョウリョウ, ガクドウ, 月謝, こども園, 學費, 幼兒園, 補習, 安親班, 등록금, 교육비, 학자금, opvang, chinder*
+    dagtilbud*, børnepasning, pasningsordning, madordning, skolepenge, skolefritid*, oppholdsbetaling, kostpenger
+    maxtaxa, skolavgift, esiopetus, kerhomaksu, kernzeit*, schulkindbetreuung, nachmittagsbetreuung, tagesstruktur*
+    servizi scolastici, servizi educativi, trasporto scolastico, accueil de loisirs, aula matinal, menjador
+    refeições escolares, transporte escolar, student care, naschoolse`,
 
   Health: `
     pharmacy, pharmacie, *apotheke, farmacia, opticians, copay, prescription, zahnarzt*, arztrechnung, zuzahlung

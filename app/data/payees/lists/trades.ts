@@ -32,7 +32,8 @@ export const trades: ByCategory = {
     fournos, swalayan, pasar, pasaraya, kedai runcit, siêu thị, bách hóa, ตลาด, سوبرماركت, هايبر, بقالة, أسواق
     تموينات, סופרמרקט, מכולת, מאפיית, 食品, 八百屋, 超級市場, 슈퍼, 정육, 식자재, 베이커리, sabzi, doodh, brood, banket*, hofmarkt
     käserei, molkerei, fruits et légumes, fruttivendolo, fishmarket, superm, gemüse*, fiskbutik*, fiskhandel
-    fiskehandl*, frukt, carnes, pescados, asia shop, asia markt`,
+    fiskehandl*, frukt, carnes, pescados, asia shop, asia markt
+    victualler*, sweet house, mithai, departmental, pastificio, ostehandel, grønthandel*`,
 
   'Eating out': `
     restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
@@ -56,7 +57,11 @@ export const trades: ByCategory = {
     столовая, пицц*, піцерія, εστιατόριο, ψητοπωλείο, taverna, psistaria, 定食, 餃子, 弁当, 餐廳, 飯館, 便當, 早餐, 분식, 김밥, 국밥, 갈비
     피자, 반점, *brauerei, *bräu, bräustüberl, beiz, beizli, besenwirtschaft, brouwerij, birrificio, focacceria, caterer*
     restau, restaurace, compass group, sodexo, eurest, aramark, sv group, sv restaurant, elior, lounas*, bisztró, kocsma
-    söröző, kifőzde, csárda`,
+    söröző, kifőzde, csárda
+    mariscos, carnitas, birria, tortas, pozole*, barbacoa, cocina económica, lonchería, arepa*, pollos, rotisería
+    espetaria, petiscaria, sorveteria, açaí, marmita*, esfiha*, botequim, hostaria, friggitoria, spaghetteria
+    braceria, bak kut teh, yong tau foo, laksa, satay, hotpot, tiffin*, chaat, bhojanalay*, momos, carvery, smørrebrød
+    spisehus, værtshus, värdshus, schnitzel*, currywurst, würstel*, banh mi, udon, yakitori, mezze`,
 
   Coffee: `
     coffee*, *coffee, coffe, cafe, caffe, espresso*, roaster*, roasting, barista, tea room, tea house, kaffee*
@@ -87,7 +92,9 @@ export const trades: ByCategory = {
     autoværksted, autohuolto, wulkanizacja, warsztat, autoservis, pneuservis, benzinska, bencinski, tankla, degalinė
     petrol ofisi, такси, метро, парковка, таксі, πρατήριο, bengkel, tol, 中油, 捷運, 高鐵, 客運, 버스, 지하철, 교통, 철도, tyre, tyres
     däckia, hire purchase, staz serv, staz di servizio, area di servizio, area servizio, est serv, serv stn, svc stn
-    gas stat, huoltoasema, liikenneasema, black horse finance, black horse ltd, credipar, ally paymt`,
+    gas stat, huoltoasema, liikenneasema, black horse finance, black horse ltd, credipar, ally paymt
+    ip stazione, stazione ip, stazione eni, autolavaggio, verificentro, refaccionaria, borracharia, lava jato, synshal
+    nct booking`,
 
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
@@ -225,10 +232,12 @@ export const trades: ByCategory = {
 export const hints: ByCategory = {
   Groceries: `
     market, mart, foods, produce, fruit, fruits, meats, wines, milk, markt, marché, mercado, mercato, meat, veg
-    cheese, bread, brot, käse, hofgut, kaas, ferme, fromages, pane, sklep u`,
+    cheese, bread, brot, käse, hofgut, kaas, ferme, fromages, pane, sklep u
+    butc, butche, groc, groce, superma, organics`,
   'Eating out': `
     tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, doughn*, pint, sandwich*, cantina, cucina, lunch, dinner
-    pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia, rest`,
+    pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia, rest
+    seafood, steak, pasta, locanda, takea, takeaw, resta, cocina, cozinha, sabor, sabores, cuisine, spice`,
   Transport: `
     transport, transports, transportes, trasporti, metro, garage, ferry, gasol, auto, toyota, honda, nissan, hyundai
     subaru, mazda, volkswagen, renault, peugeot, skoda, volvo, bmw, leasing, stn`,
@@ -249,9 +258,10 @@ export const hints: ByCategory = {
     contributie, mitgliedsbeitrag, abbonamento`,
   Shopping: `
     store, shop, boutique, outlet, gifts, flowers, sports, cycles, tienda, loja, lojas, negozio, klarna, afterpay
-    clearpay, affirm, zippay, scalapay, riverty, pets`,
+    clearpay, affirm, zippay, scalapay, riverty, pets, hardw, hardwa, jewe, furnit`,
   Health: `
-    hospital*, *health, phie, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde`,
+    hospital*, *health, phie, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde
+    phar, denta, medic, clini, optici`,
   Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques, jegy`,
   Education: `
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
@@ -261,6 +271,9 @@ export const hints: ByCategory = {
     stepping stones, first steps, early birds, lutins, pitchoun*, bambins, peques, pequeños, pequenos, kabouter*
     ukkie*`,
   Giving: `church, parish, mosque, synagogue, kirchengemeinde, paroisse, parroquia, igreja, fundacja`,
+
+  Coffee: `
+    coff`,
 }
 
 /** These hold a telling word and say nothing. */
@@ -275,4 +288,5 @@ export const misleading = `
   mutual fund, mutual funds, tax free, premium bonds, renta fija, renta variable, renda fixa, air conditioning
   open air, internet trf, internet tfr, internet purchase, compra internet, paiement internet, platba internet
   banca móvil, banca internet, transferencia internet, virement internet, kbc mobile, cbc mobile, belfius mobile
-  bank mobile, accèsd internet, accèsd mobile, app mobile, mobile xfer, da mobile`
+  bank mobile, accèsd internet, accèsd mobile, app mobile, mobile xfer, da mobile
+  payid phone, payid mobile, paynow mobile, payment from phone, phone banking, phone transfer`

@@ -4,8 +4,10 @@ import type { ByCategory } from '../bankRow'
 export const carriers: ByCategory = {
   Transport: `
     # Rides
-    Uber = ubr = uberrides, Lyft, Bolt?, FreeNow, Cabify, BlaBlaCar, Addison Lee, 99? = 99app = 99 pop, Ola? = olacabs
-    Rapido, Grab?, DiDi = 滴滴, Careem, Lime? = lime ride, Voi, Tier?, Dott?, Zipcar, Share Now, Miles Mobility, Cambio?
+    Uber = ubr = uberrides, Lyft, Bolt?, FreeNow, Cabify, BlaBlaCar, Addison Lee
+    99? = 99app = 99 pop, Ola? = olacabs = ani technologies
+    Rapido = roppen, Grab?, DiDi = 滴滴, Careem, Lime? = lime ride, Voi, Tier?, Dott?, Zipcar
+    Share Now, Miles Mobility, Cambio?
     Greenwheels, Swapfiets, Communauto, Citi Bike, Santander Cycles, Nextbike, Vélib, 哈啰, 美团单车
     # Public transport
     TfL = transport for london, Oyster?, Trainline, LNER, GWR, Avanti West Coast, ScotRail, Southeastern?, Thameslink
@@ -52,13 +54,15 @@ export const carriers: ByCategory = {
   Travel: `
     Airbnb, Booking.com = booking?, Expedia, Hotels.com, Vrbo, Agoda, Trip.com, Hostelworld, Priceline?, Opodo
     eDreams, Kiwi.com, Lastminute, loveholidays, TUI, Center Parcs, Landal, Club Med, GetYourGuide, Viator
-    Flight Centre, Webjet, Decolar, MakeMyTrip, Goibibo, Cleartrip, OYO, じゃらん, JTB, 携程, 去哪儿, 飞猪, Marriott, Hilton
+    Flight Centre, Webjet, Decolar, MakeMyTrip, Goibibo, Cleartrip, OYO = oravel, じゃらん, JTB
+    携程, 去哪儿, 飞猪, Marriott, Hilton
     Hyatt, IHG, Accor, Ibis, Novotel, Premier Inn, Scandic, Travelodge, Hertz, Avis?, Sixt, Europcar, Localiza, Turo
     Eurostar, Eurotunnel, DFDS, Stena Line, easyJet, Ryanair, British Airways, Jet2 = jet2holidays, Wizz Air
     Virgin Atlantic, Virgin Australia, Aer Lingus, Lufthansa = deutsche lufthansa, Eurowings, Condor?
     Swiss? = swiss intl, Austrian?, Air France, KLM, Transavia, Iberia, Vueling, Volotea, Air Europa, TAP? = tap air
     SAS?, Norwegian? = norwegian air, Finnair, Icelandair, LOT?, Smartwings, Delta? = delta air, United?
     Southwest? = southwes, JetBlue, American Airlines = american air, Alaska Air, Air Canada, WestJet, Air Transat
-    Qantas, Jetstar, Air New Zealand = air nz, Emirates?, Etihad, LATAM, Gol?, Azul?, IndiGo?, Air India, SpiceJet
+    Qantas, Jetstar, Air New Zealand = air nz, Emirates?, Etihad, LATAM, Gol?, Azul?
+    IndiGo? = interglobe aviation, Air India, SpiceJet
     AirAsia, Cathay Pacific, JAL?, 全日空, Volaris, Viva Aerobus, Aeroméxico, Avianca`,
 }
