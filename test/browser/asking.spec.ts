@@ -179,4 +179,14 @@ test('a reply that stops short is marked as unfinished, and it and a plain one h
   await expect(app.screen.getByText('One tablet.')).toBeInViewport()
   await expect(app.button('Retry')).toHaveCount(0)
   expect(JSON.stringify(model.requests.at(-1)?.messages)).not.toMatch(/Step 1|dose is|pharmacist/)
+
+  await test.step('a follow-up that cannot be stored gives way to the answer before it', async () => {
+    await app.field('Question').fill('語'.repeat(4000))
+    await disk.fill()
+    await app.button('Send').click()
+    await expect(page.getByRole('status')).toContainText("so it wasn't sent")
+    await expect(page.getByTestId('skeleton')).toHaveCount(0)
+    await expect(app.screen.getByText('One tablet.')).toBeInViewport()
+    await expect(app.field('Question')).toHaveValue('語'.repeat(4000))
+  })
 })

@@ -145,6 +145,22 @@ test('a button that is pressed while its answer streams waits, and is not sent i
   expect([await pressed, shown, app.calls.length]).toEqual(['unfinished', ['Make it vegan', undefined], 1])
 })
 
+test('a follow-up can be shown while the database is busy, and leaves only once it is stored', async () => {
+  const { app, stores } = await openThread()
+  const { turn, emit, stored } = await app.begin('Carbonara')
+  emit(start, component(0, 'text', { text: 'Eggs.' }), { type: 'done', dropped: 0 })
+  await stored()
+  const shown: object[] = []
+  const whileBusy = stores.database.read(async () => {
+    await new Promise(setImmediate)
+    return [shown.length, app.calls.length]
+  })
+  const question = { text: 'Make it vegan', photo: null, threadId: turn.threadId }
+  const sent = await createSender(app.live, app)(question, (ids) => shown.push(ids))
+  expect(await whileBusy).toEqual([1, 1])
+  expect([sent]).toMatchObject(shown)
+})
+
 test("the last turn's sources go with a follow-up", async () => {
   const { app, ask } = await openThread()
   const working = { type: 'working', working: { sources: [{ title: 'NHS', url: 'https://www.nhs.uk/warfarin' }] } }

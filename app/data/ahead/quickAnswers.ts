@@ -152,17 +152,19 @@ export function createQuickAnswers({ stores, ports }: Pick<AskSources, 'stores' 
       screen,
       results: await resolve(screen, { stores, ports }, dayOf(now)),
       reads: from && !isTyped ? await database.read((db) => readsOf(db, screen, from)) : reads,
-      sent: {
-        isLocal: true,
-        records: noRecords('off').sent,
-        calendar: { status: 'off', events: 0, ...calendarWindow(dayOf(now)) },
-        history: { questions: 0, screens: 0 },
-        hasPhoto: false,
-        hasHomeTown: false,
-      },
+      sent: nothingSent(now),
       createdAt: now.toISOString(),
     })
   }
 
   return { find, open }
 }
+
+export const nothingSent = (now: Date): StoredTurn['sent'] => ({
+  isLocal: true,
+  records: noRecords('off').sent,
+  calendar: { status: 'off', events: 0, ...calendarWindow(dayOf(now)) },
+  history: { questions: 0, screens: 0 },
+  hasPhoto: false,
+  hasHomeTown: false,
+})

@@ -67,12 +67,16 @@ async function takeOut(db: Db, list: UserRecord[]): Promise<PutBack> {
 }
 
 async function noteOn(db: Db, wanted: UserRecord[], own: UserRecord[], now: Date): Promise<string | undefined> {
-  for (const { kind, date, title, amount = null, time = null, value = null } of wanted) {
-    const [isKnown] = await db.get<[number]>(sql`SELECT EXISTS (SELECT 1 FROM records
+  const found = await Promise.all(
+    wanted.map(({ kind, date, title, amount = null, time = null, value = null }) =>
+      db.get<[number]>(sql`SELECT EXISTS (SELECT 1 FROM records
       WHERE kind = ${kind} AND date = ${date} AND amount IS ${amount} AND time IS ${time} AND measured IS ${value}
-        AND title = ${title} COLLATE NOCASE AND id NOT IN ${among(own.map(({ id }) => id))})`)
-    if (isKnown) return `You already have “${title}” on that day${isMoney(kind) ? ', for the same amount' : ''}.`
-  }
+        AND title = ${title} COLLATE NOCASE AND id NOT IN ${among(own.map(({ id }) => id))})`),
+    ),
+  )
+  const known = wanted.find((_, i) => found[i]?.[0])
+  if (known)
+    return `You already have “${known.title}” on that day${isMoney(known.kind) ? ', for the same amount' : ''}.`
   return wanted.some((plan) => plan.time && !nextAlert(plan, now))
     ? 'That time has passed, so it will not alert you.'
     : undefined

@@ -9,8 +9,11 @@ import type { StoredTurn, Turn } from './turn'
 /** `repeated` is a second tap, or a button of an answer that was then cancelled. `unfinished` is one of an answer that failed. */
 export type NotSent = Refusal | 'signed_out' | 'not_stored' | 'repeated' | 'unfinished'
 
-/** `onLikely` gets the thread's id as soon as only a failure of the disk could keep the question from going. */
-export type Sender = (question: Question, onLikely?: (threadId: string) => void) => Promise<StoredTurn | NotSent>
+/** `onLikely` gets the turn's ids as soon as only a failure of the disk could keep the question from going. */
+export type Sender = (
+  question: Question,
+  onLikely?: (turn: Pick<Turn, 'id' | 'threadId'>) => void,
+) => Promise<StoredTurn | NotSent>
 
 export const unanswered = {
   state: 'sending',
@@ -60,15 +63,15 @@ export function createSender(
     const { threadId = ports.newId(), photo, attachments = [], opening } = question
     const obstacle = await waitForThread(question, threadId)
     if (obstacle) return obstacle
+    const id = question.threadId ? ports.newId() : threadId
     const mayBeWithheld = isPrivate(question.buttonReads ?? question.offer?.reads ?? {})
-    if (!mayBeWithheld && !refusalOf(question, sources) && !session.getState().isExpired) onLikely?.(threadId)
+    if (!mayBeWithheld && !refusalOf(question, sources) && !session.getState().isExpired) onLikely?.({ id, threadId })
     const createdAt = ports.now().toISOString()
     const built = await buildRequest(question, sources)
     if (typeof built === 'string') return built
     if (session.getState().isExpired) return 'signed_out'
 
     const { body, ...account } = built
-    const id = question.threadId ? ports.newId() : threadId
     const asked = { id, threadId, question: body.question, photo, attachments, ...account, createdAt }
     const turn = await threads.add({ ...asked, ...unanswered }, opening)
     await live.start(turn, body)

@@ -14,7 +14,7 @@ import { Notice } from '../../ui/Notice'
 import { Sheet } from '../../ui/Sheet'
 import { Text } from '../../ui/Text'
 import { storageFailure, toast } from '../../ui/toast'
-import { addOffer, AskContext, reportUnsavedDraft, useAsk } from './askContext'
+import { addOffer, AskContext, reportUnsavedDraft, useAsk, type Starting } from './askContext'
 import { SavedAskBar } from './bar/SavedAskBar'
 
 const problems: Partial<Record<NotSent, string>> = {
@@ -34,7 +34,7 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   const navigator = useNavigator()
   const [live] = useState(() => createLiveTurns(sources))
   const [queued] = useState(() => createStore<Record<string, string | undefined>>(() => ({})))
-  const [starting] = useState(() => createStore<Record<string, Question | undefined>>(() => ({})))
+  const [starting] = useState(() => createStore<Record<string, Starting | undefined>>(() => ({})))
   const [sender] = useState(() =>
     createSender(live, sources, (threadId, text) => queued.setState({ [threadId]: text })),
   )
@@ -50,15 +50,14 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   async function send(question: Question): Promise<void> {
     const opensThread = !question.threadId && !question.place
     let openId: string | undefined
-    function open(threadId: string): void {
+    const result = await sender(question, ({ id, threadId }) => {
       openId = threadId
-      starting.setState({ [threadId]: question })
-      navigator.navigate('Answer', { threadId })
-    }
-    const result = await sender(question, opensThread ? open : undefined)
+      starting.setState({ [threadId]: { ...question, id } })
+      if (opensThread) navigator.navigate('Answer', { threadId })
+    })
     if (openId) {
       const front: Record<string, unknown> = { ...navigator.getState().routes.at(-1)?.params }
-      if (typeof result === 'string' && front.threadId === openId) navigator.goBack()
+      if (opensThread && typeof result === 'string' && front.threadId === openId) navigator.goBack()
       starting.setState({ [openId]: undefined })
     }
     if (result === 'photo_not_allowed') return setUnallowed({ question, kind: 'photos' })

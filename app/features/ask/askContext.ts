@@ -6,12 +6,15 @@ import type { LiveTurns } from '../../data/turns/liveTurns'
 import { useProvided } from '../../host/context'
 import { toast } from '../../ui/toast'
 
+/** A question, with the id that its turn will have. */
+export type Starting = Question & { id: string }
+
 type Ask = {
   live: LiveTurns
   /** By thread, a button's question that waits for its own answer to finish. */
   queued: StoreApi<Record<string, string | undefined>>
-  /** By thread, a first question that is on screen while it is still being stored. */
-  starting: StoreApi<Record<string, Question | undefined>>
+  /** By thread, a question that is on screen while it is still being stored. */
+  starting: StoreApi<Record<string, Starting | undefined>>
   /** Asks, and shows the answer or why it could not ask. */
   send: (question: Question) => void
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { formatCount } from '../../format/numbers'
 import { announce } from '../../ui/announce'
 import { IconButton } from '../../ui/Button'
+import { Gradual } from '../../ui/later'
 import { ShowAll } from '../../ui/ShowAll'
 import { Text, TextRun } from '../../ui/Text'
 import { radius, themedStyles, type TextVariant } from '../../ui/theme'
@@ -44,9 +45,11 @@ export function Ingredients({ recipe: { ingredients, isScaled }, ticked = [], on
   const fold = useGrowingFold(ingredients.length, unfolded)
   return (
     <View>
-      {ingredients.slice(0, fold.shown).map(({ key, parts }) => (
-        <Ingredient key={key} name={key} isTicked={ticked.includes(key)} {...{ parts, isScaled, onToggle }} />
-      ))}
+      <Gradual first={20}>
+        {ingredients.slice(0, fold.shown).map(({ key, parts }) => (
+          <Ingredient key={key} name={key} isTicked={ticked.includes(key)} {...{ parts, isScaled, onToggle }} />
+        ))}
+      </Gradual>
       <ShowAll fold={fold} />
     </View>
   )

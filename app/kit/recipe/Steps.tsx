@@ -9,6 +9,7 @@ import { announce } from '../../ui/announce'
 import { Button } from '../../ui/Button'
 import { Chip } from '../../ui/Chip'
 import { NumberBadge } from '../../ui/Figures'
+import { Gradual } from '../../ui/later'
 import { directionOf } from '../../ui/layout'
 import { useSingleTap } from '../../ui/Press'
 import { ShowAll } from '../../ui/ShowAll'
@@ -49,14 +50,16 @@ export function AllSteps({ recipe: { steps, isScaled }, ...cooking }: Cooking): 
   return (
     <>
       <View role="list" style={styles.steps}>
-        {steps.slice(0, fold.shown).map((step, i) => (
-          <View key={step.key} role="listitem" style={[styles.item, directionOf(step.key)]}>
-            <NumberBadge number={i + 1} />
-            <View style={styles.words}>
-              <StepView step={step} number={i + 1} isScaled={isScaled} {...cooking} />
+        <Gradual first={12}>
+          {steps.slice(0, fold.shown).map((step, i) => (
+            <View key={step.key} role="listitem" style={[styles.item, directionOf(step.key)]}>
+              <NumberBadge number={i + 1} />
+              <View style={styles.words}>
+                <StepView step={step} number={i + 1} isScaled={isScaled} {...cooking} />
+              </View>
             </View>
-          </View>
-        ))}
+          ))}
+        </Gradual>
       </View>
       <ShowAll fold={fold} />
     </>

@@ -30,7 +30,7 @@ import { Unreadable } from '../../../ui/Notice'
 import { Page, PageScroll } from '../../../ui/Page'
 import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
-import { addOffer, useAsk } from '../askContext'
+import { addOffer, useAsk, type Starting } from '../askContext'
 import { AskBar } from '../bar/AskBar'
 import { StartingTurn, TurnView } from './TurnView'
 import { StepBar } from './Waiting'
@@ -118,20 +118,23 @@ type TurnListHandle = { showEarlier: () => void }
 type ListProps = {
   ref: Ref<TurnListHandle>
   turns: StoredTurn[]
+  /** It follows the turns, in the row that its own will take. */
+  next?: Starting
   onReadEarlier: () => void
   onDraft: (offer: Offer) => void
 }
 
 /** The newest question starts at the top of the window, so that its answer grows downwards and nothing scrolls. */
-function TurnList({ ref, turns: all, onReadEarlier, onDraft }: ListProps): ReactElement {
+function TurnList({ ref, turns: all, next, onReadEarlier, onDraft }: ListProps): ReactElement {
   const list = useRef<LegendListRef>(null)
   const isStill = useReduceMotion()
   // The newest turn is painted alone. The others are then added above it, as earlier pages are.
   const [isWhole, setWhole] = useState(all.length === 1)
   useEffect(() => afterPaint(() => setWhole(true)), [])
   const turns = isWhole ? all : all.slice(-1)
-  const last = turns.length - 1
-  const newestId = turns[last]?.id
+  const rows = next ? [...turns, next] : turns
+  const last = rows.length - 1
+  const newestId = rows[last]?.id
   const shownId = useRef(newestId)
   useTypingInView(list)
 
@@ -167,10 +170,10 @@ function TurnList({ ref, turns: all, onReadEarlier, onDraft }: ListProps): React
   }
 
   return (
-    <List
+    <List<StoredTurn | Starting>
       ref={list}
-      data={turns}
-      extraData={`${newestId} ${turns.map(({ edit, changes }) => edit && changes.length).join()}`}
+      data={rows}
+      extraData={`${newestId} ${next?.id} ${turns.map(({ edit, changes }) => edit && changes.length).join()}`}
       keyExtractor={({ id }) => id}
       estimatedItemSize={600}
       drawDistance={1500}
@@ -180,15 +183,19 @@ function TurnList({ ref, turns: all, onReadEarlier, onDraft }: ListProps): React
       maintainVisibleContentPosition
       onStartReached={isWhole ? onReadEarlier : undefined}
       onItemSizeChanged={() => onGrown.current?.()}
-      renderItem={({ item, index }) => (
-        <TurnView
-          turn={item}
-          wasRetried={turns.slice(index + 1).some((later) => repeats(later, item))}
-          holder={turns.findLast((later) => screenIdOf(later) === screenIdOf(item)) ?? item}
-          onDraft={onDraft}
-          onShowWorking={() => revealEnd(index)}
-        />
-      )}
+      renderItem={({ item, index }) =>
+        'text' in item ? (
+          <StartingTurn {...item} />
+        ) : (
+          <TurnView
+            turn={item}
+            wasRetried={turns.slice(index + 1).some((later) => repeats(later, item))}
+            holder={turns.findLast((later) => screenIdOf(later) === screenIdOf(item)) ?? item}
+            onDraft={onDraft}
+            onShowWorking={() => revealEnd(index)}
+          />
+        )
+      }
     />
   )
 }
@@ -198,7 +205,10 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
   const { turns, isPending, isError, readEarlier, readAgain } = useThread(threadId)
   const { drafts } = useStores().threads
   const { live, starting } = useAsk()
-  const first = useStore(starting, (all) => all[threadId])
+  const asked = useStore(starting, (all) => all[threadId])
+  const first = asked?.id === threadId ? asked : undefined
+  // A question that is asked again may take an earlier turn's place, so it waits until it is stored.
+  const next = turns.some(({ question }) => question === asked?.text.trim()) ? undefined : asked
   const session = useSession()
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
@@ -257,11 +267,11 @@ export function AnswerScreen({ navigation, route }: ScreenProps<'Answer'>): Reac
             {first ? (
               <StartingTurn {...first} />
             ) : (
-              <TurnList key={editId} ref={list} turns={turns} onReadEarlier={readEarlier} onDraft={draft} />
+              <TurnList key={editId} ref={list} turns={turns} next={next} onReadEarlier={readEarlier} onDraft={draft} />
             )}
             {inFlight && <StepBar turnId={inFlight.id} />}
           </View>
-          <AskBar threadId={threadId} isAnswering={Boolean(first ?? inFlight)} fieldRef={field} />
+          <AskBar threadId={threadId} isAnswering={Boolean(asked ?? inFlight)} fieldRef={field} />
         </AboveKeyboard>
       )}
       <View style={{ height: insets.bottom }} />

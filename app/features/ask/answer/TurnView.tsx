@@ -73,7 +73,7 @@ function QuestionLine({ question, photo, attachments, isHeading }: QuestionProps
   )
 }
 
-/** Stands where a thread's first turn will, while that is being stored. */
+/** Stands where a turn will, while that is being stored. */
 export function StartingTurn({ text, photo, attachments = [] }: Draft): ReactElement {
   return (
     <View style={[layout.column, styles.turn]}>

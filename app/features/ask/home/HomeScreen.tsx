@@ -105,8 +105,12 @@ function ThreadList({ notice, day }: Props & { day: UserDay }): ReactElement {
   const [typed, setTyped] = useState('')
   const [chosen, choose] = useState<ThreadSummary>()
   const search = useDeferredValue(typed.trim())
-  const [key, paging] = threadsReading(useStores(), search)
+  const stores = useStores()
+  const [key, paging] = threadsReading(stores, search)
   const { pages, isError, isStale, readMore, retry } = useStoredPages(key, paging)
+  // The whole list is kept during a search, so that clearing it waits for no read.
+  const [wholeKey, wholePaging] = threadsReading(stores, '')
+  useStoredPages(wholeKey, wholePaging)
   const threads = pages?.flatMap((page) => page.threads)
   const list = useRef<LegendListRef>(null)
   const aboveSearch = useRef(0)

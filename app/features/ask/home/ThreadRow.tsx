@@ -4,7 +4,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash'
 import Clock from 'lucide-react-native/icons/clock'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Hourglass from 'lucide-react-native/icons/hourglass'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { ThreadSummary } from '../../../data/turns/listThreads'
@@ -13,6 +13,7 @@ import { localFormat } from '../../../format/time'
 import { usePorts } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import { glyphOf } from '../../../kit/glyphOf'
+import { byValueOf } from '../../../kit/growth'
 import { IconButton } from '../../../ui/Button'
 import { CardSlice } from '../../../ui/Card'
 import { Icon, type Glyph } from '../../../ui/Icon'
@@ -56,7 +57,8 @@ const unanswered = {
   failed: { words: 'Failed', icon: CircleAlert, tone: 'danger' },
 } as const
 
-export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props): ReactElement {
+/** Each write reads the whole list again, and most of its rows are as they were. */
+export const ThreadRow = memo(function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props): ReactElement {
   const navigator = useNavigator()
   const { region } = usePorts()
   const liveState = useStore(useAsk().live, (live) => {
@@ -92,7 +94,7 @@ export function ThreadRow({ thread, today, isFirst, isLast, onOptions }: Props):
       </CardSlice>
     </View>
   )
-}
+}, byValueOf('thread'))
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
