@@ -58,6 +58,10 @@ function nameIn(text: string, memo?: string): ReturnType<typeof cleanName> {
   return next?.name && !next.namesNobody ? next : first
 }
 
+// Only the row's type tells "To Conor Walsh" from the restaurant "To Steki".
+const withoutDirection = (name: string, { type = '' }: BankRow): string =>
+  /transfer/i.test(type) ? name.replace(/^(?:to|from) (?=\S)/i, '') : name
+
 function describe(row: BankRow): RowDescription {
   const text = row.memo ? `${row.text} | ${row.memo}` : row.text
   const { name, namesNobody } = nameIn(text, row.memo)
@@ -77,7 +81,8 @@ function describe(row: BankRow): RowDescription {
   if (wording === 'cash') return paidTo('Cash withdrawal', 'Cash')
   if (wording === 'fee') return paidTo(name, 'Fees')
   if (wording === 'transfer') return paidTo(name)
-  return paidTo(known.name, wording === 'income' || isByChance(known, { wording, clue }) ? undefined : known.category)
+  const category = wording === 'income' || isByChance(known, { wording, clue }) ? undefined : known.category
+  return paidTo(withoutDirection(known.name, row), category)
 }
 
 /** Make one for each file: it remembers the rows that it has described. */

@@ -51,6 +51,9 @@ test.each([
   ['VDC-O MAHONYS BUTC', 'O Mahonys Butc', 'Groceries'],
   ['VDA-WILTON SC', 'Cash withdrawal', 'Cash'],
   ['Transfer To Sam Nguyen PayID Phone from CommBank App', 'Sam Nguyen', undefined],
+  ['LIVERPOOL INSURGENTES', 'Liverpool Insurgentes', 'Shopping'],
+  ['ΑΓΟΡΑ KREOPOLEIO O NIKOS', 'Kreopoleio O Nikos', 'Groceries'],
+  ['Bizum A Favor De Marta Gil Concepto: cena', 'Marta Gil', 'Eating out'],
   ['COMPRAS C.DEB MERCADON', 'Mercadona', 'Groceries'],
   ['BS TRYG FORSIKRING A/S', 'Tryg', 'Bills'],
   ['Nettgiro til: Solsikken barnehage', 'Solsikken barnehage', 'Education'],
@@ -69,6 +72,13 @@ test.each([
 
 test('a shop named after saving is no savings account, when a credit card pays it', () => {
   expect(describeRow({ text: 'EL AHORRO GDL', direction: 'out', isCard: true }).kind).toBe('spending')
+})
+
+test.each([
+  ['TRANSFER', 'To Conor Walsh', 'Conor Walsh'],
+  ['CARD_PAYMENT', 'To Steki', 'To Steki'],
+])('a %s called %s pays %s', (type, text, payee) => {
+  expect(describeRow({ text, type, direction: 'out', isCard: false }).payee).toBe(payee)
 })
 
 test('the memo tells the purpose, and the shop behind a processor', () => {

@@ -45,11 +45,13 @@ export const purposes: ByCategory = {
     bayar kos, kontrakan, iuran ipl, pinjaman perumahan, tiền nhà, thuê nhà, tiền phòng, ค่าเช่า, ค่าส่วนกลาง
     ผ่อนบ้าน, สินเชื่อบ้าน, إيجار, الإيجار, שכר דירה, שכירות, משכנתא, ועד בית, ジュウタクローン, カンリヒ, チンリョウ, 修繕積立, 房貸, 按揭
     임대료, 주택담보, 주담대, bayar kost, uang kost, sewa apt, sewa bilik, bayar sewa, korteri üür, üürileping
-    comunidad edificio, hloan, mietkonto, mietzinskonto, erneuerungsfonds, nutzungsgebühr, mensualidad casa`,
+    comunidad edificio, hloan, mietkonto, mietzinskonto, erneuerungsfonds, nutzungsgebühr, mensualidad casa
+    enoikio, enoikiou, koinoxrista, koinochrista, stegastik*`,
 
   Bills: `
     # Insurance
-    insur*, ins prem, assurance*, assur, mutuelle, prévoyance, *versicherung*, *haftpflicht*, hausrat*, *krankenkasse*
+    insur, insura*, insure*, insurn*
+    ins prem, assurance*, assur, mutuelle, prévoyance, *versicherung*, *haftpflicht*, hausrat*, *krankenkasse*
     seguro, seguros, segurad*, assicura*, polizza, rc auto, *verzeker*, zorgpremie, mutualiteit, ziekenfonds
     *försäkring*, *forsikring*, *vakuutus*, ubezpiecz*, pojišt*, pojistné, biztosít*, sigorta, 保険, ホケン, 生命, セイメイ, 損保
     保险, 보험, ins premium, insurance premium, asigur*, poisten*, asuransi, страхов*, ασφάλ*, plano de saúde, medical aid
@@ -162,7 +164,8 @@ export const purposes: ByCategory = {
     dagtilbud*, børnepasning, pasningsordning, madordning, skolepenge, skolefritid*, oppholdsbetaling, kostpenger
     maxtaxa, skolavgift, esiopetus, kerhomaksu, kernzeit*, schulkindbetreuung, nachmittagsbetreuung, tagesstruktur*
     servizi scolastici, servizi educativi, trasporto scolastico, accueil de loisirs, aula matinal, menjador
-    refeições escolares, transporte escolar, student care, naschoolse`,
+    refeições escolares, transporte escolar, student care, naschoolse
+    didaktra, frontistirio, nipiagogeio, paidikos stathmos, meditații`,
 
   Health: `
     pharmacy, pharmacie, *apotheke, farmacia, opticians, copay, prescription, zahnarzt*, arztrechnung, zuzahlung

@@ -33,7 +33,9 @@ export const trades: ByCategory = {
     تموينات, סופרמרקט, מכולת, מאפיית, 食品, 八百屋, 超級市場, 슈퍼, 정육, 식자재, 베이커리, sabzi, doodh, brood, banket*, hofmarkt
     käserei, molkerei, fruits et légumes, fruttivendolo, fishmarket, superm, gemüse*, fiskbutik*, fiskhandel
     fiskehandl*, frukt, carnes, pescados, asia shop, asia markt
-    victualler*, sweet house, mithai, departmental, pastificio, ostehandel, grønthandel*`,
+    victualler*, sweet house, mithai, departmental, pastificio, ostehandel, grønthandel*
+    kreopol*, artopoi*, oporopol*, ichthyopol*, ixthyopol*, pantopol*, manaviko, οπωροπωλ*, ιχθυοπωλ*, παντοπωλ*
+    carmangeri*, aprozar, fleischhauer*, greissler*, chäsi`,
 
   'Eating out': `
     restaur*, *restaurant, resto, ristor*, bistro*, brasserie, trattoria, osteria, pizz*, *burger, burgers, sushi*
@@ -61,13 +63,16 @@ export const trades: ByCategory = {
     mariscos, carnitas, birria, tortas, pozole*, barbacoa, cocina económica, lonchería, arepa*, pollos, rotisería
     espetaria, petiscaria, sorveteria, açaí, marmita*, esfiha*, botequim, hostaria, friggitoria, spaghetteria
     braceria, bak kut teh, yong tau foo, laksa, satay, hotpot, tiffin*, chaat, bhojanalay*, momos, carvery, smørrebrød
-    spisehus, værtshus, värdshus, schnitzel*, currywurst, würstel*, banh mi, udon, yakitori, mezze`,
+    spisehus, værtshus, värdshus, schnitzel*, currywurst, würstel*, banh mi, udon, yakitori, mezze
+    estiatorio, psitopol*, mezedopol*, ouzeri, tsipouradiko, ουζερί, ψησταριά, gastwirtschaft, speisewirtschaft
+    buschenschank, foodhouse, berărie, shaorm*, covrigări*, grillbar, grillen, krogen, kroen, sidrería, freiduría`,
 
   Coffee: `
     coffee*, *coffee, coffe, cafe, caffe, espresso*, roaster*, roasting, barista, tea room, tea house, kaffee*
     *rösterei, cafeteria, koffie*, kaffe*, kafé, kahvila, kawiarnia, kavárna, kahve*, chai, コーヒー, 珈琲, カフェ, 喫茶, 咖啡, 奶茶
     커피, 카페, kopi, cà phê, กาแฟ, مقهى, كافيه, קפה, кофе*, кав'ярня, καφέ, kaviareň, kávézó, cafenea, kavana, kohvik
-    kafejnīca, kavinė, bubble tea, boba, brew bar, torréfact*, torrefazione`,
+    kafejnīca, kavinė, bubble tea, boba, brew bar, torréfact*, torrefazione
+    kafeneio, kafekopteio, καφενείο`,
 
   Transport: `
     taxi*, cab, cabs, minicab*, transit, railway*, rail, trains, bus, buses, tram, toll, tolls, tollway, turnpike
@@ -94,7 +99,8 @@ export const trades: ByCategory = {
     däckia, hire purchase, staz serv, staz di servizio, area di servizio, area servizio, est serv, serv stn, svc stn
     gas stat, huoltoasema, liikenneasema, black horse finance, black horse ltd, credipar, ally paymt
     ip stazione, stazione ip, stazione eni, autolavaggio, verificentro, refaccionaria, borracharia, lava jato, synshal
-    nct booking`,
+    nct booking
+    pratirio, kafsima, diodia`,
 
   Travel: `
     hotel*, *hotel, motel, hostel*, hostal, resort, resorts, guest house, b&b, campsite, campground, camping*
@@ -174,7 +180,8 @@ export const trades: ByCategory = {
     rautakauppa, boghandel, kirjakauppa, odzież*, obuwie, drogeria, kırtasiye, giyim, home center, builders merchants
     lumber, appliance*, computers, pet food, petstore, sportswear, einrichtung*, elektromarkt, sporthaus
     électroménager, electrodomésticos, almacenes, bazar, mobilya, züccaciye, kitabevi, одежда, одяг, toko buku, 家電
-    ホームセンター, 百貨, 백화점, 아울렛, 문구, 서점`,
+    ホームセンター, 百貨, 백화점, 아울렛, 문구, 서점
+    vivliopol*, anthopol*, βιβλιοπωλ*, ανθοπωλ*, librărie, florărie`,
 
   Health: `
     pharm*, chemist, drugstore, drug mart, drugs, dental, dentist*, dds, orthodont*, medical, clinic*, doctor*
@@ -198,7 +205,8 @@ export const trades: ByCategory = {
     centrum medyczne, poliklinik*, lékař*, mudr, rendelő*, clinica, ljekarna, apoteka, dom zdravlja, apteek, aptieka
     vaistinė, eczanesi, клиника, стоматолог*, клініка, farmakeio, ιατρ*, klinik, rumah sakit, farmasi, nhà thuốc
     bệnh viện, phòng khám, โรงพยาบาล, คลินิก, ร้านยา, صيدلية, مستشفى, عيادة, מרקחת, קופת חולים, ヤッキョク, ビョウイン, 皮膚科, 小児科
-    整骨院, 美容室, 藥局, 診所, 醫院, 牙醫, 의원, 치과, 한의원, 소아과, 미용실, médecins, farm comunale, farm com, parafarmacia`,
+    整骨院, 美容室, 藥局, 診所, 醫院, 牙醫, 의원, 치과, 한의원, 소아과, 미용실, médecins, farm comunale, farm com, parafarmacia
+    odontiatr*, iatreio, kommotirio, οδοντιατρ*, κομμωτήριο, ordination, frizerie`,
 
   Leisure: `
     cinema*, cine, cines, theatre*, theater*, *theater, concert*, bowling, golf, climbing, boulder gym, swim*, leisure
@@ -209,7 +217,8 @@ export const trades: ByCategory = {
     biglietteria, acuario, acquario, dierenpark, dierentuin, pretpark, aquatic, trampolin*, netball, cricket club
     rugby club, sportvereniging, idrottsförening*, polisportiva, polideportivo, youth soccer, minor hockey
     little league, soccer club, hockey club, gymnastics, freizeitpark, europa-park, erlebnispark, sesselbahn*
-    skilift*`,
+    skilift*
+    biograf, biografen, biografer, svømmehal*, uimahalli, elokuvateatteri, lichtspiel*`,
 
   Education: `
     nursery, nurseries, primary school, high school, elementary, school district, learning center, learning centre
@@ -237,7 +246,9 @@ export const hints: ByCategory = {
   'Eating out': `
     tst, bar, arms, kitchen, deli, chicken, thai, wok, bagel*, donut*, doughn*, pint, sandwich*, cantina, cucina, lunch, dinner
     pâtisserie, pasticceria, pastelaria*, pasteleria, konditor*, cukiernia, rest
-    seafood, steak, pasta, locanda, takea, takeaw, resta, cocina, cozinha, sabor, sabores, cuisine, spice`,
+    seafood, steak, pasta, locanda, takea, takeaw, resta, cocina, cozinha, sabor, sabores, cuisine, spice
+    wirtschaft, brunch, etentje, abendessen, mittagessen, déjeuner, almuerzo, concepto cena, causale cena, pranzo
+    almoço, jantar, middag, frokost, aftensmad, obiad, kolacja`,
   Transport: `
     transport, transports, transportes, trasporti, metro, garage, ferry, gasol, auto, toyota, honda, nissan, hyundai
     subaru, mazda, volkswagen, renault, peugeot, skoda, volvo, bmw, leasing, stn`,
@@ -261,7 +272,8 @@ export const hints: ByCategory = {
     clearpay, affirm, zippay, scalapay, riverty, pets, hardw, hardwa, jewe, furnit`,
   Health: `
     hospital*, *health, phie, surgery, salon, dr med, spital, hôpital, ospedale, ziekenhuis, szpital, nemocnice, saúde
-    phar, denta, medic, clini, optici`,
+    phar, denta, medic, clini, optici
+    dr dent, dr med dent`,
   Leisure: `*museum, muzeum, gallery, stadium, arena, festival, tickets, games, opera, yoga, pilates, soccer, parques, jegy`,
   Education: `
     school, schools, college, universi*, univ, academy, education*, educação, uniwersytet, cantine, matrícula, curso
