@@ -99,10 +99,12 @@ export async function wanderer(page: Page, seed: string, origin: string) {
 
   return {
     steps,
-    /** Takes so many steps from here, and presses nothing whose name is `spared`. */
+    /** Takes so many steps from here, and presses nothing whose name is `spared`. Load a page afresh after it. */
     async wander(from: string, count: number, spared: RegExp | null) {
       steps.push(`\n${from}:`)
       for (let i = 0; i < count; i++) await step(spared)
+      // The last step may be a save that is about to go back, which would take the next page back instead.
+      await page.evaluate('void (history.go = () => {})')
     },
   }
 }
