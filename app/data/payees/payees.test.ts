@@ -21,6 +21,8 @@ test.each([
   ['DANKE, IHR LIDL//Leipzig/DE', 'Lidl', 'Groceries'],
   ['Pagamento de boleto efetuado - ENEL DISTRIBUICAO', 'Enel', 'Bills'],
   ['PAIEMENT CB 1403 ST HERBLAIN DECATHLON CARTE 4412', 'Decathlon', 'Shopping'],
+  ['REMBOURSEMENT DE PRET 10001884417 ECHEANCE 05/12/26', 'Pret', 'Housing'],
+  ['SumUp *Falafel King Sheffield GB APPLEPAY 4417', 'Falafel King', 'Eating out'],
   ['CARD FACTORY 0231', 'Card Factory', 'Shopping'],
   ['HOLLAND & BARRE', 'Holland & Barrett', 'Health'],
   ['VDP-SUPERVALU RANELAGH', 'SuperValu', 'Groceries'],

@@ -87,6 +87,7 @@ export const legalForms = `
 
 /** The name ends before any of these. */
 export const trailers = `
+  applepay, googlepay, aus card,
   ref, reference, mandate, ppd, ccd, web id, ach, purchase, pos, debit, direct debit, dd, direct dep, dir dep, payroll
   salary, wages, autopay, auto pay, payment, payments, pymt, pmt, epay, epayment, billpay, bill pay, web pmts, conf
   card ending, value date, invoice, inv, refund, rent, ctax, orig, commbank app, fpi, fpo, bgc, sto, gbp, eur, usd

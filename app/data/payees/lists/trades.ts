@@ -255,7 +255,8 @@ export const hints: ByCategory = {
   Travel: `
     travel, travels, tours, inn, inns, lodge, suites, flight, flights, duty free, air, airport hotel, villas`,
   Housing: `
-    property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt
+    property, estates, homes, apartment, condo, wohnung, whg, darlehen*, tilgung, habitat, immo, sci, échéance prêt,
+    remboursement de prêt, remboursement prêt
     ysi, web pmts, comunidad, wonen, kiinteistö*, amortering, mieszkanie, rls, lease, leasing office, rental, rentals
     renta, apt, piso, appartement, appartamento, apartamento, flat, byt, lakás, cond, cons prop, resid`,
   Bills: `
