@@ -26,7 +26,7 @@ module.exports = function metroConfig(projectRoot) {
   // Metro cannot write to a cache that another user of this computer made, and would build afresh each time.
   const [shared, uid] = [join(tmpdir(), 'metro-cache'), process.getuid?.() ?? 0]
   if ((statSync(shared, { throwIfNoEntry: false })?.uid ?? uid) !== uid)
-    config.cacheStores = ({ FileStore }) => [new FileStore({ root: `${shared}-${uid}` })]
+    config.cacheStores = config.cacheStores.map((store) => new store.constructor({ root: `${shared}-${uid}` }))
 
   // A module runs when it is first used, so a start runs only what its first screen needs.
   const blockList = Object.fromEntries(runWhole.flatMap(filesOf).map((file) => [file, true]))

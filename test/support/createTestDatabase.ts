@@ -12,6 +12,12 @@ export async function createTestDatabase() {
   await onServer(server, `create database ${name} template template0`)
   return {
     url: withDatabaseName(server, name),
-    drop: () => onServer(server, `drop database if exists ${name} with (force)`),
+    drop: () =>
+      onServer(server, `drop database if exists ${name} with (force)`).catch(async () => {
+        // Only a superuser may force autovacuum out, but a plain drop stops it for anyone.
+        const own = `datname = '${name}' and usename = current_user`
+        await onServer(server, `select pg_terminate_backend(pid) from pg_stat_activity where ${own}`)
+        await onServer(server, `drop database if exists ${name}`)
+      }),
   }
 }
