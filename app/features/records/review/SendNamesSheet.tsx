@@ -20,11 +20,13 @@ import { Tick } from '../list/RecordRow'
 type Props = { payees: string[]; onProposed: (proposals: Proposals) => void; onClose: () => void }
 
 /** Shows the very names that would leave the device, and sends those that stay ticked. Closing it cancels. */
-export function SendNamesSheet({ payees, onProposed, onClose }: Props): ReactElement {
+export function SendNamesSheet({ payees: unknown, onProposed, onClose }: Props): ReactElement {
   const [stores, relay, session] = [useStores(), useRelay(), useSession()]
   const navigator = useNavigator()
   const { primary = 'its AI provider', alternate } = useAbout()?.providers ?? {}
   const mayAsk = useStore(stores.consent, (consent) => isConsented({}, consent))
+  // A change that is stored after the sheet opens must not move the names under a thumb.
+  const [payees] = useState(unknown)
   const names = namesToSend(payees)
   const [ticked, setTicked] = useState(names)
   const call = useRef<AbortController>(undefined)
