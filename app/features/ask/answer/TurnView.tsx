@@ -1,18 +1,15 @@
 import { dayOf } from '@va/contract/day'
 import { withSources } from '@va/contract/screen/stored'
 import Bookmark from 'lucide-react-native/icons/bookmark'
-import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus'
-import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { resolve } from '../../../data/query/resolve'
-import { changedAt, type LivingScreen } from '../../../data/screens/versions'
+import type { LivingScreen } from '../../../data/screens/versions'
 import { readText } from '../../../data/turns/attachments'
 import type { Draft, Offer } from '../../../data/turns/drafts'
-import { screenIdOf, type StoredTurn, type Turn } from '../../../data/turns/turn'
+import { screenIdOf, type StoredTurn } from '../../../data/turns/turn'
 import { afterGaps, growingIn, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
-import { formatCount } from '../../../format/numbers'
 import { usePorts, useRelay, useStores } from '../../../host/context'
 import {
   HostedScreen,
@@ -22,56 +19,19 @@ import {
   useStoredViewState,
 } from '../../../host/HostedScreen'
 import { useNavigator } from '../../../host/routes'
-import { PinButton, SaveScreenButton, ScreenAction, ShareButtons } from '../../../host/ScreenActions'
 import { ShowWorking } from '../../../host/ShowWorking'
-import { ChangeByHand, EarlierVersion, WithChanges, type Changeable } from '../../../host/Versions'
+import { EarlierVersion, WithChanges } from '../../../host/Versions'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
-import { MoreButton } from '../../../ui/ShowAll'
-import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { useAsk } from '../askContext'
-import { FileChips } from '../files/FileChips'
-import { Thumbnail } from '../photo/Thumbnail'
+import { QuestionLine } from './QuestionLine'
+import { OutdatedMark, Shortfalls } from './Shortfalls'
+import { TurnActions } from './TurnActions'
 import { NoAnswer, OutOfTouch, WaitingQuestion } from './Unanswered'
 import { Skeleton, SkeletonCard } from './Waiting'
 import { WhatWasSent } from './WhatWasSent'
-
-const foldedLines = 2
-
-type QuestionProps = Pick<Turn, 'question' | 'photo' | 'attachments'> & {
-  /** Its screen has no title, so a screen reader finds the screen by this. */
-  isHeading: boolean
-}
-
-function QuestionLine({ question, photo, attachments, isHeading }: QuestionProps): ReactElement {
-  const [isOpen, setOpen] = useState(false)
-  const isLong = question.length > 130 || question.split('\n').length > foldedLines + 1
-  const isFolded = isLong && !isOpen
-  return (
-    <View style={styles.line}>
-      {photo && <Thumbnail photo={photo} />}
-      <View style={styles.words}>
-        <Text
-          selectable
-          heading={isHeading && question ? 2 : undefined}
-          variant="cell"
-          tone="muted"
-          numberOfLines={isFolded ? foldedLines : undefined}
-        >
-          {isFolded ? question.replace(/\s+/g, ' ') : question}
-        </Text>
-        {attachments.length > 0 && (
-          <View style={styles.files}>
-            <FileChips attachments={attachments} />
-          </View>
-        )}
-      </View>
-      {isLong && <MoreButton isOpen={isOpen} onChange={setOpen} />}
-    </View>
-  )
-}
 
 /** Stands where a turn will, while that is being stored. */
 export function StartingTurn({ text, photo, attachments = [] }: Draft): ReactElement {
@@ -80,61 +40,6 @@ export function StartingTurn({ text, photo, attachments = [] }: Draft): ReactEle
       <QuestionLine question={text.trim()} photo={photo} attachments={attachments} isHeading={false} />
       <Skeleton hasContent={false} />
     </View>
-  )
-}
-
-/** What a finished answer lacks: parts that were lost, something that its model could not read, or a place on the disk. */
-function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean }): ReactElement {
-  const { live } = useAsk()
-  const leftOut = turn.sent.files?.leftOut ?? []
-  return (
-    <>
-      {turn.dropped > 0 && <Notice text={`${formatCount(turn.dropped, 'part')} of this answer could not be shown.`} />}
-      {turn.sent.isScreenWithheld && (
-        <Notice text="The AI was not shown the earlier screen: it drew on data that you have since changed or do not share. Change that screen by hand, or ask for it afresh." />
-      )}
-      {leftOut.length > 0 && (
-        <Notice
-          text={`This answer was written without “${leftOut.join('”, “')}”. To ask about a file, attach it again.`}
-        />
-      )}
-      {isUnsaved && (
-        <Notice tone="danger" text="Unsaved: this answer will be gone when the app closes. Free some space to keep it.">
-          <Button small label="Keep it" onPress={() => void live.keep(turn)} />
-        </Notice>
-      )}
-    </>
-  )
-}
-
-type ActionsProps = {
-  turn: StoredTurn
-  living: Changeable
-  onDraft: (offer: Offer) => void
-}
-
-const followUp: Offer = { words: 'Tell me more about ' }
-
-function Actions({ turn, living, onDraft }: ActionsProps): ReactElement {
-  const { question, working, reads, edit } = turn
-  const { screen, results, viewState } = living
-  return (
-    <>
-      <SaveScreenButton
-        turnId={screenIdOf(turn)}
-        question={edit?.question ?? question}
-        screen={screen}
-        results={results}
-        working={withSources(working, edit?.sources)}
-        reads={reads}
-        changedAt={changedAt(turn)}
-        viewState={viewState}
-      />
-      <PinButton id={screenIdOf(turn)} threadId={turn.threadId} />
-      <ShareButtons screen={screen} results={results} viewState={viewState} />
-      <ChangeByHand living={living} />
-      <ScreenAction icon={MessageCirclePlus} label="Follow-up" onPress={() => onDraft(followUp)} />
-    </>
   )
 }
 
@@ -278,7 +183,7 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
         <ShowWorking
           working={turn.working}
           isPartial={turn.errorCode === 'interrupted' || turn.errorCode === 'expired'}
-          actions={living && <Actions turn={turn} living={living} onDraft={onDraft} />}
+          actions={living && <TurnActions turn={turn} living={living} onDraft={onDraft} />}
           onOpen={onShowWorking}
         >
           <WhatWasSent turn={turn} />
@@ -288,29 +193,7 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
   )
 }
 
-function OutdatedMark({ onRefresh }: { onRefresh: () => void }): ReactElement {
-  return (
-    <View style={styles.outdated}>
-      <Text variant="footnote" strong tone="muted" style={styles.reason}>
-        Your records have changed since this answer.
-      </Text>
-      <Button small kind="plain" icon={RefreshCw} label="Refresh" onPress={onRefresh} />
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
-  outdated: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginVertical: -space.s,
-    marginEnd: -space.m,
-  },
-  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  line: { flexDirection: 'row', gap: space.m },
-  words: { flex: 1, justifyContent: 'center' },
-  files: { paddingVertical: space.xs },
   step: { paddingTop: space.s },
   turn: { gap: space.s, paddingTop: space.s, paddingBottom: space.l },
 })

@@ -1,7 +1,5 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
 import Trash from 'lucide-react-native/icons/trash'
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useForm, useFormState, useWatch, type Resolver } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import {
@@ -12,12 +10,11 @@ import {
   type RecordForm,
 } from '../../../data/ledger/form/recordForm'
 import { isFarOff, typedDay } from '../../../data/ledger/form/typedDay'
-import { isMoney, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
+import { isMoney } from '../../../data/ledger/userRecord'
 import { moneyKinds } from '@va/contract/money'
-import { formatCount } from '../../../format/numbers'
-import { formatMonth, monthOf } from '../../../format/time'
-import { usePorts, useStores, useToday } from '../../../host/context'
-import { NoAlertNotice, useAskToAlert } from '../../../host/reminders'
+import { monthOf } from '../../../format/time'
+import { usePorts, useToday } from '../../../host/context'
+import { NoAlertNotice } from '../../../host/reminders'
 import { useNavigator } from '../../../host/routes'
 import { Button } from '../../../ui/Button'
 import { Chip } from '../../../ui/Chip'
@@ -25,114 +22,16 @@ import { Gradual } from '../../../ui/later'
 import { Page, PageScroll } from '../../../ui/Page'
 import { Segmented } from '../../../ui/Segmented'
 import { Sheet } from '../../../ui/Sheet'
-import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
-import { offerBriefUndo, offerUndo, storageFailure, toast } from '../../../ui/toast'
 import { kinds } from '../kinds'
 import { CategoryChips } from '../pickers'
-import { describeRule, ruleOffer, type RuleOffer } from '../rules/ruleOffer'
 import { DateField, FormField, MoneyFields } from './fields'
 import { MeasureFields } from './MeasureFields'
 import { AccountChips, BankOrigin } from './Origin'
 import { PlanFields } from './PlanFields'
 import type { EditorStart } from './startEditing'
-
-type RecordWrites = {
-  store: (fields: RecordFields) => void
-  remove: () => void
-  isBusy: boolean
-  /** A reminder that has been saved and cannot alert. */
-  silent?: RecordFields
-}
-
-/** Saves or deletes one record, and says how that went. Money outside `shownMonth` says where it can be found. */
-function useRecordWrites(
-  id: string,
-  stored: UserRecord | undefined,
-  shownMonth: string,
-  onDone: () => void,
-): RecordWrites {
-  const stores = useStores()
-  const { records, ledger } = stores
-  const { haptic } = usePorts()
-  const askToAlert = useAskToAlert()
-  const [silent, setSilent] = useState<RecordFields>()
-
-  const apply = ({ rule, count }: RuleOffer): void =>
-    void ledger.applyRules([rule]).then(
-      ({ undo }) => offerBriefUndo(count > 1 ? `Applied to ${formatCount(count, 'record')}` : 'Rule saved', undo),
-      () => toast.failed(storageFailure('save the rule')),
-    )
-
-  const saving = useMutation({
-    async mutationFn(fields: RecordFields) {
-      await records.save(id, { accountId: undefined, ...fields })
-      // The record is saved even if the offer cannot be worked out.
-      return stored && ruleOffer(stored, stores).catch(() => undefined)
-    },
-    onError: () => toast.failed("Couldn't save — your entry is kept in the form."),
-    async onSuccess(offer, fields) {
-      const { kind, date } = fields
-      const isRescheduled = fields.time !== stored?.time || date !== stored?.date || fields.repeat !== stored.repeat
-      const permission = isRescheduled ? await askToAlert([fields]) : undefined
-      if (permission && permission !== 'granted') return setSilent(fields)
-      const isElsewhere = isMoney(kind) && monthOf(date) !== shownMonth
-      const text = `${kinds[kind].saved}${isElsewhere ? ` in ${formatMonth(monthOf(date))}` : ''}`
-      if (!offer) toast.done(text)
-      else
-        toast.done(
-          text,
-          { label: offer.label, onPress: () => apply(offer) },
-          `${offer.rule.payee}: ${describeRule(offer.rule)}`,
-        )
-      haptic('success')
-      onDone()
-    },
-  })
-
-  const removing = useMutation({
-    mutationFn: () => records.remove(id),
-    onError: () => toast.failed(storageFailure('delete')),
-    onSuccess(removed) {
-      if (removed) offerUndo('Record deleted', removed.undo, stored?.title)
-      onDone()
-    },
-  })
-
-  return { store: saving.mutate, remove: removing.mutate, silent, isBusy: saving.isPending || removing.isPending }
-}
-
-type Leaving = {
-  /** Closes the editor with no question, once, however often it is called. */
-  finish: () => void
-  question: ReactNode
-}
-
-/** Asks before a button, a swipe, the system's Back or a reload discards what was typed. */
-function useLeaving(hasChanges: boolean): Leaving {
-  const { guardPage } = usePorts()
-  const navigator = useNavigator()
-  const [isFinished, setFinished] = useState(false)
-  const [held, hold] = useState<NavigationAction>()
-  const isUnsaved = hasChanges && !isFinished
-  usePreventRemove(isUnsaved, ({ data }) => hold(data.action))
-  useEffect(() => (isUnsaved ? guardPage?.() : undefined), [isUnsaved, guardPage])
-  useEffect(() => {
-    if (isFinished) navigator.goBack()
-  }, [isFinished, navigator])
-
-  const stay = (): void => hold(undefined)
-  return {
-    finish: () => setFinished(true),
-    question: held && (
-      <Sheet title="Leave without saving?" onClose={stay}>
-        <Text tone="muted">What you typed here will be lost.</Text>
-        <Button kind="danger" label="Discard" onPress={() => navigator.dispatch(held)} />
-        <Button kind="plain" label="Keep editing" onPress={stay} />
-      </Sheet>
-    ),
-  }
-}
+import { useLeaving } from './useLeaving'
+import { useRecordWrites } from './useRecordWrites'
 
 const resolverOf =
   (read: (form: RecordForm) => FormReading): Resolver<RecordForm> =>

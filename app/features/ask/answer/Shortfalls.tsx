@@ -1,0 +1,57 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { StoredTurn } from '../../../data/turns/turn'
+import { formatCount } from '../../../format/numbers'
+import { Button } from '../../../ui/Button'
+import { Notice } from '../../../ui/Notice'
+import { Text } from '../../../ui/Text'
+import { space } from '../../../ui/theme'
+import { useAsk } from '../askContext'
+
+/** What a finished answer lacks: parts that were lost, something that its model could not read, or a place on the disk. */
+export function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean }): ReactElement {
+  const { live } = useAsk()
+  const leftOut = turn.sent.files?.leftOut ?? []
+  return (
+    <>
+      {turn.dropped > 0 && <Notice text={`${formatCount(turn.dropped, 'part')} of this answer could not be shown.`} />}
+      {turn.sent.isScreenWithheld && (
+        <Notice text="The AI was not shown the earlier screen: it drew on data that you have since changed or do not share. Change that screen by hand, or ask for it afresh." />
+      )}
+      {leftOut.length > 0 && (
+        <Notice
+          text={`This answer was written without “${leftOut.join('”, “')}”. To ask about a file, attach it again.`}
+        />
+      )}
+      {isUnsaved && (
+        <Notice tone="danger" text="Unsaved: this answer will be gone when the app closes. Free some space to keep it.">
+          <Button small label="Keep it" onPress={() => void live.keep(turn)} />
+        </Notice>
+      )}
+    </>
+  )
+}
+
+/** Stands above a figure that the records no longer agree with. */
+export function OutdatedMark({ onRefresh }: { onRefresh: () => void }): ReactElement {
+  return (
+    <View style={styles.outdated}>
+      <Text variant="footnote" strong tone="muted" style={styles.reason}>
+        Your records have changed since this answer.
+      </Text>
+      <Button small kind="plain" icon={RefreshCw} label="Refresh" onPress={onRefresh} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  outdated: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginVertical: -space.s,
+    marginEnd: -space.m,
+  },
+  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+})
