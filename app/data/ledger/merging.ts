@@ -4,7 +4,7 @@ import type { Db } from '../db/database'
 import { recordsById } from './records'
 import { withRules, type Rules } from './rules'
 import { bookingDays, pairUp, sharesWord, sumKey, type Pairs } from './sameRow'
-import { directionOf, setByUser, settableFields, type UserRecord } from './userRecord'
+import { directionOf, keepingBooked, setByUser, settableFields, type UserRecord } from './userRecord'
 
 /** A typed record, and a bank row that may be the same payment. */
 export type MergeOffer = { typed: UserRecord; row: UserRecord }
@@ -100,7 +100,7 @@ export function combined(
   // A new date would make a row from the first release pass for an edited one.
   const isRedated = importKey !== undefined && !row.bank && row !== stored
   if (isRedated || !isSameJson([...setByUser(record)].sort(), [...userSet].sort())) record.userSet = userSet
-  return record.bank ? withRules(record, rules) : record
+  return record.bank ? withRules(keepingBooked(row, record), rules) : record
 }
 
 const mostTyped = 500

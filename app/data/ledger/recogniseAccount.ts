@@ -2,7 +2,7 @@ import type { DayRange } from '@va/contract/day'
 import { inSlices } from '../files/files'
 import { isSameNumber, type BankAccount } from './accounts'
 import { isOtherLayout, isWithin, matchRows, periodOf, type Pairs } from './sameRow'
-import { keyWithoutNotes, type Tombstone, type TombstoneFinder } from './tombstones'
+import { keysOnOtherDays, keyWithoutNotes, type Tombstone, type TombstoneFinder } from './tombstones'
 import type { UserRecord } from './userRecord'
 
 /** An account on the device, with its rows around the arriving ones. */
@@ -31,9 +31,15 @@ export async function compareWith(
   const pairs = await matchRows(arriving, stored)
   const deleted: Comparison['deleted'] = new Map()
   const find = findTombstones?.(account.id)
-  for (const keyOf of find ? [undefined, keyWithoutNotes] : [])
+  const since = (find && periodOf(arriving)?.from) ?? ''
+  const searches: ((row: UserRecord) => string[] | undefined)[] = [
+    () => undefined,
+    (row) => [keyWithoutNotes(row)],
+    (row) => keysOnOtherDays(row, since),
+  ]
+  for (const keysOf of find ? searches : [])
     await inSlices(arriving, (row) => {
-      const found = pairs.has(row) || deleted.has(row) ? undefined : find?.(row, keyOf && [keyOf(row)])
+      const found = pairs.has(row) || deleted.has(row) ? undefined : find?.(row, keysOf(row))
       if (found?.length) deleted.set(row, found)
     })
   const comparison = { account, pairs, deleted }

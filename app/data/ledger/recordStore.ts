@@ -19,7 +19,14 @@ import { among, records, recordsById, putRecords } from './records'
 import { readRules, withRules, type Rules } from './rules'
 import { knownCategories, type CurrencyTotal } from './spendingTotals'
 import { leaveTombstones, removeTombstones } from './tombstones'
-import { setByUser, settableFields, type RecordFields, type SettableField, type UserRecord } from './userRecord'
+import {
+  keepingBooked,
+  setByUser,
+  settableFields,
+  type RecordFields,
+  type SettableField,
+  type UserRecord,
+} from './userRecord'
 
 /** A field that is given as `undefined` is cleared. */
 export type RecordEdit = Partial<Pick<RecordFields, 'kind' | 'payee' | 'category' | 'done'>>
@@ -144,5 +151,5 @@ function edited(before: UserRecord, fields: Partial<RecordFields>, chosen: strin
     after.bankText ??= before.title
   // The account is part of what identifies a bank's row.
   if (before.rowKey) after.accountId = before.accountId
-  return { before, after: after.bank ? withRules(after, rules) : after }
+  return { before, after: after.bank ? withRules(keepingBooked(before, after), rules) : after }
 }

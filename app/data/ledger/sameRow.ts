@@ -3,7 +3,7 @@ import { groupBy } from '@va/contract/lists'
 import { isUnspaced, wordsOf } from '../../format/words'
 import { inSlices } from '../files/files'
 import { payeeKey } from '../payees/payees'
-import { directionOf, payeeOf, type UserRecord } from './userRecord'
+import { asBooked, directionOf, payeeOf, type UserRecord } from './userRecord'
 
 /** Each arriving record, with the stored one that it is. */
 export type Pairs = Map<UserRecord, UserRecord>
@@ -127,6 +127,17 @@ const statedBy = ({ bank }: UserRecord): string | undefined => (bank?.isStated ?
 
 /** Finds arriving rows among one account's stored ones. */
 export async function matchRows(arriving: UserRecord[], stored: UserRecord[]): Promise<Pairs> {
+  const edited = new Map<UserRecord, UserRecord>()
+  function unedited(row: UserRecord): UserRecord {
+    const booked = asBooked(row)
+    if (booked !== row) edited.set(booked, row)
+    return booked
+  }
+  const pairs = await matchBooked(arriving.map(unedited), stored.map(unedited))
+  return edited.size === 0 ? pairs : new Map([...pairs].map(([a, b]) => [edited.get(a) ?? a, edited.get(b) ?? b]))
+}
+
+async function matchBooked(arriving: UserRecord[], stored: UserRecord[]): Promise<Pairs> {
   const pairs: Pairs = new Map()
   if (stored.length === 0) return pairs
   const unmatched = new Map(stored.map((row) => [row.rowKey, row]))

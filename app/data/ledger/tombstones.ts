@@ -1,11 +1,13 @@
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
+import { shiftDay, type Day } from '@va/contract/day'
 import { batchesOf, groupBy } from '@va/contract/lists'
 import { sql } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../db/database'
 import { among } from './records'
-import type { UserRecord } from './userRecord'
+import { bookingDays } from './sameRow'
+import { asBooked, type UserRecord } from './userRecord'
 
 /** What keeps a deleted bank row from being imported again. It holds none of the row's text. */
 export const tombstones = sqliteTable('tombstones', {
@@ -20,19 +22,28 @@ export type Tombstone = typeof tombstones.$inferSelect
 const hashOf = (salt: string, key: string): string => bytesToHex(sha256(utf8ToBytes(`${salt}/${key}`)).subarray(0, 16))
 
 /** `content` finds the row in another format. `inLayout` tells that a file is not of another format. */
-function keysOf({ rowKey, importKey, bank, date, amount, direction }: UserRecord): {
-  exact: string[]
-  content: string
-  inLayout: string
-} {
+function keysOf(record: UserRecord): { exact: string[]; content: string; inLayout: string } {
+  const { rowKey, importKey, bank, date, amount, direction } = asBooked(record)
   const content = `${date}/${amount}/${direction}/${bank?.payee}`
   const exact = [rowKey ?? importKey ?? [], bank?.id ? `${date}/${bank.id}` : []].flat()
+  if (bank?.isPending) exact.push(`${content}/held`)
   return { exact, content, inLayout: `${content}/${bank?.layout}` }
 }
 
 /** Finds a row whose note or category has changed since. A twin has the same, so try all rows' own keys first. */
 export const keyWithoutNotes = (row: UserRecord): string =>
   `${keysOf(row).inLayout}/${row.bank?.balance}/${row.bank?.id}`
+
+/**
+ * Finds a payment that was deleted while pending and has cleared on a later day, or the other way round. `since` is
+ * the file's first day: of a hold before that, the file cannot show that this row is its payment.
+ */
+export function keysOnOtherDays(row: UserRecord, since: Day): string[] {
+  const isPending = row.bank?.isPending
+  return Array.from({ length: bookingDays }, (_, i) => shiftDay(row.date, isPending ? i + 1 : -i - 1))
+    .filter((date) => date >= since)
+    .map((date) => keysOf({ ...row, date }).content + (isPending ? '' : '/held'))
+}
 
 /** Gives those that were not here yet. */
 export async function putTombstones(db: Db, list: Tombstone[]): Promise<Tombstone[]> {
@@ -77,7 +88,7 @@ export async function tombstoneFinder(db: Db): Promise<TombstoneFinder> {
       const { exact, content, inLayout } = keysOf(row)
       const [byKey, byContent] = [(keys ?? exact).flatMap(find), find(content)]
       if (byKey.length === 0 && (byContent.length === 0 || find(inLayout).length > 0)) return []
-      const found = [...new Set([...byKey, ...byContent, ...find(keyWithoutNotes(row))])]
+      const found = [...new Set([...byKey, ...byContent, ...find(keyWithoutNotes(row)), ...find(`${content}/held`)])]
       for (const { id } of found) unused.delete(id)
       return found
     }

@@ -12,6 +12,8 @@ const Currency = type('string').narrow(
   (code, context) => parseCurrency(code) === code || context.reject({ message: 'Enter a currency code, such as EUR.' }),
 )
 
+const Amount = type('number.integer > 0').atMost(Number.MAX_SAFE_INTEGER).pipe(toAmount)
+
 export const Instant = type('string')
   .narrow((text) => !Number.isNaN(Date.parse(text)))
   .pipe((text) => new Date(text).toISOString())
@@ -27,7 +29,7 @@ export const EachField = type({
   '+': 'delete',
   kind: RecordKind,
   title: Title,
-  'amount?': type('number.integer > 0').atMost(Number.MAX_SAFE_INTEGER).pipe(toAmount),
+  'amount?': Amount,
   'currency?': Currency,
   /** A measurement's. Its title is its tracker's name. */
   'value?': Decimal,
@@ -61,6 +63,8 @@ const FromBank = type({
   /** The same for files with the same columns. */
   'layout?': 'string <= 20',
   'isPending?': 'true',
+  /** The bank's figures, once the user has changed either. Read them with `asBooked`. */
+  'booked?': { '+': 'delete', date: Day, 'amount?': Amount },
   /** What other rows show it to be. */
   'relatedAs?': "'transfer' | 'refund'",
   /** What patterns among all rows suggest. Each import decides these anew. */
@@ -99,6 +103,17 @@ export const payeeOf = ({ payee, title, bank }: UserRecord): string => payee ?? 
 
 export const directionOf = ({ kind, direction }: Pick<UserRecord, 'kind' | 'direction'>): 'out' | 'in' =>
   direction ?? (kind === 'refund' || kind === 'income' ? 'in' : 'out')
+
+/** The row with the date and amount that its bank gave it, by which a file in any format finds it. */
+export const asBooked = (record: UserRecord): UserRecord =>
+  record.bank?.booked ? { ...record, ...record.bank.booked } : record
+
+/** `after` is the bank's row `before` with the user's edits. */
+export function keepingBooked(before: UserRecord, after: UserRecord): UserRecord {
+  const { date, amount } = asBooked(before)
+  if (!after.bank || (after.date === date && after.amount === amount)) return after
+  return { ...after, bank: { ...after.bank, booked: { date, amount } } }
+}
 
 /** The fields that no import, rule, undo or restore may change. */
 export function setByUser(record: UserRecord): SettableField[] {

@@ -192,8 +192,9 @@ export const namesDeposit = anyOf(`transfer*, tfr, xfer, deposit*, saving*, save
   overboeking, overschrijving, inleg, spaar*, rente, överföring, insättning, ränta, overføring, overførsel, renter,
   *siirto, korko, przelew, wpłata, odsetki, 振替, 入金, 利息`)
 
-export const namesPending = anyOf(`pending, processing, authori*, unposted, vorgemerkt, ausstehend, en attente,
-  en cours, pendiente, pendente, in attesa, in behandeling, reserv*, oczekując*, blokada, в обработке, 处理中, 未確定`)
+export const namesPending = anyOf(`pending, processing, authori*, unposted, uncleared, on hold, vorgemerkt,
+  ausstehend, en attente, en cours, pendiente, pendente, in attesa, in behandeling, reserv*, oczekując*, blokada,
+  в обработке, 处理中, 未確定`)
 
 export const namesCleared = anyOf('cleared, posted, complete*, settled, booked, gebucht')
 
