@@ -60,9 +60,13 @@ export function scaleAmount(
   { ends, joint, after }: Amount,
   { factor, decimalMark }: Scaling,
 ): { text: string; most: number } {
-  const inDecimals = /[.,]/.test(ends.join('')) || smallMetric.test(after) || largeMetric.test(after)
+  const isMetric = smallMetric.test(after) || largeMetric.test(after)
   const scaled = ends.map((written): [number, string] => {
-    const exact = readAmount(written, after) * factor
+    const given = readAmount(written, after)
+    const exact = given * factor
+    // "0.25 tsp" is a quarter, and no spoon holds 0.21.
+    const isSpoiltQuarter = isMultiple(given, 1 / 4) && !isMultiple(exact, 1 / 4)
+    const inDecimals = isMetric || (/[.,]/.test(ends.join('')) && !isSpoiltQuarter)
     if (inDecimals || exact >= 10) return [toMeasurable(exact), String(toMeasurable(exact)).replace('.', decimalMark)]
     // Below an eighth, each measuring spoon is half of the one before.
     if (exact < 0.09) return [exact, `1/${2 ** Math.round(-Math.log2(exact))}`]

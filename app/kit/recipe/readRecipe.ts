@@ -3,7 +3,7 @@ import { recipeMark } from '@va/contract/kit/recipe'
 import { itemKeys } from '@va/contract/screen/stored'
 import { decimalMarkOf, formatCount } from '../../format/numbers'
 import { findAmounts, readAmount, scaleAmount, type Amount, type Scaling } from './amounts'
-import { leadingAmounts, mayScale, timesIn } from './unmarked'
+import { isPackSize, joinsParts, leadingAmounts, mayScale, timesIn } from './unmarked'
 
 /** Words and scaled amounts in turn: every odd part is an amount. */
 export type Parts = string[]
@@ -61,7 +61,9 @@ function scaleMarked(line: string, scaling: Scaling): Parts {
   for (const { 0: whole, 1: words = '', 2: note, index } of line.matchAll(recipeMark)) {
     const before = line.slice(from, index)
     from = index + whole.length
-    const [first = '', ...others] = scaleMark(words, note, line.slice(from, from + 80), scaling)
+    const rest = line.slice(from, from + 80)
+    const isSize = parts.length > 1 && isPackSize(before, words + rest)
+    const [first = '', ...others] = isSize ? [words] : scaleMark(words, note, rest, scaling)
     parts.push(`${parts.pop()}${before}${first}`, ...others)
   }
   return [...parts.slice(0, -1), `${parts.at(-1)}${line.slice(from)}`]
@@ -71,7 +73,16 @@ const longestTimer = 72 * 3600
 
 /** A step's marked times. One with none marked may still name a time by its symbol. */
 function timesOf(step: string): number[] {
-  const marked = [...step.matchAll(recipeMark)].flatMap(([, words = '', note]) => secondsOf(words, note) ?? [])
+  const marked: number[] = []
+  let hoursEnd: number | undefined
+  for (const { 0: whole, 1: words = '', 2: note, index } of step.matchAll(recipeMark)) {
+    const seconds = secondsOf(words, note)
+    if (seconds === undefined) continue
+    // "{1 hr.} {10 min.}" is one time.
+    const isRest = hoursEnd !== undefined && seconds < 3600 && joinsParts.test(step.slice(hoursEnd, index))
+    marked.push(seconds + (isRest ? (marked.pop() ?? 0) : 0))
+    hoursEnd = seconds % 3600 === 0 ? index + whole.length : undefined
+  }
   const all = marked.length > 0 ? marked : timesIn(step.replace(recipeMark, '$1'))
   return [...new Set(all.map(Math.round))].filter((seconds) => seconds > 0 && seconds <= longestTimer)
 }

@@ -19,6 +19,10 @@ const measureSymbol = /^ ?(?:[mk]?g|[mcd]?l|(?:fl\.? )?oz|lbs?|tsp|tbsp|cups?)(?
 /** After a count, the size of each pack: "2 x 400 g", "2 (14 oz)", "1 large (28 oz) can", "1 tin (400 g)". */
 const packSize = /^(?: ?[x×] ?| \(?)\d|^ (?:can|tin|jar)s? \(|^[^(]*\([^)]*(?:\) (?:can|tin|jar)s?\b|each\))/i
 
+/** The same for a `size` that a model marked as well as the count, by the words `between` the two. */
+export const isPackSize = (between: string, size: string): boolean =>
+  /^ ?[x×] ?$/.test(between) || (/^[^\d(,]*\($/.test(between) && /^[^()]*(?:\) (?:can|tin|jar)s?\b|each\))/i.test(size))
+
 /** It is a number that could grow with the servings. A model's mark on any other is a slip. */
 export const mayScale = ({ ends, after }: Amount): boolean =>
   ends.every((end) => readAmount(end) > 0 && readAmount(end) < Infinity) &&
@@ -41,6 +45,9 @@ export function leadingAmounts(line: string): Amount[] | 'whole' | 'unknown' {
   return /^ ?[(/] ?$/.test(between) && measureSymbol.test(second.after) ? [first, second] : 'whole'
 }
 
+/** What may stand between the hours and the minutes of one time. */
+export const joinsParts = /^,? ?(?:(?:and|et|y|e) )?$/
+
 /** The lengths of time in a step, in seconds. A range gives its shorter end, which is when to check. */
 export function timesIn(step: string): number[] {
   const times: { seconds: number; unit: number; isSure: boolean }[] = []
@@ -54,7 +61,7 @@ export function timesIn(step: string): number[] {
     const unit = inHours ? 3600 : inMinutes ? 60 : symbol ? 1 : isBare ? (last.time?.unit ?? 0) / 60 : 0
 
     if (unit < 1) last = { end, mayBeHours: count <= 12 }
-    else if (last.time && last.time.unit > unit && /^,? ?(?:(?:and|et|y|e) )?$/.test(between)) {
+    else if (last.time && last.time.unit > unit && joinsParts.test(between)) {
       last = {
         end: end + symbol.length,
         time: Object.assign(last.time, { unit, seconds: last.time.seconds + count * unit }),

@@ -20,6 +20,12 @@ const aside = / \(.*\)$|[).+]$/
 /** More figures, or an era that may count backwards: "2 x 3", "5th century BC", "753 v. Chr". */
 const doubtful = /^(?!\/).*\d|BC|\. ?\p{L}/u
 
+/** In "800–1.2k" the suffix is the upper end's alone, unlike in "1–2k". */
+function hasMixedRange(cell: string): boolean {
+  const [, from, to] = /(?<![\d,])([\d.]+) ?(?:[-–]|to) ?\p{Sc}?([\d.]+) ?(?!BC)\p{L}/u.exec(cell) ?? []
+  return Number(from) > Number(to)
+}
+
 type Quantity = {
   sign: number
   digits: string
@@ -36,7 +42,7 @@ function parse(cell: string): Quantity | undefined {
   if (!match) return undefined
   const [, before = '', money = '', after, digits = '', exponent = '0', unit = '', rest, restUnit, tail = ''] = match
   const kind = money + tail.replace(aside, '').trim()
-  if (doubtful.test(kind) || (rest && !unit)) return undefined
+  if (doubtful.test(kind) || (rest && !unit) || hasMixedRange(cell)) return undefined
   const scale = 10 ** Number(exponent.normalize('NFKC').replace('−', '-'))
   return { sign: after || /[-−–(]/.test(before) ? -1 : 1, digits, scale, unit, rest, restUnit, kind }
 }
