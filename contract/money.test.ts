@@ -58,6 +58,7 @@ test('dinars have three decimals, and currencies with small units a higher limit
   expect(parseAmount('4.3755', { currency: 'KWD' })).toEqual({ problem: 'too_precise' })
   expect(formatAmount(toAmount(1234500), 'BHD')).toBe('1,234.500 BHD')
   expect(parseAmount('4,500,000', { currency: 'IDR' })).toEqual({ amount: 450_000_000 })
+  for (const currency of ['ETB', 'PHP', 'TWD']) expect(parseAmount('1200000', { currency })).toEqual({ amount: 120e6 })
   expect(parseAmount('1000000001', { currency: 'IDR' })).toEqual({ problem: 'too_large' })
   expect(describeAmountProblem('too_large', '', 'KRW')).toContain('at most 1,000,000,000.')
 })

@@ -33,11 +33,11 @@ export function roundAmount(amount: number, currency: string): Amount {
 export const fromHundredths = (hundredths: number, currency?: string): number =>
   hundredths * 10 ** (placesOf(currency) - 2)
 
-/** Their unit is worth about a cent, or less. */
+/** Their unit is worth a few cents or less, so that a million may be the price of a car. */
 const smallUnits = new Set(
-  `AFN ALL AMD AOA ARS BDT BIF BTN CDF CLP COP CRC CVE DJF DZD GNF GYD HTG HUF IDR INR IQD IRR ISK JMD JPY KES KGS KHR
-  KMF KPW KRW KZT LAK LBP LKR LRD MGA MMK MNT MWK NGN NPR PKR PYG RSD RUB RWF SDG SLL SOS SSP SYP TZS UGX UZS VES VND
-  VUV XAF XOF XPF YER`.split(/\s+/),
+  `AFN ALL AMD AOA ARS BDT BIF BTN CDF CLP COP CRC CUP CVE CZK DJF DOP DZD EGP ETB GMD GNF GYD HTG HUF IDR INR IQD
+  IRR ISK JMD JPY KES KGS KHR KMF KPW KRW KZT LAK LBP LKR LRD MGA MKD MMK MNT MUR MWK MZN NGN NIO NPR PHP PKR PYG
+  RSD RUB RWF SDG SLL SOS SSP SYP THB TRY TWD TZS UAH UGX UYU UZS VES VND VUV XAF XOF XPF YER`.split(/\s+/),
 )
 
 const mostUnits = (currency = ''): number => (smallUnits.has(currency) ? 1_000_000_000 : 1_000_000)
@@ -117,7 +117,7 @@ export function describeAmountProblem(problem: AmountProblem, text: string, curr
   const wording: Record<AmountProblem, string> = {
     empty: 'Enter an amount.',
     not_a_number: 'Enter a number, such as 12.50.',
-    not_positive: 'The amount must be greater than 0. Refunds cannot be recorded.',
+    not_positive: 'The amount must be greater than 0.',
     too_precise: `Use at most ${places} decimal places.`,
     too_large: `The amount can be at most ${withCommas(String(mostUnits(currency)))}.`,
     ambiguous: `${written} could mean ${written.replace(/\D/g, '')} or ${written.replace(',', '.')}. Leave out the thousands mark, or use ${places === 3 ? 'a decimal point' : 'at most 2 decimal places'}.`,

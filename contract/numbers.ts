@@ -48,7 +48,7 @@ export function formatValue(value: number, { unit = '' }: { unit?: string }, inH
 export function roundResult(value: number, unit = ''): number {
   // The case matters: "cup" is a measure, and "CUP" a peso.
   const isCurrency = parseCurrency(unit) === unit
-  const places = isCurrency && decimalsOf(unit) === 0 ? 0 : 2
+  const places = isCurrency ? Math.min(decimalsOf(unit), placesOf(unit)) : 2
   const size = Math.abs(value)
   if (size < 1e15 && (isCurrency || isCurrencySign(unit) || size >= 10)) return round(value, places) || 0
   const [digits, exponent] = value.toExponential().split('e')

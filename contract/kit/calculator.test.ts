@@ -46,6 +46,7 @@ test.each([
   [1234.5, '₹', '₹1,234.50'],
   [1200, '¥', '¥1,200'],
   [NaN, 'EUR', '–'],
+  [4.3754, 'KWD', '4.375 KWD'],
 ])('%d %s shows as %s', (value, unit, shown) => expect(formatResult(value, unit)).toBe(shown))
 
 test('an output named like a constant is that output, wherever it is written', () => {

@@ -20,6 +20,7 @@ test.each([
 test('null is a gap, and a year is not grouped', () => {
   expect(componentToText(read(gap))).toBe('Start: 2027\nBreak: no value\nEnd: 2057')
   expect(componentToText(read(several))).toBe('May: A 1 kg, B no value\nJune: A 3 kg, B 4 kg')
+  expect(componentToText(read(several.replace('1,null', 'null')))).toContain('May: A no value, B no value')
 })
 
 test('several series travel with no `value`, so an app that knows one series drops them whole', () => {

@@ -1,6 +1,6 @@
 import { type } from 'arktype'
 import { parseFormula } from '../formula'
-import { isFields, mapItems, omit } from '../json'
+import { isFields, mapItems, omit, type Fields } from '../json'
 import { limits } from '../limits'
 import { formatValue, valuesOf } from '../numbers'
 import { filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
@@ -50,6 +50,14 @@ function withoutIdleKeys(written: unknown): unknown {
   return omit(written, ...(curves ? [] : ['x', 'marks']), hasSeveral ? '' : 'names', stacked === true ? '' : 'stacked')
 }
 
+/** Among several series, `["May", null]` is a gap in each. */
+function withWholeGaps(written: unknown): unknown {
+  if (!isFields(written) || !Array.isArray(written.names)) return written
+  const values = written.names.map(() => null)
+  const isGap = (point: unknown): point is Fields => isFields(point) && (point.value ?? point.values) === undefined
+  return { ...written, series: mapItems(written.series, (point) => (isGap(point) ? { ...point, values } : point)) }
+}
+
 /** `["May", 3]`, or for several series `["May", 3, 4]` or `["May", [3, 4]]`. */
 export function toPoint(written: unknown): unknown {
   if (!Array.isArray(written) || written.length < 2) return written
@@ -90,7 +98,7 @@ export const chart = defineComponent({
     { chart: 'line', curves: [['y', 'x^2']], x: [-3, 3], marks: [[0, 0, 'Minimum']] },
     { chart: 'pie', spending: '2027-03', by: 'category' },
   ],
-  props: (written) => Props(withoutIdleKeys(written)),
+  props: (written) => Props(withWholeGaps(withoutIdleKeys(written))),
   expand: (kind, { series, curves, x, marks, ...rest }) => ({
     ...(Array.isArray(x) && curves
       ? { x: { from: x[0], to: x[1] }, xUnit: x.slice(2).find((it) => typeof it === 'string') }

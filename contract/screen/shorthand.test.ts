@@ -19,3 +19,17 @@ test.each([
   const [written] = JSON.parse(toShorthand({ version: 1, title: 'T', components: [component] })).ui
   expect(parseComponent({ ...expandComponent(written), id: 'c1' }).component).toEqual(component)
 })
+
+test.each([
+  { chart: 'bar', spending: '2027', kind: 'income' },
+  { chart: { kind: 'bar', spending: '2027' }, spending: '2026' },
+  { agenda: 'calendar', calendar: 'Work' },
+  { list: 'notes', records: 'wifi' },
+  { tracker: 'Weight', measurements: 'kg' },
+])('%j is not answered without the key that its head overwrites', (written) => {
+  expect(expandComponent(written)).toBeUndefined()
+})
+
+test('a key that only repeats the head costs nothing', () => {
+  expect(expandComponent({ chart: 'bar', spending: '2027', kind: 'bar' }).props.kind).toBe('bar')
+})

@@ -1,6 +1,7 @@
 import { isFields, isSameJson, omit, type Fields } from '../json'
 import { definitionOf, isComponentType, type ComponentType } from '../kit'
 import { queryOf } from '../query/meaning'
+import { expandSpending } from '../query/query'
 import { growthOf } from './parts'
 import { parseComponent, unfilled, type KitComponent, type ParsedComponent, type ScreenSpec } from './spec'
 
@@ -29,8 +30,13 @@ function fromShorthand(written: Fields): WrittenComponent | undefined {
   const type = 'type' in written ? undefined : Object.keys(written).find(isComponentType)
   if (!type) return undefined
   const { [type]: head, ...rest } = written
-  return { type, props: isFields(head) ? { ...rest, ...head } : definitionOf(type).expand(head, rest) }
+  const props = isFields(head) ? { ...rest, ...head } : definitionOf(type).expand(head, rest)
+  const isOverwritten = (key: string): boolean => key in rest && key in props && !isSameJson(rest[key], props[key])
+  return queryOf({ props: expandSpending(props) }) && selectingKeys.some(isOverwritten) ? undefined : { type, props }
 }
+
+/** A head may fill these. In `{"chart":"bar","spending":"all","kind":"income"}` it would hide a key that we do not know. */
+const selectingKeys = ['kind', 'spending', 'records', 'measurements', 'calendar']
 
 /** What is drawn as it is written comes last, so that a model which imitates this moves nothing with a late title. */
 export function shortenComponent({ type, props }: Pick<KitComponent, 'type' | 'props'>): Fields {
