@@ -88,6 +88,7 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
     )
     for (const each of found) {
       each.pairs.forEach((row, arriving) => pairs.set(arriving, row))
+      for (const { fee, whole } of each.splits.arriving) if (setByUser(fee).length === 0) pairs.set(fee, whole)
       const [arriving = [], later = []] = [theirRows?.get(theirs.id), ourRows?.get(each.account.id)]
       for (const held of findLapsed(arriving, later, new Set(each.pairs.keys())))
         if (setByUser(held).length === 0) lapsed.add(held)

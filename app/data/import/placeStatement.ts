@@ -6,6 +6,7 @@ import { compareWith, recognised, type Comparison } from '../ledger/recogniseAcc
 import { periodOf } from '../ledger/sameRow'
 import type { TombstoneFinder } from '../ledger/tombstones'
 import type { UserRecord } from '../ledger/userRecord'
+import { withFeesApart } from './fees'
 import { recordsAround, type PlanChoices, type PlannedAccount } from './plan'
 import { readStatement, type ReadingContext } from './readStatement'
 import type { Sheet } from './sheet/sheet'
@@ -68,7 +69,7 @@ export async function placeStatement(placing: Placing): Promise<Placed> {
 
 async function place(placing: Placing, habits?: Habits, known?: Statement): Promise<Placed> {
   const { read, sheet, context, accounts, findTombstones, toRecords } = placing
-  const statement = known ?? (await readStatement(sheet, { ...context, habits }))
+  const statement = known ?? (await withFeesApart(await readStatement(sheet, { ...context, habits })))
   const records = await toRecords(statement)
   const stored = await read((db) => recordsAround(db, periodOf(records), `csv-${sheet.fingerprint}-`))
   const storedRows = groupBy(

@@ -4,6 +4,7 @@ import type { Database } from '../db/database'
 import { inSlices } from '../files/files'
 import { listAccounts } from '../ledger/accounts'
 import { followedBy, type Change } from '../ledger/changes'
+import type { Split } from '../ledger/feesWithin'
 import { combined, matchTyped, merged } from '../ledger/merging'
 import type { Comparison } from '../ledger/recogniseAccount'
 import { among, recordsWhere } from '../ledger/records'
@@ -92,7 +93,7 @@ const isNew = (line?: Line): boolean => !!line && !line.skip && !line.replaces
 const storedAs = (row: UserRecord, found: Comparison[]): UserRecord | undefined =>
   found.map(({ pairs }) => pairs.get(row)).find(Boolean)
 
-/** An older import put a fee into its row's amount, so the fee is here, or was deleted, with that row. */
+/** A fee goes with its row where that was deleted, or is here with another amount. */
 function skipOfFee(row: UserRecord | undefined, lines: Lines, found: Comparison[]): Line['skip'] {
   const skip = row && lines.get(row)?.skip
   return skip && storedAs(row, found)?.amount !== row.amount ? skip : undefined
@@ -119,7 +120,21 @@ async function linesOf(
       else if (tombstones.length > 0) Object.assign(line, { skip: 'deleted', tombstones })
       else if (line.source.isFee) line.skip = skipOfFee(rows[at - 1], lines, found)
     })
+  for (const { splits } of books.flatMap(({ found }) => found))
+    for (const split of splits.arriving) takeFeeOut(split, lines, rules)
   return lines
+}
+
+/** A stored row gives up the fee that is within it, unless its amount is the user's or from the first release. */
+function takeFeeOut({ row, fee, whole }: Split, lines: Lines, rules: Rules): void {
+  const [line, feeLine] = [lines.get(row), lines.get(fee)]
+  if (line?.skip !== 'duplicate' || !feeLine || feeLine.tombstones) return
+  const isKept = !whole.bank || setByUser(whole).includes('amount')
+  feeLine.skip = isKept ? 'duplicate' : undefined
+  if (isKept) return
+  const { amount, bank, bankText, rowKey } = row
+  const rest = { ...whole, amount, bankText, rowKey, bank: bank && { ...bank, mergedId: whole.bank?.mergedId } }
+  Object.assign(line, { skip: undefined, record: withRules(rest, rules), replaces: whole })
 }
 
 /** A record that was imported without an account gains this one, and keeps all that the user can see. */
@@ -142,6 +157,11 @@ async function adoptEarlier(
     const tombstones = pairs.has(row) || row.direction !== 'out' ? [] : (findDeleted?.(row, keys.get(row)) ?? [])
     const skip = pairs.has(row) ? 'duplicate' : tombstones.length > 0 ? 'deleted' : undefined
     if (skip) Object.assign(lines.get(row) ?? {}, { skip, tombstones })
+  })
+  // An earlier record has the fee that was within its amount.
+  statement.rows.forEach(({ wholeAmount }, i) => {
+    const [line, fee] = wholeAmount ? records.slice(i, i + 2).map((record) => lines.get(record)) : []
+    if (line?.skip && fee && isNew(fee) && pairs.has(line.record)) fee.skip = line.skip
   })
   return [...pairs].map(([{ accountId, rowKey, direction, bankText }, before]) => ({
     before,

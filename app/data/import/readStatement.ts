@@ -99,7 +99,11 @@ export const rowId = ({ fingerprint }: Sheet, { number }: SheetRow): string => `
 export function titleKeys({ columns }: Sheet): (row: StatementRow) => string[] {
   const texts = columns.filter(({ holds }) => holds === 'text')
   const keysOf = purchaseKeys()
-  return (row) => keysOf(row, [row.payee, ...texts.map(({ index }) => oneLine(cellAt(row.source, index)))])
+  return (row) =>
+    keysOf({ ...row, amount: row.wholeAmount ?? row.amount }, [
+      row.payee,
+      ...texts.map(({ index }) => oneLine(cellAt(row.source, index))),
+    ])
 }
 
 type Purchase = { date: string; amount?: number; currency?: string; direction?: string }

@@ -8,7 +8,7 @@ import type { Column } from './sheet/profileColumns'
 /** All that a bank's file says, whatever its format. What the rows mean to the user is for the ledger to say. */
 export type Statement = {
   accounts: StatementAccount[]
-  /** Every row in which money moved, in the file's order. A fee on top follows its row as another. */
+  /** Every row in which money moved, in the file's order. A fee follows its row as another. */
   rows: StatementRow[]
   skipped: Partial<Record<SkipReason, SheetRow[]>>
   reading: Reading
@@ -35,6 +35,10 @@ export type StatementRow = {
   date: Day
   /** Always above zero. */
   amount: Amount
+  /** How much of the file's amount is a fee, if a column says. */
+  feeWithin?: number
+  /** The file's amount, where a fee was taken out of it. */
+  wholeAmount?: Amount
   /** A wallet calls a row `neutral` when the money stays the user's. */
   direction: 'out' | 'in' | 'neutral'
   currency: string

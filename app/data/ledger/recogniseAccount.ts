@@ -1,6 +1,7 @@
 import type { DayRange } from '@va/contract/day'
 import { inSlices } from '../files/files'
 import { isSameNumber, type BankAccount } from './accounts'
+import { matchSplits, type Split } from './feesWithin'
 import { isOtherLayout, isWithin, matchRows, periodOf, type Pairs } from './sameRow'
 import { keysOnOtherDays, keyWithoutNotes, type Tombstone, type TombstoneFinder } from './tombstones'
 import type { UserRecord } from './userRecord'
@@ -13,6 +14,8 @@ export type Evidence = 'number' | 'rows' | 'balance' | 'name' | 'one row'
 export type Comparison = {
   account: BankAccount
   pairs: Pairs
+  /** The pairs of which only the arriving, or only the stored side has the fee apart. */
+  splits: { arriving: Split[]; stored: Split[] }
   /** The arriving rows that the user deleted from this account. */
   deleted: Map<UserRecord, Tombstone[]>
   /** Why the rows are this account's, if they are. */
@@ -29,6 +32,7 @@ export async function compareWith(
   findTombstones?: TombstoneFinder,
 ): Promise<Comparison> {
   const pairs = await matchRows(arriving, stored)
+  const splits = await matchSplits(arriving, stored, pairs)
   const deleted: Comparison['deleted'] = new Map()
   const find = findTombstones?.(account.id)
   const since = (find && periodOf(arriving)?.from) ?? ''
@@ -42,12 +46,12 @@ export async function compareWith(
       const found = pairs.has(row) || deleted.has(row) ? undefined : find?.(row, keysOf(row))
       if (found?.length) deleted.set(row, found)
     })
-  const comparison = { account, pairs, deleted }
+  const comparison = { account, pairs, splits, deleted }
   return { ...comparison, evidence: evidenceOf(comparison, clues, arriving, stored) }
 }
 
 function evidenceOf(
-  { account, pairs, deleted }: Comparison,
+  { account, pairs, splits, deleted }: Comparison,
   clues: Clues,
   arriving: UserRecord[],
   stored: UserRecord[],
@@ -55,7 +59,7 @@ function evidenceOf(
   if (clues.number && account.number) return isSameNumber(clues.number, account.number) ? 'number' : undefined
 
   const [theirs, ours] = [periodOf(arriving), periodOf(stored)]
-  const matched = new Set(pairs.values())
+  const matched = new Set([...pairs.values(), ...[...splits.arriving, ...splits.stored].map(({ fee }) => fee)])
   const isOdd = (row: UserRecord): boolean =>
     !row.bank?.isPending && !pairs.has(row) && !matched.has(row) && !deleted.has(row)
   const [onlyStored, onlyArriving] = [stored.filter(isOdd), arriving.filter(isOdd)]

@@ -85,6 +85,12 @@ export function sharesWord(a: UserRecord, b: UserRecord): boolean {
 export const isOtherLayout = (a: UserRecord, b: UserRecord): boolean =>
   !!a.bank?.layout && !!b.bank?.layout && a.bank.layout !== b.bank.layout
 
+/** The row key of a fee that the file has in the cells of another row. */
+export const feeKeyOf = (rowKey: string): string => `${rowKey}/fee`
+
+export const isFee = ({ bank, rowKey }: UserRecord): boolean =>
+  bank?.wording === 'fee' || !!rowKey?.endsWith(feeKeyOf(''))
+
 const isPending = ({ bank }: UserRecord): boolean => bank?.isPending === true
 
 /** Each pending row's cleared one. `whole` is a period in which the bank no longer lists any of these as pending. */
@@ -165,9 +171,11 @@ async function matchBooked(arriving: UserRecord[], stored: UserRecord[]): Promis
     costOf(a, b) {
       const differ = (part: 'balance' | 'id'): boolean =>
         a.bank?.[part] !== undefined && b.bank?.[part] !== undefined && a.bank[part] !== b.bank[part]
-      if (differ('balance')) return undefined
+      // A fee may be taken before or after its row.
+      if (differ('balance') && !(isFee(a) && isOtherLayout(a, b) && a.date === b.date)) return undefined
       const isAlike = a.date === b.date && (addsText(a, b) || addsText(b, a))
-      if (isOtherLayout(a, b)) return isAlike || sharesWord(a, b) || sharesWord(b, a) ? 0 : undefined
+      if (isOtherLayout(a, b))
+        return isAlike || sharesWord(a, b) || sharesWord(b, a) ? 0 : isFee(a) && isFee(b) ? 1 : undefined
       if (a.date !== b.date || differ('id')) return undefined
       if (isAlike && (a.bankText !== b.bankText || statedBy(a) !== statedBy(b))) return 0
       return isWholeDay(a.date) && a.bank?.payee === b.bank?.payee ? 1 : undefined

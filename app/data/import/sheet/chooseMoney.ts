@@ -132,14 +132,19 @@ function amongRivals(best: Column, candidates: Column[]): MoneyColumns {
   return { amount: best, rivals: others.filter((column) => likeness(best) - likeness(column) < 1) }
 }
 
+const feeColumns = (all: Column[], amount?: Column): Column[] =>
+  all.filter(
+    (column) =>
+      means(column, 'fee') &&
+      column !== amount &&
+      !/after|incl/i.test(column.heading) &&
+      column.figures.some(isNonZero),
+  )
+
 /** A column of fees that may come on top. Where the balance moves by the amount alone, they are within it. */
 export function findFees(all: Column[], { amount, balance }: Partial<MoneyColumns>): Column | undefined {
   const steps = amount && balance ? balanceSteps(balance.values, [amount.values]) : []
-  return all.find((column) => {
-    const charged = column.figures.flatMap((figure, row) => (isNonZero(figure) ? row : []))
-    const isFee = means(column, 'fee') && column !== amount && !/after|incl/i.test(column.heading)
-    return isFee && charged.length > 0 && !charged.some((row) => steps[row])
-  })
+  return feeColumns(all, amount).find(({ figures }) => !figures.some((figure, row) => isNonZero(figure) && steps[row]))
 }
 
 /** Fees are spending, so they count unless a heading says that the amount has them in it. */
@@ -147,3 +152,7 @@ export function feesOnTop(all: Column[], money: Partial<MoneyColumns>): Column |
   const fees = findFees(all, money)
   return /\b(net|nett?o|total|in[ck]l)/i.test(`${money.amount?.heading} ${fees?.heading}`) ? undefined : fees
 }
+
+/** Fees that are not taken to be on top are within the amount, unless the balance shows otherwise. */
+export const feesWithin = (all: Column[], money: Partial<MoneyColumns> & { fee?: Column }): Column | undefined =>
+  money.fee || (money.balance && feesOnTop(all, money)) ? undefined : feeColumns(all, money.amount)[0]

@@ -1,11 +1,13 @@
 import { largestAmountOf, parseAmount, placesOf, toAmount, type Amount, type DecimalMark } from '@va/contract/money'
 import { inSlices } from '../../files/files'
+import { feeOf } from '../fees'
 import type { Reading, SkipReason, Statement, StatementAccount, StatementRow } from '../statement'
 import { shareOf, tally } from '../tally'
 import { accountFinder, accountNumber, isRounded, type AccountClues } from './accounts'
 import { cellAt, isBlank, isDate, isNonZero, oneLine, plainNumeral, readFigure, roughValue, wordsAt } from './cells'
 import type { Figure, SheetRow } from './cells'
 import { describingColumns, type ChosenColumns } from './chooseColumns'
+import { feesWithin } from './chooseMoney'
 import { currencyOf, type Conventions } from './conventions'
 import type { Entry } from './entries'
 import { cellDigest, numbersLines } from './fingerprint'
@@ -38,6 +40,7 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
   const whyNoMoney = moneySieve(sheet, dated, reading)
   const movementOf = movementReader(dated, conventions)
   const describe = describer(sheet, columns)
+  const within = feesWithin(sheet.columns, columns)
 
   const books = new Map<AccountClues, Book>()
   const rows: StatementRow[] = []
@@ -75,6 +78,8 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
       direction,
       currency,
       balance: readBalance(cellAt(source, columns.balance?.index), conventions.decimalMark, currency),
+      // Where a column has the fees, those that the words mention are no others.
+      feeWithin: within ? readFee(cellAt(source, within.index), conventions.decimalMark, currency) : columns.fee && 0,
       fingerprint: `${digest}/${nth}`,
       payee,
       note,
@@ -100,27 +105,6 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
     account.isCard ||= !sheet.known && (hasCardHeadings(sheet) || isRepaid(rows))
   }
   return { accounts: [...books.values()].map(({ account }) => account), rows, skipped }
-}
-
-/** A fee is spent whatever its row turns out to be, and a transfer's other side has the amount without it. */
-function feeOf(row: StatementRow, fee: number): StatementRow {
-  const { source, account, date, amount, direction, currency, balance, isPending } = row
-  const payee = 'Transaction fee'
-  return {
-    source: { ...source, isFee: true },
-    account,
-    date,
-    amount: toAmount(Math.abs(fee)),
-    direction: fee > 0 ? 'out' : 'in',
-    currency,
-    // As if it were taken first, so that the balances still follow on from an earlier file's.
-    balance: balance === undefined ? undefined : toAmount(direction === 'in' ? balance - amount : balance + amount),
-    fingerprint: `${row.fingerprint}/fee`,
-    payee,
-    text: [payee, row.payee].filter(Boolean).join(' · '),
-    category: 'Fees',
-    isPending,
-  }
 }
 
 /** Most of the money that comes into a card is its holder's repayments. */
@@ -209,6 +193,9 @@ function readBalance(cell: string, mark: DecimalMark, currency: string): Amount 
   if (fraction.length > places || !Number.isSafeInteger(size)) return undefined
   return toAmount(figure?.sign === '-' ? 0 - size : size)
 }
+
+const readFee = (cell: string, mark: DecimalMark, currency: string): number =>
+  Math.abs(readBalance(cell, mark, currency) ?? 0)
 
 /** `fee` comes on top, and is below zero where it is given back. */
 type Movement = Pick<StatementRow, 'amount' | 'direction' | 'currency'> & { fee: number }
