@@ -1,18 +1,7 @@
-import type { PropsWithChildren, ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { inset, radius, space, themedStyles } from '../ui/theme'
+import { inset, radius, size, space, themedStyles } from '../ui/theme'
 import { RichText } from './markup/RichText'
-
-/** A component under its title, where it has one. The title stands on the page, nearer to what it names. */
-function Titled({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
-  const styles = useStyles()
-  return (
-    <>
-      {title?.trim() ? <RichText text={title} heading={3} variant="heading" style={styles.title} /> : null}
-      {children}
-    </>
-  )
-}
 
 type Props = ViewProps & {
   title?: string
@@ -20,20 +9,36 @@ type Props = ViewProps & {
   flush?: boolean
   /** For the answer itself, such as a figure. */
   tinted?: boolean
+  /** A quiet icon button, at the end of the title's line, or else under the card. `null` keeps its room. */
+  action?: ReactNode
 }
 
-/** The card that a component is drawn on, with its title above it. */
-export function Panel({ title, flush, tinted, style, ...rest }: Props): ReactElement {
+/** The card that a component is drawn on. Its title stands on the page above it, nearer to what it names. */
+export function Panel({ title = '', flush, tinted, action, style, ...rest }: Props): ReactElement {
   const styles = useStyles()
+  const isTitled = title.trim() !== ''
   return (
-    <Titled title={title}>
+    <>
+      {isTitled && (
+        <RichText
+          text={title}
+          heading={3}
+          variant="heading"
+          style={[styles.title, action !== undefined && styles.short]}
+        />
+      )}
       <View style={[styles.panel, tinted ? styles.tinted : styles.plain, !flush && styles.padded, style]} {...rest} />
-    </Titled>
+      {action && <View style={isTitled ? styles.beside : styles.under}>{action}</View>}
+    </>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
   title: { marginTop: space.xs, marginBottom: 6 },
+  short: { marginRight: size.target },
+  // Most of an action's target lies over what is above and below.
+  beside: { position: 'absolute', top: -6, right: 0 },
+  under: { alignSelf: 'flex-end', marginTop: -10, marginBottom: -14 },
   panel: { borderRadius: radius.panel, borderCurve: 'continuous', overflow: 'hidden' },
   // An edge that takes no room, so that a view knows its width before it is laid out.
   plain: { backgroundColor: colors.card, boxShadow: `0 0 0 0.5px ${colors.hairline}` },

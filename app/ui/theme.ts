@@ -133,7 +133,7 @@ export const typeScale = {
   /** The title of a guide, plan or creative work. */
   answer: { size: 22, line: 27, weight: '700' },
   section: { size: 20, line: 25, weight: '600' },
-  heading: { size: 17, line: 22, weight: '700' },
+  heading: { size: 18, line: 23, weight: '700' },
   /** An answer's opening words. */
   lead: { size: 17, line: 24, weight: '400' },
   prose: { size: 16, line: 23, weight: '400' },

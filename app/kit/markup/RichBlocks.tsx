@@ -29,10 +29,12 @@ type Props = Look & {
   text: string
   /** It opens the screen, so its first paragraph is slightly larger. */
   leads?: boolean
+  /** Another component is above it, from which a first heading stands off. */
+  follows?: boolean
 }
 
 /** Prose that a model wrote: paragraphs, headings, bullets and quotes, each with all that `RichText` draws. */
-export function RichBlocks({ text, leads, host, ...given }: Props): ReactElement {
+export function RichBlocks({ text, leads, follows, host, ...given }: Props): ReactElement {
   const { marked, typeset } = use(MarkupContext)
   const blocks = useMemo(() => (marked ? parseBlocks(text) : paragraphsOf(text)), [marked, text])
   const look: Look = { variant: 'prose', selectable: true, ...given }
@@ -47,7 +49,7 @@ export function RichBlocks({ text, leads, host, ...given }: Props): ReactElement
             {...look}
             {...(leads && i === 0 && isLead(block) && { variant: 'lead' })}
             host={host}
-            gap={gapBetween(blocks[i - 1], block)}
+            gap={gapBetween(blocks[i - 1], block, follows)}
             followsQuote={blocks[i - 1]?.quoted}
           />
         ))}
@@ -72,8 +74,8 @@ const paragraphsOf = (text: string): Block[] =>
     .split(/\n{2,}/)
     .map((paragraph) => ({ kind: 'paragraph', text: paragraph }))
 
-function gapBetween(above: Block | undefined, block: Block): number {
-  if (!above) return 0
+function gapBetween(above: Block | undefined, block: Block, follows = false): number {
+  if (!above) return follows && block.kind === 'heading' ? space.s : 0
   if (above.kind === 'heading' || block.kind === 'item') return space.xs
   return block.kind === 'heading' || block.kind === 'rule' || above.kind === 'rule' ? space.l : 10
 }

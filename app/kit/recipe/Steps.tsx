@@ -151,7 +151,7 @@ function TimerChip({ id: key, number, seconds, host, isAway }: ChipProps): React
       host.haptic('select')
       host.timers.set(key, { label: `step ${number}, ${length}`, endsAt: host.now().getTime() + seconds * 1000 })
     }
-    return <Chip icon={Timer} text={`Start ${length}`} label={`Start ${name}`} onPress={() => once(start)} />
+    return <Chip icon={Timer} text={length} label={`Start ${name}`} onPress={() => once(start)} />
   }
   const text = `${isAway ? `Step ${number} · ` : ''}${left > 0 ? countdown(left) : 'Time is up'}`
   return (

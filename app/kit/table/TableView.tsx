@@ -89,33 +89,32 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
   const save = (): void =>
     void host.handOver.table({ props: { ...props, title: plain(title ?? ''), columns }, coverage }, asShown)
 
+  const download = (
+    <Press label="Download CSV" style={styles.download} onPress={() => once(save)}>
+      <Icon of={Download} size={15} tone="muted" />
+    </Press>
+  )
+
   return (
-    <>
-      <Panel flush title={title}>
-        {lead && (
-          <View style={styles.lead}>
-            <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
-            <Headline coverage={coverage} query={spending} host={host} />
-          </View>
-        )}
-        <Grid
-          label={title}
-          titles={props.columns}
-          rows={rows}
-          order={orderOf(rows, keys, sort).slice(0, fold.shown)}
-          sorting={{ keys, sort, onSort }}
-        />
-        <View style={[styles.foot, origin && styles.marked]}>
-          <ShowAll fold={fold} />
-          <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
+    <Panel flush title={title} action={isGrowing ? null : download}>
+      {lead && (
+        <View style={styles.lead}>
+          <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
+          <Headline coverage={coverage} query={spending} host={host} />
         </View>
-      </Panel>
-      {!isGrowing && (
-        <Press label="Download CSV" style={styles.download} onPress={() => once(save)}>
-          <Icon of={Download} size={15} tone="muted" />
-        </Press>
       )}
-    </>
+      <Grid
+        label={title}
+        titles={props.columns}
+        rows={rows}
+        order={orderOf(rows, keys, sort).slice(0, fold.shown)}
+        sorting={{ keys, sort, onSort }}
+      />
+      <View style={[styles.foot, origin && styles.marked]}>
+        <ShowAll fold={fold} />
+        <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
+      </View>
+    </Panel>
   )
 }
 
@@ -131,15 +130,6 @@ TableView.toText = ({ id, props, coverage, host }: Shown<'table'>): string => {
 const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
-  // Most of its target lies over what is above and below.
-  download: {
-    alignSelf: 'flex-end',
-    width: size.target,
-    height: size.target,
-    marginTop: -10,
-    marginBottom: -14,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  download: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
   marked: { paddingTop: space.xs, paddingBottom: space.m },
 })
