@@ -13,7 +13,16 @@ import type { KeyedState, ViewState } from './viewState'
 export type PlanTickProps = { id: string; day: string; text: string }
 export type ProposalProps = { id: string; label: string; payload: string }
 
-export type AddToCalendarProps = { entries: CalendarEntry[]; title?: string; style?: StyleProp<ViewStyle> }
+/** What became of each entry that went to the calendar, by its checksum. Android and a browser do not say. */
+export type Handed = Record<string, 'saved' | 'unknown'>
+
+export type AddToCalendarProps = {
+  entries: CalendarEntry[]
+  title?: string
+  style?: StyleProp<ViewStyle>
+  /** Without it, that is remembered only while the control is drawn. */
+  stored?: { handed?: Handed; add: (more: Handed) => void }
+}
 
 /** Gives a component to another app, and tells the user of any failure. */
 export type HandOver = {

@@ -49,6 +49,7 @@ test('after a restart, a browser gives a calendar file, a sorted CSV and whole d
     ...['DTSTART;VALUE=DATE:20270327', 'DTEND;VALUE=DATE:20270328', 'SUMMARY:Pack'],
     ...['DTSTART:20270327T214000', 'DTEND:20270328T070000', 'SUMMARY:Night train\\, coach 4'],
   ])
+  await expect(app.button('Calendar file downloaded')).toBeVisible()
 
   const table = await downloadFrom(app.button('Download CSV'))
   expect([table.name, String(table.bytes)]).toEqual([
@@ -93,5 +94,16 @@ test.describe('on a phone', () => {
       mail: Bed & breakfast, ${letter.length} characters
       share sheet: 21 characters`,
     )
+
+    await app.button(/^Simulated phone/).click()
+    await app.button('Save screen').click()
+    await expect(page.getByText('Screen saved over')).toBeVisible()
+    await page.reload()
+    await app.button('Add to calendar').click()
+    await expect(app.button(/^Night train.*Added$/)).toBeVisible()
+    await app.button(/^Pack/).click()
+    await expect(app.button(/^Pack.*Added$/)).toBeVisible()
+    await app.button('Close').click()
+    await expect(app.button('Added to calendar')).toBeVisible()
   })
 })

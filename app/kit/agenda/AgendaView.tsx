@@ -13,7 +13,7 @@ import { Notice } from '../../ui/Notice'
 import { ShowAll } from '../../ui/ShowAll'
 import { space } from '../../ui/theme'
 import { useGrowingFold, useHasGrown, useIsGrowing } from '../growth'
-import type { Host, Shown, ViewProps } from '../host'
+import type { Handed, Host, Shown, ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
 import { readViewState, useViewState } from '../viewState'
@@ -21,8 +21,8 @@ import { agendaDays, toEntry, type AgendaDay } from './agendaDays'
 import { DaySection } from './DaySection'
 import { clockFor, daySlots } from './daySlots'
 
-/** The days that the user opened or folded. */
-const State = type({ 'flipped?': 'string[]' })
+/** The days that the user opened or folded, and the events that they gave to their calendar. */
+const State = type({ 'flipped?': 'string[]', 'handed?': { '[string]': "'saved' | 'unknown'" } })
 
 const eventsAtFirst = 8
 const noEvents = 'Nothing is scheduled on these days.'
@@ -42,7 +42,7 @@ const isUnread = ({ props, coverage }: Pick<Shown<'agenda'>, 'props' | 'coverage
   props.items.length === 0 && (!coverage || coverage.gap !== undefined)
 
 export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'agenda'>): ReactElement {
-  const [{ flipped = [] }] = useViewState(host, id, State)
+  const [{ flipped = [], handed }, change] = useViewState(host, id, State)
   const days = agendaDays(props.items, coverage)
   const open = countOpen(days, useHasGrown())
   const isGrowing = useIsGrowing()
@@ -50,8 +50,8 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
   const fold = useGrowingFold(days.length)
   if (isUnread({ props, coverage })) return <CalendarGap gap={coverage?.gap} host={host} />
 
-  const flip = (day: string): void =>
-    host.viewState.set(id, { flipped: toggled(readViewState(host, id, State).flipped, day) })
+  const flip = (day: string): void => change({ flipped: toggled(readViewState(host, id, State).flipped, day) })
+  const add = (more: Handed): void => change({ handed: { ...readViewState(host, id, State).handed, ...more } })
   return (
     <Panel title={props.title}>
       {days.length === 0 && <EmptyNote icon={CalendarCheck} text={noEvents} />}
@@ -71,7 +71,12 @@ export function AgendaView({ id, props, origin, coverage, host }: ViewProps<'age
       <ShowAll fold={fold} />
       <OriginMark origin={origin} coverage={coverage} host={host} />
       {!props.calendar && !isGrowing && (
-        <host.AddToCalendar entries={props.items.map(toEntry)} title={props.title} style={styles.last} />
+        <host.AddToCalendar
+          entries={props.items.map(toEntry)}
+          title={props.title}
+          style={styles.last}
+          stored={{ handed, add }}
+        />
       )}
     </Panel>
   )
