@@ -41,6 +41,8 @@ export const BudgetLine = type({
   limit: 'number.integer',
   amount: 'number.integer',
   count: 'number',
+  /** What was taken off `amount`. */
+  'refunds?': 'number.integer',
   /** The share of its days that have begun, from 0 to 1. */
   elapsed: 'number',
   /** The share that had gone by this day of last month, where that is more than `elapsed`. */

@@ -34,6 +34,12 @@ test('each refusal gives its true reason, and a link gets past a locked code', a
 
 test('signing out and deleting the account both finish after the connection is lost', async ({ page, app, relay }) => {
   const email = await app.start()
+  await app.ask('Hello')
+  await expect(app.button('Save screen')).toBeEnabled()
+  await app.goTo('Home')
+  await app.button('Options').click()
+  await app.button('Delete').click()
+  await app.button('Undo').waitFor()
   await app.goTo('Settings')
   await expect(app.screen).toContainText(/Sign out.*Signing out deletes nothing.*Delete account/)
   await page.context().setOffline(true)
@@ -43,6 +49,8 @@ test('signing out and deleting the account both finish after the connection is l
   expect(await relay.sql('table sessions')).toHaveLength(1)
   await page.context().setOffline(false)
   await expect.poll(() => relay.sql('table sessions')).toEqual([])
+  // Waiting for it to go would pass once its time was up.
+  expect(await app.button('Undo').count()).toBe(0)
 
   const held = gate()
   let repliesToLose = 1

@@ -198,13 +198,15 @@ test.describe('with a calendar and a forecast service', () => {
           'Soup',
           { button: 'Remind me', save: 'plan', title: 'Vitamins', date: '2027-03-15', time: '09:00', repeat: 'daily' },
           { button: 'Set it', save: 'budget', category: 'Coffee', amount: '40', currency: 'EUR' },
-          { button: 'Log it', save: 'spending', title: 'Beans', category: 'Coffee', amount: '35', currency: 'EUR' },
+          { button: 'Log it', save: 'spending', title: 'Beans', category: 'Coffee', amount: '39', currency: 'EUR' },
+          { button: 'Log that', save: 'refund', title: 'Cup', category: 'Coffee', amount: '4', currency: 'EUR' },
           {
             type: 'recipe',
             props: { title: 'Soup', servings: 2, ingredients: ['1 leek'], steps: ['Simmer for 20 minutes.'] },
           },
         ],
         ['', { weather: 'Porto, Portugal', when: 'today' }],
+        ['', { card: 'Spent', spending: 'this-month' }],
       ),
     )
     const today = page.getByTestId('today')
@@ -212,18 +214,22 @@ test.describe('with a calendar and a forecast service', () => {
     await page.clock.install({ time: new Date('2027-03-15T08:00Z') })
     await app.start()
     await app.ask('Set up my day')
-    for (const name of ['Remind me', 'Set it', 'Log it', /^Start 20 min/]) await app.button(name).click()
+    for (const name of ['Remind me', 'Set it', 'Log it', 'Log that', /^Start 20 min/]) await app.button(name).click()
     await app.goTo('Settings')
     await app.button(/^Connect/).click()
     await app.goTo('Home')
     await vitamins.click()
     await pin(app, 'Weather in Porto')
+    await pin(app, 'What have I spent?')
 
     await page.reload()
     await expect(vitamins).toBeChecked()
+    await expect(app.button('Spent, 35.00 EUR, March 2027, after refunds')).toBeVisible()
     await expect(today).toContainText('Dentist')
     await expect(app.button(/20 min, Set up my day, 1\d:\d\d$/)).toBeVisible()
-    await expect(app.button('Coffee: 35.00 of 40.00 EUR, 5.00 EUR left, going fast')).toBeVisible()
+    await expect(
+      app.button('Coffee: 35.00 of 40.00 EUR, After 4.00 EUR of refunds, 5.00 EUR left, going fast'),
+    ).toBeVisible()
     await expectAccessible(page)
 
     Object.assign(service, { today: '2027-03-16', isDown: true })
@@ -233,7 +239,7 @@ test.describe('with a calendar and a forecast service', () => {
     service.isDown = false
     await page.reload()
     await expect(app.button(/^Porto, \d+°, (?!Old)/)).toBeVisible()
-    expect(app.asks).toHaveLength(2)
+    expect(app.asks).toHaveLength(3)
     expect(JSON.stringify(app.asks)).not.toContain('Dentist')
   })
 })

@@ -108,7 +108,7 @@ describe('budgets', () => {
     const [{ coverage }] = await show({ ...asked, spending: 'last-3-months', by: 'month' })
     expect(coverage.budget).toMatchObject({
       whole: { limit: 186_000 },
-      lines: [{ amount: 0 }, { amount: 0 }, { amount: 37_500, limit: 62_000 }],
+      lines: [{ amount: 0 }, { amount: 0 }, { amount: 37_500, refunds: 4500, limit: 62_000 }],
     })
 
     const screen = { components: [parsed(asked)] }

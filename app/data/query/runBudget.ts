@@ -56,13 +56,20 @@ export async function runBudget(run: Run, days: DayRange): Promise<Total[]> {
   function lineOf(
     label: string,
     monthly: number,
-    { amount, count }: Tally,
+    { amount, count, refunds }: Tally,
     during: DayRange,
     currency: string,
   ): BudgetLine {
     const elapsed = countUnits(overlapOf(during, { to: today }), 'day') / countUnits(during, 'day')
     const limit = monthly * monthsIn(during)
-    return { label, limit: Number.isInteger(limit) ? limit : roundAmount(limit, currency), amount, count, elapsed }
+    return {
+      label,
+      limit: Number.isInteger(limit) ? limit : roundAmount(limit, currency),
+      amount,
+      count,
+      ...(refunds && { refunds }),
+      elapsed,
+    }
   }
 
   const thisMonth = unitAround(today, 'month')

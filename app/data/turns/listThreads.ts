@@ -39,15 +39,16 @@ function gistOf(component: KitComponent): string {
   const {
     type,
     props,
-    coverage: { total, currency = '', tracked, gap, average, recurring } = {},
+    coverage: { total, currency = '', tracked, gap, average, recurring, refunds, converted } = {},
   } = withoutMarkup(component)
   if (gap) return ''
   if (tracked)
     return `${tracked.name}: ${tracked.figures ? formatMeasure(tracked.latest) : `${formatCount(tracked.streak, 'day')} in a row`}`
   if (type === 'weather') return [props.place, props.days[0]?.summary].filter(Boolean).join(': ')
   if (type === 'button') return isProposal(props) ? props.label : ''
-  if (type !== 'card' && total !== undefined) return average || recurring ? '' : formatAmount(toAmount(total), currency)
-  return componentToText(component).slice(0, 2 * hintCharacters)
+  const after = refunds ? '\nAfter refunds' : ''
+  if (type === 'card' || total === undefined) return componentToText(component).slice(0, 2 * hintCharacters) + after
+  return average || recurring ? '' : `${converted ? '≈ ' : ''}${formatAmount(toAmount(total), currency)}${after}`
 }
 
 /** What an answer comes to, in a line: what it changed, or its title and then the user's own figure or its first words. */

@@ -97,7 +97,14 @@ function Sketch({ component, saved }: { component: KitComponent; saved: SavedScr
   if (type === 'drawing') return <DrawingPreview {...props} />
   if (type === 'map') return <MapPreview {...props} />
   if (type === 'carousel') return <FilmsPreview {...props} saved={saved} />
-  if (type === 'card' && props.value) return <WordsPreview symbol={symbol} figure={props.value} lines={[props.title]} />
+  if (type === 'card' && props.value)
+    return (
+      <WordsPreview
+        symbol={symbol}
+        figure={props.value}
+        lines={[component.coverage?.refunds ? `${props.title}, after refunds` : props.title]}
+      />
+    )
   if (type === 'timer')
     return (
       <WordsPreview

@@ -51,11 +51,12 @@ export function repeatingLine(
 export const everything = 'All spending'
 
 export function budgetLine(line: BudgetLine, coverage: Coverage, by?: SpendingQuery['by']): MoneyLine {
-  const { label, amount, limit, elapsed, count } = line
+  const { label, amount, limit, elapsed, count, refunds } = line
   return {
     label,
     name: by === 'month' ? formatDay(`${label}-01`, 'MMMM y') : label || everything,
     figure: `${moneyIn(coverage, amount).slice(0, -4)} of ${moneyIn(coverage, limit)}`,
+    detail: refunds ? `After ${moneyIn(coverage, refunds)} of refunds` : undefined,
     status: count === 0 && elapsed >= 1 ? { words: 'Nothing recorded' } : standingOf(line, coverage),
     share: amount / limit,
     pace: line.usual ?? elapsed,

@@ -224,8 +224,9 @@ function ChecklistTile({
 }
 
 function figureOf({ props, coverage = {} }: KitComponent): string {
-  if (hasFindings(coverage)) return readFindings({ props, coverage }).figure
-  return (coverage.converted ? '≈' : '') + moneyIn(coverage, leadOf(coverage, queryOf({ props })).amount ?? 0)
+  const mark = coverage.converted ? '≈' : ''
+  if (hasFindings(coverage)) return mark + readFindings({ props, coverage }).figure
+  return mark + moneyIn(coverage, leadOf(coverage, queryOf({ props })).amount ?? 0)
 }
 
 function MoneyTile({ frame, component, host, others }: Props & { others: KitComponent[] }): ReactElement {
@@ -236,13 +237,14 @@ function MoneyTile({ frame, component, host, others }: Props & { others: KitComp
 
   const figure = figureOf(component)
   const more = others.flatMap((other) => (other.coverage?.gap ? [] : `and ${figureOf(other)}`)).join(' ')
+  const afterRefunds = coverage.refunds && query?.of !== 'net' ? 'After refunds' : undefined
   if (hasFindings(coverage)) {
     const { caption, whole } = readFindings({ props, coverage })
     return (
       <Tile
         {...tile}
         figure={figure}
-        note={joinLines(more, whole?.status?.words ?? caption)}
+        note={joinLines(more, whole?.status?.words ?? caption, afterRefunds)}
         picture={whole && <Meter {...whole} />}
       />
     )
@@ -254,7 +256,7 @@ function MoneyTile({ frame, component, host, others }: Props & { others: KitComp
   const lead = leadOf(coverage, query).name
   const note = joinLines(
     more,
-    `${lead === 'Total' ? '' : `${lead}, `}${namePeriod(coverage) ?? formatPeriod(coverage, host.now()) ?? 'all time'}`,
+    `${lead === 'Total' ? '' : `${lead}, `}${namePeriod(coverage) ?? formatPeriod(coverage, host.now()) ?? 'all time'}${afterRefunds ? ', after refunds' : ''}`,
     remarksOn(coverage, query, host.now()).find(({ role }) => role !== 'detail')?.words ??
       (largest ? `${largest.label} ${formatShare(largest.value, chart.total)}` : undefined),
   )
