@@ -10,7 +10,7 @@ import { versionName } from '../screens/screens'
 import { hasAgreed, type Choices, type ConsentSettings } from './consent'
 import { versionOfFact } from './facts'
 import { keywordsOf } from './pickRecords'
-import { areUnchanged, isPrivate, joinReads, type Reads } from './reads'
+import { areUnchanged, isPrivate, joinReads, readsOfBudgets, type Reads } from './reads'
 
 type PrivateSource = {
   switch: keyof Choices
@@ -31,12 +31,18 @@ async function areStillFacts({ facts = [] }: Reads, { stores }: AskSources): Pro
   return facts.every((version) => present.includes(version))
 }
 
+async function areStillBudgets({ budgets = [] }: Reads, { stores }: AskSources): Promise<boolean> {
+  const { budgets: present = [] } = await stores.database.read(readsOfBudgets)
+  return budgets.every((checksum) => present.includes(checksum))
+}
+
 /** A new source takes a key in `Reads` and a row here. History, buttons, offers and live turns then obey it. */
 const privateSources: Record<keyof Reads, PrivateSource> = {
   photos: { switch: 'sharePhotos' },
   files: { switch: 'shareFiles' },
   calendar: { switch: 'shareCalendar', isIntact: (_, sources) => isCalendarConnected(sources) },
   facts: { switch: 'shareAboutMe', isIntact: areStillFacts },
+  budgets: { switch: 'shareRecords', isIntact: areStillBudgets },
   saved: { switch: 'shareRecords', isIntact: areStillSaved },
   records: {
     switch: 'shareRecords',

@@ -17,7 +17,7 @@ import { compile, type RecordFilter } from '../query/select'
 import type { Figure, Total } from '../query/totals'
 import { isConsented } from './mayShare'
 import { withinLimit, type Wanted, type WantedTotal } from './pickRecords'
-import { joinReads, type Reads, type Sent } from './reads'
+import { joinReads, readsOfBudgets, type Reads, type Sent } from './reads'
 
 type Account = { reads: Reads; sent: Sent }
 
@@ -63,7 +63,7 @@ export async function readRecords(
     const note = notes.concat(shared.note ?? []).join(' ')
     return {
       answer: { ...shared, ...(wanted.records.length > 0 && { omitted: matching - given }), ...(note && { note }) },
-      reads: joinReads([reads, asked, picked.reads]),
+      reads: joinReads([reads, asked, picked.reads, query.budget ? await readsOfBudgets(db) : {}]),
       sent: { ...sent, records: { ...picked.sent, calls: (sent.records.calls ?? 0) + 1 } },
     }
   })

@@ -1,8 +1,10 @@
 import { SourceStatus } from '@va/contract/ask'
 import { Day } from '@va/contract/schemas'
 import { type } from 'arktype'
+import CRC32 from 'crc-32'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/database'
+import { listBudgets } from '../ledger/budgets'
 import { among } from '../ledger/records'
 import type { UserRecord } from '../ledger/userRecord'
 
@@ -33,6 +35,8 @@ export const Reads = type({
   /** The facts of About me, each in the version that was read. */
   'facts?': 'string[]',
   'files?': 'true',
+  /** A checksum of each budget. */
+  'budgets?': 'number[]',
   /** Saved screens that were found for a question: by id, the version that was read. */
   'saved?': 'Record<string, string>',
 })
@@ -79,12 +83,14 @@ export function joinReads(all: Reads[]): Reads {
   const records = all.flatMap((each) => each.records ?? [])
   const [totals] = records.flatMap((each) => each.totals ?? []).sort((a, b) => b.count - a.count)
   const facts = new Set(all.flatMap((each) => each.facts ?? []))
+  const budgets = new Set(all.flatMap((each) => each.budgets ?? []))
   const saved = all.flatMap((each) => Object.entries(each.saved ?? {}))
   const calendar = latest(all.flatMap((each) => (typeof each.calendar === 'string' ? each.calendar : [])))
   return {
     ...all.reduce((joined, each) => ({ ...joined, ...each }), {}),
     ...(calendar && { calendar }),
     ...(facts.size > 0 && { facts: [...facts] }),
+    ...(budgets.size > 0 && { budgets: [...budgets] }),
     ...(saved.length > 0 && { saved: Object.fromEntries(saved) }),
     ...(records.length > 0 && {
       records: {
@@ -103,6 +109,12 @@ export async function readsOfRecords(db: Db, records: UserRecord[], withTotals: 
   if (records.length === 0 && !totals) return {}
   const ids = [...new Set(records.map(({ id }) => id))]
   return { records: { ids, asOf: latest(records.map(({ updatedAt }) => updatedAt)), ...(totals && { totals }) } }
+}
+
+/** The reads of something that was written from the budgets. */
+export async function readsOfBudgets(db: Db): Promise<Reads> {
+  const budgets = (await listBudgets(db)).map(({ id, amount }) => CRC32.str(`${id} ${amount}`))
+  return budgets.length > 0 ? { budgets } : {}
 }
 
 /** Counting the few records that are left out takes no longer as the ledger grows. */

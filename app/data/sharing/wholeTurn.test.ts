@@ -207,3 +207,19 @@ test('each payee and repeating payment that a model reads counts as a record, an
   expect(JSON.stringify(answer)).toContain('"category":"Gifts","amount":"10.00","count":1,"budget":"50.00"')
   expect(counted).toBe(1)
 })
+
+test('a screen that was written from a budget is withheld once that budget changes', async () => {
+  const app = await sharing([spent('Flowers')])
+  const setBudget = (category: string, amount: number) =>
+    app.stores.budgets.save({ category, amount: toAmount(amount), currency: 'EUR' })
+  await setBudget('Therapy', 40_000)
+  const turn = await app.begin('Any advice?')
+  await turn.read({ spending: { budget: true } })
+  turn.emit(start, ...saying('MARKER'), done)
+  const { threadId } = await turn.stored()
+  const followUp = async () => JSON.stringify((await app.ask('Go on', { threadId })).body)
+  await setBudget('Gifts', 5000)
+  expect(await followUp()).toContain('MARKER')
+  await setBudget('Therapy', 30_000)
+  expect(await followUp()).not.toContain('MARKER')
+})
