@@ -45,3 +45,12 @@ test.for([
   await device.records.remove((await device.find('ZORBLAX')).id)
   expect((await device.preview(withStatus(...after))).records.map(({ date }) => date)).toEqual(added)
 })
+
+test('a category that the user confirmed outlives the undoing of the rule that gave it', async () => {
+  const { take, ledger, records, find } = await openLedger()
+  await take(plain)
+  const { undo } = await ledger.applyRules([{ payee: 'Aldi', name: 'Big shop', category: 'Food' }])
+  await records.edit([(await find('ALDI')).id], { category: 'Food' })
+  await undo()
+  expect(await find('ALDI')).toMatchObject({ payee: 'Aldi', category: 'Food' })
+})

@@ -57,7 +57,9 @@ export async function revertChanges(db: Db, changes: Change[], now: Date): Promi
     const current = stored.get(change.after.id)
     if (!current) return []
     const since = changedFields({ before: change.after, after: current })
-    const setSince = setByUser(current).filter((field) => since.includes(field))
+    // The user may have chosen the very value that the change gave.
+    const wasSet = setByUser(change.after)
+    const setSince = setByUser(current).filter((field) => since.includes(field) || !wasSet.includes(field))
     const back = changedFields(change).filter((field) => !setSince.some((kept) => kept === field))
     const after: UserRecord = { ...current, ...Object.fromEntries(back.map((field) => [field, change.before[field]])) }
     // A new date would make a row from the first release pass for an edited one.

@@ -14,6 +14,7 @@ import { setByUser } from '../ledger/userRecord'
 import { categoryKey } from '../../format/words'
 import { payeeKey } from '../payees/payees'
 import { payeesCalled } from '../query/names'
+import { currencyTotals } from '../query/sums'
 import { factProblem, facts, factsAreFull, findFact, listFacts, mergeFacts, putFact, tidyFact } from '../sharing/facts'
 import type { FormField, ProposalKind, ProposalLine, PutBack } from './proposal'
 import { readReceipt, setReceipt, type BudgetReceipt, type RuleReceipt } from './receipts'
@@ -23,7 +24,7 @@ const firstProblem = (form: FormField[]): string | undefined => form.find(({ pro
 const ifTooLong = (words: string, most: number): string | undefined =>
   countCharacters(words) > most ? `Use at most ${most} characters.` : undefined
 
-const proposeBudget: ProposalKind = async ({ db, id, draft, now, currency: usual = '' }) => {
+const proposeBudget: ProposalKind = async ({ db, id, draft, now, currency: lastUsed = '' }) => {
   const all = await listBudgets(db)
   const lineOf = (category: string, budget?: Budget): ProposalLine => ({
     shape: 'budget',
@@ -46,7 +47,7 @@ const proposeBudget: ProposalKind = async ({ db, id, draft, now, currency: usual
   const [category, written, code] = [
     textIn(draft, 'category'),
     textIn(draft, 'amount'),
-    textIn(draft, 'currency') || usual,
+    textIn(draft, 'currency') || ((await currencyTotals(db, {}))[0]?.currency ?? lastUsed),
   ]
   const currency = parseCurrency(code)
   const reading = parseAmount(written, { currency })

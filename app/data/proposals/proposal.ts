@@ -17,7 +17,7 @@ export type Proposing = {
   /** The payload's fields, or the user's where they came by the form. */
   draft: Fields
   now: Date
-  /** The user's usual one. */
+  /** The one that the user last used. */
   currency?: string
 }
 

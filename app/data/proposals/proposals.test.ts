@@ -125,6 +125,8 @@ test('a budget names the one that it replaces, which Undo brings back', async ()
   const device = await openLedger()
   const amounts = async () => (await device.budgets.list()).map(({ amount }) => amount)
   await device.budgets.save({ category: 'Groceries', currency: 'GBP', amount: 25_000 })
+  // One lunch abroad does not change the currency of a budget that names none.
+  for (const currency of ['GBP', 'GBP', 'JPY']) await device.log('Lunch', 900, '2027-03-01', { currency })
   const set = button(device, { kind: 'budget', category: 'groceries', amount: '300' })
   expect((await set.read()).note).toBe('Replaces your budget of 250.00 GBP.')
   await set.tap({ typed: { amount: 'lots' } })
