@@ -3,8 +3,16 @@ import { analyse } from 'chardet'
 
 const sampleBytes = 16 * 1024
 
-/** A text file in whatever encoding it was saved. Its libraries are large, so load it only when it is needed. */
-export function decodeText(bytes: Uint8Array): string {
+/** Those that differ only in their letters, which capitals and abbreviations keep chardet from telling apart. */
+const alphabets = ['1252', '1250', '1251', '1253', '1254', '1255', '1256', '1257', '874'].map(
+  (page) => `windows-${page}`,
+)
+
+/**
+ * A text file in whatever encoding it was saved. `knownWords` counts the words that the caller expects in a reading of
+ * its start. Its libraries are large, so load it only when it is needed.
+ */
+export function decodeText(bytes: Uint8Array, knownWords: (start: string) => number = () => 0): string {
   // Most files are flawless UTF-8. UTF-16 shows by its zeros, and ISO 2022 by its escapes.
   const text = new TextDecoder().decode(bytes)
   if (!['\uFFFD', '\0', '\x1B'].some((mark) => text.includes(mark))) return text
@@ -14,5 +22,9 @@ export function decodeText(bytes: Uint8Array): string {
   const matches = analyse(bytes.subarray(start, start + sampleBytes))
   // chardet scores flawless UTF-8 with one "£" at 80, and Latin-1 higher for the English words around it.
   const best = matches.find(({ name, confidence }) => name === 'UTF-8' && confidence >= 80) ?? matches[0]
-  return new TextDecoder(best?.name).decode(bytes)
+  const scored = [best?.name, ...alphabets].map((name) => ({
+    name,
+    score: knownWords(new TextDecoder(name).decode(bytes.subarray(0, 1024))),
+  }))
+  return new TextDecoder(scored.reduce((a, b) => (b.score > a.score ? b : a)).name).decode(bytes)
 }

@@ -120,6 +120,36 @@ export function saved(paid: UserRecord[], standing: UserRecord[]): UserRecord[] 
   return found.size >= habit ? [...found] : []
 }
 
+const numbersIn = ({ bankText = '' }: UserRecord): string[] => bankText.match(/\d{6,}/g) ?? []
+
+/** Banks name the payer unless it is the holder. So what comes from a bare account is theirs, as is what goes back. */
+export function betweenAccounts(rows: UserRecord[], scale: Scale): UserRecord[] {
+  const bare = rows.filter((row) => hasClue(row, 'account') && isOpen(row))
+  const isWages = (credits: UserRecord[]): boolean =>
+    isRegular(credits) && !credits.every(isRound) && scale(credits) >= share.wages
+  const credits = [...groupBy(bare.filter(isIn), (row) => numbersIn(row)[0]).values()]
+  const own = credits.filter((some) => !isWages(some)).flat()
+  // Where they are many, the file has left out its payers.
+  if (own.length > 4 * new Set(own.map(monthOf)).size) return []
+  const numbers = new Set(own.map((row) => numbersIn(row).join()))
+  numbers.delete('')
+  return [...own, ...bare.filter((row) => isOut(row) && numbers.has(numbersIn(row).join()))]
+}
+
+/** What a shop that no list knows pays to a regular customer, in words like those of their purchases. */
+export function returnedToShop(party: UserRecord[]): UserRecord[] {
+  const plain = party.filter(({ bank }) => bank && !bank.wording && !bank.relatedAs)
+  const [bought, back] = [plain.filter((row) => isOut(row) && !isRound(row)), plain.filter(isIn)]
+  const isCustomer = bought.length > 1 && back.length <= bought.length && total(back) < total(bought)
+  return isCustomer ? back.filter((row) => !isRound(row)) : []
+}
+
+/** An employer who repays expenses sold nothing. */
+export function fromEmployer(party: UserRecord[]): UserRecord[] {
+  const isEmployer = party.filter(({ bank }) => bank?.wording === 'income').length >= habit && !party.some(isOut)
+  return isEmployer ? party.filter(({ bank }) => bank?.wording === 'refund') : []
+}
+
 /** What keeps coming into a card from someone who was never paid with it repays the card. */
 export function repayingThisCard(party: UserRecord[]): UserRecord[] {
   const credits = party.filter((row) => isOpen(row) && row.bank?.kind === 'refund')

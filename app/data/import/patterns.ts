@@ -9,13 +9,16 @@ import type { FromBank, UserRecord } from '../ledger/userRecord'
 import { loadPayees } from '../payees/payees'
 import { categoryGuesser, findHousing, isWithdrawn, type Unexplained } from './categoryPatterns'
 import {
+  betweenAccounts,
   beyondTheOtherFile,
+  fromEmployer,
   goingBothWays,
   likeThoseMarked,
   movingInStep,
   paidBack,
   putAside,
   repayingThisCard,
+  returnedToShop,
   saved,
   savedWithInsurer,
   settlingACard,
@@ -60,7 +63,7 @@ async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<Use
   const unexplained: Unexplained[] = []
   await inSlices(groupBy(rows, partyOf).values(), (party) => {
     const [name, open] = [nameOf(party[0]), party.filter(isOpen)]
-    mark(wagesFromAShop(party, scale), { guessedKind: 'income' })
+    mark([...wagesFromAShop(party, scale), ...fromEmployer(party)], { guessedKind: 'income' })
     mark([...settlingACard(open, scale), ...repayingThisCard(party), ...likeThoseMarked(open)], transfer)
     const moved = [
       ...toOneself(party, isOwnName),
@@ -72,6 +75,8 @@ async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<Use
       mark(moved, transfer)
       twoWay.push(returned.filter((row) => !found.has(row) && !looksSaved(row)))
     }
+    const sold = returnedToShop(party)
+    if (sold.length > 0 && namesSomebody(name)) mark(sold, { guessedKind: 'refund' })
     mark(savedWithInsurer(open, scale), transfer)
     mark(open.filter(isWithdrawn), { guessedCategory: 'Cash' })
     const paid = open.filter((row) => isOut(row) && !found.has(row) && !hasClue(row, 'life'))
@@ -81,6 +86,7 @@ async function guessAll(rows: UserRecord[], ownNames: string[]): Promise<Map<Use
 
   const categoryOf = categoryGuesser(rows, scale)
   mark(findHousing(unexplained, rows, scale), { guessedCategory: 'Housing' })
+  mark(betweenAccounts(rows, scale), transfer)
   for (const { paid, standing } of unexplained) {
     mark(saved(paid, standing.flat()), transfer)
     const guessedCategory = categoryOf(paid)

@@ -1,10 +1,11 @@
-import { connectives, leadIns, legalForms, processors, smallWords, trailers } from './lists/clutter'
+import { bankKeys, fromNameOn, namesBankFirst } from './findName'
+import { connectives, fillers, leadIns, legalForms, processors, smallWords, trailers } from './lists/clutter'
 import { regions, towns } from './lists/places'
-import { keyOf, keysOf, phrasesIn } from './phrases'
+import { keyOf, keysIn } from './phrases'
 
-const keysIn = (list: string): Set<string> => new Set(phrasesIn(list).flatMap(keysOf))
 const leadInKeys = keysIn(leadIns)
 const connectiveKeys = keysIn(connectives)
+const fillerKeys = keysIn(fillers)
 const processorKeys = keysIn(processors)
 const endKeys = keysIn(`${legalForms},${trailers}`)
 const legalKeys = keysIn(`${legalForms},asunto,kiinteistö`)
@@ -12,30 +13,6 @@ const regionKeys = keysIn(regions)
 const townKeys = keysIn(towns)
 const smallKeys = keysIn(smallWords)
 
-/** Labels after which the name stands, however much comes before. */
-const nameLabels = [
-  // "PP.4711.PP . Spotify, Ihr Einkauf bei Spotify", "BONIFICO A FAVORE DI ROSSI", "Card transaction issued by Lidl"
-  /\b(?:ihr einkauf bei|a favore? d[ie]|presso|esercente|issued by)[: ]+(?=\S)/i,
-  // "/TRTP/SEPA INCASSO/NAME/Eneco/", "Naam: Eneco", "ORIG CO NAME:GEICO", "ABWA+Lidl"
-  /\/NAME\/|\bABW[AE]\+|\b(?:naam|name|empf(?:ä|ae)nger|auftraggeber|odbiorca|beneficiario|pour|de) ?: ?/i,
-  // "EUROPESE DOMICILIERING SCHULDEISER : LUMINUS"
-  /\b(?:schuldeiser|begunstigde|cr[ée]ancier|b[ée]n[ée]ficiaire|creditore?|acreedor|payee|merchant|beneficiary?) ?: ?(?=\p{L}{3})/iu,
-  // "Ord: BARILLA SPA Ben: ROSSI MARCO", where the first is the other party
-  /\b(?:ord|ordinante|ben|benef|nadawca|příjemce|mottagare|mottaker|modtager|saaja|kedvezményezett|alıcı|favorecido)\.?: ?(?=\p{L}{3})/iu,
-  // "Bill payment MB-ENBRIDGE", for mobile banking
-  /(?:^|\| |payment )mb-(?!way)/i,
-  // "Einkauf ZKB Visa Debit Card Nr. xxxx 1234, Migros"
-  /\b(?:card|karte) nr\.? [x\d ]+, /i,
-  // "BETALING VIA BANCONTACT 03-02-2026 OM 12.30 UUR DELHAIZE". A row's time has become 000 by now.
-  / (?:om|[aà]) [\d.:]{3,5} (?:uur|heures),? /i,
-  // "ADDEBITO SEPA DD PER FATTURA A VOSTRO CARICO Incasso 4711 SDD da IT39001000002221101203 HERA"
-  /\bsdd da (?=[a-z]{2}\d)/i,
-  // "PAIEMENT CB 1403 ST HERBLAIN DECATHLON CARTE 4412", where the town comes first
-  /^paiement (?:cb|psc) \d{4} (?:(?:ste?|sainte?|l[ae]s?) )?\S+ (?:sur \S+ |\d\d? )?(?=.+ carte \d)/i,
-]
-// "UPI/DR/412345678901/SWIGGY/YESB/swiggy@ybl/Pay", "NEFT CR-HDFC0000001-ACME PVT LTD-SALARY"
-const indianPayment = /^(?:(?:to|by) transfer[- ]+|mmt\/)?(?:upi|neft|imps|rtgs|n?ach)(?: ?[dc]r?)? ?[-/*:]/i
-const indianCode = /^(?:[dc]r|p2[amp]|upi|na|pay(?:ment)?(?: .*)?|\S*\d{3}.*|\s*)$/i
 // "SUMUP *BLUE DOOR", "ZETTLE_*CLIMPSON", "PADDLE.NET* READWISE"
 const starred = /([a-z][a-z\d.]*)[_ ]*\*+ */gi
 // "ｶ)ﾔﾏﾀﾞ", "株式会社山田", "上海某某有限公司", "支付宝-"
@@ -48,8 +25,8 @@ const webAddress =
   /\b(?:https?:\/\/)?www\.|\.(?:com?|net|org|gov|io|ai|tv|eu|de|fr|es|it|nl|be|ch|at|se|no|dk|fi|pl|cz|pt|ie|ca|in|jp)\b\S*/gi
 // "*1023-MIGROS", "00.00Bakmi"
 const afterNumber = /(\d{4}(?=-)|\d\.\d\d)-?(?=\p{L}{3,}(?![\p{L}\d]))/gu
-// "Coop-1234"
-const beforeNumber = /(\p{Ll}{3})-(?=\d{3})/gu
+// "Coop-1234", "TURKCELL-5320115124", "Coop365 Kochsgade"
+const beforeNumber = /(\p{Ll}{3}|(?:^| )\p{Lu}{5,})-(?=\d{3})|(^\p{Lu}\p{Ll}{3,})(?=\d{3} )/gu
 // "ENI30924 BOLOGNA" would else go by its town.
 const numberedBefore = /\b(?!xx)([a-z]{3,})(\d{3,} )(?=(\S+))/gi
 // "22 SEP"
@@ -81,18 +58,6 @@ function phraseAt(pieces: Piece[], at: number, keys: Set<string>): number {
   return found
 }
 
-function fromNameOn(text: string): string {
-  if (indianPayment.test(text)) {
-    const fields = text.replace(indianPayment, '').split(/[-/*|]/)
-    return fields.find((field) => !indianCode.test(field.trim()))?.replace(/\d*@.*/, '') ?? text
-  }
-  for (const label of nameLabels) {
-    const found = label.exec(text)
-    if (found) return text.slice(found.index + found[0].length)
-  }
-  return text
-}
-
 /** A letter or two before a star are a processor's too, if a word follows: "DM*Spotify". */
 const isProcessor = (name: string, after: string): boolean =>
   processorKeys.has(keyOf(name)) || (name.length <= 2 && /^\p{L}{4,}(?![^\s.])/u.test(after))
@@ -102,9 +67,11 @@ const piecesOf = (text: string): Piece[] =>
     .replace(starred, (whole, name: string, at: number) =>
       isProcessor(name, at === 0 ? text.slice(whole.length) : '') ? '' : whole,
     )
-    .replace(/^(\w+)-/, (whole, word: string) => (word.length < 4 && leadInKeys.has(keyOf(word)) ? `${word} ` : whole))
+    .replace(/(?<![^ |])(\w+)-/g, (whole, word: string, at: number) =>
+      (at === 0 || word.length > 3) && leadInKeys.has(keyOf(word)) ? `${word} ` : whole,
+    )
     .replace(afterNumber, '$1 ')
-    .replace(beforeNumber, '$1 ')
+    .replace(beforeNumber, '$1$2 ')
     .replace(numberedBefore, (whole, name: string, number: string, next: string) =>
       townKeys.has(keyOf(next)) ? `${name} ${number}` : whole,
     )
@@ -119,18 +86,23 @@ const piecesOf = (text: string): Piece[] =>
     .filter(Boolean)
     .map((piece) => ({ text: piece, key: keyOf(piece) }))
 
-function withoutLeadIn(pieces: Piece[]): Piece[] {
-  let at = 0
+/** Fillers, and `banks` if any are given, could open a name. They are passed only on the way to more of the lead-in. */
+function withoutLeadIn(pieces: Piece[], banks?: Set<string>): Piece[] {
+  let [at, start, isLedIn] = [0, 0, false]
   for (let piece = pieces[0]; piece; piece = pieces[at]) {
     const isCode = (code.test(piece.text) || !/\p{L}/u.test(piece.text)) && !shortName.test(piece.text)
     // The C of "4412 03NOV26 C , PRET" is for contactless.
     const isLink =
       at > 0 && (connectiveKeys.has(piece.key) || (/^[a-z]$/.test(piece.key) && pieces[at + 1]?.text === '|'))
-    const length = phraseAt(pieces, at, leadInKeys) || Number(isCode || isLink || compoundLeadIn.test(piece.key))
-    if (!length) break
-    at += length
+    const leadIn = phraseAt(pieces, at, leadInKeys) || Number(compoundLeadIn.test(piece.key))
+    const sure = leadIn || Number(isCode || isLink)
+    const filler = sure ? 0 : Math.max(phraseAt(pieces, at, fillerKeys), banks ? phraseAt(pieces, at, banks) : 0)
+    if (!sure && !filler) break
+    isLedIn ||= leadIn > 0
+    if (sure && (isLedIn || start === at)) start = at + sure
+    at += sure + filler
   }
-  return pieces.slice(at)
+  return pieces.slice(start)
 }
 
 function untilTrailer(pieces: Piece[]): Piece[] {
@@ -160,7 +132,12 @@ function capitalised(pieces: Piece[]): string {
   const words = pieces.map(({ text, key }, at) => {
     if (at > 0 && smallKeys.has(key)) return text.toLowerCase()
     if (initials.test(key)) return text.toUpperCase()
-    return text.toLowerCase().replace(/(?:^\p{L}['’]|^|[-.&/])\p{L}/gu, (opening) => opening.toUpperCase())
+    // The lower case of a Turkish İ is an i and a second dot.
+    return text
+      .toLowerCase()
+      .replace(/(?<=.i)\u0307/g, '')
+      .normalize()
+      .replace(/(?:^\p{L}['’]|^|[-.&/])\p{L}/gu, (opening) => opening.toUpperCase())
   })
   return words.join(' ')
 }
@@ -172,7 +149,8 @@ function capitalised(pieces: Piece[]): string {
 export function cleanName(text: string): { name: string; namesNobody: boolean } {
   // Some banks open each text with an apostrophe, for spreadsheets.
   const pieces = piecesOf(fromNameOn(text.normalize('NFKC').trim().replace(/^'/, '')))
-  const named = withoutLeadIn(pieces)
+  const beyondBank = namesBankFirst(text) ? withoutLeadIn(pieces, bankKeys) : []
+  const named = beyondBank.length > 0 ? beyondBank : withoutLeadIn(pieces)
   const words = named.length ? [] : pieces.filter((piece) => /\p{L}/u.test(piece.text) && !code.test(piece.text))
   const name = [regionKeys, regionKeys, townKeys].reduce(withoutPlace, named.length ? untilTrailer(named) : words)
   while (name.length > 1 && isLoose(name.at(-1))) name.pop()

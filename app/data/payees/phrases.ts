@@ -53,6 +53,8 @@ export const phrasesIn = (list: string): string[] =>
     .map((phrase) => phrase.trim())
     .filter(Boolean)
 
+export const keysIn = (list: string): Set<string> => new Set(phrasesIn(list).flatMap(keysOf))
+
 /** Each phrase of several lists, with the name of its list. */
 export const labelled = <Label extends string>(lists: Partial<Record<Label, string>>): [string, Label][] =>
   (Object.entries(lists) as [Label, string][]).flatMap(([label, list]) =>

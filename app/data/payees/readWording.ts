@@ -1,6 +1,7 @@
 import { isUnspaced } from '../../format/words'
 import { inSlices } from '../files/files'
 import type { BankRow, Category, Clue, RowDescription, Wording } from './bankRow'
+import { brokers } from './lists/brokers'
 import { clueWording } from './lists/clues'
 import { categoryCells, kindWording, typeCells } from './lists/kinds'
 import { savingWording } from './lists/savings'
@@ -8,7 +9,7 @@ import { transferWording } from './lists/transfers'
 import { bankWords, exactFinder, labelled, longestOnly, type Match, phraseFinder } from './phrases'
 import { isTentative, isTrader, type Payee } from './recognisePayee'
 
-const signs = { ...kindWording, ...transferWording, ...savingWording, ...clueWording }
+const signs = { ...kindWording, ...transferWording, ...savingWording, ...clueWording, broker: brokers }
 type Sign = keyof typeof signs | keyof typeof categoryCells
 type Says = (...signs: Sign[]) => boolean
 
@@ -195,6 +196,23 @@ function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean
   return inName.includes('bankTransfer') ? 'unnamed' : undefined
 }
 
+// A sort code and its account, or an IBAN. Their digits are zeros by now.
+const accountNumber = /000(?:\s|$)/
+
+const clueIn = (says: Says, row: BankRow): Clue | undefined =>
+  says('bankTransfer') &&
+  !says('toPerson', 'wallet') &&
+  accountNumber.test(row.text) &&
+  unknownWords(`${row.text} ${row.memo}`) === 0
+    ? 'account'
+    : undefined
+
+function clueOfInsurer(says: Says, payee: Payee): Clue | undefined {
+  if (says('loan', 'purchase', 'premium') || (payee.category ?? 'Bills') !== 'Bills') return undefined
+  if (says('savingsInsurer')) return 'goal'
+  return says('life') && (isTrader(payee) || says('directDebit')) ? 'life' : undefined
+}
+
 /** What the bank's words say of a row's kind, if anything. */
 export function readWording(
   row: BankRow,
@@ -205,10 +223,10 @@ export function readWording(
   const isOut = row.direction === 'out'
   const wording = isOut ? wordingOut(says, payee, row) : wordingIn(says, payee, row, namesNobody)
   if (!isOut && says('childBenefit')) return { wording: 'income', clue: 'child' }
-  if (isOut && !wording && payee.category === 'Bills' && isTrader(payee) && says('life') && !says('loan', 'purchase'))
-    return { wording: 'possibleTransfer', clue: 'life' }
+  const withInsurer = isOut && !wording ? clueOfInsurer(says, payee) : undefined
+  if (withInsurer) return { wording: 'possibleTransfer', clue: withInsurer }
   if (wording || isTrader(payee)) return { wording, clue: isOut && says('loan') ? 'loan' : undefined }
-  const clue = isOut ? clueOut(says, payee, row, namesNobody) : undefined
+  const clue = isOut ? clueOut(says, payee, row, namesNobody) : clueIn(says, row)
   const isMoved = says(
     'bankTransfer',
     'payment',

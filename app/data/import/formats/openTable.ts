@@ -1,5 +1,6 @@
 import { decodeText } from '../../files/decodeText'
 import { RefusedFile } from '../../files/files'
+import { meaningsOf } from '../sheet/vocabulary'
 import { chooseDialect, splitRows } from './csv'
 import { readQif } from './qif'
 import { notAStatement, tableOf, type Table } from './table'
@@ -9,6 +10,9 @@ const otherBinary = /^(%PDF|\xFF\xD8\xFF|\x89PNG)/
 const oldWorkbook =
   'This is not a CSV file, but an XLS workbook or one with a password. Save it as CSV or XLSX, then choose that file.'
 
+const knownHeadings = (start: string): number =>
+  start.split(/[,;\t|\n]/).filter((cell) => /[^\s -~]/.test(cell) && meaningsOf(cell).length > 0).length
+
 /** Tells a format by its content, since banks name their files as they like. */
 export async function openTable(bytes: Uint8Array): Promise<Table> {
   const start = String.fromCharCode(...bytes.subarray(0, 4))
@@ -16,7 +20,7 @@ export async function openTable(bytes: Uint8Array): Promise<Table> {
   if (start === '\xD0\xCF\x11\xE0') throw new RefusedFile(oldWorkbook)
   if (otherBinary.test(start)) throw new RefusedFile(notAStatement)
 
-  const text = decodeText(bytes)
+  const text = decodeText(bytes, knownHeadings)
   const head = text.slice(0, 4096).trimStart()
   if (/^!(Type:|Account|Option:)/i.test(head)) return tableOf(readQif(text))
   if (!/^(OFXHEADER|<[?!]|<(html|table|ofx|(\w+:)?Document))/i.test(head))

@@ -12,7 +12,7 @@ import { currencyOf, type Conventions } from './conventions'
 import type { Entry } from './entries'
 import { cellDigest, numbersLines } from './fingerprint'
 import { hasCardHeadings, isOutflow, usualSign } from './outflow'
-import { means } from './profileColumns'
+import { means, type Column } from './profileColumns'
 import type { Sheet } from './sheet'
 import {
   mayNameBalance,
@@ -21,6 +21,7 @@ import {
   namesHold,
   namesNeutral,
   namesPending,
+  namesPlace,
   namesRepayment,
   namesTotal,
   namesUnpaid,
@@ -233,15 +234,18 @@ type Words = Pick<
   'payee' | 'note' | 'memo' | 'text' | 'type' | 'category' | 'subcategory' | 'counterpartyAccount' | 'isPending'
 >
 
+const mostLabels = 8
+
 function describer(sheet: Sheet, columns: ChosenColumns): (entry: Entry, direction: Movement['direction']) => Words {
   const describing = describingColumns(sheet.columns, columns)
   // Where no heading says which column names the payee, any of them may.
   const isTitleGuessed = columns.title?.meanings.length === 0
+  // A column with an unknown heading and many different words is about its row, and not about the account.
+  const isTelling = (column: Column): boolean =>
+    means(column, 'payee', 'description', 'note') ||
+    (new Set(column.cells).size > mostLabels && !namesPlace(column.heading))
   const details = describing.filter(
-    (column) =>
-      column !== columns.title &&
-      column !== columns.note &&
-      (isTitleGuessed || means(column, 'payee', 'description', 'note')),
+    (column) => column !== columns.title && column !== columns.note && (isTitleGuessed || isTelling(column)),
   )
   const postings = sheet.columns.find((column) => column.holds === 'dates' && means(column, 'postingDate'))
   return ({ row, title }, direction) => {

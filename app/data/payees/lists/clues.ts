@@ -16,7 +16,13 @@ export const clueWording = {
     lbs, bhw, standard life, *prumf, generali vie, cardif vie, axa vie, index, indeks*, indeksi*, msci, ishares
     s&p 500, ucits, sicav, opcvm, fcp, oeic, capital mgmt, capital management, capital partners, financial planning
     financial advisors, friendly society, edelmetall*, goldspar*, fonden, *fonder, fondsen, *rahasto, vermogens*
-    gestão de ativos, gestión de activos, imga, varainhoito, alapkezelő*, investiční`,
+    gestão de ativos, gestión de activos, imga, varainhoito, alapkezelő*, investiční, isin, superfund, unit linked
+    wealth management, asset manager, fund services, fund managers, transfer agency, investmentfonds
+    kapitalverwaltung*, kvg, société de gestion, gestion privée, épargnant*, sociedad de valores, agencia de valores
+    sociedad de bolsa, comisionista de bolsa, administradora de fondos, agf, sofipo, gestione del risparmio
+    fondbolag*, fondförvaltning, investeringsforening*, pensionsselskab*, rahastoyhtiö*, sijoituspalvelu*, maklersk*
+    správcovská, administrare a investițiilor, επενδύσεων, manajemen investasi, aset manajemen, 자산운용, 투자, アセットマネジメント
+    lakástakarék*, stavební spořitelna, stavebná sporiteľňa, s bausparkasse, start bausparkasse`,
 
   /** What people put money by for. */
   goal: `
@@ -26,7 +32,7 @@ export const clueWording = {
     emergencia*, colchón, reserva, meta, metas, vacanze, férias, viagem, vakantie*, potje, semester*, resa, ferie*
     loma*, puskuri, wakacje, poduszka, rezerva, dovolená, nyaralás, tartalék, vacanță, tatil, отпуск, подушка
     dana darurat, 비상금, 여행, super, *super, save, saver, saving, spar, spare, spara, spaar*, broker*, trustees
-    provident, shares, stocks, bonds, fond, anlage, bolsa, aporte, aportes, roth, cel, cdt, cma, isk, pias, tvc, isa
+    provident, shares, stocks, bonds, fond, anlage, bolsa, aporte, aportes, cel, cdt, cma, isk, pias, tvc, isa
     sip, amc, mf, kraken, nutmeg, raisin, poems, frankly, avanza, deka, makler*, maximiser, lysa, corum, lca, sukanya
     ext trnsfr, ext transfer, ext xfer, external transfer, external xfer, transfer ppd, transfer web id
     transfer 000 web id, transfer 000 ppd, des transfer, ach transfer, ach xfer, xfer ppd, a2a transfer, contrib
@@ -34,7 +40,11 @@ export const clueWording = {
     odkładanie, advisors, advisers, trust co, trust company, *savings, *saver, *sparen, *sparverein, flexgeld, *ahorro
     *épargne*, *risparmi*, *spaar*, *oszczędz*, livret*, csl, aport, aportaciones, suscrip fi, sottoscrizione
     subscrição up, entrega programada, reforço, rende fácil, money on call, call account, cele, obálk*, persely
-    kumbara*, pușculiț*, tirelire, mealheiro, spargris*, sparegris, sparschwein`,
+    kumbara*, pușculiț*, tirelire, mealheiro, spargris*, sparegris, sparschwein, to roth, acorns, na ike, pera, ssb
+    prs, rdn, dap, afc, ips, aop, pee, perco, saye, lisa isa, sacco, chama, koperasi, redondeo, arredondamento
+    arrotondamento, capitalização, beanstalk, pershing, directa, ipon, regenpuffer, notfall*, eigenheim, spaarbuffer
+    framtid*, resekassa, reisekonto, rejsekonto, matkakassa, pahan päivän, czarna godzina, vésztartalék
+    fond de urgență, acil durum, tabung, darurat`,
 
   /** A fund, a reserve or a "CC" that bears one of these is a cause or a club. */
   cause: `
@@ -47,16 +57,32 @@ export const clueWording = {
 
   /** These insurers take both premiums and savings. */
   life: `
-    vie, vita, predica, suravenir, cardif, cnp, lebensvers*, leben, levensverzekering*, livförsäkring*, livsforsikring*
+    vie, vita, cardif, cnp, lebensvers*, leben, levensverzekering*, livförsäkring*, livsforsikring*
     irish life, zurich life, new ireland, royal london, scottish widows, prudential, swiss life, sun life, manulife
-    canada life`,
+    canada life, generali vie, livförsäkring, henkivakuutus, vida caixa`,
+
+  /** These mostly take savings, so a round sum to them is one. */
+  savingsInsurer: `
+    predica, suravenir, oradea vie, antarius, ecureuil vie, bpce vie, acm vie, cardif assurance vie, generali vie
+    axa france vie, groupama gan vie, abeille vie, apicil épargne, ageas france, mutavie, parnasse maif, carac
+    la france mutualiste, garance, agipi, cnp assurances, swisslife assurance et patrimoine, vidacaixa, bansabadell vida
+    alleanza assicurazioni, intesa sanpaolo vita, fideuram vita, mediolanum vita, genertellife, bnp cardif vita
+    ocidental vida, heidelberger leben, skandia liv, nordea liv, spp pension, futur pension, mandatum, op-henkivakuutus
+    singlife account, irish life assurance, new ireland assurance`,
+
+  /** What tells a life insurer's premium from savings with it. */
+  premium: `
+    premium, premiums, prem, ins, protection, protect, term life, life cover, health, dental, takaful, prévoyance
+    décès, obsèques, emprunteur, santé, iard, risiko*, berufsunfähig*, unfall*, sterbegeld*, tcm, infortuni, riesgo
+    decesos, overlijden*, uitvaart*`,
 
   childBenefit: `
     child benefit, child tax benefit, child tax credit, canada child, ccb, family tax benefit, child care subsidy
     working for families, kindergeld, familienkasse, elterngeld, familienbeihilfe, kinderzulage*, familienzulage*
     allocations familiales, allocation famille, paje, kinderbijslag, kinderopvangtoeslag, groeipakket, assegno unico
     abono de família, barnbidrag, barnetrygd, børnepenge, børne- og ungeydelse, lapsilisä, świadczenie wychowawcze
-    rodičovský příspěvek, családi pótlék, alocație de stat, 児童手当, ジドウテアテ, 아동수당`,
+    rodičovský příspěvek, családi pótlék, alocație de stat, 児童手当, ジドウテアテ, 아동수당, επίδομα παιδιού, børneydelse
+    kindgebonden budget, rodzina 800, přídavek na dítě, asignación familiar, alocație copil`,
 
   card: `
     card, cards, crd, cc, visa, mastercard, mc, diners, platinum, karte, carte, cartes, tarjeta*, tarj, tdc, tc, carta
@@ -75,7 +101,11 @@ export const clueWording = {
     seb, dnb, danske, jyske, nykredit, resurs, ikano, pko, pekao, alior, čsob, moneta, fio, otp, bcr, brd, garanti
     ziraat, yapı kredi, enpara, banorte, inbursa, davivienda, bci, bcp, galicia, inter, c6, axis, idfc, indusind, cimb
     rhb, posb, bca, mandiri, bni, bri, bdo, stanchart, standard chartered, hang seng, fnb, investec, enbd, adcb, fab
-    mashreq, al rajhi, leumi, hapoalim`,
+    mashreq, al rajhi, leumi, hapoalim, nubank, picpay bank, sicredi, sicoob, banrisul, bancoestado, scotia, brubank
+    interbank, alpha bank, eurobank, piraeus, akbank, isbank, qnb, unionbank, metrobank, gotyme, seabank, jago
+    jenius, gxs, maribank, gtbank, zenith bank, kuda, stanbic, wio, rakbank, adib, ubank, up bank, mbank, velobank
+    air bank, creditas, mbh, cec, openbank, imagin, activobank, moey, illimity, widiba, isybank, sbab, marginalen
+    bulder, sbanken, lunar bank`,
 
   /** Banks that are also filled by card. */
   neobank: `

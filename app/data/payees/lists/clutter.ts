@@ -62,13 +62,40 @@ export const leadIns = `
   periodieke overboeking, fast overførsel, stående överföring, állandó átutalás, scheduled trf, scheduled transfer
   banking app transfer, app transfer, recurring transfer, automatic transfer, miscellaneous payment
   überweisungsauftrag, verkkomaksu, paytrail oyj, viesti, kártyával, azonnali fizetés, azonnali átutalás
-  web authorized pmt, instant pmt, standard pmt, electronic deposit, bonifico sepa italia, bonifico sepa estero`
+  web authorized pmt, instant pmt, standard pmt, electronic deposit, bonifico sepa italia, bonifico sepa estero
+  # Ways of paying a person, and more of their wording
+  transfer, withdrawal, money sent, funds received, funds sent, autodeposit, etrnsfr, e-trf, send e-tfr, cw, payshap
+  immediate payment, internet pmt, pay anyone, npp, mpesa, m-pesa, pay bill online, buy goods, small business to, fps
+  轉數快, ict, paynow-mobile, paynow-fast, fast transfer, inward credit, fpxpay, i-payment, i-funds, ibft, fr a/c, ftscy
+  ftfva, pesonet, nip, nibss, pos/web, web purchase, web pmt, ipi, outward, inward, remittance, promptpay, paytr, ödeal
+  wero, paylib, virement web, vir web, émis web, geld senden, geld empfangen, telefon-nr, karten nr, online-shopping
+  kauf/online-shopping, kontoübertrag auf, envío, envio, traspaso a, tef, sinpe, sinpe móvil, pago interbancario
+  interbancario, interbancaria, otra entidad, otros bancos, otro bancos, su favor, su cargo, terceros, tercero, bnet
+  abono transferencia, cuenta de tercero, pix qrs, qr code, qr code dinâmico, qr code estático, emitido, outra if, rshop
+  compra elo, débito vista, débito à vista, pagto eletron, recebimento, sepa+, vostro favore, vs favore, disposto
+  skickad, mottagen, swish inbetalning, køb, innland, straksoverføring, na telefon, nr transakcji, p2p, op inter, op intra
+  încasare, încasare op, μεταφορά, έμβασμα, iris προς, gelen, フリコミ, パソコン振込, ネット振込, atm振込, 振込入金, 送金, 타행이체
+  당행이체, 전자금융, 오픈뱅킹, 인터넷이체, 모바일이체, visa direct, other bank netbank, nequi, daviplata, off-us`
+
+/** A bank's words where more of its wording follows, as in "Pay online to", and else the start of a name. */
+export const fillers = `
+  online, mobile, internet, web, app, banking, phone, customer, customers, account, acct, a/c, credit, deposit, instant
+  fast, express, immediate, incoming, outgoing, external, other bank, between, money, funds, transaction, conf, receipt
+  digital, domestic, international, local, interbank, off-us, on-us, fuliza, netbank, commbank app, gtworld, clicks
+  anz mobile banking, anz internet banking, td zelle, cr, dr, dt, id, number, cuenta, cta, clabe, hora, nacional, móvil
+  internacional, conta, eletrônica, europeen, transacción, transação, konto, rachunek`
+
+/** Banks and wallets that a payment passes through, beside those in the list of clues. */
+export const routingBanks = `
+  stp, azteca, bancoppel, banregio, bajío, banbajío, afirme, mifel, bancomer, bbva méxico, citibanamex, nu méxico, spin
+  mercado pago, hey banco, nequi, daviplata, gcash, maya, unionbank, metrobank, landbank, gtbank, gtb, opay, palmpay
+  moniepoint, kuda, uba, zenith, access bank, first bank, fbn, fcmb, wema, stanbic`
 
 /** Between a lead-in and the name. At the very start they belong to it: "De Bijenkorf". */
 export const connectives = `
   to, from, at, on, by, via, sent, received, card, ref, an, ihr, ihre, von, vom, bei, mit, du, de, a, vers, par, en
   em, con, com, no, para, p/, pelo, por, da, di, del, ore, naar, van, till, från, til, fra, do, eur, usd, gbp, chf
-  nok, sek, dkk, pln, db, ke, la`
+  nok, sek, dkk, pln, db, ke, la, προς, από`
 
 /** Before a star, with the shop after it. */
 export const processors = `
@@ -97,7 +124,9 @@ export const trailers = `
   carta, affitto, stipendio, parcela, parc 000, aluguel, renda, omschrijving, kenmerk, machtiging, pasvolgnr, huur
   tytuł, notanr, january, february, september, october, november, december, januar, februar, märz, oktober, dezember
   via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik, dato, operazione, mandato
-  trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc, via tikkie, payid`
+  trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc, via tikkie, payid
+  othr, mitteilungen, acc, m-bca, clave de rastreo, clave rastreo, cta, cta.beneficiario, visa direct, sa de cv, iuv
+  enero, febrero, marzo, septiembre, octubre, noviembre, diciembre, sdn bhd, berhad, bhd, to payid, bq`
 
 /** After a chain's name, these say only which part of it was paid. */
 export const branchWords = `

@@ -19,7 +19,10 @@ export const kindWording = {
     възстановяване, ακύρωση, αντιλογισμός, bayaran balik, hoàn tiền, คืนเงิน, استرداد, החזר, ヘンキン, 退費, 退刷
     jahresabrechnung, *kostenabrechnung, verbrauchsabrechnung, leistungsabrechnung, jaarnota, eindnota
     régularisation de charges, régularisation charges, přeplatek, preplatok, nadpłata, nadpłaty, túlfizetés
-    tasauslasku, korttioston korjaus, *retur`,
+    tasauslasku, korttioston korjaus, *retur, purchase credit, card credit voucher, gutschrift händler
+    retourenbetrag, avoir carte, abono tarjeta compra, devolução compra, crédito de compra, anulação, rückzlg
+    tilbageførsel af, återföring, kortretur, palautettu, uznanie karty, zwrot płatności, sztornó, stornare tranzacție
+    rvsl, rvrsl, rev-upi, upi rev, upiret, pemulangan, koreksi, hoàn trả`,
 
   income: `
     # Work
@@ -47,7 +50,21 @@ export const kindWording = {
     pró-labore, folha, adiantamento salarial, competenze, salarisbetaling, maandloon, löneinsättning, lønnsoverføring
     palkkio, wypłata wynagrodzenia, plaća, zarada, töötasu, palk, alga, darba alga, atlyginimas, darbo užmokestis
     заплата, заработная плата, заробітна плата, аванс, maaşı, payroll credit, sweldo, lương, เงินเดือน, راتب, رواتب
-    משכורת, 薪資, 薪金, 代发, 상여`,
+    משכורת, 薪資, 薪金, 代发, 상여
+    # Tax offices and what they pay back, and further countries' wages and benefits
+    income tax, tax rebate, tax rfd, state tax, franchise tax, dept of revenue, dept revenue, dor refund, canada rit
+    canada fed, canada pro, revenu québec, remboursement d'impôt, remb impôt, impôts, trésor public
+    revenue commissioners, rev comm, inland revenue, ird, einkommensteuer*, steuerverwaltung, steueramt
+    arbeitnehmerveranlagung, fod financiën, spf finances, devolución renta, devolución irpf, irpf
+    devolución de impuestos, devolución isr, tesofe, tesorería general, dian, afip, sunat, agenzia entrate
+    agenzia delle entrate, irpef, rimborso 730, autoridade tributária, receita federal, skattestyrelsen
+    skatteoppgjør, verohallinto, urząd skarbowy, zwrot pit, finanční úřad, přeplatek daně, daňový, adóvisszatérítés
+    szja, anaf, impozit, ααδε, επιστροφή φόρου, vergi iadesi, it refund, cbdt, iras, lhdn, hasil dalam negeri, cukai
+    restitusi pajak, 還付金, ゼイムシヨ, 국세, 연말정산, sars, cedola, cedole, coupon payment, dividende*, dividendo*, utdelning
+    utbytte, udbytte, osinko, temettü, misthodosia, μισθός, σύνταξη, επίδομα, οπεκα, εφκα, δυπα, emekli, sgk
+    segurança social, seguridad social, anses, prima de servicios, cesantías, décimo terceiro, 13th month, thr, elaun
+    tunjangan, gratificación, sassa, studiefinanciering, studiemedel, csn, lånekassen, opintotuki, bafög
+    student finance, nsfas, ssa treas, va benef, employment insurance, old age security`,
 
   /** Income when it comes in, a fee when it goes out. */
   interest: `

@@ -8,7 +8,7 @@ export const regions = `
   danmark, fi, fin, pl, pol, polska, cz, cze, ind, jp, jpn, cn, chn, sg, eu, europe, al, ak, az, ar, ca, co, ct, dc
   fl, ga, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi, mn, ms, mo, mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or
   pa, ri, sc, sd, tn, tx, ut, vt, va, wa, wv, wi, wy, on, qc, bc, mb, sk, ns, nb, nsw, vic, qld, tas, act, nt, sp, rj
-  mg`
+  mg, ro, hu, gr, tr, mx, ng, za, ae, ph, my, ee, lt, lv, hr, bg, hk, kr`
 
 export const towns = `
   # United Kingdom and Ireland

@@ -19,7 +19,19 @@ export const savingWording = {
     dôchodkové, nyugdíjpénztár, önkéntes nyugdíj, pensie privată, pensie facultativă, pilon 3, pilonul iii
     bireysel emeklilik, bes katkı, bes ödeme, iii sammas, iii pakopa, nps contribution, nps trust, atal pension
     cpf top up, srs contribution, mpf, kwsp, dplk, mp2, ideco, イデコ, 確定拠出, カクテイキョシュツ, 個人年金, 연금저축, 퇴직연금, irp, 个人养老金
-    קרן השתלמות, קופת גמל, roth ira, roth contribution, rsp contribution, rsp cont`,
+    קרן השתלמות, קופת גמל, roth ira, roth contribution, rsp contribution, rsp cont, avc contribution, pension top up
+    lisa contribution, simple ira, 457b, rrsp contribution, spousal rsp, voluntary super, personal super
+    private altersvorsorge, privatrente, rentenfonds, vl-sparen, vwl, pensionskasse einkauf, säule 3b, 3a konto
+    3. säule, perp, plan épargne retraite, versement per, versement volontaire, abondement, pensioeninleg
+    inleg pensioen, aanvullend pensioen, vapz, plcia, plan de previsión, plan de jubilación, aportación ppa, sialp
+    ahorro previsional, ahorro para el retiro, aportaciones voluntarias, aportes voluntarios, plano poupança
+    fundo de pensões, previdenza integrativa, pensione integrativa, previdência complementar, aporte previdência
+    privat pension, pensionsindbetaling, pensionsordning, livrente, individuell pensjon, ps-sopimus
+    eläkevakuutussäästö, wpłata na ike, konto ike, ike obligacje, oipe, penzijní připojištění, doplňkové penzijní
+    dlouhodobý investiční, iii. pilier, nyugdíj-előtakarékosság, nyesz, nyugdíjbiztosítás*, önkéntes pénztár
+    pensii facultative, pilonul 3, bes tahsilat, bes katkı payı, vpf contribution, apy contribution, nps tier
+    epf self contribution, private retirement scheme, pera contribution, jaminan hari tua, rmf, 年金積立, 연금펀드, 养老储蓄
+    tax free investment, tfia`,
 
   /** Own money, unless a shop or a bill is named. */
   savings: `
@@ -61,7 +73,7 @@ export const savingWording = {
     juniordepot, livret a, livret jeune, compte sur livret, cuenta ahorro, cuenta de ahorro, depósito a plazo
     fondo mutuo, fondos mutuos, fondo común, fondo indexado, fondo de emergencia, inversión a plazo, pagaré, bolsillo
     alcancía, estalvi*, conto arancio, deposito vincolato, buoni postali, fondi comuni, piano accumulo
-    sottoscrizione quote, sottoscr, btp, certificados de aforro, certificados do tesouro, igcp, porquinho
+    sottoscrizione quote, sottoscr, certificados de aforro, certificados do tesouro, igcp, porquinho
     reserva de emergência, fundo de investimento, spaar rekening, *spaarrek, spaarboekje, spaardoel, direct sparen
     beleggingsplan, indexfond*, buffertspar*, barnspar*, sparekonti, aksjefond*, fondssparing, rahastosäästö*
     osakesäästö*, skarbonka, konto oszczędnościowe, oszczędzanie, cel oszczędnościowy, spořák, stavebné sporenie
@@ -75,7 +87,40 @@ export const savingWording = {
     find & save, *spaarfonds, savin, regular saving, monthly saving, rescate, fci, suscripción fima, suscripción fci
     suscripción fondos, colocación fondo, *poupança*, cuentahorro, constituição dp, reforço dp, reforço automático dp
     constituição depósito, arvopaperi*, värdepapper*, verdipapir*, værdipapir*, értékpapír*, cenné papíry
-    cenných papírů, papierów wartościowych, effectenrekening, dossier titoli, deposito titoli, wertschrift*`,
+    cenných papírů, papierów wartościowych, effectenrekening, dossier titoli, deposito titoli, wertschrift*
+    # Further countries' accounts, schemes and savers
+    way2save, save as you go, to mmkt, to mma, to money market, to hysa, share savings, regular share, to shares
+    coverdell, utma, able account, tfsa contribution, pre-authorized contribution, hisa
+    simply save, bank the rest, to gic, compte épargne, épargne à terme, reg saver, reg savings, help to buy
+    digital regular, member regular, loyalty isa, fixed rate isa, e-isa, save to buy, start to save, growth saver
+    life saver account, online call, youthsaver, orange everyday round, mortgage saver, regular deposit
+    demand deposit, cu shares, credit union shares, credit union savings, kleingeld plus, aufrunden sparen
+    rundungssparen, prämiensparen, zuwachssparen, s-sparen, vermögensplan, sparkarte, sparbox
+    sparanlage, sparkässeli, geschenksparkonto, bauspareinzahlung, bausparrate, ldd solidaire, livret bleu
+    livret d'épargne, épargne logement, versement pel, versement cel, versement pea, vers pea, compte d'épargne
+    épargne automatique, spaarbedrag, spaartegoed, spaarinleg, zilvervloot*, groeirekening, toprekening, doelsparen
+    pinsparen, cuenta metas, regla de ahorro, aportación periódica, aportación a plan, aportación plan
+    imposición a plazo, conta poupança, conta aforro, mealheiro digital, deposito a risparmio
+    conto risparmio, xme salvadanaio, pac etf, pac fondo, piano di risparmio, versamento pac
+    rata pac, sparkonton, e-sparkonto, kapitalspar*, autospar*, fondkonto, isk-konto, aktiespar*, mikrospar*
+    småspar*, boligspar*, fast sparing, sparetrekk, fondskonto, fondshandel, børneopsparing, opsparingskonto
+    højrentekonto, investeringskonto, frie midler, säästölipas, säästöön, asp-säästö*, osakesäästötili, tuottotili
+    määräaikaistalletus, autooszczędzanie, końcówki, na cele, moje cele, konto oszcz, rachunek oszcz
+    rachunek maklerski, stavební spořitelna spoření, spořicí účet, drobné spoření, pravidelná investice
+    sporiaci účet, pravidelné investovanie, takarékszámla, betétlekötés, lakáskassza, babakötvény, start számla
+    cont economii, constituire depozit, economisire, αποταμιευτικό, αποταμίευσης, κουμπαράς, apotamiefsi, apotamieusi
+    birikim hesabı, vadeli hesap, vadeli mevduat, katılma hesabı, gram altın, cajitas, guardadito, meta de ahorro
+    inversión vista, inversión creciente, mis metas, bolsillos, ahorro programado, apertura cdt
+    constitución cdt, toma dap, dap renovable, constitución plazo fijo, dinero reservado, dinero retirado
+    guardado na caixinha, caixinhas, cofrinhos, aplicação automática, apl aplic, bb rende, rf simples
+    sip installment, sip instalment, sip debit, rd instl, rd inst, trf to rd
+    trf to fd, to fd, fd booked, ssy deposit, kisan vikas, nsc purchase, sweep to fd, saye account
+    save as you earn, multiplier account, stash account, savings pocket, tabung simpanan, simpanan tetap
+    tahapan berjangka, tahaka, tabungan rencana, setoran berkala, autodebet tabungan, kantong nabung, deposito bca
+    go save, goal save, maya savings, 自動積立, 積立定期, ジドウツミタテ, 貯蓄口座, 目的別口座, ハイブリッド預金, マネーブリッジ, スイープ
+    정기적금, 자유적금, 저금통, 모으기, 零存整付, 零存整取, 小荷包, 笔笔攒, notice savings, stokvel, spend and save, spend & save, target savings
+    safelock, esusu, ajo contribution, thrift contribution, sacco savings, lock savings, mshwari
+    millionaire account, وديعة, حساب التوفير, חסכון לכל ילד`,
 
   /** Own money only beside a word of moving, since "The Honey Pot" is a shop. */
   pot: `
@@ -83,53 +128,4 @@ export const savingWording = {
     joint account, everyday account, offset, investment, investments, sip, hsa, resp, nps, girokonto, unterkonto
     gemeinschaftskonto, hauptkonto, haushaltskonto, depot, compte courant, compte joint, pea, lep, cuenta conjunta
     betaalrekening, zichtrekening, gezamenlijke rekening, lönekonto, brukskonto, lønkonto, budgetkonto, käyttötili`,
-
-  /** Firms that only hold the user's money, even when they are paid by card. */
-  broker: `
-    vanguard, fidelity investments, fid bkg svc, moneyline, schwab, robinhood, e*trade, betterment, wealthfront
-    acorns invest, merrill edge, interactive brokers, webull, treasury direct, marcus by goldman, goldman sachs
-    ally bank, wealthsimple, questrade, eq bank, commsec, raiz invest, pearler, sharesies, ns&i, hargreaves lansdown
-    aj bell, moneybox, freetrade, trading 212, nutmeg saving, investengine, etoro, degiro, flatex, trade republic
-    scalable capital, weltsparen, union investment, dekabank, viac, finpension, swissquote, yomoni, linxea, myinvestor
-    indexa capital, moneyfarm, directa sim, xp investimentos, nuinvest, meesman, brand new day, avanza bank, nordnet
-    xtb, portu, zerodha, groww, upstox, kuvera, indian clearing corp, iccl, coinbase, binance, bitpanda, bitvavo
-    revolut, 証券, ショウケン, 证券, fidelity brokerage, td ameritrade, edward jones, raymond james, ameriprise, merrill lynch
-    morgan stanley, t rowe price, tiaa, american funds, m1 finance, stash capital, stash financial, sofi invest
-    sofi securities, public.com, tastytrade, fundrise, apex clearing, ibkr, moomoo, healthequity, kraken.com, payward
-    crypto.com, gemini trust, bitstamp, qtrade, disnat, investorline, direct investing, itrade, selfwealth, stockspot
-    betashares, spaceship capital, australiansuper, hostplus, coinspot, investnow, kernel wealth, hatch invest
-    interactive investor, wealthify, plum fintech, chip financial, pensionbee, st james's place, bestinvest
-    charles stanley, atom bank, paragon bank, raisin bank, raisin uk, state savings, smartbroker, justtrade
-    finanzen.net zero, baader bank, quirion, growney, ebase, fondsdepot bank, fil fondsbank, dws investment, dadat
-    frankly 3a, true wealth, saxo bank, bourse direct, nalo, amundi, renta 4, finizens, inbestme, self bank, mintos
-    anima sgr, eurizon, gimme5, peaks b.v., bux b.v., bolero, keytrade, opti ab, kron as, seligson, finax, fondee
-    conseq, államkincstár, tradeville, midas menkul, btg pactual, rico investimentos, clear corretora
-    avenue securities, corretora de valores, dtvm, casa de bolsa, gbm, kuspit, bitso, fintual, angel one, paytm money
-    icici direct, hdfc securities, indmoney, smallcase, bse star, nse clearing, syfe, stashaway, endowus
-    tiger brokers, easyequities, allan gray, satrix, bibit, ajaib, ウェルスナビ, 증권, cetesdirecto, cetes, fidelity inv
-    fidelity intl, fidelity international, fid brokerage, stash invest, ellevest, empower retirement
-    principal financial, transamerica retire, lpl financial, janus henderson, franklin templeton, invesco, blackrock
-    jpms, my529, scholarshare, nysaves, ugift, optum bank, hsa bank, cit bank, capital one 360, amex savings
-    barclays savings, ci direct, justwealth, mackenzie investments, ig wealth, fonds ftq, fondaction
-    épargne placements, oaken financial, embark student, spaceship voyager, hellostake, superhero securities
-    cmc markets, nabtrade, colonial first state, aware super, rest super, unisuper, hesta, australian retirement trust
-    swyftx, simplicity funds, simplicity nz, milford asset, fisher funds, smartshares, superlife, national savings
-    ns and i, hl fund, hargreaves lans, hargreaves l, dodl, penfold, chip savings, getchip, withplum, zopa savings
-    ford money, true potential, quilter, abrdn, foresters financial, onefamily, davy select, zinspilot, dws
-    union invest, comdirect depot, sbroker, finvesto, fnz bank, ginmon, visualvest, oskar.de, traders place, bison app
-    selma finance, findependent, inyova, yuh, boursorama vie, goodvest, ramify, cashbee, afer, spirica
-    mon petit placement, easyvest, birdee, medirect, semmie, asn beleggen, evi van lanschot, centraal beheer beleggen
-    leaseplan bank, indexa, bestinver, cobas asset, azvalor, cometa fondo, arca fondi, fideuram, tinaba
-    optimize investment, savr, fondo ab, spiltan, skagen fondene, odin forvaltning, firi, norm invest, evli
-    nordea rahasto*, emakler, dom maklerski, biuro maklerskie, inpzu, obligacjeskarbowe, patria finance, investown
-    fundamenta, webkincstár, bt capital partners, freedom24, freedom finance, funderbeam, tuleva, bondora, indexo
-    btcturk, paribu, bitbuy, luno, bitflyer, coincheck, upbit, 업비트, 빗썸, mercado bitcoin, foxbit, warren brasil, órama
-    ágora investimentos, genial investimentos, easynvest, inter invest, nafin, actinver, finsus, tyba, trii
-    invertironline, balanz, cocos capital, bull market brokers, indian clearing, bse limited, bse ltd, camsonline
-    kfintech, et money, scripbox, 5paisa, sharekhan, motilal oswal, ppfas, nippon india, mirae asset, fsmone, ifast
-    phillip securities, longbridge, versa asia, wahed, kenanga, public mutual, rakuten trade, stockbit, bareksa
-    pluang, indodax, col financial, ginvest, finnomena, innovestx, tcbs, vndirect, sarwa, national bonds, sygnia
-    coronation fund, 10x investments, ninety one, stanlib, piggyvest, cowrywise, risevest, m-shwari, 證券, ウエルスナビ
-    acorns later, acorns round-ups, uob kay hian, deka investment, aussuper, lysa ab, lysa spar, corum l'épargne
-    sogecap, nseclearing*, indianclearing*`,
 }

@@ -75,7 +75,16 @@ export const transferWording = {
     compra de acciones, compra de títulos, compra de ações, achat opcvm, acquisto fondi, cdn tire mc, canadian tire mc
     walmart mc, costco mc, pc mc, auto debit cc, college contrib, 529 ach, λογ/σμο μου, λογαριασμό μου
     λογαριασμών μου, mijn rekening, mitt konto, min konto, moje konto, můj účet, contul meu, mio conto, mis cuentas
-    hesabıma`,
+    hesabıma
+    # Further countries
+    own bank account, own a/c transfer, to own account, my own account, between own, intra account
+    self fund transfer, funds transfer own, me2me, auf eigenes, eigenes girokonto, eigene konten
+    virement de compte à compte, virement entre comptes, propre compte, transfert interne, entre folios, eigen rek
+    naar mezelf, traspaso entre cuentas, a cuenta propia, cuentas del mismo, mis productos, entre mis productos
+    productos propios, titularidad propia, transf mesma tit, mesmo cpf, entre minhas contas, transferência própria
+    conto proprio, mellan egna, mellom egne, mellem egne, til egen, till eget, omalle, własnymi, vlastní účty
+    sajat szlak, între conturile, transfer propriu, μεταξύ ιδίων, ίδιο δικαιούχο, kendi hesapları, own account trf
+    rek sendiri, antar kantong, 본인명의, 내 계좌로`,
 
   /** Own money where nobody is named. Some banks call any payment to another of their customers so. */
   internal: `traspaso, przelew wewnętrzny, transfer intern, transferencia interna, transferência interna`,
@@ -91,7 +100,7 @@ export const transferWording = {
     citi card, citi autopay, barclaycard, american express, amex, capital one, mbna, discover e-payment, discover card
     discover payment, synchrony, comenity, newday, vanquis, aqua card, wells fargo card, wf credit card
     bank of america card, bk of amer visa, bk of amer mc, td visa, rbc visa, cibc visa, scotia visa, scotiabank visa
-    visa desjardins, bmo mastercard, to visa, to mastercard, to c/c, latitude go, 28 degrees, cred club, cred, hdfccc
+    visa desjardins, bmo mastercard, to visa, to mastercard, to c/c, latitude go, 28 degrees, cred club, hdfccc
     autopay si-tad, sbi card, sbi cards, bnk vsa, bank cc, money cc, bank platinum, halifax clarity, santander cards
     kreditkarte, kartenabrechnung, visa abrechnung, mastercard abrechnung, kreditkartenrechnung, advanzia, viseca
     swisscard, cornercard, cembra, card complete, paylife, carte de crédit, débit différé, relevé carte
@@ -123,14 +132,35 @@ export const transferWording = {
     débit carte différé, cb différé, liquidacion tarj, liq tarj, tarj crédito, t.crédito, pago tarjeta crédito
     pago de tarjeta, pago visa, pago mastercard, pago tarj cred, pago a tarjeta, pago de tc, pago de tdc, stori card
     estratto conto, addebito nexi, cartabcc, carta oro, pag cartão, pgto cartão, pagto cartão, liquidação cartão
-    fatura nubank, fatura itaucard, itaucard, ourocard, credicard, bradescard, hipercard, ics, incasso creditcard
+    fatura nubank, fatura itaucard, itaucard, ourocard, credicard, bradescard, hipercard, incasso creditcard
     kredietkaartafrekening, kortregning, kortskuld, spłata kk, kreditní karta, kreditka, kreditky, kreditna kartica
     kreditne kartice, cardul de credit, card credit, rambursare card, krediitkaar*, kredītkart*, kredito kortelės
     kredi kart, k.kartı, kk borç, kk otomatik, кредитная карта, кредитную карту, кредитки, кредитної картки
     кредитна карта, πιστωτικής, πιστωτική, εξόφληση κάρτας, πληρωμή κάρτας, thẻ tín dụng, บัตรเครดิต, بطاقة ائتمان
     البطاقة الائتمانية, بطاقة ائتمانية, ישראכרט, כרטיס אשראי, כרטיסי אשראי, מקס איט, כאל, アメリカンエキスプレス, ユーシーカード
     トヨタファイナンス, アプラス, ペイペイカード, ディーカード, カードサービス, 신한카드, 삼성카드, 현대카드, 국민카드, 롯데카드, 하나카드, 우리카드, 비씨카드, 농협카드, 카드값, cap one
-    carte bancaire différé, op vähittäisasiakkaat, b/card`,
+    carte bancaire différé, op vähittäisasiakkaat, b/card
+    # Further countries
+    upi cred, cred ccbp, on cred, via cred, cred mandate, ics cards, ics klantnummer, ics visa, ics mastercard
+    ics betaling, cc epay, crdt crd, crdt card, cr cd, e-payment discover, citi payment, comenity pay, syncb
+    barclaycard cc, bofa visa, usaa cc, nfcu cc, prosper card, petal card, upgrade card, robinhood card, cardless inc
+    concora credit, first premier, premier bankcard, amex bank, mbna canada, cibc card, td canada trust visa
+    hfc card, coles nab, latitude mastercard, humm90, kogan money, gem finance card, jaja, capital one uk, newday ltd
+    bip card, zable, vanquis bank, tesco bank cc, lloyds platinum, mycard, aib visa, boi credit card, awa7
+    gebührenfrei mastercard, lufthansa miles & more, kartenausgleich, certo card, cashback cards, relevé différé
+    encours carte, dépenses cb, carte à débit différé, kaartuitgaven, uitgavenstaat kredietkaart, recibo mes anterior
+    liquidación de las tarjetas, traspaso a tarjeta, ingreso en tarjeta, pago tarjeta de crédito, pago de resumen
+    pago automático tarjeta, pago automático tdc, pago tdc internet, pago tarjeta visa, pago tarjeta master, abono tc
+    pago suc virt tc, cargo pago tc, pago cuenta tarjeta, nu tarjeta, plata card, tarjeta nu, débito fatura
+    deb automático fatura, pagto cartão crédito, fatura de cartão, gasto c crédito, fatura paga, liq cartão
+    pag cta cartão, universo cartão, saldo nexi, carta attiva, kortkredit*, mastercard faktura, mastercard regning
+    til mastercard, til kredittkort, luoton maksu, luottolasku, visa-lasku, spłata kredytowej
+    automatyczna spłata karty, splátka kk, kártyatartozás, hitelkeret törlesztés, alimentare card de credit
+    plată card credit, πληρωμή πιστωτικής, οφειλής κάρτας, pliromi kartas, plirwmi kartas, kart ödemesi
+    kredi kartı borç, ekstre borcu, cc payment dr, cc auto debit, ib billpay dr, bill ccc, card centre, cards centre
+    credit card centre, bayaran kad, pembayaran kk, tagihan kartu, tagihan kk, bca card, bankard, bpi cc, bdo cc
+    カードご利用代金, エムアイカード, jalカード, セディナ, ポケットカード, auペイカード, メルカード, 信用咭, 卡數, cc settlement, covered card
+    cred card transfer, ccard pmt`,
 
   /** A loan's instalment is spending, though a bank is paid and interest is named. */
   loan: `
@@ -154,7 +184,10 @@ export const transferWording = {
     direct debit received, ausgleich kreditkarte, uw betaling, betaling ontvangen, gracias por su pago
     pagamento com sucesso, inbetalning tack, teşekkür ederiz, payment - thanks, thankyou, online payment thank
     card repayment, zahlungseingang lsv, saldoausgleich, règlement relevé, abono pago, su abono, pagamento da fatura
-    incasso vorig, betalning mottagen, kiitos maksusta, hesaptan ödeme, ödemeniz için`,
+    incasso vorig, betalning mottagen, kiitos maksusta, hesaptan ödeme, ödemeniz için, πληρωμή ευχαριστούμε
+    ευχαριστούμε, monto cancelado, pago tarjeta, pago en línea, pago pesos, su pago en pesos, abono sucursal virtual
+    pgto debito conta, pagamento em conta, addebito in c/c, terima kasih, pembayaran diterima, mulțumim, köszönjük
+    dziękujemy za wpłatę, děkujeme za, takk for, tak for, ご入金, お支払いありがとう, 결제대금`,
 
   payment: `
     payment, payments, pymt, pmt, epay, epayment, repayment, thank you, zahlung, einzahlung, zahlungseingang
@@ -182,7 +215,8 @@ export const transferWording = {
     ülekanne, püsikorraldus, pārskaitījums, pervedimas, превод, eft, pemindahan, chuyển khoản, chuyển tiền, โอนเงิน
     تحويل, העברה, 轉帳, funds transfer, fund transfer, funds tfer, funds trf, bank transfer, traspaso
     przelew wewnętrzny, transfer intern, transferencia interna, betalingsopdracht, doorlopende betalingsopdracht
-    traslado, bezhotovostní platba, tf, *overschrijving, *overboeking, *överföring, *overføring, *overførsel`,
+    traslado, bezhotovostní platba, tf, *overschrijving, *overboeking, *överföring, *overføring, *overførsel, neft
+    nip, ibg, ibft, pesonet, bi-fast, tef, έμβασμα, フリコミ, 送金, payshap`,
 
   toOrFrom: `to, from, vers, naar, till, från, til, fra`,
   topUp: `
@@ -196,9 +230,11 @@ export const transferWording = {
     paypal, venmo, cash app, apple cash, zelle, e-transfer, wise, transferwise, monzo, starling, n26, bunq, lydia
     satispay, bizum, tikkie, swish, mercado pago, picpay, paytm, upi lite, wallet, postepay, prepagata, paypay, ペイペイ
     支付宝, 微信, mobilepay, twint, wero, payconiq, mb way, nequi, daviplata, yape, gcash, grabpay, paylah, papara, 카카오페이
-    ewallet, ovo, gopay, shopeepay, linkaja, tng, touch 'n go, bigpay, paymaya, momo, zalopay, truemoney, line pay
+    ewallet, ovo, gopay, shopeepay, linkaja, tng, bigpay, paymaya, momo, zalopay, truemoney, line pay
     rakuten pay, 楽天ペイ, au pay, メルペイ, kyash, 네이버페이, 토스, payme, alipay, wechat, phonepe, mobikwik, amazon pay, m-pesa
-    opay, stc pay, skrill, neteller, payoneer, hype, ualá, tenpo, ininal, youtrip, prepaid card`,
+    opay, stc pay, skrill, neteller, payoneer, hype, ualá, tenpo, ininal, youtrip, prepaid card, tng digital
+    dana wallet, boost wallet, maya wallet, paytm wallet, careem pay, e& money, palmpay, tpaga, prex, personal pay
+    spin by oxxo, hey wallet, vodapay, easypaisa, jazzcash, bkash, 街口, 쿠팡페이`,
 
   banking: `visa, mastercard, deposit, withdrawal, exchange, converted`,
 
@@ -212,5 +248,11 @@ export const transferWording = {
     office depot, food bank, gift card, card factory, 修繕積立, シュウゼンツミタテ, 基金会, 基金會, instandhaltungsrücklage
     security deposit, cash sale, return flight, return ticket, day return, pad thai, ft worth, ft lauderdale
     erneuerungsfonds, reservefonds, fondo de reserva, fundo de reserva, afrekening, eindafrekening, jaarafrekening
-    kundenkonto, vertragskonto, beitragskonto, irish life health, risikolebensversicherung`,
+    kundenkonto, vertragskonto, beitragskonto, irish life health, risikolebensversicherung, supermercados ahorro
+    tiendas ahorro, savings insurance, nisa local, nisa retail, super ahorro, seguro de tarjeta, seguro tarjeta
+    seguro cartão, card protection, card insurance, credit card insurance, tesco bank ins, tesco bank insurance
+    tesco bank pet, tesco bank home, tesco bank car, pension de famille, pensión alimentos, vanguard storage
+    vanguard cleaning, vanguard academy, schwab versand, spese estratto conto, invio estratto conto, fondo cassa
+    fundo de maneio, fond de rulment, fond de reparații, fondo común gastos, reparaturfonds, renovierungsfonds
+    sinking fund levy, strata fund`,
 }
