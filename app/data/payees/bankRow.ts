@@ -5,6 +5,15 @@ export { builtInCategories, type Category }
 /** Lists of phrases, as `phrasesIn` reads them. */
 export type ByCategory = Partial<Record<Category, string>>
 
+export type TellingWords = {
+  /** What a payment is for, whoever is paid. */
+  purpose?: string
+  /** What kind of trader is paid. */
+  trade?: string
+  /** These tell only when nothing else does: the "Museum Cafe" is a cafe. */
+  hint?: string
+}
+
 export type BankRow = {
   /** The cell that names the other party, or the whole description. */
   text: string

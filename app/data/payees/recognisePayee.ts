@@ -1,18 +1,12 @@
 import { isUnspaced } from '../../format/words'
 import { inSlices } from '../files/files'
-import type { Category } from './bankRow'
-import { americas } from './lists/americas'
-import { asiaAndAfrica } from './lists/asiaAndAfrica'
-import { billers } from './lists/billers'
+import type { Category, TellingWords } from './bankRow'
 import brands from './lists/brands/brands.json'
-import { chains } from './lists/chains'
 import { branchWords } from './lists/clutter'
-import { europe } from './lists/europe'
-import { onlineServices } from './lists/onlineServices'
+import { knownNames } from './lists/knownNames'
 import { streets, towns } from './lists/places'
-import { purposes } from './lists/purposes'
-import { hints, misleading, trades } from './lists/trades'
-import { carriers } from './lists/travel'
+import { tellingWords } from './lists/tellingWords'
+import { misleading } from './lists/words/misleading'
 import { addTo, bankWords, keyOf, labelled, longestOnly, type Match, phraseFinder } from './phrases'
 
 /** What can tell a category, strongest first: "TESCO PETROL" is fuel, but "TESCO HOSPITAL" is a Tesco. */
@@ -55,7 +49,6 @@ function addName(text: string, entry: Entry): string {
   return key
 }
 
-/** "Amazon = amzn" gives other spellings. "Next?" is also an ordinary word, so it counts only as the whole name. */
 function addKnownName([line, category]: [string, Category]): void {
   const spellings = line.split(' = ')
   const name = spellings[0]?.replace('?', '')
@@ -102,7 +95,7 @@ function addBrand(name: string, category: Category): void {
   addName(name, { role: 'brand', category, name, alone })
 }
 
-function addTellingWord([phrase, category]: [string, Category], role: Evidence): void {
+function addTellingWord(phrase: string, role: Evidence, category: Category): void {
   const word = add(phrase, { role, category })
   if (role === 'hint' || phrase.includes(' ')) return
   for (let length = shortestCutWord; length < word.length; length++) {
@@ -113,16 +106,11 @@ function addTellingWord([phrase, category]: [string, Category], role: Evidence):
 
 /** Must be over before a payee is recognised. It takes several frames, and so pauses between them. */
 export async function indexPayees(): Promise<void> {
-  for (const lists of [chains, onlineServices, billers, carriers, europe, americas, asiaAndAfrica])
-    await inSlices(labelled(lists), addKnownName)
+  await inSlices(labelled(knownNames), addKnownName)
   for (const [category, names] of Object.entries(brands.names) as [Category, string[]][])
     await inSlices(names, (name) => addBrand(name, category))
-  for (const [role, lists] of [
-    ['purpose', purposes],
-    ['trade', trades],
-    ['hint', hints],
-  ] as const)
-    await inSlices(labelled(lists), (phrase) => addTellingWord(phrase, role))
+  for (const [category, words] of Object.entries(tellingWords) as [Category, TellingWords][])
+    await inSlices(labelled(words), ([phrase, role]) => addTellingWord(phrase, role, category))
   const context = labelled({ branch: `${branchWords},${towns}`, street: streets, misleading })
   await inSlices(context, ([phrase, role]) => add(phrase, { role }))
 }

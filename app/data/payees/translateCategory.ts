@@ -1,5 +1,7 @@
 import { builtInCategories, type Category } from './bankRow'
-import { bankCategories, broadCategories, merchantCodes } from './lists/bankCategories'
+import { bankCategories } from './lists/bankCategories'
+import { broadCategories } from './lists/broadCategories'
+import { merchantCodes } from './lists/merchantCodes'
 import { exactFinder, labelled, phrasesIn } from './phrases'
 import { recognisePayee } from './recognisePayee'
 
