@@ -112,7 +112,7 @@ export type ScreenViewProps = PropsWithChildren<{
   /** The components that are still being written, by id. */
   growing?: ReadonlyMap<string, Growing>
   underTitle?: ReactNode
-  /** What to draw above a component, by its id: a mark, or a placeholder for one that is still on its way. */
+  /** What to draw above a component, by its id. */
   above?: ReadonlyMap<string, ReactNode>
 }>
 

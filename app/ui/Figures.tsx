@@ -48,6 +48,8 @@ export function ValueLine({ name, figure, tone }: { name: string; figure: string
   )
 }
 
+export const badgeSide = 22
+
 export function NumberBadge({ number, active }: { number: number; active?: boolean }): ReactElement {
   const styles = useStyles()
   return (
@@ -67,8 +69,8 @@ const styles = StyleSheet.create({
 
 const useStyles = themedStyles((colors) => ({
   badge: {
-    minWidth: scalable(22),
-    minHeight: scalable(22),
+    minWidth: scalable(badgeSide),
+    minHeight: scalable(badgeSide),
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,

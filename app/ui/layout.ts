@@ -11,9 +11,9 @@ export const isRightToLeft = (text: string): boolean => rightToLeftLetter.test(/
 /** A row that starts on the side where this text does, so that a tick or a number comes before its words. */
 export const directionOf = (text: string): ViewStyle => (isRightToLeft(text) ? styles.reversed : styles.row)
 
-/** The width inside a panel. It is worked out from the window until `onLayout` has run, so the first paint is whole. */
-export function useContentWidth(): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
-  const expected = Math.min(useWindowDimensions().width - 2 * space.l, size.column) - 2 * inset
+/** The width inside a panel, less what is `beside`. Until `onLayout` it comes from the window, so the first paint is whole. */
+export function useContentWidth(beside = 0): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
+  const expected = Math.min(useWindowDimensions().width - 2 * space.l, size.column) - 2 * inset - beside
   const [width, setWidth] = useState(expected)
   // A screen that is covered by another measures zero.
   return [width, ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))]

@@ -1,4 +1,4 @@
-import { type } from 'arktype'
+import { type, type ArkErrors } from 'arktype'
 import { filledFromSpending, shortenSpending, SpendingQuery } from '../query/query'
 import { joinLines } from '../text'
 import { defineComponent } from './defineComponent'
@@ -30,6 +30,15 @@ function withTitle(given: Card): Card {
   return given.figures ? { ...keyFigures, title: titleOf(given) } : card
 }
 
+const cardWith = (fewestFigures: number): ((written: unknown) => Card | ArkErrors) =>
+  withoutInvalid(
+    { tone: Tone },
+    // Figures beside a query would pass for the user's own.
+    Given.pipe(withTitle).narrow(({ title, figures, spending }) =>
+      figures ? figures.length >= fewestFigures && !spending : title.trim() !== '',
+    ),
+  )
+
 export const card = defineComponent<Card>({
   description: 'The answer, large; 2-4 short key figures; or one callout (tip, warning, care). Optional: image.',
   usage: [
@@ -43,13 +52,9 @@ export const card = defineComponent<Card>({
     { card: 'See a doctor if', tone: 'warning', body: '…' },
     { card: 'Coffee', spending: '2027', match: 'coffee|latte|cafe' },
   ],
-  props: withoutInvalid(
-    { tone: Tone },
-    // Figures beside a query would pass for the user's own.
-    Given.pipe(withTitle).narrow(({ title, figures, spending }) =>
-      figures ? figures.length > 0 && !spending : title.trim() !== '',
-    ),
-  ),
+  props: cardWith(1),
+  // The body follows the figures in a part of its own.
+  partProps: cardWith(0),
   expand: (head, { title, ...rest }) =>
     Array.isArray(head)
       ? { ...rest, heading: title, figures: nameTuples(head, 'label', 'value') }

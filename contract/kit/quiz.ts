@@ -56,12 +56,13 @@ export function quizToText({ title, questions }: { title?: string; questions: Qu
     .join('\n\n')
 }
 
+const Begun = type({ '+': 'delete', 'title?': Cell, questions: validItems(Question, 100) })
+
 export const quiz = defineComponent({
   description: 'Practice, shuffled and marked for you. [front,back] rows make flashcards.',
   usage: [{ quiz: [['Question', 'Right answer', 'Why', 'Wrong', 'Wrong too']] }],
-  props: type({ '+': 'delete', 'title?': Cell, questions: validItems(Question, 100) }).narrow(
-    ({ questions }) => questions.length > 0,
-  ),
+  props: Begun.narrow(({ questions }) => questions.length > 0),
+  partProps: Begun,
   expand: (head, rest) => ({ ...rest, questions: mapItems(head, toQuestion) }),
   shorten: ({ questions, ...rest }) => [
     questions.map(({ question, answer, why, wrong = [] }) => withoutAbsentEnd([question, answer, why, ...wrong])),

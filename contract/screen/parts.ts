@@ -2,6 +2,7 @@ import { drawingLimits } from '../drawing/shape'
 import type { ComponentType, PropsOf } from '../kit'
 import { sidesOf } from '../kit/comparison'
 import { pointsOf } from '../lists'
+import type { Typeset } from '../markup/typeset'
 import type { KitComponent } from './spec'
 
 /** How a type is shown while it is being written. A part is a component that holds only the items that are new. */
@@ -13,6 +14,8 @@ type Growth<Props> = {
   join?: (soFar: Props, part: Props) => Partial<Props>
   /** One bad item costs the whole component, so nothing after it is worth showing. */
   needsAll?: true
+  /** An item takes long to write, so the title does not wait for the first. */
+  titleFirst?: true
   /** The key of the shorthand whose text is sent as it is written. */
   words?: string
   append?: (soFar: Props, words: string) => Partial<Props>
@@ -20,16 +23,29 @@ type Growth<Props> = {
   withoutLast?: (soFar: Props) => Props
 }
 
-/** Any other type is shown whole: half a chart, diagram or row of key figures would mislead, or move as it grew. */
+/** Each piece of a text closes its emphasis, and the next opens it again. Mended, it is as wide as the whole will be. */
+export function joinWords(soFar: string, words: string): string {
+  const [, closing = '', gap = ''] = /[^\s*~]([*~]+)([ \u200B]{1,2})$/.exec(soFar.slice(-8)) ?? []
+  const [, opening] = /^ ?([*~]+)\S/.exec(words) ?? []
+  if (opening !== [...closing].reverse().join('')) return soFar + words
+  return soFar.slice(0, -(closing + gap).length) + gap.replace('\u200B', '') + words.replace(opening, '')
+}
+
+/** Any other type is shown whole: each point rescales a chart, each arrow lays a diagram out anew, and results need all inputs. */
 const growths: { [T in ComponentType]?: Growth<PropsOf<T>> } = {
   text: {
     words: 'text',
     join: (a, b) => ({ text: a.text + b.text }),
     withoutLast: () => ({ text: '' }),
-    append: ({ text }, words) => ({ text: text + words }),
+    append: ({ text }, words) => ({ text: joinWords(text, words) }),
   },
   code: { words: 'code', append: ({ code }, words) => ({ code: code + words }) },
-  card: { words: 'body', append: ({ body = '' }, words) => ({ body: body + words }) },
+  card: {
+    lists: ['card'],
+    words: 'body',
+    join: ({ figures = [] }, b) => (b.figures ? { figures: [...figures, ...b.figures] } : {}),
+    append: ({ body = '' }, words) => ({ body: joinWords(body, words) }),
+  },
   draft: {
     lists: ['draft'],
     most: 100,
@@ -37,7 +53,9 @@ const growths: { [T in ComponentType]?: Growth<PropsOf<T>> } = {
     withoutLast: ({ versions }) => ({ versions: versions.slice(0, -1) }),
     join: (a, b) => ({ versions: [...a.versions, ...b.versions] }),
     append: ({ versions }, words) => ({
-      versions: versions.map((each, i) => (i === versions.length - 1 ? { ...each, text: each.text + words } : each)),
+      versions: versions.map((each, i) =>
+        i === versions.length - 1 ? { ...each, text: joinWords(each.text, words) } : each,
+      ),
     }),
   },
   list: {
@@ -62,7 +80,14 @@ const growths: { [T in ComponentType]?: Growth<PropsOf<T>> } = {
   agenda: { lists: ['agenda'], join: (a, b) => ({ items: [...a.items, ...b.items] }) },
   drawing: { lists: ['drawing'], most: drawingLimits.shapes, join: (a, b) => ({ shapes: [...a.shapes, ...b.shapes] }) },
   math: { lists: ['math'], most: 100, join: (a, b) => ({ steps: [...(a.steps ?? []), ...(b.steps ?? [])] }) },
-  quiz: { lists: ['quiz'], most: 100, join: (a, b) => ({ questions: [...a.questions, ...b.questions] }) },
+  quiz: {
+    lists: ['quiz'],
+    most: 100,
+    titleFirst: true,
+    join: (a, b) => ({ questions: [...a.questions, ...b.questions] }),
+  },
+  form: { lists: ['form'], most: 12, join: (a, b) => ({ fields: [...a.fields, ...b.fields] }) },
+  carousel: { lists: ['carousel'], join: (a, b) => ({ items: [...a.items, ...b.items] }) },
 }
 
 type Lines = Pick<PropsOf<'recipe'>, 'ingredients' | 'steps'>
@@ -83,29 +108,34 @@ function union<Item>(known: Item[] | undefined, more: Item[] = [], key: keyof It
   return added.length > 0 ? [...(known ?? []), ...added] : known
 }
 
+const withFormulas = (known?: Typeset, more?: Typeset): Typeset | undefined =>
+  known && more
+    ? { formulas: [...known.formulas, ...more.formulas], shapes: { ...known.shapes, ...more.shapes } }
+    : (known ?? more)
+
 /** `wasOpen` says that the last item so far was unfinished, so that the part begins with the whole of it. */
 export function withPart(soFar: KitComponent | undefined, part: KitComponent, wasOpen = false): KitComponent {
   const { join, withoutLast } = growthOf(part.type) ?? {}
   if (soFar?.type !== part.type || !join) return part
   const kept = wasOpen && withoutLast ? withoutLast(soFar.props) : soFar.props
-  const typeset = part.typeset && {
-    formulas: [...(soFar.typeset?.formulas ?? []), ...part.typeset.formulas],
-    shapes: { ...soFar.typeset?.shapes, ...part.typeset.shapes },
-  }
   return {
     ...soFar,
     props: { ...soFar.props, ...part.props, ...join(kept, part.props) },
+    origin: soFar.origin ?? part.origin,
     marked: soFar.marked ?? part.marked,
-    typeset: typeset ?? soFar.typeset,
+    typeset: withFormulas(soFar.typeset, part.typeset),
     sources: union(soFar.sources, part.sources, 'number'),
     pictures: union(soFar.pictures, part.pictures, 'subject'),
   } as KitComponent
 }
 
+type Words = { text: string; marked?: true; typeset?: Typeset }
+
 /** Continues the text that a component ends with. */
-export const withWords = (soFar: KitComponent, { text, marked }: { text: string; marked?: true }): KitComponent =>
+export const withWords = (soFar: KitComponent, { text, marked, typeset }: Words): KitComponent =>
   ({
     ...soFar,
     props: { ...soFar.props, ...growthOf(soFar.type)?.append?.(soFar.props, text) },
     ...(marked && { marked }),
+    ...(typeset && { typeset: withFormulas(soFar.typeset, typeset) }),
   }) as KitComponent

@@ -43,7 +43,8 @@ export function shortenComponent({ type, props }: Pick<KitComponent, 'type' | 'p
   const [head, rest] = definitionOf(type).shorten(props)
   const { lists = [], words = '' } = growthOf(type) ?? {}
   const written = { [type]: head, ...rest }
-  return queryOf({ props }) ? written : { ...omit(written, ...lists, words), ...written }
+  const grown = lists.filter((key) => Array.isArray(written[key]))
+  return queryOf({ props }) ? written : { ...omit(written, ...grown, words), ...written }
 }
 
 /** Validates what a model wrote, with nothing filled in. */

@@ -89,6 +89,11 @@ test('items are drawn as they close, move nothing, and keep a tick', async ({ pa
     Boil: '],"steps":["Boil for {7 min|7}."',
     Belém: ']},{"map":[["Belém",38.69,-9.21]',
     Sintra: ',["Sintra",38.8,-9.38,"Palaces"]',
+    '395 km': ']},{"card":[["Range","395 km"]',
+    '100 kW': ',["Power","100 kW"]',
+    '9 h': ',["Charging time on a socket at home","9 h"]',
+    Age: ']},{"form":[["Age","e.g. 2"]',
+    Weight: ',["Weight","e.g. 4 kg"]',
     print: ']},{"lang":"python","code":"print(1)\\n',
     longer: '# This line is much longer than any phone is wide\\n',
     'Dear Sam': '"},{"draft":[["Warm","Dear Sam, ',
@@ -106,7 +111,7 @@ test('items are drawn as they close, move nothing, and keep a tick', async ({ pa
         for (let box = it; box; box = box.offsetParent) [left, top] = [left + box.offsetLeft, top + box.offsetTop]
         const place = `${left} ${top} ${getComputedStyle(it).fontSize}`
         if (!places.has(it)) places.set(it, place)
-        return places.get(it) === place || it.closest('[data-testid=kit-map]') ? [] : it.textContent
+        return places.get(it) === place ? [] : it.textContent
       })
   })
   const passport = page.getByRole('checkbox', { name: 'Passport' })
@@ -119,6 +124,8 @@ test('items are drawn as they close, move nothing, and keep a tick', async ({ pa
     await page.locator('[aria-busy=true]').getByText(words).first().waitFor()
     if (words === 'Passport') await passport.click()
     if (['Tea', 'Maps', 'Speed'].includes(words)) expect(await firstCell()).toBe('drawn once')
+    if (words === 'Sintra') await expect(app.button(/^Pin /)).toHaveCount(0)
+    if (words === '395 km') await expect(app.button(/^Pin /)).toHaveCount(2)
     if (words === 'Yours') await expect(page.getByTestId('kit-draft').getByLabel('Copy')).toBeDisabled()
     expect(await moved.evaluate((list) => list()), words).toEqual([])
     pause.open()

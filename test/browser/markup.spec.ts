@@ -22,15 +22,15 @@ test('markup, maths and code stream in, copy cleanly, and open offline', async (
   const more = gate()
   model.script({
     chunks: [
-      '{"title":"Halves","ui":[{"text":"**It is about',
+      '{"title":"Halves","ui":[{"text":"**It is about 3',
       more,
-      ` 3.5 kg**, or $\\\\sqrt{y}$. Call +44 20 7946 0958."},${JSON.stringify(rest).slice(1)}}`,
+      `.5 kg**, or $\\\\sqrt{y}$. Call +44 20 7946 0958."},${JSON.stringify(rest).slice(1)}}`,
     ],
   })
   const copied = () => page.evaluate(() => navigator.clipboard.readText())
   await app.start()
   await app.ask('Half of seven?')
-  await expect(page.getByTestId('kit-text')).toHaveText('It is')
+  await expect(page.getByTestId('kit-text')).toHaveText('It is about')
   more.open()
   await expect(page.getByText('It is about 3.5 kg', { exact: true })).toHaveCSS('font-weight', '600')
   for (const figure of ['3.5 kg', '+44 20 7946 0958'])

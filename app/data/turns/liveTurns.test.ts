@@ -5,6 +5,7 @@ import { madeUpSpending } from '../../../test/support/madeUpSpending'
 import { memoryStorage } from '../../../test/support/memoryStorage'
 import { component, done, openAsking, start } from '../../../test/support/openAsking'
 import { askedAgain } from '../sharing/buildRequest'
+import { inOrder, screenSoFar } from './turnMachine'
 
 const words = (index: number, text: string) => component(index, 'text', { text })
 const texts = (...all: string[]) => ({ components: all.map((text) => ({ props: { text } })) })
@@ -25,6 +26,18 @@ test('a turn goes from sending through streaming to done, and keeps what it has 
   expect(await stored()).toMatchObject({ state: 'done', dropped: 2, screen: texts('First', 'Second') })
   expect(shown().turn.screen?.components[1]).toBe(drawn)
   expect(app.device.tracked).toEqual([{ name: 'question_sent' }, { name: 'screen_rendered', types: ['text'] }])
+})
+
+test('a component that overtakes another is drawn once that is whole or withdrawn', async () => {
+  const { emit, shown } = await (await openAsking()).begin('Hello')
+  const drawn = () => screenSoFar(inOrder(shown().progress)).screen
+  emit(start, { type: 'draft', index: 0, text: 'First ' }, words(1, 'Second'), words(3, 'Last'))
+  await eventually(() => shown().progress?.slots.length).toBe(3)
+  expect(drawn()).toMatchObject(texts('First '))
+  emit(words(0, 'First words'))
+  await eventually(drawn).toMatchObject(texts('First words', 'Second'))
+  emit({ type: 'withdraw', index: 2 })
+  await eventually(drawn).toMatchObject(texts('First words', 'Second', 'Last'))
 })
 
 test('a component keeps the id that it came with, or gets one that is free', async () => {

@@ -13,7 +13,7 @@ import type { Turn } from './turn'
 /** One place on the screen, as the relay numbers them. */
 export type Slot = {
   index: number
-  /** Absent while it is being written, and if it could not be read. */
+  /** Absent while it is being written, and if it could not be read or was withdrawn. */
   component?: KitComponent
   result?: Result
   /** What there is of a component that is still being written. It is drawn, and never stored. */
@@ -81,7 +81,7 @@ function advance(progress: Progress, event: ProgressEvent): Progress {
     case 'component':
       return withSlot(progress, event.slot)
     case 'withdraw':
-      return { ...progress, slots: progress.slots.filter(({ index }) => index !== event.index) }
+      return withSlot(progress, { index: event.index })
     case 'draft':
     case 'part': {
       const before = progress.slots.find(({ index }) => index === event.index)
@@ -132,11 +132,12 @@ export function screenSoFar({ title, slots }: Pick<Progress, 'title' | 'slots'>)
 export const growingIn = ({ slots }: Progress): Map<string, 'items' | 'words'> =>
   new Map(slots.flatMap(({ soFar, isOpen }) => (soFar ? [[soFar.id, isOpen ? 'words' : 'items'] as const] : [])))
 
-/** The ids of the components that overtook the one before them. */
-export const afterGaps = ({ slots }: Progress): string[] =>
-  slots.flatMap(({ index, soFar, component = soFar }, i) =>
-    component && index > (slots[i - 1]?.index ?? -1) + 1 ? [component.id] : [],
-  )
+/** What may be drawn so far. A component that overtook another waits for it, or it would be pushed down later. */
+export function inOrder(progress: Progress): Progress {
+  const { slots } = progress
+  const early = slots.findIndex(({ index }, i) => index !== i || slots[i - 1]?.soFar)
+  return early < 0 ? progress : { ...progress, slots: slots.slice(0, early) }
+}
 
 export type Ending =
   | { type: 'done'; dropped: number; raw?: string; unfinished?: boolean; agenda?: Slot; edited?: Partial<Turn> }

@@ -44,7 +44,7 @@ export function LeafletMap({ pins, selected, onSelect, dark, colors, tiles }: Pr
     }
   }, [tiles])
 
-  // Pins arrive one at a time, and the streets under them stay.
+  // An edit changes the pins, and the streets under them stay.
   useEffect(() => {
     if (!container.current || !drawn.current) return
     const { map } = drawn.current

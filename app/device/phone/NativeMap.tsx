@@ -13,12 +13,12 @@ export function NativeMap({ pins, selected, onSelect, dark, colors }: MapProps):
   const chosen = selected === undefined ? undefined : pins[selected]
   const appearance = dark ? 'dark' : 'light'
 
-  // Pins arrive one at a time, and the map opened on the first.
-  const framed = useRef(pins.length)
+  // The map opened on its first pins, and an edit may change them.
+  const framed = useRef(pins)
   const [isReady, setReady] = useState(false)
   useEffect(() => {
-    if (!isReady || framed.current === pins.length) return
-    framed.current = pins.length
+    if (!isReady || framed.current === pins) return
+    framed.current = pins
     map.current?.animateToRegion(pinFrame(pins))
   }, [isReady, pins])
 

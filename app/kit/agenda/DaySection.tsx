@@ -34,7 +34,7 @@ export function DaySection({ agendaDay, clock, host, isOpen, isGrowing, onToggle
   const summary = [
     nearDay(day, now),
     isGrowing ? '…' : slots.length > 0 ? formatCount(slots.length, 'event') : 'Nothing scheduled',
-    clashes > 0 && formatCount(clashes, 'clash', 'clashes'),
+    clashes > 0 && !isGrowing && formatCount(clashes, 'clash', 'clashes'),
   ]
     .filter(Boolean)
     .join(' · ')

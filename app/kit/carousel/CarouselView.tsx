@@ -9,6 +9,7 @@ import { useReduceMotion } from '../../ui/motion'
 import { Text } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
 import { inset, space } from '../../ui/theme'
+import { useHasGrown, useIsGrowing } from '../growth'
 import type { ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { OriginMark } from '../results/OriginMark'
@@ -29,9 +30,14 @@ export function CarouselView({ props: { items, title }, origin, coverage, host }
   const perPage = Math.max(1, Math.floor(width / (narrowestStride * textScale) - peek))
   const stride = Math.floor(Math.min(width / (perPage + peek), 1.25 * narrowestStride * textScale))
   const last = items.length - perPage
+  const hasGrown = useHasGrown()
+  const isGrowing = useIsGrowing()
   const roomBeside =
-    items.length === 1 && contentWidth - stride >= narrowestStride * textScale ? contentWidth - stride : 0
-  const hasCaption = roomBeside > 0 || items.some(({ posterUrl, rating }) => posterUrl || rating !== undefined)
+    !hasGrown && items.length === 1 && contentWidth - stride >= narrowestStride * textScale ? contentWidth - stride : 0
+  const captioned = items.map(({ posterUrl, rating }) => Boolean(posterUrl) || rating !== undefined)
+  // A film that is already drawn does not change for a later one.
+  const hasCaption = (place: number): boolean =>
+    roomBeside > 0 || captioned.slice(0, hasGrown ? place + 1 : undefined).includes(true)
 
   function follow(offset: number): void {
     const isAtEnd = offset > 0 && offset + width >= items.length * stride
@@ -65,14 +71,14 @@ export function CarouselView({ props: { items, title }, origin, coverage, host }
                 place={i}
                 width={stride - inset}
                 host={host}
-                hasCaption={hasCaption}
+                hasCaption={hasCaption(i)}
                 roomBeside={roomBeside}
               />
             </View>
           ))}
         </ScrollView>
       </View>
-      {last > 0 && Platform.OS === 'web' ? (
+      {isGrowing ? null : last > 0 && Platform.OS === 'web' ? (
         <View style={styles.arrows}>
           <View style={styles.count}>
             <Text variant="footnote" tone="muted">

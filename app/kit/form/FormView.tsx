@@ -16,6 +16,7 @@ import { directionOf, isRightToLeft } from '../../ui/layout'
 import { Text } from '../../ui/Text'
 import { scalable, textWidth, useTextScale } from '../../ui/textScale'
 import { size, space, typeScale } from '../../ui/theme'
+import { useHasGrown, useIsGrowing } from '../growth'
 import type { Shown, ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { readViewState, useViewState } from '../viewState'
@@ -39,6 +40,7 @@ export function FormView({ id, props: { title, fields, submit }, host }: ViewPro
   const [problem, setProblem] = useState<string>()
   const sentAt = useRef(-Infinity)
   const keys = labelKeys(fields)
+  const isGrowing = useIsGrowing()
 
   function refuse(words: string): void {
     setProblem(words)
@@ -78,7 +80,9 @@ export function FormView({ id, props: { title, fields, submit }, host }: ViewPro
           {problem}
         </Text>
       )}
-      <Button small kind="tinted" icon={CornerDownRight} label={submit?.trim() || 'Send answers'} onPress={send} />
+      {!isGrowing && (
+        <Button small kind="tinted" icon={CornerDownRight} label={submit?.trim() || 'Send answers'} onPress={send} />
+      )}
     </Panel>
   )
 }
@@ -90,15 +94,17 @@ FormView.toText = ({ id, props, host }: Shown<'form'>): string => {
 
 type ControlProps = FormField & { value: string; onChange: (value: string) => void }
 
-/** Two share a line where both their labels and their hints fit. */
+/** Two share a line where both their labels and their hints fit. One that is drawn before the next cannot know that. */
 function Entry({ label, hint = '', value, onChange }: ControlProps): ReactElement {
   const words = Math.max(
     textWidth(label, typeScale.secondary.size, true),
     textWidth(hint, typeScale.prose.size) + 2 * space.m + 4,
     110,
   )
+  const scale = useTextScale()
+  const flexBasis = useHasGrown() ? '100%' : words * scale
   return (
-    <View style={[styles.entry, { flexBasis: words * useTextScale() }]}>
+    <View style={[styles.entry, { flexBasis }]}>
       <Field
         label={label}
         placeholder={hint}

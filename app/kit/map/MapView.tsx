@@ -1,10 +1,12 @@
 import type { Pin } from '@va/contract/kit/map'
+import { plainText } from '@va/contract/markup/plainText'
 import { subjectOfItem } from '@va/contract/pictures'
 import { labelKeys } from '@va/contract/screen/stored'
 import { joinLines } from '@va/contract/text'
 import { type } from 'arktype'
+import MapIcon from 'lucide-react-native/icons/map'
 import Navigation from 'lucide-react-native/icons/navigation'
-import { memo, type ReactElement } from 'react'
+import { memo, use, useMemo, type ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { View } from 'react-native'
 import { NumberBadge } from '../../ui/Figures'
@@ -14,9 +16,9 @@ import { Press } from '../../ui/Press'
 import { ShowAll } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { inset, size, space, themedStyles, useColors, useIsDark } from '../../ui/theme'
-import { byValueOf, useGrowingFold, useHasGrown } from '../growth'
+import { byValueOf, useGrowingFold, useHasGrown, useIsGrowing } from '../growth'
 import type { Host, Shown, ViewProps } from '../host'
-import { RichText, usePlainText } from '../markup/RichText'
+import { MarkupContext, RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
 import { NamedPicture } from '../photos/NamedPicture'
 import { indexOfKey, useViewState } from '../viewState'
@@ -28,8 +30,13 @@ const State = type({ 'selected?': 'string' })
 
 export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
   const styles = useStyles()
-  const plain = usePlainText()
-  const pins = props.pins.map((pin) => ({ ...pin, label: plain(pin.label) }))
+  const markup = use(MarkupContext)
+  // A map is framed again for each new list, which would undo the user's zoom.
+  const pins = useMemo(
+    () => props.pins.map((pin) => ({ ...pin, label: markup.marked ? plainText(pin.label, markup) : pin.label })),
+    [props.pins, markup],
+  )
+  const isGrowing = useIsGrowing()
   const { accent, text, onAccent } = useColors()
   const isDark = useIsDark()
   const [state, update] = useViewState(host, id, State)
@@ -53,7 +60,12 @@ export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
   return (
     <Panel flush title={props.title}>
       <View style={[styles.map, { height }]}>
-        {host.Map ? (
+        {isGrowing ? (
+          // Each place would reframe the map, so that waits for the last, while the list below shows them as they come.
+          <View style={styles.awaited}>
+            <Icon of={MapIcon} size={28} tone="muted" />
+          </View>
+        ) : host.Map ? (
           <ErrorBoundary fallback={plot}>
             <host.Map
               pins={pins}
@@ -157,6 +169,7 @@ const PlaceRow = memo(function PlaceRow({
 
 const useStyles = themedStyles((colors) => ({
   map: { overflow: 'hidden' },
+  awaited: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.land },
   places: { paddingVertical: space.xs },
   inset: { marginHorizontal: inset },
   selected: { backgroundColor: colors.accentTint },

@@ -104,11 +104,17 @@ export function InlineFormula({ formula, size, punctuation, ...rest }: InlinePro
   )
 }
 
-type DisplayProps = { tex: string; typeset?: Typeset; size?: number; align: 'flex-start' | 'center' | 'flex-end' }
+type DisplayProps = {
+  tex: string
+  typeset?: Typeset
+  size?: number /** The width that it loses to what stands beside it. */
+  beside?: number
+  align: 'flex-start' | 'center' | 'flex-end'
+}
 
 /** A formula on lines of its own. TeX that could not be set shows as its source. */
-export function DisplayFormula({ tex, typeset, size = 17, align }: DisplayProps): ReactElement {
-  const [room, onLayout] = useContentWidth()
+export function DisplayFormula({ tex, typeset, size = 17, beside, align }: DisplayProps): ReactElement {
+  const [room, onLayout] = useContentWidth(beside)
   const scale = useTextScale()
   const formula = findFormula(typeset, { tex, display: true })
   if (!typeset || !formula)

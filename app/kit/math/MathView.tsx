@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { NumberBadge } from '../../ui/Figures'
+import { badgeSide, NumberBadge } from '../../ui/Figures'
 import { Gradual } from '../../ui/later'
 import { directionOf, isRightToLeft, useIsLargeText } from '../../ui/layout'
+import { useTextScale } from '../../ui/textScale'
 import { space, themedStyles } from '../../ui/theme'
 import type { ViewProps } from '../host'
 import { RichBlocks } from '../markup/RichBlocks'
@@ -38,6 +39,8 @@ type StepProps = Pick<ViewProps<'math'>, 'typeset'> & {
   firstLetter: string
 }
 
+const railGap = 10
+
 /** A step comes with its formula, so those that later steps add to `typeset` change nothing in it. */
 const isSameStep = (before: StepProps, after: StepProps): boolean =>
   (['step', 'number', 'isLast', 'firstLetter'] as const).every((key) => before[key] === after[key])
@@ -46,6 +49,7 @@ const StepRow = memo(function StepRow({ step, number, isLast, firstLetter, types
   const styles = useStyles()
   // With large text a formula needs the whole width, so the numbers leave their rail.
   const hasRail = !useIsLargeText()
+  const railWidth = badgeSide * useTextScale() + railGap
   return (
     <View role="listitem" style={[directionOf(firstLetter), styles.step]}>
       {hasRail && (
@@ -68,6 +72,7 @@ const StepRow = memo(function StepRow({ step, number, isLast, firstLetter, types
           <DisplayFormula
             tex={step.tex}
             typeset={typeset}
+            beside={hasRail ? railWidth : 0}
             align={isRightToLeft(firstLetter) ? 'flex-end' : 'flex-start'}
           />
         ) : null}
@@ -77,7 +82,7 @@ const StepRow = memo(function StepRow({ step, number, isLast, firstLetter, types
 }, isSameStep)
 
 const useStyles = themedStyles((colors) => ({
-  step: { gap: 10 },
+  step: { gap: railGap },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2, marginVertical: 3, borderRadius: 1, backgroundColor: colors.accentTint },
   working: { flex: 1 },

@@ -48,7 +48,7 @@ export function Flashcards({ id, cards, host }: Props): ReactElement {
       <View aria-live="polite" style={[styles.card, { minHeight: 104 * useTextScale() }]}>
         {hasMore && (
           <Text variant="footnote" tone="muted" tabular style={styles.centred}>
-            {isGrowing ? place + 1 : `${place + 1} of ${cards.length}`}
+            {isGrowing ? '\u00A0' : `${place + 1} of ${cards.length}`}
           </Text>
         )}
         <View style={styles.faces}>

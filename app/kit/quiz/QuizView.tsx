@@ -43,13 +43,17 @@ export function QuizView({ id, props: { title, questions }, host }: ViewProps<'q
   const right = asked.filter(({ answer }, i) => picks[i] === answer).length
   const left = asked.length - answered
 
+  const deck = cards.length > 0 && <Flashcards id={id} cards={cards} host={host} />
+  // Cards that are written after a question must not push it down.
+  const isDeckFirst = cards.length > 0 && (!hasGrown || cards[0] === questions[0])
+
   return (
-    <Panel flush title={title}>
-      {cards.length > 0 && <Flashcards id={id} cards={cards} host={host} />}
+    <Panel flush title={title} style={questions.length === 0 && styles.unseen}>
+      {isDeckFirst && deck}
       <Gradual first={8}>
         {asked.map((each, i) => (
           <View key={keys[i]}>
-            {(i > 0 || cards.length > 0) && <Divider />}
+            {(i > 0 || isDeckFirst) && <Divider />}
             <QuestionView
               {...{ id, host, round, asked: each, name: keys[i] ?? '', pick: picks[i] }}
               number={hasGrown || asked.length > 1 ? i + 1 : undefined}
@@ -57,6 +61,12 @@ export function QuizView({ id, props: { title, questions }, host }: ViewProps<'q
           </View>
         ))}
       </Gradual>
+      {deck && !isDeckFirst && !isGrowing && (
+        <>
+          <Divider />
+          {deck}
+        </>
+      )}
       <View aria-live="polite">
         {answered > 0 && !isGrowing && (
           <View style={styles.score}>
@@ -163,6 +173,7 @@ const QuestionView = memo(function QuestionView(props: QuestionProps): ReactElem
 })
 
 const useStyles = themedStyles((colors) => ({
+  unseen: { display: 'none' },
   question: { paddingHorizontal: inset, paddingVertical: space.m },
   asking: { gap: space.s, marginBottom: space.s },
   options: { flexWrap: 'wrap', gap: 6 },

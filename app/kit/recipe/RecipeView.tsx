@@ -59,13 +59,11 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
               Ingredients
             </Text>
           </View>
-          {(props.servings !== undefined || !isGrowing) && (
-            <Servings
-              count={servings ?? props.servings ?? 1}
-              inBatches={!props.servings}
-              onChange={(count) => update({ servings: count })}
-            />
-          )}
+          <Servings
+            count={servings ?? props.servings ?? 1}
+            inBatches={!props.servings}
+            onChange={(count) => update({ servings: count })}
+          />
         </View>
         <Ingredients recipe={recipe} ticked={ticked} onToggle={tick} />
         {recipe.isScaled && (

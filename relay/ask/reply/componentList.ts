@@ -144,7 +144,7 @@ export function componentList({ onDraft, onComponent, onLost, onRetract, parts }
   const tokenizer = jsonTokenizer(take, (piece) => {
     reader?.takeOpenString(piece, previous)
     const heading = draft === undefined && element && !element.headless ? textAwaited(element) : undefined
-    draft ??= heading !== undefined && draftWords()
+    draft ??= heading !== undefined && draftWords(parts !== undefined)
     const words = draft && (heading ?? '') + draft(piece)
     if (words) onDraft(words, !element?.source.includes('"type":'))
   })

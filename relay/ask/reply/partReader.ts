@@ -5,7 +5,7 @@ import { growthOf } from '@va/contract/screen/parts'
 import { parseElement, type Element } from './element'
 import { codeLines, draftWords, paragraphs } from './strings'
 
-const readers = { code: codeLines, text: paragraphs, prose: draftWords, bare: draftWords }
+const readers = { code: codeLines, text: paragraphs, prose: () => draftWords(true), bare: draftWords }
 
 /** A string that is shown as it is written. */
 export type OpenText = {
@@ -46,6 +46,7 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
   let source = ''
   let list: string[] | undefined
   let heading: string | undefined
+  let isTitleDue = false
   let waiting = 0
   let given = 0
   let open: { text: OpenText; read: (piece: string) => string } | false | undefined
@@ -72,6 +73,7 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
       hasStopped = lists.has(key)
       lists.set(key, (list = []))
       source = ''
+      isTitleDue = Boolean(growthOf(type)?.titleFirst) && options.includes('"title":')
     }
   }
 
@@ -86,7 +88,8 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
     parseElement({ source: `{${options}${fields}}`, tooDeep: element.tooDeep })
 
   function flush(least = Math.floor(given / partsPerDoubling)): void {
-    if (hasStopped || waiting === 0 || waiting < least) return
+    if (hasStopped || (waiting === 0 && !isTitleDue) || waiting < least) return
+    isTitleDue = false
     given += waiting
     waiting = 0
     onPart(parse([...lists].map(([name, items]) => `"${name}":[${items.splice(0).join()}]`).join()))
@@ -95,9 +98,10 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
   function openText(previous: string): OpenText | undefined {
     if (!type || growthOf(type)?.words !== key) return undefined
     const depth = element.owed.length
+    const otherLists = [...lists.keys()].map((name) => (name === key ? '' : `"${name}":[],`)).join('')
     const between = (before: string, after: string, kind: OpenText['kind']): OpenText => ({
       kind,
-      partWith: (text) => parse(`"${key}":${before}${JSON.stringify(text)}${after}`),
+      partWith: (text) => parse(`${otherLists}"${key}":${before}${JSON.stringify(text)}${after}`),
     })
     if (depth === 1 && previous === ':') return between('', '', type === 'code' || type === 'text' ? type : 'prose')
     if (list && depth === 2) return between('[', ']', 'bare')

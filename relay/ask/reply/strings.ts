@@ -57,14 +57,20 @@ const wholeEscapes = /^(?:[^\\]+|\\u.{4}|\\[^u])*/s
 // Chinese and Japanese have no spaces, so they are shown a clause at a time.
 const wordBreak = /([\s、。，！？；：])/
 
+/** So many characters fit the first line on the narrowest phone. Further on, half a word could jump to the next line. */
+export const firstLine = 28
+/** Only in a script with capitals, since a number in Chinese is letters too. */
+const begunWord = /^[*~“(]*[\p{Lu}\p{Ll}\p{M}’']+$/u
+
 /**
  * Takes the pieces of an open JSON string, and gives the whole words that each piece completes. A figure waits for
  * the word after it, since "1" may go on as "1 200" or "1 million". The words stop at TeX with a lone backslash, which
- * can be read only when the string is whole.
+ * can be read only when the string is whole. If it `opensAtOnce`, words on the first line do not wait for their end.
  */
-export function draftWords(): (piece: string) => string {
+export function draftWords(opensAtOnce = false): (piece: string) => string {
   let halfEscape = ''
   let held = ''
+  let room = opensAtOnce ? firstLine : 0
   let endsInFigure = false
   let mayBeTex = false
   let hasStopped = false
@@ -90,6 +96,8 @@ export function draftWords(): (piece: string) => string {
         held = ''
       }
     }
+    if (held.length <= room - ready.length && begunWord.test(held)) [ready, held] = [ready + held, '']
+    room -= ready.length
     return ready
   }
 }

@@ -20,13 +20,15 @@ export const stopsDraft = (text: string): boolean => text.includes('```') || has
 
 /**
  * Takes the words of a text as they are written, and gives pieces that can each be shown: emphasis that is still open
- * is closed, and opened again in the next piece. Code waits for its end. The pieces stop at a formula, which is set
- * only when its paragraph is whole.
+ * is closed, and opened again in the next piece. Code waits for its end. The pieces stop at a formula with
+ * commands or scripts, which is set only when its paragraph is whole.
  */
 export function markedDraft(clean: boolean): (words: string) => { text: string; marked?: true } {
   let held = ''
   let open: string[] = []
   let startsLine = true
+  /** The last character so far, unless that is a space. */
+  let touching = ''
   let hasStopped = false
   let isMarked = false
 
@@ -34,6 +36,7 @@ export function markedDraft(clean: boolean): (words: string) => { text: string; 
     if (!startsLine && open.length === 0 && !/[*~`$\\\n]/.test(held)) {
       const plain = held
       held = ''
+      touching = plain.slice(-1).trim()
       return plain
     }
     const endsLine = held.endsWith('\n')
@@ -46,14 +49,24 @@ export function markedDraft(clean: boolean): (words: string) => { text: string; 
     const words = (block ? block.text : held).trim()
     const end = held.trimEnd().length
     const [signs, space] = [held.slice(0, end - words.length), held.slice(end)]
-    const closed = words && close(open.join('') + words)
+    const closed = words && (touching && !signs ? goOn(words) : close(open.join('') + words))
+    touching = held.slice(-1).trim()
     held = ''
     startsLine = endsLine
     isMarked ||= signs.trim() !== '' || hasMarkup(closed)
-    // Between Chinese clauses there is no space to keep a closing mark from the next opening one.
+    // Inside a word, or between Chinese clauses, there is no space to keep a closing mark from the next opening one.
     if (!clean) return signs + closed + (space || (open.length > 0 ? '\u200B' : ''))
     const marker = block?.kind === 'item' ? `${block.marker} ` : signs.trim() ? '' : signs
     return marker + plainText(closed) + space
+  }
+
+  /** The rest of a word or clause is read after what it touches, where a mark closes what it would otherwise open. */
+  function goOn(words: string): string {
+    const [opening, closing] = [open.join(''), open.toReversed().join('')]
+    const whole = close(opening + touching + words).slice(opening.length + touching.length)
+    // Italics cannot open at these.
+    const [, stops = '', rest = ''] = (opening === '*' && /^([,;/).\s]+)(.*)/s.exec(whole)) || ['', '', whole]
+    return stops + (rest.startsWith(closing) ? rest.slice(closing.length) : opening + rest)
   }
 
   function close(words: string): string {

@@ -1,4 +1,5 @@
 import { plainText } from '@va/contract/markup/plainText'
+import { joinWords } from '@va/contract/screen/parts'
 import { componentToText } from '@va/contract/screen/spec'
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
@@ -81,8 +82,11 @@ test('a reply that is cut off keeps the formula that was being set, and history 
   expect(JSON.stringify(primary.requests[1].messages)).not.toMatch(/shapes|pieces/)
 })
 
-test('no draft ever shows a sign of markup, to either kind of client', async () => {
-  const words = fc.array(fc.constantFrom('one', 'two', '12 kg', '重点，好'), { minLength: 1, maxLength: 4 })
+test('no draft ever shows a sign of markup, to any kind of client', async () => {
+  const words = fc.array(fc.constantFrom('one', 'two', '12 kg', '重点，好', '好。', 'it’s,', 'so.'), {
+    minLength: 1,
+    maxLength: 4,
+  })
   const mark = fc.constantFrom('', '*', '**', '***', '~~', '`')
   const phrase = fc.oneof(
     { weight: 6, arbitrary: fc.tuple(mark, words).map(([sign, some]) => sign + some.join(' ') + sign) },
@@ -95,18 +99,22 @@ test('no draft ever shows a sign of markup, to either kind of client', async () 
     )
     .map(([start, phrases]) => start + phrases.join(' '))
   await fc.assert(
-    fc.asyncProperty(fc.array(line, { minLength: 1, maxLength: 4 }), fc.boolean(), async (lines, isNew) => {
-      const text = lines.join('\n')
-      const squeezed = (some) => some.replace(/[\s\u200B]/g, '')
-      const whole = squeezed(plainText(text, { asBlocks: true }))
-      let soFar = ''
-      for (const draft of draftsOf(await show({ ui: [{ text }] }, isNew ? { can } : {}))) {
-        soFar += draft.text
-        const seen = squeezed(draft.marked ? plainText(soFar, { asBlocks: true }) : soFar)
-        expect(seen).not.toMatch(/[*~`$#>\\-]/)
-        expect(whole.slice(0, seen.length)).toBe(seen)
-      }
-    }),
+    fc.asyncProperty(
+      fc.array(line, { minLength: 1, maxLength: 4 }),
+      fc.constantFrom(undefined, can, [...can, 'parts']),
+      async (lines, can) => {
+        const text = lines.join('\n')
+        const squeezed = (some) => some.replace(/[\s\u200B]/g, '')
+        const whole = squeezed(plainText(text, { asBlocks: true }))
+        let soFar = ''
+        for (const draft of draftsOf(await show({ ui: [{ text }] }, { can }))) {
+          soFar = can?.includes('parts') ? joinWords(soFar, draft.text) : soFar + draft.text
+          const seen = squeezed(draft.marked ? plainText(soFar, { asBlocks: true }) : soFar)
+          expect(seen).not.toMatch(/[*~`$#>\\-]/)
+          expect(whole.slice(0, seen.length)).toBe(seen)
+        }
+      },
+    ),
     propertyRuns(300),
   )
 })

@@ -1,13 +1,16 @@
 import type { AskEvent } from '@va/contract/events'
 import { omit, type Fields } from '@va/contract/json'
-import { growthOf, isOneLiner } from '@va/contract/screen/parts'
+import { formulasIn } from '@va/contract/markup/plainText'
+import { growthOf, isOneLiner, joinWords } from '@va/contract/screen/parts'
 import { expandComponent } from '@va/contract/screen/shorthand'
 import type { KitComponent } from '@va/contract/screen/spec'
 import type { OpenText, PartListener } from '../reply/partReader'
+import { firstLine } from '../reply/strings'
 import type { BuildComponent } from './componentBuilder'
 import { stopsDraft, type markedDraft } from './markedDraft'
 
 type Draft = ReturnType<typeof markedDraft>
+type DraftEvent = Extract<AskEvent, { type: 'draft' }>
 
 type PartOutput = {
   emit: (event: AskEvent) => void
@@ -20,6 +23,7 @@ export type PartWriter = PartListener & {
   /** The component has closed, or come to nothing. Sends no more of it, and says whether any had been sent. */
   end: () => boolean
   hasBegun: () => boolean
+  sendWords: (draft: DraftEvent) => void
 }
 
 /** The component being written. `waiting` is a part whose formulas are being set, which nothing may overtake. */
@@ -82,6 +86,15 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
     inOrder(built instanceof Promise ? built.then(toEvent) : toEvent(built))
   }
 
+  /** A formula goes with its outlines, since its source would take other room than they do. */
+  function sendWords(draft: DraftEvent): void {
+    const owner = growing
+    const hasFormula = draft.marked && typesetSpent < typesetCharacters && formulasIn(draft.text).length > 0
+    const built = hasFormula && build({ text: draft.text }, '', { isPart: true })?.component
+    if (!built) return inOrder(draft)
+    inOrder(Promise.resolve(built).then((set) => ({ ...draft, typeset: withNewShapes(set, owner).typeset })))
+  }
+
   const hasBegun = (): boolean => growing.index !== undefined
 
   /** A text needs no part until its drafts stop. From there on it comes a paragraph at a time. */
@@ -98,8 +111,8 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
       open = { text, held: '', draft: text.kind === 'code' ? (text) => ({ text }) : startDraft() }
     const piece = open.draft(words)
     if (!piece.text) return
-    if (open.held === undefined) return inOrder({ type: 'draft', index: growing.index ?? 0, ...piece })
-    open.held += piece.text
+    if (open.held === undefined) return sendWords({ type: 'draft', index: growing.index ?? 0, ...piece })
+    open.held = joinWords(open.held, piece.text)
     // A one-liner has a layout of its own, so a likely one waits until it is whole or has outgrown that.
     if (!piece.text.trim() || (text.kind === 'bare' && isOneLiner(open.held))) return
     sendPart(text.partWith(open.held), true)
@@ -112,21 +125,20 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
     return wasSent
   }
 
-  return { onPart: sendPart, onWords, end, hasBegun }
+  return { onPart: sendPart, onWords, sendWords, end, hasBegun }
 }
 
-type DraftEvent = Extract<AskEvent, { type: 'draft' }>
-
-const batching = { firstAlone: 6, together: 4, longestWaitMs: 100 }
+const batching = { together: 4, longestWaitMs: 100 }
 
 /**
- * Each write costs the relay more than all the reading behind it. So once a component has its first words, which is more
+ * Each write costs the relay more than all the reading behind it. So once the screen has its first line, which is more
  * than anyone has read by then, the rest go a few at a time. `reset` forgets any that wait.
  */
 export function draftBatcher(emit: (event: DraftEvent) => void): { add: typeof emit; reset: () => void } {
   let waiting: DraftEvent | undefined
   let timer: NodeJS.Timeout | undefined
   let count = 0
+  let characters = 0
 
   function take(): DraftEvent | undefined {
     const taken = waiting
@@ -142,10 +154,11 @@ export function draftBatcher(emit: (event: DraftEvent) => void): { add: typeof e
 
   return {
     add(event) {
-      waiting = waiting ? { ...event, text: waiting.text + event.text } : event
+      waiting = waiting ? { ...event, text: joinWords(waiting.text, event.text) } : event
       count += 1
-      if (count <= batching.firstAlone || count % batching.together === 0) flush()
+      if (characters < firstLine || event.typeset || count % batching.together === 0) flush()
       else timer ??= setTimeout(flush, batching.longestWaitMs)
+      characters += event.text.replace(/[*~\u200B]/g, '').length
     },
     reset() {
       take()

@@ -131,6 +131,9 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     output.restart()
     if (title) emit({ type: 'title', title })
     for (const slot of slots) show(slot, slot.component)
+    // The app draws in order, so it must know which places will stay empty.
+    const kept = new Set([...slots].map((slot) => slot.index))
+    for (let place = 0; parts && place < index; place++) if (!kept.has(place)) emit({ type: 'withdraw', index: place })
   }
 
   function onDiscard(): void {
@@ -167,7 +170,8 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
       const piece = isShort ? (draft ??= startDraft())(words) : { text: words }
       if (index >= limits.components || !piece.text) return
       drafted = true
-      emit({ type: 'draft', index, ...piece })
+      const send = parts?.sendWords ?? emit
+      send({ type: 'draft', index, ...piece })
     },
   })
 

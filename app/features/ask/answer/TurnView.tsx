@@ -9,7 +9,7 @@ import type { LivingScreen } from '../../../data/screens/versions'
 import { readText } from '../../../data/turns/attachments'
 import type { Draft, Offer } from '../../../data/turns/drafts'
 import { screenIdOf, type StoredTurn } from '../../../data/turns/turn'
-import { afterGaps, growingIn, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
+import { growingIn, inOrder, isWaiting, screenSoFar } from '../../../data/turns/turnMachine'
 import { usePorts, useRelay, useStores } from '../../../host/context'
 import {
   HostedScreen,
@@ -30,7 +30,7 @@ import { QuestionLine } from './QuestionLine'
 import { OutdatedMark, Shortfalls } from './Shortfalls'
 import { TurnActions } from './TurnActions'
 import { NoAnswer, OutOfTouch, WaitingQuestion } from './Unanswered'
-import { Skeleton, SkeletonCard } from './Waiting'
+import { Skeleton } from './Waiting'
 import { WhatWasSent } from './WhatWasSent'
 
 /** Stands where a turn will, while that is being stored. */
@@ -101,7 +101,7 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
   const turn = current?.turn ?? listed
   const progress = current?.progress
   const viewState = useStoredViewState(id, turn.viewState)
-  const { screen, results } = progress ? screenSoFar(progress) : turn
+  const { screen, results } = progress ? screenSoFar(inOrder(progress)) : turn
   const finished = !progress && turn.state === 'done' && turn.screen
   const outdated = useOutdated(id, turn.screen, turn.results)
 
@@ -136,7 +136,7 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
 
   const above = new Map(
     progress
-      ? afterGaps(progress).map((next) => [next, <SkeletonCard key={next} />])
+      ? []
       : outdated.map((next) => [next, <OutdatedMark key={next} onRefresh={() => resolveAgain(outdated)} />]),
   )
 

@@ -56,7 +56,7 @@ function Bone({ width, height = 14 }: { width: DimensionValue; height?: number }
   return <MotionView style={[styles.bone, !isStill && styles.pulsing, { width, height }]} />
 }
 
-export function SkeletonCard({ isTall }: { isTall?: boolean }): ReactElement {
+function SkeletonCard({ isTall }: { isTall?: boolean }): ReactElement {
   return (
     <Panel aria-hidden testID="skeleton">
       <Bone width="45%" />
