@@ -1,4 +1,4 @@
-import type { DayRange } from '@va/contract/day'
+import { shiftDay, type DayRange } from '@va/contract/day'
 import { inSlices } from '../files/files'
 import { isSameNumber, type BankAccount } from './accounts'
 import { matchSplits, type Split } from './feesWithin'
@@ -24,6 +24,9 @@ export type Comparison = {
 
 type Clues = Pick<BankAccount, 'number' | 'bankName'>
 
+/** A deleted hold lay at most this far from the account's other rows. Each row that is tried costs several hashes. */
+const quietDays = 31
+
 /** Holds arriving rows against one account. A file's name and its columns are no evidence. */
 export async function compareWith(
   { account, rows: stored }: KnownAccount,
@@ -35,17 +38,19 @@ export async function compareWith(
   const splits = await matchSplits(arriving, stored, pairs)
   const deleted: Comparison['deleted'] = new Map()
   const find = findTombstones?.(account.id)
-  const since = (find && periodOf(arriving)?.from) ?? ''
-  const searches: ((row: UserRecord) => string[] | undefined)[] = [
-    () => undefined,
-    (row) => [keyWithoutNotes(row)],
-    (row) => keysOnOtherDays(row, since),
-  ]
-  for (const keysOf of find ? searches : [])
-    await inSlices(arriving, (row) => {
-      const found = pairs.has(row) || deleted.has(row) ? undefined : find?.(row, keysOf(row))
+  const search = (rows: UserRecord[], keysOf?: (row: UserRecord) => string[]): Promise<unknown> =>
+    inSlices(rows, (row) => {
+      const found = pairs.has(row) || deleted.has(row) ? undefined : find?.(row, keysOf?.(row))
       if (found?.length) deleted.set(row, found)
     })
+  if (find) {
+    await search(arriving)
+    await search(arriving, (row) => [keyWithoutNotes(row)])
+    const [since = '', known] = [periodOf(arriving)?.from, periodOf(stored)]
+    const near = known && { from: shiftDay(known.from, -quietDays), to: shiftDay(known.to, quietDays) }
+    const nearby = near ? arriving.filter(({ date }) => isWithin(date, near)) : arriving
+    await search(nearby, (row) => keysOnOtherDays(row, since))
+  }
   const comparison = { account, pairs, splits, deleted }
   return { ...comparison, evidence: evidenceOf(comparison, clues, arriving, stored) }
 }
