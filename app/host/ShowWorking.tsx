@@ -14,8 +14,10 @@ import { formatCount } from '../format/numbers'
 import { Button } from '../ui/Button'
 import { Card, Divider } from '../ui/Card'
 import { Icon, type Glyph } from '../ui/Icon'
+import { useIsLargeText } from '../ui/layout'
 import { Press } from '../ui/Press'
 import { Text } from '../ui/Text'
+import { useTextScale } from '../ui/textScale'
 import { radius, size, space, themedStyles } from '../ui/theme'
 import { SourceList } from './Sources'
 
@@ -113,9 +115,14 @@ type Props = PropsWithChildren<{
   isPartial?: boolean
 }>
 
+/** Where the actions leave only this much, "Show working" stays beside them, a word to a line. */
+const twoLinesWidth = 72
+
 /** A disclosure of what the relay did for an answer. Its children follow inside it, and mount only once it is open. */
 export function ShowWorking({ working, actions, onOpen, isPartial, children }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false)
+  const scale = useTextScale()
+  const isLargeText = useIsLargeText()
   const toggle = (): void => {
     setOpen(!isOpen)
     if (!isOpen) onOpen?.()
@@ -124,12 +131,14 @@ export function ShowWorking({ working, actions, onOpen, isPartial, children }: P
     <View>
       <View style={styles.row}>
         {actions ? <View style={styles.actions}>{actions}</View> : null}
-        <Press label="Show working" aria-expanded={isOpen} style={styles.toggle} onPress={toggle}>
-          <Text variant="footnote" tone="muted">
-            Show working
-          </Text>
-          <Icon of={isOpen ? ChevronDown : ChevronRight} tone="muted" size={14} />
-        </Press>
+        <View style={Boolean(actions) && !isLargeText && [styles.rest, { flexBasis: twoLinesWidth * scale }]}>
+          <Press label="Show working" aria-expanded={isOpen} style={styles.toggle} onPress={toggle}>
+            <Text variant="footnote" tone="muted" style={styles.label}>
+              Show working
+            </Text>
+            <Icon of={isOpen ? ChevronDown : ChevronRight} tone="muted" size={14} />
+          </Press>
+        </View>
       </View>
       {isOpen && (
         <Card style={styles.card}>
@@ -178,6 +187,8 @@ function Steps({ working, isPartial }: { working: Working; isPartial?: boolean }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginStart: -space.m },
+  rest: { flexGrow: 1, alignItems: 'flex-end' },
+  label: { flexShrink: 1 },
   toggle: {
     minHeight: size.target,
     maxWidth: '100%',
