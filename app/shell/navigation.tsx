@@ -1,6 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { DefaultTheme, getPathFromState, NavigationContainer, type LinkingOptions } from '@react-navigation/native'
-import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { startTransition, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Platform } from 'react-native'
 import { PlaceContext, type Place } from '../data/db/useStored'
@@ -31,6 +29,7 @@ import { InFront } from '../ui/InFront'
 import { whileIdle } from '../ui/later'
 import { useIsWide } from '../ui/layout'
 import { useColors, useIsDark } from '../ui/theme'
+import { Stack, Tab } from './navigators'
 import { TabBar } from './TabBar'
 
 /** These cannot be reopened from an address, so they keep that of the screen under them. */
@@ -66,9 +65,6 @@ const linking: LinkingOptions<Routes> = {
     return getPathFromState({ ...state, index }, config).replace(/\?.*/, '')
   },
 }
-
-const Stack = createNativeStackNavigator<Routes>()
-const Tab = createBottomTabNavigator<TabRoutes>()
 
 const screenLayout = ({ children, navigation }: PropsWithChildren<{ navigation: Place }>): ReactElement => (
   <PlaceContext value={navigation}>

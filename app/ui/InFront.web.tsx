@@ -35,14 +35,14 @@ function createHolder(): Holder {
         if (element.contains(scroller)) Object.assign(scroller, offset)
         else offsets.delete(scroller)
       }
-      if (hasKeys() && document.activeElement === document.body) focused?.focus({ preventScroll: true })
+      if (focused && hasKeys() && document.activeElement === document.body) focused.focus({ preventScroll: true })
     },
   }
 }
 
 /**
  * Has a screen in the document only while it is in front, and keeps its state meanwhile.
- * The navigator merely covers other tabs, where the Tab key and the browser's Find would still reach them.
+ * If it were merely covered, the Tab key and the browser's Find would still reach it.
  */
 export function InFront({ children }: PropsWithChildren): ReactElement {
   const isInFront = useIsFocused()
