@@ -18,7 +18,7 @@ import type { Ports } from '../ports'
 import { KeyboardProvider } from '../ui/keyboard'
 import { Page } from '../ui/Page'
 import { SchemeProvider } from '../ui/SchemeProvider'
-import { ToastHost } from '../ui/toast'
+import { readyToasts, ToastHost } from '../ui/toast'
 import { expectAccount, SignedInApp, StoppedPage } from './SignedInApp'
 
 export function App({ ports }: { ports: Ports }): ReactElement {
@@ -78,8 +78,9 @@ function CurrentAccount(): ReactElement {
   // An account's alerts must not show to whoever holds the phone next. They come back when it signs in again.
   const { notifications } = ports
   useEffect(() => {
-    if (!user)
-      void Promise.allSettled([setAlerts(notifications, 'reminders', []), setAlerts(notifications, 'timers', [])])
+    if (user) return
+    readyToasts()
+    void Promise.allSettled([setAlerts(notifications, 'reminders', []), setAlerts(notifications, 'timers', [])])
   }, [user, notifications])
   // The key discards every screen and cache of one account before the next one's are made.
   return user ? (

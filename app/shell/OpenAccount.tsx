@@ -29,8 +29,9 @@ import type { AccountStorage, Ports } from '../ports'
 import { BannerPlace } from '../ui/Banner'
 import { whileIdle } from '../ui/later'
 import { List } from '../ui/List'
-import { allowOffers } from '../ui/toast'
+import { allowOffers, readyToasts } from '../ui/toast'
 import { Navigation } from './navigation'
+import { Stack } from './navigators'
 import { TabBar } from './TabBar'
 
 /** A module runs when it is first named. Naming these puts the wait for the database to use. */
@@ -38,6 +39,7 @@ export const prepareHome = (): unknown => [
   openThreads,
   listPins,
   Navigation,
+  Stack,
   TabBar,
   HomeScreen,
   List,
@@ -85,7 +87,7 @@ function OpenAccount({ account, queryClient }: { account: Account; queryClient: 
   useEffect(() => allowOffers(), [])
   // The schemas that most screens share are built a piece at a time, ahead of any other idle work.
   useLayoutEffect(
-    () => whileIdle([() => type, () => Day, () => SpendingQuery, () => parseScreen, () => UserRecord]),
+    () => whileIdle([readyToasts, () => type, () => Day, () => SpendingQuery, () => parseScreen, () => UserRecord]),
     [],
   )
   return (

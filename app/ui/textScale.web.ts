@@ -27,12 +27,13 @@ export const scalable = (points: number): number => `${points / standardPixels}r
 export const systemFont: string | undefined = 'system-ui, sans-serif'
 export const monospaceFont: string = 'ui-monospace, Menlo, Consolas, monospace'
 
-const pens = ['400', '600'].map((weight) =>
-  Object.assign(document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D, {
+const pens: Record<number, CanvasRenderingContext2D> = {}
+
+const penOf = (weight: number): CanvasRenderingContext2D =>
+  (pens[weight] ??= Object.assign(document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D, {
     font: `${weight} ${standardPixels}px ${systemFont}`,
-  }),
-)
+  }))
 
 /** A browser's font may be any, so it is measured. Each digit counts as a zero, as wide as a tabular figure. */
 export const textWidth = (text: string, size: number, isStrong = false): number =>
-  ((pens[Number(isStrong)]?.measureText(text.replace(/\d/g, '0')).width ?? 0) * size) / standardPixels + 1
+  (penOf(isStrong ? 600 : 400).measureText(text.replace(/\d/g, '0')).width * size) / standardPixels + 1

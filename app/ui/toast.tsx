@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { Easing, Keyboard, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
+import { create } from 'zustand'
 import { announce } from './announce'
 import { Button } from './Button'
 import { Icon } from './Icon'
@@ -36,11 +37,21 @@ let mayOffer = true
 
 const mostInView = 3
 
+const useIsReady = create(() => false)
+
+/** The library brings all of `Animated` with it, so a start leaves it until this is called, or a message needs it. */
+export const readyToasts = (): void => useIsReady.setState(true)
+
 function keep(isKept: (message: Shown) => unknown, added?: Shown): void {
   const kept = shown.filter(isKept)
   if (!added && kept.length === shown.length) return
   shown = added ? [...kept, added] : kept
-  if (shown.length === 0) return Toast.hide()
+  if (shown.length === 0) Toast.hide()
+  else if (useIsReady.getState()) present()
+  else readyToasts()
+}
+
+function present(): void {
   Toast.show({
     props: { messages: shown.slice(-mostInView) },
     position,
@@ -154,8 +165,13 @@ const config: ToastConfig = { success: (params) => <Messages {...params} /> }
 /** Above the tab bar and the ask bar, so that a toast covers neither. */
 const clearance = 140
 
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets()
+  const isReady = useIsReady()
+  useEffect(() => {
+    if (isReady && shown.length > 0) present()
+  }, [isReady])
+  if (!isReady) return null
   return (
     <Toast
       config={config}

@@ -134,12 +134,16 @@ export async function mayEvict(): Promise<boolean> {
   return !(await isPersistent) && !matchMedia('(display-mode: standalone)').matches
 }
 
-export const openStorage: Ports['openStorage'] = async (authProviderId) => {
-  if (!(await within(patienceMs.lock, claimDatabases))) return 'open_elsewhere'
+const openAfresh: Ports['openStorage'] = async (authProviderId) => {
+  const [isOurs, name, root] = await Promise.all([
+    within(patienceMs.lock, claimDatabases),
+    storageName(authProviderId),
+    navigator.storage.getDirectory(),
+  ])
+  if (!isOurs) return 'open_elsewhere'
   // Firefox asks the user, which must not block.
   void mayEvict()
 
-  const [name, root] = await Promise.all([storageName(authProviderId), navigator.storage.getDirectory()])
   const { release, ...files } = folderFiles(await root.getDirectoryHandle(name, { create: true }))
   const dbId = `/${name}.sqlite`
   if (!(await within(patienceMs.files, () => tryOpen(dbId)))) return 'open_elsewhere'
@@ -159,6 +163,21 @@ export const openStorage: Ports['openStorage'] = async (authProviderId) => {
     { sql: { query }, files, close: () => close(), erase: () => close(true) },
     'journal_mode = PERSIST',
   )
+}
+
+const openedEarly = new Map<string, ReturnType<typeof openAfresh>>()
+
+/** Has the worker open an account's storage while the page runs its scripts. `openStorage` takes it over, or its failure. */
+export function openEarly(authProviderId: string): void {
+  const opening = openAfresh(authProviderId)
+  opening.catch(() => {})
+  openedEarly.set(authProviderId, opening)
+}
+
+export const openStorage: Ports['openStorage'] = (authProviderId) => {
+  const opening = openedEarly.get(authProviderId) ?? openAfresh(authProviderId)
+  openedEarly.delete(authProviderId)
+  return opening
 }
 
 export const secureStore: SecureStore = {
