@@ -90,3 +90,8 @@ test('a restore doubles neither a row nor the fee that only one device has apart
   await Promise.all([a.restore(ofB), b.restore(ofA)])
   expect([await kindsIn(a), await kindsIn(b)]).toEqual(before)
 })
+
+test.for(['Gebührenschlüssel', 'Fee group'])('a column of codes headed %s holds no fees', async (heading) => {
+  const file = `Datum;Text;Betrag;${heading}\n02.03.2026;ZOO;-84,20;7998\n03.03.2026;KINO;-20,00;7832`
+  expect(await kindsIn(await imported(file))).toEqual(['spending 2000', 'spending 8420'])
+})

@@ -164,8 +164,17 @@ export function wagesFromAShop(party: UserRecord[], scale: Scale): UserRecord[] 
   return isRegular(large) && scale(large) >= share.wages ? large : []
 }
 
+// Elsewhere premiums are round too.
+const pricedInCents = /EUR|GBP|CHF|USD|CAD|AUD|NZD|SEK|NOK|DKK/
+
 /** A premium is worked out to the cent, or small. A large round sum to a life insurer was chosen, and is saved. */
 export function savedWithInsurer(paid: UserRecord[], scale: Scale): UserRecord[] {
-  const chosen = paid.filter((row) => hasClue(row, 'life') && isRound(row) && Number(row.amount) % 25_00 === 0)
+  const chosen = paid.filter(
+    (row) =>
+      hasClue(row, 'life') &&
+      isRound(row) &&
+      Number(row.amount) % 25_00 === 0 &&
+      pricedInCents.test(row.currency ?? ''),
+  )
   return chosen.length >= habit && scale(chosen) >= share.card ? chosen : []
 }

@@ -54,6 +54,18 @@ test('the very sum back from a payee is a refund, unless the rows name nobody', 
   expect(await outcome('TRANSFER', both('TRANSFER'))).toBe('income,spending')
 })
 
+test('what goes back to the bare account that money came from is a transfer too', async () => {
+  const rows = ['2026-12-02,Transfer from 20-45-77 12345678,80.00', '2026-12-20,Transfer to 20-45-77 12345678,-41.50']
+  expect(await outcome('12345678', current(...rows))).toBe('transfer')
+})
+
+test('a shop that no list knows refunds a regular customer, and an employer repays expenses as income', async () => {
+  const shop = [...monthly(20, 'ZORBLAX LEEDS', (i) => -21.3 - 9 * i), '2026-07-02,ZORBLAX LEEDS,83.20']
+  const { take, all } = await openLedger()
+  await take(current(...shop, '2026-12-03,ACME REFUND,61.40'))
+  expect((await all()).slice(-2).map(({ kind }) => kind)).toEqual(['refund', 'income'])
+})
+
 test('the largest steady payment is Housing, unless a home is paid for already', async () => {
   const steady = monthly(25, 'ZORBLAX', (i) => -912.4 - i)
   expect(await outcome('ZORBLAX', current(...steady))).toBe('Housing')
@@ -92,6 +104,10 @@ test.for<[string, (i: number) => number, string]>([
   ['BONIFICO A GENTILI', () => -200, 'spending'],
   ['ADDEBITO SDD POSTE VITA', () => -150, 'transfer'],
   ['ADDEBITO SDD POSTE VITA', () => -25, 'Bills'],
+  ['PRLV SEPA PREDICA', () => -50, 'transfer'],
+  ['PRLV SEPA PREDICA PREVOYANCE', () => -50, 'Bills'],
+  ['Transfer from 20-45-77 12345678', () => 150, 'transfer'],
+  ['Transfer from 20-45-77 12345678', () => 2890.44, 'income'],
   ['ZORBLAX', () => -8.99, 'Subscriptions'],
   ['TESCO STORES', () => 1890.44, 'income'],
 ])('each month, %s is read by its sums: case %#', async ([text, amount, expected]) => {

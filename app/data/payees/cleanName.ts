@@ -102,7 +102,7 @@ function withoutLeadIn(pieces: Piece[], banks?: Set<string>): Piece[] {
     if (sure && (isLedIn || start === at)) start = at + sure
     at += sure + filler
   }
-  return pieces.slice(start)
+  return isLedIn && at === pieces.length ? [] : pieces.slice(start)
 }
 
 function untilTrailer(pieces: Piece[]): Piece[] {

@@ -27,6 +27,11 @@ test.each([
   ['Spłata karty kredytowej'],
   ['ﾗｸﾃﾝｶ-ﾄﾞｻ-ﾋﾞｽ'],
   ['余额宝-自动转入'],
+  ['Tesouro Direto - Compra'],
+  ['HITELKÁRTYA TÖRLESZTÉS'],
+  ['COMPRA VENTA DE DOLARES'],
+  ['口座振替４', { memo: 'ＰＡＹＰＡＹ' }],
+  ['Polecenie zapłaty PKO TFI'],
 ])('%s is a transfer', (text, cells?) => {
   expect(paid(text, cells)).toMatchObject({ wording: 'transfer', kind: 'transfer', category: undefined })
 })
@@ -56,6 +61,8 @@ test.each([
   ['Jane Smith', { type: 'Faster payment', memo: 'Sent from Revolut' }],
   ['VENMO PAYMENT 1029384756'],
   ['Överföring 5123 45 678'],
+  ['PRLV SEPA QUUX ICS FR12ZZZ123456'],
+  ['Quux', { memo: 'Lastschrift CRED: DE98ZZZ09999999999' }],
 ])('%s is spending until its other side is found', (text, cells?) => {
   expect(paid(text, cells)).toMatchObject({ wording: 'possibleTransfer', kind: 'spending' })
 })
@@ -101,6 +108,7 @@ test.each([
   ['IRS TREAS 310 TAX REFUND', 'income'],
   ['給与 ｶ)ｻﾝﾌﾟﾙ', 'income'],
   ['FPI J SMITH', 'income'],
+  ['Devolución Impuesto Tesorería', 'income'],
   ['TFR FROM SAVINGS 20-45-77', 'transfer'],
   ['Top-Up by *1234', 'transfer'],
   ['TESCO STORES 6412 LONDON', 'refund'],

@@ -24,7 +24,7 @@ function signsOf(text: string): Sign[] {
   return [...longestOnly(others), ...longestOnly(hints)].map(({ meaning }) => meaning)
 }
 
-const signOfName = exactFinder(labelled({ oneself: transferWording.oneself }))
+const signOfName = exactFinder(labelled({ oneself: transferWording.oneself, prepaid: transferWording.prepaid }))
 const signOfType = exactFinder(labelled<Sign>(typeCells))
 const signOfCategory = exactFinder(labelled<Sign>(categoryCells))
 
@@ -90,6 +90,7 @@ function signsIn({ text, memo = '', type = '', category = '', subcategory = '' }
   if (type) for (const sign of signsOf(type)) found.add(asType[sign] ?? sign)
   if (type) found.add(signOfType(type))
   for (const cell of [category, subcategory]) if (cell) found.add(signOfCategory(cell) ?? signOfPath(cell))
+  if (found.has('payingOff') && !found.has('creditCard')) found.add('loan')
   if (processorMark.test(text)) found.add('purchase')
   return (...wanted) => wanted.some((sign) => found.has(sign))
 }
@@ -111,10 +112,12 @@ function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   if (says('pension') && !says('purchase') && (!isTrader(payee) || category === 'Bills')) return true
   if (evidence === 'purpose') return false
   if (says('topUp') && says('wallet') && (evidence !== 'name' || signsOf(payee.name).includes('wallet'))) return true
+  const isToWallet = says('prepaid') && signOfName(payee.name) === 'prepaid' && says('bankTransfer')
+  if (isToWallet && !(evidence && says('directDebit'))) return true
   const isInsurer = category === 'Bills' && (evidence === 'name' || evidence === 'mention')
   if (isInsurer && says('fund', 'savings') && !says('purchase')) return true
   if (evidence === 'name') return !isCard && says('creditCard') && says('directDebit') && category !== 'Bills'
-  if (says('oneself') && signOfName(payee.name)) return says('bankTransfer', 'toOrFrom', 'toPerson')
+  if (says('oneself') && signOfName(payee.name) === 'oneself') return says('bankTransfer', 'toOrFrom', 'toPerson')
   if (says('topUp') && direction === 'in' && !evidence) return !says('payment') || !says('toOrFrom')
   if (says('broker')) return !isTrader(payee) || (evidence !== 'trade' && says('savings', 'fund'))
   // "Visa card payment" by direct debit settles a card.
@@ -149,7 +152,7 @@ function wordingOut(says: Says, payee: Payee, row: BankRow): Wording | undefined
 }
 
 function wordingIn(says: Says, payee: Payee, row: BankRow, namesNobody: boolean): Wording | undefined {
-  if (says('income')) return 'income'
+  if (says('income') || (says('tax') && says('refund') && !row.isCard)) return 'income'
   // A transfer that bounces was never spending.
   if (says('refund'))
     return says('savings', 'broker', 'pension') && isOwnMoney(says, payee, row) ? 'transfer' : 'refund'
@@ -188,7 +191,8 @@ function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean
   if (says('toPerson')) return undefined
   if (says('goal')) return 'goal'
   if (inName.includes('card') || (says('card') && says('directDebit'))) return 'card'
-  if (isBank(name) && (unknownWords(name) < 2 || isBank(name.split(' ')[0] ?? ''))) return 'bank'
+  // What is topped up beside a bank's name is its travel card.
+  if (isBank(name) && (unknownWords(name) < (says('topUp') ? 1 : 2) || isBank(name.split(' ')[0] ?? ''))) return 'bank'
   if (says('directDebit')) return 'debit'
   if (!says('bankTransfer') || says('wallet')) return undefined
   const isNumbered = inName.includes('bankTransfer') && /000/.test(row.text)

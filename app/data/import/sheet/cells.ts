@@ -124,6 +124,9 @@ export function plainNumeral(digits: string, mark: DecimalMark): string | undefi
 /** What banks put in a cell that has nothing to say, such as the unused one of a debit and a credit column. */
 export const isBlank = (cell: string): boolean => /^[-–—]*$|^(n\/?a|null|no description|not ?provided)$/i.test(cell)
 
+export const isWords = (cell: string): boolean =>
+  /\p{L}{4}/u.test(cell) && !readFigure(cell) && !isDate(readDate(withoutTime(cell)))
+
 export const isNonZero = (figure?: Figure): figure is Figure => figure !== undefined && /[1-9]/.test(figure.digits)
 
 /** Hundredths, near enough to tell columns apart. No record's amount comes from here. */

@@ -1,5 +1,5 @@
 import { ranked, shareOf, tally } from '../tally'
-import { isBlank, isDate } from './cells'
+import { isBlank, isDate, isWords } from './cells'
 import { chooseMoney, feesOnTop } from './chooseMoney'
 import { currenciesOf, currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
@@ -153,7 +153,10 @@ export function describingColumns(all: Column[], chosen: ChosenColumns): Column[
   const taken = Object.values(chosen)
   return all.filter((column) => {
     if (column === chosen.title || column === chosen.note) return true
-    if (taken.includes(column) || column.holds === 'dates' || column.holds === 'figures') return false
+    if (taken.includes(column)) return false
+    // A memo may be only a date or a number on most rows.
+    const isMemo = column.meanings.length === 0 || means(column, 'description', 'note')
+    if (column.holds === 'dates' || column.holds === 'figures') return isMemo && column.cells.some(isWords)
     if (means(column, 'payee', 'description', 'note')) return true
     return column.meanings.length === 0 && column.cells.some((cell) => /\p{L}{3}/u.test(cell))
   })

@@ -132,12 +132,20 @@ function amongRivals(best: Column, candidates: Column[]): MoneyColumns {
   return { amount: best, rivals: others.filter((column) => likeness(best) - likeness(column) < 1) }
 }
 
+/** A column of codes may be headed "Fee key". Fees are mostly smaller than what they are charged on. */
+function isSmallerThan(amount: Column | undefined, { values }: Column): boolean {
+  const charged = values.flatMap((fee, row) => (fee && amount?.values[row] ? Math.abs(fee / amount.values[row]) : []))
+  return charged.length === 0 || shareOf(charged, (share) => share < 1) >= 0.5
+}
+
 const feeColumns = (all: Column[], amount?: Column): Column[] =>
   all.filter(
     (column) =>
       means(column, 'fee') &&
       column !== amount &&
-      !/after|incl/i.test(column.heading) &&
+      !means(column, 'identifier', 'type', 'subcategory') &&
+      !/after|incl|rate|%/i.test(column.heading) &&
+      isSmallerThan(amount, column) &&
       column.figures.some(isNonZero),
   )
 

@@ -1,5 +1,5 @@
 import { shareOf, tally, type Decision } from '../tally'
-import type { Figure, Sign } from './cells'
+import { roughValue, type Figure, type Sign } from './cells'
 import type { ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
 import { accountAbove } from './accounts'
@@ -107,6 +107,17 @@ function decideUnsigned(
     : { guess: all }
 }
 
+/** Whether an unknown mark is on the money that comes in: on wages, or as a letter on a few rows that pay for the rest. */
+function marksCredits(mark: string, all: string[], entries: Entry[]): boolean {
+  const marked = entries.filter((entry) => entry.mark === mark)
+  if (2 * marked.length > entries.length) return false
+  const sum = (some: Entry[]): number => some.reduce((total, { figure }) => total + roughValue(figure), 0)
+  const worded = marked.slice(0, searchedTitles)
+  if (2 * sum(worded.filter(({ title }) => plainlyComesIn(title))) > sum(worded)) return true
+  const isLetter = all.length === 2 && all.every((each) => /^\p{L}{1,2}$/u.test(each))
+  return isLetter && 4 * marked.length < entries.length && 3 * sum(marked) > sum(entries)
+}
+
 /** Reads a column that says "Debit" or "Credit". `onlySign` is the sign of every amount, if they have but one. */
 function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | undefined {
   const all = tally(entries.map(({ mark }) => mark))
@@ -128,6 +139,13 @@ function decideByMarks(entries: Entry[], onlySign?: Sign): Decision<Outflow> | u
   const only = (marks: string[]): Outflow => ({ sign, marks })
 
   if (unknown.length === 0) return out.length === 0 && into.length > 0 ? open(only([]), { sign }) : { guess: only(out) }
+  const paying = all.filter((mark) => !into.includes(mark) && (out.includes(mark) || !marksCredits(mark, all, entries)))
+  if (paying.length > 0 && paying.length < out.length + unknown.length)
+    return open(
+      only(paying),
+      only([...out, ...unknown]),
+      ...unknown.filter((mark) => !paying.includes(mark)).map((mark) => only([mark])),
+    )
   if (out.length > 0) return open(only([...out, ...unknown]), only(out))
   if (into.length > 0) return unknown.some(Boolean) ? open(only(unknown), { sign }) : { guess: only(unknown) }
   return all.length > 1 && all.length <= 8 ? open({ sign }, ...all.map((mark) => only([mark]))) : undefined

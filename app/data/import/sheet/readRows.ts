@@ -3,16 +3,16 @@ import { inSlices } from '../../files/files'
 import { feeOf } from '../fees'
 import type { Reading, SkipReason, Statement, StatementAccount, StatementRow } from '../statement'
 import { shareOf, tally } from '../tally'
-import { accountFinder, accountNumber, isRounded, type AccountClues } from './accounts'
-import { cellAt, isBlank, isDate, isNonZero, oneLine, plainNumeral, readFigure, roughValue, wordsAt } from './cells'
+import { accountFinder, isRounded, type AccountClues } from './accounts'
+import { cellAt, isBlank, isDate, isNonZero, plainNumeral, readFigure, roughValue } from './cells'
 import type { Figure, SheetRow } from './cells'
-import { describingColumns, type ChosenColumns } from './chooseColumns'
 import { feesWithin } from './chooseMoney'
 import { currencyOf, type Conventions } from './conventions'
 import type { Entry } from './entries'
 import { cellDigest, numbersLines } from './fingerprint'
 import { hasCardHeadings, isOutflow, usualSign } from './outflow'
-import { means, type Column } from './profileColumns'
+import { means } from './profileColumns'
+import { wordsReader } from './rowWords'
 import type { Sheet } from './sheet'
 import {
   mayNameBalance,
@@ -21,7 +21,6 @@ import {
   namesHold,
   namesNeutral,
   namesPending,
-  namesPlace,
   namesRepayment,
   namesTotal,
   namesUnpaid,
@@ -40,7 +39,7 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
   const accountOf = accountFinder(sheet, columns)
   const whyNoMoney = moneySieve(sheet, dated, reading)
   const movementOf = movementReader(dated, conventions)
-  const describe = describer(sheet, columns)
+  const describe = wordsReader(sheet, columns)
   const within = feesWithin(sheet.columns, columns)
 
   const books = new Map<AccountClues, Book>()
@@ -226,52 +225,5 @@ function movementReader(dated: Entry[], conventions: Conventions): (entry: Entry
     if (Math.max(Math.abs(net), Math.abs(fee)) > largestAmountOf(currency)) return 'too_large'
     const direction = namesNeutral(entry.mark) ? 'neutral' : net < 0 ? 'out' : 'in'
     return { amount: toAmount(Math.abs(net)), direction, currency, fee: moved && fee }
-  }
-}
-
-type Words = Pick<
-  StatementRow,
-  'payee' | 'note' | 'memo' | 'text' | 'type' | 'category' | 'subcategory' | 'counterpartyAccount' | 'isPending'
->
-
-const mostLabels = 8
-
-function describer(sheet: Sheet, columns: ChosenColumns): (entry: Entry, direction: Movement['direction']) => Words {
-  const describing = describingColumns(sheet.columns, columns)
-  // Where no heading says which column names the payee, any of them may.
-  const isTitleGuessed = columns.title?.meanings.length === 0
-  // A column with an unknown heading and many different words is about its row, and not about the account.
-  const isTelling = (column: Column): boolean =>
-    means(column, 'payee', 'description', 'note') ||
-    (new Set(column.cells).size > mostLabels && !namesPlace(column.heading))
-  const details = describing.filter(
-    (column) => column !== columns.title && column !== columns.note && (isTitleGuessed || isTelling(column)),
-  )
-  const postings = sheet.columns.find((column) => column.holds === 'dates' && means(column, 'postingDate'))
-  return ({ row, title }, direction) => {
-    const cell = (role: keyof ChosenColumns): string => wordsAt(row, columns[role]?.index)
-    const note = cell('note')
-    const category = oneLine(cell('category'))
-    const type = cell('type')
-    const texts = describing.map(({ index }) => oneLine(wordsAt(row, index))).filter(Boolean)
-    const payee = oneLine((direction === 'in' && cell('payer')) || title || note || texts[0] || category || type)
-    const isUnposted = postings !== undefined && !/\d/.test(cellAt(row, postings.index))
-    const ownNote = note && oneLine(note) !== payee ? note : undefined
-    return {
-      payee,
-      note: ownNote,
-      memo:
-        details.length > 0
-          ? [ownNote, ...details.map(({ index }) => wordsAt(row, index))]
-              .filter((text) => text && text !== payee)
-              .join(' | ')
-          : ownNote,
-      text: [payee, ...texts.filter((text, i) => text !== payee && texts.indexOf(text) === i)].join(' · '),
-      type: type || undefined,
-      category: category || undefined,
-      subcategory: cell('subcategory') || undefined,
-      counterpartyAccount: accountNumber(cell('counterparty')),
-      isPending: isUnposted || namesPending(cell('status')) || /^pending ?[:*–-]/i.test(payee),
-    }
   }
 }

@@ -60,7 +60,7 @@ const words = {
     commerçant, comercio, estabelecimento, esercente, handelaar, tegenpartij, mottagare, saaja*, odbiorca,
     kontrahent*, protiúčtu, protistran*, obchodní místo, obchodník, kedvezményezett*, favorecido, destinat*, modtager,
     mottaker, alıcı, penerima, δικαιούχος, получатель, *店名*, *对方*, *가맹점*`),
-  description: anyOf(`descri*, desc, detail*, narrat*, particulars, ^action$, item, what, text, tekst, beschreibung,
+  description: anyOf(`descri*, desc, detail*, narrat*, particulars, ^action$, item, what, text, tekst, *beschreibung,
     buchungstext, libellé*, intitulé, concepto, histórico, lançamento, causale, *omschrijving*, beskriv*, rubrik,
     detalhe*, detalle*, dettagli*, detalii, glosa, αιτιολογία, uraian, butiran, diễn giải, รายละเอียด,
     forklaring, opis*, tytuł*, popis*, açıklama, keterangan, описание, περιγραφή, *摘要*, *内容*, *商品*, *적요*,
@@ -69,7 +69,8 @@ const words = {
     *mededeling*, viesti, zpráva, poznámka, közlemény, комментарий, назначение, メモ, 備考, 备注`),
   category: anyOf('categor*, *kategor*, категор*, κατηγορία, カテゴリ*, 大項目, *分类*, *分類*, 类别, 분류'),
   subcategory: anyOf(`subcategor*, sub categor*, sous catégorie, sottocategoria, unterkategorie, underkategori,
-    podkategori*, alakategoria, alkategória, mcc, merchant category, мсс, 中項目, 소분류`),
+    podkategori*, alakategoria, alkategória, mcc, merchant category, gebührenschlüssel, gebuehrenschluessel,
+    мсс, 中項目, 소분류`),
   type: anyOf(`type, *typ, *type, tipo, típusa, *art, *soort, *laji, selitys, vorgang, rodzaj, türü, 收 支, *类型,
     *類型`),
   status: anyOf('status, state, statut, état, estado, stato, stav, статус, *状态, *狀態, 상태'),
@@ -104,12 +105,13 @@ const marksOutflow = anyOf(`^d$, ^dr$, ^db$, ^s$, ^af$, ^out$, ^ut$, ^exp$, dbit
   belastung, ausgabe*, ausgang, expense*, outflow, outgoing, money out, paid out, spend*, spent, withdraw*,
   purchase*, ^sale$, charge*, fee, pos, atm, check, cheque, card payment, dépense*, achat*, sortie, gasto*, cargo,
   compra*, egreso*, despesa*, saída, uscit*, spesa, addebito, uitgave*, utgift*, udgift*, uttag, meno, wydatek,
-  obciążenie, výdaj*, odchozí, kiadás, terhelés, gider, borç, расход*, списание, *支出*, *出金*, 출금, 지출`)
+  obciążenie, výdaj*, odchozí, kiadás, terhelés, gider, borç, расход*, списание, ^χ$, χρέωση, ^wn$, ^дт$, дебет, keluar, *支出*, *出金*, 출금, 지출`)
 
 const marksInflow = anyOf(`^c$, ^cr$, ^h$, ^bij$, ^in$, crdt, credit*, kredit, haben, *gutschrift, einnahme*,
   eingang, income, inflow, incoming, money in, paid in, deposit*, received, salary, recette*, revenu*, entrée,
   ingreso*, abono, receita*, entrada, entrat*, accredito, inkomst*, indtægt*, inntekt*, insättning, tulo, wpływ,
-  przychód, uznanie, příjem, příchozí, bevétel, jóváírás, gelir, alacak, доход*, пополнение, зачисление, *收入*, *収入*,
+  przychód, uznanie, příjem, příchozí, bevétel, jóváírás, gelir, alacak, доход*, пополнение, зачисление, ^π$, πίστωση, ^k$, ^кт$, ^кредит$, masuk,
+  *收入*, *収入*,
   *入金*, 입금, 수입`)
 
 /** A way to pay, which says nothing of credit in the sense of money coming in. */
@@ -143,7 +145,8 @@ export const namesRepayment = anyOf(`thank you, payment received, pagamento rece
   ^direct debit payment$, direct debit received, payment by direct debit, ^card repayment$, paiement merci,
   votre paiement, ihre zahlung, ausgleich kreditkarte*, ^lastschrifteinzug$, uw betaling, ^pagamento efetuado$,
   pagamento ricevuto, ^inbetalning$, ^innbetaling$, spłata karty$, ^indbetaling$, ^suoritus$, splátka karty,
-  gracias por su, pagamento de fatura, pagamento fatura, pagamento da fatura, teşekkür*`)
+  gracias por su, pagamento de fatura, pagamento fatura, pagamento da fatura, teşekkür*, ευχαριστούμε,
+  monto cancelado`)
 
 export const namesHolder = anyOf(`^account holder, ^account owner, ^cardholder, ^card holder, ^card member$,
   ^customer name$, ^kontoinhaber*, ^karteninhaber*, ^kunde$, ^titulaire, ^titular*, ^cliente$, ^intestatario,
@@ -173,7 +176,8 @@ export const namesShop = anyOf(`purchase, netflix*, spotify*, amazon*, amzn*, ap
   apotheke, fuel, parking, hotel, airline*, taxi, cinema, subscription`)
 
 export const namesWages = anyOf(`salary, payroll, paycheck, wages, ^income$, *gehalt*, lohn*, salaire, nómina, salario,
-  stipendio, salaris, ^lön, løn, lønn, palkka, wynagrodzenie, mzda, maaş, зарплата, 給与, 給料, 工资, 급여`)
+  stipendio, salaris, ^lön, løn, lønn, palkka, wynagrodzenie, mzda, maaş, зарплата, μισθοδοσία, sueldo, haberes, ordenado,
+  proventos, munkabér, salariu, gaji, lương, เงินเดือน, راتب, משכורת, 給与, 給料, 工资, 급여`)
 
 const namesCredit = anyOf('deposit, *gutschrift, statement credit, ^payment$, interest earned, transfer from')
 

@@ -75,7 +75,9 @@ export const leadIns = `
   compra elo, débito vista, débito à vista, pagto eletron, recebimento, sepa+, vostro favore, vs favore, disposto
   skickad, mottagen, swish inbetalning, køb, innland, straksoverføring, na telefon, nr transakcji, p2p, op inter, op intra
   încasare, încasare op, μεταφορά, έμβασμα, iris προς, gelen, フリコミ, パソコン振込, ネット振込, atm振込, 振込入金, 送金, 타행이체
-  당행이체, 전자금융, 오픈뱅킹, 인터넷이체, 모바일이체, visa direct, other bank netbank, nequi, daviplata, off-us`
+  당행이체, 전자금융, 오픈뱅킹, 인터넷이체, 모바일이체, visa direct, other bank netbank, nequi, daviplata, off-us, nota de crédito
+  deb autom de serv, acreditamiento, byr via e-banking, db otomatis, bill payment to, retur marfa, compra con tarjeta
+  pagamento de boleto`
 
 /** A bank's words where more of its wording follows, as in "Pay online to", and else the start of a name. */
 export const fillers = `
@@ -83,7 +85,8 @@ export const fillers = `
   fast, express, immediate, incoming, outgoing, external, other bank, between, money, funds, transaction, conf, receipt
   digital, domestic, international, local, interbank, off-us, on-us, fuliza, netbank, commbank app, gtworld, clicks
   anz mobile banking, anz internet banking, td zelle, cr, dr, dt, id, number, cuenta, cta, clabe, hora, nacional, móvil
-  internacional, conta, eletrônica, europeen, transacción, transação, konto, rachunek`
+  internacional, conta, eletrônica, europeen, transacción, transação, konto, rachunek, crédito, tc, tdc, propio
+  propia, serv, e-payment`
 
 /** Banks and wallets that a payment passes through, beside those in the list of clues. */
 export const routingBanks = `
@@ -104,13 +107,13 @@ export const processors = `
   clearpay, zip, gc, gocardless, wpy, wl, py, py2, in, int, bt, ckc, cko, spo, par, ezi, eb, dd, ic, mp, mercadopago
   pag, pagseguro, pg, ebn, ebanx, dl, dlo, ec, ton, stone, cielo, picpay, payu, raz, rzp, razorpay, ptm, paytm, vipps
   mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi, hlu, merpago
-  simplep, barionp, comgate, netopia, iyzico`
+  simplep, barionp, comgate, netopia, iyzico, mpy`
 
 export const legalForms = `
   ltd, limited, plc, llp, llc, inc, incorporated, corp, corporation, pty, pvt, private limited, pte, dac, ulc, gmbh
   ggmbh, mbh, ag, kg, kgaa, ohg, gbr, ug, e.v., eg, e.k., se, sa, sas, sasu, sarl, eurl, sca, et cie, sl, slu, sau
   srl, srls, snc, lda, ltda, eireli, unipessoal, bv, nv, vof, bvba, vzw, ab, as, asa, aps, oy, oyj, sp z o o, sp zoo
-  sro`
+  sro, zrt, kft, nyrt, ltd şti, d.o.o., tbk`
 
 /** The name ends before any of these. */
 export const trailers = `

@@ -66,6 +66,11 @@ export const kindWording = {
     tunjangan, gratificación, sassa, studiefinanciering, studiemedel, csn, lånekassen, opintotuki, bafög
     student finance, nsfas, ssa treas, va benef, employment insurance, old age security`,
 
+  /** A tax that comes back is income. */
+  tax: `
+    tax, taxes, *steuer, impôt, impuesto, impuestos, imposto, imposta, imposte, *belasting, skatt, skat, podatku, daně
+    adó, vergi, φόρου, pajak, tesorería, налога, 税金`,
+
   /** Income when it comes in, a fee when it goes out. */
   interest: `
     interest, int pd, *zinsen, zins, zinsgutschrift, intérêts, intereses, interessi, juros, creditrente, debetrente
@@ -160,6 +165,8 @@ export const typeCells = {
     opsparing, säästö, lokata, spoření`,
   savings: `
     tfr out, tfr in, investment, investments, investimento, inversión, trade, wertpapiere, wertpapier, yatırım`,
+  /** British banks keep this one for accounts with themselves, which are mostly the holder's. */
+  goal: `tfr`,
   income: `income, div, directdep`,
   interest: `int`,
   fee: `srvchg`,

@@ -84,7 +84,9 @@ export const transferWording = {
     productos propios, titularidad propia, transf mesma tit, mesmo cpf, entre minhas contas, transferência própria
     conto proprio, mellan egna, mellom egne, mellem egne, til egen, till eget, omalle, własnymi, vlastní účty
     sajat szlak, între conturile, transfer propriu, μεταξύ ιδίων, ίδιο δικαιούχο, kendi hesapları, own account trf
-    rek sendiri, antar kantong, 본인명의, 내 계좌로`,
+    rek sendiri, antar kantong, 본인명의, 내 계좌로, compra venta de dólares, compra venta moneda, compra de divisas
+    compra usd, compra de usd, dólar ahorro, compra dólares, beli valas, döviz alış, zakup waluty, valutavétel, 外貨預金
+    外貨積立, 购汇`,
 
   /** Own money where nobody is named. Some banks call any payment to another of their customers so. */
   internal: `traspaso, przelew wewnętrzny, transfer intern, transferencia interna, transferência interna`,
@@ -164,17 +166,20 @@ export const transferWording = {
 
   /** A loan's instalment is spending, though a bank is paid and interest is named. */
   loan: `
-    loan, loans, mortgage*, emi, *darlehen*, darl, tilgung*, kreditrate, échéance prêt, prêt immobilier, préstamo
+    loan, loans, mortgage*, emi, *darlehen*, darl, kreditrate, échéance prêt, prêt immobilier, préstamo
     hipotec*, hypothe*, mutuo, prestito, empréstimo, financiamento, lening, lån, bolån*, boliglån, *laina, kredytu
     úvěru, ローン, 贷款, financiación, crédito automotriz, finanziamento, crédito pessoal, prêt personnel, ratenkredit
     privatlån, billån, rata kredytu, pożyczk*, půjčk*, hiteltörleszt*, kredi taksit, rata credit, 대출, ln pmt, ln pymt
     lns, mtg, mtge, homeloan, lending, hire purchase, auto finance, car finance, motor finance, baufinanz*, annuität*
     sofortkredit, privatkredit, konsumkredit, wohnkredit, prêt, prêts, ech pret, crédit immobilier, crédit conso
     cofidis, cetelem, sofinco, findomestic, agos ducato, compass banca, ptmo, prést, cuota crédito, crédito de consumo
-    crédito habitação, prestação, woonkrediet, *lening, terminbeløp, amortering, lainan*, lyhennys, kredyt, úvěr
-    törleszt*, rambursare credit, rata kredita, otplata, anuitet, obrok kredita, laenu*, paskol*, kredīta, kredisi
-    кредита, кредиту, ипотек*, δανείου, δάνειο, cicilan, angsuran, pinjaman, pembiayaan, khoản vay, สินเชื่อ, قرض
+    crédito habitação, woonkrediet, *lening, terminbeløp, lainan*, kredyt, úvěr
+    rambursare credit, rata kredita, anuitet, obrok kredita, laenu*, paskol*, kredīta, kredisi
+    кредита, кредиту, ипотек*, δανείου, δάνειο, pinjaman, pembiayaan, khoản vay, สินเชื่อ, قرض
     تمويل, הלוואה, משכנתא, 房贷, 房貸, 貸款, laen, huslån, studielån, forbrukslån, banklån, väikelaen`,
+
+  /** Said of a loan, unless a card is named. */
+  payingOff: `törleszt*, amortering, lyhennys, otplata, tilgung*, cicilan, angsuran, prestação`,
 
   /** What a card says of its repayment. */
   cardRepaid: `
@@ -216,7 +221,7 @@ export const transferWording = {
     تحويل, העברה, 轉帳, funds transfer, fund transfer, funds tfer, funds trf, bank transfer, traspaso
     przelew wewnętrzny, transfer intern, transferencia interna, betalingsopdracht, doorlopende betalingsopdracht
     traslado, bezhotovostní platba, tf, *overschrijving, *overboeking, *överföring, *overføring, *overførsel, neft
-    nip, ibg, ibft, pesonet, bi-fast, tef, έμβασμα, フリコミ, 送金, payshap`,
+    nip, ibg, ibft, pesonet, bi-fast, tef, έμβασμα, フリコミ, 送金, payshap, 口座振替`,
 
   toOrFrom: `to, from, vers, naar, till, från, til, fra`,
   topUp: `
@@ -235,6 +240,11 @@ export const transferWording = {
     opay, stc pay, skrill, neteller, payoneer, hype, ualá, tenpo, ininal, youtrip, prepaid card, tng digital
     dana wallet, boost wallet, maya wallet, paytm wallet, careem pay, e& money, palmpay, tpaga, prex, personal pay
     spin by oxxo, hey wallet, vodapay, easypaisa, jazzcash, bkash, 街口, 쿠팡페이`,
+
+  /** Wallets that a bank account only fills, so that a transfer to one alone pays nobody. */
+  prepaid: `
+    paypay, ペイペイ, kyash, メルペイ, 楽天キャッシュ, gopay, shopeepay, linkaja, gcash, paymaya, grabpay, paylah, bigpay, ovo
+    tng ewallet, tng digital, truemoney, momo, zalopay, upi lite, papara, ininal, 카카오페이, 네이버페이, 토스머니, postepay, satispay`,
 
   banking: `visa, mastercard, deposit, withdrawal, exchange, converted`,
 

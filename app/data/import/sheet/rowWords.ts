@@ -1,0 +1,61 @@
+import type { StatementRow } from '../statement'
+import { accountNumber } from './accounts'
+import { cellAt, isWords, oneLine, wordsAt } from './cells'
+import { describingColumns, type ChosenColumns } from './chooseColumns'
+import type { Entry } from './entries'
+import { means, type Column } from './profileColumns'
+import type { Sheet } from './sheet'
+import { namesPending, namesPlace } from './vocabulary'
+
+type Words = Pick<
+  StatementRow,
+  'payee' | 'note' | 'memo' | 'text' | 'type' | 'category' | 'subcategory' | 'counterpartyAccount' | 'isPending'
+>
+
+const mostLabels = 8
+
+/** Gives what a row's cells say in words. */
+export function wordsReader(
+  sheet: Sheet,
+  columns: ChosenColumns,
+): (entry: Entry, direction: StatementRow['direction']) => Words {
+  const describing = describingColumns(sheet.columns, columns)
+  // Where no heading says which column names the payee, any of them may.
+  const isTitleGuessed = columns.title?.meanings.length === 0
+  // A column with an unknown heading and many different words is about its row, and not about the account.
+  const isTelling = (column: Column): boolean =>
+    means(column, 'payee', 'description', 'note') ||
+    (new Set(column.cells).size > mostLabels && !namesPlace(column.heading))
+  const details = describing.filter(
+    (column) => column !== columns.title && column !== columns.note && (isTitleGuessed || isTelling(column)),
+  )
+  const postings = sheet.columns.find((column) => column.holds === 'dates' && means(column, 'postingDate'))
+  return ({ row, title }, direction) => {
+    const cell = (role: keyof ChosenColumns): string => wordsAt(row, columns[role]?.index)
+    const textOf = ({ index, holds }: Column): string => {
+      const text = wordsAt(row, index)
+      return holds === 'text' || holds === 'nothing' || isWords(text) ? text : ''
+    }
+    const note = cell('note')
+    const category = oneLine(cell('category'))
+    const type = cell('type')
+    const texts = describing.map((column) => oneLine(textOf(column))).filter(Boolean)
+    const payee = oneLine((direction === 'in' && cell('payer')) || title || note || texts[0] || category || type)
+    const isUnposted = postings !== undefined && !/\d/.test(cellAt(row, postings.index))
+    const ownNote = note && oneLine(note) !== payee ? note : undefined
+    return {
+      payee,
+      note: ownNote,
+      memo:
+        details.length > 0
+          ? [ownNote, ...details.map(textOf)].filter((text) => text && text !== payee).join(' | ')
+          : ownNote,
+      text: [payee, ...texts.filter((text, i) => text !== payee && texts.indexOf(text) === i)].join(' · '),
+      type: type || undefined,
+      category: category || undefined,
+      subcategory: cell('subcategory') || undefined,
+      counterpartyAccount: accountNumber(cell('counterparty')),
+      isPending: isUnposted || namesPending(cell('status')) || /^pending ?[:*–-]/i.test(payee),
+    }
+  }
+}
