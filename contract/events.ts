@@ -1,4 +1,5 @@
 import { type } from 'arktype'
+import { CitedSource } from './markup/plainText'
 import { Typeset } from './markup/typeset'
 import { Lineage, Patch } from './screen/edit/patch'
 import { Working } from './working'
@@ -26,7 +27,14 @@ export const AskEvent = type.or(
   { type: "'status'", step: Step },
   { type: "'title'", title: 'string' },
   // `text` continues what came before at that index. The `component` event replaces it.
-  { type: "'draft'", index: 'number.integer >= 0', text: 'string', 'marked?': 'true', 'typeset?': Typeset },
+  {
+    type: "'draft'",
+    index: 'number.integer >= 0',
+    text: 'string',
+    'marked?': 'true',
+    'typeset?': Typeset,
+    'sources?': CitedSource.array(),
+  },
   // A component with only the items that are new at that index. If `open`, drafts continue its last text.
   { type: "'part'", index: 'number.integer >= 0', component: 'unknown', 'open?': 'true' },
   // The drafts and parts at that index came to nothing.

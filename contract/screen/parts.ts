@@ -2,6 +2,7 @@ import { drawingLimits } from '../drawing/shape'
 import type { ComponentType, PropsOf } from '../kit'
 import { sidesOf } from '../kit/comparison'
 import { pointsOf } from '../lists'
+import type { Markup } from '../markup/component'
 import type { Typeset } from '../markup/typeset'
 import type { KitComponent } from './spec'
 
@@ -129,13 +130,14 @@ export function withPart(soFar: KitComponent | undefined, part: KitComponent, wa
   } as KitComponent
 }
 
-type Words = { text: string; marked?: true; typeset?: Typeset }
+type Words = Markup & { text: string }
 
 /** Continues the text that a component ends with. */
-export const withWords = (soFar: KitComponent, { text, marked, typeset }: Words): KitComponent =>
+export const withWords = (soFar: KitComponent, { text, marked, typeset, sources }: Words): KitComponent =>
   ({
     ...soFar,
     props: { ...soFar.props, ...growthOf(soFar.type)?.append?.(soFar.props, text) },
     ...(marked && { marked }),
     ...(typeset && { typeset: withFormulas(soFar.typeset, typeset) }),
+    ...(sources && { sources: union(soFar.sources, sources, 'number') }),
   }) as KitComponent

@@ -95,7 +95,8 @@ async function converse(
   const toolbox = createToolbox(ports, request, signal, emit, knownLinks(request), privateIn)
   const tools: TurnTools = turnTools(toolbox, request, emit, files)
   const pictured = withPictures(componentBuilder(request, tools, ports.films), request, ports.pictureShelf, privateIn)
-  const build = withMarkup(pictured, request, signal, citer(request, tools))
+  const cite = citer(request, tools)
+  const build = withMarkup(pictured, request, signal, cite)
   const draws = { drawsMarkup: clientCan(request, 'markup'), drawsParts: clientCan(request, 'parts') }
   let { primary: provider, alternate } = ports
   let toldToStop = false
@@ -113,7 +114,7 @@ async function converse(
   for (;;) {
     emit({ type: 'status', step: 'thinking' })
     const hasSources = tools.working().sources.length > 0
-    const screen = screenWriter(build, { emit, restart, signal, hasSources, ...draws })
+    const screen = screenWriter(build, { emit, restart, signal, cite: hasSources ? cite : undefined, ...draws })
     const reply = await callModel(
       provider,
       { ...opening, messages, mayCallTools: tools.mayRun() },

@@ -66,7 +66,7 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
           />
         </View>
         <Ingredients recipe={recipe} ticked={ticked} onToggle={tick} />
-        {recipe.isScaled && (
+        {recipe.isScaled && hasSteps && (
           <Text variant="footnote" tone="muted">
             Amounts in bold are scaled. Times, temperatures and pan sizes are not. {recipe.ingredientsNote}
           </Text>

@@ -9,6 +9,7 @@ const readers = { code: codeLines, text: paragraphs, prose: () => draftWords(tru
 
 /** A string that is shown as it is written. */
 export type OpenText = {
+  type: ComponentType
   /** A `bare` one is a draft's version without a label, which is mostly a single line. */
   kind: keyof typeof readers
   /** The part that would end here, if this were all of the string. */
@@ -98,8 +99,10 @@ export function partReader(element: Element, { onPart, onWords }: PartListener):
   function openText(previous: string): OpenText | undefined {
     if (!type || growthOf(type)?.words !== key) return undefined
     const depth = element.owed.length
+    const owner = type
     const otherLists = [...lists.keys()].map((name) => (name === key ? '' : `"${name}":[],`)).join('')
     const between = (before: string, after: string, kind: OpenText['kind']): OpenText => ({
+      type: owner,
       kind,
       partWith: (text) => parse(`${otherLists}"${key}":${before}${JSON.stringify(text)}${after}`),
     })

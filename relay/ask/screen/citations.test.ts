@@ -1,6 +1,7 @@
 import { parseInline, replaceCitations } from '@va/contract/markup/inline'
 import { plainText } from '@va/contract/markup/plainText'
 import { applyEdit } from '@va/contract/screen/edit/applyEdit'
+import { withWords } from '@va/contract/screen/parts'
 import { componentToText } from '@va/contract/screen/spec'
 import fc from 'fast-check'
 import { setTimeout } from 'node:timers/promises'
@@ -58,6 +59,16 @@ test.each([
   const [component] = (await ask({ ui: [written] })).components
   expect(JSON.stringify(component?.props)).toContain(JSON.stringify(written.props?.text ?? Object.values(written)[0]))
   expect(component?.sources).toBeUndefined()
+})
+
+test('with parts, words come with the marks that they will keep, and with no other', async () => {
+  const text = 'It is **very tall** [2][9]. See a[1], and this. [1, 2] None. [9] The end. '
+  const primary = fakeProvider(searching('a b'), { chunks: [...`{"ui":[{"text":"${text}`, '"}]}'] })
+  const { events, components } = await runAnswer({ primary, search }, { can: ['markup', 'parts'] })
+  const drawn = events.filter(({ type }) => type === 'draft').reduce(withWords, { type: 'text', props: { text: '' } })
+  expect(components[0].props.text).toBe('It is **very tall** [2]. See a[1], and this. [1][2] None. The end. ')
+  expect(drawn.props.text.replaceAll('\u200B', '')).toBe('It is **very tall** [2]. See a[1], and this. [1][2] None.')
+  expect(cited(drawn)).toEqual(['2 b', '1 a'])
 })
 
 test('a citation may touch a figure', async () => {

@@ -76,7 +76,7 @@ function mark(component: KitComponent, written: Fields, literal?: Set<string>): 
 }
 
 /** Their brackets are part of what the user takes away or works through. */
-const verbatim: ComponentType[] = ['draft', 'code', 'math', 'drawing']
+export const verbatim: ComponentType[] = ['draft', 'code', 'math', 'drawing']
 
 /** In any other, words are labels or are pressed, and a mark would be in the way. */
 const showsMarks = ({ type, props }: KitComponent): boolean =>
@@ -87,7 +87,7 @@ const endsSentence = ({ text, before, after }: Citation): boolean =>
   !/[,–-]/.test(text) && (/[.!?。]$/.test(before) || /^[.!?。](?!\w)/.test(after))
 
 /** `earlier` is the screen that the component is an edit of. */
-type Cite = (component: KitComponent, written: Fields, earlier?: ScreenSpec) => KitComponent
+export type Cite = (component: KitComponent, written: Fields, earlier?: ScreenSpec) => KitComponent
 
 /** Gives a component the sources that it cites, so that it is complete in itself, and drops numbers that have none. */
 export function citer(request: AskRequest, toolbox: Toolbox): Cite {
@@ -135,16 +135,30 @@ export function citer(request: AskRequest, toolbox: Toolbox): Cite {
 /** The end of a text, where it may be a citation in the making: " ", " [1", " [1][". */
 const openCitation = / ?(?:\[[\d^, –-]{0,20}\]?){0,8}$/
 
-/** Takes the words of a text as they are written, and leaves out its citations, which are checked once it is whole. */
-export function uncitedDraft(): (words: string) => string {
+/** Takes the words of a text as they are written, and leaves out its citations, unless `rewrite` keeps them. */
+export function uncitedDraft(rewrite = (_: Citation): string => ''): (words: string) => string {
   let line = ''
   let held = ''
   return (words) => {
     const text = held + words
     const ready = text.replace(openCitation, '')
     held = text.slice(ready.length)
-    const shown = replaceCitations(line + ready, ({ at, text }) => (at < line.length ? text : '')).slice(line.length)
+    const shown = replaceCitations(line + ready, (it) => (it.at < line.length ? it.text : rewrite(it))).slice(
+      line.length,
+    )
     line = (line + shown).slice(-80)
     return shown
   }
+}
+
+/** The same with each citation checked as it closes, so that no mark pushes words aside when the text is whole. */
+export function citedDraft(cite: Cite): (words: string) => { text: string; sources: CitedSource[] } {
+  const sources: CitedSource[] = []
+  const read = uncitedDraft(({ before, text }) => {
+    const props = { text: before.replaceAll('[', '(') + text }
+    const cited = cite({ type: 'text', id: '', props }, props) as KitComponent<'text'>
+    sources.push(...(cited.sources ?? []))
+    return cited.props.text.slice(before.length)
+  })
+  return (words) => ({ text: read(words), sources: sources.splice(0) })
 }

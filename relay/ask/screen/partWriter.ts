@@ -1,5 +1,6 @@
 import type { AskEvent } from '@va/contract/events'
 import { omit, type Fields } from '@va/contract/json'
+import type { ComponentType } from '@va/contract/kit'
 import { formulasIn } from '@va/contract/markup/plainText'
 import { growthOf, isOneLiner, joinWords } from '@va/contract/screen/parts'
 import { expandComponent } from '@va/contract/screen/shorthand'
@@ -7,16 +8,16 @@ import type { KitComponent } from '@va/contract/screen/spec'
 import type { OpenText, PartListener } from '../reply/partReader'
 import { firstLine } from '../reply/strings'
 import type { BuildComponent } from './componentBuilder'
-import { stopsDraft, type markedDraft } from './markedDraft'
+import { stopsDraft } from './markedDraft'
 
-type Draft = ReturnType<typeof markedDraft>
 type DraftEvent = Extract<AskEvent, { type: 'draft' }>
+export type Draft = (words: string) => Omit<DraftEvent, 'type' | 'index'>
 
 type PartOutput = {
   emit: (event: AskEvent) => void
   /** Where the component being written will stand, if the screen has room for it. */
   placeOf: (written: Fields) => { index: number; id: string } | undefined
-  startDraft: () => Draft
+  startDraft: (type: ComponentType) => Draft
 }
 
 export type PartWriter = PartListener & {
@@ -108,7 +109,7 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
     if (growing.hasStopped) return
     if (text.kind === 'text') return onParagraphs(words, text)
     if (open?.text !== text)
-      open = { text, held: '', draft: text.kind === 'code' ? (text) => ({ text }) : startDraft() }
+      open = { text, held: '', draft: text.kind === 'code' ? (text) => ({ text }) : startDraft(text.type) }
     const piece = open.draft(words)
     if (!piece.text) return
     if (open.held === undefined) return sendWords({ type: 'draft', index: growing.index ?? 0, ...piece })
@@ -156,7 +157,7 @@ export function draftBatcher(emit: (event: DraftEvent) => void): { add: typeof e
     add(event) {
       waiting = waiting ? { ...event, text: joinWords(waiting.text, event.text) } : event
       count += 1
-      if (characters < firstLine || event.typeset || count % batching.together === 0) flush()
+      if (characters < firstLine || event.typeset || event.sources || count % batching.together === 0) flush()
       else timer ??= setTimeout(flush, batching.longestWaitMs)
       characters += event.text.replace(/[*~\u200B]/g, '').length
     },

@@ -1,7 +1,8 @@
 import type { AskEvent } from '@va/contract/events'
 import type { Fields } from '@va/contract/json'
+import type { ComponentType } from '@va/contract/kit'
 import { limits } from '@va/contract/limits'
-import { hasMarkup } from '@va/contract/markup/plainText'
+import { hasMarkup, type CitedSource } from '@va/contract/markup/plainText'
 import { lacksNames } from '@va/contract/screen/curves'
 import { unusedId, type KitComponent } from '@va/contract/screen/spec'
 import { truncate } from '@va/contract/text'
@@ -9,8 +10,8 @@ import { askLimits } from '../askLimits'
 import { replySplitter, type ReplySplitter } from '../reply/replySplitter'
 import type { BuildComponent } from './componentBuilder'
 import { markedDraft } from './markedDraft'
-import { plainTitle, uncitedDraft } from './markup'
-import { draftBatcher, partWriter } from './partWriter'
+import { citedDraft, plainTitle, uncitedDraft, verbatim, type Cite } from './markup'
+import { draftBatcher, partWriter, type Draft } from './partWriter'
 
 export type ScreenOutput = {
   emit: (event: AskEvent) => void
@@ -19,7 +20,8 @@ export type ScreenOutput = {
   signal: AbortSignal
   drawsMarkup?: boolean
   drawsParts?: boolean
-  hasSources?: boolean
+  /** Given once the turn has sources. */
+  cite?: Cite
 }
 
 export type ScreenWriter = {
@@ -49,7 +51,7 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
   let last: Slot | undefined
   let index = 0
   let drafted = false
-  let draft: ReturnType<typeof markedDraft> | undefined
+  let draft: Draft | undefined
   let dropped = 0
   let sent = false
 
@@ -146,9 +148,21 @@ export function screenWriter(build: BuildComponent, output: ScreenOutput): Scree
     sent = false
   }
 
-  function startDraft(): ReturnType<typeof markedDraft> {
-    const [marked, uncited] = [markedDraft(!output.drawsMarkup), uncitedDraft()]
-    return output.hasSources ? (words) => marked(uncited(words)) : marked
+  function startDraft(type: ComponentType = 'text'): Draft {
+    const marked = markedDraft(!output.drawsMarkup)
+    if (!output.cite || verbatim.includes(type)) return marked
+    if (!parts) {
+      const uncited = uncitedDraft()
+      return (words) => marked(uncited(words))
+    }
+    const cited = citedDraft(output.cite)
+    const unsent: CitedSource[] = []
+    return (words) => {
+      const { text, sources } = cited(words)
+      const piece = marked(text)
+      unsent.push(...sources)
+      return piece.text && unsent.length > 0 ? { ...piece, marked: true, sources: unsent.splice(0) } : piece
+    }
   }
 
   function placeOf(written: Fields): { index: number; id: string } | undefined {
