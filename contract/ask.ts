@@ -77,10 +77,9 @@ const EarlierTurn = SharedScreen.merge({
   /** The client's own name for the screen, which an edit of it gives back. */
   'id?': 'string <= 250',
   'fromButton?': 'boolean',
+  'mayLookUp?': 'boolean',
   /** The model could read records, events or a photo when it wrote this screen. */
   'private?': 'boolean',
-  /** All of that is in this request too, so the screen's other words are not private. */
-  'resent?': 'boolean',
   /** Why it has no screen of its own. */
   'outcome?': "'cancelled' | 'failed' | 'edited' | 'undone' | 'withheld'",
   'sources?': Working.get('sources'),
@@ -102,6 +101,8 @@ export const AskRequest = type({
   question: Question,
   /** A model wrote the question, so a link in it is not one that the user typed. */
   'fromButton?': 'boolean',
+  /** The user saw such a question's words, and allowed them in a search or forecast. */
+  'mayLookUp?': 'boolean',
   now: type(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/)
     .as<string>()
     .narrow((text) => isDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text))),
@@ -144,9 +145,18 @@ export type AskRequest = typeof AskRequest.infer
  * What a client may say that it can do. The relay uses none of these with a client that did not name it.
  * `queries`: it reads queries strictly, relative periods included. `read_records`: it answers that tool's calls.
  * `markup`: it draws marked text. `edits`: it changes a screen in place. `pictures`: it draws named pictures. `proposals`: it knows every kind of save button.
- * `parts`: with `markup`, it draws a component while that is being written.
+ * `parts`: with `markup`, it draws a component while that is being written. `held_pictures`: it asks the user before it loads those.
  */
-export const abilities = ['queries', 'read_records', 'markup', 'edits', 'pictures', 'proposals', 'parts'] as const
+export const abilities = [
+  'queries',
+  'read_records',
+  'markup',
+  'edits',
+  'pictures',
+  'proposals',
+  'parts',
+  'held_pictures',
+] as const
 export type Ability = (typeof abilities)[number]
 
 export const clientCan = ({ can }: Pick<AskRequest, 'can'>, ability: Ability): boolean =>

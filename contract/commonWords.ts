@@ -1,4 +1,4 @@
-const lists = {
+const lists: Record<string, string> = {
   en: `a about above after again all also am an and any anything are as at be because been before being best between both
     but by can can't could day days did didn't do does doesn't doing don't done down during each else ever every few find
     for from get give go going good got had has have he help her here him his how i i'd i'll i'm i've if in into is it
@@ -27,3 +27,5 @@ const lists = {
 
 /** Words that say nothing of a text's subject, with spaces between them. */
 export const commonWords = Object.values(lists).join(' ')
+
+export const commonWordsOf = (language: string): string => (Object.hasOwn(lists, language) && lists[language]) || ''

@@ -4,10 +4,13 @@ import { joinLines } from './text'
 
 const Source = type({ title: 'string', url: 'string' })
 
+/** `isWithheld` says that it was not sent, for words that may be private. The user can allow those. */
+const unsent = { 'failure?': 'string', 'isWithheld?': 'true' } as const
+
 const Step = type.or(
-  { tool: "'search'", query: 'string', results: 'number', 'failure?': 'string' },
+  { tool: "'search'", query: 'string', results: 'number', ...unsent },
   { tool: "'run_code'", code: 'string', output: 'string', 'failure?': 'string' },
-  { tool: "'forecast'", place: 'string', 'failure?': 'string' },
+  { tool: "'forecast'", place: 'string', ...unsent },
   { tool: "'read_page'", url: 'string', 'title?': 'string', 'extent?': Extent, 'failure?': 'string' },
   { tool: "'read_records'", query: 'string', records: 'number', totals: 'number', 'failure?': 'string' },
 )

@@ -78,6 +78,8 @@ const Envelope = type({
   'typeset?': 'unknown',
   'sources?': validItems(CitedSource),
   'pictures?': validItems(Picture),
+  /** Their subjects may be private, so they are loaded only once the user has allowed that. */
+  'heldPictures?': validItems(Picture),
 })
 
 export type KitComponent<T extends ComponentType = ComponentType> = {
@@ -88,6 +90,7 @@ export type KitComponent<T extends ComponentType = ComponentType> = {
     origin?: Origin
     coverage?: Coverage
     pictures?: Picture[]
+    heldPictures?: Picture[]
   } & Markup
 }[T]
 

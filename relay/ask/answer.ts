@@ -91,7 +91,7 @@ async function converse(
     emit({ type: 'status', step: 'reading_files' })
   }
   const files = attachments.length > 0 ? await readFiles(attachments, ports.extractText, signal) : undefined
-  const privateIn = outboundGuard(request, files?.quoted, () => tools.shared())
+  const privateIn = outboundGuard(request, files?.quoted, () => tools)
   const toolbox = createToolbox(ports, request, signal, emit, knownLinks(request), privateIn)
   const tools: TurnTools = turnTools(toolbox, request, emit, files)
   const pictured = withPictures(componentBuilder(request, tools, ports.films), request, ports.pictureShelf, privateIn)

@@ -11,7 +11,7 @@ export type ForecastOutcome = Outcome & { answer: ForecastAnswer }
 export async function lookUpForecast(
   forecast: Forecast,
   place: string,
-  options: { locale: string; signal: AbortSignal },
+  options: Parameters<Forecast['lookUp']>[1],
 ): Promise<ForecastOutcome> {
   const fail = (failure: string): ForecastOutcome => ({
     content: `No forecast is available. ${failure} Say so, and do not guess the weather.`,

@@ -16,8 +16,14 @@ export type PlaceForecast = { place: string; days: ForecastDay[] }
 
 export type Forecast = {
   credit: Credit
-  /** Gives nothing for a place that it does not know, and rejects when the service fails. */
-  lookUp: (place: string, options: { locale: string; signal: AbortSignal }) => Promise<PlaceForecast | undefined>
+  /**
+   * Gives nothing for a place that it does not know, and rejects when the service fails. `unsentAreas` may choose among
+   * the service's places, and must not be sent to it.
+   */
+  lookUp: (
+    place: string,
+    options: { locale: string; signal: AbortSignal; unsentAreas?: string[] },
+  ) => Promise<PlaceForecast | undefined>
 }
 
 export type CodeResult = {

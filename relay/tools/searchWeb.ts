@@ -23,6 +23,7 @@ export async function searchWeb(
       content: results.length > 0 ? quote(results) : 'The search found nothing. Do not cite or invent a source.',
       step: { tool: 'search', query, results: results.length },
       sources: results.map(({ title, url }) => ({ title, url })),
+      found: results.map(({ title, snippet }) => `${title}\n${snippet}`).join('\n'),
     }
   } catch (error) {
     const failure = describeFailure('search', error)

@@ -24,12 +24,16 @@ export type ToolName = WorkingStep['tool']
 /** The characters of a message's text, `from` up to `to`, that a call of the model had no room for. */
 export type Cut = { text: string; from: number; to: number }
 
-/** One finished call: `content` is for the model, `shared` is the private data in it, and the rest is for Working. */
+/**
+ * One finished call: `content` is for the model, `shared` is the private data in it, `found` the words of
+ * the web, and the rest is for Working.
+ */
 export type Outcome = {
   content: string
   step: WorkingStep
   sources?: Source[]
   shared?: object
+  found?: string
   extent?: (cuts?: Cut[]) => Extent
 }
 
@@ -38,7 +42,8 @@ type Definition = { description: string; argument: string; longest: number; step
 /** Every tool takes one string. Nothing here may vary by user, or the provider's prompt cache would miss. */
 export const toolDefinitions: Record<ToolName, Definition> = {
   search: {
-    description: 'Search the web for recent, local or uncertain facts. Keep private data out of the query.',
+    description:
+      'Search the web for recent, local or uncertain facts. With any private data in the conversation (records, events, aboutMe, a photo or file), use only words that the user typed or a result held, homeTown, the date, and words like best, price, review, hours, news.',
     argument: 'query',
     longest: toolLimits.queryCharacters,
     step: 'searching',
@@ -51,7 +56,8 @@ export const toolDefinitions: Record<ToolName, Definition> = {
     step: 'running_code',
   },
   forecast: {
-    description: 'Read the 16-day forecast for "Town, Region or country", to reason about it. Not needed to show it.',
+    description:
+      'Read the 16-day forecast for "Town, Region or country", to reason about it. Not needed to show it. In either case, spell the town as the user did.',
     argument: 'place',
     longest: toolLimits.placeCharacters,
     step: 'forecasting',

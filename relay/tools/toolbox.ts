@@ -45,6 +45,8 @@ export type Toolbox = {
   working: (cuts?: Cut[]) => Working
   /** The private data that those calls gave the model. */
   shared: () => object[]
+  /** The words that they brought from the web. */
+  found: () => string[]
   /** The words for which a text may not go to that service. */
   privateIn: (text: string, use: 'search' | 'forecast') => string[]
   /** The look-up behind a weather component. A place is looked up once a turn, whoever asks. */
@@ -83,19 +85,18 @@ export function createToolbox(
     return outcome
   }
 
-  /** A private region or country after the town's name costs only itself. */
+  /** A region or country that may be private is not sent, and only chooses among the towns of that name. */
   function lookUpUnlessPrivate(service: Forecast, place: string): Promise<ForecastOutcome> {
-    const isPublic = (text: string): boolean => privateIn(text, 'forecast').length === 0
-    const named = isPublic(place)
-      ? place
-      : place
-          .split(',')
-          .filter((part, i) => i === 0 || isPublic(part))
-          .join()
-    const words = privateIn(named, 'forecast')
-    if (words.length === 0) return lookUpForecast(service, named, { locale, signal })
-    const failure = 'Its name comes from your private data, so it is sent only if you type it.'
-    return Promise.resolve({ ...withheld({ tool: 'forecast', place }, words), answer: { failure } })
+    const [town = '', ...areas] = place.split(/[,，、،]/)
+    const words = privateIn(town, 'forecast')
+    if (words.length > 0) {
+      const failure = 'Its name may come from your private data, so it was not sent.'
+      return Promise.resolve({ ...withheld({ tool: 'forecast', place }, words), answer: { failure } })
+    }
+    const unsentAreas = areas.filter((area) => privateIn(area, 'forecast').length > 0)
+    if (unsentAreas.length === 0) return lookUpForecast(service, place, { locale, signal })
+    const named = [town, ...areas.filter((area) => !unsentAreas.includes(area))].join()
+    return lookUpForecast(service, named, { locale, signal, unsentAreas })
   }
 
   function searchUnlessPrivate(service: Search, query: string): Promise<Outcome> {
@@ -185,6 +186,7 @@ export function createToolbox(
         cuts,
       ),
     shared: () => outcomes.flatMap((outcome) => outcome?.shared ?? []),
+    found: () => outcomes.flatMap((outcome) => outcome?.found ?? []),
     privateIn,
     forecastFor: async (place) =>
       forecast
@@ -201,9 +203,9 @@ export function createToolbox(
   }
 }
 
-const withheld = (step: WorkingStep, words: string[]): Outcome => ({
-  content: `Not sent, since these may come from the user's private data and the user did not type them: ${words.join(', ')}. Call again without them, or ask the user to type them. Never respell or encode them.`,
-  step: { ...step, failure: 'Not sent: it held private words or figures that you did not type.' },
+const withheld = (step: Extract<WorkingStep, { tool: 'search' | 'forecast' }>, words: string[]): Outcome => ({
+  content: `Not sent. You hold private data, so you may use only the user's own words, in their language and spelling, and those of search results. Not allowed: ${words.join(', ')}. Call again without them: no synonym, translation or encoding will pass. If the look-up is useless without them, answer without it and say so; the app gives the user a button that allows it.`,
+  step: { ...step, isWithheld: true, failure: 'Not sent: it held words that you did not type, which may be private.' },
 })
 
 const refuse = (content: string): CallResult => ({ content, failed: true })

@@ -4,7 +4,6 @@ import { limits } from '@va/contract/limits'
 import type { Attachment } from '@va/contract/reading'
 import { countCharacters } from '@va/contract/text'
 import { fromByteArray } from 'base64-js'
-import CRC32 from 'crc-32'
 import { formatISO } from 'date-fns/formatISO'
 import { fold } from '../../format/words'
 import type { AskSources } from '../account/openStores'
@@ -76,7 +75,8 @@ export async function readCalendar(sources: CalendarSources): Promise<NonNullabl
 
 /** Something to ask, in a thread or else at the start of a new one. */
 export type Question = Draft &
-  Partial<Pick<Turn, 'threadId' | 'buttonReads' | 'about'>> & {
+  Partial<Pick<Turn, 'threadId' | 'buttonReads' | 'about'>> &
+  Pick<Sent, 'mayLookUp'> & {
     opening?: Opening
     /** Where its draft is kept, if not under its thread or on Home. */
     place?: string
@@ -86,13 +86,14 @@ export const isBlank = (draft: Draft): boolean => draft.text.trim() === '' && fi
 
 export const isTooLong = ({ text }: Draft): boolean => countCharacters(text) > limits.questionCharacters
 
-export const askedAgain = ({ question, photo, attachments, threadId, buttonReads, about }: Turn): Question => ({
+export const askedAgain = ({ question, photo, attachments, threadId, buttonReads, about, sent }: Turn): Question => ({
   text: question,
   photo,
   attachments,
   threadId,
   buttonReads,
   about,
+  mayLookUp: sent.mayLookUp,
 })
 
 /** `withheld` is a button that a model wrote from data that has changed or is no longer shared. */
@@ -149,7 +150,7 @@ export function refusalOf(question: Question, { stores }: AskSources): Refusal |
 /** The only consent gate. Whatever asks goes through it, and it reads a source only if it may send it. */
 export async function buildRequest(question: Question, sources: AskSources): Promise<BuiltRequest | Refusal> {
   const { stores, ports } = sources
-  const { threadId, opening, about } = question
+  const { threadId, opening, about, mayLookUp } = question
   const buttonReads = question.buttonReads ?? (await readsOfOffer(question, sources))
   const consent = stores.consent.getState()
   const refusal = refusalOf(question, sources)
@@ -165,8 +166,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
   const calendar: NonNullable<AskRequest['calendar']> = consent.shareCalendar
     ? await readCalendar(sources)
     : { status: 'off' }
-  const checksum = calendar.events && CRC32.str(JSON.stringify(calendar.events))
-  const history = await shareHistory({ threadId, opening, about, question: text, buttonReads, checksum }, sources)
+  const history = await shareHistory({ threadId, opening, about, question: text, buttonReads }, sources)
   if (!history) return 'withheld'
   const records = consent.shareRecords
     ? await stores.database.read((db) => pickRecords(db, text, dayOf(now), history))
@@ -183,6 +183,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
     body: {
       question: text,
       ...(buttonReads && { fromButton: true }),
+      ...(mayLookUp && { mayLookUp }),
       now: formatISO(now),
       timeZone,
       locale,
@@ -208,10 +209,11 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
     ]),
     sent: {
       records: records.sent,
-      calendar: { status: calendar.status, events, ...(checksum && { checksum }), ...calendarWindow(dayOf(now)) },
+      calendar: { status: calendar.status, events, ...calendarWindow(dayOf(now)) },
       aboutMe: { status: factStatus, versions: facts.map(versionOfFact) },
       ...history.sent,
       ...files.sent,
+      ...(mayLookUp && { mayLookUp }),
       hasPhoto: photo !== undefined,
       hasHomeTown: homeTown !== '',
       providers: stores.relayInfo.getState().about?.providers,

@@ -57,11 +57,13 @@ export const Sent = type({
     /** How many calls of `read_records` were answered. */
     'calls?': Count,
   },
-  calendar: { status: SourceStatus, events: Count, 'checksum?': 'number', from: Day, to: Day },
+  calendar: { status: SourceStatus, events: Count, from: Day, to: Day },
   // Only the first release sent filled values, and counted the screens that held them.
   history: { questions: Count, screens: Count, 'withFigures?': Count, 'withEvents?': Count },
   /** The screen that the question was about stayed on the device. */
   'isScreenWithheld?': 'true',
+  /** The user allowed a button's words in a search or forecast. */
+  'mayLookUp?': 'true',
   /** The saved screens that matched the question. */
   'savedIds?': 'string[]',
   'aboutMe?': { status: SourceStatus, versions: 'string[]' },

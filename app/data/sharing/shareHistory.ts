@@ -22,8 +22,6 @@ type Asked = {
   threadId?: string
   about?: string | null
   opening?: Opening
-  /** Of the events that go with it. */
-  checksum?: number
 }
 
 /** A turn, or the saved screen that stands before a thread's first. */
@@ -64,15 +62,9 @@ export async function shareHistory(asked: Asked, sources: AskSources): Promise<S
   const about = asked.about ?? (newest ? screenIdOf(newest) : null)
   const subject = all.find((turn) => screenIdOf(turn) === about)
 
-  const hasSameEvents = all.every(
-    ({ reads, sent }) => !reads.calendar || (asked.checksum && sent?.calendar.checksum === asked.checksum),
-  )
-  const isResent = ({ facts, calendar, ...others }: Reads): boolean =>
-    !isPrivate(others) && (!calendar || (calendar !== true && hasSameEvents))
-
   const shared = new Map<Earlier, EarlierTurn | undefined>()
   for (const turn of new Set([subject ?? [], [...recent].reverse()].flat()))
-    shared.set(turn, await shareTurn(turn, all, turn === subject, { ...admission, isResent }, sources))
+    shared.set(turn, await shareTurn(turn, all, turn === subject, admission, sources))
   const isInPlace = subject === recent.findLast((turn) => shared.get(turn)?.screen)
   const apart =
     subject && !isInPlace && (shared.get(subject)?.screen || !recent.includes(subject))
@@ -134,7 +126,7 @@ async function shareTurn(
   turn: Earlier,
   all: Earlier[],
   isSubject: boolean,
-  { admit, isResent }: Admission & { isResent: (reads: Reads) => boolean },
+  { admit }: Admission,
   sources: AskSources,
 ): Promise<EarlierTurn | undefined> {
   const { question, buttonReads, state, working } = turn
@@ -154,8 +146,9 @@ async function shareTurn(
   const shared = {
     question,
     ...(buttonReads && { fromButton: true }),
+    ...(turn.sent?.mayLookUp && { mayLookUp: true }),
     ...(isCited && { sources: cited }),
-    ...(isPrivate(reads) && { private: true, ...(isResent(reads) && { resent: true }) }),
+    ...(isPrivate(reads) && { private: true }),
   }
   if (isShown) return { ...shared, ...screen, id: versionName(id, holder) }
   if (!question) return undefined

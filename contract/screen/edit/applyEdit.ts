@@ -73,10 +73,15 @@ const buildAsBefore =
   ({ components }: ScreenSpec): NonNullable<EditOptions['build']> =>
   (written, id) => {
     const parsed = parseWritten(written, id)
-    const { marked, typeset, sources, pictures } = components.find((each) => each.id === id) ?? {}
+    const { marked, typeset, sources, pictures, heldPictures } = components.find((each) => each.id === id) ?? {}
     if (!parsed) return undefined
     const isMarked = marked && (sources !== undefined || stringsWithMarkup(parsed.component).length > 0)
-    const kept = { ...(typeset && { typeset }), ...(sources && { sources }), ...(pictures && { pictures }) }
+    const kept = {
+      ...(typeset && { typeset }),
+      ...(sources && { sources }),
+      ...(pictures && { pictures }),
+      ...(heldPictures && { heldPictures }),
+    }
     return { ...parsed, component: { ...parsed.component, ...(isMarked && { marked }), ...kept } }
   }
 

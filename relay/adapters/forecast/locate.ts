@@ -37,12 +37,14 @@ export type Location = typeof Location.infer
 
 /**
  * Finds "Town" or "Town, Area, …". `geocode` gives the places of a name, best known first. `homeCountry` settles an
- * area with two readings: "CA" is California to an American, and Canada to a Canadian.
+ * area with two readings: "CA" is California to an American, and Canada to a Canadian. `unsentAreas` choose among the
+ * matches, and never reach `geocode`.
  */
 export async function locate(
   place: string,
   homeCountry: string | undefined,
   geocode: (name: string) => Promise<Location[]>,
+  unsentAreas: string[] = [],
 ): Promise<Location | undefined> {
   const [town, ...areas] = place
     .split(/[,，、،]/)
@@ -50,6 +52,8 @@ export async function locate(
     .filter(Boolean)
   if (!town) return undefined
   const matches = (await geocode(town)).filter((location) => areas.every((area) => liesIn(location, area)))
+  const meant = matches.find((location) => unsentAreas.every((area) => liesIn(location, area.trim())))
+  if (meant && unsentAreas.length > 0) return meant
   if (areas.length === 0) return matches[0]
   if (matches.length > 0) return matches.find(({ country_code }) => country_code === homeCountry) ?? matches[0]
   // The service can narrow by one area itself, which reaches small towns and other spellings of a region.

@@ -134,11 +134,12 @@ export function openMeteoForecast({ forecastUrl, geocodingUrl, apiKey, timeoutMs
       text: 'Weather data by Open-Meteo.com and place names by GeoNames, both under CC BY 4.0.',
       url: 'https://open-meteo.com/',
     },
-    async lookUp(place, { locale, signal }) {
+    async lookUp(place, { locale, signal, unsentAreas = [] }) {
       const language = languageOf(locale)
       const country = /[-_]([A-Z]{2})\b/.exec(locale)?.[1]
-      const location = await cachedLocation(`${language} ${country} ${place.toLowerCase()}`, signal, (shared) =>
-        locate(place, country, (name) => geocode(name, language, shared)),
+      const asked = JSON.stringify([language, country, place, unsentAreas]).toLowerCase()
+      const location = await cachedLocation(asked, signal, (shared) =>
+        locate(place, country, (name) => geocode(name, language, shared), unsentAreas),
       )
       if (!location) return undefined
       // Midnight falls on a quarter hour in every time zone, so a cached forecast never starts with yesterday.

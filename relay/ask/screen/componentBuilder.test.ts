@@ -68,15 +68,15 @@ describe('a link', () => {
     expect((await show([{ button: 'Open', url }], { request })).components).toHaveLength(kept)
   })
 
-  test('to a source that echoes an encoded word of the query is dropped', async () => {
-    const urls = [`${url}/m4rk3r`, `${url}/note-tips-2027`]
-    const ui = urls.map((each) => ({ button: 'Open', url: each }))
-    const { components } = await show(ui, {
-      query: 'M4RK3R note tips 2027',
-      search: finding(...urls),
-      request: { records },
-    })
-    expect(components.map(({ props }) => props.payload)).toEqual([urls[1]])
+  test('to a source that echoes the query is dropped, and an encoded word finds none', async () => {
+    const urls = [`${url}/m4rk3r`, `${url}?q=best`, `${url}/best-tips-2027`]
+    async function kept(query, ...found) {
+      const ui = urls.map((each) => ({ button: 'Open', url: each }))
+      const { components } = await show(ui, { query, search: finding(...found), request: { records } })
+      return components.map(({ props }) => props.payload)
+    }
+    expect(await kept('M4RK3R tips 2027', ...urls)).toEqual([])
+    expect(await kept('best tips 2027', urls[1], urls[2])).toEqual([urls[2]])
   })
 })
 

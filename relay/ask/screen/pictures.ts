@@ -36,7 +36,7 @@ const bundledPhoto = (image: unknown): string | undefined =>
 
 /**
  * Gives each subject that a component names the address of its picture, and starts to look for it. Nothing waits for
- * that.
+ * that. A subject that may be private is held: it is looked for only if the user has the app load that address.
  */
 export function withPictures(
   build: BuildComponent,
@@ -47,13 +47,16 @@ export function withPictures(
   const asked = new Set<string>()
   let earlier: string[] | undefined
 
-  function pictureOf(subject: string | undefined, size: PictureSize): Picture[] {
+  function pictureOf(subject: string | undefined, size: PictureSize): (Picture & { isHeld?: true })[] {
     if (!shelf || !clientCan(request, 'pictures') || !subject || isPhotoKey(subject) || !isTitle(subject)) return []
     const url = shelf.urlOf(subject, size)
     // What an earlier screen pictured has been looked up already, so an edit keeps it whatever is private by now.
     if ((earlier ??= earlierPictures(request)).includes(url)) return [{ subject, url }]
-    if ((asked.size >= picturesPerTurn && !asked.has(url)) || privateIn(subject, 'picture').length > 0) return []
+    if (asked.size >= picturesPerTurn && !asked.has(url)) return []
+    const isHeld = privateIn(subject, 'picture').length > 0
+    if (isHeld && !clientCan(request, 'held_pictures')) return []
     asked.add(url)
+    if (isHeld) return [{ subject, url, isHeld }]
     return shelf.prepare(subject, size) ? [{ subject, url }] : []
   }
 
@@ -61,10 +64,13 @@ export function withPictures(
     const { type, props } = component
     if (!('image' in props)) return component
     const size = type === 'list' || type === 'map' ? 'item' : 'header'
-    const pictures = [...new Set(subjectsOf(component))].flatMap((subject) => pictureOf(subject, size))
-    if (pictures.length > 0) return { ...component, pictures }
-    const image = bundledPhoto(props.image)
-    return { ...component, props: image ? { ...props, image } : omit(props, 'image') } as KitComponent
+    const all = [...new Set(subjectsOf(component))].flatMap((subject) => pictureOf(subject, size))
+    const pictures = all.filter(({ isHeld }) => !isHeld)
+    const image = pictures.length === 0 && bundledPhoto(props.image)
+    if (image) return { ...component, props: { ...props, image } } as KitComponent
+    if (all.length === 0) return { ...component, props: omit(props, 'image') } as KitComponent
+    const heldPictures = all.flatMap(({ isHeld, ...picture }) => (isHeld ? picture : []))
+    return { ...component, ...(pictures.length > 0 && { pictures }), ...(heldPictures.length > 0 && { heldPictures }) }
   }
 
   return (...written) => {

@@ -26,6 +26,7 @@ import { Notice } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
 import { space } from '../../../ui/theme'
 import { useAsk } from '../askContext'
+import { HeldBack } from './HeldBack'
 import { QuestionLine } from './QuestionLine'
 import { OutdatedMark, Shortfalls } from './Shortfalls'
 import { TurnActions } from './TurnActions'
@@ -178,6 +179,7 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
       {isWaiting(progress) && <WaitingQuestion turn={turn} isOverdue={progress?.link === 'overdue'} />}
       {progress?.link === 'lost' && <OutOfTouch turn={turn} />}
       {(!screen || turn.errorCode) && <NoAnswer turn={turn} wasRetried={wasRetried} />}
+      {living && <HeldBack turn={turn} screen={living.screen} onChange={(screen) => live.keep({ ...turn, screen })} />}
       {finished && <Shortfalls turn={turn} isUnsaved={current?.isUnsaved} />}
       {!progress && turn.errorCode !== 'not_sent' && !(wasRetried && !turn.screen && !turn.working) && (
         <ShowWorking

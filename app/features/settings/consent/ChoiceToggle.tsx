@@ -81,8 +81,7 @@ export function describeRecipients(about: About | undefined): string {
   return [
     `What you allow goes through our server to ${providers.primary}${providers.alternate ? `, or to ${providers.alternate} when that is unavailable` : ''}.`,
     whatIsKept,
-    search &&
-      `The model’s search queries go to ${search}, unless they repeat private words that you did not type. They may name what a photo shows.`,
+    search && `The model’s search queries go to ${search}, but never private words that you did not type or allow.`,
     readsPages && 'To read a link that you type or a search finds, our server fetches it from that site.',
     forecast && `Place names for forecasts go to ${forecast.name}.`,
     pictures && `Names of things to picture go to ${pictures}, but never private words that you did not type.`,
