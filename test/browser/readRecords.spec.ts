@@ -35,7 +35,7 @@ test('the model reads totals and a record through the device, and both panels li
   for (const words of [
     'Asked for your records: spending last 30 days, by category',
     'Got 1 total and 1 record',
-    '1 of 3 records: Market. 1 in part, in an earlier answer or alone in a total: Rent. 4 totals',
+    '1 of 3 records: Market. 1 that an earlier answer could draw on, or alone in a total: Rent. 4 totals',
   ])
     await expect(app.screen).toContainText(words)
   await expectAccessible(page)

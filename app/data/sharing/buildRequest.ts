@@ -96,6 +96,9 @@ export const askedAgain = ({ question, photo, attachments, threadId, buttonReads
   mayLookUp: sent.mayLookUp,
 })
 
+/** The same question with no thread behind it, and so with room for all of a turn's records. */
+export const askedAfresh = (turn: Turn): Question => ({ ...askedAgain(turn), threadId: undefined, about: null })
+
 /** `withheld` is a button that a model wrote from data that has changed or is no longer shared. */
 export type Refusal =
   | 'no_consent'

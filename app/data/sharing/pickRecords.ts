@@ -118,15 +118,20 @@ const recentDays = 90
 const whatTotalsAre =
   'Totals are spending: purchases less refunds. They leave out income, and transfers between own accounts.'
 
-/** `quotedIds` are the records that the earlier turns bring along. */
-type History = { turns: { question: string }[]; quotedIds: string[] }
+/** So many of a follow-up's best matches go beyond the first pick's share, so that a thread fills up slowly. */
+const leastPicked = 2
+
+const noRoom = `More records match, but earlier answers have used up this turn's ${limits.sharedRecords}. Show them by name.`
+
+/** `inheritedIds` are the records that the earlier turns bring along. */
+type History = { turns: { question: string }[]; inheritedIds: string[] }
 
 /** What goes with a question unasked. Consent is the caller's to check. */
 export async function pickRecords(
   db: Db,
   question: string,
   today: Day,
-  { turns, quotedIds }: History = { turns: [], quotedIds: [] },
+  { turns, inheritedIds }: History = { turns: [], inheritedIds: [] },
 ): Promise<Picked> {
   const stored = await countRecords(db)
   if (stored === 0) return noRecords('empty')
@@ -140,10 +145,21 @@ export async function pickRecords(
     wanted.records = [...new Map(wanted.records.map((record) => [record.id, record])).values()]
     wanted.totals = await allTotals(db)
   }
-  const before = { status: 'included' as const, ids: [], partIds: quotedIds, totals: 0, omitted: stored }
-  const most = quotedIds.length + Math.round((limit - quotedIds.length) * firstPickShare)
+  const inherited = inheritedIds.length
+  const before = {
+    status: 'included' as const,
+    ids: [],
+    partIds: inheritedIds,
+    totals: 0,
+    omitted: stored,
+    ...(inherited > 0 && { inherited }),
+  }
+  const most = Math.min(limit, Math.max(limit * firstPickShare, inherited + leastPicked))
   const picked = await withinLimit(db, wanted, before, most)
-  const note = [wanted.totals.length > 0 && whatTotalsAre, picked.shared.note].filter(Boolean).join(' ')
+  const isFull = inherited >= limit && wanted.records.some(({ id }) => !inheritedIds.includes(id))
+  const note = [wanted.totals.length > 0 && whatTotalsAre, isFull && noRoom, picked.shared.note]
+    .filter(Boolean)
+    .join(' ')
   return { ...picked, shared: { ...picked.shared, omitted: picked.sent.omitted, ...(note && { note }) } }
 }
 

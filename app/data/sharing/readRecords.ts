@@ -61,10 +61,14 @@ export async function readRecords(
     const given = shared.items?.length ?? 0
     if (given < wanted.records.length) notes.push(`This turn has had its ${limits.sharedRecords} single records.`)
     const note = notes.concat(shared.note ?? []).join(' ')
+    const isCrowdedOut = picked.sent.inherited && (given < wanted.records.length || shared.note !== undefined)
     return {
       answer: { ...shared, ...(wanted.records.length > 0 && { omitted: matching - given }), ...(note && { note }) },
       reads: joinReads([reads, asked, picked.reads, query.budget ? await readsOfBudgets(db) : {}]),
-      sent: { ...sent, records: { ...picked.sent, calls: (sent.records.calls ?? 0) + 1 } },
+      sent: {
+        ...sent,
+        records: { ...picked.sent, calls: (sent.records.calls ?? 0) + 1, ...(isCrowdedOut && { isCrowdedOut: true }) },
+      },
     }
   })
 }

@@ -49,8 +49,11 @@ export const Sent = type({
   records: {
     status: SourceStatus,
     ids: 'string[]',
-    /** Those that left only as a total of one record, or in the words of an earlier answer. */
+    /** Those that left only as a total of one record, or that an earlier answer was written from. */
     'partIds?': 'string[]',
+    /** How many the earlier answers brought along, and whether the model then asked for more than fitted. */
+    'inherited?': Count,
+    'isCrowdedOut?': 'true',
     totals: Count,
     /** How many there were besides `ids`. */
     omitted: Count,

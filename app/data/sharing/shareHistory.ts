@@ -12,7 +12,7 @@ import type { SavedScreen } from '../screens/savedStore'
 import { versionName, savedScreens } from '../screens/screens'
 import type { Conversation } from '../turns/threadStore'
 import { screenIdOf, type Opening, type StoredTurn } from '../turns/turn'
-import { startAdmission, type Admission } from './mayShare'
+import { recordIdsIn, startAdmission, type Admission } from './mayShare'
 import { firstPickShare, keywordsOf } from './pickRecords'
 import { isPrivate, joinReads, type Reads, type Sent } from './reads'
 
@@ -31,7 +31,9 @@ type Earlier = Pick<
 > &
   Partial<Pick<StoredTurn, 'state' | 'errorCode' | 'working' | 'sent'>>
 
-type SharedHistory = Pick<Admission, 'reads' | 'quotedIds'> & {
+type SharedHistory = Pick<Admission, 'reads'> & {
+  /** The records that what goes was written from. */
+  inheritedIds: string[]
   shared: Pick<AskRequest, 'history' | 'about' | 'earlierQuestions' | 'savedScreens'>
   /** All the turns that go, in the order in which they bear on the question. */
   turns: EarlierTurn[]
@@ -41,7 +43,7 @@ type SharedHistory = Pick<Admission, 'reads' | 'quotedIds'> & {
 }
 
 /** Other screens give way to the one that the question is about, and to the records that it needs. */
-const quotedByOthers = limits.sharedRecords * firstPickShare
+const mostOfOthers = limits.sharedRecords * firstPickShare
 
 /**
  * What may still be sent of a thread and of the saved screens: what the model wrote and the user did, and never what the
@@ -86,7 +88,7 @@ export async function shareHistory(asked: Asked, sources: AskSources): Promise<S
     turns,
     about,
     reads: withoutOpened(admission.reads, opening[0]?.id),
-    quotedIds: admission.quotedIds,
+    inheritedIds: recordIdsIn(admission.reads),
     sent: {
       history: {
         questions: turns.length + earlierQuestions.length,
@@ -130,17 +132,17 @@ async function shareTurn(
   sources: AskSources,
 ): Promise<EarlierTurn | undefined> {
   const { question, buttonReads, state, working } = turn
-  const mostQuoted = isSubject ? limits.sharedRecords : quotedByOthers
-  if (buttonReads && !(await admit(question, buttonReads, mostQuoted))) return undefined
+  const most = isSubject ? limits.sharedRecords : mostOfOthers
+  if (buttonReads && !(await admit(question, buttonReads, most))) return undefined
 
   const id = screenIdOf(turn)
   const chain = all.filter((each) => screenIdOf(each) === id)
   const holder = chain.findLast(({ screen }) => screen)
   const room = isSubject ? limits.subjectCharacters : limits.earlierScreenCharacters
   const screen = holder?.screen && turn === chain[0] && shareScreen({ ...holder, screen: holder.screen }, room, sources)
-  const isShown = holder && screen && (await admit(wordsOfScreen(screen), holder.reads, mostQuoted))
+  const isShown = holder && screen && (await admit(wordsOfScreen(screen), holder.reads, most))
   const cited = (isSubject || turn === all.at(-1)) && state !== 'cancelled' ? (working?.sources ?? []) : []
-  const isCited = cited.length > 0 && (await admit(cited, turn.reads, mostQuoted))
+  const isCited = cited.length > 0 && (await admit(cited, turn.reads, most))
 
   const reads = joinReads([isShown ? holder.reads : {}, isCited ? turn.reads : {}])
   const shared = {
@@ -250,7 +252,7 @@ async function shareSaved(
       sources,
     )
     const reads = { ...match.reads, saved: { ...match.reads?.saved, [id]: versionName(id, match) } }
-    if (await admit(wordsOfScreen(shared), reads, quotedByOthers)) found.set(id, shared)
+    if (await admit(wordsOfScreen(shared), reads, mostOfOthers)) found.set(id, shared)
   }
   return found
 }

@@ -20,7 +20,7 @@ import { SavedAskBar } from './bar/SavedAskBar'
 const problems: Partial<Record<NotSent, string>> = {
   not_stored: storageFailure("save your question, so it wasn't sent"),
   withheld:
-    "Not sent: this question was written from data that you've edited, deleted or no longer share. Type your own instead.",
+    "Not sent: this question was written from too many records, or from data that you've edited, deleted or no longer share. Type your own instead.",
   photo_missing: 'That photo is no longer on this device. Attach it again.',
   unfinished: "Not sent, because the answer before it didn't finish.",
   file_missing: 'That file is no longer on this device. Attach it again.',

@@ -1,6 +1,8 @@
+import { limits } from '@va/contract/limits'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { askedAfresh } from '../../../data/sharing/buildRequest'
 import type { StoredTurn } from '../../../data/turns/turn'
 import { formatCount } from '../../../format/numbers'
 import { Button } from '../../../ui/Button'
@@ -11,13 +13,22 @@ import { useAsk } from '../askContext'
 
 /** What a finished answer lacks: parts that were lost, something that its model could not read, or a place on the disk. */
 export function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean }): ReactElement {
-  const { live } = useAsk()
+  const { live, send } = useAsk()
   const leftOut = turn.sent.files?.leftOut ?? []
   return (
     <>
       {turn.dropped > 0 && <Notice text={`${formatCount(turn.dropped, 'part')} of this answer could not be shown.`} />}
       {turn.sent.isScreenWithheld && (
-        <Notice text="The AI was not shown the earlier screen: it drew on data that you have since changed or do not share. Change that screen by hand, or ask for it afresh." />
+        <Notice text="The AI was not shown the earlier screen: it drew on too many records, or on data that you have since changed or do not share. Change that screen by hand, or ask for it afresh." />
+      )}
+      {turn.sent.records.isCrowdedOut && (
+        <Notice
+          text={`The AI could not read all the records that it asked for. It may have ${limits.sharedRecords}, and earlier answers here took ${turn.sent.records.inherited}.`}
+        >
+          {!turn.buttonReads && (
+            <Button small kind="tinted" label="Ask in a new conversation" onPress={() => send(askedAfresh(turn))} />
+          )}
+        </Notice>
       )}
       {leftOut.length > 0 && (
         <Notice

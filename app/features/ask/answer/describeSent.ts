@@ -30,7 +30,7 @@ function describeRecords(
   const lines = [
     ids.length > 0 && `${ids.length} of ${formatCount(ids.length + omitted, 'record')}: ${nameRecords(ids, titles)}.`,
     partIds.length > 0 &&
-      `${partIds.length} in part, in an earlier answer or alone in a total: ${nameRecords(partIds, titles)}.`,
+      `${partIds.length} that an earlier answer could draw on, or alone in a total: ${nameRecords(partIds, titles)}.`,
     totals > 0 &&
       `${formatCount(totals, 'total')} of ${calls > 0 ? 'your spending, income or budgets' : 'all your spending, by month, category and currency'}.`,
   ].filter(Boolean)
