@@ -31,6 +31,8 @@ export type Tracked<Item> = {
   asks?: (field: string) => boolean
   /** For a backup from before stamps, where the time chooses which of two values shows until the user does. */
   changedAt?: (item: Item) => string
+  /** What the user knows an item by, if it can be ticked. */
+  nameOf?: (item: Item) => string | undefined
 }
 
 export type Comparison = {
@@ -59,6 +61,8 @@ export type History = {
   compare: <Item>(tracked: Tracked<Item>, ours: Item, theirs: Item, known?: Side) => Merging<Item>
   /** Of items with one field: those that only the backup has, or of which its copy is to show. */
   choose: <Item>(tracked: Tracked<Item>, own: Item[], theirs: Item[]) => Item[]
+  /** The names of the items that took a tick from a backup which cannot say whether it was removed here since. */
+  reticked: Set<string>
   stamped: () => Version[]
   store: (db: Db) => Promise<void>
 }
@@ -115,6 +119,7 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
   )
   const arriving = new Map(backup?.versions.map((each) => [keyOf(each), each.fields]))
   const seen = new Map<string, Row>()
+  const reticked = new Set<string>()
   const [stamp, mergeStamp] = [await newStamp(db), await newStamp(db)]
 
   function keep(row: Row): void {
@@ -138,7 +143,7 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
     )
 
   function compare<Item>(tracked: Tracked<Item>, ourItem: Item, theirItem: Item, known?: Side): Merging<Item> {
-    const { subject, idOf, valuesOf, asks = () => true, changedAt } = tracked
+    const { subject, idOf, valuesOf, asks = () => true, changedAt, nameOf } = tracked
     const [ours, theirs] = [valuesOf(ourItem), valuesOf(theirItem)]
     const [row, arrived] = [ourRow(subject, idOf(ourItem), ours), theirFields(subject, idOf(theirItem), theirs)]
     const isDatedLater = !backup?.isStamped && changedAt !== undefined && changedAt(theirItem) > changedAt(ourItem)
@@ -165,6 +170,10 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
 
     function settleOn(item: Item): void {
       const merged = valuesOf(item)
+      const isNewTick = (field: string): boolean =>
+        ours[field] === undefined && stampOfOldTick(field, merged[field]) !== undefined && takesTheirs(field)
+      const name = !backup?.isStamped && !known && Object.keys(merged).some(isNewTick) && nameOf?.(item)
+      if (name) reticked.add(name)
       const [sums, fields] = [sumsOf(merged), { ...row.fields }]
       for (const field of Object.keys({ ...fields, ...arrived, ...sums })) {
         const { rivals, ...joined } = joinVersions(copiesOf(field), merged[field], mergeStamp, known)
@@ -201,6 +210,7 @@ export async function openHistory(db: Db, backup?: Arriving): Promise<History> {
     compare,
     adopt,
     choose,
+    reticked,
     stamp: ({ subject, idOf, valuesOf }, item) => keep(ourRow(subject, idOf(item), valuesOf(item))),
     stamped: () => [...seen.values()].map(({ sums, ...version }) => version),
     store: (db) =>

@@ -21,7 +21,7 @@ import type { History } from './history'
 import type { Backup } from './readBackup'
 import { fieldOfPart, trackedAccount, trackedBudget, trackedFact, trackedRecord, trackedRule } from './tracked'
 
-type Counts = Record<'records' | 'accounts' | 'rules' | 'budgets' | 'facts', number>
+type Counts = Record<'records' | 'accounts' | 'rules' | 'budgets' | 'facts', number> & Pick<PlacedLedger, 'ownLapsed'>
 
 /** Merges a backup's ledger into this one, and says how many of each thing it added or changed. It deletes none. */
 export async function mergeLedger(db: Db, backup: Backup, history: History): Promise<Counts> {
@@ -76,6 +76,7 @@ export async function mergeLedger(db: Db, backup: Backup, history: History): Pro
   if (hadAccounts) await readTogether(db, added, rules, madeAt)
   return {
     records: count,
+    ownLapsed: placed.ownLapsed,
     accounts: renamed,
     rules: newRules.length,
     budgets: await restoreBudgets(db, backup, history),

@@ -3,13 +3,18 @@ import { expect, test } from 'vitest'
 import { carry, openDevice, openDevices, statement } from '../../../test/support/openDevices'
 import { openLedger } from '../../../test/support/openLedger'
 
-test('a refund finds its purchase on the other device, and a hold that was let go stays away', async () => {
+test('a refund finds its purchase on the other device, and a hold that was let go stays away or is offered for removal', async () => {
   const [a, b] = await Promise.all([openLedger(), openLedger()])
   const both = 'Date,Description,Amount,Status\n13/02/2027,TESCO,-5.00,Cleared\n14/02/2027,ALDI,-6.00,Cleared'
   await a.take(`${both}\n12/02/2027,ZORBLAX,-60.00,Cleared\n15/02/2027,HERTZ,-400.00,Pending`)
   await b.take(`${both}\n25/02/2027,ZORBLAX,25.00,Cleared`)
   await carry(a, b)
   expect(await b.records.totals(monthRange('2027-02'))).toMatchObject([{ amount: 500 + 600 + 6000 - 2500 }])
+
+  const { lapsed } = await carry(b, a)
+  expect(lapsed).toMatchObject([{ amount: 40_000 }])
+  await a.records.remove(lapsed.map(({ id }) => id))
+  expect(await a.records.totals(monthRange('2027-02'))).toEqual(await b.records.totals(monthRange('2027-02')))
 })
 
 test('a payment that was typed on one device and imported on the other counts once, with the words of both', async () => {

@@ -1,5 +1,6 @@
 import type { Settings, Stores } from '../account/openStores'
 import type { Db } from '../db/database'
+import type { UserRecord } from '../ledger/userRecord'
 import { mergeReceipts } from '../proposals/receipts'
 import { savedScreens } from '../screens/screens'
 import { mergePins } from '../today/pins'
@@ -15,7 +16,13 @@ import { trackedSettings } from './tracked'
 type Rarer = 'accounts' | 'rules' | 'budgets' | 'facts' | 'pins' | 'settings' | 'otherVersions'
 
 /** How many of each were added or brought up to date. `otherVersions` are screens that are now kept twice. */
-export type Restored = Record<'records' | 'threads' | 'saved', number> & Partial<Record<Rarer, number>>
+export type Restored = Record<'records' | 'threads' | 'saved', number> &
+  Partial<Record<Rarer, number>> & {
+    /** The plans and screens that a backup from before stamps gave a tick, which the user may have removed since. */
+    reticked?: string[]
+    /** Pending rows here that the backup's later rows show were never paid. A restore deletes nothing, so they are offered. */
+    lapsed?: UserRecord[]
+  }
 
 const folder = 'files/'
 
@@ -66,7 +73,7 @@ export async function restoreBackup(
       async (db) => {
         const before = await filesInUse(db)
         const history = await openHistory(db, backup)
-        const { records, ...ledger } = await mergeLedger(db, backup, history)
+        const { records, ownLapsed, ...ledger } = await mergeLedger(db, backup, history)
         const threads = await mergeThreads(db, backup, history)
         const saved = await mergeSaved(db, backup.saved, history)
         const others = [...threads.others, ...saved.others]
@@ -84,6 +91,8 @@ export async function restoreBackup(
           restored: {
             ...{ records, threads: threads.changed.length, saved: saved.changed.length },
             ...Object.fromEntries(Object.entries(rarer).filter(([, count]) => count > 0)),
+            ...(history.reticked.size > 0 && { reticked: [...history.reticked] }),
+            ...(ownLapsed.length > 0 && { lapsed: ownLapsed }),
           },
           applySettings: rarer.settings > 0 ? await settings.stage(db, taken) : undefined,
           replaced: await bringFiles(db, before, copies),

@@ -7,6 +7,7 @@ import type { SavedScreen } from '../screens/savedStore'
 import { changedAt } from '../screens/versions'
 import { versionName } from '../screens/screens'
 import type { Fact } from '../sharing/facts'
+import { threadTitle } from '../turns/threadStore'
 import { screenIdOf, type Turn } from '../turns/turn'
 import type { BackupItems } from './backupItems'
 import type { Tracked, Values } from './history'
@@ -56,6 +57,7 @@ export const trackedRecord: Tracked<UserRecord> = {
   idOf,
   valuesOf: recordValues,
   asks: (field) => field !== 'done',
+  nameOf: ({ title }) => title,
   changedAt: ({ updatedAt }) => updatedAt,
 }
 
@@ -105,13 +107,14 @@ export const trackedSettings: Tracked<BackupItems['settings'][number]> = {
 }
 
 /** The last turn that has an answer's screen. */
-export type Holder = Pick<Turn, 'id' | 'edit' | 'changes' | 'viewState'>
+export type Holder = Pick<Turn, 'id' | 'edit' | 'changes' | 'viewState'> & Partial<Pick<Turn, 'question' | 'screen'>>
 
 export const trackedAnswer: Tracked<Holder> = {
   subject: 'answers',
   idOf: screenIdOf,
   valuesOf: ({ changes, viewState }) => ({ spec: changes.at(-1)?.id, ...stateValues(viewState) }),
   asks: () => false,
+  nameOf: ({ screen, edit, question = '' }) => screen?.title || threadTitle(edit?.question ?? question),
   changedAt,
 }
 
@@ -121,5 +124,6 @@ export const trackedSaved: Tracked<SavedScreen> = {
   idOf: ({ turnId }) => turnId,
   valuesOf: (saved) => ({ spec: versionName(saved.id, saved), ...stateValues(saved.viewState) }),
   asks: () => false,
+  nameOf: ({ screen, title }) => screen.title || title,
   changedAt: (saved) => changedAt(saved) || saved.savedAt,
 }

@@ -60,6 +60,8 @@ export type PlacedLedger = {
   pairs: Pairs
   /** The arriving holds that the device's later rows show were never paid. One that the user edited is not among them. */
   lapsed: Set<UserRecord>
+  /** The same among the device's own holds, by the arriving rows. */
+  ownLapsed: UserRecord[]
   tombstones: Tombstone[]
 }
 
@@ -74,6 +76,7 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
   const pairs: Pairs = new Map()
   const accounts: PlacedLedger['accounts'] = new Map()
   const lapsed = new Set<UserRecord>()
+  const ownLapsed: UserRecord[] = []
   const named = [...own]
   const theirIds = new Set(ledger.accounts.map(({ id }) => id))
   for (const theirs of ledger.accounts) {
@@ -92,6 +95,8 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
       const [arriving = [], later = []] = [theirRows?.get(theirs.id), ourRows?.get(each.account.id)]
       for (const held of findLapsed(arriving, later, new Set(each.pairs.keys())))
         if (setByUser(held).length === 0) lapsed.add(held)
+      for (const held of findLapsed(later, arriving, new Set(each.pairs.values())))
+        if (setByUser(held).length === 0) ownLapsed.push(held)
     }
     const ours = found[0]?.account
     const account = ours
@@ -132,7 +137,7 @@ export async function placeLedger(db: Db, ledger: Ledger): Promise<PlacedLedger>
     ...each,
     accountId: accounts.get(each.accountId)?.account.id ?? '',
   }))
-  return { accounts, pairs, lapsed, tombstones }
+  return { accounts, pairs, lapsed, ownLapsed: ownLapsed.filter(({ id }) => !paired.has(id)), tombstones }
 }
 
 export function inOwnAccount(record: UserRecord, { accounts }: PlacedLedger): UserRecord {

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { formatAmount } from '@va/contract/money'
 import { format } from 'date-fns/format'
 import { useId, useState, type ReactElement } from 'react'
 import { listConflicts } from '../../../data/backup/conflicts'
@@ -6,6 +7,7 @@ import { isLocked, unlockBackup, WrongPassphrase } from '../../../data/backup/pa
 import { readBackup, type Backup } from '../../../data/backup/readBackup'
 import { restoreBackup, type Restored } from '../../../data/backup/restoreBackup'
 import { RefusedFile } from '../../../data/files/files'
+import type { UserRecord } from '../../../data/ledger/userRecord'
 import { formatCount } from '../../../format/numbers'
 import { usePorts, useStores } from '../../../host/context'
 import type { PickedFile } from '../../../ports'
@@ -14,14 +16,14 @@ import { Field } from '../../../ui/Field'
 import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
-import { storageFailure, toast } from '../../../ui/toast'
+import { offerUndo, storageFailure, toast } from '../../../ui/toast'
 import { Conflicts } from './Conflicts'
 
 export const secretInput = { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false } as const
 
 const failure = storageFailure('restore, so nothing was changed')
 
-const names: [keyof Restored, string][] = [
+const names: [Exclude<keyof Restored, 'reticked' | 'lapsed'>, string][] = [
   ['records', 'record'],
   ['accounts', 'account name'],
   ['rules', 'rule'],
@@ -63,7 +65,8 @@ export function RestoreSheet({ file, onClose }: { file: PickedFile; onClose: () 
       // Neither of these may make a finished restore look failed.
       if (!hadRecords) stores.notices.update({ backup: { at: backup.createdAt } }).catch(() => {})
       const conflicts = await listConflicts(stores, 1).catch(() => [])
-      return { restored, needsReading: conflicts.length > 0 || restored.otherVersions !== undefined }
+      const { otherVersions, reticked, lapsed } = restored
+      return { restored, needsReading: conflicts.length > 0 || Boolean(otherVersions ?? reticked ?? lapsed) }
     },
     onSuccess({ restored, needsReading }) {
       if (needsReading) return
@@ -128,7 +131,7 @@ function Unlock({ error, isBusy, percent, onSubmit }: UnlockProps): ReactElement
 }
 
 function Outcome({ restored }: { restored: Restored }): ReactElement {
-  const { otherVersions } = restored
+  const { otherVersions, reticked, lapsed } = restored
   return (
     <>
       {inWords(restored) ? <Text>Restored {inWords(restored)}.</Text> : null}
@@ -138,6 +141,44 @@ function Outcome({ restored }: { restored: Restored }): ReactElement {
           look in Saved for “other version”.
         </Text>
       ) : null}
+      {reticked && (
+        <Notice
+          text={`This older backup cannot tell whether you took a tick away since. Check the ticks that it added to ${listed(reticked.map((name) => `“${name}”`))}.`}
+        />
+      )}
+      {lapsed && <Lapsed holds={lapsed} />}
+    </>
+  )
+}
+
+const mostListed = 10
+
+const listed = (all: string[]): string =>
+  all.slice(0, mostListed).join(', ') + (all.length > mostListed ? ` and ${all.length - mostListed} more` : '')
+
+function Lapsed({ holds }: { holds: UserRecord[] }): ReactElement {
+  const { records } = useStores()
+  const what = formatCount(holds.length, 'pending payment')
+  const removing = useMutation({
+    mutationFn: () => records.remove(holds.map(({ id }) => id)),
+    onSuccess: (removed) => removed && offerUndo(`Removed ${what}`, removed.undo),
+  })
+  const named = holds.map(
+    ({ title, amount, currency = '' }) => `${title} (${amount && formatAmount(amount, currency)})`,
+  )
+  if (removing.isSuccess) return <Text role="status">Removed {what}.</Text>
+  return (
+    <>
+      <Notice text={`The backup's later bank rows show that ${what} never went through: ${listed(named)}.`}>
+        <Button
+          small
+          kind="tinted"
+          label="Remove from my records"
+          busy={removing.isPending}
+          onPress={removing.mutate}
+        />
+      </Notice>
+      {removing.isError && <Notice tone="danger" text={storageFailure('remove that')} />}
     </>
   )
 }
