@@ -11,7 +11,7 @@ import { Press } from '../../app/ui/Press'
 import { Text } from '../../app/ui/Text'
 import { space, themedStyles } from '../../app/ui/theme'
 import { PhonePanel } from './PhonePanel'
-import { sampleRecords } from './sampleRecords'
+import { sampleRecords, samplesLabels } from './sampleRecords'
 import { simulatedPhone } from './simulatedPhone'
 import { typedSpeech } from './typedSpeech'
 import { withStandIns } from './withStandIns'
@@ -31,7 +31,7 @@ export function DevApp({ real }: { real: Ports }): ReactElement {
   }))
   const isListening = useStore(speech.script, (script) => script.isListening)
   const { status, failure } = useStore(samples.state)
-  const samplesLabel = status === 'present' ? 'Remove sample records' : 'Add sample records'
+  const samplesLabel = samplesLabels[status]
 
   return (
     <View style={styles.fill}>
@@ -44,7 +44,7 @@ export function DevApp({ real }: { real: Ports }): ReactElement {
             <Icon of={isOpen ? ChevronUp : ChevronDown} size={14} tone="muted" />
           </Press>
 
-          {(status === 'present' || status === 'absent') && (
+          {samplesLabel && (
             <Press label={samplesLabel} style={styles.strip} onPress={samples.toggle}>
               <Text variant="axis" tone="accent">
                 {samplesLabel}

@@ -78,6 +78,12 @@ export async function removeSamples({ stores, ports }: ImportContext): Promise<v
 
 type State = { status: 'closed' | 'absent' | 'present' | 'changing'; failure?: string }
 
+/** What `toggle` would do, where it can be used. */
+export const samplesLabels: Partial<Record<State['status'], string>> = {
+  absent: 'Add sample records',
+  present: 'Remove sample records',
+}
+
 /**
  * The app knows nothing of samples. While they are `changing` it must be unmounted, which closes its storage, and the
  * change is made just before that.
