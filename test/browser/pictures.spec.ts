@@ -111,3 +111,27 @@ test('pictures and sources come with an answer, and stay through an edit, a back
   await expect(restored.button(/^Picture of/)).toHaveCount(3)
   await second.close()
 })
+
+test('words that may be private wait for the user, who can allow a search and the pictures', async ({
+  app,
+  page,
+  model,
+}) => {
+  slow.open()
+  const searching = { toolCalls: [{ name: 'search', arguments: { query: 'Alhambra opening hours' } }] }
+  const ui = [{ card: 'Your tickets', body: 'I could not check the hours.', image: 'Alhambra' }]
+  model.script(searching, { reply: { ui } }, searching, { reply: { ui: [{ text: 'At half past eight. [1]' }] } })
+  await app.start('Saved records')
+  await app.goTo('Records')
+  await app.addRecord({ Title: 'Red palace tickets', Amount: '19', Currency: 'EUR' })
+  await app.goTo('Home')
+  await app.ask('When can I use my tickets?')
+
+  await expect(app.screen).toContainText('Not looked up, in case it is private: “Alhambra opening hours”')
+  await expect(app.screen.getByTestId('picture-place')).toHaveCount(0)
+  await app.button('Show pictures').click()
+  await app.button(/^Picture of Alhambra/).waitFor()
+  await expect(app.button('Show pictures')).toBeHidden()
+  await app.button('Allow and look up').click()
+  await expect(page.getByRole('link', { name: /^Source 1/ })).toBeVisible()
+})
