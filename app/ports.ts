@@ -140,6 +140,8 @@ export type Bell = {
 export type Camera = {
   /** The photo is an upright JPEG within `limits.photoSide`, with no metadata. An unreadable file rejects. */
   photo: (source: 'camera' | 'library') => Promise<Uint8Array | 'cancelled' | 'denied'>
+  /** Where the system may stop the app under its camera: gives that photo, once, after the restart. */
+  leftOver?: () => Promise<Uint8Array | undefined>
 }
 
 /** `permission` is `unavailable` where the system has no tracking prompt, and the app asks by itself. */

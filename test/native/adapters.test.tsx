@@ -1,12 +1,12 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { parseLink } from '@va/contract/link'
-import { Paths } from 'expo-file-system'
+import { File, Paths } from 'expo-file-system'
 import * as Haptics from 'expo-haptics'
 import { Linking, Platform, Share } from 'react-native'
 import { phonePorts } from '../../app/device/phonePorts'
 import { postHogSender } from '../../app/device/postHogSender'
 import type { SpeechEvent } from '../../app/ports'
-import { apple, datePicker, imagePicker, recognizer, sharing, synthesizer } from './support/fakeLibraries'
+import { apple, datePicker, imagePicker, pickPhoto, recognizer, sharing, synthesizer } from './support/fakeLibraries'
 import { phone } from './support/phone'
 
 jest.mock('expo-haptics')
@@ -63,6 +63,17 @@ test('a photo is measured upright, shrunk and saved as JPEG, and no copy stays b
   imagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null })
   expect(await ports.camera.photo('library')).toBe('cancelled')
 })
+
+if (!isIos)
+  test('a photo that outlived the app is taken once, from the library or else from the camera’s file', async () => {
+    imagePicker.getPendingResultAsync.mockImplementationOnce(pickPhoto)
+    expect(asText(await ports.camera.leftOver?.())).toBe('jpeg 1176x1568')
+    expect([await ports.camera.leftOver?.(), Paths.cache.list()]).toEqual([undefined, []])
+
+    const { assets } = await pickPhoto()
+    new File(assets[0].uri).write('')
+    expect([await ports.camera.leftOver?.(), Paths.cache.list()]).toEqual([undefined, []])
+  })
 
 test('calendar events lose cancelled ones, and keep their times in any digits', async () => {
   const [start, end] = [new Date('2027-04-02T09:00Z'), new Date('2027-04-02T10:30Z')]

@@ -1,11 +1,16 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
 import { componentTypes, definitionOf } from '@va/contract/kit'
+import { registerDevMenuItems } from 'expo-dev-client'
 import { Directory, File, Paths } from 'expo-file-system'
 import { AppState, DeviceEventEmitter, Image, Linking, Platform, ScrollView, TextInput } from 'react-native'
+import { phonePorts } from '../../app/device/phonePorts'
+import { DevPhoneApp } from '../../dev/device/DevPhoneApp'
 import type { TestRelay } from '../support/startRelay'
 import { control, fill, press, restart, shown, start } from './support/driveNativeApp'
-import { imagePicker, recognizer } from './support/fakeLibraries'
+import { imagePicker, pickPhoto, recognizer } from './support/fakeLibraries'
 import { phone } from './support/phone'
+
+jest.mock('expo-dev-client', () => ({ registerDevMenuItems: jest.fn() }))
 
 const model = outside.fakeProvider()
 let relay: TestRelay
@@ -119,6 +124,34 @@ test('a draft outlives a kill under the open camera, and its photo a move of the
   const { uri } = await shown(() => screen.getByLabelText('Your photo').findByType(Image).props.source)
   expect([uri, await new File(uri).text()]).toEqual([expect.stringContaining('/moved/'), 'jpeg 1176x1568'])
   cameraClosed.open()
+})
+
+if (Platform.OS === 'android')
+  test('a photo that was taken while Android had killed the app is in its conversation’s draft', async () => {
+    model.script({ reply: { ui: [{ text: 'Show me.' }] } })
+    await fill('Question', 'My plant is ill')
+    await press('Send')
+    await control('Save screen')
+    const cameraClosed = outside.gate()
+    imagePicker.launchCameraAsync.mockClear().mockReturnValueOnce(cameraClosed.then(() => ({ canceled: true })))
+    for (const label of ['Attach photo', 'Take photo']) await press(label)
+    await shown(() => expect(imagePicker.launchCameraAsync).toHaveBeenCalled())
+
+    await restart(relay, pickPhoto)
+    await control('Save screen')
+    await control('Your photo')
+    expect(new Directory(Paths.cache, 'ImagePicker').exists).toBe(false)
+    cameraClosed.open()
+  })
+
+test('the development entry adds the sample records from Expo’s menu', async () => {
+  await screen.unmountAsync()
+  render(<DevPhoneApp real={phonePorts(relay.url)} />)
+  const offered = () => jest.mocked(registerDevMenuItems).mock.lastCall?.[0][0]
+  await shown(() => expect(offered()?.name).toBe('Add sample records'))
+  await act(async () => offered()?.callback())
+  await shown(() => expect(offered()?.name).toBe('Remove sample records'))
+  await control('Question')
 })
 
 if (Platform.OS === 'android')

@@ -28,7 +28,14 @@ export type Offer = {
   reads?: Reads
 }
 
-export type Draft = { text: string; photo: string | null; attachments?: Attached[]; offer?: Offer }
+export type Draft = {
+  text: string
+  photo: string | null
+  attachments?: Attached[]
+  offer?: Offer
+  /** The camera or the photo picker is open for it. */
+  awaitsPhoto?: true
+}
 export const emptyDraft: Draft = { text: '', photo: null }
 
 /** The places of Home's draft and of a saved screen's. Any other place is a thread's id. */
@@ -61,7 +68,7 @@ export async function openDrafts(database: Database, files: Files, newId: () => 
 
   function change(place: string, fields: Partial<Draft>): Promise<void> {
     const draft = { ...at(place), ...fields }
-    return update({ [place]: draft.text || filesOf(draft).length > 0 ? draft : undefined })
+    return update({ [place]: draft.text || draft.awaitsPhoto || filesOf(draft).length > 0 ? draft : undefined })
   }
 
   const sweepFiles = (): Promise<void> =>

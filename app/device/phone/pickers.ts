@@ -1,7 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 import type { Camera, Documents } from '../../ports'
@@ -17,7 +22,15 @@ function remove(...names: Folder[]): void {
   for (const directory of names.map(folder)) if (directory.exists) directory.delete()
 }
 
-export const temporaryCopies = { folder, remove, removeAll: () => remove(...folders) }
+const mayStopUnderCamera = Platform.OS === 'android'
+
+export const temporaryCopies = {
+  folder,
+  remove,
+  removeAll: () => remove(...folders),
+  /** For a launch. What the camera left is `leftOver`'s to remove. */
+  removeStale: () => remove(...folders.filter((name) => name !== 'ImagePicker' || !mayStopUnderCamera)),
+}
 
 /** Loading turns the image upright, and saving writes only its pixels. */
 async function redraw(uri: string): Promise<Uint8Array> {
@@ -30,7 +43,24 @@ async function redraw(uri: string): Promise<Uint8Array> {
   return new File(saved.uri).bytes()
 }
 
+/**
+ * The library remembers a launch only if Android destroyed the activity. If it killed the whole process, there is still
+ * the file that the camera was given to write to.
+ */
+async function leftOver(): Promise<Uint8Array | undefined> {
+  try {
+    const pending = await getPendingResultAsync().catch(() => null)
+    const files = folder('ImagePicker').exists ? folder('ImagePicker').list() : []
+    const written = files.find((file) => file instanceof File && file.size > 0)
+    const taken = (pending && 'assets' in pending && pending.assets?.[0]) || written
+    return taken && (await redraw(taken.uri))
+  } finally {
+    remove('ImagePicker', 'ImageManipulator')
+  }
+}
+
 export const camera: Camera = {
+  ...(mayStopUnderCamera && { leftOver }),
   async photo(source) {
     // The system's photo picker needs no permission.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied'

@@ -29,7 +29,7 @@ function keepReserve(reserve: File): void {
 
 export const openStorage: Ports['openStorage'] = async (authProviderId) => {
   // An app that was killed with a picker open had no chance to clean up.
-  temporaryCopies.removeAll()
+  temporaryCopies.removeStale()
 
   const name = await storageName(authProviderId)
   const folder = new Directory(Paths.document, name)

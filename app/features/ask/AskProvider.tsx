@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text'
 import { storageFailure, toast } from '../../ui/toast'
 import { addOffer, AskContext, reportUnsavedDraft, useAsk, type Starting } from './askContext'
 import { SavedAskBar } from './bar/SavedAskBar'
+import { useLeftOverPhoto } from './photo/useLeftOverPhoto'
 
 const problems: Partial<Record<NotSent, string>> = {
   not_stored: storageFailure("save your question, so it wasn't sent"),
@@ -40,6 +41,7 @@ export function AskProvider({ children }: PropsWithChildren): ReactElement {
   )
   const [unallowed, setUnallowed] = useState<Unallowed>()
 
+  useLeftOverPhoto()
   useEffect(() => live.watch(), [live])
   useEffect(() => navigator.addListener('state', () => setUnallowed(undefined)), [navigator])
   useEffect(() => {

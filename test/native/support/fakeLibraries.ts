@@ -89,7 +89,7 @@ export const audio = {
 
 export const mailComposer = { isAvailableAsync: jest.fn(async () => true), composeAsync: jest.fn() }
 
-const pickPhoto = async () => ({
+export const pickPhoto = async () => ({
   canceled: false,
   assets: [{ ...cached('ImagePicker/taken.heic', 'with GPS'), width: 4032, height: 3024 }],
 })
@@ -98,6 +98,7 @@ export const imagePicker = {
   requestCameraPermissionsAsync: () => request('camera'),
   launchCameraAsync: jest.fn<Promise<object>, []>(pickPhoto),
   launchImageLibraryAsync: jest.fn<Promise<object>, []>(pickPhoto),
+  getPendingResultAsync: jest.fn<Promise<object | null>, []>(async () => null),
 }
 
 /** The picked photo lies on its side, so it loads as a portrait. A saved file holds its own format and size as text. */

@@ -32,7 +32,6 @@ import { layout } from '../../../ui/Page'
 import { Text, textStyles } from '../../../ui/Text'
 import { useTextScale } from '../../../ui/textScale'
 import { floating, radius, size, space, themedStyles, useColors } from '../../../ui/theme'
-import { storageFailure, toast } from '../../../ui/toast'
 import { reportUnsavedDraft, useAsk } from '../askContext'
 import { FileChips } from '../files/FileChips'
 import { useAttaching } from '../files/useAttaching'
@@ -148,8 +147,6 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
   const submit = (): void => {
     if (canSend) send({ ...drafts.at(place), threadId, ...from })
   }
-  const attach = (photo: Uint8Array): void =>
-    void drafts.attach(place, photo).catch(() => toast.failedAtTop(storageFailure('save the photo')))
 
   return (
     <View style={[layout.column, styles.bar]}>
@@ -192,7 +189,7 @@ export function AskBar({ threadId, from, isAnswering, fieldRef }: AskBarProps): 
         />
         <LengthCounter text={draft.text} />
         <IconButton label="Attach file" icon={Paperclip} kind="quiet" disabled={!hasConsent} onPress={chooseFile} />
-        <PhotoButton disabled={!hasConsent} onPhoto={attach} />
+        <PhotoButton disabled={!hasConsent} place={place} />
         <MicButton text={draft.text} disabled={!hasConsent} onChangeText={write} />
         <IconButton label="Send" icon={ArrowUp} kind="filled" disabled={!canSend} onPress={submit} />
       </View>

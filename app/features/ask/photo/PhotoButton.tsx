@@ -2,13 +2,14 @@ import { useMutation } from '@tanstack/react-query'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import { useState, type ReactElement } from 'react'
-import { usePorts } from '../../../host/context'
+import { usePorts, useStores } from '../../../host/context'
 import { Button, IconButton } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
 import { Sheet } from '../../../ui/Sheet'
 import { Text } from '../../../ui/Text'
+import { storageFailure, toast } from '../../../ui/toast'
 
-type PhotoSheetProps = { onPhoto: (jpeg: Uint8Array) => void; onClose: () => void }
+type PhotoSheetProps = { place: string; onClose: () => void }
 
 const sources = [
   { source: 'camera', label: 'Take photo', icon: Camera },
@@ -16,14 +17,24 @@ const sources = [
 ] as const
 
 /** It stays open under the picker, because iOS cannot present one from a sheet that is closing. */
-function PhotoSheet({ onPhoto, onClose }: PhotoSheetProps): ReactElement {
+function PhotoSheet({ place, onClose }: PhotoSheetProps): ReactElement {
   const { camera, links } = usePorts()
   const { openSystemSettings } = links
+  const { drafts } = useStores().threads
+
+  async function take(source: (typeof sources)[number]['source']): ReturnType<typeof camera.photo> {
+    if (!camera.leftOver) return camera.photo(source)
+    const note = (awaitsPhoto?: true): Promise<void> => drafts.change(place, { awaitsPhoto }).catch(() => {})
+    await note(true)
+    return camera.photo(source).finally(() => void note())
+  }
+
   const { mutate, variables, data, isPending, isError } = useMutation({
-    mutationFn: camera.photo,
+    mutationFn: take,
     onSuccess(photo) {
       if (photo === 'denied') return
-      if (photo !== 'cancelled') onPhoto(photo)
+      if (photo !== 'cancelled')
+        drafts.attach(place, photo).catch(() => toast.failedAtTop(storageFailure('save the photo')))
       onClose()
     },
   })
@@ -63,14 +74,13 @@ function PhotoSheet({ onPhoto, onClose }: PhotoSheetProps): ReactElement {
   )
 }
 
-type PhotoButtonProps = { onPhoto: (jpeg: Uint8Array) => void; disabled?: boolean }
-
-export function PhotoButton({ onPhoto, disabled }: PhotoButtonProps): ReactElement {
+/** Attaches a photo to the draft at `place`. */
+export function PhotoButton({ place, disabled }: { place: string; disabled?: boolean }): ReactElement {
   const [isOpen, setOpen] = useState(false)
   return (
     <>
       <IconButton label="Attach photo" icon={Camera} kind="quiet" disabled={disabled} onPress={() => setOpen(true)} />
-      {isOpen && <PhotoSheet onPhoto={onPhoto} onClose={() => setOpen(false)} />}
+      {isOpen && <PhotoSheet place={place} onClose={() => setOpen(false)} />}
     </>
   )
 }
