@@ -1,20 +1,19 @@
 import { useIsFocused } from '@react-navigation/native'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStoredPages } from '../../data/db/useStored'
 import { savedPageSize, type SavedScreen } from '../../data/screens/savedStore'
 import { useStores } from '../../host/context'
 import { EmptyState } from '../../ui/EmptyState'
-import { Rehearsal } from '../../ui/later'
 import { List } from '../../ui/List'
 import { Unreadable } from '../../ui/Notice'
 import { layout, Page } from '../../ui/Page'
 import { SearchField } from '../../ui/SearchField'
 import { useTextScale } from '../../ui/textScale'
 import { size, space } from '../../ui/theme'
-import { SavedTile, tileMargin } from './SavedTile'
+import { SavedTile, tileHeight, tileMargin } from './SavedTile'
 
 const narrowestTile = 160
 
@@ -22,14 +21,21 @@ export function SavedGridScreen(): ReactElement {
   const { saved } = useStores()
   const [search, setSearch] = useState('')
   const room = Math.min(useWindowDimensions().width, size.column - 1)
-  const columns = Math.max(1, Math.floor(room / (narrowestTile * useTextScale())))
-  const { pages, isStale, isError, readMore, retry } = useStoredPages(['saved', 'pages', search], {
+  const textScale = useTextScale()
+  const columns = Math.max(1, Math.floor(room / (narrowestTile * textScale)))
+  const {
+    pages: latest,
+    isStale,
+    isError,
+    readMore,
+    retry,
+  } = useStoredPages(['saved', 'pages', search], {
     read: (after?: SavedScreen) => saved.page(after, search),
     next: (page) => page[savedPageSize - 1],
   })
-  // In a browser, a list draws no rows until it is in front.
-  const [wasShown, setShown] = useState(Platform.OS !== 'web')
-  if (useIsFocused() && !wasShown) setShown(true)
+  // Behind another tab, the tiles are built in a render that gives way to a touch.
+  const deferred = useDeferredValue(latest)
+  const pages = useIsFocused() ? latest : deferred
   const screens = pages?.flat() ?? []
 
   return (
@@ -61,19 +67,16 @@ export function SavedGridScreen(): ReactElement {
             numColumns={columns}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <SavedTile saved={item} />}
-            estimatedItemSize={212}
+            estimatedItemSize={tileHeight(textScale)}
+            // A browser cannot measure the tiles that are built behind another tab. A phone's text may scale unevenly.
+            getFixedItemSize={Platform.OS === 'web' ? () => tileHeight(textScale) : undefined}
+            extraData={textScale}
             recycleItems={false}
+            showImmediately
             onEndReached={readMore}
             onEndReachedThreshold={1}
             contentContainerStyle={styles.content}
           />
-        )}
-        {!wasShown && (
-          <Rehearsal>
-            {screens.slice(0, 3 * columns).map((each) => (
-              <SavedTile key={each.id} saved={each} />
-            ))}
-          </Rehearsal>
         )}
       </View>
     </Page>

@@ -83,14 +83,24 @@ export function SavedTile({ saved }: { saved: SavedScreen }): ReactElement {
 
 export const tileMargin = space.m / 2
 
+const previewHeight = canvas.height + 2 * space.xs
+const words = { gap: space.xs, paddingTop: 6, paddingBottom: 13 }
+const titleHeight = 2 * typeScale.secondary.line
+
+/** With its margins. Every tile has room for two lines of title, and a date. */
+export function tileHeight(textScale: number): number {
+  const spaces = 2 * tileMargin + words.gap + words.paddingTop + words.paddingBottom
+  return Math.round(previewHeight + spaces + (titleHeight + typeScale.footnote.line) * textScale)
+}
+
 const styles = StyleSheet.create({
   cell: { padding: tileMargin },
   // It lies over the button and not inside it, where its words would have to be part of the button's name.
   preview: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   pressed: { opacity: 0.7 },
-  tile: { paddingTop: canvas.height + 2 * space.xs, borderRadius: radius.card, outlineOffset: -2 },
-  words: { gap: space.xs, paddingTop: 6, paddingBottom: 13, paddingHorizontal: space.m },
-  title: { minHeight: scalable(2 * typeScale.secondary.line) },
+  tile: { paddingTop: previewHeight, borderRadius: radius.card, outlineOffset: -2 },
+  words: { ...words, paddingHorizontal: space.m },
+  title: { minHeight: scalable(titleHeight) },
   remove: {
     position: 'absolute',
     right: 0,
