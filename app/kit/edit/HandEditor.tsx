@@ -49,10 +49,11 @@ export function HandEditor({ screen, onEdit, onClose }: Props): ReactElement {
   const added = useRef(0)
   const { sections } = sheet
 
-  async function store(): Promise<boolean> {
+  async function store(onStored?: () => void): Promise<boolean> {
     const edited = invalidRow(sheet) ? undefined : await applySheet(screen, sheet)
     if (!edited || edited.problem !== undefined) return false
     onEdit(edited)
+    onStored?.()
     return true
   }
   const storeLatest = useEffectEvent(store)
@@ -62,7 +63,8 @@ export function HandEditor({ screen, onEdit, onClose }: Props): ReactElement {
   }, [sheet])
 
   async function close(): Promise<void> {
-    if (await store()) return onClose()
+    // Closing in the same render as the edit spares drawing the editor again.
+    if (await store(onClose)) return
     setRefused(sheet)
     setOpenKey(invalidRow(sheet)?.key)
   }
