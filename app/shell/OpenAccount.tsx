@@ -2,15 +2,10 @@ import './withoutEval'
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query'
 import type { User } from '@va/contract/account'
 import { dayOf } from '@va/contract/day'
-import { SpendingQuery } from '@va/contract/query/query'
-import { Day } from '@va/contract/schemas'
-import { parseScreen } from '@va/contract/screen/spec'
-import { type } from 'arktype'
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react'
 import { openStores } from '../data/account/openStores'
 import { isOutOfRoom, NewerDatabase } from '../data/db/database'
 import { createQueryClient, readAgain } from '../data/db/useStored'
-import { UserRecord } from '../data/ledger/userRecord'
 import { hasAgreed } from '../data/sharing/consent'
 import { readHomeAhead } from '../data/today/homeReadings'
 import { listPins } from '../data/today/pins'
@@ -32,6 +27,7 @@ import { List } from '../ui/List'
 import { allowOffers, readyToasts } from '../ui/toast'
 import { Navigation } from './navigation'
 import { Stack } from './navigators'
+import { schemaSteps } from './schemaSteps'
 import { TabBar } from './TabBar'
 
 /** A module runs when it is first named. Naming these puts the wait for the database to use. */
@@ -85,11 +81,8 @@ function OpenAccount({ account, queryClient }: { account: Account; queryClient: 
   useFinishDeletion(account)
   useReminders(database)
   useEffect(() => allowOffers(), [])
-  // The schemas that most screens share are built a piece at a time, ahead of any other idle work.
-  useLayoutEffect(
-    () => whileIdle([readyToasts, () => type, () => Day, () => SpendingQuery, () => parseScreen, () => UserRecord]),
-    [],
-  )
+  // These come ahead of any other idle work.
+  useLayoutEffect(() => whileIdle([readyToasts, ...schemaSteps]), [])
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>
