@@ -17,7 +17,11 @@ type Due = { plans: DuePlan[]; budgets: Awaited<ReturnType<typeof budgetLines>> 
 
 export const dueReading = ({ database }: Stores, today: Day): Reading<Due> => [
   ['records', 'due', today],
-  () => database.read(async (db) => ({ plans: await duePlans(db, today), budgets: await budgetLines(db, today) })),
+  () =>
+    database.read(async (db) => {
+      const [plans, budgets] = await Promise.all([duePlans(db, today), budgetLines(db, today)])
+      return { plans, budgets }
+    }),
 ]
 
 /** With these in hand, Home's first frame is whole. */

@@ -83,8 +83,8 @@ async function pinnedCopies(db: Db): Promise<PinnedScreen[]> {
 
 /** In the order they were pinned. One whose screen is deleted is left out, and comes back with that deletion's Undo. */
 export async function listPins(db: Db, readScreen: ScreenReader = parseScreen): Promise<PinnedScreen[]> {
-  const all = [...(await pinnedAnswers(db, readScreen)), ...(await pinnedCopies(db))]
-  return all.sort((a, b) => a.pinnedAt.localeCompare(b.pinnedAt))
+  const all = await Promise.all([pinnedAnswers(db, readScreen), pinnedCopies(db)])
+  return all.flat().sort((a, b) => a.pinnedAt.localeCompare(b.pinnedAt))
 }
 
 /** Whether its saved copy holds other items or ticks. A proposal is known by its screen's id, and must not get a second one. */
