@@ -188,7 +188,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginStart: -space.m },
   rest: { flexGrow: 1, alignItems: 'flex-end' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'right' },
   toggle: {
     minHeight: size.target,
     maxWidth: '100%',

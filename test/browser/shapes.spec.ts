@@ -58,7 +58,7 @@ test('an untitled answer fits a small phone, responds, and is saved under its qu
   const table = page.getByTestId('kit-table').first()
   for (const words of [...phones, ...specifications.flat()]) await expectToFit(table.getByText(words).first())
   const tops = await Promise.all(
-    ['Save screen', 'Pin to Home', 'Copy as text', 'Change by hand', 'Follow-up'].map(
+    ['Save screen', 'Pin to Home', 'Copy as text', 'Change by hand', 'Follow-up', 'Show working'].map(
       async (name) => (await app.button(name).boundingBox()).y,
     ),
   )
