@@ -96,12 +96,15 @@ export const offerUndo = (text: string, undo: () => Promise<unknown>, subject?: 
 export const offerBriefUndo = (text: string, undo: () => Promise<unknown>): void =>
   show({ text, action: undoAction(undo) })
 
+/** After a deletion for good, no earlier Undo may bring a part of it back. */
+export const endOffers = (): void => keep(({ action }) => !action)
+
 /** A toast's action works on the open account, so the function that this gives ends them all as the account closes. */
 export function allowOffers(): () => void {
   mayOffer = true
   return () => {
     mayOffer = false
-    keep(({ action }) => !action)
+    endOffers()
   }
 }
 

@@ -106,6 +106,7 @@ test('with no quota left the app opens, and reading, backing up and deleting wor
     await app.button(row).click()
     await app.button('Delete').click()
     await expect(page.getByText(done)).toBeVisible()
+    expect(await app.button(/^Undo/).count()).toBe(0)
   }
 
   await browser.send('Storage.overrideQuotaForOrigin', { origin: relay.url })

@@ -21,6 +21,8 @@ export type Line = {
   skip?: 'duplicate' | 'deleted' | 'cleared' | 'held'
   /** The typed record or the pending row that it becomes. */
   replaces?: UserRecord
+  /** The pending row that goes, where it becomes a typed record. */
+  absorbs?: UserRecord
   tombstones?: Tombstone[]
 }
 

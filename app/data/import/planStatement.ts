@@ -50,9 +50,7 @@ export async function planStatement(
   const changes = await adoptEarlier(sheet, placed, lines, findTombstones)
   await dropPending(lines)
   const lapsed = dropLapsed(placed, lines)
-  const fresh = (): UserRecord[] => placed.records.filter((record) => isNew(lines.get(record)))
-  for (const [row, typed] of await matchTyped(fresh(), placed.stored))
-    Object.assign(lines.get(row) ?? {}, { record: merged({ typed, row }, rules), replaces: typed })
+  await mergeTyped(lines, placed.stored, rules)
 
   const arriving = [...lines.values()].flatMap(({ skip, record }) => (skip ? [] : record))
   const shared = await read((db) => shareCategories(db, arriving, rules))
@@ -70,7 +68,7 @@ export async function planStatement(
     const note = (change: Change): void =>
       void byId.set(change.before.id, followedBy(byId.get(change.before.id), change))
     settled.forEach(note)
-    const replaced = new Set([...lapsed, ...taken.map(({ replaces }) => replaces)])
+    const replaced = new Set([...lapsed, ...taken.flatMap(({ replaces, absorbs }) => [replaces, absorbs])])
     const near = [...placed.stored.filter((record) => !replaced.has(record)), ...taken.map(({ record }) => record)]
     const all = [...near, ...distant]
     for (const record of all) {
@@ -154,7 +152,7 @@ async function adoptEarlier(
   const rows = records.filter((record) => isNew(lines.get(record)))
   const pairs = await matchEarlier(rows, earlier, (row) => keys.get(row) ?? [])
   await inSlices(rows, (row) => {
-    const tombstones = pairs.has(row) || row.direction !== 'out' ? [] : (findDeleted?.(row, keys.get(row)) ?? [])
+    const tombstones = pairs.has(row) || row.direction !== 'out' ? [] : (findDeleted?.same(row, keys.get(row)) ?? [])
     const skip = pairs.has(row) ? 'duplicate' : tombstones.length > 0 ? 'deleted' : undefined
     if (skip) Object.assign(lines.get(row) ?? {}, { skip, tombstones })
   })
@@ -167,6 +165,18 @@ async function adoptEarlier(
     before,
     after: { ...before, accountId, rowKey, direction, bankText, userSet: setByUser(before) },
   }))
+}
+
+/** A typed record becomes part of its row, also of one that clears a hold of another amount, as after a tip. */
+async function mergeTyped(lines: Lines, stored: UserRecord[], rules: Rules): Promise<void> {
+  const clearsHold = ({ skip, replaces }: Line): boolean =>
+    !skip && !!replaces?.bank?.isPending && !replaces.bank.mergedId
+  const open = [...lines].filter(([, line]) => isNew(line) || clearsHold(line)).map(([row]) => row)
+  for (const [row, typed] of await matchTyped(open, stored)) {
+    const line = lines.get(row)
+    if (!line || (line.replaces && typed.keptApart)) continue
+    Object.assign(line, { record: merged({ typed, row: line.record }, rules), replaces: typed, absorbs: line.replaces })
+  }
 }
 
 /** Some exports go on listing a hold beside the payment that followed it. */

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm'
 import type { Database, Db } from '../db/database'
 import { joinAccount, listAccounts, putAccounts, removeIfUnused } from '../ledger/accounts'
 import { revertChanges, storeChanges, type Change } from '../ledger/changes'
+import { isLikeness } from '../ledger/likeness'
 import { unmerged } from '../ledger/merging'
 import { among, deleteRecords, putRecords, recordsRevision, recordsWhere } from '../ledger/records'
 import { addRules, rules } from '../ledger/rules'
@@ -57,8 +58,9 @@ async function store(
   now: Date,
   onProgress?: (done: number) => void,
 ): Promise<Stored> {
-  const { accounts, lapsed = [] } = plan
+  const { accounts } = plan
   const taken = lines.filter(({ skip }) => !skip)
+  const lapsed = [...(plan.lapsed ?? []), ...taken.flatMap(({ absorbs }) => absorbs ?? [])]
   const added = taken.flatMap(({ record, replaces }) => (replaces ? [] : record))
   const replacing = taken.flatMap(({ record, replaces }) => (replaces ? { before: replaces, after: record } : []))
 
@@ -77,8 +79,13 @@ async function store(
   const changes = await storeChanges(db, [...others, ...replacing], now)
   const count = replacing.length + (await putRecords(db, added, onProgress))
 
-  const leftOut = lines.flatMap(({ skip, record }) => (skip === 'left_out' ? record : []))
-  const lifted = taken.flatMap(({ tombstones }) => tombstones ?? [])
+  // A deleted hold's payment takes its place, so that no later one is mistaken for it.
+  const cleared = lines.filter(
+    ({ skip, record, tombstones }) =>
+      skip === 'deleted' && !record.bank?.isPending && tombstones?.every(({ id }) => isLikeness(id)),
+  )
+  const leftOut = [...lines.filter(({ skip }) => skip === 'left_out'), ...cleared].map(({ record }) => record)
+  const lifted = [...taken, ...cleared].flatMap(({ tombstones }) => tombstones ?? [])
   await removeTombstones(db, lifted)
   const known = new Set<string | undefined>(accounts.flatMap(({ parts }) => parts[0]?.id ?? []))
   return {
@@ -133,7 +140,7 @@ async function takeBack(db: Db, stored: Stored, now: Date): Promise<void> {
     if (find)
       await removeTombstones(
         db,
-        stored.inKnownAccounts.flatMap((row) => find(row)),
+        stored.inKnownAccounts.flatMap((row) => find.same(row)),
       )
     const { name, isRenamed } = current.get(account.id) ?? account
     if (before) await putAccounts(db, [isRenamed ? { ...before, name, isRenamed } : before])

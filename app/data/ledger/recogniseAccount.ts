@@ -1,9 +1,9 @@
-import { shiftDay, type DayRange } from '@va/contract/day'
+import type { DayRange } from '@va/contract/day'
 import { inSlices } from '../files/files'
 import { isSameNumber, type BankAccount } from './accounts'
 import { matchSplits, type Split } from './feesWithin'
 import { isOtherLayout, isWithin, matchRows, periodOf, type Pairs } from './sameRow'
-import { keysOnOtherDays, keyWithoutNotes, type Tombstone, type TombstoneFinder } from './tombstones'
+import type { Tombstone, TombstoneFinder } from './tombstones'
 import type { UserRecord } from './userRecord'
 
 /** An account on the device, with its rows around the arriving ones. */
@@ -24,9 +24,6 @@ export type Comparison = {
 
 type Clues = Pick<BankAccount, 'number' | 'bankName'>
 
-/** A deleted hold lay at most this far from the account's other rows. Each row that is tried costs several hashes. */
-const quietDays = 31
-
 /** Holds arriving rows against one account. A file's name and its columns are no evidence. */
 export async function compareWith(
   { account, rows: stored }: KnownAccount,
@@ -37,19 +34,16 @@ export async function compareWith(
   const pairs = await matchRows(arriving, stored)
   const splits = await matchSplits(arriving, stored, pairs)
   const deleted: Comparison['deleted'] = new Map()
-  const find = findTombstones?.(account.id)
-  const search = (rows: UserRecord[], keysOf?: (row: UserRecord) => string[]): Promise<unknown> =>
-    inSlices(rows, (row) => {
-      const found = pairs.has(row) || deleted.has(row) ? undefined : find?.(row, keysOf?.(row))
-      if (found?.length) deleted.set(row, found)
-    })
-  if (find) {
-    await search(arriving)
-    await search(arriving, (row) => [keyWithoutNotes(row)])
-    const [since = '', known] = [periodOf(arriving)?.from, periodOf(stored)]
-    const near = known && { from: shiftDay(known.from, -quietDays), to: shiftDay(known.to, quietDays) }
-    const nearby = near ? arriving.filter(({ date }) => isWithin(date, near)) : arriving
-    await search(nearby, (row) => keysOnOtherDays(row, since))
+  const search = findTombstones?.(account.id)
+  const period = search && periodOf(arriving)
+  if (search && period) {
+    const rest = (): UserRecord[] => arriving.filter((row) => !pairs.has(row) && !deleted.has(row))
+    for (const find of [search.same, search.withOtherNotes])
+      await inSlices(rest(), (row) => {
+        const found = find(row)
+        if (found.length > 0) deleted.set(row, found)
+      })
+    for (const [row, found] of await search.inOtherState(rest(), period.from)) deleted.set(row, found)
   }
   const comparison = { account, pairs, splits, deleted }
   return { ...comparison, evidence: evidenceOf(comparison, clues, arriving, stored) }

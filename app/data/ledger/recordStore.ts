@@ -4,6 +4,7 @@ import type { Ports } from '../../ports'
 import type { Database } from '../db/database'
 import { countRecords, listRecords, type RecordFilter, type Slice } from '../query/select'
 import { currencyTotals } from '../query/sums'
+import { listAccounts } from './accounts'
 import {
   idsMatching,
   moneyMonths,
@@ -125,7 +126,12 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
       const undo = (): Promise<void> =>
         write(['records'], async (db) => {
           await removeTombstones(db, left)
-          for (const some of batchesOf(rows, 500)) await db.insert(records).values(some).onConflictDoNothing()
+          // Their account may have gone since, with its import or with all records.
+          const accountIds = new Set((await listAccounts(db)).map(({ id }) => id))
+          const back = rows.flatMap((row) =>
+            !row.accountId || accountIds.has(row.accountId) ? row : row.rowKey ? [] : { ...row, accountId: null },
+          )
+          for (const some of batchesOf(back, 500)) await db.insert(records).values(some).onConflictDoNothing()
         })
       return { count: rows.length, undo }
     },

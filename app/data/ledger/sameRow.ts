@@ -10,7 +10,7 @@ export type Pairs = Map<UserRecord, UserRecord>
 
 /** A bank books a payment within a few days of its being made, and both sides of a transfer likewise. */
 export const bookingDays = 4
-const clearingDays = 10
+export const clearingDays = 10
 
 export function periodOf(list: { date: Day }[]): DayRange | undefined {
   const days = [...new Set(list.map(({ date }) => date))].sort()
@@ -69,6 +69,10 @@ const fillers = new Set(
   ),
 )
 const textOf = ({ title, payee, bankText }: UserRecord): string => `${title} ${payee ?? ''} ${bankText ?? ''}`
+
+/** What stays of a bank's payee when its town or branch is added. */
+export const firstNameWord = ({ bank }: UserRecord): string =>
+  wordsOf(bank?.payee ?? '').find((word) => !fillers.has(word)) ?? ''
 
 /** Whether a word of the first record's name is anywhere in the second's text: "Nandos" in `NANDOS2041 LEEDS`. */
 export function sharesWord(a: UserRecord, b: UserRecord): boolean {

@@ -1,12 +1,12 @@
-import { sha256 } from '@noble/hashes/sha2.js'
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
-import { shiftDay, type Day } from '@va/contract/day'
+import { dayNumber, type Day } from '@va/contract/day'
 import { batchesOf, groupBy } from '@va/contract/lists'
 import { sql } from 'drizzle-orm'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../db/database'
+import { inSlices } from '../files/files'
+import { likenessOf, readLikenesses, type Resemblance } from './likeness'
 import { among } from './records'
-import { bookingDays } from './sameRow'
+import { saltedHash } from './saltedHash'
 import { asBooked, type UserRecord } from './userRecord'
 
 /** What keeps a deleted bank row from being imported again. It holds none of the row's text. */
@@ -14,36 +14,20 @@ export const tombstones = sqliteTable('tombstones', {
   /** Empty for a row that was imported without an account. */
   accountId: text('account_id').notNull(),
   salt: text().notNull(),
-  /** The salted hash of one of the row's keys. */
+  /** The salted hash of one of the row's keys, or its likeness. */
   id: text().notNull(),
 })
 export type Tombstone = typeof tombstones.$inferSelect
-
-const hashOf = (salt: string, key: string): string => bytesToHex(sha256(utf8ToBytes(`${salt}/${key}`)).subarray(0, 16))
 
 /** `content` finds the row in another format. `inLayout` tells that a file is not of another format. */
 function keysOf(record: UserRecord): { exact: string[]; content: string; inLayout: string } {
   const { rowKey, importKey, bank, date, amount, direction } = asBooked(record)
   const content = `${date}/${amount}/${direction}/${bank?.payee}`
   const exact = [rowKey ?? importKey ?? [], bank?.id ? `${date}/${bank.id}` : []].flat()
-  if (bank?.isPending) exact.push(`${content}/held`)
   return { exact, content, inLayout: `${content}/${bank?.layout}` }
 }
 
-/** Finds a row whose note or category has changed since. A twin has the same, so try all rows' own keys first. */
-export const keyWithoutNotes = (row: UserRecord): string =>
-  `${keysOf(row).inLayout}/${row.bank?.balance}/${row.bank?.id}`
-
-/**
- * Finds a payment that was deleted while pending and has cleared on a later day, or the other way round. `since` is
- * the file's first day: of a hold before that, the file cannot show that this row is its payment.
- */
-export function keysOnOtherDays(row: UserRecord, since: Day): string[] {
-  const isPending = row.bank?.isPending
-  return Array.from({ length: bookingDays }, (_, i) => shiftDay(row.date, isPending ? i + 1 : -i - 1))
-    .filter((date) => date >= since)
-    .map((date) => keysOf({ ...row, date }).content + (isPending ? '' : '/held'))
-}
+const keyWithoutNotes = (row: UserRecord): string => `${keysOf(row).inLayout}/${row.bank?.balance}/${row.bank?.id}`
 
 /** Gives those that were not here yet. */
 export async function putTombstones(db: Db, list: Tombstone[]): Promise<Tombstone[]> {
@@ -66,31 +50,85 @@ export async function leaveTombstones(db: Db, deleted: UserRecord[]): Promise<To
     const accountId = (record.rowKey && record.accountId) || ''
     const salt = salts.get(accountId) ?? (await db.get<[string]>(sql`SELECT hex(randomblob(16))`))[0]
     salts.set(accountId, salt)
-    for (const key of record.bank?.layout ? [...exact, content, inLayout, keyWithoutNotes(record)] : exact)
-      left.push({ accountId, salt, id: hashOf(salt, key) })
+    const hash = saltedHash(salt)
+    const ids = record.bank?.layout
+      ? [...[...exact, content, inLayout, keyWithoutNotes(record)].map(hash), likenessOf(hash, record)]
+      : exact.map(hash)
+    for (const id of ids) left.push({ accountId, salt, id })
   }
   return putTombstones(db, left)
 }
 
-/** For an account that has any: takes a file's rows, and gives the tombstones of each. `keys` stand in for the row's own. */
-export type TombstoneFinder = (accountId: string) => ((row: UserRecord, keys?: string[]) => Tombstone[]) | undefined
+/** Gives the tombstones of a file's rows, each once. Try all rows in each way before the next, since twins differ in little. */
+type Search = {
+  /** `keys` stand in for the row's own. */
+  same: (row: UserRecord, keys?: string[]) => Tombstone[]
+  /** Its note or category has changed since. */
+  withOtherNotes: (row: UserRecord) => Tombstone[]
+  /** Payments that were deleted while pending, or the other way round. `since` is the file's first day. */
+  inOtherState: (rows: UserRecord[], since: Day) => Promise<Map<UserRecord, Tombstone[]>>
+}
+
+/** Starts a search, for an account that has any. */
+export type TombstoneFinder = (accountId: string) => Search | undefined
 
 export async function tombstoneFinder(db: Db): Promise<TombstoneFinder> {
   const byAccount = groupBy(await db.select().from(tombstones), ({ accountId }) => accountId)
   return (accountId) => {
     const all = byAccount.get(accountId)
-    if (!all) return undefined
-    const unused = new Map(all.map((tombstone) => [tombstone.id, tombstone]))
-    // An account has one salt, and one more for each device whose backup was restored here.
-    const salts = [...new Set(all.map(({ salt }) => salt))]
-    const find = (key: string): Tombstone[] => salts.flatMap((salt) => unused.get(hashOf(salt, key)) ?? [])
-    return (row, keys) => {
-      const { exact, content, inLayout } = keysOf(row)
-      const [byKey, byContent] = [(keys ?? exact).flatMap(find), find(content)]
-      if (byKey.length === 0 && (byContent.length === 0 || find(inLayout).length > 0)) return []
-      const found = [...new Set([...byKey, ...byContent, ...find(keyWithoutNotes(row)), ...find(`${content}/held`)])]
-      for (const { id } of found) unused.delete(id)
-      return found
+    return all && searchAmong(all)
+  }
+}
+
+function searchAmong(all: Tombstone[]): Search {
+  const unused = new Map(all.map((tombstone) => [tombstone.id, tombstone]))
+  // An account has one salt, and one more for each device whose backup was restored here.
+  const salted = [...groupBy(all, ({ salt }) => salt)].map(([salt, some]) => {
+    const hash = saltedHash(salt)
+    return {
+      hash,
+      ...readLikenesses(
+        hash,
+        some.map(({ id }) => id),
+      ),
     }
+  })
+  const find = (key: string): Tombstone[] => salted.flatMap(({ hash }) => unused.get(hash(key)) ?? [])
+
+  function same(row: UserRecord, keys?: string[]): Tombstone[] {
+    const { exact, content, inLayout } = keysOf(row)
+    const [byKey, byContent] = [(keys ?? exact).flatMap(find), find(content)]
+    if (byKey.length === 0 && (byContent.length === 0 || find(inLayout).length > 0)) return []
+    const likenesses = salted.flatMap(({ own }) =>
+      own(row)
+        .flatMap((id) => unused.get(id) ?? [])
+        .slice(0, 1),
+    )
+    const found = [...new Set([...byKey, ...byContent, ...find(keyWithoutNotes(row)), ...likenesses])]
+    for (const { id } of found) unused.delete(id)
+    return found
+  }
+
+  return {
+    same,
+    withOtherNotes: (row) => (find(keysOf(row).content).length > 0 ? same(row, [keyWithoutNotes(row)]) : []),
+    async inOtherState(rows, since) {
+      const first = dayNumber(since)
+      const candidates: (Resemblance & { row: UserRecord })[] = []
+      await inSlices(rows, (row) => {
+        for (const { inOtherState } of salted)
+          for (const each of inOtherState(row, first)) candidates.push({ ...each, row })
+      })
+      const found = new Map<UserRecord, Tombstone[]>()
+      for (const { id, row } of candidates.sort((a, b) => a.cost - b.cost)) {
+        const tombstone = unused.get(id)
+        // Two devices may each have deleted the same row.
+        const taken = found.get(row) ?? []
+        if (!tombstone || taken.some(({ salt }) => salt === tombstone.salt)) continue
+        unused.delete(id)
+        found.set(row, [...taken, tombstone])
+      }
+      return found
+    },
   }
 }

@@ -8,7 +8,7 @@ import { formatCount } from '../../format/numbers'
 import { AccountContext, InstallContext, useProvided, useSession, useStores, type Account } from '../../host/context'
 import { ConfirmSheet } from '../../ui/ConfirmSheet'
 import { Group } from '../../ui/Row'
-import { toast } from '../../ui/toast'
+import { endOffers, toast } from '../../ui/toast'
 import { ConfirmedRow, type ConfirmProps } from './rows'
 
 type Counts = Record<'records' | 'saved' | 'threads', string>
@@ -46,11 +46,18 @@ export function DeleteGroup(): ReactElement {
 function DeleteRecords({ onClose }: ConfirmProps): ReactElement {
   const { saved } = useStores()
   const kept = useKeptCounts()
+
+  async function deleteAll(): Promise<void> {
+    endOffers()
+    await saved.deleteAll((db) => deleteRecords(db, 'all'))
+    toast.done('Records deleted')
+  }
+
   return (
     <ConfirmSheet
       title="Delete your records?"
       message={`This removes ${kept.records} and ${kept.saved} from this device, for good. Bank accounts, rules, budgets, pins, reminders and About me go too. Figures already shown in conversations stay until you delete those.`}
-      onConfirm={() => saved.deleteAll((db) => deleteRecords(db, 'all')).then(() => toast.done('Records deleted'))}
+      onConfirm={deleteAll}
       onClose={onClose}
     />
   )

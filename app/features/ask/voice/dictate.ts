@@ -1,3 +1,4 @@
+import { spaced, wordsOf } from '../../../format/words'
 import type { Recognizer, Speech, SpeechEnd } from '../../../ports'
 
 type Transcript = {
@@ -13,9 +14,6 @@ export type Heard = { text: string; isFinal: boolean; afterPause: boolean }
 
 /** Thai, Lao, Japanese and Chinese, which put no space between words. */
 const unspaced = /[\u0E00-\u0EFF\u3000-\u30FF\u3400-\u9FFF\uFF00-\uFFEF]/
-
-/** A short first word is often replaced whole: "eye", then "I spent". */
-const firstGuess = /^\S{1,8}$/
 
 /** Words that a recogniser may rewrite as figures: "one hundred and five", or the "for" that begins "forty". */
 const numberWord =
@@ -35,17 +33,53 @@ function shareKept(before: string, after: string): number {
   return pairs.filter((pair) => after.includes(pair)).length / pairs.length
 }
 
+/** Roughly how a word sounds: "eye" as "I", "whether" as "weather". */
+const soundOf = (word: string): string =>
+  word
+    .replace(/^[aeiouy]+/, '*')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/[cq]/g, 'k')
+    .replace(/[aeiouyh]/g, '')
+    .replace(/(.)\1+/g, '$1')
+
+const partsOf = (text: string): string[] => wordsOf(spaced(text))
+const isFigure = (word: string): boolean => /^\d/.test(word)
+
+/** In a long utterance, a recogniser may change its mind about one word in this many. */
+const wordsPerRevision = 8
+
+/** Whether `after` still has the words of `before`, by their sound or as figures. */
+function keepsWords(before: string[], after: string[]): boolean {
+  const sounds = after.map(soundOf)
+  const hasNewFigure = after.some((word) => isFigure(word) && !before.includes(word))
+  const lost = before.filter((word, i) => {
+    if (isFigure(word)) return !after.some((figure) => figure.startsWith(word))
+    if (hasNewFigure && numberWord.test(word)) return false
+    // The last word may have been cut short.
+    return !sounds.some((sound) => (i < before.length - 1 ? sound === soundOf(word) : sound.startsWith(soundOf(word))))
+  })
+  return lost.length <= before.length / wordsPerRevision
+}
+
 /**
  * Tells a new utterance from a revision of the last one. The library marks an utterance's end on Android and from
  * iOS 18, but earlier iPhones start afresh in silence, and in a browser it leaves out words that have not changed.
  * In doubt both are kept: a doubled word is easier to mend than a lost one.
  */
 function startsAfresh(before: string, after: string, { isFinal, afterPause }: Heard): boolean {
-  if (!before || shareKept(before, after) > 0.5) return false
-  if (/^\W?\d/.test(after) && /[^\d\s.,:$€£%]/.test(before))
-    return !before.split(/[\s-]+/).every((word) => numberWord.test(word))
+  const [was, is] = [partsOf(before), partsOf(after)]
+  const [first] = was
+  if (!first || after.startsWith(before)) return false
+  if (
+    isFigure(is[0] ?? '') &&
+    was.every((word) => numberWord.test(word)) &&
+    !(afterPause && !isFinal && isFigure(first))
+  )
+    return false
+  // A first word is often replaced whole, by what sounds like it: "ice", then "I spent".
+  if (was.length === 1) return !soundOf(is.join('')).startsWith(soundOf(first))
   // A final result always comes after a pause, so there the pause says nothing.
-  return (afterPause && !isFinal) || !firstGuess.test(before)
+  return afterPause && !isFinal ? !keepsWords(was, is) : shareKept(before, after) <= 0.5
 }
 
 export function hear(transcript: Transcript, heard: Heard): Transcript {
