@@ -1,11 +1,10 @@
 import type { ScreenSpec } from '@va/contract/screen/spec'
-import Lock from 'lucide-react-native/icons/lock'
 import type { ReactElement } from 'react'
 import { heldLookUps, heldSubjects, lookUpQuestion, withHeldPictures } from '../../../data/sharing/heldBack'
 import type { StoredTurn } from '../../../data/turns/turn'
 import { Button } from '../../../ui/Button'
-import { Notice } from '../../../ui/Notice'
 import { useAsk } from '../askContext'
+import { Remark } from './Remark'
 
 type Props = { turn: StoredTurn; screen: ScreenSpec; onChange: (screen: ScreenSpec) => void }
 
@@ -16,14 +15,14 @@ export function HeldBack({ turn, screen, onChange }: Props): ReactElement {
   return (
     <>
       {lookUps && (
-        <Notice icon={Lock} text={`Not looked up, in case it is private: ${lookUps}`}>
-          <Button small kind="tinted" label="Allow and look up" onPress={() => send(lookUpQuestion(turn))} />
-        </Notice>
+        <Remark text={`Not looked up, in case it is private: ${lookUps}`}>
+          <Button small kind="plain" label="Allow and look up" onPress={() => send(lookUpQuestion(turn))} />
+        </Remark>
       )}
       {subjects && (
-        <Notice icon={Lock} text={`Not sent to Wikipedia for pictures, in case it is private: ${subjects}`}>
-          <Button small kind="tinted" label="Show pictures" onPress={() => onChange(withHeldPictures(screen))} />
-        </Notice>
+        <Remark text={`Not sent to Wikipedia, in case it is private: ${subjects}`}>
+          <Button small kind="plain" label="Show pictures" onPress={() => onChange(withHeldPictures(screen))} />
+        </Remark>
       )}
     </>
   )

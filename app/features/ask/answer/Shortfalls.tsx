@@ -1,15 +1,13 @@
 import { limits } from '@va/contract/limits'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { askedAfresh } from '../../../data/sharing/buildRequest'
 import type { StoredTurn } from '../../../data/turns/turn'
 import { formatCount } from '../../../format/numbers'
 import { Button } from '../../../ui/Button'
 import { Notice } from '../../../ui/Notice'
-import { Text } from '../../../ui/Text'
-import { space } from '../../../ui/theme'
 import { useAsk } from '../askContext'
+import { Remark } from './Remark'
 
 /** What a finished answer lacks: parts that were lost, something that its model could not read, or a place on the disk. */
 export function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: boolean }): ReactElement {
@@ -23,7 +21,7 @@ export function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: 
       )}
       {turn.sent.records.isCrowdedOut && (
         <Notice
-          text={`The AI could not read all the records that it asked for. It may have ${limits.sharedRecords}, and earlier answers here took ${turn.sent.records.inherited}.`}
+          text={`The AI could not read all the records that it asked for. The limit is ${limits.sharedRecords}, and earlier answers here took ${turn.sent.records.inherited}.`}
         >
           {!turn.buttonReads && (
             <Button small kind="tinted" label="Ask in a new conversation" onPress={() => send(askedAfresh(turn))} />
@@ -47,22 +45,8 @@ export function Shortfalls({ turn, isUnsaved }: { turn: StoredTurn; isUnsaved?: 
 /** Stands above a figure that the records no longer agree with. */
 export function OutdatedMark({ onRefresh }: { onRefresh: () => void }): ReactElement {
   return (
-    <View style={styles.outdated}>
-      <Text variant="footnote" strong tone="muted" style={styles.reason}>
-        Your records have changed since this answer.
-      </Text>
+    <Remark strong text="Your records have changed since this answer.">
       <Button small kind="plain" icon={RefreshCw} label="Refresh" onPress={onRefresh} />
-    </View>
+    </Remark>
   )
 }
-
-const styles = StyleSheet.create({
-  outdated: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    marginVertical: -space.s,
-    marginEnd: -space.m,
-  },
-  reason: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-})
