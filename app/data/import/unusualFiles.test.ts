@@ -35,6 +35,22 @@ test('the payee is found under an unknown heading, where the first cell says onl
   expect((await linesOf(['Data,Lançamento,Obs,Valor', ...rows].join('\n')))[0]).toBe('03-10 spending 10.50 Ana Quux')
 })
 
+test('totals that every row repeats are not its amount', async () => {
+  const rows = days.map((day) => `2026-03-${day},Quux ${day},${day}.50,0.00,12345.67,23456.78`)
+  const head = 'Date,Details,Debit,Credit,Total debit amount,Total credit amount'
+  expect((await linesOf([head, ...rows, '2026-03-28,Quux,0.00,900.00,12345.67,23456.78'].join('\n')))[0]).toBe(
+    '03-10 spending 10.50 Quux 10',
+  )
+})
+
+test('a card’s purchases are spending, beside a balance of instalments that does not follow them', async () => {
+  const rows = days.map((day) => `2026-03-${day},Quux,${day}.50,0.00`)
+  const lines = await linesOf(
+    ['Date,Details,Amount,Deferred balance', ...rows, '2026-03-28,Quux,-9.00,0.00'].join('\n'),
+  )
+  expect(lines[0]).toBe('03-10 spending 10.50 Quux')
+})
+
 test('a memo is read although most of its cells are numbers', async () => {
   const rows = days.map((day) => `2026-03-${day};-${day}.50;SHOP NUMBER ${day};2026.03.${day} 58684315${day}`)
   const lines = await linesOf([...rows, '2026-03-28;-300.00;Jane Quux;Savings'].join('\n'))

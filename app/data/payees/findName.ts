@@ -63,6 +63,8 @@ const repairs: [RegExp, string][] = [
   [/^((?:pix|rshop)\b.*\p{L})(?=000$)/iu, '$1 '],
   // "TRSF E-BANKING DB 0910/FTFVA/WS95031 39358/OVO", "口座振替4"
   [/(ftfva\S* \d+)\/|^(口座振替|振込)\d\b/i, '$1$2 '],
+  // "[PR]METRO 742", "4835-****-****-7714 Df"
+  [/^\[[A-Z]{2}\]|^0+-[*-]{10}0+ +[DI]f\b/, ''],
   // "GIDEN FAST-ALI KAYA-kira"
   [/^g[eiİ][dl]en (?:fast|eft|havale) ?-([^-]+)-?/i, '$1 | '],
   // "CASH APP*ANN LEE", 'Zelle payment to ANN LEE for "rent"'

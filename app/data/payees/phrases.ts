@@ -39,7 +39,7 @@ export const keyOf = (text: string): string =>
   beyondAscii.test(text) || text.includes('&') ? bankWords(text).join('') : text.toLowerCase().replace(/[^a-z\d]+/g, '')
 
 /** "Bäckerei" is found as BACKEREI and as BAECKEREI. */
-export function keysOf(phrase: string): string[] {
+function keysOf(phrase: string): string[] {
   const lower = phrase.toLowerCase()
   const spelled = lower.replace(/[äöüøå]/g, (letter) => spelledOut[letter] ?? letter)
   return spelled === lower ? [keyOf(lower)] : [keyOf(lower), keyOf(spelled)]

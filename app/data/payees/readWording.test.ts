@@ -31,6 +31,9 @@ test.each([
   ['HITELKÁRTYA TÖRLESZTÉS'],
   ['COMPRA VENTA DE DOLARES'],
   ['口座振替４', { memo: 'ＰＡＹＰＡＹ' }],
+  ['A/P KIWI WEALTH'],
+  ['OREGON COLLEGE SAVINGS'],
+  ['DD VANGUARD'],
   ['Polecenie zapłaty PKO TFI'],
 ])('%s is a transfer', (text, cells?) => {
   expect(paid(text, cells)).toMatchObject({ wording: 'transfer', kind: 'transfer', category: undefined })
@@ -42,6 +45,7 @@ test.each([
   ['BANK TRANSFER TO J PATEL RENT'],
   ['CARD PAYMENT TO SAVINGS MART'],
   ['THE HONEY POT'],
+  ['AUTOSWEEP RFID RELOAD'],
   ['OYSTER AUTO TOP UP'],
   ['CAPITAL ONE AUTO FINANCE'],
   ['PAGAMENTO FATURA VIVO'],
@@ -57,6 +61,7 @@ test.each([
 
 test.each([
   ['TRANSFER'],
+  ['SUPER SAVER SUPERMARKET'],
   ['Jane Smith', { type: 'Transfer' }],
   ['Jane Smith', { type: 'Faster payment', memo: 'Sent from Revolut' }],
   ['VENMO PAYMENT 1029384756'],

@@ -6,8 +6,8 @@ import { clueWording } from './lists/clues'
 import { categoryCells, kindWording, typeCells } from './lists/kinds'
 import { savingWording } from './lists/savings'
 import { transferWording } from './lists/transfers'
-import { bankWords, exactFinder, labelled, longestOnly, type Match, phraseFinder } from './phrases'
-import { isTentative, isTrader, type Payee } from './recognisePayee'
+import { bankWords, exactFinder, keyOf, labelled, longestOnly, type Match, phraseFinder } from './phrases'
+import { isTentative, isTrader, type Payee, recognisePayee } from './recognisePayee'
 
 const signs = { ...kindWording, ...transferWording, ...savingWording, ...clueWording, broker: brokers }
 type Sign = keyof typeof signs | keyof typeof categoryCells
@@ -103,8 +103,29 @@ const signOfPath = (cell: string): Sign | undefined =>
     .reverse()
     .find(Boolean) ?? (signsOf(cell).some((sign) => ['savings', 'pension', 'fund'].includes(sign)) ? 'fund' : undefined)
 
-function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
+const keeperSigns: Sign[] = ['broker', 'pension', 'savings', 'creditCard']
+
+/** A trader's name or word tells nothing within a longer phrase: "Kiwi Wealth" is no grocer, "college savings" no school. */
+function beyondPhrases(payee: Payee, { text, memo = '' }: BankRow): Payee {
+  const words = bankWords(`${text} ${memo}`)
+  const [letters, name] = [
+    words.join(''),
+    payee.evidence === 'name' || payee.evidence === 'brand' ? keyOf(payee.name) : '',
+  ]
+  const phrases = longestOnly(findSigns(words)).filter((match) => {
+    const isSeveralWords = words.length - untouched(words, [match]).length > 1
+    return (
+      keeperSigns.includes(match.meaning) && isSeveralWords && !name.includes(letters.slice(match.start, match.end))
+    )
+  })
+  if (phrases.length === 0) return payee
+  const rest = untouched(words, phrases).join(' ')
+  return isTrader(recognisePayee(rest, rest)) ? payee : { name: payee.name }
+}
+
+function isOwnMoney(says: Says, known: Payee, row: BankRow): boolean {
   const { direction, isCard } = row
+  const payee = isTrader(known) && says(...keeperSigns) && !says('purchase') ? beyondPhrases(known, row) : known
   const { evidence, category } = payee
   if (says('loan')) return false
   if (says('ownTransfer')) return !(evidence && says('purchase'))
@@ -119,6 +140,8 @@ function isOwnMoney(says: Says, payee: Payee, row: BankRow): boolean {
   if (evidence === 'name') return !isCard && says('creditCard') && says('directDebit') && category !== 'Bills'
   if (says('oneself') && signOfName(payee.name) === 'oneself') return says('bankTransfer', 'toOrFrom', 'toPerson')
   if (says('topUp') && direction === 'in' && !evidence) return !says('payment') || !says('toOrFrom')
+  // Nobody has sifted the brands, and some share a broker's name.
+  if (says('broker') && evidence === 'brand' && says('directDebit', 'bankTransfer')) return true
   if (says('broker')) return !isTrader(payee) || (evidence !== 'trade' && says('savings', 'fund'))
   // "Visa card payment" by direct debit settles a card.
   if (says('purchase') && !says('directDebit', 'bankTransfer')) return false

@@ -62,7 +62,8 @@ export function readDate(text: string): DateReadings {
 }
 
 /** Digits alone: a spreadsheet's day number, Unix time, or a date without marks. Any number could pass for one. */
-export function readBareDate(text: string): DateReadings {
+export function readBareDate(cell: string): DateReadings {
+  const text = cell.replaceAll("'", '')
   if (/^[3-6]\d{4}(?:[.,]\d+)?$/.test(text)) return readDate(shiftDay('1899-12-30', Number.parseInt(text, 10)))
   if (/^1\d{9}(?:\d{3})?$/.test(text)) return readDate(dayOf(new Date(Number(text.padEnd(13, '0')))))
   const readings = readDate(text)

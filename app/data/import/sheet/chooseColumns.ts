@@ -6,6 +6,8 @@ import { balanceSteps, means, type Column } from './profileColumns'
 import { directionOf, namesCleared, namesNeutral, namesPending, namesPlace, type Meaning } from './vocabulary'
 
 const mostMarks = 24
+/** A column with more different words than this is about its rows, and not about their account or type. */
+export const mostLabels = 8
 
 const marksOf = (column: Column): string[] => [...new Set(column.cells.map((cell) => cell.toLowerCase()))]
 
@@ -158,6 +160,8 @@ export function describingColumns(all: Column[], chosen: ChosenColumns): Column[
     const isMemo = column.meanings.length === 0 || means(column, 'description', 'note')
     if (column.holds === 'dates' || column.holds === 'figures') return isMemo && column.cells.some(isWords)
     if (means(column, 'payee', 'description', 'note')) return true
+    // New Zealand's banks put a shop's name under "Code".
+    if (/^code$/i.test(column.heading)) return new Set(column.cells.filter(isWords)).size > mostLabels
     return column.meanings.length === 0 && column.cells.some((cell) => /\p{L}{3}/u.test(cell))
   })
 }

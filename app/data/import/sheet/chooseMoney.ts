@@ -37,6 +37,9 @@ const negatives = (column: Column): number => shareOf(column.figures.filter(isNo
 const isDebit = (column: Column): boolean => means(column, 'debit') && !means(column, 'credit')
 const isCredit = (column: Column): boolean => means(column, 'credit') && !means(column, 'debit')
 
+/** A statement's own totals may be repeated on each of its rows. */
+const isConstant = ({ cells }: Column): boolean => cells.length >= 10 && new Set(cells).size === 1
+
 /** How much a column looks like the money that moved. Account numbers, rates and fees come out below zero. */
 function likeness(column: Column): number {
   const figures = column.figures.filter(isNonZero)
@@ -50,6 +53,7 @@ function likeness(column: Column): number {
     (isNamed ? 3 : isCounter ? -3 : 0.5) +
     (means(column, 'amount') ? 0.5 : 0) +
     (currencyMarkIn(column.heading) ? 1 : 0) -
+    (isConstant(column) ? 2 : 0) -
     (means(column, 'foreign') ? 3 : 0) -
     (means(column, 'extra', 'fee') ? 4 : 0) -
     (means(column, 'identifier', 'date') && !means(column, 'amount') ? 4 : 0)
@@ -87,7 +91,7 @@ function debitLikeness(column: Column, other: Column, all: Column[], balance?: C
 export function chooseMoney(columns: Column[], chosen?: Column): MoneyColumns {
   const numeric = columns.filter(({ holds }) => holds === 'figures')
   const balances = numeric.filter((column) => column !== chosen && isBalance(column, numeric))
-  const [balance] = balances
+  const balance = balances.find((column) => !isConstant(column)) ?? balances[0]
   // Half of a pair may be empty or unreadable, which must not turn the other half into the spending.
   const unused = columns.filter(
     (column) =>

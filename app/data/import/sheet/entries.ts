@@ -48,7 +48,7 @@ function sectionAt(before: string, { cells }: SheetRow): string {
 export async function readEntries(sheet: Sheet, columns: ChosenColumns): Promise<Entry[]> {
   const { rows, titleRows } = sheet
   const { date, amount, second, currency, direction, title, balance } = columns
-  const read = shareOf(date?.cells ?? [], (cell) => /^\d+([.,]\d+)?$/.test(cell)) > 0.5 ? readBareDate : readDate
+  const read = shareOf(date?.cells ?? [], (cell) => /^'?\d+([.,]\d+)?'?$/.test(cell)) > 0.5 ? readBareDate : readDate
   const days = new Map<string, DateReadings>()
   const entries: Entry[] = []
 

@@ -61,7 +61,10 @@ export function decideOutflow(entries: Entry[], columns: ChosenColumns, sheet: S
   if (inAll < 0 && (byWords <= 0 || inAll <= -2)) return { guess: negative }
   if (inAll > 0 && (isCard || (byWords > 0 && counts.size > 1))) return { guess: positive }
   // Mostly money in, with a balance beside it, is how savings look.
-  const isPositive = inAll > 0 && (byWords > 0 || !columns.balance)
+  // A card's column of what is left to pay in instalments does not follow the amounts.
+  const { amount, balance } = columns
+  const hasBalance = amount && balance && balanceSteps(balance.values, [amount.values]).some(Boolean)
+  const isPositive = inAll > 0 && (byWords > 0 || !hasBalance)
   return { guess: isPositive ? positive : negative, options: [negative, positive] }
 }
 

@@ -1,7 +1,7 @@
 import type { StatementRow } from '../statement'
 import { accountNumber } from './accounts'
 import { cellAt, isWords, oneLine, wordsAt } from './cells'
-import { describingColumns, type ChosenColumns } from './chooseColumns'
+import { describingColumns, mostLabels, type ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
 import { means, type Column } from './profileColumns'
 import type { Sheet } from './sheet'
@@ -12,8 +12,6 @@ type Words = Pick<
   'payee' | 'note' | 'memo' | 'text' | 'type' | 'category' | 'subcategory' | 'counterpartyAccount' | 'isPending'
 >
 
-const mostLabels = 8
-
 /** Gives what a row's cells say in words. */
 export function wordsReader(
   sheet: Sheet,
@@ -22,7 +20,6 @@ export function wordsReader(
   const describing = describingColumns(sheet.columns, columns)
   // Where no heading says which column names the payee, any of them may.
   const isTitleGuessed = columns.title?.meanings.length === 0
-  // A column with an unknown heading and many different words is about its row, and not about the account.
   const isTelling = (column: Column): boolean =>
     means(column, 'payee', 'description', 'note') ||
     (new Set(column.cells).size > mostLabels && !namesPlace(column.heading))

@@ -59,7 +59,7 @@ const words = {
     shop, *empfänger*, *empfaenger*, begünstigter, beguenstigter, target name, zahlungsbeteiligter, händler,
     commerçant, comercio, estabelecimento, esercente, handelaar, tegenpartij, mottagare, saaja*, odbiorca,
     kontrahent*, protiúčtu, protistran*, obchodní místo, obchodník, kedvezményezett*, favorecido, destinat*, modtager,
-    mottaker, alıcı, penerima, δικαιούχος, получатель, *店名*, *对方*, *가맹점*`),
+    mottaker, alıcı, penerima, δικαιούχος, получатель, *店名*, *对方*, *가맹점*, *받는분*, 기재내용, 거래처, nom contrepartie`),
   description: anyOf(`descri*, desc, detail*, narrat*, particulars, ^action$, item, what, text, tekst, *beschreibung,
     buchungstext, libellé*, intitulé, concepto, histórico, lançamento, causale, *omschrijving*, beskriv*, rubrik,
     detalhe*, detalle*, dettagli*, detalii, glosa, αιτιολογία, uraian, butiran, diễn giải, รายละเอียด,

@@ -40,18 +40,19 @@ export const clueWording = {
     odkładanie, advisors, advisers, trust co, trust company, *savings, *saver, *sparen, *sparverein, flexgeld, *ahorro
     *épargne*, *risparmi*, *spaar*, *oszczędz*, livret*, csl, aport, aportaciones, suscrip fi, sottoscrizione
     subscrição up, entrega programada, reforço, rende fácil, money on call, call account, cele, obálk*, persely
-    kumbara*, pușculiț*, tirelire, mealheiro, spargris*, sparegris, sparschwein, to roth, acorns, na ike, pera, ssb
+    kumbara*, pușculiț*, tirelire, mealheiro, spargris*, sparegris, sparschwein, to roth, na ike, pera, ssb
     prs, rdn, dap, afc, ips, aop, pee, perco, saye, lisa isa, sacco, chama, koperasi, redondeo, arredondamento
     arrotondamento, capitalização, beanstalk, pershing, directa, ipon, regenpuffer, notfall*, eigenheim, spaarbuffer
     framtid*, resekassa, reisekonto, rejsekonto, matkakassa, pahan päivän, czarna godzina, vésztartalék
-    fond de urgență, acil durum, tabung, darurat`,
+    fond de urgență, acil durum, tabung, darurat, plum, chip, to rd`,
 
   /** A fund, a reserve or a "CC" that bears one of these is a cause or a club. */
   cause: `
     *cancer*, wildlife, relief, hospital, memorial, benevolent, mission, missions, building fund, church, parish, appeal
     rescue, charity, dues, golf, cricket, country club, forces, *hilfs*, *hilfe, e.v., naturschutz*, solidarité
     dotation, longfonds, natuurfonds, diabetesfonds, reumafonds, cultuurfonds, *kanker*, lungfonden, naturfonden
-    världsnaturfonden, hjärnfonden, børnefonden, barnefond*, ambiente`,
+    världsnaturfonden, hjärnfonden, børnefonden, barnefond*, ambiente, pcc, fabric fund, membership, oranje fonds
+    zahn*, consórcio`,
 
   firm: `ltd, limited, llc, inc, pty`,
 
@@ -61,14 +62,15 @@ export const clueWording = {
     irish life, zurich life, new ireland, royal london, scottish widows, prudential, swiss life, sun life, manulife
     canada life, generali vie, livförsäkring, henkivakuutus, vida caixa`,
 
-  /** These mostly take savings, so a round sum to them is one. */
+  /** Insurers that mostly take savings, and the savings plans of others. A round sum to them is saved. */
   savingsInsurer: `
     predica, suravenir, oradea vie, antarius, ecureuil vie, bpce vie, acm vie, cardif assurance vie, generali vie
     axa france vie, groupama gan vie, abeille vie, apicil épargne, ageas france, mutavie, parnasse maif, carac
     la france mutualiste, garance, agipi, cnp assurances, swisslife assurance et patrimoine, vidacaixa, bansabadell vida
     alleanza assicurazioni, intesa sanpaolo vita, fideuram vita, mediolanum vita, genertellife, bnp cardif vita
     ocidental vida, heidelberger leben, skandia liv, nordea liv, spp pension, futur pension, mandatum, op-henkivakuutus
-    singlife account, irish life assurance, new ireland assurance`,
+    singlife account, irish life assurance, new ireland assurance, isa, pias, bes, fond, mutual ra, sanlam ra
+    liberty ra, momentum ra, discovery ra, pensionsvorsorge, fondsrente, fondspolice, unit linked`,
 
   /** What tells a life insurer's premium from savings with it. */
   premium: `
@@ -105,7 +107,8 @@ export const clueWording = {
     interbank, alpha bank, eurobank, piraeus, akbank, isbank, qnb, unionbank, metrobank, gotyme, seabank, jago
     jenius, gxs, maribank, gtbank, zenith bank, kuda, stanbic, wio, rakbank, adib, ubank, up bank, mbank, velobank
     air bank, creditas, mbh, cec, openbank, imagin, activobank, moey, illimity, widiba, isybank, sbab, marginalen
-    bulder, sbanken, lunar bank`,
+    bulder, sbanken, lunar bank, nu pagamentos, tuya, creation.co.uk, sparebank*, yorkshire building
+    coventry building, leeds building, skipton building, principality, building so`,
 
   /** Banks that are also filled by card. */
   neobank: `

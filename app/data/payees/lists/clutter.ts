@@ -77,7 +77,8 @@ export const leadIns = `
   încasare, încasare op, μεταφορά, έμβασμα, iris προς, gelen, フリコミ, パソコン振込, ネット振込, atm振込, 振込入金, 送金, 타행이체
   당행이체, 전자금융, 오픈뱅킹, 인터넷이체, 모바일이체, visa direct, other bank netbank, nequi, daviplata, off-us, nota de crédito
   deb autom de serv, acreditamiento, byr via e-banking, db otomatis, bill payment to, retur marfa, compra con tarjeta
-  pagamento de boleto`
+  pagamento de boleto, nómina recibida, received from, deposit from, business payment, salary payment, 급여입금, carte n
+  consumo local ajeno, abono tarjeta, kartengutschrift, visa credit`
 
 /** A bank's words where more of its wording follows, as in "Pay online to", and else the start of a name. */
 export const fillers = `
@@ -98,7 +99,7 @@ export const routingBanks = `
 export const connectives = `
   to, from, at, on, by, via, sent, received, card, ref, an, ihr, ihre, von, vom, bei, mit, du, de, a, vers, par, en
   em, con, com, no, para, p/, pelo, por, da, di, del, ore, naar, van, till, från, til, fra, do, eur, usd, gbp, chf
-  nok, sek, dkk, pln, db, ke, la, προς, από`
+  nok, sek, dkk, pln, db, ke, la, προς, από, su, avec`
 
 /** Before a star, with the shop after it. */
 export const processors = `
@@ -129,7 +130,7 @@ export const trailers = `
   via stichting, via mollie, via adyen, door buckaroo, addebito, sdd, zakup, przelew, blik, dato, operazione, mandato
   trn, mandaatreferte, kaarthouder, via mobile, via online, met kbc, avec cbc, via tikkie, payid
   othr, mitteilungen, acc, m-bca, clave de rastreo, clave rastreo, cta, cta.beneficiario, visa direct, sa de cv, iuv
-  enero, febrero, marzo, septiembre, octubre, noviembre, diciembre, sdn bhd, berhad, bhd, to payid, bq`
+  enero, febrero, marzo, septiembre, octubre, noviembre, diciembre, sdn bhd, berhad, bhd, to payid, bq, fact 000`
 
 /** After a chain's name, these say only which part of it was paid. */
 export const branchWords = `

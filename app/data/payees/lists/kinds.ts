@@ -1,7 +1,7 @@
 /** How banks word refunds, income, fees, cash and purchases. Model-written. */
 export const kindWording = {
   refund: `
-    refund*, rfnd, return, returned, returns, reversal, reversed, rev, chargeback, credit voucher, merchant credit
+    refund*, rfnd, return, returned, returns, reversal, reversed, chargeback, credit voucher, merchant credit
     statement credit, credit adjustment, dispute, rebate, unpaid, medicare benefit, mcare benefits, *erstattung*
     retoure*, storno*, rückzahlung, rückbuchung, rücklastschrift, rückgabe, rücküberweisung, rückvergütung
     rücksendung, guthaben, rembours*, remb, rbt, cpam, avoir, annulation, rétrocession, devolución, reembolso
@@ -22,7 +22,8 @@ export const kindWording = {
     tasauslasku, korttioston korjaus, *retur, purchase credit, card credit voucher, gutschrift händler
     retourenbetrag, avoir carte, abono tarjeta compra, devolução compra, crédito de compra, anulação, rückzlg
     tilbageførsel af, återföring, kortretur, palautettu, uznanie karty, zwrot płatności, sztornó, stornare tranzacție
-    rvsl, rvrsl, rev-upi, upi rev, upiret, pemulangan, koreksi, hoàn trả`,
+    rvsl, rvrsl, rev-upi, upi rev, upiret, pemulangan, koreksi, hoàn trả, rev imps, rev neft, rev atm, rev txn
+    txn rev, visa credit, kartengutschrift, crédit carte bancaire, abono tarjeta, claim, claims`,
 
   income: `
     # Work
@@ -64,7 +65,9 @@ export const kindWording = {
     utbytte, udbytte, osinko, temettü, misthodosia, μισθός, σύνταξη, επίδομα, οπεκα, εφκα, δυπα, emekli, sgk
     segurança social, seguridad social, anses, prima de servicios, cesantías, décimo terceiro, 13th month, thr, elaun
     tunjangan, gratificación, sassa, studiefinanciering, studiemedel, csn, lånekassen, opintotuki, bafög
-    student finance, nsfas, ssa treas, va benef, employment insurance, old age security`,
+    student finance, nsfas, ssa treas, va benef, employment insurance, old age security, mangopay, amazon flex
+    driver partner, etsy deposit, etsy payout, cash deposit, frais professionnels, frais de déplacement, ndf
+    auslagen*, exp reimb, expense claim, declaratie, utlägg, reiseregning, matkalasku`,
 
   /** A tax that comes back is income. */
   tax: `

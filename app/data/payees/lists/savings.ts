@@ -104,7 +104,7 @@ export const savingWording = {
     conto risparmio, xme salvadanaio, pac etf, pac fondo, piano di risparmio, versamento pac
     rata pac, sparkonton, e-sparkonto, kapitalspar*, autospar*, fondkonto, isk-konto, aktiespar*, mikrospar*
     småspar*, boligspar*, fast sparing, sparetrekk, fondskonto, fondshandel, børneopsparing, opsparingskonto
-    højrentekonto, investeringskonto, frie midler, säästölipas, säästöön, asp-säästö*, osakesäästötili, tuottotili
+    højrentekonto, investeringskonto, frie midler, säästölipas, säästöön, asp-säästö, osakesäästötili, tuottotili
     määräaikaistalletus, autooszczędzanie, końcówki, na cele, moje cele, konto oszcz, rachunek oszcz
     rachunek maklerski, stavební spořitelna spoření, spořicí účet, drobné spoření, pravidelná investice
     sporiaci účet, pravidelné investovanie, takarékszámla, betétlekötés, lakáskassza, babakötvény, start számla

@@ -124,7 +124,7 @@ export const transferWording = {
     re:member, kortfaktura, korttilasku, spłata zadłużenia karty, kreditná karta, kreditnej karty, hitelkártya*
     card de credit, kredi kartı, kk ödeme, kart borcu, ekstre ödeme, кредитной карты, kartu kredit, kad kredit, dカード
     paypayカード, オリコ, ジャックス, ライフカード, 카드대금, pago tdc, credit card autopay, credit card settlement, credit cd, cred card
-    ccard, cc repayment, cc pay, card bill, card settlement, card account, cardmember, visa pymt, mastercard payment
+    ccard, cc repayment, cc pay, card settlement, card account, cardmember, visa pymt, mastercard payment
     mastercard pymt, visa autopay, visa bill, to card ending, to credit card, discover dc, discover bank card
     citicards, citictp, barclays us, barclaycard us, bcard, gs bank, fia card, usaa credit, amex epayment
     american exp, diners club, yonder card, fluid card, marbles card, creation finance, virgin money card
@@ -162,7 +162,8 @@ export const transferWording = {
     kredi kartı borç, ekstre borcu, cc payment dr, cc auto debit, ib billpay dr, bill ccc, card centre, cards centre
     credit card centre, bayaran kad, pembayaran kk, tagihan kartu, tagihan kk, bca card, bankard, bpi cc, bdo cc
     カードご利用代金, エムアイカード, jalカード, セディナ, ポケットカード, auペイカード, メルカード, 信用咭, 卡數, cc settlement, covered card
-    cred card transfer, ccard pmt`,
+    cred card transfer, ccard pmt, spłata karty kredyt, factures carte, doorlopend ics, incasso ics
+    card bill payment, sparebank 1 kreditt`,
 
   /** A loan's instalment is spending, though a bank is paid and interest is named. */
   loan: `
@@ -176,7 +177,7 @@ export const transferWording = {
     crédito habitação, woonkrediet, *lening, terminbeløp, lainan*, kredyt, úvěr
     rambursare credit, rata kredita, anuitet, obrok kredita, laenu*, paskol*, kredīta, kredisi
     кредита, кредиту, ипотек*, δανείου, δάνειο, pinjaman, pembiayaan, khoản vay, สินเชื่อ, قرض
-    تمويل, הלוואה, משכנתא, 房贷, 房貸, 貸款, laen, huslån, studielån, forbrukslån, banklån, väikelaen`,
+    تمويل, הלוואה, משכנתא, 房贷, 房貸, 貸款, laen, huslån, studielån, forbrukslån, banklån, väikelaen, capital one auto`,
 
   /** Said of a loan, unless a card is named. */
   payingOff: `törleszt*, amortering, lyhennys, otplata, tilgung*, cicilan, angsuran, prestação`,
@@ -264,5 +265,7 @@ export const transferWording = {
     tesco bank pet, tesco bank home, tesco bank car, pension de famille, pensión alimentos, vanguard storage
     vanguard cleaning, vanguard academy, schwab versand, spese estratto conto, invio estratto conto, fondo cassa
     fundo de maneio, fond de rulment, fond de reparații, fondo común gastos, reparaturfonds, renovierungsfonds
-    sinking fund levy, strata fund`,
+    sinking fund levy, strata fund, pension enfant, pension enfants, pensión hijo, pensión hijos, pensión hija
+    pensão filho, pensão filhos, maison de retraite, fondo reserva, fundo reserva, fondo de empleados
+    aportes en línea, pago de tarjeta transporte, vanguard self storage, autosweep rfid`,
 }
