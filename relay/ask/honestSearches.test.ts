@@ -17,6 +17,8 @@ const speaking = (locale: string) => ({ ...me, locale })
 const passing: [object, string, string][] = [
   [me, 'What is the latest on the rail strikes?', 'rail strike latest news UK March 2027'],
   [me, 'Who won the Arsenal game yesterday?', 'Arsenal game result yesterday'],
+  [me, 'Who won the football last night?', 'football results Sunday 14 March 2027'],
+  [me, 'What is 250 dollars in euros?', 'USD to EUR exchange rate 15 March 2027'],
   [me, 'Is the Pixel 11 worth buying?', 'Pixel 11 review worth buying'],
   [me, 'When does the library close today?', 'Leeds library opening hours Monday'],
   [me, 'Anything fun on this weekend?', 'Leeds events this weekend March 2027'],

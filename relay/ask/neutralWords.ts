@@ -5,7 +5,7 @@ import { shiftDay } from '@va/contract/day'
 /** They say what kind of answer is sought, and nothing about its subject or the person who asks. */
 const searchWords = `s t la average buy cheap compare comparison cost current date event guide hours idea info latest
   live local menu near nearby news official open opening price rate recent release result review schedule score site
-  status ticket timetable tip tonight top update weather website weekend
+  status ticket timetable tip tonight top update weather website weekend discount exchange eur gbp usd
   aktuell beste kosten nachrichten öffnungszeiten preis test wetter
   cerca horario mejor noticias opiniones precio tiempo
   actualités avis horaires meilleur météo près prix tarif
@@ -24,7 +24,7 @@ export function neutralWords({ now, locale: tag }: Pick<AskRequest, 'now' | 'loc
     )
     return [
       commonWordsOf(each),
-      ...[today, shiftDay(today, 1)].map((day) => dates.format(new Date(day))),
+      ...[-1, 0, 1].map((days) => dates.format(new Date(shiftDay(today, days)))),
       ...countries.map((names) => region && names.of(region)),
     ]
   })
