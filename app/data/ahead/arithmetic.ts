@@ -1,3 +1,4 @@
+import { isDay } from '@va/contract/day'
 import { loneMarkOf, splitNumeral, type DecimalMark } from '@va/contract/money'
 import Fraction from 'fraction.js'
 import jsep from 'jsep'
@@ -24,8 +25,18 @@ const datesAndPhones = [
   /^20[23]\d[-/](20)?[1-3]\d$/,
   /^\d\d?[-/]20[23]\d$/,
 ]
+
+/** `25/12` or `12/25`, typed alone. With spaces, `÷`, `=` or words such as "what is", it is a division. */
+function isDayAndMonth(typed: string): boolean {
+  const [a = 0, b = 0] = /^(\d\d?)\/(\d\d?)\??$/.exec(typed.trim())?.slice(1).map(Number) ?? []
+  const isDate = (day: number, month: number): boolean =>
+    isDay(`${leapYear}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`)
+  return isDate(a, b) || isDate(b, a)
+}
+
 const signs: Record<string, string> = { '+': '+', '-': '−', '*': '×', '/': '÷', '**': '^' }
 const ranks: Record<string, number> = { '+': 1, '-': 1, '*': 2, '/': 2, '**': 3 }
+const leapYear = 2028
 const highestPower = 64
 const mostDigits = 60
 
@@ -78,6 +89,7 @@ function format(value: Fraction, mark: DecimalMark, places: number): string {
 
 /** Works in fractions, so 0.1 + 0.2 is 0.3. The label is the sum as it was read. `usualMark` settles only `1,234`. */
 export function sumAnswer(typed: string, usualMark: DecimalMark): QuickAnswer | undefined {
+  if (isDayAndMonth(typed)) return undefined
   const [, otherUnit] = new Set(typed.match(/[£€$¥]/g))
   const text = spelled.reduce(
     (all, [words, sign]) => all.replace(words, sign),
