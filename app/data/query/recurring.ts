@@ -100,10 +100,10 @@ export async function findRecurring(
   const since = dayNumber(today) - importLagDays
   const start = shiftDay(today, -lookBackDays)
   const isRecent = sql`date BETWEEN ${start} AND ${today}`
-  // A narrow filter spares reading most payees. Subscriptions are always read, since `looksAnnual` compares with them.
+  // A narrow filter spares reading most payees, and so does income. Subscriptions are always read, since `looksAnnual` compares with them.
   const isWanted = sql`payee_key IN (SELECT payee_key FROM records INDEXED BY records_by_date
         WHERE kind = ${kind} AND ${isRecent} AND (category_key = ${subscriptions} OR ${where}))`
-  const parts = (isNarrow ? [sql`payee_key > '' AND ${isWanted}`] : payeeRanges).map((part) =>
+  const parts = (isNarrow || kind === 'income' ? [sql`payee_key > '' AND ${isWanted}`] : payeeRanges).map((part) =>
     readSeries(db, kind, sql`${part} AND ${isRecent}`, since),
   )
   const recent = (await Promise.all(parts)).flat()
