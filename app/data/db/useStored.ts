@@ -36,10 +36,10 @@ async function readInTurns(client: QueryClient, topic: Topic): Promise<void> {
     own === topic || (own === 'pins' && (topic === 'threads' || topic === 'saved'))
   // A first read that is still under way would otherwise be kept, though it began before the write.
   await client.cancelQueries({ predicate: isOutdated })
-  const [first] = [0, 1, 2, 3].map((turn) =>
+  const [inFront, , behind] = [0, 1, 2, 3].map((turn) =>
     client.invalidateQueries({ predicate: (query) => isOutdated(query) && turnOf(query) === turn }),
   )
-  await first
+  await Promise.all([inFront, behind])
 }
 
 const latestReads = new WeakMap<QueryClient, Promise<void>>()
@@ -48,7 +48,7 @@ const latestReads = new WeakMap<QueryClient, Promise<void>>()
 export const readAgain = (client: QueryClient, topic: Topic): void =>
   void latestReads.set(client, readInTurns(client, topic))
 
-/** Settles once the list in front holds the last write, or has failed to read it. */
+/** Settles once each list holds the last write, or has failed to read it. */
 export const listIsRead = async (client: QueryClient): Promise<void> => latestReads.get(client)
 
 type Paging<Page, Cursor> = {

@@ -26,6 +26,34 @@ test('pages hold each record once, and a day that they cut has its whole total',
 })
 
 test.each([
+  ['one page', [30, 20, 9]],
+  ['a page that is just full', [60, 40]],
+  ['whole days', [60, 60, 30, 60]],
+  ['a long day among short ones', [10, 130, 70, 70]],
+])('over %s, the totals that come with a list are those of the database', async (_, sizes) => {
+  const kinds = ['spending', 'refund', 'spending', 'income', 'spending', 'transfer']
+  const { records } = await openRecords(
+    sizes.flatMap((size, day) =>
+      Array.from({ length: size }, (_, i) => ({
+        ...money(kinds[i % kinds.length], 100 + i, `2027-03-0${9 - day}`),
+        currency: i % 5 ? 'EUR' : 'USD',
+      })),
+    ),
+  )
+  const listing = { filter: { kind: moneyKinds }, today, withTotals: true, withIncome: true }
+  const pages = [await records.browse(listing)]
+  while (pages.at(-1)!.next) pages.push(await records.browse(listing, pages.at(-1)!.next))
+
+  const ids = pages.flatMap((page) => page.records.map(({ id }) => id))
+  expect(ids.sort()).toEqual((await records.ids(listing.filter)).sort())
+  expect(pages[0].totals).toEqual(await records.totals({}))
+  expect(await records.totals({ kind: 'income' })).toMatchObject(pages[0].income!)
+  for (const { records: listed, days } of pages)
+    for (const day of new Set(listed.map(({ date }) => date)))
+      expect(await records.totals({ from: day, to: day })).toMatchObject(days![day])
+})
+
+test.each([
   ['19.99 USD', ['Taxi']],
   ['usd 19,99', ['Taxi']],
   ['taxi 19.99', ['Taxi']],
@@ -60,9 +88,8 @@ test("the bank's text is searched, and a transfer with both sides here counts on
     2027-03-02,TRANSFER FROM CURRENT ACCOUNT,200.00,33334444`)
   const found = await records.browse({ filter: { kind: moneyKinds, search: 'sumup 4411' }, today })
   expect(found.records).toMatchObject([{ title: 'Blue Door Cafe' }])
-  expect(await records.transferTotals({ kind: 'transfer' })).toEqual([
-    { currency: 'GBP', amount: 20_000, received: 20_000, count: 2 },
-  ])
-  for (const { id } of await ledger.accounts())
-    expect(await records.transferTotals({ kind: 'transfer', accountId: id })).toMatchObject([{ amount: 20_000 }])
+  const moved = async (accountId?: string) =>
+    (await records.browse({ filter: { kind: 'transfer', accountId }, today, withTotals: true })).totals
+  expect(await moved()).toEqual([{ currency: 'GBP', amount: 20_000, received: 20_000, count: 2 }])
+  for (const { id } of await ledger.accounts()) expect(await moved(id)).toMatchObject([{ amount: 20_000 }])
 })

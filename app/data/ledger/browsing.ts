@@ -1,21 +1,35 @@
 import type { Day } from '@va/contract/day'
-import type { Amount } from '@va/contract/money'
+import { groupBy } from '@va/contract/lists'
+import { toAmount, type Amount } from '@va/contract/money'
 import { sql } from 'drizzle-orm'
 import { readJson, type Db } from '../db/database'
 import { browsePlans } from '../query/plans'
-import { compile, listRecords, type RecordFilter, type Slice } from '../query/select'
+import { compile, listRecords, type Compiled, type RecordFilter, type Slice } from '../query/select'
 import { sumMoney } from '../query/sums'
-import { perCurrency } from '../query/tallies'
+import { perCurrency, signOf, type Sum } from '../query/tallies'
 import { spendingMonths, type CurrencyTotal } from './spendingTotals'
 import { isMoney, type MoneyKind, type UserRecord } from './userRecord'
 
 /** Where a page starts: so many records into the list or, with `to`, into that day. */
 export type Cursor = { to?: Day; offset: number }
 
-/** `days` holds each day's whole total, for money that is listed by date. */
-export type RecordPage = { records: UserRecord[]; days?: Record<Day, CurrencyTotal[]>; next?: Cursor }
+export type RecordPage = {
+  records: UserRecord[]
+  /** Each day's whole total, for money that is listed by date. */
+  days?: Record<Day, CurrencyTotal[]>
+  /** What the whole list comes to, and its income. The first page has those that were asked for. */
+  totals?: TransferTotal[]
+  income?: CurrencyTotal[]
+  next?: Cursor
+}
 
-export type Listing = { filter: RecordFilter; order?: Slice['order']; today: Day }
+export type Listing = {
+  filter: RecordFilter
+  order?: Slice['order']
+  today: Day
+  withTotals?: boolean
+  withIncome?: boolean
+}
 
 const limit = 100
 
@@ -26,40 +40,78 @@ export function summedKinds({ kind }: RecordFilter): MoneyKind[] {
   return spent.length > 0 ? spent : listed.filter((each) => each === 'income')
 }
 
-export async function readPage(
-  db: Db,
-  { filter, order = 'latest', today }: Listing,
-  cursor?: Cursor,
-): Promise<RecordPage> {
+/** Records that are in hand are added up with no trip to the database. */
+const asSums = (records: UserRecord[], kinds: string[]): Sum[] =>
+  records
+    .filter(({ kind }) => kinds.includes(kind))
+    .map(({ kind, amount = 0, currency = '', date }) => ({
+      key: date,
+      part: '',
+      currency,
+      amount: amount * signOf(kind, kinds),
+      count: 1,
+      refunds: kind === 'refund' ? amount : 0,
+      income: kind === 'income' ? amount : 0,
+      newest: 0,
+      largest: 0,
+      from: date,
+      to: date,
+    }))
+
+const plainTotals = (sums: Sum[]): CurrencyTotal[] =>
+  perCurrency(sums).map(({ currency, amount, count }) => ({ currency, amount, count }))
+
+/** A page ends with a whole day, unless that would halve it. Only a day that is cut needs summing in the database. */
+async function readDays(db: Db, terms: Compiled, kind: MoneyKind[], cursor?: Cursor): Promise<RecordPage> {
   const { to, offset = 0 } = cursor ?? {}
+  const found = await listRecords(db, terms, { limit, offset })
+  const [first, last] = [found[0]?.date, found.at(-1)?.date]
+  if (!first || !last) return { records: found }
+
+  const hasMore = found.length === limit
+  const beforeLast = found.filter(({ date }) => date !== last)
+  const records = hasMore && beforeLast.length >= limit / 2 ? beforeLast : found
+  const seen = records.length - beforeLast.length + (last === to ? offset : 0)
+  const isCut = offset > 0 || (hasMore && seen > 0)
+  const sums =
+    isCut && kind.length > 0
+      ? await sumMoney(db, await compile(db, { kind, from: last, to: first }, terms), { by: 'day' })
+      : asSums(records, kind)
+  return {
+    records,
+    days: Object.fromEntries([...groupBy(sums, ({ key }) => key)].map(([day, own]) => [day, plainTotals(own)])),
+    next: hasMore ? { to: last, offset: seen } : undefined,
+  }
+}
+
+export async function readPage(db: Db, listing: Listing, cursor?: Cursor): Promise<RecordPage> {
+  const { filter, order = 'latest', today, withTotals, withIncome } = listing
   if (order !== 'latest' || ![filter.kind].flat().every(isMoney)) {
-    const slice = { order, limit, offset }
+    const slice = { order, limit, offset: cursor?.offset ?? 0 }
     const records = await (filter.kind === 'plan'
       ? browsePlans(db, filter, slice, today)
       : listRecords(db, filter, slice))
-    return { records, next: records.length < limit ? undefined : { offset: offset + limit } }
+    return { records, next: records.length < limit ? undefined : { offset: slice.offset + limit } }
   }
   // Starting from a day, the thousandth page costs no more than the first.
-  const terms = await compile(db, { ...filter, to: to ?? filter.to })
-  const records = await listRecords(db, terms, { limit, offset })
-  const [first, last] = [records[0]?.date, records.at(-1)?.date]
-  if (!first || !last) return { records }
+  const terms = await compile(db, { ...filter, to: cursor?.to ?? filter.to })
+  const summed = summedKinds(filter)
+  const page = await readDays(db, terms, summed, cursor)
+  if (cursor) return page
 
-  const kind = summedKinds(filter)
-  const span = await compile(db, { kind, from: last, to: first }, terms)
-  const sums = kind.length > 0 ? await sumMoney(db, span, { by: 'day' }) : []
-  const totalsOn = (day: Day): CurrencyTotal[] =>
-    perCurrency(sums.filter(({ key }) => key === day)).map(({ currency, amount, count }) => ({
-      currency,
-      amount,
-      count,
-    }))
-  const seen = records.filter(({ date }) => date === last).length + (last === to ? offset : 0)
-  return {
-    records,
-    days: Object.fromEntries(sums.map(({ key }) => [key, totalsOn(key)])),
-    next: records.length < limit ? undefined : { to: last, offset: seen },
+  const sumsOf = async (kinds: MoneyKind[]): Promise<Sum[]> =>
+    page.next ? sumMoney(db, { ...terms, kinds }, {}) : asSums(page.records, kinds)
+  async function readTotals(): Promise<TransferTotal[]> {
+    if (summed.length === 0) return transferTotals(db, filter)
+    const sums = await sumsOf(summed)
+    if (summed.includes('spending')) return perCurrency(sums).map(({ sums, ...total }) => total)
+    return plainTotals(sums).map((total) => ({ ...total, amount: toAmount(Math.abs(total.amount)) }))
   }
+  const [totals, income] = await Promise.all([
+    withTotals ? readTotals() : undefined,
+    withIncome && terms.kinds.includes('income') ? sumsOf(['income']).then(plainTotals) : undefined,
+  ])
+  return { ...page, totals, income }
 }
 
 export async function idsMatching(db: Db, filter: RecordFilter): Promise<string[]> {

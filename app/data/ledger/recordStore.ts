@@ -5,16 +5,7 @@ import type { Database } from '../db/database'
 import { countRecords, listRecords, type RecordFilter, type Slice } from '../query/select'
 import { currencyTotals } from '../query/sums'
 import { listAccounts } from './accounts'
-import {
-  idsMatching,
-  moneyMonths,
-  readPage,
-  transferTotals,
-  type Cursor,
-  type Listing,
-  type RecordPage,
-  type TransferTotal,
-} from './browsing'
+import { idsMatching, moneyMonths, readPage, type Cursor, type Listing, type RecordPage } from './browsing'
 import { changedFields, revertChanges, storeChanges, type Change, type Undoable } from './changes'
 import { among, records, recordsById, putRecords } from './records'
 import { readRules, withRules, type Rules } from './rules'
@@ -40,7 +31,6 @@ export type RecordStore = {
   count: (filter?: RecordFilter) => Promise<number>
   /** Purchases less refunds, unless the filter names other kinds. */
   totals: (filter: Partial<RecordFilter>) => Promise<CurrencyTotal[]>
-  transferTotals: (filter: RecordFilter) => Promise<TransferTotal[]>
   months: () => Promise<string[]>
   categories: () => Promise<string[]>
   /** The currencies of the latest entries, the last used first. */
@@ -79,7 +69,6 @@ export function recordStore({ read, write, erase, scrub }: Database, now: Ports[
     ids: (filter) => read((db) => idsMatching(db, filter)),
     count: (filter) => read((db) => countRecords(db, filter)),
     totals: (filter) => read((db) => currencyTotals(db, filter)),
-    transferTotals: (filter) => read((db) => transferTotals(db, filter)),
     months: () => read(moneyMonths),
     categories: () => read((db) => knownCategories(db, offered)),
     async currencies() {

@@ -62,6 +62,11 @@ export function fromUserColumns(row: unknown[]): UserRecord {
 
 const batch = 2000
 
+async function readRecords(db: Db, where: SQL): Promise<UserRecord[]> {
+  const query = sql`SELECT json_group_array(json_array(${userColumns})) FROM records WHERE ${where}`
+  return (await readJson<unknown[]>(db, query)).map(fromUserColumns)
+}
+
 /** Hands over the records in the order of entry, a batch at a time. */
 export async function eachRecordBatch(
   db: Db,
@@ -73,11 +78,7 @@ export async function eachRecordBatch(
     seqs.sort((a, b) => a - b),
     batch,
   )) {
-    const rows = await readJson<unknown[]>(
-      db,
-      sql`SELECT json_group_array(json_array(${userColumns})) FROM records WHERE seq IN ${among(some)}`,
-    )
-    await take(rows.map(fromUserColumns))
+    await take(await readRecords(db, sql`seq IN ${among(some)}`))
   }
 }
 
@@ -87,8 +88,14 @@ export async function recordsWhere(db: Db, where: SQL): Promise<UserRecord[]> {
   return found
 }
 
-export const recordsById = async (db: Db, ids: string[]): Promise<Map<string, UserRecord>> =>
-  new Map((await recordsWhere(db, sql`id IN ${among(ids)}`)).map((record) => [record.id, record]))
+/** In the order of entry. A few take one trip to the database. */
+export async function recordsById(db: Db, ids: string[]): Promise<Map<string, UserRecord>> {
+  const where = sql`id IN ${among(ids)}`
+  const found = await (ids.length > batch
+    ? recordsWhere(db, where)
+    : readRecords(db, sql`seq IN (SELECT seq FROM records WHERE ${where})`))
+  return new Map(found.map((record) => [record.id, record]))
+}
 
 const names = [...Object.values(shown), records.categoryKey, records.payeeKey, records.words].map(({ name }) => name)
 const columns = sql.raw(names.join())

@@ -1,7 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStored } from '../../data/db/useStored'
+import type { Listing } from '../../data/ledger/browsing'
 import { recordsBehind, runQuery } from '../../data/query/runQuery'
 import { useStores, useToday } from '../../host/context'
 import type { ScreenProps } from '../../host/routes'
@@ -12,6 +13,13 @@ import { Page, PageScroll } from '../../ui/Page'
 import { space } from '../../ui/theme'
 import { RecordList } from './list/RecordList'
 import { Totals } from './list/Totals'
+import { useListed } from './list/useListed'
+
+type CountedProps = Listing & Pick<ComponentProps<typeof RecordList>, 'header' | 'empty'>
+
+function Counted({ filter, order, today, ...around }: CountedProps): ReactElement {
+  return <RecordList listed={useListed({ filter, order, today })} today={today} {...around} />
+}
 
 export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsBehind'>): ReactElement {
   const { title, query, labels, counted } = route.params
@@ -34,7 +42,7 @@ export function RecordsBehindScreen({ route, navigation }: ScreenProps<'RecordsB
         </PageScroll>
       )}
       {data && (
-        <RecordList
+        <Counted
           today={today}
           filter={data.filter}
           order={order}

@@ -23,10 +23,13 @@ import { toast } from '../../ui/toast'
 import { CsvButtons } from './import/CsvButtons'
 import { kinds } from './kinds'
 import { filterOf, Filters, isNarrowed, type Narrowing } from './list/Filters'
-import { ListTotals, MonthCard } from './list/MonthCard'
+import { MonthCard } from './list/MonthCard'
 import { useMoneyMonths } from './list/MonthSheet'
 import { RecordList } from './list/RecordList'
+import { RecordsRehearsal } from './list/RecordsRehearsal'
 import { SelectionBar } from './list/SelectionBar'
+import { Totals } from './list/Totals'
+import { useListed } from './list/useListed'
 import { ReviewPrompt } from './review/ReviewScreen'
 
 type NoRecordsProps = {
@@ -116,6 +119,11 @@ export function RecordsScreen(): ReactElement {
     search,
     ...(month && monthRange(month)),
   }
+  const listed = useListed(
+    { filter, today, withTotals: isMoney, withIncome: isMoney && search === '' && !isFiltered },
+    search !== '' ? 'Found in all months' : isFiltered ? 'Filtered total' : month ? 'Month total' : 'Total',
+  )
+  const { summary } = listed
   const { selected, select, toggle, selectAll } = useSelecting(filter)
 
   function add(): void {
@@ -141,7 +149,7 @@ export function RecordsScreen(): ReactElement {
   return (
     <Page title={selected ? `${formatCount(selected.size)} selected` : 'Records'} actions={actions}>
       <RecordList
-        filter={filter}
+        listed={listed}
         today={today}
         selected={selected}
         onSelect={toggle}
@@ -158,7 +166,7 @@ export function RecordsScreen(): ReactElement {
             </View>
             {isMoney && search === '' && (
               <MonthCard
-                filter={filter}
+                summary={summary}
                 isFiltered={isFiltered}
                 month={month}
                 thisMonth={thisMonth}
@@ -167,7 +175,7 @@ export function RecordsScreen(): ReactElement {
             )}
             {isMoney && search !== '' && (
               <Card>
-                <ListTotals label="Found in all months" filter={filter} />
+                <Totals label={summary.label} totals={summary.totals} />
               </Card>
             )}
             {search === '' && <CsvButtons />}
@@ -185,6 +193,7 @@ export function RecordsScreen(): ReactElement {
         }
       />
       {selected && <SelectionBar selected={selected} isMoney={isMoney} onDone={() => select()} />}
+      <RecordsRehearsal today={today} />
     </Page>
   )
 }

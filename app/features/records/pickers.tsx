@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { limits } from '@va/contract/limits'
 import { builtInCategories } from '@va/contract/payees'
 import Check from 'lucide-react-native/icons/check'
-import { useState, type PropsWithChildren, type ReactElement } from 'react'
+import { memo, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStored } from '../../data/db/useStored'
 import type { BankAccount } from '../../data/ledger/accounts'
@@ -53,6 +53,12 @@ const mostOwn = 9
 
 type ChipsProps = { value: string; onChoose: (category: string) => void; disabled?: boolean; only?: string[] }
 
+type ChipProps = Pick<ChipsProps, 'onChoose' | 'disabled'> & { name: string; active: boolean }
+
+const CategoryChip = memo(function CategoryChip({ name, onChoose, ...state }: ChipProps): ReactElement {
+  return <Chip label={name} icon={emblemOf(name)[0]} onPress={() => onChoose(name)} {...state} />
+})
+
 /** The user's own categories and the built-in ones, narrowed by what has been typed. */
 export function CategoryChips({ value, onChoose, disabled, only }: ChipsProps): ReactElement {
   const builtIn = [...builtInCategories, uncategorised].map(categoryKey)
@@ -64,14 +70,7 @@ export function CategoryChips({ value, onChoose, disabled, only }: ChipsProps): 
   return (
     <ChipRow>
       {offered.filter(fits).map((each) => (
-        <Chip
-          key={each}
-          label={each}
-          icon={emblemOf(each)[0]}
-          active={isChosen(each)}
-          disabled={disabled}
-          onPress={() => onChoose(each)}
-        />
+        <CategoryChip key={each} name={each} active={isChosen(each)} disabled={disabled} onChoose={onChoose} />
       ))}
     </ChipRow>
   )

@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { limits } from '@va/contract/limits'
 import { countCharacters } from '@va/contract/text'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
+import { listIsRead } from '../../../data/db/useStored'
 import type { ThreadSummary } from '../../../data/turns/listThreads'
 import { useStores } from '../../../host/context'
 import { Button } from '../../../ui/Button'
@@ -19,6 +20,7 @@ const most = limits.threadTitleCharacters
 
 export function ThreadSheet({ thread: { id, title }, onClose }: Props): ReactElement {
   const { threads } = useStores()
+  const queries = useQueryClient()
   const [name, setName] = useState(title)
   const error = countCharacters(name.trim()) > most ? `Use at most ${most} characters.` : undefined
   const canRename = !error && name.trim() !== '' && name.trim() !== title
@@ -40,6 +42,8 @@ export function ThreadSheet({ thread: { id, title }, onClose }: Props): ReactEle
       clearTimeout(purge)
       return threads.unhide(id)
     }
+    // The sheet and the row then go in the same frame.
+    await listIsRead(queries)
     offerUndo('Conversation deleted', undo, title)
   }
 

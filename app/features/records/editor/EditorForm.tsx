@@ -61,7 +61,10 @@ export function EditorForm({
   const { region } = usePorts()
   const navigator = useNavigator()
   const today = useToday()
-  const habitsOf = (form: RecordForm): Habits => habitsFor(form, initial, { ...region(), today })
+  const habitsOf = (form: RecordForm): Habits => {
+    const { locale, groupMark } = region()
+    return habitsFor(form, initial, { locale, groupMark, today })
+  }
   const read = (form: RecordForm): FormReading => readForm(form, habitsOf(form))
 
   const { control, handleSubmit, setFocus, setValue, trigger } = useForm({

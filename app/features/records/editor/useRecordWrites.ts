@@ -1,5 +1,6 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
+import { listIsRead } from '../../../data/db/useStored'
 import { isMoney, type RecordFields, type UserRecord } from '../../../data/ledger/userRecord'
 import { formatCount } from '../../../format/numbers'
 import { formatMonth, monthOf } from '../../../format/time'
@@ -27,6 +28,7 @@ export function useRecordWrites(
   const stores = useStores()
   const { records, ledger } = stores
   const { haptic } = usePorts()
+  const queries = useQueryClient()
   const askToAlert = useAskToAlert()
   const [silent, setSilent] = useState<RecordFields>()
 
@@ -39,6 +41,8 @@ export function useRecordWrites(
   const saving = useMutation({
     async mutationFn(fields: RecordFields) {
       await records.save(id, { accountId: undefined, ...fields })
+      // The list behind is then drawn once, with the change.
+      await listIsRead(queries)
       // The record is saved even if the offer cannot be worked out.
       return stored && ruleOffer(stored, stores).catch(() => undefined)
     },
@@ -63,7 +67,11 @@ export function useRecordWrites(
   })
 
   const removing = useMutation({
-    mutationFn: () => records.remove(id),
+    async mutationFn() {
+      const removed = await records.remove(id)
+      await listIsRead(queries)
+      return removed
+    },
     onError: () => toast.failed(storageFailure('delete')),
     onSuccess(removed) {
       if (removed) offerUndo('Record deleted', removed.undo, stored?.title)

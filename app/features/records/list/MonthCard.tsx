@@ -1,14 +1,10 @@
-import { formatAmount, toAmount } from '@va/contract/money'
+import { formatAmount } from '@va/contract/money'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useStored } from '../../../data/db/useStored'
-import { summedKinds } from '../../../data/ledger/browsing'
-import type { RecordFilter } from '../../../data/query/select'
 import { formatMonth, shiftMonth } from '../../../format/time'
-import { useStores } from '../../../host/context'
 import { useNavigator } from '../../../host/routes'
 import { IconButton } from '../../../ui/Button'
 import { Card, Divider } from '../../../ui/Card'
@@ -18,37 +14,17 @@ import { Text } from '../../../ui/Text'
 import { size, space } from '../../../ui/theme'
 import { MonthSheet } from './MonthSheet'
 import { Totals } from './Totals'
+import type { Summary } from './useListed'
 
-type Figures = { label: string; filter: RecordFilter }
-
-/** What the list under it comes to. */
-export function ListTotals({ label, filter }: Figures): ReactElement {
-  const { records } = useStores()
-  // The label is read with the figures, so that it never stands under those of the filter before.
-  const { data } = useStored(['records', 'listTotals', label, filter], async () => {
-    const kind = summedKinds(filter)
-    if (kind.length === 0) return { label, totals: await records.transferTotals(filter) }
-    const totals = await records.totals({ ...filter, kind })
-    if (kind.includes('spending')) return { label, totals }
-    return {
-      label,
-      totals: totals.map(({ currency, amount, count }) => ({ currency, count, amount: toAmount(Math.abs(amount)) })),
-    }
-  })
-  return <Totals label={label} {...data} />
-}
-
-function IncomeAndBudgets({ filter }: { filter: RecordFilter }): ReactElement {
-  const { records } = useStores()
+function IncomeAndBudgets({ income = [] }: Pick<Summary, 'income'>): ReactElement {
   const navigator = useNavigator()
-  const { data = [] } = useStored(['records', 'income', filter], () => records.totals({ ...filter, kind: 'income' }))
   return (
-    <View style={[styles.line, styles.foot, data.length === 0 && styles.centred]}>
-      {data.length > 0 && (
+    <View style={[styles.line, styles.foot, income.length === 0 && styles.centred]}>
+      {income.length > 0 && (
         <Text variant="secondary" tone="muted" style={styles.income}>
           {'Income '}
           <Text variant="secondary" tone="success" strong tabular>
-            {data.map(({ amount, currency }) => formatAmount(amount, currency)).join(' · ')}
+            {income.map(({ amount, currency }) => formatAmount(amount, currency)).join(' · ')}
           </Text>
         </Text>
       )}
@@ -64,14 +40,14 @@ function IncomeAndBudgets({ filter }: { filter: RecordFilter }): ReactElement {
 
 /** With no `month`, it stands for all of them. */
 type Props = {
-  filter: RecordFilter
+  summary: Summary
   isFiltered: boolean
   month?: string
   thisMonth: string
   onChange: (month?: string) => void
 }
 
-export function MonthCard({ filter, isFiltered, month, thisMonth, onChange }: Props): ReactElement {
+export function MonthCard({ summary, isFiltered, month, thisMonth, onChange }: Props): ReactElement {
   const [isChoosing, setChoosing] = useState(false)
   const name = month ? formatMonth(month) : 'All months'
   return (
@@ -91,10 +67,10 @@ export function MonthCard({ filter, isFiltered, month, thisMonth, onChange }: Pr
             <IconButton label="Next month" icon={ChevronRight} onPress={() => onChange(shiftMonth(month, 1))} />
           )}
         </View>
-        <ListTotals label={isFiltered ? 'Filtered total' : month ? 'Month total' : 'Total'} filter={filter} />
+        <Totals label={summary.label} totals={summary.totals} />
       </View>
       {!isFiltered && <Divider />}
-      {!isFiltered && <IncomeAndBudgets filter={filter} />}
+      {!isFiltered && <IncomeAndBudgets income={summary.income} />}
       {isChoosing && (
         <MonthSheet month={month} thisMonth={thisMonth} onChoose={onChange} onClose={() => setChoosing(false)} />
       )}

@@ -1,16 +1,11 @@
-import { formatDay, shiftDay, type Day } from '@va/contract/day'
-import { isSameJson } from '@va/contract/json'
-import { formatAmount, toAmount } from '@va/contract/money'
-import { memo, useDeferredValue, type ComponentProps, type ReactElement } from 'react'
+import { formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
+import { memo, useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { shallow } from 'zustand/shallow'
-import { useStoredPages } from '../../../data/db/useStored'
-import { summedKinds, type Cursor, type Listing, type RecordPage } from '../../../data/ledger/browsing'
-import type { UserRecord } from '../../../data/ledger/userRecord'
-import { useStores } from '../../../host/context'
+import { byValueOf } from '../../../kit/growth'
 import { CardSlice } from '../../../ui/Card'
 import { emblemSize } from '../../../ui/Emblem'
+import { afterPaint } from '../../../ui/later'
 import { List } from '../../../ui/List'
 import { Unreadable } from '../../../ui/Notice'
 import { layout } from '../../../ui/Page'
@@ -18,8 +13,11 @@ import { Text } from '../../../ui/Text'
 import { space } from '../../../ui/theme'
 import { useAccounts } from '../pickers'
 import { RecordRow } from './RecordRow'
+import type { Listed, PlacedLine } from './useListed'
 
-type Props = Listing & {
+type Props = {
+  listed: Listed
+  today: Day
   header: ReactElement
   empty: ReactElement
   /** Absent unless rows are being selected. */
@@ -27,122 +25,94 @@ type Props = Listing & {
   onSelect?: (id: string) => void
 }
 
-/** Lines with the same `section` share a card, under that heading and its `total`. */
-type Line = { record: UserRecord; section: string; total?: string }
-
 function nameOf(day: Day, today: Day): string {
   if (day === today) return 'Today'
   if (day === shiftDay(today, -1)) return 'Yesterday'
   return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'EEEE d MMM' : 'EEE d MMM y')
 }
 
-function linesOf({ records, days }: RecordPage, { filter, today }: Listing): Line[] {
-  if (!days)
-    return records.map((record) => ({
-      record,
-      section: record.kind !== 'plan' ? '' : record.date < today && !record.repeat ? 'Past' : 'Upcoming',
-    }))
-  const isIncome = summedKinds(filter).includes('income')
-  const headingOf = (day: Day): Omit<Line, 'record'> => ({
-    section: nameOf(day, today),
-    total: days[day]
-      ?.map(
-        ({ amount, currency }) =>
-          (isIncome || amount < 0 ? '+' : '') + formatAmount(toAmount(Math.abs(amount)), currency),
-      )
-      .join(' · '),
-  })
-  const headings: Record<Day, Omit<Line, 'record'>> = {}
-  return records.map((record) => ({ record, ...(headings[record.date] ??= headingOf(record.date)) }))
-}
-
-type PlacedLine = Line & { opensCard: boolean; closesCard: boolean }
-
-const inCards = (lines: Line[]): PlacedLine[] =>
-  lines.map((line, i) => ({
-    ...line,
-    opensCard: line.section !== lines[i - 1]?.section,
-    closesCard: line.section !== lines[i + 1]?.section,
-  }))
-
 type LineProps = PlacedLine & ComponentProps<typeof RecordRow>
 
 /** Each write reads the records afresh, so they are compared by value. */
-const LineView = memo(
-  function LineView({ section, total, opensCard, closesCard, ...row }: LineProps): ReactElement {
-    return (
-      <View style={layout.column}>
-        {opensCard && section !== '' && (
-          <View style={styles.heading}>
-            <Text heading={2} variant="secondary" strong tone="muted">
-              {section}
-            </Text>
-            <Text variant="secondary" tone="muted" tabular style={styles.total}>
-              {total}
-            </Text>
-          </View>
-        )}
-        <CardSlice
-          isFirst={opensCard}
-          isLast={closesCard}
-          dividerInset={emblemSize + 2 * space.m}
-          style={closesCard && styles.last}
-        >
-          <RecordRow {...row} />
-        </CardSlice>
-      </View>
-    )
-  },
-  ({ record, ...before }, { record: next, ...after }) => shallow(before, after) && isSameJson(record, next),
-)
+export const LineView = memo(function LineView({
+  section,
+  total,
+  opensCard,
+  closesCard,
+  ...row
+}: LineProps): ReactElement {
+  return (
+    <View style={layout.column}>
+      {opensCard && section !== '' && (
+        <View style={styles.heading}>
+          <Text heading={2} variant="secondary" strong tone="muted">
+            {isDay(section) ? nameOf(section, row.today) : section}
+          </Text>
+          <Text variant="secondary" tone="muted" tabular style={styles.total}>
+            {total}
+          </Text>
+        </View>
+      )}
+      <CardSlice
+        isFirst={opensCard}
+        isLast={closesCard}
+        dividerInset={emblemSize + 2 * space.m}
+        style={closesCard && styles.last}
+      >
+        <RecordRow {...row} />
+      </CardSlice>
+    </View>
+  )
+}, byValueOf('record'))
 
-const rowsUnderHeader = 7
+const keyOf = ({ record }: PlacedLine): string => record.id
 
-/** Reads a page at a time and draws only the rows in view, so its cost does not grow with the records. */
-export function RecordList({ header, empty, selected, onSelect, ...listing }: Props): ReactElement {
-  const { records } = useStores()
+/** Draws only the rows in and near the window, so its cost does not grow with the records. */
+export function RecordList({ listed, today, header, empty, selected, onSelect }: Props): ReactElement {
+  const { of, lines, isEmpty, isError, readMore, retry } = listed
   const accounts = useAccounts()
   const insets = useSafeAreaInsets()
-  const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', listing], {
-    async read(cursor?: Cursor) {
-      const page = await records.browse(listing, cursor)
-      return { of: JSON.stringify(listing.filter), lines: linesOf(page, listing), next: page.next }
-    },
-    next: (page) => page.next,
-  })
-  const lines = inCards(pages?.flatMap((page) => page.lines) ?? [])
-  const { today } = listing
-  // The list holds three screenfuls. Those after the first follow a change of selection once it is painted.
-  const selectedBelow = useDeferredValue(selected)
+  const inView = useRef({ start: 0, end: Infinity })
+  // Most rows lie outside the window. They follow a change once it has been painted.
+  const latest = { lines, selected }
+  const [painted, setPainted] = useState(latest)
+  useEffect(() => afterPaint(() => setPainted({ lines, selected })), [lines, selected])
 
-  const renderLine = ({ item, index }: { item: PlacedLine; index: number }): ReactElement => (
-    <LineView
-      {...item}
-      today={today}
-      account={accounts.find(({ id }) => id === item.record.accountId)?.name}
-      isSelected={(index < rowsUnderHeader ? selected : selectedBelow)?.has(item.record.id)}
-      onSelect={onSelect}
-    />
-  )
+  function renderLine({ item, index }: { item: PlacedLine; index: number }): ReactElement {
+    const { start, end } = inView.current
+    const before = painted.lines[index]
+    const canWait = (index < start || index > end) && before?.record.id === item.record.id
+    const line = canWait ? before : item
+    return (
+      <LineView
+        {...line}
+        today={today}
+        account={accounts.find(({ id }) => id === line.record.accountId)?.name}
+        isSelected={(canWait ? painted : latest).selected?.has(line.record.id)}
+        onSelect={onSelect}
+      />
+    )
+  }
 
   return (
     <List
       data={lines}
       // Another listing starts with only the rows in view.
-      dataKey={pages?.[0]?.of}
-      keyExtractor={({ record }) => record.id}
+      dataKey={of}
+      keyExtractor={keyOf}
       renderItem={renderLine}
       // A line also changes with its account's name and the selection.
       extraData={renderLine}
       estimatedItemSize={72}
       recycleItems
+      onViewableItemsChanged={(range) => (inView.current = range)}
       onEndReached={readMore}
       onEndReachedThreshold={2}
       ListHeaderComponent={<View style={layout.column}>{header}</View>}
       ListFooterComponent={
         <View style={[layout.column, { paddingBottom: insets.bottom + space.xl }]}>
           {isError && <Unreadable what="your records" onRetry={retry} />}
-          {pages && !isError && !isStale && lines.length === 0 && empty}
+          {isEmpty && empty}
         </View>
       }
     />

@@ -108,19 +108,21 @@ export function RecordRow({ record, today, account, isSelected, onSelect }: Prop
       {...(isSelected !== undefined && { role: 'checkbox', 'aria-checked': isSelected, onPress: select })}
     >
       <Words record={record} wording={wording} />
-      <View style={[styles.lead, !isMoney(kind) && { minWidth: emblemSize * scale }]}>
-        {isSelected !== undefined ? (
-          <Tick isOn={isSelected} />
-        ) : isMoney(kind) ? (
-          <EmblemIcon of={emblemFor(kind, category)} isHollow={bank?.isPending} />
-        ) : (
-          wording.day.split(' ').map((part, i) => (
-            <Text key={i} variant={i === 0 ? 'headline' : 'axis'} tone={i === 0 ? 'text' : 'muted'} tabular>
-              {part}
-            </Text>
-          ))
-        )}
-      </View>
+      {isSelected === undefined && isMoney(kind) ? (
+        <EmblemIcon of={emblemFor(kind, category)} isHollow={bank?.isPending} />
+      ) : (
+        <View style={[styles.lead, !isMoney(kind) && { minWidth: emblemSize * scale }]}>
+          {isSelected !== undefined ? (
+            <Tick isOn={isSelected} />
+          ) : (
+            wording.day.split(' ').map((part, i) => (
+              <Text key={i} variant={i === 0 ? 'headline' : 'axis'} tone={i === 0 ? 'text' : 'muted'} tabular>
+                {part}
+              </Text>
+            ))
+          )}
+        </View>
+      )}
     </Press>
   )
 }
