@@ -36,13 +36,14 @@ export async function createDescriber(isKept: (category: string) => boolean): Pr
   return (row) => {
     const { kind, payee, category, wording, clue, isTentative } = describe(row)
     const stated = (row.category ?? row.subcategory) ? statedAs(row, category) : undefined
-    // "Other" gives way to what the payee tells, but is still more than nothing.
-    const vague = !stated && row.category && /^(general|other|misc)/i.test(row.category) ? row.category : undefined
-    const isBroad = stated && !category && stated !== 'Housing' && statedAs(row, 'Housing') === 'Housing'
+    // The user's own "Other" gives way to what the payee tells. A bank's would also hide it from patterns and review.
+    const vague = row.category && /^(general|other|misc)/i.test(row.category) && isKept(row.category)
+    const isBroad =
+      stated && (!category || isTentative) && stated !== 'Housing' && statedAs(row, 'Housing') === 'Housing'
     return {
       kind,
       payee: truncate(payee, limits.recordTitleCharacters).trim(),
-      category: stated ?? category ?? vague,
+      category: stated ?? category ?? (vague ? row.category : undefined),
       isStated: stated ? true : undefined,
       isTentative: isBroad || (isTentative && !stated) || undefined,
       wording: wording ?? (category && !isTentative && row.direction === 'out' ? 'trader' : undefined),
@@ -52,9 +53,9 @@ export async function createDescriber(isKept: (category: string) => boolean): Pr
 }
 
 /** The row that a stored record's bank text came from. */
-export function bankRowOf({ bankText, title, direction = 'out' }: UserRecord, isCard: boolean): BankRow {
+export function bankRowOf({ bankText, title, direction = 'out', currency }: UserRecord, isCard: boolean): BankRow {
   const [text = '', ...rest] = (bankText ?? title).split(' · ')
-  return { text, memo: rest.join(' '), direction, isCard }
+  return { text, memo: rest.join(' '), direction, isCard, currency }
 }
 
 /** A bank writes in capitals, and a card processor puts a star. */
@@ -107,6 +108,7 @@ export async function bankRecords(
         subcategory,
         direction: direction ?? 'out',
         isCard: account.isCard,
+        currency,
       }),
       {
         layout,

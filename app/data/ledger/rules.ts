@@ -2,7 +2,7 @@ import { batchesOf } from '@va/contract/lists'
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import type { Db } from '../db/database'
 import { payeeKey } from '../payees/payees'
-import { directionOf, isMoney, payeeOf, setByUser, type MoneyKind, type UserRecord } from './userRecord'
+import { directionOf, isMoney, payeeOf, setByUser, type FromBank, type MoneyKind, type UserRecord } from './userRecord'
 
 export const rules = sqliteTable('rules', {
   /** The key of the payee that it is for. */
@@ -47,6 +47,12 @@ const untitled: Record<MoneyKind, string> = {
   transfer: 'Transfer',
 }
 
+/** What doubtful words say gives way to the rent's pattern, and a shop to one small price each month. */
+function toldCategory({ category, guessedCategory, isTentative }: FromBank): string | undefined {
+  const isStronger = guessedCategory === 'Housing' || (guessedCategory === 'Subscriptions' && category === 'Shopping')
+  return isTentative && isStronger ? guessedCategory : (category ?? guessedCategory)
+}
+
 /** A money record's payee, kind and category are what the user set, or else a rule's, or else the bank row's. */
 export function withRules(record: UserRecord, all: Rules): UserRecord {
   if (!isMoney(record.kind)) return record
@@ -63,8 +69,7 @@ export function withRules(record: UserRecord, all: Rules): UserRecord {
   const payee = own.includes('payee') ? record.payee : (name ?? bank?.payee ?? record.payee) || undefined
   const kind = own.includes('kind') ? record.kind : (ruledKind ?? bankKind ?? record.kind)
   const isSpent = kind === 'spending' || kind === 'refund'
-  const told =
-    bank?.isTentative && bank.guessedCategory === 'Housing' ? 'Housing' : (bank?.category ?? bank?.guessedCategory)
+  const told = bank && toldCategory(bank)
   const bankCategory = isSpent || (kind === 'income' && bank?.isStated) ? told : undefined
   const ruledCategory = kind === 'transfer' ? undefined : found.find((rule) => rule.category)?.category
   return {

@@ -5,6 +5,7 @@ export { builtInCategories, type Category }
 /** Lists of phrases, as `phrasesIn` reads them. */
 export type ByCategory = Partial<Record<Category, string>>
 
+/** "kro@DKK" is a word only in accounts of that currency. */
 export type TellingWords = {
   /** What a payment is for, whoever is paid. */
   purpose?: string
@@ -12,6 +13,8 @@ export type TellingWords = {
   trade?: string
   /** These tell only when nothing else does: the "Museum Cafe" is a cafe. */
   hint?: string
+  /** A last resort, which has no say in a row's kind and gives way to what its sums and days show. */
+  faint?: string
 }
 
 export type BankRow = {
@@ -27,6 +30,8 @@ export type BankRow = {
   direction: 'in' | 'out'
   /** Whether the account is a credit card. */
   isCard: boolean
+  /** It tells in which countries' names and words to trust. */
+  currency?: string
 }
 
 /** What the bank's words say. Only a matching row in another account makes a `possibleTransfer` a transfer. */

@@ -1,8 +1,10 @@
 import { type BankRow, type Category, type RowDescription, type Wording } from './bankRow'
 import { cleanName } from './cleanName'
+import { traceIn } from './nearMatches'
+import { indexPayees } from './payeeIndex'
 import { keyOf, withoutNumbers } from './phrases'
 import { indexWording, isWording, readWording } from './readWording'
-import { highStreet, indexPayees, isTentative, isTrader, type Payee, recognisePayee } from './recognisePayee'
+import { faintCategory, highStreet, isTentative, isTrader, type Payee, recognisePayee } from './recognisePayee'
 
 export { translateCategory } from './translateCategory'
 
@@ -29,26 +31,36 @@ function kindOf(wording: Wording | undefined, { direction, isCard }: BankRow): R
 }
 
 /** Where the name tells nothing, the memo may open with the shop's, or the type may be "Mortgage". */
-function payeeOf({ memo, type }: BankRow, text: string, name: string): Payee {
+function payeeOf({ memo, type, currency }: BankRow, text: string, name: string): Payee {
   // A short name that is run into its number, as in "ENI30924", is no word of the text.
   const isGlued = name.length === 3 && text.toUpperCase().includes(`${name.toUpperCase()}000`)
-  const known = recognisePayee(isGlued ? name : text, name)
+  const known = recognisePayee(isGlued ? name : text, name, currency)
   if (known.category) return known
-  const inMemo = memo ? recognisePayee(memo, cleanName(memo).name) : undefined
-  if (inMemo?.evidence === 'name') return { name, category: inMemo.category, evidence: 'aside' }
+  const inMemo = memo ? recognisePayee(memo, cleanName(memo).name, currency) : undefined
+  if (inMemo?.evidence === 'name' && !inMemo.isAmbiguous) return { name, category: inMemo.category, evidence: 'aside' }
   const inType = type ? recognisePayee(type, type) : undefined
   return inType?.evidence === 'purpose' ? { ...inType, name } : known
 }
 
+type Read = Pick<RowDescription, 'wording' | 'clue'>
+const isSent = ({ wording, clue }: Read): boolean => wording === 'possibleTransfer' && clue !== 'debit'
+const mayBeSaved = ({ clue }: Read): boolean => clue === 'fund' || clue === 'goal' || clue === 'account'
+
 /** On a transfer, "Holiday" is a goal as likely as a trip, and "Albert" a person rather than a shop. */
-function isByChance(payee: Payee, { wording, clue }: Partial<RowDescription>): boolean {
+function isByChance(payee: Payee, read: Read): boolean {
   const { evidence, category } = payee
   if (isTrader(payee)) return false
-  if (clue === 'fund' || clue === 'goal' || clue === 'account' || (clue === 'card' && category !== 'Housing'))
-    return true
-  const isSent = wording === 'possibleTransfer' && clue !== 'debit'
-  if (evidence === 'opening') return highStreet.has(category) ? isSent : clue !== 'debit'
-  return evidence === 'aside' && isSent && category === 'Shopping'
+  if (mayBeSaved(read) || (read.clue === 'card' && category !== 'Housing')) return true
+  if (evidence === 'local') return isSent(read)
+  if (evidence === 'opening') return highStreet.has(category) ? isSent(read) : read.clue !== 'debit'
+  return evidence === 'aside' && isSent(read) && (category === 'Shopping' || category === 'Groceries')
+}
+
+/** Beside a shop's name stands only its address, but a transfer may carry a note. */
+function lastResort({ currency }: BankRow, text: string, name: string, read: Read): Category | undefined {
+  if (mayBeSaved(read) || read.clue === 'card' || read.clue === 'atm') return undefined
+  const faint = faintCategory(read.wording === 'possibleTransfer' ? text : name, name, currency)
+  return faint ?? (isSent(read) ? undefined : traceIn(name))
 }
 
 /** Where the first cell says only how the money moved, the name is in the next. */
@@ -68,37 +80,44 @@ function describe(row: BankRow): RowDescription {
   const known = payeeOf(row, text, name)
   const { wording, clue } = readWording(row, known, namesNobody)
   const kind = kindOf(wording, row)
-  const paidTo = (payee: string, category?: Category): RowDescription => ({
+  const paidTo = (payee: string, category?: Category, isFaint = false): RowDescription => ({
     payee,
     payeeKey: keyOf(payee),
     category,
     wording,
     clue,
-    isTentative: isTentative(known),
+    isTentative: isFaint || isTentative(known) || !!known.isAmbiguous,
     kind,
   })
   // A cash machine at Tesco, a fee on a purchase there and Tesco Bank must not join the shop's rows.
   if (wording === 'cash') return paidTo('Cash withdrawal', 'Cash')
   if (wording === 'fee') return paidTo(name, 'Fees')
   if (wording === 'transfer') return paidTo(name)
-  const category = wording === 'income' || isByChance(known, { wording, clue }) ? undefined : known.category
-  return paidTo(withoutDirection(known.name, row), category)
+  const read = { wording, clue }
+  const payee = withoutDirection(known.name, row)
+  if (wording === 'income') return paidTo(payee)
+  if (known.category && !isByChance(known, read)) return paidTo(payee, known.category)
+  const faint = kind === 'income' ? undefined : lastResort(row, text, name, read)
+  return paidTo(payee, faint, !!faint)
 }
 
 /** Make one for each file: it remembers the rows that it has described. */
 export function createRowDescriber(): (row: BankRow) => Readonly<RowDescription> {
   const described = new Map<string, RowDescription>()
   return (row) => {
-    const { direction, isCard } = row
+    const { direction, isCard, currency } = row
     const text = essence(row.text)
     const memo = essence(row.memo?.replace(signature, ''))
     const type = essence(row.type)
     const category = row.category?.slice(0, longestCell)
     const subcategory = row.subcategory?.slice(0, longestCell)
-    const key = `${direction}\0${isCard}\0${text}\0${memo}\0${type}\0${category}\0${subcategory}`
+    const key = `${direction}\0${isCard}\0${currency}\0${text}\0${memo}\0${type}\0${category}\0${subcategory}`
     let description = described.get(key)
     if (!description)
-      described.set(key, (description = describe({ text, memo, type, category, subcategory, direction, isCard })))
+      described.set(
+        key,
+        (description = describe({ text, memo, type, category, subcategory, direction, isCard, currency })),
+      )
     return description
   }
 }

@@ -2,7 +2,7 @@ import { fold, isUnspaced, wordsOf } from '../../format/words'
 
 /** `start` and `end` count the characters of the words joined without spaces. */
 export type Match<Meaning> = { meaning: Meaning; start: number; end: number }
-type Stem<Meaning> = { letters: string; opensWord: boolean; endsWord: boolean; meaning: Meaning }
+type Stem<Meaning> = { letters: string; opensWord: boolean; endsWord: boolean; spansWords: boolean; meaning: Meaning }
 
 const longestPhrase = 6
 const headLength = 5
@@ -12,8 +12,8 @@ const spelledOut: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: '
 // Japanese banks write small kana large, and a long vowel as any dash: ｺ-ﾋ- for コーヒー.
 const smallKana = /[ァィゥェォッャュョ]/g
 const kanaDash = /([ァ-ヺ])[-ー−‐―・]/g
-// "TESCO2041", "xx8812" and "0105260renta", but not a reference such as "K7EE2PQ".
-const gluedNumber = /\b(?:(?:[a-z]{4,}|xx)(?=\d+\b)|\d{3,}(?=[a-z]{5,}\b))/g
+// "TESCO2041", "HEATING520AZ", "xx8812" and "0105260renta", but not a reference such as "K7EE2PQ".
+const gluedNumber = /\b(?:(?:[a-z]{4,}|xx)(?=\d+\b|000)|\d{2,}(?=[a-z]{4,}\b))/g
 // "PadariaSaoJose"
 const gluedWord = /([a-z]{3})([A-Z][a-z]{2})/g
 
@@ -38,9 +38,16 @@ export function bankWords(text: string): string[] {
 export const keyOf = (text: string): string =>
   beyondAscii.test(text) || text.includes('&') ? bankWords(text).join('') : text.toLowerCase().replace(/[^a-z\d]+/g, '')
 
+// Most phrases need little work, and there are tens of thousands.
+const plainWord = /^[a-z]+$/
+const needsFolding = /[^ -%'-~]/
+const betweenWords = /[^a-z\d]+/g
+
 /** "Bäckerei" is found as BACKEREI and as BAECKEREI. */
 function keysOf(phrase: string): string[] {
   const lower = phrase.toLowerCase()
+  if (plainWord.test(lower)) return [lower]
+  if (!needsFolding.test(lower)) return [lower.replace(betweenWords, '')]
   const spelled = lower.replace(/[äöüøå]/g, (letter) => spelledOut[letter] ?? letter)
   return spelled === lower ? [keyOf(lower)] : [keyOf(lower), keyOf(spelled)]
 }
@@ -67,8 +74,11 @@ export function addTo<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value
   else map.set(key, [value])
 }
 
-/** Two characters as one number, which spares a string for each letter that is read. */
-const openingOf = (text: string, at: number): number => (text.charCodeAt(at) << 14) ^ text.charCodeAt(at + 1)
+/** Three plain letters or two others as one number, which spares a string for each letter that is read. */
+function openingOf(text: string, at: number): number {
+  const first = text.charCodeAt(at)
+  return (first << 14) ^ text.charCodeAt(at + 1) ^ (first < 128 ? text.charCodeAt(at + 2) << 7 : 0)
+}
 
 const shortNumber = /\d{3,4}/g
 /** The numbers that are part of some phrase, as in "Rema 1000". */
@@ -81,6 +91,7 @@ export const withoutNumbers = (text: string): string =>
 type PhraseFinder<Meaning> = {
   /** Gives the phrase's key. */
   add: (phrase: string, meaning: Meaning) => string
+  addKey: (key: string, meaning: Meaning) => void
   find: (words: string[]) => Match<Meaning>[]
 }
 
@@ -93,35 +104,41 @@ export function phraseFinder<Meaning>(): PhraseFinder<Meaning> {
   const heads = new Set<string>()
   const stems = new Map<number, Stem<Meaning>[]>()
 
+  function addKey(key: string, meaning: Meaning): void {
+    addTo(whole, key, meaning)
+    if (key.length >= headLength) heads.add(key.slice(0, headLength))
+  }
+
   function add(phrase: string, meaning: Meaning): string {
-    const isAnywhere = !/[a-z\d ]/i.test(phrase) && isUnspaced(phrase)
-    const opensWord = !isAnywhere && !phrase.startsWith('*')
+    const isAnywhere = phrase.charCodeAt(0) > 127 && !/[a-z\d ]/i.test(phrase) && isUnspaced(phrase)
+    const opensWord = !isAnywhere && phrase[0] !== '*'
     const endsWord = !isAnywhere && !phrase.endsWith('*')
     const keys = keysOf(phrase)
     for (const letters of keys) {
-      if (opensWord && endsWord) {
-        addTo(whole, letters, meaning)
-        heads.add(letters.slice(0, headLength))
-      } else addTo(stems, openingOf(letters, 0), { letters, opensWord, endsWord, meaning })
+      if (opensWord && endsWord) addKey(letters, meaning)
+      else
+        addTo(stems, openingOf(letters, 0), { letters, opensWord, endsWord, spansWords: /[ -]/.test(phrase), meaning })
     }
     phrase.match(shortNumber)?.forEach((number) => listedNumbers.add(number))
     return keys[0] ?? ''
   }
 
-  function addStems(word: string, start: number, matches: Match<Meaning>[]): void {
-    for (let at = 0; at < word.length - 1; at++) {
-      const some = stems.get(openingOf(word, at))
+  /** Those that open in the word between `from` and `to` of the `text`, whose words are joined without spaces. */
+  function addStems(text: string, from: number, to: number, matches: Match<Meaning>[]): void {
+    for (let start = from; start < to - 1; start++) {
+      const some = stems.get(openingOf(text, start))
       if (!some) continue
-      for (const { letters, opensWord, endsWord, meaning } of some) {
-        const end = at + letters.length
-        if ((opensWord && at > 0) || (endsWord && end !== word.length) || !word.startsWith(letters, at)) continue
-        matches.push({ meaning, start: start + at, end: start + end })
+      for (const { letters, opensWord, endsWord, spansWords, meaning } of some) {
+        const end = start + letters.length
+        if ((opensWord && start > from) || (endsWord && end !== to) || (end > to && !spansWords)) continue
+        if (text.startsWith(letters, start)) matches.push({ meaning, start, end })
       }
     }
   }
 
   function find(words: string[]): Match<Meaning>[] {
     const matches: Match<Meaning>[] = []
+    const text = words.join('')
     let start = 0
     words.forEach((word, index) => {
       let joined = ''
@@ -130,13 +147,13 @@ export function phraseFinder<Meaning>(): PhraseFinder<Meaning> {
         if (joined.length >= headLength && !heads.has(joined.slice(0, headLength))) break
         whole.get(joined)?.forEach((meaning) => matches.push({ meaning, start, end: start + joined.length }))
       }
-      addStems(word, start, matches)
+      addStems(text, start, start + word.length, matches)
       start += word.length
     })
     return matches
   }
 
-  return { add, find }
+  return { add, addKey, find }
 }
 
 /** Leaves out a match that is part of a longer one, as "rent" is of "rent a car". */

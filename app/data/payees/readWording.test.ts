@@ -52,6 +52,7 @@ test.each([
   ['ST ANNES SCHOOL FEES'],
   ['ATM MILANO'],
   ['CASH & CARRY WAREHOUSE'],
+  ['SUPER SAVER SUPERMARKET'],
   ['Joes Widgets', { type: 'Credit card' }],
   ['Joes Widgets', { type: 'Cash' }],
   ['Hans Meier', { memo: 'Miete und Rücklage', type: 'Überweisung' }],
@@ -61,7 +62,6 @@ test.each([
 
 test.each([
   ['TRANSFER'],
-  ['SUPER SAVER SUPERMARKET'],
   ['Jane Smith', { type: 'Transfer' }],
   ['Jane Smith', { type: 'Faster payment', memo: 'Sent from Revolut' }],
   ['VENMO PAYMENT 1029384756'],

@@ -17,7 +17,7 @@ import { travel } from './names/travel'
 
 /**
  * Firms and public bodies as banks spell them. "Amazon = amzn" gives other spellings. "Next?" is also an ordinary word,
- * a surname or a town, so it counts only as the whole name.
+ * a surname or a town, so it counts only as the whole name. So does "Egon@NOK", unless the account is in that currency.
  */
 export const knownNames: ByCategory = {
   Groceries: groceries,

@@ -1,68 +1,125 @@
 /** Supermarkets, and those who deliver groceries. Model-written. */
 export const groceries = `
-  7-Eleven, 99 Ranch, 99 Speedmart, 365discount, A101, Abel & Cole, Acme Markets, Adeg, Adonis?, Aeon, Ahorramas
-  Albert?, Albert Heijn = ah to go = ah?, Albertsons, Alcampo, Aldi, Alepa, Alfamart, Alfamidi, Alì?, Aligro, Alimerka
-  Alko, Alkosto, Al Meera, Alnatura, Alphamega, Alsuper, Alvo?, Amazon Fresh, Ametller Origen, Angeloni, Apolónia
-  Asda, Assaí, Atacadão, ATB Market, Atlantic Superstore, Auchan, Automercado, Bách Hóa Xanh, Barbora, Bashas, Basko
-  BB Now, Bennet?, BevMo, Biedronka = jmp s.a. biedronka, BigBasket = innovative retail, Big C, Big Y, Bilka, Billa
-  BİM?, BİM Birleşik = bim a.s., Bio c' Bon, Bio Company, Biocoop, Bio-Planet, BJ's Wholesale
-  Blinkit = blink commerce, Blue Apron, BM Supermercados, Bodega aCuenta, Bodega Aurrera = aurrera, BonÀrea, Boni?
-  Bonpreu, Bónus?, Booths, Boxer Superstores, Brookshire, Brugsen, Budgens, Bunnpris, BWS, Calgary Co-op, Calimax
-  Caprabo, Cargills, Carrefour = crf, Carrefour Express, CarrefourSA, Carulla, Casa Ley, Casino?, CBA?, Centra
-  Central Market, Chandarana, Changomas, Chata Polska, Checkers? = checkers sixty60, Checkers Hyper, Chedraui
-  Choithrams, Chronodrive, City Gross, City Market, Cold Storage, Coles, Colruyt, Colsubsidio, Combi?, Conad, Condis
-  Condor Super, Consum, Continente, Coop, Co-operative Food = co-operative, Coop Extra, Co-op Food = co-op group
-  Coop Jednota, Co.opmart, Coop Mega, Coop Prix, Cora?, Costco, Costcutter, Coto?, Countdown, Country Delight, Covabra
-  Covirán, CP Freshmart, Crai, Crisp?, CU?, Cub Foods, D1?, Dagli'Brugsen, Dan Murphy's, Danube?, Daybreak?, Decò?
-  DekaMarkt, Delhaize, Delikatesy Centrum, Denner, Denns, Despar, Devoto, Dia?, Dillons, Dino?, Dinosol
-  Dirk? = dirk vd broek, Disco?, DMart = avenue supermarts, Don Don Donki, Drakes?, Dunnes, E-Center, Econsave, Edeka
-  Ekoplaza, El Ahorro Supermarket, E.Leclerc = leclerc, El Jamón, Emart, Eroski, Esselunga, Eurospar, Eurospin, Éxito?
-  Extra?, Extra Hiper, FairPrice = ntuc fp, Fakta?, Famila, FamilyMart, Fantastico, Fareway, Farm Boy, Farmfoods
-  Farro?, Feneberg, File Market, Flaschenpost, Flink, Food 4 Less, Food Basics, Food Lion, Food Lover's, Foodstuffs
-  Foodworks, Fora?, Fort Atacadista, Fortinos, Føtex, Four Square?, Franprix, Fred Meyer, Fresh?, FreshChoice, FreshCo
-  FreshDirect, Freshful, Fresh The Good Food, Fresh Thyme, Fresko, Frisco?, Froiz, Fry's Food, G20?, Gadis, Galaxias
-  Gall & Gall, Géant?, Getir, Giant?, Giant Eagle, Giant Food, Globus, Gousto, Grand Frais, Grocery Outlet, Groszek
-  Grupo Mateus, GS25, Guanabara?, Hagkaup, Hannaford, Harris Farm, Harris Teeter, H-E-B, HelloFresh, Hemköp
-  Heron Foods, Hipercor, Hiperdino, Hiper Líder = express de lider = lider express, Hit Markt, H Mart, Hofer?
-  Homeplus, Hoogvliet, Hruška?, Hypermart, Hy-Vee, ICA = maxi ica, Iceland, Idea?, IGA, Iki?, Il Gigante, Imtiaz
-  Indomaret, Ingles?, In's Mercato, Instacart, Intermarché, Interspar, Iper?, Iperal, Ipercoop, Jan Linders
-  Jaya Grocer, Jewel-Osco, JioMart, Joker?, Jumbo, Jüsto?, Justrite, Kaufland, K-Citymarket, Keells, Kibsons, Kifli
-  King Soopers, Kiwi, K-Market, Knuspr, Konzum, Košík, Kraj?, Kritikos, Kroger, Krónan, K-Ruoka, K-Supermarket
-  Kvickly, La Anónima, La Comer, La Doi Pași, Landers, Landi?, La Sirena, La Vie Claire, Lawson?, LCBO, Leader Price
-  Lewiatan, Licious = delightful gourmet, Líder?, Lidl, Lidl Plus, Liquorland, Loblaws, Londis, Longo's, Lotus's
-  Løvbjerg, Lowes Foods, Lulu Hypermarket = lulu?, Lunds, Lupa?, Mace?, Macrocenter, Magasins U, Magnum Cash
-  Majestic Wine, Makro, Marché U, Mariano's, Marjane, Market Basket, Marks & Spencer Food, Marktkauf, Marley Spoon
-  Masoutis = μασούτης, Mass?, Más x Menos, Masymas, Match?, Mathem, Matöppet, Maxi?, Maxima?, MD?, Mega Image, Meijer
-  Meny, Mercadona, Mercator, Metro?, Meu Super, Mi Comisariato, Migrolino, Migros, Milkbasket, Milk & More, Minipreço
-  Min Købmand, Misfits Market, Mix Markt, Monoprix = monop, Moore Wilson, More Retail
-  Morrisons = wm morrisons = w m morrison, MPreis, M&S Food = m&s simply food, Muffato, Mundial?, Mydin, My Market
-  Nærbutikken, Nah&Frisch, Nahkauf, Naivas, Natural Grocers, Naturalia, NaturaSì, Nature's Basket, Nemlig, Netto
-  Netto Marken, Nettorama, New Seasons, New World, Nilgiris, Nisa, No Frills, Norfa, Norma?, Novus, NSK Trade, NTUC
-  Oba Hortifruti, Obs?, Ocado, Oda?, Odin?, Okay?, Olímpica, One Stop?, Othaim, Oxxo, Pak'nSave, Palí?, Pam?
-  Panda Retail, Pão de Açúcar, ParknShop, Pavilions, PCC?, Penny?, Penny Market, Picard?, Pick n Pay = pnp
-  Pick 'n Save, Picnic?, Piggly Wiggly, Pingo Doce, Plaza Vea, Plodine, Plus Supermarkt, Poiesz, Polomarket
-  Premier Stores, Prezunic, Price Chopper, PriceSmart, Príma?, Prime Supermarket, Prisma, Prix?, Profi?, Provigo
-  Proxi?, Proxy Delhaize, Publix, Puregold, PX Mart, Pyaterochka, QFC, Quickmart, Raley's, Ralphs, Ranch Market
-  Randalls, Ratnadeep, Reál?, Real Canadian Superstore = real cdn, RedMart, Reliance Fresh, Reliance Smart
-  Rema 1000 = rema, Rewe, Rimi?, Ritchies, Riverford, Robinsons Supermarket, Rohlík, Safeway, Sainsbury's = sainsbury
-  Sale?, Sam's Club, Santa Isabel? = sta isabel, SAQ, Save A Lot, Savegnago, Save Mart, Savemore, Save-On-Foods
-  Sayurbox, Schnucks, Scotmid, Seiyu, Selver, Seoudi, Sezamo, Shaw's, Sheng Siong, Shipt, ShopRite, Shwapno, Sigma?
-  Silpo, Sklavenitis, S-market, S-Mart?, Smith's Food, SM Supermarket, Sobeys, Şok?, Şok Market, Sonda?, Soriana
-  Sorli, Spar, Spar Express, Spencer's Retail, Spinneys, Społem, Sprouts, Spudshed, S&R, Star Bazaar, Star Market
-  Stater Bros, St Marche, Stokrotka, Stop & Shop, Stora Coop, Studenac, Super Ahorro, Superama, SuperBrugsen, Super C
-  Supercor, Superindo, Supermaxi, Supermercados BH, Super U = hyper u = u express, SuperValu, Sutterlüty
-  Swiggy Instamart = instamart, Systembolaget, Système U, Tambo?, Tamimi, Ta-Ta, Tegut, Tempo?, Tenda Atacado, Terno?
-  Tesco, Tesco Expres, The Fresh Market, Thrifty Foods, Thrive Market, Tienda Inglesa, Tiendas 3B, Tiendas Ara = ara?
-  Tiendas D1 = tienda d1, Tigre?, Tigros, Todis, Tommy?, Tom Thumb, Topaz?, Tops?, Tops Markets, Total Wine, Tottus
-  Trader Joe's = trader joe, Trinkgut, T&T, Tuš?, Unes?, Unicoop, Unimarc, Unimarkt, Union Coop, Univerexport, Varus
-  Vea?, Village Grocer, Villa Market, Vinmonopolet, Vishal Mega Mart, Vival, Vivanda, Viva Supermarket, Voilà?, Volg
-  Vomar, Vons, Waitrose, Walmart = wm supercenter, Wasgau, Wegmans, Weis?, Wellcome?, Whole Foods = wholefds, Willys
-  WinCo, WinMart, Winn-Dixie, Wong?, Woolworths = ww metro, Your Independent Grocer, Żabka, Zaffari, Zé Delivery
-  Zehrs, Zepto = zeptonow = kiranakart, Zona Sul, Βασιλόπουλος = vassilopoulos = vasilopoulos, Σκλαβενίτης, АТБ, Ашан
-  Билла, ВкусВилл = vkusvill, Кауфланд, Лента, Лидл, Магнит = magnit, Перекрёсток = perekrestok, Пятёрочка, Сільпо
-  Фантастико, Фора, אושר עד, ויקטורי, טיב טעם, יוחננוף, רמי לוי = rami levy, שופרסל = shufersal, 롯데마트
-  마켓컬리 = 컬리, 세븐일레븐, 씨유, 이마트, 지에스25, 코스트코, 하나로마트, 홈플러스, イオン, イトーヨーカドー
-  いなげや, オーケー, オイシックス, コープ, コストコ, サミット, セブンイレブン, ダイエー, ファミリーマート = ファミマ
-  ベルク, まいばすけっと, マックスバリュ, マルエツ, ミニストップ, ヤオコー, ライフ, ローソン, ロピア, 万代, 全家, 全聯
-  华润万家, 叮咚买菜, 大润发, 好市多, 家樂福, 山姆, 平和堂, 惠康, 成城石井, 業務スーパー, 永辉, 沃尔玛, 物美, 百佳
-  盒马, 統一超商, 罗森, 美团买菜, 美廉社, 联华, 西友`
+  7-Eleven, 99 Ranch, 99 Speedmart, 365discount, 759阿信屋, A101, Aarstiderne, Aavin, ABC Lavpris, ABC Sklep
+  Abel & Cole, AB Food, Abu Dhabi Coop, Acima@MAD, Acme Markets, AD Delhaize, Addide, Adeg, Adonis@CAD, Aeon
+  Agora@BDT, Agrohub, Ahorramas, Aibė, Akí@USD, Akshayakalpa, Albert@CZK, Albert Heijn = ah to go = ah@EUR, Albertsons
+  Alcampo, Aldi, Alepa, Alfamart, Alfamidi, Al-Fatah, Alì@EUR, Aligro, Alimerka, Alìper, Alko, Alkosto, AllDay@PHP
+  Al Maya, Al Meera, Alnatura, Alphamega, Al Raya, Alsuper, Alvi@CLP, Alvo@EUR, Amanhecer@EUR, Aman@RSD
+  Amazing Oriental, Amazon Fresh, Ametller Origen, Amul@INR, Angeloni, Anker@EUR, Apolónia, Araz?, Arhelan, Arpico
+  Arteli, Asda, Assaí, Aswak Assalam, Atacadão, Atakarejo, ATB Market, Atlantic Superstore, Auchan, Automercado
+  avec@CHF, Bách Hóa Xanh, Barbora, Bargain Booze, Bashas, Basic Bio, Basko, BBdaily, BB Now, Bennet@EUR
+  Ben's Independent, Berkeley Bowl, Best-one, BevMo, Bhat-Bhateni, Bi1@EUR, Biedronka = jmp s.a. biedronka
+  BigBasket = innovative retail, Big C, Big Y, Bilka, Billa, Bi-Lo, BİM Birleşik = bim a.s., BİM@TRY, Bin Dawood
+  Binny's, Bio c' Bon, Bio Company, Biocoop, Bio-Planet, Bistek, BJ's Wholesale, Blinkit = blink commerce, Blue Apron
+  BM Supermercados, Bodega aCuenta, Bodega Aurrera = aurrera, Bofrost, Bokku, Bompreço, BonÀrea, Boni@EUR, Bonpreu
+  Bónus@ISK, Boon's Markt, Booths, Boso@EUR, Boxer Superstores, Bravo Market, Breadfast, BreadTalk, Bretas@BRL, Bringo
+  Bristol Farms, Brookshire, Brugsen, Brumby's, Budgens, Bulk Barn, Bunnpris, Bünting@EUR, ButcherBox, BWS, Cactus@EUR
+  Cadoro, Çağrı Market, Calgary Co-op, Calimax, Cañaveral@COP, Caprabo, Cardenas Market, Cargills
+  Carrefour = crf = maf hyper, Carrefour Express, CarrefourSA, Carulla, Casa Ley, Cash Fresh, Casino@EUR, CBA?
+  Celeiro@EUR, Cellarbrations, Centra, Central Co-op, Central Market, Cermak?, Chaldal, Chalkiadakis, Chandarana
+  Changomas, Chase Up, Chata Polska, Checkers Hyper, Checkers@ZAR = checkers sixty60, Chedraui, Chefs Plate
+  Choices Market, Choithrams, Choppies, Chronodrive, Citti, City Gross, City Market, City'super, CJ More, Cleanshelf
+  Coborn's, Cobs Bread, Coccinelle@EUR, Cold Storage, Colemans@CAD, Coles, Collect&Go, Colruyt, Colsubsidio, Combi@EUR
+  Commissary@USD, Commonsense Organics, Comper, Conad, Condis, Condor Super, Confiança@BRL, Consum, Continente
+  Cook Food, Coop, Cooperativa Obrera, Co-operative Food = co-operative, Coop Extra, Co-op Food = co-op group
+  Coop Jednota, Co.opmart, Coop Mega, Coop Prix, Cora?, Cornershop, Cortilia, Costco, Costcutter, Coto@ARS
+  Couche-Tard, Countdown, Country Delight, Covabra, Covirán, Cozmo, CP All, CP Axtra, CP Freshmart, Crai, Crisp@EUR
+  Cru@EUR, CS Fresh, C-Town, Cub Foods, CU@KRW, D1@COP, Dagli'Brugsen, Daki@BRL, Dali Everyday, Dan Murphy's
+  Danube@SAR, Daybreak@EUR, Day-Today, Decò@EUR, DekaMarkt, Delhaize, Delikatesy Centrum, Denner, Denns, Der Mann
+  Despar, Devoto, Dia?, Dia Brasil, Dialprix, Diarco, Dierbergs, Dillons, Dinnerly, Dino@PLN, Dinosol
+  Dirk@EUR = dirk vd broek, Disco@ARS@UYU, Diska@EUR, DIS Market, DMart = avenue supermarts, Dok@EUR, Don Don Donki
+  Dpiù, Drakes@AUD, Dunnes, Dunzo, Duży Ben, Earth Fare, Eataly, eBag, E-Center, Econsave, Edeka, Eismann, Ekom, Ekono
+  Ekoplaza, Eko Stormarknad, El Ahorro Supermarket, E.Leclerc = leclerc, El Jamón, El Super, Elvi@EUR, Emart
+  Emisfero@EUR, EPA@BRL, Erewhon, Eroski, Esclat, Esselunga, Eurospar, Eurospin, EveryPlate, Éxito@COP, Extra Hiper
+  Extra@NOK, Factor75, FairPrice = ntuc fp, Fairway Market, Fakta@DKK, Famila, Family Cash, FamilyMart, Fantastico
+  Fareway, Farm Boy, Farmer Jack's, Farmfoods, Farm Superstores, Farmy, Farro@NZD, Felber@EUR, Feneberg
+  Festival Foods, Fiesta Mart, File Market, Fine Wine & Good Spirits, Fjarðarkaup, Flaschenpost, Flink
+  Flipkart Minutes, Flop@CZK, Food 4 Less, Food Basic, Food Basics, Food Lion, Food Lover's, FoodMaxx, Foods Co
+  Foodstuffs, Foodtown, Food Warehouse, Foodworks, Fora@UAH, Fort Atacadista, Fortinos, Føtex, Four Square@NZD
+  Franprix, Fred Meyer, FreshChoice, FreshCo, FreshDirect, Fresh@EUR, Freshful, Fresh The Good Food, Fresh Thyme
+  FreshToHome, Fresko, Frisco@PLN, Fristo, Froiz, Fry's Food, G20@EUR, Gadis, Gaisano, Galaxias, Gall & Gall, GBarbosa
+  Géant?, Géant UAE, Gelson's, Getir, Giant?, Giant Eagle, Giant Food, Giassi, Globus, Godtlevert, Gomex, Goodfood
+  Gopuff, Gourmet Egypt, Gourmet Market, Gousto, Grand Frais, Grandiose@AED, Grand Lucky, Granier@EUR, Gristedes
+  Grocery Outlet, Grossi@EUR, Groszek, Grupo Mateus, GS25, Guanabara@BRL, Gurkerl, Haggen@USD, Hagkaup, Hakmar
+  Halpa-Halli, Hannaford, Hao Mart, Happy Center, Harmons, Harps@USD, Harris Farm, Harris Teeter, H-E-B, Heinen's
+  HelloFresh, Hemköp, Heritage Fresh, Herkku@EUR, Hero Market, Heron Foods, Hi-Lo?, Hiperber, Hipercor, Hiperdino
+  Hiper Libertad, Hiper Líder = express de lider = lider express = hip lider, Hipermaxi, Hiper Usera, Hirota
+  Hit Markt, H Mart, Hofer@EUR, Hofer Slovenija, Hofpfisterei, Holdbart@NOK, Home Chef, Homeplus, Hoogvliet
+  Hornbacher's, Hruška@CZK, Hubmart, Hungryroot, Hyper Casino, Hypermart, Hyper One, Hy-Vee, ICA = maxi ica, Iceland
+  Idea?, IGA, Ihle@EUR, Iki@EUR, Il Gigante, Imperfect Foods, Imtiaz, Indomaret = idm@IDR, Ingles@USD, In's Mercato
+  Instacart, InstaShop, Intermarché, Interspar, Iperal, Ipercoop, Iper@EUR, Ísimo, İstegelsin, Italmark
+  Jacques' Wein-Depot, Jager@EUR, Jan Linders, Jaya Grocer, Jednota, Jewel-Osco, JioMart, Joker@NOK, Jumbo = cencosud
+  Jüsto@MXN, Justrite, Kamps@EUR, Kaufland, Kazyon, K-Citymarket, Keells, Keisy, Ketal, Key Food, Keystore
+  Kheir Zaman, Khetia's, Kibsons, Kifli, Kingfoodmart, King Soopers, Kiwi, Kjörbúðin, KK Mart = kk super
+  Klaas & Kock = k+k klaas, Klik Indomaret, K-Market, Knuspr, Komprão, Konzum, Korzinka, Košík, Kowalski's, Kraj@EUR
+  Kritikos, Kroger, Krónan, K-Ruoka, K-Supermarket, KTC@EUR, Kvickly, Kwikspar, La Anónima, Label'Vie, La Comer
+  La Doi Pași, La Europea, La Fourche, Lagkagehuset, Laithwaites, Landers, Landi@CHF, La Ruche qui dit Oui, La Sirena
+  La Vaquita, La Vie Claire, Lawson?, LCBO, Leader Price, L'Eau Vive, Le Marche@INR, Let-Køb, Lewiatan
+  Licious = delightful gourmet, Líder@CLP, Lidl, Lidl Plus, Lincolnshire Co-op, Linella, Lipóti, Liquorland, Lisek
+  Little Farms, Loblaws, Londis, Longo's, Lotte Mart, Lotus's, Louis Delhaize, Løvbjerg, Lowes Foods, LPG Biomarkt
+  Lubaszka, Lufa Farms, Lulu Hypermarket = lulu?, Lunds, Lunys, Lupa@EUR, Mace@GBP@EUR, Macey's, Macrocenter
+  Magasin Général, Magasins U, Magnum Cash, Majestic Wine, Makro, Manna ABC, Manor Food, Marcel & Fils, Marché Tau
+  Marché U, Marc's@USD, Mariano's, Marie Blachère, Marjane, Market Basket, Market In, Marks & Spencer Food, Marktkauf
+  Marley Spoon, Marqt, Martin's Food, Mart Minas, Masoutis = μασούτης, Mass@PEN, Massy Stores, Más x Menos, Masymas
+  Match@EUR, Mathem, Matkroken, Matöppet, Matsmart, Maxi?, Maxiconsumo, Maxima@EUR, Maximarché, Maximarkt, Maxi Palí
+  MaxMart, MaxValu, Mayorista 10, McColl's, MD@EUR, Meena Bazar, Mega Image, Mega Market, Megamaxi, Mego@EUR, Meijer
+  Melcom, Meny, Mercadona, Mercaldas, Mercato@MYR, Mercator, Merqueo, Merza, Metro?, Metro Cash, Metro Cencosud
+  Metro Grossmarket, Metro Market, Metropolitan Market, Metro Retail, Meu Super, Mi Comisariato, Midcounties
+  Migrolino, Migros, Migross, Milk-Agro, Milkbasket, Milk & More, Milkrun, Mindful Chef, Minimani, Minipreço
+  Min Købmand, Minuto Pão, Misfits Market, Mitsuwa, Mix Markt, Mix Mateus, Mlinar, M&M Food, Modelo Continente
+  Modern Bazaar, Moja Samoška, Monoprix = monop, Moore Wilson, More Megastore, More Retail
+  Morrisons = wm morrisons = w m morrison, Morton Williams, MPreis, M&S Food = m&s simply food, Muffato, Mundial@BRL
+  Mydin, My Food Bag, My Market, myNEWS, Nærbutikken, Naheed@PKR, Nah&Frisch, Nahkauf, Nah und Gut, Naivas
+  Naked Wines, Namdhari, Nandini@INR, Narvesen, Natural Grocers, Naturalia, NaturaSì, Nature's Basket, Nemlig, Nesters
+  Netto, Netto Marken, Nettorama, New Seasons, New World, Nicolas@EUR, Night 'n Day, Nikora, Nilgiris, Nisa, No Frills
+  Noon Minutes, Norfa, Norma?, Norma CZ, Northgate Market, Novacoop, Novus, NP-Markt, NQR@AUD, NSK Trade, NSLC
+  NTL@EUR, NTUC, Nugget Market, Oasi@EUR, Oba Hortifruti, O'Briens Wine, Obs@NOK, Ocado, Oda@NOK, Oddbox, Odin@EUR
+  Okay@EUR, OK Foods, OK Market, Olímpica, Ölz@EUR, One Stop@GBP, Onur Market, Ori Nabiji, Osher Ad, O'Tera@EUR
+  Othaim, Otipy, Otto's@CHF, Oxxo, Özdilek, Pak'nSave, Palí@CRC, Pam@EUR, Pam Panorama, Panda Retail, Pão de Açúcar
+  Papantoniou, ParknShop, Patel Brothers, Pavi@EUR, Pavilions, Pazhamudir, PCC@USD, Penny?, Penny Market, Perimercados
+  Pewex, Picard@EUR, Pick n Pay = pnp, Pick 'n Save, Picnic@EUR, Piggly, Piggly Wiggly, Pingo Doce, Plaza Vea, Plodine
+  Plusfresc, Plus Supermarkt, Poiesz, Polomarket, Polonez, Premier Stores, Pressbyrån, Prezunic, Price Chopper
+  Price Rite, PriceSmart, Príma@HUF, Prime Supermarket, Prim Market, Prince Ebeano, Prisma, Prix@EUR, Profi@RON
+  Provigo, Proxi@EUR, Proxy Delhaize, Publix, Puregold, Putka, PX Mart, Pyaterochka, QFC, Quality Foods, Quickmart
+  Quitoque, Raley's, Ralphs, Ranch Market, Randalls, Ratnadeep, Real Canadian Superstore = real cdn = rcss, Reál@HUF
+  Reasor's, RedMart, Redner's@USD, Reliance Fresh, Reliance Smart, Rema 1000 = rema, Renmans, Rewe, Riba Smith, Ribola
+  Rimi@EUR, Rissul, Ritchies, Riverford, R-kioski, Robinsons Supermarket, Roche Bros, Rohlík, Roldão@BRL, Roni ABC
+  Rosauers, Rossetto@EUR, Rouses@USD, Safeer, Safeway, Sainsbury's = sainsbury = sainsburys smkt = js online, Sale@EUR
+  Salling@DKK, Sam's Club, Sánchez Romero, Santa Isabel@CLP = sta isabel, SAQ, Satoriz, Save A Lot, Savegnago
+  Save Mart, Savemore, Save-On-Foods, Sayurbox, Schnucks, Scotmid, Scuk, Seafood City, Sedano's, Segari, Seiyu
+  Selgros, Selver, Sendik's, Seoudi, Sezamo, Sharjah Coop, Shaw's, Sheng Siong, Shipt, ShopRite, Shopwise, Shwapno
+  Sid's Farm, Sigma@EUR, Silpo, Simply Market, Sing Kee, Sklavenitis, Sligro, S-market, Smart Bazaar, Smart & Final
+  Smart & Final México, S-Mart@MXN, Smart Point, Smatch, Smith's Food, SM Supermarket, Sobeys, So.bio, Şok Market
+  Şok@TRY, Sole 365, Sonda@BRL, Soriana, Sorli, Southern Co-op, Spani, Spar, Spar Express, Spec's@USD
+  Spencer's Retail, Spinneys, Społem, Sprouts, Spudshed, S&R, Star Bazaar, Star Market, Stater Bros, Steinecke@EUR
+  Stew Leonard's, St Marche, Stok Center, Stokrotka, Stop & Shop, Stora Coop, Ströck, Studenac, Sultan Center, Sumesa
+  Supabarn, Supeco, Super Ahorro, Súper Aki, Superama, SuperBioMarkt, SuperBrugsen, Super C, Supercor, Superindo
+  Super Inter, Supermaxi, Supermercados BH, Supernosso, Súper San Francisco, Superseis, Super Selectos, Superspar
+  Super U = hyper u = u express, SuperValu, SuperValue, Supr Daily, Surtimax, Sutterlüty, Swiggy Instamart = instamart
+  Systembolaget, Système U, Tai Ping@NZD, Talabat Mart, Tambo@PEN, Tamda, Tamimi, Tarım Kredi, Ta-Ta, Tauste, Tegut
+  Tempo@SEK, Tenda Atacado, Terno@EUR, Tesco, Tesco Expres, TF Value, Thanopoulos, The Fresh Market, Thiriet
+  Thirsty Camel, Thrifty Foods, Thrive Market, Tienda Inglesa, Tiendas 3B, Tiendas Ara = ara@COP
+  Tiendas D1 = tienda d1, Tiendas Neto, Tigre@EUR, Tigros, Tinex, Tiv Taam, T Market, Todis, Tommy@EUR, Tom Thumb
+  Too Good To Go, Topaz@PLN, Tops?, Tops at Spar, Tops Markets, Tosano@EUR, Total Wine, Tottus
+  Trader Joe's = trader joe, Transmart, Treff 3000, Trinkgut, T&T, Tuodì, Tuš@EUR, Udaco, Uncle John's, Unes@EUR
+  Unicoop, Unide, Unimarc, Unimarkt, Union Coop, Univerexport, Urban Fare, Usave, Utile@EUR, Uwajimaya, Vallarta@USD
+  Valu-mart, Varus, Vea@ARS, Verdemar@BRL, Veritas Eco, Vijetha, Village Grocer, Villa Market, Vínbúðin, Vinmonopolet
+  Vishal Mega Mart, Vital Mayorista, Vival, Vivanda, Viva Supermarket, V-Markt, Voilà@CAD, Volg, Voli@EUR, Vomar, Vons
+  Waitrose, Walmart = wm supercenter, WalterMart, Wasgau, Weee@USD, Wegmans, Weis@USD, Welbee's, Wellcome@HKD
+  West Zone@AED, Whole Foods = wholefds, Willys, WinCo, WinMart, Winn-Dixie, Wong@PEN, Woodman's, Woolies Dash
+  Woolworths = ww metro, Yogya@IDR, Yohananof, Youfoodz, Your Independent Grocer, Yunus Market, Żabka, Zaffari
+  Zé Delivery, Zehrs, Zepto = zeptonow = kiranakart, Zona Sul, Βασιλόπουλος = vassilopoulos = vasilopoulos
+  Σκλαβενίτης, Азбука Вкуса, АТБ, Ашан, Билла, Варус, Велмарт, Верный, ВкусВилл = vkusvill, Дикси = dixy, Евроопт
+  Еко Маркет, Кауфланд, Красное и Белое, Купер, Лента, Лидл, Магнит = magnit, Магнум, Наш Край, Новус, Окей
+  Перекрёсток = perekrestok, Пятёрочка, Рукавичка, Самокат = samokat, Светофор, Сільпо, Таврія В, Фантастико, Фора
+  Чижик, אושר עד, ויקטורי, חצי חינם, טיב טעם, יוחננוף, יינות ביתן, מחסני השוק, קרפור, רמי לוי = rami levy
+  שופרסל = shufersal, 노브랜드, 뚜레쥬르, 롯데마트, 마켓컬리 = 컬리, 세븐일레븐, 쓱닷컴, 씨유, 오아시스, 이마트
+  지에스25, 코스트코, 트레이더스, 파리바게뜨, 하나로마트, 한살림, 홈플러스, アピタ, イオン, イオンリテール, イズミヤ
+  イトーヨーカドー, いなげや, オーケー, オーケーストア, オイシックス, オオゼキ, カスミ, カルディ, コープ, コストコ
+  コモディイイダ, サニー, サミット, サミットストア, サンディ, セイキョウ, セイコーマート, セブンイレブン, ダイエー
+  デイリーヤマザキ, トライアル, パルシステム, バロー, ピアゴ, ファミリーマート = ファミマ, フジ, ベイシア, ベルク
+  まいばすけっと, マックスバリュ, マルエツ, マルナカ, ミニストップ, ヤオコー, ユーコープ, ゆめタウン, ヨークベニマル
+  ヨークマート, ヨシケイ, ライフ, ライフコーポレーション, ローソン, ロピア, 一田, 万代, 京王ストア, 佳寶, 全家, 全聯
+  华润万家, 叮咚买菜, 多多买菜, 大润发, 好市多, 家樂福, 小象超市, 山姆, 平和堂, 惠康, 愛買, 成城石井, 朴朴, 東急ストア
+  楓康, 業務スーパー, 永辉, 沃尔玛, 物美, 生活クラブ, 百佳, 百果园, 盒马, 統一超商, 罗森, 美团买菜, 美宜佳, 美廉社
+  联华, 萊爾富, 西友, 钱大妈, 関西スーパー, 阪急オアシス`

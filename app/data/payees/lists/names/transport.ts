@@ -1,75 +1,169 @@
 /** Public transport, rides, fuel, tolls, garages and those who finance cars. Model-written. */
 export const transport = `
-  99? = 99app = 99 pop, 407 ETR, 12306, AAA?, Abastece Aí, ABC Asema, ACTV, ADAC, Addison Lee, Adelaide Metro, ADNOC
-  ADO?, Advance Auto, Afriquia, Agip, Agrola, Aimo Park, ALD Automotive, Aldrees, Allego, Ally Auto, Alsa, AMAG, Amic
-  ampm, Ampol, AMT?, Amtrak, Ancap, Andante?, Angkas, ANM?, ANWB, Apcoa, Applegreen, APRR, Aral, Aramco, Arco?
-  Argos Tankstation, Arriva, Arval, ASF?, Asfinag, Astron Energy, ATAC, AtB?, AT HOP, ATM Milano, Attiki Odos, ATU?
-  Auckland Transport, AUSA, Autoglass, AutoPASS, Autopass Top, Autopista Central, Autostrade per l'Italia = aspit
-  Autosweep RFID, AutoSync, AutoZone, Avanti?, Avanti West Coast, Avanza?, Avia, Avin?, Axion, Aytemiz, Ayvens
-  Ballenoil, Bangchak, BART?, Bay Wheels, BCAA, BC Ferries, Bee Network = tfgm, Belbim, Benzina?, Bernmobil, bft?
-  Bharat Petroleum, Bicing, Bilhete Único, Biomax, Bip?, Bip&Go, BiTaksi, Bixi, BKK Automata, BlaBlaCar
-  Black Horse Finance, BLS, Bluebird?, BluSmart, BMRCL, BMTC, Bolt?, Bonarea Gasolinera, Bosch Car Service, BP, BPCL
-  Bridgecrest, Brighton & Hove Bus, Brisa?, BroBizz, BSAG, BTS?, Buc-ee's, BudapestGO, Bus Éireann, Buser, Busitalia
-  BVB?, BVG, c2c, CAA?, Cabify, Caltex, Caltrain, Cambio?, Canadian Tire Gas, Capital One Auto, CapMetro, Capufe
-  Careem, Carglass, CarMax Auto, Carris, Casey's, CDG Zig, Cepsa, Cercanías, Certa?, České dráhy, CFR Călători
-  ChargePoint, Chase Auto, Chevron, Chiltern Railways, Chrysler Capital, Circle K, Citgo, Citi Bike, ClickBus
-  Clipper?, Close Brothers Motor, Cofiroute, Comboios de Portugal, ComfortDelGro, Communauto, Compass? = compass card
-  ConectCar, Connexxion, Conoco, Copec, Costanera Norte, Costco Gas, Cotral, CP?, Credit Acceptance, Crodux
-  CrossCountry, CRTM, CTA, CTS?, Cumberland Farms, Darb?, DARS?, DART?, Dart Charge, DATS 24, Dekra, De Lijn, Detran
-  Deutsche Bahn = db? = db vertrieb = db fernverkehr = db regio, DIAC, DiDi = 滴滴, Discount Tire, Divvy, DMRC, Dott?
-  DPB?, DPMB, DPP, DSB, Dublin Bus, DVB, DVLA, EastLink Toll, East Midlands Railway, EasyPark, Easytrip, Effia, eFlow
-  EG Group, EKO?, Electrify America, Elin?, Elron, Emarat, Empark, EMT, EnBW mobility, ENEOS = エネオス, Engen?, Eni
-  Enilive, Enimoov, ENOC, Entur, EPPCO, Escota, Esso, Estapar, ETC?, E-Toll, Euro Car Parts, Euromaster, EuroOil
-  Euskotren, EVgo, Evo Car Share, Exeter Finance, ExpressToll, ExxonMobil = exxon = mobil?, EZ-Link, E-ZPass, EZ Tag
-  F24 Tank, Fastned, FasTrak, FDM?, Ferde, Fertagus, Feu Vert, FGC, Firestone?, Firezone, First Bus, Fjellinjen
-  FlixBus = flix, Flying J, Flyt?, Flytoget, Föli, Ford Bank, Ford Credit, FreeNow, Fulli?, G500, Galp, Gautrain
-  GetGo, GM Financial, Go-Ahead?, Go-Ahead Ireland, Go Card, Gojek, Go North East, Good To Go, Go'on, GO Transit
-  Grab?, Greater Anglia, Great Western Railway, Green Flag, Green P, Greenwheels, Gridserve, GS칼텍스, GTT, Gulf Oil
-  Gull?, GVB, GWR, HAC?, Halfords Autocentre, Hallandstrafiken, Hellenic Train, HEM?, Hindustan Petroleum
-  Holiday Stations, Honda Financial = american honda = honda pmt, HPCL, HSL, HTM, Husky?, HVV
-  Hyundai Motor Finance = hmf = hmfusa, HŽPP, IAVE, ICOCA, IDS JMK, Ilévia, Impark, INA?, Indian Oil = iocl
-  Indigo Park, Ingo?, InstaVolt, Intercity?, Ionity, IP?, I-Pass, Ipiranga, IRCTC, Irish Rail = iarnród éireann
-  Irving Oil, Iryo, İstanbulkart, Italo? = italotreno, Jakdojade, Jasa Marga, Jet?, Jiffy Lube, JR東日本, JR東海
-  JR西日本, JustPark, KAI?, Keolis, Kia Finance = kmf, Koleje Mazowieckie, Koleo, Kolumbus, Kroger Fuel, Kum & Go, KVB
-  KVV, Kwik Fit, Kwik Star, Kwik Trip, LA Metro, LAZ Parking, Leap Card = tfi leap, LeasePlan, Leo Express, Les Schwab
-  Lex Autolease, Lime? = lime ride, Linkt, Linz Linien, LIRR, Lítačka, LNER, Lothian Buses, Lotos?, Love's Travel
-  LPP?, Luas, Lukoil, LVB, Lyft, Mälartåg, Marathon? = marathon petro, MARTA?, Martı?, Matkahuolto, MÁV, Maverik
-  Maxol, MBTA, Megabus, Meineke, Mekonomen, Mercedes-Benz Bank, Merseyrail, Metlink, Metra?, Metro Bilbao, Metrobús
-  Metro do Porto, Metrolink, Metro-North = mnr, Metropolitano de Lisboa, Metrorex, Metrovalencia, MFC?, MFG, Midas?
-  Midttrafik, Migrol, Milano Serravalle, Miles Mobility, moBilet, Mobility?, Mobilize Financial, Moeve, MOL?
-  Moneybarn, Mooney Go, Motability, Moto Hospitality, MotoNovo, Movia?, Moya?, MPK, MRT, MTA, MTR, Murphy USA, MVG
-  MVV, mycar, Myki, N1?, Namma Yatri, Naolib, NAPA Auto, National Express, Navegante
-  Navigo = ile-de-france mobilités = comutitres, Nayara, NCP, Neste, Nextbike, Nexus Metro, NIS Petrol
-  Nissan Motor Acceptance = nmac, NJ Transit = njt, NMBS = sncb, Nol?, Norauto, Northern Trains = northern rail, NPD?
-  NS? = ns groep = ns reizigers, NTTA, Nysse, NZTA, ÖAMTC, OASA = οασα, ÖBB, Octopus Card, OC Transpo, OKKO = окко
-  OK Plus, OKQ8, Ola? = olacabs = ani technologies, Olerex, Olís, OMNY, OMV, Onnibus, Opal? = transportfornsw = tfnsw
-  Opet, ORCA?, O'Reilly Auto, Orkan?, Orlen = pkn orlen, Östgötatrafiken, OTR?, Ouigo, OV-chipkaart, OVpay, Oxxo Gas
-  Oyster?, Parkbee, ParkMobile, Parkster, PASMO = パスモ, PATH?, PayByPhone, Peach Pass, Pedemontana, Pemex, Pep Boys
-  Pertamina, Petrobras, Petro-Canada, Petrol?, Petrolimex, Petrol Ofisi, Petrom, Petron?, Petronas, Petronor
-  Petroprix, Petro Seven, Phillips 66, PID Lítačka, Pilot Travel, Pioneer Energy, Pitstop, PKP, Plenergy, Plenoil
-  PLUS Malaysia, Pod Point, Polregio, PostAuto, Preem, Presto?, Primax, Primera Plus, Prio = prio energy, PSO?, PTT?
-  Puma Energy, Q8, Qbuzz, Q-Park, QuikTrip = qt, RAC, RaceTrac, Rapid KL, Rapido = roppen, RATP, RCI Banque, redBus
-  Reddy Express, Rede Expressos, RegioJet, Rejsekort, Renfe, Repco, Repsol, RET?, Rheinbahn, Rīgas satiksme, RingGo
-  Riocard, RMV, RNV, Rompetrol, Rontec, Royal Farms, RTA?, RTD, RTM?, Rubis, Ruter, SAAQ, Saba?, Salik, Sanef, SANRAL
-  Santander Consumer, Santander Cycles, Sasol, SBB = cff, ScotRail, Seaoil, Secure Parking, Sem Parar, SEPTA
-  Service NSW, Setel, SFMTA, Share Now, Sheetz, Shell, Shell Box, Shell Recharge, SimplyGo = bus/mrt, Sinclair?, SJ?
-  Skånetrafiken, SkyCash, Skyss, SkyttelPASS, SK에너지, SL?, Slovnaft, SmarTrip, Snapper? = snapper services, SNCF
-  Socar, Sound Transit, Southeastern?, Southern Railway, South Western Railway = swr, SPC?, Speedway, Speedy?
-  SpotHero, SPTrans, SSB?, St1, Stagecoach, STAR Rennes, Star Tankstelle, Statoil, STB?, STCP, Stellantis Financial
-  STIB = mivb, STM, Storebælt, Strætó, SUBE?, Suica = スイカ = モバイルsuica, Sunoco, SunPass, Supercheap Auto
-  Swapfiets, Tada?, TAG Pase, Take 5, TaM?, Tamoil, TAN?, Tango?, Tanka?, Tank Ono, TBM?, TCDD, TCL, TCS?, Teboil
-  TEC?, Telepase, Telepass, TeleVía, Telpark, TER?, Terpel, Tesla Finance, Tesla Supercharger, Texaco
-  TfL = transport for london, TGV Inoui, Thameslink, The AA, Thorntons?, Tier?, Tifon, Tinq, Tisséo, TMB
-  TotalEnergies = total?, Touch 'n Go, Toyota Financial = toyota ach = toyota motor credit, Toyota Kreditbank, TPER
-  TPG Genève, Traficom, Trainline, Trainpal, Transdev, TransitLink, Transjakarta, Translink, TransMilenio
-  TransPennine, Transperth, Transport for Wales = tfw, Transportstyrelsen, Transurban, Trenitalia, Trenord, TriMet
-  TTC, Tullave, Turbus, Turmöl, Tussam, TÜV, TxTag, Uber = ubr = uberrides, Uklon, Ukrzaliznytsia, UL?, Ultramar, Ulys
-  UnipolMove, United Petroleum, Uno-X, Üstra, VAG?, Valero, Valvoline, Västtrafik, VBB, VBZ, Vélib, Veloe, Ventra, VGN
-  Viada, VIA Rail, Via Verde, VicRoads, Vinci Autoroutes, Virši, Voi, Volánbusz
-  Volkswagen Financial = vw leasing = volkswagen leasing, VR?, VRR, VRS?, VTNZ, VVS, VW Credit
-  VWFS = vw financial = volkswagen bank, Vy, Waitomo, Wawa, Welcome Break, WesBank, Westbahn, Westfalen Tankstelle
-  Westlake Financial, West Midlands Trains, Wiener Linien, Wilson Parking, WMATA, WOG, Woqod, Xanh SM
-  Yandex Go = яндекс такси = yandex taxi, Yellowbrick, YPF, YX?, Z Energy, ZET?, Zipcar, ZSSK, ZTM, Zul?, Zuto, ZVV
-  Газпромнефть, Лукойл, РЖД, Укрзалізниця, סונול, פז, פנגו, רב קו, 쏘카, 에쓰오일, 오일뱅크, 카카오T = 카카오모빌리티
-  코레일, 티머니, アポロステーション, コスモ石油, タイムズ, 中国石化, 中国石油, 京王, 八達通, 出光, 台鐵, 哈啰, 小田急
-  悠遊卡, 東京メトロ, 東急電鉄, 美团单车, 近鉄, 阪急電鉄, 高德打车`
+  13cabs, 99@BRL = 99app = 99 pop, 99 Tecnologia, 407 ETR, 12306, AAA@USD, AA Auto, AA Membership, Abastece Aí
+  ABC Asema, Abdul Latif Jameel, AbhiBus, Absa Vehicle, Acciona Mobility, ACE Auto Club, ACI@EUR, ACTV
+  Acura Financial, ADAC, Addison Lee, Adelaide Metro, Adira@IDR, Admyt, ADNOC, ADO@MXN, Adria Oil, Advance Auto
+  Advance Pitstop, Advantage Finance, Aegean Oil, Afriquia, Agip, Agrola, Aimo Park, Aircoach, akf bank, AKT@NOK
+  ALD Automotive, Aldrees, AL Finans, Allane, Allego, Allguth, Allsup's, Ally Auto
+  Ally Financial Auto = ally payment = ally retail, Al Maha, Alpet, Alphabet Lease, Alsa, Alves Bandeira, AMAG, Amic
+  Amicar, Amoco, Amparking, ampm, Ampol, AMTAB, AMT@EUR, Amtrak, Ancap, Andante@EUR, Angkas, Angle Auto, Ankarakart
+  ANM@EUR, ANTAI, ANWB, Anwim, Apcoa, Api Ip, Applegreen, Applus, APRR, APSRTC, Aral, Aramco, ARBÖ, Arc Edmonton
+  Arco@USD, Ardova, Argos Tankstation, Arlanda Express, Arnold Clark, Arriva, ARTM, Arval, Ascendi, Ascona@GBP, ASEAG
+  ASF@EUR, Asfinag, Astra Credit = acc finance, Astra Honda, Astrol, Astron Energy, Astuce@EUR, ATAC, AtB@NOK
+  Athlon@EUR, AT HOP, Atlantsolía, ATM Azienda Trasporti, ATMB, ATM Milano, ATS Euromaster, Attiki Odos, Attock
+  ATU@EUR, ATV Verona, AUBASA, Auckland Transport, Audi Finance = audi financial = audi bank = audi leasing, Aurgi
+  AUSA, Auto5, Auto2000, Autoahorro Volkswagen, AutoBAn, Autobarn, Autodoc, Autoglass, Automat1, AutoPASS
+  Autopass Top, Autopay Mobility, Autopista Central, Autopistas Abertis = abertis, Autostrade per l'Italia = aspit
+  Autosur, Autosweep RFID, AutoSync, Autotrolej, Autovision, AutoZone, Avanti@EUR, Avanti West Coast, Avanza@EUR
+  AvD@EUR, Avia, Avin@EUR, AVV@EUR, Axion, Aymoré, Aytemiz, Ayvens, Bakwena, Ballenoil, Banco GM, Banco Hyundai
+  Banco RCI, Banco Toyota, Banco Volkswagen, Bangchak, Barik, BART@USD, Bay Wheels, BCAA, BCA Finance, BC Ferries
+  BDK@EUR, Beaurepaires, Bee Card, Bee Network = tfgm, Beep Card, Belbim, Benzina@CZK, Berkman, Bernmobil
+  Bertel O. Steen, Besikta, Best Stasjon, Beyfin, bft@EUR, Bharat Petroleum, BHBus, BHPetrol, BiciMAD, Bicing, Big O
+  BikeMi, Bilbobus, Bilhete Único, Bilia, Bina Istra, Biomax, Bip@CLP, Bip&Drive, Bip&Go, Bird App, BiTaksi, Bixi
+  BKK Automata, BKK@HUF, BKV@HUF, BlaBlaCar, Blackcircles, Black Horse Finance, Blackpool Transport, Blink Charging
+  BLS, Blue-bike, Bluebikes, Bluebird@IDR, Blue Motor, BlueSG, BluSmart, BMRCL, BMTC
+  BMW Finance = bmw fs = bmw leasing = alphera, Bob Jane, Bogestra, Bolt?, Bonarea Gasolinera, Bosch Car Service, BP
+  BPCL, Brakar@NOK, Brebemi, Bridgecrest, Bridgestone, Brightline, Brighton & Hove Bus, Brío@COP, Brisa@EUR
+  Bristol Street, BroBizz, BSAG, BTS@THB, Buc-ee's, BudapestGO, Bundeskasse Kfz, Bunker Oil, Bus Éireann, Buser
+  Busitalia, BVB?, BVG, Bykea, c2c, CAA@CAD, CA Auto Bank = fca bank = ca auto finance, Cabify, Cafu, Call a Bike
+  Caltex, Caltrain, Cambio?, Campsa, Canadian Tire Gas, Capital Bikeshare, Capital One Auto, CapMetro, Capufe, Careem
+  Care Park, Carglass, CarMax, CarMax Auto, Carmoola, Carris, Carspect, Carter-Cash, Carvana, Casey's, CCR@BRL
+  CDG Zig, CellOPark, Cenex, Čepro, Cepsa, Cercanías, Certa@EUR, České dráhy, Ceypetco, CFL@EUR, CFR Călători
+  CGI Finance, CGL@EUR, Chalo@INR, Chargefox, ChargePoint, CharlieCard, Chase Auto, Check Technologies
+  Chevrolet Servicios, Chevron, Chevyplan, Chillout@EGP, Chiltern Railways, Cholamandalam, Christian Brothers Auto
+  Chrysler Capital, Circle K, Citgo, Citi Bike, Citiz, CityBee, Citylink, Cívica@COP, CJIB, Cleanfuel, Clever A/S
+  ClickBus, Clipper@USD, Close Brothers Motor, Close Motor, CMRL, CNAIR, Cofiroute, Coles Express
+  Comboios de Portugal, ComfortDelGro, Communauto, Commuter Line, Compass@CAD = compass card, ConectCar, Confortauto
+  Connexxion, Conoco, Conoil, Consumer Portfolio, Contipark, Controlauto, Co-op Gas, Coop Pronto, Copec, Corpogas
+  Costanera Norte, Costco Gas, COTA@USD, Cotral, Couche-Tard Essence, Co Wheels, Cowry@NGN, Cowry Touch, CP@EUR, CPTM
+  Credit Acceptance, Crevier, Crodux, CrossCountry, CRTM, Cruz del Sur, CTA, CTP@RON, CTS@EUR, Cumberland Farms
+  Cutcsa, Cyclon@EUR, Dantaxi, Darb@AED, DARS@EUR, Dart Charge, DART@USD, DATS 24, Dekra, Delek, De Lijn, Detran
+  Deutsche Bahn = db@EUR = db vertrieb = db fernverkehr = db regio, DGT@EUR, DIAC, DiDi = 滴滴, Dinoffentligetransport
+  din-X, Disa@EUR, Discount Tire, Diskont Tank, Divia, Divvy, DMRC, Dor Alon, DOT Billetter, Dott?, DPaschoal, DPB@EUR
+  DPMB, DPO@CZK, DPP, DriveEzMD, DriveTime, DSB, DSW21, Dublin Bus, DVB, DVLA, Dyneff, E-470, EastLink Toll
+  East Midlands Railway, Easygas, EasyPark, Easytrip, EBS@EUR, Ecobici, Ecovias, eDalnice, Edinburgh Trams, Effia
+  eFlow, EG Ampol, EG Fuelco, EG Group, Egnatia Odos, EKO@EUR, Electrify America, Electroverse, Elin@EUR, ElParking
+  Elron, Emarat, Emil Frey, Emirates Transport, Emo Oil, Emova, Empark, EMT, EnBW mobility, Eneco eMobility
+  ENEOS = エネオス, Enex, Engen@ZAR, Eni, Enilive, Enimoov, Enjoy Eni, ENOC, Enterprise Car Club, Entur, ePass?
+  Epass24, EPPCO, ESB ecars, Esclatoil, Escota, Essar@GBP, Esso, Estapar, ESWE Verkehr, ETC@JPY, Eteka, ETN@MXN
+  E-Toll, Euro Car Parts, Euroleasing, Euromaster, EuroOil, Europark, Euskotren, EVAG, Evans Cycles, Evans Halshaw
+  EVgo, Evie Networks, Evo Car Share, Exeter Finance, exo@CAD, ExpressToll, ExxonMobil = exxon = mobil?, EZ-Link
+  eznamka, E-ZPass, EZ Tag, F24 Tank, Fairtiq, Fas Gas, Fastned, FasTrak, FDM@DKK, Felyx, Ferde, Fertagus, Feu Vert
+  FGC, Fieten@EUR, FIF@IDR, Fil Bleu, Finandina, Finn Auto, Finnpark, Firestone@USD@CAD, Firezone
+  First Bus = first west = first glasgow = first essex = first south = first york, First Response Finance, Fjellinjen
+  Fjord1, Flagship Credit, Flazz, Flinkster, FlixBus = flix, Flixtrain, Flowbird, Flygbussarna, Flying J, Flying V
+  Flypass, Flyt@NOK, Flytoget, Föli, Ford Bank, Ford Credit, Ford Motor Credit = ford finance = frd motor cr
+  Forest Bike, Formula One Autocentres, Forstinger, Forum Servicios, Főtaxi, FRAM@NOK, Free2Move, FreeNow
+  Fremtind Service, Fulli@EUR, FynBus, G7@EUR, G500, Gabriëls@EUR, Galp, Gasmart, GAS NZ, Gatwick Express, Gautrain
+  Genesis Finance, Genol@EUR, Getaround, GetGo, Gett@GBP@EUR, Getty@USD, Gleaner@GBP, Global Lending, GLS Auto
+  GM Financial = americredit, GM Oil, Go-Ahead@GBP, Go-Ahead Ireland, Go-Ahead Nordic, GoCar, Go Card, GoGet, Goil
+  Gojek, GoMechanic, GoMore, Go North East, Good To Go, Go'on, GoPass, Goride, GO Transit, Grab?, GrabBike, GrabCar
+  Graz Linien, Grease Monkey, Greater Anglia, Great Northern, Great Western Railway, Green Flag, Green P, Greenwheels
+  Greyhound Lines, Gridserve, GS칼텍스, GTT, GTÜ, Guaguas, Gulf Argentina, Gulf México, Gulf NL, Gulf Oil
+  Gulf Sverige, Gull@NZD, GVB, GWR, GYSEV, Haan@EUR, HAC@EUR, Halfords Autocentre, Hallandstrafiken, Handyparken
+  Harnois@CAD, Harvest Energy, Hauptzollamt, HAVAG, HCTRA, HEAG, Heathrow Express, H-E-B Gas, Hedin Bil, Heetch
+  Helios Gas, Hellenic Train, HEM@EUR, Hero FinCorp, Hidrosina, Hiltermann, Hindustan Petroleum, Hi-Q@ZAR
+  Holiday Stations, Honda Finance = ahfc = honda fin = honda leasing = honda credit
+  Honda Financial = american honda = honda pmt, HonkMobile, Hoyer@EUR, HPCL, HP Pay, HSL, HTM, Humber Bridge
+  Husky@CAD, HVV, Hyderabad Metro, Hyre@NOK, Hyundai Capital, Hyundai Motor Finance = hmf = hmfusa, HŽPP, iA Auto
+  IAVE, ICOCA, IDS BK, IDS JMK, İETT, Ilévia, Imagine R@EUR, Impark, INA@EUR, Indian Oil = iocl
+  Indian Railways = ir uts, Indigo Park, inDrive, Infiniti Financial, Ingo@SEK, InstaVolt, Inter Cars, Intercity?
+  Interparking, Inver@EUR, Ionity, I-Pass, IP@EUR, Ipiranga, IRCTC, iRent, Irigo, Irish Rail = iarnród éireann
+  Irving Oil, Iryo, İspark, İstanbulkart, Itabus, Italo@EUR = italotreno, iTaxi, IVB@EUR, İzmirim Kart, Jacksons Food
+  Jaé@BRL, JAF@JPY, Jakdojade, Jasa Marga, Jeeny, Jet@GBP@EUR, Jetoil, Jiffy Lube, Jio-bp, JoyRide@PHP, JPJ@MYR
+  JR東日本, JR東海, JR西日本, JUDU, Justlease, JustPark, Kadoil, KAI@IDR, Kamil Koç, Karos@EUR, Karwa, Kavak, Keolis
+  Keropetrol, kfzteile24, Kia Finance = kmf, King County Metro, K-Lataus, KLO@UAH, KM-Prona, KNPC, Koç Finans
+  Koleje Mazowieckie, Koleo, Kolumbus, Kople, Kotak Mahindra Prime = kotak prime = kmpl, KRL@IDR, Kroger Fuel
+  Krungsri Auto, KSRTC, K-TAG, KTMB, Kum & Go, KÜS@EUR, KVB, KVG@EUR, KVV, Kwik Fill, Kwik Fit, Kwik Star, Kwik Trip
+  LA Metro, LAZ Parking, Leap Card = tfi leap, LeasePlan, Leasys, Leo Express, Les Schwab, Lex Autolease
+  Lexus Financial, Libero@CHF, Liberty Oil, Liftago, Lignes d'Azur, Lima Expresa, Lime? = lime ride, Linkt
+  Linz Linien, LIRR, Lítačka, LNER, Loaf 'N Jug, London Northwestern, Lookers, Lothian Buses, Lotos@PLN, Love's Travel
+  LPP@EUR, LTA@SGD, LTO@PHP, Luas, Lukoil, LVB, Lyft, M6toll, Macquarie Leasing, Madaraka Express, Makro Tank
+  Mälartåg, manaca, Manaseer, Mandiri Tunas, Mapco, Marathon@USD = marathon petro, Marmaray, MARTA@USD, Martı@TRY
+  Matkahuolto, MÁV, Maverik, MÁV-Start, Mawaqif, Maxol, Maxxia, Mazda Financial, MBTA, McGill's, MDV@EUR, MECA?
+  Megabus, Meijer Express, Meineke, Mekonomen, Mercedes-Benz Bank
+  Mercedes-Benz Finance = mbfs = mb financial = mercedes financial = daimler financial, Merkantil@HUF, Mer Norway
+  Meroil, Merseyflow, Merseyrail, Metlink, Metra@USD, Metro Bilbao, Metrobús, Metro do Porto, Metrolink, Metrolinx
+  Metronom@EUR, Metro-North = mnr, Metropolitano de Lisboa, Metrorex, Metrô Rio, Metro Turizm, Metrovalencia, MFC@ZAR
+  MFG, M-Flow, Michelin?, Midas?, Midttrafik, Migrol, Milano Serravalle, Milano Tangenziali, Miles Mobility, MiPermit
+  MisterGreen, Mitsubishi Finance, MMRDA, moBilet, Mobility@CHF, Mobilize Financial, Mobilly, Modo@CAD, Moeve
+  MOIA@EUR, MOL?, MOL Bubi, Møller Bil, Molslinjen, Moneybarn, Monta?, Mooney Go, Moovit, Moovy, Moreas, Motability
+  Moto Hospitality, MotoNovo, Motorstyrelsen, Move Mais, Movia@DKK, Mowasalat, Moya@PLN, mPay, MPK, MRS Oil, MRT
+  MSRTC, MTA, MTF Finance, MTR, MTRX, MTS Pronto, Mugi@EUR, MultiLease, Mumbai Metro, Murco, Murphy USA, MVG, MVV
+  mycar, MyCiTi, Myki, MyWay@AUD, MyWheels, N1@ISK, N3TC, NAF@NOK, Naftal, Naft@SAR, Namma Yatri, Naolib, NAPA Auto
+  National Express, Navegante, Navigo = ile-de-france mobilités = comutitres, Nayara, NCP, NC Quick Pass, NCTS
+  Nea Odos, Nemzeti Mobilfizetési, Neste, NETS FlashPay, NEXCO, Nextbike, Nexus Metro, NHAI, nimoca, NIS Petrol
+  Nissan Financial = nissan credit = credinissan = nr finance, Nissan Motor Acceptance = nmac, NJ EZPass
+  NJ Transit = njt, NLEX, NMBS = sncb, NNPC, Nol@AED, Norauto, Nordjyllands Trafikselskab, Norled
+  Northern Trains = northern rail, Northgate@GBP@EUR, Northridge Finance, Nottingham City Transport = nctx, NPD@NZD
+  NS@EUR = ns groep = ns reizigers, NS International, NTB@USD, NTSA, NTTA, NÚSZ, NVV@EUR, Nysse, NZTA, ÖAMTC, Oando
+  OASA = οασα, OASTH, ÖBB, Obilet, Octopus Card, OC Transpo, OK a.m.b.a., OKKO = окко, OK Plus, OKQ8, Ola Energy
+  Ola@INR = olacabs = ani technologies, Olerex, Olís, Olympia Odos, Oman Oil, OMNY, OMV, Onay?, ONCF, OnCue, Onepark
+  Onnibus, Oodle, OÖVV, Opal@AUD = transportfornsw = tfnsw, Opet, ORCA@USD, O'Reilly Auto, Öresundsbron, Orkan@ISK
+  Orlen = pkn orlen, Orsan, Oscaro, Osprey Charging, Østfold Kollektiv, Östgötatrafiken, Oto Multiartha, OTR@AUD
+  Ouigo, OV-chipkaart, OVpay, Oxxo Gas, Oyster@GBP, Panek@PLN, Pango, Parivahan, Parkbee, Parker's Kitchen, Parkimovil
+  Parkingeye, Parkingpay, Parking.sg, Park-line, ParkMobile, Park One, Parkster, ParkWhiz, PartSource, PASE@MXN
+  PASMO = パスモ, PATCO, Pathao, PATH@USD, PayByPhone, Paz@ILS, Peach Pass, Pecsa, Pedemontana, Pemex, Pep Boys
+  Pertamina, Petrobras, Petro-Canada, Petrocat, Petroecuador, Petrol?, Petrolimex, Petrolina, Petrol Ofisi, Petrom
+  Petromin, Petronas, Petronor, Petron@PHP@MYR, Petroperú, Petroprix, Petro Seven, Phillips 66, Phương Trang@VND
+  PickMe, PID Lítačka, PikePass, Pilot Travel, Pioneer Energy, Pitstop, PKP, Plan Óvalo, Plan Rombo, Plenergy, Plenoil
+  PLUS Malaysia, PMDP, Pod Point, Polregio, Porsche Bank = porsche financial = porsche leasing, PostAuto, Postbus
+  Power Oil, Prasarana, Precise ParkLink, Preem, Presto@CAD, Primax, Primera Plus, Prio = prio energy
+  Profile Tyrecenter, Promet Split, Pronto Copec, Protyre, PSO@PKR, PT Station, PTT@THB
+  Public Transport Victoria = ptv@AUD, Puma Energy, Putevi Srbije, PV Oil, Q1@EUR, Q8, Qazaq Oil, Qbuzz, Q-Park, Qstar
+  QuickChek, Quickpot, Quick Quack, QuikTrip = qt, Rabbit Card, RAC, RACC, RaceTrac, Rapid KL, Rapido = roppen, RATP
+  Rav Kav, RBS@CHF, RCI Banque, RDW@EUR, Recharge Infra, redBus, Redco, Reddy Express, Rede Expressos, Red Movilidad
+  RegioJet, Regional Acceptance, Reifen.com, Rejsekort, RemServ, Renault Finance = rci financial = rci servicios
+  Rendichicas, Renfe, Repco, Repsol, RET@EUR, Retitalia, Revoil, Rheinbahn, Rīgas satiksme, RingGo, Riocard, RMV, RNV
+  Roady, Roam Express, Robin Oil, Rodalies, Rompetrol, Rontec, Rotten Robbie, Royal Farms, RSAG, RTA@AED, RTC Québec
+  RTD, RTM@EUR, Rubis, Ruedi Rüssel, Ruhrbahn, Ruta del Maipo, Rutas de Lima, Ruter, Rutter's@USD, Ryde?
+  Ryde Technologies, SAAQ, Saba@EUR, SafeBoda, Safelite, Salik, Sam's Club Fuel = sams fuel, Sanef, SANRAL
+  Santander Auto, Santander Consumer, Santander Cycles, Santander Leasing, Sapn, Sasco, Sasol, Satap, SBB = cff
+  Scotia Dealer, ScotRail, Seaoil, SEAT Financial, Secure Parking, Sécuritest, Semitan, Sem Parar, SEO@EUR, SEPTA
+  Service NSW, ServiceOntario, Service SA, Servifácil, SETA@EUR, Setel, SFMTA, SG Fleet, Share Now, Sheetz, Shell
+  Shell Box, Shell Recharge, Sicrea, SimplyGo = bus/mrt, Sinclair@USD, Sinopec, Sitval, Sixt Leasing, SJ@SEK
+  Skånetrafiken, SKM@PLN, Skoda Finance = skofin = škoda bank, SkyBus, SkyCash, Skyss, SkyttelPASS, SK에너지, SK주유
+  Slovenske železnice, Slovnaft, SL@SEK, Smartleasing, SmartRider, SmarTrip, SMRT, SMTUC
+  Snapper@NZD = snapper services, SNCF, Socar, Socibus, Soléa@EUR, Sonol, Sound Transit, Southeastern@GBP
+  Southeast Toyota, Southern Railway, South Western Railway = swr, SPC@SGD, Speedway, Speedy@EUR, Spinx@USD, Spirii
+  SpotHero, SP Plus, Sprint Tank, SPTrans, SPT Subway, SRT@KRW, SSB@EUR, St1, Stadtmobil, Stagecoach, Stalexport
+  Stansted Express, Star Oil, STAR Rennes, Star Tankstelle, Startline, Start Romagna, STAS@EUR, STASY
+  Statens vegvesen, Statoil, STB@RON, STCP
+  Stellantis Bank = psa bank = psa finance = banque psa = opel bank = vauxhall finance, Stellantis Financial
+  Stewart's Shops, STIB = mivb, STM, Storebælt, Storstockholms Lokaltrafik, Strætó, Stripes@USD, Student Agency
+  Subaru Finance, SUBE@ARS, Suica = スイカ = モバイルsuica, Sunoco, SunPass, Supa Quick, Supercheap Auto, Supertram
+  Supervia, Susco, Suzuki Finance, Swapfiets, SwissPass, Swvl, Sydtrafik, Sytner, T3出行, Tada@SGD, TAG Grenoble
+  Taggy, TAG Pase, Take 5, Tallinja, TaM@EUR, Tamoil, TAN@EUR, Tango@EUR, Tanka@SEK, Tank Ono, TAP LA, Tasjeel
+  Taxa 4x35, TBM@EUR, TCDD, TCL, TCS@CHF, TD Auto, Teboil, TEC@EUR, Telepase, Telepass, TeleVía, Telpark
+  Terberg Lease, TER@EUR, Terminal Oil, Terpel, Terrible Herbst, Tesla Finance, Tesla Supercharger, Texaco, TFI@EUR
+  TfL = transport for london, TGV Inoui, Thameslink, Thansen, The AA, Thorntons@USD, Tier?, Tifon, Tiger Wheel, Tinq
+  Tisséo, Titsa, TL Lausanne, TMB, T-mobilitat, TMR@AUD, TMR Qld, TNW@CHF, Tommy's Express, Top Oil
+  TotalEnergies = total?, Total Parco, Touch 'n Go, Toyota Astra, Toyota Capital
+  Toyota Fin = tfs? = toyota credit = toyota leasing = toyota finans = toyota bank = toyota sefl
+  Toyota Financial = toyota ach = toyota motor credit, Toyota Kreditbank, TPER, TPG Genève, TRAC N4, Traficar
+  Traficom, Trafi@EUR, Trainline, Trainpal, TrainSplit, Transdev, Transilien, TransitLink, Transjakarta, Translink
+  TransMilenio, TransPennine, Transperth, Transport for Wales = tfw, Transportstyrelsen, Transtejo, Transurban
+  Trenitalia, Trenord, Trent Barton, Trentino Trasporti, TriMet, TSRTC, TTC, Tullave, Turbus, Turkey Hill
+  Türkiye Petrolleri, Turmöl, Tusker@GBP, Tussam, TÜV, TÜVTÜRK, TVS Credit, Twisto, TxTag, Tyne Tunnel, Tyrepower
+  Uber = ubr = uberrides, Ubitricity, UDC Finance, Uklon, Ukrzaliznytsia, UL@SEK, Ultramar, Ultra Tune, Ulys, Unioil
+  Union 76, UnipolMove, United Petroleum, Uno-X, UPG@UAH, Üstra, UTA@USD, UTS@INR, VAB@EUR, VAG@EUR, Valero
+  Valley Metro, Valvoline, Värmlandstrafik, Västtrafik, Vattenfall InCharge, VBB, VBL@CHF, VBN@EUR, VBZ, Veezu
+  Vegfinans, Vélib, Véligo, Veloe, Ventra, Vergölst, Vespucio Norte, Vespucio Sur, VETC, VGF@EUR, VGN, Viada, Vianor
+  Viapass, VIA Rail, Via-T, Via Verde, Viaxel, Vicom, VicRoads, Villo, Vinasun, Vinci Autoroutes, Virši, Virta?
+  Viva Energy, Vivo Energi, V/Line, Voi, Volánbusz
+  Volkswagen Finance = vw finance = vw bank = volkswagen financial services
+  Volkswagen Financial = vw leasing = volkswagen leasing, Volvo Car Financial, VOR@EUR, VR@EUR, VRN@EUR, VRR, VRS@EUR
+  VR Snabbtåg, VTNZ, Vulco, VVS, VVT@EUR, VW Credit, VWFS = vw financial = volkswagen bank, Vy, Waitomo, Waka Kotahi
+  Waltti, Wataniya, Wawa, Waylet, Waymo, Welcome Break, Wells Fargo Auto = wf auto = wfds, WesBank, Westbahn
+  Westfalen Tankstelle, Westlake Financial, West Midlands Trains, Wiener Linien, Wilson Parking, Winxo, Wipark, Wissol
+  WMATA, WOG, Woqod, World Omni, WTP@PLN, Xanh SM, X Convenience, X-trafik, Yandex Go = яндекс такси = yandex taxi
+  Yango?, Yellowbrick, YourParkingSpace, YPF, Yuko@EUR, Yulu, YX@NOK, Zapmap, ZDiT, ZDM@PLN, Z Energy = z@NZD
+  Zenith Vehicles, Zenpark, ZET@EUR, Zeuss, Zipcar, ZSSK, ZTM, Zul@BRL, Zuto, ZVV, ΚΤΕΛ = ktel, Автодор, БДЖ, БРСМ
+  Газпромнефть, Делимобиль, Лукойл, Петрол, РЖД, Ромпетрол, Роснефть = rosneft, Ситидрайв, Татнефть
+  Тройка = troika@RUB, Укрзалізниця, Укрнафта, ЦГМ, אגד, גט, דור אלון, טן, כביש 6, סונול, סלופארק, פז, פנגו, רב קו
+  רכבת ישראל, 쏘카, 에쓰오일, 오일뱅크, 카카오T = 카카오모빌리티, 캐시비, 코레일, 티머니, 현대오일, 현대캐피탈
+  후불교통, アポロステーション, イエローハット, えきねっと, オートバックス, キグナス, コスモ石油, スマートEX, タイムズ
+  トヨタファイナンス, ニッサンフィナンシャル, ホンダファイナンス, 一卡通, 三井のリパーク, 中国石化, 中国石油, 九巴
+  京急, 京成, 京王, 京阪, 八達通, 出光, 南海, 台亞, 台灣中油, 台灣大車隊, 台鐵, 名鉄, 和潤, 哈啰, 城巴, 壳牌, 宇佐美
+  小田急, 悠遊卡, 易通行, 昭和シェル, 曹操出行, 東京メトロ, 東急電鉄, 東武, 港鐵, 相鉄, 美团单车, 裕融, 西武, 西鉄
+  近鉄, 遠通電收, 都営, 阪急電鉄, 首都高, 高德打车`
