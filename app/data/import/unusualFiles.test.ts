@@ -51,6 +51,22 @@ test('a card’s purchases are spending, beside a balance of instalments that do
   expect(lines[0]).toBe('03-10 spending 10.50 Quux')
 })
 
+test('a transfer goes by the column of its other party, which card payments leave empty', async () => {
+  const rows = [...days, ...days].map(
+    (day, i) => `2026-03-${day};ZORBLAX ${'ABCDEFGHIJKLMNOPQRST'[i]}VILLE MAIN STREET;;-${day}.50`,
+  )
+  const file = ['Data;Tytuł;Nadawca/Odbiorca;Kwota', ...rows, '2026-03-28;IKE 4182773;XTB S.A.;-400.00'].join('\n')
+  expect((await linesOf(file)).at(-1)).toBe('03-28 transfer 400.00 XTB')
+})
+
+test('amounts that a stray comma pushed aside are no column of credits', async () => {
+  const rows = days.map((day) => `2026-03-${day},LIDL,${day}.50`)
+  const file = ['Date,Text,Amount', ...rows, '2026-03-20,PAID, THANKS,-700.00', '2026-03-21,LIDL,-4.00'].join('\n')
+  const { preview } = await openLedger()
+  const { plan, records } = await preview(file)
+  expect([plan.reading.columns.credit, records.at(-1).kind]).toEqual([undefined, 'refund'])
+})
+
 test('a memo is read although most of its cells are numbers', async () => {
   const rows = days.map((day) => `2026-03-${day};-${day}.50;SHOP NUMBER ${day};2026.03.${day} 58684315${day}`)
   const lines = await linesOf([...rows, '2026-03-28;-300.00;Jane Quux;Savings'].join('\n'))

@@ -17,7 +17,7 @@ const smallKeys = keysIn(smallWords)
 const starred = /([a-z][a-z\d.]*)[_ ]*\*+ */gi
 // "ｶ)ﾔﾏﾀﾞ", "株式会社山田", "上海某某有限公司", "支付宝-"
 const asianClutter =
-  /株式会社|有限会社|(?:股份)?有限(?:责任)?公司|\([株有カユ]\)?|(?:^| )[カユ]\)|(?:支付宝|财付通|微信支付|消费|快捷支付)-/g
+  /株式会社|有限会社|(?:股份)?有限(?:责任)?公司|\([株有カユ]\)?|\(주\)|주식회사|(?:^| )[カユ]\)|(?:支付宝|财付通|微信支付|消费|快捷支付)-/g
 // "Müller, Klaus"
 const surnameFirst = /^([^\s,]+), (?=[^\s,]+(?:$| \|))/
 // "NETFLIX.COM", "BOLT.EU/O/2609", "WWW.SHOP.CO.UK"
@@ -26,7 +26,7 @@ const webAddress =
 // "*1023-MIGROS", "00.00Bakmi"
 const afterNumber = /(\d{4}(?=-)|\d\.\d\d)-?(?=\p{L}{3,}(?![\p{L}\d]))/gu
 // "Coop-1234", "TURKCELL-5320115124", "Coop365 Kochsgade"
-const beforeNumber = /(\p{Ll}{3}|(?:^| )\p{Lu}{5,})-(?=\d{3})|(^\p{Lu}\p{Ll}{3,})(?=\d{3} )/gu
+const beforeNumber = /(\p{Ll}{3}|(?:^| )\p{Lu}{5,})-(?=\d{3})|(^\p{Lu}\p{Ll}{3,}(?=\d{3} )|[가-힣]{2}(?=\d{3}))/gu
 // "ENI30924 BOLOGNA" would else go by its town.
 const numberedBefore = /\b(?!xx)([a-z]{3,})(\d{3,} )(?=(\S+))/gi
 // "22 SEP"
@@ -37,7 +37,7 @@ const fieldBreak = / {2,}| [-–/] |[|,;\\*()<>[\]\t\n]|\/\/|(?<=\p{L}{3})\/|\/(
 const code =
   /\d{3}|\d[./:-]\d|^#|\d\p{L}+\d|\p{L}\d+\p{L}|^\p{L}{1,2}\d+$|^\d\d\p{L}{3}|^x{3,}(?![a-wyz]{3})|^\p{L}{4}\+\S/iu
 // A few names are that short: "O2", "Q8", "1&1".
-const shortName = /^(?:\p{L}\d|\d&\d)$/u
+const shortName = /^(?:\p{L}\d|\d&\d|GS25)$/u
 // "INSTANTOVERSCHRIJVING", "Terminüberweisung", "Firmenlastschrift"
 const compoundLeadIn =
   /.(?:overschrijving|overboeking|berweisung|lastschrift|overforing|overforsel|betalning|betaling)$/

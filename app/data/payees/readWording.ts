@@ -114,9 +114,9 @@ function beyondPhrases(payee: Payee, { text, memo = '' }: BankRow): Payee {
   ]
   const phrases = longestOnly(findSigns(words)).filter((match) => {
     const isSeveralWords = words.length - untouched(words, [match]).length > 1
-    return (
-      keeperSigns.includes(match.meaning) && isSeveralWords && !name.includes(letters.slice(match.start, match.end))
-    )
+    const phrase = letters.slice(match.start, match.end)
+    const isLonger = !name.includes(phrase) && phrase.includes(name.slice(0, 5))
+    return keeperSigns.includes(match.meaning) && isSeveralWords && isLonger
   })
   if (phrases.length === 0) return payee
   const rest = untouched(words, phrases).join(' ')

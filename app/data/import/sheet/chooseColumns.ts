@@ -3,7 +3,15 @@ import { isBlank, isDate, isWords } from './cells'
 import { chooseMoney, feesOnTop } from './chooseMoney'
 import { currenciesOf, currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
-import { directionOf, namesCleared, namesNeutral, namesPending, namesPlace, type Meaning } from './vocabulary'
+import {
+  directionOf,
+  namesBank,
+  namesCleared,
+  namesNeutral,
+  namesPending,
+  namesPlace,
+  type Meaning,
+} from './vocabulary'
 
 const mostMarks = 24
 /** A column with more different words than this is about its rows, and not about their account or type. */
@@ -148,6 +156,22 @@ function chooseStatus(texts: Column[]): Column | undefined {
   return (
     texts.find((column) => means(column, 'status') && !/address|city/i.test(column.heading)) ?? texts.find(holdsStates)
   )
+}
+
+/** A column that names the other party, and is not the title only because card payments leave it empty. */
+export function partyColumn(all: Column[], { title }: ChosenColumns): Column | undefined {
+  const namesParty = (column: Column): boolean =>
+    column.holds === 'text' &&
+    means(column, 'payee') &&
+    column.meanings.every((meaning) => ['payee', 'payer', 'counterparty', 'account'].includes(meaning)) &&
+    (!means(column, 'account') || /n[aá](?:m|zev|zw)/i.test(column.heading)) &&
+    ![namesPlace, namesBank].some((names) => names(column.heading)) &&
+    !/adr|addr/i.test(column.heading) &&
+    filled(column) < 0.9 &&
+    column.cells.some((cell) => /^\D{3,}$/.test(cell) && !isBlank(cell))
+  // A title that fits worse is the user's own choice.
+  const isBetter = (column: Column): boolean => !!title && titleLikeness(title) >= titleLikeness(column)
+  return all.find((column) => column !== title && namesParty(column) && isBetter(column))
 }
 
 /** The columns whose words say who was paid and what for. */

@@ -63,8 +63,11 @@ function likeness(column: Column): number {
 /** The other half of a debit and credit pair: each row fills one of the two. */
 function partnerOf(column: Column, candidates: Column[]): Column | undefined {
   const others = candidates.filter((other) => other !== column)
+  // Words in place of an amount have pushed it into the next column, by a comma without quotes.
+  const isFilled = (row: number): boolean =>
+    isNonZero(column.figures[row]) || (!column.figures[row] && /\p{L}{3}/u.test(column.cells[row] ?? ''))
   const takesTurns = (other: Column): boolean =>
-    used(other) > 0 && !other.figures.some((figure, row) => isNonZero(figure) && isNonZero(column.figures[row]))
+    used(other) > 0 && !other.figures.some((figure, row) => isNonZero(figure) && isFilled(row))
   const opposite = isDebit(column) ? others.find(isCredit) : isCredit(column) ? others.find(isDebit) : undefined
   return opposite ?? others.find((other) => likeness(other) > 0 && takesTurns(other))
 }

@@ -1,11 +1,11 @@
 import type { StatementRow } from '../statement'
 import { accountNumber } from './accounts'
 import { cellAt, isWords, oneLine, wordsAt } from './cells'
-import { describingColumns, mostLabels, type ChosenColumns } from './chooseColumns'
+import { describingColumns, mostLabels, partyColumn, type ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
 import { means, type Column } from './profileColumns'
 import type { Sheet } from './sheet'
-import { namesPending, namesPlace } from './vocabulary'
+import { namesPending, namesPlace, namesRecipient } from './vocabulary'
 
 type Words = Pick<
   StatementRow,
@@ -26,6 +26,9 @@ export function wordsReader(
   const details = describing.filter(
     (column) => column !== columns.title && column !== columns.note && (isTitleGuessed || isTelling(column)),
   )
+  const party = partyColumn(sheet.columns, columns)
+  // What comes in has the holder as its recipient.
+  const isRecipient = !!party && namesRecipient(party.heading) && !party.heading.includes('/')
   const postings = sheet.columns.find((column) => column.holds === 'dates' && means(column, 'postingDate'))
   return ({ row, title }, direction) => {
     const cell = (role: keyof ChosenColumns): string => wordsAt(row, columns[role]?.index)
@@ -37,15 +40,20 @@ export function wordsReader(
     const category = oneLine(cell('category'))
     const type = cell('type')
     const texts = describing.map((column) => oneLine(textOf(column))).filter(Boolean)
-    const payee = oneLine((direction === 'in' && cell('payer')) || title || note || texts[0] || category || type)
+    const named = oneLine(
+      (direction === 'in' && cell('payer')) || (direction === 'in' && isRecipient ? '' : wordsAt(row, party?.index)),
+    )
+    const payee = oneLine(named || title || note || texts[0] || category || type)
     const isUnposted = postings !== undefined && !/\d/.test(cellAt(row, postings.index))
     const ownNote = note && oneLine(note) !== payee ? note : undefined
     return {
       payee,
       note: ownNote,
       memo:
-        details.length > 0
-          ? [ownNote, ...details.map(textOf)].filter((text) => text && text !== payee).join(' | ')
+        details.length > 0 || (party && named)
+          ? [party && named && title, ownNote, ...details.map(textOf)]
+              .filter((text) => text && text !== payee)
+              .join(' | ')
           : ownNote,
       text: [payee, ...texts.filter((text, i) => text !== payee && texts.indexOf(text) === i)].join(' · '),
       type: type || undefined,

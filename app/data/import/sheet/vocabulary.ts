@@ -157,6 +157,10 @@ export const namesHolder = anyOf(`^account holder, ^account owner, ^cardholder, 
   ^müşteri adı, ^vlasnik, владелец, клиент, клієнт, титуляр, δικαιούχος λογαριασμού, ονοματεπώνυμο, ^nama$, ^nama nasabah,
   chủ tài khoản, tên khách hàng, *ชื่อบัญชี*, اسم العميل, בעל החשבון`)
 
+export const namesRecipient = anyOf(`beneficia*, *empfänger*, *empfaenger*, begünstigter, beguenstigter, target name,
+  mottagare, mottaker, modtager, saaja*, odbiorca, получатель, kedvezményezett*, favorecido, destinat*, alıcı, penerima,
+  δικαιούχος`)
+
 export const namesPlace = anyOf(
   'place, city, town, country, location, *ort, land, ville, pays, ciudad, país, città, plaats',
 )

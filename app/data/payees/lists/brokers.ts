@@ -47,7 +47,7 @@ export const brokers = `
   cowrywise, risevest, m-shwari, 證券, ウエルスナビ, acorns later, acorns round-ups, uob kay hian, deka investment, aussuper
   lysa ab, lysa spar, corum l'épargne, sogecap, nseclearing*, indianclearing*
   # Securities, which are bought without being spent
-  etf, etfs, wkn, ucits, treasury bill, treasury bills, t-bill, t-bills, savings bond, savings bonds, government bond
+  etf, etfs, wkn, ucits, treasury bill, treasury bills, savings bond, savings bonds, government bond
   government bonds, premium bonds, index fund, mutual fund, mutual funds, money market fund, unit trust
   sovereign gold bond, digital gold, tesouro direto, tesouro selic, tesouro ipca, tesouro prefixado, compra cdb
   compra de cdb, compra de fii, compra de criptomoedas, letras del tesoro, tesoro público, cedear, cedears, dólar mep
@@ -63,9 +63,9 @@ export const brokers = `
   synchrony savings, discover savings, discover bank etrans, amex national bank, americanexpress transfer
   apple gs savings, live oak bank, ufb direct, bask bank, bread savings, vio bank, tab bank, salem five direct
   treas drct, albert savings, qapital, digit.co, oportun save, stash cash, public holdings, titan invest, firstrade
-  tradestation, siebert, drivewealth, altruist, stifel, robert w baird, rw baird, cetera, osaic, janney montgomery
+  tradestation, drivewealth, stifel, robert w baird, rw baird, osaic, janney montgomery
   dodge & cox, capital bank & trust, american century, putnam invest, columbia threadneedle, lord abbett, pimco
-  nuveen, jackson national, corebridge, valic, missionsquare, voya retirement, voya financial, ascensus
+  nuveen, jackson national, valic, missionsquare, voya retirement, voya financial, ascensus
   guideline retire, human interest, thrift savings, collegeamerica, collegeadvantage, collegeinvest, college bound
   bright start, edvest, invest529, virginia529, path2college, nextgen 529, future scholar, collegechoice
   oregon college savings, florida prepaid, calsavers, oregonsaves, lively hsa, inspira financial, yieldstreet
@@ -76,20 +76,20 @@ export const brokers = `
   scotiamcleod, bmo nesbitt, bmo smartfolio, nbdb, national bank direct, banque nationale courtage
   tangerine investment, ci investments, ci financial, agf investments, dynamic funds, fidelity canada
   investors group, mackenzie financial, sun life global, manulife securities, manulife investment, nei investments
-  aviso wealth, credential asset, steadyhand, mawer, edgepoint, nest wealth, modernadvisor, moka financial
-  mogo invest, cst savings, canadian scholarship trust, knowledge first, kaleido, universitas, fonds de solidarité
+  aviso wealth, credential asset, steadyhand, edgepoint, nest wealth, modernadvisor, moka financial
+  mogo invest, cst savings, canadian scholarship trust, knowledge first, fonds de solidarité
   épargne québec, motive financial, achieva financial, hubert financial, saven financial, peoples trust, shakepay
   newton crypto, ndax, coinsquare, sask pension plan
   # United Kingdom and Ireland
   vanguard asset, fidelity isa, fil investments, nutmeg isa, jp morgan personal invest, digital moneybox
   plum savings, plum isa, saveable, chip invest, wealthyhood, circa5000, lightyear financial, prosper savings
-  halifax share dealing, hsdl, iweb, smart investor, investdirect, equiniti, computershare, willis owen
-  cavendish online, transact online, aegon platform, cofunds, nucleus financial, parmenion, 7im, brewin dolphin
+  halifax share dealing, hsdl, smart investor, investdirect, equiniti, computershare, willis owen
+  cavendish online, aegon platform, cofunds, nucleus financial, parmenion, 7im, brewin dolphin
   rathbones, evelyn partners, killik, fundsmith, baillie gifford, jupiter unit, m&g investments, m&g securities
   l&g unit trust, janus hend, liontrust, sjp unit, st james place, true potential inv, shepherds friendly
   scottish friendly, kingston unity, unity mutual, sheffield mutual, smart pension, now pensions, nest corporation
   nest pensions, profile pensions, cushon, bullionvault, royal mint digigold, oaknorth, charter savings, cynergy bank
-  gatehouse bank, kent reliance, hampshire trust, rci bank, united trust bank, investec save, flagstone
+  hampshire trust, investec save
   hl active savings, chase saver, kroo savings, prize bonds, prize bond co, ireland state savings, an post savings
   goodbody, cantor fitzgerald, irish life inv, zurich invest
   # Australia and New Zealand
@@ -97,39 +97,39 @@ export const brokers = `
   spaceship super, raiz investment, six park, investsmart, bell direct, cmc invest, westpac share, macquarie cma
   netwealth, hub24, bt panorama, amp super, mlc super, cbus super, caresuper, qsuper, sunsuper, art super
   spirit super, vision super, brighter super, equip super, ngs super, telstrasuper, future super, australian ethical
-  gesb, super sa, generation life, la trobe financial, perpetual invest, btc markets, independent reserve, perth mint
+  gesb, generation life, la trobe financial, perpetual invest, btc markets, independent reserve, perth mint
   booster invest, generate kiwisaver, generate wealth, pathfinder asset, kiwi wealth, nzx wealth, sharesies nominee
   investnow saving, squirrel money, craigs investment, forsyth barr, easy crypto, rabodirect, rabobank online
   heartland savings
   # Germany, Austria and Switzerland
   deka investments, deka depot, union investment service, uniprofirente, unionfonds, allianz global investors
   flossbach, fondsdepot, finanzen.net, onvista, flatexdegiro, lynx broker, captrader, consors depot, ing depot
-  direkt-depot, dab bnp, dab bank, v-bank, sutor bank, raisin gmbh, mhb bank, upvest, liqid, whitebox gmbh, cominvest
+  direkt-depot, dab bnp, dab bank, sutor bank, raisin gmbh, mhb bank, upvest, liqid, whitebox gmbh, cominvest
   fintego, vividam, ökoworld, gold republic, auvesta, ophirum, renault bank direkt, opel direktbank
-  stellantis direktbank, bank of scotland tagesgeld, suresse, bigbank, moneyou, bsdex, erste asset, erste sparinvest
+  stellantis direktbank, bank of scotland tagesgeld, suresse, moneyou, bsdex, erste asset, erste sparinvest
   raiffeisen kapitalanlage, raiffeisen kag, amundi austria, 3 banken generali, kepler fonds, easybroker
-  sunrise securities, own360, froots, savity, renault bank, kommunalkredit invest, viac invest
+  sunrise securities, own360, savity, kommunalkredit invest, viac invest
   terzo vorsorgestiftung, vorsorgestiftung, freizügigkeit*, sparen 3, frankly zkb, zkb frankly, descartes finance
-  vz depotbank, vz vermögenszentrum, swisscanto, avadis, neon invest, cornertrader, relai ag, bitcoin suisse, kaspar&
+  vz depotbank, vz vermögenszentrum, swisscanto, avadis, neon invest, cornertrader, relai ag, bitcoin suisse
   clevercircles, sparbatze
   # France and the Low Countries
   boursorama épargne, bourso vie, fortuneo bourse, assurancevie.com, placement-direct, altaprofits
-  meilleurtaux placement, wesave, grisbee, finary, mon petit plac, green-got épargne, distingo, saxo banque
+  meilleurtaux placement, wesave, grisbee, finary, mon petit plac, green-got épargne, saxo banque
   easybourse, carmignac, comgest, la française am, iroko zen, sofidy, primonial, remake live, amundi esr
-  natixis interépargne, epsens, préfon, gaipare, asac fapes, coinhouse, stackinsat, deblock, goliaths, homunity
+  natixis interépargne, epsens, préfon, gaipare, asac fapes, coinhouse, stackinsat, homunity
   clubfunding, lendosphere, enerfip, flatex bank, bux zero, stichting degiro, stichting bux, brand new day bank
   bright pensioen, bright lijfrente, peaks beleggen, stichting peaks, robeco, fitvermogen, nn beleggen, actiam
   doelbeleggen, binck, upinco, vive beleggen, axento, ayvens bank, bigbank sparen, openbank sparen
-  yapi kredi bank nederland, nibc direct, lloyds bank sparen, finst, knaken, bolero kbc, re=bel, curvo, nibc savings
+  yapi kredi bank nederland, nibc direct, lloyds bank sparen, knaken, bolero kbc, nibc savings
   pricos, pensioenspaarfonds, fonds d'épargne-pension
   # Spain, Portugal and Italy
   indexa capital av, finanbest, openbank invest, inversis, cecabank valores, magallanes value, horos asset
   true value fi, mutuactivos, caixabank am, santander am, bankinter broker, bit2me, urbanitae, housers, civislend
-  kutxabank pensiones, baskepensiones, laboral kutxa epsv, geroa, lagun aro epsv, ibercaja pensión, gvc gaesco
-  casa de investimentos, stoik, invest ar, sgf ppr, golden sgf, banco invest, banco carregosa, banco best
+  kutxabank pensiones, baskepensiones, laboral kutxa epsv, lagun aro epsv, ibercaja pensión, gvc gaesco
+  casa de investimentos, sgf ppr, golden sgf, banco invest, banco carregosa, banco best
   caixa gestão de ativos, bpi gestão de activos, aforronet, goparity, mfm investment, fineco replay, euclidea
   online sim, fundstore, acomea, azimut capital, amundi sgr, mediolanum gestione, bcc risparmio, kairos partners
-  secondapensione, fon.te, fonchim, laborfonds, perseo sirio, fondo espero, fondoposte, solidarietà veneto
+  secondapensione, fonchim, laborfonds, perseo sirio, fondo espero, fondoposte, solidarietà veneto
   arca previdenza, allianz insieme, postaprevidenza, young platform, satispay risparmi
   # The Nordic and Baltic countries
   avanza pension, avanza isk, nordnet bank, lysa fonder, swedbank robur, spp fonder, amf fonder, carnegie fonder
@@ -148,7 +148,7 @@ export const brokers = `
   edward invest, ronda invest, zonky rentier, coinmate, modrá pyramida spoření, buřinka spoření, nn penzijní
   iad investments, eurizon sk, tatra asset, dds tatra, stabilita dds, kincstári, otp alapkezelő, erste befektetési
   hold alapkezelő, concorde értékpapír, equilor, random capital, bt asset, erste asset management, brd asset
-  raiffeisen asset, otp asset, goldring, nn pensii, bcr pensii, allianz-țiriac pensii, programul tezaur, intercapital
+  raiffeisen asset, otp asset, nn pensii, bcr pensii, allianz-țiriac pensii, programul tezaur, intercapital
   raiffeisen dobrovoljni, az dobrovoljni, triglav skladi, nlb skladi, ilirika, карол капитал, доверие дпф, инжур
   inzhur, icu trade, тинькофф инвестиции, т-инвестиции, финам, бкс
   # Greece, Turkey and the Middle East
@@ -164,7 +164,7 @@ export const brokers = `
   guide investimentos, modalmais, íon itaú, nomad invest, icatu previdência, bradesco previdência
   itaú vida e previdência, caixa previdência, zurich santander previdência, funcef, funpresp, bitso brasil, gbm plus
   gbm homebroker, grupo bursátil, nacional financiera, hey inversión, bursanet, vector casa, skandia méxico
-  allianz optimaxx, optimaxx, aforemóvil, supertasas, kubo financiero, yotepresto, iol invertironline
+  allianz optimaxx, optimaxx, aforemóvil, supertasas, yotepresto, iol invertironline
   portfolio personal, ppi inversiones, ieb+, allaria, lemon cash, buenbit, fondo fima, fima premium, fondos pionero
   fintual agf, racional app, racional stocks, banchile inversiones, banchile agf, larrainvial, principal agf
   soyfocus, betterplan, buda.com, afp habitat, afp cuprum, afp provida, afp modelo, afp capital, afp planvital
@@ -180,23 +180,24 @@ export const brokers = `
   al meezan, national savings centre, dbs vickers, poems phillip, ocbc securities, cgs international, cgs-cimb
   lim & tan, futu singapore, asia wealth platform, chocolate finance, autowealth, invest saver, blue chip investment
   singapore savings bond, ssb application, cpf voluntary, rstu, amanah saham, myasnb, tabung haji, i-saraan
-  simpan sspn, principal asset, aham asset, eastspring, kdi save, mytheo, raiz malaysia, m+ online
+  simpan sspn, principal asset, aham asset, eastspring, kdi save, mytheo, raiz malaysia
   malacca securities, public gold, ppa prs, bibit tumbuh, ajaib sekuritas, indo premier, ipot, mandiri sekuritas
   mirae asset sekuritas, tanamduit, makmur.id, tokocrypto, pintu kemana, tabungan emas, rekening dana nasabah
-  top up rdn, first metro sec, bpi trade, bdo securities, atram, seedbox, dragonfi, gsave, gfunds, gstocks, coins.ph
+  top up rdn, first metro sec, bpi trade, bdo securities, atram, dragonfi, gsave, gfunds, gstocks, coins.ph
   pdax, sun life asset, pag-ibig mp2, kasikorn asset, scbam, bblam, krungsri asset, bitkub, jitta wealth
   dragon capital, vinacapital, fmarket, finhay, infina, tikop
   # East Asia
-  sbiショウケン, ラクテンショウケン, マネックス, ひふみ, レオスキャピタル, セゾン投信, セゾントウシン, コモンズ投信, 鎌倉投信, トウシン, コクミンネンキンキキン, 国民年金基金, 小規模企業共済, ショウキボ
+  sbiショウケン, ラクテンショウケン, マネックス, ひふみ, レオスキャピタル, セゾン投信, セゾントウシン, コモンズ投信, 鎌倉投信, コクミンネンキンキキン, 国民年金基金, 小規模企業共済, ショウキボ
   持株会, 田中貴金属, ビットフライヤー, コインチェック, 키움, 미래에셋, 한국투자, 삼성자산, 코인원, 주택청약, 청년도약, 노란우산, 교직원공제, 蚂蚁财富, 天天基金, 理财通, 余利宝, 朝朝宝, 銀證轉帳
   银证转账, 富途, 基富通, 定期定額, 強積金, 月供股票, 投顧
   # Africa
   first world trader, satrixnow, old mutual unit, old mutual invest, sanlam collective, sanlam glacier
   momentum wealth, psg wealth, nedgroup investments, discovery invest, foord, etfsa, fedgroup, franc app
   stash by liberty, rsa retail bonds, valr, piggytech, bamboo invest, investbamboo, trove finance, stanbic ibtc asset
-  stanbic ibtc pension, arm investment, arm pensions, fbnquest, meristem, afrinvest, cardinalstone
+  stanbic ibtc pension, arm investment, arm pensions, fbnquest, afrinvest, cardinalstone
   united capital asset, owealth, cic asset, cic money market, sanlam investments, britam asset, etica capital, ziidi
   ndovu, dhowcsd
   # Ordinary words, with what makes them the firm
   acorns transfer, acorns grow, acorns early, acorns securities, pershing brokerage, schwab brokerage, schwab bank
-  schwab moneylink, schwab invest, schwab one, mackenzie inv, fondos inversión`
+  schwab moneylink, schwab invest, schwab one, mackenzie inv, fondos inversión, fondo fon.te, cetera advisor
+  cetera investment, flagstone group, iweb share, distingo bank, mawer investment, reee universitas`

@@ -78,7 +78,8 @@ export const leadIns = `
   당행이체, 전자금융, 오픈뱅킹, 인터넷이체, 모바일이체, visa direct, other bank netbank, nequi, daviplata, off-us, nota de crédito
   deb autom de serv, acreditamiento, byr via e-banking, db otomatis, bill payment to, retur marfa, compra con tarjeta
   pagamento de boleto, nómina recibida, received from, deposit from, business payment, salary payment, 급여입금, carte n
-  consumo local ajeno, abono tarjeta, kartengutschrift, visa credit`
+  consumo local ajeno, abono tarjeta, kartengutschrift, visa credit, sent to, przelew środków, przelew własny
+  nr klienta, pur 000`
 
 /** A bank's words where more of its wording follows, as in "Pay online to", and else the start of a name. */
 export const fillers = `
@@ -108,7 +109,7 @@ export const processors = `
   clearpay, zip, gc, gocardless, wpy, wl, py, py2, in, int, bt, ckc, cko, spo, par, ezi, eb, dd, ic, mp, mercadopago
   pag, pagseguro, pg, ebn, ebanx, dl, dlo, ec, ton, stone, cielo, picpay, payu, raz, rzp, razorpay, ptm, paytm, vipps
   mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi, hlu, merpago
-  simplep, barionp, comgate, netopia, iyzico, mpy`
+  simplep, barionp, comgate, netopia, iyzico, mpy, bold, ezypay, fp`
 
 export const legalForms = `
   ltd, limited, plc, llp, llc, inc, incorporated, corp, corporation, pty, pvt, private limited, pte, dac, ulc, gmbh

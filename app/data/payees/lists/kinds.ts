@@ -23,7 +23,9 @@ export const kindWording = {
     retourenbetrag, avoir carte, abono tarjeta compra, devolução compra, crédito de compra, anulação, rückzlg
     tilbageførsel af, återföring, kortretur, palautettu, uznanie karty, zwrot płatności, sztornó, stornare tranzacție
     rvsl, rvrsl, rev-upi, upi rev, upiret, pemulangan, koreksi, hoàn trả, rev imps, rev neft, rev atm, rev txn
-    txn rev, visa credit, kartengutschrift, crédit carte bancaire, abono tarjeta, claim, claims`,
+    txn rev, visa credit, kartengutschrift, crédit carte bancaire, abono tarjeta, claim, claims, adse, multicare
+    mutuelle, mutualité, ziekenfonds, mutualiteit, gesundheitskasse, beihilfestelle, isapre, fonasa, sygeforsikring*
+    helfo, korekta zakupu`,
 
   income: `
     # Work

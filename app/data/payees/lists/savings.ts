@@ -22,7 +22,7 @@ export const savingWording = {
     קרן השתלמות, קופת גמל, roth ira, roth contribution, rsp contribution, rsp cont, avc contribution, pension top up
     lisa contribution, simple ira, 457b, rrsp contribution, spousal rsp, voluntary super, personal super
     private altersvorsorge, privatrente, rentenfonds, vl-sparen, vwl, pensionskasse einkauf, säule 3b, 3a konto
-    3. säule, perp, plan épargne retraite, versement per, versement volontaire, abondement, pensioeninleg
+    3. säule, plan épargne retraite, versement per, versement volontaire, abondement, pensioeninleg
     inleg pensioen, aanvullend pensioen, vapz, plcia, plan de previsión, plan de jubilación, aportación ppa, sialp
     ahorro previsional, ahorro para el retiro, aportaciones voluntarias, aportes voluntarios, plano poupança
     fundo de pensões, previdenza integrativa, pensione integrativa, previdência complementar, aporte previdência
@@ -30,7 +30,7 @@ export const savingWording = {
     eläkevakuutussäästö, wpłata na ike, konto ike, ike obligacje, oipe, penzijní připojištění, doplňkové penzijní
     dlouhodobý investiční, iii. pilier, nyugdíj-előtakarékosság, nyesz, nyugdíjbiztosítás*, önkéntes pénztár
     pensii facultative, pilonul 3, bes tahsilat, bes katkı payı, vpf contribution, apy contribution, nps tier
-    epf self contribution, private retirement scheme, pera contribution, jaminan hari tua, rmf, 年金積立, 연금펀드, 养老储蓄
+    epf self contribution, private retirement scheme, pera contribution, jaminan hari tua, 年金積立, 연금펀드, 养老储蓄
     tax free investment, tfia`,
 
   /** Own money, unless a shop or a bill is named. */
@@ -89,8 +89,8 @@ export const savingWording = {
     constituição depósito, arvopaperi*, värdepapper*, verdipapir*, værdipapir*, értékpapír*, cenné papíry
     cenných papírů, papierów wartościowych, effectenrekening, dossier titoli, deposito titoli, wertschrift*
     # Further countries' accounts, schemes and savers
-    way2save, save as you go, to mmkt, to mma, to money market, to hysa, share savings, regular share, to shares
-    coverdell, utma, able account, tfsa contribution, pre-authorized contribution, hisa
+    way2save, save as you go, to mmkt, to money market, to hysa, share savings, regular share, to shares
+    coverdell, utma, able account, tfsa contribution, pre-authorized contribution
     simply save, bank the rest, to gic, compte épargne, épargne à terme, reg saver, reg savings, help to buy
     digital regular, member regular, loyalty isa, fixed rate isa, e-isa, save to buy, start to save, growth saver
     life saver account, online call, youthsaver, orange everyday round, mortgage saver, regular deposit
@@ -105,7 +105,7 @@ export const savingWording = {
     rata pac, sparkonton, e-sparkonto, kapitalspar*, autospar*, fondkonto, isk-konto, aktiespar*, mikrospar*
     småspar*, boligspar*, fast sparing, sparetrekk, fondskonto, fondshandel, børneopsparing, opsparingskonto
     højrentekonto, investeringskonto, frie midler, säästölipas, säästöön, asp-säästö, osakesäästötili, tuottotili
-    määräaikaistalletus, autooszczędzanie, końcówki, na cele, moje cele, konto oszcz, rachunek oszcz
+    määräaikaistalletus, autooszczędzanie, końcówki, moje cele, konto oszcz, rachunek oszcz
     rachunek maklerski, stavební spořitelna spoření, spořicí účet, drobné spoření, pravidelná investice
     sporiaci účet, pravidelné investovanie, takarékszámla, betétlekötés, lakáskassza, babakötvény, start számla
     cont economii, constituire depozit, economisire, αποταμιευτικό, αποταμίευσης, κουμπαράς, apotamiefsi, apotamieusi
@@ -114,13 +114,13 @@ export const savingWording = {
     constitución cdt, toma dap, dap renovable, constitución plazo fijo, dinero reservado, dinero retirado
     guardado na caixinha, caixinhas, cofrinhos, aplicação automática, apl aplic, bb rende, rf simples
     sip installment, sip instalment, sip debit, rd instl, rd inst, trf to rd
-    trf to fd, to fd, fd booked, ssy deposit, kisan vikas, nsc purchase, sweep to fd, saye account
+    trf to fd, fd booked, ssy deposit, kisan vikas, nsc purchase, sweep to fd, saye account
     save as you earn, multiplier account, stash account, savings pocket, tabung simpanan, simpanan tetap
     tahapan berjangka, tahaka, tabungan rencana, setoran berkala, autodebet tabungan, kantong nabung, deposito bca
     go save, goal save, maya savings, 自動積立, 積立定期, ジドウツミタテ, 貯蓄口座, 目的別口座, ハイブリッド預金, マネーブリッジ, スイープ
     정기적금, 자유적금, 저금통, 모으기, 零存整付, 零存整取, 小荷包, 笔笔攒, notice savings, stokvel, spend and save, spend & save, target savings
-    safelock, esusu, ajo contribution, thrift contribution, sacco savings, lock savings, mshwari
-    millionaire account, وديعة, حساب التوفير, חסכון לכל ילד`,
+    safelock, ajo contribution, thrift contribution, sacco savings, lock savings, mshwari
+    millionaire account, وديعة, حساب التوفير, חסכון לכל ילד, twoje cele, to hisa`,
 
   /** Own money only beside a word of moving, since "The Honey Pot" is a shop. */
   pot: `

@@ -147,7 +147,7 @@ export const transferWording = {
     ics betaling, cc epay, crdt crd, crdt card, cr cd, e-payment discover, citi payment, comenity pay, syncb
     barclaycard cc, bofa visa, usaa cc, nfcu cc, prosper card, petal card, upgrade card, robinhood card, cardless inc
     concora credit, first premier, premier bankcard, amex bank, mbna canada, cibc card, td canada trust visa
-    hfc card, coles nab, latitude mastercard, humm90, kogan money, gem finance card, jaja, capital one uk, newday ltd
+    hfc card, coles nab, latitude mastercard, humm90, kogan money, gem finance card, capital one uk, newday ltd
     bip card, zable, vanquis bank, tesco bank cc, lloyds platinum, mycard, aib visa, boi credit card, awa7
     gebührenfrei mastercard, lufthansa miles & more, kartenausgleich, certo card, cashback cards, relevé différé
     encours carte, dépenses cb, carte à débit différé, kaartuitgaven, uitgavenstaat kredietkaart, recibo mes anterior
@@ -192,8 +192,8 @@ export const transferWording = {
     card repayment, zahlungseingang lsv, saldoausgleich, règlement relevé, abono pago, su abono, pagamento da fatura
     incasso vorig, betalning mottagen, kiitos maksusta, hesaptan ödeme, ödemeniz için, πληρωμή ευχαριστούμε
     ευχαριστούμε, monto cancelado, pago tarjeta, pago en línea, pago pesos, su pago en pesos, abono sucursal virtual
-    pgto debito conta, pagamento em conta, addebito in c/c, terima kasih, pembayaran diterima, mulțumim, köszönjük
-    dziękujemy za wpłatę, děkujeme za, takk for, tak for, ご入金, お支払いありがとう, 결제대금`,
+    pgto debito conta, pagamento em conta, addebito in c/c, pembayaran diterima, mulțumim, köszönjük
+    dziękujemy za wpłatę, děkujeme za, お支払いありがとう, 결제대금`,
 
   payment: `
     payment, payments, pymt, pmt, epay, epayment, repayment, thank you, zahlung, einzahlung, zahlungseingang
