@@ -15,13 +15,15 @@ import { addRules, readRules, withRules, type Rule, type Rules } from '../ledger
 import { isWithin, periodOf, type Pairs } from '../ledger/sameRow'
 import { putTombstones } from '../ledger/tombstones'
 import { relateRows, returnDays } from '../ledger/transfers'
-import { isMoney, type UserRecord } from '../ledger/userRecord'
+import { isMoney, settableFields, type UserRecord } from '../ledger/userRecord'
 import { facts, findFact, listFacts } from '../sharing/facts'
 import type { History } from './history'
 import type { Backup } from './readBackup'
 import { fieldOfPart, trackedAccount, trackedBudget, trackedFact, trackedRecord, trackedRule } from './tracked'
 
 type Counts = Record<'records' | 'accounts' | 'rules' | 'budgets' | 'facts', number> & Pick<PlacedLedger, 'ownLapsed'>
+
+const isEdited = ({ createdAt, updatedAt }: UserRecord): boolean => createdAt !== updatedAt
 
 /** Merges a backup's ledger into this one, and says how many of each thing it added or changed. It deletes none. */
 export async function mergeLedger(db: Db, backup: Backup, history: History): Promise<Counts> {
@@ -40,6 +42,10 @@ export async function mergeLedger(db: Db, backup: Backup, history: History): Pro
   )
   const added: UserRecord[] = []
   const changes = new Map<string, Change>()
+  // The backup's turns read its own versions, so one that differs from those is dated after them all.
+  const lastThere = backup.records.reduce((last, { updatedAt }) => Math.max(last, Date.parse(updatedAt)), 0)
+  const afterBackup = new Date(lastThere + 1).toISOString()
+  const redated: UserRecord[] = []
   await inSlices(backup.records, (record) => {
     const [theirs, before] = [inOwnAccount(record, placed), placed.pairs.get(record)]
     if (!before) {
@@ -51,8 +57,12 @@ export async function mergeLedger(db: Db, backup: Backup, history: History): Pro
     const accountId = joined.get(before.accountId) ?? before.accountId
     const after = mergeRecord(changes.get(before.id)?.after ?? { ...before, accountId }, theirs, rules, history)
     if (after.bank && stillTyped.has(theirs.id)) after.bank.mergedId = before.bank?.mergedId
+    const differs = after.id === theirs.id && settableFields.some((field) => after[field] !== theirs[field])
     if (isChange({ before, after }))
-      changes.set(before.id, { before, after: { ...after, updatedAt: theirs.updatedAt } })
+      changes.set(before.id, { before, after: { ...after, updatedAt: differs ? afterBackup : theirs.updatedAt } })
+    // A total has no version of each record that it covers.
+    else if (differs && isMoney(before.kind) && isEdited(before) && before.updatedAt < afterBackup)
+      redated.push({ ...before, updatedAt: afterBackup })
   })
 
   // Sharing notices a change by its date. The backup's own date is kept where it will do, so that its buttons still send.
@@ -60,10 +70,7 @@ export async function mergeLedger(db: Db, backup: Backup, history: History): Pro
   const isLatest = ({ after }: Change): boolean => after.updatedAt > (latest?.at ?? '')
   const changed = [...changes.values()]
   const madeAt = new Date(backup.createdAt)
-  await replaceRecords(
-    db,
-    changed.filter(isLatest).map(({ after }) => after),
-  )
+  await replaceRecords(db, [...redated, ...changed.filter(isLatest).map(({ after }) => after)])
   await storeChanges(
     db,
     changed.filter((change) => !isLatest(change)),
@@ -128,7 +135,6 @@ async function readTogether(db: Db, added: UserRecord[], rules: Rules, now: Date
 }
 
 function mergeRecord(ours: UserRecord, theirs: UserRecord, rules: Rules, history: History): UserRecord {
-  const isEdited = ({ createdAt, updatedAt }: UserRecord): boolean => createdAt !== updatedAt
   // This also orders copies that came by an export or an older backup, and so share no stamp.
   const isOnlyOneEdited =
     ours.id === theirs.id && ours.createdAt === theirs.createdAt && isEdited(ours) !== isEdited(theirs)

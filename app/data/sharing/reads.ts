@@ -20,6 +20,8 @@ const RecordsRead = type({
   /** Single records, of which none had changed after `asOf`. */
   ids: 'string[]',
   asOf: 'string',
+  /** By id, when each had last changed. A restore can bring back an older version. */
+  'versions?': 'Record<string, string>',
   'totals?': TotalsRead,
   /** Others were read too, and nothing says which. */
   'hasUnknown?': 'true',
@@ -87,6 +89,7 @@ const latest = (times: string[]): string => times.reduce((a, b) => (b > a ? b : 
 export function joinReads(all: Reads[]): Reads {
   const records = all.flatMap((each) => each.records ?? [])
   const [totals] = records.flatMap((each) => each.totals ?? []).sort((a, b) => b.count - a.count)
+  const versions = records.flatMap((each) => Object.entries(each.versions ?? {}))
   const facts = new Set(all.flatMap((each) => each.facts ?? []))
   const budgets = new Set(all.flatMap((each) => each.budgets ?? []))
   const saved = all.flatMap((each) => Object.entries(each.saved ?? {}))
@@ -101,6 +104,7 @@ export function joinReads(all: Reads[]): Reads {
       records: {
         ids: [...new Set(records.flatMap(({ ids }) => ids))],
         asOf: latest(records.map(({ asOf }) => asOf)),
+        ...(versions.length > 0 && { versions: Object.fromEntries(versions) }),
         ...(totals && { totals }),
         ...(records.some(({ hasUnknown }) => hasUnknown) && { hasUnknown: true }),
       },
@@ -113,7 +117,8 @@ export async function readsOfRecords(db: Db, records: UserRecord[], withTotals: 
   const totals = withTotals ? await allMoneyRecords(db) : undefined
   if (records.length === 0 && !totals) return {}
   const ids = [...new Set(records.map(({ id }) => id))]
-  return { records: { ids, asOf: latest(records.map(({ updatedAt }) => updatedAt)), ...(totals && { totals }) } }
+  const versions = Object.fromEntries(records.map(({ id, updatedAt }) => [id, updatedAt]))
+  return { records: { ids, versions, asOf: latest(Object.values(versions)), ...(totals && { totals }) } }
 }
 
 /** The reads of something that was written from the budgets. */
@@ -135,11 +140,11 @@ async function allMoneyRecords(db: Db): Promise<TotalsRead | undefined> {
 }
 
 /** Whether none of the records that were read has been edited or deleted since. */
-export async function areUnchanged(db: Db, { ids, asOf, totals, hasUnknown }: RecordsRead): Promise<boolean> {
-  const [kept] = await db.get<[number]>(
-    sql`SELECT count(*) FROM records WHERE id IN ${among(ids)} AND +updated_at <= ${asOf}`,
+export async function areUnchanged(db: Db, { ids, asOf, versions, totals, hasUnknown }: RecordsRead): Promise<boolean> {
+  const kept = await db.values<[string, string]>(
+    sql`SELECT id, updated_at FROM records WHERE id IN ${among(ids)} AND +updated_at <= ${asOf}`,
   )
-  if (hasUnknown || kept < ids.length) return false
+  if (hasUnknown || kept.length < ids.length || kept.some(([id, at]) => at !== (versions?.[id] ?? at))) return false
   if (!totals) return true
   const seqOf = (id = ''): SQL => sql`(SELECT seq FROM records WHERE id = ${id})`
   // Where an end of the run is gone, every record is outside it.

@@ -134,6 +134,7 @@ describe('repairs', () => {
     raw`\sqrt{2}`,
     raw`\left( \rho \right)`,
     raw`\nabla \nu`,
+    raw`5\negthinspace\texteuro \nleqq \rlap{x}`,
     raw`\underline{x}`,
     raw`\{ 1\,000 \}`,
     raw`\begin{cases} 1 \\ 2 \end{cases}`,

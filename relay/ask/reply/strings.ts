@@ -23,11 +23,12 @@ const formula =
 /** The commands that JSON would read as a line break, a return or a tab. Any other `\n`, `\r` or `\t` is one. */
 const lookAlikes = new RegExp(
   `^(${[
-    'nabla natural ncong ne nearrow neg neq newline nexists n[gl]eq?(slant)? ngtr ni nless nmid nolimits nonumber norm',
-    'not notin nparallel nprec nsim nsu[bp]set(eq)? nsucc nu nwarrow n([lL]eft|[lL]eftright|[rR]ight)arrow',
-    'rangle rank rarr rbrace rbrack rceil ref rfloor rho right((left)?(squig)?(arrow|harpoon)[a-z]*)? rm root rtimes r[vV]ert',
-    'tag tanh? tau tbinom text(bf|it|rm|sf|tt|color|degree|normal|style)? tfrac therefore theta thinspace tilde times tiny',
-    'to top triangle(down|left|q|right)? twoheadrightarrow',
+    'nabla natural ncong ne nearrow neg(thinspace|medspace|thickspace)? neq newline nexists n[gl]eq?(q|slant)? ngtr ni nless',
+    'nmid nobreakspace nolimits nonumber norm(alsize)? not(ag|in)? n(short)?parallel nshortmid nprec(eq)? nsim nsu[bp]set(eqq?)?',
+    'nsucc(eq)? ntriangle[a-z]+ nu n[vV][dD]ash n(w|up|down|[lL]eft|[lL]eftright|[rR]ight)arrow',
+    'rangle rank rarr rbrace rbrack rceil ref restriction rfloor rhd rho right([a-z]*(arrow|harpoon|times)[a-z]*)? risingdotseq',
+    'rlap rm root rtimes rule r[vV]ert tag tanh? tau tbinom text[a-zA-Z]* tfrac therefore theta thick(approx|sim) thinspace tilde',
+    'times tiny to top triangle(down|(left|right)(eq)?|q)? tt twohead(left|right)arrow',
   ]
     .join(' ')
     .replaceAll(' ', '|')})$`,
