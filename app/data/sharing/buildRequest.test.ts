@@ -23,7 +23,7 @@ async function withEverySource() {
   const app = await openAsking()
   await app.stores.records.save('secret', spent('MARKER'))
   await app.stores.settings.update({ calendarConnected: true })
-  app.device.events.push({ title: 'MARKER', start: app.device.now, end: app.device.now, allDay: false })
+  app.device.events.push({ title: 'MARKER meeting', start: app.device.now, end: app.device.now, allDay: false })
   await app.stores.files.write('photo-1.jpg', Buffer.from('pixels'))
   return app
 }

@@ -13,6 +13,7 @@ import { filesOf, fitInRequest, type Attached } from '../turns/attachments'
 import type { Draft, Offer } from '../turns/drafts'
 import type { Turn, Opening } from '../turns/turn'
 import { versionOfFact } from './facts'
+import { eventChecksums } from './goneEvents'
 import { isConsented, mayShare, sourcesIn } from './mayShare'
 import { keywordsOf, noRecords, pickRecords } from './pickRecords'
 import { isPrivate, joinReads, type Reads, type Sent } from './reads'
@@ -136,6 +137,7 @@ export function withOffer({ text, offer: before }: Draft, offer: Offer): Partial
 async function readsOfOffer({ text, offer }: Question, sources: AskSources): Promise<Reads | null> {
   if (!offer?.reads || !holdsPartOf(text, `${offer.earlier ?? ''} ${offer.words}`)) return null
   const tied: Reads = { ...offer.reads, ...(offer.reads.calendar && { calendar: true }) }
+  delete tied.events
   for (const name of sourcesIn(tied)) if (!(await mayShare({ [name]: tied[name] }, sources))) delete tied[name]
   return isPrivate(tied) ? tied : null
 }
@@ -205,7 +207,7 @@ export async function buildRequest(question: Question, sources: AskSources): Pro
     reads: joinReads([
       history.reads,
       records.reads,
-      events > 0 ? { calendar: dayOf(now) } : {},
+      events > 0 ? { calendar: dayOf(now), events: eventChecksums(calendar.events ?? []) } : {},
       facts.length > 0 ? { facts: facts.map(versionOfFact) } : {},
       photo ? { photos: true } : {},
       attachments.length > 0 ? { files: true } : {},

@@ -1,11 +1,10 @@
-import { calendarWindow, dayOf } from '@va/contract/day'
 import type { Unsubscribe } from '../../ports'
 import type { AskSources } from '../account/openStores'
-import { eventsIn, isCalendarConnected } from '../calendar/calendar'
-import { indexedWords } from '../ledger/searchIndex'
+import { isCalendarConnected } from '../calendar/calendar'
 import { versionName } from '../screens/screens'
 import { hasAgreed, type Choices, type ConsentSettings } from './consent'
 import { versionOfFact } from './facts'
+import { quotesGoneEvent } from './goneEvents'
 import { areUnchanged, isPrivate, joinReads, readsOfBudgets, type Reads } from './reads'
 
 type PrivateSource = {
@@ -37,6 +36,7 @@ const privateSources: Record<keyof Reads, PrivateSource> = {
   photos: { switch: 'sharePhotos' },
   files: { switch: 'shareFiles' },
   calendar: { switch: 'shareCalendar', isIntact: (_, sources) => isCalendarConnected(sources) },
+  events: { switch: 'shareCalendar' },
   facts: { switch: 'shareAboutMe', isIntact: areStillFacts },
   budgets: { switch: 'shareRecords', isIntact: areStillBudgets },
   saved: { switch: 'shareRecords', isIntact: areStillSaved },
@@ -87,30 +87,10 @@ export function startAdmission(sources: AskSources): Admission {
     if (!isPrivate(reads)) return true
     const joined = joinReads([admission.reads, reads])
     if (recordIdsIn(joined).length > Math.max(most, recordIdsIn(admission.reads).length)) return false
-    if (!(await mayShare(reads, sources)) || (await quotesPastEvent(wordsIn(written), reads, sources))) return false
+    if (!(await mayShare(reads, sources)) || (await quotesGoneEvent(written, reads, sources))) return false
     admission.reads = joined
     return true
   }
 
   return admission
-}
-
-const textsIn = (value: unknown): string[] =>
-  typeof value === 'object' && value !== null ? Object.values(value).flatMap(textsIn) : [String(value ?? '')]
-
-/** With a space at each end, so that a phrase is found only whole. */
-const wordsIn = (value: unknown): string => ` ${indexedWords(textsIn(value).join(' '))} `
-
-/** Whether these words repeat an event that was in the calendar's window when they were written, and has left it. */
-async function quotesPastEvent(words: string, { calendar }: Reads, { ports }: AskSources): Promise<boolean> {
-  const today = dayOf(ports.now())
-  if (typeof calendar !== 'string' || calendar === today) return false
-  const phrasesFrom = async (day: string): Promise<string[]> =>
-    (await eventsIn(ports.calendar, calendarWindow(day))).flatMap(({ title, location = title }) => [title, location])
-  try {
-    const current = new Set(await phrasesFrom(today))
-    return (await phrasesFrom(calendar)).some((phrase) => !current.has(phrase) && words.includes(wordsIn(phrase)))
-  } catch {
-    return true
-  }
 }

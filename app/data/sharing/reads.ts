@@ -8,7 +8,7 @@ import { listBudgets } from '../ledger/budgets'
 import { among } from '../ledger/records'
 import type { UserRecord } from '../ledger/userRecord'
 
-// What a turn keeps of its request. It holds ids, counts and times, which a backup carries to any device, and no content.
+// What a turn keeps of its request. It holds ids, counts, times and checksums, which a backup carries to any device, and no content.
 
 const Count = type('number.safe & number.integer >= 0')
 
@@ -33,6 +33,8 @@ export const Reads = type({
   'records?': RecordsRead,
   /** The first day of the window, or `true` for an event that the user tapped. */
   'calendar?': Day.or('true'),
+  /** Checksums of the titles and places in that window. */
+  'events?': 'number[]',
   'photos?': 'true',
   /** The facts of About me, each in the version that was read. */
   'facts?': 'string[]',
@@ -91,12 +93,14 @@ export function joinReads(all: Reads[]): Reads {
   const [totals] = records.flatMap((each) => each.totals ?? []).sort((a, b) => b.count - a.count)
   const versions = records.flatMap((each) => Object.entries(each.versions ?? {}))
   const facts = new Set(all.flatMap((each) => each.facts ?? []))
+  const events = new Set(all.flatMap((each) => each.events ?? []))
   const budgets = new Set(all.flatMap((each) => each.budgets ?? []))
   const saved = all.flatMap((each) => Object.entries(each.saved ?? {}))
   const calendar = latest(all.flatMap((each) => (typeof each.calendar === 'string' ? each.calendar : [])))
   return {
     ...all.reduce((joined, each) => ({ ...joined, ...each }), {}),
     ...(calendar && { calendar }),
+    ...(events.size > 0 && { events: [...events] }),
     ...(facts.size > 0 && { facts: [...facts] }),
     ...(budgets.size > 0 && { budgets: [...budgets] }),
     ...(saved.length > 0 && { saved: Object.fromEntries(saved) }),

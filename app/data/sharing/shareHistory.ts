@@ -156,8 +156,9 @@ async function shareTurn(
   if (!question) return undefined
   // Untold, a model would take an older screen for the one that is meant, and edit that.
   if (screen) return { ...shared, outcome: 'withheld' }
-  if (turn.edit)
-    return { ...shared, outcome: !holder || holder.changes.some((each) => each.id === turn.id) ? 'edited' : 'undone' }
+  // The saved screen that it edited may have been deleted or saved over.
+  if (turn.edit && holder)
+    return { ...shared, outcome: holder.changes.some((each) => each.id === turn.id) ? 'edited' : 'undone' }
   return state === 'cancelled' || state === 'failed' ? { ...shared, outcome: state } : shared
 }
 

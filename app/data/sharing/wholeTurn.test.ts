@@ -57,6 +57,9 @@ test('after a month of events, a follow-up carries only those of the window', as
   app.device.now = new Date(2027, 0, 8, 9)
   const { body } = await app.ask('Thanks', { threadId })
   expect(JSON.stringify(body).match(/Event\d+/g)).toEqual(['Event9', 'Event9'])
+
+  app.device.events = [eventOn(10)]
+  expect(JSON.stringify((await app.ask('Again', { threadId })).body).match(/Event\d+/g)).toEqual(['Event10'])
 })
 
 test('a code that was erased from a listed note is not sent once sharing is on', async () => {
