@@ -103,6 +103,9 @@ export const growthOf = <T extends ComponentType>(type: T): Growth<PropsOf<T>> |
 /** A draft's version that is no longer than this, and has no line break, may be drawn as a row. */
 export const isOneLiner = (words: string): boolean => words.length <= 140 && !words.includes('\n')
 
+/** A word or two, as in a dictionary, stand beside their label and note. */
+export const isTerm = (words: string): boolean => words.length <= 10
+
 /** Gives the same list if nothing is new, so that what is drawn from it is not drawn again. */
 function union<Item>(known: Item[] | undefined, more: Item[] = [], key: keyof Item): Item[] | undefined {
   const added = more.filter((item) => !known?.some((each) => each[key] === item[key]))

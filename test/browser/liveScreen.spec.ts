@@ -96,7 +96,7 @@ test('items are drawn as they close, move nothing, and keep a tick', async ({ pa
     Weight: ',["Weight","e.g. 4 kg"]',
     print: ']},{"lang":"python","code":"print(1)\\n',
     longer: '# This line is much longer than any phone is wide\\n',
-    'Dear Sam': '"},{"draft":[["Warm","Dear Sam, ',
+    'Dear Sam': '"},{"draft":[["Warm","Dear Samantha, ',
     Yours: `${'thank you so much. '.repeat(9)}\\n\\nYours `,
   }).map(([words, text]) => ({ words, text, pause: gate() }))
   model.script({ chunks: [...pieces.flatMap(({ text, pause }) => [text, pause]), 'ever"]]}]}'] })

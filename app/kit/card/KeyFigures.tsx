@@ -32,7 +32,8 @@ export function KeyFigures({ figures, heading, body, image }: PropsOf<'card'> & 
   }
   const { rows, variant } = (hasGrown ? layOutFiguresEarly : layOutFigures)(figures.slice(0, fold.shown), fits)
   const firstLabel = figures[0]?.label ?? ''
-  const between = isRightToLeft(firstLabel) ? styles.ruledRight : styles.ruledLeft
+  const isMirrored = isRightToLeft(firstLabel)
+  const between = isMirrored ? styles.ruledRight : styles.ruledLeft
   return (
     <Panel flush title={heading}>
       <HeaderPhoto image={image} />
@@ -41,7 +42,7 @@ export function KeyFigures({ figures, heading, body, image }: PropsOf<'card'> & 
           {row.map(({ label, value }, place) => (
             <View key={place} accessible style={[styles.figure, !hasGrown && styles.level, place > 0 && between]}>
               <RichText text={label} variant="footnote" tone="muted" />
-              <RichText text={value} variant={variant} tone="accent" selectable />
+              <RichText text={value} variant={variant} tone="accent" selectable style={isMirrored && styles.right} />
             </View>
           ))}
         </View>
@@ -67,6 +68,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
   },
   level: { justifyContent: 'space-between' },
+  right: { textAlign: 'right' },
   ruledAbove: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   ruledLeft: { borderLeftWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   ruledRight: { borderRightWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },

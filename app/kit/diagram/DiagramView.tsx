@@ -2,7 +2,7 @@ import { describeGraph, graphOf, type Graph } from '@va/contract/kit/diagram'
 import { sum } from '@va/contract/lists'
 import { plainText } from '@va/contract/markup/plainText'
 import { use, useMemo, useState, type ReactElement } from 'react'
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { Gradual } from '../../ui/later'
 import { isRightToLeft, useContentWidth } from '../../ui/layout'
@@ -14,7 +14,7 @@ import { Panel } from '../Panel'
 import type { Box, Item, Point, Sizes } from './geometry'
 import { layOut } from './layOut'
 
-export function DiagramView({ props: { title, arrows } }: ViewProps<'diagram'>): ReactElement {
+export function DiagramView({ props: { title, arrows }, isNew }: ViewProps<'diagram'>): ReactElement {
   const styles = useStyles()
   const { outline } = useColors()
   const plain = usePlainText()
@@ -40,16 +40,20 @@ export function DiagramView({ props: { title, arrows } }: ViewProps<'diagram'>):
     const key = keyOf(box)
     const lines = linesOf(graph, box)
     const isDecision = kind === 'node' && /[?？؟]$/.test(plain(lines[0]?.text ?? ''))
-    const measure = ({ nativeEvent: { layout: drawn } }: LayoutChangeEvent): void => {
+    const settle = (drawn = 0): void => {
       const known = measured[key] ?? estimates.heightOf(box, width)
       // A screen that is covered by another measures zero.
-      if (drawn.height > 0 && Math.abs(drawn.height - known) > 1)
-        setMeasured((all) => ({ ...all, [key]: drawn.height }))
+      if (drawn > 0 && Math.abs(drawn - known) > 1) setMeasured((all) => ({ ...all, [key]: drawn }))
     }
     const frame = { left: isMirrored ? room - x - width : x, top: y, width, height }
     return (
       <View key={key} style={[styles.box, styles[kind], isDecision && styles.decision, frame]}>
-        <View onLayout={measure} style={{ paddingHorizontal: padding[kind].x, paddingVertical: padding[kind].y }}>
+        <View
+          // `onLayout` comes after the paint, which a reader who is watching it arrive would see.
+          ref={isNew ? (words) => settle(words?.offsetHeight) : undefined}
+          onLayout={({ nativeEvent }) => settle(nativeEvent.layout.height)}
+          style={{ paddingHorizontal: padding[kind].x, paddingVertical: padding[kind].y }}
+        >
           {lines.map((line, i) => (
             <RichText key={i} {...line} style={!layout.isOutline && styles.centred} />
           ))}

@@ -1,6 +1,6 @@
 import type { Version } from '@va/contract/kit/draft'
 import { toggled } from '@va/contract/lists'
-import { isOneLiner } from '@va/contract/screen/parts'
+import { isOneLiner, isTerm } from '@va/contract/screen/parts'
 import { itemKeys } from '@va/contract/screen/stored'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
@@ -93,9 +93,6 @@ type VersionProps = Version & {
   host: Host
 }
 
-/** A word or two, as in a dictionary, stand beside their label and note. */
-const longestTerm = 10
-
 const VersionView = memo(function VersionView(props: VersionProps): ReactElement {
   const { label, text, note, subject, original, isCompared, voice, host } = props
   const plain = usePlainText()
@@ -112,14 +109,14 @@ const VersionView = memo(function VersionView(props: VersionProps): ReactElement
     </HasBlanksContext>
   ) : null
 
-  const isTerm = remark !== null && words.length <= longestTerm
+  const standsBeside = remark !== null && isTerm(words)
   if (props.isRow && !isLarge)
     return (
       <View style={[directionOf(words), styles.line]}>
-        {isTerm && <RichText text={text} variant="section" selectable style={styles.term} />}
+        {standsBeside && <RichText text={text} variant="section" selectable style={styles.term} />}
         <View style={[styles.lineWords, isRightToLeft(words) ? styles.nearLeft : styles.nearRight]}>
           {label?.trim() ? <RichText text={label} variant="footnote" tone="accent" strong /> : null}
-          {!isTerm && body}
+          {!standsBeside && body}
           {remark}
         </View>
         {listen}

@@ -10,6 +10,7 @@ import { Text, type TextProps } from '../../ui/Text'
 import { useTextScale } from '../../ui/textScale'
 import { space, themedStyles } from '../../ui/theme'
 import { CodeView } from '../code/CodeView'
+import { useHasGrown } from '../growth'
 import type { Host } from '../host'
 import { DisplayFormula } from '../math/Formula'
 import { MarkupContext, RichText } from './RichText'
@@ -37,6 +38,8 @@ type Props = Look & {
 export function RichBlocks({ text, leads, follows, host, ...given }: Props): ReactElement {
   const { marked, typeset } = use(MarkupContext)
   const blocks = useMemo(() => (marked ? parseBlocks(text) : paragraphsOf(text)), [marked, text])
+  // Words that were drawn as they came keep their size, however the paragraph goes on.
+  const hasGrown = useHasGrown()
   const look: Look = { variant: 'prose', selectable: true, ...given }
   if (blocks.length > mostBlocks) return <Text {...look}>{marked ? plainText(text, { typeset }) : text}</Text>
   return (
@@ -47,7 +50,7 @@ export function RichBlocks({ text, leads, follows, host, ...given }: Props): Rea
             key={i}
             {...block}
             {...look}
-            {...(leads && i === 0 && isLead(block) && { variant: 'lead' })}
+            {...(leads && i === 0 && (hasGrown ? block.kind === 'paragraph' : isLead(block)) && { variant: 'lead' })}
             host={host}
             gap={gapBetween(blocks[i - 1], block, follows)}
             followsQuote={blocks[i - 1]?.quoted}

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button'
 import { Divider } from '../../ui/Card'
 import { Text } from '../../ui/Text'
 import { inset, size, space } from '../../ui/theme'
-import { useIsGrowing } from '../growth'
+import { useHasGrown, useIsGrowing } from '../growth'
 import type { Shown, ViewProps } from '../host'
 import { Panel } from '../Panel'
 import { HeaderPhoto } from '../photos/HeaderPhoto'
@@ -37,6 +37,7 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
   const step = indexOfKey(stepKeys, stepKey)
   const modeButton = useRef<View>(null)
   const isCooking = step !== undefined
+  const hasGrown = useHasGrown()
   const isGrowing = useIsGrowing()
   const hasSteps = steps.length > 0
 
@@ -49,6 +50,12 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
     host.haptic('select')
     update({ ticked: toggled(readViewState(host, id, State).ticked, key) })
   }
+  // It depends on every step, so it follows those that were drawn as they came.
+  const stepsNote = !isGrowing && recipe.stepsNote && (
+    <Text variant="footnote" strong tone="caution">
+      {recipe.stepsNote}
+    </Text>
+  )
   return (
     <Panel flush title={title}>
       <HeaderPhoto image={image} />
@@ -90,16 +97,13 @@ export function RecipeView({ id, props, host }: ViewProps<'recipe'>): ReactEleme
             />
           </View>
         )}
-        {hasSteps && recipe.stepsNote && (
-          <Text variant="footnote" strong tone="caution">
-            {recipe.stepsNote}
-          </Text>
-        )}
+        {!hasGrown && stepsNote}
         {isCooking ? (
           <CookMode recipe={recipe} index={step} recipeId={id} host={host} onGo={go} />
         ) : (
           <AllSteps recipe={recipe} recipeId={id} host={host} />
         )}
+        {hasGrown && stepsNote}
       </View>
     </Panel>
   )

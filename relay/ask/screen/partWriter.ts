@@ -2,7 +2,7 @@ import type { AskEvent } from '@va/contract/events'
 import { omit, type Fields } from '@va/contract/json'
 import type { ComponentType } from '@va/contract/kit'
 import { formulasIn } from '@va/contract/markup/plainText'
-import { growthOf, isOneLiner, joinWords } from '@va/contract/screen/parts'
+import { growthOf, isOneLiner, isTerm, joinWords } from '@va/contract/screen/parts'
 import { expandComponent } from '@va/contract/screen/shorthand'
 import type { KitComponent } from '@va/contract/screen/spec'
 import type { OpenText, PartListener } from '../reply/partReader'
@@ -66,22 +66,23 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
     return { ...component, typeset: { ...component.typeset, shapes } }
   }
 
-  function sendPart(written: Fields | undefined, isOpen?: true): void {
+  /** An `opening` is the start of a text, which may be markup that shows as such only later, as a first bullet does. */
+  function sendPart(written: Fields | undefined, opening?: { marked?: true }): void {
     const owner = growing
     if (owner.hasStopped) return
     const place = written && typesetSpent < typesetCharacters ? placeOf(written) : undefined
     const built = written && place && build(written, place.id, { isPart: true })?.component
     if (!place || !built) {
       const type = expandComponent(written)?.type
-      owner.hasStopped = !place || !type || isOpen || growthOf(type)?.needsAll
+      owner.hasStopped = !place || !type || Boolean(opening) || growthOf(type)?.needsAll
       return
     }
     const { index } = place
     const toEvent = (part: KitComponent): AskEvent => ({
       type: 'part',
       index,
-      component: withNewShapes(part, owner),
-      ...(isOpen && { open: true }),
+      component: { ...withNewShapes(part, owner), ...opening },
+      ...(opening && { open: true }),
     })
     owner.index = index
     inOrder(built instanceof Promise ? built.then(toEvent) : toEvent(built))
@@ -116,7 +117,10 @@ export function partWriter(build: BuildComponent, { emit, placeOf, startDraft }:
     open.held = joinWords(open.held, piece.text)
     // A one-liner has a layout of its own, so a likely one waits until it is whole or has outgrown that.
     if (!piece.text.trim() || (text.kind === 'bare' && isOneLiner(open.held))) return
-    sendPart(text.partWith(open.held), true)
+    const written = text.partWith(open.held)
+    // So has a term, but what has a subject is none.
+    if (text.type === 'draft' && !written?.subject && isTerm(open.held.trim())) return
+    sendPart(written, piece.marked ? { marked: true } : {})
     open.held = undefined
   }
 
