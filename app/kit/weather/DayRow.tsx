@@ -36,13 +36,11 @@ export function DayRow({ day, scale, unit, isOpen, onToggle }: Props): ReactElem
     >
       <View style={!isStacked && styles.line}>
         <View style={styles.line}>
-          <Text variant="secondary" tabular style={styles.name}>
+          <Text variant="secondary" tone="muted" tabular style={styles.name}>
             <Text variant="secondary" strong>
               {formatDay(date, 'EEE')}
             </Text>{' '}
-            <Text variant="secondary" tone="muted">
-              {Number(date.slice(8))}
-            </Text>
+            {Number(date.slice(8))}
           </Text>
           <View style={styles.sky}>
             <WeatherSymbol day={day} size={20 * textScale} />
