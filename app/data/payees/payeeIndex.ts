@@ -80,24 +80,30 @@ function addBrand(name: string, category: Category): void {
   else add(name, entry)
 }
 
-async function addWords(list: string, entry: Entry): Promise<void> {
+function addWord(phrase: string, entry: Entry): void {
   const { role } = entry
   const take = role === 'faint' ? faint.add : role === 'purpose' || role === 'trade' ? add : telling.add
-  await inSlices(phrasesIn(list), (phrase) =>
-    phrase.includes('@') ? take(bare(phrase), { ...entry, home: homeOf(phrase) }) : take(phrase, entry),
-  )
+  if (phrase.includes('@')) take(bare(phrase), { ...entry, home: homeOf(phrase) })
+  else take(phrase, entry)
 }
 
 const entriesOf = Object.entries as <Key extends string, Value>(lists: Partial<Record<Key, Value>>) => [Key, Value][]
 
-/** Must be over before a payee is recognised. It takes several frames, and so pauses between them. */
-export async function indexPayees(): Promise<void> {
-  for (const [category, list] of entriesOf(knownNames))
-    await inSlices(phrasesIn(list), (line) => addKnownName(line, category))
-  for (const [category, names] of entriesOf<Category, string[]>(brands.names))
-    await inSlices(names, (name) => addBrand(name, category))
-  for (const [category, words] of entriesOf(tellingWords))
-    for (const [role, list] of entriesOf<keyof TellingWords, string>(words)) await addWords(list, { role, category })
-  for (const [role, list] of entriesOf({ branch: `${branchWords},${towns}`, street: streets, misleading }))
-    await addWords(list, { role })
+function* wordSteps(list: string, entry: Entry): Generator<() => void> {
+  for (const phrase of phrasesIn(list)) yield () => addWord(phrase, entry)
 }
+
+/** One run of steps, since many a list is too short to earn a pause by itself. */
+function* indexSteps(): Generator<() => void> {
+  for (const [category, list] of entriesOf(knownNames))
+    for (const line of phrasesIn(list)) yield () => addKnownName(line, category)
+  for (const [category, names] of entriesOf<Category, string[]>(brands.names))
+    for (const name of names) yield () => addBrand(name, category)
+  for (const [category, words] of entriesOf(tellingWords))
+    for (const [role, list] of entriesOf<keyof TellingWords, string>(words)) yield* wordSteps(list, { role, category })
+  for (const [role, list] of entriesOf({ branch: `${branchWords},${towns}`, street: streets, misleading }))
+    yield* wordSteps(list, { role })
+}
+
+/** Must be over before a payee is recognised. It takes several frames, and so pauses between them. */
+export const indexPayees = (): Promise<void> => inSlices(indexSteps(), (step) => step())
