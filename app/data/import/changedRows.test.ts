@@ -75,6 +75,14 @@ test('a typed sum with a tip and its pending row become one as that clears, and 
   expect(await device.lines()).toEqual(before)
 })
 
+test('an export does not bring back a hold that has lapsed since', async () => {
+  const device = await openLedger()
+  await device.take(withStatus(fare(14, 'Pending')))
+  const exported = await device.exported()
+  await device.take(withStatus('28/11/2026,BOOTS,-7.00,Cleared'))
+  expect(await device.preview(exported)).toMatchObject({ records: [], skipped: { held: [{}] } })
+})
+
 test('Undo brings back no row whose account has gone', async () => {
   const { take, records, find, database } = await openLedger()
   await take(plain)

@@ -64,6 +64,7 @@ export async function planExport(
   const placed = await database.read((db) => placeLedger(db, ledger))
   await inSlices(lines, (line) => {
     if (placed.pairs.has(line.record)) line.skip = 'duplicate'
+    else if (placed.lapsed.has(line.record)) line.skip = 'held'
     line.record = inOwnAccount(line.record, placed)
   })
   return {
