@@ -8,7 +8,7 @@ import { hasFewPrices, isMonthly, isOut, isRoughlyMonthly, isRound, monthOf, nam
 export type Unexplained = { paid: UserRecord[]; standing: UserRecord[][] }
 
 /** Shares of the money that comes in. */
-const share = { wages: 0.25, home: 0.1, homeOrSavings: 0.16, bill: 0.06, subscription: 0.015 }
+const share = { wages: 0.25, home: 0.1, homeOrSavings: 0.16, bill: 0.06, childcare: 0.03, subscription: 0.015 }
 
 /** A card that pays a bank a sum in whole notes was in its cash machine. */
 export const isWithdrawn = (row: UserRecord): boolean => hasClue(row, 'atm') && Number(row.amount) % 10_00 === 0
@@ -33,20 +33,27 @@ export function findHousing(unexplained: Unexplained[], rows: UserRecord[], scal
   return found
 }
 
+const meteredMonths = 5
+
 /** A modest sum each month is a bill or, at one small price, a subscription. A round one could be for anything. */
 function monthlyCategory(paid: UserRecord[], scale: Scale): FromBank['guessedCategory'] {
   if (!isMonthly(paid)) return undefined
   if (paid.every((row) => hasClue(row, 'loan'))) return 'Bills'
   if (paid.every(isRound) || !(scale(paid) <= share.bill)) return undefined
   if (paid.every((row) => hasClue(row, 'debit'))) return 'Bills'
-  if (!hasFewPrices(paid) || scale(paid) > share.subscription) return undefined
+  // A few visits to a shop may fall a month apart by chance.
+  if (!hasFewPrices(paid)) return paid.length >= meteredMonths && !paid.some(isRound) ? 'Bills' : undefined
+  if (scale(paid) > share.subscription) return undefined
   return paid.every((row) => hasClue(row, 'bank')) ? 'Fees' : 'Subscriptions'
 }
 
 /** Lenders, insurers and utilities are listed. What else takes this much from a family each month minds its child. */
 function paysForChildcare(paid: UserRecord[], scale: Scale): boolean {
   const isUnexplained = paid.every((row) => hasClue(row, undefined, 'debit')) && !paid.every(isRound)
-  return isUnexplained && isMonthly(paid) && scale(paid) > share.bill && scale(paid) < share.wages
+  // A smaller sum may be a bill, if it varies or is a direct debit.
+  const mayBeBill = !hasFewPrices(paid) || paid.some((row) => hasClue(row, 'debit'))
+  const least = mayBeBill ? share.bill : share.childcare
+  return isUnexplained && isMonthly(paid) && scale(paid) > least && scale(paid) < share.wages
 }
 
 /** Tells the category of one party's unexplained payments, in the household that all the `rows` show. */

@@ -86,6 +86,27 @@ test('a large monthly sum that nothing explains is childcare only beside a child
   expect(await outcome('ZORBLAX', current(...rows, '2026-12-09,KINDERGELD,259.00'))).toBe('Education')
 })
 
+test('a smaller one at one price is childcare too, unless it is a direct debit', async () => {
+  const family = (text: string) => current(...rent, ...monthly(20, text, () => -148), '2026-12-09,KINDERGELD,259.00')
+  expect(await outcome('ZORBLAX', family('ZORBLAX'))).toBe('Education')
+  expect(await outcome('ZORBLAX', family('DD ZORBLAX'))).toBe('Bills')
+})
+
+test('a modest sum that differs each month is a bill', async () => {
+  expect(await outcome('ZORBLAX', current(...rent, ...monthly(20, 'ZORBLAX', (i) => -61.2 - 17 * i)))).toBe('Bills')
+})
+
+test('a doubtful name or word gives way to the rent, and a doubtful shop to one small price', async () => {
+  expect(await outcome('EMI', current(...monthly(20, 'DD QUUX EMI', () => -912.4)))).toBe('Housing')
+  expect(await outcome('APPLE', current(...monthly(20, 'APPLE STORE', () => -2.99)))).toBe('Subscriptions')
+  expect(await outcome('APPLE', current('2026-12-20,APPLE STORE,-799.00'))).toBe('Shopping')
+})
+
+test('a bank’s "OTHER" hides no pattern', async () => {
+  const rows = [...wages, ...monthly(25, 'ZORBLAX', () => -912.4)].map((row) => `${row},OTHER,DEB`)
+  expect(await outcome('ZORBLAX', ['Date,Description,Amount,Categories,Type', ...rows].join('\n'))).toBe('Housing')
+})
+
 test.for<[string, (i: number) => number, string]>([
   ['TRANSFER TO 062000 12345678', () => -300, 'transfer'],
   ['TRANSFER TO PETER QUUX', () => -300, 'spending'],
@@ -98,7 +119,7 @@ test.for<[string, (i: number) => number, string]>([
   ['DD ZORBLAX', (i) => -61.2 - 7 * i, 'Bills'],
   ['DD OAKMONT CC', () => -278.4, 'spending'],
   ['DD LEEDS CC', () => -180, 'Bills'],
-  ['DD QUUX WILDLIFE FUND', () => -20, 'spending'],
+  ['DD QUUX WILDLIFE FUND', () => -20, 'Giving'],
   ['CUSTOMER TRANSFER DR.', () => -200, 'transfer'],
   ['Fast overførsel Madkonto', () => -200, 'transfer'],
   ['BONIFICO A GENTILI', () => -200, 'spending'],

@@ -32,9 +32,7 @@ function kindOf(wording: Wording | undefined, { direction, isCard }: BankRow): R
 
 /** Where the name tells nothing, the memo may open with the shop's, or the type may be "Mortgage". */
 function payeeOf({ memo, type, currency }: BankRow, text: string, name: string): Payee {
-  // A short name that is run into its number, as in "ENI30924", is no word of the text.
-  const isGlued = name.length === 3 && text.toUpperCase().includes(`${name.toUpperCase()}000`)
-  const known = recognisePayee(isGlued ? name : text, name, currency)
+  const known = recognisePayee(text, name, currency)
   if (known.category) return known
   const inMemo = memo ? recognisePayee(memo, cleanName(memo).name, currency) : undefined
   if (inMemo?.evidence === 'name' && !inMemo.isAmbiguous) return { name, category: inMemo.category, evidence: 'aside' }
@@ -60,7 +58,7 @@ function isByChance(payee: Payee, read: Read): boolean {
 function lastResort({ currency }: BankRow, text: string, name: string, read: Read): Category | undefined {
   if (mayBeSaved(read) || read.clue === 'card' || read.clue === 'atm') return undefined
   const faint = faintCategory(read.wording === 'possibleTransfer' ? text : name, name, currency)
-  return faint ?? (isSent(read) ? undefined : traceIn(name))
+  return faint ?? (isSent(read) ? undefined : traceIn(text, name))
 }
 
 /** Where the first cell says only how the money moved, the name is in the next. */

@@ -19,7 +19,7 @@ function sharedCategory(found: Keyed[]): Category | undefined {
   return found.every(({ entry }) => entry.category === category) ? category : undefined
 }
 
-export const knownAs = (word: string): Entry | undefined =>
+const knownAs = (word: string): Entry | undefined =>
   findEntries([word]).find(({ meaning }) => meaning.role === 'name')?.meaning
 
 /** The one name that a bank has cut off within a word, as in "HOLLAND & BARRE". */
@@ -27,8 +27,8 @@ export function completed(key: string): Entry | undefined {
   if (key.length < shortestCutOff) return undefined
   const [first, ...others] = openingLike(key).filter((it) => isName(it) && it.key.startsWith(key))
   if (!first || first.key === key || others.some((other) => !other.key.startsWith(first.key))) return undefined
-  let opening = ''
-  return bankWords(first.entry.name ?? '').some((word) => (opening += word) === key) ? undefined : first.entry
+  let spelled = ''
+  return bankWords(first.entry.name ?? '').some((word) => (spelled += word) === key) ? undefined : first.entry
 }
 
 /** A known name that lacks only its last letter or two: "MERCADON". */
@@ -66,21 +66,37 @@ export function wrappedHint(word: string): Entry | undefined {
   return category && { role: 'hint', category }
 }
 
+/** The words of a text from its name on, up to a number, which the name may have been cut off to make room for. */
+function upToNumber(text: string, name: string[]): string[] {
+  const words = bankWords(text)
+  const from = words.slice(Math.max(0, words.indexOf(name[0] ?? '')))
+  const end = from.findIndex((word) => /\d/.test(word))
+  return end < 0 ? from : from.slice(0, end)
+}
+
+function cutPhrase(words: string[]): Category | undefined {
+  const key = words.join('')
+  return words.length > 1 && key.length >= shortestCutWord ? sharedCategory(longer(key).filter(isSureName)) : undefined
+}
+
+function cutWord(words: string[]): Category | undefined {
+  const last = words.slice(1).at(-1) ?? ''
+  const isCut = last.length >= openingLength && words.join('').length >= shortestCutOff
+  return isCut ? sharedCategory(longer(last).filter(isWord)) : undefined
+}
+
+const opening = (word: string): Keyed[] =>
+  openingLike(word).filter(
+    (it) => word.length > it.key.length + 2 && word.startsWith(it.key) && it.key.length >= shortestGlued && isWord(it),
+  )
+
 /**
- * What a shop's name suggests from a little of a known name or word: "VIRGIN ACT", "ST ANDREWS PRESB" or
+ * What a shop's name suggests from a little of a known name or word: "VIRGIN ACT4008", "ST ANDREWS VETERI" or
  * "PARRILLALODEJESUS". It is too little for a payee who may be a person.
  */
-export function traceIn(name: string): Category | undefined {
+export function traceIn(text: string, name: string): Category | undefined {
   const words = bankWords(name)
-  const [key, last = ''] = [words.join(''), words.at(-1)]
-  const isCut = key.length >= shortestCutOff
-  const isGlued = (word: string) => (it: Keyed) =>
-    it.key.length >= shortestGlued && word.length > it.key.length + 2 && word.startsWith(it.key) && isWord(it)
   return (
-    (words.length > 1 && key.length >= shortestCutWord ? sharedCategory(longer(key).filter(isSureName)) : undefined) ??
-    (isCut && words.length > 1 && last.length >= openingLength
-      ? sharedCategory(longer(last).filter(isWord))
-      : undefined) ??
-    sharedCategory(words.flatMap((word) => openingLike(word).filter(isGlued(word))))
+    cutPhrase(words) ?? cutPhrase(upToNumber(text, words)) ?? cutWord(words) ?? sharedCategory(words.flatMap(opening))
   )
 }

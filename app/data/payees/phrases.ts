@@ -12,8 +12,8 @@ const spelledOut: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: '
 // Japanese banks write small kana large, and a long vowel as any dash: ｺ-ﾋ- for コーヒー.
 const smallKana = /[ァィゥェォッャュョ]/g
 const kanaDash = /([ァ-ヺ])[-ー−‐―・]/g
-// "TESCO2041", "HEATING520AZ", "xx8812" and "0105260renta", but not a reference such as "K7EE2PQ".
-const gluedNumber = /\b(?:(?:[a-z]{4,}|xx)(?=\d+\b|000)|\d{2,}(?=[a-z]{4,}\b))/g
+// "TESCO2041", "INN000AZ", "xx8812" and "0105260renta", but not a reference such as "K7EE2PQ".
+const gluedNumber = /\b(?:(?:[a-z]{4,}|xx)(?=\d+\b)|[a-z]{3,}(?=000)|\d{2,}(?=[a-z]{4,}\b))/g
 // "PadariaSaoJose"
 const gluedWord = /([a-z]{3})([A-Z][a-z]{2})/g
 
@@ -39,17 +39,23 @@ export const keyOf = (text: string): string =>
   beyondAscii.test(text) || text.includes('&') ? bankWords(text).join('') : text.toLowerCase().replace(/[^a-z\d]+/g, '')
 
 // Most phrases need little work, and there are tens of thousands.
-const plainWord = /^[a-z]+$/
+const plainWord = /^(?:[a-z]+|[а-ик-я]+|[一-鿿가-힣]+)$/
 const needsFolding = /[^ -%'-~]/
 const betweenWords = /[^a-z\d]+/g
+const umlaut = /[äöüøå]/g
+
+function keyOfLower(lower: string): string {
+  const plain = lower.replace(accented, plainOf)
+  return needsFolding.test(plain) ? keyOf(lower) : plain.replace(betweenWords, '')
+}
 
 /** "Bäckerei" is found as BACKEREI and as BAECKEREI. */
-function keysOf(phrase: string): string[] {
+export function keysOf(phrase: string): string[] {
   const lower = phrase.toLowerCase()
   if (plainWord.test(lower)) return [lower]
   if (!needsFolding.test(lower)) return [lower.replace(betweenWords, '')]
-  const spelled = lower.replace(/[äöüøå]/g, (letter) => spelledOut[letter] ?? letter)
-  return spelled === lower ? [keyOf(lower)] : [keyOf(lower), keyOf(spelled)]
+  const spelled = lower.replace(umlaut, (letter) => spelledOut[letter] ?? letter)
+  return spelled === lower ? [keyOfLower(lower)] : [keyOfLower(lower), keyOfLower(spelled)]
 }
 
 /** A list has its phrases between commas or on lines of their own. A line that starts with # is a heading. */

@@ -1,5 +1,5 @@
 import type { Category } from './bankRow'
-import { completed, cutHint, cutName, gluedHint, knownAs, wrappedHint } from './nearMatches'
+import { completed, cutHint, cutName, gluedHint, wrappedHint } from './nearMatches'
 import { type Entry, type Evidence, findEntries, findFaint, isAtHome, strengths } from './payeeIndex'
 import { bankWords, keyOf, longestOnly, type Match } from './phrases'
 
@@ -22,16 +22,10 @@ export const isTentative = ({ evidence }: Payee): boolean =>
 const distinctiveLength = 6
 const shortestHint = 4
 // "盒马" or "ファミマ", but not "イオン", which is also part of "ライオン".
-const distinctiveInAsia = /[一-鿿]{2}|[ァ-ヺ가-힣]{4}/
+const distinctiveInAsia = /[一-鿿]{2}|[ァ-ヺ]{4}|[가-힣]{3}/
 export const highStreet = new Set<Category | undefined>(['Groceries', 'Shopping', 'Transport'])
 /** A traveller pays another country's shops, but not its landlords or utilities. */
 const paidAtHome = new Set<Category | undefined>(['Housing', 'Bills', 'Education', 'Subscriptions', 'Giving'])
-
-/** A short chain that opens the text, run into its branch's number: "ENI29026 PARMA". */
-function numberedChain(word = ''): Entry | undefined {
-  const chain = /^[a-z]{3}000+$/.test(word) ? knownAs(word.slice(0, 3)) : undefined
-  return chain && highStreet.has(chain.category) ? { ...chain, role: 'opening' } : undefined
-}
 
 const isAbroad = (entry: Entry, currency?: string): boolean => !!entry.home && !!currency && !isAtHome(entry, currency)
 
@@ -72,7 +66,9 @@ export function recognisePayee(text: string, cleaned: string, currency?: string)
     if (opensName) return meaning.role === 'name' && end - start > 2 ? as('opening') : []
     const isBranch =
       meaning.role === 'name' && highStreet.has(meaning.category) && end - start > 2 && letters.startsWith('000', end)
-    if (isAtHome(meaning, currency) && end - start >= shortestHint && end <= nameEnd) return as('aside')
+    // In "ENI29026 PARMA", the chain and its number look like a code before the name.
+    if (isBranch && start === 0) return as('opening', meaning.name)
+    if (isAtHome(meaning, currency) && end - start >= shortestHint && !isBranch) return as('opening')
     if (meaning.alone && !isBranch) return []
     const isDistinctive = end - start >= distinctiveLength || distinctiveInAsia.test(letters.slice(start, end))
     if (!isDistinctive && !isBranch && end - start < shortestHint) return []
@@ -84,7 +80,7 @@ export function recognisePayee(text: string, cleaned: string, currency?: string)
   const entries = [...longestOnly(credible).map(({ meaning }) => meaning), completed(key)]
   if (!entries.some((entry) => entry?.category)) {
     const glued = words.map((word) => gluedHint(word) ?? wrappedHint(word))
-    entries.push(cutName(key), cutHint(cleaned), ...glued, numberedChain(words[0]))
+    entries.push(cutName(key), cutHint(cleaned), ...glued)
   }
   // A shop's subscription is named further on: "AMAZON EU … AMZNPrime".
   const service = entries.find((entry) => entry?.role === 'mention' && entry.name)

@@ -68,7 +68,7 @@ export const billsInEurope = `
   IZA@EUR, İzgaz, İzmirgaz, İZSU, IZZ@EUR, Jambox, ja! mobil, Jämtkraft, Jazztel, JBF@NOK, JHL@EUR, Kabelplus
   Kablonet, Kaktus@CZK, Kcell, KCOM, Kelag, Kena, KennCo, KKH, Klarmobil, Klaverblad, KLP@NOK, Knappschaft, Köbe@HUF
   Købstædernes, Kommunal@SEK, Kooperativa, KPN, KPT, Kraftringen, Kredsløb, Kviknet, Kyivstar, Lærerstandens
-  LähiTapiola, Lalux, Land & Property Services, Länsförsäkringar, La Poste Mobile, Lassie@SEK, Latvenergo
+  LähiTapiola, Lalux, Land & Property Services, Länsförsäkringar = lf@SEK, La Poste Mobile, Lassie@SEK, Latvenergo
   Latvijas Gāze, Laya Healthcare, Lebara, Ledarna@SEK, Lede@NOK, Legal & General = l&g, Lekker Energie, Lendable
   Lendo?, Leocare, Level Health, Liander, LichtBlick, Lidl Connect, Lietuvos draudimas, Lifecell, Línea Directa
   Linear@EUR, Linja@NOK, Link4, Linkem, Linz AG, Liquigas, Lisboagás, Liwest, Llamaya, LMDE, LMT@EUR, Lnett

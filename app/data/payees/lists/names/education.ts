@@ -19,10 +19,10 @@ export const education = `
   GEMS Education, Globegarden, Goddard School, Goethe-Institut, Goodstart, GoStudent, Gowrie, GrayQuest
   Great Lakes Loan, Guardian Childcare, Guidepost, HELB, Helen Doron, HiMama, HomePay, Humankind, Huntington Learning
   Icetex, ICPNA, ILA@VND, i-mens@EUR, Inacap, Infanterix, Inlingua, Innova Schools, Internationella Engelska
-  iPayimpact, italki, ITESO, IU Internationale, Izly, JAMB@NGN, Javeriana, Jensen Education, Jodo@INR
-  Junior Adventures, Kangarootime, Kanteel@EUR, Kanvas@NOK, Karri@ZAR, Kiddi Caru, Kiddie Academy, Kido@GBP, Kidsandus
-  Kids & Company, Kidsfirst, KidsFoundation, Kids Inc, Kidsoft, Kids Planet, Kids 'R' Kids, Kidsunlimited, Kidzee
-  Kimi Krippen, Kind & Co, KinderCare, Kindercare Learning, Kindergarden, Kinderrijk, Kinderstad, Kinderzentren
+  iPayimpact, italki, ITESO, IU Internationale, JAMB@NGN, Javeriana, Jensen Education, Jodo@INR, Junior Adventures
+  Kangarootime, Kanteel@EUR, Kanvas@NOK, Karri@ZAR, Kiddi Caru, Kiddie Academy, Kido@GBP, Kidsandus, Kids & Company
+  Kidsfirst, KidsFoundation, Kids Inc, Kidsoft, Kids Planet, Kids 'R' Kids, Kidsunlimited, Kidzee, Kimi Krippen
+  Kind & Co, KinderCare, Kindercare Learning, Kindergarden, Kinderrijk, Kinderstad, Kinderzentren
   Kinderzentren Kunterbunt, Kindo, Kings School, Kinougarde, Kip McGrath, Kitafino, KIWI Kinder in Wien, Klay@INR
   Klubschule, Korein, Koru Kids, KU Children, KU Leuven, Kumon, KYK@TRY, Læringsverkstedet, La Maison Bleue
   La Maison Kangourou, Lånekassen, La Petite Academy, Learning Care, Learning Vision, Lernquadrat

@@ -25,29 +25,29 @@ export const groceries = `
   Coop Jednota, Co.opmart, Coop Mega, Coop Prix, Cora?, Cornershop, Cortilia, Costco, Costcutter, Coto@ARS
   Couche-Tard, Countdown, Country Delight, Covabra, Covirán, Cozmo, CP All, CP Axtra, CP Freshmart, Crai, Crisp@EUR
   Cru@EUR, CS Fresh, C-Town, Cub Foods, CU@KRW, D1@COP, Dagli'Brugsen, Daki@BRL, Dali Everyday, Dan Murphy's
-  Danube@SAR, Daybreak@EUR, Day-Today, Decò@EUR, DekaMarkt, Delhaize, Delikatesy Centrum, Denner, Denns, Der Mann
-  Despar, Devoto, Dia?, Dia Brasil, Dialprix, Diarco, Dierbergs, Dillons, Dinnerly, Dino@PLN, Dinosol
-  Dirk@EUR = dirk vd broek, Disco@ARS@UYU, Diska@EUR, DIS Market, DMart = avenue supermarts, Dok@EUR, Don Don Donki
-  Dpiù, Drakes@AUD, Dunnes, Dunzo, Duży Ben, Earth Fare, Eataly, eBag, E-Center, Econsave, Edeka, Eismann, Ekom, Ekono
-  Ekoplaza, Eko Stormarknad, El Ahorro Supermarket, E.Leclerc = leclerc, El Jamón, El Super, Elvi@EUR, Emart
-  Emisfero@EUR, EPA@BRL, Erewhon, Eroski, Esclat, Esselunga, Eurospar, Eurospin, EveryPlate, Éxito@COP, Extra Hiper
+  Danube@SAR, Daybreak@EUR, Decò@EUR, DekaMarkt, Delhaize, Delikatesy Centrum, Denner, Denns, Der Mann, Despar, Devoto
+  Dia?, Dia Brasil, Dialprix, Diarco, Dierbergs, Dillons, Dinnerly, Dino@PLN, Dinosol, Dirk@EUR = dirk vd broek
+  Disco@ARS@UYU, Diska@EUR, DIS Market, DMart = avenue supermarts, Dok@EUR, Don Don Donki, Dpiù, Drakes@AUD, Dunnes
+  Dunzo, Duży Ben, Earth Fare, Eataly, eBag, E-Center, Econsave, Edeka, Eismann, Ekom, Ekono, Ekoplaza
+  Eko Stormarknad, El Ahorro Supermarket, E.Leclerc = leclerc, El Jamón, El Super, Elvi@EUR, Emart, Emisfero@EUR
+  EPA@BRL, Erewhon, Eroski, Esclat, Esselunga, Eurospar, Eurospin, Euro Super, EveryPlate, Éxito@COP, Extra Hiper
   Extra@NOK, Factor75, FairPrice = ntuc fp, Fairway Market, Fakta@DKK, Famila, Family Cash, FamilyMart, Fantastico
   Fareway, Farm Boy, Farmer Jack's, Farmfoods, Farm Superstores, Farmy, Farro@NZD, Felber@EUR, Feneberg
   Festival Foods, Fiesta Mart, File Market, Fine Wine & Good Spirits, Fjarðarkaup, Flaschenpost, Flink
-  Flipkart Minutes, Flop@CZK, Food 4 Less, Food Basic, Food Basics, Food Lion, Food Lover's, FoodMaxx, Foods Co
-  Foodstuffs, Foodtown, Food Warehouse, Foodworks, Fora@UAH, Fort Atacadista, Fortinos, Føtex, Four Square@NZD
-  Franprix, Fred Meyer, FreshChoice, FreshCo, FreshDirect, Fresh@EUR, Freshful, Fresh The Good Food, Fresh Thyme
-  FreshToHome, Fresko, Frisco@PLN, Fristo, Froiz, Fry's Food, G20@EUR, Gadis, Gaisano, Galaxias, Gall & Gall, GBarbosa
-  Géant?, Géant UAE, Gelson's, Getir, Giant?, Giant Eagle, Giant Food, Giassi, Globus, Godtlevert, Gomex, Goodfood
-  Gopuff, Gourmet Egypt, Gourmet Market, Gousto, Grand Frais, Grandiose@AED, Grand Lucky, Granier@EUR, Gristedes
-  Grocery Outlet, Grossi@EUR, Groszek, Grupo Mateus, GS25, Guanabara@BRL, Gurkerl, Haggen@USD, Hagkaup, Hakmar
-  Halpa-Halli, Hannaford, Hao Mart, Happy Center, Harmons, Harps@USD, Harris Farm, Harris Teeter, H-E-B, Heinen's
-  HelloFresh, Hemköp, Heritage Fresh, Herkku@EUR, Hero Market, Heron Foods, Hi-Lo?, Hiperber, Hipercor, Hiperdino
-  Hiper Libertad, Hiper Líder = express de lider = lider express = hip lider, Hipermaxi, Hiper Usera, Hirota
-  Hit Markt, H Mart, Hofer@EUR, Hofer Slovenija, Hofpfisterei, Holdbart@NOK, Home Chef, Homeplus, Hoogvliet
-  Hornbacher's, Hruška@CZK, Hubmart, Hungryroot, Hyper Casino, Hypermart, Hyper One, Hy-Vee, ICA = maxi ica, Iceland
-  Idea?, IGA, Ihle@EUR, Iki@EUR, Il Gigante, Imperfect Foods, Imtiaz, Indomaret = idm@IDR, Ingles@USD, In's Mercato
-  Instacart, InstaShop, Intermarché, Interspar, Iperal, Ipercoop, Iper@EUR, Ísimo, İstegelsin, Italmark
+  Flipkart Minutes, Flop@CZK, Food 4 Less, Food Basic, Food Basics, Food Lion, Food Lover's = flm@ZAR, FoodMaxx
+  Foods Co, Foodstuffs, Foodtown, Food Warehouse, Foodworks, Fora@UAH, Fort Atacadista, Fortinos, Føtex
+  Four Square@NZD, Franprix, Fred Meyer, FreshChoice, FreshCo, FreshDirect, Fresh@EUR, Freshful, Fresh The Good Food
+  Fresh Thyme, FreshToHome, Fresko, Frisco@PLN, Fristo, Froiz, Fry's Food, G20@EUR, Gadis, Gaisano, Galaxias
+  Gall & Gall, GBarbosa, Géant?, Géant UAE, Gelson's, Getir, Giant?, Giant Eagle, Giant Food, Giassi, Globus
+  Godtlevert, Gomex, Goodfood, Gopuff, Gourmet Egypt, Gourmet Market, Gousto, Grand Frais, Grandiose@AED, Grand Lucky
+  Granier@EUR, Gristedes, Grocery Outlet, Grossi@EUR, Groszek, Grupo Mateus, GS25, Guanabara@BRL, Gurkerl, Haggen@USD
+  Hagkaup, Hakmar, Halpa-Halli, Hannaford, Hao Mart, Happy Center, Harmons, Harps@USD, Harris Farm, Harris Teeter
+  H-E-B, Heinen's, HelloFresh, Hemköp, Heritage Fresh, Herkku@EUR, Hero Market, Heron Foods, Hi-Lo?, Hiperber
+  Hipercor, Hiperdino, Hiper Libertad, Hiper Líder = express de lider = lider express = hip lider, Hipermaxi
+  Hiper Usera, Hirota, Hit Markt, H Mart, Hofer@EUR, Hofer Slovenija, Hofpfisterei, Holdbart@NOK, Home Chef, Homeplus
+  Hoogvliet, Hornbacher's, Hruška@CZK, Hubmart, Hungryroot, Hyper Casino, Hypermart, Hyper One, Hy-Vee, ICA = maxi ica
+  Iceland, Idea?, IGA, Ihle@EUR, Iki@EUR, Il Gigante, Imperfect Foods, Imtiaz, Indomaret = idm@IDR, Ingles@USD
+  In's Mercato, Instacart, InstaShop, Intermarché, Interspar, Iperal, Ipercoop, Iper@EUR, Ísimo, İstegelsin, Italmark
   Jacques' Wein-Depot, Jager@EUR, Jan Linders, Jaya Grocer, Jednota, Jewel-Osco, JioMart, Joker@NOK, Jumbo = cencosud
   Jüsto@MXN, Justrite, Kamps@EUR, Kaufland, Kazyon, K-Citymarket, Keells, Keisy, Ketal, Key Food, Keystore
   Kheir Zaman, Khetia's, Kibsons, Kifli, Kingfoodmart, King Soopers, Kiwi, Kjörbúðin, KK Mart = kk super
@@ -73,7 +73,7 @@ export const groceries = `
   Naked Wines, Namdhari, Nandini@INR, Narvesen, Natural Grocers, Naturalia, NaturaSì, Nature's Basket, Nemlig, Nesters
   Netto, Netto Marken, Nettorama, New Seasons, New World, Nicolas@EUR, Night 'n Day, Nikora, Nilgiris, Nisa, No Frills
   Noon Minutes, Norfa, Norma?, Norma CZ, Northgate Market, Novacoop, Novus, NP-Markt, NQR@AUD, NSK Trade, NSLC
-  NTL@EUR, NTUC, Nugget Market, Oasi@EUR, Oba Hortifruti, O'Briens Wine, Obs@NOK, Ocado, Oda@NOK, Oddbox, Odin@EUR
+  NTL@EUR, NTUC@SGD, Nugget Market, Oasi@EUR, Oba Hortifruti, O'Briens Wine, Obs@NOK, Ocado, Oda@NOK, Oddbox, Odin@EUR
   Okay@EUR, OK Foods, OK Market, Olímpica, Ölz@EUR, One Stop@GBP, Onur Market, Ori Nabiji, Osher Ad, O'Tera@EUR
   Othaim, Otipy, Otto's@CHF, Oxxo, Özdilek, Pak'nSave, Palí@CRC, Pam@EUR, Pam Panorama, Panda Retail, Pão de Açúcar
   Papantoniou, ParknShop, Patel Brothers, Pavi@EUR, Pavilions, Pazhamudir, PCC@USD, Penny?, Penny Market, Perimercados
@@ -105,10 +105,10 @@ export const groceries = `
   Unicoop, Unide, Unimarc, Unimarkt, Union Coop, Univerexport, Urban Fare, Usave, Utile@EUR, Uwajimaya, Vallarta@USD
   Valu-mart, Varus, Vea@ARS, Verdemar@BRL, Veritas Eco, Vijetha, Village Grocer, Villa Market, Vínbúðin, Vinmonopolet
   Vishal Mega Mart, Vital Mayorista, Vival, Vivanda, Viva Supermarket, V-Markt, Voilà@CAD, Volg, Voli@EUR, Vomar, Vons
-  Waitrose, Walmart = wm supercenter, WalterMart, Wasgau, Weee@USD, Wegmans, Weis@USD, Welbee's, Wellcome@HKD
-  West Zone@AED, Whole Foods = wholefds, Willys, WinCo, WinMart, Winn-Dixie, Wong@PEN, Woodman's, Woolies Dash
-  Woolworths = ww metro, Yogya@IDR, Yohananof, Youfoodz, Your Independent Grocer, Yunus Market, Żabka, Zaffari
-  Zé Delivery, Zehrs, Zepto = zeptonow = kiranakart, Zona Sul, Βασιλόπουλος = vassilopoulos = vasilopoulos
+  Waitrose, Walmart = wm supercenter = wm express, WalterMart, Wasgau, Weee@USD, Wegmans, Weis@USD, Welbee's
+  Wellcome@HKD, West Zone@AED, Whole Foods = wholefds, Willys, WinCo, WinMart, Winn-Dixie, Wong@PEN, Woodman's
+  Woolies Dash, Woolworths = ww metro, Yogya@IDR, Yohananof, Youfoodz, Your Independent Grocer, Yunus Market, Żabka
+  Zaffari, Zé Delivery, Zehrs, Zepto = zeptonow = kiranakart, Zona Sul, Βασιλόπουλος = vassilopoulos = vasilopoulos
   Σκλαβενίτης, Азбука Вкуса, АТБ, Ашан, Билла, Варус, Велмарт, Верный, ВкусВилл = vkusvill, Дикси = dixy, Евроопт
   Еко Маркет, Кауфланд, Красное и Белое, Купер, Лента, Лидл, Магнит = magnit, Магнум, Наш Край, Новус, Окей
   Перекрёсток = perekrestok, Пятёрочка, Рукавичка, Самокат = samokat, Светофор, Сільпо, Таврія В, Фантастико, Фора

@@ -17,11 +17,11 @@ export const transport = `
   Autosur, Autosweep RFID, AutoSync, Autotrolej, Autovision, AutoZone, Avanti@EUR, Avanti West Coast, Avanza@EUR
   AvD@EUR, Avia, Avin@EUR, AVV@EUR, Axion, Aymoré, Aytemiz, Ayvens, Bakwena, Ballenoil, Banco GM, Banco Hyundai
   Banco RCI, Banco Toyota, Banco Volkswagen, Bangchak, Barik, BART@USD, Bay Wheels, BCAA, BCA Finance, BC Ferries
-  BDK@EUR, Beaurepaires, Bee Card, Bee Network = tfgm, Beep Card, Belbim, Benzina@CZK, Berkman, Bernmobil
+  BDK@EUR, Beaurepaires, Bee Card, Bee Network = tfgm, Beep Card = beep load, Belbim, Benzina@CZK, Berkman, Bernmobil
   Bertel O. Steen, Besikta, Best Stasjon, Beyfin, bft@EUR, Bharat Petroleum, BHBus, BHPetrol, BiciMAD, Bicing, Big O
-  BikeMi, Bilbobus, Bilhete Único, Bilia, Bina Istra, Biomax, Bip@CLP, Bip&Drive, Bip&Go, Bird App, BiTaksi, Bixi
-  BKK Automata, BKK@HUF, BKV@HUF, BlaBlaCar, Blackcircles, Black Horse Finance, Blackpool Transport, Blink Charging
-  BLS, Blue-bike, Bluebikes, Bluebird@IDR, Blue Motor, BlueSG, BluSmart, BMRCL, BMTC
+  BikeMi, Bilbobus, Bilhete Único, Bilia, Bina Istra, Biomax, Bip@CLP = recarga bip, Bip&Drive, Bip&Go, Bird App
+  BiTaksi, Bixi, BKK Automata, BKK@HUF, BKV@HUF, BlaBlaCar, Blackcircles, Black Horse Finance, Blackpool Transport
+  Blink Charging, BLS, Blue-bike, Bluebikes, Bluebird@IDR, Blue Motor, BlueSG, BluSmart, BMRCL, BMTC
   BMW Finance = bmw fs = bmw leasing = alphera, Bob Jane, Bogestra, Bolt?, Bonarea Gasolinera, Bosch Car Service, BP
   BPCL, Brakar@NOK, Brebemi, Bridgecrest, Bridgestone, Brightline, Brighton & Hove Bus, Brío@COP, Brisa@EUR
   Bristol Street, BroBizz, BSAG, BTS@THB, Buc-ee's, BudapestGO, Bundeskasse Kfz, Bunker Oil, Bus Éireann, Buser
@@ -109,7 +109,7 @@ export const transport = `
   PickMe, PID Lítačka, PikePass, Pilot Travel, Pioneer Energy, Pitstop, PKP, Plan Óvalo, Plan Rombo, Plenergy, Plenoil
   PLUS Malaysia, PMDP, Pod Point, Polregio, Porsche Bank = porsche financial = porsche leasing, PostAuto, Postbus
   Power Oil, Prasarana, Precise ParkLink, Preem, Presto@CAD, Primax, Primera Plus, Prio = prio energy
-  Profile Tyrecenter, Promet Split, Pronto Copec, Protyre, PSO@PKR, PT Station, PTT@THB
+  Profile Tyrecenter, Promet Split, Pronto Copec, Protyre, PSO@PKR, PT Station, PTT@THB, PubliBike
   Public Transport Victoria = ptv@AUD, Puma Energy, Putevi Srbije, PV Oil, Q1@EUR, Q8, Qazaq Oil, Qbuzz, Q-Park, Qstar
   QuickChek, Quickpot, Quick Quack, QuikTrip = qt, Rabbit Card, RAC, RACC, RaceTrac, Rapid KL, Rapido = roppen, RATP
   Rav Kav, RBS@CHF, RCI Banque, RDW@EUR, Recharge Infra, redBus, Redco, Reddy Express, Rede Expressos, Red Movilidad
@@ -133,8 +133,8 @@ export const transport = `
   Stewart's Shops, STIB = mivb, STM, Storebælt, Storstockholms Lokaltrafik, Strætó, Stripes@USD, Student Agency
   Subaru Finance, SUBE@ARS, Suica = スイカ = モバイルsuica, Sunoco, SunPass, Supa Quick, Supercheap Auto, Supertram
   Supervia, Susco, Suzuki Finance, Swapfiets, SwissPass, Swvl, Sydtrafik, Sytner, T3出行, Tada@SGD, TAG Grenoble
-  Taggy, TAG Pase, Take 5, Tallinja, TaM@EUR, Tamoil, TAN@EUR, Tango@EUR, Tanka@SEK, Tank Ono, TAP LA, Tasjeel
-  Taxa 4x35, TBM@EUR, TCDD, TCL, TCS@CHF, TD Auto, Teboil, TEC@EUR, Telepase, Telepass, TeleVía, Telpark
+  Taggy, TAG Pase, Take 5, Tallinja, TaM@EUR, Tamoil, TAN@EUR, Tango@EUR, Tanka@SEK, Tank Ono, TAP LA, Tarjeta Cívica
+  Tasjeel, Taxa 4x35, TBM@EUR, TCDD, TCL, TCS@CHF, TD Auto, Teboil, TEC@EUR, Telepase, Telepass, TeleVía, Telpark
   Terberg Lease, TER@EUR, Terminal Oil, Terpel, Terrible Herbst, Tesla Finance, Tesla Supercharger, Texaco, TFI@EUR
   TfL = transport for london, TGV Inoui, Thameslink, Thansen, The AA, Thorntons@USD, Tier?, Tifon, Tiger Wheel, Tinq
   Tisséo, Titsa, TL Lausanne, TMB, T-mobilitat, TMR@AUD, TMR Qld, TNW@CHF, Tommy's Express, Top Oil

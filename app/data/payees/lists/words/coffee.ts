@@ -13,4 +13,7 @@ export const coffee: TellingWords = {
 
   hint: `
     coff`,
+
+  faint: `
+    amruttulya, beans, brew, brews, cortado, cukrárn*, cukrászd*, grind, latte, mocca, mocha, roast, röstbar, sbx`,
 }

@@ -28,9 +28,9 @@ export const education: TellingWords = {
     eğitim ücreti, ekpaideftiria, *elternbeitr*, elternbeitrag, elternentgelt, enrollment fee, enrolment fee
     escola bressol, escoleta, escolinha, escuela infantil, esiopetus, essengeld, essensbeitrag, essensgeld
     estancia infantil, étkezési térítési díj, étude surveillée, etüt, exam fee, explicações, explicador*
-    extended care, extended day, extraescolar*, fahrschule, ferienbetreuung, ferienlager, fies, forældrebet*
-    forældrebetaling, foreldrebetaling, förskol*, frais de garde, frais scolaires, friskole*, frístund*, fritids*
-    fritidshem*, frontistir*, frontistirio, furgón@CLP, furgón escolar, ganztagsbetreuung, garde d'enfant
+    extended care, extended day, extraescolar*, fahrschule, ferienbetreuung, ferienlager, fies, first campus
+    forældrebet*, forældrebetaling, foreldrebetaling, förskol*, frais de garde, frais scolaires, friskole*, frístund*
+    fritids*, fritidshem*, frontistir*, frontistirio, furgón@CLP, furgón escolar, ganztagsbetreuung, garde d'enfant
     garde d'enfants, garde enfant, garderie, gardienne, gastouder*, gia sư, gitaarles, gita scolastica, grădiniț*
     guardería, guarderia*, halte garderie, harç ödemesi, hecs, help debt, hlídání, hmrc tfc, học phí, hoc phi*
     học thêm, hoërskool, holiday camp, holiday club, holiday programme, hort, hortbeitrag, *hortgebühr*
@@ -50,12 +50,12 @@ export const education: TellingWords = {
     mensalidade universidade, mensa scolastica, mensualidad colegio, mensualidad escolar, mensualidad escuela
     mensualidad jardín, mensualidad kinder, microcrèche, micronido, minerval, mittagessen schule, mittagsbetreuung
     montessori, movilidad escolar, mš@CZK, multi accueil, music class, music lessons, musiikkiopisto*, musikschul*
-    musikskole*, musikunterricht, muziekles, nachhilfe*, nachmittagsbetreuung, nanny, napközi, naschoolse, naskool
-    niania, nido, niñera, nipiagogeio, nounou, nourrice, nursery fees, nyelvóra, obědy škola, obiady szkolne
-    obiady w szkole, ogs, öh-beitrag, okul, okul taksit, okulu, okul ücreti, opiekunka, opintolaina, oppas, oppasgeld
-    oppassen, õppemaks, oppholdsbetaling, opvang, *opvang, oscar programme, oshc, osztálypénz, ouderbijdrage
-    out of school, overblijf*, óvoda*, özel ders, paidikos stathmos, päivähoito*, päivähoitomaksu*, päiväko*
-    *päiväkoti*, parascolaire, parvulario, pasningsordning, paud, pengasuh, penitipan anak, pensión colegio
+    musikskole*, musikunterricht, muziekles, my first skool, nachhilfe*, nachmittagsbetreuung, nanny, napközi
+    naschoolse, naskool, niania, nido, niñera, nipiagogeio, nounou, nourrice, nursery fees, nyelvóra, obědy škola
+    obiady szkolne, obiady w szkole, ogs, öh-beitrag, okul, okul taksit, okulu, okul ücreti, opiekunka, opintolaina
+    oppas, oppasgeld, oppassen, õppemaks, oppholdsbetaling, opvang, *opvang, oscar programme, oshc, osztálypénz
+    ouderbijdrage, out of school, overblijf*, óvoda*, özel ders, paidikos stathmos, päivähoito*, päivähoitomaksu*
+    päiväko*, *päiväkoti*, parascolaire, parvulario, pasningsordning, paud, pengasuh, penitipan anak, pensión colegio
     pensión escolar, pensiones colegio, pensión jardín, périscolaire, perua escolar, pesantren, petite enfance
     peuteropvang, peuterschool, peuterspeelzaal, piano class, pianoles, piano lessons, pirmsskol*, playgroup
     playschool, półkolonie, posgrado, post scuola, pré-escola*, preescolar, pre-k, preschool, preschool fees
@@ -82,18 +82,18 @@ export const education: TellingWords = {
     tutions, tutor, tutorial fee, tutorials, tutoring, tutors, uang kuliah, uang les, uang pangkal, uang sekolah, ukt
     uni fees, uniformes escolares, university fees, *unterricht, útiles escolares, vacation care, van escolar
     varhaiskasv*, varhaiskasvatus*, verpflegungsgeld, verpflegungspauschale, voyage scolaire, vrtec, vrtić*
-    vuggestue*, wraparound care, wycieczka szkolna, wyżywienie dziecka, yuran, zajęcia dodatkowe, za obiady, żłob*
-    zš@CZK, zuš@CZK, zwemles, βρεφονηπιακ*, δίδακτρα, εκπαιδευτήρια, ιδιαίτερα, νηπιαγωγ*, παιδικός σταθμός
-    φροντιστήρι*, φροντιστήριο, гурток, детсад, детска градина, детский сад, детского сада, дитячий садок, занималня
-    навчання, няне, няня, обучение, продлёнка, репетитор, репетитор*, садик, садочок, уроци, училище, школьное питание
-    ясла, אוניברסיטת, בייביסיטר, בית ספר, גן ילדים, מטפלת, מכללת, מעון, מעונות, צהרון, קייטנה, שיעורים, שיעור פרטי
-    שכר לימוד, תשלומי הורים, جامعة, حضانة, دروس, رسوم دراسية, رسوم مدرسية, روضة, مدارس, مدرسة, مدرسه, กยศ, ค่าเทอม
-    ค่าเรียน, ค่าเล่าเรียน, มหาวิทยาลัย, เรียนพิเศษ, โรงเรียน, อนุบาล, 과외, 교습소, 교육비, 급식비, 돌봄, 등록금
-    방과후, 보육료, 수업료, 어린이집, 원비, 유치원, 태권도, 학습지, 학원비, 학자금, ガクセイシエン, ガクドウ, ガクヒ
-    キュウショク, キョウザイ, ゲッシャ, コドモエン, こども園, ジュギョウリョウ, ジュク, ショウガクキン, ゼミナール
-    ホイク, ヨウチエン, 予備校, 保姆, 保教费, 保母, 保育, 兴趣班, 奨学金, 学杂费, 学生支援機構, 学童, 学納金, 学費
-    学费, 學費, 學雜費, 安親班, 家庭教師, 家教, 幼儿园, 幼兒園, 幼稚, 幼稚園, 才藝, 托儿, 托嬰, 托班, 托育, 授業料
-    教材費, 月謝, 校納金, 給食, 習い事, 補習, 辅导班`,
+    vuggestue*, wraparound care, wycieczka szkolna, wyżywienie, wyżywienie dziecka, yuran, zajęcia dodatkowe
+    za obiady, żłob*, zš@CZK, zuš@CZK, zwemles, βρεφονηπιακ*, δίδακτρα, εκπαιδευτήρια, ιδιαίτερα, νηπιαγωγ*
+    παιδικός σταθμός, φροντιστήρι*, φροντιστήριο, гурток, детсад, детска градина, детский сад, детского сада
+    дитячий садок, занималня, навчання, няне, няня, обучение, продлёнка, репетитор, репетитор*, садик, садочок, уроци
+    училище, школьное питание, ясла, אוניברסיטת, בייביסיטר, בית ספר, גן ילדים, מטפלת, מכללת, מעון, מעונות, צהרון
+    קייטנה, שיעורים, שיעור פרטי, שכר לימוד, תשלומי הורים, جامعة, حضانة, دروس, رسوم دراسية, رسوم مدرسية, روضة, مدارس
+    مدرسة, مدرسه, กยศ, ค่าเทอม, ค่าเรียน, ค่าเล่าเรียน, มหาวิทยาลัย, เรียนพิเศษ, โรงเรียน, อนุบาล, 과외, 교습소
+    교육비, 급식비, 돌봄, 등록금, 방과후, 보육료, 수업료, 어린이집, 원비, 유치원, 태권도, 학습지, 학원비, 학자금
+    ガクセイシエン, ガクドウ, ガクヒ, キュウショク, キョウザイ, ゲッシャ, コドモエン, こども園, ジュギョウリョウ
+    ジュク, ショウガクキン, ゼミナール, ホイク, ヨウチエン, 予備校, 保姆, 保教费, 保母, 保育, 兴趣班, 奨学金, 学杂费
+    学生支援機構, 学童, 学納金, 学費, 学费, 學費, 學雜費, 安親班, 家庭教師, 家教, 幼儿园, 幼兒園, 幼稚, 幼稚園, 才藝
+    托儿, 托嬰, 托班, 托育, 授業料, 教材費, 月謝, 校納金, 給食, 習い事, 補習, 辅导班`,
 
   trade: `
     academia de idiomas, academia de inglés, academy trust, agrupamento, agrupamento de escolas, akademia nauki
@@ -121,14 +121,14 @@ export const education: TellingWords = {
     school board, school dist, school district, school of dance, school of motoring, school of music, *schule
     *schule*, *schulen, schulförderverein, *schulverein*, scolaire, scolastic*, scuola, scuole, secondary school
     sekolah*, senior secondary, shiksha*, škola, *skola, *skolan, *skole, *skolen, *skoler, školy
-    sociedad educacional, sr sec, studieförbund*, studierendenwerk, study centre, sveučilišt*, swim school, szkoła
-    szkoła*, szkole, szkoły, tafe, tageseltern*, tagesfamilie*, tagespflege, tutor*, uczelnia, ülikool*
-    unified school, universidad, universidade, università, universitaire, universitas, universität, universitat*
-    *universität*, université, üniversite*, universiteit, üniversitesi, *universitet*, univerzit*, uniwersyte*
-    usd school, vhs, vidyalay*, vidyalaya, vidya mandir, vidyapeeth, volkshochschul*, wānanga, yayasan pendidikan
-    *yliopisto*, πανεπιστήμι*, σχολ*, гимназия, лицей, ліцей, университет*, університет*, школа, 아카데미, 학교, 학원
-    ガクイン, ガクエン, ガッコウ, ダイガク, 中学, 國小, 培训, 塾, 大學, 学園, 学校, 学習塾, 学院, 學校, 學院, 小学
-    教室, 教育, 高校`,
+    sociedad educacional, sr sec, studentkår*, students union, student union, studieförbund*, studierendenwerk
+    study centre, sveučilišt*, swim school, szkoła, szkoła*, szkole, szkoły, tafe, tageseltern*, tagesfamilie*
+    tagespflege, tutor*, uczelnia, ülikool*, unified school, universidad, universidade, università, universitaire
+    universitas, universität, universitat*, *universität*, université, üniversite*, universiteit, üniversitesi
+    *universitet*, univerzit*, uniwersyte*, usd school, vhs, vidyalay*, vidyalaya, vidya mandir, vidyapeeth
+    volkshochschul*, wānanga, yayasan pendidikan, *yliopisto*, ylioppilaskun*, πανεπιστήμι*, σχολ*, гимназия, лицей
+    ліцей, университет*, університет*, школа, 독서실, 스터디, 아카데미, 어학, 학교, 학원, ガクイン, ガクエン, ガッコウ
+    ダイガク, 中学, 國小, 培训, 塾, 大學, 学園, 学校, 学習塾, 学院, 學校, 學院, 小学, 教室, 教育, 高校`,
 
   hint: `
     academy, angielski, ballet, bambini, bambins, cantine, centro social, child, children, childrens, curso

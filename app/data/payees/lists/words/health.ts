@@ -5,15 +5,17 @@ export const health: TellingWords = {
   purpose: `
     aged care, *apotheke, arzthonorar, arztrechnung, asiakasmaksu*, badante, behandlungskosten, berobat, blood test
     bono médico, caregiver, care home, consulta dental, consulta médica, consulta pediatra, consulta psicolog*
-    consultation fee, consultation médicale, copago, copay, corte de pelo, counselling session, cuota moderadora
-    dental treatment, doctor fee, doctors fee, doctor visit, egenandel, egenbetaling lege, ehpad, eigen bijdrage
-    eigen risico, farmacia, gp fee, gp visit, haircut, heilbehandlung, honoraires médicaux, hospital bill
-    kostenbeteiligung, krankengymnastik, laborrechnung, lab test, leczenie, medical bill, medicamentos, medication
-    medicines, muayene, nursing home, opticians, ortodoncia, patientavgift, pflegedienst, pflegeheim, pharmacie
-    pharmacy, prescription, prestazioni sanitarie, privatliquidation, privatrechnung, rehabilitac*, remédios, remgeld
-    rezeptgebühr, sairaala*, séance kiné, spitex, tandartsrekening, taxa moderadora, terapia, therapy session
-    ticket sanitario, vårdavgift, vet bill, visita medica, visita specialistica, wahlarzt, wizyta lekarska, zahnarzt*
-    zahnbehandlung, zahnreinigung, zuzahlung, лекарства, лечение, 진료, 医療費, 挂号, 診療, 门诊`,
+    consultation fee, consultation médicale, convênio médico, copago, copay, corte de pelo, counselling session
+    cuota moderadora, dental treatment, doctor fee, doctors fee, doctor visit, egenandel, egenbetaling lege, ehpad
+    eigen bijdrage, eigen risico, eps@COP, farmacia, gp fee, gp visit, haircut, heilbehandlung, hmo
+    honoraires médicaux, hospital bill, isapre, kostenbeteiligung, krankengymnastik, laborrechnung, lab test, leczenie
+    medical aid, medical bill, medical scheme, medicamentos, medication, medicina prepagada, medicines, muayene
+    nursing home, obra social, opticians, ortodoncia, patientavgift, pflegedienst, pflegeheim, pharmacie, pharmacy
+    plan complementario, plan de salud, plano de saúde, plano odonto*, plano saúde, prepaga, prepagada, prescription
+    prestazioni sanitarie, privatliquidation, privatrechnung, rehabilitac*, remédios, remgeld, rezeptgebühr, sairaala*
+    séance kiné, spitex, tandartsrekening, taxa moderadora, terapia, therapy session, ticket sanitario, vårdavgift
+    vet bill, visita medica, visita specialistica, wahlarzt, wizyta lekarska, zahnarzt*, zahnbehandlung, zahnreinigung
+    zuzahlung, лекарства, лечение, 진료, 医療費, 挂号, 診療, 门诊`,
 
   trade: `
     acconciatur*, acupunct*, állatorvos*, ambulance, ambulancia, *ambulatorio, análises clínicas, anesthes*

@@ -7,10 +7,10 @@ export const transport: TellingWords = {
     alquiler garaje, alquiler plaza, amende, angsuran mobil, angsuran motor, ansuran kereta, anwohnerpark*, apk
     araç kredisi, årsavgift bil, auto emi, auto fare, auto fin, auto finance, autofinanciamiento, autofinanciering
     auto financing, autofinanz*, autofinanzierung*, autóhitel, autokeuring, autokredit, autokredit*, autolaina
-    auto lease, autoleasing, autolening, autoliising*, autólízing, auto ln, auto loan, auto loans, automotriz
+    autolån, auto lease, autoleasing, autolening, autoliising*, autólízing, auto ln, auto loan, auto loans, automotriz
     auton osamaksu, autopaikka*, autópálya*, auto pymt, autorahoitu*, bahncard, bayar kereta, bencina, bensin, bérlet
     besiktning*, bifreiðagjöld, bike emi, bike loan, bilafgift, bílalán, bilet miesięczny, bilet okresowy, bilfinans*
-    bilkredit, billån, billeasing, bollo aci, bollo auto, brændstof, bus fare, bus pass, bußgeld*, cab fare
+    bilkredit, billån, billåne*, billeasing, bollo aci, bollo auto, brændstof, bus fare, bus pass, bußgeld*, cab fare
     carburant*, car emi, car fin, car finance, car financing, car instalment, car lease, car ln, car loan
     car loan emi, car loans, car park, carpay, car payment, car pmt, car pymt, car registration, car rego
     car repayment, car repayments, car servicing, car tax, carte grise, cdc veículo*, cestarina, cicilan mobil
@@ -19,17 +19,17 @@ export const transport: TellingWords = {
     crédito vehículo, crédit véhicule, crédit voiture, cukai jalan, cuota auto, cuota carro, cuota coche
     cuota vehículo, dac auchan, dac carrefour, dac hyper u, dac intermarché, dac leclerc, dac super u, dálniční známka
     deutschlandticket, diesel fuel, drivmedel, drivstoff, d-ticket, ejerafgift, e-matrica, etag, e-toll, eu-kontroll
-    fahrzeugfinanz*, fahrzeugkredit, fahrzeugleasing, fahrzeugsteuer*, fastag recharge, filling station, financ auto
-    financement auto, financiación coche, financiación vehículo, financiamento auto, financiamento carro
+    ezyreg, fahrzeugfinanz*, fahrzeugkredit, fahrzeugleasing, fahrzeugsteuer*, fastag recharge, filling station
+    financ auto, financement auto, financiación coche, financiación vehículo, financiamento auto, financiamento carro
     financiamento veículo, financiamiento auto, financ veic, financ veículo, finanziamento auto
     finanziamento autovettura, fordonsskatt, forfait navigo, fuel, fuels, gas bar, gasolin*, gasoline, gas station
-    generalabonnement, gépjárműadó, gorivo, grøn ejerafgift, halbtax, hauptuntersuchung, hgs, immatriculation*
-    impozit auto, impuesto de circulación, impuesto vehicular, impuesto vehículos, imp vehiculos, inspeção automóvel
-    inspektion kfz, ipva, iuc, ivtm, jahreskarte öffi, jahreskarte wiener, jobrad, jobticket, kfz-darlehen
-    kfz-finanzierung, kfz-kredit, kfz-leasing, kfz-steuer, kkb, klimaticket, kraftfahrzeugsteuer, kredit mobil
-    kredit motor, kredyt auto, kredyt samochodowy, leasing auto, leasingrate, leasing samochod*, licence disc
-    licenciamento, license plate, lld, loa, location longue durée, loyer lld, loyer loa, loyer véhicule, månadskort
-    månedskort, marchamo, mensualidad auto, metro recharge, miejsce parkingowe, monatskarte, monthly pass
+    generalabonnement, gépjárműadó, gorivo, grøn ejerafgift, halbtax, hauptuntersuchung, hgs, hire purchase, hp@MYR
+    immatriculation*, impozit auto, impuesto de circulación, impuesto vehicular, impuesto vehículos, imp vehiculos
+    inspeção automóvel, inspektion kfz, ipva, iuc, ivtm, jahreskarte öffi, jahreskarte wiener, jobrad, jobticket
+    kfz-darlehen, kfz-finanzierung, kfz-kredit, kfz-leasing, kfz-steuer, kkb, klimaticket, kraftfahrzeugsteuer
+    kredit mobil, kredit motor, kredyt auto, kredyt samochodowy, lån bil, leasing auto, leasingrate, leasing samochod*
+    licence disc, licenciamento, license plate, lld, loa, location longue durée, loyer lld, loyer loa, loyer véhicule
+    månadskort, månedskort, marchamo, mensualidad auto, metro recharge, miejsce parkingowe, monatskarte, monthly pass
     motorbezogene, motorfahrzeugsteuer*, motor fin, motor finance, motor loan, motorlu taşıt*, motorrijtuigenbel*
     motorrijtuigenbelasting, motor tax, mot test, mrb, mtv ödemesi, multa tráfico, nafta, noleggio lungo termine
     novated lease, pago auto, pajak kendaraan, parcela carro, parkeerbelasting, parkeervergunning, parkgebühr*
@@ -43,8 +43,8 @@ export const transport: TellingWords = {
     strassenverkehrsamt, streckenabo, tagliando, tag renewal, tankbeurt, *tankstelle*, taşıt kredisi
     tassa automobilistica, taxe de circulation, tecnomecánica, teli kykloforias, tenencia, tenencia vehicular
     toll road, traffic fine, traffic fines, trả góp xe, train fare, trängselskatt, travelcard, truck loan
-    truck payment, two wheeler loan, ulez, unleaded, úvěr na auto, üzemanyag, vægtafgift, vale transporte, veh fin
-    vehicle asset finance, vehicle emi, vehicle finance, vehicle financing, vehicle instalment, vehicle lease
+    truck payment, two wheeler loan, ulez, unleaded, úvěr na auto, üzemanyag, vægtafgift, vaf@ZAR, vale transporte
+    veh fin, vehicle asset finance, vehicle emi, vehicle finance, vehicle financing, vehicle instalment, vehicle lease
     vehicle licence, vehicle license, vehicle licensing, vehicle loan, vehicle registration, vehicle tax, veh loan
     verificación vehicular, verkeersbelasting, verkehrsabgabe*, verwarnungsgeld, vtv, warrant of fitness
     wegenbelasting, wof, xăng, zona azul, διόδια, καύσιμα, τέλη κυκλοφορίας, автокредит, бензин, транспортный налог
@@ -71,7 +71,7 @@ export const transport: TellingWords = {
     estación servicio, est de serv, est serv, est servicio, ev charging, exhaust, express wash, fahrkarte*, fahrrad*
     fastag, ferjeselskap, ferrocarril*, ferrovi*, fietsen*, fietsenmaker, filling st, filling stn, fill stn
     financial services auto, forecourt, freie tank, fuel stop, garage ag, garage auto, garagebedrijf, garages
-    gasolinera*, gas stat, gas stn, gomme, gommista, grifo, gumiszerviz, hire purchase, huoltoasema, hyundai finance
+    gasolinera*, gas stat, gas stn, gomme, gommista, grifo, gumiszerviz, huoltoasema, hyundai finance
     hyundai motor finance, ip stazione, itv, jízdn*, kafsima, karosserie*, katsastus, kedai tayar, kfz, kfz-meister*
     kia finance, koleje, komunikacja miejska, laadpaal, ladestation, lavacar, lavadero, lavage auto, lava jato
     liikenneasema, limo, llantas, llantera, lube, lubricentro, mazda finance, mecánica, mecánico, mechanic*, mechanik

@@ -45,7 +45,8 @@ export const travel: TellingWords = {
     air, airport hotel, duty free, flight, flights, inn, inns, lodge, suites, tours, travel, travels, villas`,
 
   faint: `
-    adventures, aéroport, aeroporto, aeropuerto, airport, apartments booking, balneario, cabin, cabins, expeditions
-    ferien*, flughafen, flygplats, holiday, hytte, lufthavn, mökki, pension haus, posada, retreat, rooms, ski, stays
-    stuga, tour, tourism, trip, trips, umrah, urlaub, vacaciones, vacances, vakantie, viagem, viaggio, viaje, voyage`,
+    adventures, aéroport, aeroporto, aeropuerto, airport, apartments booking, aufenthalt, balneario, cabin, cabins
+    estancia, expeditions, ferien*, flughafen, flygplats, holiday, hytte, lakeside, lufthavn, mökki, pension haus
+    pobyt, posada, retreat, rooms, seaside, séjour, ski, soggiorno, stays, stuga, tour, tourism, trip, trips, umrah
+    urlaub, vacaciones, vacances, vakantie, verblijf, viagem, viaggio, viaje, voyage`,
 }
