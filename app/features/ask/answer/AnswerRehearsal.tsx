@@ -16,20 +16,31 @@ import { StartingTurn, TurnView } from './TurnView'
 
 const nothing = (): void => {}
 
-function exampleOf(type: ComponentType): ScreenSpec | undefined {
-  const props = { ...definitionOf(type).example, image: null }
+function exampleOf(type: ComponentType, changed?: object): ScreenSpec | undefined {
+  const props = { ...definitionOf(type).example, image: null, ...changed }
   return parseScreen({ title: type, components: [{ type, id: type, props, marked: true }] })
 }
 
-function Example({ type }: { type: ComponentType }): ReactElement | undefined {
-  const screen = exampleOf(type)
+/** Answers about money mostly have a ring and a table of days and names, which the examples lack. */
+const ring = { kind: 'pie' }
+const purchases = {
+  columns: ['Date', 'Payee'],
+  rows: [
+    ['2000-01-01', 'Baker'],
+    ['2000-01-02', 'Chemist'],
+  ],
+}
+
+function Example({ type, changed }: { type: ComponentType; changed?: object }): ReactElement | undefined {
+  const screen = exampleOf(type, changed)
   return screen && <Frozen screen={screen} results={{}} viewState={{}} />
 }
 
 /** All that stands around a finished screen, and around one that an edit has changed. */
 function EditedTurn(): ReactElement | undefined {
-  const [before, screen] = [exampleOf('text'), exampleOf('button')]
-  if (!before || !screen) return undefined
+  const [before, after, button] = [exampleOf('list'), exampleOf('list', { items: ['A jumper'] }), exampleOf('button')]
+  if (!before || !after || !button) return undefined
+  const screen = { ...after, components: [...after.components, ...button.components] }
   const [id, at] = ['example', new Date(0).toISOString()]
   const turn: StoredTurn = {
     ...unanswered,
@@ -77,6 +88,8 @@ export function AnswerRehearsal(): ReactElement {
       {componentTypes.map((type) => (
         <Example key={type} type={type} />
       ))}
+      <Example type="chart" changed={ring} />
+      <Example type="table" changed={purchases} />
       <EditedTurn />
       <ProposalCard label="" standing={standing} onAccept={nothing} onEdit={nothing} onUndo={nothing} />
     </Rehearsal>
