@@ -173,7 +173,7 @@ function TurnList({ ref, turns: all, next, onReadEarlier, onDraft }: ListProps):
     <List<StoredTurn | Starting>
       ref={list}
       data={rows}
-      extraData={`${newestId} ${next?.id} ${turns.map(({ edit, changes }) => edit && changes.length).join()}`}
+      extraData={`${isWhole} ${newestId} ${next?.id} ${turns.map(({ edit, changes }) => edit && changes.length).join()}`}
       keyExtractor={({ id }) => id}
       estimatedItemSize={600}
       drawDistance={1500}
@@ -191,6 +191,7 @@ function TurnList({ ref, turns: all, next, onReadEarlier, onDraft }: ListProps):
             turn={item}
             wasRetried={turns.slice(index + 1).some((later) => repeats(later, item))}
             holder={turns.findLast((later) => screenIdOf(later) === screenIdOf(item)) ?? item}
+            isFirstPaint={!isWhole}
             onDraft={onDraft}
             onShowWorking={() => revealEnd(index)}
           />

@@ -49,6 +49,8 @@ type TurnViewProps = {
   /** The last turn that changed its screen, or else itself. */
   holder: StoredTurn
   wasRetried: boolean
+  /** The answer is painted first, and its row of actions after that. */
+  isFirstPaint?: boolean
   onDraft: (offer: Offer) => void
   onShowWorking: () => void
 }
@@ -94,7 +96,7 @@ export function TurnView(props: TurnViewProps): ReactElement {
   )
 }
 
-function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnViewProps): ReactElement {
+function WholeTurn({ turn: listed, wasRetried, isFirstPaint, onDraft, onShowWorking }: TurnViewProps): ReactElement {
   const { id, threadId, reads } = listed
   const { live, send } = useAsk()
   const sources = { stores: useStores(), ports: usePorts(), relay: useRelay() }
@@ -181,16 +183,19 @@ function WholeTurn({ turn: listed, wasRetried, onDraft, onShowWorking }: TurnVie
       {(!screen || turn.errorCode) && <NoAnswer turn={turn} wasRetried={wasRetried} />}
       {living && <HeldBack turn={turn} screen={living.screen} onChange={(screen) => live.keep({ ...turn, screen })} />}
       {finished && <Shortfalls turn={turn} isUnsaved={current?.isUnsaved} />}
-      {!progress && turn.errorCode !== 'not_sent' && !(wasRetried && !turn.screen && !turn.working) && (
-        <ShowWorking
-          working={turn.working}
-          isPartial={turn.errorCode === 'interrupted' || turn.errorCode === 'expired'}
-          actions={living && <TurnActions turn={turn} living={living} onDraft={onDraft} />}
-          onOpen={onShowWorking}
-        >
-          <WhatWasSent turn={turn} />
-        </ShowWorking>
-      )}
+      {!progress &&
+        !isFirstPaint &&
+        turn.errorCode !== 'not_sent' &&
+        !(wasRetried && !turn.screen && !turn.working) && (
+          <ShowWorking
+            working={turn.working}
+            isPartial={turn.errorCode === 'interrupted' || turn.errorCode === 'expired'}
+            actions={living && <TurnActions turn={turn} living={living} onDraft={onDraft} />}
+            onOpen={onShowWorking}
+          >
+            <WhatWasSent turn={turn} />
+          </ShowWorking>
+        )}
     </View>
   )
 }
