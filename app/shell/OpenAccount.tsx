@@ -20,10 +20,14 @@ import { ConsentScreen } from '../features/settings/ConsentScreen'
 import { AccountContext, type Account } from '../host/context'
 import { LateAlertsBanner, useReminders } from '../host/reminders'
 import { TimerAlerts } from '../host/timers'
+import { glyphOf } from '../kit/glyphOf'
 import type { AccountStorage, Ports } from '../ports'
 import { BannerPlace } from '../ui/Banner'
+import { IconButton } from '../ui/Button'
 import { whileIdle } from '../ui/later'
 import { List } from '../ui/List'
+import { Row } from '../ui/Row'
+import { SearchField } from '../ui/SearchField'
 import { allowOffers, readyToasts } from '../ui/toast'
 import { Navigation } from './navigation'
 import { Stack } from './navigators'
@@ -42,6 +46,10 @@ export const prepareHome = (): unknown => [
   AskBar,
   Today,
   ThreadRow,
+  glyphOf,
+  Row,
+  IconButton,
+  SearchField,
 ]
 
 export function reasonFor(error: unknown): 'too_new' | 'no_room' | 'failed' {
