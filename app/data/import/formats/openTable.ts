@@ -2,6 +2,7 @@ import { decodeText } from '../../files/decodeText'
 import { RefusedFile } from '../../files/files'
 import { meaningsOf } from '../sheet/vocabulary'
 import { chooseDialect, splitRows } from './csv'
+import { findLabels, readLabelledLines } from './labelledLines'
 import { readQif } from './qif'
 import { notAStatement, tableOf, type Table } from './table'
 
@@ -23,8 +24,10 @@ export async function openTable(bytes: Uint8Array): Promise<Table> {
   const text = decodeText(bytes, knownHeadings)
   const head = text.slice(0, 4096).trimStart()
   if (/^!(Type:|Account|Option:)/i.test(head)) return tableOf(readQif(text))
-  if (!/^(OFXHEADER|<[?!]|<(html|table|ofx|(\w+:)?Document))/i.test(head))
-    return { rows: splitRows(text, chooseDialect(text)) }
+  if (!/^(OFXHEADER|<[?!]|<(html|table|ofx|(\w+:)?Document))/i.test(head)) {
+    const labels = findLabels(text)
+    return { rows: labels ? readLabelledLines(text, labels) : splitRows(text, chooseDialect(text)) }
+  }
   if (/OFXHEADER|<OFX>/i.test(head)) return tableOf((await import('./ofx')).readOfx(text))
   if (head.includes('BkToCstmr')) return tableOf((await import('./camt')).readCamt(text))
   throw new RefusedFile(notAStatement)

@@ -4,7 +4,13 @@ import { readDay } from '../../ledger/readDay'
 import { currenciesOf } from './currencySigns'
 
 /** A row that is not empty, with the number that a spreadsheet shows beside it. With `isFee`, it stands for its fee. */
-export type SheetRow = { number: number; cells: string[]; isFee?: true }
+export type SheetRow = {
+  number: number
+  cells: string[]
+  isFee?: true
+  /** The text of the rows under it, where a transaction takes several. */
+  lines?: string[]
+}
 
 /** A row's number, which for its fee is negative. */
 export const lineKey = ({ number, isFee }: SheetRow): number => (isFee ? -number : number)
@@ -54,9 +60,19 @@ export const withoutTime = (cell: string): string =>
 
 const likeADate = /^[^\d;|\t]{0,24}\d{1,4}(?:[^\d;|\t]{1,20}\d{1,4}){1,2}[^\d;|\t]{0,12}$|^(?:19|20)\d{6}$/
 
-export function readDate(text: string): DateReadings {
-  if (!likeADate.test(text)) return {}
+/** Thailand's Buddhist years, Taiwan's years of the Republic and Japan's of Reiwa, as the common era's. */
+const inCommonEra = (text: string): string =>
+  text
+    .replace(/^25[4-9]\d(?=[/-]\d\d?[/-])|(?<=^\d\d?[/-]\d\d?[/-])25[4-9]\d$/, (year) => String(Number(year) - 543))
+    .replace(/^1[0-3]\d(?=\/\d\d\/\d\d$|年)/, (year) => String(Number(year) + 1911))
+    .replace(/^(?:R|令和)(\d\d?)(?=[./年]\d\d?[./月])/, (_, year: string) => String(Number(year) + 2018))
+
+export function readDate(written: string): DateReadings {
+  if (!likeADate.test(written)) return {}
+  const text = inCommonEra(written)
   const { dayFirst, monthFirst } = readDay(text)
+  // A year like 1448 is the Hijri calendar's, whose days cannot be worked out by rule.
+  if (/^1[34]/.test(dayFirst ?? monthFirst ?? '')) return {}
   if (/^\d\d([./-])\d\d\1\d\d\.?$/.test(text)) return { dayFirst, monthFirst, yearFirst: readDay(`20${text}`).dayFirst }
   return { dayFirst, monthFirst, yearFirst: dayFirst === monthFirst ? dayFirst : undefined }
 }

@@ -32,7 +32,11 @@ function likeness(column: Column): number {
     (mark) => mark.length <= 24 && !/\d/.test(mark) && (directionOf(mark) ?? namesNeutral(mark)),
   )
   const share = known.length / marks.length
-  const needed = isNamed ? 0.01 : means(column, 'payee', 'description', 'note', 'category') ? 1 : 0.5
+  // Texts like "Purchase at Lidl" are the rows' titles.
+  const mayDescribe =
+    means(column, 'payee', 'description', 'note', 'category') ||
+    (!column.heading && shareOf(marks, (mark) => mark.split(' ').length > 2) > 0.5)
+  const needed = isNamed ? 0.01 : mayDescribe ? 1 : 0.5
   return share >= needed ? new Set(known.map(directionOf)).size + (isNamed ? share : 0.9 * share) : 0
 }
 
@@ -115,6 +119,9 @@ function titleLikeness(column: Column): number {
     (cell) => /\p{L}{2}/u.test(cell) && !isBlank(cell) && !/^\S*[\d_]\S*$|^[A-Z]{2,3}$/.test(cell.slice(0, 80)),
   )
   const variety = new Set(column.cells.filter(Boolean)).size / column.cells.length
+  // "Transaction no. 4411" differs from row to row, and says the same on each.
+  const wordings = new Set(column.cells.map((cell) => cell.slice(0, 200).replace(/\S*\d\S*/g, '')))
+  const isNumbering = wordings.size === 1 && variety > 0.5 && column.cells.length > 4
   const length = Math.min(1, column.cells.join('').length / column.cells.length / 30)
   const named = titleWeights.find(([meaning]) => means(column, meaning))?.[1] ?? 0
   const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
@@ -123,7 +130,15 @@ function titleLikeness(column: Column): number {
   // With no heading to go by, words that fill most rows say how the money moved: "Card purchase".
   const commonest = named ? 0 : (tally(column.cells.filter(Boolean))[0]?.[1] ?? 1) - 1
   const sameness = commonest / column.cells.length
-  return 2 * wordy + variety + length + (isWhere ? 0 : named) * Math.sqrt(filled(column)) - against - sameness
+  return (
+    2 * wordy +
+    variety +
+    length +
+    (isWhere ? 0 : named) * Math.sqrt(filled(column)) -
+    against -
+    sameness -
+    (isNumbering ? 3 : 0)
+  )
 }
 
 /** The user's own account is on every row, and there are few of them. The other party's stands beside its name. */
@@ -174,6 +189,14 @@ export function partyColumn(all: Column[], { title }: ChosenColumns): Column | u
   return all.find((column) => column !== title && namesParty(column) && isBetter(column))
 }
 
+/** A wallet lists both parties, under "From" and "To". */
+function chooseParties(free: Column[]): Partial<Record<'from' | 'to', Column>> {
+  const [from, to] = [/^(from|von|de)$/i, /^(to|an|à|para)$/i].map((heading) =>
+    free.find((column) => heading.test(column.heading) && shareOf(column.cells, (cell) => /^\D{3,}$/.test(cell)) > 0.5),
+  )
+  return from && to ? { from, to } : {}
+}
+
 /** The columns whose words say who was paid and what for. */
 export function describingColumns(all: Column[], chosen: ChosenColumns): Column[] {
   const taken = Object.values(chosen)
@@ -211,12 +234,24 @@ export function chooseColumns(all: Column[], choices: ColumnChoices = {}): Chose
   choose('category', (free) => free.find((column) => means(column, 'category') && !/group/i.test(column.heading)))
   choose('subcategory', () => all.find((column) => column !== chosen.category && means(column, 'subcategory')))
   choose('direction', (free) => (chosen.credit ? undefined : chooseDirection(free, chosen)))
-  choose('title', (free) => ranked(free, titleLikeness).find((column) => titleLikeness(column) > 0.5))
+  const parties = chooseParties(texts)
+  choose(
+    'title',
+    (free) =>
+      free.find((column) => column === parties.to) ??
+      ranked(free, titleLikeness).find((column) => titleLikeness(column) > 0.5),
+  )
   choose('note', (free) => {
     const notes = free.filter((column) => means(column, 'description', 'note') && !means(column, 'identifier'))
     return ranked(notes, (column) => new Set(column.cells).size + (means(column, 'note') ? 1 : 0))[0]
   })
-  choose('payer', (free) => free.find((column) => means(column, 'payer') && !means(column, 'identifier')))
+  choose('payer', (free) =>
+    free.find(
+      (column) =>
+        (column === parties.from && chosen.title === parties.to) ||
+        (means(column, 'payer') && !means(column, 'identifier')),
+    ),
+  )
   choose('id', () => all.find((column) => means(column, 'id') && !/ref|orig|parent/i.test(column.heading)))
   const accounts = chooseAccounts(all)
   for (const role of Object.keys(accounts) as (keyof AccountColumns)[])

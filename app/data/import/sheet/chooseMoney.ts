@@ -40,6 +40,12 @@ const isCredit = (column: Column): boolean => means(column, 'credit') && !means(
 /** A statement's own totals may be repeated on each of its rows. */
 const isConstant = ({ cells }: Column): boolean => cells.length >= 10 && new Set(cells).size === 1
 
+/** "Cheques and debits" is no column of cheque numbers. */
+const namesNumbers = (column: Column): boolean =>
+  means(column, 'identifier', 'date') &&
+  !means(column, 'amount') &&
+  !(isDebit(column) && /\bche(que|ck)s? ?([oy/&]|or|and) ?\p{L}{4}/iu.test(column.heading))
+
 /** How much a column looks like the money that moved. Account numbers, rates and fees come out below zero. */
 function likeness(column: Column): number {
   const figures = column.figures.filter(isNonZero)
@@ -56,7 +62,7 @@ function likeness(column: Column): number {
     (isConstant(column) ? 2 : 0) -
     (means(column, 'foreign') ? 3 : 0) -
     (means(column, 'extra', 'fee') ? 4 : 0) -
-    (means(column, 'identifier', 'date') && !means(column, 'amount') ? 4 : 0)
+    (namesNumbers(column) ? 4 : 0)
   )
 }
 

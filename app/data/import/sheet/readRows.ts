@@ -7,7 +7,7 @@ import { accountFinder, isRounded, type AccountClues } from './accounts'
 import { cellAt, isBlank, isDate, isNonZero, plainNumeral, readFigure, roughValue } from './cells'
 import type { Figure, SheetRow } from './cells'
 import { feesWithin } from './chooseMoney'
-import { currencyOf, type Conventions } from './conventions'
+import { currencyOf } from './conventions'
 import type { Entry } from './entries'
 import { cellDigest, numbersLines } from './fingerprint'
 import { hasCardHeadings, isOutflow, usualSign } from './outflow'
@@ -21,6 +21,7 @@ import {
   namesHold,
   namesNeutral,
   namesPending,
+  namesRefund,
   namesRepayment,
   namesTotal,
   namesUnpaid,
@@ -38,7 +39,7 @@ export async function readRows(sheet: Sheet, entries: Entry[], reading: Reading)
   const digestOf = cellDigest(lasting, conventions)
   const accountOf = accountFinder(sheet, columns)
   const whyNoMoney = moneySieve(sheet, dated, reading)
-  const movementOf = movementReader(dated, conventions)
+  const movementOf = movementReader(dated, reading)
   const describe = wordsReader(sheet, columns)
   const within = feesWithin(sheet.columns, columns)
 
@@ -130,7 +131,7 @@ function moneySieve(sheet: Sheet, dated: Entry[], reading: Reading): (entry: Ent
   const holds = sheet.columns.find(
     (column) => means(column, 'type') && column.cells.some(namesHold) && shareOf(column.cells, namesHold) <= 0.5,
   )
-  const before = { rows: 0, spent: 0, net: 0 }
+  const before = { rows: 0, spent: 0, received: 0, net: 0 }
   const sizeOf = (figure?: Figure): number => Math.abs(roughValue(figure))
 
   /** A fee can be called "Balance" too. The real one repeats its column, or is the largest figure and at an end. */
@@ -142,6 +143,13 @@ function moneySieve(sheet: Sheet, dated: Entry[], reading: Reading): (entry: Ent
     return isAtEnd && !credit && entry.figure?.sign !== '-' && !dated.some(({ figure }) => sizeOf(figure) > size)
   }
 
+  /** Some banks give the balance as a first or last row, with fewer cells than the others and no words. */
+  const isBareEnd = (entry: Entry): boolean =>
+    dated.length > 3 &&
+    (entry === dated[0] || entry === dated.at(-1)) &&
+    entry.row.cells.length < sheet.usualWidth - 1 &&
+    !entry.row.cells.some((cell) => /\p{L}{2}/u.test(cell))
+
   return (entry) => {
     const { row, figure, title } = entry
     const isCredited = isNonZero(entry.credit)
@@ -151,7 +159,8 @@ function moneySieve(sheet: Sheet, dated: Entry[], reading: Reading): (entry: Ent
       return isSummary && !/^\d/.test(cellAt(row, date?.index)) ? 'summary' : 'bad_date'
     }
     const mayBeSummary = !sheet.known?.hasOnlyTransactions
-    if (mayBeSummary && (title ? namesBalance(title) : row.cells.some(namesBalance))) return 'summary'
+    if (mayBeSummary && (title ? namesBalance(title) : row.cells.some(namesBalance) || isBareEnd(entry)))
+      return 'summary'
     if ([amount, credit].some((column) => column && isMisaligned(row, column.index, sheet))) return 'misaligned'
     if (!figure && !isBlank(cellAt(row, amount?.index))) return 'bad_amount'
     if (!isNonZero(figure) && !isCredited && !isNonZero(entry.fee))
@@ -164,12 +173,13 @@ function moneySieve(sheet: Sheet, dated: Entry[], reading: Reading): (entry: Ent
     // "Total" is also a petrol station, so a total has to add up.
     const value = roughValue(figure)
     const isSpent = isOutflow(entry, reading.conventions.outflow)
-    const addsUp = before.rows > 1 && (Math.abs(value) === before.spent || value === before.net)
-    if (addsUp && namesTotal(title)) return 'summary'
+    const addsUp =
+      before.rows > 1 && ([before.spent, before.received].includes(Math.abs(value)) || value === before.net)
+    if (addsUp && (title ? namesTotal(title) : row.cells.some(namesTotal))) return 'summary'
     if (mayNameBalance(title) && (addsUp || !isSpent || standsLikeBalance(entry))) return 'summary'
     before.rows++
     before.net += value
-    if (isSpent) before.spent += Math.abs(value)
+    before[isSpent ? 'spent' : 'received'] += Math.abs(value)
     return undefined
   }
 }
@@ -201,7 +211,7 @@ const readFee = (cell: string, mark: DecimalMark, currency: string): number =>
 type Movement = Pick<StatementRow, 'amount' | 'direction' | 'currency'> & { fee: number }
 
 /** What left the account or came into it. A fee with nothing beside it is the row's own amount. */
-function movementReader(dated: Entry[], conventions: Conventions): (entry: Entry) => Movement | SkipReason {
+function movementReader(dated: Entry[], { conventions, columns }: Reading): (entry: Entry) => Movement | SkipReason {
   const isCreditNegative = usualSign(dated.map(({ credit }) => credit).filter(isNonZero)) === '-'
   const feeSign = usualSign(dated.map(({ fee }) => fee).filter(isNonZero))
   return (entry) => {
@@ -223,7 +233,9 @@ function movementReader(dated: Entry[], conventions: Conventions): (entry: Entry
     const net = moved || 0 - fee
     if (net === 0) return 'no_amount'
     if (Math.max(Math.abs(net), Math.abs(fee)) > largestAmountOf(currency)) return 'too_large'
-    const direction = namesNeutral(entry.mark) ? 'neutral' : net < 0 ? 'out' : 'in'
+    // A wallet counts a refund as neither income nor spending.
+    const isNeutral = namesNeutral(entry.mark) && !namesRefund(cellAt(entry.row, columns.status?.index))
+    const direction = isNeutral ? 'neutral' : net < 0 ? 'out' : 'in'
     return { amount: toAmount(Math.abs(net)), direction, currency, fee: moved && fee }
   }
 }

@@ -3,6 +3,7 @@ import { accountNumber } from './accounts'
 import { cellAt, isWords, oneLine, wordsAt } from './cells'
 import { describingColumns, mostLabels, partyColumn, type ChosenColumns } from './chooseColumns'
 import type { Entry } from './entries'
+import { linesReader } from './furtherLines'
 import { means, type Column } from './profileColumns'
 import type { Sheet } from './sheet'
 import { namesPending, namesPlace, namesRecipient } from './vocabulary'
@@ -30,6 +31,7 @@ export function wordsReader(
   // What comes in has the holder as its recipient.
   const isRecipient = !!party && namesRecipient(party.heading) && !party.heading.includes('/')
   const postings = sheet.columns.find((column) => column.holds === 'dates' && means(column, 'postingDate'))
+  const readLines = linesReader(sheet.rows, columns.title?.index)
   return ({ row, title }, direction) => {
     const cell = (role: keyof ChosenColumns): string => wordsAt(row, columns[role]?.index)
     const textOf = ({ index, holds }: Column): string => {
@@ -40,8 +42,12 @@ export function wordsReader(
     const category = oneLine(cell('category'))
     const type = cell('type')
     const texts = describing.map((column) => oneLine(textOf(column))).filter(Boolean)
+    if (row.lines) texts.push(...row.lines.map(oneLine))
+    const below = row.lines && readLines(row.lines)
     const named = oneLine(
-      (direction === 'in' && cell('payer')) || (direction === 'in' && isRecipient ? '' : wordsAt(row, party?.index)),
+      below?.party ||
+        (direction === 'in' && cell('payer')) ||
+        (direction === 'in' && isRecipient ? '' : wordsAt(row, party?.index)),
     )
     const payee = oneLine(named || title || note || texts[0] || category || type)
     const isUnposted = postings !== undefined && !/\d/.test(cellAt(row, postings.index))
@@ -50,8 +56,8 @@ export function wordsReader(
       payee,
       note: ownNote,
       memo:
-        details.length > 0 || (party && named)
-          ? [party && named && title, ownNote, ...details.map(textOf)]
+        details.length > 0 || below || (party && named)
+          ? [(party ?? below) && named && title, ownNote, ...details.map(textOf), ...(below?.memo ?? [])]
               .filter((text) => text && text !== payee)
               .join(' | ')
           : ownNote,
@@ -59,7 +65,7 @@ export function wordsReader(
       type: type || undefined,
       category: category || undefined,
       subcategory: cell('subcategory') || undefined,
-      counterpartyAccount: accountNumber(cell('counterparty')),
+      counterpartyAccount: accountNumber(cell('counterparty')) ?? below?.account,
       isPending: isUnposted || namesPending(cell('status')) || /^pending ?[:*–-]/i.test(payee),
     }
   }

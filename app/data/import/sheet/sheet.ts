@@ -5,6 +5,8 @@ import { openTable } from '../formats/openTable'
 import { fileLimits, ownExport, refuseIfOver, type Table } from '../formats/table'
 import { ranked, tally } from '../tally'
 import { isDate, readDate, readFigure, shapeOf, tidy, withoutTime, type SheetRow } from './cells'
+import { markForeignColumns } from './foreignColumns'
+import { addYears, rejoinText, withLinesJoined } from './mendRows'
 import { profileColumns, type Column } from './profileColumns'
 import { meaningsOf } from './vocabulary'
 
@@ -84,6 +86,7 @@ export async function readSheet(file: PickedFile): Promise<Sheet> {
     all.push({ number: index + 1, cells: cells.slice(0, fileLimits.columns) })
   })
 
+  if (!table.known) addYears(all)
   const header = table.known ? 0 : findHeader(all)
   const rows = all.slice(header + 1)
   if (rows.length === 0) throw new RefusedFile('This file has no rows to import. Export a period with some spending.')
@@ -91,13 +94,19 @@ export async function readSheet(file: PickedFile): Promise<Sheet> {
   const [commonest = fileLimits.columns] =
     tally(rows.slice(0, 100).flatMap(({ cells }) => (shapeOf(cells) ? cells.length : [])))[0] ?? []
   const width = all[header]?.cells.length ?? commonest
+  const usualWidth = Math.max(width, commonest)
+  const columns = await profileColumns(rows, all[header])
+  if (!table.known) {
+    markForeignColumns(columns)
+    await inSlices(rows, rejoinText(columns, usualWidth))
+  }
   return {
     width,
     known: table.known,
-    usualWidth: Math.max(width, commonest),
+    usualWidth,
     fingerprint: `${(CRC32.buf(bytes) >>> 0).toString(36)}-${bytes.length.toString(36)}`,
     titleRows: all.slice(0, Math.max(0, header)),
-    rows,
-    columns: await profileColumns(rows, all[header]),
+    rows: table.known ? rows : withLinesJoined(rows, columns),
+    columns,
   }
 }

@@ -45,7 +45,7 @@ const words = {
   balance: anyOf(`balance*, bal, running, cumulative, *saldo*, solde, sold, kontostand, disponible, zůstatek,
     zostatok, egyenleg, bakiye, số dư, остаток, баланс, залишок, υπόλοιπο, יתרה, *رصيد, *残高*, *余额*, *餘額*, *잔액*`),
   foreign: anyOf(`foreign, orig*, local, fx, target, converted, *fremd*, ursprung*, étrang*, extranjer*, estera,
-    oorspronkelijk*, vreemde, původní, oryginaln*, eredeti`),
+    oorspronkelijk*, vreemde, původní, oryginaln*, eredeti, ^currency amount$`),
   extra: anyOf(`tax*, vat, tip, rate, cashback, round up, points, quantity, qty, unit,
     per, budget*, planned, difference, *kurs, mwst, taux, tva, iva, cambio, koers, kosten op, кэшбэк`),
   fee: anyOf('fee, fees, commission*, comisión, *gebühr*, frais, poplatek, prowizja, комиссия, *手数料*'),
@@ -59,13 +59,14 @@ const words = {
     shop, *empfänger*, *empfaenger*, begünstigter, beguenstigter, target name, zahlungsbeteiligter, händler,
     commerçant, comercio, estabelecimento, esercente, handelaar, tegenpartij, mottagare, saaja*, odbiorca,
     kontrahent*, protiúčtu, protistran*, obchodní místo, obchodník, kedvezményezett*, favorecido, destinat*, modtager,
-    mottaker, alıcı, penerima, δικαιούχος, получатель, *店名*, *对方*, *가맹점*, *받는분*, 기재내용, 거래처, nom contrepartie`),
+    mottaker, alıcı, penerima, δικαιούχος, получатель, *店名*, *对方*, *가맹점*, *받는분*, 기재내용, 거래처, nom contrepartie,
+    receiver, recipient, contraparte, controparte, saņēmējs, gavėjas, príjemca`),
   description: anyOf(`descri*, desc, detail*, narrat*, particulars, ^action$, item, what, text, tekst, *beschreibung,
     buchungstext, libellé*, intitulé, concepto, histórico, lançamento, causale, *omschrijving*, beskriv*, rubrik,
     detalhe*, detalle*, dettagli*, detalii, glosa, αιτιολογία, uraian, butiran, diễn giải, รายละเอียด,
     forklaring, opis*, tytuł*, popis*, açıklama, keterangan, описание, περιγραφή, *摘要*, *内容*, *商品*, *적요*,
     내용`),
-  note: anyOf(`note*, memo, comment*, remark*, reference, ref[1-3], verwendungszweck, notiz*, bemerkung*, nota, notas,
+  note: anyOf(`note*, memo, comment*, remark*, reference, referens, pre príjemcu, selgitus, ref[1-3], verwendungszweck, notiz*, bemerkung*, nota, notas,
     *mededeling*, viesti, zpráva, poznámka, közlemény, комментарий, назначение, メモ, 備考, 备注`),
   category: anyOf('categor*, *kategor*, категор*, κατηγορία, カテゴリ*, 大項目, *分类*, *分類*, 类别, 분류'),
   subcategory: anyOf(`subcategor*, sub categor*, sous catégorie, sottocategoria, unterkategorie, underkategori,
@@ -123,8 +124,8 @@ const marksNeutral = anyOf('不计收支, 不計收支, 中性交易, ^neutral$'
 /** A wallet's mark for money that only changed pockets. */
 export const namesNeutral = (mark: string): boolean => mark === '/' || marksNeutral(mark)
 
-const namesRefund = anyOf(`refund*, return, reversal, cashback, *erstattung, rembours*, reembolso, devolución,
-  estorno, rimborso, terugbetaling, zwrot, возврат`)
+export const namesRefund = anyOf(`refund*, return, reversal, cashback, *erstattung, rembours*, reembolso, devolución,
+  estorno, rimborso, terugbetaling, zwrot, возврат, 退款*`)
 
 /** What a cell of a type column says of the money. "Credit card purchase" is an outflow, "Purchase refund" is not. */
 export function directionOf(mark: string): 'out' | 'in' | undefined {
@@ -161,8 +162,13 @@ export const namesRecipient = anyOf(`beneficia*, *empfänger*, *empfaenger*, beg
   mottagare, mottaker, modtager, saaja*, odbiorca, получатель, kedvezményezett*, favorecido, destinat*, alıcı, penerima,
   δικαιούχος`)
 
+/** What stands before the other party's name in a line of its own, as in "Terminal: Lidl". */
+const labelsShop = anyOf('^terminal$, ^tranzacție la$, ^ordonator$, ^to$, ^from$, ^at$')
+export const labelsParty = (label: string): boolean =>
+  labelsShop(label) || ((words.payee(label) || words.payer(label)) && !words.identifier(label) && !namesBank(label))
+
 export const namesPlace = anyOf(
-  'place, city, town, country, location, *ort, land, ville, pays, ciudad, país, città, plaats',
+  'place, city, town, country, location, area, region, district, *ort, land, ville, pays, ciudad, país, città, plaats',
 )
 
 export const namesBank = anyOf(`*bank*, banc*, banque, *sparkasse*, caisse, caixa, caja, crédit, building society,
@@ -221,13 +227,17 @@ export const namesHold = anyOf(`general authori*, ^authorization$, ^authorisatio
 const spellsBalance = anyOf(`opening balance, closing balance, beginning balance, starting balance,
   ending balance, previous balance, brought forward, carried forward, balance forward, anfangssaldo,
   endsaldo, schlusssaldo, kontostand, beginsaldo, eindsaldo, ancien solde, nouveau solde, solde au, solde initial,
-  solde final, saldo anterior, saldo inicial, saldo iniziale, saldo final*, saldo do dia, saldo contabile`)
+  solde final, saldo anterior, saldo inicial, saldo iniziale, saldo final*, saldo do dia, saldo contabile,
+  ^s a l d o$, algsaldo, lõppsaldo, alkusaldo, loppusaldo, ingående saldo, utgående saldo, inngående saldo, startsaldo,
+  slutsaldo, saldo początkowe, saldo końcowe, saldo awal, saldo akhir, sold inițial, sold final, sold anterior,
+  sākuma atlikums, beigu atlikums, likutis pradžiai, likutis pabaigai, počáteční zůstatek, konečný zůstatek,
+  nyitó egyenleg, záró egyenleg, входящий остаток, исходящий остаток, balance b f, balance c f`)
 
 // Every row is asked, and the first test turns nearly all away.
 export const namesBalance = (text: string): boolean =>
-  /balance|forward|s[ao]ld|kontostand/i.test(text) && spellsBalance(text)
+  /balance|forward|s ?[ao] ?l ?d|kontostand|liku|statek|egyenleg|остаток/i.test(text) && spellsBalance(text)
 
 export const mayNameBalance = (text: string): boolean => /^\W*(balance|saldo)\W*$/i.test(text) || namesBalance(text)
 
 export const namesTotal = anyOf(`total$, totals$, totale$, subtotal, total debit*, total amount, total spen*, ^sum$,
-  *summe$, gesamt$, totaal$, summa$, suma$, razem$, итого, 合計, 合计`)
+  *summe$, gesamt$, totaal$, summa$, suma$, razem$, итого, 合計, 合计, ^turnover$, ^käive$, ^apgrozījums$, ^apyvarta$, ^rulaj, ^оборот*`)

@@ -1,0 +1,107 @@
+import { expect, test } from 'vitest'
+import { statementOf } from '../../../../test/support/statementOf'
+
+const read = async (file: string) => (await statementOf(file, { locale: 'en-GB', currencies: ['EUR'] })).lines
+const tea = '2026-10-14 out 3.00 EUR Tea'
+
+test.each([
+  '14 octombrie 2026',
+  '14. října 2026',
+  '2026. október 14.',
+  '14/10/2569',
+  '115/10/14',
+  'R8.10.14',
+  '令和8年10月14日',
+])('reads the date %s', async (date) => {
+  expect(await read(`Date;Payee;Amount\n${date};Tea;-3.00`)).toEqual([tea])
+})
+
+test('a Hijri date gives way to the one beside it', async () => {
+  expect(await read('Date;Date;Payee;Amount\n1448/05/03;2026/10/14;Tea;-3.00')).toEqual([tea])
+})
+
+test('dates with no year take it from the period above them, also across New Year', async () => {
+  const table = "Date,Payee,Amount\n'28/12,Tea,-3.00\n'02/01,Bus,-2.00"
+  expect(await read(`Period,15/12/2025 - 14/01/2026\n${table}`)).toEqual([
+    '2025-12-28 out 3.00 EUR Tea',
+    '2026-01-02 out 2.00 EUR Bus',
+  ])
+  expect(await read(table)).toEqual([])
+})
+
+test('the lines under a transaction name its payee and the other account', async () => {
+  const { rows, skipped } = await statementOf(`Date,Details,Debit,Credit
+    2026-10-14,Card purchase,3.00,
+    ,Card: **** 4411,,
+    ,Terminal: Tea,,
+    2026-10-15,Transfer,40.00,
+    ,Beneficiary: Ana Pop,,
+    ,To account: RO49AAAA1B31007593840000,,
+    ,Details: piano,,`)
+  expect(rows).toMatchObject([
+    { payee: 'Tea', memo: 'Card purchase' },
+    { payee: 'Ana Pop', memo: 'Transfer | piano', counterpartyAccount: 'RO49AAAA1B31007593840000' },
+  ])
+  expect(skipped).toEqual({})
+})
+
+test('a line with no label is the payee only under titles that repeat', async () => {
+  const payees = async (...pairs: string[][]) => {
+    const rows = pairs.map(([title, below]) => `2026-10-14,${title},-3.00\n,${below},`)
+    return (await statementOf(['Date,Details,Amount', ...rows].join('\n'))).rows.map(({ payee }) => payee)
+  }
+  expect(await payees(['Purchase', 'Bakery'], ['Purchase', 'Kiosk'])).toEqual(['Bakery', 'Kiosk'])
+  expect(await payees(['Bakery', 'Leeds'], ['Kiosk', 'York'])).toEqual(['Bakery', 'Kiosk'])
+})
+
+test('reads transactions that are written as labelled lines', async () => {
+  const entry = 'Date: 14/10/2026\nDescription: Tea\nAmount: -3.00\nBalance: 1,200.00\n'
+  expect(await read(`From: 01/10/2026 to 31/10/2026\n\n${entry}\n${entry}`)).toEqual([tea, tea])
+})
+
+test('a text with an unquoted comma is joined again, unless a piece may be part of the amount', async () => {
+  const rows = ['Tea,-3.00', 'Tea,-3.00', 'Tea,-3.00', 'Paid, thanks,9.00', 'Sofa, red,1,234.00']
+  expect(await read(['Date,Payee,Amount', ...rows.map((row) => `2026-10-14,${row}`)].join('\n'))).toEqual([
+    tea,
+    tea,
+    tea,
+    '2026-10-14 in 9.00 EUR Paid, thanks',
+  ])
+})
+
+test('of an amount given twice, the billed one counts', async () => {
+  expect(
+    await read(`Date;Payee;Sum A;Currency A;Sum B;Currency B
+      2026-10-14;Tea;-3.00;EUR;-3.00;EUR
+      2026-10-15;Books;-11.00;USD;-10.00;EUR`),
+  ).toEqual([tea, '2026-10-15 out 10.00 EUR Books'])
+})
+
+test.each([
+  ['a bare last row', '2026-10-31;900.00'],
+  ['a turnover', '2026-10-31;-12.00;Turnover;;'],
+  ['a balance in spaced letters', '2026-10-31;900.00;S A L D O;;'],
+])('%s is no transaction', async (_, last) => {
+  expect(await read(`${'2026-10-14;-3.00;Tea;;\n'.repeat(4)}${last}`)).toEqual([tea, tea, tea, tea])
+})
+
+test.each([
+  ['a column of cheques and debits', 'Fecha;Detalle;Cheque o Cargo;Abono\n2026-10-14;Tea;3;0\n2026-10-15;Job;0;90'],
+  ['From and To', 'Date;Note;From;To;Amount\n2026-10-14;thanks;Ann;Tea;-3.00\n2026-10-15;for May;Job;Ann;90.00'],
+  [
+    'a refund that a wallet counts as neither side',
+    '交易时间;交易对方;收/支;金额;交易状态\n2026-10-14;Tea;支出;3.00;交易成功\n2026-10-15;Job;不计收支;90.00;退款成功',
+  ],
+])('reads %s', async (_, file) => {
+  expect(await read(file)).toEqual([tea, '2026-10-15 in 90.00 EUR Job'])
+})
+
+test('numbered texts are no titles, and titles are no marks of direction', async () => {
+  const shops = ['Tea', 'Bus', 'Tea', 'Bus', 'Tea']
+  const numbered = shops.map((shop, i) => `2026-10-14;${shop};Transaction no. 44${i};-3.00`)
+  expect((await read(['Date;Text 1;Text 2;Amount', ...numbered].join('\n')))[0]).toBe(tea)
+  expect(await read('2026-10-14;-3.00;Purchase at Tea\n2026-10-15;9.00;Sent by Ann')).toEqual([
+    '2026-10-14 out 3.00 EUR Purchase at Tea',
+    '2026-10-15 in 9.00 EUR Sent by Ann',
+  ])
+})
