@@ -27,8 +27,10 @@ export function useStored<Result>(key: [Topic, ...unknown[]], read: () => Promis
 const isInFront = ({ observers }: Query): boolean =>
   observers.some(({ options }) => (options.meta as Place | undefined)?.isFocused?.() ?? true)
 
+const isList = ({ options }: Query): boolean => 'getNextPageParam' in options
+
 /** The database does one thing at a time, so the screen in front goes first, and a list before what stands around it. */
-const turnOf = (query: Query): number => (isInFront(query) ? 0 : 2) + ('getNextPageParam' in query.options ? 0 : 1)
+const turnOf = (query: Query): number => (isInFront(query) ? 0 : 2) + (isList(query) ? 0 : 1)
 
 async function readInTurns(client: QueryClient, topic: Topic): Promise<void> {
   // A pin shows a thread's screen or a saved one, and so follows both.
@@ -36,6 +38,8 @@ async function readInTurns(client: QueryClient, topic: Topic): Promise<void> {
     own === topic || (own === 'pins' && (topic === 'threads' || topic === 'saved'))
   // A first read that is still under way would otherwise be kept, though it began before the write.
   await client.cancelQueries({ predicate: isOutdated })
+  // What was only read ahead would be shown as it was, before it is read again.
+  client.removeQueries({ predicate: (query) => isOutdated(query) && query.observers.length === 0 && isList(query) })
   const [inFront, , behind] = [0, 1, 2, 3].map((turn) =>
     client.invalidateQueries({ predicate: (query) => isOutdated(query) && turnOf(query) === turn }),
   )
@@ -106,8 +110,11 @@ const ahead = { gcTime: 1000 }
 export const readAhead = <Result>(client: QueryClient, [queryKey, queryFn]: Reading<Result>): Promise<void> =>
   client.prefetchQuery({ queryKey, queryFn, ...ahead })
 
-export const readPageAhead = <Page, Cursor>(client: QueryClient, reading: PagedReading<Page, Cursor>): Promise<void> =>
-  client.prefetchInfiniteQuery({ ...pagesQuery(...reading), ...ahead })
+export const readPageAhead = <Page, Cursor>(
+  client: QueryClient,
+  reading: PagedReading<Page, Cursor>,
+  keptMs = ahead.gcTime,
+): Promise<void> => client.prefetchInfiniteQuery({ ...pagesQuery(...reading), gcTime: keptMs })
 
 /** Queries here read the device, so they run offline too and go stale only when a write says so. */
 export const createQueryClient = (): QueryClient =>

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { RecordFilter } from '../../data/query/select'
 import { formatCount } from '../../format/numbers'
-import { formatMonth, monthOf } from '../../format/time'
+import { formatMonth, monthOf, shiftMonth } from '../../format/time'
 import { useStores, useToday } from '../../host/context'
 import { useNavigator } from '../../host/routes'
 import { Button, IconButton } from '../../ui/Button'
@@ -122,6 +122,7 @@ export function RecordsScreen(): ReactElement {
   const listed = useListed(
     { filter, today, withTotals: isMoney, withIncome: isMoney && search === '' && !isFiltered },
     search !== '' ? 'Found in all months' : isFiltered ? 'Filtered total' : month ? 'Month total' : 'Total',
+    month ? [-1, 1].map((step) => ({ ...filter, ...monthRange(shiftMonth(month, step)) })) : undefined,
   )
   const { summary } = listed
   const { selected, select, toggle, selectAll } = useSelecting(filter)

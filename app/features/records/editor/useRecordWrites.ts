@@ -67,11 +67,7 @@ export function useRecordWrites(
   })
 
   const removing = useMutation({
-    async mutationFn() {
-      const removed = await records.remove(id)
-      await listIsRead(queries)
-      return removed
-    },
+    mutationFn: () => records.remove(id),
     onError: () => toast.failed(storageFailure('delete')),
     onSuccess(removed) {
       if (removed) offerUndo('Record deleted', removed.undo, stored?.title)

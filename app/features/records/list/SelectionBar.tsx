@@ -40,7 +40,8 @@ export function SelectionBar({ selected, isMoney, onDone }: Props): ReactElement
   const queries = useQueryClient()
   const [field, setField] = useState<keyof RecordEdit>()
   const changing = useChange(onDone)
-  const disabled = selected.size === 0 || changing.isPending
+  // Under a sheet they are out of reach already.
+  const disabled = selected.size === 0 || (changing.isPending && !field)
   const many = formatCount(selected.size, 'record')
   const sheet = { changing, onClose: () => setField(undefined) }
 

@@ -1,9 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
 import type { Day } from '@va/contract/day'
 import { formatAmount, toAmount } from '@va/contract/money'
-import { useStoredPages } from '../../../data/db/useStored'
+import { useCallback } from 'react'
+import { readPageAhead, useStoredPages, type PagedReading } from '../../../data/db/useStored'
 import { summedKinds, type Cursor, type Listing, type RecordPage } from '../../../data/ledger/browsing'
+import type { RecordStore } from '../../../data/ledger/recordStore'
 import type { UserRecord } from '../../../data/ledger/userRecord'
+import type { RecordFilter } from '../../../data/query/select'
 import { useStores } from '../../../host/context'
+import { afterPaint } from '../../../ui/later'
 
 /** Lines with the same `section` share a card, under that day or word and its `total`. */
 type Line = { record: UserRecord; section: string; total?: string }
@@ -54,18 +60,39 @@ export type Listed = {
   retry: () => void
 }
 
-/** Reads a page at a time. The totals come with the first, so that they and the rows are drawn in one frame. */
-export function useListed(listing: Listing, label = ''): Listed {
-  const { records } = useStores()
-  const { pages, isError, isStale, readMore, retry } = useStoredPages(['records', 'pages', listing, label], {
-    async read(cursor?: Cursor) {
+type Page = { of: string; lines: Line[]; summary?: Summary; next?: Cursor }
+
+/** The totals come with the first page, so that they and the rows are drawn in one frame. */
+const readingOf = (records: RecordStore, listing: Listing, label: string): PagedReading<Page, Cursor> => [
+  ['records', 'pages', listing, label],
+  {
+    async read(cursor) {
       const page = await records.browse(listing, cursor)
       const { totals, income, next } = page
       const summary = totals && { label, totals, income }
       return { of: JSON.stringify(listing.filter), lines: linesOf(page, listing), summary, next }
     },
     next: (page) => page.next,
-  })
+  },
+]
+
+const keptMs = 5 * 60_000
+
+/** Reads a page at a time. It also reads ahead the lists that are one tap away, which have the `nearby` filters. */
+export function useListed(listing: Listing, label = '', nearby?: RecordFilter[]): Listed {
+  const { records } = useStores()
+  const queries = useQueryClient()
+  const [key, paging] = readingOf(records, listing, label)
+  const { pages, isError, isStale, readMore, retry } = useStoredPages(key, paging)
+  useFocusEffect(
+    useCallback(() => {
+      if (!nearby || !pages || isStale) return undefined
+      return afterPaint(() => {
+        for (const filter of nearby)
+          void readPageAhead(queries, readingOf(records, { ...listing, filter }, label), keptMs)
+      })
+    }, [queries, records, listing, label, nearby, pages, isStale]),
+  )
   const lines = inCards(pages?.flatMap((page) => page.lines) ?? [])
   const isEmpty = pages?.[0]?.lines.length === 0 && !isError && !isStale
   return { of: pages?.[0]?.of, lines, summary: pages?.[0]?.summary ?? { label }, isEmpty, isError, readMore, retry }
