@@ -1,6 +1,19 @@
+import { groupBy } from '@va/contract/lists'
 import type { FromBank, UserRecord } from '../ledger/userRecord'
 import { hasClue, looksSaved } from './openRows'
-import { hasFewPrices, isMonthly, isOut, isRoughlyMonthly, isRound, monthOf, nameOf, type Scale, total } from './rhythm'
+import {
+  hasFewPrices,
+  isMonthly,
+  isOut,
+  isRoughlyMonthly,
+  isRound,
+  monthOf,
+  nameOf,
+  partyOf,
+  type Scale,
+  standingIn,
+  total,
+} from './rhythm'
 
 // The patterns that show what a payment was for.
 
@@ -17,18 +30,34 @@ export const isWithdrawn = (row: UserRecord): boolean => hasClue(row, 'atm') && 
 const mayBeRentByHand = (paid: UserRecord[]): boolean =>
   paid.every((row) => row.bank?.wording && hasClue(row, undefined, 'unnamed')) && isRoughlyMonthly(paid)
 
+const shops = new Set<string | undefined>(['Groceries', 'Eating out', 'Coffee', 'Shopping', 'Leisure'])
+
+/** No shop is paid one round sum each month, but a landlord may be called "Old Brewery Court". */
+function standingAtShops(rows: UserRecord[]): UserRecord[][] {
+  const isAtShop = ({ bank }: UserRecord): boolean =>
+    bank?.wording === 'trader' && !bank.isStated && shops.has(bank.category)
+  const paid = rows.filter((row) => isAtShop(row) && Number(row.amount) % 5_00 === 0)
+  return [...groupBy(paid, partyOf).values()].filter(isMonthly).flatMap(standingIn)
+}
+
 /** Nearly everyone pays for a home. In months where no words show it, it is the largest standing payment. */
 export function findHousing(unexplained: Unexplained[], rows: UserRecord[], scale: Scale): UserRecord[] {
   const worded = rows.filter((row) => isOut(row) && row.bank?.category === 'Housing')
   const found: UserRecord[] = []
   const candidates = unexplained
     .flatMap(({ paid, standing }) => (mayBeRentByHand(paid) ? [paid] : standing))
+    .concat(standingAtShops(rows))
     .map((paid) => ({ paid, size: scale(paid), isDoubtful: paid.every(looksSaved), name: nameOf(paid[0]) }))
     .filter(({ size, isDoubtful }) => size >= (isDoubtful ? share.homeOrSavings : share.home) && size < 1)
     .sort((a, b) => Number(a.isDoubtful) - Number(b.isDoubtful) || b.size - a.size || (a.name < b.name ? -1 : 1))
   for (const { paid } of candidates) {
     const months = new Set(paid.map(monthOf))
-    if (total([...worded, ...found].filter((row) => months.has(monthOf(row)))) <= total(paid) / 2) found.push(...paid)
+    const others = groupBy(
+      [...worded, ...found].filter((row) => months.has(monthOf(row))),
+      partyOf,
+    )
+    // A cleaner and a service charge do not add up to a rent.
+    if ([...others.values()].every((other) => total(other) <= total(paid) / 2)) found.push(...paid)
   }
   return found
 }

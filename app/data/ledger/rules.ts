@@ -47,10 +47,11 @@ const untitled: Record<MoneyKind, string> = {
   transfer: 'Transfer',
 }
 
-/** What doubtful words say gives way to the rent's pattern, and a shop to one small price each month. */
-function toldCategory({ category, guessedCategory, isTentative }: FromBank): string | undefined {
-  const isStronger = guessedCategory === 'Housing' || (guessedCategory === 'Subscriptions' && category === 'Shopping')
-  return isTentative && isStronger ? guessedCategory : (category ?? guessedCategory)
+/** Doubtful words and a shop's name give way to the rent's pattern, and a doubtful shop to one small price each month. */
+function toldCategory({ category, guessedCategory, isTentative, wording }: FromBank): string | undefined {
+  const isRent = guessedCategory === 'Housing' && (isTentative ?? wording === 'trader')
+  const isSubscription = guessedCategory === 'Subscriptions' && isTentative && category === 'Shopping'
+  return isRent || isSubscription ? guessedCategory : (category ?? guessedCategory)
 }
 
 /** A money record's payee, kind and category are what the user set, or else a rule's, or else the bank row's. */

@@ -37,10 +37,14 @@ export const cutName = (key: string): Entry | undefined =>
     ? longer(key).find((it) => isSureName(it) && it.key.length - key.length < 3)?.entry
     : undefined
 
+/** A word that is known as it stands was not cut off. */
+const wordThatOpens = (last: string): Category | undefined =>
+  findEntries([last]).length > 0 ? undefined : sharedCategory(longer(last).filter(isWord))
+
 /** What a name's last word hints at, where the bank has cut it off: "TIGERS CHILDCA". */
 export function cutHint(name: string): Entry | undefined {
   const last = bankWords(name).slice(1).at(-1) ?? ''
-  const category = last.length < shortestCutWord ? undefined : sharedCategory(longer(last).filter(isWord))
+  const category = last.length < shortestCutWord ? undefined : wordThatOpens(last)
   return category && { role: 'aside', category }
 }
 
@@ -81,8 +85,8 @@ function cutPhrase(words: string[]): Category | undefined {
 
 function cutWord(words: string[]): Category | undefined {
   const last = words.slice(1).at(-1) ?? ''
-  const isCut = last.length >= openingLength && words.join('').length >= shortestCutOff
-  return isCut ? sharedCategory(longer(last).filter(isWord)) : undefined
+  const isCut = last.length > openingLength && words.join('').length >= shortestCutOff
+  return isCut ? wordThatOpens(last) : undefined
 }
 
 const opening = (word: string): Keyed[] =>

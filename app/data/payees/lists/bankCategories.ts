@@ -106,35 +106,34 @@ export const bankCategories: ByCategory = {
     bills & utilities, biztosítás, biztosítások, bollette, bollette e utenze, broadband, cable
     cable/satellite services, car insurance, cell phone, cellulare, communication, communications
     complémentaires santé, contas, contas da casa, contas e serviços, council tax, cuentas, daně, eau, el
-    electricidad, électricité, électricité / gaz, electricity, electricity & gas, eletricidade, el & värme, emi
-    energie, energie a služby, energie a voda, energie & wasser, energie & water, energy, energy & water
-    estado e impostos, factures, facturi, faste utgifter, fatura, faturalar, federal tax, försäkring, försäkringar
-    forsikring, forsikringer, gas, gas bill, gas & electric, gas & electricity, gas & water, gaz, government
-    government services, government & tax, handy, haushalt & nebenkosten, health insurance, heizung, hóa đơn
-    home insurance, household bills, household & utilities, imposte, imposte e tasse, impostos, impôts
-    impôts et taxes, impôts & taxes, impuestos, impuestos y tasas, income tax, insurance, insurance premiums
-    insurances, internet, internet & cable, internet & mobilfunk, internet & phone, internet & telefon
-    internet & téléphone, internet & tv, kommunikation, komunalije, közművek, közüzemi díjak, krankenkasse
-    krankenversicherung, kurum ödemesi, laskut, life insurance, loan payment, loan payments, loan repayment
-    loan repayments, luce, luce e gas, luz, luz y gas, mobile, mobile phone, mobile recharge, mobilfunk, móvil
-    mutuelle, ogrzewanie, opłaty, opłaty i rachunki, osiguranje, pago de servicios, pajak, personal loan
-    pet insurance, phone, phone/cable, phone & internet, phone & tv, podatki, poistenie, pojištění, power, prąd
-    property tax, property taxes, puhelin ja internet, pulsa, rachunki, rachunki i opłaty, računi, räkningar, rates
-    rates & taxes, recharge, recharges, rechnungen, regninger, regular bills, režije, rezsi, rundfunkbeitrag, sähkö
-    seguro, seguros, servicios básicos, servicios públicos, sigorta, skat, skatt, skatter, state tax, steuer, steuern
-    steuern & abgaben, strom, strom & gas, suministros, tagihan, tasse, tasse e tributi, tax, taxes, taxes et impôts
-    taxe și impozite, tax & government, telecom, telecommunications, telecom & tv, telecomunicaciones
-    telecomunicações, telefon, telefon a internet, telefoni, telefonía, telefonía e internet, telefon & internet
-    teléfono, telefono e internet, telefon og internet, telefoon & internet, telekommunikation, telephone
-    telephone services, téléphonie, television, tributos, tryggingar, tv, tv & bredband, tv e internet, ubezpieczenia
-    ubezpieczenie, utenze, utilitas, utilități, utilities, utilities & bills, utilities & phone, utility
-    utility bills, vakuutukset, vakuutus, vand & varme, vaste lasten, vehicle tracking, vergi, verot, versicherung
-    versicherungen, verzekering, verzekeringen, wasser, water, water & licht, water & sewer, woda, ασφάλειες
-    λογαριασμοί, φόροι, госуслуги, жкх, коммунальные платежи, коммунальные услуги, комуналка, комуналка та інтернет
-    комунальні послуги, мобильная связь, мобільний, налоги, поповнення мобільного, связь, связь и интернет, сметки
-    страхование, ביטוח, חשבונות, עירייה וממשלה, שירותי תקשורת, תקשורת, תקשורת ומחשבים, تأمين, فواتير, 공과금, 보험
-    세금, 주거/통신, 통신, 保险, 保険, 充值缴费, 光熱費, 公共服务, 携帯電話, 水道・光熱費, 水電, 生活缴费
-    税・社会保障, 税金, 通信費, 通讯, 電気代`,
+    electricidad, électricité, électricité / gaz, electricity, electricity & gas, eletricidade, el & värme, energie
+    energie a služby, energie a voda, energie & wasser, energie & water, energy, energy & water, estado e impostos
+    factures, facturi, faste utgifter, fatura, faturalar, federal tax, försäkring, försäkringar, forsikring
+    forsikringer, gas, gas bill, gas & electric, gas & electricity, gas & water, gaz, government, government services
+    government & tax, handy, haushalt & nebenkosten, health insurance, heizung, hóa đơn, home insurance
+    household bills, household & utilities, imposte, imposte e tasse, impostos, impôts, impôts et taxes
+    impôts & taxes, impuestos, impuestos y tasas, income tax, insurance, insurance premiums, insurances, internet
+    internet & cable, internet & mobilfunk, internet & phone, internet & telefon, internet & téléphone, internet & tv
+    kommunikation, komunalije, közművek, közüzemi díjak, krankenkasse, krankenversicherung, kurum ödemesi, laskut
+    life insurance, loan payment, loan payments, loan repayment, loan repayments, luce, luce e gas, luz, luz y gas
+    mobile, mobile phone, mobile recharge, mobilfunk, móvil, mutuelle, ogrzewanie, opłaty, opłaty i rachunki
+    osiguranje, pago de servicios, pajak, personal loan, pet insurance, phone, phone/cable, phone & internet
+    phone & tv, podatki, poistenie, pojištění, power, prąd, property tax, property taxes, puhelin ja internet, pulsa
+    rachunki, rachunki i opłaty, računi, räkningar, rates, rates & taxes, recharge, recharges, rechnungen, regninger
+    regular bills, režije, rezsi, rundfunkbeitrag, sähkö, seguro, seguros, servicios básicos, servicios públicos
+    sigorta, skat, skatt, skatter, state tax, steuer, steuern, steuern & abgaben, strom, strom & gas, suministros
+    tagihan, tasse, tasse e tributi, tax, taxes, taxes et impôts, taxe și impozite, tax & government, telecom
+    telecommunications, telecom & tv, telecomunicaciones, telecomunicações, telefon, telefon a internet, telefoni
+    telefonía, telefonía e internet, telefon & internet, teléfono, telefono e internet, telefon og internet
+    telefoon & internet, telekommunikation, telephone, telephone services, téléphonie, television, tributos
+    tryggingar, tv, tv & bredband, tv e internet, ubezpieczenia, ubezpieczenie, utenze, utilitas, utilități, utilities
+    utilities & bills, utilities & phone, utility, utility bills, vakuutukset, vakuutus, vand & varme, vaste lasten
+    vehicle tracking, vergi, verot, versicherung, versicherungen, verzekering, verzekeringen, wasser, water
+    water & licht, water & sewer, woda, ασφάλειες, λογαριασμοί, φόροι, госуслуги, жкх, коммунальные платежи
+    коммунальные услуги, комуналка, комуналка та інтернет, комунальні послуги, мобильная связь, мобільний, налоги
+    поповнення мобільного, связь, связь и интернет, сметки, страхование, ביטוח, חשבונות, עירייה וממשלה, שירותי תקשורת
+    תקשורת, תקשורת ומחשבים, تأمين, فواتير, 공과금, 보험, 세금, 주거/통신, 통신, 保险, 保険, 充值缴费, 光熱費, 公共服务
+    携帯電話, 水道・光熱費, 水電, 生活缴费, 税・社会保障, 税金, 通信費, 通讯, 電気代`,
   Subscriptions: `
     abbonamenti, abo, abonamente, abonamenty, abonelik, abonelikler, abonnemang, abonnement, abonnementen
     abonnementer, abonnements, abos, abos & mitgliedschaften, academia, apps, apps & software, assinaturas, digital

@@ -137,7 +137,7 @@ export const trailers = `
 export const branchWords = `
   store, stores, shop, online, com, co, net, retail, group, direct, directory, express, local, extra, city, market
   markt, super, supermarket, mobile, telecom, wireless, internet, energy, energie, energia, app, bill, billing
-  subscription, membership, digital, services, fibre, fibra, broadband, top up, auto top up, vám děkuje, uk, gb, us
+  premium, autopay, subscription, membership, digital, services, fibre, fibra, broadband, top up, auto top up, vám děkuje, uk, gb, us
   usa, ireland, canada, australia, deutschland, france, españa, espagne, italia, polska, brasil, sverige, tienda, loja
   suc, sucursal, filiale, hrvatska, romania, norge, danmark, suomi, nederland, belgium, schweiz, austria, méxico
   chile, colombia, india`

@@ -2,20 +2,20 @@
 export const billsElsewhere = `
   1Life, 1st for Women, 2degrees, 3BB, 3HK@HKD, 9mobile, AADC, AAMI, Absher, Accuro, Acenda, Acko, ActewAGL
   ACT Fibernet, Adani, Adani Electricity, ADDC, Aditya Birla Health, ADNIC, AEDC, Aetra, Afrihost, AGL, ahamo, ahm
-  AIA?, AIICO, Air Selangor, Airtel = bharti airtel, AirtelTigo, AIS@THB, Aldi Mobile, Alinta, Amaysim, Amber Electric
-  Amendis, AMI Insurance, APCPDCL, APDCL, APEPDCL, Apia@AUD, APSPDCL, Asianet, Assupol, Asteron, Astro@MYR
-  Atria Convergence, au@JPY, Aurora Energy, Aussie Broadband, Australian Unity, Auto & General, AVBOB, AVVNL
-  Axis Max Life, Axxess, Bajaj Allianz, Bajaj Life, Banglalink, Bảo Việt, Batelco, BBMP, Beagle Watch, Belong@AUD
-  BESCOM, BEST Undertaking, Bezeq, Bharat Gas, BIGLOBE = ビッグローブ, Bigpipe, Bingle, Biznet, Boost Prepaid, Bowtie
-  Bow Wow Meow, BPJS, BrightRock, Britam, BRPL, BSES, BSNL, Budget Direct, Buffalo City, BuyPower, BWSSB, BYPL
-  by.U@IDR, Canara HSBC Life, Care Health, Cartrack, CBHS, CBN@IDR, CEB@LKR, Celcom, CelcomDigi, Cell C, Cellcom, CESC
-  Ceylinco, CGU@AUD, CHESCOM, China Mobile, Chola MS, CIE@XOF, Cignal, Circles.Life, Citiq, City of Cape Town
-  City of Johannesburg = city of joburg, City of Tshwane, City Power, Clientèle@ZAR, CLP Power, CMHK, CMWSSB, Coliban
-  Contact Energy, Converge ICT, Cool Ideas, CPF Medisave, CSL Mobile, CSPDCL, d2h@INR, Dai-ichi Life, Daman@AED
-  Davao Light, Dawasa, DBKL, DB손해보험, Delhi Jal Board, Den Networks, DESCO, DEWA, DGVCL, DHBVN, Dialog Axiata
-  DirectAxis, Discovery Insure, Discovery Life, Discovery Vitality, Dish TV, DITO@PHP, Djezzy, Dodo@AUD, Dotsure, DPDC
-  dtac, du@AED, ECG@GHS, Econet, EEDC, EFU@PKR, EKEDC, Ekurhuleni, Electric Kiwi, Elgas, Emicool, Emirates Gas
-  Empower@AED, ENEOSでんき, EnergyAustralia, EnviroWaste, eo光, Ergon, Eskom, eThekwini, Etiqa
+  AIA?, AIICO, Air Selangor = pengurusan air, Airtel = bharti airtel, AirtelTigo, AIS@THB, Aldi Mobile, Alinta
+  Amaysim, Amber Electric, Amendis, AMI Insurance, APCPDCL, APDCL, APEPDCL, Apia@AUD, APSPDCL, Asianet, Assupol
+  Asteron, Astro@MYR, Atria Convergence, au@JPY, Aurora Energy, Aussie Broadband, Australian Unity, Auto & General
+  AVBOB, AVVNL, Axis Max Life, Axxess, Bajaj Allianz, Bajaj Life, Banglalink, Bảo Việt, Batelco, BBMP, Beagle Watch
+  Belong@AUD, BESCOM, BEST Undertaking, Bezeq, Bharat Gas, BIGLOBE = ビッグローブ, Bigpipe, Bingle, Biznet
+  Boost Prepaid, Bowtie, Bow Wow Meow, BPJS, BrightRock, Britam, BRPL, BSES, BSNL, Budget Direct, Buffalo City
+  BuyPower, BWSSB, BYPL, by.U@IDR, Canara HSBC Life, Care Health, Cartrack, CBHS, CBN@IDR, CEB@LKR, Celcom, CelcomDigi
+  Cell C, Cellcom, CESC, Ceylinco, CGU@AUD, CHESCOM, China Mobile, Chola MS, CIE@XOF, Cignal, Circles.Life, Citiq
+  City of Cape Town, City of Johannesburg = city of joburg, City of Tshwane, City Power, Clientèle@ZAR, CLP Power
+  CMHK, CMWSSB, Coliban, Contact Energy, Converge ICT, Cool Ideas, CPF Medisave, CSL Mobile, CSPDCL, d2h@INR
+  Dai-ichi Life, Daman@AED, Davao Light, Dawasa, DBKL, DB손해보험, Delhi Jal Board, Den Networks, DESCO, DEWA, DGVCL
+  DHBVN, Dialog Axiata, DirectAxis, Discovery Insure, Discovery Life, Discovery Vitality, Dish TV, DITO@PHP, Djezzy
+  Dodo@AUD, Dotsure, DPDC, dtac, du@AED, ECG@GHS, Econet, EEDC, EFU@PKR, EKEDC, Ekurhuleni, Electric Kiwi, Elgas
+  Emicool, Emirates Gas, Empower@AED, ENEOSでんき, EnergyAustralia, EnviroWaste, eo光, Ergon, Eskom, eThekwini, Etiqa
   Etisalat = e&@AED = e and digital, Everyday Mobile, Excitel, Exetel, Faiba, Felix Mobile, FESCO, FEWA, Fidelity ADT
   Fidelity Life, First Media, Flick Electric, FMG@NZD, FPT Telecom, Frank Energy, Frank Health, GAIL Gas, Gas Malaysia
   Geneco, Genesis Energy, GEPCO, GESCOM, GHMC, giga@SGD, GIG Gulf, GIO@AUD, Globe@PHP, Globe Telecom, GloBird, Globug

@@ -59,14 +59,14 @@ export const shopping = `
   Mercado Libre = mercadol, Mercado Livre, Mercari, Micasa, Michaels@USD@CAD, Micro Center, Microspot, Mighty Ape
   Mimovrste, Mindfactory, Miniso, Mio@SEK, Miravia, Mitre 10, Mobexpert, Modivo, Mohito, Mömax, Momox, momo購物
   Mondadori, Mondo Convenienza, Montér@NOK, Moonpig, Morele@PLN, Motonet, Mountain Warehouse, Mountfield, Mr DIY
-  Mrówka, Mr Price, Muji = 無印良品, Müller?, Mumzworld, Musimundo, Musti ja Mirri, Myer@AUD, Myntra, Myrorna?
-  Mytheresa, myToys, N11@TRY, Namshi, Nanu-Nana, Natura?, Nature & Découvertes, Naturkompaniet, Naver Pay = 네이버페이
-  Nay@EUR, Neiman Marcus, Neonet, Net-a-Porter, NetOnNet, Netshoes, Newegg, New Look, Next?, Nice One, Nike, Nille@NOK
-  NKD@EUR, Nocibé, Noel Leeming, Noon?, Nordstrom, Noriel, Norli, Normal@EUR@SEK@NOK@DKK, Notebooksbilliger, Notino
-  Notonthehighstreet, Noz@EUR, Nykaa = fsn ecommerce, Oak Furnitureland, OBI, O Boticário, Obramat, Obs Bygg
-  Ochsner Sport, Oechsle, Office Depot, Office Max, Officeworks, Okaïdi, Okay Elektro, Old Navy, Ollie's@USD, OLX?
-  ÖoB@SEK, Orell Füssli, Osiander, Otto@EUR, Ounass, Overstock, OVS, Oxybul, Oysho, Ozon, Padini, Pagro
-  Palacio de Hierro, Panamericana@COP, Pantaloons, Paper Plus, Parfois, Paris.cl, Parkson, Patagonia?, PB Tech
+  Mrówka, Mr Price = mrp@ZAR, Muji = 無印良品, Müller?, Mumzworld, Musimundo, Musti ja Mirri, Myer@AUD, Myntra
+  Myrorna?, Mytheresa, myToys, N11@TRY, Namshi, Nanu-Nana, Natura?, Nature & Découvertes, Naturkompaniet
+  Naver Pay = 네이버페이, Nay@EUR, Neiman Marcus, Neonet, Net-a-Porter, NetOnNet, Netshoes, Newegg, New Look, Next?
+  Nice One, Nike, Nille@NOK, NKD@EUR, Nocibé, Noel Leeming, Noon?, Nordstrom, Noriel, Norli, Normal@EUR@SEK@NOK@DKK
+  Notebooksbilliger, Notino, Notonthehighstreet, Noz@EUR, Nykaa = fsn ecommerce, Oak Furnitureland, OBI, O Boticário
+  Obramat, Obs Bygg, Ochsner Sport, Oechsle, Office Depot, Office Max, Officeworks, Okaïdi, Okay Elektro, Old Navy
+  Ollie's@USD, OLX?, ÖoB@SEK, Orell Füssli, Osiander, Otto@EUR, Ounass, Overstock, OVS, Oxybul, Oysho, Ozon, Padini
+  Pagro, Palacio de Hierro, Panamericana@COP, Pantaloons, Paper Plus, Parfois, Paris.cl, Parkson, Patagonia?, PB Tech
   PcComponentes, PC Factory, PChome, Peek & Cloppenburg, Penneys, Penshoppe, Pepco, Pepperfry, PEP@ZAR, Pernambucanas
   Petbarn, Pet Circle, Petco, Petlove, Pets at Home, PetSmart, Pets Place, Petstock, Pet Valu, Petz, Pevex
   Pfister@CHF, Photobox, Piazza Italia, Pigu, PlaceMakers, Plaisio, Planeo?, Plantagen, PNA@ZAR, Poco@EUR

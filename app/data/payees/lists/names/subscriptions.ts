@@ -28,13 +28,14 @@ export const subscriptions = `
   Google Cloud, Google One = google storage, Google Play, Google Services = google svcs, Google Workspace = gsuite
   GOtv, Grammarly, Gymbox, Gymlib, Gymmboxx, GymNation, Haaretz, Handelsblatt, Hansefit, Harlands, Hayu
   HBO Max = hbo = max.com, Headspace, Hearst?, Helsingin Sanomat, Het Nieuwsblad, Het Parool, Hetzner, Hinge?
-  Holmes Place, Hostinger, Hotstar = jiohotstar, HP Instant Ink, Hulu, iCloud = apple icloud, Il Post, Il Sole 24
-  Injoy, Ionos, iQIYI, Irish Independent, Irish Times, ivi@RUB, iVysílání, JD Gyms, JetBrains, Jetts, Jims@EUR
-  JioSaavn, John Harris, John Reed, Joox, Joyn, Jyllands-Posten, Kaspersky, Kayo, Keepcool, Kieser, Kindle, KKBOX
-  Kobo Plus, Komoot, Kurier@EUR, Kyivstar TV, LA Fitness, La Nación, La Presse, La Repubblica = gedi digital, LastPass
-  La Tercera, LA Times, La Vanguardia, La Voix du Nord, Le Devoir, Le Figaro, Legimi, Lemino, Le Monde, Le Parisien
-  Lepší.TV, L'Équipe, Les Mills, Le Soir, Le Temps, Libération@EUR, Libro.fm, Life1, Life360, Life Time?, Ligue 1+@EUR
-  Liikku, LINE Music, LinkedIn, L'Orange Bleue, MACFit, Madsack, Magenta TV, Malwarebytes, MasterClass, McAfee
+  Holmes Place, Hostinger, Hotstar = jiohotstar, HP Instant Ink, Hulu, iCloud = apple icloud, Il Fatto Quotidiano
+  Il Gazzettino, Il Messaggero, Il Post, Il Resto del Carlino, Il Sole 24, Injoy, Ionos, iQIYI, Irish Independent
+  Irish Times, ivi@RUB, iVysílání, JD Gyms, JetBrains, Jetts, Jims@EUR, JioSaavn, John Harris, John Reed, Joox, Joyn
+  Jyllands-Posten, Kaspersky, Kayo, Keepcool, Kieser, Kindle, KKBOX, Kobo Plus, Komoot, Kurier@EUR, Kyivstar TV
+  LA Fitness, La Nación, La Nazione, La Presse, La Repubblica = gedi digital, La Stampa, LastPass, La Tercera
+  LA Times, La Vanguardia, La Voix du Nord, Le Devoir, Le Figaro, Legimi, Lemino, Le Monde, Le Parisien, Lepší.TV
+  L'Équipe, Les Mills, Le Soir, Le Temps, Libération@EUR, Libro.fm, Life1, Life360, Life Time?, Ligue 1+@EUR, Liikku
+  LINE Music, LinkedIn, L'Orange Bleue, MACFit, Madsack, Magenta TV, Malwarebytes, MasterClass, McAfee
   McFit = rsg group, Mediahuis, Mediapart, Mediaprint, Mediaset Infinity, Medicover Sport, Megatlon, Megogo
   Meli+? = meli plus, Metropolitan Club, meWATCH, MGM+?, Microsoft = msft, Midjourney, Mindbody, Mitele, MLB.TV
   Mofibo, Molotov@EUR, Monarch Money, Morgunblaðið, Movati, Movistar Plus, Mrs.Sporty, MTV Katsomo, Mubi, Mullvad
@@ -61,9 +62,9 @@ export const subscriptions = `
   Urban Sports Club = urban sports, VASA@USD, VG+@NOK, Viaplay, Videoland, Vidio, VieON, Viki?, Virgin Active, Viu?
   VivaGym, Vivamax, ViX?, Vocento, Voyo, VTM GO, Waipu, Wall Street Journal = wsj, Washington Post, WeightWatchers
   Wellhub = gympass, Westwood Club, WeTV, Which@GBP, Whoop?, Wink@RUB, Win Sports, Wix?, WordPress, Workout Anytime
-  World Class?, WOW@EUR, WOWOW, Wynk, Wyze?, Xbox Game Pass, X Premium, YMCA, YNAB
+  World Class?, WOW@EUR, WOWOW, Wynk, Wyze?, Xbox Game Pass = xbox game pas, X Premium, YMCA, YNAB
   YouTube = youtubepremium = google youtube, YouTube TV, Zapping@CLP, Zattoo, Zdrofit, Zee5, Zetland, Ziggo Sport
   Zomato Gold, Zoom?, Zwift, Кинопоиск, Яндекс Плюс = yandex plus, 네이버플러스, 넷플릭스, 디즈니플러스, 멜론
-  밀리의서재, 왓챠, 웨이브, 유튜브, 지니뮤직, 쿠팡와우, 티빙, アマゾンプライム = amazonプライム会費, エニタイム
-  カーブス, コナミスポーツ, シンブン, スポティファイ, ディズニープラス, ティップネス, ユーネクスト, ルネサンス, 乐刻
-  优酷, 健身工廠, 哔哩哔哩, 喜马拉雅, 新聞, 爱奇艺, 百度网盘, 网易云音乐, 腾讯视频, 芒果TV`
+  밀리의서재, 왓챠, 웨이브, 유튜브, 지니뮤직, 쿠팡와우 = 와우멤버십, 티빙, アマゾンプライム = amazonプライム会費
+  エニタイム, カーブス, コナミスポーツ, シンブン, スポティファイ, ディズニープラス, ティップネス, ユーネクスト
+  ルネサンス, 乐刻, 优酷, 健身工廠, 哔哩哔哩, 喜马拉雅, 新聞, 爱奇艺, 百度网盘, 网易云音乐, 腾讯视频, 芒果TV`

@@ -120,9 +120,9 @@ export const transport = `
   Ryde Technologies, SAAQ, Saba@EUR, SafeBoda, Safelite, Salik, Sam's Club Fuel = sams fuel, Sanef, SANRAL
   Santander Auto, Santander Consumer, Santander Cycles, Santander Leasing, Sapn, Sasco, Sasol, Satap, SBB = cff
   Scotia Dealer, ScotRail, Seaoil, SEAT Financial, Secure Parking, Sécuritest, Semitan, Sem Parar, SEO@EUR, SEPTA
-  Service NSW, ServiceOntario, Service SA, Servifácil, SETA@EUR, Setel, SFMTA, SG Fleet, Share Now, Sheetz, Shell
-  Shell Box, Shell Recharge, Sicrea, SimplyGo = bus/mrt, Sinclair@USD, Sinopec, Sitval, Sixt Leasing, SJ@SEK
-  Skånetrafiken, SKM@PLN, Skoda Finance = skofin = škoda bank, SkyBus, SkyCash, Skyss, SkyttelPASS, SK에너지, SK주유
+  Service NSW, ServiceOntario, Servifácil, SETA@EUR, Setel, SFMTA, SG Fleet, Share Now, Sheetz, Shell, Shell Box
+  Shell Recharge, Sicrea, SimplyGo = bus/mrt, Sinclair@USD, Sinopec, Sitval, Sixt Leasing, SJ@SEK, Skånetrafiken
+  SKM@PLN, Skoda Finance = skofin = škoda bank, SkyBus, SkyCash, Skyss, SkyttelPASS, SK에너지, SK주유
   Slovenske železnice, Slovnaft, SL@SEK, Smartleasing, SmartRider, SmarTrip, SMRT, SMTUC
   Snapper@NZD = snapper services, SNCF, Socar, Socibus, Soléa@EUR, Sonol, Sound Transit, Southeastern@GBP
   Southeast Toyota, Southern Railway, South Western Railway = swr, SPC@SGD, Speedway, Speedy@EUR, Spinx@USD, Spirii

@@ -173,10 +173,10 @@ export const bills: TellingWords = {
     addi, aeon credit, agos, akulaku, alarm, alarmas, alarms, alleanza, angsuran, ansuran, apólice, armed response
     bajaj fin*, bigbank, brasilseg, ca consumer finance, celular, cembra, cetelem, cicilan, cnty, cofidis, cofinoga
     comm svcs, commune de, compass banca, comune, consors finanz, creation finance, credibom, creditas, creditplus
-    cuota crédito, cuota préstamo, ecster, elec, emi, essox, eurolife, faturası, fawry, fe credit, fiditalia
-    financeira, financiera, finans, finanziaria, findomestic, finserv, floa, franfinance, funeral, gem finance, harel
-    home credit, humm, icatu, impuesto, inbank, installment, instalment, instalments, kaupunki, klesia, kreditrate
-    kredivo, kueski, kunta, latitude fin*, lendingclub, ln pmt
+    cuota crédito, cuota préstamo, ecster, elec, emi@INR@BDT@NPR@PKR@AED, essox, eurolife, faturası, fawry, fe credit
+    fiditalia, financeira, financiera, finans, finanziaria, findomestic, finserv, floa, franfinance, funeral
+    gem finance, harel, home credit, humm, icatu, impuesto, inbank, installment, instalment, instalments, kaupunki
+    klesia, kreditrate, kredivo, kueski, kunta, latitude fin*, lendingclub, ln pmt
     loan@GBP@USD@EUR@AUD@NZD@CAD@INR@ZAR@SGD@MYR@NGN@KES@PHP@AED, loans, manappuram, marginalen, město, miasto, migdal
     municipal, muthoot, nordax, obec, oney, oportun, pago préstamo, parcela empréstimo, plenti, portmone, pro btp
     protect, protection, public works, qander, rata finanziamento, rata prestito, ratei, ratenzahlung, rca

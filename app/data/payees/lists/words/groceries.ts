@@ -68,8 +68,7 @@ export const groceries: TellingWords = {
     market, markt, mart, meat, meats, mercado, mercato, milk, organics, pane, produce, sklep u, superma, veg, wines`,
 
   faint: `
-    bazaar, beer, belanja bulanan, beverage*, bier, bio, boodschappen, carne, chocolate*, co-op, fish, fleisch
-    food shopping, fresco, fresh, frische, fromage, hiper, hyper, mandado, nuts, obrador, orchards, organic, pão
-    queso, super@COP@MXN@ARS@CLP@BRL@CRC@PEN@UYU@ILS, veggies, vinhos, vini, vinos, vins, vlees, weekly shop, wein
-    wine`,
+    bazaar, belanja bulanan, beverage*, bier, bio, boodschappen, carne, chocolate*, co-op, fleisch, food shopping
+    fresco, fresh, frische, fromage, hiper, hyper, mandado, nuts, obrador, orchards, organic, pão, queso
+    super@COP@MXN@ARS@CLP@BRL@CRC@PEN@UYU@ILS, veggies, vinhos, vini, vinos, vlees, weekly shop, wein, wine`,
 }

@@ -35,7 +35,7 @@ export const leisure: TellingWords = {
     sportverein, *sportverein*, sportvereniging, squash, staatsoper, stabilimento balneare, sundlaug*, surf school
     svømmehal*, swim*, symphony, színház*, taekwondo, tanzschule, tanzstudio, taquilla*, teater*, *teater, *teatern
     teatr, teatre, teatro, *teatteri*, tennis, tennisclub, tennisvereniging, termy, theater*, *theater, theatre*
-    *theatre, theme park, therme, *therme*, ticketing, *tickets, tierpark, tiyatro*, trampolin*, tsv, turn- und sport*
+    *theatre, theme park, therme, *therme*, *tickets, tierpark, tiyatro*, trampolin*, tsv, turn- und sport*
     turnverein, uimahalli, urheiluseura*, uszoda, videogames, voetbal*, volleyball, water park, wildlife park
     yacht club, youth soccer, zoo, zoological, zoológico, zwembad, θέατρο, κινηματογράφ*, бассейн, кино, кинотеатр
     кінотеатр, музей, театр, סינמה, קולנוע, سينما, 골프, 공연, 노래방, 미술관, 박물관, 볼링, 수영장, 시네마, 영화
@@ -48,5 +48,6 @@ export const leisure: TellingWords = {
   faint: `
     asociación deportiva, baths, centrum nauki, climb, club, clube, country club, dance, danse, danza, entertainment
     escalade, event, events, fc, film, förening, fun, game, hobby, klub, *klub, lanes, lido, music, musik
-    picture house, pottery, recreation, rfc, science centrum, sport, stables, ticket, verein, vereniging, vstupenk*`,
+    picture house, pottery, recreation, rfc, science centrum, sport, stables, ticket, ticketing, verein, vereniging
+    vstupenk*`,
 }

@@ -30,7 +30,7 @@ export const shopping: TellingWords = {
     odzież*, office supplies, op shop, optic shop, ourivesaria, outfitters, paints, pakaian, papelaria, papeler*
     papeterie, papiernicz*, papírnictví, parfumerie, parfümerie*, pelletteria, perfumer*, pet barn, pet centre
     pet food, pet shop, petstore, pet supplies, pet supply, pet world, phone shop, pinturas, planteskole
-    plant nursery, plantskola, postage, pressing, prêt-à-porter, profumeria, quilt*, quincaillerie, rautakauppa
+    plant nursery, plantskola, postage, pressing, prêt-à-porter, profumeria, quilting, quincaillerie, rautakauppa
     readymade*, record store, relojería, ropa, roupas, rugs, ruházat*, sapataria, saree, sarees, schoenen, *schoenen
     schreibwaren, schuh*, *schuhe, *schuhhaus, second hand, shoe, shoes, silks, sklep zoologiczny, sneakers, sofas
     speelgoed*, spielwaren, sporthaus, sporting goods, sports shop, sports store, sportswear, stationer*, surf shop
