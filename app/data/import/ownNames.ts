@@ -46,7 +46,12 @@ const namedInRow = /\b(?:INDN|IND NAME): ?(\D{4,40}?) +(?:CO ID|TRN)\b/
 export function ownNameFinder(known: string[], rows: UserRecord[]): (row: UserRecord) => boolean {
   const credits = rows.filter(({ direction }) => direction === 'in')
   const inRows = credits.flatMap(({ bankText = '' }) => namedInRow.exec(bankText)?.[1] ?? [])
-  const holders = [...new Set([...known, ...inRows])].flatMap(eachHolder)
+  const names = [...new Set([...known, ...inRows])].flatMap(eachHolder)
+  // "J Doe" fits anyone whose name opens with a J, so it counts only where the full name is not known.
+  const hasInitial = (name: string[]): boolean => name.some((word) => /^[a-z]$/.test(word))
+  const holders = names.filter(
+    (name) => !hasInitial(name) || !names.some((full) => !hasInitial(full) && isSameName(full, name)),
+  )
   const wages = new Map<string, string>()
   for (const { bank, bankText = '' } of credits)
     if (bank?.wording === 'income') wages.set(bankText.replace(/\d+/g, '0'), bank.payee)

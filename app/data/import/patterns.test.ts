@@ -29,6 +29,11 @@ test('a round sum to the account’s holder is a transfer, and one to a relative
   expect([await outcome('J QUUX', file), await outcome('PETER', file)]).toEqual(['transfer', 'spending'])
 })
 
+test('a holder’s initial fits nobody else, once their full name is known', async () => {
+  const file = `Account holder:,Jane Quux\nCardholder:,J Quux\n${current('2026-12-20,TO JULIAN QUUX,-200.00')}`
+  expect(await outcome('JULIAN', file)).toBe('spending')
+})
+
 test('differing sums that move in step are transfers in any words and order, and one sum each month is not', async () => {
   const files = (sum) => [current(...monthly(20, 'ZORBLAX', (i) => -sum(i))), other(monthly(21, 'VREEM', sum))]
   const differing = files((i) => 310.17 + 13 * i)
@@ -136,6 +141,7 @@ test.for<[string, (i: number) => number, string]>([
   ['PRLV SEPA PREDICA PREVOYANCE', () => -50, 'Bills'],
   ['Transfer from 20-45-77 12345678', () => 150, 'transfer'],
   ['Transfer from 20-45-77 12345678', () => 2890.44, 'income'],
+  ['RECARGA DE TARJETA ZORBLAX', () => -50, 'spending'],
   ['ZORBLAX', () => -8.99, 'Subscriptions'],
   ['TESCO STORES', () => 1890.44, 'income'],
 ])('each month, %s is read by its sums: case %#', async ([text, amount, expected]) => {

@@ -152,7 +152,9 @@ export function cleanName(text: string): { name: string; namesNobody: boolean } 
   const beyondBank = namesBankFirst(text) ? withoutLeadIn(pieces, bankKeys) : []
   const named = beyondBank.length > 0 ? beyondBank : withoutLeadIn(pieces)
   const words = named.length ? [] : pieces.filter((piece) => /\p{L}/u.test(piece.text) && !code.test(piece.text))
-  const name = [regionKeys, regionKeys, townKeys].reduce(withoutPlace, named.length ? untilTrailer(named) : words)
+  // A digit does not make a code of "BIRRIERIALAS9ESQ", where nothing else could be the name.
+  const unnamed = words.length > 0 ? words : pieces.filter((piece) => /^\p{L}{6,}\d\d?\p{L}+$/u.test(piece.text))
+  const name = [regionKeys, regionKeys, townKeys].reduce(withoutPlace, named.length ? untilTrailer(named) : unnamed)
   while (name.length > 1 && isLoose(name.at(-1))) name.pop()
   return { name: capitalised(name).replace(/^["'.:/-]+|["._:/-]+$/g, ''), namesNobody: words.length > 0 }
 }

@@ -27,6 +27,9 @@ test.each([
   'ICT PayNow Transfer 1234567 To: ANA QUUX OTHR',
   'FPS/ANA QUUX/FRN20260314PAYC0101',
   'DUITNOW TO ACCOUNT|ANA QUUX|Thanks',
+  'NIBSS Instant Payment Outward 000013260501794095 via GTWORLD cloth TO PALMPAY/ ANA QUUX',
+  'Abbuchung Dauerauftrag FE/000123 ANA QUUX',
+  'Kredit: ANA QUUX',
   'NIP TRANSFER TO GTBANK - ANA QUUX',
   '三菱UFJ銀行 渋谷支店 普通預金 1234567 ANA QUUX',
   'FASTER PAYMENTS RECEIPT REF.TICKETS FROM ANA QUUX',
@@ -41,6 +44,7 @@ test.each([
   ['SPEI ENVIADO BANORTE / 0012345678 072', 'Banorte'],
   ['CARD PAYMENT TO MOBILE QUUX', 'Mobile Quux'],
   ['TRANSFER TO QUUX BANK 12345678 MY NOTE', 'Quux Bank'],
+  ['ZTL*QUUXERIA9ESQ', 'Quuxeria9esq'],
   ['ŞEMİKLER KUMRUCUSU', 'Şemikler Kumrucusu'],
 ])('%s keeps the name %s', (text, payee) => {
   expect(describeRow({ text, direction: 'out', isCard: false }).payee).toBe(payee)

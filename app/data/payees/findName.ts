@@ -19,7 +19,7 @@ const nameLabels = [
   // "/TRTP/SEPA INCASSO/NAME/Eneco/", "Naam: Eneco", "ORIG CO NAME:GEICO", "ABWA+Lidl"
   /\/NAME\/|\bABW[AE]\+|\b(?:naam|name|empf(?:ä|ae)nger|auftraggeber|odbiorca|beneficiario|pour|de) ?: ?/i,
   // "EUROPESE DOMICILIERING SCHULDEISER : LUMINUS"
-  /\b(?:schuldeiser|(?<!bankier )begunstigde|cr[ée]ancier|b[ée]n[ée]ficiaire|creditore?|acreedor|payee|merchant|beneficiary?) ?: ?(?=\p{L}{3})/iu,
+  /\b(?:schuldeiser|(?<!bankier )begunstigde|cr[ée]ancier|b[ée]n[ée]ficiaire|creditore?|acreedor|payee|merchant|beneficiary?|ordonator|tranzac[tț]ie la) ?: ?(?=\p{L}{3})/iu,
   // "Ord: BARILLA SPA Ben: ROSSI MARCO", where the first is the other party
   /\b(?:ord|ordinante|ben|benef|nadawca|příjemce|mottagare|mottaker|modtager|saaja|kedvezményezett|alıcı|favorecido)\.?: ?(?=\p{L}{3})/iu,
   // "PAGO INTERBANCARIO A BANORTE AL BENEF. ANA RUIZ", "SPEI RECIBIDO DE BANAMEX DEL CLIENTE ACME"
@@ -34,6 +34,8 @@ const nameLabels = [
   /^faster payments receipt ref.* from |\bfrm .{5,60}? to (?=\p{L})/iu,
   // "Miete OG/000001234 BKAUATWWXXX AT611904300234573201 Eva Gruber"
   /\b(?:[BFOVZ][GDEI]|MC)\/0+ [A-Z\d]{8,11} [A-Z]{2}0+ (?=\p{L})/u,
+  // "NIBSS Instant Payment Outward via GTWORLD food TO OPAY/ADE BELLO", "Abbuchung Dauerauftrag FE/000123 EVA GRUBER"
+  /^nibss .{0,120}? to [\w ]{2,20}\/ ?(?=\p{L})|^(?:abbuchung|gutschrift) [\p{L} ]{0,30}[A-Z]{2}\/0+ /iu,
   // "50100123456789-TPT-rent-RAMESH KUMAR"
   /^0+-tpt-[^-]*-/i,
   // "三菱UFJ銀行 渋谷支店 普通預金 1234567 ヤマダ タロウ"
@@ -63,8 +65,8 @@ const repairs: [RegExp, string][] = [
   [/^((?:pix|rshop)\b.*\p{L})(?=000$)/iu, '$1 '],
   // "TRSF E-BANKING DB 0910/FTFVA/WS95031 39358/OVO", "口座振替4"
   [/(ftfva\S* \d+)\/|^(口座振替|振込)\d\b/i, '$1$2 '],
-  // "[PR]METRO 742", "4835-****-****-7714 Df"
-  [/^\[[A-Z]{2}\]|^0+-[*-]{10}0+ +[DI]f\b/, ''],
+  // "[PR]METRO 742", "Kredit: ALZA", "4835-****-****-7714 Df"
+  [/^\[[A-Z]{2}\]|^Kredit:|^0+-[*-]{10}0+ +[DI]f\b/, ''],
   // "GIDEN FAST-ALI KAYA-kira"
   [/^g[eiİ][dl]en (?:fast|eft|havale) ?-([^-]+)-?/i, '$1 | '],
   // "CASH APP*ANN LEE", 'Zelle payment to ANN LEE for "rent"'

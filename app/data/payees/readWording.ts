@@ -213,8 +213,8 @@ function clueOut(says: Says, { name }: Payee, row: BankRow, namesNobody: boolean
   // A payment to a person may name only their bank.
   if (says('toPerson')) return undefined
   if (says('goal')) return 'goal'
-  if (inName.includes('card') || (says('card') && says('directDebit'))) return 'card'
-  // What is topped up beside a bank's name is its travel card.
+  // What is topped up is a travel card, also beside a bank's name.
+  if (!says('topUp') && (inName.includes('card') || (says('card') && says('directDebit')))) return 'card'
   if (isBank(name) && (unknownWords(name) < (says('topUp') ? 1 : 2) || isBank(name.split(' ')[0] ?? ''))) return 'bank'
   if (says('directDebit')) return 'debit'
   if (!says('bankTransfer') || says('wallet')) return undefined

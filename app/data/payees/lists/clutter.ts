@@ -79,7 +79,8 @@ export const leadIns = `
   deb autom de serv, acreditamiento, byr via e-banking, db otomatis, bill payment to, retur marfa, compra con tarjeta
   pagamento de boleto, nómina recibida, received from, deposit from, business payment, salary payment, 급여입금, carte n
   consumo local ajeno, abono tarjeta, kartengutschrift, visa credit, sent to, przelew środków, przelew własny
-  nr klienta, pur 000`
+  nr klienta, pur 000, to a/c, from a/c, fnb app payment from, gtworld bill payment, abbuchung, retur, návrat
+  payroll deposit, transfer home'bank, plată debit direct, pago de nómina, cr pymt`
 
 /** A bank's words where more of its wording follows, as in "Pay online to", and else the start of a name. */
 export const fillers = `
@@ -88,7 +89,7 @@ export const fillers = `
   digital, domestic, international, local, interbank, off-us, on-us, fuliza, netbank, commbank app, gtworld, clicks
   anz mobile banking, anz internet banking, td zelle, cr, dr, dt, id, number, cuenta, cta, clabe, hora, nacional, móvil
   internacional, conta, eletrônica, europeen, transacción, transação, konto, rachunek, crédito, tc, tdc, propio
-  propia, serv, e-payment`
+  propia, serv, e-payment, cms, bmov`
 
 /** Banks and wallets that a payment passes through, beside those in the list of clues. */
 export const routingBanks = `
@@ -109,7 +110,7 @@ export const processors = `
   clearpay, zip, gc, gocardless, wpy, wl, py, py2, in, int, bt, ckc, cko, spo, par, ezi, eb, dd, ic, mp, mercadopago
   pag, pagseguro, pg, ebn, ebanx, dl, dlo, ec, ton, stone, cielo, picpay, payu, raz, rzp, razorpay, ptm, paytm, vipps
   mobilepay, mob.pay, gopay, tpay, google, wix, toast, yoco, teya, viva, sunday, ppl, pl, ysi, hlu, merpago
-  simplep, barionp, comgate, netopia, iyzico, mpy, bold, ezypay, fp`
+  simplep, barionp, comgate, netopia, iyzico, mpy, bold, ezypay, fp, pstk, flw`
 
 export const legalForms = `
   ltd, limited, plc, llp, llc, inc, incorporated, corp, corporation, pty, pvt, private limited, pte, dac, ulc, gmbh

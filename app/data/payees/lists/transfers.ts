@@ -86,7 +86,11 @@ export const transferWording = {
     sajat szlak, între conturile, transfer propriu, μεταξύ ιδίων, ίδιο δικαιούχο, kendi hesapları, own account trf
     rek sendiri, antar kantong, 본인명의, 내 계좌로, compra venta de dólares, compra venta moneda, compra de divisas
     compra usd, compra de usd, dólar ahorro, compra dólares, beli valas, döviz alış, zakup waluty, valutavétel, 外貨預金
-    外貨積立, 购汇`,
+    外貨積立, 购汇
+    # Repayments in so many words
+    spłata karty, spłata karty kredyt, spłata karty kredytowej, splátka karty, splátka kreditní karty
+    kredi kartı ödemesi, rambursare card de credit, hitelkártya törlesztés
+    liquidación tarjeta de crédito`,
 
   /** Own money where nobody is named. Some banks call any payment to another of their customers so. */
   internal: `traspaso, przelew wewnętrzny, transfer intern, transferencia interna, transferência interna`,
@@ -111,7 +115,7 @@ export const transferWording = {
     carta credito, estratto conto carta, saldo carta, nexi, cartasi, cartão de crédito, cartão crédito, fatura cartão
     fatura do cartão, pagamento de fatura, pagamento fatura, pagamento da fatura, pagto fatura, pgto fatura
     pag fatura, international card services, int card services, kredietkaart, kreditkort*, kredittkort*, luottokort*
-    spłata karty, karty kredytowej, splátka karty, kreditní karty, 三井住友カード, ミツイスミトモカード, エポスカード, ビューカード, セゾン, ジェーシービー
+    karty kredytowej, kreditní karty, 三井住友カード, ミツイスミトモカード, エポスカード, ビューカード, セゾン, ジェーシービー
     ニコス, カード引落, カード代金, jcb, credit card pmt, cr card, cr crd, cc pmt, cc bill, crd pmt, crd pymt, crd epay
     crd autopay, card epay, bankcard, credit one bank, merrick bank, mission lane, bread financial, elan financial
     syf, bilt card, capital on tap, zopa credit, tymit, jaja finance, avant money, avantcard, latitude gem, gem visa
@@ -162,7 +166,7 @@ export const transferWording = {
     kredi kartı borç, ekstre borcu, cc payment dr, cc auto debit, ib billpay dr, bill ccc, card centre, cards centre
     credit card centre, bayaran kad, pembayaran kk, tagihan kartu, tagihan kk, bca card, bankard, bpi cc, bdo cc
     カードご利用代金, エムアイカード, jalカード, セディナ, ポケットカード, auペイカード, メルカード, 信用咭, 卡數, cc settlement, covered card
-    cred card transfer, ccard pmt, spłata karty kredyt, factures carte, doorlopend ics, incasso ics
+    cred card transfer, ccard pmt, factures carte, doorlopend ics, incasso ics
     card bill payment, sparebank 1 kreditt`,
 
   /** A loan's instalment is spending, though a bank is paid and interest is named. */
@@ -236,11 +240,11 @@ export const transferWording = {
     paypal, venmo, cash app, apple cash, zelle, e-transfer, wise, transferwise, monzo, starling, n26, bunq, lydia
     satispay, bizum, tikkie, swish, mercado pago, picpay, paytm, upi lite, wallet, postepay, prepagata, paypay, ペイペイ
     支付宝, 微信, mobilepay, twint, wero, payconiq, mb way, nequi, daviplata, yape, gcash, grabpay, paylah, papara, 카카오페이
-    ewallet, ovo, gopay, shopeepay, linkaja, tng, bigpay, paymaya, momo, zalopay, truemoney, line pay
+    ewallet, ovo, gopay, shopeepay, linkaja, bigpay, paymaya, momo, zalopay, truemoney, line pay
     rakuten pay, 楽天ペイ, au pay, メルペイ, kyash, 네이버페이, 토스, payme, alipay, wechat, phonepe, mobikwik, amazon pay, m-pesa
     opay, stc pay, skrill, neteller, payoneer, hype, ualá, tenpo, ininal, youtrip, prepaid card, tng digital
     dana wallet, boost wallet, maya wallet, paytm wallet, careem pay, e& money, palmpay, tpaga, prex, personal pay
-    spin by oxxo, hey wallet, vodapay, easypaisa, jazzcash, bkash, 街口, 쿠팡페이`,
+    spin by oxxo, hey wallet, vodapay, easypaisa, jazzcash, bkash, 街口, 쿠팡페이, tng ewallet, tng wallet`,
 
   /** Wallets that a bank account only fills, so that a transfer to one alone pays nobody. */
   prepaid: `
