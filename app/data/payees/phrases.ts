@@ -50,7 +50,7 @@ function keyOfLower(lower: string): string {
 }
 
 /** "Bäckerei" is found as BACKEREI and as BAECKEREI. */
-export function keysOf(phrase: string): string[] {
+function keysOf(phrase: string): string[] {
   const lower = phrase.toLowerCase()
   if (plainWord.test(lower)) return [lower]
   if (!needsFolding.test(lower)) return [lower.replace(betweenWords, '')]

@@ -34,6 +34,7 @@ test.each([
   ['A/P KIWI WEALTH'],
   ['OREGON COLLEGE SAVINGS'],
   ['DD VANGUARD'],
+  ['TRADEVILLE SA', { memo: 'alimentare cont' }],
   ['Polecenie zapłaty PKO TFI'],
 ])('%s is a transfer', (text, cells?) => {
   expect(paid(text, cells)).toMatchObject({ wording: 'transfer', kind: 'transfer', category: undefined })

@@ -142,6 +142,9 @@ function isOwnMoney(says: Says, known: Payee, row: BankRow): boolean {
   if (says('topUp') && direction === 'in' && !evidence) return !says('payment') || !says('toOrFrom')
   // Nobody has sifted the brands, and some share a broker's name.
   if (says('broker') && evidence === 'brand' && says('directDebit', 'bankTransfer')) return true
+  const isNamedBroker = says('broker') && evidence === 'trade' && signsOf(payee.name).includes('broker')
+  // A trade's word in the memo does not outweigh the name.
+  if (isNamedBroker && !isTrader(recognisePayee(payee.name, payee.name))) return true
   if (says('broker')) return !isTrader(payee) || (evidence !== 'trade' && says('savings', 'fund'))
   // "Visa card payment" by direct debit settles a card.
   if (says('purchase') && !says('directDebit', 'bankTransfer')) return false

@@ -80,7 +80,8 @@ export const leadIns = `
   pagamento de boleto, nómina recibida, received from, deposit from, business payment, salary payment, 급여입금, carte n
   consumo local ajeno, abono tarjeta, kartengutschrift, visa credit, sent to, przelew środków, przelew własny
   nr klienta, pur 000, to a/c, from a/c, fnb app payment from, gtworld bill payment, abbuchung, retur, návrat
-  payroll deposit, transfer home'bank, plată debit direct, pago de nómina, cr pymt`
+  payroll deposit, transfer home'bank, plată debit direct, pago de nómina, cr pymt, rembt, transfe, dop visa, effec
+  gutschrift salär`
 
 /** A bank's words where more of its wording follows, as in "Pay online to", and else the start of a name. */
 export const fillers = `
