@@ -39,7 +39,8 @@ export const keyOf = (text: string): string =>
   beyondAscii.test(text) || text.includes('&') ? bankWords(text).join('') : text.toLowerCase().replace(/[^a-z\d]+/g, '')
 
 // Most phrases need little work, and there are tens of thousands.
-const plainWord = /^(?:[a-z]+|[а-ик-я]+|[一-鿿가-힣]+)$/
+const plainPhrase = /^[A-Za-z ]+$/
+const plainWord = /^(?:[а-ик-я]+|[一-鿿가-힣]+)$/
 const needsFolding = /[^ -%'-~]/
 const betweenWords = /[^a-z\d]+/g
 const umlaut = /[äöüøå]/g
@@ -110,12 +111,21 @@ export function phraseFinder<Meaning>(): PhraseFinder<Meaning> {
   const heads = new Set<string>()
   const stems = new Map<number, Stem<Meaning>[]>()
 
+  // Phrases come in runs of one meaning, which share its array.
+  let latest: Meaning[] = []
+
   function addKey(key: string, meaning: Meaning): void {
-    addTo(whole, key, meaning)
+    if (latest[0] !== meaning) latest = [meaning]
+    whole.set(key, whole.get(key)?.concat(latest) ?? latest)
     if (key.length >= headLength) heads.add(key.slice(0, headLength))
   }
 
   function add(phrase: string, meaning: Meaning): string {
+    if (plainPhrase.test(phrase)) {
+      const key = phrase.toLowerCase().replaceAll(' ', '')
+      addKey(key, meaning)
+      return key
+    }
     const isAnywhere = phrase.charCodeAt(0) > 127 && !/[a-z\d ]/i.test(phrase) && isUnspaced(phrase)
     const opensWord = !isAnywhere && phrase[0] !== '*'
     const endsWord = !isAnywhere && !phrase.endsWith('*')

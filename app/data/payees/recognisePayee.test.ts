@@ -60,6 +60,8 @@ test.each([
   'QUUX SP. Z O.O.',
   'VIR SEPA VERS QUUX',
   'QUUX LINDSTROM',
+  'VISA CLASSIC 4056',
+  'QUUX SA | alimentare cont',
   'QUUX PUBLIC RADIO',
   'QUUX HYDERABAD',
   'QUUX INSURGENTES',
