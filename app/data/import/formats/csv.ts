@@ -45,7 +45,7 @@ const lineByLine = (lines: string, dialect: Dialect): string[][] =>
       return errors.length > 0 ? line.split(dialect.delimiter) : (data[0] ?? [])
     })
 
-const delimiters = ['\t', ';', ',', '|']
+const delimiters = ['\t', ';', ',', '|', '~|~']
 const sampleCharacters = 64 * 1024
 const sampleRows = 60
 

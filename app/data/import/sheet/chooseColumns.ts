@@ -124,7 +124,10 @@ function titleLikeness(column: Column): number {
   const isNumbering = wordings.size === 1 && variety > 0.5 && column.cells.length > 4
   const length = Math.min(1, column.cells.join('').length / column.cells.length / 30)
   const named = titleWeights.find(([meaning]) => means(column, meaning))?.[1] ?? 0
-  const against = means(column, 'identifier', 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
+  // "Beneficiary account name" is no number.
+  const isCode =
+    means(column, 'identifier') && !(means(column, 'payee') && /(name|holder|houder)$/i.test(column.heading))
+  const against = isCode || means(column, 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
   // "Merchant city" says where, though "Place" alone may be the shop.
   const isWhere = means(column, 'payee') && namesPlace(column.heading) && !/name|[/&]/i.test(column.heading)
   // With no heading to go by, words that fill most rows say how the money moved: "Card purchase".
@@ -189,6 +192,13 @@ export function partyColumn(all: Column[], { title }: ChosenColumns): Column | u
   return all.find((column) => column !== title && namesParty(column) && isBetter(column))
 }
 
+/** In a short file, texts like "Purchase Lidl" may all tell a direction, and still be the titles. */
+function chooseTitle(free: Column[], direction?: Column): Column | undefined {
+  const isWordy = direction?.holds === 'text' && shareOf(direction.cells, (cell) => cell.includes(' ')) > 0.5
+  const mayDescribe = isWordy && (!direction.heading || means(direction, 'payee', 'description'))
+  return ranked(mayDescribe ? [...free, direction] : free, titleLikeness).find((column) => titleLikeness(column) > 0.5)
+}
+
 /** A wallet lists both parties, under "From" and "To". */
 function chooseParties(free: Column[]): Partial<Record<'from' | 'to', Column>> {
   const [from, to] = [/^(from|von|de)$/i, /^(to|an|à|para)$/i].map((heading) =>
@@ -208,7 +218,10 @@ export function describingColumns(all: Column[], chosen: ChosenColumns): Column[
     if (column.holds === 'dates' || column.holds === 'figures') return isMemo && column.cells.some(isWords)
     if (means(column, 'payee', 'description', 'note')) return true
     // New Zealand's banks put a shop's name under "Code".
-    if (/^code$/i.test(column.heading)) return new Set(column.cells.filter(isWords)).size > mostLabels
+    if (/^code$/i.test(column.heading))
+      return all.some(({ heading }) => /^particulars$/i.test(heading))
+        ? column.cells.some(isWords)
+        : new Set(column.cells.filter(isWords)).size > mostLabels
     return column.meanings.length === 0 && column.cells.some((cell) => /\p{L}{3}/u.test(cell))
   })
 }
@@ -235,12 +248,7 @@ export function chooseColumns(all: Column[], choices: ColumnChoices = {}): Chose
   choose('subcategory', () => all.find((column) => column !== chosen.category && means(column, 'subcategory')))
   choose('direction', (free) => (chosen.credit ? undefined : chooseDirection(free, chosen)))
   const parties = chooseParties(texts)
-  choose(
-    'title',
-    (free) =>
-      free.find((column) => column === parties.to) ??
-      ranked(free, titleLikeness).find((column) => titleLikeness(column) > 0.5),
-  )
+  choose('title', (free) => free.find((column) => column === parties.to) ?? chooseTitle(free, chosen.direction))
   choose('note', (free) => {
     const notes = free.filter((column) => means(column, 'description', 'note') && !means(column, 'identifier'))
     return ranked(notes, (column) => new Set(column.cells).size + (means(column, 'note') ? 1 : 0))[0]

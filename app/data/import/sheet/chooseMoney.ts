@@ -89,9 +89,12 @@ function spendingWords({ figures }: Column, all: Column[]): number {
 /** How sure it is that this half of a pair is the money that went out. */
 function debitLikeness(column: Column, other: Column, all: Column[], balance?: Column): number {
   if (isDebit(column) || isCredit(other)) return 3
-  if (spendingWords(column, all) - spendingWords(other, all) >= 3) return 2.5
+  const lead = spendingWords(column, all) - spendingWords(other, all)
+  if (lead >= 3) return 2.5
   const isFirst = column.index < other.index
   const lowersBalance = balance && balanceSteps(balance.values, [column.values]).includes('fell')
+  // A few negative rows against many that name shops may be a card's refunds, which leaves the question open.
+  if (!lowersBalance && lead < 0 && 2 * used(column) < used(other)) return used(column)
   // On a card statement it is the credits that are negative and lower the balance, but they come second.
   if (negatives(column) > 0.5 || lowersBalance) return isFirst ? 2 : 1.5
   return used(column) + (isFirst ? 0.1 : 0)

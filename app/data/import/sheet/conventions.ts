@@ -6,6 +6,7 @@ import { cellAt, dateOrders, isDate, isNonZero, type DateOrder, type DateReading
 import type { ChosenColumns } from './chooseColumns'
 import { currenciesOf, currencyMarkIn, hasSharedSign } from './currencySigns'
 import type { Entry } from './entries'
+import { likelyCurrencies } from './foreignColumns'
 import { decideOutflow, type Outflow } from './outflow'
 import type { Sheet } from './sheet'
 
@@ -148,7 +149,8 @@ export async function decideConventions(
     sheet,
   )
   await pause()
-  const { currencies: usual, accountCurrency } = reader
+  const { accountCurrency } = reader
+  const usual = [...new Set([...likelyCurrencies(sheet.columns), ...reader.currencies])]
   const currency = decideCurrency(moved, { columns, titleRows: sheet.titleRows, usual, accountCurrency })
   await pause()
 

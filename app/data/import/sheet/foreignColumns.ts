@@ -1,10 +1,18 @@
-import { shareOf } from '../tally'
+import { shareOf, tally } from '../tally'
 import { isNonZero } from './cells'
 import { currenciesOf, currencyMarkIn } from './currencySigns'
 import { balanceSteps, means, type Column } from './profileColumns'
 
 const holdsCurrencies = ({ holds, cells }: Column): boolean =>
   holds === 'text' && shareOf(cells, (cell) => currenciesOf(cell).length) > 0.9
+
+const usualCurrency = ({ cells }: Column): string => tally(cells)[0]?.[0] ?? ''
+
+/** Where every row names the shop's currency, the commonest is likely the account's. */
+export const likelyCurrencies = (all: Column[]): string[] =>
+  all
+    .filter((column) => means(column, 'foreign') && holdsCurrencies(column))
+    .flatMap((column) => currenciesOf(usualCurrency(column)).slice(0, 1))
 
 /**
  * A card may list each amount twice: as the shop charged it, and as it was billed. The two are equal but for the rows
@@ -29,13 +37,21 @@ export function markForeignColumns(all: Column[]): void {
     )
     return (
       1000 * Math.max(...proofs) +
-      (currencyMarkIn(column.heading) ? 3 : 0) +
+      (currencyMarkIn(column.heading) || means(column, 'account') ? 3 : 0) +
       (next && next !== varying && currencies.includes(next) ? 2 : 0) -
       (next === varying ? 1 : 0) -
       (means(column, 'currency') ? 1 : 0) -
       (means(column, 'foreign') ? 4 : 0)
     )
   }
+
+  // The shop's amount may be given only where it differs, right after its currency and before the billed one.
+  const [before, after] = [all[varying.index - 1], all[varying.index + 1]]
+  const home = usualCurrency(varying)
+  const isSparse =
+    after?.holds === 'figures' && varying.cells.every((cell, row) => isNonZero(after.figures[row]) === (cell !== home))
+  if (isSparse && !amounts.some((amount) => amount === before) && !means(after, 'fee', 'extra'))
+    for (const column of [after, varying]) column.meanings.push('foreign')
 
   for (const charged of amounts) {
     const isOutdone = amounts.some(

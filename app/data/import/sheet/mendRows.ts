@@ -1,7 +1,18 @@
 import { dayNumber, type Day } from '@va/contract/day'
 import { readDay } from '../../ledger/readDay'
-import { cellAt, isBlank, isDate, readDate, readFigure, shapeOf, tidy, withoutTime, type SheetRow } from './cells'
-import type { Column } from './profileColumns'
+import {
+  cellAt,
+  isBlank,
+  isDate,
+  readDate,
+  readFigure,
+  roughValue,
+  shapeOf,
+  tidy,
+  withoutTime,
+  type SheetRow,
+} from './cells'
+import { means, type Column } from './profileColumns'
 
 const searchedRows = 100
 const dayAndMonth = /^'?(\d\d?([/-])\d\d?|\d\d?(\.)\d\d?(?=\.)|\d\d?([ -]?)\p{L}{3,9}|\p{L}{3,9} \d\d?)\.?$/u
@@ -74,5 +85,42 @@ export function withLinesJoined(rows: SheetRow[], columns: Column[]): SheetRow[]
     lines.push(row.cells.map(tidy).filter(Boolean).join(' '))
     open.lines = lines
     return false
+  })
+}
+
+const dateParts = [
+  /^(year|jahr|année|año|ano)$|年\)?$/i,
+  /^(month|monat|mois|mes|mês)$|月\)?$/i,
+  /^(day|tag|jour|d[ií]a)$|(^|\()日\)?$/i,
+]
+
+/** Joins a date that has a column each for its year, month and day. */
+export function joinDateParts(rows: SheetRow[]): void {
+  const top = rows.slice(0, searchedRows)
+  const placesIn = ({ cells }: SheetRow): number[] =>
+    dateParts.map((part) => cells.findIndex((cell) => part.test(tidy(cell))))
+  const header = top.find((row) => !placesIn(row).includes(-1))
+  if (!header || top.some((row) => row.number > header.number && shapeOf(row.cells))) return
+  const places = placesIn(header)
+  for (const row of rows) {
+    const date = row === header ? 'Date' : places.map((place) => cellAt(row, place)).join('-')
+    if (row === header || isDate(readDate(date))) places.forEach((place, i) => (row.cells[place] = i === 0 ? date : ''))
+  }
+}
+
+/** Some statements write each date once. A row without one is of the day above, if the balance shows that it was paid. */
+export function repeatDates(rows: SheetRow[], columns: Column[]): void {
+  const [date, anotherDate] = columns.filter(({ holds }) => holds === 'dates')
+  const balance = columns.find((column) => column.holds === 'figures' && means(column, 'balance'))
+  if (!date || anotherDate || !balance) return
+  const amounts = columns.filter((column) => column !== balance && means(column, 'amount', 'debit', 'credit'))
+  const valueAt = (row: SheetRow | undefined, { index }: Column): number =>
+    roughValue(row && readFigure(cellAt(row, index)))
+  rows.forEach((row, i) => {
+    const above = rows[i - 1]
+    if (!above || cellAt(row, date.index) !== '') return
+    const steps = [above, rows[i + 1]].map((other) => Math.abs(valueAt(row, balance) - valueAt(other, balance)))
+    const isPaid = steps.some((step) => step > 0 && amounts.some((amount) => Math.abs(valueAt(row, amount)) === step))
+    if (isPaid) row.cells[date.index] = cellAt(above, date.index)
   })
 }

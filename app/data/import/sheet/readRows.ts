@@ -150,7 +150,13 @@ function moneySieve(sheet: Sheet, dated: Entry[], reading: Reading): (entry: Ent
     entry.row.cells.length < sheet.usualWidth - 1 &&
     !entry.row.cells.some((cell) => /\p{L}{2}/u.test(cell))
 
+  // In place of a header, a line may give the day of the export, written year first unlike the others, and the balances.
+  const isYearFirst = ({ row }: Entry): boolean => /^\d{4}-/.test(row.cells[0] ?? '')
+  const isHeadless = dated.length > 3 && sheet.columns.every(({ heading }) => !heading)
+  const opening = isHeadless && dated.findLastIndex(isYearFirst) === 0 ? dated[0] : undefined
+
   return (entry) => {
+    if (entry === opening) return 'summary'
     const { row, figure, title } = entry
     const isCredited = isNonZero(entry.credit)
     if (!isDate(entry.dates)) {

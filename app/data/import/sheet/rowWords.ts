@@ -23,6 +23,7 @@ export function wordsReader(
   const isTitleGuessed = columns.title?.meanings.length === 0
   const isTelling = (column: Column): boolean =>
     means(column, 'payee', 'description', 'note') ||
+    /^code$/i.test(column.heading) ||
     (new Set(column.cells).size > mostLabels && !namesPlace(column.heading))
   const details = describing.filter(
     (column) => column !== columns.title && column !== columns.note && (isTitleGuessed || isTelling(column)),

@@ -6,7 +6,7 @@ import { fileLimits, ownExport, refuseIfOver, type Table } from '../formats/tabl
 import { ranked, tally } from '../tally'
 import { isDate, readDate, readFigure, shapeOf, tidy, withoutTime, type SheetRow } from './cells'
 import { markForeignColumns } from './foreignColumns'
-import { addYears, rejoinText, withLinesJoined } from './mendRows'
+import { addYears, joinDateParts, rejoinText, repeatDates, withLinesJoined } from './mendRows'
 import { profileColumns, type Column } from './profileColumns'
 import { meaningsOf } from './vocabulary'
 
@@ -86,7 +86,7 @@ export async function readSheet(file: PickedFile): Promise<Sheet> {
     all.push({ number: index + 1, cells: cells.slice(0, fileLimits.columns) })
   })
 
-  if (!table.known) addYears(all)
+  if (!table.known) for (const mend of [addYears, joinDateParts]) mend(all)
   const header = table.known ? 0 : findHeader(all)
   const rows = all.slice(header + 1)
   if (rows.length === 0) throw new RefusedFile('This file has no rows to import. Export a period with some spending.')
@@ -99,6 +99,7 @@ export async function readSheet(file: PickedFile): Promise<Sheet> {
   if (!table.known) {
     markForeignColumns(columns)
     await inSlices(rows, rejoinText(columns, usualWidth))
+    repeatDates(rows, columns)
   }
   return {
     width,

@@ -77,6 +77,46 @@ test('of an amount given twice, the billed one counts', async () => {
   ).toEqual([tea, '2026-10-15 out 10.00 EUR Books'])
 })
 
+test('a currency that goes with the shop’s amount is not the billed one’s, but tells the account’s', async () => {
+  expect(
+    await read(`Date;Payee;Currency;Utl. belopp;Belopp
+      2026-10-14;Tea;SEK;0;-30.00
+      2026-10-14;Bus;SEK;0;-20.00
+      2026-10-15;Books;USD;11.00;-100.00`),
+  ).toEqual(['2026-10-14 out 30.00 SEK Tea', '2026-10-14 out 20.00 SEK Bus', '2026-10-15 out 100.00 SEK Books'])
+})
+
+test('a row with no date is of the day above only if the balance moves by it', async () => {
+  const rows = ['2026-10-14,Tea,-3.00,97.00', ',Tea,-3.00,94.00', ',All,-6.00,94.00']
+  expect(await read(['Date,Payee,Amount,Balance', ...rows].join('\n'))).toEqual([tea, tea])
+})
+
+test.each([
+  ['a date in three columns', 'Year,Month,Day,Payee,Amount\n2026,10,14,Tea,-3.00'],
+  ['a delimiter of three characters', 'Date~|~Payee~|~Amount\n14/10/2026~|~Tea~|~-3.00'],
+])('reads %s', async (_, file) => {
+  expect(await read(file)).toEqual([tea])
+})
+
+test('a card’s refund in the first of two unnamed columns does not turn its purchases into income', async () => {
+  const { rows, asks } = await statementOf(
+    '2026-10-14,Ikea,,30.00\n2026-10-15,Zara,-9.00,\n2026-10-16,Bus,,2.00\n2026-10-17,Tea,,3.00',
+  )
+  expect(rows.map(({ direction }) => direction)).toEqual(['out', 'in', 'out', 'out'])
+  expect(asks).toContain('amount')
+})
+
+test('titles that all tell a direction are still the titles', async () => {
+  expect(await read('Date,Description,Amount\n2026-10-14,Purchase Tea,-3.00')).toEqual([
+    '2026-10-14 out 3.00 EUR Purchase Tea',
+  ])
+})
+
+test('a line of balances in place of a header is no transaction', async () => {
+  const rows = '14-10-2026;Tea;-3.00\n'.repeat(4)
+  expect(await read(`2026-10-31;Ann Lee;900.00\n${rows}`)).toEqual([tea, tea, tea, tea])
+})
+
 test.each([
   ['a bare last row', '2026-10-31;900.00'],
   ['a turnover', '2026-10-31;-12.00;Turnover;;'],
@@ -87,6 +127,10 @@ test.each([
 
 test.each([
   ['a column of cheques and debits', 'Fecha;Detalle;Cheque o Cargo;Abono\n2026-10-14;Tea;3;0\n2026-10-15;Job;0;90'],
+  [
+    'a payee under an account’s name',
+    'Date;Details;Beneficiary account name;Amount\n2026-10-14;Leeds;Tea;-3.00\n2026-10-15;May;Job;90.00',
+  ],
   ['From and To', 'Date;Note;From;To;Amount\n2026-10-14;thanks;Ann;Tea;-3.00\n2026-10-15;for May;Job;Ann;90.00'],
   [
     'a refund that a wallet counts as neither side',

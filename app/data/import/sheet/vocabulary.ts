@@ -50,7 +50,7 @@ const words = {
     per, budget*, planned, difference, *kurs, mwst, taux, tva, iva, cambio, koers, kosten op, кэшбэк`),
   fee: anyOf('fee, fees, commission*, comisión, *gebühr*, frais, poplatek, prowizja, комиссия, *手数料*'),
   identifier: anyOf(`id, no, nr, num, number, *nummer*, numéro, ref, code, iban, bic, card, check, cheque, chq, zip,
-    account*, *konto*, compte, cuenta, *rekening*, číslo, účtu, *számla*, method, member, *holder, *houder, address,
+    account*, *konto*, compte, cuenta, *rekening*, číslo, účtu, *számla*, method, member, *holder, *kaarthouder, rekeninghouder, address,
     wallet, author, who, tags`),
   currency: anyOf(`currency, ccy, *währung*, *waehrung*, devise, moneda, moeda, divisa, valuta, munt*, waluta, měna,
     deviza*, para birimi, валюта, 通貨, 币种`),
@@ -60,13 +60,13 @@ const words = {
     commerçant, comercio, estabelecimento, esercente, handelaar, tegenpartij, mottagare, saaja*, odbiorca,
     kontrahent*, protiúčtu, protistran*, obchodní místo, obchodník, kedvezményezett*, favorecido, destinat*, modtager,
     mottaker, alıcı, penerima, δικαιούχος, получатель, *店名*, *对方*, *가맹점*, *받는분*, 기재내용, 거래처, nom contrepartie,
-    receiver, recipient, contraparte, controparte, saņēmējs, gavėjas, príjemca`),
+    receiver, recipient, contraparte, controparte, saņēmēj*, gavėj*, tegenrekeninghouder, получател, 取引先, 交易场所, príjemca`),
   description: anyOf(`descri*, desc, detail*, narrat*, particulars, ^action$, item, what, text, tekst, *beschreibung,
     buchungstext, libellé*, intitulé, concepto, histórico, lançamento, causale, *omschrijving*, beskriv*, rubrik,
     detalhe*, detalle*, dettagli*, detalii, glosa, αιτιολογία, uraian, butiran, diễn giải, รายละเอียด,
     forklaring, opis*, tytuł*, popis*, açıklama, keterangan, описание, περιγραφή, *摘要*, *内容*, *商品*, *적요*,
     내용`),
-  note: anyOf(`note*, memo, comment*, remark*, reference, referens, pre príjemcu, selgitus, ref[1-3], verwendungszweck, notiz*, bemerkung*, nota, notas,
+  note: anyOf(`note*, memo, comment*, remark*, reference, referens, pre príjemcu, основание, paskirtis, selgitus, ref[1-3], verwendungszweck, notiz*, bemerkung*, nota, notas,
     *mededeling*, viesti, zpráva, poznámka, közlemény, комментарий, назначение, メモ, 備考, 备注`),
   category: anyOf('categor*, *kategor*, категор*, κατηγορία, カテゴリ*, 大項目, *分类*, *分類*, 类别, 분류'),
   subcategory: anyOf(`subcategor*, sub categor*, sous catégorie, sottocategoria, unterkategorie, underkategori,
@@ -81,7 +81,7 @@ const words = {
     'payer, sender, source name, zahlungspflichtige*, ^auftraggeber$, maksaja, avsändare, avsender, nadawca',
   ),
   account: anyOf(`account, acct, a c, iban, *konto, kontonummer, kontonr, kontoname, compte, cuenta, conta, conto,
-    *rekening, *rekeningnummer, *účtu, *számla*, rachun*, tilinumero, счет*, *账号, 口座*, 계좌*`),
+    *rekening, *rekeningnummer, *účtu, *számla*, rachun*, sąskait*, tilinumero, счет*, *账号, 口座*, 계좌*`),
   accountName: anyOf(`^account$, account name, ^konto$, kontoname, bezeichnung auftragskonto, ^compte$, nom du compte,
     ^cuenta$, ^conta$, název účtu, számla neve, ^wallet$`),
   accountType: anyOf('account type, kontoart, kontotyp, type de compte'),
@@ -163,7 +163,7 @@ export const namesRecipient = anyOf(`beneficia*, *empfänger*, *empfaenger*, beg
   δικαιούχος`)
 
 /** What stands before the other party's name in a line of its own, as in "Terminal: Lidl". */
-const labelsShop = anyOf('^terminal$, ^tranzacție la$, ^ordonator$, ^to$, ^from$, ^at$')
+const labelsShop = anyOf('^terminal$, ^tranzacție la$, ^ordonator$, ^des$, ^rem$, ^to$, ^from$, ^at$')
 export const labelsParty = (label: string): boolean =>
   labelsShop(label) || ((words.payee(label) || words.payer(label)) && !words.identifier(label) && !namesBank(label))
 
@@ -231,13 +231,14 @@ const spellsBalance = anyOf(`opening balance, closing balance, beginning balance
   ^s a l d o$, algsaldo, lõppsaldo, alkusaldo, loppusaldo, ingående saldo, utgående saldo, inngående saldo, startsaldo,
   slutsaldo, saldo początkowe, saldo końcowe, saldo awal, saldo akhir, sold inițial, sold final, sold anterior,
   sākuma atlikums, beigu atlikums, likutis pradžiai, likutis pabaigai, počáteční zůstatek, konečný zůstatek,
-  nyitó egyenleg, záró egyenleg, входящий остаток, исходящий остаток, balance b f, balance c f`)
+  nyitó egyenleg, záró egyenleg, входящий остаток, исходящий остаток, ^käive$, ^apgrozījums$, ^apyvarta$, balance b f, balance c f`)
 
 // Every row is asked, and the first test turns nearly all away.
 export const namesBalance = (text: string): boolean =>
-  /balance|forward|s ?[ao] ?l ?d|kontostand|liku|statek|egyenleg|остаток/i.test(text) && spellsBalance(text)
+  /balance|forward|s ?[ao] ?l ?d|kontostand|liku|käive|apgroz|apyvar|statek|egyenleg|остаток/i.test(text) &&
+  spellsBalance(text)
 
 export const mayNameBalance = (text: string): boolean => /^\W*(balance|saldo)\W*$/i.test(text) || namesBalance(text)
 
 export const namesTotal = anyOf(`total$, totals$, totale$, subtotal, total debit*, total amount, total spen*, ^sum$,
-  *summe$, gesamt$, totaal$, summa$, suma$, razem$, итого, 合計, 合计, ^turnover$, ^käive$, ^apgrozījums$, ^apyvarta$, ^rulaj, ^оборот*`)
+  *summe$, gesamt$, totaal$, summa$, suma$, razem$, итого, 合計, 合计, ^turnover$, ^rulaj, ^оборот*`)
