@@ -126,7 +126,8 @@ function titleLikeness(column: Column): number {
   const named = titleWeights.find(([meaning]) => means(column, meaning))?.[1] ?? 0
   // "Beneficiary account name" is no number.
   const isCode =
-    means(column, 'identifier') && !(means(column, 'payee') && /(name|holder|houder)$/i.test(column.heading))
+    means(column, 'identifier') &&
+    !(means(column, 'payee') && /(name|account holder|rekeninghouder)$/i.test(column.heading))
   const against = isCode || means(column, 'type', 'status', 'foreign', 'date', 'currency') ? 3.5 : 0
   // "Merchant city" says where, though "Place" alone may be the shop.
   const isWhere = means(column, 'payee') && namesPlace(column.heading) && !/name|[/&]/i.test(column.heading)

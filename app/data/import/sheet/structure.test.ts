@@ -131,6 +131,10 @@ test.each([
     'a payee under an account’s name',
     'Date;Details;Beneficiary account name;Amount\n2026-10-14;Leeds;Tea;-3.00\n2026-10-15;May;Job;90.00',
   ],
+  [
+    'a cardholder beside the shop',
+    'Date;Description;Beneficiary or CardHolder;Amount\n2026-10-14;Tea;Ann Lee;-3.00\n2026-10-15;Job;Ann Lee;90.00',
+  ],
   ['From and To', 'Date;Note;From;To;Amount\n2026-10-14;thanks;Ann;Tea;-3.00\n2026-10-15;for May;Job;Ann;90.00'],
   [
     'a refund that a wallet counts as neither side',
