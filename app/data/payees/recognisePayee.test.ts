@@ -60,6 +60,7 @@ test.each([
   'QUUX SP. Z O.O.',
   'VIR SEPA VERS QUUX',
   'QUUX LINDSTROM',
+  'OVERFØRING MELLOM KONTOER',
   'VISA CLASSIC 4056',
   'QUUX SA | alimentare cont',
   'QUUX PUBLIC RADIO',

@@ -48,13 +48,13 @@ export const groceries = `
   Hoogvliet, Hornbacher's, Hruška@CZK, Hubmart, Hungryroot, Hyper Casino, Hypermart, Hyper One, Hy-Vee, ICA = maxi ica
   Iceland, Idea?, IGA, Ihle@EUR, Iki@EUR, Il Gigante, Imperfect Foods, Imtiaz, Indomaret = idm@IDR, Ingles@USD
   In's Mercato, Instacart, InstaShop, Intermarché, Interspar, Iperal, Ipercoop, Iper@EUR, Ísimo, İstegelsin, Italmark
-  Jacques' Wein-Depot, Jager@EUR, Jan Linders, Jaya Grocer, Jednota, Jewel-Osco, JioMart, Joker@NOK, Jumbo = cencosud
-  Jüsto@MXN, Justrite, Kamps@EUR, Kaufland, Kazyon, K-Citymarket, Keells, Keisy, Ketal, Key Food, Keystore
-  Kheir Zaman, Khetia's, Kibsons, Kifli, Kingfoodmart, King Soopers, Kiwi, Kjörbúðin, KK Mart = kk super
-  Klaas & Kock = k+k klaas, Klik Indomaret, K-Market, Knuspr, Komprão, Konzum, Korzinka, Košík, Kowalski's, Kraj@EUR
-  Kritikos, Kroger, Krónan, K-Ruoka, K-Supermarket, KTC@EUR, Kvickly, Kwikspar, La Anónima, Label'Vie, La Comer
-  La Doi Pași, La Europea, La Fourche, Lagkagehuset, Laithwaites, Landers, Landi@CHF, La Ruche qui dit Oui, La Sirena
-  La Vaquita, La Vie Claire, Lawson?, LCBO, Leader Price, L'Eau Vive, Le Marche@INR, Let-Køb, Lewiatan
+  Jacques' Wein-Depot, Jager@EUR, Jan Linders, Jaya Grocer, Jednota, Jewel-Osco, JioMart, Joker@NOK, Jumbo, Jüsto@MXN
+  Justrite, Kamps@EUR, Kaufland, Kazyon, K-Citymarket, Keells, Keisy, Ketal, Key Food, Keystore, Kheir Zaman, Khetia's
+  Kibsons, Kifli, Kingfoodmart, King Soopers, Kiwi, Kjörbúðin, KK Mart = kk super, Klaas & Kock = k+k klaas
+  Klik Indomaret, K-Market, Knuspr, Komprão, Konzum, Korzinka, Košík, Kowalski's, Kraj@EUR, Kritikos, Kroger, Krónan
+  K-Ruoka, K-Supermarket, KTC@EUR, Kvickly, Kwikspar, La Anónima, Label'Vie, La Comer, La Doi Pași, La Europea
+  La Fourche, Lagkagehuset, Laithwaites, Landers, Landi@CHF, La Ruche qui dit Oui, La Sirena, La Vaquita
+  La Vie Claire, Lawson?, LCBO, Leader Price, L'Eau Vive, Le Marche@INR, Let-Køb, Lewiatan
   Licious = delightful gourmet, Líder@CLP, Lidl, Lidl Plus, Lincolnshire Co-op, Linella, Lipóti, Liquorland, Lisek
   Little Farms, Loblaws, Londis, Longo's, Lotte Mart, Lotus's, Louis Delhaize, Løvbjerg, Lowes Foods, LPG Biomarkt
   Lubaszka, Lufa Farms, Lulu Hypermarket = lulu?, Lunds, Lunys, Lupa@EUR, Mace@GBP@EUR, Macey's, Macrocenter

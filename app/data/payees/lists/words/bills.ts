@@ -50,7 +50,7 @@ export const bills: TellingWords = {
     internet faturası, internet hogar, iparűzési, iptu, irpef, irpf, jäännösvero, jätehuolto, jätemaksu*
     kabelanschluss, kabelfernsehen, kanalgebühr*, kasko, kaukolämpö, kehricht*, kerosene, kfz-vers, kfz versicherung
     kgfb, kiinteistövero, kindlustus*, kirchenbeitrag, kirchensteuer, kommunalabgabe*, kommunale avgifter
-    kommunale gebyrer, kommunális adó, komunal*, koncesionářsk*, konsumkredit, kontör, *krankenkasse*, krankenkassen*
+    kommunale gebyrer, kommunális adó, komunal*, koncesionářsk*, konsumkredit, *krankenkasse*, krankenkassen*
     kranken- und pflege, krankenvers*, kredyt gotówkowy, kredytu gotówkowego, kulutusluotto, kuryente, kvarskatt
     laajakaista, lamal, lämmitysöljy, landline, land rates, land tax, lebensvers*, libranza, libre inversión
     lic premium, life cover, life premium, light bill, listrik, local property tax, local tax, lpg cylinder, lpt

@@ -18,7 +18,7 @@ export const leisure: TellingWords = {
     club náutico, club sportif, comedy club, concert*, concierto*, cricket club, dierenpark, dierentuin, divadlo
     dive centre, driving range, eishalle, elokuvateatteri, entradas, equestrian, erlebnisbad, erlebnispark
     escape room, espectáculo*, europa-park, farm park, *festspiele, filharmoni*, filmhuis, football, football club
-    fotball*, fotboll*, freibad, freizeitpark, funfair, fun park, *fürdő*, fußball*, fútbol, futebol, gaa, gaming
+    fotball*, fotboll*, freibad, freizeitpark, funfair, fun park, *fürdő*, fußball*, fútbol, futebol, gaa club, gaming
     gesangverein, girlguiding, go kart, golf, golf course, gymnastics, hallenbad, handball*, hockey, hockey club
     ice arena, ice rink, idrætsforening*, idrettslag*, idrott*, idrottsförening*, imax, ingresso*, jfc, jiu jitsu
     judo, kabarett, karaoke, karate, karting, kazalište, kino*, *kino, kletter*, klub sportowy, kolam renang, konzert*
