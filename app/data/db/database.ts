@@ -20,6 +20,8 @@ export type Database = {
   erase: Database['write']
   /** Removes deleted text from the versions, the free pages and the log. */
   scrub: () => Promise<void>
+  /** Scrubbing rewrites the whole file, so deletions in a row share a later one, and no list or Undo waits for it. */
+  scrubSoon: () => void
   /** Settles once all the work asked for so far is over. */
   idle: () => Promise<void>
   onChange: (listener: (topic: Topic) => void) => Unsubscribe
@@ -32,6 +34,8 @@ export class NewerDatabase extends Error {}
 export const isOutOfRoom = (error: unknown): boolean =>
   error instanceof Error &&
   (/disk is full|disk I\/O error|QuotaExceeded/.test(String(error)) || isOutOfRoom(error.cause))
+
+const scrubAfterMs = 10_000
 
 export async function openDatabase({ query, withReserve }: SqlConnection): Promise<Database> {
   // There is one connection, so anything that ran during a transaction would become part of it.
@@ -148,7 +152,7 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
     return result
   }
 
-  async function scrub(): Promise<void> {
+  async function rewrite(): Promise<void> {
     for (const step of [dropOrphanedVersions, 'VACUUM'])
       await evenWithNoRoom(() => query(step)).catch((error: unknown) => {
         // The rows are gone, and `secure_delete` has blanked them, so the deletion has not failed.
@@ -156,6 +160,9 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
       })
     await query('PRAGMA wal_checkpoint(TRUNCATE)')
   }
+
+  const scrub = (): Promise<void> => change([], rewrite, async () => {})
+  let pendingScrub: ReturnType<typeof setTimeout> | undefined
 
   return {
     read: (work) => queue.runExclusive(async () => work(db)),
@@ -166,7 +173,12 @@ export async function openDatabase({ query, withReserve }: SqlConnection): Promi
         () => evenWithNoRoom(() => inTransaction(() => work(db))),
         () => eraseBeforeUpgrade(() => work(db)),
       ),
-    scrub: () => change([], scrub, async () => {}),
+    scrub,
+    scrubSoon() {
+      clearTimeout(pendingScrub)
+      // SQLite has overwritten the rows themselves already. Only stray copies wait for the next scrub if this one fails.
+      pendingScrub = setTimeout(() => scrub().catch(() => {}), scrubAfterMs)
+    },
     idle: () => queue.runExclusive(() => {}),
     onChange(listener) {
       listeners.add(listener)

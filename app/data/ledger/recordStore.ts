@@ -51,17 +51,8 @@ const cleared: Partial<RecordFields> = Object.fromEntries(
 )
 
 const offered = 500
-const scrubAfterMs = 10_000
 
-export function recordStore({ read, write, erase, scrub }: Database, now: Ports['now']): RecordStore {
-  // Scrubbing rewrites the whole file, so deletions in a row share one, and neither the list nor Undo waits for it.
-  let pending: ReturnType<typeof setTimeout> | undefined
-  function scrubSoon(): void {
-    clearTimeout(pending)
-    // SQLite has overwritten the record itself already. Only stray copies wait for the next scrub if this one fails.
-    pending = setTimeout(() => scrub().catch(() => {}), scrubAfterMs)
-  }
-
+export function recordStore({ read, write, erase, scrubSoon }: Database, now: Ports['now']): RecordStore {
   return {
     get: async (id) => (await read((db) => recordsById(db, [id]))).get(id),
     list: (filter, slice) => read((db) => listRecords(db, filter, slice)),

@@ -1,6 +1,6 @@
 import { componentTypes } from '@va/contract/kit'
 import { randomUUID } from 'node:crypto'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { galleryScreens } from '../../../dev/gallery/samples'
 import { memoryStorage } from '../../../test/support/memoryStorage'
 import { openDatabase } from '../db/database'
@@ -16,7 +16,11 @@ async function open() {
     const database = await openDatabase(storage.sql)
     return createSavedStore(database, storage.files, ports, await openDrafts(database, storage.files, randomUUID))
   }
-  return { ...storage, reopen, saved: await reopen(), fillDisk: () => storage.sql.query('PRAGMA max_page_count = 1') }
+  async function fillDisk() {
+    await storage.sql.query('VACUUM')
+    await storage.sql.query('PRAGMA max_page_count = 1')
+  }
+  return { ...storage, reopen, saved: await reopen(), fillDisk }
 }
 
 const answer = (turnId: string, text = 'Hello') => ({
@@ -72,6 +76,20 @@ test('deleting takes the posters too, and undoing brings all back but never repl
 
   await saved.deleteAll()
   expect([await saved.count(), await files.list(), await sql.query('SELECT id FROM screens')]).toEqual([0, [], []])
+})
+
+test('the file is rewritten after a deletion, but Undo does not queue behind that', async () => {
+  const { saved, sql } = await open()
+  const freePages = async () => Number(await sql.query('PRAGMA freelist_count'))
+  const [wanted, unwanted] = [await saved.save(answer('wanted')), await saved.save(answer('unwanted', large))]
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  onTestFinished(() => void vi.useRealTimers())
+
+  await saved.remove(unwanted)
+  await saved.restore((await saved.remove(wanted))!)
+  expect(await freePages()).toBeGreaterThan(0)
+  await vi.runAllTimersAsync()
+  expect([await saved.count(), await freePages()]).toEqual([1, 0])
 })
 
 test('on a full disk each write is refused, and what was saved before stays whole', async () => {

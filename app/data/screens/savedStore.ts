@@ -188,8 +188,7 @@ export function createSavedStore(
     await database.erase(['saved'], (db) => db.delete(savedScreens).where(eq(id, key)))
     await removeFiles(posterPrefix(key))
     await clearDrafts(savedPlace(key))
-    // Undo must not wait for this. If the disk is too full for it, the next deletion scrubs again.
-    database.scrub().catch(() => {})
+    database.scrubSoon()
     return copy
   }
 

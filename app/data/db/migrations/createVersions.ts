@@ -12,7 +12,7 @@ export const createVersions = [
 const hasOwner = (subject: string, table = subject): string =>
   `WHEN '${subject}' THEN EXISTS (SELECT 1 FROM ${table} WHERE id = versions.id)`
 
-/** A saved screen's version holds none of its words, and must outlast the scrub that comes before its Undo. */
+/** A saved screen's version holds none of its words, and must outlast a scrub that comes before its Undo. */
 export const dropOrphanedVersions = `DELETE FROM versions WHERE NOT CASE subject
   ${['records', 'accounts', 'rules', 'budgets', 'facts', 'threads'].map((subject) => hasOwner(subject)).join(' ')}
   ${hasOwner('answers', 'turns')} ELSE true END`
