@@ -17,7 +17,7 @@ import { ShowAll } from '../../ui/ShowAll'
 import { Text } from '../../ui/Text'
 import { inset, size, space, themedStyles, useColors, useIsDark } from '../../ui/theme'
 import { byValueOf, useGrowingFold, useHasGrown, useIsGrowing } from '../growth'
-import type { Host, Shown, ViewProps } from '../host'
+import { DrawnContext, type Host, type Shown, type ViewProps } from '../host'
 import { MarkupContext, RichText, usePlainText } from '../markup/RichText'
 import { Panel } from '../Panel'
 import { NamedPicture } from '../photos/NamedPicture'
@@ -36,6 +36,7 @@ export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
     () => props.pins.map((pin) => ({ ...pin, label: markup.marked ? plainText(pin.label, markup) : pin.label })),
     [props.pins, markup],
   )
+  const hasPictures = use(DrawnContext).pictures !== undefined
   const isGrowing = useIsGrowing()
   const { accent, text, onAccent } = useColors()
   const isDark = useIsDark()
@@ -86,7 +87,7 @@ export function MapView({ id, props, host }: ViewProps<'map'>): ReactElement {
               <PlaceRow
                 key={i}
                 pin={pin}
-                subject={subjectOfItem(props.image, pin.label)}
+                subject={hasPictures ? subjectOfItem(props.image, pin.label) : undefined}
                 index={i}
                 isSelected={i === selected}
                 host={host}
