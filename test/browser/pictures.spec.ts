@@ -134,4 +134,5 @@ test('words that may be private wait for the user, who can allow a search and th
   await expect(app.button('Show pictures')).toBeHidden()
   await app.button('Allow and look up').click()
   await expect(page.getByRole('link', { name: /^Source 1/ })).toBeVisible()
+  await expect(app.screen).not.toContainText('Not looked up')
 })

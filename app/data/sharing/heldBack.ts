@@ -16,9 +16,15 @@ export function heldLookUps({ working }: Pick<Turn, 'working'>): string {
   return quoted([...new Set(held)].slice(0, mostLookUps))
 }
 
+const lookUpText = (turn: Turn): string => `Look up ${heldLookUps(turn)}`
+
+/** Whether the later turn came of allowing this one's look-ups. If it went wrong, it has a Retry of its own. */
+export const allows = (later: Turn, turn: Turn): boolean =>
+  later.sent?.mayLookUp === true && later.question === lookUpText(turn)
+
 /** It is a button's question and not a typed one, so it is withheld with the data that its words may have come from. */
 export const lookUpQuestion = (turn: Turn): Question => ({
-  text: `Look up ${heldLookUps(turn)}`,
+  text: lookUpText(turn),
   photo: null,
   threadId: turn.threadId,
   about: screenIdOf(turn),

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { useStoredPages } from '../../../data/db/useStored'
+import { allows } from '../../../data/sharing/heldBack'
 import type { Offer } from '../../../data/turns/drafts'
 import {
   failIfInFlight,
@@ -190,6 +191,7 @@ function TurnList({ ref, turns: all, next, onReadEarlier, onDraft }: ListProps):
           <TurnView
             turn={item}
             wasRetried={turns.slice(index + 1).some((later) => repeats(later, item))}
+            wasAllowed={turns.slice(index + 1).some((later) => allows(later, item))}
             holder={turns.findLast((later) => screenIdOf(later) === screenIdOf(item)) ?? item}
             isFirstPaint={!isWhole}
             onDraft={onDraft}

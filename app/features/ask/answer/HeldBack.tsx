@@ -6,15 +6,15 @@ import { Button } from '../../../ui/Button'
 import { useAsk } from '../askContext'
 import { Remark } from './Remark'
 
-type Props = { turn: StoredTurn; screen: ScreenSpec; onChange: (screen: ScreenSpec) => void }
+type Props = { turn: StoredTurn; screen: ScreenSpec; wasAllowed: boolean; onChange: (screen: ScreenSpec) => void }
 
 /** Shows the words that the relay kept from other services in case they are private, and lets the user send them. */
-export function HeldBack({ turn, screen, onChange }: Props): ReactElement {
+export function HeldBack({ turn, screen, wasAllowed, onChange }: Props): ReactElement {
   const { send } = useAsk()
   const [lookUps, subjects] = [heldLookUps(turn), heldSubjects(screen)]
   return (
     <>
-      {lookUps && (
+      {lookUps && !wasAllowed && (
         <Remark text={`Not looked up, in case it is private: ${lookUps}`}>
           <Button small kind="plain" label="Allow and look up" onPress={() => send(lookUpQuestion(turn))} />
         </Remark>

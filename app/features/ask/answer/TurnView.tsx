@@ -51,6 +51,8 @@ type TurnViewProps = {
   wasRetried: boolean
   /** The answer is painted first, and its row of actions after that. */
   isFirstPaint?: boolean
+  /** A later turn has taken up the look-ups that this one held back. */
+  wasAllowed?: boolean
   onDraft: (offer: Offer) => void
   onShowWorking: () => void
 }
@@ -96,7 +98,14 @@ export function TurnView(props: TurnViewProps): ReactElement {
   )
 }
 
-function WholeTurn({ turn: listed, wasRetried, isFirstPaint, onDraft, onShowWorking }: TurnViewProps): ReactElement {
+function WholeTurn({
+  turn: listed,
+  wasRetried,
+  wasAllowed = false,
+  isFirstPaint,
+  onDraft,
+  onShowWorking,
+}: TurnViewProps): ReactElement {
   const { id, threadId, reads } = listed
   const { live, send } = useAsk()
   const sources = { stores: useStores(), ports: usePorts(), relay: useRelay() }
@@ -181,7 +190,14 @@ function WholeTurn({ turn: listed, wasRetried, isFirstPaint, onDraft, onShowWork
       {isWaiting(progress) && <WaitingQuestion turn={turn} isOverdue={progress?.link === 'overdue'} />}
       {progress?.link === 'lost' && <OutOfTouch turn={turn} />}
       {(!screen || turn.errorCode) && <NoAnswer turn={turn} wasRetried={wasRetried} />}
-      {living && <HeldBack turn={turn} screen={living.screen} onChange={(screen) => live.keep({ ...turn, screen })} />}
+      {living && (
+        <HeldBack
+          turn={turn}
+          screen={living.screen}
+          wasAllowed={wasAllowed}
+          onChange={(screen) => live.keep({ ...turn, screen })}
+        />
+      )}
       {finished && <Shortfalls turn={turn} isUnsaved={current?.isUnsaved} />}
       {!progress &&
         !isFirstPaint &&
