@@ -95,8 +95,12 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
     </Press>
   )
 
+  // With no title to stand beside, it shares the origin's line, and so needs none of its own.
+  const isInFoot = origin !== undefined && !title?.trim()
+  const action = isGrowing ? null : download
+
   return (
-    <Panel flush title={title} action={isGrowing ? null : download}>
+    <Panel flush title={title} action={isInFoot ? undefined : action}>
       {lead && (
         <View style={styles.lead}>
           <Readout {...lead} onOpenRecords={openRecords && (() => openRecords(title ?? subjectOf(spending)))} />
@@ -112,7 +116,10 @@ export function TableView(view: ViewProps<'table'>): ReactElement {
       />
       <View style={[styles.foot, origin && styles.marked]}>
         <ShowAll fold={fold} />
-        <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
+        <View style={isInFoot && styles.short}>
+          <OriginMark origin={origin} coverage={coverage} props={props} host={host} />
+        </View>
+        {isInFoot && <View style={styles.corner}>{action}</View>}
       </View>
     </Panel>
   )
@@ -131,5 +138,7 @@ const styles = StyleSheet.create({
   lead: { paddingHorizontal: inset, paddingTop: space.m, paddingBottom: space.xs },
   foot: { paddingHorizontal: inset },
   download: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  short: { marginRight: size.target - inset },
+  corner: { position: 'absolute', right: 0, bottom: 0 },
   marked: { paddingTop: space.xs, paddingBottom: space.m },
 })
