@@ -1,4 +1,10 @@
-import { DefaultTheme, getPathFromState, NavigationContainer, type LinkingOptions } from '@react-navigation/native'
+import {
+  DefaultTheme,
+  getPathFromState,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native'
 import { startTransition, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { Platform } from 'react-native'
 import { PlaceContext, type Place } from '../data/db/useStored'
@@ -35,6 +41,19 @@ import { TabBar } from './TabBar'
 /** These cannot be reopened from an address, so they keep that of the screen under them. */
 const passing: string[] = ['SignIn', 'RecordsBehind'] satisfies (keyof Routes)[]
 
+/** The tab that a screen belongs to, if not Home. Opened by its address, as on a reload, it leads back there. */
+const tabUnder: Record<string, keyof TabRoutes> = {
+  SavedScreen: 'Saved',
+  RecordEditor: 'Records',
+  Rules: 'Records',
+  Review: 'Records',
+  Import: 'Records',
+  EarlierImports: 'Records',
+  Budgets: 'Records',
+  AboutMe: 'Settings',
+  Credits: 'Settings',
+} satisfies Partial<Record<keyof Routes, keyof TabRoutes>>
+
 /** Browser addresses. On a phone the only links are for sign-in and referral, which their features read. */
 const linking: LinkingOptions<Routes> = {
   enabled: Platform.OS === 'web',
@@ -56,6 +75,12 @@ const linking: LinkingOptions<Routes> = {
       Consent: 'consent',
       Credits: 'credits',
     },
+  },
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config)
+    const front = state?.routes.at(-1)
+    const tab = front && tabUnder[front.name]
+    return tab ? { index: 1, routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, front] } : state
   },
   getPathFromState(state, config) {
     const index = state.routes.findLastIndex(({ name }) => !passing.includes(name))

@@ -47,6 +47,8 @@ test('a saved screen shows current figures and keeps its own, asks, and is swipe
   await expectAccessible(page)
   await page.reload()
   await expect(total).toHaveText('12.50 EUR')
+  await app.button('Go back').click()
+  await tile.click()
 
   await app.button('Spend less').click()
   await expect(app.screen.getByText('Cook at home.')).toBeVisible()
