@@ -41,7 +41,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               label={name}
               aria-selected={isCurrent}
               style={isWide ? [styles.sideTab, isCurrent && styles.current] : styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // The tab that is in front takes this as a wish to see the top of its list.
+                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
+                navigation.navigate(name)
+              }}
             >
               <View style={!isWide && [styles.pill, isCurrent && styles.current]}>
                 <Icon of={icons[name as keyof TabRoutes]} size={22} tone={tone} />

@@ -1,7 +1,8 @@
-import { useIsFocused } from '@react-navigation/native'
+import type { LegendListRef } from '@legendapp/list/react-native'
+import { useIsFocused, useScrollToTop } from '@react-navigation/native'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react'
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStoredPages } from '../../data/db/useStored'
 import { savedPageSize, type SavedScreen } from '../../data/screens/savedStore'
@@ -20,6 +21,8 @@ const narrowestTile = 160
 export function SavedGridScreen(): ReactElement {
   const { saved } = useStores()
   const [search, setSearch] = useState('')
+  const list = useRef<LegendListRef>(null)
+  useScrollToTop(list)
   const room = Math.min(useWindowDimensions().width, size.column - 1)
   const textScale = useTextScale()
   const columns = Math.max(1, Math.floor(room / (narrowestTile * textScale)))
@@ -63,6 +66,7 @@ export function SavedGridScreen(): ReactElement {
         {screens.length > 0 && (
           <List
             key={columns}
+            ref={list}
             data={screens}
             numColumns={columns}
             keyExtractor={({ id }) => id}

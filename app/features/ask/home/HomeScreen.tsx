@@ -1,4 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native'
+import { useScrollToTop } from '@react-navigation/native'
 import { formatDay } from '@va/contract/day'
 import type { ComponentType } from '@va/contract/kit'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
@@ -113,6 +114,7 @@ function ThreadList({ notice, day }: Props & { day: UserDay }): ReactElement {
   useStoredPages(wholeKey, wholePaging)
   const threads = pages?.flatMap((page) => page.threads)
   const list = useRef<LegendListRef>(null)
+  useScrollToTop(list)
   const aboveSearch = useRef(0)
   const hasTyped = useRef(false)
   // A search hides all that is above its field, which stays at the top as that goes and comes back.

@@ -1,3 +1,5 @@
+import type { LegendListRef } from '@legendapp/list/react-native'
+import { useScrollToTop } from '@react-navigation/native'
 import { formatDay, isDay, shiftDay, type Day } from '@va/contract/day'
 import { memo, useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -72,6 +74,8 @@ export function RecordList({ listed, today, header, empty, selected, onSelect }:
   const { of, lines, isEmpty, isError, readMore, retry } = listed
   const accounts = useAccounts()
   const insets = useSafeAreaInsets()
+  const list = useRef<LegendListRef>(null)
+  useScrollToTop(list)
   const inView = useRef({ start: 0, end: Infinity })
   // Most rows lie outside the window. They follow a change once it has been painted.
   const latest = { lines, selected }
@@ -96,6 +100,7 @@ export function RecordList({ listed, today, header, empty, selected, onSelect }:
 
   return (
     <List
+      ref={list}
       data={lines}
       // Another listing starts with only the rows in view.
       dataKey={of}
