@@ -159,4 +159,10 @@ test('a workbook is refused, and an import onto a full disk stores nothing until
   expect(await app.button(/^Tea/).count()).toBeLessThan(50)
   await expect(app.screen).toHaveCSS('background-color', 'rgb(14, 15, 18)')
   await expect(page.getByText('Tea', { exact: true }).first()).toHaveCSS('color', 'rgb(243, 243, 241)')
+
+  await page.getByRole('searchbox').hover()
+  await page.mouse.wheel(0, 2000)
+  await expect(page.getByRole('searchbox')).not.toBeInViewport()
+  await app.tab('Records').click()
+  await expect(page.getByRole('searchbox')).toBeInViewport()
 })
