@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useLayoutEffect, useState, type PropsWithChildren, type ReactElement, type RefCallback } from 'react'
 import { createPortal } from 'react-dom'
+import { focusHeading } from './focusHeading'
 import { hasKeys } from './keyboard'
 
 type Holder = { element: HTMLElement; attach: RefCallback<HTMLElement>; resume: () => void }
@@ -36,6 +37,7 @@ function createHolder(): Holder {
         else offsets.delete(scroller)
       }
       if (focused && hasKeys() && document.activeElement === document.body) focused.focus({ preventScroll: true })
+      focusHeading(element)
     },
   }
 }

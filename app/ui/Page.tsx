@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './Button'
+import { focusHeading } from './focusHeading'
 import { FormScroll } from './keyboard'
 import { Text } from './Text'
 import { size, space, themedStyles } from './theme'
@@ -20,6 +21,7 @@ export function Page({ title, onBack, actions, children }: Props): ReactElement 
   const insets = useSafeAreaInsets()
   return (
     <View
+      ref={focusHeading}
       role="main"
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >

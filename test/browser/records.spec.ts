@@ -43,6 +43,7 @@ test('spending is logged, found, edited, deleted and brought back', async ({ app
 
   await test.step('typed text is not discarded without a question', async () => {
     await app.button('Café Olé, Coffee, 4.20 EUR, 3 Jan').click()
+    await expect(page.getByRole('heading', { name: 'Edit spending' })).toBeFocused()
     await app.field('Amount').fill('99')
     await page.goBack()
     await app.button('Keep editing').click()
