@@ -1,9 +1,9 @@
 import Fastify from 'fastify'
-import getPort from 'get-port'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { readEnvironment } from '../../relay/settings/parseSettings'
 import { createTestDatabase } from '../../test/support/createTestDatabase'
 import { cuttablePostgres } from '../../test/support/cuttableProxy'
+import { freePort } from '../../test/support/freePort'
 import { relayClient } from '../../test/support/relayClient'
 import { ensureDatabase } from './localPostgres'
 import { startDevRelay } from './startDevRelay'
@@ -16,7 +16,7 @@ afterAll(database.drop)
 
 async function start(given: Record<string, string> = {}) {
   let mail: ReceivedMail
-  const PORT = String(await getPort({ host: '127.0.0.1' }))
+  const PORT = String(await freePort())
   const example = readEnvironment('.env.example', {})
   const { close } = await startDevRelay(
     { ...example, DATABASE_URL: database.url, PORT, ...given },

@@ -1,4 +1,3 @@
-import getPort from 'get-port'
 import assert from 'node:assert/strict'
 import { spawn } from 'node:child_process'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
@@ -10,6 +9,7 @@ import { migrate } from '../../relay/database/migrate'
 import { createTestDatabase } from '../support/createTestDatabase'
 import { cuttablePostgres } from '../support/cuttableProxy'
 import { fakeProvider, gate } from '../support/fakeProvider'
+import { freePort } from '../support/freePort'
 import { newTurn } from '../support/relayClient'
 import { startRelay } from '../support/startRelay'
 
@@ -26,7 +26,7 @@ async function startPgBouncer(databaseUrl: string) {
   const { username, password, pathname } = new URL(line.url)
   const quoted = (text: string) => `'${decodeURIComponent(text).replaceAll("'", "''")}'`
   const login = `user=${quoted(username)} ${password && `password=${quoted(password)}`}`
-  const port = await getPort({ host: '127.0.0.1' })
+  const port = await freePort()
   const settings = [
     '[databases]',
     `relay = host=127.0.0.1 port=${line.port} dbname=${pathname.slice(1)} ${login}`,

@@ -1,11 +1,11 @@
-import getPort from 'get-port'
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { dirname } from 'node:path'
+import { freePort } from './freePort'
 
 /** Runs a server, such as a built relay, with these settings and no others. Rejects with its output if it does not start. */
 export async function spawnServer(file: string, settings: Record<string, string>) {
-  const port = await getPort({ host: '127.0.0.1' })
+  const port = await freePort()
   const child = spawn(process.execPath, [file], { cwd: dirname(file), env: { PORT: String(port), ...settings } })
   const exited = once(child, 'close').then(([code]) => code as number | null)
   let output = ''

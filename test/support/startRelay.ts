@@ -1,4 +1,3 @@
-import getPort from 'get-port'
 import { startInbox } from '../../dev/relay/startInbox'
 import { postgresPool } from '../../relay/adapters/postgresPool'
 import { textExtractor } from '../../relay/adapters/reading/textExtractor'
@@ -9,6 +8,7 @@ import { loadFilms, type Films } from '../../relay/films/loadFilms'
 import { defaultLimits, type Limits } from '../../relay/limits/defaultLimits'
 import { createTestDatabase } from './createTestDatabase'
 import { fakeProvider } from './fakeProvider'
+import { freePort } from './freePort'
 import { relayClient } from './relayClient'
 
 export type RelayOverrides = Partial<Omit<RelayOptions, 'limits'>> & { limits?: Partial<Limits> }
@@ -25,7 +25,7 @@ export async function startRelay(overrides: RelayOverrides = {}) {
   const inbox = await startInbox()
   const films = overrides.films ?? (await (bundledFilms ??= loadFilms()))
   const logs: string[] = []
-  const port = await getPort({ host: '127.0.0.1' })
+  const port = await freePort()
   const url = `http://127.0.0.1:${port}`
 
   const app = await createRelay({
