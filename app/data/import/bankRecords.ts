@@ -17,8 +17,16 @@ const noCategory =
 const wayOfPaying =
   /^(payments? (and|&) credits|payment\/credit|payments?|refunds?|remboursements?|erstattung(en)?|devoluciones|rimborsi|(outgoing|external) transfers?|para transferi|(bank |money )?transfers?|überweisungen|virements? émis|overboekingen|överföring(ar)?|переводы|перекази|pos|purchases?|(debit |credit )?card( payments?)?|debit|credit|dep|deposit|withdrawal|direct debit|standing order|eftpos|bpay|chq|cheque|check|int|lastschrift|überweisung|kartenzahlung|prélèvements?|virements?|carte|recibos?|tarjetas?|transferencias?|transferências?|pagos?|pagamentos?|pagamenti|bonific[oi]|addebiti|dauerauftrag|incasso|betaalautomaat|overschrijving|ideal|kortköp|varekjøp|korttiosto|przelewy?|platba kartou)( (in |e?nviad|e?mitid|re[cç]|sent|out|wychodz|[ée]mis)\S*)?$/i
 
-/** `isKept` names the file's categories that stay as written. The others become ours where they plainly mean the same. */
-export async function createDescriber(isKept: (category: string) => boolean): Promise<(row: BankRow) => FromBank> {
+const isVague = (category: string): boolean => /^(general|other|misc)/i.test(category)
+
+/**
+ * `isKept` names the file's categories that stay as written. The others become ours where they plainly mean the same.
+ * In someone's own list, even "Other" was their choice.
+ */
+export async function createDescriber(
+  isKept: (category: string) => boolean,
+  isOwnList = false,
+): Promise<(row: BankRow) => FromBank> {
   const { createRowDescriber, translateCategory } = await loadPayees()
   const describe = createRowDescriber()
   const read = new Map<string, string | undefined>()
@@ -26,7 +34,7 @@ export async function createDescriber(isKept: (category: string) => boolean): Pr
     const key = `${cell}\0${subcategory}\0${listed}`
     if (read.has(key)) return read.get(key)
     const written =
-      noCategory.test(cell) || (wayOfPaying.test(cell) && !isKept(cell))
+      (noCategory.test(cell) && !(isOwnList && isVague(cell))) || (wayOfPaying.test(cell) && !isKept(cell))
         ? undefined
         : truncate(cell, limits.recordCategoryCharacters)
     const ours = translateCategory(subcategory, listed) ?? translateCategory(cell, listed)
@@ -36,8 +44,8 @@ export async function createDescriber(isKept: (category: string) => boolean): Pr
   return (row) => {
     const { kind, payee, category, wording, clue, isTentative } = describe(row)
     const stated = (row.category ?? row.subcategory) ? statedAs(row, category) : undefined
-    // The user's own "Other" gives way to what the payee tells. A bank's would also hide it from patterns and review.
-    const vague = row.category && /^(general|other|misc)/i.test(row.category) && isKept(row.category)
+    // A bank's "Other" gives way to what the payee tells. Unless the user has one too, it would only hide rows from review.
+    const vague = row.category && isVague(row.category) && isKept(row.category)
     const isBroad =
       stated && (!category || isTentative) && stated !== 'Housing' && statedAs(row, 'Housing') === 'Housing'
     return {
@@ -84,7 +92,10 @@ export async function bankRecords(
   { importId, now, rules, usedCategories }: Making,
 ): Promise<UserRecord[]> {
   const isOwnList = isHandKept(sheet, statement)
-  const describe = await createDescriber((category) => isOwnList || usedCategories.has(categoryKey(category)))
+  const describe = await createDescriber(
+    (category) => isOwnList || usedCategories.has(categoryKey(category)),
+    isOwnList,
+  )
   const layout = (
     CRC32.str(
       sheet.columns

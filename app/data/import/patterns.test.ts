@@ -114,6 +114,10 @@ test('a landlord who sounds like a shop is found by the rent, whatever the clean
   expect(await outcome('ZORBLAX', current(...paid, ...rent))).toBe('Eating out')
 })
 
+test('"Other" in someone’s own list stays, also for a firm that we know', async () => {
+  expect(await outcome('Tesco', 'Date,Title,Amount,Category\n2026-10-14,Tesco,12.00,Other')).toBe('Other')
+})
+
 test('a bank’s "OTHER" hides no pattern', async () => {
   const rows = [...wages, ...monthly(25, 'ZORBLAX', () => -912.4)].map((row) => `${row},OTHER,DEB`)
   expect(await outcome('ZORBLAX', ['Date,Description,Amount,Categories,Type', ...rows].join('\n'))).toBe('Housing')

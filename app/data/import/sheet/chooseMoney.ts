@@ -55,7 +55,7 @@ function likeness(column: Column): number {
   return (
     2 * Math.ceil(shareOf(figures, ({ digits, unit }) => unit || /[.,]\d\d?$/.test(digits))) +
     Math.ceil(negatives(column)) -
-    6 * shareOf(figures, ({ digits }) => /^0\d+$|^\d{8,}$/.test(digits)) +
+    (isNamed && !namesNumbers(column) ? 0 : 6 * shareOf(figures, ({ digits }) => /^0\d+$|^\d{8,}$/.test(digits))) +
     (isNamed ? 3 : isCounter ? -3 : 0.5) +
     (means(column, 'amount') ? 0.5 : 0) +
     (currencyMarkIn(column.heading) ? 1 : 0) -

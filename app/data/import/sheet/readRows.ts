@@ -1,4 +1,12 @@
-import { largestAmountOf, parseAmount, placesOf, toAmount, type Amount, type DecimalMark } from '@va/contract/money'
+import {
+  decimalsOf,
+  largestAmountOf,
+  parseAmount,
+  placesOf,
+  toAmount,
+  type Amount,
+  type DecimalMark,
+} from '@va/contract/money'
 import { inSlices } from '../../files/files'
 import { feeOf } from '../fees'
 import type { Reading, SkipReason, Statement, StatementAccount, StatementRow } from '../statement'
@@ -193,7 +201,8 @@ function moneySieve(sheet: Sheet, dated: Entry[], reading: Reading): (entry: Ent
 /** The exact size of a figure, whatever its sign. */
 export function readAmount({ digits }: Figure, mark: DecimalMark, currency: string): Amount | SkipReason {
   const numeral = plainNumeral(digits, mark)
-  if (!numeral) return 'bad_amount'
+  // Where a currency has cents, "0001250" may be 1,250 or 12.50.
+  if (!numeral || (/^0+[1-9]\d{2,}$/.test(digits) && decimalsOf(currency) > 0)) return 'bad_amount'
   const reading = parseAmount(numeral, { currency, groupMark: ',' })
   if ('amount' in reading) return reading.amount
   if (reading.problem === 'ambiguous') return 'too_precise'

@@ -153,3 +153,11 @@ test('numbered texts are no titles, and titles are no marks of direction', async
     '2026-10-15 in 9.00 EUR Sent by Ann',
   ])
 })
+
+test('amounts padded with zeros are read only where they cannot be cents', async () => {
+  const file = (currency: string) => `Fecha;Detalle;Cargo;Abono;Docto. Nro.;Moneda
+    2026-10-14;Tea;+0000003100;+0000000000;00000000;${currency}
+    2026-10-15;Job;+0000000000;+0000900000;00000000;${currency}`
+  expect(await read(file('CLP'))).toEqual(['2026-10-14 out 3100 CLP Tea', '2026-10-15 in 900000 CLP Job'])
+  expect(await read(file('EUR'))).toEqual([])
+})

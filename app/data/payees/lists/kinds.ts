@@ -35,7 +35,7 @@ export const kindWording = {
     tredicesima, salaris, loon, vakantiegeld, pensioen, lön, lønn, lønoverførsel, feriepenge*, palkka, eläke
     wynagrodzenie, pensja, emerytura, mzda, výplata, důchod, fizetés, maaş, 給与, 給料, 賞与, 年金, キュウヨ, ショウヨ, 工资, 薪资, 奖金, 급여
     # The state
-    hmrc, dwp, child benefit, universal credit, tax credit, tax refund, tax ref, irs treas, soc sec, social security
+    hmrc, dwp, child benefit, universal credit, tax credit, tax refund, tax ref, paye refund, irs treas, soc sec, social security
     unemployment, canada child, ccb, cra, gst credit, centrelink, ato, itd, kindergeld, familienkasse, elterngeld
     familienbeihilfe, bundesagentur, finanzamt, finanzkasse, steuererstattung, steuerrückerstattung, caf, allocation*
     france travail, dgfip, aeat, agencia tributaria, hacienda, prestación, inps, assegno unico, inss, restituição
@@ -130,7 +130,7 @@ export const kindWording = {
     avance en efectivo, geldafhaling, geldopneming, automatuttag, kontanthævning, wypłata z bankomatu, készpénzfelvét*
     retragere numerar, para çekme, снятие наличных, ανάληψη, tarik tunai, 현금인출, retiro sin tarjeta, cash withdrawl
     cash out, cardless cash, auszahlung geldautomat, sb-auszahlung, bankomatbehebung, postomat, ret cajero
-    disp cajero, giro cajero, retiro cajero, lev atm, lev multibanco, otto automaatti, výběr z bankomatu, kp felvét
+    disp cajero, giro cajero, retiro cajero, retiro corresponsal, lev atm, lev multibanco, otto automaatti, výběr z bankomatu, kp felvét
     retragere atm, isplata gotovine, podizanje gotovine, dvig gotovine, sularaha*, skaidras naudas, grynųjų
     nakit çekim, nakit avans, выдача наличных, зняття готівки, видача готівки, теглене, tarikan tunai, tarikan atm
     penarikan tunai, pengeluaran tunai, rút tiền, ถอนเงิน, سحب نقدي, משיכת מזומן, משיכה מבנקט, 提款, 현금출금, セブンギンコウ

@@ -78,7 +78,7 @@ export const groceries = `
   Othaim, Otipy, Otto's@CHF, Oxxo, Özdilek, Pak'nSave, Palí@CRC, Pam@EUR, Pam Panorama, Panda Retail, Pão de Açúcar
   Papantoniou, ParknShop, Patel Brothers, Pavi@EUR, Pavilions, Pazhamudir, PCC@USD, Penny?, Penny Market, Perimercados
   Pewex, Picard@EUR, Pick n Pay = pnp, Pick 'n Save, Picnic@EUR, Piggly, Piggly Wiggly, Pingo Doce, Plaza Vea, Plodine
-  Plusfresc, Plus Supermarkt, Poiesz, Polomarket, Polonez, Premier Stores, Pressbyrån, Prezunic, Price Chopper
+  PLUS@EUR, Plusfresc, Plus Supermarkt, Poiesz, Polomarket, Polonez, Premier Stores, Pressbyrån, Prezunic, Price Chopper
   Price Rite, PriceSmart, Príma@HUF, Prime Supermarket, Prim Market, Prince Ebeano, Prisma, Prix@EUR, Profi@RON
   Provigo, Proxi@EUR, Proxy Delhaize, Publix, Puregold, Putka, PX Mart, Pyaterochka, QFC, Quality Foods, Quickmart
   Quitoque, Raley's, Ralphs, Ranch Market, Randalls, Ratnadeep, Real Canadian Superstore = real cdn = rcss, Reál@HUF

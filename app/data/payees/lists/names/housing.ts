@@ -21,7 +21,7 @@ export const housing = `
   Dawonia, De Alliantie, DEAS@DKK, DEFT = deft payments = deft rent, Degewo, Demetris@EUR, de Rham, Deutsche Annington
   Deutsche Wohnen, Dewaele, Dexters, Deyaar, d.i.i.@EUR, DJ Alexander, DLR Kredit, DMCI Homes, Dogewo, Domea
   Domestico24, Domicim, Domijn, Domofrance, Domuso, DoorLoop, Dovenmuehle, DoveVivo, Drewlo, Dr. Klein, DSL Bank
-  Dubai Holding, DUWO, Dyno-Rod, DZ HYP, e-bloc, Edifito, Edward Rose, EHL@EUR, Eigen Haard, Einar Mattsson, Ejar
+  Dubai Holding, DUWO, Dyno-Rod, DZ HYP, e-bloc, EBS@EUR, Edifito, Edward Rose, EHL@EUR, Eigen Haard, Einar Mattsson, Ejar
   Elan Wonen, Elkien, El Libertador@COP, Elogie-Siemp, Emaar, Emännöintitoimisto, EMVS, Entrata@USD
   Equity Residential, Erilia, Essex Property, Estates & Management, Evernest, Evoriel, Extra Space, Fac-Habitat
   Fairway Independent, Familjebostäder, Fantastic Services, Fastum, Fay Servicing, Feenstra@EUR, Félagsbústaðir

@@ -41,7 +41,7 @@ export const transport = `
   Deutsche Bahn = db@EUR = db vertrieb = db fernverkehr = db regio, DGT@EUR, DIAC, DiDi = 滴滴, Dinoffentligetransport
   din-X, Disa@EUR, Discount Tire, Diskont Tank, Divia, Divvy, DMRC, Dor Alon, DOT Billetter, Dott?, DPaschoal, DPB@EUR
   DPMB, DPO@CZK, DPP, DriveEzMD, DriveTime, DSB, DSW21, Dublin Bus, DVB, DVLA, Dyneff, E-470, EastLink Toll
-  East Midlands Railway, Easygas, EasyPark, Easytrip, EBS@EUR, Ecobici, Ecovias, eDalnice, Edinburgh Trams, Effia
+  East Midlands Railway, Easygas, EasyPark, Easytrip, Ecobici, Ecovias, eDalnice, Edinburgh Trams, Effia
   eFlow, EG Ampol, EG Fuelco, EG Group, Egnatia Odos, EKO@EUR, Electrify America, Electroverse, Elin@EUR, ElParking
   Elron, Emarat, Emil Frey, Emirates Transport, Emo Oil, Emova, Empark, EMT, EnBW mobility, Eneco eMobility
   ENEOS = エネオス, Enex, Engen@ZAR, Eni, Enilive, Enimoov, Enjoy Eni, ENOC, Enterprise Car Club, Entur, ePass?
@@ -131,7 +131,7 @@ export const transport = `
   Statens vegvesen, Statoil, STB@RON, STCP
   Stellantis Bank = psa bank = psa finance = banque psa = opel bank = vauxhall finance, Stellantis Financial
   Stewart's Shops, STIB = mivb, STM, Storebælt, Storstockholms Lokaltrafik, Strætó, Stripes@USD, Student Agency
-  Subaru Finance, SUBE@ARS, Suica = スイカ = モバイルsuica, Sunoco, SunPass, Supa Quick, Supercheap Auto, Supertram
+  Subaru Finance, SUBE@ARS, Suica = スイカ = モバイルsuica, Sufi@COP, Sunoco, SunPass, Supa Quick, Supercheap Auto, Supertram
   Supervia, Susco, Suzuki Finance, Swapfiets, SwissPass, Swvl, Sydtrafik, Sytner, T3出行, Tada@SGD, TAG Grenoble
   Taggy, TAG Pase, Take 5, Tallinja, TaM@EUR, Tamoil, TAN@EUR, Tango@EUR, Tanka@SEK, Tank Ono, TAP LA, Tarjeta Cívica
   Tasjeel, Taxa 4x35, TBM@EUR, TCDD, TCL, TCS@CHF, TD Auto, Teboil, TEC@EUR, Telepase, Telepass, TeleVía, Telpark

@@ -95,7 +95,7 @@ export const housing: TellingWords = {
     renta apto, renta casa, renta cuarto, renta del mes, renta depa, renta depa*, renta departamento, renta depto
     renta diciembre, renta enero, renta febrero, renta habitación, renta julio, renta junio, rental bond, renta local
     rental payment, rental pmt, renta marzo, renta mayo, renta mensual, renta@MXN, renta noviembre, renta octubre
-    renta piso, renta septiembre, renta vivienda, rentpay*, rent pmt, rent pymt, rents, résidence étudiante
+    renta piso, renta septiembre, renta vivienda, rente en aflossing, rentpay*, rent pmt, rent pymt, rents, résidence étudiante
     residencia de estudiantes, residents assoc, residents association, residents welfare, rezervni sklad
     ristrutturazion*, rnt, roof repair, room & board, roomrent, room rental, samfällighet*, s&cc, schoonmaak*
     schoonmaken, señora del aseo, service charge estate, service charge flat, service chg flat, servicekosten
@@ -184,7 +184,7 @@ export const housing: TellingWords = {
     stanoupravitelj, studentbolig*, studentenhuisvesting, studentenwerk wohn*, student homes, student living, svj
     syndic, társasház, társasházi, tenancy, termite, termoidraulic*, tesisat*, tischlerei, toiture*, tømrer*
     townhomes, townhouses, traslochi, tree service, tree services, tree surgeon, tree surgery, tuinonderhoud, umzüge
-    upravnik, usługi hydrauliczne, usługi remontowe, utleie*, vastgoed*, *vastgoed*, verhuurder, vermiet*
+    upravnik, urbanización@COP, usługi hydrauliczne, usługi remontowe, utleie*, vastgoed*, *vastgoed*, verhuurder, vermiet*
     *verwaltungsges*, verwarming*, villanyszerelő, vízszerelő, vodoinstalater*, vuokra-asunnot, vvs, windows & doors
     wm@PLN, wohnanlage*, wohnbau*, *wohnbau*, wohnbaugen*, wohnen, wohngenossen*, wohnpark*, wohnstätte*, wohnungs*
     wohnungsbau*, *wohnungsbau*, wohnungsgen*, wohnungsges*, wohnungsverwaltung, woning*, woningbouw*
