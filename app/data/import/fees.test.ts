@@ -78,6 +78,13 @@ test.for([
     expect(await kindsIn(ledger)).toEqual(['spending 1000', 'spending 1100', 'spending 150', 'transfer 50000'])
 })
 
+test.for([inColumn, inRow])('a row deleted whole stays out of a format that parts it: case %#', async (file) => {
+  const ledger = await imported(whole)
+  await ledger.records.remove([(await ledger.find('To savings')).id])
+  await ledger.take(file)
+  expect(await kindsIn(ledger)).toEqual(['spending 1000', 'spending 1100'])
+})
+
 test('undo puts a fee back into its row', async () => {
   const ledger = await imported(whole)
   await (await ledger.take(inColumn)).undo()

@@ -9,6 +9,42 @@ export type Split = { row: UserRecord; fee: UserRecord; whole: UserRecord }
 
 const signed = (row: UserRecord): number => (directionOf(row) === 'in' ? 1 : -1) * (row.amount ?? 0)
 
+/** Visits each of the `fees` with each row that it may have been charged on. */
+async function eachCharge(
+  fees: UserRecord[],
+  rows: UserRecord[],
+  visit: (row: UserRecord, fee: UserRecord) => void,
+): Promise<void> {
+  const days = groupBy(rows, ({ date, currency }) => date + currency)
+  await inSlices(fees, (fee) => {
+    // A fee from a column belongs to its row, and one that the bank lists apart to any of its day.
+    for (const row of days.get(fee.date + fee.currency) ?? [])
+      if ((!isFromColumn(fee) || fee.rowKey === feeKeyOf(row.rowKey ?? '')) && !isFee(row)) visit(row, fee)
+  })
+}
+
+const isFromColumn = ({ rowKey }: UserRecord): boolean => !!rowKey?.endsWith(feeKeyOf(''))
+
+/** The row as an export would have it that keeps its fee within. */
+const withFee = (row: UserRecord, fee: UserRecord): UserRecord => ({
+  ...row,
+  amount: toAmount(Math.abs(signed(row) + signed(fee))),
+  bank: row.bank && { ...row.bank, balance: isFromColumn(fee) ? row.bank.balance : undefined },
+})
+
+/** Gives the rows and fees that were deleted as one, each with what `find` has for that whole. */
+export async function deletedWhole<Mark>(
+  rows: UserRecord[],
+  find: (whole: UserRecord) => Mark[],
+): Promise<Map<UserRecord, Mark[]>> {
+  const deleted = new Map<UserRecord, Mark[]>()
+  await eachCharge(rows.filter(isFee), rows, (row, fee) => {
+    const found = deleted.has(row) || deleted.has(fee) ? [] : find(withFee(row, fee))
+    if (found.length > 0) deleted.set(row, found).set(fee, found)
+  })
+  return deleted
+}
+
 /** `pairs` has those of the `parts` that are known to be among the `wholes`. */
 async function findSplits(parts: UserRecord[], wholes: UserRecord[], pairs: Pairs): Promise<Split[]> {
   const fees = parts.filter((row) => isFee(row) && !pairs.has(row))
@@ -16,21 +52,13 @@ async function findSplits(parts: UserRecord[], wholes: UserRecord[], pairs: Pair
   const paired = new Set(pairs.values())
   const free = wholes.filter((whole) => !paired.has(whole))
   const sums = new Set(free.map(signed))
-  const days = groupBy(parts, ({ date, currency }) => date + currency)
 
   const found: Split[] = []
   const joined = new Map<UserRecord, Omit<Split, 'whole'>>()
-  await inSlices(fees, (fee) => {
-    // A fee from a column belongs to its row, and one that the bank lists apart to any of its day.
-    const isFromColumn = fee.rowKey?.endsWith(feeKeyOf(''))
-    for (const row of days.get(fee.date + fee.currency) ?? []) {
-      const [sum, whole] = [signed(row) + signed(fee), pairs.get(row)]
-      if (!(whole ? signed(whole) === sum : sums.has(sum)) || isFee(row)) continue
-      if (isFromColumn && fee.rowKey !== feeKeyOf(row.rowKey ?? '')) continue
-      const bank = row.bank && { ...row.bank, balance: isFromColumn ? row.bank.balance : undefined }
-      if (whole) found.push({ row, fee, whole })
-      else joined.set({ ...row, amount: toAmount(Math.abs(sum)), bank }, { row, fee })
-    }
+  await eachCharge(fees, parts, (row, fee) => {
+    const [sum, whole] = [signed(row) + signed(fee), pairs.get(row)]
+    if (whole && signed(whole) === sum) found.push({ row, fee, whole })
+    else if (!whole && sums.has(sum)) joined.set(withFee(row, fee), { row, fee })
   })
   for (const [sum, whole] of await matchRows([...joined.keys()], free)) {
     const split = joined.get(sum)

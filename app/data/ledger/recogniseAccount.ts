@@ -1,7 +1,7 @@
 import type { DayRange } from '@va/contract/day'
 import { inSlices } from '../files/files'
 import { isSameNumber, type BankAccount } from './accounts'
-import { matchSplits, type Split } from './feesWithin'
+import { deletedWhole, matchSplits, type Split } from './feesWithin'
 import { isOtherLayout, isWithin, matchRows, periodOf, type Pairs } from './sameRow'
 import type { Tombstone, TombstoneFinder } from './tombstones'
 import type { UserRecord } from './userRecord'
@@ -43,6 +43,7 @@ export async function compareWith(
         const found = find(row)
         if (found.length > 0) deleted.set(row, found)
       })
+    for (const [row, found] of await deletedWhole(rest(), (whole) => search.same(whole, []))) deleted.set(row, found)
     for (const [row, found] of await search.inOtherState(rest(), period.from)) deleted.set(row, found)
   }
   const comparison = { account, pairs, splits, deleted }
